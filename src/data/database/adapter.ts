@@ -1,0 +1,130 @@
+import encodeBatch from '@nozbe/watermelondb/adapters/sqlite/encodeBatch';
+import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
+import type { BatchOperation, DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+import type { SerializedQuery } from '@nozbe/watermelondb/Query';
+import { type RawRecord, sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
+import { fromPromise } from '@nozbe/watermelondb/utils/fp/Result';
+
+import type { SqlConnection, SqlRow, SqlValue } from '@/platform/sql-connection';
+
+import { APP_SCHEMA } from './app-schema';
+import { MIGRATIONS } from './migrations';
+
+// From 1,000 operations on, the encoder drops and rebuilds indexes around the batch.
+const OPERATIONS_PER_ENCODING = 900;
+const ROWS_PER_INSERT = 100;
+
+function bindable(values: unknown[]): SqlValue[] {
+  return values.map((value) => (typeof value === 'boolean' ? Number(value) : (value as SqlValue)));
+}
+
+async function runRows(connection: SqlConnection, sql: string, rows: unknown[][]): Promise<void> {
+  let done = 0;
+  if (sql.startsWith('insert')) {
+    const manyRowsSql = sql + `, ${sql.slice(sql.lastIndexOf('('))}`.repeat(ROWS_PER_INSERT - 1);
+    for (; done + ROWS_PER_INSERT <= rows.length; done += ROWS_PER_INSERT) {
+      await connection.query(
+        manyRowsSql,
+        bindable(rows.slice(done, done + ROWS_PER_INSERT).flat()),
+      );
+    }
+  }
+  for (const row of rows.slice(done)) {
+    await connection.query(sql, bindable(row));
+  }
+}
+
+function unsupported(): never {
+  throw new Error('Records are deleted by setting deleted_at, and the database is never reset');
+}
+
+/**
+ * Runs WatermelonDB on a plain SQLite connection. Its own adapters lose writes on the web and wipe
+ * the file when a migration is missing. The store opens the transaction around every use.
+ */
+export function createAdapter(
+  connection: SqlConnection,
+  onWrite: (table: string) => void,
+): DatabaseAdapter {
+  function select(query: SerializedQuery, count = false): Promise<SqlRow[]> {
+    const [sql, args] = encodeQuery(query, count);
+    return connection.query(sql, bindable(args));
+  }
+
+  function toRecords(table: string, rows: SqlRow[]): RawRecord[] {
+    const schema = APP_SCHEMA.tables[table] ?? unsupported();
+    return rows.map((row) => sanitizedRaw(row, schema));
+  }
+
+  async function find(table: string, id: string): Promise<RawRecord | undefined> {
+    return toRecords(
+      table,
+      await connection.query(`select * from "${table}" where id = ?`, [id]),
+    )[0];
+  }
+
+  async function batch(operations: BatchOperation[]): Promise<void> {
+    for (const [, table] of operations) {
+      onWrite(table);
+    }
+    for (let start = 0; start < operations.length; start += OPERATIONS_PER_ENCODING) {
+      const some = operations.slice(start, start + OPERATIONS_PER_ENCODING);
+      for (const [, , sql, rows] of encodeBatch(some, APP_SCHEMA)) {
+        await runRows(connection, sql, rows);
+      }
+    }
+  }
+
+  async function getLocal(key: string): Promise<string | undefined> {
+    const [row] = await connection.query('select value from local_storage where key = ?', [key]);
+    return row?.value as string | undefined;
+  }
+
+  async function writeLocal(sql: string, key: string, ...values: string[]): Promise<void> {
+    onWrite(localSource(key));
+    await connection.query(sql, [key, ...values]);
+  }
+
+  return {
+    schema: APP_SCHEMA,
+    migrations: MIGRATIONS,
+    dbName: 'app',
+    find: (table, id, done) => fromPromise(find(table, id), done),
+    query: (query, done) =>
+      fromPromise(
+        select(query).then((rows) => toRecords(query.table, rows)),
+        done,
+      ),
+    queryIds: (query, done) =>
+      fromPromise(
+        select(query).then((rows) => rows.map(({ id }) => String(id))),
+        done,
+      ),
+    unsafeQueryRaw: (query, done) => fromPromise(select(query), done),
+    count: (query, done) =>
+      fromPromise(
+        select(query, true).then(([row]) => Number(row?.count)),
+        done,
+      ),
+    batch: (operations, done) => fromPromise(batch(operations), done),
+    getLocal: (key, done) => fromPromise(getLocal(key), done),
+    setLocal: (key, value, done) =>
+      fromPromise(
+        writeLocal('insert or replace into local_storage (key, value) values (?, ?)', key, value),
+        done,
+      ),
+    removeLocal: (key, done) =>
+      fromPromise(writeLocal('delete from local_storage where key = ?', key), done),
+    getDeletedRecords: (_table, done) => done({ value: [] }),
+    destroyDeletedRecords: unsupported,
+    unsafeResetDatabase: unsupported,
+    unsafeExecute: unsupported,
+    unsafeLoadFromSync: unsupported,
+    provideSyncJson: unsupported,
+  };
+}
+
+/** The name under which live queries follow one local value. */
+export function localSource(key: string): string {
+  return `local:${key}`;
+}

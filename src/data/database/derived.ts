@@ -1,0 +1,5 @@
+import { XP_TOTAL } from '../xp/totals';
+import type { Derived } from './table';
+
+/** Tables of sums and search text that triggers keep in step with the records. */
+export const DERIVED: Derived[] = [XP_TOTAL];

@@ -1,0 +1,37 @@
+import { habitTables } from '../habits/tables';
+import { budgetTables } from '../money/budget-tables';
+import { ledgerTables } from '../money/ledger-tables';
+import { worthTables } from '../money/worth-tables';
+import { settingsTables } from '../settings/tables';
+import { taskTables } from '../tasks/tables';
+import { workoutTables } from '../workouts/tables';
+import { xpTables } from '../xp/tables';
+import type { STAMP_COLUMNS, ValuesOf } from './table';
+
+/** The user's records. Everything here is exported and synced; nothing else is. */
+export const TABLES = {
+  ...settingsTables,
+  ...ledgerTables,
+  ...budgetTables,
+  ...worthTables,
+  ...habitTables,
+  ...taskTables,
+  ...workoutTables,
+  ...xpTables,
+};
+
+export type TableName = keyof typeof TABLES;
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export type Values<Name extends TableName> = ValuesOf<(typeof TABLES)[Name]['columns']>;
+export type Stamps = ValuesOf<typeof STAMP_COLUMNS>;
+export type Row<Name extends TableName> = Values<Name> & Stamps & { id: string };
+
+type Omissible<Fields> = {
+  [Key in keyof Fields]: null extends Fields[Key] ? Key : boolean extends Fields[Key] ? Key : never;
+}[keyof Fields];
+
+/** Values for a new row. Optional columns default to null and flags to false. */
+export type NewValues<Name extends TableName> = Omit<Values<Name>, Omissible<Values<Name>>> &
+  Partial<Values<Name> & Stamps>;
+export type Patch<Name extends TableName> = Partial<Values<Name> & Pick<Stamps, 'deletedAt'>>;

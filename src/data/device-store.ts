@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+
+import { currentMoment } from '@/platform/clock';
+import { openConnection } from '@/platform/sqlite';
+
+import { openStore } from './open-store';
+import { startDay } from './start-day';
+import type { Store } from './store/store';
+
+export const DATABASE_NAME = 'life.db';
+
+const MINUTE_MS = 60_000;
+
+export async function openDeviceStore(name: string, onWaiting: () => void): Promise<Store> {
+  const connection = await openConnection(name, onWaiting);
+  try {
+    return await openStore({ connection, clock: currentMoment, newId: randomUUID });
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+/** Starts each day as it comes, until the returned function is called. */
+export function followCalendar(store: Store): () => void {
+  let startedDay: string | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function startDayOnce(): Promise<void> {
+    const { today, settings } = store.context;
+    if (settings.onboarded && startedDay !== today) {
+      startedDay = today;
+      if (!(await store.run(startDay)).ok) {
+        startedDay = undefined;
+      }
+    }
+  }
+
+  // Looking on each minute finds midnight in any time zone, and a trial's end, with one timer.
+  function check(): void {
+    clearTimeout(timer);
+    timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
+    store.checkClock();
+    void startDayOnce();
+  }
+
+  const unsubscribe = store.subscribe(
+    ({ contextChanged }) => contextChanged && void startDayOnce(),
+  );
+  const resumed = AppState.addEventListener('change', (state) => state === 'active' && check());
+  check();
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+    resumed.remove();
+  };
+}

@@ -1,0 +1,88 @@
+import * as v from 'valibot';
+
+import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
+import { amountRule, because, idRule, signedAmountRule } from '@/domain/validation';
+
+import {
+  amount,
+  color,
+  currency,
+  day,
+  icon,
+  importId,
+  name,
+  note,
+  position,
+  reference,
+} from '../database/columns';
+import { flag, json, number, oneOf, optional, table, text } from '../database/table';
+
+const MAX_SPLITS = 50;
+
+const splitsRule = v.pipe(
+  v.array(v.object({ categoryId: idRule, amount: amountRule })),
+  v.maxLength(MAX_SPLITS, because('tooMany', { max: MAX_SPLITS })),
+);
+
+export const ledgerTables = {
+  accounts: table({
+    /** Null for the seeded cash account until it is renamed. */
+    name: optional(name),
+    kind: oneOf(['cash', 'bank', 'card', 'asset', 'debt']),
+    currency,
+    /** Signed: what is owed is negative. */
+    openingBalance: number(signedAmountRule),
+    /** The last day on which the user stated the real balance. */
+    balanceStatedOn: optional(day),
+    archived: flag(),
+    position,
+  }),
+  categories: table({
+    /** Null for a seeded category until it is renamed. */
+    name: optional(name),
+    seedKey: optional(oneOf(CATEGORY_KEYS)),
+    kind: oneOf(CATEGORY_KINDS),
+    icon,
+    color,
+    archived: flag(),
+    position,
+  }),
+  transactions: table(
+    {
+      type: oneOf(['expense', 'income', 'transfer', 'refund', 'adjustment']),
+      amount,
+      currency,
+      accountId: reference,
+      /** The signed effect on the account, in the account's currency. */
+      accountAmount: number(signedAmountRule),
+      toAccountId: optional(reference),
+      /** What a transfer brought, in the receiving account's currency. */
+      toAmount: optional(amount),
+      categoryId: optional(reference),
+      /** In place of a category. The parts add up to `amount`. */
+      splits: optional(json(splitsRule)),
+      day,
+      note,
+      source: oneOf(['manual', 'voice', 'import', 'repeat']),
+      repeatId: optional(reference),
+      importId,
+      /** What identifies the row in its bank file, so that importing it again adds nothing. */
+      importKey: optional(text(v.string())),
+    },
+    {
+      indexes: { day: '(day, created_at) where deleted_at is null' },
+      mergeTogether: [
+        [
+          'type',
+          'amount',
+          'currency',
+          'accountId',
+          'accountAmount',
+          'toAccountId',
+          'toAmount',
+          'splits',
+        ],
+      ],
+    },
+  ),
+};

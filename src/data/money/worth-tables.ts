@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+import { signedAmountRule } from '@/domain/validation';
+
+import { amount, color, currency, day, icon, name, reference } from '../database/columns';
+import { flag, number, optional, table, text } from '../database/table';
+
+export const worthTables = {
+  goals: table({
+    name,
+    target: amount,
+    currency,
+    deadline: optional(day),
+    accountId: optional(reference),
+    icon,
+    color,
+    archived: flag(),
+  }),
+  goal_contributions: table({
+    goalId: reference,
+    /** In the goal's currency. Negative for a withdrawal. */
+    amount: number(signedAmountRule),
+    accountId: optional(reference),
+    /** The signed effect on the account, in the account's currency. */
+    accountAmount: optional(number(signedAmountRule)),
+    day,
+  }),
+  /** Rates set by hand, as decimal text: units of the currency per US dollar. */
+  manual_rates: table({ currency, day, rate: text(v.pipe(v.string(), v.decimal())) }),
+  net_worth_snapshots: table({ day, baseCurrency: currency, total: number(v.number()) }),
+};

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import type { Entitlement } from '@/domain/plans/entitlement';
+
+import type { Local } from '../store/reader';
+
+/** Local, so that no restore or sync can change the plan. */
+export const ENTITLEMENT: Local<Entitlement | null> = {
+  key: 'entitlement',
+  rule: v.fallback(
+    v.nullable(
+      v.object({
+        plan: v.picklist(['free', 'trial', 'pro']),
+        endsAt: v.nullable(v.number()),
+        checkedAt: v.number(),
+      }),
+    ),
+    null,
+  ),
+};

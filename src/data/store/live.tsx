@@ -1,0 +1,138 @@
+import {
+  keepPreviousData,
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+
+import type { Context, Query } from './reader';
+import type { Store } from './store';
+
+// The default waits a timer tick before telling React, which costs a frame after every save.
+notifyManager.setScheduler(queueMicrotask);
+
+const UNUSED_RESULT_MS = 60_000;
+
+interface Result<Value> {
+  value: Value;
+  sources: string[];
+}
+
+const StoreContext = createContext<Store | null>(null);
+
+/** True under a tab that is out of sight. Its queries catch up when it shows again. */
+export const LivePaused = createContext(false);
+
+const queryIds = new Map<unknown, number>();
+
+function idOf(query: unknown): number {
+  const id = queryIds.get(query) ?? queryIds.size;
+  queryIds.set(query, id);
+  return id;
+}
+
+/** Give it a new `key` when the store is replaced. */
+export function StoreProvider({
+  store,
+  children,
+}: {
+  store: Store;
+  children: ReactNode;
+}): ReactNode {
+  const [client] = useState(() => new QueryClient());
+  useEffect(
+    () =>
+      store.subscribe(({ sources, contextChanged }) => {
+        void client.invalidateQueries({
+          queryKey: ['live'],
+          predicate: ({ state }) =>
+            contextChanged ||
+            !state.data ||
+            (state.data as Result<unknown>).sources.some((source) => sources.has(source)),
+        });
+      }),
+    [store, client],
+  );
+  return (
+    <StoreContext value={store}>
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    </StoreContext>
+  );
+}
+
+export function useStore(): Store {
+  const store = useContext(StoreContext);
+  if (!store) {
+    throw new Error('useStore needs a StoreProvider above it');
+  }
+  return store;
+}
+
+/** Today, the settings and the plan. */
+export function useAppContext(): Context {
+  const store = useStore();
+  const subscribe = useCallback((onChange: () => void) => store.subscribe(onChange), [store]);
+  return useSyncExternalStore(subscribe, () => store.context);
+}
+
+function liveOptions<Args extends unknown[], Value>(
+  store: Store,
+  query: Query<Args, Value>,
+  args: Args,
+) {
+  return {
+    queryKey: ['live', idOf(query), ...args],
+    queryFn: () =>
+      store.read(async (db): Promise<Result<Value>> => {
+        const value = await query(db, ...args);
+        return { value, sources: [...db.sources] };
+      }),
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: UNUSED_RESULT_MS,
+    retry: false,
+  } as const;
+}
+
+/**
+ * A query's result, run again whenever a table that it read is written. Undefined until the first
+ * result; when the arguments change, the last result stays until the new one arrives. `query` must
+ * be a module-level function, and its arguments plain JSON.
+ */
+export function useLive<Args extends unknown[], Value>(
+  query: Query<Args, Value>,
+  ...args: Args
+): Value | undefined {
+  const { data } = useQuery({
+    ...liveOptions(useStore(), query, args),
+    subscribed: !useContext(LivePaused),
+    placeholderData: keepPreviousData,
+    refetchOnWindowFocus: false,
+    throwOnError: true,
+  });
+  return data?.value;
+}
+
+/** Starts a query before the screen that shows it opens, so that its first frame has the figures. */
+export function usePrefetch(): <Args extends unknown[]>(
+  query: Query<Args, unknown>,
+  ...args: Args
+) => Promise<void> {
+  const store = useStore();
+  const client = useQueryClient();
+  return useCallback(
+    (query, ...args) => client.prefetchQuery(liveOptions(store, query, args)),
+    [store, client],
+  );
+}

@@ -1,0 +1,41 @@
+import { columnsOf, encodeValue, type Fields } from '../database/codec';
+import type { TableName } from '../database/schema';
+import type { Change, Written } from './change';
+
+export type Journal = [TableName, Written[]][];
+
+export function journalOf(change: Change): Journal {
+  return [...change.journal.keys()].map((table) => [table, change.written(table)]);
+}
+
+/** The old value of each column that the action changed and that nothing has changed since. */
+function valuesToRestore(table: TableName, before: Fields, after: Fields, current: Fields): Fields {
+  const restorable = columnsOf(table).filter((column) => {
+    const written = encodeValue(column, after[column.key]);
+    return (
+      written !== encodeValue(column, before[column.key]) &&
+      written === encodeValue(column, current[column.key])
+    );
+  });
+  return Object.fromEntries(restorable.map(({ key }) => [key, before[key]]));
+}
+
+/** Takes back what an action wrote. New rows are marked deleted, so that other devices learn of it. */
+export async function undoJournal(change: Change, journal: Journal): Promise<void> {
+  for (const [table, written] of journal) {
+    const rows = await change.rows(table, {
+      where: 'id in (select value from json_each(?))',
+      args: [JSON.stringify(written.map(({ after }) => after.id))],
+      withDeleted: true,
+    });
+    const currentById = new Map(rows.map((row) => [row.id, row]));
+    for (const { before, after } of written) {
+      const current = currentById.get(after.id);
+      if (current && before) {
+        change.patch(table, current, valuesToRestore(table, before, after, current));
+      } else if (current) {
+        change.discard(table, current);
+      }
+    }
+  }
+}

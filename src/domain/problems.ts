@@ -1,0 +1,35 @@
+/** Each code has a message under `problems` in both languages. */
+export type ProblemCode =
+  | 'required'
+  | 'invalid'
+  | 'tooLong'
+  | 'notANumber'
+  | 'notPositive'
+  | 'negative'
+  | 'tooLarge'
+  | 'noDecimals'
+  | 'tooManyDecimals'
+  | 'outOfRange'
+  | 'unknownCurrency'
+  | 'invalidDate'
+  | 'futureDate'
+  | 'endBeforeStart'
+  | 'nameTaken'
+  | 'tooMany'
+  | 'missingRecord'
+  | 'sameAccount'
+  | 'accountHasRecords'
+  | 'currencyLocked'
+  | 'budgetExists'
+  | 'splitsDoNotAddUp'
+  | 'moreThanSaved'
+  | 'noRate';
+
+export interface Problem {
+  code: ProblemCode;
+  /** `tooLong`, `tooMany` and `tooManyDecimals` take `max`; `outOfRange` takes `min` and `max`. */
+  params?: Record<string, string | number>;
+}
+
+/** Problems by the name of the field they belong beside. */
+export type Problems = Partial<Record<string, Problem>>;

@@ -1,0 +1,23 @@
+import type { LimitName } from './plans/limits';
+import type { Problem, Problems } from './problems';
+
+/** Why an action wrote nothing. */
+export type Refusal =
+  | { kind: 'invalid'; problems: Problems }
+  | { kind: 'limit'; limit: LimitName }
+  | { kind: 'readOnly'; limit: LimitName }
+  | { kind: 'failed'; cause: unknown };
+
+/** Thrown inside an action to roll it back. Callers receive the refusal as a value. */
+export class Refused extends Error {
+  readonly refusal: Refusal;
+
+  constructor(refusal: Refusal) {
+    super(`Refused: ${refusal.kind}`);
+    this.refusal = refusal;
+  }
+}
+
+export function refuseField(field: string, problem: Problem): never {
+  throw new Refused({ kind: 'invalid', problems: { [field]: problem } });
+}

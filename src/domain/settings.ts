@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import { currencyRule, dayRule, idRule, integerRule } from './validation';
+
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** A missing or unreadable value takes its default, so one bad row never stops the app. */
+export const settingsSchema = v.object({
+  onboarded: v.fallback(v.boolean(), false),
+  language: v.fallback(v.picklist(LANGUAGES), 'en'),
+  baseCurrency: v.fallback(currencyRule, 'USD'),
+  weekStart: v.fallback(v.picklist(['monday', 'sunday']), 'monday'),
+  /** The day on which a budget month begins: 1 for the calendar month, or payday. */
+  monthStartDay: v.fallback(integerRule(1, 31), 1),
+  weightUnit: v.fallback(v.picklist(['kg', 'lb']), 'kg'),
+  /** Which records stay editable while there are more than the free plan allows. */
+  activeChoice: v.fallback(v.nullable(v.object({ ids: v.array(idRule), day: dayRule })), null),
+});
+export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -1,0 +1,52 @@
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+
+import type { SqlConnection, SqlRow } from './sql-connection';
+import { claimStorage, JOURNAL_PRAGMAS } from './storage';
+
+const MAX_IDLE_STATEMENTS = 200;
+
+/** `onWaiting` is called if another browser tab holds the database; opening resumes when it closes. */
+export async function openConnection(name: string, onWaiting: () => void): Promise<SqlConnection> {
+  await claimStorage(onWaiting);
+  const database = await openDatabaseAsync(name);
+  await database.execAsync(JOURNAL_PRAGMAS);
+  // Preparing and finalising each cost a trip to SQLite's thread, so statements are reused.
+  // One in use is out of the map, which keeps two concurrent queries off the same cursor.
+  const idle = new Map<string, SQLiteStatement>();
+
+  async function release(sql: string, statement: SQLiteStatement): Promise<void> {
+    if (idle.has(sql)) {
+      return statement.finalizeAsync();
+    }
+    idle.set(sql, statement);
+    const [oldest] = idle;
+    if (oldest && idle.size > MAX_IDLE_STATEMENTS) {
+      idle.delete(oldest[0]);
+      await oldest[1].finalizeAsync();
+    }
+  }
+
+  return {
+    exec: (sql) => database.execAsync(sql),
+    async query(sql, args) {
+      const reused = idle.get(sql);
+      idle.delete(sql);
+      const statement = reused ?? (await database.prepareAsync(sql));
+      let rows: SqlRow[];
+      try {
+        rows = await (await statement.executeAsync<SqlRow>(args)).getAllAsync();
+      } catch (error) {
+        // Finalising a failed statement reports the same failure again.
+        await statement.finalizeAsync().catch(() => undefined);
+        throw error;
+      }
+      await release(sql, statement);
+      return rows;
+    },
+    async close() {
+      await Promise.all([...idle.values()].map((statement) => statement.finalizeAsync()));
+      idle.clear();
+      await database.closeAsync();
+    },
+  };
+}
