@@ -10,7 +10,7 @@ import type { SqlConnection } from '@/platform/sql-connection';
 
 import { DERIVED } from './derived';
 import { TABLE_NAMES, TABLES } from './schema';
-import type { Derived } from './table';
+import { type Derived, UNSYNCED } from './table';
 import { inTransaction } from './transaction';
 
 /** The file was written by a version of the app that this one cannot read. It is left untouched. */
@@ -43,10 +43,12 @@ export async function migrate(
 
 function indexes(): Derived[] {
   return TABLE_NAMES.flatMap((table) =>
-    Object.entries(TABLES[table].indexes ?? {}).map(([suffix, definition]) => {
-      const name = `${table}_by_${suffix}`;
-      return { name, sources: [table], sql: `create index ${name} on "${table}" ${definition}` };
-    }),
+    Object.entries({ ...TABLES[table].indexes, status: `(_status) where ${UNSYNCED}` }).map(
+      ([suffix, definition]) => {
+        const name = `${table}_by_${suffix}`;
+        return { name, sources: [table], sql: `create index ${name} on "${table}" ${definition}` };
+      },
+    ),
   );
 }
 

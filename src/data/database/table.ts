@@ -40,6 +40,9 @@ export const STAMP_COLUMNS = {
   deletedAt: optional(number(instantRule)),
 };
 
+/** Selects the rows that this device has made or changed since it last synced. Indexed. */
+export const UNSYNCED = "_status in ('created', 'updated')";
+
 /** Columns are camelCase here and snake_case in SQL. */
 export interface Table<Columns extends Record<string, Column> = Record<string, Column>> {
   columns: Columns;

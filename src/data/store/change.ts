@@ -112,6 +112,11 @@ export class Change extends Reader {
     return this.watermelon.adapter.setLocal(key, JSON.stringify(value));
   }
 
+  /** For bookkeeping that is no record's content. Live queries, undo and sync do not see it. */
+  async execute(sql: string, args: SqlValue[] = []): Promise<void> {
+    await this.raw(sql, args);
+  }
+
   /** The rows of a table that this action has written so far. */
   written<Name extends TableName>(table: Name): Written<Name>[] {
     return [...(this.journal.get(table)?.values() ?? [])] as Written<Name>[];
@@ -134,7 +139,7 @@ export class Change extends Reader {
     return this.latest(table, id) ?? super.findEvenDeleted(table, id);
   }
 
-  protected override async select(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
+  override async raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
     await this.flush();
     return this.connection.query(sql, args);
   }

@@ -67,12 +67,12 @@ export class Reader implements Context {
 
   /** Any SELECT; result columns come back in camelCase. Name each table after FROM or JOIN. */
   async all<Result>(sql: string, args: SqlValue[] = []): Promise<Result[]> {
-    return camelCaseKeys(await this.select(sql, args)) as Result[];
+    return camelCaseKeys(await this.raw(sql, args)) as Result[];
   }
 
   /** The first column of the first row, for counts and sums. No row, or NULL, gives 0. */
   async number(sql: string, args: SqlValue[] = []): Promise<number> {
-    const [row = {}] = await this.select(sql, args);
+    const [row = {}] = await this.raw(sql, args);
     return Number(Object.values(row)[0] ?? 0);
   }
 
@@ -82,7 +82,7 @@ export class Reader implements Context {
     const alive = withDeleted ? '' : 'deleted_at is null and';
     const order = orderBy ? `order by ${orderBy}` : '';
     const sql = `select * from ${table} where ${alive} (${where}) ${order} limit ?`;
-    return (await this.select(sql, [...args, limit])).map((raw) => decodeRow(table, raw));
+    return (await this.raw(sql, [...args, limit])).map((raw) => decodeRow(table, raw));
   }
 
   async findEvenDeleted<Name extends TableName>(
@@ -112,7 +112,8 @@ export class Reader implements Context {
     return v.parse(rule, row ? JSON.parse(String(row.value)) : undefined);
   }
 
-  protected select(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
+  /** Like `all`, with the columns named as in SQL. */
+  raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
     for (const [, name = ''] of sql.matchAll(/\b(?:from|join)\s+"?(\w+)/gi)) {
       const derived = DERIVED.find((candidate) => name.split('__')[0] === candidate.name);
       for (const source of derived?.sources ?? [name]) {

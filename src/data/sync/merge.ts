@@ -1,0 +1,43 @@
+import type { DirtyRaw } from '@nozbe/watermelondb/RawRecord';
+import { synchronize } from '@nozbe/watermelondb/sync';
+
+import { columnsOf } from '../database/codec';
+import { type TableName, TABLES } from '../database/schema';
+import type { Change } from '../store/change';
+import type { BatchRows } from './batch-format';
+
+/** Refines WatermelonDB's merge, in which each column edited here wins over the incoming row. */
+function resolve(name: string, local: DirtyRaw, remote: DirtyRaw, merged: DirtyRaw): DirtyRaw {
+  const columns = columnsOf(name as TableName);
+  const edited = String(local._changed).split(',');
+  for (const keys of TABLES[name as TableName].mergeTogether ?? []) {
+    const group = columns.filter(({ key }) => keys.includes(key)).map(({ sqlName }) => sqlName);
+    if (group.some((column) => edited.includes(column))) {
+      for (const column of group) {
+        merged[column] = local[column];
+      }
+    }
+  }
+  const differs = columns.some(({ sqlName, storage }) => {
+    const value = storage === 'boolean' ? Number(merged[sqlName]) : merged[sqlName];
+    const incoming = storage === 'boolean' ? Number(remote[sqlName]) : remote[sqlName];
+    return sqlName !== 'updated_at' && value !== incoming;
+  });
+  if (!differs) {
+    return { ...remote, _status: 'synced', _changed: '' };
+  }
+  // The revision must rise past both devices', whatever their clocks say.
+  return { ...merged, updated_at: Math.max(local.updated_at, remote.updated_at + 1) };
+}
+
+export async function mergeRows(change: Change, sequence: number, rows: BatchRows): Promise<void> {
+  const changes = Object.fromEntries(
+    rows.map(([table, updated]) => [table, { created: [], updated, deleted: [] }]),
+  );
+  await synchronize({
+    database: change.watermelon,
+    sendCreatedAsUpdated: true,
+    pullChanges: async () => ({ changes, timestamp: sequence }),
+    conflictResolver: resolve,
+  });
+}

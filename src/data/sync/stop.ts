@@ -1,0 +1,20 @@
+export type StopReason =
+  /** The wrong key, or a batch that was altered or moved. */
+  | 'unreadable'
+  /** A batch from a later version of the app. */
+  | 'newer'
+  /** The backup was deleted, or replaced from another device. */
+  | 'vaultGone'
+  /** The server has fewer batches than this device has already seen. */
+  | 'rolledBack'
+  | 'quotaFull';
+
+/** Sync cannot go on until the user acts. Unlike a network failure, trying again does not help. */
+export class SyncStopped extends Error {
+  readonly reason: StopReason;
+
+  constructor(reason: StopReason) {
+    super(`Sync stopped: ${reason}`);
+    this.reason = reason;
+  }
+}

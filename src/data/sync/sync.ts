@@ -1,0 +1,129 @@
+import type { Action, Change } from '../store/change';
+import type { Store } from '../store/store';
+import type { Batch, Sealer } from './batch-format';
+import { mergeRows } from './merge';
+import { SYNC_POSITION, type SyncPosition } from './position';
+import { settleMerge } from './settle';
+import { SyncStopped } from './stop';
+import { countUnsent, markSent, nextUnsent } from './unsent';
+
+/** One vault on the server. Both calls throw `SyncStopped` if it is gone or full. */
+export interface Vault {
+  /** The last batch's number, and the first few batches numbered above `after`, in order. */
+  pull(after: number): Promise<{ head: number; batches: Uint8Array[] }>;
+  /** False if another batch has taken this number. */
+  append(sequence: number, bytes: Uint8Array): Promise<boolean>;
+}
+
+export interface SyncProgress {
+  direction: 'down' | 'up';
+  done: number;
+  total: number;
+}
+
+export interface SyncRun {
+  store: Store;
+  vault: Vault;
+  sealer: Sealer;
+  onProgress?: (progress: SyncProgress) => void;
+}
+
+/** Runs one step, unless the device has left this vault since the run began. */
+async function step<Value>(
+  { store, sealer }: SyncRun,
+  action: Action<[SyncPosition], Value>,
+): Promise<Value> {
+  const outcome = await store.run(async (change) => {
+    const position = await change.getLocal(SYNC_POSITION);
+    if (position?.vaultId !== sealer.vaultId) {
+      throw new SyncStopped('vaultGone');
+    }
+    return action(change, position);
+  });
+  if (!outcome.ok) {
+    const { refusal } = outcome;
+    throw refusal.kind === 'failed'
+      ? refusal.cause
+      : new Error(`Sync was refused: ${refusal.kind}`);
+  }
+  return outcome.value;
+}
+
+/** The rows and the new position commit together, so an interruption never skips or repeats a batch. */
+async function takeBatch(
+  change: Change,
+  position: SyncPosition,
+  sequence: number,
+  batch: Batch,
+): Promise<void> {
+  if (sequence !== position.sequence + 1) {
+    return;
+  }
+  const own = position.offered.includes(batch.id);
+  await (own ? markSent(change, batch.rows) : mergeRows(change, sequence, batch.rows));
+  await change.setLocal(SYNC_POSITION, {
+    ...position,
+    sequence,
+    offered: [],
+    unsettled: position.unsettled || !own,
+  });
+}
+
+async function pull(run: SyncRun): Promise<void> {
+  const start = await step(run, async (_change, position) => position.sequence);
+  let sequence = start;
+  for (;;) {
+    const { head, batches } = await run.vault.pull(sequence);
+    if (head < sequence || (head > sequence && batches.length === 0)) {
+      throw new SyncStopped('rolledBack');
+    }
+    for (const bytes of batches) {
+      const number = ++sequence;
+      const batch = await run.sealer.open(number, bytes);
+      await step(run, (change, position) => takeBatch(change, position, number, batch));
+      run.onProgress?.({ direction: 'down', done: sequence - start, total: head - start });
+    }
+    if (sequence >= head) {
+      break;
+    }
+  }
+  await step(run, async (change, position) => {
+    if (position.unsettled) {
+      await settleMerge(change);
+      await change.setLocal(SYNC_POSITION, { ...position, unsettled: false });
+    }
+  });
+}
+
+async function offerNext(change: Change, position: SyncPosition): Promise<[number, Batch] | null> {
+  const rows = await nextUnsent(change);
+  if (rows.length === 0) {
+    return null;
+  }
+  const id = change.newId();
+  await change.setLocal(SYNC_POSITION, { ...position, offered: [...position.offered, id] });
+  return [position.sequence + 1, { id, rows }];
+}
+
+/** False if another device got in first. */
+async function push(run: SyncRun): Promise<boolean> {
+  const total = await run.store.read(countUnsent);
+  let done = 0;
+  for (let offer = await step(run, offerNext); offer; offer = await step(run, offerNext)) {
+    const [sequence, batch] = offer;
+    if (!(await run.vault.append(sequence, await run.sealer.seal(sequence, batch)))) {
+      return false;
+    }
+    await step(run, (change, position) => takeBatch(change, position, sequence, batch));
+    done += batch.rows.reduce((count, [, rows]) => count + rows.length, 0);
+    run.onProgress?.({ direction: 'up', done, total: Math.max(total, done) });
+  }
+  return true;
+}
+
+/** Brings a device that has joined the vault level with it. It always pulls before it uploads. */
+export async function syncWithVault(run: SyncRun): Promise<void> {
+  do {
+    await pull(run);
+  } while (!(await push(run)));
+}

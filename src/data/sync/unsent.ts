@@ -1,0 +1,69 @@
+import type { SqlRow } from '@/platform/sql-connection';
+
+import { columnsOf } from '../database/codec';
+import { TABLE_NAMES, type TableName } from '../database/schema';
+import { UNSYNCED } from '../database/table';
+import type { Change } from '../store/change';
+import type { Reader } from '../store/reader';
+import type { BatchRows } from './batch-format';
+
+const ROWS_PER_BATCH = 2000;
+/** At three bytes a character this stays under the server's 8 MB, even if nothing compresses. */
+const CHARACTERS_PER_BATCH = 2_000_000;
+
+function selectColumns(table: TableName): string {
+  const columns = columnsOf(table).map(({ sqlName }) => `"${sqlName}"`);
+  return `select id, ${columns.join(', ')} from ${table}`;
+}
+
+export function countUnsent(db: Reader): Promise<number> {
+  const counts = TABLE_NAMES.map((table) => `(select count(*) from ${table} where ${UNSYNCED})`);
+  return db.number(`select ${counts.join(' + ')}`);
+}
+
+/** The next batch's worth of rows that this device made or changed. */
+export async function nextUnsent(db: Reader): Promise<BatchRows> {
+  const batch: BatchRows = [];
+  let rowsLeft = ROWS_PER_BATCH;
+  let charactersLeft = CHARACTERS_PER_BATCH;
+  for (const table of TABLE_NAMES) {
+    const rows: SqlRow[] = [];
+    for (const row of await db.raw(`${selectColumns(table)} where ${UNSYNCED} limit ?`, [
+      rowsLeft,
+    ])) {
+      if (charactersLeft > 0) {
+        charactersLeft -= Object.values(row).join().length;
+        rows.push(row);
+      }
+    }
+    if (rows.length > 0) {
+      batch.push([table, rows]);
+      rowsLeft -= rows.length;
+    }
+  }
+  return batch;
+}
+
+/**
+ * Notes that the server holds these rows. A row edited meanwhile stays unsent for just the columns
+ * that differ. WatermelonDB's own marking is quadratic, and would keep the sent columns as edits.
+ */
+export async function markSent(change: Change, sent: BatchRows): Promise<void> {
+  const byIds = 'where id in (select value from json_each(?))';
+  for (const [table, rows] of sent) {
+    const sentById = new Map(rows.map((row) => [row.id, row]));
+    const ids = JSON.stringify([...sentById.keys()]);
+    await change.execute(`update ${table} set _status = 'synced', _changed = '' ${byIds}`, [ids]);
+    for (const row of await change.raw(`${selectColumns(table)} ${byIds}`, [ids])) {
+      const edited = Object.keys(row).filter(
+        (column) => row[column] !== sentById.get(row.id)?.[column],
+      );
+      if (edited.length > 0) {
+        await change.execute(`update ${table} set _status = 'updated', _changed = ? where id = ?`, [
+          edited.join(','),
+          String(row.id),
+        ]);
+      }
+    }
+  }
+}
