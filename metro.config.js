@@ -1,0 +1,26 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList = [
+  config.resolver.blockList,
+  ...['server', 'dist', '.local', 'test-results'].map(
+    (folder) =>
+      new RegExp(`^${__dirname.replace(/\W/g, '\\$&')}[\\\\/]${folder.replace('.', '\\.')}[\\\\/]`),
+  ),
+].flat();
+
+// Public settings are written into the code, and Metro's cache would otherwise keep the old ones.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
+// A module runs when it is first used, so opening the app pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;
