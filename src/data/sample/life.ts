@@ -1,5 +1,6 @@
 import type { Change } from '../store/change';
 import { createRandom, type Random } from './random';
+import { sampleTasks } from './tasks';
 
 export interface LifeSize {
   /** How far back the life goes from today. */
@@ -28,7 +29,7 @@ export const THREE_MONTHS: LifeSize = {
 /** Fills one area, with names in the language of the settings. */
 export type LifePart = (change: Change, size: LifeSize, random: Random) => Promise<void>;
 
-const PARTS: LifePart[] = [];
+const PARTS: LifePart[] = [sampleTasks];
 
 /** Fills an onboarded database with a believable life. The same seed gives the same life. */
 export async function generateLife(change: Change, size: LifeSize, seed: number): Promise<void> {

@@ -1,0 +1,107 @@
+import { type Day, type DayRange, daysOf } from '@/domain/calendar/days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { firstDayOf, LAST, plannerDayOf, sortBy, timeOn } from '@/domain/tasks/order';
+
+import type { Reader } from '../store/reader';
+import { type Entry, openAndJustDone, type Page, taskPage } from './entries';
+import { FIRST_DAY_SQL, OPEN, PLANNER_DAY_SQL } from './tables';
+
+const timeOnSql = (day: string): string =>
+  `coalesce(iif(due_day = ${day}, due_time, null), '${LAST}')`;
+
+export interface TodayAgenda extends Page {
+  /** Open entries, on this page or not. */
+  left: number;
+  overdue: number;
+}
+
+/** Overdue, due today, or planned for today or earlier. Overdue comes first. */
+export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgenda> {
+  const { today } = db;
+  const where = `${FIRST_DAY_SQL} <= ?`;
+  // Today comes from the app's clock, never from the user, so it can stand in the SQL.
+  const day = `'${today}'`;
+  const [page, [counts]] = await Promise.all([
+    openAndJustDone(db, {
+      where,
+      args: [today],
+      orderBy: `iif(due_day < ${day}, '0', '1' || ${timeOnSql(day)}), priority, position`,
+      limit,
+    }),
+    db.all<{ open: number; overdue: number }>(
+      `select count(*) as open, total(due_day < ?) as overdue from tasks where ${OPEN} and ${where}`,
+      [today, today],
+    ),
+  ]);
+  const entries = sortBy(page.entries, (entry) =>
+    entry.dueDay && entry.dueDay < today ? '0' : `1${timeOn(entry, today)}`,
+  );
+  return { ...page, entries, left: counts?.open ?? 0, overdue: counts?.overdue ?? 0 };
+}
+
+export async function upcomingAgenda(db: Reader, limit: number): Promise<Page> {
+  const page = await openAndJustDone(db, {
+    where: `${FIRST_DAY_SQL} > ?`,
+    args: [db.today],
+    orderBy: `${FIRST_DAY_SQL}, ${timeOnSql(FIRST_DAY_SQL)}, priority, position`,
+    limit,
+  });
+  const lead = (entry: Entry): string => `${firstDayOf(entry)}${timeOn(entry, firstDayOf(entry))}`;
+  return { ...page, entries: sortBy(page.entries, lead) };
+}
+
+export interface PlannerDay extends Page {
+  day: Day;
+  /** Open entries, on this page or not. */
+  left: number;
+}
+
+/** Each day's entries, up to `limit` a day. A task with no planned day shows on its due day. */
+export async function weekAgenda(db: Reader, week: DayRange, limit: number): Promise<PlannerDay[]> {
+  const where = `${PLANNER_DAY_SQL} between ? and ? and (completed_on is null or completed_on >= ?)`;
+  const args = [week.from, week.to, firstVisibleDay(db.plan, db.today)];
+  const [{ entries }, counts] = await Promise.all([
+    taskPage(db, {
+      where: `rowid in (select rowid from (
+        select rowid, row_number() over (
+          partition by ${PLANNER_DAY_SQL}
+          order by completed_on is not null, ${timeOnSql(PLANNER_DAY_SQL)}, priority, position
+        ) as place from tasks where deleted_at is null and ${where}) where place <= ?)`,
+      args: [...args, limit],
+      orderBy: 'position',
+      limit: limit * 7,
+    }),
+    db.all<{ day: Day; size: number; open: number }>(
+      `select ${PLANNER_DAY_SQL} as day, count(*) as size, total(completed_on is null) as open
+       from tasks where deleted_at is null and ${where} group by 1`,
+      args,
+    ),
+  ]);
+  return daysOf(week).map((day) => {
+    const { size = 0, open = 0 } = counts.find((count) => count.day === day) ?? {};
+    const ofDay = entries.filter((entry) => plannerDayOf(entry) === day);
+    const sorted = sortBy(ofDay, (entry) => timeOn(entry, day));
+    return { day, entries: sorted, hasMore: size > limit, left: open };
+  });
+}
+
+/** What is waiting for a day: tasks left over from before both today and the week, then undated. */
+export async function unplannedTasks(db: Reader, weekStart: Day, limit: number): Promise<Page> {
+  const before = weekStart < db.today ? weekStart : db.today;
+  const [leftOver, undated] = await Promise.all([
+    taskPage(db, {
+      where: `completed_on is null and ${FIRST_DAY_SQL} < ? and +${PLANNER_DAY_SQL} < ?`,
+      args: [before, before],
+      orderBy: 'priority, position',
+      limit,
+    }),
+    taskPage(db, {
+      where: `completed_on is null and ${FIRST_DAY_SQL} is null and parent_id is null`,
+      orderBy: 'priority, position',
+      limit,
+    }),
+  ]);
+  const entries = [...leftOver.entries, ...undated.entries];
+  const hasMore = leftOver.hasMore || undated.hasMore || entries.length > limit;
+  return { entries: entries.slice(0, limit), hasMore };
+}

@@ -1,0 +1,66 @@
+import { COLOR_NAMES, type ColorName } from '@/domain/appearance';
+import { refuseField } from '@/domain/refusal';
+import { fold } from '@/domain/text';
+
+import type { Row } from '../database/schema';
+import type { Change } from '../store/change';
+import type { Reader } from '../store/reader';
+
+export type Project = Row<'projects'>;
+
+export interface ProjectInput {
+  name: string;
+  color?: ColorName;
+  importId?: string;
+}
+
+export function listProjects(db: Reader): Promise<Project[]> {
+  return db.rows('projects', { orderBy: 'position, id' });
+}
+
+export function projectNamed(projects: Project[], name: string): Project | undefined {
+  return projects.find((project) => fold(project.name) === fold(name.trim()));
+}
+
+/** Colours are handed out in turn, so that neighbours differ. */
+export function nextProjectColor(projects: Project[]): ColorName {
+  return COLOR_NAMES[(projects.length + 2) % COLOR_NAMES.length] ?? 'blue';
+}
+
+export async function createProject(change: Change, input: ProjectInput): Promise<Project> {
+  const projects = await listProjects(change);
+  if (projectNamed(projects, input.name)) {
+    refuseField('name', { code: 'nameTaken' });
+  }
+  return change.insert('projects', {
+    ...input,
+    color: input.color ?? nextProjectColor(projects),
+    position: (projects.at(-1)?.position ?? 0) + 1,
+  });
+}
+
+/** The project of that name, whatever its case and accents, made if there is none. */
+export async function ensureProject(change: Change, input: ProjectInput): Promise<Project> {
+  return projectNamed(await listProjects(change), input.name) ?? createProject(change, input);
+}
+
+export async function updateProject(
+  change: Change,
+  id: string,
+  { name, color }: ProjectInput,
+): Promise<Project> {
+  const project = await change.get('projects', id);
+  if (fold(name.trim()) !== fold(project.name) && projectNamed(await listProjects(change), name)) {
+    refuseField('name', { code: 'nameTaken' });
+  }
+  return change.patch('projects', project, { name, color });
+}
+
+/** Its open tasks move to the inbox. */
+export async function deleteProject(change: Change, id: string): Promise<void> {
+  await change.remove('projects', id);
+  const where = 'completed_on is null and project_id = ?';
+  for (const task of await change.rows('tasks', { where, args: [id] })) {
+    change.patch('tasks', task, { projectId: null });
+  }
+}

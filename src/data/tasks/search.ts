@@ -1,0 +1,20 @@
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { searchPatterns } from '@/domain/tasks/search';
+
+import type { Reader } from '../store/reader';
+import { type Page, taskPage } from './entries';
+
+/** Tasks with every word in their title or note: open ones first, then the newest. */
+export async function searchTasks(db: Reader, text: string, limit: number): Promise<Page> {
+  const patterns = searchPatterns(text);
+  if (patterns.length === 0) {
+    return { entries: [], hasMore: false };
+  }
+  const matches = patterns.map(() => '(title glob ? or note glob ?)').join(' and ');
+  return taskPage(db, {
+    where: `(completed_on is null or completed_on >= ?) and ${matches}`,
+    args: [firstVisibleDay(db.plan, db.today), ...patterns.flatMap((glob) => [glob, glob])],
+    orderBy: 'completed_on desc nulls first, priority, position desc',
+    limit,
+  });
+}
