@@ -4,6 +4,7 @@ export type ProblemCode =
   | 'invalid'
   | 'tooLong'
   | 'notANumber'
+  | 'notADuration'
   | 'notPositive'
   | 'negative'
   | 'tooLarge'

@@ -1,3 +1,4 @@
+import { sampleWorkouts } from './workouts';
 import type { Change } from '../store/change';
 import { createRandom, type Random } from './random';
 import { sampleTasks } from './tasks';
@@ -29,7 +30,7 @@ export const THREE_MONTHS: LifeSize = {
 /** Fills one area, with names in the language of the settings. */
 export type LifePart = (change: Change, size: LifeSize, random: Random) => Promise<void>;
 
-const PARTS: LifePart[] = [sampleTasks];
+const PARTS: LifePart[] = [sampleTasks, sampleWorkouts];
 
 /** Fills an onboarded database with a believable life. The same seed gives the same life. */
 export async function generateLife(change: Change, size: LifeSize, seed: number): Promise<void> {

@@ -1,0 +1,107 @@
+import * as v from 'valibot';
+
+import { validate } from '@/domain/validation';
+import { valuesOf } from '@/domain/workouts/sets';
+import { entriesRule, type Entry } from '@/domain/workouts/workout';
+
+import type { Row } from '../database/schema';
+import type { Change } from '../store/change';
+import type { Reader } from '../store/reader';
+
+const IN_LIST = 'in (select value from json_each(?))';
+
+interface EntryRows {
+  entries: Row<'workout_entries'>[];
+  sets: Row<'workout_sets'>[];
+}
+
+export async function entryRows(
+  db: Reader,
+  workoutIds: string[],
+  withDeleted = false,
+): Promise<EntryRows> {
+  const selection = { args: [JSON.stringify(workoutIds)], orderBy: 'position, id', withDeleted };
+  const [entries, sets] = await Promise.all([
+    db.rows('workout_entries', { ...selection, where: `workout_id ${IN_LIST}` }),
+    db.rows('workout_sets', {
+      ...selection,
+      where: `entry_id in (select id from workout_entries where workout_id ${IN_LIST})`,
+    }),
+  ]);
+  return { entries, sets };
+}
+
+/** The exercises of each of these workouts, in order, with their sets. */
+export async function entriesByWorkout(
+  db: Reader,
+  workoutIds: string[],
+): Promise<Map<string, Entry[]>> {
+  const rows = await entryRows(db, workoutIds);
+  const byWorkout = new Map<string, Entry[]>(workoutIds.map((id) => [id, []]));
+  const byId = new Map<string, Entry>();
+  for (const { id, workoutId, exerciseId, note, restSeconds, supersetWithNext } of rows.entries) {
+    const entry = { id, exerciseId, note, restSeconds, supersetWithNext, sets: [] };
+    byId.set(id, entry);
+    byWorkout.get(workoutId)?.push(entry);
+  }
+  for (const set of rows.sets) {
+    byId.get(set.entryId)?.sets.push({ ...valuesOf(set), id: set.id, done: set.done });
+  }
+  return byWorkout;
+}
+
+export async function entriesOf(db: Reader, workoutId: string): Promise<Entry[]> {
+  return (await entriesByWorkout(db, [workoutId])).get(workoutId) ?? [];
+}
+
+const NO_ROWS: EntryRows = { entries: [], sets: [] };
+
+/** Makes the workout hold exactly these entries, writing only what differs from the stored rows. */
+export function writeEntries(
+  change: Change,
+  workoutId: string,
+  wanted: Entry[],
+  stored = NO_ROWS,
+): void {
+  const { entries } = validate(v.object({ entries: entriesRule }), { entries: wanted });
+  const spareEntries = new Map(stored.entries.map((row) => [row.id, row]));
+  const spareSets = new Map(stored.sets.map((row) => [row.id, row]));
+  for (const [position, { id: entryId, sets, ...fields }] of entries.entries()) {
+    const entry = spareEntries.get(entryId);
+    const values = { ...fields, note: fields.note || null, workoutId, position, deletedAt: null };
+    if (entry) {
+      change.patch('workout_entries', entry, values);
+      spareEntries.delete(entryId);
+    } else {
+      change.insert('workout_entries', values, entryId);
+    }
+    for (const [setPosition, { id, ...setFields }] of sets.entries()) {
+      const set = spareSets.get(id);
+      const setValues = { ...setFields, entryId, position: setPosition, deletedAt: null };
+      if (set) {
+        change.patch('workout_sets', set, setValues);
+        spareSets.delete(id);
+      } else {
+        change.insert('workout_sets', setValues, id);
+      }
+    }
+  }
+  discardRows(change, { entries: [...spareEntries.values()], sets: [...spareSets.values()] });
+}
+
+export async function replaceEntries(
+  change: Change,
+  workoutId: string,
+  entries: Entry[],
+): Promise<void> {
+  writeEntries(change, workoutId, entries, await entryRows(change, [workoutId], true));
+}
+
+export function discardRows(change: Change, { entries, sets }: EntryRows): void {
+  for (const entry of entries.filter(({ deletedAt }) => deletedAt === null)) {
+    change.discard('workout_entries', entry);
+  }
+  for (const set of sets.filter(({ deletedAt }) => deletedAt === null)) {
+    change.discard('workout_sets', set);
+  }
+}

@@ -1,0 +1,88 @@
+import { type Day, LAST_DAY } from '@/domain/calendar/days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { volumeOf } from '@/domain/workouts/sets';
+import type { Entry } from '@/domain/workouts/workout';
+
+import type { Row } from '../database/schema';
+import type { Reader } from '../store/reader';
+import { entriesByWorkout, entriesOf } from './entries';
+import { exerciseLookup } from './exercises';
+import { type Background, backgroundsOf, type Cutoff } from './progress';
+import { FINISHED_WITHIN } from './totals';
+
+export interface WorkoutSummary {
+  id: string;
+  name: string | null;
+  day: Day;
+  durationMin: number | null;
+  volume: number;
+  exerciseNames: string[];
+}
+
+/** Every visible workout's id, newest first, and how many older ones the free plan hides. */
+export async function workoutHistory(db: Reader): Promise<{ ids: string[]; hidden: number }> {
+  const from = firstVisibleDay(db.plan, db.today);
+  const [[row], hidden] = await Promise.all([
+    db.all<{ ids: string }>(
+      `select json_group_array(id) as ids from (select id from workouts
+        where deleted_at is null and ${FINISHED_WITHIN} order by day desc, coalesce(started_at, created_at) desc)`,
+      [from, LAST_DAY],
+    ),
+    db.number(
+      "select count(*) from workouts where deleted_at is null and status = 'finished' and day < ?",
+      [from],
+    ),
+  ]);
+  return { ids: JSON.parse(row?.ids ?? '[]') as string[], hidden };
+}
+
+/** One page of the history, so that a list reads only the sets of the rows in sight. */
+export async function workoutSummaries(
+  db: Reader,
+  ids: string[],
+): Promise<Record<string, WorkoutSummary>> {
+  const [workouts, byWorkout, exerciseOf] = await Promise.all([
+    db.rows('workouts', {
+      where: 'id in (select value from json_each(?))',
+      args: [JSON.stringify(ids)],
+    }),
+    entriesByWorkout(db, ids),
+    exerciseLookup(db),
+  ]);
+  const summaries = workouts.map(({ id, name, day, durationMin }) => {
+    const entries = byWorkout.get(id) ?? [];
+    const volume = entries.reduce(
+      (sum, { sets, exerciseId }) =>
+        sum + volumeOf(sets, exerciseOf(exerciseId).measure, db.settings.weightUnit),
+      0,
+    );
+    const exerciseNames = entries.map(({ exerciseId }) => exerciseOf(exerciseId).name);
+    return [id, { id, name, day, durationMin, volume, exerciseNames }] as const;
+  });
+  return Object.fromEntries(summaries);
+}
+
+export interface WorkoutInFull {
+  workout: Row<'workouts'>;
+  entries: Entry[];
+  /** By exercise id, as things stood before this workout. */
+  backgrounds: Record<string, Background>;
+  before: Cutoff;
+}
+
+export async function workoutInFull(db: Reader, id: string): Promise<WorkoutInFull | null> {
+  const [workout, entries] = await Promise.all([db.find('workouts', id), entriesOf(db, id)]);
+  if (!workout) {
+    return null;
+  }
+  const before: Cutoff =
+    workout.status === 'live'
+      ? [LAST_DAY, 0]
+      : [workout.day, workout.startedAt ?? workout.createdAt];
+  const backgrounds = await backgroundsOf(
+    db,
+    entries.map(({ exerciseId }) => exerciseId),
+    before,
+  );
+  return { workout, entries, backgrounds, before };
+}

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+
+import type { Rest } from '@/domain/workouts/rest';
+
+import type { Change } from '../store/change';
+import type { Local, Reader } from '../store/reader';
+
+/** Only the device in hand should ring, so the timer is not synced. */
+const REST: Local<Rest | null> = {
+  key: 'rest',
+  rule: v.fallback(v.nullable(v.object({ endsAt: v.number(), seconds: v.number() })), null),
+};
+
+export function currentRest(db: Reader): Promise<Rest | null> {
+  return db.getLocal(REST);
+}
+
+export function setRest(change: Change, rest: Rest | null): Promise<void> {
+  return change.setLocal(REST, rest);
+}

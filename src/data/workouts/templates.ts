@@ -1,0 +1,49 @@
+import { planEntries } from '@/domain/workouts/workout';
+
+import type { Change } from '../store/change';
+import type { Reader } from '../store/reader';
+import { exerciseLookup } from './exercises';
+import type { WorkoutPlan } from './live';
+
+export interface TemplateSummary {
+  id: string;
+  name: string;
+  exerciseNames: string[];
+}
+
+export async function listTemplates(db: Reader): Promise<TemplateSummary[]> {
+  const [templates, exerciseOf] = await Promise.all([
+    db.rows('workout_templates', { orderBy: 'created_at, name' }),
+    exerciseLookup(db),
+  ]);
+  return templates.map(({ id, name, entries }) => ({
+    id,
+    name,
+    exerciseNames: entries.map(({ exerciseId }) => exerciseOf(exerciseId).name),
+  }));
+}
+
+export function findTemplate(db: Reader, id: string): Promise<WorkoutPlan | null> {
+  return db.find('workout_templates', id);
+}
+
+/** Creates a template, or changes the one with this id. */
+export async function saveTemplate(
+  change: Change,
+  id: string | null,
+  plan: WorkoutPlan,
+): Promise<string> {
+  const values = {
+    name: plan.name ?? '',
+    note: plan.note?.trim() || null,
+    entries: planEntries(plan.entries, change.newId),
+  };
+  const row = id
+    ? await change.update('workout_templates', id, values)
+    : change.insert('workout_templates', values);
+  return row.id;
+}
+
+export async function deleteTemplate(change: Change, id: string): Promise<void> {
+  await change.remove('workout_templates', id);
+}
