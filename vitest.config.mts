@@ -4,5 +4,9 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
-  test: { include: ['{src,scripts,bench}/**/*.test.ts'], testTimeout: 60_000 },
+  test: {
+    include: ['{src,scripts,bench}/**/*.test.ts'],
+    exclude: ['**/*.native.test.ts'],
+    testTimeout: 60_000,
+  },
 });

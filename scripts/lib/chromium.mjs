@@ -12,7 +12,7 @@ const MAC_APPS = [
  * @returns {string | undefined}
  */
 export function findOnPath(command) {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders = String(process.env.PATH).split(delimiter);
   return folders.map((folder) => join(folder, command)).find(existsSync);
 }
 

@@ -1,0 +1,46 @@
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'burnt',
+  'ky',
+  '@noble',
+  '@scure',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'd3-',
+  'dinero.js',
+].join('|');
+
+const babelFor = (platform) => [
+  'babel-jest',
+  {
+    caller: { name: 'metro', bundler: 'jest', platform },
+    presets: ['expo/internal/babel-preset'],
+    plugins: ['dynamic-import-node'],
+  },
+];
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.native.test.ts?(x)'],
+    transform: {
+      '\\.[jt]sx?$': babelFor(platform),
+      '\\.mjs$': babelFor(platform),
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNCOMPILED_PACKAGES}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    fakeTimers: { advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/fake-device.ts'],
+  })),
+};

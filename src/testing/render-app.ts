@@ -1,0 +1,38 @@
+import { configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { DATABASE_NAME } from '@/data/device-store';
+import { generateLife, type LifeSize } from '@/data/sample/life';
+import { openTestApp, type TestApp } from '@/data/testing/test-app';
+
+import { databasePath, eraseDatabases } from './fake-sqlite';
+
+interface Options extends Omit<NonNullable<Parameters<typeof openTestApp>[0]>, 'file'> {
+  life?: LifeSize;
+  /** Adds records through the app's own actions before the app opens. */
+  fill?: (app: TestApp) => Promise<unknown>;
+}
+
+configure({ asyncUtilTimeout: 20_000 });
+
+afterAll(eraseDatabases);
+
+/**
+ * Starts the whole app at `path` as a phone would, at half past noon on `today`.
+ * The result reads the same database file, to check what a screen has saved.
+ */
+export async function renderApp(path = '/', options: Options = {}): Promise<TestApp> {
+  const { life, fill, today = '2027-01-06', plan = 'free', ...settings } = options;
+  eraseDatabases();
+  jest.useFakeTimers();
+  jest.setSystemTime(new Date(`${today}T12:30`));
+  const app = await openTestApp({ ...settings, today, plan, file: databasePath(DATABASE_NAME) });
+  if (life) {
+    await app.setPlan('pro');
+    await app.act(generateLife, life, 1);
+    await app.setPlan(plan);
+  }
+  await fill?.(app);
+  renderRouter('src/app', { initialUrl: path });
+  return app;
+}
