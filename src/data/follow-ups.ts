@@ -1,8 +1,10 @@
+import { keepHabitsInStep } from './habits/upkeep';
 import type { Action } from './store/change';
 import { settleXp } from './xp/settle';
 
 /** Each looks at what the action wrote, and returns at once if none of it is its concern. */
 export const FOLLOW_UPS: Action<[], void>[] = [
+  keepHabitsInStep,
   // Last, since the others may earn or take back XP.
   settleXp,
 ];

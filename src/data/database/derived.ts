@@ -1,6 +1,7 @@
+import { HABIT_TOTALS } from '../habits/totals';
 import { SET_LOG } from '../workouts/set-log';
 import { XP_TOTAL } from '../xp/totals';
 import type { Derived } from './table';
 
 /** Tables of sums and search text that triggers keep in step with the records. */
-export const DERIVED: Derived[] = [XP_TOTAL, SET_LOG];
+export const DERIVED: Derived[] = [XP_TOTAL, SET_LOG, HABIT_TOTALS];

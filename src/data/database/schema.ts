@@ -2,6 +2,7 @@ import { habitTables } from '../habits/tables';
 import { budgetTables } from '../money/budget-tables';
 import { ledgerTables } from '../money/ledger-tables';
 import { worthTables } from '../money/worth-tables';
+import { routineTables } from '../routines/tables';
 import { settingsTables } from '../settings/tables';
 import { taskTables } from '../tasks/tables';
 import { workoutTables } from '../workouts/tables';
@@ -15,6 +16,7 @@ export const TABLES = {
   ...budgetTables,
   ...worthTables,
   ...habitTables,
+  ...routineTables,
   ...taskTables,
   ...workoutTables,
   ...xpTables,

@@ -1,0 +1,70 @@
+import * as v from 'valibot';
+
+import { type Day, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
+import type { BreakKind } from '@/domain/habits/history';
+import { periodAt } from '@/domain/habits/periods';
+import { refuseField } from '@/domain/refusal';
+import { dayRule, validate } from '@/domain/validation';
+
+import type { Change } from '../store/change';
+import { historyOf } from './histories';
+import { endBreak, openBreak } from './open-breaks';
+import { editableHabit } from './ticks';
+
+/** Skips the day, week or month that holds `day`. */
+export async function skipHabit(change: Change, habitId: string, day: Day): Promise<void> {
+  const habit = await editableHabit(change, habitId);
+  validate(v.object({ day: dayRule }), { day });
+  const { from, to } = periodAt(await historyOf(change, habit, day), toEpochDay(day));
+  await openBreak(change, habitId, 'skip', fromEpochDay(from), fromEpochDay(to));
+}
+
+export async function unskipHabit(change: Change, habitId: string, day: Day): Promise<void> {
+  await editableHabit(change, habitId);
+  const skips = await change.rows('habit_breaks', {
+    where: "habit_id = ? and kind = 'skip' and to_day >= ? and from_day <= ?",
+    args: [habitId, day, day],
+  });
+  for (const skip of skips) {
+    change.discard('habit_breaks', skip);
+  }
+}
+
+export interface Pause {
+  fromDay: Day;
+  /** Null until it is resumed. */
+  toDay: Day | null;
+}
+
+export async function pauseHabits(change: Change, habitIds: string[], pause: Pause): Promise<void> {
+  const { fromDay, toDay } = validate(
+    v.object({ fromDay: dayRule, toDay: v.nullable(dayRule) }),
+    pause,
+  );
+  if (toDay !== null && toDay < fromDay) {
+    refuseField('toDay', { code: 'endBeforeStart' });
+  }
+  for (const habitId of habitIds) {
+    await editableHabit(change, habitId);
+    await openBreak(change, habitId, 'pause', fromDay, toDay);
+  }
+}
+
+/** Makes today an ordinary day again, and drops such breaks that are still to come. */
+export async function resumeHabit(
+  change: Change,
+  habitId: string,
+  kind: BreakKind = 'pause',
+): Promise<void> {
+  const lasting = await change.rows('habit_breaks', {
+    where: 'habit_id = ? and kind = ? and (to_day is null or to_day >= ?)',
+    args: [habitId, kind, change.today],
+  });
+  for (const row of lasting) {
+    endBreak(change, row);
+  }
+}
+
+export async function removePause(change: Change, id: string): Promise<void> {
+  await editableHabit(change, (await change.remove('habit_breaks', id)).habitId);
+}
