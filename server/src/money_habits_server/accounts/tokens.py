@@ -1,0 +1,56 @@
+import time
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Literal
+from uuid import UUID
+
+import jwt
+
+from money_habits_server.accounts.schemas import Tokens
+from money_habits_server.errors import ErrorCode, RefusalError
+
+Purpose = Literal["access", "refresh"]
+
+ACCESS_LIFETIME = timedelta(minutes=15)
+REFRESH_LIFETIME = timedelta(days=90)
+_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True, slots=True)
+class Claims:
+    user_id: UUID
+    session_id: UUID
+    generation: int
+
+
+def _sign(secret: str, claims: Claims, purpose: Purpose, lifetime: timedelta) -> str:
+    payload = {
+        "sub": str(claims.user_id),
+        "sid": str(claims.session_id),
+        "gen": claims.generation,
+        "aud": purpose,
+        "exp": int(time.time() + lifetime.total_seconds()),
+    }
+    return jwt.encode(payload, secret, _ALGORITHM)
+
+
+def issue_tokens(secret: str, claims: Claims) -> Tokens:
+    return Tokens(
+        access_token=_sign(secret, claims, "access", ACCESS_LIFETIME),
+        refresh_token=_sign(secret, claims, "refresh", REFRESH_LIFETIME),
+        expires_in_seconds=int(ACCESS_LIFETIME.total_seconds()),
+    )
+
+
+def read_token(secret: str, token: str, purpose: Purpose) -> Claims:
+    try:
+        payload = jwt.decode(
+            token,
+            secret,
+            [_ALGORITHM],
+            audience=purpose,
+            options={"require": ["exp", "sub", "sid", "gen"]},
+        )
+    except jwt.InvalidTokenError:
+        raise RefusalError(ErrorCode.UNAUTHORIZED) from None
+    return Claims(UUID(payload["sub"]), UUID(payload["sid"]), payload["gen"])

@@ -1,0 +1,43 @@
+from typing import Annotated, Literal
+
+from msgspec import Meta
+
+from money_habits_server.wire import Body, Instant, StrictBody
+
+Period = Literal["monthly", "yearly"]
+Source = Literal["trial", "stripe", "operator"]
+
+
+class Plan(Body):
+    name: Literal["free", "trial", "pro"]
+    source: Source | None
+    period: Period | None
+    ends_at: Annotated[Instant, Meta(description="When the plan ends or renews.")] | None
+    renews: bool
+    cancelled: bool
+    trial_available: bool
+    trial_ends_at: Instant | None
+    server_time: Instant
+
+
+class Offer(Body):
+    currency: str
+    monthly_price: Annotated[int, Meta(description="In minor units.")]
+    yearly_price: Annotated[int, Meta(description="In minor units.")]
+    trial_days: int
+    purchase_available: bool
+
+
+class CheckoutRequest(StrictBody):
+    period: Period
+    return_url: (
+        Annotated[
+            str,
+            Meta(max_length=2000, description="Used only if it is on one of the app's origins."),
+        ]
+        | None
+    ) = None
+
+
+class Checkout(Body):
+    url: str

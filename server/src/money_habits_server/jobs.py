@@ -1,0 +1,56 @@
+"""What the workers run. Every job may be repeated, or run by two workers at once."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+from uuid import UUID
+
+from money_habits_server.accounts import resets, sessions
+from money_habits_server.accounts.schemas import Language
+from money_habits_server.billing import purchases
+from money_habits_server.database import read_clock
+from money_habits_server.leagues.close import close_overdue_weeks
+from money_habits_server.leagues.rules import week_of
+from money_habits_server.rates import service as rates
+from money_habits_server.services import Services, open_services
+from money_habits_server.settings import Settings
+
+
+def _run(work: Callable[[Services], Awaitable[None]]) -> None:
+    async def run_with_services() -> None:
+        async with open_services(Settings()) as services:
+            await work(services)
+
+    asyncio.run(run_with_services())
+
+
+def close_leagues() -> None:
+    async def close(services: Services) -> None:
+        await close_overdue_weeks(services.pool, week_of(await read_clock(services.pool)))
+
+    _run(close)
+
+
+def end_lapsed_plans() -> None:
+    _run(lambda services: purchases.end_lapsed_plans(services.pool, services.stripe))
+
+
+def refresh_rates() -> None:
+    if (url := Settings().rates_url) is not None:
+        _run(lambda services: rates.refresh_rates(services.pool, url.get_secret_value()))
+
+
+def remove_expired_sessions() -> None:
+    _run(lambda services: sessions.remove_expired(services.pool))
+
+
+def mail_reset_code(user_id: str, language: Language) -> None:
+    _run(lambda services: resets.mail_reset_code(services, UUID(user_id), language))
+
+
+SCHEDULE: dict[Callable[[], None], timedelta] = {
+    close_leagues: timedelta(minutes=1),
+    end_lapsed_plans: timedelta(minutes=5),
+    refresh_rates: timedelta(hours=6),
+    remove_expired_sessions: timedelta(hours=1),
+}
