@@ -3,6 +3,7 @@ import { budgetTables } from '../money/budget-tables';
 import { ledgerTables } from '../money/ledger-tables';
 import { worthTables } from '../money/worth-tables';
 import { routineTables } from '../routines/tables';
+import { rateTables } from '../rates/tables';
 import { settingsTables } from '../settings/tables';
 import { taskTables } from '../tasks/tables';
 import { workoutTables } from '../workouts/tables';
@@ -15,6 +16,7 @@ export const TABLES = {
   ...ledgerTables,
   ...budgetTables,
   ...worthTables,
+  ...rateTables,
   ...habitTables,
   ...routineTables,
   ...taskTables,

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
+import { ACCOUNT_KINDS } from '@/domain/money/accounts';
 import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
+import { MAX_SPLITS, TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { amountRule, because, idRule, signedAmountRule } from '@/domain/validation';
 
 import {
@@ -17,8 +19,6 @@ import {
 } from '../database/columns';
 import { flag, json, number, oneOf, optional, table, text } from '../database/table';
 
-const MAX_SPLITS = 50;
-
 const splitsRule = v.pipe(
   v.array(v.object({ categoryId: idRule, amount: amountRule })),
   v.maxLength(MAX_SPLITS, because('tooMany', { max: MAX_SPLITS })),
@@ -28,7 +28,7 @@ export const ledgerTables = {
   accounts: table({
     /** Null for the seeded cash account until it is renamed. */
     name: optional(name),
-    kind: oneOf(['cash', 'bank', 'card', 'asset', 'debt']),
+    kind: oneOf(ACCOUNT_KINDS),
     currency,
     /** Signed: what is owed is negative. */
     openingBalance: number(signedAmountRule),
@@ -46,10 +46,12 @@ export const ledgerTables = {
     color,
     archived: flag(),
     position,
+    /** Set on deletion: the category that took its records. */
+    movedToId: optional(reference),
   }),
   transactions: table(
     {
-      type: oneOf(['expense', 'income', 'transfer', 'refund', 'adjustment']),
+      type: oneOf(TRANSACTION_TYPES),
       amount,
       currency,
       accountId: reference,
@@ -70,7 +72,15 @@ export const ledgerTables = {
       importKey: optional(text(v.string())),
     },
     {
-      indexes: { day: '(day, created_at) where deleted_at is null' },
+      indexes: {
+        // Holds what search and its total read, so that they never walk the much wider table.
+        day: '(day, created_at, type, currency, amount, note) where deleted_at is null',
+        account: '(account_id, day) where deleted_at is null',
+        to_account: '(to_account_id, day) where deleted_at is null and to_account_id is not null',
+        category: '(category_id, day) where deleted_at is null',
+        split: '(day) where deleted_at is null and splits is not null',
+        currency: '(currency, day) where deleted_at is null',
+      },
       mergeTogether: [
         [
           'type',

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { signedAmountRule } from '@/domain/validation';
 
 import { amount, color, currency, day, icon, name, reference } from '../database/columns';
-import { flag, number, optional, table, text } from '../database/table';
+import { flag, number, optional, table } from '../database/table';
 
 export const worthTables = {
   goals: table({
@@ -25,7 +25,5 @@ export const worthTables = {
     accountAmount: optional(number(signedAmountRule)),
     day,
   }),
-  /** Rates set by hand, as decimal text: units of the currency per US dollar. */
-  manual_rates: table({ currency, day, rate: text(v.pipe(v.string(), v.decimal())) }),
   net_worth_snapshots: table({ day, baseCurrency: currency, total: number(v.number()) }),
 };

@@ -1,6 +1,7 @@
 import { sampleWorkouts } from './workouts';
 import type { Change } from '../store/change';
 import { sampleHabits } from './habits';
+import { sampleLedger } from './ledger';
 import { createRandom, type Random } from './random';
 import { sampleTasks } from './tasks';
 
@@ -31,7 +32,7 @@ export const THREE_MONTHS: LifeSize = {
 /** Fills one area, with names in the language of the settings. */
 export type LifePart = (change: Change, size: LifeSize, random: Random) => Promise<void>;
 
-const PARTS: LifePart[] = [sampleTasks, sampleWorkouts, sampleHabits];
+const PARTS: LifePart[] = [sampleLedger, sampleTasks, sampleWorkouts, sampleHabits];
 
 /** Fills an onboarded database with a believable life. The same seed gives the same life. */
 export async function generateLife(change: Change, size: LifeSize, seed: number): Promise<void> {

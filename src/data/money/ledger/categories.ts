@@ -1,0 +1,99 @@
+import type { ColorName, IconName } from '@/domain/appearance';
+import type { CategoryKind } from '@/domain/money/categories';
+import { refuseField } from '@/domain/refusal';
+
+import type { Row } from '../../database/schema';
+import type { Change } from '../../store/change';
+import type { Reader } from '../../store/reader';
+import { inCategories } from './filter';
+import { listCategories } from './lists';
+import { nextPosition, requireUniqueName } from './unique-name';
+
+export interface CategoryInput {
+  name: string;
+  kind: CategoryKind;
+  icon: IconName;
+  color: ColorName;
+}
+
+export async function createCategory(
+  change: Change,
+  input: CategoryInput,
+): Promise<Row<'categories'>> {
+  const categories = await listCategories(change);
+  requireUniqueName(
+    categories.filter(({ kind }) => kind === input.kind),
+    input.name,
+  );
+  return change.insert('categories', { ...input, position: nextPosition(categories) });
+}
+
+/** The kind never changes, since it would turn the category's spending into income. */
+export async function editCategory(
+  change: Change,
+  id: string,
+  { name, icon, color }: Omit<CategoryInput, 'kind'>,
+): Promise<void> {
+  const row = await change.get('categories', id);
+  const siblings = (await listCategories(change)).filter(({ kind }) => kind === row.kind);
+  // Saving a seeded category under its shown name keeps that name following the language.
+  const renamed = name.trim() !== siblings.find((category) => category.id === id)?.name;
+  if (renamed) {
+    requireUniqueName(
+      siblings.filter((category) => category.id !== id),
+      name,
+    );
+  }
+  change.patch('categories', row, { icon, color, name: renamed ? name : undefined });
+}
+
+export async function setCategoryArchived(
+  change: Change,
+  id: string,
+  archived: boolean,
+): Promise<void> {
+  await change.update('categories', id, { archived });
+}
+
+/** How many transactions and repeats would need another category if this one were deleted. */
+export function countCategoryRecords(db: Reader, id: string): Promise<number> {
+  const { sql, args } = inCategories([id]);
+  return db.number(
+    `select (select count(*) from transactions where ${sql})
+      + (select count(*) from repeats where deleted_at is null and category_id = ?)`,
+    [...args, id],
+  );
+}
+
+/** Its transactions and repeats go to `movedToId`, which only an unused category can do without. */
+export async function deleteCategory(
+  change: Change,
+  id: string,
+  movedToId: string | null,
+): Promise<void> {
+  const category = await change.get('categories', id);
+  if (movedToId === null) {
+    if ((await countCategoryRecords(change, id)) > 0) {
+      refuseField('movedToId', { code: 'required' });
+    }
+    change.discard('categories', category);
+    return;
+  }
+  const heir = await change.get('categories', movedToId, 'movedToId');
+  if (heir.id === id || heir.kind !== category.kind) {
+    refuseField('movedToId', { code: 'invalid' });
+  }
+  const { sql, args } = inCategories([id]);
+  const transactions = await change.rows('transactions', { where: sql, args });
+  const repeats = await change.rows('repeats', { where: 'category_id = ?', args: [id] });
+  for (const row of transactions) {
+    const splits = row.splits?.map((part) =>
+      part.categoryId === id ? { ...part, categoryId: movedToId } : part,
+    );
+    change.patch('transactions', row, splits ? { splits } : { categoryId: movedToId });
+  }
+  for (const row of repeats) {
+    change.patch('repeats', row, { categoryId: movedToId });
+  }
+  change.patch('categories', category, { movedToId, deletedAt: change.now });
+}

@@ -1,0 +1,25 @@
+import { accountName, categoryName } from '@/domain/money/names';
+
+import type { Row } from '../../database/schema';
+import type { Reader } from '../../store/reader';
+
+export type Account = Row<'accounts'> & { name: string };
+export type Category = Row<'categories'> & { name: string };
+
+const ORDER = { orderBy: 'position, created_at, id' };
+
+/** Archived ones too, with seeded names in the user's language. */
+export async function listAccounts(db: Reader): Promise<Account[]> {
+  const rows = await db.rows('accounts', ORDER);
+  return rows.map((row) => ({ ...row, name: accountName(row, db.settings.language) }));
+}
+
+/** Archived ones too, with seeded names in the user's language. */
+export async function listCategories(db: Reader): Promise<Category[]> {
+  const rows = await db.rows('categories', ORDER);
+  return rows.map((row) => ({ ...row, name: categoryName(row, db.settings.language) }));
+}
+
+export function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -1,0 +1,93 @@
+import type { KnownNote } from '@/domain/money/notes';
+import type { EntryType } from '@/domain/money/transactions';
+import { fold } from '@/domain/text';
+
+import type { Reader } from '../../store/reader';
+import { selectTuples } from '../sums/select-tuples';
+import { type Account, type Category, listAccounts, listCategories } from './lists';
+
+/** Years of entries for most people, and still only milliseconds to read. */
+const NOTES_REMEMBERED = 3000;
+const CHOICES_REMEMBERED = 200;
+
+type Use = [string, EntryType, string | null, string, string | null];
+
+/** Recent notes, the most used first. `suggestNotes` and `recallCategories` search them. */
+export async function knownNotes(db: Reader): Promise<KnownNote[]> {
+  const [uses, categories] = await Promise.all([
+    selectTuples<Use>(
+      db,
+      `select json_group_array(json_array(note, type, category_id, account_id, to_account_id)) as tuples
+      from (select * from transactions indexed by transactions_by_day
+        where deleted_at is null and note is not null and type != 'adjustment'
+        order by day desc, created_at desc limit ${NOTES_REMEMBERED})`,
+    ),
+    listCategories(db),
+  ]);
+  const usable = new Set<string | null>(
+    categories.filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  const known = new Map<string, KnownNote>();
+  for (const [note, type, filedUnder, accountId, toAccountId] of uses) {
+    const folded = fold(note);
+    const key = `${type} ${folded}`;
+    const entry = known.get(key) ?? {
+      note,
+      folded,
+      type,
+      categoryId: null,
+      accountId,
+      toAccountId,
+      uses: 0,
+    };
+    entry.uses += 1;
+    entry.categoryId ??= usable.has(filedUnder) ? filedUnder : null;
+    known.set(key, entry);
+  }
+  return [...known.values()].sort((first, second) => second.uses - first.uses);
+}
+
+export interface EntryChoices {
+  /** Archived ones too. */
+  accounts: Account[];
+  /** Archived ones too. The most used lately come first. */
+  categories: Category[];
+  /** What the last entry of each type was filed under, where it is still in use. */
+  last: Partial<
+    Record<EntryType, { accountId?: string; toAccountId?: string; categoryId?: string }>
+  >;
+  /** For an entry that names no account: that of the last expense, else the first one in use. */
+  defaultAccountId: string | null;
+}
+
+/** What a new entry starts from. Posted repeats are not the user's choices, and do not count. */
+export async function entryChoices(db: Reader): Promise<EntryChoices> {
+  const [accounts, categories, recent] = await Promise.all([
+    listAccounts(db),
+    listCategories(db),
+    selectTuples<[EntryType, string, string | null, string | null]>(
+      db,
+      `select json_group_array(json_array(type, account_id, to_account_id, category_id)
+        order by created_at desc, day desc) filter (where source != 'repeat') as tuples
+      from (select * from transactions indexed by transactions_by_day where deleted_at is null
+        order by day desc, created_at desc limit ${CHOICES_REMEMBERED})`,
+    ),
+  ]);
+  const inUse = new Set(
+    [...accounts, ...categories].filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  const usable = (id: string | null): string | undefined => (id && inUse.has(id) ? id : undefined);
+  const last: EntryChoices['last'] = {};
+  const uses = new Map<string | null, number>();
+  for (const [type, accountId, toAccountId, categoryId] of recent) {
+    last[type] ??= {
+      accountId: usable(accountId),
+      toAccountId: usable(toAccountId),
+      categoryId: usable(categoryId),
+    };
+    uses.set(categoryId, (uses.get(categoryId) ?? 0) + 1);
+  }
+  categories.sort((first, second) => (uses.get(second.id) ?? 0) - (uses.get(first.id) ?? 0));
+  const fallback = accounts.find(({ archived }) => !archived)?.id ?? null;
+  return { accounts, categories, last, defaultAccountId: last.expense?.accountId ?? fallback };
+}

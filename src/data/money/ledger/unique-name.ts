@@ -1,0 +1,14 @@
+import { refuseField } from '@/domain/refusal';
+import { fold } from '@/domain/text';
+
+/** Two names that differ only in case or accents could not be told apart when spoken or searched. */
+export function requireUniqueName(others: { name: string }[], name: string): void {
+  const wanted = fold(name.trim());
+  if (others.some((other) => fold(other.name) === wanted)) {
+    refuseField('name', { code: 'nameTaken' });
+  }
+}
+
+export function nextPosition(items: { position: number }[]): number {
+  return items.reduce((last, { position }) => Math.max(last, position), -1) + 1;
+}

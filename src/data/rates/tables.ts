@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+
+import { MAX_RATE, MIN_RATE } from '@/domain/rates/rate-file';
+import { because } from '@/domain/validation';
+
+import { currency, day } from '../database/columns';
+import { table, text } from '../database/table';
+
+const rateRule = v.pipe(
+  v.string(),
+  v.check((rate) => Number(rate) >= MIN_RATE, because('notPositive')),
+  v.check((rate) => Number(rate) <= MAX_RATE, because('tooLarge')),
+);
+
+export const rateTables = {
+  /** Rates set by hand, as decimal text: units of the currency per US dollar. */
+  manual_rates: table({ currency, day, rate: text(rateRule) }),
+};
