@@ -2,7 +2,7 @@ import { addDays, type Day, type DayRange, FIRST_DAY } from '@/domain/calendar/d
 
 import type { Row } from '../database/schema';
 import type { Change } from '../store/change';
-import { activeHabits, track } from './histories';
+import { activeHabits, historyOf, track } from './histories';
 import { relinkHabits } from './links';
 import { lastOpenedDay, pauseReadOnlyHabits } from './open-breaks';
 import { payIfMet, takeBackUnmet } from './xp';
@@ -26,18 +26,27 @@ function worth(tick: Row<'habit_ticks'> | null): number {
   return tick?.deletedAt === null ? tick.quantity : 0;
 }
 
-/** Covers every way a tick can go: unticking, an undo, or a link that corrects itself. */
-async function takeBackForLostTicks(change: Change): Promise<void> {
+/** Covers every way a tick can go or come back: unticking, an undo, a link that corrects itself. */
+async function settleChangedTicks(change: Change): Promise<void> {
   const lost = new Map<string, DayRange>();
+  const returned = new Map<string, DayRange>();
   for (const { before, after } of change.written('habit_ticks')) {
-    if (worth(after) < worth(before)) {
-      lost.set(after.habitId, widen(lost.get(after.habitId), after.day));
+    const days = worth(after) < worth(before) ? lost : returned;
+    if (before && worth(after) !== worth(before) && (days === lost || after.source === 'manual')) {
+      days.set(after.habitId, widen(days.get(after.habitId), after.day));
     }
   }
   for (const [habitId, days] of lost) {
     const habit = await change.find('habits', habitId);
     if (habit) {
       await takeBackUnmet(change, habit, days);
+    }
+  }
+  for (const [habitId, { from, to }] of returned) {
+    // Many days at once is a restore or a habit's own return, which bring their XP with them.
+    const habit = from === to && (await change.find('habits', habitId));
+    if (habit) {
+      await payIfMet(change, habitId, await historyOf(change, habit, from), from);
     }
   }
 }
@@ -66,7 +75,7 @@ export async function keepHabitsInStep(change: Change): Promise<void> {
       await relinkHabits(change, days, { only: ({ link }) => link === kind });
     }
   }
-  await takeBackForLostTicks(change);
+  await settleChangedTicks(change);
 }
 
 /** Runs before the day's missions are made, which both mark the day as opened and count habits. */
