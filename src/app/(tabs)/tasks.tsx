@@ -1,0 +1,1 @@
+export { EmptyTab as default } from '@/features/shell/empty-tab';

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Row } from '@/ui/layout';
+import { space } from '@/ui/tokens';
+
+import { MissionsCard } from './missions-card';
+
+/** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
+export function Notices(): ReactNode {
+  return <></>;
+}
+
+/** Spending and net worth, side by side. */
+export function MoneyCards(): ReactNode {
+  return <Row align="stretch" gap={space.md}></Row>;
+}
+
+/** What is due today: habits, then tasks. */
+export function DayCards(): ReactNode {
+  return <></>;
+}
+
+export function ProgressCards(): ReactNode {
+  return (
+    <>
+      <MissionsCard />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { finishOnboarding } from '@/data/settings/actions';
+import { isCurrency } from '@/domain/money/currency';
+import { type RegionDefaults, regionDefaults } from '@/domain/region';
+import { LANGUAGES } from '@/domain/settings';
+import { useText } from '@/i18n';
+import { deviceLocale } from '@/platform/locale';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { CurrencyField } from '@/ui/currency-picker';
+import { Field } from '@/ui/field';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { showLanguage } from '../shared/language';
+import { useAction } from '../shared/use-action';
+
+const AREAS = [
+  { area: 'money', icon: Wallet },
+  { area: 'habits', icon: 'flame' },
+  { area: 'tasks', icon: ListChecks },
+  { area: 'workouts', icon: 'dumbbell' },
+] as const;
+
+function devicePresets(): RegionDefaults {
+  const { region, currency, startsOnSunday } = deviceLocale();
+  const defaults = regionDefaults(region);
+  return {
+    ...defaults,
+    baseCurrency: currency && isCurrency(currency) ? currency : defaults.baseCurrency,
+    weekStart: (startsOnSunday ?? defaults.weekStart === 'sunday') ? 'sunday' : 'monday',
+  };
+}
+
+export function OnboardingScreen(): ReactNode {
+  const { t, language } = useText();
+  const [choices, setChoices] = useState(devicePresets);
+  const finish = useAction(finishOnboarding);
+  const footer = (
+    <>
+      <Button label={t('onboarding.start')} onPress={() => void finish.run({ ...choices, language })} />
+      <Row gap={6} justify="center">
+        <Icon icon={ShieldCheck} tone="money" size={15} />
+        <Text variant="caption">{t('onboarding.privacy')}</Text>
+      </Row>
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <Column gap={space.lg} justify="center" style={styles.page}>
+        <Column gap={space.sm}>
+          <Text variant="title" level={1} style={styles.headline}>{t('onboarding.title')}</Text>
+          <Text tone="muted">{t('onboarding.body')}</Text>
+        </Column>
+        <Card rows>
+          {AREAS.map(({ area, icon }) => (
+            <ListRow key={area} icon={icon} tone={area} title={t(`onboarding.examples.${area}`)} />
+          ))}
+        </Card>
+        <Field label={t('settings.language')}>
+          <Segmented label={t('settings.language')} options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))} value={language} onChange={showLanguage} />
+        </Field>
+        <CurrencyField label={t('settings.baseCurrency')} hint={t('settings.baseCurrencyHint')} value={choices.baseCurrency} onChange={(baseCurrency) => setChoices({ ...choices, baseCurrency })} />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  headline: { fontSize: 34, lineHeight: 40, letterSpacing: -1 },
+});

@@ -1,0 +1,48 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { type ReactNode, useState } from 'react';
+
+import { updateSettings } from '@/data/settings/actions';
+import { useAppContext } from '@/data/store/live';
+import { LANGUAGES, type Settings } from '@/domain/settings';
+import { useText } from '@/i18n';
+import { Card, SectionHeader } from '@/ui/card';
+import { CurrencyPicker } from '@/ui/currency-picker';
+import { ListRow } from '@/ui/list-row';
+import { OptionPicker, type PickerProps } from '@/ui/option-picker';
+
+import { useAction } from '../shared/use-action';
+
+type Name = 'language' | 'baseCurrency' | 'weekStart' | 'weightUnit';
+
+export function GeneralSection(): ReactNode {
+  const { t } = useText();
+  const { settings } = useAppContext();
+  const update = useAction(updateSettings);
+  const [open, setOpen] = useState<Name | null>(null);
+
+  const row = (name: Name) => ({ title: t(`settings.${name}`), chevron: true, onPress: () => setOpen(name) });
+  const picker = <Key extends Name>(name: Key): Required<PickerProps<Settings[Key]>> => ({
+    title: t(`settings.${name as Name}`),
+    value: settings[name],
+    onChange: (value) => void update.run({ [name]: value }),
+    onClose: () => setOpen(null),
+  });
+  const named = <Value extends 'monday' | 'sunday' | 'kg' | 'lb'>(values: Value[]) =>
+    values.map((value) => ({ value, label: t(`settings.${value as 'monday' | 'sunday' | 'kg' | 'lb'}`) }));
+
+  return (
+    <>
+      <SectionHeader title={t('settings.general')} />
+      <Card rows>
+        <ListRow {...row('language')} icon="languages" tone="xp" detail={t(`settings.languages.${settings.language}`)} />
+        <ListRow {...row('baseCurrency')} icon="coins" tone="money" detail={settings.baseCurrency} />
+        <ListRow {...row('weekStart')} icon={Calendar} tone="tasks" detail={t(`settings.${settings.weekStart}`)} />
+        <ListRow {...row('weightUnit')} icon="dumbbell" tone="workouts" detail={settings.weightUnit} />
+      </Card>
+      {open === 'language' && <OptionPicker {...picker('language')} options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))} />}
+      {open === 'baseCurrency' && <CurrencyPicker {...picker('baseCurrency')} />}
+      {open === 'weekStart' && <OptionPicker {...picker('weekStart')} options={named(['monday', 'sunday'])} />}
+      {open === 'weightUnit' && <OptionPicker {...picker('weightUnit')} options={named(['kg', 'lb'])} />}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { Outcome, Store } from '@/data/store/store';
+import { xpLevel } from '@/data/xp/totals';
+import type { Refusal } from '@/domain/refusal';
+import { currentText } from '@/i18n';
+import { haptic } from '@/platform/haptics';
+import { showToast } from '@/platform/toast';
+import { celebrate, confirm, showSnackbar } from '@/ui/overlays';
+
+import { openPaywall } from './navigation';
+
+/** Runs a write, and offers Retry for as long as the database fails it. */
+export async function withRetry<Value>(write: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
+  const outcome = await write();
+  if (outcome.ok || outcome.refusal.kind !== 'failed') {
+    return outcome;
+  }
+  console.error(outcome.refusal.cause);
+  haptic('error');
+  const { t } = currentText();
+  const again = await confirm({ title: t('shell.writeFailed.title'), message: t('shell.writeFailed.body'), confirmLabel: t('common.retry') });
+  return again ? withRetry(write) : outcome;
+}
+
+/** `shownAtFields` is true where a form shows each problem beside its field. */
+export function reportRefusal(refusal: Refusal, shownAtFields: boolean): void {
+  if (refusal.kind === 'limit' || refusal.kind === 'readOnly') {
+    openPaywall(refusal.limit, refusal.kind === 'readOnly' ? 'readOnly' : undefined);
+  } else if (refusal.kind === 'invalid') {
+    haptic('error');
+    const [problem] = Object.values(refusal.problems);
+    if (problem && (!shownAtFields || problem.code === 'missingRecord')) {
+      showToast(currentText().format.problem(problem), 'error');
+    }
+  }
+}
+
+async function celebrateNewLevel(store: Store, gained: number): Promise<void> {
+  const { level, earned } = await store.read(xpLevel);
+  if (level > 1 && earned < gained) {
+    const { t } = currentText();
+    celebrate({ icon: Sparkles, title: t('shell.levelUp', { level }), message: t('shell.levelUpBody') });
+  }
+}
+
+async function takeBack(undo: () => Promise<Outcome<void>>): Promise<void> {
+  const outcome = await withRetry(undo);
+  if (!outcome.ok) {
+    reportRefusal(outcome.refusal, false);
+  }
+}
+
+export function reportSuccess(store: Store, { xp, undo }: Extract<Outcome<unknown>, { ok: true }>, message: string | undefined, offerUndo: boolean): void {
+  const { t } = currentText();
+  const badge = xp > 0 ? t('common.xp', { amount: xp }) : undefined;
+  if (offerUndo) {
+    const action = { label: t('common.undo'), onPress: () => void takeBack(undo) };
+    showSnackbar({ message: message ?? t('common.saved'), badge, action });
+  } else if (message ?? badge) {
+    showToast([message, badge].filter(Boolean).join(' · '));
+  }
+  if (message ?? badge) {
+    haptic('success');
+  }
+  if (xp > 0) {
+    void celebrateNewLevel(store, xp);
+  }
+}

@@ -1,0 +1,23 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import { useAppContext } from '@/data/store/live';
+import { FREE_LIMITS, type SlotLimit } from '@/domain/plans/limits';
+import { useText } from '@/i18n';
+import { Notice } from '@/ui/notice';
+
+import { openPaywall } from './navigation';
+
+/** Goes wherever the free plan's window hides records. Draws nothing on other plans. */
+export function OlderRecordsNotice(): ReactNode {
+  const { t } = useText();
+  if (useAppContext().plan !== 'free') {
+    return null;
+  }
+  return <Notice icon={Lock} tone="xp" text={t('plans.olderKept', { days: FREE_LIMITS.historyDays })} action={{ label: t('plans.seePro'), onPress: () => openPaywall('historyDays') }} />;
+}
+
+export function ReadOnlyNotice({ limit }: { limit: SlotLimit }): ReactNode {
+  const { t } = useText();
+  return <Notice icon={Lock} tone="warning" text={t('plans.readOnly')} action={{ label: t('plans.seePro'), onPress: () => openPaywall(limit, 'readOnly') }} />;
+}

@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+
+import { DATABASE_NAME, openDeviceStore } from '@/data/device-store';
+import type { Store } from '@/data/store/store';
+
+export type Session = { name: string } & (
+  | { status: 'opening' }
+  | { status: 'waiting' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'open'; store: Store }
+);
+
+/** Which database file the app is showing, and how opening it went. */
+export const useSession = create<Session>(() => ({ name: DATABASE_NAME, status: 'opening' }));
+
+interface Steps {
+  /** Runs once the old store is closed and before the next opens: the time to delete a file. */
+  whileClosed?: () => Promise<void>;
+  /** Runs on the new store before any screen sees it. */
+  prepare?: (store: Store) => Promise<void>;
+}
+
+/** Closes the open store, if any, and opens the named file. Every screen starts afresh. */
+export async function openSession(name: string, { whileClosed, prepare }: Steps = {}): Promise<void> {
+  const previous = useSession.getState();
+  const report = (session: Session): void => useSession.setState(session, true);
+  report({ name, status: 'opening' });
+  try {
+    if (previous.status === 'open') {
+      await previous.store.close();
+    }
+    await whileClosed?.();
+    const store = await openDeviceStore(name, () => report({ name, status: 'waiting' }));
+    await prepare?.(store).catch(async (error: unknown) => {
+      await store.close();
+      throw error;
+    });
+    report({ name, status: 'open', store });
+  } catch (error) {
+    report({ name, status: 'failed', error });
+  }
+}

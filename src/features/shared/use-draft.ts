@@ -1,0 +1,52 @@
+import { type Href, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+
+import { currentText } from '@/i18n';
+import { confirm } from '@/ui/overlays';
+
+import { goBack } from './navigation';
+
+/** Resolves to true if the user agrees to lose what they typed. */
+export function confirmDiscard(): Promise<boolean> {
+  const { t } = currentText();
+  return confirm({
+    title: t('shell.discard.title'),
+    message: t('shell.discard.body'),
+    confirmLabel: t('shell.discard.confirm'),
+    cancelLabel: t('shell.discard.keep'),
+    destructive: true,
+  });
+}
+
+/** While `dirty`, asks before the route is left by any means. Returns a way to leave unasked. */
+export function useDiscardGuard(dirty: boolean): (fallback?: Href) => void {
+  const navigation = useNavigation();
+  const leaving = useRef(false);
+  usePreventRemove(dirty, async ({ data }) => {
+    if (leaving.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+  return (fallback) => {
+    leaving.current = true;
+    goBack(fallback);
+  };
+}
+
+export interface Draft<Values> {
+  values: Values;
+  set: (patch: Partial<Values>) => void;
+  dirty: boolean;
+  /** Goes back without the question: after saving or deleting. */
+  leave: (fallback?: Href) => void;
+}
+
+/** A form route's values. `initial` is read once, so mount the form when its record has loaded. */
+export function useDraft<Values extends object>(initial: Values): Draft<Values> {
+  const [start] = useState(initial);
+  const [values, setValues] = useState(initial);
+  const dirty = values !== start && JSON.stringify(values) !== JSON.stringify(start);
+  const leave = useDiscardGuard(dirty);
+  return { values, set: (patch) => setValues((current) => ({ ...current, ...patch })), dirty, leave };
+}

@@ -1,0 +1,60 @@
+import AppWindow from 'lucide-react-native/icons/app-window';
+import Compass from 'lucide-react-native/icons/compass';
+import Database from 'lucide-react-native/icons/database';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ErrorBoundaryProps, router, SplashScreen } from 'expo-router';
+import { type ComponentProps, type ReactNode, useEffect } from 'react';
+
+import { UnknownSchemaError } from '@/data/database/prepare';
+import { useText } from '@/i18n';
+import { Column } from '@/ui/layout';
+import { EmptyState } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { openSession } from '../shared/session';
+
+function ProblemScreen({ cause, children, ...state }: ComponentProps<typeof EmptyState> & { cause?: unknown }): ReactNode {
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <Screen>
+      <Column grow justify="center">
+        <EmptyState {...state}>
+          {children}
+          {cause instanceof Error && (
+            <Text variant="caption" align="center" selectable numberOfLines={4}>{cause.message}</Text>
+          )}
+        </EmptyState>
+      </Column>
+    </Screen>
+  );
+}
+
+export function OtherTabScreen(): ReactNode {
+  const { t } = useText();
+  return <ProblemScreen icon={AppWindow} title={t('shell.otherTab.title')} text={t('shell.otherTab.body')} />;
+}
+
+export function OpenFailedScreen({ name, error }: { name: string; error: unknown }): ReactNode {
+  const { t } = useText();
+  return (
+    <ProblemScreen
+      icon={Database}
+      tone="warning"
+      title={t('shell.openFailed.title')}
+      text={t(error instanceof UnknownSchemaError ? 'shell.openFailed.newer' : 'shell.openFailed.body')}
+      cause={error}
+      action={{ label: t('common.retry'), onPress: () => void openSession(name) }}
+    />
+  );
+}
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useText();
+  return <ProblemScreen icon={TriangleAlert} tone="warning" title={t('shell.crashed.title')} text={t('shell.crashed.body')} cause={error} action={{ label: t('common.retry'), onPress: () => void retry() }} />;
+}
+
+export function NotFoundScreen(): ReactNode {
+  const { t } = useText();
+  return <ProblemScreen icon={Compass} title={t('shell.notFound.title')} text={t('shell.notFound.body')} action={{ label: t('shell.goHome'), onPress: () => router.dismissTo('/') }} />;
+}

@@ -1,0 +1,67 @@
+import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { StoreProvider, useAppContext } from '@/data/store/live';
+import { UserCalendar } from '@/ui/calendar';
+import { useFontsReady } from '@/ui/fonts';
+import { GestureRoot } from '@/ui/gesture-root';
+import { Toaster } from '@/ui/toaster';
+import { colors } from '@/ui/tokens';
+
+import { useSession } from '../shared/session';
+import { OpenFailedScreen, OtherTabScreen } from './problem-screens';
+import { RootStack } from './root-stack';
+import { Services } from './services';
+import { startApp } from './start';
+
+startApp();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background, card: colors.card } };
+
+function OpenApp(): ReactNode {
+  const { today, settings } = useAppContext();
+  const { weekStart } = settings;
+  const calendar = useMemo(() => ({ today, weekStart }), [today, weekStart]);
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <UserCalendar value={calendar}>
+      <RootStack />
+      <Services />
+    </UserCalendar>
+  );
+}
+
+function CurrentSession(): ReactNode {
+  const session = useSession();
+  switch (session.status) {
+    case 'opening':
+      return null;
+    case 'waiting':
+      return <OtherTabScreen />;
+    case 'failed':
+      return <OpenFailedScreen name={session.name} error={session.error} />;
+    case 'open':
+      return (
+        <StoreProvider key={session.name} store={session.store}>
+          <OpenApp />
+        </StoreProvider>
+      );
+  }
+}
+
+export function RootLayout(): ReactNode {
+  const fontsReady = useFontsReady();
+  return (
+    <GestureRoot style={styles.root}>
+      <ThemeProvider value={THEME}>
+        <StatusBar style="light" />
+        {fontsReady && <CurrentSession />}
+        <Toaster />
+      </ThemeProvider>
+    </GestureRoot>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

@@ -1,0 +1,52 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { createContext, type ReactNode, useContext } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LivePaused } from '@/data/store/live';
+import { Accent, InTabs, SceneFocused, useWide } from '@/ui/theme';
+import { GUTTER } from '@/ui/tokens';
+
+import { MicButton, TAB_BAR_HEIGHT, TabBar, TABS } from './tab-bar';
+
+const CurrentTab = createContext<string | undefined>(undefined);
+
+// A browser keeps the other tabs in the page, where the Tab key would still reach their controls.
+const OUT_OF_SIGHT = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
+/** The current tab stays live under a form, so that it is up to date when the form closes. */
+function TabScene({ name, children }: { name: string; children: ReactNode }): ReactNode {
+  const current = useContext(CurrentTab) === name;
+  const focused = useContext(SceneFocused);
+  return (
+    <LivePaused value={!current}>
+      <SceneFocused value={focused && current}>
+        <Accent value={TABS.find((tab) => tab.name === name)?.tone ?? 'xp'}>
+          <View style={[styles.fill, !current && OUT_OF_SIGHT]}>{children}</View>
+        </Accent>
+      </SceneFocused>
+    </LivePaused>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  const wide = useWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <InTabs value>
+      <Tabs
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} />}
+        layout={({ state, children }) => <CurrentTab value={state.routes[state.index]?.name}>{children}</CurrentTab>}
+        screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      {!wide && <MicButton bottom={bottom + TAB_BAR_HEIGHT + GUTTER} />}
+    </InTabs>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,3 @@
+import type { budgets as english } from '../en/budgets';
+
+export const budgets: typeof english = {};

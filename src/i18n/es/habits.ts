@@ -1,0 +1,3 @@
+import type { habits as english } from '../en/habits';
+
+export const habits: typeof english = {};

@@ -1,0 +1,24 @@
+import type { en } from '../en';
+import { backup } from './backup';
+import { budgets } from './budgets';
+import { capture } from './capture';
+import { common } from './common';
+import { habits } from './habits';
+import { home } from './home';
+import { importing } from './importing';
+import { money } from './money';
+import { onboarding } from './onboarding';
+import { online } from './online';
+import { plans } from './plans';
+import { problems } from './problems';
+import { reminders } from './reminders';
+import { review } from './review';
+import { seeds } from './seeds';
+import { settings } from './settings';
+import { shell } from './shell';
+import { tasks } from './tasks';
+import { ui } from './ui';
+import { workouts } from './workouts';
+import { worth } from './worth';
+
+export const es: typeof en = { backup, budgets, capture, common, habits, home, importing, money, onboarding, online, plans, problems, reminders, review, seeds, settings, shell, tasks, ui, workouts, worth };

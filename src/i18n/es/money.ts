@@ -1,0 +1,3 @@
+import type { money as english } from '../en/money';
+
+export const money: typeof english = {};

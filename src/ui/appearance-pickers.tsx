@@ -1,0 +1,72 @@
+import Tick from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COLOR_NAMES, type ColorName, ICON_NAMES, type IconName } from '@/domain/appearance';
+import { useText } from '@/i18n';
+
+import { Field, SelectField } from './field';
+import { Icon, IconTile } from './icon';
+import { Row } from './layout';
+import { Sheet } from './sheet';
+import { colors, radius, TARGET, type Tone } from './tokens';
+import { Touchable } from './touchable';
+
+export function ColorField({ value, onChange }: { value: ColorName; onChange: (color: ColorName) => void }): ReactNode {
+  const { t } = useText();
+  return (
+    <Field label={t('common.color')}>
+      <Row wrap gap={0} role="radiogroup" aria-label={t('common.color')}>
+        {COLOR_NAMES.map((name) => (
+          <Touchable key={name} role="radio" aria-checked={name === value} label={t(`ui.colors.${name}`)} onPress={() => onChange(name)} style={styles.swatchTarget}>
+            <View style={[styles.swatch, { backgroundColor: colors[name] }]}>
+              {name === value && <Icon icon={Tick} tone="background" size={18} strokeWidth={3} />}
+            </View>
+          </Touchable>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+interface IconFieldProps {
+  value: IconName;
+  onChange: (icon: IconName) => void;
+  tone?: Tone;
+  grow?: boolean;
+}
+
+export function IconField({ value, onChange, tone = 'accent', grow }: IconFieldProps): ReactNode {
+  const { t } = useText();
+  const [open, setOpen] = useState(false);
+
+  function choose(name: IconName): void {
+    setOpen(false);
+    onChange(name);
+  }
+
+  return (
+    <>
+      <SelectField label={t('common.icon')} value={t(`ui.icons.${value}`)} icon={value} tone={tone} grow={grow} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('common.icon')} onClose={() => setOpen(false)}>
+          <Row wrap gap={0} role="radiogroup" aria-label={t('common.icon')}>
+            {ICON_NAMES.map((name) => (
+              <Touchable key={name} role="radio" aria-checked={name === value} label={t(`ui.icons.${name}`)} highlight onPress={() => choose(name)} style={styles.iconTarget}>
+                {name === value ? <IconTile icon={name} tone={tone} size={TARGET} /> : <Icon icon={name} tone="text" size={22} />}
+              </Touchable>
+            ))}
+          </Row>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const styles = StyleSheet.create({
+  swatchTarget: { ...centered, width: TARGET, height: TARGET, borderRadius: radius.round },
+  swatch: { ...centered, width: 32, height: 32, borderRadius: radius.round },
+  iconTarget: { ...centered, width: '16.6%', height: 52, borderRadius: radius.control },
+});

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/domain/appearance';
+
+import { NAMED_ICONS } from './named-icons';
+import { useColor } from './theme';
+import { tint, type Tone } from './tokens';
+
+/** A name that records store, or a single import such as `lucide-react-native/icons/mic`. */
+export type IconSource = IconName | LucideIcon;
+
+interface IconProps {
+  icon: IconSource;
+  tone?: Tone;
+  size?: number;
+}
+
+export const Icon = memo(function Icon({ icon, tone = 'muted', size = 20, strokeWidth = 2 }: IconProps & { strokeWidth?: number }): ReactNode {
+  const Glyph = typeof icon === 'string' ? NAMED_ICONS[icon] : icon;
+  return <Glyph aria-hidden color={useColor(tone)} size={size} strokeWidth={strokeWidth} style={styles.glyph} />;
+});
+
+export function IconTile({ icon, tone = 'accent', size = 36 }: IconProps): ReactNode {
+  const backgroundColor = tint(useColor(tone));
+  return (
+    <View style={[styles.tile, { backgroundColor, width: size, height: size, borderRadius: size / 3 }]}>
+      <Icon icon={icon} tone={tone} size={size / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

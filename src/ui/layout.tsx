@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
+import { colors, space } from './tokens';
+
+interface BoxProps extends ViewProps {
+  gap?: number;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  grow?: boolean;
+}
+
+export function Row({ gap = space.sm, align = 'center', justify, wrap, grow, style, ...rest }: BoxProps & { wrap?: boolean }): ReactNode {
+  const layout = { columnGap: gap, alignItems: align, justifyContent: justify };
+  return <View {...rest} style={[styles.row, wrap && styles.wrap, grow && styles.grow, layout, style]} />;
+}
+
+export function Column({ gap = space.md, align, justify, grow, style, ...rest }: BoxProps): ReactNode {
+  const layout = { gap, alignItems: align, justifyContent: justify };
+  return <View {...rest} style={[grow && styles.grow, layout, style]} />;
+}
+
+export function Divider(): ReactNode {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1 },
+  divider: { height: 1, backgroundColor: colors.line },
+});

@@ -1,0 +1,103 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconSource, IconTile } from './icon';
+import { Text } from './text';
+import { useColor } from './theme';
+import { colors, radius, space, TARGET, type Tone } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'label' | 'disabled' | 'testID' | 'role' | 'aria-checked'> {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: ReactNode;
+  icon?: IconSource;
+  tone?: Tone;
+  /** A figure at the right, with `detail` under it. */
+  value?: string;
+  valueTone?: Tone;
+  /** Muted text at the right. */
+  detail?: string;
+  detailTone?: Tone;
+  chevron?: boolean;
+  /** Controls beside the pressable part, never inside it. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** A picture at the right, inside the pressable part. */
+  accessory?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { title, titleTone, subtitle, icon, tone, value, valueTone, detail, detailTone, chevron, leading, trailing, accessory, style, testID, ...press } = props;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.words}>
+        <Text tone={titleTone} numberOfLines={3}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? subtitle !== '' && <Text variant="caption">{subtitle}</Text> : subtitle}
+      </View>
+      {value || detail ? (
+        <View style={styles.figures}>
+          {value ? <Text variant="strong" tone={valueTone} align="right" tabular>{value}</Text> : null}
+          {detail ? <Text variant="caption" tone={detailTone} align="right">{detail}</Text> : null}
+        </View>
+      ) : null}
+      {accessory}
+      {chevron && <Icon icon={ChevronRight} size={18} />}
+    </>
+  );
+  return (
+    <View testID={testID} style={[styles.row, style]}>
+      {leading}
+      {press.onPress ? (
+        <Touchable {...press} highlight style={styles.main}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch. */
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
+  const backgroundColor = useColor();
+  const track = (
+    <View style={[styles.track, value && styles.trackOn, value && { backgroundColor }]}>
+      <View style={[styles.thumb, value && styles.thumbOn]} />
+    </View>
+  );
+  return <ListRow {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)} accessory={track} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TARGET,
+    paddingVertical: 6,
+    paddingHorizontal: 6,
+    marginHorizontal: -6,
+    borderRadius: radius.small,
+  },
+  words: { flex: 1 },
+  figures: { alignItems: 'flex-end', maxWidth: '55%' },
+  track: { width: 46, padding: 3, borderRadius: radius.round, backgroundColor: colors.selected },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.muted },
+  thumbOn: { backgroundColor: colors.background },
+});

@@ -1,0 +1,37 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBodyPadding } from './screen';
+import { ControlFill } from './theme';
+import { CARD_PADDING, colors, radius } from './tokens';
+
+const FROM_THE_TOP = { disabled: true };
+
+/** The recycling body of a `<Screen scroll={false}>`. */
+export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // FlashList would otherwise keep a newly added first row above the fold.
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      contentContainerStyle={useBodyPadding()}
+      {...props}
+    />
+  );
+}
+
+/** One row's share of a card, so that a list's separate rows look like a single card. */
+export function CardSlice({ first, last, children }: { first: boolean; last: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+      <ControlFill value={colors.raised}>{children}</ControlFill>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slice: { backgroundColor: colors.card, paddingHorizontal: CARD_PADDING },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, paddingTop: 6 },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, paddingBottom: 6 },
+});

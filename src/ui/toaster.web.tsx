@@ -1,0 +1,36 @@
+import { Toaster as BurntToaster } from 'burnt/web';
+import type { ReactNode } from 'react';
+
+import { useText } from '@/i18n';
+
+import { font } from './fonts';
+import { colors, radius } from './tokens';
+
+const TOAST_STYLE = {
+  ...(font('medium') as { fontFamily: string; fontWeight: string }),
+  background: colors.selected,
+  border: 'none',
+  borderRadius: radius.control,
+  color: colors.text,
+  fontSize: 14,
+  insetInline: 0,
+  marginInline: 'auto',
+  maxWidth: '100%',
+  padding: '12px 16px',
+  pointerEvents: 'none',
+  width: 'fit-content',
+} as const;
+
+export function Toaster(): ReactNode {
+  const { t } = useText();
+  return (
+    <BurntToaster
+      theme="dark"
+      position="top-center"
+      visibleToasts={1}
+      containerAriaLabel={t('shell.notifications')}
+      style={{ pointerEvents: 'none' }}
+      toastOptions={{ style: TOAST_STYLE }}
+    />
+  );
+}
