@@ -28,9 +28,15 @@ function LevelBar(): ReactNode {
   return (
     <Column gap={space.xs}>
       <Row justify="space-between" style={styles.levelWords}>
-        <Text variant="label" tone="xp">{name}</Text>
+        <Text variant="label" tone="xp">
+          {name}
+        </Text>
         <Text variant="caption">
-          {level && t('home.levelProgress', { earned: format.number(level.earned), needed: format.number(level.needed) })}
+          {level &&
+            t('home.levelProgress', {
+              earned: format.number(level.earned),
+              needed: format.number(level.needed),
+            })}
         </Text>
       </Row>
       <ProgressBar label={name} tone="xp" value={level ? level.earned / level.needed : 0} />
@@ -42,11 +48,21 @@ function QuickAdd(): ReactNode {
   const { t, format } = useText();
   return (
     <Row>
-      <Touchable label={t('home.quickAdd')} onPress={() => router.push('/capture')} style={styles.quickAdd}>
+      <Touchable
+        label={t('home.quickAdd')}
+        onPress={() => router.push('/capture')}
+        style={styles.quickAdd}
+      >
         <Icon icon={Sparkles} size={17} />
         <Text tone="muted">{t('home.quickAddHint', { amount: `3${format.marks.decimal}50` })}</Text>
       </Touchable>
-      <IconButton icon={Plus} variant="tinted" tone="money" label={t('home.addTransaction')} onPress={() => router.push('/transaction-form')} />
+      <IconButton
+        icon={Plus}
+        variant="tinted"
+        tone="money"
+        label={t('home.addTransaction')}
+        onPress={() => router.push('/transaction/new')}
+      />
     </Row>
   );
 }
@@ -57,12 +73,26 @@ export function HomeScreen(): ReactNode {
   const wide = useWide();
   const actions = (
     <>
-      <IconButton icon={Trophy} tone="xp" label={t('home.league')} onPress={() => router.push('/league')} />
-      <IconButton icon={Settings} label={t('settings.title')} onPress={() => router.push('/settings')} />
+      <IconButton
+        icon={Trophy}
+        tone="xp"
+        label={t('home.league')}
+        onPress={() => router.push('/league')}
+      />
+      <IconButton
+        icon={Settings}
+        label={t('settings.title')}
+        onPress={() => router.push('/settings')}
+      />
     </>
   );
   return (
-    <Screen wide={wide} eyebrow={format.capitalize(format.day(today, 'long'))} title={t('home.title')} actions={actions}>
+    <Screen
+      wide={wide}
+      eyebrow={format.capitalize(format.day(today, 'long'))}
+      title={t('home.title')}
+      actions={actions}
+    >
       <LevelBar />
       <QuickAdd />
       <Notices />

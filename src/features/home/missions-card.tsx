@@ -19,7 +19,7 @@ import { space } from '@/ui/tokens';
 import { useAction } from '../shared/use-action';
 
 const KINDS = {
-  log_transaction: { icon: Wallet, tone: 'money', href: '/transaction-form' },
+  log_transaction: { icon: Wallet, tone: 'money', href: '/transaction/new' },
   complete_habit: { icon: 'flame', tone: 'habits', href: '/habits' },
   finish_task: { icon: ListChecks, tone: 'tasks', href: '/tasks' },
   log_workout: { icon: 'dumbbell', tone: 'workouts', href: '/workouts' },
@@ -30,8 +30,14 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
   const collect = useAction(collectMission);
   const { icon, tone, href } = KINDS[kind];
   const title = t(`home.missions.${kind}`, { count: target });
-  const state = collected ? t('home.missions.collected') : t('common.countOf', { done: progress, total: target });
-  const reward = collected ? <Icon icon={CircleCheck} tone="xp" /> : <Text variant="label" tone="xp">{`+${xp}`}</Text>;
+  const state = collected
+    ? t('home.missions.collected')
+    : t('common.countOf', { done: progress, total: target });
+  const reward = collected ? (
+    <Icon icon={CircleCheck} tone="xp" />
+  ) : (
+    <Text variant="label" tone="xp">{`+${xp}`}</Text>
+  );
   const ready = done && !collected;
   return (
     <ListRow
@@ -47,7 +53,17 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
       }
       onPress={() => router.navigate(href)}
       accessory={!ready && <View style={styles.reward}>{reward}</View>}
-      trailing={ready && <Chip selected tone="xp" label={t('home.missions.collect', { xp })} accessibilityLabel={t('home.missions.collectLabel', { xp, mission: title })} onPress={() => void collect.run(id)} />}
+      trailing={
+        ready && (
+          <Chip
+            selected
+            tone="xp"
+            label={t('home.missions.collect', { xp })}
+            accessibilityLabel={t('home.missions.collectLabel', { xp, mission: title })}
+            onPress={() => void collect.run(id)}
+          />
+        )
+      }
     />
   );
 }
@@ -60,7 +76,11 @@ export function MissionsCard(): ReactNode {
   }
   const done = missions.filter((mission) => mission.done).length;
   return (
-    <Card rows title={t('home.missions.title')} aside={t('common.countOf', { done, total: missions.length })}>
+    <Card
+      rows
+      title={t('home.missions.title')}
+      aside={t('common.countOf', { done, total: missions.length })}
+    >
       {missions.map((mission) => (
         <MissionRow key={mission.id} {...mission} />
       ))}

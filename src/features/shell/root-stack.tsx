@@ -12,7 +12,7 @@ import { GUTTER, space } from '@/ui/tokens';
 import { OnboardingScreen } from '../onboarding';
 import { MIC_SIZE, TAB_BAR_HEIGHT } from './tab-bar';
 
-const FORM_ROUTE = /(^|[-/])(form|paywall)$/;
+const FORM_ROUTE = /(^|[-/])(form|new|edit|paywall)$/;
 const SHEET_ROUTE = /(^|[-/])(sheet|capture)$/;
 /** What a new device may open before onboarding: the ways to bring existing data. */
 const OPEN_ROUTE = /restore|sign-in|reset-password/;
@@ -21,10 +21,17 @@ const FOOTER_CLEARANCE = 76;
 
 function optionsFor({ route }: { route: { name: string } }): NativeStackNavigationOptions {
   if (SHEET_ROUTE.test(route.name)) {
-    return { headerShown: false, presentation: 'transparentModal', animation: 'none', contentStyle: { backgroundColor: 'transparent' } };
+    return {
+      headerShown: false,
+      presentation: 'transparentModal',
+      animation: 'none',
+      contentStyle: { backgroundColor: 'transparent' },
+    };
   }
   // Forms rise like modals but stay in the stack, so that the paywall can be pushed over them.
-  return FORM_ROUTE.test(route.name) ? { headerShown: false, animation: 'slide_from_bottom', animationDuration: 220 } : { headerShown: false };
+  return FORM_ROUTE.test(route.name)
+    ? { headerShown: false, animation: 'slide_from_bottom', animationDuration: 220 }
+    : { headerShown: false };
 }
 
 function useSnackbarPlace(name: string): ViewStyle {
@@ -32,7 +39,9 @@ function useSnackbarPlace(name: string): ViewStyle {
   if (useWide()) {
     return { bottom: bottom + FOOTER_CLEARANCE };
   }
-  return name === '(tabs)' ? { bottom: bottom + TAB_BAR_HEIGHT + GUTTER, right: GUTTER + MIC_SIZE + space.sm } : { bottom: bottom + FOOTER_CLEARANCE };
+  return name === '(tabs)'
+    ? { bottom: bottom + TAB_BAR_HEIGHT + GUTTER, right: GUTTER + MIC_SIZE + space.sm }
+    : { bottom: bottom + FOOTER_CLEARANCE };
 }
 
 function Scene({ name, children }: { name: string; children: ReactNode }): ReactNode {
@@ -47,7 +56,9 @@ function Scene({ name, children }: { name: string; children: ReactNode }): React
   }, [name]);
   return (
     <SceneFocused value={focused}>
-      {onboarded || OPEN_ROUTE.test(name) ? children : (focused || name === '(tabs)') && <OnboardingScreen />}
+      {onboarded || OPEN_ROUTE.test(name)
+        ? children
+        : (focused || name === '(tabs)') && <OnboardingScreen />}
       {focused && <OverlayHost layer="screen" snackbarAt={snackbarAt} />}
     </SceneFocused>
   );
@@ -55,5 +66,10 @@ function Scene({ name, children }: { name: string; children: ReactNode }): React
 
 /** A route's file name decides how it opens, so a new route needs no edit here. */
 export function RootStack(): ReactNode {
-  return <Stack screenOptions={optionsFor} screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>} />;
+  return (
+    <Stack
+      screenOptions={optionsFor}
+      screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+    />
+  );
 }
