@@ -8,7 +8,9 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#0B0D12" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

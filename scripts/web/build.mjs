@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { DIST, filesUnder, fingerprint, hasStamp } from '../lib/project.mjs';
 import { run } from '../lib/run.mjs';
+import { finishPage } from './finish-page.mjs';
 
 const STAMP_FILE = join(DIST, '.sources');
 const SOURCES = [
@@ -11,6 +12,7 @@ const SOURCES = [
   'public',
   'patches',
   'scripts/web',
+  'index.web.ts',
   'app.json',
   'metro.config.js',
   'package-lock.json',
@@ -33,5 +35,9 @@ export async function buildWhenStale() {
   }
   console.error('Building the web app…');
   run('expo', ['export', '--platform', 'web', '--output-dir', DIST], settings);
+  finishPage();
+  // Workbox is slow to load, and most calls have nothing to build.
+  const { writeServiceWorker } = await import('./service-worker.mjs');
+  await writeServiceWorker(DIST);
   writeFileSync(STAMP_FILE, stamp);
 }

@@ -5,9 +5,7 @@ import compression from 'compression';
 import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
-import { DIST } from '../lib/project.mjs';
-
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+import { DIST, HASHED_NAME } from '../lib/project.mjs';
 
 const HEADERS = {
   'Content-Security-Policy': "frame-ancestors 'none'; object-src 'none'; base-uri 'self'",

@@ -1,0 +1,12 @@
+import 'expo-router/entry';
+
+import { manageChunks } from './src/platform/chunks.web';
+import { keepOffline } from './src/platform/offline.web';
+
+// Naming the layouts and the first screens here puts them in the first download, with no second trip.
+require.context('./src/app', true, /(^\.|\))\/(_layout|index|onboarding)\.tsx$/);
+
+if (!__DEV__) {
+  manageChunks();
+  void keepOffline();
+}

@@ -1,0 +1,12 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Reminders are scheduled on the phone, so the push entitlement that expo-notifications adds goes.
+ * Mods run last to first, which is why app.json lists this plugin before that one.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });

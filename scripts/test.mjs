@@ -1,0 +1,47 @@
+import { availableParallelism } from 'node:os';
+
+import { runSteps } from './checks/run-steps.mjs';
+import { installChromium, installPackages } from './lib/install.mjs';
+
+const cores = availableParallelism();
+const half = Math.ceil(cores / 2);
+
+/**
+ * Long steps come first, so that short ones fill the gaps.
+ * @type {import('./checks/run-steps.mjs').Step[]}
+ */
+const STEPS = [
+  { name: 'sqlite', command: 'node scripts/checks/build-sqlite.mjs' },
+  { name: 'build', command: 'node scripts/build.mjs' },
+  {
+    name: 'browser',
+    command: `playwright test --workers=${Math.max(2, half)}`,
+    after: ['sqlite', 'build'],
+  },
+  { name: 'native', command: `jest --maxWorkers=${half}`, after: ['sqlite'] },
+  { name: 'bundles', command: 'node scripts/checks/export-phone-bundles.mjs' },
+  { name: 'unit', command: `vitest run --maxWorkers=${half}`, after: ['sqlite'] },
+  { name: 'types', command: 'tsgo && tsgo --project tsconfig.native.json' },
+  { name: 'lint', command: 'oxlint --deny-warnings' },
+  { name: 'format', command: 'oxfmt --check' },
+];
+
+const names = process.argv.slice(2);
+const unknown = names.filter((name) => !STEPS.some((step) => step.name === name));
+if (unknown.length > 0) {
+  console.error(
+    `No step is named ${unknown}. Choose from: ${STEPS.map(({ name }) => name).join(', ')}.`,
+  );
+  process.exit(2);
+}
+const wanted = STEPS.filter(({ name }) => names.length === 0 || names.includes(name));
+const steps = STEPS.filter(
+  (step) => wanted.includes(step) || wanted.some(({ after }) => after?.includes(step.name)),
+);
+
+installPackages();
+installChromium();
+
+const { passed, failed } = await runSteps(steps, cores);
+console.log(`${passed} passed, ${failed} failed`);
+process.exitCode = failed === 0 ? 0 : 1;
