@@ -17,10 +17,10 @@ export interface AccountHistory extends Account {
 }
 
 const MOVES = `${WITH_PIECES}
-  select json_group_array(json_array(a.id, range_index, (
+  select json_group_array(json_array(k.account_id, range_index, (
     select coalesce(sum(amount), 0) from account_sums
-    where account_id = a.id and period between first_period and last_period))) as tuples
-  from accounts a cross join pieces where a.deleted_at is null`;
+    where account_id = k.account_id and period between first_period and last_period))) as tuples
+  from account_sums__keys k cross join pieces`;
 
 // A deleted goal gives its money back, even if another device contributed to it meanwhile.
 const CONTRIBUTIONS = `

@@ -1,81 +1,99 @@
 import type { Derived } from '../../database/table';
 
-// Both tables hold a row per day (`2027-01-06`) and a row per calendar month (`m2027-01`).
-const periodsOf = (row: string): string[] => [`${row}.day`, `'m' || substr(${row}.day, 1, 7)`];
+/** How one kind of transaction, called `$` in the SQL, counts toward a table of sums. */
+interface Posting {
+  when: string;
+  /** The leading columns of the sum's key. The period follows them. */
+  key: string;
+  amount: string;
+  /** A table with a row for each part of the transaction. */
+  parts?: string;
+}
 
-/**
- * Statements that add (`+`) or take back (`-`) one transaction, named `row`. To fill the table,
- * `source` is the whole ledger under that name; in a trigger it is a single empty row.
- */
-type Posting = (row: string, sign: '+' | '-', source: string) => string[];
+// A sum is kept for each day (`2027-01-06`) and for each calendar month (`m2027-01`).
+const PERIODS = ['$.day', "'m' || substr($.day, 1, 7)"];
 
-function keptInStep(name: string, tables: string, columns: string, post: Posting): Derived {
-  const add = post('new', '+', '(select 1)').join('');
-  const takeBack = post('old', '-', '(select 1)').join('');
+function statementsOf(
+  name: string,
+  { key, amount, parts }: Posting,
+  sign: string,
+  scope?: string,
+): string {
+  const tables = [scope && 'transactions $', parts].filter(Boolean).join(', ');
+  const rows = `${tables && `from ${tables}`} where ${scope ?? 1}`;
+  const sums = PERIODS.map(
+    (period) => `insert into ${name} select ${key}, ${period}, ${sign}(${amount}) ${rows}
+      on conflict do update set amount = amount + excluded.amount;`,
+  );
+  return `${sums.join('')} insert into ${name}__keys select ${key} ${rows} on conflict do nothing;`;
+}
+
+/** Each posting has triggers of its own, so that a plain expense skips those of splits and transfers. */
+function sumsTable(
+  name: string,
+  keyColumns: string,
+  watched: string,
+  postings: Posting[],
+): Derived {
+  const update = `update of deleted_at, day, ${watched}`;
+  const events = [
+    ['insert', 'new', '+'],
+    [update, 'old', '-'],
+    [update, 'new', '+'],
+    ['delete', 'old', '-'],
+  ] as const;
+  const upkeep = postings.flatMap((posting, postingIndex) => {
+    const applies = `$.deleted_at is null and ${posting.when}`;
+    const triggers = events.map(([event, row, sign], eventIndex) =>
+      `create trigger ${name}__${postingIndex}_${eventIndex} after ${event} on transactions
+        when ${applies} begin ${statementsOf(name, posting, sign)} end;`.replace(/\$/g, row),
+    );
+    return [statementsOf(name, posting, '+', applies).replace(/\$/g, 't'), ...triggers];
+  });
   return {
     name,
     sources: ['transactions'],
-    sql: `${tables}
-      ${post('t', '+', 'transactions t').join('')}
-      create trigger ${name}__insert after insert on transactions begin ${add} end;
-      create trigger ${name}__update after update of deleted_at, day, ${columns} on transactions
-        begin ${takeBack} ${add} end;
-      create trigger ${name}__delete after delete on transactions begin ${takeBack} end;`,
+    sql: `create table ${name} (${keyColumns}, period text, amount integer,
+        primary key (${keyColumns}, period)) without rowid;
+      create table ${name}__keys (${keyColumns}, primary key (${keyColumns})) without rowid;
+      ${upkeep.join('')}`,
   };
 }
 
-const ADD_TO_SUM = 'on conflict do update set amount = amount + excluded.amount;';
-
 /** What transactions moved in and out of each account, in the account's currency. */
-export const ACCOUNT_SUMS = keptInStep(
+export const ACCOUNT_SUMS = sumsTable(
   'account_sums',
-  `create table account_sums (account_id text, period text, amount integer,
-    primary key (account_id, period)) without rowid;`,
+  'account_id',
   'account_id, account_amount, to_account_id, to_amount',
-  (row, sign, source) =>
-    periodsOf(row).flatMap((period) =>
-      [
-        [`${row}.account_id`, `${row}.account_amount`],
-        [`${row}.to_account_id`, `${row}.to_amount`],
-      ].map(
-        ([account, amount]) =>
-          `insert into account_sums select ${account}, ${period}, ${sign}${amount} from ${source}
-            where ${row}.deleted_at is null and ${account} is not null and ${amount} is not null
-            ${ADD_TO_SUM}`,
-      ),
-    ),
+  [
+    { when: 'true', key: '$.account_id', amount: '$.account_amount' },
+    {
+      when: '$.to_account_id is not null and $.to_amount is not null',
+      key: '$.to_account_id',
+      amount: '$.to_amount',
+    },
+  ],
 );
 
+const HAS_CATEGORY = "$.type != 'transfer' and $.type != 'adjustment'";
+const REFUND_SIGN = "iif($.type = 'refund', -1, 1)";
+
 /** Spending less refunds, and income, by the transactions' own currency. No category is ''. */
-export const CATEGORY_SUMS = keptInStep(
+export const CATEGORY_SUMS = sumsTable(
   'category_sums',
-  `create table category_sums (currency text, is_income integer, category_id text, period text,
-    amount integer, primary key (currency, is_income, category_id, period)) without rowid;
-  create table category_sums__keys (currency text, is_income integer, category_id text,
-    primary key (currency, is_income, category_id)) without rowid;
-  create trigger category_sums__key after insert on category_sums when new.period >= 'm' begin
-    insert into category_sums__keys values (new.currency, new.is_income, new.category_id)
-      on conflict do nothing;
-  end;`,
+  'currency, is_income, category_id',
   'type, amount, currency, category_id, splits',
-  (row, sign, source) =>
-    periodsOf(row).flatMap((period) =>
-      [
-        [`coalesce(${row}.category_id, '')`, `${row}.amount`, source, 'null'],
-        [
-          "value ->> 'categoryId'",
-          "(value ->> 'amount')",
-          `${source}, json_each(${row}.splits)`,
-          'not null',
-        ],
-      ].map(
-        ([category, amount, from, splits]) =>
-          `insert into category_sums
-            select ${row}.currency, ${row}.type = 'income', ${category}, ${period},
-              ${sign}${amount} * iif(${row}.type = 'refund', -1, 1)
-            from ${from} where ${row}.deleted_at is null and ${row}.splits is ${splits}
-              and ${row}.type in ('expense', 'income', 'refund')
-            ${ADD_TO_SUM}`,
-      ),
-    ),
+  [
+    {
+      when: `${HAS_CATEGORY} and $.splits is null`,
+      key: "$.currency, $.type = 'income', coalesce($.category_id, '')",
+      amount: `$.amount * ${REFUND_SIGN}`,
+    },
+    {
+      when: `${HAS_CATEGORY} and $.splits is not null`,
+      key: "$.currency, $.type = 'income', value ->> 'categoryId'",
+      amount: `(value ->> 'amount') * ${REFUND_SIGN}`,
+      parts: 'json_each($.splits)',
+    },
+  ],
 );
