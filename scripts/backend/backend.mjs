@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { freePort, ProcessGroup } from './process-group.mjs';
 import { findPrograms } from './programs.mjs';
-import { prepareEnvironment, SERVER_COMMAND, toVariables } from './python.mjs';
+import { prepareEnvironment, PYTHON, SERVER_ARGUMENTS, toVariables } from './python.mjs';
 import { startStores } from './stores.mjs';
 
 /**
@@ -19,6 +19,7 @@ import { startStores } from './stores.mjs';
  *
  * @typedef {object} Backend
  * @property {string} url
+ * @property {number} port
  * @property {Record<string, string>} variables what the server's command needs to reach it
  * @property {string} postgresFolder
  * @property {string} logFile
@@ -63,13 +64,14 @@ export async function startBackend(options) {
     const env = { ...environment, ...variables };
     const port = options.port ?? (await freePort());
     const url = `http://127.0.0.1:${port}`;
-    await group.run([...SERVER_COMMAND, 'migrate'], { env });
-    await group.start([...SERVER_COMMAND, 'worker'], { env, isReady: async () => true });
-    await group.start([...SERVER_COMMAND, 'serve', '--port', String(port)], {
+    const command = [PYTHON, ...SERVER_ARGUMENTS];
+    await group.run([...command, 'migrate'], { env });
+    await group.start([...command, 'worker'], { env, isReady: async () => true });
+    await group.start([...command, 'serve', '--port', String(port)], {
       env,
       isReady: async () => (await fetch(`${url}/health`)).ok,
     });
-    return { url, variables, postgresFolder: programs.postgresFolder, logFile, stop };
+    return { url, port, variables, postgresFolder: programs.postgresFolder, logFile, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -73,7 +73,9 @@ export function findPrograms(folders = searchFolders()) {
   const pythons = locate('python3', 'python3.14', 'python3.13', 'python3.12', 'python3.11');
   const python = pythons.find(canMakeEnvironment);
   const postgresFolder = folders.find((folder) =>
-    ['initdb', 'postgres', 'pg_isready'].every((name) => existsSync(join(folder, name))),
+    ['initdb', 'postgres', 'pg_isready', 'psql', 'pg_dump'].every((name) =>
+      existsSync(join(folder, name)),
+    ),
   );
   const [redis] = locate('valkey-server', 'redis-server');
   if (python && postgresFolder && redis) {

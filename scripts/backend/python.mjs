@@ -1,11 +1,12 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 
-export const SERVER_FOLDER = resolve(fileURLToPath(import.meta.url), '../../../server');
+import { ROOT } from '../lib/project.mjs';
+
+export const SERVER_FOLDER = join(ROOT, 'server');
 const ENVIRONMENT_FOLDER = join(SERVER_FOLDER, '.venv');
 export const PYTHON = join(ENVIRONMENT_FOLDER, 'bin', 'python');
-export const SERVER_COMMAND = [PYTHON, '-m', 'money_habits_server'];
+export const SERVER_ARGUMENTS = ['-m', 'money_habits_server'];
 
 /**
  * Makes `server/.venv` hold the pinned requirements. It does nothing if it already does.

@@ -1,12 +1,10 @@
 import { execFile, spawnSync } from 'node:child_process';
 import { createHmac } from 'node:crypto';
-import { once } from 'node:events';
 import fs from 'node:fs';
-import { connect } from 'node:net';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { freePort } from './process-group.mjs';
+import { acceptsConnections, freePort } from './process-group.mjs';
 
 /**
  * @typedef {object} StoreOptions
@@ -96,12 +94,7 @@ async function startRedis({ group, programs }, password) {
     ...unprivilegedUser(),
     cwd: '/',
     input: `bind 127.0.0.1\nport ${port}\nsave ""\nrequirepass ${password}\n`,
-    isReady: async () => {
-      const socket = connect(port, '127.0.0.1');
-      await once(socket, 'connect');
-      socket.destroy();
-      return true;
-    },
+    isReady: () => acceptsConnections(port),
   });
   return `redis://:${password}@127.0.0.1:${port}/0`;
 }

@@ -1,0 +1,180 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { startBackend } from '../../scripts/backend/backend.mjs';
+import {
+  acceptsConnections,
+  freePort,
+  ProcessGroup,
+} from '../../scripts/backend/process-group.mjs';
+import { findPrograms } from '../../scripts/backend/programs.mjs';
+import {
+  environmentWithoutSettings,
+  prepareEnvironment,
+  PYTHON,
+  SERVER_ARGUMENTS,
+} from '../../scripts/backend/python.mjs';
+import { WITHOUT_DURABILITY } from '../../scripts/backend/stores.mjs';
+import { serve } from '../../scripts/web/serve.mjs';
+import { test as base, expect } from './fixtures';
+
+export const PASSWORD = 'correct horse battery';
+
+export interface Account {
+  userId: string;
+  email: string;
+  /** Calls the API as this person, and throws on a refusal. */
+  call(method: string, path: string, body?: object): Promise<unknown>;
+}
+
+/** The real server. Time passes by ageing its rows and running its jobs, never by a test route. */
+export interface Backend {
+  port: number;
+  /** Set it to false for an outage: `/api` then answers 503. */
+  isReachable: boolean;
+  /** Makes an account without the screens: `<handle>@example.com`, with `PASSWORD`. */
+  signUp(handle: string): Promise<Account>;
+  /** The operator's command. */
+  grant(emailOrHandle: string, period?: 'monthly' | 'yearly'): Promise<void>;
+  /** Moves the account's trial or grant into the past. */
+  lapsePlan(handle: string): Promise<void>;
+  /** Moves everyone's league week and XP back by seven days, and closes that week. */
+  closeLeagueWeek(): Promise<void>;
+  /** Waits for a password reset mail to this address, and takes it out of the mailbox. */
+  readResetCode(email: string): Promise<string>;
+  /** Rows as lines of text, with `|` between columns. */
+  sql(query: string): Promise<string>;
+  /** The whole database. Binary columns appear with their printable bytes as text. */
+  dump(): Promise<string>;
+  logs(): string;
+  stop(): Promise<void>;
+}
+
+async function startMailSink(group: ProcessGroup, mailbox: string): Promise<number> {
+  await prepareEnvironment(group, findPrograms().python, 'requirements-dev.txt');
+  const port = await freePort();
+  const handler = ['-c', 'aiosmtpd.handlers.Mailbox', mailbox];
+  await group.start([PYTHON, '-m', 'aiosmtpd', '-n', '-l', `127.0.0.1:${port}`, ...handler], {
+    isReady: () => acceptsConnections(port),
+  });
+  return port;
+}
+
+async function takeResetCode(mailbox: string, email: string): Promise<string> {
+  const findMail = () =>
+    readdirSync(join(mailbox, 'new'))
+      .map((name) => join(mailbox, 'new', name))
+      .find((file) => readFileSync(file, 'utf8').includes(`To: ${email}`));
+  await expect.poll(findMail, `a mail to ${email}`).toBeDefined();
+  const file = String(findMail());
+  const code = /^\d{8}$/m.exec(readFileSync(file, 'utf8'))?.[0];
+  rmSync(file);
+  return String(code);
+}
+
+async function createAccount(url: string, handle: string): Promise<Account> {
+  let accessToken = '';
+  async function call(method: string, path: string, body?: object): Promise<unknown> {
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    const response = await fetch(url + path, { method, headers, body: JSON.stringify(body) });
+    const text = await response.text();
+    expect(response.ok, `${method} ${path}: ${text}`).toBe(true);
+    return text ? JSON.parse(text) : undefined;
+  }
+  const email = `${handle.toLowerCase()}@example.com`;
+  const session = (await call('POST', '/auth/sign-up', { email, handle, password: PASSWORD })) as {
+    tokens: { accessToken: string };
+    profile: { userId: string };
+  };
+  accessToken = session.tokens.accessToken;
+  return { userId: session.profile.userId, email, call };
+}
+
+export async function startTestBackend(): Promise<Backend> {
+  const dataDirectory = mkdtempSync(join(tmpdir(), 'money-habits-backend-'));
+  const mailbox = join(dataDirectory, 'mail');
+  const mailGroup = new ProcessGroup(join(dataDirectory, 'mail.log'));
+  const environment = environmentWithoutSettings();
+  const server = await startBackend({
+    dataDirectory,
+    environment,
+    postgresSettings: WITHOUT_DURABILITY,
+    settings: {
+      SMTP_HOST: '127.0.0.1',
+      SMTP_PORT: String(await startMailSink(mailGroup, mailbox)),
+      SMTP_SECURITY: 'none',
+      MAIL_FROM: 'server@example.com',
+    },
+  });
+
+  async function run(program: string, ...parameters: string[]): Promise<string> {
+    const env = { ...environment, ...server.variables, PGOPTIONS: '-c bytea_output=escape' };
+    const { stdout } = await promisify(execFile)(program, parameters, { env, maxBuffer: Infinity });
+    return stdout.trim();
+  }
+  const database = `--dbname=${server.variables.MONEY_HABITS_DATABASE_URL}`;
+  const sql = (query: string) => run(join(server.postgresFolder, 'psql'), database, '-XAtc', query);
+  async function ageAndRunJobs(query: string): Promise<void> {
+    await sql(query);
+    await run(PYTHON, ...SERVER_ARGUMENTS, 'worker', '--once');
+  }
+
+  return {
+    port: server.port,
+    isReachable: true,
+    sql,
+    signUp: (handle) => createAccount(server.url, handle),
+    async grant(emailOrHandle, period = 'monthly') {
+      await run(PYTHON, ...SERVER_ARGUMENTS, 'grant', emailOrHandle, period);
+    },
+    lapsePlan: (handle) =>
+      ageAndRunJobs(`
+        with lapsed as (
+          update profiles set plan_ends_at = now() - interval '1 hour',
+            trial_ends_at = case when trial_ends_at is not null then now() - interval '1 hour' end
+          where lower(handle) = lower('${handle}') returning user_id
+        )
+        update subscriptions set ends_at = now() - interval '1 hour'
+        where user_id in (select user_id from lapsed)`),
+    closeLeagueWeek: () =>
+      ageAndRunJobs(`
+        delete from league_seats;
+        update xp_events set earned_at = earned_at - interval '168 hours';
+        update league_memberships
+        set week_start = week_start - 7, result_week_start = result_week_start - 7`),
+    readResetCode: (email) => takeResetCode(mailbox, email),
+    dump: () => run(join(server.postgresFolder, 'pg_dump'), database),
+    logs: () => readFileSync(server.logFile, 'utf8'),
+    async stop() {
+      await Promise.all([server.stop(), mailGroup.stop()]);
+      rmSync(dataDirectory, { recursive: true });
+    },
+  };
+}
+
+/** The usual `test`, with `/api` leading to a server that has no accounts when each test begins. */
+export const test = base.extend<{ backend: Backend }, { workerBackend: Backend }>({
+  workerBackend: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+    async ({}, provide) => {
+      const backend = await startTestBackend();
+      await provide(backend);
+      await backend.stop();
+    },
+    { scope: 'worker', timeout: 600_000 },
+  ],
+  async backend({ workerBackend }, provide) {
+    workerBackend.isReachable = true;
+    await workerBackend.sql('delete from users; delete from league_seats; delete from fx_rates');
+    await provide(workerBackend);
+  },
+  async baseURL({ backend }, provide) {
+    const backendPort = () => (backend.isReachable ? backend.port : undefined);
+    const server = await serve({ port: 0, backendPort });
+    await provide(server.url);
+    await server.close();
+  },
+});
