@@ -1,0 +1,143 @@
+import { type Currency, isCurrency } from '../money/currency';
+import type { CaptureContext } from './entries';
+import type { Line } from './line';
+import { readCount, readNumber } from './numbers';
+import { type Found, Phrases, phrasesOf } from './phrases';
+import {
+  CURRENCY_NAMES,
+  type CurrencyName,
+  PLAIN_CODES,
+  REGION_CURRENCIES,
+} from './words/currencies';
+
+export interface Amount {
+  value: number;
+  /** The digits as written, when they are the whole amount. */
+  digits: string | null;
+  currency: CurrencyName | null;
+  /** What it counts, if it is no sum of money. */
+  measure: string | null;
+}
+
+const NAMES = new Phrases<CurrencyName>();
+for (const [list, name] of CURRENCY_NAMES) {
+  phrasesOf(list).forEach((words) => NAMES.add(words, name));
+}
+const CODES = new Set(phrasesOf(PLAIN_CODES).flat());
+
+export function readCurrency(line: Line, index: number): Found<CurrencyName> | null {
+  const word = line.word(index);
+  const code = word.toUpperCase();
+  const isLocal = REGION_CURRENCIES[line.setting.region ?? ''] === code;
+  const isCode = CODES.has(word) || isLocal || line.tokens[index]?.text === code;
+  if (word.length === 3 && isCode && isCurrency(code)) {
+    return { value: { codes: [code] }, end: index + (line.word(index + 1) === '$' ? 2 : 1) };
+  }
+  const found = NAMES.at(line.words, index)[0] ?? null;
+  // A luca is a thousand pesos, but in Peru it is one sol.
+  if (found?.value.worth === 1000 && line.setting.region === 'PE') {
+    return { value: { codes: [] }, end: found.end };
+  }
+  return found;
+}
+
+/** The cents after a whole amount: "twelve fifty", "3 euros con 99", "and five cents". */
+function readCents(line: Line, index: number, named: boolean): Found<number> | null {
+  const joined = line.skip('withCents', index);
+  const oh = line.findNumber('number', joined)?.value === 0;
+  const cents = readNumber(line, oh ? joined + 1 : joined);
+  if (!cents || !Number.isInteger(cents.value) || cents.value > 99) {
+    return null;
+  }
+  const unit = readCurrency(line, cents.end);
+  if (unit?.value.worth === 0.01) {
+    return { value: cents.value, end: unit.end };
+  }
+  const isAnd = line.find('numberAnd', index) !== null;
+  const startsSomethingElse =
+    (unit && named) ||
+    line.find('measure', cents.end) ||
+    line.find('minutes', cents.end) ||
+    line.find('month', line.skip('dateGlue', cents.end));
+  const looksLikeCents = oh || cents.value >= 10 || cents.digits?.length === 2 || joined > index;
+  const isNoun = cents.value < 10 && /^[a-z]+s$/.test(line.word(cents.end)) && !unit;
+  return startsSomethingElse || !looksLikeCents || isNoun || (isAnd && !named) ? null : cents;
+}
+
+/** "Dos quinientos" is 2,500 wherever prices run to thousands, and "3 lucas 500" is 3,500. */
+function readHundreds(line: Line, index: number): Found<number> | null {
+  const hundreds = readNumber(line, index);
+  return hundreds && hundreds.value >= 100 && hundreds.value < 1000 ? hundreds : null;
+}
+
+export function readAmount(line: Line, index: number): Found<Amount> | null {
+  const opening = readCurrency(line, index);
+  const worthsAlone =
+    (opening?.value.worth ?? 0) > 1 && line.find('andFraction', opening?.end ?? 0);
+  const isSign = opening && !opening.value.worth && !/^[a-z]{4,}$/.test(line.word(index));
+  const prefix = isSign ? opening : null;
+  const start = prefix?.end ?? index;
+  const number = readNumber(line, start);
+  const count = worthsAlone ? { value: 1, end: index } : (number ?? readCount(line, start));
+  if (!count) {
+    return null;
+  }
+  let { value, end } = count;
+  const measure = prefix ? null : line.find('measure', end);
+  if (measure) {
+    return {
+      value: { value, digits: null, currency: null, measure: measure.value },
+      end: measure.end,
+    };
+  }
+  const linked = value >= 1000 && /^(de|of)$/.test(line.word(end));
+  let suffix = readCurrency(line, linked ? end + 1 : end);
+  // In "2 $5 coffees" the sign belongs to the number that it touches.
+  if (suffix && line.tokens[suffix.end]?.glued && !line.tokens[end]?.glued) {
+    suffix = readNumber(line, suffix.end) ? null : suffix;
+  }
+  const isBareArticle = !number && !suffix;
+  if (isBareArticle && !(line.language === 'es' && line.word(end) === 'en')) {
+    return null;
+  }
+  const worth = suffix?.value.worth ?? 1;
+  end = suffix?.end ?? end;
+  const part = suffix && line.findNumber('andFraction', end);
+  const spelled = !number?.digits && line.language === 'es';
+  const hundreds =
+    (worth === 1000 || (spelled && !suffix && value < 100)) && readHundreds(line, end);
+  const whole = Number.isInteger(value) && !/[.,]\d\d?$/.test(number?.digits ?? '');
+  const cents = whole && worth === 1 && readCents(line, end, suffix !== null);
+  const rest = part || hundreds || cents || null;
+  if (part) {
+    value = (value + part.value) * worth;
+  } else if (hundreds) {
+    value = value * 1000 + hundreds.value;
+  } else {
+    value = value * worth + (cents ? cents.value / 100 : 0);
+  }
+  end = rest?.end ?? end;
+  const closing = !suffix || suffix.value.codes.length === 0 ? readCurrency(line, end) : null;
+  const last = closing && !closing.value.worth ? closing : null;
+  const digits = rest || worth !== 1 ? null : (number?.digits ?? null);
+  const currency = (last ?? suffix ?? prefix)?.value ?? null;
+  return { value: { value, digits, currency, measure: null }, end: last?.end ?? end };
+}
+
+/** Null when the name fits several currencies and nothing chooses among them. */
+export function currencyOf({ currency }: Amount, context: CaptureContext): Currency | null {
+  if (!currency || currency.codes.length === 0) {
+    return context.baseCurrency;
+  }
+  const { codes, otherwise } = currency;
+  const near = [context.baseCurrency, REGION_CURRENCIES[context.region ?? '']];
+  const only = codes.length === 1 ? codes[0] : undefined;
+  return only ?? near.find((code) => code && codes.includes(code)) ?? otherwise ?? null;
+}
+
+/** The amount as it would be typed in an amount field. */
+export function amountText({ value, digits }: Amount, context: CaptureContext): string {
+  const decimals = Math.round(value * 1000) % 10 === 0 ? 2 : 3;
+  const text = value.toFixed(decimals).replace(/\.00$/, '');
+  return digits ?? text.replace('.', context.marks.decimal);
+}

@@ -1,0 +1,41 @@
+import { type Clause, is, type Understood } from './clause';
+import type { MoneyEntry } from './entries';
+import { verbOf } from './money-kind';
+import { priceOf } from './prices';
+import { readHabit, readTaskDone } from './read-done';
+import { readMoney } from './read-money';
+import { readTask } from './read-task';
+import { readWorkout } from './read-workout';
+
+/** A question, a denial, a wish or someone else's doing. */
+export function isNoReport(clause: Clause): boolean {
+  const [head] = clause.body;
+  const price = priceOf(clause);
+  // After the amount, "that" and "no" only describe the purchase: "4 on a latte with no sugar".
+  const settled =
+    price && verbOf(clause) ? Math.max(price.end, verbOf(clause)?.unit.end ?? 0) : Infinity;
+  const doubts = clause.units.some(
+    (unit) => unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo'),
+  );
+  const isOthers = is(head, 'other') && !clause.has('paidMe', 'refund', 'cost', 'was');
+  return doubts || isOthers || is(head, 'asks') || clause.has('wonders');
+}
+
+/** What one clause says. Going to the gym can be both a workout and a habit. */
+export function readClause(clause: Clause, inherited: MoneyEntry['kind'] | null): Understood[] {
+  const task = readTask(clause);
+  if (task || clause.body.length === 0 || isNoReport(clause)) {
+    return task ? [task] : [];
+  }
+  const workout = readWorkout(clause);
+  const money = workout ? null : readMoney(clause, inherited);
+  if (money) {
+    return [money];
+  }
+  const habit = readHabit(clause);
+  const done = readTaskDone(clause);
+  if (done && done.marked.length >= (habit?.marked.length ?? 0) + Number(workout !== null)) {
+    return [done];
+  }
+  return [workout, habit].flatMap((understood) => understood ?? []);
+}

@@ -1,0 +1,131 @@
+import { type CategoryKind, SEED_CATEGORIES, seedCategoryId } from '../money/categories';
+import { type AccountMention, accountOfKind, findAccounts } from './accounts';
+import { amountText, currencyOf } from './amounts';
+import { bestCategory, findMisspelled } from './categories';
+import { type Clause, is, overlaps, type Span, type Understood } from './clause';
+import type { MoneyEntry } from './entries';
+import { kindOf, MONEY_VERBS, verbOf } from './money-kind';
+import { matchNames } from './names';
+import { priceOf, timesPaid } from './prices';
+import type { Unit } from './units';
+
+interface Choice {
+  id: string;
+  span: Span | null;
+}
+
+/** The user's own habit first, then the vocabulary, then a slip of the thumb. */
+function categoryOf(clause: Clause, note: Unit[], kind: CategoryKind): Choice | null {
+  const { context, line } = clause;
+  const words = clause.content.filter((unit) => note.includes(unit));
+  const own = context.categories.filter((category) => category.kind === kind);
+  const chosenFor = (units: Unit[]): Choice | null => {
+    const id = context.recall(clause.textOf(units), kind);
+    return id ? { id, span: { start: units[0]?.start ?? 0, end: units.at(-1)?.end ?? 0 } } : null;
+  };
+  const known = bestCategory(clause.categories, kind, line.language);
+  const singles = words.filter((unit) => !known || overlaps(known, unit)).map((unit) => [unit]);
+  const chosen = [note, ...singles].map(chosenFor).find(Boolean);
+  const named = matchNames(
+    context.categories,
+    words.map(({ start }) => line.word(start)),
+  ).find(({ record, said }) => said.every(Boolean) && own.some(({ id }) => id === record.id));
+  if (chosen || named) {
+    return (
+      chosen || { id: named?.record.id ?? '', span: words[named?.used.indexOf(true) ?? 0] ?? null }
+    );
+  }
+  const slips = known && !known.vague ? [] : words.filter(({ roles }) => roles.length === 0);
+  for (const unit of slips.filter((word) => !clause.isThing(word)).slice(0, 3)) {
+    const key = findMisspelled(line.word(unit.start));
+    if (key && SEED_CATEGORIES[key].kind === kind) {
+      return { id: seedCategoryId(key), span: unit };
+    }
+  }
+  return known && { id: seedCategoryId(known.key), span: known };
+}
+
+function transferAccounts(clause: Clause, accounts: AccountMention[]): (string | null)[] {
+  const { context } = clause;
+  const role = verbOf(clause)?.role;
+  const unsided = accounts.filter(({ side }) => side === null).map(({ id }) => id);
+  const on = (side: string): string | undefined =>
+    accounts.find((named) => named.side === side)?.id;
+  const cash = accountOfKind(context, 'cash');
+  const bank = accountOfKind(context, 'bank');
+  if (role === 'withdrew') {
+    const source = on('from') ?? accounts.find(({ id }) => id !== cash)?.id ?? bank;
+    return [source, on('to') === source ? cash : (on('to') ?? cash)];
+  }
+  const to = on('to') ?? unsided.pop() ?? null;
+  const usual = role === 'deposited' && to === bank ? cash : bank;
+  return [on('from') ?? unsided[0] ?? (usual === to ? null : usual), to];
+}
+
+export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null): Understood | null {
+  const { context } = clause;
+  const price = priceOf(clause);
+  if (!price) {
+    return null;
+  }
+  const accounts = findAccounts(clause);
+  const words = clause.body.filter(
+    (unit) =>
+      unit !== price &&
+      (unit.kind === 'amount' || unit.kind === 'words') &&
+      !accounts.some((named) => overlaps(named, unit)) &&
+      (clause.isThing(unit) || !is(unit, 'went', 'each', 'self', 'filler', ...MONEY_VERBS)),
+  );
+  // The words on each side of the amount are trimmed apart, which drops the "for" of "for 20".
+  const sides = [
+    words.filter(({ end }) => end <= price.start),
+    words.filter(({ start }) => start >= price.end),
+  ];
+  const [left = [], right = []] = sides;
+  const note = clause.trim([...clause.trim(left), ...right]);
+  const expense = categoryOf(clause, note, 'expense');
+  const income = categoryOf(clause, note, 'income');
+  const known = Boolean(
+    expense ?? clause.categories.find(({ vague }) => !vague) ?? (income && !clause.categories[0]),
+  );
+  const said = kindOf({ clause, price, accounts, known, inherited });
+  if (!said) {
+    return null;
+  }
+  const verb = verbOf(clause);
+  const isOwnIncome = !verb && said === 'expense' && !expense && income && !clause.categories[0];
+  // A refund goes back to its category; without one it is plain income.
+  const kind = isOwnIncome || (said === 'refund' && (!expense || income)) ? 'income' : said;
+  const category = kind === 'income' ? income : expense;
+  const isPayday =
+    /^(got paid|cobr|me pagaron)/i.test(clause.textOf(verb ? [verb.unit] : [])) && !note[0];
+  const fallback = kind === 'income' ? (isPayday ? 'salary' : 'other-income') : 'other';
+  const isTransfer = kind === 'transfer';
+  const [accountId = null, toAccountId = null] = isTransfer
+    ? transferAccounts(clause, accounts)
+    : [(accounts.find(({ isLed }) => isLed) ?? accounts.at(-1))?.id];
+  const times = timesPaid(clause, price);
+  const amount =
+    times === 1
+      ? price.amount
+      : { ...price.amount, value: price.amount.value * times, digits: null };
+  const currency = currencyOf(amount, context);
+  const entry: MoneyEntry = {
+    kind,
+    amount: amountText(amount, context),
+    currency,
+    currencyChoices: currency ? [] : (amount.currency?.codes ?? []),
+    categoryId: isTransfer ? null : (category?.id ?? seedCategoryId(fallback)),
+    accountId,
+    toAccountId,
+    day: clause.day,
+    note: clause.textOf(note),
+  };
+  const marked = [
+    price,
+    ...accounts,
+    ...clause.all('date'),
+    ...(category?.span ? [category.span] : []),
+  ];
+  return { entry, marked, complete: verb !== null };
+}

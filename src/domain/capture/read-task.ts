@@ -1,0 +1,156 @@
+import { addDays } from '../calendar/days';
+import { nextOccurrence } from '../calendar/repeat';
+import { type Clause, is, overlaps, type Span, type Understood } from './clause';
+import type { TaskEntry } from './entries';
+import { toTimeOfDay } from './times';
+import { wordsOf } from './tokens';
+import type { Unit } from './units';
+
+const MAX_UNPROMPTED_WORDS = 7;
+
+/** "#work", "in the Home project", or "in Work" with its capital; "drive to work" is a title. */
+function findProject(clause: Clause, units: Unit[]): (Span & { id: string }) | null {
+  const { line, context } = clause;
+  for (const { id, name } of context.projects) {
+    const words = wordsOf(name);
+    for (const [position, { start }] of units.entries()) {
+      const isTagged = line.word(start - 1) === '#';
+      const isShortTag = isTagged && [words.join(''), words[0]].includes(line.word(start));
+      const isSaid = words[0] && words.every((word, offset) => line.word(start + offset) === word);
+      if (!isSaid && !isShortTag) {
+        continue;
+      }
+      const nameEnd = start + (isSaid ? words.length : 1);
+      const end = isTagged ? nameEnd : line.skip('projectNoun', nameEnd);
+      let first = position - Number(isTagged || is(units[position - 1], 'projectNoun'));
+      const isCalledProject = first < position || end > nameEnd;
+      while (!isTagged && first > position - 3 && is(units[first - 1], 'small')) {
+        first--;
+      }
+      const isFiled =
+        /^(in|under|en)$/.test(line.word(start - 1)) && /^[A-Z]/.test(line.slice(start, end));
+      const isHeading = position <= 1 && line.word(end) === ':';
+      if (isCalledProject || isFiled || isHeading) {
+        return { id, start: units[first]?.start ?? start, end };
+      }
+    }
+  }
+  return null;
+}
+
+function dropEnds(
+  units: Unit[],
+  atStart: (unit: Unit) => boolean,
+  atEnd: (unit: Unit) => boolean,
+): Unit[] {
+  const from = units.findIndex((unit) => !atStart(unit));
+  const to = units.map(atEnd).lastIndexOf(false);
+  return from < 0 ? [] : units.slice(from, to + 1);
+}
+
+/** Takes the date, time, repeat, priority and project out of `units`; the rest is the title. */
+export function describeTask(
+  clause: Clause,
+  units: Unit[],
+  prompted: boolean,
+): Understood & { entry: TaskEntry } {
+  const { line, context } = clause;
+  const date =
+    clause
+      .all('date')
+      .filter(({ when }) => when.future >= context.today)
+      .at(-1) ?? clause.all('date').at(-1);
+  const time = clause.all('time').at(-1);
+  const repeat = clause.all('repeat').at(-1);
+  const part = clause
+    .all('partOfDay')
+    .find(({ start, end }) =>
+      [date, time, repeat].some((unit) => unit?.end === start || unit?.start === end),
+    );
+  const priority = clause.units.filter((unit) => is(unit, 'priority')).at(-1);
+  const project = findProject(clause, units);
+  const marked = [date, time, repeat, part, priority, project].flatMap((span) => span ?? []);
+  const rest = units.filter(
+    (unit) => !is(unit, 'toList') && !marked.some((span) => overlaps(span, unit)),
+  );
+  const title = dropEnds(
+    rest,
+    (unit) => clause.isPunctuation(unit) || (prompted && is(unit, 'titleLead')),
+    (unit) =>
+      clause.isPunctuation(unit) ||
+      is(unit, 'joiner') ||
+      /^(\?|please|pls|thanks|por favor|porfa|gracias)$/i.test(clause.textOf([unit])),
+  );
+  const isEvening = date && /night|evening|afternoon|noche|tarde/.test(clause.textOf([date]));
+  const started =
+    repeat && nextOccurrence(context.today, repeat.repeat, addDays(context.today, -1));
+  const entry: TaskEntry = {
+    kind: 'task',
+    title: closeBrackets(clause.textOf(title), line.text),
+    dueDay: date?.when.future ?? started ?? (time ? context.today : null),
+    dueTime: time ? toTimeOfDay(time.clock, part?.half ?? (isEvening ? 'pm' : null)) : null,
+    priority: priority ? (line.findNumber('priority', priority.start)?.value ?? null) : null,
+    projectId: project?.id ?? null,
+    repeat: repeat?.repeat ?? null,
+  };
+  return { entry, marked: marked.length > 0 ? marked : title, complete: true };
+}
+
+/** Brackets and quotes are no tokens, so one that closes the title would be lost. */
+function closeBrackets(title: string, text: string): string {
+  const after = text.charAt(text.indexOf(title) + title.length);
+  const opener = { ')': '(', ']': '[', '"': '"', '”': '“' }[after];
+  return opener && title.includes(opener) ? title + after : title;
+}
+
+export function readTask(clause: Clause): Understood | null {
+  const [head, ...rest] = clause.body;
+  const isAdded =
+    clause.has('toList') &&
+    (clause.has('log') || /^(put|pon|met)/.test(clause.line.word(head?.start ?? 0)));
+  const isNoted = clause.has('log') && is(head, 'chore');
+  const isTagged = clause.has('priority') || clause.line.words.includes('#');
+  // "Add a Work task" and "urgent task" put a word before the cue.
+  const cue = clause.body
+    .slice(0, clause.has('log') || is(head, 'priority') ? 4 : 1)
+    .find((unit) => is(unit, 'newTask'));
+  const isMust = is(head, 'mustDo');
+  if (!head || !(cue || isMust || isAdded || isNoted || isTagged || is(head, 'chore'))) {
+    return null;
+  }
+  const words = cue ? clause.body.slice(clause.body.indexOf(cue) + 1) : isMust ? rest : clause.body;
+  const task = describeTask(clause, words, cue !== undefined || isMust);
+  const { title, dueDay, priority, projectId } = task.entry;
+  // "Remind me what I spent" asks a question; "remind me to ask what it costs" does not.
+  const opening = words.find((unit) => !is(unit, 'small'));
+  const asks = is(opening, 'asks', 'wonders') && !is(opening, 'titleLead', 'chore');
+  const recalls = /^(of the last|cual|cuant|cuando|donde)/.test(
+    clause.line.words.slice(head.end).join(' '),
+  );
+  if (title === '' || asks || recalls) {
+    return null;
+  }
+  if (cue || isAdded) {
+    return task;
+  }
+  const isShort = clause.content.length <= MAX_UNPROMPTED_WORDS;
+  const isRequest =
+    clause.has('device', 'wonders', 'negation') || is(head, 'asks') || is(rest[0], 'self');
+  const isAhead = dueDay !== null && dueDay >= clause.context.today;
+  const isVerb =
+    clause.line.language === 'en' ||
+    /(r|rme|rle|rse|rlo|rla)$/.test(
+      clause.line.word(words.find(({ kind }) => kind === 'words')?.start ?? 0),
+    );
+  const isFiled =
+    projectId !== null ||
+    (priority !== null && (is(head, 'chore') || /\bp[1-4]\b/i.test(clause.line.text)));
+  const isPlanned =
+    is(head, 'chore') &&
+    isAhead &&
+    !clause.has('states', 'was') &&
+    !(clause.isThing(head) && clause.all('amount')[0]);
+  return isShort && !isRequest && ((isMust && isVerb) || isNoted || isFiled || isPlanned)
+    ? task
+    : null;
+}

@@ -1,0 +1,131 @@
+import type { TimeOfDay, Weekday } from '../calendar/days';
+import { MAX_REPEAT_INTERVAL, type Repeat } from '../calendar/repeat';
+import { readCurrency } from './amounts';
+import type { Line } from './line';
+import { readCount, readNumber } from './numbers';
+import type { Found } from './phrases';
+
+export interface Clock {
+  hour: number;
+  minute: number;
+  half: string | null;
+}
+
+/** Without "am" or "pm", one to six o'clock is in the afternoon. */
+export function toTimeOfDay({ hour, minute, half }: Clock, partOfDay: string | null): TimeOfDay {
+  const said = half === 'am' || half === 'pm' ? half : partOfDay;
+  const isAfternoon = said ? said === 'pm' : hour >= 1 && hour <= 6;
+  const hours = hour <= 12 && (said || isAfternoon) ? (hour % 12) + (isAfternoon ? 12 : 0) : hour;
+  const total = (hours * 60 + minute + 1440) % 1440;
+  return [Math.floor(total / 60), total % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+function readHour(line: Line, index: number): Found<[number, number]> | null {
+  const written = /^(\d\d?)(?:[:.](\d\d))?$/.exec(line.word(index));
+  const word = line.word(index) === 'una' ? { value: 1, end: index + 1 } : null;
+  const hour = written
+    ? { value: Number(written[1]), end: index + 1 }
+    : (word ?? line.findNumber('number', index));
+  if (!hour || written?.[2]) {
+    return hour && { value: [hour.value, Number(written?.[2])], end: hour.end };
+  }
+  const spoken = readNumber(
+    line,
+    line.language === 'es' ? line.skip('numberAnd', hour.end) : hour.end,
+  );
+  const isMinutes = spoken && spoken.value >= 10 && spoken.value < 60 && spoken.value % 5 === 0;
+  const minute = line.findNumber('afterHour', hour.end) ?? (isMinutes ? spoken : null);
+  return { value: [hour.value, minute?.value ?? 0], end: minute?.end ?? hour.end };
+}
+
+export function readTime(line: Line, index: number): Found<Clock> | null {
+  const start = line.skip('timeLead', index);
+  const named = line.find('clock', start);
+  if (named) {
+    const [hour = 0, minute = 0] = named.value.split(':').map(Number);
+    return { value: { hour, minute, half: null }, end: named.end };
+  }
+  const before = start > index ? line.findNumber('beforeHour', start) : null;
+  const clock = readHour(line, before?.end ?? start);
+  if (!clock || clock.value[0] > 24 || clock.value[1] > 59) {
+    return null;
+  }
+  const half = line.find('meridiem', clock.end);
+  const isCertain = (half && half.value !== 'either') || line.word(start).includes(':');
+  const isSomethingElse =
+    line.word(start).includes('.') ||
+    readCurrency(line, clock.end) ||
+    (['measure', 'minutes', 'scale', 'each'] as const).some((role) => line.find(role, clock.end));
+  if (!isCertain && (start === index || (!half && isSomethingElse))) {
+    return null;
+  }
+  const [hour, minute] = clock.value;
+  const exact = /^0\d/.test(line.word(start)) && hour > 0 ? 'am' : null;
+  const value = { hour, minute: minute + (before?.value ?? 0), half: half?.value ?? exact };
+  return { value, end: half?.end ?? clock.end };
+}
+
+/** Minutes: "45 min", "an hour and a half", "hora y cuarto", "1h30". */
+export function readDuration(line: Line, index: number): Found<number> | null {
+  const bare = line.find('minutes', index);
+  const isBareHour = bare?.value === '60' && line.find('andFraction', bare.end);
+  const count = isBareHour ? { value: 1, end: index } : readCount(line, index);
+  const unit = count && line.findNumber('minutes', count.end);
+  if (!count || !unit) {
+    return null;
+  }
+  const part = line.findNumber('andFraction', unit.end);
+  const whole = { value: (count.value + (part?.value ?? 0)) * unit.value, end: (part ?? unit).end };
+  const joined = line.skip('numberAnd', unit.end);
+  const rest = unit.value === 60 && !part ? readNumber(line, joined) : null;
+  if (!rest || rest.value >= 60 || readCurrency(line, rest.end)) {
+    return whole;
+  }
+  const end = line.word(rest.end) === 'm' ? rest.end + 1 : line.skip('minutes', rest.end);
+  const isMinutes = end > rest.end || (!line.find('measure', end) && !line.find('on', end));
+  return isMinutes ? { value: whole.value + rest.value, end } : whole;
+}
+
+function repeatOf(period: string, interval: number): Repeat {
+  if (period === 'weekdays') {
+    return { unit: 'week', interval, weekdays: [1, 2, 3, 4, 5] };
+  }
+  return period === 'fortnight'
+    ? { unit: 'week', interval: interval * 2 }
+    : { unit: period as Repeat['unit'], interval };
+}
+
+export function readRepeat(line: Line, index: number): Found<Repeat> | null {
+  const named = line.find('repeats', index);
+  // "Weekly report" is a title, so a lone adjective repeats only at the end of its phrase.
+  const isAdjective = named && /^[a-z]/.test(line.word(named.end)) && !line.senses[named.end]?.[0];
+  if (named && !(isAdjective && named.end === index + 1)) {
+    return { value: repeatOf(named.value, 1), end: named.end };
+  }
+  const every = line.find('every', index);
+  if (!every) {
+    return null;
+  }
+  const other = line.word(every.end) === 'other' ? { value: 2, end: every.end + 1 } : null;
+  const count = other ?? readNumber(line, every.end) ?? { value: 1, end: every.end };
+  if (!Number.isInteger(count.value) || count.value < 1 || count.value * 2 > MAX_REPEAT_INTERVAL) {
+    return null;
+  }
+  const period = line.find('period', count.end);
+  if (period) {
+    return { value: repeatOf(period.value, count.value), end: period.end };
+  }
+  const weekdays: Weekday[] = [];
+  let end = count.end;
+  for (let next = end; ; next = line.word(end) === ',' ? end + 1 : line.skip('numberAnd', end)) {
+    const weekday = line.findNumber('weekday', next) ?? line.findNumber('shortWeekday', next);
+    if (!weekday) {
+      break;
+    }
+    weekdays.push(weekday.value as Weekday);
+    end = weekday.end;
+  }
+  return weekdays[0] ? { value: { unit: 'week', interval: count.value, weekdays }, end } : null;
+}

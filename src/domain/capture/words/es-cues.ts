@@ -1,0 +1,122 @@
+import type { CueWords, WordForms } from './roles';
+
+const ADD =
+  '(anadir|anade|anademe|agregar|agrega|agregame|crear|crea|pon|ponme|poner|pone|apunta|apuntar|apuntame|anota|anotar|anotame|mete|nueva|nuevo)';
+const TASK = '(tarea|recordatorio|pendiente)';
+const LIST = '(lista|tareas|pendientes|lista de tareas|lista de pendientes|recordatorios)';
+const HAVE = '(he|hemos)';
+
+export const ES_CUES: CueWords = {
+  filler: `eh(h|m|), em(m|), mm(m|), este, pues, bueno, vale, oye, oiga, mira, che, dale, a ver, o sea, osea, nada,
+    por favor, porfa, porfis, gracias, ya, recien, recientemente, tambien, ademas, como, unos, unas, mas o menos,
+    aproximadamente, alrededor de, cerca de, solo, nomas, no mas, apenas, otra vez, de nuevo, otr(o|a)s, ahora, ahorita,
+    por fin, al fin, al final, en total, hace (un|) (rato|ratito|poco|momento), po, pe, wey, guey, parce, creo que, hola, venga, sale, tipo`,
+  self: 'yo, me, nos, nosotros, he, hemos, le, les, se, acabo de, acabamos de',
+  small: `el, la, los, las, lo, un, una, mi, mis, su, sus, nuestr(o|a)(s|), de, del, en, por, para, pa, a, al,
+    con, desde, hacia, esta, ese, esa, algo de, tod(o|a)(s|), antes, despues, durante, x`,
+  joiner:
+    'y, e, luego, y (luego|despues|tambien|ademas|aparte), despues, mas, pero, aparte, tambien, ademas',
+  from: 'de, del, desde',
+  to: 'a, al, hacia, para, en, pa',
+  on: 'en, de, del, por, para, al, a, pa',
+  price: 'por, a, en, x',
+  each: 'cada un(o|a), c u, la unidad',
+  asks: `que, cual(es|), cuando, donde, adonde, quien(es|), por que, porque, a (que|cuanto|como), en que, de que,
+    como (se|puedo|es|esta|estas|va|voy|hago), puedes, podrias, puedo, sabes, sera, es, hay, acaso`,
+  wonders:
+    'cuant(o|a)(s|), dime, decime, muestrame, mostrame, mostrar, me pregunto, (quiero|necesito) saber, ¿',
+  negation: `no, nunca, jamas, tampoco, ni, olvide, (se me|me) (olvido|ha olvidado), me salte, me he saltado, falte,
+    casi (gasto|compro|pago|me), sin (hacer|pagar|gastar), borra(r|), elimina(r|), deshacer, deshaz`,
+  unreal: `si, (voy|vamos|va|van|iba) a, quiero, queria, quisiera, me gustaria, ojala, quiza(s|), tal vez, a lo mejor,
+    pienso, planeo, espero, deberia, podria, necesito, (gastar|pagar|comprar|cobrar|ganar|entrenar|meditar|leer)(ia|an), suelo,
+    siempre, normalmente, (me|le|te) deb(e|en|o), presupuesto, supongamos, imagina, me falta(n|)`,
+  other: 'ella, ellos, ellas, tu, usted, vos, que, alguien, gente, porque, te',
+  states: `es, son, estan, estoy, estamos, hay, tiene(n|s|), tengo, somos, cuesta(n|), empieza, abre, cierra, llega, pasa,
+    queda(n|), vive, dice, dijo, parece, gusta(n|), encanta, subio, subieron, bajo, bajaron, cayo, cayeron, cumple, mide,
+    pesa, numero, linea, ruta, anden, puerta, habitacion, pagina, nivel, entre, estaba(n|), era(n|), dura, tarda, puedes`,
+  commands: `pon(er|ga|e|me|), sub(e|a|ir), baj(a|e|ar), ajust(a|e|ar), configur(a|e|ar), establec(e|er), cambi(a|ar), abr(e|a|ir),
+    cerrar, enciende, encender, prend(e|er), apag(a|ue|ar), activ(a|ar), reproduc(e|ir), busc(a|ar), muestra, inici(a|ar),
+    deten, calcul(a|ar), convierte, convertir, reserv(a|ar), llam(a|ar), pide, dame, obten, aument(a|ar), reduc(e|ir), despiertame, llevame, nos vemos`,
+  device:
+    'temporizador, alarma, volumen, termostato, temperatura, brillo, cuenta atras, mesa para, saber',
+  log: '(anota|anotar|anotame|apunta|apuntar|apuntame|registra|registrar|registrame|anade|anadir|agrega|agregar|suma|carga|nuevo) (que|)',
+  spent: `gast(e|amos|ado|os), (un|) gasto (de|), gastar, pag(ue|amos|ado|ada|e|o), acab(o|amos) de (gastar|pagar)(me|), gaste(me), gste, gatse,
+    tuve que (pagar|gastar), (me|) toco pagar, abone, garpe, (me|nos) (deje|dejamos|patine|fundi|ventile|tire|queme|revente|chute), me he (dejado|fundido), solte, deje,
+    se me (fueron|fue|han ido|ha ido), di, ${HAVE} dado, preste, done, inverti, perdi, aporte, coopere, desembolse, cancele, yapee, plinee, egreso`,
+  bought: `compr(e|amos|ado), acab(o|amos) de comprar(me|), pedi, pedimos, ${HAVE} (pedido|tomado|cogido|echado|comido|cenado|desayunado|puesto|pillado),
+    tome, tomamos, cogi, pille, agarre, eche, cargue, recargue, llene, puse, comi, comimos, cene, cenamos, almorce, almorzamos, desayune,
+    merende, invite, reserve, alquile, rente, renove, tanquee, merque, reposte, contrate`,
+  cost: `(me|nos|) (costo|costaron|ha costado|han costado|salio|salieron|ha salido|han salido|valio|valieron) (en|por|a|),
+    (me|nos) (cobraron|cobro|han cobrado|ha cobrado|clavaron|han clavado|descontaron|cargaron|han cargado|sacaron|soplaron|multaron), vino (de|en|por)`,
+  was: '(fue|fueron|ha sido|han sido) (de|)',
+  earned: `gan(e|amos|ado), cobr(e|amos|ado|o), recib(i|imos|ido), vend(i|imos|ido), (un|) ingreso(s|) (de|), factur(e|ado), (me|) encontre,
+    acab(o|amos) de (cobrar|ganar|recibir|vender), me (hice|saque), recaude, junte`,
+  paidMe: `(me|nos) (pagaron|pago|dieron|dio|depositaron|deposito|ingresaron|transfirieron|transfirio|regalaron|regalo|mandaron|mando|enviaron|envio),
+    (me|nos) (consignaron|consigno|abonaron|giraron|pasaron|paso|prestaron|presto|yapearon|yapeo|acreditaron|cayo|cayeron|tocaron|hizo un bizum|hicieron un bizum),
+    (me|nos) (ha|han) (pagado|dado|ingresado|depositado|transferido|regalado|mandado|enviado|pasado|tocado|llegado|entrado|hecho un bizum),
+    (me|nos) acaba(n|) de (pagar|depositar|ingresar|dar|transferir), (me|nos|) (entraron|entro), (me|nos) (llegaron|llego)`,
+  got: '',
+  refund:
+    '(me|nos) (devolvieron|devolvio|han devuelto|ha devuelto|reembolsaron|han reembolsado|reintegraron), reembolso, devolucion, reintegro, devolvi',
+  moved: `pas(e|a|ar|amos), ${HAVE} pasado, transfer(i|ir|ido|encia|imos), transfiere, traspas(e|o|a|ar|ado), mov(i|er|ido), mueve, mand(e|ado),
+    envi(e|ado), met(i|ido), puse, gire, ahorr(e|ado), guard(e|ado), aparte, abone, (hice|he hecho) un (bizum|traspaso), hice una transferencia, bizum`,
+  withdrew: 'saque, sacado, sacamos, retir(e|o|ado|ar), extraje, extraccion, cajero',
+  deposited: 'deposit(e|o|ado|ar), ingres(e|ado), consigne',
+  account: {
+    cash: 'efectivo, metalico, billetera',
+    bank: 'banco, cuenta (corriente|bancaria|de cheques|rut), (tarjeta de|) debito',
+    card: 'tarjeta (de credito|), credito, tdc',
+    savings: '(cuenta de|caja de|) ahorro(s|)',
+  },
+  accountName: {
+    cash: 'efectivo, cartera, billetera',
+    bank: 'banco, corriente, debito, nomina',
+    card: 'tarjeta, credito',
+    savings: 'ahorro(s|)',
+  },
+  accountNoun: 'cuenta (de|del|), tarjeta',
+  newTask: `${ADD} (una|un|la|como|) (nueva|nuevo|) ${TASK} (nueva|pendiente|), ${TASK} (nueva|pendiente|), recuerdame, recordame, recordarme, recuerdeme,
+    acuerdame, acordame, avisame, (hazme|haceme|hacerme) (acordar|recordar|acuerdo), (me|) (puedes|podrias|podes) recordar(me|), me recuerdas,
+    recordar, recuerda, acordarme de, acuerdate de, (que|) no se me (olvide|pase), no (olvidar|olvides|olvidarme|te olvides|me dejes olvidar),
+    ${ADD} (a|en) (la|mi|mis|las|) ${LIST}, agenda(r|me), rekuerdame, recuerda me`,
+  mustDo:
+    '(tengo|tenemos|hay|tendria|tendre) que, tengo q, debo, necesito, (me|) toca, tengo pendiente, me falta',
+  toList: `(a|en) (la|mi|mis|las|los|) ${LIST}, como ${TASK}`,
+  titleLead: 'que, de, para, lo de, (tengo|hay) que, debo',
+  chore: `llamar, comprar, pagar, enviar, mandar, entregar, renovar, recoger, devolver, limpiar, lavar, arreglar, terminar,
+    escribir, preparar, revisar, sacar, regar, imprimir, pedir, llevar, ir, hacer, visitar, responder, contestar, firmar, estudiar,
+    presentar, cancelar, reunion, cita, turno`,
+  projectNoun: 'proyecto (de|del|), lista (de|del|)',
+  did: `hice, hicimos, hize, ise, hech(o|a)(s|), termin(e|amos|ado|ada) (de|con|), acab(e|ado|ada) (de|con|), complet(e|ado|ada|ar|a), cumpl(i|ido|ida) (con|),
+    finalice, realice, list(o|a), marc(a|ar|ame), marque, tach(a|e|ar), acab(o|amos) de (hacer|terminar), (ya|) (esta|quedo) (hech|list|terminad)(o|a), ya esta, logre`,
+  went: `(fui|fuimos|ido|sali|salimos|salido) (a|al|de|en|), (estuve|estuvimos|estado) (en|), vengo (de|del), pase por, anduve (en|), le di a(l|)`,
+  detail: `habito, diari(o|a), sesion, rutina, practica, rato, ratito, poco, poquito, buen(a|o|), rapid(o|a), fuerte, duro, suave,
+    much(o|a), bastante, suficiente, dormir, acostarme, cama, libro, novela, capitulo(s|), pagina(s|), vaso(s|), botella,
+    ejercicios, clase, casa, parque, meta, vez, tarea, matutin(o|a), dia, noche, tarde, tuve, eche, ejercicio de`,
+  trained: `entren(e|o|amos|ado|amiento|ar|ando), (hice|hecho|hacer|hicimos|haciendo) (ejercicio|deporte), me ejercite,
+    (dia|rutina) de (pierna|piernas|pecho|espalda|brazo|brazos|hombro|gluteos), levante pesas`,
+  sport: `gimnasio, gim, ejercicio, deporte, corr(i|er|ido|imos|iendo), carrera, trot(e|ar|ado|ando), nad(e|ar|ado|ando), natacion,
+    camin(e|ar|ado|ata|ando), andar, (monte en|montado en|andar en|) (bici|bicicleta), pedalee, ciclismo, senderismo, pesas, fierros, fuerza, funcional, boxeo,
+    escalada, cinta, caminadora, eliptica, remo, calistenia, pierna(s|), pecho, espalda, brazos, gluteos,
+    (jugue|jugamos|jugado|jugar|partido de|) (al|a|) (futbol|tenis|padel|baloncesto|basquet|voley|pichanga)`,
+  exercise: `press (de|) (banca|banco|militar), banca, sentadilla(s|), peso muerto, dominada(s|), flexion(es|), lagartija(s|), abdominales,
+    zancada(s|), estocadas, desplantes, fondos, remo, jalon(es|), prensa, elevaciones, extensiones, biceps, triceps, aperturas`,
+};
+
+// prettier-ignore
+export const ES_FORMS: WordForms = {
+  falseFriends: 'he, a, an, ten, oh, has, as, mar, may, so, did, do, todo, ran, ride, core, won, mi, m, sat, sun, time, dice, complete, done, don, once a, real, come, like, us, pan',
+  past: {
+    leer: 'lei, leido, leimos, leyendo', escribir: 'escrito', hacer: 'hice, hecho', ir: 'fui',
+    poner: 'puse, puesto', andar: 'anduve', ver: 'vi, visto', dar: 'di', traer: 'traje',
+    devolver: 'devuelto',
+  },
+  same: {
+    read: 'leer, lectura', drink: 'beber, tomar', water: 'agua, hidratar, hidratacion',
+    stretch: 'estirar, elongar, elongacion', practice: 'practicar, tocar, ensayar',
+    send: 'enviar, mandar, presentar, entregar', book: 'pedir, sacar, agendar, reservar',
+    appointment: 'cita, turno', walk: 'caminar, andar, pasear, caminata', run: 'correr, trotar, carrera',
+    write: 'escribir, escritura', study: 'estudiar', sleep: 'dormir', call: 'llamar, llamada',
+    pay: 'pagar', buy: 'comprar', gym: 'gimnasio, entrenar, ejercicio',
+  },
+};

@@ -1,0 +1,136 @@
+import type { CategoryKey } from '../../money/categories';
+import type { PhraseList } from '../phrases';
+
+type ByValue<Value extends string | number = number> = Partial<Record<Value, PhraseList>>;
+
+/** The words from which numbers, dates, times and measures are built. */
+export interface QuantityWords {
+  number: ByValue;
+  ordinal: ByValue;
+  scale: ByValue;
+  fraction: ByValue;
+  /** "A" and "un", which are a number only before a scale, a currency or a unit. */
+  one: PhraseList;
+  /** Follows a fraction to add it to the number before: "and a half". */
+  andFraction: ByValue;
+  /** Joins the parts of one number. */
+  numberAnd: PhraseList;
+  point: PhraseList;
+  /** Leads the cents: "tres con cincuenta". */
+  withCents: PhraseList;
+  ordinalEnding: PhraseList;
+  measure: ByValue<'kg' | 'lb' | 'distance' | 'portion' | 'other'>;
+  minutes: ByValue;
+  by: PhraseList;
+  sets: PhraseList;
+  reps: PhraseList;
+  /** Days from today. */
+  day: ByValue;
+  weekday: ByValue;
+  /** Abbreviations that are also ordinary words. */
+  shortWeekday: ByValue;
+  month: ByValue;
+  period: ByValue<'day' | 'week' | 'fortnight' | 'month' | 'year'>;
+  shift: ByValue<-1 | 0 | 1>;
+  weekend: PhraseList;
+  endOf: PhraseList;
+  ago: PhraseList;
+  agoBefore: PhraseList;
+  within: PhraseList;
+  fromNow: PhraseList;
+  dateLead: PhraseList;
+  dateGlue: PhraseList;
+  /** Makes a bare number a day of the month: "el 27". */
+  dayArticle: PhraseList;
+  partOfDay: ByValue<'am' | 'pm'>;
+  clock: ByValue<string>;
+  timeLead: PhraseList;
+  meridiem: ByValue<'am' | 'pm' | 'either'>;
+  /** Minutes added to the hour that comes before, or after. */
+  afterHour: ByValue;
+  beforeHour: ByValue;
+  every: PhraseList;
+  repeats: ByValue<'day' | 'week' | 'fortnight' | 'month' | 'year' | 'weekdays'>;
+  priority: ByValue;
+}
+
+/** The words that say what a clause is for. */
+export interface CueWords {
+  filler: PhraseList;
+  self: PhraseList;
+  /** Articles, prepositions and other words that name nothing. */
+  small: PhraseList;
+  joiner: PhraseList;
+  from: PhraseList;
+  to: PhraseList;
+  /** Leads what the money was for. */
+  on: PhraseList;
+  /** Leads a price. */
+  price: PhraseList;
+  each: PhraseList;
+  /** Opens a question. */
+  asks: PhraseList;
+  /** Makes a question wherever it stands. */
+  wonders: PhraseList;
+  negation: PhraseList;
+  /** Wishes, plans and conditions: nothing has happened yet. */
+  unreal: PhraseList;
+  /** Someone else, or a clause within the clause. */
+  other: PhraseList;
+  /** Verbs that describe the world and log nothing. */
+  states: PhraseList;
+  /** Orders meant for an assistant or a device. */
+  commands: PhraseList;
+  device: PhraseList;
+  /** "Log", "apunta": says that an entry follows, but not which kind. */
+  log: PhraseList;
+  spent: PhraseList;
+  bought: PhraseList;
+  cost: PhraseList;
+  was: PhraseList;
+  earned: PhraseList;
+  /** Money that came to the speaker, whoever the subject is. */
+  paidMe: PhraseList;
+  got: PhraseList;
+  refund: PhraseList;
+  moved: PhraseList;
+  withdrew: PhraseList;
+  deposited: PhraseList;
+  /** Ways to speak of an account without its name. */
+  account: ByValue<'cash' | 'bank' | 'card' | 'savings'>;
+  /** Words in the name of such an account. */
+  accountName: ByValue<'cash' | 'bank' | 'card' | 'savings'>;
+  accountNoun: PhraseList;
+  newTask: PhraseList;
+  /** "I have to": a task only when it is short and asks for nothing. */
+  mustDo: PhraseList;
+  toList: PhraseList;
+  titleLead: PhraseList;
+  chore: PhraseList;
+  projectNoun: PhraseList;
+  did: PhraseList;
+  went: PhraseList;
+  /** Words that may come with a habit or a workout without changing it. */
+  detail: PhraseList;
+  trained: PhraseList;
+  /** Names a workout only when little else is said, or with a time or distance. */
+  sport: PhraseList;
+  exercise: PhraseList;
+}
+
+export type Role = keyof QuantityWords | keyof CueWords;
+
+export interface WordForms {
+  /** Words of the other language that mean something else in this one. */
+  falseFriends: PhraseList;
+  /** Irregular past forms, by the plain form. */
+  past: Record<string, PhraseList>;
+  /** Words that mean the same in the name of a habit or task, by an English key. */
+  same: Record<string, PhraseList>;
+}
+
+export interface CategoryWords {
+  things: Partial<Record<CategoryKey, PhraseList>>;
+  /** Words that decide only when nothing else does, such as "ticket". */
+  vague: Partial<Record<CategoryKey, PhraseList>>;
+}
