@@ -28,9 +28,11 @@ export function followCalendar(store: Store): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function startDayOnce(): Promise<void> {
-    const { today, settings } = store.context;
-    if (settings.onboarded && startedDay !== today) {
-      startedDay = today;
+    const { today, settings, plan } = store.context;
+    // A change of plan pauses or resumes records, so it starts the day again.
+    const day = `${today} ${plan}`;
+    if (settings.onboarded && startedDay !== day) {
+      startedDay = day;
       if (!(await store.run(startDay)).ok) {
         startedDay = undefined;
       }

@@ -1,19 +1,23 @@
-import { type Language, LANGUAGES } from '@/domain/settings';
+import { getLocales } from 'expo-localization';
+
+import { LANGUAGES } from '@/domain/settings';
 
 import type * as native from './locale';
 
 export const deviceLocale: typeof native.deviceLocale = () => {
-  const locales = navigator.languages.map((tag) => new Intl.Locale(tag.replace(/@.*/, '')));
-  const spoken = locales.flatMap((locale) => LANGUAGES.filter((language) => language === locale.language));
+  const locales = getLocales();
+  const spoken = locales.flatMap(({ languageCode }) =>
+    LANGUAGES.filter((language) => language === languageCode),
+  );
   return {
     language: spoken[0] ?? 'en',
-    region: locales[0]?.region ?? locales[0]?.maximize().region ?? null,
+    region: locales.find(({ regionCode }) => regionCode)?.regionCode ?? null,
     currency: null,
     startsOnSunday: undefined,
     hour12: undefined,
   };
 };
 
-export function declareLanguage(language: Language): void {
+export const declareLanguage: typeof native.declareLanguage = (language) => {
   document.documentElement.lang = language;
-}
+};

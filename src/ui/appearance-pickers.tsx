@@ -9,18 +9,40 @@ import { Field, SelectField } from './field';
 import { Icon, IconTile } from './icon';
 import { Row } from './layout';
 import { Sheet } from './sheet';
-import { colors, radius, TARGET, type Tone } from './tokens';
+import { colors, radius, TARGET, tint, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
-export function ColorField({ value, onChange }: { value: ColorName; onChange: (color: ColorName) => void }): ReactNode {
+export function ColorField({
+  value,
+  onChange,
+}: {
+  value: ColorName;
+  onChange: (color: ColorName) => void;
+}): ReactNode {
   const { t } = useText();
   return (
     <Field label={t('common.color')}>
-      <Row wrap gap={0} role="radiogroup" aria-label={t('common.color')}>
+      <Row wrap gap={0} role="radiogroup" aria-label={t('common.color')} style={styles.swatches}>
         {COLOR_NAMES.map((name) => (
-          <Touchable key={name} role="radio" aria-checked={name === value} label={t(`ui.colors.${name}`)} onPress={() => onChange(name)} style={styles.swatchTarget}>
-            <View style={[styles.swatch, { backgroundColor: colors[name] }]}>
-              {name === value && <Icon icon={Tick} tone="background" size={18} strokeWidth={3} />}
+          <Touchable
+            key={name}
+            role="radio"
+            aria-checked={name === value}
+            label={t(`ui.colors.${name}`)}
+            onPress={() => onChange(name)}
+            style={styles.swatchTarget}
+          >
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: name === value ? colors[name] : tint(colors[name]) },
+              ]}
+            >
+              {name === value ? (
+                <Icon icon={Tick} tone="background" size={18} strokeWidth={3} />
+              ) : (
+                <View style={[styles.dot, { backgroundColor: colors[name] }]} />
+              )}
             </View>
           </Touchable>
         ))}
@@ -47,13 +69,32 @@ export function IconField({ value, onChange, tone = 'accent', grow }: IconFieldP
 
   return (
     <>
-      <SelectField label={t('common.icon')} value={t(`ui.icons.${value}`)} icon={value} tone={tone} grow={grow} onPress={() => setOpen(true)} />
+      <SelectField
+        label={t('common.icon')}
+        value={t(`ui.icons.${value}`)}
+        icon={value}
+        tone={tone}
+        grow={grow}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <Sheet title={t('common.icon')} onClose={() => setOpen(false)}>
           <Row wrap gap={0} role="radiogroup" aria-label={t('common.icon')}>
             {ICON_NAMES.map((name) => (
-              <Touchable key={name} role="radio" aria-checked={name === value} label={t(`ui.icons.${name}`)} highlight onPress={() => choose(name)} style={styles.iconTarget}>
-                {name === value ? <IconTile icon={name} tone={tone} size={TARGET} /> : <Icon icon={name} tone="text" size={22} />}
+              <Touchable
+                key={name}
+                role="radio"
+                aria-checked={name === value}
+                label={t(`ui.icons.${name}`)}
+                highlight
+                onPress={() => choose(name)}
+                style={styles.iconTarget}
+              >
+                {name === value ? (
+                  <IconTile icon={name} tone={tone} size={TARGET} />
+                ) : (
+                  <Icon icon={name} tone="text" size={22} />
+                )}
               </Touchable>
             ))}
           </Row>
@@ -66,7 +107,15 @@ export function IconField({ value, onChange, tone = 'accent', grow }: IconFieldP
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  swatchTarget: { ...centered, width: TARGET, height: TARGET, borderRadius: radius.round },
-  swatch: { ...centered, width: 32, height: 32, borderRadius: radius.round },
+  swatches: { marginHorizontal: -3 },
+  swatchTarget: {
+    width: '20%',
+    height: TARGET,
+    paddingHorizontal: 3,
+    paddingVertical: 3,
+    borderRadius: radius.control,
+  },
+  swatch: { ...centered, flex: 1, borderRadius: radius.small },
+  dot: { width: 16, height: 16, borderRadius: radius.round },
   iconTarget: { ...centered, width: '16.6%', height: 52, borderRadius: radius.control },
 });

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { Animated, Modal, PanResponder, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
@@ -8,6 +8,7 @@ import { useText } from '@/i18n';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { AboveKeyboard } from './screen';
+import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { ControlFill, InTabs, useWide } from './theme';
 import { colors, GUTTER, radius, space } from './tokens';
@@ -27,6 +28,13 @@ export interface SheetFrameProps {
   /** Holds a fixed height, so that searching does not make it jump. */
   tall?: boolean;
   children?: ReactNode;
+}
+
+/** A browser sends a click after the touch ends, which must not land on the screen behind. */
+function pressProps(onPress: () => void): object {
+  return Platform.OS === 'web'
+    ? { onClick: () => onPress() }
+    : { onStartShouldSetResponder: () => true, onResponderRelease: () => onPress() };
 }
 
 function useDragToClose(onClose: () => void) {
@@ -50,24 +58,47 @@ function useDragToClose(onClose: () => void) {
 }
 
 /** A panel from the bottom of a phone, or a dialog in the middle of a wide window. */
-export function SheetFrame({ title, hideTitle, onClose, header, footer, scroll = true, tall, children, above }: SheetFrameProps & { above?: ReactNode }): ReactNode {
+export function SheetFrame({
+  title,
+  hideTitle,
+  onClose,
+  header,
+  footer,
+  scroll = true,
+  tall,
+  children,
+  above,
+}: SheetFrameProps & { above?: ReactNode }): ReactNode {
   const { t } = useText();
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const { offset, panHandlers } = useDragToClose(onClose);
   const position = { paddingBottom: insets.bottom + space.lg, transform: [{ translateY: offset }] };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType={Platform.OS === 'android' ? 'fade' : 'none'} aria-label={title} onRequestClose={onClose}>
-      <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+    <SheetWindow title={title} onClose={onClose}>
+      <View style={styles.scrim} {...pressProps(onClose)} />
       <AboveKeyboard offset={-insets.bottom}>
-        <View style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}>
-          <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, wide && styles.widePanel, tall && styles.tall, position]}>
+        <View
+          style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, wide && styles.widePanel, tall && styles.tall, position]}
+          >
             <View {...panHandlers} style={styles.top}>
               <View style={[styles.handle, wide && styles.unseen]} />
               {!hideTitle && (
                 <Row>
-                  <Text variant="heading" level={2} grow style={styles.title}>{title}</Text>
-                  <IconButton icon={X} variant="ghost" label={t('common.close')} onPress={onClose} style={styles.close} />
+                  <Text variant="heading" level={2} grow style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon={X}
+                    variant="ghost"
+                    label={t('common.close')}
+                    onPress={onClose}
+                    style={styles.close}
+                  />
                 </Row>
               )}
             </View>
@@ -75,7 +106,12 @@ export function SheetFrame({ title, hideTitle, onClose, header, footer, scroll =
               <ControlFill value={colors.raised}>
                 {header ? <View style={styles.header}>{header}</View> : null}
                 {scroll ? (
-                  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>{children}</ScrollView>
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.body}
+                  >
+                    {children}
+                  </ScrollView>
                 ) : (
                   <View style={styles.ownScroll}>{children}</View>
                 )}
@@ -86,7 +122,7 @@ export function SheetFrame({ title, hideTitle, onClose, header, footer, scroll =
         </View>
       </AboveKeyboard>
       {above}
-    </Modal>
+    </SheetWindow>
   );
 }
 
@@ -94,11 +130,26 @@ const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   wideStage: { justifyContent: 'center', paddingBottom: space.xl },
-  panel: { flexShrink: 1, width: '100%', maxWidth: 520, backgroundColor: colors.card, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   widePanel: { borderRadius: radius.sheet },
   tall: { height: 640 },
   top: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
-  handle: { alignSelf: 'center', width: 40, height: 4, marginTop: 10, marginBottom: space.xs, borderRadius: radius.round, backgroundColor: colors.outline },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    marginBottom: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
   unseen: { opacity: 0 },
   title: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   close: { marginRight: -10 },

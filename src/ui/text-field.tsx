@@ -23,13 +23,32 @@ export interface TextFieldProps extends TextInputProps, FieldProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hideLabel, error, hint, grow, icon, suffix, style, onFocus, onBlur, ...input }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  grow,
+  icon,
+  suffix,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
   const accent = useColor();
   const backgroundColor = useContext(ControlFill);
   const [focused, setFocused] = useState(false);
   return (
     <Field label={hideLabel ? undefined : label} error={error} hint={hint} grow={grow}>
-      <View style={[fieldStyles.box, { backgroundColor }, focused && { borderColor: accent }, !!error && fieldStyles.invalid]}>
+      <View
+        style={[
+          fieldStyles.box,
+          { backgroundColor },
+          focused && { borderColor: accent },
+          !!error && fieldStyles.invalid,
+        ]}
+      >
         {icon && <Icon icon={icon} size={18} />}
         <TextInput
           aria-label={label}
@@ -64,9 +83,26 @@ interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
 
 export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   const { t } = useText();
-  const clear = <IconButton icon={X} variant="ghost" label={t('ui.clearSearch')} onPress={() => input.onChangeText('')} style={styles.clear} />;
+  const clear = (
+    <IconButton
+      icon={X}
+      variant="ghost"
+      label={t('ui.clearSearch')}
+      onPress={() => input.onChangeText('')}
+      style={styles.clear}
+    />
+  );
   return (
-    <TextField label={label ?? t('common.search')} hideLabel icon={Search} autoCorrect={false} autoCapitalize="none" enterKeyHint="search" suffix={input.value ? clear : null} {...input} />
+    <TextField
+      label={label ?? t('common.search')}
+      hideLabel
+      icon={Search}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      suffix={input.value ? clear : null}
+      {...input}
+    />
   );
 }
 

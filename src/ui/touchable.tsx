@@ -1,5 +1,13 @@
 import type { ReactNode, Ref } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { colors } from './tokens';
 
@@ -17,7 +25,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 /** react-native-web presses only buttons with the space bar. */
 function spaceBarProps(onPress: () => void): object {
   return {
-    onKeyDown(event: KeyboardEvent) {
+    onKeyDown(event: { key: string; repeat: boolean; preventDefault: () => void }) {
       if (event.key === ' ' && !event.repeat) {
         event.preventDefault();
         onPress();
@@ -27,14 +35,26 @@ function spaceBarProps(onPress: () => void): object {
 }
 
 /** Everything that can be pressed is built on this. Browsers add the focus ring. */
-export function Touchable({ onPress, label, role = 'button', highlight, disabled, style, ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  label,
+  role = 'button',
+  highlight,
+  disabled,
+  style,
+  ...rest
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={onPress && (() => onPress())}
-      {...(Platform.OS === 'web' && role !== 'button' && onPress && !disabled && spaceBarProps(onPress))}
+      {...(Platform.OS === 'web' &&
+        role !== 'button' &&
+        onPress &&
+        !disabled &&
+        spaceBarProps(onPress))}
       {...rest}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.base,

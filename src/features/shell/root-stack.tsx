@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppContext } from '@/data/store/live';
 import { OverlayHost } from '@/ui/overlay-host';
 import { hideSnackbar } from '@/ui/overlays';
+import { InSheetRoute } from '@/ui/sheet-window';
 import { SceneFocused, useWide } from '@/ui/theme';
 import { GUTTER, space } from '@/ui/tokens';
 
@@ -56,9 +57,9 @@ function Scene({ name, children }: { name: string; children: ReactNode }): React
   }, [name]);
   return (
     <SceneFocused value={focused}>
-      {onboarded || OPEN_ROUTE.test(name)
-        ? children
-        : (focused || name === '(tabs)') && <OnboardingScreen />}
+      <InSheetRoute value={SHEET_ROUTE.test(name)}>
+        {onboarded || OPEN_ROUTE.test(name) ? children : focused && <OnboardingScreen />}
+      </InSheetRoute>
       {focused && <OverlayHost layer="screen" snackbarAt={snackbarAt} />}
     </SceneFocused>
   );

@@ -1,21 +1,10 @@
+import { SEED_NAMES } from '@/domain/money/names';
+
+const { cash, ...categories } = SEED_NAMES.en;
+
 export const seeds = {
-  "cash": "Cash",
-  "uncategorized": "Uncategorized",
-  "deletedAccount": "Deleted account",
-  "categories": {
-    "food": "Food",
-    "groceries": "Groceries",
-    "transport": "Transport",
-    "housing": "Housing",
-    "bills": "Bills",
-    "health": "Health",
-    "fun": "Fun",
-    "shopping": "Shopping",
-    "travel": "Travel",
-    "education": "Education",
-    "gifts": "Gifts",
-    "other": "Other",
-    "salary": "Salary",
-    "other-income": "Other income"
-  }
+  cash,
+  uncategorized: 'Uncategorized',
+  deletedAccount: 'Deleted account',
+  categories,
 };

@@ -1,23 +1,12 @@
+import { SEED_NAMES } from '@/domain/money/names';
+
 import type { seeds as english } from '../en/seeds';
 
+const { cash, ...categories } = SEED_NAMES.es;
+
 export const seeds: typeof english = {
-  "cash": "Efectivo",
-  "uncategorized": "Sin categoría",
-  "deletedAccount": "Cuenta eliminada",
-  "categories": {
-    "food": "Comida",
-    "groceries": "Supermercado",
-    "transport": "Transporte",
-    "housing": "Vivienda",
-    "bills": "Facturas",
-    "health": "Salud",
-    "fun": "Ocio",
-    "shopping": "Compras",
-    "travel": "Viajes",
-    "education": "Educación",
-    "gifts": "Regalos",
-    "other": "Otros",
-    "salary": "Sueldo",
-    "other-income": "Otros ingresos"
-  }
+  cash,
+  uncategorized: 'Sin categoría',
+  deletedAccount: 'Cuenta eliminada',
+  categories,
 };

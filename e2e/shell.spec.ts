@@ -1,0 +1,121 @@
+import { awardXp } from '@/data/xp/events';
+import { missionsOn, startMissions } from '@/data/xp/missions';
+import { MISSION_RULES } from '@/domain/xp/missions';
+
+import { expect, expectAccessible, test, TODAY } from './support/fixtures';
+
+test.describe('on a device set to Mexico', () => {
+  test.use({ locale: 'es-MX' });
+
+  test('onboarding is preset, and settings survive a restart', async ({ app, page }) => {
+    const button = (name: string | RegExp) => page.getByRole('button', { name });
+    await app.open({ fresh: true });
+    await expect(button('Moneda base: MXN · Peso mexicano')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+    await expectAccessible(page);
+    await button('Empezar').click();
+    await expect(page.getByText('Miércoles, 6 de enero')).toBeVisible();
+    await expect(page.getByText('0 / 200 XP')).toBeVisible();
+
+    await button('Ajustes').click();
+    await expect(button(/La semana empieza/)).toContainText('Domingo');
+    await button(/Moneda base/).click();
+    await page.getByRole('textbox', { name: 'Buscar' }).fill('DOLAR canad');
+    await page.getByRole('radio', { name: /Dólar canadiense/ }).click();
+    await button(/Unidad de peso/).click();
+    await expect(page.getByRole('dialog', { name: 'Unidad de peso' })).toBeVisible();
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await button(/Idioma/).click();
+    await page.getByRole('radio', { name: 'English' }).press('Space');
+    await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+
+    await page.reload();
+    await expect(button(/Base currency/)).toContainText('CAD');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
+    await button('Back').click();
+    await expect(page.getByRole('navigation').getByRole('tab')).toHaveText([
+      'Home',
+      'Money',
+      'Tasks',
+      'Habits',
+      'Workouts',
+    ]);
+  });
+});
+
+test('collecting a mission pays its XP once and marks the new level', async ({ app, page }) => {
+  let reward = 0;
+  await app.open({
+    fill: (seed) =>
+      seed.act(async (change) => {
+        await startMissions(change);
+        const [mission] = await missionsOn(change, TODAY);
+        for (let done = 0; mission && done < mission.target; done += 1) {
+          await awardXp(change, MISSION_RULES[mission.kind].counts, `seed-${done}`, 1);
+        }
+        reward = mission?.xp ?? 0;
+        for (let total = mission?.target ?? 0; total < 199; total += 1) {
+          await awardXp(change, 'task', `earlier-${total}`, 1, '2027-01-01');
+        }
+      }),
+  });
+  await expect(page.getByText('199 / 200 XP')).toBeVisible();
+  await page.getByRole('button', { name: /^Collect/ }).click();
+  await expect(page.getByText('You leveled up')).toBeVisible();
+  await expect(page.getByText(`${reward - 1} / 300 XP`)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Collect/ })).toBeHidden();
+});
+
+test('the paywall names its limit, and deep links lead back to Home', async ({ app, page }) => {
+  await app.open({ path: '/paywall?limit=habits' });
+  await expect(page.getByText('The free plan includes 5 habits.')).toBeVisible();
+  await expect(page.getByRole('row', { name: /Budgets/ }).getByRole('cell')).toHaveText([
+    '3',
+    'Unlimited',
+  ]);
+  await expect(page.getByText(/free of charge from the ECB/)).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('button', { name: 'Quick add' })).toBeVisible();
+
+  await page.goto('/no/such/screen');
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+  await expect(page.getByRole('button', { name: 'Quick add' })).toBeVisible();
+});
+
+test('a second tab waits, and takes over when the first closes', async ({ app, page, context }) => {
+  await app.open();
+  await expect(page.getByText('0 / 200 XP')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await expect(second.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
+  await page.close();
+  await expect(second.getByText('0 / 200 XP')).toBeVisible();
+});
+
+test('a database from a newer version is explained and never wiped', async ({ app, page }) => {
+  await app.open({ fill: (seed) => seed.connection.exec('pragma user_version = 999') });
+  await expect(page.getByText(/saved by a newer version/)).toBeVisible();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.reload();
+  await expect(page.getByText(/schema 999/)).toBeVisible();
+});
+
+test('a write that fails says so, offers Retry and changes nothing', async ({ app, page }) => {
+  await app.open({
+    path: '/settings',
+    fill: (seed) =>
+      seed.connection.exec(`create trigger full_disk before update on settings
+        when new.id = 'language' begin select raise(abort, 'disk full'); end`),
+  });
+  await page.getByRole('button', { name: /Language/ }).click();
+  await page.getByRole('radio', { name: 'Español' }).click();
+  const failure = page.getByRole('dialog', { name: 'That wasn’t saved' });
+  await failure.getByRole('button', { name: 'Retry' }).click();
+  await failure.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('button', { name: /Language/ })).toContainText('English');
+
+  await page.getByRole('button', { name: /Weight unit/ }).click();
+  await page.getByRole('radio', { name: /Pounds/ }).click();
+  await expect(page.getByRole('button', { name: /Weight unit/ })).toContainText('lb');
+});
