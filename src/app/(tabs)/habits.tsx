@@ -1,1 +1,1 @@
-export { EmptyTab as default } from '@/features/shell/empty-tab';
+export { HabitsScreen as default } from '@/features/habits/habits-screen';

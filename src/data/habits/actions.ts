@@ -8,7 +8,7 @@ import { refuseField } from '@/domain/refusal';
 import type { Patch } from '../database/schema';
 import { requireSlot } from '../plans/limits';
 import type { Change } from '../store/change';
-import { resumeHabit } from './breaks';
+import { resumeHabits } from './breaks';
 import { type Habit, historyOf } from './histories';
 import { relinkHabits } from './links';
 import { openBreak } from './open-breaks';
@@ -162,7 +162,7 @@ export async function unarchiveHabit(change: Change, id: string): Promise<void> 
   if ((await change.get('habits', id)).archived) {
     await requireRoom(change);
     await change.update('habits', id, { archived: false });
-    await resumeHabit(change, id, 'archive');
+    await resumeHabits(change, [id], 'archive');
   }
 }
 

@@ -50,17 +50,18 @@ export async function pauseHabits(change: Change, habitIds: string[], pause: Pau
   }
 }
 
-/** Makes today an ordinary day again, and drops such breaks that are still to come. */
-export async function resumeHabit(
+/** Makes today an ordinary day again. Pauses that are still to come stay. */
+export async function resumeHabits(
   change: Change,
-  habitId: string,
+  habitIds: string[],
   kind: BreakKind = 'pause',
 ): Promise<void> {
   const lasting = await change.rows('habit_breaks', {
-    where: 'habit_id = ? and kind = ? and (to_day is null or to_day >= ?)',
-    args: [habitId, kind, change.today],
+    where:
+      'habit_id in (select value from json_each(?)) and kind = ? and (to_day is null or to_day >= ?)',
+    args: [JSON.stringify(habitIds), kind, change.today],
   });
-  for (const row of lasting) {
+  for (const row of lasting.filter(({ fromDay }) => kind !== 'pause' || fromDay <= change.today)) {
     endBreak(change, row);
   }
 }

@@ -5,7 +5,7 @@ import { openTestApp, type TestApp } from '../testing/test-app';
 import { missionsOn } from '../xp/missions';
 import { xpLevel } from '../xp/totals';
 import { archiveHabit, createHabit, deleteHabit, unarchiveHabit, updateHabit } from './actions';
-import { pauseHabits, resumeHabit, skipHabit, unskipHabit } from './breaks';
+import { pauseHabits, resumeHabits, skipHabit, unskipHabit } from './breaks';
 import { addHabitHistory } from './bulk';
 import { habitCalendar, habitDetails } from './details';
 import { bestCurrentStreak, computedHabits, habitScores } from './figures';
@@ -75,7 +75,7 @@ describe('streaks', () => {
     await app.act(pauseHabits, [id], { fromDay: '2027-01-13', toDay: null });
     await app.openOn('2027-02-01');
     expect(await app.read(habitsOn)).toMatchObject([{ due: false, resting: 'pause' }]);
-    await app.act(resumeHabit, id);
+    await app.act(resumeHabits, [id]);
     await app.act(archiveHabit, id);
     await app.openOn('2027-06-01');
     await app.act(unarchiveHabit, id);

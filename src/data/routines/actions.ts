@@ -80,11 +80,7 @@ async function runStep(change: Change, stepId: string): Promise<RunStep> {
 }
 
 /** A habit step writes the ordinary tick, and a task step finishes the task. */
-export async function checkStep(
-  change: Change,
-  stepId: string,
-  amount: number | null = null,
-): Promise<void> {
+export async function checkStep(change: Change, stepId: string): Promise<void> {
   const { today } = change;
   const { kind, refId, done, habit } = await runStep(change, stepId);
   if (done) {
@@ -94,7 +90,7 @@ export async function checkStep(
     await completeTask(change, refId);
     return;
   }
-  const tick = habit && (await tickHabit(change, habit.habit.id, today, amount));
+  const tick = habit && (await tickHabit(change, habit.habit.id, today));
   const check = { stepId, day: today, quantity: tick?.quantity || null };
   await change.put('routine_checks', `${stepId}.${today}`, check);
 }

@@ -43,9 +43,13 @@ function stepTasks(db: Reader): Promise<StepTask[]> {
   );
 }
 
+export function listRoutines(db: Reader): Promise<Row<'routines'>[]> {
+  return db.rows('routines', { orderBy: 'position, created_at' });
+}
+
 /** Today's run of each routine. Steps whose habit or task is gone are left out. */
 export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
-  const routines = await db.rows('routines', { orderBy: 'position, created_at' });
+  const routines = await listRoutines(db);
   if (routines.length === 0) {
     return [];
   }

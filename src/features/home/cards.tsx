@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 
+import { HabitsCard } from '../habits';
 import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
@@ -17,7 +18,11 @@ export function MoneyCards(): ReactNode {
 
 /** What is due today: habits, then tasks. */
 export function DayCards(): ReactNode {
-  return <></>;
+  return (
+    <>
+      <HabitsCard />
+    </>
+  );
 }
 
 export function ProgressCards(): ReactNode {

@@ -1,0 +1,126 @@
+import { type ReactNode, useState } from 'react';
+
+import { skipHabit, unskipHabit } from '@/data/habits/breaks';
+import { habitOn } from '@/data/habits/details';
+import type { HabitStatus } from '@/data/habits/queries';
+import { setHabitTotal } from '@/data/habits/ticks';
+import { useAppContext, useLive } from '@/data/store/live';
+import type { Day } from '@/domain/calendar/days';
+import { MAX_TIMES } from '@/domain/habits/schedule';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { Accent } from '@/ui/theme';
+
+import { useAction } from '../shared/use-action';
+import { confirmDiscard } from '../shared/use-draft';
+import { joinParts, quantityInput, readQuantity, scheduleText } from './wording';
+
+interface DayProps {
+  day: Day;
+  onClose: () => void;
+}
+
+function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today } = useAppContext();
+  const { habit, frequency, target, total, resting } = status;
+  // An empty day opens on the likeliest answer, so that Save is the only other tap.
+  const usual = frequency === 'daily' ? target : Number(habit.unit === null);
+  const [times, setTimes] = useState(Math.ceil(total || usual));
+  const [typed, setTyped] = useState<string | null>(null);
+  const text = typed ?? (total || usual ? quantityInput(wording, total || usual) : '');
+  const save = useAction(setHabitTotal, { message: t('common.saved'), undo: true });
+  const skip = useAction(skipHabit, { message: t('habits.skip.done'), undo: true });
+  const unskip = useAction(unskipHabit);
+
+  async function finish(outcome: Promise<{ ok: boolean }>): Promise<void> {
+    if ((await outcome).ok) {
+      onClose();
+    }
+  }
+
+  function submit(): void {
+    const parsed = readQuantity(wording, habit.unit === null ? String(times) : text);
+    if (parsed.ok) {
+      void finish(save.run(habit.id, day, parsed.value));
+    } else {
+      save.setProblems({ quantity: parsed.problem });
+    }
+  }
+
+  async function dismiss(): Promise<void> {
+    if (typed === null || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  const skipped = resting === 'skip';
+  const past = day <= today;
+  const error = save.errors.quantity ?? save.errors.day;
+  const footer = (
+    <>
+      {past && (
+        <Row>
+          {total > 0 && (
+            <Button
+              label={t('common.clear')}
+              variant="secondary"
+              onPress={() => void finish(save.run(habit.id, day, 0))}
+            />
+          )}
+          <Button label={t('common.save')} grow onPress={submit} />
+        </Row>
+      )}
+      <Button
+        label={t(skipped ? 'habits.day.unskip' : `habits.skip.${frequency}`)}
+        variant={past ? 'ghost' : 'primary'}
+        small={past}
+        onPress={() => void finish((skipped ? unskip : skip).run(habit.id, day))}
+      />
+    </>
+  );
+  return (
+    <Sheet title={habit.name} onClose={() => void dismiss()} footer={footer}>
+      <Text tone="muted">
+        {joinParts(
+          format.capitalize(format.relativeDay(day, today)),
+          scheduleText(wording, status),
+        )}
+      </Text>
+      {past && habit.unit === null && (
+        <Stepper
+          label={t('habits.day.times')}
+          value={times}
+          max={habit.link ? 1 : MAX_TIMES}
+          onChange={setTimes}
+          error={error}
+        />
+      )}
+      {past && habit.unit !== null && (
+        <TextField
+          label={t('habits.day.total')}
+          value={text}
+          suffix={habit.unit}
+          error={error}
+          keyboardType="decimal-pad"
+          autoFocus
+          selectTextOnFocus
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** Sets what one day holds, or skips it. */
+export function DaySheet({ habitId, ...rest }: DayProps & { habitId: string }): ReactNode {
+  const status = useLive(habitOn, habitId, rest.day);
+  return <Accent value="habits">{status && <DayForm status={status} {...rest} />}</Accent>;
+}

@@ -1,0 +1,110 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { removePause } from '@/data/habits/breaks';
+import type { HabitDetails } from '@/data/habits/details';
+import { useText } from '@/i18n';
+import { BarChart } from '@/ui/bar-chart';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { space, type Tone } from '@/ui/tokens';
+
+import { useAction } from '../shared/use-action';
+import { HeatMap } from './heat-map';
+import { amountText } from './wording';
+
+const NO_FIGURE = '–';
+
+function Figure({ label, value, tone }: { label: string; value: string; tone?: Tone }): ReactNode {
+  return (
+    <Column gap={2} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+      <Text variant="heading" tone={tone} tabular>
+        {value}
+      </Text>
+      <Text variant="caption">{label}</Text>
+    </Column>
+  );
+}
+
+export function HabitFigures({ details }: { details: HabitDetails }): ReactNode {
+  const { t, format } = useText();
+  const { habit, streak, bestStreak, score } = details;
+  return (
+    <Card>
+      <Row wrap align="flex-start" gap={space.md}>
+        <Figure label={t('habits.page.current')} value={format.number(streak)} tone={habit.color} />
+        <Figure label={t('habits.page.best')} value={format.number(bestStreak)} />
+        <Figure
+          label={t('habits.page.rate')}
+          value={score.due > 0 ? format.percent(score.met / score.due) : NO_FIGURE}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function HabitHistory({ details }: { details: HabitDetails }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { habit, lifetime, start, months } = details;
+  const amount =
+    habit.unit === null
+      ? t('habits.times', { count: lifetime })
+      : amountText(wording, lifetime, habit.unit);
+  const groups = months
+    .filter(({ due }) => due > 0)
+    .map(({ month, met, due }) => ({ label: format.month(month, 'short'), values: [met / due] }));
+  return (
+    <>
+      <Card title={t('habits.page.history')}>
+        <HeatMap habitId={habit.id} color={habit.color} />
+        <Text variant="caption">
+          {t('habits.page.lifetime', { amount, day: format.day(start) })}
+        </Text>
+      </Card>
+      {groups.length > 1 && (
+        <Card title={t('habits.page.byMonth')}>
+          <BarChart
+            label={t('habits.page.byMonth')}
+            series={[{ label: t('habits.page.rate'), tone: habit.color }]}
+            groups={groups}
+            formatValue={format.percent}
+            height={88}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function HabitPauses({ details }: { details: HabitDetails }): ReactNode {
+  const { t, format } = useText();
+  const remove = useAction(removePause, { message: t('habits.pause.removed'), undo: true });
+  if (details.pauses.length === 0) {
+    return null;
+  }
+  return (
+    <Card rows title={t('habits.pause.list')}>
+      {details.pauses.map(({ id, fromDay, toDay }) => {
+        const days = toDay
+          ? format.range({ from: fromDay, to: toDay })
+          : t('habits.pause.since', { day: format.day(fromDay, 'short') });
+        const button = (
+          <IconButton
+            icon={X}
+            variant="ghost"
+            label={t('habits.pause.remove', { days })}
+            onPress={() => void remove.run(id)}
+          />
+        );
+        return <ListRow key={id} title={days} trailing={!details.habit.archived && button} />;
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

@@ -1,0 +1,173 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { createHabit, type HabitInput, NEW_HABIT, updateHabit } from '@/data/habits/actions';
+import { habitOn } from '@/data/habits/details';
+import type { Change } from '@/data/store/change';
+import { useAppContext, useLive } from '@/data/store/live';
+import { WEEKDAYS } from '@/domain/calendar/days';
+import { FREQUENCIES } from '@/domain/habits/schedule';
+import { useText } from '@/i18n';
+import { ColorField, IconField } from '@/ui/appearance-pickers';
+import { Field } from '@/ui/field';
+import { Row } from '@/ui/layout';
+import { WeekdayPicker } from '@/ui/repeat-picker';
+import { Segmented } from '@/ui/segmented';
+import { TextField } from '@/ui/text-field';
+import { TimeField } from '@/ui/time-picker';
+import { space } from '@/ui/tokens';
+
+import { FormScreen } from '../shared/form-screen';
+import { useAction } from '../shared/use-action';
+import { useDraft } from '../shared/use-draft';
+import { GoneScreen } from './gone-screen';
+import { LinkFields } from './link-fields';
+import { quantityInput, readQuantity } from './wording';
+
+async function saveHabit(change: Change, id: string | null, input: HabitInput): Promise<void> {
+  await (id ? updateHabit(change, id, input) : createHabit(change, input));
+}
+
+function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const { values, set, leave } = useDraft({
+    ...initial,
+    note: initial.note ?? '',
+    unit: initial.unit ?? '',
+    target: quantityInput(wording, initial.target),
+    step: initial.step === null ? '' : quantityInput(wording, initial.step),
+    weekdays: initial.weekdays ?? [...WEEKDAYS],
+  });
+  const save = useAction(saveHabit, { message: t(id ? 'common.saved' : 'habits.created') });
+  const { errors } = save;
+  const unit = values.unit.trim() || null;
+
+  async function submit(): Promise<void> {
+    const target = readQuantity(wording, values.target, unit === null);
+    const step = unit !== null && values.step.trim() ? readQuantity(wording, values.step) : null;
+    if (!target.ok) {
+      save.setProblems({ target: target.problem });
+    } else if (step && !step.ok) {
+      save.setProblems({ step: step.problem });
+    } else {
+      const read = {
+        unit,
+        target: target.value,
+        step: step?.value ?? null,
+        link: unit === null ? values.link : null,
+      };
+      if ((await save.run(id, { ...values, ...read })).ok) {
+        leave('/habits');
+      }
+    }
+  }
+
+  const rescheduled =
+    id !== null &&
+    (values.frequency !== initial.frequency ||
+      values.target !== quantityInput(wording, initial.target));
+  return (
+    <FormScreen
+      title={t(id ? 'habits.form.edit' : 'habits.form.new')}
+      accent="habits"
+      onSave={() => void submit()}
+      error={errors.form}
+    >
+      <TextField
+        label={t('common.name')}
+        placeholder={t('habits.form.namePlaceholder')}
+        value={values.name}
+        error={errors.name}
+        autoFocus={id === null}
+        onChangeText={(name) => set({ name })}
+        onSubmitEditing={() => void submit()}
+      />
+      <Field
+        label={t('habits.form.frequency')}
+        hint={rescheduled ? t('habits.form.fromNow') : undefined}
+      >
+        <Segmented
+          label={t('habits.form.frequency')}
+          options={FREQUENCIES.map((value) => ({ value, label: t(`habits.frequency.${value}`) }))}
+          value={values.frequency}
+          onChange={(frequency) => set({ frequency })}
+        />
+      </Field>
+      <Field hint={unit === null ? t('habits.form.unitHint') : undefined}>
+        <Row align="flex-start" gap={space.md}>
+          <TextField
+            grow
+            label={t(`habits.form.target.${values.frequency}`)}
+            value={values.target}
+            error={errors.target}
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            onChangeText={(target) => set({ target })}
+          />
+          <TextField
+            grow
+            label={t('habits.form.unit')}
+            placeholder={t('habits.form.unitPlaceholder')}
+            value={values.unit}
+            error={errors.unit}
+            autoCapitalize="none"
+            onChangeText={(text) => set({ unit: text })}
+          />
+        </Row>
+      </Field>
+      {unit !== null && (
+        <TextField
+          label={t('habits.form.step')}
+          hint={t('habits.form.stepHint')}
+          value={values.step}
+          error={errors.step}
+          suffix={unit}
+          keyboardType="decimal-pad"
+          onChangeText={(step) => set({ step })}
+        />
+      )}
+      {values.frequency === 'daily' && (
+        <WeekdayPicker
+          label={t('habits.form.weekdays')}
+          value={values.weekdays}
+          error={errors.weekdays && t('habits.form.weekdaysRequired')}
+          onChange={(weekdays) => set({ weekdays })}
+        />
+      )}
+      <TimeField
+        label={t('habits.form.reminder')}
+        placeholder={t('habits.form.noReminder')}
+        value={values.reminderTime}
+        onChange={(reminderTime) => set({ reminderTime })}
+        onClear={() => set({ reminderTime: null })}
+      />
+      {unit === null && (
+        <LinkFields link={values.link} linkCategoryIds={values.linkCategoryIds} onChange={set} />
+      )}
+      <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
+      <ColorField value={values.color} onChange={(color) => set({ color })} />
+      <TextField
+        label={t('common.note')}
+        multiline
+        value={values.note}
+        error={errors.note}
+        onChangeText={(note) => set({ note })}
+      />
+    </FormScreen>
+  );
+}
+
+function EditHabit({ id }: { id: string }): ReactNode {
+  const status = useLive(habitOn, id, useAppContext().today);
+  if (!status) {
+    return <GoneScreen loading={status === undefined} />;
+  }
+  const { habit, frequency, target, weekdays } = status;
+  return <HabitForm id={id} initial={{ ...habit, frequency, target, weekdays }} />;
+}
+
+export function HabitFormScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <EditHabit id={id} /> : <HabitForm id={null} initial={NEW_HABIT} />;
+}

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { resumeHabits } from '@/data/habits/breaks';
+import { archivedHabits, habitSummaries, type HabitSummary } from '@/data/habits/queries';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Chip } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { EmptyState } from '@/ui/notice';
+import { space } from '@/ui/tokens';
+
+import { useAction } from '../shared/use-action';
+import { HabitTile } from './habit-tile';
+import { LinkQuestions } from './link-questions';
+import { openHabitForm } from './navigation';
+import { PauseSheet } from './pause-sheet';
+import { Starters } from './starters';
+import { useTicking } from './use-ticking';
+
+/** From this many habits on, the starters step aside. */
+const SETTLED_IN = 3;
+
+function ListTools({ summaries }: { summaries: HabitSummary[] }): ReactNode {
+  const { t } = useText();
+  const archived = useLive(archivedHabits) ?? [];
+  const [pausing, setPausing] = useState(false);
+  const resume = useAction(resumeHabits, { message: t('habits.pause.resumed'), undo: true });
+  const editable = summaries.filter(({ readOnly }) => !readOnly);
+  const ids = editable.map(({ habit }) => habit.id);
+  const allPaused = editable.every(({ resting }) => resting === 'pause');
+  return (
+    <Column gap={space.lg}>
+      {summaries.length < SETTLED_IN && (
+        <Starters taken={summaries.map(({ habit }) => habit.name)} />
+      )}
+      <Row wrap gap={6} justify="center">
+        {summaries.length > 1 && (
+          <Chip
+            icon={ArrowUpDown}
+            label={t('habits.order.action')}
+            onPress={() => router.push('/habit-order')}
+          />
+        )}
+        {ids.length > 1 && allPaused && (
+          <Chip
+            icon={Play}
+            label={t('habits.pause.resumeAll')}
+            onPress={() => void resume.run(ids)}
+          />
+        )}
+        {ids.length > 1 && !allPaused && (
+          <Chip icon={Pause} label={t('habits.pause.all')} onPress={() => setPausing(true)} />
+        )}
+        {archived.length > 0 && (
+          <Chip
+            icon={Archive}
+            label={t('habits.archive.title')}
+            onPress={() => router.push('/habit-archive')}
+          />
+        )}
+      </Row>
+      {pausing && <PauseSheet habitIds={ids} onClose={() => setPausing(false)} />}
+    </Column>
+  );
+}
+
+export function HabitList(): ReactNode {
+  const { t } = useText();
+  const summaries = useLive(habitSummaries);
+  const { pressDay, openDay, sheet } = useTicking();
+  if (!summaries) {
+    return null;
+  }
+  return (
+    <>
+      <List
+        data={summaries}
+        keyExtractor={({ habit }) => habit.id}
+        getItemType={(_, index) => (index === 0 ? 'featured' : 'plain')}
+        renderItem={({ item, index }) => (
+          <HabitTile summary={item} featured={index === 0} {...{ pressDay, openDay }} />
+        )}
+        ListHeaderComponent={<LinkQuestions style={styles.question} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="flame"
+            title={t('habits.empty.title')}
+            text={t('habits.empty.text')}
+            action={{ label: t('habits.form.new'), onPress: () => openHabitForm() }}
+          />
+        }
+        ListFooterComponent={<ListTools summaries={summaries} />}
+      />
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ question: { marginBottom: space.md } });

@@ -1,0 +1,99 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { habitCalendar } from '@/data/habits/details';
+import type { HabitStatus } from '@/data/habits/queries';
+import { useAppContext, useLive } from '@/data/store/live';
+import { addMonths, type Day, dayParts, monthOf } from '@/domain/calendar/days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { MonthGrid } from '@/ui/calendar';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { radius, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { OlderRecordsNotice } from '../shared/plan-notices';
+import { DayDisc } from './day-disc';
+import type { Ticking } from './use-ticking';
+import { amountText } from './wording';
+
+export function HabitMonth({
+  status,
+  openDay,
+}: Pick<Ticking, 'openDay'> & { status: HabitStatus }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today, plan } = useAppContext();
+  const { habit } = status;
+  const [month, setMonth] = useState(monthOf(today).from);
+  const cells = useLive(habitCalendar, habit.id, monthOf(month));
+  const visibleFrom = firstVisibleDay(plan, today);
+
+  function renderDay(day: Day): ReactNode {
+    const cell = cells?.find((candidate) => candidate.day === day);
+    const { total, state, fill } = cell ?? { total: 0, state: 'rest' as const, fill: 0 };
+    const shown = day > today && state === 'empty' ? 'rest' : state;
+    const disc = (
+      <DayDisc
+        text={String(dayParts(day).dayOfMonth)}
+        state={shown}
+        fill={fill}
+        color={habit.color}
+        isToday={day === today}
+      />
+    );
+    if (!cell) {
+      return <View style={styles.day}>{disc}</View>;
+    }
+    const amount =
+      total > 0 && habit.unit !== null ? `, ${amountText(wording, total, habit.unit)}` : '';
+    return (
+      <Touchable
+        label={`${format.day(day, 'long')}, ${t(`habits.dayState.${state}`)}${amount}`}
+        onPress={habit.archived ? undefined : () => openDay(status, day)}
+        style={styles.day}
+      >
+        {disc}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Text variant="strong" level={2} grow>
+          {format.capitalize(format.month(month, 'year'))}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('ui.date.previousMonth')}
+          disabled={month <= visibleFrom}
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('ui.date.nextMonth')}
+          disabled={month > today}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </Row>
+      <MonthGrid month={month} renderDay={renderDay} />
+      {!habit.archived && <Text variant="caption">{t('habits.page.calendarHint')}</Text>}
+      {month <= visibleFrom && <OlderRecordsNotice />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,161 @@
+import { useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { archiveHabit, deleteHabit, unarchiveHabit } from '@/data/habits/actions';
+import { resumeHabits, skipHabit, unskipHabit } from '@/data/habits/breaks';
+import { type HabitDetails, habitDetails } from '@/data/habits/details';
+import { useAppContext, useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { showMenu } from '@/ui/overlays';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { goBack } from '../shared/navigation';
+import { ReadOnlyNotice } from '../shared/plan-notices';
+import { useAction } from '../shared/use-action';
+import { GoneScreen } from './gone-screen';
+import { HabitCheck } from './habit-check';
+import { HabitFigures, HabitHistory, HabitPauses } from './habit-figures';
+import { HabitMonth } from './habit-month';
+import { openHabitForm } from './navigation';
+import { PauseSheet } from './pause-sheet';
+import { type Ticking, useTicking } from './use-ticking';
+import { joinParts, progressText, restingText, scheduleText } from './wording';
+
+function TodayCard({
+  details,
+  ...ticking
+}: Pick<Ticking, 'pressRing' | 'openDay'> & { details: HabitDetails }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today } = useAppContext();
+  const { habit, frequency, count, target, met, resting, due } = details;
+  const [pausing, setPausing] = useState(false);
+  const skip = useAction(skipHabit, { message: t('habits.skip.done'), undo: true });
+  const unskip = useAction(unskipHabit);
+  const resume = useAction(resumeHabits, { message: t('habits.pause.resumed'), undo: true });
+  const progress = progressText(wording, details);
+  const state =
+    restingText(wording, details) ??
+    progress ??
+    format.capitalize(t(met ? 'habits.dayState.done' : 'habits.dayState.empty'));
+  return (
+    <Card gap={6}>
+      <ListRow
+        title={t('common.today')}
+        subtitle={state}
+        leading={<HabitCheck status={details} size={36} {...ticking} />}
+      />
+      {progress && <ProgressBar value={count / target} tone={habit.color} />}
+      <Row wrap gap={6}>
+        {due && (
+          <Chip
+            icon={SkipForward}
+            label={t(frequency === 'daily' ? 'habits.skip.today' : `habits.skip.${frequency}`)}
+            onPress={() => void skip.run(habit.id, today)}
+          />
+        )}
+        {resting === 'skip' && (
+          <Chip label={t('habits.day.unskip')} onPress={() => void unskip.run(habit.id, today)} />
+        )}
+        {resting === 'pause' ? (
+          <Chip
+            icon={Play}
+            label={t('habits.pause.resume')}
+            onPress={() => void resume.run([habit.id])}
+          />
+        ) : (
+          <Chip icon={Pause} label={t('habits.pause.action')} onPress={() => setPausing(true)} />
+        )}
+      </Row>
+      {pausing && <PauseSheet habitIds={[habit.id]} onClose={() => setPausing(false)} />}
+    </Card>
+  );
+}
+
+export function HabitScreen(): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const details = useLive(habitDetails, id);
+  const { pressRing, openDay, sheet } = useTicking();
+  const archive = useAction(archiveHabit, { message: t('habits.archived'), undo: true });
+  const unarchive = useAction(unarchiveHabit, { message: t('habits.unarchived') });
+  const remove = useAction(deleteHabit, { message: t('habits.deleted'), undo: true });
+  if (!details) {
+    return <GoneScreen loading={details === undefined} />;
+  }
+  const { habit, readOnly } = details;
+  const editable = !habit.archived && !readOnly;
+
+  function leaveAnd(action: typeof remove): void {
+    goBack('/habits');
+    void action.run(id);
+  }
+
+  function openMenu(): void {
+    showMenu({
+      title: habit.name,
+      items: [
+        !habit.archived && {
+          label: t('common.archive'),
+          icon: Archive,
+          onPress: () => leaveAnd(archive),
+        },
+        {
+          label: t('common.delete'),
+          icon: Trash,
+          destructive: true,
+          onPress: () => leaveAnd(remove),
+        },
+      ],
+    });
+  }
+
+  const actions = (
+    <>
+      {editable && (
+        <IconButton icon="pencil" label={t('habits.form.edit')} onPress={() => openHabitForm(id)} />
+      )}
+      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={openMenu} />
+    </>
+  );
+  const summary = joinParts(
+    scheduleText(wording, details),
+    habit.link && t(`habits.linked.${habit.link}`),
+    habit.reminderTime && t('habits.reminderAt', { time: format.time(habit.reminderTime) }),
+  );
+  return (
+    <Screen title={habit.name} accent="habits" onBack={() => goBack('/habits')} actions={actions}>
+      <Text tone="muted">{summary}</Text>
+      {habit.note && <Text selectable>{habit.note}</Text>}
+      {readOnly && <ReadOnlyNotice limit="habits" />}
+      {habit.archived && (
+        <Notice
+          icon={Archive}
+          text={t('habits.status.archived')}
+          action={{ label: t('common.unarchive'), onPress: () => void unarchive.run(id) }}
+        />
+      )}
+      <HabitFigures details={details} />
+      {editable && <TodayCard {...{ details, pressRing, openDay }} />}
+      <HabitMonth status={details} openDay={openDay} />
+      <HabitHistory details={details} />
+      <HabitPauses details={details} />
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { HabitsCard } from './habits-card';

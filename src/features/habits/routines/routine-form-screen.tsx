@@ -1,0 +1,140 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type RoutineInput, saveRoutine, type StepInput } from '@/data/routines/actions';
+import { routineRun } from '@/data/routines/queries';
+import { useLive } from '@/data/store/live';
+import { MAX_TITLE_LENGTH } from '@/domain/validation';
+import { useText } from '@/i18n';
+import { ColorField, IconField } from '@/ui/appearance-pickers';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { space } from '@/ui/tokens';
+
+import { FormScreen } from '../../shared/form-screen';
+import { useAction } from '../../shared/use-action';
+import { useDraft } from '../../shared/use-draft';
+import { GoneScreen } from '../gone-screen';
+import { type OrderItem, OrderList } from '../order-list';
+import { routineStarters } from './starters';
+import { StepAdder } from './step-adder';
+
+const NEW_ROUTINE: RoutineInput = { name: '', icon: 'sun', color: 'orange', steps: [] };
+
+function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput }): ReactNode {
+  const { t } = useText();
+  const nextKey = useRef(initial.steps.length);
+  const toItem = (
+    { id: stepId, kind, refId, title }: StepInput,
+    key: number,
+  ): StepInput & OrderItem => ({
+    key: String(key),
+    id: stepId,
+    kind,
+    refId,
+    title: title ?? '',
+    subtitle: kind === 'plain' ? undefined : t(`habits.routines.kinds.${kind}`),
+  });
+  const { values, set, leave } = useDraft({
+    ...initial,
+    steps: initial.steps.map(toItem),
+    typed: '',
+  });
+  const save = useAction(saveRoutine, { message: t('common.saved') });
+  const { errors } = save;
+  const typed = values.typed.trim();
+
+  function add(step: StepInput): void {
+    nextKey.current += 1;
+    set({ steps: [...values.steps, toItem(step, nextKey.current)] });
+    save.setProblems({});
+  }
+
+  function addTyped(): void {
+    if (typed.length > MAX_TITLE_LENGTH) {
+      save.setProblems({ title: { code: 'tooLong', params: { max: MAX_TITLE_LENGTH } } });
+    } else if (typed) {
+      add({ kind: 'plain', title: typed });
+      set({ typed: '' });
+    }
+  }
+
+  async function submit(): Promise<void> {
+    // A step that was typed but not yet added is still meant.
+    const steps: StepInput[] = typed
+      ? [...values.steps, { kind: 'plain', title: typed }]
+      : values.steps;
+    if ((await save.run(id, { ...values, steps })).ok) {
+      leave('/habits?tab=routines');
+    }
+  }
+
+  const header = (
+    <Column style={styles.header}>
+      <TextField
+        label={t('common.name')}
+        placeholder={t('habits.routines.namePlaceholder')}
+        value={values.name}
+        error={errors.name}
+        autoFocus={initial.name === ''}
+        onChangeText={(name) => set({ name })}
+      />
+      <Text variant="label" tone="muted" level={2}>
+        {t('habits.routines.steps')}
+      </Text>
+    </Column>
+  );
+  const stepsError =
+    errors.steps && (values.steps.length === 0 ? t('habits.routines.stepsRequired') : errors.steps);
+  const footer = (
+    <Column>
+      <StepAdder
+        text={values.typed}
+        error={errors.title ?? stepsError}
+        usedIds={values.steps.map(({ refId }) => refId)}
+        onChangeText={(text) => set({ typed: text })}
+        onAddTyped={addTyped}
+        onAdd={add}
+      />
+      <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
+      <ColorField value={values.color} onChange={(color) => set({ color })} />
+    </Column>
+  );
+  return (
+    <FormScreen
+      title={t(id ? 'habits.routines.edit' : 'habits.routines.new')}
+      accent="habits"
+      scroll={false}
+      onSave={() => void submit()}
+      error={errors.form}
+    >
+      <OrderList
+        removable
+        items={values.steps}
+        onChange={(steps) => set({ steps })}
+        header={header}
+        footer={footer}
+      />
+    </FormScreen>
+  );
+}
+
+function EditRoutine({ id }: { id: string }): ReactNode {
+  const run = useLive(routineRun, id);
+  return run ? (
+    <RoutineForm id={id} initial={{ ...run.routine, steps: run.steps }} />
+  ) : (
+    <GoneScreen routine loading={run === undefined} />
+  );
+}
+
+export function RoutineFormScreen(): ReactNode {
+  const { t } = useText();
+  const { id, starter } = useLocalSearchParams<{ id?: string; starter?: string }>();
+  const initial = routineStarters(t).find(({ key }) => key === starter) ?? NEW_ROUTINE;
+  return id ? <EditRoutine id={id} /> : <RoutineForm id={null} initial={initial} />;
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: 6, gap: space.md } });

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { type RoutineRun, routineRuns } from '@/data/routines/queries';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { EmptyState } from '@/ui/notice';
+import { ProgressBar } from '@/ui/progress-bar';
+
+import { openRoutine, openRoutineForm } from '../navigation';
+import { routineStarters } from './starters';
+
+function RoutineTile({ routine, steps, done, total }: RoutineRun): ReactNode {
+  const { t } = useText();
+  const next = steps.find((step) => step.expected && !step.done);
+  const finished = t(total > 0 ? 'habits.routines.finished' : 'habits.routines.nothingToday');
+  return (
+    <Card gap={6} onPress={() => openRoutine(routine.id)}>
+      <ListRow
+        icon={routine.icon}
+        tone={routine.color}
+        title={routine.name}
+        subtitle={next ? t('habits.routines.next', { step: next.title }) : finished}
+        detail={total > 0 ? t('common.countOf', { done, total }) : undefined}
+        chevron
+      />
+      <ProgressBar value={done / total} tone={routine.color} />
+    </Card>
+  );
+}
+
+export function RoutineList(): ReactNode {
+  const { t } = useText();
+  const runs = useLive(routineRuns);
+  if (runs?.length === 0) {
+    return (
+      <EmptyState
+        icon={ListChecks}
+        title={t('habits.routines.emptyTitle')}
+        text={t('habits.routines.emptyText')}
+        action={{ label: t('habits.routines.new'), onPress: () => openRoutineForm() }}
+      >
+        <Row wrap gap={6} justify="center">
+          {routineStarters(t).map(({ key, name, icon }) => (
+            <Chip
+              key={key}
+              label={name}
+              icon={icon}
+              onPress={() => openRoutineForm({ starter: key })}
+            />
+          ))}
+        </Row>
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {runs?.map((run) => (
+        <RoutineTile key={run.routine.id} {...run} />
+      ))}
+      {runs && runs.length > 1 && (
+        <Row justify="center">
+          <Chip
+            icon={ArrowUpDown}
+            label={t('habits.order.action')}
+            onPress={() => router.push('/habit-order?of=routines')}
+          />
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { useLocalSearchParams } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { checkStep, deleteRoutine, uncheckStep } from '@/data/routines/actions';
+import { routineRun, type RunStep } from '@/data/routines/queries';
+import { useAppContext, useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Check } from '@/ui/check';
+import { ListRow } from '@/ui/list-row';
+import { EmptyState } from '@/ui/notice';
+import { celebrate } from '@/ui/overlays';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { goBack } from '../../shared/navigation';
+import { useAction } from '../../shared/use-action';
+import { GoneScreen } from '../gone-screen';
+import { openRoutineForm } from '../navigation';
+import { asksAmount, useTicking } from '../use-ticking';
+import { joinParts, progressText, restingText } from '../wording';
+
+const ROUTINES = '/habits?tab=routines';
+
+export function RoutineScreen(): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const { today } = useAppContext();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const run = useLive(routineRun, id);
+  const { openDay, sheet } = useTicking();
+  const check = useAction(checkStep);
+  const uncheck = useAction(uncheckStep);
+  const remove = useAction(deleteRoutine, { message: t('habits.routines.deleted'), undo: true });
+  if (!run) {
+    return <GoneScreen routine loading={run === undefined} />;
+  }
+  const { routine, steps, done, total } = run;
+
+  async function toggle(step: RunStep): Promise<void> {
+    // A day's target says how much a check means. A week's does not.
+    if (step.habit && asksAmount(step.habit) && step.habit.frequency !== 'daily') {
+      openDay(step.habit, today);
+    } else if (step.done) {
+      await uncheck.run(step.id);
+    } else if ((await check.run(step.id)).ok && step.expected && done + 1 === total) {
+      celebrate({
+        icon: routine.icon,
+        tone: routine.color,
+        title: t('habits.routines.finished'),
+        message: routine.name,
+      });
+    }
+  }
+
+  function describe({ kind, habit, done: checked, expected }: RunStep): string {
+    const state = habit && (restingText(wording, habit) ?? progressText(wording, habit));
+    const idle = !expected && !checked && t('habits.routines.notToday');
+    return joinParts(kind !== 'plain' && t(`habits.routines.kinds.${kind}`), state ?? idle);
+  }
+
+  function leaveAndRemove(): void {
+    goBack(ROUTINES);
+    void remove.run(id);
+  }
+
+  const edit = { label: t('habits.routines.edit'), onPress: () => openRoutineForm({ id }) };
+  const actions = (
+    <>
+      <IconButton icon="pencil" {...edit} />
+      <IconButton icon={Trash} label={t('common.delete')} onPress={leaveAndRemove} />
+    </>
+  );
+  return (
+    <Screen title={routine.name} accent="habits" onBack={() => goBack(ROUTINES)} actions={actions}>
+      {total > 0 && (
+        <Card>
+          <Text variant="strong" aria-live="polite">
+            {done === total
+              ? t('habits.routines.finished')
+              : t('habits.routines.progress', { done, total })}
+          </Text>
+          <ProgressBar value={done / total} tone={routine.color} />
+        </Card>
+      )}
+      {steps.length === 0 ? (
+        <EmptyState icon={ListChecks} title={t('habits.routines.noSteps')} action={edit} />
+      ) : (
+        <Card rows gap={4}>
+          {steps.map((step) => (
+            <ListRow
+              key={step.id}
+              title={step.title}
+              titleTone={step.done || !step.expected ? 'muted' : 'text'}
+              subtitle={describe(step)}
+              leading={
+                <Check
+                  label={step.title}
+                  checked={step.done}
+                  size={30}
+                  tone={routine.color}
+                  onChange={() => void toggle(step)}
+                />
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { RoutineInput } from '@/data/routines/actions';
+import type { Translate } from '@/i18n';
+
+const ICONS = { morning: 'sun', evening: 'moon' } as const;
+
+export function routineStarters(t: Translate): (RoutineInput & { key: string })[] {
+  return (['morning', 'evening'] as const).map((key) => ({
+    key,
+    name: t(`habits.routines.starters.${key}.name`),
+    icon: ICONS[key],
+    color: 'orange',
+    steps: (['first', 'second', 'third'] as const).map((step) => ({
+      kind: 'plain',
+      title: t(`habits.routines.starters.${key}.${step}`),
+    })),
+  }));
+}

@@ -1,0 +1,113 @@
+import { type ReactNode, useState } from 'react';
+
+import type { HabitStatus } from '@/data/habits/queries';
+import { setHabitTotal, tickHabit, untickHabit } from '@/data/habits/ticks';
+import { useAppContext } from '@/data/store/live';
+import type { Day } from '@/domain/calendar/days';
+import type { HabitDay } from '@/domain/habits/days';
+import { useText } from '@/i18n';
+import { celebrate } from '@/ui/overlays';
+import { useLatest } from '@/ui/use-latest';
+
+import { openPaywall } from '../shared/navigation';
+import { useAction } from '../shared/use-action';
+import { DaySheet } from './day-sheet';
+import { amountText, joinParts } from './wording';
+
+const MILESTONES = [7, 14, 30, 50];
+const MILESTONE_EVERY = 100;
+
+/** A link ticks a day only once, so for a linked habit that one tick fills the ring. */
+export function isTicked({ habit, met, total }: HabitStatus): boolean {
+  return total > 0 && (met || habit.link !== null);
+}
+
+export function asksAmount({ habit }: HabitStatus): boolean {
+  return habit.unit !== null && habit.step === null;
+}
+
+export interface Ticking {
+  /** A tap on today's ring: one more tick, or one back once the habit is met. */
+  pressRing: (status: HabitStatus) => void;
+  /** A tap on one day's circle. */
+  pressDay: (status: HabitStatus, day: HabitDay) => void;
+  openDay: (status: HabitStatus, day: Day) => void;
+  /** Render this once. */
+  sheet: ReactNode;
+}
+
+/** The functions never change, so rows that take them can be memoised. */
+export function useTicking(): Ticking {
+  const wording = useText();
+  const { t } = wording;
+  const { today } = useAppContext();
+  const [opened, setOpened] = useState<{ habitId: string; day: Day } | null>(null);
+  const removed = { message: t('habits.tick.removed'), undo: true };
+  const untick = useAction(untickHabit, removed);
+  const clear = useAction(setHabitTotal, removed);
+  const tick = useAction(
+    (change, { habit }: HabitStatus, day: Day) => tickHabit(change, habit.id, day),
+    {
+      undo: true,
+      message({ met, count, target, streak }, { habit }) {
+        const progress = {
+          done: amountText(wording, count, null),
+          target: amountText(wording, target, habit.unit),
+        };
+        return met && streak > 0
+          ? t('habits.tick.met', { name: habit.name, count: streak })
+          : joinParts(habit.name, t('habits.progress.daily', progress));
+      },
+    },
+  );
+
+  const openDay = useLatest(({ habit, readOnly }: HabitStatus, day: Day): void => {
+    if (readOnly) {
+      openPaywall('habits', 'readOnly');
+    } else {
+      setOpened({ habitId: habit.id, day });
+    }
+  });
+
+  async function add(status: HabitStatus, day: Day): Promise<void> {
+    const outcome = await tick.run(status, day);
+    const count = outcome.ok && outcome.value.justMet && day === today ? outcome.value.streak : 0;
+    if (MILESTONES.includes(count) || (count > 0 && count % MILESTONE_EVERY === 0)) {
+      const periods = t(`habits.periods.${status.frequency}`, { count });
+      celebrate({
+        icon: 'flame',
+        tone: 'habits',
+        title: t('habits.tick.milestone', { periods }),
+        message: status.habit.name,
+      });
+    }
+  }
+
+  const pressRing = useLatest((status: HabitStatus): void => {
+    if (asksAmount(status)) {
+      openDay(status, today);
+    } else if (isTicked(status)) {
+      void untick.run(status.habit.id, today);
+    } else {
+      void add(status, today);
+    }
+  });
+
+  const pressDay = useLatest((status: HabitStatus, { day, state }: HabitDay): void => {
+    const { habit, frequency } = status;
+    if (asksAmount(status) || (habit.unit !== null && state === 'done')) {
+      openDay(status, day);
+    } else if (state !== 'done') {
+      void add(status, day);
+    } else if (frequency === 'daily') {
+      void untick.run(habit.id, day);
+    } else {
+      void clear.run(habit.id, day, 0);
+    }
+  });
+
+  const sheet = opened && (
+    <DaySheet key={`${opened.habitId}.${opened.day}`} {...opened} onClose={() => setOpened(null)} />
+  );
+  return { pressRing, pressDay, openDay, sheet };
+}

@@ -1,0 +1,69 @@
+import type { HabitStatus } from '@/data/habits/queries';
+import { type Parsed, parseDecimal } from '@/domain/decimal';
+import { QUANTITY_DECIMALS } from '@/domain/habits/schedule';
+import type { Wording } from '@/i18n';
+
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "20 pages", or the bare number for a habit that counts times. */
+export function amountText({ format }: Wording, quantity: number, unit: string | null): string {
+  const number = format.number(quantity, QUANTITY_DECIMALS);
+  return unit === null ? number : `${number} ${unit}`;
+}
+
+/** "Daily", "3 a week" or "20 pages a day · Mon, Wed". */
+export function scheduleText(wording: Wording, status: HabitStatus): string {
+  const { t, format } = wording;
+  const { habit, frequency, target, weekdays } = status;
+  const days = weekdays?.map((weekday) => format.weekday(weekday, 'short')).join(', ');
+  if (target === 1 && habit.unit === null) {
+    return days ? format.capitalize(days) : t(`habits.frequency.${frequency}`);
+  }
+  const amount = amountText(wording, target, habit.unit);
+  return joinParts(t(`habits.per.${frequency}`, { amount }), days);
+}
+
+/** "2 of 3 this week". Null for a once-a-day habit, whose ring says it all. */
+export function progressText(
+  wording: Wording,
+  {
+    habit,
+    frequency,
+    target,
+    count,
+  }: Pick<HabitStatus, 'habit' | 'frequency' | 'target' | 'count'>,
+): string | null {
+  if (frequency === 'daily' && target === 1 && habit.unit === null) {
+    return null;
+  }
+  return wording.t(`habits.progress.${frequency}`, {
+    done: amountText(wording, count, null),
+    target: amountText(wording, target, habit.unit),
+  });
+}
+
+/** Why the habit cannot be, or need not be, ticked. */
+export function restingText({ t, format }: Wording, status: HabitStatus): string | null {
+  const { readOnly, resting, restingUntil } = status;
+  if (readOnly) {
+    return t('habits.status.readOnly');
+  }
+  if (resting === 'pause' && restingUntil) {
+    return t('habits.status.pausedUntil', { day: format.day(restingUntil, 'short') });
+  }
+  const keys = { pause: 'paused', skip: 'skipped', weekday: 'rest' } as const;
+  return resting && t(`habits.status.${keys[resting]}`);
+}
+
+/** A quantity as it would be typed. */
+export function quantityInput({ format }: Wording, quantity: number): string {
+  return String(quantity).replace('.', format.marks.decimal);
+}
+
+export function readQuantity({ format }: Wording, text: string, whole = false): Parsed<number> {
+  const decimals = whole ? 0 : QUANTITY_DECIMALS;
+  const parsed = parseDecimal(text, decimals, format.marks);
+  return parsed.ok ? { ok: true, value: parsed.value / 10 ** decimals } : parsed;
+}
