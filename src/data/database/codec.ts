@@ -65,7 +65,8 @@ export function decodeRow<Name extends TableName>(table: Name, raw: Fields): Row
   for (const { key, sqlName, storage } of COLUMNS[table]) {
     const value = raw[sqlName];
     if (storage === 'json' && typeof value === 'string') {
-      row[key] = JSON.parse(value);
+      // A row restored as only its id has empty text here.
+      row[key] = value === '' ? null : JSON.parse(value);
     } else {
       row[key] = storage === 'boolean' ? Boolean(value) : value;
     }

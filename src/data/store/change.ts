@@ -86,6 +86,13 @@ export class Change extends Reader {
     return this.discard(table, await this.get(table, id));
   }
 
+  /** Adds a deleted row with no content, which keeps a fixed id from being made again. */
+  bury(table: TableName, id: string): void {
+    const empty = Object.fromEntries(columnsOf(table).map(({ key }) => [key, null]));
+    const stamps = { createdAt: this.now, updatedAt: this.now, deletedAt: this.now };
+    this.stage(table, null, { ...empty, ...stamps, id: validate(idRule, id) } as Row<TableName>);
+  }
+
   /** `remove` for a row that this action has read already. */
   discard<Name extends TableName>(table: Name, row: Row<Name>): Row<Name> {
     return this.patch(table, row, { deletedAt: this.now } as Patch<Name>);

@@ -94,6 +94,18 @@ export class Reader implements Context {
     return raw ? decodeRow(table, raw) : null;
   }
 
+  async findAllEvenDeleted<Name extends TableName>(
+    table: Name,
+    ids: string[],
+  ): Promise<Map<string, Row<Name>>> {
+    const rows = await this.rows(table, {
+      where: 'id in (select value from json_each(?))',
+      args: [JSON.stringify(ids)],
+      withDeleted: true,
+    });
+    return new Map(rows.map((row) => [row.id, row]));
+  }
+
   async find<Name extends TableName>(table: Name, id: string): Promise<Row<Name> | null> {
     const row = await this.findEvenDeleted(table, id);
     return row?.deletedAt === null ? row : null;

@@ -23,17 +23,15 @@ function valuesToRestore(table: TableName, before: Fields, after: Fields, curren
 /** Takes back what an action wrote. New rows are marked deleted, so that other devices learn of it. */
 export async function undoJournal(change: Change, journal: Journal): Promise<void> {
   for (const [table, written] of journal) {
-    const rows = await change.rows(table, {
-      where: 'id in (select value from json_each(?))',
-      args: [JSON.stringify(written.map(({ after }) => after.id))],
-      withDeleted: true,
-    });
-    const currentById = new Map(rows.map((row) => [row.id, row]));
+    const currentById = await change.findAllEvenDeleted(
+      table,
+      written.map(({ after }) => after.id),
+    );
     for (const { before, after } of written) {
       const current = currentById.get(after.id);
-      if (current && before) {
+      if (current && before?.deletedAt === null) {
         change.patch(table, current, valuesToRestore(table, before, after, current));
-      } else if (current) {
+      } else if (current?.deletedAt === null) {
         change.discard(table, current);
       }
     }

@@ -1,13 +1,45 @@
+import type { Day } from '@/domain/calendar/days';
+import { taskXp, xpEventId } from '@/domain/xp/awards';
+import { occurrenceId } from '@/domain/tasks/schedule';
+
 import { UNSYNCED } from '../database/table';
+import { recomputeHabits } from '../habits/upkeep';
 import type { Change } from '../store/change';
+import { awardXp } from '../xp/events';
 import { settleXpOn } from '../xp/settle';
+import { countUnsent } from './unsent';
+
+/** A task finished here keeps its XP, even if another device ticked and unticked it meanwhile. */
+async function repayFinishedTasks(change: Change): Promise<void> {
+  const tasks = await change.rows('tasks', { where: `${UNSYNCED} and completed_on is not null` });
+  const events = await change.findAllEvenDeleted(
+    'xp_events',
+    tasks.map((task) => xpEventId('task', occurrenceId(task))),
+  );
+  for (const task of tasks) {
+    if (events.get(xpEventId('task', occurrenceId(task)))?.deletedAt) {
+      await awardXp(
+        change,
+        'task',
+        occurrenceId(task),
+        taskXp(task.priority),
+        task.completedOn ?? change.today,
+      );
+    }
+  }
+}
 
 /**
  * Each device's records agree with themselves, so a merge can complete or break something only
  * where incoming rows meet this device's unsent ones.
  */
 export async function settleMerge(change: Change): Promise<void> {
-  const events = await change.all<{ day: string }>(
+  if ((await countUnsent(change)) === 0) {
+    return;
+  }
+  await recomputeHabits(change, { earn: true });
+  await repayFinishedTasks(change);
+  const events = await change.all<{ day: Day }>(
     `select distinct day from xp_events where ${UNSYNCED}`,
   );
   await settleXpOn(

@@ -17,7 +17,7 @@ export async function awardXp(
   if (!event) {
     change.insert('xp_events', { amount, reason, day, earnedAt: change.now }, id);
   } else if (event.deletedAt !== null) {
-    const earnedAgain = event.keepsDay ? {} : { amount, day, earnedAt: change.now };
+    const earnedAgain = event.keepsDay ? {} : { amount, reason, day, earnedAt: change.now };
     change.patch('xp_events', event, { ...earnedAgain, deletedAt: null });
   }
 }

@@ -1,8 +1,13 @@
-import type { Day } from '@/domain/calendar/days';
+import type { Day, DayRange } from '@/domain/calendar/days';
 import { allowance } from '@/domain/plans/limits';
 import { refuseField } from '@/domain/refusal';
 import { xpEventId } from '@/domain/xp/awards';
-import { MISSION_RULES, type PlannedMission, planMissions } from '@/domain/xp/missions';
+import {
+  MISSION_KINDS,
+  MISSION_RULES,
+  type PlannedMission,
+  planMissions,
+} from '@/domain/xp/missions';
 
 import { countHabitsWithinReach } from '../habits/reach';
 import type { Change } from '../store/change';
@@ -11,34 +16,38 @@ import { countWorkoutsThisMonth } from '../workouts/usage';
 import { awardXp, revokeXp } from './events';
 
 export interface Mission extends PlannedMission {
+  day: Day;
   progress: number;
   done: boolean;
   collected: boolean;
 }
 
+const COUNTED_REASON = `case m.kind ${MISSION_KINDS.map((kind) => `when '${kind}' then '${MISSION_RULES[kind].counts}'`).join(' ')} end`;
+
 /** Progress counts the day's XP events, which imported and automatic records never have. */
-export async function missionsOn(db: Reader, day: Day): Promise<Mission[]> {
-  const [missions, events] = await Promise.all([
-    db.rows('missions', { where: 'day = ?', args: [day], orderBy: 'slot' }),
-    db.all<{ id: string; reason: string }>(
-      'select id, reason from xp_events where deleted_at is null and day = ?',
-      [day],
-    ),
-  ]);
-  return missions.map(({ id, slot, kind, target, xp }) => {
-    const count = events.filter(({ reason }) => reason === MISSION_RULES[kind].counts).length;
-    const collected = events.some((event) => event.id === xpEventId('mission', id));
-    return {
-      id,
-      slot,
-      kind,
-      target,
-      xp,
-      progress: Math.min(count, target),
-      done: count >= target,
-      collected,
-    };
-  });
+async function selectMissions(db: Reader, where: string, args: string[]): Promise<Mission[]> {
+  const rows = await db.all<PlannedMission & { day: Day; count: number; paid: number }>(
+    `select id, day, slot, kind, target, xp,
+       (select count(*) from xp_events
+        where deleted_at is null and day = m.day and reason = ${COUNTED_REASON}) as count,
+       exists (select 1 from xp_events where deleted_at is null and id = ? || m.id) as paid
+     from missions m where deleted_at is null and ${where} order by day, slot`,
+    [xpEventId('mission', ''), ...args],
+  );
+  return rows.map(({ count, paid, ...mission }) => ({
+    ...mission,
+    progress: Math.min(count, mission.target),
+    done: count >= mission.target,
+    collected: paid === 1,
+  }));
+}
+
+export function missionsWithin(db: Reader, { from, to }: DayRange): Promise<Mission[]> {
+  return selectMissions(db, 'day between ? and ?', [from, to]);
+}
+
+export function missionsOn(db: Reader, day: Day): Promise<Mission[]> {
+  return missionsWithin(db, { from: day, to: day });
 }
 
 export async function collectMission(change: Change, id: string): Promise<void> {
@@ -51,8 +60,11 @@ export async function collectMission(change: Change, id: string): Promise<void> 
 }
 
 /** Takes back the XP of missions that are no longer done, and collects those of a finished day. */
-export async function settleMissions(change: Change, day: Day): Promise<void> {
-  for (const { id, xp, done, collected } of await missionsOn(change, day)) {
+export async function settleMissions(change: Change, days: Day[]): Promise<void> {
+  const missions = await selectMissions(change, 'day in (select value from json_each(?))', [
+    JSON.stringify(days),
+  ]);
+  for (const { id, day, xp, done, collected } of missions) {
     if (collected && !done) {
       await revokeXp(change, 'mission', id);
     } else if (done && !collected && day < change.today) {
@@ -73,7 +85,7 @@ export async function startMissions(change: Change): Promise<void> {
     return;
   }
   if (last) {
-    await settleMissions(change, last.day);
+    await settleMissions(change, [last.day]);
   }
   const habits = await countHabitsWithinReach(change);
   const workout =

@@ -5,22 +5,26 @@ import type { Change } from '../store/change';
 import { settleMissions } from './missions';
 
 /** Every entered transaction has an event; those past the day's cap are worth nothing. */
-async function capTransactionXp(change: Change, day: Day): Promise<void> {
-  const events = await change.rows('xp_events', {
-    where: "day = ? and reason = 'transaction'",
-    args: [day],
-    orderBy: 'earned_at, id',
-  });
-  for (const [index, event] of events.entries()) {
-    const withinCap = (index + 1) * XP.transaction <= TRANSACTION_XP_PER_DAY;
-    change.patch('xp_events', event, { amount: withinCap ? XP.transaction : 0 });
+async function capTransactionXp(change: Change, days: Day[]): Promise<void> {
+  const mispriced = await change.all<{ id: string; due: number }>(
+    `select id, due from (
+       select id, amount,
+         iif(row_number() over (partition by day order by earned_at, id) <= ?, ?, 0) as due
+       from xp_events
+       where deleted_at is null and reason = 'transaction' and day in (select value from json_each(?)))
+     where amount != due`,
+    [TRANSACTION_XP_PER_DAY / XP.transaction, XP.transaction, JSON.stringify(days)],
+  );
+  for (const { id, due } of mispriced) {
+    await change.update('xp_events', id, { amount: due });
   }
 }
 
-export async function settleXpOn(change: Change, days: Iterable<Day>): Promise<void> {
-  for (const day of new Set(days)) {
-    await capTransactionXp(change, day);
-    await settleMissions(change, day);
+export async function settleXpOn(change: Change, days: Day[]): Promise<void> {
+  if (days.length > 0) {
+    const distinct = [...new Set(days)];
+    await capTransactionXp(change, distinct);
+    await settleMissions(change, distinct);
   }
 }
 

@@ -1,0 +1,59 @@
+import { FIRST_DAY, LAST_DAY, weekOf } from '@/domain/calendar/days';
+
+import type { Fields } from '../database/codec';
+import type { Row, TableName } from '../database/schema';
+import { computedHabits } from '../habits/figures';
+import { accountBalances } from '../money/sums/balances';
+import { currenciesInUse } from '../rates/overview';
+import { loadRates } from '../rates/load';
+import type { Reader } from '../store/reader';
+import { missionsWithin } from '../xp/missions';
+import { xpLevel, xpWithin } from '../xp/totals';
+
+export type Computed = { [Name in TableName]?: (row: Row<Name>) => Fields };
+
+/** The figures that the app computes from the records. They are for readers; a restore skips them. */
+export async function computedFields(db: Reader): Promise<Computed> {
+  const balances = new Map((await accountBalances(db)).map(({ id, balance }) => [id, balance]));
+  const habits = await computedHabits(db);
+  const missions = await missionsWithin(db, { from: FIRST_DAY, to: LAST_DAY });
+  const missionsById = new Map(missions.map((mission) => [mission.id, mission]));
+  const contributions = await db.all<{ goalId: string; saved: number }>(
+    'select goal_id, sum(amount) as saved from goal_contributions where deleted_at is null group by goal_id',
+  );
+  return {
+    accounts: ({ id }) => ({ balance: balances.get(id) }),
+    goals: ({ id }) => ({ saved: contributions.find(({ goalId }) => goalId === id)?.saved ?? 0 }),
+    tasks: ({ completedOn }) => ({ status: completedOn ? 'done' : 'open' }),
+    habits({ id }) {
+      const { periodKeyOf: _periodKeyOf, ...figures } = habits.get(id) ?? {};
+      return figures;
+    },
+    habit_ticks: ({ habitId, day, quantity }) => ({
+      periodKey: habits.get(habitId)?.periodKeyOf(day),
+      count: quantity,
+    }),
+    missions: ({ id }) => ({
+      progress: missionsById.get(id)?.progress,
+      done: missionsById.get(id)?.done,
+    }),
+  };
+}
+
+/** Entities that are computed whole. */
+export async function computedEntities(db: Reader): Promise<Record<string, Fields[]>> {
+  const { language, baseCurrency, weekStart } = db.settings;
+  const { level, total } = await xpLevel(db);
+  const weeklyXp = await xpWithin(db, weekOf(db.today, weekStart));
+  const currencies = await currenciesInUse(db);
+  const rates = await loadRates(db, ['USD', ...currencies]);
+  return {
+    profile: [{ level, totalXp: total, weeklyXp, language, baseCurrency, plan: db.plan }],
+    fx_rates: currencies
+      .filter((code) => code !== 'USD')
+      .map((code) => {
+        const found = rates.on(code, db.today);
+        return { base: 'USD', code, rate: found?.rate, day: found?.day };
+      }),
+  };
+}

@@ -1,0 +1,85 @@
+import * as v from 'valibot';
+
+import { Refused } from '@/domain/refusal';
+
+import { type NewValues, type Patch, TABLE_NAMES, type TableName } from '../database/schema';
+import { recomputeHabits } from '../habits/upkeep';
+import type { Change } from '../store/change';
+import { type ExportArchive, UnusableExport } from './archive';
+import { DELETED_FILE } from './manifest';
+
+const ROWS_PER_STEP = 1000;
+
+const tableRule = v.picklist(TABLE_NAMES);
+const rowsRule = v.array(v.looseObject({ id: v.string() }));
+const deletedRule = v.record(tableRule, v.array(v.string()));
+
+async function upsert(
+  change: Change,
+  table: TableName,
+  rows: v.InferOutput<typeof rowsRule>,
+): Promise<void> {
+  const stored = await change.findAllEvenDeleted(
+    table,
+    rows.map(({ id }) => id),
+  );
+  for (const { id, ...values } of rows) {
+    const row = stored.get(id);
+    if (row) {
+      // The revision only ever rises, so the file's own is not taken.
+      change.patch(table, row, {
+        ...values,
+        updatedAt: undefined,
+        deletedAt: null,
+      } as Patch<TableName>);
+    } else {
+      change.insert(table, values as NewValues<TableName>, id);
+    }
+  }
+  await change.flush();
+}
+
+async function restoreRows(
+  change: Change,
+  archive: ExportArchive,
+  onProgress: (fraction: number) => void,
+): Promise<number> {
+  const { files, deletedCrc } = archive.manifest;
+  const total = files.reduce((sum, { rows }) => sum + rows, 0);
+  let done = 0;
+  for (const file of files) {
+    const table = v.parse(tableRule, file.table);
+    const rows = v.parse(rowsRule, archive.read(file.name, file.crc));
+    for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+      const some = rows.slice(start, start + ROWS_PER_STEP);
+      await upsert(change, table, some);
+      done += some.length;
+      onProgress(done / total);
+    }
+  }
+  const deleted = v.parse(deletedRule, archive.read(DELETED_FILE, deletedCrc));
+  for (const table of TABLE_NAMES) {
+    const ids = deleted[table] ?? [];
+    const stored = await change.findAllEvenDeleted(table, ids);
+    for (const id of ids.filter((candidate) => !stored.has(candidate))) {
+      change.bury(table, id);
+    }
+  }
+  return done;
+}
+
+/**
+ * Upserts by id, revives deleted rows and removes nothing. Returns how many records the file held.
+ * A bad file fails the action with `UnusableExport` as its cause.
+ */
+export async function restoreExport(
+  change: Change,
+  archive: ExportArchive,
+  onProgress: (fraction: number) => void = () => undefined,
+): Promise<number> {
+  const count = await restoreRows(change, archive, onProgress).catch((error: unknown) => {
+    throw error instanceof Refused || v.isValiError(error) ? new UnusableExport('damaged') : error;
+  });
+  await recomputeHabits(change, { earn: false });
+  return count;
+}

@@ -1,0 +1,24 @@
+import type { NumberMarks } from '@/domain/decimal';
+
+import { TABLE_NAMES } from '../database/schema';
+import { writeExport } from '../export/write';
+import type { Reader } from '../store/reader';
+
+/** Every live row by table, without the revision, for comparing two databases. */
+export async function allRecords(db: Reader): Promise<Record<string, object[]>> {
+  const records: Record<string, object[]> = {};
+  for (const table of TABLE_NAMES) {
+    const rows = await db.rows(table, { orderBy: 'id' });
+    records[table] = rows.map(({ updatedAt: _updatedAt, ...row }) => row);
+  }
+  return records;
+}
+
+export async function exportBytes(
+  db: Reader,
+  marks: NumberMarks = { decimal: '.', group: ',' },
+): Promise<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  await writeExport(db, { marks, write: (bytes) => pieces.push(bytes) });
+  return new Uint8Array(Buffer.concat(pieces));
+}
