@@ -1,1 +1,1 @@
-export { EmptyTab as default } from '@/features/shell/empty-tab';
+export { TasksScreen as default } from '@/features/tasks/tasks-screen';

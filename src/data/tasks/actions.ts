@@ -101,7 +101,17 @@ export function planTask(change: Change, id: string, plannedDay: Day | null): Pr
   return change.update('tasks', id, { plannedDay });
 }
 
-/** Repeats keep their rhythm. Returns how many moved. */
+/** Moves one occurrence, so a repeat keeps its rhythm. A plan for an earlier day gives way. */
+export async function postponeTask(change: Change, id: string, dueDay: Day): Promise<Task> {
+  return postpone(change, await change.get('tasks', id), dueDay);
+}
+
+function postpone(change: Change, task: Task, dueDay: Day): Task {
+  const plannedDay = task.plannedDay && task.plannedDay < dueDay ? null : task.plannedDay;
+  return change.patch('tasks', task, { dueDay, plannedDay });
+}
+
+/** Returns how many moved. */
 export async function moveOverdueToToday(change: Change): Promise<number> {
   const { today } = change;
   const overdue = await change.rows('tasks', {
@@ -109,8 +119,7 @@ export async function moveOverdueToToday(change: Change): Promise<number> {
     args: [today, today],
   });
   for (const task of overdue) {
-    const plannedDay = task.plannedDay && task.plannedDay < today ? null : task.plannedDay;
-    change.patch('tasks', task, { dueDay: today, plannedDay });
+    postpone(change, task, today);
   }
   return overdue.length;
 }

@@ -41,22 +41,28 @@ export async function projectsWithCounts(db: Reader): Promise<(Project & { open:
   return projects.map((project) => ({ ...project, open: openById.get(project.id) ?? 0 }));
 }
 
-/** Newest first. `hasHidden` says that the free plan hides older ones. */
+/** Whether any task was finished too long ago for the free plan to show it. */
+export async function hasHiddenTasks(db: Reader): Promise<boolean> {
+  const sql = 'select 1 from tasks where deleted_at is null and completed_on < ? limit 1';
+  return (await db.number(sql, [firstVisibleDay(db.plan, db.today)])) > 0;
+}
+
+/** Newest first. */
 export async function completedTasks(
   db: Reader,
   limit: number,
 ): Promise<Page & { hasHidden: boolean }> {
   const from = firstVisibleDay(db.plan, db.today);
-  const [page, hidden] = await Promise.all([
+  const [page, hasHidden] = await Promise.all([
     taskPage(db, {
       where: `completed_on >= ? and ${TOP_LEVEL}`,
       args: [from],
       orderBy: 'completed_on desc, completed_at desc',
       limit,
     }),
-    db.number('select 1 from tasks where deleted_at is null and completed_on < ? limit 1', [from]),
+    hasHiddenTasks(db),
   ]);
-  return { ...page, hasHidden: hidden > 0 };
+  return { ...page, hasHidden };
 }
 
 export interface TaskDetails {

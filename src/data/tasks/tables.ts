@@ -56,7 +56,8 @@ export const taskTables = {
     {
       indexes: {
         first_day: `(${FIRST_DAY_SQL}, due_day, due_time, priority, position) where ${OPEN}`,
-        planner_day: `(${PLANNER_DAY_SQL}, priority, position) where deleted_at is null`,
+        planner_day: `(${PLANNER_DAY_SQL}) where deleted_at is null and ${PLANNER_DAY_SQL} is not null`,
+        time: `(due_day, due_time) where ${OPEN} and due_time is not null`,
         project: `(project_id, priority, position, parent_id) where ${OPEN}`,
         completion:
           '(completed_on, completed_at) where deleted_at is null and completed_on is not null',

@@ -13,7 +13,10 @@ export interface Sortable {
 export const LAST = '9999';
 
 /** The earlier of the due and planned days. */
-export function firstDayOf({ dueDay, plannedDay }: Sortable): Day | null {
+export function firstDayOf({
+  dueDay,
+  plannedDay,
+}: Pick<Sortable, 'dueDay' | 'plannedDay'>): Day | null {
   return dueDay && plannedDay && dueDay < plannedDay ? dueDay : (plannedDay ?? dueDay);
 }
 

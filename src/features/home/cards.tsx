@@ -4,6 +4,7 @@ import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 
 import { HabitsCard } from '../habits';
+import { TasksCard } from '../tasks';
 import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
@@ -21,6 +22,7 @@ export function DayCards(): ReactNode {
   return (
     <>
       <HabitsCard />
+      <TasksCard />
     </>
   );
 }

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import type { TaskFields } from '@/data/tasks/actions';
+import { settleSchedule } from '@/domain/tasks/schedule';
+import { useText } from '@/i18n';
+import { DateField } from '@/ui/date-picker';
+import { SwitchRow } from '@/ui/list-row';
+import { RepeatField } from '@/ui/repeat-picker';
+import { TimeField } from '@/ui/time-picker';
+import { space } from '@/ui/tokens';
+
+interface ScheduleFieldsProps {
+  values: TaskFields;
+  onChange: (patch: Partial<TaskFields>) => void;
+  canRepeat: boolean;
+}
+
+export function ScheduleFields({ values, onChange, canRepeat }: ScheduleFieldsProps): ReactNode {
+  const { t } = useText();
+  const { today } = useAppContext();
+  // Shows the day that a time or a repeat brings with it.
+  const { dueDay } = settleSchedule({ ...values, repeatStart: null }, today);
+  return (
+    <>
+      <View style={styles.grid}>
+        <View style={styles.cell}>
+          <DateField
+            label={t('tasks.form.dueDay')}
+            shortcuts="future"
+            value={dueDay}
+            onChange={(day) => onChange({ dueDay: day })}
+            onClear={() => onChange({ dueDay: null, dueTime: null, repeat: null })}
+          />
+        </View>
+        <View style={styles.cell}>
+          <TimeField
+            label={t('common.time')}
+            value={values.dueTime}
+            onChange={(dueTime) => onChange({ dueTime })}
+            onClear={() => onChange({ dueTime: null })}
+          />
+        </View>
+      </View>
+      {canRepeat && (
+        <RepeatField
+          label={t('common.repeat')}
+          value={values.repeat}
+          onChange={(repeat) => onChange({ repeat })}
+          onClear={() => onChange({ repeat: null })}
+        />
+      )}
+      {values.repeat && (
+        <SwitchRow
+          title={t('tasks.form.fromCompletion')}
+          subtitle={t('tasks.form.fromCompletionHint')}
+          value={values.repeatFromCompletion}
+          onChange={(repeatFromCompletion) => onChange({ repeatFromCompletion })}
+        />
+      )}
+      <DateField
+        label={t('tasks.form.plannedDay')}
+        placeholder={t('tasks.form.notPlanned')}
+        shortcuts="future"
+        value={values.plannedDay}
+        onChange={(plannedDay) => onChange({ plannedDay })}
+        onClear={() => onChange({ plannedDay: null })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1, flexBasis: 160 },
+});

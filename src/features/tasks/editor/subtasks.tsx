@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import * as v from 'valibot';
+
+import { deleteTask } from '@/data/tasks/actions';
+import type { TaskDetails } from '@/data/tasks/queries';
+import { addSubtask, setTaskDone, subtaskSchema } from '@/data/tasks/save';
+import { problemOf } from '@/domain/validation';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Check } from '@/ui/check';
+import { Field } from '@/ui/field';
+import { ListRow } from '@/ui/list-row';
+import { TextField } from '@/ui/text-field';
+
+import { useAction } from '../../shared/use-action';
+
+interface SubtaskDraft {
+  /** Those of a task that is not saved yet. */
+  titles: string[];
+  text: string;
+}
+
+interface SubtasksProps {
+  saved: TaskDetails | undefined;
+  draft: SubtaskDraft;
+  onDraftChange: Dispatch<SetStateAction<SubtaskDraft>>;
+  error: string | undefined;
+}
+
+/** A saved task's subtasks are added, ticked and removed at once, without waiting for Save. */
+export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps): ReactNode {
+  const { t } = useText();
+  const add = useAction(addSubtask);
+  const tick = useAction(setTaskDone);
+  const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
+  const rows = saved?.subtasks ?? [];
+
+  async function submit(): Promise<void> {
+    const { text, titles } = draft;
+    const { issues } = v.safeParse(subtaskSchema, { subtask: text });
+    add.setProblems(issues ? { subtask: problemOf(issues[0]) } : {});
+    if (issues) {
+      return;
+    }
+    onDraftChange({ text: '', titles: saved ? titles : [...titles, text.trim()] });
+    if (saved && !(await add.run(saved.task.id, text)).ok) {
+      onDraftChange((next) => ({ ...next, text: text + next.text }));
+    }
+  }
+
+  const removeButton = (title: string, onPress: () => void): ReactNode => (
+    <IconButton
+      icon={X}
+      variant="ghost"
+      label={t('tasks.form.removeNamed', { title })}
+      onPress={onPress}
+    />
+  );
+  return (
+    <Field label={t('tasks.form.subtasks')}>
+      {rows.length + draft.titles.length > 0 && (
+        <Card rows style={{ paddingRight: 2 }}>
+          {rows.map(({ id, title, completedOn }) => (
+            <ListRow
+              key={id}
+              title={title}
+              titleTone={completedOn ? 'muted' : undefined}
+              label={t('tasks.editNamed', { title })}
+              onPress={() => router.push(`/task/${id}`)}
+              leading={
+                <Check
+                  label={title}
+                  size={22}
+                  checked={completedOn !== null}
+                  onChange={(done) => void tick.run(id, done)}
+                />
+              }
+              trailing={removeButton(title, () => void remove.run(id))}
+            />
+          ))}
+          {draft.titles.map((title, index) => (
+            <ListRow
+              key={index}
+              title={title}
+              trailing={removeButton(title, () =>
+                onDraftChange({
+                  ...draft,
+                  titles: draft.titles.filter((_, other) => other !== index),
+                }),
+              )}
+            />
+          ))}
+        </Card>
+      )}
+      <TextField
+        hideLabel
+        icon={Plus}
+        label={t('tasks.form.addSubtask')}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={draft.text}
+        error={Object.values(add.errors)[0] ?? error}
+        onChangeText={(text) => onDraftChange((current) => ({ ...current, text }))}
+        onSubmitEditing={submit}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,158 @@
+import Tick from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import { deleteTask, type TaskFields } from '@/data/tasks/actions';
+import type { TaskDetails } from '@/data/tasks/queries';
+import { saveTask } from '@/data/tasks/save';
+import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { Field } from '@/ui/field';
+import { Row } from '@/ui/layout';
+import { TextField } from '@/ui/text-field';
+
+import { FormScreen } from '../../shared/form-screen';
+import { goBack } from '../../shared/navigation';
+import { useAction } from '../../shared/use-action';
+import { useDiscardGuard } from '../../shared/use-draft';
+import { priorityOptions } from '../options';
+import { nextDueMessage } from '../use-entry-actions';
+import { ProjectField } from './project-field';
+import { ScheduleFields } from './schedule-fields';
+import { Subtasks } from './subtasks';
+
+const BLANK: TaskFields = {
+  title: '',
+  note: null,
+  projectId: null,
+  priority: DEFAULT_PRIORITY,
+  dueDay: null,
+  dueTime: null,
+  plannedDay: null,
+  repeat: null,
+  repeatFromCompletion: false,
+};
+
+interface TaskFormProps {
+  initial: Partial<TaskFields>;
+  saved?: TaskDetails;
+}
+
+/** Only edits are held here. Every other field follows the saved task, which may still change. */
+export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const task = saved?.task;
+  const [edits, setEdits] = useState<Partial<TaskFields>>({});
+  const [subtasks, setSubtasks] = useState({ titles: [] as string[], text: '' });
+  const start = { ...BLANK, ...initial };
+  const values = { ...start, ...edits };
+  const newSubtasks = [...subtasks.titles, subtasks.text.trim()].filter(Boolean);
+  const leave = useDiscardGuard(
+    newSubtasks.length > 0 || JSON.stringify(values) !== JSON.stringify(start),
+  );
+  const save = useAction(saveTask, {
+    message: (result, { done }) =>
+      done ? (nextDueMessage(result, today) ?? t('common.done')) : t('common.saved'),
+    undo: true,
+  });
+  const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
+  const { errors } = save;
+  const set = (patch: Partial<TaskFields>): void =>
+    setEdits((current) => ({ ...current, ...patch }));
+
+  async function leaveAfter(write: Promise<{ ok: boolean }>): Promise<void> {
+    if ((await write).ok) {
+      leave('/tasks');
+    }
+  }
+
+  function submit(done?: boolean): void {
+    void leaveAfter(
+      save.run({ id: task?.id ?? null, fields: task ? edits : values, newSubtasks, done }),
+    );
+  }
+
+  const actions = task && (
+    <>
+      <IconButton
+        icon={Trash}
+        label={t('common.delete')}
+        onPress={() => void leaveAfter(remove.run(task.id))}
+      />
+      <IconButton
+        variant="tinted"
+        icon={task.completedOn ? RotateCcw : Tick}
+        label={t(task.completedOn ? 'tasks.form.reopen' : 'tasks.form.complete')}
+        onPress={() => submit(!task.completedOn)}
+      />
+    </>
+  );
+  return (
+    <FormScreen
+      accent="tasks"
+      title={t(task ? 'tasks.form.edit' : 'tasks.form.new')}
+      eyebrow={
+        task?.completedOn
+          ? t('tasks.form.completedOn', { day: format.relativeDay(task.completedOn, today) })
+          : undefined
+      }
+      actions={actions}
+      error={(errors.title ?? errors.note ?? errors.subtask) ? undefined : Object.values(errors)[0]}
+      onClose={() => goBack('/tasks')}
+      onSave={() => submit()}
+    >
+      <TextField
+        label={t('tasks.form.title')}
+        autoFocus={!task}
+        returnKeyType="done"
+        value={values.title}
+        error={errors.title}
+        onChangeText={(title) => set({ title })}
+        onSubmitEditing={() => submit()}
+      />
+      <TextField
+        multiline
+        label={t('common.note')}
+        value={values.note ?? ''}
+        error={errors.note}
+        onChangeText={(note) => set({ note: note || null })}
+        style={styles.note}
+      />
+      {!task?.parentId && (
+        <Subtasks
+          saved={saved}
+          draft={subtasks}
+          onDraftChange={setSubtasks}
+          error={errors.subtask}
+        />
+      )}
+      <Field label={t('tasks.form.priority')}>
+        <Row wrap gap={6} role="radiogroup" aria-label={t('tasks.form.priority')}>
+          {priorityOptions(t).map(({ value, label, icon, tone }) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={label}
+              icon={icon}
+              tone={tone === 'muted' ? 'text' : tone}
+              selected={value === values.priority}
+              onPress={() => set({ priority: value })}
+            />
+          ))}
+        </Row>
+      </Field>
+      <ScheduleFields values={values} onChange={set} canRepeat={!task?.seriesId} />
+      {!task?.parentId && (
+        <ProjectField value={values.projectId} onChange={(projectId) => set({ projectId })} />
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ note: { minHeight: 68 } });

@@ -1,0 +1,112 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Hash from 'lucide-react-native/icons/hash';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Entry } from '@/data/tasks/entries';
+import type { Day } from '@/domain/calendar/days';
+import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
+import { useText } from '@/i18n';
+import { Check } from '@/ui/check';
+import { Icon, type IconSource } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { space, type Tone } from '@/ui/tokens';
+
+import { dueWords, priorityTone } from './entry-words';
+import type { EntryActions } from './use-entry-actions';
+
+export interface EntryRowProps {
+  entry: Entry;
+  actions: EntryActions;
+  today: Day;
+  /** The day that the list already names. */
+  listDay?: Day | null;
+  hide?: 'project' | 'details';
+}
+
+interface Detail {
+  icon: IconSource;
+  text: string;
+  tone?: Tone;
+}
+
+/** The ring has the priority's colour, and its number for those who cannot tell colours apart. */
+export function EntryCheck({
+  entry,
+  actions,
+  size,
+}: Pick<EntryRowProps, 'entry' | 'actions'> & { size?: number }): ReactNode {
+  return (
+    <Check
+      label={entry.title}
+      checked={entry.completedOn !== null}
+      tone={entry.completedOn ? 'tasks' : priorityTone(entry.priority)}
+      text={entry.priority < DEFAULT_PRIORITY ? String(entry.priority) : undefined}
+      size={size}
+      onChange={(done) => actions.toggle(entry, done)}
+    />
+  );
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  actions,
+  today,
+  listDay = null,
+  hide,
+}: EntryRowProps): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const due = dueWords(wording, entry, today, listDay);
+  const { title, priority, projectName, projectColor, parentTitle, subtasks } = entry;
+  const candidates: (Detail | false)[] = [
+    parentTitle !== null && { icon: CornerDownRight, text: parentTitle },
+    projectName !== null &&
+      hide !== 'project' && { icon: Hash, text: projectName, tone: projectColor ?? 'muted' },
+    subtasks > 0 && {
+      icon: ListChecks,
+      text: t('tasks.subtaskCount', { done: entry.subtasksDone, total: subtasks }),
+    },
+    entry.repeats && { icon: RepeatIcon, text: t('tasks.repeats') },
+    entry.hasNote && { icon: StickyNote, text: t('common.note') },
+  ];
+  const details = hide === 'details' ? [] : candidates.filter((detail) => detail !== false);
+  const spoken = [
+    t('tasks.editNamed', { title }),
+    priority < DEFAULT_PRIORITY && t('tasks.priorityLong', { priority }),
+    due.text,
+    ...details.map(({ text }) => text),
+  ];
+  const subtitle = details.length > 0 && (
+    <Row wrap gap={10}>
+      {details.map(({ icon, text, tone }, index) => (
+        <Row key={index} gap={space.xs} style={styles.detail}>
+          <Icon icon={icon} tone={tone} size={13} />
+          <Text variant="caption" numberOfLines={1}>
+            {text}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+  return (
+    <ListRow
+      title={title}
+      titleTone={entry.completedOn ? 'muted' : undefined}
+      subtitle={subtitle}
+      detail={due.text}
+      detailTone={due.tone}
+      label={spoken.filter(Boolean).join(', ')}
+      leading={<EntryCheck entry={entry} actions={actions} />}
+      onPress={() => actions.open(entry)}
+      onLongPress={() => actions.offerMenu(entry)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ detail: { maxWidth: '100%' } });

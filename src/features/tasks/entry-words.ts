@@ -1,0 +1,23 @@
+import type { EntryBase } from '@/data/tasks/entries';
+import type { Day } from '@/domain/calendar/days';
+import type { Wording } from '@/i18n';
+import type { Tone } from '@/ui/tokens';
+
+const PRIORITY_TONES: Tone[] = ['danger', 'orange', 'tasks'];
+
+export function priorityTone(priority: number): Tone {
+  return PRIORITY_TONES[priority - 1] ?? 'muted';
+}
+
+/** The due day and time, leaving out the day where the list already says it. */
+export function dueWords(
+  { format }: Wording,
+  { dueDay, dueTime, completedOn }: EntryBase,
+  today: Day,
+  listDay: Day | null,
+): { text: string; tone: Tone } {
+  const day = dueDay && dueDay !== listDay ? format.relativeDay(dueDay, today) : null;
+  const late = !completedOn && dueDay !== null && dueDay < today;
+  const text = [day, dueTime && format.time(dueTime)].filter(Boolean).join(' · ');
+  return { text, tone: late ? 'danger' : 'muted' };
+}

@@ -1,0 +1,150 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppContext, useLive } from '@/data/store/live';
+import { moveOverdueToToday } from '@/data/tasks/actions';
+import { todayAgenda, upcomingAgenda } from '@/data/tasks/agenda';
+import type { Entry } from '@/data/tasks/entries';
+import { completedTasks } from '@/data/tasks/queries';
+import type { Day } from '@/domain/calendar/days';
+import { firstDayOf } from '@/domain/tasks/order';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { EmptyState, type Offer } from '@/ui/notice';
+
+import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { useAction } from '../../shared/use-action';
+import { useEntryActions } from '../use-entry-actions';
+import { EntryList, type Section, sectionsByDay, usePaging } from './entry-list';
+
+function useDayTitle(): (day: Day) => string {
+  const { format } = useText();
+  const { today } = useAppContext();
+  return (day) => format.capitalize(format.relativeDay(day, today));
+}
+
+function usePlannerOffer(): Offer {
+  return { label: useText().t('tasks.planner.open'), onPress: () => router.push('/planner') };
+}
+
+export function TodayList(): ReactNode {
+  const { t } = useText();
+  const { today } = useAppContext();
+  const [limit, more] = usePaging();
+  const agenda = useLive(todayAgenda, limit);
+  const { actions, ticked } = useEntryActions();
+  const planner = usePlannerOffer();
+  const move = useAction(moveOverdueToToday, {
+    message: (count) => t('tasks.movedToToday', { count }),
+    undo: true,
+  });
+  if (!agenda) {
+    return null;
+  }
+  const sectionOf = ({ key, completedOn, dueDay }: Entry): string => {
+    if (completedOn && !ticked.has(key)) {
+      return 'done';
+    }
+    return dueDay && dueDay < today ? 'overdue' : 'today';
+  };
+  const moveAll = (
+    <Button
+      small
+      variant="ghost"
+      label={t('tasks.moveToToday')}
+      onPress={() => void move.run()}
+      style={styles.move}
+    />
+  );
+  const dueToday = agenda.left - agenda.overdue;
+  const sections: Section[] = [
+    { key: 'overdue', title: t('tasks.overdue'), aside: agenda.overdue > 0 && moveAll },
+    {
+      key: 'today',
+      title: t('common.today'),
+      aside: dueToday > 0 ? t('tasks.left', { count: dueToday }) : t('tasks.allDone'),
+    },
+    { key: 'done', title: t('tasks.doneToday') },
+  ].map((section) => ({
+    ...section,
+    day: today,
+    entries: agenda.entries.filter((entry) => sectionOf(entry) === section.key),
+  }));
+  return (
+    <EntryList
+      sections={agenda.hasMore ? sections.slice(0, 2) : sections}
+      actions={actions}
+      onEndReached={() => more(agenda)}
+      empty={
+        <EmptyState
+          icon="sun"
+          title={t('tasks.empty.today.title')}
+          text={t('tasks.empty.today.text')}
+          action={planner}
+        />
+      }
+    />
+  );
+}
+
+export function UpcomingList(): ReactNode {
+  const { t } = useText();
+  const [limit, more] = usePaging();
+  const page = useLive(upcomingAgenda, limit);
+  const { actions, ticked } = useEntryActions();
+  const dayTitle = useDayTitle();
+  const planner = usePlannerOffer();
+  if (!page) {
+    return null;
+  }
+  const shown = page.entries.filter(({ key, completedOn }) => !completedOn || ticked.has(key));
+  return (
+    <EntryList
+      sections={sectionsByDay(shown, firstDayOf, dayTitle)}
+      actions={actions}
+      onEndReached={() => more(page)}
+      empty={
+        <EmptyState
+          icon={CalendarDays}
+          title={t('tasks.empty.upcoming.title')}
+          text={t('tasks.empty.upcoming.text')}
+          action={planner}
+        />
+      }
+    />
+  );
+}
+
+export function CompletedList(): ReactNode {
+  const { t } = useText();
+  const [limit, more] = usePaging();
+  const page = useLive(completedTasks, limit);
+  const { actions } = useEntryActions();
+  const dayTitle = useDayTitle();
+  if (!page) {
+    return null;
+  }
+  return (
+    <EntryList
+      sections={sectionsByDay(page.entries, ({ completedOn }) => completedOn, dayTitle)}
+      actions={actions}
+      onEndReached={() => more(page)}
+      empty={
+        <EmptyState
+          icon={CircleCheck}
+          title={t('tasks.empty.completed.title')}
+          text={t('tasks.empty.completed.text')}
+        />
+      }
+      footer={page.hasHidden && !page.hasMore ? <OlderRecordsNotice /> : null}
+    />
+  );
+}
+
+// The button keeps its full target without making the heading taller than the others.
+const styles = StyleSheet.create({
+  move: { marginTop: -4, marginBottom: -8, paddingHorizontal: 0 },
+});

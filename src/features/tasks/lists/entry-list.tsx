@@ -1,0 +1,118 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import type { Entry, Page } from '@/data/tasks/entries';
+import type { Day } from '@/domain/calendar/days';
+import { SectionHeader } from '@/ui/card';
+import { CardSlice, List } from '@/ui/list';
+import { space } from '@/ui/tokens';
+
+import { EntryRow } from '../entry-row';
+import type { EntryActions } from '../use-entry-actions';
+
+const PAGE_SIZE = 40;
+
+export interface Section {
+  key: string;
+  title?: string;
+  aside?: ReactNode;
+  day?: Day;
+  entries: Entry[];
+}
+
+interface Item {
+  section: Section;
+  /** Null for the section's heading. */
+  entry: Entry | null;
+}
+
+interface EntryListProps {
+  sections: Section[];
+  actions: EntryActions;
+  onEndReached: () => void;
+  empty: ReactElement;
+  footer?: ReactElement | null;
+  hide?: 'project';
+}
+
+/** The limit doubles, so that scrolling to the end of a long list reads each row about twice. */
+export function usePaging(): [limit: number, more: (page: Page) => void] {
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  return [limit, (page) => page.hasMore && page.entries.length >= limit && setLimit(limit * 2)];
+}
+
+/** Runs of entries that share a day. */
+export function sectionsByDay(
+  entries: Entry[],
+  dayOf: (entry: Entry) => Day | null,
+  titleOf: (day: Day) => string,
+): Section[] {
+  const sections: Section[] = [];
+  for (const entry of entries) {
+    const day = dayOf(entry) ?? '';
+    const last = sections.at(-1);
+    if (last?.day === day) {
+      last.entries.push(entry);
+    } else {
+      sections.push({ key: day, day, title: titleOf(day), entries: [entry] });
+    }
+  }
+  return sections;
+}
+
+export function EntryList({
+  sections,
+  actions,
+  onEndReached,
+  empty,
+  footer,
+  hide,
+}: EntryListProps): ReactNode {
+  const { today } = useAppContext();
+  const items = sections.flatMap((section): Item[] => {
+    const rows = section.entries.map((entry) => ({ section, entry }));
+    return section.title && rows.length > 0 ? [{ section, entry: null }, ...rows] : rows;
+  });
+
+  function renderItem({
+    item: { section, entry },
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement {
+    if (!entry) {
+      return (
+        <View style={[styles.heading, index > 0 && styles.later]}>
+          <SectionHeader title={section.title ?? ''} aside={section.aside} />
+        </View>
+      );
+    }
+    return (
+      <CardSlice first={entry === section.entries[0]} last={entry === section.entries.at(-1)}>
+        <EntryRow entry={entry} actions={actions} today={today} listDay={section.day} hide={hide} />
+      </CardSlice>
+    );
+  }
+
+  return (
+    <List
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ section, entry }) => entry?.key ?? section.key}
+      getItemType={({ entry }) => entry?.kind ?? 'heading'}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.later}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: space.sm },
+  later: { paddingTop: space.md },
+});

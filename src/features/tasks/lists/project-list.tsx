@@ -1,0 +1,39 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+
+import { useLive } from '@/data/store/live';
+import { projectTasks } from '@/data/tasks/queries';
+import { useText } from '@/i18n';
+import { EmptyState } from '@/ui/notice';
+
+import { useEntryActions } from '../use-entry-actions';
+import { EntryList, usePaging } from './entry-list';
+
+/** A project's tasks, or with null the inbox. */
+export function ProjectTaskList({ projectId }: { projectId: string | null }): ReactNode {
+  const { t } = useText();
+  const [limit, more] = usePaging();
+  const page = useLive(projectTasks, projectId, limit);
+  const { actions, ticked } = useEntryActions();
+  if (!page) {
+    return null;
+  }
+  const entries = page.entries.filter(({ key, completedOn }) => !completedOn || ticked.has(key));
+  const kind = projectId ? 'project' : 'inbox';
+  return (
+    <EntryList
+      sections={[{ key: kind, entries }]}
+      actions={actions}
+      hide="project"
+      onEndReached={() => more(page)}
+      empty={
+        <EmptyState
+          icon={projectId ? ListChecks : Inbox}
+          title={t(`tasks.empty.${kind}.title`)}
+          text={t(`tasks.empty.${kind}.text`)}
+        />
+      }
+    />
+  );
+}

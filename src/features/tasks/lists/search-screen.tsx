@@ -1,0 +1,67 @@
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+
+import { useLive } from '@/data/store/live';
+import { searchTasks } from '@/data/tasks/search';
+import { MAX_SEARCH_LENGTH } from '@/domain/tasks/search';
+import { useText } from '@/i18n';
+import { EmptyState } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/text-field';
+
+import { goBack } from '../../shared/navigation';
+import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { useEntryActions } from '../use-entry-actions';
+import { EntryList, usePaging } from './entry-list';
+
+export function SearchScreen(): ReactNode {
+  const { t } = useText();
+  const [typed, setTyped] = useState('');
+  const text = useDeferredValue(typed.trim());
+  const [limit, more] = usePaging();
+  const page = useLive(searchTasks, text, limit);
+  const { actions } = useEntryActions();
+  const field = (
+    <SearchField
+      autoFocus
+      label={t('tasks.search.label')}
+      maxLength={MAX_SEARCH_LENGTH}
+      value={typed}
+      onChangeText={setTyped}
+    />
+  );
+  return (
+    <Screen
+      title={t('common.search')}
+      accent="tasks"
+      scroll={false}
+      onBack={() => goBack('/tasks')}
+      header={field}
+    >
+      {page && (
+        <EntryList
+          sections={[
+            { key: 'open', entries: page.entries.filter(({ completedOn }) => !completedOn) },
+            {
+              key: 'done',
+              title: t('tasks.views.completed'),
+              entries: page.entries.filter(({ completedOn }) => completedOn),
+            },
+          ]}
+          actions={actions}
+          onEndReached={() => more(page)}
+          empty={
+            <EmptyState
+              icon={Search}
+              title={
+                page.text ? t('tasks.search.none', { text: page.text }) : t('tasks.search.label')
+              }
+              text={t('tasks.search.hint')}
+            />
+          }
+          footer={page.hasHidden && !page.hasMore ? <OlderRecordsNotice /> : null}
+        />
+      )}
+    </Screen>
+  );
+}

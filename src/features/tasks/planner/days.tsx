@@ -1,0 +1,162 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import type { PlannerDay } from '@/data/tasks/agenda';
+import { type Day, dayParts, weekdayOf } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { DropTarget } from './drop-target';
+import { type Board, PlannerCard } from './planner-card';
+
+const MOST_DOTS = 4;
+
+function DateLabel({ day, today }: { day: Day; today: Day }): ReactNode {
+  const { format } = useText();
+  const isToday = day === today;
+  return (
+    <>
+      <Text variant="tiny" tone={isToday ? 'tasks' : 'muted'} maxFontSizeMultiplier={1.3}>
+        {format.capitalize(format.weekday(weekdayOf(day), 'short'))}
+      </Text>
+      <Text
+        variant="strong"
+        tone={isToday ? 'tasks' : day < today ? 'muted' : 'text'}
+        tabular
+        maxFontSizeMultiplier={1.3}
+      >
+        {dayParts(day).dayOfMonth}
+      </Text>
+    </>
+  );
+}
+
+/** Stays in view, so that every day can be dropped on without scrolling. */
+export function DayStrip({
+  days,
+  board,
+  onPress,
+}: {
+  days: PlannerDay[];
+  board: Board;
+  onPress: (day: Day) => void;
+}): ReactNode {
+  const { t, format } = useText();
+  return (
+    <Row gap={board.wide ? space.sm : space.xs} align="stretch">
+      {days.map(({ day, left }) => (
+        <DropTarget
+          key={day}
+          drag={board.drag}
+          place={day}
+          style={[styles.fill, day === board.today && styles.today]}
+        >
+          <Touchable
+            label={`${format.day(day, 'long')}: ${t('tasks.count', { count: left })}`}
+            onPress={() => onPress(day)}
+            style={styles.stripDay}
+          >
+            <DateLabel day={day} today={board.today} />
+            <View style={styles.dots}>
+              {Array.from({ length: Math.min(left, MOST_DOTS) }, (_, index) => (
+                <View key={index} style={styles.dot} />
+              ))}
+            </View>
+          </Touchable>
+        </DropTarget>
+      ))}
+    </Row>
+  );
+}
+
+interface DayColumnProps {
+  plan: PlannerDay;
+  board: Board;
+  onAdd: () => void;
+  onMore: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** A column under its date on a wide screen, and a band of full-width titles on a phone. */
+export function DayColumn({
+  plan: { day, entries, hasMore },
+  board,
+  onAdd,
+  onMore,
+  onLayout,
+}: DayColumnProps): ReactNode {
+  const { t, format } = useText();
+  const { wide, drag, today } = board;
+  const name = format.day(day, 'long');
+  const addLabel = t('tasks.planner.addOn', { day: name });
+  const empty = entries.length === 0;
+  return (
+    <DropTarget
+      scrolls
+      drag={drag}
+      place={day}
+      role="group"
+      aria-label={name}
+      onLayout={onLayout}
+      style={[styles.day, wide ? styles.fill : styles.band]}
+    >
+      {!wide && (
+        <Touchable
+          label={addLabel}
+          highlight
+          onPress={onAdd}
+          style={[styles.dateButton, empty && styles.fill]}
+        >
+          <View style={styles.date}>
+            <DateLabel day={day} today={today} />
+          </View>
+          {empty && (
+            <Row gap={space.md} style={styles.invitation}>
+              <Icon icon={Plus} size={18} />
+              <Text variant="caption">{t('tasks.add.label')}</Text>
+            </Row>
+          )}
+        </Touchable>
+      )}
+      {!empty && (
+        <View style={[styles.cards, !wide && styles.fill]}>
+          {entries.map((entry) => (
+            <PlannerCard key={entry.key} entry={entry} day={day} board={board} />
+          ))}
+          {hasMore && <Button small variant="ghost" label={t('tasks.showMore')} onPress={onMore} />}
+        </View>
+      )}
+      {wide && (
+        <Touchable label={addLabel} highlight onPress={onAdd} style={styles.add}>
+          <Icon icon={Plus} size={18} />
+        </Touchable>
+      )}
+    </DropTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  today: { borderColor: colors.outline },
+  stripDay: { alignItems: 'center', paddingVertical: space.sm, borderRadius: radius.control },
+  dots: { flexDirection: 'row', gap: 3, height: 4, marginTop: 3 },
+  dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.tasks },
+  day: { gap: space.xs, padding: 3 },
+  band: { flexDirection: 'row' },
+  dateButton: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: radius.small },
+  date: { width: TARGET, minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
+  invitation: { flex: 1, alignSelf: 'center', paddingLeft: 18 },
+  cards: { gap: space.xs },
+  add: {
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+  },
+});

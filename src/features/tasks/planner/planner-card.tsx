@@ -1,0 +1,138 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import type { Entry } from '@/data/tasks/entries';
+import type { Day } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+import { hasMouse } from '@/platform/dragging';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { colors, radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { EntryCheck } from '../entry-row';
+import { dueWords } from '../entry-words';
+import type { EntryActions } from '../use-entry-actions';
+import type { Drag } from './drag';
+
+const HOLD_MS = 250;
+const SLOP = 6;
+
+/** What every part of the board shares. */
+export interface Board {
+  drag: Drag;
+  actions: EntryActions;
+  offerMove: (entry: Entry) => void;
+  today: Day;
+  wide: boolean;
+}
+
+function dragging(pan: PanGesture, drag: Drag, entry: Entry): PanGesture {
+  pan.runOnJS(true);
+  pan.enabled(entry.completedOn === null);
+  pan.onStart(({ absoluteX: x, absoluteY: y }) => drag.start(entry, { x, y }));
+  pan.onUpdate(({ absoluteX: x, absoluteY: y }) => drag.move({ x, y }));
+  pan.onEnd(({ absoluteX: x, absoluteY: y }, dropped) => void drag.end(dropped ? { x, y } : null));
+  return pan;
+}
+
+/** The grip drags at once. The title drags after a hold or sideways, so a swipe on it scrolls. */
+export const PlannerCard = memo(function PlannerCard({
+  entry,
+  day,
+  board,
+}: {
+  entry: Entry;
+  day: Day | null;
+  board: Board;
+}): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const { drag, actions, offerMove, today, wide } = board;
+  const lifted = useStore(drag.state, (state) => state.entry?.key === entry.key);
+  const gestures = useMemo(() => {
+    const atOnce = (): PanGesture => dragging(Gesture.Pan().minDistance(SLOP), drag, entry);
+    const title = hasMouse()
+      ? atOnce()
+      : Gesture.Race(
+          dragging(Gesture.Pan().activateAfterLongPress(HOLD_MS), drag, entry),
+          dragging(Gesture.Pan().activeOffsetX([-2 * SLOP, 2 * SLOP]), drag, entry),
+        );
+    return { title, grip: atOnce().withTestId(`grip-${entry.id}`) };
+  }, [drag, entry]);
+  const due = dueWords(wording, entry, today, day);
+  const dueText =
+    entry.dueDay && entry.dueDay !== day ? t('tasks.dueOn', { day: due.text }) : due.text;
+  const done = entry.completedOn !== null;
+
+  function press(): void {
+    if (!drag.isActive()) {
+      (done ? actions.open : offerMove)(entry);
+    }
+  }
+
+  return (
+    <View style={[styles.card, wide && styles.wideCard, lifted && styles.lifted]}>
+      <EntryCheck entry={entry} actions={actions} size={wide ? 20 : 22} />
+      <GestureDetector gesture={gestures.title} touchAction="pan-y">
+        <View collapsable={false} style={styles.fill}>
+          <Touchable
+            label={[
+              t(done ? 'tasks.editNamed' : 'tasks.planner.moveNamed', { title: entry.title }),
+              dueText,
+            ]
+              .join(' ')
+              .trim()}
+            onPress={press}
+            style={styles.words}
+          >
+            <Text
+              variant={wide ? 'caption' : 'body'}
+              tone={done ? 'muted' : 'text'}
+              numberOfLines={wide ? 4 : 2}
+            >
+              {entry.title}
+            </Text>
+            {dueText ? (
+              <Text variant={wide ? 'tiny' : 'caption'} tone={due.tone}>
+                {dueText}
+              </Text>
+            ) : null}
+          </Touchable>
+        </View>
+      </GestureDetector>
+      {!wide && !done && (
+        <GestureDetector gesture={gestures.grip}>
+          <View collapsable={false} testID="grip" style={styles.grip}>
+            <Icon icon={GripVertical} size={18} />
+          </View>
+        </GestureDetector>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    borderRadius: radius.small,
+    backgroundColor: colors.raised,
+  },
+  wideCard: { gap: space.sm, paddingLeft: space.sm, paddingRight: space.xs },
+  lifted: { opacity: 0.35 },
+  fill: { flex: 1 },
+  words: { minHeight: TARGET, justifyContent: 'center', paddingVertical: 6 },
+  grip: {
+    width: TARGET,
+    marginLeft: -space.md,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,148 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useAppContext, useLive } from '@/data/store/live';
+import { planTask, type Task } from '@/data/tasks/actions';
+import { weekAgenda } from '@/data/tasks/agenda';
+import type { Entry } from '@/data/tasks/entries';
+import { addDays, type Day, isDay, weekOf } from '@/domain/calendar/days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { plannerDayOf } from '@/domain/tasks/order';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { DatePicker } from '@/ui/date-picker';
+import { Row } from '@/ui/layout';
+import { showSnackbar } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { useWide } from '@/ui/theme';
+import { useLatest } from '@/ui/use-latest';
+
+import { goBack } from '../../shared/navigation';
+import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { useAction } from '../../shared/use-action';
+import { useEntryActions } from '../use-entry-actions';
+import { AddSheet } from './add-sheet';
+import { Drag, type Place, TRAY } from './drag';
+import { Ghost } from './drop-target';
+import { MoveSheet } from './move-sheet';
+import { Tray } from './tray';
+import { WeekBoard } from './week-board';
+
+const FIRST_ROWS_A_DAY = 8;
+
+function useMove(): (entry: Entry, place: Place) => void {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+
+  function message({ plannedDay, dueDay }: Pick<Task, 'plannedDay' | 'dueDay'>): string {
+    const day = plannedDay ?? dueDay;
+    const key = plannedDay ? 'tasks.planner.moved' : 'tasks.planner.backOnDue';
+    return day ? t(key, { day: format.relativeDay(day, today) }) : t('tasks.planner.removed');
+  }
+
+  const plan = useAction(planTask, { message, undo: true });
+  return useLatest((entry, place) => {
+    if (place === TRAY && !entry.plannedDay) {
+      if (entry.dueDay) {
+        showSnackbar({ message: message(entry) });
+      }
+    } else if (place !== plannerDayOf(entry)) {
+      void plan.run(entry.id, place === TRAY ? null : place);
+    }
+  });
+}
+
+export function PlannerScreen(): ReactNode {
+  const { t, format } = useText();
+  const { today, settings, plan } = useAppContext();
+  const params = useLocalSearchParams<{ week?: string }>();
+  const week = weekOf(params.week && isDay(params.week) ? params.week : today, settings.weekStart);
+  const [limit, setLimit] = useState(FIRST_ROWS_A_DAY);
+  const days = useLive(weekAgenda, week, limit);
+  const [moving, setMoving] = useState<Entry | null>(null);
+  const [addingOn, setAddingOn] = useState<Day | null>(null);
+  const [browsing, setBrowsing] = useState(false);
+  const { actions } = useEntryActions();
+  const move = useMove();
+  const [drag] = useState(() => new Drag(move));
+  const wide = useWide();
+  const board = useMemo(
+    () => ({ drag, actions, offerMove: setMoving, today, wide }),
+    [drag, actions, today, wide],
+  );
+  const show = (day: Day): void => router.setParams({ week: day });
+
+  const steps = (
+    <Row gap={0}>
+      <IconButton
+        variant="ghost"
+        icon={ChevronLeft}
+        label={t('tasks.planner.previous')}
+        onPress={() => show(addDays(week.from, -7))}
+      />
+      <IconButton
+        variant="ghost"
+        icon={CalendarDays}
+        label={t('tasks.planner.goTo')}
+        onPress={() => setBrowsing(true)}
+      />
+      <IconButton
+        variant="ghost"
+        icon={ChevronRight}
+        label={t('tasks.planner.next')}
+        onPress={() => show(addDays(week.from, 7))}
+      />
+    </Row>
+  );
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Screen
+        wide
+        accent="tasks"
+        scroll={false}
+        title={t('tasks.planner.title')}
+        eyebrow={format.range(week)}
+        actions={steps}
+        onBack={() => goBack('/tasks')}
+        footer={<Tray weekStart={week.from} board={board} />}
+      >
+        {days && (
+          <WeekBoard
+            days={days}
+            board={board}
+            onAdd={setAddingOn}
+            onMore={() => setLimit(limit * 2)}
+            footer={week.from < firstVisibleDay(plan, today) && <OlderRecordsNotice />}
+          />
+        )}
+        {moving && (
+          <MoveSheet
+            entry={moving}
+            week={week}
+            onMove={move}
+            onEdit={actions.open}
+            onClose={() => setMoving(null)}
+          />
+        )}
+        {addingOn && <AddSheet day={addingOn} onClose={() => setAddingOn(null)} />}
+        {browsing && (
+          <DatePicker
+            title={t('tasks.planner.goTo')}
+            shortcuts="future"
+            value={week.from}
+            onChange={show}
+            onClose={() => setBrowsing(false)}
+          />
+        )}
+      </Screen>
+      <Ghost drag={drag} />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

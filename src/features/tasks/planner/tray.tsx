@@ -1,0 +1,81 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLive } from '@/data/store/live';
+import { unplannedTasks } from '@/data/tasks/agenda';
+import type { Day } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { TRAY } from './drag';
+import { DropTarget } from './drop-target';
+import { type Board, PlannerCard } from './planner-card';
+
+const FIRST_PAGE = 12;
+const SHARE_OF_HEIGHT = 0.15;
+
+export function Tray({ weekStart, board }: { weekStart: Day; board: Board }): ReactNode {
+  const { t } = useText();
+  const { height } = useWindowDimensions();
+  const [open, setOpen] = useState(true);
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const page = useLive(unplannedTasks, weekStart, limit);
+  const waiting = page !== undefined && page.entries.length > 0;
+  return (
+    <DropTarget
+      drag={board.drag}
+      place={TRAY}
+      role="group"
+      aria-label={t('tasks.planner.unplanned')}
+      style={styles.tray}
+    >
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.header}>
+        <Text variant="strong">{t('tasks.planner.unplanned')}</Text>
+        <Text variant="caption" grow align="right">
+          {page && t(waiting ? 'tasks.planner.hint' : 'tasks.planner.trayEmpty')}
+        </Text>
+        {waiting && <Icon icon={open ? ChevronDown : ChevronUp} size={18} />}
+      </Touchable>
+      {open && waiting && (
+        <ScrollView
+          style={{ maxHeight: height * SHARE_OF_HEIGHT }}
+          contentContainerStyle={[styles.cards, board.wide && styles.wideCards]}
+        >
+          {page.entries.map((entry) => (
+            <View key={entry.key} style={board.wide && styles.wideCard}>
+              <PlannerCard entry={entry} day={null} board={board} />
+            </View>
+          ))}
+          {page.hasMore && (
+            <Button
+              small
+              variant="ghost"
+              label={t('tasks.showMore')}
+              onPress={() => setLimit(limit * 2)}
+            />
+          )}
+        </ScrollView>
+      )}
+    </DropTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { borderRadius: radius.card, overflow: 'hidden' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: TARGET,
+    paddingHorizontal: space.md,
+  },
+  cards: { gap: space.xs, paddingHorizontal: 6, paddingBottom: 6 },
+  wideCards: { flexDirection: 'row', flexWrap: 'wrap' },
+  wideCard: { width: 210 },
+});

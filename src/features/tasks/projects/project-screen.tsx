@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { useLive } from '@/data/store/live';
+import { deleteProject, listProjects } from '@/data/tasks/projects';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { showMenu } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+
+import { goBack } from '../../shared/navigation';
+import { useAction } from '../../shared/use-action';
+import { useDiscardGuard } from '../../shared/use-draft';
+import { AddField } from '../add/add-field';
+import { GoneScreen } from '../gone-screen';
+import { ProjectTaskList } from '../lists/project-list';
+import { ProjectSheet } from './project-sheet';
+
+const PROJECTS = '/tasks?view=projects';
+
+export function ProjectScreen(): ReactNode {
+  const { t } = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const projects = useLive(listProjects);
+  const [editing, setEditing] = useState(false);
+  const [dirty, setDirty] = useState(false);
+  const leave = useDiscardGuard(dirty);
+  const remove = useAction(deleteProject, { message: t('tasks.project.deleted'), undo: true });
+  const project = projects?.find((candidate) => candidate.id === id);
+  if (!project) {
+    return projects && <GoneScreen message={t('tasks.project.gone')} />;
+  }
+
+  async function removeAndLeave(): Promise<void> {
+    if ((await remove.run(id)).ok) {
+      leave(PROJECTS);
+    }
+  }
+
+  const items = [
+    { label: t('tasks.project.edit'), icon: 'pencil' as const, onPress: () => setEditing(true) },
+    { label: t('tasks.project.delete'), icon: Trash, destructive: true, onPress: removeAndLeave },
+  ];
+  const actions = (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions')}
+        onPress={() => showMenu({ title: project.name, items })}
+      />
+      <IconButton
+        icon={Plus}
+        variant="tinted"
+        tone={project.color}
+        label={t('tasks.form.new')}
+        onPress={() => router.push(`/task/new?projectId=${id}`)}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={project.name}
+      accent="tasks"
+      scroll={false}
+      onBack={() => goBack(PROJECTS)}
+      actions={actions}
+      header={<AddField defaults={{ projectId: id }} onDirtyChange={setDirty} />}
+    >
+      <ProjectTaskList projectId={id} />
+      {editing && <ProjectSheet initial={project} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

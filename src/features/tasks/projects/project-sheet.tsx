@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+
+import { createProject, type Project, updateProject } from '@/data/tasks/projects';
+import { useText } from '@/i18n';
+import { ColorField } from '@/ui/appearance-pickers';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { TextField } from '@/ui/text-field';
+
+import { useAction } from '../../shared/use-action';
+import { confirmDiscard } from '../../shared/use-draft';
+
+interface ProjectSheetProps {
+  /** Without an id, it makes a new project. */
+  initial: Pick<Project, 'name' | 'color'> & { id?: string };
+  onClose: () => void;
+  onSaved?: (project: Project) => void;
+}
+
+export function ProjectSheet({ initial, onClose, onSaved }: ProjectSheetProps): ReactNode {
+  const { t } = useText();
+  const [name, setName] = useState(initial.name);
+  const [color, setColor] = useState(initial.color);
+  const create = useAction(createProject);
+  const update = useAction(updateProject);
+
+  async function save(): Promise<void> {
+    const input = { name, color };
+    const outcome = await (initial.id ? update.run(initial.id, input) : create.run(input));
+    if (outcome.ok) {
+      onClose();
+      onSaved?.(outcome.value);
+    }
+  }
+
+  async function close(): Promise<void> {
+    if (name === initial.name || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t(initial.id ? 'tasks.project.edit' : 'tasks.project.new')}
+      onClose={close}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <TextField
+        autoFocus
+        label={t('common.name')}
+        value={name}
+        error={create.errors.name ?? update.errors.name}
+        onChangeText={setName}
+        onSubmitEditing={save}
+      />
+      <ColorField value={color} onChange={setColor} />
+    </Sheet>
+  );
+}

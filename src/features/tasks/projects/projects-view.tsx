@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Folder from 'lucide-react-native/icons/folder';
+import Hash from 'lucide-react-native/icons/hash';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLive } from '@/data/store/live';
+import { nextProjectColor } from '@/data/tasks/projects';
+import { projectsWithCounts } from '@/data/tasks/queries';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { CardSlice, List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { EmptyState } from '@/ui/notice';
+import { space } from '@/ui/tokens';
+
+import { ProjectSheet } from './project-sheet';
+
+export function ProjectsView(): ReactNode {
+  const { t } = useText();
+  const projects = useLive(projectsWithCounts);
+  const [adding, setAdding] = useState(false);
+  if (!projects) {
+    return null;
+  }
+  const add = { label: t('tasks.project.new'), onPress: () => setAdding(true) };
+  return (
+    <>
+      <List
+        data={projects}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === projects.length - 1}>
+            <ListRow
+              chevron
+              icon={Hash}
+              tone={item.color}
+              title={item.name}
+              detail={t('tasks.count', { count: item.open })}
+              onPress={() => router.push(`/project/${item.id}`)}
+            />
+          </CardSlice>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Folder}
+            title={t('tasks.empty.projects.title')}
+            text={t('tasks.empty.projects.text')}
+            action={add}
+          />
+        }
+        ListFooterComponent={
+          projects.length > 0 ? (
+            <Button {...add} small variant="tinted" icon={Plus} style={styles.add} />
+          ) : null
+        }
+      />
+      {adding && (
+        <ProjectSheet
+          initial={{ name: '', color: nextProjectColor(projects) }}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ add: { marginTop: space.md } });

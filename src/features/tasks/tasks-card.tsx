@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useAppContext, useLive } from '@/data/store/live';
+import { todayAgenda } from '@/data/tasks/agenda';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Accent } from '@/ui/theme';
+
+import { EntryRow } from './entry-row';
+import { useEntryActions } from './use-entry-actions';
+
+const OPEN_ROWS = 5;
+
+function openToday(): void {
+  router.navigate('/tasks?view=today');
+}
+
+export function TasksCard(): ReactNode {
+  const { t } = useText();
+  const { today } = useAppContext();
+  const agenda = useLive(todayAgenda, OPEN_ROWS);
+  const { actions, ticked } = useEntryActions();
+  if (!agenda) {
+    return null;
+  }
+  const { entries, left } = agenda;
+  const shown = entries.filter(({ key, completedOn }) => !completedOn || ticked.has(key));
+  const finished = entries.length > 0 ? t('tasks.allDone') : t('tasks.nothingToday');
+  return (
+    <Accent value="tasks">
+      <Card
+        rows
+        title={t('tasks.title')}
+        aside={left > 0 ? t('tasks.left', { count: left }) : finished}
+        onPress={openToday}
+        testID="tasks-card"
+      >
+        {shown.map((entry) => (
+          <EntryRow
+            key={entry.key}
+            entry={entry}
+            actions={actions}
+            today={today}
+            listDay={today}
+            hide="details"
+          />
+        ))}
+        {left > OPEN_ROWS && (
+          <ListRow
+            chevron
+            title={t('tasks.more', { count: left - OPEN_ROWS })}
+            titleTone="muted"
+            onPress={openToday}
+          />
+        )}
+        {shown.length === 0 && (
+          <ListRow
+            icon={Plus}
+            title={t('tasks.add.label')}
+            onPress={() => router.push(`/task/new?dueDay=${today}`)}
+          />
+        )}
+      </Card>
+    </Accent>
+  );
+}

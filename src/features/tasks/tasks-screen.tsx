@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+
+import { useAppContext } from '@/data/store/live';
+import { addDays } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { ChipTabs } from '@/ui/chip';
+import { Screen } from '@/ui/screen';
+
+import { AddField } from './add/add-field';
+import { CompletedList, TodayList, UpcomingList } from './lists/dated-lists';
+import { ProjectTaskList } from './lists/project-list';
+import { ProjectsView } from './projects/projects-view';
+
+const VIEWS = ['today', 'upcoming', 'inbox', 'projects', 'completed'] as const;
+
+export function TasksScreen(): ReactNode {
+  const { t } = useText();
+  const { today } = useAppContext();
+  const params = useLocalSearchParams<{ view?: string }>();
+  const view = VIEWS.find((name) => name === params.view) ?? 'today';
+  const dueDay = { today, upcoming: addDays(today, 1) }[view as string] ?? null;
+  const actions = (
+    <>
+      <IconButton
+        icon={Search}
+        label={t('tasks.search.label')}
+        onPress={() => router.push('/task/search')}
+      />
+      <IconButton
+        icon={CalendarDays}
+        label={t('tasks.planner.open')}
+        onPress={() => router.push('/planner')}
+      />
+      <IconButton
+        icon={Plus}
+        variant="tinted"
+        label={t('tasks.form.new')}
+        onPress={() => router.push(dueDay ? `/task/new?dueDay=${dueDay}` : '/task/new')}
+      />
+    </>
+  );
+  const header = (
+    <>
+      <ChipTabs
+        label={t('tasks.views.label')}
+        options={VIEWS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
+        value={view}
+        onChange={(next) => router.setParams({ view: next })}
+      />
+      <AddField defaults={{ dueDay }} />
+    </>
+  );
+  return (
+    <Screen
+      title={t('tasks.title')}
+      accent="tasks"
+      scroll={false}
+      actions={actions}
+      header={header}
+    >
+      {view === 'today' && <TodayList />}
+      {view === 'upcoming' && <UpcomingList />}
+      {view === 'inbox' && <ProjectTaskList projectId={null} />}
+      {view === 'projects' && <ProjectsView />}
+      {view === 'completed' && <CompletedList />}
+    </Screen>
+  );
+}
