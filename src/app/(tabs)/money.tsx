@@ -1,1 +1,1 @@
-export { EmptyTab as default } from '@/features/shell/empty-tab';
+export { MoneyScreen as default } from '@/features/money/money-screen';

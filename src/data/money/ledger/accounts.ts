@@ -74,7 +74,12 @@ export async function editAccount(
   if ((input.currency ?? row.currency) !== row.currency && (await accountHasRecords(change, id))) {
     refuseField('currency', { code: 'currencyLocked' });
   }
-  change.patch('accounts', row, { ...input, name: renamed ? input.name : undefined });
+  const restated = (input.openingBalance ?? row.openingBalance) !== row.openingBalance;
+  change.patch('accounts', row, {
+    ...input,
+    name: renamed ? input.name : undefined,
+    balanceStatedOn: restated ? change.today : undefined,
+  });
 }
 
 export async function setAccountArchived(
@@ -90,16 +95,6 @@ export async function deleteAccount(change: Change, id: string): Promise<void> {
     refuseField('form', { code: 'accountHasRecords' });
   }
   await change.remove('accounts', id);
-}
-
-/** Deletes an account that nothing refers to, and archives any other. */
-export async function removeAccount(change: Change, id: string): Promise<'archived' | 'deleted'> {
-  if (await accountHasRecords(change, id)) {
-    await setAccountArchived(change, id, true);
-    return 'archived';
-  }
-  await change.remove('accounts', id);
-  return 'deleted';
 }
 
 const statementSchema = v.object({ balance: signedAmountRule, day: dayRule });

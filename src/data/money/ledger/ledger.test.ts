@@ -7,7 +7,13 @@ import { updateSettings } from '../../settings/actions';
 import { openTestApp } from '../../testing/test-app';
 import { accountBalances } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
-import { createAccount, deleteAccount, editAccount, removeAccount, setBalance } from './accounts';
+import {
+  createAccount,
+  deleteAccount,
+  editAccount,
+  setAccountArchived,
+  setBalance,
+} from './accounts';
 import { deleteCategory, editCategory } from './categories';
 import { filteredTotal } from './filtered-total';
 import { listCategories } from './lists';
@@ -91,7 +97,7 @@ describe('balances and spending', () => {
     expect(await app.refused(deleteAccount, card)).toMatchObject({
       problems: { form: { code: 'accountHasRecords' } },
     });
-    expect(await app.act(removeAccount, card)).toBe('archived');
+    await app.act(setAccountArchived, card, true);
     expect([await app.balance(bank), await app.spending()]).toEqual([17_000, 3000]);
   });
 

@@ -26,6 +26,8 @@ export interface DayOfTransactions {
 }
 
 export interface TransactionPage {
+  /** What was asked for, so that a screen can tell which search this answers. */
+  filter: TransactionFilter;
   days: DayOfTransactions[];
   hasMore: boolean;
   /** The free plan keeps older transactions out of the range that was asked for. */
@@ -108,5 +110,15 @@ export async function transactionPage(
   if (last && found[limit]?.day === last.day) {
     last.net = (await filteredTotal(db, { ...filter, from: last.day, to: last.day })).net;
   }
-  return { days, hasMore: found.length > limit, hidesOlder: hidden, accounts, categories };
+  return { filter, days, hasMore: found.length > limit, hidesOlder: hidden, accounts, categories };
+}
+
+/** Every match, for acting on all of them at once. */
+export async function matchingIds(db: Reader, filter: TransactionFilter): Promise<string[]> {
+  const { sql, args } = await conditionOf(db, filter);
+  return selectTuples(
+    db,
+    `select json_group_array(id) as tuples from transactions indexed by transactions_by_day where ${sql}`,
+    args,
+  );
 }

@@ -1,0 +1,1 @@
+export { CategoryFormScreen as default } from '@/features/money/categories/category-form';

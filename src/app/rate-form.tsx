@@ -1,0 +1,1 @@
+export { RateFormScreen as default } from '@/features/money/rates/rate-form';

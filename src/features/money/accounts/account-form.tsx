@@ -1,0 +1,134 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { type AccountDetail, accountDetail } from '@/data/money/ledger/account-views';
+import { type AccountInput, createAccount, editAccount } from '@/data/money/ledger/accounts';
+import type { Change } from '@/data/store/change';
+import { useAppContext } from '@/data/store/live';
+import { ACCOUNT_KINDS, type AccountKind } from '@/domain/money/accounts';
+import { parseAmount } from '@/domain/money/amount';
+import { useText } from '@/i18n';
+import { Chip } from '@/ui/chip';
+import { CurrencyField } from '@/ui/currency-picker';
+import { Field } from '@/ui/field';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+
+import { AmountField } from '../../shared/amount-field';
+import { FormScreen } from '../../shared/form-screen';
+import { useAction } from '../../shared/use-action';
+import { useDraft } from '../../shared/use-draft';
+import { useSnapshot } from '../../shared/use-snapshot';
+import { GoneScreen } from '../gone-screen';
+import { ACCOUNT_LOOKS } from '../options';
+import { asShown, balanceLabel } from './balance-words';
+
+async function saveAccount(change: Change, id: string | null, input: AccountInput): Promise<void> {
+  await (id ? editAccount(change, id, input) : createAccount(change, input));
+}
+
+function AccountForm({
+  account,
+  kind: startKind,
+}: {
+  account: AccountDetail | null;
+  kind: AccountKind;
+}): ReactNode {
+  const { t, format } = useText();
+  const { settings } = useAppContext();
+  const { values, set, leave } = useDraft({
+    name: account?.name ?? '',
+    kind: startKind,
+    currency: account?.currency ?? settings.baseCurrency,
+    balance: account?.openingBalance
+      ? format.amountInput(asShown(account.kind, account.openingBalance), account.currency)
+      : '',
+  });
+  const save = useAction(saveAccount, { message: t('common.saved') });
+  const { name, kind, currency, balance } = values;
+  const locked = account?.hasRecords === true;
+
+  async function submit(): Promise<void> {
+    const parsed = parseAmount(balance.trim() || '0', currency, format.marks, {
+      allowZero: true,
+      allowNegative: true,
+    });
+    if (!parsed.ok) {
+      save.setProblems({ openingBalance: parsed.problem });
+      return;
+    }
+    const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openingBalance));
+    const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
+    if ((await save.run(account?.id ?? null, { name, kind, currency, openingBalance })).ok) {
+      leave('/money?tab=accounts');
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(account ? 'money.accounts.edit' : 'money.accounts.new')}
+      accent="money"
+      onSave={submit}
+      error={save.errors.form}
+    >
+      <TextField
+        label={t('common.name')}
+        autoFocus={!account}
+        value={name}
+        error={save.errors.name}
+        onChangeText={(text) => set({ name: text })}
+        onSubmitEditing={submit}
+      />
+      <Field label={t('money.type')}>
+        <Row wrap role="radiogroup" aria-label={t('money.type')}>
+          {ACCOUNT_KINDS.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              icon={ACCOUNT_LOOKS[value].icon}
+              label={t(`money.accounts.kinds.${value}`)}
+              selected={value === kind}
+              onPress={() => set({ kind: value })}
+            />
+          ))}
+        </Row>
+      </Field>
+      <CurrencyField
+        label={t('common.currency')}
+        value={currency}
+        disabled={locked}
+        hint={locked ? format.problem({ code: 'currencyLocked' }) : undefined}
+        error={save.errors.currency}
+        onChange={(code) => set({ currency: code })}
+      />
+      {!locked && (
+        <AmountField
+          label={balanceLabel(t, kind)}
+          allowZero
+          allowNegative
+          currency={currency}
+          value={balance}
+          error={save.errors.openingBalance}
+          onChangeText={(text) => set({ balance: text })}
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Creates an account of the given `kind` or, given an `id`, edits one. */
+export function AccountFormScreen(): ReactNode {
+  const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
+  const account = useSnapshot(accountDetail, id ?? '');
+  if (id && !account) {
+    return account === null ? <GoneScreen /> : <Screen />;
+  }
+  return (
+    <AccountForm
+      account={account ?? null}
+      kind={account?.kind ?? ACCOUNT_KINDS.find((known) => known === kind) ?? 'bank'}
+    />
+  );
+}

@@ -1,0 +1,166 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type AccountDetail, accountDetail } from '@/data/money/ledger/account-views';
+import { deleteAccount, setAccountArchived } from '@/data/money/ledger/accounts';
+import { useAppContext, useLive } from '@/data/store/live';
+import { isOwedKind } from '@/domain/money/accounts';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { EmptyState, Notice } from '@/ui/notice';
+import { showMenu } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { goBack } from '../../shared/navigation';
+import { useAction } from '../../shared/use-action';
+import { GoneScreen } from '../gone-screen';
+import { TransactionList } from '../list/transaction-list';
+import { usePage } from '../list/use-page';
+import { useSelection } from '../list/use-selection';
+import { BalanceSheet } from './balance-sheet';
+import { asShown, balanceLabel } from './balance-words';
+
+const back = (): void => goBack('/money?tab=accounts');
+
+function Summary({ account }: { account: AccountDetail }): ReactNode {
+  const { t, format } = useText();
+  const base = useAppContext().settings.baseCurrency;
+  const [stating, setStating] = useState(false);
+  const { id, kind, currency, balance, baseBalance, inGoals } = account;
+  const stateLabel = t(kind === 'asset' ? 'money.accounts.revalue' : 'money.accounts.setBalance');
+  const transfer = isOwedKind(kind)
+    ? { label: t('money.accounts.transferTo'), params: { toAccountId: id } }
+    : { label: t('money.types.transfer'), params: { accountId: id } };
+  return (
+    <Column style={styles.summary}>
+      {account.archived && <Notice icon={Archive} text={t('money.accounts.archivedNotice')} />}
+      <Card gap={space.xs}>
+        <Text tone="muted">{balanceLabel(t, kind)}</Text>
+        <Text variant="title" tabular testID="account-balance">
+          {format.money(asShown(kind, balance), currency)}
+        </Text>
+        {currency !== base && baseBalance !== null && (
+          <Text variant="caption">{`≈ ${format.money(asShown(kind, baseBalance), base)}`}</Text>
+        )}
+        {inGoals > 0 && (
+          <Text variant="caption">
+            {t('money.accounts.inGoals', { amount: format.money(inGoals, currency) })}
+          </Text>
+        )}
+        <Row wrap style={styles.buttons}>
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={stateLabel}
+            onPress={() => setStating(true)}
+          />
+          <Button
+            small
+            grow
+            variant="secondary"
+            label={transfer.label}
+            onPress={() =>
+              router.push({
+                pathname: '/transaction/new',
+                params: { type: 'transfer', ...transfer.params },
+              })
+            }
+          />
+        </Row>
+      </Card>
+      {stating && (
+        <BalanceSheet account={account} title={stateLabel} onClose={() => setStating(false)} />
+      )}
+    </Column>
+  );
+}
+
+export function AccountScreen(): ReactNode {
+  const { t } = useText();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const account = useLive(accountDetail, id);
+  const paging = usePage({ accountIds: [id] });
+  const selection = useSelection();
+  const archive = useAction(setAccountArchived, {
+    undo: true,
+    message: (_value, _id, archived) =>
+      t(archived ? 'money.accounts.archivedNow' : 'money.accounts.restored'),
+  });
+  const remove = useAction(deleteAccount, { message: t('money.accounts.deleted'), undo: true });
+  if (!account) {
+    return account === null ? <GoneScreen /> : <Screen />;
+  }
+
+  const openMenu = (): void =>
+    showMenu({
+      title: account.name,
+      items: [
+        {
+          label: t('common.edit'),
+          icon: 'pencil',
+          onPress: () => router.push({ pathname: '/account/edit', params: { id } }),
+        },
+        {
+          label: t('money.list.search'),
+          icon: Search,
+          onPress: () => router.push({ pathname: '/transactions', params: { accountId: id } }),
+        },
+        {
+          label: t(account.archived ? 'common.unarchive' : 'common.archive'),
+          icon: Archive,
+          onPress: () => void archive.run(id, !account.archived),
+        },
+        !account.hasRecords && {
+          label: t('common.delete'),
+          icon: Trash,
+          destructive: true,
+          onPress: () => void remove.run(id).then(({ ok }) => ok && back()),
+        },
+      ],
+    });
+  const actions = (
+    <>
+      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={openMenu} />
+      <IconButton
+        icon={Plus}
+        variant="tinted"
+        label={t('money.entry.add')}
+        onPress={() => router.push({ pathname: '/transaction/new', params: { accountId: id } })}
+      />
+    </>
+  );
+  const empty = (
+    <EmptyState
+      icon="receipt"
+      title={t(account.hasRecords ? 'money.list.emptyRecent' : 'money.list.emptyTitle')}
+      text={t('money.accounts.emptyHistory')}
+    />
+  );
+  return (
+    <Screen title={account.name} accent="money" onBack={back} actions={actions} scroll={false}>
+      <TransactionList
+        paging={paging}
+        selection={selection}
+        accountId={id}
+        header={<Summary account={account} />}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: space.lg },
+  buttons: { paddingTop: space.sm, rowGap: space.sm },
+});

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+
+import { setBalance } from '@/data/money/ledger/accounts';
+import type { AccountBalance } from '@/data/money/sums/balances';
+import { useAppContext } from '@/data/store/live';
+import { parseAmount } from '@/domain/money/amount';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { DateField } from '@/ui/date-picker';
+import { Sheet } from '@/ui/sheet';
+
+import { AmountField } from '../../shared/amount-field';
+import { useAction } from '../../shared/use-action';
+import { confirmDiscard } from '../../shared/use-draft';
+import { asShown, balanceLabel } from './balance-words';
+
+export function BalanceSheet({
+  account,
+  title,
+  onClose,
+}: {
+  account: AccountBalance;
+  title: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const { id, kind, currency } = account;
+  const [text, setText] = useState('');
+  const [day, setDay] = useState(today);
+  const save = useAction(setBalance, { message: t('money.accounts.balanceSet'), undo: true });
+
+  async function submit(): Promise<void> {
+    const parsed = parseAmount(text, currency, format.marks, {
+      allowZero: true,
+      allowNegative: true,
+    });
+    if (!parsed.ok) {
+      save.setProblems({ balance: parsed.problem });
+    } else if ((await save.run(id, asShown(kind, parsed.value), day)).ok) {
+      onClose();
+    }
+  }
+
+  async function leave(): Promise<void> {
+    if (text === '' || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={leave}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
+      <AmountField
+        label={balanceLabel(t, kind)}
+        autoFocus
+        allowZero
+        allowNegative
+        currency={currency}
+        value={text}
+        placeholder={format.amountInput(asShown(kind, account.balance), currency)}
+        hint={t('money.accounts.setBalanceHint')}
+        error={save.errors.balance ?? save.errors.form}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+      />
+      <DateField
+        label={t('common.date')}
+        value={day}
+        max={today}
+        error={save.errors.day}
+        onChange={setDay}
+      />
+    </Sheet>
+  );
+}

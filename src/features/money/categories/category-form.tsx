@@ -1,0 +1,172 @@
+import { useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+
+import {
+  type CategoryInput,
+  countCategoryRecords,
+  createCategory,
+  deleteCategory,
+  editCategory,
+  setCategoryArchived,
+} from '@/data/money/ledger/categories';
+import { type Category, listCategories } from '@/data/money/ledger/lists';
+import type { Change } from '@/data/store/change';
+import { useStore } from '@/data/store/live';
+import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';
+import { useText } from '@/i18n';
+import { ColorField, IconField } from '@/ui/appearance-pickers';
+import { Card } from '@/ui/card';
+import { FieldError } from '@/ui/field';
+import { ListRow } from '@/ui/list-row';
+import { OptionPicker } from '@/ui/option-picker';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { TextField } from '@/ui/text-field';
+
+import { FormScreen } from '../../shared/form-screen';
+import { useAction } from '../../shared/use-action';
+import { useDraft } from '../../shared/use-draft';
+import { useSnapshot } from '../../shared/use-snapshot';
+import { GoneScreen } from '../gone-screen';
+import { categoryOptions } from '../options';
+
+type Finish = (outcome: { ok: boolean }) => void;
+
+async function saveCategory(
+  change: Change,
+  id: string | null,
+  input: CategoryInput,
+): Promise<void> {
+  await (id ? editCategory(change, id, input) : createCategory(change, input));
+}
+
+function Removal({
+  category: { id, kind, archived },
+  all,
+  onFinish,
+}: {
+  category: Category;
+  all: Category[];
+  onFinish: Finish;
+}): ReactNode {
+  const { t } = useText();
+  const store = useStore();
+  const [asking, setAsking] = useState(false);
+  const archive = useAction(setCategoryArchived, {
+    message: t(archived ? 'money.categories.restored' : 'money.categories.archivedNow'),
+    undo: true,
+  });
+  const remove = useAction(deleteCategory, { message: t('money.categories.deleted'), undo: true });
+  const heirs = categoryOptions(all, kind).filter(({ value }) => value !== id);
+
+  async function startRemoving(): Promise<void> {
+    if ((await store.read(countCategoryRecords, id)) > 0) {
+      setAsking(true);
+    } else {
+      onFinish(await remove.run(id, null));
+    }
+  }
+
+  return (
+    <>
+      <Card rows>
+        <ListRow
+          icon={Archive}
+          tone="gray"
+          title={t(archived ? 'common.unarchive' : 'common.archive')}
+          onPress={() => void archive.run(id, !archived).then(onFinish)}
+        />
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          titleTone="danger"
+          title={t('common.delete')}
+          onPress={startRemoving}
+        />
+      </Card>
+      <FieldError
+        error={asking && heirs.length === 0 ? t('money.categories.onlyOne') : undefined}
+      />
+      {asking && heirs.length > 0 && (
+        <OptionPicker
+          title={t('money.categories.moveTo')}
+          options={heirs}
+          value={null}
+          onChange={(heir) => void remove.run(id, heir).then(onFinish)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function CategoryForm({
+  category,
+  all,
+  kind,
+}: {
+  category: Category | undefined;
+  all: Category[];
+  kind: CategoryKind;
+}): ReactNode {
+  const { t } = useText();
+  const { values, set, leave } = useDraft<CategoryInput>({
+    name: category?.name ?? '',
+    kind,
+    icon: category?.icon ?? 'tag',
+    color: category?.color ?? 'green',
+  });
+  const save = useAction(saveCategory, { message: t('common.saved') });
+  const finish: Finish = ({ ok }) => (ok ? leave('/categories') : undefined);
+  const submit = (): void => void save.run(category?.id ?? null, values).then(finish);
+  return (
+    <FormScreen
+      title={t(category ? 'money.categories.edit' : 'money.categories.new')}
+      accent="money"
+      onSave={submit}
+      error={save.errors.form}
+    >
+      {!category && (
+        <Segmented
+          label={t('money.type')}
+          options={CATEGORY_KINDS.map((value) => ({ value, label: t(`money.types.${value}`) }))}
+          value={values.kind}
+          onChange={(chosen) => set({ kind: chosen })}
+        />
+      )}
+      <TextField
+        label={t('common.name')}
+        autoFocus={!category}
+        value={values.name}
+        error={save.errors.name}
+        onChangeText={(name) => set({ name })}
+        onSubmitEditing={submit}
+      />
+      <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
+      <ColorField value={values.color} onChange={(color) => set({ color })} />
+      {category && <Removal category={category} all={all} onFinish={finish} />}
+    </FormScreen>
+  );
+}
+
+/** Creates a category of the given `kind` or, given an `id`, edits one. */
+export function CategoryFormScreen(): ReactNode {
+  const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
+  const all = useSnapshot(listCategories);
+  if (!all) {
+    return <Screen />;
+  }
+  const category = all.find((candidate) => candidate.id === id);
+  if (id && !category) {
+    return <GoneScreen />;
+  }
+  return (
+    <CategoryForm
+      category={category}
+      all={all}
+      kind={category?.kind ?? (kind === 'income' ? 'income' : 'expense')}
+    />
+  );
+}

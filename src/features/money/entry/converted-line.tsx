@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { AmountField } from '../../shared/amount-field';
+import type { Entry } from './use-entry';
+
+/** The amount in the account's currency, which can be edited, or else in the base currency. */
+export function ConvertedLine({ entry }: { entry: Entry }): ReactNode {
+  const { t, format } = useText();
+  const base = useAppContext().settings.baseCurrency;
+  const [editing, setEditing] = useState(false);
+  const { draft, input, others, estimate, problems } = entry;
+  const currency = others.accountAmount;
+  if (!currency) {
+    const inBase = draft.currency === base ? null : estimate(base);
+    return (
+      <Text tone="muted" align="center" style={styles.line}>
+        {inBase === null ? '' : `≈ ${format.money(inBase, base)}`}
+      </Text>
+    );
+  }
+  const label = t('money.entry.charged', {
+    account: entry.accounts.find(({ id }) => id === draft.accountId)?.name ?? '',
+  });
+  const figure = `${draft.accountAmount ? '=' : '≈'} ${format.money(input.accountAmount ?? 0, currency)}`;
+  const shown =
+    input.amount > 0 && !input.accountAmount ? t('money.entry.noRate', { currency }) : figure;
+  const close = (): void => setEditing(false);
+  return (
+    <>
+      <Touchable
+        label={`${label}: ${shown}`}
+        onPress={() => setEditing(true)}
+        style={styles.target}
+      >
+        <Text tone="muted">{shown}</Text>
+        <Icon icon="pencil" size={14} />
+      </Touchable>
+      <Sheet
+        open={editing}
+        title={label}
+        onClose={close}
+        footer={<Button label={t('common.done')} onPress={close} />}
+      >
+        <AmountField
+          label={label}
+          hideLabel
+          autoFocus
+          currency={currency}
+          value={draft.accountAmount}
+          placeholder={format.amountInput(estimate(currency) ?? 0, currency)}
+          hint={t('money.entry.chargedHint')}
+          error={problems.accountAmount && format.problem(problems.accountAmount)}
+          onChangeText={(accountAmount) => entry.set({ accountAmount })}
+          onSubmitEditing={close}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: TARGET, paddingTop: space.xs },
+  target: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: 6,
+    minHeight: TARGET,
+    alignItems: 'center',
+    paddingBottom: space.lg,
+    paddingHorizontal: space.md,
+  },
+});

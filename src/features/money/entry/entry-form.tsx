@@ -1,0 +1,182 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TransactionInput } from '@/data/money/ledger/transaction-values';
+import {
+  addTransaction,
+  deleteTransactions,
+  editTransaction,
+} from '@/data/money/ledger/transactions';
+import type { Change } from '@/data/store/change';
+import { useAppContext } from '@/data/store/live';
+import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
+import type { Draft } from '@/domain/money/draft';
+import type { ProblemCode } from '@/domain/problems';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { FieldError } from '@/ui/field';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { useLatest } from '@/ui/use-latest';
+
+import { AmountField } from '../../shared/amount-field';
+import { goBack } from '../../shared/navigation';
+import { type FieldErrors, useAction } from '../../shared/use-action';
+import { AmountDisplay } from './amount-display';
+import { CategoryChips } from './category-chips';
+import { ConvertedLine } from './converted-line';
+import { DetailChips } from './detail-chips';
+import type { EntryStart } from './entry-start';
+import { Keypad } from './keypad';
+import { NoteField } from './note-field';
+import { useEntry } from './use-entry';
+
+const TABS = ['expense', 'income', 'transfer'] as const;
+/** Typing on cannot mend these, so they show at once and not only on saving. */
+const SHOWN_WHILE_TYPING: (ProblemCode | undefined)[] = [
+  'tooManyDecimals',
+  'noDecimals',
+  'tooLarge',
+];
+
+async function saveEntry(
+  change: Change,
+  id: string | null,
+  input: TransactionInput,
+): Promise<void> {
+  await (id ? editTransaction(change, id, input) : addTransaction(change, input));
+}
+
+export function EntryForm({
+  start,
+  initial,
+  given,
+}: {
+  start: EntryStart;
+  initial: Draft;
+  given: string[];
+}): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const entry = useEntry(start, initial, given);
+  const { draft, input, problems, others } = entry;
+  const editedId = start.edited?.id ?? null;
+  const save = useAction(saveEntry, { message: t('common.saved'), undo: true });
+  const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
+  const [typing, setTyping] = useState(false);
+  const [submitted, setSubmitted] = useState<Draft>();
+  const keyed = useRef(false);
+  const { errors: lastErrors } = save;
+  const errors: FieldErrors = submitted === draft ? lastErrors : {};
+  const typedProblem = SHOWN_WHILE_TYPING.includes(problems.amount?.code)
+    ? problems.amount
+    : undefined;
+  const amountError = typedProblem ? format.problem(typedProblem) : errors.amount;
+
+  const onKey = useLatest((key: string) => {
+    // As on a calculator, the first digit replaces the amount that the form opened with.
+    const replaces =
+      !keyed.current && draft.amount === initial.amount && key !== BACKSPACE && /[\d.,]/.test(key);
+    keyed.current = true;
+    entry.set({ amount: pressKey(replaces ? '' : draft.amount, key) });
+  });
+  const onClear = useLatest(() => entry.set({ amount: '' }));
+  const finish = ({ ok }: { ok: boolean }): void => (ok ? entry.leave() : undefined);
+
+  function submit(): void {
+    setSubmitted(draft);
+    if (Object.keys(problems).length > 0) {
+      save.setProblems(problems);
+    } else {
+      void save.run(editedId, input).then(finish);
+    }
+  }
+
+  const tabs = (
+    <Segmented
+      grow
+      label={t('money.type')}
+      options={TABS.map((value) => ({ value, label: t(`money.types.${value}`) }))}
+      value={draft.type === 'refund' ? 'expense' : draft.type}
+      onChange={entry.setType}
+    />
+  );
+  const footer = (
+    <>
+      <FieldError error={errors.form} />
+      {!typing && <Keypad onKey={onKey} onClear={onClear} />}
+      <Row align="stretch">
+        {editedId && (
+          <IconButton
+            icon={Trash}
+            tone="danger"
+            label={t('common.delete')}
+            style={styles.remove}
+            onPress={() => void remove.run([editedId]).then(finish)}
+          />
+        )}
+        <Button grow label={t('common.save')} onPress={submit} />
+      </Row>
+    </>
+  );
+  return (
+    <Screen accent="money" onClose={() => goBack('/money')} actions={tabs} footer={footer}>
+      <Text level={1} style={styles.unseen}>
+        {t(editedId ? 'money.entry.edit' : 'money.entry.add')}
+      </Text>
+      <Column gap={0}>
+        <AmountDisplay
+          text={draft.amount}
+          amount={input.amount}
+          currency={draft.currency}
+          invalid={Boolean(amountError)}
+          onChangeText={(amount) => entry.set({ amount })}
+          onSubmit={submit}
+        />
+        {amountError ? (
+          <Row justify="center" align="flex-start" style={styles.amountError}>
+            <FieldError error={amountError} />
+          </Row>
+        ) : (
+          <ConvertedLine entry={entry} />
+        )}
+        <Column gap={space.sm}>
+          <FieldError error={errors.accountAmount} />
+          <DetailChips entry={entry} />
+          <FieldError
+            error={errors.accountId ?? errors.toAccountId ?? errors.currency ?? errors.day}
+          />
+          {others.toAmount && (
+            <AmountField
+              label={t('money.entry.received')}
+              currency={others.toAmount}
+              value={draft.toAmount}
+              placeholder={format.amountInput(
+                entry.estimate(others.toAmount) ?? 0,
+                others.toAmount,
+              )}
+              error={errors.toAmount}
+              onChangeText={(toAmount) => entry.set({ toAmount })}
+              onFocus={() => setTyping(true)}
+              onBlur={() => setTyping(false)}
+            />
+          )}
+          <NoteField entry={entry} error={errors.note} onTyping={setTyping} />
+          {draft.type !== 'transfer' && <CategoryChips entry={entry} mostUsed={start.categories} />}
+          <FieldError error={errors.categoryId ?? errors.splits} />
+          {draft.day > today && <Text variant="caption">{t('money.entry.upcoming')}</Text>}
+        </Column>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { width: 52, height: 'auto' },
+  amountError: { minHeight: 44, paddingTop: space.xs },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,90 @@
+import Backspace from 'lucide-react-native/icons/delete';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { BACKSPACE, OPERATORS } from '@/domain/money/arithmetic';
+import { useText } from '@/i18n';
+import { haptic } from '@/platform/haptics';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+const TALL_FROM = 800;
+const TALL_KEY = 56;
+
+export const Keypad = memo(function Keypad({
+  onKey,
+  onClear,
+}: {
+  onKey: (key: string) => void;
+  onClear: () => void;
+}): ReactNode {
+  const { t, format } = useText();
+  const isTall = useWindowDimensions().height >= TALL_FROM;
+  const [divide, multiply, subtract, add] = OPERATORS;
+  const { decimal } = format.marks;
+  const names: Record<string, string> = {
+    [divide]: t('money.entry.keys.divide'),
+    [multiply]: t('money.entry.keys.multiply'),
+    [subtract]: t('money.entry.keys.subtract'),
+    [add]: t('money.entry.keys.add'),
+    [decimal]: t('money.entry.keys.decimal'),
+    [BACKSPACE]: t('money.entry.keys.backspace'),
+  };
+  const rows = [
+    ['7', '8', '9', divide],
+    ['4', '5', '6', multiply],
+    ['1', '2', '3', subtract],
+    [decimal, '0', BACKSPACE, add],
+  ];
+  const gap = isTall ? space.sm : space.xs;
+
+  function press(key: string): void {
+    onKey(key);
+    haptic('tap');
+  }
+
+  return (
+    <Column role="group" aria-label={t('money.entry.keypad')} gap={gap} style={styles.pad}>
+      {rows.map((keys) => (
+        <Row key={keys[0]} gap={gap}>
+          {keys.map((key, column) => (
+            <Touchable
+              key={key}
+              label={names[key]}
+              onPress={() => press(key)}
+              onLongPress={key === BACKSPACE ? onClear : undefined}
+              style={[styles.key, { height: isTall ? TALL_KEY : TARGET }]}
+            >
+              {key === BACKSPACE ? (
+                <Icon icon={Backspace} tone="text" />
+              ) : (
+                <Text
+                  variant="heading"
+                  weight="medium"
+                  tone={column === 3 ? 'muted' : 'text'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {key}
+                </Text>
+              )}
+            </Touchable>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  pad: { paddingBottom: space.xs },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,91 @@
+import History from 'lucide-react-native/icons/history';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { knownNotes } from '@/data/money/ledger/recent';
+import { useStore } from '@/data/store/live';
+import { type KnownNote, recallCategories, suggestNotes } from '@/domain/money/notes';
+import { categoryKindOf } from '@/domain/money/transactions';
+import { useText } from '@/i18n';
+import { Chip } from '@/ui/chip';
+import { TextField } from '@/ui/text-field';
+
+import { ChipScroller } from '../chip-scroller';
+import type { Entry } from './use-entry';
+
+const SUGGESTIONS = 6;
+const LABEL_LENGTH = 40;
+
+interface NoteFieldProps {
+  entry: Entry;
+  error: string | undefined;
+  onTyping: (typing: boolean) => void;
+}
+
+export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode {
+  const { t } = useText();
+  const store = useStore();
+  const [known, setKnown] = useState<KnownNote[]>();
+  const [suggesting, setSuggesting] = useState(false);
+  const recall = useMemo(() => recallCategories(known ?? []), [known]);
+  const { type, note, parts } = entry.draft;
+  const kind = categoryKindOf(type);
+  const ofKind = suggesting
+    ? (known ?? []).filter((earlier) => categoryKindOf(earlier.type) === kind)
+    : [];
+  const suggestions = suggestNotes(ofKind, note, SUGGESTIONS);
+
+  function focus(): void {
+    onTyping(true);
+    setSuggesting(true);
+    if (!known) {
+      void store.read(knownNotes).then(setKnown);
+    }
+  }
+
+  function write(text: string): void {
+    const categoryId = kind && parts.length === 0 ? recall(text, kind) : null;
+    entry.setNote(text, categoryId ? { categoryId } : {});
+  }
+
+  function choose({ note: text, categoryId, accountId, toAccountId }: KnownNote): void {
+    const inUse = (wanted: string | null): boolean =>
+      entry.accounts.some(({ id, archived }) => id === wanted && !archived);
+    entry.setNote(text, {
+      ...(categoryId && { categoryId }),
+      ...(inUse(accountId) && { accountId }),
+      ...(inUse(toAccountId) && { toAccountId }),
+    });
+    setSuggesting(false);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('common.note')}
+        hideLabel
+        icon="pencil"
+        returnKeyType="done"
+        autoComplete="off"
+        value={note}
+        error={error}
+        onChangeText={write}
+        onFocus={focus}
+        onBlur={() => onTyping(false)}
+      />
+      {suggestions.length > 0 && (
+        <ChipScroller label={t('money.entry.earlierNotes')}>
+          {suggestions.map((earlier) => (
+            <Chip
+              key={`${earlier.type} ${earlier.folded}`}
+              icon={History}
+              label={earlier.note.slice(0, LABEL_LENGTH)}
+              onPress={() => choose(earlier)}
+            />
+          ))}
+        </ChipScroller>
+      )}
+    </>
+  );
+}

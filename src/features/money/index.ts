@@ -1,0 +1,1 @@
+export { SpentCard } from './spent-card';

@@ -1,0 +1,119 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+
+import { NO_CATEGORY, type TransactionFilter } from '@/data/money/ledger/filter';
+import type { Account, Category } from '@/data/money/ledger/lists';
+import { useAppContext } from '@/data/store/live';
+import { exponentOf } from '@/domain/money/currency';
+import { TRANSACTION_TYPES } from '@/domain/money/transactions';
+import { useText } from '@/i18n';
+import { Chip } from '@/ui/chip';
+import type { Option } from '@/ui/segmented';
+
+import { ChipScroller } from '../chip-scroller';
+import { accountOption, categoryOption } from '../options';
+import { AmountSheet, ChoicesSheet, DatesSheet } from './filter-sheets';
+
+interface FilterBarProps {
+  filter: TransactionFilter;
+  accounts: Account[];
+  categories: Category[];
+  onChange: (filter: TransactionFilter) => void;
+}
+
+type Facet = 'account' | 'category' | 'type' | 'dates' | 'amount';
+
+function summaryOf(options: Option<string>[], values: string[] = []): string | undefined {
+  const first = options.find(({ value }) => value === values[0])?.label;
+  return first && values.length > 1 ? `${first} +${values.length - 1}` : first;
+}
+
+export function FilterBar({ filter, accounts, categories, onChange }: FilterBarProps): ReactNode {
+  const { t, format } = useText();
+  const base = useAppContext().settings.baseCurrency;
+  const [open, setOpen] = useState<Facet | null>(null);
+  const patch = (change: TransactionFilter): void => onChange({ ...filter, ...change });
+  const onClose = (): void => setOpen(null);
+  const { from, to, minAmount, maxAmount, currency } = filter;
+
+  const accountChoices = accounts.map(accountOption);
+  const uncategorized: Option<string> = {
+    value: NO_CATEGORY,
+    label: t('seeds.uncategorized'),
+    icon: 'tag',
+    tone: 'gray',
+  };
+  const categoryChoices = [...categories.map(categoryOption), uncategorized];
+  const typeChoices = TRANSACTION_TYPES.map((value) => ({
+    value,
+    label: t(`money.types.${value}`),
+  }));
+  const openEnded =
+    (from && t('money.filters.since', { day: format.day(from) })) ??
+    (to && t('money.filters.until', { day: format.day(to) }));
+  const bound = (sign: string, amount?: number): string =>
+    amount === undefined ? '' : `${sign} ${format.number(amount / 10 ** exponentOf(base), 4)}`;
+  const facets: [Facet, string, string | undefined][] = [
+    ['account', t('money.account'), summaryOf(accountChoices, filter.accountIds)],
+    ['category', t('money.category'), summaryOf(categoryChoices, filter.categoryIds)],
+    ['type', t('money.type'), summaryOf(typeChoices, filter.types)],
+    ['dates', t('money.filters.dates'), from && to ? format.range({ from, to }) : openEnded],
+    ['amount', t('common.amount'), `${bound('≥', minAmount)} ${bound('≤', maxAmount)}`.trim()],
+  ];
+  const isFiltered = Boolean(currency) || facets.some(([, , summary]) => summary);
+  return (
+    <>
+      <ChipScroller>
+        {isFiltered && (
+          <Chip
+            icon={X}
+            label={t('common.clear')}
+            accessibilityLabel={t('money.filters.clear')}
+            onPress={() => onChange({ text: filter.text })}
+          />
+        )}
+        {currency ? (
+          <Chip label={currency} selected onPress={() => patch({ currency: undefined })} />
+        ) : null}
+        {facets.map(([facet, name, summary]) => (
+          <Chip
+            key={facet}
+            label={summary || name}
+            accessibilityLabel={summary ? `${name}: ${summary}` : name}
+            selected={Boolean(summary)}
+            onPress={() => setOpen(facet)}
+          />
+        ))}
+      </ChipScroller>
+      {open === 'account' && (
+        <ChoicesSheet
+          title={t('money.account')}
+          options={accountChoices}
+          values={filter.accountIds}
+          onChange={(accountIds) => patch({ accountIds })}
+          onClose={onClose}
+        />
+      )}
+      {open === 'category' && (
+        <ChoicesSheet
+          title={t('money.category')}
+          options={categoryChoices}
+          values={filter.categoryIds}
+          onChange={(categoryIds) => patch({ categoryIds })}
+          onClose={onClose}
+        />
+      )}
+      {open === 'type' && (
+        <ChoicesSheet
+          title={t('money.type')}
+          options={typeChoices}
+          values={filter.types}
+          onChange={(types) => patch({ types })}
+          onClose={onClose}
+        />
+      )}
+      {open === 'dates' && <DatesSheet filter={filter} onChange={patch} onClose={onClose} />}
+      {open === 'amount' && <AmountSheet filter={filter} onChange={patch} onClose={onClose} />}
+    </>
+  );
+}

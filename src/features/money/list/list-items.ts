@@ -1,0 +1,142 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Scale from 'lucide-react-native/icons/scale';
+import Split from 'lucide-react-native/icons/split';
+
+import { byId } from '@/data/money/ledger/lists';
+import type {
+  DayOfTransactions,
+  ListedTransaction,
+  TransactionPage,
+} from '@/data/money/ledger/page';
+import type { Day } from '@/domain/calendar/days';
+import type { Currency } from '@/domain/money/currency';
+import type { useText } from '@/i18n';
+import type { IconSource } from '@/ui/icon';
+import type { Tone } from '@/ui/tokens';
+
+import { accountName, categoryName } from '../../shared/names';
+
+export interface DayItem {
+  kind: 'day';
+  id: string;
+  title: string;
+  total: string;
+}
+
+export interface RowItem {
+  kind: 'row';
+  id: string;
+  isAdjustment: boolean;
+  first: boolean;
+  last: boolean;
+  title: string;
+  subtitle: string;
+  icon: IconSource;
+  tone: Tone;
+  value: string;
+  valueTone?: Tone;
+  detail?: string;
+}
+
+export type ListItem = DayItem | RowItem;
+
+interface Viewpoint {
+  text: ReturnType<typeof useText>;
+  today: Day;
+  base: Currency;
+  /** In one account's history, rows show their effect on that account. */
+  accountId?: string;
+}
+
+/** Words a page for the list: a heading for each day, then its rows. */
+export function listItems(
+  page: TransactionPage,
+  { text: { t, format }, today, base, accountId }: Viewpoint,
+): ListItem[] {
+  const accounts = byId(page.accounts);
+  const categories = byId(page.categories);
+  const viewed = accounts.get(accountId ?? '');
+
+  function wordsOf(row: ListedTransaction): Pick<RowItem, 'title' | 'subtitle' | 'icon' | 'tone'> {
+    const account = accountName(t, accounts.get(row.accountId));
+    if (row.type === 'adjustment') {
+      return { title: t('money.types.adjustment'), subtitle: account, icon: Scale, tone: 'gray' };
+    }
+    if (row.type === 'transfer') {
+      const subtitle = `${account} → ${accountName(t, accounts.get(row.toAccountId ?? ''))}`;
+      return {
+        title: row.note ?? t('money.types.transfer'),
+        subtitle,
+        icon: ArrowLeftRight,
+        tone: 'purple',
+      };
+    }
+    const filed = (row.splits ?? [row]).map(({ categoryId }) => categories.get(categoryId ?? ''));
+    const names = filed.map((category) => categoryName(t, category)).join(' + ');
+    const details = [
+      row.type === 'refund' && t('money.types.refund'),
+      row.note && names,
+      row.repeatId && t('money.list.repeats'),
+      account,
+    ];
+    return {
+      title: row.note ?? names,
+      subtitle: details.filter(Boolean).join(' · '),
+      icon: row.splits ? Split : (filed[0]?.icon ?? 'tag'),
+      tone: filed[0]?.color ?? 'gray',
+    };
+  }
+
+  function figuresOf(row: ListedTransaction): Pick<RowItem, 'value' | 'valueTone' | 'detail'> {
+    const isNeutral = row.type === 'transfer' || row.type === 'adjustment';
+    const sign = row.accountAmount < 0 || row.type === 'expense' ? -1 : 1;
+    const valueTone = isNeutral ? 'muted' : sign > 0 ? 'money' : undefined;
+    if (viewed) {
+      const effect = row.accountId === viewed.id ? row.accountAmount : (row.toAmount ?? 0);
+      const detail =
+        row.currency === viewed.currency ? undefined : format.money(row.amount, row.currency);
+      return { value: format.money(effect, viewed.currency, { signed: true }), valueTone, detail };
+    }
+    if (row.type === 'transfer') {
+      const arrivedIn = accounts.get(row.toAccountId ?? '')?.currency ?? row.currency;
+      const detail =
+        arrivedIn === row.currency ? undefined : `→ ${format.money(row.toAmount ?? 0, arrivedIn)}`;
+      return { value: format.money(row.amount, row.currency), valueTone, detail };
+    }
+    const inBase =
+      row.currency === base || row.baseAmount === null
+        ? undefined
+        : `≈ ${format.money(row.baseAmount, base)}`;
+    return {
+      value: format.money(sign * row.amount, row.currency, { signed: true }),
+      valueTone,
+      detail: inBase,
+    };
+  }
+
+  function headingOf({ day, net }: DayOfTransactions): DayItem {
+    const name = format.capitalize(format.relativeDay(day, today));
+    const sums = [net, ...net.notConverted].filter(({ amount }) => amount !== 0 && !viewed);
+    return {
+      kind: 'day',
+      id: `day ${day}`,
+      title: day > today ? t('money.list.upcoming', { day: name }) : name,
+      total: sums
+        .map(({ amount, currency }) => format.money(amount, currency, { signed: true }))
+        .join(' · '),
+    };
+  }
+
+  return page.days.flatMap((group) => [
+    headingOf(group),
+    ...group.transactions.map((row, index): RowItem => ({
+      kind: 'row',
+      id: row.id,
+      isAdjustment: row.type === 'adjustment',
+      first: index === 0,
+      last: index === group.transactions.length - 1,
+      ...wordsOf(row),
+      ...figuresOf(row),
+    })),
+  ]);
+}

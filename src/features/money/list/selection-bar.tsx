@@ -1,0 +1,100 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Trash from 'lucide-react-native/icons/trash-2';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { matchingIds, type TransactionPage } from '@/data/money/ledger/page';
+import { deleteTransactions, recategorise } from '@/data/money/ledger/transactions';
+import { useStore } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { OptionPicker } from '@/ui/option-picker';
+import { Text } from '@/ui/text';
+import { colors, GUTTER, radius, space } from '@/ui/tokens';
+
+import { useAction } from '../../shared/use-action';
+import { categoryOptions } from '../options';
+import type { Selection } from './use-selection';
+
+export function SelectionBar({
+  selection,
+  page,
+}: {
+  selection: Selection;
+  page: TransactionPage;
+}): ReactNode {
+  const { t, format } = useText();
+  const store = useStore();
+  const [picking, setPicking] = useState(false);
+  const ids = [...(selection.ids ?? [])];
+  const counted = (count: number): { count: number; shown: string } => ({
+    count,
+    shown: format.number(count),
+  });
+  const remove = useAction(deleteTransactions, {
+    undo: true,
+    message: (_, removed) => t('money.list.deleted', counted(removed.length)),
+  });
+  const move = useAction(recategorise, {
+    undo: true,
+    message: (count) => t('money.list.recategorised', counted(count)),
+  });
+  const finish = ({ ok }: { ok: boolean }): void => (ok ? selection.set(null) : undefined);
+  const none = ids.length === 0;
+  return (
+    <Row gap={0} style={styles.bar}>
+      <IconButton
+        icon={X}
+        variant="ghost"
+        label={t('money.list.stopSelecting')}
+        onPress={() => selection.set(null)}
+      />
+      <Text variant="strong" grow aria-live="polite">
+        {t('money.list.selected', counted(ids.length))}
+      </Text>
+      <IconButton
+        icon={ListChecks}
+        variant="ghost"
+        tone="text"
+        label={t('money.list.selectAll')}
+        onPress={() => void store.read(matchingIds, page.filter).then(selection.set)}
+      />
+      <IconButton
+        icon="tag"
+        variant="ghost"
+        tone="text"
+        disabled={none}
+        label={t('money.list.recategorise')}
+        onPress={() => setPicking(true)}
+      />
+      <IconButton
+        icon={Trash}
+        variant="ghost"
+        tone="danger"
+        disabled={none}
+        label={t('common.delete')}
+        onPress={() => void remove.run(ids).then(finish)}
+      />
+      {picking && (
+        <OptionPicker
+          title={t('money.list.recategorise')}
+          options={categoryOptions(page.categories, null)}
+          value={null}
+          onChange={(categoryId) => void move.run(ids, categoryId).then(finish)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    marginHorizontal: GUTTER,
+    marginBottom: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+});

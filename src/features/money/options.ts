@@ -1,0 +1,47 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gem from 'lucide-react-native/icons/gem';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+
+import type { Account, Category } from '@/data/money/ledger/lists';
+import type { AccountKind } from '@/domain/money/accounts';
+import type { CategoryKind } from '@/domain/money/categories';
+import type { IconSource } from '@/ui/icon';
+import type { Option } from '@/ui/segmented';
+import type { Tone } from '@/ui/tokens';
+
+export const ACCOUNT_LOOKS: Record<AccountKind, { icon: IconSource; tone: Tone }> = {
+  cash: { icon: Banknote, tone: 'green' },
+  bank: { icon: 'landmark', tone: 'blue' },
+  card: { icon: CreditCard, tone: 'purple' },
+  asset: { icon: Gem, tone: 'teal' },
+  debt: { icon: HandCoins, tone: 'orange' },
+};
+
+export function accountOption({ id, name, kind, currency }: Account): Option<string> {
+  return { value: id, label: name, detail: currency, ...ACCOUNT_LOOKS[kind] };
+}
+
+export function categoryOption({ id, name, icon, color }: Category): Option<string> {
+  return { value: id, label: name, icon, tone: color };
+}
+
+/** The accounts in use, and the chosen one even if it is archived. */
+export function accountOptions(accounts: Account[], chosenId?: string | null): Option<string>[] {
+  return accounts.filter(({ id, archived }) => !archived || id === chosenId).map(accountOption);
+}
+
+/** The categories in use, of one kind or of both, and the chosen one even if it is archived. */
+export function categoryOptions(
+  categories: Category[],
+  kind: CategoryKind | null,
+  chosenId?: string | null,
+): Option<string>[] {
+  return categories
+    .filter(
+      (category) =>
+        (kind ?? category.kind) === category.kind &&
+        (!category.archived || category.id === chosenId),
+    )
+    .map(categoryOption);
+}

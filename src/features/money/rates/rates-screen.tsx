@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { deleteManualRate } from '@/data/rates/manual';
+import { ratesOverview } from '@/data/rates/overview';
+import { useAppContext, useLive } from '@/data/store/live';
+import { RATE_BASE } from '@/domain/rates/rates';
+import { useText } from '@/i18n';
+import { currencyName } from '@/i18n/currency-names';
+import { IconButton } from '@/ui/button';
+import { Card, SectionHeader } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { goBack } from '../../shared/navigation';
+import { useAction } from '../../shared/use-action';
+import { asQuoted, type Equation, rateText } from './equation';
+
+export function RatesScreen(): ReactNode {
+  const { t, format, language } = useText();
+  const base = useAppContext().settings.baseCurrency;
+  const { quotes = [], manual = [] } = useLive(ratesOverview) ?? {};
+  const remove = useAction(deleteManualRate, { message: t('money.rates.removed'), undo: true });
+  const wordsOf = ({ per, currency, rate }: Equation): string =>
+    t('money.rates.equation', { per, currency, rate: rateText(rate, format) });
+  return (
+    <Screen
+      title={t('money.rates.title')}
+      accent="money"
+      onBack={() => goBack('/money?tab=accounts')}
+      actions={
+        <IconButton
+          icon={Plus}
+          variant="tinted"
+          label={t('money.rates.set')}
+          onPress={() => router.push('/rate-form')}
+        />
+      }
+    >
+      <Card rows>
+        {quotes.map(({ currency, found }) => (
+          <ListRow
+            key={currency}
+            title={
+              found
+                ? wordsOf(asQuoted({ per: base, currency, rate: found.rate }))
+                : t('money.rates.none')
+            }
+            subtitle={currencyName(currency, language)}
+            detail={found ? format.day(found.day) : undefined}
+            chevron
+            onPress={() => router.push({ pathname: '/rate-form', params: { currency } })}
+          />
+        ))}
+      </Card>
+      {manual.length > 0 && (
+        <>
+          <SectionHeader title={t('money.rates.byHand')} />
+          <Card rows>
+            {manual.map(({ id, currency, day, rate }) => {
+              const title = wordsOf({ per: RATE_BASE, currency, rate: Number(rate) });
+              const button = (
+                <IconButton
+                  icon={Trash}
+                  variant="ghost"
+                  label={t('money.rates.remove', { rate: title })}
+                  onPress={() => void remove.run(id)}
+                />
+              );
+              return (
+                <ListRow
+                  key={id}
+                  title={title}
+                  subtitle={t('money.filters.since', { day: format.day(day) })}
+                  trailing={button}
+                />
+              );
+            })}
+          </Card>
+        </>
+      )}
+      <Text variant="caption">{`${t('settings.about.ratesBody')} ${t('plans.ecb')}`}</Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { Total } from '@/domain/rates/total';
+import { useText } from '@/i18n';
+import { Text } from '@/ui/text';
+
+/** Says what a converted total rests on and leaves out. Draws nothing for one in a single currency. */
+export function TotalNotes({
+  total,
+  withDate = true,
+}: {
+  total: Total;
+  withDate?: boolean;
+}): ReactNode {
+  const { t, format } = useText();
+  const amounts = total.notConverted
+    .map(({ amount, currency }) => format.money(amount, currency))
+    .join(' · ');
+  return (
+    <>
+      {amounts !== '' && (
+        <Text variant="caption" tone="warning">
+          {t('money.total.notConverted', { amounts })}
+        </Text>
+      )}
+      {total.approximate && <Text variant="caption">{t('money.total.approximate')}</Text>}
+      {withDate && total.ratesAsOf !== null && (
+        <Text variant="caption">{t('money.total.asOf', { day: format.day(total.ratesAsOf) })}</Text>
+      )}
+    </>
+  );
+}
