@@ -1,3 +1,5 @@
+import Database from 'better-sqlite3';
+
 import { awardXp } from '@/data/xp/events';
 import { missionsOn, startMissions } from '@/data/xp/missions';
 import { MISSION_RULES } from '@/domain/xp/missions';
@@ -18,7 +20,7 @@ test.describe('on a device set to Mexico', () => {
     await expect(page.getByText('0 / 200 XP')).toBeVisible();
 
     await button('Ajustes').click();
-    await expect(button(/La semana empieza/)).toContainText('Domingo');
+    await expect(button(/Inicio de semana/)).toContainText('Domingo');
     await button(/Moneda base/).click();
     await page.getByRole('textbox', { name: 'Buscar' }).fill('DOLAR canad');
     await page.getByRole('radio', { name: /Dólar canadiense/ }).click();
@@ -99,6 +101,12 @@ test('a database from a newer version is explained and never wiped', async ({ ap
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.reload();
   await expect(page.getByText(/schema 999/)).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Save a copy of the data' }).click();
+  const copy = new Database(await (await download).path());
+  expect(copy.prepare('select count(*) from accounts').pluck().get()).toBe(1);
+  copy.close();
 });
 
 test('a write that fails says so, offers Retry and changes nothing', async ({ app, page }) => {
@@ -118,4 +126,11 @@ test('a write that fails says so, offers Retry and changes nothing', async ({ ap
   await page.getByRole('button', { name: /Weight unit/ }).click();
   await page.getByRole('radio', { name: /Pounds/ }).click();
   await expect(page.getByRole('button', { name: /Weight unit/ })).toContainText('lb');
+});
+
+test('a screen that cannot read its records leaves the others working', async ({ app, page }) => {
+  await app.open({ fill: (seed) => seed.connection.exec('alter table xp_total rename to lost') });
+  await expect(page.getByRole('heading', { name: 'This screen ran into a problem' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(page.getByRole('heading', { name: 'This screen ran into a problem' })).toBeHidden();
 });

@@ -1,5 +1,7 @@
-export { CrashScreen as ErrorBoundary } from '@/features/shell/problem-screens';
+import { CrashScreen } from '@/features/shell/problem-screens';
+
+export { CrashScreen as ErrorBoundary };
 export { RootLayout as default } from '@/features/shell/root-layout';
 
-/** A deep link opens over the tabs, so that Back has somewhere to go. */
-export const unstable_settings = { anchor: '(tabs)' };
+/** A deep link opens over the tabs, and a screen that throws leaves the others working. */
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };

@@ -1,8 +1,9 @@
 import { type Href, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { currentText } from '@/i18n';
+import { askBeforeUnload } from '@/platform/unload';
 import { confirm } from '@/ui/overlays';
 
 import { goBack } from './navigation';
@@ -23,6 +24,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useDiscardGuard(dirty: boolean): (fallback?: Href) => void {
   const navigation = useNavigation();
   const leaving = useRef(false);
+  useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
   usePreventRemove(dirty, async ({ data }) => {
     if (leaving.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);

@@ -2,11 +2,15 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import Compass from 'lucide-react-native/icons/compass';
 import Database from 'lucide-react-native/icons/database';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { QueryClientContext } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, router, SplashScreen } from 'expo-router';
-import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { type ComponentProps, type ReactNode, useContext, useEffect } from 'react';
 
 import { UnknownSchemaError } from '@/data/database/prepare';
 import { useText } from '@/i18n';
+import { shareDatabaseCopy } from '@/platform/database-copy';
+import { showToast } from '@/platform/toast';
+import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -44,14 +48,27 @@ export function OpenFailedScreen({ name, error }: { name: string; error: unknown
       title={t('shell.openFailed.title')}
       text={t(error instanceof UnknownSchemaError ? 'shell.openFailed.newer' : 'shell.openFailed.body')}
       cause={error}
-      action={{ label: t('common.retry'), onPress: () => void openSession(name) }}
-    />
+      action={{ label: t('common.retry'), onPress: () => void openSession(name) }}>
+<Button label={t('shell.openFailed.saveCopy')} small variant="secondary" onPress={() => void shareDatabaseCopy(name).catch(() => showToast(t('shell.openFailed.copyFailed'), 'error'))} />
+</ProblemScreen>
   );
 }
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useText();
-  return <ProblemScreen icon={TriangleAlert} tone="warning" title={t('shell.crashed.title')} text={t('shell.crashed.body')} cause={error} action={{ label: t('common.retry'), onPress: () => void retry() }} />;
+  const queries = useContext(QueryClientContext);
+
+  function tryAgain(): void {
+    // A failed query would otherwise throw its remembered error again.
+    queries?.removeQueries({ predicate: ({ state }) => state.status === 'error' });
+    void retry();
+  }
+
+  return (
+    <ProblemScreen icon={TriangleAlert} tone="warning" title={t('shell.crashed.title')} text={t('shell.crashed.body')} cause={error} action={{ label: t('common.retry'), onPress: tryAgain }}>
+      {queries && router.canGoBack() && <Button label={t('common.back')} small variant="secondary" onPress={router.back} />}
+    </ProblemScreen>
+  );
 }
 
 export function NotFoundScreen(): ReactNode {

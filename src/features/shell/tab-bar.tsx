@@ -29,6 +29,7 @@ export function MicButton({ bottom }: { bottom?: number }): ReactNode {
   return (
     <Touchable label={t('shell.speak')} onPress={() => router.push('/capture?listen=1')} style={[styles.mic, bottom !== undefined && [styles.floating, { bottom }]]}>
       <Icon icon={Mic} tone="background" size={26} />
+{bottom === undefined && <Text variant="strong" tone="background">{t('shell.speak')}</Text>}
     </Touchable>
   );
 }
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.bar, borderTopWidth: 1, borderColor: colors.line },
   barTabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1 },
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  rail: { width: 200, justifyContent: 'space-between', paddingHorizontal: space.md, backgroundColor: colors.bar, borderRightWidth: 1, borderColor: colors.line },
+  rail: { width: 216, justifyContent: 'space-between', paddingHorizontal: space.md, backgroundColor: colors.bar, borderRightWidth: 1, borderColor: colors.line },
   railTabs: { gap: space.xs },
   railTab: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 48, paddingHorizontal: space.md, borderRadius: radius.control },
   mic: { height: MIC_SIZE, minWidth: MIC_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: 20, backgroundColor: colors.xp },

@@ -1,5 +1,5 @@
 export const onboarding = {
-  "title": "Your whole day, in one place",
+  "title": "Your whole day,\nin one place",
   "body": "Money, habits, tasks and workouts. Say or type one line to log any of them.",
   "privacy": "No sign-up. Your data stays on this device.",
   "start": "Get started",

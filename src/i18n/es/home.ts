@@ -6,7 +6,7 @@ export const home: typeof english = {
   "level": "Nivel {{level}}",
   "levelProgress": "{{earned}} / {{needed}} XP",
   "quickAdd": "Registro rápido",
-  "quickAddHint": "Registro rápido: «café {{amount}}»",
+  "quickAddHint": "Registro rápido: «café\u00A0{{amount}}»",
   "addTransaction": "Añadir movimiento",
   "missions": {
     "title": "Misiones",

@@ -1,9 +1,9 @@
 import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
-  "title": "Todo tu día, en un solo lugar",
+  "title": "Todo tu día,\nen un solo lugar",
   "body": "Dinero, hábitos, tareas y entrenos. Di o escribe una frase para registrar cualquiera.",
-  "privacy": "Sin registro. Tus datos se quedan en este dispositivo.",
+  "privacy": "Sin cuenta. Tus datos no salen del dispositivo.",
   "start": "Empezar",
   "examples": {
     "money": "«Gasté 12 en comida»",

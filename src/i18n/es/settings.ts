@@ -10,7 +10,7 @@ export const settings: typeof english = {
   },
   "baseCurrency": "Moneda base",
   "baseCurrencyHint": "Los totales se muestran en esta moneda. Cada registro conserva la suya.",
-  "weekStart": "La semana empieza el",
+  "weekStart": "Inicio de semana",
   "monday": "Lunes",
   "sunday": "Domingo",
   "weightUnit": "Unidad de peso",
