@@ -54,10 +54,10 @@ test('collecting a mission pays its XP once and marks the new level', async ({ a
         await startMissions(change);
         const [mission] = await missionsOn(change, TODAY);
         for (let done = 0; mission && done < mission.target; done += 1) {
-          await awardXp(change, MISSION_RULES[mission.kind].counts, `seed-${done}`, 1);
+          await awardXp(change, MISSION_RULES[mission.kind].counts, `seed-${done}`, 2);
         }
         reward = mission?.xp ?? 0;
-        for (let total = mission?.target ?? 0; total < 199; total += 1) {
+        for (let total = 2 * (mission?.target ?? 0); total < 199; total += 1) {
           await awardXp(change, 'task', `earlier-${total}`, 1, '2027-01-01');
         }
       }),

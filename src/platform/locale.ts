@@ -17,7 +17,9 @@ export interface DeviceLocale {
 export function deviceLocale(): DeviceLocale {
   const locales = getLocales();
   const { firstWeekday, uses24hourClock } = getCalendars()[0];
-  const spoken = locales.flatMap(({ languageCode }) => LANGUAGES.filter((language) => language === languageCode));
+  const spoken = locales.flatMap(({ languageCode }) =>
+    LANGUAGES.filter((language) => language === languageCode),
+  );
   return {
     language: spoken[0] ?? 'en',
     region: locales.find(({ regionCode }) => regionCode)?.regionCode ?? null,

@@ -2,7 +2,8 @@ import type * as native from './share-file';
 
 let lastUrl = '';
 
-export const forgetSharedFiles: typeof native.forgetSharedFiles = () => URL.revokeObjectURL(lastUrl);
+export const forgetSharedFiles: typeof native.forgetSharedFiles = () =>
+  URL.revokeObjectURL(lastUrl);
 
 export const shareFile: typeof native.shareFile = async (name, bytes, mimeType) => {
   forgetSharedFiles();

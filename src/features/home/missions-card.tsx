@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAppContext, useLive } from '@/data/store/live';
 import { collectMission, type Mission, missionsOn } from '@/data/xp/missions';
 import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -55,8 +55,7 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
       accessory={!ready && <View style={styles.reward}>{reward}</View>}
       trailing={
         ready && (
-          <Chip
-            selected
+          <Button small variant="tinted"
             tone="xp"
             label={t('home.missions.collect', { xp })}
             accessibilityLabel={t('home.missions.collectLabel', { xp, mission: title })}

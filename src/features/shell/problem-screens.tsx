@@ -18,7 +18,11 @@ import { Text } from '@/ui/text';
 
 import { openSession } from '../shared/session';
 
-function ProblemScreen({ cause, children, ...state }: ComponentProps<typeof EmptyState> & { cause?: unknown }): ReactNode {
+function ProblemScreen({
+  cause,
+  children,
+  ...state
+}: ComponentProps<typeof EmptyState> & { cause?: unknown }): ReactNode {
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <Screen>
@@ -26,7 +30,9 @@ function ProblemScreen({ cause, children, ...state }: ComponentProps<typeof Empt
         <EmptyState {...state}>
           {children}
           {cause instanceof Error && (
-            <Text variant="caption" align="center" selectable numberOfLines={4}>{cause.message}</Text>
+            <Text variant="caption" align="center" selectable numberOfLines={4}>
+              {cause.message}
+            </Text>
           )}
         </EmptyState>
       </Column>
@@ -36,7 +42,13 @@ function ProblemScreen({ cause, children, ...state }: ComponentProps<typeof Empt
 
 export function OtherTabScreen(): ReactNode {
   const { t } = useText();
-  return <ProblemScreen icon={AppWindow} title={t('shell.otherTab.title')} text={t('shell.otherTab.body')} />;
+  return (
+    <ProblemScreen
+      icon={AppWindow}
+      title={t('shell.otherTab.title')}
+      text={t('shell.otherTab.body')}
+    />
+  );
 }
 
 export function OpenFailedScreen({ name, error }: { name: string; error: unknown }): ReactNode {
@@ -46,11 +58,23 @@ export function OpenFailedScreen({ name, error }: { name: string; error: unknown
       icon={Database}
       tone="warning"
       title={t('shell.openFailed.title')}
-      text={t(error instanceof UnknownSchemaError ? 'shell.openFailed.newer' : 'shell.openFailed.body')}
+      text={t(
+        error instanceof UnknownSchemaError ? 'shell.openFailed.newer' : 'shell.openFailed.body',
+      )}
       cause={error}
-      action={{ label: t('common.retry'), onPress: () => void openSession(name) }}>
-<Button label={t('shell.openFailed.saveCopy')} small variant="secondary" onPress={() => void shareDatabaseCopy(name).catch(() => showToast(t('shell.openFailed.copyFailed'), 'error'))} />
-</ProblemScreen>
+      action={{ label: t('common.retry'), onPress: () => void openSession(name) }}
+    >
+      <Button
+        label={t('shell.openFailed.saveCopy')}
+        small
+        variant="secondary"
+        onPress={() =>
+          void shareDatabaseCopy(name).catch(() =>
+            showToast(t('shell.openFailed.copyFailed'), 'error'),
+          )
+        }
+      />
+    </ProblemScreen>
   );
 }
 
@@ -65,13 +89,29 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
-    <ProblemScreen icon={TriangleAlert} tone="warning" title={t('shell.crashed.title')} text={t('shell.crashed.body')} cause={error} action={{ label: t('common.retry'), onPress: tryAgain }}>
-      {queries && router.canGoBack() && <Button label={t('common.back')} small variant="secondary" onPress={router.back} />}
+    <ProblemScreen
+      icon={TriangleAlert}
+      tone="warning"
+      title={t('shell.crashed.title')}
+      text={t('shell.crashed.body')}
+      cause={error}
+      action={{ label: t('common.retry'), onPress: tryAgain }}
+    >
+      {queries && router.canGoBack() && (
+        <Button label={t('common.back')} small variant="secondary" onPress={router.back} />
+      )}
     </ProblemScreen>
   );
 }
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useText();
-  return <ProblemScreen icon={Compass} title={t('shell.notFound.title')} text={t('shell.notFound.body')} action={{ label: t('shell.goHome'), onPress: () => router.dismissTo('/') }} />;
+  return (
+    <ProblemScreen
+      icon={Compass}
+      title={t('shell.notFound.title')}
+      text={t('shell.notFound.body')}
+      action={{ label: t('shell.goHome'), onPress: () => router.dismissTo('/') }}
+    />
+  );
 }

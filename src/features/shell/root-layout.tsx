@@ -18,7 +18,10 @@ import { startApp } from './start';
 
 startApp();
 
-const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background, card: colors.card } };
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background, card: colors.card },
+};
 
 function OpenApp(): ReactNode {
   const { today, settings } = useAppContext();

@@ -27,9 +27,17 @@ export const TABS = [
 export function MicButton({ bottom }: { bottom?: number }): ReactNode {
   const { t } = useText();
   return (
-    <Touchable label={t('shell.speak')} onPress={() => router.push('/capture?listen=1')} style={[styles.mic, bottom !== undefined && [styles.floating, { bottom }]]}>
+    <Touchable
+      label={t('shell.speak')}
+      onPress={() => router.push('/capture?listen=1')}
+      style={[styles.mic, bottom !== undefined && [styles.floating, { bottom }]]}
+    >
       <Icon icon={Mic} tone="background" size={26} />
-{bottom === undefined && <Text variant="strong" tone="background">{t('shell.speak')}</Text>}
+      {bottom === undefined && (
+        <Text variant="strong" tone="background">
+          {t('shell.speak')}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -39,9 +47,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useText();
   const wide = useWide();
   const current = state.routes[state.index]?.name;
-  const edges = wide ? { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.xl } : { paddingBottom: insets.bottom };
+  const edges = wide
+    ? { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.xl }
+    : { paddingBottom: insets.bottom };
   return (
-    <View role="navigation" aria-label={t('shell.sections')} style={[wide ? styles.rail : styles.bar, edges]}>
+    <View
+      role="navigation"
+      aria-label={t('shell.sections')}
+      style={[wide ? styles.rail : styles.bar, edges]}
+    >
       <View role="tablist" style={wide ? styles.railTabs : styles.barTabs}>
         {TABS.map(({ name, icon, tone }) => {
           const selected = name === current;
@@ -52,10 +66,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
-              style={[wide ? styles.railTab : styles.barTab, wide && selected && { backgroundColor: tint(colors[tone]) }]}
+              style={[
+                wide ? styles.railTab : styles.barTab,
+                wide && selected && { backgroundColor: tint(colors[tone]) },
+              ]}
             >
               <Icon icon={icon} tone={ink} size={22} />
-              <Text variant={wide ? 'strong' : 'tiny'} tone={ink} maxFontSizeMultiplier={wide ? 1.5 : 1.2}>{t(`shell.tabs.${name}`)}</Text>
+              <Text
+                variant={wide ? 'strong' : 'tiny'}
+                tone={ink}
+                maxFontSizeMultiplier={wide ? 1.5 : 1.2}
+              >
+                {t(`shell.tabs.${name}`)}
+              </Text>
             </Touchable>
           );
         })}
@@ -69,9 +92,32 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.bar, borderTopWidth: 1, borderColor: colors.line },
   barTabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1 },
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  rail: { width: 216, justifyContent: 'space-between', paddingHorizontal: space.md, backgroundColor: colors.bar, borderRightWidth: 1, borderColor: colors.line },
+  rail: {
+    width: 216,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.md,
+    backgroundColor: colors.bar,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+  },
   railTabs: { gap: space.xs },
-  railTab: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 48, paddingHorizontal: space.md, borderRadius: radius.control },
-  mic: { height: MIC_SIZE, minWidth: MIC_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: 20, backgroundColor: colors.xp },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  mic: {
+flexDirection: 'row',
+gap: space.xs,
+    height: MIC_SIZE,
+    minWidth: MIC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 20,
+    backgroundColor: colors.xp,
+  },
   floating: { position: 'absolute', right: GUTTER, boxShadow: '0 6px 20px #00000099' },
 });

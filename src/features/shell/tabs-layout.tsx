@@ -37,7 +37,9 @@ export function TabsLayout(): ReactNode {
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} />}
-        layout={({ state, children }) => <CurrentTab value={state.routes[state.index]?.name}>{children}</CurrentTab>}
+        layout={({ state, children }) => (
+          <CurrentTab value={state.routes[state.index]?.name}>{children}</CurrentTab>
+        )}
         screenLayout={({ route, children }) => <TabScene name={route.name}>{children}</TabScene>}
       >
         {TABS.map(({ name }) => (

@@ -1,42 +1,45 @@
 export const shell = {
-  "tabs": {
-    "index": "Home",
-    "money": "Money",
-    "tasks": "Tasks",
-    "habits": "Habits",
-    "workouts": "Workouts"
+  tabs: {
+    index: 'Home',
+    money: 'Money',
+    tasks: 'Tasks',
+    habits: 'Habits',
+    workouts: 'Workouts',
   },
-  "sections": "Sections",
-  "speak": "Speak an entry",
-  "notifications": "Notifications",
-  "levelUp": "Level {{level}}",
-  "levelUpBody": "You leveled up. Keep it going!",
-  "discard": {
-    "title": "Discard your changes?",
-    "body": "What you entered hasn’t been saved.",
-    "confirm": "Discard",
-    "keep": "Keep editing"
+  sections: 'Sections',
+  speak: 'Speak an entry',
+  notifications: 'Notifications',
+  levelUp: 'Level {{level}}',
+  levelUpBody: 'You leveled up. Keep it going!',
+  discard: {
+    title: 'Discard your changes?',
+    body: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
   },
-  "writeFailed": {
-    "title": "That wasn’t saved",
-    "body": "Nothing was changed, and your other records are safe. Check that this device has free space, then try again."
+  writeFailed: {
+    title: 'That wasn’t saved',
+    body: 'Nothing was changed, and your other records are safe. Check that this device has free space, then try again.',
   },
-  "otherTab": {
-    "title": "Open in another tab",
-    "body": "To keep your data safe, the app runs in one tab at a time. Close the other tab and this one will continue by itself."
+  otherTab: {
+    title: 'Open in another tab',
+    body: 'To keep your data safe, the app runs in one tab at a time. Close the other tab and this one will continue by itself.',
   },
-  "openFailed": {
-    "title": "Your data couldn’t be opened",
-    "body": "Nothing has been erased. Check that this device has free space and allows the app to store data, then try again.",
-    "newer": "It was saved by a newer version of the app. Nothing has been erased. Update the app to open it."
+  openFailed: {
+saveCopy: 'Save a copy of the data',
+copyFailed: 'The file couldn’t be read.',
+    title: 'Your data couldn’t be opened',
+    body: 'Nothing has been erased. Check that this device has free space and allows the app to store data, then try again.',
+    newer:
+      'It was saved by a newer version of the app. Nothing has been erased. Update the app to open it.',
   },
-  "crashed": {
-    "title": "This screen ran into a problem",
-    "body": "Everything you saved is safe."
+  crashed: {
+    title: 'This screen ran into a problem',
+    body: 'Everything you saved is safe.',
   },
-  "notFound": {
-    "title": "There’s nothing here",
-    "body": "The link may be old or mistyped."
+  notFound: {
+    title: 'There’s nothing here',
+    body: 'The link may be old or mistyped.',
   },
-  "goHome": "Go to Home"
+  goHome: 'Go to Home',
 };
