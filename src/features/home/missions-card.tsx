@@ -55,7 +55,9 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
       accessory={!ready && <View style={styles.reward}>{reward}</View>}
       trailing={
         ready && (
-          <Button small variant="tinted"
+          <Button
+            small
+            variant="tinted"
             tone="xp"
             label={t('home.missions.collect', { xp })}
             accessibilityLabel={t('home.missions.collectLabel', { xp, mission: title })}
