@@ -1,1 +1,1 @@
-export { EmptyTab as default } from '@/features/shell/empty-tab';
+export { WorkoutsScreen as default } from '@/features/workouts/workouts-screen';

@@ -8,7 +8,7 @@ import type { Reader } from '../store/reader';
 import { entriesByWorkout, entriesOf } from './entries';
 import { exerciseLookup } from './exercises';
 import { type Background, backgroundsOf, type Cutoff } from './progress';
-import { FINISHED_WITHIN } from './totals';
+import { FINISHED_WITHIN, liveWorkout } from './sessions';
 
 export interface WorkoutSummary {
   id: string;
@@ -20,13 +20,16 @@ export interface WorkoutSummary {
 }
 
 /** Every visible workout's id, newest first, and how many older ones the free plan hides. */
-export async function workoutHistory(db: Reader): Promise<{ ids: string[]; hidden: number }> {
+export async function workoutHistory(
+  db: Reader,
+  limit = -1,
+): Promise<{ ids: string[]; hidden: number }> {
   const from = firstVisibleDay(db.plan, db.today);
   const [[row], hidden] = await Promise.all([
     db.all<{ ids: string }>(
       `select json_group_array(id) as ids from (select id from workouts
-        where deleted_at is null and ${FINISHED_WITHIN} order by day desc, coalesce(started_at, created_at) desc)`,
-      [from, LAST_DAY],
+        where deleted_at is null and ${FINISHED_WITHIN} order by day desc, coalesce(started_at, created_at) desc limit ?)`,
+      [from, LAST_DAY, limit],
     ),
     db.number(
       "select count(*) from workouts where deleted_at is null and status = 'finished' and day < ?",
@@ -85,4 +88,15 @@ export async function workoutInFull(db: Reader, id: string): Promise<WorkoutInFu
     before,
   );
   return { workout, entries, backgrounds, before };
+}
+
+export async function liveWorkoutInFull(db: Reader): Promise<WorkoutInFull | null> {
+  const workout = await liveWorkout(db);
+  return workout && workoutInFull(db, workout.id);
+}
+
+export async function recentWorkouts(db: Reader, count: number): Promise<WorkoutSummary[]> {
+  const ids = (await workoutHistory(db, count)).ids;
+  const summaries = await workoutSummaries(db, ids);
+  return ids.flatMap((id) => summaries[id] ?? []);
 }

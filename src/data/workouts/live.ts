@@ -15,7 +15,7 @@ import { allDone, deleteWorkout } from './actions';
 import { entriesOf, entryRows, replaceEntries, writeEntries } from './entries';
 import { lastEntry } from './progress';
 import { setRest } from './rest';
-import { liveWorkout } from './totals';
+import { liveWorkout } from './sessions';
 import { requireWorkoutAllowance } from './usage';
 
 export type WorkoutOrigin = { templateId: string } | { workoutId: string } | { plan: WorkoutPlan };
@@ -76,16 +76,20 @@ async function requireLive(change: Change, id: string): Promise<Row<'workouts'>>
   return workout.status === 'live' ? workout : refuseField('form', { code: 'missingRecord' });
 }
 
-export async function saveLiveWorkout(
+export async function saveLiveEntries(change: Change, id: string, entries: Entry[]): Promise<void> {
+  await requireLive(change, id);
+  await replaceEntries(change, id, entries);
+}
+
+export async function describeLiveWorkout(
   change: Change,
   id: string,
-  plan: WorkoutPlan,
+  name: string,
+  note: string,
 ): Promise<void> {
-  const workout = await requireLive(change, id);
-  await replaceEntries(change, id, plan.entries);
-  change.patch('workouts', workout, {
-    name: plan.name?.trim() || null,
-    note: plan.note?.trim() || null,
+  change.patch('workouts', await requireLive(change, id), {
+    name: name.trim() || null,
+    note: note.trim() || null,
   });
 }
 

@@ -4,6 +4,7 @@ import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
 import { exerciseLookup } from './exercises';
 import type { WorkoutPlan } from './live';
+import { type Background, backgroundsOf } from './progress';
 
 export interface TemplateSummary {
   id: string;
@@ -23,8 +24,20 @@ export async function listTemplates(db: Reader): Promise<TemplateSummary[]> {
   }));
 }
 
-export function findTemplate(db: Reader, id: string): Promise<WorkoutPlan | null> {
-  return db.find('workout_templates', id);
+export async function templateInFull(
+  db: Reader,
+  id: string,
+): Promise<(WorkoutPlan & { backgrounds: Record<string, Background> }) | null> {
+  const template = await db.find('workout_templates', id);
+  return (
+    template && {
+      ...template,
+      backgrounds: await backgroundsOf(
+        db,
+        template.entries.map(({ exerciseId }) => exerciseId),
+      ),
+    }
+  );
 }
 
 /** Creates a template, or changes the one with this id. */

@@ -1,22 +1,11 @@
-import type { Day, DayRange } from '@/domain/calendar/days';
+import { addDays, type Day, type DayRange, weekOf } from '@/domain/calendar/days';
 import { volumeOf } from '@/domain/workouts/sets';
 import type { WeightUnit } from '@/domain/workouts/units';
 
-import type { Row } from '../database/schema';
 import type { Reader } from '../store/reader';
 import { entriesByWorkout } from './entries';
 import { exerciseLookup } from './exercises';
-
-export const FINISHED_WITHIN = "status = 'finished' and day between ? and ?";
-
-export async function liveWorkout(db: Reader): Promise<Row<'workouts'> | null> {
-  const [workout] = await db.rows('workouts', {
-    where: "status = 'live'",
-    orderBy: 'started_at desc',
-    limit: 1,
-  });
-  return workout ?? null;
-}
+import { FINISHED_WITHIN, finishedSessions } from './sessions';
 
 /** The days with a finished workout, in order. Not cut to the plan's visible history. */
 export async function workoutDays(db: Reader, { from, to }: DayRange): Promise<Day[]> {
@@ -40,11 +29,7 @@ export interface TrainingTotals {
 
 /** Reads each set in the range, so it suits weeks and months. */
 export async function trainingTotals(db: Reader, { from, to }: DayRange): Promise<TrainingTotals> {
-  const workouts = await db.rows('workouts', {
-    where: FINISHED_WITHIN,
-    args: [from, to],
-    orderBy: 'day',
-  });
+  const workouts = await finishedSessions(db, { from, to });
   const [byWorkout, exerciseOf] = await Promise.all([
     entriesByWorkout(
       db,
@@ -67,4 +52,23 @@ export async function trainingTotals(db: Reader, { from, to }: DayRange): Promis
     ),
     unit,
   };
+}
+
+/** Finished workouts in each of the last `count` weeks, oldest first. */
+export async function weeklyCounts(
+  db: Reader,
+  count: number,
+): Promise<{ from: Day; workouts: number }[]> {
+  const thisWeek = weekOf(db.today, db.settings.weekStart);
+  const starts = Array.from({ length: count }, (_, index) =>
+    addDays(thisWeek.from, 7 * (index + 1 - count)),
+  );
+  const rows = await db.all<{ day: Day }>(
+    `select day from workouts where deleted_at is null and ${FINISHED_WITHIN}`,
+    [starts[0] ?? thisWeek.from, thisWeek.to],
+  );
+  return starts.map((from) => ({
+    from,
+    workouts: rows.filter(({ day }) => weekOf(day, db.settings.weekStart).from === from).length,
+  }));
 }

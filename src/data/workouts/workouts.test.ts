@@ -10,7 +10,7 @@ import { deleteWorkout, editWorkout } from './actions';
 import { entriesOf } from './entries';
 import { listExercises } from './exercises';
 import { workoutHistory } from './history';
-import { finishWorkout, saveLiveWorkout, startWorkout } from './live';
+import { finishWorkout, saveLiveEntries, startWorkout } from './live';
 import { importWorkouts, logWorkout, removeImportedWorkouts } from './named';
 import { backgroundsOf, exerciseProgress } from './progress';
 import { saveTemplate } from './templates';
@@ -52,7 +52,7 @@ test('a live workout counts only once finished, with its ticked sets, and earns 
   expect(await app.act(startWorkout)).toBe(id);
   const entries = await app.read(entriesOf, id);
   Object.assign(entries[0]!.sets[0]!, { weight: 62.5, done: true });
-  await app.act(saveLiveWorkout, id, { name: 'Push', entries });
+  await app.act(saveLiveEntries, id, entries);
   expect(await app.read(workoutDays, WEEK)).toEqual([]);
 
   await app.act(finishWorkout, id, 'drop');

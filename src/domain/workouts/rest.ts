@@ -1,6 +1,6 @@
 export const DEFAULT_REST_SECONDS = 90;
 export const MAX_REST_SECONDS = 3600;
-export const REST_CHOICES = [0, 30, 45, 60, 90, 120, 150, 180, 240, 300] as const;
+export const REST_CHOICES = [0, 30, 60, 90, 120, 150, 180, 300] as const;
 export const REST_STEP_SECONDS = 15;
 
 /** The end is stored and not counted down, so a locked screen or a restart loses no time. */

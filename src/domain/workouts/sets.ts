@@ -110,14 +110,6 @@ export function volumeOf(sets: readonly SetValues[], measure: Measure, unit: Wei
   );
 }
 
-/** `m:ss`, or `h:mm:ss` from an hour up. */
-export function clockText(totalSeconds: number): string {
-  const pad = (part: number): string => String(part).padStart(2, '0');
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = Math.floor(totalSeconds / 60) % 60;
-  return `${hours > 0 ? `${hours}:${pad(minutes)}` : minutes}:${pad(totalSeconds % 60)}`;
-}
-
 /** Number pads have no colon, so a point or comma stands for one: "1.30" is 1:30. */
 function parseClock(text: string, bareUnitSeconds: number): Parsed<number> {
   if (/^-?\d+$/.test(text)) {

@@ -5,11 +5,12 @@ import { space } from '@/ui/tokens';
 
 import { HabitsCard } from '../habits';
 import { TasksCard } from '../tasks';
+import { LiveWorkoutCard, TrainingCard } from '../workouts';
 import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
 export function Notices(): ReactNode {
-  return <></>;
+  return <LiveWorkoutCard />;
 }
 
 /** Spending and net worth, side by side. */
@@ -31,6 +32,7 @@ export function ProgressCards(): ReactNode {
   return (
     <>
       <MissionsCard />
+      <TrainingCard />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 
+import { RemindersSection } from '../reminders';
 import { goBack } from '../shared/navigation';
 import { GeneralSection } from './general-section';
 
@@ -15,8 +16,15 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
       <GeneralSection />
+      <RemindersSection />
       <Card rows>
-        <ListRow icon={Info} tone="gray" title={t('settings.about.title')} chevron onPress={() => router.push('/about')} />
+        <ListRow
+          icon={Info}
+          tone="gray"
+          title={t('settings.about.title')}
+          chevron
+          onPress={() => router.push('/about')}
+        />
       </Card>
     </Screen>
   );

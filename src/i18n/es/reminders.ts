@@ -1,3 +1,46 @@
 import type { reminders as english } from '../en/reminders';
 
-export const reminders: typeof english = {};
+export const reminders: typeof english = {
+  title: 'Recordatorios',
+  ticked: 'Hábito marcado',
+  alreadyDone: 'Eso ya estaba hecho',
+  needsPermission: 'Los recordatorios necesitan tu permiso para mostrar notificaciones.',
+  allow: 'Permitir',
+  blocked: 'Las notificaciones de esta app están desactivadas, así que no verás recordatorios.',
+  blockedInBrowser:
+    'Este navegador bloquea las notificaciones de la app. Permítelas en los ajustes del sitio.',
+  openSettings: 'Abrir ajustes',
+  exact: 'Hora exacta',
+  exactWhy: 'Android puede retrasar los recordatorios hasta que permitas las alarmas de esta app.',
+  browser:
+    'En un navegador, los recordatorios solo aparecen con esta pestaña abierta y no tienen el botón para marcarlos. La app del teléfono también avisa cuando está cerrada.',
+  unsupported:
+    'Este navegador no puede mostrar recordatorios. La app del teléfono sí, incluso cerrada.',
+  habit: {
+    name: 'Recordatorios de hábitos',
+    when: 'A la hora de cada hábito',
+    body: 'Es el momento de tu hábito.',
+  },
+  task: {
+    name: 'Tareas con hora',
+    when: 'Cuando vence una tarea con hora',
+    body: 'Vence ahora ({{time}})',
+  },
+  bill: {
+    name: 'Pagos por confirmar',
+    when: 'El día que vencen, a las {{time}}',
+    body: 'Vence hoy. Confírmalo para añadirlo a tus movimientos.',
+  },
+  missions: {
+    name: 'Nuevas misiones',
+    when: 'Cada mañana, a las {{time}}',
+    title: 'Nuevas misiones del día',
+    body: 'Tres formas nuevas de ganar XP hoy.',
+  },
+  rest: {
+    name: 'Tiempo de descanso',
+    when: 'Al terminar el descanso entre series',
+    title: 'Fin del descanso',
+    body: 'Toca la siguiente serie.',
+  },
+};

@@ -1,0 +1,1 @@
+export { WorkoutForm as default } from '@/features/workouts/workout-form';

@@ -1,0 +1,72 @@
+import { addDays, daysOf } from '@/domain/calendar/days';
+import {
+  MAX_QUEUED,
+  MORNING,
+  type Pending,
+  REMINDER_KINDS,
+  type ReminderKind,
+} from '@/domain/reminders/plan';
+
+import { habitsOnDays } from '../habits/queries';
+import type { Query, Reader } from '../store/reader';
+import { timedTasks } from '../tasks/queries';
+import { currentRest } from '../workouts/rest';
+import { mutedKinds } from './preferences';
+
+const HABIT_DAYS_AHEAD = 14;
+/** Someone who stays away longer than this is not nagged about missions. */
+const MISSION_DAYS_AHEAD = 3;
+/** Today's earlier tasks come first in the list, so it is longer than the queue. */
+const TIMED_TASKS = MAX_QUEUED * 4;
+
+async function pendingHabits(db: Reader): Promise<Pending[]> {
+  if ((await db.number('select count(reminder_time) from habits where deleted_at is null')) === 0) {
+    return [];
+  }
+  // Yesterday's reminder stays on show, for a Done after midnight.
+  const days = daysOf({ from: addDays(db.today, -1), to: addDays(db.today, HABIT_DAYS_AHEAD) });
+  return Object.entries(await habitsOnDays(db, days)).flatMap(([day, statuses]) =>
+    statuses.flatMap(({ habit, due, total, frequency }): Pending[] => {
+      // Three times a week asks for no second time on the same day.
+      const doneForTheDay = frequency !== 'daily' && total > 0;
+      return habit.reminderTime && due && !doneForTheDay
+        ? [{ kind: 'habit', subjectId: habit.id, day, name: habit.name, when: habit.reminderTime }]
+        : [];
+    }),
+  );
+}
+
+async function pendingTasks(db: Reader): Promise<Pending[]> {
+  return (await timedTasks(db, TIMED_TASKS)).flatMap(({ id, title, dueDay, dueTime }): Pending[] =>
+    dueDay && dueTime
+      ? [{ kind: 'task', subjectId: id, day: dueDay, name: title, when: dueTime }]
+      : [],
+  );
+}
+
+/** Today's missions have been seen, since the app is open. */
+async function pendingMissions({ today }: Reader): Promise<Pending[]> {
+  const days = daysOf({ from: addDays(today, 1), to: addDays(today, MISSION_DAYS_AHEAD) });
+  return days.map((day) => ({ kind: 'missions', subjectId: 'new', day, name: '', when: MORNING }));
+}
+
+async function pendingRest(db: Reader): Promise<Pending[]> {
+  const rest = await currentRest(db);
+  return rest
+    ? [{ kind: 'rest', subjectId: 'end', day: db.today, name: '', when: rest.endsAt }]
+    : [];
+}
+
+const SOURCES: Partial<Record<ReminderKind, Query<[], Pending[]>>> = {
+  habit: pendingHabits,
+  task: pendingTasks,
+  missions: pendingMissions,
+  rest: pendingRest,
+};
+
+/** Everything not yet done that the user wants to be reminded of. */
+export async function pendingReminders(db: Reader): Promise<Pending[]> {
+  const muted = await mutedKinds(db);
+  const kinds = REMINDER_KINDS.filter((kind) => db.settings.onboarded && !muted.includes(kind));
+  return (await Promise.all(kinds.map(async (kind) => (await SOURCES[kind]?.(db)) ?? []))).flat();
+}

@@ -1,0 +1,143 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import type {
+  LocalNotification,
+  NotificationPermission,
+  NotificationQueue,
+} from '@/platform/notification-queue';
+
+import { createHabit, type HabitInput, NEW_HABIT } from '../habits/actions';
+import { habitOn } from '../habits/details';
+import { tickHabit } from '../habits/ticks';
+import { createTask } from '../tasks/actions';
+import { completeTask } from '../tasks/completion';
+import { openTestApp } from '../testing/test-app';
+import { setRest } from '../workouts/rest';
+import { switchReminders } from './preferences';
+import { markReminderDone, subjectOf } from './respond';
+import { ReminderService } from './service';
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
+
+/** The app's clock stands at noon UTC on `today`. */
+async function openPhone(
+  today: string,
+  zone: string,
+  permission: NotificationPermission = 'granted',
+) {
+  vi.stubEnv('TZ', zone);
+  const app = await openTestApp({ today, plan: 'pro' });
+  const scheduled = new Map<string, LocalNotification>();
+  const shown = new Set<string>();
+  const queue = {
+    delivery: 'exact',
+    prepare: async () => undefined,
+    permission: async () => permission,
+    askPermission: vi.fn(async () => permission),
+    scheduledIds: async () => [...scheduled.keys()],
+    shownIds: async () => [...shown],
+    schedule: vi.fn(
+      async (notification: LocalNotification) => void scheduled.set(notification.id, notification),
+    ),
+    cancel: async (id: string) => void scheduled.delete(id),
+    dismiss: async (id: string) => void shown.delete(id),
+    clear: async () => scheduled.clear(),
+    onResponse: () => () => undefined,
+  } satisfies NotificationQueue;
+  const service = new ReminderService(app.store, queue, {
+    labels: () => ({
+      done: 'Done',
+      channels: { habit: '', task: '', bill: '', missions: '', rest: '' },
+    }),
+    message: ({ name }) => ({ title: name, body: '' }),
+  });
+  const queued = async (kind?: string) => {
+    await service.refresh();
+    return [...scheduled.values()]
+      .filter((one) => !kind || one.kind === kind)
+      .sort((first, second) => first.at - second.at);
+  };
+  const addHabit = (reminderTime: string, more: Partial<HabitInput> = {}) =>
+    app
+      .act(createHabit, { ...NEW_HABIT, name: `At ${reminderTime}`, reminderTime, ...more })
+      .then(({ id }) => id);
+  return { app, queue, scheduled, shown, queued, addHabit };
+}
+
+const utc = ({ at }: LocalNotification) => new Date(at).toISOString().slice(0, 16);
+
+test('ten daily reminders queue at most 64, soonest first, with a place kept for the rest timer', async () => {
+  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  for (let hour = 13; hour < 23; hour += 1) {
+    await addHabit(`${hour}:00`);
+  }
+  const before = await queued();
+  expect(before).toHaveLength(63);
+  expect([utc(before[0]!), utc(before[62]!)]).toEqual(['2026-03-02T13:00', '2026-03-07T22:00']);
+  await app.act(setRest, { endsAt: Date.parse('2026-03-02T12:01:30Z'), seconds: 90 });
+  expect(await queued()).toEqual([expect.objectContaining({ kind: 'rest' }), ...before]);
+});
+
+test('02:30 in Madrid on the day the clocks skip it gives one reminder, never in the past', async () => {
+  const { queued, addHabit } = await openPhone('2026-03-28', 'Europe/Madrid');
+  await addHabit('02:30');
+  expect((await queued('habit')).slice(0, 2).map(utc)).toEqual([
+    '2026-03-29T01:30',
+    '2026-03-30T00:30',
+  ]);
+});
+
+test('a 09:00 reminder set in Madrid rings at 09:00 in New York after the flight', async () => {
+  const { queued, addHabit } = await openPhone('2026-03-02', 'Europe/Madrid');
+  await addHabit('09:00');
+  expect((await queued('habit')).map(utc)[0]).toBe('2026-03-03T08:00');
+  vi.stubEnv('TZ', 'America/New_York');
+  expect((await queued('habit')).slice(0, 2).map(utc)).toEqual([
+    '2026-03-02T14:00',
+    '2026-03-03T14:00',
+  ]);
+});
+
+test("Done on 2 March's reminder, pressed on 3 March, ticks 2 March once", async () => {
+  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  const habitId = await addHabit('21:00', { target: 3 });
+  const { id, data } = (await queued('habit'))[0]!;
+  await app.openOn('2026-03-03');
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe(true);
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe(false);
+  expect((await app.read(habitOn, habitId, '2026-03-02'))?.total).toBe(1);
+  expect((await app.read(habitOn, habitId, '2026-03-03'))?.total).toBe(0);
+});
+
+test('what is done or switched off is not reminded of, and a save updates the queue by itself', async () => {
+  const { app, queue, scheduled, shown, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  const habitId = await addHabit('21:00');
+  const task = await app.act(createTask, { title: 'Call', dueDay: '2026-03-02', dueTime: '17:00' });
+  const [call, tonight] = await queued();
+  expect(call).toMatchObject({ title: 'Call', at: Date.parse('2026-03-02T17:00Z') });
+  shown.add(call!.id);
+  queue.schedule.mockClear();
+
+  await app.act(tickHabit, habitId);
+  await app.act(completeTask, task.id);
+  expect(scheduled.has(tonight!.id)).toBe(true);
+  await vi.waitFor(() => expect(scheduled.has(tonight!.id)).toBe(false), 5000);
+  expect(await queued('task')).toEqual([]);
+  expect(shown.size).toBe(0);
+  expect(queue.schedule).not.toHaveBeenCalled();
+
+  await app.act(switchReminders, 'habit', false);
+  expect((await queued()).map(({ kind }) => kind)).toEqual(['missions', 'missions', 'missions']);
+});
+
+test('permission is asked for once, when the first reminder is set', async () => {
+  const { queue, queued, addHabit } = await openPhone('2026-03-02', 'UTC', 'askable');
+  await queued();
+  expect(queue.askPermission).not.toHaveBeenCalled();
+  await addHabit('21:00');
+  await queued();
+  expect(await queued()).toEqual([]);
+  expect(queue.askPermission).toHaveBeenCalledTimes(1);
+});

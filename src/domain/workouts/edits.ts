@@ -1,0 +1,81 @@
+import type { Exercise } from './exercise';
+import { DEFAULT_REST_SECONDS } from './rest';
+import { emptySet, type SetValues } from './sets';
+import type { WeightUnit } from './units';
+import { type Entry, planSet, type WorkoutSet } from './workout';
+
+const USUAL_SETS = 3;
+
+/** As it was done last time, or with empty sets. */
+export function newEntry(
+  { id, measure }: Pick<Exercise, 'id' | 'measure'>,
+  last: Entry | null,
+  unit: WeightUnit,
+  newId: () => string,
+): Entry {
+  const cardio = measure === 'distance';
+  const sets = last?.sets ?? Array.from({ length: cardio ? 1 : USUAL_SETS }, () => emptySet(unit));
+  return {
+    id: newId(),
+    exerciseId: id,
+    note: null,
+    restSeconds: last?.restSeconds ?? (cardio ? 0 : DEFAULT_REST_SECONDS),
+    supersetWithNext: false,
+    sets: sets.map((set) => planSet(set, newId())),
+  };
+}
+
+export function addSet(entry: Entry, unit: WeightUnit, id: string): Entry {
+  const added = planSet({ ...(entry.sets.at(-1) ?? emptySet(unit)), kind: 'normal' }, id);
+  return { ...entry, sets: [...entry.sets, added] };
+}
+
+export function removeSet(entry: Entry, id: string): Entry {
+  return { ...entry, sets: entry.sets.filter((set) => set.id !== id) };
+}
+
+export function changeSet(entry: Entry, id: string, patch: Partial<WorkoutSet>): Entry {
+  return { ...entry, sets: entry.sets.map((set) => (set.id === id ? { ...set, ...patch } : set)) };
+}
+
+/** The sets right after this one that are still to do and hold the same value, or none. */
+export function followersOf(entry: Entry, id: string, field: keyof SetValues): string[] {
+  const [leader, ...later] = entry.sets.slice(entry.sets.findIndex((set) => set.id === id));
+  const follows = (set: WorkoutSet): boolean =>
+    !set.done &&
+    set.kind === leader?.kind &&
+    (set[field] === null || (field === 'weight' && set.weight === leader.weight));
+  const end = later.findIndex((set) => !follows(set));
+  return later.slice(0, end < 0 ? undefined : end).map((set) => set.id);
+}
+
+export function moveEntry(entries: readonly Entry[], id: string, step: -1 | 1): Entry[] {
+  const moved = [...entries];
+  const from = moved.findIndex((entry) => entry.id === id);
+  moved.splice(Math.max(0, from + step), 0, ...moved.splice(from, 1));
+  return moved;
+}
+
+/** For a workout entered afterwards: a row with nothing in it was not a set. */
+export function withoutEmptySets(entries: readonly Entry[]): Entry[] {
+  const filled = ({ weight, reps, seconds, distance }: SetValues): boolean =>
+    (weight ?? reps ?? seconds ?? distance) !== null;
+  return entries.map((entry) => ({ ...entry, sets: entry.sets.filter(filled) }));
+}
+
+/** No rest comes between the exercises of a superset, or before a drop set. */
+export function restAfter(entry: Entry, setId: string): number {
+  const next = entry.sets[entry.sets.findIndex(({ id }) => id === setId) + 1];
+  return entry.supersetWithNext || next?.kind === 'drop' ? 0 : entry.restSeconds;
+}
+
+/** Undoes the removal of a set or an entry. */
+export function restore<Item extends { id: string }>(
+  items: Item[],
+  item: Item | undefined,
+  place: number,
+): Item[] {
+  return item && !items.some(({ id }) => id === item.id)
+    ? [...items.slice(0, place), item, ...items.slice(place)]
+    : items;
+}

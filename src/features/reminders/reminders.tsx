@@ -1,0 +1,75 @@
+import { type Href, router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { markReminderDone, subjectOf } from '@/data/reminders/respond';
+import { ReminderService } from '@/data/reminders/service';
+import { useStore } from '@/data/store/live';
+import type { ReminderKind, Subject } from '@/domain/reminders/plan';
+import { useText } from '@/i18n';
+import { notifications } from '@/platform/notifications';
+
+import { useAction } from '../shared/use-action';
+import { reminderWording } from './wording';
+
+function screenFor({ kind, subjectId }: Subject): Href {
+  const screens: Record<ReminderKind, Href> = {
+    habit: { pathname: '/habit', params: { id: subjectId } },
+    task: `/task/${subjectId}`,
+    bill: '/tasks',
+    missions: '/',
+    rest: '/live-workout',
+  };
+  return screens[kind];
+}
+
+let running: ReminderService | null = null;
+
+/** After the user has changed the permission. */
+export function refreshReminders(): void {
+  void running?.refresh();
+}
+
+/** Removes every scheduled and shown reminder. None is set again until a database is next opened. */
+export async function clearReminders(): Promise<void> {
+  await running?.stop();
+  await notifications.clear();
+}
+
+/** Keeps reminders in step with the open database, and answers taps on them. */
+export function Reminders(): ReactNode {
+  const { t, locale } = useText();
+  const store = useStore();
+  const markDone = useAction(markReminderDone, {
+    message: (ticked) => t(ticked ? 'reminders.ticked' : 'reminders.alreadyDone'),
+  }).run;
+
+  useEffect(() => {
+    const service = new ReminderService(store, notifications, reminderWording);
+    running = service;
+    // Coming back finds a new time zone or permission. Leaving must not wait for a timer.
+    const subscription = AppState.addEventListener('change', () => void service.refresh());
+    return () => {
+      subscription.remove();
+      void service.stop();
+    };
+  }, [store]);
+
+  useEffect(() => running?.refreshSoon(), [store, locale]);
+
+  useEffect(
+    () =>
+      notifications.onResponse(({ id, action, data }) => {
+        const subject = subjectOf(data);
+        if (subject && action === 'done') {
+          void markDone(id, subject);
+          // Android leaves a notification up after one of its buttons is pressed.
+          void notifications.dismiss(id);
+        } else if (subject) {
+          router.navigate(screenFor(subject));
+        }
+      }),
+    [markDone],
+  );
+  return null;
+}

@@ -1,0 +1,33 @@
+import Medal from 'lucide-react-native/icons/medal';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useText } from '@/i18n';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, radius, tint } from '@/ui/tokens';
+
+export function BestBadge({ text }: { text: string }): ReactNode {
+  const { t } = useText();
+  return (
+    <Row gap={6} style={styles.badge}>
+      <Icon icon={Medal} tone="warning" size={15} />
+      <Text variant="caption" weight="medium" tone="warning">
+        {t('workouts.newBest', { set: text })}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minHeight: 32,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.warning,
+    backgroundColor: tint(colors.warning),
+  },
+});

@@ -1,0 +1,84 @@
+import type { Metric } from '@/domain/workouts/bests';
+import type { Measure, SetField } from '@/domain/workouts/exercise';
+import { type SetValues, shownValue } from '@/domain/workouts/sets';
+import { distanceUnitFor, type WeightUnit } from '@/domain/workouts/units';
+import { setNumbers } from '@/domain/workouts/workout';
+import type { Wording } from '@/i18n';
+
+export function workoutName({ t }: Wording, name: string | null): string {
+  return name || t('workouts.untitled');
+}
+
+export function volumeText({ format }: Wording, volume: number, unit: WeightUnit): string {
+  return `${format.number(Math.round(volume))} ${unit}`;
+}
+
+export function metricText(
+  { format }: Wording,
+  metric: Metric,
+  value: number,
+  unit: WeightUnit,
+): string {
+  if (metric === 'seconds') {
+    return format.clock(value);
+  }
+  const suffix = {
+    weight: ` ${unit}`,
+    oneRepMax: ` ${unit}`,
+    distance: ` ${distanceUnitFor(unit)}`,
+    reps: '',
+  };
+  return format.number(value) + suffix[metric];
+}
+
+const WEIGHT_SIGNS: Partial<Record<Measure, string>> = { bodyweight: '+', assisted: '−' };
+
+/** "72.5 kg × 8", "12 reps" or "5 km · 27:30". `brief` leaves out a unit that a column shows. */
+export function setText(
+  wording: Wording,
+  set: SetValues,
+  measure: Measure,
+  unit: WeightUnit,
+  brief = false,
+): string {
+  const { t, format } = wording;
+  const { reps, seconds } = set;
+  const weight = shownValue(set, 'weight', unit);
+  const distance = shownValue(set, 'distance', unit);
+  const load = weight
+    ? `${WEIGHT_SIGNS[measure] ?? ''}${format.number(weight)}${brief && reps !== null ? '' : ` ${unit}`}`
+    : null;
+  const counted = reps === null || (reps === 0 && (seconds ?? distance) !== null) ? null : reps;
+  const lift =
+    counted === null
+      ? load
+      : load
+        ? `${load} × ${counted}`
+        : t('workouts.repCount', { count: counted });
+  const parts = [
+    lift,
+    distance && metricText(wording, 'distance', distance, unit),
+    seconds && format.clock(seconds),
+  ];
+  return parts.filter(Boolean).join(' · ') || '–';
+}
+
+/** Each set's number, or the letter of its kind. */
+export function setMarks({ t }: Wording, sets: readonly SetValues[]): string[] {
+  const numbers = setNumbers(sets);
+  return sets.map(({ kind }, index) =>
+    kind === 'normal' ? String(numbers[index]) : t(`workouts.kindMarks.${kind}`),
+  );
+}
+
+export function fieldHeading(
+  { t }: Wording,
+  field: SetField,
+  measure: Measure,
+  unit: WeightUnit,
+): string {
+  if (field === 'weight') {
+    return `${WEIGHT_SIGNS[measure] ?? ''}${unit}`;
+  }
+  return field === 'distance' ? distanceUnitFor(unit) : t(`workouts.fields.${field}`);
+}

@@ -1,0 +1,265 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Link2 from 'lucide-react-native/icons/link-2';
+import Plus from 'lucide-react-native/icons/plus';
+import Timer from 'lucide-react-native/icons/timer';
+import Trash from 'lucide-react-native/icons/trash';
+import { memo, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import type { Background } from '@/data/workouts/progress';
+import { MAX_NOTE_LENGTH } from '@/domain/validation';
+import { newBest } from '@/domain/workouts/bests';
+import {
+  addSet,
+  changeSet,
+  followersOf,
+  moveEntry,
+  removeSet,
+  restore,
+} from '@/domain/workouts/edits';
+import type { SetField } from '@/domain/workouts/exercise';
+import { REST_CHOICES } from '@/domain/workouts/rest';
+import { SET_KINDS } from '@/domain/workouts/sets';
+import { type Entry, MAX_SETS, pairWithPrevious, type WorkoutSet } from '@/domain/workouts/workout';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { OptionPicker } from '@/ui/option-picker';
+import { showMenu, showSnackbar } from '@/ui/overlays';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { space, TARGET } from '@/ui/tokens';
+import { useLatest } from '@/ui/use-latest';
+
+import { BestBadge } from '../best-badge';
+import { setMarks, setText } from '../describe';
+import { SetHeadings, SetRow } from './set-row';
+import type { EditorActions } from './use-editor';
+
+const RPE_CHOICES = [6, 7, 8, 8.5, 9, 9.5, 10];
+
+interface EntryCardProps {
+  entry: Entry;
+  background: Background;
+  first: boolean;
+  last: boolean;
+  /** Whether it follows an exercise that is in a superset with it. */
+  joined: boolean;
+  actions: EditorActions;
+  onReplace: (entryId: string) => void;
+  /** Only in a live workout. */
+  onTick?: (entry: Entry, setId: string, done: boolean) => void;
+}
+
+export const EntryCard = memo(function EntryCard({
+  entry,
+  background,
+  first,
+  last,
+  joined,
+  actions,
+  onReplace,
+  onTick,
+}: EntryCardProps): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const unit = useAppContext().settings.weightUnit;
+  const [picking, setPicking] = useState<'rest' | WorkoutSet | null>(null);
+  const { exercise, records } = background;
+  const change = (edit: (current: Entry) => Entry): void => actions.changeEntry(entry.id, edit);
+  const restText = (seconds: number): string =>
+    seconds ? format.clock(seconds) : t('workouts.rest.off');
+  const tick = useLatest((setId: string, done: boolean) => onTick?.(entry, setId, done));
+  const followers = useLatest((setId: string, field: SetField) => followersOf(entry, setId, field));
+
+  const openSetMenu = useLatest((setId: string) => {
+    const place = entry.sets.findIndex(({ id }) => id === setId);
+    const set = entry.sets[place];
+    const putBack = (): void =>
+      change((current) => ({ ...current, sets: restore(current.sets, set, place) }));
+    showMenu({
+      title: t('workouts.set.name', { exercise: exercise.name, place: place + 1 }),
+      items: [
+        ...SET_KINDS.filter((kind) => kind !== set?.kind).map((kind) => ({
+          label: t(`workouts.kinds.${kind}`),
+          onPress: () => change((current) => changeSet(current, setId, { kind })),
+        })),
+        { label: t('workouts.set.rpe'), onPress: () => setPicking(set ?? null) },
+        {
+          label: t('workouts.set.remove'),
+          destructive: true,
+          onPress() {
+            change((current) => removeSet(current, setId));
+            showSnackbar({
+              message: t('workouts.set.removed'),
+              action: { label: t('common.undo'), onPress: putBack },
+            });
+          },
+        },
+      ],
+    });
+  });
+
+  function remove(): void {
+    let place = 0;
+    actions.changeEntries((entries) => {
+      place = entries.findIndex(({ id }) => id === entry.id);
+      return entries.filter(({ id }) => id !== entry.id);
+    });
+    const putBack = (): void => actions.changeEntries((entries) => restore(entries, entry, place));
+    showSnackbar({
+      message: t('workouts.entry.removed'),
+      action: { label: t('common.undo'), onPress: putBack },
+    });
+  }
+
+  function openMenu(): void {
+    const move = (step: -1 | 1) => () =>
+      actions.changeEntries((entries) => moveEntry(entries, entry.id, step));
+    showMenu({
+      title: exercise.name,
+      items: [
+        {
+          icon: Timer,
+          label: t('workouts.rest.timer'),
+          detail: restText(entry.restSeconds),
+          onPress: () => setPicking('rest'),
+        },
+        entry.note === null && {
+          icon: 'pencil',
+          label: t('workouts.entry.addNote'),
+          onPress: () => change((current) => ({ ...current, note: '' })),
+        },
+        {
+          icon: 'trending-up',
+          label: t('workouts.entry.progress'),
+          onPress: () => router.push({ pathname: '/exercise', params: { id: exercise.id } }),
+        },
+        (!last || entry.supersetWithNext) && {
+          icon: Link2,
+          label: t(
+            entry.supersetWithNext ? 'workouts.entry.splitSuperset' : 'workouts.entry.joinSuperset',
+          ),
+          onPress: () =>
+            change((current) => ({ ...current, supersetWithNext: !current.supersetWithNext })),
+        },
+        !first && { icon: ArrowUp, label: t('workouts.entry.moveUp'), onPress: move(-1) },
+        !last && { icon: ArrowDown, label: t('workouts.entry.moveDown'), onPress: move(1) },
+        !entry.sets.some(({ done }) => done) && {
+          icon: ArrowLeftRight,
+          label: t('workouts.entry.replace'),
+          onPress: () => onReplace(entry.id),
+        },
+        { icon: Trash, label: t('workouts.entry.remove'), destructive: true, onPress: remove },
+      ],
+    });
+  }
+
+  const best =
+    onTick &&
+    newBest(
+      entry.sets.filter(({ done }) => done),
+      exercise.measure,
+      records,
+    );
+  const previous = pairWithPrevious(entry.sets, background.last?.sets ?? []);
+  const marks = setMarks(wording, entry.sets);
+  return (
+    <Card gap={space.xs} style={styles.card}>
+      <Row gap={0}>
+        <Row wrap grow justify="space-between" style={styles.title}>
+          <Text variant="strong" level={2}>
+            {exercise.name}
+          </Text>
+          {best && <BestBadge text={setText(wording, best, exercise.measure, unit, true)} />}
+        </Row>
+        <IconButton
+          icon={Ellipsis}
+          variant="ghost"
+          label={t('workouts.optionsFor', { name: exercise.name })}
+          onPress={openMenu}
+          style={styles.menu}
+        />
+      </Row>
+      {(joined || (entry.supersetWithNext && !last)) && (
+        <Text variant="label" tone="xp">
+          {t('workouts.entry.superset')}
+        </Text>
+      )}
+      {entry.note !== null && (
+        <TextField
+          label={t('common.note')}
+          hideLabel
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+          value={entry.note}
+          style={styles.note}
+          onChangeText={(note) => change((current) => ({ ...current, note }))}
+        />
+      )}
+      {entry.sets.length > 0 && (
+        <SetHeadings measure={exercise.measure} tickable={Boolean(onTick)} />
+      )}
+      {entry.sets.map((set, index) => (
+        <SetRow
+          key={set.id}
+          set={set}
+          entryId={entry.id}
+          place={index + 1}
+          mark={marks[index] ?? ''}
+          exercise={exercise}
+          previous={previous[index] ?? null}
+          actions={actions}
+          followersOf={followers}
+          onMenu={openSetMenu}
+          onTick={onTick && tick}
+        />
+      ))}
+      <Button
+        small
+        variant="ghost"
+        tone="muted"
+        icon={Plus}
+        label={t('workouts.set.add')}
+        accessibilityLabel={`${t('workouts.set.add')}: ${exercise.name}`}
+        disabled={entry.sets.length >= MAX_SETS}
+        onPress={() => change((current) => addSet(current, unit, randomUUID()))}
+      />
+      {picking === 'rest' && (
+        <OptionPicker
+          title={t('workouts.rest.timer')}
+          options={REST_CHOICES.map((value) => ({ value, label: restText(value) }))}
+          value={entry.restSeconds}
+          onChange={(restSeconds) => change((current) => ({ ...current, restSeconds }))}
+          onClose={() => setPicking(null)}
+        />
+      )}
+      {picking && picking !== 'rest' && (
+        <OptionPicker
+          title={t('workouts.set.rpe')}
+          options={[
+            { value: null, label: t('common.none') },
+            ...RPE_CHOICES.map((value) => ({ value, label: format.number(value) })),
+          ]}
+          value={picking.rpe}
+          onChange={(rpe) => change((current) => changeSet(current, picking.id, { rpe }))}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 6, paddingBottom: 2 },
+  title: { rowGap: space.xs },
+  menu: { marginRight: -space.sm },
+  note: { minHeight: TARGET },
+});

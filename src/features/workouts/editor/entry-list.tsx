@@ -1,0 +1,62 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useCallback, useState } from 'react';
+
+import { type Entry, MAX_EXERCISES } from '@/domain/workouts/workout';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+
+import { EntryCard } from './entry-card';
+import { ExercisePicker } from './exercise-picker';
+import type { Editor } from './use-editor';
+
+interface EntryListProps {
+  editor: Editor;
+  onTick?: (entry: Entry, setId: string, done: boolean) => void;
+}
+
+/** The exercises of a live workout, a past one or a template, and the way to add more. */
+export function EntryList({
+  editor: { entries, backgrounds, actions },
+  onTick,
+}: EntryListProps): ReactNode {
+  const { t } = useText();
+  const [picking, setPicking] = useState<{ replacing?: string } | null>(null);
+  const replace = useCallback((replacing: string) => setPicking({ replacing }), []);
+  return (
+    <>
+      {entries.map((entry, index) => {
+        const background = backgrounds[entry.exerciseId];
+        return (
+          background && (
+            <EntryCard
+              key={entry.id}
+              entry={entry}
+              background={background}
+              first={index === 0}
+              last={index === entries.length - 1}
+              joined={entries[index - 1]?.supersetWithNext ?? false}
+              actions={actions}
+              onReplace={replace}
+              onTick={onTick}
+            />
+          )
+        );
+      })}
+      <Button
+        small
+        variant="tinted"
+        icon={Plus}
+        label={t('workouts.entry.add')}
+        disabled={entries.length >= MAX_EXERCISES}
+        onPress={() => setPicking({})}
+      />
+      {picking && (
+        <ExercisePicker
+          single={Boolean(picking.replacing)}
+          onPick={(ids) => void actions.addExercises(ids, picking.replacing)}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+}

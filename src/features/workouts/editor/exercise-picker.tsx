@@ -1,0 +1,91 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useState } from 'react';
+
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+
+import { ExerciseFields } from '../exercise-fields';
+import { CreateExerciseButton, useExerciseFilter } from '../exercise-filter';
+
+interface ExercisePickerProps {
+  /** Picks with the first tap. */
+  single: boolean;
+  onPick: (exerciseIds: string[]) => void;
+  onClose: () => void;
+}
+
+export function ExercisePicker({ single, onPick, onClose }: ExercisePickerProps): ReactNode {
+  const { t } = useText();
+  const { search, exercises, controls } = useExerciseFilter();
+  const [chosen, setChosen] = useState<string[]>([]);
+  const [creating, setCreating] = useState(false);
+
+  function pick(ids: string[]): void {
+    onClose();
+    onPick(ids);
+  }
+
+  function toggle(id: string): void {
+    if (single) {
+      pick([id]);
+    } else {
+      setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+    }
+  }
+
+  const footer = chosen.length > 0 && (
+    <Button
+      label={t('workouts.entry.addCount', { count: chosen.length })}
+      onPress={() => pick(chosen)}
+    />
+  );
+  // One sheet shows both, because iOS cannot present a second while the first is closing.
+  if (creating) {
+    return (
+      <Sheet title={t('workouts.exercise.create')} onClose={() => setCreating(false)}>
+        <ExerciseFields initialName={search} onSaved={({ id }) => pick([...chosen, id])} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title={t(single ? 'workouts.entry.replace' : 'workouts.entry.add')}
+      tall
+      scroll={false}
+      header={controls}
+      footer={footer}
+      onClose={onClose}
+    >
+      <List
+        data={exercises}
+        extraData={chosen}
+        keyExtractor={({ id }) => id}
+        ListFooterComponent={
+          exercises && <CreateExerciseButton search={search} onPress={() => setCreating(true)} />
+        }
+        renderItem={({ item: { id, name, muscle } }) => (
+          <ListRow
+            title={name}
+            subtitle={t(`workouts.muscles.${muscle}`)}
+            {...(!single && { role: 'checkbox', 'aria-checked': chosen.includes(id) })}
+            accessory={
+              !single && (
+                <Icon
+                  icon={chosen.includes(id) ? CircleCheck : Circle}
+                  tone={chosen.includes(id) ? 'accent' : 'outline'}
+                  size={24}
+                />
+              )
+            }
+            onPress={() => toggle(id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

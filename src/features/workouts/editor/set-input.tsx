@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+
+import type { Problem } from '@/domain/problems';
+import type { Measure, SetField } from '@/domain/workouts/exercise';
+import { parseSetField } from '@/domain/workouts/sets';
+import { useText } from '@/i18n';
+import { font } from '@/ui/fonts';
+import { colors, radius, TARGET } from '@/ui/tokens';
+
+interface SetInputProps {
+  label: string;
+  field: SetField;
+  measure: Measure;
+  value: number | null;
+  onFocus: () => void;
+  onValue: (value: number | null) => void;
+  onProblem: (problem: Problem | null) => void;
+}
+
+/** Passes on each usable number as it is typed, and keeps any other text for the user to correct. */
+export function SetInput({
+  label,
+  field,
+  measure,
+  value,
+  onFocus,
+  onValue,
+  onProblem,
+}: SetInputProps): ReactNode {
+  const { format } = useText();
+  const [typed, setTyped] = useState<{ text: string; readable: boolean } | null>(null);
+  const [focused, setFocused] = useState(false);
+  const plain =
+    field === 'seconds'
+      ? format.clock(value ?? 0)
+      : String(value).replace('.', format.marks.decimal);
+
+  function type(text: string): void {
+    const parsed = parseSetField(text, field, measure, format.marks);
+    setTyped({ text, readable: parsed.ok });
+    onProblem(parsed.ok ? null : parsed.problem);
+    if (parsed.ok) {
+      onValue(parsed.value);
+    }
+  }
+
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={typed?.readable === false}
+      value={typed?.text ?? (value === null ? '' : plain)}
+      placeholder={field === 'seconds' ? format.clock(0) : '–'}
+      placeholderTextColor={colors.muted}
+      inputMode={field === 'reps' ? 'numeric' : 'decimal'}
+      returnKeyType="done"
+      selectTextOnFocus
+      selectionColor={colors.workouts}
+      keyboardAppearance="dark"
+      maxFontSizeMultiplier={1.5}
+      onChangeText={type}
+      onFocus={() => {
+        setFocused(true);
+        onFocus();
+      }}
+      onBlur={() => {
+        setFocused(false);
+        setTyped((last) => (last?.readable ? null : last));
+      }}
+      style={[styles.input, focused && styles.focused, typed?.readable === false && styles.invalid]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...font('semibold'),
+    width: '100%',
+    minHeight: TARGET,
+    padding: 0,
+    borderRadius: radius.small,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    backgroundColor: colors.line,
+    color: colors.text,
+    fontSize: 16,
+    textAlign: 'center',
+  },
+  focused: { borderColor: colors.workouts },
+  invalid: { borderColor: colors.danger },
+});

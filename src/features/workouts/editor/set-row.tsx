@@ -1,0 +1,200 @@
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import type { Problem } from '@/domain/problems';
+import { changeSet } from '@/domain/workouts/edits';
+import {
+  type Exercise,
+  type Measure,
+  MEASURE_FIELDS,
+  type SetField,
+} from '@/domain/workouts/exercise';
+import { type SetValues, shownValue, typedValue } from '@/domain/workouts/sets';
+import type { WorkoutSet } from '@/domain/workouts/workout';
+import { useText } from '@/i18n';
+import { Check } from '@/ui/check';
+import { FieldError } from '@/ui/field';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import { fieldHeading, setText } from '../describe';
+import { SetInput } from './set-input';
+import type { EditorActions } from './use-editor';
+
+const NARROWEST_WITH_PREVIOUS = 350;
+
+/** On a small phone, or under large text, last time's set moves from its column to its own line. */
+function useRoomForPrevious(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale >= NARROWEST_WITH_PREVIOUS;
+}
+
+export function SetHeadings({
+  measure,
+  tickable,
+}: {
+  measure: Measure;
+  tickable: boolean;
+}): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const unit = useAppContext().settings.weightUnit;
+  const roomy = useRoomForPrevious();
+  return (
+    <Row gap={6} aria-hidden style={styles.headings}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.markHeading}>
+        {t('workouts.set.heading')}
+      </Text>
+      {roomy && (
+        <Text variant="caption" grow>
+          {t('workouts.set.previous')}
+        </Text>
+      )}
+      {MEASURE_FIELDS[measure].map((field) => (
+        <Text
+          key={field}
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={1.5}
+          style={roomy ? styles[field] : styles.fill}
+        >
+          {fieldHeading(wording, field, measure, unit)}
+        </Text>
+      ))}
+      {tickable && <View style={styles.tick} />}
+    </Row>
+  );
+}
+
+interface SetRowProps {
+  set: WorkoutSet;
+  entryId: string;
+  /** Its place among the entry's rows, from 1. */
+  place: number;
+  mark: string;
+  exercise: Exercise;
+  previous: SetValues | null;
+  actions: EditorActions;
+  followersOf: (setId: string, field: SetField) => string[];
+  onMenu: (setId: string) => void;
+  onTick?: (setId: string, done: boolean) => void;
+}
+
+export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
+  const { set, entryId, place, mark, exercise, previous, actions, onMenu, onTick } = props;
+  const wording = useText();
+  const { t, format } = wording;
+  const unit = useAppContext().settings.weightUnit;
+  const roomy = useRoomForPrevious();
+  const [problems, setProblems] = useState<Partial<Record<SetField, Problem | null>>>({});
+  // Chosen on focus, so that the digits on the way to a number catch no other set.
+  const followers = useRef<string[]>([]);
+  const problem = Object.values(problems).find(Boolean);
+  const unreadable = Boolean(problem);
+  useEffect(() => {
+    actions.markField(set.id, unreadable);
+    return () => actions.markField(set.id, false);
+  }, [actions, set.id, unreadable]);
+
+  function enter(field: SetField, value: number | null): void {
+    const patch = typedValue(field, value, unit);
+    actions.changeEntry(entryId, (entry) => {
+      const waiting = entry.sets.filter(({ id, done }) => !done && followers.current.includes(id));
+      return [set, ...waiting].reduce((changed, { id }) => changeSet(changed, id, patch), entry);
+    });
+  }
+
+  const name = t('workouts.set.name', { exercise: exercise.name, place });
+  const previousText = previous ? setText(wording, previous, exercise.measure, unit, true) : '–';
+  const notes = [
+    !roomy && previous && `${t('workouts.set.previous')}: ${previousText}`,
+    set.rpe && t('workouts.set.rpeValue', { value: format.number(set.rpe) }),
+  ];
+  return (
+    <Column gap={2}>
+      <Row gap={6} style={[styles.row, onTick && set.done && styles.done]}>
+        <Touchable
+          label={t('workouts.set.options', { name, kind: t(`workouts.kinds.${set.kind}`) })}
+          highlight
+          onPress={() => onMenu(set.id)}
+          style={styles.mark}
+        >
+          <Text
+            variant="strong"
+            tone={set.kind === 'normal' ? 'muted' : 'warning'}
+            maxFontSizeMultiplier={1.5}
+          >
+            {mark}
+          </Text>
+        </Touchable>
+        {roomy && (
+          <Text variant="caption" grow>
+            {previousText}
+          </Text>
+        )}
+        {MEASURE_FIELDS[exercise.measure].map((field) => (
+          <View key={field} style={roomy ? styles[field] : styles.fill}>
+            <SetInput
+              label={`${name}, ${fieldHeading(wording, field, exercise.measure, unit)}`}
+              field={field}
+              measure={exercise.measure}
+              value={shownValue(set, field, unit)}
+              onFocus={() => {
+                followers.current = props.followersOf(set.id, field);
+              }}
+              onValue={(value) => enter(field, value)}
+              onProblem={(found) => setProblems((known) => ({ ...known, [field]: found }))}
+            />
+          </View>
+        ))}
+        {onTick && (
+          <View style={styles.tick}>
+            <Check
+              label={name}
+              checked={set.done}
+              disabled={unreadable}
+              tone={set.done ? 'workouts' : 'outline'}
+              onChange={(done) => onTick(set.id, done)}
+            />
+          </View>
+        )}
+      </Row>
+      {notes.some(Boolean) && (
+        <Text variant="caption" style={styles.notes}>
+          {notes.filter(Boolean).join(' · ')}
+        </Text>
+      )}
+      <FieldError error={problem ? format.problem(problem) : undefined} />
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  headings: { marginHorizontal: -space.xs, paddingRight: 2 },
+  row: {
+    marginHorizontal: -space.xs,
+    paddingVertical: 2,
+    paddingRight: 2,
+    borderRadius: radius.small,
+  },
+  done: { backgroundColor: `${colors.workouts}17` },
+  mark: {
+    width: TARGET,
+    minHeight: TARGET,
+    marginRight: -6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+  },
+  markHeading: { width: TARGET, marginRight: -6 },
+  weight: { width: 68 },
+  reps: { width: 56 },
+  distance: { width: 60 },
+  seconds: { width: 74 },
+  fill: { flex: 1 },
+  tick: { width: 38, alignItems: 'center' },
+  notes: { paddingLeft: TARGET - space.xs },
+});

@@ -1,0 +1,89 @@
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useMemo, useRef, useState } from 'react';
+
+import { useStore } from '@/data/store/live';
+import { type Background, backgroundsOf, type Cutoff } from '@/data/workouts/progress';
+import { newEntry } from '@/domain/workouts/edits';
+import { type Entry, MAX_EXERCISES } from '@/domain/workouts/workout';
+import { useLatest } from '@/ui/use-latest';
+
+/** Never changes, so that only the card that was edited draws again. */
+export interface EditorActions {
+  changeEntries(edit: (entries: Entry[]) => Entry[]): void;
+  changeEntry(id: string, edit: (entry: Entry) => Entry): void;
+  /** Notes whether a field holds text that is not a usable number. */
+  markField(key: string, unreadable: boolean): void;
+  /** Adds exercises as they were done last time, at the end or in the place of an entry. */
+  addExercises(exerciseIds: string[], replacing?: string): Promise<void>;
+}
+
+export interface Editor {
+  entries: Entry[];
+  backgrounds: Record<string, Background>;
+  actions: EditorActions;
+  hasUnreadable: boolean;
+  /** Shows entries that were saved elsewhere, without saving them again. */
+  reload(content: EditorContent): void;
+}
+
+export interface EditorContent {
+  entries: Entry[];
+  backgrounds: Record<string, Background>;
+  before?: Cutoff;
+}
+
+/** The exercises being edited. A change is drawn at once, and then given to `onChange`. */
+export function useEditor(initial: EditorContent, onChange?: (entries: Entry[]) => void): Editor {
+  const store = useStore();
+  const [entries, setEntries] = useState(initial.entries);
+  const [backgrounds, setBackgrounds] = useState(initial.backgrounds);
+  const [unreadable, setUnreadable] = useState<string[]>([]);
+  const latest = useRef(entries);
+  const { before } = initial;
+
+  const changeEntries = useLatest((edit: (current: Entry[]) => Entry[]) => {
+    latest.current = edit(latest.current);
+    setEntries(latest.current);
+    onChange?.(latest.current);
+  });
+
+  const addExercises = useLatest(async (exerciseIds: string[], replacing?: string) => {
+    const found = await store.read(backgroundsOf, exerciseIds, before);
+    const added = exerciseIds
+      .flatMap((id) => found[id] ?? [])
+      .map(({ exercise, last }) =>
+        newEntry(exercise, last, store.context.settings.weightUnit, randomUUID),
+      );
+    setBackgrounds((known) => ({ ...known, ...found }));
+    changeEntries((current) =>
+      replacing
+        ? current.flatMap((entry) => (entry.id === replacing ? added : entry))
+        : [...current, ...added].slice(0, MAX_EXERCISES),
+    );
+  });
+
+  const actions = useMemo(
+    (): EditorActions => ({
+      changeEntries,
+      addExercises,
+      changeEntry: (id, edit) =>
+        changeEntries((current) => current.map((entry) => (entry.id === id ? edit(entry) : entry))),
+      markField: (key, bad) =>
+        setUnreadable((keys) => {
+          if (keys.includes(key) === bad) {
+            return keys;
+          }
+          return bad ? [...keys, key] : keys.filter((other) => other !== key);
+        }),
+    }),
+    [changeEntries, addExercises],
+  );
+
+  const reload = useCallback((content: EditorContent) => {
+    latest.current = content.entries;
+    setEntries(content.entries);
+    setBackgrounds(content.backgrounds);
+  }, []);
+
+  return { entries, backgrounds, actions, reload, hasUnreadable: unreadable.length > 0 };
+}

@@ -1,0 +1,132 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { useAppContext, useLive } from '@/data/store/live';
+import { deleteExercise } from '@/data/workouts/exercises';
+import { type ExerciseProgress, exerciseProgress } from '@/data/workouts/progress';
+import type { Metric } from '@/domain/workouts/bests';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card, SectionHeader } from '@/ui/card';
+import { LineChart } from '@/ui/line-chart';
+import { EmptyState } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { Sheet } from '@/ui/sheet';
+import { space } from '@/ui/tokens';
+
+import { goBack } from '../shared/navigation';
+import { OlderRecordsNotice } from '../shared/plan-notices';
+import { useAction } from '../shared/use-action';
+import { metricText, setText } from './describe';
+import { ExerciseFields } from './exercise-fields';
+import { Figures } from './figures';
+import { MissingScreen } from './missing-screen';
+import { SetLines } from './set-lines';
+
+const leave = (): void => goBack('/workouts');
+
+function Progress({
+  progress: { exercise, metrics, sessions, hidden },
+}: {
+  progress: ExerciseProgress;
+}): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today, settings } = useAppContext();
+  const unit = settings.weightUnit;
+  const [chosen, setChosen] = useState<Metric | null>(null);
+  const charted = metrics.find(({ metric }) => metric === chosen) ?? metrics[0];
+  if (!charted && sessions.length === 0) {
+    return (
+      <EmptyState
+        icon="trending-up"
+        title={t('workouts.exercise.emptyTitle')}
+        text={t('workouts.exercise.emptyBody')}
+      />
+    );
+  }
+  const options = metrics.map(({ metric }) => ({
+    value: metric,
+    label: t(`workouts.metrics.${metric}`),
+  }));
+  const bests = metrics.map(({ metric, best }) => ({
+    label: t(`workouts.metrics.${metric}`),
+    value: metricText(wording, metric, best.value, unit),
+    detail: `${setText(wording, best.set, exercise.measure, unit, true)} · ${format.relativeDay(best.set.day, today)}`,
+  }));
+  return (
+    <>
+      {bests.length > 0 && (
+        <Card title={t('workouts.exercise.bests')}>
+          <Figures figures={bests} />
+        </Card>
+      )}
+      {charted && charted.points.length > 0 && (
+        <Card gap={space.md}>
+          {options.length > 1 && (
+            <Segmented
+              label={t('workouts.exercise.chart')}
+              options={options}
+              value={charted.metric}
+              onChange={setChosen}
+            />
+          )}
+          <LineChart
+            label={t(`workouts.metrics.${charted.metric}`)}
+            points={charted.points}
+            formatValue={(value) => metricText(wording, charted.metric, value, unit)}
+          />
+        </Card>
+      )}
+      {hidden && <OlderRecordsNotice />}
+      {sessions.length > 0 && <SectionHeader title={t('workouts.recent')} />}
+      {sessions.map(({ workoutId, day, sets }) => (
+        <Card
+          key={workoutId}
+          title={format.capitalize(format.relativeDay(day, today))}
+          onPress={() => router.push({ pathname: '/workout', params: { id: workoutId } })}
+        >
+          <SetLines sets={sets} measure={exercise.measure} />
+        </Card>
+      ))}
+    </>
+  );
+}
+
+export function ExerciseScreen(): ReactNode {
+  const { t } = useText();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const progress = useLive(exerciseProgress, id);
+  const remove = useAction(deleteExercise, { message: t('workouts.exercise.deleted'), undo: true });
+  const [editing, setEditing] = useState(false);
+  if (!progress) {
+    return <MissingScreen record={progress} />;
+  }
+  const { exercise } = progress;
+  const buttons = exercise.custom && (
+    <>
+      <IconButton icon="pencil" label={t('common.edit')} onPress={() => setEditing(true)} />
+      <IconButton
+        icon={Trash}
+        label={t('common.delete')}
+        onPress={() => void remove.run(id).then(({ ok }) => ok && leave())}
+      />
+    </>
+  );
+  return (
+    <Screen
+      accent="workouts"
+      eyebrow={t(`workouts.muscles.${exercise.muscle}`)}
+      title={exercise.name}
+      onBack={leave}
+      actions={buttons}
+    >
+      <Progress progress={progress} />
+      <Sheet open={editing} title={t('workouts.exercise.edit')} onClose={() => setEditing(false)}>
+        <ExerciseFields exercise={exercise} onSaved={() => setEditing(false)} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Column } from '@/ui/layout';
+import { CardSlice, List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { GUTTER, space } from '@/ui/tokens';
+
+import { ExerciseFields } from './exercise-fields';
+import { CreateExerciseButton, useExerciseFilter } from './exercise-filter';
+
+function open(id: string): void {
+  router.push({ pathname: '/exercise', params: { id } });
+}
+
+export function ExercisesView(): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const { search, exercises, controls } = useExerciseFilter();
+  const [creating, setCreating] = useState(false);
+  return (
+    <>
+      <Column gap={space.xs} style={styles.controls}>
+        {controls}
+      </Column>
+      <List
+        data={exercises}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <CreateExerciseButton search={search} onPress={() => setCreating(true)} />
+        }
+        renderItem={({ item: { id, name, muscle, lastDay }, index }) => (
+          <CardSlice first={index === 0} last={index + 1 === exercises?.length}>
+            <ListRow
+              title={name}
+              subtitle={t(`workouts.muscles.${muscle}`)}
+              detail={lastDay ? format.relativeDay(lastDay, today) : undefined}
+              chevron
+              onPress={() => open(id)}
+            />
+          </CardSlice>
+        )}
+      />
+      <Sheet
+        open={creating}
+        title={t('workouts.exercise.create')}
+        onClose={() => setCreating(false)}
+      >
+        <ExerciseFields
+          initialName={search}
+          onSaved={({ id }) => {
+            setCreating(false);
+            open(id);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingHorizontal: GUTTER } });

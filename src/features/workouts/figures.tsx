@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+/** A few headline numbers side by side, which wrap under large text. */
+export function Figures({
+  figures,
+}: {
+  figures: { label: string; value: string; detail?: string }[];
+}): ReactNode {
+  return (
+    <Row wrap align="flex-start" gap={space.lg} style={styles.row}>
+      {figures.map(({ label, value, detail }) => (
+        <Column key={label} gap={0} style={styles.figure}>
+          <Text variant="caption">{label}</Text>
+          <Text variant="heading">{value}</Text>
+          {detail ? <Text variant="caption">{detail}</Text> : null}
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { rowGap: space.sm }, figure: { flexGrow: 1 } });

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLive } from '@/data/store/live';
+import { workoutHistory, workoutSummaries } from '@/data/workouts/history';
+import { useText } from '@/i18n';
+import { CardSlice, List } from '@/ui/list';
+import { EmptyState } from '@/ui/notice';
+import { space } from '@/ui/tokens';
+
+import { OlderRecordsNotice } from '../shared/plan-notices';
+import { WorkoutRow } from './workout-row';
+
+const PAGE = 12;
+
+/** The rows of a page ask the same question, so it is answered once. */
+function PagedRow({ ids, index }: { ids: string[]; index: number }): ReactNode {
+  const start = index - (index % PAGE);
+  const summary = useLive(workoutSummaries, ids.slice(start, start + PAGE))?.[ids[index] ?? ''];
+  return (
+    <CardSlice first={index === 0} last={index === ids.length - 1}>
+      <View style={styles.row}>{summary && <WorkoutRow summary={summary} />}</View>
+    </CardSlice>
+  );
+}
+
+export function HistoryView({ onLog }: { onLog: () => void }): ReactNode {
+  const { t } = useText();
+  const history = useLive(workoutHistory);
+  if (!history) {
+    return null;
+  }
+  const { ids, hidden } = history;
+  return (
+    <List
+      data={ids}
+      keyExtractor={(id) => id}
+      renderItem={({ index }) => <PagedRow ids={ids} index={index} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="dumbbell"
+          title={t('workouts.history.emptyTitle')}
+          text={t('workouts.history.emptyBody')}
+          action={{ label: t('workouts.form.log'), onPress: onLog }}
+        />
+      }
+      ListFooterComponent={
+        hidden > 0 ? (
+          <View style={styles.notice}>
+            <OlderRecordsNotice />
+          </View>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 68, justifyContent: 'center' },
+  notice: { paddingTop: space.md },
+});

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppContext, useLive } from '@/data/store/live';
+import { finishedSessions, liveWorkout } from '@/data/workouts/sessions';
+import { daysOf, weekOf } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { colors, space, tint } from '@/ui/tokens';
+
+/** Draws nothing unless a workout is under way. */
+export function LiveWorkoutCard(): ReactNode {
+  const { t, format } = useText();
+  const workout = useLive(liveWorkout);
+  if (!workout) {
+    return null;
+  }
+  return (
+    <Card rows style={styles.live}>
+      <ListRow
+        icon="dumbbell"
+        tone="workouts"
+        title={workout.name ?? t('workouts.untitled')}
+        subtitle={t('workouts.live.since', {
+          time: format.timeAt(workout.startedAt ?? workout.createdAt),
+        })}
+        value={t('workouts.live.resume')}
+        valueTone="workouts"
+        onPress={() => router.push('/live-workout')}
+      />
+    </Card>
+  );
+}
+
+export function TrainingCard(): ReactNode {
+  const { t, format } = useText();
+  const { today, settings } = useAppContext();
+  const week = weekOf(today, settings.weekStart);
+  const sessions = useLive(finishedSessions, week);
+  if (!sessions) {
+    return null;
+  }
+  const minutes = sessions.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0);
+  const summary = [
+    t('workouts.count', { count: sessions.length }),
+    minutes > 0 && format.duration(minutes),
+  ];
+  const days = (
+    <Row gap={space.xs} aria-hidden>
+      {daysOf(week).map((day) => (
+        <View
+          key={day}
+          style={[
+            styles.day,
+            day === today && styles.today,
+            sessions.some((session) => session.day === day) && styles.trained,
+          ]}
+        />
+      ))}
+    </Row>
+  );
+  return (
+    <Card rows>
+      <ListRow
+        icon="dumbbell"
+        tone="workouts"
+        title={t('workouts.trainingThisWeek')}
+        subtitle={
+          sessions.length > 0 ? summary.filter(Boolean).join(' · ') : t('workouts.noneThisWeek')
+        }
+        accessory={days}
+        onPress={() => router.navigate('/workouts')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  live: { backgroundColor: tint(colors.workouts) },
+  day: { width: 7, height: 12, borderRadius: 3, backgroundColor: colors.line },
+  today: { backgroundColor: colors.outline },
+  trained: { height: 24, backgroundColor: colors.workouts },
+});

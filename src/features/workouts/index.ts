@@ -1,0 +1,1 @@
+export { LiveWorkoutCard, TrainingCard } from './home-cards';

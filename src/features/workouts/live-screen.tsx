@@ -1,0 +1,193 @@
+import { Redirect, router, useFocusEffect } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Medal from 'lucide-react-native/icons/medal';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+
+import { useAppContext, useStore } from '@/data/store/live';
+import { liveWorkoutInFull, type WorkoutInFull } from '@/data/workouts/history';
+import {
+  describeLiveWorkout,
+  discardWorkout,
+  finishWorkout,
+  saveLiveEntries,
+} from '@/data/workouts/live';
+import { setRest } from '@/data/workouts/rest';
+import { newBest } from '@/domain/workouts/bests';
+import { changeSet, restAfter } from '@/domain/workouts/edits';
+import { restFrom } from '@/domain/workouts/rest';
+import { volumeOf } from '@/domain/workouts/sets';
+import type { Entry } from '@/domain/workouts/workout';
+import { useText } from '@/i18n';
+import { showToast } from '@/platform/toast';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/notice';
+import { celebrate, showMenu } from '@/ui/overlays';
+import { Screen, type ScreenProps } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { useLatest } from '@/ui/use-latest';
+
+import { goBack } from '../shared/navigation';
+import { useAction } from '../shared/use-action';
+import { setText, volumeText, workoutName } from './describe';
+import { EntryList } from './editor/entry-list';
+import { useEditor } from './editor/use-editor';
+import { RestBar } from './rest-bar';
+import { useNow } from './use-now';
+
+const leave = (): void => goBack('/workouts');
+
+/** Apart from the editor, so that the clock's ticking draws nothing else again. */
+function LiveFrame({
+  startedAt,
+  volume,
+  ...screen
+}: ScreenProps & { startedAt: number; volume: string }): ReactNode {
+  const { format } = useText();
+  const elapsed = Math.max(0, Math.floor((useNow() - startedAt) / 1000));
+  return <Screen {...screen} accent="workouts" eyebrow={`${format.clock(elapsed)} · ${volume}`} />;
+}
+
+function LiveEditor({ stored }: { stored: WorkoutInFull }): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const unit = useAppContext().settings.weightUnit;
+  const { id, startedAt, createdAt } = stored.workout;
+  const save = useAction(saveLiveEntries);
+  const describe = useAction(describeLiveWorkout);
+  const rest = useAction(setRest);
+  const finish = useAction(finishWorkout, { message: t('workouts.live.finished') });
+  const discard = useAction(discardWorkout, { message: t('workouts.live.discarded'), undo: true });
+  const editor = useEditor(stored, (changed) => void save.run(id, changed));
+  const { entries, backgrounds, actions, reload } = editor;
+  const [words, setWords] = useState({
+    name: stored.workout.name ?? '',
+    note: stored.workout.note ?? '',
+  });
+  useEffect(() => reload(stored), [reload, stored]);
+
+  function write(patch: Partial<typeof words>): void {
+    const next = { ...words, ...patch };
+    setWords(next);
+    void describe.run(id, next.name, next.note);
+  }
+
+  const tick = useLatest((entry: Entry, setId: string, done: boolean) => {
+    actions.changeEntry(entry.id, (current) => changeSet(current, setId, { done }));
+    const background = backgrounds[entry.exerciseId];
+    if (!done || !background) {
+      return;
+    }
+    const seconds = restAfter(entry, setId);
+    void rest.run(seconds > 0 ? restFrom(Date.now(), seconds) : null);
+    const { exercise, records } = background;
+    const best = newBest(
+      entry.sets.filter((set) => set.done || set.id === setId),
+      exercise.measure,
+      records,
+    );
+    if (best?.id === setId) {
+      celebrate({
+        icon: Medal,
+        tone: 'warning',
+        title: t('workouts.live.best'),
+        message: `${exercise.name} · ${setText(wording, best, exercise.measure, unit)}`,
+      });
+    }
+  });
+
+  async function end(unticked: 'drop' | 'count'): Promise<void> {
+    if ((await finish.run(id, unticked)).ok) {
+      router.replace({ pathname: '/workout', params: { id } });
+    }
+  }
+
+  async function throwAway(): Promise<void> {
+    if ((await discard.run(id)).ok) {
+      leave();
+    }
+  }
+
+  function askToFinish(): void {
+    const open = entries.flatMap(({ sets }) => sets).filter(({ done }) => !done).length;
+    if (editor.hasUnreadable) {
+      showToast(t('workouts.fixNumbers'), 'error');
+    } else if (open === 0) {
+      void end('drop');
+    } else {
+      showMenu({
+        title: t('workouts.live.unticked', { count: open }),
+        items: [
+          { label: t('workouts.live.dropUnticked'), onPress: () => void end('drop') },
+          { label: t('workouts.live.countUnticked'), onPress: () => void end('count') },
+        ],
+      });
+    }
+  }
+
+  const volume = entries.reduce(
+    (sum, { sets, exerciseId }) =>
+      sum +
+      volumeOf(
+        sets.filter(({ done }) => done),
+        backgrounds[exerciseId]?.exercise.measure ?? 'weight',
+        unit,
+      ),
+    0,
+  );
+  const buttons = (
+    <>
+      <IconButton icon={ChevronDown} label={t('workouts.live.minimize')} onPress={leave} />
+      <Button small label={t('workouts.live.finish')} onPress={askToFinish} />
+    </>
+  );
+  return (
+    <LiveFrame
+      startedAt={startedAt ?? createdAt}
+      volume={volumeText(wording, volume, unit)}
+      title={workoutName(wording, words.name)}
+      actions={buttons}
+      footer={<RestBar />}
+    >
+      {entries.length === 0 && (
+        <EmptyState
+          icon="dumbbell"
+          title={t('workouts.live.emptyTitle')}
+          text={t('workouts.live.emptyBody')}
+        />
+      )}
+      <EntryList editor={editor} onTick={tick} />
+      <TextField
+        label={t('common.name')}
+        placeholder={t('workouts.untitled')}
+        value={words.name}
+        error={describe.errors.name}
+        onChangeText={(name) => write({ name })}
+      />
+      <TextField
+        label={t('common.note')}
+        multiline
+        value={words.note}
+        error={describe.errors.note}
+        onChangeText={(note) => write({ note })}
+      />
+      <Button
+        small
+        variant="ghost"
+        tone="danger"
+        label={t('workouts.live.discard')}
+        onPress={throwAway}
+      />
+    </LiveFrame>
+  );
+}
+
+/** Reads the workout when it comes into view. From then on the screen leads and the database follows. */
+export function LiveScreen(): ReactNode {
+  const store = useStore();
+  const [stored, setStored] = useState<WorkoutInFull | null>();
+  useFocusEffect(useCallback(() => void store.read(liveWorkoutInFull).then(setStored), [store]));
+  if (stored === null) {
+    return <Redirect href="/workouts" />;
+  }
+  return stored ? <LiveEditor key={stored.workout.id} stored={stored} /> : <Screen />;
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLive } from '@/data/store/live';
+import { currentRest, setRest } from '@/data/workouts/rest';
+import { extendRest, type Rest, REST_STEP_SECONDS, secondsLeft } from '@/domain/workouts/rest';
+import { useText } from '@/i18n';
+import { haptic } from '@/platform/haptics';
+import { showToast } from '@/platform/toast';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
+import { colors } from '@/ui/tokens';
+
+import { useAction } from '../shared/use-action';
+import { useNow } from './use-now';
+
+function Countdown({ rest }: { rest: Rest }): ReactNode {
+  const { t, format } = useText();
+  const change = useAction(setRest);
+  const left = secondsLeft(rest, useNow());
+  const wasRunning = useRef(false);
+  useEffect(() => {
+    if (left === 0 && wasRunning.current) {
+      haptic('success');
+      showToast(t('reminders.rest.title'));
+    }
+    wasRunning.current = left > 0;
+  }, [left, t]);
+  if (left === 0) {
+    return null;
+  }
+  const longer = extendRest(rest, REST_STEP_SECONDS);
+  return (
+    <Card style={styles.bar}>
+      <Row wrap>
+        <Column gap={0} role="timer" aria-label={t('workouts.rest.title')} style={styles.time}>
+          <Text variant="caption">{t('workouts.rest.title')}</Text>
+          <Text variant="heading" tabular>
+            {format.clock(left)}
+          </Text>
+        </Column>
+        <Chip
+          label={t('workouts.rest.extend', { seconds: REST_STEP_SECONDS })}
+          onPress={() => void change.run(longer)}
+        />
+        <Chip label={t('workouts.rest.skip')} onPress={() => void change.run(null)} />
+      </Row>
+      <ProgressBar value={left / rest.seconds} />
+    </Card>
+  );
+}
+
+export function RestBar(): ReactNode {
+  const rest = useLive(currentRest);
+  // Each rest ticks from its own start.
+  return rest ? <Countdown key={rest.endsAt - rest.seconds * 1000} rest={rest} /> : null;
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.raised },
+  time: { flexGrow: 1 },
+});

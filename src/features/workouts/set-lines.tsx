@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import type { Measure } from '@/domain/workouts/exercise';
+import type { SetValues } from '@/domain/workouts/sets';
+import { useText } from '@/i18n';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+import { setMarks, setText } from './describe';
+
+/** Finished sets, to read. */
+export function SetLines({ sets, measure }: { sets: SetValues[]; measure: Measure }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const unit = useAppContext().settings.weightUnit;
+  const marks = setMarks(wording, sets);
+  return sets.map((set, index) => (
+    <Row key={index}>
+      <Text variant="strong" tone={set.kind === 'normal' ? 'muted' : 'warning'} style={styles.mark}>
+        {marks[index]}
+      </Text>
+      <Text grow tabular>
+        {setText(wording, set, measure, unit)}
+      </Text>
+      {set.kind !== 'normal' && <Text variant="caption">{t(`workouts.kinds.${set.kind}`)}</Text>}
+      {set.rpe ? (
+        <Text variant="caption">
+          {t('workouts.set.rpeValue', { value: format.number(set.rpe) })}
+        </Text>
+      ) : null}
+    </Row>
+  ));
+}
+
+const styles = StyleSheet.create({ mark: { minWidth: 20 } });

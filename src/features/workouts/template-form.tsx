@@ -1,0 +1,72 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { WorkoutPlan } from '@/data/workouts/live';
+import { saveTemplate, templateInFull } from '@/data/workouts/templates';
+import { useText } from '@/i18n';
+import { TextField } from '@/ui/text-field';
+
+import { FormScreen } from '../shared/form-screen';
+import { useAction } from '../shared/use-action';
+import { useDraft } from '../shared/use-draft';
+import { EntryList } from './editor/entry-list';
+import { type EditorContent, useEditor } from './editor/use-editor';
+import { MissingScreen } from './missing-screen';
+import { useFirstRead } from './use-first-read';
+
+const BLANK = { name: '', entries: [], backgrounds: {} };
+
+function TemplateFields({
+  id,
+  stored,
+}: {
+  id: string | null;
+  stored: WorkoutPlan & EditorContent;
+}): ReactNode {
+  const { t } = useText();
+  const draft = useDraft({ name: stored.name ?? '', note: stored.note ?? '', edited: false });
+  const editor = useEditor(stored, () => draft.set({ edited: true }));
+  const save = useAction(saveTemplate, { message: t('workouts.template.saved') });
+  const { name, note } = draft.values;
+
+  async function submit(): Promise<void> {
+    if (!editor.hasUnreadable && (await save.run(id, { name, note, entries: editor.entries })).ok) {
+      draft.leave('/workouts');
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(id ? 'workouts.template.edit' : 'workouts.template.create')}
+      accent="workouts"
+      error={editor.hasUnreadable ? t('workouts.fixNumbers') : save.errors.form}
+      onSave={submit}
+    >
+      <TextField
+        label={t('common.name')}
+        value={name}
+        error={save.errors.name}
+        hint={t('workouts.template.hint')}
+        onChangeText={(text) => draft.set({ name: text })}
+      />
+      <EntryList editor={editor} />
+      <TextField
+        label={t('common.note')}
+        multiline
+        value={note}
+        error={save.errors.note}
+        onChangeText={(text) => draft.set({ note: text })}
+      />
+    </FormScreen>
+  );
+}
+
+function StoredTemplateForm({ id }: { id: string }): ReactNode {
+  const stored = useFirstRead(templateInFull, id);
+  return stored ? <TemplateFields id={id} stored={stored} /> : <MissingScreen record={stored} />;
+}
+
+export function TemplateForm(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <StoredTemplateForm key={id} id={id} /> : <TemplateFields id={null} stored={BLANK} />;
+}

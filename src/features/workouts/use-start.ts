@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+
+import { useStore } from '@/data/store/live';
+import { startWorkout, type WorkoutOrigin } from '@/data/workouts/live';
+import { liveWorkout } from '@/data/workouts/sessions';
+import { useText } from '@/i18n';
+import { confirm } from '@/ui/overlays';
+
+import { useAction } from '../shared/use-action';
+
+/** Starts a workout and opens it. While one is under way, offers that one instead. */
+export function useStart(): (origin?: WorkoutOrigin) => Promise<void> {
+  const { t } = useText();
+  const store = useStore();
+  const start = useAction(startWorkout);
+  return async (origin) => {
+    const proceed = (await store.read(liveWorkout))
+      ? await confirm({
+          title: t('workouts.live.alreadyTitle'),
+          message: t('workouts.live.alreadyBody'),
+          confirmLabel: t('workouts.live.resume'),
+        })
+      : (await start.run(origin)).ok;
+    if (proceed) {
+      router.push('/live-workout');
+    }
+  };
+}

@@ -1,0 +1,113 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useAppContext } from '@/data/store/live';
+import { addWorkout, editWorkout } from '@/data/workouts/actions';
+import { type WorkoutInFull, workoutInFull } from '@/data/workouts/history';
+import { parseDecimal } from '@/domain/decimal';
+import { withoutEmptySets } from '@/domain/workouts/edits';
+import { useText } from '@/i18n';
+import { DateField } from '@/ui/date-picker';
+import { Row } from '@/ui/layout';
+import { TextField } from '@/ui/text-field';
+import { space } from '@/ui/tokens';
+
+import { FormScreen } from '../shared/form-screen';
+import { useAction } from '../shared/use-action';
+import { useDraft } from '../shared/use-draft';
+import { EntryList } from './editor/entry-list';
+import { useEditor } from './editor/use-editor';
+import { MissingScreen } from './missing-screen';
+import { useFirstRead } from './use-first-read';
+
+const BLANK = { entries: [], backgrounds: {} };
+
+function WorkoutFields({ stored }: { stored: WorkoutInFull | null }): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const workout = stored?.workout;
+  const draft = useDraft({
+    name: workout?.name ?? '',
+    day: workout?.day ?? today,
+    duration: String(workout?.durationMin ?? ''),
+    note: workout?.note ?? '',
+    edited: false,
+  });
+  const editor = useEditor(stored ?? BLANK, () => draft.set({ edited: true }));
+  const { name, day, duration, note } = draft.values;
+  const add = useAction(addWorkout, { message: t('workouts.form.logged') });
+  const edit = useAction(editWorkout, { message: t('common.saved'), undo: true });
+  const { errors, setProblems } = workout ? edit : add;
+
+  async function submit(): Promise<void> {
+    const minutes = duration.trim() === '' ? null : parseDecimal(duration, 0, format.marks);
+    if (minutes && !minutes.ok) {
+      setProblems({ durationMin: minutes.problem });
+    } else if (!editor.hasUnreadable) {
+      const values = {
+        name,
+        day,
+        note,
+        durationMin: minutes?.value,
+        entries: withoutEmptySets(editor.entries),
+      };
+      if ((await (workout ? edit.run(workout.id, values) : add.run(values))).ok) {
+        draft.leave('/workouts');
+      }
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(workout ? 'workouts.form.edit' : 'workouts.form.log')}
+      accent="workouts"
+      error={editor.hasUnreadable ? t('workouts.fixNumbers') : errors.form}
+      onSave={submit}
+    >
+      <TextField
+        label={t('common.name')}
+        placeholder={t('workouts.untitled')}
+        value={name}
+        error={errors.name}
+        onChangeText={(text) => draft.set({ name: text })}
+      />
+      <Row align="flex-start" gap={space.md}>
+        <DateField
+          grow
+          label={t('common.date')}
+          value={day}
+          max={today}
+          error={errors.day}
+          onChange={(chosen) => draft.set({ day: chosen })}
+        />
+        <TextField
+          grow
+          label={t('workouts.duration')}
+          suffix={t('workouts.form.minutes')}
+          inputMode="numeric"
+          value={duration}
+          error={errors.durationMin}
+          onChangeText={(text) => draft.set({ duration: text })}
+        />
+      </Row>
+      <EntryList editor={editor} />
+      <TextField
+        label={t('common.note')}
+        multiline
+        value={note}
+        error={errors.note}
+        onChangeText={(text) => draft.set({ note: text })}
+      />
+    </FormScreen>
+  );
+}
+
+function StoredWorkoutForm({ id }: { id: string }): ReactNode {
+  const stored = useFirstRead(workoutInFull, id);
+  return stored ? <WorkoutFields stored={stored} /> : <MissingScreen record={stored} />;
+}
+
+export function WorkoutForm(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <StoredWorkoutForm key={id} id={id} /> : <WorkoutFields stored={null} />;
+}

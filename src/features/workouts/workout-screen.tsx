@@ -1,0 +1,151 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { useAppContext, useLive } from '@/data/store/live';
+import { deleteWorkout } from '@/data/workouts/actions';
+import { type WorkoutInFull, workoutInFull } from '@/data/workouts/history';
+import { saveTemplate } from '@/data/workouts/templates';
+import { newBest } from '@/domain/workouts/bests';
+import { volumeOf } from '@/domain/workouts/sets';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { showMenu } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { goBack } from '../shared/navigation';
+import { useAction } from '../shared/use-action';
+import { BestBadge } from './best-badge';
+import { setText, volumeText, workoutName } from './describe';
+import { Figures } from './figures';
+import { MissingScreen } from './missing-screen';
+import { SetLines } from './set-lines';
+import { useStart } from './use-start';
+
+const leave = (): void => goBack('/workouts');
+
+function WorkoutReport({
+  stored: { workout, entries, backgrounds },
+}: {
+  stored: WorkoutInFull;
+}): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today, settings } = useAppContext();
+  const unit = settings.weightUnit;
+  const start = useStart();
+  const keep = useAction(saveTemplate, { message: t('workouts.template.saved'), undo: true });
+  const remove = useAction(deleteWorkout, { message: t('workouts.deleted'), undo: true });
+  const { id, day, durationMin, note } = workout;
+  const name = workoutName(wording, workout.name);
+  const known = entries.flatMap((entry) => {
+    const background = backgrounds[entry.exerciseId];
+    return background ? [{ ...entry, ...background }] : [];
+  });
+
+  function openMenu(): void {
+    showMenu({
+      title: name,
+      items: [
+        entries.length > 0 && {
+          icon: CopyPlus,
+          label: t('workouts.template.saveAs'),
+          onPress: () => void keep.run(null, { name, entries }),
+        },
+        {
+          icon: Trash,
+          label: t('common.delete'),
+          destructive: true,
+          onPress: () => void remove.run(id).then(({ ok }) => ok && leave()),
+        },
+      ],
+    });
+  }
+
+  const buttons = (
+    <>
+      <IconButton
+        icon="pencil"
+        label={t('common.edit')}
+        onPress={() => router.push({ pathname: '/workout-form', params: { id } })}
+      />
+      <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={openMenu} />
+    </>
+  );
+  const volume = known.reduce(
+    (sum, { sets, exercise }) => sum + volumeOf(sets, exercise.measure, unit),
+    0,
+  );
+  const workingSets = entries.flatMap(({ sets }) => sets).filter(({ kind }) => kind !== 'warmup');
+  return (
+    <Screen
+      accent="workouts"
+      eyebrow={format.capitalize(format.relativeDay(day, today))}
+      title={name}
+      onBack={leave}
+      actions={buttons}
+      footer={
+        <Button
+          variant="tinted"
+          icon={RotateCcw}
+          label={t('workouts.repeat')}
+          onPress={() => void start({ workoutId: id })}
+        />
+      }
+    >
+      <Card>
+        <Figures
+          figures={[
+            {
+              label: t('workouts.duration'),
+              value: durationMin ? format.duration(durationMin) : '–',
+            },
+            {
+              label: t('workouts.volume'),
+              value: volume > 0 ? volumeText(wording, volume, unit) : '–',
+            },
+            { label: t('workouts.sets'), value: format.number(workingSets.length) },
+          ]}
+        />
+        {note ? <Text tone="muted">{note}</Text> : null}
+      </Card>
+      {known.map(({ exercise, records, sets, ...entry }, index) => {
+        const best = newBest(sets, exercise.measure, records);
+        return (
+          <Card
+            key={entry.id}
+            title={exercise.name}
+            aside={<Icon icon="trending-up" size={18} />}
+            onPress={() => router.push({ pathname: '/exercise', params: { id: exercise.id } })}
+          >
+            {(entry.supersetWithNext || known[index - 1]?.supersetWithNext) && (
+              <Text variant="label" tone="xp">
+                {t('workouts.entry.superset')}
+              </Text>
+            )}
+            {entry.note ? <Text tone="muted">{entry.note}</Text> : null}
+            <SetLines sets={sets} measure={exercise.measure} />
+            {best && (
+              <Row>
+                <BestBadge text={setText(wording, best, exercise.measure, unit)} />
+              </Row>
+            )}
+          </Card>
+        );
+      })}
+    </Screen>
+  );
+}
+
+export function WorkoutScreen(): ReactNode {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const stored = useLive(workoutInFull, id);
+  return stored ? <WorkoutReport stored={stored} /> : <MissingScreen record={stored} />;
+}

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+
+import { useStore } from '@/data/store/live';
+import { workoutsLeft } from '@/data/workouts/usage';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+
+import { openPaywall } from '../shared/navigation';
+import { ExercisesView } from './exercises-view';
+import { HistoryView } from './history-view';
+import { TrainView } from './train-view';
+
+const SECTIONS = ['train', 'history', 'exercises'] as const;
+
+export function WorkoutsScreen(): ReactNode {
+  const { t } = useText();
+  const store = useStore();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('train');
+
+  // Checked first, so that nobody types a workout that cannot be saved.
+  async function log(): Promise<void> {
+    if ((await store.read(workoutsLeft)) === 0) {
+      openPaywall('workoutsPerMonth');
+    } else {
+      router.push('/workout-form');
+    }
+  }
+
+  const options = SECTIONS.map((value) => ({ value, label: t(`workouts.sections.${value}`) }));
+  return (
+    <Screen
+      accent="workouts"
+      title={t('workouts.title')}
+      scroll={section === 'train'}
+      actions={
+        <IconButton icon={Plus} variant="tinted" label={t('workouts.form.log')} onPress={log} />
+      }
+      header={
+        <Segmented
+          tabs
+          label={t('workouts.title')}
+          options={options}
+          value={section}
+          onChange={setSection}
+        />
+      }
+    >
+      {section === 'train' && <TrainView />}
+      {section === 'history' && <HistoryView onLog={log} />}
+      {section === 'exercises' && <ExercisesView />}
+    </Screen>
+  );
+}
