@@ -1,5 +1,11 @@
-import { type ReactNode, useContext } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ReactNode, type Ref, useContext } from 'react';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
@@ -17,6 +23,7 @@ interface PressProps {
 }
 
 interface ButtonProps extends PressProps {
+  ref?: Ref<View>;
   variant?: 'primary' | 'secondary' | 'tinted' | 'ghost';
   icon?: IconSource;
   small?: boolean;
@@ -26,10 +33,28 @@ interface ButtonProps extends PressProps {
   accessibilityLabel?: string;
 }
 
-export function Button({ label, variant = 'primary', tone, icon, small, grow, busy, accessibilityLabel, onPress, style, ...rest }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  variant = 'primary',
+  tone,
+  icon,
+  small,
+  grow,
+  busy,
+  accessibilityLabel,
+  onPress,
+  style,
+  ...rest
+}: ButtonProps): ReactNode {
   const color = useColor(tone);
-  const fills = { primary: color, secondary: colors.line, tinted: tint(color), ghost: 'transparent' };
-  const ink = variant === 'primary' ? 'background' : (tone ?? (variant === 'secondary' ? 'text' : 'accent'));
+  const fills = {
+    primary: color,
+    secondary: colors.line,
+    tinted: tint(color),
+    ghost: 'transparent',
+  };
+  const ink =
+    variant === 'primary' ? 'background' : (tone ?? (variant === 'secondary' ? 'text' : 'accent'));
   const inkColor = useColor(ink);
   return (
     <Touchable
@@ -37,9 +62,19 @@ export function Button({ label, variant = 'primary', tone, icon, small, grow, bu
       label={accessibilityLabel}
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, small && styles.small, grow && styles.grow, { backgroundColor: fills[variant] }, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        grow && styles.grow,
+        { backgroundColor: fills[variant] },
+        style,
+      ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={inkColor} /> : icon && <Icon icon={icon} tone={ink} size={18} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={inkColor} />
+      ) : (
+        icon && <Icon icon={icon} tone={ink} size={18} />
+      )}
       <Text variant="strong" tone={ink} align="center" style={!small && styles.largeLabel}>
         {label}
       </Text>
@@ -52,8 +87,18 @@ interface IconButtonProps extends PressProps {
   variant?: 'filled' | 'tinted' | 'ghost';
 }
 
-export function IconButton({ icon, variant = 'filled', tone, style, ...rest }: IconButtonProps): ReactNode {
-  const fills = { filled: useContext(ControlFill), tinted: tint(useColor(tone)), ghost: 'transparent' };
+export function IconButton({
+  icon,
+  variant = 'filled',
+  tone,
+  style,
+  ...rest
+}: IconButtonProps): ReactNode {
+  const fills = {
+    filled: useContext(ControlFill),
+    tinted: tint(useColor(tone)),
+    ghost: 'transparent',
+  };
   return (
     <Touchable {...rest} style={[styles.square, { backgroundColor: fills[variant] }, style]}>
       <Icon icon={icon} tone={tone ?? (variant === 'tinted' ? 'accent' : 'muted')} />
@@ -61,10 +106,21 @@ export function IconButton({ icon, variant = 'filled', tone, style, ...rest }: I
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control } as const;
+const centered = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.control,
+} as const;
 
 const styles = StyleSheet.create({
-  button: { ...centered, flexDirection: 'row', gap: space.sm, minHeight: 52, paddingHorizontal: 20, paddingVertical: space.sm },
+  button: {
+    ...centered,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: 52,
+    paddingHorizontal: 20,
+    paddingVertical: space.sm,
+  },
   small: { minHeight: TARGET, paddingHorizontal: space.lg },
   grow: { flexGrow: 1, flexShrink: 1 },
   largeLabel: { fontSize: 16 },

@@ -1,4 +1,4 @@
-import { type Clause, is, type Span } from './clause';
+import { type Clause, is, overlaps, type Span } from './clause';
 import type { CaptureContext } from './entries';
 import { SENSES } from './lexicon';
 import { isOneSlipApart } from './spelling';
@@ -39,6 +39,28 @@ function accountAt(clause: Clause, start: number, names: string[][]): [string, n
   const named = longest >= 1 ? context.accounts[lengths.indexOf(longest)]?.id : undefined;
   const id = named ?? (alias && accountOfKind(context, alias.value));
   return id ? [id, Math.max(start + Math.floor(longest), alias?.end ?? 0)] : null;
+}
+
+/** The card that is paid off in "paid my Visa 300", as opposed to "paid 300 with my Visa". */
+export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMention | undefined {
+  const { context, line } = clause;
+  const isOwed = (id: string): boolean =>
+    id === accountOfKind(context, 'card') ||
+    context.accounts.some((account) => account.id === id && /card|debt/.test(account.kind ?? ''));
+  const isAll = clause.content.every(
+    (unit) =>
+      is(unit, 'spent') ||
+      /^(bill|balance)$/.test(line.word(unit.start)) ||
+      mentions.some((named) => overlaps(named, unit)),
+  );
+  const isPaying = clause.units.some(
+    (unit) => is(unit, 'spent') && /^(pa|abon)/.test(line.word(unit.end - 1)),
+  );
+  const isMeans = ({ start }: Span): boolean =>
+    /^(with|on|by|using|via|from|con|en|desde|por)$/.test(line.word(start));
+  return isAll && isPaying
+    ? mentions.find((named) => isOwed(named.id) && named.isLed && !isMeans(named))
+    : undefined;
 }
 
 export function findAccounts(clause: Clause): AccountMention[] {

@@ -70,11 +70,22 @@ function readHundreds(line: Line, index: number): Found<number> | null {
   return hundreds && hundreds.value >= 100 && hundreds.value < 1000 ? hundreds : null;
 }
 
+/** Where pesos run to millions, "un millón doscientos" leaves out its "mil". */
+function withThousandsUnsaid(line: Line, value: number, digits: string | null): number {
+  const rest = value % 1e6;
+  const isClipped = !digits && value > 1e6 && rest >= 100 && rest < 1000 && rest % 10 === 0;
+  return isClipped && /^(AR|CL|CO|PY)$/.test(line.setting.region ?? '')
+    ? value + rest * 999
+    : value;
+}
+
 export function readAmount(line: Line, index: number): Found<Amount> | null {
   const opening = readCurrency(line, index);
-  const worthsAlone =
-    (opening?.value.worth ?? 0) > 1 && line.find('andFraction', opening?.end ?? 0);
-  const isSign = opening && !opening.value.worth && !/^[a-z]{4,}$/.test(line.word(index));
+  const size = opening?.value.worth ?? 1;
+  // "Tenner" and "luca y media" need no number, but a bare "Lucas" is a person.
+  const worthsAlone = opening && size > 1 && (size <= 10 || line.find('andFraction', opening.end));
+  const written = opening ? line.slice(index, opening.end) : '';
+  const isSign = size === 1 && (/[^a-zó ]/i.test(written) || isCurrency(written.toUpperCase()));
   const prefix = isSign ? opening : null;
   const start = prefix?.end ?? index;
   const number = readNumber(line, start);
@@ -114,7 +125,9 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
   } else if (hundreds) {
     value = value * 1000 + hundreds.value;
   } else {
-    value = value * worth + (cents ? cents.value / 100 : 0);
+    value =
+      withThousandsUnsaid(line, value, number?.digits ?? null) * worth +
+      (cents ? cents.value / 100 : 0);
   }
   end = rest?.end ?? end;
   const closing = !suffix || suffix.value.codes.length === 0 ? readCurrency(line, end) : null;

@@ -25,11 +25,11 @@ export interface Setting {
 
 export interface CaptureContext extends Setting {
   baseCurrency: Currency;
-  habits: Named[];
+  habits: (Named & { unit?: string | null })[];
   /** Open tasks, named by their titles. */
   tasks: Named[];
   projects: Named[];
-  accounts: (Named & { kind?: string })[];
+  accounts: (Named & { kind?: string; currency?: Currency })[];
   categories: (Named & { kind: CategoryKind })[];
   recall: CategoryRecall;
 }
@@ -51,8 +51,8 @@ export interface MoneyEntry {
 export interface HabitEntry {
   kind: 'habit';
   habitId: string;
-  /** The amount said, such as 20 and "pages". */
-  quantity: { value: number; unit: string } | null;
+  /** In the habit's own unit. Null for its usual step. */
+  quantity: number | null;
   day: Day;
 }
 

@@ -1,10 +1,10 @@
 import { match } from 'ts-pattern';
 
 import { SEED_CATEGORIES } from '../money/categories';
-import type { AccountMention } from './accounts';
+import { type AccountMention, paidCard } from './accounts';
 import { type Clause, is, overlaps } from './clause';
 import type { MoneyEntry } from './entries';
-import { type AmountUnit, isPlainlyMoney, pricesIn } from './prices';
+import { type AmountUnit, isPlainlyMoney, isScore, pricesIn } from './prices';
 import type { Unit } from './units';
 import type { Role } from './words/roles';
 
@@ -87,10 +87,13 @@ function isShorthand({ clause, price, accounts, known, inherited }: MoneyClause)
     return isBrief && !isSentence && words.length <= MAX_WORDS_BEFORE_PRICE;
   }
   // "A table for 2" and "la luz a 50" are not prices.
+  const isListed = inherited !== null && is(before, 'price');
   const isSetting =
-    is(before, 'small') && (!is(before, 'price') || price.amount.value <= 6 || is(before, 'to'));
+    !isListed &&
+    is(before, 'small') &&
+    (!is(before, 'price') || price.amount.value <= 6 || is(before, 'to'));
   const isLoose = pricesIn(clause).length > 1;
-  const continues = leads && (inherited !== null || clause.has('log'));
+  const continues = isListed || (leads && (inherited !== null || clause.has('log')));
   return !isSetting && !isLoose && ((known && strange.length <= 2 + Number(leads)) || continues);
 }
 
@@ -114,6 +117,9 @@ function withoutVerb(money: MoneyClause): MoneyEntry['kind'] | null {
 export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
   const { clause, price, accounts, known } = money;
   const verb = verbOf(clause);
+  if (isScore(clause, price)) {
+    return null;
+  }
   if (!verb) {
     return withoutVerb(money);
   }
@@ -155,21 +161,22 @@ export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
       () => null,
     )
     .when(
-      () => isBetween,
+      () => isBetween || paidCard(clause, accounts),
       () => 'transfer',
     )
     .with('withdrew', () => {
-      const isPurchase = known && accounts.length === 0;
-      return isPurchase
-        ? 'expense'
-        : isMoney || adjoins || accounts[0] || !next
-          ? 'transfer'
-          : null;
+      if (known && accounts.length === 0 && !is(next, 'price')) {
+        return isMoney || is(before, 'price') ? 'expense' : null;
+      }
+      const isGrade = !isMoney && price.amount.value <= 10;
+      return !isGrade && (isMoney || adjoins || accounts[0] || !next) ? 'transfer' : null;
     })
     .with('deposited', () =>
       isToAccount && !isIncome ? 'transfer' : known && !isIncome ? 'expense' : 'income',
     )
-    .with('earned', () => (adjoins || isPriced || !next ? 'income' : null))
+    .with('earned', () =>
+      adjoins || isPriced || (!next && !is(before, 'states', 'small')) ? 'income' : null,
+    )
     .with('moved', () => {
       if (isToAccount || (accounts[0] && !known)) {
         return 'transfer';
@@ -178,7 +185,7 @@ export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
       const isSent = /^(sen|wir|transf|mand|envi|gir|bizum|hice|he hecho|abon|pas)/i.test(
         clause.textOf([verb.unit]),
       );
-      return (known && (isPriced || adjoins)) || (isSent && (isMoney || isToSomeone || !next))
+      return (known && (isMoney || adjoins)) || (isSent && (isMoney || isToSomeone || !next))
         ? 'expense'
         : null;
     })

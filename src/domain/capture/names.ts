@@ -12,6 +12,7 @@ const ENDING =
 function cut(word: string): string {
   return word
     .replace(ENDING, '$1')
+    .replace(/(...)y$/, '$1')
     .replace(/(.)\1$/, '$1')
     .replace(/(qu|z)$/, 'c')
     .replace(/gu$/, 'g');

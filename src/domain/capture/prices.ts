@@ -27,6 +27,18 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   return is(before, 'bought') || (isFew && (isPlural || unit.amount.value === 1));
 }
 
+/** "3 to 1" and "3 2". */
+export function isScore(clause: Clause, unit: AmountUnit): boolean {
+  const next = clause.next(unit);
+  const other = next && is(next, 'to') ? clause.next(next) : next;
+  return (
+    !isPlainlyMoney(unit) &&
+    unit.amount.value < 10 &&
+    other?.kind === 'amount' &&
+    !clause.next(other)
+  );
+}
+
 function likelihood(clause: Clause, unit: AmountUnit): number {
   const before = clause.previous(unit);
   const next = clause.next(unit);

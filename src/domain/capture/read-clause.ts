@@ -24,6 +24,13 @@ export function isNoReport(clause: Clause): boolean {
 /** What one clause says. Going to the gym can be both a workout and a habit. */
 export function readClause(clause: Clause, inherited: MoneyEntry['kind'] | null): Understood[] {
   const task = readTask(clause);
+  // "Task X completed" begins like a new task.
+  const isTicked = task && (is(clause.body[1], 'did') || is(clause.content.at(-1), 'did'));
+  const ticked =
+    isTicked && clause.body[0]?.end === (clause.body[0]?.start ?? 0) + 1 && readTaskDone(clause);
+  if (ticked) {
+    return [ticked];
+  }
   if (task || clause.body.length === 0 || isNoReport(clause)) {
     return task ? [task] : [];
   }

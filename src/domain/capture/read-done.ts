@@ -1,146 +1,136 @@
+import { fold } from '../text';
 import { type Clause, is, type Understood } from './clause';
 import type { HabitEntry, Named } from './entries';
-import { isPastForm, matchNames } from './names';
+import { isPastForm, matchNames, stemOf } from './names';
 import { isPlainlyMoney } from './prices';
 import type { Unit } from './units';
 
+/** A claim that a habit or a task was done. */
 interface Claim {
   record: Named;
   marked: Unit[];
-  /** Every word of the name was said. */
+  /** How many words of the name were said. */
+  said: number;
   whole: boolean;
   /** The first word of the name, usually its verb, was said. */
   verb: boolean;
   /** It is said to be done: "did my", "finished", or a past form. */
   done: boolean;
-  /** Words that the name does not explain. */
+  /** How many words the name does not explain. */
   extra: number;
 }
 
 function isPast(clause: Clause, unit: Unit): boolean {
   const word = clause.line.word(unit.start);
   // Without its accent, "medite" is still the first person of the past.
-  const isSpanishPast = clause.line.language === 'es' || /[éí]$/.test(clause.textOf([unit]));
-  return (
-    isPastForm(word) ||
-    (isSpanishPast && /..[^e][ei]$/.test(word)) ||
-    /^(read|put|cut|set)$/.test(word)
-  );
+  const isSpanish = clause.line.language === 'es' || /[éí]$/.test(clause.textOf([unit]));
+  return isPastForm(word) || (isSpanish && /..[^e][ei]$/.test(word));
 }
 
 function claimsIn(clause: Clause, records: Named[]): Claim[] {
   const { content, line } = clause;
+  const [head] = content;
   const measures = clause.all('amount').filter(({ amount }) => amount.measure !== null);
-  const said = [...content, ...measures];
-  const positions = said.flatMap((unit): { unit: Unit; word: string }[] =>
-    unit.kind === 'words'
-      ? line.words.slice(unit.start, unit.end).map((word) => ({ unit, word }))
-      : [{ unit, word: line.word(unit.end - 1) }],
-  );
-  return matchNames(
-    records,
-    positions.map(({ word }) => word),
-  ).flatMap(({ record, used, said: named }) => {
-    const marked = said.filter((unit) =>
-      positions.some((at, index) => at.unit === unit && used[index]),
-    );
-    const others = content.filter(
-      (unit) => !marked.includes(unit) && !is(unit, 'did', 'went', 'detail'),
-    );
-    const [head] = content;
-    const opens = head !== undefined && !others.includes(head);
-    const isGlued =
-      is(clause.previous(marked[0] as Unit), 'did') || clause.body[0]?.kind !== 'words';
-    const done =
-      clause.has('did') || (head !== undefined && (isPast(clause, head) || is(head, 'detail')));
-    if (
-      (!opens && !isGlued) ||
-      others.some((unit) => is(unit, 'states', 'was', 'other', 'device'))
-    ) {
-      return [];
-    }
-    return {
-      record,
-      marked,
-      whole: named.every(Boolean),
-      verb: named[0] === true,
-      done,
-      extra: others.length,
-    };
-  });
+  const spoken = [
+    ...content.flatMap((unit) =>
+      line.words.slice(unit.start, unit.end).map((word) => ({ unit, word })),
+    ),
+    ...measures.map((unit): { unit: Unit; word: string } => ({
+      unit,
+      word: line.word(unit.end - 1),
+    })),
+  ];
+  if (!head || clause.day > clause.context.today || clause.all('repeat')[0]) {
+    return [];
+  }
+  const endsInPast = isPastForm(line.word(content.at(-1)?.start ?? 0));
+  const done = clause.has('did') || isPast(clause, head) || is(head, 'detail') || endsInPast;
+  const words = spoken.map(({ word }) => word);
+  return matchNames(records, words)
+    .slice(0, 5)
+    .flatMap(({ record, used, said }) => {
+      const marked = [...new Set(spoken.filter((_, index) => used[index]).map(({ unit }) => unit))];
+      const others = content.filter(
+        (unit) => !marked.includes(unit) && !is(unit, 'did', 'went', 'detail'),
+      );
+      const isAside =
+        others.includes(head) && !is(content.at(-1), 'did') && clause.body[0] === head;
+      if (isAside || others.some((unit) => is(unit, 'states', 'was', 'other', 'device'))) {
+        return [];
+      }
+      const count = said.filter(Boolean).length;
+      return {
+        record,
+        marked,
+        said: count,
+        whole: count === said.length,
+        verb: said[0] === true,
+        done,
+        extra: others.length,
+      };
+    });
 }
 
-function quantityOf(clause: Clause): HabitEntry['quantity'] {
+/** The amount said, where it is in the unit that the habit counts. */
+function quantityOf(clause: Clause, habit: Named): number | null {
+  const unit = clause.context.habits.find(({ id }) => id === habit.id)?.unit?.toLowerCase();
   const [duration] = clause.all('duration');
   const [count] = clause.all('amount');
-  if (count) {
-    const unit = count.amount.measure ? count.end - 1 : count.end;
-    return { value: count.amount.value, unit: clause.line.word(unit) };
+  const counted = count && clause.line.word(count.amount.measure ? count.end - 1 : count.end);
+  if (!unit) {
+    return count && /^(times|veces)$/.test(counted ?? '') ? count.amount.value : null;
   }
-  return duration ? { value: duration.minutes, unit: 'min' } : null;
+  if (duration && /^(min|h$|hr|hour|hora)/.test(unit)) {
+    return unit.startsWith('min') ? duration.minutes : Math.round(duration.minutes / 0.6) / 100;
+  }
+  const isInUnit = !counted || stemOf(counted).startsWith(stemOf(fold(unit)));
+  return count && isInUnit ? count.amount.value : null;
 }
 
 export function readHabit(clause: Clause): Understood | null {
   const amounts = clause.all('amount');
   const isOrder = is(clause.body[0], 'commands') && !clause.has('did') && clause.content.length > 2;
-  const isAhead = clause.day > clause.context.today;
-  if (
-    isOrder ||
-    isAhead ||
-    amounts.some(({ amount }) => amount.currency) ||
-    clause.all('repeat')[0]
-  ) {
+  if (isOrder || amounts.some(({ amount }) => amount.currency)) {
     return null;
   }
   const isMeasured =
     clause.all('duration').length > 0 || amounts.some((unit) => !isPlainlyMoney(unit));
   const claim = claimsIn(clause, clause.context.habits).find(
-    ({ whole, verb, done, extra, marked }) => {
-      // "Read my messages" is an order, and "read the label" is no one's habit.
-      const isAmbiguous = !clause.has('did') && marked.length === 1 && !isMeasured;
-      if (whole) {
-        return (
-          extra <= (done || isMeasured ? (isAmbiguous ? Number(clause.has('self')) * 2 : 3) : 0)
-        );
+    ({ whole, verb, done, extra, said }) => {
+      if (!whole) {
+        return extra === 0 && (done || isMeasured || !verb);
       }
-      return (
-        extra === 0 &&
-        (done || isMeasured || !verb) &&
-        marked.some(({ kind }) => kind === 'words' || verb || done)
-      );
+      // "Read my messages" is an order, so a name of one word needs more to stand among others.
+      const isSure = isMeasured || clause.has('did') || (done && said > 1);
+      return extra <= (isSure ? 3 : done || clause.has('self') ? 2 : 0);
     },
   );
   if (!claim) {
     return null;
   }
+  const { record, marked, done } = claim;
   const entry: HabitEntry = {
     kind: 'habit',
-    habitId: claim.record.id,
-    quantity: quantityOf(clause),
+    habitId: record.id,
+    quantity: quantityOf(clause, record),
     day: clause.day,
   };
-  return { entry, marked: [...claim.marked, ...clause.all('date')], complete: claim.done };
+  return {
+    entry,
+    marked: [...marked, ...clause.all('date')],
+    complete: done || clause.has('self'),
+  };
 }
 
 export function readTaskDone(clause: Clause): Understood | null {
   const claim = claimsIn(clause, clause.context.tasks).find(
-    ({ whole, verb, done, extra, marked }) => {
-      const isCalledDone = clause.has('did') && (!verb || marked.length > 1);
-      const isPastOfTitle = verb && marked.length > 1 && done;
-      return whole
-        ? done && extra <= 2
-        : (isCalledDone || isPastOfTitle) &&
-            extra <=
-              Number(
-                marked.length > 1 || (isCalledDone && marked.length > 0 && clause.has('chore')),
-              );
+    ({ whole, verb, done, extra, said }) => {
+      if (whole || said > 1) {
+        return (verb ? done : clause.has('did')) && extra <= (whole ? 2 : 1);
+      }
+      return clause.has('did') && !verb && extra <= Number(clause.has('chore'));
     },
   );
-  return claim
-    ? {
-        entry: { kind: 'task-done', taskId: claim.record.id },
-        marked: claim.marked,
-        complete: true,
-      }
-    : null;
+  const entry = claim && ({ kind: 'task-done', taskId: claim.record.id } as const);
+  return entry ? { entry, marked: claim.marked, complete: true } : null;
 }

@@ -1,5 +1,10 @@
-import { type CategoryKind, SEED_CATEGORIES, seedCategoryId } from '../money/categories';
-import { type AccountMention, accountOfKind, findAccounts } from './accounts';
+import {
+  CATEGORY_KEYS,
+  type CategoryKind,
+  SEED_CATEGORIES,
+  seedCategoryId,
+} from '../money/categories';
+import { type AccountMention, accountOfKind, findAccounts, paidCard } from './accounts';
 import { amountText, currencyOf } from './amounts';
 import { bestCategory, findMisspelled } from './categories';
 import { type Clause, is, overlaps, type Span, type Understood } from './clause';
@@ -8,6 +13,8 @@ import { kindOf, MONEY_VERBS, verbOf } from './money-kind';
 import { matchNames } from './names';
 import { priceOf, timesPaid } from './prices';
 import type { Unit } from './units';
+
+const SEED_IDS = new Set(CATEGORY_KEYS.map(seedCategoryId));
 
 interface Choice {
   id: string;
@@ -26,10 +33,15 @@ function categoryOf(clause: Clause, note: Unit[], kind: CategoryKind): Choice | 
   const known = bestCategory(clause.categories, kind, line.language);
   const singles = words.filter((unit) => !known || overlaps(known, unit)).map((unit) => [unit]);
   const chosen = [note, ...singles].map(chosenFor).find(Boolean);
+  // The vocabulary knows more than a seeded name does: "la compra" is not "Compras".
+  const isOpen = (id: string): boolean => !known || known.vague || !SEED_IDS.has(id);
   const named = matchNames(
     context.categories,
     words.map(({ start }) => line.word(start)),
-  ).find(({ record, said }) => said.every(Boolean) && own.some(({ id }) => id === record.id));
+  ).find(
+    ({ record, said }) =>
+      said.every(Boolean) && isOpen(record.id) && own.some(({ id }) => id === record.id),
+  );
   if (chosen || named) {
     return (
       chosen || { id: named?.record.id ?? '', span: words[named?.used.indexOf(true) ?? 0] ?? null }
@@ -56,6 +68,10 @@ function transferAccounts(clause: Clause, accounts: AccountMention[]): (string |
   if (role === 'withdrew') {
     const source = on('from') ?? accounts.find(({ id }) => id !== cash)?.id ?? bank;
     return [source, on('to') === source ? cash : (on('to') ?? cash)];
+  }
+  const card = role === 'spent' ? paidCard(clause, accounts) : undefined;
+  if (card) {
+    return [accounts.find((named) => named !== card)?.id ?? bank, card.id];
   }
   const to = on('to') ?? unsided.pop() ?? null;
   const usual = role === 'deposited' && to === bank ? cash : bank;
@@ -109,7 +125,8 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
     times === 1
       ? price.amount
       : { ...price.amount, value: price.amount.value * times, digits: null };
-  const currency = currencyOf(amount, context);
+  const held = accounts[0] && context.accounts.find(({ id }) => id === accountId)?.currency;
+  const currency = currencyOf(amount, { ...context, baseCurrency: held ?? context.baseCurrency });
   const entry: MoneyEntry = {
     kind,
     amount: amountText(amount, context),

@@ -75,10 +75,14 @@ export function readWorkout(clause: Clause): Understood | null {
   if ((!exercise && !isSession) || clause.day > clause.context.today || clause.all('repeat')[0]) {
     return null;
   }
-  const sports = named.filter((unit) => !is(unit, 'trained') || unit.end > unit.start + 1);
+  const sports = named.filter((unit) => is(unit, 'sport'));
+  const names = sports.map(
+    (unit) => line.find('sport', unit.start)?.value || clause.textOf([unit]),
+  );
+  const distances = sports[0] ? numbers.filter(isFar).map((unit) => clause.textOf([unit])) : [];
   const entry: WorkoutEntry = {
     kind: 'workout',
-    name: clause.textOf([...sports, ...(sports[0] ? numbers.filter(isFar) : [])]),
+    name: [...new Set(names), ...distances].join(' '),
     durationMin: duration ? Math.round(duration.minutes) : null,
     exercises: exercise ? [exercise] : [],
     day: clause.day,

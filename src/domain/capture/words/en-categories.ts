@@ -27,7 +27,7 @@ export const EN_CATEGORIES: CategoryWords = {
       cough syrup, vitamin, supplement, protein powder, vaccine, flu (shot|jab), blood test, x ray, therapy, therapist, counsel(l|)ing, psychologist, physio, physiotherapy, chiropractor, dermatologist,
       massage, (health|dental|medical) insurance, gym, fitness, yoga, pilates, crossfit, workout, personal trainer, spin class`,
     fun: `fun, entertainment, movie, cinema, film, theat(er|re), concert, gig, festival, comedy, musical, opera, museum, gallery, exhibition, zoo, aquarium, (theme|amusement|water) park,
-      bowling, arcade, karaoke, escape room, golf, mini golf, skating, paintball, (video|board|) game, gaming, football, baseball, basketball, match, lottery, lotto, casino, poker,
+      bowling, arcade, karaoke, escape room, golf, mini golf, skating, paintball, (video|board|) game, gaming, football, baseball, basketball, match, lottery, scratch card, lotto, casino, poker,
       bar, pub, club, nightclub, night out, party, happy hour, drinks, beer, pint, cocktail, wine, whisk(e|)y, vodka, gin, booze, streaming, music, album, vinyl, hobby`,
     shopping: `clothes, clothing, outfit, shirt, t shirt, tshirt, tee, blouse, jeans, pants, trousers, shorts, leggings, skirt, dress, suit, jacket, coat, hoodie, sweater, jumper, sock, underwear, bra, pajamas, pyjamas,
       swimsuit, shoe, sneaker, trainers, boot, sandal, heels, slipper, hat, cap, scarf, glove, belt, bag, handbag, backpack, purse, watch, sunglasses, jewel(le|)ry, necklace, earring, bracelet, umbrella,

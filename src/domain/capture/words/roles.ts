@@ -113,8 +113,8 @@ export interface CueWords {
   /** Words that may come with a habit or a workout without changing it. */
   detail: PhraseList;
   trained: PhraseList;
-  /** Names a workout only when little else is said, or with a time or distance. */
-  sport: PhraseList;
+  /** A workout only when little else is said. By the name it gets; under '' it keeps its own. */
+  sport: ByValue<string>;
   exercise: PhraseList;
 }
 

@@ -1,0 +1,1 @@
+export { CaptureSheet as default } from '@/features/capture/capture-sheet';

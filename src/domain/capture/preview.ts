@@ -1,0 +1,50 @@
+import type { CaptureContext, Entry } from './entries';
+
+/** The user's corrections, by `PreviewItem.key`. Null removes the entry. */
+export type Corrections = Record<string, Entry | null>;
+
+export interface PreviewItem {
+  /** Stays the same while the words behind the entry do, so a correction outlives more typing. */
+  key: string;
+  entry: Entry;
+}
+
+function capitalize(text: string): string {
+  // "iPhone" and "eBay" are as their owners wrote them.
+  return /^\S*[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function withDefaults(entry: Entry, context: CaptureContext, accountId: string | null): Entry {
+  if ('amount' in entry) {
+    const isKept = context.categories.some(({ id }) => id === entry.categoryId);
+    const categoryId = isKept ? entry.categoryId : null;
+    return {
+      ...entry,
+      accountId: entry.accountId ?? accountId,
+      categoryId,
+      note: capitalize(entry.note),
+    };
+  }
+  if (entry.kind === 'task') {
+    return { ...entry, title: capitalize(entry.title) };
+  }
+  return entry.kind === 'workout' ? { ...entry, name: capitalize(entry.name) } : entry;
+}
+
+/** What Confirm would save. */
+export function previewOf(
+  entries: Entry[],
+  corrections: Corrections,
+  context: CaptureContext,
+  defaultAccountId: string | null,
+): PreviewItem[] {
+  const texts = entries.map((entry) => JSON.stringify(entry));
+  return entries.flatMap((entry, position) => {
+    const twins = texts.slice(0, position).filter((text) => text === texts[position]);
+    const key = `${twins.length}${texts[position]}`;
+    const corrected = corrections[key];
+    return corrected === null
+      ? []
+      : { key, entry: corrected ?? withDefaults(entry, context, defaultAccountId) };
+  });
+}

@@ -1,0 +1,254 @@
+import { useLocalSearchParams } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type CaptureRecords, captureRecords } from '@/data/capture/records';
+import { saveCapture } from '@/data/capture/save';
+import { voiceCapturesLeft } from '@/data/capture/voice-limit';
+import { useLive } from '@/data/store/live';
+import { MAX_LINE_LENGTH } from '@/domain/capture/entries';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { TextField } from '@/ui/text-field';
+import { Accent } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { useLatest } from '@/ui/use-latest';
+
+import { goBack, openPaywall } from '../shared/navigation';
+import { type FieldErrors, useAction } from '../shared/use-action';
+import { useDiscardGuard } from '../shared/use-draft';
+import { EntryCard } from './entry-card';
+import { Examples } from './examples';
+import { SheetActions, type Stage } from './sheet-actions';
+import { SheetTop } from './sheet-top';
+import { SpeechNotice } from './speech-notice';
+import { Transcript } from './transcript';
+import { useListening } from './use-listening';
+import { usePreview } from './use-preview';
+
+interface Said {
+  text: string;
+  /** Stays true through corrections, until the field is emptied. */
+  spoken: boolean;
+  /** Enter was pressed, or the words came from the microphone. */
+  finished: boolean;
+}
+
+function errorsOf(errors: FieldErrors, position: number): FieldErrors {
+  const own = Object.entries(errors).filter(([field]) => field.startsWith(`${position}.`));
+  return Object.fromEntries(own.map(([field, error]) => [field.replace(/^\d+\./, ''), error]));
+}
+
+function Capture({
+  records,
+  voiceLeft,
+}: {
+  records: CaptureRecords;
+  voiceLeft: number | null;
+}): ReactNode {
+  const { t, format } = useText();
+  const { listen } = useLocalSearchParams<{ listen?: string }>();
+  const [{ text, spoken, finished }, setSaid] = useState<Said>({
+    text: '',
+    spoken: false,
+    finished: false,
+  });
+  const [openKey, setOpenKey] = useState<string | null>(null);
+  const [helping, setHelping] = useState(false);
+  const [waitsToListen, setWaitsToListen] = useState(listen === '1');
+  const { reading, items, correct, restore } = usePreview(text, records);
+  const save = useAction(saveCapture, {
+    message: (count) => t('capture.saved', { count }),
+    undo: true,
+  });
+  const leave = useDiscardGuard(text.trim() !== '');
+
+  function change(said: Said): void {
+    setSaid(said);
+    setHelping(false);
+    save.setProblems({});
+  }
+
+  const hints = [
+    ...records.habits,
+    ...records.accounts,
+    ...records.categories,
+    ...records.projects,
+  ];
+  const listening = useListening(
+    hints.map(({ name }) => name),
+    (heard) => change({ text: heard, spoken: true, finished: true }),
+  );
+  const speak = useLatest(() => {
+    setWaitsToListen(false);
+    return voiceLeft === 0 ? openPaywall('voicePerDay') : listening.start();
+  });
+  useEffect(() => (listen === '1' ? speak() : undefined), [listen, speak]);
+
+  async function confirm(): Promise<void> {
+    const entries = items.map(({ entry }) => entry);
+    const outcome = await save.run({
+      entries,
+      source: spoken ? 'voice' : 'manual',
+      marks: format.marks,
+    });
+    if (outcome.ok) {
+      leave();
+    } else if (outcome.refusal.kind === 'invalid') {
+      const [field = ''] = Object.keys(outcome.refusal.problems);
+      setOpenKey(items[Number.parseInt(field, 10)]?.key ?? null);
+    }
+  }
+
+  function edit(): void {
+    listening.cancel();
+    change({ text, spoken, finished: false });
+  }
+
+  const isListening = waitsToListen || listening.phase !== 'idle';
+  const understood = reading.entries.length > 0;
+  const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
+  const unclear =
+    finished && !understood && text.trim() !== '' ? t('capture.notUnderstood') : undefined;
+  const showsSkipped = stage === 'review' && reading.skipped.length > 0;
+  const close = (): void => {
+    listening.cancel();
+    goBack();
+  };
+  return (
+    <Sheet
+      title={t('capture.title')}
+      hideTitle
+      onClose={close}
+      footer={
+        (stage !== 'typing' || items.length > 0) && (
+          <SheetActions
+            stage={stage}
+            canConfirm={items.length > 0}
+            voiceLeft={spoken || isListening ? voiceLeft : null}
+            onEdit={edit}
+            onStop={listening.stop}
+            onConfirm={confirm}
+          />
+        )
+      }
+      header={
+        <>
+          <SheetTop
+            heard={spoken || listening.phase === 'listening'}
+            onHelp={() => setHelping(!helping)}
+            onClose={close}
+          />
+          {stage === 'typing' && (
+            <TextField
+              autoFocus
+              hideLabel
+              label={t('capture.field')}
+              placeholder={t('capture.placeholder')}
+              value={text}
+              error={reading.tooLong ? t('capture.tooLong', { max: MAX_LINE_LENGTH }) : unclear}
+              returnKeyType="done"
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              autoComplete="off"
+              onChangeText={(typed) =>
+                change({ text: typed, spoken: spoken && typed !== '', finished: false })
+              }
+              onSubmitEditing={() => {
+                listening.cancel();
+                change({ text, spoken, finished: true });
+              }}
+              suffix={
+                <IconButton
+                  icon={Mic}
+                  variant="ghost"
+                  tone="xp"
+                  label={t('capture.speak')}
+                  onPress={speak}
+                  style={styles.mic}
+                />
+              }
+            />
+          )}
+        </>
+      }
+    >
+      {stage !== 'typing' && (
+        <Transcript
+          text={
+            text || t(listening.phase === 'listening' ? 'capture.listening' : 'capture.starting')
+          }
+          marks={reading.marks}
+          muted={text === ''}
+        />
+      )}
+      {listening.problem && (
+        <SpeechNotice
+          key={listening.problem}
+          problem={listening.problem}
+          locales={listening.locales}
+          onRetry={speak}
+        />
+      )}
+      {items.length > 0 && (
+        <Column gap={space.md} aria-live="polite">
+          {items.map(({ key, entry }, position) => (
+            <EntryCard
+              key={position}
+              entry={entry}
+              records={records}
+              errors={errorsOf(save.errors, position)}
+              open={openKey === key}
+              onToggle={() => setOpenKey(openKey === key ? null : key)}
+              onChange={(corrected) => {
+                correct(key, corrected);
+                save.setProblems({});
+              }}
+              onRemove={() => {
+                correct(key, null);
+                save.setProblems({});
+              }}
+            />
+          ))}
+        </Column>
+      )}
+      {items.length < reading.entries.length && (
+        <Notice
+          text={t('capture.removed', { count: reading.entries.length - items.length })}
+          action={{ label: t('capture.restore'), onPress: restore }}
+        />
+      )}
+      {showsSkipped && (
+        <Notice
+          tone="warning"
+          text={t('capture.skipped', { words: reading.skipped.join(' … ') })}
+        />
+      )}
+      {(helping || (stage === 'typing' && !understood && !listening.problem)) && (
+        <Examples
+          all={helping}
+          onPick={(line) => {
+            listening.cancel();
+            change({ text: line, spoken: false, finished: false });
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function CaptureSheet(): ReactNode {
+  const records = useLive(captureRecords);
+  const voiceLeft = useLive(voiceCapturesLeft);
+  return (
+    <Accent value="xp">
+      {records && voiceLeft !== undefined && <Capture records={records} voiceLeft={voiceLeft} />}
+    </Accent>
+  );
+}
+
+const styles = StyleSheet.create({ mic: { marginRight: -space.md } });

@@ -1,0 +1,122 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { match } from 'ts-pattern';
+
+import { previewTick } from '@/data/habits/ticks';
+import { useLive, useAppContext } from '@/data/store/live';
+import type { Entry } from '@/domain/capture/entries';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { FieldError } from '@/ui/field';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { Accent, ControlFill } from '@/ui/theme';
+import { colors, radius, space } from '@/ui/tokens';
+
+import type { EditorProps } from './editor-props';
+import { summaryOf } from './entry-summary';
+import { HabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
+import { MoneyEditor } from './money-editor';
+import { KIND_TONES } from './transcript';
+import { WorkoutEditor } from './workout-editor';
+
+interface EntryCardProps extends EditorProps<Entry> {
+  open: boolean;
+  onToggle: () => void;
+  onRemove: () => void;
+}
+
+/** One entry of the preview. It opens in place to be corrected. */
+export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps): ReactNode {
+  const { entry, records, errors, onChange } = props;
+  const wording = useText();
+  const { t } = wording;
+  const { today, settings } = useAppContext();
+  const habit = entry.kind === 'habit' ? entry : null;
+  const tick = useLive(
+    previewTick,
+    habit?.habitId ?? '',
+    habit?.day ?? today,
+    habit?.quantity ?? null,
+  );
+  const { icon, title, details, value } = summaryOf(entry, {
+    ...wording,
+    records,
+    today,
+    tick,
+    weightUnit: settings.weightUnit,
+  });
+  const editor = match(entry)
+    .with({ kind: 'habit' }, (chosen) => <HabitEditor {...props} entry={chosen} />)
+    .with({ kind: 'task' }, (chosen) => <TaskEditor {...props} entry={chosen} />)
+    .with({ kind: 'task-done' }, (chosen) => <TaskDoneEditor {...props} entry={chosen} />)
+    .with({ kind: 'workout' }, (chosen) => <WorkoutEditor {...props} entry={chosen} />)
+    .otherwise((chosen) => <MoneyEditor {...props} entry={chosen} />);
+  const [problem] = Object.entries(errors).filter(([field]) => !open || !FIELDS_SHOWN.test(field));
+  return (
+    <Accent value={KIND_TONES[entry.kind]}>
+      <View testID="entry" style={styles.card}>
+        <ListRow
+          icon={icon}
+          title={title}
+          subtitle={details.filter(Boolean).join(' · ')}
+          value={value}
+          onPress={onToggle}
+        />
+        {'amount' in entry && entry.currency === null && (
+          <Column gap={0} style={styles.more}>
+            <Text variant="caption" tone="warning">
+              {t('capture.whichCurrency')}
+            </Text>
+            <Row wrap gap={6}>
+              {entry.currencyChoices.map((currency) => (
+                <Chip
+                  key={currency}
+                  label={currency}
+                  onPress={() => onChange({ ...entry, currency })}
+                />
+              ))}
+            </Row>
+          </Column>
+        )}
+        {(open || problem) && (
+          <ControlFill value={colors.card}>
+            <Column gap={space.md} style={styles.more}>
+              {open && editor}
+              <FieldError error={problem?.[1]} />
+              {open && (
+                <Row justify="space-between" wrap>
+                  <Button
+                    small
+                    variant="ghost"
+                    tone="danger"
+                    icon={Trash}
+                    label={t('capture.remove')}
+                    onPress={onRemove}
+                  />
+                  <Button small variant="tinted" label={t('capture.close')} onPress={onToggle} />
+                </Row>
+              )}
+            </Column>
+          </ControlFill>
+        )}
+      </View>
+    </Accent>
+  );
+}
+
+/** An open editor shows these problems at their fields. */
+const FIELDS_SHOWN = /^(amount|note|accountId|toAccountId|day|title|name|durationMin|quantity)$/;
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+  },
+  more: { paddingTop: space.xs, paddingBottom: space.sm },
+});

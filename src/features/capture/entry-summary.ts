@@ -1,0 +1,128 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { match } from 'ts-pattern';
+
+import type { CaptureRecords } from '@/data/capture/records';
+import type { previewTick } from '@/data/habits/ticks';
+import type { Day } from '@/domain/calendar/days';
+import type {
+  Entry,
+  HabitEntry,
+  MoneyEntry,
+  Named,
+  TaskEntry,
+  WorkoutEntry,
+} from '@/domain/capture/entries';
+import { parseAmount } from '@/domain/money/amount';
+import { XP } from '@/domain/xp/awards';
+import type { Wording } from '@/i18n';
+import type { IconSource } from '@/ui/icon';
+
+export interface Summary {
+  icon: IconSource;
+  title: string;
+  details: (string | null | undefined | false)[];
+  value?: string;
+}
+
+interface Surroundings extends Wording {
+  records: CaptureRecords;
+  today: Day;
+  weightUnit: string;
+  tick: Awaited<ReturnType<typeof previewTick>> | undefined;
+}
+
+function nameOf(records: Named[], id: string | null): string | undefined {
+  return records.find((record) => record.id === id)?.name;
+}
+
+function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings): Summary {
+  const { kind, currency, note } = entry;
+  const category = records.categories.find(({ id }) => id === entry.categoryId);
+  const parsed = currency ? parseAmount(entry.amount, currency, format.marks) : null;
+  const sign = kind === 'expense' ? -1 : 1;
+  const accounts = [entry.accountId, entry.toAccountId].flatMap(
+    (id) => nameOf(records.accounts, id) ?? [],
+  );
+  return {
+    icon: kind === 'transfer' ? ArrowLeftRight : (category?.icon ?? 'tag'),
+    title: note || t(`capture.kinds.${kind}`),
+    details: [
+      kind === 'refund' && note !== '' && t('capture.kinds.refund'),
+      category?.name,
+      accounts.join(' → '),
+      format.relativeDay(entry.day, today),
+    ],
+    value:
+      currency && parsed?.ok
+        ? format.money(sign * parsed.value, currency, { signed: kind !== 'transfer' })
+        : entry.amount,
+  };
+}
+
+function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroundings): Summary {
+  const habit = records.habits.find(({ id }) => id === entry.habitId);
+  const progress = tick && {
+    count: format.number(tick.count),
+    target: [format.number(tick.target), habit?.unit].filter(Boolean).join(' '),
+  };
+  const outcome = tick?.justMet
+    ? t('capture.streak', { streak: tick.streak })
+    : progress && t('capture.progress', { done: progress.count, target: progress.target });
+  return {
+    icon: habit?.icon ?? 'flame',
+    title: habit?.name ?? '',
+    details: [
+      t('capture.kinds.habit'),
+      entry.day !== today && format.relativeDay(entry.day, today),
+      outcome,
+    ],
+    value: tick?.xp ? t('capture.xp', { xp: tick.xp }) : undefined,
+  };
+}
+
+function ofTask(entry: TaskEntry, { t, format, records, today }: Surroundings): Summary {
+  return {
+    icon: ListChecks,
+    title: entry.title,
+    details: [
+      t('capture.kinds.task'),
+      entry.dueDay && format.relativeDay(entry.dueDay, today),
+      entry.dueTime && format.time(entry.dueTime),
+      entry.repeat && format.repeat(entry.repeat),
+      nameOf(records.projects, entry.projectId),
+    ],
+    value: t('capture.priorityShort', { priority: entry.priority ?? 4 }),
+  };
+}
+
+function ofWorkout(entry: WorkoutEntry, { t, format, today, weightUnit }: Surroundings): Summary {
+  const lifts = entry.exercises.map(({ name, sets, reps, weight, unit }) => {
+    const load = weight === null ? '' : ` × ${format.number(weight, 2)} ${unit ?? weightUnit}`;
+    return `${format.capitalize(name)} ${sets} × ${reps}${load}`;
+  });
+  return {
+    icon: 'dumbbell',
+    title: entry.name || t('capture.kinds.workout'),
+    details: [
+      ...lifts,
+      entry.durationMin !== null && format.duration(entry.durationMin),
+      format.relativeDay(entry.day, today),
+    ],
+    value: t('capture.xp', { xp: XP.workout }),
+  };
+}
+
+export function summaryOf(entry: Entry, around: Surroundings): Summary {
+  return match(entry)
+    .with({ kind: 'habit' }, (habit) => ofHabit(habit, around))
+    .with({ kind: 'task' }, (task) => ofTask(task, around))
+    .with({ kind: 'workout' }, (workout) => ofWorkout(workout, around))
+    .with({ kind: 'task-done' }, ({ taskId }) => ({
+      icon: CircleCheck,
+      title: nameOf(around.records.tasks, taskId) ?? '',
+      details: [around.t('capture.kinds.task-done')],
+    }))
+    .otherwise((money) => ofMoney(money, around));
+}

@@ -1,0 +1,1 @@
+export { useQuickActions } from './use-quick-actions';

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+
+import { useAppContext } from '@/data/store/live';
+import type { MoneyEntry } from '@/domain/capture/entries';
+import { categoryKindOf } from '@/domain/money/transactions';
+import { useText } from '@/i18n';
+import { CurrencyField } from '@/ui/currency-picker';
+import { DateField } from '@/ui/date-picker';
+import { Row } from '@/ui/layout';
+import { OptionField } from '@/ui/option-picker';
+import { TextField } from '@/ui/text-field';
+
+import { AmountField } from '../shared/amount-field';
+import { type EditorProps, optionsOf } from './editor-props';
+
+const KINDS = ['expense', 'income', 'refund', 'transfer'] as const;
+
+export function MoneyEditor({
+  entry,
+  records,
+  errors,
+  onChange,
+}: EditorProps<MoneyEntry>): ReactNode {
+  const { t } = useText();
+  const { settings } = useAppContext();
+  const set = (patch: Partial<MoneyEntry>): void => onChange({ ...entry, ...patch });
+  const currency = entry.currency ?? settings.baseCurrency;
+  const accounts = optionsOf(records.accounts);
+  const categories = records.categories.filter(({ kind }) => kind === categoryKindOf(entry.kind));
+
+  function setKind(kind: MoneyEntry['kind']): void {
+    const keepsCategory = categoryKindOf(kind) === categoryKindOf(entry.kind);
+    set({
+      kind,
+      categoryId: keepsCategory ? entry.categoryId : null,
+      toAccountId: kind === entry.kind ? entry.toAccountId : null,
+    });
+  }
+
+  return (
+    <>
+      <Row align="flex-start">
+        <AmountField
+          grow
+          label={t('capture.fields.amount')}
+          currency={currency}
+          value={entry.amount}
+          error={errors.amount}
+          onChangeText={(amount) => set({ amount })}
+        />
+        <OptionField
+          grow
+          label={t('capture.fields.kind')}
+          options={KINDS.map((value) => ({ value, label: t(`capture.kinds.${value}`) }))}
+          value={entry.kind}
+          onChange={setKind}
+        />
+      </Row>
+      <Row align="flex-start">
+        <OptionField
+          grow
+          label={t('capture.fields.account')}
+          options={accounts}
+          value={entry.accountId}
+          error={errors.accountId}
+          onChange={(accountId) => set({ accountId })}
+        />
+        {entry.kind === 'transfer' ? (
+          <OptionField
+            grow
+            label={t('capture.fields.toAccount')}
+            options={accounts}
+            value={entry.toAccountId}
+            error={errors.toAccountId}
+            onChange={(toAccountId) => set({ toAccountId })}
+          />
+        ) : (
+          <OptionField
+            grow
+            label={t('capture.fields.category')}
+            options={optionsOf(categories)}
+            value={entry.categoryId}
+            onChange={(categoryId) => set({ categoryId })}
+          />
+        )}
+      </Row>
+      <Row align="flex-start">
+        <DateField
+          grow
+          label={t('capture.fields.date')}
+          value={entry.day}
+          error={errors.day}
+          onChange={(day) => set({ day })}
+        />
+        <CurrencyField
+          grow
+          label={t('capture.fields.currency')}
+          value={currency}
+          suggested={[settings.baseCurrency, ...entry.currencyChoices]}
+          onChange={(chosen) => set({ currency: chosen })}
+        />
+      </Row>
+      <TextField
+        label={t('capture.fields.note')}
+        value={entry.note}
+        error={errors.note}
+        onChangeText={(note) => set({ note })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,142 @@
+import type { ReactNode } from 'react';
+
+import { useAppContext } from '@/data/store/live';
+import type { HabitEntry, TaskDoneEntry, TaskEntry } from '@/domain/capture/entries';
+import { useText } from '@/i18n';
+import { DateField } from '@/ui/date-picker';
+import { Row } from '@/ui/layout';
+import { OptionField } from '@/ui/option-picker';
+import { RepeatField } from '@/ui/repeat-picker';
+import { Segmented } from '@/ui/segmented';
+import { TextField } from '@/ui/text-field';
+import { TimeField } from '@/ui/time-picker';
+
+import { type EditorProps, optionsOf } from './editor-props';
+import { NumberField } from './number-field';
+
+export function HabitEditor({
+  entry,
+  records,
+  errors,
+  onChange,
+}: EditorProps<HabitEntry>): ReactNode {
+  const { t } = useText();
+  const { today } = useAppContext();
+  const set = (patch: Partial<HabitEntry>): void => onChange({ ...entry, ...patch });
+  const unit = records.habits.find(({ id }) => id === entry.habitId)?.unit;
+  return (
+    <>
+      <OptionField
+        label={t('capture.kinds.habit')}
+        options={optionsOf(records.habits)}
+        value={entry.habitId}
+        onChange={(habitId) => set({ habitId, quantity: null })}
+      />
+      <Row align="flex-start">
+        <DateField
+          grow
+          label={t('capture.fields.date')}
+          max={today}
+          value={entry.day}
+          error={errors.day}
+          onChange={(day) => set({ day })}
+        />
+        <NumberField
+          key={entry.habitId}
+          grow
+          label={t('capture.fields.quantity')}
+          suffix={unit}
+          decimals={unit ? 2 : 0}
+          value={entry.quantity}
+          error={errors.quantity}
+          onChange={(quantity) => set({ quantity })}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function TaskEditor({
+  entry,
+  records,
+  errors,
+  onChange,
+}: EditorProps<TaskEntry>): ReactNode {
+  const { t } = useText();
+  const { today } = useAppContext();
+  const set = (patch: Partial<TaskEntry>): void => onChange({ ...entry, ...patch });
+  const priorities = [1, 2, 3, 4].map((priority) => ({
+    value: priority,
+    label: t('capture.priorityShort', { priority }),
+  }));
+  const projects = [
+    { value: null, label: t('capture.fields.inbox') },
+    ...optionsOf(records.projects),
+  ];
+  const dueDay = entry.dueDay ?? today;
+  return (
+    <>
+      <TextField
+        label={t('capture.fields.title')}
+        value={entry.title}
+        error={errors.title}
+        onChangeText={(title) => set({ title })}
+      />
+      <Row align="flex-start">
+        <DateField
+          grow
+          label={t('capture.fields.due')}
+          shortcuts="future"
+          value={entry.dueDay}
+          onChange={(day) => set({ dueDay: day })}
+          onClear={() => set({ dueDay: null, dueTime: null, repeat: null })}
+        />
+        <TimeField
+          grow
+          label={t('capture.fields.time')}
+          value={entry.dueTime}
+          onChange={(dueTime) => set({ dueTime, dueDay })}
+          onClear={() => set({ dueTime: null })}
+        />
+      </Row>
+      <Row align="flex-start">
+        <OptionField<string | null>
+          grow
+          label={t('capture.fields.project')}
+          options={projects}
+          value={entry.projectId}
+          onChange={(projectId) => set({ projectId })}
+        />
+        <RepeatField
+          grow
+          label={t('capture.fields.repeat')}
+          value={entry.repeat}
+          onChange={(repeat) => set({ repeat, dueDay })}
+          onClear={() => set({ repeat: null })}
+        />
+      </Row>
+      <Segmented
+        label={t('capture.fields.priority')}
+        options={priorities}
+        value={entry.priority ?? 4}
+        onChange={(priority) => set({ priority })}
+      />
+    </>
+  );
+}
+
+export function TaskDoneEditor({
+  entry,
+  records,
+  onChange,
+}: EditorProps<TaskDoneEntry>): ReactNode {
+  const { t } = useText();
+  return (
+    <OptionField
+      label={t('capture.kinds.task')}
+      options={optionsOf(records.tasks)}
+      value={entry.taskId}
+      onChange={(taskId) => onChange({ ...entry, taskId })}
+    />
+  );
+}

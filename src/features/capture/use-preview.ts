@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+
+import type { CaptureRecords } from '@/data/capture/records';
+import { useAppContext } from '@/data/store/live';
+import type { CaptureContext, Entry, Reading } from '@/domain/capture/entries';
+import { parseLine } from '@/domain/capture/parse-line';
+import { type Corrections, type PreviewItem, previewOf } from '@/domain/capture/preview';
+import { recallCategories } from '@/domain/money/notes';
+import { useText } from '@/i18n';
+import { deviceLocale } from '@/platform/locale';
+
+interface Preview {
+  reading: Reading;
+  items: PreviewItem[];
+  /** Null removes the entry. */
+  correct: (key: string, entry: Entry | null) => void;
+  restore: () => void;
+}
+
+export function usePreview(text: string, records: CaptureRecords): Preview {
+  const { format, language } = useText();
+  const { today, settings } = useAppContext();
+  const { baseCurrency } = settings;
+  const [corrections, setCorrections] = useState<Corrections>({});
+  const context = useMemo<CaptureContext>(
+    () => ({
+      ...records,
+      today,
+      language,
+      baseCurrency,
+      region: deviceLocale().region,
+      marks: format.marks,
+      recall: recallCategories(records.notes),
+    }),
+    [records, today, language, baseCurrency, format],
+  );
+  const reading = useMemo(() => parseLine(text, context), [text, context]);
+  return {
+    reading,
+    items: previewOf(reading.entries, corrections, context, records.defaultAccountId),
+    correct: (key, entry) => setCorrections((current) => ({ ...current, [key]: entry })),
+    restore: () =>
+      setCorrections((current) =>
+        Object.fromEntries(Object.entries(current).filter(([, entry]) => entry)),
+      ),
+  };
+}

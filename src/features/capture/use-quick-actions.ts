@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useText } from '@/i18n';
+import { offerQuickActions, onQuickAction } from '@/platform/quick-actions';
+
+const SPEAK = '/capture?listen=1';
+const TYPE = '/capture';
+
+export function useQuickActions(): void {
+  const { t } = useText();
+  useEffect(() => {
+    offerQuickActions([
+      { title: t('capture.speak'), symbol: 'mic', href: SPEAK },
+      { title: t('capture.field'), symbol: 'keyboard', href: TYPE },
+    ]);
+  }, [t]);
+  // At launch the navigator mounts in the same commit, so the push waits a turn.
+  useEffect(
+    () => onQuickAction((href) => setTimeout(() => router.navigate(href === SPEAK ? SPEAK : TYPE))),
+    [],
+  );
+}
