@@ -3,11 +3,14 @@ import { type ReactNode, useEffect } from 'react';
 import { followCalendar } from '@/data/device-store';
 import { useStore } from '@/data/store/live';
 
+import { useQuickActions } from '../capture';
+
 import { Reminders } from '../reminders';
 
 /** Background work that lives as long as the open store. Each area adds its own component here. */
 export function Services(): ReactNode {
   const store = useStore();
+  useQuickActions();
   useEffect(() => followCalendar(store), [store]);
   return <Reminders />;
 }
