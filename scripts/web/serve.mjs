@@ -37,7 +37,7 @@ export async function serve({ port, backendPort = () => undefined, directory = D
 
   app.use('/api', (request, response, next) => {
     if (backendPort() === undefined) {
-      response.status(503).json({ status_code: 503, detail: 'The server is not running.' });
+      response.status(503).json({ code: 'unavailable' });
     } else {
       void proxy(request, response, next);
     }

@@ -10,7 +10,7 @@ import { renderApp } from './render-app';
 // A link may outlive its record, so routes with a parameter are opened with an unknown one.
 const PATHS = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
   .filter(
-    (file) => /\.tsx$/.test(file) && !/(^|\/)(_layout|\+native-intent|\+html)|\.web\./.test(file),
+    (file) => file.endsWith('.tsx') && !/(^|\/)(_layout|\+native-intent|\+html)|\.web\./.test(file),
   )
   .map((file) => `/${file}`.replace(/\.tsx$/, '').replace(/\/\(.+?\)|\/index$/g, '') || '/')
   .map((path) => path.replace(/\[.+?\]|\+not-found/g, 'unknown'));
