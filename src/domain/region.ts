@@ -32,7 +32,8 @@ export interface RegionDefaults {
 
 /** What people in a region, such as `MX`, most likely use. */
 export function regionDefaults(region: string | null): RegionDefaults {
-  const within = (regions: string): boolean => region !== null && regions.split(' ').includes(region);
+  const within = (regions: string): boolean =>
+    region !== null && regions.split(' ').includes(region);
   const listed = Object.entries(REGIONS_BY_CURRENCY).find(([, regions]) => within(regions))?.[0];
   return {
     baseCurrency: listed ?? CURRENCIES.find((code) => code.slice(0, 2) === region) ?? 'USD',

@@ -60,16 +60,25 @@ export function dateFormats(locale: string, t: Translate, hour12?: boolean): Dat
     // `hour12: false` writes midnight as 24:00 in American English.
     const hourCycle = hour12 ? 'h12' : 'h23';
     const cycle = hour12 === undefined ? {} : ({ hourCycle } as const);
-    return new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone, ...cycle });
+    return new Intl.DateTimeFormat(locale, {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone,
+      ...cycle,
+    });
   });
-  const time = cached((value: TimeOfDay) => timeFormatter('UTC').format(new Date(`${A_SUNDAY}T${value}:00Z`)));
+  const time = cached((value: TimeOfDay) =>
+    timeFormatter('UTC').format(new Date(`${A_SUNDAY}T${value}:00Z`)),
+  );
   const sameYear = (one: Day, other: Day): boolean => dayParts(one).year === dayParts(other).year;
 
   return {
     day: (day, style = 'medium') => formatter(style)(day),
     relativeDay(day, today) {
       const near = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, day) + 1];
-      return near ? t(`common.${near}`) : formatter(sameYear(day, today) ? 'weekday' : 'medium')(day);
+      return near
+        ? t(`common.${near}`)
+        : formatter(sameYear(day, today) ? 'weekday' : 'medium')(day);
     },
     range({ from, to }) {
       const format = formatter(sameYear(from, to) ? 'short' : 'medium');
@@ -92,7 +101,8 @@ export function dateFormats(locale: string, t: Translate, hour12?: boolean): Dat
     clock(total) {
       const seconds = Math.max(0, Math.floor(total));
       const minutes = Math.floor(seconds / 60);
-      const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+      const lead =
+        minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
       return `${lead}:${twoDigits(seconds % 60)}`;
     },
   };

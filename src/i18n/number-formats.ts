@@ -43,7 +43,9 @@ export function numberFormats(locale: string): NumberFormats {
     });
   const exact = cached((currency: Currency) => currencyFormat(currency, exponentOf(currency)));
   const rounded = cached((currency: Currency) => currencyFormat(currency, 0));
-  const plain = cached((digits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits: digits }));
+  const plain = cached(
+    (digits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits: digits }),
+  );
   const percent = cached((style: 'percent') => new Intl.NumberFormat(locale, { style }));
   const sampleMarks = plain(2).format(1_234_567.5).replace(/\d/g, '');
   const marks: NumberMarks = {
@@ -56,11 +58,17 @@ export function numberFormats(locale: string): NumberFormats {
     money(amount, currency, { signed, whole } = {}) {
       const units = Math.abs(amount) / 10 ** exponentOf(currency);
       // Rounded here because Hermes rounds halves to even.
-      const size = whole ? rounded(currency).format(Math.round(units)) : exact(currency).format(units);
+      const size = whole
+        ? rounded(currency).format(Math.round(units))
+        : exact(currency).format(units);
       return withSign(amount, size, signed);
     },
-    amountInput: (amount, currency) => toDecimalText({ amount, currency }).replace('.', marks.decimal),
-    currencySymbol: (currency) => rounded(currency).format(0).replace(/[\d\s]/g, ''),
+    amountInput: (amount, currency) =>
+      toDecimalText({ amount, currency }).replace('.', marks.decimal),
+    currencySymbol: (currency) =>
+      rounded(currency)
+        .format(0)
+        .replace(/[\d\s]/g, ''),
     number: (value, maxDecimals = 2) => withSign(value, plain(maxDecimals).format(Math.abs(value))),
     percent: (fraction) => withSign(fraction, percent('percent').format(Math.abs(fraction))),
   };

@@ -35,7 +35,9 @@ export function wordingFor(language: Language, region: string | null, hour12?: b
         return t('ui.repeat.none');
       }
       const every = t(`ui.repeat.every.${repeat.unit}`, { count: repeat.interval });
-      const days = WEEKDAYS.filter((day) => repeat.unit === 'week' && repeat.weekdays?.includes(day))
+      const days = WEEKDAYS.filter(
+        (day) => repeat.unit === 'week' && repeat.weekdays?.includes(day),
+      )
         .map((day) => dates.weekday(day, 'short'))
         .join(', ');
       return days ? t('ui.repeat.onDays', { every, days }) : every;

@@ -35,7 +35,13 @@ function Key({ label, tone }: BarChartProps['series'][number]): ReactNode {
   );
 }
 
-export function BarChart({ label, series, groups, formatValue, height = 120 }: BarChartProps): ReactNode {
+export function BarChart({
+  label,
+  series,
+  groups,
+  formatValue,
+  height = 120,
+}: BarChartProps): ReactNode {
   const highest = Math.max(0, ...groups.flatMap(({ values }) => values));
   const labelEvery = Math.ceil(groups.length / MAX_LABELS);
   const describe = (group: BarGroup): string =>
@@ -43,14 +49,28 @@ export function BarChart({ label, series, groups, formatValue, height = 120 }: B
   return (
     <Column gap={space.sm} role="group" aria-label={label}>
       <Row wrap gap={space.md} justify="space-between" aria-hidden>
-        <Text variant="tiny" tone="muted">{formatValue(highest)}</Text>
-        <Row gap={space.md}>{series.length > 1 && series.map((one) => <Key key={one.label} {...one} />)}</Row>
+        <Text variant="tiny" tone="muted">
+          {formatValue(highest)}
+        </Text>
+        <Row gap={space.md}>
+          {series.length > 1 && series.map((one) => <Key key={one.label} {...one} />)}
+        </Row>
       </Row>
       <Row gap={groups.length > 24 ? 0 : space.xs}>
         {groups.map((group, place) => (
-          <View key={place} accessible role="img" aria-label={describe(group)} style={[styles.group, { height }]}>
+          <View
+            key={place}
+            accessible
+            role="img"
+            aria-label={describe(group)}
+            style={[styles.group, { height }]}
+          >
             {series.map((one, index) => (
-              <Bar key={one.label} tone={one.tone} height={Math.max(2, ((group.values[index] ?? 0) / (highest || 1)) * height)} />
+              <Bar
+                key={one.label}
+                tone={one.tone}
+                height={Math.max(2, ((group.values[index] ?? 0) / (highest || 1)) * height)}
+              />
             ))}
           </View>
         ))}
@@ -59,7 +79,14 @@ export function BarChart({ label, series, groups, formatValue, height = 120 }: B
         {groups.map(
           (group, place) =>
             place % labelEvery === 0 && (
-              <Text key={place} variant="tiny" tone="muted" align={labelEvery === 1 ? 'center' : undefined} numberOfLines={1} style={{ flex: Math.min(labelEvery, groups.length - place) }}>
+              <Text
+                key={place}
+                variant="tiny"
+                tone="muted"
+                align={labelEvery === 1 ? 'center' : undefined}
+                numberOfLines={1}
+                style={{ flex: Math.min(labelEvery, groups.length - place) }}
+              >
                 {group.label}
               </Text>
             ),
@@ -70,7 +97,13 @@ export function BarChart({ label, series, groups, formatValue, height = 120 }: B
 }
 
 const styles = StyleSheet.create({
-  group: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 2 },
+  group: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 2,
+  },
   bar: { flex: 1, maxWidth: 22, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
   key: { width: 8, height: 8, borderRadius: radius.round },
 });

@@ -28,10 +28,31 @@ function Aside({ children }: { children: ReactNode }): ReactNode {
   return typeof children === 'string' ? <Text variant="caption">{children}</Text> : children;
 }
 
-export function Card({ title, aside, onPress, label, rows, gap, grow, style, testID, children }: CardProps): ReactNode {
+export function Card({
+  title,
+  aside,
+  onPress,
+  label,
+  rows,
+  gap,
+  grow,
+  style,
+  testID,
+  children,
+}: CardProps): ReactNode {
   const backgroundColor = useContext(ControlFill);
-  const box = [styles.card, rows && styles.rows, grow && styles.grow, { backgroundColor, gap: gap ?? (rows ? 0 : space.sm) }, style];
-  const content = <ControlFill value={backgroundColor === colors.card ? colors.raised : colors.line}>{children}</ControlFill>;
+  const box = [
+    styles.card,
+    rows && styles.rows,
+    grow && styles.grow,
+    { backgroundColor, gap: gap ?? (rows ? 0 : space.sm) },
+    style,
+  ];
+  const content = (
+    <ControlFill value={backgroundColor === colors.card ? colors.raised : colors.line}>
+      {children}
+    </ControlFill>
+  );
   if (onPress && !title) {
     return (
       <Touchable onPress={onPress} label={label} testID={testID} style={box}>
@@ -62,7 +83,10 @@ export function Card({ title, aside, onPress, label, rows, gap, grow, style, tes
 }
 
 /** The muted line above a card or a group of rows. */
-export function SectionHeader({ title, aside }: Pick<CardProps, 'aside'> & { title: string }): ReactNode {
+export function SectionHeader({
+  title,
+  aside,
+}: Pick<CardProps, 'aside'> & { title: string }): ReactNode {
   return (
     <Row style={styles.section}>
       <Text variant="label" tone="muted" level={2} grow>

@@ -3,7 +3,13 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 export type Position = [x: number, y: number];
 
 /** Spreads values over a box, `inset` from its edges. A flat series runs through the middle. */
-export function plot(values: readonly number[], width: number, height: number, inset: number, places: readonly number[] = values.map((_, index) => index)): Position[] {
+export function plot(
+  values: readonly number[],
+  width: number,
+  height: number,
+  inset: number,
+  places: readonly number[] = values.map((_, index) => index),
+): Position[] {
   const low = Math.min(...values);
   const high = Math.max(...values);
   const first = places[0] ?? 0;
@@ -20,5 +26,10 @@ export function linePath(positions: Position[]): string {
 }
 
 export function areaPath(positions: Position[], height: number): string {
-  return area().curve(curveMonotoneX).y0(height).y1(([, y]) => y)(positions) ?? '';
+  return (
+    area()
+      .curve(curveMonotoneX)
+      .y0(height)
+      .y1(([, y]) => y)(positions) ?? ''
+  );
 }

@@ -22,7 +22,14 @@ interface CheckProps extends Pick<TouchableProps, 'disabled' | 'onLongPress' | '
 }
 
 /** Takes the room of its circle in a row, while its target stays 44 points. */
-export function Check({ checked, onChange, tone, size = 26, text, ...rest }: CheckProps): ReactNode {
+export function Check({
+  checked,
+  onChange,
+  tone,
+  size = 26,
+  text,
+  ...rest
+}: CheckProps): ReactNode {
   const color = useColor(tone);
   const [scale] = useState(() => new Animated.Value(1));
 
@@ -34,18 +41,38 @@ export function Check({ checked, onChange, tone, size = 26, text, ...rest }: Che
     }
   }
 
-  const circle = { width: size, height: size, borderColor: color, backgroundColor: checked ? color : 'transparent', transform: [{ scale }] };
+  const circle = {
+    width: size,
+    height: size,
+    borderColor: color,
+    backgroundColor: checked ? color : 'transparent',
+    transform: [{ scale }],
+  };
   return (
-    <Touchable {...rest} role="checkbox" aria-checked={checked} onPress={toggle} style={[styles.target, { marginHorizontal: Math.min(0, (size - TARGET) / 2) }]}>
+    <Touchable
+      {...rest}
+      role="checkbox"
+      aria-checked={checked}
+      onPress={toggle}
+      style={[styles.target, { marginHorizontal: Math.min(0, (size - TARGET) / 2) }]}
+    >
       <Animated.View style={[styles.circle, circle]}>
         {checked && <Icon icon={Tick} tone="background" size={size * 0.6} strokeWidth={2.5} />}
-        {!checked && text ? <Text variant="tiny" tone={tone ?? 'accent'} maxFontSizeMultiplier={1.2}>{text}</Text> : null}
+        {!checked && text ? (
+          <Text variant="tiny" tone={tone ?? 'accent'} maxFontSizeMultiplier={1.2}>
+            {text}
+          </Text>
+        ) : null}
       </Animated.View>
     </Touchable>
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round } as const;
+const centered = {
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.round,
+} as const;
 
 const styles = StyleSheet.create({
   target: { ...centered, minWidth: TARGET, minHeight: TARGET, zIndex: 1 },

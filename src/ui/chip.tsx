@@ -18,16 +18,29 @@ interface ChipProps extends Pick<TouchableProps, 'onPress' | 'disabled' | 'testI
 }
 
 /** The props that tell screen readers a control is chosen, which differ by role. */
-export function chosenProps(role: NonNullable<ChipProps['role']>, chosen: boolean | undefined): object {
+export function chosenProps(
+  role: NonNullable<ChipProps['role']>,
+  chosen: boolean | undefined,
+): object {
   if (role === 'button') {
     // Browsers read the first and phones the second.
-    return chosen === undefined ? {} : { 'aria-pressed': chosen, accessibilityState: { selected: chosen } };
+    return chosen === undefined
+      ? {}
+      : { 'aria-pressed': chosen, accessibilityState: { selected: chosen } };
   }
   return { role, [role === 'tab' ? 'aria-selected' : 'aria-checked']: chosen === true };
 }
 
 /** Without `onPress` it is a badge. */
-export function Chip({ label, icon, selected, tone = 'accent', role = 'button', accessibilityLabel, ...rest }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  selected,
+  tone = 'accent',
+  role = 'button',
+  accessibilityLabel,
+  ...rest
+}: ChipProps): ReactNode {
   const color = useColor(tone);
   const pill = (
     <View style={[styles.pill, selected && { borderColor: color, backgroundColor: tint(color) }]}>
@@ -41,20 +54,39 @@ export function Chip({ label, icon, selected, tone = 'accent', role = 'button', 
     return pill;
   }
   return (
-    <Touchable {...rest} {...chosenProps(role, selected)} label={accessibilityLabel} style={styles.target}>
+    <Touchable
+      {...rest}
+      {...chosenProps(role, selected)}
+      label={accessibilityLabel}
+      style={styles.target}
+    >
       {pill}
     </Touchable>
   );
 }
 
 /** A row of chips that scrolls from edge to edge of the screen. */
-export function ChipTabs<Value extends string | number>({ label, options, value, onChange }: Choice<Value>): ReactNode {
+export function ChipTabs<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: Choice<Value>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
   const reveal = (chosen: Value, animated: boolean): void =>
-    scroller.current?.scrollTo({ x: Math.max(0, (offsets.current.get(chosen) ?? 0) - 120), animated });
+    scroller.current?.scrollTo({
+      x: Math.max(0, (offsets.current.get(chosen) ?? 0) - 120),
+      animated,
+    });
   return (
-    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       <View role="tablist" aria-label={label} style={styles.tabs}>
         {options.map((option) => (
           <Chip
@@ -82,7 +114,13 @@ export function ChipTabs<Value extends string | number>({ label, options, value,
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, maxWidth: '100%', paddingVertical: space.xs, justifyContent: 'center', borderRadius: radius.round },
+  target: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

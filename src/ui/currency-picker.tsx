@@ -14,23 +14,47 @@ interface Suggested {
   suggested?: readonly Currency[];
 }
 
-export function CurrencyPicker({ title, suggested = [], ...picker }: PickerProps<Currency> & Suggested): ReactNode {
+export function CurrencyPicker({
+  title,
+  suggested = [],
+  ...picker
+}: PickerProps<Currency> & Suggested): ReactNode {
   const { t, language } = useText();
-  const options = [...new Set([picker.value, ...suggested, ...COMMON, ...CURRENCIES])].map((code) => ({
-    value: code,
-    label: currencyName(code, language),
-    detail: code,
-  }));
+  const options = [...new Set([picker.value, ...suggested, ...COMMON, ...CURRENCIES])].map(
+    (code) => ({
+      value: code,
+      label: currencyName(code, language),
+      detail: code,
+    }),
+  );
   return <OptionPicker {...picker} title={title ?? t('common.currency')} options={options} />;
 }
 
-export function CurrencyField({ value, onChange, suggested, ...field }: PickerFieldProps<Currency> & Suggested): ReactNode {
+export function CurrencyField({
+  value,
+  onChange,
+  suggested,
+  ...field
+}: PickerFieldProps<Currency> & Suggested): ReactNode {
   const { language } = useText();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <SelectField {...field} icon="coins" value={`${value} · ${currencyName(value, language)}`} onPress={() => setOpen(true)} />
-      {open && <CurrencyPicker title={field.label} value={value} suggested={suggested} onChange={onChange} onClose={() => setOpen(false)} />}
+      <SelectField
+        {...field}
+        icon="coins"
+        value={`${value} · ${currencyName(value, language)}`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <CurrencyPicker
+          title={field.label}
+          value={value}
+          suggested={suggested}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -20,7 +20,16 @@ interface DateRules {
   onClear?: () => void;
 }
 
-export function DatePicker({ title, value, onChange, onClose, onClear, min = FIRST_DAY, max = LAST_DAY, shortcuts = 'past' }: PickerProps<Day | null, Day> & DateRules): ReactNode {
+export function DatePicker({
+  title,
+  value,
+  onChange,
+  onClose,
+  onClear,
+  min = FIRST_DAY,
+  max = LAST_DAY,
+  shortcuts = 'past',
+}: PickerProps<Day | null, Day> & DateRules): ReactNode {
   const { t } = useText();
   const { today, weekStart } = useContext(UserCalendar);
   const others =
@@ -30,7 +39,9 @@ export function DatePicker({ title, value, onChange, onClose, onClear, min = FIR
           { label: t('common.tomorrow'), day: addDays(today, 1) },
           { label: t('ui.date.nextWeek'), day: addDays(weekOf(today, weekStart).to, 1) },
         ];
-  const offered = [{ label: t('common.today'), day: today }, ...others].filter(({ day }) => day >= min && day <= max);
+  const offered = [{ label: t('common.today'), day: today }, ...others].filter(
+    ({ day }) => day >= min && day <= max,
+  );
 
   function choose(day: Day): void {
     onClose();
@@ -55,14 +66,34 @@ export function DatePicker({ title, value, onChange, onClose, onClear, min = FIR
   );
 }
 
-export function DateField({ value, onChange, onClear, min, max, shortcuts, ...field }: PickerFieldProps<Day | null, Day> & DateRules): ReactNode {
+export function DateField({
+  value,
+  onChange,
+  onClear,
+  min,
+  max,
+  shortcuts,
+  ...field
+}: PickerFieldProps<Day | null, Day> & DateRules): ReactNode {
   const { t, format } = useText();
   const { today } = useContext(UserCalendar);
   const [open, setOpen] = useState(false);
   return (
     <>
-      <SelectField placeholder={t('ui.date.none')} {...field} icon={CalendarIcon} value={value && format.relativeDay(value, today)} onPress={() => setOpen(true)} />
-      {open && <DatePicker title={field.label} {...{ value, onChange, onClear, min, max, shortcuts }} onClose={() => setOpen(false)} />}
+      <SelectField
+        placeholder={t('ui.date.none')}
+        {...field}
+        icon={CalendarIcon}
+        value={value && format.relativeDay(value, today)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <DatePicker
+          title={field.label}
+          {...{ value, onChange, onClear, min, max, shortcuts }}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -28,16 +28,28 @@ export function FieldError({ error }: { error: string | undefined }): ReactNode 
   return error ? (
     <Row gap={6} role="alert">
       <Icon icon={CircleAlert} tone="danger" size={15} />
-      <Text variant="caption" tone="danger">{error}</Text>
+      <Text variant="caption" tone="danger">
+        {error}
+      </Text>
     </Row>
   ) : null;
 }
 
 /** A label above any control, and its error or hint below. */
-export function Field({ label, error, hint, grow, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  error,
+  hint,
+  grow,
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <Column gap={6} grow={grow}>
-      {label ? <Text variant="label" tone="muted">{label}</Text> : null}
+      {label ? (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      ) : null}
       {children}
       <FieldError error={error} />
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
@@ -56,15 +68,30 @@ interface SelectFieldProps extends FieldProps {
 }
 
 /** Looks like a text field and opens a picker. */
-export function SelectField({ value, placeholder, icon, tone, disabled, onPress, ...field }: SelectFieldProps): ReactNode {
+export function SelectField({
+  value,
+  placeholder,
+  icon,
+  tone,
+  disabled,
+  onPress,
+  ...field
+}: SelectFieldProps): ReactNode {
   const { t } = useText();
   const backgroundColor = useContext(ControlFill);
   const shown = value || (placeholder ?? t('ui.choose'));
   return (
     <Field {...field}>
-      <Touchable label={`${field.label}: ${shown}`} disabled={disabled} onPress={onPress} style={[fieldStyles.box, { backgroundColor }, !!field.error && fieldStyles.invalid]}>
+      <Touchable
+        label={`${field.label}: ${shown}`}
+        disabled={disabled}
+        onPress={onPress}
+        style={[fieldStyles.box, { backgroundColor }, !!field.error && fieldStyles.invalid]}
+      >
         {icon && <Icon icon={icon} tone={tone} size={18} />}
-        <Text grow tone={value ? 'text' : 'muted'}>{shown}</Text>
+        <Text grow tone={value ? 'text' : 'muted'}>
+          {shown}
+        </Text>
         <Icon icon={ChevronDown} size={18} />
       </Touchable>
     </Field>

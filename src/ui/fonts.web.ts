@@ -4,7 +4,10 @@ const WEIGHTS = { regular: '400', medium: '500', semibold: '600', bold: '700' } 
 
 // The files hold Inter's Latin letters. They load while the database opens, and never block text.
 for (const weight of Object.values(WEIGHTS)) {
-  const face = new FontFace('Inter', `url(/fonts/inter-${weight}.woff2)`, { weight, display: 'swap' });
+  const face = new FontFace('Inter', `url(/fonts/inter-${weight}.woff2)`, {
+    weight,
+    display: 'swap',
+  });
   document.fonts.add(face);
   face.load().catch(() => undefined);
 }

@@ -17,15 +17,30 @@ interface IconProps {
   size?: number;
 }
 
-export const Icon = memo(function Icon({ icon, tone = 'muted', size = 20, strokeWidth = 2 }: IconProps & { strokeWidth?: number }): ReactNode {
+export const Icon = memo(function Icon({
+  icon,
+  tone = 'muted',
+  size = 20,
+  strokeWidth = 2,
+}: IconProps & { strokeWidth?: number }): ReactNode {
   const Glyph = typeof icon === 'string' ? NAMED_ICONS[icon] : icon;
-  return <Glyph aria-hidden color={useColor(tone)} size={size} strokeWidth={strokeWidth} style={styles.glyph} />;
+  return (
+    <Glyph
+      aria-hidden
+      color={useColor(tone)}
+      size={size}
+      strokeWidth={strokeWidth}
+      style={styles.glyph}
+    />
+  );
 });
 
 export function IconTile({ icon, tone = 'accent', size = 36 }: IconProps): ReactNode {
   const backgroundColor = tint(useColor(tone));
   return (
-    <View style={[styles.tile, { backgroundColor, width: size, height: size, borderRadius: size / 3 }]}>
+    <View
+      style={[styles.tile, { backgroundColor, width: size, height: size, borderRadius: size / 3 }]}
+    >
       <Icon icon={icon} tone={tone} size={size / 2} />
     </View>
   );

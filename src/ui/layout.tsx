@@ -10,12 +10,29 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Row({ gap = space.sm, align = 'center', justify, wrap, grow, style, ...rest }: BoxProps & { wrap?: boolean }): ReactNode {
+export function Row({
+  gap = space.sm,
+  align = 'center',
+  justify,
+  wrap,
+  grow,
+  style,
+  ...rest
+}: BoxProps & { wrap?: boolean }): ReactNode {
   const layout = { columnGap: gap, alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[styles.row, wrap && styles.wrap, grow && styles.grow, layout, style]} />;
+  return (
+    <View {...rest} style={[styles.row, wrap && styles.wrap, grow && styles.grow, layout, style]} />
+  );
 }
 
-export function Column({ gap = space.md, align, justify, grow, style, ...rest }: BoxProps): ReactNode {
+export function Column({
+  gap = space.md,
+  align,
+  justify,
+  grow,
+  style,
+  ...rest
+}: BoxProps): ReactNode {
   const layout = { gap, alignItems: align, justifyContent: justify };
   return <View {...rest} style={[grow && styles.grow, layout, style]} />;
 }

@@ -29,32 +29,59 @@ interface LineChartProps {
 const WIDTH = 340;
 const INSET = 6;
 const DOT = 12;
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };
+const KEY_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  Home: -Infinity,
+  End: Infinity,
+};
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Reads out the latest point, or the one under a finger, the arrow keys or a screen reader. */
-export function LineChart({ label, points, formatValue, tone, height = 160 }: LineChartProps): ReactNode {
+export function LineChart({
+  label,
+  points,
+  formatValue,
+  tone,
+  height = 160,
+}: LineChartProps): ReactNode {
   const { t, format } = useText();
   const color = useColor(tone);
   const gradient = `fade${useId().replace(/\W/g, '')}`;
   const width = useRef(WIDTH);
   const [pickedDay, setPickedDay] = useState<Day | null>(null);
   const { positions, stroke, fill } = useMemo(() => {
-    const plotted = plot(points.map(({ value }) => value), WIDTH, height, INSET, points.map(({ day }) => toEpochDay(day)));
+    const plotted = plot(
+      points.map(({ value }) => value),
+      WIDTH,
+      height,
+      INSET,
+      points.map(({ day }) => toEpochDay(day)),
+    );
     return { positions: plotted, stroke: linePath(plotted), fill: areaPath(plotted, height) };
   }, [points, height]);
   const last = points.length - 1;
   const picked = points.findIndex(({ day }) => day === pickedDay);
   const index = picked < 0 ? last : picked;
-  const [first, latest, point, position] = [points[0], points[last], points[index], positions[index]];
+  const [first, latest, point, position] = [
+    points[0],
+    points[last],
+    points[index],
+    positions[index],
+  ];
   if (!first || !latest || !point || !position) {
     return null;
   }
 
-  const pick = (next: number): void => setPickedDay(points[Math.max(0, Math.min(last, next))]?.day ?? null);
+  const pick = (next: number): void =>
+    setPickedDay(points[Math.max(0, Math.min(last, next))]?.day ?? null);
 
   function follow({ nativeEvent }: GestureResponderEvent): void {
-    const distances = positions.map(([x]) => Math.abs(x - (nativeEvent.locationX / width.current) * WIDTH));
+    const distances = positions.map(([x]) =>
+      Math.abs(x - (nativeEvent.locationX / width.current) * WIDTH),
+    );
     pick(distances.indexOf(Math.min(...distances)));
   }
 
@@ -72,7 +99,9 @@ export function LineChart({ label, points, formatValue, tone, height = 160 }: Li
     <Column gap={space.sm}>
       <Row justify="space-between" wrap>
         <Text variant="caption">{format.day(point.day)}</Text>
-        <Text variant="strong" tabular>{formatValue(point.value)}</Text>
+        <Text variant="strong" tabular>
+          {formatValue(point.value)}
+        </Text>
       </Row>
       <View
         accessible
@@ -85,7 +114,9 @@ export function LineChart({ label, points, formatValue, tone, height = 160 }: Li
         aria-valuetext={`${format.day(point.day)}: ${formatValue(point.value)}`}
         accessibilityHint={t('ui.chartHint')}
         accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) => pick(index + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          pick(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
         onLayout={({ nativeEvent }) => {
           width.current = nativeEvent.layout.width;
         }}
@@ -95,7 +126,13 @@ export function LineChart({ label, points, formatValue, tone, height = 160 }: Li
         {...keyboard}
       >
         <View style={styles.drawing}>
-          <Svg aria-hidden width="100%" height={height} viewBox={`0 0 ${WIDTH} ${height}`} preserveAspectRatio="none">
+          <Svg
+            aria-hidden
+            width="100%"
+            height={height}
+            viewBox={`0 0 ${WIDTH} ${height}`}
+            preserveAspectRatio="none"
+          >
             <Defs>
               <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
                 <Stop offset="0" stopColor={color} stopOpacity={0.28} />
@@ -103,15 +140,26 @@ export function LineChart({ label, points, formatValue, tone, height = 160 }: Li
               </LinearGradient>
             </Defs>
             <Path d={fill} fill={`url(#${gradient})`} />
-            <Path d={stroke} fill="none" stroke={color} strokeWidth={2} strokeLinecap="round" vectorEffect="non-scaling-stroke" />
+            <Path
+              d={stroke}
+              fill="none"
+              stroke={color}
+              strokeWidth={2}
+              strokeLinecap="round"
+              vectorEffect="non-scaling-stroke"
+            />
           </Svg>
           {picked >= 0 && <View style={[styles.cursor, { left }]} />}
           <View style={[styles.dot, { left, top: position[1], backgroundColor: color }]} />
         </View>
       </View>
       <Row justify="space-between" aria-hidden>
-        <Text variant="tiny" tone="muted">{format.day(first.day)}</Text>
-        <Text variant="tiny" tone="muted">{format.day(latest.day)}</Text>
+        <Text variant="tiny" tone="muted">
+          {format.day(first.day)}
+        </Text>
+        <Text variant="tiny" tone="muted">
+          {format.day(latest.day)}
+        </Text>
       </Row>
     </Column>
   );
@@ -120,5 +168,13 @@ export function LineChart({ label, points, formatValue, tone, height = 160 }: Li
 const styles = StyleSheet.create({
   drawing: { pointerEvents: 'none' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
-  dot: { position: 'absolute', width: DOT, height: DOT, margin: -DOT / 2, borderRadius: radius.round, borderWidth: 2, borderColor: colors.card },
+  dot: {
+    position: 'absolute',
+    width: DOT,
+    height: DOT,
+    margin: -DOT / 2,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
 });

@@ -8,7 +8,10 @@ import { useColor } from './theme';
 import { colors, radius, space, TARGET, type Tone } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'label' | 'disabled' | 'testID' | 'role' | 'aria-checked'> {
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'onLongPress' | 'label' | 'disabled' | 'testID' | 'role' | 'aria-checked'
+> {
   title: string;
   titleTone?: Tone;
   subtitle?: ReactNode;
@@ -30,7 +33,24 @@ interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, titleTone, subtitle, icon, tone, value, valueTone, detail, detailTone, chevron, leading, trailing, accessory, style, testID, ...press } = props;
+  const {
+    title,
+    titleTone,
+    subtitle,
+    icon,
+    tone,
+    value,
+    valueTone,
+    detail,
+    detailTone,
+    chevron,
+    leading,
+    trailing,
+    accessory,
+    style,
+    testID,
+    ...press
+  } = props;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -38,12 +58,22 @@ export function ListRow(props: ListRowProps): ReactNode {
         <Text tone={titleTone} numberOfLines={3}>
           {title}
         </Text>
-        {typeof subtitle === 'string' ? subtitle !== '' && <Text variant="caption">{subtitle}</Text> : subtitle}
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && <Text variant="caption">{subtitle}</Text>
+          : subtitle}
       </View>
       {value || detail ? (
         <View style={styles.figures}>
-          {value ? <Text variant="strong" tone={valueTone} align="right" tabular>{value}</Text> : null}
-          {detail ? <Text variant="caption" tone={detailTone} align="right">{detail}</Text> : null}
+          {value ? (
+            <Text variant="strong" tone={valueTone} align="right" tabular>
+              {value}
+            </Text>
+          ) : null}
+          {detail ? (
+            <Text variant="caption" tone={detailTone} align="right">
+              {detail}
+            </Text>
+          ) : null}
         </View>
       ) : null}
       {accessory}
@@ -65,7 +95,10 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -78,7 +111,15 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
       <View style={[styles.thumb, value && styles.thumbOn]} />
     </View>
   );
-  return <ListRow {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)} accessory={track} />;
+  return (
+    <ListRow
+      {...row}
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      accessory={track}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

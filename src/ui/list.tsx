@@ -9,7 +9,9 @@ import { CARD_PADDING, colors, radius } from './tokens';
 const FROM_THE_TOP = { disabled: true };
 
 /** The recycling body of a `<Screen scroll={false}>`. */
-export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactNode {
+export function List<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -22,7 +24,15 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
 }
 
 /** One row's share of a card, so that a list's separate rows look like a single card. */
-export function CardSlice({ first, last, children }: { first: boolean; last: boolean; children: ReactNode }): ReactNode {
+export function CardSlice({
+  first,
+  last,
+  children,
+}: {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}): ReactNode {
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
       <ControlFill value={colors.raised}>{children}</ControlFill>
@@ -33,5 +43,9 @@ export function CardSlice({ first, last, children }: { first: boolean; last: boo
 const styles = StyleSheet.create({
   slice: { backgroundColor: colors.card, paddingHorizontal: CARD_PADDING },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, paddingTop: 6 },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card, paddingBottom: 6 },
+  last: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    paddingBottom: 6,
+  },
 });

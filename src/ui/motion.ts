@@ -7,5 +7,10 @@ export async function spring(value: Animated.Value, from: number, to: number): P
     return;
   }
   value.setValue(from);
-  Animated.spring(value, { toValue: to, speed: 24, bounciness: 10, useNativeDriver: Platform.OS !== 'web' }).start();
+  Animated.spring(value, {
+    toValue: to,
+    speed: 24,
+    bounciness: 10,
+    useNativeDriver: Platform.OS !== 'web',
+  }).start();
 }

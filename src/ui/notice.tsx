@@ -22,18 +22,39 @@ interface NoticeProps {
   action?: Offer;
 }
 
-export function Notice({ text, title, icon = Info, tone = 'muted', action }: NoticeProps): ReactNode {
+export function Notice({
+  text,
+  title,
+  icon = Info,
+  tone = 'muted',
+  action,
+}: NoticeProps): ReactNode {
   const backgroundColor = tint(useColor(tone));
   return (
-    <Row wrap justify="flex-end" role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
+    <Row
+      wrap
+      justify="flex-end"
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor }]}
+    >
       <Row gap={10} style={styles.message}>
         <Icon icon={icon} tone={tone} size={18} />
         <Column gap={2} grow>
           {title ? <Text variant="strong">{title}</Text> : null}
-          <Text variant="caption" tone="text">{text}</Text>
+          <Text variant="caption" tone="text">
+            {text}
+          </Text>
         </Column>
       </Row>
-      {action && <Button {...action} small variant="ghost" tone={tone === 'muted' ? 'accent' : tone} style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          small
+          variant="ghost"
+          tone={tone === 'muted' ? 'accent' : tone}
+          style={styles.action}
+        />
+      )}
     </Row>
   );
 }
@@ -48,13 +69,26 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, tone, action, children }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  text,
+  tone,
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
   return (
     <Column align="center" gap={space.lg} style={styles.empty}>
       <IconTile icon={icon} tone={tone} size={60} />
       <Column gap={6} style={styles.words}>
-        <Text variant="strong" align="center" level={2} style={styles.title}>{title}</Text>
-        {text ? <Text tone="muted" align="center">{text}</Text> : null}
+        <Text variant="strong" align="center" level={2} style={styles.title}>
+          {title}
+        </Text>
+        {text ? (
+          <Text tone="muted" align="center">
+            {text}
+          </Text>
+        ) : null}
       </Column>
       {action && <Button {...action} small tone={tone} />}
       {children}

@@ -30,7 +30,14 @@ interface OptionPickerProps<Value> extends PickerProps<Value | null | undefined,
   footer?: ReactNode;
 }
 
-export function OptionPicker<Value extends string | number | null>({ title, options, value, onChange, onClose, footer }: OptionPickerProps<Value>): ReactNode {
+export function OptionPicker<Value extends string | number | null>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  footer,
+}: OptionPickerProps<Value>): ReactNode {
   const { t } = useText();
   const [query, setQuery] = useState('');
   const searchable = options.length >= SEARCH_FROM;
@@ -47,9 +54,22 @@ export function OptionPicker<Value extends string | number | null>({ title, opti
     }
   }
 
-  const search = <SearchField value={query} onChangeText={setQuery} onSubmitEditing={() => choose(query ? matches[0] : undefined)} />;
+  const search = (
+    <SearchField
+      value={query}
+      onChangeText={setQuery}
+      onSubmitEditing={() => choose(query ? matches[0] : undefined)}
+    />
+  );
   return (
-    <Sheet title={title} onClose={onClose} scroll={false} tall={searchable} header={searchable && search} footer={footer}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      scroll={false}
+      tall={searchable}
+      header={searchable && search}
+      footer={footer}
+    >
       <FlatList
         role="radiogroup"
         aria-label={title}
@@ -59,7 +79,13 @@ export function OptionPicker<Value extends string | number | null>({ title, opti
         keyboardShouldPersistTaps="handled"
         style={searchable && styles.fill}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={query ? <Text tone="muted" align="center" style={styles.empty}>{t('ui.noMatches', { query })}</Text> : null}
+        ListEmptyComponent={
+          query ? (
+            <Text tone="muted" align="center" style={styles.empty}>
+              {t('ui.noMatches', { query })}
+            </Text>
+          ) : null
+        }
         renderItem={({ item }) => (
           <ListRow
             title={item.label}
@@ -86,13 +112,34 @@ export interface PickerFieldProps<Value, Chosen = Value> extends FieldProps {
   disabled?: boolean;
 }
 
-export function OptionField<Value extends string | number | null>({ options, value, onChange, ...field }: PickerFieldProps<Value | null | undefined, Value> & { options: readonly Option<Value>[] }): ReactNode {
+export function OptionField<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  ...field
+}: PickerFieldProps<Value | null | undefined, Value> & {
+  options: readonly Option<Value>[];
+}): ReactNode {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <SelectField {...field} value={chosen?.label} icon={chosen?.icon} tone={chosen?.tone} onPress={() => setOpen(true)} />
-      {open && <OptionPicker title={field.label} options={options} value={value} onChange={onChange} onClose={() => setOpen(false)} />}
+      <SelectField
+        {...field}
+        value={chosen?.label}
+        icon={chosen?.icon}
+        tone={chosen?.tone}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <OptionPicker
+          title={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

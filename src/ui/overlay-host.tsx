@@ -9,19 +9,42 @@ import { IconTile } from './icon';
 import { Column, Row } from './layout';
 import { ListRow } from './list-row';
 import { spring } from './motion';
-import { afterSheetCloses, type Celebration, hideSnackbar, type Menu, type Question, type Snack, useOverlays } from './overlays';
+import {
+  afterSheetCloses,
+  type Celebration,
+  hideSnackbar,
+  type Menu,
+  type Question,
+  type Snack,
+  useOverlays,
+} from './overlays';
 import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
 import { colors, GUTTER, radius, space } from './tokens';
 
-function QuestionSheet({ title, message, confirmLabel, cancelLabel, destructive, answer }: Question & { answer: (confirmed: boolean) => void }): ReactNode {
+function QuestionSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  answer,
+}: Question & { answer: (confirmed: boolean) => void }): ReactNode {
   const { t } = useText();
   return (
     <SheetFrame title={title} onClose={() => answer(false)}>
       {message ? <Text tone="muted">{message}</Text> : null}
       <Column gap={space.sm} style={styles.answers}>
-        <Button label={confirmLabel} tone={destructive ? 'danger' : 'accent'} onPress={() => answer(true)} />
-        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => answer(false)} />
+        <Button
+          label={confirmLabel}
+          tone={destructive ? 'danger' : 'accent'}
+          onPress={() => answer(true)}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          onPress={() => answer(false)}
+        />
       </Column>
     </SheetFrame>
   );
@@ -61,8 +84,14 @@ function MenuSheet({ title, items }: Menu): ReactNode {
 function Snackbar({ message, badge, action }: Snack): ReactNode {
   return (
     <Row role="status" style={styles.snackbar}>
-      <Text weight="medium" grow numberOfLines={3} style={styles.message}>{message}</Text>
-      {badge ? <Text variant="label" tone="xp">{badge}</Text> : null}
+      <Text weight="medium" grow numberOfLines={3} style={styles.message}>
+        {message}
+      </Text>
+      {badge ? (
+        <Text variant="label" tone="xp">
+          {badge}
+        </Text>
+      ) : null}
       {action && (
         <Button
           label={action.label}
@@ -87,7 +116,9 @@ function Moment({ title, message, icon, tone = 'xp' }: Celebration): ReactNode {
     <View style={styles.momentStage}>
       <Animated.View role="status" style={[styles.moment, { transform: [{ scale }] }]}>
         <IconTile icon={icon} tone={tone} size={64} />
-        <Text variant="title" tone={tone} align="center">{title}</Text>
+        <Text variant="title" tone={tone} align="center">
+          {title}
+        </Text>
         {message ? <Text align="center">{message}</Text> : null}
       </Animated.View>
     </View>
@@ -109,11 +140,15 @@ function topmost(hosts: Host[]): string | undefined {
  * Draws menus, questions, the snackbar and celebrations. A sheet is its own window on a phone, so
  * the screen in front and each sheet mount a host, and the topmost one draws.
  */
-export function OverlayHost({ layer, snackbarAt }: Pick<Host, 'layer'> & { snackbarAt: ViewStyle }): ReactNode {
+export function OverlayHost({
+  layer,
+  snackbarAt,
+}: Pick<Host, 'layer'> & { snackbarAt: ViewStyle }): ReactNode {
   const id = useId();
   useLayoutEffect(() => {
     useHosts.setState(({ hosts }) => ({ hosts: [...hosts, { id, layer }] }));
-    return () => useHosts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host.id !== id) }));
+    return () =>
+      useHosts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host.id !== id) }));
   }, [id, layer]);
   const onTop = useHosts(({ hosts }) => topmost(hosts) === id);
   const { question, menu, snack, celebration } = useOverlays();
@@ -138,10 +173,38 @@ const floating = { backgroundColor: colors.selected, boxShadow: '0 8px 24px #000
 
 const styles = StyleSheet.create({
   answers: { paddingTop: space.sm },
-  snackStage: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
-  snackbar: { ...floating, width: '100%', maxWidth: 440, minHeight: 56, paddingLeft: space.lg, paddingRight: space.xs, borderRadius: radius.card },
+  snackStage: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  snackbar: {
+    ...floating,
+    width: '100%',
+    maxWidth: 440,
+    minHeight: 56,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+  },
   message: { fontSize: 14, paddingVertical: space.sm },
   snackAction: { paddingHorizontal: space.md },
-  momentStage: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', padding: space.xl, pointerEvents: 'none' },
-  moment: { ...floating, alignItems: 'center', gap: space.sm, minWidth: 220, padding: space.xl, borderRadius: radius.sheet },
+  momentStage: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xl,
+    pointerEvents: 'none',
+  },
+  moment: {
+    ...floating,
+    alignItems: 'center',
+    gap: space.sm,
+    minWidth: 220,
+    padding: space.xl,
+    borderRadius: radius.sheet,
+  },
 });

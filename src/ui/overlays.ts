@@ -53,7 +53,12 @@ const SNACK_MS = 6000;
 const CELEBRATION_MS = 2800;
 const IOS_DISMISSAL_MS = 80;
 
-export const useOverlays = create<Overlays>(() => ({ question: null, menu: null, snack: null, celebration: null }));
+export const useOverlays = create<Overlays>(() => ({
+  question: null,
+  menu: null,
+  snack: null,
+  celebration: null,
+}));
 
 /** iOS refuses to present a sheet while another is still being taken down. */
 export function afterSheetCloses(next: () => void): void {
@@ -80,7 +85,11 @@ export function showMenu(menu: Menu): void {
   useOverlays.setState({ menu });
 }
 
-function showBriefly<Key extends 'snack' | 'celebration'>(key: Key, value: Overlays[Key], milliseconds: number): void {
+function showBriefly<Key extends 'snack' | 'celebration'>(
+  key: Key,
+  value: Overlays[Key],
+  milliseconds: number,
+): void {
   useOverlays.setState({ [key]: value });
   setTimeout(() => {
     if (useOverlays.getState()[key] === value) {

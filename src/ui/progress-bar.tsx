@@ -17,7 +17,14 @@ export function ProgressBar({ value, label, tone, height = 6 }: ProgressBarProps
   const backgroundColor = useColor(tone);
   const percent = value > 0 ? Math.min(1, value) * 100 : 0;
   const spoken = label
-    ? ({ accessible: true, role: 'progressbar', 'aria-label': label, 'aria-valuemin': 0, 'aria-valuemax': 100, 'aria-valuenow': Math.round(percent) } as const)
+    ? ({
+        accessible: true,
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(percent),
+      } as const)
     : null;
   return (
     <View {...spoken} style={styles.track}>
@@ -27,6 +34,11 @@ export function ProgressBar({ value, label, tone, height = 6 }: ProgressBarProps
 }
 
 const styles = StyleSheet.create({
-  track: { alignSelf: 'stretch', borderRadius: radius.round, backgroundColor: colors.line, overflow: 'hidden' },
+  track: {
+    alignSelf: 'stretch',
+    borderRadius: radius.round,
+    backgroundColor: colors.line,
+    overflow: 'hidden',
+  },
   fill: { borderRadius: radius.round },
 });

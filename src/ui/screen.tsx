@@ -1,7 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
@@ -45,9 +52,19 @@ export function useBodyPadding(): ViewStyle {
 }
 
 /** Android draws edge to edge and no longer resizes the window, so it pads just as iOS does. */
-export function AboveKeyboard({ children, offset }: { children: ReactNode; offset?: number }): ReactNode {
+export function AboveKeyboard({
+  children,
+  offset,
+}: {
+  children: ReactNode;
+  offset?: number;
+}): ReactNode {
   return (
-    <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} keyboardVerticalOffset={offset} style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior={Platform.OS === 'web' ? undefined : 'padding'}
+      keyboardVerticalOffset={offset}
+      style={styles.fill}
+    >
       {children}
     </KeyboardAvoidingView>
   );
@@ -61,13 +78,26 @@ function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): Re
   }
   return (
     <Row style={styles.titleBar}>
-      {onBack && <IconButton icon={ChevronLeft} tone="text" label={t('common.back')} onPress={onBack} />}
+      {onBack && (
+        <IconButton icon={ChevronLeft} tone="text" label={t('common.back')} onPress={onBack} />
+      )}
       {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
       <View style={[title ? styles.fill : null, nested && styles.nestedTitle]}>
         {eyebrow ? <Text tone="muted">{eyebrow}</Text> : null}
-        {title ? <Text variant={nested ? 'heading' : 'title'} level={1} numberOfLines={3} maxFontSizeMultiplier={1.5}>{title}</Text> : null}
+        {title ? (
+          <Text
+            variant={nested ? 'heading' : 'title'}
+            level={1}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+        ) : null}
       </View>
-      <Row grow={!title} justify="flex-end">{actions}</Row>
+      <Row grow={!title} justify="flex-end">
+        {actions}
+      </Row>
     </Row>
   );
 }
@@ -81,7 +111,12 @@ export function Screen(props: ScreenProps): ReactNode {
   const padding = useBodyPadding();
   const column = [styles.column, { maxWidth: wide ? WIDE_COLUMN_WIDTH : COLUMN_WIDTH }];
   const bottom = inTabs && !desktop ? 0 : insets.bottom;
-  const edges = { paddingTop: insets.top + (desktop ? space.xl : space.md), paddingBottom: bottom, paddingLeft: insets.left, paddingRight: insets.right };
+  const edges = {
+    paddingTop: insets.top + (desktop ? space.xl : space.md),
+    paddingBottom: bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Accent value={accent ?? inherited}>
       <View role="main" style={styles.screen}>
@@ -92,7 +127,12 @@ export function Screen(props: ScreenProps): ReactNode {
               {header}
             </View>
             {scroll ? (
-              <ScrollView ref={scrollRef} tabIndex={Platform.OS === 'web' ? 0 : undefined} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.body, padding]}>
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={Platform.OS === 'web' ? 0 : undefined}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[column, styles.body, padding]}
+              >
                 {children}
               </ScrollView>
             ) : (
@@ -114,5 +154,10 @@ const styles = StyleSheet.create({
   titleBar: { minHeight: TARGET },
   nestedTitle: { paddingLeft: space.xs },
   body: { flexGrow: 1, gap: space.md },
-  footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm, paddingBottom: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
 });

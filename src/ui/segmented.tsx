@@ -25,21 +25,39 @@ export interface Choice<Value> {
 }
 
 /** Two to four choices side by side. With `tabs` they switch views; without, they set a value. */
-export function Segmented<Value extends string | number>({ label, options, value, onChange, tabs, grow }: Choice<Value> & { tabs?: boolean; grow?: boolean }): ReactNode {
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs,
+  grow,
+}: Choice<Value> & { tabs?: boolean; grow?: boolean }): ReactNode {
   const backgroundColor = useContext(ControlFill);
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, grow && styles.grow, { backgroundColor }]}>
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, grow && styles.grow, { backgroundColor }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
           <Touchable
             key={option.value}
-            {...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
+            {...(tabs
+              ? { role: 'tab', 'aria-selected': chosen }
+              : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text weight="medium" align="center" tone={chosen ? (option.tone ?? 'text') : 'muted'} style={styles.label}>
+              <Text
+                weight="medium"
+                align="center"
+                tone={chosen ? (option.tone ?? 'text') : 'muted'}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             </View>
@@ -51,10 +69,26 @@ export function Segmented<Value extends string | number>({ label, options, value
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, paddingHorizontal: 2 },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    paddingHorizontal: 2,
+  },
   grow: { flex: 1 },
-  target: { flexGrow: 1, minHeight: TARGET, paddingVertical: space.xs, paddingHorizontal: 2, borderRadius: radius.control },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.small },
+  target: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+    borderRadius: radius.control,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.small,
+  },
   chosen: { backgroundColor: colors.selected },
   label: { fontSize: 14 },
 });

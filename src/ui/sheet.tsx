@@ -18,5 +18,10 @@ export interface SheetProps extends SheetFrameProps {
 export function Sheet({ open = true, ...frame }: SheetProps): ReactNode {
   const focused = useContext(SceneFocused);
   const { top } = useSafeAreaInsets();
-  return open && focused ? <SheetFrame {...frame} above={<OverlayHost layer="sheet" snackbarAt={{ top: top + space.sm }} />} /> : null;
+  return open && focused ? (
+    <SheetFrame
+      {...frame}
+      above={<OverlayHost layer="sheet" snackbarAt={{ top: top + space.sm }} />}
+    />
+  ) : null;
 }

@@ -22,17 +22,38 @@ interface StepperProps {
   error?: string;
 }
 
-export function Stepper({ label, value, onChange, min = 0, max = Infinity, step = 1, text, error }: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = Infinity,
+  step = 1,
+  text,
+  error,
+}: StepperProps): ReactNode {
   const { t, format } = useText();
   return (
     <Field error={error}>
       <Row>
         <Text grow>{label}</Text>
-        <IconButton icon={Minus} tone="text" label={t('ui.decrease', { label })} disabled={value <= min} onPress={() => onChange(Math.max(min, value - step))} />
+        <IconButton
+          icon={Minus}
+          tone="text"
+          label={t('ui.decrease', { label })}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
         <Text variant="strong" align="center" tabular aria-live="polite" style={styles.value}>
           {text ?? format.number(value)}
         </Text>
-        <IconButton icon={Plus} tone="text" label={t('ui.increase', { label })} disabled={value >= max} onPress={() => onChange(Math.min(max, value + step))} />
+        <IconButton
+          icon={Plus}
+          tone="text"
+          label={t('ui.increase', { label })}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
       </Row>
     </Field>
   );

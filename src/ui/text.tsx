@@ -42,7 +42,17 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone, weight, align, tabular, grow, level, style, ...rest }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  tone,
+  weight,
+  align,
+  tabular,
+  grow,
+  level,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const color = useColor(tone ?? (variant === 'caption' ? 'muted' : 'text'));
   return (
     <NativeText

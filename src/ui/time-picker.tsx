@@ -28,7 +28,12 @@ function Dial({ label, options, value, onChange }: Choice<number>): ReactNode {
       <Row wrap gap={0} role="radiogroup" aria-label={label} style={styles.dial}>
         {options.map((option) => (
           <View key={option.value} style={styles.cell}>
-            <Chip role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />
+            <Chip
+              role="radio"
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
           </View>
         ))}
       </Row>
@@ -36,17 +41,32 @@ function Dial({ label, options, value, onChange }: Choice<number>): ReactNode {
   );
 }
 
-export function TimePicker({ title, value, onChange, onClose, onClear }: PickerProps<TimeOfDay | null, TimeOfDay> & Clearable): ReactNode {
+export function TimePicker({
+  title,
+  value,
+  onChange,
+  onClose,
+  onClear,
+}: PickerProps<TimeOfDay | null, TimeOfDay> & Clearable): ReactNode {
   const { t, format } = useText();
   const [hour, setHour] = useState(Number(value?.slice(0, 2) ?? 9));
   const [minute, setMinute] = useState(Number(value?.slice(3) ?? 0));
   const time = `${twoDigits(hour)}:${twoDigits(minute)}`;
   const twelveHour = !format.time('13:00').includes('13');
   const half = hour < 12 ? 0 : 12;
-  const halves = [0, 12].map((start) => ({ value: start, label: format.time(`${twoDigits(start)}:00`).replace(/[\d:]/g, '').trim() }));
+  const halves = [0, 12].map((start) => ({
+    value: start,
+    label: format
+      .time(`${twoDigits(start)}:00`)
+      .replace(/[\d:]/g, '')
+      .trim(),
+  }));
   const hours = twelveHour
     ? TWELVE.map((index) => ({ value: half + index, label: String(index || 12) }))
-    : [...TWELVE, ...TWELVE.map((index) => index + 12)].map((index) => ({ value: index, label: twoDigits(index) }));
+    : [...TWELVE, ...TWELVE.map((index) => index + 12)].map((index) => ({
+        value: index,
+        label: twoDigits(index),
+      }));
   const minutes = TWELVE.map((index) => ({ value: index * 5, label: `:${twoDigits(index * 5)}` }));
 
   function finish(report: () => void): void {
@@ -56,27 +76,55 @@ export function TimePicker({ title, value, onChange, onClose, onClear }: PickerP
 
   const footer = (
     <Row>
-      {onClear && <Button label={t('ui.time.none')} variant="secondary" onPress={() => finish(onClear)} />}
+      {onClear && (
+        <Button label={t('ui.time.none')} variant="secondary" onPress={() => finish(onClear)} />
+      )}
       <Button label={t('common.done')} grow onPress={() => finish(() => onChange(time))} />
     </Row>
   );
   return (
     <Sheet title={title ?? t('common.time')} onClose={onClose} footer={footer}>
-      <Text variant="title" align="center" tabular aria-live="polite">{format.time(time)}</Text>
-      {twelveHour && <Segmented label={t('ui.time.half')} options={halves} value={half} onChange={(start) => setHour(start + (hour % 12))} />}
+      <Text variant="title" align="center" tabular aria-live="polite">
+        {format.time(time)}
+      </Text>
+      {twelveHour && (
+        <Segmented
+          label={t('ui.time.half')}
+          options={halves}
+          value={half}
+          onChange={(start) => setHour(start + (hour % 12))}
+        />
+      )}
       <Dial label={t('ui.time.hour')} options={hours} value={hour} onChange={setHour} />
       <Dial label={t('ui.time.minute')} options={minutes} value={minute} onChange={setMinute} />
     </Sheet>
   );
 }
 
-export function TimeField({ value, onChange, onClear, ...field }: PickerFieldProps<TimeOfDay | null, TimeOfDay> & Clearable): ReactNode {
+export function TimeField({
+  value,
+  onChange,
+  onClear,
+  ...field
+}: PickerFieldProps<TimeOfDay | null, TimeOfDay> & Clearable): ReactNode {
   const { t, format } = useText();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <SelectField placeholder={t('ui.time.none')} {...field} icon={Clock} value={value && format.time(value)} onPress={() => setOpen(true)} />
-      {open && <TimePicker title={field.label} {...{ value, onChange, onClear }} onClose={() => setOpen(false)} />}
+      <SelectField
+        placeholder={t('ui.time.none')}
+        {...field}
+        icon={Clock}
+        value={value && format.time(value)}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <TimePicker
+          title={field.label}
+          {...{ value, onChange, onClear }}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

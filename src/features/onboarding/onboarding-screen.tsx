@@ -48,7 +48,10 @@ export function OnboardingScreen(): ReactNode {
   const finish = useAction(finishOnboarding);
   const footer = (
     <>
-      <Button label={t('onboarding.start')} onPress={() => void finish.run({ ...choices, language })} />
+      <Button
+        label={t('onboarding.start')}
+        onPress={() => void finish.run({ ...choices, language })}
+      />
       <Row gap={6} justify="center">
         <Icon icon={ShieldCheck} tone="money" size={15} />
         <Text variant="caption">{t('onboarding.privacy')}</Text>
@@ -59,7 +62,9 @@ export function OnboardingScreen(): ReactNode {
     <Screen footer={footer}>
       <Column gap={space.lg} justify="center" style={styles.page}>
         <Column gap={space.sm}>
-          <Text variant="title" level={1} style={styles.headline}>{t('onboarding.title')}</Text>
+          <Text variant="title" level={1} style={styles.headline}>
+            {t('onboarding.title')}
+          </Text>
           <Text tone="muted">{t('onboarding.body')}</Text>
         </Column>
         <Card rows>
@@ -68,9 +73,19 @@ export function OnboardingScreen(): ReactNode {
           ))}
         </Card>
         <Field label={t('settings.language')}>
-          <Segmented label={t('settings.language')} options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))} value={language} onChange={showLanguage} />
+          <Segmented
+            label={t('settings.language')}
+            options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+            value={language}
+            onChange={showLanguage}
+          />
         </Field>
-        <CurrencyField label={t('settings.baseCurrency')} hint={t('settings.baseCurrencyHint')} value={choices.baseCurrency} onChange={(baseCurrency) => setChoices({ ...choices, baseCurrency })} />
+        <CurrencyField
+          label={t('settings.baseCurrency')}
+          hint={t('settings.baseCurrencyHint')}
+          value={choices.baseCurrency}
+          onChange={(baseCurrency) => setChoices({ ...choices, baseCurrency })}
+        />
       </Column>
     </Screen>
   );

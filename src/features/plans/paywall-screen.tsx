@@ -23,15 +23,23 @@ export function PaywallScreen(): ReactNode {
   const free = useAppContext().plan === 'free';
   const params = useLocalSearchParams<{ limit?: string; reason?: string }>();
   const hit = free ? LIMIT_NAMES.find((name) => name === params.limit) : undefined;
-  const footer = <Button label={t(free ? 'plans.notNow' : 'common.done')} variant="secondary" onPress={goBack} />;
+  const footer = (
+    <Button label={t(free ? 'plans.notNow' : 'common.done')} variant="secondary" onPress={goBack} />
+  );
   return (
     <Screen accent="xp" onClose={goBack} footer={footer}>
       <Column align="center" gap={space.sm}>
         <IconTile icon={Crown} size={56} />
-        <Text variant="title" level={1} align="center">{t('plans.title')}</Text>
-        <Text tone="muted" align="center">{t('plans.body')}</Text>
+        <Text variant="title" level={1} align="center">
+          {t('plans.title')}
+        </Text>
+        <Text tone="muted" align="center">
+          {t('plans.body')}
+        </Text>
       </Column>
-      {hit && <Notice icon={Lock} tone="xp" text={t(`plans.hit.${hit}`, { limit: FREE_LIMITS[hit] })} />}
+      {hit && (
+        <Notice icon={Lock} tone="xp" text={t(`plans.hit.${hit}`, { limit: FREE_LIMITS[hit] })} />
+      )}
       {hit && params.reason === 'readOnly' && <Notice tone="warning" text={t('plans.readOnly')} />}
       {!free && <Notice icon={CircleCheck} tone="money" text={t('plans.active')} />}
       <PlanComparison hit={hit} />

@@ -26,17 +26,29 @@ export function PlanComparison({ hit }: { hit: LimitName | undefined }): ReactNo
     <Card rows>
       <View role="table" aria-label={t('plans.compare')}>
         <Row role="row" style={styles.row}>
-          <Text role="columnheader" variant="label" tone="muted" style={styles.feature}>{t('plans.feature')}</Text>
-          <Text role="columnheader" variant="label" tone="muted" style={styles.free}>{t('plans.free')}</Text>
-          <Text role="columnheader" variant="label" tone="xp" style={styles.pro}>{t('plans.pro')}</Text>
+          <Text role="columnheader" variant="label" tone="muted" style={styles.feature}>
+            {t('plans.feature')}
+          </Text>
+          <Text role="columnheader" variant="label" tone="muted" style={styles.free}>
+            {t('plans.free')}
+          </Text>
+          <Text role="columnheader" variant="label" tone="xp" style={styles.pro}>
+            {t('plans.pro')}
+          </Text>
         </Row>
         {LIMIT_NAMES.map((limit) => {
           const [free, pro] = allowances(t, limit);
           return (
             <Row key={limit} role="row" style={[styles.row, limit === hit && styles.hit]}>
-              <Text role="rowheader" style={styles.feature}>{t(`plans.features.${limit}`)}</Text>
-              <Text role="cell" variant="caption" style={styles.free}>{free}</Text>
-              <Text role="cell" variant="label" tone="xp" style={styles.pro}>{pro}</Text>
+              <Text role="rowheader" style={styles.feature}>
+                {t(`plans.features.${limit}`)}
+              </Text>
+              <Text role="cell" variant="caption" style={styles.free}>
+                {free}
+              </Text>
+              <Text role="cell" variant="label" tone="xp" style={styles.pro}>
+                {pro}
+              </Text>
             </Row>
           );
         })}
@@ -46,7 +58,13 @@ export function PlanComparison({ hit }: { hit: LimitName | undefined }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 40, marginHorizontal: -space.sm, paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.small },
+  row: {
+    minHeight: 40,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.small,
+  },
   hit: { backgroundColor: tint(colors.xp) },
   feature: { flex: 8 },
   free: { flex: 4, textAlign: 'center' },

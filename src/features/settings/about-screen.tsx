@@ -21,9 +21,16 @@ export function AboutScreen(): ReactNode {
       <Notice icon={ShieldCheck} tone="money" text={t('settings.about.privacy')} />
       <SectionHeader title={t('settings.about.credits')} />
       <Card rows>
-        <ListRow title={t('settings.about.rates')} subtitle={`${t('settings.about.ratesBody')} ${t('plans.ecb')}`} />
+        <ListRow
+          title={t('settings.about.rates')}
+          subtitle={`${t('settings.about.ratesBody')} ${t('plans.ecb')}`}
+        />
         {(['names', 'type', 'icons'] as const).map((credit) => (
-          <ListRow key={credit} title={t(`settings.about.${credit}`)} subtitle={t(`settings.about.${credit}Body`)} />
+          <ListRow
+            key={credit}
+            title={t(`settings.about.${credit}`)}
+            subtitle={t(`settings.about.${credit}Body`)}
+          />
         ))}
       </Card>
     </Screen>

@@ -20,7 +20,11 @@ export function GeneralSection(): ReactNode {
   const update = useAction(updateSettings);
   const [open, setOpen] = useState<Name | null>(null);
 
-  const row = (name: Name) => ({ title: t(`settings.${name}`), chevron: true, onPress: () => setOpen(name) });
+  const row = (name: Name) => ({
+    title: t(`settings.${name}`),
+    chevron: true,
+    onPress: () => setOpen(name),
+  });
   const picker = <Key extends Name>(name: Key): Required<PickerProps<Settings[Key]>> => ({
     title: t(`settings.${name as Name}`),
     value: settings[name],
@@ -28,21 +32,53 @@ export function GeneralSection(): ReactNode {
     onClose: () => setOpen(null),
   });
   const named = <Value extends 'monday' | 'sunday' | 'kg' | 'lb'>(values: Value[]) =>
-    values.map((value) => ({ value, label: t(`settings.${value as 'monday' | 'sunday' | 'kg' | 'lb'}`) }));
+    values.map((value) => ({
+      value,
+      label: t(`settings.${value as 'monday' | 'sunday' | 'kg' | 'lb'}`),
+    }));
 
   return (
     <>
       <SectionHeader title={t('settings.general')} />
       <Card rows>
-        <ListRow {...row('language')} icon="languages" tone="xp" detail={t(`settings.languages.${settings.language}`)} />
-        <ListRow {...row('baseCurrency')} icon="coins" tone="money" detail={settings.baseCurrency} />
-        <ListRow {...row('weekStart')} icon={Calendar} tone="tasks" detail={t(`settings.${settings.weekStart}`)} />
-        <ListRow {...row('weightUnit')} icon="dumbbell" tone="workouts" detail={settings.weightUnit} />
+        <ListRow
+          {...row('language')}
+          icon="languages"
+          tone="xp"
+          detail={t(`settings.languages.${settings.language}`)}
+        />
+        <ListRow
+          {...row('baseCurrency')}
+          icon="coins"
+          tone="money"
+          detail={settings.baseCurrency}
+        />
+        <ListRow
+          {...row('weekStart')}
+          icon={Calendar}
+          tone="tasks"
+          detail={t(`settings.${settings.weekStart}`)}
+        />
+        <ListRow
+          {...row('weightUnit')}
+          icon="dumbbell"
+          tone="workouts"
+          detail={settings.weightUnit}
+        />
       </Card>
-      {open === 'language' && <OptionPicker {...picker('language')} options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))} />}
+      {open === 'language' && (
+        <OptionPicker
+          {...picker('language')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+        />
+      )}
       {open === 'baseCurrency' && <CurrencyPicker {...picker('baseCurrency')} />}
-      {open === 'weekStart' && <OptionPicker {...picker('weekStart')} options={named(['monday', 'sunday'])} />}
-      {open === 'weightUnit' && <OptionPicker {...picker('weightUnit')} options={named(['kg', 'lb'])} />}
+      {open === 'weekStart' && (
+        <OptionPicker {...picker('weekStart')} options={named(['monday', 'sunday'])} />
+      )}
+      {open === 'weightUnit' && (
+        <OptionPicker {...picker('weightUnit')} options={named(['kg', 'lb'])} />
+      )}
     </>
   );
 }

@@ -18,10 +18,19 @@ interface AmountFieldProps extends TextFieldProps {
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
 
 /** Says what is wrong with the amount once the user leaves the field. */
-export function AmountField({ currency, allowZero, allowNegative, error, ...field }: AmountFieldProps): ReactNode {
+export function AmountField({
+  currency,
+  allowZero,
+  allowNegative,
+  error,
+  ...field
+}: AmountFieldProps): ReactNode {
   const { format } = useText();
   const [left, setLeft] = useState<string | null>(null);
-  const parsed = left === field.value && left !== '' ? parseAmount(left, currency, format.marks, { allowZero, allowNegative }) : null;
+  const parsed =
+    left === field.value && left !== ''
+      ? parseAmount(left, currency, format.marks, { allowZero, allowNegative })
+      : null;
   return (
     <TextField
       keyboardType={allowNegative ? SIGNED_KEYBOARD : 'decimal-pad'}

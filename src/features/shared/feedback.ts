@@ -10,7 +10,9 @@ import { celebrate, confirm, showSnackbar } from '@/ui/overlays';
 import { openPaywall } from './navigation';
 
 /** Runs a write, and offers Retry for as long as the database fails it. */
-export async function withRetry<Value>(write: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
+export async function withRetry<Value>(
+  write: () => Promise<Outcome<Value>>,
+): Promise<Outcome<Value>> {
   const outcome = await write();
   if (outcome.ok || outcome.refusal.kind !== 'failed') {
     return outcome;
@@ -18,7 +20,11 @@ export async function withRetry<Value>(write: () => Promise<Outcome<Value>>): Pr
   console.error(outcome.refusal.cause);
   haptic('error');
   const { t } = currentText();
-  const again = await confirm({ title: t('shell.writeFailed.title'), message: t('shell.writeFailed.body'), confirmLabel: t('common.retry') });
+  const again = await confirm({
+    title: t('shell.writeFailed.title'),
+    message: t('shell.writeFailed.body'),
+    confirmLabel: t('common.retry'),
+  });
   return again ? withRetry(write) : outcome;
 }
 
@@ -39,7 +45,11 @@ async function celebrateNewLevel(store: Store, gained: number): Promise<void> {
   const { level, earned } = await store.read(xpLevel);
   if (level > 1 && earned < gained) {
     const { t } = currentText();
-    celebrate({ icon: Sparkles, title: t('shell.levelUp', { level }), message: t('shell.levelUpBody') });
+    celebrate({
+      icon: Sparkles,
+      title: t('shell.levelUp', { level }),
+      message: t('shell.levelUpBody'),
+    });
   }
 }
 
@@ -50,7 +60,12 @@ async function takeBack(undo: () => Promise<Outcome<void>>): Promise<void> {
   }
 }
 
-export function reportSuccess(store: Store, { xp, undo }: Extract<Outcome<unknown>, { ok: true }>, message: string | undefined, offerUndo: boolean): void {
+export function reportSuccess(
+  store: Store,
+  { xp, undo }: Extract<Outcome<unknown>, { ok: true }>,
+  message: string | undefined,
+  offerUndo: boolean,
+): void {
   const { t } = currentText();
   const badge = xp > 0 ? t('common.xp', { amount: xp }) : undefined;
   if (offerUndo) {

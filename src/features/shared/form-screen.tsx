@@ -16,7 +16,14 @@ interface FormScreenProps extends ScreenProps {
 }
 
 /** A screen with a cross to leave and Save pinned above the keyboard. */
-export function FormScreen({ onSave, saveLabel, error, busy, footer, ...screen }: FormScreenProps): ReactNode {
+export function FormScreen({
+  onSave,
+  saveLabel,
+  error,
+  busy,
+  footer,
+  ...screen
+}: FormScreenProps): ReactNode {
   const { t } = useText();
   const pinned = (
     <>

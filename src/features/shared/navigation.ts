@@ -13,5 +13,8 @@ export function goBack(fallback: Href = '/'): void {
 
 /** Opens over the current screen, which keeps its state. */
 export function openPaywall(limit?: LimitName, reason?: 'readOnly'): void {
-  router.push({ pathname: '/paywall', params: { ...(limit && { limit }), ...(reason && { reason }) } });
+  router.push({
+    pathname: '/paywall',
+    params: { ...(limit && { limit }), ...(reason && { reason }) },
+  });
 }

@@ -14,10 +14,24 @@ export function OlderRecordsNotice(): ReactNode {
   if (useAppContext().plan !== 'free') {
     return null;
   }
-  return <Notice icon={Lock} tone="xp" text={t('plans.olderKept', { days: FREE_LIMITS.historyDays })} action={{ label: t('plans.seePro'), onPress: () => openPaywall('historyDays') }} />;
+  return (
+    <Notice
+      icon={Lock}
+      tone="xp"
+      text={t('plans.olderKept', { days: FREE_LIMITS.historyDays })}
+      action={{ label: t('plans.seePro'), onPress: () => openPaywall('historyDays') }}
+    />
+  );
 }
 
 export function ReadOnlyNotice({ limit }: { limit: SlotLimit }): ReactNode {
   const { t } = useText();
-  return <Notice icon={Lock} tone="warning" text={t('plans.readOnly')} action={{ label: t('plans.seePro'), onPress: () => openPaywall(limit, 'readOnly') }} />;
+  return (
+    <Notice
+      icon={Lock}
+      tone="warning"
+      text={t('plans.readOnly')}
+      action={{ label: t('plans.seePro'), onPress: () => openPaywall(limit, 'readOnly') }}
+    />
+  );
 }

@@ -21,7 +21,10 @@ interface Steps {
 }
 
 /** Closes the open store, if any, and opens the named file. Every screen starts afresh. */
-export async function openSession(name: string, { whileClosed, prepare }: Steps = {}): Promise<void> {
+export async function openSession(
+  name: string,
+  { whileClosed, prepare }: Steps = {},
+): Promise<void> {
   const previous = useSession.getState();
   const report = (session: Session): void => useSession.setState(session, true);
   report({ name, status: 'opening' });

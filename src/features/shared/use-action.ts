@@ -31,7 +31,10 @@ export interface ActionHandle<Args extends unknown[], Value> {
 const NO_PROBLEMS: Problems = {};
 
 /** Runs an action and tells the user how it went: toasts, Undo, the paywall, or Retry. */
-export function useAction<Args extends unknown[], Value>(action: Action<Args, Value>, { message, undo = false }: ActionOptions<Args, Value> = {}): ActionHandle<Args, Value> {
+export function useAction<Args extends unknown[], Value>(
+  action: Action<Args, Value>,
+  { message, undo = false }: ActionOptions<Args, Value> = {},
+): ActionHandle<Args, Value> {
   const store = useStore();
   const { format } = useText();
   const [problems, setProblems] = useState(NO_PROBLEMS);
@@ -49,9 +52,16 @@ export function useAction<Args extends unknown[], Value>(action: Action<Args, Va
     if (running.current === call) {
       running.current = null;
     }
-    setProblems(!outcome.ok && outcome.refusal.kind === 'invalid' ? outcome.refusal.problems : NO_PROBLEMS);
+    setProblems(
+      !outcome.ok && outcome.refusal.kind === 'invalid' ? outcome.refusal.problems : NO_PROBLEMS,
+    );
     if (outcome.ok) {
-      reportSuccess(store, outcome, typeof message === 'function' ? message(outcome.value, ...args) : message, undo);
+      reportSuccess(
+        store,
+        outcome,
+        typeof message === 'function' ? message(outcome.value, ...args) : message,
+        undo,
+      );
     } else {
       reportRefusal(outcome.refusal, errorsRead.current);
     }
@@ -63,7 +73,12 @@ export function useAction<Args extends unknown[], Value>(action: Action<Args, Va
     setProblems,
     get errors() {
       errorsRead.current = true;
-      return Object.fromEntries(Object.entries(problems).map(([field, problem]) => [field, problem && format.problem(problem)]));
+      return Object.fromEntries(
+        Object.entries(problems).map(([field, problem]) => [
+          field,
+          problem && format.problem(problem),
+        ]),
+      );
     },
   };
 }

@@ -50,5 +50,10 @@ export function useDraft<Values extends object>(initial: Values): Draft<Values> 
   const [values, setValues] = useState(initial);
   const dirty = values !== start && JSON.stringify(values) !== JSON.stringify(start);
   const leave = useDiscardGuard(dirty);
-  return { values, set: (patch) => setValues((current) => ({ ...current, ...patch })), dirty, leave };
+  return {
+    values,
+    set: (patch) => setValues((current) => ({ ...current, ...patch })),
+    dirty,
+    leave,
+  };
 }

@@ -110,8 +110,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   mic: {
-flexDirection: 'row',
-gap: space.xs,
+    flexDirection: 'row',
+    gap: space.xs,
     height: MIC_SIZE,
     minWidth: MIC_SIZE,
     alignItems: 'center',

@@ -20,4 +20,26 @@ import { ui } from './ui';
 import { workouts } from './workouts';
 import { worth } from './worth';
 
-export const en = { backup, budgets, capture, common, habits, home, importing, money, onboarding, online, plans, problems, reminders, review, seeds, settings, shell, tasks, ui, workouts, worth };
+export const en = {
+  backup,
+  budgets,
+  capture,
+  common,
+  habits,
+  home,
+  importing,
+  money,
+  onboarding,
+  online,
+  plans,
+  problems,
+  reminders,
+  review,
+  seeds,
+  settings,
+  shell,
+  tasks,
+  ui,
+  workouts,
+  worth,
+};

@@ -1,12 +1,12 @@
 export const onboarding = {
-  "title": "Your whole day,\nin one place",
-  "body": "Money, habits, tasks and workouts. Say or type one line to log any of them.",
-  "privacy": "No sign-up. Your data stays on this device.",
-  "start": "Get started",
-  "examples": {
-    "money": "“Spent 12 on lunch”",
-    "habits": "“Did my reading”",
-    "tasks": "“Call the bank on Friday”",
-    "workouts": "“Workout for 45 minutes”"
-  }
+  title: 'Your whole day,\nin one place',
+  body: 'Money, habits, tasks and workouts. Say or type one line to log any of them.',
+  privacy: 'No sign-up. Your data stays on this device.',
+  start: 'Get started',
+  examples: {
+    money: '“Spent 12 on lunch”',
+    habits: '“Did my reading”',
+    tasks: '“Call the bank on Friday”',
+    workouts: '“Workout for 45 minutes”',
+  },
 };

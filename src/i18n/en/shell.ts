@@ -26,8 +26,8 @@ export const shell = {
     body: 'To keep your data safe, the app runs in one tab at a time. Close the other tab and this one will continue by itself.',
   },
   openFailed: {
-saveCopy: 'Save a copy of the data',
-copyFailed: 'The file couldn’t be read.',
+    saveCopy: 'Save a copy of the data',
+    copyFailed: 'The file couldn’t be read.',
     title: 'Your data couldn’t be opened',
     body: 'Nothing has been erased. Check that this device has free space and allows the app to store data, then try again.',
     newer:

@@ -1,14 +1,14 @@
 import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
-  "title": "Todo tu día,\nen un solo lugar",
-  "body": "Dinero, hábitos, tareas y entrenos. Di o escribe una frase para registrar cualquiera.",
-  "privacy": "Sin cuenta. Tus datos no salen del dispositivo.",
-  "start": "Empezar",
-  "examples": {
-    "money": "«Gasté 12 en comida»",
-    "habits": "«Hice mi lectura»",
-    "tasks": "«Llamar al banco el viernes»",
-    "workouts": "«Entrené 45 minutos»"
-  }
+  title: 'Todo tu día,\nen un solo lugar',
+  body: 'Dinero, hábitos, tareas y entrenos. Di o escribe una frase para registrar cualquiera.',
+  privacy: 'Sin cuenta. Tus datos no salen del dispositivo.',
+  start: 'Empezar',
+  examples: {
+    money: '«Gasté 12 en comida»',
+    habits: '«Hice mi lectura»',
+    tasks: '«Llamar al banco el viernes»',
+    workouts: '«Entrené 45 minutos»',
+  },
 };

@@ -28,8 +28,8 @@ export const shell: typeof english = {
     body: 'Para proteger tus datos, la app funciona en una sola pestaña a la vez. Cierra la otra y esta continuará sola.',
   },
   openFailed: {
-saveCopy: 'Guardar una copia de los datos',
-copyFailed: 'No se pudo leer el archivo.',
+    saveCopy: 'Guardar una copia de los datos',
+    copyFailed: 'No se pudo leer el archivo.',
     title: 'No se pudieron abrir tus datos',
     body: 'No se ha borrado nada. Comprueba que el dispositivo tenga espacio libre y permita guardar datos, e inténtalo de nuevo.',
     newer:
