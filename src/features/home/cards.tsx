@@ -6,6 +6,7 @@ import { space } from '@/ui/tokens';
 import { HabitsCard } from '../habits';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
+import { SpentCard } from '../money';
 import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
@@ -15,7 +16,11 @@ export function Notices(): ReactNode {
 
 /** Spending and net worth, side by side. */
 export function MoneyCards(): ReactNode {
-  return <Row align="stretch" gap={space.md}></Row>;
+  return (
+    <Row align="stretch" gap={space.md}>
+      <SpentCard />
+    </Row>
+  );
 }
 
 /** What is due today: habits, then tasks. */
