@@ -1,3 +1,4 @@
+import { runBesideApp } from './backend/beside-app.mjs';
 import { installPackages } from './lib/install.mjs';
 
 installPackages();
@@ -7,4 +8,8 @@ const { buildWhenStale } = await import('./web/build.mjs');
 const { launch } = await import('./web/launch.mjs');
 
 await buildWhenStale();
-await launch(() => undefined);
+
+/** @type {{ port?: number }} */
+const backend = {};
+const app = await launch(() => backend.port);
+backend.port = await runBesideApp(app.url);

@@ -12,15 +12,26 @@ const half = Math.ceil(cores / 2);
  */
 const STEPS = [
   { name: 'sqlite', command: 'node scripts/checks/build-sqlite.mjs' },
+  { name: 'python', command: 'node scripts/backend/prepare.mjs' },
   { name: 'build', command: 'node scripts/build.mjs' },
   {
     name: 'browser',
     command: `playwright test --workers=${Math.max(2, half)}`,
-    after: ['sqlite', 'build'],
+    after: ['sqlite', 'python', 'build'],
   },
   { name: 'native', command: `jest --maxWorkers=${half}`, after: ['sqlite'] },
   { name: 'bundles', command: 'node scripts/checks/export-phone-bundles.mjs' },
   { name: 'unit', command: `vitest run --maxWorkers=${half}`, after: ['sqlite'] },
+  {
+    name: 'server',
+    command: 'node scripts/backend/with-stores.mjs -m pytest -q',
+    after: ['python'],
+  },
+  {
+    name: 'server-lint',
+    command: 'cd server && .venv/bin/ruff format --check && .venv/bin/ruff check && .venv/bin/mypy',
+    after: ['python'],
+  },
   { name: 'types', command: 'tsgo && tsgo --project tsconfig.native.json' },
   { name: 'lint', command: 'oxlint --deny-warnings' },
   { name: 'format', command: 'oxfmt --check' },

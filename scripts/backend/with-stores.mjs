@@ -37,7 +37,7 @@ try {
   });
   await group.run([PYTHON, ...pythonArguments], {
     cwd: SERVER_FOLDER,
-    env: { ...environmentWithoutSettings(), ...toVariables(settings) },
+    env: { ...environmentWithoutSettings(), ...toVariables(settings), THROW_AWAY_STORES: '1' },
     stdio: 'inherit',
   });
 } catch (error) {
