@@ -29,6 +29,6 @@ export function manageChunks(): void {
 
   // A screen whose download fails here is asked for again when it opens.
   const loadScreens = (): void => void Promise.allSettled(screens.map(load));
-  setTimeout(loadScreens, FIRST_SCREEN_MS);
+  setTimeout(loadScreens, location.pathname === '/' ? FIRST_SCREEN_MS : 0);
   addEventListener('pointerdown', loadScreens, { once: true, capture: true });
 }
