@@ -134,3 +134,24 @@ test('a screen that cannot read its records leaves the others working', async ({
   await page.getByRole('tab', { name: 'Tasks' }).click();
   await expect(page.getByRole('heading', { name: 'This screen ran into a problem' })).toBeHidden();
 });
+
+test('the browser’s Back asks before typed text is lost', async ({ app, page, context }) => {
+  await app.open();
+  await page.getByRole('button', { name: 'Add transaction' }).click();
+  const note = page.getByRole('textbox', { name: 'Note' });
+  await note.click();
+  await note.pressSequentially('Lunch');
+  // `page.goBack` would wait for a navigation that the app cancels.
+  const browser = await context.newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', {
+    entryId: entries[currentIndex - 1]?.id ?? 0,
+  });
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(note).toHaveValue('Lunch');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByRole('button', { name: 'Quick add' })).toBeVisible();
+  await expect(page).toHaveURL('/');
+});

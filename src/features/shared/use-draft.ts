@@ -1,10 +1,11 @@
 import { type Href, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 
 import { currentText } from '@/i18n';
-import { askBeforeUnload } from '@/platform/unload';
+import { askBeforeUnload, catchBrowserBack } from '@/platform/unload';
 import { confirm } from '@/ui/overlays';
+import { SceneFocused } from '@/ui/theme';
 
 import { goBack } from './navigation';
 
@@ -25,6 +26,8 @@ export function useDiscardGuard(dirty: boolean): (fallback?: Href) => void {
   const navigation = useNavigation();
   const leaving = useRef(false);
   useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
+  const inFront = useContext(SceneFocused);
+  useEffect(() => (dirty && inFront ? catchBrowserBack(goBack) : undefined), [dirty, inFront]);
   usePreventRemove(dirty, async ({ data }) => {
     if (leaving.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
