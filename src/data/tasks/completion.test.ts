@@ -5,9 +5,17 @@ import { addDays } from '@/domain/calendar/days';
 
 import { openTestApp } from '../testing/test-app';
 import { missionsOn } from '../xp/missions';
-import { createTask, deleteTask, moveOverdueToToday, subtasksOf, updateTask } from './actions';
+import {
+  createTask,
+  deleteTask,
+  moveOverdueToToday,
+  postponeTask,
+  subtasksOf,
+  updateTask,
+} from './actions';
 import { addTasksInBulk } from './bulk';
 import { completeTask, reopenTask } from './completion';
+import { saveTask } from './save';
 
 const TODAY = '2027-01-06';
 const DAILY = { unit: 'day', interval: 1 };
@@ -173,3 +181,27 @@ test('no order of ticks, unticks, undos and new due days earns more than once a 
     { seed: 4, numRuns: 40 },
   );
 }, 30_000);
+
+test('an edit saved while reopening an occurrence reaches the repeating task', async () => {
+  const app = await openTestApp();
+  const { id } = await app.act(createTask, { title: 'Bins', repeat: DAILY });
+  const finished = await app.act(completeTask, id);
+  await app.act(saveTask, {
+    id: finished.id,
+    fields: { note: 'Glass too' },
+    newSubtasks: [],
+    done: false,
+  });
+  expect(await app.read(allTasks)).toMatchObject([{ id, note: 'Glass too', dueDay: TODAY }]);
+});
+
+test('postponing moves one occurrence, and a new due date moves them all', async () => {
+  const app = await openTestApp();
+  const { id } = await app.act(createTask, { title: 'Rent', repeat: MONTHLY });
+  await app.act(postponeTask, id, '2027-01-09');
+  await app.act(completeTask, id);
+  expect((await app.read(taskById, id)).dueDay).toBe('2027-02-06');
+  await app.act(updateTask, id, { dueDay: '2027-02-10' });
+  await app.act(completeTask, id);
+  expect((await app.read(taskById, id)).dueDay).toBe('2027-03-10');
+});

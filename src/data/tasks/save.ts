@@ -25,19 +25,21 @@ export async function addSubtask(change: Change, parentId: string, title: string
 }
 
 export async function saveTask(change: Change, edit: TaskEdit): Promise<Task> {
-  const { id, fields, newSubtasks, done } = edit;
+  const { fields, newSubtasks, done } = edit;
+  // Reopening an occurrence may fold it back into its repeating task, which then takes the edits.
+  const id = edit.id && done === false ? (await setTaskDone(change, edit.id, false)).id : edit.id;
   const task = await (id
     ? updateTask(change, id, fields)
     : createTask(change, { title: '', ...fields }));
   for (const title of newSubtasks) {
     await addSubtask(change, task.id, title);
   }
-  return done === undefined ? task : setTaskDone(change, task.id, done);
+  return done ? setTaskDone(change, task.id, true) : task;
 }
 
 /** Returns the task as it now stands: a repeating one is open again, on its next day. */
 export async function setTaskDone(change: Change, id: string, done: boolean): Promise<Task> {
-  const before = await change.get('tasks', id);
+  const { seriesId } = await change.get('tasks', id);
   await (done ? completeTask(change, id) : reopenTask(change, id));
-  return (await change.find('tasks', id)) ?? before;
+  return (await change.find('tasks', id)) ?? change.get('tasks', seriesId ?? id);
 }

@@ -1,7 +1,5 @@
-import Tick from 'lucide-react-native/icons/check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/data/store/live';
@@ -10,7 +8,8 @@ import type { TaskDetails } from '@/data/tasks/queries';
 import { saveTask } from '@/data/tasks/save';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
+import { hideSnackbar } from '@/ui/overlays';
+import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
@@ -62,6 +61,8 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
     undo: true,
   });
   const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
+  // The last screen's Undo would cover the form's controls.
+  useEffect(hideSnackbar, []);
   const { errors } = save;
   const set = (patch: Partial<TaskFields>): void =>
     setEdits((current) => ({ ...current, ...patch }));
@@ -85,9 +86,9 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         label={t('common.delete')}
         onPress={() => void leaveAfter(remove.run(task.id))}
       />
-      <IconButton
+      <Button
+        small
         variant="tinted"
-        icon={task.completedOn ? RotateCcw : Tick}
         label={t(task.completedOn ? 'tasks.form.reopen' : 'tasks.form.complete')}
         onPress={() => submit(!task.completedOn)}
       />

@@ -61,6 +61,7 @@ export function Ghost({ drag }: { drag: Drag }): ReactNode {
   return (
     <Animated.View
       aria-hidden
+      testID="dragged"
       style={[styles.ghost, { transform: [{ translateX }, { translateY: drag.pointer.y }] }]}
     >
       <Text variant="strong" numberOfLines={1}>

@@ -61,11 +61,12 @@ export const PlannerCard = memo(function PlannerCard({
           dragging(Gesture.Pan().activateAfterLongPress(HOLD_MS), drag, entry),
           dragging(Gesture.Pan().activeOffsetX([-2 * SLOP, 2 * SLOP]), drag, entry),
         );
-    return { title, grip: atOnce().withTestId(`grip-${entry.id}`) };
+    return { title, grip: atOnce() };
   }, [drag, entry]);
   const due = dueWords(wording, entry, today, day);
+  const onDueDay = due.tone === 'danger' ? t('tasks.late') : due.text;
   const dueText =
-    entry.dueDay && entry.dueDay !== day ? t('tasks.dueOn', { day: due.text }) : due.text;
+    entry.dueDay && entry.dueDay !== day ? t('tasks.dueOn', { day: due.text }) : onDueDay;
   const done = entry.completedOn !== null;
 
   function press(): void {

@@ -2,60 +2,35 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppContext, useLive } from '@/data/store/live';
-import { planTask, type Task } from '@/data/tasks/actions';
 import { weekAgenda } from '@/data/tasks/agenda';
 import type { Entry } from '@/data/tasks/entries';
 import { addDays, type Day, isDay, weekOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { plannerDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { DatePicker } from '@/ui/date-picker';
 import { Row } from '@/ui/layout';
-import { showSnackbar } from '@/ui/overlays';
+import { hideSnackbar } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 import { useWide } from '@/ui/theme';
-import { useLatest } from '@/ui/use-latest';
 
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
-import { useAction } from '../../shared/use-action';
 import { useEntryActions } from '../use-entry-actions';
 import { AddSheet } from './add-sheet';
-import { Drag, type Place, TRAY } from './drag';
+import { Drag } from './drag';
 import { Ghost } from './drop-target';
 import { MoveSheet } from './move-sheet';
 import { Tray } from './tray';
+import { useMove } from './use-move';
 import { WeekBoard } from './week-board';
 
 const FIRST_ROWS_A_DAY = 8;
-
-function useMove(): (entry: Entry, place: Place) => void {
-  const { t, format } = useText();
-  const { today } = useAppContext();
-
-  function message({ plannedDay, dueDay }: Pick<Task, 'plannedDay' | 'dueDay'>): string {
-    const day = plannedDay ?? dueDay;
-    const key = plannedDay ? 'tasks.planner.moved' : 'tasks.planner.backOnDue';
-    return day ? t(key, { day: format.relativeDay(day, today) }) : t('tasks.planner.removed');
-  }
-
-  const plan = useAction(planTask, { message, undo: true });
-  return useLatest((entry, place) => {
-    if (place === TRAY && !entry.plannedDay) {
-      if (entry.dueDay) {
-        showSnackbar({ message: message(entry) });
-      }
-    } else if (place !== plannerDayOf(entry)) {
-      void plan.run(entry.id, place === TRAY ? null : place);
-    }
-  });
-}
 
 export function PlannerScreen(): ReactNode {
   const { t, format } = useText();
@@ -68,13 +43,15 @@ export function PlannerScreen(): ReactNode {
   const [addingOn, setAddingOn] = useState<Day | null>(null);
   const [browsing, setBrowsing] = useState(false);
   const { actions } = useEntryActions();
-  const move = useMove();
+  const [move, lastMove] = useMove();
   const [drag] = useState(() => new Drag(move));
   const wide = useWide();
   const board = useMemo(
     () => ({ drag, actions, offerMove: setMoving, today, wide }),
     [drag, actions, today, wide],
   );
+  // The last screen's Undo would cover the tray.
+  useEffect(hideSnackbar, []);
   const show = (day: Day): void => router.setParams({ week: day });
 
   const steps = (
@@ -109,7 +86,7 @@ export function PlannerScreen(): ReactNode {
         eyebrow={format.range(week)}
         actions={steps}
         onBack={() => goBack('/tasks')}
-        footer={<Tray weekStart={week.from} board={board} />}
+        footer={<Tray lastMove={lastMove} weekStart={week.from} board={board} />}
       >
         {days && (
           <WeekBoard

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,7 +8,8 @@ import { useLive } from '@/data/store/live';
 import { unplannedTasks } from '@/data/tasks/agenda';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Button, IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, TARGET } from '@/ui/tokens';
@@ -16,11 +18,18 @@ import { Touchable } from '@/ui/touchable';
 import { TRAY } from './drag';
 import { DropTarget } from './drop-target';
 import { type Board, PlannerCard } from './planner-card';
+import type { LastMove } from './use-move';
 
 const FIRST_PAGE = 12;
 const SHARE_OF_HEIGHT = 0.15;
 
-export function Tray({ weekStart, board }: { weekStart: Day; board: Board }): ReactNode {
+interface TrayProps {
+  weekStart: Day;
+  board: Board;
+  lastMove: LastMove | null;
+}
+
+export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
   const { t } = useText();
   const { height } = useWindowDimensions();
   const [open, setOpen] = useState(true);
@@ -35,13 +44,31 @@ export function Tray({ weekStart, board }: { weekStart: Day; board: Board }): Re
       aria-label={t('tasks.planner.unplanned')}
       style={styles.tray}
     >
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.header}>
-        <Text variant="strong">{t('tasks.planner.unplanned')}</Text>
-        <Text variant="caption" grow align="right">
-          {page && t(waiting ? 'tasks.planner.hint' : 'tasks.planner.trayEmpty')}
+      <Row gap={0}>
+        <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.header}>
+          <Text variant="strong">{t('tasks.planner.unplanned')}</Text>
+          {waiting && <Icon icon={open ? ChevronDown : ChevronUp} size={18} />}
+        </Touchable>
+        <Text
+          variant="caption"
+          grow
+          align="right"
+          aria-live="polite"
+          style={!lastMove?.undo && styles.hint}
+        >
+          {lastMove?.message ??
+            (page && t(waiting ? 'tasks.planner.hint' : 'tasks.planner.trayEmpty'))}
         </Text>
-        {waiting && <Icon icon={open ? ChevronDown : ChevronUp} size={18} />}
-      </Touchable>
+        {lastMove?.undo && (
+          <IconButton
+            icon={Undo}
+            variant="ghost"
+            tone="accent"
+            label={t('common.undo')}
+            onPress={lastMove.undo}
+          />
+        )}
+      </Row>
       {open && waiting && (
         <ScrollView
           style={{ maxHeight: height * SHARE_OF_HEIGHT }}
@@ -75,6 +102,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingHorizontal: space.md,
   },
+  hint: { paddingRight: space.md },
   cards: { gap: space.xs, paddingHorizontal: 6, paddingBottom: 6 },
   wideCards: { flexDirection: 'row', flexWrap: 'wrap' },
   wideCard: { width: 210 },

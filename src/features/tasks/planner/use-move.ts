@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useAppContext } from '@/data/store/live';
+import { planTask } from '@/data/tasks/actions';
+import type { Entry } from '@/data/tasks/entries';
+import type { Day } from '@/domain/calendar/days';
+import { plannerDayOf } from '@/domain/tasks/order';
+import { useText } from '@/i18n';
+import { useLatest } from '@/ui/use-latest';
+
+import { useAction } from '../../shared/use-action';
+import { type Place, TRAY } from './drag';
+
+export interface LastMove {
+  message: string;
+  undo?: () => void;
+}
+
+/** The tray shows the last move and its Undo, since a snackbar would cover the next task to drag. */
+export function useMove(): [move: (entry: Entry, place: Place) => void, last: LastMove | null] {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const plan = useAction(planTask);
+  const [last, setLast] = useState<LastMove | null>(null);
+
+  function describe(plannedDay: Day | null, dueDay: Day | null): string {
+    const day = plannedDay ?? dueDay;
+    const key = plannedDay ? 'tasks.planner.moved' : 'tasks.planner.backOnDue';
+    return day ? t(key, { day: format.relativeDay(day, today) }) : t('tasks.planner.removed');
+  }
+
+  const move = useLatest(async (entry: Entry, place: Place) => {
+    const plannedDay = place === TRAY ? null : place;
+    if (plannedDay === plannerDayOf(entry) || !(await plan.run(entry.id, plannedDay)).ok) {
+      return;
+    }
+    const message = describe(plannedDay, entry.dueDay);
+    const undo = (): void => {
+      setLast(null);
+      void plan.run(entry.id, entry.plannedDay);
+    };
+    setLast({ message, undo: plannedDay === entry.plannedDay ? undefined : undo });
+    AccessibilityInfo.announceForAccessibility(message);
+  });
+  return [move, last];
+}
