@@ -1,7 +1,0 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/ui/screen';
-
-export function EmptyTab(): ReactNode {
-  return <Screen />;
-}
