@@ -38,8 +38,9 @@ export async function samplePricer(db: Reader): Promise<Pricer> {
   return (cents, currency = base) => {
     const perDollar =
       rates.convert({ amount: 100, currency: 'USD' }, currency, db.today)?.amount ?? 100;
-    // One significant digit keeps round sums round.
-    return Math.round((cents * Number(perDollar.toPrecision(1))) / 100);
+    // The nearest of 1, 2, 5, 10 and so on keeps round sums round.
+    const factor = Number((10 ** (Math.round(Math.log10(perDollar) * 3) / 3)).toPrecision(1));
+    return Math.round((cents * factor) / 100);
   };
 }
 

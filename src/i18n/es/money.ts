@@ -9,7 +9,7 @@ export const money = {
   types: {
     expense: 'Gasto',
     income: 'Ingreso',
-    transfer: 'Transferencia',
+    transfer: 'Traspaso',
     refund: 'Reembolso',
     adjustment: 'Ajuste de saldo',
   },

@@ -28,7 +28,7 @@ export function AccountRow({ account }: { account: ValuedAccount }): ReactNode {
       {...ACCOUNT_LOOKS[kind]}
       testID="account-row"
       title={name}
-      subtitle={`${t(`money.accounts.kinds.${kind}`)} · ${currency}`}
+      subtitle={t(`money.accounts.kinds.${kind}`)}
       value={format.money(shown(balance), currency)}
       valueTone={shown(balance) < 0 ? 'danger' : undefined}
       detail={details.filter(Boolean).join(' · ')}

@@ -74,16 +74,18 @@ export function CategoryChips({
           onPress={() => setOpen('all')}
         />
       )}
-      <Chip icon={Split} label={t('money.entry.split')} onPress={() => setOpen('split')} />
-      {kind === 'expense' && (
-        <Chip
-          icon={Undo}
-          tone="blue"
-          label={t('money.types.refund')}
-          selected={isRefund}
-          onPress={() => entry.setType(isRefund ? 'expense' : 'refund')}
-        />
-      )}
+      <Row wrap>
+        <Chip icon={Split} label={t('money.entry.split')} onPress={() => setOpen('split')} />
+        {kind === 'expense' && (
+          <Chip
+            icon={Undo}
+            tone="blue"
+            label={t('money.types.refund')}
+            selected={isRefund}
+            onPress={() => entry.setType(isRefund ? 'expense' : 'refund')}
+          />
+        )}
+      </Row>
       {open === 'split' && <SplitSheet entry={entry} onClose={close} />}
       {open === 'all' && (
         <OptionPicker

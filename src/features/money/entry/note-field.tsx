@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { knownNotes } from '@/data/money/ledger/recent';
@@ -27,6 +27,8 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
   const store = useStore();
   const [known, setKnown] = useState<KnownNote[]>();
   const [suggesting, setSuggesting] = useState(false);
+  // Typing on from "Bus" to "Business lunch" must take back the category that "Bus" brought.
+  const categoryBefore = useRef(entry.draft.categoryId);
   const recall = useMemo(() => recallCategories(known ?? []), [known]);
   const { type, note, parts } = entry.draft;
   const kind = categoryKindOf(type);
@@ -36,6 +38,7 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
   const suggestions = suggestNotes(ofKind, note, SUGGESTIONS);
 
   function focus(): void {
+    categoryBefore.current = entry.draft.categoryId;
     onTyping(true);
     setSuggesting(true);
     if (!known) {
@@ -44,7 +47,9 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
   }
 
   function write(text: string): void {
-    const categoryId = kind && parts.length === 0 ? recall(text, kind) : null;
+    const before = entry.categories.find(({ id }) => id === categoryBefore.current);
+    const fallback = before?.kind === kind ? before.id : null;
+    const categoryId = kind && parts.length === 0 ? (recall(text, kind) ?? fallback) : null;
     entry.setNote(text, categoryId ? { categoryId } : {});
   }
 

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { useLive } from '@/data/store/live';
 import { isDay } from '@/domain/calendar/days';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { EmptyState } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -112,9 +113,8 @@ export function SearchScreen(): ReactNode {
     </>
   );
   const select = !selection.ids && (
-    <Button
-      small
-      variant="ghost"
+    <IconButton
+      icon={CircleCheck}
       label={t('money.list.select')}
       onPress={() => selection.set([])}
     />

@@ -49,8 +49,9 @@ export function RatesScreen(): ReactNode {
                 ? wordsOf(asQuoted({ per: base, currency, rate: found.rate }))
                 : t('money.rates.none')
             }
-            subtitle={currencyName(currency, language)}
-            detail={found ? format.day(found.day) : undefined}
+            subtitle={[currencyName(currency, language), found && format.day(found.day)]
+              .filter(Boolean)
+              .join(' · ')}
             chevron
             onPress={() => router.push({ pathname: '/rate-form', params: { currency } })}
           />
