@@ -1,4 +1,5 @@
 import { refuseField } from '@/domain/refusal';
+import { withoutEmptySets } from '@/domain/workouts/edits';
 import {
   type Entry,
   liveMinutes,
@@ -93,20 +94,21 @@ export async function describeLiveWorkout(
   });
 }
 
-/** Ends the workout with its XP. Sets that were not ticked are left out, or counted as done. */
+/** Ends the workout with its XP. Filled sets that were not ticked are left out, or counted as done. */
 export async function finishWorkout(
   change: Change,
   id: string,
+  entries: Entry[],
   unticked: 'drop' | 'count',
 ): Promise<void> {
   const workout = await requireLive(change, id);
-  const [entries, rows] = await Promise.all([entriesOf(change, id), entryRows(change, [id])]);
-  const ticked = entries
+  const rows = await entryRows(change, [id], true);
+  const ticked = (unticked === 'count' ? allDone(withoutEmptySets(entries)) : entries)
     .map((entry) => ({ ...entry, sets: entry.sets.filter(({ done }) => done) }))
-    .filter(({ sets }) => sets.length > 0);
+    .filter(({ sets, note }) => sets.length > 0 || note);
   const setTimes = rows.sets.filter(({ done }) => done).map(({ updatedAt }) => updatedAt);
   const lastSetAt = setTimes.length > 0 ? Math.max(...setTimes) : null;
-  writeEntries(change, id, unticked === 'count' ? allDone(entries) : ticked, rows);
+  writeEntries(change, id, ticked, rows);
   change.patch('workouts', workout, {
     status: 'finished',
     durationMin: liveMinutes(workout.startedAt ?? workout.createdAt, lastSetAt, change.now),

@@ -55,8 +55,8 @@ test('a live workout counts only once finished, with its ticked sets, and earns 
   await app.act(saveLiveEntries, id, entries);
   expect(await app.read(workoutDays, WEEK)).toEqual([]);
 
-  await app.act(finishWorkout, id, 'drop');
-  await app.refused(finishWorkout, id, 'drop');
+  await app.act(finishWorkout, id, entries, 'drop');
+  await app.refused(finishWorkout, id, entries, 'drop');
   expect(await app.read(trainingTotals, WEEK)).toEqual({
     workouts: 1,
     days: [TODAY],
@@ -91,7 +91,7 @@ test('the free limit counts by month of entry, stops a start but not a finish, a
   for (let count = 0; count < 9; count += 1) {
     await app.act(logWorkout, { day: '2026-11-01' });
   }
-  await app.act(finishWorkout, await app.act(startWorkout), 'drop');
+  await app.act(finishWorkout, await app.act(startWorkout), [], 'drop');
   expect(await app.refused(startWorkout)).toEqual({ kind: 'limit', limit: 'workoutsPerMonth' });
   expect(await app.refused(logWorkout, {})).toMatchObject({ kind: 'limit' });
   await app.openOn('2027-02-01');

@@ -56,10 +56,10 @@ export function moveEntry(entries: readonly Entry[], id: string, step: -1 | 1): 
   return moved;
 }
 
-/** For a workout entered afterwards: a row with nothing in it was not a set. */
+/** A row that was neither ticked nor filled in was not a set. */
 export function withoutEmptySets(entries: readonly Entry[]): Entry[] {
-  const filled = ({ weight, reps, seconds, distance }: SetValues): boolean =>
-    (weight ?? reps ?? seconds ?? distance) !== null;
+  const filled = ({ done, weight, reps, seconds, distance }: WorkoutSet): boolean =>
+    done || (weight ?? reps ?? seconds ?? distance) !== null;
   return entries.map((entry) => ({ ...entry, sets: entry.sets.filter(filled) }));
 }
 

@@ -20,10 +20,10 @@ import { goBack } from '../shared/navigation';
 import { OlderRecordsNotice } from '../shared/plan-notices';
 import { useAction } from '../shared/use-action';
 import { metricText, setText } from './describe';
-import { ExerciseFields } from './exercise-fields';
 import { Figures } from './figures';
 import { MissingScreen } from './missing-screen';
 import { SetLines } from './set-lines';
+import { useExerciseSheet } from './use-exercise-sheet';
 
 const leave = (): void => goBack('/workouts');
 
@@ -100,14 +100,14 @@ export function ExerciseScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const progress = useLive(exerciseProgress, id);
   const remove = useAction(deleteExercise, { message: t('workouts.exercise.deleted'), undo: true });
-  const [editing, setEditing] = useState(false);
+  const editing = useExerciseSheet();
   if (!progress) {
     return <MissingScreen record={progress} />;
   }
   const { exercise } = progress;
   const buttons = exercise.custom && (
     <>
-      <IconButton icon="pencil" label={t('common.edit')} onPress={() => setEditing(true)} />
+      <IconButton icon="pencil" label={t('common.edit')} onPress={() => editing.open(exercise)} />
       <IconButton
         icon={Trash}
         label={t('common.delete')}
@@ -124,9 +124,7 @@ export function ExerciseScreen(): ReactNode {
       actions={buttons}
     >
       <Progress progress={progress} />
-      <Sheet open={editing} title={t('workouts.exercise.edit')} onClose={() => setEditing(false)}>
-        <ExerciseFields exercise={exercise} onSaved={() => setEditing(false)} />
-      </Sheet>
+      {editing.sheet && <Sheet {...editing.sheet} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/data/store/live';
@@ -7,11 +7,12 @@ import { useText } from '@/i18n';
 import { Column } from '@/ui/layout';
 import { CardSlice, List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
+import { afterSheetCloses } from '@/ui/overlays';
 import { Sheet } from '@/ui/sheet';
 import { GUTTER, space } from '@/ui/tokens';
 
-import { ExerciseFields } from './exercise-fields';
 import { CreateExerciseButton, useExerciseFilter } from './exercise-filter';
+import { useExerciseSheet } from './use-exercise-sheet';
 
 function open(id: string): void {
   router.push({ pathname: '/exercise', params: { id } });
@@ -21,7 +22,7 @@ export function ExercisesView(): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
   const { search, exercises, controls } = useExerciseFilter();
-  const [creating, setCreating] = useState(false);
+  const creation = useExerciseSheet(({ id }) => afterSheetCloses(() => open(id)));
   return (
     <>
       <Column gap={space.xs} style={styles.controls}>
@@ -31,7 +32,7 @@ export function ExercisesView(): ReactNode {
         data={exercises}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <CreateExerciseButton search={search} onPress={() => setCreating(true)} />
+          <CreateExerciseButton search={search} onPress={() => creation.open({ name: search })} />
         }
         renderItem={({ item: { id, name, muscle, lastDay }, index }) => (
           <CardSlice first={index === 0} last={index + 1 === exercises?.length}>
@@ -45,19 +46,7 @@ export function ExercisesView(): ReactNode {
           </CardSlice>
         )}
       />
-      <Sheet
-        open={creating}
-        title={t('workouts.exercise.create')}
-        onClose={() => setCreating(false)}
-      >
-        <ExerciseFields
-          initialName={search}
-          onSaved={({ id }) => {
-            setCreating(false);
-            open(id);
-          }}
-        />
-      </Sheet>
+      {creation.sheet && <Sheet {...creation.sheet} />}
     </>
   );
 }

@@ -96,7 +96,7 @@ function LiveEditor({ stored }: { stored: WorkoutInFull }): ReactNode {
   });
 
   async function end(unticked: 'drop' | 'count'): Promise<void> {
-    if ((await finish.run(id, unticked)).ok) {
+    if ((await finish.run(id, entries, unticked)).ok) {
       router.replace({ pathname: '/workout', params: { id } });
     }
   }

@@ -42,7 +42,10 @@ function WeekCard(): ReactNode {
         figures={[
           { label: t('workouts.title'), value: format.number(totals.workouts) },
           { label: t('workouts.duration'), value: format.duration(totals.minutes) },
-          { label: t('workouts.volume'), value: volumeText(wording, totals.volume, totals.unit) },
+          {
+            label: t('workouts.volume'),
+            value: totals.volume > 0 ? volumeText(wording, totals.volume, totals.unit) : '–',
+          },
         ]}
       />
       <BarChart

@@ -9,8 +9,8 @@ import { List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 
-import { ExerciseFields } from '../exercise-fields';
 import { CreateExerciseButton, useExerciseFilter } from '../exercise-filter';
+import { useExerciseSheet } from '../use-exercise-sheet';
 
 interface ExercisePickerProps {
   /** Picks with the first tap. */
@@ -23,7 +23,7 @@ export function ExercisePicker({ single, onPick, onClose }: ExercisePickerProps)
   const { t } = useText();
   const { search, exercises, controls } = useExerciseFilter();
   const [chosen, setChosen] = useState<string[]>([]);
-  const [creating, setCreating] = useState(false);
+  const creation = useExerciseSheet(({ id }) => pick([...chosen, id]));
 
   function pick(ids: string[]): void {
     onClose();
@@ -45,12 +45,8 @@ export function ExercisePicker({ single, onPick, onClose }: ExercisePickerProps)
     />
   );
   // One sheet shows both, because iOS cannot present a second while the first is closing.
-  if (creating) {
-    return (
-      <Sheet title={t('workouts.exercise.create')} onClose={() => setCreating(false)}>
-        <ExerciseFields initialName={search} onSaved={({ id }) => pick([...chosen, id])} />
-      </Sheet>
-    );
+  if (creation.sheet) {
+    return <Sheet {...creation.sheet} />;
   }
   return (
     <Sheet
@@ -66,7 +62,9 @@ export function ExercisePicker({ single, onPick, onClose }: ExercisePickerProps)
         extraData={chosen}
         keyExtractor={({ id }) => id}
         ListFooterComponent={
-          exercises && <CreateExerciseButton search={search} onPress={() => setCreating(true)} />
+          exercises && (
+            <CreateExerciseButton search={search} onPress={() => creation.open({ name: search })} />
+          )
         }
         renderItem={({ item: { id, name, muscle } }) => (
           <ListRow
