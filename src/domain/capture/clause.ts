@@ -19,7 +19,12 @@ export interface Understood {
 }
 
 export function is(unit: Unit | undefined, ...roles: Role[]): boolean {
-  return unit !== undefined && unit.roles.some((role) => roles.includes(role));
+  for (const role of unit?.roles ?? []) {
+    if (roles.includes(role)) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** A stretch of a line that may hold one entry. */
@@ -29,6 +34,7 @@ export class Clause {
   readonly units: Unit[];
   /** From the first unit that is no filler, pronoun, date or "please log". */
   readonly body: Unit[];
+  private named: Unit[] | undefined;
   private found: CategoryMatch[] | undefined;
 
   constructor(line: Line, context: CaptureContext, units: Unit[]) {
@@ -64,8 +70,11 @@ export class Clause {
 
   /** The unit before, passing over fillers such as "about". */
   previous(unit: Unit): Unit | undefined {
-    const before = this.units.slice(0, this.units.indexOf(unit));
-    return before.filter((other) => !is(other, 'filler')).at(-1);
+    let position = this.units.indexOf(unit) - 1;
+    while (is(this.units[position], 'filler')) {
+      position--;
+    }
+    return this.units[position];
   }
 
   /** The day on which something was done. */
@@ -75,22 +84,23 @@ export class Clause {
 
   /** Words that name something, as opposed to those that hold the sentence together. */
   get content(): Unit[] {
-    return this.body.filter((unit) => {
+    this.named ??= this.body.filter((unit) => {
       const token = this.line.tokens[unit.start];
       const isName = token && (isWord(token) || unit.end > unit.start + 1);
       return unit.kind === 'words' && isName && !is(unit, 'small', 'filler', 'self', 'joiner');
     });
+    return this.named;
   }
 
   /** Positions are those of the whole line. */
   get categories(): CategoryMatch[] {
-    if (!this.found) {
-      const words = this.line.words.map(() => '');
-      for (const { start, end } of this.all('words')) {
-        words.splice(start, end - start, ...this.line.words.slice(start, end));
-      }
-      this.found = findCategories(words, this.line.language);
-    }
+    this.found ??= runsOf(this.all('words')).flatMap(({ start, end }) =>
+      findCategories(this.line.words.slice(start, end), this.line.language).map((found) => ({
+        ...found,
+        start: start + found.start,
+        end: start + found.end,
+      })),
+    );
     return this.found;
   }
 
@@ -100,16 +110,9 @@ export class Clause {
 
   /** The units as they were written, with a space wherever one was left out. */
   textOf(units: Span[]): string {
-    const runs: Span[] = [];
-    for (const { start, end } of units) {
-      const last = runs.at(-1);
-      if (last?.end === start) {
-        last.end = end;
-      } else {
-        runs.push({ start, end });
-      }
-    }
-    return runs.map(({ start, end }) => this.line.slice(start, end)).join(' ');
+    return runsOf(units)
+      .map(({ start, end }) => this.line.slice(start, end))
+      .join(' ');
   }
 
   /** Drops linking words and punctuation from both ends. */
@@ -121,6 +124,20 @@ export class Clause {
       ({ start }) => start >= (kept[0]?.start ?? Infinity) && start <= (kept.at(-1)?.start ?? 0),
     );
   }
+}
+
+/** Joins spans that touch. */
+export function runsOf(spans: Span[]): Span[] {
+  const runs: Span[] = [];
+  for (const { start, end } of spans) {
+    const last = runs.at(-1);
+    if (last?.end === start) {
+      last.end = end;
+    } else {
+      runs.push({ start, end });
+    }
+  }
+  return runs;
 }
 
 export function overlaps(first: Span, second: Span): boolean {

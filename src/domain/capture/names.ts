@@ -38,16 +38,16 @@ export function isPastForm(word: string): boolean {
   return PLAIN_OF_PAST.has(word) || /...(ed|[ai]d[oa]|[ai]mos)$/.test(word);
 }
 
-function isSameStem(first: string, second: string): boolean {
-  if (first === second || (SAME.get(first) ?? first) === (SAME.get(second) ?? second)) {
-    return true;
-  }
+const MIN_FUZZY_LENGTH = 5;
+
+function isNearStem(first: string, second: string): boolean {
   const shortest = Math.min(first.length, second.length);
-  if (shortest < 5 || first[0] !== second[0]) {
-    return false;
-  }
   const begins = first.startsWith(second) || second.startsWith(first);
   return begins || isOneSlipApart(first, second, shortest > 6);
+}
+
+function meaningOf(stem: string): string {
+  return SAME.get(stem) ?? stem;
 }
 
 /** The words of a name or note that say something: no articles, numbers or units. */
@@ -67,54 +67,58 @@ export interface NameMatch {
   said: boolean[];
 }
 
-// Keyed by the list, which lives as long as the sheet is open, so each keystroke reuses the stems.
-const STEMS = new WeakMap<Named[], Map<string, [record: number, word: number][]>>();
-const LENGTHS = new WeakMap<Named[], number[]>();
+interface NameIndex {
+  /** Where each meaning stands: in which record, and as which of its words. */
+  places: Map<string, [record: number, word: number][]>;
+  /** The longer stems by their first two letters, among which slips are looked for. */
+  stems: Map<string, Set<string>>;
+  lengths: number[];
+}
 
-function indexOf(records: Named[]): Map<string, [number, number][]> {
-  const known = STEMS.get(records);
-  if (known) {
-    return known;
-  }
-  const index = new Map<string, [number, number][]>();
-  const names = records.map(({ name }) => keyWords(name).map(stemOf));
-  names.forEach((stems, record) =>
+// Keyed by the list, which lives as long as the sheet is open, so each keystroke reuses its index.
+const INDEXES = new WeakMap<Named[], NameIndex>();
+
+function buildIndex(records: Named[]): NameIndex {
+  const index: NameIndex = { places: new Map(), stems: new Map(), lengths: [] };
+  records.forEach(({ name }, record) => {
+    const stems = keyWords(name).map(stemOf);
+    index.lengths.push(stems.length);
     stems.forEach((stem, word) => {
-      const places = index.get(stem) ?? [];
+      const places = index.places.get(meaningOf(stem)) ?? [];
       places.push([record, word]);
-      index.set(stem, places);
-    }),
-  );
-  STEMS.set(records, index);
-  LENGTHS.set(
-    records,
-    names.map(({ length }) => length),
-  );
+      index.places.set(meaningOf(stem), places);
+      if (stem.length >= MIN_FUZZY_LENGTH) {
+        const opening = stem.slice(0, 2);
+        index.stems.set(opening, (index.stems.get(opening) ?? new Set<string>()).add(stem));
+      }
+    });
+  });
+  INDEXES.set(records, index);
   return index;
 }
 
-function count(flags: boolean[]): number {
-  return flags.filter(Boolean).length;
-}
+const MAX_MATCHES = 5;
 
-/** The records that share words with what was said, the fullest match first. */
+/** The few records that share most words with what was said, the fullest match first. */
 export function matchNames(records: Named[], words: string[]): NameMatch[] {
-  const index = indexOf(records);
-  const matches = new Map<number, NameMatch>();
-  words.map(stemOf).forEach((stem, position) => {
-    for (const [known, places] of stem ? index : []) {
-      for (const [place, word] of isSameStem(stem, known) ? places : []) {
-        const match = matches.get(place) ?? {
-          record: records[place] as Named,
-          used: words.map(() => false),
-          said: Array<boolean>(LENGTHS.get(records)?.[place] ?? 0).fill(false),
-        };
-        match.used[position] = true;
-        match.said[word] = true;
-        matches.set(place, match);
-      }
-    }
+  const { places, stems, lengths } = INDEXES.get(records) ?? buildIndex(records);
+  const hits = words.map(stemOf).map((stem) => {
+    const alike = stem.length >= MIN_FUZZY_LENGTH ? (stems.get(stem.slice(0, 2)) ?? []) : [];
+    const near = [stem, ...[...alike].filter((known) => isNearStem(stem, known))];
+    return [...new Set(near.map(meaningOf))].flatMap((meaning) => places.get(meaning) ?? []);
   });
-  const score = ({ said }: NameMatch): number => count(said) + count(said) / said.length;
-  return [...matches.values()].sort((first, second) => score(second) - score(first));
+  const scores = new Map<number, number>();
+  for (const [record] of hits.flat()) {
+    scores.set(record, (scores.get(record) ?? 0) + 1 + 1 / (lengths[record] ?? 1));
+  }
+  const best = [...scores].sort((first, second) => second[1] - first[1]).slice(0, MAX_MATCHES);
+  return best.map(([record]) => {
+    const own = hits.map((found) => found.filter((place) => place[0] === record));
+    const said = new Set(own.flat().map(([, word]) => word));
+    return {
+      record: records[record] as Named,
+      used: own.map((found) => found.length > 0),
+      said: Array.from({ length: lengths[record] ?? 0 }, (_, word) => said.has(word)),
+    };
+  });
 }

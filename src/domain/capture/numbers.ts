@@ -63,11 +63,13 @@ function readWhole(line: Line, index: number): Numeral | null {
   for (;;) {
     const scale = line.findNumber('scale', end);
     const part = line.findNumber('andFraction', end);
-    if (scale && (group > 0 || scale.value > lastScale)) {
+    // "Mil" needs no "un", even after "millones".
+    const isBareThousand = scale?.value === 1000 && group === 0 && lastScale > 1000;
+    if (scale && (group > 0 || scale.value > lastScale || isBareThousand)) {
       while (scale.value >= 1000 && (closed.at(-1) ?? Infinity) < scale.value) {
         group += closed.pop() ?? 0;
       }
-      group = (end === index ? 1 : group) * scale.value;
+      group = (end === index || isBareThousand ? 1 : group) * scale.value;
       if (scale.value >= 1000) {
         closed.push(group);
         group = 0;
@@ -86,7 +88,7 @@ function readWhole(line: Line, index: number): Numeral | null {
     const joined = line.skip('numberAnd', end);
     const digits = lastScale > 1 ? readDigits(line, joined) : null;
     const next = digits ?? readWord(line, joined, true);
-    // "Un" before a noun starts the next thing bought: "treinta y un café" has no such reading.
+    // In "mil y un café" the "un" starts the next thing bought.
     const isArticle = line.find('one', joined) && room > 9 && joined > end;
     if (!next || next.value > room || next.value === 0 || isArticle) {
       break;

@@ -19,7 +19,7 @@ interface Group {
 }
 
 /** A clause that has gathered this many pieces and still says nothing is given up. */
-const MAX_JOINED_UNITS = 40;
+const MAX_JOINED_UNITS = 32;
 
 function moneyOf(group: Group | undefined): MoneyEntry | null {
   const entry = group?.found[0]?.entry;
@@ -82,8 +82,12 @@ function groupPieces(line: Line, context: CaptureContext, pieces: Piece[]): Grou
       was !== 'task' &&
       piece.announced &&
       (isNoReport(alone.clause) || is(alone.clause.body[0], 'did'));
+    // The 3 of "got 3 missed calls" only looked like money until the next words came.
+    const wasCount =
+      !piece.announced && !alone.found[0] && last.clause.units.at(-1)?.kind === 'amount';
     const losesMeaning =
-      !joined?.found[0] && (was !== undefined || (piece.announced && alone.found[0]?.complete));
+      !joined?.found[0] &&
+      ((was !== undefined && !wasCount) || (piece.announced && alone.found[0]?.complete));
     if (!joined || isAside || losesMeaning) {
       groups.push(was === 'task' || joined || piece.announced ? alone : { ...alone, found: [] });
     } else {

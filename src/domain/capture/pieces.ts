@@ -2,7 +2,7 @@ import { Clause, is } from './clause';
 import type { CaptureContext } from './entries';
 import type { Line } from './line';
 import { isPastForm } from './names';
-import { pricesIn } from './prices';
+import { isScore, pricesIn } from './prices';
 import type { Unit } from './units';
 
 /** The smallest stretch that might be an entry. Pieces that are none are joined up again. */
@@ -21,6 +21,8 @@ function startsClause(line: Line, unit: Unit): boolean {
     is(
       unit,
       'spent',
+      'purchased',
+      'sent',
       'bought',
       'earned',
       'paidMe',
@@ -39,7 +41,8 @@ function startsClause(line: Line, unit: Unit): boolean {
 /** "Coffee 3 lunch 12" is cut after each amount, and "3 on coffee 12 on lunch" before. */
 function cutAtPrices(clause: Clause): Unit[][] {
   const lifts = clause.all('sets');
-  const prices: Unit[] = lifts.length > 0 ? [] : pricesIn(clause);
+  const prices: Unit[] =
+    lifts.length > 0 ? [] : pricesIn(clause).filter((unit) => !isScore(clause, unit));
   const [first] = prices;
   const priceLeads = first && !clause.categories.some(({ start }) => start < first.start);
   const runs: Unit[][] = [[]];
@@ -66,7 +69,11 @@ export function cutIntoPieces(line: Line, context: CaptureContext, units: Unit[]
   const pieces: Piece[] = [];
   let hasBody = false;
   for (const unit of units) {
-    const isBreak = /^[,;.!?\n]$/.test(line.word(unit.start)) || is(unit, 'joiner');
+    // A question mark stays with its question.
+    const isBreak =
+      /^[,;.!\n]$/.test(line.word(unit.start)) ||
+      is(unit, 'joiner') ||
+      line.word(unit.start - 1) === '?';
     const current = pieces.at(-1);
     if (!current || (hasBody && isBreak)) {
       pieces.push({ units: [unit], announced: true });

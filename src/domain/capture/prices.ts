@@ -15,22 +15,33 @@ export function isPlainlyMoney({ amount }: AmountUnit): boolean {
 function isCount(clause: Clause, unit: AmountUnit): boolean {
   const next = clause.next(unit);
   const before = clause.previous(unit);
+  const isNumbered =
+    !unit.amount.currency && clause.line.word(unit.start - 1) === 'the' && clause.isThing(next);
+  if (isNumbered || (clause.line.word(unit.end) === 'x' && !isPlainlyMoney(unit))) {
+    return true;
+  }
   const isNoun = next && clause.content.includes(next) && !is(next, 'account', 'each');
-  if (isPlainlyMoney(unit) || !next || !isNoun || is(next, 'spent', 'paidMe', 'refund', 'did')) {
+  if (
+    isPlainlyMoney(unit) ||
+    !next ||
+    !isNoun ||
+    is(next, 'spent', 'paidMe', 'refund', 'did', 'went')
+  ) {
     return false;
   }
-  const isPlural = clause.line.word(next.end - 1).endsWith('s');
+  const head = clause.isThing(next) && clause.isThing(clause.next(next)) ? clause.next(next) : next;
+  const isPlural = [next, head ?? next].some(({ end }) => clause.line.word(end - 1).endsWith('s'));
   if (!clause.isThing(next)) {
-    return isPlural || is(before, 'got', 'bought', 'earned');
+    return isPlural || is(before, 'got', 'bought', 'purchased', 'earned');
   }
   const isFew = unit.amount.value <= MAX_USUAL_COUNT;
-  return is(before, 'bought') || (isFew && (isPlural || unit.amount.value === 1));
+  return is(before, 'bought', 'purchased') || (isFew && (isPlural || unit.amount.value === 1));
 }
 
 /** "3 to 1" and "3 2". */
 export function isScore(clause: Clause, unit: AmountUnit): boolean {
   const next = clause.next(unit);
-  const other = next && is(next, 'to') ? clause.next(next) : next;
+  const other = next && is(next, 'to', 'from') ? clause.next(next) : next;
   return (
     !isPlainlyMoney(unit) &&
     unit.amount.value < 10 &&
@@ -45,7 +56,7 @@ function likelihood(clause: Clause, unit: AmountUnit): number {
   return (
     (unit.amount.currency ? 8 : 0) +
     (isPlainlyMoney(unit) ? 3 : 0) +
-    (is(before, 'spent', 'earned', 'cost', 'was', 'paidMe', 'moved') ? 4 : 0) +
+    (is(before, 'spent', 'earned', 'cost', 'was', 'paidMe', 'moved', 'sent') ? 4 : 0) +
     (is(before, 'price') ? 2 : 0) +
     (next ? Number(is(next, 'on')) : 1)
   );

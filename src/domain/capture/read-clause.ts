@@ -17,7 +17,7 @@ export function isNoReport(clause: Clause): boolean {
   const doubts = clause.units.some(
     (unit) => unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo'),
   );
-  const isOthers = is(head, 'other') && !clause.has('paidMe', 'refund', 'cost', 'was');
+  const isOthers = is(head, 'other') && !clause.has('paidMe', 'arrived', 'refund', 'cost', 'was');
   return doubts || isOthers || is(head, 'asks') || clause.has('wonders');
 }
 

@@ -20,6 +20,8 @@ interface Claim {
   extra: number;
 }
 
+const NONE: Named[] = [];
+
 function isPast(clause: Clause, unit: Unit): boolean {
   const word = clause.line.word(unit.start);
   // Without its accent, "medite" is still the first person of the past.
@@ -27,7 +29,7 @@ function isPast(clause: Clause, unit: Unit): boolean {
   return isPastForm(word) || (isSpanish && /..[^e][ei]$/.test(word));
 }
 
-function claimsIn(clause: Clause, records: Named[]): Claim[] {
+function claimsIn(clause: Clause, records: Named[], mustBeDone = false): Claim[] {
   const { content, line } = clause;
   const [head] = content;
   const measures = clause.all('amount').filter(({ amount }) => amount.measure !== null);
@@ -46,16 +48,19 @@ function claimsIn(clause: Clause, records: Named[]): Claim[] {
   const endsInPast = isPastForm(line.word(content.at(-1)?.start ?? 0));
   const done = clause.has('did') || isPast(clause, head) || is(head, 'detail') || endsInPast;
   const words = spoken.map(({ word }) => word);
-  return matchNames(records, words)
-    .slice(0, 5)
-    .flatMap(({ record, used, said }) => {
+  return matchNames(done || !mustBeDone ? records : NONE, words).flatMap(
+    ({ record, used, said }) => {
       const marked = [...new Set(spoken.filter((_, index) => used[index]).map(({ unit }) => unit))];
       const others = content.filter(
         (unit) => !marked.includes(unit) && !is(unit, 'did', 'went', 'detail'),
       );
       const isAside =
         others.includes(head) && !is(content.at(-1), 'did') && clause.body[0] === head;
-      if (isAside || others.some((unit) => is(unit, 'states', 'was', 'other', 'device'))) {
+      if (
+        (isAside && said.filter(Boolean).length < 3) ||
+        clause.has('other') ||
+        others.some((unit) => is(unit, 'states', 'was', 'other', 'device'))
+      ) {
         return [];
       }
       const count = said.filter(Boolean).length;
@@ -68,7 +73,8 @@ function claimsIn(clause: Clause, records: Named[]): Claim[] {
         done,
         extra: others.length,
       };
-    });
+    },
+  );
 }
 
 /** The amount said, where it is in the unit that the habit counts. */
@@ -89,7 +95,10 @@ function quantityOf(clause: Clause, habit: Named): number | null {
 
 export function readHabit(clause: Clause): Understood | null {
   const amounts = clause.all('amount');
-  const isOrder = is(clause.body[0], 'commands') && !clause.has('did') && clause.content.length > 2;
+  const isOrder =
+    is(clause.body[0], 'commands') &&
+    !clause.has('did') &&
+    (clause.content.length > 2 || clause.line.language === 'es');
   if (isOrder || amounts.some(({ amount }) => amount.currency)) {
     return null;
   }
@@ -123,7 +132,7 @@ export function readHabit(clause: Clause): Understood | null {
 }
 
 export function readTaskDone(clause: Clause): Understood | null {
-  const claim = claimsIn(clause, clause.context.tasks).find(
+  const claim = claimsIn(clause, clause.context.tasks, true).find(
     ({ whole, verb, done, extra, said }) => {
       if (whole || said > 1) {
         return (verb ? done : clause.has('did')) && extra <= (whole ? 2 : 1);

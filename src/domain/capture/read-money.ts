@@ -60,12 +60,13 @@ function categoryOf(clause: Clause, note: Unit[], kind: CategoryKind): Choice | 
 function transferAccounts(clause: Clause, accounts: AccountMention[]): (string | null)[] {
   const { context } = clause;
   const role = verbOf(clause)?.role;
+  const isTakenOut = role === 'bought' && accounts.every(({ side }) => side === 'from');
   const unsided = accounts.filter(({ side }) => side === null).map(({ id }) => id);
   const on = (side: string): string | undefined =>
     accounts.find((named) => named.side === side)?.id;
   const cash = accountOfKind(context, 'cash');
   const bank = accountOfKind(context, 'bank');
-  if (role === 'withdrew') {
+  if (role === 'withdrew' || isTakenOut) {
     const source = on('from') ?? accounts.find(({ id }) => id !== cash)?.id ?? bank;
     return [source, on('to') === source ? cash : (on('to') ?? cash)];
   }
@@ -114,7 +115,8 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
   const kind = isOwnIncome || (said === 'refund' && (!expense || income)) ? 'income' : said;
   const category = kind === 'income' ? income : expense;
   const isPayday =
-    /^(got paid|cobr|me pagaron)/i.test(clause.textOf(verb ? [verb.unit] : [])) && !note[0];
+    /^((got|was|been) paid|cobr|me pagaron)/i.test(clause.textOf(verb ? [verb.unit] : [])) &&
+    !note[0];
   const fallback = kind === 'income' ? (isPayday ? 'salary' : 'other-income') : 'other';
   const isTransfer = kind === 'transfer';
   const [accountId = null, toAccountId = null] = isTransfer

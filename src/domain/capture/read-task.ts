@@ -1,6 +1,6 @@
 import { addDays } from '../calendar/days';
 import { nextOccurrence } from '../calendar/repeat';
-import { type Clause, is, overlaps, type Span, type Understood } from './clause';
+import { type Clause, is, overlaps, runsOf, type Span, type Understood } from './clause';
 import type { TaskEntry } from './entries';
 import { toTimeOfDay } from './times';
 import { wordsOf } from './tokens';
@@ -27,8 +27,14 @@ function findProject(clause: Clause, units: Unit[]): (Span & { id: string }) | n
       while (!isTagged && first > position - 3 && is(units[first - 1], 'small')) {
         first--;
       }
-      const isFiled =
-        /^(in|under|en)$/.test(line.word(start - 1)) && /^[A-Z]/.test(line.slice(start, end));
+      const isLast = units.every(
+        (unit) =>
+          unit.start < end ||
+          unit.kind !== 'words' ||
+          clause.isPunctuation(unit) ||
+          is(unit, 'priority'),
+      );
+      const isFiled = isLast && first < position && /^[A-Z]/.test(line.slice(start, end));
       const isHeading = position <= 1 && line.word(end) === ':';
       if (isCalledProject || isFiled || isHeading) {
         return { id, start: units[first]?.start ?? start, end };
@@ -86,7 +92,7 @@ export function describeTask(
     repeat && nextOccurrence(context.today, repeat.repeat, addDays(context.today, -1));
   const entry: TaskEntry = {
     kind: 'task',
-    title: closeBrackets(clause.textOf(title), line.text),
+    title: titleOf(clause, title),
     dueDay: date?.when.future ?? started ?? (time ? context.today : null),
     dueTime: time ? toTimeOfDay(time.clock, part?.half ?? (isEvening ? 'pm' : null)) : null,
     priority: priority ? (line.findNumber('priority', priority.start)?.value ?? null) : null,
@@ -96,11 +102,15 @@ export function describeTask(
   return { entry, marked: marked.length > 0 ? marked : title, complete: true };
 }
 
-/** Brackets and quotes are no tokens, so one that closes the title would be lost. */
-function closeBrackets(title: string, text: string): string {
-  const after = text.charAt(text.indexOf(title) + title.length);
-  const opener = { ')': '(', ']': '[', '"': '"', '”': '“' }[after];
-  return opener && title.includes(opener) ? title + after : title;
+/** The title keeps the emoji, brackets and signs beside its words, which are no tokens. */
+function titleOf({ line }: Clause, units: Unit[]): string {
+  const stretches = runsOf(units).map(({ start, end }) =>
+    line.text.slice(line.tokens[start - 1]?.end ?? 0, line.tokens[end]?.start).trim(),
+  );
+  return stretches
+    .join(' ')
+    .replace(/\s?\( ?\)|^[-–—\s]+|[-–—\s]+$/g, '')
+    .replace(/^["“«]([^"“«]*)["”»]$/, '$1');
 }
 
 export function readTask(clause: Clause): Understood | null {
@@ -118,7 +128,11 @@ export function readTask(clause: Clause): Understood | null {
   if (!head || !(cue || isMust || isAdded || isNoted || isTagged || is(head, 'chore'))) {
     return null;
   }
-  const words = cue ? clause.body.slice(clause.body.indexOf(cue) + 1) : isMust ? rest : clause.body;
+  const words = cue
+    ? clause.body.slice(clause.body.indexOf(cue) + 1)
+    : isMust || (isAdded && !clause.has('log'))
+      ? rest
+      : clause.body;
   const task = describeTask(clause, words, cue !== undefined || isMust);
   const { title, dueDay, priority, projectId } = task.entry;
   // "Remind me what I spent" asks a question; "remind me to ask what it costs" does not.
@@ -127,7 +141,13 @@ export function readTask(clause: Clause): Understood | null {
   const recalls = /^(of the last|cual|cuant|cuando|donde)/.test(
     clause.line.words.slice(head.end).join(' '),
   );
-  if (title === '' || asks || recalls) {
+  // "Task manager is frozen" only starts with the word.
+  const describes =
+    cue?.end === head.start + 1 &&
+    clause.body
+      .slice(1, 3)
+      .some((unit) => is(unit, 'states') && /^(is|es)$/.test(clause.textOf([unit])));
+  if (title === '' || asks || recalls || describes) {
     return null;
   }
   if (cue || isAdded) {
@@ -135,7 +155,9 @@ export function readTask(clause: Clause): Understood | null {
   }
   const isShort = clause.content.length <= MAX_UNPROMPTED_WORDS;
   const isRequest =
-    clause.has('device', 'wonders', 'negation') || is(head, 'asks') || is(rest[0], 'self');
+    clause.has('device', 'wonders', 'negation') ||
+    (is(head, 'asks') && dueDay === null) ||
+    is(rest[0], 'self');
   const isAhead = dueDay !== null && dueDay >= clause.context.today;
   const isVerb =
     clause.line.language === 'en' ||

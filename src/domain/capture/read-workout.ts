@@ -60,15 +60,19 @@ export function readWorkout(clause: Clause): Understood | null {
   const isTrained = named.some((unit) => is(unit, 'trained'));
   const [head] = content as [Unit?];
   const opens =
-    head !== undefined && (!others.includes(head) || (isMeasured && others.length === 1));
+    head !== undefined &&
+    (!others.includes(head) ||
+      (isMeasured && others.length === 1 && !isPastForm(line.word(head.start))));
   const isDone =
     clause.has('did', 'went') || (head !== undefined && isPastForm(line.word(head.start)));
   const isWent = clause.has('went', 'did') && named.length > 0;
   const allowed =
     isMeasured || isWent
       ? 3
-      : Number(isTrained && (isDone || line.language === 'es' || clause.has('self'))) * 2;
-  const describes = others.some((unit) => is(unit, 'states', 'device', 'other', 'commands'));
+      : Number(isTrained && (isDone || line.language === 'es' || clause.has('self')));
+  const describes = others.some(
+    (unit) => is(unit, 'states', 'device', 'other', 'commands') || (is(unit, 'was') && !isMeasured),
+  );
   const isPriced = numbers.some((unit) => unit.amount.measure === null && !isFar(unit));
   const isSession =
     named.length > 0 && opens && others.length <= allowed && !describes && !isPriced;

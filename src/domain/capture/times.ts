@@ -70,7 +70,8 @@ export function readTime(line: Line, index: number): Found<Clock> | null {
 /** Minutes: "45 min", "an hour and a half", "hora y cuarto", "1h30". */
 export function readDuration(line: Line, index: number): Found<number> | null {
   const bare = line.find('minutes', index);
-  const isBareHour = bare?.value === '60' && line.find('andFraction', bare.end);
+  const isBareHour =
+    bare?.value === '60' && (line.find('andFraction', bare.end) ?? line.word(bare.end) === 'long');
   const count = isBareHour ? { value: 1, end: index } : readCount(line, index);
   const unit = count && line.findNumber('minutes', count.end);
   if (!count || !unit) {

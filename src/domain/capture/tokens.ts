@@ -22,12 +22,21 @@ const TOKEN = new RegExp(
   'gi',
 );
 
+/** Words that would mean something else without their accent or apostrophe. */
+const KEPT_APART = new Map([
+  ['sí', 'yes'],
+  ["we'll", 'will'],
+  ['we’ll', 'will'],
+]);
+
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   let previousEnd = -1;
   for (const { 0: found, index: start } of text.matchAll(TOKEN)) {
     const plain = /^[\w$.,]+$/.test(found) ? found.toLowerCase() : fold(found);
-    const word = /^[ap]\./.test(plain) ? `${plain[0]}m` : plain.replace(/['’]/g, '');
+    const word =
+      KEPT_APART.get(found.toLowerCase()) ??
+      (/^[ap]\./.test(plain) ? `${plain[0]}m` : plain.replace(/['’]/g, ''));
     const end = start + found.length;
     tokens.push({ word, text: found, start, end, glued: start === previousEnd });
     previousEnd = end;

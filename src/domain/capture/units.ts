@@ -91,6 +91,12 @@ function nameEnd(line: Line, index: number): number | null {
     return index + 2;
   }
   const previous = line.word(index - 1);
+  if (isNumber && findCategories([previous, line.word(index)], 'es')[0]?.end === 2) {
+    return index + 1;
+  }
+  if (isNumber && line.tokens[index + 1]?.glued && /^(st|nd|rd|th)$/.test(line.word(index + 1))) {
+    return readDate(line, index) ? null : index + 2;
+  }
   const isCode = /^\d+$/.test(line.word(index)) && /^[a-z]{1,3}$/.test(previous);
   return isCode && line.tokens[index]?.glued ? index + 1 : null;
 }

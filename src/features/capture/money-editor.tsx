@@ -44,6 +44,7 @@ export function MoneyEditor({
           grow
           label={t('capture.fields.amount')}
           currency={currency}
+          suffix={entry.currency}
           value={entry.amount}
           error={errors.amount}
           onChangeText={(amount) => set({ amount })}
@@ -92,13 +93,15 @@ export function MoneyEditor({
           error={errors.day}
           onChange={(day) => set({ day })}
         />
-        <CurrencyField
-          grow
-          label={t('capture.fields.currency')}
-          value={currency}
-          suggested={[settings.baseCurrency, ...entry.currencyChoices]}
-          onChange={(chosen) => set({ currency: chosen })}
-        />
+        {entry.currency && (
+          <CurrencyField
+            grow
+            label={t('capture.fields.currency')}
+            value={currency}
+            suggested={[settings.baseCurrency, ...entry.currencyChoices]}
+            onChange={(chosen) => set({ currency: chosen })}
+          />
+        )}
       </Row>
       <TextField
         label={t('capture.fields.note')}

@@ -3,7 +3,7 @@ import type { CategoryWords } from './roles';
 /** Plurals in -s and -es are found from the singular. */
 export const EN_CATEGORIES: CategoryWords = {
   things: {
-    food: `lunch, dinner, breakfast, brunch, brekkie, supper, meal, meal deal, snack, food, fast food, street food, eating out, dining,
+    food: `lunch, dinner, breakfast, brunch, brekkie, supper, meal, meal deal, snack, food, fast food, street food, (eating|ate|eat|dined) out, dining,
       restaurant, cafe, coffee, coffee shop, latte, cappuccino, espresso, americano, mocha, macchiato, flat white, cold brew, frappuccino, matcha, chai,
       tea, cuppa, bubble tea, boba, hot chocolate, smoothie, juice, soda, coke, lemonade, milkshake, shake, energy drink, bottle of water,
       sandwich, sarnie, butty, toastie, panini, baguette, sub, wrap, bagel, croissant, muffin, donut, doughnut, pastry, cake, cookie, brownie, scone, pretzel,
@@ -16,7 +16,7 @@ export const EN_CATEGORIES: CategoryWords = {
       berries, strawberries, grapes, avocado, tomato, potato, onion, carrot, lettuce, meat, chicken, beef, pork, mince, bacon, ham, fish, salmon, beans, coffee beans,
       toilet (paper|roll), loo roll, paper towel, detergent, washing up liquid, dish soap, cleaning (supplies|products), bin bags, trash bags, diaper, napp(y|ies), baby formula`,
     transport: `transport, transportation, transit, commute, bus, train, tram, subway, metro, tube, underground, rail, railcard, travelcard, oyster, metrocard, ferry, coach,
-      fare, taxi, cab, minicab, rideshare, ride home, gas, gas station, gasoline, petrol, diesel, fuel, tank, fill(ed|) up, ev charging, parking, car park, parking (meter|ticket|permit), toll,
+      fare, taxi, cab, minicab, rideshare, ride home, gas, gas station, gasoline, petrol, diesel, fuel, tank, fill(ed|) up, ev charging, parking, to park, car park, parking (meter|ticket|permit), toll,
       congestion charge, car, car (wash|insurance|repair|service|payment|tax), road tax, mot, oil change, mechanic, tire, tyre, brake, bike, bicycle, scooter, motorbike, motorcycle`,
     housing: `rent, mortgage, housing, landlord, landlady, lease, apartment, flat, hoa, property tax, service charge, ground rent, (home|house|renters) insurance, security deposit,
       plumber, plumbing, electrician, handyman, locksmith, roofer, roof, builder, painter, gardener, cleaner, house cleaning, boiler, home (repair|improvement), movers, pest control, lawn`,
@@ -31,7 +31,7 @@ export const EN_CATEGORIES: CategoryWords = {
       bar, pub, club, nightclub, night out, party, happy hour, drinks, beer, pint, cocktail, wine, whisk(e|)y, vodka, gin, booze, streaming, music, album, vinyl, hobby`,
     shopping: `clothes, clothing, outfit, shirt, t shirt, tshirt, tee, blouse, jeans, pants, trousers, shorts, leggings, skirt, dress, suit, jacket, coat, hoodie, sweater, jumper, sock, underwear, bra, pajamas, pyjamas,
       swimsuit, shoe, sneaker, trainers, boot, sandal, heels, slipper, hat, cap, scarf, glove, belt, bag, handbag, backpack, purse, watch, sunglasses, jewel(le|)ry, necklace, earring, bracelet, umbrella,
-      makeup, make up, cosmetics, lipstick, mascara, perfume, skincare, shampoo, toothpaste, toothbrush, deodorant, razor, toiletries, electronics, gadget, laptop, computer, tablet, ipad, iphone, new phone, phone case,
+      makeup, make up, cosmetics, lipstick, mascara, perfume, skincare, shampoo, toothpaste, toothbrush, deodorant, razor, toiletries, electronics, gadget, laptop, computer, tablet, ipad, macbook, kindle, iphone, new phone, phone case,
       headphone, earbud, airpods, speaker, charger, usb cable, batter(y|ies), keyboard, mouse, monitor, printer, camera, tv, television, furniture, sofa, couch, desk, chair, lamp, mattress, pillow, bedding, towel, rug, curtain,
       candle, plant, kettle, toaster, blender, microwave, air fryer, vacuum, fridge, tools, drill, light bulb, toy, lego, yoga mat, mall`,
     travel: `travel, trip, vacation, holiday, getaway, flight, plane, airfare, airline, hotel, motel, hostel, resort, accommodation, lodging, b&b, bed and breakfast, campsite, camping, cruise, tour, excursion,

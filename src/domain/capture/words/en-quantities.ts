@@ -37,7 +37,7 @@ export const EN_QUANTITIES: QuantityWords = {
       ounce(s|), gallon(s|), times, words, lessons, rounds, gram(s|), g, pints, slices, packs`,
     other: `%, percent, per cent, °, degree(s|), people, person(s|), adults, guests, kids, of us,
       night(s|), day(s|), week(s|), month(s|), year(s|), second(s|), sec(s|), star(s|), point(s|),
-      calorie(s|), kcal, inch(es|), feet, foot, cm, gb, mb, mph, out of, likes, votes, goals`,
+      calorie(s|), kcal, inch(es|), feet, foot, cm, gb, mb, mph, likes, votes, goals`,
   },
   minutes: { 1: 'minute(s|), min(s|)', 60: 'hour(s|), hr(s|), h' },
   by: 'by, x, ×, *, times',

@@ -7,12 +7,12 @@ const LIST = '(lista|tareas|pendientes|lista de tareas|lista de pendientes|recor
 const HAVE = '(he|hemos)';
 
 export const ES_CUES: CueWords = {
-  filler: `eh(h|m|), em(m|), mm(m|), este, pues, bueno, vale, oye, oiga, mira, che, dale, a ver, o sea, osea, nada,
+  filler: `(pues nada|nada|es|resulta|fijate) que, eh(h|m|), em(m|), mm(m|), este, pues, bueno, vale, oye, oiga, mira, che, dale, a ver, o sea, osea, nada,
     por favor, porfa, porfis, gracias, ya, recien, recientemente, tambien, ademas, como, unos, unas, mas o menos,
     aproximadamente, alrededor de, cerca de, solo, nomas, no mas, apenas, otra vez, de nuevo, otr(o|a)s, ahora, ahorita,
     por fin, al fin, al final, en total, hace (un|) (rato|ratito|poco|momento), po, pe, wey, guey, parce, creo que, hola, venga, sale, tipo`,
   self: 'yo, me, nos, nosotros, he, hemos, le, les, se, acabo de, acabamos de',
-  small: `el, la, los, las, lo, un, una, mi, mis, su, sus, nuestr(o|a)(s|), de, del, en, por, para, pa, a, al,
+  small: `lo de, d, el, la, los, las, lo, un, una, mi, mis, su, sus, nuestr(o|a)(s|), de, del, en, por, para, pa, a, al,
     con, desde, hacia, esta, ese, esa, algo de, tod(o|a)(s|), antes, despues, durante, x`,
   joiner:
     'y, e, luego, y (luego|despues|tambien|ademas|aparte), despues, mas, pero, aparte, tambien, ademas',
@@ -31,11 +31,11 @@ export const ES_CUES: CueWords = {
     pienso, planeo, espero, deberia, podria, necesito, (gastar|pagar|comprar|cobrar|ganar|entrenar|meditar|leer)(ia|an), suelo,
     siempre, normalmente, (me|le|te) deb(e|en|o), presupuesto, supongamos, imagina, me falta(n|)`,
   other: 'ella, ellos, ellas, tu, usted, vos, que, alguien, gente, porque, te',
-  states: `es, son, estan, estoy, estamos, hay, tiene(n|s|), tengo, somos, cuesta(n|), empieza, abre, cierra, llega, pasa,
+  states: `esta (a|en), vivo, canal, capitulo, episodio, talla, mesa, es, son, estan, estoy, estamos, hay, tiene(n|s|), tengo, somos, cuesta(n|), empieza, abre, cierra, llega, pasa,
     queda(n|), vive, dice, dijo, parece, gusta(n|), encanta, subio, subieron, bajo, bajaron, cayo, cayeron, cumple, mide,
     pesa, numero, linea, ruta, anden, puerta, habitacion, pagina, nivel, entre, estaba(n|), era(n|), dura, tarda, puedes,
     tengo que (decir|admitir|reconocer) que`,
-  commands: `pon(er|ga|e|me|), sub(e|a|ir), baj(a|e|ar), ajust(a|e|ar), configur(a|e|ar), establec(e|er), cambi(a|ar), abr(e|a|ir),
+  commands: `toma, bebe, pon(er|ga|e|me|), sub(e|a|ir), baj(a|e|ar), ajust(a|e|ar), configur(a|e|ar), establec(e|er), cambi(a|ar), abr(e|a|ir),
     cerrar, enciende, encender, prend(e|er), apag(a|ue|ar), activ(a|ar), reproduc(e|ir), busc(a|ar), muestra, inici(a|ar),
     deten, calcul(a|ar), convierte, convertir, reserv(a|ar), llam(a|ar), pide, dame, obten, aument(a|ar), reduc(e|ir), despiertame, llevame, nos vemos`,
   device:
@@ -44,7 +44,8 @@ export const ES_CUES: CueWords = {
   spent: `gast(e|amos|ado|os), (un|) gasto (de|), gastar, pag(ue|amos|ado|ada|e|o), acab(o|amos) de (gastar|pagar)(me|), gaste(me), gste, gatse,
     tuve que (pagar|gastar), (me|) toco pagar, abone, garpe, (me|nos) (deje|dejamos|patine|fundi|ventile|tire|queme|revente|chute), me he (dejado|fundido), solte, deje,
     se me (fueron|fue|han ido|ha ido), di, ${HAVE} dado, preste, done, inverti, perdi, aporte, coopere, desembolse, cancele, yapee, plinee, egreso`,
-  bought: `compr(e|amos|ado), acab(o|amos) de comprar(me|), pedi, pedimos, ${HAVE} (pedido|tomado|cogido|echado|comido|cenado|desayunado|puesto|pillado),
+  purchased: 'compr(e|amos|ado), acab(o|amos) de comprar(me|)',
+  bought: `pedi, pedimos, ${HAVE} (pedido|tomado|cogido|echado|comido|cenado|desayunado|puesto|pillado),
     tome, tomamos, cogi, pille, agarre, eche, cargue, recargue, llene, puse, comi, comimos, cene, cenamos, almorce, almorzamos, desayune,
     merende, invite, reserve, alquile, rente, renove, tanquee, merque, reposte, contrate`,
   cost: `(me|nos|) (costo|costaron|ha costado|han costado|salio|salieron|ha salido|han salido|valio|valieron) (en|por|a|),
@@ -54,13 +55,16 @@ export const ES_CUES: CueWords = {
     acab(o|amos) de (cobrar|ganar|recibir|vender), me (hice|saque), recaude, junte`,
   paidMe: `(me|nos) (pagaron|pago|dieron|dio|depositaron|deposito|ingresaron|transfirieron|transfirio|regalaron|regalo|mandaron|mando|enviaron|envio),
     (me|nos) (consignaron|consigno|abonaron|giraron|pasaron|paso|prestaron|presto|yapearon|yapeo|acreditaron|cayo|cayeron|tocaron|hizo un bizum|hicieron un bizum),
-    (me|nos) (ha|han) (pagado|dado|ingresado|depositado|transferido|regalado|mandado|enviado|pasado|tocado|llegado|entrado|hecho un bizum),
-    (me|nos) acaba(n|) de (pagar|depositar|ingresar|dar|transferir), (me|nos|) (entraron|entro), (me|nos) (llegaron|llego)`,
+    (me|nos) (ha|han) (pagado|dado|ingresado|depositado|transferido|regalado|mandado|enviado|pasado|tocado|hecho un bizum),
+    (me|nos) acaba(n|) de (pagar|depositar|ingresar|dar|transferir)`,
+  arrived:
+    '(me|nos|) (entraron|entro|ha entrado|han entrado), (me|nos) (llegaron|llego|ha llegado|han llegado)',
+  sent: `transfer(i|ir|ido|encia|imos), transfiere, mand(e|ado), envi(e|ado), gire, le(s|) pase,
+    (hice|he hecho) (un bizum|una transferencia), bizum`,
   got: '',
   refund:
     '(me|nos) (devolvieron|devolvio|han devuelto|ha devuelto|reembolsaron|han reembolsado|reintegraron), reembolso, devolucion, reintegro, devolvi',
-  moved: `pas(e|a|ar|amos), ${HAVE} pasado, transfer(i|ir|ido|encia|imos), transfiere, traspas(e|o|a|ar|ado), mov(i|er|ido), mueve, mand(e|ado),
-    envi(e|ado), met(i|ido|e|er), puse, gire, ahorr(e|ado), guard(e|ado), aparte, abone, (hice|he hecho) un (bizum|traspaso), hice una transferencia, bizum`,
+  moved: `pas(e|a|ar|amos), ${HAVE} pasado, traspas(e|o|a|ar|ado), mov(i|er|ido), mueve, met(i|ido|e|er), puse, ahorr(e|ado), guard(e|ado), aparte, abone, (hice|he hecho) un traspaso`,
   withdrew: 'saque, sacado, sacamos, retir(e|o|ado|ar), extraje, extraccion, cajero',
   deposited: 'deposit(e|o|ado|ar), ingres(e|ado), consigne',
   account: {
@@ -88,7 +92,7 @@ export const ES_CUES: CueWords = {
     escribir, preparar, revisar, sacar, regar, imprimir, pedir, llevar, ir, hacer, visitar, responder, contestar, firmar, estudiar,
     presentar, cancelar, reunion, cita, turno`,
   projectNoun: 'proyecto (de|del|), lista (de|del|)',
-  did: `hice, hicimos, hize, ise, hech(o|a)(s|), termin(e|amos|ado|ada) (de|con|), acab(e|ado|ada) (de|con|), complet(e|ado|ada|ar|a), cumpl(i|ido|ida) (con|),
+  did: `me (puse|he puesto|sente) a, hice, hicimos, hize, ise, hech(o|a)(s|), termin(e|amos|ado|ada) (de|con|), acab(e|ado|ada) (de|con|), complet(e|ado|ada|ar|a), cumpl(i|ido|ida) (con|),
     finalice, realice, list(o|a), marc(a|ar|ame), marque, tach(a|e|ar), acab(o|amos) de (hacer|terminar), (ya|) (esta|quedo) (hech|list|terminad)(o|a), ya esta, logre`,
   went: `(fui|fuimos|ido|sali|salimos|salido) (a|al|de|en|), (estuve|estuvimos|estado) (en|), vengo (de|del), pase por, anduve (en|), le di a(l|)`,
   detail: `habito, diari(o|a), sesion, rutina, practica, rato, ratito, poco, poquito, buen(a|o|), rapid(o|a), fuerte, duro, suave,

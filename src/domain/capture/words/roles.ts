@@ -85,13 +85,19 @@ export interface CueWords {
   /** "Log", "apunta": says that an entry follows, but not which kind. */
   log: PhraseList;
   spent: PhraseList;
+  purchased: PhraseList;
+  /** Verbs that are a purchase only with a price: "had", "pedí". */
   bought: PhraseList;
   cost: PhraseList;
   was: PhraseList;
   earned: PhraseList;
   /** Money that came to the speaker, whoever the subject is. */
   paidMe: PhraseList;
+  /** Income, unless what came was a bill. */
+  arrived: PhraseList;
   got: PhraseList;
+  /** A transfer to an account, or else a payment to someone. */
+  sent: PhraseList;
   refund: PhraseList;
   moved: PhraseList;
   withdrew: PhraseList;

@@ -1,0 +1,94 @@
+import { SEED_CATEGORIES } from '../money/categories';
+import type { AccountMention } from './accounts';
+import { type Clause, is, overlaps } from './clause';
+import type { MoneyEntry } from './entries';
+import { type AmountUnit, isPlainlyMoney, pricesIn } from './prices';
+import type { Unit } from './units';
+
+export interface MoneyClause {
+  clause: Clause;
+  price: AmountUnit;
+  accounts: AccountMention[];
+  /** The words name something that is bought or earned, by the vocabulary or the user's history. */
+  known: boolean;
+  /** The kind of the entry before, which a clause without a verb continues. */
+  inherited: MoneyEntry['kind'] | null;
+}
+
+/** More than this is a sentence about a price, not a note of one. */
+const MAX_WORDS = 7;
+const MAX_PARTY = 6;
+
+export function namesIncome(clause: Clause): boolean {
+  const [first] = clause.categories.filter(({ vague }) => !vague);
+  return first !== undefined && SEED_CATEGORIES[first.key].kind === 'income';
+}
+
+export function wordsBesideAccounts({ clause, accounts }: MoneyClause): Unit[] {
+  return clause.content.filter((unit) => !accounts.some((named) => overlaps(named, unit)));
+}
+
+function isOrderOrRemark({ clause, price }: MoneyClause, strange: Unit[]): boolean {
+  const [head, second, third] = clause.body;
+  // "Book 12" is a purchase, and "book a table for 12" an order.
+  const takesObject = is(second, 'small') && third !== price && !isPlainlyMoney(price);
+  const isOrder =
+    is(head, 'commands', 'chore') &&
+    (!clause.isThing(head) || (takesObject && is(head, 'commands')));
+  const isThirdPerson = (unit: Unit): boolean => /..(ó|aron|ieron)$/.test(clause.textOf([unit]));
+  return (
+    isOrder ||
+    strange.some((unit) => is(unit, 'states', 'device', 'did', 'other') || isThirdPerson(unit))
+  );
+}
+
+/** A line with no verb: "coffee 3.50", "$40 for the neighbour's kid". */
+function isShorthand(money: MoneyClause): boolean {
+  const { clause, price, known, inherited } = money;
+  const words = wordsBesideAccounts(money);
+  const strange = words.filter((unit) => !clause.isThing(unit));
+  const isSentence = words.length > MAX_WORDS || clause.body.indexOf(price) > MAX_WORDS;
+  if (words.length === 0 || isSentence || isOrderOrRemark(money, strange)) {
+    return false;
+  }
+  const opens = clause.body[0] === price;
+  const before = clause.previous(price);
+  const leads = opens && is(clause.next(price), 'on');
+  const isAlone = pricesIn(clause).length === 1;
+  if (isPlainlyMoney(price)) {
+    const isWrittenAsMoney =
+      price.amount.currency !== null || /[.,]\d\d$/.test(price.amount.digits ?? '.00');
+    const isPriceTag = isWrittenAsMoney && isAlone && (opens || !is(before, 'small'));
+    const allowed = (price.amount.currency ? 3 : 2) + Number(leads);
+    return known ? strange.length <= 4 : isPriceTag && strange.length <= allowed;
+  }
+  if ((inherited && is(before, 'price')) || (leads && (inherited || clause.has('log')))) {
+    return isAlone;
+  }
+  // "A table for 2" and "la luz a 50" are not prices.
+  const isPriceWord = is(before, 'price') && !is(before, 'to') && price.amount.value > MAX_PARTY;
+  const isSetting = is(before, 'small') && !isPriceWord;
+  // One plain word and a number is how people note a purchase, whatever the word.
+  const isNoted = clause.body.length === 2 && !opens && words[0]?.roles.length === 0;
+  return !isSetting && isAlone && (known ? strange.length <= 2 + Number(leads) : isNoted);
+}
+
+export function kindWithoutVerb(money: MoneyClause): MoneyEntry['kind'] | null {
+  const { clause, price, accounts, inherited, known } = money;
+  const opens = clause.body[0] === price;
+  const words = wordsBesideAccounts(money);
+  const isToAccount = accounts.some(({ side }) => side === 'to');
+  if (isToAccount && words.length === 0 && (accounts.length > 1 || opens)) {
+    return 'transfer';
+  }
+  const isSigned = price.start === 1 && clause.line.word(0) === '+';
+  const isFromSomeone =
+    opens && !known && clause.line.word(price.end) === 'from' && words.length === 1;
+  if (isSigned || isFromSomeone) {
+    return 'income';
+  }
+  if (!isShorthand(money)) {
+    return null;
+  }
+  return namesIncome(clause) || (inherited === 'income' && opens) ? 'income' : 'expense';
+}
