@@ -35,7 +35,7 @@ export const tasks = {
   menu: { today: 'Due today', tomorrow: 'Due tomorrow', nextWeek: 'Due next week' },
   add: {
     label: 'Add a task',
-    placeholder: 'Add a task: “call Mom Friday 4pm”',
+    placeholder: 'Add a task: “dentist Friday”',
     submit: 'Add task',
     added: 'Added: {{where}}',
     literal: 'Keep as typed',
@@ -93,7 +93,7 @@ export const tasks = {
     next: 'Next week',
     goTo: 'Go to a week',
     unplanned: 'Unplanned',
-    trayEmpty: 'Tasks without a day wait here.',
+    trayEmpty: 'Nothing waiting',
     hint: 'Drag onto a day',
     addOn: 'Add a task on {{day}}',
     moveTo: 'Move to',

@@ -5,7 +5,7 @@ import { DEFAULT_PRIORITY, settleSchedule } from '@/domain/tasks/schedule';
 export type LineFields = Omit<TaskFields, 'note' | 'repeatFromCompletion'>;
 
 /** What a typed line says, with null where it is silent. */
-export type Said = { title: string } & {
+type Said = { title: string } & {
   [Name in 'dueDay' | 'dueTime' | 'priority' | 'projectId' | 'repeat']?: LineFields[Name] | null;
 };
 
@@ -16,18 +16,19 @@ export function lineFields(
   defaults: Partial<LineFields>,
   today: Day,
 ): LineFields {
+  const { plannedDay = null } = defaults;
+  // The parser dates a bare time or repeat today. On a day of the planner, that day is meant.
+  const implied = plannedDay && said.dueDay === today && (said.dueTime ?? said.repeat);
   const fields = {
     title: said.title,
-    // "Every Monday" starts on a Monday, whichever day the list shows.
-    dueDay: said.dueDay ?? (said.repeat ? null : (defaults.dueDay ?? null)),
+    dueDay: implied ? null : (said.dueDay ?? defaults.dueDay ?? null),
     dueTime: said.dueTime ?? null,
     priority: said.priority ?? DEFAULT_PRIORITY,
     projectId: said.projectId ?? defaults.projectId ?? null,
     repeat: said.repeat ?? null,
-    plannedDay: defaults.plannedDay ?? null,
+    plannedDay,
     ...picked,
   };
-  const dueDay = fields.dueDay ?? (fields.dueTime ? fields.plannedDay : null);
-  const schedule = { ...fields, dueDay, repeatFromCompletion: false, repeatStart: null };
-  return { ...fields, dueDay: settleSchedule(schedule, today).dueDay };
+  const schedule = { ...fields, repeatFromCompletion: false, repeatStart: null };
+  return { ...fields, dueDay: settleSchedule(schedule, plannedDay ?? today).dueDay };
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
 import { deleteTask } from '@/data/tasks/actions';
@@ -63,7 +64,7 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
   return (
     <Field label={t('tasks.form.subtasks')}>
       {rows.length + draft.titles.length > 0 && (
-        <Card rows style={{ paddingRight: 2 }}>
+        <Card rows style={styles.card}>
           {rows.map(({ id, title, completedOn }) => (
             <ListRow
               key={id}
@@ -110,3 +111,5 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingRight: 2 } });

@@ -25,6 +25,9 @@ import { ProjectField } from './project-field';
 import { ScheduleFields } from './schedule-fields';
 import { Subtasks } from './subtasks';
 
+/** A longer saved title gets a taller field, so that all of it can be read. */
+const ONE_LINE = 30;
+
 const BLANK: TaskFields = {
   title: '',
   note: null,
@@ -112,9 +115,13 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         label={t('tasks.form.title')}
         autoFocus={!task}
         returnKeyType="done"
+        multiline={start.title.length > ONE_LINE}
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
+        style={start.title.length > ONE_LINE && styles.twoLines}
         value={values.title}
         error={errors.title}
-        onChangeText={(title) => set({ title })}
+        onChangeText={(title) => set({ title: title.replaceAll('\n', ' ') })}
         onSubmitEditing={() => submit()}
       />
       <TextField
@@ -123,7 +130,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         value={values.note ?? ''}
         error={errors.note}
         onChangeText={(note) => set({ note: note || null })}
-        style={styles.note}
+        style={styles.twoLines}
       />
       {!task?.parentId && (
         <Subtasks
@@ -156,4 +163,4 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ note: { minHeight: 68 } });
+const styles = StyleSheet.create({ twoLines: { minHeight: 68 } });

@@ -93,7 +93,7 @@ export const PlannerCard = memo(function PlannerCard({
             <Text
               variant={wide ? 'caption' : 'body'}
               tone={done ? 'muted' : 'text'}
-              numberOfLines={wide ? 4 : 2}
+              numberOfLines={wide ? 4 : 3}
             >
               {entry.title}
             </Text>

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppContext, useLive } from '@/data/store/live';
@@ -31,6 +31,7 @@ import { useMove } from './use-move';
 import { WeekBoard } from './week-board';
 
 const FIRST_ROWS_A_DAY = 8;
+const ROOM_FOR_RANGE = 360;
 
 export function PlannerScreen(): ReactNode {
   const { t, format } = useText();
@@ -46,6 +47,7 @@ export function PlannerScreen(): ReactNode {
   const [move, lastMove] = useMove();
   const [drag] = useState(() => new Drag(move));
   const wide = useWide();
+  const narrow = useWindowDimensions().width < ROOM_FOR_RANGE;
   const board = useMemo(
     () => ({ drag, actions, offerMove: setMoving, today, wide }),
     [drag, actions, today, wide],
@@ -83,7 +85,7 @@ export function PlannerScreen(): ReactNode {
         accent="tasks"
         scroll={false}
         title={t('tasks.planner.title')}
-        eyebrow={format.range(week)}
+        eyebrow={narrow ? format.month(addDays(week.from, 3), 'shortYear') : format.range(week)}
         actions={steps}
         onBack={() => goBack('/tasks')}
         footer={<Tray lastMove={lastMove} weekStart={week.from} board={board} />}

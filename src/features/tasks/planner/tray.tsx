@@ -20,7 +20,7 @@ import { DropTarget } from './drop-target';
 import { type Board, PlannerCard } from './planner-card';
 import type { LastMove } from './use-move';
 
-const FIRST_PAGE = 12;
+const FIRST_PAGE = 8;
 const SHARE_OF_HEIGHT = 0.15;
 
 interface TrayProps {
