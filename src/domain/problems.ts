@@ -14,6 +14,7 @@ export type ProblemCode =
   | 'unknownCurrency'
   | 'invalidDate'
   | 'futureDate'
+  | 'pastDate'
   | 'endBeforeStart'
   | 'nameTaken'
   | 'tooMany'

@@ -3,6 +3,7 @@ import { FIRST_DAY, LAST_DAY, weekOf } from '@/domain/calendar/days';
 import type { Fields } from '../database/codec';
 import type { Row, TableName } from '../database/schema';
 import { computedHabits } from '../habits/figures';
+import { budgetMonth } from '../money/budgets/month';
 import { accountBalances } from '../money/sums/balances';
 import { currenciesInUse } from '../rates/overview';
 import { loadRates } from '../rates/load';
@@ -15,6 +16,7 @@ export type Computed = { [Name in TableName]?: (row: Row<Name>) => Fields };
 /** The figures that the app computes from the records. They are for readers; a restore skips them. */
 export async function computedFields(db: Reader): Promise<Computed> {
   const balances = new Map((await accountBalances(db)).map(({ id, balance }) => [id, balance]));
+  const { budgets } = await budgetMonth(db);
   const habits = await computedHabits(db);
   const missions = await missionsWithin(db, { from: FIRST_DAY, to: LAST_DAY });
   const missionsById = new Map(missions.map((mission) => [mission.id, mission]));
@@ -23,6 +25,10 @@ export async function computedFields(db: Reader): Promise<Computed> {
   );
   return {
     accounts: ({ id }) => ({ balance: balances.get(id) }),
+    budgets({ id }) {
+      const { limit, currency, spent } = budgets.find((budget) => budget.id === id) ?? {};
+      return { monthlyLimit: limit, currency, spent: spent?.amount };
+    },
     goals: ({ id }) => ({ saved: contributions.find(({ goalId }) => goalId === id)?.saved ?? 0 }),
     tasks: ({ completedOn }) => ({ status: completedOn ? 'done' : 'open' }),
     habits({ id }) {

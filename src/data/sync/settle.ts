@@ -4,6 +4,7 @@ import { occurrenceId } from '@/domain/tasks/schedule';
 
 import { UNSYNCED } from '../database/table';
 import { recomputeHabits } from '../habits/upkeep';
+import { settleMergedRepeats } from '../money/repeats/upkeep';
 import type { Change } from '../store/change';
 import { awardXp } from '../xp/events';
 import { settleXpOn } from '../xp/settle';
@@ -37,6 +38,7 @@ export async function settleMerge(change: Change): Promise<void> {
   if ((await countUnsent(change)) === 0) {
     return;
   }
+  await settleMergedRepeats(change);
   await recomputeHabits(change, { earn: true });
   await repayFinishedTasks(change);
   const events = await change.all<{ day: Day }>(

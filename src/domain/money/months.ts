@@ -1,4 +1,4 @@
-import { addDays, addMonths, type Day, type DayRange } from '../calendar/days';
+import { addDays, addMonths, type Day, dayParts, type DayRange } from '../calendar/days';
 
 /** The money month that holds `day`, or the one `offset` months from it. It starts on `startDay`. */
 export function moneyMonthOf(day: Day, startDay: number, offset = 0): DayRange {
@@ -10,6 +10,7 @@ export function moneyMonthOf(day: Day, startDay: number, offset = 0): DayRange {
 }
 
 /** A day in the calendar month that a money month is named after: the one that holds most of it. */
-export function namingDayOf({ from }: DayRange): Day {
-  return addDays(from, 15);
+export function namingDayOf({ from, to }: DayRange): Day {
+  // By the start day alone, so that February's length never gives two months one name.
+  return dayParts(from).dayOfMonth <= 16 ? from : to;
 }
