@@ -19,6 +19,8 @@ class Mailbox:
         self.messages = []
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        if "full@example.com" in envelope.rcpt_tos:
+            return "552 The mailbox of full@example.com is full"
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return "250 OK"
 
@@ -36,7 +38,9 @@ class FakeStripe:
         if path == "/v1/checkout/sessions":
             return 200, self._create_checkout(form)
         found = self.objects.get(path.removesuffix("/expire").rsplit("/", 1)[1])
-        if found is None or (method != "GET" and found["status"] in ("canceled", "complete")):
+        if found is None:
+            return 404, {"error": {"type": "invalid_request_error", "code": "resource_missing"}}
+        if method != "GET" and found["status"] in ("canceled", "complete"):
             return 400, {"error": {"type": "invalid_request_error", "message": "Not possible"}}
         if path.endswith("/expire"):
             found["status"] = "expired"

@@ -40,7 +40,7 @@ def test_only_these_routes_are_public():
     ["missing", "garbled", "expired", "altered", "other key", "unsigned", "refresh", "mixed"],
 )
 def test_every_private_route_refuses_a_bad_token(api, ana, ben, fault):
-    secret = os.environ["MONEY_HABITS_SECRET"]
+    secret = jwt.Key.from_secret(os.environ["MONEY_HABITS_SECRET"], "HS256")
     genuine = ana.tokens["accessToken"]
     claims = jwt.decode(genuine, options={"verify_signature": False})
     as_ben = jwt.encode(claims | {"sub": str(ben.id)}, secret)
@@ -49,7 +49,7 @@ def test_every_private_route_refuses_a_bad_token(api, ana, ben, fault):
         "garbled": "a.b.c",
         "expired": jwt.encode(claims | {"exp": int(time.time()) - 1}, secret),
         "altered": f"{as_ben.rpartition('.')[0]}.{genuine.rpartition('.')[2]}",
-        "other key": jwt.encode(claims, "another key of more than thirty-two bytes"),
+        "other key": jwt.encode(claims, jwt.Key.from_secret("another" * 8, "HS256")),
         "unsigned": jwt.encode(claims, None, "none"),
         "refresh": ana.tokens["refreshToken"],
         "mixed": as_ben,

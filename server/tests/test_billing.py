@@ -164,3 +164,9 @@ def test_deleting_the_account_stops_its_payments_first(api, ana, ben, stripe):
     ben.call("DELETE", "/me")
     assert (subscription["status"], unpaid["status"]) == ("canceled", "expired")
     assert notify(api, subscription).status_code == 204
+
+
+def test_an_account_whose_payments_stripe_no_longer_knows_can_be_deleted(ana, stripe):
+    subscribe(ana, stripe)
+    stripe.objects.clear()
+    assert ana.send("DELETE", "/me").status_code == 204

@@ -7,6 +7,7 @@ from litestar import Litestar
 from litestar.openapi import OpenAPIConfig
 from litestar.openapi.spec import Components, SecurityScheme
 
+from money_habits_server.access import Call
 from money_habits_server.app import build_routers
 
 _ERROR_REPLY = {
@@ -24,7 +25,8 @@ def describe_api() -> dict[str, Any]:
         components=Components(security_schemes={"accessToken": bearer}),
         path="/schema",
     )
-    document = Litestar(build_routers(), openapi_config=config).openapi_schema.to_schema()
+    app = Litestar(build_routers(), request_class=Call, openapi_config=config)
+    document = app.openapi_schema.to_schema()
     # Litestar describes its own error body, which this server never sends.
     for path in document["paths"].values():
         for operation in path.values():

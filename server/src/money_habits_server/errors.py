@@ -99,6 +99,9 @@ def _describe(error: Exception) -> ApiError:
     if isinstance(error, HTTPException) and error.status_code in _CODE_BY_STATUS:
         field = error.extra[0].get("key", UNSET) if isinstance(error.extra, list) else UNSET
         return ApiError(_CODE_BY_STATUS[error.status_code], field)
+    if isinstance(error, UnicodeDecodeError | RecursionError):
+        # The JSON decoder raises these for a body that is not UTF-8 or is nested too deeply.
+        return ApiError(ErrorCode.INVALID_REQUEST)
     if isinstance(error, _OUTAGES):
         return ApiError(ErrorCode.UNAVAILABLE)
     return ApiError(ErrorCode.INTERNAL_ERROR)

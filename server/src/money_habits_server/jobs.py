@@ -1,6 +1,7 @@
 """What the workers run. Every job may be repeated, or run by two workers at once."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from uuid import UUID
@@ -15,13 +16,20 @@ from money_habits_server.rates import service as rates
 from money_habits_server.services import Services, open_services
 from money_habits_server.settings import Settings
 
+logger = logging.getLogger(__name__)
+
 
 def _run(work: Callable[[Services], Awaitable[None]]) -> None:
     async def run_with_services() -> None:
         async with open_services(Settings()) as services:
             await work(services)
 
-    asyncio.run(run_with_services())
+    try:
+        asyncio.run(run_with_services())
+    except Exception:
+        # RQ would log and store the message, and a mail server's refusal quotes the address.
+        logger.exception("A job failed")
+        raise RuntimeError("The job failed; its cause is logged above") from None
 
 
 def close_leagues() -> None:

@@ -6,7 +6,6 @@ from uuid import uuid4
 
 from redis import RedisError
 from rq import Queue, SimpleWorker
-from rq.job import Job
 from rq.serializers import JSONSerializer
 
 from money_habits_server.jobs import SCHEDULE
@@ -18,8 +17,8 @@ logger = logging.getLogger(__name__)
 _SECONDS_BETWEEN_CHECKS = 5
 
 
-def _enqueue(queue: Queue, job: Callable[[], None]) -> Job:
-    return queue.enqueue_call(job, result_ttl=60, failure_ttl=3600)
+def _enqueue(queue: Queue, job: Callable[[], None]) -> None:
+    queue.enqueue_call(job, result_ttl=0, failure_ttl=3600)
 
 
 def _keep_schedule(queue: Queue) -> None:
@@ -37,21 +36,27 @@ def _keep_schedule(queue: Queue) -> None:
         time.sleep(_SECONDS_BETWEEN_CHECKS)
 
 
-def _create_worker(queue: Queue) -> SimpleWorker:
-    # Jobs run in the worker's own process, because forking beside a thread is unsafe.
-    return SimpleWorker([queue], connection=queue.connection, serializer=JSONSerializer)
+class _Worker(SimpleWorker):
+    """Runs jobs in its own process, because forking beside the schedule's thread is unsafe."""
+
+    def __init__(self, queue: Queue) -> None:
+        super().__init__([queue], connection=queue.connection, serializer=JSONSerializer)
+
+    def subscribe(self) -> None:
+        """Takes no remote commands: stopping RQ's listener for them can hang for a minute."""
 
 
 def work_forever(settings: Settings) -> None:
     threading.Thread(target=_keep_schedule, args=[open_queue(settings)], daemon=True).start()
-    _create_worker(open_queue(settings)).work(with_scheduler=True, logging_level="WARNING")
+    _Worker(open_queue(settings)).work(logging_level="WARNING")
 
 
 def work_once(settings: Settings) -> bool:
     """Runs each scheduled job now, on a queue that no other worker reads. True if all succeed."""
     queue = open_queue(settings, f"once-{uuid4()}")
-    jobs = [_enqueue(queue, job) for job in SCHEDULE]
-    _create_worker(queue).work(burst=True, logging_level="WARNING")
-    succeeded = not any(job.is_failed for job in jobs)
+    for job in SCHEDULE:
+        _enqueue(queue, job)
+    _Worker(queue).work(burst=True, logging_level="WARNING")
+    succeeded = queue.failed_job_registry.count == 0
     queue.delete()
     return succeeded

@@ -40,7 +40,7 @@ async def request_reset(services: Services, form: ResetRequest) -> None:
         "money_habits_server.jobs.mail_reset_code",
         args=(str(user_id), form.language),
         description="mail_reset_code",
-        retry=Retry(max=3, interval=[10, 60, 300]),
+        retry=Retry(max=2),
         result_ttl=0,
         failure_ttl=3600,
         at_front=True,

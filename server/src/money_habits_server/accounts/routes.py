@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from litestar import delete, get, post, put
 from litestar.handlers import BaseRouteHandler
+from litestar.params import JSONBody
 
 from money_habits_server.access import AnyConnection, Call, address_of
 from money_habits_server.accounts import resets, service, sessions
@@ -28,19 +29,19 @@ async def count_attempt(connection: AnyConnection, _handler: BaseRouteHandler) -
 
 
 @post("/auth/sign-up", operation_id="signUp", guards=[count_attempt])
-async def sign_up(request: Call, data: SignUp) -> Session:
+async def sign_up(request: Call, data: JSONBody[SignUp]) -> Session:
     """Refusals: invalid_email, email_taken, handle_taken."""
     return await service.sign_up(request.services, data)
 
 
 @post("/auth/sign-in", operation_id="signIn", status_code=200, guards=[count_attempt])
-async def sign_in(request: Call, data: SignIn) -> Session:
+async def sign_in(request: Call, data: JSONBody[SignIn]) -> Session:
     """Refusals: invalid_email, invalid_credentials."""
     return await service.sign_in(request.services, data, address_of(request))
 
 
 @post("/auth/refresh", operation_id="refreshTokens", status_code=200)
-async def refresh_tokens(request: Call, data: RefreshToken) -> Tokens:
+async def refresh_tokens(request: Call, data: JSONBody[RefreshToken]) -> Tokens:
     """Spends the token. It may be sent again for five minutes; later, that ends the session."""
     secret = request.services.secret
     claims = read_token(secret, data.refresh_token, "refresh")
@@ -48,7 +49,7 @@ async def refresh_tokens(request: Call, data: RefreshToken) -> Tokens:
 
 
 @post("/auth/sign-out", operation_id="signOut", status_code=204)
-async def sign_out(request: Call, data: RefreshToken) -> None:
+async def sign_out(request: Call, data: JSONBody[RefreshToken]) -> None:
     claims = read_token(request.services.secret, data.refresh_token, "refresh")
     await sessions.end_session(request.pool, claims)
 
@@ -59,7 +60,7 @@ async def sign_out(request: Call, data: RefreshToken) -> None:
     status_code=204,
     guards=[count_attempt],
 )
-async def request_password_reset(request: Call, data: ResetRequest) -> None:
+async def request_password_reset(request: Call, data: JSONBody[ResetRequest]) -> None:
     """Mails an 8-digit code if the account exists. Refusals: invalid_email, mail_not_set_up."""
     await resets.request_reset(request.services, data)
 
@@ -70,7 +71,7 @@ async def request_password_reset(request: Call, data: ResetRequest) -> None:
     status_code=200,
     guards=[count_attempt],
 )
-async def confirm_password_reset(request: Call, data: ResetConfirmation) -> Session:
+async def confirm_password_reset(request: Call, data: JSONBody[ResetConfirmation]) -> Session:
     """Signs this device in and every other out. Refusal: invalid_reset_code."""
     return await resets.confirm_reset(request.services, data, address_of(request))
 
@@ -81,14 +82,14 @@ async def get_profile(request: Call) -> Profile:
 
 
 @put("/me/handle", operation_id="changeHandle")
-async def change_handle(request: Call, data: HandleChange) -> Profile:
+async def change_handle(request: Call, data: JSONBody[HandleChange]) -> Profile:
     """Refusal: handle_taken."""
     await service.change_handle(request.pool, request.user.id, data.handle)
     return await service.read_profile(request.pool, request.user.id)
 
 
 @put("/me/password", operation_id="changePassword", status_code=204)
-async def change_password(request: Call, data: PasswordChange) -> None:
+async def change_password(request: Call, data: JSONBody[PasswordChange]) -> None:
     """Signs every other device out. Refusal: wrong_password."""
     await service.change_password(request.services, request.user, data)
 

@@ -1,6 +1,7 @@
 import time
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from typing import Literal
 from uuid import UUID
 
@@ -13,7 +14,6 @@ Purpose = Literal["access", "refresh"]
 
 ACCESS_LIFETIME = timedelta(minutes=15)
 REFRESH_LIFETIME = timedelta(days=90)
-_ALGORITHM = "HS256"
 
 
 @dataclass(frozen=True, slots=True)
@@ -21,6 +21,11 @@ class Claims:
     user_id: UUID
     session_id: UUID
     generation: int
+
+
+@cache
+def _signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret, "HS256")
 
 
 def _sign(secret: str, claims: Claims, purpose: Purpose, lifetime: timedelta) -> str:
@@ -31,7 +36,7 @@ def _sign(secret: str, claims: Claims, purpose: Purpose, lifetime: timedelta) ->
         "aud": purpose,
         "exp": int(time.time() + lifetime.total_seconds()),
     }
-    return jwt.encode(payload, secret, _ALGORITHM)
+    return jwt.encode(payload, _signing_key(secret))
 
 
 def issue_tokens(secret: str, claims: Claims) -> Tokens:
@@ -46,8 +51,7 @@ def read_token(secret: str, token: str, purpose: Purpose) -> Claims:
     try:
         payload = jwt.decode(
             token,
-            secret,
-            [_ALGORITHM],
+            _signing_key(secret),
             audience=purpose,
             options={"require": ["exp", "sub", "sid", "gen"]},
         )

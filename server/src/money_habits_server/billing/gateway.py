@@ -1,5 +1,6 @@
 """Every call to Stripe. Its library takes a second to import, so it loads only when set up."""
 
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -27,12 +28,15 @@ class SubscriptionNews:
 
 
 @contextmanager
-def _calling_stripe() -> Iterator[None]:
+def _calling_stripe(*, may_be_gone: bool = False) -> Iterator[None]:
     import stripe
 
     try:
         yield
     except stripe.StripeError as error:
+        # What was made with test keys is unknown to live ones, and must not block a deletion.
+        if may_be_gone and error.code == "resource_missing":
+            return
         raise RefusalError(ErrorCode.PAYMENT_PROVIDER_UNAVAILABLE) from error
 
 
@@ -40,7 +44,7 @@ def _to_subscription(user_id: UUID, remote: "stripe.Subscription") -> Subscripti
     item = remote["items"].data[0]
     is_paid = remote.status in _PAID_STATES
     # An unpaid period gives no access. Only a renewal that is being retried keeps its grace.
-    ends_at = item.current_period_end if is_paid else item.current_period_start
+    ends_at = item.current_period_end if is_paid else min(item.current_period_start, time.time())
     is_running = is_paid or remote.status == "past_due"
     stops_at = remote.cancel_at
     stops_this_period = remote.cancel_at_period_end or (stops_at or ends_at + 1) <= ends_at
@@ -120,11 +124,13 @@ class StripeGateway:
     async def close_checkout(self, checkout_id: str) -> str | None:
         """Stops a checkout from being paid. If it already was, returns its subscription's id."""
         sessions = self._client.v1.checkout.sessions
-        with _calling_stripe():
+        subscription = None
+        with _calling_stripe(may_be_gone=True):
             session = await sessions.retrieve_async(checkout_id)
+            subscription = session.subscription
             if session.status == "open":
                 await sessions.expire_async(checkout_id)
-        return session.subscription if isinstance(session.subscription, str) else None
+        return subscription if isinstance(subscription, str) else None
 
     async def fetch_subscription(self, user_id: UUID, subscription_id: str) -> Subscription:
         with _calling_stripe():
@@ -140,7 +146,7 @@ class StripeGateway:
 
     async def cancel_now(self, subscription_id: str) -> None:
         subscriptions = self._client.v1.subscriptions
-        with _calling_stripe():
+        with _calling_stripe(may_be_gone=True):
             remote = await subscriptions.retrieve_async(subscription_id)
             if remote.status not in _FINAL_STATES:
                 await subscriptions.cancel_async(subscription_id)

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from litestar import get, post
+from litestar.params import JSONBody
 
 from money_habits_server.access import Call
 from money_habits_server.billing import plans, purchases
@@ -50,7 +51,7 @@ async def start_trial(request: Call) -> Plan:
 
 
 @post("/billing/checkout", operation_id="startCheckout", status_code=200)
-async def start_checkout(request: Call, data: CheckoutRequest) -> Checkout:
+async def start_checkout(request: Call, data: JSONBody[CheckoutRequest]) -> Checkout:
     """Refusals: purchase_not_set_up, already_subscribed, payment_provider_unavailable."""
     stripe = _require_stripe(request)
     services = request.services

@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from litestar import delete, get, post, put
-from litestar.params import PathParameter, QueryParameter
+from litestar.params import JSONBody, PathParameter, QueryParameter
 
 from money_habits_server.access import Call
 from money_habits_server.friends import circle, service
@@ -72,13 +72,13 @@ async def unblock_person(request: Call, other_id: OtherId) -> Circle:
 
 
 @post("/nudges/seen", operation_id="markNudgesSeen", status_code=204)
-async def mark_nudges_seen(request: Call, data: SeenNudges) -> None:
+async def mark_nudges_seen(request: Call, data: JSONBody[SeenNudges]) -> None:
     up_to = clamp_to_past(data.up_to, request.user.now)
     await service.mark_nudges_seen(request.pool, request.user.id, up_to)
 
 
 @put("/me/streak", operation_id="publishStreak", status_code=204)
-async def publish_streak(request: Call, data: Streak) -> None:
+async def publish_streak(request: Call, data: JSONBody[Streak]) -> None:
     """Send it with no streak too: the offset decides what "today" is for this account."""
     await circle.publish_streak(request.pool, request.user.id, data)
 

@@ -1,4 +1,5 @@
 from litestar import get, post, put
+from litestar.params import JSONBody
 
 from money_habits_server.access import Call
 from money_habits_server.leagues import membership, standing, xp
@@ -12,7 +13,7 @@ from money_habits_server.leagues.schemas import (
 
 
 @post("/xp", operation_id="uploadXp", status_code=200)
-async def upload_xp(request: Call, data: XpUpload) -> XpReceipt:
+async def upload_xp(request: Call, data: JSONBody[XpUpload]) -> XpReceipt:
     """Safe to repeat. An event refused as in_the_future may be sent again once its time comes."""
     return await xp.upload_events(request.pool, request.user, data.events)
 
@@ -23,13 +24,13 @@ async def get_standing(request: Call) -> Standing:
 
 
 @put("/league/enabled", operation_id="switchLeagues")
-async def switch_leagues(request: Call, data: LeagueSwitch) -> Standing:
+async def switch_leagues(request: Call, data: JSONBody[LeagueSwitch]) -> Standing:
     await membership.switch_leagues(request.pool, request.user, data.enabled)
     return await standing.read_standing(request.pool, request.user)
 
 
 @post("/league/result/seen", operation_id="markLeagueResultSeen", status_code=204)
-async def mark_result_seen(request: Call, data: SeenResult) -> None:
+async def mark_result_seen(request: Call, data: JSONBody[SeenResult]) -> None:
     await membership.mark_result_seen(request.pool, request.user.id, data.week_start)
 
 

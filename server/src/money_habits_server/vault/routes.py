@@ -5,7 +5,7 @@ from uuid import UUID
 from litestar import Response, delete, get, put
 from litestar.datastructures import ResponseHeader
 from litestar.openapi.spec import OpenAPIMediaType, OpenAPIType, Operation, RequestBody, Schema
-from litestar.params import PathParameter, QueryParameter
+from litestar.params import JSONBody, PathParameter, QueryParameter
 
 from money_habits_server.access import Call
 from money_habits_server.vault import service
@@ -39,7 +39,7 @@ async def get_vault(request: Call) -> VaultStatus:
 
 
 @put("/vault", operation_id="createVault")
-async def create_vault(request: Call, data: NewVault) -> VaultStatus:
+async def create_vault(request: Call, data: JSONBody[NewVault]) -> VaultStatus:
     """Safe to repeat. Refusal: vault_exists, unless `replaces` names the present vault."""
     await service.create_vault(request.pool, request.user.id, data)
     return await _read_status(request)
