@@ -169,5 +169,10 @@ test('the form keeps what was typed, and deleting can be undone', async ({ app, 
   await button(page, 'More actions').click();
   await button(page, 'Delete project').click();
   await tab(page, 'Inbox').click();
-  await expect(check(page, 'Pack')).toBeVisible();
+  await button(page, 'Edit Pack').hover();
+  await page.mouse.down();
+  await expect(button(page, 'Due tomorrow')).toBeVisible();
+  await page.mouse.up();
+  await button(page, 'Due tomorrow').click();
+  await expect(button(page, 'Edit Pack, Tomorrow')).toBeVisible();
 });
