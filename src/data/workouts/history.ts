@@ -19,7 +19,7 @@ export interface WorkoutSummary {
   exerciseNames: string[];
 }
 
-/** Every visible workout's id, newest first, and how many older ones the free plan hides. */
+/** The ids of visible workouts, newest first, and how many older ones the free plan hides. */
 export async function workoutHistory(
   db: Reader,
   limit = -1,

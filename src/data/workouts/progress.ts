@@ -1,4 +1,4 @@
-import { type Day, LAST_DAY } from '@/domain/calendar/days';
+import { addMonths, type Day, LAST_DAY } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import {
   bestSet,
@@ -74,11 +74,12 @@ async function readSets(
   );
 }
 
-/** Each different working set, on the day it was first done. Years of training repeat few. */
+/** Each different working set, on the day it was first done. */
 function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<DatedSet[]> {
+  const numbers = VALUES.split(', ').map((name, index) => `numbers ->> ${index} as ${name}`);
   return readSets(
     db,
-    `select min(day) as day, ${VALUES} from set_log where ${BEFORE} and kind != 'warmup' group by ${VALUES} order by 1`,
+    `select day, ${numbers.join(', ')} from set_log__firsts where ${BEFORE} order by day`,
     [exerciseId, ...before],
   );
 }
@@ -139,11 +140,11 @@ export interface ExerciseProgress {
   exercise: Exercise;
   metrics: MetricProgress[];
   sessions: { workoutId: string; day: Day; sets: SetValues[] }[];
-  /** Whether the free plan hides older days. */
-  hidden: boolean;
+  /** Whether there are sets from before the chart begins. */
+  hasOlder: boolean;
 }
 
-const RECENT_SESSIONS = 10;
+const RECENT_SESSIONS = 6;
 
 async function recentSessions(
   db: Reader,
@@ -166,20 +167,27 @@ async function recentSessions(
   }));
 }
 
-export async function exerciseProgress(db: Reader, exerciseId: string): Promise<ExerciseProgress> {
+/** The chart covers the last `months`, or with null all that the plan shows. */
+export async function exerciseProgress(
+  db: Reader,
+  exerciseId: string,
+  months: number | null = null,
+): Promise<ExerciseProgress> {
   const from = firstVisibleDay(db.plan, db.today);
+  const asked = months === null ? from : addMonths(db.today, -months);
+  const chartFrom = asked > from ? asked : from;
   const unit = db.settings.weightUnit;
-  const [exerciseOf, sets, sessions] = await Promise.all([
+  const [exerciseOf, sets, visible, sessions] = await Promise.all([
     exerciseLookup(db),
+    distinctSets(db, exerciseId, END),
     readSets(
       db,
-      `select day, ${VALUES} from set_log where exercise_id = ? and kind != 'warmup' order by day`,
-      [exerciseId],
+      `select day, ${VALUES} from set_log where exercise_id = ? and day >= ? and kind != 'warmup' order by day`,
+      [exerciseId, chartFrom],
     ),
     recentSessions(db, exerciseId, from),
   ]);
   const exercise = exerciseOf(exerciseId);
-  const visible = sets.filter(({ day }) => day >= from);
   const metrics = METRICS[exercise.measure].flatMap((metric) => {
     const byDay = new Map<Day, number>();
     for (const set of visible) {
@@ -191,5 +199,5 @@ export async function exerciseProgress(db: Reader, exerciseId: string): Promise<
     const set = bestSet(sets, metric);
     return set ? [{ metric, best: { set, value: scoreOf(set, metric, unit) }, points }] : [];
   });
-  return { exercise, metrics, sessions, hidden: visible.length < sets.length };
+  return { exercise, metrics, sessions, hasOlder: sets.some(({ day }) => day < chartFrom) };
 }

@@ -15,6 +15,35 @@ function triggers(table: string, column: string, watched: string): string {
     create trigger set_log__${table}_deleting before delete on ${table} ${remove}`;
 }
 
+function packed(row: string): string {
+  return `json_array(${row}.weight, ${row}.weight_unit, ${row}.reps, ${row}.seconds, ${row}.distance, ${row}.distance_unit)`;
+}
+
+/**
+ * Each different working set of an exercise, where it was first done. Years of training repeat few,
+ * so the records at any point in time come from a short list.
+ */
+const FIRSTS = `
+  create table set_log__firsts (
+    exercise_id text, numbers text, day text, began_at integer, set_id text,
+    primary key (exercise_id, numbers)
+  ) without rowid;
+  create trigger set_log__first_added after insert on set_log when new.kind != 'warmup' begin
+    insert into set_log__firsts values (new.exercise_id, ${packed('new')}, new.day, new.began_at, new.set_id)
+    on conflict do update set day = new.day, began_at = new.began_at, set_id = new.set_id
+    where (new.day, new.began_at) < (day, began_at);
+  end;
+  create trigger set_log__first_removed after delete on set_log when old.set_id =
+    (select set_id from set_log__firsts where exercise_id = old.exercise_id and numbers = ${packed('old')})
+  begin
+    delete from set_log__firsts where exercise_id = old.exercise_id and numbers = ${packed('old')};
+    insert into set_log__firsts
+      select exercise_id, ${packed('old')}, day, began_at, set_id from set_log
+      where exercise_id = old.exercise_id and day >= old.day and kind != 'warmup'
+        and weight is old.weight and ${packed('set_log')} = ${packed('old')}
+      order by day, began_at limit 1;
+  end;`;
+
 /** The done sets of finished workouts, stored by exercise and day, so that a history is one range. */
 export const SET_LOG: Derived = {
   name: 'set_log',
@@ -32,6 +61,7 @@ export const SET_LOG: Derived = {
       join workouts w on w.id = e.workout_id
       where s.done and +w.status = 'finished'
         and coalesce(s.deleted_at, e.deleted_at, w.deleted_at) is null;
+    ${FIRSTS}
     insert into set_log select * from set_log__source;
     ${triggers('workouts', 'workout_id', 'day, status, started_at, created_at')}
     ${triggers('workout_entries', 'entry_id', 'workout_id, exercise_id')}

@@ -7,7 +7,7 @@ import { deleteExercise } from '@/data/workouts/exercises';
 import { type ExerciseProgress, exerciseProgress } from '@/data/workouts/progress';
 import type { Metric } from '@/domain/workouts/bests';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card, SectionHeader } from '@/ui/card';
 import { LineChart } from '@/ui/line-chart';
 import { EmptyState } from '@/ui/notice';
@@ -27,14 +27,20 @@ import { useExerciseSheet } from './use-exercise-sheet';
 
 const leave = (): void => goBack('/workouts');
 
-function Progress({
-  progress: { exercise, metrics, sessions, hidden },
-}: {
+const FIRST_MONTHS = 12;
+
+interface ProgressProps {
   progress: ExerciseProgress;
-}): ReactNode {
+  onShowAll: () => void;
+}
+
+function Progress({
+  progress: { exercise, metrics, sessions, hasOlder },
+  onShowAll,
+}: ProgressProps): ReactNode {
   const wording = useText();
   const { t, format } = wording;
-  const { today, settings } = useAppContext();
+  const { today, settings, plan } = useAppContext();
   const unit = settings.weightUnit;
   const [chosen, setChosen] = useState<Metric | null>(null);
   const charted = metrics.find(({ metric }) => metric === chosen) ?? metrics[0];
@@ -80,7 +86,17 @@ function Progress({
           />
         </Card>
       )}
-      {hidden && <OlderRecordsNotice />}
+      {hasOlder &&
+        (plan === 'free' ? (
+          <OlderRecordsNotice />
+        ) : (
+          <Button
+            small
+            variant="ghost"
+            label={t('workouts.exercise.chartAll')}
+            onPress={onShowAll}
+          />
+        ))}
       {sessions.length > 0 && <SectionHeader title={t('workouts.recent')} />}
       {sessions.map(({ workoutId, day, sets }) => (
         <Card
@@ -98,7 +114,8 @@ function Progress({
 export function ExerciseScreen(): ReactNode {
   const { t } = useText();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const progress = useLive(exerciseProgress, id);
+  const [months, setMonths] = useState<number | null>(FIRST_MONTHS);
+  const progress = useLive(exerciseProgress, id, months);
   const remove = useAction(deleteExercise, { message: t('workouts.exercise.deleted'), undo: true });
   const editing = useExerciseSheet();
   if (!progress) {
@@ -123,7 +140,7 @@ export function ExerciseScreen(): ReactNode {
       onBack={leave}
       actions={buttons}
     >
-      <Progress progress={progress} />
+      <Progress progress={progress} onShowAll={() => setMonths(null)} />
       {editing.sheet && <Sheet {...editing.sheet} />}
     </Screen>
   );

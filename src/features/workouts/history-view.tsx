@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLive } from '@/data/store/live';
@@ -12,6 +12,7 @@ import { OlderRecordsNotice } from '../shared/plan-notices';
 import { WorkoutRow } from './workout-row';
 
 const PAGE = 12;
+const IDS_AT_ONCE = PAGE * 10;
 
 /** The rows of a page ask the same question, so it is answered once. */
 function PagedRow({ ids, index }: { ids: string[]; index: number }): ReactNode {
@@ -26,7 +27,8 @@ function PagedRow({ ids, index }: { ids: string[]; index: number }): ReactNode {
 
 export function HistoryView({ onLog }: { onLog: () => void }): ReactNode {
   const { t } = useText();
-  const history = useLive(workoutHistory);
+  const [limit, setLimit] = useState(IDS_AT_ONCE);
+  const history = useLive(workoutHistory, limit);
   if (!history) {
     return null;
   }
@@ -34,6 +36,7 @@ export function HistoryView({ onLog }: { onLog: () => void }): ReactNode {
   return (
     <List
       data={ids}
+      onEndReached={() => ids.length === limit && setLimit(limit * 2)}
       keyExtractor={(id) => id}
       renderItem={({ index }) => <PagedRow ids={ids} index={index} />}
       ListEmptyComponent={

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 
-import { useStore } from '@/data/store/live';
+import { LivePaused, useStore } from '@/data/store/live';
 import { workoutsLeft } from '@/data/workouts/usage';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
+import { SceneFocused } from '@/ui/theme';
 
 import { openPaywall } from '../shared/navigation';
 import { ExercisesView } from './exercises-view';
@@ -19,6 +20,8 @@ const SECTIONS = ['train', 'history', 'exercises'] as const;
 export function WorkoutsScreen(): ReactNode {
   const { t } = useText();
   const store = useStore();
+  // Under a live workout, each keystroke would otherwise read these lists again.
+  const covered = !useContext(SceneFocused);
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('train');
 
   // Checked first, so that nobody types a workout that cannot be saved.
@@ -49,9 +52,11 @@ export function WorkoutsScreen(): ReactNode {
         />
       }
     >
-      {section === 'train' && <TrainView />}
-      {section === 'history' && <HistoryView onLog={log} />}
-      {section === 'exercises' && <ExercisesView />}
+      <LivePaused value={covered}>
+        {section === 'train' && <TrainView />}
+        {section === 'history' && <HistoryView onLog={log} />}
+        {section === 'exercises' && <ExercisesView />}
+      </LivePaused>
     </Screen>
   );
 }

@@ -111,6 +111,7 @@ export const workouts = {
     muscle: 'Muscle group',
     measure: 'Measured by',
     bests: 'Personal bests',
+    chartAll: 'Chart the whole history',
     chart: 'Chart',
     emptyTitle: 'No sets yet',
     emptyBody: 'Finish a workout with this exercise to see your bests and your progress.',

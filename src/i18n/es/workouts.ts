@@ -114,6 +114,7 @@ export const workouts: typeof english = {
     muscle: 'Grupo muscular',
     measure: 'Cómo se mide',
     bests: 'Récords personales',
+    chartAll: 'Ver el gráfico de todo el historial',
     chart: 'Gráfico',
     emptyTitle: 'Aún no hay series',
     emptyBody: 'Termina un entrenamiento con este ejercicio para ver tus récords y tu progreso.',

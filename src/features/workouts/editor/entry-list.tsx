@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
 import { type Entry, MAX_EXERCISES } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
@@ -8,6 +8,9 @@ import { Button } from '@/ui/button';
 import { EntryCard } from './entry-card';
 import { ExercisePicker } from './exercise-picker';
 import type { Editor } from './use-editor';
+
+/** These fill a phone's screen. The rest are drawn just after it has opened. */
+const FIRST_CARDS = 2;
 
 interface EntryListProps {
   editor: Editor;
@@ -22,9 +25,10 @@ export function EntryList({
   const { t } = useText();
   const [picking, setPicking] = useState<{ replacing?: string } | null>(null);
   const replace = useCallback((replacing: string) => setPicking({ replacing }), []);
+  const drawn = useDeferredValue(MAX_EXERCISES, FIRST_CARDS);
   return (
     <>
-      {entries.map((entry, index) => {
+      {entries.slice(0, drawn).map((entry, index) => {
         const background = backgrounds[entry.exerciseId];
         return (
           background && (
