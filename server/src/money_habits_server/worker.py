@@ -57,6 +57,6 @@ def work_once(settings: Settings) -> bool:
     for job in SCHEDULE:
         _enqueue(queue, job)
     _Worker(queue).work(burst=True, logging_level="WARNING")
-    succeeded = queue.failed_job_registry.count == 0
+    succeeded = not queue.failed_job_registry.count
     queue.delete()
     return succeeded
