@@ -4,7 +4,7 @@ import type { TransactionFilter } from '@/data/money/ledger/filter';
 import { type TransactionPage, transactionPage } from '@/data/money/ledger/page';
 import { useLive } from '@/data/store/live';
 
-export const FIRST_PAGE = 30;
+const FIRST_PAGE = 30;
 
 const same = (first: unknown, second: unknown): boolean =>
   JSON.stringify(first) === JSON.stringify(second);
