@@ -42,6 +42,8 @@ const PHRASES: Record<string, [string, ...object[]][]> = {
     ['cab home was 23.40 last night', spent('23.40', 'transport', { date: '2027-01-05' })],
     ['3 concert tickets at 12 each', spent('36.00', 'fun')],
     ['2 x bagel 7', spent('7.00', 'food')],
+    ['paid a$ 15 for a ferry', spent('15.00', 'transport', { currency: 'AUD' })],
+    ['todo pay rent on the 1st of every month', task('pay rent', '2027-02-01', { repeat: { unit: 'month' } })],
     ['cofee 4', spent('4.00', 'food')],
     ['went to the movies and spent 30', spent('30.00', 'fun')],
     ['bought milk, eggs and bread for 14.20 with the card', spent('14.20', 'groceries', { account: 'Mastercard' })],
@@ -101,7 +103,7 @@ const NO_ENTRY: Record<string, string[]> = {
   'en-US': [
     'did I floss today', 'I flossed?', 'almost bought a jacket for 80', 'I will pay 20 tomorrow', 'my brother paid 300 for a tv',
     'the bus was 20 minutes late', 'got 3 missed calls', 'I got 95 on the test', 'we won 3 to 1', 'lunch for 2', 'bought 12 eggs',
-    'read my messages', 'I ran out of milk', 'it worked out fine', 'the passport is in the drawer', 'remind me who you are', '',
+    'read my messages', 'we made 12 cupcakes', 'the hotel cost $40 million', 'recipe for 12 cookies', 'I ran out of milk', 'it worked out fine', 'the passport is in the drawer', 'remind me who you are', '',
   ],
   'es-ES': [
     'hoy no entrené', 'mi hermano gastó 50 en zapatos', 'el café cuesta 2 euros', 'saqué un 8 en el examen', 'me gusta leer',

@@ -94,6 +94,14 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
     return null;
   }
   let { value, end } = count;
+  // "$5m" is millions, where a bare "5m" is metres.
+  const isMillions = prefix !== null && line.word(end) === 'm' && line.tokens[end]?.glued === true;
+  if (isMillions) {
+    return {
+      value: { value: value * 1e6, digits: null, currency: prefix.value, measure: null },
+      end: end + 1,
+    };
+  }
   const measure = prefix ? null : line.find('measure', end);
   if (measure) {
     return {
@@ -118,7 +126,10 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
   const hundreds =
     (worth === 1000 || (spelled && !suffix && value < 100)) && readHundreds(line, end);
   const whole = Number.isInteger(value) && !/[.,]\d\d?$/.test(number?.digits ?? '');
-  const cents = whole && worth === 1 && readCents(line, end, suffix !== null);
+  const cents =
+    whole &&
+    worth === 1 &&
+    readCents(line, end, suffix !== null || (spelled && line.find('spent', index - 1) !== null));
   const rest = part || hundreds || cents || null;
   if (part) {
     value = (value + part.value) * worth;

@@ -21,7 +21,7 @@ export interface When {
 }
 
 const SHAPES =
-  /^(D|W?(S|P)?(NMN?|MNN?|NSP|NPS|NN|N)|S{0,2}WS?|W(SP|PS)|(SP|PS)W?|NP(A|FD?|FW)|BNP|INPF?|S?KS?|ES?PS?)$/;
+  /^(D|W?(S|P)?(NMN?|MNN?|NSP|NPS|NN|N)|S{0,2}WS?|W(SP|PS)|(SP|PS)W?|NP(AD?|FD?|F?W)|BNP|INPF?|S?KS?|ES?PS?)$/;
 const MONTH_FIRST_REGIONS = ['US', 'PH', 'CA'];
 
 function exactly(day: Day | null): When | null {
@@ -139,7 +139,12 @@ function resolve(line: Line, parts: DatePart[], shape: string): When | null {
       line.word(first?.end ?? 0) === 'del' ? onDate(today, year ?? 0, count) : null,
     )
     .with(P.string.endsWith('N'), () => (first ? onDayOfMonth(line, parts, first) : null))
-    .with('NPA', 'BNP', () => exactly(move(today, -count, period)))
+    .with('NPA', 'NPAD', 'BNP', () => exactly(move(addDays(today, valueOf('D')), -count, period)))
+    .with('NPW', () =>
+      period === 'week' && line.word(parts[1]?.end ?? 0) === 'on'
+        ? exactly(addDays(onWeekday(today, valueOf('W'), 0).future, 7 * count))
+        : null,
+    )
     .with('NPFW', () => exactly(move(onWeekday(today, valueOf('W'), 0).future, count, period)))
     .with(P.string.includes('NP'), () => exactly(move(addDays(today, valueOf('D')), count, period)))
     .with(P.string.includes('K'), () => onWeekday(today, 6, shift ?? 0))
@@ -156,7 +161,7 @@ function resolve(line: Line, parts: DatePart[], shape: string): When | null {
 }
 
 function readDigitDate(line: Line, index: number): When | null {
-  const [first = 0, second = 0, third] = line.word(index).split(/[/-]/).map(Number);
+  const [first = 0, second = 0, third] = line.word(index).split(/[/.-]/).map(Number);
   const { today, region } = line.setting;
   if (first > 31) {
     return third === undefined ? null : onDate(today, second, third, first);
@@ -170,13 +175,17 @@ function readDigitDate(line: Line, index: number): When | null {
 
 /** The longest date that starts exactly at `index`. */
 export function readDate(line: Line, index: number): Found<When> | null {
-  if (/^\d+[/-]/.test(line.word(index))) {
+  if (/^\d+([/-]|\.\d\d?\.\d{4})/.test(line.word(index))) {
     const isFraction = line.find('measure', index + 1) ?? line.find('minutes', index + 1);
     const when = isFraction ? null : readDigitDate(line, index);
     return when && { value: when, end: index + 1 };
   }
-  // "La mañana" is the morning.
-  if (line.word(index) === 'manana' && line.word(index - 1) === 'la') {
+  // "La mañana" is the morning, and in "llamar a Domingo" or "a Julio" the word is a name.
+  const isName =
+    line.language === 'es' &&
+    line.word(index - 1) === 'a' &&
+    /^[A-Z]/.test(line.slice(index, index + 1));
+  if (isName || (line.word(index) === 'manana' && line.word(index - 1) === 'la')) {
     return null;
   }
   for (let parts = readDateParts(line, index); parts.length > 0; parts = parts.slice(0, -1)) {

@@ -3,8 +3,8 @@ import { match } from 'ts-pattern';
 import { paidCard } from './accounts';
 import { type Clause, is } from './clause';
 import type { MoneyEntry } from './entries';
-import { isPlainlyMoney, isScore } from './prices';
-import { kindWithoutVerb, type MoneyClause, namesIncome, wordsBesideAccounts } from './shorthand';
+import { isHeadline, isPlainlyMoney, isScore, namesIncome } from './prices';
+import { kindWithoutVerb, type MoneyClause, wordsBesideAccounts } from './shorthand';
 import type { Unit } from './units';
 import type { Role } from './words/roles';
 
@@ -21,7 +21,7 @@ interface Verb {
 }
 
 const MAX_WORDS = 9;
-const MAX_EVERYDAY_PRICE = 100_000;
+
 /** Up to this, a bare number is more likely a grade or a count than money. */
 const MAX_GRADE = 10;
 
@@ -87,14 +87,15 @@ function factsOf(money: MoneyClause, verb: Verb) {
     received: direct && /^(from|for|in|back|as)$/.test(after),
     goods: known && (/^(of|worth)$/.test(after) || clause.isThing(next)),
     small: !isMoney && price.amount.value <= MAX_GRADE,
-    everyday: clause.content.length <= 4 && price.amount.value < MAX_EVERYDAY_PRICE,
+    everyday: clause.content.length <= 4,
+    headline: isHeadline(clause, price) && !is(clause.body[0], ...MONEY_VERBS),
     toMe: clause.has('self') || /\b(me|us|nos)\b/i.test(clause.textOf([verb.unit])),
   };
 }
 
 export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
   const verb = verbOf(money.clause);
-  if (isScore(money.clause, money.price)) {
+  if (isScore(money.clause, money.price) || (verb?.role === 'was' && money.clause.has('device'))) {
     return null;
   }
   if (!verb) {
@@ -107,6 +108,7 @@ export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
   const byCategory = income ? 'income' : 'expense';
   return match(facts)
     .returnType<MoneyEntry['kind'] | null>()
+    .with({ headline: true, toMe: false }, () => null)
     .with({ role: 'refund' }, ({ brief }) => when(brief && (priced || adjoins || closes), 'refund'))
     .with({ role: 'paidMe' }, ({ brief }) => when(brief && (priced || adjoins || closes), 'income'))
     .with({ role: 'arrived', known: true, income: false }, () => when(isMoney, 'expense'))

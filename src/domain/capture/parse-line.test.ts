@@ -180,6 +180,17 @@ test("a quantity counts only in the habit's own unit", () => {
   expect(first('read for 20 minutes')).toMatchObject({ quantity: null });
 });
 
+test('a habit may have a denial or a sport in its name', () => {
+  const habits = ['No sugar', 'Yoga'].map((name) => ({ id: name, name }));
+  const kinds = (text: string) =>
+    parseLine(text, { ...CONTEXT, habits }).entries.map(({ kind }) => kind);
+  expect(kinds('no sugar today')).toEqual(['habit']);
+  expect(kinds("didn't do my no sugar")).toEqual([]);
+  expect(kinds('no yoga today')).toEqual([]);
+  expect(kinds('did my yoga')).toEqual(['habit']);
+  expect(kinds('did yoga for 20 minutes')).toEqual(['workout', 'habit']);
+});
+
 test('the understood words are marked, and a part that gave nothing is reported', () => {
   const text = 'Spent 20 on lunch and did my juggling';
   const { marks, skipped } = parseLine(text, CONTEXT);

@@ -132,6 +132,15 @@ function shareDetails(groups: Group[]): void {
   });
 }
 
+/** Among figures that mean nothing, one with no verb and no known word is no expense either. */
+function isListOfFigures(groups: Group[]): boolean {
+  const isGuess = ({ clause, found }: Group): boolean =>
+    found.every(({ entry, complete }) => 'amount' in entry && !complete && !clause.categories[0]);
+  const isFigure = ({ clause, found }: Group): boolean =>
+    !found[0] && clause.all('amount').length > 0;
+  return groups.every(isGuess) && groups.some(isFigure);
+}
+
 /** Exercises and a time said one after another are one workout. */
 function addEntry(entries: Entry[], entry: Entry): void {
   const last = entries.at(-1);
@@ -152,6 +161,9 @@ export function parseLine(text: string, context: CaptureContext): Reading {
   }
   const line = new Line(text, context);
   const groups = groupPieces(line, context, cutIntoPieces(line, context, readUnits(line)));
+  if (isListOfFigures(groups)) {
+    return { entries: [], marks: [], skipped: [], tooLong: false };
+  }
   shareDetails(groups);
   const entries: Entry[] = [];
   const marks: Mark[] = [];

@@ -1,3 +1,5 @@
+import { SEED_CATEGORIES } from '../money/categories';
+import { currencyOf } from './amounts';
 import { type Clause, is } from './clause';
 import type { Unit, UnitOf } from './units';
 
@@ -9,6 +11,19 @@ const MAX_USUAL_COUNT = 6;
 export function isPlainlyMoney({ amount }: AmountUnit): boolean {
   const hasCents = !Number.isInteger(amount.value) || /[.,]\d\d$/.test(amount.digits ?? '');
   return amount.measure === null && (amount.currency !== null || hasCents);
+}
+
+export function namesIncome(clause: Clause): boolean {
+  const [first] = clause.categories.filter(({ vague }) => !vague);
+  return first !== undefined && SEED_CATEGORIES[first.key].kind === 'income';
+}
+
+/** Hundreds of thousands of dollars or euros are in the news more often than in a pocket. */
+export function isHeadline(clause: Clause, { amount }: AmountUnit): boolean {
+  return (
+    amount.value >= 100_000 &&
+    /^(USD|EUR|GBP|CAD|AUD|CHF)$/.test(currencyOf(amount, clause.context) ?? '')
+  );
 }
 
 /** The 2 of "2 coffees" and the 300 of "300 emails". */
@@ -35,7 +50,13 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
     return isPlural || is(before, 'got', 'bought', 'purchased', 'earned');
   }
   const isFew = unit.amount.value <= MAX_USUAL_COUNT;
-  return is(before, 'bought', 'purchased') || (isFew && (isPlural || unit.amount.value === 1));
+  const isMade = isPlural && is(before, 'earned') && !namesIncome(clause);
+  return (
+    isMade ||
+    is(before, 'bought', 'purchased') ||
+    (isPlural && is(before, 'price')) ||
+    (isFew && (isPlural || unit.amount.value === 1))
+  );
 }
 
 /** "3 to 1" and "3 2". */

@@ -1,4 +1,4 @@
-import { type Clause, is, type Understood } from './clause';
+import { type Clause, is, type Span, type Understood } from './clause';
 import type { MoneyEntry } from './entries';
 import { verbOf } from './money-kind';
 import { priceOf } from './prices';
@@ -8,17 +8,21 @@ import { readTask } from './read-task';
 import { readWorkout } from './read-workout';
 
 /** A question, a denial, a wish or someone else's doing. */
-export function isNoReport(clause: Clause): boolean {
+export function isNoReport(clause: Clause, name: Span[] = []): boolean {
   const [head] = clause.body;
   const price = priceOf(clause);
   // After the amount, "that" and "no" only describe the purchase: "4 on a latte with no sugar".
   const settled =
     price && verbOf(clause) ? Math.max(price.end, verbOf(clause)?.unit.end ?? 0) : Infinity;
   const doubts = clause.units.some(
-    (unit) => unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo'),
+    (unit) =>
+      unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo') && !name.includes(unit),
   );
   const isOthers = is(head, 'other') && !clause.has('paidMe', 'arrived', 'refund', 'cost', 'was');
-  return doubts || isOthers || is(head, 'asks') || clause.has('wonders');
+  const isAhead = clause
+    .all('date')
+    .some(({ when, end }) => when.past > clause.context.today && end <= (head?.start ?? 0));
+  return isAhead || doubts || isOthers || is(head, 'asks') || clause.has('wonders');
 }
 
 /** What one clause says. Going to the gym can be both a workout and a habit. */
@@ -31,8 +35,13 @@ export function readClause(clause: Clause, inherited: MoneyEntry['kind'] | null)
   if (ticked) {
     return [ticked];
   }
-  if (task || clause.body.length === 0 || isNoReport(clause)) {
+  if (task || clause.body.length === 0) {
     return task ? [task] : [];
+  }
+  if (isNoReport(clause)) {
+    // The denial may be part of a name: "did my no sugar", "finished cancel the gym".
+    const named = readTaskDone(clause) ?? readHabit(clause);
+    return named && !isNoReport(clause, named.marked) ? [named] : [];
   }
   const workout = readWorkout(clause);
   const money = workout ? null : readMoney(clause, inherited);
@@ -44,5 +53,11 @@ export function readClause(clause: Clause, inherited: MoneyEntry['kind'] | null)
   if (done && done.marked.length >= (habit?.marked.length ?? 0) + Number(workout !== null)) {
     return [done];
   }
-  return [workout, habit].flatMap((understood) => understood ?? []);
+  // "Did my yoga" only ticks a habit of that name; with a time or sets it is a workout as well.
+  const isOnlyTick =
+    habit &&
+    clause.has('did') &&
+    !clause.has('trained') &&
+    clause.units.every(({ kind }) => kind === 'words' || kind === 'date');
+  return [isOnlyTick ? null : workout, habit].flatMap((understood) => understood ?? []);
 }

@@ -58,7 +58,7 @@ function claimsIn(clause: Clause, records: Named[], mustBeDone = false): Claim[]
         others.includes(head) && !is(content.at(-1), 'did') && clause.body[0] === head;
       if (
         (isAside && said.filter(Boolean).length < 3) ||
-        clause.has('other') ||
+        clause.units.some((unit) => is(unit, 'other') && !marked.includes(unit)) ||
         others.some((unit) => is(unit, 'states', 'was', 'other', 'device'))
       ) {
         return [];

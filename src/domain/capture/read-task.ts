@@ -147,7 +147,8 @@ export function readTask(clause: Clause): Understood | null {
     clause.body
       .slice(1, 3)
       .some((unit) => is(unit, 'states') && /^(is|es)$/.test(clause.textOf([unit])));
-  if (title === '' || asks || recalls || describes) {
+  const isEmpty = title === '' || words.every((unit) => is(unit, 'projectNoun'));
+  if (isEmpty || asks || recalls || describes) {
     return null;
   }
   if (cue || isAdded) {
@@ -157,7 +158,8 @@ export function readTask(clause: Clause): Understood | null {
   const isRequest =
     clause.has('device', 'wonders', 'negation') ||
     (is(head, 'asks') && dueDay === null) ||
-    is(rest[0], 'self');
+    is(rest[0], 'self') ||
+    clause.line.word(head.end) === 'me';
   const isAhead = dueDay !== null && dueDay >= clause.context.today;
   const isVerb =
     clause.line.language === 'en' ||

@@ -1,8 +1,8 @@
-import { SEED_CATEGORIES } from '../money/categories';
 import type { AccountMention } from './accounts';
+import { readCurrency } from './amounts';
 import { type Clause, is, overlaps } from './clause';
 import type { MoneyEntry } from './entries';
-import { type AmountUnit, isPlainlyMoney, pricesIn } from './prices';
+import { type AmountUnit, isHeadline, isPlainlyMoney, namesIncome, pricesIn } from './prices';
 import type { Unit } from './units';
 
 export interface MoneyClause {
@@ -19,11 +19,6 @@ export interface MoneyClause {
 const MAX_WORDS = 7;
 const MAX_PARTY = 6;
 
-export function namesIncome(clause: Clause): boolean {
-  const [first] = clause.categories.filter(({ vague }) => !vague);
-  return first !== undefined && SEED_CATEGORIES[first.key].kind === 'income';
-}
-
 export function wordsBesideAccounts({ clause, accounts }: MoneyClause): Unit[] {
   return clause.content.filter((unit) => !accounts.some((named) => overlaps(named, unit)));
 }
@@ -35,10 +30,15 @@ function isOrderOrRemark({ clause, price }: MoneyClause, strange: Unit[]): boole
   const isOrder =
     is(head, 'commands', 'chore') &&
     (!clause.isThing(head) || (takesObject && is(head, 'commands')));
+  const isCurrency = (unit: Unit): boolean =>
+    readCurrency(clause.line, unit.start) !== null && is(clause.previous(unit), 'to');
   const isThirdPerson = (unit: Unit): boolean => /..(ó|aron|ieron)$/.test(clause.textOf([unit]));
   return (
     isOrder ||
-    strange.some((unit) => is(unit, 'states', 'device', 'did', 'other') || isThirdPerson(unit))
+    strange.some(
+      (unit) =>
+        is(unit, 'states', 'device', 'did', 'other') || isThirdPerson(unit) || isCurrency(unit),
+    )
   );
 }
 
@@ -48,7 +48,12 @@ function isShorthand(money: MoneyClause): boolean {
   const words = wordsBesideAccounts(money);
   const strange = words.filter((unit) => !clause.isThing(unit));
   const isSentence = words.length > MAX_WORDS || clause.body.indexOf(price) > MAX_WORDS;
-  if (words.length === 0 || isSentence || isOrderOrRemark(money, strange)) {
+  if (
+    words.length === 0 ||
+    isSentence ||
+    (strange.length > 0 && isHeadline(clause, price)) ||
+    isOrderOrRemark(money, strange)
+  ) {
     return false;
   }
   const opens = clause.body[0] === price;

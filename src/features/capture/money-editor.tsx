@@ -6,12 +6,12 @@ import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
 import { CurrencyField } from '@/ui/currency-picker';
 import { DateField } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
 import { OptionField } from '@/ui/option-picker';
 import { TextField } from '@/ui/text-field';
 
 import { AmountField } from '../shared/amount-field';
 import { type EditorProps, optionsOf } from './editor-props';
+import { FieldPair } from './field-pair';
 
 const KINDS = ['expense', 'income', 'refund', 'transfer'] as const;
 
@@ -39,9 +39,8 @@ export function MoneyEditor({
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldPair>
         <AmountField
-          grow
           label={t('capture.fields.amount')}
           currency={currency}
           suffix={entry.currency}
@@ -50,16 +49,14 @@ export function MoneyEditor({
           onChangeText={(amount) => set({ amount })}
         />
         <OptionField
-          grow
           label={t('capture.fields.kind')}
           options={KINDS.map((value) => ({ value, label: t(`capture.kinds.${value}`) }))}
           value={entry.kind}
           onChange={setKind}
         />
-      </Row>
-      <Row align="flex-start">
+      </FieldPair>
+      <FieldPair>
         <OptionField
-          grow
           label={t('capture.fields.account')}
           options={accounts}
           value={entry.accountId}
@@ -68,7 +65,6 @@ export function MoneyEditor({
         />
         {entry.kind === 'transfer' ? (
           <OptionField
-            grow
             label={t('capture.fields.toAccount')}
             options={accounts}
             value={entry.toAccountId}
@@ -77,17 +73,15 @@ export function MoneyEditor({
           />
         ) : (
           <OptionField
-            grow
             label={t('capture.fields.category')}
             options={optionsOf(categories)}
             value={entry.categoryId}
             onChange={(categoryId) => set({ categoryId })}
           />
         )}
-      </Row>
-      <Row align="flex-start">
+      </FieldPair>
+      <FieldPair>
         <DateField
-          grow
           label={t('capture.fields.date')}
           value={entry.day}
           error={errors.day}
@@ -95,14 +89,13 @@ export function MoneyEditor({
         />
         {entry.currency && (
           <CurrencyField
-            grow
             label={t('capture.fields.currency')}
             value={currency}
             suggested={[settings.baseCurrency, ...entry.currencyChoices]}
             onChange={(chosen) => set({ currency: chosen })}
           />
         )}
-      </Row>
+      </FieldPair>
       <TextField
         label={t('capture.fields.note')}
         value={entry.note}

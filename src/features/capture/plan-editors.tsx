@@ -4,7 +4,6 @@ import { useAppContext } from '@/data/store/live';
 import type { HabitEntry, TaskDoneEntry, TaskEntry } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
 import { DateField } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
 import { OptionField } from '@/ui/option-picker';
 import { RepeatField } from '@/ui/repeat-picker';
 import { Segmented } from '@/ui/segmented';
@@ -12,6 +11,7 @@ import { TextField } from '@/ui/text-field';
 import { TimeField } from '@/ui/time-picker';
 
 import { type EditorProps, optionsOf } from './editor-props';
+import { FieldPair } from './field-pair';
 import { NumberField } from './number-field';
 
 export function HabitEditor({
@@ -32,9 +32,8 @@ export function HabitEditor({
         value={entry.habitId}
         onChange={(habitId) => set({ habitId, quantity: null })}
       />
-      <Row align="flex-start">
+      <FieldPair>
         <DateField
-          grow
           label={t('capture.fields.date')}
           max={today}
           value={entry.day}
@@ -43,7 +42,6 @@ export function HabitEditor({
         />
         <NumberField
           key={entry.habitId}
-          grow
           label={t('capture.fields.quantity')}
           suffix={unit}
           decimals={unit ? 2 : 0}
@@ -51,7 +49,7 @@ export function HabitEditor({
           error={errors.quantity}
           onChange={(quantity) => set({ quantity })}
         />
-      </Row>
+      </FieldPair>
     </>
   );
 }
@@ -82,9 +80,8 @@ export function TaskEditor({
         error={errors.title}
         onChangeText={(title) => set({ title })}
       />
-      <Row align="flex-start">
+      <FieldPair>
         <DateField
-          grow
           label={t('capture.fields.due')}
           shortcuts="future"
           value={entry.dueDay}
@@ -92,29 +89,26 @@ export function TaskEditor({
           onClear={() => set({ dueDay: null, dueTime: null, repeat: null })}
         />
         <TimeField
-          grow
           label={t('capture.fields.time')}
           value={entry.dueTime}
           onChange={(dueTime) => set({ dueTime, dueDay })}
           onClear={() => set({ dueTime: null })}
         />
-      </Row>
-      <Row align="flex-start">
+      </FieldPair>
+      <FieldPair>
         <OptionField<string | null>
-          grow
           label={t('capture.fields.project')}
           options={projects}
           value={entry.projectId}
           onChange={(projectId) => set({ projectId })}
         />
         <RepeatField
-          grow
           label={t('capture.fields.repeat')}
           value={entry.repeat}
           onChange={(repeat) => set({ repeat, dueDay })}
           onClear={() => set({ repeat: null })}
         />
-      </Row>
+      </FieldPair>
       <Segmented
         label={t('capture.fields.priority')}
         options={priorities}

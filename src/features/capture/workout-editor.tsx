@@ -8,6 +8,7 @@ import { Row } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
 
 import type { EditorProps } from './editor-props';
+import { FieldPair } from './field-pair';
 import { NumberField } from './number-field';
 
 export function WorkoutEditor({ entry, errors, onChange }: EditorProps<WorkoutEntry>): ReactNode {
@@ -28,9 +29,8 @@ export function WorkoutEditor({ entry, errors, onChange }: EditorProps<WorkoutEn
         error={errors.name}
         onChangeText={(name) => set({ name })}
       />
-      <Row align="flex-start">
+      <FieldPair>
         <DateField
-          grow
           label={t('capture.fields.date')}
           max={today}
           value={entry.day}
@@ -38,13 +38,12 @@ export function WorkoutEditor({ entry, errors, onChange }: EditorProps<WorkoutEn
           onChange={(day) => set({ day })}
         />
         <NumberField
-          grow
           label={t('capture.fields.minutes')}
           value={entry.durationMin}
           error={errors.durationMin}
           onChange={(durationMin) => set({ durationMin })}
         />
-      </Row>
+      </FieldPair>
       {entry.exercises.map(({ name, sets, reps, weight, unit }, position) => (
         <Fragment key={position}>
           <TextField

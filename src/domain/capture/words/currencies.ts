@@ -14,7 +14,7 @@ const PESOS = ['MXN', 'ARS', 'COP', 'CLP', 'UYU', 'DOP', 'CUP', 'PHP'];
 
 /** Codes that are also words ("all", "try", "pen", "cup") count only in capitals. */
 export const PLAIN_CODES: PhraseList = `usd, eur, gbp, mxn, ars, clp, cad, aud, nzd, chf, jpy, cny,
-  inr, brl, uyu, sek, nok, dkk, pln, czk, huf, krw, hkd, sgd, zar, thb, aed, idr, vnd, crc, gtq`;
+  inr, brl, uyu, sek, nok, dkk, pln, czk, huf, krw, hkd, sgd, zar, thb, aed, idr, vnd, crc, gtq, cop`;
 
 // prettier-ignore
 export const REGION_CURRENCIES: Record<string, Currency> = {
@@ -29,8 +29,8 @@ const DOLLAR = '(dollar|dollars|dolar|dolares)';
 const SINGLE: Record<Currency, PhraseList> = {
   USD: `(us|american|united states|u . s .) ${DOLLAR}, ${DOLLAR} (americano|estadounidense)(s|),
     us $, u$s, u$d, dls, dlls`,
-  CAD: `canadian ${DOLLAR}, ${DOLLAR} canadiense(s|), (c|ca|can) $`,
-  AUD: `(australian|aussie) ${DOLLAR}, ${DOLLAR} australiano(s|), au $`,
+  CAD: `canadian ${DOLLAR}, canadian, ${DOLLAR} canadiense(s|), (c|ca|can) $`,
+  AUD: `(australian|aussie) ${DOLLAR}, ${DOLLAR} australiano(s|), (a|au) $`,
   NZD: `new zealand ${DOLLAR}, ${DOLLAR} neozelandes(es|), nz $`,
   HKD: `hong kong ${DOLLAR}, ${DOLLAR} de hong kong, hk $`,
   SGD: `singapore ${DOLLAR}, ${DOLLAR} de singapur`,
@@ -59,6 +59,10 @@ const SINGLE: Record<Currency, PhraseList> = {
   ZAR: 'rand', VND: 'dong', IDR: 'rupiah', MYR: 'ringgit', ILS: 'shekel(s|), sequeles',
   NGN: 'naira', GTQ: 'quetzal(es|)', CRC: '₡, colones', PYG: '₲, guarani(es|)',
   BOB: 'bolivianos', VES: 'bolivares', HNL: 'lempira(s|)', NIO: 'cordobas', PAB: 'balboas',
+  EGP: 'egyptian pound(s|), libras egipcias', KWD: 'kuwaiti dinar(s|), dinares kuwaities',
+  JOD: 'jordanian dinar(s|), dinares jordanos', SAR: 'saudi riyal(s|), riales saudies',
+  MAD: 'moroccan dirham(s|), dirhams marroquies', PKR: 'pakistani rupee(s|)', UAH: 'hryvnia(s|), grivnas',
+  RON: 'romanian le(u|i)', KES: 'kenyan shilling(s|)', BDT: 'taka', GHS: 'cedi(s|)',
 };
 
 /** An empty list of codes means the base currency. */
@@ -76,6 +80,9 @@ export const CURRENCY_NAMES: [PhraseList, CurrencyName][] = [
   ['rupee(s|), rupia(s|)', { codes: ['INR', 'PKR', 'LKR', 'NPR'], otherwise: 'INR' }],
   ['kron(a|e|er|or), coronas, kr', { codes: ['SEK', 'NOK', 'DKK', 'CZK', 'ISK'] }],
   ['dirham(s|)', { codes: ['AED', 'MAD'] }],
+  ['dinar(s|es|)', { codes: ['KWD', 'JOD', 'BHD', 'TND', 'DZD', 'RSD', 'IQD'] }],
+  ['riyal(s|), riales', { codes: ['SAR', 'QAR', 'OMR'] }],
+  ['shilling(s|), chelines', { codes: ['KES', 'TZS', 'UGX'] }],
   ['mangos', { codes: [] }],
   ['cent(s|), ¢, centavo(s|), centimo(s|), cts, ctvs', { codes: [], worth: 0.01 }],
   ['euro cent(s|), centimos de euro', { codes: ['EUR'], worth: 0.01 }],

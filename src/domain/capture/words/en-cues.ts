@@ -1,7 +1,8 @@
 import type { CueWords, WordForms } from './roles';
 
 const TASK = '(task|todo|to do|reminder)';
-const LIST = '(list|tasks|todos|to dos|todo list|to do list|task list|reminders|inbox)';
+const LIST =
+  '(list|shopping list|tasks|todos|to dos|todo list|to do list|task list|reminders|inbox)';
 
 export const EN_CUES: CueWords = {
   filler: `um(m|), uh(h|m|), er(m|), hmm, ah, oh, ok, okay, so, well, hey, hi, yeah, yep, yes, right,
@@ -39,7 +40,8 @@ export const EN_CUES: CueWords = {
   commands: `save, set, turn, play, open, close, show, find, search, tell, give, get, make, start, stop, pause,
     convert, calculate, increase, decrease, raise, lower, switch, change, reserve, book, order, call,
     navigate, take, look, check, help, send, text, wake, roll, read me, schedule, cook, bake, preheat, go, meet, see`,
-  device: `for (under|less than), timer, alarm, volume, thermostat, temperature, brightness, weather, credit (limit|score),
+  device: `recipe, ideas, playlist, balance, pin, price, prices, sales, shares, stock, revenue, net income, be honest,
+    for (under|less than), timer, alarm, volume, thermostat, temperature, brightness, weather, credit (limit|score),
     (a|) reservation (for|at), table for, convert, know, exchange rate`,
   log: '(can you|could you|) (please|) (log|add|record|track|note|enter|put down|note down|jot down|write down|new) (that|)',
   spent: `spent, spend, spnt, spet, spendt, spending, paid (out|), payed, payd, piad, paying, blew, dropped,
@@ -89,7 +91,7 @@ export const EN_CUES: CueWords = {
     'not to forget (to|), to, that, about, for, called, named, i (need|have) to, i must, :',
   chore: `call, ring, phone, email, text, message, buy, pay, send, submit, renew, pick up, drop off, collect,
     return, clean, wash, fix, finish, write, prepare, review, file, take out, water, pack, print, post, mail,
-    cancel, reply, order, book, visit, feed, mow, vacuum, hoover, sign, update, study, meeting, appointment`,
+    cancel, reply, visit, feed, mow, vacuum, hoover, sign, update, study, meeting, appointment`,
   projectNoun: 'project, list',
   did: `(im|i am) (done|finished) (with|), check, did, done (with|), finished, finish, finshed, completed, complete, (tick|check|cross)(ed|) off, ticked, checked,
     tick, mark(ed|), did do, got in, knocked out, wrapped up, took care of, sorted, handled, nailed,

@@ -17,14 +17,14 @@ export const EN_QUANTITIES: QuantityWords = {
   },
   scale: {
     12: 'dozen', 100: 'hundred', 1e3: 'thousand, grand, k', 1e5: 'lakh(s|)',
-    1e6: 'million(s|), mn, mln', 1e7: 'crore(s|)', 1e9: 'billion(s|), bn',
+    1e6: 'million(s|), mn, mln', 1e7: 'crore(s|)', 1e9: 'billion(s|), bn', 1e12: 'trillion(s|)',
   },
   fraction: {
     0.25: '(a|one|) quarter (of|) (a|an|)', 0.5: '(a|one|) half (of|) (a|an|)',
     0.75: 'three quarters (of|) (a|an|)',
   },
   one: 'a, an',
-  andFraction: { 0.25: 'and (a|one) quarter', 0.5: 'and (a|one|) half', 0.75: 'and three quarters' },
+  andFraction: { 0.25: 'and (a|one) quarter', 0.5: 'and (a|one|) half, 1/2', 0.75: 'and three quarters' },
   numberAnd: 'and',
   point: 'point, dot',
   withCents: 'and',
@@ -45,9 +45,9 @@ export const EN_QUANTITIES: QuantityWords = {
   reps: 'rep(s|) (of|), repetitions',
   day: {
     '-2': '(day|night) before (yesterday|last)',
-    '-1': 'yesterday(s|), last (night|nite|evening)(s|), yday, yest, yesturday, yesteday, yesterdy',
-    0: 'today(s|), tonight, tonite, this (morning|afternoon|evening|lunchtime), earlier today, end of (the|) day, eod',
-    1: 'tomorrow, tmrw, tmr, tomorow, tommorow, tommorrow, tomoz',
+    '-1': 'previous day, yesterday(s|), last (night|nite|evening)(s|), yday, yest, yesturday, yesteday, yesterdy',
+    0: 'today(s|), tonight, tonite, this (morning|afternoon|evening|lunchtime), (earlier|later) today, end of (the|) day, eod',
+    1: '(next|following) day, tomorrow, tmrw, tmr, tomorow, tommorow, tommorrow, tomoz',
     2: 'day after tomorrow',
   },
   weekday: {
@@ -67,7 +67,7 @@ export const EN_QUANTITIES: QuantityWords = {
   shift: { '-1': 'last, past, previous', 0: 'this, current', 1: 'next, coming, upcoming, following' },
   weekend: 'weekend',
   endOf: 'end',
-  ago: 'ago, back, earlier',
+  ago: 'ago, back, earlier, before',
   agoBefore: '',
   within: 'in, within, after',
   fromNow: 'from (now|), later, time, after, hence',
@@ -82,7 +82,7 @@ export const EN_QUANTITIES: QuantityWords = {
   meridiem: { am: 'am, in the morning', pm: 'pm, in the (afternoon|evening), at night', either: 'oclock, o clock' },
   afterHour: {},
   beforeHour: { 30: 'half (past|)', 15: '(a|) quarter (past|after)', '-15': '(a|) quarter to' },
-  every: '(repeat|repeats|repeating|) (every|each), once a',
+  every: '(repeat|repeats|repeating|of|) (every|each), once a',
   repeats: {
     day: '(repeat|repeats|) daily, everyday, every (morning|evening|night)',
     week: '(repeat|repeats|) weekly', fortnight: 'fortnightly, biweekly, every other week',

@@ -3,7 +3,8 @@ import type { CueWords, WordForms } from './roles';
 const ADD =
   '(anadir|anade|anademe|agregar|agrega|agregame|crear|crea|pon|ponme|poner|pone|apunta|apuntar|apuntame|anota|anotar|anotame|mete|nueva|nuevo)';
 const TASK = '(tarea|recordatorio|pendiente)';
-const LIST = '(lista|tareas|pendientes|lista de tareas|lista de pendientes|recordatorios)';
+const LIST =
+  '(lista|lista de la compra|lista de compras|tareas|pendientes|lista de tareas|lista de pendientes|recordatorios)';
 const HAVE = '(he|hemos)';
 
 export const ES_CUES: CueWords = {
@@ -31,15 +32,15 @@ export const ES_CUES: CueWords = {
     pienso, planeo, espero, deberia, podria, necesito, (gastar|pagar|comprar|cobrar|ganar|entrenar|meditar|leer)(ia|an), suelo,
     siempre, normalmente, (me|le|te) deb(e|en|o), presupuesto, supongamos, imagina, me falta(n|)`,
   other: 'ella, ellos, ellas, tu, usted, vos, que, alguien, gente, porque, te',
-  states: `esta (a|en), vivo, canal, capitulo, episodio, talla, mesa, es, son, estan, estoy, estamos, hay, tiene(n|s|), tengo, somos, cuesta(n|), empieza, abre, cierra, llega, pasa,
+  states: `costaba(n|), valia(n|), cobra(n|), gana(n|), esta (a|en), vivo, canal, capitulo, episodio, talla, mesa, es, son, estan, estoy, estamos, hay, tiene(n|s|), tengo, somos, cuesta(n|), empieza, abre, cierra, llega, pasa,
     queda(n|), vive, dice, dijo, parece, gusta(n|), encanta, subio, subieron, bajo, bajaron, cayo, cayeron, cumple, mide,
     pesa, numero, linea, ruta, anden, puerta, habitacion, pagina, nivel, entre, estaba(n|), era(n|), dura, tarda, puedes,
     tengo que (decir|admitir|reconocer) que`,
   commands: `toma, bebe, pon(er|ga|e|me|), sub(e|a|ir), baj(a|e|ar), ajust(a|e|ar), configur(a|e|ar), establec(e|er), cambi(a|ar), abr(e|a|ir),
     cerrar, enciende, encender, prend(e|er), apag(a|ue|ar), activ(a|ar), reproduc(e|ir), busc(a|ar), muestra, inici(a|ar),
     deten, calcul(a|ar), convierte, convertir, reserv(a|ar), llam(a|ar), pide, dame, obten, aument(a|ar), reduc(e|ir), despiertame, llevame, nos vemos`,
-  device:
-    'temporizador, alarma, volumen, termostato, temperatura, brillo, cuenta atras, mesa para, saber',
+  device: `temporizador, alarma, volumen, termostato, temperatura, brillo, persiana(s|), luces, cuenta atras,
+    mesa para, saber, precio(s|), las ventas, acciones, beneficio(s|)`,
   log: '(anota|anotar|anotame|apunta|apuntar|apuntame|registra|registrar|registrame|anade|anadir|agrega|agregar|suma|carga|nuevo) (que|)',
   spent: `gast(e|amos|ado|os), (un|) gasto (de|), gastar, pag(ue|amos|ado|ada|e|o), acab(o|amos) de (gastar|pagar)(me|), gaste(me), gste, gatse,
     tuve que (pagar|gastar), (me|) toco pagar, abone, garpe, (me|nos) (deje|dejamos|patine|fundi|ventile|tire|queme|revente|chute), me he (dejado|fundido), solte, deje,

@@ -81,6 +81,7 @@ export interface CueWords {
   states: PhraseList;
   /** Orders meant for an assistant or a device. */
   commands: PhraseList;
+  /** Subjects for a device, a search or the news, which no entry is about. */
   device: PhraseList;
   /** "Log", "apunta": says that an entry follows, but not which kind. */
   log: PhraseList;

@@ -1,0 +1,17 @@
+import { Children, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Row } from '@/ui/layout';
+
+const MIN_FIELD_WIDTH = 150;
+
+/** Side by side where both fit, and one above the other on a narrow phone or with large text. */
+export function FieldPair({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const cell = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+  return (
+    <Row wrap align="flex-start">
+      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
+    </Row>
+  );
+}
