@@ -43,6 +43,7 @@ test('Android is asked only for what the app uses', () => {
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
     'USE_BIOMETRIC',
     'USE_FINGERPRINT',
     'VIBRATE',

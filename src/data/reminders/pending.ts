@@ -8,6 +8,7 @@ import {
 } from '@/domain/reminders/plan';
 
 import { habitsOnDays } from '../habits/queries';
+import { billsThrough, DAYS_AHEAD } from '../money/repeats/views';
 import type { Query, Reader } from '../store/reader';
 import { timedTasks } from '../tasks/queries';
 import { currentRest } from '../workouts/rest';
@@ -44,6 +45,18 @@ async function pendingTasks(db: Reader): Promise<Pending[]> {
   );
 }
 
+async function pendingBills(db: Reader): Promise<Pending[]> {
+  return (await billsThrough(db, addDays(db.today, DAYS_AHEAD)))
+    .filter(({ state }) => state === 'open')
+    .map(({ id, dueDay, title }) => ({
+      kind: 'bill',
+      subjectId: id,
+      day: dueDay,
+      name: title,
+      when: MORNING,
+    }));
+}
+
 /** Today's missions have been seen, since the app is open. */
 async function pendingMissions({ today }: Reader): Promise<Pending[]> {
   const days = daysOf({ from: addDays(today, 1), to: addDays(today, MISSION_DAYS_AHEAD) });
@@ -57,9 +70,10 @@ async function pendingRest(db: Reader): Promise<Pending[]> {
     : [];
 }
 
-const SOURCES: Partial<Record<ReminderKind, Query<[], Pending[]>>> = {
+const SOURCES: Record<ReminderKind, Query<[], Pending[]>> = {
   habit: pendingHabits,
   task: pendingTasks,
+  bill: pendingBills,
   missions: pendingMissions,
   rest: pendingRest,
 };
@@ -68,5 +82,5 @@ const SOURCES: Partial<Record<ReminderKind, Query<[], Pending[]>>> = {
 export async function pendingReminders(db: Reader): Promise<Pending[]> {
   const muted = await mutedKinds(db);
   const kinds = REMINDER_KINDS.filter((kind) => db.settings.onboarded && !muted.includes(kind));
-  return (await Promise.all(kinds.map(async (kind) => (await SOURCES[kind]?.(db)) ?? []))).flat();
+  return (await Promise.all(kinds.map((kind) => SOURCES[kind](db)))).flat();
 }

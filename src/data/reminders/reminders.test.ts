@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
+import { seedCategoryId } from '@/domain/money/categories';
 import type {
   LocalNotification,
   NotificationPermission,
@@ -9,6 +10,9 @@ import type {
 import { createHabit, type HabitInput, NEW_HABIT } from '../habits/actions';
 import { habitOn } from '../habits/details';
 import { tickHabit } from '../habits/ticks';
+import { confirmOccurrence } from '../money/repeats/occurrence-actions';
+import { createRepeat } from '../money/repeats/rules';
+import { seedAccountId } from '../settings/actions';
 import { createTask } from '../tasks/actions';
 import { completeTask } from '../tasks/completion';
 import { openTestApp } from '../testing/test-app';
@@ -140,4 +144,22 @@ test('permission is asked for once, when the first reminder is set', async () =>
   await queued();
   expect(await queued()).toEqual([]);
   expect(queue.askPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a bill is announced on the morning it is due, unless it is paid or posts itself', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  const rule = {
+    type: 'expense',
+    amount: 900,
+    accountId: seedAccountId('USD'),
+    categoryId: seedCategoryId('bills'),
+    schedule: { unit: 'month', interval: 1 },
+    nextOn: '2026-03-05',
+  } as const;
+  await app.act(createRepeat, { ...rule, note: 'Rent', postsItself: false });
+  await app.act(createRepeat, { ...rule, note: 'Music', postsItself: true });
+  const bills = await queued('bill');
+  expect(bills).toMatchObject([{ title: 'Rent', at: Date.parse('2026-03-05T09:00Z') }]);
+  await app.act(confirmOccurrence, subjectOf(bills[0]!.data)!.subjectId);
+  expect(await queued('bill')).toEqual([]);
 });
