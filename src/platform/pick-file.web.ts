@@ -1,0 +1,24 @@
+import type { PickFile } from './pick-file-type';
+
+function chooseFile(): Promise<File | undefined> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.hidden = true;
+  // Safari sends no events to an input that is outside the document.
+  document.body.append(input);
+  return new Promise<File | undefined>((resolve) => {
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  }).finally(() => input.remove());
+}
+
+export const pickFile: PickFile = async (maxBytes) => {
+  const file = await chooseFile();
+  if (!file) {
+    return { kind: 'cancelled' };
+  }
+  return file.size > maxBytes
+    ? { kind: 'tooLarge' }
+    : { kind: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+};
