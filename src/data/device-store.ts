@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { currentMoment } from '@/platform/clock';
 import { openConnection } from '@/platform/sqlite';
 
+import { takeWorthSnapshot } from './money/worth/snapshot';
 import { openStore } from './open-store';
 import { startDay } from './start-day';
 import type { Store } from './store/store';
@@ -11,6 +12,8 @@ import type { Store } from './store/store';
 export const DATABASE_NAME = 'life.db';
 
 const MINUTE_MS = 60_000;
+// Long enough for Home to have its figures before the snapshot takes a turn at the database.
+const SNAPSHOT_DELAY_MS = 1500;
 
 export async function openDeviceStore(name: string, onWaiting: () => void): Promise<Store> {
   const connection = await openConnection(name, onWaiting);
@@ -26,6 +29,7 @@ export async function openDeviceStore(name: string, onWaiting: () => void): Prom
 export function followCalendar(store: Store): () => void {
   let startedDay: string | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function startDayOnce(): Promise<void> {
     const { today, settings, plan } = store.context;
@@ -33,6 +37,9 @@ export function followCalendar(store: Store): () => void {
     const day = `${today} ${plan}`;
     if (settings.onboarded && startedDay !== day) {
       startedDay = day;
+      // In a transaction of its own, so that it can neither delay nor fail the start of the day.
+      clearTimeout(snapshotTimer);
+      snapshotTimer = setTimeout(() => void store.run(takeWorthSnapshot), SNAPSHOT_DELAY_MS);
       if (!(await store.run(startDay)).ok) {
         startedDay = undefined;
       }
@@ -54,6 +61,7 @@ export function followCalendar(store: Store): () => void {
   check();
   return () => {
     clearTimeout(timer);
+    clearTimeout(snapshotTimer);
     unsubscribe();
     resumed.remove();
   };

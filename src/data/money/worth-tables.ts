@@ -6,24 +6,34 @@ import { amount, color, currency, day, icon, name, reference } from '../database
 import { flag, number, optional, table } from '../database/table';
 
 export const worthTables = {
-  goals: table({
-    name,
-    target: amount,
-    currency,
-    deadline: optional(day),
-    accountId: optional(reference),
-    icon,
-    color,
-    archived: flag(),
-  }),
-  goal_contributions: table({
-    goalId: reference,
-    /** In the goal's currency. Negative for a withdrawal. */
-    amount: number(signedAmountRule),
-    accountId: optional(reference),
-    /** The signed effect on the account, in the account's currency. */
-    accountAmount: optional(number(signedAmountRule)),
-    day,
-  }),
-  net_worth_snapshots: table({ day, baseCurrency: currency, total: number(v.number()) }),
+  goals: table(
+    {
+      name,
+      target: amount,
+      currency,
+      deadline: optional(day),
+      /** Where contributions come from. Without one, the goal only tracks. */
+      accountId: optional(reference),
+      icon,
+      color,
+      archived: flag(),
+    },
+    { mergeTogether: [['target', 'currency']] },
+  ),
+  goal_contributions: table(
+    {
+      goalId: reference,
+      /** In the goal's currency. Negative for a withdrawal. */
+      amount: number(signedAmountRule),
+      accountId: optional(reference),
+      /** The signed effect on the account, in the account's currency. */
+      accountAmount: optional(number(signedAmountRule)),
+      day,
+    },
+    { mergeTogether: [['amount', 'accountId', 'accountAmount']] },
+  ),
+  net_worth_snapshots: table(
+    { day, baseCurrency: currency, total: number(v.number()) },
+    { mergeTogether: [['baseCurrency', 'total']] },
+  ),
 };

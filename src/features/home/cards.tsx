@@ -6,7 +6,7 @@ import { space } from '@/ui/tokens';
 import { HabitsCard } from '../habits';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
-import { SpentCard } from '../money';
+import { SpentCard, WorthCard } from '../money';
 import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
@@ -19,6 +19,7 @@ export function MoneyCards(): ReactNode {
   return (
     <Row align="stretch" gap={space.md}>
       <SpentCard />
+      <WorthCard />
     </Row>
   );
 }

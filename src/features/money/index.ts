@@ -1,1 +1,2 @@
 export { SpentCard } from './spent-card';
+export { WorthCard } from './worth/worth-card';

@@ -4,7 +4,10 @@ import type { ComponentType } from 'react';
 import type { Translate } from '@/i18n';
 
 import { AccountsSection } from './accounts/accounts-section';
+import { GoalsSection } from './goals/goals-section';
 import { TransactionsSection } from './list/transactions-section';
+import { ReportsSection } from './reports/reports-section';
+import { WorthSection } from './worth/worth-section';
 
 export interface Section {
   /** Its address is `/money?tab=<key>`. */
@@ -19,6 +22,19 @@ export interface Section {
 /** The chips of the Money tab, in order. */
 export const SECTIONS: [Section, ...Section[]] = [
   { key: 'transactions', label: (t) => t('money.transactions'), Body: TransactionsSection },
+  {
+    key: 'goals',
+    label: (t) => t('worth.goals.title'),
+    Body: GoalsSection,
+    add: { label: (t) => t('worth.goals.add'), href: '/goal/new' },
+  },
+  {
+    key: 'worth',
+    label: (t) => t('worth.title'),
+    Body: WorthSection,
+    add: { label: (t) => t('money.accounts.add'), href: '/account/new' },
+  },
+  { key: 'reports', label: (t) => t('worth.reports.title'), Body: ReportsSection },
   {
     key: 'accounts',
     label: (t) => t('money.accounts.title'),

@@ -28,8 +28,11 @@ const CONTRIBUTIONS = `
   from goal_contributions c join goals g on g.id = c.goal_id
   where c.deleted_at is null and g.deleted_at is null and c.account_amount is not null`;
 
-/** Every account, archived ones too, with its balance on each of `days`, which must ascend. */
-export async function balancesOver(db: Reader, days: Day[]): Promise<AccountHistory[]> {
+async function historiesOver(
+  db: Reader,
+  days: Day[],
+  lessGoals: boolean,
+): Promise<AccountHistory[]> {
   const ranges = days.map((to, index) => {
     const previous = days[index - 1];
     return { from: previous ? addDays(previous, 1) : FIRST_DAY, to };
@@ -37,7 +40,7 @@ export async function balancesOver(db: Reader, days: Day[]): Promise<AccountHist
   const [accounts, moves, contributions] = await Promise.all([
     listAccounts(db),
     selectTuples<[string, number, Minor]>(db, MOVES, [toPieces(ranges)]),
-    selectTuples<[string, Day, Minor]>(db, CONTRIBUTIONS),
+    lessGoals ? selectTuples<[string, Day, Minor]>(db, CONTRIBUTIONS) : [],
   ]);
   for (const [accountId, day, amount] of contributions) {
     moves.push([accountId, days.findIndex((end) => end >= day), amount]);
@@ -53,6 +56,16 @@ export async function balancesOver(db: Reader, days: Day[]): Promise<AccountHist
     let balance = account.openingBalance;
     return { ...account, balances: (steps.get(account.id) ?? []).map((step) => (balance += step)) };
   });
+}
+
+/** Every account, archived ones too, with its balance on each of `days`, which must ascend. */
+export function balancesOver(db: Reader, days: Day[]): Promise<AccountHistory[]> {
+  return historiesOver(db, days, true);
+}
+
+/** Like `balancesOver`, but what an account has set aside in goals still counts as its own. */
+export function holdingsOver(db: Reader, days: Day[]): Promise<AccountHistory[]> {
+  return historiesOver(db, days, false);
 }
 
 /** Every account, archived ones too. Entries dated later than `day` are left out. */

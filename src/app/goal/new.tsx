@@ -1,0 +1,1 @@
+export { GoalFormScreen as default } from '@/features/money/goals/goal-form';

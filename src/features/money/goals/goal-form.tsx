@@ -1,0 +1,120 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { createGoal, editGoal, GOAL_LOOK, type GoalInput } from '@/data/money/goals/actions';
+import { type GoalDetail, goalDetail } from '@/data/money/goals/queries';
+import type { Change } from '@/data/store/change';
+import { useAppContext } from '@/data/store/live';
+import { parseAmount } from '@/domain/money/amount';
+import { useText } from '@/i18n';
+import { ColorField, IconField } from '@/ui/appearance-pickers';
+import { CurrencyField } from '@/ui/currency-picker';
+import { DateField } from '@/ui/date-picker';
+import { OptionField } from '@/ui/option-picker';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+
+import { AmountField } from '../../shared/amount-field';
+import { FormScreen } from '../../shared/form-screen';
+import { useAction } from '../../shared/use-action';
+import { useDraft } from '../../shared/use-draft';
+import { useSnapshot } from '../../shared/use-snapshot';
+import { GoneScreen } from '../gone-screen';
+import { accountOptions } from '../options';
+
+async function saveGoal(change: Change, id: string | null, input: GoalInput): Promise<void> {
+  await (id ? editGoal(change, id, input) : createGoal(change, input));
+}
+
+function GoalForm({ detail: { goal, accounts, pots } }: { detail: GoalDetail }): ReactNode {
+  const { t, format } = useText();
+  const { today, settings } = useAppContext();
+  const usual = ['bank', 'cash'].flatMap((kind) =>
+    accounts.filter((account) => account.kind === kind && !account.archived),
+  )[0];
+  const { values, set, leave } = useDraft({
+    name: goal?.name ?? '',
+    target: goal ? format.amountInput(goal.target, goal.currency) : '',
+    currency: goal?.currency ?? settings.baseCurrency,
+    deadline: goal?.deadline ?? null,
+    accountId: goal ? goal.accountId : (usual?.id ?? null),
+    icon: goal?.icon ?? GOAL_LOOK.icon,
+    color: goal?.color ?? GOAL_LOOK.color,
+  });
+  const save = useAction(saveGoal, { message: t('common.saved') });
+  const locked = pots.length > 0;
+
+  async function submit(): Promise<void> {
+    const target = parseAmount(values.target, values.currency, format.marks);
+    if (!target.ok) {
+      const name = values.name.trim() === '' ? ({ code: 'required' } as const) : undefined;
+      save.setProblems({ name, target: target.problem });
+    } else if ((await save.run(goal?.id ?? null, { ...values, target: target.value })).ok) {
+      leave('/money?tab=goals');
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(goal ? 'worth.goals.edit' : 'worth.goals.new')}
+      accent="money"
+      onSave={submit}
+      error={save.errors.form}
+    >
+      <TextField
+        label={t('common.name')}
+        autoFocus={!goal}
+        value={values.name}
+        error={save.errors.name}
+        onChangeText={(name) => set({ name })}
+      />
+      <AmountField
+        label={t('worth.goals.target')}
+        currency={values.currency}
+        value={values.target}
+        error={save.errors.target}
+        onChangeText={(target) => set({ target })}
+        onSubmitEditing={submit}
+      />
+      <CurrencyField
+        label={t('common.currency')}
+        value={values.currency}
+        disabled={locked}
+        error={save.errors.currency}
+        onChange={(currency) => set({ currency })}
+      />
+      <DateField
+        label={t('worth.goals.deadline')}
+        value={values.deadline}
+        min={today}
+        shortcuts="future"
+        error={save.errors.deadline}
+        onChange={(deadline) => set({ deadline })}
+        onClear={() => set({ deadline: null })}
+      />
+      <OptionField<string | null>
+        label={t('worth.goals.account')}
+        options={[
+          ...accountOptions(accounts, values.accountId),
+          { value: null, label: t('worth.goals.noAccount') },
+        ]}
+        value={values.accountId}
+        hint={t(values.accountId ? 'worth.goals.accountHint' : 'worth.goals.noAccountHint')}
+        error={save.errors.accountId}
+        onChange={(accountId) => set({ accountId })}
+      />
+      <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
+      <ColorField value={values.color} onChange={(color) => set({ color })} />
+    </FormScreen>
+  );
+}
+
+/** Creates a goal or, given an `id`, edits one. */
+export function GoalFormScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const detail = useSnapshot(goalDetail, id ?? '');
+  if (!detail) {
+    return <Screen />;
+  }
+  return id && !detail.goal ? <GoneScreen /> : <GoalForm detail={detail} />;
+}

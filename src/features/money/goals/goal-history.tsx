@@ -1,0 +1,101 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { deleteGoalEntry } from '@/data/money/goals/entries';
+import type { Goal, GoalDetail } from '@/data/money/goals/queries';
+import { byId } from '@/data/money/ledger/lists';
+import { useAppContext } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { SectionHeader } from '@/ui/card';
+import { Column } from '@/ui/layout';
+import { CardSlice, List } from '@/ui/list';
+import { ListRow } from '@/ui/list-row';
+import { showMenu } from '@/ui/overlays';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { useAction } from '../../shared/use-action';
+
+export function GoalHistory({
+  goal,
+  detail,
+  header,
+}: {
+  goal: Goal;
+  detail: GoalDetail;
+  header: ReactNode;
+}): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const remove = useAction(deleteGoalEntry, { message: t('worth.goals.entryDeleted'), undo: true });
+  const { history, hasOlder } = detail;
+  const accounts = byId(detail.accounts);
+
+  function renderEntry({
+    item,
+    index,
+  }: {
+    item: GoalDetail['history'][number];
+    index: number;
+  }): ReactElement {
+    const account = accounts.get(item.accountId ?? '');
+    const title = t(item.amount > 0 ? 'worth.goals.contribution' : 'worth.goals.withdrawal');
+    const value = format.money(item.amount, goal.currency, { signed: true });
+    const inAccount =
+      account && account.currency !== goal.currency
+        ? format.money(Math.abs(item.accountAmount ?? 0), account.currency)
+        : '';
+    const openMenu = (): void =>
+      showMenu({
+        title: `${title} · ${value}`,
+        items: [
+          {
+            label: t('common.delete'),
+            icon: Trash,
+            destructive: true,
+            onPress: () => void remove.run(item.id),
+          },
+        ],
+      });
+    return (
+      <CardSlice first={index === 0} last={index === history.length - 1}>
+        <ListRow
+          testID="goal-entry"
+          title={title}
+          subtitle={[format.relativeDay(item.day, today), account?.name]
+            .filter(Boolean)
+            .join(' · ')}
+          value={value}
+          valueTone={item.amount > 0 ? 'money' : undefined}
+          detail={inAccount}
+          onPress={goal.readOnly ? undefined : openMenu}
+        />
+      </CardSlice>
+    );
+  }
+
+  return (
+    <List
+      data={history}
+      keyExtractor={({ id }) => id}
+      renderItem={renderEntry}
+      ListHeaderComponent={
+        <Column gap={space.md} style={styles.header}>
+          {header}
+          <SectionHeader title={t('worth.goals.history')} />
+        </Column>
+      }
+      ListEmptyComponent={hasOlder ? null : <Text tone="muted">{t('worth.goals.noHistory')}</Text>}
+      ListFooterComponent={
+        <Column style={styles.footer}>{hasOlder && <OlderRecordsNotice />}</Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.sm },
+  footer: { paddingTop: space.md },
+});

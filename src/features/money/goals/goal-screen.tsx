@@ -1,0 +1,136 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { deleteGoal, setGoalArchived } from '@/data/money/goals/actions';
+import { type Goal, type GoalDetail, goalDetail } from '@/data/money/goals/queries';
+import { useLive } from '@/data/store/live';
+import { shareSaved } from '@/domain/money/goals/pace';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { IconTile } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { showMenu } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { goBack } from '../../shared/navigation';
+import { ReadOnlyNotice } from '../../shared/plan-notices';
+import { useAction } from '../../shared/use-action';
+import { GoneScreen } from '../gone-screen';
+import { GoalHistory } from './goal-history';
+import { GoalProgress } from './goal-progress';
+import { type Direction, MoveSheet } from './move-sheet';
+
+const back = (): void => goBack('/money?tab=goals');
+
+function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNode {
+  const { t, format } = useText();
+  const [direction, setDirection] = useState<Direction | null>(null);
+  return (
+    <>
+      {goal.readOnly && <ReadOnlyNotice limit="goals" />}
+      {goal.archived && <Notice icon={Archive} text={t('worth.goals.archivedNotice')} />}
+      <Card testID="goal-summary">
+        <Row gap={space.md}>
+          <Column grow gap={0}>
+            <Text variant="title" tabular testID="goal-saved">
+              {format.money(goal.saved, goal.currency)}
+            </Text>
+            <Text tone="muted">
+              {`${t('worth.goals.of', { target: format.money(goal.target, goal.currency) })} · ${format.percent(shareSaved(goal))}`}
+            </Text>
+          </Column>
+          <IconTile icon={goal.icon} tone={goal.color} />
+        </Row>
+        <GoalProgress goal={goal} />
+        {!goal.readOnly && (
+          <Row wrap style={styles.buttons}>
+            {!goal.archived && (
+              <Button
+                small
+                grow
+                label={t('worth.goals.contribute')}
+                onPress={() => setDirection('contribute')}
+              />
+            )}
+            {goal.saved > 0 && (
+              <Button
+                small
+                grow
+                variant="secondary"
+                label={t('worth.goals.withdraw')}
+                onPress={() => setDirection('withdraw')}
+              />
+            )}
+          </Row>
+        )}
+      </Card>
+      {direction && (
+        <MoveSheet
+          goal={goal}
+          detail={detail}
+          direction={direction}
+          onClose={() => setDirection(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function GoalScreen(): ReactNode {
+  const { t } = useText();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const detail = useLive(goalDetail, id);
+  const holdsMoney = detail?.pots.some((pot) => pot.accountAmount);
+  const archive = useAction(setGoalArchived, {
+    undo: true,
+    message: (_value, _id, archived) =>
+      t(archived ? 'worth.goals.archived' : 'worth.goals.restored'),
+  });
+  const remove = useAction(deleteGoal, {
+    undo: true,
+    message: t(holdsMoney ? 'worth.goals.deletedWithMoney' : 'worth.goals.deleted'),
+  });
+  const goal = detail?.goal;
+  if (!goal) {
+    return detail ? <GoneScreen /> : <Screen />;
+  }
+
+  const openMenu = (): void =>
+    showMenu({
+      title: goal.name,
+      items: [
+        !goal.readOnly && {
+          label: t('common.edit'),
+          icon: 'pencil',
+          onPress: () => router.push({ pathname: '/goal/edit', params: { id } }),
+        },
+        {
+          label: t(goal.archived ? 'common.unarchive' : 'common.archive'),
+          icon: Archive,
+          onPress: () => void archive.run(id, !goal.archived),
+        },
+        {
+          label: t('common.delete'),
+          icon: Trash,
+          destructive: true,
+          onPress: () => void remove.run(id).then(({ ok }) => ok && back()),
+        },
+      ],
+    });
+  const actions = <IconButton icon={Ellipsis} label={t('common.moreActions')} onPress={openMenu} />;
+  return (
+    <Screen title={goal.name} accent="money" onBack={back} actions={actions} scroll={false}>
+      <GoalHistory goal={goal} detail={detail} header={<Summary goal={goal} detail={detail} />} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { paddingTop: space.xs, rowGap: space.sm } });

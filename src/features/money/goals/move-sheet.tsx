@@ -1,0 +1,187 @@
+import { type ReactNode, useState } from 'react';
+
+import { contribute, type GoalMove, withdraw } from '@/data/money/goals/entries';
+import type { Goal, GoalDetail } from '@/data/money/goals/queries';
+import { byId } from '@/data/money/ledger/lists';
+import { convertMoney } from '@/data/rates/load';
+import type { Change } from '@/data/store/change';
+import { useAppContext, useLive } from '@/data/store/live';
+import type { Day } from '@/domain/calendar/days';
+import { type Minor, parseAmount } from '@/domain/money/amount';
+import { paceOf } from '@/domain/money/goals/pace';
+import { withdrawalsFrom } from '@/domain/money/goals/pots';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { DateField } from '@/ui/date-picker';
+import { Row } from '@/ui/layout';
+import { celebrate } from '@/ui/overlays';
+import { Sheet } from '@/ui/sheet';
+
+import { AmountField } from '../../shared/amount-field';
+import { useAction } from '../../shared/use-action';
+import { confirmDiscard } from '../../shared/use-draft';
+
+export type Direction = 'contribute' | 'withdraw';
+type Suggestion = ['monthlyAmount' | 'restAmount' | 'allAmount', Minor];
+
+function moveMoney(
+  change: Change,
+  direction: Direction,
+  id: string,
+  move: GoalMove,
+): Promise<boolean | void> {
+  return (direction === 'contribute' ? contribute : withdraw)(change, id, move);
+}
+
+function suggestionsFor(goal: Goal, direction: Direction, today: Day): Suggestion[] {
+  const pace = paceOf(goal, today);
+  if (direction === 'withdraw') {
+    return [['allAmount', goal.saved]];
+  }
+  if (pace.state === 'reached') {
+    return [];
+  }
+  const rest: Suggestion = ['restAmount', pace.left];
+  return pace.state === 'due' && pace.monthly < pace.left
+    ? [['monthlyAmount', pace.monthly], rest]
+    : [rest];
+}
+
+interface MoveSheetProps {
+  goal: Goal;
+  detail: GoalDetail;
+  direction: Direction;
+  onClose: () => void;
+}
+
+export function MoveSheet({ goal, detail, direction, onClose }: MoveSheetProps): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const [text, setText] = useState('');
+  const [charged, setCharged] = useState('');
+  const [day, setDay] = useState(today);
+  const isAdding = direction === 'contribute';
+  const save = useAction(moveMoney, {
+    message: t(isAdding ? 'worth.goals.contributed' : 'worth.goals.withdrawn'),
+    undo: true,
+  });
+  const { currency, name } = goal;
+  const accounts = byId(detail.accounts);
+  const source = isAdding ? accounts.get(goal.accountId ?? '') : undefined;
+  const foreign = source?.currency === currency ? undefined : source;
+  const parsed = parseAmount(text, currency, format.marks);
+  const amount = parsed.ok ? parsed.value : 0;
+  const converted = useLive(
+    convertMoney,
+    { amount: foreign ? amount : 0, currency },
+    foreign?.currency ?? currency,
+    day,
+  );
+  const returns = (isAdding ? [] : (withdrawalsFrom(detail.pots, amount) ?? [])).flatMap(
+    (entry) => {
+      const account = accounts.get(entry.accountId ?? '');
+      return account
+        ? t('worth.goals.goesBack', {
+            amount: format.money(entry.accountAmount ?? 0, account.currency),
+            account: account.name,
+          })
+        : [];
+    },
+  );
+
+  async function submit(): Promise<void> {
+    const given =
+      foreign && charged.trim() !== ''
+        ? parseAmount(charged, foreign.currency, format.marks)
+        : null;
+    if (!parsed.ok) {
+      save.setProblems({ amount: parsed.problem });
+      return;
+    }
+    if (given && !given.ok) {
+      save.setProblems({ accountAmount: given.problem });
+      return;
+    }
+    const outcome = await save.run(direction, goal.id, {
+      amount,
+      day,
+      accountAmount: given?.value,
+    });
+    if (outcome.ok || outcome.refusal.kind === 'readOnly') {
+      onClose();
+    }
+    if (outcome.ok && outcome.value) {
+      celebrate({
+        title: t('worth.goals.pace.reached'),
+        message: name,
+        icon: goal.icon,
+        tone: goal.color,
+      });
+    }
+  }
+
+  async function leave(): Promise<void> {
+    if (text + charged === '' || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t(isAdding ? 'worth.goals.contributeTo' : 'worth.goals.withdrawFrom', { name })}
+      onClose={leave}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
+      <AmountField
+        label={t('common.amount')}
+        autoFocus
+        currency={currency}
+        value={text}
+        hint={
+          source
+            ? t('worth.goals.comesFrom', { account: source.name })
+            : returns.join(' ') || undefined
+        }
+        error={save.errors.amount ?? save.errors.form}
+        onChangeText={(typed) => {
+          setText(typed);
+          save.setProblems({});
+        }}
+        onSubmitEditing={submit}
+      />
+      <Row wrap gap={6}>
+        {suggestionsFor(goal, direction, today).map(([key, suggested]) => (
+          <Chip
+            key={key}
+            label={t(`worth.goals.${key}`, { amount: format.money(suggested, currency) })}
+            selected={suggested === amount}
+            onPress={() => {
+              setText(format.amountInput(suggested, currency));
+              save.setProblems({});
+            }}
+          />
+        ))}
+      </Row>
+      {foreign && (
+        <AmountField
+          label={t('money.entry.charged', { account: foreign.name })}
+          currency={foreign.currency}
+          value={charged}
+          placeholder={format.amountInput(converted?.amount ?? 0, foreign.currency)}
+          hint={t('worth.goals.chargedHint')}
+          error={save.errors.accountAmount}
+          onChangeText={setCharged}
+          onSubmitEditing={submit}
+        />
+      )}
+      <DateField
+        label={t('common.date')}
+        value={day}
+        max={today}
+        error={save.errors.day}
+        onChange={setDay}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { NO_CATEGORY } from '@/data/money/ledger/filter';
+import { categoryReport } from '@/data/money/reports/spending';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+
+import { drillDown, NothingToReport, type ViewProps } from './parts';
+import { type Share, SharesCard } from './shares-card';
+
+const SIDES = [
+  ['expense', 'spending'],
+  ['income', 'income'],
+] as const;
+
+export function CategoryView({ range }: ViewProps): ReactNode {
+  const { t } = useText();
+  const report = useLive(categoryReport, range);
+  if (!report) {
+    return report === null && <NothingToReport />;
+  }
+  return SIDES.map(([kind, side]) => {
+    const shares = report.categories
+      .filter((line) => line.kind === kind)
+      .map((line): Share => {
+        const categoryId = line.categoryId ?? NO_CATEGORY;
+        return {
+          key: categoryId,
+          title: line.category?.name ?? t('worth.reports.uncategorised'),
+          icon: line.category?.icon ?? 'tag',
+          tone: line.category?.color ?? 'gray',
+          total: line,
+          onPress: () => drillDown(report, kind, { categoryId }),
+        };
+      });
+    return (
+      shares.length > 0 && (
+        <SharesCard
+          key={kind}
+          testID={`report-${side}`}
+          title={t(`worth.reports.${side}`)}
+          total={report[side]}
+          shares={shares}
+        />
+      )
+    );
+  });
+}

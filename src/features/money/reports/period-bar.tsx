@@ -1,0 +1,118 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+
+import { useAppContext } from '@/data/store/live';
+import { FIRST_DAY } from '@/domain/calendar/days';
+import { namingDayOf } from '@/domain/money/months';
+import { NAMED_PERIODS, type Period, rangeOf } from '@/domain/money/worth/periods';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { showMenu } from '@/ui/overlays';
+
+import { openPaywall } from '../../shared/navigation';
+import { DatesSheet } from '../list/filter-sheets';
+
+/** Steps through months, and offers the longer periods. Those beyond the plan open the paywall. */
+export function PeriodBar({
+  period,
+  onChange,
+}: {
+  period: Period;
+  onChange: (period: Period) => void;
+}): ReactNode {
+  const { t, format } = useText();
+  const { today, plan, settings } = useAppContext();
+  const [choosingDates, setChoosingDates] = useState(false);
+  const range = rangeOf(period, today, settings.monthStartDay);
+  const firstDay = firstVisibleDay(plan, today);
+
+  function nameOf(shown: Period): string {
+    if (shown.kind === 'month') {
+      return format.capitalize(format.month(namingDayOf(range), 'year'));
+    }
+    if (shown.kind === 'custom') {
+      const from =
+        range.from === FIRST_DAY ? t('worth.reports.periods.all') : format.day(range.from);
+      return `${from} – ${format.day(range.to)}`;
+    }
+    return t(`worth.reports.periods.${shown.kind}`);
+  }
+
+  function step(offset: number): void {
+    const next: Period = { kind: 'month', offset };
+    if (rangeOf(next, today, settings.monthStartDay).to < firstDay) {
+      openPaywall('historyDays');
+    } else {
+      onChange(next);
+    }
+  }
+
+  function openMenu(): void {
+    const offer = (label: string, locked: boolean, choose: () => void) =>
+      locked
+        ? {
+            label: t('worth.reports.pro', { label }),
+            icon: Lock,
+            onPress: () => openPaywall('historyDays'),
+          }
+        : { label, icon: CalendarRange, onPress: choose };
+    showMenu({
+      title: t('worth.reports.period'),
+      items: [
+        offer(t('money.filters.thisMonth'), false, () => step(0)),
+        ...NAMED_PERIODS.map((kind) =>
+          offer(
+            nameOf({ kind }),
+            rangeOf({ kind }, today, settings.monthStartDay).from < firstDay,
+            () => onChange({ kind }),
+          ),
+        ),
+        offer(t('worth.reports.periods.custom'), plan === 'free', () => setChoosingDates(true)),
+      ],
+    });
+  }
+
+  return (
+    <Row>
+      {period.kind === 'month' && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('worth.reports.previous')}
+          onPress={() => step(period.offset - 1)}
+        />
+      )}
+      <Button
+        small
+        grow
+        variant="secondary"
+        testID="report-period"
+        icon={CalendarRange}
+        label={nameOf(period)}
+        onPress={openMenu}
+      />
+      {period.kind === 'month' && (
+        <IconButton
+          icon={ChevronRight}
+          label={t('worth.reports.next')}
+          disabled={period.offset >= 0}
+          onPress={() => step(period.offset + 1)}
+        />
+      )}
+      {choosingDates && (
+        <DatesSheet
+          filter={{ from: range.from === FIRST_DAY ? undefined : range.from, to: range.to }}
+          onChange={(patch) => {
+            const { from = FIRST_DAY, to = today } = { ...range, ...patch };
+            onChange({ kind: 'custom', range: { from, to } });
+          }}
+          onClose={() => setChoosingDates(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,76 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useState } from 'react';
+
+import { firstTransactionDay } from '@/data/money/sums/balances';
+import { useAppContext, useLive } from '@/data/store/live';
+import { type Period, rangeOf } from '@/domain/money/worth/periods';
+import { allowance, firstVisibleDay } from '@/domain/plans/limits';
+import { useText } from '@/i18n';
+import { EmptyState } from '@/ui/notice';
+import { Segmented } from '@/ui/segmented';
+
+import { openPaywall } from '../../shared/navigation';
+import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { SectionScroll } from '../section-scroll';
+import { CategoryView } from './category-view';
+import { CurrencyView, ExchangeView } from './currency-views';
+import { MonthView } from './month-view';
+import { PeriodBar } from './period-bar';
+
+const REPORTS = {
+  categories: { View: CategoryView, isLong: false, pro: null },
+  months: { View: MonthView, isLong: true, pro: null },
+  currencies: { View: CurrencyView, isLong: false, pro: 'byCurrency' },
+  exchange: { View: ExchangeView, isLong: true, pro: 'exchange' },
+} as const;
+type Kind = keyof typeof REPORTS;
+
+export function ReportsSection(): ReactNode {
+  const { t } = useText();
+  const { today, plan, settings } = useAppContext();
+  const [kind, setKind] = useState<Kind>('categories');
+  const [chosen, setChosen] = useState<Period | null>(null);
+  const firstRecord = useLive(firstTransactionDay);
+  const { View, isLong, pro } = REPORTS[kind];
+  const usual: Period = isLong
+    ? { kind: plan === 'free' ? 'days' : 'half' }
+    : { kind: 'month', offset: 0 };
+  const period = chosen ?? usual;
+  const range = rangeOf(period, today, settings.monthStartDay);
+  const firstDay = firstVisibleDay(plan, today);
+  return (
+    <SectionScroll>
+      <Segmented
+        tabs
+        label={t('worth.reports.kind')}
+        options={(Object.keys(REPORTS) as Kind[]).map((value) => ({
+          value,
+          label: t(`worth.reports.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={(next) => {
+          setKind(next);
+          // One month says nothing in a report that compares months.
+          if (next === 'months' && chosen?.kind === 'month') {
+            setChosen(null);
+          }
+        }}
+      />
+      {pro && allowance(plan, 'advancedReports') === 0 ? (
+        <EmptyState
+          icon={Lock}
+          tone="xp"
+          title={t(`worth.reports.${pro}`)}
+          text={t(`worth.reports.${pro}Text`)}
+          action={{ label: t('plans.seePro'), onPress: () => openPaywall('advancedReports') }}
+        />
+      ) : (
+        <>
+          <PeriodBar period={period} onChange={setChosen} />
+          {range.from <= firstDay && (firstRecord ?? today) < firstDay && <OlderRecordsNotice />}
+          <View range={range} />
+        </>
+      )}
+    </SectionScroll>
+  );
+}

@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { Total } from '@/domain/rates/total';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import type { IconSource } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { useColor } from '@/ui/theme';
+import { space, type Tone } from '@/ui/tokens';
+
+import { TotalNotes } from '../total-notes';
+
+export interface Share {
+  key: string;
+  title: string;
+  subtitle?: string;
+  icon: IconSource;
+  tone: Tone;
+  total: Total;
+  onPress: () => void;
+}
+
+const SIZE = 96;
+const STROKE = 14;
+const RADIUS = (SIZE - STROKE) / 2;
+const AROUND = 2 * Math.PI * RADIUS;
+const GAP = 2;
+
+function Arc({ tone, start, share }: { tone: Tone; start: number; share: number }): ReactNode {
+  const length = share === 1 ? AROUND : Math.max(0.5, share * AROUND - GAP);
+  return (
+    <Circle
+      cx={SIZE / 2}
+      cy={SIZE / 2}
+      r={RADIUS}
+      fill="none"
+      stroke={useColor(tone)}
+      strokeWidth={STROKE}
+      strokeDasharray={[length, AROUND]}
+      strokeDashoffset={-start * AROUND}
+    />
+  );
+}
+
+const sizeOf = (shares: Share[]): number =>
+  shares.reduce((sum, { total }) => sum + total.amount, 0);
+
+/** A total, a ring of its parts, and each part's figure. A part below zero has no share of the ring. */
+export function SharesCard({
+  title,
+  total,
+  shares,
+  testID,
+}: {
+  title: string;
+  total: Total;
+  shares: Share[];
+  testID: string;
+}): ReactNode {
+  const { format } = useText();
+  const drawn = shares.filter((share) => share.total.amount > 0);
+  const whole = sizeOf(drawn);
+  return (
+    <Card rows testID={testID}>
+      <Row gap={space.md} wrap justify="space-between" style={styles.top}>
+        <Column gap={2} style={styles.words}>
+          <Text tone="muted" level={2}>
+            {title}
+          </Text>
+          <Text variant="title" tabular>
+            {format.money(total.amount, total.currency)}
+          </Text>
+          <TotalNotes total={total} withDate={false} />
+        </Column>
+        {drawn.length > 1 && (
+          <View aria-hidden style={styles.ring}>
+            <Svg width={SIZE} height={SIZE}>
+              {drawn.map((share, index) => (
+                <Arc
+                  key={share.key}
+                  tone={share.tone}
+                  start={sizeOf(drawn.slice(0, index)) / whole}
+                  share={share.total.amount / whole}
+                />
+              ))}
+            </Svg>
+          </View>
+        )}
+      </Row>
+      {shares.map(({ key, total: part, ...row }) => {
+        const unconverted = part.notConverted.map(({ amount, currency }) =>
+          format.money(amount, currency),
+        );
+        const converted =
+          part.amount !== 0 || unconverted.length === 0
+            ? [format.money(part.amount, part.currency)]
+            : [];
+        return (
+          <ListRow
+            key={key}
+            {...row}
+            value={[...converted, ...unconverted].join(' + ')}
+            detail={part.amount > 0 ? format.percent(part.amount / whole) : ''}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingVertical: space.sm },
+  words: { flexShrink: 1 },
+  // A circle's stroke starts at three o'clock.
+  ring: { transform: [{ rotate: '-90deg' }] },
+});

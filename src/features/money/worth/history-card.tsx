@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+
+import { worthHistory } from '@/data/money/worth/history';
+import { useAppContext, useLive } from '@/data/store/live';
+import { type Span, SPANS, spanStart } from '@/domain/money/worth/chart-days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { LineChart } from '@/ui/line-chart';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { openPaywall } from '../../shared/navigation';
+import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { TotalNotes } from '../total-notes';
+
+/** Net worth, its change over the chosen range, and the chart. `children` wait for it, so they never jump. */
+export function HistoryCard({ children }: { children: ReactNode }): ReactNode {
+  const { t, format } = useText();
+  const { plan, today } = useAppContext();
+  const [wanted, setWanted] = useState<Span>('half');
+  const isAllowed = (option: Span): boolean =>
+    spanStart(option, today) >= firstVisibleDay(plan, today);
+  const span = isAllowed(wanted) ? wanted : 'quarter';
+  const history = useLive(worthHistory, span);
+  if (!history) {
+    return null;
+  }
+  const { total, points, change, approximate, hasOlder } = history;
+  const hasChart = points.length > 1;
+  return (
+    <>
+      <Card gap={space.md}>
+        <Column gap={2}>
+          <Text tone="muted">{t('worth.title')}</Text>
+          <Text variant="title" tabular testID="net-worth">
+            {format.money(total.amount, total.currency)}
+          </Text>
+          {hasChart && (
+            <Row wrap gap={6} testID="worth-change">
+              <Text variant="label" tone={change < 0 ? 'danger' : 'money'} tabular>
+                {format.money(change, total.currency, { signed: true })}
+              </Text>
+              <Text variant="caption">
+                {t('worth.since', { day: format.day(points[0]?.day ?? today) })}
+              </Text>
+            </Row>
+          )}
+          <TotalNotes total={{ ...total, approximate }} />
+        </Column>
+        {hasChart ? (
+          <>
+            <LineChart
+              label={t('worth.chart')}
+              points={points}
+              height={140}
+              formatValue={(value) => format.money(value, total.currency)}
+            />
+            <Segmented
+              label={t('worth.range')}
+              options={SPANS.map((value) => ({ value, label: t(`worth.spans.${value}`) }))}
+              value={span}
+              onChange={(chosen) => {
+                if (isAllowed(chosen)) {
+                  setWanted(chosen);
+                } else {
+                  openPaywall('historyDays');
+                }
+              }}
+            />
+          </>
+        ) : (
+          <Text variant="caption">{t('worth.noHistory')}</Text>
+        )}
+      </Card>
+      {hasOlder && <OlderRecordsNotice />}
+      {children}
+    </>
+  );
+}

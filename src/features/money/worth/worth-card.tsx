@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { worthTrend } from '@/data/money/worth/history';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { Sparkline } from '@/ui/sparkline';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { TotalNotes } from '../total-notes';
+
+const NOTHING_YET = '\u00a0';
+const FLAT = [0, 0];
+
+/** Home's net worth, in whole units, over its last three months. */
+export function WorthCard(): ReactNode {
+  const { t, format } = useText();
+  const trend = useLive(worthTrend);
+  const values = trend?.points.map(({ value }) => value) ?? [];
+  return (
+    <Card
+      grow
+      gap={space.xs}
+      testID="worth-card"
+      onPress={() => router.navigate('/money?tab=worth')}
+    >
+      <Text tone="muted">{t('worth.title')}</Text>
+      <Text variant="heading" tabular>
+        {trend
+          ? format.money(trend.total.amount, trend.total.currency, { whole: true })
+          : NOTHING_YET}
+      </Text>
+      <Sparkline values={values.length === 1 ? FLAT : values} tone="money" />
+      {trend && <TotalNotes total={trend.total} withDate={false} />}
+    </Card>
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import {
+  type GoalHolding,
+  WORTH_GROUPS,
+  type WorthBreakdown,
+  worthBreakdown,
+} from '@/data/money/worth/breakdown';
+import { useAppContext, useLive } from '@/data/store/live';
+import type { Total } from '@/domain/rates/total';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+import { AccountRow } from '../accounts/accounts-section';
+import { SectionScroll } from '../section-scroll';
+import { TotalNotes } from '../total-notes';
+import { HistoryCard } from './history-card';
+
+function Group({
+  name,
+  total,
+  children,
+}: {
+  name: keyof WorthBreakdown;
+  total: Total;
+  children: ReactNode[];
+}): ReactNode {
+  const { t, format } = useText();
+  const sum = (
+    <Text variant="strong" tone="muted" tabular>
+      {format.money(total.amount, total.currency)}
+    </Text>
+  );
+  return (
+    children.length > 0 && (
+      <Card rows title={t(`worth.groups.${name}`)} aside={sum} testID={`worth-${name}`}>
+        {children}
+        <TotalNotes total={total} withDate={false} />
+      </Card>
+    )
+  );
+}
+
+function HoldingRow({ holding }: { holding: GoalHolding }): ReactNode {
+  const { format } = useText();
+  const base = useAppContext().settings.baseCurrency;
+  const { goalId, amount, currency, baseAmount } = holding;
+  return (
+    <ListRow
+      icon={holding.icon}
+      tone={holding.color}
+      title={holding.name}
+      subtitle={holding.accountName}
+      value={format.money(amount, currency)}
+      detail={currency !== base && baseAmount !== null ? `≈ ${format.money(baseAmount, base)}` : ''}
+      onPress={() => router.push({ pathname: '/goal', params: { id: goalId } })}
+    />
+  );
+}
+
+export function WorthSection(): ReactNode {
+  const { t } = useText();
+  const groups = useLive(worthBreakdown);
+  return (
+    <SectionScroll>
+      <HistoryCard>
+        {groups && (
+          <>
+            {WORTH_GROUPS.map((name) => (
+              <Group key={name} name={name} total={groups[name].total}>
+                {groups[name].rows.map((account) => (
+                  <AccountRow key={account.id} account={account} />
+                ))}
+              </Group>
+            ))}
+            <Group name="goals" total={groups.goals.total}>
+              {groups.goals.rows.map((holding) => (
+                <HoldingRow key={`${holding.goalId} ${holding.accountId}`} holding={holding} />
+              ))}
+            </Group>
+            <Button
+              small
+              variant="secondary"
+              icon={Plus}
+              label={t('worth.addMore')}
+              onPress={() => router.push('/account/new')}
+            />
+          </>
+        )}
+      </HistoryCard>
+    </SectionScroll>
+  );
+}
