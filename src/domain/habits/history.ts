@@ -1,5 +1,5 @@
 import type { WeekStart } from '../calendar/days';
-import type { Schedule } from './schedule';
+import { roundQuantity, type Schedule } from './schedule';
 
 /** Days since 1970. A streak may span thousands of days, so it is counted without date text. */
 export type EpochDay = number;
@@ -54,6 +54,6 @@ export function breakWithin({ breaks }: History, from: EpochDay, to: EpochDay): 
 export function withTick(history: History, day: EpochDay, quantity: number): History {
   const totalsFrom = Math.min(history.totalsFrom, day);
   const totals = [...Array<number>(history.totalsFrom - totalsFrom).fill(0), ...history.totals];
-  totals[day - totalsFrom] = totalOn(history, day) + quantity;
+  totals[day - totalsFrom] = roundQuantity(totalOn(history, day) + quantity);
   return { ...history, start: Math.min(history.start, day), totals, totalsFrom };
 }

@@ -24,7 +24,7 @@ export interface Period {
 /** `open` can still be met. `excused` was not met, and breaks no streak. */
 export type Verdict = 'met' | 'open' | 'excused' | 'missed';
 
-function weekdayAt(day: EpochDay): Weekday {
+export function weekdayAt(day: EpochDay): Weekday {
   // 1 January 1970 was a Thursday.
   return (((((day + 3) % 7) + 7) % 7) + 1) as Weekday;
 }
@@ -62,13 +62,16 @@ export function periodKey(frequency: Frequency, day: Day, weekStart: WeekStart):
 export function periodAt(history: History, day: EpochDay): Period {
   const { frequency } = scheduleOn(history, day);
   const span = spanOf(frequency, day, history.weekStart);
-  let from = day;
-  let to = day;
-  while (from > span.from && scheduleOn(history, from - 1).frequency === frequency) {
-    from -= 1;
-  }
-  while (to < span.to && scheduleOn(history, to + 1).frequency === frequency) {
-    to += 1;
+  let { from, to } = span;
+  if (history.schedules.length > 1) {
+    from = day;
+    to = day;
+    while (from > span.from && scheduleOn(history, from - 1).frequency === frequency) {
+      from -= 1;
+    }
+    while (to < span.to && scheduleOn(history, to + 1).frequency === frequency) {
+      to += 1;
+    }
   }
   let sum = 0;
   for (let counted = span.from; counted <= to; counted += 1) {

@@ -1,5 +1,5 @@
 import { type EpochDay, type History, scheduleOn } from './history';
-import { periodAt, periodsWithin, verdictOf } from './periods';
+import { periodAt, periodsWithin, verdictOf, weekdayAt } from './periods';
 
 export interface Streak {
   length: number;
@@ -7,16 +7,22 @@ export interface Streak {
   reached: EpochDay;
 }
 
-/** How many days in a row, going back from `last`, met one daily schedule. */
-function metDaysEndingOn(history: History, last: EpochDay): number {
+/** The quick way through the met and rest days of one daily schedule, back from a met day. */
+function dailyRun(history: History, last: EpochDay): { met: number; stoppedAt: EpochDay } {
   const { totals, totalsFrom } = history;
   const schedule = scheduleOn(history, last);
+  const { target, weekdays } = schedule;
   const first = schedule === history.schedules[0] ? history.start : schedule.from;
-  let day = last;
-  while (day >= first && (totals[day - totalsFrom] ?? 0) >= schedule.target) {
-    day -= 1;
+  let met = 1;
+  let day = last - 1;
+  for (; day >= first; day -= 1) {
+    if ((totals[day - totalsFrom] ?? 0) >= target) {
+      met += 1;
+    } else if (weekdays?.includes(weekdayAt(day)) ?? true) {
+      break;
+    }
   }
-  return last - day;
+  return { met, stoppedAt: day };
 }
 
 /** Walks back from today and stops at the first missed period. */
@@ -28,9 +34,14 @@ export function currentStreak(history: History, today: EpochDay): Streak {
     if (verdictOf(history, period, today) === 'missed') {
       return { length, reached: period.from };
     }
-    const run = period.frequency === 'daily' ? metDaysEndingOn(history, day) : 0;
-    length += run || Number(period.met);
-    day = period.from - (run || 1);
+    if (period.met && period.frequency === 'daily') {
+      const { met, stoppedAt } = dailyRun(history, day);
+      length += met;
+      day = stoppedAt;
+    } else {
+      length += Number(period.met);
+      day = period.from - 1;
+    }
   }
   return { length, reached: day };
 }

@@ -43,7 +43,8 @@ export function DayDisc({ text, state, fill, color, isToday }: DayDiscProps): Re
 const styles = StyleSheet.create({
   disc: {
     width: 37,
-    height: 37,
+    maxWidth: '90%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -4,7 +4,7 @@ import { skipHabit, unskipHabit } from '@/data/habits/breaks';
 import { habitOn } from '@/data/habits/details';
 import type { HabitStatus } from '@/data/habits/queries';
 import { setHabitTotal } from '@/data/habits/ticks';
-import { useAppContext, useLive } from '@/data/store/live';
+import { useAppContext } from '@/data/store/live';
 import type { Day } from '@/domain/calendar/days';
 import { MAX_TIMES } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
@@ -17,6 +17,7 @@ import { TextField } from '@/ui/text-field';
 import { Accent } from '@/ui/theme';
 
 import { useAction } from '../shared/use-action';
+import { useSnapshot } from '../shared/use-snapshot';
 import { confirmDiscard } from '../shared/use-draft';
 import { joinParts, quantityInput, readQuantity, scheduleText } from './wording';
 
@@ -121,6 +122,6 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
 
 /** Sets what one day holds, or skips it. */
 export function DaySheet({ habitId, ...rest }: DayProps & { habitId: string }): ReactNode {
-  const status = useLive(habitOn, habitId, rest.day);
+  const status = useSnapshot(habitOn, habitId, rest.day);
   return <Accent value="habits">{status && <DayForm status={status} {...rest} />}</Accent>;
 }

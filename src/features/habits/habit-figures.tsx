@@ -35,7 +35,7 @@ export function HabitFigures({ details }: { details: HabitDetails }): ReactNode 
   const { habit, streak, bestStreak, score } = details;
   return (
     <Card>
-      <Row wrap align="flex-start" gap={space.md}>
+      <Row wrap align="flex-start" style={styles.figures}>
         <Figure label={t('habits.page.current')} value={format.number(streak)} tone={habit.color} />
         <Figure label={t('habits.page.best')} value={format.number(bestStreak)} />
         <Figure
@@ -107,4 +107,4 @@ export function HabitPauses({ details }: { details: HabitDetails }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({ figures: { rowGap: space.sm }, figure: { flexGrow: 1 } });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { createHabit, type HabitInput, NEW_HABIT, updateHabit } from '@/data/habits/actions';
 import { habitOn } from '@/data/habits/details';
 import type { Change } from '@/data/store/change';
-import { useAppContext, useLive } from '@/data/store/live';
+import { useAppContext } from '@/data/store/live';
 import { WEEKDAYS } from '@/domain/calendar/days';
 import { FREQUENCIES } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
@@ -19,6 +19,7 @@ import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../shared/form-screen';
 import { useAction } from '../shared/use-action';
+import { useSnapshot } from '../shared/use-snapshot';
 import { useDraft } from '../shared/use-draft';
 import { GoneScreen } from './gone-screen';
 import { LinkFields } from './link-fields';
@@ -159,7 +160,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
 }
 
 function EditHabit({ id }: { id: string }): ReactNode {
-  const status = useLive(habitOn, id, useAppContext().today);
+  const status = useSnapshot(habitOn, id, useAppContext().today);
   if (!status) {
     return <GoneScreen loading={status === undefined} />;
   }

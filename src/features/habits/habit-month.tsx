@@ -82,8 +82,8 @@ export function HabitMonth({
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </Row>
-      <MonthGrid month={month} renderDay={renderDay} />
       {!habit.archived && <Text variant="caption">{t('habits.page.calendarHint')}</Text>}
+      <MonthGrid month={month} renderDay={renderDay} />
       {month <= visibleFrom && <OlderRecordsNotice />}
     </Card>
   );

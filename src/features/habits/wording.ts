@@ -1,4 +1,5 @@
 import type { HabitStatus } from '@/data/habits/queries';
+import type { Weekday } from '@/domain/calendar/days';
 import { type Parsed, parseDecimal } from '@/domain/decimal';
 import { QUANTITY_DECIMALS } from '@/domain/habits/schedule';
 import type { Wording } from '@/i18n';
@@ -13,11 +14,18 @@ export function amountText({ format }: Wording, quantity: number, unit: string |
   return unit === null ? number : `${number} ${unit}`;
 }
 
+function weekdaysText({ t, format }: Wording, weekdays: Weekday[]): string {
+  const named = ({ '12345': 'workdays', '67': 'weekends' } as const)[weekdays.join('')];
+  return named
+    ? t(`habits.${named}`)
+    : weekdays.map((day) => format.weekday(day, 'short')).join(', ');
+}
+
 /** "Daily", "3 a week" or "20 pages a day · Mon, Wed". */
 export function scheduleText(wording: Wording, status: HabitStatus): string {
   const { t, format } = wording;
   const { habit, frequency, target, weekdays } = status;
-  const days = weekdays?.map((weekday) => format.weekday(weekday, 'short')).join(', ');
+  const days = weekdays && weekdaysText(wording, weekdays);
   if (target === 1 && habit.unit === null) {
     return days ? format.capitalize(days) : t(`habits.frequency.${frequency}`);
   }

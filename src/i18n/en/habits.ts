@@ -16,7 +16,7 @@ export const habits = {
     start: 'Start your first habit',
     nothingDue: 'Nothing due today',
     showMore: 'Show {{count}} more',
-    atDayEnd: 'ticks when the day ends',
+    atDayEnd: 'at day’s end',
   },
   starters: {
     title: 'Ideas to start with',
@@ -34,6 +34,8 @@ export const habits = {
     weekly: 'Weekly',
     monthly: 'Monthly',
   },
+  workdays: 'weekdays',
+  weekends: 'weekends',
   per: {
     daily: '{{amount}} a day',
     weekly: '{{amount}} a week',
@@ -85,7 +87,6 @@ export const habits = {
   day: {
     times: 'Times',
     total: 'Total for the day',
-    target: 'Target: {{target}}',
     unskip: 'Don’t skip',
   },
   skip: {

@@ -18,7 +18,7 @@ export const habits: typeof english = {
     start: 'Empieza tu primer hábito',
     nothingDue: 'Nada pendiente hoy',
     showMore: 'Mostrar {{count}} más',
-    atDayEnd: 'se marca al acabar el día',
+    atDayEnd: 'al acabar el día',
   },
   starters: {
     title: 'Ideas para empezar',
@@ -36,6 +36,8 @@ export const habits: typeof english = {
     weekly: 'Semanal',
     monthly: 'Mensual',
   },
+  workdays: 'entre semana',
+  weekends: 'fines de semana',
   per: {
     daily: '{{amount}} al día',
     weekly: '{{amount}} por semana',
@@ -87,7 +89,6 @@ export const habits: typeof english = {
   day: {
     times: 'Veces',
     total: 'Total del día',
-    target: 'Objetivo: {{target}}',
     unskip: 'No saltar',
   },
   skip: {

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { type RoutineInput, saveRoutine, type StepInput } from '@/data/routines/actions';
 import { routineRun } from '@/data/routines/queries';
-import { useLive } from '@/data/store/live';
 import { MAX_TITLE_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
 import { ColorField, IconField } from '@/ui/appearance-pickers';
@@ -15,6 +14,7 @@ import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../../shared/form-screen';
 import { useAction } from '../../shared/use-action';
+import { useSnapshot } from '../../shared/use-snapshot';
 import { useDraft } from '../../shared/use-draft';
 import { GoneScreen } from '../gone-screen';
 import { type OrderItem, OrderList } from '../order-list';
@@ -122,7 +122,7 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
 }
 
 function EditRoutine({ id }: { id: string }): ReactNode {
-  const run = useLive(routineRun, id);
+  const run = useSnapshot(routineRun, id);
   return run ? (
     <RoutineForm id={id} initial={{ ...run.routine, steps: run.steps }} />
   ) : (

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
 
 import { checkStep, deleteRoutine, uncheckStep } from '@/data/routines/actions';
 import { routineRun, type RunStep } from '@/data/routines/queries';
@@ -92,21 +93,28 @@ export function RoutineScreen(): ReactNode {
       ) : (
         <Card rows gap={4}>
           {steps.map((step) => (
-            <ListRow
+            // The whole row takes the tap, while its ring stays the one control that is announced.
+            <Pressable
               key={step.id}
-              title={step.title}
-              titleTone={step.done || !step.expected ? 'muted' : 'text'}
-              subtitle={describe(step)}
-              leading={
-                <Check
-                  label={step.title}
-                  checked={step.done}
-                  size={30}
-                  tone={routine.color}
-                  onChange={() => void toggle(step)}
-                />
-              }
-            />
+              accessible={false}
+              tabIndex={-1}
+              onPress={() => void toggle(step)}
+            >
+              <ListRow
+                title={step.title}
+                titleTone={step.done || !step.expected ? 'muted' : 'text'}
+                subtitle={describe(step)}
+                leading={
+                  <Check
+                    label={step.title}
+                    checked={step.done}
+                    size={30}
+                    tone={routine.color}
+                    onChange={() => void toggle(step)}
+                  />
+                }
+              />
+            </Pressable>
           ))}
         </Card>
       )}
