@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/ui/layout';
+import { space } from '@/ui/tokens';
 
 const MIN_FIELD_WIDTH = 150;
 
@@ -10,7 +11,7 @@ export function FieldPair({ children }: { children: ReactNode }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const cell = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
-    <Row wrap align="flex-start">
+    <Row wrap align="flex-start" style={{ rowGap: space.md }}>
       {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
     </Row>
   );

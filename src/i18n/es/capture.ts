@@ -20,7 +20,7 @@ export const capture: typeof english = {
   removed_other: '{{count}} registros quitados',
   restore: 'Recuperar',
   saved_one: 'Guardado',
-  saved_other: '{{count}} registros guardados',
+  saved_other: '{{count}} guardados',
   notUnderstood: 'No se entendió. Inténtalo de nuevo o escríbelo',
   tooLong: 'Son más de {{max}} caracteres. Añádelo en frases más cortas.',
   skipped: 'Queda fuera: «{{words}}»',
