@@ -26,7 +26,7 @@ export const SECTIONS: [Section, ...Section[]] = [
     key: 'goals',
     label: (t) => t('worth.goals.title'),
     Body: GoalsSection,
-    add: { label: (t) => t('worth.goals.add'), href: '/goal/new' },
+    add: { label: (t) => t('worth.goals.add'), href: '/goal/form' },
   },
   {
     key: 'worth',

@@ -45,7 +45,7 @@ export const worth = {
     comesFrom: 'Comes from {{account}}.',
     goesBack: '{{amount}} goes back to {{account}}.',
     chargedHint: 'Leave it empty to use the day’s rate.',
-    monthlyAmount: 'This month: {{amount}}',
+    monthlyAmount: 'A month’s worth: {{amount}}',
     restAmount: 'The rest: {{amount}}',
     allAmount: 'All: {{amount}}',
     history: 'History',

@@ -47,7 +47,7 @@ export const worth: typeof english = {
     comesFrom: 'Sale de {{account}}.',
     goesBack: 'Vuelven {{amount}} a {{account}}.',
     chargedHint: 'Déjalo vacío para usar el tipo de cambio del día.',
-    monthlyAmount: 'Este mes: {{amount}}',
+    monthlyAmount: 'Lo de un mes: {{amount}}',
     restAmount: 'Lo que falta: {{amount}}',
     allAmount: 'Todo: {{amount}}',
     history: 'Historial',

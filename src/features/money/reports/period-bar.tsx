@@ -20,9 +20,11 @@ import { DatesSheet } from '../list/filter-sheets';
 /** Steps through months, and offers the longer periods. Those beyond the plan open the paywall. */
 export function PeriodBar({
   period,
+  offersMonth,
   onChange,
 }: {
   period: Period;
+  offersMonth: boolean;
   onChange: (period: Period) => void;
 }): ReactNode {
   const { t, format } = useText();
@@ -64,7 +66,7 @@ export function PeriodBar({
     showMenu({
       title: t('worth.reports.period'),
       items: [
-        offer(t('money.filters.thisMonth'), false, () => step(0)),
+        offersMonth && offer(t('money.filters.thisMonth'), false, () => step(0)),
         ...NAMED_PERIODS.map((kind) =>
           offer(
             nameOf({ kind }),

@@ -35,7 +35,8 @@ export function ReportsSection(): ReactNode {
   const usual: Period = isLong
     ? { kind: plan === 'free' ? 'days' : 'half' }
     : { kind: 'month', offset: 0 };
-  const period = chosen ?? usual;
+  // One month says nothing in a report that compares months.
+  const period = !chosen || (kind === 'months' && chosen.kind === 'month') ? usual : chosen;
   const range = rangeOf(period, today, settings.monthStartDay);
   const firstDay = firstVisibleDay(plan, today);
   return (
@@ -48,13 +49,7 @@ export function ReportsSection(): ReactNode {
           label: t(`worth.reports.kinds.${value}`),
         }))}
         value={kind}
-        onChange={(next) => {
-          setKind(next);
-          // One month says nothing in a report that compares months.
-          if (next === 'months' && chosen?.kind === 'month') {
-            setChosen(null);
-          }
-        }}
+        onChange={setKind}
       />
       {pro && allowance(plan, 'advancedReports') === 0 ? (
         <EmptyState
@@ -66,7 +61,7 @@ export function ReportsSection(): ReactNode {
         />
       ) : (
         <>
-          <PeriodBar period={period} onChange={setChosen} />
+          <PeriodBar period={period} offersMonth={kind !== 'months'} onChange={setChosen} />
           {range.from <= firstDay && (firstRecord ?? today) < firstDay && <OlderRecordsNotice />}
           <View range={range} />
         </>

@@ -24,8 +24,8 @@ export interface Share {
   onPress: () => void;
 }
 
-const SIZE = 96;
-const STROKE = 14;
+const SIZE = 84;
+const STROKE = 12;
 const RADIUS = (SIZE - STROKE) / 2;
 const AROUND = 2 * Math.PI * RADIUS;
 const GAP = 2;
@@ -66,7 +66,7 @@ export function SharesCard({
   const whole = sizeOf(drawn);
   return (
     <Card rows testID={testID}>
-      <Row gap={space.md} wrap justify="space-between" style={styles.top}>
+      <Row gap={space.xs} wrap justify="space-between" style={styles.top}>
         <Column gap={2} style={styles.words}>
           <Text tone="muted" level={2}>
             {title}
@@ -113,7 +113,7 @@ export function SharesCard({
 }
 
 const styles = StyleSheet.create({
-  top: { paddingVertical: space.sm },
+  top: { paddingVertical: space.sm, rowGap: space.sm },
   words: { flexShrink: 1 },
   // A circle's stroke starts at three o'clock.
   ring: { transform: [{ rotate: '-90deg' }] },

@@ -1,1 +1,0 @@
-export { GoalFormScreen as default } from '@/features/money/goals/goal-form';
