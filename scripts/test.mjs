@@ -33,6 +33,7 @@ const STEPS = [
     after: ['python'],
   },
   { name: 'types', command: 'tsgo && tsgo --project tsconfig.native.json' },
+  { name: 'contract', command: 'node scripts/api-types.mjs --check' },
   { name: 'lint', command: 'oxlint --deny-warnings' },
   { name: 'format', command: 'oxfmt --check' },
 ];

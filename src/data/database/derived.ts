@@ -1,8 +1,16 @@
 import { ACCOUNT_SUMS, CATEGORY_SUMS } from '../money/sums/tables';
 import { HABIT_TOTALS } from '../habits/totals';
+import { XP_OUTBOX } from '../outbox/table';
 import { SET_LOG } from '../workouts/set-log';
 import { XP_TOTAL } from '../xp/totals';
 import type { Derived } from './table';
 
 /** Tables of sums and search text that triggers keep in step with the records. */
-export const DERIVED: Derived[] = [XP_TOTAL, ACCOUNT_SUMS, CATEGORY_SUMS, SET_LOG, HABIT_TOTALS];
+export const DERIVED: Derived[] = [
+  XP_TOTAL,
+  XP_OUTBOX,
+  ACCOUNT_SUMS,
+  CATEGORY_SUMS,
+  SET_LOG,
+  HABIT_TOTALS,
+];

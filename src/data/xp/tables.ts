@@ -1,8 +1,8 @@
-import { dayRule, instantRule, integerRule } from '@/domain/validation';
+import { dayRule, idRule, instantRule, integerRule } from '@/domain/validation';
 import { XP_REASONS } from '@/domain/xp/awards';
 import { MISSION_KINDS } from '@/domain/xp/missions';
 
-import { flag, number, oneOf, table, text } from '../database/table';
+import { flag, number, oneOf, optional, table, text } from '../database/table';
 
 export const xpTables = {
   /** XP that was taken back is a deleted event. */
@@ -14,6 +14,8 @@ export const xpTables = {
       earnedAt: number(instantRule),
       /** Set once it has outlived its day, so that unticking and ticking cannot move it to today. */
       keepsDay: flag(),
+      /** The account that it counts for, once the data has passed to another. */
+      creditedTo: optional(text(idRule)),
     },
     {
       indexes: { day: '(day, reason, amount) where deleted_at is null' },

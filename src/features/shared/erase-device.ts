@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+
+import { DATABASE_NAME } from '@/data/device-store';
+import type { Store } from '@/data/store/store';
+import { deleteDatabase } from '@/platform/database-removal';
+import { notifications } from '@/platform/notifications';
+import { SECRET_NAMES } from '@/platform/secret-names';
+import { secrets } from '@/platform/secrets';
+import { forgetSharedFiles } from '@/platform/share-file';
+
+import { openSession, useSession } from './session';
+
+async function removeEverything(): Promise<void> {
+  await Promise.all(SECRET_NAMES.map((name) => secrets.remove(name)));
+  await deleteDatabase(DATABASE_NAME);
+  forgetSharedFiles();
+  // With the store closed, nothing can set a reminder again.
+  await notifications.clear();
+}
+
+/**
+ * Removes the user's records, secrets, reminders and shared files from this device, and reopens the
+ * app empty. `prepare` runs on the new store before any screen sees it. False if a step failed.
+ */
+export async function eraseDevice(prepare?: (store: Store) => Promise<void>): Promise<boolean> {
+  router.dismissTo('/');
+  await openSession(DATABASE_NAME, { whileClosed: removeEverything, prepare });
+  return useSession.getState().status === 'open';
+}

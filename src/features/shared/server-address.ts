@@ -1,0 +1,13 @@
+import type { Address } from '@/data/api/server';
+import { DATABASE_NAME } from '@/data/device-store';
+
+import { useSession } from './session';
+
+/** Any file but the user's own holds sample data, which never reaches the server. */
+export function serverAddress(): Address {
+  if (useSession.getState().name !== DATABASE_NAME) {
+    return { unavailable: 'sample_data' };
+  }
+  const url = process.env.EXPO_PUBLIC_SERVER_URL;
+  return url ? { url } : { unavailable: 'no_server' };
+}

@@ -1,0 +1,19 @@
+import { Server } from '@/data/api/server';
+import { useStore } from '@/data/store/live';
+import type { Store } from '@/data/store/store';
+import { secrets } from '@/platform/secrets';
+
+import { serverAddress } from './server-address';
+
+const servers = new WeakMap<Store, Server>();
+
+/** Importing this loads the API client, so code of the first screen must do it lazily. */
+export function serverOf(store: Store): Server {
+  const server = servers.get(store) ?? new Server(store, serverAddress(), secrets);
+  servers.set(store, server);
+  return server;
+}
+
+export function useServer(): Server {
+  return serverOf(useStore());
+}

@@ -1,0 +1,20 @@
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+
+import { type Account, signedInAccount } from '@/data/account/state';
+import { useLive } from '@/data/store/live';
+
+type Loaded = ComponentType<{ account: Account }>;
+
+/** A component whose code loads once someone is signed in. It starts afresh for each account. */
+export function whenSignedIn(load: () => Promise<Loaded>): () => ReactNode {
+  return function WhenSignedIn() {
+    const account = useLive(signedInAccount);
+    const [loaded, setLoaded] = useState<{ Component: Loaded }>();
+    useEffect(() => {
+      if (account && !loaded) {
+        load().then((Component) => setLoaded({ Component }), console.error);
+      }
+    }, [account, loaded]);
+    return account && loaded ? <loaded.Component key={account.userId} account={account} /> : null;
+  };
+}
