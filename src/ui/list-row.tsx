@@ -14,6 +14,8 @@ interface ListRowProps extends Pick<
 > {
   title: string;
   titleTone?: Tone;
+  /** Muted text on the title's line. */
+  titleNote?: string;
   subtitle?: ReactNode;
   icon?: IconSource;
   tone?: Tone;
@@ -36,6 +38,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const {
     title,
     titleTone,
+    titleNote,
     subtitle,
     icon,
     tone,
@@ -57,6 +60,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       <View style={styles.words}>
         <Text tone={titleTone} numberOfLines={3}>
           {title}
+          {titleNote ? <Text variant="caption">{` ${titleNote}`}</Text> : null}
         </Text>
         {typeof subtitle === 'string'
           ? subtitle !== '' && <Text variant="caption">{subtitle}</Text>

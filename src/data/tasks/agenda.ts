@@ -1,13 +1,20 @@
-import { type Day, type DayRange, daysOf } from '@/domain/calendar/days';
+import { addDays, type Day, type DayRange, daysOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { firstDayOf, LAST, plannerDayOf, sortBy, timeOn } from '@/domain/tasks/order';
 
+import { DAYS_AHEAD } from '../money/repeats/views';
 import type { Reader } from '../store/reader';
+import { billEntries } from './bills';
 import { type Entry, openAndJustDone, type Page, taskPage } from './entries';
 import { FIRST_DAY_SQL, OPEN, PLANNER_DAY_SQL } from './tables';
 
 const timeOnSql = (day: string): string =>
   `coalesce(iif(due_day = ${day}, due_time, null), '${LAST}')`;
+
+/** As with tasks, a bill ticked today stays in its list. */
+function isCurrent({ completedOn }: Entry, today: Day): boolean {
+  return (completedOn ?? today) === today;
+}
 
 export interface TodayAgenda extends Page {
   /** Open entries, on this page or not. */
@@ -21,7 +28,8 @@ export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgend
   const where = `${FIRST_DAY_SQL} <= ?`;
   // Today comes from the app's clock, never from the user, so it can stand in the SQL.
   const day = `'${today}'`;
-  const [page, [counts]] = await Promise.all([
+  const [allBills, page, [counts]] = await Promise.all([
+    billEntries(db, today),
     openAndJustDone(db, {
       where,
       args: [today],
@@ -33,10 +41,22 @@ export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgend
       [today, today],
     ),
   ]);
-  const entries = sortBy(page.entries, (entry) =>
+  const bills = allBills.filter(
+    (bill) => isCurrent(bill, today) && (firstDayOf(bill) ?? LAST) <= today,
+  );
+  const waiting = bills.filter(({ completedOn }) => !completedOn);
+  const entries = sortBy([...bills, ...page.entries], (entry) =>
     entry.dueDay && entry.dueDay < today ? '0' : `1${timeOn(entry, today)}`,
   );
-  return { ...page, entries, left: counts?.open ?? 0, overdue: counts?.overdue ?? 0 };
+  const open = entries.filter(({ completedOn }) => !completedOn);
+  const beyond = new Set(open.slice(limit));
+  return {
+    entries: entries.filter((entry) => !beyond.has(entry)),
+    hasMore: page.hasMore || beyond.size > 0,
+    left: (counts?.open ?? 0) + waiting.length,
+    overdue:
+      (counts?.overdue ?? 0) + waiting.filter(({ dueDay }) => (dueDay ?? LAST) < today).length,
+  };
 }
 
 export async function upcomingAgenda(db: Reader, limit: number): Promise<Page> {
@@ -47,7 +67,13 @@ export async function upcomingAgenda(db: Reader, limit: number): Promise<Page> {
     limit,
   });
   const lead = (entry: Entry): string => `${firstDayOf(entry)}${timeOn(entry, firstDayOf(entry))}`;
-  return { ...page, entries: sortBy(page.entries, lead) };
+  const lastOpen = page.entries.filter(({ completedOn }) => !completedOn).pop();
+  const reach = (page.hasMore && lastOpen && firstDayOf(lastOpen)) || LAST;
+  const bills = (await billEntries(db, addDays(db.today, DAYS_AHEAD))).filter((bill) => {
+    const day = firstDayOf(bill) ?? LAST;
+    return isCurrent(bill, db.today) && db.today < day && day <= reach;
+  });
+  return { ...page, entries: sortBy<Entry>([...bills, ...page.entries], lead) };
 }
 
 export interface PlannerDay extends Page {
@@ -60,7 +86,8 @@ export interface PlannerDay extends Page {
 export async function weekAgenda(db: Reader, week: DayRange, limit: number): Promise<PlannerDay[]> {
   const where = `${PLANNER_DAY_SQL} between ? and ? and (completed_on is null or completed_on >= ?)`;
   const args = [week.from, week.to, firstVisibleDay(db.plan, db.today)];
-  const [{ entries }, counts] = await Promise.all([
+  const [bills, { entries }, counts] = await Promise.all([
+    billEntries(db, week.to),
     taskPage(db, {
       where: `rowid in (select rowid from (
         select rowid, row_number() over (
@@ -79,16 +106,18 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
   ]);
   return daysOf(week).map((day) => {
     const { size = 0, open = 0 } = counts.find((count) => count.day === day) ?? {};
-    const ofDay = entries.filter((entry) => plannerDayOf(entry) === day);
+    const ofDay = [...bills, ...entries].filter((entry) => plannerDayOf(entry) === day);
+    const waiting = ofDay.filter(({ kind, completedOn }) => kind === 'bill' && !completedOn);
     const sorted = sortBy(ofDay, (entry) => timeOn(entry, day));
-    return { day, entries: sorted, hasMore: size > limit, left: open };
+    return { day, entries: sorted, hasMore: size > limit, left: open + waiting.length };
   });
 }
 
 /** What is waiting for a day: tasks left over from before both today and the week, then undated. */
 export async function unplannedTasks(db: Reader, weekStart: Day, limit: number): Promise<Page> {
   const before = weekStart < db.today ? weekStart : db.today;
-  const [leftOver, undated] = await Promise.all([
+  const [bills, leftOver, undated] = await Promise.all([
+    billEntries(db, before),
     taskPage(db, {
       where: `completed_on is null and ${FIRST_DAY_SQL} < ? and +${PLANNER_DAY_SQL} < ?`,
       args: [before, before],
@@ -101,7 +130,10 @@ export async function unplannedTasks(db: Reader, weekStart: Day, limit: number):
       limit,
     }),
   ]);
-  const entries = [...leftOver.entries, ...undated.entries];
+  const lateBills = bills.filter(
+    (bill) => !bill.completedOn && (plannerDayOf(bill) ?? LAST) < before,
+  );
+  const entries = [...lateBills, ...leftOver.entries, ...undated.entries];
   const hasMore = leftOver.hasMore || undated.hasMore || entries.length > limit;
   return { entries: entries.slice(0, limit), hasMore };
 }

@@ -1,5 +1,6 @@
 import type { ColorName } from '@/domain/appearance';
 import type { Day, TimeOfDay } from '@/domain/calendar/days';
+import type { Money } from '@/domain/money/amount';
 import type { SqlValue } from '@/platform/sql-connection';
 
 import type { Reader } from '../store/reader';
@@ -29,8 +30,13 @@ export interface TaskEntry extends EntryBase {
   subtasksDone: number;
 }
 
-/** Another kind of row joins this union, the queries in `agenda.ts`, and `EntryRow`. */
-export type Entry = TaskEntry;
+/** An occurrence of a repeating transaction that waits for confirmation. */
+export interface BillEntry extends EntryBase, Money {
+  kind: 'bill';
+  isIncome: boolean;
+}
+
+export type Entry = TaskEntry | BillEntry;
 
 export interface Page<Item = Entry> {
   entries: Item[];

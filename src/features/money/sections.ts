@@ -4,8 +4,10 @@ import type { ComponentType } from 'react';
 import type { Translate } from '@/i18n';
 
 import { AccountsSection } from './accounts/accounts-section';
+import { BudgetsSection } from './budgets/budgets-section';
 import { GoalsSection } from './goals/goals-section';
 import { TransactionsSection } from './list/transactions-section';
+import { UpcomingSection } from './repeats/upcoming-section';
 import { ReportsSection } from './reports/reports-section';
 import { WorthSection } from './worth/worth-section';
 
@@ -22,6 +24,18 @@ export interface Section {
 /** The chips of the Money tab, in order. */
 export const SECTIONS: [Section, ...Section[]] = [
   { key: 'transactions', label: (t) => t('money.transactions'), Body: TransactionsSection },
+  {
+    key: 'budgets',
+    label: (t) => t('budgets.title'),
+    Body: BudgetsSection,
+    add: { label: (t) => t('budgets.add'), href: '/budget-form' },
+  },
+  {
+    key: 'upcoming',
+    label: (t) => t('budgets.repeats.tab'),
+    Body: UpcomingSection,
+    add: { label: (t) => t('budgets.repeats.add'), href: '/repeat-form' },
+  },
   {
     key: 'goals',
     label: (t) => t('worth.goals.title'),

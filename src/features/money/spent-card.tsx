@@ -1,24 +1,63 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { monthSpending } from '@/data/money/sums/month-spending';
+import { type BudgetMonth, budgetMonth } from '@/data/money/budgets/month';
+import { type MonthSpending, monthSpending } from '@/data/money/sums/month-spending';
 import { useAppContext, useLive } from '@/data/store/live';
-import { moneyMonthOf, namingDayOf } from '@/domain/money/months';
+import type { Reader } from '@/data/store/reader';
+import type { Minor } from '@/domain/money/amount';
+import { monthKeyOf, perDay } from '@/domain/money/budgets/terms';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
+import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { standingWords } from './budgets/words';
 import { TotalNotes } from './total-notes';
 
 const NOTHING_YET = '\u00a0';
 
-/** Home's figure for the month so far, with the latest expense under it. */
+/** One query, so that the figure and its budget never disagree for a frame. */
+function spendingAndBudgets(db: Reader): Promise<[MonthSpending, BudgetMonth]> {
+  return Promise.all([monthSpending(db), budgetMonth(db)]);
+}
+
+/** Only budgeted categories count against the total, so it names their spending where that differs. */
+function AgainstBudget({ month, allSpent }: { month: BudgetMonth; allSpent: Minor }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { total, daysLeft } = month;
+  const { standing, left, text, textTone, barTone, used } = standingWords(wording, total);
+  const whole = (amount: Minor): string => format.money(amount, total.currency, { whole: true });
+  const daily = format.money(perDay(left - total.upcoming, daysLeft), total.currency);
+  return (
+    <>
+      <View style={styles.bar}>
+        <ProgressBar value={used} tone={barTone} />
+      </View>
+      <Text variant="caption">
+        {t(total.spent.amount === allSpent ? 'budgets.ofTotal' : 'budgets.budgeted', {
+          spent: whole(total.spent.amount),
+          available: whole(total.available),
+        })}
+        {' · '}
+        <Text variant="caption" tone={textTone}>
+          {standing === 'within' ? t('budgets.perDayLeft', { amount: daily }) : text}
+        </Text>
+      </Text>
+    </>
+  );
+}
+
+/** Home's figure for the month so far, with the total budget or else the latest expense under it. */
 export function SpentCard(): ReactNode {
   const { t, format } = useText();
   const { today, settings } = useAppContext();
-  const figures = useLive(monthSpending);
-  const month = format.month(namingDayOf(moneyMonthOf(today, settings.monthStartDay)));
+  const [figures, budgets] = useLive(spendingAndBudgets) ?? [];
+  const budgeted = budgets?.budgets.length ? budgets : null;
+  const month = format.month(monthKeyOf(today, settings.monthStartDay));
   const latest = figures?.latest;
   const latestText =
     latest &&
@@ -34,10 +73,16 @@ export function SpentCard(): ReactNode {
       <Text variant="heading" tabular>
         {figures ? format.money(figures.spending.amount, figures.spending.currency) : NOTHING_YET}
       </Text>
-      <Text variant="caption" numberOfLines={2}>
-        {figures ? (latestText ?? t('money.nothingSpent')) : NOTHING_YET}
-      </Text>
+      {figures && budgeted ? (
+        <AgainstBudget month={budgeted} allSpent={figures.spending.amount} />
+      ) : (
+        <Text variant="caption" numberOfLines={2}>
+          {figures ? (latestText ?? t('money.nothingSpent')) : NOTHING_YET}
+        </Text>
+      )}
       {figures && <TotalNotes total={figures.spending} withDate={false} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ bar: { paddingVertical: space.xs } });

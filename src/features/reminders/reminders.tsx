@@ -16,7 +16,7 @@ function screenFor({ kind, subjectId }: Subject): Href {
   const screens: Record<ReminderKind, Href> = {
     habit: { pathname: '/habit', params: { id: subjectId } },
     task: `/task/${subjectId}`,
-    bill: '/tasks',
+    bill: { pathname: '/occurrence-form', params: { id: subjectId } },
     missions: '/',
     rest: '/live-workout',
   };

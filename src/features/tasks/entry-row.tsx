@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import type { Entry } from '@/data/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
-import { useText } from '@/i18n';
+import { type Translate, useText } from '@/i18n';
 import { Check } from '@/ui/check';
 import { Icon, type IconSource } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -17,7 +17,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { space, type Tone } from '@/ui/tokens';
 
-import { dueWords, priorityTone } from './entry-words';
+import { amountWords, dueWords, priorityTone } from './entry-words';
 import type { EntryActions } from './use-entry-actions';
 
 export interface EntryRowProps {
@@ -45,12 +45,33 @@ export function EntryCheck({
     <Check
       label={entry.title}
       checked={entry.completedOn !== null}
-      tone={entry.completedOn ? 'tasks' : priorityTone(entry.priority)}
+      tone={
+        entry.kind === 'bill' ? 'money' : entry.completedOn ? 'tasks' : priorityTone(entry.priority)
+      }
       text={entry.priority < DEFAULT_PRIORITY ? String(entry.priority) : undefined}
       size={size}
       onChange={(done) => actions.toggle(entry, done)}
     />
   );
+}
+
+function detailsOf(t: Translate, entry: Entry, hide: EntryRowProps['hide']): Detail[] {
+  if (entry.kind === 'bill') {
+    return [{ icon: RepeatIcon, text: t('tasks.repeats') }];
+  }
+  const { projectName, projectColor, parentTitle, subtasks } = entry;
+  const candidates: (Detail | false)[] = [
+    parentTitle !== null && { icon: CornerDownRight, text: parentTitle },
+    projectName !== null &&
+      hide !== 'project' && { icon: Hash, text: projectName, tone: projectColor ?? 'muted' },
+    subtasks > 0 && {
+      icon: ListChecks,
+      text: t('tasks.subtaskCount', { done: entry.subtasksDone, total: subtasks }),
+    },
+    entry.repeats && { icon: RepeatIcon, text: t('tasks.repeats') },
+    entry.hasNote && { icon: StickyNote, text: t('common.note') },
+  ];
+  return candidates.filter((detail) => detail !== false);
 }
 
 export const EntryRow = memo(function EntryRow({
@@ -63,22 +84,13 @@ export const EntryRow = memo(function EntryRow({
   const wording = useText();
   const { t } = wording;
   const due = dueWords(wording, entry, today, listDay);
-  const { title, priority, projectName, projectColor, parentTitle, subtasks } = entry;
-  const candidates: (Detail | false)[] = [
-    parentTitle !== null && { icon: CornerDownRight, text: parentTitle },
-    projectName !== null &&
-      hide !== 'project' && { icon: Hash, text: projectName, tone: projectColor ?? 'muted' },
-    subtasks > 0 && {
-      icon: ListChecks,
-      text: t('tasks.subtaskCount', { done: entry.subtasksDone, total: subtasks }),
-    },
-    entry.repeats && { icon: RepeatIcon, text: t('tasks.repeats') },
-    entry.hasNote && { icon: StickyNote, text: t('common.note') },
-  ];
-  const details = hide === 'details' ? [] : candidates.filter((detail) => detail !== false);
+  const { title, priority } = entry;
+  const amount = amountWords(wording, entry);
+  const details = hide === 'details' ? [] : detailsOf(t, entry, hide);
   const spoken = [
     t('tasks.editNamed', { title }),
     priority < DEFAULT_PRIORITY && t('tasks.priorityLong', { priority }),
+    amount,
     due.text,
     ...details.map(({ text }) => text),
   ];
@@ -97,6 +109,7 @@ export const EntryRow = memo(function EntryRow({
   return (
     <ListRow
       title={title}
+      titleNote={amount}
       titleTone={entry.completedOn ? 'muted' : undefined}
       subtitle={subtitle}
       detail={due.text}

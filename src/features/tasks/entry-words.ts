@@ -1,4 +1,4 @@
-import type { EntryBase } from '@/data/tasks/entries';
+import type { Entry, EntryBase } from '@/data/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import type { Wording } from '@/i18n';
 import type { Tone } from '@/ui/tokens';
@@ -7,6 +7,13 @@ const PRIORITY_TONES: Tone[] = ['danger', 'orange', 'tasks'];
 
 export function priorityTone(priority: number): Tone {
   return PRIORITY_TONES[priority - 1] ?? 'muted';
+}
+
+/** A bill's amount. Undefined for a task. */
+export function amountWords({ format }: Wording, entry: Entry): string | undefined {
+  return entry.kind === 'bill'
+    ? format.money(entry.amount, entry.currency, { signed: entry.isIncome })
+    : undefined;
 }
 
 /** The due day and time, leaving out the day where the list already says it. */

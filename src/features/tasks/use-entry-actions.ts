@@ -15,10 +15,11 @@ import { SceneFocused } from '@/ui/theme';
 import { useLatest } from '@/ui/use-latest';
 
 import { useAction } from '../shared/use-action';
+import { useBillActions } from './use-bill-actions';
 
 export interface EntryActions {
   toggle: (entry: Entry, done: boolean) => void;
-  open: (entry: Pick<Entry, 'id'>) => void;
+  open: (entry: Pick<Entry, 'id'> & Partial<Pick<Entry, 'kind'>>) => void;
   offerMenu: (entry: Entry) => void;
 }
 
@@ -43,6 +44,7 @@ export function useEntryActions(): { actions: EntryActions; ticked: ReadonlySet<
   if (!useContext(SceneFocused) && ticked !== NONE) {
     setTicked(NONE);
   }
+  const bills = useBillActions();
   const tick = useAction(setTaskDone, {
     message: (task, _, done) => (done ? nextDueMessage(task, today) : undefined),
   });
@@ -57,10 +59,20 @@ export function useEntryActions(): { actions: EntryActions; ticked: ReadonlySet<
     if (done) {
       setTicked((keys) => new Set(keys).add(entry.key));
     }
-    void (done || ticked.has(entry.key) ? tick : reopen).run(entry.id, done);
+    if (entry.kind === 'bill') {
+      bills.toggle(entry, done);
+    } else {
+      void (done || ticked.has(entry.key) ? tick : reopen).run(entry.id, done);
+    }
   });
-  const open = useLatest(({ id }: Pick<Entry, 'id'>) => router.push(`/task/${id}`));
+  const open = useLatest((entry: Parameters<EntryActions['open']>[0]) =>
+    entry.kind === 'bill' ? bills.open(entry) : router.push(`/task/${entry.id}`),
+  );
   const offerMenu = useLatest((entry: Entry) => {
+    if (entry.kind === 'bill') {
+      bills.offerMenu(entry);
+      return;
+    }
     const days = [
       { label: t('tasks.menu.today'), icon: 'sun' as const, day: today },
       { label: t('tasks.menu.tomorrow'), icon: Sunrise, day: addDays(today, 1) },

@@ -59,7 +59,6 @@ export const money = {
     noMatches: 'Nothing matches',
     noMatchesText: 'Try other words or fewer filters.',
     upcoming: '{{day}} · Upcoming',
-    repeats: 'Repeats',
     count_one: '{{shown}} transaction',
     count_other: '{{shown}} transactions',
     select: 'Select',

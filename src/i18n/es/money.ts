@@ -59,7 +59,6 @@ export const money = {
     noMatches: 'Sin resultados',
     noMatchesText: 'Prueba con otras palabras o menos filtros.',
     upcoming: '{{day}} · Próximo',
-    repeats: 'Se repite',
     count_one: '{{shown}} movimiento',
     count_other: '{{shown}} movimientos',
     select: 'Seleccionar',

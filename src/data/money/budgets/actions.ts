@@ -31,7 +31,7 @@ function limitsOf(change: Change, budgetId: string): Promise<Row<'budget_limits'
   });
 }
 
-async function putTerms(change: Change, budgetId: string, terms: Terms): Promise<void> {
+export async function putTerms(change: Change, budgetId: string, terms: Terms): Promise<void> {
   const { fromMonth, amount, currency, rollover } = terms;
   const values = { budgetId, fromMonth, amount, currency, rollover };
   await change.put('budget_limits', `${budgetId}.${fromMonth.slice(0, 7)}`, values);

@@ -30,6 +30,8 @@ export interface BudgetStatus extends BudgetFigures {
   limit: Minor;
   carried: Minor;
   rollover: boolean;
+  /** Next month goes back to another limit. */
+  onlyThisMonth: boolean;
   /** The part of `upcoming` that is already in the ledger. */
   datedLater: Minor;
   readOnly: boolean;
@@ -107,7 +109,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     }),
   ]);
 
-  const budgets = held.map(({ id, category, terms }): BudgetStatus => {
+  const budgets = held.map(({ id, category, terms, history }): BudgetStatus => {
     const { amount: limit, currency, rollover } = terms;
     const sumOf = (isLater: boolean): Total =>
       totals
@@ -125,6 +127,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
       currency,
       limit,
       rollover,
+      onlyThisMonth: (termsIn(history, addMonths(key, 1))?.amount ?? limit) !== limit,
       carried: brought,
       available: limit + brought,
       spent: sumOf(false),

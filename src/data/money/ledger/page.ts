@@ -5,6 +5,7 @@ import { allocate } from '@/domain/rates/convert';
 import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
 
 import { columnsOf, decodeRow, type Fields } from '../../database/codec';
+import type { Row } from '../../database/schema';
 import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
 import { selectTuples } from '../sums/select-tuples';
@@ -34,6 +35,7 @@ export interface TransactionPage {
   hidesOlder: boolean;
   accounts: Account[];
   categories: Category[];
+  repeats: Row<'repeats'>[];
 }
 
 async function newestMatches(
@@ -80,10 +82,11 @@ export async function transactionPage(
   filter: TransactionFilter,
   limit: number,
 ): Promise<TransactionPage> {
-  const [found, accounts, categories, hidden] = await Promise.all([
+  const [found, accounts, categories, repeats, hidden] = await Promise.all([
     newestMatches(db, filter, limit + 1),
     listAccounts(db),
     listCategories(db),
+    db.rows('repeats'),
     hidesOlder(db, filter),
   ]);
   const base = db.settings.baseCurrency;
@@ -110,7 +113,15 @@ export async function transactionPage(
   if (last && found[limit]?.day === last.day) {
     last.net = (await filteredTotal(db, { ...filter, from: last.day, to: last.day })).net;
   }
-  return { filter, days, hasMore: found.length > limit, hidesOlder: hidden, accounts, categories };
+  return {
+    filter,
+    days,
+    hasMore: found.length > limit,
+    hidesOlder: hidden,
+    accounts,
+    categories,
+    repeats,
+  };
 }
 
 /** Every match, for acting on all of them at once. */

@@ -3,7 +3,13 @@ import { scheduledAfter } from '@/domain/money/repeats/occurrences';
 
 import type { Reader } from '../../store/reader';
 import { type Account, type Category, listAccounts, listCategories } from '../ledger/lists';
-import { type Occurrence, occurrencesOf, type Rule, runningRules } from './occurrences';
+import {
+  findOccurrence,
+  type Occurrence,
+  occurrencesOf,
+  type Rule,
+  runningRules,
+} from './occurrences';
 
 /** Long enough for every monthly rule to show once. */
 export const DAYS_AHEAD = 31;
@@ -93,4 +99,13 @@ export async function billsThrough(db: Reader, through: Day): Promise<Bill[]> {
       ...occurrence,
       title: titleOf(occurrence.rule, { accounts, categories }),
     }));
+}
+
+export async function findBill(db: Reader, id: string): Promise<Bill | null> {
+  const [found, accounts, categories] = await Promise.all([
+    findOccurrence(db, id),
+    listAccounts(db),
+    listCategories(db),
+  ]);
+  return found && { ...found, title: titleOf(found.rule, { accounts, categories }) };
 }

@@ -29,8 +29,11 @@ function UsedCurrencyPicker(picker: PickerProps<Currency>): ReactNode {
 /** Currency, account and date; for a transfer, both accounts and the date. */
 export function DetailChips({
   entry: { draft, accounts, others, set },
+  children,
 }: {
   entry: Entry;
+  /** Further chips. */
+  children?: ReactNode;
 }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
@@ -75,6 +78,7 @@ export function DetailChips({
         accessibilityLabel={`${t('common.date')}: ${dayName}`}
         onPress={() => setOpen('day')}
       />
+      {children}
       {open === 'currency' && (
         <UsedCurrencyPicker
           value={draft.currency}

@@ -8,6 +8,7 @@ import {
   deleteTransactions,
   editTransaction,
 } from '@/data/money/ledger/transactions';
+import { repeatTransaction, type Rhythm } from '@/data/money/repeats/rules';
 import type { Change } from '@/data/store/change';
 import { useAppContext } from '@/data/store/live';
 import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
@@ -26,6 +27,8 @@ import { useLatest } from '@/ui/use-latest';
 import { AmountField } from '../../shared/amount-field';
 import { goBack } from '../../shared/navigation';
 import { type FieldErrors, useAction } from '../../shared/use-action';
+import { LeftAfterLine } from '../budgets/left-after-line';
+import { RepeatChips } from '../repeats/repeat-chips';
 import { AmountDisplay } from './amount-display';
 import { CategoryChips } from './category-chips';
 import { ConvertedLine } from './converted-line';
@@ -47,8 +50,12 @@ async function saveEntry(
   change: Change,
   id: string | null,
   input: TransactionInput,
+  rhythm: Rhythm | null,
 ): Promise<void> {
-  await (id ? editTransaction(change, id, input) : addTransaction(change, input));
+  const row = await (id ? editTransaction(change, id, input) : addTransaction(change, input));
+  if (rhythm) {
+    await repeatTransaction(change, row.id, rhythm);
+  }
 }
 
 export function EntryForm({
@@ -69,6 +76,8 @@ export function EntryForm({
   const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
   const [typing, setTyping] = useState(false);
   const [submitted, setSubmitted] = useState<Draft>();
+  const [rhythm, setRhythm] = useState<Rhythm | null>(null);
+  const canRepeat = draft.type !== 'refund' && !input.splits;
   const keyed = useRef(false);
   const { errors: lastErrors } = save;
   const errors: FieldErrors = submitted === draft ? lastErrors : {};
@@ -92,7 +101,7 @@ export function EntryForm({
     if (Object.keys(problems).length > 0) {
       save.setProblems(problems);
     } else {
-      void save.run(editedId, input).then(finish);
+      void save.run(editedId, input, canRepeat ? rhythm : null).then(finish);
     }
   }
 
@@ -146,7 +155,11 @@ export function EntryForm({
         )}
         <Column gap={space.sm}>
           <FieldError error={errors.accountAmount} />
-          <DetailChips entry={entry} />
+          <DetailChips entry={entry}>
+            {canRepeat && (
+              <RepeatChips repeatId={start.edited?.repeatId} value={rhythm} onChange={setRhythm} />
+            )}
+          </DetailChips>
           <FieldError
             error={errors.accountId ?? errors.toAccountId ?? errors.currency ?? errors.day}
           />
@@ -168,6 +181,7 @@ export function EntryForm({
           <NoteField entry={entry} error={errors.note} onTyping={setTyping} />
           {draft.type !== 'transfer' && <CategoryChips entry={entry} mostUsed={start.categories} />}
           <FieldError error={errors.categoryId ?? errors.splits} />
+          <LeftAfterLine entry={entry} edited={start.edited} />
           {draft.day > today && <Text variant="caption">{t('money.entry.upcoming')}</Text>}
         </Column>
       </Column>

@@ -15,6 +15,7 @@ import type { IconSource } from '@/ui/icon';
 import type { Tone } from '@/ui/tokens';
 
 import { accountName, categoryName } from '../../shared/names';
+import { repeatsWords } from '../repeats/words';
 
 export interface DayItem {
   kind: 'day';
@@ -51,14 +52,18 @@ interface Viewpoint {
 /** Words a page for the list: a heading for each day, then its rows. */
 export function listItems(
   page: TransactionPage,
-  { text: { t, format }, today, base, accountId }: Viewpoint,
+  { text, today, base, accountId }: Viewpoint,
 ): ListItem[] {
+  const { t, format } = text;
+  const repeats = byId(page.repeats);
   const accounts = byId(page.accounts);
   const categories = byId(page.categories);
   const viewed = accounts.get(accountId ?? '');
 
   function wordsOf(row: ListedTransaction): Pick<RowItem, 'title' | 'subtitle' | 'icon' | 'tone'> {
     const account = accountName(t, accounts.get(row.accountId));
+    const schedule = repeats.get(row.repeatId ?? '')?.schedule;
+    const rhythm = schedule && repeatsWords(text, schedule);
     if (row.type === 'adjustment') {
       return { title: t('money.types.adjustment'), subtitle: account, icon: Scale, tone: 'gray' };
     }
@@ -66,7 +71,7 @@ export function listItems(
       const subtitle = `${account} → ${accountName(t, accounts.get(row.toAccountId ?? ''))}`;
       return {
         title: row.note ?? t('money.types.transfer'),
-        subtitle,
+        subtitle: rhythm ? `${rhythm} · ${subtitle}` : subtitle,
         icon: ArrowLeftRight,
         tone: 'purple',
       };
@@ -75,8 +80,7 @@ export function listItems(
     const names = filed.map((category) => categoryName(t, category)).join(' + ');
     const details = [
       row.type === 'refund' && t('money.types.refund'),
-      row.note && names,
-      row.repeatId && t('money.list.repeats'),
+      rhythm ?? (row.note && names),
       account,
     ];
     return {

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { budgetMonth } from '@/data/money/budgets/month';
+import { useLive } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { EmptyState } from '@/ui/notice';
 
+import { BudgetSummary } from '../budgets/summary-card';
 import { TransactionList } from './transaction-list';
 import { usePage } from './use-page';
 import { useSelection } from './use-selection';
@@ -12,6 +15,8 @@ export function TransactionsSection(): ReactNode {
   const { t } = useText();
   const paging = usePage({});
   const selection = useSelection();
+  const month = useLive(budgetMonth);
+  const header = month && month.budgets.length > 0 && <BudgetSummary month={month} />;
   const empty = (
     <EmptyState
       icon="receipt"
@@ -23,5 +28,8 @@ export function TransactionsSection(): ReactNode {
       }}
     />
   );
-  return <TransactionList paging={paging} selection={selection} empty={empty} />;
+  // Waiting for both keeps the list from jumping down when the budgets arrive.
+  return (
+    month && <TransactionList header={header} paging={paging} selection={selection} empty={empty} />
+  );
 }

@@ -59,9 +59,12 @@ export function TodayList(): ReactNode {
       style={styles.move}
     />
   );
+  const canMove = agenda.entries.some(
+    (entry) => entry.kind === 'task' && !entry.completedOn && sectionOf(entry) === 'overdue',
+  );
   const dueToday = agenda.left - agenda.overdue;
   const sections: Section[] = [
-    { key: 'overdue', title: t('tasks.overdue'), aside: agenda.overdue > 0 && moveAll },
+    { key: 'overdue', title: t('tasks.overdue'), aside: canMove && moveAll },
     {
       key: 'today',
       title: t('common.today'),

@@ -14,7 +14,7 @@ import { colors, radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { EntryCheck } from '../entry-row';
-import { dueWords } from '../entry-words';
+import { amountWords, dueWords } from '../entry-words';
 import type { EntryActions } from '../use-entry-actions';
 import type { Drag } from './drag';
 
@@ -65,8 +65,9 @@ export const PlannerCard = memo(function PlannerCard({
   }, [drag, entry]);
   const due = dueWords(wording, entry, today, day);
   const onDueDay = due.tone === 'danger' ? t('tasks.late') : due.text;
-  const dueText =
+  const dayText =
     entry.dueDay && entry.dueDay !== day ? t('tasks.dueOn', { day: due.text }) : onDueDay;
+  const dueText = [amountWords(wording, entry), dayText].filter(Boolean).join(' · ');
   const done = entry.completedOn !== null;
 
   function press(): void {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useAppContext } from '@/data/store/live';
-import { planTask } from '@/data/tasks/actions';
+import { planEntry } from '@/data/tasks/bills';
 import type { Entry } from '@/data/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import { plannerDayOf } from '@/domain/tasks/order';
@@ -21,7 +21,7 @@ export interface LastMove {
 export function useMove(): [move: (entry: Entry, place: Place) => void, last: LastMove | null] {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const plan = useAction(planTask);
+  const plan = useAction(planEntry);
   const [last, setLast] = useState<LastMove | null>(null);
 
   function describe(plannedDay: Day | null, dueDay: Day | null): string {
@@ -32,13 +32,13 @@ export function useMove(): [move: (entry: Entry, place: Place) => void, last: La
 
   const move = useLatest(async (entry: Entry, place: Place) => {
     const plannedDay = place === TRAY ? null : place;
-    if (plannedDay === plannerDayOf(entry) || !(await plan.run(entry.id, plannedDay)).ok) {
+    if (plannedDay === plannerDayOf(entry) || !(await plan.run(entry, plannedDay)).ok) {
       return;
     }
     const message = describe(plannedDay, entry.dueDay);
     const undo = (): void => {
       setLast(null);
-      void plan.run(entry.id, entry.plannedDay);
+      void plan.run(entry, entry.plannedDay);
     };
     setLast({ message, undo: plannedDay === entry.plannedDay ? undefined : undo });
     AccessibilityInfo.announceForAccessibility(message);

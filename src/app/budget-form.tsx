@@ -1,0 +1,1 @@
+export { BudgetFormScreen as default } from '@/features/money/budgets/budget-form';

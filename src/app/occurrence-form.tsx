@@ -1,0 +1,1 @@
+export { OccurrenceFormScreen as default } from '@/features/money/repeats/occurrence-form';

@@ -1,0 +1,1 @@
+export { RepeatFormScreen as default } from '@/features/money/repeats/repeat-form';

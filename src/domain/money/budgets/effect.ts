@@ -1,0 +1,41 @@
+import { allocate } from '../../rates/convert';
+import type { Rates } from '../../rates/rates';
+import type { Minor } from '../amount';
+import type { Currency } from '../currency';
+import {
+  categoryKindOf,
+  type Priced,
+  type Split,
+  type TransactionType,
+  valueIn,
+} from '../transactions';
+
+export interface Filed extends Priced {
+  type: TransactionType;
+  categoryId?: string | null;
+  splits?: Split[] | null;
+}
+
+/** What an entry adds to one category's spending: less than 0 for a refund, null with no rate. */
+export function spendingEffect(
+  entry: Filed,
+  categoryId: string,
+  currency: Currency,
+  rates: Rates,
+): Minor | null {
+  const parts = entry.splits ?? [entry];
+  if (categoryKindOf(entry.type) !== 'expense' || parts.some(({ amount }) => amount <= 0)) {
+    return 0;
+  }
+  const value = valueIn(entry, currency, rates);
+  if (!value) {
+    return null;
+  }
+  const share = allocate(
+    value.amount,
+    parts.map(({ amount }) => amount),
+  )
+    .filter((_, index) => parts[index]?.categoryId === categoryId)
+    .reduce((sum, size) => sum + size, 0);
+  return entry.type === 'refund' ? -share : share;
+}

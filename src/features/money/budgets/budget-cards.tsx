@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { BudgetMonth, BudgetStatus } from '@/data/money/budgets/month';
+import type { DayRange } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { TotalNotes } from '../total-notes';
+import { paceWords, standingWords } from './words';
+
+export function openSpending(categoryId: string | null, { from, to }: DayRange): void {
+  const params = { categoryId: categoryId ?? 'none', type: 'expense,refund', from, to };
+  router.push({ pathname: '/transactions', params });
+}
+
+export function TotalCard({ month: { total, daysLeft } }: { month: BudgetMonth }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { standing, left, barTone, used } = standingWords(wording, total);
+  const pace = paceWords(wording, total, daysLeft);
+  const leftLabel = t(daysLeft > 0 ? 'budgets.leftToSpend' : 'budgets.leftOver');
+  return (
+    <Card testID="budget-total">
+      <Row wrap justify="space-between">
+        <Text tone="muted">{standing === 'over' ? t('budgets.overBudget') : leftLabel}</Text>
+        {daysLeft > 0 && (
+          <Text variant="caption">{t('budgets.daysLeft', { count: daysLeft })}</Text>
+        )}
+      </Row>
+      <Text variant="title" tone={standing === 'over' ? 'danger' : 'text'} tabular>
+        {format.money(Math.abs(left), total.currency)}
+      </Text>
+      <ProgressBar value={used} tone={barTone} />
+      <Row wrap justify="space-between" gap={space.xs}>
+        <Text variant="caption" tabular>
+          {t('budgets.spentOf', {
+            spent: format.money(total.spent.amount, total.currency),
+            available: format.money(total.available, total.currency),
+          })}
+        </Text>
+        {pace && (
+          <Text variant="caption" tone={pace.tone} tabular>
+            {pace.text}
+          </Text>
+        )}
+      </Row>
+      <TotalNotes total={total.spent} />
+    </Card>
+  );
+}
+
+export function BudgetCard({
+  budget,
+  month,
+}: {
+  budget: BudgetStatus;
+  month: BudgetMonth;
+}): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { id, category, currency, carried, readOnly } = budget;
+  const { text, textTone, barTone, used } = standingWords(wording, budget);
+  const pace = paceWords(wording, budget, month.daysLeft);
+  const spentOf = t('budgets.spentOf', {
+    spent: format.money(budget.spent.amount, currency),
+    available: format.money(budget.available, currency),
+  });
+  const edit = month.daysLeft > 0 && (
+    <IconButton
+      variant="ghost"
+      tone="muted"
+      icon={readOnly ? Lock : 'pencil'}
+      label={t('budgets.editNamed', { name: category.name })}
+      onPress={() => router.push({ pathname: '/budget-form', params: { id } })}
+    />
+  );
+  return (
+    <Card rows testID="budget">
+      <ListRow
+        title={category.name}
+        subtitle={readOnly ? `${spentOf} · ${t('budgets.readOnly')}` : spentOf}
+        icon={category.icon}
+        tone={category.color}
+        trailing={edit}
+        onPress={() => openSpending(category.id, month)}
+      />
+      <Column gap={6} style={styles.figures}>
+        <ProgressBar value={used} tone={barTone} />
+        <Row wrap justify="space-between" gap={space.xs}>
+          <Text variant="label" tone={textTone === 'muted' ? 'text' : textTone} tabular>
+            {text}
+          </Text>
+          {pace && (
+            <Text variant="caption" tone={pace.tone} tabular>
+              {pace.text}
+            </Text>
+          )}
+        </Row>
+        {carried !== 0 && (
+          <Text variant="caption" tabular>
+            {t(carried > 0 ? 'budgets.carriedIn' : 'budgets.carriedOut', {
+              limit: format.money(budget.limit, currency),
+              amount: format.money(Math.abs(carried), currency),
+            })}
+          </Text>
+        )}
+        <TotalNotes total={budget.spent} withDate={false} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { paddingTop: space.xs, paddingBottom: space.sm } });

@@ -1,0 +1,164 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import {
+  createBudget,
+  deleteBudget,
+  editBudget,
+  type LimitInput,
+} from '@/data/money/budgets/actions';
+import { budgetMonth, type BudgetStatus } from '@/data/money/budgets/month';
+import { usualSpending } from '@/data/money/budgets/views';
+import { listCategories } from '@/data/money/ledger/lists';
+import type { Change } from '@/data/store/change';
+import { useAppContext, useLive } from '@/data/store/live';
+import { parseAmount } from '@/domain/money/amount';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { CurrencyField } from '@/ui/currency-picker';
+import { Field } from '@/ui/field';
+import { SwitchRow } from '@/ui/list-row';
+import { OptionField } from '@/ui/option-picker';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+
+import { AmountField } from '../../shared/amount-field';
+import { FormScreen } from '../../shared/form-screen';
+import { ReadOnlyNotice } from '../../shared/plan-notices';
+import { useAction } from '../../shared/use-action';
+import { useDraft } from '../../shared/use-draft';
+import { useSnapshot } from '../../shared/use-snapshot';
+import { GoneScreen } from '../gone-screen';
+import { categoryOptions } from '../options';
+
+const HOME = '/money?tab=budgets';
+const SCOPES = ['fromNow', 'onlyThisMonth'] as const;
+
+async function saveBudget(
+  change: Change,
+  id: string | undefined,
+  input: LimitInput & { categoryId: string },
+): Promise<void> {
+  await (id ? editBudget(change, id, input) : createBudget(change, input));
+}
+
+interface BudgetFormProps {
+  budget?: BudgetStatus;
+  categoryId?: string;
+  /** The categories that have a budget already. */
+  taken: string[];
+}
+
+function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactNode {
+  const { t, format } = useText();
+  const { settings } = useAppContext();
+  const { values, set, leave } = useDraft({
+    categoryId: budget?.category.id ?? categoryId,
+    amount: budget ? format.amountInput(budget.limit, budget.currency) : '',
+    currency: budget?.currency ?? settings.baseCurrency,
+    rollover: budget?.rollover ?? false,
+    onlyThisMonth: budget?.onlyThisMonth ?? false,
+  });
+  const categories = useLive(listCategories) ?? [];
+  const usual = useLive(usualSpending, values.categoryId, values.currency) ?? 0;
+  const save = useAction(saveBudget, { message: t('common.saved') });
+  const remove = useAction(deleteBudget, { message: t('budgets.deleted'), undo: true });
+  const finish = ({ ok }: { ok: boolean }): void => (ok ? leave(HOME) : undefined);
+
+  function submit(): void {
+    const parsed = parseAmount(values.amount, values.currency, format.marks);
+    if (parsed.ok) {
+      void save.run(budget?.id, { ...values, amount: parsed.value }).then(finish);
+    } else {
+      save.setProblems({
+        amount: parsed.problem,
+        ...(!values.categoryId && { categoryId: { code: 'required' } }),
+      });
+    }
+  }
+
+  return (
+    <FormScreen
+      title={budget?.category.name ?? t('budgets.new')}
+      eyebrow={budget && t('budgets.edit')}
+      accent="money"
+      onSave={submit}
+      error={save.errors.form}
+    >
+      {budget?.readOnly && <ReadOnlyNotice limit="budgets" />}
+      {!budget && (
+        <OptionField
+          label={t('budgets.form.category')}
+          placeholder={t('budgets.form.choose')}
+          options={categoryOptions(categories, 'expense', values.categoryId).filter(
+            ({ value }) => !taken.includes(value),
+          )}
+          value={values.categoryId}
+          error={save.errors.categoryId}
+          onChange={(id) => set({ categoryId: id })}
+        />
+      )}
+      <AmountField
+        label={t('budgets.form.limit')}
+        autoFocus={categoryId !== ''}
+        currency={values.currency}
+        value={values.amount}
+        hint={
+          values.categoryId && usual > 0
+            ? t('budgets.form.average', {
+                amount: format.money(usual, values.currency, { whole: true }),
+              })
+            : undefined
+        }
+        error={save.errors.amount}
+        onChangeText={(amount) => set({ amount })}
+        onSubmitEditing={submit}
+      />
+      {budget && (
+        <Field label={t('budgets.form.applies')} hint={t('budgets.form.pastKept')}>
+          <Segmented
+            label={t('budgets.form.applies')}
+            options={SCOPES.map((value) => ({ value, label: t(`budgets.form.${value}`) }))}
+            value={values.onlyThisMonth ? 'onlyThisMonth' : 'fromNow'}
+            onChange={(scope) => set({ onlyThisMonth: scope === 'onlyThisMonth' })}
+          />
+        </Field>
+      )}
+      <CurrencyField
+        label={t('common.currency')}
+        value={values.currency}
+        error={save.errors.currency}
+        onChange={(currency) => set({ currency })}
+      />
+      <Card rows>
+        <SwitchRow
+          title={t('budgets.form.rollover')}
+          subtitle={t('budgets.form.rolloverWhy')}
+          value={values.rollover}
+          onChange={(rollover) => set({ rollover })}
+        />
+      </Card>
+      {budget && (
+        <Button
+          variant="ghost"
+          tone="danger"
+          label={t('budgets.form.delete')}
+          onPress={() => void remove.run(budget.id).then(finish)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+/** Creates a budget, for `categoryId` if given, or edits the one with `id`. */
+export function BudgetFormScreen(): ReactNode {
+  const { id, categoryId } = useLocalSearchParams<{ id?: string; categoryId?: string }>();
+  const month = useSnapshot(budgetMonth);
+  if (!month) {
+    return <Screen />;
+  }
+  const budget = month.budgets.find((candidate) => candidate.id === id);
+  const taken = month.budgets.map(({ category }) => category.id);
+  return id && !budget ? <GoneScreen /> : <BudgetForm {...{ budget, categoryId, taken }} />;
+}

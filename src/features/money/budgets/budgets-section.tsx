@@ -1,0 +1,142 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+
+import { type BudgetOverview, budgetOverview } from '@/data/money/budgets/views';
+import { useAppContext, useLive } from '@/data/store/live';
+import { addDays, type Day } from '@/domain/calendar/days';
+import { moneyMonthOf } from '@/domain/money/months';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card, SectionHeader } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { EmptyState } from '@/ui/notice';
+import { Text } from '@/ui/text';
+
+import { categoryName } from '../../shared/names';
+import { openPaywall } from '../../shared/navigation';
+import { OlderRecordsNotice, ReadOnlyNotice } from '../../shared/plan-notices';
+import { SectionScroll } from '../section-scroll';
+import { BudgetCard, openSpending, TotalCard } from './budget-cards';
+import { MonthStartField } from './month-start-field';
+
+function MonthSteps({
+  month,
+  onShow,
+}: {
+  month: BudgetOverview;
+  onShow: (day: Day) => void;
+}): ReactNode {
+  const { t, format } = useText();
+  const { settings } = useAppContext();
+  return (
+    <Row>
+      <IconButton
+        variant="ghost"
+        icon={ChevronLeft}
+        label={t('budgets.previous')}
+        disabled={month.earlier === 'none'}
+        onPress={() =>
+          month.earlier === 'hidden' ? openPaywall('historyDays') : onShow(addDays(month.from, -1))
+        }
+      />
+      <Column grow gap={0}>
+        <Text variant="strong" align="center" level={2} aria-live="polite">
+          {format.capitalize(format.month(month.key, 'year'))}
+        </Text>
+        {settings.monthStartDay > 1 && (
+          <Text variant="caption" align="center">
+            {format.range(month)}
+          </Text>
+        )}
+      </Column>
+      <IconButton
+        variant="ghost"
+        icon={ChevronRight}
+        label={t('budgets.next')}
+        disabled={month.daysLeft > 0}
+        onPress={() => onShow(addDays(month.to, 1))}
+      />
+    </Row>
+  );
+}
+
+function Unbudgeted({ month }: { month: BudgetOverview }): ReactNode {
+  const { t, format } = useText();
+  return (
+    <>
+      <SectionHeader title={t('budgets.unbudgeted')} />
+      <Card rows>
+        {month.unbudgeted.map(({ category, spent }) => (
+          <ListRow
+            key={category?.id ?? ''}
+            title={categoryName(t, category ?? undefined)}
+            icon={category?.icon ?? 'tag'}
+            tone={category?.color ?? 'gray'}
+            value={[spent, ...spent.notConverted]
+              .filter(({ amount }) => amount !== 0)
+              .map(({ amount, currency }) => format.money(amount, currency))
+              .join(' · ')}
+            onPress={() => openSpending(category?.id ?? null, month)}
+            trailing={
+              category &&
+              month.daysLeft > 0 && (
+                <IconButton
+                  variant="ghost"
+                  tone="money"
+                  icon={Plus}
+                  label={t('budgets.budgetFor', { name: category.name })}
+                  onPress={() =>
+                    router.push({ pathname: '/budget-form', params: { categoryId: category.id } })
+                  }
+                />
+              )
+            }
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function BudgetsSection(): ReactNode {
+  const { t } = useText();
+  const { today, settings } = useAppContext();
+  const current = moneyMonthOf(today, settings.monthStartDay);
+  const [day, setDay] = useState<Day | null>(null);
+  const month = useLive(budgetOverview, day ?? today);
+  if (!month) {
+    return null;
+  }
+  const { budgets } = month;
+  const isEmpty = budgets.length === 0 && month.daysLeft > 0;
+  return (
+    <SectionScroll>
+      {isEmpty ? (
+        <EmptyState
+          icon={Gauge}
+          title={t('budgets.emptyTitle')}
+          text={t('budgets.emptyText')}
+          action={{ label: t('budgets.new'), onPress: () => router.push('/budget-form') }}
+        />
+      ) : (
+        <MonthSteps month={month} onShow={(shown) => setDay(shown < current.from ? shown : null)} />
+      )}
+      {budgets.length > 0 && <TotalCard month={month} />}
+      {budgets.length === 0 && !isEmpty && (
+        <EmptyState icon={Gauge} title={t('budgets.noneThatMonth')} />
+      )}
+      {budgets.some(({ readOnly }) => readOnly) && <ReadOnlyNotice limit="budgets" />}
+      {budgets.map((budget) => (
+        <BudgetCard key={budget.id} budget={budget} month={month} />
+      ))}
+      {month.earlier === 'hidden' && <OlderRecordsNotice />}
+      {month.unbudgeted.length > 0 && <Unbudgeted month={month} />}
+      {month.daysLeft > 0 && <MonthStartField />}
+    </SectionScroll>
+  );
+}

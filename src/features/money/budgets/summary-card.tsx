@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { BudgetMonth } from '@/data/money/budgets/month';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { standingWords } from './words';
+
+const ROWS = 3;
+
+/** Above the transaction list: the budgets closest to their limits, in their usual order. */
+export function BudgetSummary({ month }: { month: BudgetMonth }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const all = month.budgets.map((budget) => ({ ...budget, ...standingWords(wording, budget) }));
+  const fullest = [...all].sort((first, second) => second.used - first.used).slice(0, ROWS);
+  return (
+    <Card
+      testID="budget-summary"
+      gap={10}
+      style={styles.card}
+      onPress={() => router.setParams({ tab: 'budgets' })}
+    >
+      <Row wrap justify="space-between">
+        <Text variant="strong">{format.capitalize(format.month(month.key))}</Text>
+        <Text variant="caption">{t('budgets.daysLeft', { count: month.daysLeft })}</Text>
+      </Row>
+      {all
+        .filter((budget) => fullest.includes(budget))
+        .map(({ id, category, text, textTone, barTone, used }) => (
+          <Column key={id} gap={space.xs}>
+            <Row wrap justify="space-between">
+              <Text>{category.name}</Text>
+              <Text variant="caption" tone={textTone} tabular>
+                {text}
+              </Text>
+            </Row>
+            <ProgressBar value={used} tone={barTone} />
+          </Column>
+        ))}
+      {all.length > ROWS && (
+        <Text variant="caption">{t('budgets.more', { count: all.length - ROWS })}</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginBottom: space.md } });

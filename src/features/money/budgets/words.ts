@@ -1,0 +1,58 @@
+import type { BudgetFigures } from '@/data/money/budgets/month';
+import type { Minor } from '@/domain/money/amount';
+import { perDay, type Standing, standingOf } from '@/domain/money/budgets/terms';
+import type { Wording } from '@/i18n';
+import type { Tone } from '@/ui/tokens';
+
+const TONES: Record<Standing, Tone> = { within: 'money', nearly: 'warning', over: 'danger' };
+
+export interface StandingWords {
+  standing: Standing;
+  left: Minor;
+  text: string;
+  textTone: Tone;
+  barTone: Tone;
+  /** How full the bar is. */
+  used: number;
+}
+
+export function standingWords(
+  { t, format }: Wording,
+  { spent, available, currency }: BudgetFigures,
+): StandingWords {
+  const standing = standingOf(spent.amount, available);
+  const left = available - spent.amount;
+  const amount = format.money(Math.abs(left), currency);
+  return {
+    standing,
+    left,
+    text: left === 0 ? t('budgets.allSpent') : t(`budgets.${standing}`, { amount }),
+    textTone: standing === 'within' ? 'muted' : TONES[standing],
+    barTone: TONES[standing],
+    used: available > 0 ? spent.amount / available : Number(left <= 0),
+  };
+}
+
+/** What can be spent each day once upcoming bills are set aside. Null when there is nothing to pace. */
+export function paceWords(
+  { t, format }: Wording,
+  { spent, available, upcoming, currency }: BudgetFigures,
+  daysLeft: number,
+): { text: string; tone: Tone } | null {
+  const left = available - spent.amount;
+  if (daysLeft === 0 || left < 0 || (left === 0 && upcoming === 0)) {
+    return null;
+  }
+  if (upcoming > left) {
+    const amount = format.money(upcoming - left, currency);
+    return { text: t('budgets.short', { amount }), tone: 'warning' };
+  }
+  const daily = t('budgets.perDay', {
+    amount: format.money(perDay(left - upcoming, daysLeft), currency),
+  });
+  const amount = format.money(upcoming, currency);
+  return {
+    text: upcoming > 0 ? t('budgets.afterUpcoming', { perDay: daily, amount }) : daily,
+    tone: 'muted',
+  };
+}

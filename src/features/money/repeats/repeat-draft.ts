@@ -1,0 +1,62 @@
+import { type EntryChoices, entryChoices } from '@/data/money/ledger/recent';
+import type { Rule } from '@/data/money/repeats/occurrences';
+import type { RuleInput } from '@/data/money/repeats/rules';
+import { nextScheduled } from '@/data/money/repeats/views';
+import type { Reader } from '@/data/store/reader';
+import type { Day } from '@/domain/calendar/days';
+import type { Repeat } from '@/domain/calendar/repeat';
+import type { Currency } from '@/domain/money/currency';
+import type { NumberFormats } from '@/i18n/number-formats';
+
+import { defaultsFor } from '../entry/entry-start';
+
+export const MONTHLY: Repeat = { unit: 'month', interval: 1 };
+
+/** The repeat form's content. Amounts are the text as typed. */
+export interface RepeatDraft extends Required<Omit<RuleInput, 'amount' | 'toAmount' | 'note'>> {
+  amount: string;
+  toAmount: string;
+  note: string;
+}
+
+export interface RepeatStart extends EntryChoices {
+  rule: Rule | null;
+  nextOn: Day;
+  baseCurrency: Currency;
+}
+
+export async function repeatStart(db: Reader, id: string | undefined): Promise<RepeatStart> {
+  const [choices, rule] = await Promise.all([entryChoices(db), id ? db.find('repeats', id) : null]);
+  const nextOn = (rule && (await nextScheduled(db, rule))) ?? db.today;
+  return { ...choices, rule, nextOn, baseCurrency: db.settings.baseCurrency };
+}
+
+export function repeatDraftOf(start: RepeatStart, format: NumberFormats): RepeatDraft {
+  const { rule, nextOn, accounts } = start;
+  const currencyOf = (wanted: string | null): Currency =>
+    accounts.find(({ id }) => id === wanted)?.currency ?? start.baseCurrency;
+  if (rule) {
+    return {
+      ...rule,
+      nextOn,
+      amount: format.amountInput(rule.amount, rule.currency),
+      toAmount: rule.toAmount
+        ? format.amountInput(rule.toAmount, currencyOf(rule.toAccountId))
+        : '',
+      note: rule.note ?? '',
+    };
+  }
+  const defaults = defaultsFor(start, 'expense');
+  return {
+    ...defaults,
+    type: 'expense',
+    amount: '',
+    toAmount: '',
+    currency: currencyOf(defaults.accountId),
+    note: '',
+    schedule: MONTHLY,
+    nextOn,
+    endsOn: null,
+    postsItself: true,
+  };
+}

@@ -1,0 +1,170 @@
+import { router } from 'expo-router';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Tick from 'lucide-react-native/icons/check';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+
+import { confirmOccurrence } from '@/data/money/repeats/occurrence-actions';
+import type { Occurrence, Rule } from '@/data/money/repeats/occurrences';
+import {
+  DAYS_AHEAD,
+  type ListedRule,
+  titleOf,
+  type Upcoming,
+  upcomingRepeats,
+} from '@/data/money/repeats/views';
+import { useAppContext, useLive } from '@/data/store/live';
+import type { Money } from '@/domain/money/amount';
+import { useText, type Wording } from '@/i18n';
+import { IconButton } from '@/ui/button';
+import { Card, SectionHeader } from '@/ui/card';
+import type { IconSource } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { EmptyState } from '@/ui/notice';
+import type { Tone } from '@/ui/tokens';
+
+import { useAction } from '../../shared/use-action';
+import { SectionScroll } from '../section-scroll';
+
+/** More come into view as these are dealt with. */
+const MAX_ROWS = 100;
+
+interface Looks {
+  title: string;
+  icon: IconSource;
+  tone: Tone;
+  value: string;
+  valueTone?: Tone;
+}
+
+function looksOf(
+  { format }: Wording,
+  names: Upcoming,
+  rule: Rule,
+  { amount, currency }: Money,
+): Looks {
+  const title = titleOf(rule, names);
+  if (rule.type === 'transfer') {
+    const value = format.money(amount, currency);
+    return { title, icon: ArrowLeftRight, tone: 'purple', value, valueTone: 'muted' };
+  }
+  const category = names.categories.find(({ id }) => id === rule.categoryId);
+  const isIncome = rule.type === 'income';
+  return {
+    title,
+    icon: category?.icon ?? 'tag',
+    tone: category?.color ?? 'gray',
+    value: format.money(isIncome ? amount : -amount, currency, { signed: true }),
+    valueTone: isIncome ? 'money' : undefined,
+  };
+}
+
+function Occurrences({
+  title,
+  shown,
+  names,
+}: {
+  title: string;
+  shown: Occurrence[];
+  names: Upcoming;
+}): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today } = useAppContext();
+  const confirm = useAction(confirmOccurrence, {
+    message: t('budgets.repeats.posted'),
+    undo: true,
+  });
+
+  function row(occurrence: Occurrence): ReactNode {
+    const { id, rule, dueDay, state } = occurrence;
+    const looks = looksOf(wording, names, rule, occurrence);
+    const day = format.capitalize(format.relativeDay(dueDay, today));
+    const isSkipped = state === 'skipped';
+    const mode = rule.postsItself ? 'automatic' : 'toConfirm';
+    const tick = dueDay <= today && !isSkipped && !rule.postsItself && (
+      <IconButton
+        variant="tinted"
+        icon={Tick}
+        label={t('budgets.repeats.confirmNamed', { title: looks.title, day })}
+        onPress={() => void confirm.run(id)}
+      />
+    );
+    return (
+      <ListRow
+        key={id}
+        testID="occurrence"
+        {...looks}
+        {...(isSkipped && { tone: 'gray', titleTone: 'muted', valueTone: 'muted' })}
+        subtitle={tick ? day : `${day} · ${t(`budgets.repeats.${isSkipped ? 'skipped' : mode}`)}`}
+        trailing={tick}
+        onPress={() => router.push({ pathname: '/occurrence-form', params: { id } })}
+      />
+    );
+  }
+
+  return (
+    shown.length > 0 && (
+      <>
+        <SectionHeader title={title} />
+        <Card rows>{shown.slice(0, MAX_ROWS).map(row)}</Card>
+      </>
+    )
+  );
+}
+
+export function UpcomingSection(): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { today } = useAppContext();
+  const upcoming = useLive(upcomingRepeats);
+  if (!upcoming) {
+    return null;
+  }
+  if (upcoming.rules.length === 0) {
+    return (
+      <SectionScroll>
+        <EmptyState
+          icon={RepeatIcon}
+          title={t('budgets.repeats.emptyTitle')}
+          text={t('budgets.repeats.emptyText')}
+          action={{ label: t('budgets.repeats.new'), onPress: () => router.push('/repeat-form') }}
+        />
+      </SectionScroll>
+    );
+  }
+
+  function statusOf({ nextOn, paused }: ListedRule): string {
+    return nextOn
+      ? t('budgets.repeats.nextOn', { day: format.relativeDay(nextOn, today) })
+      : t(paused ? 'budgets.repeats.paused' : 'budgets.repeats.ended');
+  }
+
+  const isDue = ({ dueDay, state }: Occurrence): boolean => dueDay <= today && state === 'open';
+  return (
+    <SectionScroll>
+      <Occurrences
+        title={t('budgets.repeats.due')}
+        shown={upcoming.occurrences.filter(isDue)}
+        names={upcoming}
+      />
+      <Occurrences
+        title={t('budgets.repeats.ahead', { days: DAYS_AHEAD })}
+        shown={upcoming.occurrences.filter((occurrence) => !isDue(occurrence))}
+        names={upcoming}
+      />
+      <SectionHeader title={t('budgets.repeats.title')} />
+      <Card rows>
+        {upcoming.rules.map((rule) => (
+          <ListRow
+            key={rule.id}
+            testID="repeat"
+            {...looksOf(wording, upcoming, rule, rule)}
+            subtitle={`${format.repeat(rule.schedule)} · ${statusOf(rule)}`}
+            onPress={() => router.push({ pathname: '/repeat-form', params: { id: rule.id } })}
+          />
+        ))}
+      </Card>
+    </SectionScroll>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+
+import { setBillDone, setSkipped } from '@/data/money/repeats/occurrence-actions';
+import type { Entry } from '@/data/tasks/entries';
+import { useText } from '@/i18n';
+import { showMenu } from '@/ui/overlays';
+
+import { useAction } from '../shared/use-action';
+
+export interface BillActions {
+  toggle: (entry: Entry, done: boolean) => void;
+  open: (entry: Pick<Entry, 'id'>) => void;
+  offerMenu: (entry: Entry) => void;
+}
+
+function open({ id }: Pick<Entry, 'id'>): void {
+  router.push({ pathname: '/occurrence-form', params: { id } });
+}
+
+/** What the row of a bill does in place of a task's actions. */
+export function useBillActions(): BillActions {
+  const { t } = useText();
+  const tick = useAction(setBillDone, {
+    message: (_value, _id, done) =>
+      t(done ? 'budgets.repeats.posted' : 'budgets.repeats.takenBack'),
+  });
+  const skip = useAction(setSkipped, { message: t('budgets.repeats.skipped'), undo: true });
+
+  function offerMenu(entry: Entry): void {
+    const skipItem = {
+      label: t('budgets.repeats.skip'),
+      icon: SkipForward,
+      onPress: () => void skip.run(entry.id, true),
+    };
+    showMenu({
+      title: entry.title,
+      items: [
+        { label: t('common.edit'), icon: 'pencil', onPress: () => open(entry) },
+        ...(entry.completedOn ? [] : [skipItem]),
+      ],
+    });
+  }
+
+  return { toggle: ({ id }, done) => void tick.run(id, done), open, offerMenu };
+}
