@@ -4,6 +4,7 @@ import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 
 import { HabitsCard } from '../habits';
+import { ReviewNotice, ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
 import { SpentCard, WorthCard } from '../money';
@@ -11,7 +12,12 @@ import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
 export function Notices(): ReactNode {
-  return <LiveWorkoutCard />;
+  return (
+    <>
+      <LiveWorkoutCard />
+      <ReviewNotice />
+    </>
+  );
 }
 
 /** Spending and net worth, side by side. */
@@ -39,6 +45,7 @@ export function ProgressCards(): ReactNode {
     <>
       <MissionsCard />
       <TrainingCard />
+      <ReviewRow />
     </>
   );
 }

@@ -1,2 +1,3 @@
 export { SpentCard } from './spent-card';
 export { WorthCard } from './worth/worth-card';
+export { TotalNotes } from './total-notes';

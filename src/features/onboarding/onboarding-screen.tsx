@@ -22,6 +22,7 @@ import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { lookAround } from '../sample';
 import { showLanguage } from '../shared/language';
 import { useAction } from '../shared/use-action';
 
@@ -51,6 +52,12 @@ export function OnboardingScreen(): ReactNode {
       <Button
         label={t('onboarding.start')}
         onPress={() => void finish.run({ ...choices, language })}
+      />
+      <Button
+        variant="ghost"
+        small
+        label={t('onboarding.sample.offer')}
+        onPress={() => void lookAround({ ...choices, language })}
       />
       <Row gap={6} justify="center">
         <Icon icon={ShieldCheck} tone="money" size={15} />

@@ -13,6 +13,13 @@ export type Session = { name: string } & (
 /** Which database file the app is showing, and how opening it went. */
 export const useSession = create<Session>(() => ({ name: DATABASE_NAME, status: 'opening' }));
 
+/** SQLite's name for a database with no file, so sample data can never reach the user's own. */
+export const SAMPLE_DATABASE = ':memory:';
+
+export function useIsSample(): boolean {
+  return useSession(({ name }) => name === SAMPLE_DATABASE);
+}
+
 interface Steps {
   /** Runs once the old store is closed and before the next opens: the time to delete a file. */
   whileClosed?: () => Promise<void>;

@@ -10,6 +10,7 @@ import { GestureRoot } from '@/ui/gesture-root';
 import { Toaster } from '@/ui/toaster';
 import { colors } from '@/ui/tokens';
 
+import { SampleFrame } from '../sample';
 import { useSession } from '../shared/session';
 import { OpenFailedScreen, OtherTabScreen } from './problem-screens';
 import { RootStack } from './root-stack';
@@ -30,7 +31,9 @@ function OpenApp(): ReactNode {
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <UserCalendar value={calendar}>
-      <RootStack />
+      <SampleFrame>
+        <RootStack />
+      </SampleFrame>
       <Services />
     </UserCalendar>
   );

@@ -6,11 +6,12 @@ import { useStore } from '@/data/store/live';
 import { useQuickActions } from '../capture';
 
 import { Reminders } from '../reminders';
+import { useIsSample } from '../shared/session';
 
 /** Background work that lives as long as the open store. Each area adds its own component here. */
 export function Services(): ReactNode {
   const store = useStore();
   useQuickActions();
   useEffect(() => followCalendar(store), [store]);
-  return <Reminders />;
+  return useIsSample() ? null : <Reminders />;
 }

@@ -3,6 +3,12 @@ export const onboarding = {
   body: 'Money, habits, tasks and workouts. Say or type one line to log any of them.',
   privacy: 'No sign-up. Your data stays on this device.',
   start: 'Get started',
+  sample: {
+    offer: 'Look around with sample data',
+    name: 'Sample data',
+    banner: 'Sample data. Nothing here is kept.',
+    leave: 'Remove',
+  },
   examples: {
     money: '“Spent 12 on lunch”',
     habits: '“Did my reading”',

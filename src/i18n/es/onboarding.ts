@@ -5,6 +5,12 @@ export const onboarding: typeof english = {
   body: 'Dinero, hábitos, tareas y entrenos. Di o escribe una frase para registrar cualquiera.',
   privacy: 'Sin cuenta. Tus datos no salen del dispositivo.',
   start: 'Empezar',
+  sample: {
+    offer: 'Explorar con datos de ejemplo',
+    name: 'Datos de ejemplo',
+    banner: 'Datos de ejemplo. Aquí no se guarda nada.',
+    leave: 'Quitar',
+  },
   examples: {
     money: '«Gasté 12 en comida»',
     habits: '«Hice mi lectura»',

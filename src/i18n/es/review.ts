@@ -1,3 +1,27 @@
 import type { review as english } from '../en/review';
 
-export const review: typeof english = {};
+export const review: typeof english = {
+  title: 'Resumen semanal',
+  hint: 'Repasa la semana y planifica',
+  ready: 'Ya tienes el resumen de la semana pasada.',
+  open: 'Verlo',
+  earlier: 'Semana anterior',
+  later: 'Semana siguiente',
+  soFar: 'Lo que va de semana, frente a los mismos días de la anterior.',
+  up: 'Sube desde {{before}}',
+  down: 'Baja desde {{before}}',
+  same: 'Igual que la semana anterior',
+  spending: 'Gastos',
+  noCategory: 'Sin categoría',
+  habits: 'Hábitos cumplidos',
+  noHabits: 'No tocaba ningún hábito.',
+  tasks: 'Tareas terminadas',
+  left_one: 'Queda {{count}} tarea pendiente de esta semana.',
+  left_other: 'Quedan {{count}} tareas pendientes de esta semana.',
+  workouts: 'Entrenos',
+  sets_one: '{{count}} serie',
+  sets_other: '{{count}} series',
+  xp: 'XP ganados',
+  planThis: 'Planificar esta semana',
+  planNext: 'Planificar la próxima semana',
+};

@@ -1,0 +1,89 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+
+import type { WeekFigures, WeekReview } from '@/data/review/week';
+import { useText } from '@/i18n';
+
+import { TotalNotes } from '../money';
+import { Comparison, Share } from './comparison';
+
+const TOP_CATEGORIES = 3;
+
+const habitRate = ({ habits }: WeekFigures): number | null =>
+  habits.due > 0 ? Math.round((100 * habits.met) / habits.due) : null;
+
+export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
+  const { t, format } = useText();
+  const { money, habits, tasks, training } = week;
+  const asMoney = (amount: number): string => format.money(amount, money.spending.currency);
+  const largest = money.categories
+    .filter(({ kind, amount }) => kind === 'expense' && amount > 0)
+    .slice(0, TOP_CATEGORIES);
+  const effort = [
+    training.minutes > 0 && format.duration(training.minutes),
+    training.sets > 0 && t('review.sets', { count: training.sets }),
+    training.volume > 0 && `${format.number(training.volume)} ${training.unit}`,
+  ];
+  return (
+    <>
+      <Comparison
+        title={t('review.spending')}
+        icon={Wallet}
+        tone="money"
+        value={money.spending.amount}
+        before={before.money.spending.amount}
+        formatValue={asMoney}
+        lowerIsBetter
+      >
+        {largest.map(({ categoryId, amount }) => (
+          <Share
+            key={categoryId}
+            name={categories.find(({ id }) => id === categoryId)?.name ?? t('review.noCategory')}
+            value={asMoney(amount)}
+          />
+        ))}
+        <TotalNotes total={money.spending} />
+      </Comparison>
+      <Comparison
+        title={t('review.habits')}
+        icon="flame"
+        tone="habits"
+        value={habitRate(week)}
+        before={habitRate(before)}
+        formatValue={(rate) => format.percent(rate / 100)}
+        detail={habits.due === 0 ? t('review.noHabits') : undefined}
+      >
+        {habits.habits.map(({ id, name, met, due }) => (
+          <Share key={id} name={name} value={t('common.countOf', { done: met, total: due })} />
+        ))}
+      </Comparison>
+      <Comparison
+        title={t('review.tasks')}
+        icon={ListChecks}
+        tone="tasks"
+        value={tasks.done}
+        before={before.tasks.done}
+        formatValue={format.number}
+        detail={tasks.left > 0 ? t('review.left', { count: tasks.left }) : undefined}
+      />
+      <Comparison
+        title={t('review.workouts')}
+        icon="dumbbell"
+        tone="workouts"
+        value={training.workouts}
+        before={before.training.workouts}
+        formatValue={format.number}
+        detail={effort.filter(Boolean).join(' · ')}
+      />
+      <Comparison
+        title={t('review.xp')}
+        icon="star"
+        tone="xp"
+        value={week.xp}
+        before={before.xp}
+        formatValue={format.number}
+      />
+    </>
+  );
+}

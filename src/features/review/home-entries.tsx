@@ -1,0 +1,43 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { isReviewWaiting } from '@/data/review/prompt';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+
+const openReview = (): void => router.push('/review');
+
+export function ReviewNotice(): ReactNode {
+  const { t } = useText();
+  if (!useLive(isReviewWaiting)) {
+    return null;
+  }
+  return (
+    <Notice
+      icon={CalendarCheck}
+      tone="xp"
+      text={t('review.ready')}
+      action={{ label: t('review.open'), onPress: openReview }}
+    />
+  );
+}
+
+export function ReviewRow(): ReactNode {
+  const { t } = useText();
+  return (
+    <Card rows>
+      <ListRow
+        icon={CalendarCheck}
+        tone="xp"
+        title={t('review.title')}
+        subtitle={t('review.hint')}
+        chevron
+        onPress={openReview}
+      />
+    </Card>
+  );
+}

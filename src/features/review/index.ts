@@ -1,0 +1,1 @@
+export { ReviewNotice, ReviewRow } from './home-entries';

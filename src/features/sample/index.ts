@@ -1,0 +1,2 @@
+export { lookAround } from './look-around';
+export { SampleFrame } from './sample-frame';

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DATABASE_NAME } from '@/data/device-store';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { colors, GUTTER, tint } from '@/ui/tokens';
+
+import { openSession, useIsSample } from '../shared/session';
+
+function leave(): void {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.navigate('/');
+  void openSession(DATABASE_NAME);
+}
+
+/** Marks every screen while the sample data shows, with the way out. */
+export function SampleFrame({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useText();
+  const insets = useSafeAreaInsets();
+  const belowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
+  if (!useIsSample()) {
+    return children;
+  }
+  return (
+    <View style={styles.fill}>
+      <Row
+        role="region"
+        aria-label={t('onboarding.sample.name')}
+        style={[styles.banner, { paddingTop: insets.top }]}
+      >
+        <Text variant="label" tone="warning" grow>
+          {t('onboarding.sample.banner')}
+        </Text>
+        <Button
+          small
+          variant="ghost"
+          tone="warning"
+          label={t('onboarding.sample.leave')}
+          onPress={leave}
+        />
+      </Row>
+      <SafeAreaInsetsContext value={belowBanner}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  banner: { paddingHorizontal: GUTTER, backgroundColor: tint(colors.warning) },
+});
