@@ -1,6 +1,7 @@
 import { sampleWorkouts } from './workouts';
 import type { Change } from '../store/change';
 import { sampleGoals } from './goals';
+import { sampleBudgets } from './budgets';
 import { sampleHabits } from './habits';
 import { sampleLedger } from './ledger';
 import { createRandom, type Random } from './random';
@@ -33,7 +34,14 @@ export const THREE_MONTHS: LifeSize = {
 /** Fills one area, with names in the language of the settings. */
 export type LifePart = (change: Change, size: LifeSize, random: Random) => Promise<void>;
 
-const PARTS: LifePart[] = [sampleLedger, sampleGoals, sampleTasks, sampleWorkouts, sampleHabits];
+const PARTS: LifePart[] = [
+  sampleLedger,
+  sampleBudgets,
+  sampleGoals,
+  sampleTasks,
+  sampleWorkouts,
+  sampleHabits,
+];
 
 /** Fills an onboarded database with a believable life. The same seed gives the same life. */
 export async function generateLife(change: Change, size: LifeSize, seed: number): Promise<void> {

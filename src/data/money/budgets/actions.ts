@@ -129,9 +129,3 @@ export async function rehomeBudgets(change: Change): Promise<void> {
     await deleteBudget(change, budget.id);
   }
 }
-
-export async function keepBudgetsInStep(change: Change): Promise<void> {
-  if (change.written('categories').some(({ after }) => after.deletedAt !== null)) {
-    await rehomeBudgets(change);
-  }
-}

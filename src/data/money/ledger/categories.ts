@@ -5,6 +5,7 @@ import { refuseField } from '@/domain/refusal';
 import type { Row } from '../../database/schema';
 import type { Change } from '../../store/change';
 import type { Reader } from '../../store/reader';
+import { rehomeBudgets } from '../budgets/actions';
 import { inCategories } from './filter';
 import { listCategories } from './lists';
 import { nextPosition, requireUniqueName } from './unique-name';
@@ -65,7 +66,7 @@ export function countCategoryRecords(db: Reader, id: string): Promise<number> {
   );
 }
 
-/** Its transactions and repeats go to `movedToId`, which only an unused category can do without. */
+/** Its transactions, repeats and budget go to `movedToId`, which only an unused category can do without. */
 export async function deleteCategory(
   change: Change,
   id: string,
@@ -77,6 +78,7 @@ export async function deleteCategory(
       refuseField('movedToId', { code: 'required' });
     }
     change.discard('categories', category);
+    await rehomeBudgets(change);
     return;
   }
   const heir = await change.get('categories', movedToId, 'movedToId');
@@ -96,4 +98,5 @@ export async function deleteCategory(
     change.patch('repeats', row, { categoryId: movedToId });
   }
   change.patch('categories', category, { movedToId, deletedAt: change.now });
+  await rehomeBudgets(change);
 }
