@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { seedCategoryId } from '@/domain/money/categories';
 
+import { deleteCategory } from '../money/ledger/categories';
 import { seedAccountId } from '../settings/actions';
 import { openTestApp } from '../testing/test-app';
 import { deleteWorkout } from '../workouts/actions';
@@ -76,6 +77,19 @@ it('ticks a finished day with no spending in its categories, and follows later e
   expect([late.xp, await ticked()]).toEqual([-10, []]);
   await late.undo();
   expect(await ticked()).toEqual(['04x1']);
+});
+
+it('follows a deleted category to its heir without rewriting the days before', async () => {
+  const { app, ticked, spend } = await start({ link: 'noSpend', linkCategoryIds: [FOOD] });
+  await spend('2027-01-04', { categoryId: FOOD });
+  await app.openOn('2027-01-05');
+  await spend('2027-01-05', { categoryId: FUN });
+  await app.openOn('2027-01-06');
+  await app.openOn('2027-01-08');
+  await app.act(deleteCategory, FOOD, FUN);
+  await spend('2027-01-08', { categoryId: FUN });
+  await app.openOn('2027-01-09');
+  expect(await ticked()).toEqual(['05x1', '06x1']);
 });
 
 it('asks about days on which the app was not opened', async () => {

@@ -1,7 +1,9 @@
 import { addDays, type Day, type DayRange, daysOf, toEpochDay } from '@/domain/calendar/days';
 import { totalOn } from '@/domain/habits/history';
 import { isScheduled } from '@/domain/habits/periods';
+import { localDayOf } from '@/platform/clock';
 
+import type { Row } from '../database/schema';
 import { readOnlyIds, requireEditable } from '../plans/limits';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
@@ -20,10 +22,39 @@ interface LinkedDays {
   unsure: Day[];
 }
 
-async function linkedHabits(db: Reader): Promise<Habit[]> {
-  const linked = await db.rows('habits', { where: 'link is not null and not archived' });
-  const readOnly = linked.length > 0 ? await readOnlyIds(db, 'habits') : [];
-  return linked.filter(({ id }) => !readOnly.includes(id));
+/**
+ * A deleted category's spending has moved to another. The link follows it from that day on, and
+ * leaves the days before as they were judged.
+ */
+function followDeleted(habit: Habit, deleted: Row<'categories'>[]): Habit {
+  let { linkedFrom, linkCategoryIds } = habit;
+  for (const { id, movedToId, deletedAt } of deleted) {
+    if (movedToId && linkCategoryIds?.includes(id)) {
+      const day = localDayOf(deletedAt ?? 0);
+      linkCategoryIds = [...linkCategoryIds, movedToId];
+      linkedFrom = linkedFrom && linkedFrom > day ? linkedFrom : day;
+    }
+  }
+  return { ...habit, linkedFrom, linkCategoryIds };
+}
+
+async function linkedHabits(db: Reader, only: (habit: Habit) => boolean): Promise<Habit[]> {
+  const all = await db.rows('habits', { where: 'link is not null and not archived' });
+  const linked = all.filter(only);
+  if (linked.length === 0) {
+    return [];
+  }
+  const [readOnly, deleted] = await Promise.all([
+    readOnlyIds(db, 'habits'),
+    db.rows('categories', {
+      where: 'deleted_at is not null',
+      orderBy: 'deleted_at',
+      withDeleted: true,
+    }),
+  ]);
+  return linked
+    .filter(({ id }) => !readOnly.includes(id))
+    .map((habit) => followDeleted(habit, deleted));
 }
 
 function linkedRange(db: Reader, habit: Habit, { from, to }: DayRange): DayRange {
@@ -89,7 +120,7 @@ export async function relinkHabits(
   days: DayRange,
   { earn = true, only }: { earn?: boolean; only?: (habit: Habit) => boolean } = {},
 ): Promise<void> {
-  for (const habit of (await linkedHabits(change)).filter(only ?? Boolean)) {
+  for (const habit of await linkedHabits(change, only ?? Boolean)) {
     const range = linkedRange(change, habit, days);
     if (range.from <= range.to) {
       await relink(change, habit, range, earn);
@@ -111,8 +142,8 @@ export async function answerLink(
 }
 
 /** Keeps the link from ticking again a day that the user has just cleared. */
-export async function dismissLink(change: Change, habit: Habit, day: Day): Promise<void> {
-  if (habit.link) {
+export async function dismissLink(change: Change, habitId: string, day: Day): Promise<void> {
+  for (const habit of await linkedHabits(change, ({ id }) => id === habitId)) {
     const range = linkedRange(change, habit, { from: day, to: day });
     await answerLink(change, habit.id, (await linkedDays(change, habit, range)).ticked, false);
   }
@@ -128,7 +159,7 @@ export interface LinkQuestion {
 export async function linkQuestions(db: Reader): Promise<LinkQuestion[]> {
   const recent = { from: addDays(db.today, -ASK_ABOUT_DAYS), to: db.today };
   const questions: LinkQuestion[] = [];
-  for (const habit of (await linkedHabits(db)).filter(({ link }) => link === 'noSpend')) {
+  for (const habit of await linkedHabits(db, ({ link }) => link === 'noSpend')) {
     const { unsure } = await linkedDays(db, habit, linkedRange(db, habit, recent));
     if (unsure.length > 0) {
       const history = await historyOf(db, habit, recent.from);

@@ -149,8 +149,8 @@ export async function setHabitTotal(
     }
     excess = roundQuantity(excess - tick.quantity);
   }
-  if (wanted === 0 && ticks.length > 0) {
-    await dismissLink(change, habit, day);
+  if (habit.link && wanted === 0 && ticks.length > 0) {
+    await dismissLink(change, habitId, day);
   }
 }
 
