@@ -1,4 +1,3 @@
-import { sampleWorkouts } from './workouts';
 import type { Change } from '../store/change';
 import { sampleGoals } from './goals';
 import { sampleBudgets } from './budgets';
@@ -6,6 +5,8 @@ import { sampleHabits } from './habits';
 import { sampleLedger } from './ledger';
 import { createRandom, type Random } from './random';
 import { sampleTasks } from './tasks';
+import { sampleWorkouts } from './workouts';
+import { sampleXp } from './xp';
 
 export interface LifeSize {
   /** How far back the life goes from today. */
@@ -41,6 +42,7 @@ const PARTS: LifePart[] = [
   sampleTasks,
   sampleWorkouts,
   sampleHabits,
+  sampleXp,
 ];
 
 /** Fills an onboarded database with a believable life. The same seed gives the same life. */
