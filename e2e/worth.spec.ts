@@ -42,7 +42,7 @@ test('a goal takes money from an account in another currency, and gives it back'
   await page.getByRole('button', { name: /^Deadline/ }).click();
   await dialog(page).getByRole('button', { name: 'Next month', exact: true }).first().click();
   await dialog(page)
-    .getByRole('button', { name: /February 20/ })
+    .getByRole('button', { name: /February 20,/ })
     .click();
   await expectAccessible(page);
   await button(page, 'Save').click();

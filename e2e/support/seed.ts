@@ -1,9 +1,13 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { register } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 import { generateLife, type LifeSize } from '@/data/sample/life';
 import { openTestApp, type TestApp } from '@/data/testing/test-app';
+
+register('./json-imports.mjs', pathToFileURL(__filename));
 
 export interface Seed extends Omit<NonNullable<Parameters<typeof openTestApp>[0]>, 'file'> {
   /** A generated life, such as `THREE_MONTHS`. */

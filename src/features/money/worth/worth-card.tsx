@@ -9,9 +9,9 @@ import { Sparkline } from '@/ui/sparkline';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { CardFigure } from '../card-figure';
 import { TotalNotes } from '../total-notes';
 
-const NOTHING_YET = '\u00a0';
 const FLAT = [0, 0];
 
 /** Home's net worth, in whole units, over its last three months. */
@@ -27,11 +27,9 @@ export function WorthCard(): ReactNode {
       onPress={() => router.navigate('/money?tab=worth')}
     >
       <Text tone="muted">{t('worth.title')}</Text>
-      <Text variant="heading" tabular>
-        {trend
-          ? format.money(trend.total.amount, trend.total.currency, { whole: true })
-          : NOTHING_YET}
-      </Text>
+      <CardFigure
+        text={trend && format.money(trend.total.amount, trend.total.currency, { whole: true })}
+      />
       <Sparkline values={values.length === 1 ? FLAT : values} tone="money" />
       {trend && <TotalNotes total={trend.total} withDate={false} />}
     </Card>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import {
   type GoalHolding,
@@ -63,35 +63,43 @@ function HoldingRow({ holding }: { holding: GoalHolding }): ReactNode {
   );
 }
 
-export function WorthSection(): ReactNode {
+function Breakdown(): ReactNode {
   const { t } = useText();
-  const groups = useLive(worthBreakdown);
+  // Deferred, so that these many rows never hold back the figure and the chart above them.
+  const groups = useDeferredValue(useLive(worthBreakdown));
+  if (!groups) {
+    return null;
+  }
+  return (
+    <>
+      {WORTH_GROUPS.map((name) => (
+        <Group key={name} name={name} total={groups[name].total}>
+          {groups[name].rows.map((account) => (
+            <AccountRow key={account.id} account={account} />
+          ))}
+        </Group>
+      ))}
+      <Group name="goals" total={groups.goals.total}>
+        {groups.goals.rows.map((holding) => (
+          <HoldingRow key={`${holding.goalId} ${holding.accountId}`} holding={holding} />
+        ))}
+      </Group>
+      <Button
+        small
+        variant="secondary"
+        icon={Plus}
+        label={t('worth.addMore')}
+        onPress={() => router.push('/account/new')}
+      />
+    </>
+  );
+}
+
+export function WorthSection(): ReactNode {
   return (
     <SectionScroll>
       <HistoryCard>
-        {groups && (
-          <>
-            {WORTH_GROUPS.map((name) => (
-              <Group key={name} name={name} total={groups[name].total}>
-                {groups[name].rows.map((account) => (
-                  <AccountRow key={account.id} account={account} />
-                ))}
-              </Group>
-            ))}
-            <Group name="goals" total={groups.goals.total}>
-              {groups.goals.rows.map((holding) => (
-                <HoldingRow key={`${holding.goalId} ${holding.accountId}`} holding={holding} />
-              ))}
-            </Group>
-            <Button
-              small
-              variant="secondary"
-              icon={Plus}
-              label={t('worth.addMore')}
-              onPress={() => router.push('/account/new')}
-            />
-          </>
-        )}
+        <Breakdown />
       </HistoryCard>
     </SectionScroll>
   );
