@@ -37,7 +37,9 @@ function insertHabit(
     ...details
   } = { ...NEW_HABIT, ...record };
   const startedOn = ticks.reduce((first, { day }) => (day < first ? day : first), change.today);
-  const habit = change.insert('habits', { ...details, startedOn, position, importId });
+  // The oldest stay editable on the free plan, so these are given ages in the order they came.
+  const createdAt = change.now + Math.floor(position);
+  const habit = change.insert('habits', { ...details, startedOn, position, importId, createdAt });
   const shared = { habitId: habit.id, importId };
   const schedule = checkSchedule({ frequency, target, weekdays }, habit);
   change.insert(

@@ -208,6 +208,17 @@ describe('the free plan', () => {
     expect(await app.refused(unarchiveHabit, id)).toEqual({ kind: 'limit', limit: 'habits' });
   });
 
+  it('keeps the first five of an imported list editable', async () => {
+    const app = await openTestApp();
+    await app.act(
+      addHabitHistory,
+      [...'ABCDEFG'].map((name) => ({ name, ticks: [] })),
+      'loop',
+    );
+    const readOnly = (await app.read(habitsOn)).filter((status) => status.readOnly);
+    expect(readOnly.map(({ habit }) => habit.name)).toEqual(['F', 'G']);
+  });
+
   it('pauses the streak of a habit that a lapse made read-only', async () => {
     const app = await openTestApp({ today: '2027-01-05', plan: 'pro' });
     for (const name of 'ABCDE') {

@@ -1,6 +1,6 @@
 import { type Day, type DayRange, daysOf, toEpochDay } from '../calendar/days';
-import { breakWithin, type EpochDay, type History, totalOn } from './history';
-import { isRestDay, isScheduled, type Period, periodAt } from './periods';
+import { breakWithin, type History, totalOn } from './history';
+import { isRestDay, type Period, periodAt } from './periods';
 import { roundQuantity } from './schedule';
 
 export type DayState = 'done' | 'partial' | 'skipped' | 'paused' | 'rest' | 'empty';
@@ -30,11 +30,6 @@ export function habitDays(history: History, range: DayRange): HabitDay[] {
     }
     return { day, total, state: isRestDay(history, at) ? 'rest' : 'empty', fill: 0 };
   });
-}
-
-/** A habit is due until its period is met. */
-export function isDue(history: History, day: EpochDay): boolean {
-  return isScheduled(history, day) && !periodAt(history, day).met;
 }
 
 export interface Measure {
