@@ -1,3 +1,4 @@
+import { LEDGER_STAMPS } from '../money/budgets/stamps';
 import { ACCOUNT_SUMS, CATEGORY_SUMS } from '../money/sums/tables';
 import { HABIT_TOTALS } from '../habits/totals';
 import { XP_OUTBOX } from '../outbox/table';
@@ -11,6 +12,7 @@ export const DERIVED: Derived[] = [
   XP_OUTBOX,
   ACCOUNT_SUMS,
   CATEGORY_SUMS,
+  LEDGER_STAMPS,
   SET_LOG,
   HABIT_TOTALS,
 ];

@@ -5,11 +5,12 @@ import { addDays, addMonths } from '@/domain/calendar/days';
 import { monthKeyOf, monthNamed, perDay, standingOf } from '@/domain/money/budgets/terms';
 
 import { computedFields } from '../../export/computed';
+import { storeRateFile } from '../../rates/fetched';
 import { setManualRate } from '../../rates/manual';
 import { updateSettings } from '../../settings/actions';
 import { openTestApp } from '../../testing/test-app';
 import { deleteCategory } from '../ledger/categories';
-import { addTransaction } from '../ledger/transactions';
+import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
 import { createRepeat } from '../repeats/rules';
 import { createBudget, deleteBudget, editBudget } from './actions';
 import { budgetMonth } from './month';
@@ -139,6 +140,31 @@ test('a budget in another currency converts its spending, and its leftover when 
   await app.openOn('2027-02-01');
   await app.act(editBudget, id, { amount: 5000, currency: 'USD' });
   expect(await first(app)).toMatchObject({ carried: 10_000, available: 15_000 });
+});
+
+test('what rolls over follows every later change to old entries and to their rates', async () => {
+  const app = await openTestApp();
+  await app.act(createBudget, { categoryId: FOOD, amount: 1000, currency: 'EUR', rollover: true });
+  await app.openOn('2027-06-06');
+  const carried = async () => (await first(app)).carried;
+  expect(await carried()).toBe(5000);
+  await app.act(setManualRate, { currency: 'EUR', rate: 0.5, day: '2027-01-20' });
+  const { id } = await spend(app, 1000, { day: '2027-02-10' });
+  expect(await carried()).toBe(4500);
+  await app.act(setManualRate, { currency: 'EUR', rate: 0.6, day: '2027-01-20' });
+  expect(await carried()).toBe(4400);
+  await app.act(storeRateFile, {
+    timestamp: Date.UTC(2027, 1, 1) / 1000,
+    base: 'USD',
+    rates: { EUR: 0.7 },
+  });
+  expect(await carried()).toBe(4300);
+  await app.act(editTransaction, id, entry(1000, { categoryId: FUN }));
+  expect(await carried()).toBe(5000);
+  await app.act(editTransaction, id, entry(2000));
+  expect(await carried()).toBe(3600);
+  await app.act(deleteTransactions, [id]);
+  expect(await carried()).toBe(5000);
 });
 
 test('a deleted category takes its budget to where its records went, and Undo parts them', async () => {

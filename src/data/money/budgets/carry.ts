@@ -11,7 +11,7 @@ import type { Currency } from '@/domain/money/currency';
 import type { Rates } from '@/domain/rates/rates';
 
 import type { Reader } from '../../store/reader';
-import { totalsOver } from '../sums/category-totals';
+import { pastSpending } from './past-spending';
 
 export interface BudgetHistory {
   categoryId: string;
@@ -77,9 +77,9 @@ export async function carriedInto(
   await Promise.all(
     [...shared].map(async ([key, { stretch, categoryIds }]) => {
       const options = { currency: stretch.currency, categoryIds };
-      const [totals] = await totalsOver(db, [daysOfStretch(stretch)], options);
-      for (const { categoryId, amount } of totals?.categories ?? []) {
-        spent.set(`${key} ${categoryId}`, amount);
+      const totals = await pastSpending(db, daysOfStretch(stretch), options);
+      for (const { categoryId, amount } of totals) {
+        spent.set(`${key} ${categoryId}`, (spent.get(`${key} ${categoryId}`) ?? 0) + amount);
       }
     }),
   );

@@ -47,8 +47,10 @@ export function repeatDraftOf(start: RepeatStart, format: NumberFormats): Repeat
     };
   }
   const defaults = defaultsFor(start, 'expense');
+  const bills = start.categories.find(({ seedKey, archived }) => seedKey === 'bills' && !archived);
   return {
     ...defaults,
+    categoryId: bills?.id ?? defaults.categoryId,
     type: 'expense',
     amount: '',
     toAmount: '',

@@ -96,7 +96,12 @@ function Occurrences({
         testID="occurrence"
         {...looks}
         {...(isSkipped && { tone: 'gray', titleTone: 'muted', valueTone: 'muted' })}
-        subtitle={tick ? day : `${day} · ${t(`budgets.repeats.${isSkipped ? 'skipped' : mode}`)}`}
+        value={tick ? undefined : looks.value}
+        subtitle={
+          tick
+            ? `${looks.value} · ${day}`
+            : `${day} · ${t(`budgets.repeats.${isSkipped ? 'skipped' : mode}`)}`
+        }
         trailing={tick}
         onPress={() => router.push({ pathname: '/occurrence-form', params: { id } })}
       />
