@@ -15,6 +15,7 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { standingWords } from './budgets/words';
+import { CardFigure } from './card-figure';
 import { TotalNotes } from './total-notes';
 
 const NOTHING_YET = '\u00a0';
@@ -42,7 +43,7 @@ function AgainstBudget({ month, allSpent }: { month: BudgetMonth; allSpent: Mino
           spent: whole(total.spent.amount),
           available: whole(total.available),
         })}
-        {' · '}
+        {'\n'}
         <Text variant="caption" tone={textTone}>
           {standing === 'within' ? t('budgets.perDayLeft', { amount: daily }) : text}
         </Text>
@@ -70,9 +71,9 @@ export function SpentCard(): ReactNode {
       onPress={() => router.navigate('/money?tab=transactions')}
     >
       <Text tone="muted">{t('money.spentIn', { month })}</Text>
-      <Text variant="heading" tabular>
-        {figures ? format.money(figures.spending.amount, figures.spending.currency) : NOTHING_YET}
-      </Text>
+      <CardFigure
+        text={figures && format.money(figures.spending.amount, figures.spending.currency)}
+      />
       {figures && budgeted ? (
         <AgainstBudget month={budgeted} allSpent={figures.spending.amount} />
       ) : (

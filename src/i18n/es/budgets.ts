@@ -23,7 +23,7 @@ export const budgets = {
   leftOver: 'Sobrante',
   overBudget: 'Por encima del presupuesto',
   perDay: '{{amount}} al día',
-  perDayLeft: 'quedan {{amount}} al día',
+  perDayLeft: 'Quedan {{amount}} al día',
   afterUpcoming: '{{perDay}} tras {{amount}} en próximos pagos',
   short: 'Faltan {{amount}} para los próximos pagos',
   carriedIn: '{{limit}} + {{amount}} acumulados',
