@@ -33,8 +33,8 @@ export function followCalendar(store: Store): () => void {
 
   async function startDayOnce(): Promise<void> {
     const { today, settings, plan } = store.context;
-    // A change of plan pauses or resumes records, so it starts the day again.
-    const day = `${today} ${plan}`;
+    // A change of plan or of the active records pauses or resumes some, so the day starts again.
+    const day = JSON.stringify([today, plan, settings.activeChoice]);
     if (settings.onboarded && startedDay !== day) {
       startedDay = day;
       // In a transaction of its own, so that it can neither delay nor fail the start of the day.

@@ -36,12 +36,18 @@ export async function habitScores(
 }
 
 /** The longest streak now running, and the last day it stands if nothing more is ticked. */
-export async function bestCurrentStreak(db: Reader): Promise<{ streak: number; holdsUntil: Day }> {
+export async function bestCurrentStreak(
+  db: Reader,
+): Promise<{ streak: number; frequency: Frequency; holdsUntil: Day }> {
   const today = toEpochDay(db.today);
   const [best] = (await trackStreaks(db, await activeHabits(db)))
-    .map(({ streak, history }) => ({ streak, until: streakHoldsUntil(history, today) }))
+    .map(({ streak, history }) => ({ streak, history, until: streakHoldsUntil(history, today) }))
     .sort((one, other) => other.streak - one.streak || other.until - one.until);
-  return { streak: best?.streak ?? 0, holdsUntil: fromEpochDay(best?.until ?? today) };
+  return {
+    streak: best?.streak ?? 0,
+    frequency: best ? scheduleOn(best.history, today).frequency : 'daily',
+    holdsUntil: fromEpochDay(best?.until ?? today),
+  };
 }
 
 export interface ComputedHabit {

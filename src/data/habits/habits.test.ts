@@ -96,7 +96,11 @@ describe('streaks', () => {
   it('tells friends how long the best streak holds, and the review how a week went', async () => {
     const { app, tickOn } = await start('2027-01-04');
     await tickOn('2027-01-04', '2027-01-05', '2027-01-07', '2027-01-08');
-    expect(await app.read(bestCurrentStreak)).toEqual({ streak: 2, holdsUntil: '2027-01-09' });
+    expect(await app.read(bestCurrentStreak)).toEqual({
+      streak: 2,
+      frequency: 'daily',
+      holdsUntil: '2027-01-09',
+    });
     await app.openOn('2027-01-12');
     expect(await app.read(habitScores, { from: '2027-01-04', to: '2027-01-10' })).toMatchObject({
       met: 4,

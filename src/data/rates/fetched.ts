@@ -8,7 +8,7 @@ import { RATE_BASE } from '@/domain/rates/rates';
 import { validate } from '@/domain/validation';
 
 import type { Change } from '../store/change';
-import type { Local } from '../store/reader';
+import type { Local, Reader } from '../store/reader';
 import { bundledRateSource } from './bundled';
 
 const DAY_SECONDS = 86_400;
@@ -21,24 +21,41 @@ export function fetchedRates(currency: Currency): Local<DatedRate[]> {
   return { key: `rates.${currency}`, rule: datedRatesRule };
 }
 
-/** Keeps a source's file on this device under its own date. False if it is not the newest seen. */
-export async function storeRateFile(change: Change, received: RateFile): Promise<boolean> {
-  const { timestamp, rates } = validate(rateFileSchema, received);
+async function newestTimestamp(db: Reader): Promise<number> {
   const bundled = await bundledRateSource.latest();
+  return Math.max(bundled.timestamp, await db.getLocal(NEWEST_TIMESTAMP));
+}
+
+/** In days since 1970. */
+export async function newestRateDay(db: Reader): Promise<number> {
+  return Math.floor((await newestTimestamp(db)) / DAY_SECONDS);
+}
+
+/** Keeps a source's files on this device, each under its own date. False if none is the newest seen. */
+export async function storeRateFiles(change: Change, ...received: RateFile[]): Promise<boolean> {
+  const newest = await newestTimestamp(change);
   // A file dated in the future would shut out every real one until then.
-  const isFuture = timestamp > change.now / 1000 + DAY_SECONDS;
-  const newest = Math.max(bundled.timestamp, await change.getLocal(NEWEST_TIMESTAMP));
-  if (isFuture || timestamp <= newest) {
+  const files = received
+    .map((file) => validate(rateFileSchema, file))
+    .filter(({ timestamp }) => timestamp > newest && timestamp <= change.now / 1000 + DAY_SECONDS)
+    .sort((one, other) => one.timestamp - other.timestamp);
+  const last = files.at(-1);
+  if (!last) {
     return false;
   }
-  await change.setLocal(NEWEST_TIMESTAMP, timestamp);
-  const day = fromEpochDay(Math.floor(timestamp / DAY_SECONDS));
-  for (const [currency, rate] of Object.entries(rates)) {
+  await change.setLocal(NEWEST_TIMESTAMP, last.timestamp);
+  const dated = files.map(({ timestamp, rates }) => ({
+    day: fromEpochDay(Math.floor(timestamp / DAY_SECONDS)),
+    rates,
+  }));
+  for (const currency of new Set(files.flatMap(({ rates }) => Object.keys(rates)))) {
     if (isCurrency(currency) && currency !== RATE_BASE) {
-      const earlier = (await change.getLocal(fetchedRates(currency))).filter(
-        (stored) => stored.day !== day,
+      const held = await change.getLocal(fetchedRates(currency));
+      const fresh = dated.flatMap(({ day, rates }) =>
+        rates[currency] ? { day, rate: rates[currency] } : [],
       );
-      await change.setLocal(fetchedRates(currency), [...earlier, { day, rate }]);
+      const byDay = new Map([...held, ...fresh].map((point) => [point.day, point]));
+      await change.setLocal(fetchedRates(currency), [...byDay.values()]);
     }
   }
   return true;

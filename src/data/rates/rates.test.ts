@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { openTestApp } from '../testing/test-app';
 import { bundledRateSource, bundledSeries } from './bundled';
-import { storeRateFile } from './fetched';
+import { storeRateFiles } from './fetched';
 import { convertMoney } from './load';
 import { setManualRate } from './manual';
 
@@ -40,12 +40,12 @@ it("uses the ECB's published rate, and marks days before the first rate as appro
 it('never lets older or future-dated files replace newer rates, nor a file a rate set by hand', async () => {
   const app = await openTestApp({ today: '2090-01-06' });
   const dollars = () => app.read(convertMoney, NINETY_EUROS, 'USD', '2090-01-06');
-  expect(await app.act(storeRateFile, fileOf('2090-01-05', 0.75))).toBe(true);
-  expect(await app.act(storeRateFile, fileOf('2090-01-04', 0.5))).toBe(false);
-  expect(await app.act(storeRateFile, fileOf('2091-01-01', 0.5))).toBe(false);
+  expect(await app.act(storeRateFiles, fileOf('2090-01-05', 0.75))).toBe(true);
+  expect(await app.act(storeRateFiles, fileOf('2090-01-04', 0.5))).toBe(false);
+  expect(await app.act(storeRateFiles, fileOf('2091-01-01', 0.5))).toBe(false);
   expect(await dollars()).toMatchObject({ amount: 12_000, ratesAsOf: '2090-01-05' });
   await app.act(setManualRate, { currency: 'EUR', rate: 0.9 });
-  await app.act(storeRateFile, fileOf('2090-01-06', 0.5));
+  await app.act(storeRateFiles, fileOf('2090-01-06', 0.5));
   expect(await dollars()).toMatchObject({ amount: 10_000, ratesAsOf: '2090-01-06' });
 });
 

@@ -13,6 +13,6 @@ export const rateFileSchema = v.object({
 });
 export type RateFile = v.InferOutput<typeof rateFileSchema>;
 
-export interface RateSource {
-  latest(): Promise<RateFile>;
+export interface RateSource<Extra = unknown> {
+  latest(): Promise<RateFile & Extra>;
 }

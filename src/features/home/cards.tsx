@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 
+import { FriendNews } from '../friends';
 import { HabitsCard } from '../habits';
+import { LeagueResult } from '../leagues';
 import { ReviewNotice, ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
@@ -16,6 +18,8 @@ export function Notices(): ReactNode {
     <>
       <LiveWorkoutCard />
       <ReviewNotice />
+      <FriendNews />
+      <LeagueResult />
     </>
   );
 }

@@ -7,6 +7,8 @@ import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 
+import { AccountRow } from '../account';
+import { ActiveChoiceRow, PlanRow } from '../plans';
 import { RemindersSection } from '../reminders';
 import { goBack } from '../shared/navigation';
 import { GeneralSection } from './general-section';
@@ -15,6 +17,11 @@ export function SettingsScreen(): ReactNode {
   const { t } = useText();
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
+      <Card rows>
+        <AccountRow />
+        <PlanRow />
+      </Card>
+      <ActiveChoiceRow />
       <GeneralSection />
       <RemindersSection />
       <Card rows>

@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { followCalendar } from '@/data/device-store';
 import { useStore } from '@/data/store/live';
 
+import { OnlineServices } from '../account';
 import { useQuickActions } from '../capture';
-
 import { Reminders } from '../reminders';
 import { useIsSample } from '../shared/session';
 
@@ -13,5 +13,10 @@ export function Services(): ReactNode {
   const store = useStore();
   useQuickActions();
   useEffect(() => followCalendar(store), [store]);
-  return useIsSample() ? null : <Reminders />;
+  return useIsSample() ? null : (
+    <>
+      <Reminders />
+      <OnlineServices />
+    </>
+  );
 }

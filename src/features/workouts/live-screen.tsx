@@ -32,7 +32,7 @@ import { setText, volumeText, workoutName } from './describe';
 import { EntryList } from './editor/entry-list';
 import { useEditor } from './editor/use-editor';
 import { RestBar } from './rest-bar';
-import { useNow } from './use-now';
+import { useNow } from '../shared/use-now';
 
 const leave = (): void => goBack('/workouts');
 

@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { colors } from '@/ui/tokens';
 
 import { useAction } from '../shared/use-action';
-import { useNow } from './use-now';
+import { useNow } from '../shared/use-now';
 
 function Countdown({ rest }: { rest: Rest }): ReactNode {
   const { t, format } = useText();

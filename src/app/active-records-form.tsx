@@ -1,0 +1,1 @@
+export { ActiveChoiceScreen as default } from '@/features/plans/active-choice-screen';

@@ -1,0 +1,1 @@
+export { HandleFormScreen as default } from '@/features/account/profile-forms';

@@ -1,0 +1,1 @@
+export { PasswordFormScreen as default } from '@/features/account/profile-forms';

@@ -1,0 +1,89 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { base64urlnopad } from '@scure/base';
+
+import { signedInAccount } from '../account/state';
+import type { Wire } from '../api/contract';
+import type { Server } from '../api/server';
+import type { Change } from '../store/change';
+import type { Reader } from '../store/reader';
+
+const EVENTS_PER_UPLOAD = 500;
+const HASH_BYTES = 16;
+
+interface Queued {
+  id: string;
+  wire: Wire<'XpEvent'>;
+}
+
+interface QueuedRow {
+  id: string;
+  updatedAt: number;
+  deletedAt: number | null;
+  /** Both are null in a deleted event that was restored, which holds only its id. */
+  amount: number | null;
+  earnedAt: number | null;
+}
+
+/** The local id says what earned the XP. The server gets a hash that all the account's devices share. */
+function hashedId(userId: string, id: string): string {
+  return base64urlnopad.encode(sha256(utf8ToBytes(`${userId}:${id}`)).slice(0, HASH_BYTES));
+}
+
+async function queuedAfter(db: Reader, cursor: string): Promise<Queued[]> {
+  const account = await signedInAccount(db);
+  if (!account) {
+    return [];
+  }
+  const rows = await db.all<QueuedRow>(
+    `select id, updated_at, deleted_at, amount, earned_at
+     from xp_outbox cross join xp_events using (id)
+     where xp_outbox.id > ? and (credited_to is null or credited_to = ?)
+     order by xp_outbox.id limit ?`,
+    [cursor, account.userId, EVENTS_PER_UPLOAD],
+  );
+  return rows.map(({ id, updatedAt, deletedAt, amount, earnedAt }) => ({
+    id,
+    wire: {
+      id: hashedId(account.userId, id),
+      revision: updatedAt,
+      amount: amount ?? 0,
+      at: new Date(earnedAt ?? 0).toISOString(),
+      voided: deletedAt !== null,
+    },
+  }));
+}
+
+/** An event that changed while it was on its way stays in the queue. */
+function dequeue(change: Change, delivered: Queued[]): Promise<void> {
+  const revisions = Object.fromEntries(delivered.map(({ id, wire }) => [id, wire.revision]));
+  return change.execute(
+    `delete from xp_outbox where id in (
+       select sent.key from json_each(?) as sent cross join xp_events on xp_events.id = sent.key
+       where xp_events.updated_at = sent.value)`,
+    [JSON.stringify(revisions)],
+  );
+}
+
+/** Uploads the queue, and says whether it held anything. Safe to repeat or to run twice at once. */
+export async function sendXp(server: Server): Promise<boolean> {
+  let cursor = '';
+  for (;;) {
+    const queued = await server.store.read(queuedAfter, cursor);
+    const last = queued.at(-1);
+    if (!last) {
+      return cursor !== '';
+    }
+    const events = queued.map(({ wire }) => wire);
+    const { rejected } = await server.call('post /xp', { json: { events } });
+    // A device whose clock runs ahead offers these again later.
+    const early = new Set(
+      rejected.filter(({ code }) => code === 'in_the_future').map(({ id }) => id),
+    );
+    await server.save(
+      dequeue,
+      queued.filter(({ wire }) => !early.has(wire.id)),
+    );
+    cursor = last.id;
+  }
+}

@@ -1,0 +1,27 @@
+import UserRound from 'lucide-react-native/icons/user-round';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { dataOwner } from '@/data/account/state';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { ListRow } from '@/ui/list-row';
+
+export function AccountRow(): ReactNode {
+  const { t } = useText();
+  const owner = useLive(dataOwner);
+  const account = owner?.status === 'signedIn' ? owner : null;
+  const invitation = t(
+    owner?.status === 'expired' ? 'online.account.expired' : 'online.account.why',
+  );
+  return (
+    <ListRow
+      icon={UserRound}
+      tone="tasks"
+      title={account ? `@${account.handle}` : t('online.account.signIn')}
+      subtitle={account?.email ?? invitation}
+      chevron
+      onPress={() => router.push(account ? '/profile' : '/sign-in')}
+    />
+  );
+}

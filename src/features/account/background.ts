@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { Courier } from '@/data/outbox/courier';
+import { refreshRates } from '@/data/rates/from-server';
+import type { Store } from '@/data/store/store';
+
+import { serverOf, useServer } from '../shared/server';
+
+export function readRates(store: Store): Promise<void> {
+  return refreshRates(serverOf(store));
+}
+
+export function SignedInWork(): null {
+  const server = useServer();
+  useEffect(() => {
+    if (server.unavailable) {
+      return undefined;
+    }
+    const courier = new Courier(server);
+    void courier.check();
+    const resumed = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && void courier.check(),
+    );
+    return () => {
+      resumed.remove();
+      courier.stop();
+    };
+  }, [server]);
+  return null;
+}

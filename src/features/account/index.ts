@@ -1,0 +1,2 @@
+export { AccountRow } from './account-row';
+export { OnlineServices } from './online-services';

@@ -1,0 +1,98 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { signOut } from '@/data/account/session';
+import type { Account } from '@/data/account/state';
+import { useAppContext } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { confirm } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { goBack } from '../shared/navigation';
+import { Avatar, SignInGate } from '../shared/online-parts';
+import { useRequest } from '../shared/use-request';
+
+function Profile({ handle, email }: Account): ReactNode {
+  const { t } = useText();
+  const { plan } = useAppContext();
+  const leave = useRequest(signOut, { toast: true });
+
+  async function askToSignOut(): Promise<void> {
+    const sure = await confirm({
+      title: t('online.account.signOutTitle'),
+      message: t(plan === 'free' ? 'online.account.signOutBody' : 'online.account.signOutProBody'),
+      confirmLabel: t('online.account.signOut'),
+    });
+    if (sure && (await leave.run())) {
+      goBack('/settings');
+    }
+  }
+
+  return (
+    <>
+      <Card>
+        <Column align="center" gap={space.xs}>
+          <Avatar handle={handle} size={64} />
+          <Text variant="heading" align="center">{`@${handle}`}</Text>
+          <Text tone="muted" align="center">
+            {email}
+          </Text>
+        </Column>
+      </Card>
+      <Card rows>
+        <ListRow
+          icon={AtSign}
+          tone="xp"
+          title={t('online.account.changeHandle')}
+          chevron
+          onPress={() => router.push('/handle-form')}
+        />
+        <ListRow
+          icon={KeyRound}
+          tone="tasks"
+          title={t('online.account.changePassword')}
+          chevron
+          onPress={() => router.push('/password-form')}
+        />
+        <ListRow
+          icon={LogOut}
+          tone="gray"
+          title={t('online.account.signOut')}
+          onPress={askToSignOut}
+        />
+      </Card>
+      <Card rows>
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={t('online.account.delete')}
+          titleTone="danger"
+          chevron
+          onPress={() => router.push('/delete-all')}
+        />
+      </Card>
+      <Text variant="caption">{t('online.account.privacy')}</Text>
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useText();
+  return (
+    <Screen title={t('online.account.title')} accent="xp" onBack={() => goBack('/settings')}>
+      <SignInGate icon={UserRound} title={t('online.solo')} text={t('online.account.why')}>
+        {(account) => <Profile {...account} />}
+      </SignInGate>
+    </Screen>
+  );
+}

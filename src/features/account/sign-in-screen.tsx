@@ -1,0 +1,139 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { type Account, dataOwner } from '@/data/account/state';
+import { bareHandle } from '@/domain/handle';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { EmptyState, Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+
+import { FormScreen } from '../shared/form-screen';
+import { goBack } from '../shared/navigation';
+import { useServer } from '../shared/server';
+import { useRequest } from '../shared/use-request';
+import { useSnapshot } from '../shared/use-snapshot';
+import { EmailField, HandleField, PasswordField } from './fields';
+import { ResetForm } from './reset-form';
+import { useArrival } from './use-arrival';
+
+type Mode = 'in' | 'up' | 'reset';
+
+/** `next` is followed only if it is one of the app's own paths. */
+function moveOn(next: string | undefined): void {
+  if (next && /^(\/[\w-]+)+$/.test(next)) {
+    router.replace(next as Href);
+  } else {
+    goBack();
+  }
+}
+
+function SignInForm({ owner }: { owner: Account | null }): ReactNode {
+  const { t } = useText();
+  const params = useLocalSearchParams<{ mode?: string; next?: string }>();
+  const [mode, setMode] = useState<Mode>(params.mode === 'up' ? 'up' : 'in');
+  const [email, setEmail] = useState(mode === 'in' ? (owner?.email ?? '') : '');
+  const [handle, setHandle] = useState('');
+  const [password, setPassword] = useState('');
+  const handleInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const { arrive, question } = useArrival(() => moveOn(params.next));
+
+  const credentials = { email: email.trim(), password };
+  const signIn = useRequest(async (server) =>
+    arrive(await server.callPublic('post /auth/sign-in', { json: credentials })),
+  );
+  const signUp = useRequest(async (server) => {
+    const json = { email: credentials.email, handle: bareHandle(handle), password };
+    await arrive(await server.callPublic('post /auth/sign-up', { json }));
+  });
+
+  if (question) {
+    return question;
+  }
+  if (mode === 'reset') {
+    return <ResetForm initialEmail={email} onSession={arrive} onBack={() => setMode('in')} />;
+  }
+  const isNew = mode === 'up';
+  const { run, busy, errors } = isNew ? signUp : signIn;
+  const submit = (): void => void run();
+  const options = [
+    { value: 'in', label: t('online.account.signIn') },
+    { value: 'up', label: t('online.account.create') },
+  ] as const;
+  return (
+    <FormScreen
+      title={t('online.account.title')}
+      accent="xp"
+      saveLabel={t(isNew ? 'online.account.create' : 'online.account.signIn')}
+      onSave={submit}
+      busy={busy}
+      error={errors.form}
+    >
+      <Segmented
+        tabs
+        label={t('online.account.title')}
+        options={options}
+        value={mode}
+        onChange={setMode}
+      />
+      <EmailField
+        value={email}
+        error={errors.email}
+        onChangeText={setEmail}
+        returnKeyType="next"
+        onSubmitEditing={() => (isNew ? handleInput : passwordInput).current?.focus()}
+      />
+      {isNew && (
+        <HandleField
+          ref={handleInput}
+          value={handle}
+          error={errors.handle}
+          onChangeText={setHandle}
+          returnKeyType="next"
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+      )}
+      <PasswordField
+        ref={passwordInput}
+        isNew={isNew}
+        value={password}
+        error={errors.password}
+        onChangeText={setPassword}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {isNew ? (
+        <Notice icon={ShieldCheck} tone="money" text={t('online.account.privacy')} />
+      ) : (
+        <Button
+          label={t('online.reset.forgot')}
+          variant="ghost"
+          small
+          onPress={() => setMode('reset')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const { t } = useText();
+  const { unavailable } = useServer();
+  const owner = useSnapshot(dataOwner);
+  if (unavailable) {
+    return (
+      <Screen title={t('online.account.title')} accent="xp" onClose={goBack}>
+        <EmptyState
+          icon="users"
+          title={t('online.solo')}
+          text={t(`online.failures.${unavailable}`)}
+        />
+      </Screen>
+    );
+  }
+  return owner === undefined ? null : <SignInForm owner={owner} />;
+}

@@ -1,0 +1,97 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { type ReactNode, useState } from 'react';
+
+import { beginSession, otherOwner, revoke } from '@/data/account/session';
+import type { Account } from '@/data/account/state';
+import type { Wire } from '@/data/api/contract';
+import type { Server } from '@/data/api/server';
+import { useText } from '@/i18n';
+import { showToast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/notice';
+import { confirm } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+
+import { eraseDevice } from '../shared/erase-device';
+import { serverOf, useServer } from '../shared/server';
+import { useRequest } from '../shared/use-request';
+
+interface Waiting {
+  session: Wire<'Session'>;
+  owner: Account;
+}
+
+interface OwnerQuestionProps extends Waiting {
+  onKeep: (server: Server) => Promise<void>;
+  onCancel: () => void;
+}
+
+function OwnerQuestion({ session, owner, onKeep, onCancel }: OwnerQuestionProps): ReactNode {
+  const { t } = useText();
+  const keep = useRequest(onKeep, { toast: true });
+  const names = { owner: owner.handle, handle: session.profile.handle };
+
+  async function erase(): Promise<void> {
+    const sure = await confirm({
+      title: t('online.owner.eraseTitle'),
+      message: t('online.owner.eraseBody', names),
+      confirmLabel: t('online.owner.eraseConfirm'),
+      destructive: true,
+    });
+    if (sure) {
+      await eraseDevice((store) => beginSession(serverOf(store), session));
+    }
+  }
+
+  const footer = (
+    <>
+      <Button label={t('online.owner.keep')} busy={keep.busy} onPress={() => void keep.run()} />
+      <Button label={t('online.owner.erase')} variant="tinted" tone="danger" onPress={erase} />
+    </>
+  );
+  return (
+    <Screen accent="xp" onClose={onCancel} footer={footer}>
+      <EmptyState
+        icon={ArrowLeftRight}
+        title={t('online.owner.title', names)}
+        text={t('online.owner.body', names)}
+      />
+    </Screen>
+  );
+}
+
+interface Arrival {
+  /** Takes a session that the server has just given. */
+  arrive: (session: Wire<'Session'>) => Promise<void>;
+  /** Shown in the form's place while the device's data is someone else's. */
+  question: ReactNode;
+}
+
+export function useArrival(onSignedIn: () => void): Arrival {
+  const { t } = useText();
+  const server = useServer();
+  const [waiting, setWaiting] = useState<Waiting | null>(null);
+
+  async function begin(session: Wire<'Session'>): Promise<void> {
+    await beginSession(server, session);
+    showToast(t('online.account.signedInAs', { handle: session.profile.handle }));
+    onSignedIn();
+  }
+
+  return {
+    async arrive(session) {
+      const owner = await otherOwner(server, session);
+      return owner ? setWaiting({ session, owner }) : begin(session);
+    },
+    question: waiting && (
+      <OwnerQuestion
+        {...waiting}
+        onKeep={() => begin(waiting.session)}
+        onCancel={() => {
+          void revoke(server, waiting.session.tokens);
+          setWaiting(null);
+        }}
+      />
+    ),
+  };
+}

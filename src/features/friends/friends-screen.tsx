@@ -1,0 +1,112 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Wire } from '@/data/api/contract';
+import { refreshCircle } from '@/data/friends/circle';
+import { keptCircle } from '@/data/friends/kept';
+import { useLive } from '@/data/store/live';
+import { bareHandle } from '@/domain/handle';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SearchField } from '@/ui/text-field';
+
+import { goBack } from '../shared/navigation';
+import { ConnectionNotice, SignInGate } from '../shared/online-parts';
+import { useRefresh } from '../shared/use-request';
+import { NudgeNotice } from './news';
+import { FriendRow, PersonRow } from './people';
+import { SearchResults } from './search-results';
+import { type Steps, useSteps } from './use-steps';
+
+const SHORTEST_SEARCH = 2;
+const LONGEST_SEARCH = 64;
+
+interface CircleListsProps {
+  circle: Wire<'Circle'>;
+  handle: string;
+  steps: Steps;
+}
+
+function CircleLists({ circle, handle, steps }: CircleListsProps): ReactNode {
+  const { t } = useText();
+  const { friends } = circle;
+  const active = friends.filter(({ activeToday }) => activeToday).length;
+  const listOf = (relation: 'incoming' | 'outgoing' | 'blocked'): ReactNode =>
+    circle[relation].length > 0 && (
+      <Card rows title={t(`online.friends.lists.${relation}`)}>
+        {circle[relation].map((person) => (
+          <PersonRow key={person.userId} person={person} relation={relation} steps={steps} />
+        ))}
+      </Card>
+    );
+  return (
+    <>
+      <NudgeNotice nudges={circle.nudges} />
+      {listOf('incoming')}
+      {friends.length > 0 ? (
+        <Card
+          rows
+          title={t('online.friends.lists.friends')}
+          aside={t('online.friends.activeCount', { active, total: friends.length })}
+        >
+          {friends.map((friend) => (
+            <FriendRow key={friend.userId} friend={friend} steps={steps} />
+          ))}
+        </Card>
+      ) : (
+        <EmptyState
+          icon="users"
+          title={t('online.friends.emptyTitle')}
+          text={t('online.friends.emptyBody', { handle })}
+        />
+      )}
+      {listOf('outgoing')}
+      {listOf('blocked')}
+      <Text variant="caption">{t('online.friends.privacy')}</Text>
+    </>
+  );
+}
+
+function Friends({ handle }: { handle: string }): ReactNode {
+  const { t } = useText();
+  const circle = useLive(keptCircle);
+  const refresh = useRefresh('friends', refreshCircle);
+  const steps = useSteps();
+  const [typed, setTyped] = useState('');
+  const sought = bareHandle(typed);
+  return (
+    <>
+      <SearchField
+        label={t('online.friends.search')}
+        maxLength={LONGEST_SEARCH}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {sought.length >= SHORTEST_SEARCH ? (
+        <SearchResults typed={sought} circle={circle ?? null} steps={steps} />
+      ) : (
+        <>
+          <ConnectionNotice refresh={refresh} kept={circle !== null} />
+          {circle && <CircleLists circle={circle} handle={handle} steps={steps} />}
+        </>
+      )}
+    </>
+  );
+}
+
+export function FriendsScreen(): ReactNode {
+  const { t } = useText();
+  return (
+    <Screen title={t('online.friends.title')} accent="xp" onBack={() => goBack('/league')}>
+      <SignInGate
+        icon="users"
+        title={t('online.friends.pitchTitle')}
+        text={t('online.friends.pitchBody')}
+      >
+        {({ handle }) => <Friends handle={handle} />}
+      </SignInGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import Hand from 'lucide-react-native/icons/hand';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import type { Wire } from '@/data/api/contract';
+import { levelOf } from '@/domain/xp/levels';
+import { useText } from '@/i18n';
+import { Button, IconButton } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { Avatar } from '../shared/online-parts';
+import type { Person, Relation, Steps } from './use-steps';
+
+const OFFERS = {
+  none: { step: 'request', word: 'add', variant: 'tinted' },
+  incoming: { step: 'accept', word: 'accept', variant: 'primary' },
+  outgoing: { step: 'remove', word: 'withdraw', variant: 'secondary' },
+  blocked: { step: 'unblock', word: 'unblock', variant: 'secondary' },
+} as const;
+
+interface PersonRowProps {
+  person: Person;
+  relation: Relation;
+  steps: Steps;
+}
+
+export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNode {
+  const { t } = useText();
+  const { handle } = person;
+  const offer = relation === 'friends' ? null : OFFERS[relation];
+  const trailing = offer && (
+    <Row gap={space.xs}>
+      <Button
+        small
+        variant={offer.variant}
+        label={t(`online.friends.${offer.word}`)}
+        accessibilityLabel={`${t(`online.friends.${offer.word}`)}: ${handle}`}
+        onPress={() => steps.take(offer.step, person)}
+      />
+      {relation === 'incoming' && (
+        <IconButton
+          icon={X}
+          label={`${t('online.friends.decline')}: ${handle}`}
+          onPress={() => steps.take('remove', person)}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <ListRow
+      leading={<Avatar handle={handle} />}
+      title={handle}
+      detail={offer ? undefined : t('online.league.friend')}
+      trailing={trailing}
+      onPress={relation === 'blocked' ? undefined : () => steps.openMenu(person, relation)}
+    />
+  );
+}
+
+export function FriendRow({ friend, steps }: { friend: Wire<'Friend'>; steps: Steps }): ReactNode {
+  const { t, format } = useText();
+  const { handle, streak, streakFrequency, activeToday, nudgedToday } = friend;
+  const figures = [
+    t('home.level', { level: levelOf(friend.totalXp).level }),
+    t('online.friends.weeklyXp', { amount: format.number(friend.weeklyXp) }),
+  ];
+  const subtitle = (
+    <Column gap={2}>
+      <Text variant="caption">{figures.join(' · ')}</Text>
+      <Row wrap gap={space.md}>
+        {streak > 0 && (
+          <Row gap={space.xs}>
+            <Icon icon="flame" tone="habits" size={14} />
+            <Text variant="label" tone="habits">
+              {t(`online.friends.streak.${streakFrequency}`, { count: streak })}
+            </Text>
+          </Row>
+        )}
+        <Text variant="caption" tone={activeToday ? 'money' : 'muted'}>
+          {t(activeToday ? 'online.friends.activeToday' : 'online.friends.notYetToday')}
+        </Text>
+      </Row>
+    </Column>
+  );
+  const nudge = nudgedToday ? (
+    <Text variant="caption">{t('online.friends.nudged')}</Text>
+  ) : (
+    <IconButton
+      icon={Hand}
+      variant={activeToday ? 'filled' : 'tinted'}
+      label={`${t('online.friends.nudge')}: ${handle}`}
+      onPress={() => steps.take('nudge', friend)}
+    />
+  );
+  return (
+    <ListRow
+      testID={`friend-${handle}`}
+      leading={<Avatar handle={handle} />}
+      title={handle}
+      subtitle={subtitle}
+      trailing={nudge}
+      onPress={() => steps.openMenu(friend, 'friends')}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { keptStanding, markResultSeen } from '@/data/leagues/kept';
+import { refreshStanding } from '@/data/leagues/standing';
+import { useLive } from '@/data/store/live';
+import { tierNumbered } from '@/domain/leagues';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+import { useServer } from '../shared/server';
+import { useAction } from '../shared/use-action';
+import { TierBadge } from './tier-badge';
+
+/** Last week's result, until it is closed once on any of the account's devices. */
+export function ResultSheet(): ReactNode {
+  const { t, format } = useText();
+  const server = useServer();
+  const markSeen = useAction(markResultSeen);
+  const result = useLive(keptStanding)?.result;
+  if (!result) {
+    return null;
+  }
+  const { weekStart, outcome, rank, groupSize, weeklyXp } = result;
+  const tier = tierNumbered(result.toTier);
+
+  async function close(): Promise<void> {
+    await markSeen.run(weekStart);
+    // If this fails, the next refresh tells the server.
+    await refreshStanding(server).catch(() => undefined);
+  }
+
+  return (
+    <Sheet
+      title={t('online.result.title')}
+      onClose={close}
+      footer={<Button label={t('online.result.close')} tone="xp" onPress={close} />}
+    >
+      <Column align="center" gap={space.md}>
+        <TierBadge tier={tier} size={84} />
+        <Text variant="heading" align="center">
+          {t(`online.result.${outcome}`, { tier: t(`online.tiers.${tier}`) })}
+        </Text>
+        <Text tone="muted" align="center">
+          {t('online.result.place', { rank, size: groupSize, amount: format.number(weeklyXp) })}
+        </Text>
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { ActiveChoiceRow, PlanRow } from './plan-rows';

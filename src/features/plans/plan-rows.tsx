@@ -1,0 +1,48 @@
+import Crown from 'lucide-react-native/icons/crown';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { overflows } from '@/data/plans/active-choice';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+
+import { openPaywall } from '../shared/navigation';
+import { usePlanWords } from './use-plan-words';
+
+export function PlanRow(): ReactNode {
+  const { name, state } = usePlanWords();
+  return (
+    <ListRow
+      icon={Crown}
+      tone="xp"
+      title={name}
+      subtitle={state}
+      chevron
+      onPress={() => openPaywall()}
+    />
+  );
+}
+
+/** Draws nothing unless some records are read-only. */
+export function ActiveChoiceRow(): ReactNode {
+  const { t } = useText();
+  const records = useLive(overflows)?.flatMap((kind) => kind.records) ?? [];
+  const count = records.filter(({ active }) => !active).length;
+  return (
+    count > 0 && (
+      <Card rows>
+        <ListRow
+          icon={ListChecks}
+          tone="warning"
+          title={t('online.choice.title')}
+          subtitle={t('online.choice.readOnlyCount', { count })}
+          chevron
+          onPress={() => router.push('/active-records-form')}
+        />
+      </Card>
+    )
+  );
+}
