@@ -4,6 +4,7 @@ import { Refused } from '@/domain/refusal';
 
 import { type NewValues, type Patch, TABLE_NAMES, type TableName } from '../database/schema';
 import { recomputeHabits } from '../habits/upkeep';
+import { postDueRepeats } from '../money/repeats/upkeep';
 import type { Change } from '../store/change';
 import { type ExportArchive, UnusableExport } from './archive';
 import { DELETED_FILE } from './manifest';
@@ -80,6 +81,8 @@ export async function restoreExport(
   const count = await restoreRows(change, archive, onProgress).catch((error: unknown) => {
     throw error instanceof Refused || v.isValiError(error) ? new UnusableExport('damaged') : error;
   });
+  // Here and not as a follow-up, so that undoing the restore takes these back too.
+  await postDueRepeats(change);
   await recomputeHabits(change, { earn: false });
   return count;
 }

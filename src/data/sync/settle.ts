@@ -4,7 +4,7 @@ import { occurrenceId } from '@/domain/tasks/schedule';
 
 import { UNSYNCED } from '../database/table';
 import { recomputeHabits } from '../habits/upkeep';
-import { settleMergedRepeats } from '../money/repeats/upkeep';
+import { postDueRepeats, settleMergedRepeats } from '../money/repeats/upkeep';
 import type { Change } from '../store/change';
 import { awardXp } from '../xp/events';
 import { settleXpOn } from '../xp/settle';
@@ -35,6 +35,8 @@ async function repayFinishedTasks(change: Change): Promise<void> {
  * where incoming rows meet this device's unsent ones.
  */
 export async function settleMerge(change: Change): Promise<void> {
+  // The device that made a rule may not have been opened since it last fell due.
+  await postDueRepeats(change);
   if ((await countUnsent(change)) === 0) {
     return;
   }

@@ -166,6 +166,14 @@ test('monthly January to March, February deleted, exported and restored: January
   expect(await posted(restored)).toEqual(['01-02 780', '03-02 780']);
 });
 
+test('a new phone catches up as soon as it has pulled', async () => {
+  const vault = new MemoryVault();
+  await vault.sync((await started('2027-01-02')).app);
+  const fresh = await openTestApp({ today: '2027-02-10' });
+  await vault.sync(fresh);
+  expect(await posted(fresh)).toEqual(['01-02 780', '02-02 780']);
+});
+
 const open = (app) => app.openOn('2027-03-02');
 
 test.each([

@@ -11,7 +11,7 @@ import { booksFor, postedValues } from './posting';
 const DAYS_KEPT_OPEN = 60;
 const DAYS_BETWEEN_SETTLING = 30;
 
-async function postDue(change: Change): Promise<void> {
+export async function postDueRepeats(change: Change): Promise<void> {
   const due = await openOccurrences(change, change.today, { where: 'posts_itself' });
   if (due.length === 0) {
     return;
@@ -48,7 +48,7 @@ async function settleOldOccurrences(change: Change): Promise<void> {
 
 /** Posts whatever fell due while the app was closed. */
 export async function startRepeatsDay(change: Change): Promise<void> {
-  await postDue(change);
+  await postDueRepeats(change);
   await settleOldOccurrences(change);
 }
 
@@ -67,7 +67,7 @@ export async function keepRepeatsInStep(change: Change): Promise<void> {
     }
   }
   if (change.journal.has('repeats') || change.journal.has('repeat_exceptions')) {
-    await postDue(change);
+    await postDueRepeats(change);
   }
 }
 
