@@ -9,11 +9,13 @@ import { ChipTabs } from '@/ui/chip';
 import { Screen } from '@/ui/screen';
 
 import { SECTIONS } from './sections';
+import { useWorthPrefetch } from './worth/use-worth-prefetch';
 
 export function MoneyScreen(): ReactNode {
   const { t } = useText();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const { key, Body, add } = SECTIONS.find((section) => section.key === tab) ?? SECTIONS[0];
+  useWorthPrefetch(key);
   const actions = (
     <>
       <IconButton

@@ -7,13 +7,18 @@ import {
   FIRST_DAY,
   monthsBetween,
 } from '../../calendar/days';
-import { firstVisibleDay } from '../../plans/limits';
+import { firstVisibleDay, type Plan } from '../../plans/limits';
 
 export const SPANS = ['month', 'quarter', 'half', 'year', 'all'] as const;
 export type Span = (typeof SPANS)[number];
 
 const MAX_POINTS = 190;
 const WEEK = 7;
+
+/** The range that the chart opens on. */
+export function usualSpan(plan: Plan): Span {
+  return plan === 'free' ? 'quarter' : 'half';
+}
 
 /** The day that a chart ending today starts on. A quarter is exactly what the free plan shows. */
 export function spanStart(span: Span, today: Day): Day {

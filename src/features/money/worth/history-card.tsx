@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { worthHistory } from '@/data/money/worth/history';
 import { useAppContext, useLive } from '@/data/store/live';
-import { type Span, SPANS, spanStart } from '@/domain/money/worth/chart-days';
+import { type Span, SPANS, spanStart, usualSpan } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
@@ -20,10 +20,10 @@ import { TotalNotes } from '../total-notes';
 export function HistoryCard({ children }: { children: ReactNode }): ReactNode {
   const { t, format } = useText();
   const { plan, today } = useAppContext();
-  const [wanted, setWanted] = useState<Span>('half');
+  const [wanted, setWanted] = useState<Span | null>(null);
   const isAllowed = (option: Span): boolean =>
     spanStart(option, today) >= firstVisibleDay(plan, today);
-  const span = isAllowed(wanted) ? wanted : 'quarter';
+  const span = wanted && isAllowed(wanted) ? wanted : usualSpan(plan);
   const history = useLive(worthHistory, span);
   if (!history) {
     return null;

@@ -11,6 +11,7 @@ import { space } from '@/ui/tokens';
 
 import { CardFigure } from '../card-figure';
 import { TotalNotes } from '../total-notes';
+import { useWorthPrefetch } from './use-worth-prefetch';
 
 const FLAT = [0, 0];
 
@@ -18,6 +19,7 @@ const FLAT = [0, 0];
 export function WorthCard(): ReactNode {
   const { t, format } = useText();
   const trend = useLive(worthTrend);
+  useWorthPrefetch(trend);
   const values = trend?.points.map(({ value }) => value) ?? [];
   return (
     <Card
