@@ -39,6 +39,8 @@ test('Android is asked only for what the app uses', () => {
     granted.delete(entry['android:name']);
   }
   expect([...granted].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
+    // The module that hides a locked app's preview fails to start without it.
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',

@@ -1,4 +1,4 @@
-export const SECRET_NAMES = ['tokens', 'recovery-key'] as const;
+export const SECRET_NAMES = ['tokens', 'recovery-key', 'app-lock'] as const;
 export type SecretName = (typeof SECRET_NAMES)[number];
 
 export interface Secrets {

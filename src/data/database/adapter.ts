@@ -34,6 +34,21 @@ async function runRows(connection: SqlConnection, sql: string, rows: unknown[][]
   }
 }
 
+/**
+ * Sync asks for a batch's rows by their ids. The encoder would write them into the SQL, and the
+ * connection would then keep a huge statement that never runs again.
+ */
+function listedIds({ description }: SerializedQuery): unknown[] | undefined {
+  const [only, ...others] = description.where.filter(
+    (clause) => clause.type !== 'where' || clause.left !== '_status',
+  );
+  if (only?.type !== 'where' || only.left !== 'id' || others.length > 0) {
+    return undefined;
+  }
+  const { operator, right } = only.comparison;
+  return operator === 'oneOf' && 'values' in right ? right.values : undefined;
+}
+
 function unsupported(): never {
   throw new Error('Records are deleted by setting deleted_at, and the database is never reset');
 }
@@ -47,6 +62,13 @@ export function createAdapter(
   onWrite: (table: string) => void,
 ): DatabaseAdapter {
   function select(query: SerializedQuery, count = false): Promise<SqlRow[]> {
+    const ids = count ? undefined : listedIds(query);
+    if (ids) {
+      return connection.query(
+        `select * from "${query.table}" where id in (select value from json_each(?))`,
+        [JSON.stringify(ids)],
+      );
+    }
     const [sql, args] = encodeQuery(query, count);
     return connection.query(sql, bindable(args));
   }

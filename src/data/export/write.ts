@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { NumberMarks } from '@/domain/decimal';
@@ -17,13 +18,16 @@ import {
   ROWS_PER_FILE,
 } from './manifest';
 
-export interface ExportOptions {
+interface ExportOptions {
   marks: NumberMarks;
   /** Receives the zip piece by piece, in order. */
   write: (bytes: Uint8Array) => void;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
+
+/** Few enough that a phone draws a frame between two pages. */
+const ROWS_PER_PAGE = 250;
 
 interface Page {
   rows: Fields[];
@@ -34,9 +38,9 @@ interface Page {
 async function pageAfter(db: Reader, table: TableName, rowid: number): Promise<Page> {
   const page = await db.raw(
     `select rowid, * from ${table} where rowid > ? and deleted_at is null order by rowid limit ?`,
-    [rowid, ROWS_PER_FILE + 1],
+    [rowid, ROWS_PER_PAGE + 1],
   );
-  const rows = page.slice(0, ROWS_PER_FILE).map((raw) => {
+  const rows = page.slice(0, ROWS_PER_PAGE).map((raw) => {
     const { deletedAt: _deletedAt, ...row } = decodeRow(table, raw);
     return row;
   });
@@ -54,15 +58,12 @@ async function deletedIds(db: Reader): Promise<Record<string, string[]>> {
   return deleted;
 }
 
-function jsonList(rows: Fields[]): string {
-  return `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`;
+function jsonLines(rows: Fields[]): string {
+  return rows.map((row) => JSON.stringify(row)).join(',\n');
 }
 
 /** Everything the user has, whatever the plan, as a zip with JSON and CSV for each entity. */
-export async function writeExport(
-  db: Reader,
-  { marks, write, onProgress }: ExportOptions,
-): Promise<void> {
+async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptions): Promise<void> {
   const zip = new Zip((error, bytes) => {
     if (error) {
       throw error;
@@ -96,20 +97,26 @@ export async function writeExport(
       (key) => key !== 'deletedAt',
     );
     for (let part = 1, after: number | null = 0; after !== null; part += 1) {
-      const page: Page = await pageAfter(db, table, after);
-      const rows = page.rows.map((row) => Object.assign(row, compute?.(row)));
-      const fields = rows[0] ? Object.keys(rows[0]) : stored;
-      after = page.next;
       const name = `json/${table}${part === 1 ? '' : `.${part}`}.json`;
-      files.push({ name, table, rows: rows.length, crc: addFile(name, jsonList(rows)) });
-      csv.push(strToU8(toCsv(fields, rows, part === 1)));
-      done += rows.length;
-      onProgress?.(done / Math.max(total, 1));
+      const json = startFile(name);
+      let count = 0;
+      while (after !== null && count < ROWS_PER_FILE) {
+        const page: Page = await pageAfter(db, table, after);
+        const rows = page.rows.map((row) => Object.assign(row, compute?.(row)));
+        json.push(strToU8(`${count === 0 ? '[' : ','}\n${jsonLines(rows)}`));
+        csv.push(strToU8(toCsv(rows[0] ? Object.keys(rows[0]) : stored, rows, after === 0)));
+        after = page.next;
+        count += rows.length;
+        done += rows.length;
+        onProgress?.(done / Math.max(total, 1));
+      }
+      json.push(strToU8('\n]\n'), true);
+      files.push({ name, table, rows: count, crc: json.crc });
     }
     csv.push(new Uint8Array(), true);
   }
   for (const [name, rows] of Object.entries(await computedEntities(db))) {
-    addFile(`json/${name}.json`, jsonList(rows));
+    addFile(`json/${name}.json`, `[\n${jsonLines(rows)}\n]\n`);
     addFile(`csv/${name}.csv`, toCsv(Object.keys(rows[0] ?? {}), rows, true));
   }
   const manifest: Manifest = {
@@ -122,4 +129,14 @@ export async function writeExport(
   };
   addFile(MANIFEST_FILE, JSON.stringify(manifest, null, 2));
   zip.end();
+}
+
+export async function exportZip(
+  db: Reader,
+  marks: NumberMarks,
+  onProgress?: ExportOptions['onProgress'],
+): Promise<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  await writeExport(db, { marks, onProgress, write: (bytes) => pieces.push(bytes) });
+  return concatBytes(...pieces);
 }

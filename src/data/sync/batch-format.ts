@@ -1,6 +1,6 @@
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { concatBytes } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
 import type { Cipher } from '@/platform/cipher-type';
@@ -61,6 +61,11 @@ function unpack(bytes: Uint8Array): Batch {
       ),
     ]),
   };
+}
+
+/** The server keeps it, so that a new device can tell a wrong key from a bad batch. */
+export function keyCheckOf(recoveryKey: Uint8Array, vaultId: string): string {
+  return bytesToHex(hkdf(sha256, recoveryKey, strToU8(vaultId), strToU8('key check'), KEY_BYTES));
 }
 
 /** Each batch is bound to its format, vault and number, so the server cannot move or swap one. */

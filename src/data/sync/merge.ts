@@ -6,8 +6,24 @@ import { type TableName, TABLES } from '../database/schema';
 import type { Change } from '../store/change';
 import type { BatchRows } from './batch-format';
 
+/**
+ * A row that came from an earlier backup or an export has no record of which columns were edited.
+ * If it is a later revision of the same row, the vault's copy must not take it back in time.
+ */
+function isLaterCopy(local: DirtyRaw, remote: DirtyRaw): boolean {
+  return (
+    local._status === 'created' &&
+    !local._changed &&
+    local.created_at === remote.created_at &&
+    local.updated_at > remote.updated_at
+  );
+}
+
 /** Refines WatermelonDB's merge, in which each column edited here wins over the incoming row. */
 function resolve(name: string, local: DirtyRaw, remote: DirtyRaw, merged: DirtyRaw): DirtyRaw {
+  if (isLaterCopy(local, remote)) {
+    return { ...local };
+  }
   const columns = columnsOf(name as TableName);
   const edited = String(local._changed).split(',');
   for (const keys of TABLES[name as TableName].mergeTogether ?? []) {

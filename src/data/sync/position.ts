@@ -12,6 +12,7 @@ const positionRule = v.object({
   offered: v.array(v.string()),
   /** Another device's rows have arrived since XP and links were last worked out. */
   unsettled: v.boolean(),
+  editedRepeats: v.record(v.string(), v.number()),
 });
 export type SyncPosition = v.InferOutput<typeof positionRule>;
 
@@ -28,5 +29,11 @@ export async function joinVault(change: Change, vaultId: string): Promise<void> 
   for (const table of TABLE_NAMES) {
     await change.execute(`update ${table} set _status = 'created' where _status != 'created'`);
   }
-  await change.setLocal(SYNC_POSITION, { vaultId, sequence: 0, offered: [], unsettled: false });
+  await change.setLocal(SYNC_POSITION, {
+    vaultId,
+    sequence: 0,
+    offered: [],
+    unsettled: false,
+    editedRepeats: {},
+  });
 }

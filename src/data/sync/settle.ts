@@ -4,10 +4,12 @@ import { occurrenceId } from '@/domain/tasks/schedule';
 
 import { UNSYNCED } from '../database/table';
 import { recomputeHabits } from '../habits/upkeep';
-import { postDueRepeats, settleMergedRepeats } from '../money/repeats/upkeep';
+import { settleMergedRepeats } from '../money/repeats/upkeep';
+import { startDay } from '../start-day';
 import type { Change } from '../store/change';
 import { awardXp } from '../xp/events';
 import { settleXpOn } from '../xp/settle';
+import { type EditedRepeats, followEditedRepeats } from './edited-repeats';
 import { countUnsent } from './unsent';
 
 /** A task finished here keeps its XP, even if another device ticked and unticked it meanwhile. */
@@ -34,13 +36,9 @@ async function repayFinishedTasks(change: Change): Promise<void> {
  * Each device's records agree with themselves, so a merge can complete or break something only
  * where incoming rows meet this device's unsent ones.
  */
-export async function settleMerge(change: Change): Promise<void> {
-  // The device that made a rule may not have been opened since it last fell due.
-  await postDueRepeats(change);
-  if ((await countUnsent(change)) === 0) {
-    return;
-  }
+async function settleUnsent(change: Change, edited: EditedRepeats): Promise<void> {
   await settleMergedRepeats(change);
+  await followEditedRepeats(change, edited);
   await recomputeHabits(change, { earn: true });
   await repayFinishedTasks(change);
   const events = await change.all<{ day: Day }>(
@@ -50,4 +48,14 @@ export async function settleMerge(change: Change): Promise<void> {
     change,
     events.map(({ day }) => day),
   );
+}
+
+export async function settleMerge(change: Change, edited: EditedRepeats): Promise<void> {
+  if ((await countUnsent(change)) > 0) {
+    await settleUnsent(change, edited);
+  }
+  // What arrived may have fallen due since the other device last opened.
+  if (change.settings.onboarded) {
+    await startDay(change);
+  }
 }

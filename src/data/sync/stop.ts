@@ -1,13 +1,17 @@
-export type StopReason =
-  /** The wrong key, or a batch that was altered or moved. */
-  | 'unreadable'
-  /** A batch from a later version of the app. */
-  | 'newer'
-  /** The backup was deleted, or replaced from another device. */
-  | 'vaultGone'
-  /** The server has fewer batches than this device has already seen. */
-  | 'rolledBack'
-  | 'quotaFull';
+export const STOP_REASONS = [
+  // The wrong key, or a batch that was altered or moved.
+  'unreadable',
+  // A batch from a later version of the app.
+  'newer',
+  // The backup was deleted, or replaced from another device.
+  'vaultGone',
+  // The server has fewer batches than this device has already seen.
+  'rolledBack',
+  'quotaFull',
+  // The system moved the database to a new phone, which never gets the keychain's copy.
+  'keyMissing',
+] as const;
+export type StopReason = (typeof STOP_REASONS)[number];
 
 /** Sync cannot go on until the user acts. Unlike a network failure, trying again does not help. */
 export class SyncStopped extends Error {

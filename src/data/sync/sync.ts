@@ -1,6 +1,7 @@
 import type { Action, Change } from '../store/change';
 import type { Store } from '../store/store';
 import type { Batch, Sealer } from './batch-format';
+import { findEditedRepeats } from './edited-repeats';
 import { mergeRows } from './merge';
 import { SYNC_POSITION, type SyncPosition } from './position';
 import { settleMerge } from './settle';
@@ -60,12 +61,14 @@ async function takeBatch(
     return;
   }
   const own = position.offered.includes(batch.id);
+  const edited = own ? {} : await findEditedRepeats(change, batch.rows);
   await (own ? markSent(change, batch.rows) : mergeRows(change, sequence, batch.rows));
   await change.setLocal(SYNC_POSITION, {
     ...position,
     sequence,
     offered: [],
     unsettled: position.unsettled || !own,
+    editedRepeats: { ...position.editedRepeats, ...edited },
   });
 }
 
@@ -89,8 +92,8 @@ async function pull(run: SyncRun): Promise<void> {
   }
   await step(run, async (change, position) => {
     if (position.unsettled) {
-      await settleMerge(change);
-      await change.setLocal(SYNC_POSITION, { ...position, unsettled: false });
+      await settleMerge(change, position.editedRepeats);
+      await change.setLocal(SYNC_POSITION, { ...position, unsettled: false, editedRepeats: {} });
     }
   });
 }

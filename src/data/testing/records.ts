@@ -1,7 +1,7 @@
 import type { NumberMarks } from '@/domain/decimal';
 
 import { TABLE_NAMES } from '../database/schema';
-import { writeExport } from '../export/write';
+import { exportZip } from '../export/write';
 import type { Reader } from '../store/reader';
 
 /** Every live row by table, without the revision, for comparing two databases. */
@@ -14,11 +14,9 @@ export async function allRecords(db: Reader): Promise<Record<string, object[]>> 
   return records;
 }
 
-export async function exportBytes(
+export function exportBytes(
   db: Reader,
   marks: NumberMarks = { decimal: '.', group: ',' },
 ): Promise<Uint8Array> {
-  const pieces: Uint8Array[] = [];
-  await writeExport(db, { marks, write: (bytes) => pieces.push(bytes) });
-  return new Uint8Array(Buffer.concat(pieces));
+  return exportZip(db, marks);
 }

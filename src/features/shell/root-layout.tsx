@@ -10,6 +10,7 @@ import { GestureRoot } from '@/ui/gesture-root';
 import { Toaster } from '@/ui/toaster';
 import { colors } from '@/ui/tokens';
 
+import { LockGate } from '../lock';
 import { SampleFrame } from '../sample';
 import { useSession } from '../shared/session';
 import { OpenFailedScreen, OtherTabScreen } from './problem-screens';
@@ -63,7 +64,7 @@ export function RootLayout(): ReactNode {
     <GestureRoot style={styles.root}>
       <ThemeProvider value={THEME}>
         <StatusBar style="light" />
-        {fontsReady && <CurrentSession />}
+        <LockGate>{fontsReady && <CurrentSession />}</LockGate>
         <Toaster />
       </ThemeProvider>
     </GestureRoot>

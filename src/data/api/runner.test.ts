@@ -1,0 +1,32 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { createRunner } from './runner';
+
+beforeEach(() => vi.useFakeTimers());
+afterEach(() => vi.useRealTimers());
+
+function startsOf(work) {
+  const starts = [];
+  const began = performance.now();
+  const runner = createRunner(() => work(starts.push(performance.now() - began)), 60_000);
+  return { starts, runner };
+}
+
+test('requests share a run, one made during a run follows it, and the interval comes next', async () => {
+  const { starts, runner } = startsOf(() => new Promise((done) => setTimeout(done, 3000)));
+  runner.request(1000);
+  runner.request(1500);
+  await vi.advanceTimersByTimeAsync(2000);
+  runner.request(2500);
+  await vi.advanceTimersByTimeAsync(70_000);
+  runner.stop();
+  await vi.advanceTimersByTimeAsync(600_000);
+  expect(starts).toEqual([1000, 4500, 67_500]);
+});
+
+test('waits double while the work fails', async () => {
+  const { starts, runner } = startsOf(async (count) => count > 3 || Promise.reject(new Error()));
+  runner.request();
+  await vi.advanceTimersByTimeAsync(100_000);
+  expect(starts).toEqual([0, 5000, 15_000, 35_000, 95_000]);
+});

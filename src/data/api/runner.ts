@@ -1,0 +1,53 @@
+const FIRST_RETRY_MS = 5000;
+const LONGEST_RETRY_MS = 600_000;
+
+export interface Runner {
+  /** Asks for a run within this time. Requests that come close together share one run. */
+  request(delayMs?: number): void;
+  stop(): void;
+}
+
+/**
+ * Runs background work one run at a time: when asked, again after `intervalMs`, and after a
+ * failure with waits that double.
+ */
+export function createRunner(work: () => Promise<void>, intervalMs: number): Runner {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let dueAt = Infinity;
+  let running = false;
+  let stopped = false;
+  let failures = 0;
+
+  function arm(): void {
+    clearTimeout(timer);
+    if (!running && !stopped) {
+      timer = setTimeout(() => void run(), Math.max(0, dueAt - performance.now()));
+    }
+  }
+
+  function request(delayMs = 0): void {
+    dueAt = Math.min(dueAt, performance.now() + delayMs);
+    arm();
+  }
+
+  async function run(): Promise<void> {
+    running = true;
+    dueAt = Infinity;
+    failures = await work().then(
+      () => 0,
+      () => failures + 1,
+    );
+    running = false;
+    request(
+      failures ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) : intervalMs,
+    );
+  }
+
+  return {
+    request,
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { LockGate } from './lock-gate';
+export { LockRow } from './lock-row';

@@ -1,0 +1,65 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { SplashScreen } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState, BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { useText } from '@/i18n';
+import { EmptyState } from '@/ui/notice';
+import { colors } from '@/ui/tokens';
+
+import { useSession } from '../shared/session';
+import { followAppState, loadLock, unlock, useLock } from './lock-state';
+
+/** Sheets are windows of their own, so the cover has to be a window above them. */
+function Cover({ locked }: { locked: boolean }): ReactNode {
+  const { t } = useText();
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  const cover = (
+    <View testID="lock-cover" style={styles.cover}>
+      {locked && (
+        <EmptyState
+          icon={Lock}
+          title={t('backup.lock.locked')}
+          action={{ label: t('backup.lock.unlock'), onPress: () => void unlock() }}
+        />
+      )}
+    </View>
+  );
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{cover}</FullWindowOverlay>
+  ) : (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+      {cover}
+    </Modal>
+  );
+}
+
+/** The app starts only once unlocked. After that it stays mounted, so a lock loses nothing typed. */
+export function LockGate({ children }: { children: ReactNode }): ReactNode {
+  const { enabled, locked, away } = useLock();
+  const [started, setStarted] = useState(false);
+  if (!locked && !started) {
+    setStarted(true);
+  }
+  useEffect(() => {
+    void loadLock().then(() => (useLock.getState().locked ? unlock() : undefined));
+    const listener = AppState.addEventListener('change', followAppState);
+    // Deleting all data also removes the setting, and then opens a new session.
+    const unsubscribe = useSession.subscribe(({ status }) => status === 'open' && loadLock());
+    return () => {
+      listener.remove();
+      unsubscribe();
+    };
+  }, []);
+  return (
+    <>
+      {started && children}
+      {enabled && (locked || away) ? <Cover locked={locked} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+});
