@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 
+import { BackupNotice } from '../backup';
 import { FriendNews } from '../friends';
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
@@ -20,6 +21,7 @@ export function Notices(): ReactNode {
       <ReviewNotice />
       <FriendNews />
       <LeagueResult />
+      <BackupNotice />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wallet from 'lucide-react-native/icons/wallet';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -53,12 +54,20 @@ export function OnboardingScreen(): ReactNode {
         label={t('onboarding.start')}
         onPress={() => void finish.run({ ...choices, language })}
       />
-      <Button
-        variant="ghost"
-        small
-        label={t('onboarding.sample.offer')}
-        onPress={() => void lookAround({ ...choices, language })}
-      />
+      <Row wrap gap={0} justify="center">
+        <Button
+          variant="ghost"
+          small
+          label={t('onboarding.sample.offer')}
+          onPress={() => void lookAround({ ...choices, language })}
+        />
+        <Button
+          variant="ghost"
+          small
+          label={t('backup.restore.atOnboarding')}
+          onPress={() => router.push('/restore')}
+        />
+      </Row>
       <Row gap={6} justify="center">
         <Icon icon={ShieldCheck} tone="money" size={15} />
         <Text variant="caption">{t('onboarding.privacy')}</Text>

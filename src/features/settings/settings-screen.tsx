@@ -3,18 +3,22 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
+import { Card, SectionHeader } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 
 import { AccountRow } from '../account';
+import { DataRows, DeleteAllRow } from '../backup';
+import { LockRow } from '../lock';
 import { ActiveChoiceRow, PlanRow } from '../plans';
 import { RemindersSection } from '../reminders';
 import { goBack } from '../shared/navigation';
+import { useIsSample } from '../shared/session';
 import { GeneralSection } from './general-section';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useText();
+  const isSample = useIsSample();
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
       <Card rows>
@@ -24,6 +28,16 @@ export function SettingsScreen(): ReactNode {
       <ActiveChoiceRow />
       <GeneralSection />
       <RemindersSection />
+      {!isSample && (
+        <>
+          <SectionHeader title={t('backup.section')} />
+          <Card rows>
+            <DataRows />
+            <LockRow />
+            <DeleteAllRow />
+          </Card>
+        </>
+      )}
       <Card rows>
         <ListRow
           icon={Info}

@@ -4,6 +4,7 @@ import { followCalendar } from '@/data/device-store';
 import { useStore } from '@/data/store/live';
 
 import { OnlineServices } from '../account';
+import { BackupService } from '../backup';
 import { useQuickActions } from '../capture';
 import { Reminders } from '../reminders';
 import { useIsSample } from '../shared/session';
@@ -17,6 +18,7 @@ export function Services(): ReactNode {
     <>
       <Reminders />
       <OnlineServices />
+      <BackupService />
     </>
   );
 }

@@ -52,9 +52,7 @@ export const backup = {
     introTitle: 'A backup that only you can open',
     intro:
       'Your records are encrypted on this device before they leave it, and stay in step on all your devices. The server cannot read them.',
-    signIn: 'Sign in',
     signInToResume: 'Paused until you sign in',
-    noServer: 'This build of the app has no server. Export your data to keep a copy.',
     turnOn: 'Turn on backup',
     noneTitle: 'This account has no backup',
     none: 'Turn on backup on the device that has your records, or restore an export file.',

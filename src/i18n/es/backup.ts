@@ -54,9 +54,7 @@ export const backup: typeof english = {
     introTitle: 'Una copia que solo tú puedes abrir',
     intro:
       'Tus registros se cifran en este dispositivo antes de salir y se mantienen al día en todos tus dispositivos. El servidor no puede leerlos.',
-    signIn: 'Iniciar sesión',
     signInToResume: 'En pausa hasta que inicies sesión',
-    noServer: 'Esta versión de la app no tiene servidor. Exporta tus datos para guardar una copia.',
     turnOn: 'Activar la copia',
     noneTitle: 'Esta cuenta no tiene copia',
     none: 'Activa la copia en el dispositivo que tiene tus registros, o restaura un archivo exportado.',

@@ -1,0 +1,76 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { needsBackupReminder, quietBackupReminder } from '@/data/export/reminder';
+import { useLive } from '@/data/store/live';
+import type { Reader } from '@/data/store/reader';
+import { activeBackup } from '@/data/sync/link';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+
+import { useIsSample } from '../shared/session';
+import { useAction } from '../shared/use-action';
+import { useExport } from './use-export';
+
+async function noticeDue(db: Reader): Promise<'stopped' | 'reminder' | null> {
+  if ((await activeBackup(db))?.stopped) {
+    return 'stopped';
+  }
+  return (await needsBackupReminder(db)) ? 'reminder' : null;
+}
+
+function openBackup(): void {
+  router.push('/backup-restore');
+}
+
+function Reminder(): ReactNode {
+  const { t } = useText();
+  const { start, progress } = useExport();
+  const quiet = useAction(quietBackupReminder);
+  return (
+    <Card title={t('backup.reminder.title')}>
+      <Text variant="caption">{t('backup.reminder.text')}</Text>
+      <Row wrap>
+        <Button small variant="tinted" label={t('backup.sync.turnOn')} onPress={openBackup} />
+        <Button
+          small
+          variant="secondary"
+          label={t('backup.export.title')}
+          busy={progress !== null}
+          onPress={start}
+        />
+        <Button
+          small
+          variant="ghost"
+          tone="muted"
+          label={t('backup.reminder.later')}
+          onPress={() => void quiet.run()}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** On Home: sync has stopped, or there has long been no copy of the records. */
+export function BackupNotice(): ReactNode {
+  const { t } = useText();
+  const due = useLive(noticeDue);
+  if (useIsSample() || !due) {
+    return null;
+  }
+  return due === 'reminder' ? (
+    <Reminder />
+  ) : (
+    <Notice
+      icon={Cloud}
+      tone="warning"
+      text={t('backup.sync.status.stopped')}
+      action={{ label: t('backup.sync.review'), onPress: openBackup }}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Cloud from 'lucide-react-native/icons/cloud';
+import Trash from 'lucide-react-native/icons/trash';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useLive } from '@/data/store/live';
+import type { Reader } from '@/data/store/reader';
+import { activeBackup, BACKUP_LINK, type BackupLink } from '@/data/sync/link';
+import { dataOwner } from '@/data/account/state';
+import { useText } from '@/i18n';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+import { ExportRow } from './export-row';
+import { useSyncStatus } from './use-sync-status';
+
+async function backupState(db: Reader): Promise<BackupLink | 'signInToResume' | 'off'> {
+  const [owner, link] = [await dataOwner(db), await db.getLocal(BACKUP_LINK)];
+  const isPaused = link && link.userId === owner?.userId;
+  return (await activeBackup(db)) ?? (isPaused ? 'signInToResume' : 'off');
+}
+
+function StatusLine({ link }: { link: BackupLink }): ReactNode {
+  const { t } = useText();
+  const status = useSyncStatus(link);
+  return (
+    <Text variant="caption" tone={status === 'stopped' ? 'warning' : 'muted'}>
+      {t(`backup.sync.status.${status}`)}
+    </Text>
+  );
+}
+
+export function DataRows(): ReactNode {
+  const { t } = useText();
+  const state = useLive(backupState) ?? 'off';
+  return (
+    <>
+      <ListRow
+        icon={Cloud}
+        tone="money"
+        title={t('backup.sync.title')}
+        subtitle={
+          typeof state === 'string' ? t(`backup.sync.${state}`) : <StatusLine link={state} />
+        }
+        chevron
+        onPress={() => router.push('/backup-restore')}
+      />
+      <ExportRow />
+      <ListRow
+        icon={ArchiveRestore}
+        tone="habits"
+        title={t('backup.restore.title')}
+        subtitle={t('backup.restore.about')}
+        chevron
+        onPress={() => router.push('/restore')}
+      />
+    </>
+  );
+}
+
+export function DeleteAllRow(): ReactNode {
+  const { t } = useText();
+  return (
+    <ListRow
+      icon={Trash}
+      tone="danger"
+      titleTone="danger"
+      title={t('backup.erase.title')}
+      chevron
+      onPress={() => router.push('/delete-all')}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { type ReactNode, useState } from 'react';
+
+import { deleteAccount } from '@/data/account/session';
+import { dataOwner, signedInAccount } from '@/data/account/state';
+import { useLive } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { showToast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { Card, SectionHeader } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { confirm } from '@/ui/overlays';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+
+import { eraseDevice } from '../shared/erase-device';
+import { goBack } from '../shared/navigation';
+import { openSignIn } from '../shared/online-parts';
+import { failureText, useRequest } from '../shared/use-request';
+import { ExportRow } from './export-row';
+import { ownDataOnly } from './own-data-only';
+
+function DeleteAll(): ReactNode {
+  const { t } = useText();
+  const owner = useLive(dataOwner);
+  const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
+  const word = t('backup.erase.word');
+  const instruction = t('backup.erase.field', { word });
+
+  /** The server goes first: once the device is erased, nothing here can reach the account. */
+  const erase = useRequest(async (server) => {
+    let accountRemains = Boolean(owner);
+    if (await server.store.read(signedInAccount)) {
+      try {
+        await deleteAccount(server);
+        accountRemains = false;
+      } catch (error) {
+        const deviceOnly = await confirm({
+          title: t('backup.erase.unreachableTitle'),
+          message: t('backup.erase.unreachable', { cause: failureText(t, error) }),
+          confirmLabel: t('backup.erase.deviceOnly'),
+          destructive: true,
+        });
+        if (!deviceOnly) {
+          return;
+        }
+      }
+    }
+    if (await eraseDevice()) {
+      showToast(t(accountRemains ? 'backup.erase.deviceDone' : 'backup.erase.done'));
+    }
+  });
+
+  function submit(): void {
+    const confirmed = ['DELETE', word].includes(typed.trim().toUpperCase());
+    setRefused(!confirmed);
+    if (confirmed) {
+      void erase.run();
+    }
+  }
+
+  const isSignedIn = owner?.status === 'signedIn';
+  const leavesAccount = owner && !isSignedIn && !erase.busy;
+  const footer = (
+    <Button
+      tone="danger"
+      label={t(leavesAccount ? 'backup.erase.deviceOnly' : 'backup.erase.action')}
+      busy={erase.busy}
+      onPress={submit}
+    />
+  );
+  return (
+    <Screen title={t('backup.erase.title')} onBack={() => goBack()} footer={footer}>
+      <SectionHeader title={t('backup.erase.goes')} />
+      <Card rows>
+        <ListRow icon={Smartphone} tone="danger" title={t('backup.erase.device')} />
+        {isSignedIn && (
+          <ListRow
+            icon={UserRound}
+            tone="danger"
+            title={t('backup.erase.account')}
+            subtitle={owner.email}
+          />
+        )}
+      </Card>
+      {leavesAccount ? (
+        <Notice
+          tone="warning"
+          text={t('backup.erase.signedOut', { email: owner.email })}
+          action={{ label: t('online.account.signIn'), onPress: () => openSignIn() }}
+        />
+      ) : null}
+      <Text tone="muted">{t('backup.erase.final')}</Text>
+      <Card rows>
+        <ExportRow />
+      </Card>
+      <TextField
+        label={instruction}
+        value={typed}
+        error={refused ? t('backup.erase.notTyped', { word }) : undefined}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={setTyped}
+      />
+    </Screen>
+  );
+}
+
+export const DeleteAllScreen = ownDataOnly(DeleteAll);

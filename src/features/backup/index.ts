@@ -1,0 +1,8 @@
+import { whenSignedIn } from '../shared/when-signed-in';
+
+export { BackupNotice } from './backup-notice';
+export { DataRows, DeleteAllRow } from './data-rows';
+
+export const BackupService = whenSignedIn(() =>
+  import('./backup-service').then((module) => module.BackupService),
+);

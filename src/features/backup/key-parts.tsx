@@ -1,0 +1,49 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { strToU8 } from 'fflate';
+import type { ReactNode } from 'react';
+
+import { writeRecoveryKey } from '@/domain/sync/recovery-key';
+import { useText } from '@/i18n';
+import { shareFile } from '@/platform/share-file';
+import { showToast } from '@/platform/toast';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { space } from '@/ui/tokens';
+
+export function KeyCard({ recoveryKey }: { recoveryKey: Uint8Array }): ReactNode {
+  const { t } = useText();
+  const written = writeRecoveryKey(recoveryKey);
+  const save = (): void =>
+    void shareFile(t('backup.key.fileName'), strToU8(`${written}\n`), 'text/plain').catch(() =>
+      showToast(t('backup.export.failed'), 'error'),
+    );
+  return (
+    <>
+      <Text tone="muted">{t('backup.key.about')}</Text>
+      <Card gap={space.md}>
+        <Text variant="heading" align="center" tabular selectable testID="recovery-key">
+          {written}
+        </Text>
+        <Button small variant="secondary" label={t('backup.key.saveFile')} onPress={save} />
+      </Card>
+      <Notice icon={TriangleAlert} tone="warning" text={t('backup.key.warning')} />
+    </>
+  );
+}
+
+export function KeyField(field: Omit<TextFieldProps, 'label'>): ReactNode {
+  const { t } = useText();
+  return (
+    <TextField
+      label={t('backup.key.title')}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      {...field}
+    />
+  );
+}

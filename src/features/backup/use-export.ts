@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+import { quietBackupReminder } from '@/data/export/reminder';
+import { useStore } from '@/data/store/live';
+import type { Store } from '@/data/store/store';
+import { currentText } from '@/i18n';
+import { shareFile } from '@/platform/share-file';
+import { showSnackbar } from '@/ui/overlays';
+
+/** Outside any screen, so that leaving Settings and coming back starts no second export. */
+const useProgress = create<{ progress: number | null }>(() => ({ progress: null }));
+
+async function exportData(store: Store): Promise<void> {
+  if (useProgress.getState().progress !== null) {
+    return;
+  }
+  const { t, format } = currentText();
+  useProgress.setState({ progress: 0 });
+  try {
+    const { exportZip } = await import('@/data/export/write');
+    const zip = await store.read(exportZip, format.marks, (fraction) =>
+      useProgress.setState({ progress: Math.round(fraction * 100) / 100 }),
+    );
+    await shareFile(`money-habits-${store.context.today}.zip`, zip, 'application/zip');
+    await store.run(quietBackupReminder);
+  } catch (error) {
+    console.error(error);
+    showSnackbar({ message: t('backup.export.failed') });
+  }
+  useProgress.setState({ progress: null });
+}
+
+/** `progress` runs from 0 to 1, and is null while no export is being made. */
+export function useExport(): { start: () => void; progress: number | null } {
+  const store = useStore();
+  return { start: () => void exportData(store), progress: useProgress((state) => state.progress) };
+}

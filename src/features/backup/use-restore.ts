@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import {
+  type ExportArchive,
+  type ExportFault,
+  MAX_EXPORT_BYTES,
+  openExport,
+  UnusableExport,
+} from '@/data/export/archive';
+import { type Restored, restoreExport, undoRestore } from '@/data/export/restore';
+import { useStore } from '@/data/store/live';
+import { pickFile } from '@/platform/pick-file';
+
+import { withRetry } from '../shared/feedback';
+
+type Step =
+  | { name: 'choose'; fault?: ExportFault | 'failed'; undone?: boolean }
+  | { name: 'preview'; fileName: string; archive: ExportArchive; progress: number | null }
+  | { name: 'done'; restored: Restored; undoing: boolean };
+
+interface Restoring {
+  step: Step;
+  choose: () => Promise<void>;
+  restore: () => Promise<void>;
+  undo: () => Promise<void>;
+}
+
+export function useRestore(): Restoring {
+  const store = useStore();
+  const [step, setStep] = useState<Step>({ name: 'choose' });
+
+  function refuse(error: unknown): void {
+    setStep({ name: 'choose', fault: error instanceof UnusableExport ? error.fault : 'failed' });
+  }
+
+  async function choose(): Promise<void> {
+    const file = await pickFile(MAX_EXPORT_BYTES);
+    if (file.kind === 'tooLarge') {
+      throw new UnusableExport('tooLarge');
+    }
+    if (file.kind === 'picked') {
+      const archive = openExport(file.bytes);
+      setStep({ name: 'preview', fileName: file.name, archive, progress: null });
+    }
+  }
+
+  async function restore(): Promise<void> {
+    if (step.name !== 'preview' || step.progress !== null) {
+      return;
+    }
+    const report = (progress: number): void => setStep({ ...step, progress });
+    report(0);
+    const outcome = await store.run(restoreExport, step.archive, report);
+    if (outcome.ok) {
+      setStep({ name: 'done', restored: outcome, undoing: false });
+    } else {
+      refuse(outcome.refusal.kind === 'failed' && outcome.refusal.cause);
+    }
+  }
+
+  async function undo(): Promise<void> {
+    if (step.name === 'done' && !step.undoing) {
+      setStep({ ...step, undoing: true });
+      const { ok } = await withRetry(() => undoRestore(store, step.restored));
+      setStep(ok ? { name: 'choose', undone: true } : step);
+    }
+  }
+
+  return { step, choose: () => choose().catch(refuse), restore, undo };
+}
