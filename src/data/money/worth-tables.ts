@@ -6,20 +6,17 @@ import { amount, color, currency, day, icon, name, reference } from '../database
 import { flag, number, optional, table } from '../database/table';
 
 export const worthTables = {
-  goals: table(
-    {
-      name,
-      target: amount,
-      currency,
-      deadline: optional(day),
-      /** Where contributions come from. Without one, the goal only tracks. */
-      accountId: optional(reference),
-      icon,
-      color,
-      archived: flag(),
-    },
-    { mergeTogether: [['target', 'currency']] },
-  ),
+  goals: table({
+    name,
+    target: amount,
+    currency,
+    deadline: optional(day),
+    /** Where contributions come from. Without one, the goal only tracks. */
+    accountId: optional(reference),
+    icon,
+    color,
+    archived: flag(),
+  }),
   goal_contributions: table(
     {
       goalId: reference,

@@ -43,8 +43,8 @@ export async function editGoal(
   if (input.accountId && input.accountId !== goal.accountId) {
     await change.get('accounts', input.accountId, 'accountId');
   }
-  const repriced = (input.currency ?? goal.currency) !== goal.currency;
-  if (repriced && (await goalEntries(change, id)).length > 0) {
+  // Even an empty goal keeps its currency, since another device may be contributing in it.
+  if ((input.currency ?? goal.currency) !== goal.currency) {
     refuseField('currency', { code: 'currencyLocked' });
   }
   change.patch('goals', goal, input);

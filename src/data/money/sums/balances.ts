@@ -74,21 +74,6 @@ export async function accountBalances(db: Reader, day: Day = db.today): Promise<
   return histories.map(({ balances: [balance = 0], ...account }) => ({ ...account, balance }));
 }
 
-/** The days on which transactions changed an account, and by how much. Goal money is not in it. */
-export function dailyMoves(
-  db: Reader,
-  accountId: string,
-  from: Day,
-  to: Day,
-): Promise<[Day, Minor][]> {
-  return selectTuples(
-    db,
-    `select json_group_array(json_array(period, amount)) as tuples from account_sums
-      where account_id = ? and period between ? and ? and amount != 0`,
-    [accountId, from, to],
-  );
-}
-
 /** The day of the oldest transaction, or null without any. */
 export async function firstTransactionDay(db: Reader): Promise<Day | null> {
   const [row] = await db.all<{ day: Day | null }>(

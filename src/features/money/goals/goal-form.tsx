@@ -26,7 +26,7 @@ async function saveGoal(change: Change, id: string | null, input: GoalInput): Pr
   await (id ? editGoal(change, id, input) : createGoal(change, input));
 }
 
-function GoalForm({ detail: { goal, accounts, pots } }: { detail: GoalDetail }): ReactNode {
+function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): ReactNode {
   const { t, format } = useText();
   const { today, settings } = useAppContext();
   const usual = ['bank', 'cash'].flatMap((kind) =>
@@ -42,7 +42,6 @@ function GoalForm({ detail: { goal, accounts, pots } }: { detail: GoalDetail }):
     color: goal?.color ?? GOAL_LOOK.color,
   });
   const save = useAction(saveGoal, { message: t('common.saved') });
-  const locked = pots.length > 0;
 
   async function submit(): Promise<void> {
     const target = parseAmount(values.target, values.currency, format.marks);
@@ -79,7 +78,7 @@ function GoalForm({ detail: { goal, accounts, pots } }: { detail: GoalDetail }):
       <CurrencyField
         label={t('common.currency')}
         value={values.currency}
-        disabled={locked}
+        disabled={goal !== null}
         error={save.errors.currency}
         onChange={(currency) => set({ currency })}
       />

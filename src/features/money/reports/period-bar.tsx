@@ -38,9 +38,9 @@ export function PeriodBar({
       return format.capitalize(format.month(namingDayOf(range), 'year'));
     }
     if (shown.kind === 'custom') {
-      const from =
-        range.from === FIRST_DAY ? t('worth.reports.periods.all') : format.day(range.from);
-      return `${from} – ${format.day(range.to)}`;
+      return range.from === FIRST_DAY
+        ? t('money.filters.until', { day: format.day(range.to) })
+        : `${format.day(range.from)} – ${format.day(range.to)}`;
     }
     return t(`worth.reports.periods.${shown.kind}`);
   }
