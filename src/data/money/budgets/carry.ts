@@ -8,8 +8,8 @@ import {
   termsIn,
 } from '@/domain/money/budgets/terms';
 import type { Currency } from '@/domain/money/currency';
-import type { Rates } from '@/domain/rates/rates';
 
+import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
 import { pastSpending } from './past-spending';
 
@@ -54,7 +54,6 @@ export async function carriedInto(
   db: Reader,
   budgets: BudgetHistory[],
   month: MonthKey,
-  rates: Rates,
 ): Promise<Map<string, Minor>> {
   const { monthStartDay } = db.settings;
   const daysOfStretch = ({ from, until }: Stretch): DayRange => ({
@@ -83,8 +82,13 @@ export async function carriedInto(
       }
     }),
   );
+  const rolling = planned.filter(({ stretches }) => stretches.length > 0);
+  const rates = await loadRates(
+    db,
+    rolling.flatMap(({ history }) => history.map(({ currency }) => currency)),
+  );
   return new Map(
-    planned.map(({ categoryId, history, stretches }) => {
+    rolling.map(({ categoryId, history, stretches }) => {
       const carried = stretches.reduce((before, stretch) => {
         const used = spent.get(`${keyOf(stretch)} ${categoryId}`) ?? 0;
         const left = { ...stretch, amount: before + limitsWithin(history, stretch) - used };

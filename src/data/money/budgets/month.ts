@@ -10,7 +10,7 @@ import { readOnlyIds } from '../../plans/limits';
 import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
 import { type Category, listCategories } from '../ledger/lists';
-import { openOccurrences } from '../repeats/occurrences';
+import { type Occurrence, openOccurrences } from '../repeats/occurrences';
 import { type PeriodTotals, totalsOver } from '../sums/category-totals';
 import { carriedInto } from './carry';
 
@@ -66,19 +66,31 @@ function totalOf(
   return total;
 }
 
+async function billsAndRates(
+  db: Reader,
+  through: Day | null,
+  currencies: Currency[],
+): Promise<{ bills: Occurrence[]; rates: Rates }> {
+  const where = `type = 'expense'
+    and category_id in (select category_id from budgets where deleted_at is null)`;
+  const bills = through ? await openOccurrences(db, through, { where }) : [];
+  return {
+    bills,
+    rates: await loadRates(db, [...currencies, ...bills.map(({ currency }) => currency)]),
+  };
+}
+
 /** The budgets of the month that holds `day`: by default, today. */
 export async function budgetMonth(db: Reader, day: Day = db.today): Promise<BudgetMonth> {
   const { today, settings } = db;
   const key = monthKeyOf(day, settings.monthStartDay);
   const { from, to } = monthNamed(key, settings.monthStartDay);
-  const [rows, limits] = await Promise.all([
+  // Statements are sent together where they can be, since each wait is a trip to SQLite's thread.
+  const [rows, limits, categories, readOnly] = await Promise.all([
     db.rows('budgets'),
     db.rows('budget_limits', { orderBy: 'from_month' }),
-  ]);
-  const [categories, readOnly, bills] = await Promise.all([
-    rows.length > 0 ? listCategories(db) : [],
+    listCategories(db),
     readOnlyIds(db, 'budgets'),
-    rows.length > 0 && today <= to ? openOccurrences(db, to, { where: "type = 'expense'" }) : [],
   ]);
   const all = categories.flatMap((category) => {
     const row = rows.find(({ categoryId }) => categoryId === category.id);
@@ -90,16 +102,16 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     const terms = termsIn(budget.history, key) ?? (today <= to ? budget.history[0] : undefined);
     return terms ? [{ ...budget, terms }] : [];
   });
-  const currencies = [...limits, ...bills].map(({ currency }) => currency);
-  const rates = await loadRates(db, [settings.baseCurrency, ...currencies]);
   const lastDay = to < today ? to : today;
   const ranges = [
     { from, to: lastDay },
     { from: from > today ? from : addDays(lastDay, 1), to },
   ];
   const totals = new Map<Currency, PeriodTotals[]>();
-  const [carried] = await Promise.all([
-    carriedInto(db, held, key, rates),
+  const currencies = [settings.baseCurrency, ...limits.map(({ currency }) => currency)];
+  const [carried, { bills, rates }] = await Promise.all([
+    carriedInto(db, held, key),
+    billsAndRates(db, held.length > 0 && today <= to ? to : null, currencies),
     ...[...new Set(held.map(({ terms }) => terms.currency))].map(async (currency) => {
       const categoryIds = held
         .filter(({ terms }) => terms.currency === currency)

@@ -31,7 +31,7 @@ async function rememberedTotals(
 
 /**
  * Spending over a long range, in up to two totals a category. Foreign entries convert one by one,
- * so the part before last month is worked out once and kept until something in it changes.
+ * so each part is kept until something in it changes. The recent part changes most, and is short.
  */
 export async function pastSpending(
   db: Reader,
@@ -39,11 +39,9 @@ export async function pastSpending(
   wanted: Wanted,
 ): Promise<CategoryTotal[]> {
   const recent = addMonths(db.today, -1, 1);
-  const [old, lately] = await Promise.all([
-    from < recent
-      ? rememberedTotals(db, { from, to: to < recent ? to : addDays(recent, -1) }, wanted)
-      : [],
-    to >= recent ? totalsWithin(db, { from: from > recent ? from : recent, to }, wanted) : null,
-  ]);
-  return [...old, ...(lately?.categories ?? [])];
+  const parts = [
+    { from, to: to < recent ? to : addDays(recent, -1) },
+    { from: from > recent ? from : recent, to },
+  ].filter((part) => part.from <= part.to);
+  return (await Promise.all(parts.map((part) => rememberedTotals(db, part, wanted)))).flat();
 }

@@ -6,27 +6,27 @@ import { loadRates } from '@/data/rates/load';
 import { useAppContext, useLive } from '@/data/store/live';
 import type { Minor } from '@/domain/money/amount';
 import { type Filed, spendingEffect } from '@/domain/money/budgets/effect';
-import { standingOf } from '@/domain/money/budgets/terms';
+import { monthKeyOf, standingOf } from '@/domain/money/budgets/terms';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/text';
 
+import { useSnapshot } from '../../shared/use-snapshot';
 import type { Entry } from '../entry/use-entry';
 
 const TONES = { within: 'muted', nearly: 'warning', over: 'danger' } as const;
 
-/** What each budget that the entry touches will have left once it is saved. */
-export function LeftAfterLine({
-  entry,
-  edited,
-}: {
+interface LeftAfterProps {
   entry: Entry;
   edited: Transaction | null;
-}): ReactNode {
+}
+
+function Lines({ entry, edited }: LeftAfterProps): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
   const { input, accounts } = entry;
-  const month = useLive(budgetMonth, input.day);
+  // Not live, or the entry would count twice between saving and the form sliding away.
+  const month = useSnapshot(budgetMonth, input.day);
   const filedUnder = (input.splits ?? [input]).map(({ categoryId }) => categoryId);
   const budgets = month?.budgets.filter(({ category }) => filedUnder.includes(category.id)) ?? [];
   const currencies = [input, edited ?? input, ...budgets].map(({ currency }) => currency);
@@ -70,4 +70,10 @@ export function LeftAfterLine({
       </Text>
     );
   });
+}
+
+/** What each budget that the entry touches will have left once it is saved. */
+export function LeftAfterLine(props: LeftAfterProps): ReactNode {
+  const { settings } = useAppContext();
+  return <Lines key={monthKeyOf(props.entry.input.day, settings.monthStartDay)} {...props} />;
 }
