@@ -5,7 +5,7 @@ import { addDays, addMonths } from '@/domain/calendar/days';
 import { monthKeyOf, monthNamed, perDay, standingOf } from '@/domain/money/budgets/terms';
 
 import { computedFields } from '../../export/computed';
-import { storeRateFile } from '../../rates/fetched';
+import { storeRateFiles } from '../../rates/fetched';
 import { setManualRate } from '../../rates/manual';
 import { updateSettings } from '../../settings/actions';
 import { openTestApp } from '../../testing/test-app';
@@ -153,7 +153,7 @@ test('what rolls over follows every later change to old entries and to their rat
   expect(await carried()).toBe(4500);
   await app.act(setManualRate, { currency: 'EUR', rate: 0.6, day: '2027-01-20' });
   expect(await carried()).toBe(4400);
-  await app.act(storeRateFile, {
+  await app.act(storeRateFiles, {
     timestamp: Date.UTC(2027, 1, 1) / 1000,
     base: 'USD',
     rates: { EUR: 0.7 },
