@@ -12,6 +12,10 @@ const UNCOMPILED_PACKAGES = [
   'lucide-react-native',
   'd3-',
   'dinero.js',
+  '@exodus/bytes',
+  'htmlparser2',
+  'entities',
+  'dom(handler|utils|elementtype|-serializer)',
 ].join('|');
 
 const babelFor = (platform) => [

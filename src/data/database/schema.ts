@@ -1,4 +1,5 @@
 import { habitTables } from '../habits/tables';
+import { importTables } from '../importing/tables';
 import { budgetTables } from '../money/budget-tables';
 import { ledgerTables } from '../money/ledger-tables';
 import { worthTables } from '../money/worth-tables';
@@ -22,6 +23,7 @@ export const TABLES = {
   ...taskTables,
   ...workoutTables,
   ...xpTables,
+  ...importTables,
 };
 
 export type TableName = keyof typeof TABLES;

@@ -106,7 +106,7 @@ export async function importWorkouts(
   change: Change,
   workouts: ImportedWorkout[],
   importId: string | null,
-  onProgress?: (done: number, total: number) => void,
+  onProgress?: (done: number, total: number) => Promise<void> | void,
 ): Promise<{ added: number; duplicates: number }> {
   const known = await alreadyImported(change, workouts);
   const fresh = workouts.filter((_, index) => !known[index]);
@@ -127,7 +127,7 @@ export async function importWorkouts(
     writeEntries(change, id, toEntries(change, workout.exercises ?? [], ids));
     if ((index + 1) % WORKOUTS_PER_BATCH === 0) {
       await change.flush();
-      onProgress?.(index + 1, fresh.length);
+      await onProgress?.(index + 1, fresh.length);
     }
   }
   return { added: fresh.length, duplicates: workouts.length - fresh.length };

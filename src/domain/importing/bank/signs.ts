@@ -1,0 +1,75 @@
+import type { Written } from '../numbers';
+import { ask, type Job } from '../reading';
+import { remembering } from '../words';
+import { CARD_PAYMENT, directionIn } from './headings';
+import type { Layout } from './layout';
+
+export interface Signed {
+  cells: string[];
+  written: Written;
+  note: string;
+}
+
+const INCOME = /salary|payroll|n[oó]mina|sueldo|gehalt|interest|inter[eé]s|deposit|ingreso/i;
+
+/** From marks in the amounts, or from a column that holds nothing but words such as "debit". */
+function statedDirections(entries: Signed[], { width }: Layout): number[] | null {
+  const direction = remembering(directionIn);
+  let stated: number[] = entries.map(({ written }) => written.flag);
+  for (let column = 0; column < width && !stated.some(Boolean); column++) {
+    const cellsOf = ({ cells }: Signed): string => cells[column] ?? '';
+    if (entries.every((entry) => direction(cellsOf(entry)) !== null)) {
+      const values = entries.map((entry) => direction(cellsOf(entry)) ?? 0);
+      // A lone letter throughout is more likely a status, such as C for cleared.
+      const isLetter = entries.every((entry) => cellsOf(entry).length < 2);
+      stated = isLetter && !(values.includes(1) && values.includes(-1)) ? stated : values;
+    }
+  }
+  const [hasIn, hasOut] = [stated.includes(1), stated.includes(-1)];
+  if (hasIn === hasOut) {
+    return hasIn && !stated.includes(0) ? stated : null;
+  }
+  // Where only credits are marked, the rest are debits, and the other way round.
+  return stated.map((value) => value || (hasIn ? -1 : 1));
+}
+
+/** For a single column of amounts: whether each is money out (-1) or in (1). */
+export function chooseSigns(job: Job, entries: Signed[], layout: Layout): number[] {
+  const signs = entries.map(({ written }) => written.sign || 1);
+  const directions = statedDirections(entries, layout);
+  if (directions) {
+    // A sign against the run of its kind is a reversal.
+    const usualSign = (direction: number): number =>
+      Math.sign(
+        signs.reduce((sum, sign, at) => sum + (directions[at] === direction ? sign : 0), 0),
+      );
+    const [usualIn, usualOut] = [usualSign(1), usualSign(-1)];
+    if (usualIn >= 0 || usualOut > 0) {
+      return signs.map((sign, at) => sign * (directions[at] === 1 ? usualIn || 1 : -usualOut || 1));
+    }
+  }
+  const negatives = entries.filter(({ written }) => written.sign < 0);
+  const positives = entries.filter(({ written }) => written.sign >= 0);
+  const hasBalance = layout.balance !== null;
+  const looksLikeCard =
+    negatives.length > 0 && negatives.every(({ note }) => CARD_PAYMENT.test(note));
+  const isPlain = negatives.length + Number(hasBalance) > positives.length && negatives.length > 0;
+  if ((isPlain && !looksLikeCard) || positives.length === 0) {
+    return signs;
+  }
+  const looksLikeAccount =
+    !looksLikeCard && (hasBalance || positives.some(({ note }) => INCOME.test(note)));
+  const [first] = positives;
+  const example = [first?.note, first?.cells[layout.amount ?? 0]].filter(Boolean).join(', ');
+  const options = ['inverted', 'asWritten'].map((value) => ({ value, result: '' }));
+  const answer = ask(
+    job,
+    { topic: 'sign', example, options },
+    looksLikeAccount ? 'asWritten' : 'inverted',
+  );
+  // With "+" only on some rows, those go one way and the unsigned ones the other.
+  const onlyPlus = negatives.length === 0 && positives.some(({ written }) => written.sign > 0);
+  return entries.map(({ written: { sign } }) =>
+    answer === 'asWritten' || (onlyPlus && sign > 0) ? sign || 1 : -(sign || 1),
+  );
+}

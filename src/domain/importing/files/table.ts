@@ -1,0 +1,91 @@
+import Papa from 'papaparse';
+
+import { looksLikeDate } from '../dates';
+import { eachPaced, type Pace } from '../pace';
+import { MAX_COLUMNS, MAX_ROWS, Unreadable } from '../unreadable';
+import { plainWords } from '../words';
+
+/** A row that is not empty, with its number as a spreadsheet shows it. */
+export interface Line {
+  line: number;
+  cells: string[];
+}
+export type Table = Line[];
+
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_ROWS = 60;
+const SAMPLE_CHARACTERS = 30_000;
+const MAX_TITLE_ROWS = 100;
+
+/** Title rows and decimal commas mislead a count of columns, so whole dates weigh most. */
+function chooseDelimiter(text: string): string | undefined {
+  const sample = text.slice(0, SAMPLE_CHARACTERS);
+  const scores = DELIMITERS.map((delimiter) =>
+    Papa.parse<string[]>(sample, { delimiter, newline: '\n', preview: SAMPLE_ROWS })
+      .data.filter((cells) => cells.length > 1)
+      .reduce(
+        (score, cells) => score + Math.min(cells.length, 3) + (cells.some(looksLikeDate) ? 5 : 0),
+        0,
+      ),
+  );
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+/** Takes off the `="…"` with which some banks keep a spreadsheet from changing a value. */
+function clean(cell: string): string {
+  const text = cell.trim();
+  return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
+}
+
+export async function readDelimited(source: string, pace: Pace): Promise<Table> {
+  const text = source.replace(/\r\n?/g, '\n').replace(/([,;]) +"/g, '$1"');
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: chooseDelimiter(text),
+    newline: '\n',
+    preview: MAX_ROWS + 1,
+  });
+  if (data.length > MAX_ROWS) {
+    throw new Unreadable('tooManyRows');
+  }
+  // A quote left open swallows the rows after it, which would go missing unnoticed.
+  const open = errors.find(({ row = 0 }) => data[row]?.some((cell) => cell.trim().includes('\n')));
+  if (open) {
+    throw new Unreadable('openQuote', (open.row ?? 0) + 1);
+  }
+  const table: Table = [];
+  await eachPaced(data, pace, (row, index) => {
+    const cells = row.slice(0, MAX_COLUMNS).map(clean);
+    if (cells.some(Boolean)) {
+      table.push({ line: index + 1, cells });
+    }
+  });
+  return table;
+}
+
+/** The rows of another app's export, whose columns have known names. */
+export interface NamedTable {
+  headings: string[];
+  rows: Table;
+  /** The cell under the first of these headings that the table has. */
+  cell: (row: Line, ...headings: string[]) => string;
+}
+
+export function withHeadings(table: Table, required: string[]): NamedTable | null {
+  const at = table.slice(0, MAX_TITLE_ROWS).findIndex(({ cells }) => {
+    const words = cells.map(plainWords);
+    return required.every((heading) => words.includes(heading));
+  });
+  const header = table[at]?.cells;
+  if (!header) {
+    return null;
+  }
+  const headings = header.map(plainWords);
+  return {
+    headings,
+    rows: table
+      .slice(at + 1)
+      .filter(({ cells }) => header.some((heading, index) => heading !== cells[index])),
+    cell: ({ cells }, ...names) =>
+      cells[headings.indexOf(names.find((name) => headings.includes(name)) ?? '?')] ?? '',
+  };
+}

@@ -1,0 +1,71 @@
+import { type Day, toEpochDay } from '../calendar/days';
+import type { Minor } from '../money/amount';
+import { addTo, remembering } from './words';
+
+/** What a transaction does to one account. A transfer has two. */
+export interface Move {
+  accountId: string;
+  day: Day;
+  /** Signed, in the account's currency. */
+  change: Minor;
+  /** What tells the row apart in a bank's file. Empty for an entry that no file has brought. */
+  key: string;
+}
+
+export interface Pairing<Stored> {
+  stored: Stored;
+  /** The very same row was imported before. Otherwise it only looks like the same payment. */
+  isSame: boolean;
+}
+
+/** A card payment can take this long to reach the statement. */
+export const MATCH_DAYS = 5;
+
+/**
+ * Finds for each row of a file the stored move that it stands for, if any. A stored move stands for
+ * one row only, so two equal fares stay two. The nearest day wins.
+ */
+export function pairMoves<Stored extends Move>(
+  incoming: Move[],
+  stored: Stored[],
+): (Pairing<Stored> | undefined)[] {
+  const pairings: (Pairing<Stored> | undefined)[] = incoming.map(() => undefined);
+  const byKey = new Map<string, Stored[]>();
+  for (const move of stored.filter(({ key }) => key !== '')) {
+    addTo(byKey, `${move.accountId} ${move.key}`, move);
+  }
+  const taken = new Set<Stored>();
+  for (const [at, { accountId, key }] of byKey.size > 0 ? incoming.entries() : []) {
+    const same = byKey.get(`${accountId} ${key}`)?.pop();
+    if (same) {
+      taken.add(same);
+      pairings[at] = { stored: same, isSame: true };
+    }
+  }
+
+  const epochDayOf = remembering(toEpochDay);
+  const byAmount = new Map<string, Map<number, Stored[]>>();
+  for (const move of stored.filter((candidate) => !taken.has(candidate))) {
+    const amountKey = `${move.accountId} ${move.change}`;
+    const byDay = byAmount.get(amountKey) ?? new Map<number, Stored[]>();
+    byAmount.set(amountKey, byDay);
+    addTo(byDay, epochDayOf(move.day), move);
+  }
+  const hopeful = (byAmount.size > 0 ? incoming : []).flatMap(({ accountId, change, day }, at) => {
+    const byDay = !pairings[at] && byAmount.get(`${accountId} ${change}`);
+    return byDay ? [{ at, byDay, epochDay: epochDayOf(day) }] : [];
+  });
+  for (let distance = 0; distance <= MATCH_DAYS; distance++) {
+    for (const { at, byDay, epochDay } of hopeful) {
+      for (const near of [byDay.get(epochDay - distance), byDay.get(epochDay + distance)]) {
+        // What another file brought carries the bank's own date, so it must be the same day.
+        const index = near?.findIndex(({ key }) => distance === 0 || key === '') ?? -1;
+        const [found] = pairings[at] || index < 0 ? [] : (near?.splice(index, 1) ?? []);
+        if (found) {
+          pairings[at] = { stored: found, isSame: false };
+        }
+      }
+    }
+  }
+  return pairings;
+}

@@ -1,0 +1,152 @@
+import { readStatement } from './bank/statement';
+import { readDelimited, type Table, withHeadings } from './files/table';
+import { decodeText } from './files/text';
+import { readWorkbook } from './files/xlsx';
+import { unpack } from './files/zip';
+import { readLoop } from './loop';
+import { readOfx } from './ofx';
+import { readQif } from './qif';
+import {
+  type Content,
+  type Job,
+  type Reading,
+  type ReadOptions,
+  type ReadTask,
+  skip,
+} from './reading';
+import { readTodoist } from './todoist';
+import { type Cause, MAX_FILE_ACCOUNTS, MAX_FILE_BYTES, Unreadable } from './unreadable';
+import { readWorkouts } from './workouts';
+
+export interface NamedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+const TODOIST_HEADINGS = ['type', 'content', 'priority'];
+const LOOP_HEADINGS = ['position', 'name', 'question'];
+const HEAD_CHARACTERS = 4000;
+const REFUSED_STARTS: [string, Cause][] = [
+  ['%PDF', 'pdf'],
+  ['\xd0\xcf\x11\xe0', 'oldExcel'],
+  ['SQLi', 'loopNeedsZip'],
+];
+
+async function readTable(job: Job, table: Table, name: string): Promise<Content> {
+  if (table.length === 0) {
+    throw new Unreadable('empty');
+  }
+  const hevy = withHeadings(table, ['start time', 'exercise title']);
+  const sets = hevy ?? withHeadings(table, ['date', 'exercise name']);
+  if (sets) {
+    return readWorkouts(job, sets, hevy ? 'hevy' : 'strong');
+  }
+  const project = withHeadings(table, TODOIST_HEADINGS);
+  if (project) {
+    return { area: 'tasks', format: 'todoist', tasks: await readTodoist(job, project, name) };
+  }
+  if (withHeadings(table, LOOP_HEADINGS) || /^(Checkmarks|Scores)\b/.test(name)) {
+    throw new Unreadable('loopNeedsZip');
+  }
+  return readStatement(job, table);
+}
+
+async function readText(job: Job, { name, bytes }: NamedFile): Promise<Content> {
+  const text = decodeText(bytes);
+  const head = text.trimStart().slice(0, HEAD_CHARACTERS);
+  if (/<ofx[\s>]/i.test(head)) {
+    return readOfx(job, text);
+  }
+  if (/^\s*!(type|account|option)/im.test(head) || (/^D\d/m.test(head) && /^\^\s*$/m.test(head))) {
+    return readQif(job, text);
+  }
+  if (/<(html|table|workbook)\b/i.test(head)) {
+    throw new Unreadable('oldExcel');
+  }
+  return readTable(job, await readDelimited(text, job.pace), name);
+}
+
+/** Sheets with the same headings, such as one per month, are read as one. */
+async function readSheets(job: Job, sheets: Table[], name: string): Promise<Content> {
+  const [longest = [], ...others] = sheets.sort((first, second) => second.length - first.length);
+  const headings = new Set(
+    longest
+      .map(({ cells }) => cells.join())
+      .filter((row) => !/\d\d/.test(row) && /\w,+\w/.test(row)),
+  );
+  let table = longest;
+  for (const sheet of others) {
+    const at = sheet.findIndex(({ cells }) => headings.has(cells.join()));
+    if (at >= 0) {
+      table = table.concat(sheet.slice(at));
+    } else {
+      sheet.forEach(({ line, cells }) => skip(job, line, 'otherColumns', cells));
+    }
+  }
+  return readTable(job, table, name);
+}
+
+async function readArchive(job: Job, { name, bytes }: NamedFile): Promise<Content> {
+  const files = unpack(
+    bytes,
+    /^xl\/.*\.xml$|manifest\.json$|^(?!.*Scores).*\.(csv|tsv|ofx|qfx|qif)$/i,
+  );
+  if (files.has('xl/workbook.xml')) {
+    return readSheets(job, await readWorkbook(files, job.pace), name);
+  }
+  const paths = [...files.keys()];
+  if (paths.some((path) => path.endsWith('manifest.json'))) {
+    throw new Unreadable('backup');
+  }
+  const fileAt = (path: string): NamedFile => ({ name: path, bytes: files.get(path) ?? bytes });
+  const tableAt = (path: string): Promise<Table> =>
+    readDelimited(decodeText(fileAt(path).bytes), job.pace);
+  const list = paths.find((path) => /(^|\/)Habits\.csv$/.test(path));
+  const habits = list && withHeadings(await tableAt(list), LOOP_HEADINGS);
+  if (habits) {
+    const marks = new Map<number, Table>();
+    for (const path of paths) {
+      // Folder names lose their accents, so only their numbers tell the habit.
+      const position = /(?:^|\/)(\d{3})[^/]*\/Checkmarks\.csv$/.exec(path)?.[1];
+      if (position) {
+        marks.set(Number(position), await tableAt(path));
+      }
+    }
+    return readLoop(job, habits, marks);
+  }
+  const only =
+    paths.length === 1 ? paths[0] : paths.find((path) => /Register\.[ct]sv$/i.test(path));
+  if (only) {
+    return readText(job, fileAt(only));
+  }
+  let tasks: ReadTask[] = [];
+  for (const path of paths) {
+    const project = withHeadings(await tableAt(path), TODOIST_HEADINGS);
+    tasks = tasks.concat(project ? await readTodoist(job, project, path) : []);
+  }
+  if (tasks.length === 0) {
+    throw new Unreadable('unknown');
+  }
+  return { area: 'tasks', format: 'todoist', tasks };
+}
+
+/** Reads any file that can be imported, known by its content. Throws `Unreadable` for the rest. */
+export async function readFile(file: NamedFile, options: ReadOptions): Promise<Reading> {
+  if (file.bytes.length > MAX_FILE_BYTES) {
+    throw new Unreadable('tooLarge');
+  }
+  const start = String.fromCharCode(...file.bytes.subarray(0, 4));
+  const refused = REFUSED_STARTS.find(([signature]) => signature === start);
+  if (refused) {
+    throw new Unreadable(refused[1]);
+  }
+  const job: Job = { ...options, questions: [], used: {}, skipped: [] };
+  const content = await (start === 'PK\x03\x04' ? readArchive(job, file) : readText(job, file));
+  if (
+    content.area === 'money' &&
+    new Set(content.rows.map((row) => row.account)).size > MAX_FILE_ACCOUNTS
+  ) {
+    throw new Unreadable('tooManyAccounts');
+  }
+  return { ...content, questions: job.questions, used: job.used, skipped: job.skipped };
+}

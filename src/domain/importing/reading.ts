@@ -1,0 +1,168 @@
+import * as v from 'valibot';
+
+import type { Day, TimeOfDay } from '../calendar/days';
+import type { Repeat } from '../calendar/repeat';
+import type { Setting } from '../capture/entries';
+import type { Frequency } from '../habits/schedule';
+import type { Currency } from '../money/currency';
+import type { SetValues } from '../workouts/sets';
+import type { WeightUnit } from '../workouts/units';
+import type { Pace } from './pace';
+
+export const FORMATS = ['bank', 'ofx', 'qif', 'ynab', 'loop', 'todoist', 'strong', 'hevy'] as const;
+export type Format = (typeof FORMATS)[number];
+
+const columnRule = v.nullable(v.number());
+
+export const answersSchema = v.partial(
+  v.object({
+    'date-order': v.picklist(['dmy', 'mdy', 'ymd']),
+    'decimal-mark': v.picklist(['.', ',']),
+    sign: v.picklist(['asWritten', 'inverted']),
+    unit: v.picklist(['kg', 'lb']),
+    columns: v.object({
+      date: v.number(),
+      amount: columnRule,
+      moneyOut: columnRule,
+      moneyIn: columnRule,
+      note: columnRule,
+    }),
+  }),
+);
+export type Answers = v.InferOutput<typeof answersSchema>;
+export type Topic = keyof Answers;
+export type ChosenColumns = NonNullable<Answers['columns']>;
+
+/** Something that the file leaves open. */
+export interface Question {
+  topic: Topic;
+  /** A value as the file writes it. */
+  example: string;
+  /** What each possible answer makes of the example. For `columns`, the columns' names. */
+  options: { value: string; result: string }[];
+}
+
+export type SkipReason =
+  | 'pending'
+  | 'notBooked'
+  | 'noDate'
+  | 'noAmount'
+  | 'badAmount'
+  | 'zero'
+  | 'summary'
+  | 'otherColumns'
+  | 'investment'
+  | 'decimals'
+  | 'noRate'
+  | 'notASet'
+  | 'badValue'
+  | 'noTitle'
+  | 'dueInNote'
+  | 'scheduleChanged'
+  | 'limitHabit';
+
+/** A row that is left out, or that comes in changed. */
+export interface Skipped {
+  line: number;
+  reason: SkipReason;
+  text: string;
+}
+
+/** Exact decimal text with a point, no grouping and no trailing zeros. Money out is negative. */
+export type DecimalText = string;
+
+export interface MoneyRow {
+  line: number;
+  day: Day;
+  amount: DecimalText;
+  note: string;
+  /** The account's name in the file, or empty. */
+  account: string;
+  currency?: Currency;
+  category?: string;
+  /** The bank's own id. */
+  id?: string;
+  /** The other account of a transfer. Each side is a row of its own. */
+  transferWith?: string;
+  /** A starting balance or a correction: neither spending nor income. */
+  isAdjustment?: boolean;
+  parts?: { category?: string; amount: DecimalText }[];
+}
+
+export interface ReadWorkout {
+  day: Day;
+  secondOfDay: number;
+  name: string;
+  durationMin: number | null;
+  note: string;
+  exercises: { name: string; note: string; superset: string; sets: SetValues[] }[];
+}
+
+export interface ReadHabit {
+  name: string;
+  note: string | null;
+  frequency: Frequency;
+  target: number;
+  unit: string | null;
+  archived: boolean;
+  ticks: { day: Day; quantity: number }[];
+  skips: Day[];
+}
+
+export interface ReadTask {
+  /** The same whenever the same task is read. */
+  id: string;
+  title: string;
+  note: string;
+  project: string | null;
+  priority: number;
+  dueDay: Day | null;
+  dueTime: TimeOfDay | null;
+  repeat: Repeat | null;
+  repeatFromCompletion: boolean;
+  subtasks: ReadTask[];
+}
+
+export type Content = { format: Format; layout?: string } & (
+  | { area: 'money'; rows: MoneyRow[]; isCard?: boolean }
+  | { area: 'workouts'; workouts: ReadWorkout[] }
+  | { area: 'habits'; habits: ReadHabit[] }
+  | { area: 'tasks'; tasks: ReadTask[] }
+);
+
+export interface Findings {
+  questions: Question[];
+  /** How the file was read: as it says itself, else as answered, else as is most likely. */
+  used: Answers;
+  skipped: Skipped[];
+}
+
+export type Reading = Content & Findings;
+
+export interface ReadOptions extends Setting {
+  weightUnit: WeightUnit;
+  answers: Answers;
+  pace: Pace;
+}
+
+/** What a reader works with, and notes its findings in. */
+export type Job = ReadOptions & Findings;
+
+const MAX_QUOTE_LENGTH = 120;
+
+export function skip(job: Findings, line: number, reason: SkipReason, cells: string[]): void {
+  const text = cells.filter(Boolean).join(' · ').slice(0, MAX_QUOTE_LENGTH);
+  job.skipped.push({ line, reason, text });
+}
+
+/** Notes an open question, and returns the user's answer to it or else the best guess. */
+export function ask<Asked extends Topic>(
+  job: Job,
+  question: Question & { topic: Asked },
+  guess: NonNullable<Answers[Asked]>,
+): NonNullable<Answers[Asked]> {
+  const answer = job.answers[question.topic] ?? guess;
+  job.questions.push(question);
+  job.used[question.topic] = answer;
+  return answer;
+}

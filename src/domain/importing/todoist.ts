@@ -1,0 +1,97 @@
+import { readTaskLine } from '../capture/task-line';
+import { LANGUAGES } from '../settings';
+import { DEFAULT_PRIORITY } from '../tasks/schedule';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../validation';
+import { readDay, readSecondOfDay } from './dates';
+import type { NamedTable } from './files/table';
+import { eachPaced } from './pace';
+import { type Job, type ReadTask, skip } from './reading';
+import { fingerprint, tidy } from './words';
+
+type Due = Pick<ReadTask, 'dueDay' | 'dueTime' | 'repeat' | 'repeatFromCompletion'>;
+
+const NOT_DUE: Due = { dueDay: null, dueTime: null, repeat: null, repeatFromCompletion: false };
+const STAND_IN_TITLE = 'Xyz';
+
+/** Todoist writes dates as they were typed. Null where some of the words were not understood. */
+function readDue(job: Job, text: string, code: string): Due | null {
+  if (text === '') {
+    return NOT_DUE;
+  }
+  const dueDay = /^\d{4}-/.test(text) ? readDay(text, 'ymd') : null;
+  if (dueDay) {
+    const time = new Date(readSecondOfDay(text) * 1000).toISOString().slice(11, 16);
+    return { ...NOT_DUE, dueDay, dueTime: text.includes(':') ? time : null };
+  }
+  const { today, region, marks } = job;
+  const language = LANGUAGES.find((known) => known === code) ?? job.language;
+  const words = text.replace('!', '').replace(/^ev\b/i, 'every');
+  const read = readTaskLine(`${STAND_IN_TITLE} ${words}`, {
+    today,
+    region,
+    marks,
+    language,
+    projects: [],
+  });
+  const { dueTime, repeat } = read;
+  return read.title === STAND_IN_TITLE
+    ? { dueDay: read.dueDay, dueTime, repeat, repeatFromCompletion: text.includes('!') }
+    : null;
+}
+
+/** A backup names its files "Work [2203306141].csv", and a second download "Work (1).csv". */
+function projectOf(path: string): string | null {
+  const name = path.replace(/^.*[/\\]|( ?\[\w+\])?( ?\(\d+\))?\.\w+$/g, '').trim();
+  return /^(inbox|bandeja de entrada|)$/i.test(name) ? null : name.slice(0, MAX_NAME_LENGTH);
+}
+
+function withNote(task: ReadTask, ...texts: string[]): void {
+  task.note = [task.note, ...texts].filter(Boolean).join('\n').slice(0, MAX_NOTE_LENGTH);
+}
+
+/** Reads one project. Comments, deadlines and the section's name go into the task's note. */
+export async function readTodoist(
+  job: Job,
+  { rows, cell }: NamedTable,
+  path: string,
+): Promise<ReadTask[]> {
+  const project = projectOf(path);
+  const tasks: ReadTask[] = [];
+  const seen = new Map<string, number>();
+  let section = '';
+  let last: ReadTask | undefined;
+  await eachPaced(rows, job.pace, (row) => {
+    const [type, content] = [cell(row, 'type').toLowerCase(), cell(row, 'content')];
+    if (type === 'section') {
+      section = content;
+    } else if (type === 'note' && last) {
+      withNote(last, content);
+    } else if (type === 'task' && content !== '') {
+      const parent = Number(cell(row, 'indent')) > 1 ? tasks.at(-1) : undefined;
+      const title = tidy(content).replace(/^\* /, '');
+      const identity = fingerprint(JSON.stringify([project, parent?.id, title]));
+      seen.set(identity, (seen.get(identity) ?? 0) + 1);
+      const [date, deadline] = [cell(row, 'date'), cell(row, 'deadline')];
+      const due = readDue(job, date || deadline, cell(row, date ? 'date lang' : 'deadline lang'));
+      last = {
+        ...(due ?? NOT_DUE),
+        id: `todoist.${identity}.${seen.get(identity)}`,
+        title: title.slice(0, MAX_TITLE_LENGTH),
+        note: '',
+        project,
+        priority: Number(/^[1-4]/.exec(cell(row, 'priority'))?.[0] ?? DEFAULT_PRIORITY),
+        subtasks: [],
+      };
+      const cutTitle = title.length > MAX_TITLE_LENGTH ? title : '';
+      const keptDates = [due ? '' : date, date || !due ? deadline : ''];
+      withNote(last, cutTitle, cell(row, 'description'), ...keptDates, parent ? '' : section);
+      (parent?.subtasks ?? tasks).push(last);
+      if (!due) {
+        skip(job, row.line, 'dueInNote', [title, date || deadline]);
+      }
+    } else if (type !== 'meta') {
+      skip(job, row.line, 'noTitle', row.cells);
+    }
+  });
+  return tasks;
+}
