@@ -37,15 +37,15 @@ test('the weekly review sets last week against the one before and leads to the p
 }) => {
   await app.open({ fill: twoWeeks });
   await page.getByRole('button', { name: 'See it' }).click();
-  await expect(page.getByTestId('review-money')).toContainText('Down from $50.00$30.00Food$30.00');
-  await expect(page.getByTestId('review-habits')).toContainText('Up from 14%43%Read3 of 7');
-  await expect(page.getByTestId('review-tasks')).toContainText('Up from 03');
+  await expect(page.getByTestId('review-money')).toContainText('$30.00Down from $50.00Food$30.00');
+  await expect(page.getByTestId('review-habits')).toContainText('43%Up from 14%Read3 of 7');
+  await expect(page.getByTestId('review-tasks')).toContainText('3Up from 0');
   await expect(page.getByTestId('review-workouts')).toContainText('45 min');
   await expect(page.getByTestId('review-xp')).toContainText('Up from');
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Later week' }).click();
-  await expect(page.getByTestId('review-money')).toContainText('Down from $20.00$7.77');
+  await expect(page.getByTestId('review-money')).toContainText('$7.77Down from $20.00');
   await page.getByRole('button', { name: 'Plan next week' }).click();
   await expect(page.getByRole('group', { name: 'Monday, January 11' })).toBeVisible();
 

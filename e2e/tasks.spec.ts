@@ -176,3 +176,37 @@ test('the form keeps what was typed, and deleting can be undone', async ({ app, 
   await button(page, 'Due tomorrow').click();
   await expect(button(page, 'Edit Pack, Tomorrow')).toBeVisible();
 });
+
+test('a project and its tasks are put in order, and the planner shows repeats ahead', async ({
+  app,
+  page,
+}) => {
+  const tasks: BulkTask[] = [
+    { title: 'Paint', project: 'Flat', priority: 1 },
+    { title: 'Sand', project: 'Flat' },
+    { title: 'Stand-up', project: 'Work', dueDay: TODAY, repeat: { unit: 'day', interval: 2 } },
+  ];
+  await app.open({ path: '/tasks?view=projects', fill: withTasks(tasks) });
+  await button(page, 'Reorder').click();
+  await button(page, 'Options for Work').click();
+  await button(page, 'Move up').click();
+  await button(page, 'Back').click();
+  const top = async (name: RegExp) => (await centerOf(button(page, name))).y;
+  await expect.poll(async () => (await top(/^Work/)) < (await top(/^Flat/))).toBe(true);
+
+  await button(page, /^Flat/).click();
+  await button(page, 'Reorder').click();
+  const grips = page.getByTestId('grip');
+  await swipe(page, await centerOf(grips.first()), await centerOf(grips.last()), () =>
+    page.evaluate(() => new Promise<void>((drawn) => requestAnimationFrame(() => drawn()))),
+  );
+  await expect(page.getByTestId('order-row')).toHaveText(['Sand', 'Paint']);
+  await button(page, 'Back').click();
+  await expect.poll(async () => (await top(/^Edit Sand/)) < (await top(/^Edit Paint/))).toBe(true);
+
+  await page.goto('/planner');
+  await day(page, 'Friday, January 8')
+    .getByRole('button', { name: 'Edit Stand-up, Repeats' })
+    .click();
+  await expect(button(page, 'Due date: Today')).toBeVisible();
+});

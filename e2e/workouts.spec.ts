@@ -62,7 +62,18 @@ test('a live workout is prefilled, survives a restart, sets a best and becomes a
   await expect(shown(page, '91.8 kg')).toBeVisible();
   await expectAccessible(page);
   await page.goto('/workouts');
-  await expect(button(page, 'Start Chest')).toBeVisible();
+  await expect(button(page, 'Start Leg day')).toBeVisible();
+  await button(page, 'Start Chest').click();
+  await button(page, 'Add set: Bench press').click();
+  await button(page, 'Finish').click();
+  await expect(shown(page, 'No set is ticked')).toBeVisible();
+  await button(page, 'Tick all and finish').click();
+  await button(page, 'More actions').click();
+  await button(page, 'Update the template “Chest”').click();
+  await expect(shown(page, 'Template saved')).toBeVisible();
+  await page.goto('/workouts');
+  await button(page, 'Start Chest').click();
+  await expect(field(page, 'Bench press, set 2, kg')).toHaveValue('72.5');
 });
 
 test('a past workout is logged, edited and deleted, and the free limit comes before a start', async ({

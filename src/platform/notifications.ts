@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { NotificationPermission, NotificationQueue } from './notification-queue';
 
-const HABIT_CATEGORY = 'habit';
+const WITH_DONE = 'finishable';
 const DONE_ACTION = 'done';
 const ANDROID_12 = 31;
 
@@ -32,7 +32,7 @@ export const notifications: NotificationQueue = {
         }),
     });
     // An action that leaves the app closed is not delivered once the app has been killed.
-    await Notifications.setNotificationCategoryAsync(HABIT_CATEGORY, [
+    await Notifications.setNotificationCategoryAsync(WITH_DONE, [
       { identifier: DONE_ACTION, buttonTitle: done, options: { opensAppToForeground: true } },
     ]);
     if (Platform.OS === 'android') {
@@ -64,7 +64,7 @@ export const notifications: NotificationQueue = {
         body,
         data,
         sound: kind !== 'missions',
-        ...(kind === 'habit' && { categoryIdentifier: HABIT_CATEGORY }),
+        ...((kind === 'habit' || kind === 'task') && { categoryIdentifier: WITH_DONE }),
       },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,

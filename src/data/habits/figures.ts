@@ -1,6 +1,6 @@
 import { type Day, type DayRange, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
 import { scheduleOn } from '@/domain/habits/history';
-import { periodAt, periodKey } from '@/domain/habits/periods';
+import { periodAt, periodKey, periodsWithin, verdictOf } from '@/domain/habits/periods';
 import type { Frequency } from '@/domain/habits/schedule';
 import { bestStreak, currentStreak, streakHoldsUntil, tally } from '@/domain/habits/streaks';
 
@@ -12,11 +12,18 @@ export interface HabitScore {
   due: number;
 }
 
+interface NamedScore extends HabitScore {
+  id: string;
+  name: string;
+  /** For a single week or month, whose ticks say more than "1 of 1". */
+  progress: { count: number; target: number; unit: string | null } | null;
+}
+
 /** Periods that ended in the range, or are met and under way at its end, so none counts twice. */
 export async function habitScores(
   db: Reader,
   range: DayRange,
-): Promise<HabitScore & { habits: (HabitScore & { id: string; name: string })[] }> {
+): Promise<HabitScore & { habits: NamedScore[] }> {
   const today = toEpochDay(db.today);
   const to = toEpochDay(range.to);
   const all = await db.rows('habits', { orderBy: 'position, created_at' });
@@ -25,7 +32,14 @@ export async function habitScores(
       const last = periodAt(history, to);
       const end = last.to > to && to < today ? last.from - 1 : to;
       const { met, due } = tally(history, toEpochDay(range.from), end, today);
-      return { id: habit.id, name: habit.name, met, due };
+      const judged = periodsWithin(history, toEpochDay(range.from), end).find((period) =>
+        ['met', 'missed'].includes(verdictOf(history, period, today)),
+      );
+      const progress =
+        due === 1 && judged && judged.frequency !== 'daily'
+          ? { count: judged.count, target: judged.target, unit: habit.unit }
+          : null;
+      return { id: habit.id, name: habit.name, met, due, progress };
     })
     .filter(({ due }) => due > 0);
   return {

@@ -263,3 +263,11 @@ it('adds a long history once, for no XP, and counts all of it behind the 90 days
   ).toHaveLength(90);
   expect(await xp(app)).toBe(0);
 });
+
+it('gives the review a weekly habit’s ticks against its target', async () => {
+  const { app, tickOn } = await start('2026-12-21', { frequency: 'weekly', target: 3 });
+  await tickOn('2026-12-29', '2027-01-02');
+  await app.openOn('2027-01-06');
+  const { habits } = await app.read(habitScores, { from: '2026-12-28', to: '2027-01-03' });
+  expect(habits).toMatchObject([{ met: 0, due: 1, progress: { count: 2, target: 3 } }]);
+});

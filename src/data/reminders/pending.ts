@@ -10,11 +10,13 @@ import {
 import { habitsOnDays } from '../habits/queries';
 import { billsThrough, DAYS_AHEAD } from '../money/repeats/views';
 import type { Query, Reader } from '../store/reader';
+import { laterOccurrences } from '../tasks/occurrences';
 import { timedTasks } from '../tasks/queries';
 import { currentRest } from '../workouts/rest';
 import { mutedKinds } from './preferences';
 
-const HABIT_DAYS_AHEAD = 14;
+/** For habits and repeating tasks. */
+const REPEAT_DAYS_AHEAD = 14;
 /** Someone who stays away longer than this is not nagged about missions. */
 const MISSION_DAYS_AHEAD = 3;
 /** Today's earlier tasks come first in the list, so it is longer than the queue. */
@@ -25,7 +27,7 @@ async function pendingHabits(db: Reader): Promise<Pending[]> {
     return [];
   }
   // Yesterday's reminder stays on show, for a Done after midnight.
-  const days = daysOf({ from: addDays(db.today, -1), to: addDays(db.today, HABIT_DAYS_AHEAD) });
+  const days = daysOf({ from: addDays(db.today, -1), to: addDays(db.today, REPEAT_DAYS_AHEAD) });
   return Object.entries(await habitsOnDays(db, days)).flatMap(([day, statuses]) =>
     statuses.flatMap(({ habit, due, total, frequency }): Pending[] => {
       // Three times a week asks for no second time on the same day.
@@ -38,7 +40,12 @@ async function pendingHabits(db: Reader): Promise<Pending[]> {
 }
 
 async function pendingTasks(db: Reader): Promise<Pending[]> {
-  return (await timedTasks(db, TIMED_TASKS)).flatMap(({ id, title, dueDay, dueTime }): Pending[] =>
+  const [current, later] = await Promise.all([
+    timedTasks(db, TIMED_TASKS),
+    // One missed day must not silence a repeating task.
+    laterOccurrences(db, { from: db.today, to: addDays(db.today, REPEAT_DAYS_AHEAD) }),
+  ]);
+  return [...current, ...later].flatMap(({ id, title, dueDay, dueTime }): Pending[] =>
     dueDay && dueTime
       ? [{ kind: 'task', subjectId: id, day: dueDay, name: title, when: dueTime }]
       : [],

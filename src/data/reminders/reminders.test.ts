@@ -109,8 +109,8 @@ test("Done on 2 March's reminder, pressed on 3 March, ticks 2 March once", async
   const habitId = await addHabit('21:00', { target: 3 });
   const { id, data } = (await queued('habit'))[0]!;
   await app.openOn('2026-03-03');
-  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe(true);
-  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe(false);
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe('habit');
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe('gone');
   expect((await app.read(habitOn, habitId, '2026-03-02'))?.total).toBe(1);
   expect((await app.read(habitOn, habitId, '2026-03-03'))?.total).toBe(0);
 });
@@ -162,4 +162,29 @@ test('a bill is announced on the morning it is due, unless it is paid or posts i
   expect(bills).toMatchObject([{ title: 'Rent', at: Date.parse('2026-03-05T09:00Z') }]);
   await app.act(confirmOccurrence, subjectOf(bills[0]!.data)!.subjectId);
   expect(await queued('bill')).toEqual([]);
+});
+
+test('Done invents no amount for a habit that is measured by the week', async () => {
+  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  const habitId = await addHabit('21:00', { frequency: 'weekly', target: 20, unit: 'km' });
+  const { id, data } = (await queued('habit'))[0]!;
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe('needsAmount');
+  expect((await app.read(habitOn, habitId, '2026-03-02'))?.total).toBe(0);
+});
+
+test('a repeating task still reminds after a missed day, and Done finishes one occurrence', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  await app.act(createTask, {
+    title: 'Pills',
+    dueTime: '20:00',
+    repeat: { unit: 'day', interval: 1 },
+  });
+  const [missed] = await queued('task');
+  await app.openOn('2026-03-03');
+  const [tonight, tomorrow] = await queued('task');
+  expect([utc(tonight!), utc(tomorrow!)]).toEqual(['2026-03-03T20:00', '2026-03-04T20:00']);
+
+  expect(await app.act(markReminderDone, tonight!.id, subjectOf(tonight!.data)!)).toBe('task');
+  expect(await app.act(markReminderDone, missed!.id, subjectOf(missed!.data)!)).toBe('gone');
+  expect((await queued('task'))[0]).toEqual(tomorrow);
 });

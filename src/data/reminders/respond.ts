@@ -7,6 +7,7 @@ import { habitOn } from '../habits/details';
 import { tickHabit } from '../habits/ticks';
 import type { Change } from '../store/change';
 import type { Local } from '../store/reader';
+import { completeTask } from '../tasks/completion';
 
 const subjectSchema = v.object({
   kind: v.picklist(REMINDER_KINDS),
@@ -26,20 +27,41 @@ export function subjectOf(data: unknown): Subject | null {
   return parsed.success ? parsed.output : null;
 }
 
-/** Done on a habit's reminder: one tick on the reminder's own day. False if there was nothing to tick. */
+/** `gone` if there was nothing left to do; `needsAmount` if only the user can say how much. */
+export type DoneResult = 'habit' | 'task' | 'gone' | 'needsAmount';
+
+async function finishHabit(change: Change, { subjectId, day }: Subject): Promise<DoneResult> {
+  const status = await habitOn(change, subjectId, day);
+  if (!status || status.met) {
+    return 'gone';
+  }
+  if (status.habit.unit !== null && status.habit.step === null && status.frequency !== 'daily') {
+    return 'needsAmount';
+  }
+  await tickHabit(change, subjectId, day);
+  return 'habit';
+}
+
+async function finishTask(change: Change, { subjectId, day }: Subject): Promise<DoneResult> {
+  const task = await change.find('tasks', subjectId);
+  // A repeating task that has moved past the reminder's day is a later occurrence.
+  if (!task || task.completedOn || (task.repeat && (task.dueDay ?? day) > day)) {
+    return 'gone';
+  }
+  await completeTask(change, subjectId);
+  return 'task';
+}
+
+/** Done on a reminder: finishes the task, or ticks the habit once on the reminder's own day. */
 export async function markReminderDone(
   change: Change,
   reminderId: string,
-  { subjectId, day }: Subject,
-): Promise<boolean> {
-  const [answered, status] = await Promise.all([
-    change.getLocal(ANSWERED),
-    habitOn(change, subjectId, day),
-  ]);
-  if (answered.includes(reminderId) || !status || status.met) {
-    return false;
+  subject: Subject,
+): Promise<DoneResult> {
+  const answered = await change.getLocal(ANSWERED);
+  if (answered.includes(reminderId)) {
+    return 'gone';
   }
   await change.setLocal(ANSWERED, [reminderId, ...answered].slice(0, ANSWERS_KEPT));
-  await tickHabit(change, subjectId, day);
-  return true;
+  return (subject.kind === 'task' ? finishTask : finishHabit)(change, subject);
 }

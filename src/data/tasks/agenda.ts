@@ -6,6 +6,7 @@ import { DAYS_AHEAD } from '../money/repeats/views';
 import type { Reader } from '../store/reader';
 import { billEntries } from './bills';
 import { type Entry, openAndJustDone, type Page, taskPage } from './entries';
+import { type LaterOccurrence, laterOccurrences } from './occurrences';
 import { FIRST_DAY_SQL, OPEN, PLANNER_DAY_SQL } from './tables';
 
 const timeOnSql = (day: string): string =>
@@ -78,6 +79,7 @@ export async function upcomingAgenda(db: Reader, limit: number): Promise<Page> {
 
 export interface PlannerDay extends Page {
   day: Day;
+  later: LaterOccurrence[];
   /** Open entries, on this page or not. */
   left: number;
 }
@@ -86,8 +88,11 @@ export interface PlannerDay extends Page {
 export async function weekAgenda(db: Reader, week: DayRange, limit: number): Promise<PlannerDay[]> {
   const where = `${PLANNER_DAY_SQL} between ? and ? and (completed_on is null or completed_on >= ?)`;
   const args = [week.from, week.to, firstVisibleDay(db.plan, db.today)];
-  const [bills, { entries }, counts] = await Promise.all([
+  // Finishing an overdue task today also settles today's occurrence.
+  const tomorrow = addDays(db.today, 1);
+  const [bills, repeats, { entries }, counts] = await Promise.all([
     billEntries(db, week.to),
+    laterOccurrences(db, { from: week.from > tomorrow ? week.from : tomorrow, to: week.to }),
     taskPage(db, {
       where: `rowid in (select rowid from (
         select rowid, row_number() over (
@@ -109,7 +114,14 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
     const ofDay = [...bills, ...entries].filter((entry) => plannerDayOf(entry) === day);
     const waiting = ofDay.filter(({ kind, completedOn }) => kind === 'bill' && !completedOn);
     const sorted = sortBy(ofDay, (entry) => timeOn(entry, day));
-    return { day, entries: sorted, hasMore: size > limit, left: open + waiting.length };
+    const later = repeats.filter(({ dueDay }) => dueDay === day);
+    return {
+      day,
+      entries: sorted,
+      later: later.slice(0, limit),
+      hasMore: size > limit || later.length > limit,
+      left: open + waiting.length + later.length,
+    };
   });
 }
 

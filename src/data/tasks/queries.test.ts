@@ -16,6 +16,7 @@ import {
   taskCounts,
   timedTasks,
 } from './queries';
+import { reorder } from './reorder';
 import { searchTasks } from './search';
 
 const WEEK = { from: '2027-01-04', to: '2027-01-10' };
@@ -143,4 +144,35 @@ test('the sample life has tasks for today in the chosen language', async () => {
   const app = await openTestApp({ language: 'es' });
   await app.act(sampleTasks, THREE_MONTHS, createRandom(1));
   expect(titles(await app.read(todayAgenda, 50))).toContain('Regar las plantas');
+});
+
+test('the inbox keeps the order that the user gave it, through a tick and a new task', async () => {
+  const app = await appWith([{ title: 'A' }, { title: 'B', priority: 1 }, { title: 'C' }]);
+  await app.act(reorder, 'tasks', ['C', 'A', 'B']);
+  await app.act(completeTask, 'A');
+  await app.openOn('2027-01-07');
+  await app.act(createTask, { title: 'D', priority: 1 });
+  expect(titles(await app.read(projectTasks, null, 10))).toEqual(['C', 'B', 'D']);
+});
+
+test('the planner shows the days on which a repeating task will come back', async () => {
+  const app = await appWith([
+    {
+      title: 'Bins',
+      dueDay: '2027-01-04',
+      repeat: { unit: 'week', interval: 1, weekdays: [1, 3, 5] },
+    },
+    {
+      title: 'Plants',
+      dueDay: '2027-01-05',
+      repeat: { unit: 'day', interval: 3 },
+      repeatFromCompletion: true,
+    },
+  ]);
+  const later = async (week) =>
+    (await app.read(weekAgenda, week, 8)).map((day) => titles({ entries: day.later }).join());
+  expect(await later(WEEK)).toEqual(['', '', '', '', 'Bins', 'Plants', '']);
+  expect(await later({ from: '2026-12-28', to: '2027-01-03' })).toEqual(Array(7).fill(''));
+  await app.act(completeTask, 'Bins');
+  expect(await later(WEEK)).toEqual(['', '', '', '', '', 'Plants', '']);
 });

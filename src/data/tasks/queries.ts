@@ -1,6 +1,5 @@
 import type { DayRange } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { sortBy } from '@/domain/tasks/order';
 
 import type { Reader } from '../store/reader';
 import { subtasksOf, type Task } from './actions';
@@ -14,7 +13,7 @@ const TOP_LEVEL = `(parent_id is null or not exists (
 const IN_INBOX = `(project_id is null
   or project_id not in (select id from projects where deleted_at is null))`;
 
-/** A project's tasks, or with null the inbox. */
+/** A project's tasks, or with null the inbox, in the user's own order. */
 export async function projectTasks(
   db: Reader,
   projectId: string | null,
@@ -23,10 +22,10 @@ export async function projectTasks(
   const page = await openAndJustDone(db, {
     where: `${projectId ? 'project_id = ?' : IN_INBOX} and ${TOP_LEVEL}`,
     args: projectId ? [projectId] : [],
-    orderBy: 'priority, position',
+    orderBy: 'position',
     limit,
   });
-  return { ...page, entries: sortBy(page.entries, () => '') };
+  return { ...page, entries: page.entries.sort((one, other) => one.position - other.position) };
 }
 
 export async function projectsWithCounts(db: Reader): Promise<(Project & { open: number })[]> {

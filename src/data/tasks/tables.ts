@@ -58,7 +58,8 @@ export const taskTables = {
         first_day: `(${FIRST_DAY_SQL}, due_day, due_time, priority, position) where ${OPEN}`,
         planner_day: `(${PLANNER_DAY_SQL}) where deleted_at is null and ${PLANNER_DAY_SQL} is not null`,
         time: `(due_day, due_time) where ${OPEN} and due_time is not null`,
-        project: `(project_id, priority, position, parent_id) where ${OPEN}`,
+        project: `(project_id, position, parent_id) where ${OPEN}`,
+        repeating: `(due_day) where ${OPEN} and repeat is not null`,
         completion:
           '(completed_on, completed_at) where deleted_at is null and completed_on is not null',
         parent: '(parent_id) where parent_id is not null',

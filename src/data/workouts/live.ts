@@ -1,5 +1,6 @@
 import { refuseField } from '@/domain/refusal';
-import { withoutEmptySets } from '@/domain/workouts/edits';
+import { keepEntries, withoutEmptySets } from '@/domain/workouts/edits';
+import { mergeEntries } from '@/domain/workouts/merge';
 import {
   type Entry,
   liveMinutes,
@@ -77,9 +78,15 @@ async function requireLive(change: Change, id: string): Promise<Row<'workouts'>>
   return workout.status === 'live' ? workout : refuseField('form', { code: 'missingRecord' });
 }
 
-export async function saveLiveEntries(change: Change, id: string, entries: Entry[]): Promise<void> {
+/** Saves what differs from `before`, so that sets which arrived by sync meanwhile stand. */
+export async function saveLiveEntries(
+  change: Change,
+  id: string,
+  entries: Entry[],
+  before: Entry[],
+): Promise<void> {
   await requireLive(change, id);
-  await replaceEntries(change, id, entries);
+  await replaceEntries(change, id, mergeEntries(before, entries, await entriesOf(change, id)));
 }
 
 export async function describeLiveWorkout(
@@ -98,14 +105,16 @@ export async function describeLiveWorkout(
 export async function finishWorkout(
   change: Change,
   id: string,
-  entries: Entry[],
   unticked: 'drop' | 'count',
 ): Promise<void> {
   const workout = await requireLive(change, id);
+  const entries = await entriesOf(change, id);
   const rows = await entryRows(change, [id], true);
-  const ticked = (unticked === 'count' ? allDone(withoutEmptySets(entries)) : entries)
-    .map((entry) => ({ ...entry, sets: entry.sets.filter(({ done }) => done) }))
-    .filter(({ sets, note }) => sets.length > 0 || note);
+  const counted = unticked === 'count' ? allDone(withoutEmptySets(entries)) : entries;
+  const ticked = keepEntries(
+    counted.map((entry) => ({ ...entry, sets: entry.sets.filter(({ done }) => done) })),
+    ({ sets, note }) => sets.length > 0 || Boolean(note),
+  );
   const setTimes = rows.sets.filter(({ done }) => done).map(({ updatedAt }) => updatedAt);
   const lastSetAt = setTimes.length > 0 ? Math.max(...setTimes) : null;
   writeEntries(change, id, ticked, rows);

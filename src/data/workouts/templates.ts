@@ -9,6 +9,7 @@ import { type Background, backgroundsOf } from './progress';
 export interface TemplateSummary {
   id: string;
   name: string;
+  note: string | null;
   exerciseNames: string[];
 }
 
@@ -17,9 +18,10 @@ export async function listTemplates(db: Reader): Promise<TemplateSummary[]> {
     db.rows('workout_templates', { orderBy: 'created_at, name' }),
     exerciseLookup(db),
   ]);
-  return templates.map(({ id, name, entries }) => ({
+  return templates.map(({ id, name, note, entries }) => ({
     id,
     name,
+    note,
     exerciseNames: entries.map(({ exerciseId }) => exerciseOf(exerciseId).name),
   }));
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays } from '@/domain/calendar/days';
+import { addSet, changeSet, removeSet } from '@/domain/workouts/edits';
 import { shownValue } from '@/domain/workouts/sets';
 
 import { updateSettings } from '../settings/actions';
@@ -52,11 +53,11 @@ test('a live workout counts only once finished, with its ticked sets, and earns 
   expect(await app.act(startWorkout)).toBe(id);
   const entries = await app.read(entriesOf, id);
   Object.assign(entries[0]!.sets[0]!, { weight: 62.5, done: true });
-  await app.act(saveLiveEntries, id, entries);
+  await app.act(saveLiveEntries, id, entries, await app.read(entriesOf, id));
   expect(await app.read(workoutDays, WEEK)).toEqual([]);
 
-  await app.act(finishWorkout, id, entries, 'drop');
-  await app.refused(finishWorkout, id, entries, 'drop');
+  await app.act(finishWorkout, id, 'drop');
+  await app.refused(finishWorkout, id, 'drop');
   expect(await app.read(trainingTotals, WEEK)).toEqual({
     workouts: 1,
     days: [TODAY],
@@ -199,4 +200,20 @@ test('records follow any series of edits, deletions and undos', async () => {
     }),
     { seed: 1, numRuns: 20 },
   );
+});
+
+test('an edit on a screen that has not seen a sync keeps the sets that the sync brought', async () => {
+  const app = await openTestApp();
+  const id = await app.act(startWorkout, { workoutId: await app.act(logWorkout, bench(60)) });
+  const seen = await app.read(entriesOf, id);
+  const entry = seen[0]!;
+  const [first, second] = entry.sets.map((set) => set.id);
+  const synced = changeSet(removeSet(addSet(entry, 'kg', 'third'), second!), first!, { reps: 10 });
+  await app.act(saveLiveEntries, id, [synced], seen);
+
+  await app.act(saveLiveEntries, id, [changeSet(entry, first!, { done: true })], seen);
+  expect((await app.read(entriesOf, id))[0]!.sets).toMatchObject([
+    { id: first, reps: 10, done: true },
+    { id: 'third', done: false },
+  ]);
 });

@@ -1,5 +1,5 @@
-import { addDays, type Day, isDay, type TimeOfDay } from '../calendar/days';
-import { nextOccurrence, type Repeat } from '../calendar/repeat';
+import { addDays, type Day, type DayRange, isDay, type TimeOfDay } from '../calendar/days';
+import { nextOccurrence, occurrencesWithin, type Repeat } from '../calendar/repeat';
 
 export const PRIORITIES = [1, 2, 3, 4] as const;
 export const DEFAULT_PRIORITY = 4;
@@ -35,6 +35,17 @@ export function nextDueDay(schedule: Schedule, today: Day): Day | null {
     ? nextOccurrence(today, repeat, today)
     : nextOccurrence(repeatStart ?? dueDay, repeat, dueDay > today ? dueDay : today);
   return isDay(next) ? next : null;
+}
+
+/** The days after its current one on which a task will be due, if each is finished on its day. */
+export function laterDueDays(schedule: Schedule, range: DayRange, today: Day): Day[] {
+  const { dueDay, repeat, repeatFromCompletion, repeatStart } = schedule;
+  if (!repeat || !dueDay) {
+    return [];
+  }
+  const finishedOn = dueDay > today ? dueDay : today;
+  const start = repeatFromCompletion ? finishedOn : (repeatStart ?? dueDay);
+  return occurrencesWithin(start, repeat, range).filter((day) => day > dueDay);
 }
 
 /** Names one occurrence the same on every device. A task that never repeats has only round 0. */

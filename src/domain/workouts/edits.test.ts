@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { changeSet, followersOf, newEntry, restAfter, withoutEmptySets } from './edits';
+import {
+  changeSet,
+  followersOf,
+  keepEntries,
+  newEntry,
+  restAfter,
+  withoutEmptySets,
+} from './edits';
 
 function threeSets() {
   const ids = ['entry', 'a', 'b', 'c'];
@@ -26,4 +33,17 @@ test('empty rows are not saved as sets', () => {
   expect(withoutEmptySets([changeSet(threeSets(), 'b', { reps: 0 })])[0]?.sets).toMatchObject([
     { id: 'b' },
   ]);
+});
+
+test('leaving out the end of a superset does not join what follows it', () => {
+  const entries = ['a', 'b', 'c', 'd'].map((id) => ({
+    ...threeSets(),
+    id,
+    supersetWithNext: id < 'c',
+  }));
+  const without = (ids: string) =>
+    keepEntries(entries, ({ id }) => !ids.includes(id)).map((entry) => entry.supersetWithNext);
+  expect(without('b')).toEqual([true, false, false]);
+  expect(without('c')).toEqual([true, false, false]);
+  expect(without('bc')).toEqual([false, false]);
 });

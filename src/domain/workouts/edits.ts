@@ -63,6 +63,20 @@ export function withoutEmptySets(entries: readonly Entry[]): Entry[] {
   return entries.map((entry) => ({ ...entry, sets: entry.sets.filter(filled) }));
 }
 
+/** Leaves out entries without joining their neighbours into a superset that they never were. */
+export function keepEntries(entries: readonly Entry[], keep: (entry: Entry) => boolean): Entry[] {
+  const kept: Entry[] = [];
+  for (const entry of entries) {
+    const previous = kept.at(-1);
+    if (keep(entry)) {
+      kept.push(entry);
+    } else if (previous?.supersetWithNext && !entry.supersetWithNext) {
+      kept[kept.length - 1] = { ...previous, supersetWithNext: false };
+    }
+  }
+  return kept;
+}
+
 /** No rest comes between the exercises of a superset, or before a drop set. */
 export function restAfter(entry: Entry, setId: string): number {
   const next = entry.sets[entry.sets.findIndex(({ id }) => id === setId) + 1];

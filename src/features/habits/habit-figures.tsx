@@ -32,12 +32,15 @@ function Figure({ label, value, tone }: { label: string; value: string; tone?: T
 
 export function HabitFigures({ details }: { details: HabitDetails }): ReactNode {
   const { t, format } = useText();
-  const { habit, streak, bestStreak, score } = details;
+  const { habit, frequency, streak, bestStreak, score } = details;
+  // A bare number is taken for days.
+  const length = (count: number): string =>
+    frequency === 'daily' ? format.number(count) : t(`habits.periods.${frequency}`, { count });
   return (
     <Card>
       <Row wrap align="flex-start" style={styles.figures}>
-        <Figure label={t('habits.page.current')} value={format.number(streak)} tone={habit.color} />
-        <Figure label={t('habits.page.best')} value={format.number(bestStreak)} />
+        <Figure label={t('habits.page.current')} value={length(streak)} tone={habit.color} />
+        <Figure label={t('habits.page.best')} value={length(bestStreak)} />
         <Figure
           label={t('habits.page.rate')}
           value={score.due > 0 ? format.percent(score.met / score.due) : NO_FIGURE}

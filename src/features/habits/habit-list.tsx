@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
@@ -16,6 +15,7 @@ import { List } from '@/ui/list';
 import { EmptyState } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 
+import { ReorderChip } from '../shared/reorder-chip';
 import { useAction } from '../shared/use-action';
 import { HabitTile } from './habit-tile';
 import { LinkQuestions } from './link-questions';
@@ -41,13 +41,7 @@ function ListTools({ summaries }: { summaries: HabitSummary[] }): ReactNode {
         <Starters taken={summaries.map(({ habit }) => habit.name)} />
       )}
       <Row wrap gap={6} justify="center">
-        {summaries.length > 1 && (
-          <Chip
-            icon={ArrowUpDown}
-            label={t('habits.order.action')}
-            onPress={() => router.push('/habit-order')}
-          />
-        )}
+        {summaries.length > 1 && <ReorderChip href="/habit-order" />}
         {ids.length > 1 && allPaused && (
           <Chip
             icon={Play}

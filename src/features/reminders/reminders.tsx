@@ -41,7 +41,7 @@ export function Reminders(): ReactNode {
   const { t, locale } = useText();
   const store = useStore();
   const markDone = useAction(markReminderDone, {
-    message: (ticked) => t(ticked ? 'reminders.ticked' : 'reminders.alreadyDone'),
+    message: (result) => t(`reminders.done.${result}`),
   }).run;
 
   useEffect(() => {
@@ -62,7 +62,11 @@ export function Reminders(): ReactNode {
       notifications.onResponse(({ id, action, data }) => {
         const subject = subjectOf(data);
         if (subject && action === 'done') {
-          void markDone(id, subject);
+          void markDone(id, subject).then((outcome) => {
+            if (outcome.ok && outcome.value === 'needsAmount') {
+              router.navigate(screenFor(subject));
+            }
+          });
           // Android leaves a notification up after one of its buttons is pressed.
           void notifications.dismiss(id);
         } else if (subject) {

@@ -25,6 +25,15 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
     training.sets > 0 && t('review.sets', { count: training.sets }),
     training.volume > 0 && `${format.number(training.volume)} ${training.unit}`,
   ];
+
+  function score({ met, due, progress }: WeekFigures['habits']['habits'][number]): string {
+    if (!progress) {
+      return t('common.countOf', { done: met, total: due });
+    }
+    const amounts = { done: format.number(progress.count), total: format.number(progress.target) };
+    return `${t('common.countOf', amounts)} ${progress.unit ?? ''}`.trim();
+  }
+
   return (
     <>
       <Comparison
@@ -54,8 +63,8 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
         formatValue={(rate) => format.percent(rate / 100)}
         detail={habits.due === 0 ? t('review.noHabits') : undefined}
       >
-        {habits.habits.map(({ id, name, met, due }) => (
-          <Share key={id} name={name} value={t('common.countOf', { done: met, total: due })} />
+        {habits.habits.map((habit) => (
+          <Share key={habit.id} name={habit.name} value={score(habit)} />
         ))}
       </Comparison>
       <Comparison

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
 import { type IconSource, IconTile } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, type Tone } from '@/ui/tokens';
 
@@ -41,22 +41,20 @@ export function Comparison(props: ComparisonProps): ReactNode {
     <Card gap={space.sm} testID={`review-${tone}`}>
       <Row gap={space.md} wrap>
         <IconTile icon={icon} tone={tone} />
-        <Column gap={0} grow>
-          <Text variant="strong" level={2}>
-            {title}
-          </Text>
-          {change !== null && (
-            <Text variant="caption" tone={improved ? 'money' : 'muted'}>
-              {t(`review.${direction}`, { before: formatValue(Number(before)) })}
-            </Text>
-          )}
-        </Column>
+        <Text variant="strong" level={2} grow>
+          {title}
+        </Text>
         {value !== null && (
           <Text variant="heading" tabular>
             {formatValue(value)}
           </Text>
         )}
       </Row>
+      {change !== null && (
+        <Text variant="caption" tone={improved ? 'money' : 'muted'}>
+          {t(`review.${direction}`, { before: formatValue(Number(before)) })}
+        </Text>
+      )}
       {detail ? <Text variant="caption">{detail}</Text> : null}
       {children}
     </Card>

@@ -35,21 +35,20 @@ interface Detail {
   tone?: Tone;
 }
 
-/** The ring has the priority's colour, and its number for those who cannot tell colours apart. */
+/** The ring has the priority's colour and name. A bare digit would read as a count, as a habit's is. */
 export function EntryCheck({
   entry,
   actions,
-  size,
-}: Pick<EntryRowProps, 'entry' | 'actions'> & { size?: number }): ReactNode {
+}: Pick<EntryRowProps, 'entry' | 'actions'>): ReactNode {
+  const { t } = useText();
+  const { priority } = entry;
   return (
     <Check
       label={entry.title}
       checked={entry.completedOn !== null}
-      tone={
-        entry.kind === 'bill' ? 'money' : entry.completedOn ? 'tasks' : priorityTone(entry.priority)
-      }
-      text={entry.priority < DEFAULT_PRIORITY ? String(entry.priority) : undefined}
-      size={size}
+      tone={entry.kind === 'bill' ? 'money' : entry.completedOn ? 'tasks' : priorityTone(priority)}
+      text={priority < DEFAULT_PRIORITY ? t('tasks.priorityShort', { priority }) : undefined}
+
       onChange={(done) => actions.toggle(entry, done)}
     />
   );

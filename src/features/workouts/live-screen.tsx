@@ -1,10 +1,10 @@
-import { Redirect, router, useFocusEffect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Medal from 'lucide-react-native/icons/medal';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { useAppContext, useStore } from '@/data/store/live';
-import { liveWorkoutInFull, type WorkoutInFull } from '@/data/workouts/history';
+import { useAppContext } from '@/data/store/live';
+import { type WorkoutInFull } from '@/data/workouts/history';
 import {
   describeLiveWorkout,
   discardWorkout,
@@ -33,6 +33,7 @@ import { EntryList } from './editor/entry-list';
 import { useEditor } from './editor/use-editor';
 import { RestBar } from './rest-bar';
 import { useNow } from '../shared/use-now';
+import { type OwnWrite, useLiveWorkout } from './use-live-workout';
 
 const leave = (): void => goBack('/workouts');
 
@@ -47,7 +48,7 @@ function LiveFrame({
   return <Screen {...screen} accent="workouts" eyebrow={`${format.clock(elapsed)} · ${volume}`} />;
 }
 
-function LiveEditor({ stored }: { stored: WorkoutInFull }): ReactNode {
+function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): ReactNode {
   const wording = useText();
   const { t } = wording;
   const unit = useAppContext().settings.weightUnit;
@@ -57,18 +58,27 @@ function LiveEditor({ stored }: { stored: WorkoutInFull }): ReactNode {
   const rest = useAction(setRest);
   const finish = useAction(finishWorkout, { message: t('workouts.live.finished') });
   const discard = useAction(discardWorkout, { message: t('workouts.live.discarded'), undo: true });
-  const editor = useEditor(stored, (changed) => void save.run(id, changed));
+  // Where the edits began that a failed write left unsaved. The next save carries them too.
+  const unsavedSince = useRef<Entry[] | null>(null);
+
+  async function persist(changed: Entry[], before: Entry[]): Promise<boolean> {
+    const since = unsavedSince.current ?? before;
+    const { ok } = await own(save.run(id, changed, since));
+    unsavedSince.current = ok ? null : (unsavedSince.current ?? since);
+    return ok;
+  }
+
+  const editor = useEditor(stored, (changed, before) => void persist(changed, before));
   const { entries, backgrounds, actions, reload } = editor;
-  const [words, setWords] = useState({
-    name: stored.workout.name ?? '',
-    note: stored.workout.note ?? '',
-  });
+  // Only what was typed here, so that a name or note from another device shows and stands.
+  const [typed, setTyped] = useState<{ name?: string; note?: string }>({});
+  const words = { name: stored.workout.name ?? '', note: stored.workout.note ?? '', ...typed };
   useEffect(() => reload(stored), [reload, stored]);
 
   function write(patch: Partial<typeof words>): void {
     const next = { ...words, ...patch };
-    setWords(next);
-    void describe.run(id, next.name, next.note);
+    setTyped({ ...typed, ...patch });
+    void own(describe.run(id, next.name, next.note));
   }
 
   const tick = useLatest((entry: Entry, setId: string, done: boolean) => {
@@ -96,29 +106,38 @@ function LiveEditor({ stored }: { stored: WorkoutInFull }): ReactNode {
   });
 
   async function end(unticked: 'drop' | 'count'): Promise<void> {
-    if ((await finish.run(id, entries, unticked)).ok) {
+    const saved = !unsavedSince.current || (await persist(entries, entries));
+    if (saved && (await own(finish.run(id, unticked))).ok) {
       router.replace({ pathname: '/workout', params: { id } });
     }
   }
 
   async function throwAway(): Promise<void> {
-    if ((await discard.run(id)).ok) {
+    if ((await own(discard.run(id))).ok) {
       leave();
     }
   }
 
   function askToFinish(): void {
-    const open = entries.flatMap(({ sets }) => sets).filter(({ done }) => !done).length;
+    const sets = entries.flatMap((entry) => entry.sets);
+    const open = sets.filter(({ done }) => !done).length;
+    const untouched = open === sets.length;
     if (editor.hasUnreadable) {
       showToast(t('workouts.fixNumbers'), 'error');
-    } else if (open === 0) {
+    } else if (open === 0 && !untouched) {
       void end('drop');
     } else {
       showMenu({
-        title: t('workouts.live.unticked', { count: open }),
+        title: untouched
+          ? t('workouts.live.noneTicked')
+          : t('workouts.live.unticked', { count: open }),
         items: [
-          { label: t('workouts.live.dropUnticked'), onPress: () => void end('drop') },
-          { label: t('workouts.live.countUnticked'), onPress: () => void end('count') },
+          {
+            label: t(untouched ? 'workouts.live.timeOnly' : 'workouts.live.dropUnticked'),
+            onPress: () => void end('drop'),
+          },
+          open > 0 && { label: t('workouts.live.countUnticked'), onPress: () => void end('count') },
+          untouched && { label: t('workouts.live.discard'), destructive: true, onPress: throwAway },
         ],
       });
     }
@@ -181,13 +200,10 @@ function LiveEditor({ stored }: { stored: WorkoutInFull }): ReactNode {
   );
 }
 
-/** Reads the workout when it comes into view. From then on the screen leads and the database follows. */
 export function LiveScreen(): ReactNode {
-  const store = useStore();
-  const [stored, setStored] = useState<WorkoutInFull | null>();
-  useFocusEffect(useCallback(() => void store.read(liveWorkoutInFull).then(setStored), [store]));
+  const [stored, own] = useLiveWorkout();
   if (stored === null) {
     return <Redirect href="/workouts" />;
   }
-  return stored ? <LiveEditor key={stored.workout.id} stored={stored} /> : <Screen />;
+  return stored ? <LiveEditor key={stored.workout.id} stored={stored} own={own} /> : <Screen />;
 }

@@ -32,6 +32,7 @@ function Countdown({ rest }: { rest: Rest }): ReactNode {
   if (left === 0) {
     return null;
   }
+  const shorter = left > REST_STEP_SECONDS ? extendRest(rest, -REST_STEP_SECONDS) : null;
   const longer = extendRest(rest, REST_STEP_SECONDS);
   return (
     <Card style={styles.bar}>
@@ -42,6 +43,10 @@ function Countdown({ rest }: { rest: Rest }): ReactNode {
             {format.clock(left)}
           </Text>
         </Column>
+        <Chip
+          label={t('workouts.rest.shorten', { seconds: REST_STEP_SECONDS })}
+          onPress={() => void change.run(shorter)}
+        />
         <Chip
           label={t('workouts.rest.extend', { seconds: REST_STEP_SECONDS })}
           onPress={() => void change.run(longer)}

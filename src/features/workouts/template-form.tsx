@@ -9,10 +9,10 @@ import { TextField } from '@/ui/text-field';
 import { FormScreen } from '../shared/form-screen';
 import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
+import { useSnapshot } from '../shared/use-snapshot';
 import { EntryList } from './editor/entry-list';
 import { type EditorContent, useEditor } from './editor/use-editor';
 import { MissingScreen } from './missing-screen';
-import { useFirstRead } from './use-first-read';
 
 const BLANK = { name: '', entries: [], backgrounds: {} };
 
@@ -62,7 +62,7 @@ function TemplateFields({
 }
 
 function StoredTemplateForm({ id }: { id: string }): ReactNode {
-  const stored = useFirstRead(templateInFull, id);
+  const stored = useSnapshot(templateInFull, id);
   return stored ? <TemplateFields id={id} stored={stored} /> : <MissingScreen record={stored} />;
 }
 

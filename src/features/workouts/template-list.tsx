@@ -21,7 +21,10 @@ import { Text } from '@/ui/text';
 import { useAction } from '../shared/use-action';
 import { useStart } from './use-start';
 
-/** The user's templates, or ready-made workouts until there are any. */
+/** Saving one day of a ready-made split must not hide the others. */
+const SETTLED_IN = 3;
+
+/** The user's templates, and ready-made workouts until there are enough of their own. */
 export function TemplateList(): ReactNode {
   const { t, language } = useText();
   const unit = useAppContext().settings.weightUnit;
@@ -64,6 +67,9 @@ export function TemplateList(): ReactNode {
 
   function starterRow(key: StarterKey): ReactNode {
     const name = t(`workouts.starters.${key}`);
+    if (templates?.some((template) => template.name === name)) {
+      return null;
+    }
     const exercises = STARTERS[key].flatMap(
       (id) => LIBRARY.find((exercise) => exercise.id === id) ?? [],
     );
@@ -92,7 +98,6 @@ export function TemplateList(): ReactNode {
         title={t(templates.length > 0 ? 'workouts.template.title' : 'workouts.template.starters')}
       />
       <Card rows>
-        {templates.length === 0 && STARTER_KEYS.map(starterRow)}
         {templates.map((template) => (
           <ListRow
             key={template.id}
@@ -108,6 +113,7 @@ export function TemplateList(): ReactNode {
             onPress={() => void start({ templateId: template.id })}
           />
         ))}
+        {templates.length < SETTLED_IN && STARTER_KEYS.map(starterRow)}
         <ListRow
           icon={Plus}
           tone="gray"

@@ -15,10 +15,10 @@ import { space } from '@/ui/tokens';
 import { FormScreen } from '../shared/form-screen';
 import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
+import { useSnapshot } from '../shared/use-snapshot';
 import { EntryList } from './editor/entry-list';
 import { useEditor } from './editor/use-editor';
 import { MissingScreen } from './missing-screen';
-import { useFirstRead } from './use-first-read';
 
 const BLANK = { entries: [], backgrounds: {} };
 
@@ -103,7 +103,7 @@ function WorkoutFields({ stored }: { stored: WorkoutInFull | null }): ReactNode 
 }
 
 function StoredWorkoutForm({ id }: { id: string }): ReactNode {
-  const stored = useFirstRead(workoutInFull, id);
+  const stored = useSnapshot(workoutInFull, id);
   return stored ? <WorkoutFields stored={stored} /> : <MissingScreen record={stored} />;
 }
 

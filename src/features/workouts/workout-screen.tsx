@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -8,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useAppContext, useLive } from '@/data/store/live';
 import { deleteWorkout } from '@/data/workouts/actions';
 import { type WorkoutInFull, workoutInFull } from '@/data/workouts/history';
-import { saveTemplate } from '@/data/workouts/templates';
+import { listTemplates, saveTemplate } from '@/data/workouts/templates';
 import { newBest } from '@/domain/workouts/bests';
 import { volumeOf } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
@@ -45,6 +46,7 @@ function WorkoutReport({
   const remove = useAction(deleteWorkout, { message: t('workouts.deleted'), undo: true });
   const { id, day, durationMin, note } = workout;
   const name = workoutName(wording, workout.name);
+  const template = useLive(listTemplates)?.find((candidate) => candidate.name === name);
   const known = entries.flatMap((entry) => {
     const background = backgrounds[entry.exerciseId];
     return background ? [{ ...entry, ...background }] : [];
@@ -54,6 +56,12 @@ function WorkoutReport({
     showMenu({
       title: name,
       items: [
+        template !== undefined &&
+          entries.length > 0 && {
+            icon: RefreshCw,
+            label: t('workouts.template.update', { name }),
+            onPress: () => void keep.run(template.id, { name, note: template.note, entries }),
+          },
         entries.length > 0 && {
           icon: CopyPlus,
           label: t('workouts.template.saveAs'),

@@ -1,7 +1,11 @@
 export const reminders = {
   title: 'Reminders',
-  ticked: 'Habit ticked',
-  alreadyDone: 'That was already done',
+  done: {
+    habit: 'Habit ticked',
+    task: 'Task completed',
+    gone: 'That was already done',
+    needsAmount: 'Tap the day to enter how much',
+  },
   needsPermission: 'Reminders need your permission to show notifications.',
   allow: 'Allow',
   blocked: 'Notifications are off for this app, so no reminder will show.',

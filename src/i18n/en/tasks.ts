@@ -86,6 +86,7 @@ export const tasks = {
     deleted: 'Project deleted. Its tasks are in the inbox',
     gone: 'This project no longer exists',
   },
+  order: { tasks: 'Order of tasks', subtasks: 'Order of subtasks', projects: 'Order of projects' },
   planner: {
     title: 'Planner',
     open: 'Week planner',

@@ -67,7 +67,7 @@ export const habits: typeof english = {
   },
   status: {
     readOnly: 'Solo lectura',
-    skipped: 'Saltado',
+    skipped: 'Omitido',
     paused: 'En pausa',
     pausedUntil: 'En pausa hasta el {{day}}',
     rest: 'Día de descanso',
@@ -76,27 +76,27 @@ export const habits: typeof english = {
   dayState: {
     done: 'hecho',
     partial: 'hecho en parte',
-    skipped: 'saltado',
+    skipped: 'omitido',
     paused: 'en pausa',
     rest: 'día de descanso',
     empty: 'sin hacer',
   },
   tick: {
     met: '{{name}} · racha de {{count}}',
-    removed: 'Marca quitada',
+    removed: 'Desmarcado',
     milestone: 'Racha de {{periods}}',
   },
   day: {
     times: 'Veces',
     total: 'Total del día',
-    unskip: 'No saltar',
+    unskip: 'No omitir',
   },
   skip: {
-    daily: 'Saltar este día',
-    weekly: 'Saltar esta semana',
-    monthly: 'Saltar este mes',
-    today: 'Saltar hoy',
-    done: 'Saltado. Tu racha está a salvo.',
+    daily: 'Omitir este día',
+    weekly: 'Omitir esta semana',
+    monthly: 'Omitir este mes',
+    today: 'Omitir hoy',
+    done: 'Omitido. Tu racha está a salvo.',
   },
   pause: {
     action: 'Pausar',
@@ -113,7 +113,7 @@ export const habits: typeof english = {
     list: 'Pausas',
     since: 'Desde el {{day}}',
     remove: 'Quitar pausa: {{days}}',
-    removed: 'Pausa quitada',
+    removed: 'Pausa eliminada',
   },
   question: {
     title: '¿Cumpliste «{{name}}»?',
@@ -131,7 +131,7 @@ export const habits: typeof english = {
     history: 'Historial',
     heatMap: 'Últimas semanas: marcado {{days}}',
     byMonth: 'Cumplimiento por mes',
-    calendarHint: 'Toca un día para marcarlo, corregirlo o saltarlo.',
+    calendarHint: 'Toca un día para marcarlo, corregirlo o omitirlo.',
   },
   form: {
     new: 'Nuevo hábito',
@@ -148,7 +148,7 @@ export const habits: typeof english = {
     unitHint: 'Añade una unidad, como páginas o km, para registrar una cantidad.',
     step: 'Cada toque suma',
     stepHint: 'Déjalo vacío para escribir la cantidad cada vez.',
-    weekdays: 'Estos días',
+    weekdays: 'Días de la semana',
     weekdaysRequired: 'Elige al menos un día.',
     fromNow: 'Se aplica desde el periodo actual. Los anteriores conservan su objetivo.',
     reminder: 'Recordatorio',
@@ -200,9 +200,9 @@ export const habits: typeof english = {
     },
     notToday: 'hoy no hace falta',
     next: 'Siguiente: {{step}}',
-    finished: 'Hecha por hoy',
+    finished: 'Completada por hoy',
     nothingToday: 'Nada que hacer hoy',
-    progress: 'Hechos: {{done}} de {{total}}',
+    progress: 'Llevas {{done}} de {{total}}',
     starters: {
       morning: {
         name: 'Mañana',

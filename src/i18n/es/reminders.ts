@@ -2,8 +2,12 @@ import type { reminders as english } from '../en/reminders';
 
 export const reminders: typeof english = {
   title: 'Recordatorios',
-  ticked: 'Hábito marcado',
-  alreadyDone: 'Eso ya estaba hecho',
+  done: {
+    habit: 'Hábito marcado',
+    task: 'Tarea completada',
+    gone: 'Eso ya estaba hecho',
+    needsAmount: 'Toca el día para anotar la cantidad',
+  },
   needsPermission: 'Los recordatorios necesitan tu permiso para mostrar notificaciones.',
   allow: 'Permitir',
   blocked: 'Las notificaciones de esta app están desactivadas, así que no verás recordatorios.',
@@ -41,6 +45,6 @@ export const reminders: typeof english = {
     name: 'Tiempo de descanso',
     when: 'Al terminar el descanso entre series',
     title: 'Fin del descanso',
-    body: 'Toca la siguiente serie.',
+    body: 'Es hora de la siguiente serie.',
   },
 };

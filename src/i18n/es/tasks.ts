@@ -94,6 +94,11 @@ export const tasks: typeof english = {
     deleted: 'Proyecto eliminado. Sus tareas están en la bandeja',
     gone: 'Este proyecto ya no existe',
   },
+  order: {
+    tasks: 'Orden de las tareas',
+    subtasks: 'Orden de las subtareas',
+    projects: 'Orden de los proyectos',
+  },
   planner: {
     title: 'Semana',
     open: 'Planificador semanal',

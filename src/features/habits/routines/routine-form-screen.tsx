@@ -13,11 +13,11 @@ import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../../shared/form-screen';
+import { type OrderItem, OrderList } from '../../shared/order-list';
 import { useAction } from '../../shared/use-action';
 import { useSnapshot } from '../../shared/use-snapshot';
 import { useDraft } from '../../shared/use-draft';
 import { GoneScreen } from '../gone-screen';
-import { type OrderItem, OrderList } from '../order-list';
 import { routineStarters } from './starters';
 import { StepAdder } from './step-adder';
 

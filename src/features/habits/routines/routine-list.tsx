@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
@@ -13,6 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { EmptyState } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 
+import { ReorderChip } from '../../shared/reorder-chip';
 import { openRoutine, openRoutineForm } from '../navigation';
 import { routineStarters } from './starters';
 
@@ -66,11 +65,7 @@ export function RoutineList(): ReactNode {
       ))}
       {runs && runs.length > 1 && (
         <Row justify="center">
-          <Chip
-            icon={ArrowUpDown}
-            label={t('habits.order.action')}
-            onPress={() => router.push('/habit-order?of=routines')}
-          />
+          <ReorderChip href="/habit-order?of=routines" />
         </Row>
       )}
     </>

@@ -14,9 +14,11 @@ import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Check } from '@/ui/check';
 import { Field } from '@/ui/field';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { TextField } from '@/ui/text-field';
 
+import { ReorderChip } from '../../shared/reorder-chip';
 import { useAction } from '../../shared/use-action';
 
 interface SubtaskDraft {
@@ -108,6 +110,11 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
         onChangeText={(text) => onDraftChange((current) => ({ ...current, text }))}
         onSubmitEditing={submit}
       />
+      {saved && rows.length > 1 && (
+        <Row>
+          <ReorderChip href={`/task/order?of=subtasks&id=${saved.task.id}`} />
+        </Row>
+      )}
     </Field>
   );
 }

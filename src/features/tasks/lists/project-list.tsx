@@ -5,8 +5,10 @@ import type { ReactNode } from 'react';
 import { useLive } from '@/data/store/live';
 import { projectTasks } from '@/data/tasks/queries';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/layout';
 import { EmptyState } from '@/ui/notice';
 
+import { ReorderChip } from '../../shared/reorder-chip';
 import { useEntryActions } from '../use-entry-actions';
 import { EntryList, usePaging } from './entry-list';
 
@@ -26,6 +28,13 @@ export function ProjectTaskList({ projectId }: { projectId: string | null }): Re
       sections={[{ key: kind, entries }]}
       actions={actions}
       hide="project"
+      footer={
+        entries.length > 1 ? (
+          <Row justify="center">
+            <ReorderChip href={`/task/order?id=${projectId ?? ''}`} />
+          </Row>
+        ) : null
+      }
       onEndReached={() => more(page)}
       empty={
         <EmptyState

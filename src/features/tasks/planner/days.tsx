@@ -13,6 +13,7 @@ import { colors, radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { DropTarget } from './drop-target';
+import { LaterCard } from './later-card';
 import { type Board, PlannerCard } from './planner-card';
 
 const MOST_DOTS = 4;
@@ -85,7 +86,7 @@ interface DayColumnProps {
 
 /** A column under its date on a wide screen, and a band of full-width titles on a phone. */
 export function DayColumn({
-  plan: { day, entries, hasMore },
+  plan: { day, entries, later, hasMore },
   board,
   onAdd,
   onMore,
@@ -95,7 +96,7 @@ export function DayColumn({
   const { wide, drag, today } = board;
   const name = format.day(day, 'long');
   const addLabel = t('tasks.planner.addOn', { day: name });
-  const empty = entries.length === 0;
+  const empty = entries.length + later.length === 0;
   return (
     <DropTarget
       scrolls
@@ -128,6 +129,9 @@ export function DayColumn({
         <View style={[styles.cards, !wide && styles.fill]}>
           {entries.map((entry) => (
             <PlannerCard key={entry.key} entry={entry} day={day} board={board} />
+          ))}
+          {later.map((occurrence) => (
+            <LaterCard key={occurrence.id} occurrence={occurrence} board={board} />
           ))}
           {hasMore && <Button small variant="ghost" label={t('tasks.showMore')} onPress={onMore} />}
         </View>

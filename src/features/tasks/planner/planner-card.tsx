@@ -78,7 +78,7 @@ export const PlannerCard = memo(function PlannerCard({
 
   return (
     <View style={[styles.card, wide && styles.wideCard, lifted && styles.lifted]}>
-      <EntryCheck entry={entry} actions={actions} size={wide ? 20 : 22} />
+      <EntryCheck entry={entry} actions={actions} />
       <GestureDetector gesture={gestures.title} touchAction="pan-y">
         <View collapsable={false} style={styles.fill}>
           <Touchable
@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     backgroundColor: colors.raised,
   },
-  wideCard: { gap: space.sm, paddingLeft: space.sm, paddingRight: space.xs },
+  wideCard: { gap: 6, paddingLeft: 6, paddingRight: space.xs },
   lifted: { opacity: 0.35 },
   fill: { flex: 1 },
   words: { minHeight: TARGET, justifyContent: 'center', paddingVertical: 6 },

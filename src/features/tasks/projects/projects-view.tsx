@@ -10,11 +10,13 @@ import { nextProjectColor } from '@/data/tasks/projects';
 import { projectsWithCounts } from '@/data/tasks/queries';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { CardSlice, List } from '@/ui/list';
 import { ListRow } from '@/ui/list-row';
 import { EmptyState } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 
+import { ReorderChip } from '../../shared/reorder-chip';
 import { ProjectSheet } from './project-sheet';
 
 export function ProjectsView(): ReactNode {
@@ -52,7 +54,10 @@ export function ProjectsView(): ReactNode {
         }
         ListFooterComponent={
           projects.length > 0 ? (
-            <Button {...add} small variant="tinted" icon={Plus} style={styles.add} />
+            <Row wrap style={styles.add}>
+              <Button {...add} small grow variant="tinted" icon={Plus} />
+              {projects.length > 1 && <ReorderChip href="/task/order?of=projects" />}
+            </Row>
           ) : null
         }
       />

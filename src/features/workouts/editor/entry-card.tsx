@@ -19,6 +19,7 @@ import {
   addSet,
   changeSet,
   followersOf,
+  keepEntries,
   moveEntry,
   removeSet,
   restore,
@@ -76,7 +77,9 @@ export const EntryCard = memo(function EntryCard({
   const change = (edit: (current: Entry) => Entry): void => actions.changeEntry(entry.id, edit);
   const restText = (seconds: number): string =>
     seconds ? format.clock(seconds) : t('workouts.rest.off');
-  const tick = useLatest((setId: string, done: boolean) => onTick?.(entry, setId, done));
+  const tick = useLatest((setId: string, done: boolean) =>
+    onTick?.(last ? { ...entry, supersetWithNext: false } : entry, setId, done),
+  );
   const followers = useLatest((setId: string, field: SetField) => followersOf(entry, setId, field));
 
   const openSetMenu = useLatest((setId: string) => {
@@ -111,7 +114,7 @@ export const EntryCard = memo(function EntryCard({
     let place = 0;
     actions.changeEntries((entries) => {
       place = entries.findIndex(({ id }) => id === entry.id);
-      return entries.filter(({ id }) => id !== entry.id);
+      return keepEntries(entries, ({ id }) => id !== entry.id);
     });
     const putBack = (): void => actions.changeEntries((entries) => restore(entries, entry, place));
     showSnackbar({

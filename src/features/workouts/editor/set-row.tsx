@@ -184,12 +184,11 @@ const styles = StyleSheet.create({
   mark: {
     width: TARGET,
     minHeight: TARGET,
-    marginRight: -6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.small,
   },
-  markHeading: { width: TARGET, marginRight: -6 },
+  markHeading: { width: TARGET },
   weight: { width: 68 },
   reps: { width: 56 },
   distance: { width: 60 },

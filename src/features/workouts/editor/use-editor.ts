@@ -33,7 +33,10 @@ export interface EditorContent {
 }
 
 /** The exercises being edited. A change is drawn at once, and then given to `onChange`. */
-export function useEditor(initial: EditorContent, onChange?: (entries: Entry[]) => void): Editor {
+export function useEditor(
+  initial: EditorContent,
+  onChange?: (entries: Entry[], before: Entry[]) => void,
+): Editor {
   const store = useStore();
   const [entries, setEntries] = useState(initial.entries);
   const [backgrounds, setBackgrounds] = useState(initial.backgrounds);
@@ -42,9 +45,10 @@ export function useEditor(initial: EditorContent, onChange?: (entries: Entry[]) 
   const { before } = initial;
 
   const changeEntries = useLatest((edit: (current: Entry[]) => Entry[]) => {
-    latest.current = edit(latest.current);
+    const previous = latest.current;
+    latest.current = edit(previous);
     setEntries(latest.current);
-    onChange?.(latest.current);
+    onChange?.(latest.current, previous);
   });
 
   const addExercises = useLatest(async (exerciseIds: string[], replacing?: string) => {

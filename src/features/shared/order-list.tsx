@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Grip from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -130,6 +130,31 @@ export function OrderList<Item extends OrderItem>({
         contentContainerStyle={useBodyPadding()}
       />
     </GestureHandlerRootView>
+  );
+}
+
+interface StoredOrderProps {
+  stored: OrderItem[];
+  save: (keys: string[]) => Promise<{ ok: boolean }>;
+}
+
+/** An order that is saved with each move. */
+export function StoredOrder({ stored, save }: StoredOrderProps): ReactNode {
+  // Shown until the save is read back, or the dropped row would jump home for a moment.
+  const [dropped, setDropped] = useState<{ over: OrderItem[]; items: OrderItem[] } | null>(null);
+
+  async function drop(items: OrderItem[]): Promise<void> {
+    setDropped({ over: stored, items });
+    if (!(await save(items.map(({ key }) => key))).ok) {
+      setDropped(null);
+    }
+  }
+
+  return (
+    <OrderList
+      items={dropped?.over === stored ? dropped.items : stored}
+      onChange={(items) => void drop(items)}
+    />
   );
 }
 

@@ -1,0 +1,18 @@
+import type { Change } from '../store/change';
+
+/** The rows trade the places that they hold, so the rest of a long list is not written. */
+export async function reorder(
+  change: Change,
+  table: 'tasks' | 'projects',
+  ids: string[],
+): Promise<void> {
+  const found = await change.findAllEvenDeleted(table, ids);
+  const rows = ids.flatMap((id) => found.get(id) ?? []);
+  const places = rows.map(({ position }) => position).sort((one, other) => one - other);
+  let position = -Infinity;
+  for (const [index, row] of rows.entries()) {
+    // Two devices may have handed out the same place.
+    position = Math.max(position + 1, places[index] ?? 0);
+    change.patch(table, row, { position });
+  }
+}

@@ -1,0 +1,42 @@
+import type { Entry } from './workout';
+
+function changedFields<Item extends object>(before: Item, after: Item): Partial<Item> {
+  const changed = Object.entries(after).filter(
+    ([key, value]) => value !== before[key as keyof Item],
+  );
+  return Object.fromEntries(changed) as Partial<Item>;
+}
+
+function mergeList<Item extends { id: string }>(
+  before: readonly Item[],
+  edited: readonly Item[],
+  stored: readonly Item[],
+  mergeItem: (before: Item, edited: Item, stored: Item) => Item,
+): Item[] {
+  const byId = (items: readonly Item[]): Map<string, Item> =>
+    new Map(items.map((item) => [item.id, item]));
+  const [was, mine, theirs] = [byId(before), byId(edited), byId(stored)];
+  const kept = edited.flatMap((item) => {
+    const old = was.get(item.id);
+    const current = theirs.get(item.id);
+    // What was removed elsewhere stays removed, unless it is the very thing being edited.
+    return old && current ? mergeItem(old, item, current) : old === item ? [] : item;
+  });
+  return [...kept, ...stored.filter(({ id }) => !was.has(id) && !mine.has(id))];
+}
+
+/** Applies one edit, from `before` to `edited`, to entries that another device may have changed. */
+export function mergeEntries(
+  before: readonly Entry[],
+  edited: readonly Entry[],
+  stored: readonly Entry[],
+): Entry[] {
+  return mergeList(before, edited, stored, (old, entry, current) => ({
+    ...current,
+    ...changedFields(old, entry),
+    sets: mergeList(old.sets, entry.sets, current.sets, (oldSet, set, currentSet) => ({
+      ...currentSet,
+      ...changedFields(oldSet, set),
+    })),
+  }));
+}
