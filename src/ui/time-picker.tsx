@@ -1,4 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +8,7 @@ import type { TimeOfDay } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { twoDigits } from '@/i18n/date-formats';
 
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { Chip } from './chip';
 import { Field, SelectField } from './field';
 import { Row } from './layout';
@@ -14,7 +16,9 @@ import type { PickerFieldProps, PickerProps } from './option-picker';
 import { type Choice, Segmented } from './segmented';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { space } from './tokens';
 
+const MINUTES_A_DAY = 24 * 60;
 const TWELVE = Array.from({ length: 12 }, (_, index) => index);
 
 interface Clearable {
@@ -69,6 +73,12 @@ export function TimePicker({
       }));
   const minutes = TWELVE.map((index) => ({ value: index * 5, label: `:${twoDigits(index * 5)}` }));
 
+  function nudge(by: number): void {
+    const next = (hour * 60 + minute + by + MINUTES_A_DAY) % MINUTES_A_DAY;
+    setHour(Math.floor(next / 60));
+    setMinute(next % 60);
+  }
+
   function finish(report: () => void): void {
     onClose();
     report();
@@ -84,9 +94,13 @@ export function TimePicker({
   );
   return (
     <Sheet title={title ?? t('common.time')} onClose={onClose} footer={footer}>
-      <Text variant="title" align="center" tabular aria-live="polite">
-        {format.time(time)}
-      </Text>
+      <Row justify="center" gap={space.lg}>
+        <IconButton icon={Minus} label={t('ui.time.earlier')} onPress={() => nudge(-1)} />
+        <Text variant="title" align="center" tabular aria-live="polite">
+          {format.time(time)}
+        </Text>
+        <IconButton icon={Plus} label={t('ui.time.later')} onPress={() => nudge(1)} />
+      </Row>
       {twelveHour && (
         <Segmented
           label={t('ui.time.half')}

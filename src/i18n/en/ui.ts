@@ -23,6 +23,8 @@ export const ui = {
     hour: 'Hour',
     half: 'Morning or afternoon',
     minute: 'Minute',
+    earlier: 'One minute earlier',
+    later: 'One minute later',
   },
   repeat: {
     never: 'Never',

@@ -25,6 +25,8 @@ export const ui: typeof english = {
     hour: 'Hora',
     half: 'Mañana o tarde',
     minute: 'Minuto',
+    earlier: 'Un minuto antes',
+    later: 'Un minuto después',
   },
   repeat: {
     never: 'Nunca',
