@@ -1,0 +1,157 @@
+import { beginSession, deleteAccount, refreshProfile, signOut } from '@/data/account/session';
+import { dataOwner } from '@/data/account/state';
+import { type Address, Server } from '@/data/api/server';
+import { sendXp } from '@/data/outbox/xp';
+import { fetchedRates, newestRateDay } from '@/data/rates/fetched';
+import { refreshRates } from '@/data/rates/from-server';
+import { openTestApp } from '@/data/testing/test-app';
+import { awardXp, revokeXp } from '@/data/xp/events';
+import { addDays, fromEpochDay } from '@/domain/calendar/days';
+
+import { type Backend, PASSWORD, test } from './support/backend';
+import { expect } from './support/fixtures';
+
+// The app's data layer against the real server, without a browser.
+
+const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
+
+async function openDevice(backend: Backend, address?: Address) {
+  const app = await openTestApp({ today: YESTERDAY });
+  const held = new Map<string, string>();
+  const server = new Server(app.store, address ?? { url: `http://127.0.0.1:${backend.port}/` }, {
+    read: async (name) => held.get(name) ?? null,
+    write: async (name, value) => void held.set(name, value),
+    remove: async (name) => void held.delete(name),
+  });
+  async function signIn(handle: string) {
+    const json = { email: `${handle}@example.com`, password: PASSWORD };
+    await beginSession(server, await server.callPublic('post /auth/sign-in', { json }));
+  }
+  const earn = (source: string) => app.act(awardXp, 'task', source, 5);
+  return { ...app, server, held, signIn, earn };
+}
+
+const totals = (backend: Backend) =>
+  backend.sql("select string_agg(handle || ' ' || total_xp, ', ' order by handle) from profiles");
+
+test('XP counts once across devices, and an old copy cannot revive what was undone', async ({
+  backend,
+}) => {
+  await backend.signUp('ana');
+  const [phone, tablet] = [await openDevice(backend), await openDevice(backend)];
+  await phone.act(async (change) => {
+    for (let index = 0; index < 1200; index += 1) {
+      await awardXp(change, 'task', String(index), 5);
+    }
+    change.bury('xp_events', 'task.restored');
+  });
+  await tablet.earn('1');
+  await tablet.earn('2');
+  await phone.signIn('ana');
+  await sendXp(phone.server);
+  expect(await totals(backend)).toBe('ana 6000');
+  expect(await sendXp(phone.server)).toBe(false);
+
+  await phone.openOn(addDays(YESTERDAY, 1));
+  await phone.act(revokeXp, 'task', '1');
+  await sendXp(phone.server);
+  await tablet.signIn('ana');
+  await sendXp(tablet.server);
+  expect(await totals(backend)).toBe('ana 5995');
+});
+
+test('XP undone during its upload is taken back, and XP from a fast clock waits', async ({
+  backend,
+}) => {
+  await backend.signUp('ana');
+  const phone = await openDevice(backend);
+  await phone.signIn('ana');
+  await phone.earn('undone');
+  await Promise.all([sendXp(phone.server), phone.act(revokeXp, 'task', 'undone')]);
+  expect(await totals(backend)).toBe('ana 5');
+  await phone.openOn(addDays(YESTERDAY, 3));
+  await phone.earn('early');
+  await sendXp(phone.server);
+  expect(await totals(backend)).toBe('ana 0');
+  expect(await phone.read((db) => db.all('select id from xp_outbox'))).toEqual([
+    { id: 'task.early' },
+  ]);
+});
+
+test('when the data passes to someone else, each event is credited to one account', async ({
+  backend,
+}) => {
+  await backend.signUp('ana');
+  await backend.signUp('ben');
+  await backend.grant('ana');
+  const phone = await openDevice(backend);
+  await phone.signIn('ana');
+  expect(phone.store.context.plan).toBe('pro');
+  await phone.earn('sent');
+  await sendXp(phone.server);
+  await phone.earn('unsent');
+  await signOut(phone.server);
+  expect(phone.store.context.plan).toBe('free');
+  await phone.earn('solo');
+
+  await phone.signIn('ben');
+  await phone.act(revokeXp, 'task', 'sent');
+  await phone.earn('sent');
+  await sendXp(phone.server);
+  expect(await totals(backend)).toBe('ana 5, ben 5');
+  await signOut(phone.server);
+  await phone.signIn('ana');
+  await sendXp(phone.server);
+  expect(await totals(backend)).toBe('ana 10, ben 5');
+});
+
+test('refused calls share one refresh, and a refused refresh signs out', async ({ backend }) => {
+  await backend.signUp('ana');
+  const phone = await openDevice(backend);
+  await phone.signIn('ana');
+  const tokens = JSON.parse(String(phone.held.get('tokens')));
+  phone.held.set('tokens', JSON.stringify({ ...tokens, accessToken: 'expired' }));
+  const profiles = await Promise.all([1, 2, 3].map(() => phone.server.call('get /me')));
+  expect(profiles.map(({ handle }) => handle)).toEqual(['ana', 'ana', 'ana']);
+  expect(await backend.sql('select max(generation) from sessions')).toBe('1');
+
+  const tablet = await openDevice(backend);
+  await tablet.signIn('ana');
+  await deleteAccount(tablet.server);
+  await expect(refreshProfile(phone.server)).rejects.toMatchObject({ code: 'signed_out' });
+  expect(await phone.read(dataOwner)).toMatchObject({ handle: 'ana', status: 'expired' });
+  expect([...phone.held, ...tablet.held]).toEqual([]);
+});
+
+test('sample data makes no call and leaves the tokens alone', async ({ backend }) => {
+  const sample = await openDevice(backend, { unavailable: 'sample_data' });
+  sample.held.set('tokens', '{}');
+  await expect(sample.signIn('ana')).rejects.toMatchObject({ code: 'sample_data' });
+  await expect(signOut(sample.server)).rejects.toMatchObject({ code: 'sample_data' });
+  expect(sample.held.size).toBe(1);
+});
+
+test('rates arrive with every day missed, and are read at most twice a day', async ({
+  backend,
+}) => {
+  const phone = await openDevice(backend);
+  const first = (await phone.read(newestRateDay)) + 1;
+  const addDaysOfRates = (from: number, to: number) =>
+    backend.sql(`
+      insert into fx_rates (day, timestamp, rates)
+      select date '1970-01-01' + ${first} + n, (${first} + n)::bigint * 86400, json_build_object('EUR', 1 + n)
+      from generate_series(${from}, ${to}) as n`);
+  const euros = () => phone.read((db) => db.getLocal(fetchedRates('EUR')));
+  await addDaysOfRates(0, 499);
+  await phone.openOn(fromEpochDay(first + 500));
+  await refreshRates(phone.server);
+  expect(await euros()).toHaveLength(500);
+  expect((await euros()).at(-1)).toEqual({ day: fromEpochDay(first + 499), rate: 500 });
+
+  await addDaysOfRates(500, 500);
+  await refreshRates(phone.server);
+  expect(await euros()).toHaveLength(500);
+  await phone.openOn(fromEpochDay(first + 501));
+  await refreshRates(phone.server);
+  expect(await euros()).toHaveLength(501);
+});

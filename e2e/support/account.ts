@@ -1,0 +1,26 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { PASSWORD } from './backend';
+
+export const button = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('button', { name, exact: true });
+
+export const field = (page: Page, name: string): Locator =>
+  page.getByRole('textbox', { name, exact: true });
+
+/** Fills in the sign-in screen, which must be open, for an account made by `backend.signUp`. */
+export async function submitSignIn(page: Page, handle: string, password = PASSWORD): Promise<void> {
+  await field(page, 'Email').fill(`${handle}@example.com`);
+  await field(page, 'Password').fill(password);
+  await field(page, 'Password').press('Enter');
+}
+
+export async function signIn(page: Page, handle: string): Promise<void> {
+  await submitSignIn(page, handle);
+  await expect(page).not.toHaveURL(/sign-in/);
+}
+
+export async function submitSignUp(page: Page, handle: string): Promise<void> {
+  await field(page, 'Handle').fill(handle);
+  await submitSignIn(page, handle);
+}
