@@ -23,6 +23,7 @@ import { openHabitForm } from './navigation';
 import { PauseSheet } from './pause-sheet';
 import { Starters } from './starters';
 import { useTicking } from './use-ticking';
+import { ImportLink } from '../shared/import-link';
 
 /** From this many habits on, the starters step aside. */
 const SETTLED_IN = 3;
@@ -88,7 +89,9 @@ export function HabitList(): ReactNode {
             title={t('habits.empty.title')}
             text={t('habits.empty.text')}
             action={{ label: t('habits.form.new'), onPress: () => openHabitForm() }}
-          />
+          >
+            <ImportLink area="habits" />
+          </EmptyState>
         }
         ListFooterComponent={<ListTools summaries={summaries} />}
       />

@@ -15,6 +15,7 @@ import { RemindersSection } from '../reminders';
 import { goBack } from '../shared/navigation';
 import { useIsSample } from '../shared/session';
 import { GeneralSection } from './general-section';
+import { ImportRow } from '../shared/import-link';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useText();
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
           <SectionHeader title={t('backup.section')} />
           <Card rows>
             <DataRows />
+            <ImportRow />
             <LockRow />
             <DeleteAllRow />
           </Card>

@@ -10,6 +10,7 @@ import { space } from '@/ui/tokens';
 
 import { OlderRecordsNotice } from '../shared/plan-notices';
 import { WorkoutRow } from './workout-row';
+import { ImportLink } from '../shared/import-link';
 
 const PAGE = 12;
 const IDS_AT_ONCE = PAGE * 10;
@@ -45,7 +46,9 @@ export function HistoryView({ onLog }: { onLog: () => void }): ReactNode {
           title={t('workouts.history.emptyTitle')}
           text={t('workouts.history.emptyBody')}
           action={{ label: t('workouts.form.log'), onPress: onLog }}
-        />
+        >
+          <ImportLink area="workouts" />
+        </EmptyState>
       }
       ListFooterComponent={
         hidden > 0 ? (

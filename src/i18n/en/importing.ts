@@ -1,6 +1,6 @@
 export const importing = {
   title: 'Import',
-  settingsRow: 'Import from a bank or another app',
+  settingsRow: 'From your bank or another app',
   links: {
     money: 'Import a bank file',
     habits: 'Import from Loop',
@@ -8,11 +8,9 @@ export const importing = {
     workouts: 'Import from Strong or Hevy',
   },
   start: {
-    title: 'Bring your history',
     text: 'The file is read on this device, and you see everything before it is saved.',
     choose: 'Choose a file',
     sample: 'This is sample data. Leave the sample to import your own files.',
-    sources: 'What you can import',
     money: 'Your bank or YNAB',
     moneyHow: 'A statement as CSV, Excel (xlsx), OFX, QFX or QIF, or YNAB’s export',
     habits: 'Loop Habit Tracker',

@@ -2,7 +2,7 @@ import type { importing as english } from '../en/importing';
 
 export const importing: typeof english = {
   title: 'Importar',
-  settingsRow: 'Importar de un banco o de otra app',
+  settingsRow: 'De tu banco o de otra app',
   links: {
     money: 'Importar un extracto',
     habits: 'Importar de Loop',
@@ -10,11 +10,9 @@ export const importing: typeof english = {
     workouts: 'Importar de Strong o Hevy',
   },
   start: {
-    title: 'Trae tu historial',
     text: 'El archivo se lee en este dispositivo y lo ves todo antes de guardarlo.',
     choose: 'Elegir un archivo',
     sample: 'Estos son datos de ejemplo. Sal del ejemplo para importar tus archivos.',
-    sources: 'Qué puedes importar',
     money: 'Tu banco o YNAB',
     moneyHow: 'Un extracto en CSV, Excel (xlsx), OFX, QFX o QIF, o la exportación de YNAB',
     habits: 'Loop Habit Tracker',

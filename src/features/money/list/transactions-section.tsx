@@ -10,6 +10,7 @@ import { BudgetSummary } from '../budgets/summary-card';
 import { TransactionList } from './transaction-list';
 import { usePage } from './use-page';
 import { useSelection } from './use-selection';
+import { ImportLink } from '../../shared/import-link';
 
 export function TransactionsSection(): ReactNode {
   const { t } = useText();
@@ -26,7 +27,9 @@ export function TransactionsSection(): ReactNode {
         label: t('money.list.emptyAction'),
         onPress: () => router.push('/transaction/new'),
       }}
-    />
+    >
+      <ImportLink area="money" />
+    </EmptyState>
   );
   // Waiting for both keeps the list from jumping down when the budgets arrive.
   return (

@@ -19,6 +19,7 @@ import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { useEntryActions } from '../use-entry-actions';
 import { EntryList, type Section, sectionsByDay, usePaging } from './entry-list';
+import { ImportLink } from '../../shared/import-link';
 
 function useDayTitle(): (day: Day) => string {
   const { format } = useText();
@@ -87,7 +88,9 @@ export function TodayList(): ReactNode {
           title={t('tasks.empty.today.title')}
           text={t('tasks.empty.today.text')}
           action={planner}
-        />
+        >
+          <ImportLink area="tasks" />
+        </EmptyState>
       }
     />
   );

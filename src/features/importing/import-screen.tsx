@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react';
+
+import { type PastImport, undoImport } from '@/data/importing/history';
+import { screenPace } from '@/data/importing/pace';
+import type { Prepared } from '@/data/importing/preview';
+import { saveImport } from '@/data/importing/save';
+import { useStore } from '@/data/store/live';
+import { useText } from '@/i18n';
+import { haptic } from '@/platform/haptics';
+import { showToast } from '@/platform/toast';
+import { Card } from '@/ui/card';
+import { confirm, showSnackbar } from '@/ui/overlays';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { reportRefusal, withRetry } from '../shared/feedback';
+import { PreviewScreen } from './preview-screen';
+import { StartScreen } from './start-screen';
+import { usePreview } from './use-preview';
+import { countOf } from './wording';
+
+interface Work {
+  kind: 'saving' | 'undoing';
+  share: number;
+}
+
+export function ImportScreen(): ReactNode {
+  const wording = useText();
+  const { t } = wording;
+  const store = useStore();
+  const previewing = usePreview();
+  const [work, setWork] = useState<Work | null>(null);
+
+  function begin(kind: Work['kind']): ReturnType<typeof screenPace> {
+    setWork({ kind, share: 0 });
+    return screenPace((share) => setWork({ kind, share }));
+  }
+
+  async function undo(id: string): Promise<void> {
+    const pace = begin('undoing');
+    const outcome = await withRetry(() => store.run(undoImport, id, pace));
+    setWork(null);
+    if (outcome.ok) {
+      showToast(t('importing.past.undone'));
+    } else {
+      reportRefusal(outcome.refusal, false);
+    }
+  }
+
+  async function askToUndo({ id, fileName }: PastImport): Promise<void> {
+    const isSure = await confirm({
+      title: t('importing.past.question'),
+      message: t('importing.past.message', { name: fileName }),
+      confirmLabel: t('importing.past.confirm'),
+      destructive: true,
+    });
+    if (isSure) {
+      await undo(id);
+    }
+  }
+
+  async function save(prepared: Prepared): Promise<void> {
+    const pace = begin('saving');
+    const outcome = await withRetry(() => store.run(saveImport, prepared, pace));
+    setWork(null);
+    if (!outcome.ok) {
+      reportRefusal(outcome.refusal, false);
+      return;
+    }
+    const { id, count } = outcome.value;
+    previewing.close();
+    haptic('success');
+    showSnackbar({
+      message: t('importing.done', { what: countOf(wording, prepared.reading.area, count) }),
+      action: { label: t('common.undo'), onPress: () => void undo(id) },
+    });
+  }
+
+  if (work) {
+    const label = t(`importing.progress.${work.kind}`);
+    return (
+      <Screen title={t('importing.title')}>
+        <Card>
+          <Text variant="strong">{label}</Text>
+          <ProgressBar value={work.share} label={label} />
+        </Card>
+      </Screen>
+    );
+  }
+  return previewing.preview ? (
+    <PreviewScreen {...previewing} preview={previewing.preview} onSave={save} />
+  ) : (
+    <StartScreen {...previewing} onUndo={askToUndo} />
+  );
+}

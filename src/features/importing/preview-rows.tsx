@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+
+import type { Match, PlannedRow } from '@/data/importing/money-plan';
+import type { Plan } from '@/data/importing/preview';
+import type { Skipped } from '@/domain/importing/reading';
+import { useText, type Wording } from '@/i18n';
+import { Check } from '@/ui/check';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+import { countOf } from './wording';
+
+const joined = (pieces: (string | null | undefined)[]): string =>
+  pieces.filter(Boolean).join(' · ');
+
+function filingOf({ t }: Wording, { row, arrival, category }: PlannedRow): string | undefined {
+  if (arrival) {
+    return t('importing.preview.transfer');
+  }
+  if (row.isAdjustment || row.transferWith) {
+    return t('importing.preview.adjustment');
+  }
+  return row.parts ? t('importing.preview.split') : category?.name;
+}
+
+function MoneyRow({ planned }: { planned: PlannedRow }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const { row, day, amount, currency } = planned;
+  return (
+    <ListRow
+      testID="import-row"
+      title={row.note || t('importing.preview.noNote')}
+      subtitle={joined([format.day(day), filingOf(wording, planned)])}
+      value={format.money(amount, currency, { signed: true })}
+      valueTone={amount > 0 ? 'money' : 'text'}
+    />
+  );
+}
+
+export function FreshRow({ plan, index }: { plan: Plan; index: number }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
+  const line = (title: string, ...details: (string | null)[]): ReactNode => (
+    <ListRow testID="import-row" title={title} subtitle={joined(details) || undefined} />
+  );
+  switch (plan.area) {
+    case 'money': {
+      const planned = plan.fresh[index];
+      return planned && <MoneyRow planned={planned} />;
+    }
+    case 'habits': {
+      const habit = plan.fresh[index];
+      return habit && line(habit.name, countOf(wording, 'days', habit.ticks.length));
+    }
+    case 'tasks': {
+      const task = plan.fresh[index];
+      return (
+        task &&
+        line(
+          task.title,
+          task.project,
+          task.dueDay && format.day(task.dueDay),
+          task.repeat && format.repeat(task.repeat),
+        )
+      );
+    }
+    case 'workouts': {
+      const { name = '', day = '', exercises = [] } = plan.fresh[index] ?? {};
+      const sets = countOf(wording, 'sets', exercises.flatMap((exercise) => exercise.sets).length);
+      return day !== '' && line(name || t('importing.preview.noNote'), format.day(day), sets);
+    }
+  }
+}
+
+interface MatchRowProps {
+  match: Match;
+  storedNote: string | null | undefined;
+  isAccepted: boolean;
+  onChange: (isAccepted: boolean) => void;
+}
+
+export function MatchRow({
+  match: { planned, stored },
+  storedNote,
+  isAccepted,
+  onChange,
+}: MatchRowProps): ReactNode {
+  const { t, format } = useText();
+  const noNote = t('importing.preview.noNote');
+  const note = planned.row.note || noNote;
+  return (
+    <ListRow
+      leading={
+        <Check
+          label={t('importing.preview.same', { note })}
+          checked={isAccepted}
+          onChange={onChange}
+        />
+      }
+      title={note}
+      subtitle={t('importing.preview.yours', {
+        note: storedNote ?? noNote,
+        day: format.day(stored.day, 'short'),
+      })}
+      value={format.money(planned.amount, planned.currency, { signed: true })}
+      detail={format.day(planned.day, 'short')}
+    />
+  );
+}
+
+export function SkippedRow({ skipped: { line, reason, text } }: { skipped: Skipped }): ReactNode {
+  const { t } = useText();
+  return (
+    <ListRow
+      title={text}
+      subtitle={
+        <Text variant="caption" tone="muted">
+          {joined([t('importing.preview.row', { line }), t(`importing.skipped.${reason}`)])}
+        </Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import type { Target } from '@/data/importing/targets';
+import type { Account } from '@/data/money/ledger/lists';
+import { ACCOUNT_KINDS } from '@/domain/money/accounts';
+import type { Problem } from '@/domain/problems';
+import { fold } from '@/domain/text';
+import { MAX_NAME_LENGTH } from '@/domain/validation';
+import { useText } from '@/i18n';
+import { Card } from '@/ui/card';
+import { CurrencyField } from '@/ui/currency-picker';
+import { OptionField } from '@/ui/option-picker';
+import { TextField } from '@/ui/text-field';
+
+const NEW = 'new';
+
+/** What stands in the way of making a target's account. */
+export function nameProblem(
+  target: Target,
+  targets: Target[],
+  accounts: Account[],
+): Problem | null {
+  const name = fold(target.name.trim());
+  const others = [...accounts, ...targets.filter((other) => other !== target && !other.accountId)];
+  if (target.accountId || target.isOpen) {
+    return null;
+  }
+  if (name === '') {
+    return { code: 'required' };
+  }
+  return others.some((other) => fold(other.name.trim()) === name) ? { code: 'nameTaken' } : null;
+}
+
+interface TargetFieldsProps {
+  target: Target;
+  targets: Target[];
+  accounts: Account[];
+  onChange: (target: Target, changes: Partial<Target>) => void;
+}
+
+export function TargetFields({
+  target,
+  targets,
+  accounts,
+  onChange,
+}: TargetFieldsProps): ReactNode {
+  const { t, format } = useText();
+  const problem = nameProblem(target, targets, accounts);
+  const options = accounts
+    .filter(({ id, archived }) => !archived || id === target.accountId)
+    .map(({ id, name, currency }) => ({ value: id, label: name, detail: currency }));
+  return (
+    <Card>
+      <OptionField
+        label={
+          targets.length > 1
+            ? t('importing.account.named', { label: target.label })
+            : t('importing.account.label')
+        }
+        placeholder={t('importing.account.choose')}
+        value={target.isOpen ? null : (target.accountId ?? NEW)}
+        options={[...options, { value: NEW, label: t('importing.account.new'), icon: Plus }]}
+        onChange={(id) => onChange(target, { accountId: id === NEW ? null : id })}
+      />
+      {!target.accountId && !target.isOpen && (
+        <>
+          <TextField
+            label={t('importing.account.name')}
+            value={target.name}
+            maxLength={MAX_NAME_LENGTH}
+            error={problem ? format.problem(problem) : undefined}
+            onChangeText={(name) => onChange(target, { name })}
+          />
+          <OptionField
+            label={t('importing.account.kind')}
+            value={target.kind}
+            options={ACCOUNT_KINDS.map((kind) => ({
+              value: kind,
+              label: t(`money.accounts.kinds.${kind}`),
+            }))}
+            onChange={(kind) => onChange(target, { kind })}
+          />
+          <CurrencyField
+            label={t('importing.account.currency')}
+            value={target.currency}
+            onChange={(currency) => onChange(target, { currency })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

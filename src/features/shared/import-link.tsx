@@ -1,0 +1,37 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Reading } from '@/domain/importing/reading';
+import { useText } from '@/i18n';
+import { Button } from '@/ui/button';
+import { ListRow } from '@/ui/list-row';
+
+import { useIsSample } from './session';
+
+function openImport(): void {
+  router.push('/import');
+}
+
+/** For an area's empty state. */
+export function ImportLink({ area }: { area: Reading['area'] }): ReactNode {
+  const { t } = useText();
+  const label = t(`importing.links.${area}`);
+  return useIsSample() ? null : (
+    <Button small variant="ghost" icon={FileUp} label={label} onPress={openImport} />
+  );
+}
+
+export function ImportRow(): ReactNode {
+  const { t } = useText();
+  return (
+    <ListRow
+      icon={FileUp}
+      tone="tasks"
+      title={t('importing.title')}
+      subtitle={t('importing.settingsRow')}
+      chevron
+      onPress={openImport}
+    />
+  );
+}
