@@ -198,3 +198,25 @@ test('a routine is ordered by dragging, and its run survives a restart', async (
   await page.goto('/');
   await expect(streak(page, 1)).toBeVisible();
 });
+
+test('quick taps all count toward a target, and a double tap ticks a weekly habit once', async ({
+  app,
+  page,
+}) => {
+  await app.open({
+    async fill({ act }) {
+      await act(createHabit, { name: 'Water', target: 8 });
+      await act(createHabit, { name: 'Swim', frequency: 'weekly', target: 3 });
+    },
+  });
+  for (const name of ['Swim', 'Water']) {
+    // All three land before the first is saved, as they can on a busy phone.
+    await checkbox(page, name).evaluate((ring: HTMLElement) => {
+      ring.click();
+      ring.click();
+      ring.click();
+    });
+  }
+  await expect(button(page, /^Water 3 of 8/)).toBeVisible();
+  await expect(button(page, /^Swim 1 of 3/)).toBeVisible();
+});

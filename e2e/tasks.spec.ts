@@ -110,6 +110,9 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
   await page.keyboard.press('Enter');
   await page.keyboard.type('Stretch every day\nPost the letter\n');
   await expect(check(page, 'Post the letter')).toBeVisible();
+  await field.fill('buy milk #Groceries');
+  await button(page, 'New project “Groceries”').click();
+  await expect(button(page, 'Project: Groceries')).toBeVisible();
   await field.fill('x'.repeat(201));
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert').filter({ hasText: '200' })).toBeVisible();

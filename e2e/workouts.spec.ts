@@ -105,8 +105,11 @@ test('a past workout is logged, edited and deleted, and the free limit comes bef
   await field(page, 'Squat, set 1, Reps').fill('5');
   await field(page, 'Sled push, set 1, mi').fill('0.25');
   await field(page, 'Sled push, set 1, Time').fill('3.30');
+  await page.setViewportSize({ width: 390, height: 500 });
+  await field(page, 'Note').fill('Cold');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Enter a number from 1 to 1440.')).toBeVisible();
+  await expect(shown(page, 'Enter a number from 1 to 1440.')).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 844 });
   await expectAccessible(page);
   await field(page, 'Duration').fill('40');
   await button(page, 'Save').click();

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import type { HabitStatus } from '@/data/habits/queries';
 import { setHabitTotal, tickHabit, untickHabit } from '@/data/habits/ticks';
@@ -42,11 +42,12 @@ export function useTicking(): Ticking {
   const { t } = wording;
   const { today } = useAppContext();
   const [opened, setOpened] = useState<{ habitId: string; day: Day } | null>(null);
+  const taps = useRef(0);
   const removed = { message: t('habits.tick.removed'), undo: true };
   const untick = useAction(untickHabit, removed);
   const clear = useAction(setHabitTotal, removed);
   const tick = useAction(
-    (change, { habit }: HabitStatus, day: Day) => tickHabit(change, habit.id, day),
+    (change, { habit }: HabitStatus, day: Day, _tap: number) => tickHabit(change, habit.id, day),
     {
       undo: true,
       message({ met, count, target, streak }, { habit }) {
@@ -70,7 +71,11 @@ export function useTicking(): Ticking {
   });
 
   async function add(status: HabitStatus, day: Day): Promise<void> {
-    const outcome = await tick.run(status, day);
+    // An action ignores a repeat of the call under way, but three quick taps are three glasses.
+    if (status.habit.step !== null || (status.frequency === 'daily' && status.target > 1)) {
+      taps.current += 1;
+    }
+    const outcome = await tick.run(status, day, taps.current);
     const count = outcome.ok && outcome.value.justMet && day === today ? outcome.value.streak : 0;
     if (MILESTONES.includes(count) || (count > 0 && count % MILESTONE_EVERY === 0)) {
       const periods = t(`habits.periods.${status.frequency}`, { count });

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
@@ -12,6 +13,8 @@ interface FormScreenProps extends ScreenProps {
   saveLabel?: string;
   /** A problem that belongs to no field, shown above Save. */
   error?: string;
+  /** The error of a field near the top, which Save then scrolls back to. */
+  topError?: string;
   busy?: boolean;
 }
 
@@ -20,17 +23,31 @@ export function FormScreen({
   onSave,
   saveLabel,
   error,
+  topError,
   busy,
   footer,
   ...screen
 }: FormScreenProps): ReactNode {
   const { t } = useText();
+  const scroller = useRef<ScrollView>(null);
+  const [saves, setSaves] = useState(0);
+  useEffect(() => {
+    if (topError) {
+      scroller.current?.scrollTo({ y: 0 });
+    }
+  }, [topError, saves]);
+
+  function save(): void {
+    setSaves(saves + 1);
+    onSave();
+  }
+
   const pinned = (
     <>
       {footer}
       <FieldError error={error} />
-      <Button label={saveLabel ?? t('common.save')} busy={busy} onPress={onSave} />
+      <Button label={saveLabel ?? t('common.save')} busy={busy} onPress={save} />
     </>
   );
-  return <Screen onClose={() => goBack()} {...screen} footer={pinned} />;
+  return <Screen onClose={() => goBack()} scrollRef={scroller} {...screen} footer={pinned} />;
 }

@@ -111,7 +111,8 @@ export const EntryRow = memo(function EntryRow({
       titleNote={amount}
       titleTone={entry.completedOn ? 'muted' : undefined}
       subtitle={subtitle}
-      detail={due.text}
+      // The time goes under the day, which leaves the title its room.
+      detail={due.text.replace(' · ', '\n')}
       detailTone={due.tone}
       label={spoken.filter(Boolean).join(', ')}
       leading={<EntryCheck entry={entry} actions={actions} />}

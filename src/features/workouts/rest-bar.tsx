@@ -1,5 +1,6 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useLive } from '@/data/store/live';
 import { currentRest, setRest } from '@/data/workouts/rest';
@@ -7,6 +8,7 @@ import { extendRest, type Rest, REST_STEP_SECONDS, secondsLeft } from '@/domain/
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/haptics';
 import { showToast } from '@/platform/toast';
+import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
@@ -17,10 +19,13 @@ import { colors } from '@/ui/tokens';
 import { useAction } from '../shared/use-action';
 import { useNow } from '../shared/use-now';
 
+const ROOM_FOR_THREE_CHIPS = 360;
+
 function Countdown({ rest }: { rest: Rest }): ReactNode {
   const { t, format } = useText();
   const change = useAction(setRest);
   const left = secondsLeft(rest, useNow());
+  const narrow = useWindowDimensions().width < ROOM_FOR_THREE_CHIPS;
   const wasRunning = useRef(false);
   useEffect(() => {
     if (left === 0 && wasRunning.current) {
@@ -32,6 +37,7 @@ function Countdown({ rest }: { rest: Rest }): ReactNode {
   if (left === 0) {
     return null;
   }
+  const skip = { label: t('workouts.rest.skip'), onPress: () => void change.run(null) };
   const shorter = left > REST_STEP_SECONDS ? extendRest(rest, -REST_STEP_SECONDS) : null;
   const longer = extendRest(rest, REST_STEP_SECONDS);
   return (
@@ -51,7 +57,7 @@ function Countdown({ rest }: { rest: Rest }): ReactNode {
           label={t('workouts.rest.extend', { seconds: REST_STEP_SECONDS })}
           onPress={() => void change.run(longer)}
         />
-        <Chip label={t('workouts.rest.skip')} onPress={() => void change.run(null)} />
+        {narrow ? <IconButton icon={SkipForward} variant="ghost" {...skip} /> : <Chip {...skip} />}
       </Row>
       <ProgressBar value={left / rest.seconds} />
     </Card>

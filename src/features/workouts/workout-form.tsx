@@ -62,6 +62,7 @@ function WorkoutFields({ stored }: { stored: WorkoutInFull | null }): ReactNode 
       title={t(workout ? 'workouts.form.edit' : 'workouts.form.log')}
       accent="workouts"
       error={editor.hasUnreadable ? t('workouts.fixNumbers') : errors.form}
+      topError={errors.name ?? errors.day ?? errors.durationMin}
       onSave={submit}
     >
       <TextField

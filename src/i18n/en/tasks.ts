@@ -38,6 +38,7 @@ export const tasks = {
     placeholder: 'Add a task: “dentist Friday”',
     submit: 'Add task',
     added: 'Added: {{where}}',
+    createProject: 'New project “{{name}}”',
     literal: 'Keep as typed',
   },
   search: {

@@ -40,6 +40,7 @@ export const tasks: typeof english = {
     placeholder: 'Añade: «dentista mañana»',
     submit: 'Añadir tarea',
     added: 'Añadida: {{where}}',
+    createProject: 'Crear proyecto «{{name}}»',
     literal: 'Dejar tal cual',
   },
   search: {

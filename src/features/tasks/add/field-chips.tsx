@@ -3,12 +3,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 
 import { useAppContext } from '@/data/store/live';
-import type { Project } from '@/data/tasks/projects';
+import { ensureProject, type Project } from '@/data/tasks/projects';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { Chip } from '@/ui/chip';
@@ -18,9 +19,13 @@ import { OptionPicker } from '@/ui/option-picker';
 import { RepeatPicker } from '@/ui/repeat-picker';
 import { TimePicker } from '@/ui/time-picker';
 
+import { useAction } from '../../shared/use-action';
 import { priorityTone } from '../entry-words';
 import { priorityOptions, projectOptions } from '../options';
 import type { LineFields } from './line-fields';
+
+/** Not a number such as "#12". */
+const UNKNOWN_TAG = /\s#([^\s\d#][^\s#.,;:!?]{0,29})(?=\s|$)/;
 
 interface FieldChipsProps {
   fields: LineFields;
@@ -44,6 +49,9 @@ export function FieldChips({
   const [picking, setPicking] = useState<keyof LineFields | null>(null);
   const { dueDay, dueTime, priority, projectId, repeat } = fields;
   const project = projects.find(({ id }) => id === projectId);
+  // Once the project exists, the line is read again and the tag finds it.
+  const tag = project || literal ? undefined : UNKNOWN_TAG.exec(fields.title)?.[1];
+  const create = useAction(ensureProject);
   const names = {
     dueDay: t('tasks.form.dueDay'),
     dueTime: t('common.time'),
@@ -83,6 +91,13 @@ export function FieldChips({
         tone={project?.color}
         selected={project !== undefined}
       />
+      {tag !== undefined && (
+        <Chip
+          icon={Plus}
+          label={t('tasks.add.createProject', { name: tag })}
+          onPress={() => void create.run({ name: tag })}
+        />
+      )}
       {literal !== undefined && (
         <Chip
           role="checkbox"

@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/data/store/live';
 import { deleteTask, type TaskFields } from '@/data/tasks/actions';
@@ -27,6 +26,18 @@ import { Subtasks } from './subtasks';
 
 /** A longer saved title gets a taller field, so that all of it can be read. */
 const ONE_LINE = 30;
+
+const LINE_HEIGHT = 20;
+const FIELD_PADDING = 28;
+const MOST_LINES = 12;
+
+/** A browser's text area does not grow with its text, as a phone's does. */
+function roomFor(text: string): { minHeight: number } {
+  const lines = text
+    .split('\n')
+    .reduce((sum, line) => sum + Math.ceil((line.length + 1) / ONE_LINE), 0);
+  return { minHeight: FIELD_PADDING + LINE_HEIGHT * Math.min(MOST_LINES, Math.max(2, lines)) };
+}
 
 const BLANK: TaskFields = {
   title: '',
@@ -108,6 +119,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
       }
       actions={actions}
       error={(errors.title ?? errors.note ?? errors.subtask) ? undefined : Object.values(errors)[0]}
+      topError={errors.title ?? errors.note}
       onClose={() => goBack('/tasks')}
       onSave={() => submit()}
     >
@@ -118,7 +130,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         multiline={start.title.length > ONE_LINE}
         submitBehavior="blurAndSubmit"
         blurOnSubmit
-        style={start.title.length > ONE_LINE && styles.twoLines}
+        style={start.title.length > ONE_LINE && roomFor(values.title)}
         value={values.title}
         error={errors.title}
         onChangeText={(title) => set({ title: title.replaceAll('\n', ' ') })}
@@ -130,7 +142,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         value={values.note ?? ''}
         error={errors.note}
         onChangeText={(note) => set({ note: note || null })}
-        style={styles.twoLines}
+        style={roomFor(values.note ?? '')}
       />
       {!task?.parentId && (
         <Subtasks
@@ -162,5 +174,3 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ twoLines: { minHeight: 68 } });
