@@ -1,4 +1,5 @@
 import Cloud from 'lucide-react-native/icons/cloud';
+import X from 'lucide-react-native/icons/x';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -7,7 +8,7 @@ import { useLive } from '@/data/store/live';
 import type { Reader } from '@/data/store/reader';
 import { activeBackup } from '@/data/sync/link';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -33,7 +34,17 @@ function Reminder(): ReactNode {
   const { start, progress } = useExport();
   const quiet = useAction(quietBackupReminder);
   return (
-    <Card title={t('backup.reminder.title')}>
+    <Card
+      title={t('backup.reminder.title')}
+      aside={
+        <IconButton
+          icon={X}
+          variant="ghost"
+          label={t('backup.reminder.later')}
+          onPress={() => void quiet.run()}
+        />
+      }
+    >
       <Text variant="caption">{t('backup.reminder.text')}</Text>
       <Row wrap>
         <Button small variant="tinted" label={t('backup.sync.turnOn')} onPress={openBackup} />
@@ -43,13 +54,6 @@ function Reminder(): ReactNode {
           label={t('backup.export.title')}
           busy={progress !== null}
           onPress={start}
-        />
-        <Button
-          small
-          variant="ghost"
-          tone="muted"
-          label={t('backup.reminder.later')}
-          onPress={() => void quiet.run()}
         />
       </Row>
     </Card>

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { strToU8 } from 'fflate';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { writeRecoveryKey } from '@/domain/sync/recovery-key';
 import { useText } from '@/i18n';
@@ -43,7 +44,11 @@ export function KeyField(field: Omit<TextFieldProps, 'label'>): ReactNode {
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      style={styles.typedKey}
       {...field}
     />
   );
 }
+
+// Tight enough for a whole key to show on most phones.
+const styles = StyleSheet.create({ typedKey: { letterSpacing: -0.8 } });

@@ -54,20 +54,12 @@ export function OnboardingScreen(): ReactNode {
         label={t('onboarding.start')}
         onPress={() => void finish.run({ ...choices, language })}
       />
-      <Row wrap gap={0} justify="center">
-        <Button
-          variant="ghost"
-          small
-          label={t('onboarding.sample.offer')}
-          onPress={() => void lookAround({ ...choices, language })}
-        />
-        <Button
-          variant="ghost"
-          small
-          label={t('backup.restore.atOnboarding')}
-          onPress={() => router.push('/restore')}
-        />
-      </Row>
+      <Button
+        variant="ghost"
+        small
+        label={t('onboarding.sample.offer')}
+        onPress={() => void lookAround({ ...choices, language })}
+      />
       <Row gap={6} justify="center">
         <Icon icon={ShieldCheck} tone="money" size={15} />
         <Text variant="caption">{t('onboarding.privacy')}</Text>
@@ -101,6 +93,12 @@ export function OnboardingScreen(): ReactNode {
           hint={t('settings.baseCurrencyHint')}
           value={choices.baseCurrency}
           onChange={(baseCurrency) => setChoices({ ...choices, baseCurrency })}
+        />
+        <Button
+          variant="secondary"
+          small
+          label={t('backup.restore.atOnboarding')}
+          onPress={() => router.push('/restore')}
         />
       </Column>
     </Screen>
