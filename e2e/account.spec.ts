@@ -1,7 +1,7 @@
 import { createHabit } from '@/data/habits/actions';
 import type { TestApp } from '@/data/testing/test-app';
 
-import { button, field, signIn, submitSignIn, submitSignUp } from './support/account';
+import { button, field, signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';
 import { PASSWORD, test } from './support/backend';
 import { expect, expectAccessible } from './support/fixtures';
 
@@ -16,7 +16,7 @@ test('a trial goes from the limit through sign-up, back to the form, and on to i
   page,
   backend,
 }) => {
-  await app.open({ path: '/habits', realClock: true, fill: withFiveHabits });
+  await app.open({ path: '/habits', realClock: true, today: YESTERDAY, fill: withFiveHabits });
   await button(page, 'Add habit').click();
   await field(page, 'Name').fill('Six');
   await button(page, 'Save').click();
@@ -132,6 +132,7 @@ test('passwords are reset and changed, and someone else is asked about the recor
   await expect.poll(() => backend.sql('select count(*) from sessions')).toBe('0');
 
   await backend.signUp('ben');
+  await button(page, 'Settings').click();
   await button(page, /^Sign in For leagues/).click();
   await submitSignIn(page, 'ben');
   await expect(page.getByText('This device holds @ana_runs’s records')).toBeVisible();

@@ -8,12 +8,11 @@ import { openTestApp } from '@/data/testing/test-app';
 import { awardXp, revokeXp } from '@/data/xp/events';
 import { addDays, fromEpochDay } from '@/domain/calendar/days';
 
+import { YESTERDAY } from './support/account';
 import { type Backend, PASSWORD, test } from './support/backend';
 import { expect } from './support/fixtures';
 
 // The app's data layer against the real server, without a browser.
-
-const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
 
 async function openDevice(backend: Backend, address?: Address) {
   const app = await openTestApp({ today: YESTERDAY });

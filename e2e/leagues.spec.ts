@@ -41,7 +41,7 @@ test('acceptance 8: five tasks raise XP by 25, and the league follows', async ({
   await expect(page.getByText('25 / 200 XP')).toBeVisible();
 
   await expect.poll(() => backend.sql('select weekly_xp from league_memberships')).toBe('25');
-  await button(page, 'League').click();
+  await button(page, 'League and friends').click();
   await expect(member(page, 'ana')).toContainText('25 XP');
   await expect(page.getByText(/^Ends in /)).toBeVisible();
   await expectAccessible(page);
@@ -58,7 +58,7 @@ test('solo XP merges, an outage counts queued XP once, and the week closes for b
   page.on('request', (request) => /\/api\/(?!fx)/.test(request.url()) && calls.push(request.url()));
   await app.open({ realClock: true, fill: withTasks });
   await finish(page, ['One']);
-  await button(page, 'League').click();
+  await button(page, 'League and friends').click();
   await button(page, 'Create account').click();
   expect(calls).toEqual([]);
   await submitSignUp(page, 'ana');
@@ -69,7 +69,7 @@ test('solo XP merges, an outage counts queued XP once, and the week closes for b
   await ben.open({ path: '/sign-in', realClock: true, fill: withTasks });
   await signIn(ben.page, 'ben');
   await finish(ben.page, ['One', 'Two']);
-  await button(ben.page, 'League').click();
+  await button(ben.page, 'League and friends').click();
   await expect(member(ben.page, 'ben')).toContainText('10 XP');
   await expect(member(ben.page, 'ana')).toContainText('5 XP');
 

@@ -1,6 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { addDays } from '@/domain/calendar/days';
+
 import { PASSWORD } from './backend';
+
+/** Seeds are made at noon, so those that must be older than the real clock are made on this day. */
+export const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
 
 export const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true });

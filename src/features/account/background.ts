@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { Courier } from '@/data/outbox/courier';
+import { startCourier } from '@/data/outbox/courier';
 import { refreshRates } from '@/data/rates/from-server';
 import type { Store } from '@/data/store/store';
 
@@ -17,11 +17,10 @@ export function SignedInWork(): null {
     if (server.unavailable) {
       return undefined;
     }
-    const courier = new Courier(server);
-    void courier.check();
+    const courier = startCourier(server);
     const resumed = AppState.addEventListener(
       'change',
-      (state) => state === 'active' && void courier.check(),
+      (state) => state === 'active' && courier.check(),
     );
     return () => {
       resumed.remove();

@@ -50,6 +50,11 @@ function Buttons({ upgrade, period }: { upgrade: Upgrade; period: Period }): Rea
       )}
       <FieldError error={upgrade.error} />
       {canTry && (
+        <Text variant="caption" align="center">
+          {t('online.plan.trialTerms')}
+        </Text>
+      )}
+      {canTry && (
         <Button
           label={t('online.plan.startTrial', { days: offer.trialDays })}
           busy={busyWith === 'trial'}
@@ -63,11 +68,6 @@ function Buttons({ upgrade, period }: { upgrade: Upgrade; period: Period }): Rea
           busy={busyWith === period}
           onPress={() => choose(period)}
         />
-      )}
-      {canTry && (
-        <Text variant="caption" align="center">
-          {t('online.plan.trialTerms')}
-        </Text>
       )}
       {!(canTry && canBuy) && (
         <Button

@@ -200,7 +200,7 @@ export const online = {
     yearly: 'Yearly',
     save: 'Save {{percent}}',
     startTrial: 'Start {{days}}-day free trial',
-    trialTerms: 'No card needed. It ends by itself.',
+    trialTerms: 'The trial needs no card, and ends by itself.',
     trialStarted: 'Your Pro trial has started',
     subscribe: { monthly: 'Subscribe monthly', yearly: 'Subscribe yearly' },
     renewalTerms: 'A subscription renews until you cancel it.',

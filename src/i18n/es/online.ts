@@ -206,7 +206,7 @@ export const online: typeof english = {
     yearly: 'Anual',
     save: 'Ahorra {{percent}}',
     startTrial: 'Probar {{days}} días gratis',
-    trialTerms: 'Sin tarjeta. La prueba termina sola.',
+    trialTerms: 'La prueba no pide tarjeta y termina sola.',
     trialStarted: 'Empezó tu prueba de Pro',
     subscribe: { monthly: 'Suscribirme al plan mensual', yearly: 'Suscribirme al plan anual' },
     renewalTerms: 'La suscripción se renueva hasta que la canceles.',
