@@ -1,3 +1,5 @@
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -10,6 +12,15 @@ config.resolver.blockList = [
       new RegExp(`^${__dirname.replace(/\W/g, '\\$&')}[\\\\/]${folder.replace('.', '\\.')}[\\\\/]`),
   ),
 ].flat();
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isIconShape =
+    platform === 'web' &&
+    name === 'react-native-svg' &&
+    context.originModulePath.includes('lucide-react-native');
+  const target = isIconShape ? join(__dirname, 'src/ui/svg-tags.web.ts') : name;
+  return context.resolveRequest(context, target, platform);
+};
 
 // Public settings are written into the code, and Metro's cache would otherwise keep the old ones.
 config.cacheVersion = JSON.stringify(

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IconName } from '@/domain/appearance';
 
 import { NAMED_ICONS } from './named-icons';
+import { sharedStyle } from './shared-style';
 import { useColor } from './theme';
 import { tint, type Tone } from './tokens';
 
@@ -16,6 +17,8 @@ interface IconProps {
   tone?: Tone;
   size?: number;
 }
+
+const KEEP_SIZE = { flexShrink: 0 };
 
 export const Icon = memo(function Icon({
   icon,
@@ -30,23 +33,25 @@ export const Icon = memo(function Icon({
       color={useColor(tone)}
       size={size}
       strokeWidth={strokeWidth}
-      style={styles.glyph}
+      style={KEEP_SIZE}
     />
   );
 });
 
+const tileShape = sharedStyle((backgroundColor: string, size: number) => ({
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+  width: size,
+  height: size,
+  borderRadius: size / 3,
+}));
+
 export function IconTile({ icon, tone = 'accent', size = 36 }: IconProps): ReactNode {
-  const backgroundColor = tint(useColor(tone));
+  const shape = tileShape(tint(useColor(tone)), size);
   return (
-    <View
-      style={[styles.tile, { backgroundColor, width: size, height: size, borderRadius: size / 3 }]}
-    >
+    <View style={shape}>
       <Icon icon={icon} tone={tone} size={size / 2} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  glyph: { flexShrink: 0 },
-  tile: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { sharedStyle } from './shared-style';
 import { colors, space } from './tokens';
 
 interface BoxProps extends ViewProps {
@@ -9,6 +10,21 @@ interface BoxProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   grow?: boolean;
 }
+
+const rowLayout = sharedStyle(
+  (columnGap: number, alignItems: BoxProps['align'], justifyContent: BoxProps['justify']) => ({
+    columnGap,
+    alignItems,
+    justifyContent,
+  }),
+);
+const columnLayout = sharedStyle(
+  (gap: number, alignItems: BoxProps['align'], justifyContent: BoxProps['justify']) => ({
+    gap,
+    alignItems,
+    justifyContent,
+  }),
+);
 
 export function Row({
   gap = space.sm,
@@ -19,7 +35,7 @@ export function Row({
   style,
   ...rest
 }: BoxProps & { wrap?: boolean }): ReactNode {
-  const layout = { columnGap: gap, alignItems: align, justifyContent: justify };
+  const layout = rowLayout(gap, align, justify);
   return (
     <View {...rest} style={[styles.row, wrap && styles.wrap, grow && styles.grow, layout, style]} />
   );
@@ -33,7 +49,7 @@ export function Column({
   style,
   ...rest
 }: BoxProps): ReactNode {
-  const layout = { gap, alignItems: align, justifyContent: justify };
+  const layout = columnLayout(gap, align, justify);
   return <View {...rest} style={[grow && styles.grow, layout, style]} />;
 }
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBodyPadding } from './screen';
@@ -7,13 +7,25 @@ import { ControlFill } from './theme';
 import { CARD_PADDING, colors, radius } from './tokens';
 
 const FROM_THE_TOP = { disabled: true };
+// FlashList would otherwise draw and measure the first screenful two rows at a time.
+const WHOLE_SCREENFUL = { initialDrawBatchSize: 16 };
+const DRAW_AHEAD = 500;
+const DRAW_AHEAD_AFTER_MS = 120;
 
 /** The recycling body of a `<Screen scroll={false}>`. */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  // The rows below the fold wait until those in sight have been shown.
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(DRAW_AHEAD), DRAW_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <FlashList
+      drawDistance={drawDistance}
+      overrideProps={WHOLE_SCREENFUL}
       keyboardShouldPersistTaps="handled"
       // FlashList would otherwise keep a newly added first row above the fold.
       maintainVisibleContentPosition={FROM_THE_TOP}

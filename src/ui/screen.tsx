@@ -59,12 +59,11 @@ export function AboveKeyboard({
   children: ReactNode;
   offset?: number;
 }): ReactNode {
+  if (Platform.OS === 'web') {
+    return <View style={styles.fill}>{children}</View>;
+  }
   return (
-    <KeyboardAvoidingView
-      behavior={Platform.OS === 'web' ? undefined : 'padding'}
-      keyboardVerticalOffset={offset}
-      style={styles.fill}
-    >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={styles.fill}>
       {children}
     </KeyboardAvoidingView>
   );

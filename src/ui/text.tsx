@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { font, type Weight } from './fonts';
+import { sharedStyle } from './shared-style';
 import { useColor } from './theme';
 import type { Tone } from './tokens';
 
@@ -27,6 +28,8 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
 });
+
+const ink = sharedStyle((color: string) => ({ color }));
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -65,7 +68,7 @@ export function Text({
         weight && styles[weight],
         align && styles[align],
         tabular && styles.tabular,
-        { color },
+        ink(color),
         style,
       ]}
     />

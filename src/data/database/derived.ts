@@ -16,3 +16,10 @@ export const DERIVED: Derived[] = [
   SET_LOG,
   HABIT_TOTALS,
 ];
+
+const SOURCES = new Map(DERIVED.map(({ name, sources }) => [name, sources]));
+
+/** The tables whose writes change what this table holds. */
+export function sourcesOf(table: string): readonly string[] {
+  return SOURCES.get(table.split('__')[0] ?? table) ?? [table];
+}

@@ -17,10 +17,10 @@ import {
 } from 'react';
 
 import type { Context, Query } from './reader';
+import { countedAsRunning, deliverInBatch } from './result-batches';
 import type { Store } from './store';
 
-// The default waits a timer tick before telling React, which costs a frame after every save.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler(deliverInBatch);
 
 const UNUSED_RESULT_MS = 60_000;
 
@@ -94,10 +94,12 @@ function liveOptions<Args extends unknown[], Value>(
   return {
     queryKey: ['live', idOf(query), ...args],
     queryFn: () =>
-      store.read(async (db): Promise<Result<Value>> => {
-        const value = await query(db, ...args);
-        return { value, sources: [...db.sources] };
-      }),
+      countedAsRunning(
+        store.readCached(async (db): Promise<Result<Value>> => {
+          const value = await query(db, ...args);
+          return { value, sources: [...db.sources] };
+        }),
+      ),
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: UNUSED_RESULT_MS,
@@ -107,21 +109,29 @@ function liveOptions<Args extends unknown[], Value>(
 
 /**
  * A query's result, run again whenever a table that it read is written. Undefined until the first
- * result; when the arguments change, the last result stays until the new one arrives. `query` must
- * be a module-level function, and its arguments plain JSON.
+ * result, which is never older than the last write. When the arguments change, the last result stays
+ * until the new one arrives. `query` must be a module-level function, and its arguments plain JSON.
  */
 export function useLive<Args extends unknown[], Value>(
   query: Query<Args, Value>,
   ...args: Args
 ): Value | undefined {
-  const { data } = useQuery({
-    ...liveOptions(useStore(), query, args),
+  const client = useQueryClient();
+  const options = liveOptions(useStore(), query, args);
+  const [outdated, setOutdated] = useState(
+    () => client.getQueryState(options.queryKey)?.isInvalidated === true,
+  );
+  const result = useQuery({
+    ...options,
     subscribed: !useContext(LivePaused),
     placeholderData: keepPreviousData,
     refetchOnWindowFocus: false,
     throwOnError: true,
   });
-  return data?.value;
+  if (outdated && !result.isStale) {
+    setOutdated(false);
+  }
+  return outdated ? undefined : result.data?.value;
 }
 
 /** Starts a query before the screen that shows it opens, so that its first frame has the figures. */

@@ -8,7 +8,7 @@ import type { SqlConnection, SqlRow, SqlValue } from '@/platform/sql-connection'
 
 import { localSource } from '../database/adapter';
 import { decodeRow } from '../database/codec';
-import { DERIVED } from '../database/derived';
+import { sourcesOf } from '../database/derived';
 import type { Row, TableName } from '../database/schema';
 
 /** What every query and action may depend on. When any of it changes, live queries run again. */
@@ -55,9 +55,9 @@ export class Reader implements Context {
   /** Milliseconds since 1970, fixed for this read or write. */
   readonly now: number;
   readonly sources = new Set<string>();
-  protected readonly connection: SqlConnection;
+  protected readonly connection: Pick<SqlConnection, 'query'>;
 
-  constructor(connection: SqlConnection, context: Context, now: number) {
+  constructor(connection: Pick<SqlConnection, 'query'>, context: Context, now: number) {
     this.connection = connection;
     this.today = context.today;
     this.settings = context.settings;
@@ -127,8 +127,7 @@ export class Reader implements Context {
   /** Like `all`, with the columns named as in SQL. */
   raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
     for (const [, name = ''] of sql.matchAll(/\b(?:from|join)\s+"?(\w+)/gi)) {
-      const derived = DERIVED.find((candidate) => name.split('__')[0] === candidate.name);
-      for (const source of derived?.sources ?? [name]) {
+      for (const source of sourcesOf(name)) {
         this.sources.add(source);
       }
     }

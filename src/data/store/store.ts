@@ -10,6 +10,7 @@ import { xpGained } from '../xp/events';
 import { type Action, Change, type ChangeServices } from './change';
 import { contextAt, NOTHING_STORED, readStored } from './context';
 import { type Context, type Query, Reader } from './reader';
+import { StatementCache } from './statement-cache';
 import { Turns } from './turns';
 import { journalOf, undoJournal } from './undo';
 
@@ -36,6 +37,7 @@ export class Store {
   context: Context;
   private readonly options: StoreOptions;
   private readonly services: ChangeServices;
+  private readonly statements: StatementCache;
   private readonly turns = new Turns();
   private readonly listeners = new Set<(event: StoreEvent) => void>();
   private stored = NOTHING_STORED;
@@ -44,6 +46,7 @@ export class Store {
   private constructor(options: StoreOptions) {
     const watermelon = createWatermelon(options.connection, (source) => this.touched.add(source));
     this.options = options;
+    this.statements = new StatementCache(options.connection);
     this.services = { connection: options.connection, newId: options.newId, watermelon };
     this.context = contextAt(this.stored, options.clock());
   }
@@ -58,6 +61,16 @@ export class Store {
   read<Args extends unknown[], Value>(query: Query<Args, Value>, ...args: Args): Promise<Value> {
     return this.turns.read(() =>
       query(new Reader(this.options.connection, this.context, this.options.clock().now), ...args),
+    );
+  }
+
+  /** Like `read`, for what screens ask again and again: unchanged statements are not run twice. */
+  readCached<Args extends unknown[], Value>(
+    query: Query<Args, Value>,
+    ...args: Args
+  ): Promise<Value> {
+    return this.turns.read(() =>
+      query(new Reader(this.statements, this.context, this.options.clock().now), ...args),
     );
   }
 
@@ -116,6 +129,7 @@ export class Store {
       };
     });
     this.stored = stored;
+    this.statements.forget(this.touched);
     this.announce(this.touched);
     return { ok: true, value, xp: xpGained(change), undo: () => this.run(undoJournal, journal) };
   }

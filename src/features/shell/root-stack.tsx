@@ -1,6 +1,6 @@
 import { type NativeStackNavigationOptions, Stack, useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
-import type { ViewStyle } from 'react-native';
+import { createContext, type ReactNode, useContext, useEffect } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppContext } from '@/data/store/live';
@@ -11,6 +11,7 @@ import { SceneFocused, useWide } from '@/ui/theme';
 import { GUTTER, space } from '@/ui/tokens';
 
 import { OnboardingScreen } from '../onboarding';
+import { OUT_OF_SIGHT } from './out-of-sight';
 import { MIC_SIZE, TAB_BAR_HEIGHT } from './tab-bar';
 
 const FORM_ROUTE = /(^|[-/])(form|new|edit|paywall)$/;
@@ -29,6 +30,10 @@ function optionsFor({ route }: { route: { name: string } }): NativeStackNavigati
       contentStyle: { backgroundColor: 'transparent' },
     };
   }
+  // A browser's stack throws away the layout of a screen under an opaque one. `Scene` hides it instead.
+  if (Platform.OS === 'web') {
+    return { headerShown: false, presentation: 'transparentModal' };
+  }
   // Forms rise like modals but stay in the stack, so that the paywall can be pushed over them.
   return FORM_ROUTE.test(route.name)
     ? { headerShown: false, animation: 'slide_from_bottom', animationDuration: 220 }
@@ -45,7 +50,24 @@ function useSnackbarPlace(name: string): ViewStyle {
     : { bottom: bottom + FOOTER_CLEARANCE };
 }
 
-function Scene({ name, children }: { name: string; children: ReactNode }): ReactNode {
+/** The keys of the routes that an opaque one covers, with spaces between. */
+const Covered = createContext('');
+
+function coveredKeys(routes: readonly { key: string; name: string }[]): string {
+  const lastOpaque = routes.map(({ name }) => SHEET_ROUTE.test(name)).lastIndexOf(false);
+  return routes.flatMap(({ key }, index) => (index < lastOpaque ? [key] : [])).join(' ');
+}
+
+function Scene({
+  id,
+  name,
+  children,
+}: {
+  id: string;
+  name: string;
+  children: ReactNode;
+}): ReactNode {
+  const covered = useContext(Covered).split(' ').includes(id);
   const focused = useIsFocused();
   const { onboarded } = useAppContext().settings;
   const snackbarAt = useSnackbarPlace(name);
@@ -57,9 +79,11 @@ function Scene({ name, children }: { name: string; children: ReactNode }): React
   }, [name]);
   return (
     <SceneFocused value={focused}>
-      <InSheetRoute value={SHEET_ROUTE.test(name)}>
-        {onboarded || OPEN_ROUTE.test(name) ? children : focused && <OnboardingScreen />}
-      </InSheetRoute>
+      <View style={[styles.fill, covered && OUT_OF_SIGHT]}>
+        <InSheetRoute value={SHEET_ROUTE.test(name)}>
+          {onboarded || OPEN_ROUTE.test(name) ? children : focused && <OnboardingScreen />}
+        </InSheetRoute>
+      </View>
       {focused && <OverlayHost layer="screen" snackbarAt={snackbarAt} />}
     </SceneFocused>
   );
@@ -70,7 +94,16 @@ export function RootStack(): ReactNode {
   return (
     <Stack
       screenOptions={optionsFor}
-      screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+      layout={({ state, children }) => (
+        <Covered value={coveredKeys(state.routes)}>{children}</Covered>
+      )}
+      screenLayout={({ route, children }) => (
+        <Scene id={route.key} name={route.name}>
+          {children}
+        </Scene>
+      )}
     />
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,18 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { createContext, type ReactNode, useContext } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LivePaused } from '@/data/store/live';
 import { Accent, InTabs, SceneFocused, useWide } from '@/ui/theme';
 import { GUTTER } from '@/ui/tokens';
 
+import { OUT_OF_SIGHT } from './out-of-sight';
 import { MicButton, TAB_BAR_HEIGHT, TabBar, TABS } from './tab-bar';
 
 const CurrentTab = createContext<string | undefined>(undefined);
-
-// A browser keeps the other tabs in the page, where the Tab key would still reach their controls.
-const OUT_OF_SIGHT = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 /** The current tab stays live under a form, so that it is up to date when the form closes. */
 function TabScene({ name, children }: { name: string; children: ReactNode }): ReactNode {

@@ -1,0 +1,37 @@
+const LONGEST_WAIT_MS = 24;
+
+let running = 0;
+let waiting: (() => void)[] = [];
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function deliver(): void {
+  clearTimeout(timer);
+  timer = undefined;
+  const due = waiting;
+  waiting = [];
+  for (const notify of due) {
+    notify();
+  }
+}
+
+/**
+ * Holds a result back while other queries are running, so that a screen draws once and not once
+ * for each of them. Drawing in between would also delay the rest, which share its thread.
+ */
+export function deliverInBatch(notify: () => void): void {
+  waiting.push(notify);
+  if (running === 0) {
+    queueMicrotask(deliver);
+  } else {
+    timer ??= setTimeout(deliver, LONGEST_WAIT_MS);
+  }
+}
+
+export async function countedAsRunning<Value>(query: Promise<Value>): Promise<Value> {
+  running++;
+  try {
+    return await query;
+  } finally {
+    running--;
+  }
+}
