@@ -51,6 +51,7 @@ export function readDay(cell: string, order: Order): Day | null {
     return null;
   }
   const text = fold(cell)
+    .replace(/\[.*/, '')
     .replace(TIME, '')
     .replace(/^[\s']+|[\s,-]+$|z$/g, '');
   const [, year, month = '', dayOfMonth = ''] = /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/.exec(text) ?? [];

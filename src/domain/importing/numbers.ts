@@ -15,6 +15,8 @@ export interface Written {
 
 const MAX_NUMBER_LENGTH = 48;
 const PLAIN = /^-?\d+(?:[.,]\d+)?$/;
+// Higher powers are account numbers that a spreadsheet has mangled.
+const SCIENTIFIC = /^-?\d[.,]\d+e[-+]?0?\d$/i;
 const PIECES = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
 const VALID = /^(?:\d*(?:[.,]\d+)?|\d{1,3}([., ])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?)$/;
 const OPEN = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -32,6 +34,10 @@ export function currencyIn(text: string): Currency | undefined {
 export function readWritten(cell: string): Written | null {
   if (cell.length > MAX_NUMBER_LENGTH) {
     return null;
+  }
+  if (SCIENTIFIC.test(cell)) {
+    const number = Number(cell.replace(',', '.'));
+    return { digits: Math.abs(number).toFixed(8), sign: number < 0 ? -1 : 0, flag: 0 };
   }
   if (PLAIN.test(cell)) {
     const isNegative = cell.startsWith('-');

@@ -133,7 +133,7 @@ export const importing = {
     tooManyRows: 'It has over {{rows}} rows. Export a shorter period.',
     tooManyAccounts:
       'It names over {{accounts}} accounts. Export fewer at a time, or remove its account column.',
-    empty: 'It is empty. Export it again.',
+    empty: 'It has no rows. Check the period and export it again.',
     damaged: 'It is damaged or cut short. Download it again.',
     openQuote:
       'A quotation mark in row {{line}} is never closed. Fix that row or export the file again.',

@@ -140,7 +140,7 @@ export const importing: typeof english = {
     tooManyRows: 'Tiene más de {{rows}} filas. Exporta un periodo más corto.',
     tooManyAccounts:
       'Nombra más de {{accounts}} cuentas. Exporta menos cada vez o quita su columna de cuenta.',
-    empty: 'Está vacío. Vuelve a exportarlo.',
+    empty: 'No tiene filas. Revisa el periodo y vuelve a exportarlo.',
     damaged: 'Está dañado o incompleto. Vuelve a descargarlo.',
     openQuote:
       'En la fila {{line}} hay unas comillas sin cerrar. Corrige esa fila o vuelve a exportar el archivo.',

@@ -6,7 +6,7 @@ import { plainWords } from '../words';
  */
 const PATTERNS = {
   ignored: [
-    /\b(original|foreign|local|fremd\w*|ursprung\w*|origen|extranjera|exchange|rate|wechselkurs|cuotas?|limite?|iva|vat|tax)\b/,
+    /\b(original|foreign|local|fremd\w*|ursprung\w*|origen|extranjera|exchange|rate|wechselkurs|cuotas?|limite?|iva|vat|tax|tip|fees|amount fee|comision)\b/,
     /\b(number|no|nr|nro|num|numero|iban|bic|glaubiger|mandats?\w*|card|tarjeta|member|phone)\b|#/,
   ],
   direction: [
@@ -15,11 +15,11 @@ const PATTERNS = {
   ],
   date: [
     /^(trans\w* date|date of transaction|purchase date|started date|fecha (de )?(la )?(oper\w*|trans\w*|compra|movimiento)|f oper\w*|data operacji|date (d |de l )?operation|belegdatum)/,
-    /^(date|fecha|datum|data|dato|dia|day|created( at| on)?|timestamp|buchung(stag|sdatum)?)$/,
+    /^(date|fecha|datum|data|dato|dia|day|created( at| on)?|timestamp|datetime|buchung(stag|sdatum)?)$/,
     /^(?!.*(valor|value|valuta|valeur|due|vencimiento)).*(\bdate\b|\bfecha\b|datum\b|^data\b|\bdato\b|^f (contable|ejecucion)|^posted$)/,
     /^(f valor|valuta|wertstellung)$|\b(date|fecha|data)\b|datum\b/,
   ],
-  balance: [/\b(balance|bal|saldo|solde|kontostand|disponible)\b/],
+  balance: [/\b(balance|bal|saldos?|solde|kontostand|disponible)\b/],
   currency: [/^(\w+ )?(currency|ccy|divisa|moneda|moeda|w\w*hrung|devise|waluta)( code)?$/],
   category: [/^(sub ?categor(y|ia)|(category|categoria|kategorie|kategoria|categorie)( name)?)$/],
   moneyOut: [
@@ -37,6 +37,7 @@ const PATTERNS = {
   status: [/^(status|state|estado|situacion|info)$/],
   account: [/^(account|account name|cuenta)$/],
   id: [/^(id|transaction id|fitid)$/],
+  payer: [/^zahlungspflichtige r$/],
   payee: [
     /^(payee|merchant|name|counter ?party|partner name|comercio|establecimiento|beneficiario|naam)\b|empf\w* ?nger|beg\w* ?nstigter|auftraggeber(?!konto)|zahlungspflichtige|zahlungsbeteiligter/,
   ],

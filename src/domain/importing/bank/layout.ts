@@ -54,7 +54,9 @@ function findBody(job: Job, table: Table): { header: string[]; rows: Table } {
   const titled = [...headers.keys()].map((name) => ({ name, rows: sections.get(name) ?? [] }));
   const [main, ...others] = titled.sort((first, second) => second.rows.length - first.rows.length);
   if (main) {
-    for (const row of others.flatMap(({ rows }) => rows)) {
+    const above =
+      sections.get('')?.filter((row) => row.cells.filter(Boolean).length > 2 && isEntry(row)) ?? [];
+    for (const row of above.concat(others.flatMap(({ rows }) => rows))) {
       skip(job, row.line, 'otherColumns', row.cells);
     }
     return { header: headers.get(main.name) ?? [], rows: main.rows };
@@ -129,6 +131,9 @@ function guessAmounts(entries: string[][], numeric: number[]): Guess {
 /** Finds which column holds what, by its heading and by what is in it, or asks. */
 export function findLayout(job: Job, table: Table): Layout {
   const { header, rows } = findBody(job, table);
+  if (rows.length === 0) {
+    throw new Unreadable('empty');
+  }
   const roles = rolesOf(header);
   const stride = rows.length > SAMPLE_ROWS ? Math.floor(rows.length / SAMPLE_ROWS) : 1;
   const sample = rows

@@ -15,6 +15,7 @@ const INCOME = /salary|payroll|n[oó]mina|sueldo|gehalt|interest|inter[eé]s|dep
 /** From marks in the amounts, or from a column that holds nothing but words such as "debit". */
 function statedDirections(entries: Signed[], { width }: Layout): number[] | null {
   const direction = remembering(directionIn);
+  const isSigned = entries.some(({ written }) => written.sign < 0);
   let stated: number[] = entries.map(({ written }) => written.flag);
   for (let column = 0; column < width && !stated.some(Boolean); column++) {
     const cellsOf = ({ cells }: Signed): string => cells[column] ?? '';
@@ -22,7 +23,10 @@ function statedDirections(entries: Signed[], { width }: Layout): number[] | null
       const values = entries.map((entry) => direction(cellsOf(entry)) ?? 0);
       // A lone letter throughout is more likely a status, such as C for cleared.
       const isLetter = entries.every((entry) => cellsOf(entry).length < 2);
-      stated = isLetter && !(values.includes(1) && values.includes(-1)) ? stated : values;
+      const isBothWays = values.includes(1) && values.includes(-1);
+      // "Credit" throughout may name the card, and a few marks do not outweigh the amounts' signs.
+      const isDoubtful = isLetter || values.every((value) => value === 1) || isSigned;
+      stated = isBothWays || !isDoubtful ? values : stated;
     }
   }
   const [hasIn, hasOut] = [stated.includes(1), stated.includes(-1)];

@@ -39,7 +39,11 @@ function columnOf({ roles }: Layout, role: Role): number | undefined {
 function readEntry(row: Line, layout: Layout, day: Day | null): Entry | SkipReason {
   const { cells, line } = row;
   const status = cellAt(cells, columnOf(layout, 'status'));
-  const note = joinNote(layout.notes.map((column) => cellAt(cells, column)));
+  // Where payer and payee have a column each, the payee of money in is the user.
+  const payer = cellAt(cells, layout.amount).includes('-') ? undefined : columnOf(layout, 'payer');
+  const note = joinNote(
+    layout.notes.map((column, at) => cellAt(cells, at === 0 ? (payer ?? column) : column)),
+  );
   if (PENDING.test(status) || (!day && PENDING.test(cellAt(cells, layout.date)))) {
     return 'pending';
   }

@@ -31,9 +31,12 @@ function chooseDelimiter(text: string): string | undefined {
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
-/** Takes off the `="…"` with which some banks keep a spreadsheet from changing a value. */
-function clean(cell: string): string {
-  const text = cell.trim();
+/** Fixed and wide spaces, wide letters, and the padding of fixed-width exports. */
+const LOOKALIKES = /[^\t\n -~\u00a1-\u1fff\u2010-\u202e\u2030-\ufeff]/g;
+
+export function cleanCell(cell: string): string {
+  const text = cell.replace(LOOKALIKES, (odd) => (odd < ' ' ? '' : odd.normalize('NFKC'))).trim();
+  // Some banks write ="…" to keep a spreadsheet from changing a value.
   return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
 }
 
@@ -54,7 +57,7 @@ export async function readDelimited(source: string, pace: Pace): Promise<Table> 
   }
   const table: Table = [];
   await eachPaced(data, pace, (row, index) => {
-    const cells = row.slice(0, MAX_COLUMNS).map(clean);
+    const cells = row.slice(0, MAX_COLUMNS).map(cleanCell);
     if (cells.some(Boolean)) {
       table.push({ line: index + 1, cells });
     }

@@ -2,6 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { analyse } from 'chardet';
 
 const SAMPLE_BYTES = 8192;
+const WELL_FORMED = 80;
 const SUPPORTED = /^(UTF-8|UTF-16|windows|ISO-8859)/;
 
 /** Hermes's own TextDecoder knows only UTF-8. */
@@ -13,5 +14,9 @@ export function decodeText(bytes: Uint8Array): string {
   }
   const start = Math.max(0, accent - (accent % 4) - SAMPLE_BYTES / 4);
   const likely = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-  return legacyHookDecode(bytes, likely.find(({ name }) => SUPPORTED.test(name))?.name);
+  // The detector lets familiar words outrank a few well-formed UTF-8 letters, which are no accident.
+  const best =
+    likely.find(({ name, confidence }) => name === 'UTF-8' && confidence >= WELL_FORMED) ??
+    likely.find(({ name }) => SUPPORTED.test(name));
+  return legacyHookDecode(bytes, best?.name);
 }

@@ -4,7 +4,7 @@ import { serialDay } from '../dates';
 import type { Pace } from '../pace';
 import { MAX_COLUMNS, MAX_ROWS, Unreadable } from '../unreadable';
 import { walkMarkup } from './markup';
-import type { Line, Table } from './table';
+import { cleanCell, type Line, type Table } from './table';
 
 const DAYS_FROM_1900_TO_1904 = 1462;
 const LAST_SERIAL_DAY = 109_574;
@@ -101,7 +101,7 @@ async function readSheet(xml: string, book: Workbook, pace: Pace): Promise<Table
       if (tag === 'c') {
         const column = cell.r ? columnOf(cell.r) : row.cells.length;
         while (row.cells.length <= Math.min(column, MAX_COLUMNS)) {
-          row.cells.push(row.cells.length === column ? cellText(value, cell, book).trim() : '');
+          row.cells.push(row.cells.length === column ? cleanCell(cellText(value, cell, book)) : '');
         }
       } else if (tag === 'row' && row.cells.some(Boolean) && table.push(row) > MAX_ROWS) {
         throw new Unreadable('tooManyRows');
