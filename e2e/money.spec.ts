@@ -100,7 +100,7 @@ test('accounts take a rate by hand, a transfer across currencies and a real bala
   app,
   page,
 }) => {
-  await app.open({ path: '/money?tab=accounts' });
+  await app.open({ path: '/accounts' });
   await button(page, 'Add account').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Euros');
   await page.getByRole('button', { name: /^Currency/ }).click();

@@ -31,6 +31,13 @@ export function followCalendar(store: Store): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
 
+  /** Runs on a timer, or at once if the user leaves before that. */
+  function takeSnapshot(): void {
+    clearTimeout(snapshotTimer);
+    snapshotTimer = undefined;
+    void store.run(takeWorthSnapshot);
+  }
+
   async function startDayOnce(): Promise<void> {
     const { today, settings, plan } = store.context;
     // A change of plan or of the active records pauses or resumes some, so the day starts again.
@@ -39,7 +46,7 @@ export function followCalendar(store: Store): () => void {
       startedDay = day;
       // In a transaction of its own, so that it can neither delay nor fail the start of the day.
       clearTimeout(snapshotTimer);
-      snapshotTimer = setTimeout(() => void store.run(takeWorthSnapshot), SNAPSHOT_DELAY_MS);
+      snapshotTimer = setTimeout(takeSnapshot, SNAPSHOT_DELAY_MS);
       if (!(await store.run(startDay)).ok) {
         startedDay = undefined;
       }
@@ -57,7 +64,13 @@ export function followCalendar(store: Store): () => void {
   const unsubscribe = store.subscribe(
     ({ contextChanged }) => contextChanged && void startDayOnce(),
   );
-  const resumed = AppState.addEventListener('change', (state) => state === 'active' && check());
+  const resumed = AppState.addEventListener('change', (state) => {
+    if (state === 'active') {
+      check();
+    } else if (snapshotTimer !== undefined) {
+      takeSnapshot();
+    }
+  });
   check();
   return () => {
     clearTimeout(timer);

@@ -154,8 +154,17 @@ async function apply({ store }, model, action) {
   }
   if (verb === 'state') {
     const moves = [{ accountId: account.id, amount: amount - balance(model, account.id, day) }];
+    const [next] = model.statements
+      .filter((stated) => stated.accountId === account.id && stated.day > day)
+      .map((stated) => stated.day)
+      .sort();
+    model.statements.push({ accountId: account.id, day });
     model.entries.push({ type: 'adjustment', day, moves, parts: [] });
-    return store.run(setBalance, account.id, amount, day);
+    if (next) {
+      const back = [{ accountId: account.id, amount: -moves[0].amount }];
+      model.entries.push({ type: 'adjustment', day: next, moves: back, parts: [] });
+    }
+    return store.run(setBalance, account.id, amount, { day });
   }
   if (verb === 'rebase') {
     model.base = action.currency;
@@ -265,6 +274,7 @@ async function openBoth() {
     base: 'USD',
     accounts: [{ id: 'account.cash.USD', currency: 'USD', opening: 0 }],
     entries: [],
+    statements: [],
     goals: [],
     savings: [],
   };

@@ -5,3 +5,11 @@ export type AccountKind = (typeof ACCOUNT_KINDS)[number];
 export function isOwedKind(kind: AccountKind): boolean {
   return kind === 'card' || kind === 'debt';
 }
+
+/** Where money is most likely kept: the first bank account in use, or else the first cash. */
+export function mainAccount<Account extends { kind: AccountKind; archived: boolean }>(
+  accounts: Account[],
+): Account | undefined {
+  const inUse = accounts.filter(({ archived }) => !archived);
+  return inUse.find(({ kind }) => kind === 'bank') ?? inUse.find(({ kind }) => kind === 'cash');
+}

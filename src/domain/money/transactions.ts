@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/days';
+import { allocate } from '../rates/convert';
 import { type Converted, exactly, type Rates } from '../rates/rates';
 import type { Minor, Money } from './amount';
 import type { CategoryKind } from './categories';
@@ -14,6 +15,30 @@ export const MAX_SPLITS = 50;
 export interface Split {
   categoryId: string;
   amount: Minor;
+}
+
+interface Filing {
+  categoryId: string | null;
+  splits: Split[] | null;
+}
+
+/** Moves each part to the category that `heirOf` gives, if any. Parts that meet become one. */
+export function refiled(
+  { categoryId, splits }: Filing,
+  heirOf: (categoryId: string | null) => string | undefined,
+): Filing {
+  if (!splits) {
+    return { categoryId: heirOf(categoryId) ?? categoryId, splits };
+  }
+  const sums = new Map<string, Minor>();
+  for (const part of splits) {
+    const id = heirOf(part.categoryId) ?? part.categoryId;
+    sums.set(id, (sums.get(id) ?? 0) + part.amount);
+  }
+  const parts = [...sums].map(([id, amount]) => ({ categoryId: id, amount }));
+  return parts.length > 1
+    ? { categoryId: null, splits: parts }
+    : { categoryId: parts[0]?.categoryId ?? null, splits: null };
 }
 
 /** Null for what is neither spending nor income. A refund goes back to its expense category. */
@@ -40,4 +65,18 @@ export function valueIn(priced: Priced, target: Currency, rates: Rates): Convert
   return priced.currency !== target && priced.accountCurrency === target
     ? exactly(Math.abs(priced.accountAmount))
     : rates.convert(priced, target, priced.day);
+}
+
+/** How much of `whole`, an entry's size in any currency, its parts in these categories make up. */
+export function shareIn(
+  categoryIds: string[],
+  parts: { categoryId?: string | null; amount: Minor }[],
+  whole: Minor,
+): Minor {
+  return allocate(
+    whole,
+    parts.map(({ amount }) => amount),
+  )
+    .filter((_, index) => categoryIds.includes(parts[index]?.categoryId ?? ''))
+    .reduce((sum, share) => sum + share, 0);
 }

@@ -19,6 +19,11 @@ export function MoneyScreen(): ReactNode {
   const actions = (
     <>
       <IconButton
+        icon="landmark"
+        label={t('money.accounts.title')}
+        onPress={() => router.push('/accounts')}
+      />
+      <IconButton
         icon={Search}
         label={t('money.list.search')}
         onPress={() => router.push('/transactions')}

@@ -3,7 +3,6 @@ import type { ComponentType } from 'react';
 
 import type { Translate } from '@/i18n';
 
-import { AccountsSection } from './accounts/accounts-section';
 import { BudgetsSection } from './budgets/budgets-section';
 import { GoalsSection } from './goals/goals-section';
 import { TransactionsSection } from './list/transactions-section';
@@ -49,10 +48,4 @@ export const SECTIONS: [Section, ...Section[]] = [
     add: { label: (t) => t('money.accounts.add'), href: '/account/new' },
   },
   { key: 'reports', label: (t) => t('worth.reports.title'), Body: ReportsSection },
-  {
-    key: 'accounts',
-    label: (t) => t('money.accounts.title'),
-    Body: AccountsSection,
-    add: { label: (t) => t('money.accounts.add'), href: '/account/new' },
-  },
 ];

@@ -76,7 +76,6 @@ export const worth = {
     spending: 'Spending',
     income: 'Income',
     net: 'Left over',
-    uncategorised: 'No category',
     emptyTitle: 'Nothing in this period',
     emptyText: 'Choose another period, or log what you spend and earn.',
     byMonth: 'Income against spending',

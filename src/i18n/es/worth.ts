@@ -78,7 +78,6 @@ export const worth: typeof english = {
     spending: 'Gastos',
     income: 'Ingresos',
     net: 'Diferencia',
-    uncategorised: 'Sin categoría',
     emptyTitle: 'No hay nada en este periodo',
     emptyText: 'Elige otro periodo o registra lo que gastas y ganas.',
     byMonth: 'Ingresos frente a gastos',

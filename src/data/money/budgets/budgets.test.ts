@@ -201,3 +201,23 @@ test('the free plan has three budgets, one a category, and keeps any beyond them
   expect((await app.read(budgetMonth, '2027-04-01')).earlier).toBe('shown');
   expect((await app.read(budgetMonth, '2027-03-01')).earlier).toBe('hidden');
 });
+
+test('a bill still waiting from last month is set against what rolled over', async () => {
+  const app = await openTestApp();
+  const categoryId = 'category.housing';
+  const id = await app.act(createBudget, { categoryId, amount: 90_000, rollover: true });
+  await app.act(createRepeat, {
+    type: 'expense',
+    amount: 78_000,
+    accountId: 'account.cash.USD',
+    categoryId,
+    schedule: { unit: 'month', interval: 1 },
+    nextOn: '2027-01-10',
+    postsItself: false,
+  });
+  await app.openOn('2027-02-03');
+  const figures = async () => (await app.read(budgetMonth)).budgets[0];
+  expect(await figures()).toMatchObject({ available: 180_000, upcoming: 156_000 });
+  await app.act(editBudget, id, { amount: 90_000, rollover: false });
+  expect(await figures()).toMatchObject({ available: 90_000, upcoming: 78_000 });
+});

@@ -1,6 +1,12 @@
 import { addDays, addMonths, type Day, type DayRange, daysBetween } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
-import { type MonthKey, monthKeyOf, monthNamed, termsIn } from '@/domain/money/budgets/terms';
+import {
+  type MonthKey,
+  monthKeyOf,
+  monthNamed,
+  rolloverStart,
+  termsIn,
+} from '@/domain/money/budgets/terms';
 import type { Currency } from '@/domain/money/currency';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import type { Rates } from '@/domain/rates/rates';
@@ -39,6 +45,8 @@ export interface BudgetStatus extends BudgetFigures {
 
 export interface BudgetMonth extends DayRange {
   key: MonthKey;
+  /** Today, or a past month's last day. */
+  spentThrough: Day;
   /** Today included. 0 unless it is the current month. */
   daysLeft: number;
   budgets: BudgetStatus[];
@@ -129,8 +137,10 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
         ?.find((period) => period.from > today === isLater)
         ?.categories.find(({ categoryId }) => categoryId === category.id) ?? emptyTotal(currency);
     const datedLater = sumOf(true).amount;
+    // A bill still waiting from an earlier month will come out of what rolled over.
+    const since = monthNamed(rolloverStart(history, key), settings.monthStartDay).from;
     const billed = bills
-      .filter(({ rule, dueDay }) => rule.categoryId === category.id && dueDay >= from)
+      .filter(({ rule, dueDay }) => rule.categoryId === category.id && dueDay >= since)
       .reduce((sum, bill) => sum + (rates.convert(bill, currency, today)?.amount ?? 0), 0);
     const brought = carried.get(category.id) ?? 0;
     return {
@@ -154,6 +164,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     key,
     from,
     to,
+    spentThrough: lastDay,
     daysLeft: from <= today && today <= to ? daysBetween(today, to) + 1 : 0,
     budgets,
     total: totalOf(budgets, settings.baseCurrency, rates, lastDay),

@@ -5,6 +5,7 @@ import type { Total } from '@/domain/rates/total';
 
 import type { Reader } from '../../store/reader';
 import { type Category, listCategories } from '../ledger/lists';
+import { firstTransactionDay } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
 import { type BudgetMonth, budgetMonth } from './month';
 
@@ -15,7 +16,7 @@ export interface BudgetOverview extends BudgetMonth {
 
 export async function budgetOverview(db: Reader, day: Day): Promise<BudgetOverview> {
   const [month, categories] = await Promise.all([budgetMonth(db, day), listCategories(db)]);
-  const range = { from: month.from, to: month.to < db.today ? month.to : db.today };
+  const range = { from: month.from, to: month.spentThrough };
   const unbudgeted = (await totalsWithin(db, range)).categories
     .filter(({ kind }) => kind === 'expense')
     .filter(({ categoryId }) => !month.budgets.some(({ category }) => category.id === categoryId))
@@ -35,10 +36,8 @@ export async function usualSpending(
   categoryId: string,
   currency: Currency,
 ): Promise<Minor> {
-  const [first] = await db.all<{ day: Day }>(
-    'select day from transactions where deleted_at is null order by day limit 1',
-  );
-  const days = Math.min(RECENT_DAYS, daysBetween(first?.day ?? db.today, db.today) + 1);
+  const first = await firstTransactionDay(db);
+  const days = Math.min(RECENT_DAYS, daysBetween(first ?? db.today, db.today) + 1);
   if (days < DAYS_A_MONTH) {
     return 0;
   }

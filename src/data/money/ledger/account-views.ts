@@ -1,8 +1,9 @@
+import type { Day } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 
 import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
-import { type AccountBalance, accountBalances } from '../sums/balances';
+import { type AccountBalance, accountBalances, holdingsOver } from '../sums/balances';
 import { accountHasRecords } from './accounts';
 
 export interface ValuedAccount extends AccountBalance {
@@ -38,4 +39,15 @@ export async function accountDetail(db: Reader, id: string): Promise<AccountDeta
   ]);
   const account = accounts.find((candidate) => candidate.id === id);
   return account ? { ...account, hasRecords, inGoals } : null;
+}
+
+/** An account's balance at the end of each day, as its bank would state it: goals included. */
+export async function closingBalances(
+  db: Reader,
+  id: string,
+  days: Day[],
+): Promise<[Day, Minor][]> {
+  const ascending = [...days].sort();
+  const account = (await holdingsOver(db, ascending)).find((candidate) => candidate.id === id);
+  return ascending.map((day, index) => [day, account?.balances[index] ?? 0]);
 }

@@ -10,7 +10,7 @@ import { dayRule, signedAmountRule, validate } from '@/domain/validation';
 import type { Row } from '../../database/schema';
 import type { Change } from '../../store/change';
 import type { Reader } from '../../store/reader';
-import { accountBalances } from '../sums/balances';
+import { balancesOver, holdingsOver } from '../sums/balances';
 import { listAccounts } from './lists';
 import { nextPosition, requireUniqueName } from './unique-name';
 
@@ -99,33 +99,62 @@ export async function deleteAccount(change: Change, id: string): Promise<void> {
 
 const statementSchema = v.object({ balance: signedAmountRule, day: dayRule });
 
-/** States the real, signed balance. The difference becomes an adjustment: not spending, not income. */
+function adjust(change: Change, account: Row<'accounts'>, difference: Minor, day: Day): void {
+  change.insert('transactions', {
+    type: 'adjustment',
+    amount: Math.abs(difference),
+    currency: account.currency,
+    accountId: account.id,
+    accountAmount: difference,
+    day,
+    source: 'manual',
+  });
+}
+
+/** The first day after `day` for which the user stated the balance, if any. */
+async function nextStatement(db: Reader, account: Row<'accounts'>, day: Day): Promise<Day | null> {
+  const [later] = await db.rows('transactions', {
+    where: "account_id = ? and day > ? and type = 'adjustment' and import_id is null",
+    args: [account.id, day],
+    orderBy: 'day',
+    limit: 1,
+  });
+  return later?.day ?? ((account.balanceStatedOn ?? '') > day ? account.balanceStatedOn : null);
+}
+
+interface Statement {
+  /** Today unless given. */
+  day?: Day;
+  /** The figure includes what is set aside in goals, as a bank's own figure does. */
+  withGoals?: boolean;
+}
+
+/**
+ * States the real, signed balance. The difference becomes an adjustment: not spending, not income.
+ * A balance stated for a later day stays as it was stated.
+ */
 export async function setBalance(
   change: Change,
   id: string,
   balance: Minor,
-  day: Day = change.today,
+  { day = change.today, withGoals = false }: Statement = {},
 ): Promise<void> {
   validate(statementSchema, { balance, day });
   if (day > change.today) {
     refuseField('day', { code: 'futureDate' });
   }
   const row = await change.get('accounts', id);
-  const current = (await accountBalances(change, day)).find((account) => account.id === id);
-  const difference = balance - (current?.balance ?? 0);
+  const histories = await (withGoals ? holdingsOver : balancesOver)(change, [day]);
+  const difference = balance - (histories.find((account) => account.id === id)?.balances[0] ?? 0);
   validate(statementSchema, { balance: difference, day });
+  const next = await nextStatement(change, row, day);
   if (day > (row.balanceStatedOn ?? '')) {
     change.patch('accounts', row, { balanceStatedOn: day });
   }
   if (difference !== 0) {
-    change.insert('transactions', {
-      type: 'adjustment',
-      amount: Math.abs(difference),
-      currency: row.currency,
-      accountId: id,
-      accountAmount: difference,
-      day,
-      source: 'manual',
-    });
+    adjust(change, row, difference, day);
+    if (next) {
+      adjust(change, row, -difference, next);
+    }
   }
 }

@@ -1,5 +1,6 @@
 import type { ColorName, IconName } from '@/domain/appearance';
 import type { CategoryKind } from '@/domain/money/categories';
+import { refiled } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
 
 import type { Row } from '../../database/schema';
@@ -66,6 +67,37 @@ export function countCategoryRecords(db: Reader, id: string): Promise<number> {
   );
 }
 
+interface Filed {
+  transactions: Row<'transactions'>[];
+  repeats: Row<'repeats'>[];
+}
+
+export async function filedUnder(db: Reader, ids: string[]): Promise<Filed> {
+  const { sql, args } = inCategories(ids);
+  const [transactions, repeats] = await Promise.all([
+    db.rows('transactions', { where: sql, args }),
+    db.rows('repeats', {
+      where: 'category_id in (select value from json_each(?))',
+      args: [JSON.stringify(ids)],
+    }),
+  ]);
+  return { transactions, repeats };
+}
+
+/** `heirs` gives, by a category's id, the category that takes its records. */
+export function refile(change: Change, filed: Filed, heirs: Map<string | null, string>): void {
+  for (const row of filed.transactions) {
+    change.patch(
+      'transactions',
+      row,
+      refiled(row, (id) => heirs.get(id)),
+    );
+  }
+  for (const row of filed.repeats) {
+    change.patch('repeats', row, { categoryId: heirs.get(row.categoryId) });
+  }
+}
+
 /** Its transactions, repeats and budget go to `movedToId`, which only an unused category can do without. */
 export async function deleteCategory(
   change: Change,
@@ -85,18 +117,7 @@ export async function deleteCategory(
   if (heir.id === id || heir.kind !== category.kind) {
     refuseField('movedToId', { code: 'invalid' });
   }
-  const { sql, args } = inCategories([id]);
-  const transactions = await change.rows('transactions', { where: sql, args });
-  const repeats = await change.rows('repeats', { where: 'category_id = ?', args: [id] });
-  for (const row of transactions) {
-    const splits = row.splits?.map((part) =>
-      part.categoryId === id ? { ...part, categoryId: movedToId } : part,
-    );
-    change.patch('transactions', row, splits ? { splits } : { categoryId: movedToId });
-  }
-  for (const row of repeats) {
-    change.patch('repeats', row, { categoryId: movedToId });
-  }
+  refile(change, await filedUnder(change, [id]), new Map([[id, movedToId]]));
   change.patch('categories', category, { movedToId, deletedAt: change.now });
   await rehomeBudgets(change);
 }

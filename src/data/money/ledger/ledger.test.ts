@@ -14,16 +14,18 @@ import {
   setAccountArchived,
   setBalance,
 } from './accounts';
+import { closingBalances } from './account-views';
 import { deleteCategory, editCategory } from './categories';
 import { filteredTotal } from './filtered-total';
 import { listCategories } from './lists';
 import { transactionPage } from './page';
-import { knownNotes } from './recent';
+import { entryChoices, knownNotes } from './recent';
 import {
   addTransaction,
   addTransactions,
   deleteTransactions,
   editTransaction,
+  recategorise,
 } from './transactions';
 
 const CASH = 'account.cash.USD';
@@ -150,6 +152,46 @@ describe('entering', () => {
     const app = await open();
     expect(await app.refused(addTransaction, { ...lunch, ...input } as never)).toMatchObject({
       problems: { [field]: { code } },
+    });
+  });
+
+  it('keeps a later stated value when an earlier one is filled in', async () => {
+    const app = await open();
+    const car = await app.account('Car', 'asset', 800_000);
+    await app.openOn('2027-03-01');
+    await app.act(setBalance, car, 700_000);
+    await app.act(setBalance, car, 750_000, { day: '2027-02-01' });
+    expect(
+      await app.read(closingBalances, car, ['2027-03-01', '2027-02-01', '2027-01-31']),
+    ).toEqual([
+      ['2027-01-31', 800_000],
+      ['2027-02-01', 750_000],
+      ['2027-03-01', 700_000],
+    ]);
+  });
+
+  it('does not start the next expense from a confirmed bill', async () => {
+    const app = await open();
+    await app.spend({});
+    await app.spend({ categoryId: 'category.housing', repeatId: 'rent' });
+    expect((await app.read(entryChoices)).last.expense.categoryId).toBe(FOOD);
+  });
+
+  it('recategorises only the parts of a split that the filter showed', async () => {
+    const app = await open();
+    const part = (categoryId, amount) => ({ categoryId, amount });
+    const { id } = await app.spend({ splits: [part(FOOD, 700), part(FUN, 300)] });
+    const saved = () => app.read((db) => db.get('transactions', id));
+    await app.act(recategorise, [id], 'category.gifts', [FUN]);
+    expect((await saved()).splits).toEqual([part(FOOD, 700), part('category.gifts', 300)]);
+    await app.act(recategorise, [id], FUN);
+    expect(await saved()).toMatchObject({ categoryId: FUN, splits: null });
+  });
+
+  it('refuses an unknown currency at its field', async () => {
+    const app = await open();
+    expect(await app.refused(addTransaction, { ...lunch, currency: 'ZZZ' })).toMatchObject({
+      problems: { currency: { code: 'unknownCurrency' } },
     });
   });
 

@@ -1,7 +1,6 @@
 import { type Day, FIRST_DAY } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
-import { categoryKindOf, valueIn } from '@/domain/money/transactions';
-import { allocate } from '@/domain/rates/convert';
+import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
 import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
 
 import { columnsOf, decodeRow, type Fields } from '../../database/codec';
@@ -65,15 +64,7 @@ async function hidesOlder(db: Reader, filter: TransactionFilter): Promise<boolea
 
 /** How much of `whole`, the row's size in some currency, belongs to the filter's categories. */
 function shareOf({ splits }: Transaction, whole: Minor, { categoryIds }: TransactionFilter): Minor {
-  if (!splits || !categoryIds?.length) {
-    return whole;
-  }
-  return allocate(
-    whole,
-    splits.map(({ amount }) => amount),
-  )
-    .filter((_, index) => categoryIds.includes(splits[index]?.categoryId ?? ''))
-    .reduce((sum, share) => sum + share, 0);
+  return splits && categoryIds?.length ? shareIn(categoryIds, splits, whole) : whole;
 }
 
 /** The newest `limit` matches within what the plan shows, grouped by day. */

@@ -60,7 +60,7 @@ export interface EntryChoices {
   defaultAccountId: string | null;
 }
 
-/** What a new entry starts from. Posted repeats are not the user's choices, and do not count. */
+/** What a new entry starts from. Entries made one by one come first, and bills never count. */
 export async function entryChoices(db: Reader): Promise<EntryChoices> {
   const [accounts, categories, recent] = await Promise.all([
     listAccounts(db),
@@ -68,7 +68,8 @@ export async function entryChoices(db: Reader): Promise<EntryChoices> {
     selectTuples<[EntryType, string, string | null, string | null]>(
       db,
       `select json_group_array(json_array(type, account_id, to_account_id, category_id)
-        order by created_at desc, day desc) filter (where source != 'repeat') as tuples
+        order by repeat_id is not null, source = 'import', created_at desc, day desc)
+        filter (where repeat_id is null or type != 'expense') as tuples
       from (select * from transactions indexed by transactions_by_day where deleted_at is null
         order by day desc, created_at desc limit ${CHOICES_REMEMBERED})`,
     ),

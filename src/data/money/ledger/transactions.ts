@@ -1,9 +1,11 @@
-import { categoryKindOf } from '@/domain/money/transactions';
+import type { CategoryKind } from '@/domain/money/categories';
+import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
 import { XP } from '@/domain/xp/awards';
 
 import type { Row } from '../../database/schema';
 import type { Change } from '../../store/change';
+import type { Reader } from '../../store/reader';
 import { awardXp, revokeTodaysXp } from '../../xp/events';
 import {
   openBooks,
@@ -97,16 +99,34 @@ export async function deleteTransactions(change: Change, ids: string[]): Promise
   }
 }
 
-/** Files under one category those of the transactions that are of its kind, and counts them. */
+/**
+ * Files under one category those of the transactions that are of its kind, and counts them. Given
+ * `only`, a split moves just its parts in those categories.
+ */
 export async function recategorise(
   change: Change,
   ids: string[],
   categoryId: string,
+  only?: string[],
 ): Promise<number> {
   const { kind } = await change.get('categories', categoryId, 'categoryId');
   const rows = (await rowsWithIds(change, ids)).filter(({ type }) => categoryKindOf(type) === kind);
   for (const row of rows) {
-    change.patch('transactions', row, { categoryId, splits: null });
+    const moves = (id: string | null): boolean => !row.splits || !only || only.includes(id ?? '');
+    change.patch(
+      'transactions',
+      row,
+      refiled(row, (id) => (moves(id) ? categoryId : undefined)),
+    );
   }
   return rows.length;
+}
+
+/** The kinds of category that any of these transactions can be filed under. */
+export async function categoryKindsOf(db: Reader, ids: string[]): Promise<CategoryKind[]> {
+  const rows = await db.all<{ type: TransactionType }>(
+    `select distinct type from transactions where ${BY_IDS}`,
+    [JSON.stringify(ids)],
+  );
+  return rows.flatMap(({ type }) => categoryKindOf(type) ?? []);
 }

@@ -1,9 +1,9 @@
-import { allocate } from '../../rates/convert';
 import type { Rates } from '../../rates/rates';
 import type { Minor } from '../amount';
 import type { Currency } from '../currency';
 import {
   categoryKindOf,
+  shareIn,
   type Priced,
   type Split,
   type TransactionType,
@@ -31,11 +31,6 @@ export function spendingEffect(
   if (!value) {
     return null;
   }
-  const share = allocate(
-    value.amount,
-    parts.map(({ amount }) => amount),
-  )
-    .filter((_, index) => parts[index]?.categoryId === categoryId)
-    .reduce((sum, size) => sum + size, 0);
+  const share = shareIn([categoryId], parts, value.amount);
   return entry.type === 'refund' ? -share : share;
 }

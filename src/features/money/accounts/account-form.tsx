@@ -61,7 +61,7 @@ function AccountForm({
     const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openingBalance));
     const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
     if ((await save.run(account?.id ?? null, { name, kind, currency, openingBalance })).ok) {
-      leave('/money?tab=accounts');
+      leave('/accounts');
     }
   }
 

@@ -29,8 +29,9 @@ import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
 import { BalanceSheet } from './balance-sheet';
 import { asShown, balanceLabel } from './balance-words';
+import { useClosingBalances } from './use-closing-balances';
 
-const back = (): void => goBack('/money?tab=accounts');
+const back = (): void => goBack('/accounts');
 
 function Summary({ account }: { account: AccountDetail }): ReactNode {
   const { t, format } = useText();
@@ -38,8 +39,11 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
   const [stating, setStating] = useState(false);
   const { id, kind, currency, balance, baseBalance, inGoals } = account;
   const stateLabel = t(kind === 'asset' ? 'money.accounts.revalue' : 'money.accounts.setBalance');
+  // A card is usually paid in full, and a loan by instalments.
+  const due = kind === 'card' &&
+    balance < 0 && { amount: format.amountInput(-balance, currency), currency };
   const transfer = isOwedKind(kind)
-    ? { label: t('money.accounts.transferTo'), params: { toAccountId: id } }
+    ? { label: t('money.accounts.transferTo'), params: { toAccountId: id, ...due } }
     : { label: t('money.types.transfer'), params: { accountId: id } };
   return (
     <Column style={styles.summary}>
@@ -91,6 +95,7 @@ export function AccountScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const account = useLive(accountDetail, id);
   const paging = usePage({ accountIds: [id] });
+  const dayFigures = useClosingBalances(account, paging.page);
   const selection = useSelection();
   const archive = useAction(setAccountArchived, {
     undo: true,
@@ -153,6 +158,7 @@ export function AccountScreen(): ReactNode {
         paging={paging}
         selection={selection}
         accountId={id}
+        dayFigures={dayFigures}
         header={<Summary account={account} />}
         empty={empty}
       />

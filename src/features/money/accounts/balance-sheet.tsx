@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
+import type { AccountDetail } from '@/data/money/ledger/account-views';
 import { setBalance } from '@/data/money/ledger/accounts';
-import type { AccountBalance } from '@/data/money/sums/balances';
 import { useAppContext } from '@/data/store/live';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-picker';
+import { SwitchRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 
 import { AmountField } from '../../shared/amount-field';
@@ -19,15 +20,17 @@ export function BalanceSheet({
   title,
   onClose,
 }: {
-  account: AccountBalance;
+  account: AccountDetail;
   title: string;
   onClose: () => void;
 }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const { id, kind, currency } = account;
+  const { id, kind, currency, inGoals } = account;
   const [text, setText] = useState('');
   const [day, setDay] = useState(today);
+  const [withGoals, setWithGoals] = useState(true);
+  const expected = account.balance + (withGoals ? inGoals : 0);
   const save = useAction(setBalance, { message: t('money.accounts.balanceSet'), undo: true });
 
   async function submit(): Promise<void> {
@@ -37,7 +40,7 @@ export function BalanceSheet({
     });
     if (!parsed.ok) {
       save.setProblems({ balance: parsed.problem });
-    } else if ((await save.run(id, asShown(kind, parsed.value), day)).ok) {
+    } else if ((await save.run(id, asShown(kind, parsed.value), { day, withGoals })).ok) {
       onClose();
     }
   }
@@ -61,12 +64,19 @@ export function BalanceSheet({
         allowNegative
         currency={currency}
         value={text}
-        placeholder={format.amountInput(asShown(kind, account.balance), currency)}
+        placeholder={format.amountInput(asShown(kind, expected), currency)}
         hint={t('money.accounts.setBalanceHint')}
         error={save.errors.balance ?? save.errors.form}
         onChangeText={setText}
         onSubmitEditing={submit}
       />
+      {inGoals > 0 && (
+        <SwitchRow
+          title={t('money.accounts.withGoals', { amount: format.money(inGoals, currency) })}
+          value={withGoals}
+          onChange={setWithGoals}
+        />
+      )}
       <DateField
         label={t('common.date')}
         value={day}

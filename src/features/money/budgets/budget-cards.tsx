@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BudgetMonth, BudgetStatus } from '@/data/money/budgets/month';
-import type { DayRange } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -17,7 +16,11 @@ import { space } from '@/ui/tokens';
 import { TotalNotes } from '../total-notes';
 import { paceWords, standingWords } from './words';
 
-export function openSpending(categoryId: string | null, { from, to }: DayRange): void {
+/** Up to today, so that the list's total is the figure that was tapped. */
+export function openSpending(
+  categoryId: string | null,
+  { from, spentThrough: to }: BudgetMonth,
+): void {
   const params = { categoryId: categoryId ?? 'none', type: 'expense,refund', from, to };
   router.push({ pathname: '/transactions', params });
 }

@@ -9,6 +9,7 @@ import { type BudgetOverview, budgetOverview } from '@/data/money/budgets/views'
 import { useAppContext, useLive } from '@/data/store/live';
 import { addDays, type Day } from '@/domain/calendar/days';
 import { moneyMonthOf } from '@/domain/money/months';
+import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Card, SectionHeader } from '@/ui/card';
@@ -105,10 +106,13 @@ function Unbudgeted({ month }: { month: BudgetOverview }): ReactNode {
 
 export function BudgetsSection(): ReactNode {
   const { t } = useText();
-  const { today, settings } = useAppContext();
+  const { today, plan, settings } = useAppContext();
   const current = moneyMonthOf(today, settings.monthStartDay);
   const [day, setDay] = useState<Day | null>(null);
-  const month = useLive(budgetOverview, day ?? today);
+  // A plan can lapse while an old month is on screen.
+  const isShown =
+    day && moneyMonthOf(day, settings.monthStartDay).to >= firstVisibleDay(plan, today);
+  const month = useLive(budgetOverview, isShown ? day : today);
   if (!month) {
     return null;
   }

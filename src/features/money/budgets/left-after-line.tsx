@@ -8,6 +8,7 @@ import type { Minor } from '@/domain/money/amount';
 import { type Filed, spendingEffect } from '@/domain/money/budgets/effect';
 import { monthKeyOf, standingOf } from '@/domain/money/budgets/terms';
 import { categoryKindOf } from '@/domain/money/transactions';
+import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/text';
 
@@ -23,7 +24,7 @@ interface LeftAfterProps {
 
 function Lines({ entry, edited }: LeftAfterProps): ReactNode {
   const { t, format } = useText();
-  const { today } = useAppContext();
+  const { today, plan } = useAppContext();
   const { input, accounts } = entry;
   // Not live, or the entry would count twice between saving and the form sliding away.
   const month = useSnapshot(budgetMonth, input.day);
@@ -31,11 +32,16 @@ function Lines({ entry, edited }: LeftAfterProps): ReactNode {
   const budgets = month?.budgets.filter(({ category }) => filedUnder.includes(category.id)) ?? [];
   const currencies = [input, edited ?? input, ...budgets].map(({ currency }) => currency);
   const rates = useLive(loadRates, [...new Set(currencies)]);
-  if (!month || !rates || categoryKindOf(input.type) !== 'expense') {
+  if (
+    !month ||
+    !rates ||
+    month.to < firstVisibleDay(plan, today) ||
+    categoryKindOf(input.type) !== 'expense'
+  ) {
     return null;
   }
   const isLater = input.day > today;
-  const countedTo = isLater || month.to < today ? month.to : today;
+  const countedTo = isLater ? month.to : month.spentThrough;
   const replaced = edited && month.from <= edited.day && edited.day <= countedTo ? edited : null;
 
   const effectOn = (

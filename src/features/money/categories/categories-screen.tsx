@@ -42,7 +42,7 @@ export function CategoriesScreen(): ReactNode {
     <Screen
       title={t('money.categories.title')}
       accent="money"
-      onBack={() => goBack('/money?tab=accounts')}
+      onBack={() => goBack('/accounts')}
       actions={
         <IconButton
           icon={Plus}

@@ -14,6 +14,7 @@ import { useAppContext } from '@/data/store/live';
 import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
 import type { Draft } from '@/domain/money/draft';
 import type { ProblemCode } from '@/domain/problems';
+import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { FieldError } from '@/ui/field';
@@ -68,7 +69,7 @@ export function EntryForm({
   given: string[];
 }): ReactNode {
   const { t, format } = useText();
-  const { today } = useAppContext();
+  const { today, plan } = useAppContext();
   const entry = useEntry(start, initial, given);
   const { draft, input, problems, others } = entry;
   const editedId = start.edited?.id ?? null;
@@ -183,6 +184,11 @@ export function EntryForm({
           <FieldError error={errors.categoryId ?? errors.splits} />
           <LeftAfterLine entry={entry} edited={start.edited} />
           {draft.day > today && <Text variant="caption">{t('money.entry.upcoming')}</Text>}
+          {draft.day < firstVisibleDay(plan, today) && (
+            <Text variant="caption" tone="warning">
+              {t('money.entry.hidden')}
+            </Text>
+          )}
         </Column>
       </Column>
     </Screen>

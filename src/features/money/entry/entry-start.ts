@@ -2,6 +2,7 @@ import { type EntryChoices, entryChoices } from '@/data/money/ledger/recent';
 import type { Transaction } from '@/data/money/ledger/transactions';
 import type { Reader } from '@/data/store/reader';
 import { type Day, isDay } from '@/domain/calendar/days';
+import { mainAccount } from '@/domain/money/accounts';
 import { isCurrency } from '@/domain/money/currency';
 import { type Draft, otherCurrencies } from '@/domain/money/draft';
 import { categoryKindOf, type EntryType } from '@/domain/money/transactions';
@@ -43,7 +44,9 @@ export function defaultsFor(
   type: EntryType,
 ): Pick<Draft, 'accountId' | 'toAccountId' | 'categoryId'> {
   const recent = last[type === 'refund' ? 'expense' : type];
-  const accountId = recent?.accountId ?? defaultAccountId ?? '';
+  // Pay rarely lands on the card that paid for lunch, and no card pays off a loan.
+  const main = type === 'income' || type === 'transfer' ? mainAccount(accounts) : undefined;
+  const accountId = recent?.accountId ?? main?.id ?? defaultAccountId ?? '';
   const other = accounts.find(({ id, archived }) => !archived && id !== accountId);
   const usual = categories.find(({ kind, archived }) => !archived && kind === categoryKindOf(type));
   return {
@@ -63,8 +66,9 @@ export function newDraft(
   const defaults = defaultsFor(choices, type);
   const accountOf = (wanted?: string | null) => choices.accounts.find(({ id }) => id === wanted);
   const toAccountId = accountOf(params.toAccountId)?.id;
-  const swapped = toAccountId === defaults.accountId ? defaults.toAccountId : defaults.accountId;
-  const account = accountOf(params.accountId) ?? accountOf(swapped);
+  const payer = mainAccount(choices.accounts.filter(({ id }) => id !== toAccountId));
+  const usual = toAccountId ? (payer?.id ?? defaults.accountId) : defaults.accountId;
+  const account = accountOf(params.accountId) ?? accountOf(usual);
   const category = choices.categories.find(
     ({ id, kind }) => id === params.categoryId && kind === categoryKindOf(type),
   );

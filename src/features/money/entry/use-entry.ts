@@ -92,7 +92,14 @@ export function useEntry(start: EntryStart, initial: Draft, given: string[]): En
       rates?.convert({ amount: amounts.amount, currency: draft.currency }, currency, draft.day)
         ?.amount) ||
     null;
-  const apply = (patch: Partial<Draft>): void => write(withConsequences(draft, patch, accounts));
+
+  function apply(patch: Partial<Draft>): void {
+    // What a saved transfer brought says nothing of another amount. One typed here stays.
+    const isStale =
+      (patch.amount ?? draft.amount) !== draft.amount && !chosen.current.has('toAmount');
+    write(withConsequences(draft, isStale ? { ...patch, toAmount: '' } : patch, accounts));
+  }
+
   const unchosen = (patch: Partial<Draft>): Partial<Draft> =>
     Object.fromEntries(Object.entries(patch).filter(([field]) => !chosen.current.has(field)));
 

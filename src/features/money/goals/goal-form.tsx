@@ -5,6 +5,7 @@ import { createGoal, editGoal, GOAL_LOOK, type GoalInput } from '@/data/money/go
 import { type GoalDetail, goalDetail } from '@/data/money/goals/queries';
 import type { Change } from '@/data/store/change';
 import { useAppContext } from '@/data/store/live';
+import { mainAccount } from '@/domain/money/accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { ColorField, IconField } from '@/ui/appearance-pickers';
@@ -29,15 +30,12 @@ async function saveGoal(change: Change, id: string | null, input: GoalInput): Pr
 function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): ReactNode {
   const { t, format } = useText();
   const { today, settings } = useAppContext();
-  const usual = ['bank', 'cash'].flatMap((kind) =>
-    accounts.filter((account) => account.kind === kind && !account.archived),
-  )[0];
   const { values, set, leave } = useDraft({
     name: goal?.name ?? '',
     target: goal ? format.amountInput(goal.target, goal.currency) : '',
     currency: goal?.currency ?? settings.baseCurrency,
     deadline: goal?.deadline ?? null,
-    accountId: goal ? goal.accountId : (usual?.id ?? null),
+    accountId: goal ? goal.accountId : (mainAccount(accounts)?.id ?? null),
     icon: goal?.icon ?? GOAL_LOOK.icon,
     color: goal?.color ?? GOAL_LOOK.color,
   });

@@ -47,12 +47,14 @@ interface Viewpoint {
   base: Currency;
   /** In one account's history, rows show their effect on that account. */
   accountId?: string;
+  /** What stands beside each day's heading, in place of its total. */
+  dayFigures?: Record<Day, string>;
 }
 
 /** Words a page for the list: a heading for each day, then its rows. */
 export function listItems(
   page: TransactionPage,
-  { text, today, base, accountId }: Viewpoint,
+  { text, today, base, accountId, dayFigures }: Viewpoint,
 ): ListItem[] {
   const { t, format } = text;
   const repeats = byId(page.repeats);
@@ -68,10 +70,11 @@ export function listItems(
       return { title: t('money.types.adjustment'), subtitle: account, icon: Scale, tone: 'gray' };
     }
     if (row.type === 'transfer') {
-      const subtitle = `${account} → ${accountName(t, accounts.get(row.toAccountId ?? ''))}`;
+      const receiver = accountName(t, accounts.get(row.toAccountId ?? ''));
+      const route = rhythm && !row.note ? account : `${account} → ${receiver}`;
       return {
-        title: row.note ?? t('money.types.transfer'),
-        subtitle: rhythm ? `${rhythm} · ${subtitle}` : subtitle,
+        title: row.note ?? t('money.list.transferTo', { account: receiver }),
+        subtitle: rhythm ? `${rhythm} · ${route}` : route,
         icon: ArrowLeftRight,
         tone: 'purple',
       };
@@ -125,9 +128,11 @@ export function listItems(
       kind: 'day',
       id: `day ${day}`,
       title: day > today ? t('money.list.upcoming', { day: name }) : name,
-      total: sums
-        .map(({ amount, currency }) => format.money(amount, currency, { signed: true }))
-        .join(' · '),
+      total:
+        dayFigures?.[day] ??
+        sums
+          .map(({ amount, currency }) => format.money(amount, currency, { signed: true }))
+          .join(' · '),
     };
   }
 

@@ -5,8 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { matchingIds, type TransactionPage } from '@/data/money/ledger/page';
-import { deleteTransactions, recategorise } from '@/data/money/ledger/transactions';
-import { useStore } from '@/data/store/live';
+import {
+  categoryKindsOf,
+  deleteTransactions,
+  recategorise,
+} from '@/data/money/ledger/transactions';
+import { useLive, useStore } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -42,6 +46,8 @@ export function SelectionBar({
     message: (count) => t('money.list.recategorised', counted(count)),
   });
   const finish = ({ ok }: { ok: boolean }): void => (ok ? selection.set(null) : undefined);
+  const kinds = useLive(categoryKindsOf, ids) ?? [];
+  const fitting = page.categories.filter(({ kind }) => kinds.includes(kind));
   const none = ids.length === 0;
   return (
     <Row gap={0} style={styles.bar}>
@@ -65,7 +71,7 @@ export function SelectionBar({
         icon="tag"
         variant="ghost"
         tone="text"
-        disabled={none}
+        disabled={none || fitting.length === 0}
         label={t('money.list.recategorise')}
         onPress={() => setPicking(true)}
       />
@@ -80,9 +86,11 @@ export function SelectionBar({
       {picking && (
         <OptionPicker
           title={t('money.list.recategorise')}
-          options={categoryOptions(page.categories, null)}
+          options={categoryOptions(fitting, null)}
           value={null}
-          onChange={(categoryId) => void move.run(ids, categoryId).then(finish)}
+          onChange={(categoryId) =>
+            void move.run(ids, categoryId, page.filter.categoryIds).then(finish)
+          }
           onClose={() => setPicking(false)}
         />
       )}

@@ -25,6 +25,8 @@ interface TransactionListProps {
   selection: Selection;
   /** Shows each row's effect on this account. */
   accountId?: string;
+  /** By day, what stands beside its heading. */
+  dayFigures?: Record<string, string>;
   /** Scrolls with the list, and brings its own space below. */
   header?: ReactNode;
   empty: ReactNode;
@@ -37,6 +39,7 @@ export function TransactionList({
   paging: { page, showMore },
   selection,
   accountId,
+  dayFigures,
   header,
   empty,
 }: TransactionListProps): ReactNode {
@@ -46,8 +49,8 @@ export function TransactionList({
   const focused = useContext(SceneFocused);
   const base = settings.baseCurrency;
   const items = useMemo(
-    () => page && listItems(page, { text, today, base, accountId }),
-    [page, text, today, base, accountId],
+    () => page && listItems(page, { text, today, base, accountId, dayFigures }),
+    [page, text, today, base, accountId, dayFigures],
   );
   const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
 

@@ -30,7 +30,7 @@ export function RatesScreen(): ReactNode {
     <Screen
       title={t('money.rates.title')}
       accent="money"
-      onBack={() => goBack('/money?tab=accounts')}
+      onBack={() => goBack('/accounts')}
       actions={
         <IconButton
           icon={Plus}

@@ -141,7 +141,9 @@ export function UpcomingSection(): ReactNode {
 
   function statusOf({ nextOn, paused }: ListedRule): string {
     return nextOn
-      ? t('budgets.repeats.nextOn', { day: format.relativeDay(nextOn, today) })
+      ? t('budgets.repeats.nextOn', {
+          day: format.day(nextOn, nextOn.slice(0, 4) === today.slice(0, 4) ? 'short' : undefined),
+        })
       : t(paused ? 'budgets.repeats.paused' : 'budgets.repeats.ended');
   }
 

@@ -5,6 +5,7 @@ import { categoryReport } from '@/data/money/reports/spending';
 import { useLive } from '@/data/store/live';
 import { useText } from '@/i18n';
 
+import { categoryName } from '../../shared/names';
 import { drillDown, NothingToReport, type ViewProps } from './parts';
 import { type Share, SharesCard } from './shares-card';
 
@@ -26,7 +27,7 @@ export function CategoryView({ range }: ViewProps): ReactNode {
         const categoryId = line.categoryId ?? NO_CATEGORY;
         return {
           key: categoryId,
-          title: line.category?.name ?? t('worth.reports.uncategorised'),
+          title: categoryName(t, line.category),
           icon: line.category?.icon ?? 'tag',
           tone: line.category?.color ?? 'gray',
           total: line,

@@ -5,7 +5,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
 import { useAppContext } from '@/data/store/live';
-import { FIRST_DAY } from '@/domain/calendar/days';
+import { dayParts, FIRST_DAY } from '@/domain/calendar/days';
 import { namingDayOf } from '@/domain/money/months';
 import { NAMED_PERIODS, type Period, rangeOf } from '@/domain/money/worth/periods';
 import { firstVisibleDay } from '@/domain/plans/limits';
@@ -35,6 +35,11 @@ export function PeriodBar({
 
   function nameOf(shown: Period): string {
     if (shown.kind === 'month') {
+      // A month's name would mislead where the plan hides its first days, or it starts on payday.
+      const from = range.from < firstDay && firstDay <= range.to ? firstDay : range.from;
+      if (dayParts(from).dayOfMonth > 1) {
+        return format.range({ from, to: range.to });
+      }
       return format.capitalize(format.month(namingDayOf(range), 'year'));
     }
     if (shown.kind === 'custom') {

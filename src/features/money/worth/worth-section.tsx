@@ -16,7 +16,7 @@ import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { AccountRow } from '../accounts/accounts-section';
+import { AccountRow } from '../accounts/account-row';
 import { SectionScroll } from '../section-scroll';
 import { TotalNotes } from '../total-notes';
 import { HistoryCard } from './history-card';

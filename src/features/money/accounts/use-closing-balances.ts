@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+
+import { type AccountDetail, closingBalances } from '@/data/money/ledger/account-views';
+import type { TransactionPage } from '@/data/money/ledger/page';
+import { useLive } from '@/data/store/live';
+import type { Day } from '@/domain/calendar/days';
+import { useText } from '@/i18n';
+
+import { asShown, balanceLabel } from './balance-words';
+
+/** Each listed day's closing balance in words, for checking the history against a statement. */
+export function useClosingBalances(
+  account: AccountDetail | null | undefined,
+  page: TransactionPage | undefined,
+): Record<Day, string> | undefined {
+  const { t, format } = useText();
+  const days = page?.days.map(({ day }) => day) ?? [];
+  const balances = useLive(closingBalances, account?.id ?? '', account ? days : []);
+  return useMemo(() => {
+    if (!account || !balances) {
+      return undefined;
+    }
+    const { kind, currency, inGoals } = account;
+    const label = inGoals > 0 ? t('money.accounts.balanceWithGoals') : balanceLabel(t, kind);
+    return Object.fromEntries(
+      balances.map(([day, balance]) => [
+        day,
+        `${label}: ${format.money(asShown(kind, balance), currency)}`,
+      ]),
+    );
+  }, [account, balances, t, format]);
+}
