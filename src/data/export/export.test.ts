@@ -5,13 +5,15 @@ import { expect, test } from 'vitest';
 
 import { TABLE_NAMES } from '../database/schema';
 import { addTransaction, deleteTransactions } from '../money/ledger/transactions';
-import { generateLife } from '../sample/life';
+import { accountBalances } from '../money/sums/balances';
+import { generateLife, THREE_MONTHS } from '../sample/life';
 import { createTask, deleteTask } from '../tasks/actions';
 import { allRecords, exportBytes } from '../testing/records';
 import { openTestApp } from '../testing/test-app';
 import { xpLevel } from '../xp/totals';
 import { openExport } from './archive';
 import { restoreExport } from './restore';
+import { undoRestore } from './undo-restore';
 
 const SPAIN = { decimal: ',', group: '.' };
 const expense = (values) => ({
@@ -110,10 +112,26 @@ test('a restore revives deleted tasks, removes nothing, and can be undone', asyn
     await app.act(deleteTask, id);
   }
   await app.act(createTask, { title: 'Later' });
-  const outcome = await app.store.run(restoreExport, openExport(zip));
+  const restored = await app.act(restoreExport, openExport(zip));
   expect(await rowsOf(app, 'tasks')).toHaveLength(4);
-  await outcome.undo();
+  await app.act(undoRestore, restored);
   expect(await rowsOf(app, 'tasks')).toMatchObject([{ title: 'Later' }]);
+});
+
+test('undoing the restore of a whole life leaves the records and their sums as they were', async () => {
+  const [source, app] = [await openTestApp({ plan: 'pro' }), await openTestApp()];
+  await source.act(generateLife, THREE_MONTHS, 1);
+  await app.act(addTransaction, expense());
+  const balances = async (db) => (await accountBalances(db)).map(({ balance }) => balance);
+  const state = () => Promise.all([allRecords, balances, xpLevel].map((query) => app.read(query)));
+  const before = await state();
+  const restored = await app.act(restoreExport, openExport(await source.read(exportBytes)));
+  const announced = [];
+  app.store.subscribe(({ sources }) => announced.push(...sources));
+  await app.act(undoRestore, restored);
+  expect(await state()).toEqual(before);
+  expect(announced).toEqual(expect.arrayContaining(['transactions', 'tasks', 'workouts']));
+  expect(await app.read((db) => db.number('select count(*) from set_log'))).toBe(0);
 });
 
 test('a deleted record leaves only its id, which keeps it from being made again', async () => {

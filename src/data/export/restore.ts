@@ -6,8 +6,7 @@ import { type NewValues, type Patch, TABLE_NAMES, type TableName } from '../data
 import { recomputeHabits } from '../habits/upkeep';
 import { postDueRepeats } from '../money/repeats/upkeep';
 import type { Change } from '../store/change';
-import type { Outcome, Store } from '../store/store';
-import { SYNC_POSITION } from '../sync/position';
+import { type Journal, journalOf } from '../store/undo';
 import { type ExportArchive, UnusableExport } from './archive';
 import { DELETED_FILE } from './manifest';
 import { quietBackupReminder } from './reminder';
@@ -71,18 +70,15 @@ async function restoreRows(
   }
 }
 
-/** The ids of the rows that a restore added, by table. */
-type Added = [TableName, string[]][];
-
 /**
- * Upserts by id, revives deleted rows and removes nothing.
+ * Upserts by id, revives deleted rows and removes nothing. Give the result to `undoRestore`.
  * A bad file fails the action with `UnusableExport` as its cause.
  */
 export async function restoreExport(
   change: Change,
   archive: ExportArchive,
   onProgress: (fraction: number) => void = () => undefined,
-): Promise<Added> {
+): Promise<Journal> {
   await restoreRows(change, archive, onProgress).catch((error: unknown) => {
     throw error instanceof Refused || v.isValiError(error) ? new UnusableExport('damaged') : error;
   });
@@ -90,30 +86,5 @@ export async function restoreExport(
   await postDueRepeats(change);
   await recomputeHabits(change, { earn: false });
   await quietBackupReminder(change);
-  return TABLE_NAMES.map((table) => [
-    table,
-    change.written(table).flatMap(({ before, after }) => (before ? [] : [after.id])),
-  ]);
-}
-
-/** Left as deleted rows, they would one day sync, and delete the originals on the other device. */
-async function forgetUnsent(change: Change, added: Added): Promise<void> {
-  // With an upload's fate unknown, the server may hold them, and must learn that they went.
-  if ((await change.getLocal(SYNC_POSITION))?.offered.length) {
-    return;
-  }
-  for (const [table, ids] of added) {
-    await change.execute(
-      `delete from ${table} where +_status = 'created' and deleted_at is not null
-        and id in (select value from json_each(?))`,
-      [JSON.stringify(ids)],
-    );
-  }
-}
-
-export type Restored = Extract<Outcome<Added>, { ok: true }>;
-
-export async function undoRestore(store: Store, restored: Restored): Promise<Outcome<void>> {
-  const outcome = await restored.undo();
-  return outcome.ok ? store.run(forgetUnsent, restored.value) : outcome;
+  return journalOf(change);
 }

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { openExport } from '../export/archive';
-import { restoreExport, undoRestore } from '../export/restore';
+import { restoreExport } from '../export/restore';
+import { undoRestore } from '../export/undo-restore';
 import { createGoal } from '../money/goals/actions';
 import { contribute } from '../money/goals/entries';
 import { createRepeat, deleteRepeat, editRepeat } from '../money/repeats/rules';
@@ -88,8 +89,8 @@ test('a new backup made from a stale device does not revive what another had del
 test('an undone restore deletes nothing on the device that the file came from', async () => {
   const [old, fresh] = [await openTestApp(), await openTestApp()];
   await old.act(createTask, { title: 'Call' });
-  const restored = await fresh.store.run(restoreExport, openExport(await old.read(exportBytes)));
-  await undoRestore(fresh.store, restored);
+  const restored = await fresh.act(restoreExport, openExport(await old.read(exportBytes)));
+  await fresh.act(undoRestore, restored);
   expect(await rowsOf(fresh, 'tasks')).toEqual([]);
   const vault = new MemoryVault();
   for (const app of [fresh, old, fresh]) {

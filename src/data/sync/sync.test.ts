@@ -5,7 +5,7 @@ import { MemoryVault } from '../testing/memory-vault';
 import { openTestApp } from '../testing/test-app';
 import { awardXp } from '../xp/events';
 import { xpLevel } from '../xp/totals';
-import { countUnsent } from './unsent';
+import { countUnsent, isLevel } from './unsent';
 
 const addProjects = async (change, count, name = 'Work') =>
   Array.from({ length: count }, (_, position) =>
@@ -56,6 +56,14 @@ test("a fresh phone receives every record and the owner's settings, and uploads 
   expect(await projects(fresh)).toHaveLength(4100);
   expect(fresh.store.context.settings.language).toBe('es');
   expect(vault.batches).toHaveLength(head);
+});
+
+test('a screen sees an edit as waiting until it is sent', async () => {
+  const { vault, phone, id } = await twoDevices();
+  await edit(phone, id, { name: 'Job' });
+  expect(await phone.store.readCached(isLevel)).toBe(false);
+  await vault.sync(phone);
+  expect(await phone.store.readCached(isLevel)).toBe(true);
 });
 
 test('edits to different columns of one record are both kept', async () => {

@@ -6,6 +6,7 @@ import { UNSYNCED } from '../database/table';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
 import type { BatchRows } from './batch-format';
+import { SYNC_POSITION } from './position';
 
 const ROWS_PER_BATCH = 2000;
 /** At three bytes a character this stays under the server's 8 MB, even if nothing compresses. */
@@ -16,9 +17,21 @@ function selectColumns(table: TableName): string {
   return `select id, ${columns.join(', ')} from ${table}`;
 }
 
+const UNSENT_COUNT = TABLE_NAMES.map(
+  (table) => `(select count(*) from ${table} where ${UNSYNCED})`,
+).join(' + ');
+
 export function countUnsent(db: Reader): Promise<number> {
-  const counts = TABLE_NAMES.map((table) => `(select count(*) from ${table} where ${UNSYNCED})`);
-  return db.number(`select ${counts.join(' + ')}`);
+  return db.number(`select ${UNSENT_COUNT}`);
+}
+
+/**
+ * Whether everything has been sent. Screens do not see rows being marked as sent, but the position
+ * moves with them, so both the query and its statement depend on that.
+ */
+export async function isLevel(db: Reader): Promise<boolean> {
+  const sequence = (await db.getLocal(SYNC_POSITION))?.sequence ?? 0;
+  return (await db.number(`select ? > 0 and ${UNSENT_COUNT} = 0`, [sequence])) === 1;
 }
 
 /** The next batch's worth of rows that this device made or changed. */

@@ -7,8 +7,10 @@ import {
   openExport,
   UnusableExport,
 } from '@/data/export/archive';
-import { type Restored, restoreExport, undoRestore } from '@/data/export/restore';
+import { restoreExport } from '@/data/export/restore';
+import { undoRestore } from '@/data/export/undo-restore';
 import { useStore } from '@/data/store/live';
+import type { Journal } from '@/data/store/undo';
 import { pickFile } from '@/platform/pick-file';
 
 import { withRetry } from '../shared/feedback';
@@ -16,7 +18,7 @@ import { withRetry } from '../shared/feedback';
 type Step =
   | { name: 'choose'; fault?: ExportFault | 'failed'; undone?: boolean }
   | { name: 'preview'; fileName: string; archive: ExportArchive; progress: number | null }
-  | { name: 'done'; restored: Restored; undoing: boolean };
+  | { name: 'done'; restored: Journal; undoing: boolean };
 
 interface Restoring {
   step: Step;
@@ -52,7 +54,7 @@ export function useRestore(): Restoring {
     report(0);
     const outcome = await store.run(restoreExport, step.archive, report);
     if (outcome.ok) {
-      setStep({ name: 'done', restored: outcome, undoing: false });
+      setStep({ name: 'done', restored: outcome.value, undoing: false });
     } else {
       refuse(outcome.refusal.kind === 'failed' && outcome.refusal.cause);
     }
@@ -61,7 +63,7 @@ export function useRestore(): Restoring {
   async function undo(): Promise<void> {
     if (step.name === 'done' && !step.undoing) {
       setStep({ ...step, undoing: true });
-      const { ok } = await withRetry(() => undoRestore(store, step.restored));
+      const { ok } = await withRetry(() => store.run(undoRestore, step.restored));
       setStep(ok ? { name: 'choose', undone: true } : step);
     }
   }

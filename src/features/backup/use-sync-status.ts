@@ -1,8 +1,6 @@
 import { useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
 import type { BackupLink } from '@/data/sync/link';
-import { SYNC_POSITION } from '@/data/sync/position';
-import { countUnsent } from '@/data/sync/unsent';
+import { isLevel } from '@/data/sync/unsent';
 
 import { type Activity, useActivity } from './activity';
 
@@ -13,11 +11,6 @@ export type SyncStatus =
   | 'up'
   | 'synced'
   | 'stopped';
-
-/** Marking rows as sent moves the position, and reading that makes this run again. */
-async function isLevel(db: Reader): Promise<boolean> {
-  return (await db.getLocal(SYNC_POSITION)) !== null && (await countUnsent(db)) === 0;
-}
 
 export function useSyncStatus({ stopped, syncedAt }: BackupLink): SyncStatus {
   const { phase, progress } = useActivity();
