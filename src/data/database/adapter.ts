@@ -25,7 +25,8 @@ async function runRows(connection: SqlConnection, sql: string, rows: unknown[][]
     for (; done + ROWS_PER_INSERT <= rows.length; done += ROWS_PER_INSERT) {
       await connection.query(
         manyRowsSql,
-        bindable(rows.slice(done, done + ROWS_PER_INSERT).flat()),
+        // `flat` is several times slower than this.
+        bindable(([] as unknown[]).concat(...rows.slice(done, done + ROWS_PER_INSERT))),
       );
     }
   }

@@ -1,7 +1,6 @@
 import { COLOR_NAMES } from '@/domain/appearance';
 import type { Pace } from '@/domain/importing/pace';
 import type { Split } from '@/domain/money/transactions';
-import { MAX_NOTE_LENGTH } from '@/domain/validation';
 
 import type { Values } from '../database/schema';
 import { createAccount } from '../money/ledger/accounts';
@@ -60,10 +59,7 @@ function entryOf(
     categoryId: category?.id,
     splits: split?.splits,
     day: planned.day,
-    note: (arrival ? row.note.replace(/^Transfer ?:[^·]*·? ?/i, '') : row.note).slice(
-      0,
-      MAX_NOTE_LENGTH,
-    ),
+    note: arrival ? row.note.replace(/^Transfer ?:[^·]*·? ?/i, '') : row.note,
     source: 'import',
     importId,
     importKey: arrival ? withKey(key, 1, arrival.key) : key,
@@ -130,7 +126,7 @@ export async function saveMoney(
         };
         const details = {
           day,
-          note: row.note.slice(0, MAX_NOTE_LENGTH) || null,
+          note: row.note || null,
           importId,
           importKey: key,
         };

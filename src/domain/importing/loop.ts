@@ -1,6 +1,6 @@
 import { MAX_QUANTITY, MAX_TIMES, MAX_UNIT_LENGTH, type Schedule } from '../habits/schedule';
 import { fold } from '../text';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../validation';
+import { MAX_NAME_LENGTH } from '../validation';
 import { readDay } from './dates';
 import type { NamedTable, Table } from './files/table';
 import { type Content, type Job, type ReadHabit, skip } from './reading';
@@ -29,6 +29,7 @@ function scheduleOf(
 /** `marks` holds each habit's own Checkmarks.csv by the habit's position. */
 export function readLoop(job: Job, { rows, cell }: NamedTable, marks: Map<number, Table>): Content {
   const habits: ReadHabit[] = [];
+  const names = new Set<string>();
   for (const row of rows) {
     let name = cell(row, 'name')
       .slice(0, MAX_NAME_LENGTH - 4)
@@ -38,9 +39,10 @@ export function readLoop(job: Job, { rows, cell }: NamedTable, marks: Map<number
       continue;
     }
     // Loop allows two habits of one name, whose histories must not run together.
-    if (habits.some((habit) => fold(habit.name) === fold(name))) {
+    if (names.has(fold(name))) {
       name = `${name} ${Number(cell(row, 'position'))}`;
     }
+    names.add(fold(name));
     const entries = marks.get(Number(cell(row, 'position'))) ?? [];
     const numberIn = (...names: string[]): number => Number(cell(row, ...names).replace(',', '.'));
     const hasValues =
@@ -58,9 +60,7 @@ export function readLoop(job: Job, { rows, cell }: NamedTable, marks: Map<number
     const habit: ReadHabit = {
       ...schedule,
       name,
-      note:
-        joinNote([cell(row, 'question'), cell(row, 'description')]).slice(0, MAX_NOTE_LENGTH) ||
-        null,
+      note: joinNote([cell(row, 'question'), cell(row, 'description')]) || null,
       unit: isMeasured ? cell(row, 'unit').slice(0, MAX_UNIT_LENGTH) || '×' : null,
       archived: /^(true|1)$/i.test(cell(row, 'archived')),
       ticks: [],

@@ -18,6 +18,8 @@ export interface Pairing<Stored> {
   isSame: boolean;
 }
 
+type ByDay<Stored> = Map<number, Stored[]>;
+
 /** A card payment can take this long to reach the statement. */
 export const MATCH_DAYS = 5;
 
@@ -44,27 +46,25 @@ export function pairMoves<Stored extends Move>(
   }
 
   const epochDayOf = remembering(toEpochDay);
-  const byAmount = new Map<string, Map<number, Stored[]>>();
+  const byAmount = new Map<string, { typed: ByDay<Stored>; imported: ByDay<Stored> }>();
   for (const move of stored.filter((candidate) => !taken.has(candidate))) {
     const amountKey = `${move.accountId} ${move.change}`;
-    const byDay = byAmount.get(amountKey) ?? new Map<number, Stored[]>();
-    byAmount.set(amountKey, byDay);
-    addTo(byDay, epochDayOf(move.day), move);
+    const alike = byAmount.get(amountKey) ?? { typed: new Map(), imported: new Map() };
+    byAmount.set(amountKey, alike);
+    addTo(move.key === '' ? alike.typed : alike.imported, epochDayOf(move.day), move);
   }
   const hopeful = (byAmount.size > 0 ? incoming : []).flatMap(({ accountId, change, day }, at) => {
-    const byDay = !pairings[at] && byAmount.get(`${accountId} ${change}`);
-    return byDay ? [{ at, byDay, epochDay: epochDayOf(day) }] : [];
+    const alike = !pairings[at] && byAmount.get(`${accountId} ${change}`);
+    return alike ? [{ at, alike, epochDay: epochDayOf(day) }] : [];
   });
   for (let distance = 0; distance <= MATCH_DAYS; distance++) {
-    for (const { at, byDay, epochDay } of hopeful) {
-      for (const near of [byDay.get(epochDay - distance), byDay.get(epochDay + distance)]) {
-        // What another file brought carries the bank's own date, so it must be the same day.
-        const index = near?.findIndex(({ key }) => distance === 0 || key === '') ?? -1;
-        const [found] = pairings[at] || index < 0 ? [] : (near?.splice(index, 1) ?? []);
-        if (found) {
-          pairings[at] = { stored: found, isSame: false };
-        }
-      }
+    for (const { at, alike, epochDay } of hopeful.filter((row) => !pairings[row.at])) {
+      // What another file brought carries the bank's own date, so it must be the same day.
+      const found =
+        alike.imported.get(epochDay)?.pop() ??
+        alike.typed.get(epochDay - distance)?.pop() ??
+        alike.typed.get(epochDay + distance)?.pop();
+      pairings[at] = found && { stored: found, isSame: false };
     }
   }
   return pairings;

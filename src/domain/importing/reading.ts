@@ -55,6 +55,7 @@ export type SkipReason =
   | 'decimals'
   | 'noRate'
   | 'notASet'
+  | 'tooManySets'
   | 'badValue'
   | 'noTitle'
   | 'dueInNote'

@@ -1,12 +1,13 @@
+import type { Day } from '../calendar/days';
 import { readTaskLine } from '../capture/task-line';
 import { LANGUAGES } from '../settings';
 import { DEFAULT_PRIORITY } from '../tasks/schedule';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../validation';
-import { readDay, readSecondOfDay } from './dates';
+import { dayReader, readSecondOfDay } from './dates';
 import type { NamedTable } from './files/table';
 import { eachPaced } from './pace';
 import { type Job, type ReadTask, skip } from './reading';
-import { fingerprint, tidy } from './words';
+import { fingerprint, plainWords, tidy } from './words';
 
 type Due = Pick<ReadTask, 'dueDay' | 'dueTime' | 'repeat' | 'repeatFromCompletion'>;
 
@@ -14,11 +15,11 @@ const NOT_DUE: Due = { dueDay: null, dueTime: null, repeat: null, repeatFromComp
 const STAND_IN_TITLE = 'Xyz';
 
 /** Todoist writes dates as they were typed. Null where some of the words were not understood. */
-function readDue(job: Job, text: string, code: string): Due | null {
+function readDue(job: Job, text: string, code: string, dueDay: Day | null): Due | null {
   if (text === '') {
     return NOT_DUE;
   }
-  const dueDay = /^\d{4}-/.test(text) ? readDay(text, 'ymd') : null;
+
   if (dueDay) {
     const time = new Date(readSecondOfDay(text) * 1000).toISOString().slice(11, 16);
     return { ...NOT_DUE, dueDay, dueTime: text.includes(':') ? time : null };
@@ -58,10 +59,15 @@ export async function readTodoist(
   const project = projectOf(path);
   const tasks: ReadTask[] = [];
   const seen = new Map<string, number>();
+  const dates = rows.map((row) => cell(row, 'date') || cell(row, 'deadline'));
+  // "Jun 13" and "every 5 jan 2027" are words for the phrase reader, not whole dates.
+  const isWhole = (text: string): boolean => /^\d/.test(text) && !/\b(every|cada)\b/i.test(text);
+  const wholeDayOf = dayReader(job, dates.filter(isWhole));
+  const dayOf = (text: string): Day | null => (isWhole(text) ? wholeDayOf(text) : null);
   let section = '';
   let last: ReadTask | undefined;
   await eachPaced(rows, job.pace, (row) => {
-    const [type, content] = [cell(row, 'type').toLowerCase(), cell(row, 'content')];
+    const [type, content] = [plainWords(cell(row, 'type')), cell(row, 'content')];
     if (type === 'section') {
       section = content;
     } else if (type === 'note' && last) {
@@ -72,7 +78,12 @@ export async function readTodoist(
       const identity = fingerprint(JSON.stringify([project, parent?.id, title]));
       seen.set(identity, (seen.get(identity) ?? 0) + 1);
       const [date, deadline] = [cell(row, 'date'), cell(row, 'deadline')];
-      const due = readDue(job, date || deadline, cell(row, date ? 'date lang' : 'deadline lang'));
+      const due = readDue(
+        job,
+        date || deadline,
+        cell(row, date ? 'date lang' : 'deadline lang'),
+        dayOf(date || deadline),
+      );
       last = {
         ...(due ?? NOT_DUE),
         id: `todoist.${identity}.${seen.get(identity)}`,

@@ -1,4 +1,5 @@
 import { fold } from '../text';
+import { MAX_NOTE_LENGTH } from '../validation';
 
 /** Lower-case words without accents or signs, as headings and flags are compared. */
 export function plainWords(text: string): string {
@@ -14,11 +15,12 @@ export function tidy(text: string): string {
 
 /** Joins a payee and its memos, leaving out what another piece says already. */
 export function joinNote(pieces: string[]): string {
-  return pieces.map(tidy).reduce((note, piece) => {
+  return pieces.reduce((note, whole) => {
+    const piece = tidy(whole.slice(0, MAX_NOTE_LENGTH));
     if (piece.includes(note)) {
       return piece;
     }
-    return note.includes(piece) ? note : `${note} · ${piece}`;
+    return note.includes(piece) ? note : `${note} · ${piece}`.slice(0, MAX_NOTE_LENGTH);
   }, '');
 }
 

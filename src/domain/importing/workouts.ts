@@ -4,7 +4,7 @@ import { daysBetween } from '../calendar/days';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../validation';
 import { SET_RULES, type SetKind, type SetValues } from '../workouts/sets';
 import { distanceUnitFor, type WeightUnit } from '../workouts/units';
-import { MAX_DURATION_MIN } from '../workouts/workout';
+import { MAX_DURATION_MIN, MAX_EXERCISES, MAX_SETS } from '../workouts/workout';
 import { dayReader, readSecondOfDay } from './dates';
 import type { Line, NamedTable } from './files/table';
 import { chooseMark, readWritten, valueOf } from './numbers';
@@ -14,6 +14,7 @@ import { ask, type Content, type Job, type ReadWorkout, skip } from './reading';
 const KINDS: Partial<Record<string, SetKind>> = { w: 'warmup', d: 'drop', f: 'failure' };
 const WEIGHT = ['weight kg', 'weight lbs', 'weight lb', 'weight'];
 const DISTANCE = ['distance km', 'distance miles', 'distance meters', 'distance m', 'distance'];
+const UNIT = /\s*(kg|lbs?|km|mi|s|sec|reps)$/i;
 const MEASURES = ['weight', 'reps', 'seconds', 'distance', 'rpe'] as const;
 
 function unitIn(text: string): WeightUnit | undefined {
@@ -40,14 +41,14 @@ export async function readWorkouts(
   const startOf = (row: Line): string => cell(row, 'start time', 'date');
   const dayOf = dayReader(job, rows.map(startOf));
   const numbersIn = (...names: string[]): ReturnType<typeof readWritten>[] =>
-    rows.map((row) => readWritten(cell(row, ...names)));
+    rows.map((row) => readWritten(cell(row, ...names).replace(UNIT, '')));
   const [weights, distances] = [numbersIn(...WEIGHT), numbersIn(...DISTANCE)];
   const mark = chooseMark(job, weights.concat(distances), numbersIn('reps'));
   const headingOf = (names: string[]): string =>
     names.find((name) => headings.includes(name)) ?? '';
-  const lifted = rows.find(
-    (row, at) => /[1-9]/.test(weights[at]?.digits ?? '') && !unitIn(cell(row, 'weight unit')),
-  );
+  const ownUnit = (row: Line): WeightUnit | undefined =>
+    unitIn(cell(row, 'weight unit') + cell(row, ...WEIGHT));
+  const lifted = rows.find((row, at) => /[1-9]/.test(weights[at]?.digits ?? '') && !ownUnit(row));
   const options = ['kg', 'lb'].map((value) => ({ value, result: '' }));
   const example = lifted
     ? `${cell(lifted, 'exercise name', 'exercise title')}, ${cell(lifted, ...WEIGHT)}`
@@ -57,7 +58,7 @@ export async function readWorkouts(
     (lifted ? ask(job, { topic: 'unit', example, options }, job.weightUnit) : job.weightUnit);
 
   function numberIn(text: string): number | null {
-    const written = readWritten(text);
+    const written = readWritten(text.replace(UNIT, ''));
     if (!written) {
       return text === '' ? null : NaN;
     }
@@ -65,7 +66,11 @@ export async function readWorkouts(
   }
 
   function setOf(row: Line): SetValues {
-    const lengthUnit = (cell(row, 'distance unit') || headingOf(DISTANCE)).toLowerCase();
+    const written = UNIT.exec(cell(row, ...DISTANCE))?.[1];
+    const lengthUnit = (
+      written ??
+      (cell(row, 'distance unit') || headingOf(DISTANCE))
+    ).toLowerCase();
     const isMeters = /\bm(eters)?$/.test(lengthUnit);
     const stated = isMeters || lengthUnit.includes('km') ? 'km' : distanceUnitFor(unit);
     const [weight, distance] = [cell(row, ...WEIGHT), cell(row, ...DISTANCE)].map(numberIn);
@@ -73,7 +78,7 @@ export async function readWorkouts(
       kind: KINDS[cell(row, 'set type', 'set order').charAt(0).toLowerCase()] ?? 'normal',
       // Strong writes the help of an assisted exercise as a negative weight.
       weight: weight ? Math.abs(weight) : (weight ?? null),
-      weightUnit: unitIn(cell(row, 'weight unit')) ?? unit,
+      weightUnit: ownUnit(row) ?? unit,
       reps: numberIn(cell(row, 'reps')),
       seconds: numberIn(cell(row, 'duration seconds', 'seconds')),
       distance: distance && isMeters ? distance / 1000 : (distance ?? null),
@@ -127,6 +132,10 @@ export async function readWorkouts(
         entry.name === exerciseName &&
         (at === all.length - 1 || (superset !== '' && entry.superset === superset)),
     );
+    if (exercise ? exercise.sets.length >= MAX_SETS : workout.exercises.length >= MAX_EXERCISES) {
+      skip(job, row.line, 'tooManySets', row.cells);
+      return;
+    }
     if (!exercise) {
       exercise = { name: exerciseName, note: '', superset, sets: [] };
       workout.exercises.push(exercise);

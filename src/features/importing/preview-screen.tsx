@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Prepared } from '@/data/importing/preview';
+import { NO_CHOICES, type Prepared } from '@/data/importing/preview';
 import { listAccounts } from '@/data/money/ledger/lists';
 import type { SkipReason } from '@/domain/importing/reading';
 import { useText } from '@/i18n';
@@ -12,11 +12,12 @@ import { CardSlice, List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
 
+import { useDiscardGuard } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
 import { PlanNotices } from './plan-notices';
 import { FreshRow, MatchRow, SkippedRow } from './preview-rows';
 import { QuestionCard } from './question-card';
-import { nameProblem, TargetFields } from './target-fields';
+import { nameProblem, TargetCard } from './target-fields';
 import type { Preview, Previewing } from './use-preview';
 import { counted, countOf } from './wording';
 
@@ -36,6 +37,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
   const wording = useText();
   const { t } = wording;
   const accounts = useSnapshot(listAccounts) ?? [];
+  useDiscardGuard(choices !== NO_CHOICES);
   const [wantedTab, setTab] = useState<(typeof TABS)[number]>('fresh');
 
   const lists = useMemo(() => {
@@ -94,13 +96,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
 
   const header = (
     <Column gap={space.md} style={styles.header}>
-      {targets.map((target) => (
-        <TargetFields
-          key={target.label}
-          {...{ target, targets, accounts }}
-          onChange={changeTarget}
-        />
-      ))}
+      <TargetCard targets={targets} accounts={accounts} onChange={changeTarget} />
       {reading.questions.map((question) => (
         <QuestionCard
           key={question.topic}
@@ -136,6 +132,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
       footer={
         <Button
           label={saveLabel()}
+          variant={isOpen || !hasWork ? 'secondary' : 'primary'}
           busy={isBusy}
           disabled={isOpen || !hasWork}
           onPress={() => onSave({ ...prepared, targets })}

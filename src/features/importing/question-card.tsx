@@ -27,7 +27,7 @@ function labelOf(
   { value, result }: Question['options'][0],
 ): string {
   if (topic === 'date-order') {
-    return result ? format.day(result, 'long') : value.toUpperCase();
+    return result ? format.day(result) : value.toUpperCase();
   }
   return topic === 'decimal-mark'
     ? format.number(Number(result), 3)
@@ -46,8 +46,9 @@ function ColumnFields({
   }
   const options = question.options.map(({ value, result }, at) => ({
     value: at,
-    label: value || t('importing.questions.column', { number: at + 1 }),
-    detail: result,
+    label: [value || t('importing.questions.column', { number: at + 1 }), result]
+      .filter(Boolean)
+      .join(' · '),
   }));
   const none = { value: NONE, label: t('importing.questions.none') };
 

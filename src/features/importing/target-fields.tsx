@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Target } from '@/data/importing/targets';
 import type { Account } from '@/data/money/ledger/lists';
@@ -10,8 +10,11 @@ import { MAX_NAME_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
 import { CurrencyField } from '@/ui/currency-picker';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 import { OptionField } from '@/ui/option-picker';
 import { TextField } from '@/ui/text-field';
+import { space } from '@/ui/tokens';
 
 const NEW = 'new';
 
@@ -39,19 +42,14 @@ interface TargetFieldsProps {
   onChange: (target: Target, changes: Partial<Target>) => void;
 }
 
-export function TargetFields({
-  target,
-  targets,
-  accounts,
-  onChange,
-}: TargetFieldsProps): ReactNode {
+function TargetFields({ target, targets, accounts, onChange }: TargetFieldsProps): ReactNode {
   const { t, format } = useText();
   const problem = nameProblem(target, targets, accounts);
   const options = accounts
     .filter(({ id, archived }) => !archived || id === target.accountId)
     .map(({ id, name, currency }) => ({ value: id, label: name, detail: currency }));
   return (
-    <Card>
+    <Column gap={space.md}>
       <OptionField
         label={
           targets.length > 1
@@ -88,6 +86,39 @@ export function TargetFields({
           />
         </>
       )}
-    </Card>
+    </Column>
+  );
+}
+
+/** One account shows its fields. Several show a line each, which opens when pressed. */
+export function TargetCard(props: Omit<TargetFieldsProps, 'target'>): ReactNode {
+  const { t } = useText();
+  const { targets, accounts } = props;
+  const [opened, setOpened] = useState<string[]>([]);
+  const summaryOf = ({ accountId, currency }: Target): string =>
+    accounts.find(({ id }) => id === accountId)?.name ??
+    `${t('importing.account.new')} · ${currency}`;
+  return (
+    targets.length > 0 && (
+      <Card>
+        {targets.map((target) =>
+          targets.length === 1 || opened.includes(target.label) ? (
+            <TargetFields key={target.label} {...props} target={target} />
+          ) : (
+            <ListRow
+              key={target.label}
+              icon="landmark"
+              tone={nameProblem(target, targets, accounts) ? 'danger' : 'money'}
+              title={target.label || target.name}
+              subtitle={
+                nameProblem(target, targets, accounts) ? t('problems.nameTaken') : summaryOf(target)
+              }
+              chevron
+              onPress={() => setOpened([...opened, target.label])}
+            />
+          ),
+        )}
+      </Card>
+    )
   );
 }

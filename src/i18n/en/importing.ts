@@ -107,6 +107,7 @@ export const importing = {
     investment: 'An investment trade',
     decimals: 'More decimals than the currency has',
     noRate: 'No exchange rate for its currency',
+    tooManySets: 'More sets or exercises than one workout can hold',
     notASet: 'Not a set',
     badValue: 'A value is unreadable or out of range',
     noTitle: 'No title',

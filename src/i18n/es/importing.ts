@@ -113,6 +113,7 @@ export const importing: typeof english = {
     investment: 'Es una operación de inversión',
     decimals: 'Tiene más decimales que la moneda',
     noRate: 'No hay tipo de cambio para su moneda',
+    tooManySets: 'Más series o ejercicios de los que caben en un entrenamiento',
     notASet: 'No es una serie',
     badValue: 'Hay un valor ilegible o fuera de rango',
     noTitle: 'Sin título',

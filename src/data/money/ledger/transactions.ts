@@ -48,7 +48,12 @@ export async function addTransactions(
       continue;
     }
     taken.add(id);
-    const values = { ...transactionValues(books, input), source, repeatId, importId, importKey };
+    const values = Object.assign(transactionValues(books, input), {
+      source,
+      repeatId,
+      importId,
+      importKey,
+    });
     added.push(change.insert('transactions', values, id));
     if (source === 'manual' || source === 'voice') {
       await awardXp(change, 'transaction', id, XP.transaction);
