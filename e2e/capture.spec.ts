@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Locator, Page } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { saveCapture } from '@/data/capture/save';
 import { createHabit } from '@/data/habits/actions';
@@ -32,6 +35,36 @@ test('acceptance 5: a spoken expense is previewed, then saved as a voice capture
   await expect(page.getByText('9 of 10 voice captures left today')).toBeVisible();
   await page.goto('/money');
   await expect(button(page, /Lunch.*20\.00/)).toHaveCount(1);
+
+  await page.goto('/settings');
+  const downloading = page.waitForEvent('download');
+  await button(page, /^Export/).click();
+  const files = unzipSync(await readFile(await (await downloading).path()));
+  expect(JSON.parse(strFromU8(files['json/transactions.json']))).toMatchObject([
+    { note: 'Lunch', currency: 'EUR', source: 'voice' },
+  ]);
+});
+
+test('an unsure currency or account is asked for, and nothing is saved until then', async ({
+  app,
+  page,
+}) => {
+  await app.open({ path: '/capture', baseCurrency: 'EUR' });
+  const entries = page.getByTestId('entry');
+  await fieldOf(page).fill('tea 2, taxi 200 pesos and withdrew 50');
+  await page.keyboard.press('Enter');
+  await expect(entries.last()).toContainText('Which account? → Cash');
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('Nothing is saved yet: check entry 2.')).toBeInViewport();
+  await button(page, 'MXN').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('Nothing is saved yet: check entry 3.')).toBeInViewport();
+  await button(page, 'Remove').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('2 entries saved')).toBeVisible();
+  await page.goto('/money');
+  await expect(button(page, /Tea.*2\.00/)).toHaveCount(1);
+  await expect(button(page, /Taxi.*MX\$200/)).toHaveCount(1);
 });
 
 test('acceptance 6: speaking and saving work with the network off', async ({

@@ -1,4 +1,4 @@
-import { type Day, makeDay } from '@/domain/calendar/days';
+import { type Day, makeDay, type TimeOfDay } from '@/domain/calendar/days';
 
 export interface Moment {
   /** Milliseconds since 1970. */
@@ -14,4 +14,8 @@ export function localDayOf(instant: number): Day {
 export function currentMoment(): Moment {
   const now = Date.now();
   return { now, today: localDayOf(now) };
+}
+
+export function currentTime(): TimeOfDay {
+  return new Date().toTimeString().slice(0, 5);
 }

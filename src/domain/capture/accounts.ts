@@ -49,17 +49,23 @@ export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMen
     context.accounts.some((account) => account.id === id && /card|debt/.test(account.kind ?? ''));
   const isAll = clause.content.every(
     (unit) =>
-      is(unit, 'spent') ||
-      /^(bill|balance)$/.test(line.word(unit.start)) ||
+      is(unit, 'spent', 'light', 'outlay') ||
+      /^(bill|balance|cleared)$/.test(line.word(unit.start)) ||
       mentions.some((named) => overlaps(named, unit)),
   );
-  const isPaying = clause.units.some(
-    (unit) => is(unit, 'spent') && /^(pa|abon)/.test(line.word(unit.end - 1)),
+  const isPaying = clause.units.some((unit) =>
+    /^(pa[iyg]|abon|repa|cleared)/.test(line.word(unit.end - 1)),
   );
   const isMeans = ({ start }: Span): boolean =>
     /^(with|on|by|using|via|from|con|en|desde|por)$/.test(line.word(start));
   return isAll && isPaying
-    ? mentions.find((named) => isOwed(named.id) && named.isLed && !isMeans(named))
+    ? mentions.find(
+        (named) =>
+          isOwed(named.id) &&
+          (clause.has('outlay')
+            ? !/^(with|con)$/.test(line.word(named.start))
+            : named.isLed && !isMeans(named)),
+      )
     : undefined;
 }
 
@@ -87,7 +93,10 @@ export function findAccounts(clause: Clause): AccountMention[] {
     while (first > position - 4 && is(clause.units[first - 1], 'small', 'accountNoun', 'from')) {
       first--;
     }
-    const lead = clause.units.slice(first, position).find((word) => is(word, 'from', 'to'));
+    const lead = clause.units
+      .slice(first, position)
+      .filter((word) => is(word, 'from', 'to'))
+      .at(-1);
     const side = lead && (is(lead, 'from') ? 'from' : 'to');
     const start = clause.units[first]?.start ?? unit.start;
     mentions.push({ id, start, end, side: side ?? null, isLed: first < position });

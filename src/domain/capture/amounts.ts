@@ -34,6 +34,10 @@ export function readCurrency(line: Line, index: number): Found<CurrencyName> | n
     return { value: { codes: [code] }, end: index + (line.word(index + 1) === '$' ? 2 : 1) };
   }
   const found = NAMES.at(line.words, index)[0] ?? null;
+  // The "p" of "p2" is a priority, not pence.
+  if (word === 'p' && line.tokens[index + 1]?.glued && /^\d/.test(line.word(index + 1))) {
+    return null;
+  }
   // A luca is a thousand pesos, but in Peru it is one sol.
   if (found?.value.worth === 1000 && line.setting.region === 'PE') {
     return { value: { codes: [] }, end: found.end };
@@ -102,7 +106,8 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
       end: end + 1,
     };
   }
-  const measure = prefix ? null : line.find('measure', end);
+  // In "paid 20 day before yesterday" no days are counted.
+  const measure = prefix || line.find('day', end) ? null : line.find('measure', end);
   if (measure) {
     return {
       value: { value, digits: null, currency: null, measure: measure.value },
@@ -129,6 +134,8 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
   const cents =
     whole &&
     worth === 1 &&
+    // "Dinner for two 37" changes from words to digits, which one amount does not.
+    (suffix !== null || Boolean(number?.digits) || !/^\d/.test(line.word(end))) &&
     readCents(line, end, suffix !== null || (spelled && line.find('spent', index - 1) !== null));
   const rest = part || hundreds || cents || null;
   if (part) {

@@ -106,6 +106,12 @@ function rank({ key, vague, language }: CategoryMatch, spoken: Language): number
   return language === spoken ? 3 : 2;
 }
 
+/** In an English compound the last word names the thing: a bacon sandwich is no bacon. */
+function outranks(next: CategoryMatch, best: CategoryMatch, spoken: Language): boolean {
+  const isCompound = spoken === 'en' && next.language === 'en' && next.start === best.end;
+  return rank(next, spoken) + (isCompound ? 0.5 : 0) > rank(best, spoken);
+}
+
 export function bestCategory(
   matches: CategoryMatch[],
   kind: CategoryKind,
@@ -114,7 +120,7 @@ export function bestCategory(
   return matches
     .filter(({ key }) => SEED_CATEGORIES[key].kind === kind)
     .reduce<CategoryMatch | null>(
-      (best, next) => (!best || rank(next, language) > rank(best, language) ? next : best),
+      (best, next) => (!best || outranks(next, best, language) ? next : best),
       null,
     );
 }

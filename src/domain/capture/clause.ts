@@ -34,6 +34,7 @@ export class Clause {
   readonly units: Unit[];
   /** From the first unit that is no filler, pronoun, date or "please log". */
   readonly body: Unit[];
+  private roles: Set<Role> | undefined;
   private named: Unit[] | undefined;
   private found: CategoryMatch[] | undefined;
 
@@ -57,7 +58,8 @@ export class Clause {
   }
 
   has(...roles: Role[]): boolean {
-    return this.units.some((unit) => is(unit, ...roles));
+    const present = (this.roles ??= new Set(this.units.flatMap((unit) => unit.roles)));
+    return roles.some((role) => present.has(role));
   }
 
   all<Kind extends Unit['kind']>(kind: Kind): UnitOf<Kind>[] {

@@ -1,6 +1,7 @@
 import { readCurrency } from './amounts';
 import type { Line } from './line';
 import { readCount, readNumber } from './numbers';
+import { once } from './once';
 import type { Role } from './words/roles';
 
 /** One meaningful word of a date. A run of letters, such as `NM` for "4 July", is its shape. */
@@ -19,8 +20,8 @@ const LETTERS: [Role, string][] = [
   ['weekday', 'W'],
   ['month', 'M'],
   ['period', 'P'],
-  ['shift', 'S'],
   ['endOf', 'E'],
+  ['shift', 'S'],
   ['ago', 'A'],
   ['agoBefore', 'B'],
   ['within', 'I'],
@@ -51,6 +52,8 @@ function readNumberPart(line: Line, start: number): DatePart | null {
   return { letter: 'N', value: String(count.value), start, end, ordinal: marked };
 }
 
+const numberParts = once((_: Line) => new Map<number, DatePart | null>());
+
 function readPart(line: Line, start: number, parts: DatePart[]): DatePart | null {
   // "Ago" is also August, and which one depends on what came before.
   const afterPeriod = parts.at(-1)?.letter === 'P';
@@ -64,10 +67,21 @@ function readPart(line: Line, start: number, parts: DatePart[]): DatePart | null
   }
   const short = line.find('shortWeekday', start);
   const isLed = parts.length > 0 || line.find('dateLead', start - 1);
-  if (short && ((isLed && line.word(start - 1) !== 'the') || short.end === line.words.length)) {
+  const closes =
+    short &&
+    (short.end === line.words.length ||
+      line.word(short.end) === '#' ||
+      line.find('priority', short.end) ||
+      /^at \d/.test(line.slice(short.end, Math.min(short.end + 2, line.words.length))));
+  if (short && (closes || (isLed && line.word(start - 1) !== 'the'))) {
     return { letter: 'W', ...short, start, ordinal: false };
   }
-  return readNumberPart(line, start);
+  // A run of numbers would otherwise be read again from each of them.
+  const known = numberParts(line);
+  if (!known.has(start)) {
+    known.set(start, readNumberPart(line, start));
+  }
+  return known.get(start) ?? null;
 }
 
 export function readDateParts(line: Line, index: number): DatePart[] {
@@ -77,6 +91,10 @@ export function readDateParts(line: Line, index: number): DatePart[] {
     const part = readPart(line, position, parts);
     const last = parts.at(-1);
     const isMark = /^[.,]$/.test(line.word(position)) && /[MNW]/.test(last?.letter ?? '');
+    // No date has three numbers in a row.
+    if (part?.letter === 'N' && last?.letter === 'N' && parts.at(-2)?.letter === 'N') {
+      break;
+    }
     if (part) {
       parts.push(part);
       position = part.end;

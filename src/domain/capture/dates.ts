@@ -12,7 +12,8 @@ import {
 } from '../calendar/days';
 import { type DatePart, readDateParts } from './date-parts';
 import type { Line } from './line';
-import type { Found } from './phrases';
+import { type Found, Phrases, phrasesOf } from './phrases';
+import { NAMED_DAYS } from './words/named-days';
 
 /** "Friday" is one day for something done and another for something to do. */
 export interface When {
@@ -21,8 +22,15 @@ export interface When {
 }
 
 const SHAPES =
-  /^(D|W?(S|P)?(NMN?|MNN?|NSP|NPS|NN|N)|S{0,2}WS?|W(SP|PS)|(SP|PS)W?|NP(AD?|FD?|F?W)|BNP|INPF?|S?KS?|ES?PS?)$/;
+  /^(D|W?(S|P)?(NMN?|MNN?|NSP|NPS|NN|N)|S{0,2}WS?|W(SP|PS)|(SP|PS)W?|NWA|WAS|NPAW|EM|NP(AD?|F?D|F|F?W)|BNP|INPF?|S?KS?|ES?PS?)$/;
+/** "Two Fridays ago". A larger number before a weekday is an amount. */
+const MAX_WEEKDAYS_AGO = 4;
 const MONTH_FIRST_REGIONS = ['US', 'PH', 'CA'];
+
+const HOLIDAYS = new Phrases<number[]>();
+for (const [date, list] of Object.entries(NAMED_DAYS)) {
+  phrasesOf(list).forEach((words) => HOLIDAYS.add(words, date.split('-').map(Number)));
+}
 
 function exactly(day: Day | null): When | null {
   return day && isDay(day) ? { past: day, future: day } : null;
@@ -126,6 +134,23 @@ function resolve(line: Line, parts: DatePart[], shape: string): When | null {
   const monday = (): Day => addDays(weekOf(today, 'monday').from, 7 * (shift ?? 0));
   return match(shape)
     .with('D', () => exactly(addDays(today, valueOf('D'))))
+    .with('EM', () =>
+      nearest(today, (step) => monthOf(dayOf(dayParts(today).year + step, valueOf('M'), 1)).to),
+    )
+    .with('NWA', () =>
+      count > MAX_WEEKDAYS_AGO
+        ? null
+        : exactly(move(onWeekday(today, valueOf('W'), -1).past, 1 - count, 'week')),
+    )
+    .with('NPAW', () => exactly(move(onWeekday(today, valueOf('W'), 0).past, -count, period)))
+    .with('WAS', () =>
+      shift === -1 ? exactly(addDays(onWeekday(today, valueOf('W'), -1).past, -7)) : null,
+    )
+    .with('NPD', () =>
+      period === 'week' && line.language === 'en' && valueOf('D') > 0
+        ? exactly(addDays(today, valueOf('D') + 7 * Math.min(count, 1000)))
+        : null,
+    )
     .with(P.string.includes('M'), () => {
       // In "20 March 3" the 20 is an amount.
       const next = Number.parseInt(line.word(parts.at(-1)?.end ?? 0), 10);
@@ -173,6 +198,25 @@ function readDigitDate(line: Line, index: number): When | null {
   return prefersMonth ? (monthFirst ?? dayFirst) : (dayFirst ?? monthFirst);
 }
 
+/** "On Christmas Eve" is a day, but "on Christmas presents" is not. */
+function readNamedDay(line: Line, index: number): Found<When> | null {
+  const [found] = HOLIDAYS.at(line.words, index);
+  // "On Christmas" gives way to the "Christmas Eve" that starts within it.
+  if (!found || (HOLIDAYS.at(line.words, index + 1)[0]?.end ?? 0) > found.end) {
+    return null;
+  }
+  const [month = 0, dayOfMonth = 0, weekday] = found.value;
+  const { today } = line.setting;
+  const inYear = (step: number): Day => {
+    const day = dayOf(dayParts(today).year + step, month, dayOfMonth);
+    return weekday && isDay(day) ? onWeekday(day, weekday, 0).future : day;
+  };
+  const isNounNext = /^[a-z]/.test(line.word(found.end)) && !line.senses[found.end]?.[0];
+  const isAdjective = isNounNext && line.language === 'en' && index > 0;
+  const when = isAdjective ? null : nearest(today, inYear);
+  return when && { value: when, end: found.end };
+}
+
 /** The longest date that starts exactly at `index`. */
 export function readDate(line: Line, index: number): Found<When> | null {
   if (/^\d+([/-]|\.\d\d?\.\d{4})/.test(line.word(index))) {
@@ -187,6 +231,10 @@ export function readDate(line: Line, index: number): Found<When> | null {
     /^[A-Z]/.test(line.slice(index, index + 1));
   if (isName || (line.word(index) === 'manana' && line.word(index - 1) === 'la')) {
     return null;
+  }
+  const named = readNamedDay(line, index);
+  if (named) {
+    return named;
   }
   for (let parts = readDateParts(line, index); parts.length > 0; parts = parts.slice(0, -1)) {
     const shape = parts.map(({ letter }) => letter).join('');

@@ -16,6 +16,8 @@ export interface Named {
 /** Where and when the line is said. */
 export interface Setting {
   today: Day;
+  /** Without it, "in 2 hours" gives a day and no time. */
+  time?: TimeOfDay;
   /** Only settles a line whose words belong to both languages. */
   language: Language;
   /** An ISO 3166 code such as `MX`. */

@@ -1,9 +1,11 @@
-import { match } from 'ts-pattern';
+import { match, P } from 'ts-pattern';
 
-import { paidCard } from './accounts';
+import { accountOfKind, paidCard } from './accounts';
 import { type Clause, is } from './clause';
 import type { MoneyEntry } from './entries';
-import { isHeadline, isPlainlyMoney, isScore, namesIncome } from './prices';
+import { isPast } from './names';
+import { once } from './once';
+import { isHeadline, isNoPayment, isSum, namesIncome } from './prices';
 import { kindWithoutVerb, type MoneyClause, wordsBesideAccounts } from './shorthand';
 import type { Unit } from './units';
 import type { Role } from './words/roles';
@@ -25,8 +27,18 @@ const MAX_WORDS = 9;
 /** Up to this, a bare number is more likely a grade or a count than money. */
 const MAX_GRADE = 10;
 
-export function verbOf(clause: Clause): Verb | null {
-  const verbs = clause.body.filter((unit) => is(unit, ...MONEY_VERBS));
+export const verbOf = once((clause: Clause): Verb | null => {
+  const light = clause.has('outlay') && clause.body.find((unit) => is(unit, 'light'));
+  if (light) {
+    return { role: 'spent', unit: light };
+  }
+  // After "paid", these are nouns: "paid the deposit", "paid an ATM fee".
+  const [head] = clause.body;
+  const verbs = clause.body.filter(
+    (unit) =>
+      is(unit, ...MONEY_VERBS) &&
+      !(unit !== head && is(head, 'spent', 'purchased') && is(unit, 'deposited', 'withdrew')),
+  );
   for (const role of verbs.length > 0 ? MONEY_VERBS : []) {
     const unit = verbs.find((candidate) => is(candidate, role));
     if (unit) {
@@ -34,19 +46,22 @@ export function verbOf(clause: Clause): Verb | null {
     }
   }
   return null;
-}
+});
 
 /** "I paid" and "went out and paid" are the speaker's; "the city paid" is not. */
 function isSpeakers(clause: Clause, verb: Unit): boolean {
   const before = clause.previous(verb);
-  const opens = is(clause.body[0], 'went', ...MONEY_VERBS) || is(clause.units[0], 'self');
+  const opens =
+    is(clause.body[0], 'went', 'light', ...MONEY_VERBS) ||
+    is(clause.units[0], 'self') ||
+    (isPast(clause, clause.body[0]) && is(before, 'joiner'));
   const isFirstPerson = clause.line.language === 'es' && /(é|í|mos)$/.test(clause.textOf([verb]));
   return (
     opens ||
     isFirstPerson ||
     is(before, 'self') ||
     before?.kind === 'amount' ||
-    clause.isThing(before)
+    (clause.isThing(before) && !is(before, 'payer'))
   );
 }
 
@@ -56,7 +71,7 @@ function factsOf(money: MoneyClause, verb: Verb) {
   const before = clause.previous(price);
   const next = clause.next(price);
   const after = clause.line.word(price.end);
-  const isMoney = isPlainlyMoney(price);
+  const isMoney = isSum(clause, price);
   const direct = before === verb.unit;
   const adjoins =
     direct ||
@@ -64,6 +79,10 @@ function factsOf(money: MoneyClause, verb: Verb) {
   const toAccount = accounts.some(({ side }) => side === 'to');
   const fromAccount = accounts.some(({ side }) => side === 'from');
   const isOf = /^(of|de)$/.test(clause.line.word(price.start - 1));
+  const onlyAccounts = accounts.length > 0 && wordsBesideAccounts(money).length <= 1;
+  const savings = accountOfKind(clause.context, 'savings');
+  const isSaved = accounts.some(({ id, side }) => id === savings && side === 'to');
+  const isBetween = new Set(accounts.map(({ id }) => id)).size > 1;
   return {
     role: verb.role,
     known,
@@ -72,15 +91,32 @@ function factsOf(money: MoneyClause, verb: Verb) {
     direct,
     adjoins,
     /** Something marks the number as a price. */
-    priced: isMoney || is(before, 'price', 'cost', 'was') || (known && !is(before, 'small')),
+    priced:
+      isMoney ||
+      is(before, 'price', 'cost', 'was') ||
+      (known && (isOf || is(before, 'particle') || !is(before, 'small'))),
     /** The amount closes the clause, as in "paid the driver 5" and "a payment of 250". */
-    closes: (!next || next.kind !== 'words') && (isOf || !is(before, 'small', 'states')),
+    closes:
+      (!next || next.kind !== 'words') &&
+      (isOf || is(before, 'particle') || !is(before, 'small', 'states')),
     mine: isSpeakers(clause, verb.unit),
     brief: clause.content.length <= MAX_WORDS,
     income: namesIncome(clause),
     toAccount,
-    transfers: (toAccount && fromAccount) || paidCard(clause, accounts) !== undefined,
-    onlyAccounts: accounts.length > 0 && wordsBesideAccounts(money).length <= 1,
+    transfers:
+      (toAccount && fromAccount) ||
+      (onlyAccounts && (isSaved || isBetween) && verb.role !== 'earned' && verb.role !== 'got') ||
+      paidCard(clause, accounts) !== undefined,
+    onlyAccounts,
+    /** The verb follows what it speaks of: "wages went in", "37 out of the ATM". */
+    verbLast: verb.unit.start >= price.end,
+    incomeLeads:
+      namesIncome(clause) &&
+      clause.categories.some(({ end, vague }) => !vague && end <= verb.unit.start),
+    byPayer: is(clause.previous(verb.unit), 'payer') && !is(next, 'on'),
+    /** "Saved 15 on groceries". */
+    thrift: /^(sav|ahorr)/.test(clause.line.word(verb.unit.start)),
+    toSomeone: accounts.length === 0 && /^(a|al|to)$/.test(after),
     fromAccount,
     forSomething: is(next, 'on'),
     /** "Got 50 from Ana", as against "got 20 of gas" and "got a 12 dollar sandwich". */
@@ -95,7 +131,10 @@ function factsOf(money: MoneyClause, verb: Verb) {
 
 export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
   const verb = verbOf(money.clause);
-  if (isScore(money.clause, money.price) || (verb?.role === 'was' && money.clause.has('device'))) {
+  if (
+    isNoPayment(money.clause, money.price) ||
+    (verb?.role === 'was' && money.clause.has('device'))
+  ) {
     return null;
   }
   if (!verb) {
@@ -111,21 +150,36 @@ export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
     .with({ headline: true, toMe: false }, () => null)
     .with({ role: 'refund' }, ({ brief }) => when(brief && (priced || adjoins || closes), 'refund'))
     .with({ role: 'paidMe' }, ({ brief }) => when(brief && (priced || adjoins || closes), 'income'))
-    .with({ role: 'arrived', known: true, income: false }, () => when(isMoney, 'expense'))
-    .with({ role: 'arrived' }, ({ brief }) =>
-      when(brief && (isMoney || income || (!small && (direct || closes))), 'income'),
+    .with({ role: 'arrived', known: true, income: false }, () =>
+      when(isMoney || (priced && !small), 'expense'),
     )
-    .with({ role: 'cost' }, ({ toMe }) => when(direct && (known || everyday || toMe), byCategory))
+    .with({ role: 'arrived' }, ({ brief, verbLast }) =>
+      when(brief && (isMoney || income || (!small && (direct || closes || verbLast))), 'income'),
+    )
+    .with({ role: 'cost' }, ({ toMe, verbLast }) =>
+      when(
+        direct ? known || everyday || toMe : known && everyday && (verbLast || closes),
+        byCategory,
+      ),
+    )
     .with({ role: 'was' }, ({ brief }) =>
       when(direct && brief && (known || (everyday && isMoney)), byCategory),
     )
+    .with({ incomeLeads: true, everyday: true }, ({ verbLast }) =>
+      when(adjoins || closes || verbLast, 'income'),
+    )
+    .with({ role: P.union('spent', 'sent'), byPayer: true, adjoins: true }, () => 'income')
     .with({ mine: false }, () => null)
     .with({ transfers: true }, () => 'transfer')
+    .with({ role: P.union('withdrew', 'bought'), income: true, direct: true }, () => 'income')
     .with({ role: 'withdrew', known: true, fromAccount: false }, () =>
-      when(isMoney || (priced && !small), 'expense'),
+      when(isMoney || (priced && !small && !direct), 'expense'),
     )
-    .with({ role: 'withdrew' }, () => when(!small && (isMoney || adjoins || closes), 'transfer'))
+    .with({ role: 'withdrew' }, ({ verbLast }) =>
+      when(!small && (isMoney || adjoins || closes || verbLast), 'transfer'),
+    )
     .with({ role: 'deposited', toAccount: true, income: false }, () => 'transfer')
+    .with({ role: 'deposited', toSomeone: true }, () => 'expense')
     .with({ role: 'deposited' }, () => (known ? byCategory : 'income'))
     .with({ role: 'earned' }, () => when(adjoins || priced || closes, 'income'))
     .with({ role: 'spent' }, ({ forSomething }) =>
@@ -137,11 +191,20 @@ export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
       { onlyAccounts: true, role: 'moved' },
       () => 'transfer',
     )
-    .with({ role: 'sent' }, ({ onlyAccounts }) =>
-      when(isMoney || adjoins || closes, onlyAccounts ? 'transfer' : 'expense'),
+    .with({ role: 'sent' }, ({ onlyAccounts, forSomething }) =>
+      when(
+        isMoney || adjoins || closes || (forSomething && !small),
+        onlyAccounts ? 'transfer' : 'expense',
+      ),
     )
+    .with({ role: 'moved', thrift: true }, () => null)
     .with({ role: 'moved' }, () =>
-      when(known && (isMoney || adjoins || (priced && money.clause.has('bought'))), 'expense'),
+      when(
+        known
+          ? isMoney || adjoins || (priced && money.clause.has('bought'))
+          : isMoney && direct && money.clause.has('bought'),
+        'expense',
+      ),
     )
     .with({ role: 'got', income: true }, () => 'income')
     .with({ role: 'got', goods: false, adjoins: true }, ({ received }) =>

@@ -1,3 +1,4 @@
+import type { Clause, Span } from './clause';
 import type { Named } from './entries';
 import { SENSES } from './lexicon';
 import { phrasesOf } from './phrases';
@@ -36,6 +37,16 @@ export function stemOf(word: string): string {
 
 export function isPastForm(word: string): boolean {
   return PLAIN_OF_PAST.has(word) || /...(ed|[ai]d[oa]|[ai]mos)$/.test(word);
+}
+
+export function isPast(clause: Clause, unit: Span | undefined): boolean {
+  const word = unit ? clause.line.word(unit.start) : '';
+  const written = clause.textOf(unit ? [unit] : []);
+  // Without its accent, "medite" is still the first person of the past.
+  const isSpanish = clause.line.language === 'es' || /[éí]$/.test(written);
+  const isImpersonal = written.endsWith('ó') && clause.line.word((unit?.start ?? 0) - 1) === 'se';
+  const isPerfect = /^(he|hemos)$/.test(word) && isPastForm(clause.line.word((unit?.end ?? 0) - 1));
+  return isPerfect || isPastForm(word) || isImpersonal || (isSpanish && /..[^e][ei]$/.test(word));
 }
 
 const MIN_FUZZY_LENGTH = 5;

@@ -231,3 +231,22 @@ test("a bank's description gets its merchant's category, or none", () => {
   expect(guessCategory('ACME LTD PAYROLL', 'income', 'en')).toBe('salary');
   expect(guessCategory('TRANSFER 4411 J SMITH', 'expense', 'en')).toBeNull();
 });
+
+test('"in 2 hours" counts from the time of day, past midnight too', () => {
+  const [task] = parseLine('remind me in 2 hours to call Bo', {
+    ...CONTEXT,
+    time: '22:45',
+  }).entries;
+  expect(task).toMatchObject({ title: 'call Bo', dueDay: '2027-01-07', dueTime: '00:45' });
+});
+
+test('a transfer never takes its own destination as the unsaid source', () => {
+  const context = { ...CONTEXT, accounts: [{ id: 'cash', name: 'Cash' }] };
+  const [item] = previewOf(parseLine('withdrew 50', context).entries, {}, context, 'cash');
+  expect(item?.entry).toMatchObject({ kind: 'transfer', accountId: null, toAccountId: 'cash' });
+});
+
+test('a list as long as a line can be loses none of its entries', () => {
+  const text = 'paid 4 for milk, eggs and bread, '.repeat(15);
+  expect(parseLine(text, CONTEXT).entries).toHaveLength(15);
+});

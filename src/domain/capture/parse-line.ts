@@ -21,6 +21,9 @@ interface Group {
 /** A clause that has gathered this many pieces and still says nothing is given up. */
 const MAX_JOINED_UNITS = 32;
 
+/** Each join reads its clause again. Sentences stay far below this; a run of figures would not. */
+const MAX_UNITS_REREAD = 400;
+
 function moneyOf(group: Group | undefined): MoneyEntry | null {
   const entry = group?.found[0]?.entry;
   return entry && 'amount' in entry ? entry : null;
@@ -64,6 +67,7 @@ function groupPieces(line: Line, context: CaptureContext, pieces: Piece[]): Grou
     const clause = new Clause(line, context, units);
     return { clause, found: readClause(clause, moneyOf(before)?.kind ?? null) };
   };
+  let reread = 0;
   for (const piece of pieces) {
     const last = groups.at(-1);
     const alone = read(piece.units, last);
@@ -75,7 +79,11 @@ function groupPieces(line: Line, context: CaptureContext, pieces: Piece[]): Grou
       continue;
     }
     const units = [...last.clause.units, ...piece.units];
-    const joined = units.length > MAX_JOINED_UNITS ? null : read(units, groups.at(-2));
+    reread += units.length;
+    const joined =
+      units.length > MAX_JOINED_UNITS || reread > MAX_UNITS_REREAD
+        ? null
+        : read(units, groups.at(-2));
     const was = last.found[0]?.entry.kind;
     const isAside =
       was !== undefined &&
@@ -85,9 +93,16 @@ function groupPieces(line: Line, context: CaptureContext, pieces: Piece[]): Grou
     // The 3 of "got 3 missed calls" only looked like money until the next words came.
     const wasCount =
       !piece.announced && !alone.found[0] && last.clause.units.at(-1)?.kind === 'amount';
+    // So did the "gym" of "gym closed" look like a workout.
+    const wasSubject =
+      !piece.announced &&
+      !alone.found[0] &&
+      last.clause.body.length === 1 &&
+      last.found[0]?.complete === false;
     const losesMeaning =
       !joined?.found[0] &&
-      ((was !== undefined && !wasCount) || (piece.announced && alone.found[0]?.complete));
+      ((was !== undefined && !wasCount && !wasSubject) ||
+        (piece.announced && alone.found[0]?.complete));
     if (!joined || isAside || losesMeaning) {
       groups.push(was === 'task' || joined || piece.announced ? alone : { ...alone, found: [] });
     } else {

@@ -20,7 +20,8 @@ function withDefaults(entry: Entry, context: CaptureContext, accountId: string |
     const categoryId = isKept ? entry.categoryId : null;
     return {
       ...entry,
-      accountId: entry.accountId ?? accountId,
+      // A transfer cannot come from where it goes, so then the account is asked for.
+      accountId: entry.accountId ?? (accountId === entry.toAccountId ? null : accountId),
       categoryId,
       note: capitalize(entry.note),
     };

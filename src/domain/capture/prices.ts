@@ -1,6 +1,8 @@
 import { SEED_CATEGORIES } from '../money/categories';
 import { currencyOf } from './amounts';
 import { type Clause, is } from './clause';
+import { isPast } from './names';
+import { once } from './once';
 import type { Unit, UnitOf } from './units';
 
 export type AmountUnit = UnitOf<'amount'>;
@@ -11,6 +13,13 @@ const MAX_USUAL_COUNT = 6;
 export function isPlainlyMoney({ amount }: AmountUnit): boolean {
   const hasCents = !Number.isInteger(amount.value) || /[.,]\d\d$/.test(amount.digits ?? '');
   return amount.measure === null && (amount.currency !== null || hasCents);
+}
+
+/** Where a coffee costs thousands, a round figure of that size needs no currency to be money. */
+export function isSum({ context }: Clause, unit: AmountUnit): boolean {
+  const { value, measure } = unit.amount;
+  const isLarge = measure === null && value >= 1000 && value % 50 === 0;
+  return isPlainlyMoney(unit) || (isLarge && /^(ARS|CLP|COP|PYG|CRC)$/.test(context.baseCurrency));
 }
 
 export function namesIncome(clause: Clause): boolean {
@@ -32,7 +41,30 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   const before = clause.previous(unit);
   const isNumbered =
     !unit.amount.currency && clause.line.word(unit.start - 1) === 'the' && clause.isThing(next);
-  if (isNumbered || (clause.line.word(unit.end) === 'x' && !isPlainlyMoney(unit))) {
+  if (
+    isNumbered ||
+    (clause.line.word(unit.end) === 'x' && clause.line.language === 'en' && !isPlainlyMoney(unit))
+  ) {
+    return true;
+  }
+  // "Size 9 trainers" and "iPhone 15 case".
+  if (is(before, 'sized') && !isPlainlyMoney(unit) && next) {
+    return true;
+  }
+  const isDozens = clause.line.findNumber('scale', unit.end - 1)?.value === 12;
+  const isParty =
+    unit.amount.value <= MAX_USUAL_COUNT &&
+    !isPlainlyMoney(unit) &&
+    /^(for|para)$/.test(clause.line.word(unit.start - 1));
+  if (
+    (isDozens || isParty) &&
+    clause
+      .all('amount')
+      .some(
+        (other) =>
+          other !== unit && (isDozens || other === next || other === (next && clause.next(next))),
+      )
+  ) {
     return true;
   }
   const isNoun = next && clause.content.includes(next) && !is(next, 'account', 'each');
@@ -46,6 +78,10 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   }
   const head = clause.isThing(next) && clause.isThing(clause.next(next)) ? clause.next(next) : next;
   const isPlural = [next, head ?? next].some(({ end }) => clause.line.word(end - 1).endsWith('s'));
+  // "Made 40 babysitting" says how, not what.
+  if (is(before, 'earned') && /(ing|[ae]ndo)$/.test(clause.line.word(next.start))) {
+    return false;
+  }
   if (!clause.isThing(next)) {
     return isPlural || is(before, 'got', 'bought', 'purchased', 'earned');
   }
@@ -53,6 +89,7 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   const isMade = isPlural && is(before, 'earned') && !namesIncome(clause);
   return (
     isMade ||
+    (isPlural && isPast(clause, before) && !clause.isThing(before) && before?.roles.length === 0) ||
     is(before, 'bought', 'purchased') ||
     (isPlural && is(before, 'price')) ||
     (isFew && (isPlural || unit.amount.value === 1))
@@ -71,6 +108,50 @@ export function isScore(clause: Clause, unit: AmountUnit): boolean {
   );
 }
 
+/** "Flight 815" and "la micro 210" name the thing, where "flight 120" gives its price. */
+export function isLabel(clause: Clause, unit: AmountUnit): boolean {
+  const noun = clause.previous(unit);
+  const { value } = unit.amount;
+  if (!noun || !is(noun, 'numbered') || isSum(clause, unit) || value >= 10_000) {
+    return false;
+  }
+  const hasArticle = /^(the|el|la)$/.test(clause.line.word(noun.start - 1));
+  return (hasArticle && value % 50 !== 0) || (value > 100 && value % 10 !== 0);
+}
+
+/** A weight, a rate, a year, a grade or what is left: figures that look like money and that nobody paid. */
+export function isNoPayment(clause: Clause, price: AmountUnit): boolean {
+  const { line } = clause;
+  const isWeight =
+    /^(pound|libra)/.test(line.word(price.end - 1)) &&
+    clause.has('bodyWeight') &&
+    !/^(on|at|for|en)$/.test(line.word(price.end));
+  const isRate = clause.units.some(
+    ({ kind, start }) =>
+      kind !== 'date' &&
+      start >= price.end &&
+      line.find('rate', start) &&
+      !line.find('ago', line.skip('rate', start)),
+  );
+  const isYear =
+    /^(in|en|since|desde) (19|20)\d\d$/.test(
+      line.slice(price.start - 1, price.end).toLowerCase(),
+    ) && price.amount.value % 50 !== 0;
+  const isGrade =
+    line.find('one', price.start - 1) !== null &&
+    !isSum(clause, price) &&
+    price.amount.value <= 10 &&
+    !clause.has('spent');
+  return (
+    isWeight ||
+    isRate ||
+    isYear ||
+    isGrade ||
+    (/^(left|off)$/.test(line.word(price.end)) && !clause.has('spent')) ||
+    isScore(clause, price)
+  );
+}
+
 function likelihood(clause: Clause, unit: AmountUnit): number {
   const before = clause.previous(unit);
   const next = clause.next(unit);
@@ -84,17 +165,17 @@ function likelihood(clause: Clause, unit: AmountUnit): number {
 }
 
 /** The numbers that could be money. */
-export function pricesIn(clause: Clause): AmountUnit[] {
-  return clause
+export const pricesIn = once((clause: Clause): AmountUnit[] =>
+  clause
     .all('amount')
     .filter((unit) => unit.amount.measure === null && unit.amount.value > 0)
-    .filter((unit) => !isCount(clause, unit));
-}
+    .filter((unit) => !isCount(clause, unit)),
+);
 
-export function priceOf(clause: Clause): AmountUnit | null {
+export const priceOf = once((clause: Clause): AmountUnit | null => {
   const ranked = pricesIn(clause).map((unit) => ({ unit, score: likelihood(clause, unit) }));
   return ranked.sort((first, second) => second.score - first.score)[0]?.unit ?? null;
-}
+});
 
 /** How many were bought, in "3 tickets at 12 each". */
 export function timesPaid(clause: Clause, price: Unit): number {

@@ -12,8 +12,10 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
   const [head] = clause.body;
   const price = priceOf(clause);
   // After the amount, "that" and "no" only describe the purchase: "4 on a latte with no sugar".
-  const settled =
-    price && verbOf(clause) ? Math.max(price.end, verbOf(clause)?.unit.end ?? 0) : Infinity;
+  const verb = verbOf(clause);
+  const isPurchase =
+    verb?.role === 'purchased' && head === verb.unit && !is(clause.next(head), 'negation');
+  const settled = price && verb ? Math.max(isPurchase ? 0 : price.end, verb.unit.end) : Infinity;
   const doubts = clause.units.some(
     (unit) =>
       unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo') && !name.includes(unit),
@@ -21,12 +23,27 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
   const isOthers = is(head, 'other') && !clause.has('paidMe', 'arrived', 'refund', 'cost', 'was');
   const isAhead = clause
     .all('date')
-    .some(({ when, end }) => when.past > clause.context.today && end <= (head?.start ?? 0));
-  return isAhead || doubts || isOthers || is(head, 'asks') || clause.has('wonders');
+    .some(
+      ({ when, end }) =>
+        when.past > clause.context.today && (end <= (head?.start ?? 0) || is(head, 'prospect')),
+    );
+  const isProspect = clause.body.some(
+    (unit) =>
+      is(unit, 'prospect') &&
+      unit !== head &&
+      unit.start < (price?.start ?? 0) &&
+      !clause.isThing(unit) &&
+      !is(clause.previous(unit), 'went', 'self'),
+  );
+  return isProspect || isAhead || doubts || isOthers || is(head, 'asks') || clause.has('wonders');
 }
 
 /** What one clause says. Going to the gym can be both a workout and a habit. */
 export function readClause(clause: Clause, inherited: MoneyEntry['kind'] | null): Understood[] {
+  // Bare figures say nothing, apart from the "+20" of income.
+  if (clause.content.length === 0 && !clause.has('small') && clause.line.word(0) !== '+') {
+    return [];
+  }
   const task = readTask(clause);
   // "Task X completed" begins like a new task.
   const isTicked = task && (is(clause.body[1], 'did') || is(clause.content.at(-1), 'did'));

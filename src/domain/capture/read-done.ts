@@ -1,7 +1,7 @@
 import { fold } from '../text';
 import { type Clause, is, type Understood } from './clause';
 import type { HabitEntry, Named } from './entries';
-import { isPastForm, matchNames, stemOf } from './names';
+import { isPast, isPastForm, matchNames, stemOf } from './names';
 import { isPlainlyMoney } from './prices';
 import type { Unit } from './units';
 
@@ -18,19 +18,18 @@ interface Claim {
   done: boolean;
   /** How many words the name does not explain. */
   extra: number;
+  /** Those of them that do not just say where or with whom, as "on the train" does. */
+  objects: number;
 }
 
 const NONE: Named[] = [];
 
-function isPast(clause: Clause, unit: Unit): boolean {
-  const word = clause.line.word(unit.start);
-  // Without its accent, "medite" is still the first person of the past.
-  const isSpanish = clause.line.language === 'es' || /[éí]$/.test(clause.textOf([unit]));
-  return isPastForm(word) || (isSpanish && /..[^e][ei]$/.test(word));
-}
-
 function claimsIn(clause: Clause, records: Named[], mustBeDone = false): Claim[] {
-  const { content, line } = clause;
+  const { line } = clause;
+  // "The dentist is booked" says the same as "dentist booked".
+  const content = clause.content.filter(
+    (unit) => !is(unit, 'auxiliary') || !isPastForm(line.word(unit.end)),
+  );
   const [head] = content;
   const measures = clause.all('amount').filter(({ amount }) => amount.measure !== null);
   const spoken = [
@@ -55,8 +54,23 @@ function claimsIn(clause: Clause, records: Named[], mustBeDone = false): Claim[]
         (unit) => !marked.includes(unit) && !is(unit, 'did', 'went', 'detail'),
       );
       const isAside =
-        others.includes(head) && !is(content.at(-1), 'did') && clause.body[0] === head;
+        others.includes(head) &&
+        !is(content.at(-1), 'did') &&
+        (clause.body[0] === head ||
+          (/^(the|my|los|mis)$/.test(line.word(head.start - 1)) &&
+            clause.next(head) === marked[0] &&
+            !endsInPast));
+      // "Time to meditate" and "out of water".
+      const isProspect =
+        /^(to|a|para|out of)$/.test(
+          clause.textOf(clause.units.filter(({ end }) => end === marked[0]?.start)),
+        ) &&
+        (line.language === 'es' || line.word((marked[0]?.start ?? 0) - 1) !== 'a') &&
+        !clause.has('did', 'went') &&
+        !isPast(clause, head) &&
+        !clause.all('duration')[0];
       if (
+        isProspect ||
         (isAside && said.filter(Boolean).length < 3) ||
         clause.units.some((unit) => is(unit, 'other') && !marked.includes(unit)) ||
         others.some((unit) => is(unit, 'states', 'was', 'other', 'device'))
@@ -64,6 +78,9 @@ function claimsIn(clause: Clause, records: Named[], mustBeDone = false): Claim[]
         return [];
       }
       const count = said.filter(Boolean).length;
+      const setting = clause.units.find(
+        (unit) => is(unit, 'circumstance') && unit.start >= (marked.at(-1)?.end ?? Infinity),
+      );
       return {
         record,
         marked,
@@ -72,6 +89,7 @@ function claimsIn(clause: Clause, records: Named[], mustBeDone = false): Claim[]
         verb: said[0] === true,
         done,
         extra: others.length,
+        objects: others.filter(({ start }) => start < (setting?.start ?? Infinity)).length,
       };
     },
   );
@@ -99,19 +117,23 @@ export function readHabit(clause: Clause): Understood | null {
     is(clause.body[0], 'commands') &&
     !clause.has('did') &&
     (clause.content.length > 2 || clause.line.language === 'es');
-  if (isOrder || amounts.some(({ amount }) => amount.currency)) {
+  const isAsked = /^[a-z]{3,}[ai]ste$/.test(clause.line.word(clause.body[0]?.start ?? 0));
+  if (isOrder || isAsked || amounts.some(({ amount }) => amount.currency)) {
     return null;
   }
   const isMeasured =
     clause.all('duration').length > 0 || amounts.some((unit) => !isPlainlyMoney(unit));
   const claim = claimsIn(clause, clause.context.habits).find(
-    ({ whole, verb, done, extra, said }) => {
+    ({ whole, verb, done, extra, objects, said }) => {
       if (!whole) {
-        return extra === 0 && (done || isMeasured || !verb);
+        return (
+          (extra === 0 || (objects === 0 && extra <= 2 && (clause.has('did') || isMeasured))) &&
+          (done || isMeasured || !verb)
+        );
       }
       // "Read my messages" is an order, so a name of one word needs more to stand among others.
       const isSure = isMeasured || clause.has('did') || (done && said > 1);
-      return extra <= (isSure ? 3 : done || clause.has('self') ? 2 : 0);
+      return extra <= (isSure ? 3 : done || clause.has('self') || objects === 0 ? 2 : 0);
     },
   );
   if (!claim) {

@@ -57,26 +57,34 @@ function categoryOf(clause: Clause, note: Unit[], kind: CategoryKind): Choice | 
   return known && { id: seedCategoryId(known.key), span: known };
 }
 
+/** "Bought tickets for Saturday" names the day of the show, not of the payment. */
+function isBookedFor(clause: Clause): boolean {
+  const [date] = clause.all('date');
+  const isLed = date !== undefined && /^(for|para)$/.test(clause.line.word(date.start));
+  return isLed && date.when.future > clause.context.today;
+}
+
 function transferAccounts(clause: Clause, accounts: AccountMention[]): (string | null)[] {
   const { context } = clause;
   const role = verbOf(clause)?.role;
   const isTakenOut = role === 'bought' && accounts.every(({ side }) => side === 'from');
-  const unsided = accounts.filter(({ side }) => side === null).map(({ id }) => id);
-  const on = (side: string): string | undefined =>
-    accounts.find((named) => named.side === side)?.id;
+  const on = (side: string | null): string | undefined =>
+    accounts.filter((named) => named.side === side).at(-1)?.id;
   const cash = accountOfKind(context, 'cash');
   const bank = accountOfKind(context, 'bank');
   if (role === 'withdrew' || isTakenOut) {
     const source = on('from') ?? accounts.find(({ id }) => id !== cash)?.id ?? bank;
     return [source, on('to') === source ? cash : (on('to') ?? cash)];
   }
-  const card = role === 'spent' ? paidCard(clause, accounts) : undefined;
+  const card = paidCard(clause, accounts);
   if (card) {
     return [accounts.find((named) => named !== card)?.id ?? bank, card.id];
   }
-  const to = on('to') ?? unsided.pop() ?? null;
+  // In "en efectivo en el banco" only the last is where it went.
+  const to = on('to') ?? on(null) ?? null;
+  const other = accounts.find(({ id }) => id !== to)?.id;
   const usual = role === 'deposited' && to === bank ? cash : bank;
-  return [on('from') ?? unsided[0] ?? (usual === to ? null : usual), to];
+  return [on('from') ?? other ?? (usual === to ? null : usual), to];
 }
 
 export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null): Understood | null {
@@ -86,12 +94,15 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
     return null;
   }
   const accounts = findAccounts(clause);
+  const verb = verbOf(clause);
   const words = clause.body.filter(
     (unit) =>
       unit !== price &&
       (unit.kind === 'amount' || unit.kind === 'words') &&
       !accounts.some((named) => overlaps(named, unit)) &&
-      (clause.isThing(unit) || !is(unit, 'went', 'each', 'self', 'filler', ...MONEY_VERBS)),
+      (clause.isThing(unit) ||
+        (is(unit, 'deposited') && unit !== verb?.unit) ||
+        !is(unit, 'went', 'light', 'each', 'self', 'filler', ...MONEY_VERBS)),
   );
   // The words on each side of the amount are trimmed apart, which drops the "for" of "for 20".
   const sides = [
@@ -109,7 +120,6 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
   if (!said) {
     return null;
   }
-  const verb = verbOf(clause);
   const isOwnIncome = !verb && said === 'expense' && !expense && income && !clause.categories[0];
   // A refund goes back to its category; without one it is plain income.
   const kind = isOwnIncome || (said === 'refund' && (!expense || income)) ? 'income' : said;
@@ -137,7 +147,7 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
     categoryId: isTransfer ? null : (category?.id ?? seedCategoryId(fallback)),
     accountId,
     toAccountId,
-    day: clause.day,
+    day: verb && isBookedFor(clause) ? context.today : clause.day,
     note: clause.textOf(note),
   };
   const marked = [

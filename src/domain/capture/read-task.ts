@@ -1,4 +1,4 @@
-import { addDays } from '../calendar/days';
+import { addDays, type Day, type TimeOfDay } from '../calendar/days';
 import { nextOccurrence } from '../calendar/repeat';
 import { type Clause, is, overlaps, runsOf, type Span, type Understood } from './clause';
 import type { TaskEntry } from './entries';
@@ -7,6 +7,8 @@ import { wordsOf } from './tokens';
 import type { Unit } from './units';
 
 const MAX_UNPROMPTED_WORDS = 7;
+const MAX_WORDS_BEFORE_CUE = 7;
+const MINUTES_A_DAY = 1440;
 
 /** "#work", "in the Home project", or "in Work" with its capital; "drive to work" is a title. */
 function findProject(clause: Clause, units: Unit[]): (Span & { id: string }) | null {
@@ -23,7 +25,8 @@ function findProject(clause: Clause, units: Unit[]): (Span & { id: string }) | n
       const nameEnd = start + (isSaid ? words.length : 1);
       const end = isTagged ? nameEnd : line.skip('projectNoun', nameEnd);
       let first = position - Number(isTagged || is(units[position - 1], 'projectNoun'));
-      const isCalledProject = first < position || end > nameEnd;
+      const isCalledProject =
+        first < position || end > nameEnd || (position === 0 && line.find('newTask', end) !== null);
       while (!isTagged && first > position - 3 && is(units[first - 1], 'small')) {
         first--;
       }
@@ -35,10 +38,40 @@ function findProject(clause: Clause, units: Unit[]): (Span & { id: string }) | n
           is(unit, 'priority'),
       );
       const isFiled = isLast && first < position && /^[A-Z]/.test(line.slice(start, end));
-      const isHeading = position <= 1 && line.word(end) === ':';
+      const isHeading =
+        position <= 1 &&
+        (line.word(end) === ':' ||
+          (first < position &&
+            (/^[A-Z]/.test(line.slice(start, end)) || line.find('chore', end) !== null)));
       if (isCalledProject || isFiled || isHeading) {
         return { id, start: units[first]?.start ?? start, end };
       }
+    }
+  }
+  return null;
+}
+
+/** "In 2 hours", counted from when the line is said. */
+function findDelay(
+  { line, context }: Clause,
+  units: Unit[],
+): (Span & { day: Day; time: TimeOfDay | null }) | null {
+  for (const [position, unit] of units.entries()) {
+    const lead = units[position - 1];
+    if (
+      unit.kind === 'duration' &&
+      lead &&
+      is(lead, 'within') &&
+      unit.minutes < 100 * MINUTES_A_DAY
+    ) {
+      const [hour = 0, minute = 0] = context.time?.split(':').map(Number) ?? [];
+      const total = hour * 60 + minute + Math.round(unit.minutes);
+      return {
+        start: lead.start,
+        end: unit.end,
+        day: addDays(line.setting.today, Math.floor(total / MINUTES_A_DAY)),
+        time: context.time ? toTimeOfDay({ hour: 0, minute: total, half: null }, null) : null,
+      };
     }
   }
   return null;
@@ -74,8 +107,9 @@ export function describeTask(
       [date, time, repeat].some((unit) => unit?.end === start || unit?.start === end),
     );
   const priority = clause.units.filter((unit) => is(unit, 'priority')).at(-1);
-  const project = findProject(clause, units);
-  const marked = [date, time, repeat, part, priority, project].flatMap((span) => span ?? []);
+  const project = findProject(clause, units) ?? findProject(clause, clause.body);
+  const delay = time || date || repeat ? null : findDelay(clause, units);
+  const marked = [date, time, repeat, part, priority, project, delay].flatMap((span) => span ?? []);
   const rest = units.filter(
     (unit) => !is(unit, 'toList') && !marked.some((span) => overlaps(span, unit)),
   );
@@ -93,8 +127,10 @@ export function describeTask(
   const entry: TaskEntry = {
     kind: 'task',
     title: titleOf(clause, title),
-    dueDay: date?.when.future ?? started ?? (time ? context.today : null),
-    dueTime: time ? toTimeOfDay(time.clock, part?.half ?? (isEvening ? 'pm' : null)) : null,
+    dueDay: date?.when.future ?? started ?? delay?.day ?? (time ? context.today : null),
+    dueTime: time
+      ? toTimeOfDay(time.clock, part?.half ?? (isEvening ? 'pm' : null))
+      : (delay?.time ?? null),
     priority: priority ? (line.findNumber('priority', priority.start)?.value ?? null) : null,
     projectId: project?.id ?? null,
     repeat: repeat?.repeat ?? null,
@@ -120,9 +156,19 @@ export function readTask(clause: Clause): Understood | null {
     (clause.has('log') || /^(put|pon|met)/.test(clause.line.word(head?.start ?? 0)));
   const isNoted = clause.has('log') && is(head, 'chore');
   const isTagged = clause.has('priority') || clause.line.words.includes('#');
+  const opensWithProject =
+    clause.has('newTask') &&
+    clause.context.projects.some(
+      ({ name }) => wordsOf(name)[0] === clause.line.word(head?.start ?? 0),
+    );
   // "Add a Work task" and "urgent task" put a word before the cue.
   const cue = clause.body
-    .slice(0, clause.has('log') || is(head, 'priority') ? 4 : 1)
+    .slice(
+      0,
+      clause.has('log') || is(head, 'priority')
+        ? MAX_WORDS_BEFORE_CUE
+        : 1 + Number(opensWithProject),
+    )
     .find((unit) => is(unit, 'newTask'));
   const isMust = is(head, 'mustDo');
   if (!head || !(cue || isMust || isAdded || isNoted || isTagged || is(head, 'chore'))) {
@@ -156,25 +202,36 @@ export function readTask(clause: Clause): Understood | null {
   }
   const isShort = clause.content.length <= MAX_UNPROMPTED_WORDS;
   const isRequest =
-    clause.has('device', 'wonders', 'negation') ||
+    clause.has('device', 'wonders') ||
+    clause.units.some((unit) => is(unit, 'negation') && !is(unit, 'chore')) ||
     (is(head, 'asks') && dueDay === null) ||
     is(rest[0], 'self') ||
     clause.line.word(head.end) === 'me';
   const isAhead = dueDay !== null && dueDay >= clause.context.today;
   const isVerb =
-    clause.line.language === 'en' ||
+    (clause.line.language === 'en' && words.some(({ kind }) => kind === 'words')) ||
     /(r|rme|rle|rse|rlo|rla)$/.test(
       clause.line.word(words.find(({ kind }) => kind === 'words')?.start ?? 0),
     );
   const isFiled =
     projectId !== null ||
-    (priority !== null && (is(head, 'chore') || /\bp[1-4]\b/i.test(clause.line.text)));
+    (priority !== null &&
+      (is(
+        clause.content.find((unit) => !is(unit, 'priority')),
+        'chore',
+      ) ||
+        /\bp[1-4]\b/i.test(clause.line.text)));
   const isPlanned =
     is(head, 'chore') &&
     isAhead &&
     !clause.has('states', 'was') &&
     !(clause.isThing(head) && clause.all('amount')[0]);
-  return isShort && !isRequest && ((isMust && isVerb) || isNoted || isFiled || isPlanned)
+  // "I need to sleep" and "I must be tired" say how someone feels.
+  const isUrge =
+    dueDay === null &&
+    is(rest[0], 'urge') &&
+    (rest.length === 1 || /^(be|ser|estar)$/.test(clause.textOf(rest.slice(0, 1))));
+  return isShort && !isRequest && ((isMust && isVerb && !isUrge) || isNoted || isFiled || isPlanned)
     ? task
     : null;
 }

@@ -1,6 +1,6 @@
 import { type Clause, is, type Understood } from './clause';
 import type { ExerciseEntry, WorkoutEntry } from './entries';
-import { isPastForm } from './names';
+import { isPast, isPastForm } from './names';
 import type { Unit, UnitOf } from './units';
 
 const MAX_EXERCISE_WORDS = 5;
@@ -44,6 +44,22 @@ function exerciseOf(clause: Clause): ExerciseEntry | null {
   };
 }
 
+/** "The film ran for 2 hours" has a subject, and "ran a meeting" an object. */
+function isOtherSense(clause: Clause, verb: Unit | undefined, others: Unit[]): boolean {
+  if (!verb || !isPast(clause, verb)) {
+    return false;
+  }
+  const before = clause.units[clause.units.indexOf(verb) - 1];
+  const hasSubject = before !== undefined && before === clause.content[0];
+  const hasObject =
+    !/^(walk|pase)/.test(clause.line.word(verb.start)) &&
+    /^(a|an|the|him|her|them|el|la|al)$/.test(clause.line.word(verb.end)) &&
+    others.some(({ start }) => start <= verb.end + 1);
+  return (
+    (hasSubject && !is(before, 'did', 'went', 'sport') && !isPast(clause, before)) || hasObject
+  );
+}
+
 export function readWorkout(clause: Clause): Understood | null {
   const { content, line } = clause;
   const [duration] = clause.all('duration');
@@ -74,8 +90,26 @@ export function readWorkout(clause: Clause): Understood | null {
     (unit) => is(unit, 'states', 'device', 'other', 'commands') || (is(unit, 'was') && !isMeasured),
   );
   const isPriced = numbers.some((unit) => unit.amount.measure === null && !isFar(unit));
+  // "Did a 5k" and "hice una rutina de 35 minutos" name no sport.
+  const isImplied =
+    others.every((unit) => is(unit, 'session')) &&
+    (clause.has('session')
+      ? duration !== undefined
+      : clause.has('did') && numbers.some((unit) => line.word(unit.end - 1) === 'k'));
+  // "Gym at 6" and "off to the gym" are plans.
+  const isPlan =
+    (clause.all('time').length > 0 || is(clause.body[0], 'small')) &&
+    !isDone &&
+    !isMeasured &&
+    !isTrained &&
+    !isPast(clause, head);
   const isSession =
-    named.length > 0 && opens && others.length <= allowed && !describes && !isPriced;
+    (isImplied || (named.length > 0 && opens)) &&
+    !isPlan &&
+    !isOtherSense(clause, named[0], others) &&
+    others.length <= allowed &&
+    !describes &&
+    !isPriced;
   if ((!exercise && !isSession) || clause.day > clause.context.today || clause.all('repeat')[0]) {
     return null;
   }

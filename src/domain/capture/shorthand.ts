@@ -1,8 +1,17 @@
-import type { AccountMention } from './accounts';
+import { type AccountMention, accountOfKind, paidCard } from './accounts';
 import { readCurrency } from './amounts';
 import { type Clause, is, overlaps } from './clause';
 import type { MoneyEntry } from './entries';
-import { type AmountUnit, isHeadline, isPlainlyMoney, namesIncome, pricesIn } from './prices';
+import { isPast } from './names';
+import {
+  type AmountUnit,
+  isHeadline,
+  isLabel,
+  isPlainlyMoney,
+  isSum,
+  namesIncome,
+  pricesIn,
+} from './prices';
 import type { Unit } from './units';
 
 export interface MoneyClause {
@@ -19,11 +28,14 @@ export interface MoneyClause {
 const MAX_WORDS = 7;
 const MAX_PARTY = 6;
 
+/** Spanish verb endings for what others did, what used to be and what will be. */
+const OTHER_TENSES = /..(ó|aron|ieron|[^p]aste|[^lh]iste|aban?|rán?|rían|ando|iendo)$/;
+
 export function wordsBesideAccounts({ clause, accounts }: MoneyClause): Unit[] {
   return clause.content.filter((unit) => !accounts.some((named) => overlaps(named, unit)));
 }
 
-function isOrderOrRemark({ clause, price }: MoneyClause, strange: Unit[]): boolean {
+function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[]): boolean {
   const [head, second, third] = clause.body;
   // "Book 12" is a purchase, and "book a table for 12" an order.
   const takesObject = is(second, 'small') && third !== price && !isPlainlyMoney(price);
@@ -32,12 +44,30 @@ function isOrderOrRemark({ clause, price }: MoneyClause, strange: Unit[]): boole
     (!clause.isThing(head) || (takesObject && is(head, 'commands')));
   const isCurrency = (unit: Unit): boolean =>
     readCurrency(clause.line, unit.start) !== null && is(clause.previous(unit), 'to');
-  const isThirdPerson = (unit: Unit): boolean => /..(ó|aron|ieron)$/.test(clause.textOf([unit]));
+  const isOtherTense = (unit: Unit): boolean => OTHER_TENSES.test(clause.textOf([unit]));
+  // "Did the big shop, 112" is a purchase, where "did yoga 30" is none.
+  const isErrand =
+    known &&
+    is(head, 'light') &&
+    (isSum(clause, price) ||
+      namesIncome(clause) ||
+      (!clause.has('sport') && clause.next(price)?.kind !== 'words'));
+  const before = clause.body[clause.body.indexOf(price) - 1];
   return (
     isOrder ||
+    (is(before, 'states') &&
+      before !== head &&
+      !clause.categories.some((match) => !match.vague && match.end === before?.end)) ||
+    (is(before, 'went') && !isSum(clause, price)) ||
+    // "Shoes from 30" is an offer.
+    /^(from|desde)$/.test(clause.line.word(price.start - 1)) ||
+    isLabel(clause, price) ||
     strange.some(
       (unit) =>
-        is(unit, 'states', 'device', 'did', 'other') || isThirdPerson(unit) || isCurrency(unit),
+        is(unit, 'states', 'device', 'other') ||
+        (is(unit, 'did') && !isErrand) ||
+        isOtherTense(unit) ||
+        isCurrency(unit),
     )
   );
 }
@@ -48,8 +78,12 @@ function isShorthand(money: MoneyClause): boolean {
   const words = wordsBesideAccounts(money);
   const strange = words.filter((unit) => !clause.isThing(unit));
   const isSentence = words.length > MAX_WORDS || clause.body.indexOf(price) > MAX_WORDS;
+  if (is(clause.body[0], 'tally')) {
+    return known && clause.previous(price) === clause.body[0] && is(clause.next(price), 'on');
+  }
   if (
     words.length === 0 ||
+    clause.day > clause.context.today ||
     isSentence ||
     (strange.length > 0 && isHeadline(clause, price)) ||
     isOrderOrRemark(money, strange)
@@ -60,9 +94,11 @@ function isShorthand(money: MoneyClause): boolean {
   const before = clause.previous(price);
   const leads = opens && is(clause.next(price), 'on');
   const isAlone = pricesIn(clause).length === 1;
-  if (isPlainlyMoney(price)) {
+  if (isSum(clause, price)) {
     const isWrittenAsMoney =
-      price.amount.currency !== null || /[.,]\d\d$/.test(price.amount.digits ?? '.00');
+      !isPlainlyMoney(price) ||
+      price.amount.currency !== null ||
+      /[.,]\d\d$/.test(price.amount.digits ?? '.00');
     const isPriceTag = isWrittenAsMoney && isAlone && (opens || !is(before, 'small'));
     const allowed = (price.amount.currency ? 3 : 2) + Number(leads);
     return known ? strange.length <= 4 : isPriceTag && strange.length <= allowed;
@@ -71,10 +107,16 @@ function isShorthand(money: MoneyClause): boolean {
     return isAlone;
   }
   // "A table for 2" and "la luz a 50" are not prices.
-  const isPriceWord = is(before, 'price') && !is(before, 'to') && price.amount.value > MAX_PARTY;
-  const isSetting = is(before, 'small') && !isPriceWord;
+  const isPriceWord =
+    namesIncome(clause) ||
+    (is(before, 'price') && !is(before, 'to') && price.amount.value > MAX_PARTY);
+  const isSetting =
+    is(before, 'small') &&
+    !(is(before, 'particle') && isPast(clause, clause.body[0])) &&
+    !isPriceWord;
   // One plain word and a number is how people note a purchase, whatever the word.
-  const isNoted = clause.body.length === 2 && !opens && words[0]?.roles.length === 0;
+  const isYear = /^(19|20)\d[1-9]$/.test(price.amount.digits ?? '');
+  const isNoted = clause.body.length === 2 && !opens && !isYear && words[0]?.roles.length === 0;
   return !isSetting && isAlone && (known ? strange.length <= 2 + Number(leads) : isNoted);
 }
 
@@ -83,7 +125,23 @@ export function kindWithoutVerb(money: MoneyClause): MoneyEntry['kind'] | null {
   const opens = clause.body[0] === price;
   const words = wordsBesideAccounts(money);
   const isToAccount = accounts.some(({ side }) => side === 'to');
-  if (isToAccount && words.length === 0 && (accounts.length > 1 || opens)) {
+  // "I have 200 in savings" is a balance.
+  if (opens && is(clause.previous(price), 'self')) {
+    return null;
+  }
+  // Between accounts any verb will do: "popped 150 into savings".
+  const [head] = clause.body;
+  const isMoving =
+    words.length === 1 &&
+    words[0] === head &&
+    !known &&
+    !is(head, 'states', 'device', 'other') &&
+    (accounts.length > 1 ||
+      (accounts[0]?.id !== accountOfKind(clause.context, 'cash') &&
+        is(clause.next(price), 'small') &&
+        isPast(clause, head)));
+  const isBare = words.length === 0 && (accounts.length > 1 || opens);
+  if ((isToAccount && (isBare || isMoving)) || paidCard(clause, accounts)) {
     return 'transfer';
   }
   const isSigned = price.start === 1 && clause.line.word(0) === '+';

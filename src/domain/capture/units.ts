@@ -4,6 +4,7 @@ import { findCategories } from './categories';
 import { readDate, type When } from './dates';
 import type { Line } from './line';
 import { readNumber } from './numbers';
+import { once } from './once';
 import type { Found } from './phrases';
 import { type Clock, readDuration, readRepeat, readTime } from './times';
 import type { Role } from './words/roles';
@@ -25,6 +26,12 @@ export type UnitOf<Kind extends Unit['kind']> = Extract<Unit, { kind: Kind }>;
 const MAX_SETS = 30;
 const MAX_LEAD_WORDS = 3;
 
+const hasExercise = once((line: Line): boolean =>
+  line.words.some(
+    (_, at) => line.find('exercise', at) ?? /^(kg|lb)$/.test(line.find('measure', at)?.value ?? ''),
+  ),
+);
+
 function readSets(line: Line, index: number): Found<Meaning> | null {
   const count = (at: number): Found<number> | null => {
     const digits = /^\d+$/.test(line.word(at));
@@ -38,11 +45,8 @@ function readSets(line: Line, index: number): Found<Meaning> | null {
   }
   // "Compré 2 por 30" is a price, so "por" and "by" need an exercise nearby.
   const isCertain = line.find('sets', sets.end) || line.find('reps', reps.end);
-  const hasExercise = line.words.some(
-    (_, at) => line.find('exercise', at) ?? /^(kg|lb)$/.test(line.find('measure', at)?.value ?? ''),
-  );
   const value: Meaning = { kind: 'sets', sets: sets.value, reps: reps.value };
-  return isCertain || hasExercise ? { value, end: line.skip('reps', reps.end) } : null;
+  return isCertain || hasExercise(line) ? { value, end: line.skip('reps', reps.end) } : null;
 }
 
 /** A date together with the words that lead to it: "by the 4th", "para el lunes". */
@@ -104,7 +108,10 @@ function nameEnd(line: Line, index: number): number | null {
 export function readUnits(line: Line): Unit[] {
   const units: Unit[] = [];
   for (let start = 0; start < line.words.length;) {
-    const senses = line.senses[start] ?? [];
+    // "A la" leads a time, and otherwise is two small words: "a la Visa".
+    const senses = (line.senses[start] ?? []).filter(
+      ({ value, end }) => value.role !== 'timeLead' || end === start + 1,
+    );
     const name = nameEnd(line, start);
     const quantity = name ? null : readQuantity(line, start, units);
     const phraseEnd = name ?? senses[0]?.end ?? start + 1;

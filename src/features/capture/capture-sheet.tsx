@@ -9,6 +9,7 @@ import { voiceCapturesLeft } from '@/data/capture/voice-limit';
 import { useLive } from '@/data/store/live';
 import { MAX_LINE_LENGTH } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
+import { currentTime } from '@/platform/clock';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -57,10 +58,11 @@ function Capture({
     spoken: false,
     finished: false,
   });
+  const [saidAt, setSaidAt] = useState(currentTime);
   const [openKey, setOpenKey] = useState<string | null>(null);
   const [helping, setHelping] = useState(false);
   const [waitsToListen, setWaitsToListen] = useState(listen === '1');
-  const { reading, items, correct, restore } = usePreview(text, records);
+  const { reading, items, correct, restore } = usePreview(text, saidAt, records);
   const save = useAction(saveCapture, {
     message: (count) => t('capture.saved', { count }),
     undo: true,
@@ -69,6 +71,7 @@ function Capture({
 
   function change(said: Said): void {
     setSaid(said);
+    setSaidAt(currentTime());
     setHelping(false);
     save.setProblems({});
   }
@@ -100,7 +103,10 @@ function Capture({
       leave();
     } else if (outcome.refusal.kind === 'invalid') {
       const [field = ''] = Object.keys(outcome.refusal.problems);
-      setOpenKey(items[Number.parseInt(field, 10)]?.key ?? null);
+      // The question of the currency stands on the card itself.
+      setOpenKey(
+        field.endsWith('.currency') ? null : (items[Number.parseInt(field, 10)]?.key ?? null),
+      );
     }
   }
 
@@ -115,6 +121,8 @@ function Capture({
   const unclear =
     finished && !understood && text.trim() !== '' ? t('capture.notUnderstood') : undefined;
   const showsSkipped = stage === 'review' && reading.skipped.length > 0;
+  // In a long preview the entry at fault may be out of sight.
+  const refused = Number.parseInt(Object.keys(save.errors)[0] ?? '', 10);
   const close = (): void => {
     listening.cancel();
     goBack();
@@ -130,6 +138,7 @@ function Capture({
             stage={stage}
             canConfirm={items.length > 0}
             voiceLeft={spoken || isListening ? voiceLeft : null}
+            problem={refused >= 0 ? t('capture.needsFix', { position: refused + 1 }) : undefined}
             onEdit={edit}
             onStop={listening.stop}
             onConfirm={confirm}

@@ -55,7 +55,10 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
     .with({ kind: 'task-done' }, (chosen) => <TaskDoneEditor {...props} entry={chosen} />)
     .with({ kind: 'workout' }, (chosen) => <WorkoutEditor {...props} entry={chosen} />)
     .otherwise((chosen) => <MoneyEditor {...props} entry={chosen} />);
-  const [problem] = Object.entries(errors).filter(([field]) => !open || !FIELDS_SHOWN.test(field));
+  const asksCurrency = 'amount' in entry && entry.currency === null;
+  const [problem] = Object.entries(errors).filter(
+    ([field]) => !(field === 'currency' && asksCurrency) && (!open || !FIELDS_SHOWN.test(field)),
+  );
   return (
     <Accent value={KIND_TONES[entry.kind]}>
       <View testID="entry" style={styles.card}>
@@ -66,9 +69,9 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
           value={value}
           onPress={onToggle}
         />
-        {'amount' in entry && entry.currency === null && (
+        {asksCurrency && (
           <Column gap={0} style={styles.more}>
-            <Text variant="caption" tone="warning">
+            <Text variant="caption" tone={errors.currency ? 'danger' : 'warning'}>
               {t('capture.whichCurrency')}
             </Text>
             <Row wrap gap={6}>

@@ -42,9 +42,8 @@ function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings)
   const category = records.categories.find(({ id }) => id === entry.categoryId);
   const parsed = currency ? parseAmount(entry.amount, currency, format.marks) : null;
   const sign = kind === 'expense' ? -1 : 1;
-  const accounts = [entry.accountId, entry.toAccountId].flatMap(
-    (id) => nameOf(records.accounts, id) ?? [],
-  );
+  const ids = kind === 'transfer' ? [entry.accountId, entry.toAccountId] : [entry.accountId];
+  const accounts = ids.map((id) => nameOf(records.accounts, id) ?? t('capture.whichAccount'));
   return {
     icon: kind === 'transfer' ? ArrowLeftRight : (category?.icon ?? 'tag'),
     title: note || t(`capture.kinds.${kind}`),

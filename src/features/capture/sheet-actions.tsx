@@ -6,6 +6,7 @@ import { Platform, StyleSheet, type View } from 'react-native';
 import { FREE_LIMITS } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
+import { FieldError } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
@@ -16,6 +17,8 @@ interface SheetActionsProps {
   canConfirm: boolean;
   /** Null where the limit does not apply. */
   voiceLeft: number | null;
+  /** Why Confirm saved nothing. */
+  problem: string | undefined;
   onEdit: () => void;
   onStop: () => void;
   onConfirm: () => void;
@@ -25,6 +28,7 @@ export function SheetActions({
   stage,
   canConfirm,
   voiceLeft,
+  problem,
   onEdit,
   onStop,
   onConfirm,
@@ -39,6 +43,7 @@ export function SheetActions({
   }, [stage]);
   return (
     <>
+      <FieldError error={problem} />
       {stage === 'listening' ? (
         <Row gap={12}>
           <Button

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { CaptureRecords } from '@/data/capture/records';
 import { useAppContext } from '@/data/store/live';
+import type { TimeOfDay } from '@/domain/calendar/days';
 import type { CaptureContext, Entry, Reading } from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
 import { type Corrections, type PreviewItem, previewOf } from '@/domain/capture/preview';
@@ -17,7 +18,7 @@ interface Preview {
   restore: () => void;
 }
 
-export function usePreview(text: string, records: CaptureRecords): Preview {
+export function usePreview(text: string, time: TimeOfDay, records: CaptureRecords): Preview {
   const { format, language } = useText();
   const { today, settings } = useAppContext();
   const { baseCurrency } = settings;
@@ -34,7 +35,7 @@ export function usePreview(text: string, records: CaptureRecords): Preview {
     }),
     [records, today, language, baseCurrency, format],
   );
-  const reading = useMemo(() => parseLine(text, context), [text, context]);
+  const reading = useMemo(() => parseLine(text, { ...context, time }), [text, time, context]);
   return {
     reading,
     items: previewOf(reading.entries, corrections, context, records.defaultAccountId),

@@ -22,6 +22,8 @@ export const capture = {
   notUnderstood: "Couldn't understand — try again or type it",
   tooLong: 'That is more than {{max}} characters. Add it in shorter lines.',
   skipped: 'Left out: “{{words}}”',
+  whichAccount: 'Which account?',
+  needsFix: 'Nothing is saved yet: check entry {{position}}.',
   whichCurrency: 'Which currency is that?',
   voiceLeft: '{{left}} of {{limit}} voice captures left today',
   streak: 'streak becomes {{streak}}',

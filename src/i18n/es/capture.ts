@@ -24,6 +24,8 @@ export const capture: typeof english = {
   notUnderstood: 'No se entendió. Inténtalo de nuevo o escríbelo',
   tooLong: 'Son más de {{max}} caracteres. Añádelo en frases más cortas.',
   skipped: 'Queda fuera: «{{words}}»',
+  whichAccount: '¿Qué cuenta?',
+  needsFix: 'Aún no se ha guardado nada: revisa la entrada {{position}}.',
   whichCurrency: '¿Qué moneda es?',
   voiceLeft: 'Dictados restantes hoy: {{left}} de {{limit}}',
   streak: 'racha de {{streak}}',

@@ -85,6 +85,34 @@ export interface CueWords {
   device: PhraseList;
   /** "Log", "apunta": says that an entry follows, but not which kind. */
   log: PhraseList;
+  /** "Did" and "made", which take their meaning from their object: "did the big shop". */
+  light: PhraseList;
+  /** Nouns for money going out: "made a payment". */
+  outlay: PhraseList;
+  /** May stand between a verb and its amount: "paid Sam back 20". */
+  particle: PhraseList;
+  /** Makes an amount a rate, which describes a custom and no single payment. */
+  rate: PhraseList;
+  /** Makes "pounds" a weight. */
+  bodyWeight: PhraseList;
+  /** Things that are paid for, and also known by a number: "flight 815". */
+  numbered: PhraseList;
+  /** Before a participle, says that it is done: "is booked". */
+  auxiliary: PhraseList;
+  /** Leads where, when or with whom: "on the train". */
+  circumstance: PhraseList;
+  /** After "I need to", a feeling and no task. */
+  urge: PhraseList;
+  /** Someone whose payment is the speaker's income. */
+  payer: PhraseList;
+  /** Leads a number that says which one was bought. */
+  sized: PhraseList;
+  /** Forms that hang on another verb, and so report nothing: "came close to spending". */
+  prospect: PhraseList;
+  /** Opens a sum as if it were counted up: "that's 3 on coffee". */
+  tally: PhraseList;
+  /** A workout only with a length of time. */
+  session: PhraseList;
   spent: PhraseList;
   purchased: PhraseList;
   /** Verbs that are a purchase only with a price: "had", "pedí". */

@@ -9,6 +9,7 @@ import { listProjects } from '@/data/tasks/projects';
 import type * as TaskLine from '@/domain/capture/task-line';
 import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
+import { currentTime } from '@/platform/clock';
 import { deviceLocale } from '@/platform/locale';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -43,6 +44,7 @@ export function AddField({ defaults, autoFocus, onDirtyChange }: AddFieldProps):
   const input = useRef<TextInput>(null);
   const [{ region }] = useState(deviceLocale);
   const [parser, setParser] = useState<typeof TaskLine | null>(null);
+  const [typedAt, setTypedAt] = useState(currentTime);
   const [line, setLine] = useState(BLANK);
   const add = useAction(createTask, { message: addedMessage, undo: true });
   const { title: titleError, ...otherErrors } = add.errors;
@@ -51,7 +53,7 @@ export function AddField({ defaults, autoFocus, onDirtyChange }: AddFieldProps):
   const { fields, understood } = readLine(parser);
 
   function readLine(loaded: typeof TaskLine | null): { fields: LineFields; understood: boolean } {
-    const context = { today, language, region, marks: format.marks, projects };
+    const context = { today, time: typedAt, language, region, marks: format.marks, projects };
     const read = typed ? loaded?.readTaskLine(typed, context) : undefined;
     const saysMore = read !== undefined && read.title !== typed;
     const said = saysMore && !line.literal ? read : { title: typed };
@@ -79,6 +81,7 @@ export function AddField({ defaults, autoFocus, onDirtyChange }: AddFieldProps):
 
   function type(text: string): void {
     setLine((current) => (text ? { ...current, text } : BLANK));
+    setTypedAt(currentTime());
     onDirtyChange?.(text.trim() !== '');
     if (titleError) {
       add.setProblems({});
