@@ -42,7 +42,7 @@ function namedDay(text: string): Day | null {
   if (first.length === 4) {
     return dayOf(first, month, last);
   }
-  return last.length > 1 ? dayOf(last, month, first) : null;
+  return dayOf(last, month, first);
 }
 
 /** The date as written, whatever time or zone follows it. `order` matters only where it is open. */
@@ -53,10 +53,12 @@ export function readDay(cell: string, order: Order): Day | null {
   const text = fold(cell)
     .replace(/\[.*/, '')
     .replace(TIME, '')
-    .replace(/^[\s']+|[\s,-]+$|z$/g, '');
+    .replace(/^[\s']+|[\s,'-]+$|z$/g, '');
   const [, year, month = '', dayOfMonth = ''] = /^(\d{4})(\d\d)(\d\d)(?:\d{6})?$/.exec(text) ?? [];
   if (year) {
-    return dayOf(year, month, dayOfMonth);
+    // No month is 19 or 20, so 20122026 can only end with its year.
+    const spaced = text.replace(/^(\d\d)(\d\d)(19\d\d|20\d\d)$/, '$1/$2/$3');
+    return dayOf(year, month, dayOfMonth) ?? (spaced === text ? null : readDay(spaced, order));
   }
   const [, first, , second = '', third = ''] = NUMERIC.exec(text.replace(/^[a-z]+\W+/, '')) ?? [];
   if (first === undefined) {
@@ -98,7 +100,7 @@ function spanOf(days: (Day | null)[]): number {
 
 function chooseOrder(job: Job, cells: string[]): Order {
   const open = [...new Set(cells.map((cell) => cell.replace(/[ ,]+\d+:.*/, '')))].filter(
-    (cell) => !/^\d{4}/.test(cell),
+    (cell) => !/^\d{4}\D/.test(cell),
   );
   const readings = (['dmy', 'mdy', 'ymd'] as const).map((order) => {
     const days = open.map((cell) => readDay(cell, order));

@@ -49,6 +49,7 @@ export type SkipReason =
   | 'noAmount'
   | 'badAmount'
   | 'zero'
+  | 'noDirection'
   | 'summary'
   | 'otherColumns'
   | 'investment'

@@ -102,6 +102,7 @@ export const importing = {
     noAmount: 'No amount',
     badAmount: 'The amount cannot be read',
     zero: 'The amount is zero',
+    noDirection: 'Nothing shows whether it is money out or in',
     summary: 'A total or a balance, not a payment',
     otherColumns: 'Its columns differ from the rest',
     investment: 'An investment trade',

@@ -108,6 +108,7 @@ export const importing: typeof english = {
     noAmount: 'Sin importe',
     badAmount: 'El importe no se puede leer',
     zero: 'El importe es cero',
+    noDirection: 'Nada indica si el dinero sale o entra',
     summary: 'Es un total o un saldo, no un pago',
     otherColumns: 'Sus columnas no son como las demás',
     investment: 'Es una operación de inversión',

@@ -76,7 +76,7 @@ function commonest(values: number[]): number {
 }
 
 /** Whether a running balance moves by these amounts, with the newest row first or last. */
-export function balanceFollows(amounts: number[], balances: number[]): boolean {
+function balanceFollows(amounts: number[], balances: number[]): boolean {
   const steps = balances.slice(1).map((balance, at) => balance - (balances[at] ?? 0));
   const fits = (expected: (at: number) => number): boolean =>
     steps.filter((step, at) => Math.abs(step - expected(at)) < 0.5).length > steps.length / 2;
@@ -84,7 +84,7 @@ export function balanceFollows(amounts: number[], balances: number[]): boolean {
 }
 
 /** In hundredths, without knowing the decimal mark: close enough to compare columns. */
-function roughly(cell = ''): number {
+export function roughly(cell = ''): number {
   const { digits = '0', sign = 0 } = readWritten(cell) ?? {};
   const plain = digits.replace(/[., ](?=\d{3})/g, '').replace(',', '.');
   return Number(plain) * (sign || 1) * 100;
@@ -125,7 +125,21 @@ function guessAmounts(entries: string[][], numeric: number[]): Guess {
       return { ...guess, balance, isSure: true };
     }
   }
-  return { ...((pairs[0] ?? singles[0])?.guess ?? none), isSure: used.length === 1 };
+  const signed = pairs.find(
+    ({ guess }) =>
+      valuesOf(guess.moneyOut).every((value) => value <= 0) &&
+      valuesOf(guess.moneyIn).every((value) => value >= 0),
+  );
+  if (signed) {
+    return { ...signed.guess, isSure: true };
+  }
+  const likeliest =
+    pairs[0] ?? singles.find(({ values }) => values.some((value) => value < 0)) ?? singles[0];
+  // A column of cheque numbers has gaps and no cents, so it is no rival.
+  const rivals = used.filter(
+    (column) => columns.includes(column) || valuesOf(column).every(Boolean),
+  );
+  return { ...(likeliest?.guess ?? none), isSure: rivals.length === 1 };
 }
 
 /** Finds which column holds what, by its heading and by what is in it, or asks. */

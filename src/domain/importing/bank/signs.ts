@@ -2,7 +2,7 @@ import type { Written } from '../numbers';
 import { ask, type Job } from '../reading';
 import { remembering } from '../words';
 import { CARD_PAYMENT, directionIn } from './headings';
-import type { Layout } from './layout';
+import { type Layout, roughly } from './layout';
 
 export interface Signed {
   cells: string[];
@@ -37,7 +37,29 @@ function statedDirections(entries: Signed[], { width }: Layout): number[] | null
   return stated.map((value) => value || (hasIn ? -1 : 1));
 }
 
-/** For a single column of amounts: whether each is money out (-1) or in (1). */
+/** Where amounts have no signs and the balance goes both ways. Nothing tells the oldest row's. */
+function directionsFromBalance(entries: Signed[], { amount, balance }: Layout): number[] | null {
+  const valueAt = (at: number, column: number | null): number =>
+    roughly(entries[at]?.cells[column ?? -1]);
+  for (const earlier of [-1, 1]) {
+    const steps = entries.map((_, at) => {
+      const step = valueAt(at, balance) - valueAt(at + earlier, balance);
+      return entries[at + earlier] && Math.abs(Math.abs(step) - valueAt(at, amount)) < 0.5
+        ? Math.sign(step)
+        : 0;
+    });
+    if (
+      steps.includes(1) &&
+      steps.includes(-1) &&
+      steps.filter(Boolean).length > entries.length / 2
+    ) {
+      return steps;
+    }
+  }
+  return null;
+}
+
+/** For a single column of amounts: whether each is money out (-1) or in (1). 0 if nothing can tell. */
 export function chooseSigns(job: Job, entries: Signed[], layout: Layout): number[] {
   const signs = entries.map(({ written }) => written.sign || 1);
   const directions = statedDirections(entries, layout);
@@ -55,6 +77,10 @@ export function chooseSigns(job: Job, entries: Signed[], layout: Layout): number
   const negatives = entries.filter(({ written }) => written.sign < 0);
   const positives = entries.filter(({ written }) => written.sign >= 0);
   const hasBalance = layout.balance !== null;
+  const stepped = hasBalance && negatives.length === 0 && directionsFromBalance(entries, layout);
+  if (stepped) {
+    return stepped;
+  }
   const looksLikeCard =
     negatives.length > 0 && negatives.every(({ note }) => CARD_PAYMENT.test(note));
   const isPlain = negatives.length + Number(hasBalance) > positives.length && negatives.length > 0;

@@ -63,6 +63,14 @@ test.each([
   ],
   ['brackets', 'Date,Payee,Amount,Balance\n20260314,Shop,($12.50),1\n20260315,Pay,"$1,200.00",2'],
   [
+    'no header but a signed column each way',
+    '14-Mar-26,Shop,122,,-$12.50\n15-Mar-26,Pay,,"+$1,200.00",',
+  ],
+  [
+    'dates without separators',
+    "Fecha,Descripcion,Cargo/Abono,Importe\n'14032026','Shop,-,12.50\n'15032026','Pay,+,1200.00",
+  ],
+  [
     'a tip beside the total',
     'Datetime,Type,Note,Amount (total),Amount (tip)\n2026-03-14T10:00:00,Expense,Shop,- $12.50,1.00\n2026-03-15T10:00:00,Income,Pay,"+ $1,200.00",0',
   ],
@@ -123,6 +131,23 @@ test.each([
   const first = await read(text);
   expect([first.asked, first.rows[0]]).toEqual([[topic], guessed]);
   expect((await read(text, { answers: { [topic]: answer } })).rows[0]).toBe(answered);
+});
+
+test('a running balance gives unsigned amounts their direction', async () => {
+  const text =
+    'Date,Amount,Balance\n2026-03-16,7.50,180.00\n2026-03-15,100.00,187.50\n2026-03-14,12.50,87.50';
+  expect(await read(text)).toEqual({
+    rows: ['2026-03-16 -7.5', '2026-03-15 100'],
+    asked: [],
+    skipped: ['noDirection'],
+  });
+});
+
+test('an amount cut by its unquoted comma is never read without its cents', async () => {
+  expect(await read('Date,Amount\n2026-03-16,-3,50')).toMatchObject({
+    rows: [],
+    skipped: ['otherColumns'],
+  });
 });
 
 test('an answer never overrules what the file shows', async () => {

@@ -56,7 +56,10 @@ function readEntry(row: Line, layout: Layout, day: Day | null): Entry | SkipReas
   if (!day) {
     return 'noDate';
   }
-  if (cells.length > layout.width && cells.slice(layout.width).some(Boolean)) {
+  // Bare digits past the header are the cents of an amount whose comma was not quoted.
+  const hasStrayCents =
+    layout.header.length > 0 && /^\d\d?$/.test(cellAt(cells, layout.header.length));
+  if (hasStrayCents || (cells.length > layout.width && cells.slice(layout.width).some(Boolean))) {
     return 'otherColumns';
   }
   const first = cellAt(cells, layout.amount ?? layout.moneyOut);
@@ -147,8 +150,8 @@ export async function readStatement(job: Job, table: Table): Promise<Content> {
     add(incoming, incomingSigns[at]);
     add(fee, -1);
     const amount = terms.length > 1 ? sumOf(terms) : (terms[0] ?? '0');
-    if (amount === '0') {
-      skip(job, line, 'zero', cells);
+    if (amount === '0' || signs[at] === 0) {
+      skip(job, line, amount === '0' ? 'zero' : 'noDirection', cells);
       return;
     }
     const code = cellAt(cells, currencyColumn).toUpperCase();

@@ -36,8 +36,10 @@ const LOOKALIKES = /[^\t\n -~\u00a1-\u1fff\u2010-\u202e\u2030-\ufeff]/g;
 
 export function cleanCell(cell: string): string {
   const text = cell.replace(LOOKALIKES, (odd) => (odd < ' ' ? '' : odd.normalize('NFKC'))).trim();
-  // Some banks write ="…" to keep a spreadsheet from changing a value.
-  return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1) : text;
+  // Some banks write ="…" or '… to keep a spreadsheet from changing a value.
+  return text.startsWith('="') && text.endsWith('"')
+    ? text.slice(2, -1)
+    : text.replace(/^'(.*?)'?$/, '$1');
 }
 
 export async function readDelimited(source: string, pace: Pace): Promise<Table> {
