@@ -10,6 +10,7 @@ import { Field, type FieldProps, fieldStyles } from './field';
 import { font } from './fonts';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
+import { scaled } from './text-size';
 import { ControlFill, useColor } from './theme';
 import { CARD_PADDING, colors, space } from './tokens';
 
@@ -67,7 +68,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={scaled([styles.input, input.multiline && styles.multiline, style], 2)}
         />
         {typeof suffix === 'string' ? <Text tone="muted">{suffix}</Text> : suffix}
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 
 import { font, type Weight } from './fonts';
 import { sharedStyle } from './shared-style';
+import { scaled } from './text-size';
 import { useColor } from './theme';
 import type { Tone } from './tokens';
 
@@ -53,24 +54,29 @@ export function Text({
   tabular,
   grow,
   level,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: TextProps): ReactNode {
   const color = useColor(tone ?? (variant === 'caption' ? 'muted' : 'text'));
+  const cap = maxFontSizeMultiplier ?? (variant === 'display' ? 1.2 : 2);
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? 1.2 : 2}
+      maxFontSizeMultiplier={cap}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[
-        variants[variant],
-        grow ? styles.grow : styles.shrink,
-        weight && styles[weight],
-        align && styles[align],
-        tabular && styles.tabular,
-        ink(color),
-        style,
-      ]}
+      style={scaled(
+        [
+          variants[variant],
+          grow ? styles.grow : styles.shrink,
+          weight && styles[weight],
+          align && styles[align],
+          tabular && styles.tabular,
+          ink(color),
+          style,
+        ],
+        cap,
+      )}
     />
   );
 }

@@ -12,7 +12,7 @@ const TOAST_STYLE = {
   border: 'none',
   borderRadius: radius.control,
   color: colors.text,
-  fontSize: 14,
+  fontSize: '0.875rem',
   insetInline: 0,
   marginInline: 'auto',
   maxWidth: '100%',

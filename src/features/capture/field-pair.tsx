@@ -1,14 +1,15 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Row } from '@/ui/layout';
+import { useFontScale } from '@/ui/text-size';
 import { space } from '@/ui/tokens';
 
 const MIN_FIELD_WIDTH = 150;
 
 /** Side by side where both fit, and one above the other on a narrow phone or with large text. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cell = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
     <Row wrap align="flex-start" style={{ rowGap: space.md }}>

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/ui/text';
+import { useFontScale } from '@/ui/text-size';
 import { CARD_PADDING, GUTTER, space } from '@/ui/tokens';
 
 const NOTHING_YET = '\u00a0';
@@ -12,7 +13,8 @@ const GLYPH_WIDTH = 0.6;
 
 /** The amount on one of Home's half-width cards. A long one shrinks, since it must not break in two. */
 export function CardFigure({ text = NOTHING_YET }: { text: string | undefined }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [measured, setMeasured] = useState<number>();
   const room = measured || (width - 2 * GUTTER - space.md) / 2 - 2 * CARD_PADDING;
   const fitting = room / (text.length * GLYPH_WIDTH * fontScale);
@@ -21,7 +23,7 @@ export function CardFigure({ text = NOTHING_YET }: { text: string | undefined })
       <Text
         variant="heading"
         tabular
-        style={{ fontSize: Math.max(SMALLEST, Math.min(LARGEST, fitting)) }}
+        style={{ fontSize: Math.max(SMALLEST / fontScale, Math.min(LARGEST, fitting)) }}
       >
         {text}
       </Text>

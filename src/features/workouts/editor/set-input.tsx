@@ -6,6 +6,7 @@ import type { Measure, SetField } from '@/domain/workouts/exercise';
 import { parseSetField } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
 import { font } from '@/ui/fonts';
+import { scaled } from '@/ui/text-size';
 import { colors, radius, TARGET } from '@/ui/tokens';
 
 interface SetInputProps {
@@ -67,7 +68,10 @@ export function SetInput({
         setFocused(false);
         setTyped((last) => (last?.readable ? null : last));
       }}
-      style={[styles.input, focused && styles.focused, typed?.readable === false && styles.invalid]}
+      style={scaled(
+        [styles.input, focused && styles.focused, typed?.readable === false && styles.invalid],
+        1.5,
+      )}
     />
   );
 }

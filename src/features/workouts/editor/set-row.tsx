@@ -17,6 +17,7 @@ import { Check } from '@/ui/check';
 import { FieldError } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useFontScale } from '@/ui/text-size';
 import { colors, radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -28,7 +29,8 @@ const NARROWEST_WITH_PREVIOUS = 350;
 
 /** On a small phone, or under large text, last time's set moves from its column to its own line. */
 function useRoomForPrevious(): boolean {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   return width / fontScale >= NARROWEST_WITH_PREVIOUS;
 }
 
