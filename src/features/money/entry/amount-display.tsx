@@ -63,7 +63,7 @@ export function AmountDisplay({
           tone={text === '' ? 'muted' : 'text'}
           align="center"
           testID="entry-amount"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={1}
           style={{ fontSize, letterSpacing: -fontSize / 36 }}
         >
           {figure}
