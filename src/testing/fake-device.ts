@@ -85,3 +85,15 @@ jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(async () => undefined),
   allowScreenCaptureAsync: jest.fn(async () => undefined),
 }));
+
+// Node's Buffer would make this library trust Expo's TextDecoder, which knows only UTF-8. Without
+// it the library takes the path that it takes on Hermes.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis as { Buffer?: unknown };
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+});
