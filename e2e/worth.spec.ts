@@ -169,6 +169,11 @@ test('the free plan shows 90 days of net worth and reports, and offers Pro for t
   await expect(page).toHaveURL(/paywall\?limit=historyDays/);
   await button(page, 'Close').click();
   await tab(page, 'Reports').click();
+  for (const month of ['December', 'November', 'October']) {
+    await button(page, 'Previous month').click();
+    await expect(page.getByTestId('report-period')).toContainText(month);
+  }
+  await expect(page.getByTestId('report-days')).toContainText('Oct 9');
   await tab(page, 'Months').click();
   await expect(page.getByTestId('report-months')).toContainText('Income$140.00Spending$70.00');
   await tab(page, 'FX').click();

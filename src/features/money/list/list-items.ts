@@ -67,7 +67,12 @@ export function listItems(
     const schedule = repeats.get(row.repeatId ?? '')?.schedule;
     const rhythm = schedule && repeatsWords(text, schedule);
     if (row.type === 'adjustment') {
-      return { title: t('money.types.adjustment'), subtitle: account, icon: Scale, tone: 'gray' };
+      return {
+        title: t('money.types.adjustment'),
+        subtitle: viewed ? '' : account,
+        icon: Scale,
+        tone: 'gray',
+      };
     }
     if (row.type === 'transfer') {
       const receiver = accountName(t, accounts.get(row.toAccountId ?? ''));
@@ -84,7 +89,7 @@ export function listItems(
     const details = [
       row.type === 'refund' && t('money.types.refund'),
       rhythm ?? (row.note && names),
-      account,
+      !viewed && account,
     ];
     return {
       title: row.note ?? names,

@@ -140,11 +140,11 @@ export function UpcomingSection(): ReactNode {
   }
 
   function statusOf({ nextOn, paused }: ListedRule): string {
-    return nextOn
-      ? t('budgets.repeats.nextOn', {
-          day: format.day(nextOn, nextOn.slice(0, 4) === today.slice(0, 4) ? 'short' : undefined),
-        })
-      : t(paused ? 'budgets.repeats.paused' : 'budgets.repeats.ended');
+    if (!nextOn) {
+      return t(paused ? 'budgets.repeats.paused' : 'budgets.repeats.ended');
+    }
+    const day = format.day(nextOn, nextOn.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+    return t('budgets.repeats.nextOn', { day: day.replace(/ /g, '\u00a0') });
   }
 
   const isDue = ({ dueDay, state }: Occurrence): boolean => dueDay <= today && state === 'open';

@@ -11,8 +11,10 @@ import { NAMED_PERIODS, type Period, rangeOf } from '@/domain/money/worth/period
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { showMenu } from '@/ui/overlays';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 
 import { openPaywall } from '../../shared/navigation';
 import { DatesSheet } from '../list/filter-sheets';
@@ -35,11 +37,6 @@ export function PeriodBar({
 
   function nameOf(shown: Period): string {
     if (shown.kind === 'month') {
-      // A month's name would mislead where the plan hides its first days, or it starts on payday.
-      const from = range.from < firstDay && firstDay <= range.to ? firstDay : range.from;
-      if (dayParts(from).dayOfMonth > 1) {
-        return format.range({ from, to: range.to });
-      }
       return format.capitalize(format.month(namingDayOf(range), 'year'));
     }
     if (shown.kind === 'custom') {
@@ -84,42 +81,53 @@ export function PeriodBar({
     });
   }
 
+  // A month's name alone would mislead where it starts on payday, or the plan hides its first days.
+  const start = range.from < firstDay && firstDay <= range.to ? firstDay : range.from;
+  const isPartial = period.kind === 'month' && dayParts(start).dayOfMonth > 1;
+
   return (
-    <Row>
-      {period.kind === 'month' && (
-        <IconButton
-          icon={ChevronLeft}
-          label={t('worth.reports.previous')}
-          onPress={() => step(period.offset - 1)}
+    <Column gap={space.xs}>
+      <Row>
+        {period.kind === 'month' && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t('worth.reports.previous')}
+            onPress={() => step(period.offset - 1)}
+          />
+        )}
+        <Button
+          small
+          grow
+          variant="secondary"
+          testID="report-period"
+          icon={CalendarRange}
+          label={nameOf(period)}
+          onPress={openMenu}
         />
+        {period.kind === 'month' && (
+          <IconButton
+            icon={ChevronRight}
+            label={t('worth.reports.next')}
+            disabled={period.offset >= 0}
+            onPress={() => step(period.offset + 1)}
+          />
+        )}
+        {choosingDates && (
+          <DatesSheet
+            filter={{ from: range.from === FIRST_DAY ? undefined : range.from, to: range.to }}
+            onChange={(patch) => {
+              const { from = FIRST_DAY, to = today } = { ...range, ...patch };
+              onChange({ kind: 'custom', range: { from, to } });
+            }}
+            onClose={() => setChoosingDates(false)}
+          />
+        )}
+      </Row>
+      {isPartial && (
+        <Text variant="caption" align="center" testID="report-days">
+          {format.range({ from: start, to: range.to })}
+        </Text>
       )}
-      <Button
-        small
-        grow
-        variant="secondary"
-        testID="report-period"
-        icon={CalendarRange}
-        label={nameOf(period)}
-        onPress={openMenu}
-      />
-      {period.kind === 'month' && (
-        <IconButton
-          icon={ChevronRight}
-          label={t('worth.reports.next')}
-          disabled={period.offset >= 0}
-          onPress={() => step(period.offset + 1)}
-        />
-      )}
-      {choosingDates && (
-        <DatesSheet
-          filter={{ from: range.from === FIRST_DAY ? undefined : range.from, to: range.to }}
-          onChange={(patch) => {
-            const { from = FIRST_DAY, to = today } = { ...range, ...patch };
-            onChange({ kind: 'custom', range: { from, to } });
-          }}
-          onClose={() => setChoosingDates(false)}
-        />
-      )}
-    </Row>
+    </Column>
   );
 }
