@@ -148,7 +148,7 @@ function resolve(line: Line, parts: DatePart[], shape: string): When | null {
     )
     .with('NPD', () =>
       period === 'week' && line.language === 'en' && valueOf('D') > 0
-        ? exactly(addDays(today, valueOf('D') + 7 * Math.min(count, 1000)))
+        ? exactly(move(addDays(today, valueOf('D')), count, period))
         : null,
     )
     .with(P.string.includes('M'), () => {
@@ -167,7 +167,7 @@ function resolve(line: Line, parts: DatePart[], shape: string): When | null {
     .with('NPA', 'NPAD', 'BNP', () => exactly(move(addDays(today, valueOf('D')), -count, period)))
     .with('NPW', () =>
       period === 'week' && line.word(parts[1]?.end ?? 0) === 'on'
-        ? exactly(addDays(onWeekday(today, valueOf('W'), 0).future, 7 * count))
+        ? exactly(move(onWeekday(today, valueOf('W'), 0).future, count, period))
         : null,
     )
     .with('NPFW', () => exactly(move(onWeekday(today, valueOf('W'), 0).future, count, period)))
