@@ -47,7 +47,7 @@ test('a bank file is asked about, matched, imported once and undone', async ({ a
   await expect(button(page, 'Answer above to import')).toBeDisabled();
   await page.getByRole('button', { name: /Choose an account/ }).click();
   await page.getByRole('radio', { name: /Checking/ }).click();
-  await page.getByRole('radio', { name: /January 2/ }).click();
+  await page.getByRole('radio', { name: 'Jan 2, 2027' }).click();
   await expect(shown(page, 'leave today’s balance as it is')).toBeVisible();
   await expect(page.getByTestId('import-row').filter({ hasText: 'TESCO' })).toContainText(
     'Groceries',
