@@ -14,8 +14,11 @@ import { expect } from './support/fixtures';
 
 // The app's data layer against the real server, without a browser.
 
-async function openDevice(backend: Backend, address?: Address) {
-  const app = await openTestApp({ today: YESTERDAY });
+async function openDevice(
+  backend: Backend,
+  { address, today = YESTERDAY }: { address?: Address; today?: string } = {},
+) {
+  const app = await openTestApp({ today });
   const held = new Map<string, string>();
   const server = new Server(app.store, address ?? { url: `http://127.0.0.1:${backend.port}/` }, {
     read: async (name) => held.get(name) ?? null,
@@ -37,7 +40,8 @@ test('XP counts once across devices, and an old copy cannot revive what was undo
   backend,
 }) => {
   await backend.signUp('ana');
-  const [phone, tablet] = [await openDevice(backend), await openDevice(backend)];
+  const phone = await openDevice(backend);
+  const tablet = await openDevice(backend, { today: addDays(YESTERDAY, -1) });
   await phone.act(async (change) => {
     for (let index = 0; index < 1200; index += 1) {
       await awardXp(change, 'task', String(index), 5);
@@ -51,7 +55,6 @@ test('XP counts once across devices, and an old copy cannot revive what was undo
   expect(await totals(backend)).toBe('ana 6000');
   expect(await sendXp(phone.server)).toBe(false);
 
-  await phone.openOn(addDays(YESTERDAY, 1));
   await phone.act(revokeXp, 'task', '1');
   await sendXp(phone.server);
   await tablet.signIn('ana');
@@ -123,7 +126,7 @@ test('refused calls share one refresh, and a refused refresh signs out', async (
 });
 
 test('sample data makes no call and leaves the tokens alone', async ({ backend }) => {
-  const sample = await openDevice(backend, { unavailable: 'sample_data' });
+  const sample = await openDevice(backend, { address: { unavailable: 'sample_data' } });
   sample.held.set('tokens', '{}');
   await expect(sample.signIn('ana')).rejects.toMatchObject({ code: 'sample_data' });
   await expect(signOut(sample.server)).rejects.toMatchObject({ code: 'sample_data' });

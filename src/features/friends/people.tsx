@@ -1,6 +1,7 @@
 import Hand from 'lucide-react-native/icons/hand';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Wire } from '@/data/api/contract';
 import { levelOf } from '@/domain/xp/levels';
@@ -52,6 +53,7 @@ export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNod
   );
   return (
     <ListRow
+      style={styles.row}
       leading={<Avatar handle={handle} />}
       title={handle}
       detail={offer ? undefined : t('online.league.friend')}
@@ -99,6 +101,7 @@ export function FriendRow({ friend, steps }: { friend: Wire<'Friend'>; steps: St
   return (
     <ListRow
       testID={`friend-${handle}`}
+      style={styles.row}
       leading={<Avatar handle={handle} />}
       title={handle}
       subtitle={subtitle}
@@ -107,3 +110,5 @@ export function FriendRow({ friend, steps }: { friend: Wire<'Friend'>; steps: St
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.xs } });

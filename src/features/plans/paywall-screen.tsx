@@ -49,9 +49,9 @@ function Buttons({ upgrade, period }: { upgrade: Upgrade; period: Period }): Rea
         />
       )}
       <FieldError error={upgrade.error} />
-      {canTry && (
+      {offer && plan === 'free' && (
         <Text variant="caption" align="center">
-          {t('online.plan.trialTerms')}
+          {t(canTry ? 'online.plan.trialTerms' : 'online.failures.trial_already_used')}
         </Text>
       )}
       {canTry && (
