@@ -25,6 +25,7 @@ test('requests share a run, one made during a run follows it, and the interval c
 });
 
 test('waits double while the work fails', async () => {
+  vi.spyOn(Math, 'random').mockReturnValue(0);
   const { starts, runner } = startsOf(async (count) => count > 3 || Promise.reject(new Error()));
   runner.request();
   await vi.advanceTimersByTimeAsync(100_000);

@@ -1,5 +1,14 @@
+import { ApiFailure } from './failure';
+
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 600_000;
+
+/** The jitter keeps phones from all returning at once after an outage. */
+function retryDelay(failures: number, error: unknown): number {
+  const backoff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+  const asked = error instanceof ApiFailure ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
+  return Math.max(backoff * (1 - Math.random() / 2), asked);
+}
 
 export interface Runner {
   /** Asks for a run within this time. Requests that come close together share one run. */
@@ -33,14 +42,16 @@ export function createRunner(work: () => Promise<void>, intervalMs: number): Run
   async function run(): Promise<void> {
     running = true;
     dueAt = Infinity;
-    failures = await work().then(
-      () => 0,
-      () => failures + 1,
-    );
+    let wait = intervalMs;
+    try {
+      await work();
+      failures = 0;
+    } catch (error) {
+      failures += 1;
+      wait = retryDelay(failures, error);
+    }
     running = false;
-    request(
-      failures ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) : intervalMs,
-    );
+    request(wait);
   }
 
   return {
