@@ -78,6 +78,8 @@ test('a card is paid, a bank reconciled beside its goal, a transfer corrected an
   await button(page, 'More actions').click();
   await page.getByRole('dialog').last().getByText('Archive', { exact: true }).click();
   await expect(page.getByText(/^This account is archived/)).toBeVisible();
+  await page.goto('/repeat-form');
+  await expect(page.getByRole('button', { name: /^Account.*Checking/ })).toBeVisible();
   await page.goto('/money?tab=worth');
   await expect(page.getByTestId('net-worth')).toHaveText('$4,965.00');
 });

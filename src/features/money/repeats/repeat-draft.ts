@@ -5,6 +5,7 @@ import { nextScheduled } from '@/data/money/repeats/views';
 import type { Reader } from '@/data/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import type { Repeat } from '@/domain/calendar/repeat';
+import { mainAccount } from '@/domain/money/accounts';
 import type { Currency } from '@/domain/money/currency';
 import type { NumberFormats } from '@/i18n/number-formats';
 
@@ -47,14 +48,17 @@ export function repeatDraftOf(start: RepeatStart, format: NumberFormats): Repeat
     };
   }
   const defaults = defaultsFor(start, 'expense');
+  // Rent should not start out in the currency of the last holiday lunch.
+  const accountId = mainAccount(accounts)?.id ?? defaults.accountId;
   const bills = start.categories.find(({ seedKey, archived }) => seedKey === 'bills' && !archived);
   return {
-    ...defaults,
+    accountId,
+    toAccountId: accounts.find(({ id, archived }) => !archived && id !== accountId)?.id ?? null,
     categoryId: bills?.id ?? defaults.categoryId,
     type: 'expense',
     amount: '',
     toAmount: '',
-    currency: currencyOf(defaults.accountId),
+    currency: currencyOf(accountId),
     note: '',
     schedule: MONTHLY,
     nextOn,
