@@ -66,11 +66,10 @@ test('a bank file is asked about, matched, imported once and undone', async ({ a
   await chooseFile(page, 'statement (1).csv', STATEMENT);
   await expect(shown(page, '3 are here already')).toBeVisible();
   await expect(button(page, 'Nothing new to import')).toBeDisabled();
-  await app.reopenOn('2027-01-07');
-  await page.goto('/money?tab=accounts');
-  await expect(page.getByRole('button', { name: /Checking/ })).toContainText('$495.50');
   await page.goto('/money');
   await expect(page.getByTestId('transaction-row').filter({ hasText: 'TESCO' })).toBeVisible();
+  await button(page, 'Accounts').click();
+  await expect(page.getByRole('button', { name: /^Checking.*\$495\.50/ })).toBeVisible();
 
   await page.goto('/import');
   await button(page, 'Undo the import of statement.csv').click();
