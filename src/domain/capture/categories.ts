@@ -100,6 +100,10 @@ function rank({ key, vague, language }: CategoryMatch, spoken: Language): number
   if (vague) {
     return 0;
   }
+  // "Ingreso nómina" is a salary: the catch-all gives way to the word that names it.
+  if (key === 'other-income') {
+    return 1;
+  }
   if (key === 'gifts') {
     return 4;
   }

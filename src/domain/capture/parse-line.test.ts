@@ -226,6 +226,7 @@ test('a line known to be a task keeps its wording', () => {
 });
 
 test("a bank's description gets its merchant's category, or none", () => {
+  expect(guessCategory('INGRESO NOMINA', 'income', 'es')).toBe('salary');
   expect(guessCategory('UBER *EATS 8841 HELP.UBER.COM', 'expense', 'en')).toBe('food');
   expect(guessCategory('COMPRA TARJ. MERCADONA AV. DEL CINE', 'expense', 'es')).toBe('groceries');
   expect(guessCategory('ACME LTD PAYROLL', 'income', 'en')).toBe('salary');

@@ -56,11 +56,12 @@ export async function createAccount(change: Change, input: AccountInput): Promis
   });
 }
 
+/** Returns the account's id, which is a new one after a change of currency. */
 export async function editAccount(
   change: Change,
   id: string,
   input: Partial<AccountInput>,
-): Promise<void> {
+): Promise<string> {
   const row = await change.get('accounts', id);
   const accounts = await listAccounts(change);
   // Saving the seeded account under its shown name keeps that name following the language.
@@ -71,15 +72,23 @@ export async function editAccount(
       input.name,
     );
   }
-  if ((input.currency ?? row.currency) !== row.currency && (await accountHasRecords(change, id))) {
+  const restated = (input.openingBalance ?? row.openingBalance) !== row.openingBalance;
+  const edits = {
+    name: renamed ? (input.name ?? row.name) : row.name,
+    kind: input.kind ?? row.kind,
+    openingBalance: input.openingBalance ?? row.openingBalance,
+    balanceStatedOn: restated ? change.today : row.balanceStatedOn,
+  };
+  const currency = input.currency ?? row.currency;
+  if (currency === row.currency) {
+    return change.patch('accounts', row, edits).id;
+  }
+  if (await accountHasRecords(change, id)) {
     refuseField('currency', { code: 'currencyLocked' });
   }
-  const restated = (input.openingBalance ?? row.openingBalance) !== row.openingBalance;
-  change.patch('accounts', row, {
-    ...input,
-    name: renamed ? input.name : undefined,
-    balanceStatedOn: restated ? change.today : undefined,
-  });
+  // Another device may have records in the old currency that have not arrived yet.
+  change.discard('accounts', row);
+  return change.insert('accounts', { ...row, ...edits, currency }).id;
 }
 
 export async function setAccountArchived(

@@ -4,7 +4,7 @@ import { MemoryVault } from '../../testing/memory-vault';
 import { openTestApp } from '../../testing/test-app';
 import { accountBalances } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
-import { createAccount, deleteAccount } from './accounts';
+import { createAccount, deleteAccount, editAccount } from './accounts';
 import { deleteCategory } from './categories';
 import { listCategories } from './lists';
 import { addTransaction } from './transactions';
@@ -87,5 +87,17 @@ test('records whose account and category were restored as only ids still count',
   expect((await app.read(listCategories)).find(({ id }) => id === 'lost')).toMatchObject({
     name: 'Recovered',
     kind: 'expense',
+  });
+});
+
+test("changing an empty account's currency does not reprice what another device spent from it", async () => {
+  const { phone, tablet, syncBoth } = await twoDevices();
+  await phone.act(editAccount, lunch.accountId, { currency: 'JPY' });
+  await tablet.act(addTransaction, lunch);
+  await syncBoth();
+  const accounts = await phone.read(accountBalances);
+  expect(Object.fromEntries(accounts.map(({ currency, balance }) => [currency, balance]))).toEqual({
+    USD: -1000,
+    JPY: 0,
   });
 });

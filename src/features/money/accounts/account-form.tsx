@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { type AccountDetail, accountDetail } from '@/data/money/ledger/account-views';
@@ -24,8 +24,12 @@ import { GoneScreen } from '../gone-screen';
 import { ACCOUNT_LOOKS } from '../options';
 import { asShown, balanceLabel } from './balance-words';
 
-async function saveAccount(change: Change, id: string | null, input: AccountInput): Promise<void> {
-  await (id ? editAccount(change, id, input) : createAccount(change, input));
+async function saveAccount(
+  change: Change,
+  id: string | null,
+  input: AccountInput,
+): Promise<string> {
+  return id ? editAccount(change, id, input) : (await createAccount(change, input)).id;
 }
 
 function AccountForm({
@@ -60,8 +64,12 @@ function AccountForm({
     }
     const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openingBalance));
     const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
-    if ((await save.run(account?.id ?? null, { name, kind, currency, openingBalance })).ok) {
+    const outcome = await save.run(account?.id ?? null, { name, kind, currency, openingBalance });
+    if (outcome.ok) {
       leave('/accounts');
+      if (account && outcome.value !== account.id) {
+        router.dismissTo('/accounts');
+      }
     }
   }
 
