@@ -34,6 +34,7 @@ import { useEditor } from './editor/use-editor';
 import { RestBar } from './rest-bar';
 import { useNow } from '../shared/use-now';
 import { type OwnWrite, useLiveWorkout } from './use-live-workout';
+import { useUnsavedTicks } from './use-unsaved-ticks';
 
 const leave = (): void => goBack('/workouts');
 
@@ -60,11 +61,15 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   const discard = useAction(discardWorkout, { message: t('workouts.live.discarded'), undo: true });
   // Where the edits began that a failed write left unsaved. The next save carries them too.
   const unsavedSince = useRef<Entry[] | null>(null);
+  const unsavedTicks = useUnsavedTicks();
 
   async function persist(changed: Entry[], before: Entry[]): Promise<boolean> {
     const since = unsavedSince.current ?? before;
     const { ok } = await own(save.run(id, changed, since));
     unsavedSince.current = ok ? null : (unsavedSince.current ?? since);
+    if (ok) {
+      unsavedTicks.saved(changed);
+    }
     return ok;
   }
 
@@ -82,6 +87,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   }
 
   const tick = useLatest((entry: Entry, setId: string, done: boolean) => {
+    unsavedTicks.mark(setId, done);
     actions.changeEntry(entry.id, (current) => changeSet(current, setId, { done }));
     const background = backgrounds[entry.exerciseId];
     if (!done || !background) {
@@ -174,7 +180,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
           text={t('workouts.live.emptyBody')}
         />
       )}
-      <EntryList editor={editor} onTick={tick} />
+      <EntryList editor={{ ...editor, entries: unsavedTicks.without(entries) }} onTick={tick} />
       <TextField
         label={t('common.name')}
         placeholder={t('workouts.untitled')}

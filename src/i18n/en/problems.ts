@@ -11,7 +11,7 @@ export const problems = {
   outOfRange: 'Enter a number from {{min}} to {{max}}.',
   unknownCurrency: 'Choose a currency from the list.',
   invalidDate: 'Choose a valid date.',
-  pastDate: 'Pick today or a later day',
+  pastDate: 'Pick today or a later day.',
   futureDate: 'Choose today or an earlier day.',
   endBeforeStart: 'The end can’t be before the start.',
   nameTaken: 'That name is already in use.',

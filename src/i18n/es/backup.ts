@@ -15,7 +15,7 @@ export const backup: typeof english = {
   },
   restore: {
     title: 'Restaurar',
-    about: 'Desde una exportación o tu copia',
+    about: 'Desde una exportación o tu copia de seguridad',
     atOnboarding: 'Ya tengo datos',
     fromFile: 'Elegir un archivo exportado',
     fromFileAbout: 'El zip que exportó esta app',
@@ -51,7 +51,7 @@ export const backup: typeof english = {
   sync: {
     title: 'Copia y sincronización',
     off: 'Desactivada',
-    introTitle: 'Una copia que solo tú puedes abrir',
+    introTitle: 'Una copia de seguridad que solo tú puedes abrir',
     intro:
       'Tus registros se cifran en este dispositivo antes de salir y se mantienen al día en todos tus dispositivos. El servidor no puede leerlos.',
     signInToResume: 'En pausa hasta que inicies sesión',
@@ -140,8 +140,8 @@ export const backup: typeof english = {
     action: 'Eliminar todo',
     unreachableTitle: 'Tu cuenta no se eliminó',
     unreachable:
-      '{{cause}} Si eliminas solo este dispositivo, tu cuenta, copia, XP, amigos y suscripción siguen en el servidor hasta que inicies sesión y los elimines.',
-    deviceOnly: 'Eliminar solo este dispositivo',
+      '{{cause}} Si borras solo este dispositivo, tu cuenta, copia, XP, amigos y suscripción siguen en el servidor hasta que inicies sesión y los elimines.',
+    deviceOnly: 'Borrar solo este dispositivo',
     done: 'Se eliminó todo',
     deviceDone: 'Se borró este dispositivo',
   },
@@ -152,7 +152,7 @@ export const backup: typeof english = {
       'Solo en la app del teléfono. El navegador depende del bloqueo de tu dispositivo.',
     needsPasscode: 'Primero configura un bloqueo de pantalla en este teléfono',
     failed: 'No se pudo cambiar el bloqueo',
-    locked: 'Bloqueada',
+    locked: 'App bloqueada',
     unlock: 'Desbloquear',
     prompt: 'Desbloquear la app',
   },

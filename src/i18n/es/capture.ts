@@ -1,7 +1,7 @@
 import type { capture as english } from '../en/capture';
 
 export const capture: typeof english = {
-  title: 'Captura',
+  title: 'Nuevo registro',
   field: 'Registro rápido',
   placeholder: 'Gasté 20 en el almuerzo',
   invite: 'Di o escribe una frase',
@@ -16,8 +16,8 @@ export const capture: typeof english = {
   help: '¿Qué puedo decir?',
   close: 'Listo',
   remove: 'Quitar',
-  removed_one: '{{count}} registro quitado',
-  removed_other: '{{count}} registros quitados',
+  removed_one: '{{count}} registro descartado',
+  removed_other: '{{count}} registros descartados',
   restore: 'Recuperar',
   saved_one: 'Guardado',
   saved_other: '{{count}} guardados',
@@ -25,7 +25,7 @@ export const capture: typeof english = {
   tooLong: 'Son más de {{max}} caracteres. Añádelo en frases más cortas.',
   skipped: 'Queda fuera: «{{words}}»',
   whichAccount: '¿Qué cuenta?',
-  needsFix: 'Aún no se ha guardado nada: revisa la entrada {{position}}.',
+  needsFix: 'Aún no se ha guardado nada: revisa el registro {{position}}.',
   whichCurrency: '¿Qué moneda es?',
   voiceLeft: 'Dictados restantes hoy: {{left}} de {{limit}}',
   streak: 'racha de {{streak}}',
@@ -36,10 +36,10 @@ export const capture: typeof english = {
     expense: 'Gasto',
     income: 'Ingreso',
     refund: 'Reembolso',
-    transfer: 'Transferencia',
+    transfer: 'Traspaso',
     habit: 'Hábito',
     task: 'Tarea',
-    'task-done': 'Tarea terminada',
+    'task-done': 'Tarea completada',
     workout: 'Entrenamiento',
   },
   fields: {
@@ -53,17 +53,17 @@ export const capture: typeof english = {
     note: 'Nota',
     quantity: 'Cantidad',
     title: 'Título',
-    due: 'Vence',
+    due: 'Fecha límite',
     time: 'Hora',
     project: 'Proyecto',
-    inbox: 'Bandeja de entrada',
+    inbox: 'Bandeja',
     repeat: 'Repetir',
     priority: 'Prioridad',
     name: 'Nombre',
     minutes: 'Minutos',
     exercise: 'Ejercicio',
     sets: 'Series',
-    reps: 'Reps.',
+    reps: 'Reps',
     weight: 'Peso',
   },
   examples: {
@@ -77,7 +77,7 @@ export const capture: typeof english = {
     income: { line: 'Cobré 300 de honorarios', about: 'Un ingreso o un reembolso' },
     transfer: {
       line: 'Pasé 200 del banco a ahorros',
-      about: 'Una transferencia entre tus cuentas',
+      about: 'Un traspaso entre tus cuentas',
     },
     done: { line: 'Terminé el informe', about: 'Completa tu tarea con ese nombre' },
     several: {
@@ -115,9 +115,9 @@ export const capture: typeof english = {
     openSettings: 'Abrir ajustes',
     findSettings: 'Ajustes del micrófono',
     browserSettings:
-      'Pulsa el icono a la izquierda de la barra de direcciones, abre los ajustes del sitio y permite el micrófono.',
+      'Toca el icono a la izquierda de la barra de direcciones, abre los ajustes del sitio y permite el micrófono.',
     download: 'Descargar',
-    downloading: 'Se pidió la descarga. Inténtalo de nuevo cuando termine.',
+    downloading: 'Descarga solicitada. Inténtalo de nuevo cuando termine.',
     downloaded: 'La descarga terminó. Ya puedes reintentarlo.',
     downloadFailed: 'La descarga falló. Revisa tu conexión o escribe la frase.',
     addKeyboard:

@@ -7,7 +7,7 @@ export const habits: typeof english = {
   created: 'Hábito añadido',
   deleted: 'Hábito eliminado',
   archived: 'Hábito archivado',
-  unarchived: 'Hábito recuperado',
+  unarchived: 'Hábito desarchivado',
   gone: 'Este hábito ya no existe',
   seeAll: 'Ver hábitos',
   empty: {
@@ -40,7 +40,7 @@ export const habits: typeof english = {
   weekends: 'fines de semana',
   per: {
     daily: '{{amount}} al día',
-    weekly: '{{amount}} por semana',
+    weekly: '{{amount}} a la semana',
     monthly: '{{amount}} al mes',
   },
   progress: {
@@ -60,7 +60,7 @@ export const habits: typeof english = {
   times_other: '{{count}} veces',
   streak: 'Racha: {{count}}',
   bestStreak: 'mejor racha: {{count}}',
-  reminderAt: 'aviso: {{time}}',
+  reminderAt: 'recordatorio: {{time}}',
   linked: {
     workout: 'se marca al entrenar',
     noSpend: 'se marca según tus gastos',
@@ -71,7 +71,7 @@ export const habits: typeof english = {
     paused: 'En pausa',
     pausedUntil: 'En pausa hasta el {{day}}',
     rest: 'Día de descanso',
-    archived: 'Este hábito está archivado. Su racha espera a que lo recuperes.',
+    archived: 'Este hábito está archivado. Su racha espera a que lo desarchives.',
   },
   dayState: {
     done: 'hecho',
@@ -104,7 +104,7 @@ export const habits: typeof english = {
     resume: 'Reanudar',
     resumeAll: 'Reanudar todos',
     title: 'Tómate un descanso',
-    text: 'Los días en pausa no envían avisos ni rompen la racha.',
+    text: 'Los días en pausa no envían recordatorios ni rompen la racha.',
     from: 'Primer día',
     to: 'Último día',
     open: 'Hasta que lo reanude',
@@ -131,7 +131,7 @@ export const habits: typeof english = {
     history: 'Historial',
     heatMap: 'Últimas semanas: marcado {{days}}',
     byMonth: 'Cumplimiento por mes',
-    calendarHint: 'Toca un día para marcarlo, corregirlo o omitirlo.',
+    calendarHint: 'Toca un día para marcarlo, corregirlo u omitirlo.',
   },
   form: {
     new: 'Nuevo hábito',
@@ -139,9 +139,9 @@ export const habits: typeof english = {
     namePlaceholder: 'Meditar',
     frequency: 'Frecuencia',
     target: {
-      daily: 'Objetivo por día',
-      weekly: 'Objetivo por semana',
-      monthly: 'Objetivo por mes',
+      daily: 'Objetivo diario',
+      weekly: 'Objetivo semanal',
+      monthly: 'Objetivo mensual',
     },
     unit: 'Unidad',
     unitPlaceholder: 'veces',
@@ -208,7 +208,7 @@ export const habits: typeof english = {
         name: 'Mañana',
         first: 'Beber un vaso de agua',
         second: 'Hacer la cama',
-        third: 'Planear el día',
+        third: 'Planificar el día',
       },
       evening: {
         name: 'Antes de dormir',

@@ -17,9 +17,9 @@ export const home: typeof english = {
     log_transaction_other: 'Registra {{count}} movimientos',
     complete_habit_one: 'Cumple un hábito',
     complete_habit_other: 'Cumple {{count}} hábitos',
-    finish_task_one: 'Termina una tarea',
-    finish_task_other: 'Termina {{count}} tareas',
-    log_workout_one: 'Registra un entreno',
-    log_workout_other: 'Registra {{count}} entrenos',
+    finish_task_one: 'Completa una tarea',
+    finish_task_other: 'Completa {{count}} tareas',
+    log_workout_one: 'Registra un entrenamiento',
+    log_workout_other: 'Registra {{count}} entrenamientos',
   },
 };

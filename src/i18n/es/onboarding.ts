@@ -2,7 +2,7 @@ import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
   title: 'Todo tu día,\nen un solo lugar',
-  body: 'Dinero, hábitos, tareas y entrenos. Di o escribe una frase para registrar cualquiera.',
+  body: 'Dinero, hábitos, tareas y entrenamientos. Di o escribe una frase para registrar cualquiera.',
   privacy: 'Sin cuenta. Tus datos no salen del dispositivo.',
   start: 'Empezar',
   sample: {

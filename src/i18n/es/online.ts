@@ -6,12 +6,12 @@ export const online: typeof english = {
   offline: 'Sin conexión',
   offlineKept:
     'Esta es la última actualización. Los XP que ganes se enviarán cuando vuelva la conexión.',
-  trying: 'Probando…',
-  tooManyTries_one: 'Demasiados intentos. Espera un minuto y vuelve a probar.',
-  tooManyTries_other: 'Demasiados intentos. Espera {{count}} minutos y vuelve a probar.',
+  trying: 'Conectando…',
+  tooManyTries_one: 'Demasiados intentos. Espera un minuto y inténtalo de nuevo.',
+  tooManyTries_other: 'Demasiados intentos. Espera {{count}} minutos y inténtalo de nuevo.',
   failures: {
-    unknown: 'Algo salió mal. Vuelve a probar en un momento.',
-    offline: 'No se puede conectar con el servidor. Revisa tu conexión y vuelve a probar.',
+    unknown: 'Algo salió mal. Inténtalo de nuevo en un momento.',
+    offline: 'No se puede conectar con el servidor. Revisa tu conexión y inténtalo de nuevo.',
     no_server:
       'Esta versión no tiene servidor, así que no hay cuentas, ligas, amigos, sincronización ni Pro. Todo lo demás funciona.',
     sample_data:
@@ -29,12 +29,12 @@ export const online: typeof english = {
     not_friends: 'Ya no está entre tus amigos.',
     too_many_friends: 'Una de las dos cuentas llegó al límite de amigos.',
     already_nudged: 'Ya le diste un toque hoy.',
-    trial_already_used: 'Esta cuenta ya usó su prueba gratis.',
+    trial_already_used: 'Esta cuenta ya usó su prueba gratuita.',
     already_subscribed: 'Ya tienes Pro.',
     nothing_to_cancel: 'No hay ningún plan que cancelar.',
     purchase_not_set_up: 'La compra no está configurada en este servidor.',
     payment_provider_unavailable:
-      'El proveedor de pagos no responde. Vuelve a probar en un momento.',
+      'El proveedor de pagos no responde. Inténtalo de nuevo en un momento.',
   },
   fieldRules: {
     email: 'Escribe un correo como nombre@example.com.',
@@ -47,10 +47,10 @@ export const online: typeof english = {
     why: 'Para ligas, amigos, sincronización y Pro',
     signIn: 'Iniciar sesión',
     create: 'Crear cuenta',
-    signedInAs: 'Entraste como @{{handle}}',
-    expired: 'Tu sesión terminó. Vuelve a iniciarla.',
+    signedInAs: 'Iniciaste sesión como @{{handle}}',
+    expired: 'Tu sesión caducó. Vuelve a iniciar sesión.',
     privacy:
-      'El servidor ve tu correo, tu alias, tus XP y tu mejor racha. Nunca puede leer tu dinero, tareas, hábitos ni entrenos.',
+      'El servidor ve tu correo, tu alias, tus XP y tu mejor racha. Nunca puede leer tu dinero, tareas, hábitos ni entrenamientos.',
     email: 'Correo',
     handle: 'Alias',
     handleHint: 'Tu nombre público en ligas y búsquedas.',
@@ -59,7 +59,7 @@ export const online: typeof english = {
     showPassword: 'Mostrar contraseña',
     hidePassword: 'Ocultar contraseña',
     currentPassword: 'Contraseña actual',
-    newPassword: 'Contraseña nueva',
+    newPassword: 'Nueva contraseña',
     changeHandle: 'Cambiar alias',
     changePassword: 'Cambiar contraseña',
     passwordChanged: 'Contraseña cambiada',
@@ -69,7 +69,7 @@ export const online: typeof english = {
     signOutTitle: '¿Cerrar sesión?',
     signOutBody: 'Tus registros se quedan en este dispositivo.',
     signOutProBody:
-      'Tus registros se quedan en este dispositivo. Aquí tendrás los límites del plan gratis hasta que vuelvas a entrar.',
+      'Tus registros se quedan en este dispositivo. Aquí tendrás los límites del plan gratuito hasta que vuelvas a iniciar sesión.',
     delete: 'Eliminar cuenta y datos',
   },
   reset: {
@@ -81,7 +81,7 @@ export const online: typeof english = {
     code: 'Código',
     finish: 'Guardar e iniciar sesión',
     sendAgain: 'Enviar otro código',
-    sentAgain: 'Va en camino otro código',
+    sentAgain: 'Te enviamos otro código',
   },
   owner: {
     title: 'Este dispositivo tiene los registros de @{{owner}}',
@@ -119,7 +119,7 @@ export const online: typeof english = {
     you: 'Tú',
     friend: 'Amigos',
     joinTitle: 'Gana XP para entrar esta semana',
-    joinBody: 'Marca un hábito, termina una tarea o registra un gasto o un entreno.',
+    joinBody: 'Marca un hábito, completa una tarea o registra un gasto o un entrenamiento.',
     seeToday: 'Ver lo de hoy',
     offTitle: 'Las ligas están desactivadas',
     offBody:
@@ -163,7 +163,7 @@ export const online: typeof english = {
       monthly_one: '{{count}} mes',
       monthly_other: '{{count}} meses',
     },
-    activeToday: 'Ya sumó hoy',
+    activeToday: 'Ya ganó XP hoy',
     notYetToday: 'Hoy todavía no',
     add: 'Añadir',
     addFriend: 'Añadir a mis amigos',
@@ -189,14 +189,14 @@ export const online: typeof english = {
   },
   plan: {
     names: {
-      free: 'Plan gratis',
+      free: 'Plan gratuito',
       trial: 'Prueba de Pro',
       pro: 'Pro',
       monthly: 'Pro mensual',
       yearly: 'Pro anual',
     },
     freeState: 'Pro elimina todos los límites',
-    trialUsed: 'Ya usaste tu prueba gratis',
+    trialUsed: 'Ya usaste tu prueba gratuita',
     unconfirmed: 'Conéctate para comprobar tu plan Pro',
     renews: 'Se renueva el {{date}}',
     ends: 'Termina el {{date}}',
@@ -216,7 +216,7 @@ export const online: typeof english = {
     cancelTrial: 'Cancelar prueba',
     cancelTitle: '¿Cancelar Pro?',
     cancelBody:
-      'Conservas Pro hasta el final de este periodo. Después, lo que supere los límites del plan gratis será de solo lectura. No se borra nada.',
+      'Conservas Pro hasta el final de este periodo. Después, lo que supere los límites del plan gratuito será de solo lectura. No se borra nada.',
     keep: 'Seguir con Pro',
   },
   choice: {
@@ -226,7 +226,7 @@ export const online: typeof english = {
     readOnlyCount_other: '{{count}} registros son de solo lectura',
     exactly: '{{kind}}: elige exactamente {{total}}.',
     locked:
-      'Podrás volver a elegir el {{date}}. Si archivas o eliminas uno, su lugar queda libre ya.',
+      'Podrás volver a elegir el {{date}}. Si archivas o eliminas uno, su lugar queda libre al momento.',
     allActive: 'Todo está activo',
   },
 };

@@ -18,26 +18,26 @@ export const plans: typeof english = {
     'Todos los planes incluyen movimientos, cuentas, tareas y registros escritos sin límite, además de importar y exportar.',
   ecb: 'Los tipos de cambio del Banco Central Europeo se pueden obtener gratis del BCE. Los hemos recalculado con base en USD.',
   olderKept:
-    'El plan gratis muestra los últimos {{days}} días. Los registros anteriores se conservan.',
+    'El plan gratuito muestra los últimos {{days}} días. Los registros anteriores se conservan.',
   readOnly:
-    'Esto supera el límite del plan gratis, así que es de solo lectura. Aún puedes archivarlo, eliminarlo o exportarlo.',
+    'Esto supera el límite del plan gratuito, así que es de solo lectura. Aún puedes archivarlo, eliminarlo o exportarlo.',
   features: {
     budgets: 'Presupuestos',
     goals: 'Metas de ahorro',
     habits: 'Hábitos',
-    workoutsPerMonth: 'Entrenos al mes',
+    workoutsPerMonth: 'Entrenamientos al mes',
     voicePerDay: 'Dictados al día',
     historyDays: 'Historial',
     advancedReports: 'Informes',
   },
   hit: {
-    budgets: 'El plan gratis incluye {{limit}} presupuestos.',
-    goals: 'El plan gratis incluye {{limit}} metas de ahorro.',
-    habits: 'El plan gratis incluye {{limit}} hábitos.',
-    workoutsPerMonth: 'El plan gratis incluye {{limit}} entrenos al mes.',
-    voicePerDay: 'El plan gratis incluye {{limit}} dictados al día. Escribir no tiene límite.',
+    budgets: 'El plan gratuito incluye {{limit}} presupuestos.',
+    goals: 'El plan gratuito incluye {{limit}} metas de ahorro.',
+    habits: 'El plan gratuito incluye {{limit}} hábitos.',
+    workoutsPerMonth: 'El plan gratuito incluye {{limit}} entrenamientos al mes.',
+    voicePerDay: 'El plan gratuito incluye {{limit}} dictados al día. Escribir no tiene límite.',
     historyDays:
-      'El plan gratis muestra los últimos {{limit}} días. Los registros anteriores se conservan.',
+      'El plan gratuito muestra los últimos {{limit}} días. Los registros anteriores se conservan.',
     advancedReports:
       'Los informes de cualquier periodo, por moneda y de ganancias por tipo de cambio son parte de Pro.',
   },

@@ -13,7 +13,7 @@ export const problems: typeof english = {
   outOfRange: 'Escribe un número entre {{min}} y {{max}}.',
   unknownCurrency: 'Elige una moneda de la lista.',
   invalidDate: 'Elige una fecha válida.',
-  pastDate: 'Elige hoy o un día posterior',
+  pastDate: 'Elige hoy o un día posterior.',
   futureDate: 'Elige hoy o un día anterior.',
   endBeforeStart: 'El final no puede ser anterior al inicio.',
   nameTaken: 'Ese nombre ya está en uso.',

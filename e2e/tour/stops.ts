@@ -1,0 +1,82 @@
+/**
+ * One step, by its first character:
+ *
+ * - `/path` opens a route, with `{table}` or `{table:name}` for a record's id
+ * - `>Name` presses the control whose name starts so
+ * - `Name=text` types into a field, and `@text` hands a file with that text to the import
+ * - `?text` waits for that text, and `!Key` presses a key
+ * - `<Name` presses a control on the way to somewhere else
+ *
+ * The first two and `?` are followed by an inspection.
+ */
+export type Step = string;
+
+/** Opens each sheet in turn and closes it again. */
+const peek = (...names: string[]): Step[] => names.flatMap((name) => [`>${name}`, '!Escape']);
+
+const MONEY = ['transactions', 'budgets', 'upcoming', 'goals', 'worth', 'reports'];
+const TASKS = ['today', 'upcoming', 'inbox', 'projects', 'completed'];
+const STATEMENT =
+  'Fecha;Concepto;Importe\n02/01/2026;Farmacia;-4,50\n03/01/2026;Sueldo;900,00\n;Taxi;-9';
+
+/** A new user who is not signed in, from onboarding. */
+export const EMPTY: Step[][] = [
+  ['>Español', '>Ya tengo datos', '<Atrás', '>Empezar'],
+  MONEY.map((tab) => `/money?tab=${tab}`),
+  TASKS.map((view) => `/tasks?view=${view}`),
+  ['/habits', '>Rutinas', '/habit-archive', '/workouts', '>Historial', '/review', '/planner'],
+  ['/league', '/friends', '/backup-restore', '/paywall?limit=habits'],
+  [
+    '/sign-in',
+    '>¿Olvidaste',
+    '/sign-in?mode=up',
+    'Correo=ana',
+    'Contraseña=x',
+    '!Enter',
+    '?Usa de 8',
+  ],
+  ['/habit?id=none', '/no/such/screen'],
+];
+
+/** Three months of records, signed in with a friend and a request waiting. */
+export const FULL: Step[][] = [
+  ['/settings', ...peek('Moneda base', 'Inicio de semana'), '/about', '/', '/review'],
+  ['/capture', '>¿Qué puedo decir?', 'Registro rápido=bla bla', '!Enter', '?No se entendió'],
+  [
+    '/capture',
+    'Registro rápido=Taxi 12, hice mi lectura y corrí 30 minutos',
+    '!Enter',
+    '?Taxi',
+    '>Editar',
+  ],
+  ['/league', '/friends', '>@ben', '>Bloquear', '!Escape'],
+  ['/profile', ...peek('Cerrar sesión'), '/handle-form', '/password-form', '>Guardar'],
+  ['/active-records-form', '/paywall', '<Probar', '?Empezó tu prueba', '/settings'],
+  [...MONEY.map((tab) => `/money?tab=${tab}`), '>Meses', '>Monedas', '>Cambio'],
+  ['/money?tab=upcoming', '>Luz', '/repeat-form?id={repeats:Alquiler}'],
+  ['/transaction/new', ...peek('Cuenta', 'Fecha', 'Más categorías'), '>Repetir', '!Escape'],
+  ['/transaction/new', '>Guardar', '>Traspaso'],
+  ['/transaction/edit?id={transactions:Museo}', ...peek('Repartir'), '>Eliminar'],
+  ['/transactions', ...peek('Categoría', 'Fechas', 'Importe'), '>Seleccionar'],
+  ['/accounts', '/account?id={accounts:Visa}', ...peek('Más acciones', 'Ajustar saldo')],
+  ['/account/new', '/account/edit?id={accounts:Visa}', '/categories', '/category/new'],
+  ['/category/edit?id=category.food', ...peek('Icono'), '/rates', '/rate-form'],
+  ['/budget-form', '>Guardar', '/budget-form?id=budget.category.food', '/goal/form'],
+  ['/goal?id={goals}', '>Aportar', '!Escape'],
+  [...TASKS.map((view) => `/tasks?view=${view}`), '/task/search', '/task/order?of=projects'],
+  ['/tasks?view=projects', '>Nuevo proyecto', 'Nombre=Jardín', '!Enter', '?No se pudo guardar'],
+  ['/task/new', 'Título=Llamar', '>Cerrar', '<Descartar'],
+  ['/task/{tasks:Terminar el informe trimestral}', ...peek('Hora'), '/project/{projects}'],
+  ['/planner', ...peek('Mover', 'Añadir una tarea')],
+  ['/habits', '>Meditar, Hoy', ...peek('Pausar todos'), '/habit-order', '/habit-form'],
+  ['/habit?id={habits:Leer}', ...peek('Leer', 'Más acciones')],
+  ['/habits?tab=routines', '/routine?id={routines}', '/routine-form?id={routines}'],
+  ['/workouts', '>Historial', '>Ejercicios', ...peek('Nuevo ejercicio')],
+  ['/workout?id={workouts:Empuje}', '>Press de banca', '/workout-form?id={workouts:Empuje}'],
+  ['/workout-template-form?id={workout_templates}', ...peek('Añadir ejercicio')],
+  ['/workouts', '<Entrenar', '>Empezar Empuje', ...peek('Opciones de')],
+  ['/live-workout', '>Press de banca, serie 2', ...peek('Terminar'), '/'],
+  ['/import', `@${STATEMENT}`, '?¿Qué fecha es'],
+  ['/backup-restore', '/restore', '/delete-all', '>Eliminar todo'],
+  ['/settings', '>Copia y sincronización', '>Activar la copia', '>Ya la guardé'],
+];
