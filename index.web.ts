@@ -1,5 +1,7 @@
 import 'expo-router/entry';
 
+import { useSession } from './src/features/shared/session';
+import { startApp } from './src/features/shell/start';
 import { manageChunks } from './src/platform/chunks.web';
 import { keepOffline } from './src/platform/offline.web';
 
@@ -7,6 +9,10 @@ import { keepOffline } from './src/platform/offline.web';
 require.context('./src/app', true, /(^\.|\))\/(_layout|index|onboarding)\.tsx$/);
 
 if (!__DEV__) {
-  manageChunks();
+  manageChunks(
+    new Promise((resolve) => useSession.subscribe(({ status }) => status === 'open' && resolve())),
+  );
   void keepOffline();
 }
+// The root layout would call it a render later, and SQLite's worker takes longest to start.
+startApp();

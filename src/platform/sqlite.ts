@@ -4,12 +4,14 @@ import type { SqlConnection, SqlRow } from './sql-connection';
 import { claimStorage, JOURNAL_PRAGMAS } from './storage';
 
 const MAX_IDLE_STATEMENTS = 200;
+// It fills only as pages are read. With the usual 2 MB, a search or a restore reads each many times.
+const PAGE_CACHE_KILOBYTES = 24_000;
 
 /** `onWaiting` is called if another browser tab holds the database; opening resumes when it closes. */
 export async function openConnection(name: string, onWaiting: () => void): Promise<SqlConnection> {
   await claimStorage(onWaiting);
   const database = await openDatabaseAsync(name);
-  await database.execAsync(JOURNAL_PRAGMAS);
+  await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}; ${JOURNAL_PRAGMAS}`);
   // Preparing and finalising each cost a trip to SQLite's thread, so statements are reused.
   // One in use is out of the map, which keeps two concurrent queries off the same cursor.
   const idle = new Map<string, SQLiteStatement>();

@@ -12,6 +12,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -23,6 +24,7 @@ import type { Store } from './store';
 notifyManager.setScheduler(deliverInBatch);
 
 const UNUSED_RESULT_MS = 60_000;
+const READ_AHEAD_AFTER_MS = 300;
 
 interface Result<Value> {
   value: Value;
@@ -134,15 +136,20 @@ export function useLive<Args extends unknown[], Value>(
   return outdated ? undefined : result.data?.value;
 }
 
-/** Starts a query before the screen that shows it opens, so that its first frame has the figures. */
-export function usePrefetch(): <Args extends unknown[]>(
+/**
+ * Runs a query for a screen that may open next, so that its first frame has the figures. It runs
+ * soon after mounting and after `trigger` changes, unless its last result still holds.
+ */
+export function useReadAhead<Args extends unknown[]>(
+  trigger: unknown,
   query: Query<Args, unknown>,
   ...args: Args
-) => Promise<void> {
+): void {
   const store = useStore();
   const client = useQueryClient();
-  return useCallback(
-    (query, ...args) => client.prefetchQuery(liveOptions(store, query, args)),
-    [store, client],
-  );
+  const read = useEffectEvent(() => void client.prefetchQuery(liveOptions(store, query, args)));
+  useEffect(() => {
+    const timer = setTimeout(() => read(), READ_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [trigger]);
 }

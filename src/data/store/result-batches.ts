@@ -33,5 +33,15 @@ export async function countedAsRunning<Value>(query: Promise<Value>): Promise<Va
     return await query;
   } finally {
     running--;
+    if (running === 0 && timer) {
+      // A result that has not changed tells nobody, and the others must not wait for it.
+      clearTimeout(timer);
+      timer = setTimeout(deliver, 0);
+    }
   }
+}
+
+/** Resolves as the next batch is delivered, so that what follows is drawn in the same frame. */
+export function nextBatch(): Promise<void> {
+  return new Promise(deliverInBatch);
 }

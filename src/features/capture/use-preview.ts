@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { CaptureRecords } from '@/data/capture/records';
 import { useAppContext } from '@/data/store/live';
@@ -9,6 +9,9 @@ import { type Corrections, type PreviewItem, previewOf } from '@/domain/capture/
 import { recallCategories } from '@/domain/money/notes';
 import { useText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
+import { useLatest } from '@/ui/use-latest';
+
+const WARM_UP_MS = 80;
 
 interface Preview {
   reading: Reading;
@@ -19,7 +22,7 @@ interface Preview {
 }
 
 export function usePreview(text: string, time: TimeOfDay, records: CaptureRecords): Preview {
-  const { format, language } = useText();
+  const { t, format, language } = useText();
   const { today, settings } = useAppContext();
   const { baseCurrency } = settings;
   const [corrections, setCorrections] = useState<Corrections>({});
@@ -35,6 +38,14 @@ export function usePreview(text: string, time: TimeOfDay, records: CaptureRecord
     }),
     [records, today, language, baseCurrency, format],
   );
+  // The first line ever read builds the vocabulary, which is better done before the first key.
+  const warmUp = useLatest(() =>
+    parseLine(t('capture.examples.several.line'), { ...context, time }),
+  );
+  useEffect(() => {
+    const timer = setTimeout(warmUp, WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [warmUp]);
   const reading = useMemo(() => parseLine(text, { ...context, time }), [text, time, context]);
   return {
     reading,

@@ -16,6 +16,7 @@ import { space } from '@/ui/tokens';
 
 import { standingWords } from './budgets/words';
 import { CardFigure } from './card-figure';
+import { useListPrefetch } from './list/use-page';
 import { TotalNotes } from './total-notes';
 
 const NOTHING_YET = '\u00a0';
@@ -57,6 +58,7 @@ export function SpentCard(): ReactNode {
   const { t, format } = useText();
   const { today, settings } = useAppContext();
   const [figures, budgets] = useLive(spendingAndBudgets) ?? [];
+  useListPrefetch(figures);
   const budgeted = budgets?.budgets.length ? budgets : null;
   const month = format.month(monthKeyOf(today, settings.monthStartDay));
   const latest = figures?.latest;

@@ -5,12 +5,13 @@ import Grip from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/haptics';
 import { IconButton } from '@/ui/button';
+import { DraggableList } from '@/ui/draggable-list';
 import { Icon, type IconSource } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { showMenu } from '@/ui/overlays';
@@ -114,7 +115,7 @@ export function OrderList<Item extends OrderItem>({
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <DraggableFlatList
+      <DraggableList
         data={items}
         keyExtractor={({ key }) => key}
         renderItem={renderItem}

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { Action } from '@/data/store/change';
 import { useStore } from '@/data/store/live';
+import { nextBatch } from '@/data/store/result-batches';
 import type { Outcome } from '@/data/store/store';
 import type { Problems } from '@/domain/problems';
 import { useText } from '@/i18n';
@@ -49,6 +50,8 @@ export function useAction<Args extends unknown[], Value>(
     }
     running.current = call;
     const outcome = await withRetry(() => store.run(action, ...args));
+    // A form that closed now would uncover the old figures for a frame.
+    await nextBatch();
     if (running.current === call) {
       running.current = null;
     }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deleteTransactions } from '@/data/money/ledger/transactions';
@@ -8,7 +8,6 @@ import { useAppContext } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { List } from '@/ui/list';
 import { showMenu } from '@/ui/overlays';
-import { SceneFocused } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useLatest } from '@/ui/use-latest';
 
@@ -46,7 +45,6 @@ export function TransactionList({
   const text = useText();
   const { t } = text;
   const { today, settings } = useAppContext();
-  const focused = useContext(SceneFocused);
   const base = settings.baseCurrency;
   const items = useMemo(
     () => page && listItems(page, { text, today, base, accountId, dayFigures }),
@@ -95,8 +93,7 @@ export function TransactionList({
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderItem}
-        // A covered list measures as empty, and would go on asking until it held the whole ledger.
-        onEndReached={focused ? showMore : null}
+        onEndReached={showMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={<View>{header}</View>}
         ListEmptyComponent={<View>{empty}</View>}

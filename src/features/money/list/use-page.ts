@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { budgetMonth } from '@/data/money/budgets/month';
 import type { TransactionFilter } from '@/data/money/ledger/filter';
 import { type TransactionPage, transactionPage } from '@/data/money/ledger/page';
-import { useLive } from '@/data/store/live';
+import { useLive, useReadAhead } from '@/data/store/live';
 
 const FIRST_PAGE = 30;
 
@@ -14,6 +15,12 @@ export interface Paging {
   /** The page answers the current filter. */
   isCurrent: boolean;
   showMore: () => void;
+}
+
+/** Reads what the Money tab opens with, soon after `trigger` changes. */
+export function useListPrefetch(trigger: unknown): void {
+  useReadAhead(trigger, transactionPage, {}, FIRST_PAGE);
+  useReadAhead(trigger, budgetMonth);
 }
 
 /** One search runs at a time, so fast typing skips the texts in between instead of queueing them. */

@@ -1,0 +1,1 @@
+export { default as DraggableList } from 'react-native-draggable-flatlist';
