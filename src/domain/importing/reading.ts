@@ -45,6 +45,7 @@ export interface Question {
 export type SkipReason =
   | 'pending'
   | 'notBooked'
+  | 'hold'
   | 'noDate'
   | 'noAmount'
   | 'badAmount'

@@ -5,8 +5,10 @@ import { plainWords } from '../words';
  * within a role an earlier pattern is preferred.
  */
 const PATTERNS = {
+  fee: [/^(fee|source fee amount|comision|frais|geb\w*hr|taxa)$/],
+  impact: [/^(balance impact|repercusiones en el saldo|auswirkung auf guthaben)$/],
   ignored: [
-    /\b(original|foreign|local|fremd\w*|ursprung\w*|origen|extranjera|exchange|rate|wechselkurs|cuotas?|limite?|iva|vat|tax|tip|fees|amount fee|comision)\b/,
+    /\b(original|foreign|local|fremd\w*|ursprung\w*|origen|extranjera|exchange|rate|wechselkurs|cuotas?|limite?|iva|vat|tax|tip|fee|comision)\b|^(?!.*after fees).*\bfees\b/,
     /\b(number|no|nr|nro|num|numero|iban|bic|glaubiger|mandats?\w*|card|tarjeta|member|phone)\b|#/,
   ],
   direction: [
@@ -29,21 +31,20 @@ const PATTERNS = {
     /\b(credits?|creditos?|deposits?|inflows?|(paid|money|amount) in|received|income|abonos?|depositos?|ingresos?|consignaciones|entradas?|haber|haben|eingang|einnahmen?|gutschrift|lodgements?|entrate|accrediti)\b|^in$/,
   ],
   amount: [
-    /^(net|neto|billing amount|billed amount)\b/,
+    /^(net|neto|billing amount|billed amount|source amount)\b/,
     /^(transaction )?(amount|importe|monto|betrag|umsatz|montant|importo|bedrag|kwota|belopp|valor|value|cantidad)( in| en)?( \w{3})?$/,
     /\b(amount|amt|importe|monto|betrag|montant|importo|bedrag|kwota|valor|gross|sum|total|pesos)\b/,
   ],
-  fee: [/^fee$/],
   status: [/^(status|state|estado|situacion|info)$/],
   account: [/^(account|account name|cuenta)$/],
   id: [/^(id|transaction id|fitid)$/],
   payer: [/^zahlungspflichtige r$/],
   payee: [
-    /^(payee|merchant|name|counter ?party|partner name|comercio|establecimiento|beneficiario|naam)\b|empf\w* ?nger|beg\w* ?nstigter|auftraggeber(?!konto)|zahlungspflichtige|zahlungsbeteiligter/,
+    /^(payee|merchant|name|counter ?party|partner name|target name|comercio|establecimiento|beneficiario|naam)\b|empf\w* ?nger|beg\w* ?nstigter|auftraggeber(?!konto)|zahlungspflichtige|zahlungsbeteiligter/,
   ],
   description: [
     /\b(description|descripci\w*|descricao|descrizione|concepto|narrative|narration|particulars|verwendungszweck|vwz1|libelle|omschrijving|opis|beschreibung|glosa)\b/,
-    /\b(details?|detalle|movimiento|transactions?|buchungstext|text|historico)\b/,
+    /\b(details?|detalle|movimiento|transactions?|buchungstext|text|historico|label|title|lancamento)\b/,
   ],
   memo: [/^(memo|notes?|notas?|observaciones|comentarios?|comments?|payment reference)\b/],
 } satisfies Record<string, RegExp[]>;
@@ -70,9 +71,9 @@ export function rolesOf(cells: string[]): Roles {
 }
 
 const MONEY_OUT =
-  /^(debit|debito|debet|d|dr|db|dbit|s|soll|af|out|cargo|gasto|egreso|retiro|debe|expense|withdrawal|ausgang)$/;
+  /^(nota )?(debit|debito|debet|d|dr|db|dbit|s|soll|af|out|cargo|gasto|egreso|retiro|debe|expense|withdrawal|ausgang|salida|saida)$/;
 const MONEY_IN =
-  /^(credit|credito|c|cr|crdt|h|haben|bij|in|abono|ingreso|deposito|haber|income|deposit|eingang)$/;
+  /^(nota )?(credit|credito|c|cr|crdt|h|haben|bij|in|abono|ingreso|deposito|haber|income|deposit|eingang|entrada)$/;
 
 /** What a cell such as "debit" or "CR" says of its amount. 0 if empty, null for anything else. */
 export function directionIn(cell: string): -1 | 0 | 1 | null {
@@ -87,9 +88,10 @@ export function directionIn(cell: string): -1 | 0 | 1 | null {
 }
 
 export const PENDING = /^(pending|pendiente|(umsatz )?vorgemerkt|retenido|en proceso|processing)/i;
-export const NOT_BOOKED = /^(declined|reverted|failed|denied|cancel|rechazad|anulad|denegad)/i;
+export const NOT_BOOKED =
+  /^(declined|reverted|failed|denied|cancel|rechazad|anulad|denegad|revertid|fallid|recusad|annul|refus|abgelehnt|storniert)/i;
 export const SUMMARY =
-  /^((opening|closing|beginning|ending|previous) balance|balance (brought|carried|b\/f|c\/f)|saldo (inicial|final|anterior)|(anfangs|end)saldo|(sub)?total(es|s)?:?$)/i;
-/** How a card's statement words the holder's own payment. */
-export const CARD_PAYMENT =
-  /thank ?you|payment received|autopay|su pago|pago recibido|gracias|merci/i;
+  /^((opening|closing|beginning|ending|previous) balance|balance (brought|carried|b\/f|c\/f)|daily balance|saldo (inicial|final|anterior|d(o|el) d[ií]a)|s ?a ?l ?d ?o$|(ancien|nouveau) solde|(anfangs|end)saldo|(sub)?total(es|s)?:?$)/i;
+/** How a card's statement words what comes back to it: the holder's own payment, or a refund. */
+export const CARD_CREDIT =
+  /thank ?you|payment received|autopay|su pago|pago recibido|pagamento recebido|gracias|\bmerci\b|refund|\breturn\b|cash ?back reward|statement credit|reembolso|devoluci|estorno/i;

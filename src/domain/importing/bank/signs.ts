@@ -1,7 +1,7 @@
 import type { Written } from '../numbers';
 import { ask, type Job } from '../reading';
 import { remembering } from '../words';
-import { CARD_PAYMENT, directionIn } from './headings';
+import { CARD_CREDIT, directionIn } from './headings';
 import { type Layout, roughly } from './layout';
 
 export interface Signed {
@@ -10,7 +10,11 @@ export interface Signed {
   note: string;
 }
 
-const INCOME = /salary|payroll|n[oó]mina|sueldo|gehalt|interest|inter[eé]s|deposit|ingreso/i;
+/** Never a charge on a card. */
+const PAY = /\b(salar(y|ios?)|salaire|payroll|n[oó]mina|sueldo|haberes|gehalt|lohn)\b|^pay$/i;
+const INCOME = /interest|inter[eé]s|deposit|ingreso/i;
+/** With fewer rows, a card's credits can outnumber its purchases. */
+const ROWS_TO_TELL = 3;
 
 /** From marks in the amounts, or from a column that holds nothing but words such as "debit". */
 function statedDirections(entries: Signed[], { width }: Layout): number[] | null {
@@ -81,16 +85,25 @@ export function chooseSigns(job: Job, entries: Signed[], layout: Layout): number
   if (stepped) {
     return stepped;
   }
-  const looksLikeCard =
-    negatives.length > 0 && negatives.every(({ note }) => CARD_PAYMENT.test(note));
-  const isPlain = negatives.length + Number(hasBalance) > positives.length && negatives.length > 0;
-  if ((isPlain && !looksLikeCard) || positives.length === 0) {
+  const says = (words: RegExp, { cells }: Signed): boolean =>
+    cells.some((cell) => words.test(cell));
+  const looksLikeCard = negatives.length > 0 && negatives.every((row) => says(CARD_CREDIT, row));
+  const hasPay = positives.some((row) => says(PAY, row));
+  const isPlain =
+    hasPay ||
+    positives.every(({ written }) => written.sign > 0) ||
+    (negatives.length >= ROWS_TO_TELL && negatives.length + Number(hasBalance) > positives.length);
+  if (isPlain && negatives.length > 0 && !looksLikeCard) {
     return signs;
   }
   const looksLikeAccount =
-    !looksLikeCard && (hasBalance || positives.some(({ note }) => INCOME.test(note)));
+    !looksLikeCard && (hasBalance || hasPay || positives.some(({ note }) => INCOME.test(note)));
   const [first] = positives;
-  const example = [first?.note, first?.cells[layout.amount ?? 0]].filter(Boolean).join(', ');
+  // The question is about a positive amount, so with none there is nothing to ask.
+  if (!first) {
+    return signs;
+  }
+  const example = [first.note, first.cells[layout.amount ?? 0]].filter(Boolean).join(', ');
   const options = ['inverted', 'asWritten'].map((value) => ({ value, result: '' }));
   const answer = ask(
     job,

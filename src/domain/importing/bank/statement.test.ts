@@ -255,3 +255,44 @@ test('a workbook gives its dates, numbers and shared texts', async () => {
     skipped: [],
   });
 });
+
+test.each([
+  [
+    'a direction in a "nota"',
+    'Fecha;Descripción;Transacción;Valor Total\n14/03/2026;Shop;Nota Débito;$ 12,50\n15/03/2026;Pay;Nota Crédito;$ 1.200,00',
+    [],
+  ],
+  [
+    'daily balances among the rows',
+    'Data;Lançamento;Valor;Tipo\n14/03/2026;Shop;-12,50;Saída\n14/03/2026;Saldo do dia;7,50;\n15/03/2026;Pay;1.200,00;Entrada\n31/03/2026;S A L D O;1.207,50;',
+    ['summary', 'summary'],
+  ],
+  [
+    'a fee and a reversal in Spanish',
+    'Producto,Fecha de inicio,Descripción,Importe,Comisión,Estado\nActual,2026-03-14,Shop,-12.00,0.50,COMPLETADO\nActual,2026-03-14,Taxi,-1.00,0.00,REVERTIDO\nActual,2026-03-15,Pay,1200.00,0.00,COMPLETADO',
+    ['notBooked'],
+  ],
+  [
+    'amounts after fees',
+    'Direction,Created on,Source fee amount,Source amount (after fees),Target name,Target amount (after fees)\nOUT,2026-03-14,0.50,12.00,Shop,13.10\nNEUTRAL,2026-03-14,0.10,5.00,Me,6.00\nIN,2026-03-15,2.00,1200.00,Pay,1200.00',
+    ['noDirection'],
+  ],
+  [
+    'a hold before its payment',
+    'Date,Name,Gross,Fee,Net,Balance Impact\n03/13/2026,Shop,-12.50,0.00,-12.50,Memo\n03/14/2026,Shop,-12.50,0.00,-12.50,Debit\n03/15/2026,Pay,1210.00,-10.00,1200.00,Credit',
+    ['hold'],
+  ],
+])('reads %s', async (_name, content, skipped) => {
+  expect(await read(content)).toEqual({ rows: USUAL, asked: [], skipped });
+});
+
+test.each([
+  ['as many credits as purchases', '2026-03-14,Shop,18.20,18.20\n2026-03-15,Shop,-8.00,10.20'],
+  ['more', '2026-03-14,Shop,18.20,\n2026-03-15,Shop,-8.00,\n2026-03-16,Hotel,-5.00,'],
+  [
+    'only payments and refunds as credits',
+    '2026-03-14,Shop,9.00,\n2026-03-15,Refund,-8.00,\n2026-03-16,Thank you,-5.00,\n2026-03-17,Refund,-1.00,',
+  ],
+])('a short card statement with %s is asked about', async (_name, rows) => {
+  expect((await read(`Date,Description,Amount,Balance\n${rows}`)).asked).toEqual(['sign']);
+});

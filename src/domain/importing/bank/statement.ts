@@ -50,6 +50,12 @@ function readEntry(row: Line, layout: Layout, day: Day | null): Entry | SkipReas
   if (NOT_BOOKED.test(status)) {
     return 'notBooked';
   }
+  if (/^memo|^nota$/i.test(cellAt(cells, columnOf(layout, 'impact')))) {
+    return 'hold';
+  }
+  if (/^neutral$/i.test(cellAt(cells, columnOf(layout, 'direction')))) {
+    return 'noDirection';
+  }
   if (SUMMARY.test(note) || (!day && cells.some((cell) => SUMMARY.test(cell)))) {
     return 'summary';
   }
@@ -133,12 +139,14 @@ export async function readStatement(job: Job, table: Table): Promise<Content> {
   const currencyColumns = layout.roles.currency?.map(({ column }) => column) ?? [];
   const currencyColumn =
     currencyColumns.find((column) => column > amountColumn) ?? currencyColumns[0];
-  // Revolut, known by its two dates, charges its fee on top of the amount.
-  const hasFees = layout.header.map(plainWords).includes('started date');
+  // Revolut, known by its column of products, charges its fee on top. So does Wise, on money out.
+  const hasFees = layout.header.some((heading) => /^produ[ckit]+o?$/i.test(heading));
+  const isAfterFees = plainWords(cellAt(layout.header, amountColumn)).endsWith('after fees');
   const rows: MoneyRow[] = [];
   const sources: string[][] = [];
   await eachPaced(entries, job.pace, ({ line, cells, day, note, written, incoming }, at) => {
-    const fee = hasFees ? readWritten(cellAt(cells, columnOf(layout, 'fee'))) : null;
+    const isCharged = hasFees || (isAfterFees && signs[at] === -1);
+    const fee = isCharged ? readWritten(cellAt(cells, columnOf(layout, 'fee'))) : null;
     const terms: string[] = [];
     const add = (number: Written | null, sign = 1): void => {
       const size = number && number !== NOTHING ? sizeOf(number, mark) : '0';
