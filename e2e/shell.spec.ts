@@ -100,6 +100,7 @@ test('a database from a newer version is explained and never wiped', async ({ ap
   await expect(page.getByText(/saved by a newer version/)).toBeVisible();
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.reload();
+  await page.getByRole('button', { name: 'Technical details' }).click();
   await expect(page.getByText(/schema 999/)).toBeVisible();
 
   const download = page.waitForEvent('download');

@@ -7,9 +7,11 @@ import { type Backend, test } from './support/backend';
 import type { Device } from './support/device';
 import { accessibilityFaults } from './support/accessibility';
 import { expect } from './support/fixtures';
+import { fakeMicrophone } from './support/speech';
 import { notSpanish } from './tour/english';
 import { lookAt } from './tour/layout';
 import { buildTourLife } from './tour/life';
+import { watchWork } from './tour/settle';
 import { EMPTY, FULL, type Step } from './tour/stops';
 import { leave, take } from './tour/walk';
 
@@ -27,52 +29,30 @@ async function fitsInSpanishAndPassesAxe(page: Page): Promise<string[]> {
 /** Walks the stops, fails on any fault, and returns the addresses that it saw. */
 async function walk(page: Page, stops: Step[][], inspect: Inspect): Promise<string[]> {
   const seen: string[] = [];
-  const faults: string[] = [];
   for (const steps of stops) {
-    try {
-      for (const step of steps) {
-        if (await test.step(step, () => take(page, step))) {
-          // A fade or a late read can look like a fault, so one is looked at again.
-          const found = (await inspect(page)).length > 0 ? await inspect(page) : [];
-          const { pathname } = new URL(page.url());
-          faults.push(...found.map((fault) => `${pathname} ${step}: ${fault}`));
-          seen.push(pathname);
-          if (process.env.TOUR_PICTURES) {
-            const name = `${String(seen.length).padStart(3, '0')}${step.replace(/\W+/g, '-')}`;
-            await page.screenshot({
-              path: test.info().outputPath(`${name.slice(0, 40)}.png`),
-              scale: 'css',
-            });
-          }
-        }
+    for (const step of steps) {
+      if (!(await test.step(step, () => take(page, step)))) {
+        continue;
       }
-      await leave(page);
-    } catch (e) {
-      faults.push(
-        'STUCK ' +
-          steps.join(' ').slice(0, 80) +
-          ' @' +
-          (globalThis as any).last +
-          String(e).slice(0, 200),
-      );
-      await page.screenshot({
-        path: test.info().outputPath(`stuck${seen.length}.png`),
-        scale: 'css',
-      });
-      await page.goto('/');
-      await page.waitForTimeout(1500);
-    } //DEBUG
+      const { pathname } = new URL(page.url());
+      seen.push(pathname);
+      // A fade can look like a fault, so one is looked at again.
+      await expect
+        .configure({ soft: true })
+        .poll(() => inspect(page), { message: `${step} at ${pathname}`, timeout: 15_000 })
+        .toEqual([]);
+      if (process.env.TOUR_PICTURES) {
+        const name = `${String(seen.length).padStart(3, '0')}${step.replace(/\W+/g, '-')}`;
+        await page.screenshot({ path: test.info().outputPath(`${name.slice(0, 40)}.png`) });
+      }
+    }
+    await leave(page);
   }
-  console.log(faults.join('\n'));
-  faults.length = 0; //DEBUG
-  expect(faults).toEqual([]);
   return seen;
 }
 
 async function walkEmpty(app: Device, inspect: Inspect): Promise<void> {
-  app.page.setDefaultTimeout(4000); //DEBUG
   await app.open({ fresh: true, realClock: true });
-  await app.page.getByText('Español').waitFor({ timeout: 15000 }); //DEBUG
   await walk(app.page, EMPTY, inspect);
 }
 
@@ -90,7 +70,8 @@ async function walkFull(app: Device, backend: Backend, inspect: Inspect): Promis
   await signIn(page, 'ana');
   await take(page, '<Language');
   await take(page, '<Español');
-  page.setDefaultTimeout(4000); //DEBUG
+  await page.reload();
+  await take(page, '?Ajustes');
   return walk(
     page,
     FULL.map((steps) => steps.map(resolve)),
@@ -116,6 +97,10 @@ function routesMissingFrom(seen: string[]): string[] {
 }
 
 test.describe.configure({ timeout: 400_000 });
+test.beforeEach(async ({ page }) => {
+  await watchWork(page);
+  await fakeMicrophone(page, { onDevice: false });
+});
 
 test.describe('320 points wide', () => {
   test.use({ viewport: { width: 320, height: 568 } });
@@ -125,11 +110,39 @@ test.describe('320 points wide', () => {
     backend,
   }) => {
     const seen = await walkFull(app, backend, fitsInSpanishAndPassesAxe);
-    expect(routesMissingFrom(seen), 'routes to add to e2e/tour/stops.ts').toEqual([]);
+    expect(
+      routesMissingFrom([...seen, ...EMPTY.flat()]),
+      'routes to add to e2e/tour/stops.ts',
+    ).toEqual([]);
   });
 
   test('acceptance 12: so is every empty screen', ({ app }) =>
     walkEmpty(app, fitsInSpanishAndPassesAxe));
+});
+
+test.describe('on a small Spanish phone', () => {
+  test.use({ viewport: { width: 320, height: 568 }, locale: 'es-MX' });
+
+  async function expectFine(page: Page, text: string): Promise<void> {
+    await expect(page.getByText(text).first()).toBeVisible();
+    await expect.poll(() => fitsInSpanishAndPassesAxe(page)).toEqual([]);
+  }
+
+  test('acceptance 12: so are a broken screen and a second tab', async ({ app, page, context }) => {
+    await app.open({
+      language: 'es',
+      fill: ({ connection }) => connection.exec('alter table xp_total rename to lost'),
+    });
+    await expectFine(page, 'Esta pantalla tuvo un problema');
+    const second = await context.newPage();
+    await second.goto(page.url());
+    await expectFine(second, 'Abierta en otra pestaña');
+  });
+
+  test('acceptance 12: so is a database that will not open', async ({ app, page }) => {
+    await app.open({ fill: ({ connection }) => connection.exec('pragma user_version = 999') });
+    await expectFine(page, 'No se pudieron abrir tus datos');
+  });
 });
 
 test.describe('text at 200%', () => {

@@ -3,7 +3,9 @@ import { expect, type Page } from '@playwright/test';
 
 /** The breaches of WCAG 2.2 AA that axe finds on the screen as it is now. */
 export async function accessibilityFaults(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes longer than running it, so a page that has it is sent an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .setLegacyMode()

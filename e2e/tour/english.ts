@@ -2,7 +2,13 @@ import { en } from '@/i18n/en';
 import { es } from '@/i18n/es';
 
 function wordsIn(text: string): string[] {
-  return text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
+  // Currency codes and the app's name are the same in every language.
+  return (
+    text
+      .replace(/\b[A-Z]{3}\b|Money Habits/g, '')
+      .toLowerCase()
+      .match(/\p{L}{3,}/gu) ?? []
+  );
 }
 
 function vocabulary(tree: object): string[] {
@@ -14,7 +20,7 @@ function vocabulary(tree: object): string[] {
 const DATES = `monday tuesday wednesday thursday friday saturday sunday mon tue wed thu fri sat sun
   january february march april june july august september october november december jan apr aug dec`;
 /** Spanish too, in records or dates, though the interface has them only in English. */
-const SHARED = ['press', 'may', 'real', 'usd', 'eur'];
+const SHARED = ['press', 'may', 'real'];
 
 const SPANISH = new Set([...vocabulary(es), ...SHARED]);
 const ENGLISH = new Set(

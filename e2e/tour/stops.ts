@@ -3,7 +3,7 @@
  *
  * - `/path` opens a route, with `{table}` or `{table:name}` for a record's id
  * - `>Name` presses the control whose name starts so
- * - `Name=text` types into a field, and `@text` hands a file with that text to the import
+ * - `Name=text` types into a field, and `@text` hands a file with that text to the file picker
  * - `?text` waits for that text, and `!Key` presses a key
  * - `<Name` presses a control on the way to somewhere else
  *
@@ -21,7 +21,8 @@ const STATEMENT =
 
 /** A new user who is not signed in, from onboarding. */
 export const EMPTY: Step[][] = [
-  ['>Español', '>Ya tengo datos', '<Atrás', '>Empezar'],
+  ['>Español', '>Explorar con datos', '?Aquí no se guarda', '/settings', '<Quitar'],
+  ['<Español', '>Ya tengo datos', '<Atrás', '>Empezar'],
   MONEY.map((tab) => `/money?tab=${tab}`),
   TASKS.map((view) => `/tasks?view=${view}`),
   ['/habits', '>Rutinas', '/habit-archive', '/workouts', '>Historial', '/review', '/planner'],
@@ -30,7 +31,8 @@ export const EMPTY: Step[][] = [
     '/sign-in',
     '>¿Olvidaste',
     '/sign-in?mode=up',
-    'Correo=ana',
+    'Correo=ana@example.com',
+    'Alias=ana',
     'Contraseña=x',
     '!Enter',
     '?Usa de 8',
@@ -41,21 +43,31 @@ export const EMPTY: Step[][] = [
 /** Three months of records, signed in with a friend and a request waiting. */
 export const FULL: Step[][] = [
   ['/settings', ...peek('Moneda base', 'Inicio de semana'), '/about', '/', '/review'],
-  ['/capture', '>¿Qué puedo decir?', 'Registro rápido=bla bla', '!Enter', '?No se entendió'],
   [
-    '/capture',
+    '/',
+    '<Registro rápido',
+    '?Di o escribe',
+    '>¿Qué puedo decir?',
+    'Registro rápido=bla bla',
+    '!Enter',
+    '?No se entendió',
+  ],
+  [
+    '/',
+    '<Registro rápido',
     'Registro rápido=Taxi 12, hice mi lectura y corrí 30 minutos',
     '!Enter',
     '?Taxi',
     '>Editar',
   ],
-  ['/league', '/friends', '>@ben', '>Bloquear', '!Escape'],
+  ['/', '<Dictar un registro', '?Aquí no se puede dictar'],
+  ['/league', '/friends', '>ben', '>Bloquear', '!Escape'],
   ['/profile', ...peek('Cerrar sesión'), '/handle-form', '/password-form', '>Guardar'],
   ['/active-records-form', '/paywall', '<Probar', '?Empezó tu prueba', '/settings'],
   [...MONEY.map((tab) => `/money?tab=${tab}`), '>Meses', '>Monedas', '>Cambio'],
   ['/money?tab=upcoming', '>Luz', '/repeat-form?id={repeats:Alquiler}'],
   ['/transaction/new', ...peek('Cuenta', 'Fecha', 'Más categorías'), '>Repetir', '!Escape'],
-  ['/transaction/new', '>Guardar', '>Traspaso'],
+  ['/transaction/new', '>Guardar', '>Traspaso', '<Cerrar'],
   ['/transaction/edit?id={transactions:Museo}', ...peek('Repartir'), '>Eliminar'],
   ['/transactions', ...peek('Categoría', 'Fechas', 'Importe'), '>Seleccionar'],
   ['/accounts', '/account?id={accounts:Visa}', ...peek('Más acciones', 'Ajustar saldo')],
@@ -64,11 +76,26 @@ export const FULL: Step[][] = [
   ['/budget-form', '>Guardar', '/budget-form?id=budget.category.food', '/goal/form'],
   ['/goal?id={goals}', '>Aportar', '!Escape'],
   [...TASKS.map((view) => `/tasks?view=${view}`), '/task/search', '/task/order?of=projects'],
-  ['/tasks?view=projects', '>Nuevo proyecto', 'Nombre=Jardín', '!Enter', '?No se pudo guardar'],
+  [
+    '/tasks?view=projects',
+    '>Nuevo proyecto',
+    'Nombre=Jardín',
+    '!Enter',
+    '?No se pudo guardar',
+    '<Cancelar',
+  ],
   ['/task/new', 'Título=Llamar', '>Cerrar', '<Descartar'],
   ['/task/{tasks:Terminar el informe trimestral}', ...peek('Hora'), '/project/{projects}'],
   ['/planner', ...peek('Mover', 'Añadir una tarea')],
-  ['/habits', '>Meditar, Hoy', ...peek('Pausar todos'), '/habit-order', '/habit-form'],
+  [
+    '/habits',
+    ...peek('Pausar todos'),
+    '>Meditar, Hoy',
+    '>Deshacer',
+    '/habit-order',
+    '/habit-archive',
+    '/habit-form',
+  ],
   ['/habit?id={habits:Leer}', ...peek('Leer', 'Más acciones')],
   ['/habits?tab=routines', '/routine?id={routines}', '/routine-form?id={routines}'],
   ['/workouts', '>Historial', '>Ejercicios', ...peek('Nuevo ejercicio')],
@@ -77,6 +104,6 @@ export const FULL: Step[][] = [
   ['/workouts', '<Entrenar', '>Empezar Empuje', ...peek('Opciones de')],
   ['/live-workout', '>Press de banca, serie 2', ...peek('Terminar'), '/'],
   ['/import', `@${STATEMENT}`, '?¿Qué fecha es'],
-  ['/backup-restore', '/restore', '/delete-all', '>Eliminar todo'],
+  ['/backup-restore', '/restore', '@nada', '?No se cambió nada', '/delete-all', '>Eliminar todo'],
   ['/settings', '>Copia y sincronización', '>Activar la copia', '>Ya la guardé'],
 ];

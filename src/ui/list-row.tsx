@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconSource, IconTile } from './icon';
 import { Text } from './text';
-import { useColor } from './theme';
+import { useColor, useLargeText } from './theme';
 import { colors, radius, space, TARGET, type Tone } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -54,32 +54,37 @@ export function ListRow(props: ListRowProps): ReactNode {
     testID,
     ...press
   } = props;
+  const large = useLargeText();
+  const align = large ? undefined : 'right';
+  const figures =
+    value || detail ? (
+      <View style={large ? styles.figuresBelow : styles.figures}>
+        {value ? (
+          <Text variant="strong" tone={valueTone} align={align} tabular>
+            {value}
+          </Text>
+        ) : null}
+        {detail ? (
+          <Text variant="caption" tone={detailTone} align={align}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    ) : null;
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text tone={titleTone} numberOfLines={3}>
+        <Text tone={titleTone} numberOfLines={large ? 6 : 3}>
           {title}
           {titleNote ? <Text variant="caption">{` ${titleNote}`}</Text> : null}
         </Text>
         {typeof subtitle === 'string'
           ? subtitle !== '' && <Text variant="caption">{subtitle}</Text>
           : subtitle}
+        {large && figures}
       </View>
-      {value || detail ? (
-        <View style={styles.figures}>
-          {value ? (
-            <Text variant="strong" tone={valueTone} align="right" tabular>
-              {value}
-            </Text>
-          ) : null}
-          {detail ? (
-            <Text variant="caption" tone={detailTone} align="right">
-              {detail}
-            </Text>
-          ) : null}
-        </View>
-      ) : null}
+      {!large && figures}
       {accessory}
       {chevron && <Icon icon={ChevronRight} size={18} />}
     </>
@@ -141,6 +146,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '55%' },
+  figuresBelow: { alignItems: 'flex-start' },
   track: { width: 46, padding: 3, borderRadius: radius.round, backgroundColor: colors.selected },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.muted },

@@ -20,7 +20,10 @@ import {
 } from './overlays';
 import { SheetFrame } from './sheet-frame';
 import { Text } from './text';
+import { useFontScale } from './text-size';
 import { colors, GUTTER, radius, space } from './tokens';
+
+const NARROWEST_MESSAGE = 100;
 
 function QuestionSheet({
   title,
@@ -82,16 +85,19 @@ function MenuSheet({ title, items }: Menu): ReactNode {
 }
 
 function Snackbar({ message, badge, action }: Snack): ReactNode {
+  const flexBasis = NARROWEST_MESSAGE * useFontScale();
   return (
-    <Row role="status" style={styles.snackbar}>
-      <Text weight="medium" grow numberOfLines={3} style={styles.message}>
-        {message}
-      </Text>
-      {badge ? (
-        <Text variant="label" tone="xp">
-          {badge}
+    <Row role="status" wrap gap={0} justify="flex-end" style={styles.snackbar}>
+      <Row wrap justify="space-between" style={[styles.snackWords, { flexBasis }]}>
+        <Text weight="medium" numberOfLines={4} style={styles.message}>
+          {message}
         </Text>
-      ) : null}
+        {badge ? (
+          <Text variant="label" tone="xp">
+            {badge}
+          </Text>
+        ) : null}
+      </Row>
       {action && (
         <Button
           label={action.label}
@@ -189,7 +195,8 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     borderRadius: radius.card,
   },
-  message: { fontSize: 14, paddingVertical: space.sm },
+  snackWords: { flexGrow: 1, flexShrink: 1, paddingVertical: space.sm },
+  message: { fontSize: 14 },
   snackAction: { paddingHorizontal: space.md },
   momentStage: {
     position: 'absolute',

@@ -16,7 +16,7 @@ import { useText } from '@/i18n';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
-import { Accent, type AccentTone, InTabs, useWide } from './theme';
+import { Accent, type AccentTone, InTabs, useLargeText, useWide } from './theme';
 import { colors, COLUMN_WIDTH, GUTTER, space, TARGET } from './tokens';
 
 const MIC_CLEARANCE = 92;
@@ -71,24 +71,34 @@ export function AboveKeyboard({
 
 function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): ReactNode {
   const { t } = useText();
+  const large = useLargeText();
   const nested = onBack ?? onClose;
   if (!title && !nested && !actions) {
     return null;
   }
   return (
-    <Row style={styles.titleBar}>
+    <Row wrap={large && !!title} justify="flex-end" style={styles.titleBar}>
       {onBack && (
         <IconButton icon={ChevronLeft} tone="text" label={t('common.back')} onPress={onBack} />
       )}
       {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
-      <View style={[title ? styles.fill : null, nested && styles.nestedTitle]}>
-        {eyebrow ? <Text tone="muted">{eyebrow}</Text> : null}
+      <View
+        style={[
+          title ? (large ? styles.largeTitle : styles.fill) : null,
+          nested && styles.nestedTitle,
+        ]}
+      >
+        {eyebrow ? (
+          <Text tone="muted" maxFontSizeMultiplier={1.5}>
+            {eyebrow}
+          </Text>
+        ) : null}
         {title ? (
           <Text
             variant={nested ? 'heading' : 'title'}
             level={1}
             numberOfLines={3}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={nested ? 1.5 : 1.25}
           >
             {title}
           </Text>
@@ -151,6 +161,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   top: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.md },
   titleBar: { minHeight: TARGET },
+  largeTitle: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   nestedTitle: { paddingLeft: space.xs },
   body: { flexGrow: 1, gap: space.md },
   footer: {

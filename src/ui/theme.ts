@@ -1,7 +1,10 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from './text-size';
 import { colors, type Tone, WIDE_FROM } from './tokens';
+
+const LARGE_TEXT_FROM = 1.3;
 
 export type AccentTone = Exclude<Tone, 'accent'>;
 
@@ -23,4 +26,9 @@ export function useColor(tone: Tone = 'accent'): string {
 
 export function useWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** True when text is so large that what is usually side by side must stack. */
+export function useLargeText(): boolean {
+  return useFontScale() > LARGE_TEXT_FROM;
 }

@@ -4,7 +4,14 @@ import type { ReactNode } from 'react';
 import { useText } from '@/i18n';
 
 import { font } from './fonts';
-import { colors, radius } from './tokens';
+import { colors, GUTTER, radius } from './tokens';
+
+const STAGE_STYLE = {
+  insetInline: GUTTER,
+  pointerEvents: 'none',
+  transform: 'none',
+  width: 'auto',
+} as const;
 
 const TOAST_STYLE = {
   ...(font('medium') as { fontFamily: string; fontWeight: string }),
@@ -29,7 +36,7 @@ export function Toaster(): ReactNode {
       position="top-center"
       visibleToasts={1}
       containerAriaLabel={t('shell.notifications')}
-      style={{ pointerEvents: 'none' }}
+      style={STAGE_STYLE}
       toastOptions={{ style: TOAST_STYLE }}
     />
   );

@@ -11,10 +11,14 @@ import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { useFontScale } from '@/ui/text-size';
 import { space } from '@/ui/tokens';
 
 import { Avatar } from '../shared/online-parts';
 import type { Person, Relation, Steps } from './use-steps';
+
+const AVATAR_ROOM = 52;
+const LETTER_WIDTH = 9;
 
 const OFFERS = {
   none: { step: 'request', word: 'add', variant: 'tinted' },
@@ -31,6 +35,7 @@ interface PersonRowProps {
 
 export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNode {
   const { t } = useText();
+  const fontScale = useFontScale();
   const { handle } = person;
   const offer = relation === 'friends' ? null : OFFERS[relation];
   const trailing = offer && (
@@ -51,15 +56,19 @@ export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNod
       )}
     </Row>
   );
+  // The buttons move under a handle that would not fit beside them.
+  const flexBasis = AVATAR_ROOM + handle.length * LETTER_WIDTH * fontScale;
   return (
-    <ListRow
-      style={styles.row}
-      leading={<Avatar handle={handle} />}
-      title={handle}
-      detail={offer ? undefined : t('online.league.friend')}
-      trailing={trailing}
-      onPress={relation === 'blocked' ? undefined : () => steps.openMenu(person, relation)}
-    />
+    <Row wrap justify="flex-end" style={styles.row}>
+      <ListRow
+        style={[styles.person, { flexBasis }]}
+        leading={<Avatar handle={handle} />}
+        title={handle}
+        detail={offer ? undefined : t('online.league.friend')}
+        onPress={relation === 'blocked' ? undefined : () => steps.openMenu(person, relation)}
+      />
+      {trailing}
+    </Row>
   );
 }
 
@@ -111,4 +120,7 @@ export function FriendRow({ friend, steps }: { friend: Wire<'Friend'>; steps: St
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  person: { flexGrow: 1, flexShrink: 1 },
+  row: { paddingVertical: space.xs },
+});

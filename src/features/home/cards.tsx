@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Row } from '@/ui/layout';
+import { useLargeText } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 
 import { BackupNotice } from '../backup';
@@ -26,9 +27,18 @@ export function Notices(): ReactNode {
   );
 }
 
-/** Spending and net worth, side by side. */
+/** Spending and net worth, side by side unless the text is large. */
 export function MoneyCards(): ReactNode {
-  return (
+  return useLargeText() ? (
+    <>
+      <Row>
+        <SpentCard />
+      </Row>
+      <Row>
+        <WorthCard />
+      </Row>
+    </>
+  ) : (
     <Row align="stretch" gap={space.md}>
       <SpentCard />
       <WorthCard />

@@ -6,6 +6,7 @@ import { type Translate, useText } from '@/i18n';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useLargeText } from '@/ui/theme';
 import { colors, radius, space, tint } from '@/ui/tokens';
 
 export const LIMIT_NAMES = Object.keys(FREE_LIMITS) as LimitName[];
@@ -22,11 +23,13 @@ function allowances(t: Translate, limit: LimitName): [free: string, pro: string]
 
 export function PlanComparison({ hit }: { hit: LimitName | undefined }): ReactNode {
   const { t } = useText();
+  const large = useLargeText();
+  const feature = large ? styles.featureAbove : styles.feature;
   return (
     <Card rows>
       <View role="table" aria-label={t('plans.compare')}>
-        <Row role="row" style={styles.row}>
-          <Text role="columnheader" variant="label" tone="muted" style={styles.feature}>
+        <Row role="row" wrap={large} style={styles.row}>
+          <Text role="columnheader" variant="label" tone="muted" style={feature}>
             {t('plans.feature')}
           </Text>
           <Text role="columnheader" variant="label" tone="muted" style={styles.free}>
@@ -39,8 +42,13 @@ export function PlanComparison({ hit }: { hit: LimitName | undefined }): ReactNo
         {LIMIT_NAMES.map((limit) => {
           const [free, pro] = allowances(t, limit);
           return (
-            <Row key={limit} role="row" style={[styles.row, limit === hit && styles.hit]}>
-              <Text role="rowheader" style={styles.feature}>
+            <Row
+              key={limit}
+              role="row"
+              wrap={large}
+              style={[styles.row, limit === hit && styles.hit]}
+            >
+              <Text role="rowheader" style={feature}>
                 {t(`plans.features.${limit}`)}
               </Text>
               <Text role="cell" variant="caption" style={styles.free}>
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
   },
   hit: { backgroundColor: tint(colors.xp) },
   feature: { flex: 8 },
+  featureAbove: { width: '100%' },
   free: { flex: 4, textAlign: 'center' },
   pro: { flex: 5, textAlign: 'center' },
 });

@@ -4,7 +4,7 @@ import Database from 'lucide-react-native/icons/database';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { QueryClientContext } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, router, SplashScreen } from 'expo-router';
-import { type ComponentProps, type ReactNode, useContext, useEffect } from 'react';
+import { type ComponentProps, type ReactNode, useContext, useEffect, useState } from 'react';
 
 import { UnknownSchemaError } from '@/data/database/prepare';
 import { useText } from '@/i18n';
@@ -23,14 +23,25 @@ function ProblemScreen({
   children,
   ...state
 }: ComponentProps<typeof EmptyState> & { cause?: unknown }): ReactNode {
+  const { t } = useText();
+  const [detailed, setDetailed] = useState(false);
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <Screen>
       <Column grow justify="center">
         <EmptyState {...state}>
           {children}
-          {cause instanceof Error && (
-            <Text variant="caption" align="center" selectable numberOfLines={4}>
+          {cause instanceof Error && !detailed && (
+            <Button
+              small
+              variant="ghost"
+              tone="muted"
+              label={t('shell.details')}
+              onPress={() => setDetailed(true)}
+            />
+          )}
+          {cause instanceof Error && detailed && (
+            <Text variant="caption" align="center" selectable>
               {cause.message}
             </Text>
           )}

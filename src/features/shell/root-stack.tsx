@@ -13,6 +13,7 @@ import { GUTTER, space } from '@/ui/tokens';
 import { OnboardingScreen } from '../onboarding';
 import { OUT_OF_SIGHT } from './out-of-sight';
 import { MIC_SIZE, TAB_BAR_HEIGHT } from './tab-bar';
+import { useFocusReturn } from './use-focus-return';
 
 const FORM_ROUTE = /(^|[-/])(form|new|edit|paywall)$/;
 const SHEET_ROUTE = /(^|[-/])(sheet|capture)$/;
@@ -71,6 +72,7 @@ function Scene({
   const focused = useIsFocused();
   const { onboarded } = useAppContext().settings;
   const snackbarAt = useSnackbarPlace(name);
+  useFocusReturn();
   useEffect(() => {
     // The last screen's Undo would cover the form's controls.
     if (FORM_ROUTE.test(name) || SHEET_ROUTE.test(name)) {

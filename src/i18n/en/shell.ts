@@ -41,5 +41,6 @@ export const shell = {
     title: 'There’s nothing here',
     body: 'The link may be old or mistyped.',
   },
+  details: 'Technical details',
   goHome: 'Go to Home',
 };

@@ -43,5 +43,6 @@ export const shell: typeof english = {
     title: 'Aquí no hay nada',
     body: 'Puede que el enlace sea antiguo o esté mal escrito.',
   },
+  details: 'Detalles técnicos',
   goHome: 'Ir a Inicio',
 };

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import type { TransactionInput } from '@/data/money/ledger/transaction-values';
 import {
@@ -80,6 +80,7 @@ export function EntryForm({
   const [rhythm, setRhythm] = useState<Rhythm | null>(null);
   const canRepeat = draft.type !== 'refund' && !input.splits;
   const keyed = useRef(false);
+  const body = useRef<ScrollView>(null);
   const { errors: lastErrors } = save;
   const errors: FieldErrors = submitted === draft ? lastErrors : {};
   const typedProblem = SHOWN_WHILE_TYPING.includes(problems.amount?.code)
@@ -93,6 +94,8 @@ export function EntryForm({
       !keyed.current && draft.amount === initial.amount && key !== BACKSPACE && /[\d.,]/.test(key);
     keyed.current = true;
     entry.set({ amount: pressKey(replaces ? '' : draft.amount, key) });
+    // On a short screen, choosing a category scrolls the amount out of view.
+    body.current?.scrollTo({ y: 0 });
   });
   const onClear = useLatest(() => entry.set({ amount: '' }));
   const finish = ({ ok }: { ok: boolean }): void => (ok ? entry.leave() : undefined);
@@ -134,7 +137,13 @@ export function EntryForm({
     </>
   );
   return (
-    <Screen accent="money" onClose={() => goBack('/money')} actions={tabs} footer={footer}>
+    <Screen
+      accent="money"
+      onClose={() => goBack('/money')}
+      actions={tabs}
+      footer={footer}
+      scrollRef={body}
+    >
       <Text level={1} style={styles.unseen}>
         {t(editedId ? 'money.entry.edit' : 'money.entry.add')}
       </Text>

@@ -12,7 +12,7 @@ import type { DayItem, RowItem } from './list-items';
 
 export function DayHeading({ title, total, isTop }: DayItem & { isTop: boolean }): ReactNode {
   return (
-    <Row justify="space-between" style={[styles.heading, !isTop && styles.lowerHeading]}>
+    <Row wrap justify="space-between" style={[styles.heading, !isTop && styles.lowerHeading]}>
       <Text variant="label" tone="muted" level={2}>
         {title}
       </Text>

@@ -57,7 +57,7 @@ export function SelectionBar({
         label={t('money.list.stopSelecting')}
         onPress={() => selection.set(null)}
       />
-      <Text variant="strong" grow aria-live="polite">
+      <Text variant="strong" grow aria-live="polite" maxFontSizeMultiplier={1.3}>
         {t('money.list.selected', counted(ids.length))}
       </Text>
       <IconButton
