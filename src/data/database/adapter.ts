@@ -5,35 +5,14 @@ import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import { type RawRecord, sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import { fromPromise } from '@nozbe/watermelondb/utils/fp/Result';
 
-import type { SqlConnection, SqlRow, SqlValue } from '@/platform/sql-connection';
+import type { SqlConnection, SqlRow } from '@/platform/sql-connection';
 
 import { APP_SCHEMA } from './app-schema';
+import { bindable, runRows } from './many-rows';
 import { MIGRATIONS } from './migrations';
 
 // From 1,000 operations on, the encoder drops and rebuilds indexes around the batch.
 const OPERATIONS_PER_ENCODING = 900;
-const ROWS_PER_INSERT = 100;
-
-function bindable(values: unknown[]): SqlValue[] {
-  return values.map((value) => (typeof value === 'boolean' ? Number(value) : (value as SqlValue)));
-}
-
-async function runRows(connection: SqlConnection, sql: string, rows: unknown[][]): Promise<void> {
-  let done = 0;
-  if (sql.startsWith('insert')) {
-    const manyRowsSql = sql + `, ${sql.slice(sql.lastIndexOf('('))}`.repeat(ROWS_PER_INSERT - 1);
-    for (; done + ROWS_PER_INSERT <= rows.length; done += ROWS_PER_INSERT) {
-      await connection.query(
-        manyRowsSql,
-        // `flat` is several times slower than this.
-        bindable(([] as unknown[]).concat(...rows.slice(done, done + ROWS_PER_INSERT))),
-      );
-    }
-  }
-  for (const row of rows.slice(done)) {
-    await connection.query(sql, bindable(row));
-  }
-}
 
 /**
  * Sync asks for a batch's rows by their ids. The encoder would write them into the SQL, and the

@@ -9,6 +9,7 @@ import type { Reader } from '../store/reader';
 import { removeImportedWorkouts } from '../workouts/named';
 import { keepStatedBalances } from './stated-balance';
 import { withKey } from './stored-moves';
+import { partTransfers } from './transfers';
 
 export type PastImport = Pick<Row<'imports'>, 'id' | 'fileName' | 'format' | 'day' | 'count'>;
 
@@ -22,6 +23,7 @@ export function pastImports(db: Reader): Promise<PastImport[]> {
 }
 
 async function removeMoney(change: Change, record: Row<'imports'>, pace: Pace): Promise<void> {
+  await partTransfers(change, record);
   const all = await change.all<{ id: string }>(
     'select id from transactions where deleted_at is null and import_id = ?',
     [record.id],

@@ -244,3 +244,12 @@ test('undo keeps what the user has added to an imported task', async () => {
   expect(await rowsOf(app, 'tasks')).toMatchObject([{ title: 'Mine', parentId: null }]);
   expect(await rowsOf(app, 'projects')).toHaveLength(1);
 });
+
+test("another account's file from the same bank is asked about, not put with the first", async () => {
+  const { app, accountId } = await withBank();
+  await bring(app, statement('2026-12-14,A,1,'));
+  const targetOf = async (name) =>
+    (await prepareImport(app.store, { ...statement('2026-12-15,B,1,'), name }, DEVICE)).targets[0];
+  expect(await targetOf('Bank (2).csv')).toMatchObject({ accountId, isOpen: false });
+  expect(await targetOf('Savings.csv')).toMatchObject({ accountId: null, isOpen: true });
+});

@@ -12,6 +12,7 @@ import type { Reader } from '../store/reader';
 import { type Filed, type Filing, openFiling } from './filing';
 import { type StoredMove, storedMoves } from './stored-moves';
 import type { MoneyReading, Target } from './targets';
+import { offerTransfers, type TransferOffer } from './transfers';
 
 export interface PlannedRow extends Move {
   /** Its place among the reading's rows. */
@@ -23,6 +24,8 @@ export interface PlannedRow extends Move {
   category?: Filed;
   /** For the leaving side of a transfer whose arriving side is new too. */
   arrival?: PlannedRow;
+  /** It and a row of another account will become one transfer. */
+  isJoined?: boolean;
 }
 
 export interface Match {
@@ -35,6 +38,8 @@ export interface Match {
 export interface MoneyPlan {
   fresh: PlannedRow[];
   matches: Match[];
+  /** Offered, whether or not the user has refused them. */
+  transfers: TransferOffer[];
   duplicates: number;
   /** Rows in another currency than their account's. */
   converted: number;
@@ -55,7 +60,7 @@ export function exactMinor(amount: string, currency: Currency): Minor | 'decimal
 }
 
 /** Makes one row of the two sides of each transfer: by their amount, or else across currencies. */
-function joinTransfers(rows: PlannedRow[]): PlannedRow[] {
+function joinMarkedSides(rows: PlannedRow[]): PlannedRow[] {
   const sides = rows.filter(({ row }) => row.transferWith);
   const joined = new Set<PlannedRow>();
   for (const byAmount of [true, false]) {
@@ -82,7 +87,7 @@ function joinTransfers(rows: PlannedRow[]): PlannedRow[] {
   return rows.filter((row) => !joined.has(row));
 }
 
-/** Works out what an import would write. `separate` lists the rows whose match the user refused. */
+/** Works out what an import would write. `separate` lists the rows whose offer the user refused. */
 export async function planMoney(
   db: Reader,
   reading: MoneyReading,
@@ -132,6 +137,8 @@ export async function planMoney(
   const refused = new Set(separate);
   const fresh: PlannedRow[] = [];
   const matches: Match[] = [];
+  const unmarked: PlannedRow[] = [];
+  const isBanks = reading.format === 'bank' || reading.format === 'ofx';
   const firstDays = new Map<string, Day>();
   let duplicates = 0;
   await eachPaced(moves, pace, (planned, at) => {
@@ -149,16 +156,28 @@ export async function planMoney(
         planned.category = filing.categoryOf(row.note, row.category, planned.amount < 0);
       }
       fresh.push(planned);
+      if (isBanks && !pairing && planned.currency === places.get(row.account)?.currency) {
+        unmarked.push(planned);
+      }
       if (day <= (firstDays.get(accountId) ?? day)) {
         firstDays.set(accountId, day);
       }
     }
   });
+  const newNames = new Map(targets.map(({ name }, at) => [`new.${at}`, name]));
+  const transfers = await offerTransfers(db, unmarked, days, newNames);
+  for (const { planned, other } of transfers) {
+    planned.isJoined = !refused.has(planned.index);
+    if (typeof other.source !== 'string') {
+      other.source.isJoined = planned.isJoined;
+    }
+  }
   const statedBalances = accountList.flatMap(({ id, name, balanceStatedOn: day }) =>
     day && firstDays.has(id) && (firstDays.get(id) ?? day) <= day ? [{ name, day }] : [],
   );
   return {
-    fresh: joinTransfers(fresh),
+    fresh: joinMarkedSides(fresh),
+    transfers,
     matches,
     duplicates,
     converted,

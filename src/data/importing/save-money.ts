@@ -2,18 +2,28 @@ import { COLOR_NAMES } from '@/domain/appearance';
 import type { Pace } from '@/domain/importing/pace';
 import type { Split } from '@/domain/money/transactions';
 
-import type { Values } from '../database/schema';
+import type { Row, Values } from '../database/schema';
 import { createAccount } from '../money/ledger/accounts';
 import { createCategory } from '../money/ledger/categories';
-import { addTransactions, type NewTransaction } from '../money/ledger/transactions';
+import {
+  type Books,
+  type EnteredValues,
+  openBooks,
+  transactionValues,
+} from '../money/ledger/transaction-values';
 import type { Change } from '../store/change';
 import type { Filing } from './filing';
-import { exactMinor, type PlannedRow, planMoney } from './money-plan';
+import { exactMinor, type MoneyPlan, type PlannedRow, planMoney } from './money-plan';
+import { idForName, rowPlacer } from './row-ids';
 import { keepStatedBalances } from './stated-balance';
 import { withKey } from './stored-moves';
 import { labelKey, type MoneyReading, type Target } from './targets';
+import { joinTransfers } from './transfers';
 
-export type MoneyReceipt = Pick<Values<'imports'>, 'count' | 'accountIds' | 'madeIds' | 'matches'>;
+export type MoneyReceipt = Pick<
+  Values<'imports'>,
+  'count' | 'accountIds' | 'madeIds' | 'matches' | 'transfers'
+>;
 
 const ROWS_PER_STEP = 1000;
 
@@ -37,33 +47,65 @@ function splitsOf(
   return splits.length === parts.length ? { splits, isRefund: kind === 'expense' } : null;
 }
 
-function entryOf(
-  planned: PlannedRow,
-  filing: Filing,
-  id: string,
-  importId: string,
-): NewTransaction {
-  const { row, amount, arrival, category, key } = planned;
+function valuesOf(planned: PlannedRow, filing: Filing, books: Books): EnteredValues {
+  const { row, amount, arrival, category, currency, accountId, day } = planned;
   const split = splitsOf(planned, filing);
   const incoming = (split?.isRefund ?? category?.kind === 'expense') ? 'refund' : 'income';
   const outgoing = arrival ? 'transfer' : 'expense';
-  return {
-    id,
+  const values = transactionValues(books, {
     type: amount < 0 ? outgoing : incoming,
     amount: Math.abs(amount),
-    currency: planned.currency,
-    accountId: planned.accountId,
+    currency,
+    accountId,
     accountAmount: Math.abs(planned.change),
     toAccountId: arrival?.accountId,
     toAmount: arrival?.change,
     categoryId: category?.id,
     splits: split?.splits,
-    day: planned.day,
+    day,
     note: arrival ? row.note.replace(/^Transfer ?:[^·]*·? ?/i, '') : row.note,
-    source: 'import',
-    importId,
-    importKey: arrival ? withKey(key, 1, arrival.key) : key,
-  };
+  });
+  // Half of a transfer moves its own account, and is neither spending nor income.
+  return row.isAdjustment || (row.transferWith && !arrival)
+    ? { ...values, type: 'adjustment', categoryId: null, splits: null }
+    : values;
+}
+
+async function writeRows(
+  change: Change,
+  { fresh, filing }: MoneyPlan,
+  importId: string,
+  pace: Pace,
+): Promise<Map<PlannedRow, Row<'transactions'>>> {
+  const written = new Map<PlannedRow, Row<'transactions'>>();
+  const place = rowPlacer(change);
+  const books = await openBooks(change, []);
+  // Every index leads with or ends in the day, so in this order each step writes few pages.
+  const rows = fresh
+    .slice()
+    .sort((first, second) => Number(first.day > second.day) - Number(first.day < second.day));
+  for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+    for (const [planned, { id, deleted }] of await place(
+      rows.slice(start, start + ROWS_PER_STEP),
+    )) {
+      const { key, arrival } = planned;
+      const values = Object.assign(valuesOf(planned, filing, books), {
+        source: 'import' as const,
+        importId,
+        importKey: arrival ? withKey(key, 1, arrival.key) : key,
+        deletedAt: null,
+      });
+      written.set(
+        planned,
+        deleted
+          ? change.patch('transactions', deleted, values)
+          : change.insert('transactions', values, id),
+      );
+    }
+    await change.flush();
+    await pace(start / rows.length);
+  }
+  return written;
 }
 
 /** Plans again from what is stored now, so that nothing written since the preview is doubled. */
@@ -74,24 +116,34 @@ export async function saveMoney(
   importId: string,
   pace: Pace,
 ): Promise<MoneyReceipt> {
-  const receipt: MoneyReceipt = { count: 0, accountIds: {}, madeIds: [], matches: [] };
+  const receipt: MoneyReceipt = {
+    count: 0,
+    accountIds: {},
+    madeIds: [],
+    matches: [],
+    transfers: [],
+  };
   const targets: Target[] = [];
   for (const target of choices.targets) {
     const { name, kind, currency } = target;
     const { id } = await (target.accountId
       ? change.get('accounts', target.accountId)
-      : createAccount(change, { name, kind, currency }));
+      : createAccount(
+          change,
+          { name, kind, currency },
+          await idForName(change, 'accounts', `${name} ${currency}`),
+        ));
     receipt.madeIds.push(...(target.accountId ? [] : [id]));
     receipt.accountIds[labelKey(target.label)] = id;
     targets.push({ ...target, accountId: id });
   }
-  const { fresh, matches, filing } = await planMoney(change, reading, { ...choices, targets }, () =>
-    pace(0),
-  );
+  const plan = await planMoney(change, reading, { ...choices, targets }, () => pace(0));
+  const { matches, filing } = plan;
   for (const [at, category] of filing.missing.entries()) {
     const { name, kind } = category;
     const color = COLOR_NAMES[at % COLOR_NAMES.length] ?? 'gray';
-    category.id = (await createCategory(change, { name, kind, icon: 'tag', color })).id;
+    category.id = await idForName(change, 'categories', `${name} ${kind}`);
+    await createCategory(change, { name, kind, icon: 'tag', color }, category.id);
     receipt.madeIds.push(category.id);
   }
 
@@ -109,43 +161,12 @@ export async function saveMoney(
     }
   }
 
-  // Ids in a row keep the database's index on them from being written all over.
-  const idOf = ({ index }: PlannedRow): string =>
-    `${importId}.${index.toString(36).padStart(4, '0')}`;
-  for (let start = 0; start < fresh.length; start += ROWS_PER_STEP) {
-    const entries: NewTransaction[] = [];
-    for (const planned of fresh.slice(start, start + ROWS_PER_STEP)) {
-      const { row, arrival, amount, currency, accountId, day, key } = planned;
-      // Half of a transfer moves its own account, and is neither spending nor income.
-      if (row.isAdjustment || (row.transferWith && !arrival)) {
-        const money = {
-          amount: Math.abs(amount),
-          currency,
-          accountId,
-          accountAmount: planned.change,
-        };
-        const details = {
-          day,
-          note: row.note || null,
-          importId,
-          importKey: key,
-        };
-        change.insert(
-          'transactions',
-          { type: 'adjustment', source: 'import', ...money, ...details },
-          idOf(planned),
-        );
-      } else {
-        entries.push(entryOf(planned, filing, idOf(planned), importId));
-      }
-    }
-    await addTransactions(change, entries);
-    await change.flush();
-    await pace(start / fresh.length);
-  }
-  const added = change
-    .written('transactions')
-    .flatMap(({ after }) => (after.importId === importId ? after : []));
-  await keepStatedBalances(change, added, 1, importId);
-  return { ...receipt, count: fresh.length };
+  const written = await writeRows(change, plan, importId, pace);
+  await keepStatedBalances(change, [...written.values()], 1, importId);
+  const idOf = (end: string | PlannedRow): string =>
+    typeof end === 'string' ? end : (written.get(end)?.id ?? '');
+  const pairs = plan.transfers
+    .filter(({ planned }) => planned.isJoined)
+    .map(({ planned, other }) => [idOf(planned), idOf(other.source)]);
+  return { ...receipt, count: written.size, transfers: await joinTransfers(change, pairs) };
 }

@@ -76,6 +76,7 @@ export async function saveImport(
       accountIds: {},
       madeIds: [],
       matches: [],
+      transfers: [],
       ...receipt,
     },
     id,

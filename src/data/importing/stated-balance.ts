@@ -1,5 +1,30 @@
+import type { Day } from '@/domain/calendar/days';
+
 import type { Row } from '../database/schema';
 import type { Change } from '../store/change';
+
+const STATED = 'stated ';
+
+/** For an adjustment that keeps a stated balance, the day of that balance. */
+export function statedDayOf({ importKey }: Row<'transactions'>): Day | undefined {
+  return importKey?.startsWith(STATED) ? importKey.slice(STATED.length) : undefined;
+}
+
+export function effectUpTo(
+  rows: Row<'transactions'>[],
+  id: string,
+  statedOn: Day,
+): { effect: number; firstDay: Day } {
+  let firstDay = statedOn;
+  let effect = 0;
+  for (const { day, accountId, accountAmount, toAccountId, toAmount } of rows) {
+    if (day <= statedOn && (accountId === id || toAccountId === id)) {
+      effect += accountId === id ? accountAmount : (toAmount ?? 0);
+      firstDay = day < firstDay ? day : firstDay;
+    }
+  }
+  return { effect, firstDay };
+}
 
 /**
  * A balance that the user stated already holds everything up to its day. So when such rows are
@@ -14,14 +39,7 @@ export async function keepStatedBalances(
   const accounts = await change.rows('accounts', { where: 'balance_stated_on is not null' });
   for (const { id, currency, balanceStatedOn } of accounts) {
     const statedOn = balanceStatedOn ?? '';
-    let firstDay = statedOn;
-    let effect = 0;
-    for (const { day, accountId, accountAmount, toAccountId, toAmount } of rows) {
-      if (day <= statedOn && (accountId === id || toAccountId === id)) {
-        effect += accountId === id ? accountAmount : (toAmount ?? 0);
-        firstDay = day < firstDay ? day : firstDay;
-      }
-    }
+    const { effect, firstDay } = effectUpTo(rows, id, statedOn);
     if (effect === 0) {
       continue;
     }
@@ -41,6 +59,7 @@ export async function keepStatedBalances(
       day: corrections > 0 ? statedOn : firstDay,
       source: 'import',
       importId,
+      importKey: STATED + statedOn,
     });
   }
 }

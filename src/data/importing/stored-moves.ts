@@ -21,6 +21,10 @@ export function withKey(importKey: string | null, side: Side, key: string): stri
   return keys.join(BETWEEN_SIDES).replace(/>$/, '') || null;
 }
 
+export function keyAt(importKey: string | null, side: number): string {
+  return importKey?.split(BETWEEN_SIDES)[side] ?? '';
+}
+
 /** What the accounts hold around these days, and what came from these days and was moved since. */
 export async function storedMoves(
   db: Reader,
@@ -45,7 +49,7 @@ export async function storedMoves(
       [JSON.stringify(accountIds), ...range, ...range],
     );
     for (const [id, accountId, day, change, importKey] of tuples) {
-      const key = importKey?.split(BETWEEN_SIDES)[side] ?? '';
+      const key = keyAt(importKey, side);
       moves.push({ id, side: side as Side, accountId, day, change, key });
     }
   }

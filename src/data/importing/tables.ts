@@ -21,5 +21,7 @@ export const importTables = {
     madeIds: json(v.array(idRule)),
     /** The entries that it recognised in the file, each with the side of it that was. */
     matches: json(v.array(v.tuple([idRule, v.picklist([0, 1])]))),
+    /** Each transfer that it made of two banks' rows, with the rows that left and arrived. */
+    transfers: json(v.array(v.tuple([idRule, idRule, idRule]))),
   }),
 };

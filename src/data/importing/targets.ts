@@ -40,6 +40,14 @@ function importsLike(db: Reader, reading: Reading) {
   });
 }
 
+/** A file's name without its dates and numbers. */
+function stemOf(fileName: string): string {
+  return fileName
+    .replace(/\.\w+$/, '')
+    .replace(/[\d\s_.()-]+/g, ' ')
+    .trim();
+}
+
 /** The account that such a file went to before, else the one of the same name, else a new one. */
 export async function suggestTargets(
   db: Reader,
@@ -52,29 +60,28 @@ export async function suggestTargets(
     currencies.set(account, currencies.get(account) ?? currency);
   }
   const hasChoice = accounts.some(({ kind, archived }) => kind !== 'cash' && !archived);
+  const stem = stemOf(fileName);
   const names = new Set<string>();
   return [...currencies].map(([label, currency = db.settings.baseCurrency]) => {
-    const stem = fileName
-      .replace(/\.\w+$/, '')
-      .replace(/[\d\s_.()-]+/g, ' ')
-      .trim();
     const digits = label.replace(/\D/g, '');
     const isNumber = digits.length > 6;
     const given = isNumber ? `${stem} ${digits.slice(-4)}` : label || stem || fileName;
     const short = given.slice(0, MAX_NAME_LENGTH - 4).trim();
     const name = names.has(fold(short)) ? `${short} ${names.size + 1}` : short;
     names.add(fold(name));
-    const usedIds = earlier.map(({ accountIds }) => accountIds[labelKey(label)]);
-    const known =
-      usedIds.map((id) => accounts.find((account) => account.id === id)).find(Boolean) ??
-      accounts.find((account) => fold(account.name) === fold(name));
+    // A bank lays out all its accounts alike, so without a label only the file's name tells which.
+    const alike = earlier.filter((record) => label !== '' || stemOf(record.fileName) === stem);
+    const usedIds = new Set(alike.map(({ accountIds }) => accountIds[labelKey(label)]));
+    const used = [...usedIds].flatMap((id) => accounts.find((account) => account.id === id) ?? []);
+    const known = used[0] ?? accounts.find((account) => fold(account.name) === fold(name));
+    const isUnknown = !known && hasChoice && currencies.size === 1 && (isNumber || label === '');
     return {
       label,
       accountId: known?.id ?? null,
       name,
       kind: reading.isCard ? 'card' : 'bank',
       currency,
-      isOpen: !known && hasChoice && currencies.size === 1 && (isNumber || label === ''),
+      isOpen: isUnknown || (label === '' && used.length > 1),
     };
   });
 }

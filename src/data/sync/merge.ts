@@ -19,10 +19,27 @@ function isLaterCopy(local: DirtyRaw, remote: DirtyRaw): boolean {
   );
 }
 
+/**
+ * Two devices imported the same row before syncing, and one has taken its copy back, which says
+ * nothing about the other's. A row whose key has moved to a transfer was not taken back.
+ */
+function keptImport(local: DirtyRaw, remote: DirtyRaw): DirtyRaw | undefined {
+  const [kept, gone] = local.deleted_at === null ? [local, remote] : [remote, local];
+  const areTwoImports = local.import_id && remote.import_id && local.import_id !== remote.import_id;
+  const isOneLeft = kept.deleted_at === null && gone.deleted_at !== null && gone.import_key;
+  return local._status === 'created' && areTwoImports && isOneLeft ? kept : undefined;
+}
+
 /** Refines WatermelonDB's merge, in which each column edited here wins over the incoming row. */
 function resolve(name: string, local: DirtyRaw, remote: DirtyRaw, merged: DirtyRaw): DirtyRaw {
   if (isLaterCopy(local, remote)) {
     return { ...local };
+  }
+  const kept = keptImport(local, remote);
+  if (kept) {
+    return kept === local
+      ? { ...local, updated_at: Math.max(local.updated_at, remote.updated_at + 1) }
+      : { ...remote, _status: 'synced', _changed: '' };
   }
   const columns = columnsOf(name as TableName);
   const edited = String(local._changed).split(',');

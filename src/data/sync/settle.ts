@@ -4,6 +4,7 @@ import { occurrenceId } from '@/domain/tasks/schedule';
 
 import { UNSYNCED } from '../database/table';
 import { recomputeHabits } from '../habits/upkeep';
+import { settleSharedImports } from '../importing/shared-rows';
 import { settleMergedRepeats } from '../money/repeats/upkeep';
 import { startDay } from '../start-day';
 import type { Change } from '../store/change';
@@ -37,6 +38,7 @@ async function repayFinishedTasks(change: Change): Promise<void> {
  * where incoming rows meet this device's unsent ones.
  */
 async function settleUnsent(change: Change, edited: EditedRepeats): Promise<void> {
+  await settleSharedImports(change);
   await settleMergedRepeats(change);
   await followEditedRepeats(change, edited);
   await recomputeHabits(change, { earn: true });

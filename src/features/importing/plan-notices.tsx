@@ -6,13 +6,21 @@ import { Notice } from '@/ui/notice';
 
 import { counted } from './wording';
 
+const OFFERS = ['matches', 'transfers'] as const;
+
+interface PlanNoticesProps {
+  plan: Plan;
+  shownTab: string;
+  onReview: (tab: (typeof OFFERS)[number]) => void;
+}
+
 /** What the import does besides adding its rows. */
-export function PlanNotices({ plan, onReview }: { plan: Plan; onReview?: () => void }): ReactNode {
+export function PlanNotices({ plan, shownTab, onReview }: PlanNoticesProps): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const money = plan.area === 'money' ? plan : null;
   const tell = (
-    key: 'duplicates' | 'converted' | 'newCategories' | 'matchesFound',
+    key: 'duplicates' | 'converted' | 'newCategories' | 'matchesFound' | 'transfersFound',
     count = 0,
   ): string => (count > 0 ? t(`importing.preview.${key}`, counted(wording, count)) : '');
   const facts = [
@@ -23,20 +31,22 @@ export function PlanNotices({ plan, onReview }: { plan: Plan; onReview?: () => v
     ),
   ].filter(Boolean);
   const converted = tell('converted', money?.converted);
-  const matches = tell('matchesFound', money?.matches.length);
   return (
     <>
       {converted !== '' && <Notice tone="warning" text={converted} />}
       {facts.length > 0 && <Notice text={facts.join('\n')} />}
-      {matches !== '' &&
-        (onReview ? (
-          <Notice
-            text={matches}
-            action={{ label: t('importing.preview.review'), onPress: onReview }}
-          />
+      {OFFERS.map((tab) => {
+        const found = tell(`${tab}Found`, money?.[tab].length);
+        const review = { label: t('importing.preview.review'), onPress: () => onReview(tab) };
+        if (found === '') {
+          return null;
+        }
+        return tab === shownTab ? (
+          <Notice key={tab} text={t(`importing.preview.${tab}Hint`)} />
         ) : (
-          <Notice text={t('importing.preview.matchesHint')} />
-        ))}
+          <Notice key={tab} text={found} action={review} />
+        );
+      })}
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Match, PlannedRow } from '@/data/importing/money-plan';
 import type { Plan } from '@/data/importing/preview';
+import type { TransferOffer } from '@/data/importing/transfers';
 import type { Skipped } from '@/domain/importing/reading';
 import { useText, type Wording } from '@/i18n';
 import { Check } from '@/ui/check';
@@ -13,8 +14,11 @@ import { countOf } from './wording';
 const joined = (pieces: (string | null | undefined)[]): string =>
   pieces.filter(Boolean).join(' · ');
 
-function filingOf({ t }: Wording, { row, arrival, category }: PlannedRow): string | undefined {
-  if (arrival) {
+function filingOf(
+  { t }: Wording,
+  { row, arrival, isJoined, category }: PlannedRow,
+): string | undefined {
+  if (arrival || isJoined) {
     return t('importing.preview.transfer');
   }
   if (row.isAdjustment || row.transferWith) {
@@ -73,36 +77,41 @@ export function FreshRow({ plan, index }: { plan: Plan; index: number }): ReactN
   }
 }
 
-interface MatchRowProps {
-  match: Match;
-  storedNote: string | null | undefined;
+interface OfferRowProps {
+  offer: Match | TransferOffer;
+  storedNotes: Map<string, string | null>;
   isAccepted: boolean;
   onChange: (isAccepted: boolean) => void;
 }
 
-export function MatchRow({
-  match: { planned, stored },
-  storedNote,
-  isAccepted,
-  onChange,
-}: MatchRowProps): ReactNode {
+/** A row beside the entry that looks like the same payment, or like its transfer's other side. */
+export function OfferRow({ offer, storedNotes, isAccepted, onChange }: OfferRowProps): ReactNode {
   const { t, format } = useText();
+  const { planned } = offer;
   const noNote = t('importing.preview.noNote');
   const note = planned.row.note || noNote;
+  const isMatch = 'stored' in offer;
+  const subtitle = isMatch
+    ? t('importing.preview.yours', {
+        note: storedNotes.get(offer.stored.id) ?? noNote,
+        day: format.day(offer.stored.day, 'short'),
+      })
+    : t('importing.preview.otherSide', {
+        account: offer.other.accountName,
+        note: offer.other.note || noNote,
+        day: format.day(offer.other.day, 'short'),
+      });
   return (
     <ListRow
       leading={
         <Check
-          label={t('importing.preview.same', { note })}
+          label={t(`importing.preview.${isMatch ? 'same' : 'isTransfer'}`, { note })}
           checked={isAccepted}
           onChange={onChange}
         />
       }
       title={note}
-      subtitle={t('importing.preview.yours', {
-        note: storedNote ?? noNote,
-        day: format.day(stored.day, 'short'),
-      })}
+      subtitle={subtitle}
       value={format.money(planned.amount, planned.currency, { signed: true })}
       detail={format.day(planned.day, 'short')}
     />

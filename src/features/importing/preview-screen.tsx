@@ -15,13 +15,13 @@ import { space } from '@/ui/tokens';
 import { useDiscardGuard } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
 import { PlanNotices } from './plan-notices';
-import { FreshRow, MatchRow, SkippedRow } from './preview-rows';
+import { FreshRow, OfferRow, SkippedRow } from './preview-rows';
 import { QuestionCard } from './question-card';
 import { nameProblem, TargetCard } from './target-fields';
 import type { Preview, Previewing } from './use-preview';
 import { counted, countOf } from './wording';
 
-const TABS = ['fresh', 'matches', 'skipped', 'changed'] as const;
+const TABS = ['fresh', 'matches', 'transfers', 'skipped', 'changed'] as const;
 /** These rows are imported, though not quite as they were. */
 const CHANGES: SkipReason[] = ['dueInNote', 'scheduleChanged', 'limitHabit'];
 
@@ -45,6 +45,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     return {
       fresh: plan.fresh,
       matches: plan.area === 'money' ? plan.matches : [],
+      transfers: plan.area === 'money' ? plan.transfers : [],
       skipped: noted.filter(({ reason }) => !CHANGES.includes(reason)),
       changed: noted.filter(({ reason }) => CHANGES.includes(reason)),
     };
@@ -74,19 +75,19 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     if (tab === 'fresh') {
       return <FreshRow plan={plan} index={at} />;
     }
-    if (tab !== 'matches') {
+    if (tab === 'skipped' || tab === 'changed') {
       const skipped = lists[tab][at];
       return skipped && <SkippedRow skipped={skipped} />;
     }
-    const match = lists.matches[at];
-    const index = match?.planned.index ?? -1;
+    const offer = lists[tab][at];
+    const index = offer?.planned.index ?? -1;
     const others = choices.separate.filter((other) => other !== index);
     return (
-      match &&
+      offer &&
       plan.area === 'money' && (
-        <MatchRow
-          match={match}
-          storedNote={plan.storedNotes.get(match.stored.id)}
+        <OfferRow
+          offer={offer}
+          storedNotes={plan.storedNotes}
           isAccepted={!choices.separate.includes(index)}
           onChange={(isAccepted) => choose({ separate: isAccepted ? others : [...others, index] })}
         />
@@ -108,7 +109,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
           }
         />
       ))}
-      <PlanNotices plan={plan} onReview={tab === 'matches' ? undefined : () => setTab('matches')} />
+      <PlanNotices plan={plan} shownTab={tab} onReview={setTab} />
       {tabs.length > 0 && (
         <ChipTabs
           label={t('importing.preview.lists')}

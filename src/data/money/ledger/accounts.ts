@@ -45,15 +45,23 @@ export async function accountHasRecords(db: Reader, id: string): Promise<boolean
   );
 }
 
-export async function createAccount(change: Change, input: AccountInput): Promise<Row<'accounts'>> {
+export async function createAccount(
+  change: Change,
+  input: AccountInput,
+  id?: string,
+): Promise<Row<'accounts'>> {
   const accounts = await listAccounts(change);
   requireUniqueName(accounts, input.name);
-  return change.insert('accounts', {
-    ...input,
-    openingBalance: input.openingBalance ?? 0,
-    balanceStatedOn: input.openingBalance === undefined ? null : change.today,
-    position: nextPosition(accounts),
-  });
+  return change.insert(
+    'accounts',
+    {
+      ...input,
+      openingBalance: input.openingBalance ?? 0,
+      balanceStatedOn: input.openingBalance === undefined ? null : change.today,
+      position: nextPosition(accounts),
+    },
+    id,
+  );
 }
 
 /** Returns the account's id, which is a new one after a change of currency. */

@@ -21,13 +21,14 @@ export interface CategoryInput {
 export async function createCategory(
   change: Change,
   input: CategoryInput,
+  id?: string,
 ): Promise<Row<'categories'>> {
   const categories = await listCategories(change);
   requireUniqueName(
     categories.filter(({ kind }) => kind === input.kind),
     input.name,
   );
-  return change.insert('categories', { ...input, position: nextPosition(categories) });
+  return change.insert('categories', { ...input, position: nextPosition(categories) }, id);
 }
 
 /** The kind never changes, since it would turn the category's spending into income. */
