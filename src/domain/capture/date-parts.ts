@@ -60,7 +60,10 @@ function readPart(line: Line, start: number, parts: DatePart[]): DatePart | null
   for (const [role, letter] of line.senses[start]?.length ? LETTERS : []) {
     const found = line.find(role, start);
     // "Last month's rent" names the rent, not the day it was paid.
-    const owns = role === 'period' && /['’]/.test(line.slice(start, start + 1));
+    const owns =
+      role === 'period' &&
+      /['’]/.test(line.slice(start, start + 1)) &&
+      line.word(start + 1) !== 'time';
     if (found && !owns && !(role === 'month' && afterPeriod) && !(role === 'within' && parts[0])) {
       return { letter, ...found, start, ordinal: false };
     }

@@ -120,7 +120,7 @@ function factsOf(money: MoneyClause, verb: Verb) {
     fromAccount,
     forSomething: is(next, 'on'),
     /** "Got 50 from Ana", as against "got 20 of gas" and "got a 12 dollar sandwich". */
-    received: direct && /^(from|for|in|back|as)$/.test(after),
+    received: direct && /^(from|off|for|in|back|as)$/.test(after),
     goods: known && (/^(of|worth)$/.test(after) || clause.isThing(next)),
     small: !isMoney && price.amount.value <= MAX_GRADE,
     everyday: clause.content.length <= 4,

@@ -34,7 +34,8 @@ function belongsTo(last: Group, piece: Piece, alone: Group): boolean {
   const [first] = alone.found;
   const before = last.found[0]?.entry.kind;
   if (!first) {
-    return true;
+    // "And remind me tomorrow" opens a task even before its title comes.
+    return !(before && piece.announced && is(alone.clause.body[0], 'newTask'));
   }
   if (before === 'task') {
     // "Remind me to stretch and read" is one task, and so is "tell Ana I paid 20".

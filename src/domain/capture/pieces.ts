@@ -38,6 +38,14 @@ function startsClause(line: Line, unit: Unit): boolean {
   );
 }
 
+/** The verb of "remind me to check" and the noun of "spin workout" belong to the word before. */
+function leadsInto(before: Unit | undefined, unit: Unit): boolean {
+  return (
+    is(before, 'small', 'other', 'negation', 'unreal', 'newTask', 'mustDo') ||
+    (is(unit, 'trained') && (is(before, 'sport') || before?.kind === 'duration'))
+  );
+}
+
 /** "Coffee 3 lunch 12" is cut after each amount, and "3 on coffee 12 on lunch" before. */
 function cutAtPrices(clause: Clause): Unit[][] {
   const lifts = clause.all('sets');
@@ -78,11 +86,7 @@ export function cutIntoPieces(line: Line, context: CaptureContext, units: Unit[]
     if (!current || (hasBody && isBreak)) {
       pieces.push({ units: [unit], announced: true });
       hasBody = false;
-    } else if (
-      hasBody &&
-      startsClause(line, unit) &&
-      !is(current.units.at(-1), 'small', 'other', 'negation', 'unreal')
-    ) {
+    } else if (hasBody && startsClause(line, unit) && !leadsInto(current.units.at(-1), unit)) {
       // "I" and "me he" belong to the verb that follows them.
       let from = current.units.length;
       while (from > 1 && is(current.units[from - 1], 'self', 'filler')) {

@@ -67,7 +67,11 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   ) {
     return true;
   }
-  const isNoun = next && clause.content.includes(next) && !is(next, 'account', 'each');
+  const isNoun =
+    next &&
+    clause.content.includes(next) &&
+    !is(next, 'account', 'each') &&
+    !(is(next, 'withdrew') && clause.line.find('account', next.start));
   if (
     isPlainlyMoney(unit) ||
     !next ||
@@ -142,14 +146,13 @@ export function isNoPayment(clause: Clause, price: AmountUnit): boolean {
     !isSum(clause, price) &&
     price.amount.value <= 10 &&
     !clause.has('spent');
-  return (
-    isWeight ||
-    isRate ||
-    isYear ||
-    isGrade ||
-    (/^(left|off)$/.test(line.word(price.end)) && !clause.has('spent')) ||
-    isScore(clause, price)
-  );
+  // "10 off" is a discount, unless it is off a card's debt or from someone.
+  const isSettled =
+    clause.has('spent') ||
+    line.word(clause.body[0]?.start ?? 0) === 'cleared' ||
+    (clause.has('got') && line.word(price.end + 1) === 'my' && clause.categories.length === 0);
+  const isRemainder = /^(left|off)$/.test(line.word(price.end)) && !isSettled;
+  return isWeight || isRate || isYear || isGrade || isRemainder || isScore(clause, price);
 }
 
 function likelihood(clause: Clause, unit: AmountUnit): number {

@@ -37,7 +37,8 @@ function findProject(clause: Clause, units: Unit[]): (Span & { id: string }) | n
           clause.isPunctuation(unit) ||
           is(unit, 'priority'),
       );
-      const isFiled = isLast && first < position && /^[A-Z]/.test(line.slice(start, end));
+      const isSetApart = /^[A-Z]/.test(line.slice(start, end)) || is(units[first - 1], 'priority');
+      const isFiled = isLast && first < position && isSetApart;
       const isHeading =
         position <= 1 &&
         (line.word(end) === ':' ||

@@ -47,7 +47,9 @@ export function readTime(line: Line, index: number): Found<Clock> | null {
     const [hour = 0, minute = 0] = named.value.split(':').map(Number);
     return { value: { hour, minute, half: null }, end: named.end };
   }
-  const before = start > index ? line.findNumber('beforeHour', start) : null;
+  const offset = start > index ? line.findNumber('beforeHour', start) : null;
+  // In "at 10 to call Bo" no hour follows, so 10 is the hour.
+  const before = offset && readHour(line, offset.end) ? offset : null;
   const clock = readHour(line, before?.end ?? start);
   if (!clock || clock.value[0] > 24 || clock.value[1] > 59) {
     return null;

@@ -25,6 +25,7 @@ export type UnitOf<Kind extends Unit['kind']> = Extract<Unit, { kind: Kind }>;
 
 const MAX_SETS = 30;
 const MAX_LEAD_WORDS = 3;
+const TIME_ONLY_ROLES: Role[] = ['timeLead', 'beforeHour'];
 
 const hasExercise = once((line: Line): boolean =>
   line.words.some(
@@ -108,9 +109,9 @@ function nameEnd(line: Line, index: number): number | null {
 export function readUnits(line: Line): Unit[] {
   const units: Unit[] = [];
   for (let start = 0; start < line.words.length;) {
-    // "A la" leads a time, and otherwise is two small words: "a la Visa".
+    // Outside a time, "a la" and "20 to" are two words each: "a la Visa", "gave 20 to Ana".
     const senses = (line.senses[start] ?? []).filter(
-      ({ value, end }) => value.role !== 'timeLead' || end === start + 1,
+      ({ value, end }) => !TIME_ONLY_ROLES.includes(value.role) || end === start + 1,
     );
     const name = nameEnd(line, start);
     const quantity = name ? null : readQuantity(line, start, units);

@@ -39,6 +39,13 @@ interface Said {
   finished: boolean;
 }
 
+function joinLine(...parts: string[]): string {
+  return parts
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .join(', ');
+}
+
 function errorsOf(errors: FieldErrors, position: number): FieldErrors {
   const own = Object.entries(errors).filter(([field]) => field.startsWith(`${position}.`));
   return Object.fromEntries(own.map(([field, error]) => [field.replace(/^\d+\./, ''), error]));
@@ -58,6 +65,8 @@ function Capture({
     spoken: false,
     finished: false,
   });
+  // Speech and examples replace each other, but only ever add to what was typed.
+  const [typed, setTyped] = useState('');
   const [saidAt, setSaidAt] = useState(currentTime);
   const [openKey, setOpenKey] = useState<string | null>(null);
   const [helping, setHelping] = useState(false);
@@ -84,7 +93,7 @@ function Capture({
   ];
   const listening = useListening(
     hints.map(({ name }) => name),
-    (heard) => change({ text: heard, spoken: true, finished: true }),
+    (heard) => change({ text: joinLine(typed, heard), spoken: true, finished: true }),
   );
   const speak = useLatest(() => {
     setWaitsToListen(false);
@@ -164,9 +173,10 @@ function Capture({
               submitBehavior="submit"
               blurOnSubmit={false}
               autoComplete="off"
-              onChangeText={(typed) =>
-                change({ text: typed, spoken: spoken && typed !== '', finished: false })
-              }
+              onChangeText={(value) => {
+                setTyped(value);
+                change({ text: value, spoken: spoken && value !== '', finished: false });
+              }}
               onSubmitEditing={() => {
                 listening.cancel();
                 change({ text, spoken, finished: true });
@@ -242,7 +252,11 @@ function Capture({
           all={helping}
           onPick={(line) => {
             listening.cancel();
-            change({ text: line, spoken: false, finished: false });
+            change({
+              text: joinLine(typed, line),
+              spoken: spoken && typed !== '',
+              finished: false,
+            });
           }}
         />
       )}

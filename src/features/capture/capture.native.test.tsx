@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 
 import { renderApp } from '@/testing/render-app';
 
-test('a denied microphone leads to the settings, and a spoken line is then saved', async () => {
+test('a denied microphone leads to the settings, and a spoken line is then saved with the typed one', async () => {
   const listeners = new Map<string, (event?: unknown) => void>();
   const permission = jest
     .fn()
@@ -27,6 +27,7 @@ test('a denied microphone leads to the settings, and a spoken line is then saved
   expect(Linking.openSettings).toHaveBeenCalled();
   expect(speech.start).not.toHaveBeenCalled();
 
+  fireEvent.changeText(screen.getAllByLabelText('Quick add').at(-1)!, 'coffee 3');
   fireEvent.press(screen.getAllByLabelText('Speak an entry').at(-1)!);
   await waitFor(() =>
     expect(speech.start).toHaveBeenCalledWith(
@@ -41,6 +42,17 @@ test('a denied microphone leads to the settings, and a spoken line is then saved
   fireEvent.press(await screen.findByText('Confirm'));
   await screen.findByText('Undo');
   expect(await app.read((db) => db.rows('transactions'))).toMatchObject([
+    { amount: 300 },
     { amount: 1200, source: 'voice' },
   ]);
+});
+
+test('an example is added to typed text, and replaces only another example', async () => {
+  await renderApp('/capture');
+  fireEvent.changeText(await screen.findByPlaceholderText('Spent 20 on lunch'), 'taxi 12');
+  for (const example of ['Did my reading', 'Earned 300 freelancing']) {
+    fireEvent.press(screen.getByLabelText('What can I say?'));
+    fireEvent.press(screen.getByText(example));
+    expect(screen.getByDisplayValue(`taxi 12, ${example}`)).toBeTruthy();
+  }
 });

@@ -20,7 +20,7 @@ const EXAMPLES = [
 ] as const;
 const STARTERS = 3;
 
-/** What can be said. Tapping an example puts it in the field, and saves nothing. */
+/** What can be said. Tapping an example adds it to the field, and saves nothing. */
 export function Examples({
   all,
   onPick,

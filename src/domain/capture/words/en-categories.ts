@@ -45,7 +45,7 @@ export const EN_CATEGORIES: CategoryWords = {
       cardigan, blazer, raincoat, parka, sweatshirt, joggers, tights, bikini, beanie, tie, flip flops, wellies, ring, moisturi(z|s)er, sunscreen, conditioner, lotion, cologne, hair dryer,
       cookware, frying pan, saucepan, mug, plates, cutlery, knife, duvet, blanket, sheets, cushion, mirror, shelf, bookshelf, wardrobe, dresser, rug, vase, decor, decorations, washing machine,
       hard drive, webcam, controller, console, smartwatch, screen protector, hdmi cable, power bank, ink, helmet, tent`,
-    travel: `travel, trip, vacation, holiday, getaway, flight, plane, airfare, airline, hotel, motel, hostel, resort, accommodation, lodging, b&b, bed and breakfast, campsite, camping, cruise, tour, excursion,
+    travel: `(holiday|hotel|trip) balance, travel, trip, vacation, holiday, getaway, flight, plane, airfare, airline, hotel, motel, hostel, resort, accommodation, lodging, b&b, bed and breakfast, campsite, camping, cruise, tour, excursion,
       return flight, luggage, baggage, suitcase, checked bag, passport, souvenir, travel insurance, (rental|hire) car, car (rental|hire)`,
     education: `education, tuition, school (trip|), college, university, uni, course, lesson, tutor, tutoring, textbook, book, ebook, bookstore, bookshop, exam, workshop, seminar, bootcamp, certification,
       student loan, stationery, notebook, (spanish|english|french|piano|guitar|math|art|language) class`,

@@ -82,7 +82,11 @@ export const EN_QUANTITIES: QuantityWords = {
   timeLead: 'at (about|around|), @, by, before',
   meridiem: { am: 'am, in the morning', pm: 'pm, in the (afternoon|evening), at night', either: 'oclock, o clock' },
   afterHour: {},
-  beforeHour: { 30: 'half (past|)', 15: '(a|) quarter (past|after)', '-15': '(a|) quarter to' },
+  beforeHour: {
+    5: '(5|five) past', 10: '(10|ten) past', 15: '(a|) quarter (past|after)', 20: '(20|twenty) past',
+    25: '(25|twenty five) past', 30: 'half (past|)', '-25': '(25|twenty five) to', '-20': '(20|twenty) to',
+    '-15': '(a|) quarter to', '-10': '(10|ten) to', '-5': '(5|five) to',
+  },
   every: '(repeat|repeats|repeating|of|) (every|each), once a',
   repeats: {
     day: '(repeat|repeats|) daily, everyday, every (morning|evening|night)',

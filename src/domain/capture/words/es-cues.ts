@@ -139,7 +139,7 @@ export const ES_CUES: CueWords = {
   projectNoun: 'proyecto (de|del|), lista (de|del|)',
   did: `me (puse|he puesto|sente) a, hice, hicimos, hize, ise, hech(o|a)(s|), termin(e|amos|ado|ada) (de|con|), acab(e|ado|ada) (de|con|), complet(e|ado|ada|ar|a), cumpl(i|ido|ida) (con|),
     finalice, realice, list(o|a), marc(a|ar|ame), marque, tach(a|e|ar), acab(o|amos) de (hacer|terminar), (ya|) (esta|quedo) (hech|list|terminad)(o|a), ya esta, logre,
-    pude, alcance a, consegui, saque (un rato|tiempo) para, (ya|) quedo lo de(l|),
+    pude, alcance a, consegui, saque (un rato|tiempo) para, (ya|) quedo lo de(l|), ya quedo (mi|mis),
     me acorde de, le (meti|he metido) a(l|)`,
   went: `(fui|fuimos|ido|sali|salimos|salido) (a|al|de|en|), (estuve|estuvimos|estado) (en|), vengo (de|del), pase por, anduve (en|), le di (duro|) a(l|)`,
   detail: `habito, diari(o|a), sesion, rutina, practica, rato, ratito, poco, poquito, buen(a|o|), rapid(o|a), fuerte, duro, suave,
