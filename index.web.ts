@@ -1,5 +1,4 @@
 import 'expo-router/entry';
-
 import { useSession } from './src/features/shared/session';
 import { startApp } from './src/features/shell/start';
 import { manageChunks } from './src/platform/chunks.web';

@@ -2,10 +2,10 @@ import { readdirSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { accessibilityFaults } from './support/accessibility';
 import { signIn } from './support/account';
 import { type Backend, test } from './support/backend';
 import type { Device } from './support/device';
-import { accessibilityFaults } from './support/accessibility';
 import { expect } from './support/fixtures';
 import { fakeMicrophone } from './support/speech';
 import { notSpanish } from './tour/english';

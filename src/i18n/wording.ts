@@ -1,5 +1,5 @@
-import type { Repeat } from '@/domain/calendar/repeat';
 import { WEEKDAYS } from '@/domain/calendar/days';
+import type { Repeat } from '@/domain/calendar/repeat';
 import type { Problem } from '@/domain/problems';
 import type { Language } from '@/domain/settings';
 

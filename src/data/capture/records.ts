@@ -1,8 +1,8 @@
 import type { Named } from '@/domain/capture/entries';
 import type { KnownNote } from '@/domain/money/notes';
 
-import { activeHabits } from '../habits/histories';
 import type { Row } from '../database/schema';
+import { activeHabits } from '../habits/histories';
 import type { Account, Category } from '../money/ledger/lists';
 import { entryChoices, knownNotes } from '../money/ledger/recent';
 import type { Reader } from '../store/reader';

@@ -1,6 +1,6 @@
+import { HABIT_TOTALS } from '../habits/totals';
 import { LEDGER_STAMPS } from '../money/budgets/stamps';
 import { ACCOUNT_SUMS, CATEGORY_SUMS } from '../money/sums/tables';
-import { HABIT_TOTALS } from '../habits/totals';
 import { XP_OUTBOX } from '../outbox/table';
 import { SET_LOG } from '../workouts/set-log';
 import { XP_TOTAL } from '../xp/totals';

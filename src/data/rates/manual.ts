@@ -1,9 +1,10 @@
+import * as v from 'valibot';
+
 import type { Day } from '@/domain/calendar/days';
 import type { Currency } from '@/domain/money/currency';
 import { RATE_BASE } from '@/domain/rates/rates';
 import { refuseField } from '@/domain/refusal';
 import { currencyRule, dayRule, validate } from '@/domain/validation';
-import * as v from 'valibot';
 
 import type { Change } from '../store/change';
 import { loadRates } from './load';

@@ -1,8 +1,8 @@
 import { addMonths } from '@/domain/calendar/days';
 
-import type { LifePart } from './life';
 import { samplePricer } from './ledger';
 import { sampleAccountId } from './ledger-plan';
+import type { LifePart } from './life';
 
 /** Amounts are in US cents, and are scaled to the base currency. */
 const GOALS = [

@@ -1,6 +1,6 @@
 import type { Change } from '../store/change';
-import { sampleGoals } from './goals';
 import { sampleBudgets } from './budgets';
+import { sampleGoals } from './goals';
 import { sampleHabits } from './habits';
 import { sampleLedger } from './ledger';
 import { createRandom, type Random } from './random';

@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/calendar/days';
-import { taskXp, xpEventId } from '@/domain/xp/awards';
 import { occurrenceId } from '@/domain/tasks/schedule';
+import { taskXp, xpEventId } from '@/domain/xp/awards';
 
 import { UNSYNCED } from '../database/table';
 import { recomputeHabits } from '../habits/upkeep';

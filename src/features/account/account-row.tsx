@@ -1,5 +1,5 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import { router } from 'expo-router';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { dataOwner } from '@/data/account/state';

@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { signOut } from '@/data/account/session';

@@ -1,5 +1,5 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type Href, router, useLocalSearchParams } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 

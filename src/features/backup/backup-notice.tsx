@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import Cloud from 'lucide-react-native/icons/cloud';
 import X from 'lucide-react-native/icons/x';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { needsBackupReminder, quietBackupReminder } from '@/data/export/reminder';

@@ -1,7 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { signedInAccount } from '@/data/account/state';

@@ -1,13 +1,13 @@
+import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Trash from 'lucide-react-native/icons/trash';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { dataOwner } from '@/data/account/state';
 import { useLive } from '@/data/store/live';
 import type { Reader } from '@/data/store/reader';
 import { activeBackup, BACKUP_LINK, type BackupLink } from '@/data/sync/link';
-import { dataOwner } from '@/data/account/state';
 import { useText } from '@/i18n';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';

@@ -1,5 +1,5 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { strToU8 } from 'fflate';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

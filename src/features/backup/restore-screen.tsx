@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import FileArchive from 'lucide-react-native/icons/file-archive';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Manifest } from '@/data/export/manifest';

@@ -18,8 +18,8 @@ import { colors, radius, space } from '@/ui/tokens';
 
 import type { EditorProps } from './editor-props';
 import { summaryOf } from './entry-summary';
-import { HabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
 import { MoneyEditor } from './money-editor';
+import { HabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
 import { KIND_TONES } from './transcript';
 import { WorkoutEditor } from './workout-editor';
 

@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import Hand from 'lucide-react-native/icons/hand';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Wire } from '@/data/api/contract';

@@ -17,8 +17,8 @@ import { TextField } from '@/ui/text-field';
 import { Accent } from '@/ui/theme';
 
 import { useAction } from '../shared/use-action';
-import { useSnapshot } from '../shared/use-snapshot';
 import { confirmDiscard } from '../shared/use-draft';
+import { useSnapshot } from '../shared/use-snapshot';
 import { joinParts, quantityInput, readQuantity, scheduleText } from './wording';
 
 interface DayProps {

@@ -19,8 +19,8 @@ import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../shared/form-screen';
 import { useAction } from '../shared/use-action';
-import { useSnapshot } from '../shared/use-snapshot';
 import { useDraft } from '../shared/use-draft';
+import { useSnapshot } from '../shared/use-snapshot';
 import { GoneScreen } from './gone-screen';
 import { LinkFields } from './link-fields';
 import { quantityInput, readQuantity } from './wording';

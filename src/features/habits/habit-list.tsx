@@ -15,6 +15,7 @@ import { List } from '@/ui/list';
 import { EmptyState } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 
+import { ImportLink } from '../shared/import-link';
 import { ReorderChip } from '../shared/reorder-chip';
 import { useAction } from '../shared/use-action';
 import { HabitTile } from './habit-tile';
@@ -23,7 +24,6 @@ import { openHabitForm } from './navigation';
 import { PauseSheet } from './pause-sheet';
 import { Starters } from './starters';
 import { useTicking } from './use-ticking';
-import { ImportLink } from '../shared/import-link';
 
 /** From this many habits on, the starters step aside. */
 const SETTLED_IN = 3;

@@ -8,10 +8,10 @@ import { BackupNotice } from '../backup';
 import { FriendNews } from '../friends';
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
+import { SpentCard, WorthCard } from '../money';
 import { ReviewNotice, ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
-import { SpentCard, WorthCard } from '../money';
 import { MissionsCard } from './missions-card';
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */

@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Server } from '@/data/api/server';

@@ -1,5 +1,5 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { SplashScreen } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';

@@ -1,7 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 

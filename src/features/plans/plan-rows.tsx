@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { overflows } from '@/data/plans/active-choice';

@@ -1,5 +1,5 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 
 import { isReviewWaiting } from '@/data/review/prompt';

@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { markReviewed } from '@/data/review/prompt';

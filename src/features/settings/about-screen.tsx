@@ -1,5 +1,5 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Constants from 'expo-constants';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';

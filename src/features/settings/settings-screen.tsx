@@ -1,5 +1,5 @@
-import Info from 'lucide-react-native/icons/info';
 import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
@@ -12,10 +12,10 @@ import { DataRows, DeleteAllRow } from '../backup';
 import { LockRow } from '../lock';
 import { ActiveChoiceRow, PlanRow } from '../plans';
 import { RemindersSection } from '../reminders';
+import { ImportRow } from '../shared/import-link';
 import { goBack } from '../shared/navigation';
 import { useIsSample } from '../shared/session';
 import { GeneralSection } from './general-section';
-import { ImportRow } from '../shared/import-link';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useText();

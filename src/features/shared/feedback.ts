@@ -1,4 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
+
 import type { Outcome, Store } from '@/data/store/store';
 import { xpLevel } from '@/data/xp/totals';
 import type { Refusal } from '@/domain/refusal';

@@ -1,5 +1,5 @@
-import FileUp from 'lucide-react-native/icons/file-up';
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 
 import type { Reading } from '@/domain/importing/reading';

@@ -1,5 +1,5 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 

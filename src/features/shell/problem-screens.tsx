@@ -1,9 +1,9 @@
+import { QueryClientContext } from '@tanstack/react-query';
+import { type ErrorBoundaryProps, router, SplashScreen } from 'expo-router';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import Compass from 'lucide-react-native/icons/compass';
 import Database from 'lucide-react-native/icons/database';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { QueryClientContext } from '@tanstack/react-query';
-import { type ErrorBoundaryProps, router, SplashScreen } from 'expo-router';
 import { type ComponentProps, type ReactNode, useContext, useEffect, useState } from 'react';
 
 import { UnknownSchemaError } from '@/data/database/prepare';

@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mic from 'lucide-react-native/icons/mic';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { router } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -8,9 +8,9 @@ import { CardSlice, List } from '@/ui/list';
 import { EmptyState } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 
+import { ImportLink } from '../shared/import-link';
 import { OlderRecordsNotice } from '../shared/plan-notices';
 import { WorkoutRow } from './workout-row';
-import { ImportLink } from '../shared/import-link';
 
 const PAGE = 12;
 const IDS_AT_ONCE = PAGE * 10;

@@ -7,6 +7,7 @@ import { updateSettings } from '../../settings/actions';
 import { openTestApp } from '../../testing/test-app';
 import { accountBalances } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
+import { closingBalances } from './account-views';
 import {
   createAccount,
   deleteAccount,
@@ -14,7 +15,6 @@ import {
   setAccountArchived,
   setBalance,
 } from './accounts';
-import { closingBalances } from './account-views';
 import { deleteCategory, editCategory } from './categories';
 import { filteredTotal } from './filtered-total';
 import { listCategories } from './lists';

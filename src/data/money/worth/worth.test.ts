@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { addDays } from '@/domain/calendar/days';
+import { CURRENCIES } from '@/domain/money/currency';
 import { chartDays } from '@/domain/money/worth/chart-days';
 import { rangeOf } from '@/domain/money/worth/periods';
-import { CURRENCIES } from '@/domain/money/currency';
 
 import { bundledSeries } from '../../rates/bundled';
 import { setManualRate } from '../../rates/manual';

@@ -6,11 +6,11 @@ import { useLive } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { EmptyState } from '@/ui/notice';
 
+import { ImportLink } from '../../shared/import-link';
 import { BudgetSummary } from '../budgets/summary-card';
 import { TransactionList } from './transaction-list';
 import { usePage } from './use-page';
 import { useSelection } from './use-selection';
-import { ImportLink } from '../../shared/import-link';
 
 export function TransactionsSection(): ReactNode {
   const { t } = useText();

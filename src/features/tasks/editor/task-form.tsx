@@ -7,11 +7,11 @@ import type { TaskDetails } from '@/data/tasks/queries';
 import { saveTask } from '@/data/tasks/save';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
-import { hideSnackbar } from '@/ui/overlays';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
+import { hideSnackbar } from '@/ui/overlays';
 import { TextField } from '@/ui/text-field';
 
 import { FormScreen } from '../../shared/form-screen';

@@ -15,11 +15,11 @@ import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { EmptyState, type Offer } from '@/ui/notice';
 
+import { ImportLink } from '../../shared/import-link';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { useEntryActions } from '../use-entry-actions';
 import { EntryList, type Section, sectionsByDay, usePaging } from './entry-list';
-import { ImportLink } from '../../shared/import-link';
 
 function useDayTitle(): (day: Day) => string {
   const { format } = useText();
