@@ -1,3 +1,4 @@
+import type { Day } from './calendar/days';
 import type { LimitName } from './plans/limits';
 import type { Problem, Problems } from './problems';
 
@@ -20,4 +21,10 @@ export class Refused extends Error {
 
 export function refuseField(field: string, problem: Problem): never {
   throw new Refused({ kind: 'invalid', problems: { [field]: problem } });
+}
+
+export function refuseFutureDay(day: Day, today: Day): void {
+  if (day > today) {
+    refuseField('day', { code: 'futureDate' });
+  }
 }

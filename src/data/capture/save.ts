@@ -5,6 +5,7 @@ import type { Entry, MoneyEntry, WorkoutEntry } from '@/domain/capture/entries';
 import type { NumberMarks } from '@/domain/decimal';
 import { parseAmount } from '@/domain/money/amount';
 import { Refused, refuseField } from '@/domain/refusal';
+import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { integerRule, validate } from '@/domain/validation';
 
 import { tickHabit } from '../habits/ticks';
@@ -63,7 +64,7 @@ function saveEntry(change: Change, entry: Entry, capture: Capture): Promise<unkn
       tickHabit(change, habitId, day, quantity),
     )
     .with({ kind: 'task' }, ({ kind: _, priority, ...task }) =>
-      createTask(change, { ...task, priority: priority ?? 4 }),
+      createTask(change, { ...task, priority: priority ?? DEFAULT_PRIORITY }),
     )
     .with({ kind: 'task-done' }, ({ taskId }) => completeTask(change, taskId))
     .with({ kind: 'workout' }, (workout) => saveWorkout(change, workout, capture))

@@ -7,6 +7,7 @@ import { refuseField } from '@/domain/refusal';
 
 import type { Patch } from '../database/schema';
 import { requireSlot } from '../plans/limits';
+import { nextPosition } from '../positions';
 import type { Change } from '../store/change';
 import { resumeHabits } from './breaks';
 import { type Habit, historyOf } from './histories';
@@ -98,7 +99,7 @@ export async function createHabit(
     ...detailsOf(input),
     ...linkStart(change, input),
     startedOn: change.today,
-    position: await change.number('select max(position) + 1 from habits'),
+    position: await nextPosition(change, 'habits'),
   });
   await putSchedule(change, habit.id, checkSchedule(input, habit));
   await relinkSinceStart(change, habit);
@@ -179,14 +180,6 @@ export async function deleteHabit(change: Change, id: string): Promise<void> {
   for (const table of HABIT_PARTS) {
     for (const row of await change.rows(table, { where: 'habit_id = ?', args: [id] })) {
       change.discard(table, row);
-    }
-  }
-}
-
-export async function reorderHabits(change: Change, ids: string[]): Promise<void> {
-  for (const habit of await change.rows('habits')) {
-    if (ids.includes(habit.id)) {
-      change.patch('habits', habit, { position: ids.indexOf(habit.id) });
     }
   }
 }

@@ -6,6 +6,7 @@ import { periodAt } from '@/domain/habits/periods';
 import { refuseField } from '@/domain/refusal';
 import { dayRule, validate } from '@/domain/validation';
 
+import { IN_LIST } from '../database/lists';
 import type { Change } from '../store/change';
 import { historyOf } from './histories';
 import { endBreak, openBreak } from './open-breaks';
@@ -57,8 +58,7 @@ export async function resumeHabits(
   kind: BreakKind = 'pause',
 ): Promise<void> {
   const lasting = await change.rows('habit_breaks', {
-    where:
-      'habit_id in (select value from json_each(?)) and kind = ? and (to_day is null or to_day >= ?)',
+    where: `habit_id ${IN_LIST} and kind = ? and (to_day is null or to_day >= ?)`,
     args: [JSON.stringify(habitIds), kind, change.today],
   });
   for (const row of lasting.filter(({ fromDay }) => kind !== 'pause' || fromDay <= change.today)) {

@@ -1,8 +1,10 @@
-import type { Day } from '@/domain/calendar/days';
+import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
 import { checkSchedule } from '@/domain/habits/schedule';
 import { fold } from '@/domain/text';
 
+import { nextPosition } from '../positions';
 import type { Change } from '../store/change';
+import { selectTuples } from '../store/select-tuples';
 import { type HabitInput, NEW_HABIT } from './actions';
 import type { Habit } from './histories';
 
@@ -36,7 +38,7 @@ function insertHabit(
     weekdays,
     ...details
   } = { ...NEW_HABIT, ...record };
-  const startedOn = ticks.reduce((first, { day }) => (day < first ? day : first), change.today);
+  const startedOn = ticks.reduce((first, { day }) => earlierOf(day, first), change.today);
   // The oldest stay editable on the free plan, so these are given ages in the order they came.
   const createdAt = change.now + Math.floor(position);
   const habit = change.insert('habits', { ...details, startedOn, position, importId, createdAt });
@@ -48,7 +50,7 @@ function insertHabit(
     `${habit.id}.${startedOn}`,
   );
   if (habit.archived) {
-    const fromDay = ticks.reduce((last, { day }) => (day > last ? day : last), startedOn);
+    const fromDay = ticks.reduce((last, { day }) => laterOf(day, last), startedOn);
     change.insert('habit_breaks', { ...shared, kind: 'archive', fromDay });
   }
   return habit;
@@ -65,7 +67,7 @@ export async function addHabitHistory(
 ): Promise<AddedHistory> {
   const added = { habits: 0, ticks: 0, skipped: 0 };
   const byName = new Map((await change.rows('habits')).map((habit) => [fold(habit.name), habit]));
-  const position = await change.number('select max(position) + 1 from habits');
+  const position = await nextPosition(change, 'habits');
   for (const record of records) {
     let habit = byName.get(fold(record.name.trim()));
     if (!habit) {
@@ -73,13 +75,14 @@ export async function addHabitHistory(
       added.habits += 1;
     }
     const shared = { habitId: habit.id, importId };
-    const [held] = await change.all<{ days: string }>(
-      `select json_group_array(day) as days from (
+    const held = await selectTuples<Day>(
+      change,
+      `select json_group_array(day) as tuples from (
         select day from habit_ticks where habit_id = ? and deleted_at is null union all
         select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null)`,
       [habit.id, habit.id],
     );
-    const taken = new Set(JSON.parse(held?.days ?? '[]') as Day[]);
+    const taken = new Set(held);
     for (const { day, quantity = 1 } of record.ticks) {
       if (taken.has(day) || day > change.today) {
         added.skipped += 1;

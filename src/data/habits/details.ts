@@ -3,6 +3,7 @@ import {
   type Day,
   type DayRange,
   fromEpochDay,
+  laterOf,
   monthOf,
   toEpochDay,
 } from '@/domain/calendar/days';
@@ -75,7 +76,7 @@ export async function habitDetails(db: Reader, id: string): Promise<HabitDetails
 export async function habitCalendar(db: Reader, id: string, range: DayRange): Promise<HabitDay[]> {
   const habit = await db.find('habits', id);
   const visible = firstVisibleDay(db.plan, db.today);
-  const from = range.from > visible ? range.from : visible;
+  const from = laterOf(range.from, visible);
   return habit ? habitDays(await historyOf(db, habit, from), { from, to: range.to }) : [];
 }
 

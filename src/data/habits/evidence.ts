@@ -1,14 +1,12 @@
 import type { Day, DayRange } from '@/domain/calendar/days';
 
+import { IN_LIST } from '../database/lists';
 import type { Reader } from '../store/reader';
+import { selectTuples } from '../store/select-tuples';
 
-/** Packed into one value, since a whole history is thousands of days. */
 async function daysFrom(db: Reader, select: string, args: (string | null)[]): Promise<Set<Day>> {
-  const [row] = await db.all<{ days: string }>(
-    `select json_group_array(distinct day) as days from (${select})`,
-    args,
-  );
-  return new Set(JSON.parse(row?.days ?? '[]') as Day[]);
+  const sql = `select json_group_array(distinct day) as tuples from (${select})`;
+  return new Set(await selectTuples<Day>(db, sql, args));
 }
 
 const WITHIN = 'deleted_at is null and day between ? and ?';
@@ -36,12 +34,12 @@ export function spendingDays(
   if (categoryIds === null) {
     return daysFrom(db, expenses, [from, to]);
   }
-  const chosen = '(select value from json_each(?))';
+
   const ids = JSON.stringify(categoryIds);
   return daysFrom(
     db,
-    `${expenses} and (category_id in ${chosen} or (splits is not null and exists (
-      select 1 from json_each(splits) part where json_extract(part.value, '$.categoryId') in ${chosen}
+    `${expenses} and (category_id ${IN_LIST} or (splits is not null and exists (
+      select 1 from json_each(splits) part where json_extract(part.value, '$.categoryId') ${IN_LIST}
     )))`,
     [from, to, ids, ids],
   );

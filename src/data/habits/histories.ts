@@ -11,6 +11,7 @@ import { currentStreak } from '@/domain/habits/streaks';
 
 import type { Row } from '../database/schema';
 import type { Reader } from '../store/reader';
+import { selectTuples } from '../store/select-tuples';
 import { BLOCK_BITS, BLOCK_DAYS, epochDaySql } from './totals';
 
 export type Habit = Row<'habits'>;
@@ -41,7 +42,7 @@ const PACKED_SQL = `
       from habit_breaks where habit_id = habit.value and deleted_at is null
       and (to_day is null or to_day >= ?)) || ',[' ||
     coalesce((select group_concat('[' || block || ',' || totals || ']') from habit_totals
-      where habit_id = habit.value and block >= ?), '') || ']]]') || ']' as packed
+      where habit_id = habit.value and block >= ?), '') || ']]]') || ']' as tuples
   from json_each(?) habit`;
 
 const EMPTY_BLOCK = Array<number>(BLOCK_DAYS).fill(0);
@@ -76,12 +77,12 @@ export async function track(
     return [];
   }
   const first = toEpochDay(from) - LONGEST_PERIOD_DAYS;
-  const [row] = await db.all<{ packed: string }>(PACKED_SQL, [
+  const tuples = await selectTuples<[number, Packed]>(db, PACKED_SQL, [
     fromEpochDay(first),
     first >> BLOCK_BITS,
     JSON.stringify(habits.map(({ id }) => id)),
   ]);
-  const packed = new Map(JSON.parse(row?.packed ?? '[]') as [number, Packed][]);
+  const packed = new Map(tuples);
   return habits.map((habit, index) => ({
     habit,
     history: unpack(db, habit, packed.get(index) as Packed),

@@ -1,4 +1,12 @@
-import { addDays, type Day, type DayRange, daysOf, toEpochDay } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysOf,
+  laterOf,
+  overlapOf,
+  toEpochDay,
+} from '@/domain/calendar/days';
 import { totalOn } from '@/domain/habits/history';
 import { isScheduled } from '@/domain/habits/periods';
 import { localDayOf } from '@/platform/clock';
@@ -32,7 +40,7 @@ function followDeleted(habit: Habit, deleted: Row<'categories'>[]): Habit {
     if (movedToId && linkCategoryIds?.includes(id)) {
       const day = localDayOf(deletedAt ?? 0);
       linkCategoryIds = [...linkCategoryIds, movedToId];
-      linkedFrom = linkedFrom && linkedFrom > day ? linkedFrom : day;
+      linkedFrom = laterOf(linkedFrom ?? day, day);
     }
   }
   return { ...habit, linkedFrom, linkCategoryIds };
@@ -57,9 +65,8 @@ async function linkedHabits(db: Reader, only: (habit: Habit) => boolean): Promis
     .map((habit) => followDeleted(habit, deleted));
 }
 
-function linkedRange(db: Reader, habit: Habit, { from, to }: DayRange): DayRange {
-  const first = habit.linkedFrom ?? habit.startedOn;
-  return { from: from > first ? from : first, to: to < db.today ? to : db.today };
+function linkedRange(db: Reader, habit: Habit, range: DayRange): DayRange {
+  return overlapOf(range, { from: habit.linkedFrom ?? habit.startedOn, to: db.today });
 }
 
 async function linkedDays(db: Reader, habit: Habit, range: DayRange): Promise<LinkedDays> {

@@ -1,6 +1,6 @@
-import { addDays, type Day } from '@/domain/calendar/days';
+import { addDays, type Day, laterOf } from '@/domain/calendar/days';
 import type { BreakKind } from '@/domain/habits/history';
-import { OFFLINE_GRACE_MS } from '@/domain/plans/entitlement';
+import { validUntil } from '@/domain/plans/entitlement';
 import { localDayOf } from '@/platform/clock';
 
 import type { Row } from '../database/schema';
@@ -44,13 +44,9 @@ async function firstReadOnlyDay(db: Reader): Promise<Day> {
   if (!entitlement || entitlement.plan === 'free') {
     return db.today;
   }
-  const endedAt = Math.min(
-    entitlement.endsAt ?? Infinity,
-    entitlement.checkedAt + OFFLINE_GRACE_MS,
-  );
-  const ended = localDayOf(Math.min(endedAt, db.now));
+  const ended = localDayOf(Math.min(validUntil(entitlement), db.now));
   const opened = await lastOpenedDay(db);
-  return ended > opened ? ended : opened;
+  return laterOf(ended, opened);
 }
 
 /** Records the stretches in which a habit is read-only, so that its streak waits for it. */

@@ -6,7 +6,7 @@ import { type History, totalOn, withTick } from '@/domain/habits/history';
 import { periodAt } from '@/domain/habits/periods';
 import { quantityRule, roundQuantity } from '@/domain/habits/schedule';
 import { currentStreak } from '@/domain/habits/streaks';
-import { refuseField } from '@/domain/refusal';
+import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { dayRule, integerRule, type Rule, validate } from '@/domain/validation';
 import { XP } from '@/domain/xp/awards';
 
@@ -43,9 +43,7 @@ export async function editableHabit(db: Reader, id: string): Promise<Habit> {
 
 export function checkPastDay(db: Reader, day: Day): void {
   validate(v.object({ day: dayRule }), { day });
-  if (day > db.today) {
-    refuseField('day', { code: 'futureDate' });
-  }
+  refuseFutureDay(day, db.today);
 }
 
 function ruleFor(habit: Habit): Rule<number> {

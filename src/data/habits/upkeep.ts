@@ -1,4 +1,11 @@
-import { addDays, type Day, type DayRange, FIRST_DAY } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  earlierOf,
+  FIRST_DAY,
+  laterOf,
+} from '@/domain/calendar/days';
 
 import type { Row } from '../database/schema';
 import type { Change } from '../store/change';
@@ -9,7 +16,7 @@ import { payIfMet, takeBackUnmet } from './xp';
 
 function widen(range: DayRange | undefined, day: Day): DayRange {
   const { from, to } = range ?? { from: day, to: day };
-  return { from: day < from ? day : from, to: day > to ? day : to };
+  return { from: earlierOf(day, from), to: laterOf(day, to) };
 }
 
 type Dated = 'workouts' | 'transactions' | 'habit_ticks' | 'habit_link_answers';

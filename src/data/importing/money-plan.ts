@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import { type Move, pairMoves } from '@/domain/importing/matching';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { MoneyRow, Skipped } from '@/domain/importing/reading';
@@ -6,7 +7,7 @@ import { addTo, fingerprint } from '@/domain/importing/words';
 import { type Minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 
-import { byId, listAccounts } from '../money/ledger/lists';
+import { listAccounts } from '../money/ledger/lists';
 import { loadRates } from '../rates/load';
 import type { Reader } from '../store/reader';
 import { type Filed, type Filing, openFiling } from './filing';

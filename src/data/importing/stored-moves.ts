@@ -1,8 +1,8 @@
 import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
 import { MATCH_DAYS, type Move } from '@/domain/importing/matching';
 
-import { selectTuples } from '../money/sums/select-tuples';
 import type { Reader } from '../store/reader';
+import { selectTuples } from '../store/select-tuples';
 
 /** 0 is a transaction's own account, and 1 the account that a transfer goes to. */
 export type Side = 0 | 1;

@@ -1,12 +1,13 @@
 import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import { pairTransfers, TRANSFER_DAYS, type TransferEnd } from '@/domain/importing/transfers';
 import type { Currency } from '@/domain/money/currency';
 
 import type { Row } from '../database/schema';
-import { byId, listAccounts } from '../money/ledger/lists';
-import { selectTuples } from '../money/sums/select-tuples';
+import { listAccounts } from '../money/ledger/lists';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
+import { selectTuples } from '../store/select-tuples';
 import type { PlannedRow } from './money-plan';
 import { keyAt, withKey } from './stored-moves';
 

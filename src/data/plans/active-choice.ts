@@ -1,4 +1,5 @@
 import { addDays, type Day } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import {
   ACTIVE_CHOICE_DAYS,
   FREE_LIMITS,
@@ -37,10 +38,9 @@ export async function overflows(db: Reader): Promise<Overflow[]> {
   for (const limit of SLOT_LIMITS) {
     const readOnly = await readOnlyIds(db, limit);
     if (readOnly.length > 0) {
-      const looks = await db.all<Omit<Candidate, 'active'>>(LOOKS[limit]);
-      const byId = new Map(looks.map((look) => [look.id, look]));
+      const looks = byId(await db.all<Omit<Candidate, 'active'>>(LOOKS[limit]));
       const records = (await activeIds(db, limit))
-        .flatMap((id) => byId.get(id) ?? [])
+        .flatMap((id) => looks.get(id) ?? [])
         .map((look) => ({ ...look, active: !readOnly.includes(look.id) }));
       found.push({ limit, records });
     }

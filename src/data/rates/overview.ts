@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/calendar/days';
+import { type Day, earlierOf } from '@/domain/calendar/days';
 import type { Currency } from '@/domain/money/currency';
 
 import type { Row } from '../database/schema';
@@ -18,8 +18,7 @@ export async function quoteOf(db: Reader, currency: Currency, day: Day): Promise
   const rates = await loadRates(db, [base, currency]);
   const from = rates.on(base, day);
   const to = rates.on(currency, day);
-  const found = from &&
-    to && { rate: to.rate / from.rate, day: from.day < to.day ? from.day : to.day };
+  const found = from && to && { rate: to.rate / from.rate, day: earlierOf(from.day, to.day) };
   return { currency, found };
 }
 

@@ -1,4 +1,11 @@
-import { addDays, type Day, type DayRange, daysBetween, weekOf } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysBetween,
+  earlierOf,
+  weekOf,
+} from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { habitScores } from '../habits/figures';
@@ -37,8 +44,8 @@ async function figuresOf(db: Reader, range: DayRange): Promise<WeekFigures> {
 
 /** The week that holds `day`. Null where the plan hides any of it or of the week before. */
 export async function weekReview(db: Reader, day: Day): Promise<WeekReview | null> {
-  const { from, to: lastDay } = weekOf(day < db.today ? day : db.today, db.settings.weekStart);
-  const to = lastDay < db.today ? lastDay : db.today;
+  const { from, to: lastDay } = weekOf(earlierOf(day, db.today), db.settings.weekStart);
+  const to = earlierOf(lastDay, db.today);
   const earlierFrom = addDays(from, -7);
   if (earlierFrom < firstVisibleDay(db.plan, db.today)) {
     return null;

@@ -5,6 +5,7 @@ import { MAX_STEPS, type StepKind } from '@/domain/routines/steps';
 
 import type { Row } from '../database/schema';
 import { setHabitTotal, tickHabit, untickHabit } from '../habits/ticks';
+import { nextPosition } from '../positions';
 import type { Change } from '../store/change';
 import { completeTask, reopenTask } from '../tasks/completion';
 import { routineRun, type RunStep } from './queries';
@@ -34,7 +35,7 @@ export async function saveRoutine(
   id: string | null,
   { name, icon, color, steps }: RoutineInput,
 ): Promise<Row<'routines'>> {
-  const last = await change.number('select max(position) + 1 from routines');
+  const last = await nextPosition(change, 'routines');
   const routine = id
     ? await change.update('routines', id, { name, icon, color })
     : change.insert('routines', { name, icon, color, position: last });
@@ -64,12 +65,6 @@ export async function deleteRoutine(change: Change, id: string): Promise<void> {
   await change.remove('routines', id);
   for (const step of await stepsOf(change, id)) {
     change.discard('routine_steps', step);
-  }
-}
-
-export async function reorderRoutines(change: Change, ids: string[]): Promise<void> {
-  for (const [position, id] of ids.entries()) {
-    await change.update('routines', id, { position });
   }
 }
 

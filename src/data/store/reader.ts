@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Day } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import type { Plan } from '@/domain/plans/limits';
 import { refuseField } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
@@ -9,6 +10,7 @@ import type { SqlConnection, SqlRow, SqlValue } from '@/platform/sql-connection'
 import { localSource } from '../database/adapter';
 import { decodeRow } from '../database/codec';
 import { sourcesOf } from '../database/derived';
+import { IN_LIST } from '../database/lists';
 import type { Row, TableName } from '../database/schema';
 
 /** What every query and action may depend on. When any of it changes, live queries run again. */
@@ -99,11 +101,11 @@ export class Reader implements Context {
     ids: string[],
   ): Promise<Map<string, Row<Name>>> {
     const rows = await this.rows(table, {
-      where: 'id in (select value from json_each(?))',
+      where: `id ${IN_LIST}`,
       args: [JSON.stringify(ids)],
       withDeleted: true,
     });
-    return new Map(rows.map((row) => [row.id, row]));
+    return byId(rows);
   }
 
   async find<Name extends TableName>(table: Name, id: string): Promise<Row<Name> | null> {

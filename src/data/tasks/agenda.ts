@@ -1,4 +1,11 @@
-import { addDays, type Day, type DayRange, daysOf } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysOf,
+  earlierOf,
+  laterOf,
+} from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { firstDayOf, LAST, plannerDayOf, sortBy, timeOn } from '@/domain/tasks/order';
 
@@ -92,7 +99,7 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
   const tomorrow = addDays(db.today, 1);
   const [bills, repeats, { entries }, counts] = await Promise.all([
     billEntries(db, week.to),
-    laterOccurrences(db, { from: week.from > tomorrow ? week.from : tomorrow, to: week.to }),
+    laterOccurrences(db, { from: laterOf(week.from, tomorrow), to: week.to }),
     taskPage(db, {
       where: `rowid in (select rowid from (
         select rowid, row_number() over (
@@ -127,7 +134,7 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
 
 /** What is waiting for a day: tasks left over from before both today and the week, then undated. */
 export async function unplannedTasks(db: Reader, weekStart: Day, limit: number): Promise<Page> {
-  const before = weekStart < db.today ? weekStart : db.today;
+  const before = earlierOf(weekStart, db.today);
   const [bills, leftOver, undated] = await Promise.all([
     billEntries(db, before),
     taskPage(db, {

@@ -31,12 +31,7 @@ export async function addTasksInBulk(
     projectIds.set(name, (await ensureProject(change, { name, importId })).id);
   }
   const ids = tasks.flatMap((task) => [task, ...descendants(task)]).flatMap(({ id }) => id ?? []);
-  const rows = await change.rows('tasks', {
-    where: 'id in (select value from json_each(?))',
-    args: [JSON.stringify(ids)],
-    withDeleted: true,
-  });
-  const known = new Map(rows.map((row) => [row.id, row]));
+  const known = await change.findAllEvenDeleted('tasks', ids);
   let added = 0;
 
   function add(task: BulkTask, projectId: string | null, parentId: string | null): string {

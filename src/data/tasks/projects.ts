@@ -1,8 +1,9 @@
 import { COLOR_NAMES, type ColorName } from '@/domain/appearance';
-import { refuseField } from '@/domain/refusal';
 import { fold } from '@/domain/text';
+import { requireUniqueName } from '@/domain/unique-name';
 
 import type { Row } from '../database/schema';
+import { nextPosition } from '../positions';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
 
@@ -29,13 +30,11 @@ export function nextProjectColor(projects: Project[]): ColorName {
 
 export async function createProject(change: Change, input: ProjectInput): Promise<Project> {
   const projects = await listProjects(change);
-  if (projectNamed(projects, input.name)) {
-    refuseField('name', { code: 'nameTaken' });
-  }
+  requireUniqueName(projects, input.name);
   return change.insert('projects', {
     ...input,
     color: input.color ?? nextProjectColor(projects),
-    position: (projects.at(-1)?.position ?? 0) + 1,
+    position: await nextPosition(change, 'projects'),
   });
 }
 
@@ -50,8 +49,8 @@ export async function updateProject(
   { name, color }: ProjectInput,
 ): Promise<Project> {
   const project = await change.get('projects', id);
-  if (fold(name.trim()) !== fold(project.name) && projectNamed(await listProjects(change), name)) {
-    refuseField('name', { code: 'nameTaken' });
+  if (fold(name.trim()) !== fold(project.name)) {
+    requireUniqueName(await listProjects(change), name);
   }
   return change.patch('projects', project, { name, color });
 }

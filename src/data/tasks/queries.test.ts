@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { reorder } from '../positions';
 import { THREE_MONTHS } from '../sample/life';
 import { createRandom } from '../sample/random';
 import { sampleTasks } from '../sample/tasks';
@@ -16,7 +17,6 @@ import {
   taskCounts,
   timedTasks,
 } from './queries';
-import { reorder } from './reorder';
 import { searchTasks } from './search';
 
 const WEEK = { from: '2027-01-04', to: '2027-01-10' };

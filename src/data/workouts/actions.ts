@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/calendar/days';
-import { refuseField } from '@/domain/refusal';
+import { refuseFutureDay } from '@/domain/refusal';
 import type { Entry } from '@/domain/workouts/workout';
 import { XP } from '@/domain/xp/awards';
 
@@ -36,9 +36,7 @@ export function cleanDetails(
 }
 
 function pastDetails(change: Change, details: WorkoutDetails): CleanDetails {
-  if (details.day && details.day > change.today) {
-    refuseField('day', { code: 'futureDate' });
-  }
+  refuseFutureDay(details.day ?? change.today, change.today);
   return cleanDetails(details, change.today);
 }
 

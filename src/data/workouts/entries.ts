@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 
+import { byId } from '@/domain/collections';
 import { validate } from '@/domain/validation';
 import { valuesOf } from '@/domain/workouts/sets';
 import { entriesRule, type Entry } from '@/domain/workouts/workout';
 
+import { IN_LIST } from '../database/lists';
 import type { Row } from '../database/schema';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
-
-const IN_LIST = 'in (select value from json_each(?))';
 
 interface EntryRows {
   entries: Row<'workout_entries'>[];
@@ -38,14 +38,14 @@ export async function entriesByWorkout(
 ): Promise<Map<string, Entry[]>> {
   const rows = await entryRows(db, workoutIds);
   const byWorkout = new Map<string, Entry[]>(workoutIds.map((id) => [id, []]));
-  const byId = new Map<string, Entry>();
+  const entriesById = new Map<string, Entry>();
   for (const { id, workoutId, exerciseId, note, restSeconds, supersetWithNext } of rows.entries) {
     const entry = { id, exerciseId, note, restSeconds, supersetWithNext, sets: [] };
-    byId.set(id, entry);
+    entriesById.set(id, entry);
     byWorkout.get(workoutId)?.push(entry);
   }
   for (const set of rows.sets) {
-    byId.get(set.entryId)?.sets.push({ ...valuesOf(set), id: set.id, done: set.done });
+    entriesById.get(set.entryId)?.sets.push({ ...valuesOf(set), id: set.id, done: set.done });
   }
   return byWorkout;
 }
@@ -64,8 +64,8 @@ export function writeEntries(
   stored = NO_ROWS,
 ): void {
   const { entries } = validate(v.object({ entries: entriesRule }), { entries: wanted });
-  const spareEntries = new Map(stored.entries.map((row) => [row.id, row]));
-  const spareSets = new Map(stored.sets.map((row) => [row.id, row]));
+  const spareEntries = byId(stored.entries);
+  const spareSets = byId(stored.sets);
   for (const [position, { id: entryId, sets, ...fields }] of entries.entries()) {
     const entry = spareEntries.get(entryId);
     const values = { ...fields, note: fields.note || null, workoutId, position, deletedAt: null };

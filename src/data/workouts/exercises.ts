@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { byId } from '@/domain/collections';
 import { refuseField } from '@/domain/refusal';
 import type { Exercise, Measure, Muscle } from '@/domain/workouts/exercise';
 import { libraryIn } from '@/domain/workouts/library';
@@ -23,25 +24,10 @@ export async function listExercises(db: Reader): Promise<Exercise[]> {
 /** Past workouts keep the name of an exercise that was deleted since. */
 export async function exerciseLookup(db: Reader): Promise<(id: string) => Exercise> {
   const own = await db.rows('exercises', { withDeleted: true });
-  const byId = new Map(
-    [...libraryIn(db.settings.language), ...own.map(asExercise)].map((exercise) => [
-      exercise.id,
-      exercise,
-    ]),
-  );
+  const known = byId([...libraryIn(db.settings.language), ...own.map(asExercise)]);
   // An id from a newer version's library is readable as it stands.
   return (id) =>
-    byId.get(id) ?? { id, name: id, muscle: 'other', measure: 'weight', custom: false };
-}
-
-/** The exercise that a free-text name means, for previews. Null means that saving will create it. */
-export async function findExercise(db: Reader, name: string): Promise<Exercise | null> {
-  const exercises = await listExercises(db);
-  const id = matchExercise(
-    name,
-    exercises.filter(({ custom }) => custom),
-  );
-  return exercises.find((exercise) => exercise.id === id) ?? null;
+    known.get(id) ?? { id, name: id, muscle: 'other', measure: 'weight', custom: false };
 }
 
 /** The id of the exercise that a free-text name means, created if there is none. */

@@ -1,10 +1,11 @@
 import { type Day, LAST_DAY } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { volumeOf } from '@/domain/workouts/sets';
-import type { Entry } from '@/domain/workouts/workout';
+import { type Entry, totalVolume } from '@/domain/workouts/workout';
 
+import { IN_LIST } from '../database/lists';
 import type { Row } from '../database/schema';
 import type { Reader } from '../store/reader';
+import { selectTuples } from '../store/select-tuples';
 import { entriesByWorkout, entriesOf } from './entries';
 import { exerciseLookup } from './exercises';
 import { type Background, backgroundsOf, type Cutoff } from './progress';
@@ -25,9 +26,10 @@ export async function workoutHistory(
   limit = -1,
 ): Promise<{ ids: string[]; hidden: number }> {
   const from = firstVisibleDay(db.plan, db.today);
-  const [[row], hidden] = await Promise.all([
-    db.all<{ ids: string }>(
-      `select json_group_array(id) as ids from (select id from workouts
+  const [ids, hidden] = await Promise.all([
+    selectTuples<string>(
+      db,
+      `select json_group_array(id) as tuples from (select id from workouts
         where deleted_at is null and ${FINISHED_WITHIN} order by day desc, coalesce(started_at, created_at) desc limit ?)`,
       [from, LAST_DAY, limit],
     ),
@@ -36,7 +38,7 @@ export async function workoutHistory(
       [from],
     ),
   ]);
-  return { ids: JSON.parse(row?.ids ?? '[]') as string[], hidden };
+  return { ids, hidden };
 }
 
 /** One page of the history, so that a list reads only the sets of the rows in sight. */
@@ -46,7 +48,7 @@ export async function workoutSummaries(
 ): Promise<Record<string, WorkoutSummary>> {
   const [workouts, byWorkout, exerciseOf] = await Promise.all([
     db.rows('workouts', {
-      where: 'id in (select value from json_each(?))',
+      where: `id ${IN_LIST}`,
       args: [JSON.stringify(ids)],
     }),
     entriesByWorkout(db, ids),
@@ -54,11 +56,7 @@ export async function workoutSummaries(
   ]);
   const summaries = workouts.map(({ id, name, day, durationMin }) => {
     const entries = byWorkout.get(id) ?? [];
-    const volume = entries.reduce(
-      (sum, { sets, exerciseId }) =>
-        sum + volumeOf(sets, exerciseOf(exerciseId).measure, db.settings.weightUnit),
-      0,
-    );
+    const volume = totalVolume(entries, exerciseOf, db.settings.weightUnit);
     const exerciseNames = entries.map(({ exerciseId }) => exerciseOf(exerciseId).name);
     return [id, { id, name, day, durationMin, volume, exerciseNames }] as const;
   });

@@ -1,4 +1,4 @@
-import { addMonths, type Day, LAST_DAY } from '@/domain/calendar/days';
+import { addMonths, type Day, LAST_DAY, laterOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import {
   bestSet,
@@ -13,6 +13,7 @@ import type { SetValues } from '@/domain/workouts/sets';
 import type { Entry } from '@/domain/workouts/workout';
 
 import type { Reader } from '../store/reader';
+import { selectTuples } from '../store/select-tuples';
 import { entriesByWorkout, entriesOf } from './entries';
 import { exerciseLookup, listExercises } from './exercises';
 
@@ -40,26 +41,23 @@ export async function lastEntry(
   return entries.find((entry) => entry.exerciseId === exerciseId && entry.sets.length > 0) ?? null;
 }
 
-/** One array of rows as JSON crosses from the database far faster than thousands of rows do. */
+type PackedSet = [
+  day: Day,
+  weight: number | null,
+  weightUnit: SetValues['weightUnit'],
+  reps: number | null,
+  seconds: number | null,
+  distance: number | null,
+  distanceUnit: SetValues['distanceUnit'],
+];
+
 async function readSets(
   db: Reader,
   select: string,
   args: (string | number)[],
 ): Promise<DatedSet[]> {
-  const [row] = await db.all<{ sets: string }>(
-    `select json_group_array(json_array(day, ${VALUES})) as sets from (${select})`,
-    args,
-  );
-  type Packed = [
-    Day,
-    number | null,
-    SetValues['weightUnit'],
-    number | null,
-    number | null,
-    number | null,
-    SetValues['distanceUnit'],
-  ];
-  return (JSON.parse(row?.sets ?? '[]') as Packed[]).map(
+  const sql = `select json_group_array(json_array(day, ${VALUES})) as tuples from (${select})`;
+  return (await selectTuples<PackedSet>(db, sql, args)).map(
     ([day, weight, weightUnit, reps, seconds, distance, distanceUnit]) => ({
       day,
       kind: 'normal',
@@ -175,7 +173,7 @@ export async function exerciseProgress(
 ): Promise<ExerciseProgress> {
   const from = firstVisibleDay(db.plan, db.today);
   const asked = months === null ? from : addMonths(db.today, -months);
-  const chartFrom = asked > from ? asked : from;
+  const chartFrom = laterOf(asked, from);
   const unit = db.settings.weightUnit;
   const [exerciseOf, sets, visible, sessions] = await Promise.all([
     exerciseLookup(db),

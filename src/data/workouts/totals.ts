@@ -1,6 +1,6 @@
 import { addDays, type Day, type DayRange, weekOf } from '@/domain/calendar/days';
-import { volumeOf } from '@/domain/workouts/sets';
 import type { WeightUnit } from '@/domain/workouts/units';
+import { totalVolume } from '@/domain/workouts/workout';
 
 import type { Reader } from '../store/reader';
 import { entriesByWorkout } from './entries';
@@ -44,12 +44,7 @@ export async function trainingTotals(db: Reader, { from, to }: DayRange): Promis
     days: [...new Set(workouts.map(({ day }) => day))],
     minutes: workouts.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0),
     sets: entries.flatMap(({ sets }) => sets).filter(({ kind }) => kind !== 'warmup').length,
-    volume: Math.round(
-      entries.reduce(
-        (sum, entry) => sum + volumeOf(entry.sets, exerciseOf(entry.exerciseId).measure, unit),
-        0,
-      ),
-    ),
+    volume: Math.round(totalVolume(entries, exerciseOf, unit)),
     unit,
   };
 }

@@ -9,6 +9,7 @@ import {
   planMissions,
 } from '@/domain/xp/missions';
 
+import { IN_LIST } from '../database/lists';
 import { countHabitsWithinReach } from '../habits/reach';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
@@ -61,9 +62,7 @@ export async function collectMission(change: Change, id: string): Promise<void> 
 
 /** Takes back the XP of missions that are no longer done, and collects those of a finished day. */
 export async function settleMissions(change: Change, days: Day[]): Promise<void> {
-  const missions = await selectMissions(change, 'day in (select value from json_each(?))', [
-    JSON.stringify(days),
-  ]);
+  const missions = await selectMissions(change, `day ${IN_LIST}`, [JSON.stringify(days)]);
   for (const { id, day, xp, done, collected } of missions) {
     if (collected && !done) {
       await revokeXp(change, 'mission', id);

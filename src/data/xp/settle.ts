@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/calendar/days';
 import { TRANSACTION_XP_PER_DAY, XP } from '@/domain/xp/awards';
 
+import { IN_LIST } from '../database/lists';
 import type { Change } from '../store/change';
 import { settleMissions } from './missions';
 
@@ -11,7 +12,7 @@ async function capTransactionXp(change: Change, days: Day[]): Promise<void> {
        select id, amount,
          iif(row_number() over (partition by day order by earned_at, id) <= ?, ?, 0) as due
        from xp_events
-       where deleted_at is null and reason = 'transaction' and day in (select value from json_each(?)))
+       where deleted_at is null and reason = 'transaction' and day ${IN_LIST})
      where amount != due`,
     [TRANSACTION_XP_PER_DAY / XP.transaction, XP.transaction, JSON.stringify(days)],
   );

@@ -1,8 +1,9 @@
-import { dayRule, idRule, instantRule, integerRule } from '@/domain/validation';
+import { integerRule } from '@/domain/validation';
 import { XP_REASONS } from '@/domain/xp/awards';
 import { MISSION_KINDS } from '@/domain/xp/missions';
 
-import { flag, number, oneOf, optional, table, text } from '../database/table';
+import { day, instant, reference } from '../database/columns';
+import { flag, number, oneOf, optional, table } from '../database/table';
 
 export const xpTables = {
   /** XP that was taken back is a deleted event. */
@@ -10,12 +11,12 @@ export const xpTables = {
     {
       amount: number(integerRule(0, 20)),
       reason: oneOf(XP_REASONS),
-      day: text(dayRule),
-      earnedAt: number(instantRule),
+      day,
+      earnedAt: instant,
       /** Set once it has outlived its day, so that unticking and ticking cannot move it to today. */
       keepsDay: flag(),
       /** The account that it counts for, once the data has passed to another. */
-      creditedTo: optional(text(idRule)),
+      creditedTo: optional(reference),
     },
     {
       indexes: { day: '(day, reason, amount) where deleted_at is null' },
@@ -24,7 +25,7 @@ export const xpTables = {
   ),
   missions: table(
     {
-      day: text(dayRule),
+      day,
       slot: number(integerRule(0, 2)),
       kind: oneOf(MISSION_KINDS),
       target: number(integerRule(1, 3)),

@@ -22,7 +22,7 @@ export const FIRST_DAY: Day = '1900-01-01';
 export const LAST_DAY: Day = '2199-12-31';
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export function dayParts(day: Day): DayParts {
   return {
@@ -85,8 +85,26 @@ export function monthsBetween(from: Day, to: Day): number {
   return (end.year - start.year) * 12 + end.month - start.month;
 }
 
+export function earlierOf(first: Day, second: Day): Day {
+  return first < second ? first : second;
+}
+
+export function laterOf(first: Day, second: Day): Day {
+  return first > second ? first : second;
+}
+
+/** The days that both ranges hold. With none, its `from` is later than its `to`. */
+export function overlapOf(first: DayRange, second: DayRange): DayRange {
+  return { from: laterOf(first.from, second.from), to: earlierOf(first.to, second.to) };
+}
+
+export function weekdayAt(epochDay: number): Weekday {
+  // 1 January 1970 was a Thursday.
+  return (((((epochDay + 3) % 7) + 7) % 7) + 1) as Weekday;
+}
+
 export function weekdayOf(day: Day): Weekday {
-  return (new Date(toEpochDay(day) * DAY_MS).getUTCDay() || 7) as Weekday;
+  return weekdayAt(toEpochDay(day));
 }
 
 export function weekOf(day: Day, weekStart: WeekStart): DayRange {

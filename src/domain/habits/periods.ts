@@ -4,7 +4,7 @@ import {
   isoWeekKey,
   monthOf,
   toEpochDay,
-  type Weekday,
+  weekdayAt,
   type WeekStart,
 } from '../calendar/days';
 import { breakWithin, type EpochDay, type History, scheduleOn, totalOn } from './history';
@@ -23,11 +23,6 @@ export interface Period {
 
 /** `open` can still be met. `excused` was not met, and breaks no streak. */
 export type Verdict = 'met' | 'open' | 'excused' | 'missed';
-
-export function weekdayAt(day: EpochDay): Weekday {
-  // 1 January 1970 was a Thursday.
-  return (((((day + 3) % 7) + 7) % 7) + 1) as Weekday;
-}
 
 /** The calendar's day, week or month around `day`. */
 export function spanOf(

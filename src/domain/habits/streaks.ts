@@ -1,5 +1,6 @@
+import { weekdayAt } from '../calendar/days';
 import { type EpochDay, type History, scheduleOn } from './history';
-import { periodAt, periodsWithin, verdictOf, weekdayAt } from './periods';
+import { periodAt, periodsWithin, verdictOf } from './periods';
 
 export interface Streak {
   length: number;

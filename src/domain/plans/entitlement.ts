@@ -1,3 +1,4 @@
+import { DAY_MS } from '../calendar/days';
 import type { Plan } from './limits';
 
 /** The server's last word on the plan. Times are milliseconds since 1970. */
@@ -9,7 +10,12 @@ export interface Entitlement {
   checkedAt: number;
 }
 
-export const OFFLINE_GRACE_MS = 7 * 86_400_000;
+export const OFFLINE_GRACE_MS = 7 * DAY_MS;
+
+/** When the plan ends on this device, unless the server says more before then. */
+export function validUntil({ endsAt, checkedAt }: Entitlement): number {
+  return Math.min(endsAt ?? Infinity, checkedAt + OFFLINE_GRACE_MS);
+}
 
 export function planAt(entitlement: Entitlement | null, deviceNow: number): Plan {
   if (!entitlement) {
@@ -17,9 +23,5 @@ export function planAt(entitlement: Entitlement | null, deviceNow: number): Plan
   }
   // Setting the device's clock back must not bring a finished trial back.
   const now = Math.max(deviceNow, entitlement.checkedAt);
-  const validUntil = Math.min(
-    entitlement.endsAt ?? Infinity,
-    entitlement.checkedAt + OFFLINE_GRACE_MS,
-  );
-  return now < validUntil ? entitlement.plan : 'free';
+  return now < validUntil(entitlement) ? entitlement.plan : 'free';
 }

@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/days';
+import { type Day, earlierOf } from '../calendar/days';
 import type { Minor, Money } from '../money/amount';
 import type { Currency } from '../money/currency';
 import { convertAt } from './convert';
@@ -55,7 +55,7 @@ export class Rates {
     return {
       amount: convertAt(money, from.rate, target, to.rate),
       approximate: from.day > day || to.day > day,
-      ratesAsOf: from.day < to.day ? from.day : to.day,
+      ratesAsOf: earlierOf(from.day, to.day),
     };
   }
 }

@@ -1,4 +1,5 @@
 import type { Day, TimeOfDay } from '../calendar/days';
+import { compareText } from '../text';
 
 export interface Sortable {
   key: string;
@@ -31,12 +32,11 @@ export function timeOn({ dueDay, dueTime }: Sortable, day: Day | null): string {
 
 /** Orders by the given text, then priority, then age. Ticking a row never moves it. */
 export function sortBy<Item extends Sortable>(items: Item[], lead: (item: Item) => string): Item[] {
-  const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
   return [...items].sort(
-    (a, b) =>
-      compare(lead(a), lead(b)) ||
-      a.priority - b.priority ||
-      a.position - b.position ||
-      compare(a.key, b.key),
+    (first, second) =>
+      compareText(lead(first), lead(second)) ||
+      first.priority - second.priority ||
+      first.position - second.position ||
+      compareText(first.key, second.key),
   );
 }

@@ -1,4 +1,4 @@
-import { addDays, type Day, type DayRange, isDay, type TimeOfDay } from '../calendar/days';
+import { addDays, type Day, type DayRange, isDay, laterOf, type TimeOfDay } from '../calendar/days';
 import { nextOccurrence, occurrencesWithin, type Repeat } from '../calendar/repeat';
 
 export const PRIORITIES = [1, 2, 3, 4] as const;
@@ -33,7 +33,7 @@ export function nextDueDay(schedule: Schedule, today: Day): Day | null {
   const dueDay = schedule.dueDay ?? today;
   const next = repeatFromCompletion
     ? nextOccurrence(today, repeat, today)
-    : nextOccurrence(repeatStart ?? dueDay, repeat, dueDay > today ? dueDay : today);
+    : nextOccurrence(repeatStart ?? dueDay, repeat, laterOf(dueDay, today));
   return isDay(next) ? next : null;
 }
 
@@ -43,7 +43,7 @@ export function laterDueDays(schedule: Schedule, range: DayRange, today: Day): D
   if (!repeat || !dueDay) {
     return [];
   }
-  const finishedOn = dueDay > today ? dueDay : today;
+  const finishedOn = laterOf(dueDay, today);
   const start = repeatFromCompletion ? finishedOn : (repeatStart ?? dueDay);
   return occurrencesWithin(start, repeat, range).filter((day) => day > dueDay);
 }

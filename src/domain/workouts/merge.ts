@@ -1,3 +1,4 @@
+import { byId } from '../collections';
 import type { Entry } from './workout';
 
 function changedFields<Item extends object>(before: Item, after: Item): Partial<Item> {
@@ -13,8 +14,6 @@ function mergeList<Item extends { id: string }>(
   stored: readonly Item[],
   mergeItem: (before: Item, edited: Item, stored: Item) => Item,
 ): Item[] {
-  const byId = (items: readonly Item[]): Map<string, Item> =>
-    new Map(items.map((item) => [item.id, item]));
   const [was, mine, theirs] = [byId(before), byId(edited), byId(stored)];
   const kept = edited.flatMap((item) => {
     const old = was.get(item.id);

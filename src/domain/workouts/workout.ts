@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
 import { because, idRule, integerRule, MAX_NOTE_LENGTH, textRule } from '../validation';
+import type { Exercise } from './exercise';
 import { MAX_REST_SECONDS } from './rest';
-import { SET_KINDS, SET_RULES, type SetValues, valuesOf } from './sets';
-import { DISTANCE_UNITS, WEIGHT_UNITS } from './units';
+import { SET_KINDS, SET_RULES, type SetValues, valuesOf, volumeOf } from './sets';
+import { DISTANCE_UNITS, WEIGHT_UNITS, type WeightUnit } from './units';
 
 export const MAX_EXERCISES = 100;
 export const MAX_SETS = 200;
@@ -88,6 +89,17 @@ export function setNumbers(sets: readonly SetValues[]): (number | null)[] {
     count += kind === 'normal' || kind === 'failure' ? 1 : 0;
     return kind === 'normal' ? count : null;
   });
+}
+
+export function totalVolume(
+  entries: readonly Entry[],
+  exerciseOf: (id: string) => Pick<Exercise, 'measure'>,
+  unit: WeightUnit,
+): number {
+  return entries.reduce(
+    (sum, { sets, exerciseId }) => sum + volumeOf(sets, exerciseOf(exerciseId).measure, unit),
+    0,
+  );
 }
 
 const FORGOTTEN_AFTER_MS = 3 * 3_600_000;

@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { reorderHabits } from '@/data/habits/actions';
 import { activeHabits } from '@/data/habits/histories';
-import { reorderRoutines } from '@/data/routines/actions';
+import { reorder } from '@/data/positions';
 import { listRoutines } from '@/data/routines/queries';
 import { useLive } from '@/data/store/live';
 import type { Reader } from '@/data/store/reader';
@@ -23,7 +22,7 @@ export function OrderScreen(): ReactNode {
   const { t } = useText();
   const routines = useLocalSearchParams<{ of?: string }>().of === 'routines';
   const stored = useLive(orderItems, routines);
-  const reorder = useAction(routines ? reorderRoutines : reorderHabits);
+  const { run } = useAction(reorder);
 
   return (
     <Screen
@@ -32,7 +31,9 @@ export function OrderScreen(): ReactNode {
       scroll={false}
       onBack={() => goBack('/habits')}
     >
-      {stored && <StoredOrder stored={stored} save={reorder.run} />}
+      {stored && (
+        <StoredOrder stored={stored} save={(ids) => run(routines ? 'routines' : 'habits', ids)} />
+      )}
     </Screen>
   );
 }

@@ -1,2 +1,2 @@
-export { clearReminders, Reminders } from './reminders';
+export { Reminders } from './reminders';
 export { RemindersSection } from './reminders-section';

@@ -30,12 +30,6 @@ export function refreshReminders(): void {
   void running?.refresh();
 }
 
-/** Removes every scheduled and shown reminder. None is set again until a database is next opened. */
-export async function clearReminders(): Promise<void> {
-  await running?.stop();
-  await notifications.clear();
-}
-
 /** Keeps reminders in step with the open database, and answers taps on them. */
 export function Reminders(): ReactNode {
   const { t, locale } = useText();

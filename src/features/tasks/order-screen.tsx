@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { reorder } from '@/data/positions';
 import { useLive } from '@/data/store/live';
 import type { Reader } from '@/data/store/reader';
 import { subtasksOf } from '@/data/tasks/actions';
 import { listProjects } from '@/data/tasks/projects';
 import { projectTasks } from '@/data/tasks/queries';
-import { reorder } from '@/data/tasks/reorder';
 import { useText } from '@/i18n';
 import { Screen } from '@/ui/screen';
 

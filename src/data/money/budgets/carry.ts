@@ -1,4 +1,4 @@
-import { addMonths, type DayRange, monthsBetween } from '@/domain/calendar/days';
+import { addMonths, type DayRange, earlierOf, monthsBetween } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import {
   type MonthKey,
@@ -42,7 +42,7 @@ function limitsWithin(history: Terms[], { from, until }: Stretch): Minor {
   return history.reduce((sum, { fromMonth, amount }, index) => {
     const next = history[index + 1]?.fromMonth ?? until;
     const applies = from <= fromMonth && fromMonth < until;
-    return applies ? sum + amount * monthsBetween(fromMonth, next < until ? next : until) : sum;
+    return applies ? sum + amount * monthsBetween(fromMonth, earlierOf(next, until)) : sum;
   }, 0);
 }
 

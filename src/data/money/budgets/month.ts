@@ -1,4 +1,11 @@
-import { addDays, addMonths, type Day, type DayRange, daysBetween } from '@/domain/calendar/days';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  type DayRange,
+  daysBetween,
+  earlierOf,
+} from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import {
   type MonthKey,
@@ -110,7 +117,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     const terms = termsIn(budget.history, key) ?? (today <= to ? budget.history[0] : undefined);
     return terms ? [{ ...budget, terms }] : [];
   });
-  const lastDay = to < today ? to : today;
+  const lastDay = earlierOf(to, today);
   const ranges = [
     { from, to: lastDay },
     { from: from > today ? from : addDays(lastDay, 1), to },

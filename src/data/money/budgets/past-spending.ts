@@ -1,4 +1,4 @@
-import { addDays, addMonths, type DayRange } from '@/domain/calendar/days';
+import { addDays, addMonths, type DayRange, laterOf } from '@/domain/calendar/days';
 import type { Currency } from '@/domain/money/currency';
 
 import type { Reader } from '../../store/reader';
@@ -41,7 +41,7 @@ export async function pastSpending(
   const recent = addMonths(db.today, -1, 1);
   const parts = [
     { from, to: to < recent ? to : addDays(recent, -1) },
-    { from: from > recent ? from : recent, to },
+    { from: laterOf(from, recent), to },
   ].filter((part) => part.from <= part.to);
   return (await Promise.all(parts.map((part) => rememberedTotals(db, part, wanted)))).flat();
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Day } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import { type GoalEntry, potsOf, withdrawalsFrom } from '@/domain/money/goals/pots';
-import { refuseField } from '@/domain/refusal';
+import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { amountRule, dayRule, validate } from '@/domain/validation';
 
 import type { Row } from '../../database/schema';
@@ -35,9 +35,7 @@ async function checkMove(
   const goal = await change.get('goals', goalId);
   await requireEditable(change, 'goals', goalId);
   const { day } = validate(moveSchema, { ...move, day: move.day ?? change.today });
-  if (day > change.today) {
-    refuseField('day', { code: 'futureDate' });
-  }
+  refuseFutureDay(day, change.today);
   return { goal, day };
 }
 

@@ -1,6 +1,7 @@
 import type { Minor } from '@/domain/money/amount';
 import { type GoalEntry, potsOf } from '@/domain/money/goals/pots';
 import { firstVisibleDay } from '@/domain/plans/limits';
+import { compareText } from '@/domain/text';
 
 import type { Row } from '../../database/schema';
 import { readOnlyIds } from '../../plans/limits';
@@ -57,7 +58,7 @@ export async function goalDetail(db: Reader, id: string): Promise<GoalDetail> {
   const firstDay = firstVisibleDay(db.plan, db.today);
   const history = entries
     .filter(({ day }) => day >= firstDay)
-    .sort((first, second) => Number(first.day > second.day) - Number(first.day < second.day))
+    .sort((first, second) => compareText(first.day, second.day))
     .reverse();
   return {
     goal: goals.find((goal) => goal.id === id) ?? null,

@@ -4,15 +4,16 @@ import type { Day } from '@/domain/calendar/days';
 import type { AccountKind } from '@/domain/money/accounts';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import { refuseField } from '@/domain/refusal';
+import { refuseField, refuseFutureDay } from '@/domain/refusal';
+import { requireUniqueName } from '@/domain/unique-name';
 import { dayRule, signedAmountRule, validate } from '@/domain/validation';
 
 import type { Row } from '../../database/schema';
+import { nextPosition } from '../../positions';
 import type { Change } from '../../store/change';
 import type { Reader } from '../../store/reader';
 import { balancesOver, holdingsOver } from '../sums/balances';
 import { listAccounts } from './lists';
-import { nextPosition, requireUniqueName } from './unique-name';
 
 export interface AccountInput {
   name: string;
@@ -58,7 +59,7 @@ export async function createAccount(
       ...input,
       openingBalance: input.openingBalance ?? 0,
       balanceStatedOn: input.openingBalance === undefined ? null : change.today,
-      position: nextPosition(accounts),
+      position: await nextPosition(change, 'accounts'),
     },
     id,
   );
@@ -157,9 +158,7 @@ export async function setBalance(
   { day = change.today, withGoals = false }: Statement = {},
 ): Promise<void> {
   validate(statementSchema, { balance, day });
-  if (day > change.today) {
-    refuseField('day', { code: 'futureDate' });
-  }
+  refuseFutureDay(day, change.today);
   const row = await change.get('accounts', id);
   const histories = await (withGoals ? holdingsOver : balancesOver)(change, [day]);
   const difference = balance - (histories.find((account) => account.id === id)?.balances[0] ?? 0);

@@ -2,14 +2,16 @@ import type { ColorName, IconName } from '@/domain/appearance';
 import type { CategoryKind } from '@/domain/money/categories';
 import { refiled } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
+import { requireUniqueName } from '@/domain/unique-name';
 
+import { IN_LIST } from '../../database/lists';
 import type { Row } from '../../database/schema';
+import { nextPosition } from '../../positions';
 import type { Change } from '../../store/change';
 import type { Reader } from '../../store/reader';
 import { rehomeBudgets } from '../budgets/actions';
 import { inCategories } from './filter';
 import { listCategories } from './lists';
-import { nextPosition, requireUniqueName } from './unique-name';
 
 export interface CategoryInput {
   name: string;
@@ -28,7 +30,11 @@ export async function createCategory(
     categories.filter(({ kind }) => kind === input.kind),
     input.name,
   );
-  return change.insert('categories', { ...input, position: nextPosition(categories) }, id);
+  return change.insert(
+    'categories',
+    { ...input, position: await nextPosition(change, 'categories') },
+    id,
+  );
 }
 
 /** The kind never changes, since it would turn the category's spending into income. */
@@ -78,7 +84,7 @@ export async function filedUnder(db: Reader, ids: string[]): Promise<Filed> {
   const [transactions, repeats] = await Promise.all([
     db.rows('transactions', { where: sql, args }),
     db.rows('repeats', {
-      where: 'category_id in (select value from json_each(?))',
+      where: `category_id ${IN_LIST}`,
       args: [JSON.stringify(ids)],
     }),
   ]);

@@ -1,10 +1,11 @@
-import { type Day, type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
+import { type Day, type DayRange, FIRST_DAY, LAST_DAY, laterOf } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import { CURRENCIES, type Currency, exponentOf } from '@/domain/money/currency';
 import type { TransactionType } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { fold } from '@/domain/text';
 
+import { IN_LIST } from '../../database/lists';
 import type { Reader } from '../../store/reader';
 import { listAccounts, listCategories } from './lists';
 import { type Condition, noteContains } from './note-match';
@@ -28,7 +29,6 @@ export interface TransactionFilter {
 }
 
 const ALL_TIME: DayRange = { from: FIRST_DAY, to: LAST_DAY };
-const IN_LIST = 'in (select value from json_each(?))';
 
 function joined(conditions: Condition[], operator: 'and' | 'or'): Condition {
   return {
@@ -106,7 +106,7 @@ export function visibleRange(
   { from = FIRST_DAY, to = LAST_DAY }: TransactionFilter,
 ): DayRange {
   const first = firstVisibleDay(db.plan, db.today);
-  return { from: from > first ? from : first, to };
+  return { from: laterOf(from, first), to };
 }
 
 export async function conditionOf(db: Reader, filter: TransactionFilter): Promise<Condition> {

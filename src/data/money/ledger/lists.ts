@@ -19,7 +19,3 @@ export async function listCategories(db: Reader): Promise<Category[]> {
   const rows = await db.rows('categories', ORDER);
   return rows.map((row) => ({ ...row, name: categoryName(row, db.settings.language) }));
 }
-
-export function byId<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}

@@ -1,3 +1,4 @@
+import { byId } from '@/domain/collections';
 import { RECOVERED_NAME } from '@/domain/money/names';
 
 import type { Row } from '../../database/schema';
@@ -5,7 +6,6 @@ import type { Change } from '../../store/change';
 import { rehomeBudgets } from '../budgets/actions';
 import { accountHasRecords } from './accounts';
 import { filedUnder, refile } from './categories';
-import { byId } from './lists';
 
 /** A restore keeps nothing of a deleted row but its id. */
 const isBare = (row: { kind: string }): boolean => !row.kind;

@@ -1,4 +1,5 @@
 import { type Day, FIRST_DAY } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import type { Minor } from '@/domain/money/amount';
 import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
 import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
@@ -7,10 +8,10 @@ import { columnsOf, decodeRow, type Fields } from '../../database/codec';
 import type { Row } from '../../database/schema';
 import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
-import { selectTuples } from '../sums/select-tuples';
+import { selectTuples } from '../../store/select-tuples';
 import { conditionOf, type TransactionFilter, visibleRange } from './filter';
 import { filteredTotal } from './filtered-total';
-import { type Account, byId, type Category, listAccounts, listCategories } from './lists';
+import { type Account, type Category, listAccounts, listCategories } from './lists';
 import type { Transaction } from './transactions';
 
 export interface ListedTransaction extends Transaction {

@@ -3,7 +3,7 @@ import type { EntryType } from '@/domain/money/transactions';
 import { fold } from '@/domain/text';
 
 import type { Reader } from '../../store/reader';
-import { selectTuples } from '../sums/select-tuples';
+import { selectTuples } from '../../store/select-tuples';
 import { type Account, type Category, listAccounts, listCategories } from './lists';
 
 /** Years of entries for most people, and still only milliseconds to read. */

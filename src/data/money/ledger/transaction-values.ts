@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { Day } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import type { Minor, Money } from '@/domain/money/amount';
 import { type Currency, isCurrency } from '@/domain/money/currency';
 import {
@@ -16,7 +17,7 @@ import { amountRule, currencyRule, dayRule, validate } from '@/domain/validation
 import type { Row, Values } from '../../database/schema';
 import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
-import { type Account, byId, type Category, listAccounts, listCategories } from './lists';
+import { type Account, type Category, listAccounts, listCategories } from './lists';
 
 /** What a person says about a transaction. Every amount is positive. */
 export interface TransactionInput {

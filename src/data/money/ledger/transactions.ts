@@ -3,6 +3,7 @@ import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/tr
 import { refuseField } from '@/domain/refusal';
 import { XP } from '@/domain/xp/awards';
 
+import { IN_LIST } from '../../database/lists';
 import type { Row } from '../../database/schema';
 import type { Change } from '../../store/change';
 import type { Reader } from '../../store/reader';
@@ -19,7 +20,7 @@ export type Transaction = Row<'transactions'>;
 /** `source` is `manual` unless given. */
 export type NewTransaction = TransactionInput & Partial<Provenance> & { id?: string };
 
-const BY_IDS = 'id in (select value from json_each(?))';
+const BY_IDS = `id ${IN_LIST}`;
 
 async function takenIds(change: Change, inputs: NewTransaction[]): Promise<Set<string>> {
   const ids = inputs.flatMap(({ id }) => id ?? []);

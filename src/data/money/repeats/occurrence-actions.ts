@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/calendar/days';
+import { type Day, earlierOf } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import { refuseField } from '@/domain/refusal';
 import { XP } from '@/domain/xp/awards';
@@ -73,7 +73,7 @@ export async function confirmOccurrence(
     return;
   }
   const occurrence = { ...found, ...changes };
-  const day = occurrence.dueDay < change.today ? occurrence.dueDay : change.today;
+  const day = earlierOf(occurrence.dueDay, change.today);
   const values = postedValues(await booksFor(change, [occurrence]), occurrence, day);
   await change.put('transactions', id, { ...values, source: 'manual', repeatId: found.rule.id });
   await note(change, found, { skipped: false, confirmedOn: change.today });

@@ -1,4 +1,5 @@
-import { type Day, isDay } from '@/domain/calendar/days';
+import { type Day, isDay, laterOf } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import type { Money } from '@/domain/money/amount';
 import {
   occurrenceIdOf,
@@ -6,11 +7,12 @@ import {
   scheduledDays,
   splitOccurrenceId,
 } from '@/domain/money/repeats/occurrences';
+import { compareText } from '@/domain/text';
 
+import { IN_LIST } from '../../database/lists';
 import type { Row } from '../../database/schema';
 import type { Reader, Selection } from '../../store/reader';
-import { byId } from '../ledger/lists';
-import { selectTuples } from '../sums/select-tuples';
+import { selectTuples } from '../../store/select-tuples';
 
 export type Rule = Row<'repeats'>;
 type Exception = Row<'repeat_exceptions'>;
@@ -88,7 +90,7 @@ export async function occurrencesOf(
   const slots = rules.flatMap((rule) => {
     const last = exceptions
       .filter(({ repeatId }) => repeatId === rule.id)
-      .reduce((day, { scheduledOn }) => (scheduledOn > day ? scheduledOn : day), through);
+      .reduce((day, { scheduledOn }) => laterOf(scheduledOn, day), through);
     return scheduledDays(rule, last)
       .map((day) => ({ rule, day, id: occurrenceIdOf(rule.id, day) }))
       .filter(({ day, id }) => day <= through || exceptionsById.has(id));
@@ -96,7 +98,7 @@ export async function occurrencesOf(
   const postings = await selectTuples<Posting>(
     db,
     `select json_group_array(json_array(id, deleted_at is null, amount, currency)) as tuples
-      from transactions where id in (select value from json_each(?))`,
+      from transactions where id ${IN_LIST}`,
     [JSON.stringify(slots.map(({ id }) => id))],
   );
   const postingsById = new Map(postings.map((posting) => [posting[0], posting]));
@@ -104,10 +106,7 @@ export async function occurrencesOf(
     .map(({ rule, day, id }) =>
       occurrenceFrom(rule, day, exceptionsById.get(id), postingsById.get(id)),
     )
-    .sort(
-      (first, second) =>
-        Number(first.dueDay > second.dueDay) - Number(first.dueDay < second.dueDay),
-    );
+    .sort((first, second) => compareText(first.dueDay, second.dueDay));
 }
 
 /** What is neither posted nor skipped and falls due up to `through`, overdue ones included. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { addDays, type Day } from '@/domain/calendar/days';
+import { addDays, type Day, laterOf } from '@/domain/calendar/days';
 import { nextOccurrence, type Repeat, repeatSchema } from '@/domain/calendar/repeat';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
@@ -115,11 +115,7 @@ export async function repeatTransaction(change: Change, id: string, rhythm: Rhyt
     refuseField('form', { code: 'invalid' });
   }
   const yesterday = addDays(change.today, -1);
-  const nextOn = nextOccurrence(
-    row.day,
-    rhythm.schedule,
-    row.day > yesterday ? row.day : yesterday,
-  );
+  const nextOn = nextOccurrence(row.day, rhythm.schedule, laterOf(row.day, yesterday));
   const content = await contentOf(change, { ...row, ...rhythm, type, toAmount: null, nextOn });
   const rule = change.insert('repeats', { ...content, startsOn: row.day, appliesFrom: nextOn });
   change.patch('transactions', row, { repeatId: rule.id });

@@ -6,10 +6,10 @@ import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
 
 import { loadRates } from '../../rates/load';
 import type { Reader } from '../../store/reader';
+import { selectTuples } from '../../store/select-tuples';
 import type { Account } from '../ledger/lists';
 import { holdingsOver } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
-import { selectTuples } from '../sums/select-tuples';
 import { firstWorthDay } from '../worth/history';
 import { reportedRange } from './spending';
 

@@ -1,10 +1,11 @@
-import { addDays, type DayRange } from '@/domain/calendar/days';
+import { addDays, type DayRange, laterOf, overlapOf } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import { moneyMonthOf } from '@/domain/money/months';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { sumTotals, type Total } from '@/domain/rates/total';
 
 import type { Reader } from '../../store/reader';
-import { byId, type Category, listCategories } from '../ledger/lists';
+import { type Category, listCategories } from '../ledger/lists';
 import { firstTransactionDay } from '../sums/balances';
 import {
   type CategoryTotal,
@@ -16,8 +17,7 @@ import {
 /** The part of a range that the plan shows, up to today. Null when that leaves nothing. */
 export function reportedRange(db: Reader, range: DayRange): DayRange | null {
   const visible = firstVisibleDay(db.plan, db.today);
-  const from = range.from > visible ? range.from : visible;
-  const to = range.to < db.today ? range.to : db.today;
+  const { from, to } = overlapOf(range, { from: visible, to: db.today });
   return from <= to ? { from, to } : null;
 }
 
@@ -66,7 +66,7 @@ export async function monthReport(db: Reader, asked: DayRange): Promise<MonthRep
   const { monthStartDay, baseCurrency } = db.settings;
   const wholeMonths: DayRange[] = [];
   for (
-    let month = moneyMonthOf(first > range.from ? first : range.from, monthStartDay);
+    let month = moneyMonthOf(laterOf(first, range.from), monthStartDay);
     month.from <= range.to;
     month = moneyMonthOf(addDays(month.to, 1), monthStartDay)
   ) {
@@ -74,10 +74,7 @@ export async function monthReport(db: Reader, asked: DayRange): Promise<MonthRep
   }
   const totals = await totalsOver(
     db,
-    wholeMonths.map(({ from, to }) => ({
-      from: from > range.from ? from : range.from,
-      to: to < range.to ? to : range.to,
-    })),
+    wholeMonths.map((month) => overlapOf(month, range)),
   );
   if (totals.every(({ categories }) => categories.length === 0)) {
     return null;

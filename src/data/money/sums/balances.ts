@@ -2,9 +2,9 @@ import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 
 import type { Reader } from '../../store/reader';
+import { selectTuples } from '../../store/select-tuples';
 import { type Account, listAccounts } from '../ledger/lists';
 import { toPieces, WITH_PIECES } from './periods';
-import { selectTuples } from './select-tuples';
 
 export interface AccountBalance extends Account {
   /** Signed, in the account's currency. */

@@ -5,9 +5,10 @@ import type { Currency } from '@/domain/money/currency';
 import { exactly } from '@/domain/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
 
+import { IN_LIST } from '../../database/lists';
 import type { Reader } from '../../store/reader';
+import { selectTuples } from '../../store/select-tuples';
 import { toPieces, WITH_PIECES } from './periods';
-import { selectTuples } from './select-tuples';
 import { SHARED_TUPLE, type SharedTuple, sharesOf } from './shares';
 
 export interface CategoryTotal extends Total {
@@ -39,7 +40,7 @@ const SUMS = `${WITH_PIECES}
     where s.currency = k.currency and s.is_income = k.is_income and s.category_id = k.category_id
       and period between first_period and last_period))) as tuples
   from category_sums__keys k cross join pieces
-  where k.currency = ? and (k.category_id in (select value from json_each(?)) or ?)`;
+  where k.currency = ? and (k.category_id ${IN_LIST} or ?)`;
 
 // Each of these is rounded on its own, so no stored sum can stand in for them.
 const FOREIGN = `select json_group_array(${SHARED_TUPLE}) as tuples
@@ -47,7 +48,7 @@ const FOREIGN = `select json_group_array(${SHARED_TUPLE}) as tuples
   where deleted_at is null and day between ? and ? and type in ('expense', 'income', 'refund')
     and currency in (
       select currency from category_sums__keys where currency != ? and currency = coalesce(?, currency))
-    and (category_id in (select value from json_each(?)) or ? or splits is not null)`;
+    and (category_id ${IN_LIST} or ? or splits is not null)`;
 
 function rangeFinder(ranges: DayRange[]): (day: Day) => number {
   const found = new Map<Day, number>();

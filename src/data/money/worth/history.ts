@@ -1,4 +1,12 @@
-import { addDays, type Day, FIRST_DAY, fromEpochDay } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  DAY_MS,
+  earlierOf,
+  FIRST_DAY,
+  fromEpochDay,
+  laterOf,
+} from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import { chartDays, type Span, spanStart } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
@@ -20,7 +28,6 @@ export interface WorthHistory {
   hasOlder: boolean;
 }
 
-const DAY_MS = 86_400_000;
 const SPARKLINE_POINTS = 13;
 
 /**
@@ -49,7 +56,7 @@ export async function firstWorthDay(db: Reader): Promise<Day> {
   );
   const eve = row?.day && row.day > FIRST_DAY ? addDays(row.day, -1) : row?.day;
   const opened = fromEpochDay(Math.floor((row?.opened ?? db.now) / DAY_MS));
-  return [eve ?? opened, opened, db.today].sort()[0] ?? db.today;
+  return earlierOf(earlierOf(eve ?? opened, opened), db.today);
 }
 
 /** Worked out from the ledger and dated rates, so backdating and a new base currency both show. */
@@ -60,7 +67,7 @@ export async function worthHistory(
 ): Promise<WorthHistory> {
   const first = await firstWorthDay(db);
   const visible = firstVisibleDay(db.plan, db.today);
-  const from = [first, visible, spanStart(span, db.today)].sort()[2] ?? first;
+  const from = laterOf(laterOf(first, visible), spanStart(span, db.today));
   const days = chartDays({ from, to: db.today }, maxPoints);
   const totals = await netWorthOver(db, days);
   const total = totals.at(-1) as Total;

@@ -1,4 +1,4 @@
-import { addDays, type Day, LAST_DAY } from '../../calendar/days';
+import { addDays, type Day, earlierOf, LAST_DAY, laterOf } from '../../calendar/days';
 import { nextOccurrence, occurrencesWithin, type Repeat } from '../../calendar/repeat';
 
 export const REPEAT_TYPES = ['expense', 'income', 'transfer'] as const;
@@ -24,19 +24,19 @@ export function splitOccurrenceId(id: string): { repeatId: string; scheduledOn: 
 }
 
 export function openFrom({ appliesFrom, settledBefore }: Timing): Day {
-  return settledBefore && settledBefore > appliesFrom ? settledBefore : appliesFrom;
+  return laterOf(settledBefore ?? appliesFrom, appliesFrom);
 }
 
 /** The scheduled days that may still be open, up to `through`. */
 export function scheduledDays(timing: Timing, through: Day): Day[] {
-  const to = timing.endsOn && timing.endsOn < through ? timing.endsOn : through;
+  const to = earlierOf(timing.endsOn ?? through, through);
   return occurrencesWithin(timing.startsOn, timing.schedule, { from: openFrom(timing), to });
 }
 
 /** Null once the rule has ended. */
 export function scheduledAfter(timing: Timing, after: Day): Day | null {
   const eve = addDays(openFrom(timing), -1);
-  const day = nextOccurrence(timing.startsOn, timing.schedule, after > eve ? after : eve);
+  const day = nextOccurrence(timing.startsOn, timing.schedule, laterOf(after, eve));
   return day <= (timing.endsOn ?? LAST_DAY) ? day : null;
 }
 

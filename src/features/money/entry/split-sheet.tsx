@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
-import { byId } from '@/data/money/ledger/lists';
+import { byId } from '@/domain/collections';
 import { categoryKindOf, MAX_SPLITS } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { deleteGoalEntry } from '@/data/money/goals/entries';
 import type { Goal, GoalDetail } from '@/data/money/goals/queries';
-import { byId } from '@/data/money/ledger/lists';
 import { useAppContext } from '@/data/store/live';
+import { byId } from '@/domain/collections';
 import { useText } from '@/i18n';
 import { SectionHeader } from '@/ui/card';
 import { Column } from '@/ui/layout';

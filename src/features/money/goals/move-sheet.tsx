@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 
 import { contribute, type GoalMove, withdraw } from '@/data/money/goals/entries';
 import type { Goal, GoalDetail } from '@/data/money/goals/queries';
-import { byId } from '@/data/money/ledger/lists';
 import { convertMoney } from '@/data/rates/load';
 import type { Change } from '@/data/store/change';
 import { useAppContext, useLive } from '@/data/store/live';
 import type { Day } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import { type Minor, parseAmount } from '@/domain/money/amount';
 import { paceOf } from '@/domain/money/goals/pace';
 import { withdrawalsFrom } from '@/domain/money/goals/pots';

@@ -2,13 +2,13 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Scale from 'lucide-react-native/icons/scale';
 import Split from 'lucide-react-native/icons/split';
 
-import { byId } from '@/data/money/ledger/lists';
 import type {
   DayOfTransactions,
   ListedTransaction,
   TransactionPage,
 } from '@/data/money/ledger/page';
 import type { Day } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import type { Currency } from '@/domain/money/currency';
 import type { useText } from '@/i18n';
 import type { IconSource } from '@/ui/icon';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAppContext } from '@/data/store/live';
+import { earlierOf } from '@/domain/calendar/days';
 import { occurrencesWithin } from '@/domain/calendar/repeat';
 import { MONEY_REPEAT_UNITS } from '@/domain/money/repeats/occurrences';
 import { useText } from '@/i18n';
@@ -24,7 +25,7 @@ export function TimingFields({ values, set, errors, isNew }: TimingFieldsProps):
   const { t } = useText();
   const { today } = useAppContext();
   const { schedule, nextOn, endsOn, postsItself } = values;
-  const to = endsOn && endsOn < today ? endsOn : today;
+  const to = earlierOf(endsOn ?? today, today);
   const count = occurrencesWithin(nextOn, schedule, { from: nextOn, to }).length;
   const catchUp = count > 0 ? t('budgets.repeats.catchUp', { count }) : undefined;
   return (

@@ -1,5 +1,5 @@
-import { refuseField } from '@/domain/refusal';
-import { fold } from '@/domain/text';
+import { refuseField } from './refusal';
+import { fold } from './text';
 
 /** Two names that differ only in case or accents could not be told apart when spoken or searched. */
 export function requireUniqueName(others: { name: string }[], name: string): void {
@@ -7,8 +7,4 @@ export function requireUniqueName(others: { name: string }[], name: string): voi
   if (others.some((other) => fold(other.name) === wanted)) {
     refuseField('name', { code: 'nameTaken' });
   }
-}
-
-export function nextPosition(items: { position: number }[]): number {
-  return items.reduce((last, { position }) => Math.max(last, position), -1) + 1;
 }

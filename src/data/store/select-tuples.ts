@@ -1,6 +1,6 @@
 import type { SqlValue } from '@/platform/sql-connection';
 
-import type { Reader } from '../../store/reader';
+import type { Reader } from './reader';
 
 /**
  * Reads a statement whose one value, `tuples`, is a `json_group_array`. Rows cross from SQLite's
