@@ -4,8 +4,13 @@ import type { SqlConnection, SqlRow } from './sql-connection';
 import { claimStorage, JOURNAL_PRAGMAS } from './storage';
 
 const MAX_IDLE_STATEMENTS = 200;
+const MAX_IDLE_COPIES = 8;
 // It fills only as pages are read. With the usual 2 MB, a search or a restore reads each many times.
 const PAGE_CACHE_KILOBYTES = 24_000;
+
+function finalize(statements: SQLiteStatement[]): Promise<unknown> {
+  return Promise.all(statements.map((statement) => statement.finalizeAsync()));
+}
 
 /** `onWaiting` is called if another browser tab holds the database; opening resumes when it closes. */
 export async function openConnection(name: string, onWaiting: () => void): Promise<SqlConnection> {
@@ -14,26 +19,27 @@ export async function openConnection(name: string, onWaiting: () => void): Promi
   await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}; ${JOURNAL_PRAGMAS}`);
   // Preparing and finalising each cost a trip to SQLite's thread, so statements are reused.
   // One in use is out of the map, which keeps two concurrent queries off the same cursor.
-  const idle = new Map<string, SQLiteStatement>();
+  const idle = new Map<string, SQLiteStatement[]>();
 
   async function release(sql: string, statement: SQLiteStatement): Promise<void> {
-    if (idle.has(sql)) {
+    const copies = idle.get(sql) ?? [];
+    if (copies.length >= MAX_IDLE_COPIES) {
       return statement.finalizeAsync();
     }
-    idle.set(sql, statement);
+    // Added afresh, so that the first key is the least recently used.
+    idle.delete(sql);
+    idle.set(sql, [...copies, statement]);
     const [oldest] = idle;
     if (oldest && idle.size > MAX_IDLE_STATEMENTS) {
       idle.delete(oldest[0]);
-      await oldest[1].finalizeAsync();
+      await finalize(oldest[1]);
     }
   }
 
   return {
     exec: (sql) => database.execAsync(sql),
     async query(sql, args) {
-      const reused = idle.get(sql);
-      idle.delete(sql);
-      const statement = reused ?? (await database.prepareAsync(sql));
+      const statement = idle.get(sql)?.pop() ?? (await database.prepareAsync(sql));
       let rows: SqlRow[];
       try {
         rows = await (await statement.executeAsync<SqlRow>(args)).getAllAsync();
@@ -46,7 +52,7 @@ export async function openConnection(name: string, onWaiting: () => void): Promi
       return rows;
     },
     async close() {
-      await Promise.all([...idle.values()].map((statement) => statement.finalizeAsync()));
+      await finalize([...idle.values()].flat());
       idle.clear();
       await database.closeAsync();
     },

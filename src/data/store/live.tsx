@@ -137,19 +137,33 @@ export function useLive<Args extends unknown[], Value>(
 }
 
 /**
- * Runs a query for a screen that may open next, so that its first frame has the figures. It runs
- * soon after mounting and after `trigger` changes, unless its last result still holds.
+ * Keeps the result ready for a screen that may open next, so that its first frame has the figures.
+ * It reads soon after mounting and after a write, unless the last result still holds.
  */
 export function useReadAhead<Args extends unknown[]>(
-  trigger: unknown,
   query: Query<Args, unknown>,
   ...args: Args
 ): void {
   const store = useStore();
   const client = useQueryClient();
-  const read = useEffectEvent(() => void client.prefetchQuery(liveOptions(store, query, args)));
+  const paused = useContext(LivePaused);
+  const read = useEffectEvent(
+    () => void client.prefetchQuery({ ...liveOptions(store, query, args), gcTime: Infinity }),
+  );
   useEffect(() => {
-    const timer = setTimeout(() => read(), READ_AHEAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [trigger]);
+    if (paused) {
+      return undefined;
+    }
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function readSoon(): void {
+      clearTimeout(timer);
+      timer = setTimeout(() => read(), READ_AHEAD_AFTER_MS);
+    }
+    readSoon();
+    const unsubscribe = store.subscribe(readSoon);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store, paused]);
 }

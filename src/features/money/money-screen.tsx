@@ -15,7 +15,7 @@ export function MoneyScreen(): ReactNode {
   const { t } = useText();
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const { key, Body, add } = SECTIONS.find((section) => section.key === tab) ?? SECTIONS[0];
-  useWorthPrefetch(key);
+  useWorthPrefetch();
   const actions = (
     <>
       <IconButton

@@ -58,7 +58,7 @@ export function SpentCard(): ReactNode {
   const { t, format } = useText();
   const { today, settings } = useAppContext();
   const [figures, budgets] = useLive(spendingAndBudgets) ?? [];
-  useListPrefetch(figures);
+  useListPrefetch();
   const budgeted = budgets?.budgets.length ? budgets : null;
   const month = format.month(monthKeyOf(today, settings.monthStartDay));
   const latest = figures?.latest;

@@ -17,10 +17,10 @@ export interface Paging {
   showMore: () => void;
 }
 
-/** Reads what the Money tab opens with, soon after `trigger` changes. */
-export function useListPrefetch(trigger: unknown): void {
-  useReadAhead(trigger, transactionPage, {}, FIRST_PAGE);
-  useReadAhead(trigger, budgetMonth);
+/** Reads what the Money tab opens with. */
+export function useListPrefetch(): void {
+  useReadAhead(transactionPage, {}, FIRST_PAGE);
+  useReadAhead(budgetMonth);
 }
 
 /** One search runs at a time, so fast typing skips the texts in between instead of queueing them. */

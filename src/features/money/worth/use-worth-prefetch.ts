@@ -2,7 +2,7 @@ import { worthHistory } from '@/data/money/worth/history';
 import { useAppContext, useReadAhead } from '@/data/store/live';
 import { usualSpan } from '@/domain/money/worth/chart-days';
 
-/** Reads the chart ahead, soon after `trigger` changes, so that Net worth opens with its figures. */
-export function useWorthPrefetch(trigger: unknown): void {
-  useReadAhead(trigger, worthHistory, usualSpan(useAppContext().plan));
+/** Reads the chart ahead, so that Net worth opens with its figures. */
+export function useWorthPrefetch(): void {
+  useReadAhead(worthHistory, usualSpan(useAppContext().plan));
 }

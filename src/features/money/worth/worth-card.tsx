@@ -19,7 +19,7 @@ const FLAT = [0, 0];
 export function WorthCard(): ReactNode {
   const { t, format } = useText();
   const trend = useLive(worthTrend);
-  useWorthPrefetch(trend);
+  useWorthPrefetch();
   const values = trend?.points.map(({ value }) => value) ?? [];
   return (
     <Card
