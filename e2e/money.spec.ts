@@ -194,7 +194,7 @@ test('the list scrolls to the free 90 days, searches, filters and changes many a
   await button(page, 'Delete').click();
   await expect(total).toHaveText('1 transaction−$9.00');
 
-  await page.goto(new URL('/category/edit?id=category.health', page.url()).href);
+  await page.goto(new URL('/category-form?id=category.health', page.url()).href);
   await button(page, 'Delete').click();
   await option(page, 'Gifts').click();
   await expect(page.getByText('Category deleted')).toBeVisible();

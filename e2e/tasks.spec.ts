@@ -40,7 +40,7 @@ const REPORT = { id: 'report', title: 'Report', plannedDay: '2027-01-04', dueDay
 
 async function expectReportPlannedForThursday(page: Page): Promise<void> {
   await expect(check(day(page, 'Thursday, January 7'), 'Report')).toBeVisible();
-  await page.goto('/task/report');
+  await page.goto('/task-form?id=report');
   await expect(button(page, 'Planned for: Tomorrow')).toBeVisible();
   await expect(button(page, 'Due date: Fri, Jan 15')).toBeVisible();
 }
@@ -132,7 +132,7 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
   await page.reload();
   await expect(page.getByText('5 / 200 XP')).toBeVisible();
 
-  await page.goto('/tasks?view=upcoming');
+  await page.goto('/tasks?tab=upcoming');
   await expect(check(page, 'Stretch')).not.toBeChecked();
   await expect(button(page, /call mum, Priority 1, 4:00.PM, Home/i)).toBeVisible();
   await button(page, 'Search tasks').click();
@@ -141,7 +141,7 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
 });
 
 test('the form keeps what was typed, and deleting can be undone', async ({ app, page }) => {
-  await app.open({ path: '/tasks?view=projects' });
+  await app.open({ path: '/tasks?tab=projects' });
   await button(page, 'New task').click();
   await page.getByRole('textbox', { name: 'Add a subtask' }).fill('Passport');
   await page.keyboard.type('\nCharger');
@@ -189,7 +189,7 @@ test('a project and its tasks are put in order, and the planner shows repeats ah
     { title: 'Sand', project: 'Flat' },
     { title: 'Stand-up', project: 'Work', dueDay: TODAY, repeat: { unit: 'day', interval: 2 } },
   ];
-  await app.open({ path: '/tasks?view=projects', fill: withTasks(tasks) });
+  await app.open({ path: '/tasks?tab=projects', fill: withTasks(tasks) });
   await button(page, 'Reorder').click();
   await button(page, 'Options for Work').click();
   await button(page, 'Move up').click();

@@ -89,9 +89,7 @@ function routesMissingFrom(seen: string[]): string[] {
   return readdirSync('src/app', { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))
     .filter((file) => {
-      const route = file
-        .replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')
-        .replace(/\[\w+]/, '[\\w-]{36}');
+      const route = file.replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '');
       return !seen.some((path) => new RegExp(`^/${route}$`).test(path));
     });
 }

@@ -1,1 +1,1 @@
-export { HabitFormScreen as default } from '@/features/habits/habit-form-screen';
+export { HabitFormScreen as default } from '@/features/habits/habit-form';

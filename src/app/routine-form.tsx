@@ -1,1 +1,1 @@
-export { RoutineFormScreen as default } from '@/features/habits/routines/routine-form-screen';
+export { RoutineFormScreen as default } from '@/features/habits/routines/routine-form';

@@ -1,1 +1,1 @@
-export { WorkoutForm as default } from '@/features/workouts/workout-form';
+export { WorkoutFormScreen as default } from '@/features/workouts/workout-form';

@@ -1,1 +1,1 @@
-export { TemplateForm as default } from '@/features/workouts/template-form';
+export { TemplateFormScreen as default } from '@/features/workouts/template-form';

@@ -61,7 +61,7 @@ function QuickAdd(): ReactNode {
         variant="tinted"
         tone="money"
         label={t('home.addTransaction')}
-        onPress={() => router.push('/transaction/new')}
+        onPress={() => router.push('/transaction-form')}
       />
     </Row>
   );

@@ -19,7 +19,7 @@ import { space } from '@/ui/tokens';
 import { useAction } from '../shared/use-action';
 
 const KINDS = {
-  log_transaction: { icon: Wallet, tone: 'money', href: '/transaction/new' },
+  log_transaction: { icon: Wallet, tone: 'money', href: '/transaction-form' },
   complete_habit: { icon: 'flame', tone: 'habits', href: '/habits' },
   finish_task: { icon: ListChecks, tone: 'tasks', href: '/tasks' },
   log_workout: { icon: 'dumbbell', tone: 'workouts', href: '/workouts' },

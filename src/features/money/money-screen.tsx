@@ -32,7 +32,7 @@ export function MoneyScreen(): ReactNode {
         icon={Plus}
         variant="tinted"
         label={add?.label(t) ?? t('money.entry.add')}
-        onPress={() => router.push(add?.href ?? '/transaction/new')}
+        onPress={() => router.push(add?.href ?? '/transaction-form')}
       />
     </>
   );

@@ -39,13 +39,13 @@ export const SECTIONS: [Section, ...Section[]] = [
     key: 'goals',
     label: (t) => t('worth.goals.title'),
     Body: GoalsSection,
-    add: { label: (t) => t('worth.goals.add'), href: '/goal/form' },
+    add: { label: (t) => t('worth.goals.add'), href: '/goal-form' },
   },
   {
     key: 'worth',
     label: (t) => t('worth.title'),
     Body: WorthSection,
-    add: { label: (t) => t('money.accounts.add'), href: '/account/new' },
+    add: { label: (t) => t('money.accounts.add'), href: '/account-form' },
   },
   { key: 'reports', label: (t) => t('worth.reports.title'), Body: ReportsSection },
 ];

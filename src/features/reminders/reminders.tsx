@@ -15,7 +15,7 @@ import { reminderWording } from './wording';
 function screenFor({ kind, subjectId }: Subject): Href {
   const screens: Record<ReminderKind, Href> = {
     habit: { pathname: '/habit', params: { id: subjectId } },
-    task: `/task/${subjectId}`,
+    task: `/task-form?id=${subjectId}`,
     bill: { pathname: '/occurrence-form', params: { id: subjectId } },
     missions: '/',
     rest: '/live-workout',

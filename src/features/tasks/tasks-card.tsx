@@ -15,7 +15,7 @@ import { useEntryActions } from './use-entry-actions';
 const OPEN_ROWS = 5;
 
 function openToday(): void {
-  router.navigate('/tasks?view=today');
+  router.navigate('/tasks?tab=today');
 }
 
 export function TasksCard(): ReactNode {
@@ -60,7 +60,7 @@ export function TasksCard(): ReactNode {
           <ListRow
             icon={Plus}
             title={t('tasks.add.label')}
-            onPress={() => router.push(`/task/new?dueDay=${today}`)}
+            onPress={() => router.push(`/task-form?dueDay=${today}`)}
           />
         )}
       </Card>

@@ -21,15 +21,15 @@ const VIEWS = ['today', 'upcoming', 'inbox', 'projects', 'completed'] as const;
 export function TasksScreen(): ReactNode {
   const { t } = useText();
   const { today } = useAppContext();
-  const params = useLocalSearchParams<{ view?: string }>();
-  const view = VIEWS.find((name) => name === params.view) ?? 'today';
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const view = VIEWS.find((name) => name === params.tab) ?? 'today';
   const dueDay = { today, upcoming: addDays(today, 1) }[view as string] ?? null;
   const actions = (
     <>
       <IconButton
         icon={Search}
         label={t('tasks.search.label')}
-        onPress={() => router.push('/task/search')}
+        onPress={() => router.push('/task-search')}
       />
       <IconButton
         icon={CalendarDays}
@@ -40,7 +40,7 @@ export function TasksScreen(): ReactNode {
         icon={Plus}
         variant="tinted"
         label={t('tasks.form.new')}
-        onPress={() => router.push(dueDay ? `/task/new?dueDay=${dueDay}` : '/task/new')}
+        onPress={() => router.push(dueDay ? `/task-form?dueDay=${dueDay}` : '/task-form')}
       />
     </>
   );
@@ -50,7 +50,7 @@ export function TasksScreen(): ReactNode {
         label={t('tasks.views.label')}
         options={VIEWS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
         value={view}
-        onChange={(next) => router.setParams({ view: next })}
+        onChange={(tab) => router.setParams({ tab })}
       />
       <AddField defaults={{ dueDay }} />
     </>

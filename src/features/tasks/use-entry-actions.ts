@@ -66,7 +66,7 @@ export function useEntryActions(): { actions: EntryActions; ticked: ReadonlySet<
     }
   });
   const open = useLatest((entry: Parameters<EntryActions['open']>[0]) =>
-    entry.kind === 'bill' ? bills.open(entry) : router.push(`/task/${entry.id}`),
+    entry.kind === 'bill' ? bills.open(entry) : router.push(`/task-form?id=${entry.id}`),
   );
   const offerMenu = useLatest((entry: Entry) => {
     if (entry.kind === 'bill') {

@@ -16,7 +16,7 @@ import { MissingScreen } from './missing-screen';
 
 const BLANK = { name: '', entries: [], backgrounds: {} };
 
-function TemplateFields({
+function TemplateForm({
   id,
   stored,
 }: {
@@ -62,12 +62,12 @@ function TemplateFields({
   );
 }
 
-function StoredTemplateForm({ id }: { id: string }): ReactNode {
+function EditTemplate({ id }: { id: string }): ReactNode {
   const stored = useSnapshot(templateInFull, id);
-  return stored ? <TemplateFields id={id} stored={stored} /> : <MissingScreen record={stored} />;
+  return stored ? <TemplateForm id={id} stored={stored} /> : <MissingScreen record={stored} />;
 }
 
-export function TemplateForm(): ReactNode {
+export function TemplateFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return id ? <StoredTemplateForm key={id} id={id} /> : <TemplateFields id={null} stored={BLANK} />;
+  return id ? <EditTemplate key={id} id={id} /> : <TemplateForm id={null} stored={BLANK} />;
 }

@@ -22,7 +22,7 @@ import { MissingScreen } from './missing-screen';
 
 const BLANK = { entries: [], backgrounds: {} };
 
-function WorkoutFields({ stored }: { stored: WorkoutInFull | null }): ReactNode {
+function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
   const workout = stored?.workout;
@@ -103,12 +103,12 @@ function WorkoutFields({ stored }: { stored: WorkoutInFull | null }): ReactNode 
   );
 }
 
-function StoredWorkoutForm({ id }: { id: string }): ReactNode {
+function EditWorkout({ id }: { id: string }): ReactNode {
   const stored = useSnapshot(workoutInFull, id);
-  return stored ? <WorkoutFields stored={stored} /> : <MissingScreen record={stored} />;
+  return stored ? <WorkoutForm stored={stored} /> : <MissingScreen record={stored} />;
 }
 
-export function WorkoutForm(): ReactNode {
+export function WorkoutFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return id ? <StoredWorkoutForm key={id} id={id} /> : <WorkoutFields stored={null} />;
+  return id ? <EditWorkout key={id} id={id} /> : <WorkoutForm stored={null} />;
 }

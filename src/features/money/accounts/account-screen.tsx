@@ -76,7 +76,7 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
             label={transfer.label}
             onPress={() =>
               router.push({
-                pathname: '/transaction/new',
+                pathname: '/transaction-form',
                 params: { type: 'transfer', ...transfer.params },
               })
             }
@@ -114,7 +114,7 @@ export function AccountScreen(): ReactNode {
         {
           label: t('common.edit'),
           icon: 'pencil',
-          onPress: () => router.push({ pathname: '/account/edit', params: { id } }),
+          onPress: () => router.push({ pathname: '/account-form', params: { id } }),
         },
         {
           label: t('money.list.search'),
@@ -141,7 +141,7 @@ export function AccountScreen(): ReactNode {
         icon={Plus}
         variant="tinted"
         label={t('money.entry.add')}
-        onPress={() => router.push({ pathname: '/transaction/new', params: { accountId: id } })}
+        onPress={() => router.push({ pathname: '/transaction-form', params: { accountId: id } })}
       />
     </>
   );

@@ -39,7 +39,7 @@ export function AccountsScreen(): ReactNode {
           icon={Plus}
           variant="tinted"
           label={t('money.accounts.add')}
-          onPress={() => router.push('/account/new')}
+          onPress={() => router.push('/account-form')}
         />
       }
     >

@@ -25,7 +25,7 @@ function CategoriesCard({ categories }: { categories: Category[] }): ReactNode {
             icon={icon}
             tone={color}
             chevron
-            onPress={() => router.push({ pathname: '/category/edit', params: { id } })}
+            onPress={() => router.push({ pathname: '/category-form', params: { id } })}
           />
         ))}
       </Card>
@@ -48,7 +48,7 @@ export function CategoriesScreen(): ReactNode {
           icon={Plus}
           variant="tinted"
           label={t('money.categories.add')}
-          onPress={() => router.push(`/category/new?kind=${kind}`)}
+          onPress={() => router.push(`/category-form?kind=${kind}`)}
         />
       }
       header={

@@ -100,7 +100,7 @@ export function CategoryChips({
               variant="secondary"
               icon={Plus}
               label={t('money.categories.new')}
-              onPress={() => router.push(`/category/new?kind=${kind}`)}
+              onPress={() => router.push(`/category-form?kind=${kind}`)}
             />
           }
         />

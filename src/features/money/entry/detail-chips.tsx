@@ -102,7 +102,7 @@ export function DetailChips({
               variant="secondary"
               icon={Plus}
               label={t('money.accounts.new')}
-              onPress={() => router.push('/account/new')}
+              onPress={() => router.push('/account-form')}
             />
           }
         />

@@ -110,7 +110,7 @@ export function GoalScreen(): ReactNode {
         !goal.readOnly && {
           label: t('common.edit'),
           icon: 'pencil',
-          onPress: () => router.push({ pathname: '/goal/form', params: { id } }),
+          onPress: () => router.push({ pathname: '/goal-form', params: { id } }),
         },
         {
           label: t(goal.archived ? 'common.unarchive' : 'common.archive'),

@@ -16,7 +16,7 @@ import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { SectionScroll } from '../section-scroll';
 import { GoalProgress } from './goal-progress';
 
-const addGoal = (): void => router.push('/goal/form');
+const addGoal = (): void => router.push('/goal-form');
 
 function GoalCard({ goal }: { goal: Goal }): ReactNode {
   const { t, format } = useText();

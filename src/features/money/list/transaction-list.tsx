@@ -62,7 +62,7 @@ export function TransactionList({
       };
       showMenu({ title: t('money.types.adjustment'), items: [item] });
     } else {
-      router.push({ pathname: '/transaction/edit', params: { id } });
+      router.push({ pathname: '/transaction-form', params: { id } });
     }
   });
 

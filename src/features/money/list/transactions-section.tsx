@@ -25,7 +25,7 @@ export function TransactionsSection(): ReactNode {
       text={t('money.list.emptyText')}
       action={{
         label: t('money.list.emptyAction'),
-        onPress: () => router.push('/transaction/new'),
+        onPress: () => router.push('/transaction-form'),
       }}
     >
       <ImportLink area="money" />

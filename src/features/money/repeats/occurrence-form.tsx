@@ -124,7 +124,7 @@ export function OccurrenceFormScreen(): ReactNode {
     return <Screen />;
   }
   if (bill?.state === 'posted') {
-    return <Redirect href={{ pathname: '/transaction/edit', params: { id } }} />;
+    return <Redirect href={{ pathname: '/transaction-form', params: { id } }} />;
   }
   return bill && bill.state !== 'deleted' ? <OccurrenceForm bill={bill} /> : <GoneScreen />;
 }

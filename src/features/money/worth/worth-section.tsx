@@ -89,7 +89,7 @@ function Breakdown(): ReactNode {
         variant="secondary"
         icon={Plus}
         label={t('worth.addMore')}
-        onPress={() => router.push('/account/new')}
+        onPress={() => router.push('/account-form')}
       />
     </>
   );

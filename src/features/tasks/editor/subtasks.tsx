@@ -73,7 +73,7 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
               title={title}
               titleTone={completedOn ? 'muted' : undefined}
               label={t('tasks.editNamed', { title })}
-              onPress={() => router.push(`/task/${id}`)}
+              onPress={() => router.push(`/task-form?id=${id}`)}
               leading={
                 <Check
                   label={title}
@@ -112,7 +112,7 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
       />
       {saved && rows.length > 1 && (
         <Row>
-          <ReorderChip href={`/task/order?of=subtasks&id=${saved.task.id}`} />
+          <ReorderChip href={`/task-order?of=subtasks&id=${saved.task.id}`} />
         </Row>
       )}
     </Field>

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useAppContext } from '@/data/store/live';
 import { deleteTask, type TaskFields } from '@/data/tasks/actions';
@@ -11,7 +11,6 @@ import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
-import { hideSnackbar } from '@/ui/overlays';
 import { TextField } from '@/ui/text-field';
 
 import { FormScreen } from '../../shared/form-screen';
@@ -75,8 +74,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
     undo: true,
   });
   const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
-  // The last screen's Undo would cover the form's controls.
-  useEffect(hideSnackbar, []);
+
   const { errors } = save;
   const set = (patch: Partial<TaskFields>): void =>
     setEdits((current) => ({ ...current, ...patch }));

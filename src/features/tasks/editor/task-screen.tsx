@@ -9,17 +9,10 @@ import { useText } from '@/i18n';
 import { GoneScreen } from '../gone-screen';
 import { TaskForm } from './task-form';
 
-export function NewTaskScreen(): ReactNode {
-  const { dueDay = '', projectId = null } = useLocalSearchParams<{
-    dueDay?: string;
-    projectId?: string;
-  }>();
-  return <TaskForm initial={{ dueDay: isDay(dueDay) ? dueDay : null, projectId }} />;
-}
+type Params = Partial<Record<'id' | 'dueDay' | 'projectId', string>>;
 
-export function TaskScreen(): ReactNode {
+function EditTask({ id }: { id: string }): ReactNode {
   const { t } = useText();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const live = useLive(taskDetails, id);
   // The form outlives its task, so that deleting does not flash a notice on the way out.
   const [details, setDetails] = useState(live);
@@ -30,4 +23,14 @@ export function TaskScreen(): ReactNode {
     return live === null && <GoneScreen message={t('tasks.form.gone')} />;
   }
   return <TaskForm key={details.task.id} initial={details.task} saved={details} />;
+}
+
+/** Creates a task, for the `dueDay` and `projectId` given, or edits the one with `id`. */
+export function TaskFormScreen(): ReactNode {
+  const { id, dueDay = '', projectId = null } = useLocalSearchParams<Params>();
+  return id ? (
+    <EditTask id={id} />
+  ) : (
+    <TaskForm initial={{ dueDay: isDay(dueDay) ? dueDay : null, projectId }} />
+  );
 }

@@ -31,7 +31,7 @@ export function ProjectTaskList({ projectId }: { projectId: string | null }): Re
       footer={
         entries.length > 1 ? (
           <Row justify="center">
-            <ReorderChip href={`/task/order?id=${projectId ?? ''}`} />
+            <ReorderChip href={`/task-order?id=${projectId ?? ''}`} />
           </Row>
         ) : null
       }

@@ -19,11 +19,11 @@ import { GoneScreen } from '../gone-screen';
 import { ProjectTaskList } from '../lists/project-list';
 import { ProjectSheet } from './project-sheet';
 
-const PROJECTS = '/tasks?view=projects';
+const PROJECTS = '/tasks?tab=projects';
 
 export function ProjectScreen(): ReactNode {
   const { t } = useText();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const projects = useLive(listProjects);
   const [editing, setEditing] = useState(false);
   const [dirty, setDirty] = useState(false);
@@ -56,7 +56,7 @@ export function ProjectScreen(): ReactNode {
         variant="tinted"
         tone={project.color}
         label={t('tasks.form.new')}
-        onPress={() => router.push(`/task/new?projectId=${id}`)}
+        onPress={() => router.push(`/task-form?projectId=${id}`)}
       />
     </>
   );

@@ -40,7 +40,7 @@ export function ProjectsView(): ReactNode {
               tone={item.color}
               title={item.name}
               detail={t('tasks.count', { count: item.open })}
-              onPress={() => router.push(`/project/${item.id}`)}
+              onPress={() => router.push(`/project?id=${item.id}`)}
             />
           </CardSlice>
         )}
@@ -56,7 +56,7 @@ export function ProjectsView(): ReactNode {
           projects.length > 0 ? (
             <Row wrap style={styles.add}>
               <Button {...add} small grow variant="tinted" icon={Plus} />
-              {projects.length > 1 && <ReorderChip href="/task/order?of=projects" />}
+              {projects.length > 1 && <ReorderChip href="/task-order?of=projects" />}
             </Row>
           ) : null
         }

@@ -1,1 +1,0 @@
-export { AccountFormScreen as default } from '@/features/money/accounts/account-form';

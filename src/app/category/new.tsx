@@ -1,1 +1,0 @@
-export { CategoryFormScreen as default } from '@/features/money/categories/category-form';

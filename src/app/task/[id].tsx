@@ -1,1 +1,0 @@
-export { TaskScreen as default } from '@/features/tasks/editor/task-screen';

@@ -1,1 +1,0 @@
-export { NewTaskScreen as default } from '@/features/tasks/editor/task-screen';

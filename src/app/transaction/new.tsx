@@ -1,1 +1,0 @@
-export { EntryScreen as default } from '@/features/money/entry/entry-screen';
