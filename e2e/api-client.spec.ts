@@ -1,11 +1,12 @@
 import { beginSession, deleteAccount, refreshProfile, signOut } from '@/data/account/session';
 import { dataOwner } from '@/data/account/state';
 import { type Address, Server } from '@/data/api/server';
-import { sendXp } from '@/data/outbox/xp';
+import { compareXp, sendXp } from '@/data/outbox/xp';
 import { fetchedRates, newestRateDay } from '@/data/rates/fetched';
 import { refreshRates } from '@/data/rates/from-server';
 import { openTestApp } from '@/data/testing/test-app';
 import { awardXp, revokeXp } from '@/data/xp/events';
+import { xpLevel } from '@/data/xp/totals';
 import { addDays, fromEpochDay } from '@/domain/calendar/days';
 
 import { YESTERDAY } from './support/account';
@@ -105,6 +106,41 @@ test('when the data passes to someone else, each event is credited to one accoun
   await phone.signIn('ana');
   await sendXp(phone.server);
   expect(await totals(backend)).toBe('ana 10, ben 5');
+});
+
+test('a second device shows the account’s level, and a restore does not double it', async ({
+  backend,
+}) => {
+  await backend.signUp('ana');
+  const phone = await openDevice(backend);
+  await phone.signIn('ana');
+  await phone.earn('old');
+  await phone.earn('older');
+  await sendXp(phone.server);
+
+  const tablet = await openDevice(backend);
+  const shown = async () => (await tablet.read(xpLevel)).total;
+  await tablet.signIn('ana');
+  await tablet.earn('own');
+  await compareXp(tablet.server);
+  expect(await shown()).toBe(5);
+  await sendXp(tablet.server);
+  await compareXp(tablet.server);
+  expect(await shown()).toBe(15);
+
+  await tablet.earn('new');
+  expect(await shown()).toBe(20);
+  await tablet.act(revokeXp, 'task', 'new');
+  expect(await shown()).toBe(15);
+  await tablet.act(async (change) => {
+    for (const id of ['task.old', 'task.older']) {
+      change.insert('xp_events', { amount: 5, reason: 'task', day: YESTERDAY, earnedAt: 1 }, id);
+    }
+  });
+  expect(await shown()).toBe(15);
+  await sendXp(tablet.server);
+  await compareXp(tablet.server);
+  expect([await shown(), await totals(backend)]).toEqual([15, 'ana 15']);
 });
 
 test('refused calls share one refresh, and a refused refresh signs out', async ({ backend }) => {

@@ -16,6 +16,7 @@ import {
   prepareEnvironment,
   PYTHON,
   SERVER_ARGUMENTS,
+  SERVER_FOLDER,
 } from '../../scripts/backend/python.mjs';
 import { WITHOUT_DURABILITY } from '../../scripts/backend/stores.mjs';
 import { serve } from '../../scripts/web/serve.mjs';
@@ -63,6 +64,24 @@ async function startMailSink(group: ProcessGroup, mailbox: string): Promise<numb
   return port;
 }
 
+/** Returns the settings that lead the server to it. */
+async function startStripeStandIn(
+  group: ProcessGroup,
+  apiPort: number,
+): Promise<Record<string, string>> {
+  const port = await freePort();
+  const script = join(SERVER_FOLDER, 'tests/stripe_pages.py');
+  await group.start([PYTHON, script, String(port), String(apiPort)], {
+    isReady: () => acceptsConnections(port),
+  });
+  return {
+    STRIPE_SECRET_KEY: 'sk_test_for_tests',
+    STRIPE_WEBHOOK_SECRET: 'whsec_for_tests',
+    STRIPE_API_URL: `http://127.0.0.1:${port}`,
+    STRIPE_RETURN_URL: `http://127.0.0.1:${port}`,
+  };
+}
+
 async function takeResetCode(mailbox: string, email: string): Promise<string> {
   const findMail = () =>
     readdirSync(join(mailbox, 'new'))
@@ -93,20 +112,24 @@ async function createAccount(url: string, handle: string): Promise<Account> {
   return { userId: session.profile.userId, email, call };
 }
 
-export async function startTestBackend(): Promise<Backend> {
+export async function startTestBackend({ takesPayments = false } = {}): Promise<Backend> {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'money-habits-backend-'));
   const mailbox = join(dataDirectory, 'mail');
-  const mailGroup = new ProcessGroup(join(dataDirectory, 'mail.log'));
+  const standIns = new ProcessGroup(join(dataDirectory, 'stand-ins.log'));
   const environment = environmentWithoutSettings();
+  const mailPort = await startMailSink(standIns, mailbox);
+  const port = await freePort();
   const server = await startBackend({
+    port,
     dataDirectory,
     environment,
     postgresSettings: WITHOUT_DURABILITY,
     settings: {
       SMTP_HOST: '127.0.0.1',
-      SMTP_PORT: String(await startMailSink(mailGroup, mailbox)),
+      SMTP_PORT: String(mailPort),
       SMTP_SECURITY: 'none',
       MAIL_FROM: 'server@example.com',
+      ...(takesPayments && (await startStripeStandIn(standIns, port))),
     },
   });
 
@@ -149,18 +172,21 @@ export async function startTestBackend(): Promise<Backend> {
     dump: () => run(join(server.postgresFolder, 'pg_dump'), database),
     logs: () => readFileSync(server.logFile, 'utf8'),
     async stop() {
-      await Promise.all([server.stop(), mailGroup.stop()]);
+      await Promise.all([server.stop(), standIns.stop()]);
       rmSync(dataDirectory, { recursive: true });
     },
   };
 }
 
 /** The usual `test`, with `/api` leading to a server that has no accounts when each test begins. */
-export const test = base.extend<{ backend: Backend }, { workerBackend: Backend }>({
+export const test = base.extend<
+  { backend: Backend },
+  { takesPayments: boolean; workerBackend: Backend }
+>({
+  takesPayments: [false, { option: true, scope: 'worker' }],
   workerBackend: [
-    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
-    async ({}, provide) => {
-      const backend = await startTestBackend();
+    async ({ takesPayments }, provide) => {
+      const backend = await startTestBackend({ takesPayments });
       await provide(backend);
       await backend.stop();
     },

@@ -41,7 +41,6 @@ def outside():
             MAIL_FROM="Money Habits <server@example.com>",
             STRIPE_SECRET_KEY="sk_test_for_tests",
             STRIPE_WEBHOOK_SECRET=WEBHOOK_SECRET,
-            STRIPE_RETURN_URL=f"{APP_ORIGIN}/",
             STRIPE_API_URL=url,
             RATES_URL=f"{url}/rates",
         )

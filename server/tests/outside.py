@@ -28,7 +28,8 @@ class Mailbox:
 class FakeStripe:
     """Objects carry the fields, and the names, of the official library's types."""
 
-    def __init__(self):
+    def __init__(self, pages_url="https://checkout.example.com"):
+        self.pages_url = pages_url
         self.objects = {}
         self.is_down = False
 
@@ -57,7 +58,7 @@ class FakeStripe:
             "object": "checkout.session",
             "status": "open",
             "subscription": None,
-            "url": f"https://checkout.example.com/{checkout_id}",
+            "url": f"{self.pages_url}/{checkout_id}",
             "metadata": {"money_habits_user_id": form["metadata[money_habits_user_id]"]},
             "form": form,
         }

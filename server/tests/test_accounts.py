@@ -1,8 +1,9 @@
 import re
+from functools import partial
 from uuid import uuid4
 
 import pytest
-from harness import PASSWORD, Person, refusal, running, wait_until, xp_event
+from harness import PASSWORD, Person, at_once, refusal, running, wait_until, xp_event
 
 from money_habits_server import jobs
 
@@ -61,10 +62,28 @@ def test_a_refresh_can_be_retried_but_a_spent_token_ends_the_session(api, ana):
     assert ana.refusal("GET", "/me") == "unauthorized"
 
 
-def test_a_refresh_cannot_be_retried_after_five_minutes(api, ana, database):
-    assert refresh(api, ana.tokens["refreshToken"]).is_success
-    database.execute("UPDATE sessions SET rotated_at = now() - interval '6 minutes'")
-    assert refusal(refresh(api, ana.tokens["refreshToken"])) == "unauthorized"
+def refresh_a_day_later(api, database, token):
+    database.execute("UPDATE sessions SET rotated_at = now() - interval '1 day'")
+    return refresh(api, token)
+
+
+def test_lost_replies_to_a_refresh_never_sign_the_phone_out(api, ana, database):
+    for _ in range(3):
+        reply = refresh_a_day_later(api, database, ana.tokens["refreshToken"])
+    assert refresh(api, reply.json()["refreshToken"]).is_success
+
+
+def test_a_copied_token_cannot_keep_step_with_its_owner(api, ana, database):
+    owners = refresh(api, ana.tokens["refreshToken"]).json()
+    ana.tokens = refresh_a_day_later(api, database, ana.tokens["refreshToken"]).json()
+    assert refusal(refresh(api, owners["refreshToken"])) == "unauthorized"
+    assert ana.refusal("GET", "/me") == "unauthorized"
+
+
+def test_either_reply_to_racing_refreshes_can_be_kept(apis, ana, database):
+    replies = at_once([partial(refresh, api, ana.tokens["refreshToken"]) for api in apis * 2])
+    assert [reply.status_code for reply in replies] == [200] * 4
+    assert database.rows("SELECT generation FROM sessions") == [(1,)]
 
 
 def test_signing_out_ends_that_device_alone(api, ana):

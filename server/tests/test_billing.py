@@ -143,12 +143,22 @@ def test_the_job_finds_a_renewal_whose_webhook_was_lost(ana, ben, stripe, databa
     assert failed["status"] == "canceled"
 
 
+@pytest.mark.parametrize(("days_overdue", "name"), [(0.5, "pro"), (2, "free")])
+def test_cancelling_stops_the_retries_of_a_failed_renewal(api, ana, stripe, days_overdue, name):
+    failed = subscribe(ana, stripe)
+    failed["status"] = "past_due"
+    failed["items"]["data"][0]["current_period_start"] = int(time.time() - days_overdue * DAY)
+    notify(api, failed).raise_for_status()
+    assert (plan(ana)["name"], plan(ana)["renewalUnpaid"]) == (name, name == "free")
+    cancelled = ana.call("POST", "/billing/cancel")
+    assert (failed["status"], cancelled["renewalUnpaid"]) == ("canceled", False)
+
+
 def test_two_checkouts_cannot_both_be_paid(ana, stripe):
-    first = open_checkout(ana, stripe, returnUrl=f"{APP_ORIGIN}.example.org/")
-    second = open_checkout(ana, stripe, returnUrl=f"{APP_ORIGIN}/paywall")
+    first = open_checkout(ana, stripe)
+    second = open_checkout(ana, stripe)
     assert first["status"] == "expired"
-    assert first["form"]["success_url"] == f"{APP_ORIGIN}/"
-    assert second["form"]["success_url"] == f"{APP_ORIGIN}/paywall"
+    assert second["form"]["success_url"] == f"{APP_ORIGIN}/checkout-done.html"
     stripe.pay(second)
     assert ana.refusal("POST", "/billing/checkout", {"period": "monthly"}) == "already_subscribed"
     assert plan(ana)["name"] == "pro"

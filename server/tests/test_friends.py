@@ -90,6 +90,8 @@ def test_one_nudge_per_friend_a_day(ana, ben, database):
     database.execute("UPDATE nudges SET day = day - 1")
     ana.call("POST", f"/friends/{ben.id}/nudge")
     assert handles(ben.get("/friends")["nudges"]) == ["Ana"]
+    database.execute("UPDATE nudges SET sent_at = sent_at - interval '2 days'")
+    assert ben.get("/friends")["nudges"] == []
 
 
 @pytest.mark.parametrize("local_hour", [1, 22])

@@ -14,12 +14,14 @@ def test_there_is_no_default_secret_and_a_weak_one_is_not_echoed():
 def test_half_of_stripes_settings_are_refused():
     run = run_command("serve", STRIPE_WEBHOOK_SECRET="")
     assert (run.returncode, "set all or none" in run.stderr) == (1, True)
+    run = run_command("serve", APP_ORIGINS="")
+    assert (run.returncode, "STRIPE_RETURN_URL" in run.stderr) == (1, True)
 
 
 @pytest.fixture(scope="module")
 def plain_api(database, log_file):
     """No Stripe and no mail, low limits, and this machine as its proxy."""
-    unset = ["STRIPE_SECRET_KEY", "STRIPE_WEBHOOK_SECRET", "STRIPE_RETURN_URL", "SMTP_HOST"]
+    unset = ["STRIPE_SECRET_KEY", "STRIPE_WEBHOOK_SECRET", "SMTP_HOST"]
     with serving(
         log_file,
         **dict.fromkeys([*unset, "MAIL_FROM"], ""),

@@ -11,6 +11,10 @@ export function localDayOf(instant: number): Day {
   return makeDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
 }
 
+export function endOfLocalDay(day: Day): number {
+  return new Date(`${day}T23:59:59`).getTime();
+}
+
 export function currentMoment(): Moment {
   const now = Date.now();
   return { now, today: localDayOf(now) };

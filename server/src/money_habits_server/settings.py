@@ -47,14 +47,23 @@ class Settings(BaseSettings):
 
     rates_url: SecretStr | None = None
 
+    @property
+    def page_after_checkout(self) -> str:
+        return self.stripe_return_url or f"{self.app_origins[0]}/checkout-done.html"
+
     @model_validator(mode="after")
     def _refuse_half_set_up_services(self) -> Self:
         for names in (
             ("smtp_host", "mail_from"),
-            ("stripe_secret_key", "stripe_webhook_secret", "stripe_return_url"),
+            ("stripe_secret_key", "stripe_webhook_secret"),
         ):
             given = [getattr(self, name) is not None for name in names]
             if any(given) and not all(given):
                 variables = ", ".join(ENVIRONMENT_PREFIX + name.upper() for name in names)
                 raise ValueError(f"set all or none of {variables}")
+        if self.stripe_secret_key and not (self.stripe_return_url or self.app_origins):
+            raise ValueError(
+                f"Stripe needs {ENVIRONMENT_PREFIX}APP_ORIGINS or "
+                f"{ENVIRONMENT_PREFIX}STRIPE_RETURN_URL, for the page shown after a checkout"
+            )
         return self

@@ -4,11 +4,23 @@ import { CIRCLE, SEEN_NUDGES } from '../friends/kept';
 import { SEEN_RESULT, STANDING } from '../leagues/kept';
 import { ENTITLEMENT } from '../plans/entitlement';
 import type { Change } from '../store/change';
-import { keepPlan, PLAN_STATUS } from './plan-status';
+import { XP_COMPARISON } from '../xp/account-total';
+import { keepPlan, LAST_PRO_PLAN, PLAN_STATUS } from './plan-status';
 import { ACCOUNT, type Account, dataOwner, signedInAccount } from './state';
 
+const REPLIES = [
+  ENTITLEMENT,
+  PLAN_STATUS,
+  LAST_PRO_PLAN,
+  STANDING,
+  SEEN_RESULT,
+  CIRCLE,
+  SEEN_NUDGES,
+  XP_COMPARISON,
+];
+
 async function forgetReplies(change: Change): Promise<void> {
-  for (const kept of [ENTITLEMENT, PLAN_STATUS, STANDING, SEEN_RESULT, CIRCLE, SEEN_NUDGES]) {
+  for (const kept of REPLIES) {
     await change.setLocal<unknown>(kept, null);
   }
 }

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { ApiFailure } from './failure';
 import { createRunner } from './runner';
 
 beforeEach(() => vi.useFakeTimers());
@@ -30,4 +31,22 @@ test('waits double while the work fails', async () => {
   runner.request();
   await vi.advanceTimersByTimeAsync(100_000);
   expect(starts).toEqual([0, 5000, 15_000, 35_000, 95_000]);
+});
+
+test('devices spread their retries over half of the wait', async () => {
+  vi.spyOn(Math, 'random').mockReturnValue(1);
+  const { starts, runner } = startsOf(async (count) => count > 1 || Promise.reject(new Error()));
+  runner.request();
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(starts).toEqual([0, 2500]);
+});
+
+test('a wait that the server asked for outlasts new requests', async () => {
+  const busy = new ApiFailure('rate_limited', { retryAfterSeconds: 40 });
+  const { starts, runner } = startsOf(async (count) => count > 1 || Promise.reject(busy));
+  runner.request();
+  await vi.advanceTimersByTimeAsync(1000);
+  runner.request();
+  await vi.advanceTimersByTimeAsync(50_000);
+  expect(starts).toEqual([0, 40_000]);
 });

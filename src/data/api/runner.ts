@@ -4,10 +4,14 @@ const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 600_000;
 
 /** The jitter keeps phones from all returning at once after an outage. */
-function retryDelay(failures: number, error: unknown): number {
+function retryDelay(failures: number): number {
   const backoff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
-  const asked = error instanceof ApiFailure ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
-  return Math.max(backoff * (1 - Math.random() / 2), asked);
+  return backoff * (1 - Math.random() / 2);
+}
+
+function waitAskedFor(error: unknown): number {
+  const seconds = error instanceof ApiFailure ? (error.retryAfterSeconds ?? 0) : 0;
+  return Math.min(seconds * 1000, LONGEST_RETRY_MS);
 }
 
 export interface Runner {
@@ -18,11 +22,12 @@ export interface Runner {
 
 /**
  * Runs background work one run at a time: when asked, again after `intervalMs`, and after a
- * failure with waits that double.
+ * failure with waits that double. A request cuts a wait short, unless the server asked for it.
  */
 export function createRunner(work: () => Promise<void>, intervalMs: number): Runner {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueAt = Infinity;
+  let notBefore = 0;
   let running = false;
   let stopped = false;
   let failures = 0;
@@ -35,7 +40,7 @@ export function createRunner(work: () => Promise<void>, intervalMs: number): Run
   }
 
   function request(delayMs = 0): void {
-    dueAt = Math.min(dueAt, performance.now() + delayMs);
+    dueAt = Math.max(notBefore, Math.min(dueAt, performance.now() + delayMs));
     arm();
   }
 
@@ -48,7 +53,8 @@ export function createRunner(work: () => Promise<void>, intervalMs: number): Run
       failures = 0;
     } catch (error) {
       failures += 1;
-      wait = retryDelay(failures, error);
+      wait = retryDelay(failures);
+      notBefore = performance.now() + waitAskedFor(error);
     }
     running = false;
     request(wait);

@@ -91,7 +91,7 @@ export interface paths {
         put?: never;
         /**
          * RefreshTokens
-         * @description Spends the token. It may be sent again for five minutes; later, that ends the session.
+         * @description Spends the token. It may be sent again until its successor has been spent.
          */
         post: operations["refreshTokens"];
         delete?: never;
@@ -702,8 +702,6 @@ export interface components {
         CheckoutRequest: {
             /** @enum {string} */
             period: "monthly" | "yearly";
-            /** @description Used only if it is on one of the app's origins. */
-            returnUrl?: string | null;
         };
         /** Circle */
         Circle: {
@@ -840,6 +838,8 @@ export interface components {
             endsAt: string | null;
             renews: boolean;
             cancelled: boolean;
+            /** @description Access has ended, but Stripe may still collect. Can be cancelled. */
+            renewalUnpaid: boolean;
             trialAvailable: boolean;
             trialEndsAt: string | null;
             /** Format: date-time */

@@ -50,9 +50,11 @@ export async function send(
   if (response.ok) {
     return response;
   }
-  const refusal = await readJson<Partial<Wire<'ApiError'>> | null>(response);
+  const refusal = await readJson<Partial<Wire<'ApiError'>> | null>(response).catch(() => null);
   if (!refusal?.code || refusal.code === 'unavailable') {
-    return offline();
+    // A proxy that sheds load says in this header when to come back.
+    const retryAfterSeconds = Number(response.headers.get('Retry-After')) || undefined;
+    throw new ApiFailure('offline', { retryAfterSeconds });
   }
   throw new ApiFailure(refusal.code, refusal);
 }

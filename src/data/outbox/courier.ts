@@ -4,7 +4,7 @@ import type { Server } from '../api/server';
 import { refreshCircle } from '../friends/circle';
 import { currentStreak } from '../friends/streak';
 import { refreshStanding } from '../leagues/standing';
-import { sendXp } from './xp';
+import { compareXp, sendXp } from './xp';
 
 const AFTER_SAVE_MS = 1500;
 const CHECK_EVERY_MS = 15 * 60_000;
@@ -31,6 +31,7 @@ export function startCourier(server: Server): Courier {
     if (await sendXp(server)) {
       await refreshStanding(server);
     }
+    await compareXp(server);
   }
 
   async function collect(): Promise<void> {

@@ -7,6 +7,8 @@ import type { Wire } from '../api/contract';
 import type { Server } from '../api/server';
 import type { Change } from '../store/change';
 import type { Reader } from '../store/reader';
+import { XP_COMPARISON } from '../xp/account-total';
+import { deviceXp } from '../xp/totals';
 
 const EVENTS_PER_UPLOAD = 500;
 const HASH_BYTES = 16;
@@ -30,7 +32,11 @@ function hashedId(userId: string, id: string): string {
   return base64urlnopad.encode(sha256(utf8ToBytes(`${userId}:${id}`)).slice(0, HASH_BYTES));
 }
 
-async function queuedAfter(db: Reader, cursor: string): Promise<Queued[]> {
+async function queuedAfter(
+  db: Reader,
+  cursor: string,
+  limit = EVENTS_PER_UPLOAD,
+): Promise<Queued[]> {
   const account = await signedInAccount(db);
   if (!account) {
     return [];
@@ -40,7 +46,7 @@ async function queuedAfter(db: Reader, cursor: string): Promise<Queued[]> {
      from xp_outbox cross join xp_events using (id)
      where xp_outbox.id > ? and (credited_to is null or credited_to = ?)
      order by xp_outbox.id limit ?`,
-    [cursor, account.userId, EVENTS_PER_UPLOAD],
+    [cursor, account.userId, limit],
   );
   return rows.map(({ id, updatedAt, deletedAt, amount, earnedAt }) => ({
     id,
@@ -86,4 +92,24 @@ export async function sendXp(server: Server): Promise<boolean> {
     );
     cursor = last.id;
   }
+}
+
+/** Null while XP waits to be uploaded. */
+async function settledTotal(db: Reader): Promise<number | null> {
+  return (await queuedAfter(db, '', 1)).length === 0 ? deviceXp(db) : null;
+}
+
+/** Makes the level on Home the one that the league and friends see. */
+export async function compareXp(server: Server): Promise<void> {
+  const device = await server.store.read(settledTotal);
+  if (device === null) {
+    return;
+  }
+  const { totalXp: account } = await server.call('get /me');
+  await server.save(async (change) => {
+    if ((await settledTotal(change)) === device) {
+      const comparison = { account, device, at: change.now, day: change.today };
+      await change.setLocal(XP_COMPARISON, account === device ? null : comparison);
+    }
+  });
 }

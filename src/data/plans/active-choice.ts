@@ -48,6 +48,11 @@ export async function overflows(db: Reader): Promise<Overflow[]> {
   return found;
 }
 
+export async function readOnlyCount(db: Reader): Promise<number> {
+  const kinds = await Promise.all(SLOT_LIMITS.map((limit) => readOnlyIds(db, limit)));
+  return kinds.flat().length;
+}
+
 /** Null if a choice can be made today. */
 export function nextChoiceDay({ settings, today }: Context): Day | null {
   const day = settings.activeChoice && addDays(settings.activeChoice.day, ACTIVE_CHOICE_DAYS);

@@ -11,13 +11,14 @@ export async function awardXp(
   source: string,
   amount: number,
   day: Day = change.today,
+  earnedAt: number = change.now,
 ): Promise<void> {
   const id = xpEventId(reason, source);
   const event = await change.findEvenDeleted('xp_events', id);
   if (!event) {
-    change.insert('xp_events', { amount, reason, day, earnedAt: change.now }, id);
+    change.insert('xp_events', { amount, reason, day, earnedAt }, id);
   } else if (event.deletedAt !== null) {
-    const earnedAgain = event.keepsDay ? {} : { amount, reason, day, earnedAt: change.now };
+    const earnedAgain = event.keepsDay ? {} : { amount, reason, day, earnedAt };
     change.patch('xp_events', event, { ...earnedAgain, deletedAt: null });
   }
 }

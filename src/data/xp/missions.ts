@@ -8,6 +8,7 @@ import {
   type PlannedMission,
   planMissions,
 } from '@/domain/xp/missions';
+import { endOfLocalDay } from '@/platform/clock';
 
 import { IN_LIST } from '../database/lists';
 import { countHabitsWithinReach } from '../habits/reach';
@@ -67,7 +68,8 @@ export async function settleMissions(change: Change, days: Day[]): Promise<void>
     if (collected && !done) {
       await revokeXp(change, 'mission', id);
     } else if (done && !collected && day < change.today) {
-      await awardXp(change, 'mission', id, xp, day);
+      // Dated to its own day, or just opening the app would score in a later league week.
+      await awardXp(change, 'mission', id, xp, day, Math.min(endOfLocalDay(day), change.now));
     }
   }
 }

@@ -3,6 +3,7 @@ import { type Level, levelOf } from '@/domain/xp/levels';
 
 import type { Derived } from '../database/table';
 import type { Reader } from '../store/reader';
+import { accountTotal } from './account-total';
 
 const counted = (row: string): string => `iif(${row}.deleted_at is null, ${row}.amount, 0)`;
 
@@ -20,8 +21,12 @@ export const XP_TOTAL: Derived = {
     end;`,
 };
 
+export function deviceXp(db: Reader): Promise<number> {
+  return db.number('select amount from xp_total');
+}
+
 export async function xpLevel(db: Reader): Promise<Level & { total: number }> {
-  const total = await db.number('select amount from xp_total');
+  const total = await accountTotal(db, await deviceXp(db));
   return { ...levelOf(total), total };
 }
 

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { localDayOf } from '@/platform/clock';
+
 import { openTestApp } from '../testing/test-app';
 import { awardXp, revokeTodaysXp, revokeXp } from './events';
 import { collectMission, missionsOn } from './missions';
@@ -56,6 +58,8 @@ test('a finished mission collects itself once its day is over, even weeks later'
   const { earned } = await finishTaskMission(app);
   await app.openOn('2027-02-01');
   expect(await total(app)).toBe(earned + 15);
+  const [event] = await app.read((db) => db.rows('xp_events', { where: "reason = 'mission'" }));
+  expect(localDayOf(event.earnedAt)).toBe(TODAY);
 });
 
 test("unticking and ticking an old task does not advance today's mission", async () => {

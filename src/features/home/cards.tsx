@@ -9,6 +9,7 @@ import { FriendNews } from '../friends';
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
 import { SpentCard, WorthCard } from '../money';
+import { LapseNotice } from '../plans';
 import { ReviewNotice, ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
@@ -19,6 +20,7 @@ export function Notices(): ReactNode {
   return (
     <>
       <LiveWorkoutCard />
+      <LapseNotice />
       <ReviewNotice />
       <FriendNews />
       <LeagueResult />

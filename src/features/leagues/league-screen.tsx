@@ -52,6 +52,11 @@ function League({ userId }: { userId: string }): ReactNode {
         />
       )}
       {enabled && members.length > 0 && <Ranking members={members} userId={userId} />}
+      {enabled && members.length === 1 && (
+        <Text variant="caption" align="center">
+          {t('online.league.alone')}
+        </Text>
+      )}
       {enabled && members.length === 0 && (
         <EmptyState
           icon={Sparkles}

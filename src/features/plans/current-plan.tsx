@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { cancelPlan } from '@/data/account/billing';
 import { planStatus } from '@/data/account/plan-status';
-import { useLive } from '@/data/store/live';
+import { useAppContext, useLive } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { Notice } from '@/ui/notice';
 import { confirm } from '@/ui/overlays';
@@ -11,9 +11,11 @@ import { confirm } from '@/ui/overlays';
 import { useRequest } from '../shared/use-request';
 import { usePlanWords } from './use-plan-words';
 
+/** Draws nothing on the free plan, unless a renewal may still be charged. */
 export function CurrentPlan(): ReactNode {
   const { t } = useText();
   const { name, state } = usePlanWords();
+  const { plan } = useAppContext();
   const status = useLive(planStatus);
   const cancel = useRequest(cancelPlan, { toast: true });
   const label = t(status?.name === 'trial' ? 'online.plan.cancelTrial' : 'online.plan.cancel');
@@ -21,9 +23,9 @@ export function CurrentPlan(): ReactNode {
   async function askToCancel(): Promise<void> {
     const sure = await confirm({
       title: t('online.plan.cancelTitle'),
-      message: t('online.plan.cancelBody'),
+      message: t(plan === 'free' ? 'online.plan.cancelUnpaidBody' : 'online.plan.cancelBody'),
       confirmLabel: label,
-      cancelLabel: t('online.plan.keep'),
+      cancelLabel: t(plan === 'free' ? 'plans.notNow' : 'online.plan.keep'),
       destructive: true,
     });
     if (sure) {
@@ -31,6 +33,11 @@ export function CurrentPlan(): ReactNode {
     }
   }
 
+  if (plan === 'free') {
+    return status?.renewalUnpaid ? (
+      <Notice tone="warning" text={state} action={{ label, onPress: askToCancel }} />
+    ) : null;
+  }
   const cancellable = status?.renews || (status?.name === 'trial' && !status.cancelled);
   return (
     <Notice

@@ -106,7 +106,7 @@ export function PaywallScreen(): ReactNode {
       )}
       {hit && params.reason === 'readOnly' && <Notice tone="warning" text={t('plans.readOnly')} />}
       <ActiveChoiceRow />
-      {plan !== 'free' && <CurrentPlan />}
+      <CurrentPlan />
       {unavailable ? (
         <Notice text={t(`online.failures.${unavailable}`)} />
       ) : (

@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
-import { overflows } from '@/data/plans/active-choice';
+import { readOnlyCount } from '@/data/plans/active-choice';
 import { useLive } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
@@ -29,8 +29,7 @@ export function PlanRow(): ReactNode {
 /** Draws nothing unless some records are read-only. */
 export function ActiveChoiceRow(): ReactNode {
   const { t } = useText();
-  const records = useLive(overflows)?.flatMap((kind) => kind.records) ?? [];
-  const count = records.filter(({ active }) => !active).length;
+  const count = useLive(readOnlyCount) ?? 0;
   return (
     count > 0 && (
       <Card rows>

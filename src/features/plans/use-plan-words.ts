@@ -14,6 +14,9 @@ export function usePlanWords(): { name: string; state: string } {
 
   function state(): string {
     if (plan === 'free') {
+      if (status?.renewalUnpaid) {
+        return t('online.plan.unpaid');
+      }
       if (status?.name === 'pro') {
         return t('online.plan.unconfirmed');
       }

@@ -112,6 +112,7 @@ export const online = {
     zones: { up: 'Promotion zone', down: 'Relegation zone' },
     you: 'You',
     friend: 'Friend',
+    alone: 'You’re the first here. Others in your tier join as they earn XP this week.',
     joinTitle: 'Earn XP to join this week',
     joinBody: 'Tick a habit, finish a task, or log an expense or a workout.',
     seeToday: 'See what’s due',
@@ -192,6 +193,8 @@ export const online = {
     freeState: 'Pro lifts every limit',
     trialUsed: 'You’ve had your free trial',
     unconfirmed: 'Go online to check your Pro plan',
+    unpaid: 'Your renewal hasn’t been paid. The card will be tried again',
+    cancelUnpaidBody: 'The card won’t be charged again.',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',
     cancelled: 'Cancelled. Yours until {{date}}',
@@ -212,6 +215,15 @@ export const online = {
     cancelBody:
       'You keep Pro until this period ends. After that, records over the free limits become read-only. Nothing is deleted.',
     keep: 'Keep Pro',
+  },
+  lapse: {
+    trial: 'Your Pro trial has ended',
+    pro: 'Pro has ended',
+    readOnly_one: 'Nothing was deleted. One habit, budget or goal is now read-only.',
+    readOnly_other:
+      'Nothing was deleted. {{count}} of your habits, budgets and goals are now read-only.',
+    nothingLost: 'You’re on the free plan. Nothing was deleted.',
+    choose: 'Choose',
   },
   choice: {
     title: 'Choose what stays active',

@@ -118,6 +118,7 @@ export const online: typeof english = {
     zones: { up: 'Zona de ascenso', down: 'Zona de descenso' },
     you: 'Tú',
     friend: 'Amigos',
+    alone: 'Aún no hay nadie más. Otras personas de tu liga entrarán al ganar XP esta semana.',
     joinTitle: 'Gana XP para entrar esta semana',
     joinBody: 'Marca un hábito, completa una tarea o registra un gasto o un entrenamiento.',
     seeToday: 'Ver lo de hoy',
@@ -198,6 +199,8 @@ export const online: typeof english = {
     freeState: 'Pro elimina todos los límites',
     trialUsed: 'Ya usaste tu prueba gratuita',
     unconfirmed: 'Conéctate para comprobar tu plan Pro',
+    unpaid: 'La renovación no se pagó. Se volverá a intentar el cobro',
+    cancelUnpaidBody: 'No se te volverá a cobrar.',
     renews: 'Se renueva el {{date}}',
     ends: 'Termina el {{date}}',
     cancelled: 'Cancelado. Lo tienes hasta el {{date}}',
@@ -218,6 +221,15 @@ export const online: typeof english = {
     cancelBody:
       'Conservas Pro hasta el final de este periodo. Después, lo que supere los límites del plan gratuito será de solo lectura. No se borra nada.',
     keep: 'Seguir con Pro',
+  },
+  lapse: {
+    trial: 'Terminó tu prueba de Pro',
+    pro: 'Terminó tu plan Pro',
+    readOnly_one: 'No se borró nada. Un hábito, presupuesto o meta quedó en solo lectura.',
+    readOnly_other:
+      'No se borró nada. {{count}} de tus hábitos, presupuestos y metas quedaron en solo lectura.',
+    nothingLost: 'Tienes el plan gratis. No se borró nada.',
+    choose: 'Elegir',
   },
   choice: {
     title: 'Elige qué sigue activo',

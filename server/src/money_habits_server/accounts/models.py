@@ -50,6 +50,7 @@ sessions = Table(
     Column("id", Uuid, primary_key=True, server_default=func.gen_random_uuid()),
     user_column(index=True),
     Column("generation", Integer, nullable=False, server_default="0"),
+    Column("spent_generation", Integer),
     Column(
         "rotated_at", DateTime(timezone=True), nullable=False, server_default=func.now(), index=True
     ),

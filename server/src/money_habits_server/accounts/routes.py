@@ -42,7 +42,7 @@ async def sign_in(request: Call, data: JSONBody[SignIn]) -> Session:
 
 @post("/auth/refresh", operation_id="refreshTokens", status_code=200)
 async def refresh_tokens(request: Call, data: JSONBody[RefreshToken]) -> Tokens:
-    """Spends the token. It may be sent again for five minutes; later, that ends the session."""
+    """Spends the token. It may be sent again until its successor has been spent."""
     secret = request.services.secret
     claims = read_token(secret, data.refresh_token, "refresh")
     return issue_tokens(secret, await sessions.rotate_session(request.pool, claims))

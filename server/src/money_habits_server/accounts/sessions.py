@@ -8,8 +8,8 @@ from money_habits_server.accounts.tokens import REFRESH_LIFETIME, Claims
 from money_habits_server.database import Connection, Pool, Queryable
 from money_habits_server.errors import ErrorCode, RefusalError
 
-# A phone that never got the reply to a refresh sends the same token again.
-RETRY_WINDOW = timedelta(minutes=5)
+# Refreshes that race each other get the same generation, so either reply may be kept.
+RACE_WINDOW = timedelta(minutes=5)
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,19 +38,25 @@ async def start_session(connection: Connection, user_id: UUID) -> Claims:
 
 
 async def rotate_session(pool: Pool, claims: Claims) -> Claims:
+    """A phone that never got the reply sends the same token again, maybe days later.
+
+    That voids the lost token. If it had in fact reached someone, its use ends the session.
+    """
     generation = await pool.fetchval(
         """
         UPDATE sessions
-        SET generation = $3 + 1,
-            rotated_at = CASE WHEN generation = $3 THEN now() ELSE rotated_at END
-        WHERE id = $1 AND user_id = $2
-          AND (generation = $3 OR (generation = $3 + 1 AND rotated_at > now() - $4::interval))
+        SET generation = generation + (generation = $3 OR rotated_at < now() - $4::interval)::int,
+            spent_generation = $3,
+            rotated_at = CASE
+                WHEN generation = $3 OR rotated_at < now() - $4::interval THEN now() ELSE rotated_at
+            END
+        WHERE id = $1 AND user_id = $2 AND $3 IN (generation, spent_generation)
         RETURNING generation
         """,
         claims.session_id,
         claims.user_id,
         claims.generation,
-        RETRY_WINDOW,
+        RACE_WINDOW,
     )
     if generation is None:
         # A spent token has come back, so someone else may hold a copy.

@@ -87,9 +87,7 @@ class StripeGateway:
             return None
         return SubscriptionNews(UUID(owner), subject[id_field])
 
-    async def open_checkout(
-        self, user_id: UUID, period: Period, return_url: str
-    ) -> tuple[str, str]:
+    async def open_checkout(self, user_id: UUID, period: Period) -> tuple[str, str]:
         """Returns the checkout's id and address. The price charged is the price shown."""
         settings = self._settings
         is_yearly = period == "yearly"
@@ -98,8 +96,8 @@ class StripeGateway:
             session = await self._client.v1.checkout.sessions.create_async(
                 {
                     "mode": "subscription",
-                    "success_url": return_url,
-                    "cancel_url": return_url,
+                    "success_url": settings.page_after_checkout,
+                    "cancel_url": settings.page_after_checkout,
                     "metadata": owner,
                     "subscription_data": {"metadata": owner},
                     "line_items": [

@@ -32,7 +32,11 @@ async def read_plan(database: Queryable, user_id: UUID) -> Plan:
     """Goes by the clock, so a plan ends on time even while no worker runs."""
     row = await database.fetchrow(
         f"""
-        SELECT trial_ends_at, now() AS now, source, period, ends_at, cancelled
+        SELECT trial_ends_at, now() AS now, source, period, ends_at, cancelled,
+               EXISTS (
+                   SELECT FROM subscriptions
+                   WHERE user_id = $1 AND source = 'stripe' AND NOT cancelled
+               ) AS is_subscribed
         FROM profiles
         LEFT JOIN LATERAL (
             SELECT * FROM subscriptions
@@ -54,6 +58,7 @@ async def read_plan(database: Queryable, user_id: UUID) -> Plan:
         ends_at=row["ends_at"],
         renews=source == "stripe" and not row["cancelled"],
         cancelled=bool(row["cancelled"]),
+        renewal_unpaid=source is None and row["is_subscribed"],
         trial_available=row["trial_ends_at"] is None,
         trial_ends_at=row["trial_ends_at"],
         server_time=row["now"],

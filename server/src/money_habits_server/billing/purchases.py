@@ -1,15 +1,20 @@
 """Paid plans. Stripe is asked under the account's lock, so the last answer saved is the newest."""
 
 import logging
+from datetime import UTC, datetime
 from uuid import UUID
 
 from money_habits_server.accounts.locks import lock_accounts, lock_own_account
 from money_habits_server.billing.gateway import StripeGateway, SubscriptionNews
-from money_habits_server.billing.plans import read_plan, save_subscription, settle_plan
+from money_habits_server.billing.plans import (
+    Subscription,
+    read_plan,
+    save_subscription,
+    settle_plan,
+)
 from money_habits_server.billing.schemas import Checkout, CheckoutRequest, Plan
 from money_habits_server.database import Connection, Pool, transaction
 from money_habits_server.errors import ErrorCode, RefusalError
-from money_habits_server.settings import Settings
 
 logger = logging.getLogger(__name__)
 
@@ -45,14 +50,8 @@ async def stop_all_payments(connection: Connection, stripe: StripeGateway, user_
         await stripe.cancel_now(subscription_id)
 
 
-def _return_url(settings: Settings, wanted: str | None) -> str:
-    if wanted and any(f"{wanted}/".startswith(f"{origin}/") for origin in settings.app_origins):
-        return wanted
-    return settings.stripe_return_url or ""
-
-
 async def start_checkout(
-    pool: Pool, stripe: StripeGateway, settings: Settings, user_id: UUID, form: CheckoutRequest
+    pool: Pool, stripe: StripeGateway, user_id: UUID, form: CheckoutRequest
 ) -> Checkout:
     async with transaction(pool) as connection:
         await lock_own_account(connection, user_id)
@@ -62,8 +61,7 @@ async def start_checkout(
             # An earlier subscription whose card is still being retried must not charge as well.
             for subscription_id in await _stripe_subscription_ids(connection, user_id):
                 await stripe.cancel_now(subscription_id)
-            return_url = _return_url(settings, form.return_url)
-            checkout_id, url = await stripe.open_checkout(user_id, form.period, return_url)
+            checkout_id, url = await stripe.open_checkout(user_id, form.period)
             await connection.execute(
                 "UPDATE profiles SET stripe_checkout_id = $2 WHERE user_id = $1",
                 user_id,
@@ -81,6 +79,17 @@ async def apply_news(pool: Pool, stripe: StripeGateway, news: SubscriptionNews) 
             await _refresh(connection, stripe, news.user_id, news.subscription_id)
 
 
+async def _stop_charging(
+    stripe: StripeGateway, user_id: UUID, subscription_id: str
+) -> Subscription:
+    """Cancelling at the period's end would leave Stripe retrying a renewal that failed."""
+    subscription = await stripe.fetch_subscription(user_id, subscription_id)
+    if subscription.ends_at > datetime.now(UTC):
+        return await stripe.stop_renewing(user_id, subscription_id)
+    await stripe.cancel_now(subscription_id)
+    return subscription
+
+
 async def cancel_plan(pool: Pool, stripe: StripeGateway | None, user_id: UUID) -> Plan:
     async with transaction(pool) as connection:
         await lock_own_account(connection, user_id)
@@ -96,7 +105,7 @@ async def cancel_plan(pool: Pool, stripe: StripeGateway | None, user_id: UUID) -
         for row in renewing:
             if stripe is None:
                 raise RefusalError(ErrorCode.PURCHASE_NOT_SET_UP)
-            await save_subscription(connection, await stripe.stop_renewing(user_id, row["id"]))
+            await save_subscription(connection, await _stop_charging(stripe, user_id, row["id"]))
         await connection.execute(
             "UPDATE subscriptions SET cancelled = true WHERE user_id = $1", user_id
         )

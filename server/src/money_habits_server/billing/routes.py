@@ -57,7 +57,7 @@ async def start_checkout(request: Call, data: JSONBody[CheckoutRequest]) -> Chec
     services = request.services
     user_id = request.user.id
     await services.throttle.count(f"checkout:{user_id}", CHECKOUTS_PER_HOUR, timedelta(hours=1))
-    return await purchases.start_checkout(services.pool, stripe, services.settings, user_id, data)
+    return await purchases.start_checkout(services.pool, stripe, user_id, data)
 
 
 @post("/billing/cancel", operation_id="cancelPlan", status_code=200)

@@ -15,6 +15,9 @@ class Plan(Body):
     ends_at: Annotated[Instant, Meta(description="When the plan ends or renews.")] | None
     renews: bool
     cancelled: bool
+    renewal_unpaid: Annotated[
+        bool, Meta(description="Access has ended, but Stripe may still collect. Can be cancelled.")
+    ]
     trial_available: bool
     trial_ends_at: Instant | None
     server_time: Instant
@@ -30,13 +33,6 @@ class Offer(Body):
 
 class CheckoutRequest(StrictBody):
     period: Period
-    return_url: (
-        Annotated[
-            str,
-            Meta(max_length=2000, description="Used only if it is on one of the app's origins."),
-        ]
-        | None
-    ) = None
 
 
 class Checkout(Body):

@@ -54,7 +54,7 @@ _READ_OTHERS = f"""
 _READ_NUDGES = """
     SELECT user_id, handle, date_trunc('milliseconds', sent_at) AS sent_at
     FROM nudges JOIN profiles ON user_id = sender_id
-    WHERE recipient_id = $1 AND NOT seen
+    WHERE recipient_id = $1 AND NOT seen AND sent_at > now() - interval '2 days'
     ORDER BY nudges.sent_at DESC
 """
 

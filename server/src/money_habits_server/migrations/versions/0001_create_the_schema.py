@@ -168,6 +168,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("generation", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("spent_generation", sa.Integer(), nullable=True),
         sa.Column(
             "rotated_at",
             sa.DateTime(timezone=True),
