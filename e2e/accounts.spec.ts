@@ -5,11 +5,9 @@ import { addTransaction } from '@/data/money/ledger/transactions';
 import { setManualRate } from '@/data/rates/manual';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field, visible } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
-const account = (page, hasText) => shown(page, 'account-row').filter({ hasText });
+const account = (page, hasText) => visible(page, 'account-row').filter({ hasText });
 const inDialog = (page, role, name) => page.getByRole('dialog').last().getByRole(role, { name });
 
 async function bankCardAndGoal(seed) {
@@ -47,7 +45,7 @@ test('a card is paid, a bank reconciled beside its goal, a transfer corrected an
   page,
 }) => {
   await app.open({ path: '/money', fill: bankCardAndGoal });
-  await shown(page, 'transaction-row').filter({ hasText: 'To Euros' }).click();
+  await visible(page, 'transaction-row').filter({ hasText: 'To Euros' }).click();
   await expect(field(page, 'Amount received')).toHaveValue('8.80');
   await field(page, 'Amount').fill('100');
   await button(page, 'Save').click();
@@ -59,7 +57,7 @@ test('a card is paid, a bank reconciled beside its goal, a transfer corrected an
   await button(page, 'Pay off').click();
   await expect(button(page, 'From: Checking')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(shown(page, 'account-balance')).toHaveText('$0.00');
+  await expect(visible(page, 'account-balance')).toHaveText('$0.00');
   await button(page, 'Back').click();
 
   await account(page, 'Checking').click();
@@ -68,7 +66,7 @@ test('a card is paid, a bank reconciled beside its goal, a transfer corrected an
   await field(page, 'Balance').fill('965');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(shown(page, 'account-balance')).toHaveText('$765.00');
+  await expect(visible(page, 'account-balance')).toHaveText('$765.00');
   await button(page, 'Back').click();
 
   await account(page, /^Car/).click();
@@ -107,7 +105,7 @@ test('a category is made from the entry form, and filters by type, amount and da
   await button(page, 'Amount').click();
   await field(page, 'At least').fill('31');
   await button(page, 'Done').click();
-  await expect(shown(page, 'transaction-row')).toHaveText(['PetsVisa−$55.00']);
+  await expect(visible(page, 'transaction-row')).toHaveText(['PetsVisa−$55.00']);
   await button(page, 'Dates').click();
   await button(page, 'Last month').click();
   await button(page, 'Done').click();

@@ -3,12 +3,8 @@ import { addTransaction } from '@/data/money/ledger/transactions';
 import { createRepeat } from '@/data/money/repeats/rules';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field, option, tab, visible } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const option = (page, name) => page.getByRole('dialog').last().getByRole('radio', { name });
-const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true });
 const expense = (amount, key) => ({
   type: 'expense',
   amount,
@@ -34,7 +30,7 @@ test('a budget is made, spent from, rolled over and changed without rewriting it
   await page.getByRole('switch', { name: /Roll over/ }).click();
   await expectAccessible(page);
   await button(page, 'Save').click();
-  const budget = shown(page, 'budget');
+  const budget = visible(page, 'budget');
   await expect(budget).toContainText('$260.00 left$10.00 a day');
   await expectAccessible(page);
 
@@ -44,14 +40,14 @@ test('a budget is made, spent from, rolled over and changed without rewriting it
   await field(page, 'Amount').fill('274');
   await expect(page.getByText('Food: $14.00 over this month after this')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(shown(page, 'budget-summary')).toContainText('Over by $14.00');
-  await shown(page, 'transaction-row').filter({ hasText: '274' }).click();
+  await expect(visible(page, 'budget-summary')).toContainText('Over by $14.00');
+  await visible(page, 'transaction-row').filter({ hasText: '274' }).click();
   await field(page, 'Amount').fill('208');
   await expect(page.getByText('Food: $52.00 left this month after this')).toBeVisible();
   await button(page, 'Save').click();
-  await expect(shown(page, 'budget-summary')).toContainText('Nearly spent · $52.00 left');
+  await expect(visible(page, 'budget-summary')).toContainText('Nearly spent · $52.00 left');
   await tab(page, 'Home').click();
-  await expect(shown(page, 'spent-card')).toContainText('$223.00Budgets: $208 of $260');
+  await expect(visible(page, 'spent-card')).toContainText('$223.00Budgets: $208 of $260');
 
   await app.reopenOn('2027-02-03');
   await tab(page, 'Money').click();
@@ -70,7 +66,7 @@ test('a budget is made, spent from, rolled over and changed without rewriting it
     .or(page.getByRole('dialog').getByRole('textbox'))
     .fill('25');
   await option(page, 'Day 25').click();
-  await expect(shown(page, 'budget-total')).toContainText('22 days left');
+  await expect(visible(page, 'budget-total')).toContainText('22 days left');
 });
 
 test('the free plan stops at three budgets and 90 days, and keeps the form', async ({
@@ -96,7 +92,7 @@ test('the free plan stops at three budgets and 90 days, and keeps the form', asy
   await page.getByRole('button', { name: 'Discard' }).click();
 
   await app.reopenOn('2027-05-31');
-  await expect(shown(page, 'budget')).toHaveCount(3);
+  await expect(visible(page, 'budget')).toHaveCount(3);
   for (const month of ['April 2027', 'March 2027']) {
     await button(page, 'Previous month').click();
     await expect(page.getByRole('heading', { name: month })).toBeVisible();
@@ -115,25 +111,25 @@ test('a repeat starts from the entry form, is skipped once, changed once and cat
   await button(page, 'Repeat').click();
   await button(page, 'Done').click();
   await button(page, 'Save').click();
-  const rows = shown(page, 'transaction-row');
+  const rows = visible(page, 'transaction-row');
   await expect(rows).toContainText('Repeats monthly · Cash−$39.00');
   await tab(page, 'Upcoming').click();
-  await shown(page, 'occurrence').click();
+  await visible(page, 'occurrence').click();
   await expectAccessible(page);
   await button(page, 'Skip this one').click();
-  await expect(shown(page, 'occurrence')).toContainText('Feb 6 · Skipped');
-  await shown(page, 'repeat').click();
+  await expect(visible(page, 'occurrence')).toContainText('Feb 6 · Skipped');
+  await visible(page, 'repeat').click();
   await field(page, 'Amount').fill('42');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(shown(page, 'repeat')).toContainText('Mar 6−$42.00');
+  await expect(visible(page, 'repeat')).toContainText('Mar 6−$42.00');
   await expectAccessible(page);
 
   await app.reopenOn('2027-02-20');
-  await shown(page, 'occurrence').click();
+  await visible(page, 'occurrence').click();
   await field(page, 'Amount').fill('50');
   await button(page, 'Save for this one').click();
-  await expect(shown(page, 'occurrence')).toContainText('−$50.00');
+  await expect(visible(page, 'occurrence')).toContainText('−$50.00');
   await tab(page, 'Transactions').click();
   await app.reopenOn('2027-04-05');
   await expect(rows).toHaveCount(2);
@@ -150,16 +146,16 @@ test('a waiting bill is ticked on Home, unticked in Tasks and moved in the plann
   const rent = { ...expense(78_000, 'housing'), note: 'Rent', schedule, nextOn: '2027-01-05' };
   await app.open({ fill: (seed) => seed.act(createRepeat, { ...rent, postsItself: false }) });
   const check = page.getByRole('checkbox', { name: 'Rent' }).filter({ visible: true });
-  await expect(shown(page, 'tasks-card')).toContainText('Rent $780.00Yesterday');
+  await expect(visible(page, 'tasks-card')).toContainText('Rent $780.00Yesterday');
   await check.click();
-  await expect(shown(page, 'spent-card')).toContainText('$780.00');
+  await expect(visible(page, 'spent-card')).toContainText('$780.00');
   await tab(page, 'Tasks').click();
   await expect(page.getByRole('heading', { name: 'Done today' })).toBeVisible();
   await check.click();
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
   await expectAccessible(page);
   await tab(page, 'Home').click();
-  await expect(shown(page, 'spent-card')).toContainText('$0.00');
+  await expect(visible(page, 'spent-card')).toContainText('$0.00');
 
   await page.goto('/planner');
   await page.getByRole('button', { name: /^Move Rent/ }).click();
@@ -168,5 +164,5 @@ test('a waiting bill is ticked on Home, unticked in Tasks and moved in the plann
   await friday.getByRole('checkbox', { name: 'Rent' }).click();
   await expect(check).toBeChecked();
   await page.goto('/money');
-  await expect(shown(page, 'transaction-row')).toHaveText(/^RentRepeats monthly · Cash−\$780.00/);
+  await expect(visible(page, 'transaction-row')).toHaveText(/^RentRepeats monthly · Cash−\$780.00/);
 });

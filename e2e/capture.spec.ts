@@ -7,10 +7,9 @@ import { saveCapture } from '@/data/capture/save';
 import { createHabit } from '@/data/habits/actions';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 import { fakeMicrophone } from './support/speech';
 
-const button = (scope: Page | Locator, name: string | RegExp): Locator =>
-  scope.getByRole('button', { name, exact: true });
 const sheetOf = (page: Page): Locator => page.getByRole('dialog', { name: 'Capture' });
 const fieldOf = (page: Page): Locator => page.getByRole('textbox', { name: 'Quick add' });
 

@@ -2,14 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { button, field } from './support/account';
 import { expect, test } from './support/fixtures';
-
-const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const box = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
+import { checkbox, tab } from './support/locators';
 
 /** Reloads in the very frame that first draws the tick, before anything else can finish. */
 async function tickAndReloadAtOnce(page: Page, name: string): Promise<void> {
   const reloaded = page.waitForEvent('load');
-  await box(page, name).evaluate((check: HTMLElement) => {
+  await checkbox(page, name).evaluate((check: HTMLElement) => {
     new MutationObserver(() => check.ariaChecked === 'true' && location.reload()).observe(check, {
       attributes: true,
     });
@@ -35,17 +33,17 @@ test('a new user’s day is all there after a restart, however soon it comes', a
   await tab(page, 'Tasks').click();
   await field(page, 'Add a task').fill('Call the bank');
   await field(page, 'Add a task').press('Enter');
-  await expect(box(page, 'Call the bank')).toBeVisible();
+  await expect(checkbox(page, 'Call the bank')).toBeVisible();
   await tab(page, 'Home').click();
   await tickAndReloadAtOnce(page, 'Meditate');
-  await expect(box(page, 'Meditate')).toBeChecked();
+  await expect(checkbox(page, 'Meditate')).toBeChecked();
   await tickAndReloadAtOnce(page, 'Call the bank');
 
   await tab(page, 'Workouts').click();
   await button(page, 'Start At home').click();
   const set = await page.getByRole('checkbox').first().getAttribute('aria-label');
   await tickAndReloadAtOnce(page, String(set));
-  await expect(box(page, String(set))).toBeChecked();
+  await expect(checkbox(page, String(set))).toBeChecked();
   await button(page, 'Finish').click();
   await button(page, 'Finish with ticked sets only').click();
   await expect(page.getByText('Workout finished')).toBeVisible();
@@ -56,9 +54,9 @@ test('a new user’s day is all there after a restart, however soon it comes', a
   await tab(page, 'Money').click();
   await expect(button(page, /Lunch.*\$20\.00/i)).toBeVisible();
   await tab(page, 'Tasks').click();
-  await expect(box(page, 'Call the bank')).toBeChecked();
+  await expect(checkbox(page, 'Call the bank')).toBeChecked();
   await tab(page, 'Habits').click();
-  await expect(box(page, 'Meditate, Today')).toBeChecked();
+  await expect(checkbox(page, 'Meditate, Today')).toBeChecked();
   await tab(page, 'Workouts').click();
   await expect(button(page, /^At home.*Today/)).toBeVisible();
 });
@@ -102,6 +100,6 @@ test.describe('on a desktop', () => {
     await page.keyboard.type('Stretch');
     await press('Save');
     await press('Stretch, Today', 'Space');
-    await expect(box(page, 'Stretch, Today')).toBeChecked();
+    await expect(checkbox(page, 'Stretch, Today')).toBeChecked();
   });
 });

@@ -6,13 +6,8 @@ import { createTask } from '@/data/tasks/actions';
 import { logWorkout } from '@/data/workouts/named';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, checkbox, field } from './support/locators';
 
-const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-const checkbox = (page: Page, name: string): Locator =>
-  page.getByRole('checkbox', { name, exact: true });
-const field = (page: Page, name: string): Locator =>
-  page.getByRole('textbox', { name, exact: true });
 const streak = (page: Page, count: number): Locator =>
   page.getByRole('img', { name: `Streak: ${count}`, exact: true });
 

@@ -4,8 +4,8 @@ import { createAccount } from '@/data/money/ledger/accounts';
 import { addTransaction } from '@/data/money/ledger/transactions';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function chooseFile(page, name, content) {

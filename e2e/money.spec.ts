@@ -2,12 +2,11 @@ import { createAccount } from '@/data/money/ledger/accounts';
 import { addTransactions } from '@/data/money/ledger/transactions';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, option } from './support/locators';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const rows = (page) => page.getByTestId('transaction-row').filter({ visible: true });
 // The list recycles its rows, so their order in the page is not the order on screen.
 const row = (page, hasText) => rows(page).filter({ hasText });
-const option = (page, name) => page.getByRole('dialog').last().getByRole('radio', { name });
 
 async function keys(page, ...names) {
   for (const name of names) {

@@ -4,12 +4,11 @@ import { addTasksInBulk, type BulkTask } from '@/data/tasks/bulk';
 import type { TestApp } from '@/data/testing/test-app';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';
+import { checkbox } from './support/locators';
 
 const withTasks = (tasks: BulkTask[]) => (app: TestApp) => app.act(addTasksInBulk, tasks);
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-const check = (within: Page | Locator, name: string) =>
-  within.getByRole('checkbox', { name, exact: true });
 const day = (page: Page, name: string) => page.getByRole('group', { name });
 
 interface Point {
@@ -39,7 +38,7 @@ async function swipe(page: Page, from: Point, to: Point, held?: () => Promise<vo
 const REPORT = { id: 'report', title: 'Report', plannedDay: '2027-01-04', dueDay: '2027-01-15' };
 
 async function expectReportPlannedForThursday(page: Page): Promise<void> {
-  await expect(check(day(page, 'Thursday, January 7'), 'Report')).toBeVisible();
+  await expect(checkbox(day(page, 'Thursday, January 7'), 'Report')).toBeVisible();
   await page.goto('/task-form?id=report');
   await expect(button(page, 'Planned for: Tomorrow')).toBeVisible();
   await expect(button(page, 'Due date: Fri, Jan 15')).toBeVisible();
@@ -59,7 +58,7 @@ test('acceptance 9: a finger drags a task from Monday to Thursday', async ({ app
   const title = await centerOf(button(page, /^Move Chore 0/));
   const wednesday = await centerOf(day(page, 'Wednesday, January 6'));
   await swipe(page, title, wednesday, () => expect(page.getByTestId('dragged')).toBeVisible());
-  await expect(check(day(page, 'Wednesday, January 6'), 'Chore 0')).toBeVisible();
+  await expect(checkbox(day(page, 'Wednesday, January 6'), 'Chore 0')).toBeVisible();
 
   await button(page, /^Move Someday/).click();
   await button(page, 'Sun, Jan 10').click();
@@ -92,7 +91,7 @@ test.describe('on a wide screen', () => {
       const { x, y } = await centerOf(day(page, place));
       await page.mouse.move(x, y, { steps: 8 });
       await page.mouse.up();
-      await expect(check(day(page, place), title)).toBeVisible();
+      await expect(checkbox(day(page, place), title)).toBeVisible();
     }
     await expectReportPlannedForThursday(page);
   });
@@ -109,7 +108,7 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
   await expectAccessible(page);
   await page.keyboard.press('Enter');
   await page.keyboard.type('Stretch every day\nPost the letter\n');
-  await expect(check(page, 'Post the letter')).toBeVisible();
+  await expect(checkbox(page, 'Post the letter')).toBeVisible();
   await field.fill('buy milk #Groceries');
   await button(page, 'New project “Groceries”').click();
   await expect(button(page, 'Project: Groceries')).toBeVisible();
@@ -123,21 +122,21 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
 
   await tab(page, 'Home').click();
   const card = page.getByTestId('tasks-card');
-  await check(card, 'Stretch').click();
+  await checkbox(card, 'Stretch').click();
   await expect(card.getByText('2 left')).toBeVisible();
-  await check(card, 'Stretch').click();
+  await checkbox(card, 'Stretch').click();
   await expect(card.getByText('3 left')).toBeVisible();
-  await check(card, 'Stretch').click();
-  await expect(check(card, 'Stretch')).toBeChecked();
+  await checkbox(card, 'Stretch').click();
+  await expect(checkbox(card, 'Stretch')).toBeChecked();
   await page.reload();
   await expect(page.getByText('5 / 200 XP')).toBeVisible();
 
   await page.goto('/tasks?tab=upcoming');
-  await expect(check(page, 'Stretch')).not.toBeChecked();
+  await expect(checkbox(page, 'Stretch')).not.toBeChecked();
   await expect(button(page, /call mum, Priority 1, 4:00.PM, Home/i)).toBeVisible();
   await button(page, 'Search tasks').click();
   await page.getByRole('textbox', { name: 'Search tasks' }).fill('CAFE');
-  await expect(check(page, 'Pay the café')).toBeVisible();
+  await expect(checkbox(page, 'Pay the café')).toBeVisible();
 });
 
 test('the form keeps what was typed, and deleting can be undone', async ({ app, page }) => {
@@ -163,8 +162,8 @@ test('the form keeps what was typed, and deleting can be undone', async ({ app, 
 
   await button(page, /^Trip/).click();
   await button(page, 'Edit Pack, 0/2').click();
-  await check(page, 'Charger').click();
-  await expect(check(page, 'Charger')).toBeChecked();
+  await checkbox(page, 'Charger').click();
+  await expect(checkbox(page, 'Charger')).toBeChecked();
   await button(page, 'Delete').click();
   await expect(page.getByText('No open tasks')).toBeVisible();
   await button(page, 'Undo').click();

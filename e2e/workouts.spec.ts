@@ -3,10 +3,8 @@ import type { Page } from '@playwright/test';
 import { logWorkout } from '@/data/workouts/named';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, field } from './support/locators';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).last();
 

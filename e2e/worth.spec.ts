@@ -3,13 +3,10 @@ import { addTransactions } from '@/data/money/ledger/transactions';
 import { setManualRate } from '@/data/rates/manual';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';
+import { button, field, tab, topSheet } from './support/locators';
 
 const CASH = 'account.cash.USD';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const dialog = (page) => page.getByRole('dialog').last();
-const menuItem = (page, name) => dialog(page).getByText(name, { exact: true });
+const menuItem = (page, name) => topSheet(page).getByText(name, { exact: true });
 
 async function euroAccount(app, openingBalance) {
   await app.act(setManualRate, { currency: 'EUR', rate: 0.9, day: TODAY });
@@ -40,8 +37,8 @@ test('a goal takes money from an account in another currency, and gives it back'
   await expect(page.getByRole('alert')).toContainText('zero');
   await field(page, 'Target').fill('600');
   await page.getByRole('button', { name: /^Deadline/ }).click();
-  await dialog(page).getByRole('button', { name: 'Next month', exact: true }).first().click();
-  await dialog(page)
+  await topSheet(page).getByRole('button', { name: 'Next month', exact: true }).first().click();
+  await topSheet(page)
     .getByRole('button', { name: /February 20,/ })
     .click();
   await expectAccessible(page);
@@ -58,9 +55,9 @@ test('a goal takes money from an account in another currency, and gives it back'
   await button(page, 'Withdraw').click();
   await field(page, 'Amount').fill('301');
   await button(page, 'Save').click();
-  await expect(dialog(page).getByRole('alert')).toContainText('saved');
+  await expect(topSheet(page).getByRole('alert')).toContainText('saved');
   await field(page, 'Amount').fill('100');
-  await expect(dialog(page)).toContainText('€90.00 goes back to Euros.');
+  await expect(topSheet(page)).toContainText('€90.00 goes back to Euros.');
   await button(page, 'Save').click();
   await expect(page.getByTestId('goal-entry')).toHaveCount(2);
 

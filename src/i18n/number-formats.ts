@@ -16,6 +16,8 @@ export interface NumberFormats {
   money: (amount: Minor, currency: Currency, style?: MoneyStyle) => string;
   /** An amount as it would be typed in a field: no symbol and no grouping. */
   amountInput: (amount: Minor, currency: Currency) => string;
+  /** The same for any other number. */
+  numberInput: (value: number) => string;
   currencySymbol: (currency: Currency) => string;
   number: (value: number, maxDecimals?: number) => string;
   /** 0.25 is 25%. */
@@ -65,6 +67,7 @@ export function numberFormats(locale: string): NumberFormats {
     },
     amountInput: (amount, currency) =>
       toDecimalText({ amount, currency }).replace('.', marks.decimal),
+    numberInput: (value) => String(value).replace('.', marks.decimal),
     currencySymbol: (currency) =>
       rounded(currency)
         .format(0)

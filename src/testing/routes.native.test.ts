@@ -7,13 +7,15 @@ import { THREE_MONTHS } from '@/data/sample/life';
 
 import { renderApp } from './render-app';
 
-// A link may outlive its record, so routes with a parameter are opened with an unknown one.
 const PATHS = readdirSync('src/app', { recursive: true, encoding: 'utf8' })
   .filter(
     (file) => file.endsWith('.tsx') && !/(^|\/)(_layout|\+native-intent|\+html)|\.web\./.test(file),
   )
   .map((file) => `/${file}`.replace(/\.tsx$/, '').replace(/\/\(.+?\)|\/index$/g, '') || '/')
-  .map((path) => path.replace(/\[.+?\]|\+not-found/g, 'unknown'));
+  .map((path) => path.replace('+not-found', 'unknown'));
+
+// A link may outlive its record.
+const GONE = ['/task-form', '/transaction-form', '/project'].map((path) => `${path}?id=unknown`);
 
 test('every route renders without an error', async () => {
   const errors = jest.spyOn(console, 'error');
@@ -22,7 +24,7 @@ test('every route renders without an error', async () => {
     life: { ...THREE_MONTHS, days: 14, transactions: 20, tasks: 8, workouts: 3 },
   });
   await screen.findAllByRole('heading');
-  for (const path of PATHS) {
+  for (const path of [...PATHS, ...GONE]) {
     await act(async () => router.push(path));
     await act(() => jest.advanceTimersByTimeAsync(500));
     expect([path, screen.queryAllByText(/\S/).length > 0]).toEqual([path, true]);

@@ -6,6 +6,7 @@ import { match } from 'ts-pattern';
 import { previewTick } from '@/data/habits/ticks';
 import { useLive, useAppContext } from '@/data/store/live';
 import type { Entry } from '@/domain/capture/entries';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
@@ -65,7 +66,7 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
         <ListRow
           icon={icon}
           title={title}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={joinParts(...details)}
           value={value}
           onPress={onToggle}
         />

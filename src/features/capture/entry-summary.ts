@@ -15,6 +15,7 @@ import type {
   WorkoutEntry,
 } from '@/domain/capture/entries';
 import { parseAmount } from '@/domain/money/amount';
+import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { XP } from '@/domain/xp/awards';
 import type { Wording } from '@/i18n';
 import type { IconSource } from '@/ui/icon';
@@ -92,7 +93,7 @@ function ofTask(entry: TaskEntry, { t, format, records, today }: Surroundings): 
       entry.repeat && format.repeat(entry.repeat),
       nameOf(records.projects, entry.projectId),
     ],
-    value: t('capture.priorityShort', { priority: entry.priority ?? 4 }),
+    value: t('capture.priorityShort', { priority: entry.priority ?? DEFAULT_PRIORITY }),
   };
 }
 

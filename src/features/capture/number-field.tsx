@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { parseDecimal } from '@/domain/decimal';
+import { type Parsed, parseDecimal } from '@/domain/decimal';
 import { useText } from '@/i18n';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 
@@ -19,13 +19,13 @@ export function NumberField({
   ...field
 }: NumberFieldProps): ReactNode {
   const { format } = useText();
-  const [text, setText] = useState(
-    Number.isFinite(value) ? String(value).replace('.', format.marks.decimal) : '',
-  );
-  const parsed = text.trim() === '' ? null : parseDecimal(text, decimals, format.marks);
+  const [text, setText] = useState(Number.isFinite(value) ? format.numberInput(value ?? 0) : '');
+  const read = (typed: string): Parsed<number> | null =>
+    typed.trim() === '' ? null : parseDecimal(typed, decimals, format.marks);
+  const parsed = read(text);
 
   function change(typed: string): void {
-    const next = typed.trim() === '' ? null : parseDecimal(typed, decimals, format.marks);
+    const next = read(typed);
     setText(typed);
     onChange(next && (next.ok ? next.value / 10 ** decimals : Number.NaN));
   }

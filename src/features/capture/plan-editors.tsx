@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAppContext } from '@/data/store/live';
 import type { HabitEntry, TaskDoneEntry, TaskEntry } from '@/domain/capture/entries';
+import { DEFAULT_PRIORITY, PRIORITIES } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { DateField } from '@/ui/date-picker';
 import { OptionField } from '@/ui/option-picker';
@@ -63,7 +64,7 @@ export function TaskEditor({
   const { t } = useText();
   const { today } = useAppContext();
   const set = (patch: Partial<TaskEntry>): void => onChange({ ...entry, ...patch });
-  const priorities = [1, 2, 3, 4].map((priority) => ({
+  const priorities = PRIORITIES.map((priority) => ({
     value: priority,
     label: t('capture.priorityShort', { priority }),
   }));
@@ -109,10 +110,10 @@ export function TaskEditor({
           onClear={() => set({ repeat: null })}
         />
       </FieldPair>
-      <Segmented
+      <Segmented<number>
         label={t('capture.fields.priority')}
         options={priorities}
-        value={entry.priority ?? 4}
+        value={entry.priority ?? DEFAULT_PRIORITY}
         onChange={(priority) => set({ priority })}
       />
     </>

@@ -7,6 +7,7 @@ import { setHabitTotal } from '@/data/habits/ticks';
 import { useAppContext } from '@/data/store/live';
 import type { Day } from '@/domain/calendar/days';
 import { MAX_TIMES } from '@/domain/habits/schedule';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -17,9 +18,9 @@ import { TextField } from '@/ui/text-field';
 import { Accent } from '@/ui/theme';
 
 import { useAction } from '../shared/use-action';
-import { confirmDiscard } from '../shared/use-draft';
+import { closeAsking } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
-import { joinParts, quantityInput, readQuantity, scheduleText } from './wording';
+import { readQuantity, scheduleText } from './wording';
 
 interface DayProps {
   day: Day;
@@ -35,7 +36,7 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
   const usual = frequency === 'daily' ? target : Number(habit.unit === null);
   const [times, setTimes] = useState(Math.ceil(total || usual));
   const [typed, setTyped] = useState<string | null>(null);
-  const text = typed ?? (total || usual ? quantityInput(wording, total || usual) : '');
+  const text = typed ?? (total || usual ? format.numberInput(total || usual) : '');
   const save = useAction(setHabitTotal, { message: t('common.saved'), undo: true });
   const skip = useAction(skipHabit, { message: t('habits.skip.done'), undo: true });
   const unskip = useAction(unskipHabit);
@@ -52,12 +53,6 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
       void finish(save.run(habit.id, day, parsed.value));
     } else {
       save.setProblems({ quantity: parsed.problem });
-    }
-  }
-
-  async function dismiss(): Promise<void> {
-    if (typed === null || (await confirmDiscard())) {
-      onClose();
     }
   }
 
@@ -87,7 +82,7 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
     </>
   );
   return (
-    <Sheet title={habit.name} onClose={() => void dismiss()} footer={footer}>
+    <Sheet title={habit.name} onClose={() => closeAsking(typed !== null, onClose)} footer={footer}>
       <Text tone="muted">
         {joinParts(
           format.capitalize(format.relativeDay(day, today)),

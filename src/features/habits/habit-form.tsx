@@ -18,12 +18,12 @@ import { TimeField } from '@/ui/time-picker';
 import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../shared/form-screen';
+import { GoneScreen } from '../shared/gone-screen';
 import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
-import { GoneScreen } from './gone-screen';
 import { LinkFields } from './link-fields';
-import { quantityInput, readQuantity } from './wording';
+import { readQuantity } from './wording';
 
 async function saveHabit(change: Change, id: string | null, input: HabitInput): Promise<void> {
   await (id ? updateHabit(change, id, input) : createHabit(change, input));
@@ -31,13 +31,13 @@ async function saveHabit(change: Change, id: string | null, input: HabitInput): 
 
 function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }): ReactNode {
   const wording = useText();
-  const { t } = wording;
+  const { t, format } = wording;
   const { values, set, leave } = useDraft({
     ...initial,
     note: initial.note ?? '',
     unit: initial.unit ?? '',
-    target: quantityInput(wording, initial.target),
-    step: initial.step === null ? '' : quantityInput(wording, initial.step),
+    target: format.numberInput(initial.target),
+    step: initial.step === null ? '' : format.numberInput(initial.step),
     weekdays: initial.weekdays ?? [...WEEKDAYS],
   });
   const save = useAction(saveHabit, { message: t(id ? 'common.saved' : 'habits.created') });
@@ -67,7 +67,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
   const rescheduled =
     id !== null &&
     (values.frequency !== initial.frequency ||
-      values.target !== quantityInput(wording, initial.target));
+      values.target !== format.numberInput(initial.target));
   return (
     <FormScreen
       title={t(id ? 'habits.form.edit' : 'habits.form.new')}
@@ -163,7 +163,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
 function EditHabit({ id }: { id: string }): ReactNode {
   const status = useSnapshot(habitOn, id, useAppContext().today);
   if (!status) {
-    return <GoneScreen loading={status === undefined} />;
+    return <GoneScreen kind="habit" loading={status === undefined} />;
   }
   const { habit, frequency, target, weekdays } = status;
   return <HabitForm id={id} initial={{ ...habit, frequency, target, weekdays }} />;

@@ -11,6 +11,7 @@ import { archiveHabit, deleteHabit, unarchiveHabit } from '@/data/habits/actions
 import { resumeHabits, skipHabit, unskipHabit } from '@/data/habits/breaks';
 import { type HabitDetails, habitDetails } from '@/data/habits/details';
 import { useAppContext, useLive } from '@/data/store/live';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -23,17 +24,17 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
+import { GoneScreen } from '../shared/gone-screen';
 import { goBack } from '../shared/navigation';
 import { ReadOnlyNotice } from '../shared/plan-notices';
 import { useAction } from '../shared/use-action';
-import { GoneScreen } from './gone-screen';
 import { HabitCheck } from './habit-check';
 import { HabitFigures, HabitHistory, HabitPauses } from './habit-figures';
 import { HabitMonth } from './habit-month';
 import { openHabitForm } from './navigation';
 import { PauseSheet } from './pause-sheet';
 import { type Ticking, useTicking } from './use-ticking';
-import { joinParts, progressText, restingText, scheduleText } from './wording';
+import { progressText, restingText, scheduleText } from './wording';
 
 function TodayCard({
   details,
@@ -96,7 +97,7 @@ export function HabitScreen(): ReactNode {
   const unarchive = useAction(unarchiveHabit, { message: t('habits.unarchived') });
   const remove = useAction(deleteHabit, { message: t('habits.deleted'), undo: true });
   if (!details) {
-    return <GoneScreen loading={details === undefined} />;
+    return <GoneScreen kind="habit" loading={details === undefined} />;
   }
   const { habit, readOnly } = details;
   const editable = !habit.archived && !readOnly;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { habitDetails } from '@/data/habits/details';
 import type { HabitSummary } from '@/data/habits/queries';
 import { useLive } from '@/data/store/live';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
 import { IconTile } from '@/ui/icon';
@@ -16,7 +17,7 @@ import { openHabit } from './navigation';
 import { StreakBadge } from './streak-badge';
 import type { Ticking } from './use-ticking';
 import { WeekStrip } from './week-strip';
-import { joinParts, progressText, restingText, scheduleText } from './wording';
+import { progressText, restingText, scheduleText } from './wording';
 
 function BestStreak({ habitId }: { habitId: string }): ReactNode {
   const { t } = useText();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { HabitInput } from '@/data/habits/actions';
 import { listCategories } from '@/data/money/ledger/lists';
 import { useLive } from '@/data/store/live';
+import { toggled } from '@/domain/collections';
 import { HABIT_LINKS } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
 import { Chip } from '@/ui/chip';
@@ -22,12 +23,7 @@ function CategoryChips({ linkCategoryIds, onChange }: LinkFieldsProps): ReactNod
   const categories = (useLive(listCategories) ?? []).filter(
     ({ id, kind, archived }) => kind === 'expense' && (!archived || chosen.includes(id)),
   );
-  const toggle = (id: string): void =>
-    onChange({
-      linkCategoryIds: chosen.includes(id)
-        ? chosen.filter((other) => other !== id)
-        : [...chosen, id],
-    });
+  const toggle = (id: string): void => onChange({ linkCategoryIds: toggled(chosen, id) });
   return (
     <Field label={t('habits.form.categories')}>
       <Row wrap gap={6} role="group" aria-label={t('habits.form.categories')}>

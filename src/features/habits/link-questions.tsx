@@ -5,6 +5,7 @@ import { answerLink, type LinkQuestion, linkQuestions } from '@/data/habits/link
 import type { Change } from '@/data/store/change';
 import { useLive } from '@/data/store/live';
 import type { Day } from '@/domain/calendar/days';
+import { toggled } from '@/domain/collections';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -28,10 +29,7 @@ function Question({ question, style }: { question: LinkQuestion; style?: ViewSty
   const { name, days } = question;
   const [refused, setRefused] = useState<Day[]>([]);
   const answer = useAction(answerDays, { undo: true });
-  const toggle = (day: Day): void =>
-    setRefused(
-      refused.includes(day) ? refused.filter((other) => other !== day) : [...refused, day],
-    );
+  const toggle = (day: Day): void => setRefused(toggled(refused, day));
   return (
     <Card title={t('habits.question.title', { name })} style={style}>
       <Text variant="caption">

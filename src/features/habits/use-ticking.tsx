@@ -5,6 +5,7 @@ import { setHabitTotal, tickHabit, untickHabit } from '@/data/habits/ticks';
 import { useAppContext } from '@/data/store/live';
 import type { Day } from '@/domain/calendar/days';
 import type { HabitDay } from '@/domain/habits/days';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { celebrate } from '@/ui/overlays';
 import { useLatest } from '@/ui/use-latest';
@@ -12,7 +13,7 @@ import { useLatest } from '@/ui/use-latest';
 import { openPaywall } from '../shared/navigation';
 import { useAction } from '../shared/use-action';
 import { DaySheet } from './day-sheet';
-import { amountText, joinParts } from './wording';
+import { amountText } from './wording';
 
 const MILESTONES = [7, 14, 30, 50];
 const MILESTONE_EVERY = 100;

@@ -2,11 +2,8 @@ import type { HabitStatus } from '@/data/habits/queries';
 import type { Weekday } from '@/domain/calendar/days';
 import { type Parsed, parseDecimal } from '@/domain/decimal';
 import { QUANTITY_DECIMALS } from '@/domain/habits/schedule';
+import { joinParts } from '@/domain/text';
 import type { Wording } from '@/i18n';
-
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "20 pages", or the bare number for a habit that counts times. */
 export function amountText({ format }: Wording, quantity: number, unit: string | null): string {
@@ -63,11 +60,6 @@ export function restingText({ t, format }: Wording, status: HabitStatus): string
   }
   const keys = { pause: 'paused', skip: 'skipped', weekday: 'rest' } as const;
   return resting && t(`habits.status.${keys[resting]}`);
-}
-
-/** A quantity as it would be typed. */
-export function quantityInput({ format }: Wording, quantity: number): string {
-  return String(quantity).replace('.', format.marks.decimal);
 }
 
 export function readQuantity({ format }: Wording, text: string, whole = false): Parsed<number> {

@@ -8,6 +8,7 @@ import type { Wire } from '@/data/api/contract';
 import { relationTo, takeStep } from '@/data/friends/circle';
 import { keptCircle } from '@/data/friends/kept';
 import { useLive } from '@/data/store/live';
+import { joinParts } from '@/domain/text';
 import { levelOf } from '@/domain/xp/levels';
 import { useText } from '@/i18n';
 import { showToast } from '@/platform/toast';
@@ -88,7 +89,7 @@ export function Ranking({ members, userId }: { members: Member[]; userId: string
                 </Row>
               }
               title={member.handle}
-              subtitle={words.filter(Boolean).join(' · ')}
+              subtitle={joinParts(...words)}
               value={t('online.xp', { amount: format.number(member.weeklyXp) })}
               valueTone={isMe ? 'xp' : undefined}
               onPress={!isMe && relation === 'none' ? () => offerFriendship(member) : undefined}

@@ -8,13 +8,14 @@ import { useAppContext, useLive } from '@/data/store/live';
 import type { Reader } from '@/data/store/reader';
 import type { Minor } from '@/domain/money/amount';
 import { monthKeyOf, perDay } from '@/domain/money/budgets/terms';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { standingWords } from './budgets/words';
+import { standingWords } from './budgets/wording';
 import { CardFigure } from './card-figure';
 import { useListPrefetch } from './list/use-page';
 import { TotalNotes } from './total-notes';
@@ -63,8 +64,7 @@ export function SpentCard(): ReactNode {
   const month = format.month(monthKeyOf(today, settings.monthStartDay));
   const latest = figures?.latest;
   const latestText =
-    latest &&
-    [format.money(-latest.amount, latest.currency), latest.note].filter(Boolean).join(' · ');
+    latest && joinParts(format.money(-latest.amount, latest.currency), latest.note);
   return (
     <Card
       grow

@@ -3,6 +3,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
 import type { WeekFigures, WeekReview } from '@/data/review/week';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 
 import { TotalNotes } from '../money';
@@ -83,7 +84,7 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
         value={training.workouts}
         before={before.training.workouts}
         formatValue={format.number}
-        detail={effort.filter(Boolean).join(' · ')}
+        detail={joinParts(...effort)}
       />
       <Comparison
         title={t('review.xp')}

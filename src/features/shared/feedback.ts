@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { Outcome, Store } from '@/data/store/store';
 import { xpLevel } from '@/data/xp/totals';
 import type { Refusal } from '@/domain/refusal';
+import { joinParts } from '@/domain/text';
 import { currentText } from '@/i18n';
 import { haptic } from '@/platform/haptics';
 import { showToast } from '@/platform/toast';
@@ -73,7 +74,7 @@ export function reportSuccess(
     const action = { label: t('common.undo'), onPress: () => void takeBack(undo) };
     showSnackbar({ message: message ?? t('common.saved'), badge, action });
   } else if (message ?? badge) {
-    showToast([message, badge].filter(Boolean).join(' · '));
+    showToast(joinParts(message, badge));
   }
   if (message ?? badge) {
     haptic('success');

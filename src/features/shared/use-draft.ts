@@ -10,7 +10,7 @@ import { SceneFocused } from '@/ui/theme';
 import { goBack } from './navigation';
 
 /** Resolves to true if the user agrees to lose what they typed. */
-export function confirmDiscard(): Promise<boolean> {
+function confirmDiscard(): Promise<boolean> {
   const { t } = currentText();
   return confirm({
     title: t('shell.discard.title'),
@@ -19,6 +19,13 @@ export function confirmDiscard(): Promise<boolean> {
     cancelLabel: t('shell.discard.keep'),
     destructive: true,
   });
+}
+
+/** For a sheet, which is no route: closes it at once unless typed text would be lost. */
+export async function closeAsking(dirty: boolean, close: () => void): Promise<void> {
+  if (!dirty || (await confirmDiscard())) {
+    close();
+  }
 }
 
 /** While `dirty`, asks before the route is left by any means. Returns a way to leave unasked. */

@@ -17,8 +17,8 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { space, type Tone } from '@/ui/tokens';
 
-import { amountWords, dueWords, priorityTone } from './entry-words';
 import type { EntryActions } from './use-entry-actions';
+import { amountWords, dueWords, priorityTone } from './wording';
 
 export interface EntryRowProps {
   entry: Entry;

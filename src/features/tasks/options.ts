@@ -8,7 +8,7 @@ import type { Translate } from '@/i18n';
 import type { Option } from '@/ui/segmented';
 import type { Tone } from '@/ui/tokens';
 
-import { priorityTone } from './entry-words';
+import { priorityTone } from './wording';
 
 export function priorityOptions(t: Translate): (Option<number> & { tone: Tone })[] {
   return PRIORITIES.map((priority) => ({

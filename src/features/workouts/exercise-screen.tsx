@@ -16,14 +16,14 @@ import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/tokens';
 
+import { GoneScreen } from '../shared/gone-screen';
 import { goBack } from '../shared/navigation';
 import { OlderRecordsNotice } from '../shared/plan-notices';
 import { useAction } from '../shared/use-action';
-import { metricText, setText } from './describe';
 import { Figures } from './figures';
-import { MissingScreen } from './missing-screen';
 import { SetLines } from './set-lines';
 import { useExerciseSheet } from './use-exercise-sheet';
+import { metricText, setText } from './wording';
 
 const leave = (): void => goBack('/workouts');
 
@@ -119,7 +119,7 @@ export function ExerciseScreen(): ReactNode {
   const remove = useAction(deleteExercise, { message: t('workouts.exercise.deleted'), undo: true });
   const editing = useExerciseSheet();
   if (!progress) {
-    return <MissingScreen record={progress} />;
+    return <GoneScreen kind="workout" loading={progress === undefined} />;
   }
   const { exercise } = progress;
   const buttons = exercise.custom && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppContext, useLive } from '@/data/store/live';
 import { finishedSessions, liveWorkout } from '@/data/workouts/sessions';
 import { daysOf, weekOf } from '@/domain/calendar/days';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
@@ -68,9 +69,7 @@ export function TrainingCard(): ReactNode {
         icon="dumbbell"
         tone="workouts"
         title={t('workouts.trainingThisWeek')}
-        subtitle={
-          sessions.length > 0 ? summary.filter(Boolean).join(' · ') : t('workouts.noneThisWeek')
-        }
+        subtitle={sessions.length > 0 ? joinParts(...summary) : t('workouts.noneThisWeek')}
         accessory={days}
         onPress={() => router.navigate('/workouts')}
       />

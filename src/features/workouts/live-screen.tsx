@@ -29,12 +29,12 @@ import { useLatest } from '@/ui/use-latest';
 import { goBack } from '../shared/navigation';
 import { useAction } from '../shared/use-action';
 import { useNow } from '../shared/use-now';
-import { setText, volumeText, workoutName } from './describe';
 import { EntryList } from './editor/entry-list';
 import { useEditor } from './editor/use-editor';
 import { RestBar } from './rest-bar';
 import { type OwnWrite, useLiveWorkout } from './use-live-workout';
 import { useUnsavedTicks } from './use-unsaved-ticks';
+import { setText, volumeText, workoutName } from './wording';
 
 const leave = (): void => goBack('/workouts');
 

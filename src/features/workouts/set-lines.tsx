@@ -8,7 +8,7 @@ import { useText } from '@/i18n';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
-import { setMarks, setText } from './describe';
+import { setMarks, setText } from './wording';
 
 /** Finished sets, to read. */
 export function SetLines({ sets, measure }: { sets: SetValues[]; measure: Measure }): ReactNode {

@@ -7,12 +7,12 @@ import { useText } from '@/i18n';
 import { TextField } from '@/ui/text-field';
 
 import { FormScreen } from '../shared/form-screen';
+import { GoneScreen } from '../shared/gone-screen';
 import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
 import { EntryList } from './editor/entry-list';
 import { type EditorContent, useEditor } from './editor/use-editor';
-import { MissingScreen } from './missing-screen';
 
 const BLANK = { name: '', entries: [], backgrounds: {} };
 
@@ -64,7 +64,11 @@ function TemplateForm({
 
 function EditTemplate({ id }: { id: string }): ReactNode {
   const stored = useSnapshot(templateInFull, id);
-  return stored ? <TemplateForm id={id} stored={stored} /> : <MissingScreen record={stored} />;
+  return stored ? (
+    <TemplateForm id={id} stored={stored} />
+  ) : (
+    <GoneScreen kind="workout" loading={stored === undefined} />
+  );
 }
 
 export function TemplateFormScreen(): ReactNode {

@@ -15,11 +15,11 @@ import { Notice } from '@/ui/notice';
 import { space } from '@/ui/tokens';
 
 import { openPaywall } from '../shared/navigation';
-import { volumeText } from './describe';
 import { Figures } from './figures';
 import { LiveWorkoutCard } from './home-cards';
 import { TemplateList } from './template-list';
 import { useStart } from './use-start';
+import { volumeText } from './wording';
 import { WorkoutRow } from './workout-row';
 
 const RECENT = 3;

@@ -4,14 +4,12 @@ import { type ExerciseInput, saveExercise } from '@/data/workouts/exercises';
 import { type Exercise, MEASURES, MUSCLES } from '@/domain/workouts/exercise';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { Field } from '@/ui/field';
-import { Row } from '@/ui/layout';
+import { ChipField } from '@/ui/chip-field';
 import type { SheetProps } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 
 import { useAction } from '../shared/use-action';
-import { confirmDiscard } from '../shared/use-draft';
+import { closeAsking } from '../shared/use-draft';
 
 type Values = ExerciseInput & { id?: string };
 
@@ -49,12 +47,6 @@ export function useExerciseSheet(onSaved?: (exercise: Exercise) => void): Exerci
     }
   }
 
-  async function close(): Promise<void> {
-    if (!typed || (await confirmDiscard())) {
-      setForm(null);
-    }
-  }
-
   const children = (
     <>
       <TextField
@@ -64,32 +56,18 @@ export function useExerciseSheet(onSaved?: (exercise: Exercise) => void): Exerci
         onChangeText={(text) => set({ name: text })}
         onSubmitEditing={submit}
       />
-      <Field label={t('workouts.exercise.measure')}>
-        <Row wrap gap={6} role="radiogroup" aria-label={t('workouts.exercise.measure')}>
-          {MEASURES.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`workouts.measures.${value}`)}
-              selected={value === measure}
-              onPress={() => set({ measure: value })}
-            />
-          ))}
-        </Row>
-      </Field>
-      <Field label={t('workouts.exercise.muscle')}>
-        <Row wrap gap={6} role="radiogroup" aria-label={t('workouts.exercise.muscle')}>
-          {MUSCLES.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`workouts.muscles.${value}`)}
-              selected={value === muscle}
-              onPress={() => set({ muscle: value })}
-            />
-          ))}
-        </Row>
-      </Field>
+      <ChipField
+        label={t('workouts.exercise.measure')}
+        options={MEASURES.map((value) => ({ value, label: t(`workouts.measures.${value}`) }))}
+        value={measure}
+        onChange={(chosen) => set({ measure: chosen })}
+      />
+      <ChipField
+        label={t('workouts.exercise.muscle')}
+        options={MUSCLES.map((value) => ({ value, label: t(`workouts.muscles.${value}`) }))}
+        value={muscle}
+        onChange={(chosen) => set({ muscle: chosen })}
+      />
     </>
   );
   const footer = <Button label={t('common.save')} onPress={submit} />;
@@ -97,7 +75,7 @@ export function useExerciseSheet(onSaved?: (exercise: Exercise) => void): Exerci
     open,
     sheet: {
       title: t(id ? 'workouts.exercise.edit' : 'workouts.exercise.create'),
-      onClose: close,
+      onClose: () => closeAsking(typed, () => setForm(null)),
       children,
       footer,
     },

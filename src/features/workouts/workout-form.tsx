@@ -13,12 +13,12 @@ import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../shared/form-screen';
+import { GoneScreen } from '../shared/gone-screen';
 import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
 import { EntryList } from './editor/entry-list';
 import { useEditor } from './editor/use-editor';
-import { MissingScreen } from './missing-screen';
 
 const BLANK = { entries: [], backgrounds: {} };
 
@@ -105,7 +105,11 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
 
 function EditWorkout({ id }: { id: string }): ReactNode {
   const stored = useSnapshot(workoutInFull, id);
-  return stored ? <WorkoutForm stored={stored} /> : <MissingScreen record={stored} />;
+  return stored ? (
+    <WorkoutForm stored={stored} />
+  ) : (
+    <GoneScreen kind="workout" loading={stored === undefined} />
+  );
 }
 
 export function WorkoutFormScreen(): ReactNode {

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 
 import { useAppContext } from '@/data/store/live';
 import type { WorkoutSummary } from '@/data/workouts/history';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-import { volumeText, workoutName } from './describe';
+import { volumeText, workoutName } from './wording';
 
 export function WorkoutRow({
   summary: { id, name, day, durationMin, volume, exerciseNames },
@@ -23,7 +24,7 @@ export function WorkoutRow({
   ];
   const subtitle = (
     <>
-      <Text variant="caption">{when.filter(Boolean).join(' · ')}</Text>
+      <Text variant="caption">{joinParts(...when)}</Text>
       {exerciseNames.length > 0 && (
         <Text variant="caption" numberOfLines={1}>
           {exerciseNames.join(', ')}

@@ -21,14 +21,14 @@ import { showMenu } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
+import { GoneScreen } from '../shared/gone-screen';
 import { goBack } from '../shared/navigation';
 import { useAction } from '../shared/use-action';
 import { BestBadge } from './best-badge';
-import { setText, volumeText, workoutName } from './describe';
 import { Figures } from './figures';
-import { MissingScreen } from './missing-screen';
 import { SetLines } from './set-lines';
 import { useStart } from './use-start';
+import { setText, volumeText, workoutName } from './wording';
 
 const leave = (): void => goBack('/workouts');
 
@@ -155,5 +155,9 @@ function WorkoutReport({
 export function WorkoutScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const stored = useLive(workoutInFull, id);
-  return stored ? <WorkoutReport stored={stored} /> : <MissingScreen record={stored} />;
+  return stored ? (
+    <WorkoutReport stored={stored} />
+  ) : (
+    <GoneScreen kind="workout" loading={stored === undefined} />
+  );
 }

@@ -13,11 +13,11 @@ import { TextField } from '@/ui/text-field';
 import { space } from '@/ui/tokens';
 
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { type OrderItem, OrderList } from '../../shared/order-list';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
 import { routineStarters } from './starters';
 import { StepAdder } from './step-adder';
 
@@ -126,7 +126,7 @@ function EditRoutine({ id }: { id: string }): ReactNode {
   return run ? (
     <RoutineForm id={id} initial={{ ...run.routine, steps: run.steps }} />
   ) : (
-    <GoneScreen routine loading={run === undefined} />
+    <GoneScreen kind="routine" loading={run === undefined} />
   );
 }
 

@@ -7,6 +7,7 @@ import { Pressable } from 'react-native';
 import { checkStep, deleteRoutine, uncheckStep } from '@/data/routines/actions';
 import { routineRun, type RunStep } from '@/data/routines/queries';
 import { useAppContext, useLive } from '@/data/store/live';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -18,12 +19,12 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 
+import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
-import { GoneScreen } from '../gone-screen';
 import { openRoutineForm } from '../navigation';
 import { asksAmount, useTicking } from '../use-ticking';
-import { joinParts, progressText, restingText } from '../wording';
+import { progressText, restingText } from '../wording';
 
 const ROUTINES = '/habits?tab=routines';
 
@@ -38,7 +39,7 @@ export function RoutineScreen(): ReactNode {
   const uncheck = useAction(uncheckStep);
   const remove = useAction(deleteRoutine, { message: t('habits.routines.deleted'), undo: true });
   if (!run) {
-    return <GoneScreen routine loading={run === undefined} />;
+    return <GoneScreen kind="routine" loading={run === undefined} />;
   }
   const { routine, steps, done, total } = run;
 

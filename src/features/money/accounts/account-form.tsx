@@ -8,21 +8,18 @@ import { useAppContext } from '@/data/store/live';
 import { ACCOUNT_KINDS, type AccountKind } from '@/domain/money/accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/chip';
+import { ChipField } from '@/ui/chip-field';
 import { CurrencyField } from '@/ui/currency-picker';
-import { Field } from '@/ui/field';
-import { Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
 import { ACCOUNT_LOOKS } from '../options';
-import { asShown, balanceLabel } from './balance-words';
+import { asShown, balanceLabel } from './wording';
 
 async function saveAccount(
   change: Change,
@@ -88,20 +85,16 @@ function AccountForm({
         onChangeText={(text) => set({ name: text })}
         onSubmitEditing={submit}
       />
-      <Field label={t('money.type')}>
-        <Row wrap role="radiogroup" aria-label={t('money.type')}>
-          {ACCOUNT_KINDS.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              icon={ACCOUNT_LOOKS[value].icon}
-              label={t(`money.accounts.kinds.${value}`)}
-              selected={value === kind}
-              onPress={() => set({ kind: value })}
-            />
-          ))}
-        </Row>
-      </Field>
+      <ChipField
+        label={t('money.type')}
+        options={ACCOUNT_KINDS.map((value) => ({
+          value,
+          icon: ACCOUNT_LOOKS[value].icon,
+          label: t(`money.accounts.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={(chosen) => set({ kind: chosen })}
+      />
       <CurrencyField
         label={t('common.currency')}
         value={currency}
@@ -131,7 +124,7 @@ export function AccountFormScreen(): ReactNode {
   const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
   const account = useSnapshot(accountDetail, id ?? '');
   if (id && !account) {
-    return account === null ? <GoneScreen /> : <Screen />;
+    return <GoneScreen kind="money" loading={account === undefined} />;
   }
   return (
     <AccountForm

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { ValuedAccount } from '@/data/money/ledger/account-views';
 import { useAppContext } from '@/data/store/live';
 import { isOwedKind } from '@/domain/money/accounts';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { ListRow } from '@/ui/list-row';
 
@@ -27,7 +28,7 @@ export function AccountRow({ account }: { account: ValuedAccount }): ReactNode {
       subtitle={t(`money.accounts.kinds.${kind}`)}
       value={format.money(shown(balance), currency)}
       valueTone={shown(balance) < 0 ? 'danger' : undefined}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinParts(...details)}
       onPress={() => router.push({ pathname: '/account', params: { id } })}
     />
   );

@@ -21,15 +21,15 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
-import { GoneScreen } from '../gone-screen';
 import { TransactionList } from '../list/transaction-list';
 import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
 import { BalanceSheet } from './balance-sheet';
-import { asShown, balanceLabel } from './balance-words';
 import { useClosingBalances } from './use-closing-balances';
+import { asShown, balanceLabel } from './wording';
 
 const back = (): void => goBack('/accounts');
 
@@ -104,7 +104,7 @@ export function AccountScreen(): ReactNode {
   });
   const remove = useAction(deleteAccount, { message: t('money.accounts.deleted'), undo: true });
   if (!account) {
-    return account === null ? <GoneScreen /> : <Screen />;
+    return <GoneScreen kind="money" loading={account === undefined} />;
   }
 
   const openMenu = (): void =>

@@ -12,8 +12,8 @@ import { Sheet } from '@/ui/sheet';
 
 import { AmountField } from '../../shared/amount-field';
 import { useAction } from '../../shared/use-action';
-import { confirmDiscard } from '../../shared/use-draft';
-import { asShown, balanceLabel } from './balance-words';
+import { closeAsking } from '../../shared/use-draft';
+import { asShown, balanceLabel } from './wording';
 
 export function BalanceSheet({
   account,
@@ -45,16 +45,10 @@ export function BalanceSheet({
     }
   }
 
-  async function leave(): Promise<void> {
-    if (text === '' || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       title={title}
-      onClose={leave}
+      onClose={() => closeAsking(text !== '', onClose)}
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <AmountField

@@ -6,7 +6,7 @@ import { useLive } from '@/data/store/live';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 
-import { asShown, balanceLabel } from './balance-words';
+import { asShown, balanceLabel } from './wording';
 
 /** Each listed day's closing balance in words, for checking the history against a statement. */
 export function useClosingBalances(

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BudgetMonth, BudgetStatus } from '@/data/money/budgets/month';
+import { NO_CATEGORY } from '@/data/money/ledger/filter';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -14,14 +15,14 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
 import { TotalNotes } from '../total-notes';
-import { paceWords, standingWords } from './words';
+import { paceWords, standingWords } from './wording';
 
 /** Up to today, so that the list's total is the figure that was tapped. */
 export function openSpending(
   categoryId: string | null,
   { from, spentThrough: to }: BudgetMonth,
 ): void {
-  const params = { categoryId: categoryId ?? 'none', type: 'expense,refund', from, to };
+  const params = { categoryId: categoryId ?? NO_CATEGORY, type: 'expense,refund', from, to };
   router.push({ pathname: '/transactions', params });
 }
 

@@ -25,11 +25,11 @@ import { Segmented } from '@/ui/segmented';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
 import { categoryOptions } from '../options';
 
 const HOME = '/money?tab=budgets';
@@ -160,5 +160,9 @@ export function BudgetFormScreen(): ReactNode {
   }
   const budget = month.budgets.find((candidate) => candidate.id === id);
   const taken = month.budgets.map(({ category }) => category.id);
-  return id && !budget ? <GoneScreen /> : <BudgetForm {...{ budget, categoryId, taken }} />;
+  return id && !budget ? (
+    <GoneScreen kind="money" />
+  ) : (
+    <BudgetForm {...{ budget, categoryId, taken }} />
+  );
 }

@@ -10,7 +10,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
-import { standingWords } from './words';
+import { standingWords } from './wording';
 
 const ROWS = 3;
 

@@ -26,10 +26,10 @@ import { Segmented } from '@/ui/segmented';
 import { TextField } from '@/ui/text-field';
 
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
 import { categoryOptions } from '../options';
 
 type Finish = (outcome: { ok: boolean }) => void;
@@ -160,7 +160,7 @@ export function CategoryFormScreen(): ReactNode {
   }
   const category = all.find((candidate) => candidate.id === id);
   if (id && !category) {
-    return <GoneScreen />;
+    return <GoneScreen kind="money" />;
   }
   return (
     <CategoryForm

@@ -5,8 +5,8 @@ import { useAppContext } from '@/data/store/live';
 import { useText } from '@/i18n';
 import { Screen } from '@/ui/screen';
 
+import { GoneScreen } from '../../shared/gone-screen';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
 import { EntryForm } from './entry-form';
 import { draftOf, type EntryParams, entryStart, newDraft } from './entry-start';
 
@@ -24,7 +24,7 @@ export function EntryScreen(): ReactNode {
     return <EntryForm start={start} initial={draftOf(start.edited, start, format)} given={given} />;
   }
   if (params.id) {
-    return <GoneScreen />;
+    return <GoneScreen kind="money" />;
   }
   return (
     <EntryForm

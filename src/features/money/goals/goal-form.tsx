@@ -17,10 +17,10 @@ import { TextField } from '@/ui/text-field';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
 import { accountOptions } from '../options';
 
 async function saveGoal(change: Change, id: string | null, input: GoalInput): Promise<void> {
@@ -113,5 +113,5 @@ export function GoalFormScreen(): ReactNode {
   if (!detail) {
     return <Screen />;
   }
-  return id && !detail.goal ? <GoneScreen /> : <GoalForm detail={detail} />;
+  return id && !detail.goal ? <GoneScreen kind="money" /> : <GoalForm detail={detail} />;
 }

@@ -6,6 +6,7 @@ import { deleteGoalEntry } from '@/data/money/goals/entries';
 import type { Goal, GoalDetail } from '@/data/money/goals/queries';
 import { useAppContext } from '@/data/store/live';
 import { byId } from '@/domain/collections';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { SectionHeader } from '@/ui/card';
 import { Column } from '@/ui/layout';
@@ -64,9 +65,7 @@ export function GoalHistory({
         <ListRow
           testID="goal-entry"
           title={title}
-          subtitle={[format.relativeDay(item.day, today), account?.name]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinParts(format.relativeDay(item.day, today), account?.name)}
           value={value}
           valueTone={item.amount > 0 ? 'money' : undefined}
           detail={inAccount}

@@ -20,10 +20,10 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
-import { GoneScreen } from '../gone-screen';
 import { GoalHistory } from './goal-history';
 import { GoalProgress } from './goal-progress';
 import { type Direction, MoveSheet } from './move-sheet';
@@ -100,7 +100,7 @@ export function GoalScreen(): ReactNode {
   });
   const goal = detail?.goal;
   if (!goal) {
-    return detail ? <GoneScreen /> : <Screen />;
+    return <GoneScreen kind="money" loading={!detail} />;
   }
 
   const openMenu = (): void =>

@@ -20,7 +20,7 @@ import { Sheet } from '@/ui/sheet';
 
 import { AmountField } from '../../shared/amount-field';
 import { useAction } from '../../shared/use-action';
-import { confirmDiscard } from '../../shared/use-draft';
+import { closeAsking } from '../../shared/use-draft';
 
 export type Direction = 'contribute' | 'withdraw';
 type Suggestion = ['monthlyAmount' | 'restAmount' | 'allAmount', Minor];
@@ -121,16 +121,10 @@ export function MoveSheet({ goal, detail, direction, onClose }: MoveSheetProps):
     }
   }
 
-  async function leave(): Promise<void> {
-    if (text + charged === '' || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       title={t(isAdding ? 'worth.goals.contributeTo' : 'worth.goals.withdrawFrom', { name })}
-      onClose={leave}
+      onClose={() => closeAsking(text + charged !== '', onClose)}
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <AmountField

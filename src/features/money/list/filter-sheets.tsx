@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { TransactionFilter } from '@/data/money/ledger/filter';
 import { useAppContext } from '@/data/store/live';
 import { dayParts, makeDay } from '@/domain/calendar/days';
+import { toggled } from '@/domain/collections';
 import { type Minor, parseAmount } from '@/domain/money/amount';
 import { moneyMonthOf } from '@/domain/money/months';
 import { useText } from '@/i18n';
@@ -44,9 +45,7 @@ export function ChoicesSheet<Value extends string>({
   onClose,
 }: ChoicesSheetProps<Value>): ReactNode {
   function toggle(value: Value): void {
-    const next = values.includes(value)
-      ? values.filter((other) => other !== value)
-      : [...values, value];
+    const next = toggled(values, value);
     onChange(next.length > 0 ? next : undefined);
   }
   return (

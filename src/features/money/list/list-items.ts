@@ -10,12 +10,13 @@ import type {
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Currency } from '@/domain/money/currency';
+import { joinParts } from '@/domain/text';
 import type { useText } from '@/i18n';
 import type { IconSource } from '@/ui/icon';
 import type { Tone } from '@/ui/tokens';
 
 import { accountName, categoryName } from '../../shared/names';
-import { repeatsWords } from '../repeats/words';
+import { repeatsWords } from '../repeats/wording';
 
 export interface DayItem {
   kind: 'day';
@@ -93,7 +94,7 @@ export function listItems(
     ];
     return {
       title: row.note ?? names,
-      subtitle: details.filter(Boolean).join(' · '),
+      subtitle: joinParts(...details),
       icon: row.splits ? Split : (filed[0]?.icon ?? 'tag'),
       tone: filed[0]?.color ?? 'gray',
     };

@@ -7,6 +7,7 @@ import { deleteManualRate } from '@/data/rates/manual';
 import { ratesOverview } from '@/data/rates/overview';
 import { useAppContext, useLive } from '@/data/store/live';
 import { RATE_BASE } from '@/domain/rates/rates';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { currencyName } from '@/i18n/currency-names';
 import { IconButton } from '@/ui/button';
@@ -49,9 +50,7 @@ export function RatesScreen(): ReactNode {
                 ? wordsOf(asQuoted({ per: base, currency, rate: found.rate }))
                 : t('money.rates.none')
             }
-            subtitle={[currencyName(currency, language), found && format.day(found.day)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinParts(currencyName(currency, language), found && format.day(found.day))}
             chevron
             onPress={() => router.push({ pathname: '/rate-form', params: { currency } })}
           />

@@ -21,11 +21,11 @@ import { Screen } from '@/ui/screen';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { type ActionHandle, useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { GoneScreen } from '../gone-screen';
-import { repeatsWords } from './words';
+import { repeatsWords } from './wording';
 
 function OccurrenceForm({ bill }: { bill: Bill }): ReactNode {
   const wording = useText();
@@ -126,5 +126,9 @@ export function OccurrenceFormScreen(): ReactNode {
   if (bill?.state === 'posted') {
     return <Redirect href={{ pathname: '/transaction-form', params: { id } }} />;
   }
-  return bill && bill.state !== 'deleted' ? <OccurrenceForm bill={bill} /> : <GoneScreen />;
+  return bill && bill.state !== 'deleted' ? (
+    <OccurrenceForm bill={bill} />
+  ) : (
+    <GoneScreen kind="money" />
+  );
 }

@@ -13,7 +13,7 @@ import { Chip } from '@/ui/chip';
 import { RepeatPicker } from '@/ui/repeat-picker';
 
 import { MONTHLY } from './repeat-draft';
-import { repeatsWords } from './words';
+import { repeatsWords } from './wording';
 
 interface RepeatChipsProps {
   /** The rule that the edited transaction came from. */

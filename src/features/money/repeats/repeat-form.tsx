@@ -17,11 +17,11 @@ import { TextField } from '@/ui/text-field';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
 import { defaultsFor } from '../entry/entry-start';
-import { GoneScreen } from '../gone-screen';
 import { accountOptions, categoryOptions } from '../options';
 import { repeatDraftOf, type RepeatStart, repeatStart } from './repeat-draft';
 import { TimingFields } from './timing-fields';
@@ -164,5 +164,5 @@ export function RepeatFormScreen(): ReactNode {
   if (!start) {
     return <Screen />;
   }
-  return id && !start.rule ? <GoneScreen /> : <RepeatForm start={start} />;
+  return id && !start.rule ? <GoneScreen kind="money" /> : <RepeatForm start={start} />;
 }

@@ -20,8 +20,8 @@ import { RepeatPicker } from '@/ui/repeat-picker';
 import { TimePicker } from '@/ui/time-picker';
 
 import { useAction } from '../../shared/use-action';
-import { priorityTone } from '../entry-words';
 import { priorityOptions, projectOptions } from '../options';
+import { priorityTone } from '../wording';
 import type { LineFields } from './line-fields';
 
 /** Not a number such as "#12". */

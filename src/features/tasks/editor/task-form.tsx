@@ -8,9 +8,7 @@ import { saveTask } from '@/data/tasks/save';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { Field } from '@/ui/field';
-import { Row } from '@/ui/layout';
+import { ChipField } from '@/ui/chip-field';
 import { TextField } from '@/ui/text-field';
 
 import { FormScreen } from '../../shared/form-screen';
@@ -150,21 +148,15 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
           error={errors.subtask}
         />
       )}
-      <Field label={t('tasks.form.priority')}>
-        <Row wrap gap={6} role="radiogroup" aria-label={t('tasks.form.priority')}>
-          {priorityOptions(t).map(({ value, label, icon, tone }) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={label}
-              icon={icon}
-              tone={tone === 'muted' ? 'text' : tone}
-              selected={value === values.priority}
-              onPress={() => set({ priority: value })}
-            />
-          ))}
-        </Row>
-      </Field>
+      <ChipField
+        label={t('tasks.form.priority')}
+        options={priorityOptions(t).map(({ tone, ...option }) => ({
+          ...option,
+          tone: tone === 'muted' ? 'text' : tone,
+        }))}
+        value={values.priority}
+        onChange={(priority) => set({ priority })}
+      />
       <ScheduleFields values={values} onChange={set} canRepeat={!task?.seriesId} />
       {!task?.parentId && (
         <ProjectField value={values.projectId} onChange={(projectId) => set({ projectId })} />

@@ -4,15 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { useLive } from '@/data/store/live';
 import { taskDetails } from '@/data/tasks/queries';
 import { isDay } from '@/domain/calendar/days';
-import { useText } from '@/i18n';
 
-import { GoneScreen } from '../gone-screen';
+import { GoneScreen } from '../../shared/gone-screen';
 import { TaskForm } from './task-form';
 
 type Params = Partial<Record<'id' | 'dueDay' | 'projectId', string>>;
 
 function EditTask({ id }: { id: string }): ReactNode {
-  const { t } = useText();
   const live = useLive(taskDetails, id);
   // The form outlives its task, so that deleting does not flash a notice on the way out.
   const [details, setDetails] = useState(live);
@@ -20,7 +18,7 @@ function EditTask({ id }: { id: string }): ReactNode {
     setDetails(live);
   }
   if (!details) {
-    return live === null && <GoneScreen message={t('tasks.form.gone')} />;
+    return <GoneScreen kind="task" loading={live === undefined} />;
   }
   return <TaskForm key={details.task.id} initial={details.task} saved={details} />;
 }

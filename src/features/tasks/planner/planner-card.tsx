@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import type { Entry } from '@/data/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { hasMouse } from '@/platform/dragging';
 import { Icon } from '@/ui/icon';
@@ -14,8 +15,8 @@ import { colors, radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 import { EntryCheck } from '../entry-row';
-import { amountWords, dueWords } from '../entry-words';
 import type { EntryActions } from '../use-entry-actions';
+import { amountWords, dueWords } from '../wording';
 import type { Drag } from './drag';
 
 const HOLD_MS = 250;
@@ -67,7 +68,7 @@ export const PlannerCard = memo(function PlannerCard({
   const onDueDay = due.tone === 'danger' ? t('tasks.late') : due.text;
   const dayText =
     entry.dueDay && entry.dueDay !== day ? t('tasks.dueOn', { day: due.text }) : onDueDay;
-  const dueText = [amountWords(wording, entry), dayText].filter(Boolean).join(' · ');
+  const dueText = joinParts(amountWords(wording, entry), dayText);
   const done = entry.completedOn !== null;
 
   function press(): void {

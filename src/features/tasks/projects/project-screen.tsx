@@ -11,11 +11,11 @@ import { IconButton } from '@/ui/button';
 import { showMenu } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
 
+import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
 import { useDiscardGuard } from '../../shared/use-draft';
 import { AddField } from '../add/add-field';
-import { GoneScreen } from '../gone-screen';
 import { ProjectTaskList } from '../lists/project-list';
 import { ProjectSheet } from './project-sheet';
 
@@ -31,7 +31,7 @@ export function ProjectScreen(): ReactNode {
   const remove = useAction(deleteProject, { message: t('tasks.project.deleted'), undo: true });
   const project = projects?.find((candidate) => candidate.id === id);
   if (!project) {
-    return projects && <GoneScreen message={t('tasks.project.gone')} />;
+    return <GoneScreen kind="project" loading={!projects} />;
   }
 
   async function removeAndLeave(): Promise<void> {

@@ -8,7 +8,7 @@ import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 
 import { useAction } from '../../shared/use-action';
-import { confirmDiscard } from '../../shared/use-draft';
+import { closeAsking } from '../../shared/use-draft';
 
 interface ProjectSheetProps {
   /** Without an id, it makes a new project. */
@@ -33,16 +33,10 @@ export function ProjectSheet({ initial, onClose, onSaved }: ProjectSheetProps): 
     }
   }
 
-  async function close(): Promise<void> {
-    if (name === initial.name || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       title={t(initial.id ? 'tasks.project.edit' : 'tasks.project.new')}
-      onClose={close}
+      onClose={() => closeAsking(name !== initial.name, onClose)}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
       <TextField

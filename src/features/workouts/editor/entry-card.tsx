@@ -1,13 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Link2 from 'lucide-react-native/icons/link-2';
 import Plus from 'lucide-react-native/icons/plus';
-import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -15,34 +8,25 @@ import { useAppContext } from '@/data/store/live';
 import type { Background } from '@/data/workouts/progress';
 import { MAX_NOTE_LENGTH } from '@/domain/validation';
 import { newBest } from '@/domain/workouts/bests';
-import {
-  addSet,
-  changeSet,
-  followersOf,
-  keepEntries,
-  moveEntry,
-  removeSet,
-  restore,
-} from '@/domain/workouts/edits';
+import { addSet, changeSet, followersOf } from '@/domain/workouts/edits';
 import type { SetField } from '@/domain/workouts/exercise';
 import { REST_CHOICES } from '@/domain/workouts/rest';
-import { SET_KINDS } from '@/domain/workouts/sets';
-import { type Entry, MAX_SETS, pairWithPrevious, type WorkoutSet } from '@/domain/workouts/workout';
+import { type Entry, MAX_SETS, pairWithPrevious } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { OptionPicker } from '@/ui/option-picker';
-import { showMenu, showSnackbar } from '@/ui/overlays';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { space, TARGET } from '@/ui/tokens';
 import { useLatest } from '@/ui/use-latest';
 
 import { BestBadge } from '../best-badge';
-import { setMarks, setText } from '../describe';
+import { restText, setMarks, setText } from '../wording';
 import { SetHeadings, SetRow } from './set-row';
 import type { EditorActions } from './use-editor';
+import { type Picking, useEntryMenus } from './use-entry-menus';
 
 const RPE_CHOICES = [6, 7, 8, 8.5, 9, 9.5, 10];
 
@@ -72,98 +56,19 @@ export const EntryCard = memo(function EntryCard({
   const wording = useText();
   const { t, format } = wording;
   const unit = useAppContext().settings.weightUnit;
-  const [picking, setPicking] = useState<'rest' | WorkoutSet | null>(null);
+  const [picking, setPicking] = useState<Picking>(null);
   const { exercise, records } = background;
   const change = (edit: (current: Entry) => Entry): void => actions.changeEntry(entry.id, edit);
-  const restText = (seconds: number): string =>
-    seconds ? format.clock(seconds) : t('workouts.rest.off');
+
   const tick = useLatest((setId: string, done: boolean) =>
     onTick?.(last ? { ...entry, supersetWithNext: false } : entry, setId, done),
   );
   const followers = useLatest((setId: string, field: SetField) => followersOf(entry, setId, field));
 
-  const openSetMenu = useLatest((setId: string) => {
-    const place = entry.sets.findIndex(({ id }) => id === setId);
-    const set = entry.sets[place];
-    const putBack = (): void =>
-      change((current) => ({ ...current, sets: restore(current.sets, set, place) }));
-    showMenu({
-      title: t('workouts.set.name', { exercise: exercise.name, place: place + 1 }),
-      items: [
-        ...SET_KINDS.filter((kind) => kind !== set?.kind).map((kind) => ({
-          label: t(`workouts.kinds.${kind}`),
-          onPress: () => change((current) => changeSet(current, setId, { kind })),
-        })),
-        { label: t('workouts.set.rpe'), onPress: () => setPicking(set ?? null) },
-        {
-          label: t('workouts.set.remove'),
-          destructive: true,
-          onPress() {
-            change((current) => removeSet(current, setId));
-            showSnackbar({
-              message: t('workouts.set.removed'),
-              action: { label: t('common.undo'), onPress: putBack },
-            });
-          },
-        },
-      ],
-    });
-  });
-
-  function remove(): void {
-    let place = 0;
-    actions.changeEntries((entries) => {
-      place = entries.findIndex(({ id }) => id === entry.id);
-      return keepEntries(entries, ({ id }) => id !== entry.id);
-    });
-    const putBack = (): void => actions.changeEntries((entries) => restore(entries, entry, place));
-    showSnackbar({
-      message: t('workouts.entry.removed'),
-      action: { label: t('common.undo'), onPress: putBack },
-    });
-  }
-
-  function openMenu(): void {
-    const move = (step: -1 | 1) => () =>
-      actions.changeEntries((entries) => moveEntry(entries, entry.id, step));
-    showMenu({
-      title: exercise.name,
-      items: [
-        {
-          icon: Timer,
-          label: t('workouts.rest.timer'),
-          detail: restText(entry.restSeconds),
-          onPress: () => setPicking('rest'),
-        },
-        entry.note === null && {
-          icon: 'pencil',
-          label: t('workouts.entry.addNote'),
-          onPress: () => change((current) => ({ ...current, note: '' })),
-        },
-        {
-          icon: 'trending-up',
-          label: t('workouts.entry.progress'),
-          onPress: () => router.push({ pathname: '/exercise', params: { id: exercise.id } }),
-        },
-        (!last || entry.supersetWithNext) && {
-          icon: Link2,
-          label: t(
-            entry.supersetWithNext ? 'workouts.entry.splitSuperset' : 'workouts.entry.joinSuperset',
-          ),
-          onPress: () =>
-            change((current) => ({ ...current, supersetWithNext: !current.supersetWithNext })),
-        },
-        !first && { icon: ArrowUp, label: t('workouts.entry.moveUp'), onPress: move(-1) },
-        !last && { icon: ArrowDown, label: t('workouts.entry.moveDown'), onPress: move(1) },
-        !entry.sets.some(({ done }) => done) && {
-          icon: ArrowLeftRight,
-          label: t('workouts.entry.replace'),
-          onPress: () => onReplace(entry.id),
-        },
-        { icon: Trash, label: t('workouts.entry.remove'), destructive: true, onPress: remove },
-      ],
-    });
-  }
+  const { openMenu, openSetMenu } = useEntryMenus(
+    { entry, exercise, first, last, actions, onReplace },
+    setPicking,
+  );
 
   const best =
     onTick &&
@@ -238,7 +143,7 @@ export const EntryCard = memo(function EntryCard({
       {picking === 'rest' && (
         <OptionPicker
           title={t('workouts.rest.timer')}
-          options={REST_CHOICES.map((value) => ({ value, label: restText(value) }))}
+          options={REST_CHOICES.map((value) => ({ value, label: restText(wording, value) }))}
           value={entry.restSeconds}
           onChange={(restSeconds) => change((current) => ({ ...current, restSeconds }))}
           onClose={() => setPicking(null)}

@@ -2,6 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 
+import { toggled } from '@/domain/collections';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -34,7 +35,7 @@ export function ExercisePicker({ single, onPick, onClose }: ExercisePickerProps)
     if (single) {
       pick([id]);
     } else {
-      setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
+      setChosen(toggled(chosen, id));
     }
   }
 

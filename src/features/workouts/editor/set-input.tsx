@@ -32,10 +32,7 @@ export function SetInput({
   const { format } = useText();
   const [typed, setTyped] = useState<{ text: string; readable: boolean } | null>(null);
   const [focused, setFocused] = useState(false);
-  const plain =
-    field === 'seconds'
-      ? format.clock(value ?? 0)
-      : String(value).replace('.', format.marks.decimal);
+  const plain = field === 'seconds' ? format.clock(value ?? 0) : format.numberInput(value ?? 0);
 
   function type(text: string): void {
     const parsed = parseSetField(text, field, measure, format.marks);

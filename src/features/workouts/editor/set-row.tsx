@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppContext } from '@/data/store/live';
 import type { Problem } from '@/domain/problems';
+import { joinParts } from '@/domain/text';
 import { changeSet } from '@/domain/workouts/edits';
 import {
   type Exercise,
@@ -21,7 +22,7 @@ import { useFontScale } from '@/ui/text-size';
 import { colors, radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-import { fieldHeading, setText } from '../describe';
+import { fieldHeading, setText } from '../wording';
 import { SetInput } from './set-input';
 import type { EditorActions } from './use-editor';
 
@@ -166,7 +167,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
       </Row>
       {notes.some(Boolean) && (
         <Text variant="caption" style={styles.notes}>
-          {notes.filter(Boolean).join(' · ')}
+          {joinParts(...notes)}
         </Text>
       )}
       <FieldError error={problem ? format.problem(problem) : undefined} />

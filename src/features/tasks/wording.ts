@@ -1,5 +1,6 @@
 import type { Entry, EntryBase } from '@/data/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
+import { joinParts } from '@/domain/text';
 import type { Wording } from '@/i18n';
 import type { Tone } from '@/ui/tokens';
 
@@ -25,6 +26,6 @@ export function dueWords(
 ): { text: string; tone: Tone } {
   const day = dueDay && dueDay !== listDay ? format.relativeDay(dueDay, today) : null;
   const late = !completedOn && dueDay !== null && dueDay < today;
-  const text = [day, dueTime && format.time(dueTime)].filter(Boolean).join(' · ');
+  const text = joinParts(day, dueTime && format.time(dueTime));
   return { text, tone: late ? 'danger' : 'muted' };
 }

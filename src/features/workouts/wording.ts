@@ -1,3 +1,4 @@
+import { joinParts } from '@/domain/text';
 import type { Metric } from '@/domain/workouts/bests';
 import type { Measure, SetField } from '@/domain/workouts/exercise';
 import { type SetValues, shownValue } from '@/domain/workouts/sets';
@@ -60,7 +61,7 @@ export function setText(
     distance && metricText(wording, 'distance', distance, unit),
     seconds && format.clock(seconds),
   ];
-  return parts.filter(Boolean).join(' · ') || '–';
+  return joinParts(...parts) || '–';
 }
 
 /** Each set's number, or the letter of its kind. */
@@ -81,4 +82,8 @@ export function fieldHeading(
     return `${WEIGHT_SIGNS[measure] ?? ''}${unit}`;
   }
   return field === 'distance' ? distanceUnitFor(unit) : t(`workouts.fields.${field}`);
+}
+
+export function restText({ t, format }: Wording, seconds: number): string {
+  return seconds ? format.clock(seconds) : t('workouts.rest.off');
 }

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from './chip';
+import { Field } from './field';
+import { Row } from './layout';
+import type { Option } from './segmented';
+
+interface ChipFieldProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few, all in view. */
+export function ChipField<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipFieldProps<Value>): ReactNode {
+  return (
+    <Field label={label}>
+      <Row wrap gap={6} role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            tone={option.tone}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
