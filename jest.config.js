@@ -18,19 +18,15 @@ const UNCOMPILED_PACKAGES = [
   'dom(handler|utils|elementtype|-serializer)',
 ].join('|');
 
-const babelFor = (platform) => [
-  'babel-jest',
-  {
-    caller: { name: 'metro', bundler: 'jest', platform },
-    presets: ['expo/internal/babel-preset'],
-    plugins: ['dynamic-import-node'],
-  },
-];
+const babelFor = (platform) => ['<rootDir>/scripts/native/jest-transformer.js', { platform }];
 
 module.exports = {
   // With an empty cache, a test's time includes compiling React Native.
   testTimeout: 480_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    // One id gives both platforms the same cache of compiled files.
+    id: 'phone',
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.native.test.ts?(x)'],

@@ -16,7 +16,13 @@ function finalize(statements: SQLiteStatement[]): Promise<unknown> {
 export async function openConnection(name: string, onWaiting: () => void): Promise<SqlConnection> {
   await claimStorage(onWaiting);
   const database = await openDatabaseAsync(name);
-  await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}; ${JOURNAL_PRAGMAS}`);
+  try {
+    await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}; ${JOURNAL_PRAGMAS}`);
+  } catch (error) {
+    // On a phone, a damaged file that stayed open could not be deleted.
+    await database.closeAsync();
+    throw error;
+  }
   // Preparing and finalising each cost a trip to SQLite's thread, so statements are reused.
   // One in use is out of the map, which keeps two concurrent queries off the same cursor.
   const idle = new Map<string, SQLiteStatement[]>();

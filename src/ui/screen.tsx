@@ -1,18 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useContext } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
 
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -49,24 +43,6 @@ export function useBodyPadding(): ViewStyle {
   const inTabs = useContext(InTabs);
   const wide = useWide();
   return { paddingHorizontal: GUTTER, paddingBottom: inTabs && !wide ? MIC_CLEARANCE : space.xl };
-}
-
-/** Android draws edge to edge and no longer resizes the window, so it pads just as iOS does. */
-export function AboveKeyboard({
-  children,
-  offset,
-}: {
-  children: ReactNode;
-  offset?: number;
-}): ReactNode {
-  if (Platform.OS === 'web') {
-    return <View style={styles.fill}>{children}</View>;
-  }
-  return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={styles.fill}>
-      {children}
-    </KeyboardAvoidingView>
-  );
 }
 
 function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): ReactNode {
@@ -129,7 +105,7 @@ export function Screen(props: ScreenProps): ReactNode {
   return (
     <Accent value={accent ?? inherited}>
       <View role="main" style={styles.screen}>
-        <AboveKeyboard offset={-bottom}>
+        <AboveKeyboard spare={bottom}>
           <View style={[styles.fill, edges]}>
             <View style={[column, styles.top]}>
               <TitleBar {...props} />

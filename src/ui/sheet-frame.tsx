@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
 
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { Row } from './layout';
-import { AboveKeyboard } from './screen';
 import { SheetWindow } from './sheet-window';
 import { Text } from './text';
 import { ControlFill, InTabs, useWide } from './theme';
@@ -77,7 +77,7 @@ export function SheetFrame({
   return (
     <SheetWindow title={title} onClose={onClose}>
       <View style={styles.scrim} {...pressProps(onClose)} />
-      <AboveKeyboard offset={-insets.bottom}>
+      <AboveKeyboard spare={insets.bottom}>
         <View
           style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
         >

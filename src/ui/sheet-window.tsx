@@ -1,18 +1,14 @@
 import { createContext, type ReactNode, useContext, useEffect } from 'react';
-import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
+import { TopWindow } from './top-window';
+import type { TopWindowProps } from './top-window-type';
 import { useLatest } from './use-latest';
 
 /** True in a transparent route whose whole content is a sheet. */
 export const InSheetRoute = createContext(false);
 
-interface SheetWindowProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-function RouteWindow({ onClose, children }: Omit<SheetWindowProps, 'title'>): ReactNode {
+function RouteWindow({ onClose, children }: Omit<TopWindowProps, 'title'>): ReactNode {
   useEffect(() => {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
@@ -28,22 +24,15 @@ function RouteWindow({ onClose, children }: Omit<SheetWindowProps, 'title'>): Re
 }
 
 /** Covers the app, holds the focus, and closes on Escape or Android's back button. */
-export function SheetWindow({ title, onClose, children }: SheetWindowProps): ReactNode {
+export function SheetWindow({ title, onClose, children }: TopWindowProps): ReactNode {
   const close = useLatest(() => onClose());
   // On a phone such a route is a window already, and iOS cannot present two at the same moment.
   if (useContext(InSheetRoute) && Platform.OS !== 'web') {
     return <RouteWindow onClose={close}>{children}</RouteWindow>;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <TopWindow title={title} onClose={close}>
       {children}
-    </Modal>
+    </TopWindow>
   );
 }
