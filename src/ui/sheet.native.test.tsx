@@ -5,13 +5,13 @@ import { AboveKeyboard } from './above-keyboard';
 import { TopWindow } from './top-window';
 
 const windows = (...names: string[]) => (
-  <>
+  <View>
     {names.map((name) => (
       <TopWindow key={name} title={name} onClose={jest.fn()}>
         <View testID={name} />
       </TopWindow>
     ))}
-  </>
+  </View>
 );
 const modalCount = () => screen.UNSAFE_queryAllByType(Modal).length;
 
