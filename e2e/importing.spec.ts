@@ -112,3 +112,20 @@ test('habits, tasks and workouts come in from their empty screens', async ({ app
   await bring('Import from Strong or Hevy', 'strong.csv', sets, '1 workout', 'Pounds');
   await expect(shown(page, 'Leg day')).toBeVisible();
 });
+
+test("a transfer in two banks' files is offered as one", async ({ app, page }) => {
+  const header = 'Date,Payee,Debit,Credit\n';
+  await app.open({ path: '/import' });
+  await chooseFile(page, 'Main.csv', `${header}2027-01-04,Transfer to savings,100.00,`);
+  await button(page, 'Import 1 transaction').click();
+  await chooseFile(page, 'Savings.csv', `${header}2027-01-05,From J Smith,,100.00`);
+  await page.getByRole('button', { name: /Choose an account/ }).click();
+  await page.getByRole('radio', { name: /New account/ }).click();
+  await button(page, 'Review').click();
+  await expect(page.getByRole('checkbox', { name: 'Transfer: From J Smith' })).toBeChecked();
+  await expect(shown(page, 'Main: Transfer to savings')).toBeVisible();
+  await button(page, 'Import 1 transaction').click();
+  await expect(button(page, 'Undo the import of Savings.csv')).toBeVisible();
+  await page.goto('/money');
+  await expect(page.getByTestId('transaction-row')).toHaveText([/Main.*Savings/]);
+});

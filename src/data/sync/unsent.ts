@@ -30,8 +30,9 @@ export function countUnsent(db: Reader): Promise<number> {
  * moves with them, so both the query and its statement depend on that.
  */
 export async function isLevel(db: Reader): Promise<boolean> {
-  const sequence = (await db.getLocal(SYNC_POSITION))?.sequence ?? 0;
-  return (await db.number(`select ? > 0 and ${UNSENT_COUNT} = 0`, [sequence])) === 1;
+  const { vaultId = '', sequence = 0 } = (await db.getLocal(SYNC_POSITION)) ?? {};
+  const sql = `select ? != '' and ? > 0 and ${UNSENT_COUNT} = 0`;
+  return (await db.number(sql, [vaultId, sequence])) === 1;
 }
 
 /** The next batch's worth of rows that this device made or changed. */

@@ -16,7 +16,7 @@ export interface Written {
 const MAX_NUMBER_LENGTH = 48;
 const PLAIN = /^-?\d+(?:[.,]\d+)?$/;
 // Higher powers are account numbers that a spreadsheet has mangled.
-const SCIENTIFIC = /^-?\d[.,]\d+e[-+]?0?\d$/i;
+const SCIENTIFIC = /^-?\d(?:[.,]\d+e[-+]?|e[-+])0?\d$/i;
 const PIECES = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
 const VALID = /^(?:\d*(?:[.,]\d+)?|\d{1,3}([., ])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?)$/;
 const OPEN = /^[1-9]\d{0,2}[.,]\d{3}$/;

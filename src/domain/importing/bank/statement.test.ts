@@ -296,3 +296,8 @@ test.each([
 ])('a short card statement with %s is asked about', async (_name, rows) => {
   expect((await read(`Date,Description,Amount,Balance\n${rows}`)).asked).toEqual(['sign']);
 });
+
+test('a zero that a spreadsheet wrote with an exponent keeps its row', async () => {
+  const content = 'Product,Date,Description,Amount,Fee\nCurrent,2026-03-14,Plan,0E-02,7.99';
+  expect((await read(content)).rows).toEqual(['2026-03-14 -7.99 Plan']);
+});

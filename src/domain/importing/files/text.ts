@@ -14,7 +14,7 @@ export function decodeText(bytes: Uint8Array): string {
   }
   const start = Math.max(0, accent - (accent % 4) - SAMPLE_BYTES / 4);
   const likely = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-  // The detector lets familiar words outrank a few well-formed UTF-8 letters, which are no accident.
+  // `detect` alone calls a short UTF-8 statement Latin-1 for its Spanish words, garbling its accents.
   const best =
     likely.find(({ name, confidence }) => name === 'UTF-8' && confidence >= WELL_FORMED) ??
     likely.find(({ name }) => SUPPORTED.test(name));
