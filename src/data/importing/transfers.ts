@@ -83,7 +83,13 @@ export async function joinTransfers(change: Change, pairs: string[][]): Promise<
   return ends.map(({ leaving, arriving, id }) => {
     const { amount, currency, accountId, accountAmount, day, note, source } = leaving;
     const values = {
-      ...{ amount, currency, accountId, accountAmount, day, note, source },
+      amount,
+      currency,
+      accountId,
+      accountAmount,
+      day,
+      note,
+      source,
       type: 'transfer',
       toAccountId: arriving.accountId,
       toAmount: arriving.amount,

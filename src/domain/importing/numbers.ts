@@ -19,6 +19,8 @@ const PLAIN = /^-?\d+(?:[.,]\d+)?$/;
 const SCIENTIFIC = /^-?\d(?:[.,]\d+e[-+]?|e[-+])0?\d$/i;
 const PIECES = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(\D*)$/;
 const VALID = /^(?:\d*(?:[.,]\d+)?|\d{1,3}([., ])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d+)?)$/;
+// A program that keeps money in floating point writes 12.3 as 12.299999999999999.
+const FLOATING_POINT_NOISE = /^\d{0,3}(0{7}|9{7})\d+$/;
 const OPEN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SIGNS: Record<string, Currency> = { '€': 'EUR', '£': 'GBP', '₹': 'INR' };
 const LOCAL_SIGNS =
@@ -78,7 +80,11 @@ function markOf(digits: string): Mark | null {
 
 /** Without its sign. `mark` decides only a number such as 1.234, which could be read both ways. */
 export function sizeOf({ digits }: Written, mark: Mark): DecimalText {
-  const [whole = '', fraction = ''] = digits.split(markOf(digits) ?? mark);
+  let [whole = '', fraction = ''] = digits.split(markOf(digits) ?? mark);
+  if (FLOATING_POINT_NOISE.test(fraction)) {
+    const rounded = Number(`${whole.replace(/\D/g, '')}.${fraction}`).toFixed(8);
+    [whole = '', fraction = ''] = rounded.split('.');
+  }
   const decimals = fraction.replace(/0+$/, '');
   return (whole.replace(/^0+|\D/g, '') || '0') + (decimals && `.${decimals}`);
 }

@@ -301,3 +301,9 @@ test('a zero that a spreadsheet wrote with an exponent keeps its row', async () 
   const content = 'Product,Date,Description,Amount,Fee\nCurrent,2026-03-14,Plan,0E-02,7.99';
   expect((await read(content)).rows).toEqual(['2026-03-14 -7.99 Plan']);
 });
+
+test('amounts written from floating point lose their noise', async () => {
+  const content =
+    'Date,Payee,Amount\n2026-03-14,Shop,-12.499999999999998\n2026-03-15,Pay,1200.0000000000002';
+  expect((await read(content)).rows).toEqual(USUAL);
+});

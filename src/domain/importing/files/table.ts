@@ -35,7 +35,10 @@ function chooseDelimiter(text: string): string | undefined {
 const LOOKALIKES = /[^\t\n -~\u00a1-\u1fff\u2010-\u202e\u2030-\ufeff]/g;
 
 export function cleanCell(cell: string): string {
-  const text = cell.replace(LOOKALIKES, (odd) => (odd < ' ' ? '' : odd.normalize('NFKC'))).trim();
+  const text = cell
+    .replace(LOOKALIKES, (odd) => (odd < ' ' ? '' : odd.normalize('NFKC')))
+    .trim()
+    .normalize('NFC');
   // Some banks write ="…" or '… to keep a spreadsheet from changing a value.
   return text.startsWith('="') && text.endsWith('"')
     ? text.slice(2, -1)
