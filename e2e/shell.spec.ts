@@ -35,7 +35,7 @@ test.describe('on a device set to Mexico', () => {
     await page.reload();
     await expect(button(/Base currency/)).toContainText('CAD');
     await expect(page.locator('html')).toHaveAttribute('lang', 'en');
-    await button('Back').click();
+    await button(/^Back$/).click();
     await expect(page.getByRole('navigation').getByRole('tab')).toHaveText([
       'Home',
       'Money',

@@ -10,7 +10,7 @@ import { expect } from './support/fixtures';
 import { fakeMicrophone } from './support/speech';
 import { notSpanish } from './tour/english';
 import { lookAt } from './tour/layout';
-import { buildTourLife } from './tour/life';
+import { buildTourLife, TOUR_DAY } from './tour/life';
 import { watchWork } from './tour/settle';
 import { EMPTY, FULL, type Step } from './tour/stops';
 import { leave, take } from './tour/walk';
@@ -52,11 +52,16 @@ async function walk(page: Page, stops: Step[][], inspect: Inspect): Promise<stri
 }
 
 async function walkEmpty(app: Device, inspect: Inspect): Promise<void> {
-  await app.open({ fresh: true, realClock: true });
+  await app.open({ fresh: true, today: TOUR_DAY });
   await walk(app.page, EMPTY, inspect);
 }
 
-async function walkFull(app: Device, backend: Backend, inspect: Inspect): Promise<string[]> {
+async function walkFull(
+  app: Device,
+  backend: Backend,
+  inspect: Inspect,
+  stops = FULL,
+): Promise<string[]> {
   const { page } = app;
   const ana = await backend.signUp('ana');
   const ben = await backend.signUp('ben');
@@ -66,7 +71,7 @@ async function walkFull(app: Device, backend: Backend, inspect: Inspect): Promis
   await longest.call('POST', `/friends/${ana.userId}/request`);
 
   const { database, resolve } = await buildTourLife();
-  await app.open({ path: '/sign-in?next=/settings', realClock: true, database });
+  await app.open({ path: '/sign-in?next=/settings', today: TOUR_DAY, database });
   await signIn(page, 'ana');
   await take(page, '<Language');
   await take(page, '<Español');
@@ -74,7 +79,7 @@ async function walkFull(app: Device, backend: Backend, inspect: Inspect): Promis
   await take(page, '?Ajustes');
   return walk(
     page,
-    FULL.map((steps) => steps.map(resolve)),
+    stops.map((steps) => steps.map(resolve)),
     inspect,
   );
 }
@@ -159,6 +164,8 @@ test.describe('a desktop window', () => {
   test.use({ viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false });
 
   test('every screen fits', async ({ app, backend }) => {
-    await walkFull(app, backend, fits);
+    // A dialog is wider than the small phone's sheet, so the routes are enough.
+    const routes = new Set(FULL.flat().filter((step) => step.startsWith('/')));
+    await walkFull(app, backend, fits, [[...routes]]);
   });
 });

@@ -3,8 +3,10 @@ import Database from 'better-sqlite3';
 import { THREE_MONTHS } from '@/data/sample/life';
 import { updateSettings } from '@/data/settings/actions';
 
-import { YESTERDAY } from '../support/account';
 import { buildDatabase } from '../support/seed';
+
+/** The longest weekday and month in Spanish. It is past, so the server's tokens and trial hold. */
+export const TOUR_DAY = '2025-09-24';
 
 export interface TourLife {
   database: Buffer;
@@ -16,7 +18,7 @@ export interface TourLife {
 export async function buildTourLife(): Promise<TourLife> {
   const database = await buildDatabase({
     language: 'es',
-    today: YESTERDAY,
+    today: TOUR_DAY,
     life: THREE_MONTHS,
     async fill({ act, connection }) {
       await act(updateSettings, { language: 'en' });

@@ -68,7 +68,7 @@ export const FULL: Step[][] = [
   ['/money?tab=upcoming', '>Luz', '/repeat-form?id={repeats:Alquiler}'],
   ['/transaction-form', ...peek('Cuenta', 'Fecha', 'Más categorías'), '>Repetir', '!Escape'],
   ['/transaction-form', '>Guardar', '>Traspaso', '<Cerrar'],
-  ['/transaction-form?id={transactions:Museo}', ...peek('Repartir'), '>Eliminar'],
+  ['/transaction-form?id={transactions:Café}', ...peek('Repartir'), '>Eliminar'],
   ['/transactions', ...peek('Categoría', 'Fechas', 'Importe'), '>Seleccionar'],
   ['/accounts', '/account?id={accounts:Visa}', ...peek('Más acciones', 'Ajustar saldo')],
   ['/account-form', '/account-form?id={accounts:Visa}', '/categories', '/category-form'],

@@ -6,8 +6,11 @@ import { Button } from './button';
 import { Icon, type IconSource, IconTile } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useFontScale } from './text-size';
 import { useColor } from './theme';
 import { CARD_PADDING, radius, space, TARGET, tint, type Tone } from './tokens';
+
+const NARROWEST_MESSAGE = 190;
 
 export interface Offer {
   label: string;
@@ -30,6 +33,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const backgroundColor = tint(useColor(tone));
+  const flexBasis = NARROWEST_MESSAGE * useFontScale();
   return (
     <Row
       wrap
@@ -37,7 +41,7 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}
     >
-      <Row gap={10} style={styles.message}>
+      <Row gap={10} style={[styles.message, { flexBasis }]}>
         <Icon icon={icon} tone={tone} size={18} />
         <Column gap={2} grow>
           {title ? <Text variant="strong">{title}</Text> : null}
@@ -98,7 +102,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   notice: { minHeight: TARGET, paddingHorizontal: CARD_PADDING, borderRadius: radius.control },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 190, paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: { paddingHorizontal: space.xs },
   empty: { paddingVertical: space.xxl, paddingHorizontal: space.sm },
   words: { maxWidth: 320 },
