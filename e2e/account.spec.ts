@@ -1,9 +1,10 @@
 import { createHabit } from '@/data/habits/actions';
 import type { TestApp } from '@/data/testing/test-app';
 
-import { button, field, signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';
+import { signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';
 import { PASSWORD, test } from './support/backend';
 import { expect, expectAccessible } from './support/fixtures';
+import { button, field } from './support/locators';
 
 async function withFiveHabits({ act }: TestApp): Promise<void> {
   for (const name of ['One', 'Two', 'Three', 'Four', 'Five']) {

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { button, field } from './support/account';
 import { expect, test } from './support/fixtures';
-import { checkbox, tab } from './support/locators';
+import { button, checkbox, field, tab } from './support/locators';
 
 /** Reloads in the very frame that first draws the tick, before anything else can finish. */
 async function tickAndReloadAtOnce(page: Page, name: string): Promise<void> {

@@ -4,9 +4,10 @@ import { createHabit } from '@/data/habits/actions';
 import { createTask } from '@/data/tasks/actions';
 import type { TestApp } from '@/data/testing/test-app';
 
-import { button, field, signIn, submitSignUp } from './support/account';
+import { signIn, submitSignUp } from './support/account';
 import { test } from './support/backend';
 import { expect, expectAccessible } from './support/fixtures';
+import { button, field } from './support/locators';
 
 const TASKS = ['One', 'Two', 'Three', 'Four', 'Five'];
 

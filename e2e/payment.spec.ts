@@ -1,6 +1,7 @@
-import { button, submitSignIn } from './support/account';
+import { submitSignIn } from './support/account';
 import { test } from './support/backend';
 import { expect, expectAccessible } from './support/fixtures';
+import { button } from './support/locators';
 
 test.use({ takesPayments: true });
 

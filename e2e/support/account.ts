@@ -1,17 +1,12 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { addDays } from '@/domain/calendar/days';
 
 import { PASSWORD } from './backend';
+import { field } from './locators';
 
 /** Seeds are made at noon, so those that must be older than the real clock are made on this day. */
 export const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
-
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-
-export const field = (page: Page, name: string): Locator =>
-  page.getByRole('textbox', { name, exact: true });
 
 /** Fills in the sign-in screen, which must be open, for an account made by `backend.signUp`. */
 export async function submitSignIn(page: Page, handle: string, password = PASSWORD): Promise<void> {

@@ -4,8 +4,8 @@ import type { Language } from '@/domain/settings';
 
 import { type Wording, wordingFor } from './wording';
 
-export type { TextKey, Translate } from './translate';
-export type { Formats, Wording } from './wording';
+export type { Translate } from './translate';
+export type { Wording } from './wording';
 
 const useWording = create<Wording>(() => wordingFor('en', null));
 

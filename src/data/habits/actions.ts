@@ -17,7 +17,7 @@ import { editableHabit } from './ticks';
 import { payIfMet, takeBackTodays, takeBackUnmet } from './xp';
 
 /** Far above what anyone keeps, and low enough for every screen to stay quick. */
-export const MAX_HABITS = 200;
+const MAX_HABITS = 200;
 
 export interface HabitInput extends Schedule {
   name: string;

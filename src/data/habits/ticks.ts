@@ -41,7 +41,7 @@ export async function editableHabit(db: Reader, id: string): Promise<Habit> {
   return habit;
 }
 
-export function checkPastDay(db: Reader, day: Day): void {
+function checkPastDay(db: Reader, day: Day): void {
   validate(v.object({ day: dayRule }), { day });
   refuseFutureDay(day, db.today);
 }

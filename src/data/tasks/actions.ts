@@ -24,7 +24,7 @@ export type TaskFields = Pick<
 >;
 export type TaskInput = Partial<TaskFields> & { title: string; parentId?: string | null };
 
-export const MAX_SUBTASKS = 500;
+const MAX_SUBTASKS = 500;
 
 export function subtasksOf(db: Reader, parentId: string): Promise<Task[]> {
   return db.rows('tasks', {

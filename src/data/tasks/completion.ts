@@ -61,7 +61,7 @@ export async function completeTask(change: Change, id: string): Promise<Task> {
 }
 
 /** What finishing this task today left behind, if it was finished today. */
-export async function finishedToday(db: Reader, id: string): Promise<Task | null> {
+async function finishedToday(db: Reader, id: string): Promise<Task | null> {
   const [finished] = await db.rows('tasks', {
     where: 'completed_on = ? and (id = ? or series_id = ?)',
     args: [db.today, id, id],

@@ -19,7 +19,7 @@ export function listProjects(db: Reader): Promise<Project[]> {
   return db.rows('projects', { orderBy: 'position, id' });
 }
 
-export function projectNamed(projects: Project[], name: string): Project | undefined {
+function projectNamed(projects: Project[], name: string): Project | undefined {
   return projects.find((project) => fold(project.name) === fold(name.trim()));
 }
 

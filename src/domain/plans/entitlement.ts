@@ -10,7 +10,7 @@ export interface Entitlement {
   checkedAt: number;
 }
 
-export const OFFLINE_GRACE_MS = 7 * DAY_MS;
+const OFFLINE_GRACE_MS = 7 * DAY_MS;
 
 /** When the plan ends on this device, unless the server says more before then. */
 export function validUntil({ endsAt, checkedAt }: Entitlement): number {

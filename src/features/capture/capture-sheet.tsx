@@ -9,7 +9,6 @@ import { voiceCapturesLeft } from '@/data/capture/voice-limit';
 import { useLive } from '@/data/store/live';
 import { MAX_LINE_LENGTH } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
-import { currentTime } from '@/platform/clock';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -30,21 +29,7 @@ import { SpeechNotice } from './speech-notice';
 import { Transcript } from './transcript';
 import { useListening } from './use-listening';
 import { usePreview } from './use-preview';
-
-interface Said {
-  text: string;
-  /** Stays true through corrections, until the field is emptied. */
-  spoken: boolean;
-  /** Enter was pressed, or the words came from the microphone. */
-  finished: boolean;
-}
-
-function joinLine(...parts: string[]): string {
-  return parts
-    .map((part) => part.trim())
-    .filter(Boolean)
-    .join(', ');
-}
+import { useSaid } from './use-said';
 
 function errorsOf(errors: FieldErrors, position: number): FieldErrors {
   const own = Object.entries(errors).filter(([field]) => field.startsWith(`${position}.`));
@@ -60,30 +45,21 @@ function Capture({
 }): ReactNode {
   const { t, format } = useText();
   const { listen } = useLocalSearchParams<{ listen?: string }>();
-  const [{ text, spoken, finished }, setSaid] = useState<Said>({
-    text: '',
-    spoken: false,
-    finished: false,
-  });
-  // Speech and examples replace each other, but only ever add to what was typed.
-  const [typed, setTyped] = useState('');
-  const [saidAt, setSaidAt] = useState(currentTime);
   const [openKey, setOpenKey] = useState<string | null>(null);
   const [helping, setHelping] = useState(false);
   const [waitsToListen, setWaitsToListen] = useState(listen === '1');
-  const { reading, items, correct, restore } = usePreview(text, saidAt, records);
+
   const save = useAction(saveCapture, {
     message: (count) => t('capture.saved', { count }),
     undo: true,
   });
-  const leave = useDiscardGuard(text.trim() !== '');
-
-  function change(said: Said): void {
-    setSaid(said);
-    setSaidAt(currentTime());
+  const said = useSaid(() => {
     setHelping(false);
     save.setProblems({});
-  }
+  });
+  const { text, spoken, finished } = said;
+  const { reading, items, correct, restore } = usePreview(text, said.saidAt, records);
+  const leave = useDiscardGuard(text.trim() !== '');
 
   const hints = [
     ...records.habits,
@@ -93,7 +69,7 @@ function Capture({
   ];
   const listening = useListening(
     hints.map(({ name }) => name),
-    (heard) => change({ text: joinLine(typed, heard), spoken: true, finished: true }),
+    said.hear,
   );
   const speak = useLatest(() => {
     setWaitsToListen(false);
@@ -121,7 +97,7 @@ function Capture({
 
   function edit(): void {
     listening.cancel();
-    change({ text, spoken, finished: false });
+    said.setFinished(false);
   }
 
   const isListening = waitsToListen || listening.phase !== 'idle';
@@ -173,13 +149,10 @@ function Capture({
               submitBehavior="submit"
               blurOnSubmit={false}
               autoComplete="off"
-              onChangeText={(value) => {
-                setTyped(value);
-                change({ text: value, spoken: spoken && value !== '', finished: false });
-              }}
+              onChangeText={said.type}
               onSubmitEditing={() => {
                 listening.cancel();
-                change({ text, spoken, finished: true });
+                said.setFinished(true);
               }}
               suffix={
                 <IconButton
@@ -252,11 +225,7 @@ function Capture({
           all={helping}
           onPick={(line) => {
             listening.cancel();
-            change({
-              text: joinLine(typed, line),
-              spoken: spoken && typed !== '',
-              finished: false,
-            });
+            said.pickExample(line);
           }}
         />
       )}

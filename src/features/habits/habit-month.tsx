@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +7,10 @@ import { useAppContext, useLive } from '@/data/store/live';
 import { addMonths, type Day, dayParts, monthOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
 import { MonthGrid } from '@/ui/calendar';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
+import { StepButtons } from '@/ui/step-buttons';
 import { Text } from '@/ui/text';
 import { radius, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -69,17 +67,17 @@ export function HabitMonth({
         <Text variant="strong" level={2} grow>
           {format.capitalize(format.month(month, 'year'))}
         </Text>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('ui.date.previousMonth')}
-          disabled={month <= visibleFrom}
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={t('ui.date.nextMonth')}
-          disabled={month > today}
-          onPress={() => setMonth(addMonths(month, 1))}
+        <StepButtons
+          previous={{
+            label: t('ui.date.previousMonth'),
+            disabled: month <= visibleFrom,
+            onPress: () => setMonth(addMonths(month, -1)),
+          }}
+          next={{
+            label: t('ui.date.nextMonth'),
+            disabled: month > today,
+            onPress: () => setMonth(addMonths(month, 1)),
+          }}
         />
       </Row>
       {!habit.archived && <Text variant="caption">{t('habits.page.calendarHint')}</Text>}

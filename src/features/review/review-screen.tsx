@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { markReviewed } from '@/data/review/prompt';
@@ -8,9 +6,10 @@ import { weekReview } from '@/data/review/week';
 import { useAppContext, useLive, useStore } from '@/data/store/live';
 import { addDays, weekOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { StepButtons } from '@/ui/step-buttons';
 import { Text } from '@/ui/text';
 
 import { goBack } from '../shared/navigation';
@@ -31,23 +30,23 @@ export function ReviewScreen(): ReactNode {
 
   const header = (
     <Row>
-      <IconButton
+      <StepButtons
         variant="ghost"
-        icon={ChevronLeft}
-        label={t('review.earlier')}
-        disabled={review === null}
-        onPress={() => setFrom(addDays(from, -7))}
-      />
-      <Text variant="strong" align="center" grow aria-live="polite">
-        {format.range({ from, to: addDays(from, 6) })}
-      </Text>
-      <IconButton
-        variant="ghost"
-        icon={ChevronRight}
-        label={t('review.later')}
-        disabled={isThisWeek}
-        onPress={() => setFrom(addDays(from, 7))}
-      />
+        previous={{
+          label: t('review.earlier'),
+          disabled: review === null,
+          onPress: () => setFrom(addDays(from, -7)),
+        }}
+        next={{
+          label: t('review.later'),
+          disabled: isThisWeek,
+          onPress: () => setFrom(addDays(from, 7)),
+        }}
+      >
+        <Text variant="strong" align="center" grow aria-live="polite">
+          {format.range({ from, to: addDays(from, 6) })}
+        </Text>
+      </StepButtons>
     </Row>
   );
   const footer = (

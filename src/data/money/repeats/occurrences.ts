@@ -31,7 +31,7 @@ export interface Occurrence extends Money {
 
 const IN_USE = '(select id from accounts where deleted_at is null and not archived)';
 /** A rule pauses while an account of its is archived or gone. */
-export const RUNNING = `account_id in ${IN_USE} and (to_account_id is null or to_account_id in ${IN_USE})`;
+const RUNNING = `account_id in ${IN_USE} and (to_account_id is null or to_account_id in ${IN_USE})`;
 
 export function runningRules(db: Reader, { where = '1', args }: Selection = {}): Promise<Rule[]> {
   return db.rows('repeats', { where: `${RUNNING} and ${where}`, args, orderBy: 'created_at, id' });

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BudgetMonth, BudgetStatus } from '@/data/money/budgets/month';
+import type { BudgetFigures, BudgetMonth, BudgetStatus } from '@/data/money/budgets/month';
 import { NO_CATEGORY } from '@/data/money/ledger/filter';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/button';
@@ -26,11 +26,21 @@ export function openSpending(
   router.push({ pathname: '/transactions', params });
 }
 
+function Pace({ figures, daysLeft }: { figures: BudgetFigures; daysLeft: number }): ReactNode {
+  const pace = paceWords(useText(), figures, daysLeft);
+  return (
+    pace && (
+      <Text variant="caption" tone={pace.tone} tabular>
+        {pace.text}
+      </Text>
+    )
+  );
+}
+
 export function TotalCard({ month: { total, daysLeft } }: { month: BudgetMonth }): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const { standing, left, barTone, used } = standingWords(wording, total);
-  const pace = paceWords(wording, total, daysLeft);
   const leftLabel = t(daysLeft > 0 ? 'budgets.leftToSpend' : 'budgets.leftOver');
   return (
     <Card testID="budget-total">
@@ -51,11 +61,7 @@ export function TotalCard({ month: { total, daysLeft } }: { month: BudgetMonth }
             available: format.money(total.available, total.currency),
           })}
         </Text>
-        {pace && (
-          <Text variant="caption" tone={pace.tone} tabular>
-            {pace.text}
-          </Text>
-        )}
+        <Pace figures={total} daysLeft={daysLeft} />
       </Row>
       <TotalNotes total={total.spent} />
     </Card>
@@ -73,7 +79,6 @@ export function BudgetCard({
   const { t, format } = wording;
   const { id, category, currency, carried, readOnly } = budget;
   const { text, textTone, barTone, used } = standingWords(wording, budget);
-  const pace = paceWords(wording, budget, month.daysLeft);
   const spentOf = t('budgets.spentOf', {
     spent: format.money(budget.spent.amount, currency),
     available: format.money(budget.available, currency),
@@ -103,11 +108,7 @@ export function BudgetCard({
           <Text variant="label" tone={textTone === 'muted' ? 'text' : textTone} tabular>
             {text}
           </Text>
-          {pace && (
-            <Text variant="caption" tone={pace.tone} tabular>
-              {pace.text}
-            </Text>
-          )}
+          <Pace figures={budget} daysLeft={month.daysLeft} />
         </Row>
         {carried !== 0 && (
           <Text variant="caption" tabular>

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -16,6 +14,7 @@ import { Card, SectionHeader } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { EmptyState } from '@/ui/notice';
+import { StepButtons } from '@/ui/step-buttons';
 import { Text } from '@/ui/text';
 
 import { categoryName } from '../../shared/names';
@@ -36,32 +35,33 @@ function MonthSteps({
   const { settings } = useAppContext();
   return (
     <Row>
-      <IconButton
+      <StepButtons
         variant="ghost"
-        icon={ChevronLeft}
-        label={t('budgets.previous')}
-        disabled={month.earlier === 'none'}
-        onPress={() =>
-          month.earlier === 'hidden' ? openPaywall('historyDays') : onShow(addDays(month.from, -1))
-        }
-      />
-      <Column grow gap={0}>
-        <Text variant="strong" align="center" level={2} aria-live="polite">
-          {format.capitalize(format.month(month.key, 'year'))}
-        </Text>
-        {settings.monthStartDay > 1 && (
-          <Text variant="caption" align="center">
-            {format.range(month)}
+        previous={{
+          label: t('budgets.previous'),
+          disabled: month.earlier === 'none',
+          onPress: () =>
+            month.earlier === 'hidden'
+              ? openPaywall('historyDays')
+              : onShow(addDays(month.from, -1)),
+        }}
+        next={{
+          label: t('budgets.next'),
+          disabled: month.daysLeft > 0,
+          onPress: () => onShow(addDays(month.to, 1)),
+        }}
+      >
+        <Column grow gap={0}>
+          <Text variant="strong" align="center" level={2} aria-live="polite">
+            {format.capitalize(format.month(month.key, 'year'))}
           </Text>
-        )}
-      </Column>
-      <IconButton
-        variant="ghost"
-        icon={ChevronRight}
-        label={t('budgets.next')}
-        disabled={month.daysLeft > 0}
-        onPress={() => onShow(addDays(month.to, 1))}
-      />
+          {settings.monthStartDay > 1 && (
+            <Text variant="caption" align="center">
+              {format.range(month)}
+            </Text>
+          )}
+        </Column>
+      </StepButtons>
     </Row>
   );
 }

@@ -1,7 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,6 +15,7 @@ import { DatePicker } from '@/ui/date-picker';
 import { Row } from '@/ui/layout';
 import { hideSnackbar } from '@/ui/overlays';
 import { Screen } from '@/ui/screen';
+import { StepButtons } from '@/ui/step-buttons';
 import { useWide } from '@/ui/theme';
 
 import { goBack } from '../../shared/navigation';
@@ -58,24 +57,21 @@ export function PlannerScreen(): ReactNode {
 
   const steps = (
     <Row gap={0}>
-      <IconButton
+      <StepButtons
         variant="ghost"
-        icon={ChevronLeft}
-        label={t('tasks.planner.previous')}
-        onPress={() => show(addDays(week.from, -7))}
-      />
-      <IconButton
-        variant="ghost"
-        icon={CalendarDays}
-        label={t('tasks.planner.goTo')}
-        onPress={() => setBrowsing(true)}
-      />
-      <IconButton
-        variant="ghost"
-        icon={ChevronRight}
-        label={t('tasks.planner.next')}
-        onPress={() => show(addDays(week.from, 7))}
-      />
+        previous={{
+          label: t('tasks.planner.previous'),
+          onPress: () => show(addDays(week.from, -7)),
+        }}
+        next={{ label: t('tasks.planner.next'), onPress: () => show(addDays(week.from, 7)) }}
+      >
+        <IconButton
+          variant="ghost"
+          icon={CalendarDays}
+          label={t('tasks.planner.goTo')}
+          onPress={() => setBrowsing(true)}
+        />
+      </StepButtons>
     </Row>
   );
   return (
