@@ -35,6 +35,7 @@ const STEPS = [
   { name: 'types', command: 'tsgo && tsgo --project tsconfig.native.json' },
   { name: 'contract', command: 'node scripts/api-types.mjs --check' },
   { name: 'lint', command: 'oxlint --deny-warnings' },
+  { name: 'unused', command: 'knip --no-config-hints' },
   { name: 'format', command: 'oxfmt --check' },
 ];
 
