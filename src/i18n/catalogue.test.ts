@@ -52,7 +52,7 @@ test('every key is named in the source, whole or by the start of its path', () =
     .map((file) => readFileSync(`src/${file}`, 'utf8'))
     .join('\n');
   const named = new Set(source.match(/(?<=')\w+\.[\w.-]+(?=')/g));
-  const built = (source.match(/(?<=`)\w+\.[\w.]*\$\{[^`]*/g) ?? []).map(
+  const built = (source.match(/(?<=`)\w+\.([\w.]|\$\{[^`}]*\})+(?=`)/g) ?? []).map(
     (template) => new RegExp(`^${template.replace(/\$\{.*?\}/g, '[\\w.-]+')}$`),
   );
   const unused = flatten(en)
