@@ -19,7 +19,11 @@ const STEPS = [
     command: `playwright test --workers=${Math.max(2, half)}`,
     after: ['sqlite', 'python', 'build'],
   },
-  { name: 'native', command: `jest --maxWorkers=${half}`, after: ['sqlite'] },
+  {
+    name: 'native',
+    command: `NODE_OPTIONS=--max-semi-space-size=64 jest --maxWorkers=${half}`,
+    after: ['sqlite'],
+  },
   { name: 'bundles', command: 'node scripts/checks/export-phone-bundles.mjs' },
   { name: 'unit', command: `vitest run --maxWorkers=${half}`, after: ['sqlite'] },
   {

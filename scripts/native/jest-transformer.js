@@ -2,6 +2,7 @@ const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 
 const { createTransformer } = require('babel-jest');
+const { transformSync } = require('esbuild');
 
 const { reactCompiler } = require('../../app.json').expo.experiments;
 
@@ -11,8 +12,29 @@ const toolchain = createHash('sha1')
   .update(String(reactCompiler))
   .digest('hex');
 
-/** Matches modules, types and JSX. What it misses in a library is plain CommonJS. */
-const NEEDS_BABEL = /^(import|export)\b|\bimport[.(]|@flow|<\/|\/>|EXPO_|jest\.mock/m;
+/** A library's file without any of these is plain CommonJS. */
+const NEEDS_COMPILING = /^(import|export)\b|\bimport[.(]|@flow|<\/|\/>|EXPO_|jest\.mock/m;
+/** Flow, and what Expo's and Jest's own plugins rewrite. */
+const NEEDS_BABEL = /@flow|import\.meta|EXPO_(?!OS)|jest\.mock|codegenNative/;
+const IS_REACT_NATIVE = /node_modules\/@?react-native\//;
+
+/**
+ * Many times quicker than Babel. The phone bundles' check puts the same files through Babel.
+ * @param {string} source
+ * @param {string} file
+ * @param {string} platform
+ */
+function compileLibrary(source, file, platform) {
+  const { code } = transformSync(source, {
+    loader: /\.tsx?$/.test(file) ? (file.endsWith('x') ? 'tsx' : 'ts') : 'jsx',
+    format: 'cjs',
+    jsx: 'automatic',
+    supported: { 'dynamic-import': false },
+    define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+  });
+  return { code };
+}
 
 /** @param {string} file */
 function kindOf(file) {
@@ -62,8 +84,11 @@ exports.createTransformer = ({ platform }) => {
         .digest('hex'),
     process(source, file, options) {
       const kind = kindOf(file);
-      if (kind === 'library' && file.endsWith('.js') && !NEEDS_BABEL.test(source)) {
+      if (kind === 'library' && file.endsWith('.js') && !NEEDS_COMPILING.test(source)) {
         return { code: source };
+      }
+      if (kind === 'library' && !NEEDS_BABEL.test(source) && !IS_REACT_NATIVE.test(file)) {
+        return compileLibrary(source, file, platform);
       }
       return babel[kind].process(source, file, options);
     },
