@@ -1,6 +1,5 @@
 import 'expo-router/entry';
 import { useSession } from './src/features/shared/session';
-import { startApp } from './src/features/shell/start';
 import { manageChunks } from './src/platform/chunks.web';
 import { keepOffline } from './src/platform/offline.web';
 
@@ -13,5 +12,3 @@ if (!__DEV__) {
   );
   void keepOffline();
 }
-// The root layout would call it a render later, and SQLite's worker takes longest to start.
-startApp();

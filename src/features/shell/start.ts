@@ -19,14 +19,8 @@ function followLanguage(store: Store): void {
   store.subscribe(update);
 }
 
-let started = false;
-
 /** Runs as the code loads, so that the database opens while React is still starting. */
 export function startApp(): void {
-  if (started) {
-    return;
-  }
-  started = true;
   void SplashScreen.preventAutoHideAsync();
   useSession.subscribe((session) => session.status === 'open' && followLanguage(session.store));
   void openSession(DATABASE_NAME);
