@@ -3,6 +3,7 @@ import { synchronize } from '@nozbe/watermelondb/sync';
 
 import { columnsOf } from '../database/codec';
 import { type TableName, TABLES } from '../database/schema';
+import { forgetRecords } from '../database/watermelon';
 import type { Change } from '../store/change';
 import type { BatchRows } from './batch-format';
 
@@ -73,4 +74,5 @@ export async function mergeRows(change: Change, sequence: number, rows: BatchRow
     pullChanges: async () => ({ changes, timestamp: sequence }),
     conflictResolver: resolve,
   });
+  forgetRecords(change.watermelon);
 }

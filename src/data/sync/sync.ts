@@ -8,6 +8,10 @@ import { settleMerge } from './settle';
 import { SyncStopped } from './stop';
 import { countUnsent, markSent, nextUnsent } from './unsent';
 
+/** Each commit waits for the disk and makes screens read again, while a tap waits for the commit. */
+const ROWS_PER_COMMIT = 6000;
+const BATCH_COST_IN_ROWS = 50;
+
 /** One vault on the server. Both calls throw `SyncStopped` if it is gone or full. */
 export interface Vault {
   /** The last batch's number, and the first few batches numbered above `after`, in order. */
@@ -56,20 +60,46 @@ async function takeBatch(
   position: SyncPosition,
   sequence: number,
   batch: Batch,
-): Promise<void> {
+): Promise<SyncPosition> {
   if (sequence !== position.sequence + 1) {
-    return;
+    return position;
   }
   const own = position.offered.includes(batch.id);
   const edited = own ? {} : await findEditedRepeats(change, batch.rows);
   await (own ? markSent(change, batch.rows) : mergeRows(change, sequence, batch.rows));
-  await change.setLocal(SYNC_POSITION, {
+  const reached = {
     ...position,
     sequence,
     offered: [],
     unsettled: position.unsettled || !own,
     editedRepeats: { ...position.editedRepeats, ...edited },
-  });
+  };
+  await change.setLocal(SYNC_POSITION, reached);
+  return reached;
+}
+
+const rowsIn = ({ rows }: Batch): number => rows.reduce((sum, [, some]) => sum + some.length, 0);
+
+/** Opens as many as one commit takes. One that will not open fails when its own turn comes. */
+async function openSome(sealer: Sealer, first: number, sealed: Uint8Array[]): Promise<Batch[]> {
+  const opened: Batch[] = [];
+  let cost = 0;
+  for (const bytes of sealed) {
+    try {
+      const batch = await sealer.open(first + opened.length, bytes);
+      opened.push(batch);
+      cost += rowsIn(batch) + BATCH_COST_IN_ROWS;
+    } catch (error) {
+      if (opened.length === 0) {
+        throw error;
+      }
+      break;
+    }
+    if (cost >= ROWS_PER_COMMIT) {
+      break;
+    }
+  }
+  return opened;
 }
 
 async function pull(run: SyncRun): Promise<void> {
@@ -80,10 +110,16 @@ async function pull(run: SyncRun): Promise<void> {
     if (head < sequence || (head > sequence && batches.length === 0)) {
       throw new SyncStopped('rolledBack');
     }
-    for (const bytes of batches) {
-      const number = ++sequence;
-      const batch = await run.sealer.open(number, bytes);
-      await step(run, (change, position) => takeBatch(change, position, number, batch));
+    for (const last = sequence + batches.length; sequence < last;) {
+      const first = sequence + 1;
+      const opened = await openSome(run.sealer, first, batches.slice(sequence - last));
+      await step(run, async (change, position) => {
+        let reached = position;
+        for (const [at, batch] of opened.entries()) {
+          reached = await takeBatch(change, reached, first + at, batch);
+        }
+      });
+      sequence += opened.length;
       run.onProgress?.({ direction: 'down', done: sequence - start, total: head - start });
     }
     if (sequence >= head) {
@@ -118,7 +154,7 @@ async function push(run: SyncRun): Promise<boolean> {
       return false;
     }
     await step(run, (change, position) => takeBatch(change, position, sequence, batch));
-    done += batch.rows.reduce((count, [, rows]) => count + rows.length, 0);
+    done += rowsIn(batch);
     run.onProgress?.({ direction: 'up', done, total: Math.max(total, done) });
   }
   return true;
