@@ -97,6 +97,16 @@ class Database:
     def value(self, query, *arguments):
         return self.run(self.pool.fetchval(query, *arguments))
 
+    @contextmanager
+    def holding(self, locking_query):
+        holder = self.run(self.pool.acquire().__aenter__())
+        self.run(holder.execute(f"BEGIN; {locking_query}"))
+        try:
+            yield
+        finally:
+            self.run(holder.execute("ROLLBACK"))
+            self.run(self.pool.release(holder))
+
     def dump(self):
         tables = self.rows("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
         return sorted(

@@ -1,9 +1,7 @@
-import os
 from collections import Counter
 from datetime import UTC, date, datetime, timedelta
 from functools import partial
 
-import asyncpg
 import pytest
 from harness import Person, at_once, run_command, running, wait_until, xp_event
 
@@ -159,13 +157,14 @@ def test_a_close_that_is_killed_midway_or_run_twice_gives_the_same_result(databa
 
     fill()
     # A lock on one member holds the close in the middle, so that it is killed there for certain.
-    holder = database.run(asyncpg.connect(os.environ["MONEY_HABITS_DATABASE_URL"]))
-    database.run(holder.execute("BEGIN; SELECT FROM league_memberships WHERE tier = 3 FOR UPDATE"))
-    with running(log_file, "worker") as first, running(log_file, "worker") as second:
+    with (
+        database.holding("SELECT FROM league_memberships WHERE tier = 3 FOR UPDATE"),
+        running(log_file, "worker") as first,
+        running(log_file, "worker") as second,
+    ):
         wait_until(lambda: database.value("SELECT count(*) FROM pg_locks WHERE NOT granted"))
         first.kill()
         second.kill()
-    database.run(holder.close())
     assert (
         database.value("SELECT count(*) FROM league_memberships WHERE result_rank IS NULL") == 100
     )

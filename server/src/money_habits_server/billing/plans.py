@@ -29,7 +29,11 @@ class Subscription:
 
 
 async def read_plan(database: Queryable, user_id: UUID) -> Plan:
-    """Goes by the clock, so a plan ends on time even while no worker runs."""
+    """Goes by the clock, so a plan ends on time even while no worker runs.
+
+    The app keeps the plan with the latest time. So a write reads its reply after the commit, or a
+    read that overtook it would look newer.
+    """
     row = await database.fetchrow(
         f"""
         SELECT trial_ends_at, now() AS now, source, period, ends_at, cancelled,
@@ -108,7 +112,8 @@ async def start_trial(pool: Pool, user_id: UUID) -> Plan:
             "UPDATE profiles SET trial_ends_at = $2 WHERE user_id = $1", user_id, ends_at
         )
         trial = Subscription(user_id, "trial", "trial", None, plan.server_time, ends_at)
-        return await save_subscription(connection, trial)
+        await save_subscription(connection, trial)
+    return await read_plan(pool, user_id)
 
 
 async def grant_plan(pool: Pool, account: str, period: Period, days: int | None) -> Plan:

@@ -109,7 +109,8 @@ async def cancel_plan(pool: Pool, stripe: StripeGateway | None, user_id: UUID) -
         await connection.execute(
             "UPDATE subscriptions SET cancelled = true WHERE user_id = $1", user_id
         )
-        return await settle_plan(connection, user_id)
+        await settle_plan(connection, user_id)
+    return await read_plan(pool, user_id)
 
 
 async def _end_lapsed_plan(pool: Pool, stripe: StripeGateway | None, user_id: UUID) -> None:

@@ -1,7 +1,10 @@
+from dataclasses import replace
+
 from litestar import get, post, put
 from litestar.params import JSONBody
 
 from money_habits_server.access import Call
+from money_habits_server.database import read_clock
 from money_habits_server.leagues import membership, standing, xp
 from money_habits_server.leagues.schemas import (
     LeagueSwitch,
@@ -26,7 +29,9 @@ async def get_standing(request: Call) -> Standing:
 @put("/league/enabled", operation_id="switchLeagues")
 async def switch_leagues(request: Call, data: JSONBody[LeagueSwitch]) -> Standing:
     await membership.switch_leagues(request.pool, request.user, data.enabled)
-    return await standing.read_standing(request.pool, request.user)
+    # The app keeps the reply with the latest time, and a read may have overtaken this write.
+    caller = replace(request.user, now=await read_clock(request.pool))
+    return await standing.read_standing(request.pool, caller)
 
 
 @post("/league/result/seen", operation_id="markLeagueResultSeen", status_code=204)
