@@ -26,7 +26,7 @@ export function FieldError({ error }: { error: string | undefined }): ReactNode 
     }
   }, [error]);
   return error ? (
-    <Row gap={6} role="alert">
+    <Row gap={6} role="alert" style={fieldStyles.error}>
       <Icon icon={CircleAlert} tone="danger" size={15} />
       <Text variant="caption" tone="danger">
         {error}
@@ -109,5 +109,6 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  error: { maxWidth: '100%' },
   invalid: { borderColor: colors.danger },
 });

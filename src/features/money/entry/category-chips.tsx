@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Split from 'lucide-react-native/icons/split';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Category } from '@/data/money/ledger/lists';
 import { categoryKindOf } from '@/domain/money/transactions';
@@ -74,7 +75,7 @@ export function CategoryChips({
           onPress={() => setOpen('all')}
         />
       )}
-      <Row wrap>
+      <Row wrap style={styles.group}>
         <Chip icon={Split} label={t('money.entry.split')} onPress={() => setOpen('split')} />
         {kind === 'expense' && (
           <Chip
@@ -108,3 +109,5 @@ export function CategoryChips({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ group: { maxWidth: '100%' } });

@@ -57,7 +57,13 @@ export function SelectionBar({
         label={t('money.list.stopSelecting')}
         onPress={() => selection.set(null)}
       />
-      <Text variant="strong" grow aria-live="polite" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="strong"
+        grow
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+        style={styles.count}
+      >
         {t('money.list.selected', counted(ids.length))}
       </Text>
       <IconButton
@@ -99,6 +105,7 @@ export function SelectionBar({
 }
 
 const styles = StyleSheet.create({
+  count: { minWidth: 0 },
   bar: {
     marginHorizontal: GUTTER,
     marginBottom: space.md,
