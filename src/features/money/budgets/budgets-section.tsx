@@ -78,7 +78,7 @@ function Unbudgeted({ month }: { month: BudgetOverview }): ReactNode {
             title={categoryName(t, category ?? undefined)}
             icon={category?.icon ?? 'tag'}
             tone={category?.color ?? 'gray'}
-            value={[spent, ...spent.notConverted]
+            subtitle={[spent, ...spent.notConverted]
               .filter(({ amount }) => amount !== 0)
               .map(({ amount, currency }) => format.money(amount, currency))
               .join(' · ')}
