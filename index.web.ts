@@ -4,7 +4,7 @@ import { manageChunks } from './src/platform/chunks.web';
 import { keepOffline } from './src/platform/offline.web';
 
 // Naming the layouts and the first screens here puts them in the first download, with no second trip.
-require.context('./src/app', true, /(^\.|\))\/(_layout|index|onboarding)\.tsx$/);
+require.context('./src/app', true, /(^\.|\))\/(_layout|index)\.tsx$/);
 
 if (!__DEV__) {
   manageChunks(

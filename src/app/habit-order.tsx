@@ -1,1 +1,1 @@
-export { OrderScreen as default } from '@/features/habits/order-screen';
+export { HabitOrderScreen as default } from '@/features/habits/order-screen';

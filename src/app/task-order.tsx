@@ -1,1 +1,1 @@
-export { OrderScreen as default } from '@/features/tasks/order-screen';
+export { TaskOrderScreen as default } from '@/features/tasks/order-screen';

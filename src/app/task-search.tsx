@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '@/features/tasks/lists/search-screen';
+export { TaskSearchScreen as default } from '@/features/tasks/lists/search-screen';

@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '@/features/money/list/search-screen';
+export { MoneySearchScreen as default } from '@/features/money/list/search-screen';

@@ -1,3 +1,4 @@
+import { cached } from '@/domain/cached';
 import {
   addDays,
   type Day,
@@ -8,7 +9,6 @@ import {
   type Weekday,
 } from '@/domain/calendar/days';
 
-import { cached } from './cached';
 import type { Translate } from './translate';
 
 const STYLES = {

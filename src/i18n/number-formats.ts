@@ -1,8 +1,7 @@
+import { cached } from '@/domain/cached';
 import type { NumberMarks } from '@/domain/decimal';
 import { type Minor, toDecimalText } from '@/domain/money/amount';
 import { type Currency, exponentOf } from '@/domain/money/currency';
-
-import { cached } from './cached';
 
 export interface MoneyStyle {
   /** Puts a plus before amounts above zero. */

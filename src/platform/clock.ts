@@ -1,4 +1,4 @@
-import { type Day, makeDay, type TimeOfDay } from '@/domain/calendar/days';
+import { type Day, dayParts, makeDay, type TimeOfDay } from '@/domain/calendar/days';
 
 export interface Moment {
   /** Milliseconds since 1970. */
@@ -22,4 +22,16 @@ export function currentMoment(): Moment {
 
 export function currentTime(): TimeOfDay {
   return new Date().toTimeString().slice(0, 5);
+}
+
+/** In the device's time zone. A time that the clocks skip falls an hour later; one they repeat, the first time. */
+export function localInstantOf(day: Day, time: TimeOfDay): number {
+  const { year, month, dayOfMonth } = dayParts(day);
+  return new Date(
+    year,
+    month - 1,
+    dayOfMonth,
+    Number(time.slice(0, 2)),
+    Number(time.slice(3)),
+  ).getTime();
 }

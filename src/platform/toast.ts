@@ -1,6 +1,6 @@
 import { toast } from 'burnt';
 
-export const TOAST_SECONDS = 2;
+const TOAST_SECONDS = 2;
 
 /** The system's brief message. Android draws only a title, so it is one line of text. */
 export function showToast(title: string, preset: 'done' | 'error' = 'done'): void {

@@ -1,6 +1,4 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,10 +18,10 @@ import {
 } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 
-import { IconButton } from './button';
 import { Chip, chosenProps, ChipTabs } from './chip';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { StepButtons } from './step-buttons';
 import { Text } from './text';
 import { useColor } from './theme';
 import { radius, space, TARGET } from './tokens';
@@ -164,17 +162,17 @@ export function Calendar({
           <Text variant="strong">{name}</Text>
           <Icon icon={ChevronDown} size={16} />
         </Touchable>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('ui.date.previousMonth')}
-          disabled={month <= min}
-          onPress={() => show(addMonths(month, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={t('ui.date.nextMonth')}
-          disabled={monthOf(month).to >= max}
-          onPress={() => show(addMonths(month, 1))}
+        <StepButtons
+          previous={{
+            label: t('ui.date.previousMonth'),
+            disabled: month <= min,
+            onPress: () => show(addMonths(month, -1)),
+          }}
+          next={{
+            label: t('ui.date.nextMonth'),
+            disabled: monthOf(month).to >= max,
+            onPress: () => show(addMonths(month, 1)),
+          }}
         />
       </Row>
       {jumping ? (

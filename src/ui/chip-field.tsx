@@ -3,14 +3,7 @@ import type { ReactNode } from 'react';
 import { Chip } from './chip';
 import { Field } from './field';
 import { Row } from './layout';
-import type { Option } from './segmented';
-
-interface ChipFieldProps<Value> {
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+import type { Choice } from './segmented';
 
 /** One choice among a few, all in view. */
 export function ChipField<Value extends string | number>({
@@ -18,7 +11,7 @@ export function ChipField<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChipFieldProps<Value>): ReactNode {
+}: Choice<Value>): ReactNode {
   return (
     <Field label={label}>
       <Row wrap gap={6} role="radiogroup" aria-label={label}>

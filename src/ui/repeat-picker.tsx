@@ -1,70 +1,17 @@
 import RepeatIcon from 'lucide-react-native/icons/repeat';
-import { type ReactNode, useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
-import { daysOf, type Weekday, weekdayOf, WEEKDAYS, weekOf } from '@/domain/calendar/days';
 import { MAX_REPEAT_INTERVAL, type Repeat, REPEAT_UNITS } from '@/domain/calendar/repeat';
 import { useText } from '@/i18n';
 
-import { Button } from './button';
-import { UserCalendar } from './calendar';
-import { Field, type FieldProps, SelectField } from './field';
-import { Row } from './layout';
+import { SelectField } from './field';
 import type { PickerFieldProps, PickerProps } from './option-picker';
+import { PickerFooter } from './picker-footer';
 import { Segmented } from './segmented';
 import { Sheet } from './sheet';
 import { Stepper } from './stepper';
 import { Text } from './text';
-import { ControlFill, useColor } from './theme';
-import { radius, TARGET } from './tokens';
-import { Touchable } from './touchable';
-
-interface WeekdayPickerProps extends FieldProps {
-  value: readonly Weekday[];
-  onChange: (weekdays: Weekday[]) => void;
-}
-
-/** Seven round toggles, in the order of the user's week. */
-export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps): ReactNode {
-  const { t, format } = useText();
-  const { today, weekStart } = useContext(UserCalendar);
-  const accent = useColor();
-  const fill = useContext(ControlFill);
-  return (
-    <Field {...field}>
-      <Row gap={0} role="group" aria-label={field.label ?? t('ui.repeat.weekdays')}>
-        {daysOf(weekOf(today, weekStart))
-          .map(weekdayOf)
-          .map((weekday) => {
-            const chosen = value.includes(weekday);
-            const toggled = WEEKDAYS.filter((other) =>
-              other === weekday ? !chosen : value.includes(other),
-            );
-            return (
-              <Touchable
-                key={weekday}
-                role="checkbox"
-                aria-checked={chosen}
-                label={format.weekday(weekday)}
-                onPress={() => onChange(toggled)}
-                style={styles.target}
-              >
-                <View style={[styles.disc, { backgroundColor: chosen ? accent : fill }]}>
-                  <Text
-                    variant="label"
-                    tone={chosen ? 'background' : 'muted'}
-                    maxFontSizeMultiplier={1.5}
-                  >
-                    {format.weekday(weekday, 'narrow')}
-                  </Text>
-                </View>
-              </Touchable>
-            );
-          })}
-      </Row>
-    </Field>
-  );
-}
+import { WeekdayPicker } from './weekday-picker';
 
 interface RepeatRules {
   units?: readonly Repeat['unit'][];
@@ -87,18 +34,13 @@ export function RepeatPicker({
   const [repeat, setRepeat] = useState<Repeat>(value ?? { unit: 'week', interval: 1 });
   const { unit, interval } = repeat;
 
-  function finish(report: () => void): void {
-    onClose();
-    report();
-  }
-
   const footer = (
-    <Row>
-      {onClear && (
-        <Button label={t('ui.repeat.never')} variant="secondary" onPress={() => finish(onClear)} />
-      )}
-      <Button label={t('common.done')} grow onPress={() => finish(() => onChange(repeat))} />
-    </Row>
+    <PickerFooter
+      clearLabel={t('ui.repeat.never')}
+      onClear={onClear}
+      onDone={() => onChange(repeat)}
+      onClose={onClose}
+    />
   );
   return (
     <Sheet title={title ?? t('common.repeat')} onClose={onClose} footer={footer}>
@@ -159,20 +101,3 @@ export function RepeatField({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    flex: 1,
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-  },
-  disc: {
-    width: 38,
-    height: 38,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-});

@@ -8,11 +8,12 @@ import type { TimeOfDay } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { twoDigits } from '@/i18n/date-formats';
 
-import { Button, IconButton } from './button';
+import { IconButton } from './button';
 import { Chip } from './chip';
 import { Field, SelectField } from './field';
 import { Row } from './layout';
 import type { PickerFieldProps, PickerProps } from './option-picker';
+import { PickerFooter } from './picker-footer';
 import { type Choice, Segmented } from './segmented';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -79,18 +80,13 @@ export function TimePicker({
     setMinute(next % 60);
   }
 
-  function finish(report: () => void): void {
-    onClose();
-    report();
-  }
-
   const footer = (
-    <Row>
-      {onClear && (
-        <Button label={t('ui.time.none')} variant="secondary" onPress={() => finish(onClear)} />
-      )}
-      <Button label={t('common.done')} grow onPress={() => finish(() => onChange(time))} />
-    </Row>
+    <PickerFooter
+      clearLabel={t('ui.time.none')}
+      onClear={onClear}
+      onDone={() => onChange(time)}
+      onClose={onClose}
+    />
   );
   return (
     <Sheet title={title ?? t('common.time')} onClose={onClose} footer={footer}>

@@ -8,6 +8,7 @@ import { fromPromise } from '@nozbe/watermelondb/utils/fp/Result';
 import type { SqlConnection, SqlRow } from '@/platform/sql-connection';
 
 import { APP_SCHEMA } from './app-schema';
+import { IN_LIST } from './lists';
 import { bindable, runRows } from './many-rows';
 import { MIGRATIONS } from './migrations';
 
@@ -44,10 +45,9 @@ export function createAdapter(
   function select(query: SerializedQuery, count = false): Promise<SqlRow[]> {
     const ids = count ? undefined : listedIds(query);
     if (ids) {
-      return connection.query(
-        `select * from "${query.table}" where id in (select value from json_each(?))`,
-        [JSON.stringify(ids)],
-      );
+      return connection.query(`select * from "${query.table}" where id ${IN_LIST}`, [
+        JSON.stringify(ids),
+      ]);
     }
     const [sql, args] = encodeQuery(query, count);
     return connection.query(sql, bindable(args));

@@ -1,9 +1,11 @@
 import { FIRST_DAY, LAST_DAY, weekOf } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 
 import type { Fields } from '../database/codec';
 import type { Row, TableName } from '../database/schema';
 import { computedHabits } from '../habits/figures';
 import { budgetMonth } from '../money/budgets/month';
+import { listGoals } from '../money/goals/queries';
 import { accountBalances } from '../money/sums/balances';
 import { loadRates } from '../rates/load';
 import { currenciesInUse } from '../rates/overview';
@@ -19,17 +21,15 @@ export async function computedFields(db: Reader): Promise<Computed> {
   const { budgets } = await budgetMonth(db);
   const habits = await computedHabits(db);
   const missions = await missionsWithin(db, { from: FIRST_DAY, to: LAST_DAY });
-  const missionsById = new Map(missions.map((mission) => [mission.id, mission]));
-  const contributions = await db.all<{ goalId: string; saved: number }>(
-    'select goal_id, sum(amount) as saved from goal_contributions where deleted_at is null group by goal_id',
-  );
+  const missionsById = byId(missions);
+  const goals = byId(await listGoals(db));
   return {
     accounts: ({ id }) => ({ balance: balances.get(id) }),
     budgets({ id }) {
       const { limit, currency, spent } = budgets.find((budget) => budget.id === id) ?? {};
       return { monthlyLimit: limit, currency, spent: spent?.amount };
     },
-    goals: ({ id }) => ({ saved: contributions.find(({ goalId }) => goalId === id)?.saved ?? 0 }),
+    goals: ({ id }) => ({ saved: goals.get(id)?.saved ?? 0 }),
     tasks: ({ completedOn }) => ({ status: completedOn ? 'done' : 'open' }),
     habits({ id }) {
       const { periodKeyOf: _periodKeyOf, ...figures } = habits.get(id) ?? {};

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
+import { DAY_MS } from '@/domain/calendar/days';
+
 import type { Change } from '../store/change';
 import type { Local, Reader } from '../store/reader';
 import { activeBackup } from '../sync/link';
 
-const DAY_MS = 86_400_000;
 const FIRST_REMINDER_MS = 14 * DAY_MS;
 const QUIET_MS = 90 * DAY_MS;
 const RECORDS_WORTH_KEEPING = 30;

@@ -1,3 +1,4 @@
+import { IN_LIST } from '../database/lists';
 import type { TableName } from '../database/schema';
 import type { Change, Written } from '../store/change';
 import { type Journal, undoJournal } from '../store/undo';
@@ -5,7 +6,7 @@ import { SYNC_POSITION } from '../sync/position';
 
 const ROWS_PER_STEP = 5000;
 // The plus keeps SQLite on the ids, and off the index of all unsent rows.
-const NEVER_SENT = "+_status = 'created' and id in (select value from json_each(?))";
+const NEVER_SENT = `+_status = 'created' and id ${IN_LIST}`;
 
 async function removeUnsent(change: Change, table: TableName, added: Written[]): Promise<void> {
   for (let start = 0; start < added.length; start += ROWS_PER_STEP) {

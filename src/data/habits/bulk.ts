@@ -4,6 +4,7 @@ import { fold } from '@/domain/text';
 
 import { nextPosition } from '../positions';
 import type { Change } from '../store/change';
+import type { Reader } from '../store/reader';
 import { selectTuples } from '../store/select-tuples';
 import { type HabitInput, NEW_HABIT } from './actions';
 import type { Habit } from './histories';
@@ -22,6 +23,14 @@ export interface AddedHistory {
   ticks: number;
   /** Ticks left out because their day has one already, or has not come yet. */
   skipped: number;
+}
+
+/** The days on which the habit has a tick or a skip. */
+export async function recordedDays(db: Reader, habitId: string): Promise<Set<Day>> {
+  const sql = `select json_group_array(day) as tuples from (
+    select day from habit_ticks where habit_id = ? and deleted_at is null union all
+    select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null)`;
+  return new Set(await selectTuples<Day>(db, sql, [habitId, habitId]));
 }
 
 function insertHabit(
@@ -75,14 +84,7 @@ export async function addHabitHistory(
       added.habits += 1;
     }
     const shared = { habitId: habit.id, importId };
-    const held = await selectTuples<Day>(
-      change,
-      `select json_group_array(day) as tuples from (
-        select day from habit_ticks where habit_id = ? and deleted_at is null union all
-        select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null)`,
-      [habit.id, habit.id],
-    );
-    const taken = new Set(held);
+    const taken = await recordedDays(change, habit.id);
     for (const { day, quantity = 1 } of record.ticks) {
       if (taken.has(day) || day > change.today) {
         added.skipped += 1;

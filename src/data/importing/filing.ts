@@ -1,6 +1,6 @@
+import { cached } from '@/domain/cached';
 import { guessCategory } from '@/domain/capture/categories';
 import type { MoneyRow } from '@/domain/importing/reading';
-import { remembering } from '@/domain/importing/words';
 import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';
 import { SEED_NAMES } from '@/domain/money/names';
 import { recallCategories } from '@/domain/money/notes';
@@ -73,13 +73,11 @@ export async function openFiling(db: Reader, { format, rows }: MoneyReading): Pr
   const byId = new Map<string | null, Filed>(usable.map((category) => [category.id, category]));
   const seeded = (key: string | null): Filed | undefined =>
     key ? usable.find(({ seedKey }) => seedKey === key) : undefined;
-  const named = remembering((label) => byName.get(keyOf(label)));
+  const named = cached((label) => byName.get(keyOf(label)));
   const [expenses, incomes] = CATEGORY_KINDS.map((kind) => {
-    const guess = remembering((words) => seeded(guessCategory(words, kind, db.settings.language)));
+    const guess = cached((words) => seeded(guessCategory(words, kind, db.settings.language)));
     return {
-      recalled: remembering((note) =>
-        notes.length > 0 ? byId.get(recall(note, kind)) : undefined,
-      ),
+      recalled: cached((note) => (notes.length > 0 ? byId.get(recall(note, kind)) : undefined)),
       // References make every description different, and say nothing of its category.
       guessed: (text: string) => guess(text.replace(/\d{3,}/g, '')),
     };

@@ -1,9 +1,9 @@
-import type { Day } from '@/domain/calendar/days';
-import { byId } from '@/domain/collections';
+import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
+import { addToGroup, byId } from '@/domain/collections';
 import { type Move, pairMoves } from '@/domain/importing/matching';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { MoneyRow, Skipped } from '@/domain/importing/reading';
-import { addTo, fingerprint } from '@/domain/importing/words';
+import { fingerprint } from '@/domain/importing/words';
 import { type Minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 
@@ -71,7 +71,7 @@ function joinMarkedSides(rows: PlannedRow[]): PlannedRow[] {
     };
     const arrivals = new Map<string, PlannedRow[]>();
     for (const side of sides.filter((found) => found.amount > 0 && !joined.has(found)).reverse()) {
-      addTo(arrivals, keyOf(side), side);
+      addToGroup(arrivals, keyOf(side), side);
     }
     for (const side of sides.filter(({ amount, arrival }) => amount < 0 && !arrival)) {
       const arrival = arrivals.get(keyOf(side))?.pop();
@@ -127,8 +127,8 @@ export async function planMoney(
       skipped.push({ line, reason, text: `${note} · ${row.amount} ${currency}` });
       return;
     }
-    days.from = day < days.from ? day : days.from;
-    days.to = day > days.to ? day : days.to;
+    days.from = earlierOf(day, days.from);
+    days.to = laterOf(day, days.to);
     const key = `${day} ${fingerprint(`${row.amount} ${row.id ?? ''} ${note}`)}`;
     moves.push({ index, row, accountId: place.id, day, amount, currency, change, key });
   });

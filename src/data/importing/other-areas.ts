@@ -1,7 +1,8 @@
 import type { ReadHabit, ReadTask, ReadWorkout } from '@/domain/importing/reading';
 import { fold } from '@/domain/text';
-import { localInstantOf } from '@/platform/local-time';
+import { localInstantOf } from '@/platform/clock';
 
+import { recordedDays } from '../habits/bulk';
 import type { Reader } from '../store/reader';
 import { alreadyImported, type ImportedWorkout } from '../workouts/named';
 
@@ -42,12 +43,7 @@ export async function newHabits(db: Reader, habits: ReadHabit[]): Promise<Novelt
   const fresh: ReadHabit[] = [];
   for (const habit of habits) {
     const id = stored.get(fold(habit.name)) ?? '';
-    const held = await db.all<{ day: string }>(
-      `select day from habit_ticks where habit_id = ? and deleted_at is null union
-      select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null`,
-      [id, id],
-    );
-    const taken = new Set(held.map(({ day }) => day));
+    const taken = await recordedDays(db, id);
     const ticks = habit.ticks.filter(({ day }) => !taken.has(day) && day <= db.today);
     if (id === '' || ticks.length > 0 || habit.skips.some((day) => !taken.has(day))) {
       fresh.push({ ...habit, ticks });

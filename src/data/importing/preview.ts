@@ -10,6 +10,7 @@ import type {
   Topic,
 } from '@/domain/importing/reading';
 
+import { IN_LIST } from '../database/lists';
 import type { Reader } from '../store/reader';
 import type { Store } from '../store/store';
 import { type MoneyPlan, planMoney } from './money-plan';
@@ -100,7 +101,7 @@ export async function planImport(db: Reader, prepared: Prepared, pace: Pace): Pr
     case 'money': {
       const plan = await planMoney(db, reading, prepared, pace);
       const notes = await db.all<{ id: string; note: string | null }>(
-        'select id, note from transactions where id in (select value from json_each(?))',
+        `select id, note from transactions where id ${IN_LIST}`,
         [JSON.stringify(plan.matches.map(({ stored }) => stored.id))],
       );
       return {

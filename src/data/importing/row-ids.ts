@@ -1,4 +1,5 @@
-import { fingerprint, remembering } from '@/domain/importing/words';
+import { cached } from '@/domain/cached';
+import { fingerprint } from '@/domain/importing/words';
 
 import type { Row } from '../database/schema';
 import type { Change } from '../store/change';
@@ -19,7 +20,7 @@ const isFree = ({ deletedAt, importId, importKey }: Row<'transactions'>): boolea
  * as one. Equal rows are numbered. The day leads, which keeps the index of ids in the file's order.
  */
 export function rowPlacer(change: Change): (rows: PlannedRow[]) => Promise<Map<PlannedRow, Place>> {
-  const accountPart = remembering((accountId) => fingerprint(accountId).slice(-7));
+  const accountPart = cached((accountId) => fingerprint(accountId).slice(-7));
   const counts = new Map<string, number>();
   function nextId({ key, accountId }: PlannedRow): string {
     const stem = `${key.replace(/[- ]/g, '')}.${accountPart(accountId)}`;

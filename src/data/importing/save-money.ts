@@ -1,6 +1,7 @@
 import { COLOR_NAMES } from '@/domain/appearance';
 import type { Pace } from '@/domain/importing/pace';
 import type { Split } from '@/domain/money/transactions';
+import { compareText } from '@/domain/text';
 
 import type { Row, Values } from '../database/schema';
 import { createAccount } from '../money/ledger/accounts';
@@ -81,9 +82,7 @@ async function writeRows(
   const place = rowPlacer(change);
   const books = await openBooks(change, []);
   // Every index leads with or ends in the day, so in this order each step writes few pages.
-  const rows = fresh
-    .slice()
-    .sort((first, second) => Number(first.day > second.day) - Number(first.day < second.day));
+  const rows = fresh.slice().sort((first, second) => compareText(first.day, second.day));
   for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
     for (const [planned, { id, deleted }] of await place(
       rows.slice(start, start + ROWS_PER_STEP),

@@ -1,4 +1,4 @@
-import type { Day } from '@/domain/calendar/days';
+import { type Day, earlierOf } from '@/domain/calendar/days';
 
 import type { Row } from '../database/schema';
 import type { Change } from '../store/change';
@@ -20,7 +20,7 @@ export function effectUpTo(
   for (const { day, accountId, accountAmount, toAccountId, toAmount } of rows) {
     if (day <= statedOn && (accountId === id || toAccountId === id)) {
       effect += accountId === id ? accountAmount : (toAmount ?? 0);
-      firstDay = day < firstDay ? day : firstDay;
+      firstDay = earlierOf(day, firstDay);
     }
   }
   return { effect, firstDay };

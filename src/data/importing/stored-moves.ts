@@ -1,6 +1,7 @@
 import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
 import { MATCH_DAYS, type Move } from '@/domain/importing/matching';
 
+import { IN_LIST } from '../database/lists';
 import type { Reader } from '../store/reader';
 import { selectTuples } from '../store/select-tuples';
 
@@ -43,7 +44,7 @@ export async function storedMoves(
       db,
       `select json_group_array(json_array(id, ${account}, day, ${amount}, import_key)) as tuples
       from transactions
-      where deleted_at is null and ${account} in (select value from json_each(?))
+      where deleted_at is null and ${account} ${IN_LIST}
         and ${account} is not null
         and (day between ? and ? and type != 'adjustment' or ${keyDay} between ? and ?)`,
       [JSON.stringify(accountIds), ...range, ...range],

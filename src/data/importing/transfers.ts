@@ -3,6 +3,7 @@ import { byId } from '@/domain/collections';
 import { pairTransfers, TRANSFER_DAYS, type TransferEnd } from '@/domain/importing/transfers';
 import type { Currency } from '@/domain/money/currency';
 
+import { IN_LIST } from '../database/lists';
 import type { Row } from '../database/schema';
 import { listAccounts } from '../money/ledger/lists';
 import type { Change } from '../store/change';
@@ -29,7 +30,7 @@ async function storedEnds(db: Reader, rows: End[], days: DayRange): Promise<End[
     from transactions
     where deleted_at is null and day between ? and ? and source = 'import' and splits is null
       and import_key is not null and type in ('expense', 'income', 'refund')
-      and amount = abs(account_amount) and -account_amount in (select value from json_each(?))`,
+      and amount = abs(account_amount) and -account_amount ${IN_LIST}`,
     [
       addDays(days.from, -TRANSFER_DAYS),
       addDays(days.to, TRANSFER_DAYS),

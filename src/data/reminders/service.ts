@@ -1,5 +1,5 @@
 import { planReminders, type Reminder, type ReminderPlan } from '@/domain/reminders/plan';
-import { localInstantOf } from '@/platform/local-time';
+import { localInstantOf } from '@/platform/clock';
 import type {
   LocalNotification,
   NotificationLabels,

@@ -1,6 +1,7 @@
 import { type Database, type Model, Q } from '@nozbe/watermelondb';
 
 import { encodeRow, type Fields } from '../database/codec';
+import { IN_LIST } from '../database/lists';
 import type { TableName } from '../database/schema';
 import { forgetRecords } from '../database/watermelon';
 
@@ -13,10 +14,9 @@ export async function writeBatch(database: Database, pending: PendingRows): Prom
     for (const [table, rows] of pending) {
       const ids = [...rows].filter(([, { isNew }]) => !isNew).map(([id]) => id);
       if (ids.length > 0) {
-        const byId = Q.unsafeSqlQuery(
-          `select * from ${table} where id in (select value from json_each(?))`,
-          [JSON.stringify(ids)],
-        );
+        const byId = Q.unsafeSqlQuery(`select * from ${table} where id ${IN_LIST}`, [
+          JSON.stringify(ids),
+        ]);
         for (const record of await database.get(table).query(byId).fetch()) {
           stored.push(record);
         }

@@ -1,6 +1,7 @@
 import type { SqlRow } from '@/platform/sql-connection';
 
 import { columnsOf } from '../database/codec';
+import { IN_LIST } from '../database/lists';
 import { TABLE_NAMES, type TableName } from '../database/schema';
 import { UNSYNCED } from '../database/table';
 import type { Change } from '../store/change';
@@ -63,7 +64,7 @@ export async function nextUnsent(db: Reader): Promise<BatchRows> {
  * that differ. WatermelonDB's own marking is quadratic, and would keep the sent columns as edits.
  */
 export async function markSent(change: Change, sent: BatchRows): Promise<void> {
-  const byIds = 'where id in (select value from json_each(?))';
+  const byIds = `where id ${IN_LIST}`;
   for (const [table, rows] of sent) {
     const sentById = new Map(rows.map((row) => [row.id, row]));
     const ids = JSON.stringify([...sentById.keys()]);

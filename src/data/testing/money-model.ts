@@ -74,7 +74,7 @@ export function movesOf(model: Model, accountId: string): { day: string; amount:
   );
 }
 
-export function setAside(model: Model, accountId: string, day: string): number {
+function setAside(model: Model, accountId: string, day: string): number {
   return sum(
     model.savings
       .filter((one) => one.accountId === accountId && one.day <= day)

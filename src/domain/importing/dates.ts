@@ -1,7 +1,7 @@
+import { cached } from '../cached';
 import { addDays, type Day, daysBetween, isDay } from '../calendar/days';
 import { fold } from '../text';
 import { type Answers, ask, type Job } from './reading';
-import { remembering } from './words';
 
 type Order = NonNullable<Answers['date-order']>;
 
@@ -142,7 +142,7 @@ function chooseOrder(job: Job, cells: string[]): Order {
 /** Works out the order of day and month from all of a file's dates, or asks. */
 export function dayReader(job: Job, cells: string[]): (cell: string) => Day | null {
   const order = chooseOrder(job, cells);
-  return remembering((cell) =>
+  return cached((cell) =>
     isSerialDay(cell) ? serialDay(Number(cell.slice(0, 5))) : readDay(cell, order),
   );
 }

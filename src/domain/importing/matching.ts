@@ -1,6 +1,7 @@
+import { cached } from '../cached';
 import { type Day, toEpochDay } from '../calendar/days';
+import { addToGroup } from '../collections';
 import type { Minor } from '../money/amount';
-import { addTo, remembering } from './words';
 
 /** What a transaction does to one account. A transfer has two. */
 export interface Move {
@@ -34,7 +35,7 @@ export function pairMoves<Stored extends Move>(
   const pairings: (Pairing<Stored> | undefined)[] = incoming.map(() => undefined);
   const byKey = new Map<string, Stored[]>();
   for (const move of stored.filter(({ key }) => key !== '')) {
-    addTo(byKey, `${move.accountId} ${move.key}`, move);
+    addToGroup(byKey, `${move.accountId} ${move.key}`, move);
   }
   const taken = new Set<Stored>();
   for (const [at, { accountId, key }] of byKey.size > 0 ? incoming.entries() : []) {
@@ -45,13 +46,13 @@ export function pairMoves<Stored extends Move>(
     }
   }
 
-  const epochDayOf = remembering(toEpochDay);
+  const epochDayOf = cached(toEpochDay);
   const byAmount = new Map<string, { typed: ByDay<Stored>; imported: ByDay<Stored> }>();
   for (const move of stored.filter((candidate) => !taken.has(candidate))) {
     const amountKey = `${move.accountId} ${move.change}`;
     const alike = byAmount.get(amountKey) ?? { typed: new Map(), imported: new Map() };
     byAmount.set(amountKey, alike);
-    addTo(move.key === '' ? alike.typed : alike.imported, epochDayOf(move.day), move);
+    addToGroup(move.key === '' ? alike.typed : alike.imported, epochDayOf(move.day), move);
   }
   const hopeful = (byAmount.size > 0 ? incoming : []).flatMap(({ accountId, change, day }, at) => {
     const alike = !pairings[at] && byAmount.get(`${accountId} ${change}`);

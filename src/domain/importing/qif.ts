@@ -1,4 +1,4 @@
-import { joinParts } from './bank/splits';
+import { joinSplit } from './bank/splits';
 import { dayReader } from './dates';
 import { chooseMark, negate, readWritten, sumOf, valueOf } from './numbers';
 import { eachPaced } from './pace';
@@ -89,7 +89,7 @@ export async function readQif(job: Job, text: string): Promise<Content> {
       const isAdjustment = /^opening balance$/i.test(fields.P ?? '');
       const all = [...split, { ...shared, ...filingOf(fields.L), amount: rest, isAdjustment }];
       const moving = all.filter((part) => /[1-9]/.test(part.amount));
-      joinParts(moving).forEach((row) => rows.push(row));
+      joinSplit(moving).forEach((row) => rows.push(row));
       if (moving.length === 0) {
         skip(job, line, 'zero', quote);
       }

@@ -1,7 +1,7 @@
 import { type Day, toEpochDay } from '../calendar/days';
+import { addToGroup } from '../collections';
 import type { Minor } from '../money/amount';
 import type { Currency } from '../money/currency';
-import { addTo } from './words';
 
 /** A bank's row in its account's own currency, which may be one end of a transfer. */
 export interface TransferEnd {
@@ -32,7 +32,7 @@ export function pairTransfers<Row extends TransferEnd, Other extends TransferEnd
     const key = `${other.currency} ${-other.change}`;
     const byDay = ends.get(key) ?? new Map<number, Other[]>();
     ends.set(key, byDay);
-    addTo(byDay, toEpochDay(other.day), other);
+    addToGroup(byDay, toEpochDay(other.day), other);
   }
   const hopeful = rows.flatMap((row) => {
     const byDay = ends.get(`${row.currency} ${row.change}`);

@@ -35,23 +35,3 @@ export function fingerprint(text: string): string {
   }
   return (first >>> 0).toString(36) + (second >>> 0).toString(36);
 }
-
-/** Files repeat their dates, flags and payees, so each is worked out once. */
-export function remembering<Value>(compute: (text: string) => Value): (text: string) => Value {
-  const known = new Map<string, Value>();
-  return (text) => {
-    if (!known.has(text)) {
-      known.set(text, compute(text));
-    }
-    return known.get(text) as Value;
-  };
-}
-
-export function addTo<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) {
-    group.push(item);
-  } else {
-    groups.set(key, [item]);
-  }
-}

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { Account } from '@/data/account/state';
-import { ApiFailure } from '@/data/api/failure';
+import { ApiFailure, failedWith } from '@/data/api/failure';
 import { createRunner } from '@/data/api/runner';
 import { TABLE_NAMES } from '@/data/database/schema';
 import { useLive, useStore } from '@/data/store/live';
@@ -38,7 +38,7 @@ function keepSyncing(store: Store): () => void {
       triesStopped = false;
       report({ phase: 'idle', progress: null });
     } catch (error) {
-      const isOffline = error instanceof ApiFailure && error.code === 'offline';
+      const isOffline = failedWith(error, 'offline');
       if (!ended && !(error instanceof ApiFailure)) {
         console.error(error);
       }

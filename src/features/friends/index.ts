@@ -1,3 +1,3 @@
 import { whenSignedIn } from '../shared/when-signed-in';
 
-export const FriendNews = whenSignedIn(async () => (await import('./for-home')).FriendNews);
+export const FriendNews = whenSignedIn(async () => (await import('./news')).FriendNews);

@@ -11,11 +11,11 @@ import { useText } from '@/i18n';
 import { ColorField, IconField } from '@/ui/appearance-pickers';
 import { Field } from '@/ui/field';
 import { Row } from '@/ui/layout';
-import { WeekdayPicker } from '@/ui/repeat-picker';
 import { Segmented } from '@/ui/segmented';
 import { TextField } from '@/ui/text-field';
 import { TimeField } from '@/ui/time-picker';
 import { space } from '@/ui/tokens';
+import { WeekdayPicker } from '@/ui/weekday-picker';
 
 import { FormScreen } from '../shared/form-screen';
 import { GoneScreen } from '../shared/gone-screen';

@@ -18,7 +18,7 @@ async function orderItems(db: Reader, routines: boolean): Promise<OrderItem[]> {
   return rows.map(({ id, name, icon, color }) => ({ key: id, title: name, icon, tone: color }));
 }
 
-export function OrderScreen(): ReactNode {
+export function HabitOrderScreen(): ReactNode {
   const { t } = useText();
   const routines = useLocalSearchParams<{ of?: string }>().of === 'routines';
   const stored = useLive(orderItems, routines);

@@ -4,15 +4,13 @@ import type { Match, PlannedRow } from '@/data/importing/money-plan';
 import type { Plan } from '@/data/importing/preview';
 import type { TransferOffer } from '@/data/importing/transfers';
 import type { Skipped } from '@/domain/importing/reading';
+import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
 import { Check } from '@/ui/check';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 import { countOf } from './wording';
-
-const joined = (pieces: (string | null | undefined)[]): string =>
-  pieces.filter(Boolean).join(' · ');
 
 function filingOf(
   { t }: Wording,
@@ -35,7 +33,7 @@ function MoneyRow({ planned }: { planned: PlannedRow }): ReactNode {
     <ListRow
       testID="import-row"
       title={row.note || t('importing.preview.noNote')}
-      subtitle={joined([format.day(day), filingOf(wording, planned)])}
+      subtitle={joinParts(format.day(day), filingOf(wording, planned))}
       value={format.money(amount, currency, { signed: true })}
       valueTone={amount > 0 ? 'money' : 'text'}
     />
@@ -46,7 +44,7 @@ export function FreshRow({ plan, index }: { plan: Plan; index: number }): ReactN
   const wording = useText();
   const { t, format } = wording;
   const line = (title: string, ...details: (string | null)[]): ReactNode => (
-    <ListRow testID="import-row" title={title} subtitle={joined(details) || undefined} />
+    <ListRow testID="import-row" title={title} subtitle={joinParts(...details) || undefined} />
   );
   switch (plan.area) {
     case 'money': {
@@ -125,7 +123,7 @@ export function SkippedRow({ skipped: { line, reason, text } }: { skipped: Skipp
       title={text}
       subtitle={
         <Text variant="caption" tone="muted">
-          {joined([t('importing.preview.row', { line }), t(`importing.skipped.${reason}`)])}
+          {joinParts(t('importing.preview.row', { line }), t(`importing.skipped.${reason}`))}
         </Text>
       }
     />

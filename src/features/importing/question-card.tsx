@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Answers, ChosenColumns, Question } from '@/domain/importing/reading';
+import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -46,9 +47,7 @@ function ColumnFields({
   }
   const options = question.options.map(({ value, result }, at) => ({
     value: at,
-    label: [value || t('importing.questions.column', { number: at + 1 }), result]
-      .filter(Boolean)
-      .join(' · '),
+    label: joinParts(value || t('importing.questions.column', { number: at + 1 }), result),
   }));
   const none = { value: NONE, label: t('importing.questions.none') };
 

@@ -1,3 +1,3 @@
 import { whenSignedIn } from '../shared/when-signed-in';
 
-export const LeagueResult = whenSignedIn(async () => (await import('./for-home')).ResultSheet);
+export const LeagueResult = whenSignedIn(async () => (await import('./result-sheet')).ResultSheet);

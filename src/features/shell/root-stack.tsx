@@ -16,9 +16,9 @@ import { MIC_SIZE, TAB_BAR_HEIGHT } from './tab-bar';
 import { useFocusReturn } from './use-focus-return';
 
 const FORM_ROUTE = /(^|-)(form|paywall)$/;
-const SHEET_ROUTE = /(^|[-/])(sheet|capture)$/;
+const SHEET_ROUTE = /(^|-)(sheet|capture)$/;
 /** What a new device may open before onboarding: the ways to bring existing data. */
-const OPEN_ROUTE = /restore|sign-in|reset-password/;
+const OPEN_ROUTE = /restore|sign-in/;
 
 const FOOTER_CLEARANCE = 76;
 

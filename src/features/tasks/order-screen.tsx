@@ -35,7 +35,7 @@ async function orderItems(
   return tasks.map((task) => ({ key: task.id, title: task.title }));
 }
 
-export function OrderScreen(): ReactNode {
+export function TaskOrderScreen(): ReactNode {
   const { t } = useText();
   const { of, id = '' } = useLocalSearchParams<{ of?: string; id?: string }>();
   const list = LISTS.find((name) => name === of) ?? 'tasks';

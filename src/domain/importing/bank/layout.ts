@@ -1,9 +1,11 @@
+import { cached } from '../../cached';
+import { addToGroup } from '../../collections';
 import { isSerialDay, looksLikeDate } from '../dates';
 import type { Line, Table } from '../files/table';
 import { readWritten } from '../numbers';
 import { ask, type ChosenColumns, type Job, skip } from '../reading';
 import { Unreadable } from '../unreadable';
-import { addTo, fingerprint, plainWords, remembering } from '../words';
+import { fingerprint, plainWords } from '../words';
 import { type Role, type Roles, rolesOf } from './headings';
 
 export interface Layout extends ChosenColumns {
@@ -37,7 +39,7 @@ function isHeader({ cells }: Line, isDate: (cell: string) => boolean): boolean {
 
 /** The rows under the header that has the most of them. Rows under another one are left out. */
 function findBody(job: Job, table: Table): { header: string[]; rows: Table } {
-  const isDate = remembering(looksLikeDate);
+  const isDate = cached(looksLikeDate);
   const sections = new Map<string, Table>();
   let key = '';
   let header: string[] = [];
@@ -47,7 +49,7 @@ function findBody(job: Job, table: Table): { header: string[]; rows: Table } {
       key = row.cells.map(plainWords).join().replace(/,+$/, '');
       headers.set(key, row.cells);
     } else {
-      addTo(sections, key, row);
+      addToGroup(sections, key, row);
     }
   }
   const isEntry = ({ cells }: Line): boolean => cells.some(isDate) && cells.some(readWritten);
@@ -71,7 +73,7 @@ function findBody(job: Job, table: Table): { header: string[]; rows: Table } {
 
 function commonest(values: number[]): number {
   const counts = new Map<number, number[]>();
-  values.forEach((value) => addTo(counts, value, value));
+  values.forEach((value) => addToGroup(counts, value, value));
   return [...counts.values()].sort((first, second) => second.length - first.length)[0]?.[0] ?? 0;
 }
 

@@ -1,6 +1,6 @@
+import { cached } from '../../cached';
 import type { Written } from '../numbers';
 import { ask, type Job } from '../reading';
-import { remembering } from '../words';
 import { CARD_CREDIT, directionIn } from './headings';
 import { type Layout, roughly } from './layout';
 
@@ -18,7 +18,7 @@ const ROWS_TO_TELL = 3;
 
 /** From marks in the amounts, or from a column that holds nothing but words such as "debit". */
 function statedDirections(entries: Signed[], { width }: Layout): number[] | null {
-  const direction = remembering(directionIn);
+  const direction = cached(directionIn);
   const isSigned = entries.some(({ written }) => written.sign < 0);
   let stated: number[] = entries.map(({ written }) => written.flag);
   for (let column = 0; column < width && !stated.some(Boolean); column++) {

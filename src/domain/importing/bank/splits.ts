@@ -4,7 +4,7 @@ import type { MoneyRow } from '../reading';
 import { joinNote } from '../words';
 
 /** One split transaction where the parts allow it. Transfers and opposite signs stay apart. */
-export function joinParts(parts: MoneyRow[]): MoneyRow[] {
+export function joinSplit(parts: MoneyRow[]): MoneyRow[] {
   const [first] = parts;
   const isOut = ({ amount }: MoneyRow): boolean => amount.startsWith('-');
   if (

@@ -1,6 +1,6 @@
 import type { MoneyRow } from '../reading';
 import { joinNote, plainWords } from '../words';
-import { joinParts } from './splits';
+import { joinSplit } from './splits';
 
 const SPLIT = /\(Split (\d+)\/(\d+)\)|Split \((\d+)\/(\d+)\)/i;
 const TRANSFER = /(?:^|\/ )Transfer ?: ?(.+)$/i;
@@ -23,7 +23,7 @@ export function withYnabMeanings(
   const read: MoneyRow[] = [];
   let parts: MoneyRow[] = [];
   function closeSplit(): void {
-    joinParts(parts).forEach((row) => read.push(row));
+    joinSplit(parts).forEach((row) => read.push(row));
     parts = [];
   }
   rows.forEach((row, at) => {

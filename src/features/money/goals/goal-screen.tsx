@@ -26,7 +26,7 @@ import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { GoalHistory } from './goal-history';
 import { GoalProgress } from './goal-progress';
-import { type Direction, MoveSheet } from './move-sheet';
+import { type Direction, GoalMoveSheet } from './move-sheet';
 
 const back = (): void => goBack('/money?tab=goals');
 
@@ -73,7 +73,7 @@ function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNod
         )}
       </Card>
       {direction && (
-        <MoveSheet
+        <GoalMoveSheet
           goal={goal}
           detail={detail}
           direction={direction}

@@ -48,14 +48,14 @@ function suggestionsFor(goal: Goal, direction: Direction, today: Day): Suggestio
     : [rest];
 }
 
-interface MoveSheetProps {
+interface GoalMoveSheetProps {
   goal: Goal;
   detail: GoalDetail;
   direction: Direction;
   onClose: () => void;
 }
 
-export function MoveSheet({ goal, detail, direction, onClose }: MoveSheetProps): ReactNode {
+export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveSheetProps): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
   const [text, setText] = useState('');

@@ -69,7 +69,7 @@ function Summary({ filter }: { filter: TransactionFilter }): ReactNode {
   );
 }
 
-export function SearchScreen(): ReactNode {
+export function MoneySearchScreen(): ReactNode {
   const { t } = useText();
   const params = useLocalSearchParams<Params>();
   const [filter, setFilter] = useState(() => filterOf(params));

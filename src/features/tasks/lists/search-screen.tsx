@@ -14,7 +14,7 @@ import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useEntryActions } from '../use-entry-actions';
 import { EntryList, usePaging } from './entry-list';
 
-export function SearchScreen(): ReactNode {
+export function TaskSearchScreen(): ReactNode {
   const { t } = useText();
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());

@@ -15,7 +15,7 @@ import { Sheet } from '@/ui/sheet';
 
 import { type Place, TRAY } from './drag';
 
-interface MoveSheetProps {
+interface PlannerMoveSheetProps {
   entry: Entry;
   week: DayRange;
   onMove: (entry: Entry, place: Place) => void;
@@ -24,7 +24,13 @@ interface MoveSheetProps {
 }
 
 /** Does all that dragging does, for a keyboard, a screen reader or a day in another week. */
-export function MoveSheet({ entry, week, onMove, onEdit, onClose }: MoveSheetProps): ReactNode {
+export function PlannerMoveSheet({
+  entry,
+  week,
+  onMove,
+  onEdit,
+  onClose,
+}: PlannerMoveSheetProps): ReactNode {
   const { t, format } = useText();
   const [browsing, setBrowsing] = useState(false);
   const current = plannerDayOf(entry);

@@ -24,7 +24,7 @@ import { useEntryActions } from '../use-entry-actions';
 import { AddSheet } from './add-sheet';
 import { Drag } from './drag';
 import { Ghost } from './drop-target';
-import { MoveSheet } from './move-sheet';
+import { PlannerMoveSheet } from './move-sheet';
 import { Tray } from './tray';
 import { useMove } from './use-move';
 import { WeekBoard } from './week-board';
@@ -96,7 +96,7 @@ export function PlannerScreen(): ReactNode {
           />
         )}
         {moving && (
-          <MoveSheet
+          <PlannerMoveSheet
             entry={moving}
             week={week}
             onMove={move}

@@ -1,2 +1,0 @@
-// The web build gives a module its own chunk only if no route imports it too.
-export { FriendNews } from './news';
