@@ -2,10 +2,10 @@ import { en } from '@/i18n/en';
 import { es } from '@/i18n/es';
 
 function wordsIn(text: string): string[] {
-  // Currency codes and the app's name are the same in every language.
+  // Currency codes, a recovery key's groups and the app's name are the same in every language.
   return (
     text
-      .replace(/\b[A-Z]{3}\b|Money Habits/g, '')
+      .replace(/\b[A-Z\d]{3,4}\b|Money Habits/g, '')
       .toLowerCase()
       .match(/\p{L}{3,}/gu) ?? []
   );
