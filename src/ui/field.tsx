@@ -1,12 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useContext, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useText } from '@/i18n';
 
 import { Icon, type IconSource } from './icon';
-import { Column, Row } from './layout';
+import { Column } from './layout';
+import { RevealError } from './reveal-errors';
 import { Text } from './text';
 import { ControlFill } from './theme';
 import { CARD_PADDING, colors, radius, space, type Tone } from './tokens';
@@ -25,13 +26,20 @@ export function FieldError({ error }: { error: string | undefined }): ReactNode 
       AccessibilityInfo.announceForAccessibility(error);
     }
   }, [error]);
+  const message = useRef<View>(null);
+  const reveal = useContext(RevealError);
+  useEffect(() => {
+    if (error && message.current) {
+      reveal?.(message.current);
+    }
+  }, [error, reveal]);
   return error ? (
-    <Row gap={6} role="alert" style={fieldStyles.error}>
+    <View ref={message} role="alert" style={fieldStyles.error}>
       <Icon icon={CircleAlert} tone="danger" size={15} />
       <Text variant="caption" tone="danger">
         {error}
       </Text>
-    </Row>
+    </View>
   ) : null;
 }
 
@@ -109,6 +117,6 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  error: { maxWidth: '100%' },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   invalid: { borderColor: colors.danger },
 });

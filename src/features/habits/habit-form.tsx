@@ -74,7 +74,6 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
       accent="habits"
       onSave={() => void submit()}
       error={errors.form}
-      topError={errors.name ?? errors.target ?? errors.unit ?? errors.step ?? errors.weekdays}
     >
       <TextField
         label={t('common.name')}

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Button } from '@/ui/button';
 import { FieldError } from '@/ui/field';
+import { RevealError, useErrorRevealer } from '@/ui/reveal-errors';
 import { Screen, type ScreenProps } from '@/ui/screen';
 
 import { goBack } from './navigation';
@@ -13,8 +14,6 @@ interface FormScreenProps extends ScreenProps {
   saveLabel?: string;
   /** A problem that belongs to no field, shown above Save. */
   error?: string;
-  /** The error of a field near the top, which Save then scrolls back to. */
-  topError?: string;
   busy?: boolean;
 }
 
@@ -23,7 +22,7 @@ export function FormScreen({
   onSave,
   saveLabel,
   error,
-  topError,
+  children,
   busy,
   footer,
   ...screen
@@ -31,11 +30,7 @@ export function FormScreen({
   const { t } = useText();
   const scroller = useRef<ScrollView>(null);
   const [saves, setSaves] = useState(0);
-  useEffect(() => {
-    if (topError) {
-      scroller.current?.scrollTo({ y: 0 });
-    }
-  }, [topError, saves]);
+  const reveal = useErrorRevealer(scroller, saves);
 
   function save(): void {
     setSaves(saves + 1);
@@ -49,5 +44,9 @@ export function FormScreen({
       <Button label={saveLabel ?? t('common.save')} busy={busy} onPress={save} />
     </>
   );
-  return <Screen onClose={() => goBack()} scrollRef={scroller} {...screen} footer={pinned} />;
+  return (
+    <Screen onClose={() => goBack()} scrollRef={scroller} {...screen} footer={pinned}>
+      <RevealError value={saves > 0 ? reveal : null}>{children}</RevealError>
+    </Screen>
+  );
 }

@@ -40,7 +40,6 @@ function TemplateForm({
       title={t(id ? 'workouts.template.edit' : 'workouts.template.create')}
       accent="workouts"
       error={editor.hasUnreadable ? t('workouts.fixNumbers') : save.errors.form}
-      topError={save.errors.name}
       onSave={submit}
     >
       <TextField

@@ -62,7 +62,6 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
       title={t(workout ? 'workouts.form.edit' : 'workouts.form.log')}
       accent="workouts"
       error={editor.hasUnreadable ? t('workouts.fixNumbers') : errors.form}
-      topError={errors.name ?? errors.day ?? errors.durationMin}
       onSave={submit}
     >
       <TextField

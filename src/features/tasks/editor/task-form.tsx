@@ -115,7 +115,6 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
       }
       actions={actions}
       error={(errors.title ?? errors.note ?? errors.subtask) ? undefined : Object.values(errors)[0]}
-      topError={errors.title ?? errors.note}
       onClose={() => goBack('/tasks')}
       onSave={() => submit()}
     >
