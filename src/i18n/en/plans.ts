@@ -23,7 +23,7 @@ export const plans = {
     goals: 'Savings goals',
     habits: 'Habits',
     workoutsPerMonth: 'Workouts a month',
-    voicePerDay: 'Voice entries a day',
+    voicePerDay: 'Voice captures a day',
     historyDays: 'History',
     advancedReports: 'Reports',
   },
@@ -33,7 +33,7 @@ export const plans = {
     habits: 'The free plan includes {{limit}} habits.',
     workoutsPerMonth: 'The free plan includes {{limit}} workouts a month.',
     voicePerDay:
-      'The free plan includes {{limit}} voice entries a day. Typing is always unlimited.',
+      'The free plan includes {{limit}} voice captures a day. Typing is always unlimited.',
     historyDays: 'The free plan shows the last {{limit}} days. Older records are kept.',
     advancedReports: 'Reports for any range, by currency and on exchange gains are part of Pro.',
   },
