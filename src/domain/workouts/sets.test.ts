@@ -87,4 +87,6 @@ test('a new warm-up does not shift the previous working sets', () => {
 test('a workout left running overnight ends with its last set', () => {
   expect(liveMinutes(0, 50 * 60_000, 55 * 60_000)).toBe(55);
   expect(liveMinutes(0, 50 * 60_000, 14 * 3_600_000)).toBe(50);
+  expect(liveMinutes(0, null, 40 * 60_000)).toBe(40);
+  expect(liveMinutes(0, null, 72 * 3_600_000)).toBeNull();
 });

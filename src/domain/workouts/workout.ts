@@ -104,8 +104,15 @@ export function totalVolume(
 
 const FORGOTTEN_AFTER_MS = 3 * 3_600_000;
 
-/** A workout left running for hours after its last set ends with that set. */
-export function liveMinutes(startedAt: number, lastSetAt: number | null, now: number): number {
-  const end = lastSetAt !== null && now - lastSetAt > FORGOTTEN_AFTER_MS ? lastSetAt : now;
+/** A workout left running for hours after its last set ends with that set. With none, its length is unknown. */
+export function liveMinutes(
+  startedAt: number,
+  lastSetAt: number | null,
+  now: number,
+): number | null {
+  const end = now - (lastSetAt ?? startedAt) > FORGOTTEN_AFTER_MS ? lastSetAt : now;
+  if (end === null) {
+    return null;
+  }
   return Math.min(MAX_DURATION_MIN, Math.max(1, Math.round((end - startedAt) / 60_000)));
 }

@@ -15,6 +15,7 @@ import { colors, space, tint } from '@/ui/tokens';
 /** Draws nothing unless a workout is under way. */
 export function LiveWorkoutCard(): ReactNode {
   const { t, format } = useText();
+  const { today } = useAppContext();
   const workout = useLive(liveWorkout);
   if (!workout) {
     return null;
@@ -26,7 +27,10 @@ export function LiveWorkoutCard(): ReactNode {
         tone="workouts"
         title={workout.name ?? t('workouts.untitled')}
         subtitle={t('workouts.live.since', {
-          time: format.timeAt(workout.startedAt ?? workout.createdAt),
+          time:
+            workout.day === today
+              ? format.timeAt(workout.startedAt ?? workout.createdAt)
+              : format.day(workout.day),
         })}
         value={t('workouts.live.resume')}
         valueTone="workouts"
