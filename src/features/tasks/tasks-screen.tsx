@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { AddField } from './add/add-field';
 import { CompletedList, TodayList, UpcomingList } from './lists/dated-lists';
 import { ProjectTaskList } from './lists/project-list';
+import { usePlannerReadAhead } from './planner/first-page';
 import { ProjectsView } from './projects/projects-view';
 
 const VIEWS = ['today', 'upcoming', 'inbox', 'projects', 'completed'] as const;
@@ -24,6 +25,7 @@ export function TasksScreen(): ReactNode {
   const params = useLocalSearchParams<{ tab?: string }>();
   const view = VIEWS.find((name) => name === params.tab) ?? 'today';
   const dueDay = { today, upcoming: addDays(today, 1) }[view as string] ?? null;
+  usePlannerReadAhead();
   const actions = (
     <>
       <IconButton

@@ -22,7 +22,7 @@ export function useLiveWorkout(): [stored: WorkoutInFull | null | undefined, own
     useCallback(() => {
       async function read(): Promise<void> {
         const { begun } = writes.current;
-        const workout = await store.read(liveWorkoutInFull);
+        const workout = await store.readCached(liveWorkoutInFull);
         // What was typed during the read is not in it.
         return begun === writes.current.begun ? setStored(workout) : read();
       }

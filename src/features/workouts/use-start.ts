@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useStore } from '@/data/store/live';
+import { liveWorkoutInFull } from '@/data/workouts/history';
 import { startWorkout, type WorkoutOrigin } from '@/data/workouts/live';
 import { liveWorkout } from '@/data/workouts/sessions';
 import { useText } from '@/i18n';
@@ -13,14 +14,21 @@ export function useStart(): (origin?: WorkoutOrigin) => Promise<void> {
   const { t } = useText();
   const store = useStore();
   const start = useAction(startWorkout);
+
+  async function begin(origin?: WorkoutOrigin): Promise<boolean> {
+    // The read waits its turn behind the write, and leaves the next screen's statements cached.
+    const [{ ok }] = await Promise.all([start.run(origin), store.readCached(liveWorkoutInFull)]);
+    return ok;
+  }
+
   return async (origin) => {
-    const proceed = (await store.read(liveWorkout))
+    const proceed = (await store.readCached(liveWorkout))
       ? await confirm({
           title: t('workouts.live.alreadyTitle'),
           message: t('workouts.live.alreadyBody'),
           confirmLabel: t('workouts.live.resume'),
         })
-      : (await start.run(origin)).ok;
+      : await begin(origin);
     if (proceed) {
       router.push('/live-workout');
     }

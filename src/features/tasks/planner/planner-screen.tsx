@@ -24,12 +24,12 @@ import { useEntryActions } from '../use-entry-actions';
 import { AddSheet } from './add-sheet';
 import { Drag } from './drag';
 import { Ghost } from './drop-target';
+import { FIRST_PAGE } from './first-page';
 import { PlannerMoveSheet } from './move-sheet';
 import { Tray } from './tray';
 import { useMove } from './use-move';
 import { WeekBoard } from './week-board';
 
-const FIRST_ROWS_A_DAY = 8;
 const ROOM_FOR_RANGE = 360;
 
 export function PlannerScreen(): ReactNode {
@@ -37,7 +37,7 @@ export function PlannerScreen(): ReactNode {
   const { today, settings, plan } = useAppContext();
   const params = useLocalSearchParams<{ week?: string }>();
   const week = weekOf(params.week && isDay(params.week) ? params.week : today, settings.weekStart);
-  const [limit, setLimit] = useState(FIRST_ROWS_A_DAY);
+  const [limit, setLimit] = useState(FIRST_PAGE);
   const days = useLive(weekAgenda, week, limit);
   const [moving, setMoving] = useState<Entry | null>(null);
   const [addingOn, setAddingOn] = useState<Day | null>(null);

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLive } from '@/data/store/live';
@@ -17,10 +17,12 @@ import { Touchable } from '@/ui/touchable';
 
 import { TRAY } from './drag';
 import { DropTarget } from './drop-target';
+import { FIRST_PAGE } from './first-page';
 import { type Board, PlannerCard } from './planner-card';
 import type { LastMove } from './use-move';
 
-const FIRST_PAGE = 8;
+/** These fill the tray on a phone. The rest are drawn just after it has opened. */
+const FIRST_CARDS = 3;
 const SHARE_OF_HEIGHT = 0.15;
 
 interface TrayProps {
@@ -35,6 +37,7 @@ export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
   const [open, setOpen] = useState(true);
   const [limit, setLimit] = useState(FIRST_PAGE);
   const page = useLive(unplannedTasks, weekStart, limit);
+  const opening = useDeferredValue(false, !board.wide);
   const waiting = page !== undefined && page.entries.length > 0;
   return (
     <DropTarget
@@ -74,7 +77,7 @@ export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
           style={{ maxHeight: height * SHARE_OF_HEIGHT }}
           contentContainerStyle={[styles.cards, board.wide && styles.wideCards]}
         >
-          {page.entries.map((entry) => (
+          {page.entries.slice(0, opening ? FIRST_CARDS : undefined).map((entry) => (
             <View key={entry.key} style={board.wide && styles.wideCard}>
               <PlannerCard entry={entry} day={null} board={board} />
             </View>

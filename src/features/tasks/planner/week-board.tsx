@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { PlannerDay } from '@/data/tasks/agenda';
@@ -10,6 +10,17 @@ import { DayColumn, DayStrip } from './days';
 import type { Board } from './planner-card';
 
 const GAP = 6;
+/** These fill a phone's screen. The days below them are drawn just after it has opened. */
+const FIRST_ROWS = 9;
+
+function daysInSight(days: PlannerDay[]): PlannerDay[] {
+  let rows = 0;
+  return days.filter(({ entries, later }) => {
+    const inSight = rows < FIRST_ROWS;
+    rows += Math.max(1, entries.length + later.length);
+    return inSight;
+  });
+}
 
 interface WeekBoardProps {
   days: PlannerDay[];
@@ -24,6 +35,7 @@ export function WeekBoard({ days, board, onAdd, onMore, footer }: WeekBoardProps
   const { setBoard, measureTargets } = drag;
   const scroller = useRef<ScrollView>(null);
   const heights = useRef(new Map<Day, number>());
+  const opening = useDeferredValue(false, !wide);
   useEffect(() => holdScrollWhile(drag.isActive), [drag]);
 
   function reveal(day: Day): void {
@@ -44,7 +56,7 @@ export function WeekBoard({ days, board, onAdd, onMore, footer }: WeekBoardProps
           contentContainerStyle={styles.content}
         >
           <View style={wide ? styles.columns : styles.bands}>
-            {days.map((plan) => (
+            {(opening ? daysInSight(days) : days).map((plan) => (
               <DayColumn
                 key={plan.day}
                 plan={plan}
