@@ -17,7 +17,9 @@ export function installPackages() {
     return;
   }
   console.error('Installing npm packages…');
-  const command = existsSync(join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
+  // A changed patch does not apply over its earlier version, so an outdated install starts afresh.
+  const isUsersInstall = existsSync(join(ROOT, 'node_modules')) && !existsSync(STAMP_FILE);
+  const command = isUsersInstall ? ['install', '--no-save'] : ['ci'];
   run('npm', [
     ...command,
     '--include=dev',
