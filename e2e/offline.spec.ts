@@ -43,8 +43,11 @@ test.describe('the installed web app', () => {
     }
 
     await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
-    await page.reload({ waitUntil: 'commit' });
-    await expect(version).toHaveCount(1);
+    // Chromium now and then keeps the old worker for a start or two after being told to switch.
+    await expect(async () => {
+      await page.reload({ waitUntil: 'commit' });
+      await expect(version).toHaveCount(1, { timeout: 8000 });
+    }).toPass({ timeout: 60_000 });
     await expect(moneyTab).toBeVisible();
     await page.goto(`${server.url}/settings`);
     await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();

@@ -10,13 +10,16 @@ export async function keepOffline(): Promise<void> {
     return;
   }
   const { serviceWorker, locks } = navigator;
+  if (serviceWorker.controller) {
+    // The browser may switch a start later than asked, and the new worker drops this page's files.
+    serviceWorker.addEventListener('controllerchange', () => location.reload());
+  }
   // Asked before this tab claims the database: a holder is another tab, which needs the old files.
   const [{ held = [] }, registration] = await Promise.all([
     locks.query(),
     serviceWorker.getRegistration(),
   ]);
   if (registration?.waiting && held.length === 0) {
-    serviceWorker.addEventListener('controllerchange', () => location.reload());
     registration.waiting.postMessage({ type: 'SKIP_WAITING' });
     return;
   }
