@@ -46,7 +46,7 @@ async function runStep({ name, command }) {
     stream.setEncoding('utf8').on('data', (text) => (output += text));
   }
   const succeeded = (await new Promise((resolve) => child.once('close', resolve))) === 0;
-  if (!succeeded) {
+  if (!succeeded || /\d+ flaky/.test(output)) {
     console.log(`\n$ ${command}\n${output}`);
   }
   const result = tally(stripVTControlCharacters(output), succeeded);
