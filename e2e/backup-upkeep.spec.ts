@@ -67,9 +67,15 @@ test('a backup is turned off, rejoined, outgrown, replaced without its key and d
   });
 
   await test.step('with the key lost, this device starts a new backup', async () => {
+    const firstBatch = () =>
+      backend.sql('select md5(sealed) from vault_batches where sequence = 1');
+    const old = await firstBatch();
     await turnOff();
     await startNew();
-    expect(await batches()).toBe(1);
+    const fresh = await firstBatch();
+    // One hash: the old backup's first batch is gone, and a new one stands in its place.
+    expect(fresh).toMatch(/^\w{32}$/);
+    expect(fresh).not.toBe(old);
   });
 
   await test.step('deleting leaves the records here and nothing there', async () => {
