@@ -16,7 +16,11 @@ config.resolver.blockList = [
 config.resolver.resolveRequest = (context, name, platform) => {
   const isFrom = (library) => platform === 'web' && context.originModulePath.includes(library);
   if (name === 'react-native-svg' && isFrom('lucide-react-native')) {
-    return context.resolveRequest(context, join(__dirname, 'src/ui/svg-tags.web.ts'), platform);
+    return context.resolveRequest(
+      context,
+      join(__dirname, 'src/ui/content/svg-tags.web.ts'),
+      platform,
+    );
   }
   // Gestures use Reanimated, if it is there, to run on another thread, which a browser cannot do.
   if (name === 'react-native-reanimated' && isFrom('react-native-gesture-handler')) {

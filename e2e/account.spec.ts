@@ -1,4 +1,4 @@
-import { createHabit } from '@/data/habits/actions';
+import { createHabit } from '@/data/areas/habits/actions';
 import type { TestApp } from '@/data/testing/test-app';
 
 import { signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';

@@ -1,8 +1,8 @@
-import { createGoal } from '@/data/money/goals/actions';
-import { contribute } from '@/data/money/goals/entries';
-import { createAccount } from '@/data/money/ledger/accounts';
-import { addTransaction } from '@/data/money/ledger/transactions';
-import { setManualRate } from '@/data/rates/manual';
+import { createGoal } from '@/data/areas/money/goals/actions';
+import { contribute } from '@/data/areas/money/goals/entries';
+import { createAccount } from '@/data/areas/money/ledger/accounts';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { setManualRate } from '@/data/areas/rates/manual';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field, visible } from './support/locators';

@@ -1,12 +1,17 @@
-import { beginSession, deleteAccount, refreshProfile, signOut } from '@/data/account/session';
-import { dataOwner } from '@/data/account/state';
-import { type Address, Server } from '@/data/api/server';
-import { compareXp, sendXp } from '@/data/outbox/xp';
-import { fetchedRates, newestRateDay } from '@/data/rates/fetched';
-import { refreshRates } from '@/data/rates/from-server';
+import { fetchedRates, newestRateDay } from '@/data/areas/rates/fetched';
+import { awardXp, revokeXp } from '@/data/areas/xp/events';
+import { xpLevel } from '@/data/areas/xp/totals';
+import {
+  beginSession,
+  deleteAccount,
+  refreshProfile,
+  signOut,
+} from '@/data/online/account/session';
+import { dataOwner } from '@/data/online/api/owner';
+import { type Address, Server } from '@/data/online/api/server';
+import { compareXp, sendXp } from '@/data/online/outbox/xp';
+import { refreshRates } from '@/data/online/rates/from-server';
 import { openTestApp } from '@/data/testing/test-app';
-import { awardXp, revokeXp } from '@/data/xp/events';
-import { xpLevel } from '@/data/xp/totals';
 import { addDays, fromEpochDay } from '@/domain/calendar/days';
 
 import { YESTERDAY } from './support/account';

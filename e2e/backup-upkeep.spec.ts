@@ -1,4 +1,4 @@
-import { createTask } from '@/data/tasks/actions';
+import { createTask } from '@/data/areas/tasks/actions';
 
 import { test } from './support/backend';
 import {

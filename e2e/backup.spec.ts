@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { addTransaction } from '@/data/money/ledger/transactions';
-import { createTask } from '@/data/tasks/actions';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { createTask } from '@/data/areas/tasks/actions';
 import type { TestApp } from '@/data/testing/test-app';
 import { writeRecoveryKey } from '@/domain/sync/recovery-key';
 

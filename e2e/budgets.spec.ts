@@ -1,6 +1,6 @@
-import { createBudget } from '@/data/money/budgets/actions';
-import { addTransaction } from '@/data/money/ledger/transactions';
-import { createRepeat } from '@/data/money/repeats/rules';
+import { createBudget } from '@/data/areas/money/budgets/actions';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field, option, tab, visible } from './support/locators';

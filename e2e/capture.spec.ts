@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { saveCapture } from '@/data/capture/save';
-import { createHabit } from '@/data/habits/actions';
+import { saveCapture } from '@/data/areas/capture/save';
+import { createHabit } from '@/data/areas/habits/actions';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button } from './support/locators';

@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { TABLE_NAMES } from '@/data/database/schema';
-import { THREE_MONTHS } from '@/data/sample/life';
-import { createTask } from '@/data/tasks/actions';
+import { THREE_MONTHS } from '@/data/areas/sample/life';
+import { createTask } from '@/data/areas/tasks/actions';
+import { TABLE_NAMES } from '@/data/engine/schema/rows';
 
 import { button } from './support/backup';
 import { expect, expectAccessible, test } from './support/fixtures';

@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createHabit } from '@/data/habits/actions';
-import { tickHabit } from '@/data/habits/ticks';
-import { createTask } from '@/data/tasks/actions';
-import { logWorkout } from '@/data/workouts/named';
+import { createHabit } from '@/data/areas/habits/actions';
+import { tickHabit } from '@/data/areas/habits/ticks';
+import { createTask } from '@/data/areas/tasks/actions';
+import { logWorkout } from '@/data/areas/workouts/named';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, checkbox, field } from './support/locators';

@@ -1,7 +1,7 @@
 import { strToU8, zipSync } from 'fflate';
 
-import { createAccount } from '@/data/money/ledger/accounts';
-import { addTransaction } from '@/data/money/ledger/transactions';
+import { createAccount } from '@/data/areas/money/ledger/accounts';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button } from './support/locators';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createHabit } from '@/data/habits/actions';
-import { createTask } from '@/data/tasks/actions';
+import { createHabit } from '@/data/areas/habits/actions';
+import { createTask } from '@/data/areas/tasks/actions';
 import type { TestApp } from '@/data/testing/test-app';
 
 import { signIn, submitSignUp } from './support/account';

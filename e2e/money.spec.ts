@@ -1,5 +1,5 @@
-import { createAccount } from '@/data/money/ledger/accounts';
-import { addTransactions } from '@/data/money/ledger/transactions';
+import { createAccount } from '@/data/areas/money/ledger/accounts';
+import { addTransactions } from '@/data/areas/money/ledger/transactions';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, option } from './support/locators';

@@ -1,4 +1,4 @@
-import { createTask } from '@/data/tasks/actions';
+import { createTask } from '@/data/areas/tasks/actions';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';
 

@@ -1,10 +1,10 @@
-import { createHabit } from '@/data/habits/actions';
-import { tickHabit } from '@/data/habits/ticks';
-import { addTransaction } from '@/data/money/ledger/transactions';
-import { createTask } from '@/data/tasks/actions';
-import { completeTask } from '@/data/tasks/completion';
+import { createHabit } from '@/data/areas/habits/actions';
+import { tickHabit } from '@/data/areas/habits/ticks';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { createTask } from '@/data/areas/tasks/actions';
+import { completeTask } from '@/data/areas/tasks/completion';
+import { logWorkout } from '@/data/areas/workouts/named';
 import type { TestApp } from '@/data/testing/test-app';
-import { logWorkout } from '@/data/workouts/named';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';
 

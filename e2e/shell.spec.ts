@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 
-import { awardXp } from '@/data/xp/events';
-import { missionsOn, startMissions } from '@/data/xp/missions';
+import { missionsOn, startMissions } from '@/data/areas/missions/missions';
+import { awardXp } from '@/data/areas/xp/events';
 import { MISSION_RULES } from '@/domain/xp/missions';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { addTasksInBulk, type BulkTask } from '@/data/tasks/bulk';
+import { addTasksInBulk, type BulkTask } from '@/data/areas/tasks/bulk';
 import type { TestApp } from '@/data/testing/test-app';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';

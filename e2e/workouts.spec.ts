@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { logWorkout } from '@/data/workouts/named';
+import { logWorkout } from '@/data/areas/workouts/named';
 
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, field } from './support/locators';

@@ -1,6 +1,6 @@
-import { createAccount } from '@/data/money/ledger/accounts';
-import { addTransactions } from '@/data/money/ledger/transactions';
-import { setManualRate } from '@/data/rates/manual';
+import { createAccount } from '@/data/areas/money/ledger/accounts';
+import { addTransactions } from '@/data/areas/money/ledger/transactions';
+import { setManualRate } from '@/data/areas/rates/manual';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';
 import { button, field, tab, topSheet } from './support/locators';

@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 
 const contract = new URL('../server/openapi.json', import.meta.url);
-const target = new URL('../src/data/api/schema.gen.ts', import.meta.url);
+const target = new URL('../src/data/online/api/schema.gen.ts', import.meta.url);
 
 const header = '// Generated from server/openapi.json by `npm run api-types`.\n';
 const types = header + astToString(await openapiTypeScript(contract));

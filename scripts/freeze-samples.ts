@@ -3,8 +3,8 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
-import { SCHEMA_VERSION } from '@/data/database/migrations';
-import { generateLife } from '@/data/sample/life';
+import { generateLife } from '@/data/areas/sample/life';
+import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { allRecords, exportBytes } from '@/data/testing/records';
 import { schemaShape } from '@/data/testing/schema-shape';

@@ -1,5 +1,5 @@
 // Takes the README's pictures from the production build, with the sample life.
-import { THREE_MONTHS } from '@/data/sample/life';
+import { THREE_MONTHS } from '@/data/areas/sample/life';
 
 import { withDevice } from '../e2e/support/session';
 

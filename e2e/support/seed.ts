@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { generateLife, type LifeSize } from '@/data/sample/life';
+import { generateLife, type LifeSize } from '@/data/areas/sample/life';
 import { openTestApp, type TestApp } from '@/data/testing/test-app';
 
 register('./json-imports.mjs', pathToFileURL(__filename));

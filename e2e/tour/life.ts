@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 
-import { THREE_MONTHS } from '@/data/sample/life';
-import { updateSettings } from '@/data/settings/actions';
+import { THREE_MONTHS } from '@/data/areas/sample/life';
+import { updateSettings } from '@/data/areas/settings/actions';
 
 import { buildDatabase } from '../support/seed';
 

@@ -1,6 +1,6 @@
 import { match } from 'ts-pattern';
 
-import type { CaptureContext, Entry, MoneyEntry, Named } from '@/domain/capture/entries';
+import type { CaptureContext, CapturedEntry, MoneyEntry, Named } from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
 import { parseAmount, toDecimalText } from '@/domain/money/amount';
 import { CATEGORY_KEYS, SEED_CATEGORIES, seedCategoryId } from '@/domain/money/categories';
@@ -57,7 +57,7 @@ function describeMoney(entry: MoneyEntry, { marks, baseCurrency }: CaptureContex
   };
 }
 
-function describe(entry: Entry, context: CaptureContext): object {
+function describe(entry: CapturedEntry, context: CaptureContext): object {
   return match(entry)
     .with({ kind: 'habit' }, ({ kind, habitId, day, quantity }) => ({
       kind,

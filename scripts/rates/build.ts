@@ -9,7 +9,7 @@ import { type DatedRate, packHistory } from '@/domain/rates/history';
 
 import { currencyApiVersions, type DayOfRates, fetchCurrencyApi, fetchEcb } from './sources';
 
-const BUNDLE = 'src/data/rates/bundle';
+const BUNDLE = 'src/data/areas/rates/bundle';
 const HISTORY_FROM = '2015-01-01';
 const ECB_DAILY_DAYS = 1000;
 const API_DAILY_DAYS = 14;

@@ -12,7 +12,7 @@ function chunkName(url) {
 }
 
 /**
- * Tells the exported page what to fetch early, and what src/platform/chunks.web.ts fetches later.
+ * Tells the exported page what to fetch early, and what src/platform/lifecycle/chunks.web.ts fetches later.
  * @returns {void}
  */
 export function finishPage() {

@@ -2,12 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
 import { currentMoment } from '@/platform/clock';
-import { openConnection } from '@/platform/sqlite';
+import { openConnection } from '@/platform/database/sqlite';
 
-import { takeWorthSnapshot } from './money/worth/snapshot';
+import { takeWorthSnapshot } from './areas/money/worth/snapshot';
+import type { Store } from './engine/store/store';
 import { openStore } from './open-store';
 import { startDay } from './start-day';
-import type { Store } from './store/store';
 
 export const DATABASE_NAME = 'life.db';
 

@@ -1,8 +1,8 @@
-import { keepHabitsInStep } from './habits/upkeep';
-import { keepRecordsFiled } from './money/ledger/orphans';
-import { keepRepeatsInStep } from './money/repeats/upkeep';
-import type { Action } from './store/change';
-import { settleXp } from './xp/settle';
+import { keepHabitsInStep } from './areas/habits/upkeep';
+import { settleXp } from './areas/missions/settle';
+import { keepRecordsFiled } from './areas/money/ledger/orphans';
+import { keepRepeatsInStep } from './areas/money/repeats/upkeep';
+import type { Action } from './engine/store/change';
 
 /** Each looks at what the action wrote, and returns at once if none of it is its concern. */
 export const FOLLOW_UPS: Action<[], void>[] = [

@@ -1,8 +1,8 @@
-import { APP_SCHEMA } from './database/app-schema';
-import { MIGRATIONS } from './database/migrations';
-import { buildDerived, migrate } from './database/prepare';
+import { APP_SCHEMA } from './engine/database/app-schema';
+import { MIGRATIONS } from './engine/database/migrations';
+import { buildDerived, migrate } from './engine/database/prepare';
+import { Store, type StoreOptions } from './engine/store/store';
 import { FOLLOW_UPS } from './follow-ups';
-import { Store, type StoreOptions } from './store/store';
 
 export async function openStore(options: Omit<StoreOptions, 'followUps'>): Promise<Store> {
   await migrate(options.connection, APP_SCHEMA, MIGRATIONS);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { openNodeConnection } from '@/data/testing/node-connection';
-import type { SqlValue } from '@/platform/sql-connection';
+import type { SqlValue } from '@/platform/database/sql-connection';
 
 let folder: string | undefined;
 

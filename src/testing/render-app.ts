@@ -1,8 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { generateLife, type LifeSize } from '@/data/areas/sample/life';
 import { DATABASE_NAME } from '@/data/device-store';
-import { generateLife, type LifeSize } from '@/data/sample/life';
 import { openTestApp, type TestApp } from '@/data/testing/test-app';
 
 import { databasePath, eraseDatabases } from './fake-sqlite';

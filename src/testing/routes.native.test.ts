@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { THREE_MONTHS } from '@/data/sample/life';
+import { THREE_MONTHS } from '@/data/areas/sample/life';
 
 import { renderApp } from './render-app';
 

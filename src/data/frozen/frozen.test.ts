@@ -5,10 +5,11 @@ import { gunzipSync } from 'node:zlib';
 
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { MIGRATIONS, SCHEMA_VERSION } from '../database/migrations';
-import { TABLE_NAMES } from '../database/schema';
-import { openExport } from '../export/archive';
-import { restoreExport } from '../export/restore';
+import { MIGRATIONS, SCHEMA_VERSION } from '@/data/engine/database/migrations';
+import { TABLE_NAMES } from '@/data/engine/schema/rows';
+import { openExport } from '@/data/transfer/export/archive';
+import { restoreExport } from '@/data/transfer/export/restore';
+
 import { MemoryVault } from '../testing/memory-vault';
 import { allRecords } from '../testing/records';
 import { schemaShape } from '../testing/schema-shape';

@@ -1,6 +1,7 @@
-import { createSealer } from '../sync/batch-format';
-import { joinVault } from '../sync/position';
-import { syncWithVault, type Vault } from '../sync/sync';
+import { createSealer } from '@/data/transfer/sync/batch-format';
+import { joinVault } from '@/data/transfer/sync/position';
+import { syncWithVault, type Vault } from '@/data/transfer/sync/sync';
+
 import { nodeCipher } from './node-cipher';
 import type { TestApp } from './test-app';
 

@@ -1,6 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
-import type { Cipher } from '@/platform/cipher-type';
+import type { Cipher } from '@/platform/security/cipher-type';
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;

@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 
-import type { SqlConnection, SqlRow } from '@/platform/sql-connection';
+import type { SqlConnection, SqlRow } from '@/platform/database/sql-connection';
 
 /** Real SQLite in Node, for tests, benchmarks and commands. */
 export function openNodeConnection(file = ':memory:'): SqlConnection {

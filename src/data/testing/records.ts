@@ -1,8 +1,7 @@
+import { TABLE_NAMES } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import { exportZip } from '@/data/transfer/export/write';
 import type { NumberMarks } from '@/domain/decimal';
-
-import { TABLE_NAMES } from '../database/schema';
-import { exportZip } from '../export/write';
-import type { Reader } from '../store/reader';
 
 /** Every live row by table, without the revision, for comparing two databases. */
 export async function allRecords(db: Reader): Promise<Record<string, object[]>> {

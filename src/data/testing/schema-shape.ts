@@ -1,4 +1,4 @@
-import { APP_SCHEMA } from '../database/app-schema';
+import { APP_SCHEMA } from '@/data/engine/database/app-schema';
 
 /** Each table's columns with their types, as the frozen samples record them. */
 export function schemaShape(): Record<string, Record<string, string>> {

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { ENTITLEMENT } from '@/data/areas/plans/entitlement';
+import { finishOnboarding } from '@/data/areas/settings/actions';
+import type { Action } from '@/data/engine/store/change';
+import type { Store } from '@/data/engine/store/store';
 import type { Day } from '@/domain/calendar/days';
 import type { Plan } from '@/domain/plans/limits';
 import type { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import type { Moment } from '@/platform/clock';
-import type { SqlConnection } from '@/platform/sql-connection';
+import type { SqlConnection } from '@/platform/database/sql-connection';
 
 import { openStore } from '../open-store';
-import { ENTITLEMENT } from '../plans/entitlement';
-import { finishOnboarding } from '../settings/actions';
 import { startDay } from '../start-day';
-import type { Action } from '../store/change';
-import type { Store } from '../store/store';
 import { openNodeConnection } from './node-connection';
 
 export interface TestApp {

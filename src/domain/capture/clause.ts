@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/days';
 import { type CategoryMatch, findCategories } from './categories';
-import type { CaptureContext, Entry } from './entries';
+import type { CaptureContext, CapturedEntry } from './entries';
 import type { Line } from './line';
 import { isWord } from './tokens';
 import type { Unit, UnitOf } from './units';
@@ -12,7 +12,7 @@ export interface Span {
 }
 
 export interface Understood {
-  entry: Entry;
+  entry: CapturedEntry;
   marked: Span[];
   /** The clause has a verb of its own, so it does not lean on the one before. */
   complete: boolean;

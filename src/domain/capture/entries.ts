@@ -90,17 +90,17 @@ export interface WorkoutEntry {
   day: Day;
 }
 
-export type Entry = MoneyEntry | HabitEntry | TaskEntry | TaskDoneEntry | WorkoutEntry;
+export type CapturedEntry = MoneyEntry | HabitEntry | TaskEntry | TaskDoneEntry | WorkoutEntry;
 
 /** Characters of the line that gave an entry of this kind its meaning. */
 export interface Mark {
   start: number;
   end: number;
-  kind: Entry['kind'];
+  kind: CapturedEntry['kind'];
 }
 
 export interface Reading {
-  entries: Entry[];
+  entries: CapturedEntry[];
   marks: Mark[];
   /** Stretches of the line that gave nothing although others did. */
   skipped: string[];

@@ -1,7 +1,7 @@
 import { Clause, is, type Understood } from './clause';
 import {
   type CaptureContext,
-  type Entry,
+  type CapturedEntry,
   type Mark,
   MAX_LINE_LENGTH,
   type MoneyEntry,
@@ -158,7 +158,7 @@ function isListOfFigures(groups: Group[]): boolean {
 }
 
 /** Exercises and a time said one after another are one workout. */
-function addEntry(entries: Entry[], entry: Entry): void {
+function addEntry(entries: CapturedEntry[], entry: CapturedEntry): void {
   const last = entries.at(-1);
   const isSameWorkout =
     entry.kind === 'workout' && last?.kind === 'workout' && last.day === entry.day;
@@ -181,7 +181,7 @@ export function parseLine(text: string, context: CaptureContext): Reading {
     return { entries: [], marks: [], skipped: [], tooLong: false };
   }
   shareDetails(groups);
-  const entries: Entry[] = [];
+  const entries: CapturedEntry[] = [];
   const marks: Mark[] = [];
   for (const { entry, marked } of groups.flatMap(({ found }) => found)) {
     addEntry(entries, entry);

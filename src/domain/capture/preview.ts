@@ -1,12 +1,12 @@
-import type { CaptureContext, Entry } from './entries';
+import type { CaptureContext, CapturedEntry } from './entries';
 
 /** The user's corrections, by `PreviewItem.key`. Null removes the entry. */
-export type Corrections = Record<string, Entry | null>;
+export type Corrections = Record<string, CapturedEntry | null>;
 
 export interface PreviewItem {
   /** Stays the same while the words behind the entry do, so a correction outlives more typing. */
   key: string;
-  entry: Entry;
+  entry: CapturedEntry;
 }
 
 function capitalize(text: string): string {
@@ -14,7 +14,11 @@ function capitalize(text: string): string {
   return /^\S*[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function withDefaults(entry: Entry, context: CaptureContext, accountId: string | null): Entry {
+function withDefaults(
+  entry: CapturedEntry,
+  context: CaptureContext,
+  accountId: string | null,
+): CapturedEntry {
   if ('amount' in entry) {
     const isKept = context.categories.some(({ id }) => id === entry.categoryId);
     const categoryId = isKept ? entry.categoryId : null;
@@ -34,7 +38,7 @@ function withDefaults(entry: Entry, context: CaptureContext, accountId: string |
 
 /** What Confirm would save. */
 export function previewOf(
-  entries: Entry[],
+  entries: CapturedEntry[],
   corrections: Corrections,
   context: CaptureContext,
   defaultAccountId: string | null,

@@ -2,17 +2,17 @@ import type { Exercise } from './exercise';
 import { DEFAULT_REST_SECONDS } from './rest';
 import { emptySet, type SetValues } from './sets';
 import type { WeightUnit } from './units';
-import { type Entry, planSet, type WorkoutSet } from './workout';
+import { type WorkoutExercise, planSet, type WorkoutSet } from './workout';
 
 const USUAL_SETS = 3;
 
 /** As it was done last time, or with empty sets. */
 export function newEntry(
   { id, measure }: Pick<Exercise, 'id' | 'measure'>,
-  last: Entry | null,
+  last: WorkoutExercise | null,
   unit: WeightUnit,
   newId: () => string,
-): Entry {
+): WorkoutExercise {
   const cardio = measure === 'distance';
   const sets = last?.sets ?? Array.from({ length: cardio ? 1 : USUAL_SETS }, () => emptySet(unit));
   return {
@@ -25,21 +25,25 @@ export function newEntry(
   };
 }
 
-export function addSet(entry: Entry, unit: WeightUnit, id: string): Entry {
+export function addSet(entry: WorkoutExercise, unit: WeightUnit, id: string): WorkoutExercise {
   const added = planSet({ ...(entry.sets.at(-1) ?? emptySet(unit)), kind: 'normal' }, id);
   return { ...entry, sets: [...entry.sets, added] };
 }
 
-export function removeSet(entry: Entry, id: string): Entry {
+export function removeSet(entry: WorkoutExercise, id: string): WorkoutExercise {
   return { ...entry, sets: entry.sets.filter((set) => set.id !== id) };
 }
 
-export function changeSet(entry: Entry, id: string, patch: Partial<WorkoutSet>): Entry {
+export function changeSet(
+  entry: WorkoutExercise,
+  id: string,
+  patch: Partial<WorkoutSet>,
+): WorkoutExercise {
   return { ...entry, sets: entry.sets.map((set) => (set.id === id ? { ...set, ...patch } : set)) };
 }
 
 /** The sets right after this one that are still to do and hold the same value, or none. */
-export function followersOf(entry: Entry, id: string, field: keyof SetValues): string[] {
+export function followersOf(entry: WorkoutExercise, id: string, field: keyof SetValues): string[] {
   const [leader, ...later] = entry.sets.slice(entry.sets.findIndex((set) => set.id === id));
   const follows = (set: WorkoutSet): boolean =>
     !set.done &&
@@ -49,7 +53,11 @@ export function followersOf(entry: Entry, id: string, field: keyof SetValues): s
   return later.slice(0, end < 0 ? undefined : end).map((set) => set.id);
 }
 
-export function moveEntry(entries: readonly Entry[], id: string, step: -1 | 1): Entry[] {
+export function moveEntry(
+  entries: readonly WorkoutExercise[],
+  id: string,
+  step: -1 | 1,
+): WorkoutExercise[] {
   const moved = [...entries];
   const from = moved.findIndex((entry) => entry.id === id);
   moved.splice(Math.max(0, from + step), 0, ...moved.splice(from, 1));
@@ -57,15 +65,18 @@ export function moveEntry(entries: readonly Entry[], id: string, step: -1 | 1): 
 }
 
 /** A row that was neither ticked nor filled in was not a set. */
-export function withoutEmptySets(entries: readonly Entry[]): Entry[] {
+export function withoutEmptySets(entries: readonly WorkoutExercise[]): WorkoutExercise[] {
   const filled = ({ done, weight, reps, seconds, distance }: WorkoutSet): boolean =>
     done || (weight ?? reps ?? seconds ?? distance) !== null;
   return entries.map((entry) => ({ ...entry, sets: entry.sets.filter(filled) }));
 }
 
 /** Leaves out entries without joining their neighbours into a superset that they never were. */
-export function keepEntries(entries: readonly Entry[], keep: (entry: Entry) => boolean): Entry[] {
-  const kept: Entry[] = [];
+export function keepEntries(
+  entries: readonly WorkoutExercise[],
+  keep: (entry: WorkoutExercise) => boolean,
+): WorkoutExercise[] {
+  const kept: WorkoutExercise[] = [];
   for (const entry of entries) {
     const previous = kept.at(-1);
     if (keep(entry)) {
@@ -78,7 +89,7 @@ export function keepEntries(entries: readonly Entry[], keep: (entry: Entry) => b
 }
 
 /** No rest comes between the exercises of a superset, or before a drop set. */
-export function restAfter(entry: Entry, setId: string): number {
+export function restAfter(entry: WorkoutExercise, setId: string): number {
   const next = entry.sets[entry.sets.findIndex(({ id }) => id === setId) + 1];
   return entry.supersetWithNext || next?.kind === 'drop' ? 0 : entry.restSeconds;
 }

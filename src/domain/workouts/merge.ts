@@ -1,5 +1,5 @@
 import { byId } from '../collections';
-import type { Entry } from './workout';
+import type { WorkoutExercise } from './workout';
 
 function changedFields<Item extends object>(before: Item, after: Item): Partial<Item> {
   const changed = Object.entries(after).filter(
@@ -26,10 +26,10 @@ function mergeList<Item extends { id: string }>(
 
 /** Applies one edit, from `before` to `edited`, to entries that another device may have changed. */
 export function mergeEntries(
-  before: readonly Entry[],
-  edited: readonly Entry[],
-  stored: readonly Entry[],
-): Entry[] {
+  before: readonly WorkoutExercise[],
+  edited: readonly WorkoutExercise[],
+  stored: readonly WorkoutExercise[],
+): WorkoutExercise[] {
   return mergeList(before, edited, stored, (old, entry, current) => ({
     ...current,
     ...changedFields(old, entry),

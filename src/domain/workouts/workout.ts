@@ -16,7 +16,7 @@ export interface WorkoutSet extends SetValues {
 }
 
 /** One exercise within a workout or a template. */
-export interface Entry {
+export interface WorkoutExercise {
   id: string;
   exerciseId: string;
   note: string | null;
@@ -42,7 +42,7 @@ const setSchema = v.object({
   rpe: v.nullable(SET_RULES.rpe),
 });
 
-export const entriesRule: v.GenericSchema<Entry[]> = v.pipe(
+export const entriesRule: v.GenericSchema<WorkoutExercise[]> = v.pipe(
   v.array(
     v.object({
       id: idRule,
@@ -64,7 +64,10 @@ export function planSet(set: SetValues, id: string): WorkoutSet {
   return { ...valuesOf(set), rpe: null, id, done: false };
 }
 
-export function planEntries(entries: readonly Entry[], newId: () => string): Entry[] {
+export function planEntries(
+  entries: readonly WorkoutExercise[],
+  newId: () => string,
+): WorkoutExercise[] {
   return entries.map((entry) => ({
     ...entry,
     id: newId(),
@@ -92,7 +95,7 @@ export function setNumbers(sets: readonly SetValues[]): (number | null)[] {
 }
 
 export function totalVolume(
-  entries: readonly Entry[],
+  entries: readonly WorkoutExercise[],
   exerciseOf: (id: string) => Pick<Exercise, 'measure'>,
   unit: WeightUnit,
 ): number {

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
-import { dataOwner } from '@/data/account/state';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import { dataOwner } from '@/data/online/api/owner';
 import { useText } from '@/i18n';
-import { ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/layout/list-row';
 
 export function AccountRow(): ReactNode {
   const { t } = useText();

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { startCourier } from '@/data/outbox/courier';
-import { refreshRates } from '@/data/rates/from-server';
-import type { Store } from '@/data/store/store';
+import type { Store } from '@/data/engine/store/store';
+import { startCourier } from '@/data/online/outbox/courier';
+import { refreshRates } from '@/data/online/rates/from-server';
 
 import { serverOf, useServer } from '../shared/server';
 

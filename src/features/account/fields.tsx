@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { TextField, type TextFieldProps } from '@/ui/text-field';
-import { space } from '@/ui/tokens';
+import { IconButton } from '@/ui/controls/button';
+import { TextField, type TextFieldProps } from '@/ui/controls/text-field';
+import { space } from '@/ui/theme/tokens';
 
 type FieldProps = Partial<TextFieldProps>;
 

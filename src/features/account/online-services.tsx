@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useStore } from '@/data/store/live';
+import { useStore } from '@/data/engine/live/live';
 
 import { serverAddress } from '../shared/server-address';
 import { whenSignedIn } from '../shared/when-signed-in';

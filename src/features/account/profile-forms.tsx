@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { keepProfile } from '@/data/account/session';
-import { signedInAccount } from '@/data/account/state';
+import { keepProfile } from '@/data/online/account/session';
+import { signedInAccount } from '@/data/online/api/owner';
 import { bareHandle } from '@/domain/handle';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/toast';
-import { Text } from '@/ui/text';
+import { showToast } from '@/platform/feedback/toast';
+import { Text } from '@/ui/content/text';
 
 import { FormScreen } from '../shared/form-screen';
 import { useDraft } from '../shared/use-draft';

@@ -6,17 +6,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
-import { signOut } from '@/data/account/session';
-import type { Account } from '@/data/account/state';
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
+import { signOut } from '@/data/online/account/session';
+import type { Account } from '@/data/online/api/owner';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { confirm } from '@/ui/overlays';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Column } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
+import { confirm } from '@/ui/overlays/overlays';
+import { space } from '@/ui/theme/tokens';
 
 import { goBack } from '../shared/navigation';
 import { Avatar, SignInGate } from '../shared/online-parts';

@@ -1,13 +1,13 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { type ReactNode, useState } from 'react';
 
-import type { Wire } from '@/data/api/contract';
+import type { Wire } from '@/data/online/api/contract';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
+import { showToast } from '@/platform/feedback/toast';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { Notice } from '@/ui/layout/notice';
 
 import { FormScreen } from '../shared/form-screen';
 import { useRequest } from '../shared/use-request';

@@ -3,13 +3,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { type Account, dataOwner } from '@/data/account/state';
+import { type Account, dataOwner } from '@/data/online/api/owner';
 import { bareHandle } from '@/domain/handle';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { EmptyState, Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { Button } from '@/ui/controls/button';
+import { Segmented } from '@/ui/controls/segmented';
+import { EmptyState, Notice } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { FormScreen } from '../shared/form-screen';
 import { goBack } from '../shared/navigation';

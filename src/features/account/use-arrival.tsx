@@ -1,16 +1,16 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
-import { beginSession, otherOwner, revoke } from '@/data/account/session';
-import type { Account } from '@/data/account/state';
-import type { Wire } from '@/data/api/contract';
-import type { Server } from '@/data/api/server';
+import { beginSession, otherOwner, revoke } from '@/data/online/account/session';
+import type { Wire } from '@/data/online/api/contract';
+import type { Account } from '@/data/online/api/owner';
+import type { Server } from '@/data/online/api/server';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/notice';
-import { confirm } from '@/ui/overlays';
-import { Screen } from '@/ui/screen';
+import { showToast } from '@/platform/feedback/toast';
+import { Button } from '@/ui/controls/button';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
+import { confirm } from '@/ui/overlays/overlays';
 
 import { eraseDevice } from '../shared/erase-device';
 import { serverOf, useServer } from '../shared/server';

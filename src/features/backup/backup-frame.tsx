@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Screen, type ScreenProps } from '@/ui/screen';
+import { Screen, type ScreenProps } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 

@@ -3,16 +3,16 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import { needsBackupReminder, quietBackupReminder } from '@/data/export/reminder';
-import { useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
-import { activeBackup } from '@/data/sync/link';
+import { useLive } from '@/data/engine/live/live';
+import type { Reader } from '@/data/engine/store/reader';
+import { activeBackup } from '@/data/online/backup/link';
+import { needsBackupReminder, quietBackupReminder } from '@/data/online/backup/reminder';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { Notice } from '@/ui/layout/notice';
 
 import { useIsSample } from '../shared/session';
 import { useAction } from '../shared/use-action';

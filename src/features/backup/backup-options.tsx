@@ -3,13 +3,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { useAppContext, useStore } from '@/data/store/live';
-import { deleteBackup, leaveBackup } from '@/data/sync/backup';
+import { useAppContext, useStore } from '@/data/engine/live/live';
+import { deleteBackup, leaveBackup } from '@/data/online/backup/backup';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { FieldError } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
-import { confirm } from '@/ui/overlays';
+import { FieldError } from '@/ui/controls/field';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { confirm } from '@/ui/overlays/overlays';
 
 import { useRequest } from '../shared/use-request';
 import { backupServices } from './services';

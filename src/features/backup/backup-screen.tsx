@@ -4,12 +4,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { signedInAccount } from '@/data/account/state';
-import { useAppContext, useLive } from '@/data/store/live';
-import { activeBackup, type BackupLink } from '@/data/sync/link';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { signedInAccount } from '@/data/online/api/owner';
+import { activeBackup, type BackupLink } from '@/data/online/backup/link';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { EmptyState, Notice } from '@/ui/notice';
+import { Button } from '@/ui/controls/button';
+import { EmptyState, Notice } from '@/ui/layout/notice';
 
 import { ConnectionNotice, SignInGate } from '../shared/online-parts';
 import { useServer } from '../shared/server';

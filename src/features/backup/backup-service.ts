@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import type { Account } from '@/data/account/state';
-import { ApiFailure, failedWith } from '@/data/api/failure';
-import { createRunner } from '@/data/api/runner';
-import { TABLE_NAMES } from '@/data/database/schema';
-import { useLive, useStore } from '@/data/store/live';
-import type { Store } from '@/data/store/store';
-import { syncBackup } from '@/data/sync/backup';
-import { activeBackup } from '@/data/sync/link';
-import { takeRestoreOffer } from '@/data/sync/offer';
+import { useLive, useStore } from '@/data/engine/live/live';
+import { TABLE_NAMES } from '@/data/engine/schema/rows';
+import type { Store } from '@/data/engine/store/store';
+import { ApiFailure, failedWith } from '@/data/online/api/failure';
+import type { Account } from '@/data/online/api/owner';
+import { createRunner } from '@/data/online/api/runner';
+import { syncBackup } from '@/data/online/backup/backup';
+import { activeBackup } from '@/data/online/backup/link';
+import { takeRestoreOffer } from '@/data/online/backup/offer';
 import { currentText } from '@/i18n';
-import { confirm } from '@/ui/overlays';
+import { confirm } from '@/ui/overlays/overlays';
 
 import { serverOf } from '../shared/server';
 import { type Activity, useActivity } from './activity';

@@ -4,13 +4,13 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { dataOwner } from '@/data/account/state';
-import { useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
-import { activeBackup, BACKUP_LINK, type BackupLink } from '@/data/sync/link';
+import { useLive } from '@/data/engine/live/live';
+import type { Reader } from '@/data/engine/store/reader';
+import { dataOwner } from '@/data/online/api/owner';
+import { activeBackup, BACKUP_LINK, type BackupLink } from '@/data/online/backup/link';
 import { useText } from '@/i18n';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { ExportRow } from './export-row';
 import { useSyncStatus } from './use-sync-status';

@@ -2,8 +2,8 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { ListRow } from '@/ui/list-row';
-import { ProgressBar } from '@/ui/progress-bar';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { useExport } from './use-export';
 

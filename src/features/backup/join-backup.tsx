@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Wire } from '@/data/api/contract';
-import { useStore } from '@/data/store/live';
-import { joinBackup } from '@/data/sync/backup';
+import { useStore } from '@/data/engine/live/live';
+import type { Wire } from '@/data/online/api/contract';
+import { joinBackup } from '@/data/online/backup/backup';
 import { readRecoveryKey } from '@/domain/sync/recovery-key';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { FieldError } from '@/ui/field';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { FieldError } from '@/ui/controls/field';
 
 import { useRequest } from '../shared/use-request';
 import { useActivity } from './activity';

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import { writeRecoveryKey } from '@/domain/sync/recovery-key';
 import { useText } from '@/i18n';
-import { shareFile } from '@/platform/share-file';
-import { showToast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
-import { TextField, type TextFieldProps } from '@/ui/text-field';
-import { space } from '@/ui/tokens';
+import { showToast } from '@/platform/feedback/toast';
+import { shareFile } from '@/platform/files/share-file';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { TextField, type TextFieldProps } from '@/ui/controls/text-field';
+import { Card } from '@/ui/layout/card';
+import { Notice } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 export function KeyCard({ recoveryKey }: { recoveryKey: Uint8Array }): ReactNode {
   const { t } = useText();

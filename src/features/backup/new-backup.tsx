@@ -1,12 +1,12 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 
-import { useStore } from '@/data/store/live';
-import { startBackup } from '@/data/sync/backup';
+import { useStore } from '@/data/engine/live/live';
+import { startBackup } from '@/data/online/backup/backup';
 import { readRecoveryKey, RECOVERY_KEY_BYTES } from '@/domain/sync/recovery-key';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
 
 import { FormScreen } from '../shared/form-screen';
 import { useRequest } from '../shared/use-request';

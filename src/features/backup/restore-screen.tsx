@@ -4,15 +4,15 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactNode } from 'react';
 
-import type { Manifest } from '@/data/export/manifest';
+import type { Manifest } from '@/data/transfer/export/manifest';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState, Notice } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState, Notice } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { ownDataOnly } from './own-data-only';

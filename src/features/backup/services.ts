@@ -1,7 +1,7 @@
-import type { Store } from '@/data/store/store';
-import type { BackupServices } from '@/data/sync/backup';
-import { deviceCipher } from '@/platform/cipher';
-import { secrets } from '@/platform/secrets';
+import type { Store } from '@/data/engine/store/store';
+import type { BackupServices } from '@/data/online/backup/backup';
+import { deviceCipher } from '@/platform/security/cipher';
+import { secrets } from '@/platform/security/secrets';
 
 import { serverOf } from '../shared/server';
 

@@ -3,17 +3,17 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 
-import type { Wire } from '@/data/api/contract';
-import { heldRecoveryKey } from '@/data/sync/backup';
-import type { BackupLink } from '@/data/sync/link';
+import type { Wire } from '@/data/online/api/contract';
+import { heldRecoveryKey } from '@/data/online/backup/backup';
+import type { BackupLink } from '@/data/online/backup/link';
 import { useText } from '@/i18n';
-import { secrets } from '@/platform/secrets';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { secrets } from '@/platform/security/secrets';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Sheet } from '@/ui/overlays/sheet';
 
 import { useActivity } from './activity';
 import { KeyCard } from './key-parts';

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-import { quietBackupReminder } from '@/data/export/reminder';
-import { useStore } from '@/data/store/live';
-import type { Store } from '@/data/store/store';
+import { useStore } from '@/data/engine/live/live';
+import type { Store } from '@/data/engine/store/store';
+import { quietBackupReminder } from '@/data/online/backup/reminder';
 import { currentText } from '@/i18n';
-import { shareFile } from '@/platform/share-file';
-import { showSnackbar } from '@/ui/overlays';
+import { shareFile } from '@/platform/files/share-file';
+import { showSnackbar } from '@/ui/overlays/overlays';
 
 /** Outside any screen, so that leaving Settings and coming back starts no second export. */
 const useProgress = create<{ progress: number | null }>(() => ({ progress: null }));
@@ -17,7 +17,7 @@ async function exportData(store: Store): Promise<void> {
   const { t, format } = currentText();
   useProgress.setState({ progress: 0 });
   try {
-    const { exportZip } = await import('@/data/export/write');
+    const { exportZip } = await import('@/data/transfer/export/write');
     const zip = await store.read(exportZip, format.marks, (fraction) =>
       useProgress.setState({ progress: Math.round(fraction * 100) / 100 }),
     );

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
+import { useStore } from '@/data/engine/live/live';
+import type { Journal } from '@/data/engine/store/undo';
 import {
   type ExportArchive,
   type ExportFault,
   MAX_EXPORT_BYTES,
   openExport,
   UnusableExport,
-} from '@/data/export/archive';
-import { restoreExport } from '@/data/export/restore';
-import { undoRestore } from '@/data/export/undo-restore';
-import { useStore } from '@/data/store/live';
-import type { Journal } from '@/data/store/undo';
-import { pickFile } from '@/platform/pick-file';
+} from '@/data/transfer/export/archive';
+import { restoreExport } from '@/data/transfer/export/restore';
+import { undoRestore } from '@/data/transfer/export/undo-restore';
+import { pickFile } from '@/platform/files/pick-file';
 
 import { withRetry } from '../shared/feedback';
 

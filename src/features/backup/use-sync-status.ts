@@ -1,6 +1,6 @@
-import { useLive } from '@/data/store/live';
-import type { BackupLink } from '@/data/sync/link';
-import { isLevel } from '@/data/sync/unsent';
+import { useLive } from '@/data/engine/live/live';
+import type { BackupLink } from '@/data/online/backup/link';
+import { isLevel } from '@/data/transfer/sync/unsent';
 
 import { type Activity, useActivity } from './activity';
 

@@ -1,14 +1,14 @@
-import type { CaptureRecords } from '@/data/capture/records';
-import type { Entry, Named } from '@/domain/capture/entries';
-import type { Option } from '@/ui/segmented';
+import type { CaptureRecords } from '@/data/areas/capture/records';
+import type { CapturedEntry, Named } from '@/domain/capture/entries';
+import type { Option } from '@/ui/controls/segmented';
 
 import type { FieldErrors } from '../shared/use-action';
 
-export interface EditorProps<Edited extends Entry> {
+export interface EditorProps<Edited extends CapturedEntry> {
   entry: Edited;
   records: CaptureRecords;
   errors: FieldErrors;
-  onChange: (entry: Entry) => void;
+  onChange: (entry: CapturedEntry) => void;
 }
 
 export function optionsOf(

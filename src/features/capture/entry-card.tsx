@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
 
-import { previewTick } from '@/data/habits/ticks';
-import { useLive, useAppContext } from '@/data/store/live';
-import type { Entry } from '@/domain/capture/entries';
+import { previewTick } from '@/data/areas/habits/ticks';
+import { useLive, useAppContext } from '@/data/engine/live/live';
+import type { CapturedEntry } from '@/domain/capture/entries';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { FieldError } from '@/ui/field';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { Accent, ControlFill } from '@/ui/theme';
-import { colors, radius, space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { FieldError } from '@/ui/controls/field';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { Accent, ControlFill } from '@/ui/theme/theme';
+import { colors, radius, space } from '@/ui/theme/tokens';
 
 import type { EditorProps } from './editor-props';
 import { summaryOf } from './entry-summary';
@@ -24,7 +24,7 @@ import { HabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
 import { KIND_TONES } from './transcript';
 import { WorkoutEditor } from './workout-editor';
 
-interface EntryCardProps extends EditorProps<Entry> {
+interface EntryCardProps extends EditorProps<CapturedEntry> {
   open: boolean;
   onToggle: () => void;
   onRemove: () => void;

@@ -3,11 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { match } from 'ts-pattern';
 
-import type { CaptureRecords } from '@/data/capture/records';
-import type { previewTick } from '@/data/habits/ticks';
+import type { CaptureRecords } from '@/data/areas/capture/records';
+import type { previewTick } from '@/data/areas/habits/ticks';
 import type { Day } from '@/domain/calendar/days';
 import type {
-  Entry,
+  CapturedEntry,
   HabitEntry,
   MoneyEntry,
   Named,
@@ -18,7 +18,7 @@ import { parseAmount } from '@/domain/money/amount';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { XP } from '@/domain/xp/awards';
 import type { Wording } from '@/i18n';
-import type { IconSource } from '@/ui/icon';
+import type { IconSource } from '@/ui/content/icon';
 
 export interface Summary {
   icon: IconSource;
@@ -114,7 +114,7 @@ function ofWorkout(entry: WorkoutEntry, { t, format, today, weightUnit }: Surrou
   };
 }
 
-export function summaryOf(entry: Entry, around: Surroundings): Summary {
+export function summaryOf(entry: CapturedEntry, around: Surroundings): Summary {
   return match(entry)
     .with({ kind: 'habit' }, (habit) => ofHabit(habit, around))
     .with({ kind: 'task' }, (task) => ofTask(task, around))

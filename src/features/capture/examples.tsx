@@ -5,8 +5,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { Column } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
 
 const EXAMPLES = [
   { name: 'expense', icon: 'utensils', tone: 'money' },

@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Row } from '@/ui/layout';
-import { useFontScale } from '@/ui/text-size';
-import { space } from '@/ui/tokens';
+import { Row } from '@/ui/layout/layout';
+import { useFontScale } from '@/ui/theme/text-size';
+import { space } from '@/ui/theme/tokens';
 
 const MIN_FIELD_WIDTH = 150;
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import type { MoneyEntry } from '@/domain/capture/entries';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { CurrencyField } from '@/ui/currency-picker';
-import { DateField } from '@/ui/date-picker';
-import { OptionField } from '@/ui/option-picker';
-import { TextField } from '@/ui/text-field';
+import { TextField } from '@/ui/controls/text-field';
+import { CurrencyField } from '@/ui/pickers/currency-picker';
+import { DateField } from '@/ui/pickers/date-picker';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 import { AmountField } from '../shared/amount-field';
 import { type EditorProps, optionsOf } from './editor-props';

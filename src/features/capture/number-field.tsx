@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { type Parsed, parseDecimal } from '@/domain/decimal';
 import { useText } from '@/i18n';
-import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { TextField, type TextFieldProps } from '@/ui/controls/text-field';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: number | null;

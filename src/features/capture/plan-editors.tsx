@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import type { HabitEntry, TaskDoneEntry, TaskEntry } from '@/domain/capture/entries';
 import { DEFAULT_PRIORITY, PRIORITIES } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
-import { DateField } from '@/ui/date-picker';
-import { OptionField } from '@/ui/option-picker';
-import { RepeatField } from '@/ui/repeat-picker';
-import { Segmented } from '@/ui/segmented';
-import { TextField } from '@/ui/text-field';
-import { TimeField } from '@/ui/time-picker';
+import { Segmented } from '@/ui/controls/segmented';
+import { TextField } from '@/ui/controls/text-field';
+import { DateField } from '@/ui/pickers/date-picker';
+import { OptionField } from '@/ui/pickers/option-picker';
+import { RepeatField } from '@/ui/pickers/repeat-picker';
+import { TimeField } from '@/ui/pickers/time-picker';
 
 import { type EditorProps, optionsOf } from './editor-props';
 import { FieldPair } from './field-pair';

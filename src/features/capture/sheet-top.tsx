@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Row } from '@/ui/layout/layout';
+import { space } from '@/ui/theme/tokens';
 
 interface SheetTopProps {
   /** The words on show came through the microphone. */

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useText } from '@/i18n';
-import { recognizer } from '@/platform/speech';
-import type { SpeechProblem } from '@/platform/speech-type';
-import { Notice, type Offer } from '@/ui/notice';
+import { recognizer } from '@/platform/speech/speech';
+import type { SpeechProblem } from '@/platform/speech/speech-type';
+import { Notice, type Offer } from '@/ui/layout/notice';
 
 interface SpeechNoticeProps {
   problem: SpeechProblem;

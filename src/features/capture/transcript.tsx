@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Entry, Mark } from '@/domain/capture/entries';
-import { Text } from '@/ui/text';
-import type { AccentTone } from '@/ui/theme';
+import type { CapturedEntry, Mark } from '@/domain/capture/entries';
+import { Text } from '@/ui/content/text';
+import type { AccentTone } from '@/ui/theme/theme';
 
-export const KIND_TONES: Record<Entry['kind'], AccentTone> = {
+export const KIND_TONES: Record<CapturedEntry['kind'], AccentTone> = {
   expense: 'money',
   income: 'money',
   refund: 'money',

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
-import { listen, speechLocales } from '@/platform/speech-listening';
-import type { SpeechProblem, SpeechSession } from '@/platform/speech-type';
+import { listen, speechLocales } from '@/platform/speech/speech-listening';
+import type { SpeechProblem, SpeechSession } from '@/platform/speech/speech-type';
 import { useLatest } from '@/ui/use-latest';
 
 export interface Listening {

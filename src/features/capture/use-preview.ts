@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { CaptureRecords } from '@/data/capture/records';
-import { useAppContext } from '@/data/store/live';
+import type { CaptureRecords } from '@/data/areas/capture/records';
+import { useAppContext } from '@/data/engine/live/live';
 import type { TimeOfDay } from '@/domain/calendar/days';
-import type { CaptureContext, Entry, Reading } from '@/domain/capture/entries';
+import type { CaptureContext, CapturedEntry, Reading } from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
 import { type Corrections, type PreviewItem, previewOf } from '@/domain/capture/preview';
 import { recallCategories } from '@/domain/money/notes';
@@ -17,7 +17,7 @@ interface Preview {
   reading: Reading;
   items: PreviewItem[];
   /** Null removes the entry. */
-  correct: (key: string, entry: Entry | null) => void;
+  correct: (key: string, entry: CapturedEntry | null) => void;
   restore: () => void;
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useText } from '@/i18n';
-import { offerQuickActions, onQuickAction } from '@/platform/quick-actions';
+import { offerQuickActions, onQuickAction } from '@/platform/lifecycle/quick-actions';
 
 const SPEAK = '/capture?listen=1';
 const TYPE = '/capture';

@@ -1,11 +1,11 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import type { ExerciseEntry, WorkoutEntry } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
-import { DateField } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
-import { TextField } from '@/ui/text-field';
+import { TextField } from '@/ui/controls/text-field';
+import { Row } from '@/ui/layout/layout';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import type { EditorProps } from './editor-props';
 import { FieldPair } from './field-pair';

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Wire } from '@/data/api/contract';
-import { refreshCircle } from '@/data/friends/circle';
-import { keptCircle } from '@/data/friends/kept';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import type { Wire } from '@/data/online/api/contract';
+import { refreshCircle } from '@/data/online/friends/circle';
+import { keptCircle } from '@/data/online/friends/kept';
 import { bareHandle } from '@/domain/handle';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { EmptyState } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { SearchField } from '@/ui/text-field';
+import { Text } from '@/ui/content/text';
+import { SearchField } from '@/ui/controls/text-field';
+import { Card } from '@/ui/layout/card';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { ConnectionNotice, SignInGate } from '../shared/online-parts';

@@ -3,12 +3,12 @@ import Hand from 'lucide-react-native/icons/hand';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
-import type { Wire } from '@/data/api/contract';
-import { refreshCircle } from '@/data/friends/circle';
-import { keptCircle, markNudgesSeen } from '@/data/friends/kept';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import type { Wire } from '@/data/online/api/contract';
+import { refreshCircle } from '@/data/online/friends/circle';
+import { keptCircle, markNudgesSeen } from '@/data/online/friends/kept';
 import { useText } from '@/i18n';
-import { Notice } from '@/ui/notice';
+import { Notice } from '@/ui/layout/notice';
 
 import { useServer } from '../shared/server';
 import { useAction } from '../shared/use-action';

@@ -3,16 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Wire } from '@/data/api/contract';
+import type { Wire } from '@/data/online/api/contract';
 import { levelOf } from '@/domain/xp/levels';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { useFontScale } from '@/ui/text-size';
-import { space } from '@/ui/tokens';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { useFontScale } from '@/ui/theme/text-size';
+import { space } from '@/ui/theme/tokens';
 
 import { Avatar } from '../shared/online-parts';
 import type { Person, Relation, Steps } from './use-steps';

@@ -1,11 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import type { Wire } from '@/data/api/contract';
-import { relationTo } from '@/data/friends/circle';
+import type { Wire } from '@/data/online/api/contract';
+import { relationTo } from '@/data/online/friends/circle';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { EmptyState } from '@/ui/notice';
+import { Card } from '@/ui/layout/card';
+import { EmptyState } from '@/ui/layout/notice';
 
 import { ConnectionNotice } from '../shared/online-parts';
 import { useRefresh } from '../shared/use-request';

@@ -1,11 +1,11 @@
 import Ban from 'lucide-react-native/icons/ban';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 
-import type { Wire } from '@/data/api/contract';
-import { type FriendStep, takeStep } from '@/data/friends/circle';
+import type { Wire } from '@/data/online/api/contract';
+import { type FriendStep, takeStep } from '@/data/online/friends/circle';
 import { useText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { confirm, showMenu } from '@/ui/overlays';
+import { haptic } from '@/platform/feedback/haptics';
+import { confirm, showMenu } from '@/ui/overlays/overlays';
 
 import { useRequest } from '../shared/use-request';
 

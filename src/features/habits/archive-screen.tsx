@@ -1,15 +1,15 @@
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 
-import { unarchiveHabit } from '@/data/habits/actions';
-import { archivedHabits } from '@/data/habits/queries';
-import { useLive } from '@/data/store/live';
+import { unarchiveHabit } from '@/data/areas/habits/actions';
+import { archivedHabits } from '@/data/areas/habits/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
+import { Chip } from '@/ui/controls/chip';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { useAction } from '../shared/use-action';

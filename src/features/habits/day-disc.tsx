@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/domain/appearance';
 import type { DayState } from '@/domain/habits/days';
-import { Text } from '@/ui/text';
-import { colors, radius } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { colors, radius } from '@/ui/theme/tokens';
 
 interface DayDiscProps {
   text: string;

@@ -1,21 +1,21 @@
 import { type ReactNode, useState } from 'react';
 
-import { skipHabit, unskipHabit } from '@/data/habits/breaks';
-import { habitOn } from '@/data/habits/details';
-import type { HabitStatus } from '@/data/habits/queries';
-import { setHabitTotal } from '@/data/habits/ticks';
-import { useAppContext } from '@/data/store/live';
+import { skipHabit, unskipHabit } from '@/data/areas/habits/breaks';
+import { habitOn } from '@/data/areas/habits/details';
+import type { HabitStatus } from '@/data/areas/habits/queries';
+import { setHabitTotal } from '@/data/areas/habits/ticks';
+import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { MAX_TIMES } from '@/domain/habits/schedule';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { Sheet } from '@/ui/sheet';
-import { Stepper } from '@/ui/stepper';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { Accent } from '@/ui/theme';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Stepper } from '@/ui/controls/stepper';
+import { TextField } from '@/ui/controls/text-field';
+import { Row } from '@/ui/layout/layout';
+import { Sheet } from '@/ui/overlays/sheet';
+import { Accent } from '@/ui/theme/theme';
 
 import { useAction } from '../shared/use-action';
 import { closeAsking } from '../shared/use-draft';

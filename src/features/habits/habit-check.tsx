@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { HabitStatus } from '@/data/habits/queries';
-import { useAppContext } from '@/data/store/live';
-import { Check } from '@/ui/check';
+import type { HabitStatus } from '@/data/areas/habits/queries';
+import { useAppContext } from '@/data/engine/live/live';
+import { Check } from '@/ui/controls/check';
 
 import { isTicked, type Ticking } from './use-ticking';
 

@@ -2,16 +2,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { removePause } from '@/data/habits/breaks';
-import type { HabitDetails } from '@/data/habits/details';
+import { removePause } from '@/data/areas/habits/breaks';
+import type { HabitDetails } from '@/data/areas/habits/details';
 import { useText } from '@/i18n';
-import { BarChart } from '@/ui/bar-chart';
-import { IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { space, type Tone } from '@/ui/tokens';
+import { BarChart } from '@/ui/charts/bar-chart';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { space, type Tone } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';
 import { HeatMap } from './heat-map';

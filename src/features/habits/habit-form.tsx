@@ -1,21 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { createHabit, type HabitInput, NEW_HABIT, updateHabit } from '@/data/habits/actions';
-import { habitOn } from '@/data/habits/details';
-import type { Change } from '@/data/store/change';
-import { useAppContext } from '@/data/store/live';
+import { createHabit, type HabitInput, NEW_HABIT, updateHabit } from '@/data/areas/habits/actions';
+import { habitOn } from '@/data/areas/habits/details';
+import { useAppContext } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import { WEEKDAYS } from '@/domain/calendar/days';
 import { FREQUENCIES } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
-import { ColorField, IconField } from '@/ui/appearance-pickers';
-import { Field } from '@/ui/field';
-import { Row } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
-import { TextField } from '@/ui/text-field';
-import { TimeField } from '@/ui/time-picker';
-import { space } from '@/ui/tokens';
-import { WeekdayPicker } from '@/ui/weekday-picker';
+import { Field } from '@/ui/controls/field';
+import { Segmented } from '@/ui/controls/segmented';
+import { TextField } from '@/ui/controls/text-field';
+import { Row } from '@/ui/layout/layout';
+import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
+import { TimeField } from '@/ui/pickers/time-picker';
+import { WeekdayPicker } from '@/ui/pickers/weekday-picker';
+import { space } from '@/ui/theme/tokens';
 
 import { FormScreen } from '../shared/form-screen';
 import { GoneScreen } from '../shared/gone-screen';

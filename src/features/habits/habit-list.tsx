@@ -5,15 +5,15 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { resumeHabits } from '@/data/habits/breaks';
-import { archivedHabits, habitSummaries, type HabitSummary } from '@/data/habits/queries';
-import { useLive } from '@/data/store/live';
+import { resumeHabits } from '@/data/areas/habits/breaks';
+import { archivedHabits, habitSummaries, type HabitSummary } from '@/data/areas/habits/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/chip';
-import { Column, Row } from '@/ui/layout';
-import { List } from '@/ui/list';
-import { EmptyState } from '@/ui/notice';
-import { space } from '@/ui/tokens';
+import { Chip } from '@/ui/controls/chip';
+import { Column, Row } from '@/ui/layout/layout';
+import { List } from '@/ui/layout/list';
+import { EmptyState } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { ImportLink } from '../shared/import-link';
 import { ReorderChip } from '../shared/reorder-chip';

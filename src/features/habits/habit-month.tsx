@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { habitCalendar } from '@/data/habits/details';
-import type { HabitStatus } from '@/data/habits/queries';
-import { useAppContext, useLive } from '@/data/store/live';
+import { habitCalendar } from '@/data/areas/habits/details';
+import type { HabitStatus } from '@/data/areas/habits/queries';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { addMonths, type Day, dayParts, monthOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { MonthGrid } from '@/ui/calendar';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { StepButtons } from '@/ui/step-buttons';
-import { Text } from '@/ui/text';
-import { radius, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Text } from '@/ui/content/text';
+import { StepButtons } from '@/ui/controls/step-buttons';
+import { Touchable } from '@/ui/controls/touchable';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { MonthGrid } from '@/ui/pickers/calendar';
+import { radius, TARGET } from '@/ui/theme/tokens';
 
 import { OlderRecordsNotice } from '../shared/plan-notices';
 import { DayDisc } from './day-disc';

@@ -1,16 +1,16 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { habitDetails } from '@/data/habits/details';
-import type { HabitSummary } from '@/data/habits/queries';
-import { useLive } from '@/data/store/live';
+import { habitDetails } from '@/data/areas/habits/details';
+import type { HabitSummary } from '@/data/areas/habits/queries';
+import { useLive } from '@/data/engine/live/live';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { IconTile } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { IconTile } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Card } from '@/ui/layout/card';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { HeatMap } from './heat-map';
 import { openHabit } from './navigation';

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { habitSummaries, type HabitSummary } from '@/data/habits/queries';
-import { useLive } from '@/data/store/live';
+import { habitSummaries, type HabitSummary } from '@/data/areas/habits/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { Accent } from '@/ui/theme';
-import { radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { Accent } from '@/ui/theme/theme';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { HabitCheck } from './habit-check';
 import { LinkQuestions } from './link-questions';

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { IconButton } from '@/ui/controls/button';
+import { Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
 
 import { HabitList } from './habit-list';
 import { openHabitForm, openRoutineForm } from './navigation';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createHabit } from '@/data/habits/actions';
-import { habitsOn } from '@/data/habits/queries';
+import { createHabit } from '@/data/areas/habits/actions';
+import { habitsOn } from '@/data/areas/habits/queries';
 import { renderApp } from '@/testing/render-app';
 
 test('a tap on the habit’s page ticks it and starts a streak', async () => {

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { habitCalendar } from '@/data/habits/details';
-import { useAppContext, useLive } from '@/data/store/live';
+import { habitCalendar } from '@/data/areas/habits/details';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { ColorName } from '@/domain/appearance';
 import { addDays, daysBetween, weekOf } from '@/domain/calendar/days';
 import type { DayState } from '@/domain/habits/days';
 import { useText } from '@/i18n';
-import { useWide } from '@/ui/theme';
-import { colors } from '@/ui/tokens';
+import { useWide } from '@/ui/theme/theme';
+import { colors } from '@/ui/theme/tokens';
 
 const PITCH = 15;
 const GAP = 3;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import type { HabitInput } from '@/data/habits/actions';
-import { listCategories } from '@/data/money/ledger/lists';
-import { useLive } from '@/data/store/live';
+import type { HabitInput } from '@/data/areas/habits/actions';
+import { listCategories } from '@/data/areas/money/ledger/lists';
+import { useLive } from '@/data/engine/live/live';
 import { toggled } from '@/domain/collections';
 import { HABIT_LINKS } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/chip';
-import { Field } from '@/ui/field';
-import { Row } from '@/ui/layout';
-import { OptionField } from '@/ui/option-picker';
+import { Chip } from '@/ui/controls/chip';
+import { Field } from '@/ui/controls/field';
+import { Row } from '@/ui/layout/layout';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 type Link = Pick<HabitInput, 'link' | 'linkCategoryIds'>;
 

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import { answerLink, type LinkQuestion, linkQuestions } from '@/data/habits/links';
-import type { Change } from '@/data/store/change';
-import { useLive } from '@/data/store/live';
+import { answerLink, type LinkQuestion, linkQuestions } from '@/data/areas/habits/links';
+import { useLive } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { toggled } from '@/domain/collections';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
 
 import { useAction } from '../shared/use-action';
 

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { activeHabits } from '@/data/habits/histories';
-import { reorder } from '@/data/positions';
-import { listRoutines } from '@/data/routines/queries';
-import { useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
+import { activeHabits } from '@/data/areas/habits/histories';
+import { listRoutines } from '@/data/areas/routines/queries';
+import { useLive } from '@/data/engine/live/live';
+import { reorder } from '@/data/engine/store/positions';
+import type { Reader } from '@/data/engine/store/reader';
 import { useText } from '@/i18n';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { type OrderItem, StoredOrder } from '../shared/order-list';

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
-import { type Pause, pauseHabits } from '@/data/habits/breaks';
-import { useAppContext } from '@/data/store/live';
+import { type Pause, pauseHabits } from '@/data/areas/habits/breaks';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { DateField } from '@/ui/date-picker';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Sheet } from '@/ui/overlays/sheet';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import { useAction } from '../shared/use-action';
 

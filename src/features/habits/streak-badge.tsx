@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Row } from '@/ui/layout/layout';
 
 export function StreakBadge({ streak, small }: { streak: number; small?: boolean }): ReactNode {
   const { t, format } = useText();

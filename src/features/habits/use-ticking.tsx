@@ -1,13 +1,13 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import type { HabitStatus } from '@/data/habits/queries';
-import { setHabitTotal, tickHabit, untickHabit } from '@/data/habits/ticks';
-import { useAppContext } from '@/data/store/live';
+import type { HabitStatus } from '@/data/areas/habits/queries';
+import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks';
+import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import type { HabitDay } from '@/domain/habits/days';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { celebrate } from '@/ui/overlays';
+import { celebrate } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { openPaywall } from '../shared/navigation';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HabitSummary } from '@/data/habits/queries';
-import { useAppContext } from '@/data/store/live';
+import type { HabitSummary } from '@/data/areas/habits/queries';
+import { useAppContext } from '@/data/engine/live/live';
 import { weekdayOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { Row } from '@/ui/layout';
-import { radius, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { haptic } from '@/platform/feedback/haptics';
+import { Touchable } from '@/ui/controls/touchable';
+import { Row } from '@/ui/layout/layout';
+import { radius, TARGET } from '@/ui/theme/tokens';
 
 import { DayDisc } from './day-disc';
 import type { Ticking } from './use-ticking';

@@ -1,4 +1,4 @@
-import type { HabitStatus } from '@/data/habits/queries';
+import type { HabitStatus } from '@/data/areas/habits/queries';
 import type { Weekday } from '@/domain/calendar/days';
 import { type Parsed, parseDecimal } from '@/domain/decimal';
 import { QUANTITY_DECIMALS } from '@/domain/habits/schedule';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '@/ui/layout';
-import { useLargeText } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { Row } from '@/ui/layout/layout';
+import { useLargeText } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 import { BackupNotice } from '../backup';
 import { FriendNews } from '../friends';

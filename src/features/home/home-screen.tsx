@@ -6,18 +6,18 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { xpLevel } from '@/data/xp/totals';
+import { xpLevel } from '@/data/areas/xp/totals';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { useWide } from '@/ui/theme';
-import { CARD_PADDING, colors, radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from '@/ui/content/icon';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Column, Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { useWide } from '@/ui/theme/theme';
+import { CARD_PADDING, colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { DayCards, MoneyCards, Notices, ProgressCards } from './cards';
 

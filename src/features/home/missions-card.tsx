@@ -5,16 +5,16 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { collectMission, type Mission, missionsOn } from '@/data/xp/missions';
+import { collectMission, type Mission, missionsOn } from '@/data/areas/missions/missions';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { ListRow } from '@/ui/list-row';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Icon } from '@/ui/content/icon';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { space } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';
 

@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from 'react';
 
-import { type PastImport, undoImport } from '@/data/importing/history';
-import { screenPace } from '@/data/importing/pace';
-import type { Prepared } from '@/data/importing/preview';
-import { saveImport } from '@/data/importing/save';
-import { useStore } from '@/data/store/live';
+import { useStore } from '@/data/engine/live/live';
+import { type PastImport, undoImport } from '@/data/transfer/importing/history';
+import { screenPace } from '@/data/transfer/importing/pace';
+import type { Prepared } from '@/data/transfer/importing/preview';
+import { saveImport } from '@/data/transfer/importing/save';
 import { useText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { showToast } from '@/platform/toast';
-import { Card } from '@/ui/card';
-import { confirm, showSnackbar } from '@/ui/overlays';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { haptic } from '@/platform/feedback/haptics';
+import { showToast } from '@/platform/feedback/toast';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Screen } from '@/ui/layout/screen';
+import { confirm, showSnackbar } from '@/ui/overlays/overlays';
 
 import { reportRefusal, withRetry } from '../shared/feedback';
 import { PreviewScreen } from './preview-screen';

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/testing/render-app';
 
-jest.mock('@/platform/pick-file', () => ({
+jest.mock('@/platform/files/pick-file', () => ({
   pickFile: async () => ({
     kind: 'picked',
     name: 'Banco.csv',

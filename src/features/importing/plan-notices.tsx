@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { Plan } from '@/data/importing/preview';
+import type { Plan } from '@/data/transfer/importing/preview';
 import { useText } from '@/i18n';
-import { Notice } from '@/ui/notice';
+import { Notice } from '@/ui/layout/notice';
 
 import { counted } from './wording';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { Match, PlannedRow } from '@/data/importing/money-plan';
-import type { Plan } from '@/data/importing/preview';
-import type { TransferOffer } from '@/data/importing/transfers';
+import type { Match, PlannedRow } from '@/data/transfer/importing/money-plan';
+import type { Plan } from '@/data/transfer/importing/preview';
+import type { TransferOffer } from '@/data/transfer/importing/transfers';
 import type { Skipped } from '@/domain/importing/reading';
 import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
-import { Check } from '@/ui/check';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Check } from '@/ui/controls/check';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { countOf } from './wording';
 

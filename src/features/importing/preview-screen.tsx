@@ -1,16 +1,16 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { NO_CHOICES, type Prepared } from '@/data/importing/preview';
-import { listAccounts } from '@/data/money/ledger/lists';
+import { listAccounts } from '@/data/areas/money/ledger/lists';
+import { NO_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
 import type { SkipReason } from '@/domain/importing/reading';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { ChipTabs } from '@/ui/chip';
-import { Column } from '@/ui/layout';
-import { CardSlice, List } from '@/ui/list';
-import { Screen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { ChipTabs } from '@/ui/controls/chip';
+import { Column } from '@/ui/layout/layout';
+import { CardSlice, List } from '@/ui/layout/list';
+import { Screen } from '@/ui/layout/screen';
+import { space } from '@/ui/theme/tokens';
 
 import { useDiscardGuard } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';

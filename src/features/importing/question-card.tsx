@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import type { Answers, ChosenColumns, Question } from '@/domain/importing/reading';
 import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
-import { OptionField } from '@/ui/option-picker';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 interface QuestionProps {
   question: Question;

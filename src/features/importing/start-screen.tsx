@@ -2,15 +2,15 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
-import { type PastImport, pastImports } from '@/data/importing/history';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import { type PastImport, pastImports } from '@/data/transfer/importing/history';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Notice } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { useIsSample } from '../shared/session';

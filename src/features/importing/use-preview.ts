@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { screenPace } from '@/data/importing/pace';
+import { useStore } from '@/data/engine/live/live';
+import { screenPace } from '@/data/transfer/importing/pace';
 import {
   type Choices,
   NO_CHOICES,
@@ -8,14 +9,13 @@ import {
   planImport,
   type Prepared,
   prepareImport,
-} from '@/data/importing/preview';
-import type { Target } from '@/data/importing/targets';
-import { useStore } from '@/data/store/live';
+} from '@/data/transfer/importing/preview';
+import type { Target } from '@/data/transfer/importing/targets';
 import type { NamedFile } from '@/domain/importing/read-file';
 import { MAX_FILE_BYTES, Unreadable } from '@/domain/importing/unreadable';
 import { useText } from '@/i18n';
+import { pickFile } from '@/platform/files/pick-file';
 import { deviceLocale } from '@/platform/locale';
-import { pickFile } from '@/platform/pick-file';
 
 import { describeUnreadable } from './causes';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ACCOUNT } from '@/data/account/state';
-import { keptStanding, STANDING } from '@/data/leagues/kept';
-import { secrets } from '@/platform/secrets';
+import { ACCOUNT } from '@/data/online/api/owner';
+import { keptStanding, STANDING } from '@/data/online/leagues/kept';
+import { secrets } from '@/platform/security/secrets';
 import { renderApp } from '@/testing/render-app';
 
 const ana = { userId: 'a', handle: 'ana' };

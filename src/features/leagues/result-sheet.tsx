@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { keptStanding, markResultSeen } from '@/data/leagues/kept';
-import { refreshStanding } from '@/data/leagues/standing';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import { keptStanding, markResultSeen } from '@/data/online/leagues/kept';
+import { refreshStanding } from '@/data/online/leagues/standing';
 import { tierNumbered } from '@/domain/leagues';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Column } from '@/ui/layout/layout';
+import { Sheet } from '@/ui/overlays/sheet';
+import { space } from '@/ui/theme/tokens';
 
 import { useServer } from '../shared/server';
 import { useAction } from '../shared/use-action';

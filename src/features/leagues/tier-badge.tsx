@@ -5,8 +5,8 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 
 import type { Tier } from '@/domain/leagues';
-import { type IconSource, IconTile } from '@/ui/icon';
-import type { Tone } from '@/ui/tokens';
+import { type IconSource, IconTile } from '@/ui/content/icon';
+import type { Tone } from '@/ui/theme/tokens';
 
 export const TIER_LOOKS: Record<Tier, { icon: IconSource; tone: Tone }> = {
   copper: { icon: 'shield', tone: 'orange' },

@@ -2,15 +2,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { KeptStanding } from '@/data/leagues/kept';
+import type { KeptStanding } from '@/data/online/leagues/kept';
 import { tierNumbered, TIERS, timeLeft } from '@/domain/leagues';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { useColor } from '@/ui/theme';
-import { colors, radius, space } from '@/ui/tokens';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { useColor } from '@/ui/theme/theme';
+import { colors, radius, space } from '@/ui/theme/tokens';
 
 import { useNow } from '../shared/use-now';
 import { TIER_LOOKS, TierBadge } from './tier-badge';

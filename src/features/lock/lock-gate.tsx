@@ -5,8 +5,8 @@ import { AppState, BackHandler, Modal, Platform, StyleSheet, View } from 'react-
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useText } from '@/i18n';
-import { EmptyState } from '@/ui/notice';
-import { colors } from '@/ui/tokens';
+import { EmptyState } from '@/ui/layout/notice';
+import { colors } from '@/ui/theme/tokens';
 
 import { useSession } from '../shared/session';
 import { followAppState, loadLock, unlock, useLock } from './lock-state';

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
 import { useText } from '@/i18n';
-import { SwitchRow } from '@/ui/list-row';
+import { SwitchRow } from '@/ui/layout/list-row';
 
 import { setLock, useLock } from './lock-state';
 

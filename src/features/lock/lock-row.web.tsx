@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 
 import { useText } from '@/i18n';
-import { ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/layout/list-row';
 
 import type * as native from './lock-row';
 

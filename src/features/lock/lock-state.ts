@@ -2,8 +2,8 @@ import { type AppStateStatus, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 import { currentText } from '@/i18n';
-import { checkOwner, hidePreview, type OwnerCheck } from '@/platform/device-lock';
-import { secrets } from '@/platform/secrets';
+import { checkOwner, hidePreview, type OwnerCheck } from '@/platform/security/device-lock';
+import { secrets } from '@/platform/security/secrets';
 
 /** Long enough to pick a file or answer a message without being asked again. */
 const GRACE_MS = 30_000;

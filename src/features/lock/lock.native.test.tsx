@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 
-import { secrets } from '@/platform/secrets';
+import { secrets } from '@/platform/security/secrets';
 import { renderApp } from '@/testing/render-app';
 
 import { followAppState } from './lock-state';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/ui/text';
-import { useFontScale } from '@/ui/text-size';
-import { CARD_PADDING, GUTTER, space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { useFontScale } from '@/ui/theme/text-size';
+import { CARD_PADDING, GUTTER, space } from '@/ui/theme/tokens';
 
 const NOTHING_YET = '\u00a0';
 const LARGEST = 22;

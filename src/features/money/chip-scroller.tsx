@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Row } from '@/ui/layout';
-import { GUTTER } from '@/ui/tokens';
+import { Row } from '@/ui/layout/layout';
+import { GUTTER } from '@/ui/theme/tokens';
 
 /** One line of chips that scrolls from edge to edge of the screen. */
 export function ChipScroller({

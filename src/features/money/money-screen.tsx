@@ -4,9 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { ChipTabs } from '@/ui/chip';
-import { Screen } from '@/ui/screen';
+import { IconButton } from '@/ui/controls/button';
+import { ChipTabs } from '@/ui/controls/chip';
+import { Screen } from '@/ui/layout/screen';
 
 import { SECTIONS } from './sections';
 import { useWorthPrefetch } from './worth/use-worth-prefetch';

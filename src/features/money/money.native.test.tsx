@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { accountBalances } from '@/data/money/sums/balances';
+import { accountBalances } from '@/data/areas/money/sums/balances';
 import { renderApp } from '@/testing/render-app';
 
 test('the keypad saves an expense, and the list shows it', async () => {

@@ -3,12 +3,12 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gem from 'lucide-react-native/icons/gem';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 
-import type { Account, Category } from '@/data/money/ledger/lists';
+import type { Account, Category } from '@/data/areas/money/ledger/lists';
 import type { AccountKind } from '@/domain/money/accounts';
 import type { CategoryKind } from '@/domain/money/categories';
-import type { IconSource } from '@/ui/icon';
-import type { Option } from '@/ui/segmented';
-import type { Tone } from '@/ui/tokens';
+import type { IconSource } from '@/ui/content/icon';
+import type { Option } from '@/ui/controls/segmented';
+import type { Tone } from '@/ui/theme/tokens';
 
 export const ACCOUNT_LOOKS: Record<AccountKind, { icon: IconSource; tone: Tone }> = {
   cash: { icon: Banknote, tone: 'green' },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
-import { useBodyPadding } from '@/ui/screen';
-import { space } from '@/ui/tokens';
+import { useBodyPadding } from '@/ui/layout/screen';
+import { space } from '@/ui/theme/tokens';
 
 /** The body of a Money section that is not a `List`. */
 export function SectionScroll({ children }: { children: ReactNode }): ReactNode {

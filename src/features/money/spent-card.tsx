@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type BudgetMonth, budgetMonth } from '@/data/money/budgets/month';
-import { type MonthSpending, monthSpending } from '@/data/money/sums/month-spending';
-import { useAppContext, useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
+import { type BudgetMonth, budgetMonth } from '@/data/areas/money/budgets/month';
+import { type MonthSpending, monthSpending } from '@/data/areas/money/sums/month-spending';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import type { Reader } from '@/data/engine/store/reader';
 import type { Minor } from '@/domain/money/amount';
 import { monthKeyOf, perDay } from '@/domain/money/budgets/terms';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { space } from '@/ui/theme/tokens';
 
 import { standingWords } from './budgets/wording';
 import { CardFigure } from './card-figure';

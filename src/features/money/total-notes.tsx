@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Total } from '@/domain/rates/total';
 import { useText } from '@/i18n';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
 
 /** Says what a converted total rests on and leaves out. Draws nothing for one in a single currency. */
 export function TotalNotes({

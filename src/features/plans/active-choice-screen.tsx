@@ -1,15 +1,20 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
-import { chooseActive, nextChoiceDay, type Overflow, overflows } from '@/data/plans/active-choice';
-import { useAppContext } from '@/data/store/live';
+import {
+  chooseActive,
+  nextChoiceDay,
+  type Overflow,
+  overflows,
+} from '@/data/areas/plans/active-choice';
+import { useAppContext } from '@/data/engine/live/live';
 import { ACTIVE_CHOICE_DAYS, FREE_LIMITS } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { SwitchRow } from '@/ui/list-row';
-import { EmptyState, Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { SwitchRow } from '@/ui/layout/list-row';
+import { EmptyState, Notice } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { FormScreen } from '../shared/form-screen';
 import { categoryName } from '../shared/names';

@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
-import { cancelPlan } from '@/data/account/billing';
-import { planStatus } from '@/data/account/plan-status';
-import { useAppContext, useLive } from '@/data/store/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { cancelPlan } from '@/data/online/account/billing';
+import { planStatus } from '@/data/online/account/plan-status';
 import { useText } from '@/i18n';
-import { Notice } from '@/ui/notice';
-import { confirm } from '@/ui/overlays';
+import { Notice } from '@/ui/layout/notice';
+import { confirm } from '@/ui/overlays/overlays';
 
 import { useRequest } from '../shared/use-request';
 import { usePlanWords } from './use-plan-words';

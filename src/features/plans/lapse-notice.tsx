@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
-import { markLapseTold, untoldLapse } from '@/data/account/plan-status';
-import { readOnlyCount } from '@/data/plans/active-choice';
-import { useLive } from '@/data/store/live';
+import { readOnlyCount } from '@/data/areas/plans/active-choice';
+import { useLive } from '@/data/engine/live/live';
+import { markLapseTold, untoldLapse } from '@/data/online/account/plan-status';
 import { useText } from '@/i18n';
-import { Notice } from '@/ui/notice';
+import { Notice } from '@/ui/layout/notice';
 
 import { useAction } from '../shared/use-action';
 

@@ -5,18 +5,18 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { planStatus } from '@/data/account/plan-status';
-import { useAppContext, useLive } from '@/data/store/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { planStatus } from '@/data/online/account/plan-status';
 import { FREE_LIMITS } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { FieldError } from '@/ui/field';
-import { IconTile } from '@/ui/icon';
-import { Column } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { IconTile } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { FieldError } from '@/ui/controls/field';
+import { Column } from '@/ui/layout/layout';
+import { Notice } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
+import { space } from '@/ui/theme/tokens';
 
 import { goBack } from '../shared/navigation';
 import { ConnectionNotice } from '../shared/online-parts';

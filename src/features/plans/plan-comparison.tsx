@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { FREE_LIMITS, type LimitName } from '@/domain/plans/limits';
 import { type Translate, useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { useLargeText } from '@/ui/theme';
-import { colors, radius, space, tint } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { useLargeText } from '@/ui/theme/theme';
+import { colors, radius, space, tint } from '@/ui/theme/tokens';
 
 export const LIMIT_NAMES = Object.keys(FREE_LIMITS) as LimitName[];
 

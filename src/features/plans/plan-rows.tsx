@@ -3,11 +3,11 @@ import Crown from 'lucide-react-native/icons/crown';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
-import { readOnlyCount } from '@/data/plans/active-choice';
-import { useLive } from '@/data/store/live';
+import { readOnlyCount } from '@/data/areas/plans/active-choice';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { openPaywall } from '../shared/navigation';
 import { usePlanWords } from './use-plan-words';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Wire } from '@/data/api/contract';
+import type { Wire } from '@/data/online/api/contract';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { CARD_PADDING, colors, radius, space, tint } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Text } from '@/ui/content/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Row } from '@/ui/layout/layout';
+import { CARD_PADDING, colors, radius, space, tint } from '@/ui/theme/tokens';
 
 import type { Period } from './use-upgrade';
 

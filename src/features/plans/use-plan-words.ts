@@ -1,5 +1,5 @@
-import { planStatus } from '@/data/account/plan-status';
-import { useAppContext, useLive } from '@/data/store/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { planStatus } from '@/data/online/account/plan-status';
 import { useText } from '@/i18n';
 import { localDayOf } from '@/platform/clock';
 

@@ -2,14 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { refreshPlan, startCheckout, startTrial } from '@/data/account/billing';
-import { signedInAccount } from '@/data/account/state';
-import type { Wire } from '@/data/api/contract';
-import type { Server } from '@/data/api/server';
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
+import { refreshPlan, startCheckout, startTrial } from '@/data/online/account/billing';
+import type { Wire } from '@/data/online/api/contract';
+import { signedInAccount } from '@/data/online/api/owner';
+import type { Server } from '@/data/online/api/server';
 import { useText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { showToast } from '@/platform/toast';
+import { haptic } from '@/platform/feedback/haptics';
+import { showToast } from '@/platform/feedback/toast';
 import { useLatest } from '@/ui/use-latest';
 
 import { goBack } from '../shared/navigation';

@@ -6,18 +6,18 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 
-import { mutedKinds, switchReminders } from '@/data/reminders/preferences';
-import { useLive } from '@/data/store/live';
+import { mutedKinds, switchReminders } from '@/data/areas/reminders/preferences';
+import { useLive } from '@/data/engine/live/live';
 import { MORNING, REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
 import { useText } from '@/i18n';
-import type { NotificationPermission } from '@/platform/notification-queue';
-import { notifications } from '@/platform/notifications';
-import { Card, SectionHeader } from '@/ui/card';
-import type { IconSource } from '@/ui/icon';
-import { ListRow, SwitchRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/tokens';
+import type { NotificationPermission } from '@/platform/notifications/notification-queue';
+import { notifications } from '@/platform/notifications/notifications';
+import type { IconSource } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow, SwitchRow } from '@/ui/layout/list-row';
+import { Notice } from '@/ui/layout/notice';
+import type { Tone } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';
 import { refreshReminders } from './reminders';

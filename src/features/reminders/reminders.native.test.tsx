@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 
-import { createHabit, NEW_HABIT } from '@/data/habits/actions';
-import { habitOn } from '@/data/habits/details';
+import { createHabit, NEW_HABIT } from '@/data/areas/habits/actions';
+import { habitOn } from '@/data/areas/habits/details';
 import { renderApp } from '@/testing/render-app';
 
 function launchBy(actionIdentifier: string, data: object) {

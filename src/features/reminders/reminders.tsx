@@ -2,12 +2,12 @@ import { type Href, router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { markReminderDone, subjectOf } from '@/data/reminders/respond';
-import { ReminderService } from '@/data/reminders/service';
-import { useStore } from '@/data/store/live';
+import { markReminderDone, subjectOf } from '@/data/areas/reminders/respond';
+import { ReminderService } from '@/data/areas/reminders/service';
+import { useStore } from '@/data/engine/live/live';
 import type { ReminderKind, Subject } from '@/domain/reminders/plan';
 import { useText } from '@/i18n';
-import { notifications } from '@/platform/notifications';
+import { notifications } from '@/platform/notifications/notifications';
 
 import { useAction } from '../shared/use-action';
 import { reminderWording } from './wording';

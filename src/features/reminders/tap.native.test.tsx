@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 
-import { startWorkout } from '@/data/workouts/live';
+import { startWorkout } from '@/data/areas/workouts/live';
 import { renderApp } from '@/testing/render-app';
 
 test('a tap on the rest reminder launches the closed app into the live workout', async () => {

@@ -1,4 +1,4 @@
-import type { ReminderWording } from '@/data/reminders/service';
+import type { ReminderWording } from '@/data/areas/reminders/service';
 import { REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
 import { currentText } from '@/i18n';
 

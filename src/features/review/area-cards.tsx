@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
-import type { WeekFigures, WeekReview } from '@/data/review/week';
+import type { WeekFigures, WeekReview } from '@/data/areas/review/week';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 

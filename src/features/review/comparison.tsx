@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { type IconSource, IconTile } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { space, type Tone } from '@/ui/tokens';
+import { type IconSource, IconTile } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { space, type Tone } from '@/ui/theme/tokens';
 
 interface ComparisonProps {
   title: string;

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 
-import { isReviewWaiting } from '@/data/review/prompt';
-import { useLive } from '@/data/store/live';
+import { isReviewWaiting } from '@/data/areas/review/prompt';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Notice } from '@/ui/layout/notice';
 
 const openReview = (): void => router.push('/review');
 

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { markReviewed } from '@/data/review/prompt';
-import { weekReview } from '@/data/review/week';
-import { useAppContext, useLive, useStore } from '@/data/store/live';
+import { markReviewed } from '@/data/areas/review/prompt';
+import { weekReview } from '@/data/areas/review/week';
+import { useAppContext, useLive, useStore } from '@/data/engine/live/live';
 import { addDays, weekOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
-import { StepButtons } from '@/ui/step-buttons';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { StepButtons } from '@/ui/controls/step-buttons';
+import { Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { OlderRecordsNotice } from '../shared/plan-notices';

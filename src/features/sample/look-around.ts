@@ -1,4 +1,4 @@
-import { finishOnboarding } from '@/data/settings/actions';
+import { finishOnboarding } from '@/data/areas/settings/actions';
 
 import { openSession, SAMPLE_DATABASE } from '../shared/session';
 
@@ -6,7 +6,7 @@ const SEED = 1;
 
 /** Swaps the user's database for a made-up life that exists only in memory. */
 export async function lookAround(choices: Parameters<typeof finishOnboarding>[1]): Promise<void> {
-  const { generateLife, THREE_MONTHS } = await import('@/data/sample/life');
+  const { generateLife, THREE_MONTHS } = await import('@/data/areas/sample/life');
   await openSession(SAMPLE_DATABASE, {
     async prepare(store) {
       await store.run(finishOnboarding, choices);

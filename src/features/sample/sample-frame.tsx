@@ -5,10 +5,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { DATABASE_NAME } from '@/data/device-store';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { colors, GUTTER, tint } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Row } from '@/ui/layout/layout';
+import { colors, GUTTER, tint } from '@/ui/theme/tokens';
 
 import { openSession, useIsSample } from '../shared/session';
 

@@ -3,10 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Notice } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 

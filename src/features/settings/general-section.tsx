@@ -1,14 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 
-import { updateSettings } from '@/data/settings/actions';
-import { useAppContext } from '@/data/store/live';
+import { updateSettings } from '@/data/areas/settings/actions';
+import { useAppContext } from '@/data/engine/live/live';
 import { LANGUAGES, type Settings } from '@/domain/settings';
 import { useText } from '@/i18n';
-import { Card, SectionHeader } from '@/ui/card';
-import { CurrencyPicker } from '@/ui/currency-picker';
-import { ListRow } from '@/ui/list-row';
-import { OptionPicker, type PickerProps } from '@/ui/option-picker';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { CurrencyPicker } from '@/ui/pickers/currency-picker';
+import { OptionPicker, type PickerProps } from '@/ui/pickers/option-picker';
 
 import { useAction } from '../shared/use-action';
 

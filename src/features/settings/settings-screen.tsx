@@ -3,9 +3,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
 
 import { AccountRow } from '../account';
 import { DataRows, DeleteAllRow } from '../backup';

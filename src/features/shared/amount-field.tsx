@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { useText } from '@/i18n';
-import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { TextField, type TextFieldProps } from '@/ui/controls/text-field';
 
 interface AmountFieldProps extends TextFieldProps {
   /** The text as typed. Read it with `parseAmount(value, currency, format.marks)` on saving. */

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
 import { DATABASE_NAME } from '@/data/device-store';
-import type { Store } from '@/data/store/store';
-import { deleteDatabase } from '@/platform/database-removal';
-import { notifications } from '@/platform/notifications';
-import { SECRET_NAMES } from '@/platform/secret-names';
-import { secrets } from '@/platform/secrets';
-import { forgetSharedFiles } from '@/platform/share-file';
+import type { Store } from '@/data/engine/store/store';
+import { deleteDatabase } from '@/platform/database/database-removal';
+import { forgetSharedFiles } from '@/platform/files/share-file';
+import { notifications } from '@/platform/notifications/notifications';
+import { SECRET_NAMES } from '@/platform/security/secret-names';
+import { secrets } from '@/platform/security/secrets';
 
 import { openSession, useSession } from './session';
 

@@ -1,13 +1,13 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import type { Outcome, Store } from '@/data/store/store';
-import { xpLevel } from '@/data/xp/totals';
+import { xpLevel } from '@/data/areas/xp/totals';
+import type { Outcome, Store } from '@/data/engine/store/store';
 import type { Refusal } from '@/domain/refusal';
 import { joinParts } from '@/domain/text';
 import { currentText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { showToast } from '@/platform/toast';
-import { celebrate, confirm, showSnackbar } from '@/ui/overlays';
+import { haptic } from '@/platform/feedback/haptics';
+import { showToast } from '@/platform/feedback/toast';
+import { celebrate, confirm, showSnackbar } from '@/ui/overlays/overlays';
 
 import { openPaywall } from './navigation';
 

@@ -2,10 +2,10 @@ import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { FieldError } from '@/ui/field';
-import { RevealError, useErrorRevealer } from '@/ui/reveal-errors';
-import { Screen, type ScreenProps } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { FieldError } from '@/ui/controls/field';
+import { RevealError, useErrorRevealer } from '@/ui/controls/reveal-errors';
+import { Screen, type ScreenProps } from '@/ui/layout/screen';
 
 import { goBack } from './navigation';
 

@@ -3,8 +3,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { EmptyState } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from './navigation';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import type { Reading } from '@/domain/importing/reading';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { ListRow } from '@/ui/list-row';
+import { Button } from '@/ui/controls/button';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { useIsSample } from './session';
 

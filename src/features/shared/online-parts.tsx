@@ -3,16 +3,16 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { type Account, dataOwner } from '@/data/account/state';
-import { failedWith } from '@/data/api/failure';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import { failedWith } from '@/data/online/api/failure';
+import { type Account, dataOwner } from '@/data/online/api/owner';
 import { COLOR_NAMES } from '@/domain/appearance';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import type { IconSource } from '@/ui/icon';
-import { EmptyState, Notice } from '@/ui/notice';
-import { Text } from '@/ui/text';
-import { colors, radius, space, tint } from '@/ui/tokens';
+import type { IconSource } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { EmptyState, Notice } from '@/ui/layout/notice';
+import { colors, radius, space, tint } from '@/ui/theme/tokens';
 
 import { useServer } from './server';
 import { failureText, type Refresh } from './use-request';

@@ -9,14 +9,14 @@ import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { IconButton } from '@/ui/button';
-import { DraggableList } from '@/ui/draggable-list';
-import { Icon, type IconSource } from '@/ui/icon';
-import { ListRow } from '@/ui/list-row';
-import { showMenu } from '@/ui/overlays';
-import { useBodyPadding } from '@/ui/screen';
-import { colors, radius, space, TARGET, type Tone } from '@/ui/tokens';
+import { haptic } from '@/platform/feedback/haptics';
+import { Icon, type IconSource } from '@/ui/content/icon';
+import { IconButton } from '@/ui/controls/button';
+import { DraggableList } from '@/ui/layout/draggable-list';
+import { ListRow } from '@/ui/layout/list-row';
+import { useBodyPadding } from '@/ui/layout/screen';
+import { showMenu } from '@/ui/overlays/overlays';
+import { colors, radius, space, TARGET, type Tone } from '@/ui/theme/tokens';
 
 /** The pan must not claim a touch before the list has had its chance to scroll. */
 const ACTIVATION_DISTANCE = 12;

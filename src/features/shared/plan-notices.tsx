@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { FREE_LIMITS, type SlotLimit } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { Notice } from '@/ui/notice';
+import { Notice } from '@/ui/layout/notice';
 
 import { openPaywall } from './navigation';
 

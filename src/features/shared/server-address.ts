@@ -1,5 +1,5 @@
-import type { Address } from '@/data/api/server';
 import { DATABASE_NAME } from '@/data/device-store';
+import type { Address } from '@/data/online/api/server';
 
 import { useSession } from './session';
 

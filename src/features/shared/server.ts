@@ -1,7 +1,7 @@
-import { Server } from '@/data/api/server';
-import { useStore } from '@/data/store/live';
-import type { Store } from '@/data/store/store';
-import { secrets } from '@/platform/secrets';
+import { useStore } from '@/data/engine/live/live';
+import type { Store } from '@/data/engine/store/store';
+import { Server } from '@/data/online/api/server';
+import { secrets } from '@/platform/security/secrets';
 
 import { serverAddress } from './server-address';
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { DATABASE_NAME, openDeviceStore } from '@/data/device-store';
-import type { Store } from '@/data/store/store';
+import type { Store } from '@/data/engine/store/store';
 
 export type Session = { name: string } & (
   | { status: 'opening' }

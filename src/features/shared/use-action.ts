@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 
-import type { Action } from '@/data/store/change';
-import { useStore } from '@/data/store/live';
-import { nextBatch } from '@/data/store/result-batches';
-import type { Outcome } from '@/data/store/store';
+import { useStore } from '@/data/engine/live/live';
+import { nextBatch } from '@/data/engine/live/result-batches';
+import type { Action } from '@/data/engine/store/change';
+import type { Outcome } from '@/data/engine/store/store';
 import type { Problems } from '@/domain/problems';
 import { useText } from '@/i18n';
 import { useLatest } from '@/ui/use-latest';

@@ -3,9 +3,9 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useContext, useEffect, useRef, useState } from 'react';
 
 import { currentText } from '@/i18n';
-import { askBeforeUnload, catchBrowserBack } from '@/platform/unload';
-import { confirm } from '@/ui/overlays';
-import { SceneFocused } from '@/ui/theme';
+import { askBeforeUnload, catchBrowserBack } from '@/platform/lifecycle/unload';
+import { confirm } from '@/ui/overlays/overlays';
+import { SceneFocused } from '@/ui/theme/theme';
 
 import { goBack } from './navigation';
 

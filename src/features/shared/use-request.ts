@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useContext, useRef, useState } from 'react';
 
-import { ApiFailure, type FailureCode } from '@/data/api/failure';
-import type { Server } from '@/data/api/server';
+import { ApiFailure, type FailureCode } from '@/data/online/api/failure';
+import type { Server } from '@/data/online/api/server';
 import { currentText, type Translate } from '@/i18n';
 import { online } from '@/i18n/en/online';
-import { haptic } from '@/platform/haptics';
-import { showToast } from '@/platform/toast';
-import { SceneFocused } from '@/ui/theme';
+import { haptic } from '@/platform/feedback/haptics';
+import { showToast } from '@/platform/feedback/toast';
+import { SceneFocused } from '@/ui/theme/theme';
 import { useLatest } from '@/ui/use-latest';
 
 import { useServer } from './server';

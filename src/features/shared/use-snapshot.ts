@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useStore } from '@/data/store/live';
-import type { Query } from '@/data/store/reader';
+import { useStore } from '@/data/engine/live/live';
+import type { Query } from '@/data/engine/store/reader';
 
 /**
  * A query's result as of mounting, for a form's initial values. Unlike `useLive` it does not

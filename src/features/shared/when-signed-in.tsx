@@ -1,7 +1,7 @@
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 
-import { type Account, signedInAccount } from '@/data/account/state';
-import { useLive } from '@/data/store/live';
+import { useLive } from '@/data/engine/live/live';
+import { type Account, signedInAccount } from '@/data/online/api/owner';
 
 type Loaded = ComponentType<{ account: Account }>;
 

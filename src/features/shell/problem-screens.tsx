@@ -6,15 +6,15 @@ import Database from 'lucide-react-native/icons/database';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ComponentProps, type ReactNode, useContext, useEffect, useState } from 'react';
 
-import { UnknownSchemaError } from '@/data/database/prepare';
+import { UnknownSchemaError } from '@/data/engine/database/prepare';
 import { useText } from '@/i18n';
-import { shareDatabaseCopy } from '@/platform/database-copy';
-import { showToast } from '@/platform/toast';
-import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
-import { EmptyState } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { shareDatabaseCopy } from '@/platform/database/database-copy';
+import { showToast } from '@/platform/feedback/toast';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Column } from '@/ui/layout/layout';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { openSession } from '../shared/session';
 

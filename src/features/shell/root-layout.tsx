@@ -3,12 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { StoreProvider, useAppContext } from '@/data/store/live';
-import { UserCalendar } from '@/ui/calendar';
-import { useFontsReady } from '@/ui/fonts';
-import { GestureRoot } from '@/ui/gesture-root';
-import { Toaster } from '@/ui/toaster';
-import { colors } from '@/ui/tokens';
+import { StoreProvider, useAppContext } from '@/data/engine/live/live';
+import { GestureRoot } from '@/ui/layout/gesture-root';
+import { Toaster } from '@/ui/overlays/toaster';
+import { UserCalendar } from '@/ui/pickers/calendar';
+import { useFontsReady } from '@/ui/theme/fonts';
+import { colors } from '@/ui/theme/tokens';
 
 import { LockGate } from '../lock';
 import { SampleFrame } from '../sample';

@@ -3,12 +3,12 @@ import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppContext } from '@/data/store/live';
-import { OverlayHost } from '@/ui/overlay-host';
-import { hideSnackbar } from '@/ui/overlays';
-import { InSheetRoute } from '@/ui/sheet-window';
-import { SceneFocused, useWide } from '@/ui/theme';
-import { GUTTER, space } from '@/ui/tokens';
+import { useAppContext } from '@/data/engine/live/live';
+import { OverlayHost } from '@/ui/overlays/overlay-host';
+import { hideSnackbar } from '@/ui/overlays/overlays';
+import { InSheetRoute } from '@/ui/overlays/sheet-window';
+import { SceneFocused, useWide } from '@/ui/theme/theme';
+import { GUTTER, space } from '@/ui/theme/tokens';
 
 import { OnboardingScreen } from '../onboarding';
 import { OUT_OF_SIGHT } from './out-of-sight';

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { followCalendar } from '@/data/device-store';
-import { useStore } from '@/data/store/live';
+import { useStore } from '@/data/engine/live/live';
 
 import { OnlineServices } from '../account';
 import { BackupService } from '../backup';

@@ -1,7 +1,7 @@
 import { SplashScreen } from 'expo-router';
 
 import { DATABASE_NAME } from '@/data/device-store';
-import type { Store } from '@/data/store/store';
+import type { Store } from '@/data/engine/store/store';
 import { currentText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
 

@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { useWide } from '@/ui/theme';
-import { colors, GUTTER, radius, space, tint } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { useWide } from '@/ui/theme/theme';
+import { colors, GUTTER, radius, space, tint } from '@/ui/theme/tokens';
 
 export const TAB_BAR_HEIGHT = 60;
 export const MIC_SIZE = 58;

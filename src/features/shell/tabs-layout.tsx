@@ -3,9 +3,9 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LivePaused } from '@/data/store/live';
-import { Accent, InTabs, SceneFocused, useWide } from '@/ui/theme';
-import { GUTTER } from '@/ui/tokens';
+import { LivePaused } from '@/data/engine/live/live';
+import { Accent, InTabs, SceneFocused, useWide } from '@/ui/theme/theme';
+import { GUTTER } from '@/ui/theme/tokens';
 
 import { OUT_OF_SIGHT } from './out-of-sight';
 import { MicButton, TAB_BAR_HEIGHT, TabBar, TABS } from './tab-bar';

@@ -6,22 +6,22 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Entry } from '@/data/tasks/entries';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { type Translate, useText } from '@/i18n';
-import { Check } from '@/ui/check';
-import { Icon, type IconSource } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { space, type Tone } from '@/ui/tokens';
+import { Icon, type IconSource } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Check } from '@/ui/controls/check';
+import { Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { space, type Tone } from '@/ui/theme/tokens';
 
 import type { EntryActions } from './use-entry-actions';
 import { amountWords, dueWords, priorityTone } from './wording';
 
 export interface EntryRowProps {
-  entry: Entry;
+  entry: AgendaItem;
   actions: EntryActions;
   today: Day;
   /** The day that the list already names. */
@@ -54,7 +54,7 @@ export function EntryCheck({
   );
 }
 
-function detailsOf(t: Translate, entry: Entry, hide: EntryRowProps['hide']): Detail[] {
+function detailsOf(t: Translate, entry: AgendaItem, hide: EntryRowProps['hide']): Detail[] {
   if (entry.kind === 'bill') {
     return [{ icon: RepeatIcon, text: t('tasks.repeats') }];
   }

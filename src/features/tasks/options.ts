@@ -2,11 +2,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
 import Inbox from 'lucide-react-native/icons/inbox';
 
-import type { Project } from '@/data/tasks/projects';
+import type { Project } from '@/data/areas/tasks/projects';
 import { PRIORITIES } from '@/domain/tasks/schedule';
 import type { Translate } from '@/i18n';
-import type { Option } from '@/ui/segmented';
-import type { Tone } from '@/ui/tokens';
+import type { Option } from '@/ui/controls/segmented';
+import type { Tone } from '@/ui/theme/tokens';
 
 import { priorityTone } from './wording';
 

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { reorder } from '@/data/positions';
-import { useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
-import { subtasksOf } from '@/data/tasks/actions';
-import { listProjects } from '@/data/tasks/projects';
-import { projectTasks } from '@/data/tasks/queries';
+import { subtasksOf } from '@/data/areas/tasks/actions';
+import { listProjects } from '@/data/areas/tasks/projects';
+import { projectTasks } from '@/data/areas/tasks/queries';
+import { useLive } from '@/data/engine/live/live';
+import { reorder } from '@/data/engine/store/positions';
+import type { Reader } from '@/data/engine/store/reader';
 import { useText } from '@/i18n';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { type OrderItem, StoredOrder } from '../shared/order-list';

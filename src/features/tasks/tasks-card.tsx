@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { todayAgenda } from '@/data/tasks/agenda';
+import { todayAgenda } from '@/data/areas/tasks/agenda';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Accent } from '@/ui/theme';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Accent } from '@/ui/theme/theme';
 
 import { EntryRow } from './entry-row';
 import { useEntryActions } from './use-entry-actions';

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { addDays } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { ChipTabs } from '@/ui/chip';
-import { Screen } from '@/ui/screen';
+import { IconButton } from '@/ui/controls/button';
+import { ChipTabs } from '@/ui/controls/chip';
+import { Screen } from '@/ui/layout/screen';
 
 import { AddField } from './add/add-field';
 import { CompletedList, TodayList, UpcomingList } from './lists/dated-lists';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTask } from '@/data/tasks/actions';
+import { createTask } from '@/data/areas/tasks/actions';
 import { renderApp } from '@/testing/render-app';
 
 test('a task is planned through Move to, and ticked in the planner', async () => {

@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
-import { setBillDone, setSkipped } from '@/data/money/repeats/occurrence-actions';
-import type { Entry } from '@/data/tasks/entries';
+import { setBillDone, setSkipped } from '@/data/areas/money/repeats/occurrence-actions';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { useText } from '@/i18n';
-import { showMenu } from '@/ui/overlays';
+import { showMenu } from '@/ui/overlays/overlays';
 
 import { useAction } from '../shared/use-action';
 
 export interface BillActions {
-  toggle: (entry: Entry, done: boolean) => void;
-  open: (entry: Pick<Entry, 'id'>) => void;
-  offerMenu: (entry: Entry) => void;
+  toggle: (entry: AgendaItem, done: boolean) => void;
+  open: (entry: Pick<AgendaItem, 'id'>) => void;
+  offerMenu: (entry: AgendaItem) => void;
 }
 
-function open({ id }: Pick<Entry, 'id'>): void {
+function open({ id }: Pick<AgendaItem, 'id'>): void {
   router.push({ pathname: '/occurrence-form', params: { id } });
 }
 
@@ -27,7 +27,7 @@ export function useBillActions(): BillActions {
   });
   const skip = useAction(setSkipped, { message: t('budgets.repeats.skipped'), undo: true });
 
-  function offerMenu(entry: Entry): void {
+  function offerMenu(entry: AgendaItem): void {
     const skipItem = {
       label: t('budgets.repeats.skip'),
       icon: SkipForward,

@@ -4,23 +4,23 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import { useContext, useMemo, useState } from 'react';
 
-import { useAppContext } from '@/data/store/live';
-import { deleteTask, postponeTask, type Task } from '@/data/tasks/actions';
-import type { Entry } from '@/data/tasks/entries';
-import { setTaskDone } from '@/data/tasks/save';
+import { deleteTask, postponeTask, type Task } from '@/data/areas/tasks/actions';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
+import { setTaskDone } from '@/data/areas/tasks/save';
+import { useAppContext } from '@/data/engine/live/live';
 import { addDays, type Day, weekOf } from '@/domain/calendar/days';
 import { currentText, useText } from '@/i18n';
-import { showMenu } from '@/ui/overlays';
-import { SceneFocused } from '@/ui/theme';
+import { showMenu } from '@/ui/overlays/overlays';
+import { SceneFocused } from '@/ui/theme/theme';
 import { useLatest } from '@/ui/use-latest';
 
 import { useAction } from '../shared/use-action';
 import { useBillActions } from './use-bill-actions';
 
 export interface EntryActions {
-  toggle: (entry: Entry, done: boolean) => void;
-  open: (entry: Pick<Entry, 'id'> & Partial<Pick<Entry, 'kind'>>) => void;
-  offerMenu: (entry: Entry) => void;
+  toggle: (entry: AgendaItem, done: boolean) => void;
+  open: (entry: Pick<AgendaItem, 'id'> & Partial<Pick<AgendaItem, 'kind'>>) => void;
+  offerMenu: (entry: AgendaItem) => void;
 }
 
 const NONE: ReadonlySet<string> = new Set();
@@ -55,7 +55,7 @@ export function useEntryActions(): { actions: EntryActions; ticked: ReadonlySet<
     undo: true,
   });
 
-  const toggle = useLatest((entry: Entry, done: boolean) => {
+  const toggle = useLatest((entry: AgendaItem, done: boolean) => {
     if (done) {
       setTicked((keys) => new Set(keys).add(entry.key));
     }
@@ -68,7 +68,7 @@ export function useEntryActions(): { actions: EntryActions; ticked: ReadonlySet<
   const open = useLatest((entry: Parameters<EntryActions['open']>[0]) =>
     entry.kind === 'bill' ? bills.open(entry) : router.push(`/task-form?id=${entry.id}`),
   );
-  const offerMenu = useLatest((entry: Entry) => {
+  const offerMenu = useLatest((entry: AgendaItem) => {
     if (entry.kind === 'bill') {
       bills.offerMenu(entry);
       return;

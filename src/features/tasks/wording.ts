@@ -1,8 +1,8 @@
-import type { Entry, EntryBase } from '@/data/tasks/entries';
+import type { AgendaItem, EntryBase } from '@/data/areas/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import { joinParts } from '@/domain/text';
 import type { Wording } from '@/i18n';
-import type { Tone } from '@/ui/tokens';
+import type { Tone } from '@/ui/theme/tokens';
 
 const PRIORITY_TONES: Tone[] = ['danger', 'orange', 'tasks'];
 
@@ -11,7 +11,7 @@ export function priorityTone(priority: number): Tone {
 }
 
 /** A bill's amount. Undefined for a task. */
-export function amountWords({ format }: Wording, entry: Entry): string | undefined {
+export function amountWords({ format }: Wording, entry: AgendaItem): string | undefined {
   return entry.kind === 'bill'
     ? format.money(entry.amount, entry.currency, { signed: entry.isIncome })
     : undefined;

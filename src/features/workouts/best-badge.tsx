@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { colors, radius, tint } from '@/ui/tokens';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Row } from '@/ui/layout/layout';
+import { colors, radius, tint } from '@/ui/theme/tokens';
 
 export function BestBadge({ text }: { text: string }): ReactNode {
   const { t } = useText();

@@ -1,13 +1,13 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { useLive } from '@/data/store/live';
-import { exercisesByUse, type UsedExercise } from '@/data/workouts/progress';
+import { exercisesByUse, type UsedExercise } from '@/data/areas/workouts/progress';
+import { useLive } from '@/data/engine/live/live';
 import { type Muscle, MUSCLES } from '@/domain/workouts/exercise';
 import { searchExercises } from '@/domain/workouts/match';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { ChipTabs } from '@/ui/chip';
-import { SearchField } from '@/ui/text-field';
+import { Button } from '@/ui/controls/button';
+import { ChipTabs } from '@/ui/controls/chip';
+import { SearchField } from '@/ui/controls/text-field';
 
 export interface ExerciseFilter {
   search: string;

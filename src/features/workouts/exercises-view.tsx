@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Column } from '@/ui/layout';
-import { CardSlice, List } from '@/ui/list';
-import { ListRow } from '@/ui/list-row';
-import { afterSheetCloses } from '@/ui/overlays';
-import { Sheet } from '@/ui/sheet';
-import { GUTTER, space } from '@/ui/tokens';
+import { Column } from '@/ui/layout/layout';
+import { CardSlice, List } from '@/ui/layout/list';
+import { ListRow } from '@/ui/layout/list-row';
+import { afterSheetCloses } from '@/ui/overlays/overlays';
+import { Sheet } from '@/ui/overlays/sheet';
+import { GUTTER, space } from '@/ui/theme/tokens';
 
 import { CreateExerciseButton, useExerciseFilter } from './exercise-filter';
 import { useExerciseSheet } from './use-exercise-sheet';

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLive } from '@/data/store/live';
-import { workoutHistory, workoutSummaries } from '@/data/workouts/history';
+import { workoutHistory, workoutSummaries } from '@/data/areas/workouts/history';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { CardSlice, List } from '@/ui/list';
-import { EmptyState } from '@/ui/notice';
-import { space } from '@/ui/tokens';
+import { CardSlice, List } from '@/ui/layout/list';
+import { EmptyState } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { ImportLink } from '../shared/import-link';
 import { OlderRecordsNotice } from '../shared/plan-notices';

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { finishedSessions, liveWorkout } from '@/data/workouts/sessions';
+import { finishedSessions, liveWorkout } from '@/data/areas/workouts/sessions';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { daysOf, weekOf } from '@/domain/calendar/days';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { colors, space, tint } from '@/ui/tokens';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { colors, space, tint } from '@/ui/theme/tokens';
 
 /** Draws nothing unless a workout is under way. */
 export function LiveWorkoutCard(): ReactNode {

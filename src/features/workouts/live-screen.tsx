@@ -3,27 +3,27 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Medal from 'lucide-react-native/icons/medal';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import { useAppContext } from '@/data/store/live';
-import { type WorkoutInFull } from '@/data/workouts/history';
+import { type WorkoutInFull } from '@/data/areas/workouts/history';
 import {
   describeLiveWorkout,
   discardWorkout,
   finishWorkout,
   saveLiveEntries,
-} from '@/data/workouts/live';
-import { setRest } from '@/data/workouts/rest';
+} from '@/data/areas/workouts/live';
+import { setRest } from '@/data/areas/workouts/rest';
+import { useAppContext } from '@/data/engine/live/live';
 import { newBest } from '@/domain/workouts/bests';
 import { changeSet, restAfter } from '@/domain/workouts/edits';
 import { restFrom } from '@/domain/workouts/rest';
 import { volumeOf } from '@/domain/workouts/sets';
-import type { Entry } from '@/domain/workouts/workout';
+import type { WorkoutExercise } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/toast';
-import { Button, IconButton } from '@/ui/button';
-import { EmptyState } from '@/ui/notice';
-import { celebrate, showMenu } from '@/ui/overlays';
-import { Screen, type ScreenProps } from '@/ui/screen';
-import { TextField } from '@/ui/text-field';
+import { showToast } from '@/platform/feedback/toast';
+import { Button, IconButton } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen, type ScreenProps } from '@/ui/layout/screen';
+import { celebrate, showMenu } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { goBack } from '../shared/navigation';
@@ -60,10 +60,10 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   const finish = useAction(finishWorkout, { message: t('workouts.live.finished') });
   const discard = useAction(discardWorkout, { message: t('workouts.live.discarded'), undo: true });
   // Where the edits began that a failed write left unsaved. The next save carries them too.
-  const unsavedSince = useRef<Entry[] | null>(null);
+  const unsavedSince = useRef<WorkoutExercise[] | null>(null);
   const unsavedTicks = useUnsavedTicks();
 
-  async function persist(changed: Entry[], before: Entry[]): Promise<boolean> {
+  async function persist(changed: WorkoutExercise[], before: WorkoutExercise[]): Promise<boolean> {
     const since = unsavedSince.current ?? before;
     const { ok } = await own(save.run(id, changed, since));
     unsavedSince.current = ok ? null : (unsavedSince.current ?? since);
@@ -86,7 +86,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
     void own(describe.run(id, next.name, next.note));
   }
 
-  const tick = useLatest((entry: Entry, setId: string, done: boolean) => {
+  const tick = useLatest((entry: WorkoutExercise, setId: string, done: boolean) => {
     unsavedTicks.mark(setId, done);
     actions.changeEntry(entry.id, (current) => changeSet(current, setId, { done }));
     const background = backgrounds[entry.exerciseId];

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import type { Measure } from '@/domain/workouts/exercise';
 import type { SetValues } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Row } from '@/ui/layout/layout';
 
 import { setMarks, setText } from './wording';
 

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { WorkoutPlan } from '@/data/workouts/live';
-import { saveTemplate, templateInFull } from '@/data/workouts/templates';
+import type { WorkoutPlan } from '@/data/areas/workouts/live';
+import { saveTemplate, templateInFull } from '@/data/areas/workouts/templates';
 import { useText } from '@/i18n';
-import { TextField } from '@/ui/text-field';
+import { TextField } from '@/ui/controls/text-field';
 
 import { FormScreen } from '../shared/form-screen';
 import { GoneScreen } from '../shared/gone-screen';

@@ -6,17 +6,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { deleteTemplate, listTemplates, type TemplateSummary } from '@/data/workouts/templates';
+import {
+  deleteTemplate,
+  listTemplates,
+  type TemplateSummary,
+} from '@/data/areas/workouts/templates';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { newEntry } from '@/domain/workouts/edits';
 import { LIBRARY } from '@/domain/workouts/library';
 import { STARTER_KEYS, type StarterKey, STARTERS } from '@/domain/workouts/starters';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { showMenu } from '@/ui/overlays';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { showMenu } from '@/ui/overlays/overlays';
 
 import { useAction } from '../shared/use-action';
 import { useStart } from './use-start';

@@ -1,18 +1,18 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { recentWorkouts } from '@/data/workouts/history';
-import { liveWorkout } from '@/data/workouts/sessions';
-import { trainingTotals, weeklyCounts } from '@/data/workouts/totals';
-import { workoutsLeft } from '@/data/workouts/usage';
+import { recentWorkouts } from '@/data/areas/workouts/history';
+import { liveWorkout } from '@/data/areas/workouts/sessions';
+import { trainingTotals, weeklyCounts } from '@/data/areas/workouts/totals';
+import { workoutsLeft } from '@/data/areas/workouts/usage';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { weekOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { BarChart } from '@/ui/bar-chart';
-import { Button } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { Notice } from '@/ui/notice';
-import { space } from '@/ui/tokens';
+import { BarChart } from '@/ui/charts/bar-chart';
+import { Button } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { Notice } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { openPaywall } from '../shared/navigation';
 import { Figures } from './figures';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { type ExerciseInput, saveExercise } from '@/data/workouts/exercises';
+import { type ExerciseInput, saveExercise } from '@/data/areas/workouts/exercises';
 import { type Exercise, MEASURES, MUSCLES } from '@/domain/workouts/exercise';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { ChipField } from '@/ui/chip-field';
-import type { SheetProps } from '@/ui/sheet';
-import { TextField } from '@/ui/text-field';
+import { Button } from '@/ui/controls/button';
+import { ChipField } from '@/ui/controls/chip-field';
+import { TextField } from '@/ui/controls/text-field';
+import type { SheetProps } from '@/ui/overlays/sheet';
 
 import { useAction } from '../shared/use-action';
 import { closeAsking } from '../shared/use-draft';

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
-import { useStore } from '@/data/store/live';
-import { liveWorkoutInFull, type WorkoutInFull } from '@/data/workouts/history';
+import { liveWorkoutInFull, type WorkoutInFull } from '@/data/areas/workouts/history';
+import { useStore } from '@/data/engine/live/live';
 
 const TABLES = ['workouts', 'workout_entries', 'workout_sets'];
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { useStore } from '@/data/store/live';
-import { liveWorkoutInFull } from '@/data/workouts/history';
-import { startWorkout, type WorkoutOrigin } from '@/data/workouts/live';
-import { liveWorkout } from '@/data/workouts/sessions';
+import { liveWorkoutInFull } from '@/data/areas/workouts/history';
+import { startWorkout, type WorkoutOrigin } from '@/data/areas/workouts/live';
+import { liveWorkout } from '@/data/areas/workouts/sessions';
+import { useStore } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { confirm } from '@/ui/overlays';
+import { confirm } from '@/ui/overlays/overlays';
 
 import { useAction } from '../shared/use-action';
 

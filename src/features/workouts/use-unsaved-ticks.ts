@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import { changeSet } from '@/domain/workouts/edits';
-import type { Entry } from '@/domain/workouts/workout';
+import type { WorkoutExercise } from '@/domain/workouts/workout';
 
 interface UnsavedTicks {
   mark: (setId: string, done: boolean) => void;
   /** Takes the entries that a write has just committed. */
-  saved: (entries: Entry[]) => void;
+  saved: (entries: WorkoutExercise[]) => void;
   /** The entries to draw. */
-  without: (entries: Entry[]) => Entry[];
+  without: (entries: WorkoutExercise[]) => WorkoutExercise[];
 }
 
 /** A tick tells the user that a set is safe, so it shows only once its write has committed. */

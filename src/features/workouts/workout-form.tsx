@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
-import { addWorkout, editWorkout } from '@/data/workouts/actions';
-import { type WorkoutInFull, workoutInFull } from '@/data/workouts/history';
+import { addWorkout, editWorkout } from '@/data/areas/workouts/actions';
+import { type WorkoutInFull, workoutInFull } from '@/data/areas/workouts/history';
+import { useAppContext } from '@/data/engine/live/live';
 import { parseDecimal } from '@/domain/decimal';
 import { withoutEmptySets } from '@/domain/workouts/edits';
 import { useText } from '@/i18n';
-import { DateField } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
-import { TextField } from '@/ui/text-field';
-import { space } from '@/ui/tokens';
+import { TextField } from '@/ui/controls/text-field';
+import { Row } from '@/ui/layout/layout';
+import { DateField } from '@/ui/pickers/date-picker';
+import { space } from '@/ui/theme/tokens';
 
 import { FormScreen } from '../shared/form-screen';
 import { GoneScreen } from '../shared/gone-screen';

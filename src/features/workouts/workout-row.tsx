@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
-import type { WorkoutSummary } from '@/data/workouts/history';
+import type { WorkoutSummary } from '@/data/areas/workouts/history';
+import { useAppContext } from '@/data/engine/live/live';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { volumeText, workoutName } from './wording';
 

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useContext, useState } from 'react';
 
-import { LivePaused, useStore } from '@/data/store/live';
-import { workoutsLeft } from '@/data/workouts/usage';
+import { workoutsLeft } from '@/data/areas/workouts/usage';
+import { LivePaused, useStore } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
-import { SceneFocused } from '@/ui/theme';
+import { IconButton } from '@/ui/controls/button';
+import { Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
+import { SceneFocused } from '@/ui/theme/theme';
 
 import { openPaywall } from '../shared/navigation';
 import { ExercisesView } from './exercises-view';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 
-import { liveWorkoutInFull } from '@/data/workouts/history';
+import { liveWorkoutInFull } from '@/data/areas/workouts/history';
 import { renderApp } from '@/testing/render-app';
 
 import { useSession } from '../shared/session';

@@ -19,7 +19,7 @@ import { findLayout, isBlank, type Layout } from './layout';
 import { chooseSigns, type Signed } from './signs';
 import { isYnab, withYnabMeanings } from './ynab';
 
-interface Entry extends Line, Signed {
+interface StatementLine extends Line, Signed {
   day: Day;
   /** Money in, where the file has a column each way. `written` is then money out. */
   incoming: Written;
@@ -36,7 +36,7 @@ function columnOf({ roles }: Layout, role: Role): number | undefined {
   return roles[role]?.[0]?.column;
 }
 
-function readEntry(row: Line, layout: Layout, day: Day | null): Entry | SkipReason {
+function readEntry(row: Line, layout: Layout, day: Day | null): StatementLine | SkipReason {
   const { cells, line } = row;
   const status = cellAt(cells, columnOf(layout, 'status'));
   // Where payer and payee have a column each, the payee of money in is the user.
@@ -80,12 +80,12 @@ function readEntry(row: Line, layout: Layout, day: Day | null): Entry | SkipReas
     : { line, cells, day, note, written, incoming };
 }
 
-async function readEntries(job: Job, layout: Layout): Promise<Entry[]> {
+async function readEntries(job: Job, layout: Layout): Promise<StatementLine[]> {
   const dayOf = dayReader(
     job,
     layout.rows.map(({ cells }) => cellAt(cells, layout.date)),
   );
-  const entries: Entry[] = [];
+  const entries: StatementLine[] = [];
   let lastLine = -1;
   await eachPaced(layout.rows, job.pace, (row) => {
     const entry = readEntry(row, layout, dayOf(cellAt(row.cells, layout.date)));

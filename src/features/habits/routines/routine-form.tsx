@@ -2,15 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type RoutineInput, saveRoutine, type StepInput } from '@/data/routines/actions';
-import { routineRun } from '@/data/routines/queries';
+import { type RoutineInput, saveRoutine, type StepInput } from '@/data/areas/routines/actions';
+import { routineRun } from '@/data/areas/routines/queries';
 import { MAX_TITLE_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
-import { ColorField, IconField } from '@/ui/appearance-pickers';
-import { Column } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { TextField } from '@/ui/controls/text-field';
+import { Column } from '@/ui/layout/layout';
+import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
+import { space } from '@/ui/theme/tokens';
 
 import { FormScreen } from '../../shared/form-screen';
 import { GoneScreen } from '../../shared/gone-screen';

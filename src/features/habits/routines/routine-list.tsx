@@ -1,15 +1,15 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
-import { type RoutineRun, routineRuns } from '@/data/routines/queries';
-import { useLive } from '@/data/store/live';
+import { type RoutineRun, routineRuns } from '@/data/areas/routines/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Chip } from '@/ui/controls/chip';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState } from '@/ui/layout/notice';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { openRoutine, openRoutineForm } from '../navigation';

@@ -1,4 +1,4 @@
-import type { RoutineInput } from '@/data/routines/actions';
+import type { RoutineInput } from '@/data/areas/routines/actions';
 import type { Translate } from '@/i18n';
 
 const ICONS = { morning: 'sun', evening: 'moon' } as const;

@@ -3,17 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { activeHabits } from '@/data/habits/histories';
-import type { StepInput } from '@/data/routines/actions';
-import { useLive } from '@/data/store/live';
-import { openTasks } from '@/data/tasks/queries';
+import { activeHabits } from '@/data/areas/habits/histories';
+import type { StepInput } from '@/data/areas/routines/actions';
+import { openTasks } from '@/data/areas/tasks/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { Column, Row } from '@/ui/layout';
-import { OptionPicker } from '@/ui/option-picker';
-import { TextField } from '@/ui/text-field';
-import { CARD_PADDING, space } from '@/ui/tokens';
+import { IconButton } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { TextField } from '@/ui/controls/text-field';
+import { Column, Row } from '@/ui/layout/layout';
+import { OptionPicker } from '@/ui/pickers/option-picker';
+import { CARD_PADDING, space } from '@/ui/theme/tokens';
 
 interface StepAdderProps {
   /** The plain step being typed. */

@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { type AccountDetail, accountDetail } from '@/data/money/ledger/account-views';
-import { type AccountInput, createAccount, editAccount } from '@/data/money/ledger/accounts';
-import type { Change } from '@/data/store/change';
-import { useAppContext } from '@/data/store/live';
+import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/account-views';
+import { type AccountInput, createAccount, editAccount } from '@/data/areas/money/ledger/accounts';
+import { useAppContext } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import { ACCOUNT_KINDS, type AccountKind } from '@/domain/money/accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { ChipField } from '@/ui/chip-field';
-import { CurrencyField } from '@/ui/currency-picker';
-import { TextField } from '@/ui/text-field';
+import { ChipField } from '@/ui/controls/chip-field';
+import { TextField } from '@/ui/controls/text-field';
+import { CurrencyField } from '@/ui/pickers/currency-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';

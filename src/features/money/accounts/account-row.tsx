@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { ValuedAccount } from '@/data/money/ledger/account-views';
-import { useAppContext } from '@/data/store/live';
+import type { ValuedAccount } from '@/data/areas/money/ledger/account-views';
+import { useAppContext } from '@/data/engine/live/live';
 import { isOwedKind } from '@/domain/money/accounts';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { ListRow } from '@/ui/list-row';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { ACCOUNT_LOOKS } from '../options';
 

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { type ValuedAccount, valuedAccounts } from '@/data/money/ledger/account-views';
-import { useLive } from '@/data/store/live';
+import { type ValuedAccount, valuedAccounts } from '@/data/areas/money/ledger/account-views';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
+import { IconButton } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { AccountRow } from './account-row';

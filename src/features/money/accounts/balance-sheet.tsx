@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import type { AccountDetail } from '@/data/money/ledger/account-views';
-import { setBalance } from '@/data/money/ledger/accounts';
-import { useAppContext } from '@/data/store/live';
+import type { AccountDetail } from '@/data/areas/money/ledger/account-views';
+import { setBalance } from '@/data/areas/money/ledger/accounts';
+import { useAppContext } from '@/data/engine/live/live';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { DateField } from '@/ui/date-picker';
-import { SwitchRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Button } from '@/ui/controls/button';
+import { SwitchRow } from '@/ui/layout/list-row';
+import { Sheet } from '@/ui/overlays/sheet';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { useAction } from '../../shared/use-action';

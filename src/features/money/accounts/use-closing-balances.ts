@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { type AccountDetail, closingBalances } from '@/data/money/ledger/account-views';
-import type { TransactionPage } from '@/data/money/ledger/page';
-import { useLive } from '@/data/store/live';
+import { type AccountDetail, closingBalances } from '@/data/areas/money/ledger/account-views';
+import type { TransactionPage } from '@/data/areas/money/ledger/page';
+import { useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 

@@ -3,16 +3,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BudgetFigures, BudgetMonth, BudgetStatus } from '@/data/money/budgets/month';
-import { NO_CATEGORY } from '@/data/money/ledger/filter';
+import type { BudgetFigures, BudgetMonth, BudgetStatus } from '@/data/areas/money/budgets/month';
+import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { space } from '@/ui/theme/tokens';
 
 import { TotalNotes } from '../total-notes';
 import { paceWords, standingWords } from './wording';

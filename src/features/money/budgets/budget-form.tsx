@@ -6,22 +6,22 @@ import {
   deleteBudget,
   editBudget,
   type LimitInput,
-} from '@/data/money/budgets/actions';
-import { budgetMonth, type BudgetStatus } from '@/data/money/budgets/month';
-import { usualSpending } from '@/data/money/budgets/views';
-import { listCategories } from '@/data/money/ledger/lists';
-import type { Change } from '@/data/store/change';
-import { useAppContext, useLive } from '@/data/store/live';
+} from '@/data/areas/money/budgets/actions';
+import { budgetMonth, type BudgetStatus } from '@/data/areas/money/budgets/month';
+import { usualSpending } from '@/data/areas/money/budgets/views';
+import { listCategories } from '@/data/areas/money/ledger/lists';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { CurrencyField } from '@/ui/currency-picker';
-import { Field } from '@/ui/field';
-import { SwitchRow } from '@/ui/list-row';
-import { OptionField } from '@/ui/option-picker';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { Button } from '@/ui/controls/button';
+import { Field } from '@/ui/controls/field';
+import { Segmented } from '@/ui/controls/segmented';
+import { Card } from '@/ui/layout/card';
+import { SwitchRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
+import { CurrencyField } from '@/ui/pickers/currency-picker';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';

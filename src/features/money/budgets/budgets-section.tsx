@@ -3,19 +3,19 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { type BudgetOverview, budgetOverview } from '@/data/money/budgets/views';
-import { useAppContext, useLive } from '@/data/store/live';
+import { type BudgetOverview, budgetOverview } from '@/data/areas/money/budgets/views';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { addDays, type Day } from '@/domain/calendar/days';
 import { moneyMonthOf } from '@/domain/money/months';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/notice';
-import { StepButtons } from '@/ui/step-buttons';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { StepButtons } from '@/ui/controls/step-buttons';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState } from '@/ui/layout/notice';
 
 import { categoryName } from '../../shared/names';
 import { openPaywall } from '../../shared/navigation';

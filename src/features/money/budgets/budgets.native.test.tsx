@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createBudget } from '@/data/money/budgets/actions';
-import { createRepeat } from '@/data/money/repeats/rules';
+import { createBudget } from '@/data/areas/money/budgets/actions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { renderApp } from '@/testing/render-app';
 
 test('confirming a bill spends from its budget', async () => {

@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { budgetMonth, type BudgetStatus } from '@/data/money/budgets/month';
-import type { Transaction } from '@/data/money/ledger/transactions';
-import { loadRates } from '@/data/rates/load';
-import { useAppContext, useLive } from '@/data/store/live';
+import { budgetMonth, type BudgetStatus } from '@/data/areas/money/budgets/month';
+import type { Transaction } from '@/data/areas/money/ledger/transactions';
+import { loadRates } from '@/data/areas/rates/load';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Minor } from '@/domain/money/amount';
 import { type Filed, spendingEffect } from '@/domain/money/budgets/effect';
 import { monthKeyOf, standingOf } from '@/domain/money/budgets/terms';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
 
 import { useSnapshot } from '../../shared/use-snapshot';
-import type { Entry } from '../entry/use-entry';
+import type { TransactionForm } from '../entry/use-entry';
 
 const TONES = { within: 'muted', nearly: 'warning', over: 'danger' } as const;
 
 interface LeftAfterProps {
-  entry: Entry;
+  entry: TransactionForm;
   edited: Transaction | null;
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { updateSettings } from '@/data/settings/actions';
-import { useAppContext } from '@/data/store/live';
+import { updateSettings } from '@/data/areas/settings/actions';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { OptionField } from '@/ui/option-picker';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 import { useAction } from '../../shared/use-action';
 

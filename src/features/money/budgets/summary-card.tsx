@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { BudgetMonth } from '@/data/money/budgets/month';
+import type { BudgetMonth } from '@/data/areas/money/budgets/month';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { space } from '@/ui/theme/tokens';
 
 import { standingWords } from './wording';
 

@@ -1,8 +1,8 @@
-import type { BudgetFigures } from '@/data/money/budgets/month';
+import type { BudgetFigures } from '@/data/areas/money/budgets/month';
 import type { Minor } from '@/domain/money/amount';
 import { perDay, type Standing, standingOf } from '@/domain/money/budgets/terms';
 import type { Wording } from '@/i18n';
-import type { Tone } from '@/ui/tokens';
+import type { Tone } from '@/ui/theme/tokens';
 
 const TONES: Record<Standing, Tone> = { within: 'money', nearly: 'warning', over: 'danger' };
 

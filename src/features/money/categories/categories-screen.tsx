@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { type Category, listCategories } from '@/data/money/ledger/lists';
-import { useLive } from '@/data/store/live';
+import { type Category, listCategories } from '@/data/areas/money/ledger/lists';
+import { useLive } from '@/data/engine/live/live';
 import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
+import { IconButton } from '@/ui/controls/button';
+import { Segmented } from '@/ui/controls/segmented';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 

@@ -10,20 +10,20 @@ import {
   deleteCategory,
   editCategory,
   setCategoryArchived,
-} from '@/data/money/ledger/categories';
-import { type Category, listCategories } from '@/data/money/ledger/lists';
-import type { Change } from '@/data/store/change';
-import { useStore } from '@/data/store/live';
+} from '@/data/areas/money/ledger/categories';
+import { type Category, listCategories } from '@/data/areas/money/ledger/lists';
+import { useStore } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';
 import { useText } from '@/i18n';
-import { ColorField, IconField } from '@/ui/appearance-pickers';
-import { Card } from '@/ui/card';
-import { FieldError } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
-import { OptionPicker } from '@/ui/option-picker';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
-import { TextField } from '@/ui/text-field';
+import { FieldError } from '@/ui/controls/field';
+import { Segmented } from '@/ui/controls/segmented';
+import { TextField } from '@/ui/controls/text-field';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
+import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
+import { OptionPicker } from '@/ui/pickers/option-picker';
 
 import { FormScreen } from '../../shared/form-screen';
 import { GoneScreen } from '../../shared/gone-screen';

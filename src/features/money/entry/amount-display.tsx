@@ -10,9 +10,9 @@ import {
 import type { Currency } from '@/domain/money/currency';
 import { useText } from '@/i18n';
 import type { NumberFormats } from '@/i18n/number-formats';
-import { Text } from '@/ui/text';
-import { useWide } from '@/ui/theme';
-import { colors, COLUMN_WIDTH, GUTTER } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { useWide } from '@/ui/theme/theme';
+import { colors, COLUMN_WIDTH, GUTTER } from '@/ui/theme/tokens';
 
 const LARGEST = 56;
 const SMALLEST = 20;

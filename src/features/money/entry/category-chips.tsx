@@ -6,18 +6,18 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Category } from '@/data/money/ledger/lists';
+import type { Category } from '@/data/areas/money/ledger/lists';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
-import { OptionPicker } from '@/ui/option-picker';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { Row } from '@/ui/layout/layout';
+import { OptionPicker } from '@/ui/pickers/option-picker';
 
 import { categoryName } from '../../shared/names';
 import { categoryOptions } from '../options';
 import { SplitSheet } from './split-sheet';
-import type { Entry } from './use-entry';
+import type { TransactionForm } from './use-entry';
 
 const SHOWN = 5;
 
@@ -26,7 +26,7 @@ export function CategoryChips({
   entry,
   mostUsed,
 }: {
-  entry: Entry;
+  entry: TransactionForm;
   mostUsed: Category[];
 }): ReactNode {
   const { t, format } = useText();

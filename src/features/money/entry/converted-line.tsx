@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
-import { space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Sheet } from '@/ui/overlays/sheet';
+import { space, TARGET } from '@/ui/theme/tokens';
 
 import { AmountField } from '../../shared/amount-field';
-import type { Entry } from './use-entry';
+import type { TransactionForm } from './use-entry';
 
 /** The amount in the account's currency, which can be edited, or else in the base currency. */
-export function ConvertedLine({ entry }: { entry: Entry }): ReactNode {
+export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode {
   const { t, format } = useText();
   const base = useAppContext().settings.baseCurrency;
   const [editing, setEditing] = useState(false);

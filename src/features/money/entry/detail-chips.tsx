@@ -4,20 +4,20 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { currenciesInUse } from '@/data/rates/overview';
-import { useAppContext, useLive } from '@/data/store/live';
+import { currenciesInUse } from '@/data/areas/rates/overview';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Currency } from '@/domain/money/currency';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { CurrencyPicker } from '@/ui/currency-picker';
-import { DatePicker } from '@/ui/date-picker';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { OptionPicker, type PickerProps } from '@/ui/option-picker';
+import { Icon } from '@/ui/content/icon';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { Row } from '@/ui/layout/layout';
+import { CurrencyPicker } from '@/ui/pickers/currency-picker';
+import { DatePicker } from '@/ui/pickers/date-picker';
+import { OptionPicker, type PickerProps } from '@/ui/pickers/option-picker';
 
 import { ACCOUNT_LOOKS, accountOptions } from '../options';
-import type { Entry } from './use-entry';
+import type { TransactionForm } from './use-entry';
 
 type AccountField = 'accountId' | 'toAccountId';
 
@@ -31,7 +31,7 @@ export function DetailChips({
   entry: { draft, accounts, others, set },
   children,
 }: {
-  entry: Entry;
+  entry: TransactionForm;
   /** Further chips. */
   children?: ReactNode;
 }): ReactNode {

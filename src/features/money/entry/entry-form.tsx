@@ -2,27 +2,27 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 
-import type { TransactionInput } from '@/data/money/ledger/transaction-values';
+import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
 import {
   addTransaction,
   deleteTransactions,
   editTransaction,
-} from '@/data/money/ledger/transactions';
-import { repeatTransaction, type Rhythm } from '@/data/money/repeats/rules';
-import type { Change } from '@/data/store/change';
-import { useAppContext } from '@/data/store/live';
+} from '@/data/areas/money/ledger/transactions';
+import { repeatTransaction, type Rhythm } from '@/data/areas/money/repeats/rules';
+import { useAppContext } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
 import type { Draft } from '@/domain/money/draft';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import type { ProblemCode } from '@/domain/problems';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { FieldError } from '@/ui/field';
-import { Column, Row } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { FieldError } from '@/ui/controls/field';
+import { Segmented } from '@/ui/controls/segmented';
+import { Column, Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { space } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
 import { AmountField } from '../../shared/amount-field';

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Screen } from '@/ui/screen';
+import { Screen } from '@/ui/layout/screen';
 
 import { GoneScreen } from '../../shared/gone-screen';
 import { useSnapshot } from '../../shared/use-snapshot';

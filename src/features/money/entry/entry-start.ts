@@ -1,6 +1,6 @@
-import { type EntryChoices, entryChoices } from '@/data/money/ledger/recent';
-import type { Transaction } from '@/data/money/ledger/transactions';
-import type { Reader } from '@/data/store/reader';
+import { type EntryChoices, entryChoices } from '@/data/areas/money/ledger/recent';
+import type { Transaction } from '@/data/areas/money/ledger/transactions';
+import type { Reader } from '@/data/engine/store/reader';
 import { type Day, isDay } from '@/domain/calendar/days';
 import { mainAccount } from '@/domain/money/accounts';
 import { isCurrency } from '@/domain/money/currency';

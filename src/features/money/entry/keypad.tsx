@@ -4,12 +4,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BACKSPACE, OPERATORS } from '@/domain/money/arithmetic';
 import { useText } from '@/i18n';
-import { haptic } from '@/platform/haptics';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { colors, radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { haptic } from '@/platform/feedback/haptics';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { Column, Row } from '@/ui/layout/layout';
+import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 const TALL_FROM = 800;
 const TALL_KEY = 56;

@@ -2,22 +2,22 @@ import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { knownNotes } from '@/data/money/ledger/recent';
-import { useStore } from '@/data/store/live';
+import { knownNotes } from '@/data/areas/money/ledger/recent';
+import { useStore } from '@/data/engine/live/live';
 import { type KnownNote, recallCategories, suggestNotes } from '@/domain/money/notes';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/chip';
-import { TextField } from '@/ui/text-field';
+import { Chip } from '@/ui/controls/chip';
+import { TextField } from '@/ui/controls/text-field';
 
 import { ChipScroller } from '../chip-scroller';
-import type { Entry } from './use-entry';
+import type { TransactionForm } from './use-entry';
 
 const SUGGESTIONS = 6;
 const LABEL_LENGTH = 40;
 
 interface NoteFieldProps {
-  entry: Entry;
+  entry: TransactionForm;
   error: string | undefined;
   onTyping: (typing: boolean) => void;
 }

@@ -5,19 +5,25 @@ import { type ReactNode, useState } from 'react';
 import { byId } from '@/domain/collections';
 import { categoryKindOf, MAX_SPLITS } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { FieldError } from '@/ui/field';
-import { ListRow } from '@/ui/list-row';
-import { OptionPicker } from '@/ui/option-picker';
-import { Sheet } from '@/ui/sheet';
+import { Button, IconButton } from '@/ui/controls/button';
+import { FieldError } from '@/ui/controls/field';
+import { ListRow } from '@/ui/layout/list-row';
+import { Sheet } from '@/ui/overlays/sheet';
+import { OptionPicker } from '@/ui/pickers/option-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { categoryName } from '../../shared/names';
 import { categoryOptions } from '../options';
-import type { Entry } from './use-entry';
+import type { TransactionForm } from './use-entry';
 
 /** The first category takes what the others leave, so the parts always add up. */
-export function SplitSheet({ entry, onClose }: { entry: Entry; onClose: () => void }): ReactNode {
+export function SplitSheet({
+  entry,
+  onClose,
+}: {
+  entry: TransactionForm;
+  onClose: () => void;
+}): ReactNode {
   const { t, format } = useText();
   const { draft, input, set } = entry;
   const { parts, currency } = draft;

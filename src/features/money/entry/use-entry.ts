@@ -5,10 +5,10 @@ import {
   type Category,
   listAccounts,
   listCategories,
-} from '@/data/money/ledger/lists';
-import type { TransactionInput } from '@/data/money/ledger/transaction-values';
-import { loadRates } from '@/data/rates/load';
-import { useAppContext, useLive } from '@/data/store/live';
+} from '@/data/areas/money/ledger/lists';
+import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
+import { loadRates } from '@/data/areas/rates/load';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { type Draft, type OtherCurrencies, otherCurrencies, readDraft } from '@/domain/money/draft';
@@ -19,7 +19,7 @@ import { useText } from '@/i18n';
 import { useDraft } from '../../shared/use-draft';
 import { defaultsFor, type EntryStart } from './entry-start';
 
-export interface Entry {
+export interface TransactionForm {
   draft: Draft;
   accounts: Account[];
   categories: Category[];
@@ -70,7 +70,7 @@ function withConsequences(
 }
 
 /** `given` names the fields that a link or the edited record has settled already. */
-export function useEntry(start: EntryStart, initial: Draft, given: string[]): Entry {
+export function useEntry(start: EntryStart, initial: Draft, given: string[]): TransactionForm {
   const { format } = useText();
   const base = useAppContext().settings.baseCurrency;
   const { values: draft, set: write, leave } = useDraft(initial);

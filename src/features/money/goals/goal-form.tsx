@@ -1,19 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { createGoal, editGoal, GOAL_LOOK, type GoalInput } from '@/data/money/goals/actions';
-import { type GoalDetail, goalDetail } from '@/data/money/goals/queries';
-import type { Change } from '@/data/store/change';
-import { useAppContext } from '@/data/store/live';
+import { createGoal, editGoal, GOAL_LOOK, type GoalInput } from '@/data/areas/money/goals/actions';
+import { type GoalDetail, goalDetail } from '@/data/areas/money/goals/queries';
+import { useAppContext } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import { mainAccount } from '@/domain/money/accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { ColorField, IconField } from '@/ui/appearance-pickers';
-import { CurrencyField } from '@/ui/currency-picker';
-import { DateField } from '@/ui/date-picker';
-import { OptionField } from '@/ui/option-picker';
-import { Screen } from '@/ui/screen';
-import { TextField } from '@/ui/text-field';
+import { TextField } from '@/ui/controls/text-field';
+import { Screen } from '@/ui/layout/screen';
+import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
+import { CurrencyField } from '@/ui/pickers/currency-picker';
+import { DateField } from '@/ui/pickers/date-picker';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { Goal } from '@/data/money/goals/queries';
-import { useAppContext } from '@/data/store/live';
+import type { Goal } from '@/data/areas/money/goals/queries';
+import { useAppContext } from '@/data/engine/live/live';
 import { paceOf, shareSaved } from '@/domain/money/goals/pace';
 import { useText } from '@/i18n';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
 
 const PACE_TONES = { reached: 'money', late: 'warning', open: 'muted', due: 'muted' } as const;
 

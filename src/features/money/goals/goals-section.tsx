@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
-import { type Goal, listGoals } from '@/data/money/goals/queries';
-import { useLive } from '@/data/store/live';
+import { type Goal, listGoals } from '@/data/areas/money/goals/queries';
+import { useLive } from '@/data/engine/live/live';
 import { shareSaved } from '@/domain/money/goals/pace';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/notice';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { SectionScroll } from '../section-scroll';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createGoal } from '@/data/money/goals/actions';
-import { addTransaction } from '@/data/money/ledger/transactions';
+import { createGoal } from '@/data/areas/money/goals/actions';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
 import { renderApp } from '@/testing/render-app';
 
 test('a contribution shows in net worth, and leaves it and the reports as they were', async () => {

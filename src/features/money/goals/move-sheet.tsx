@@ -1,22 +1,22 @@
 import { type ReactNode, useState } from 'react';
 
-import { contribute, type GoalMove, withdraw } from '@/data/money/goals/entries';
-import type { Goal, GoalDetail } from '@/data/money/goals/queries';
-import { convertMoney } from '@/data/rates/load';
-import type { Change } from '@/data/store/change';
-import { useAppContext, useLive } from '@/data/store/live';
+import { contribute, type GoalMove, withdraw } from '@/data/areas/money/goals/entries';
+import type { Goal, GoalDetail } from '@/data/areas/money/goals/queries';
+import { convertMoney } from '@/data/areas/rates/load';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { type Minor, parseAmount } from '@/domain/money/amount';
 import { paceOf } from '@/domain/money/goals/pace';
 import { withdrawalsFrom } from '@/domain/money/goals/pots';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { DateField } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
-import { celebrate } from '@/ui/overlays';
-import { Sheet } from '@/ui/sheet';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { Row } from '@/ui/layout/layout';
+import { celebrate } from '@/ui/overlays/overlays';
+import { Sheet } from '@/ui/overlays/sheet';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { useAction } from '../../shared/use-action';

@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
-import { NO_CATEGORY, type TransactionFilter } from '@/data/money/ledger/filter';
-import type { Account, Category } from '@/data/money/ledger/lists';
-import { useAppContext } from '@/data/store/live';
+import { NO_CATEGORY, type TransactionFilter } from '@/data/areas/money/ledger/filter';
+import type { Account, Category } from '@/data/areas/money/ledger/lists';
+import { useAppContext } from '@/data/engine/live/live';
 import { exponentOf } from '@/domain/money/currency';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/chip';
-import type { Option } from '@/ui/segmented';
+import { Chip } from '@/ui/controls/chip';
+import type { Option } from '@/ui/controls/segmented';
 
 import { ChipScroller } from '../chip-scroller';
 import { accountOption, categoryOption } from '../options';

@@ -1,21 +1,21 @@
 import Tick from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 
-import type { TransactionFilter } from '@/data/money/ledger/filter';
-import { useAppContext } from '@/data/store/live';
+import type { TransactionFilter } from '@/data/areas/money/ledger/filter';
+import { useAppContext } from '@/data/engine/live/live';
 import { dayParts, makeDay } from '@/domain/calendar/days';
 import { toggled } from '@/domain/collections';
 import { type Minor, parseAmount } from '@/domain/money/amount';
 import { moneyMonthOf } from '@/domain/money/months';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { DateField } from '@/ui/date-picker';
-import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import type { Option } from '@/ui/segmented';
-import { Sheet } from '@/ui/sheet';
+import { Icon } from '@/ui/content/icon';
+import { Button } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import type { Option } from '@/ui/controls/segmented';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { Sheet } from '@/ui/overlays/sheet';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import { AmountField } from '../../shared/amount-field';
 

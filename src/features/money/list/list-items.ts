@@ -6,14 +6,14 @@ import type {
   DayOfTransactions,
   ListedTransaction,
   TransactionPage,
-} from '@/data/money/ledger/page';
+} from '@/data/areas/money/ledger/page';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Currency } from '@/domain/money/currency';
 import { joinParts } from '@/domain/text';
 import type { useText } from '@/i18n';
-import type { IconSource } from '@/ui/icon';
-import type { Tone } from '@/ui/tokens';
+import type { IconSource } from '@/ui/content/icon';
+import type { Tone } from '@/ui/theme/tokens';
 
 import { accountName, categoryName } from '../../shared/names';
 import { repeatsWords } from '../repeats/wording';

@@ -2,11 +2,11 @@ import Tick from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/ui/layout';
-import { CardSlice } from '@/ui/list';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Row } from '@/ui/layout/layout';
+import { CardSlice } from '@/ui/layout/list';
+import { ListRow } from '@/ui/layout/list-row';
+import { space } from '@/ui/theme/tokens';
 
 import type { DayItem, RowItem } from './list-items';
 

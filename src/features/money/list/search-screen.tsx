@@ -4,18 +4,18 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_SEARCH_LENGTH, type TransactionFilter } from '@/data/money/ledger/filter';
-import { filteredTotal } from '@/data/money/ledger/filtered-total';
-import { useLive } from '@/data/store/live';
+import { MAX_SEARCH_LENGTH, type TransactionFilter } from '@/data/areas/money/ledger/filter';
+import { filteredTotal } from '@/data/areas/money/ledger/filtered-total';
+import { useLive } from '@/data/engine/live/live';
 import { isDay } from '@/domain/calendar/days';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
-import { EmptyState } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { SearchField } from '@/ui/text-field';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { SearchField } from '@/ui/controls/text-field';
+import { Column, Row } from '@/ui/layout/layout';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { TotalNotes } from '../total-notes';

@@ -4,19 +4,19 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { matchingIds, type TransactionPage } from '@/data/money/ledger/page';
+import { matchingIds, type TransactionPage } from '@/data/areas/money/ledger/page';
 import {
   categoryKindsOf,
   deleteTransactions,
   recategorise,
-} from '@/data/money/ledger/transactions';
-import { useLive, useStore } from '@/data/store/live';
+} from '@/data/areas/money/ledger/transactions';
+import { useLive, useStore } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { OptionPicker } from '@/ui/option-picker';
-import { Text } from '@/ui/text';
-import { colors, GUTTER, radius, space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Row } from '@/ui/layout/layout';
+import { OptionPicker } from '@/ui/pickers/option-picker';
+import { colors, GUTTER, radius, space } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';
 import { categoryOptions } from '../options';

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { deleteTransactions } from '@/data/money/ledger/transactions';
-import { useAppContext } from '@/data/store/live';
+import { deleteTransactions } from '@/data/areas/money/ledger/transactions';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { List } from '@/ui/list';
-import { showMenu } from '@/ui/overlays';
-import { space } from '@/ui/tokens';
+import { List } from '@/ui/layout/list';
+import { showMenu } from '@/ui/overlays/overlays';
+import { space } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
 import { OlderRecordsNotice } from '../../shared/plan-notices';

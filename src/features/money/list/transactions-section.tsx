@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { budgetMonth } from '@/data/money/budgets/month';
-import { useLive } from '@/data/store/live';
+import { budgetMonth } from '@/data/areas/money/budgets/month';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { EmptyState } from '@/ui/notice';
+import { EmptyState } from '@/ui/layout/notice';
 
 import { ImportLink } from '../../shared/import-link';
 import { BudgetSummary } from '../budgets/summary-card';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { budgetMonth } from '@/data/money/budgets/month';
-import type { TransactionFilter } from '@/data/money/ledger/filter';
-import { type TransactionPage, transactionPage } from '@/data/money/ledger/page';
-import { useLive, useReadAhead } from '@/data/store/live';
+import { budgetMonth } from '@/data/areas/money/budgets/month';
+import type { TransactionFilter } from '@/data/areas/money/ledger/filter';
+import { type TransactionPage, transactionPage } from '@/data/areas/money/ledger/page';
+import { useLive, useReadAhead } from '@/data/engine/live/live';
 
 const FIRST_PAGE = 30;
 

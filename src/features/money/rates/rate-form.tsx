@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { setManualRate } from '@/data/rates/manual';
-import { quoteOf } from '@/data/rates/overview';
-import { useAppContext, useLive } from '@/data/store/live';
+import { setManualRate } from '@/data/areas/rates/manual';
+import { quoteOf } from '@/data/areas/rates/overview';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { parseDecimal } from '@/domain/decimal';
 import { isCurrency } from '@/domain/money/currency';
 import { RATE_BASE } from '@/domain/rates/rates';
 import { useText } from '@/i18n';
-import { CurrencyField } from '@/ui/currency-picker';
-import { DateField } from '@/ui/date-picker';
-import { TextField } from '@/ui/text-field';
+import { TextField } from '@/ui/controls/text-field';
+import { CurrencyField } from '@/ui/pickers/currency-picker';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import { FormScreen } from '../../shared/form-screen';
 import { useAction } from '../../shared/use-action';

@@ -3,18 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { deleteManualRate } from '@/data/rates/manual';
-import { ratesOverview } from '@/data/rates/overview';
-import { useAppContext, useLive } from '@/data/store/live';
+import { deleteManualRate } from '@/data/areas/rates/manual';
+import { ratesOverview } from '@/data/areas/rates/overview';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { RATE_BASE } from '@/domain/rates/rates';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { currencyName } from '@/i18n/currency-names';
-import { IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { IconButton } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';

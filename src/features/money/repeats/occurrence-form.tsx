@@ -8,16 +8,16 @@ import {
   confirmOccurrence,
   type OccurrenceChange,
   setSkipped,
-} from '@/data/money/repeats/occurrence-actions';
-import { type Bill, findBill } from '@/data/money/repeats/views';
-import { useAppContext } from '@/data/store/live';
+} from '@/data/areas/money/repeats/occurrence-actions';
+import { type Bill, findBill } from '@/data/areas/money/repeats/views';
+import { useAppContext } from '@/data/engine/live/live';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { DateField } from '@/ui/date-picker';
-import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { Screen } from '@/ui/layout/screen';
+import { DateField } from '@/ui/pickers/date-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 
-import type { Rule } from '@/data/money/repeats/occurrences';
-import type { Rhythm } from '@/data/money/repeats/rules';
-import { useLive } from '@/data/store/live';
-import type { Reader } from '@/data/store/reader';
+import type { Rule } from '@/data/areas/money/repeats/occurrences';
+import type { Rhythm } from '@/data/areas/money/repeats/rules';
+import { useLive } from '@/data/engine/live/live';
+import type { Reader } from '@/data/engine/store/reader';
 import { MONEY_REPEAT_UNITS } from '@/domain/money/repeats/occurrences';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { RepeatPicker } from '@/ui/repeat-picker';
+import { IconButton } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
+import { RepeatPicker } from '@/ui/pickers/repeat-picker';
 
 import { MONTHLY } from './repeat-draft';
 import { repeatsWords } from './wording';

@@ -1,8 +1,8 @@
-import { type EntryChoices, entryChoices } from '@/data/money/ledger/recent';
-import type { Rule } from '@/data/money/repeats/occurrences';
-import type { RuleInput } from '@/data/money/repeats/rules';
-import { nextScheduled } from '@/data/money/repeats/views';
-import type { Reader } from '@/data/store/reader';
+import { type EntryChoices, entryChoices } from '@/data/areas/money/ledger/recent';
+import type { Rule } from '@/data/areas/money/repeats/occurrences';
+import type { RuleInput } from '@/data/areas/money/repeats/rules';
+import { nextScheduled } from '@/data/areas/money/repeats/views';
+import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import type { Repeat } from '@/domain/calendar/repeat';
 import { mainAccount } from '@/domain/money/accounts';

@@ -1,19 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { createRepeat, deleteRepeat, editRepeat, type RuleInput } from '@/data/money/repeats/rules';
-import type { Change } from '@/data/store/change';
+import {
+  createRepeat,
+  deleteRepeat,
+  editRepeat,
+  type RuleInput,
+} from '@/data/areas/money/repeats/rules';
+import type { Change } from '@/data/engine/store/change';
 import { parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { REPEAT_TYPES, type RepeatType } from '@/domain/money/repeats/occurrences';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { CurrencyField } from '@/ui/currency-picker';
-import { OptionField } from '@/ui/option-picker';
-import { Screen } from '@/ui/screen';
-import { Segmented } from '@/ui/segmented';
-import { TextField } from '@/ui/text-field';
+import { Button } from '@/ui/controls/button';
+import { Segmented } from '@/ui/controls/segmented';
+import { TextField } from '@/ui/controls/text-field';
+import { Screen } from '@/ui/layout/screen';
+import { CurrencyField } from '@/ui/pickers/currency-picker';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';

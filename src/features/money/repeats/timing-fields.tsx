@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { earlierOf } from '@/domain/calendar/days';
 import { occurrencesWithin } from '@/domain/calendar/repeat';
 import { MONEY_REPEAT_UNITS } from '@/domain/money/repeats/occurrences';
 import { useText } from '@/i18n';
-import { DateField } from '@/ui/date-picker';
-import { Field } from '@/ui/field';
-import { RepeatField } from '@/ui/repeat-picker';
-import { Segmented } from '@/ui/segmented';
+import { Field } from '@/ui/controls/field';
+import { Segmented } from '@/ui/controls/segmented';
+import { DateField } from '@/ui/pickers/date-picker';
+import { RepeatField } from '@/ui/pickers/repeat-picker';
 
 import type { FieldErrors } from '../../shared/use-action';
 import type { Draft } from '../../shared/use-draft';

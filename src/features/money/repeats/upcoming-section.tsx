@@ -4,24 +4,24 @@ import Tick from 'lucide-react-native/icons/check';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
-import { confirmOccurrence } from '@/data/money/repeats/occurrence-actions';
-import type { Occurrence, Rule } from '@/data/money/repeats/occurrences';
+import { confirmOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
+import type { Occurrence, Rule } from '@/data/areas/money/repeats/occurrences';
 import {
   DAYS_AHEAD,
   type ListedRule,
   titleOf,
   type Upcoming,
   upcomingRepeats,
-} from '@/data/money/repeats/views';
-import { useAppContext, useLive } from '@/data/store/live';
+} from '@/data/areas/money/repeats/views';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Money } from '@/domain/money/amount';
 import { useText, type Wording } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card, SectionHeader } from '@/ui/card';
-import type { IconSource } from '@/ui/icon';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/notice';
-import type { Tone } from '@/ui/tokens';
+import type { IconSource } from '@/ui/content/icon';
+import { IconButton } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState } from '@/ui/layout/notice';
+import type { Tone } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';
 import { SectionScroll } from '../section-scroll';

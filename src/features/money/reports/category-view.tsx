@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { NO_CATEGORY } from '@/data/money/ledger/filter';
-import { categoryReport } from '@/data/money/reports/spending';
-import { useLive } from '@/data/store/live';
+import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
+import { categoryReport } from '@/data/areas/money/reports/spending';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 
 import { categoryName } from '../../shared/names';

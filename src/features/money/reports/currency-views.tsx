@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { currencyReport, exchangeReport } from '@/data/money/reports/currencies';
-import { useLive } from '@/data/store/live';
+import { currencyReport, exchangeReport } from '@/data/areas/money/reports/currencies';
+import { useLive } from '@/data/engine/live/live';
 import { COLOR_NAMES } from '@/domain/appearance';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { EmptyState } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
-import { Text } from '@/ui/text';
-import { space, type Tone } from '@/ui/tokens';
+import { ProgressBar } from '@/ui/content/progress-bar';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { EmptyState } from '@/ui/layout/notice';
+import { space, type Tone } from '@/ui/theme/tokens';
 
 import { TotalNotes } from '../total-notes';
 import { drillDown, Figure, NothingToReport, type ViewProps } from './parts';

@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import { type MonthLine, monthReport } from '@/data/money/reports/spending';
-import { useAppContext, useLive } from '@/data/store/live';
+import { type MonthLine, monthReport } from '@/data/areas/money/reports/spending';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { namingDayOf } from '@/domain/money/months';
 import { useText } from '@/i18n';
-import { BarChart, type BarGroup } from '@/ui/bar-chart';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Divider } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { BarChart, type BarGroup } from '@/ui/charts/bar-chart';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { Divider } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { TotalNotes } from '../total-notes';
 import { drillDown, Figure, NothingToReport, type ViewProps } from './parts';

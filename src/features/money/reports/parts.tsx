@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import type { DayRange } from '@/domain/calendar/days';
 import type { CategoryKind } from '@/domain/money/categories';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/layout';
-import { EmptyState } from '@/ui/notice';
-import { Text } from '@/ui/text';
-import type { Tone } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Row } from '@/ui/layout/layout';
+import { EmptyState } from '@/ui/layout/notice';
+import type { Tone } from '@/ui/theme/tokens';
 
 export interface ViewProps {
   range: DayRange;

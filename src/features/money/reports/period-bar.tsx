@@ -4,17 +4,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { dayParts, FIRST_DAY } from '@/domain/calendar/days';
 import { namingDayOf } from '@/domain/money/months';
 import { NAMED_PERIODS, type Period, rangeOf } from '@/domain/money/worth/periods';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
-import { showMenu } from '@/ui/overlays';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Column, Row } from '@/ui/layout/layout';
+import { showMenu } from '@/ui/overlays/overlays';
+import { space } from '@/ui/theme/tokens';
 
 import { openPaywall } from '../../shared/navigation';
 import { DatesSheet } from '../list/filter-sheets';

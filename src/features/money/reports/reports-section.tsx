@@ -1,13 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
 
-import { firstTransactionDay } from '@/data/money/sums/balances';
-import { useAppContext, useLive } from '@/data/store/live';
+import { firstTransactionDay } from '@/data/areas/money/sums/balances';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { type Period, rangeOf } from '@/domain/money/worth/periods';
 import { allowance, firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { EmptyState } from '@/ui/notice';
-import { Segmented } from '@/ui/segmented';
+import { Segmented } from '@/ui/controls/segmented';
+import { EmptyState } from '@/ui/layout/notice';
 
 import { openPaywall } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';

@@ -4,13 +4,13 @@ import Svg, { Circle } from 'react-native-svg';
 
 import type { Total } from '@/domain/rates/total';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import type { IconSource } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
-import { useColor } from '@/ui/theme';
-import { space, type Tone } from '@/ui/tokens';
+import type { IconSource } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { useColor } from '@/ui/theme/theme';
+import { space, type Tone } from '@/ui/theme/tokens';
 
 import { TotalNotes } from '../total-notes';
 

@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from 'react';
 
-import { worthHistory } from '@/data/money/worth/history';
-import { useAppContext, useLive } from '@/data/store/live';
+import { worthHistory } from '@/data/areas/money/worth/history';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { type Span, SPANS, spanStart, usualSpan } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
-import { LineChart } from '@/ui/line-chart';
-import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { LineChart } from '@/ui/charts/line-chart';
+import { Text } from '@/ui/content/text';
+import { Segmented } from '@/ui/controls/segmented';
+import { Card } from '@/ui/layout/card';
+import { Column, Row } from '@/ui/layout/layout';
+import { space } from '@/ui/theme/tokens';
 
 import { openPaywall } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { worthTrend } from '@/data/money/worth/history';
-import { useLive } from '@/data/store/live';
+import { worthTrend } from '@/data/areas/money/worth/history';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/card';
-import { Sparkline } from '@/ui/sparkline';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
+import { Sparkline } from '@/ui/charts/sparkline';
+import { Text } from '@/ui/content/text';
+import { Card } from '@/ui/layout/card';
+import { space } from '@/ui/theme/tokens';
 
 import { CardFigure } from '../card-figure';
 import { TotalNotes } from '../total-notes';

@@ -7,14 +7,14 @@ import {
   WORTH_GROUPS,
   type WorthBreakdown,
   worthBreakdown,
-} from '@/data/money/worth/breakdown';
-import { useAppContext, useLive } from '@/data/store/live';
+} from '@/data/areas/money/worth/breakdown';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Total } from '@/domain/rates/total';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
-import { Text } from '@/ui/text';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Card } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { AccountRow } from '../accounts/account-row';
 import { SectionScroll } from '../section-scroll';

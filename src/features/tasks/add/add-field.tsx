@@ -3,18 +3,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { createTask, type Task } from '@/data/tasks/actions';
-import { listProjects } from '@/data/tasks/projects';
+import { createTask, type Task } from '@/data/areas/tasks/actions';
+import { listProjects } from '@/data/areas/tasks/projects';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type * as TaskLine from '@/domain/capture/task-line';
 import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
 import { currentTime } from '@/platform/clock';
 import { deviceLocale } from '@/platform/locale';
-import { IconButton } from '@/ui/button';
-import { Column } from '@/ui/layout';
-import { TextField } from '@/ui/text-field';
-import { CARD_PADDING, space } from '@/ui/tokens';
+import { IconButton } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { Column } from '@/ui/layout/layout';
+import { CARD_PADDING, space } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';
 import { FieldChips } from './field-chips';

@@ -8,16 +8,16 @@ import Quote from 'lucide-react-native/icons/quote';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 
-import { useAppContext } from '@/data/store/live';
-import { ensureProject, type Project } from '@/data/tasks/projects';
+import { ensureProject, type Project } from '@/data/areas/tasks/projects';
+import { useAppContext } from '@/data/engine/live/live';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
-import { Chip } from '@/ui/chip';
-import { DatePicker } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
-import { OptionPicker } from '@/ui/option-picker';
-import { RepeatPicker } from '@/ui/repeat-picker';
-import { TimePicker } from '@/ui/time-picker';
+import { Chip } from '@/ui/controls/chip';
+import { Row } from '@/ui/layout/layout';
+import { DatePicker } from '@/ui/pickers/date-picker';
+import { OptionPicker } from '@/ui/pickers/option-picker';
+import { RepeatPicker } from '@/ui/pickers/repeat-picker';
+import { TimePicker } from '@/ui/pickers/time-picker';
 
 import { useAction } from '../../shared/use-action';
 import { priorityOptions, projectOptions } from '../options';

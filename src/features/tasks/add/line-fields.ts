@@ -1,4 +1,4 @@
-import type { TaskFields } from '@/data/tasks/actions';
+import type { TaskFields } from '@/data/areas/tasks/actions';
 import type { Day } from '@/domain/calendar/days';
 import { DEFAULT_PRIORITY, settleSchedule } from '@/domain/tasks/schedule';
 

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { useLive } from '@/data/store/live';
-import { listProjects, nextProjectColor } from '@/data/tasks/projects';
+import { listProjects, nextProjectColor } from '@/data/areas/tasks/projects';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { OptionField } from '@/ui/option-picker';
-import { afterSheetCloses } from '@/ui/overlays';
+import { afterSheetCloses } from '@/ui/overlays/overlays';
+import { OptionField } from '@/ui/pickers/option-picker';
 
 import { projectOptions } from '../options';
 import { ProjectSheet } from '../projects/project-sheet';

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
-import type { TaskFields } from '@/data/tasks/actions';
+import type { TaskFields } from '@/data/areas/tasks/actions';
+import { useAppContext } from '@/data/engine/live/live';
 import { settleSchedule } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
-import { DateField } from '@/ui/date-picker';
-import { SwitchRow } from '@/ui/list-row';
-import { RepeatField } from '@/ui/repeat-picker';
-import { TimeField } from '@/ui/time-picker';
-import { space } from '@/ui/tokens';
+import { SwitchRow } from '@/ui/layout/list-row';
+import { DateField } from '@/ui/pickers/date-picker';
+import { RepeatField } from '@/ui/pickers/repeat-picker';
+import { TimeField } from '@/ui/pickers/time-picker';
+import { space } from '@/ui/theme/tokens';
 
 interface ScheduleFieldsProps {
   values: TaskFields;

@@ -5,18 +5,18 @@ import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
-import { deleteTask } from '@/data/tasks/actions';
-import type { TaskDetails } from '@/data/tasks/queries';
-import { addSubtask, setTaskDone, subtaskSchema } from '@/data/tasks/save';
+import { deleteTask } from '@/data/areas/tasks/actions';
+import type { TaskDetails } from '@/data/areas/tasks/queries';
+import { addSubtask, setTaskDone, subtaskSchema } from '@/data/areas/tasks/save';
 import { problemOf } from '@/domain/validation';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Check } from '@/ui/check';
-import { Field } from '@/ui/field';
-import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { TextField } from '@/ui/text-field';
+import { IconButton } from '@/ui/controls/button';
+import { Check } from '@/ui/controls/check';
+import { Field } from '@/ui/controls/field';
+import { TextField } from '@/ui/controls/text-field';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { useAction } from '../../shared/use-action';

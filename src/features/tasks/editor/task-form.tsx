@@ -1,15 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { useAppContext } from '@/data/store/live';
-import { deleteTask, type TaskFields } from '@/data/tasks/actions';
-import type { TaskDetails } from '@/data/tasks/queries';
-import { saveTask } from '@/data/tasks/save';
+import { deleteTask, type TaskFields } from '@/data/areas/tasks/actions';
+import type { TaskDetails } from '@/data/areas/tasks/queries';
+import { saveTask } from '@/data/areas/tasks/save';
+import { useAppContext } from '@/data/engine/live/live';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { ChipField } from '@/ui/chip-field';
-import { TextField } from '@/ui/text-field';
+import { Button, IconButton } from '@/ui/controls/button';
+import { ChipField } from '@/ui/controls/chip-field';
+import { TextField } from '@/ui/controls/text-field';
 
 import { FormScreen } from '../../shared/form-screen';
 import { goBack } from '../../shared/navigation';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useLive } from '@/data/store/live';
-import { taskDetails } from '@/data/tasks/queries';
+import { taskDetails } from '@/data/areas/tasks/queries';
+import { useLive } from '@/data/engine/live/live';
 import { isDay } from '@/domain/calendar/days';
 
 import { GoneScreen } from '../../shared/gone-screen';

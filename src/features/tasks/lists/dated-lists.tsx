@@ -4,16 +4,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { moveOverdueToToday } from '@/data/tasks/actions';
-import { todayAgenda, upcomingAgenda } from '@/data/tasks/agenda';
-import type { Entry } from '@/data/tasks/entries';
-import { completedTasks } from '@/data/tasks/queries';
+import { moveOverdueToToday } from '@/data/areas/tasks/actions';
+import { todayAgenda, upcomingAgenda } from '@/data/areas/tasks/agenda';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
+import { completedTasks } from '@/data/areas/tasks/queries';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { EmptyState, type Offer } from '@/ui/notice';
+import { Button } from '@/ui/controls/button';
+import { EmptyState, type Offer } from '@/ui/layout/notice';
 
 import { ImportLink } from '../../shared/import-link';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
@@ -45,7 +45,7 @@ export function TodayList(): ReactNode {
   if (!agenda) {
     return null;
   }
-  const sectionOf = ({ key, completedOn, dueDay }: Entry): string => {
+  const sectionOf = ({ key, completedOn, dueDay }: AgendaItem): string => {
     if (completedOn && !ticked.has(key)) {
       return 'done';
     }

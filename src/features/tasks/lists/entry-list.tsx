@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
-import type { Entry, Page } from '@/data/tasks/entries';
+import type { AgendaItem, Page } from '@/data/areas/tasks/entries';
+import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
-import { SectionHeader } from '@/ui/card';
-import { CardSlice, List } from '@/ui/list';
-import { space } from '@/ui/tokens';
+import { SectionHeader } from '@/ui/layout/card';
+import { CardSlice, List } from '@/ui/layout/list';
+import { space } from '@/ui/theme/tokens';
 
 import { EntryRow } from '../entry-row';
 import type { EntryActions } from '../use-entry-actions';
@@ -18,13 +18,13 @@ export interface Section {
   title?: string;
   aside?: ReactNode;
   day?: Day;
-  entries: Entry[];
+  entries: AgendaItem[];
 }
 
 interface Item {
   section: Section;
   /** Null for the section's heading. */
-  entry: Entry | null;
+  entry: AgendaItem | null;
 }
 
 interface EntryListProps {
@@ -44,8 +44,8 @@ export function usePaging(): [limit: number, more: (page: Page) => void] {
 
 /** Runs of entries that share a day. */
 export function sectionsByDay(
-  entries: Entry[],
-  dayOf: (entry: Entry) => Day | null,
+  entries: AgendaItem[],
+  dayOf: (entry: AgendaItem) => Day | null,
   titleOf: (day: Day) => string,
 ): Section[] {
   const sections: Section[] = [];

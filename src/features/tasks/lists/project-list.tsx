@@ -2,11 +2,11 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
-import { useLive } from '@/data/store/live';
-import { projectTasks } from '@/data/tasks/queries';
+import { projectTasks } from '@/data/areas/tasks/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/layout';
-import { EmptyState } from '@/ui/notice';
+import { Row } from '@/ui/layout/layout';
+import { EmptyState } from '@/ui/layout/notice';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { useEntryActions } from '../use-entry-actions';

@@ -1,13 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { useLive } from '@/data/store/live';
-import { searchTasks } from '@/data/tasks/search';
+import { searchTasks } from '@/data/areas/tasks/search';
+import { useLive } from '@/data/engine/live/live';
 import { MAX_SEARCH_LENGTH } from '@/domain/tasks/search';
 import { useText } from '@/i18n';
-import { EmptyState } from '@/ui/notice';
-import { Screen } from '@/ui/screen';
-import { SearchField } from '@/ui/text-field';
+import { SearchField } from '@/ui/controls/text-field';
+import { EmptyState } from '@/ui/layout/notice';
+import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Sheet } from '@/ui/sheet';
+import { Sheet } from '@/ui/overlays/sheet';
 
 import { closeAsking } from '../../shared/use-draft';
 import { AddField } from '../add/add-field';

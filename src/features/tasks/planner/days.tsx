@@ -2,15 +2,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import type { PlannerDay } from '@/data/tasks/agenda';
+import type { PlannerDay } from '@/data/areas/tasks/agenda';
 import { type Day, dayParts, weekdayOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { colors, radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Button } from '@/ui/controls/button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Row } from '@/ui/layout/layout';
+import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { DropTarget } from './drop-target';
 import { LaterCard } from './later-card';

@@ -1,9 +1,9 @@
 import { Animated, type View } from 'react-native';
 import { createStore } from 'zustand';
 
-import type { Entry } from '@/data/tasks/entries';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
-import { haptic } from '@/platform/haptics';
+import { haptic } from '@/platform/feedback/haptics';
 
 export const TRAY = 'tray';
 export type Place = Day | typeof TRAY;
@@ -47,18 +47,18 @@ function holds(box: Box, { x, y }: Point): boolean {
 
 /** One drag at a time across the planner. It lives outside React so that moving redraws nothing. */
 export class Drag {
-  readonly state = createStore<{ entry: Entry | null; over: Place | null }>(() => ({
+  readonly state = createStore<{ entry: AgendaItem | null; over: Place | null }>(() => ({
     entry: null,
     over: null,
   }));
   readonly pointer = new Animated.ValueXY();
   private readonly targets = new Set<Target>();
-  private readonly onDrop: (entry: Entry, place: Place) => void;
+  private readonly onDrop: (entry: AgendaItem, place: Place) => void;
   private board: View | null = null;
   private boxes: { place: Place; within: Box[] }[] = [];
   private justDropped = false;
 
-  constructor(onDrop: (entry: Entry, place: Place) => void) {
+  constructor(onDrop: (entry: AgendaItem, place: Place) => void) {
     this.onDrop = onDrop;
   }
 
@@ -85,7 +85,7 @@ export class Drag {
     }
   };
 
-  start(entry: Entry, point: Point): void {
+  start(entry: AgendaItem, point: Point): void {
     this.boxes = [];
     this.pointer.setValue(point);
     this.state.setState({ entry, over: null });

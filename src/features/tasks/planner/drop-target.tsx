@@ -3,8 +3,8 @@ import { Animated, StyleSheet, useWindowDimensions, View, type ViewProps } from 
 import { useStore } from 'zustand';
 
 import { useText } from '@/i18n';
-import { Text } from '@/ui/text';
-import { colors, radius, space, tint } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { colors, radius, space, tint } from '@/ui/theme/tokens';
 
 import { type Drag, type Place, TRAY } from './drag';
 

@@ -1,5 +1,5 @@
-import { useAppContext, useReadAhead } from '@/data/store/live';
-import { unplannedTasks, weekAgenda } from '@/data/tasks/agenda';
+import { unplannedTasks, weekAgenda } from '@/data/areas/tasks/agenda';
+import { useAppContext, useReadAhead } from '@/data/engine/live/live';
 import { weekOf } from '@/domain/calendar/days';
 
 /** How many cards a day, or the tray, holds before "Show more". */

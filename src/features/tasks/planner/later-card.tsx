@@ -2,12 +2,12 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { LaterOccurrence } from '@/data/tasks/occurrences';
+import type { LaterOccurrence } from '@/data/areas/tasks/occurrences';
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { colors, radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import type { Board } from './planner-card';
 

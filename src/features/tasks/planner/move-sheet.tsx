@@ -2,24 +2,24 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactNode, useState } from 'react';
 
-import type { Entry } from '@/data/tasks/entries';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { addDays, type Day, type DayRange, daysOf } from '@/domain/calendar/days';
 import { plannerDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
-import { Calendar } from '@/ui/calendar';
-import { Chip } from '@/ui/chip';
-import { Field } from '@/ui/field';
-import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Chip } from '@/ui/controls/chip';
+import { Field } from '@/ui/controls/field';
+import { Column, Row } from '@/ui/layout/layout';
+import { ListRow } from '@/ui/layout/list-row';
+import { Sheet } from '@/ui/overlays/sheet';
+import { Calendar } from '@/ui/pickers/calendar';
 
 import { type Place, TRAY } from './drag';
 
 interface PlannerMoveSheetProps {
-  entry: Entry;
+  entry: AgendaItem;
   week: DayRange;
-  onMove: (entry: Entry, place: Place) => void;
-  onEdit: (entry: Entry) => void;
+  onMove: (entry: AgendaItem, place: Place) => void;
+  onEdit: (entry: AgendaItem) => void;
   onClose: () => void;
 }
 

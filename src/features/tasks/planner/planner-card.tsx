@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
-import type { Entry } from '@/data/tasks/entries';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { hasMouse } from '@/platform/dragging';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { colors, radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { hasMouse } from '@/platform/feedback/dragging';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Touchable } from '@/ui/controls/touchable';
+import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { EntryCheck } from '../entry-row';
 import type { EntryActions } from '../use-entry-actions';
@@ -26,12 +26,12 @@ const SLOP = 6;
 export interface Board {
   drag: Drag;
   actions: EntryActions;
-  offerMove: (entry: Entry) => void;
+  offerMove: (entry: AgendaItem) => void;
   today: Day;
   wide: boolean;
 }
 
-function dragging(pan: PanGesture, drag: Drag, entry: Entry): PanGesture {
+function dragging(pan: PanGesture, drag: Drag, entry: AgendaItem): PanGesture {
   pan.runOnJS(true);
   pan.enabled(entry.completedOn === null);
   pan.onStart(({ absoluteX: x, absoluteY: y }) => drag.start(entry, { x, y }));
@@ -46,7 +46,7 @@ export const PlannerCard = memo(function PlannerCard({
   day,
   board,
 }: {
-  entry: Entry;
+  entry: AgendaItem;
   day: Day | null;
   board: Board;
 }): ReactNode {

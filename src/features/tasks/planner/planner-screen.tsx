@@ -4,19 +4,19 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useAppContext, useLive } from '@/data/store/live';
-import { weekAgenda } from '@/data/tasks/agenda';
-import type { Entry } from '@/data/tasks/entries';
+import { weekAgenda } from '@/data/areas/tasks/agenda';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { addDays, type Day, isDay, weekOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { DatePicker } from '@/ui/date-picker';
-import { Row } from '@/ui/layout';
-import { hideSnackbar } from '@/ui/overlays';
-import { Screen } from '@/ui/screen';
-import { StepButtons } from '@/ui/step-buttons';
-import { useWide } from '@/ui/theme';
+import { IconButton } from '@/ui/controls/button';
+import { StepButtons } from '@/ui/controls/step-buttons';
+import { Row } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/screen';
+import { hideSnackbar } from '@/ui/overlays/overlays';
+import { DatePicker } from '@/ui/pickers/date-picker';
+import { useWide } from '@/ui/theme/theme';
 
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
@@ -39,7 +39,7 @@ export function PlannerScreen(): ReactNode {
   const week = weekOf(params.week && isDay(params.week) ? params.week : today, settings.weekStart);
   const [limit, setLimit] = useState(FIRST_PAGE);
   const days = useLive(weekAgenda, week, limit);
-  const [moving, setMoving] = useState<Entry | null>(null);
+  const [moving, setMoving] = useState<AgendaItem | null>(null);
   const [addingOn, setAddingOn] = useState<Day | null>(null);
   const [browsing, setBrowsing] = useState(false);
   const { actions } = useEntryActions();

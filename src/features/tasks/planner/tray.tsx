@@ -4,16 +4,16 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useLive } from '@/data/store/live';
-import { unplannedTasks } from '@/data/tasks/agenda';
+import { unplannedTasks } from '@/data/areas/tasks/agenda';
+import { useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from '@/ui/content/icon';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { Touchable } from '@/ui/controls/touchable';
+import { Row } from '@/ui/layout/layout';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { TRAY } from './drag';
 import { DropTarget } from './drop-target';

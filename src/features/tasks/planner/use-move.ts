@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
-import { planEntry } from '@/data/tasks/bills';
-import type { Entry } from '@/data/tasks/entries';
+import { planEntry } from '@/data/areas/tasks/bills';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
+import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { plannerDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
@@ -18,7 +18,10 @@ export interface LastMove {
 }
 
 /** The tray shows the last move and its Undo, since a snackbar would cover the next task to drag. */
-export function useMove(): [move: (entry: Entry, place: Place) => void, last: LastMove | null] {
+export function useMove(): [
+  move: (entry: AgendaItem, place: Place) => void,
+  last: LastMove | null,
+] {
   const { t, format } = useText();
   const { today } = useAppContext();
   const plan = useAction(planEntry);
@@ -30,7 +33,7 @@ export function useMove(): [move: (entry: Entry, place: Place) => void, last: La
     return day ? t(key, { day: format.relativeDay(day, today) }) : t('tasks.planner.removed');
   }
 
-  const move = useLatest(async (entry: Entry, place: Place) => {
+  const move = useLatest(async (entry: AgendaItem, place: Place) => {
     const plannedDay = place === TRAY ? null : place;
     if (plannedDay === plannerDayOf(entry) || !(await plan.run(entry, plannedDay)).ok) {
       return;

@@ -1,10 +1,10 @@
 import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { PlannerDay } from '@/data/tasks/agenda';
+import type { PlannerDay } from '@/data/areas/tasks/agenda';
 import type { Day } from '@/domain/calendar/days';
-import { holdScrollWhile } from '@/platform/dragging';
-import { GUTTER, space } from '@/ui/tokens';
+import { holdScrollWhile } from '@/platform/feedback/dragging';
+import { GUTTER, space } from '@/ui/theme/tokens';
 
 import { DayColumn, DayStrip } from './days';
 import type { Board } from './planner-card';

@@ -4,12 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { useLive } from '@/data/store/live';
-import { deleteProject, listProjects } from '@/data/tasks/projects';
+import { deleteProject, listProjects } from '@/data/areas/tasks/projects';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { IconButton } from '@/ui/button';
-import { showMenu } from '@/ui/overlays';
-import { Screen } from '@/ui/screen';
+import { IconButton } from '@/ui/controls/button';
+import { Screen } from '@/ui/layout/screen';
+import { showMenu } from '@/ui/overlays/overlays';
 
 import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';

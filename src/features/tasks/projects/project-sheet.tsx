@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { createProject, type Project, updateProject } from '@/data/tasks/projects';
+import { createProject, type Project, updateProject } from '@/data/areas/tasks/projects';
 import { useText } from '@/i18n';
-import { ColorField } from '@/ui/appearance-pickers';
-import { Button } from '@/ui/button';
-import { Sheet } from '@/ui/sheet';
-import { TextField } from '@/ui/text-field';
+import { Button } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { Sheet } from '@/ui/overlays/sheet';
+import { ColorField } from '@/ui/pickers/appearance-pickers';
 
 import { useAction } from '../../shared/use-action';
 import { closeAsking } from '../../shared/use-draft';

@@ -5,16 +5,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLive } from '@/data/store/live';
-import { nextProjectColor } from '@/data/tasks/projects';
-import { projectsWithCounts } from '@/data/tasks/queries';
+import { nextProjectColor } from '@/data/areas/tasks/projects';
+import { projectsWithCounts } from '@/data/areas/tasks/queries';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { CardSlice, List } from '@/ui/list';
-import { ListRow } from '@/ui/list-row';
-import { EmptyState } from '@/ui/notice';
-import { space } from '@/ui/tokens';
+import { Button } from '@/ui/controls/button';
+import { Row } from '@/ui/layout/layout';
+import { CardSlice, List } from '@/ui/layout/list';
+import { ListRow } from '@/ui/layout/list-row';
+import { EmptyState } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { ProjectSheet } from './project-sheet';

@@ -4,22 +4,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
-import type { Background } from '@/data/workouts/progress';
+import type { Background } from '@/data/areas/workouts/progress';
+import { useAppContext } from '@/data/engine/live/live';
 import { MAX_NOTE_LENGTH } from '@/domain/validation';
 import { newBest } from '@/domain/workouts/bests';
 import { addSet, changeSet, followersOf } from '@/domain/workouts/edits';
 import type { SetField } from '@/domain/workouts/exercise';
 import { REST_CHOICES } from '@/domain/workouts/rest';
-import { type Entry, MAX_SETS, pairWithPrevious } from '@/domain/workouts/workout';
+import { type WorkoutExercise, MAX_SETS, pairWithPrevious } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
-import { OptionPicker } from '@/ui/option-picker';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { space, TARGET } from '@/ui/tokens';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { TextField } from '@/ui/controls/text-field';
+import { Card } from '@/ui/layout/card';
+import { Row } from '@/ui/layout/layout';
+import { OptionPicker } from '@/ui/pickers/option-picker';
+import { space, TARGET } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
 import { BestBadge } from '../best-badge';
@@ -31,7 +31,7 @@ import { type Picking, useEntryMenus } from './use-entry-menus';
 const RPE_CHOICES = [6, 7, 8, 8.5, 9, 9.5, 10];
 
 interface EntryCardProps {
-  entry: Entry;
+  entry: WorkoutExercise;
   background: Background;
   first: boolean;
   last: boolean;
@@ -40,7 +40,7 @@ interface EntryCardProps {
   actions: EditorActions;
   onReplace: (entryId: string) => void;
   /** Only in a live workout. */
-  onTick?: (entry: Entry, setId: string, done: boolean) => void;
+  onTick?: (entry: WorkoutExercise, setId: string, done: boolean) => void;
 }
 
 export const EntryCard = memo(function EntryCard({
@@ -58,7 +58,8 @@ export const EntryCard = memo(function EntryCard({
   const unit = useAppContext().settings.weightUnit;
   const [picking, setPicking] = useState<Picking>(null);
   const { exercise, records } = background;
-  const change = (edit: (current: Entry) => Entry): void => actions.changeEntry(entry.id, edit);
+  const change = (edit: (current: WorkoutExercise) => WorkoutExercise): void =>
+    actions.changeEntry(entry.id, edit);
 
   const tick = useLatest((setId: string, done: boolean) =>
     onTick?.(last ? { ...entry, supersetWithNext: false } : entry, setId, done),

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
-import { type Entry, MAX_EXERCISES } from '@/domain/workouts/workout';
+import { type WorkoutExercise, MAX_EXERCISES } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
+import { Button } from '@/ui/controls/button';
 
 import { EntryCard } from './entry-card';
 import { ExercisePicker } from './exercise-picker';
@@ -14,7 +14,7 @@ const FIRST_CARDS = 2;
 
 interface EntryListProps {
   editor: Editor;
-  onTick?: (entry: Entry, setId: string, done: boolean) => void;
+  onTick?: (entry: WorkoutExercise, setId: string, done: boolean) => void;
 }
 
 /** The exercises of a live workout, a past one or a template, and the way to add more. */

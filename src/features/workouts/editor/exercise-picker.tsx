@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 
 import { toggled } from '@/domain/collections';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
-import { List } from '@/ui/list';
-import { ListRow } from '@/ui/list-row';
-import { Sheet } from '@/ui/sheet';
+import { Icon } from '@/ui/content/icon';
+import { Button } from '@/ui/controls/button';
+import { List } from '@/ui/layout/list';
+import { ListRow } from '@/ui/layout/list-row';
+import { Sheet } from '@/ui/overlays/sheet';
 
 import { CreateExerciseButton, useExerciseFilter } from '../exercise-filter';
 import { useExerciseSheet } from '../use-exercise-sheet';

@@ -5,9 +5,9 @@ import type { Problem } from '@/domain/problems';
 import type { Measure, SetField } from '@/domain/workouts/exercise';
 import { parseSetField } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
-import { font } from '@/ui/fonts';
-import { scaled } from '@/ui/text-size';
-import { colors, radius, TARGET } from '@/ui/tokens';
+import { font } from '@/ui/theme/fonts';
+import { scaled } from '@/ui/theme/text-size';
+import { colors, radius, TARGET } from '@/ui/theme/tokens';
 
 interface SetInputProps {
   label: string;

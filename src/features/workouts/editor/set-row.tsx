@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useAppContext } from '@/data/store/live';
+import { useAppContext } from '@/data/engine/live/live';
 import type { Problem } from '@/domain/problems';
 import { joinParts } from '@/domain/text';
 import { changeSet } from '@/domain/workouts/edits';
@@ -14,13 +14,13 @@ import {
 import { type SetValues, shownValue, typedValue } from '@/domain/workouts/sets';
 import type { WorkoutSet } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { Check } from '@/ui/check';
-import { FieldError } from '@/ui/field';
-import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { useFontScale } from '@/ui/text-size';
-import { colors, radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { Text } from '@/ui/content/text';
+import { Check } from '@/ui/controls/check';
+import { FieldError } from '@/ui/controls/field';
+import { Touchable } from '@/ui/controls/touchable';
+import { Column, Row } from '@/ui/layout/layout';
+import { useFontScale } from '@/ui/theme/text-size';
+import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { fieldHeading, setText } from '../wording';
 import { SetInput } from './set-input';

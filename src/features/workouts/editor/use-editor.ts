@@ -1,16 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
-import { useStore } from '@/data/store/live';
-import { type Background, backgroundsOf, type Cutoff } from '@/data/workouts/progress';
+import { type Background, backgroundsOf, type Cutoff } from '@/data/areas/workouts/progress';
+import { useStore } from '@/data/engine/live/live';
 import { newEntry } from '@/domain/workouts/edits';
-import { type Entry, MAX_EXERCISES } from '@/domain/workouts/workout';
+import { type WorkoutExercise, MAX_EXERCISES } from '@/domain/workouts/workout';
 import { useLatest } from '@/ui/use-latest';
 
 /** Never changes, so that only the card that was edited draws again. */
 export interface EditorActions {
-  changeEntries(edit: (entries: Entry[]) => Entry[]): void;
-  changeEntry(id: string, edit: (entry: Entry) => Entry): void;
+  changeEntries(edit: (entries: WorkoutExercise[]) => WorkoutExercise[]): void;
+  changeEntry(id: string, edit: (entry: WorkoutExercise) => WorkoutExercise): void;
   /** Notes whether a field holds text that is not a usable number. */
   markField(key: string, unreadable: boolean): void;
   /** Adds exercises as they were done last time, at the end or in the place of an entry. */
@@ -18,7 +18,7 @@ export interface EditorActions {
 }
 
 export interface Editor {
-  entries: Entry[];
+  entries: WorkoutExercise[];
   backgrounds: Record<string, Background>;
   actions: EditorActions;
   hasUnreadable: boolean;
@@ -27,7 +27,7 @@ export interface Editor {
 }
 
 export interface EditorContent {
-  entries: Entry[];
+  entries: WorkoutExercise[];
   backgrounds: Record<string, Background>;
   before?: Cutoff;
 }
@@ -35,7 +35,7 @@ export interface EditorContent {
 /** The exercises being edited. A change is drawn at once, and then given to `onChange`. */
 export function useEditor(
   initial: EditorContent,
-  onChange?: (entries: Entry[], before: Entry[]) => void,
+  onChange?: (entries: WorkoutExercise[], before: WorkoutExercise[]) => void,
 ): Editor {
   const store = useStore();
   const [entries, setEntries] = useState(initial.entries);
@@ -44,7 +44,7 @@ export function useEditor(
   const latest = useRef(entries);
   const { before } = initial;
 
-  const changeEntries = useLatest((edit: (current: Entry[]) => Entry[]) => {
+  const changeEntries = useLatest((edit: (current: WorkoutExercise[]) => WorkoutExercise[]) => {
     const previous = latest.current;
     latest.current = edit(previous);
     setEntries(latest.current);

@@ -9,9 +9,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import { changeSet, keepEntries, moveEntry, removeSet, restore } from '@/domain/workouts/edits';
 import type { Exercise } from '@/domain/workouts/exercise';
 import { SET_KINDS } from '@/domain/workouts/sets';
-import type { Entry, WorkoutSet } from '@/domain/workouts/workout';
+import type { WorkoutExercise, WorkoutSet } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { showMenu, showSnackbar } from '@/ui/overlays';
+import { showMenu, showSnackbar } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { restText } from '../wording';
@@ -21,7 +21,7 @@ import type { EditorActions } from './use-editor';
 export type Picking = 'rest' | WorkoutSet | null;
 
 interface MenuSubject {
-  entry: Entry;
+  entry: WorkoutExercise;
   exercise: Exercise;
   first: boolean;
   last: boolean;
@@ -41,7 +41,8 @@ export function useEntryMenus(
 ): EntryMenus {
   const wording = useText();
   const { t } = wording;
-  const change = (edit: (current: Entry) => Entry): void => actions.changeEntry(entry.id, edit);
+  const change = (edit: (current: WorkoutExercise) => WorkoutExercise): void =>
+    actions.changeEntry(entry.id, edit);
 
   const openSetMenu = useLatest((setId: string) => {
     const place = entry.sets.findIndex(({ id }) => id === setId);

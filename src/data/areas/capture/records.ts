@@ -1,0 +1,39 @@
+import { activeHabits } from '@/data/areas/habits/histories';
+import type { Account, Category } from '@/data/areas/money/ledger/lists';
+import { entryChoices, knownNotes } from '@/data/areas/money/ledger/recent';
+import { listProjects } from '@/data/areas/tasks/projects';
+import { openTasks } from '@/data/areas/tasks/queries';
+import type { Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import type { Named } from '@/domain/capture/entries';
+import type { KnownNote } from '@/domain/money/notes';
+
+/** Everything of the user's that a line can name. */
+export interface CaptureRecords {
+  habits: Row<'habits'>[];
+  tasks: Named[];
+  projects: Named[];
+  accounts: Account[];
+  categories: Category[];
+  notes: KnownNote[];
+  defaultAccountId: string | null;
+}
+
+export async function captureRecords(db: Reader): Promise<CaptureRecords> {
+  const [habits, tasks, projects, choices, notes] = await Promise.all([
+    activeHabits(db),
+    openTasks(db),
+    listProjects(db),
+    entryChoices(db),
+    knownNotes(db),
+  ]);
+  return {
+    habits,
+    tasks: tasks.map(({ id, title }) => ({ id, name: title })),
+    projects,
+    accounts: choices.accounts.filter(({ archived }) => !archived),
+    categories: choices.categories.filter(({ archived }) => !archived),
+    notes,
+    defaultAccountId: choices.defaultAccountId,
+  };
+}

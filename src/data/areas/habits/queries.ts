@@ -1,0 +1,85 @@
+import { readOnlyIds } from '@/data/areas/plans/limits';
+import type { Reader } from '@/data/engine/store/reader';
+import { type Day, type DayRange, fromEpochDay, toEpochDay, weekOf } from '@/domain/calendar/days';
+import { type HabitDay, habitDays } from '@/domain/habits/days';
+import { breakWithin, scheduleOn, totalOn } from '@/domain/habits/history';
+import { isScheduled, periodAt } from '@/domain/habits/periods';
+import type { Schedule } from '@/domain/habits/schedule';
+
+import { activeHabits, type Habit, type Tracked, track, trackStreaks } from './histories';
+
+/** Where a habit stands on one day. */
+export interface HabitStatus extends Schedule {
+  habit: Habit;
+  /** What that day holds. */
+  total: number;
+  /** What its period holds. */
+  count: number;
+  met: boolean;
+  /** Scheduled for that day and not yet met. */
+  due: boolean;
+  /** Why the habit asks for nothing on that day. */
+  resting: 'weekday' | 'skip' | 'pause' | null;
+  /** The last day of that skip or pause, if it has one. */
+  restingUntil: Day | null;
+  readOnly: boolean;
+}
+
+export function statusOn({ habit, history }: Tracked, day: Day, readOnly: boolean): HabitStatus {
+  const at = toEpochDay(day);
+  const { frequency, target, count, met } = periodAt(history, at);
+  // An upgrade frees a habit at once, before its read-only stretch has been closed.
+  const own = { ...history, breaks: history.breaks.filter(({ kind }) => kind !== 'plan') };
+  const pause = breakWithin(own, at, at);
+  const scheduled = isScheduled(own, at);
+  const offDay = scheduled ? null : 'weekday';
+  return {
+    habit,
+    frequency,
+    target,
+    weekdays: scheduleOn(history, at).weekdays,
+    total: totalOn(history, at),
+    count,
+    met,
+    due: scheduled && !met && !readOnly,
+    resting: pause ? (pause.kind === 'skip' ? 'skip' : 'pause') : offDay,
+    restingUntil: pause && pause.to < Infinity ? fromEpochDay(pause.to) : null,
+    readOnly,
+  };
+}
+
+/** Every active habit on each of those days, as things stand now. Reads no old history. */
+export async function habitsOnDays(db: Reader, days: Day[]): Promise<Record<Day, HabitStatus[]>> {
+  const [habits, readOnly] = await Promise.all([activeHabits(db), readOnlyIds(db, 'habits')]);
+  const tracked = await track(db, habits, [...days].sort()[0]);
+  return Object.fromEntries(
+    days.map((day) => [
+      day,
+      tracked.map((one) => statusOn(one, day, readOnly.includes(one.habit.id))),
+    ]),
+  );
+}
+
+export async function habitsOn(db: Reader, day: Day = db.today): Promise<HabitStatus[]> {
+  return (await habitsOnDays(db, [day]))[day] ?? [];
+}
+
+export interface HabitSummary extends HabitStatus {
+  streak: number;
+  week: HabitDay[];
+}
+
+/** The active habits in the user's order, as they stand today. */
+export async function habitSummaries(db: Reader): Promise<HabitSummary[]> {
+  const [habits, readOnly] = await Promise.all([activeHabits(db), readOnlyIds(db, 'habits')]);
+  const week: DayRange = weekOf(db.today, db.settings.weekStart);
+  return (await trackStreaks(db, habits)).map((tracked) => ({
+    ...statusOn(tracked, db.today, readOnly.includes(tracked.habit.id)),
+    streak: tracked.streak,
+    week: habitDays(tracked.history, week),
+  }));
+}
+
+export function archivedHabits(db: Reader): Promise<Habit[]> {
+  return db.rows('habits', { where: 'archived', orderBy: 'name' });
+}

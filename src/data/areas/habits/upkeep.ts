@@ -1,0 +1,118 @@
+import type { Row } from '@/data/engine/schema/rows';
+import type { Change } from '@/data/engine/store/change';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  earlierOf,
+  FIRST_DAY,
+  laterOf,
+} from '@/domain/calendar/days';
+
+import { activeHabits, historyOf, track } from './histories';
+import { relinkHabits } from './links';
+import { lastOpenedDay, pauseReadOnlyHabits } from './open-breaks';
+import { payIfMet, takeBackUnmet } from './xp';
+
+function widen(range: DayRange | undefined, day: Day): DayRange {
+  const { from, to } = range ?? { from: day, to: day };
+  return { from: earlierOf(day, from), to: laterOf(day, to) };
+}
+
+type Dated = 'workouts' | 'transactions' | 'habit_ticks' | 'habit_link_answers';
+
+function daysWritten(change: Change, table: Dated): DayRange | undefined {
+  let range: DayRange | undefined;
+  for (const { before, after } of change.written(table)) {
+    range = widen(widen(range, after.day), (before ?? after).day);
+  }
+  return range;
+}
+
+function worth(tick: Row<'habit_ticks'> | null): number {
+  return tick?.deletedAt === null ? tick.quantity : 0;
+}
+
+/** Covers every way a tick can go or come back: unticking, an undo, a link that corrects itself. */
+async function settleChangedTicks(change: Change): Promise<void> {
+  const lost = new Map<string, DayRange>();
+  const returned = new Map<string, DayRange>();
+  for (const { before, after } of change.written('habit_ticks')) {
+    const days = worth(after) < worth(before) ? lost : returned;
+    if (before && worth(after) !== worth(before) && (days === lost || after.source === 'manual')) {
+      days.set(after.habitId, widen(days.get(after.habitId), after.day));
+    }
+  }
+  for (const [habitId, days] of lost) {
+    const habit = await change.find('habits', habitId);
+    if (habit) {
+      await takeBackUnmet(change, habit, days);
+    }
+  }
+  for (const [habitId, { from, to }] of returned) {
+    // Many days at once is a restore or a habit's own return, which bring their XP with them.
+    const habit = from === to && (await change.find('habits', habitId));
+    if (habit) {
+      await payIfMet(change, habitId, await historyOf(change, habit, from), from);
+    }
+  }
+}
+
+/** The follow-up that keeps read-only pauses, linked ticks and habit XP in step with an action. */
+export async function keepHabitsInStep(change: Change): Promise<void> {
+  // A plan can change between two openings, so a tick looks at it too.
+  const mayChangeAccess = ['habits', 'habit_ticks', 'settings'] as const;
+  if (mayChangeAccess.some((table) => change.journal.has(table))) {
+    await pauseReadOnlyHabits(change);
+  }
+  for (const table of ['habit_ticks', 'habit_link_answers'] as const) {
+    const days = daysWritten(change, table);
+    const ids = new Set(change.written(table).map(({ after }) => after.habitId));
+    if (days) {
+      await relinkHabits(change, days, { only: ({ id }) => ids.has(id) });
+    }
+  }
+  for (const [table, kind] of [
+    ['workouts', 'workout'],
+    ['transactions', 'noSpend'],
+  ] as const) {
+    const days = daysWritten(change, table);
+    // Spending counts only once its day is over, so the usual entry costs no query here.
+    if (days && (kind === 'workout' || days.from < change.today)) {
+      await relinkHabits(change, days, { only: ({ link }) => link === kind });
+    }
+  }
+  await settleChangedTicks(change);
+}
+
+/** Runs before the day's missions are made, which both mark the day as opened and count habits. */
+export async function startHabitsDay(change: Change): Promise<void> {
+  await pauseReadOnlyHabits(change);
+  const from = addDays(await lastOpenedDay(change), -1);
+  await relinkHabits(change, { from, to: change.today });
+}
+
+/**
+ * Works everything out again from the records. After a sync, `earn` pays the periods that two
+ * devices met between them; a restore earns nothing.
+ */
+export async function recomputeHabits(change: Change, { earn }: { earn: boolean }): Promise<void> {
+  const { today } = change;
+  await pauseReadOnlyHabits(change);
+  await relinkHabits(change, { from: FIRST_DAY, to: today }, { earn });
+  if (!earn) {
+    return;
+  }
+  const recent = { from: addDays(today, -1), to: today };
+  for (const { habit, history } of await track(change, await activeHabits(change), recent.from)) {
+    const days = await change.all<{ day: Day }>(
+      `select distinct day from habit_ticks
+       where habit_id = ? and day between ? and ? and deleted_at is null and source = 'manual'`,
+      [habit.id, recent.from, recent.to],
+    );
+    for (const { day } of days) {
+      await payIfMet(change, habit.id, history, day);
+    }
+    await takeBackUnmet(change, habit, recent);
+  }
+}

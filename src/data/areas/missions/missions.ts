@@ -1,0 +1,96 @@
+import { countHabitsWithinReach } from '@/data/areas/habits/reach';
+import { countWorkoutsThisMonth } from '@/data/areas/workouts/usage';
+import { awardXp, revokeXp } from '@/data/areas/xp/events';
+import type { Change } from '@/data/engine/store/change';
+import { IN_LIST } from '@/data/engine/store/lists';
+import type { Reader } from '@/data/engine/store/reader';
+import type { Day, DayRange } from '@/domain/calendar/days';
+import { allowance } from '@/domain/plans/limits';
+import { refuseField } from '@/domain/refusal';
+import { xpEventId } from '@/domain/xp/awards';
+import {
+  MISSION_KINDS,
+  MISSION_RULES,
+  type PlannedMission,
+  planMissions,
+} from '@/domain/xp/missions';
+import { endOfLocalDay } from '@/platform/clock';
+
+export interface Mission extends PlannedMission {
+  day: Day;
+  progress: number;
+  done: boolean;
+  collected: boolean;
+}
+
+const COUNTED_REASON = `case m.kind ${MISSION_KINDS.map((kind) => `when '${kind}' then '${MISSION_RULES[kind].counts}'`).join(' ')} end`;
+
+/** Progress counts the day's XP events, which imported and automatic records never have. */
+async function selectMissions(db: Reader, where: string, args: string[]): Promise<Mission[]> {
+  const rows = await db.all<PlannedMission & { day: Day; count: number; paid: number }>(
+    `select id, day, slot, kind, target, xp,
+       (select count(*) from xp_events
+        where deleted_at is null and day = m.day and reason = ${COUNTED_REASON}) as count,
+       exists (select 1 from xp_events where deleted_at is null and id = ? || m.id) as paid
+     from missions m where deleted_at is null and ${where} order by day, slot`,
+    [xpEventId('mission', ''), ...args],
+  );
+  return rows.map(({ count, paid, ...mission }) => ({
+    ...mission,
+    progress: Math.min(count, mission.target),
+    done: count >= mission.target,
+    collected: paid === 1,
+  }));
+}
+
+export function missionsWithin(db: Reader, { from, to }: DayRange): Promise<Mission[]> {
+  return selectMissions(db, 'day between ? and ?', [from, to]);
+}
+
+export function missionsOn(db: Reader, day: Day): Promise<Mission[]> {
+  return missionsWithin(db, { from: day, to: day });
+}
+
+export async function collectMission(change: Change, id: string): Promise<void> {
+  const { day } = await change.get('missions', id);
+  const mission = (await missionsOn(change, day)).find((candidate) => candidate.id === id);
+  if (!mission?.done) {
+    refuseField('form', { code: 'invalid' });
+  }
+  await awardXp(change, 'mission', id, mission.xp, day);
+}
+
+/** Takes back the XP of missions that are no longer done, and collects those of a finished day. */
+export async function settleMissions(change: Change, days: Day[]): Promise<void> {
+  const missions = await selectMissions(change, `day ${IN_LIST}`, [JSON.stringify(days)]);
+  for (const { id, day, xp, done, collected } of missions) {
+    if (collected && !done) {
+      await revokeXp(change, 'mission', id);
+    } else if (done && !collected && day < change.today) {
+      // Dated to its own day, or just opening the app would score in a later league week.
+      await awardXp(change, 'mission', id, xp, day, Math.min(endOfLocalDay(day), change.now));
+    }
+  }
+}
+
+export async function startMissions(change: Change): Promise<void> {
+  const { today } = change;
+  const [last] = await change.rows('missions', {
+    where: 'day <= ?',
+    args: [today],
+    orderBy: 'day desc',
+    limit: 1,
+  });
+  if (last?.day === today) {
+    return;
+  }
+  if (last) {
+    await settleMissions(change, [last.day]);
+  }
+  const habits = await countHabitsWithinReach(change);
+  const workout =
+    (await countWorkoutsThisMonth(change)) < allowance(change.plan, 'workoutsPerMonth');
+  for (const { id, ...mission } of planMissions(today, { habits, workout })) {
+    await change.put('missions', id, { ...mission, day: today });
+  }
+}

@@ -1,0 +1,35 @@
+import type { Change } from '@/data/engine/store/change';
+import { IN_LIST } from '@/data/engine/store/lists';
+import type { Day } from '@/domain/calendar/days';
+import { TRANSACTION_XP_PER_DAY, XP } from '@/domain/xp/awards';
+
+import { settleMissions } from './missions';
+
+/** Every entered transaction has an event; those past the day's cap are worth nothing. */
+async function capTransactionXp(change: Change, days: Day[]): Promise<void> {
+  const mispriced = await change.all<{ id: string; due: number }>(
+    `select id, due from (
+       select id, amount,
+         iif(row_number() over (partition by day order by earned_at, id) <= ?, ?, 0) as due
+       from xp_events
+       where deleted_at is null and reason = 'transaction' and day ${IN_LIST})
+     where amount != due`,
+    [TRANSACTION_XP_PER_DAY / XP.transaction, XP.transaction, JSON.stringify(days)],
+  );
+  for (const { id, due } of mispriced) {
+    await change.update('xp_events', id, { amount: due });
+  }
+}
+
+export async function settleXpOn(change: Change, days: Day[]): Promise<void> {
+  if (days.length > 0) {
+    const distinct = [...new Set(days)];
+    await capTransactionXp(change, distinct);
+    await settleMissions(change, distinct);
+  }
+}
+
+export function settleXp(change: Change): Promise<void> {
+  const days = change.written('xp_events').map(({ after }) => after.day);
+  return settleXpOn(change, days);
+}

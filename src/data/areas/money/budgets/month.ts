@@ -1,0 +1,180 @@
+import { readOnlyIds } from '@/data/areas/plans/limits';
+import { loadRates } from '@/data/areas/rates/load';
+import type { Reader } from '@/data/engine/store/reader';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  type DayRange,
+  daysBetween,
+  earlierOf,
+} from '@/domain/calendar/days';
+import type { Minor } from '@/domain/money/amount';
+import {
+  type MonthKey,
+  monthKeyOf,
+  monthNamed,
+  rolloverStart,
+  termsIn,
+} from '@/domain/money/budgets/terms';
+import type { Currency } from '@/domain/money/currency';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import type { Rates } from '@/domain/rates/rates';
+import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
+
+import { type Category, listCategories } from '../ledger/lists';
+import { type Occurrence, openOccurrences } from '../repeats/occurrences';
+import { type PeriodTotals, totalsOver } from '../sums/category-totals';
+import { carriedInto } from './carry';
+
+export interface BudgetFigures {
+  currency: Currency;
+  /** The limit and what rollover brought. */
+  available: Minor;
+  /** Expenses less refunds, up to today. */
+  spent: Total;
+  /** Entries dated later in the month, and repeats not yet posted. */
+  upcoming: Minor;
+}
+
+export interface BudgetStatus extends BudgetFigures {
+  id: string;
+  category: Category;
+  limit: Minor;
+  carried: Minor;
+  rollover: boolean;
+  /** Next month goes back to another limit. */
+  onlyThisMonth: boolean;
+  /** The part of `upcoming` that is already in the ledger. */
+  datedLater: Minor;
+  readOnly: boolean;
+}
+
+export interface BudgetMonth extends DayRange {
+  key: MonthKey;
+  /** Today, or a past month's last day. */
+  spentThrough: Day;
+  /** Today included. 0 unless it is the current month. */
+  daysLeft: number;
+  budgets: BudgetStatus[];
+  /** All of them in the base currency. */
+  total: BudgetFigures;
+  /** Whether the month before had budgets, and whether the plan shows it. */
+  earlier: 'none' | 'shown' | 'hidden';
+}
+
+function totalOf(
+  budgets: BudgetStatus[],
+  currency: Currency,
+  rates: Rates,
+  day: Day,
+): BudgetFigures {
+  const total = { currency, available: 0, spent: emptyTotal(currency), upcoming: 0 };
+  for (const budget of budgets) {
+    const convert = (amount: Minor) =>
+      rates.convert({ amount, currency: budget.currency }, currency, day);
+    total.available += convert(budget.available)?.amount ?? 0;
+    total.upcoming += convert(budget.upcoming)?.amount ?? 0;
+    addTo(total.spent, convert(budget.spent.amount), budget.spent);
+    total.spent = sumTotals(currency, [total.spent, { ...budget.spent, amount: 0 }]);
+  }
+  return total;
+}
+
+async function billsAndRates(
+  db: Reader,
+  through: Day | null,
+  currencies: Currency[],
+): Promise<{ bills: Occurrence[]; rates: Rates }> {
+  const where = `type = 'expense'
+    and category_id in (select category_id from budgets where deleted_at is null)`;
+  const bills = through ? await openOccurrences(db, through, { where }) : [];
+  return {
+    bills,
+    rates: await loadRates(db, [...currencies, ...bills.map(({ currency }) => currency)]),
+  };
+}
+
+/** The budgets of the month that holds `day`: by default, today. */
+export async function budgetMonth(db: Reader, day: Day = db.today): Promise<BudgetMonth> {
+  const { today, settings } = db;
+  const key = monthKeyOf(day, settings.monthStartDay);
+  const { from, to } = monthNamed(key, settings.monthStartDay);
+  // Statements are sent together where they can be, since each wait is a trip to SQLite's thread.
+  const [rows, limits, categories, readOnly] = await Promise.all([
+    db.rows('budgets'),
+    db.rows('budget_limits', { orderBy: 'from_month' }),
+    listCategories(db),
+    readOnlyIds(db, 'budgets'),
+  ]);
+  const all = categories.flatMap((category) => {
+    const row = rows.find(({ categoryId }) => categoryId === category.id);
+    const history = limits.filter(({ budgetId }) => budgetId === row?.id);
+    return row ? [{ id: row.id, category, categoryId: category.id, history }] : [];
+  });
+  const held = all.flatMap((budget) => {
+    // Moving payday can give the current month an earlier name than the budget's first.
+    const terms = termsIn(budget.history, key) ?? (today <= to ? budget.history[0] : undefined);
+    return terms ? [{ ...budget, terms }] : [];
+  });
+  const lastDay = earlierOf(to, today);
+  const ranges = [
+    { from, to: lastDay },
+    { from: from > today ? from : addDays(lastDay, 1), to },
+  ];
+  const totals = new Map<Currency, PeriodTotals[]>();
+  const currencies = [settings.baseCurrency, ...limits.map(({ currency }) => currency)];
+  const [carried, { bills, rates }] = await Promise.all([
+    carriedInto(db, held, key),
+    billsAndRates(db, held.length > 0 && today <= to ? to : null, currencies),
+    ...[...new Set(held.map(({ terms }) => terms.currency))].map(async (currency) => {
+      const categoryIds = held
+        .filter(({ terms }) => terms.currency === currency)
+        .map(({ categoryId }) => categoryId);
+      const real = ranges.filter((range) => range.from <= range.to);
+      totals.set(currency, await totalsOver(db, real, { currency, categoryIds }));
+    }),
+  ]);
+
+  const budgets = held.map(({ id, category, terms, history }): BudgetStatus => {
+    const { amount: limit, currency, rollover } = terms;
+    const sumOf = (isLater: boolean): Total =>
+      totals
+        .get(currency)
+        ?.find((period) => period.from > today === isLater)
+        ?.categories.find(({ categoryId }) => categoryId === category.id) ?? emptyTotal(currency);
+    const datedLater = sumOf(true).amount;
+    // A bill still waiting from an earlier month will come out of what rolled over.
+    const since = monthNamed(rolloverStart(history, key), settings.monthStartDay).from;
+    const billed = bills
+      .filter(({ rule, dueDay }) => rule.categoryId === category.id && dueDay >= since)
+      .reduce((sum, bill) => sum + (rates.convert(bill, currency, today)?.amount ?? 0), 0);
+    const brought = carried.get(category.id) ?? 0;
+    return {
+      id,
+      category,
+      currency,
+      limit,
+      rollover,
+      onlyThisMonth: (termsIn(history, addMonths(key, 1))?.amount ?? limit) !== limit,
+      carried: brought,
+      available: limit + brought,
+      spent: sumOf(false),
+      datedLater,
+      upcoming: datedLater + billed,
+      readOnly: readOnly.includes(id),
+    };
+  });
+  const hasEarlier = all.some(({ history }) => termsIn(history, addMonths(key, -1)));
+  const earlierShown = from > firstVisibleDay(db.plan, today) ? 'shown' : 'hidden';
+  return {
+    key,
+    from,
+    to,
+    spentThrough: lastDay,
+    daysLeft: from <= today && today <= to ? daysBetween(today, to) + 1 : 0,
+    budgets,
+    total: totalOf(budgets, settings.baseCurrency, rates, lastDay),
+    earlier: hasEarlier ? earlierShown : 'none',
+  };
+}

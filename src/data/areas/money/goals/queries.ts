@@ -1,0 +1,70 @@
+import { readOnlyIds } from '@/data/areas/plans/limits';
+import type { Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import type { Minor } from '@/domain/money/amount';
+import { type GoalEntry, potsOf } from '@/domain/money/goals/pots';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { compareText } from '@/domain/text';
+
+import { type Account, listAccounts } from '../ledger/lists';
+
+export interface Goal extends Row<'goals'> {
+  saved: Minor;
+  readOnly: boolean;
+}
+
+/** In the order in which they were made. */
+export function goalEntries(db: Reader, goalId: string): Promise<Row<'goal_contributions'>[]> {
+  return db.rows('goal_contributions', {
+    where: 'goal_id = ?',
+    args: [goalId],
+    orderBy: 'created_at, id',
+  });
+}
+
+/** Archived ones too, oldest first. */
+export async function listGoals(db: Reader): Promise<Goal[]> {
+  const [goals, sums, readOnly] = await Promise.all([
+    db.rows('goals', { orderBy: 'created_at, id' }),
+    db.all<{ goalId: string; saved: Minor }>(
+      `select goal_id, sum(amount) as saved from goal_contributions
+        where deleted_at is null group by goal_id`,
+    ),
+    readOnlyIds(db, 'goals'),
+  ]);
+  const saved = new Map(sums.map((sum) => [sum.goalId, sum.saved]));
+  return goals.map((goal) => ({
+    ...goal,
+    saved: saved.get(goal.id) ?? 0,
+    readOnly: readOnly.includes(goal.id),
+  }));
+}
+
+export interface GoalDetail {
+  goal: Goal | null;
+  accounts: Account[];
+  /** The entries that the plan shows, newest first. */
+  history: Row<'goal_contributions'>[];
+  hasOlder: boolean;
+  pots: GoalEntry[];
+}
+
+export async function goalDetail(db: Reader, id: string): Promise<GoalDetail> {
+  const [goals, entries, accounts] = await Promise.all([
+    listGoals(db),
+    goalEntries(db, id),
+    listAccounts(db),
+  ]);
+  const firstDay = firstVisibleDay(db.plan, db.today);
+  const history = entries
+    .filter(({ day }) => day >= firstDay)
+    .sort((first, second) => compareText(first.day, second.day))
+    .reverse();
+  return {
+    goal: goals.find((goal) => goal.id === id) ?? null,
+    accounts,
+    history,
+    hasOlder: history.length < entries.length,
+    pots: potsOf(entries),
+  };
+}

@@ -1,0 +1,97 @@
+import * as v from 'valibot';
+
+import {
+  amount,
+  color,
+  currency,
+  day,
+  icon,
+  importId,
+  name,
+  note,
+  position,
+  reference,
+} from '@/data/engine/schema/columns';
+import { flag, json, number, oneOf, optional, table, text } from '@/data/engine/schema/table';
+import { ACCOUNT_KINDS } from '@/domain/money/accounts';
+import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
+import { MAX_SPLITS, TRANSACTION_TYPES } from '@/domain/money/transactions';
+import { amountRule, because, idRule, signedAmountRule } from '@/domain/validation';
+
+const splitsRule = v.pipe(
+  v.array(v.object({ categoryId: idRule, amount: amountRule })),
+  v.maxLength(MAX_SPLITS, because('tooMany', { max: MAX_SPLITS })),
+);
+
+export const ledgerTables = {
+  accounts: table({
+    /** Null for the seeded cash account until it is renamed. */
+    name: optional(name),
+    kind: oneOf(ACCOUNT_KINDS),
+    currency,
+    /** Signed: what is owed is negative. */
+    openingBalance: number(signedAmountRule),
+    /** The last day on which the user stated the real balance. */
+    balanceStatedOn: optional(day),
+    archived: flag(),
+    position,
+  }),
+  categories: table({
+    /** Null for a seeded category until it is renamed. */
+    name: optional(name),
+    seedKey: optional(oneOf(CATEGORY_KEYS)),
+    kind: oneOf(CATEGORY_KINDS),
+    icon,
+    color,
+    archived: flag(),
+    position,
+    /** Set on deletion: the category that took its records. */
+    movedToId: optional(reference),
+  }),
+  transactions: table(
+    {
+      type: oneOf(TRANSACTION_TYPES),
+      amount,
+      currency,
+      accountId: reference,
+      /** The signed effect on the account, in the account's currency. */
+      accountAmount: number(signedAmountRule),
+      toAccountId: optional(reference),
+      /** What a transfer brought, in the receiving account's currency. */
+      toAmount: optional(amount),
+      categoryId: optional(reference),
+      /** In place of a category. The parts add up to `amount`. */
+      splits: optional(json(splitsRule)),
+      day,
+      note,
+      source: oneOf(['manual', 'voice', 'import', 'repeat']),
+      repeatId: optional(reference),
+      importId,
+      /** What identifies the row in its bank file, so that importing it again adds nothing. */
+      importKey: optional(text(v.string())),
+    },
+    {
+      indexes: {
+        // Holds what search and its total read, so that they never walk the much wider table.
+        day: '(day, created_at, type, currency, amount, note) where deleted_at is null',
+        account: '(account_id, day) where deleted_at is null',
+        to_account: '(to_account_id, day) where deleted_at is null and to_account_id is not null',
+        category: '(category_id, day) where deleted_at is null',
+        split: '(day) where deleted_at is null and splits is not null',
+        currency: '(currency, day) where deleted_at is null',
+      },
+      mergeTogether: [
+        [
+          'type',
+          'amount',
+          'currency',
+          'accountId',
+          'accountAmount',
+          'toAccountId',
+          'toAmount',
+          'splits',
+        ],
+      ],
+    },
+  ),
+};

@@ -1,0 +1,20 @@
+import type { Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import { accountName, categoryName } from '@/domain/money/names';
+
+export type Account = Row<'accounts'> & { name: string };
+export type Category = Row<'categories'> & { name: string };
+
+const ORDER = { orderBy: 'position, created_at, id' };
+
+/** Archived ones too, with seeded names in the user's language. */
+export async function listAccounts(db: Reader): Promise<Account[]> {
+  const rows = await db.rows('accounts', ORDER);
+  return rows.map((row) => ({ ...row, name: accountName(row, db.settings.language) }));
+}
+
+/** Archived ones too, with seeded names in the user's language. */
+export async function listCategories(db: Reader): Promise<Category[]> {
+  const rows = await db.rows('categories', ORDER);
+  return rows.map((row) => ({ ...row, name: categoryName(row, db.settings.language) }));
+}

@@ -1,0 +1,127 @@
+import { loadRates } from '@/data/areas/rates/load';
+import { columnsOf, decodeRow, type Fields } from '@/data/engine/schema/codec';
+import type { Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import { selectTuples } from '@/data/engine/store/select-tuples';
+import { type Day, FIRST_DAY } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
+import type { Minor } from '@/domain/money/amount';
+import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
+import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
+
+import { conditionOf, type TransactionFilter, visibleRange } from './filter';
+import { filteredTotal } from './filtered-total';
+import { type Account, type Category, listAccounts, listCategories } from './lists';
+import type { Transaction } from './transactions';
+
+export interface ListedTransaction extends Transaction {
+  /** Its size in the base currency, or null without a rate. */
+  baseAmount: Minor | null;
+}
+
+export interface DayOfTransactions {
+  day: Day;
+  /** The whole day's income and refunds less its expenses, even where the page ends within it. */
+  net: Total;
+  transactions: ListedTransaction[];
+}
+
+export interface TransactionPage {
+  /** What was asked for, so that a screen can tell which search this answers. */
+  filter: TransactionFilter;
+  days: DayOfTransactions[];
+  hasMore: boolean;
+  /** The free plan keeps older transactions out of the range that was asked for. */
+  hidesOlder: boolean;
+  accounts: Account[];
+  categories: Category[];
+  repeats: Row<'repeats'>[];
+}
+
+async function newestMatches(
+  db: Reader,
+  filter: TransactionFilter,
+  limit: number,
+): Promise<Transaction[]> {
+  const { sql, args } = await conditionOf(db, filter);
+  const names = ['id', ...columnsOf('transactions').map(({ sqlName }) => sqlName)];
+  const raws = await selectTuples<Fields>(
+    db,
+    `select json_group_array(json_object(${names.map((name) => `'${name}', ${name}`).join()})) as tuples
+    from (select * from transactions indexed by transactions_by_day where ${sql}
+      order by day desc, created_at desc limit ?)`,
+    [...args, limit],
+  );
+  return raws.map((raw) => decodeRow('transactions', raw));
+}
+
+async function hidesOlder(db: Reader, filter: TransactionFilter): Promise<boolean> {
+  const asked = filter.from ?? FIRST_DAY;
+  const { from } = visibleRange(db, filter);
+  const sql = `select exists (select 1 from transactions
+    where deleted_at is null and day >= ? and day < ?)`;
+  return asked < from && (await db.number(sql, [asked, from])) === 1;
+}
+
+/** How much of `whole`, the row's size in some currency, belongs to the filter's categories. */
+function shareOf({ splits }: Transaction, whole: Minor, { categoryIds }: TransactionFilter): Minor {
+  return splits && categoryIds?.length ? shareIn(categoryIds, splits, whole) : whole;
+}
+
+/** The newest `limit` matches within what the plan shows, grouped by day. */
+export async function transactionPage(
+  db: Reader,
+  filter: TransactionFilter,
+  limit: number,
+): Promise<TransactionPage> {
+  const [found, accounts, categories, repeats, hidden] = await Promise.all([
+    newestMatches(db, filter, limit + 1),
+    listAccounts(db),
+    listCategories(db),
+    db.rows('repeats'),
+    hidesOlder(db, filter),
+  ]);
+  const base = db.settings.baseCurrency;
+  const rates = await loadRates(db, [base, ...found.map(({ currency }) => currency)]);
+  const accountsById = byId(accounts);
+  const days: DayOfTransactions[] = [];
+  for (const row of found.slice(0, limit)) {
+    let group = days.at(-1);
+    if (group?.day !== row.day) {
+      group = { day: row.day, net: emptyTotal(base), transactions: [] };
+      days.push(group);
+    }
+    const accountCurrency = accountsById.get(row.accountId)?.currency ?? null;
+    const value = valueIn({ ...row, accountCurrency }, base, rates);
+    group.transactions.push({ ...row, baseAmount: value?.amount ?? null });
+    if (categoryKindOf(row.type)) {
+      const signed = (whole: Minor): Minor =>
+        shareOf(row, whole, filter) * (row.type === 'expense' ? -1 : 1);
+      const original = { amount: signed(row.amount), currency: row.currency };
+      addTo(group.net, value && { ...value, amount: signed(value.amount) }, original);
+    }
+  }
+  const last = days.at(-1);
+  if (last && found[limit]?.day === last.day) {
+    last.net = (await filteredTotal(db, { ...filter, from: last.day, to: last.day })).net;
+  }
+  return {
+    filter,
+    days,
+    hasMore: found.length > limit,
+    hidesOlder: hidden,
+    accounts,
+    categories,
+    repeats,
+  };
+}
+
+/** Every match, for acting on all of them at once. */
+export async function matchingIds(db: Reader, filter: TransactionFilter): Promise<string[]> {
+  const { sql, args } = await conditionOf(db, filter);
+  return selectTuples(
+    db,
+    `select json_group_array(id) as tuples from transactions indexed by transactions_by_day where ${sql}`,
+    args,
+  );
+}

@@ -1,0 +1,94 @@
+import type { Reader } from '@/data/engine/store/reader';
+import { selectTuples } from '@/data/engine/store/select-tuples';
+import type { KnownNote } from '@/domain/money/notes';
+import type { EntryType } from '@/domain/money/transactions';
+import { fold } from '@/domain/text';
+
+import { type Account, type Category, listAccounts, listCategories } from './lists';
+
+/** Years of entries for most people, and still only milliseconds to read. */
+const NOTES_REMEMBERED = 3000;
+const CHOICES_REMEMBERED = 200;
+
+type Use = [string, EntryType, string | null, string, string | null];
+
+/** Recent notes, the most used first. `suggestNotes` and `recallCategories` search them. */
+export async function knownNotes(db: Reader): Promise<KnownNote[]> {
+  const [uses, categories] = await Promise.all([
+    selectTuples<Use>(
+      db,
+      `select json_group_array(json_array(note, type, category_id, account_id, to_account_id)) as tuples
+      from (select * from transactions indexed by transactions_by_day
+        where deleted_at is null and note is not null and type != 'adjustment'
+        order by day desc, created_at desc limit ${NOTES_REMEMBERED})`,
+    ),
+    listCategories(db),
+  ]);
+  const usable = new Set<string | null>(
+    categories.filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  const known = new Map<string, KnownNote>();
+  for (const [note, type, filedUnder, accountId, toAccountId] of uses) {
+    const folded = fold(note);
+    const key = `${type} ${folded}`;
+    const entry = known.get(key) ?? {
+      note,
+      folded,
+      type,
+      categoryId: null,
+      accountId,
+      toAccountId,
+      uses: 0,
+    };
+    entry.uses += 1;
+    entry.categoryId ??= usable.has(filedUnder) ? filedUnder : null;
+    known.set(key, entry);
+  }
+  return [...known.values()].sort((first, second) => second.uses - first.uses);
+}
+
+export interface EntryChoices {
+  /** Archived ones too. */
+  accounts: Account[];
+  /** Archived ones too. The most used lately come first. */
+  categories: Category[];
+  /** What the last entry of each type was filed under, where it is still in use. */
+  last: Partial<
+    Record<EntryType, { accountId?: string; toAccountId?: string; categoryId?: string }>
+  >;
+  /** For an entry that names no account: that of the last expense, else the first one in use. */
+  defaultAccountId: string | null;
+}
+
+/** What a new entry starts from. Entries made one by one come first, and bills never count. */
+export async function entryChoices(db: Reader): Promise<EntryChoices> {
+  const [accounts, categories, recent] = await Promise.all([
+    listAccounts(db),
+    listCategories(db),
+    selectTuples<[EntryType, string, string | null, string | null]>(
+      db,
+      `select json_group_array(json_array(type, account_id, to_account_id, category_id)
+        order by repeat_id is not null, source = 'import', created_at desc, day desc)
+        filter (where repeat_id is null or type != 'expense') as tuples
+      from (select * from transactions indexed by transactions_by_day where deleted_at is null
+        order by day desc, created_at desc limit ${CHOICES_REMEMBERED})`,
+    ),
+  ]);
+  const inUse = new Set(
+    [...accounts, ...categories].filter(({ archived }) => !archived).map(({ id }) => id),
+  );
+  const usable = (id: string | null): string | undefined => (id && inUse.has(id) ? id : undefined);
+  const last: EntryChoices['last'] = {};
+  const uses = new Map<string | null, number>();
+  for (const [type, accountId, toAccountId, categoryId] of recent) {
+    last[type] ??= {
+      accountId: usable(accountId),
+      toAccountId: usable(toAccountId),
+      categoryId: usable(categoryId),
+    };
+    uses.set(categoryId, (uses.get(categoryId) ?? 0) + 1);
+  }
+  categories.sort((first, second) => (uses.get(second.id) ?? 0) - (uses.get(first.id) ?? 0));
+  const fallback = accounts.find(({ archived }) => !archived)?.id ?? null;
+  return { accounts, categories, last, defaultAccountId: last.expense?.accountId ?? fallback };
+}

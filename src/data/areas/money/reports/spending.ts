@@ -1,0 +1,96 @@
+import type { Reader } from '@/data/engine/store/reader';
+import { addDays, type DayRange, laterOf, overlapOf } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
+import { moneyMonthOf } from '@/domain/money/months';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { sumTotals, type Total } from '@/domain/rates/total';
+
+import { type Category, listCategories } from '../ledger/lists';
+import { firstTransactionDay } from '../sums/balances';
+import {
+  type CategoryTotal,
+  type PeriodTotals,
+  totalsOver,
+  totalsWithin,
+} from '../sums/category-totals';
+
+/** The part of a range that the plan shows, up to today. Null when that leaves nothing. */
+export function reportedRange(db: Reader, range: DayRange): DayRange | null {
+  const visible = firstVisibleDay(db.plan, db.today);
+  const { from, to } = overlapOf(range, { from: visible, to: db.today });
+  return from <= to ? { from, to } : null;
+}
+
+export interface CategoryLine extends CategoryTotal {
+  category: Category | null;
+}
+
+export interface CategoryReport extends PeriodTotals {
+  categories: CategoryLine[];
+}
+
+/** Null when there is nothing to report. */
+export async function categoryReport(db: Reader, asked: DayRange): Promise<CategoryReport | null> {
+  const range = reportedRange(db, asked);
+  if (!range) {
+    return null;
+  }
+  const [totals, list] = await Promise.all([totalsWithin(db, range), listCategories(db)]);
+  const known = byId(list);
+  const categories = totals.categories.map((total) => ({
+    ...total,
+    category: known.get(total.categoryId ?? '') ?? null,
+  }));
+  return categories.length > 0 ? { ...totals, categories } : null;
+}
+
+export interface MonthLine extends Omit<PeriodTotals, 'categories'> {
+  /** The whole month, of which the range may hold only a part. */
+  month: DayRange;
+}
+
+export interface MonthReport {
+  /** Oldest first, from the month of the first transaction. */
+  months: MonthLine[];
+  income: Total;
+  spending: Total;
+}
+
+/** Income against spending. Null when there is nothing to report. */
+export async function monthReport(db: Reader, asked: DayRange): Promise<MonthReport | null> {
+  const range = reportedRange(db, asked);
+  const first = await firstTransactionDay(db);
+  if (!range || !first || first > range.to) {
+    return null;
+  }
+  const { monthStartDay, baseCurrency } = db.settings;
+  const wholeMonths: DayRange[] = [];
+  for (
+    let month = moneyMonthOf(laterOf(first, range.from), monthStartDay);
+    month.from <= range.to;
+    month = moneyMonthOf(addDays(month.to, 1), monthStartDay)
+  ) {
+    wholeMonths.push(month);
+  }
+  const totals = await totalsOver(
+    db,
+    wholeMonths.map((month) => overlapOf(month, range)),
+  );
+  if (totals.every(({ categories }) => categories.length === 0)) {
+    return null;
+  }
+  return {
+    months: totals.map(({ categories: _categories, ...line }, index) => ({
+      ...line,
+      month: wholeMonths[index] as DayRange,
+    })),
+    income: sumTotals(
+      baseCurrency,
+      totals.map(({ income }) => income),
+    ),
+    spending: sumTotals(
+      baseCurrency,
+      totals.map(({ spending }) => spending),
+    ),
+  };
+}

@@ -1,0 +1,127 @@
+import { IN_LIST } from '@/data/engine/store/lists';
+import type { Reader } from '@/data/engine/store/reader';
+import { selectTuples } from '@/data/engine/store/select-tuples';
+import type { Day, DayRange } from '@/domain/calendar/days';
+import type { Minor } from '@/domain/money/amount';
+import type { CategoryKind } from '@/domain/money/categories';
+import type { Currency } from '@/domain/money/currency';
+import { exactly } from '@/domain/rates/rates';
+import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
+
+import { toPieces, WITH_PIECES } from './periods';
+import { SHARED_TUPLE, type SharedTuple, sharesOf } from './shares';
+
+export interface CategoryTotal extends Total {
+  /** Null for transactions without a category, or whose category is gone. */
+  categoryId: string | null;
+  kind: CategoryKind;
+}
+
+export interface PeriodTotals extends DayRange {
+  /** Expenses less refunds. */
+  spending: Total;
+  income: Total;
+  /** Largest first. */
+  categories: CategoryTotal[];
+}
+
+export interface TotalsOptions {
+  /** The base currency unless given. */
+  currency?: Currency;
+  /** Counts only these categories. */
+  categoryIds?: string[];
+  /** Counts only transactions made in this currency. */
+  madeIn?: Currency;
+}
+
+const SUMS = `${WITH_PIECES}
+  select json_group_array(json_array(range_index, k.is_income, k.category_id, (
+    select sum(amount) from category_sums s
+    where s.currency = k.currency and s.is_income = k.is_income and s.category_id = k.category_id
+      and period between first_period and last_period))) as tuples
+  from category_sums__keys k cross join pieces
+  where k.currency = ? and (k.category_id ${IN_LIST} or ?)`;
+
+// Each of these is rounded on its own, so no stored sum can stand in for them.
+const FOREIGN = `select json_group_array(${SHARED_TUPLE}) as tuples
+  from transactions t indexed by transactions_by_currency
+  where deleted_at is null and day between ? and ? and type in ('expense', 'income', 'refund')
+    and currency in (
+      select currency from category_sums__keys where currency != ? and currency = coalesce(?, currency))
+    and (category_id ${IN_LIST} or ? or splits is not null)`;
+
+function rangeFinder(ranges: DayRange[]): (day: Day) => number {
+  const found = new Map<Day, number>();
+  return (day) => {
+    const index = found.get(day) ?? ranges.findIndex(({ from, to }) => from <= day && day <= to);
+    found.set(day, index);
+    return index;
+  };
+}
+
+/** Spending and income, in all and by category, for ranges that ascend and do not overlap. */
+export async function totalsOver(
+  db: Reader,
+  ranges: DayRange[],
+  { currency = db.settings.baseCurrency, categoryIds, madeIn }: TotalsOptions = {},
+): Promise<PeriodTotals[]> {
+  const wanted = [JSON.stringify(categoryIds ?? []), Number(!categoryIds)];
+  const span = [ranges[0]?.from ?? '', ranges.at(-1)?.to ?? ''];
+  const summed = (madeIn ?? currency) === currency ? currency : '';
+  const [sums, foreign, living] = await Promise.all([
+    selectTuples<[number, number, string, Minor | null]>(db, SUMS, [
+      toPieces(ranges),
+      summed,
+      ...wanted,
+    ]),
+    selectTuples<SharedTuple>(db, FOREIGN, [...span, currency, madeIn ?? null, ...wanted]),
+    selectTuples<string>(
+      db,
+      'select json_group_array(id) as tuples from categories where deleted_at is null',
+    ),
+  ]);
+  const known = new Set<string | null>(living);
+  const periods = ranges.map(() => new Map<string, CategoryTotal>());
+
+  function totalFor(index: number, isIncome: boolean, id: string | null): CategoryTotal {
+    const kind = isIncome ? 'income' : 'expense';
+    const categoryId = known.has(id) ? id : null;
+    const key = `${kind} ${categoryId}`;
+    const total = periods[index]?.get(key) ?? { ...emptyTotal(currency), categoryId, kind };
+    periods[index]?.set(key, total);
+    return total;
+  }
+
+  for (const [index, isIncome, categoryId, amount] of sums) {
+    if (amount) {
+      addTo(totalFor(index, isIncome === 1, categoryId), exactly(amount), { amount, currency });
+    }
+  }
+  const rangeOf = rangeFinder(ranges);
+  const shares = await sharesOf(db, foreign, currency, (type) => (type === 'refund' ? -1 : 1));
+  for (const { day, type, categoryId, converted, original } of shares) {
+    if (!categoryIds || categoryIds.includes(categoryId ?? '')) {
+      addTo(totalFor(rangeOf(day), type === 'income', categoryId), converted, original);
+    }
+  }
+  return ranges.map(({ from, to }, index) => {
+    const categories = [...(periods[index]?.values() ?? [])]
+      .filter(({ amount, notConverted }) => amount !== 0 || notConverted.length > 0)
+      .sort((first, second) => second.amount - first.amount);
+    const sumOf = (wantedKind: CategoryKind): Total =>
+      sumTotals(
+        currency,
+        categories.filter(({ kind }) => kind === wantedKind),
+      );
+    return { from, to, spending: sumOf('expense'), income: sumOf('income'), categories };
+  });
+}
+
+export async function totalsWithin(
+  db: Reader,
+  range: DayRange,
+  options: TotalsOptions = {},
+): Promise<PeriodTotals> {
+  const [totals] = await totalsOver(db, [range], options);
+  return totals as PeriodTotals;
+}

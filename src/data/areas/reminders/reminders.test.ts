@@ -1,0 +1,190 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { createHabit, type HabitInput, NEW_HABIT } from '@/data/areas/habits/actions';
+import { habitOn } from '@/data/areas/habits/details';
+import { tickHabit } from '@/data/areas/habits/ticks';
+import { confirmOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { seedAccountId } from '@/data/areas/settings/actions';
+import { createTask } from '@/data/areas/tasks/actions';
+import { completeTask } from '@/data/areas/tasks/completion';
+import { setRest } from '@/data/areas/workouts/rest';
+import { openTestApp } from '@/data/testing/test-app';
+import { seedCategoryId } from '@/domain/money/categories';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  NotificationQueue,
+} from '@/platform/notifications/notification-queue';
+
+import { switchReminders } from './preferences';
+import { markReminderDone, subjectOf } from './respond';
+import { ReminderService } from './service';
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
+
+/** The app's clock stands at noon UTC on `today`. */
+async function openPhone(
+  today: string,
+  zone: string,
+  permission: NotificationPermission = 'granted',
+) {
+  vi.stubEnv('TZ', zone);
+  const app = await openTestApp({ today, plan: 'pro' });
+  const scheduled = new Map<string, LocalNotification>();
+  const shown = new Set<string>();
+  const queue = {
+    delivery: 'exact',
+    prepare: async () => undefined,
+    permission: async () => permission,
+    askPermission: vi.fn(async () => permission),
+    scheduledIds: async () => [...scheduled.keys()],
+    shownIds: async () => [...shown],
+    schedule: vi.fn(
+      async (notification: LocalNotification) => void scheduled.set(notification.id, notification),
+    ),
+    cancel: async (id: string) => void scheduled.delete(id),
+    dismiss: async (id: string) => void shown.delete(id),
+    clear: async () => scheduled.clear(),
+    onResponse: () => () => undefined,
+  } satisfies NotificationQueue;
+  const service = new ReminderService(app.store, queue, {
+    labels: () => ({
+      done: 'Done',
+      channels: { habit: '', task: '', bill: '', missions: '', rest: '' },
+    }),
+    message: ({ name }) => ({ title: name, body: '' }),
+  });
+  const queued = async (kind?: string) => {
+    await service.refresh();
+    return [...scheduled.values()]
+      .filter((one) => !kind || one.kind === kind)
+      .sort((first, second) => first.at - second.at);
+  };
+  const addHabit = (reminderTime: string, more: Partial<HabitInput> = {}) =>
+    app
+      .act(createHabit, { ...NEW_HABIT, name: `At ${reminderTime}`, reminderTime, ...more })
+      .then(({ id }) => id);
+  return { app, queue, scheduled, shown, queued, addHabit };
+}
+
+const utc = ({ at }: LocalNotification) => new Date(at).toISOString().slice(0, 16);
+
+test('ten daily reminders queue at most 64, soonest first, with a place kept for the rest timer', async () => {
+  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  for (let hour = 13; hour < 23; hour += 1) {
+    await addHabit(`${hour}:00`);
+  }
+  const before = await queued();
+  expect(before).toHaveLength(63);
+  expect([utc(before[0]!), utc(before[62]!)]).toEqual(['2026-03-02T13:00', '2026-03-07T22:00']);
+  await app.act(setRest, { endsAt: Date.parse('2026-03-02T12:01:30Z'), seconds: 90 });
+  expect(await queued()).toEqual([expect.objectContaining({ kind: 'rest' }), ...before]);
+});
+
+test('02:30 in Madrid on the day the clocks skip it gives one reminder, never in the past', async () => {
+  const { queued, addHabit } = await openPhone('2026-03-28', 'Europe/Madrid');
+  await addHabit('02:30');
+  expect((await queued('habit')).slice(0, 2).map(utc)).toEqual([
+    '2026-03-29T01:30',
+    '2026-03-30T00:30',
+  ]);
+});
+
+test('a 09:00 reminder set in Madrid rings at 09:00 in New York after the flight', async () => {
+  const { queued, addHabit } = await openPhone('2026-03-02', 'Europe/Madrid');
+  await addHabit('09:00');
+  expect((await queued('habit')).map(utc)[0]).toBe('2026-03-03T08:00');
+  vi.stubEnv('TZ', 'America/New_York');
+  expect((await queued('habit')).slice(0, 2).map(utc)).toEqual([
+    '2026-03-02T14:00',
+    '2026-03-03T14:00',
+  ]);
+});
+
+test("Done on 2 March's reminder, pressed on 3 March, ticks 2 March once", async () => {
+  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  const habitId = await addHabit('21:00', { target: 3 });
+  const { id, data } = (await queued('habit'))[0]!;
+  await app.openOn('2026-03-03');
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe('habit');
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe('gone');
+  expect((await app.read(habitOn, habitId, '2026-03-02'))?.total).toBe(1);
+  expect((await app.read(habitOn, habitId, '2026-03-03'))?.total).toBe(0);
+});
+
+test('what is done or switched off is not reminded of, and a save updates the queue by itself', async () => {
+  const { app, queue, scheduled, shown, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  const habitId = await addHabit('21:00');
+  const task = await app.act(createTask, { title: 'Call', dueDay: '2026-03-02', dueTime: '17:00' });
+  const [call, tonight] = await queued();
+  expect(call).toMatchObject({ title: 'Call', at: Date.parse('2026-03-02T17:00Z') });
+  shown.add(call!.id);
+  queue.schedule.mockClear();
+
+  await app.act(tickHabit, habitId);
+  await app.act(completeTask, task.id);
+  expect(scheduled.has(tonight!.id)).toBe(true);
+  await vi.waitFor(() => expect(scheduled.has(tonight!.id)).toBe(false), 5000);
+  expect(await queued('task')).toEqual([]);
+  expect(shown.size).toBe(0);
+  expect(queue.schedule).not.toHaveBeenCalled();
+
+  await app.act(switchReminders, 'habit', false);
+  expect((await queued()).map(({ kind }) => kind)).toEqual(['missions', 'missions', 'missions']);
+});
+
+test('permission is asked for once, when the first reminder is set', async () => {
+  const { queue, queued, addHabit } = await openPhone('2026-03-02', 'UTC', 'askable');
+  await queued();
+  expect(queue.askPermission).not.toHaveBeenCalled();
+  await addHabit('21:00');
+  await queued();
+  expect(await queued()).toEqual([]);
+  expect(queue.askPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a bill is announced on the morning it is due, unless it is paid or posts itself', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  const rule = {
+    type: 'expense',
+    amount: 900,
+    accountId: seedAccountId('USD'),
+    categoryId: seedCategoryId('bills'),
+    schedule: { unit: 'month', interval: 1 },
+    nextOn: '2026-03-05',
+  } as const;
+  await app.act(createRepeat, { ...rule, note: 'Rent', postsItself: false });
+  await app.act(createRepeat, { ...rule, note: 'Music', postsItself: true });
+  const bills = await queued('bill');
+  expect(bills).toMatchObject([{ title: 'Rent', at: Date.parse('2026-03-05T09:00Z') }]);
+  await app.act(confirmOccurrence, subjectOf(bills[0]!.data)!.subjectId);
+  expect(await queued('bill')).toEqual([]);
+});
+
+test('Done invents no amount for a habit that is measured by the week', async () => {
+  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+  const habitId = await addHabit('21:00', { frequency: 'weekly', target: 20, unit: 'km' });
+  const { id, data } = (await queued('habit'))[0]!;
+  expect(await app.act(markReminderDone, id, subjectOf(data)!)).toBe('needsAmount');
+  expect((await app.read(habitOn, habitId, '2026-03-02'))?.total).toBe(0);
+});
+
+test('a repeating task still reminds after a missed day, and Done finishes one occurrence', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  await app.act(createTask, {
+    title: 'Pills',
+    dueTime: '20:00',
+    repeat: { unit: 'day', interval: 1 },
+  });
+  const [missed] = await queued('task');
+  await app.openOn('2026-03-03');
+  const [tonight, tomorrow] = await queued('task');
+  expect([utc(tonight!), utc(tomorrow!)]).toEqual(['2026-03-03T20:00', '2026-03-04T20:00']);
+
+  expect(await app.act(markReminderDone, tonight!.id, subjectOf(tonight!.data)!)).toBe('task');
+  expect(await app.act(markReminderDone, missed!.id, subjectOf(missed!.data)!)).toBe('gone');
+  expect((await queued('task'))[0]).toEqual(tomorrow);
+});

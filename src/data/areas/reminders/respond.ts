@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+
+import { habitOn } from '@/data/areas/habits/details';
+import { tickHabit } from '@/data/areas/habits/ticks';
+import { completeTask } from '@/data/areas/tasks/completion';
+import type { Change } from '@/data/engine/store/change';
+import type { Local } from '@/data/engine/store/reader';
+import { REMINDER_KINDS, type Subject } from '@/domain/reminders/plan';
+import { dayRule, idRule } from '@/domain/validation';
+
+const subjectSchema = v.object({
+  kind: v.picklist(REMINDER_KINDS),
+  subjectId: idRule,
+  day: dayRule,
+});
+
+const ANSWERS_KEPT = 20;
+/** The system can deliver one press twice: as an event, and as what launched the app. */
+const ANSWERED: Local<string[]> = {
+  key: 'reminders.answered',
+  rule: v.fallback(v.array(v.string()), []),
+};
+
+export function subjectOf(data: unknown): Subject | null {
+  const parsed = v.safeParse(subjectSchema, data);
+  return parsed.success ? parsed.output : null;
+}
+
+/** `gone` if there was nothing left to do; `needsAmount` if only the user can say how much. */
+export type DoneResult = 'habit' | 'task' | 'gone' | 'needsAmount';
+
+async function finishHabit(change: Change, { subjectId, day }: Subject): Promise<DoneResult> {
+  const status = await habitOn(change, subjectId, day);
+  if (!status || status.met) {
+    return 'gone';
+  }
+  if (status.habit.unit !== null && status.habit.step === null && status.frequency !== 'daily') {
+    return 'needsAmount';
+  }
+  await tickHabit(change, subjectId, day);
+  return 'habit';
+}
+
+async function finishTask(change: Change, { subjectId, day }: Subject): Promise<DoneResult> {
+  const task = await change.find('tasks', subjectId);
+  // A repeating task that has moved past the reminder's day is a later occurrence.
+  if (!task || task.completedOn || (task.repeat && (task.dueDay ?? day) > day)) {
+    return 'gone';
+  }
+  await completeTask(change, subjectId);
+  return 'task';
+}
+
+/** Done on a reminder: finishes the task, or ticks the habit once on the reminder's own day. */
+export async function markReminderDone(
+  change: Change,
+  reminderId: string,
+  subject: Subject,
+): Promise<DoneResult> {
+  const answered = await change.getLocal(ANSWERED);
+  if (answered.includes(reminderId)) {
+    return 'gone';
+  }
+  await change.setLocal(ANSWERED, [reminderId, ...answered].slice(0, ANSWERS_KEPT));
+  return (subject.kind === 'task' ? finishTask : finishHabit)(change, subject);
+}

@@ -1,0 +1,111 @@
+import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks';
+import { completeTask, reopenTask } from '@/data/areas/tasks/completion';
+import type { Row } from '@/data/engine/schema/rows';
+import type { Change } from '@/data/engine/store/change';
+import { nextPosition } from '@/data/engine/store/positions';
+import type { ColorName, IconName } from '@/domain/appearance';
+import { roundQuantity } from '@/domain/habits/schedule';
+import { refuseField } from '@/domain/refusal';
+import { MAX_STEPS, type StepKind } from '@/domain/routines/steps';
+
+import { routineRun, type RunStep } from './queries';
+
+export interface StepInput {
+  /** Given for a step that the routine has already, so that today's check stays with it. */
+  id?: string;
+  kind: StepKind;
+  refId?: string | null;
+  title?: string | null;
+}
+
+export interface RoutineInput {
+  name: string;
+  icon: IconName;
+  color: ColorName;
+  steps: StepInput[];
+}
+
+function stepsOf(change: Change, routineId: string): Promise<Row<'routine_steps'>[]> {
+  return change.rows('routine_steps', { where: 'routine_id = ?', args: [routineId] });
+}
+
+/** Creates the routine when `id` is null. */
+export async function saveRoutine(
+  change: Change,
+  id: string | null,
+  { name, icon, color, steps }: RoutineInput,
+): Promise<Row<'routines'>> {
+  const last = await nextPosition(change, 'routines');
+  const routine = id
+    ? await change.update('routines', id, { name, icon, color })
+    : change.insert('routines', { name, icon, color, position: last });
+  if (steps.length === 0) {
+    refuseField('steps', { code: 'required' });
+  }
+  if (steps.length > MAX_STEPS) {
+    refuseField('steps', { code: 'tooMany', params: { max: MAX_STEPS } });
+  }
+  // Steps that are out of sight, such as an archived habit's, are not the form's to remove.
+  const shown = (await routineRun(change, routine.id))?.steps ?? [];
+  for (const old of shown.filter((step) => !steps.some((kept) => kept.id === step.id))) {
+    await change.remove('routine_steps', old.id);
+  }
+  for (const [position, { id: stepId, kind, refId, title }] of steps.entries()) {
+    if (kind !== 'plain') {
+      await change.get(kind === 'habit' ? 'habits' : 'tasks', refId ?? '', 'steps');
+    }
+    const content = kind === 'plain' ? { title: title ?? '' } : { refId };
+    const values = { routineId: routine.id, kind, position, ...content };
+    await change.put('routine_steps', stepId ?? change.newId(), values);
+  }
+  return routine;
+}
+
+export async function deleteRoutine(change: Change, id: string): Promise<void> {
+  await change.remove('routines', id);
+  for (const step of await stepsOf(change, id)) {
+    change.discard('routine_steps', step);
+  }
+}
+
+async function runStep(change: Change, stepId: string): Promise<RunStep> {
+  const { routineId } = await change.get('routine_steps', stepId);
+  const step = (await routineRun(change, routineId))?.steps.find(({ id }) => id === stepId);
+  return step ?? refuseField('form', { code: 'missingRecord' });
+}
+
+/** A habit step writes the ordinary tick, and a task step finishes the task. */
+export async function checkStep(change: Change, stepId: string): Promise<void> {
+  const { today } = change;
+  const { kind, refId, done, habit } = await runStep(change, stepId);
+  if (done) {
+    return;
+  }
+  if (kind === 'task' && refId) {
+    await completeTask(change, refId);
+    return;
+  }
+  const tick = habit && (await tickHabit(change, habit.habit.id, today));
+  const check = { stepId, day: today, quantity: tick?.quantity || null };
+  await change.put('routine_checks', `${stepId}.${today}`, check);
+}
+
+export async function uncheckStep(change: Change, stepId: string): Promise<void> {
+  const { today } = change;
+  const { kind, refId, done, habit } = await runStep(change, stepId);
+  if (!done) {
+    return;
+  }
+  const check = await change.find('routine_checks', `${stepId}.${today}`);
+  if (check) {
+    change.discard('routine_checks', check);
+  }
+  if (kind === 'task' && refId) {
+    await reopenTask(change, refId);
+  } else if (habit && check?.quantity) {
+    const left = Math.max(0, roundQuantity(habit.total - check.quantity));
+    await setHabitTotal(change, habit.habit.id, today, left);
+  } else if (habit) {
+    await untickHabit(change, habit.habit.id, today);
+  }
+}

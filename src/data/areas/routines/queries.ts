@@ -1,0 +1,98 @@
+import { habitsOn, type HabitStatus } from '@/data/areas/habits/queries';
+import type { Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import { isHabitStepDone, type StepKind } from '@/domain/routines/steps';
+
+export interface RunStep {
+  id: string;
+  kind: StepKind;
+  refId: string | null;
+  title: string;
+  done: boolean;
+  /** False for a habit that asks for nothing today, or a repeating task whose day has not come. */
+  expected: boolean;
+  habit: HabitStatus | null;
+}
+
+export interface RoutineRun {
+  routine: Row<'routines'>;
+  steps: RunStep[];
+  done: number;
+  total: number;
+}
+
+interface StepTask {
+  id: string;
+  title: string;
+  done: number;
+  ahead: number;
+}
+
+/** The tasks that are steps, without the one-off ones finished before today. */
+function stepTasks(db: Reader): Promise<StepTask[]> {
+  return db.all<StepTask>(
+    `select id, title, repeat is not null and due_day > ? as ahead,
+       completed_on is not null or exists (
+         select 1 from tasks finished where finished.series_id = tasks.id
+         and finished.deleted_at is null and finished.completed_on = ?) as done
+     from tasks
+     where deleted_at is null and (completed_on is null or completed_on >= ?)
+       and id in (select ref_id from routine_steps where kind = 'task' and deleted_at is null)`,
+    [db.today, db.today, db.today],
+  );
+}
+
+export function listRoutines(db: Reader): Promise<Row<'routines'>[]> {
+  return db.rows('routines', { orderBy: 'position, created_at' });
+}
+
+/** Today's run of each routine. Steps whose habit or task is gone are left out. */
+export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
+  const routines = await listRoutines(db);
+  if (routines.length === 0) {
+    return [];
+  }
+  const [rows, checks, habits, tasks] = await Promise.all([
+    db.rows('routine_steps', { orderBy: 'position, id' }),
+    db.rows('routine_checks', { where: 'day = ?', args: [db.today] }),
+    habitsOn(db),
+    stepTasks(db),
+  ]);
+
+  function toStep({ id, kind, refId, title }: Row<'routine_steps'>): RunStep[] {
+    const checked = checks.some(({ stepId }) => stepId === id);
+    const step = {
+      id,
+      kind,
+      refId,
+      title: title ?? '',
+      done: checked,
+      expected: true,
+      habit: null,
+    };
+    if (kind === 'task') {
+      const task = tasks.find((candidate) => candidate.id === refId);
+      return task ? [{ ...step, title: task.title, done: !!task.done, expected: !task.ahead }] : [];
+    }
+    const habit = habits.find((candidate) => candidate.habit.id === refId);
+    if (kind === 'habit' && habit) {
+      const done = isHabitStepDone({ ...habit, daily: habit.frequency === 'daily', checked });
+      return [{ ...step, title: habit.habit.name, done, expected: habit.due, habit }];
+    }
+    return kind === 'plain' ? [step] : [];
+  }
+
+  return routines.map((routine) => {
+    const steps = rows.filter(({ routineId }) => routineId === routine.id).flatMap(toStep);
+    return {
+      routine,
+      steps,
+      done: steps.filter(({ done }) => done).length,
+      total: steps.filter(({ done, expected }) => done || expected).length,
+    };
+  });
+}
+
+export async function routineRun(db: Reader, id: string): Promise<RoutineRun | null> {
+  return (await routineRuns(db)).find(({ routine }) => routine.id === id) ?? null;
+}

@@ -1,0 +1,31 @@
+import { color, day, icon, name, position, reference } from '@/data/engine/schema/columns';
+import { number, oneOf, optional, table, text } from '@/data/engine/schema/table';
+import { quantityRule } from '@/domain/habits/schedule';
+import { STEP_KINDS } from '@/domain/routines/steps';
+import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
+
+export const routineTables = {
+  routines: table({ name, icon, color, position }),
+  routine_steps: table(
+    {
+      routineId: reference,
+      kind: oneOf(STEP_KINDS),
+      /** The habit or the task. */
+      refId: optional(reference),
+      /** For a plain step. */
+      title: optional(text(requiredTextRule(MAX_TITLE_LENGTH))),
+      position,
+    },
+    { indexes: { routine: '(routine_id)' } },
+  ),
+  /** A day's run is the checks of that day. A task step needs none: the task says it all. */
+  routine_checks: table(
+    {
+      stepId: reference,
+      day,
+      /** What a habit step added, to take back if it is unchecked. */
+      quantity: optional(number(quantityRule)),
+    },
+    { indexes: { day: '(day)' } },
+  ),
+};

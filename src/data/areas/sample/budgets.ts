@@ -1,0 +1,76 @@
+import { putTerms } from '@/data/areas/money/budgets/actions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { totalsWithin } from '@/data/areas/money/sums/category-totals';
+import type { Change } from '@/data/engine/store/change';
+import { addDays, addMonths, type Day } from '@/domain/calendar/days';
+import { nextOccurrence, type Repeat } from '@/domain/calendar/repeat';
+import { budgetIdOf, monthKeyOf } from '@/domain/money/budgets/terms';
+import { type CategoryKey, seedCategoryId } from '@/domain/money/categories';
+
+import { samplePricer } from './ledger';
+import { BILLS, NOTES, sampleAccountId, type Wording } from './ledger-plan';
+import type { LifeSize } from './life';
+
+const MONTHLY: Repeat = { unit: 'month', interval: 1 };
+const DAYS_A_MONTH = 30.4;
+/** `room` is the limit as a share of the usual month's spending. */
+const BUDGETS: { key: CategoryKey; room: number; rollover: boolean }[] = [
+  { key: 'food', room: 1.02, rollover: true },
+  { key: 'transport', room: 1, rollover: false },
+  { key: 'fun', room: 0.9, rollover: false },
+];
+const PHONE: Wording = { en: 'Phone bill', es: 'Factura del teléfono' };
+
+async function addBudgets(change: Change, firstDay: Day, days: number): Promise<void> {
+  const { baseCurrency: currency, monthStartDay } = change.settings;
+  const { categories } = await totalsWithin(change, { from: firstDay, to: change.today });
+  const price = await samplePricer(change);
+  const fromMonth = monthKeyOf(firstDay, monthStartDay);
+  for (const { key, room, rollover } of BUDGETS) {
+    const categoryId = seedCategoryId(key);
+    const spent = categories.find((total) => total.categoryId === categoryId)?.amount ?? 0;
+    const step = price(1000);
+    const amount = Math.max(1, Math.round((spent * room * DAYS_A_MONTH) / days / step)) * step;
+    await change.put('budgets', budgetIdOf(categoryId), { categoryId });
+    await putTerms(change, budgetIdOf(categoryId), { fromMonth, amount, currency, rollover });
+  }
+}
+
+/** Turns the ledger's monthly entries with this note into a series that carries on after today. */
+async function continueSeries(change: Change, note: Wording, postsItself: boolean): Promise<void> {
+  const rows = await change.rows('transactions', {
+    where: 'day > ? and note = ?',
+    args: [addMonths(change.today, -3), note[change.settings.language]],
+    orderBy: 'day desc',
+  });
+  const [latest] = rows;
+  if (latest && latest.type !== 'refund' && latest.type !== 'adjustment') {
+    const nextOn = nextOccurrence(latest.day, MONTHLY, change.today);
+    const input = { ...latest, type: latest.type, schedule: MONTHLY, nextOn, postsItself };
+    const rule = await createRepeat(change, input);
+    for (const row of rows) {
+      change.patch('transactions', row, { repeatId: rule.id });
+    }
+  }
+}
+
+/** Three budgets as old as the life, its monthly entries as repeats, and a bill to confirm today. */
+export async function sampleBudgets(change: Change, { days }: LifeSize): Promise<void> {
+  await addBudgets(change, addDays(change.today, 1 - days), days);
+  for (const bill of BILLS) {
+    await continueSeries(change, bill, bill.min === bill.max);
+  }
+  for (const note of [NOTES.salary, NOTES.toSavings]) {
+    await continueSeries(change, note, true);
+  }
+  await createRepeat(change, {
+    type: 'expense',
+    amount: (await samplePricer(change))(2400),
+    accountId: sampleAccountId('checking'),
+    categoryId: seedCategoryId('bills'),
+    note: PHONE[change.settings.language],
+    schedule: MONTHLY,
+    nextOn: change.today,
+    postsItself: false,
+  });
+}

@@ -1,0 +1,144 @@
+import type { HabitInput } from '@/data/areas/habits/actions';
+import { addHabitHistory, type HabitRecord } from '@/data/areas/habits/bulk';
+import { activeHabits } from '@/data/areas/habits/histories';
+import { relinkHabits } from '@/data/areas/habits/links';
+import { saveRoutine, type StepInput } from '@/data/areas/routines/actions';
+import type { Change } from '@/data/engine/store/change';
+import type { ColorName, IconName } from '@/domain/appearance';
+import { addDays, type Day, daysOf, weekdayOf } from '@/domain/calendar/days';
+import { seedCategoryId } from '@/domain/money/categories';
+
+import type { LifePart } from './life';
+import type { Random } from './random';
+
+type Names = [en: string, es: string];
+type Extras = Partial<Omit<HabitInput, 'unit'>> & { unit?: Names };
+/** `percent` is the share of days with a tick. */
+type Sample = [names: Names, icon: IconName, color: ColorName, percent: number, extras?: Extras];
+
+const SAMPLES: Sample[] = [
+  [['Meditate', 'Meditar'], 'brain', 'orange', 78],
+  [
+    ['Gym', 'Gimnasio'],
+    'dumbbell',
+    'orange',
+    0,
+    { frequency: 'weekly', target: 2, link: 'workout' },
+  ],
+  [
+    ['Read', 'Leer'],
+    'book-open',
+    'orange',
+    85,
+    { target: 20, unit: ['pages', 'páginas'], reminderTime: '21:30' },
+  ],
+  [
+    ['Drink water', 'Beber agua'],
+    'droplet',
+    'blue',
+    90,
+    { target: 6, step: 1, unit: ['glasses', 'vasos'] },
+  ],
+  [['No eating out', 'No comer fuera'], 'piggy-bank', 'green', 60, { link: 'noSpend' }],
+  [
+    ['Practise French', 'Practicar francés'],
+    'languages',
+    'purple',
+    80,
+    { weekdays: [1, 2, 3, 4, 5] },
+  ],
+  [['Call my parents', 'Llamar a mis padres'], 'users', 'pink', 25, { frequency: 'weekly' }],
+  [['Take vitamins', 'Tomar vitaminas'], 'pill', 'yellow', 100],
+  [
+    ['Run', 'Correr'],
+    'footprints',
+    'teal',
+    45,
+    { frequency: 'weekly', target: 12, unit: ['km', 'km'] },
+  ],
+  [['Deep clean', 'Limpieza a fondo'], 'house', 'gray', 10, { frequency: 'monthly', target: 2 }],
+  [['Journal', 'Escribir el diario'], 'pencil', 'purple', 70],
+  [['Stretch', 'Estirar'], 'heart-pulse', 'red', 75],
+  [['In bed by 11', 'Acostarme a las 11'], 'moon', 'blue', 65],
+  [['Eat fruit', 'Comer fruta'], 'apple', 'red', 88],
+  [['Play guitar', 'Tocar la guitarra'], 'music', 'yellow', 50, { frequency: 'weekly', target: 3 }],
+];
+
+const ROUTINES: { names: Names; icon: IconName; steps: (number | Names)[] }[] = [
+  {
+    names: ['Morning', 'Mañana'],
+    icon: 'sun',
+    steps: [['Make the bed', 'Hacer la cama'], 3, 0, ['Plan the day', 'Planear el día']],
+  },
+  {
+    names: ['Wind down', 'Antes de dormir'],
+    icon: 'moon',
+    steps: [
+      ['Put the phone away', 'Guardar el teléfono'],
+      2,
+      ['Lay out clothes', 'Preparar la ropa'],
+    ],
+  },
+];
+
+/** The last days are all kept, so that the sample opens on streaks worth looking at. */
+const GOOD_RUN_DAYS = [23, 0, 6, 11];
+
+function recordOf(change: Change, index: number, days: Day[], random: Random): HabitRecord {
+  const language = change.settings.language === 'es' ? 1 : 0;
+  const [names, icon, color, percent, extras = {}] = SAMPLES[index % SAMPLES.length] as Sample;
+  const { unit, link: _link, ...schedule } = extras;
+  const round = Math.floor(index / SAMPLES.length);
+  const runFrom = addDays(change.today, -(GOOD_RUN_DAYS[index] ?? 0));
+  const ticks = days
+    .filter((day) => schedule.weekdays?.includes(weekdayOf(day)) ?? true)
+    .filter((day) => day >= runFrom || random.chance(percent))
+    .map((day) => {
+      const amount = schedule.frequency ? random.integer(3, 8) : (schedule.target ?? 1);
+      return { day, quantity: unit ? amount : 1 };
+    });
+  const name = round > 0 ? `${names[language]} ${round + 1}` : names[language];
+  return { ...schedule, name, icon, color, unit: unit?.[language] ?? null, ticks };
+}
+
+/** Runs after the workouts, from which the gym habit ticks itself. */
+export const sampleHabits: LifePart = async (change, size, random) => {
+  const { today } = change;
+  const language = change.settings.language === 'es' ? 1 : 0;
+  const from = addDays(today, -size.days);
+  const days = daysOf({ from, to: addDays(today, -1) });
+  const records = Array.from({ length: size.habits }, (_, at) =>
+    recordOf(change, at, days, random),
+  );
+  records[0]?.ticks.push({ day: today });
+  await addHabitHistory(change, records, null);
+  const habits = await activeHabits(change);
+  const made = records.flatMap(({ name }) => habits.filter((habit) => habit.name === name));
+  for (const [index, habit] of made.entries()) {
+    const link = SAMPLES[index % SAMPLES.length]?.[4]?.link;
+    if (link === 'workout') {
+      change.patch('habits', habit, { link, linkedFrom: from });
+    } else if (link) {
+      change.patch('habits', habit, {
+        link,
+        linkedFrom: today,
+        linkCategoryIds: [seedCategoryId('food')],
+      });
+    }
+  }
+  await relinkHabits(change, { from, to: today }, { earn: false });
+  for (const { names, icon, steps } of made.length > 0 ? ROUTINES : []) {
+    const inputs = steps.flatMap((step): StepInput[] => {
+      if (typeof step !== 'number') {
+        return [{ kind: 'plain', title: step[language] }];
+      }
+      return made[step] ? [{ kind: 'habit', refId: made[step].id }] : [];
+    });
+    await saveRoutine(change, null, {
+      name: names[language],
+      icon,
+      color: 'orange',
+      steps: inputs,
+    });
+  }
+};

@@ -1,0 +1,159 @@
+import { DAYS_AHEAD } from '@/data/areas/money/repeats/views';
+import type { Reader } from '@/data/engine/store/reader';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysOf,
+  earlierOf,
+  laterOf,
+} from '@/domain/calendar/days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { firstDayOf, LAST, plannerDayOf, sortBy, timeOn } from '@/domain/tasks/order';
+
+import { billEntries } from './bills';
+import { type AgendaItem, openAndJustDone, type Page, taskPage } from './entries';
+import { type LaterOccurrence, laterOccurrences } from './occurrences';
+import { FIRST_DAY_SQL, OPEN, PLANNER_DAY_SQL } from './tables';
+
+const timeOnSql = (day: string): string =>
+  `coalesce(iif(due_day = ${day}, due_time, null), '${LAST}')`;
+
+/** As with tasks, a bill ticked today stays in its list. */
+function isCurrent({ completedOn }: AgendaItem, today: Day): boolean {
+  return (completedOn ?? today) === today;
+}
+
+export interface TodayAgenda extends Page {
+  /** Open entries, on this page or not. */
+  left: number;
+  overdue: number;
+}
+
+/** Overdue, due today, or planned for today or earlier. Overdue comes first. */
+export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgenda> {
+  const { today } = db;
+  const where = `${FIRST_DAY_SQL} <= ?`;
+  // Today comes from the app's clock, never from the user, so it can stand in the SQL.
+  const day = `'${today}'`;
+  const [allBills, page, [counts]] = await Promise.all([
+    billEntries(db, today),
+    openAndJustDone(db, {
+      where,
+      args: [today],
+      orderBy: `iif(due_day < ${day}, '0', '1' || ${timeOnSql(day)}), priority, position`,
+      limit,
+    }),
+    db.all<{ open: number; overdue: number }>(
+      `select count(*) as open, total(due_day < ?) as overdue from tasks where ${OPEN} and ${where}`,
+      [today, today],
+    ),
+  ]);
+  const bills = allBills.filter(
+    (bill) => isCurrent(bill, today) && (firstDayOf(bill) ?? LAST) <= today,
+  );
+  const waiting = bills.filter(({ completedOn }) => !completedOn);
+  const entries = sortBy([...bills, ...page.entries], (entry) =>
+    entry.dueDay && entry.dueDay < today ? '0' : `1${timeOn(entry, today)}`,
+  );
+  const open = entries.filter(({ completedOn }) => !completedOn);
+  const beyond = new Set(open.slice(limit));
+  return {
+    entries: entries.filter((entry) => !beyond.has(entry)),
+    hasMore: page.hasMore || beyond.size > 0,
+    left: (counts?.open ?? 0) + waiting.length,
+    overdue:
+      (counts?.overdue ?? 0) + waiting.filter(({ dueDay }) => (dueDay ?? LAST) < today).length,
+  };
+}
+
+export async function upcomingAgenda(db: Reader, limit: number): Promise<Page> {
+  const page = await openAndJustDone(db, {
+    where: `${FIRST_DAY_SQL} > ?`,
+    args: [db.today],
+    orderBy: `${FIRST_DAY_SQL}, ${timeOnSql(FIRST_DAY_SQL)}, priority, position`,
+    limit,
+  });
+  const lead = (entry: AgendaItem): string =>
+    `${firstDayOf(entry)}${timeOn(entry, firstDayOf(entry))}`;
+  const lastOpen = page.entries.filter(({ completedOn }) => !completedOn).pop();
+  const reach = (page.hasMore && lastOpen && firstDayOf(lastOpen)) || LAST;
+  const bills = (await billEntries(db, addDays(db.today, DAYS_AHEAD))).filter((bill) => {
+    const day = firstDayOf(bill) ?? LAST;
+    return isCurrent(bill, db.today) && db.today < day && day <= reach;
+  });
+  return { ...page, entries: sortBy<AgendaItem>([...bills, ...page.entries], lead) };
+}
+
+export interface PlannerDay extends Page {
+  day: Day;
+  later: LaterOccurrence[];
+  /** Open entries, on this page or not. */
+  left: number;
+}
+
+/** Each day's entries, up to `limit` a day. A task with no planned day shows on its due day. */
+export async function weekAgenda(db: Reader, week: DayRange, limit: number): Promise<PlannerDay[]> {
+  const where = `${PLANNER_DAY_SQL} between ? and ? and (completed_on is null or completed_on >= ?)`;
+  const args = [week.from, week.to, firstVisibleDay(db.plan, db.today)];
+  // Finishing an overdue task today also settles today's occurrence.
+  const tomorrow = addDays(db.today, 1);
+  const [bills, repeats, { entries }, counts] = await Promise.all([
+    billEntries(db, week.to),
+    laterOccurrences(db, { from: laterOf(week.from, tomorrow), to: week.to }),
+    taskPage(db, {
+      where: `rowid in (select rowid from (
+        select rowid, row_number() over (
+          partition by ${PLANNER_DAY_SQL}
+          order by completed_on is not null, ${timeOnSql(PLANNER_DAY_SQL)}, priority, position
+        ) as place from tasks where deleted_at is null and ${where}) where place <= ?)`,
+      args: [...args, limit],
+      orderBy: 'position',
+      limit: limit * 7,
+    }),
+    db.all<{ day: Day; size: number; open: number }>(
+      `select ${PLANNER_DAY_SQL} as day, count(*) as size, total(completed_on is null) as open
+       from tasks where deleted_at is null and ${where} group by 1`,
+      args,
+    ),
+  ]);
+  return daysOf(week).map((day) => {
+    const { size = 0, open = 0 } = counts.find((count) => count.day === day) ?? {};
+    const ofDay = [...bills, ...entries].filter((entry) => plannerDayOf(entry) === day);
+    const waiting = ofDay.filter(({ kind, completedOn }) => kind === 'bill' && !completedOn);
+    const sorted = sortBy(ofDay, (entry) => timeOn(entry, day));
+    const later = repeats.filter(({ dueDay }) => dueDay === day);
+    return {
+      day,
+      entries: sorted,
+      later: later.slice(0, limit),
+      hasMore: size > limit || later.length > limit,
+      left: open + waiting.length + later.length,
+    };
+  });
+}
+
+/** What is waiting for a day: tasks left over from before both today and the week, then undated. */
+export async function unplannedTasks(db: Reader, weekStart: Day, limit: number): Promise<Page> {
+  const before = earlierOf(weekStart, db.today);
+  const [bills, leftOver, undated] = await Promise.all([
+    billEntries(db, before),
+    taskPage(db, {
+      where: `completed_on is null and ${FIRST_DAY_SQL} < ? and +${PLANNER_DAY_SQL} < ?`,
+      args: [before, before],
+      orderBy: 'priority, position',
+      limit,
+    }),
+    taskPage(db, {
+      where: `completed_on is null and ${FIRST_DAY_SQL} is null and parent_id is null`,
+      orderBy: 'priority, position',
+      limit,
+    }),
+  ]);
+  const lateBills = bills.filter(
+    (bill) => !bill.completedOn && (plannerDayOf(bill) ?? LAST) < before,
+  );
+  const entries = [...lateBills, ...leftOver.entries, ...undated.entries];
+  const hasMore = leftOver.hasMore || undated.hasMore || entries.length > limit;
+  return { entries: entries.slice(0, limit), hasMore };
+}

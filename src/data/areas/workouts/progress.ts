@@ -1,0 +1,201 @@
+import type { Reader } from '@/data/engine/store/reader';
+import { selectTuples } from '@/data/engine/store/select-tuples';
+import { addMonths, type Day, LAST_DAY, laterOf } from '@/domain/calendar/days';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import {
+  bestSet,
+  type Metric,
+  METRICS,
+  type Records,
+  recordsOf,
+  scoreOf,
+} from '@/domain/workouts/bests';
+import type { Exercise } from '@/domain/workouts/exercise';
+import type { SetValues } from '@/domain/workouts/sets';
+import type { WorkoutExercise } from '@/domain/workouts/workout';
+
+import { entriesByWorkout, entriesOf } from './entries';
+import { exerciseLookup, listExercises } from './exercises';
+
+/** A place in the history: a day, and the start of a workout on it. */
+export type Cutoff = [day: Day, beganAt: number];
+
+const END: Cutoff = [LAST_DAY, 0];
+const BEFORE = 'exercise_id = ? and (day, began_at) < (?, ?)';
+const NEWEST_FIRST = 'order by day desc, began_at desc';
+const VALUES = 'weight, weight_unit, reps, seconds, distance, distance_unit';
+
+type DatedSet = SetValues & { day: Day };
+
+/** The exercise as it was last done. */
+export async function lastEntry(
+  db: Reader,
+  exerciseId: string,
+  before = END,
+): Promise<WorkoutExercise | null> {
+  const [last] = await db.all<{ workoutId: string }>(
+    `select workout_id from set_log where ${BEFORE} ${NEWEST_FIRST} limit 1`,
+    [exerciseId, ...before],
+  );
+  const entries = last ? await entriesOf(db, last.workoutId) : [];
+  return entries.find((entry) => entry.exerciseId === exerciseId && entry.sets.length > 0) ?? null;
+}
+
+type PackedSet = [
+  day: Day,
+  weight: number | null,
+  weightUnit: SetValues['weightUnit'],
+  reps: number | null,
+  seconds: number | null,
+  distance: number | null,
+  distanceUnit: SetValues['distanceUnit'],
+];
+
+async function readSets(
+  db: Reader,
+  select: string,
+  args: (string | number)[],
+): Promise<DatedSet[]> {
+  const sql = `select json_group_array(json_array(day, ${VALUES})) as tuples from (${select})`;
+  return (await selectTuples<PackedSet>(db, sql, args)).map(
+    ([day, weight, weightUnit, reps, seconds, distance, distanceUnit]) => ({
+      day,
+      kind: 'normal',
+      weight,
+      weightUnit,
+      reps,
+      seconds,
+      distance,
+      distanceUnit,
+      rpe: null,
+    }),
+  );
+}
+
+/** Each different working set, on the day it was first done. */
+function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<DatedSet[]> {
+  const numbers = VALUES.split(', ').map((name, index) => `numbers ->> ${index} as ${name}`);
+  return readSets(
+    db,
+    `select day, ${numbers.join(', ')} from set_log__firsts where ${BEFORE} order by day`,
+    [exerciseId, ...before],
+  );
+}
+
+/** What a workout's exercise is held against. */
+export interface Background {
+  exercise: Exercise;
+  last: WorkoutExercise | null;
+  records: Records;
+}
+
+export async function backgroundsOf(
+  db: Reader,
+  exerciseIds: string[],
+  before = END,
+): Promise<Record<string, Background>> {
+  const exerciseOf = await exerciseLookup(db);
+  const pairs = [...new Set(exerciseIds)].map(async (id) => {
+    const exercise = exerciseOf(id);
+    const [last, sets] = await Promise.all([
+      lastEntry(db, id, before),
+      distinctSets(db, id, before),
+    ]);
+    return [id, { exercise, last, records: recordsOf(sets, exercise.measure) }] as const;
+  });
+  return Object.fromEntries(await Promise.all(pairs));
+}
+
+export interface UsedExercise extends Exercise {
+  lastDay: Day | null;
+}
+
+/** Those that the user has done come first, the latest on top; then the rest by name. */
+export async function exercisesByUse(db: Reader): Promise<UsedExercise[]> {
+  const exercises = await listExercises(db);
+  const rows = await db.all<{ lastDay: Day | null }>(
+    'select (select max(day) from set_log where exercise_id = value) as last_day from json_each(?) order by key',
+    [JSON.stringify(exercises.map(({ id }) => id))],
+  );
+  const { compare } = new Intl.Collator(db.settings.language);
+  return exercises
+    .map((exercise, index) => ({ ...exercise, lastDay: rows[index]?.lastDay ?? null }))
+    .sort(
+      (first, second) =>
+        compare(second.lastDay ?? '', first.lastDay ?? '') || compare(first.name, second.name),
+    );
+}
+
+export interface MetricProgress {
+  metric: Metric;
+  /** From all of the history, whatever the plan shows. */
+  best: { value: number; set: DatedSet };
+  /** The best of each visible day, in the user's unit. */
+  points: { day: Day; value: number }[];
+}
+
+export interface ExerciseProgress {
+  exercise: Exercise;
+  metrics: MetricProgress[];
+  sessions: { workoutId: string; day: Day; sets: SetValues[] }[];
+  /** Whether there are sets from before the chart begins. */
+  hasOlder: boolean;
+}
+
+const RECENT_SESSIONS = 6;
+
+async function recentSessions(
+  db: Reader,
+  exerciseId: string,
+  from: Day,
+): Promise<ExerciseProgress['sessions']> {
+  const sessions = await db.all<{ workoutId: string; day: Day }>(
+    `select distinct workout_id, day from set_log where exercise_id = ? and day >= ? ${NEWEST_FIRST} limit ?`,
+    [exerciseId, from, RECENT_SESSIONS],
+  );
+  const entries = await entriesByWorkout(
+    db,
+    sessions.map(({ workoutId }) => workoutId),
+  );
+  return sessions.map((session) => ({
+    ...session,
+    sets: (entries.get(session.workoutId) ?? [])
+      .filter((entry) => entry.exerciseId === exerciseId)
+      .flatMap(({ sets }) => sets),
+  }));
+}
+
+/** The chart covers the last `months`, or with null all that the plan shows. */
+export async function exerciseProgress(
+  db: Reader,
+  exerciseId: string,
+  months: number | null = null,
+): Promise<ExerciseProgress> {
+  const from = firstVisibleDay(db.plan, db.today);
+  const asked = months === null ? from : addMonths(db.today, -months);
+  const chartFrom = laterOf(asked, from);
+  const unit = db.settings.weightUnit;
+  const [exerciseOf, sets, visible, sessions] = await Promise.all([
+    exerciseLookup(db),
+    distinctSets(db, exerciseId, END),
+    readSets(
+      db,
+      `select day, ${VALUES} from set_log where exercise_id = ? and day >= ? and kind != 'warmup' order by day`,
+      [exerciseId, chartFrom],
+    ),
+    recentSessions(db, exerciseId, from),
+  ]);
+  const exercise = exerciseOf(exerciseId);
+  const metrics = METRICS[exercise.measure].flatMap((metric) => {
+    const byDay = new Map<Day, number>();
+    for (const set of visible) {
+      byDay.set(set.day, Math.max(byDay.get(set.day) ?? 0, scoreOf(set, metric, unit)));
+    }
+    const points = [...byDay]
+      .filter(([, value]) => value > 0)
+      .map(([day, value]) => ({ day, value }));
+    const set = bestSet(sets, metric);
+    return set ? [{ metric, best: { set, value: scoreOf(set, metric, unit) }, points }] : [];
+  });
+  return { exercise, metrics, sessions, hasOlder: sets.some(({ day }) => day < chartFrom) };
+}

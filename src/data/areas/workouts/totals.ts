@@ -1,0 +1,69 @@
+import type { Reader } from '@/data/engine/store/reader';
+import { addDays, type Day, type DayRange, weekOf } from '@/domain/calendar/days';
+import type { WeightUnit } from '@/domain/workouts/units';
+import { totalVolume } from '@/domain/workouts/workout';
+
+import { entriesByWorkout } from './entries';
+import { exerciseLookup } from './exercises';
+import { FINISHED_WITHIN, finishedSessions } from './sessions';
+
+/** The days with a finished workout, in order. Not cut to the plan's visible history. */
+export async function workoutDays(db: Reader, { from, to }: DayRange): Promise<Day[]> {
+  const rows = await db.all<{ day: Day }>(
+    `select distinct day from workouts where deleted_at is null and ${FINISHED_WITHIN} order by day`,
+    [from, to],
+  );
+  return rows.map(({ day }) => day);
+}
+
+export interface TrainingTotals {
+  workouts: number;
+  days: Day[];
+  minutes: number;
+  /** Working sets, without warm-ups. */
+  sets: number;
+  /** In whole `unit`s. */
+  volume: number;
+  unit: WeightUnit;
+}
+
+/** Reads each set in the range, so it suits weeks and months. */
+export async function trainingTotals(db: Reader, { from, to }: DayRange): Promise<TrainingTotals> {
+  const workouts = await finishedSessions(db, { from, to });
+  const [byWorkout, exerciseOf] = await Promise.all([
+    entriesByWorkout(
+      db,
+      workouts.map(({ id }) => id),
+    ),
+    exerciseLookup(db),
+  ]);
+  const entries = [...byWorkout.values()].flat();
+  const unit = db.settings.weightUnit;
+  return {
+    workouts: workouts.length,
+    days: [...new Set(workouts.map(({ day }) => day))],
+    minutes: workouts.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0),
+    sets: entries.flatMap(({ sets }) => sets).filter(({ kind }) => kind !== 'warmup').length,
+    volume: Math.round(totalVolume(entries, exerciseOf, unit)),
+    unit,
+  };
+}
+
+/** Finished workouts in each of the last `count` weeks, oldest first. */
+export async function weeklyCounts(
+  db: Reader,
+  count: number,
+): Promise<{ from: Day; workouts: number }[]> {
+  const thisWeek = weekOf(db.today, db.settings.weekStart);
+  const starts = Array.from({ length: count }, (_, index) =>
+    addDays(thisWeek.from, 7 * (index + 1 - count)),
+  );
+  const rows = await db.all<{ day: Day }>(
+    `select day from workouts where deleted_at is null and ${FINISHED_WITHIN}`,
+    [starts[0] ?? thisWeek.from, thisWeek.to],
+  );
+  return starts.map((from) => ({
+    from,
+    workouts: rows.filter(({ day }) => weekOf(day, db.settings.weekStart).from === from).length,
+  }));
+}

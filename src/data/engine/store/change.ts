@@ -1,0 +1,170 @@
+import type { Database } from '@nozbe/watermelondb';
+
+import { idRule, validate } from '@/domain/validation';
+import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database/sql-connection';
+
+import { checkFields, columnsOf, encodeValue, type Fields } from '../schema/codec';
+import type { NewValues, Patch, Row, TableName } from '../schema/rows';
+import { type PendingRows, writeBatch } from './batch';
+import { type Context, type Local, Reader } from './reader';
+
+/** A row as it was when the action began (null if new), and as it is now. */
+export interface Written<Name extends TableName = TableName> {
+  before: Row<Name> | null;
+  after: Row<Name>;
+}
+
+export type Action<Args extends unknown[], Value> = (
+  change: Change,
+  ...args: Args
+) => Promise<Value>;
+
+export interface ChangeServices {
+  connection: SqlConnection;
+  watermelon: Database;
+  newId: () => string;
+}
+
+function entriesOf<Value>(
+  tables: Map<TableName, Map<string, Value>>,
+  table: TableName,
+): Map<string, Value> {
+  const entries = tables.get(table) ?? new Map<string, Value>();
+  tables.set(table, entries);
+  return entries;
+}
+
+/**
+ * What an action reads and writes through. Writes gather into one batch, which is sent early only
+ * when a SELECT needs to see them. All of it commits together or not at all.
+ */
+export class Change extends Reader {
+  readonly watermelon: Database;
+  readonly newId: () => string;
+  readonly journal = new Map<TableName, Map<string, Written>>();
+  private pending: PendingRows = new Map();
+  private sent: Promise<void> = Promise.resolve();
+
+  constructor(services: ChangeServices, context: Context, now: number) {
+    super(services.connection, context, now);
+    this.watermelon = services.watermelon;
+    this.newId = services.newId;
+  }
+
+  /** Adds a row. For a fixed id that may exist already, deleted or not, use `put`. */
+  insert<Name extends TableName>(
+    table: Name,
+    values: NewValues<Name>,
+    id = this.newId(),
+  ): Row<Name> {
+    const stamped = { createdAt: this.now, updatedAt: this.now, ...values };
+    const row = checkFields(columnsOf(table), stamped);
+    row.id = validate(idRule, id);
+    return this.stage(table, null, row as Row<Name>);
+  }
+
+  /** Makes the row with this id hold these values, creating or reviving it as needed. */
+  async put<Name extends TableName>(
+    table: Name,
+    id: string,
+    values: NewValues<Name>,
+  ): Promise<Row<Name>> {
+    const row = await this.findEvenDeleted(table, id);
+    const revived = { deletedAt: null, ...values } as Patch<Name>;
+    return row ? this.patch(table, row, revived) : this.insert(table, values, id);
+  }
+
+  async update<Name extends TableName>(
+    table: Name,
+    id: string,
+    patch: Patch<Name>,
+  ): Promise<Row<Name>> {
+    return this.patch(table, await this.get(table, id), patch);
+  }
+
+  async remove<Name extends TableName>(table: Name, id: string): Promise<Row<Name>> {
+    return this.discard(table, await this.get(table, id));
+  }
+
+  /** Adds a deleted row with no content, which keeps a fixed id from being made again. */
+  bury(table: TableName, id: string): void {
+    const empty = Object.fromEntries(columnsOf(table).map(({ key }) => [key, null]));
+    const stamps = { createdAt: this.now, updatedAt: this.now, deletedAt: this.now };
+    this.stage(table, null, { ...empty, ...stamps, id: validate(idRule, id) } as Row<TableName>);
+  }
+
+  /** `remove` for a row that this action has read already. */
+  discard<Name extends TableName>(table: Name, row: Row<Name>): Row<Name> {
+    return this.patch(table, row, { deletedAt: this.now } as Patch<Name>);
+  }
+
+  /** `update` for a row that this action has read already. Changing nothing writes nothing. */
+  patch<Name extends TableName>(table: Name, read: Row<Name>, patch: Patch<Name>): Row<Name> {
+    const row = this.latest(table, read.id) ?? read;
+    const given = columnsOf(table).filter(({ key }) => (patch as Fields)[key] !== undefined);
+    const checked = checkFields(given, patch);
+    const unchanged = given.every(
+      (column) =>
+        encodeValue(column, checked[column.key]) ===
+        encodeValue(column, (row as Fields)[column.key]),
+    );
+    if (unchanged) {
+      return row;
+    }
+    const updatedAt = Math.max(this.now, row.updatedAt + 1);
+    return this.stage(table, row, { ...row, ...checked, updatedAt });
+  }
+
+  setLocal<Value>({ key }: Local<Value>, value: Value): Promise<void> {
+    return this.watermelon.adapter.setLocal(key, JSON.stringify(value));
+  }
+
+  /** For bookkeeping that is no record's content. Live queries, undo and sync do not see it. */
+  async execute(sql: string, args: SqlValue[] = []): Promise<void> {
+    await this.raw(sql, args);
+  }
+
+  /** The rows of a table that this action has written so far. */
+  written<Name extends TableName>(table: Name): Written<Name>[] {
+    return [...(this.journal.get(table)?.values() ?? [])] as Written<Name>[];
+  }
+
+  /** Sends what has gathered. A long action calls this between chunks so that the screen can draw. */
+  flush(): Promise<void> {
+    const { pending } = this;
+    if (pending.size > 0) {
+      this.pending = new Map();
+      this.sent = this.sent.then(() => writeBatch(this.watermelon, pending));
+    }
+    return this.sent;
+  }
+
+  override async findEvenDeleted<Name extends TableName>(
+    table: Name,
+    id: string,
+  ): Promise<Row<Name> | null> {
+    return this.latest(table, id) ?? super.findEvenDeleted(table, id);
+  }
+
+  override async raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
+    await this.flush();
+    return this.connection.query(sql, args);
+  }
+
+  private latest<Name extends TableName>(table: Name, id: string): Row<Name> | undefined {
+    return this.journal.get(table)?.get(id)?.after as Row<Name> | undefined;
+  }
+
+  private stage<Name extends TableName>(
+    table: Name,
+    before: Row<Name> | null,
+    after: Row<Name>,
+  ): Row<Name> {
+    const journal = entriesOf(this.journal, table);
+    const earlier = journal.get(after.id);
+    journal.set(after.id, { before: earlier ? earlier.before : before, after } as Written);
+    const pending = entriesOf(this.pending, table);
+    pending.set(after.id, { row: after, isNew: pending.get(after.id)?.isNew ?? before === null });
+    return after;
+  }
+}

@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+
+import { nodeCipher } from '@/data/testing/node-cipher';
+import { openTestApp } from '@/data/testing/test-app';
+
+import { ApiFailure } from '../api/failure';
+import { ACCOUNT } from '../api/owner';
+import { startBackup, syncBackup } from './backup';
+import { activeBackup } from './link';
+
+const emptyVault = async () => new Response(new Uint8Array(), { headers: { 'Vault-Head': '0' } });
+const refuse = (code) => () => Promise.reject(new ApiFailure(code));
+
+/** A device with its backup on, whose server then answers as the test says. */
+async function linkedDevice(answers = {}) {
+  const app = await openTestApp();
+  const become = (userId, status = 'signedIn') =>
+    app.act((change) =>
+      change.setLocal(ACCOUNT, { userId, status, email: '', handle: '', since: 0 }),
+    );
+  const held = new Map();
+  const secrets = {
+    read: async (name) => held.get(name) ?? null,
+    write: async (name, value) => void held.set(name, value),
+  };
+  const server = { store: app.store, save: app.act, call: async () => ({}), request: emptyVault };
+  const services = { server, secrets, cipher: nodeCipher };
+  await become('ana');
+  await startBackup(services, { vaultId: 'vault', key: new Uint8Array(16) });
+  Object.assign(server, answers);
+  return { become, held, sync: () => syncBackup(services), link: () => app.read(activeBackup) };
+}
+
+test.each([
+  ['quotaFull', { call: refuse('vault_full') }],
+  ['vaultGone', { request: refuse('vault_not_found') }],
+])('%s is kept for the user to act on', async (stopped, answers) => {
+  const { sync, link } = await linkedDevice(answers);
+  await sync();
+  expect(await link()).toMatchObject({ stopped, syncedAt: null });
+});
+
+test('a database that arrives without its key asks for it', async () => {
+  const { held, sync, link } = await linkedDevice();
+  held.clear();
+  await sync();
+  expect(await link()).toMatchObject({ stopped: 'keyMissing' });
+});
+
+test("a hotel's sign-in page counts as being offline, and stops nothing", async () => {
+  const { sync, link } = await linkedDevice({ request: async () => new Response('<html>') });
+  await expect(sync()).rejects.toMatchObject({ code: 'offline' });
+  expect(await link()).toMatchObject({ stopped: null });
+});
+
+test('nothing is sent while signed out or as someone else, and the owner resumes', async () => {
+  const { become, sync, link } = await linkedDevice({ request: refuse('offline') });
+  for (const [userId, status] of [['ana', 'signedOut'], ['ben']]) {
+    await become(userId, status);
+    await sync();
+    expect(await link()).toBeNull();
+  }
+  await become('ana');
+  await expect(sync()).rejects.toMatchObject({ code: 'offline' });
+});

@@ -1,8 +1,0 @@
-import * as v from 'valibot';
-
-import { json, optional, table } from '../database/table';
-
-export const settingsTables = {
-  /** A row per setting, with its name as the id, so that two devices merge setting by setting. */
-  settings: table({ value: optional(json(v.unknown())) }),
-};

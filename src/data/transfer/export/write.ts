@@ -1,0 +1,142 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+
+import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
+import { columnsOf, decodeRow, type Fields } from '@/data/engine/schema/codec';
+import { TABLE_NAMES, type TableName } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import type { NumberMarks } from '@/domain/decimal';
+
+import { computedEntities, computedFields } from './computed';
+import { createCsvWriter } from './csv';
+import {
+  DELETED_FILE,
+  EXPORT_APP,
+  EXPORT_FORMAT,
+  type Manifest,
+  MANIFEST_FILE,
+  ROWS_PER_FILE,
+} from './manifest';
+
+interface ExportOptions {
+  marks: NumberMarks;
+  /** Receives the zip piece by piece, in order. */
+  write: (bytes: Uint8Array) => void;
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Few enough that a phone draws a frame between two pages. */
+const ROWS_PER_PAGE = 250;
+
+interface Page {
+  rows: Fields[];
+  /** Where the next page starts, if there may be one. */
+  next: number | null;
+}
+
+async function pageAfter(db: Reader, table: TableName, rowid: number): Promise<Page> {
+  const page = await db.raw(
+    `select rowid, * from ${table} where rowid > ? and deleted_at is null order by rowid limit ?`,
+    [rowid, ROWS_PER_PAGE + 1],
+  );
+  const rows = page.slice(0, ROWS_PER_PAGE).map((raw) => {
+    const { deletedAt: _deletedAt, ...row } = decodeRow(table, raw);
+    return row;
+  });
+  return { rows, next: page.length > rows.length ? Number(page.at(-2)?.rowid) : null };
+}
+
+async function deletedIds(db: Reader): Promise<Record<string, string[]>> {
+  const deleted: Record<string, string[]> = {};
+  for (const table of TABLE_NAMES) {
+    const rows = await db.all<{ id: string }>(
+      `select id from ${table} where deleted_at is not null`,
+    );
+    deleted[table] = rows.map(({ id }) => id);
+  }
+  return deleted;
+}
+
+function jsonLines(rows: Fields[]): string {
+  return rows.map((row) => JSON.stringify(row)).join(',\n');
+}
+
+/** Everything the user has, whatever the plan, as a zip with JSON and CSV for each entity. */
+async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptions): Promise<void> {
+  const zip = new Zip((error, bytes) => {
+    if (error) {
+      throw error;
+    }
+    write(bytes);
+  });
+
+  function startFile(name: string): ZipDeflate {
+    const file = new ZipDeflate(name, { level: 1 });
+    zip.add(file);
+    return file;
+  }
+
+  function addFile(name: string, text: string): number {
+    const file = startFile(name);
+    file.push(strToU8(text), true);
+    return file.crc;
+  }
+
+  const toCsv = await createCsvWriter(db, marks);
+  const computed = await computedFields(db);
+  const total = await db.number(
+    `select ${TABLE_NAMES.map((table) => `(select count(*) from ${table})`).join(' + ')}`,
+  );
+  const files: Manifest['files'] = [];
+  let done = 0;
+  for (const table of TABLE_NAMES) {
+    const compute = computed[table] as ((row: Fields) => Fields) | undefined;
+    const csv = startFile(`csv/${table}.csv`);
+    const stored = ['id', ...columnsOf(table).map(({ key }) => key)].filter(
+      (key) => key !== 'deletedAt',
+    );
+    for (let part = 1, after: number | null = 0; after !== null; part += 1) {
+      const name = `json/${table}${part === 1 ? '' : `.${part}`}.json`;
+      const json = startFile(name);
+      let count = 0;
+      while (after !== null && count < ROWS_PER_FILE) {
+        const page: Page = await pageAfter(db, table, after);
+        const rows = page.rows.map((row) => Object.assign(row, compute?.(row)));
+        json.push(strToU8(`${count === 0 ? '[' : ','}\n${jsonLines(rows)}`));
+        csv.push(strToU8(toCsv(rows[0] ? Object.keys(rows[0]) : stored, rows, after === 0)));
+        after = page.next;
+        count += rows.length;
+        done += rows.length;
+        onProgress?.(done / Math.max(total, 1));
+      }
+      json.push(strToU8('\n]\n'), true);
+      files.push({ name, table, rows: count, crc: json.crc });
+    }
+    csv.push(new Uint8Array(), true);
+  }
+  for (const [name, rows] of Object.entries(await computedEntities(db))) {
+    addFile(`json/${name}.json`, `[\n${jsonLines(rows)}\n]\n`);
+    addFile(`csv/${name}.csv`, toCsv(Object.keys(rows[0] ?? {}), rows, true));
+  }
+  const manifest: Manifest = {
+    app: EXPORT_APP,
+    format: EXPORT_FORMAT,
+    schema: SCHEMA_VERSION,
+    exportedAt: new Date(db.now).toISOString(),
+    files,
+    deletedCrc: addFile(DELETED_FILE, JSON.stringify(await deletedIds(db))),
+  };
+  addFile(MANIFEST_FILE, JSON.stringify(manifest, null, 2));
+  zip.end();
+}
+
+export async function exportZip(
+  db: Reader,
+  marks: NumberMarks,
+  onProgress?: ExportOptions['onProgress'],
+): Promise<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  await writeExport(db, { marks, onProgress, write: (bytes) => pieces.push(bytes) });
+  return concatBytes(...pieces);
+}

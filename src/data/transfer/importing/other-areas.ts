@@ -1,0 +1,52 @@
+import { recordedDays } from '@/data/areas/habits/bulk';
+import { alreadyImported, type ImportedWorkout } from '@/data/areas/workouts/named';
+import type { Reader } from '@/data/engine/store/reader';
+import type { ReadHabit, ReadTask, ReadWorkout } from '@/domain/importing/reading';
+import { fold } from '@/domain/text';
+import { localInstantOf } from '@/platform/clock';
+
+/** What is new in a file, and how many of its records are here already. */
+export interface Novelty<Item> {
+  fresh: Item[];
+  duplicates: number;
+}
+
+export function startedLocally(workout: ReadWorkout): ImportedWorkout {
+  const time = new Date(workout.secondOfDay * 1000).toISOString().slice(11, 16);
+  const startedAt = localInstantOf(workout.day, time) + (workout.secondOfDay % 60) * 1000;
+  return { ...workout, startedAt: Math.max(0, startedAt) };
+}
+
+export async function newWorkouts(
+  db: Reader,
+  workouts: ReadWorkout[],
+): Promise<Novelty<ReadWorkout>> {
+  const known = await alreadyImported(db, workouts.map(startedLocally));
+  const fresh = workouts.filter((_, at) => !known[at]);
+  return { fresh, duplicates: workouts.length - fresh.length };
+}
+
+export async function newTasks(db: Reader, tasks: ReadTask[]): Promise<Novelty<ReadTask>> {
+  const all = tasks.flatMap((task) => [task, ...task.subtasks]);
+  const stored = await db.findAllEvenDeleted(
+    'tasks',
+    all.map(({ id }) => id),
+  );
+  const fresh = all.filter(({ id }) => stored.get(id)?.deletedAt !== null);
+  return { fresh, duplicates: all.length - fresh.length };
+}
+
+/** Each habit that is new or has new days, with only those days. */
+export async function newHabits(db: Reader, habits: ReadHabit[]): Promise<Novelty<ReadHabit>> {
+  const stored = new Map((await db.rows('habits')).map(({ id, name }) => [fold(name), id]));
+  const fresh: ReadHabit[] = [];
+  for (const habit of habits) {
+    const id = stored.get(fold(habit.name)) ?? '';
+    const taken = await recordedDays(db, id);
+    const ticks = habit.ticks.filter(({ day }) => !taken.has(day) && day <= db.today);
+    if (id === '' || ticks.length > 0 || habit.skips.some((day) => !taken.has(day))) {
+      fresh.push({ ...habit, ticks });
+    }
+  }
+  return { fresh, duplicates: habits.length - fresh.length };
+}

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+
+import { day } from '@/data/engine/schema/columns';
+import { json, number, oneOf, table, text } from '@/data/engine/schema/table';
+import { answersSchema, FORMATS } from '@/domain/importing/reading';
+import { idRule, integerRule, MAX_TITLE_LENGTH, textRule } from '@/domain/validation';
+
+export const importTables = {
+  /** One row per file that was imported. The records that it brought carry its id. */
+  imports: table({
+    fileName: text(textRule(MAX_TITLE_LENGTH)),
+    format: oneOf(FORMATS),
+    day,
+    count: number(integerRule(0, Number.MAX_SAFE_INTEGER)),
+    /** The next file with this layout goes to the same accounts and is read the same way. */
+    layout: text(v.string()),
+    accountIds: json(v.record(v.string(), idRule)),
+    answers: json(answersSchema),
+    /** The accounts and categories that it made. */
+    madeIds: json(v.array(idRule)),
+    /** The entries that it recognised in the file, each with the side of it that was. */
+    matches: json(v.array(v.tuple([idRule, v.picklist([0, 1])]))),
+    /** Each transfer that it made of two banks' rows, with the rows that left and arrived. */
+    transfers: json(v.array(v.tuple([idRule, idRule, idRule]))),
+  }),
+};

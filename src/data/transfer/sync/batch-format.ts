@@ -1,0 +1,95 @@
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
+import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
+import type { TableName } from '@/data/engine/schema/rows';
+import type { SqlRow, SqlValue } from '@/platform/database/sql-connection';
+import type { Cipher } from '@/platform/security/cipher-type';
+
+import { SyncStopped } from './stop';
+
+const FORMAT_VERSION = 1;
+const KEY_BYTES = 32;
+
+/** Whole rows as SQLite holds them, without WatermelonDB's bookkeeping. */
+export type BatchRows = [TableName, SqlRow[]][];
+
+export interface Batch {
+  /** Random. By it a device knows its own batch when the server's reply was lost. */
+  id: string;
+  rows: BatchRows;
+}
+
+interface Body {
+  schema: number;
+  id: string;
+  tables: { name: TableName; columns: string[]; rows: SqlValue[][] }[];
+}
+
+export interface Sealer {
+  vaultId: string;
+  seal(sequence: number, batch: Batch): Promise<Uint8Array>;
+  open(sequence: number, bytes: Uint8Array): Promise<Batch>;
+}
+
+function pack({ id, rows }: Batch): Uint8Array {
+  const tables = rows.map(([name, records]) => {
+    const columns = Object.keys(records[0] ?? {});
+    return {
+      name,
+      columns,
+      rows: records.map((row) => columns.map((column) => row[column] ?? null)),
+    };
+  });
+  const body: Body = { schema: SCHEMA_VERSION, id, tables };
+  return deflateSync(strToU8(JSON.stringify(body)), { level: 1 });
+}
+
+function unpack(bytes: Uint8Array): Batch {
+  const { schema, id, tables } = JSON.parse(strFromU8(inflateSync(bytes))) as Body;
+  if (schema > SCHEMA_VERSION) {
+    throw new SyncStopped('newer');
+  }
+  return {
+    id,
+    rows: tables.map(({ name, columns, rows }) => [
+      name,
+      rows.map((values) =>
+        Object.fromEntries(columns.map((column, index) => [column, values[index] ?? null])),
+      ),
+    ]),
+  };
+}
+
+/** The server keeps it, so that a new device can tell a wrong key from a bad batch. */
+export function keyCheckOf(recoveryKey: Uint8Array, vaultId: string): string {
+  return bytesToHex(hkdf(sha256, recoveryKey, strToU8(vaultId), strToU8('key check'), KEY_BYTES));
+}
+
+/** Each batch is bound to its format, vault and number, so the server cannot move or swap one. */
+export function createSealer(cipher: Cipher, recoveryKey: Uint8Array, vaultId: string): Sealer {
+  const key = hkdf(sha256, recoveryKey, strToU8(vaultId), strToU8('sync batch'), KEY_BYTES);
+  const place = (sequence: number): Uint8Array =>
+    strToU8(`${FORMAT_VERSION}.${vaultId}.${sequence}`);
+  return {
+    vaultId,
+    async seal(sequence, batch) {
+      return concatBytes(
+        Uint8Array.of(FORMAT_VERSION),
+        await cipher.seal(key, pack(batch), place(sequence)),
+      );
+    },
+    async open(sequence, bytes) {
+      const [format = 0] = bytes;
+      if (format !== FORMAT_VERSION) {
+        throw new SyncStopped(format > FORMAT_VERSION ? 'newer' : 'unreadable');
+      }
+      const plain = await cipher.open(key, bytes.slice(1), place(sequence)).catch(() => {
+        throw new SyncStopped('unreadable');
+      });
+      return unpack(plain);
+    },
+  };
+}

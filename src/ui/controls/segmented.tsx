@@ -1,0 +1,94 @@
+import { type ReactNode, useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconSource } from '../content/icon';
+import { Text } from '../content/text';
+import { ControlFill } from '../theme/theme';
+import { colors, radius, space, TARGET, type Tone } from '../theme/tokens';
+import { Touchable } from './touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A second line in pickers, which search also reads. */
+  detail?: string;
+  icon?: IconSource;
+  tone?: Tone;
+}
+
+export interface Choice<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Two to four choices side by side. With `tabs` they switch views; without, they set a value. */
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  tabs,
+  grow,
+}: Choice<Value> & { tabs?: boolean; grow?: boolean }): ReactNode {
+  const backgroundColor = useContext(ControlFill);
+  return (
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, grow && styles.grow, { backgroundColor }]}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            {...(tabs
+              ? { role: 'tab', 'aria-selected': chosen }
+              : { role: 'radio', 'aria-checked': chosen })}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, chosen && styles.chosen]}>
+              <Text
+                weight="medium"
+                align="center"
+                tone={chosen ? (option.tone ?? 'text') : 'muted'}
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    paddingHorizontal: 2,
+  },
+  grow: { flex: 1 },
+  target: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+    borderRadius: radius.control,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.small,
+  },
+  chosen: { backgroundColor: colors.selected },
+  label: { fontSize: 14 },
+});

@@ -1,0 +1,126 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useText } from '@/i18n';
+
+import { Icon, type IconSource } from '../content/icon';
+import { Text } from '../content/text';
+import { font } from '../theme/fonts';
+import { scaled } from '../theme/text-size';
+import { ControlFill, useColor } from '../theme/theme';
+import { CARD_PADDING, colors, space } from '../theme/tokens';
+import { IconButton } from './button';
+import { Field, type FieldProps, fieldStyles } from './field';
+
+export interface TextFieldProps extends TextInputProps, FieldProps {
+  label: string;
+  /** Shows the label as the placeholder only. */
+  hideLabel?: boolean;
+  icon?: IconSource;
+  /** A unit, or a control, at the right. */
+  suffix?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  grow,
+  icon,
+  suffix,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const accent = useColor();
+  const backgroundColor = useContext(ControlFill);
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={hideLabel ? undefined : label} error={error} hint={hint} grow={grow}>
+      <View
+        style={[
+          fieldStyles.box,
+          { backgroundColor },
+          focused && { borderColor: accent },
+          !!error && fieldStyles.invalid,
+        ]}
+      >
+        {icon && <Icon icon={icon} size={18} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          placeholder={hideLabel ? label : undefined}
+          placeholderTextColor={colors.muted}
+          selectionColor={accent}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={scaled([styles.input, input.multiline && styles.multiline, style], 2)}
+        />
+        {typeof suffix === 'string' ? <Text tone="muted">{suffix}</Text> : suffix}
+      </View>
+    </Field>
+  );
+}
+
+interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
+  label?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
+  const { t } = useText();
+  const clear = (
+    <IconButton
+      icon={X}
+      variant="ghost"
+      label={t('ui.clearSearch')}
+      onPress={() => input.onChangeText('')}
+      style={styles.clear}
+    />
+  );
+  return (
+    <TextField
+      label={label ?? t('common.search')}
+      hideLabel
+      icon={Search}
+      autoCorrect={false}
+      autoCapitalize="none"
+      returnKeyType="search"
+      suffix={input.value ? clear : null}
+      {...input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...font('regular'),
+    // The box around it shows focus.
+    ...Platform.select({ web: { outlineStyle: 'solid', outlineWidth: 0 } as const }),
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    color: colors.text,
+    // Safari on a phone zooms the page into any smaller field.
+    fontSize: 16,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  clear: { marginRight: -CARD_PADDING },
+});
