@@ -3,9 +3,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { SCHEMA } from '@/data/area-list';
 import { THREE_MONTHS } from '@/data/areas/sample/life';
 import { createTask } from '@/data/areas/tasks/actions';
-import { TABLE_NAMES } from '@/data/engine/schema/rows';
 
 import { button } from './support/backup';
 import { expect, expectAccessible, test } from './support/fixtures';
@@ -33,7 +33,9 @@ test('acceptance 10: Export offers a zip with JSON and CSV per entity, which a n
   const zip = await readFile(await download.path());
   const files = unzipSync(zip);
   expect(Object.keys(files)).toEqual(
-    expect.arrayContaining(TABLE_NAMES.flatMap((name) => [`json/${name}.json`, `csv/${name}.csv`])),
+    expect.arrayContaining(
+      SCHEMA.tableNames.flatMap((name) => [`json/${name}.json`, `csv/${name}.csv`]),
+    ),
   );
   const transactions = JSON.parse(strFromU8(files['json/transactions.json'])).length;
 

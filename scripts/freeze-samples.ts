@@ -3,19 +3,19 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
+import { SCHEMA } from '@/data/area-list';
 import { generateLife } from '@/data/areas/sample/life';
-import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { allRecords, exportBytes } from '@/data/testing/records';
 import { schemaShape } from '@/data/testing/schema-shape';
 import { openTestApp } from '@/data/testing/test-app';
 
-const FOLDER = `src/data/frozen/schema-${SCHEMA_VERSION}`;
+const FOLDER = `src/data/frozen/schema-${SCHEMA.version}`;
 const LIFE = { days: 40, transactions: 40, habits: 4, tasks: 12, workouts: 3 };
 
 async function freeze(): Promise<void> {
   if (existsSync(FOLDER) && !process.argv.includes('--replace')) {
-    throw new Error(`${FOLDER} exists. Raise SCHEMA_VERSION and add a migration first.`);
+    throw new Error(`${FOLDER} exists. Raise SCHEMA_VERSION first.`);
   }
   rmSync(FOLDER, { recursive: true, force: true });
   mkdirSync(FOLDER, { recursive: true });

@@ -1,6 +1,7 @@
-import { posix, relative, sep } from 'node:path';
+import { relative, sep } from 'node:path';
 
 import { ROOT } from '../lib/project.mjs';
+import { cycleProblem, targetOf } from './folder-cycles.mjs';
 
 /** @type {Record<string, string[]>} */
 const MAY_IMPORT = {
@@ -12,6 +13,9 @@ const MAY_IMPORT = {
   features: ['data', 'ui', 'i18n', 'platform', 'domain'],
   app: ['features'],
 };
+
+/** Inside `data`, each may import only those before it. */
+const DATA_LAYERS = ['engine', 'areas', 'transfer', 'online'];
 
 /** These bring areas together, each through its `index.ts`. */
 const GATHERING_AREAS = ['shell', 'home', 'capture', 'review', 'settings', 'onboarding'];
@@ -25,8 +29,8 @@ const IMPURE_PACKAGE = /^(react|expo|@expo|zustand|ky$|@tanstack|burnt|node:)/;
  */
 function packageProblem(from, name) {
   const [, layer] = from.split('/');
-  if (name.startsWith('@nozbe/') && layer !== 'data') {
-    return 'WatermelonDB belongs in data.';
+  if (name.startsWith('@nozbe/') && !from.startsWith('src/data/engine/database/')) {
+    return 'WatermelonDB belongs in data/engine/database.';
   }
   if (layer === 'domain' && IMPURE_PACKAGE.test(name)) {
     return 'domain may use pure libraries only.';
@@ -35,6 +39,27 @@ function packageProblem(from, name) {
     return 'Import each icon or font from its own file, or all of them are bundled.';
   }
   return undefined;
+}
+
+/**
+ * @param {string} from
+ * @param {string} layer
+ * @param {string} targetLayer
+ * @param {string} to
+ * @returns {string | undefined}
+ */
+function dataProblem(from, layer, targetLayer, to) {
+  const rank = DATA_LAYERS.indexOf(layer);
+  if (rank < 0) {
+    return undefined;
+  }
+  if (!DATA_LAYERS.slice(0, rank + 1).includes(targetLayer)) {
+    return `data/${layer} may not import data/${targetLayer}.`;
+  }
+  const namesArea = /^src\/data\/(areas|transfer\/importing)\//.test(to);
+  return namesArea && /^src\/data\/transfer\/(sync|export)\//.test(from)
+    ? "Sync, export and restore name no area. Add a step to the area's declaration."
+    : undefined;
 }
 
 /**
@@ -54,6 +79,9 @@ function projectProblem(from, to) {
   const isLayout = layer === 'app' && from.includes('/_layout.');
   if (layer !== targetLayer && !isLayout && !MAY_IMPORT[layer]?.includes(targetLayer)) {
     return `${layer} may not import ${targetLayer}.`;
+  }
+  if (layer === 'data' && targetLayer === 'data') {
+    return dataProblem(from, area, targetArea ?? '', to);
   }
   if (
     layer !== 'features' ||
@@ -79,10 +107,9 @@ export const layers = {
         return;
       }
       let message;
-      if (name.startsWith('@/')) {
-        message = projectProblem(from, `src/${name.slice(2)}`);
-      } else if (name.startsWith('.')) {
-        message = projectProblem(from, posix.join(posix.dirname(from), name));
+      const to = targetOf(from, name);
+      if (to) {
+        message = projectProblem(from, to) ?? cycleProblem(from, to);
       } else if (node.importKind !== 'type' || name.startsWith('@nozbe/')) {
         message = packageProblem(from, name);
       }

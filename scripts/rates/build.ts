@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { addDays, type Day, isoWeekKey } from '@/domain/calendar/days';
 import { isCurrency } from '@/domain/money/currency';
-import { type DatedRate, packHistory } from '@/domain/rates/history';
+import { type DatedRate, packHistory } from '@/domain/money/rates/history';
 
 import { currencyApiVersions, type DayOfRates, fetchCurrencyApi, fetchEcb } from './sources';
 

@@ -5,9 +5,9 @@ import { currentMoment } from '@/platform/clock';
 import { openConnection } from '@/platform/database/sqlite';
 
 import { takeWorthSnapshot } from './areas/money/worth/snapshot';
+import { startDay } from './engine/store/area-steps';
 import type { Store } from './engine/store/store';
 import { openStore } from './open-store';
-import { startDay } from './start-day';
 
 export const DATABASE_NAME = 'life.db';
 

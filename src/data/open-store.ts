@@ -1,11 +1,15 @@
-import { APP_SCHEMA } from './engine/database/app-schema';
-import { MIGRATIONS } from './engine/database/migrations';
-import { buildDerived, migrate } from './engine/database/prepare';
-import { Store, type StoreOptions } from './engine/store/store';
-import { FOLLOW_UPS } from './follow-ups';
+import { AREAS, SCHEMA } from './area-list';
+import { blankContext, readContext } from './areas/plans/context';
+import { xpGained } from './areas/xp/events';
+import { type Device, Store } from './engine/store/store';
 
-export async function openStore(options: Omit<StoreOptions, 'followUps'>): Promise<Store> {
-  await migrate(options.connection, APP_SCHEMA, MIGRATIONS);
-  await buildDerived(options.connection);
-  return Store.load({ ...options, followUps: FOLLOW_UPS });
+export function openStore(device: Device): Promise<Store> {
+  return Store.open({
+    ...device,
+    schema: SCHEMA,
+    areas: AREAS,
+    blankContext,
+    readContext,
+    xpGained,
+  });
 }

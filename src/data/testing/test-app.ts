@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { ENTITLEMENT } from '@/data/areas/plans/entitlement';
 import { finishOnboarding } from '@/data/areas/settings/actions';
+import { startDay } from '@/data/engine/store/area-steps';
 import type { Action } from '@/data/engine/store/change';
 import type { Store } from '@/data/engine/store/store';
 import type { Day } from '@/domain/calendar/days';
@@ -12,7 +13,6 @@ import type { Moment } from '@/platform/clock';
 import type { SqlConnection } from '@/platform/database/sql-connection';
 
 import { openStore } from '../open-store';
-import { startDay } from '../start-day';
 import { openNodeConnection } from './node-connection';
 
 export interface TestApp {

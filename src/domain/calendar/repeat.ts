@@ -68,3 +68,5 @@ export function occurrencesWithin(start: Day, repeat: Repeat, range: DayRange): 
   }
   return days;
 }
+
+export const MONTHLY: Repeat = { unit: 'month', interval: 1 };

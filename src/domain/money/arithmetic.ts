@@ -1,7 +1,7 @@
 import { type NumberMarks, type Parsed, parseDecimal } from '../decimal';
-import { divideRounded } from '../rates/convert';
 import { MAX_AMOUNT, type Minor, parseAmount } from './amount';
 import { type Currency, exponentOf } from './currency';
+import { divideRounded } from './rates/convert';
 
 export const OPERATORS = ['÷', '×', '−', '+'] as const;
 export const BACKSPACE = 'backspace';

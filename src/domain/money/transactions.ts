@@ -1,9 +1,9 @@
 import type { Day } from '../calendar/days';
-import { allocate } from '../rates/convert';
-import { type Converted, exactly, type Rates } from '../rates/rates';
 import type { Minor, Money } from './amount';
 import type { CategoryKind } from './categories';
 import type { Currency } from './currency';
+import { allocate } from './rates/convert';
+import { type Converted, exactly, type Rates } from './rates/rates';
 
 export const TRANSACTION_TYPES = ['expense', 'income', 'transfer', 'refund', 'adjustment'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];

@@ -8,10 +8,10 @@ import type { Reader } from '@/data/engine/store/reader';
 import { activeBackup } from '@/data/online/backup/link';
 import { needsBackupReminder, quietBackupReminder } from '@/data/online/backup/reminder';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { Notice } from '@/ui/layout/notice';
 
 import { useIsSample } from '../shared/session';

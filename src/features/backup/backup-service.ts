@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useLive, useStore } from '@/data/engine/live/live';
-import { TABLE_NAMES } from '@/data/engine/schema/rows';
 import type { Store } from '@/data/engine/store/store';
 import { ApiFailure, failedWith } from '@/data/online/api/failure';
 import type { Account } from '@/data/online/api/owner';
@@ -52,8 +51,8 @@ function keepSyncing(store: Store): () => void {
     runner.request();
   }
 
-  const unsubscribe = store.subscribe(({ sources }) => {
-    if (TABLE_NAMES.some((table) => sources.has(table))) {
+  const unsubscribe = store.subscribe(({ writes }) => {
+    if (store.schema.tableNames.some((table) => writes.has(table))) {
       runner.request(AFTER_WRITE_MS);
     }
   });

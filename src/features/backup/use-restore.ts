@@ -41,7 +41,7 @@ export function useRestore(): Restoring {
       throw new UnusableExport('tooLarge');
     }
     if (file.kind === 'picked') {
-      const archive = openExport(file.bytes);
+      const archive = openExport(file.bytes, store.schema.version);
       setStep({ name: 'preview', fileName: file.name, archive, progress: null });
     }
   }

@@ -5,7 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
-import { Column } from '@/ui/layout/layout';
+import { Column } from '@/ui/content/stack';
 import { ListRow } from '@/ui/layout/list-row';
 
 const EXAMPLES = [

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Row } from '@/ui/layout/layout';
+import { Row } from '@/ui/content/stack';
 import { useFontScale } from '@/ui/theme/text-size';
 import { space } from '@/ui/theme/tokens';
 

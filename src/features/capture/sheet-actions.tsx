@@ -5,10 +5,10 @@ import { Platform, StyleSheet, type View } from 'react-native';
 
 import { FREE_LIMITS } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/controls/field';
-import { Row } from '@/ui/layout/layout';
 
 export type Stage = 'typing' | 'listening' | 'review';
 

@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
-import { Row } from '@/ui/layout/layout';
 import { space } from '@/ui/theme/tokens';
 
 interface SheetTopProps {

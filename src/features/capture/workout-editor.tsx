@@ -3,8 +3,8 @@ import { Fragment, type ReactNode } from 'react';
 import { useAppContext } from '@/data/engine/live/live';
 import type { ExerciseEntry, WorkoutEntry } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { TextField } from '@/ui/controls/text-field';
-import { Row } from '@/ui/layout/layout';
 import { DateField } from '@/ui/pickers/date-picker';
 
 import type { EditorProps } from './editor-props';

@@ -9,11 +9,11 @@ import type { Day } from '@/domain/calendar/days';
 import { MAX_TIMES } from '@/domain/habits/schedule';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Stepper } from '@/ui/controls/stepper';
 import { TextField } from '@/ui/controls/text-field';
-import { Row } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Accent } from '@/ui/theme/theme';
 

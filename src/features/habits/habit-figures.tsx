@@ -6,10 +6,10 @@ import { removePause } from '@/data/areas/habits/breaks';
 import type { HabitDetails } from '@/data/areas/habits/details';
 import { useText } from '@/i18n';
 import { BarChart } from '@/ui/charts/bar-chart';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { space, type Tone } from '@/ui/theme/tokens';
 

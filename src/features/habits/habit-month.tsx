@@ -7,11 +7,11 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import { addMonths, type Day, dayParts, monthOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { StepButtons } from '@/ui/controls/step-buttons';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { MonthGrid } from '@/ui/pickers/calendar';
 import { radius, TARGET } from '@/ui/theme/tokens';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import type { HabitInput } from '@/data/areas/habits/actions';
-import { listCategories } from '@/data/areas/money/ledger/lists';
+import { listCategories } from '@/data/areas/money/lists';
 import { useLive } from '@/data/engine/live/live';
 import { toggled } from '@/domain/collections';
 import { HABIT_LINKS } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Chip } from '@/ui/controls/chip';
 import { Field } from '@/ui/controls/field';
-import { Row } from '@/ui/layout/layout';
 import { OptionField } from '@/ui/pickers/option-picker';
 
 type Link = Pick<HabitInput, 'link' | 'linkCategoryIds'>;

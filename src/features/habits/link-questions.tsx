@@ -7,11 +7,11 @@ import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { toggled } from '@/domain/collections';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 
 import { useAction } from '../shared/use-action';
 

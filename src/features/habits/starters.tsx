@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { createHabit, type HabitInput } from '@/data/areas/habits/actions';
 import { seedCategoryId } from '@/domain/money/categories';
 import { type Translate, useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Chip } from '@/ui/controls/chip';
-import { Column, Row } from '@/ui/layout/layout';
 import { space } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Row } from '@/ui/layout/layout';
 
 export function StreakBadge({ streak, small }: { streak: number; small?: boolean }): ReactNode {
   const { t, format } = useText();

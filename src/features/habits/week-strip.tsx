@@ -6,8 +6,8 @@ import { useAppContext } from '@/data/engine/live/live';
 import { weekdayOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
+import { Row } from '@/ui/content/stack';
 import { Touchable } from '@/ui/controls/touchable';
-import { Row } from '@/ui/layout/layout';
 import { radius, TARGET } from '@/ui/theme/tokens';
 
 import { DayDisc } from './day-disc';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '@/ui/layout/layout';
+import { Row } from '@/ui/content/stack';
 import { useLargeText } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 

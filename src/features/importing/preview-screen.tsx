@@ -1,13 +1,13 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listAccounts } from '@/data/areas/money/ledger/lists';
+import { listAccounts } from '@/data/areas/money/lists';
 import { NO_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
 import type { SkipReason } from '@/domain/importing/reading';
 import { useText } from '@/i18n';
+import { Column } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
 import { ChipTabs } from '@/ui/controls/chip';
-import { Column } from '@/ui/layout/layout';
 import { CardSlice, List } from '@/ui/layout/list';
 import { Screen } from '@/ui/layout/screen';
 import { space } from '@/ui/theme/tokens';

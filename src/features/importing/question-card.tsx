@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import type { Answers, ChosenColumns, Question } from '@/domain/importing/reading';
 import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { OptionField } from '@/ui/pickers/option-picker';
 
 interface QuestionProps {

@@ -1,16 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import type { Account } from '@/data/areas/money/ledger/lists';
+import type { Account } from '@/data/areas/money/lists';
 import type { Target } from '@/data/transfer/importing/targets';
 import { ACCOUNT_KINDS } from '@/domain/money/accounts';
 import type { Problem } from '@/domain/problems';
 import { fold } from '@/domain/text';
 import { MAX_NAME_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
+import { Column } from '@/ui/content/stack';
 import { TextField } from '@/ui/controls/text-field';
 import { Card } from '@/ui/layout/card';
-import { Column } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { CurrencyField } from '@/ui/pickers/currency-picker';
 import { OptionField } from '@/ui/pickers/option-picker';

@@ -5,9 +5,9 @@ import { keptStanding, markResultSeen } from '@/data/online/leagues/kept';
 import { refreshStanding } from '@/data/online/leagues/standing';
 import { tierNumbered } from '@/domain/leagues';
 import { useText } from '@/i18n';
+import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
-import { Column } from '@/ui/layout/layout';
 import { Sheet } from '@/ui/overlays/sheet';
 import { space } from '@/ui/theme/tokens';
 

@@ -6,9 +6,9 @@ import type { KeptStanding } from '@/data/online/leagues/kept';
 import { tierNumbered, TIERS, timeLeft } from '@/domain/leagues';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { useColor } from '@/ui/theme/theme';
 import { colors, radius, space } from '@/ui/theme/tokens';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Row } from '@/ui/layout/layout';
+import { Row } from '@/ui/content/stack';
 import { GUTTER } from '@/ui/theme/tokens';
 
 /** One line of chips that scrolls from edge to edge of the screen. */

@@ -3,7 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gem from 'lucide-react-native/icons/gem';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 
-import type { Account, Category } from '@/data/areas/money/ledger/lists';
+import type { Account, Category } from '@/data/areas/money/lists';
 import type { AccountKind } from '@/domain/money/accounts';
 import type { CategoryKind } from '@/domain/money/categories';
 import type { IconSource } from '@/ui/content/icon';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Total } from '@/domain/rates/total';
+import type { Total } from '@/domain/money/rates/total';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
 

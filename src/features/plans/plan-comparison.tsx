@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FREE_LIMITS, type LimitName } from '@/domain/plans/limits';
 import { type Translate, useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { useLargeText } from '@/ui/theme/theme';
 import { colors, radius, space, tint } from '@/ui/theme/tokens';
 

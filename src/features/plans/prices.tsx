@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Wire } from '@/data/online/api/contract';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { Row } from '@/ui/layout/layout';
 import { CARD_PADDING, colors, radius, space, tint } from '@/ui/theme/tokens';
 
 import type { Period } from './use-upgrade';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
 import { type IconSource, IconTile } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { space, type Tone } from '@/ui/theme/tokens';
 
 interface ComparisonProps {

@@ -6,10 +6,10 @@ import { weekReview } from '@/data/areas/review/week';
 import { useAppContext, useLive, useStore } from '@/data/engine/live/live';
 import { addDays, weekOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { StepButtons } from '@/ui/controls/step-buttons';
-import { Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';

@@ -5,9 +5,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { DATABASE_NAME } from '@/data/device-store';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
-import { Row } from '@/ui/layout/layout';
 import { colors, GUTTER, tint } from '@/ui/theme/tokens';
 
 import { openSession, useIsSample } from '../shared/session';

@@ -6,13 +6,13 @@ import Database from 'lucide-react-native/icons/database';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ComponentProps, type ReactNode, useContext, useEffect, useState } from 'react';
 
-import { UnknownSchemaError } from '@/data/engine/database/prepare';
+import { UnknownSchemaError } from '@/data/engine/database/migrate';
 import { useText } from '@/i18n';
 import { shareDatabaseCopy } from '@/platform/database/database-copy';
 import { showToast } from '@/platform/feedback/toast';
+import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
-import { Column } from '@/ui/layout/layout';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 

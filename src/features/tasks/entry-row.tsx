@@ -11,9 +11,9 @@ import type { Day } from '@/domain/calendar/days';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { type Translate, useText } from '@/i18n';
 import { Icon, type IconSource } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Check } from '@/ui/controls/check';
-import { Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { space, type Tone } from '@/ui/theme/tokens';
 

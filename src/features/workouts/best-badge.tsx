@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Row } from '@/ui/layout/layout';
 import { colors, radius, tint } from '@/ui/theme/tokens';
 
 export function BestBadge({ text }: { text: string }): ReactNode {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Column } from '@/ui/layout/layout';
+import { Column } from '@/ui/content/stack';
 import { CardSlice, List } from '@/ui/layout/list';
 import { ListRow } from '@/ui/layout/list-row';
 import { afterSheetCloses } from '@/ui/overlays/overlays';

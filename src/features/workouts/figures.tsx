@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Column, Row } from '@/ui/layout/layout';
 import { space } from '@/ui/theme/tokens';
 
 /** A few headline numbers side by side, which wrap under large text. */

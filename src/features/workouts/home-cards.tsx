@@ -7,8 +7,8 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import { daysOf, weekOf } from '@/domain/calendar/days';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { colors, space, tint } from '@/ui/theme/tokens';
 

@@ -9,11 +9,11 @@ import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
 import { showToast } from '@/platform/feedback/toast';
 import { ProgressBar } from '@/ui/content/progress-bar';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { colors } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';

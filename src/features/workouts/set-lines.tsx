@@ -5,8 +5,8 @@ import { useAppContext } from '@/data/engine/live/live';
 import type { Measure } from '@/domain/workouts/exercise';
 import type { SetValues } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Row } from '@/ui/layout/layout';
 
 import { setMarks, setText } from './wording';
 

@@ -3,8 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { liveWorkoutInFull, type WorkoutInFull } from '@/data/areas/workouts/history';
 import { useStore } from '@/data/engine/live/live';
-
-const TABLES = ['workouts', 'workout_entries', 'workout_sets'];
+import { isStale, type Reads } from '@/data/engine/store/staleness';
 
 /** Marks a write as the screen's own, which it has drawn already. */
 export type OwnWrite = <Value>(write: Promise<Value>) => Promise<Value>;
@@ -20,16 +19,20 @@ export function useLiveWorkout(): [stored: WorkoutInFull | null | undefined, own
 
   useFocusEffect(
     useCallback(() => {
+      let reads: Reads = { sources: new Set() };
       async function read(): Promise<void> {
         const { begun } = writes.current;
-        const workout = await store.readCached(liveWorkoutInFull);
+        const workout = await store.readCached((db) => {
+          reads = db;
+          return liveWorkoutInFull(db);
+        });
         // What was typed during the read is not in it.
         return begun === writes.current.begun ? setStored(workout) : read();
       }
       void read();
-      return store.subscribe(({ sources }) => {
+      return store.subscribe((event) => {
         const { begun, ended } = writes.current;
-        if (begun === ended && TABLES.some((table) => sources.has(table))) {
+        if (begun === ended && isStale(reads, event)) {
           void read();
         }
       });

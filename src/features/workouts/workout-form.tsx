@@ -7,8 +7,8 @@ import { useAppContext } from '@/data/engine/live/live';
 import { parseDecimal } from '@/domain/decimal';
 import { withoutEmptySets } from '@/domain/workouts/edits';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { TextField } from '@/ui/controls/text-field';
-import { Row } from '@/ui/layout/layout';
 import { DateField } from '@/ui/pickers/date-picker';
 import { space } from '@/ui/theme/tokens';
 

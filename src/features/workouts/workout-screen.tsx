@@ -14,10 +14,10 @@ import { newBest } from '@/domain/workouts/bests';
 import { volumeOf } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/screen';
 import { showMenu } from '@/ui/overlays/overlays';
 

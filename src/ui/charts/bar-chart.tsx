@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
-import { Column, Row } from '../layout/layout';
 import { useColor } from '../theme/theme';
 import { radius, space, type Tone } from '../theme/tokens';
 

@@ -5,8 +5,8 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { type Day, toEpochDay } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 
+import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
-import { Column, Row } from '../layout/layout';
 import { useColor } from '../theme/theme';
 import { colors, radius, space, type Tone } from '../theme/tokens';
 import { areaPath, linePath, plot } from './chart-path';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '../layout/layout';
+import { Row } from '../content/stack';
 import { Chip } from './chip';
 import { Field } from './field';
 import type { Choice } from './segmented';

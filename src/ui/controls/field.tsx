@@ -6,8 +6,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n';
 
 import { Icon, type IconSource } from '../content/icon';
+import { Column } from '../content/stack';
 import { Text } from '../content/text';
-import { Column } from '../layout/layout';
 import { ControlFill } from '../theme/theme';
 import { CARD_PADDING, colors, radius, space, type Tone } from '../theme/tokens';
 import { RevealError } from './reveal-errors';

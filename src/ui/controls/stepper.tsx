@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
 
+import { Row } from '../content/stack';
 import { Text } from '../content/text';
-import { Row } from '../layout/layout';
 import { IconButton } from './button';
 import { Field } from './field';
 

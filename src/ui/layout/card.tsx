@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useContext } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Touchable } from '../controls/touchable';
 import { ControlFill } from '../theme/theme';
 import { CARD_PADDING, colors, radius, space, TARGET } from '../theme/tokens';
-import { Row } from './layout';
 
 interface CardProps {
   title?: string;

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconSource, IconTile } from '../content/icon';
+import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Button } from '../controls/button';
 import { useFontScale } from '../theme/text-size';
 import { useColor } from '../theme/theme';
 import { CARD_PADDING, radius, space, TARGET, tint, type Tone } from '../theme/tokens';
-import { Column, Row } from './layout';
 
 const NARROWEST_MESSAGE = 190;
 

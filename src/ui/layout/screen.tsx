@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
 
+import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { IconButton } from '../controls/button';
 import { Accent, type AccentTone, InTabs, useLargeText, useWide } from '../theme/theme';
 import { colors, COLUMN_WIDTH, GUTTER, space, TARGET } from '../theme/tokens';
 import { AboveKeyboard } from './above-keyboard';
-import { Row } from './layout';
 
 const MIC_CLEARANCE = 92;
 const WIDE_COLUMN_WIDTH = 1120;

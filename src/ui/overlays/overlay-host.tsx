@@ -5,9 +5,9 @@ import { create } from 'zustand';
 import { useText } from '@/i18n';
 
 import { IconTile } from '../content/icon';
+import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Button } from '../controls/button';
-import { Column, Row } from '../layout/layout';
 import { ListRow } from '../layout/list-row';
 import { spring } from '../theme/motion';
 import { useFontScale } from '../theme/text-size';

@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
 
+import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { IconButton } from '../controls/button';
 import { AboveKeyboard } from '../layout/above-keyboard';
-import { Row } from '../layout/layout';
 import { ControlFill, InTabs, useWide } from '../theme/theme';
 import { colors, GUTTER, radius, space } from '../theme/tokens';
 import { useLatest } from '../use-latest';

@@ -6,9 +6,9 @@ import { COLOR_NAMES, type ColorName, ICON_NAMES, type IconName } from '@/domain
 import { useText } from '@/i18n';
 
 import { Icon, IconTile } from '../content/icon';
+import { Row } from '../content/stack';
 import { Field, SelectField } from '../controls/field';
 import { Touchable } from '../controls/touchable';
-import { Row } from '../layout/layout';
 import { Sheet } from '../overlays/sheet';
 import { colors, radius, TARGET, tint, type Tone } from '../theme/tokens';
 

@@ -19,11 +19,11 @@ import {
 import { useText } from '@/i18n';
 
 import { Icon } from '../content/icon';
+import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Chip, chosenProps, ChipTabs } from '../controls/chip';
 import { StepButtons } from '../controls/step-buttons';
 import { Touchable } from '../controls/touchable';
-import { Column, Row } from '../layout/layout';
 import { useColor } from '../theme/theme';
 import { radius, space, TARGET } from '../theme/tokens';
 

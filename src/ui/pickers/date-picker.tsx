@@ -4,9 +4,9 @@ import { type ReactNode, useContext, useState } from 'react';
 import { addDays, type Day, FIRST_DAY, LAST_DAY, weekOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 
+import { Row } from '../content/stack';
 import { Chip } from '../controls/chip';
 import { SelectField } from '../controls/field';
-import { Row } from '../layout/layout';
 import { Sheet } from '../overlays/sheet';
 import { Calendar, UserCalendar } from './calendar';
 import type { PickerFieldProps, PickerProps } from './option-picker';

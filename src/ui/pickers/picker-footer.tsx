@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useText } from '@/i18n';
 
+import { Row } from '../content/stack';
 import { Button } from '../controls/button';
-import { Row } from '../layout/layout';
 
 interface PickerFooterProps {
   clearLabel: string;

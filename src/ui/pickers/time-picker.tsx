@@ -8,12 +8,12 @@ import type { TimeOfDay } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { twoDigits } from '@/i18n/date-formats';
 
+import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { IconButton } from '../controls/button';
 import { Chip } from '../controls/chip';
 import { Field, SelectField } from '../controls/field';
 import { type Choice, Segmented } from '../controls/segmented';
-import { Row } from '../layout/layout';
 import { Sheet } from '../overlays/sheet';
 import { space } from '../theme/tokens';
 import type { PickerFieldProps, PickerProps } from './option-picker';

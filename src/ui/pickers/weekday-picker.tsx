@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { daysOf, type Weekday, weekdayOf, WEEKDAYS, weekOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 
+import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Field, type FieldProps } from '../controls/field';
 import { Touchable } from '../controls/touchable';
-import { Row } from '../layout/layout';
 import { ControlFill, useColor } from '../theme/theme';
 import { radius, TARGET } from '../theme/tokens';
 import { UserCalendar } from './calendar';

@@ -1,6 +1,6 @@
 import { activeHabits } from '@/data/areas/habits/histories';
-import type { Account, Category } from '@/data/areas/money/ledger/lists';
 import { entryChoices, knownNotes } from '@/data/areas/money/ledger/recent';
+import type { Account, Category } from '@/data/areas/money/lists';
 import { listProjects } from '@/data/areas/tasks/projects';
 import { openTasks } from '@/data/areas/tasks/queries';
 import type { Row } from '@/data/engine/schema/rows';

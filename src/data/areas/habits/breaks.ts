@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import { type Day, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
 import type { BreakKind } from '@/domain/habits/history';
 import { periodAt } from '@/domain/habits/periods';

@@ -1,7 +1,6 @@
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
 import { checkSchedule } from '@/domain/habits/schedule';
 import { fold } from '@/domain/text';
@@ -27,10 +26,10 @@ export interface AddedHistory {
 
 /** The days on which the habit has a tick or a skip. */
 export async function recordedDays(db: Reader, habitId: string): Promise<Set<Day>> {
-  const sql = `select json_group_array(day) as tuples from (
+  const sql = `
     select day from habit_ticks where habit_id = ? and deleted_at is null union all
-    select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null)`;
-  return new Set(await selectTuples<Day>(db, sql, [habitId, habitId]));
+    select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null`;
+  return new Set(await db.values<Day>('day', sql, [habitId, habitId]));
 }
 
 function insertHabit(

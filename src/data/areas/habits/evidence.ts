@@ -1,11 +1,9 @@
-import { IN_LIST } from '@/data/engine/store/lists';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import type { Day, DayRange } from '@/domain/calendar/days';
 
 async function daysFrom(db: Reader, select: string, args: (string | null)[]): Promise<Set<Day>> {
-  const sql = `select json_group_array(distinct day) as tuples from (${select})`;
-  return new Set(await selectTuples<Day>(db, sql, args));
+  return new Set(await db.values<Day>('day', `select distinct day from (${select})`, args));
 }
 
 const WITHIN = 'deleted_at is null and day between ? and ?';

@@ -1,15 +1,8 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
-import {
-  type Day,
-  FIRST_DAY,
-  fromEpochDay,
-  toEpochDay,
-  type Weekday,
-} from '@/domain/calendar/days';
-import type { Break, BreakKind, DatedSchedule, History } from '@/domain/habits/history';
-import type { Frequency } from '@/domain/habits/schedule';
+import { type Day, FIRST_DAY, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
+import type { Break, DatedSchedule, History } from '@/domain/habits/history';
 import { currentStreak } from '@/domain/habits/streaks';
 
 import { BLOCK_BITS, BLOCK_DAYS, epochDaySql } from './totals';
@@ -24,43 +17,49 @@ export interface Tracked {
 /** A period that holds a day began at most this long before it. */
 export const LONGEST_PERIOD_DAYS = 31;
 
-type Packed = [
-  firstTick: number | null,
-  schedules: [number, Frequency, number, Weekday[] | null][],
-  breaks: [BreakKind, number, number | null][],
-  blocks: [number, number[]][],
-];
+interface Packed {
+  id: string;
+  firstTick: number | null;
+  schedules: DatedSchedule[];
+  breaks: (Omit<Break, 'to'> & { to: number | null })[];
+  blocks: { block: number; totals: number[] }[];
+}
 
 // One text value for all habits: rows cost far more than bytes on their way out of the database.
 const PACKED_SQL = `
-  select '[' || group_concat('[' || habit.key || ',[' ||
-    coalesce((select ${epochDaySql('min(day)')} from habit_ticks
-      where habit_id = habit.value and deleted_at is null), 'null') || ',' ||
-    (select json_group_array(json_array(${epochDaySql('from_day')}, frequency, target, json(weekdays)))
-      from habit_schedules where habit_id = habit.value and deleted_at is null) || ',' ||
-    (select json_group_array(json_array(kind, ${epochDaySql('from_day')}, ${epochDaySql('to_day')}))
+  select json_group_array(json_object(
+    'id', habit.value,
+    'firstTick', (select ${epochDaySql('min(day)')} from habit_ticks
+      where habit_id = habit.value and deleted_at is null),
+    'schedules', (select json_group_array(json_object('from', ${epochDaySql('from_day')},
+        'frequency', frequency, 'target', target, 'weekdays', json(weekdays)))
+      from habit_schedules where habit_id = habit.value and deleted_at is null),
+    'breaks', (select json_group_array(json_object('kind', kind,
+        'from', ${epochDaySql('from_day')}, 'to', ${epochDaySql('to_day')}))
       from habit_breaks where habit_id = habit.value and deleted_at is null
-      and (to_day is null or to_day >= ?)) || ',[' ||
-    coalesce((select group_concat('[' || block || ',' || totals || ']') from habit_totals
-      where habit_id = habit.value and block >= ?), '') || ']]]') || ']' as tuples
+      and (to_day is null or to_day >= ?)),
+    'blocks', (select json_group_array(json_object('block', block, 'totals', json(totals)))
+      from habit_totals where habit_id = habit.value and block >= ?))) as list
   from json_each(?) habit`;
 
 const EMPTY_BLOCK = Array<number>(BLOCK_DAYS).fill(0);
 /** Stands in while a sync has brought a habit but not yet its schedule. */
 const EVERY_DAY: DatedSchedule = { from: 0, frequency: 'daily', target: 1, weekdays: null };
 
-function unpack(db: Reader, habit: Habit, [firstTick, dated, breaks, blocks]: Packed): History {
-  const [first = EVERY_DAY, ...later] = dated
-    .map(([from, frequency, target, weekdays]) => ({ from, frequency, target, weekdays }))
-    .sort((one, other) => one.from - other.from);
-  const byBlock = new Map(blocks);
+function unpack(
+  db: Reader,
+  habit: Habit,
+  { firstTick, schedules, breaks, blocks }: Packed,
+): History {
+  const [first = EVERY_DAY, ...later] = schedules.sort((one, other) => one.from - other.from);
+  const byBlock = new Map(blocks.map(({ block, totals }) => [block, totals]));
   const firstBlock = blocks.length > 0 ? Math.min(...byBlock.keys()) : 0;
   const length = blocks.length > 0 ? Math.max(...byBlock.keys()) - firstBlock + 1 : 0;
   const filled = Array.from({ length }, (_, at) => byBlock.get(firstBlock + at) ?? EMPTY_BLOCK);
   return {
     start: Math.min(toEpochDay(habit.startedOn), firstTick ?? Infinity),
     schedules: [first, ...later],
-    breaks: breaks.map(([kind, from, to]): Break => ({ kind, from, to: to ?? Infinity })),
+    breaks: breaks.map(({ kind, from, to }): Break => ({ kind, from, to: to ?? Infinity })),
     totals: ([] as number[]).concat(...filled),
     totalsFrom: firstBlock * BLOCK_DAYS,
     weekStart: db.settings.weekStart,
@@ -77,15 +76,15 @@ export async function track(
     return [];
   }
   const first = toEpochDay(from) - LONGEST_PERIOD_DAYS;
-  const tuples = await selectTuples<[number, Packed]>(db, PACKED_SQL, [
+  const [row] = await db.all<{ list: string }>(PACKED_SQL, [
     fromEpochDay(first),
     first >> BLOCK_BITS,
     JSON.stringify(habits.map(({ id }) => id)),
   ]);
-  const packed = new Map(tuples);
-  return habits.map((habit, index) => ({
+  const packed = byId(JSON.parse(row?.list ?? '[]') as Packed[]);
+  return habits.map((habit) => ({
     habit,
-    history: unpack(db, habit, packed.get(index) as Packed),
+    history: unpack(db, habit, packed.get(habit.id) as Packed),
   }));
 }
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { deleteCategory } from '@/data/areas/money/ledger/categories';
+import { deleteCategory } from '@/data/areas/money/categories';
 import { seedAccountId } from '@/data/areas/settings/actions';
 import { deleteWorkout } from '@/data/areas/workouts/actions';
 import { logWorkout } from '@/data/areas/workouts/named';

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 
+import { startDay } from '@/data/engine/store/area-steps';
 import { openStore } from '@/data/open-store';
-import { startDay } from '@/data/start-day';
 import { openNodeConnection } from '@/data/testing/node-connection';
 import { localDayOf } from '@/platform/clock';
 

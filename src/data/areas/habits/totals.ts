@@ -24,7 +24,6 @@ function add(row: string, sign: '' | '-', source = ''): string {
  */
 export const HABIT_TOTALS: Derived = {
   name: 'habit_totals',
-  sources: ['habit_ticks'],
   sql: `
     create table habit_totals (
       habit_id text, block integer, totals text, primary key (habit_id, block)

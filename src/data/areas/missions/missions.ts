@@ -1,8 +1,8 @@
 import { countHabitsWithinReach } from '@/data/areas/habits/reach';
 import { countWorkoutsThisMonth } from '@/data/areas/workouts/usage';
 import { awardXp, revokeXp } from '@/data/areas/xp/events';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day, DayRange } from '@/domain/calendar/days';
 import { allowance } from '@/domain/plans/limits';

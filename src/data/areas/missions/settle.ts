@@ -1,5 +1,6 @@
+import { IN_LIST } from '@/data/engine/database/lists';
+import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Day } from '@/domain/calendar/days';
 import { TRANSACTION_XP_PER_DAY, XP } from '@/domain/xp/awards';
 
@@ -21,7 +22,7 @@ async function capTransactionXp(change: Change, days: Day[]): Promise<void> {
   }
 }
 
-export async function settleXpOn(change: Change, days: Day[]): Promise<void> {
+async function settleXpOn(change: Change, days: Day[]): Promise<void> {
   if (days.length > 0) {
     const distinct = [...new Set(days)];
     await capTransactionXp(change, distinct);
@@ -32,4 +33,9 @@ export async function settleXpOn(change: Change, days: Day[]): Promise<void> {
 export function settleXp(change: Change): Promise<void> {
   const days = change.written('xp_events').map(({ after }) => after.day);
   return settleXpOn(change, days);
+}
+
+export async function settleMergedXp(change: Change): Promise<void> {
+  const unsent = `select distinct day from xp_events where ${UNSYNCED}`;
+  await settleXpOn(change, await change.values<Day>('day', unsent));
 }

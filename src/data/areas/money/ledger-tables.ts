@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import {
-  amount,
+  amountIn,
+  anyId,
   color,
   currency,
   day,
@@ -11,17 +12,12 @@ import {
   note,
   position,
   reference,
+  signedAmountIn,
 } from '@/data/engine/schema/columns';
-import { flag, json, number, oneOf, optional, table, text } from '@/data/engine/schema/table';
+import { flag, oneOf, optional, partsOf, table, text, together } from '@/data/engine/schema/table';
 import { ACCOUNT_KINDS } from '@/domain/money/accounts';
 import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
 import { MAX_SPLITS, TRANSACTION_TYPES } from '@/domain/money/transactions';
-import { amountRule, because, idRule, signedAmountRule } from '@/domain/validation';
-
-const splitsRule = v.pipe(
-  v.array(v.object({ categoryId: idRule, amount: amountRule })),
-  v.maxLength(MAX_SPLITS, because('tooMany', { max: MAX_SPLITS })),
-);
 
 export const ledgerTables = {
   accounts: table({
@@ -30,7 +26,7 @@ export const ledgerTables = {
     kind: oneOf(ACCOUNT_KINDS),
     currency,
     /** Signed: what is owed is negative. */
-    openingBalance: number(signedAmountRule),
+    openingBalance: signedAmountIn('currency'),
     /** The last day on which the user stated the real balance. */
     balanceStatedOn: optional(day),
     archived: flag(),
@@ -46,31 +42,39 @@ export const ledgerTables = {
     archived: flag(),
     position,
     /** Set on deletion: the category that took its records. */
-    movedToId: optional(reference),
+    movedToId: optional(anyId),
   }),
   transactions: table(
     {
-      type: oneOf(TRANSACTION_TYPES),
-      amount,
-      currency,
-      accountId: reference,
-      /** The signed effect on the account, in the account's currency. */
-      accountAmount: number(signedAmountRule),
-      toAccountId: optional(reference),
-      /** What a transfer brought, in the receiving account's currency. */
-      toAmount: optional(amount),
-      categoryId: optional(reference),
-      /** In place of a category. The parts add up to `amount`. */
-      splits: optional(json(splitsRule)),
+      ...together({
+        type: oneOf(TRANSACTION_TYPES),
+        amount: amountIn('currency'),
+        currency,
+        accountId: reference('accounts'),
+        /** The signed effect on the account, in the account's currency. */
+        accountAmount: signedAmountIn('accountId'),
+        toAccountId: optional(reference('accounts')),
+        /** What a transfer brought, in the receiving account's currency. */
+        toAmount: optional(amountIn('toAccountId')),
+        /** In place of a category. The parts add up to `amount`. */
+        splits: optional(
+          partsOf(
+            { categoryId: reference('categories'), amount: amountIn('currency') },
+            MAX_SPLITS,
+          ),
+        ),
+      }),
+      categoryId: optional(reference('categories')),
       day,
       note,
       source: oneOf(['manual', 'voice', 'import', 'repeat']),
-      repeatId: optional(reference),
+      repeatId: optional(reference('repeats')),
       importId,
       /** What identifies the row in its bank file, so that importing it again adds nothing. */
       importKey: optional(text(v.string())),
     },
     {
+      datedBy: 'day',
       indexes: {
         // Holds what search and its total read, so that they never walk the much wider table.
         day: '(day, created_at, type, currency, amount, note) where deleted_at is null',
@@ -80,18 +84,11 @@ export const ledgerTables = {
         split: '(day) where deleted_at is null and splits is not null',
         currency: '(currency, day) where deleted_at is null',
       },
-      mergeTogether: [
-        [
-          'type',
-          'amount',
-          'currency',
-          'accountId',
-          'accountAmount',
-          'toAccountId',
-          'toAmount',
-          'splits',
-        ],
-      ],
     },
   ),
 };
+
+type LedgerTables = typeof ledgerTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends LedgerTables {}
+}

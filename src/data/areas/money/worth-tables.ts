@@ -1,35 +1,51 @@
 import * as v from 'valibot';
 
-import { amount, color, currency, day, icon, name, reference } from '@/data/engine/schema/columns';
-import { flag, number, optional, table } from '@/data/engine/schema/table';
-import { signedAmountRule } from '@/domain/validation';
+import {
+  amountIn,
+  color,
+  currency,
+  day,
+  icon,
+  name,
+  owner,
+  reference,
+  signedAmountIn,
+} from '@/data/engine/schema/columns';
+import { flag, number, optional, table, together } from '@/data/engine/schema/table';
 
 export const worthTables = {
   goals: table({
     name,
-    target: amount,
+    target: amountIn('currency'),
     currency,
     deadline: optional(day),
     /** Where contributions come from. Without one, the goal only tracks. */
-    accountId: optional(reference),
+    accountId: optional(reference('accounts')),
     icon,
     color,
     archived: flag(),
   }),
-  goal_contributions: table(
-    {
-      goalId: reference,
+  goal_contributions: table({
+    goalId: owner('goals'),
+    ...together({
       /** In the goal's currency. Negative for a withdrawal. */
-      amount: number(signedAmountRule),
-      accountId: optional(reference),
+      amount: signedAmountIn('goalId'),
+      accountId: optional(reference('accounts')),
       /** The signed effect on the account, in the account's currency. */
-      accountAmount: optional(number(signedAmountRule)),
-      day,
-    },
-    { mergeTogether: [['amount', 'accountId', 'accountAmount']] },
-  ),
-  net_worth_snapshots: table(
-    { day, baseCurrency: currency, total: number(v.number()) },
-    { mergeTogether: [['baseCurrency', 'total']] },
-  ),
+      accountAmount: optional(signedAmountIn('accountId')),
+    }),
+    day,
+  }),
+  net_worth_snapshots: table({
+    day,
+    ...together({
+      baseCurrency: currency,
+      total: { ...number(v.number()), currencyFrom: 'baseCurrency' },
+    }),
+  }),
 };
+
+type WorthTables = typeof worthTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends WorthTables {}
+}

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import type { Currency } from '@/domain/money/currency';
-import { type RateSeries, unpackHistory } from '@/domain/rates/history';
-import { rateFileSchema, type RateSource } from '@/domain/rates/rate-file';
+import { type RateSeries, unpackHistory } from '@/domain/money/rates/history';
+import { rateFileSchema, type RateSource } from '@/domain/money/rates/rate-file';
 
 // Both files load on first use, so someone with one currency never pays for them.
 export const bundledRateSource: RateSource = {

@@ -4,9 +4,9 @@ import type { Change } from '@/data/engine/store/change';
 import type { Local, Reader } from '@/data/engine/store/reader';
 import { fromEpochDay } from '@/domain/calendar/days';
 import { type Currency, isCurrency } from '@/domain/money/currency';
-import type { DatedRate } from '@/domain/rates/history';
-import { type RateFile, rateFileSchema } from '@/domain/rates/rate-file';
-import { RATE_BASE } from '@/domain/rates/rates';
+import type { DatedRate } from '@/domain/money/rates/history';
+import { type RateFile, rateFileSchema } from '@/domain/money/rates/rate-file';
+import { RATE_BASE } from '@/domain/money/rates/rates';
 import { validate } from '@/domain/validation';
 
 import { bundledRateSource } from './bundled';

@@ -2,8 +2,8 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import type { Money } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import { type RateSeries, withRates } from '@/domain/rates/history';
-import { type Converted, RATE_BASE, Rates } from '@/domain/rates/rates';
+import { type RateSeries, withRates } from '@/domain/money/rates/history';
+import { type Converted, RATE_BASE, Rates } from '@/domain/money/rates/rates';
 
 import { bundledSeries } from './bundled';
 import { fetchedRates } from './fetched';

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import type { Currency } from '@/domain/money/currency';
-import { RATE_BASE } from '@/domain/rates/rates';
+import { RATE_BASE } from '@/domain/money/rates/rates';
 import { refuseField } from '@/domain/refusal';
 import { currencyRule, dayRule, validate } from '@/domain/validation';
 

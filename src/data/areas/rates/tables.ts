@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { currency, day } from '@/data/engine/schema/columns';
 import { table, text } from '@/data/engine/schema/table';
-import { MAX_RATE, MIN_RATE } from '@/domain/rates/rate-file';
+import { MAX_RATE, MIN_RATE } from '@/domain/money/rates/rate-file';
 import { because } from '@/domain/validation';
 
 const rateRule = v.pipe(
@@ -15,3 +15,8 @@ export const rateTables = {
   /** Rates set by hand, as decimal text: units of the currency per US dollar. */
   manual_rates: table({ currency, day, rate: text(rateRule) }),
 };
+
+type RateTables = typeof rateTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends RateTables {}
+}

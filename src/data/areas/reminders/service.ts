@@ -1,3 +1,4 @@
+import { isStale } from '@/data/engine/store/staleness';
 import type { Store } from '@/data/engine/store/store';
 import { planReminders, type Reminder, type ReminderPlan } from '@/domain/reminders/plan';
 import { localInstantOf } from '@/platform/clock';
@@ -37,8 +38,8 @@ export class ReminderService {
     this.store = store;
     this.queue = queue;
     this.wording = wording;
-    this.unsubscribe = store.subscribe(({ sources, contextChanged }) => {
-      if (contextChanged || [...sources].some((source) => this.sources.has(source))) {
+    this.unsubscribe = store.subscribe((event) => {
+      if (isStale({ sources: this.sources }, event)) {
         this.refreshSoon();
       }
     });

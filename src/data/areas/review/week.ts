@@ -1,5 +1,5 @@
 import { habitScores } from '@/data/areas/habits/figures';
-import { type Category, listCategories } from '@/data/areas/money/ledger/lists';
+import { type Category, listCategories } from '@/data/areas/money/lists';
 import { type PeriodTotals, totalsWithin } from '@/data/areas/money/sums/category-totals';
 import { type TaskCounts, taskCounts } from '@/data/areas/tasks/queries';
 import { type TrainingTotals, trainingTotals } from '@/data/areas/workouts/totals';

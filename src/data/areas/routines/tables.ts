@@ -1,4 +1,4 @@
-import { color, day, icon, name, position, reference } from '@/data/engine/schema/columns';
+import { anyId, color, day, icon, name, owner, position } from '@/data/engine/schema/columns';
 import { number, oneOf, optional, table, text } from '@/data/engine/schema/table';
 import { quantityRule } from '@/domain/habits/schedule';
 import { STEP_KINDS } from '@/domain/routines/steps';
@@ -8,10 +8,10 @@ export const routineTables = {
   routines: table({ name, icon, color, position }),
   routine_steps: table(
     {
-      routineId: reference,
+      routineId: owner('routines'),
       kind: oneOf(STEP_KINDS),
       /** The habit or the task. */
-      refId: optional(reference),
+      refId: optional(anyId),
       /** For a plain step. */
       title: optional(text(requiredTextRule(MAX_TITLE_LENGTH))),
       position,
@@ -21,7 +21,7 @@ export const routineTables = {
   /** A day's run is the checks of that day. A task step needs none: the task says it all. */
   routine_checks: table(
     {
-      stepId: reference,
+      stepId: owner('routine_steps'),
       day,
       /** What a habit step added, to take back if it is unchecked. */
       quantity: optional(number(quantityRule)),
@@ -29,3 +29,8 @@ export const routineTables = {
     { indexes: { day: '(day)' } },
   ),
 };
+
+type RoutineTables = typeof routineTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends RoutineTables {}
+}

@@ -3,7 +3,7 @@ import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { totalsWithin } from '@/data/areas/money/sums/category-totals';
 import type { Change } from '@/data/engine/store/change';
 import { addDays, addMonths, type Day } from '@/domain/calendar/days';
-import { nextOccurrence, type Repeat } from '@/domain/calendar/repeat';
+import { nextOccurrence, MONTHLY } from '@/domain/calendar/repeat';
 import { budgetIdOf, monthKeyOf } from '@/domain/money/budgets/terms';
 import { type CategoryKey, seedCategoryId } from '@/domain/money/categories';
 
@@ -11,7 +11,6 @@ import { samplePricer } from './ledger';
 import { BILLS, NOTES, sampleAccountId, type Wording } from './ledger-plan';
 import type { LifeSize } from './life';
 
-const MONTHLY: Repeat = { unit: 'month', interval: 1 };
 const DAYS_A_MONTH = 30.4;
 /** `room` is the limit as a share of the usual month's spending. */
 const BUDGETS: { key: CategoryKey; room: number; rollover: boolean }[] = [

@@ -1,19 +1,28 @@
-import * as v from 'valibot';
-
 import {
+  anyId,
   color,
   day,
   importId,
   instant,
   name,
   note,
+  owner,
   position,
   reference,
   time,
 } from '@/data/engine/schema/columns';
-import { flag, json, number, optional, table, text } from '@/data/engine/schema/table';
+import {
+  flag,
+  json,
+  listOf,
+  number,
+  optional,
+  table,
+  text,
+  together,
+} from '@/data/engine/schema/table';
 import { repeatSchema } from '@/domain/calendar/repeat';
-import { idRule, integerRule, MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
+import { integerRule, MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 
 export const OPEN = 'deleted_at is null and completed_on is null';
 /** The earlier of the due and planned days: when a task enters Today. */
@@ -31,23 +40,24 @@ export const taskTables = {
     {
       title: text(requiredTextRule(MAX_TITLE_LENGTH)),
       note,
-      projectId: optional(reference),
-      parentId: optional(reference),
+      projectId: optional(reference('projects')),
+      parentId: optional(owner('tasks')),
       position,
       priority: number(integerRule(1, 4)),
-      dueDay: optional(day),
+      ...together({
+        dueDay: optional(day),
+        repeatStart: optional(day),
+        /** How many occurrences came before this one. */
+        round: number(integerRule(0, 1_000_000)),
+      }),
       dueTime: optional(time),
       plannedDay: optional(day),
       repeat: optional(json(repeatSchema)),
       repeatFromCompletion: flag(),
-      repeatStart: optional(day),
-      seriesId: optional(reference),
-      /** How many occurrences came before this one. */
-      round: number(integerRule(0, 1_000_000)),
+      seriesId: optional(reference('tasks')),
       /** On a finished occurrence: the subtasks that it reset, to tick again if it is reopened. */
-      resetSubtaskIds: optional(json(v.array(idRule))),
-      completedOn: optional(day),
-      completedAt: optional(instant),
+      resetSubtaskIds: optional(listOf(anyId)),
+      ...together({ completedOn: optional(day), completedAt: optional(instant) }),
       /** It was finished before it came here, so reopening and finishing it earns nothing. */
       arrivedDone: flag(),
       importId,
@@ -64,10 +74,11 @@ export const taskTables = {
         parent: '(parent_id) where parent_id is not null',
         series: '(series_id, round) where series_id is not null',
       },
-      mergeTogether: [
-        ['dueDay', 'round', 'repeatStart'],
-        ['completedOn', 'completedAt'],
-      ],
     },
   ),
 };
+
+type TaskTables = typeof taskTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends TaskTables {}
+}

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import { byId } from '@/domain/collections';
 import { validate } from '@/domain/validation';

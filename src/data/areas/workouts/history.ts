@@ -1,7 +1,6 @@
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { type Day, LAST_DAY } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { type WorkoutExercise, totalVolume } from '@/domain/workouts/workout';
@@ -27,10 +26,10 @@ export async function workoutHistory(
 ): Promise<{ ids: string[]; hidden: number }> {
   const from = firstVisibleDay(db.plan, db.today);
   const [ids, hidden] = await Promise.all([
-    selectTuples<string>(
-      db,
-      `select json_group_array(id) as tuples from (select id from workouts
-        where deleted_at is null and ${FINISHED_WITHIN} order by day desc, coalesce(started_at, created_at) desc limit ?)`,
+    db.values<string>(
+      'id',
+      `select id from workouts
+        where deleted_at is null and ${FINISHED_WITHIN} order by day desc, coalesce(started_at, created_at) desc limit ?`,
       [from, LAST_DAY, limit],
     ),
     db.number(

@@ -1,5 +1,4 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { addMonths, type Day, LAST_DAY, laterOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import {
@@ -41,35 +40,23 @@ export async function lastEntry(
   return entries.find((entry) => entry.exerciseId === exerciseId && entry.sets.length > 0) ?? null;
 }
 
-type PackedSet = [
-  day: Day,
-  weight: number | null,
-  weightUnit: SetValues['weightUnit'],
-  reps: number | null,
-  seconds: number | null,
-  distance: number | null,
-  distanceUnit: SetValues['distanceUnit'],
-];
+const LOGGED = [
+  'day',
+  'weight',
+  'weightUnit',
+  'reps',
+  'seconds',
+  'distance',
+  'distanceUnit',
+] as const;
 
 async function readSets(
   db: Reader,
   select: string,
   args: (string | number)[],
 ): Promise<DatedSet[]> {
-  const sql = `select json_group_array(json_array(day, ${VALUES})) as tuples from (${select})`;
-  return (await selectTuples<PackedSet>(db, sql, args)).map(
-    ([day, weight, weightUnit, reps, seconds, distance, distanceUnit]) => ({
-      day,
-      kind: 'normal',
-      weight,
-      weightUnit,
-      reps,
-      seconds,
-      distance,
-      distanceUnit,
-      rpe: null,
-    }),
-  );
+  const sets = await db.many<Pick<DatedSet, (typeof LOGGED)[number]>>(LOGGED, select, args);
+  return sets.map((set) => Object.assign(set, { kind: 'normal' as const, rpe: null }));
 }
 
 /** Each different working set, on the day it was first done. */

@@ -47,7 +47,6 @@ const FIRSTS = `
 /** The done sets of finished workouts, stored by exercise and day, so that a history is one range. */
 export const SET_LOG: Derived = {
   name: 'set_log',
-  sources: ['workouts', 'workout_entries', 'workout_sets'],
   sql: `
     create table set_log (
       exercise_id text, day text, began_at integer, set_id text, workout_id text, entry_id text,

@@ -1,5 +1,22 @@
-import { day, importId, instant, note, position, reference } from '@/data/engine/schema/columns';
-import { flag, json, number, oneOf, optional, table, text } from '@/data/engine/schema/table';
+import {
+  day,
+  importId,
+  instant,
+  note,
+  owner,
+  position,
+  reference,
+} from '@/data/engine/schema/columns';
+import {
+  flag,
+  json,
+  number,
+  oneOf,
+  optional,
+  table,
+  text,
+  together,
+} from '@/data/engine/schema/table';
 import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 import { MEASURES, MUSCLES } from '@/domain/workouts/exercise';
 import { SET_KINDS, SET_RULES } from '@/domain/workouts/sets';
@@ -14,10 +31,12 @@ export const workoutTables = {
     {
       name: optional(name),
       day,
-      /** Only a finished workout counts for XP, history, bests and habits. */
-      status: oneOf(['live', 'finished']),
+      ...together({
+        /** Only a finished workout counts for XP, history, bests and habits. */
+        status: oneOf(['live', 'finished']),
+        durationMin: optional(number(durationRule)),
+      }),
       startedAt: optional(instant),
-      durationMin: optional(number(durationRule)),
       note,
       enteredOn: day,
       source: oneOf(['manual', 'voice', 'import']),
@@ -28,14 +47,13 @@ export const workoutTables = {
         day: '(status, day) where deleted_at is null',
         entry: '(entered_on, source) where deleted_at is null',
       },
-      mergeTogether: [['status', 'durationMin']],
     },
   ),
   workout_entries: table(
     {
-      workoutId: reference,
+      workoutId: owner('workouts'),
       /** An id from the library, or of a row in `exercises`. */
-      exerciseId: reference,
+      exerciseId: reference('exercises'),
       position,
       note,
       restSeconds: number(restRule),
@@ -45,27 +63,29 @@ export const workoutTables = {
   ),
   workout_sets: table(
     {
-      entryId: reference,
+      entryId: owner('workout_entries'),
       position,
       kind: oneOf(SET_KINDS),
-      weight: optional(number(SET_RULES.weight)),
-      weightUnit: oneOf(WEIGHT_UNITS),
+      ...together({ weight: optional(number(SET_RULES.weight)), weightUnit: oneOf(WEIGHT_UNITS) }),
       reps: optional(number(SET_RULES.reps)),
       seconds: optional(number(SET_RULES.seconds)),
-      distance: optional(number(SET_RULES.distance)),
-      distanceUnit: oneOf(DISTANCE_UNITS),
+      ...together({
+        distance: optional(number(SET_RULES.distance)),
+        distanceUnit: oneOf(DISTANCE_UNITS),
+      }),
       rpe: optional(number(SET_RULES.rpe)),
       done: flag(),
     },
     {
       indexes: { entry: '(entry_id)' },
-      mergeTogether: [
-        ['weight', 'weightUnit'],
-        ['distance', 'distanceUnit'],
-      ],
     },
   ),
   /** The user's own exercises. The library is part of the app. */
   exercises: table({ name, muscle: oneOf(MUSCLES), measure: oneOf(MEASURES), importId }),
   workout_templates: table({ name, note, entries: json(entriesRule) }),
 };
+
+type WorkoutTables = typeof workoutTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends WorkoutTables {}
+}

@@ -1,14 +1,14 @@
 import type { Derived } from '@/data/engine/schema/table';
 import type { Reader } from '@/data/engine/store/reader';
-import { accountTotal } from '@/data/online/api/account-total';
 import type { DayRange } from '@/domain/calendar/days';
 import { type Level, levelOf } from '@/domain/xp/levels';
+
+import { accountTotal } from './account-total';
 
 const counted = (row: string): string => `iif(${row}.deleted_at is null, ${row}.amount, 0)`;
 
 export const XP_TOTAL: Derived = {
   name: 'xp_total',
-  sources: ['xp_events'],
   sql: `
     create table xp_total as
       select coalesce(sum(amount), 0) as amount from xp_events where deleted_at is null;

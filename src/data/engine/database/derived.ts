@@ -1,26 +1,43 @@
-import { HABIT_TOTALS } from '@/data/areas/habits/totals';
-import { LEDGER_STAMPS } from '@/data/areas/money/budgets/stamps';
-import { ACCOUNT_SUMS, CATEGORY_SUMS } from '@/data/areas/money/sums/tables';
-import { SET_LOG } from '@/data/areas/workouts/set-log';
-import { XP_TOTAL } from '@/data/areas/xp/totals';
-import { XP_OUTBOX } from '@/data/online/outbox/table';
+import type { SqlConnection } from '@/platform/database/sql-connection';
 
-import type { Derived } from '../schema/table';
+import type { Schema } from '../schema/schema';
+import { inTransaction } from './transaction';
 
-/** Tables of sums and search text that triggers keep in step with the records. */
-export const DERIVED: Derived[] = [
-  XP_TOTAL,
-  XP_OUTBOX,
-  ACCOUNT_SUMS,
-  CATEGORY_SUMS,
-  LEDGER_STAMPS,
-  SET_LOG,
-  HABIT_TOTALS,
-];
+interface Built {
+  name: string;
+  sql: string;
+}
 
-const SOURCES = new Map(DERIVED.map(({ name, sources }) => [name, sources]));
+export async function builtDerived(connection: SqlConnection): Promise<Built[]> {
+  return (await connection.query('select name, sql from derived', [])) as unknown as Built[];
+}
 
-/** The tables whose writes change what this table holds. */
-export function sourcesOf(table: string): readonly string[] {
-  return SOURCES.get(table.split('__')[0] ?? table) ?? [table];
+export async function dropDerived(connection: SqlConnection, name: string): Promise<void> {
+  const objects = await connection.query(
+    "select type, name from sqlite_master where name = ? or name glob (? || '__*')",
+    [name, name],
+  );
+  await connection.exec(
+    objects.map((object) => `drop ${object.type} if exists "${object.name}";`).join(''),
+  );
+  await connection.query('delete from derived where name = ?', [name]);
+}
+
+/** Builds the indexes and sums that are missing or were made by other SQL, and drops the rest. */
+export async function buildDerived(connection: SqlConnection, { derived }: Schema): Promise<void> {
+  const built = await builtDerived(connection);
+  const outdated = built.filter(({ sql }) => !derived.some((wanted) => wanted.sql === sql));
+  const missing = derived.filter(({ sql }) => !built.some((held) => held.sql === sql));
+  if (outdated.length + missing.length === 0) {
+    return;
+  }
+  await inTransaction(connection, async () => {
+    for (const { name } of outdated) {
+      await dropDerived(connection, name);
+    }
+    for (const { name, sql } of missing) {
+      await connection.exec(sql);
+      await connection.query('insert into derived values (?, ?)', [name, sql]);
+    }
+  });
 }

@@ -17,7 +17,9 @@ import {
   useSyncExternalStore,
 } from 'react';
 
+import { idOf } from '../store/kept-results';
 import type { Context, Query } from '../store/reader';
+import { isStale } from '../store/staleness';
 import type { Store } from '../store/store';
 import { countedAsRunning, deliverInBatch } from './result-batches';
 
@@ -28,21 +30,13 @@ const READ_AHEAD_AFTER_MS = 300;
 
 interface Result<Value> {
   value: Value;
-  sources: string[];
+  sources: ReadonlySet<string>;
 }
 
 const StoreContext = createContext<Store | null>(null);
 
 /** True under a tab that is out of sight. Its queries catch up when it shows again. */
 export const LivePaused = createContext(false);
-
-const queryIds = new Map<unknown, number>();
-
-function idOf(query: unknown): number {
-  const id = queryIds.get(query) ?? queryIds.size;
-  queryIds.set(query, id);
-  return id;
-}
 
 /** Give it a new `key` when the store is replaced. */
 export function StoreProvider({
@@ -55,13 +49,10 @@ export function StoreProvider({
   const [client] = useState(() => new QueryClient());
   useEffect(
     () =>
-      store.subscribe(({ sources, contextChanged }) => {
+      store.subscribe((event) => {
         void client.invalidateQueries({
           queryKey: ['live'],
-          predicate: ({ state }) =>
-            contextChanged ||
-            !state.data ||
-            (state.data as Result<unknown>).sources.some((source) => sources.has(source)),
+          predicate: ({ state }) => !state.data || isStale(state.data as Result<unknown>, event),
         });
       }),
     [store, client],
@@ -99,7 +90,7 @@ function liveOptions<Args extends unknown[], Value>(
       countedAsRunning(
         store.readCached(async (db): Promise<Result<Value>> => {
           const value = await query(db, ...args);
-          return { value, sources: [...db.sources] };
+          return { value, sources: db.sources };
         }),
       ),
     networkMode: 'always',

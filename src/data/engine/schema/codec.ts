@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import type { Problems } from '@/domain/problems';
 import { Refused } from '@/domain/refusal';
 import { problemOf } from '@/domain/validation';
+import type { SqlRow } from '@/platform/database/sql-connection';
 
-import { type Row, TABLE_NAMES, type TableName, TABLES } from './rows';
-import { type Column, STAMP_COLUMNS } from './table';
+import type { Column } from './table';
 
 export type Fields = Record<string, unknown>;
 export type RawValue = string | number | boolean | null;
@@ -15,19 +15,8 @@ export interface NamedColumn extends Column {
   sqlName: string;
 }
 
-const COLUMNS = Object.fromEntries(
-  TABLE_NAMES.map((name) => [
-    name,
-    Object.entries<Column>({ ...TABLES[name].columns, ...STAMP_COLUMNS }).map(([key, column]) => ({
-      ...column,
-      key,
-      sqlName: key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`),
-    })),
-  ]),
-) as Record<TableName, NamedColumn[]>;
-
-export function columnsOf(table: TableName): NamedColumn[] {
-  return COLUMNS[table];
+export function sqlNameOf(key: string): string {
+  return key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 }
 
 /** Checks and cleans the given columns' values, or refuses with a problem for each bad one. */
@@ -52,18 +41,19 @@ export function encodeValue({ storage }: Column, value: unknown): RawValue {
   return storage === 'json' && value !== null ? JSON.stringify(value) : (value as RawValue);
 }
 
-export function encodeRow(table: TableName, row: Fields): Record<string, RawValue> {
+export function encodeRow(columns: NamedColumn[], row: Fields): Record<string, RawValue> {
   const raw: Record<string, RawValue> = { id: row.id as string };
-  for (const column of COLUMNS[table]) {
+  for (const column of columns) {
     raw[column.sqlName] = encodeValue(column, row[column.key]);
   }
   return raw;
 }
 
-export function decodeRow<Name extends TableName>(table: Name, raw: Fields): Row<Name> {
+/** A column that the row lacks is null, or false for a flag. */
+export function decodeRow(columns: NamedColumn[], raw: Fields): Fields {
   const row: Fields = { id: raw.id };
-  for (const { key, sqlName, storage } of COLUMNS[table]) {
-    const value = raw[sqlName];
+  for (const { key, sqlName, storage } of columns) {
+    const value = raw[sqlName] ?? null;
     if (storage === 'json' && typeof value === 'string') {
       // A row restored as only its id has empty text here.
       row[key] = value === '' ? null : JSON.parse(value);
@@ -71,5 +61,15 @@ export function decodeRow<Name extends TableName>(table: Name, raw: Fields): Row
       row[key] = storage === 'boolean' ? Boolean(value) : value;
     }
   }
-  return row as Row<Name>;
+  return row;
+}
+
+/** The row as SQLite holds it, where a flag is 0 or 1. */
+export function toSqlRow(columns: NamedColumn[], row: Fields): SqlRow {
+  const raw: SqlRow = { id: row.id as string };
+  for (const column of columns) {
+    const value = encodeValue(column, row[column.key]);
+    raw[column.sqlName] = typeof value === 'boolean' ? Number(value) : value;
+  }
+  return raw;
 }

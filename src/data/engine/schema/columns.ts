@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { COLOR_NAMES, ICON_NAMES } from '@/domain/appearance';
+import type { Minor } from '@/domain/money/amount';
 import {
   amountRule,
   currencyRule,
@@ -10,14 +11,33 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   requiredTextRule,
+  signedAmountRule,
   textRule,
   timeRule,
 } from '@/domain/validation';
 
-import { number, oneOf, optional, text } from './table';
+import { type Column, number, oneOf, optional, text } from './table';
+
+/** Money above zero. `currencyFrom` is a currency column, or refers to a record that has one. */
+export function amountIn(currencyFrom: string): Column<Minor> {
+  return { ...number(amountRule), currencyFrom };
+}
+
+export function signedAmountIn(currencyFrom: string): Column<Minor> {
+  return { ...number(signedAmountRule), currencyFrom };
+}
+
+/** The id of a record that this row uses. */
+export function reference(refersTo: string): Column<string> {
+  return { ...text(idRule), refersTo };
+}
+
+/** The id of the record that this row is a part of. */
+export function owner(refersTo: string): Column<string> {
+  return { ...reference(refersTo), isOwner: true };
+}
 
 // Columns that many tables have.
-export const amount = number(amountRule);
 export const color = oneOf(COLOR_NAMES);
 export const currency = text(currencyRule);
 export const day = text(dayRule);
@@ -26,7 +46,8 @@ export const instant = number(instantRule);
 export const name = text(requiredTextRule(MAX_NAME_LENGTH));
 export const note = optional(text(textRule(MAX_NOTE_LENGTH)));
 export const position = number(v.pipe(v.number(), v.finite()));
-export const reference = text(idRule);
+/** An id of no one table. */
+export const anyId = text(idRule);
 export const time = text(timeRule);
 /** The import that brought the record, by which the whole import can be undone. */
-export const importId = optional(reference);
+export const importId = optional(reference('imports'));

@@ -1,13 +1,30 @@
 import * as v from 'valibot';
 
-import { instantRule } from '@/domain/validation';
+import { because, instantRule } from '@/domain/validation';
 
 export interface Column<Value = unknown> {
   storage: 'string' | 'number' | 'boolean' | 'json';
   optional: boolean;
-  /** Checked on every write, so forms, capture, import and restore all obey it. */
+  /** Checked on every write, so forms, capture, import, restore and sync all obey it. */
   rule: v.GenericSchema<unknown, Value>;
+  /** For money: the column that holds its currency, or that refers to a record with one. */
+  currencyFrom?: string;
+  /** The table whose ids it holds. */
+  refersTo?: string;
+  /** The row is a part of the record that it refers to, and no reason to keep that record. */
+  isOwner?: boolean;
+  /** The columns that come from one device when edits meet, this one included. */
+  mergesWith?: string[];
+  /** For a JSON list: what each of its items is, or the fields that each has. */
+  item?: Column;
+  itemFields?: Columns;
 }
+
+export type Columns = Record<string, Column>;
+
+export type ValuesOf<Declared> = {
+  [Name in keyof Declared]: Declared[Name] extends Column<infer Value> ? Value : never;
+};
 
 export function text<Value extends string>(rule: v.GenericSchema<unknown, Value>): Column<Value> {
   return { storage: 'string', optional: false, rule };
@@ -29,8 +46,33 @@ export function json<Value>(rule: v.GenericSchema<unknown, Value>): Column<Value
   return { storage: 'json', optional: false, rule };
 }
 
+export function listOf<Value>(item: Column<Value>): Column<Value[]> {
+  return { ...json(v.array(item.rule)), item };
+}
+
+/** A JSON list of up to `max` parts, whose fields are declared as columns are. */
+export function partsOf<Fields extends Columns>(
+  itemFields: Fields,
+  max: number,
+): Column<ValuesOf<Fields>[]> {
+  const rules = Object.entries(itemFields).map(([key, { rule }]) => [key, rule] as const);
+  const rule = v.pipe(
+    v.array(v.object(Object.fromEntries(rules))),
+    v.maxLength(max, because('tooMany', { max })),
+  );
+  return { ...json(rule as v.GenericSchema<unknown, ValuesOf<Fields>[]>), itemFields };
+}
+
 export function optional<Value>(column: Column<Value>): Column<Value | null> {
   return { ...column, optional: true, rule: v.optional(v.nullable(column.rule), null) };
+}
+
+/** Columns that are valid only together, and so merge as one. Spread the result into a table. */
+export function together<Group extends Columns>(columns: Group): Group {
+  const mergesWith = Object.keys(columns);
+  return Object.fromEntries(
+    Object.entries(columns).map(([key, column]) => [key, { ...column, mergesWith }]),
+  ) as unknown as Group;
 }
 
 /** Every table has these. `updatedAt` rises with each write, so it also serves as a revision. */
@@ -43,34 +85,39 @@ export const STAMP_COLUMNS = {
 /** Selects the rows that this device has made or changed since it last synced. Indexed. */
 export const UNSYNCED = "_status in ('created', 'updated')";
 
+/** Gives the values to change in a row of the version before. Its new columns are null or false. */
+type UpgradeStep<Values> = (row: Values & { id: string; createdAt: number }) => Partial<Values>;
+
 /** Columns are camelCase here and snake_case in SQL. */
-export interface Table<Columns extends Record<string, Column> = Record<string, Column>> {
-  columns: Columns;
+export interface Table<Declared extends Columns = Columns> {
+  columns: Declared;
   /** By name: what follows `create index … on table`, such as `(day) where deleted_at is null`. */
   indexes?: Record<string, string>;
-  /** Columns that only make sense together, and so come from one device when edits meet. */
-  mergeTogether?: string[][];
+  /** A day column. With it, a write leaves the results about earlier days standing. */
+  datedBy?: string;
+  /** By the version that each leads to. They serve the database, exports and sync batches alike. */
+  upgrades?: Record<number, UpgradeStep<Record<string, unknown>>>;
 }
 
-export function table<Columns extends Record<string, Column>>(
-  columns: Columns,
-  options: { indexes?: Table['indexes']; mergeTogether?: (keyof Columns & string)[][] } = {},
-): Table<Columns> {
-  return { columns, ...options };
+interface TableOptions<Declared> {
+  indexes?: Table['indexes'];
+  datedBy?: keyof Declared & string;
+  upgrades?: Record<number, UpgradeStep<ValuesOf<Declared>>>;
 }
 
-export type ValuesOf<Columns> = {
-  [Name in keyof Columns]: Columns[Name] extends Column<infer Value> ? Value : never;
-};
+export function table<Declared extends Columns>(
+  columns: Declared,
+  options: TableOptions<NoInfer<Declared>> = {},
+): Table<Declared> {
+  return { columns, ...options } as Table<Declared>;
+}
 
 /**
  * Something computed from the records and kept only on this device: an index, or a table of sums
- * that triggers keep in step. It is built again whenever its SQL changes.
+ * that triggers keep in step. It is built again whenever its SQL, or a table that it names, changes.
  */
 export interface Derived {
   /** Every object that `sql` creates has this name, or starts with it and two underscores. */
   name: string;
-  /** A live query that reads it runs again when one of these tables is written. */
-  sources: string[];
   sql: string;
 }

@@ -1,12 +1,14 @@
-import type { Database } from '@nozbe/watermelondb';
-
+import type { Day } from '@/domain/calendar/days';
 import { idRule, validate } from '@/domain/validation';
 import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database/sql-connection';
 
-import { checkFields, columnsOf, encodeValue, type Fields } from '../schema/codec';
+import { writeLocal } from '../database/local-values';
+import type { BatchRows, PendingRows, Resolver, Watermelon } from '../database/watermelon';
+import { checkFields, encodeValue, type Fields } from '../schema/codec';
 import type { NewValues, Patch, Row, TableName } from '../schema/rows';
-import { type PendingRows, writeBatch } from './batch';
-import { type Context, type Local, Reader } from './reader';
+import { SYNC_STATE } from '../schema/schema';
+import { type Context, type Local, Reader, type ReaderServices } from './reader';
+import { localSource, Writes } from './staleness';
 
 /** A row as it was when the action began (null if new), and as it is now. */
 export interface Written<Name extends TableName = TableName> {
@@ -19,9 +21,8 @@ export type Action<Args extends unknown[], Value> = (
   ...args: Args
 ) => Promise<Value>;
 
-export interface ChangeServices {
-  connection: SqlConnection;
-  watermelon: Database;
+export interface ChangeServices extends Omit<ReaderServices, 'kept'> {
+  watermelon: Watermelon;
   newId: () => string;
 }
 
@@ -39,14 +40,17 @@ function entriesOf<Value>(
  * when a SELECT needs to see them. All of it commits together or not at all.
  */
 export class Change extends Reader {
-  readonly watermelon: Database;
   readonly newId: () => string;
   readonly journal = new Map<TableName, Map<string, Written>>();
+  readonly writes = new Writes();
+  private readonly connection: SqlConnection;
+  private readonly watermelon: Watermelon;
   private pending: PendingRows = new Map();
   private sent: Promise<void> = Promise.resolve();
 
   constructor(services: ChangeServices, context: Context, now: number) {
-    super(services.connection, context, now);
+    super(services, context, now);
+    this.connection = services.connection;
     this.watermelon = services.watermelon;
     this.newId = services.newId;
   }
@@ -58,7 +62,7 @@ export class Change extends Reader {
     id = this.newId(),
   ): Row<Name> {
     const stamped = { createdAt: this.now, updatedAt: this.now, ...values };
-    const row = checkFields(columnsOf(table), stamped);
+    const row = checkFields(this.schema.columnsOf(table), stamped);
     row.id = validate(idRule, id);
     return this.stage(table, null, row as Row<Name>);
   }
@@ -88,7 +92,7 @@ export class Change extends Reader {
 
   /** Adds a deleted row with no content, which keeps a fixed id from being made again. */
   bury(table: TableName, id: string): void {
-    const empty = Object.fromEntries(columnsOf(table).map(({ key }) => [key, null]));
+    const empty = Object.fromEntries(this.schema.columnsOf(table).map(({ key }) => [key, null]));
     const stamps = { createdAt: this.now, updatedAt: this.now, deletedAt: this.now };
     this.stage(table, null, { ...empty, ...stamps, id: validate(idRule, id) } as Row<TableName>);
   }
@@ -101,7 +105,9 @@ export class Change extends Reader {
   /** `update` for a row that this action has read already. Changing nothing writes nothing. */
   patch<Name extends TableName>(table: Name, read: Row<Name>, patch: Patch<Name>): Row<Name> {
     const row = this.latest(table, read.id) ?? read;
-    const given = columnsOf(table).filter(({ key }) => (patch as Fields)[key] !== undefined);
+    const given = this.schema
+      .columnsOf(table)
+      .filter(({ key }) => (patch as Fields)[key] !== undefined);
     const checked = checkFields(given, patch);
     const unchanged = given.every(
       (column) =>
@@ -116,12 +122,33 @@ export class Change extends Reader {
   }
 
   setLocal<Value>({ key }: Local<Value>, value: Value): Promise<void> {
-    return this.watermelon.adapter.setLocal(key, JSON.stringify(value));
+    this.writes.add(localSource(key));
+    return writeLocal(this.connection, key, JSON.stringify(value));
   }
 
-  /** For bookkeeping that is no record's content. Live queries, undo and sync do not see it. */
-  async execute(sql: string, args: SqlValue[] = []): Promise<void> {
+  /**
+   * Writes by plain SQL, which undo, follow-ups and sync do not see. Whatever was read from a table
+   * that it names is stale afterwards, unless `written` says which of them it writes.
+   */
+  async execute(
+    sql: string,
+    args: SqlValue[] = [],
+    written: string[] = this.schema.namedIn(sql),
+  ): Promise<void> {
+    written.forEach((source) => this.writes.add(source));
     await this.raw(sql, args);
+  }
+
+  /** `execute` for a statement that only marks rows as sent or unsent. */
+  markForSync(sql: string, args: SqlValue[] = []): Promise<void> {
+    return this.execute(sql, args, [SYNC_STATE]);
+  }
+
+  /** Takes in another device's rows. Undo and follow-ups do not see them. */
+  async merge(rows: BatchRows, sequence: number, resolve: Resolver): Promise<void> {
+    await this.flush();
+    rows.forEach(([table]) => this.writes.add(table));
+    await this.watermelon.merge(rows, sequence, resolve);
   }
 
   /** The rows of a table that this action has written so far. */
@@ -134,7 +161,7 @@ export class Change extends Reader {
     const { pending } = this;
     if (pending.size > 0) {
       this.pending = new Map();
-      this.sent = this.sent.then(() => writeBatch(this.watermelon, pending));
+      this.sent = this.sent.then(() => this.watermelon.write(pending));
     }
     return this.sent;
   }
@@ -160,6 +187,10 @@ export class Change extends Reader {
     before: Row<Name> | null,
     after: Row<Name>,
   ): Row<Name> {
+    const { datedBy = '' } = this.schema.table(table);
+    for (const row of [before ?? after, after] as Fields[]) {
+      this.writes.add(table, (row[datedBy] as Day | null) ?? undefined);
+    }
     const journal = entriesOf(this.journal, table);
     const earlier = journal.get(after.id);
     journal.set(after.id, { before: earlier ? earlier.before : before, after } as Written);

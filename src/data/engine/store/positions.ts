@@ -1,7 +1,11 @@
+import type { Row, TableName } from '../schema/rows';
 import type { Change } from './change';
 import type { Reader } from './reader';
 
-type Ordered = 'accounts' | 'categories' | 'habits' | 'projects' | 'routines' | 'tasks';
+/** The tables whose rows the user can rearrange. */
+type Ordered = {
+  [Name in TableName]: Row<Name> extends { position: number } ? Name : never;
+}[TableName];
 
 /** The place after the table's last row. */
 export function nextPosition(db: Reader, table: Ordered): Promise<number> {

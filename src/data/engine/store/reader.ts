@@ -7,11 +7,17 @@ import { refuseField } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database/sql-connection';
 
-import { localSource } from '../database/adapter';
-import { sourcesOf } from '../database/derived';
-import { decodeRow } from '../schema/codec';
+import { IN_LIST } from '../database/lists';
+import { READ_LOCAL } from '../database/local-values';
+import { sqlNameOf } from '../schema/codec';
 import type { Row, TableName } from '../schema/rows';
-import { IN_LIST } from './lists';
+import type { Schema } from '../schema/schema';
+import type { Area } from './area';
+import { idOf, type KeptResults } from './kept-results';
+import { localSource } from './staleness';
+
+const MAX_KEPT_CHARACTERS = 100_000;
+const CHARACTERS_A_VALUE = 16;
 
 /** What every query and action may depend on. When any of it changes, live queries run again. */
 export interface Context {
@@ -36,6 +42,24 @@ export interface Selection {
 
 export type Query<Args extends unknown[], Value> = (db: Reader, ...args: Args) => Promise<Value>;
 
+export interface ReaderServices {
+  connection: SqlConnection;
+  schema: Schema;
+  areas: readonly Area[];
+  /** Without it, everything is read afresh. */
+  kept?: KeptResults;
+}
+
+function isLarge(rows: SqlRow[]): boolean {
+  let characters = 0;
+  return rows.some((row) => {
+    for (const value of Object.values(row)) {
+      characters += typeof value === 'string' ? value.length : CHARACTERS_A_VALUE;
+    }
+    return characters > MAX_KEPT_CHARACTERS;
+  });
+}
+
 function camelCaseKeys(rows: SqlRow[]): SqlRow[] {
   const names = Object.keys(rows[0] ?? {});
   if (!names.some((name) => name.includes('_'))) {
@@ -57,19 +81,48 @@ export class Reader implements Context {
   /** Milliseconds since 1970, fixed for this read or write. */
   readonly now: number;
   readonly sources = new Set<string>();
-  protected readonly connection: Pick<SqlConnection, 'query'>;
+  readonly schema: Schema;
+  readonly areas: readonly Area[];
+  private readonly reading: ReaderServices;
 
-  constructor(connection: Pick<SqlConnection, 'query'>, context: Context, now: number) {
-    this.connection = connection;
+  constructor(services: ReaderServices, context: Context, now: number) {
+    this.reading = services;
+    this.schema = services.schema;
+    this.areas = services.areas;
     this.today = context.today;
     this.settings = context.settings;
     this.plan = context.plan;
     this.now = now;
   }
 
-  /** Any SELECT; result columns come back in camelCase. Name each table after FROM or JOIN. */
+  /** Any SELECT; result columns come back in camelCase. */
   async all<Result>(sql: string, args: SqlValue[] = []): Promise<Result[]> {
     return camelCaseKeys(await this.raw(sql, args)) as Result[];
+  }
+
+  /**
+   * Like `all`, for long results, of which it takes the named columns. Rows cross from SQLite's
+   * thread slowly and one at a time, while these cross at once, as one text.
+   */
+  async many<Result>(
+    keys: readonly (keyof Result & string)[],
+    sql: string,
+    args: SqlValue[] = [],
+  ): Promise<Result[]> {
+    const columns = keys.map((key) => `"${sqlNameOf(key)}"`).join();
+    const rows = await this.packed<unknown[]>(`json_array(${columns})`, sql, args);
+    return rows.map((values) => {
+      const row: Record<string, unknown> = {};
+      for (let at = 0; at < keys.length; at += 1) {
+        row[keys[at] as string] = values[at];
+      }
+      return row as Result;
+    });
+  }
+
+  /** Like `many`, for the values of one column. */
+  values<Value>(key: string, sql: string, args: SqlValue[] = []): Promise<Value[]> {
+    return this.packed<Value>(sqlNameOf(key), sql, args);
   }
 
   /** The first column of the first row, for counts and sums. No row, or NULL, gives 0. */
@@ -84,16 +137,15 @@ export class Reader implements Context {
     const alive = withDeleted ? '' : 'deleted_at is null and';
     const order = orderBy ? `order by ${orderBy}` : '';
     const sql = `select * from ${table} where ${alive} (${where}) ${order} limit ?`;
-    return (await this.raw(sql, [...args, limit])).map((raw) => decodeRow(table, raw));
+    return (await this.raw(sql, [...args, limit])).map((raw) => this.schema.decode(table, raw));
   }
 
   async findEvenDeleted<Name extends TableName>(
     table: Name,
     id: string,
   ): Promise<Row<Name> | null> {
-    this.sources.add(table);
-    const [raw] = await this.connection.query(`select * from ${table} where id = ?`, [id]);
-    return raw ? decodeRow(table, raw) : null;
+    const [raw] = await this.select(`select * from ${table} where id = ?`, [id], [table]);
+    return raw ? this.schema.decode(table, raw) : null;
   }
 
   async findAllEvenDeleted<Name extends TableName>(
@@ -119,20 +171,58 @@ export class Reader implements Context {
   }
 
   async getLocal<Value>({ key, rule }: Local<Value>): Promise<Value> {
-    this.sources.add(localSource(key));
-    const [row] = await this.connection.query('select value from local_storage where key = ?', [
-      key,
-    ]);
+    const [row] = await this.select(READ_LOCAL, [key], [localSource(key)]);
     return v.parse(rule, row ? JSON.parse(String(row.value)) : undefined);
   }
 
   /** Like `all`, with the columns named as in SQL. */
   raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
-    for (const [, name = ''] of sql.matchAll(/\b(?:from|join)\s+"?(\w+)/gi)) {
-      for (const source of sourcesOf(name)) {
-        this.sources.add(source);
-      }
+    return this.select(sql, args);
+  }
+
+  /**
+   * A costly query's result, kept until it is stale. No row of a dated table after `upTo` may have
+   * a part in it. `query` must be a module-level function, and callers must not change the result.
+   */
+  async keep<Args extends unknown[], Value>(
+    upTo: Day,
+    query: Query<Args, Value>,
+    ...args: Args
+  ): Promise<Value> {
+    const { kept } = this.reading;
+    if (!kept) {
+      return query(this, ...args);
     }
-    return this.connection.query(sql, args);
+    const { today, settings, plan } = this;
+    const result = kept.get(JSON.stringify([idOf(query), upTo, today, args]), () => {
+      const db = new Reader(this.reading, { today, settings, plan }, this.now);
+      return { upTo, sources: db.sources, value: query(db, ...args) };
+    });
+    const value = await result.value;
+    result.sources.forEach((source) => this.sources.add(source));
+    return value;
+  }
+
+  private async packed<Value>(value: string, sql: string, args: SqlValue[]): Promise<Value[]> {
+    const [row] = await this.raw(`select json_group_array(${value}) as list from (${sql})`, args);
+    return JSON.parse(String(row?.list)) as Value[];
+  }
+
+  private async select(sql: string, args: SqlValue[], sources?: string[]): Promise<SqlRow[]> {
+    const { connection, kept } = this.reading;
+    if (!kept) {
+      (sources ?? this.schema.sourcesOf(sql)).forEach((source) => this.sources.add(source));
+      return connection.query(sql, args);
+    }
+    const result = kept.get(
+      sql + JSON.stringify(args),
+      () => ({
+        sources: new Set(sources ?? this.schema.sourcesOf(sql)),
+        value: connection.query(sql, args),
+      }),
+      isLarge,
+    );
+    result.sources.forEach((source) => this.sources.add(source));
+    return (await result.value).map((row) => ({ ...row }));
   }
 }

@@ -10,7 +10,7 @@ import { xpLevel } from '@/data/areas/xp/totals';
 import { openNodeConnection } from '@/data/testing/node-connection';
 import { openTestApp } from '@/data/testing/test-app';
 
-import { UnknownSchemaError } from '../database/prepare';
+import { UnknownSchemaError } from '../database/migrate';
 
 const project = (name) => ({ name, color: 'blue', position: 0 });
 const addProject = async (change, name) => change.insert('projects', project(name));
@@ -94,7 +94,9 @@ test('a read never sees half of a write', async () => {
 test('listeners hear which tables were written, and when the settings change', async () => {
   const app = await openTestApp();
   const events = [];
-  app.store.subscribe(({ sources, contextChanged }) => events.push([[...sources], contextChanged]));
+  app.store.subscribe(({ writes, contextChanged }) =>
+    events.push([[...writes.keys()], contextChanged]),
+  );
   await app.act(addProject, 'Work');
   await app.act(updateSettings, { language: 'es' });
   expect(events).toEqual([

@@ -1,16 +1,18 @@
-import { contextAt, NOTHING_STORED, readStored } from '@/data/areas/plans/context';
-import { ENTITLEMENT } from '@/data/areas/plans/entitlement';
-import { xpGained } from '@/data/areas/xp/events';
 import { type Refusal, Refused } from '@/domain/refusal';
 import type { Moment } from '@/platform/clock';
 import type { SqlConnection } from '@/platform/database/sql-connection';
 
-import { localSource } from '../database/adapter';
+import { buildDerived } from '../database/derived';
+import { migrate } from '../database/migrate';
 import { inTransaction } from '../database/transaction';
-import { createWatermelon, forgetRecords } from '../database/watermelon';
+import { Watermelon } from '../database/watermelon';
+import type { Schema } from '../schema/schema';
+import type { Area } from './area';
+import { finishUpgrades, runStep, UPGRADED_FROM } from './area-steps';
 import { type Action, Change, type ChangeServices } from './change';
+import { KeptResults } from './kept-results';
 import { type Context, type Query, Reader } from './reader';
-import { StatementCache } from './statement-cache';
+import { type Reads, type StoreEvent, touches, Writes } from './staleness';
 import { Turns } from './turns';
 import { journalOf, undoJournal } from './undo';
 
@@ -18,60 +20,77 @@ export type Outcome<Value> =
   | { ok: true; value: Value; xp: number; undo: () => Promise<Outcome<void>> }
   | { ok: false; refusal: Refusal };
 
-export interface StoreEvent {
-  /** The tables and local values that a write committed. */
-  sources: ReadonlySet<string>;
-  contextChanged: boolean;
-}
-
-export interface StoreOptions {
+export interface Device {
   connection: SqlConnection;
   clock: () => Moment;
   newId: () => string;
-  /** Run at the end of every action, in its transaction, to keep linked records in step. */
-  followUps: Action<[], void>[];
+}
+
+/** What the records say of the context. The clock supplies the rest. */
+export type ContextAt = (moment: Moment) => Context;
+
+export interface StoreOptions extends Device {
+  schema: Schema;
+  areas: readonly Area[];
+  /** Stands until `readContext` has answered. */
+  blankContext: ContextAt;
+  readContext: Query<[], ContextAt>;
+  xpGained: (change: Change) => number;
+}
+
+interface StoredContext extends Reads {
+  at: ContextAt;
 }
 
 /** The one way into the database: `read` runs a query and `run` runs an action. */
 export class Store {
   context: Context;
+  readonly schema: Schema;
   private readonly options: StoreOptions;
   private readonly services: ChangeServices;
-  private readonly statements: StatementCache;
+  private readonly kept = new KeptResults();
   private readonly turns = new Turns();
   private readonly listeners = new Set<(event: StoreEvent) => void>();
-  private stored = NOTHING_STORED;
-  private touched = new Set<string>();
+  private stored: StoredContext;
 
   private constructor(options: StoreOptions) {
-    const watermelon = createWatermelon(options.connection, (source) => this.touched.add(source));
+    const { connection, schema, areas, newId } = options;
+    const watermelon = new Watermelon(connection, schema);
     this.options = options;
-    this.statements = new StatementCache(options.connection);
-    this.services = { connection: options.connection, newId: options.newId, watermelon };
-    this.context = contextAt(this.stored, options.clock());
+    this.schema = schema;
+    this.services = { connection, schema, areas, newId, watermelon };
+    this.stored = { at: options.blankContext, sources: new Set() };
+    this.context = this.stored.at(options.clock());
   }
 
-  static async load(options: StoreOptions): Promise<Store> {
+  /** Each stage commits whole and leaves a trace of the next, so a kill at any point loses nothing. */
+  static async open(options: StoreOptions): Promise<Store> {
+    await migrate(options.connection, options.schema);
+    await buildDerived(options.connection, options.schema);
     const store = new Store(options);
-    store.stored = await store.read(readStored);
+    const [stored, upgradedFrom] = await Promise.all([
+      store.readContext(),
+      store.read((db) => db.getLocal(UPGRADED_FROM)),
+    ]);
+    store.stored = stored;
     store.checkClock();
+    if (upgradedFrom !== null) {
+      await store.commit(finishUpgrades);
+    }
     return store;
   }
 
+  /** Reads everything afresh. */
   read<Args extends unknown[], Value>(query: Query<Args, Value>, ...args: Args): Promise<Value> {
-    return this.turns.read(() =>
-      query(new Reader(this.options.connection, this.context, this.options.clock().now), ...args),
-    );
+    return this.turns.read(() => query(this.reader(), ...args));
   }
 
-  /** Like `read`, for what screens ask again and again: unchanged statements are not run twice. */
+  /** Like `read`, for what screens ask again and again: nothing is read twice until it is stale. */
   readCached<Args extends unknown[], Value>(
     query: Query<Args, Value>,
     ...args: Args
   ): Promise<Value> {
-    return this.turns.read(() =>
-      query(new Reader(this.statements, this.context, this.options.clock().now), ...args),
-    );
+    return this.turns.read(() => query(this.reader(this.kept), ...args));
   }
 
   /** Resolves once the write is on disk. Never rejects: a failure is a refusal, and wrote nothing. */
@@ -87,15 +106,13 @@ export class Store {
           ok: false,
           refusal: cause instanceof Refused ? cause.refusal : { kind: 'failed', cause },
         };
-      } finally {
-        forgetRecords(this.services.watermelon);
       }
     });
   }
 
   /** Looks up today and the plan again: on resume, at midnight, and before each write. */
   checkClock(): void {
-    this.announce(new Set());
+    this.announce(new Writes());
   }
 
   subscribe(listener: (event: StoreEvent) => void): () => void {
@@ -107,42 +124,47 @@ export class Store {
     return this.turns.write(() => this.options.connection.close());
   }
 
+  private reader(kept?: KeptResults): Reader {
+    return new Reader({ ...this.services, kept }, this.context, this.options.clock().now);
+  }
+
+  private async readContext(): Promise<StoredContext> {
+    const db = this.reader();
+    return { at: await this.options.readContext(db), sources: db.sources };
+  }
+
   private async commit<Value>(action: Action<[], Value>): Promise<Outcome<Value>> {
-    const { connection, clock, followUps } = this.options;
+    const { connection, clock, xpGained } = this.options;
     this.checkClock();
-    this.touched = new Set();
     const change = new Change(this.services, this.context, clock().now);
     const { value, journal, stored } = await inTransaction(connection, async () => {
       const result = await action(change);
       // Follow-ups run again after an undo, so only the action's own writes need taking back.
       const own = journalOf(change);
-      for (const followUp of followUps) {
-        await followUp(change);
-      }
+      await runStep(change, 'followUp');
       await change.flush();
-      const contextWritten =
-        this.touched.has('settings') || this.touched.has(localSource(ENTITLEMENT.key));
       return {
         value: result,
         journal: own,
-        stored: contextWritten ? await readStored(change) : this.stored,
+        stored: touches(change.writes, this.stored) ? await this.readContext() : this.stored,
       };
     });
     this.stored = stored;
-    this.statements.forget(this.touched);
-    this.announce(this.touched);
+    this.announce(change.writes);
     return { ok: true, value, xp: xpGained(change), undo: () => this.run(undoJournal, journal) };
   }
 
-  private announce(sources: ReadonlySet<string>): void {
-    const context = contextAt(this.stored, this.options.clock());
+  private announce(writes: Writes): void {
+    const context = this.stored.at(this.options.clock());
     const contextChanged = JSON.stringify(context) !== JSON.stringify(this.context);
     if (contextChanged) {
       this.context = context;
     }
-    if (contextChanged || sources.size > 0) {
+    if (contextChanged || writes.size > 0) {
+      const event = { writes, contextChanged };
+      this.kept.forget(event);
       for (const listener of this.listeners) {
-        listener({ sources, contextChanged });
+        listener(event);
       }
     }
   }

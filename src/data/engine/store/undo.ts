@@ -1,4 +1,4 @@
-import { columnsOf, encodeValue, type Fields } from '../schema/codec';
+import { encodeValue, type Fields, type NamedColumn } from '../schema/codec';
 import type { TableName } from '../schema/rows';
 import type { Change, Written } from './change';
 
@@ -12,8 +12,13 @@ export function journalOf(change: Change): Journal {
 }
 
 /** The old value of each column that the action changed and that nothing has changed since. */
-function valuesToRestore(table: TableName, before: Fields, after: Fields, current: Fields): Fields {
-  const restorable = columnsOf(table).filter((column) => {
+function valuesToRestore(
+  columns: NamedColumn[],
+  before: Fields,
+  after: Fields,
+  current: Fields,
+): Fields {
+  const restorable = columns.filter((column) => {
     const written = encodeValue(column, after[column.key]);
     return (
       written !== encodeValue(column, before[column.key]) &&
@@ -31,7 +36,11 @@ async function undoRows(change: Change, table: TableName, written: Written[]): P
   for (const { before, after } of written) {
     const current = currentById.get(after.id);
     if (current && before?.deletedAt === null) {
-      change.patch(table, current, valuesToRestore(table, before, after, current));
+      change.patch(
+        table,
+        current,
+        valuesToRestore(change.schema.columnsOf(table), before, after, current),
+      );
     } else if (current?.deletedAt === null) {
       change.discard(table, current);
     }

@@ -1,7 +1,7 @@
 import { ENTITLEMENT } from '@/data/areas/plans/entitlement';
+import { XP_COMPARISON } from '@/data/areas/xp/account-total';
 import type { Change } from '@/data/engine/store/change';
 
-import { XP_COMPARISON } from '../api/account-total';
 import type { Wire } from '../api/contract';
 import { ACCOUNT, type Account, dataOwner, signedInAccount } from '../api/owner';
 import type { Server } from '../api/server';

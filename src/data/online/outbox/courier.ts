@@ -43,8 +43,8 @@ export function startCourier(server: Server): Courier {
   // They back off apart, so that a refused upload cannot cost anyone their plan.
   const deliveries = createRunner(deliver, CHECK_EVERY_MS);
   const collections = createRunner(collect, CHECK_EVERY_MS);
-  const unsubscribe = server.store.subscribe(({ sources, contextChanged }) => {
-    if (contextChanged || [...sources].some((name) => /^(xp_events|habit)/.test(name))) {
+  const unsubscribe = server.store.subscribe(({ writes, contextChanged }) => {
+    if (contextChanged || [...writes.keys()].some((name) => /^(xp_events|habit)/.test(name))) {
       deliveries.request(AFTER_SAVE_MS);
     }
   });

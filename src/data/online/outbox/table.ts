@@ -8,7 +8,6 @@ const ENQUEUE = 'insert into xp_outbox values (new.id) on conflict do nothing';
  */
 export const XP_OUTBOX: Derived = {
   name: 'xp_outbox',
-  sources: ['xp_events'],
   sql: `
     create table xp_outbox (id text primary key) without rowid;
     insert into xp_outbox select id from xp_events;

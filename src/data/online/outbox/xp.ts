@@ -2,11 +2,11 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
 
+import { XP_COMPARISON } from '@/data/areas/xp/account-total';
 import { deviceXp } from '@/data/areas/xp/totals';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 
-import { XP_COMPARISON } from '../api/account-total';
 import type { Wire } from '../api/contract';
 import { signedInAccount } from '../api/owner';
 import type { Server } from '../api/server';
@@ -69,6 +69,7 @@ function dequeue(change: Change, delivered: Queued[]): Promise<void> {
        select sent.key from json_each(?) as sent cross join xp_events on xp_events.id = sent.key
        where xp_events.updated_at = sent.value)`,
     [JSON.stringify(revisions)],
+    ['xp_outbox'],
   );
 }
 

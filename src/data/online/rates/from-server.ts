@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { newestRateDay, storeRateFiles } from '@/data/areas/rates/fetched';
 import type { Local, Reader } from '@/data/engine/store/reader';
 import { type Day, fromEpochDay } from '@/domain/calendar/days';
-import type { RateFile, RateSource } from '@/domain/rates/rate-file';
+import type { RateFile, RateSource } from '@/domain/money/rates/rate-file';
 
 import { failedWith } from '../api/failure';
 import type { Server } from '../api/server';

@@ -1,8 +1,6 @@
 import { strFromU8, unzipSync, ZipPassThrough } from 'fflate';
 import * as v from 'valibot';
 
-import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
-
 import { EXPORT_APP, EXPORT_FORMAT, type Manifest, MANIFEST_FILE, manifestRule } from './manifest';
 
 const MEGABYTE = 1_000_000;
@@ -53,7 +51,7 @@ function listSizes(zip: Uint8Array): Map<string, number> {
 }
 
 /** Reads the manifest and refuses what cannot be restored, without unpacking any record. */
-export function openExport(zip: Uint8Array): ExportArchive {
+export function openExport(zip: Uint8Array, schemaVersion: number): ExportArchive {
   if (zip.length > MAX_EXPORT_BYTES) {
     throw new UnusableExport('tooLarge');
   }
@@ -86,7 +84,7 @@ export function openExport(zip: Uint8Array): ExportArchive {
   ) {
     throw new UnusableExport('notAnExport');
   }
-  if (stated.format > EXPORT_FORMAT || stated.schema > SCHEMA_VERSION) {
+  if (stated.format > EXPORT_FORMAT || stated.schema > schemaVersion) {
     throw new UnusableExport('newer');
   }
   const manifest = orFault('damaged', () => v.parse(manifestRule, stated));

@@ -1,105 +1,124 @@
 import Papa from 'papaparse';
 
-import { listAccounts, listCategories } from '@/data/areas/money/ledger/lists';
-import { listExercises } from '@/data/areas/workouts/exercises';
 import type { Fields } from '@/data/engine/schema/codec';
-import type { Row } from '@/data/engine/schema/rows';
+import type { TableName } from '@/data/engine/schema/rows';
+import type { Column, Columns } from '@/data/engine/schema/table';
+import type { ExportFields } from '@/data/engine/store/area';
 import type { Reader } from '@/data/engine/store/reader';
 import type { NumberMarks } from '@/domain/decimal';
-import { toDecimalText } from '@/domain/money/amount';
+import { type Money, toDecimalText } from '@/domain/money/amount';
 
 /** Without it, Excel reads UTF-8 as the system's old code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-const MONEY_FIELDS = new Set([
-  'amount',
-  'accountAmount',
-  'toAmount',
-  'openingBalance',
-  'balance',
-  'target',
-  'saved',
-  'monthlyLimit',
-  'spent',
-  'total',
-]);
-/** Ids that get a column of names beside them. */
-const NAMED_IDS = new Set([
-  'accountId',
-  'toAccountId',
-  'categoryId',
-  'goalId',
-  'projectId',
-  'habitId',
-  'exerciseId',
-  'routineId',
-]);
+/** What other rows show of a record: its name, and the currency of their amounts. */
+type Labels = Map<string, Map<unknown, { name?: unknown; currency?: unknown }>>;
+
+/** Turns rows of a table or an entity into CSV lines. A file's first chunk also gets the header. */
+export type CsvWriter = (
+  name: string,
+  fields: string[],
+  rows: Fields[],
+  isFirst: boolean,
+) => string;
+
+export function isMoney(value: unknown): value is Money {
+  return typeof value === 'object' && value !== null && 'amount' in value && 'currency' in value;
+}
 
 /** A leading apostrophe keeps a spreadsheet from running the user's text as a formula. */
 function textCell(text: unknown): string {
   return String(text ?? '').replace(/^[=+\-@\t\r]/, "'$&");
 }
 
-/** Turns rows into CSV lines. The first chunk of a file also gets the header. */
-export type CsvWriter = (fields: string[], rows: Fields[], isFirst: boolean) => string;
+async function readLabels(db: Reader, names: ExportFields['names']): Promise<Labels> {
+  const { schema } = db;
+  const referred = schema.tableNames.flatMap((table) =>
+    schema.columnsOf(table).flatMap(({ refersTo }) => (refersTo ?? []) as TableName),
+  );
+  const labels: Labels = new Map();
+  for (const table of new Set(referred)) {
+    const { name, currency } = schema.table(table).columns;
+    if (name || currency) {
+      const rows = (names?.[table] ?? (await db.rows(table))) as Fields[];
+      labels.set(
+        table,
+        new Map(rows.map((row) => [row.id, { name: row.name, currency: row.currency }])),
+      );
+    }
+  }
+  return labels;
+}
 
 /** Follows the region, as spreadsheets do: a decimal comma goes with semicolons between cells. */
-export async function createCsvWriter(db: Reader, { decimal }: NumberMarks): Promise<CsvWriter> {
-  const named: { id: string; name: string; currency?: string }[][] = await Promise.all([
-    listAccounts(db),
-    listCategories(db),
-    listExercises(db),
-    db.rows('goals'),
-    db.rows('projects'),
-    db.rows('habits'),
-    db.rows('routines'),
-  ]);
-  const records = new Map<unknown, (typeof named)[0][0]>(
-    named.flat().map((record) => [record.id, record]),
-  );
+export async function createCsvWriter(
+  db: Reader,
+  { decimal }: NumberMarks,
+  names: ExportFields['names'],
+): Promise<CsvWriter> {
+  const { schema } = db;
+  const labels = await readLabels(db, names);
+  const labelOf = (table: string | undefined, id: unknown): Fields | undefined =>
+    labels.get(table ?? '')?.get(id);
+  const isNamed = (column?: Column): boolean =>
+    Boolean(column?.refersTo && 'name' in schema.table(column.refersTo as TableName).columns);
 
-  function currencyOf(row: Fields, field: string): unknown {
-    const owner = { accountAmount: row.accountId, toAmount: row.toAccountId }[field];
-    return owner
-      ? records.get(owner)?.currency
-      : (row.currency ?? row.baseCurrency ?? records.get(row.goalId)?.currency);
-  }
-
-  function numberText(row: Fields, field: string, amount: number): string {
-    const currency = MONEY_FIELDS.has(field) && currencyOf(row, field);
+  function numberText(amount: number, currency: unknown): string {
     const text =
-      typeof currency === 'string' ? toDecimalText({ amount, currency }) : String(amount);
+      typeof currency === 'string' ? toDecimalText({ amount, currency } as Money) : String(amount);
     return text.replace('.', decimal);
   }
 
-  function cell(row: Fields, field: string): string {
+  function currencyOf(columns: Columns, row: Fields, { currencyFrom = '' }: Column): unknown {
+    const { refersTo } = columns[currencyFrom] ?? {};
+    return refersTo ? labelOf(refersTo, row[currencyFrom])?.currency : row[currencyFrom];
+  }
+
+  /** One item of a list of parts, such as `Food 12.50`. */
+  function partText(columns: Columns, row: Fields, fields: Columns, part: Fields): string {
+    const words = Object.entries(fields).map(([key, field]) => {
+      const value = part[key];
+      return typeof value === 'number'
+        ? numberText(value, currencyOf(columns, row, field))
+        : (labelOf(field.refersTo, value)?.name ?? value);
+    });
+    return words.join(' ');
+  }
+
+  function cell(table: string, columns: Columns, row: Fields, field: string): string {
     const value = row[field];
+    const column = columns[field];
     if (typeof value === 'number') {
-      return field.endsWith('At') ? new Date(value).toISOString() : numberText(row, field, value);
+      return field.endsWith('At')
+        ? new Date(value).toISOString()
+        : numberText(value, column && currencyOf(columns, row, column));
     }
-    if (field === 'splits' && value) {
-      const parts = (value as NonNullable<Row<'transactions'>['splits']>).map(
-        ({ categoryId, amount }) =>
-          `${records.get(categoryId)?.name} ${numberText(row, 'amount', amount)}`,
-      );
-      return textCell(parts.join(' | '));
+    if (!column && isMoney(value)) {
+      return numberText(value.amount, value.currency);
+    }
+    const itemFields = column?.itemFields;
+    if (itemFields && Array.isArray(value)) {
+      return textCell(value.map((part) => partText(columns, row, itemFields, part)).join(' | '));
     }
     if (field === 'name') {
-      return textCell(value ?? records.get(row.id)?.name);
+      return textCell(value ?? labelOf(table, row.id)?.name);
     }
     return textCell(value !== null && typeof value === 'object' ? JSON.stringify(value) : value);
   }
 
-  return (fields, rows, isFirst) => {
+  return (name, fields, rows, isFirst) => {
+    const columns = schema.isTable(name) ? schema.table(name).columns : {};
+    const named = new Set(fields.filter((field) => isNamed(columns[field])));
     const header = fields.flatMap((field) =>
-      NAMED_IDS.has(field) ? [field.slice(0, -2), field] : [field],
+      named.has(field) ? [field.replace(/Id$/, ''), field] : [field],
     );
     const lines = rows.map((row) =>
-      fields.flatMap((field) =>
-        NAMED_IDS.has(field)
-          ? [textCell(records.get(row[field])?.name), cell(row, field)]
-          : [cell(row, field)],
-      ),
+      fields.flatMap((field) => {
+        const text = cell(name, columns, row, field);
+        return named.has(field)
+          ? [textCell(labelOf(columns[field]?.refersTo, row[field])?.name), text]
+          : [text];
+      }),
     );
     const text = Papa.unparse(isFirst ? [header, ...lines] : lines, {
       delimiter: decimal === ',' ? ';' : ',',

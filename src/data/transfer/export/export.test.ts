@@ -3,16 +3,16 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
+import { SCHEMA } from '@/data/area-list';
 import { addTransaction, deleteTransactions } from '@/data/areas/money/ledger/transactions';
 import { accountBalances } from '@/data/areas/money/sums/balances';
 import { generateLife, THREE_MONTHS } from '@/data/areas/sample/life';
 import { createTask, deleteTask } from '@/data/areas/tasks/actions';
 import { xpLevel } from '@/data/areas/xp/totals';
-import { TABLE_NAMES } from '@/data/engine/schema/rows';
 import { allRecords, exportBytes } from '@/data/testing/records';
+import { openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
 
-import { openExport } from './archive';
 import { restoreExport } from './restore';
 import { undoRestore } from './undo-restore';
 
@@ -31,7 +31,7 @@ const csvOf = (zip, table) =>
 
 async function restoredFrom(zip) {
   const app = await openTestApp({ onboarded: false });
-  await app.act(restoreExport, openExport(zip));
+  await app.act(restoreExport, openZip(zip));
   return app;
 }
 
@@ -53,7 +53,7 @@ test('exporting and restoring gives the same data for any life', async () => {
         const app = await openTestApp({ language, baseCurrency, plan: 'pro' });
         await app.act(generateLife, size, seed);
         const restored = await openTestApp({ onboarded: false, plan: 'pro' });
-        await restored.act(restoreExport, openExport(await app.read(exportBytes)));
+        await restored.act(restoreExport, openZip(await app.read(exportBytes)));
         expect(await restored.read(allRecords)).toEqual(await app.read(allRecords));
         expect(await restored.read(xpLevel)).toEqual(await app.read(xpLevel));
       },
@@ -70,7 +70,7 @@ test('every entity has JSON and CSV, and a long list continues in further files'
     }
   });
   const zip = await app.read(exportBytes);
-  const wanted = [...TABLE_NAMES, 'profile', 'fx_rates'].flatMap((name) => [
+  const wanted = [...SCHEMA.tableNames, 'profile', 'fx_rates'].flatMap((name) => [
     `json/${name}.json`,
     `csv/${name}.csv`,
   ]);
@@ -113,7 +113,7 @@ test('a restore revives deleted tasks, removes nothing, and can be undone', asyn
     await app.act(deleteTask, id);
   }
   await app.act(createTask, { title: 'Later' });
-  const restored = await app.act(restoreExport, openExport(zip));
+  const restored = await app.act(restoreExport, openZip(zip));
   expect(await rowsOf(app, 'tasks')).toHaveLength(4);
   await app.act(undoRestore, restored);
   expect(await rowsOf(app, 'tasks')).toMatchObject([{ title: 'Later' }]);
@@ -126,9 +126,9 @@ test('undoing the restore of a whole life leaves the records and their sums as t
   const balances = async (db) => (await accountBalances(db)).map(({ balance }) => balance);
   const state = () => Promise.all([allRecords, balances, xpLevel].map((query) => app.read(query)));
   const before = await state();
-  const restored = await app.act(restoreExport, openExport(await source.read(exportBytes)));
+  const restored = await app.act(restoreExport, openZip(await source.read(exportBytes)));
   const announced = [];
-  app.store.subscribe(({ sources }) => announced.push(...sources));
+  app.store.subscribe(({ writes }) => announced.push(...writes.keys()));
   await app.act(undoRestore, restored);
   expect(await state()).toEqual(before);
   expect(announced).toEqual(expect.arrayContaining(['transactions', 'tasks', 'workouts']));
@@ -184,7 +184,7 @@ test.each([
   const zip = spoil(await source.read(exportBytes));
   const app = await openTestApp({ baseCurrency: 'EUR' });
   const before = await app.read(allRecords);
-  const refusal = await app.refused((change) => restoreExport(change, openExport(zip)));
+  const refusal = await app.refused((change) => restoreExport(change, openZip(zip)));
   expect(refusal.cause.fault).toBe(fault);
   expect(await app.read(allRecords)).toEqual(before);
 });

@@ -1,11 +1,9 @@
 import * as v from 'valibot';
 
-import { recomputeHabits } from '@/data/areas/habits/upkeep';
-import { postDueRepeats } from '@/data/areas/money/repeats/upkeep';
-import { type NewValues, type Patch, TABLE_NAMES, type TableName } from '@/data/engine/schema/rows';
+import type { NewValues, Patch, TableName } from '@/data/engine/schema/rows';
+import { finishUpgrades, noteVersion, runStep } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
 import { type Journal, journalOf } from '@/data/engine/store/undo';
-import { quietBackupReminder } from '@/data/online/backup/reminder';
 import { Refused } from '@/domain/refusal';
 
 import { type ExportArchive, UnusableExport } from './archive';
@@ -13,20 +11,20 @@ import { DELETED_FILE } from './manifest';
 
 const ROWS_PER_STEP = 300;
 
-const tableRule = v.picklist(TABLE_NAMES);
 const rowsRule = v.array(v.looseObject({ id: v.string() }));
-const deletedRule = v.record(tableRule, v.array(v.string()));
 
 async function upsert(
   change: Change,
   table: TableName,
   rows: v.InferOutput<typeof rowsRule>,
+  version: number,
 ): Promise<void> {
   const stored = await change.findAllEvenDeleted(
     table,
     rows.map(({ id }) => id),
   );
-  for (const { id, ...values } of rows) {
+  for (const { id, ...fields } of rows) {
+    const values = change.schema.upgraded(table, version, { id, ...fields });
     const row = stored.get(id);
     if (row) {
       // The revision only ever rises, so the file's own is not taken.
@@ -47,7 +45,9 @@ async function restoreRows(
   archive: ExportArchive,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const { files, deletedCrc } = archive.manifest;
+  const { files, deletedCrc, schema: version } = archive.manifest;
+  const tableRule = v.picklist(change.schema.tableNames);
+  const deletedRule = v.record(tableRule, v.array(v.string()));
   const total = files.reduce((sum, { rows }) => sum + rows, 0);
   let done = 0;
   for (const file of files) {
@@ -55,13 +55,13 @@ async function restoreRows(
     const rows = v.parse(rowsRule, archive.read(file.name, file.crc));
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
       const some = rows.slice(start, start + ROWS_PER_STEP);
-      await upsert(change, table, some);
+      await upsert(change, table, some, version);
       done += some.length;
       onProgress(done / total);
     }
   }
   const deleted = v.parse(deletedRule, archive.read(DELETED_FILE, deletedCrc));
-  for (const table of TABLE_NAMES) {
+  for (const table of change.schema.tableNames) {
     const ids = deleted[table] ?? [];
     const stored = await change.findAllEvenDeleted(table, ids);
     for (const id of ids.filter((candidate) => !stored.has(candidate))) {
@@ -82,9 +82,8 @@ export async function restoreExport(
   await restoreRows(change, archive, onProgress).catch((error: unknown) => {
     throw error instanceof Refused || v.isValiError(error) ? new UnusableExport('damaged') : error;
   });
-  // Here and not as a follow-up, so that undoing the restore takes these back too.
-  await postDueRepeats(change);
-  await recomputeHabits(change, { earn: false });
-  await quietBackupReminder(change);
+  await noteVersion(change, archive.manifest.schema);
+  await finishUpgrades(change);
+  await runStep(change, 'afterRestore');
   return journalOf(change);
 }

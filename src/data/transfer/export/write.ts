@@ -1,14 +1,13 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
-import { columnsOf, decodeRow, type Fields } from '@/data/engine/schema/codec';
-import { TABLE_NAMES, type TableName } from '@/data/engine/schema/rows';
+import type { Fields } from '@/data/engine/schema/codec';
+import type { TableName } from '@/data/engine/schema/rows';
+import type { ExportFields } from '@/data/engine/store/area';
 import type { Reader } from '@/data/engine/store/reader';
 import type { NumberMarks } from '@/domain/decimal';
 
-import { computedEntities, computedFields } from './computed';
-import { createCsvWriter } from './csv';
+import { createCsvWriter, isMoney } from './csv';
 import {
   DELETED_FILE,
   EXPORT_APP,
@@ -41,7 +40,7 @@ async function pageAfter(db: Reader, table: TableName, rowid: number): Promise<P
     [rowid, ROWS_PER_PAGE + 1],
   );
   const rows = page.slice(0, ROWS_PER_PAGE).map((raw) => {
-    const { deletedAt: _deletedAt, ...row } = decodeRow(table, raw);
+    const { deletedAt: _deletedAt, ...row } = db.schema.decode(table, raw);
     return row;
   });
   return { rows, next: page.length > rows.length ? Number(page.at(-2)?.rowid) : null };
@@ -49,13 +48,33 @@ async function pageAfter(db: Reader, table: TableName, rowid: number): Promise<P
 
 async function deletedIds(db: Reader): Promise<Record<string, string[]>> {
   const deleted: Record<string, string[]> = {};
-  for (const table of TABLE_NAMES) {
+  for (const table of db.schema.tableNames) {
     const rows = await db.all<{ id: string }>(
       `select id from ${table} where deleted_at is not null`,
     );
     deleted[table] = rows.map(({ id }) => id);
   }
   return deleted;
+}
+
+async function exportFields(db: Reader): Promise<Required<ExportFields>> {
+  const all = { computed: {}, entities: {}, names: {} };
+  for (const area of db.areas) {
+    const { computed, entities, names } = (await area.exportFields?.(db)) ?? {};
+    Object.assign(all.computed, computed);
+    Object.assign(all.entities, entities);
+    Object.assign(all.names, names);
+  }
+  return all;
+}
+
+/** In JSON, computed money is a number of minor units, as stored money is. */
+function withAmounts(row: Fields, computed: Fields = {}): Fields {
+  const figures = Object.entries(computed).map(([key, value]) => [
+    key,
+    isMoney(value) ? value.amount : value,
+  ]);
+  return figures.length > 0 ? { ...row, ...Object.fromEntries(figures) } : row;
 }
 
 function jsonLines(rows: Fields[]): string {
@@ -83,17 +102,17 @@ async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptio
     return file.crc;
   }
 
-  const toCsv = await createCsvWriter(db, marks);
-  const computed = await computedFields(db);
+  const { computed, entities, names } = await exportFields(db);
+  const toCsv = await createCsvWriter(db, marks, names);
   const total = await db.number(
-    `select ${TABLE_NAMES.map((table) => `(select count(*) from ${table})`).join(' + ')}`,
+    `select ${db.schema.tableNames.map((table) => `(select count(*) from ${table})`).join(' + ')}`,
   );
   const files: Manifest['files'] = [];
   let done = 0;
-  for (const table of TABLE_NAMES) {
+  for (const table of db.schema.tableNames) {
     const compute = computed[table] as ((row: Fields) => Fields) | undefined;
     const csv = startFile(`csv/${table}.csv`);
-    const stored = ['id', ...columnsOf(table).map(({ key }) => key)].filter(
+    const stored = ['id', ...db.schema.columnsOf(table).map(({ key }) => key)].filter(
       (key) => key !== 'deletedAt',
     );
     for (let part = 1, after: number | null = 0; after !== null; part += 1) {
@@ -102,9 +121,11 @@ async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptio
       let count = 0;
       while (after !== null && count < ROWS_PER_FILE) {
         const page: Page = await pageAfter(db, table, after);
-        const rows = page.rows.map((row) => Object.assign(row, compute?.(row)));
-        json.push(strToU8(`${count === 0 ? '[' : ','}\n${jsonLines(rows)}`));
-        csv.push(strToU8(toCsv(rows[0] ? Object.keys(rows[0]) : stored, rows, after === 0)));
+        const figures = page.rows.map((row) => compute?.(row));
+        const lines = jsonLines(page.rows.map((row, at) => withAmounts(row, figures[at])));
+        const rows = page.rows.map((row, at) => Object.assign(row, figures[at]));
+        json.push(strToU8(`${count === 0 ? '[' : ','}\n${lines}`));
+        csv.push(strToU8(toCsv(table, rows[0] ? Object.keys(rows[0]) : stored, rows, after === 0)));
         after = page.next;
         count += rows.length;
         done += rows.length;
@@ -115,14 +136,14 @@ async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptio
     }
     csv.push(new Uint8Array(), true);
   }
-  for (const [name, rows] of Object.entries(await computedEntities(db))) {
+  for (const [name, rows] of Object.entries(entities)) {
     addFile(`json/${name}.json`, `[\n${jsonLines(rows)}\n]\n`);
-    addFile(`csv/${name}.csv`, toCsv(Object.keys(rows[0] ?? {}), rows, true));
+    addFile(`csv/${name}.csv`, toCsv(name, Object.keys(rows[0] ?? {}), rows, true));
   }
   const manifest: Manifest = {
     app: EXPORT_APP,
     format: EXPORT_FORMAT,
-    schema: SCHEMA_VERSION,
+    schema: db.schema.version,
     exportedAt: new Date(db.now).toISOString(),
     files,
     deletedCrc: addFile(DELETED_FILE, JSON.stringify(await deletedIds(db))),

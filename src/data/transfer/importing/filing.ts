@@ -1,5 +1,5 @@
-import { listCategories } from '@/data/areas/money/ledger/lists';
 import { knownNotes } from '@/data/areas/money/ledger/recent';
+import { listCategories } from '@/data/areas/money/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import { cached } from '@/domain/cached';
 import { guessCategory } from '@/domain/capture/categories';

@@ -1,6 +1,6 @@
 import { deleteHabit } from '@/data/areas/habits/actions';
+import { countCategoryRecords } from '@/data/areas/money/categories';
 import { accountHasRecords } from '@/data/areas/money/ledger/accounts';
-import { countCategoryRecords } from '@/data/areas/money/ledger/categories';
 import { removeImportedWorkouts } from '@/data/areas/workouts/named';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';

@@ -1,4 +1,4 @@
-import { listAccounts } from '@/data/areas/money/ledger/lists';
+import { listAccounts } from '@/data/areas/money/lists';
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';

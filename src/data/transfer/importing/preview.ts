@@ -1,4 +1,4 @@
-import { IN_LIST } from '@/data/engine/store/lists';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Store } from '@/data/engine/store/store';
 import type { NumberMarks } from '@/domain/decimal';

@@ -1,5 +1,5 @@
+import { createCategory } from '@/data/areas/money/categories';
 import { createAccount } from '@/data/areas/money/ledger/accounts';
-import { createCategory } from '@/data/areas/money/ledger/categories';
 import {
   type Books,
   type EnteredValues,

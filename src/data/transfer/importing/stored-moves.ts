@@ -1,7 +1,6 @@
-import { IN_LIST } from '@/data/engine/store/lists';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
-import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
+import { addDays, type DayRange } from '@/domain/calendar/days';
 import { MATCH_DAYS, type Move } from '@/domain/importing/matching';
 
 /** 0 is a transaction's own account, and 1 the account that a transfer goes to. */
@@ -39,16 +38,16 @@ export async function storedMoves(
   const moves: StoredMove[] = [];
   for (const [side, [account, amount]] of sides.entries()) {
     const keyDay = `substr(import_key, ${side} * instr(import_key, '${BETWEEN_SIDES}') + 1, 10)`;
-    const tuples = await selectTuples<[string, string, Day, number, string | null]>(
-      db,
-      `select json_group_array(json_array(id, ${account}, day, ${amount}, import_key)) as tuples
+    const rows = await db.many<Omit<StoredMove, 'side' | 'key'> & { importKey: string | null }>(
+      ['id', 'accountId', 'day', 'change', 'importKey'],
+      `select id, ${account} as account_id, day, ${amount} as change, import_key
       from transactions
-      where deleted_at is null and ${account} ${IN_LIST}
+      where deleted_at is null and transactions.${account} ${IN_LIST}
         and ${account} is not null
         and (day between ? and ? and type != 'adjustment' or ${keyDay} between ? and ?)`,
       [JSON.stringify(accountIds), ...range, ...range],
     );
-    for (const [id, accountId, day, change, importKey] of tuples) {
+    for (const { id, accountId, day, change, importKey } of rows) {
       const key = keyAt(importKey, side);
       moves.push({ id, side: side as Side, accountId, day, change, key });
     }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { day } from '@/data/engine/schema/columns';
-import { json, number, oneOf, table, text } from '@/data/engine/schema/table';
+import { anyId, day } from '@/data/engine/schema/columns';
+import { json, listOf, number, oneOf, table, text } from '@/data/engine/schema/table';
 import { answersSchema, FORMATS } from '@/domain/importing/reading';
 import { idRule, integerRule, MAX_TITLE_LENGTH, textRule } from '@/domain/validation';
 
@@ -17,10 +17,15 @@ export const importTables = {
     accountIds: json(v.record(v.string(), idRule)),
     answers: json(answersSchema),
     /** The accounts and categories that it made. */
-    madeIds: json(v.array(idRule)),
+    madeIds: listOf(anyId),
     /** The entries that it recognised in the file, each with the side of it that was. */
     matches: json(v.array(v.tuple([idRule, v.picklist([0, 1])]))),
     /** Each transfer that it made of two banks' rows, with the rows that left and arrived. */
     transfers: json(v.array(v.tuple([idRule, idRule, idRule]))),
   }),
 };
+
+type ImportTables = typeof importTables;
+declare module '@/data/engine/schema/rows' {
+  interface Tables extends ImportTables {}
+}

@@ -1,4 +1,4 @@
-import { listAccounts } from '@/data/areas/money/ledger/lists';
+import { listAccounts } from '@/data/areas/money/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Answers, Reading } from '@/domain/importing/reading';
 import { fingerprint } from '@/domain/importing/words';

@@ -1,13 +1,11 @@
-import { listAccounts } from '@/data/areas/money/ledger/lists';
+import { listAccounts } from '@/data/areas/money/lists';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
-import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
+import { addDays, type DayRange } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { pairTransfers, TRANSFER_DAYS, type TransferEnd } from '@/domain/importing/transfers';
-import type { Currency } from '@/domain/money/currency';
 
 import type { PlannedRow } from './money-plan';
 import { keyAt, withKey } from './stored-moves';
@@ -23,12 +21,13 @@ export interface TransferOffer {
 /** The transfer, and the two rows that it stands for. They wait as deleted rows, for undo. */
 export type Joined = [transferId: string, leavingId: string, arrivingId: string];
 
-async function storedEnds(db: Reader, rows: End[], days: DayRange): Promise<End[]> {
-  const tuples = await selectTuples<[string, string, Day, number, Currency, string | null]>(
-    db,
-    `select json_group_array(json_array(id, account_id, day, account_amount, currency, note)) as tuples
+function storedEnds(db: Reader, rows: End[], days: DayRange): Promise<End[]> {
+  return db.many<End>(
+    ['source', 'accountId', 'day', 'change', 'currency', 'note'],
+    `select id as source, account_id, day, account_amount as change, currency,
+      coalesce(note, '') as note
     from transactions
-    where deleted_at is null and day between ? and ? and source = 'import' and splits is null
+    where deleted_at is null and day between ? and ? and transactions.source = 'import' and splits is null
       and import_key is not null and type in ('expense', 'income', 'refund')
       and amount = abs(account_amount) and -account_amount ${IN_LIST}`,
     [
@@ -37,9 +36,6 @@ async function storedEnds(db: Reader, rows: End[], days: DayRange): Promise<End[
       JSON.stringify(rows.map(({ change }) => change)),
     ],
   );
-  return tuples.map(([source, accountId, day, change, currency, note]) => {
-    return { source, accountId, day, change, currency, note: note ?? '' };
-  });
 }
 
 /** A bank does not mark transfers, so the new rows are held against other accounts' imported ones. */

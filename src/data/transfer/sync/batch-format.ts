@@ -3,9 +3,9 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
-import { SCHEMA_VERSION } from '@/data/engine/database/migrations';
+import type { BatchRows } from '@/data/engine/database/watermelon';
 import type { TableName } from '@/data/engine/schema/rows';
-import type { SqlRow, SqlValue } from '@/platform/database/sql-connection';
+import type { SqlValue } from '@/platform/database/sql-connection';
 import type { Cipher } from '@/platform/security/cipher-type';
 
 import { SyncStopped } from './stop';
@@ -13,12 +13,11 @@ import { SyncStopped } from './stop';
 const FORMAT_VERSION = 1;
 const KEY_BYTES = 32;
 
-/** Whole rows as SQLite holds them, without WatermelonDB's bookkeeping. */
-export type BatchRows = [TableName, SqlRow[]][];
-
 export interface Batch {
   /** Random. By it a device knows its own batch when the server's reply was lost. */
   id: string;
+  /** The schema version that wrote it. */
+  schema: number;
   rows: BatchRows;
 }
 
@@ -34,7 +33,7 @@ export interface Sealer {
   open(sequence: number, bytes: Uint8Array): Promise<Batch>;
 }
 
-function pack({ id, rows }: Batch): Uint8Array {
+function pack({ id, schema, rows }: Batch): Uint8Array {
   const tables = rows.map(([name, records]) => {
     const columns = Object.keys(records[0] ?? {});
     return {
@@ -43,17 +42,15 @@ function pack({ id, rows }: Batch): Uint8Array {
       rows: records.map((row) => columns.map((column) => row[column] ?? null)),
     };
   });
-  const body: Body = { schema: SCHEMA_VERSION, id, tables };
+  const body: Body = { schema, id, tables };
   return deflateSync(strToU8(JSON.stringify(body)), { level: 1 });
 }
 
 function unpack(bytes: Uint8Array): Batch {
   const { schema, id, tables } = JSON.parse(strFromU8(inflateSync(bytes))) as Body;
-  if (schema > SCHEMA_VERSION) {
-    throw new SyncStopped('newer');
-  }
   return {
     id,
+    schema,
     rows: tables.map(({ name, columns, rows }) => [
       name,
       rows.map((values) =>

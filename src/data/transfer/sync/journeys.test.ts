@@ -6,9 +6,9 @@ import { createRepeat, deleteRepeat, editRepeat } from '@/data/areas/money/repea
 import { createTask, deleteTask } from '@/data/areas/tasks/actions';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { exportBytes } from '@/data/testing/records';
+import { openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
 
-import { openExport } from '../export/archive';
 import { restoreExport } from '../export/restore';
 import { undoRestore } from '../export/undo-restore';
 
@@ -90,7 +90,7 @@ test('a new backup made from a stale device does not revive what another had del
 test('an undone restore deletes nothing on the device that the file came from', async () => {
   const [old, fresh] = [await openTestApp(), await openTestApp()];
   await old.act(createTask, { title: 'Call' });
-  const restored = await fresh.act(restoreExport, openExport(await old.read(exportBytes)));
+  const restored = await fresh.act(restoreExport, openZip(await old.read(exportBytes)));
   await fresh.act(undoRestore, restored);
   expect(await rowsOf(fresh, 'tasks')).toEqual([]);
   const vault = new MemoryVault();

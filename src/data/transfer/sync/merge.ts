@@ -1,56 +1,53 @@
-import type { DirtyRaw } from '@nozbe/watermelondb/RawRecord';
-import { synchronize } from '@nozbe/watermelondb/sync';
-
-import { forgetRecords } from '@/data/engine/database/watermelon';
-import { columnsOf } from '@/data/engine/schema/codec';
-import { type TableName, TABLES } from '@/data/engine/schema/rows';
+import type { BatchRows } from '@/data/engine/database/watermelon';
+import { checkFields, type Fields, toSqlRow } from '@/data/engine/schema/codec';
+import type { TableName } from '@/data/engine/schema/rows';
+import type { Schema } from '@/data/engine/schema/schema';
+import { finishUpgrades, noteVersion, runStep, startDay } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
+import { idRule, validate } from '@/domain/validation';
 
-import type { BatchRows } from './batch-format';
+import type { Batch } from './batch-format';
+import { SyncStopped } from './stop';
+import { countUnsent } from './unsent';
 
 /**
  * A row that came from an earlier backup or an export has no record of which columns were edited.
  * If it is a later revision of the same row, the vault's copy must not take it back in time.
  */
-function isLaterCopy(local: DirtyRaw, remote: DirtyRaw): boolean {
+function isLaterCopy(local: Fields, remote: Fields): boolean {
   return (
     local._status === 'created' &&
     !local._changed &&
     local.created_at === remote.created_at &&
-    local.updated_at > remote.updated_at
+    Number(local.updated_at) > Number(remote.updated_at)
   );
 }
 
-/**
- * Two devices imported the same row before syncing, and one has taken its copy back, which says
- * nothing about the other's. A row whose key has moved to a transfer was not taken back.
- */
-function keptImport(local: DirtyRaw, remote: DirtyRaw): DirtyRaw | undefined {
-  const [kept, gone] = local.deleted_at === null ? [local, remote] : [remote, local];
-  const areTwoImports = local.import_id && remote.import_id && local.import_id !== remote.import_id;
-  const isOneLeft = kept.deleted_at === null && gone.deleted_at !== null && gone.import_key;
-  return local._status === 'created' && areTwoImports && isOneLeft ? kept : undefined;
-}
-
 /** Refines WatermelonDB's merge, in which each column edited here wins over the incoming row. */
-function resolve(name: string, local: DirtyRaw, remote: DirtyRaw, merged: DirtyRaw): DirtyRaw {
+function resolve(
+  { schema, areas }: Change,
+  table: TableName,
+  local: Fields,
+  remote: Fields,
+  merged: Fields,
+): Fields {
   if (isLaterCopy(local, remote)) {
     return { ...local };
   }
-  const kept = keptImport(local, remote);
+  const kept = areas.map((area) => area.preferredCopy?.(local, remote)).find(Boolean);
+  // The revision must rise past both devices', whatever their clocks say.
+  const revision = Math.max(Number(local.updated_at), Number(remote.updated_at) + 1);
   if (kept) {
     return kept === local
-      ? { ...local, updated_at: Math.max(local.updated_at, remote.updated_at + 1) }
+      ? { ...local, updated_at: revision }
       : { ...remote, _status: 'synced', _changed: '' };
   }
-  const columns = columnsOf(name as TableName);
-  const edited = String(local._changed).split(',');
-  for (const keys of TABLES[name as TableName].mergeTogether ?? []) {
-    const group = columns.filter(({ key }) => keys.includes(key)).map(({ sqlName }) => sqlName);
-    if (group.some((column) => edited.includes(column))) {
-      for (const column of group) {
-        merged[column] = local[column];
-      }
+  const columns = schema.columnsOf(table);
+  const changed = String(local._changed).split(',');
+  const edited = columns.filter(({ sqlName }) => changed.includes(sqlName));
+  for (const { key, sqlName } of columns) {
+    if (edited.some(({ mergesWith }) => mergesWith?.includes(key))) {
+      merged[sqlName] = local[sqlName];
     }
   }
   const differs = columns.some(({ sqlName, storage }) => {
@@ -61,19 +58,47 @@ function resolve(name: string, local: DirtyRaw, remote: DirtyRaw, merged: DirtyR
   if (!differs) {
     return { ...remote, _status: 'synced', _changed: '' };
   }
-  // The revision must rise past both devices', whatever their clocks say.
-  return { ...merged, updated_at: Math.max(local.updated_at, remote.updated_at + 1) };
+  return { ...merged, updated_at: revision };
 }
 
-export async function mergeRows(change: Change, sequence: number, rows: BatchRows): Promise<void> {
-  const changes = Object.fromEntries(
-    rows.map(([table, updated]) => [table, { created: [], updated, deleted: [] }]),
-  );
-  await synchronize({
-    database: change.watermelon,
-    sendCreatedAsUpdated: true,
-    pullChanges: async () => ({ changes, timestamp: sequence }),
-    conflictResolver: resolve,
-  });
-  forgetRecords(change.watermelon);
+/** The batch's rows as this version writes them. Each passes the same checks as a typed one. */
+function currentRows(schema: Schema, batch: Batch): BatchRows {
+  try {
+    return batch.rows.map(([table, rows]) => {
+      const columns = schema.columnsOf(table);
+      const current = rows.map((raw) => {
+        const row = schema.upgraded(table, batch.schema, schema.decode(table, raw));
+        validate(idRule, row.id);
+        // A deleted row may have been emptied.
+        if (row.deletedAt === null) {
+          checkFields(columns, row);
+        }
+        return toSqlRow(columns, row);
+      });
+      return [table, current];
+    });
+  } catch {
+    throw new SyncStopped('unreadable');
+  }
+}
+
+export async function mergeBatch(change: Change, sequence: number, batch: Batch): Promise<void> {
+  const rows = currentRows(change.schema, batch);
+  await noteVersion(change, batch.schema);
+  for (const area of change.areas) {
+    await area.beforeMerge?.(change, rows);
+  }
+  await change.merge(rows, sequence, (...copies) => resolve(change, ...copies));
+}
+
+export async function settleMerge(change: Change): Promise<void> {
+  await finishUpgrades(change);
+  // Each device's records agree with themselves, so only unsent rows can be at odds with new ones.
+  if ((await countUnsent(change)) > 0) {
+    await runStep(change, 'afterMerge');
+  }
+  // What arrived may have fallen due since the other device last opened.
+  if (change.settings.onboarded) {
+    await startDay(change);
+  }
 }

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 
-import { TABLE_NAMES } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Local } from '@/data/engine/store/reader';
 
@@ -10,9 +9,8 @@ const positionRule = v.object({
   sequence: v.number(),
   /** Batches offered as the next number, whose fate is not known yet. */
   offered: v.array(v.string()),
-  /** Another device's rows have arrived since XP and links were last worked out. */
+  /** Another device's rows have arrived since the areas last looked them over. */
   unsettled: v.boolean(),
-  editedRepeats: v.record(v.string(), v.number()),
 });
 export type SyncPosition = v.InferOutput<typeof positionRule>;
 
@@ -26,14 +24,13 @@ export async function joinVault(change: Change, vaultId: string): Promise<void> 
   if ((await change.getLocal(SYNC_POSITION))?.vaultId === vaultId) {
     return;
   }
-  for (const table of TABLE_NAMES) {
-    await change.execute(`update ${table} set _status = 'created' where _status != 'created'`);
+  for (const table of change.schema.tableNames) {
+    await change.markForSync(`update ${table} set _status = 'created' where _status != 'created'`);
   }
   await change.setLocal(SYNC_POSITION, {
     vaultId,
     sequence: 0,
     offered: [],
     unsettled: false,
-    editedRepeats: {},
   });
 }

@@ -1,11 +1,9 @@
-import { findEditedRepeats } from '@/data/areas/money/repeats/edited-elsewhere';
 import type { Action, Change } from '@/data/engine/store/change';
 import type { Store } from '@/data/engine/store/store';
 
 import type { Batch, Sealer } from './batch-format';
-import { mergeRows } from './merge';
+import { mergeBatch, settleMerge } from './merge';
 import { SYNC_POSITION, type SyncPosition } from './position';
-import { settleMerge } from './settle';
 import { SyncStopped } from './stop';
 import { countUnsent, markSent, nextUnsent } from './unsent';
 
@@ -66,14 +64,12 @@ async function takeBatch(
     return position;
   }
   const own = position.offered.includes(batch.id);
-  const edited = own ? {} : await findEditedRepeats(change, batch.rows);
-  await (own ? markSent(change, batch.rows) : mergeRows(change, sequence, batch.rows));
+  await (own ? markSent(change, batch.rows) : mergeBatch(change, sequence, batch));
   const reached = {
     ...position,
     sequence,
     offered: [],
     unsettled: position.unsettled || !own,
-    editedRepeats: { ...position.editedRepeats, ...edited },
   };
   await change.setLocal(SYNC_POSITION, reached);
   return reached;
@@ -82,12 +78,19 @@ async function takeBatch(
 const rowsIn = ({ rows }: Batch): number => rows.reduce((sum, [, some]) => sum + some.length, 0);
 
 /** Opens as many as one commit takes. One that will not open fails when its own turn comes. */
-async function openSome(sealer: Sealer, first: number, sealed: Uint8Array[]): Promise<Batch[]> {
+async function openSome(
+  { store, sealer }: SyncRun,
+  first: number,
+  sealed: Uint8Array[],
+): Promise<Batch[]> {
   const opened: Batch[] = [];
   let cost = 0;
   for (const bytes of sealed) {
     try {
       const batch = await sealer.open(first + opened.length, bytes);
+      if (batch.schema > store.schema.version) {
+        throw new SyncStopped('newer');
+      }
       opened.push(batch);
       cost += rowsIn(batch) + BATCH_COST_IN_ROWS;
     } catch (error) {
@@ -113,7 +116,7 @@ async function pull(run: SyncRun): Promise<void> {
     }
     for (const last = sequence + batches.length; sequence < last;) {
       const first = sequence + 1;
-      const opened = await openSome(run.sealer, first, batches.slice(sequence - last));
+      const opened = await openSome(run, first, batches.slice(sequence - last));
       await step(run, async (change, position) => {
         let reached = position;
         for (const [at, batch] of opened.entries()) {
@@ -129,8 +132,8 @@ async function pull(run: SyncRun): Promise<void> {
   }
   await step(run, async (change, position) => {
     if (position.unsettled) {
-      await settleMerge(change, position.editedRepeats);
-      await change.setLocal(SYNC_POSITION, { ...position, unsettled: false, editedRepeats: {} });
+      await settleMerge(change);
+      await change.setLocal(SYNC_POSITION, { ...position, unsettled: false });
     }
   });
 }
@@ -142,7 +145,7 @@ async function offerNext(change: Change, position: SyncPosition): Promise<[numbe
   }
   const id = change.newId();
   await change.setLocal(SYNC_POSITION, { ...position, offered: [...position.offered, id] });
-  return [position.sequence + 1, { id, rows }];
+  return [position.sequence + 1, { id, schema: change.schema.version, rows }];
 }
 
 /** False if another device got in first. */

@@ -1,39 +1,33 @@
-import { columnsOf } from '@/data/engine/schema/codec';
-import { TABLE_NAMES, type TableName } from '@/data/engine/schema/rows';
+import { IN_LIST } from '@/data/engine/database/lists';
+import type { BatchRows } from '@/data/engine/database/watermelon';
+import type { TableName } from '@/data/engine/schema/rows';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { SqlRow } from '@/platform/database/sql-connection';
 
-import type { BatchRows } from './batch-format';
 import { SYNC_POSITION } from './position';
 
 const ROWS_PER_BATCH = 2000;
 /** At three bytes a character this stays under the server's 8 MB, even if nothing compresses. */
 const CHARACTERS_PER_BATCH = 2_000_000;
 
-function selectColumns(table: TableName): string {
-  const columns = columnsOf(table).map(({ sqlName }) => `"${sqlName}"`);
+function selectColumns({ schema }: Reader, table: TableName): string {
+  const columns = schema.columnsOf(table).map(({ sqlName }) => `"${sqlName}"`);
   return `select id, ${columns.join(', ')} from ${table}`;
 }
 
-const UNSENT_COUNT = TABLE_NAMES.map(
-  (table) => `(select count(*) from ${table} where ${UNSYNCED})`,
-).join(' + ');
-
 export function countUnsent(db: Reader): Promise<number> {
-  return db.number(`select ${UNSENT_COUNT}`);
+  const counts = db.schema.tableNames.map(
+    (table) => `(select count(*) from ${table} where ${UNSYNCED})`,
+  );
+  return db.number(`select ${counts.join(' + ')}`);
 }
 
-/**
- * Whether everything has been sent. Screens do not see rows being marked as sent, but the position
- * moves with them, so both the query and its statement depend on that.
- */
+/** Whether the device has synced, and has sent everything. */
 export async function isLevel(db: Reader): Promise<boolean> {
-  const { vaultId = '', sequence = 0 } = (await db.getLocal(SYNC_POSITION)) ?? {};
-  const sql = `select ? != '' and ? > 0 and ${UNSENT_COUNT} = 0`;
-  return (await db.number(sql, [vaultId, sequence])) === 1;
+  const position = await db.getLocal(SYNC_POSITION);
+  return Boolean(position?.sequence) && (await countUnsent(db)) === 0;
 }
 
 /** The next batch's worth of rows that this device made or changed. */
@@ -41,9 +35,9 @@ export async function nextUnsent(db: Reader): Promise<BatchRows> {
   const batch: BatchRows = [];
   let rowsLeft = ROWS_PER_BATCH;
   let charactersLeft = CHARACTERS_PER_BATCH;
-  for (const table of TABLE_NAMES) {
+  for (const table of db.schema.tableNames) {
     const rows: SqlRow[] = [];
-    for (const row of await db.raw(`${selectColumns(table)} where ${UNSYNCED} limit ?`, [
+    for (const row of await db.raw(`${selectColumns(db, table)} where ${UNSYNCED} limit ?`, [
       rowsLeft,
     ])) {
       if (charactersLeft > 0) {
@@ -68,16 +62,18 @@ export async function markSent(change: Change, sent: BatchRows): Promise<void> {
   for (const [table, rows] of sent) {
     const sentById = new Map(rows.map((row) => [row.id, row]));
     const ids = JSON.stringify([...sentById.keys()]);
-    await change.execute(`update ${table} set _status = 'synced', _changed = '' ${byIds}`, [ids]);
-    for (const row of await change.raw(`${selectColumns(table)} ${byIds}`, [ids])) {
+    await change.markForSync(`update ${table} set _status = 'synced', _changed = '' ${byIds}`, [
+      ids,
+    ]);
+    for (const row of await change.raw(`${selectColumns(change, table)} ${byIds}`, [ids])) {
       const edited = Object.keys(row).filter(
         (column) => row[column] !== sentById.get(row.id)?.[column],
       );
       if (edited.length > 0) {
-        await change.execute(`update ${table} set _status = 'updated', _changed = ? where id = ?`, [
-          edited.join(','),
-          String(row.id),
-        ]);
+        await change.markForSync(
+          `update ${table} set _status = 'updated', _changed = ? where id = ?`,
+          [edited.join(','), String(row.id)],
+        );
       }
     }
   }

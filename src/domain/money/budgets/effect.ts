@@ -1,6 +1,6 @@
-import type { Rates } from '../../rates/rates';
 import type { Minor } from '../amount';
 import type { Currency } from '../currency';
+import type { Rates } from '../rates/rates';
 import {
   categoryKindOf,
   shareIn,

@@ -1,5 +1,5 @@
-import { divideRounded } from '../../rates/convert';
 import type { Minor } from '../amount';
+import { divideRounded } from '../rates/convert';
 
 export interface GoalEntry {
   /** In the goal's currency. Negative for a withdrawal. */

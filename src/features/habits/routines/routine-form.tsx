@@ -6,9 +6,9 @@ import { type RoutineInput, saveRoutine, type StepInput } from '@/data/areas/rou
 import { routineRun } from '@/data/areas/routines/queries';
 import { MAX_TITLE_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
+import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { TextField } from '@/ui/controls/text-field';
-import { Column } from '@/ui/layout/layout';
 import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
 import { space } from '@/ui/theme/tokens';
 

@@ -5,9 +5,9 @@ import { type RoutineRun, routineRuns } from '@/data/areas/routines/queries';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
+import { Row } from '@/ui/content/stack';
 import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 

@@ -8,10 +8,10 @@ import type { StepInput } from '@/data/areas/routines/actions';
 import { openTasks } from '@/data/areas/tasks/queries';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { IconButton } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { TextField } from '@/ui/controls/text-field';
-import { Column, Row } from '@/ui/layout/layout';
 import { OptionPicker } from '@/ui/pickers/option-picker';
 import { CARD_PADDING, space } from '@/ui/theme/tokens';
 

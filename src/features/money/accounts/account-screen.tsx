@@ -12,10 +12,10 @@ import { deleteAccount, setAccountArchived } from '@/data/areas/money/ledger/acc
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { isOwedKind } from '@/domain/money/accounts';
 import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { EmptyState, Notice } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 import { showMenu } from '@/ui/overlays/overlays';

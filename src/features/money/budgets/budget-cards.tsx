@@ -7,10 +7,10 @@ import type { BudgetFigures, BudgetMonth, BudgetStatus } from '@/data/areas/mone
 import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
 import { useText } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { space } from '@/ui/theme/tokens';
 

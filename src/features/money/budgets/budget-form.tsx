@@ -9,7 +9,7 @@ import {
 } from '@/data/areas/money/budgets/actions';
 import { budgetMonth, type BudgetStatus } from '@/data/areas/money/budgets/month';
 import { usualSpending } from '@/data/areas/money/budgets/views';
-import { listCategories } from '@/data/areas/money/ledger/lists';
+import { listCategories } from '@/data/areas/money/lists';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { parseAmount } from '@/domain/money/amount';

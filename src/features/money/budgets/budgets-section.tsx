@@ -9,11 +9,11 @@ import { addDays, type Day } from '@/domain/calendar/days';
 import { moneyMonthOf } from '@/domain/money/months';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { StepButtons } from '@/ui/controls/step-buttons';
 import { Card, SectionHeader } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 

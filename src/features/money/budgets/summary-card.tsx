@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import type { BudgetMonth } from '@/data/areas/money/budgets/month';
 import { useText } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { space } from '@/ui/theme/tokens';
 
 import { standingWords } from './wording';

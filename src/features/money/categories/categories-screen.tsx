@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { type Category, listCategories } from '@/data/areas/money/ledger/lists';
+import { type Category, listCategories } from '@/data/areas/money/lists';
 import { useLive } from '@/data/engine/live/live';
 import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';
 import { useText } from '@/i18n';

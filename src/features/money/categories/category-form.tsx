@@ -10,8 +10,8 @@ import {
   deleteCategory,
   editCategory,
   setCategoryArchived,
-} from '@/data/areas/money/ledger/categories';
-import { type Category, listCategories } from '@/data/areas/money/ledger/lists';
+} from '@/data/areas/money/categories';
+import { type Category, listCategories } from '@/data/areas/money/lists';
 import { useStore } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';

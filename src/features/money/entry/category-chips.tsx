@@ -6,12 +6,12 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Category } from '@/data/areas/money/ledger/lists';
+import type { Category } from '@/data/areas/money/lists';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
-import { Row } from '@/ui/layout/layout';
 import { OptionPicker } from '@/ui/pickers/option-picker';
 
 import { categoryName } from '../../shared/names';

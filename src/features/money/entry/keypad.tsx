@@ -6,9 +6,9 @@ import { BACKSPACE, OPERATORS } from '@/domain/money/arithmetic';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
 import { Icon } from '@/ui/content/icon';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { Column, Row } from '@/ui/layout/layout';
 import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 const TALL_FROM = 800;

@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 
+import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
 import {
   type Account,
   type Category,
   listAccounts,
   listCategories,
-} from '@/data/areas/money/ledger/lists';
-import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
+} from '@/data/areas/money/lists';
 import { loadRates } from '@/data/areas/rates/load';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Minor } from '@/domain/money/amount';

@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { NO_CATEGORY, type TransactionFilter } from '@/data/areas/money/ledger/filter';
-import type { Account, Category } from '@/data/areas/money/ledger/lists';
+import type { Account, Category } from '@/data/areas/money/lists';
 import { useAppContext } from '@/data/engine/live/live';
 import { exponentOf } from '@/domain/money/currency';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';

@@ -16,7 +16,7 @@ import type { IconSource } from '@/ui/content/icon';
 import type { Tone } from '@/ui/theme/tokens';
 
 import { accountName, categoryName } from '../../shared/names';
-import { repeatsWords } from '../repeats/wording';
+import { repeatsWords } from '../repeat-wording';
 
 export interface DayItem {
   kind: 'day';

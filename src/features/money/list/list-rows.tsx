@@ -2,8 +2,8 @@ import Tick from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Row } from '@/ui/layout/layout';
 import { CardSlice } from '@/ui/layout/list';
 import { ListRow } from '@/ui/layout/list-row';
 import { space } from '@/ui/theme/tokens';

@@ -10,10 +10,10 @@ import { useLive } from '@/data/engine/live/live';
 import { isDay } from '@/domain/calendar/days';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { SearchField } from '@/ui/controls/text-field';
-import { Column, Row } from '@/ui/layout/layout';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 

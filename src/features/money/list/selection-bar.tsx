@@ -12,9 +12,9 @@ import {
 } from '@/data/areas/money/ledger/transactions';
 import { useLive, useStore } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
-import { Row } from '@/ui/layout/layout';
 import { OptionPicker } from '@/ui/pickers/option-picker';
 import { colors, GUTTER, radius, space } from '@/ui/theme/tokens';
 

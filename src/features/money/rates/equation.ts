@@ -1,5 +1,5 @@
 import type { Currency } from '@/domain/money/currency';
-import { RATE_BASE } from '@/domain/rates/rates';
+import { RATE_BASE } from '@/domain/money/rates/rates';
 import type { NumberFormats } from '@/i18n/number-formats';
 
 const SHOWN_DIGITS = 6;

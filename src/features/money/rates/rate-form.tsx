@@ -6,7 +6,7 @@ import { quoteOf } from '@/data/areas/rates/overview';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { parseDecimal } from '@/domain/decimal';
 import { isCurrency } from '@/domain/money/currency';
-import { RATE_BASE } from '@/domain/rates/rates';
+import { RATE_BASE } from '@/domain/money/rates/rates';
 import { useText } from '@/i18n';
 import { TextField } from '@/ui/controls/text-field';
 import { CurrencyField } from '@/ui/pickers/currency-picker';

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { deleteManualRate } from '@/data/areas/rates/manual';
 import { ratesOverview } from '@/data/areas/rates/overview';
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import { RATE_BASE } from '@/domain/rates/rates';
+import { RATE_BASE } from '@/domain/money/rates/rates';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { currencyName } from '@/i18n/currency-names';

@@ -25,7 +25,7 @@ import { GoneScreen } from '../../shared/gone-screen';
 import { type ActionHandle, useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { repeatsWords } from './wording';
+import { repeatsWords } from '../repeat-wording';
 
 function OccurrenceForm({ bill }: { bill: Bill }): ReactNode {
   const wording = useText();

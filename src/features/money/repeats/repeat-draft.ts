@@ -4,14 +4,12 @@ import type { RuleInput } from '@/data/areas/money/repeats/rules';
 import { nextScheduled } from '@/data/areas/money/repeats/views';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
-import type { Repeat } from '@/domain/calendar/repeat';
+import { MONTHLY } from '@/domain/calendar/repeat';
 import { mainAccount } from '@/domain/money/accounts';
 import type { Currency } from '@/domain/money/currency';
 import type { NumberFormats } from '@/i18n/number-formats';
 
 import { defaultsFor } from '../entry/entry-start';
-
-export const MONTHLY: Repeat = { unit: 'month', interval: 1 };
 
 /** The repeat form's content. Amounts are the text as typed. */
 export interface RepeatDraft extends Required<Omit<RuleInput, 'amount' | 'toAmount' | 'note'>> {

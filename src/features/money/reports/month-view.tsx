@@ -5,9 +5,9 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import { namingDayOf } from '@/domain/money/months';
 import { useText } from '@/i18n';
 import { BarChart, type BarGroup } from '@/ui/charts/bar-chart';
+import { Divider } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Divider } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 
 import { TotalNotes } from '../total-notes';

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import type { DayRange } from '@/domain/calendar/days';
 import type { CategoryKind } from '@/domain/money/categories';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Row } from '@/ui/layout/layout';
 import { EmptyState } from '@/ui/layout/notice';
 import type { Tone } from '@/ui/theme/tokens';
 

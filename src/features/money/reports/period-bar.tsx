@@ -10,9 +10,9 @@ import { namingDayOf } from '@/domain/money/months';
 import { NAMED_PERIODS, type Period, rangeOf } from '@/domain/money/worth/periods';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
-import { Column, Row } from '@/ui/layout/layout';
 import { showMenu } from '@/ui/overlays/overlays';
 import { space } from '@/ui/theme/tokens';
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import type { Total } from '@/domain/rates/total';
+import type { Total } from '@/domain/money/rates/total';
 import { useText } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 import { useColor } from '@/ui/theme/theme';
 import { space, type Tone } from '@/ui/theme/tokens';

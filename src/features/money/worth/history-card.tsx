@@ -6,10 +6,10 @@ import { type Span, SPANS, spanStart, usualSpan } from '@/domain/money/worth/cha
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { LineChart } from '@/ui/charts/line-chart';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Segmented } from '@/ui/controls/segmented';
 import { Card } from '@/ui/layout/card';
-import { Column, Row } from '@/ui/layout/layout';
 import { space } from '@/ui/theme/tokens';
 
 import { openPaywall } from '../../shared/navigation';

@@ -9,7 +9,7 @@ import {
   worthBreakdown,
 } from '@/data/areas/money/worth/breakdown';
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import type { Total } from '@/domain/rates/total';
+import type { Total } from '@/domain/money/rates/total';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';

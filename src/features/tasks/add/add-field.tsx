@@ -11,9 +11,9 @@ import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
 import { currentTime } from '@/platform/clock';
 import { deviceLocale } from '@/platform/locale';
+import { Column } from '@/ui/content/stack';
 import { IconButton } from '@/ui/controls/button';
 import { TextField } from '@/ui/controls/text-field';
-import { Column } from '@/ui/layout/layout';
 import { CARD_PADDING, space } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';

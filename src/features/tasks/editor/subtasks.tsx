@@ -10,12 +10,12 @@ import type { TaskDetails } from '@/data/areas/tasks/queries';
 import { addSubtask, setTaskDone, subtaskSchema } from '@/data/areas/tasks/save';
 import { problemOf } from '@/domain/validation';
 import { useText } from '@/i18n';
+import { Row } from '@/ui/content/stack';
 import { IconButton } from '@/ui/controls/button';
 import { Check } from '@/ui/controls/check';
 import { Field } from '@/ui/controls/field';
 import { TextField } from '@/ui/controls/text-field';
 import { Card } from '@/ui/layout/card';
-import { Row } from '@/ui/layout/layout';
 import { ListRow } from '@/ui/layout/list-row';
 
 import { ReorderChip } from '../../shared/reorder-chip';

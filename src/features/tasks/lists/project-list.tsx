@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { projectTasks } from '@/data/areas/tasks/queries';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/layout/layout';
+import { Row } from '@/ui/content/stack';
 import { EmptyState } from '@/ui/layout/notice';
 
 import { ReorderChip } from '../../shared/reorder-chip';

@@ -6,10 +6,10 @@ import type { PlannerDay } from '@/data/areas/tasks/agenda';
 import { type Day, dayParts, weekdayOf } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
-import { Row } from '@/ui/layout/layout';
 import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { DropTarget } from './drop-target';

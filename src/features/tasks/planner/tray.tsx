@@ -9,10 +9,10 @@ import { useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
-import { Row } from '@/ui/layout/layout';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { TRAY } from './drag';

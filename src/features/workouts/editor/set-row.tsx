@@ -14,11 +14,11 @@ import {
 import { type SetValues, shownValue, typedValue } from '@/domain/workouts/sets';
 import type { WorkoutSet } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Check } from '@/ui/controls/check';
 import { FieldError } from '@/ui/controls/field';
 import { Touchable } from '@/ui/controls/touchable';
-import { Column, Row } from '@/ui/layout/layout';
 import { useFontScale } from '@/ui/theme/text-size';
 import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
 

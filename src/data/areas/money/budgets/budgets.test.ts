@@ -9,7 +9,7 @@ import { computedFields } from '@/data/transfer/export/computed';
 import { addDays, addMonths } from '@/domain/calendar/days';
 import { monthKeyOf, monthNamed, perDay, standingOf } from '@/domain/money/budgets/terms';
 
-import { deleteCategory } from '../ledger/categories';
+import { deleteCategory } from '../categories';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
 import { createRepeat } from '../repeats/rules';
 import { createBudget, deleteBudget, editBudget } from './actions';

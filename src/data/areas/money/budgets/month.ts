@@ -18,11 +18,11 @@ import {
   termsIn,
 } from '@/domain/money/budgets/terms';
 import type { Currency } from '@/domain/money/currency';
+import type { Rates } from '@/domain/money/rates/rates';
+import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import type { Rates } from '@/domain/rates/rates';
-import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
 
-import { type Category, listCategories } from '../ledger/lists';
+import { type Category, listCategories } from '../lists';
 import { type Occurrence, openOccurrences } from '../repeats/occurrences';
 import { type PeriodTotals, totalsOver } from '../sums/category-totals';
 import { carriedInto } from './carry';

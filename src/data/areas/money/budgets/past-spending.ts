@@ -9,26 +9,6 @@ interface Wanted {
   categoryIds: string[];
 }
 
-const MAX_REMEMBERED = 200;
-const remembered = new Map<string, CategoryTotal[]>();
-
-async function rememberedTotals(
-  db: Reader,
-  range: DayRange,
-  wanted: Wanted,
-): Promise<CategoryTotal[]> {
-  const stamp = await db.number('select sum(stamp) from ledger_stamps where month <= ?', [
-    range.to,
-  ]);
-  const key = JSON.stringify([stamp, range, wanted]);
-  const totals = remembered.get(key) ?? (await totalsWithin(db, range, wanted)).categories;
-  if (remembered.size >= MAX_REMEMBERED) {
-    remembered.clear();
-  }
-  remembered.set(key, totals);
-  return totals;
-}
-
 /**
  * Spending over a long range, in up to two totals a category. Foreign entries convert one by one,
  * so each part is kept until something in it changes. The recent part changes most, and is short.
@@ -43,5 +23,8 @@ export async function pastSpending(
     { from, to: to < recent ? to : addDays(recent, -1) },
     { from: laterOf(from, recent), to },
   ].filter((part) => part.from <= part.to);
-  return (await Promise.all(parts.map((part) => rememberedTotals(db, part, wanted)))).flat();
+  const totals = await Promise.all(
+    parts.map((part) => db.keep(part.to, totalsWithin, part, wanted)),
+  );
+  return totals.flatMap(({ categories }) => categories);
 }

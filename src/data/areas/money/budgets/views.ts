@@ -2,9 +2,9 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, daysBetween } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import type { Total } from '@/domain/rates/total';
+import type { Total } from '@/domain/money/rates/total';
 
-import { type Category, listCategories } from '../ledger/lists';
+import { type Category, listCategories } from '../lists';
 import { firstTransactionDay } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
 import { type BudgetMonth, budgetMonth } from './month';

@@ -6,7 +6,7 @@ import { type GoalEntry, potsOf } from '@/domain/money/goals/pots';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { compareText } from '@/domain/text';
 
-import { type Account, listAccounts } from '../ledger/lists';
+import { type Account, listAccounts } from '../lists';
 
 export interface Goal extends Row<'goals'> {
   saved: Minor;

@@ -4,6 +4,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';
+import { hasRecords } from '@/data/engine/store/references';
 import type { Day } from '@/domain/calendar/days';
 import type { AccountKind } from '@/domain/money/accounts';
 import type { Minor } from '@/domain/money/amount';
@@ -12,8 +13,8 @@ import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { requireUniqueName } from '@/domain/unique-name';
 import { dayRule, signedAmountRule, validate } from '@/domain/validation';
 
+import { listAccounts } from '../lists';
 import { balancesOver, holdingsOver } from '../sums/balances';
-import { listAccounts } from './lists';
 
 export interface AccountInput {
   name: string;
@@ -23,27 +24,9 @@ export interface AccountInput {
   openingBalance?: Minor;
 }
 
-const REFERENCES = [
-  ['transactions', 'account_id'],
-  ['transactions', 'to_account_id'],
-  ['goal_contributions', 'account_id'],
-  ['goals', 'account_id'],
-  ['repeats', 'account_id'],
-  ['repeats', 'to_account_id'],
-];
-
 /** Such an account can only be archived, and its currency is locked. */
-export async function accountHasRecords(db: Reader, id: string): Promise<boolean> {
-  const checks = REFERENCES.map(
-    ([table, column]) =>
-      `exists (select 1 from ${table} where deleted_at is null and ${column} = ?)`,
-  );
-  return (
-    (await db.number(
-      `select ${checks.join(' or ')}`,
-      checks.map(() => id),
-    )) === 1
-  );
+export function accountHasRecords(db: Reader, id: string): Promise<boolean> {
+  return hasRecords(db, 'accounts', id);
 }
 
 export async function createAccount(

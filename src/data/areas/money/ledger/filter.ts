@@ -1,4 +1,4 @@
-import { IN_LIST } from '@/data/engine/store/lists';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange, FIRST_DAY, LAST_DAY, laterOf } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
@@ -7,7 +7,7 @@ import type { TransactionType } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { fold } from '@/domain/text';
 
-import { listAccounts, listCategories } from './lists';
+import { listAccounts, listCategories } from '../lists';
 import { type Condition, noteContains } from './note-match';
 
 /** Stands for "no category" among a filter's `categoryIds`. */

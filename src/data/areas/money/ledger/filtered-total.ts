@@ -1,9 +1,9 @@
 import type { Reader } from '@/data/engine/store/reader';
 import type { Minor } from '@/domain/money/amount';
-import { exactly } from '@/domain/rates/rates';
-import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
+import { exactly } from '@/domain/money/rates/rates';
+import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
-import { SHARED_TUPLE, type SharedTuple, sharesOf } from '../sums/shares';
+import { SHAREABLE, type Shareable, sharesOf } from '../sums/shares';
 import { conditionOf, NO_CATEGORY, type TransactionFilter } from './filter';
 
 export interface FilteredTotal {
@@ -19,16 +19,16 @@ export async function filteredTotal(db: Reader, filter: TransactionFilter): Prom
   const wanted = filter.categoryIds?.length ? filter.categoryIds : null;
   const counted = "type in ('expense', 'income', 'refund')";
   const isPlain = `(currency = ? ${wanted ? 'and splits is null' : ''})`;
-  const [row] = await db.all<{ count: number; plain: Minor | null; tuples: string }>(
+  const [row] = await db.all<{ count: number; plain: Minor | null; others: string }>(
     `select count(*) as count,
       sum(iif(type = 'expense', -amount, amount)) filter (where ${counted} and ${isPlain}) as plain,
-      json_group_array(${SHARED_TUPLE}) filter (where ${counted} and not ${isPlain}) as tuples
+      json_group_array(${SHAREABLE}) filter (where ${counted} and not ${isPlain}) as others
     from transactions t indexed by transactions_by_day where ${sql}`,
     [currency, currency, ...args],
   );
   const net = { ...emptyTotal(currency), ...exactly(row?.plain ?? 0) };
-  const tuples = JSON.parse(row?.tuples ?? '[]') as SharedTuple[];
-  for (const share of await sharesOf(db, tuples, currency, (type) =>
+  const others = JSON.parse(row?.others ?? '[]') as Shareable[];
+  for (const share of await sharesOf(db, others, currency, (type) =>
     type === 'expense' ? -1 : 1,
   )) {
     if (!wanted || wanted.includes(share.categoryId ?? NO_CATEGORY)) {

@@ -5,6 +5,8 @@ import { updateSettings } from '@/data/areas/settings/actions';
 import { openTestApp } from '@/data/testing/test-app';
 import { recallCategories, suggestNotes } from '@/domain/money/notes';
 
+import { deleteCategory, editCategory } from '../categories';
+import { listCategories } from '../lists';
 import { accountBalances } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
 import { closingBalances } from './account-views';
@@ -15,9 +17,7 @@ import {
   setAccountArchived,
   setBalance,
 } from './accounts';
-import { deleteCategory, editCategory } from './categories';
 import { filteredTotal } from './filtered-total';
-import { listCategories } from './lists';
 import { transactionPage } from './page';
 import { entryChoices, knownNotes } from './recent';
 import {

@@ -1,17 +1,16 @@
 import { loadRates } from '@/data/areas/rates/load';
-import { columnsOf, decodeRow, type Fields } from '@/data/engine/schema/codec';
+import type { Fields } from '@/data/engine/schema/codec';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Minor } from '@/domain/money/amount';
+import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
-import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
 
+import { type Account, type Category, listAccounts, listCategories } from '../lists';
 import { conditionOf, type TransactionFilter, visibleRange } from './filter';
 import { filteredTotal } from './filtered-total';
-import { type Account, type Category, listAccounts, listCategories } from './lists';
 import type { Transaction } from './transactions';
 
 export interface ListedTransaction extends Transaction {
@@ -44,15 +43,14 @@ async function newestMatches(
   limit: number,
 ): Promise<Transaction[]> {
   const { sql, args } = await conditionOf(db, filter);
-  const names = ['id', ...columnsOf('transactions').map(({ sqlName }) => sqlName)];
-  const raws = await selectTuples<Fields>(
-    db,
-    `select json_group_array(json_object(${names.map((name) => `'${name}', ${name}`).join()})) as tuples
-    from (select * from transactions indexed by transactions_by_day where ${sql}
-      order by day desc, created_at desc limit ?)`,
+  const names = ['id', ...db.schema.columnsOf('transactions').map(({ sqlName }) => sqlName)];
+  const raws = await db.many<Fields>(
+    names,
+    `select * from transactions indexed by transactions_by_day where ${sql}
+      order by day desc, created_at desc limit ?`,
     [...args, limit],
   );
-  return raws.map((raw) => decodeRow('transactions', raw));
+  return raws.map((raw) => db.schema.decode('transactions', raw));
 }
 
 async function hidesOlder(db: Reader, filter: TransactionFilter): Promise<boolean> {
@@ -119,9 +117,9 @@ export async function transactionPage(
 /** Every match, for acting on all of them at once. */
 export async function matchingIds(db: Reader, filter: TransactionFilter): Promise<string[]> {
   const { sql, args } = await conditionOf(db, filter);
-  return selectTuples(
-    db,
-    `select json_group_array(id) as tuples from transactions indexed by transactions_by_day where ${sql}`,
+  return db.values(
+    'id',
+    `select id from transactions indexed by transactions_by_day where ${sql}`,
     args,
   );
 }

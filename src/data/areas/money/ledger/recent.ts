@@ -1,26 +1,30 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import type { KnownNote } from '@/domain/money/notes';
 import type { EntryType } from '@/domain/money/transactions';
 import { fold } from '@/domain/text';
 
-import { type Account, type Category, listAccounts, listCategories } from './lists';
+import { type Account, type Category, listAccounts, listCategories } from '../lists';
 
 /** Years of entries for most people, and still only milliseconds to read. */
 const NOTES_REMEMBERED = 3000;
 const CHOICES_REMEMBERED = 200;
 
-type Use = [string, EntryType, string | null, string, string | null];
+interface Use {
+  type: EntryType;
+  categoryId: string | null;
+  accountId: string;
+  toAccountId: string | null;
+}
+const USE = ['type', 'categoryId', 'accountId', 'toAccountId'] as const;
 
 /** Recent notes, the most used first. `suggestNotes` and `recallCategories` search them. */
 export async function knownNotes(db: Reader): Promise<KnownNote[]> {
   const [uses, categories] = await Promise.all([
-    selectTuples<Use>(
-      db,
-      `select json_group_array(json_array(note, type, category_id, account_id, to_account_id)) as tuples
-      from (select * from transactions indexed by transactions_by_day
+    db.many<Use & { note: string }>(
+      [...USE, 'note'],
+      `select * from transactions indexed by transactions_by_day
         where deleted_at is null and note is not null and type != 'adjustment'
-        order by day desc, created_at desc limit ${NOTES_REMEMBERED})`,
+        order by day desc, created_at desc limit ${NOTES_REMEMBERED}`,
     ),
     listCategories(db),
   ]);
@@ -28,7 +32,7 @@ export async function knownNotes(db: Reader): Promise<KnownNote[]> {
     categories.filter(({ archived }) => !archived).map(({ id }) => id),
   );
   const known = new Map<string, KnownNote>();
-  for (const [note, type, filedUnder, accountId, toAccountId] of uses) {
+  for (const { note, type, categoryId: filedUnder, accountId, toAccountId } of uses) {
     const folded = fold(note);
     const key = `${type} ${folded}`;
     const entry = known.get(key) ?? {
@@ -65,13 +69,12 @@ export async function entryChoices(db: Reader): Promise<EntryChoices> {
   const [accounts, categories, recent] = await Promise.all([
     listAccounts(db),
     listCategories(db),
-    selectTuples<[EntryType, string, string | null, string | null]>(
-      db,
-      `select json_group_array(json_array(type, account_id, to_account_id, category_id)
-        order by repeat_id is not null, source = 'import', created_at desc, day desc)
-        filter (where repeat_id is null or type != 'expense') as tuples
-      from (select * from transactions indexed by transactions_by_day where deleted_at is null
-        order by day desc, created_at desc limit ${CHOICES_REMEMBERED})`,
+    db.many<Use>(
+      USE,
+      `select * from (select * from transactions indexed by transactions_by_day where deleted_at is null
+        order by day desc, created_at desc limit ${CHOICES_REMEMBERED})
+      where repeat_id is null or type != 'expense'
+      order by repeat_id is not null, source = 'import', created_at desc, day desc`,
     ),
   ]);
   const inUse = new Set(
@@ -80,7 +83,7 @@ export async function entryChoices(db: Reader): Promise<EntryChoices> {
   const usable = (id: string | null): string | undefined => (id && inUse.has(id) ? id : undefined);
   const last: EntryChoices['last'] = {};
   const uses = new Map<string | null, number>();
-  for (const [type, accountId, toAccountId, categoryId] of recent) {
+  for (const { type, accountId, toAccountId, categoryId } of recent) {
     last[type] ??= {
       accountId: usable(accountId),
       toAccountId: usable(toAccountId),

@@ -7,17 +7,17 @@ import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Minor, Money } from '@/domain/money/amount';
 import { type Currency, isCurrency } from '@/domain/money/currency';
+import type { Rates } from '@/domain/money/rates/rates';
 import {
   categoryKindOf,
   directionOf,
   type EntryType,
   type Split,
 } from '@/domain/money/transactions';
-import type { Rates } from '@/domain/rates/rates';
 import { refuseField } from '@/domain/refusal';
 import { amountRule, currencyRule, dayRule, validate } from '@/domain/validation';
 
-import { type Account, type Category, listAccounts, listCategories } from './lists';
+import { type Account, type Category, listAccounts, listCategories } from '../lists';
 
 /** What a person says about a transaction. Every amount is positive. */
 export interface TransactionInput {

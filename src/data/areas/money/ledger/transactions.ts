@@ -1,7 +1,7 @@
 import { awardXp, revokeTodaysXp } from '@/data/areas/xp/events';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { CategoryKind } from '@/domain/money/categories';
 import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/transactions';

@@ -1,6 +1,9 @@
+import * as v from 'valibot';
+
+import type { BatchRows } from '@/data/engine/database/watermelon';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
-import type { BatchRows } from '@/data/transfer/sync/batch-format';
+import type { Local } from '@/data/engine/store/reader';
 import { scheduledDays, splitOccurrenceId } from '@/domain/money/repeats/occurrences';
 import { Refused } from '@/domain/refusal';
 
@@ -8,13 +11,15 @@ import { occurrenceFrom } from './occurrences';
 import { booksFor, postedValues } from './posting';
 
 /** When each repeat was edited on another device, by its id. */
-export type EditedRepeats = Record<string, number>;
+const EDITED_REPEATS: Local<Record<string, number>> = {
+  key: 'edited-repeats',
+  rule: v.fallback(v.record(v.string(), v.number()), {}),
+};
 
 const NOT_AN_EDIT = ['updated_at', 'settled_before'];
 
-/** Call it before the rows are merged. */
-export async function findEditedRepeats(change: Change, rows: BatchRows): Promise<EditedRepeats> {
-  const edited: EditedRepeats = {};
+export async function noteEditedRepeats(change: Change, rows: BatchRows): Promise<void> {
+  const edited: Record<string, number> = {};
   for (const remote of rows.find(([table]) => table === 'repeats')?.[1] ?? []) {
     const id = String(remote.id);
     const [local] = await change.raw(
@@ -28,14 +33,21 @@ export async function findEditedRepeats(change: Change, rows: BatchRows): Promis
       edited[id] = Number(remote.updated_at);
     }
   }
-  return edited;
+  if (Object.keys(edited).length > 0) {
+    await change.setLocal(EDITED_REPEATS, {
+      ...(await change.getLocal(EDITED_REPEATS)),
+      ...edited,
+    });
+  }
 }
 
 /**
  * The day starts before the first pull, so this device may have posted from a repeat that had
  * already been edited elsewhere. Those postings follow the edit, unless the user has touched them.
  */
-export async function followEditedRepeats(change: Change, edited: EditedRepeats): Promise<void> {
+export async function followEditedRepeats(change: Change): Promise<void> {
+  const edited = await change.getLocal(EDITED_REPEATS);
+  await change.setLocal(EDITED_REPEATS, {});
   for (const [id, editedAt] of Object.entries(edited)) {
     const rule = await change.find('repeats', id);
     if (!rule) {

@@ -1,7 +1,6 @@
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
-import { IN_LIST } from '@/data/engine/store/lists';
 import type { Reader, Selection } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { type Day, isDay, laterOf } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Money } from '@/domain/money/amount';
@@ -15,7 +14,7 @@ import { compareText } from '@/domain/text';
 
 export type Rule = Row<'repeats'>;
 type Exception = Row<'repeat_exceptions'>;
-type Posting = [id: string, alive: number, amount: number, currency: string];
+type Posting = Pick<Row<'transactions'>, 'id' | 'deletedAt' | 'amount' | 'currency'>;
 
 export interface Occurrence extends Money {
   id: string;
@@ -37,7 +36,7 @@ export function runningRules(db: Reader, { where = '1', args }: Selection = {}):
 }
 
 function stateOf(rule: Rule, exception?: Exception, posting?: Posting): Occurrence['state'] {
-  if (posting?.[1]) {
+  if (posting?.deletedAt === null) {
     return 'posted';
   }
   if (exception?.skipped) {
@@ -54,13 +53,13 @@ export function occurrenceFrom(
   posting?: Posting,
 ): Occurrence {
   const changed = exception?.currency === rule.currency ? exception.amount : null;
-  const posted = posting?.[1] ? posting : null;
+  const posted = posting?.deletedAt === null ? posting : null;
   return {
     id: occurrenceIdOf(rule.id, scheduledOn),
     rule,
     scheduledOn,
-    amount: posted?.[2] ?? changed ?? rule.amount,
-    currency: posted?.[3] ?? rule.currency,
+    amount: posted?.amount ?? changed ?? rule.amount,
+    currency: posted?.currency ?? rule.currency,
     dueDay: exception?.dueDay ?? scheduledOn,
     plannedDay: exception?.plannedDay ?? null,
     confirmedOn: posted ? (exception?.confirmedOn ?? scheduledOn) : null,
@@ -94,13 +93,12 @@ export async function occurrencesOf(
       .map((day) => ({ rule, day, id: occurrenceIdOf(rule.id, day) }))
       .filter(({ day, id }) => day <= through || exceptionsById.has(id));
   });
-  const postings = await selectTuples<Posting>(
-    db,
-    `select json_group_array(json_array(id, deleted_at is null, amount, currency)) as tuples
-      from transactions where id ${IN_LIST}`,
+  const postings = await db.many<Posting>(
+    ['id', 'deletedAt', 'amount', 'currency'],
+    `select * from transactions where id ${IN_LIST}`,
     [JSON.stringify(slots.map(({ id }) => id))],
   );
-  const postingsById = new Map(postings.map((posting) => [posting[0], posting]));
+  const postingsById = byId(postings);
   return slots
     .map(({ rule, day, id }) =>
       occurrenceFrom(rule, day, exceptionsById.get(id), postingsById.get(id)),

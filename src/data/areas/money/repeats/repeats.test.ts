@@ -6,8 +6,8 @@ import { planEntry } from '@/data/areas/tasks/bills';
 import { xpLevel } from '@/data/areas/xp/totals';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { exportBytes } from '@/data/testing/records';
+import { openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
-import { openExport } from '@/data/transfer/export/archive';
 import { restoreExport } from '@/data/transfer/export/restore';
 import { addDays, daysOf } from '@/domain/calendar/days';
 
@@ -161,7 +161,7 @@ test('monthly January to March, February deleted, exported and restored: January
   await app.openOn('2027-03-05');
   await app.act(deleteTransactions, [`${id}.2027-02-02`]);
   const restored = await openTestApp({ onboarded: false, today: '2027-03-05' });
-  await restored.act(restoreExport, openExport(await app.read(exportBytes)));
+  await restored.act(restoreExport, openZip(await app.read(exportBytes)));
   await restored.openOn('2027-03-06');
   expect(await posted(restored)).toEqual(['01-02 780', '03-02 780']);
 });

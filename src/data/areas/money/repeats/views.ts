@@ -2,7 +2,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day } from '@/domain/calendar/days';
 import { scheduledAfter } from '@/domain/money/repeats/occurrences';
 
-import { type Account, type Category, listAccounts, listCategories } from '../ledger/lists';
+import { type Account, type Category, listAccounts, listCategories } from '../lists';
 import {
   findOccurrence,
   type Occurrence,

@@ -1,13 +1,12 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
+import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 import { allowance } from '@/domain/plans/limits';
-import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
 
-import type { Account } from '../ledger/lists';
+import type { Account } from '../lists';
 import { holdingsOver } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
 import { firstWorthDay } from '../worth/history';
@@ -75,11 +74,16 @@ export interface ExchangeReport {
   gain: Total;
 }
 
-const FLOWS = `select json_group_array(json_array(day, moved)) as tuples from (
-  select day, account_amount as moved from transactions
+const FLOWS = `
+  select day, account_amount as amount from transactions
     where deleted_at is null and account_id = ? and day between ? and ?
   union all select day, to_amount from transactions
-    where deleted_at is null and to_account_id = ? and to_amount is not null and day between ? and ?)`;
+    where deleted_at is null and to_account_id = ? and to_amount is not null and day between ? and ?`;
+
+interface Flow {
+  day: Day;
+  amount: Minor;
+}
 
 /** What rates did to each account in another currency. Null when there is nothing to report. */
 export async function exchangeReport(db: Reader, asked: DayRange): Promise<ExchangeReport | null> {
@@ -99,19 +103,19 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
     ...account
   } of accounts) {
     const within = [account.id, addDays(eve, 1), to];
-    const moves = await selectTuples<[Day, Minor]>(db, FLOWS, [...within, ...within]);
-    const valueOf = (amounts: [Day, Minor][]): Total => {
+    const moves = await db.many<Flow>(['day', 'amount'], FLOWS, [...within, ...within]);
+    const valueOf = (amounts: Flow[]): Total => {
       const total = emptyTotal(base);
-      for (const [day, amount] of amounts) {
+      for (const { day, amount } of amounts) {
         const money = { amount, currency: account.currency };
         addTo(total, rates.convert(money, base, day), money);
       }
       return total;
     };
     const [opening, flows, closing] = [
-      valueOf([[eve, opened]]),
+      valueOf([{ day: eve, amount: opened }]),
       valueOf(moves),
-      valueOf([[to, closed]]),
+      valueOf([{ day: to, amount: closed }]),
     ];
     const parts = sumTotals(base, [opening, flows, closing]);
     const gain = closing.amount - opening.amount - flows.amount;

@@ -2,10 +2,10 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type DayRange, laterOf, overlapOf } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { moneyMonthOf } from '@/domain/money/months';
+import { sumTotals, type Total } from '@/domain/money/rates/total';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { sumTotals, type Total } from '@/domain/rates/total';
 
-import { type Category, listCategories } from '../ledger/lists';
+import { type Category, listCategories } from '../lists';
 import { firstTransactionDay } from '../sums/balances';
 import {
   type CategoryTotal,

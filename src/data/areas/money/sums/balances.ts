@@ -1,9 +1,8 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 
-import { type Account, listAccounts } from '../ledger/lists';
+import { type Account, listAccounts } from '../lists';
 import { toPieces, WITH_PIECES } from './periods';
 
 export interface AccountBalance extends Account {
@@ -16,15 +15,20 @@ export interface AccountHistory extends Account {
   balances: Minor[];
 }
 
+interface Move {
+  accountId: string;
+  amount: Minor;
+}
+
 const MOVES = `${WITH_PIECES}
-  select json_group_array(json_array(k.account_id, range_index, (
+  select k.account_id, range_index, (
     select coalesce(sum(amount), 0) from account_sums
-    where account_id = k.account_id and period between first_period and last_period))) as tuples
+    where account_id = k.account_id and period between first_period and last_period) as amount
   from account_sums__keys k cross join pieces`;
 
 // A deleted goal gives its money back, even if another device contributed to it meanwhile.
 const CONTRIBUTIONS = `
-  select json_group_array(json_array(c.account_id, c.day, c.account_amount)) as tuples
+  select c.account_id, c.day, c.account_amount as amount
   from goal_contributions c join goals g on g.id = c.goal_id
   where c.deleted_at is null and g.deleted_at is null and c.account_amount is not null`;
 
@@ -39,17 +43,19 @@ async function historiesOver(
   });
   const [accounts, moves, contributions] = await Promise.all([
     listAccounts(db),
-    selectTuples<[string, number, Minor]>(db, MOVES, [toPieces(ranges)]),
-    lessGoals ? selectTuples<[string, Day, Minor]>(db, CONTRIBUTIONS) : [],
+    db.many<Move & { rangeIndex: number }>(['accountId', 'rangeIndex', 'amount'], MOVES, [
+      toPieces(ranges),
+    ]),
+    lessGoals ? db.many<Move & { day: Day }>(['accountId', 'day', 'amount'], CONTRIBUTIONS) : [],
   ]);
-  for (const [accountId, day, amount] of contributions) {
-    moves.push([accountId, days.findIndex((end) => end >= day), amount]);
+  for (const { accountId, day, amount } of contributions) {
+    moves.push({ accountId, rangeIndex: days.findIndex((end) => end >= day), amount });
   }
   const steps = new Map(accounts.map(({ id }) => [id, days.map(() => 0)]));
-  for (const [accountId, index, amount] of moves) {
+  for (const { accountId, rangeIndex, amount } of moves) {
     const own = steps.get(accountId);
-    if (own?.[index] !== undefined) {
-      own[index] += amount;
+    if (own?.[rangeIndex] !== undefined) {
+      own[rangeIndex] += amount;
     }
   }
   return accounts.map((account) => {

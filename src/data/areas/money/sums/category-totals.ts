@@ -1,15 +1,14 @@
-import { IN_LIST } from '@/data/engine/store/lists';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import { selectTuples } from '@/data/engine/store/select-tuples';
 import type { Day, DayRange } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import type { CategoryKind } from '@/domain/money/categories';
 import type { Currency } from '@/domain/money/currency';
-import { exactly } from '@/domain/rates/rates';
-import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/rates/total';
+import { exactly } from '@/domain/money/rates/rates';
+import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 
 import { toPieces, WITH_PIECES } from './periods';
-import { SHARED_TUPLE, type SharedTuple, sharesOf } from './shares';
+import { SHAREABLE, type Shareable, sharesOf } from './shares';
 
 export interface CategoryTotal extends Total {
   /** Null for transactions without a category, or whose category is gone. */
@@ -34,16 +33,23 @@ export interface TotalsOptions {
   madeIn?: Currency;
 }
 
+interface Sum {
+  rangeIndex: number;
+  isIncome: number;
+  categoryId: string;
+  amount: Minor | null;
+}
+
 const SUMS = `${WITH_PIECES}
-  select json_group_array(json_array(range_index, k.is_income, k.category_id, (
+  select range_index, k.is_income, k.category_id, (
     select sum(amount) from category_sums s
     where s.currency = k.currency and s.is_income = k.is_income and s.category_id = k.category_id
-      and period between first_period and last_period))) as tuples
+      and period between first_period and last_period) as amount
   from category_sums__keys k cross join pieces
   where k.currency = ? and (k.category_id ${IN_LIST} or ?)`;
 
 // Each of these is rounded on its own, so no stored sum can stand in for them.
-const FOREIGN = `select json_group_array(${SHARED_TUPLE}) as tuples
+const FOREIGN = `select json_group_array(${SHAREABLE}) as list
   from transactions t indexed by transactions_by_currency
   where deleted_at is null and day between ? and ? and type in ('expense', 'income', 'refund')
     and currency in (
@@ -68,17 +74,14 @@ export async function totalsOver(
   const wanted = [JSON.stringify(categoryIds ?? []), Number(!categoryIds)];
   const span = [ranges[0]?.from ?? '', ranges.at(-1)?.to ?? ''];
   const summed = (madeIn ?? currency) === currency ? currency : '';
-  const [sums, foreign, living] = await Promise.all([
-    selectTuples<[number, number, string, Minor | null]>(db, SUMS, [
+  const [sums, [foreign], living] = await Promise.all([
+    db.many<Sum>(['rangeIndex', 'isIncome', 'categoryId', 'amount'], SUMS, [
       toPieces(ranges),
       summed,
       ...wanted,
     ]),
-    selectTuples<SharedTuple>(db, FOREIGN, [...span, currency, madeIn ?? null, ...wanted]),
-    selectTuples<string>(
-      db,
-      'select json_group_array(id) as tuples from categories where deleted_at is null',
-    ),
+    db.all<{ list: string }>(FOREIGN, [...span, currency, madeIn ?? null, ...wanted]),
+    db.values<string>('id', 'select id from categories where deleted_at is null'),
   ]);
   const known = new Set<string | null>(living);
   const periods = ranges.map(() => new Map<string, CategoryTotal>());
@@ -92,13 +95,21 @@ export async function totalsOver(
     return total;
   }
 
-  for (const [index, isIncome, categoryId, amount] of sums) {
+  for (const { rangeIndex, isIncome, categoryId, amount } of sums) {
     if (amount) {
-      addTo(totalFor(index, isIncome === 1, categoryId), exactly(amount), { amount, currency });
+      addTo(totalFor(rangeIndex, isIncome === 1, categoryId), exactly(amount), {
+        amount,
+        currency,
+      });
     }
   }
   const rangeOf = rangeFinder(ranges);
-  const shares = await sharesOf(db, foreign, currency, (type) => (type === 'refund' ? -1 : 1));
+  const shares = await sharesOf(
+    db,
+    JSON.parse(foreign?.list ?? '[]') as Shareable[],
+    currency,
+    (type) => (type === 'refund' ? -1 : 1),
+  );
   for (const { day, type, categoryId, converted, original } of shares) {
     if (!categoryIds || categoryIds.includes(categoryId ?? '')) {
       addTo(totalFor(rangeOf(day), type === 'income', categoryId), converted, original);

@@ -2,7 +2,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { DayRange } from '@/domain/calendar/days';
 import type { Money } from '@/domain/money/amount';
 import { moneyMonthOf } from '@/domain/money/months';
-import type { Total } from '@/domain/rates/total';
+import type { Total } from '@/domain/money/rates/total';
 
 import { totalsWithin } from './category-totals';
 

@@ -1,27 +1,23 @@
 import { loadRates } from '@/data/areas/rates/load';
+import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
-import type { Minor, Money } from '@/domain/money/amount';
+import type { Money } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import { type Split, type TransactionType, valueIn } from '@/domain/money/transactions';
-import { allocate } from '@/domain/rates/convert';
-import type { Converted } from '@/domain/rates/rates';
+import { allocate } from '@/domain/money/rates/convert';
+import type { Converted } from '@/domain/money/rates/rates';
+import { type TransactionType, valueIn } from '@/domain/money/transactions';
 
-import { listAccounts } from '../ledger/lists';
+import { listAccounts } from '../lists';
 
-/** The columns of a `SharedTuple`, for a statement that calls its transactions `t`. */
-export const SHARED_TUPLE = `json_array(t.day, t.type, t.amount, t.currency, t.account_id,
-  t.account_amount, t.category_id, json(t.splits))`;
-export type SharedTuple = [
-  Day,
-  TransactionType,
-  Minor,
-  Currency,
-  string,
-  Minor,
-  string | null,
-  Split[] | null,
-];
+/** The columns of a `Shareable`, as JSON, for a statement that calls its transactions `t`. */
+export const SHAREABLE = `json_object('day', t.day, 'type', t.type, 'amount', t.amount,
+  'currency', t.currency, 'accountId', t.account_id, 'accountAmount', t.account_amount,
+  'categoryId', t.category_id, 'splits', json(t.splits))`;
+export type Shareable = Pick<
+  Row<'transactions'>,
+  'day' | 'type' | 'amount' | 'currency' | 'accountId' | 'accountAmount' | 'categoryId' | 'splits'
+>;
 
 /** What one transaction brings to one category. */
 export interface Share {
@@ -38,20 +34,20 @@ export interface Share {
  */
 export async function sharesOf(
   db: Reader,
-  tuples: SharedTuple[],
+  rows: Shareable[],
   target: Currency,
   signOf: (type: TransactionType) => number,
 ): Promise<Share[]> {
-  if (tuples.length === 0) {
+  if (rows.length === 0) {
     return [];
   }
   const [accounts, rates] = await Promise.all([
     listAccounts(db),
-    loadRates(db, [target, ...tuples.map((tuple) => tuple[3])]),
+    loadRates(db, [target, ...rows.map(({ currency }) => currency)]),
   ]);
   const currencies = new Map(accounts.map(({ id, currency }) => [id, currency]));
   const shares: Share[] = [];
-  for (const [
+  for (const {
     day,
     type,
     amount,
@@ -60,7 +56,7 @@ export async function sharesOf(
     accountAmount,
     categoryId,
     splits,
-  ] of tuples) {
+  } of rows) {
     const accountCurrency = currencies.get(accountId) ?? null;
     const value = valueIn({ day, amount, currency, accountAmount, accountCurrency }, target, rates);
     const parts = splits ?? [{ categoryId, amount }];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { setManualRate } from '@/data/areas/rates/manual';
-import { buildDerived } from '@/data/engine/database/prepare';
+import { buildDerived } from '@/data/engine/database/derived';
 import { openTestApp } from '@/data/testing/test-app';
 import { addDays } from '@/domain/calendar/days';
 import { moneyMonthOf } from '@/domain/money/months';
@@ -102,7 +102,7 @@ it('keeps every sum equal to a plain walk over the ledger, live and when built a
         for (const rebuilt of [false, true]) {
           if (rebuilt) {
             await app.connection.exec("update derived set sql = '' where name like '%_sums'");
-            await buildDerived(app.connection);
+            await buildDerived(app.connection, app.store.schema);
           }
           const totals = await app.read(totalsOver, ranges);
           expect(totals.map(({ spending, income }) => [spending.amount, income.amount])).toEqual(

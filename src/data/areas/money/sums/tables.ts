@@ -52,7 +52,6 @@ function sumsTable(
   });
   return {
     name,
-    sources: ['transactions'],
     sql: `create table ${name} (${keyColumns}, period text, amount integer,
         primary key (${keyColumns}, period)) without rowid;
       create table ${name}__keys (${keyColumns}, primary key (${keyColumns})) without rowid;

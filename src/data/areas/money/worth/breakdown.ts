@@ -3,7 +3,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { ColorName, IconName } from '@/domain/appearance';
 import type { AccountKind } from '@/domain/money/accounts';
 import type { Minor, Money } from '@/domain/money/amount';
-import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
+import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
 import { type ValuedAccount, valuedAccounts } from '../ledger/account-views';
 

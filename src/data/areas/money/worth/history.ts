@@ -10,9 +10,9 @@ import {
   laterOf,
 } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
+import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { chartDays, type Span, spanStart } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { addTo, emptyTotal, type Total } from '@/domain/rates/total';
 
 import { holdingsOver } from '../sums/balances';
 

@@ -1,0 +1,35 @@
+import type { Area } from '@/data/engine/store/area';
+
+import { budgetTables } from './budget-tables';
+import { moneyExportFields } from './export-fields';
+import { ledgerTables } from './ledger-tables';
+import { keepRecordsFiled, mendOrphans } from './orphans';
+import { followEditedRepeats, noteEditedRepeats } from './repeats/edited-elsewhere';
+import {
+  keepRepeatsInStep,
+  postDueRepeats,
+  settleMergedRepeats,
+  startRepeatsDay,
+} from './repeats/upkeep';
+import { ACCOUNT_SUMS, CATEGORY_SUMS } from './sums/tables';
+import { worthTables } from './worth-tables';
+
+export const MONEY: Area = {
+  tables: { ...ledgerTables, ...budgetTables, ...worthTables },
+  derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
+  async followUp(change) {
+    await keepRecordsFiled(change);
+    await keepRepeatsInStep(change);
+  },
+  async startDay(change) {
+    await mendOrphans(change);
+    await startRepeatsDay(change);
+  },
+  beforeMerge: noteEditedRepeats,
+  async afterMerge(change) {
+    await settleMergedRepeats(change);
+    await followEditedRepeats(change);
+  },
+  afterRestore: postDueRepeats,
+  exportFields: moneyExportFields,
+};

@@ -1,0 +1,7 @@
+import type { Area } from '@/data/engine/store/area';
+
+import { settingsTables } from './tables';
+
+export const SETTINGS: Area = {
+  tables: settingsTables,
+};

@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+
+import { UPGRADED_FROM_KEY } from '../database/migrate';
+import type { Change } from './change';
+import type { Local } from './reader';
+
+export const UPGRADED_FROM: Local<number | null> = {
+  key: UPGRADED_FROM_KEY,
+  rule: v.fallback(v.nullable(v.number()), null),
+};
+
+export async function runStep(
+  change: Change,
+  step: 'followUp' | 'startDay' | 'afterMerge' | 'afterRestore',
+): Promise<void> {
+  for (const area of change.areas) {
+    await area[step]?.(change);
+  }
+}
+
+/** Catches up with the calendar, on every open and when the day changes. */
+export function startDay(change: Change): Promise<void> {
+  return runStep(change, 'startDay');
+}
+
+/** Notes that rows of this version came in. The note outlasts a kill, until `finishUpgrades`. */
+export async function noteVersion(change: Change, version: number): Promise<void> {
+  if (version >= change.schema.version) {
+    return;
+  }
+  const noted = await change.getLocal(UPGRADED_FROM);
+  await change.setLocal(UPGRADED_FROM, Math.min(version, noted ?? version));
+}
+
+export async function finishUpgrades(change: Change): Promise<void> {
+  const fromVersion = await change.getLocal(UPGRADED_FROM);
+  if (fromVersion === null) {
+    return;
+  }
+  for (const area of change.areas) {
+    await area.afterUpgrade?.(change, fromVersion);
+  }
+  await change.setLocal(UPGRADED_FROM, null);
+}

@@ -1,0 +1,40 @@
+import type { BatchRows } from '../database/watermelon';
+import type { Fields } from '../schema/codec';
+import type { Row, TableName } from '../schema/rows';
+import type { Stored } from '../schema/schema';
+import type { Action } from './change';
+import type { Query } from './reader';
+
+/** What an export shows beside the records, for readers. A restore skips all of it. */
+export interface ExportFields {
+  /** Figures for each row. Give money as `{ amount, currency }`. */
+  computed?: { [Name in TableName]?: (row: Row<Name>) => Fields };
+  /** Lists that are computed whole. */
+  entities?: Record<string, Fields[]>;
+  /** Names that no row holds, such as those that follow the language. */
+  names?: { [Name in TableName]?: { id: string; name: string }[] };
+}
+
+type Step = Action<[], void>;
+
+/** All that the engine, sync, export and restore know of an area. Steps run in the list's order. */
+export interface Area extends Stored {
+  /** Ends every action, in its transaction. It looks at what was written, and mostly returns at once. */
+  followUp?: Step;
+  /** Catches up with the calendar, on every open and when the day changes. Twice is harmless. */
+  startDay?: Step;
+  /** Sees another device's rows while this device's are still as they were. */
+  beforeMerge?: Action<[incoming: BatchRows], void>;
+  /** Picks one of two copies of a row, as SQLite holds them, where merging columns would be wrong. */
+  preferredCopy?: (local: Fields, remote: Fields) => Fields | undefined;
+  /** After a pull in which incoming rows met this device's unsent ones. */
+  afterMerge?: Step;
+  /** In the restore's own action, so that undoing it takes this back too. */
+  afterRestore?: Step;
+  /**
+   * After an older database, export or batch was taken in, for what a table's `upgrades` cannot do
+   * a row at a time. It may run again, and on every device, so what it makes needs fixed ids.
+   */
+  afterUpgrade?: Action<[fromVersion: number], void>;
+  exportFields?: Query<[], ExportFields>;
+}
