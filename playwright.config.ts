@@ -7,8 +7,6 @@ export default defineConfig({
   build: { external: ['**/*.mjs'] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on a retry is listed as flaky.
-  retries: process.env.CI ? 2 : 0,
   workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,5 +1,6 @@
-// Takes the README's pictures from the production build, with the sample life.
 import { THREE_MONTHS } from '@/data/areas/sample/life';
+// Takes the README's pictures from the production build, with the sample life.
+import { asDay } from '@/domain/calendar/days';
 
 import { withDevice } from '../e2e/support/session';
 
@@ -13,7 +14,12 @@ void withDevice(
       await page.screenshot({ path: `docs/images/${name}.png`, caret: 'hide' });
     }
 
-    await open({ life: THREE_MONTHS, baseCurrency: 'EUR', plan: 'pro', today: '2027-01-21' });
+    await open({
+      life: THREE_MONTHS,
+      baseCurrency: 'EUR',
+      plan: 'pro',
+      today: asDay('2027-01-21'),
+    });
     await page.getByTestId('worth-card').waitFor();
     await capture('home');
     for (const name of ['Money', 'Habits']) {

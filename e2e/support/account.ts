@@ -1,12 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import { addDays } from '@/domain/calendar/days';
+import { addDays, asDay } from '@/domain/calendar/days';
 
 import { PASSWORD } from './backend';
 import { field } from './locators';
 
 /** Seeds are made at noon, so those that must be older than the real clock are made on this day. */
-export const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
+export const YESTERDAY = addDays(asDay(new Date().toISOString().slice(0, 10)), -1);
 
 /** Fills in the sign-in screen, which must be open, for an account made by `backend.signUp`. */
 export async function submitSignIn(page: Page, handle: string, password = PASSWORD): Promise<void> {

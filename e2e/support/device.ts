@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { Day } from '@/domain/calendar/days';
+import { asDay, type Day } from '@/domain/calendar/days';
 
 import { placeDatabase } from './browser-storage';
 import { buildDatabase, type Seed } from './seed';
 
 /** The day on which the app opens unless told otherwise, a Wednesday. */
-export const TODAY: Day = '2027-01-06';
+export const TODAY: Day = asDay('2027-01-06');
 
 export interface OpenOptions extends Seed {
   path?: string;
@@ -41,7 +41,8 @@ export function createDevice(page: Page, url: string): Device {
     page,
     setClock,
     async open({ path = '/', fresh, database, time, realClock, ...seed } = {}) {
-      const today = seed.today ?? (realClock ? new Date().toISOString().slice(0, 10) : TODAY);
+      const today =
+        seed.today ?? (realClock ? asDay(new Date().toISOString().slice(0, 10)) : TODAY);
       if (!fresh) {
         const bytes = database ?? (await buildDatabase({ ...seed, today }));
         await placeDatabase(page.context(), url, bytes);

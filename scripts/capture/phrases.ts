@@ -1,5 +1,6 @@
 import { match } from 'ts-pattern';
 
+import type { Day } from '@/domain/calendar/days';
 import type { CaptureContext, CapturedEntry, MoneyEntry, Named } from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
 import { parseAmount, toDecimalText } from '@/domain/money/amount';
@@ -10,7 +11,7 @@ import { numberFormats } from '@/i18n/number-formats';
 /** A user's records by name alone. */
 export interface PhraseSetting {
   locale: string;
-  today: string;
+  today: Day;
   baseCurrency: string;
   habits?: string[];
   tasks?: string[];

@@ -1,3 +1,4 @@
+import { asDay } from '@/domain/calendar/days';
 import type { CaptureContext } from '@/domain/capture/entries';
 
 import { contextOf } from './phrases';
@@ -32,7 +33,7 @@ export function sampleContext(locale: string): CaptureContext {
   const baseCurrency = CURRENCIES[locale.slice(3)] ?? 'USD';
   return contextOf({
     locale,
-    today: '2027-01-06',
+    today: asDay('2027-01-06'),
     baseCurrency,
     ...RECORDS[locale.startsWith('es') ? 'es' : 'en'],
   });

@@ -1,8 +1,9 @@
-// Prints how the import preview reads a file. See docs/guide/importing.md.
 import { readFileSync, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
+// Prints how the import preview reads a file. See docs/guide/importing.md.
+import { asDay } from '@/domain/calendar/days';
 import { UNPACED } from '@/domain/importing/pace';
 import { readFile } from '@/domain/importing/read-file';
 import type { Reading } from '@/domain/importing/reading';
@@ -56,7 +57,7 @@ async function main(): Promise<void> {
   const reading = await readFile(
     { name: basename(path), bytes: readFileSync(path) },
     {
-      today: new Date().toISOString().slice(0, 10),
+      today: asDay(new Date().toISOString().slice(0, 10)),
       language,
       region,
       marks: wordingFor(language, region).format.marks,

@@ -3,14 +3,14 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { addDays, type Day, isoWeekKey } from '@/domain/calendar/days';
+import { addDays, asDay, type Day, isoWeekKey } from '@/domain/calendar/days';
 import { isCurrency } from '@/domain/money/currency';
 import { type DatedRate, packHistory } from '@/domain/money/rates/history';
 
 import { currencyApiVersions, type DayOfRates, fetchCurrencyApi, fetchEcb } from './sources';
 
 const BUNDLE = 'src/data/areas/rates/bundle';
-const HISTORY_FROM = '2015-01-01';
+const HISTORY_FROM = asDay('2015-01-01');
 const ECB_DAILY_DAYS = 1000;
 const API_DAILY_DAYS = 14;
 
@@ -19,7 +19,7 @@ function thinOut<Item>(items: Item[], dayOf: (item: Item) => Day, dailyDays: num
   const days = items.map(dayOf);
   const dailyFrom = addDays(days.at(-1) ?? HISTORY_FROM, -dailyDays);
   return items.filter((_, index) => {
-    const [day = '', previous] = [days[index], days[index - 1]];
+    const [day = HISTORY_FROM, previous] = [days[index], days[index - 1]];
     return !previous || day > dailyFrom || isoWeekKey(day) !== isoWeekKey(previous);
   });
 }

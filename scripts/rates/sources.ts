@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { type Day, makeDay } from '@/domain/calendar/days';
+import { asDay, type Day, makeDay } from '@/domain/calendar/days';
 
 /** One day's rates per US dollar, by currency code. */
 export interface DayOfRates {
@@ -63,6 +63,6 @@ export async function fetchEcb(folder: string): Promise<DayOfRates[]> {
     const rates = Object.entries({ ...perEuro, EUR: '1' })
       .map(([code, rate]) => [code, Number(rate) / Number(perEuro.USD)] as const)
       .filter(([, rate]) => rate > 0);
-    return { day, rates: Object.fromEntries(rates) };
+    return { day: asDay(day), rates: Object.fromEntries(rates) };
   });
 }

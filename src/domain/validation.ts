@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { isDay, isTimeOfDay } from './calendar/days';
-import { MAX_AMOUNT } from './money/amount';
+import { type Day, isDay, isTimeOfDay } from './calendar/days';
+import { MAX_AMOUNT, type Minor } from './money/amount';
 import { isCurrency } from './money/currency';
 import type { Problem, ProblemCode, Problems } from './problems';
 import { Refused } from './refusal';
@@ -40,24 +40,24 @@ export const idRule: Rule<string> = v.pipe(
   v.string(because('required')),
   v.regex(/^[\w.-]{1,200}$/, because('required')),
 );
-export const dayRule: Rule<string> = v.pipe(
+export const dayRule = v.pipe(
   v.string(because('required')),
-  v.check(isDay, because('invalidDate')),
-);
+  v.check((text) => isDay(text), because('invalidDate')),
+) as unknown as Rule<Day>;
 export const timeRule: Rule<string> = v.pipe(v.string(), v.check(isTimeOfDay));
 export const instantRule: Rule<number> = integerRule(0, Number.MAX_SAFE_INTEGER);
 export const currencyRule: Rule<string> = v.pipe(
   v.string(because('required')),
   v.check(isCurrency, because('unknownCurrency')),
 );
-export const signedAmountRule: Rule<number> = v.pipe(
+export const signedAmountRule = v.pipe(
   v.number(because('notANumber')),
   v.check((amount) => Math.abs(amount) <= MAX_AMOUNT, because('tooLarge')),
   v.integer(because('notANumber')),
-);
-export const amountRule: Rule<number> = v.pipe(
+) as unknown as Rule<Minor>;
+export const amountRule: Rule<Minor> = v.pipe(
   signedAmountRule,
-  v.minValue(1, because('notPositive')),
+  v.minValue(1 as Minor, because('notPositive')),
 );
 
 export function problemOf({ message }: v.BaseIssue<unknown>): Problem {

@@ -1,6 +1,7 @@
 import { cached } from '@/domain/cached';
 import {
   addDays,
+  asDay,
   type Day,
   dayParts,
   type DayRange,
@@ -26,7 +27,7 @@ const STYLES = {
   'weekday-narrow': { weekday: 'narrow' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const A_SUNDAY: Day = '2023-01-01';
+const A_SUNDAY: Day = asDay('2023-01-01');
 
 export interface DateFormats {
   /** 6 Jan · 6 Jan 2027 (the default) · Wed 6 Jan · Wednesday 6 January · the same with the year. */

@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { generateLife, type LifeSize } from '@/data/areas/sample/life';
 import { DATABASE_NAME } from '@/data/device-store';
 import { openTestApp, type TestApp } from '@/data/testing/test-app';
+import { asDay } from '@/domain/calendar/days';
 
 import { databasePath, eraseDatabases } from './fake-sqlite';
 
@@ -22,7 +23,7 @@ afterAll(eraseDatabases);
  * The result reads the same database file, to check what a screen has saved.
  */
 export async function renderApp(path = '/', options: Options = {}): Promise<TestApp> {
-  const { life, fill, today = '2027-01-06', plan = 'free', ...settings } = options;
+  const { life, fill, today = asDay('2027-01-06'), plan = 'free', ...settings } = options;
   eraseDatabases();
   jest.useFakeTimers();
   jest.setSystemTime(new Date(`${today}T12:30`));

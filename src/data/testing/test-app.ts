@@ -5,7 +5,7 @@ import { finishOnboarding } from '@/data/areas/settings/actions';
 import { startDay } from '@/data/engine/store/area-steps';
 import type { Action } from '@/data/engine/store/change';
 import type { Store } from '@/data/engine/store/store';
-import type { Day } from '@/domain/calendar/days';
+import { asDay, type Day } from '@/domain/calendar/days';
 import type { Plan } from '@/domain/plans/limits';
 import type { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
@@ -34,12 +34,21 @@ interface TestAppOptions extends Partial<Settings> {
   file?: string;
 }
 
+/** Shared, so that what a test does later is later on every device of that day. */
+let ticks = 0;
+
 /** The app's data layer on real SQLite with a clock that tests move. Onboarded unless told not to be. */
 export async function openTestApp(options: TestAppOptions = {}): Promise<TestApp> {
-  const { today = '2027-01-06', plan = 'free', file, onboarded = true, ...settings } = options;
+  const {
+    today = asDay('2027-01-06'),
+    plan = 'free',
+    file,
+    onboarded = true,
+    ...settings
+  } = options;
   const noonOf = (day: Day): Moment => ({ today: day, now: Date.parse(`${day}T12:00:00Z`) });
   let moment = noonOf(today);
-  const clock = (): Moment => (moment = { ...moment, now: moment.now + 1 });
+  const clock = (): Moment => ({ ...moment, now: moment.now + ++ticks });
   const connection = openNodeConnection(file);
   const store = await openStore({ connection, clock, newId: randomUUID });
 

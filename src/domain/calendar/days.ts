@@ -1,5 +1,7 @@
+import type { Brand } from 'valibot';
+
 /** A local calendar day, `YYYY-MM-DD`. Days compare and sort as text, and no time zone moves them. */
-export type Day = string;
+export type Day = string & Brand<'Day'>;
 /** A local time of day, `HH:MM`. */
 export type TimeOfDay = string;
 /** ISO numbering: Monday is 1, Sunday is 7. */
@@ -18,8 +20,8 @@ export interface DayParts {
   dayOfMonth: number;
 }
 
-export const FIRST_DAY: Day = '1900-01-01';
-export const LAST_DAY: Day = '2199-12-31';
+export const FIRST_DAY = '1900-01-01' as Day;
+export const LAST_DAY = '2199-12-31' as Day;
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
 export const DAY_MS = 86_400_000;
@@ -39,7 +41,7 @@ export function toEpochDay(day: Day): number {
 }
 
 export function fromEpochDay(epochDay: number): Day {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10) as Day;
 }
 
 /** Parts out of range roll over: month 13 is January of the next year, day 0 ends the month before. */
@@ -51,12 +53,20 @@ export function daysInMonth(year: number, month: number): number {
   return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / DAY_MS;
 }
 
-export function isDay(text: string): boolean {
+export function isDay(text: string): text is Day {
   if (!/^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text) || text < FIRST_DAY || text > LAST_DAY) {
     return false;
   }
-  const { year, month, dayOfMonth } = dayParts(text);
+  const { year, month, dayOfMonth } = dayParts(text as Day);
   return dayOfMonth >= 1 && dayOfMonth <= daysInMonth(year, month);
+}
+
+/** For a day written in the code. */
+export function asDay(text: string): Day {
+  if (!isDay(text)) {
+    throw new RangeError(`${text} is not a day`);
+  }
+  return text;
 }
 
 export function isTimeOfDay(text: string): boolean {

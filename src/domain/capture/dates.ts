@@ -37,7 +37,7 @@ function exactly(day: Day | null): When | null {
 }
 
 function dayOf(year: number, month: number, dayOfMonth: number): Day {
-  return `${year}-${String(month).padStart(2, '0')}-${String(dayOfMonth).padStart(2, '0')}`;
+  return `${year}-${String(month).padStart(2, '0')}-${String(dayOfMonth).padStart(2, '0')}` as Day;
 }
 
 /** The nearest real days on either side of today. Eight steps always reach a 29 February. */

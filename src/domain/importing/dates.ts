@@ -1,5 +1,5 @@
 import { cached } from '../cached';
-import { addDays, type Day, daysBetween, isDay } from '../calendar/days';
+import { addDays, makeDay, type Day, daysBetween, FIRST_DAY, isDay } from '../calendar/days';
 import { fold } from '../text';
 import { type Answers, ask, type Job } from './reading';
 
@@ -85,7 +85,7 @@ export function readSecondOfDay(cell: string): number {
 
 /** Spreadsheets count days from the end of 1899. */
 export function serialDay(serial: number): Day {
-  return addDays('1899-12-30', Math.floor(serial));
+  return addDays(makeDay(1899, 12, 30), Math.floor(serial));
 }
 
 /** A date that a spreadsheet saved without its format: 1982 to 2064. */
@@ -95,7 +95,7 @@ export function isSerialDay(cell: string): boolean {
 
 function spanOf(days: (Day | null)[]): number {
   const sorted = days.filter((day) => day !== null).sort();
-  return daysBetween(sorted[0] ?? '', sorted.at(-1) ?? '');
+  return daysBetween(sorted[0] ?? FIRST_DAY, sorted.at(-1) ?? FIRST_DAY);
 }
 
 function chooseOrder(job: Job, cells: string[]): Order {

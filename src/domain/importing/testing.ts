@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { asDay } from '../calendar/days';
 import { UNPACED } from './pace';
 import { readFile } from './read-file';
 import type { Reading, ReadOptions } from './reading';
@@ -12,7 +13,7 @@ export function readSample(
   return readFile(
     { name, bytes: typeof content === 'string' ? strToU8(content) : content },
     {
-      today: '2027-01-06',
+      today: asDay('2027-01-06'),
       language: 'en',
       region: 'GB',
       marks: { decimal: '.', group: ',' },

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { daysBetween } from '../calendar/days';
+import { type Day, daysBetween } from '../calendar/days';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../validation';
 import { SET_RULES, type SetKind, type SetValues } from '../workouts/sets';
 import { distanceUnitFor, type WeightUnit } from '../workouts/units';
@@ -87,7 +87,7 @@ export async function readWorkouts(
     };
   }
 
-  function durationOf(row: Line, day: string): number | null {
+  function durationOf(row: Line, day: Day): number | null {
     const end = cell(row, 'end time');
     const untilEnd = daysBetween(day, dayOf(end) ?? day) * 86_400 + readSecondOfDay(end);
     const seconds = end

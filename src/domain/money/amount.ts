@@ -1,8 +1,21 @@
+import type { Brand } from 'valibot';
+
 import { parseDecimal, type NumberMarks, type Parsed } from '../decimal';
 import { type Currency, exponentOf } from './currency';
 
 /** A whole number of a currency's minor unit: 1250 is 12.50 EUR or 1,250 JPY. */
-export type Minor = number;
+export type Minor = number & Brand<'Minor'>;
+
+/** Marks the result of arithmetic on amounts as an amount. It must be a whole number. */
+export function minor(units: number): Minor {
+  return units as Minor;
+}
+
+export const ZERO = minor(0);
+
+export function sumOf(amounts: readonly Minor[]): Minor {
+  return minor(amounts.reduce((sum: number, amount) => sum + amount, 0));
+}
 
 export interface Money {
   amount: Minor;
@@ -10,7 +23,7 @@ export interface Money {
 }
 
 /** Thirteen digits: room for a house in rupiah, and for 900 such amounts in one exact sum. */
-export const MAX_AMOUNT: Minor = 9_999_999_999_999;
+export const MAX_AMOUNT = minor(9_999_999_999_999);
 
 interface AmountRules {
   allowZero?: boolean;
@@ -37,7 +50,7 @@ export function parseAmount(
   if (parsed.value === 0 && !allowZero) {
     return { ok: false, problem: { code: 'notPositive' } };
   }
-  return parsed;
+  return { ok: true, value: minor(parsed.value) };
 }
 
 /** Plain decimal text with a point and no grouping, such as `-1234.50`. */

@@ -1,5 +1,5 @@
 import { type NumberMarks, type Parsed, parseDecimal } from '../decimal';
-import { MAX_AMOUNT, type Minor, parseAmount } from './amount';
+import { MAX_AMOUNT, type Minor, minor, parseAmount } from './amount';
 import { type Currency, exponentOf } from './currency';
 import { divideRounded } from './rates/convert';
 
@@ -87,7 +87,7 @@ export function evaluateAmount(
       bottom: sum.bottom * bottom,
     };
   }
-  const amount = Number(divideRounded(sum.top, sum.bottom));
+  const amount = minor(Number(divideRounded(sum.top, sum.bottom)));
   if (amount <= 0 || amount > MAX_AMOUNT) {
     return { ok: false, problem: { code: amount > 0 ? 'tooLarge' : 'notPositive' } };
   }

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/days';
 import type { NumberMarks } from '../decimal';
 import type { Problems } from '../problems';
-import { type Minor, parseAmount } from './amount';
+import { type Minor, minor, parseAmount, sumOf, ZERO } from './amount';
 import { evaluateAmount } from './arithmetic';
 import type { Currency } from './currency';
 import type { EntryType, Split } from './transactions';
@@ -68,7 +68,7 @@ export function readDraft(
     if (!parsed.ok) {
       problems[field] = parsed.problem;
     }
-    return parsed.ok ? parsed.value : 0;
+    return parsed.ok ? parsed.value : ZERO;
   }
 
   function readOther(field: keyof OtherCurrencies): Minor | null {
@@ -83,7 +83,7 @@ export function readDraft(
       categoryId: part.categoryId,
       amount: read(`parts.${index}`, part.amount, draft.currency),
     }));
-    const rest = parts.reduce((left, part) => left - part.amount, amount);
+    const rest = minor(amount - sumOf(parts.map((part) => part.amount)));
     if (rest <= 0 || parts.some((part) => part.amount === 0)) {
       problems.splits = { code: 'splitsDoNotAddUp' };
     }

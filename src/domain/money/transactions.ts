@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/days';
-import type { Minor, Money } from './amount';
+import { type Minor, minor, type Money } from './amount';
 import type { CategoryKind } from './categories';
 import type { Currency } from './currency';
 import { allocate } from './rates/convert';
@@ -33,7 +33,7 @@ export function refiled(
   const sums = new Map<string, Minor>();
   for (const part of splits) {
     const id = heirOf(part.categoryId) ?? part.categoryId;
-    sums.set(id, (sums.get(id) ?? 0) + part.amount);
+    sums.set(id, minor((sums.get(id) ?? 0) + part.amount));
   }
   const parts = [...sums].map(([id, amount]) => ({ categoryId: id, amount }));
   return parts.length > 1
@@ -63,7 +63,7 @@ export interface Priced extends Money {
 /** A transaction's size in `target`: what the account really moved by, else at its day's rate. */
 export function valueIn(priced: Priced, target: Currency, rates: Rates): Converted | null {
   return priced.currency !== target && priced.accountCurrency === target
-    ? exactly(Math.abs(priced.accountAmount))
+    ? exactly(minor(Math.abs(priced.accountAmount)))
     : rates.convert(priced, target, priced.day);
 }
 
@@ -73,10 +73,12 @@ export function shareIn(
   parts: { categoryId?: string | null; amount: Minor }[],
   whole: Minor,
 ): Minor {
-  return allocate(
-    whole,
-    parts.map(({ amount }) => amount),
-  )
-    .filter((_, index) => categoryIds.includes(parts[index]?.categoryId ?? ''))
-    .reduce((sum, share) => sum + share, 0);
+  return minor(
+    allocate(
+      whole,
+      parts.map(({ amount }) => amount),
+    )
+      .filter((_, index) => categoryIds.includes(parts[index]?.categoryId ?? ''))
+      .reduce((sum, share) => sum + share, 0),
+  );
 }

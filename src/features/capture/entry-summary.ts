@@ -14,7 +14,7 @@ import type {
   TaskEntry,
   WorkoutEntry,
 } from '@/domain/capture/entries';
-import { parseAmount } from '@/domain/money/amount';
+import { minor, parseAmount } from '@/domain/money/amount';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { XP } from '@/domain/xp/awards';
 import type { Wording } from '@/i18n';
@@ -56,7 +56,7 @@ function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings)
     ],
     value:
       currency && parsed?.ok
-        ? format.money(sign * parsed.value, currency, { signed: kind !== 'transfer' })
+        ? format.money(minor(sign * parsed.value), currency, { signed: kind !== 'transfer' })
         : entry.amount,
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { isDay } from '@/domain/calendar/days';
 import type { Answers, ChosenColumns, Question } from '@/domain/importing/reading';
 import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
@@ -28,7 +29,7 @@ function labelOf(
   { value, result }: Question['options'][0],
 ): string {
   if (topic === 'date-order') {
-    return result ? format.day(result) : value.toUpperCase();
+    return result && isDay(result) ? format.day(result) : value.toUpperCase();
   }
   return topic === 'decimal-mark'
     ? format.number(Number(result), 3)

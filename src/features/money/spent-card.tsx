@@ -6,7 +6,7 @@ import { type BudgetMonth, budgetMonth } from '@/data/areas/money/budgets/month'
 import { type MonthSpending, monthSpending } from '@/data/areas/money/sums/month-spending';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Reader } from '@/data/engine/store/reader';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import { monthKeyOf, perDay } from '@/domain/money/budgets/terms';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
@@ -34,7 +34,7 @@ function AgainstBudget({ month, allSpent }: { month: BudgetMonth; allSpent: Mino
   const { total, daysLeft } = month;
   const { standing, left, text, textTone, barTone, used } = standingWords(wording, total);
   const whole = (amount: Minor): string => format.money(amount, total.currency, { whole: true });
-  const daily = format.money(perDay(left - total.upcoming, daysLeft), total.currency);
+  const daily = format.money(perDay(minor(left - total.upcoming), daysLeft), total.currency);
   return (
     <>
       <View style={styles.bar}>
@@ -64,7 +64,7 @@ export function SpentCard(): ReactNode {
   const month = format.month(monthKeyOf(today, settings.monthStartDay));
   const latest = figures?.latest;
   const latestText =
-    latest && joinParts(format.money(-latest.amount, latest.currency), latest.note);
+    latest && joinParts(format.money(minor(-latest.amount), latest.currency), latest.note);
   return (
     <Card
       grow

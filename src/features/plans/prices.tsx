@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Wire } from '@/data/online/api/contract';
+import { minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -40,7 +41,7 @@ export function Prices({ offer, value, onChange }: PricesProps): ReactNode {
             )}
           </Row>
           <Text variant="heading" tabular>
-            {format.money(prices[period], offer.currency)}
+            {format.money(minor(prices[period]), offer.currency)}
           </Text>
         </Touchable>
       ))}

@@ -3,6 +3,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 
 import type { WeekFigures, WeekReview } from '@/data/areas/review/week';
+import { minor } from '@/domain/money/amount';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 
@@ -17,7 +18,7 @@ const habitRate = ({ habits }: WeekFigures): number | null =>
 export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
   const { t, format } = useText();
   const { money, habits, tasks, training } = week;
-  const asMoney = (amount: number): string => format.money(amount, money.spending.currency);
+  const asMoney = (amount: number): string => format.money(minor(amount), money.spending.currency);
   const largest = money.categories
     .filter(({ kind, amount }) => kind === 'expense' && amount > 0)
     .slice(0, TOP_CATEGORIES);

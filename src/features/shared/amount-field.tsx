@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { parseAmount } from '@/domain/money/amount';
+import { parseAmount, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { useText } from '@/i18n';
 import { TextField, type TextFieldProps } from '@/ui/controls/text-field';
@@ -34,7 +34,7 @@ export function AmountField({
   return (
     <TextField
       keyboardType={allowNegative ? SIGNED_KEYBOARD : 'decimal-pad'}
-      placeholder={format.amountInput(0, currency)}
+      placeholder={format.amountInput(ZERO, currency)}
       suffix={currency}
       autoCorrect={false}
       {...field}

@@ -2,6 +2,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { deletedButUsed } from '@/data/engine/store/references';
 import { byId } from '@/domain/collections';
+import { ZERO } from '@/domain/money/amount';
 import { RECOVERED_NAME } from '@/domain/money/names';
 
 import { rehomeBudgets } from './budgets/actions';
@@ -24,7 +25,12 @@ async function reviveAccounts(change: Change): Promise<void> {
         limit: 1,
       });
       const currency = own?.currency ?? change.settings.baseCurrency;
-      const values = { ...recovered(change), kind: 'bank', currency, openingBalance: 0 } as const;
+      const values = {
+        ...recovered(change),
+        kind: 'bank',
+        currency,
+        openingBalance: ZERO,
+      } as const;
       await change.put('accounts', account.id, values);
     } else {
       change.patch('accounts', account, { deletedAt: null });

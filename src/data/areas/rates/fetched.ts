@@ -7,14 +7,14 @@ import { type Currency, isCurrency } from '@/domain/money/currency';
 import type { DatedRate } from '@/domain/money/rates/history';
 import { type RateFile, rateFileSchema } from '@/domain/money/rates/rate-file';
 import { RATE_BASE } from '@/domain/money/rates/rates';
-import { validate } from '@/domain/validation';
+import { dayRule, validate } from '@/domain/validation';
 
 import { bundledRateSource } from './bundled';
 
 const DAY_SECONDS = 86_400;
 
 const NEWEST_TIMESTAMP: Local<number> = { key: 'rates.newest', rule: v.fallback(v.number(), 0) };
-const datedRatesRule = v.fallback(v.array(v.object({ day: v.string(), rate: v.number() })), []);
+const datedRatesRule = v.fallback(v.array(v.object({ day: dayRule, rate: v.number() })), []);
 
 /** A value per currency, so that a conversion reads only the two it needs. */
 export function fetchedRates(currency: Currency): Local<DatedRate[]> {

@@ -28,8 +28,9 @@ async function pendingHabits(db: Reader): Promise<Pending[]> {
   }
   // Yesterday's reminder stays on show, for a Done after midnight.
   const days = daysOf({ from: addDays(db.today, -1), to: addDays(db.today, REPEAT_DAYS_AHEAD) });
-  return Object.entries(await habitsOnDays(db, days)).flatMap(([day, statuses]) =>
-    statuses.flatMap(({ habit, due, total, frequency }): Pending[] => {
+  const statuses = await habitsOnDays(db, days);
+  return days.flatMap((day) =>
+    (statuses[day] ?? []).flatMap(({ habit, due, total, frequency }): Pending[] => {
       // Three times a week asks for no second time on the same day.
       const doneForTheDay = frequency !== 'daily' && total > 0;
       return habit.reminderTime && due && !doneForTheDay

@@ -4,6 +4,7 @@ import { totalsWithin } from '@/data/areas/money/sums/category-totals';
 import type { Change } from '@/data/engine/store/change';
 import { addDays, addMonths, type Day } from '@/domain/calendar/days';
 import { nextOccurrence, MONTHLY } from '@/domain/calendar/repeat';
+import { minor } from '@/domain/money/amount';
 import { budgetIdOf, monthKeyOf } from '@/domain/money/budgets/terms';
 import { type CategoryKey, seedCategoryId } from '@/domain/money/categories';
 
@@ -29,7 +30,9 @@ async function addBudgets(change: Change, firstDay: Day, days: number): Promise<
     const categoryId = seedCategoryId(key);
     const spent = categories.find((total) => total.categoryId === categoryId)?.amount ?? 0;
     const step = price(1000);
-    const amount = Math.max(1, Math.round((spent * room * DAYS_A_MONTH) / days / step)) * step;
+    const amount = minor(
+      Math.max(1, Math.round((spent * room * DAYS_A_MONTH) / days / step)) * step,
+    );
     await change.put('budgets', budgetIdOf(categoryId), { categoryId });
     await putTerms(change, budgetIdOf(categoryId), { fromMonth, amount, currency, rollover });
   }

@@ -1,4 +1,5 @@
 import { addMonths } from '@/domain/calendar/days';
+import { minor } from '@/domain/money/amount';
 
 import { samplePricer } from './ledger';
 import { sampleAccountId } from './ledger-plan';
@@ -58,7 +59,7 @@ export const sampleGoals: LifePart = async (change, size) => {
         goalId: goal.id,
         amount,
         accountId,
-        accountAmount: -amount,
+        accountAmount: minor(-amount),
         day,
       });
     }

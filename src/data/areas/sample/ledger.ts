@@ -4,7 +4,7 @@ import { seedAccountId } from '@/data/areas/settings/actions';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, dayParts, daysOf } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import { seedCategoryId } from '@/domain/money/categories';
 import type { Currency } from '@/domain/money/currency';
 import type { Language } from '@/domain/settings';
@@ -37,10 +37,10 @@ export async function samplePricer(db: Reader): Promise<Pricer> {
   const rates = await loadRates(db, ['USD', 'EUR', base]);
   return (cents, currency = base) => {
     const perDollar =
-      rates.convert({ amount: 100, currency: 'USD' }, currency, db.today)?.amount ?? 100;
+      rates.convert({ amount: minor(100), currency: 'USD' }, currency, db.today)?.amount ?? 100;
     // The nearest of 1, 2, 5, 10 and so on keeps round sums round.
     const factor = Number((10 ** (Math.round(Math.log10(perDollar) * 3) / 3)).toPrecision(1));
-    return Math.round((cents * factor) / 100);
+    return minor(Math.round((cents * factor) / 100));
   };
 }
 
@@ -73,7 +73,7 @@ class Spender {
       const extra = price(item.min / 2);
       entry.note = NOTES.superstore[place.language];
       entry.splits = [
-        { categoryId: seedCategoryId('groceries'), amount: entry.amount - extra },
+        { categoryId: seedCategoryId('groceries'), amount: minor(entry.amount - extra) },
         { categoryId: seedCategoryId('shopping'), amount: extra },
       ];
     }

@@ -1,5 +1,5 @@
 import { addTasksInBulk, type BulkTask } from '@/data/areas/tasks/bulk';
-import { addDays } from '@/domain/calendar/days';
+import { addDays, type Day } from '@/domain/calendar/days';
 
 import type { LifePart } from './life';
 
@@ -29,7 +29,7 @@ const OPEN_PERCENT = 4;
 
 export const sampleTasks: LifePart = async (change, size, random) => {
   const say = (words: Words): string => words[change.settings.language === 'es' ? 1 : 0];
-  const day = (offset: number): string => addDays(change.today, offset);
+  const day = (offset: number): Day => addDays(change.today, offset);
   const task = (title: Words, project: Words | null, rest: Partial<BulkTask> = {}): BulkTask => ({
     title: say(title),
     project: project && say(project),

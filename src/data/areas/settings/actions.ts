@@ -1,4 +1,5 @@
 import type { Change } from '@/data/engine/store/change';
+import { ZERO } from '@/domain/money/amount';
 import { CATEGORY_KEYS, SEED_CATEGORIES, seedCategoryId } from '@/domain/money/categories';
 import type { Currency } from '@/domain/money/currency';
 import type { Settings } from '@/domain/settings';
@@ -30,7 +31,7 @@ export async function finishOnboarding(
   await change.put('accounts', seedAccountId(currency), {
     kind: 'cash',
     currency,
-    openingBalance: 0,
+    openingBalance: ZERO,
     position: 0,
   });
   for (const [position, seedKey] of CATEGORY_KEYS.entries()) {

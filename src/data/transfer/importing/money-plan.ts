@@ -7,7 +7,7 @@ import { type Move, pairMoves } from '@/domain/importing/matching';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { MoneyRow, Skipped } from '@/domain/importing/reading';
 import { fingerprint } from '@/domain/importing/words';
-import { type Minor, parseAmount } from '@/domain/money/amount';
+import { type Minor, minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 
 import { type Filed, type Filing, openFiling } from './filing';
@@ -118,7 +118,11 @@ export async function planMoney(
     const amount = exactMinor(row.amount, currency);
     let change = typeof amount === 'number' ? amount : 0;
     if (change !== 0 && currency !== place.currency) {
-      const size = rates.convert({ amount: Math.abs(change), currency }, place.currency, day);
+      const size = rates.convert(
+        { amount: minor(Math.abs(change)), currency },
+        place.currency,
+        day,
+      );
       change = size ? Math.sign(change) * Math.max(1, size.amount) : 0;
       converted += size ? 1 : 0;
     }
@@ -130,7 +134,16 @@ export async function planMoney(
     days.from = earlierOf(day, days.from);
     days.to = laterOf(day, days.to);
     const key = `${day} ${fingerprint(`${row.amount} ${row.id ?? ''} ${note}`)}`;
-    moves.push({ index, row, accountId: place.id, day, amount, currency, change, key });
+    moves.push({
+      index,
+      row,
+      accountId: place.id,
+      day,
+      amount: minor(amount),
+      currency,
+      change: minor(change),
+      key,
+    });
   });
 
   const accountIds = [...places.values()].map(({ id }) => id);

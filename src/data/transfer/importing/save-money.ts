@@ -10,6 +10,7 @@ import type { Row, Values } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { COLOR_NAMES } from '@/domain/appearance';
 import type { Pace } from '@/domain/importing/pace';
+import { minor } from '@/domain/money/amount';
 import type { Split } from '@/domain/money/transactions';
 import { compareText } from '@/domain/text';
 
@@ -43,7 +44,7 @@ function splitsOf(
     amount < 0 || parts.every(({ filed }) => filed?.kind === 'expense') ? 'expense' : 'income';
   const splits = parts.flatMap(({ size, filed }) => {
     const category = filed?.kind === kind ? filed : filing.fallback(kind);
-    return category && size > 0 ? [{ categoryId: category.id, amount: size }] : [];
+    return category && size > 0 ? [{ categoryId: category.id, amount: minor(size) }] : [];
   });
   return splits.length === parts.length ? { splits, isRefund: kind === 'expense' } : null;
 }
@@ -55,10 +56,10 @@ function valuesOf(planned: PlannedRow, filing: Filing, books: Books): EnteredVal
   const outgoing = arrival ? 'transfer' : 'expense';
   const values = transactionValues(books, {
     type: amount < 0 ? outgoing : incoming,
-    amount: Math.abs(amount),
+    amount: minor(Math.abs(amount)),
     currency,
     accountId,
-    accountAmount: Math.abs(planned.change),
+    accountAmount: minor(Math.abs(planned.change)),
     toAccountId: arrival?.accountId,
     toAmount: arrival?.change,
     categoryId: category?.id,

@@ -1,6 +1,7 @@
 import type { Fields } from '@/data/engine/schema/codec';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
+import { minor } from '@/domain/money/amount';
 
 import { effectUpTo, statedDayOf } from './stated-balance';
 
@@ -23,8 +24,12 @@ export async function settleSharedImports(change: Change): Promise<void> {
       continue;
     }
     for (const adjustment of all.filter(statedDayOf)) {
-      const { effect } = effectUpTo(own, adjustment.accountId, statedDayOf(adjustment) ?? '');
-      const left = { amount: Math.abs(effect), accountAmount: -effect };
+      const { effect } = effectUpTo(
+        own,
+        adjustment.accountId,
+        statedDayOf(adjustment) ?? adjustment.day,
+      );
+      const left = { amount: minor(Math.abs(effect)), accountAmount: minor(-effect) };
       change.patch('transactions', adjustment, effect === 0 ? { deletedAt: change.now } : left);
     }
     const isEmpty = own.length + record.matches.length === 0;

@@ -1,12 +1,13 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import { type Day, earlierOf } from '@/domain/calendar/days';
+import { asDay, type Day, earlierOf, FIRST_DAY } from '@/domain/calendar/days';
+import { minor } from '@/domain/money/amount';
 
 const STATED = 'stated ';
 
 /** For an adjustment that keeps a stated balance, the day of that balance. */
 export function statedDayOf({ importKey }: Row<'transactions'>): Day | undefined {
-  return importKey?.startsWith(STATED) ? importKey.slice(STATED.length) : undefined;
+  return importKey?.startsWith(STATED) ? asDay(importKey.slice(STATED.length)) : undefined;
 }
 
 export function effectUpTo(
@@ -37,7 +38,7 @@ export async function keepStatedBalances(
 ): Promise<void> {
   const accounts = await change.rows('accounts', { where: 'balance_stated_on is not null' });
   for (const { id, currency, balanceStatedOn } of accounts) {
-    const statedOn = balanceStatedOn ?? '';
+    const statedOn = balanceStatedOn ?? FIRST_DAY;
     const { effect, firstDay } = effectUpTo(rows, id, statedOn);
     if (effect === 0) {
       continue;
@@ -51,10 +52,10 @@ export async function keepStatedBalances(
     );
     change.insert('transactions', {
       type: 'adjustment',
-      amount: Math.abs(effect),
+      amount: minor(Math.abs(effect)),
       currency,
       accountId: id,
-      accountAmount: -direction * effect,
+      accountAmount: minor(-direction * effect),
       day: corrections > 0 ? statedOn : firstDay,
       source: 'import',
       importId,

@@ -1,4 +1,4 @@
-import type { Minor } from '../amount';
+import { type Minor, minor, ZERO } from '../amount';
 import type { Currency } from '../currency';
 import type { Rates } from '../rates/rates';
 import {
@@ -25,12 +25,12 @@ export function spendingEffect(
 ): Minor | null {
   const parts = entry.splits ?? [entry];
   if (categoryKindOf(entry.type) !== 'expense' || parts.some(({ amount }) => amount <= 0)) {
-    return 0;
+    return ZERO;
   }
   const value = valueIn(entry, currency, rates);
   if (!value) {
     return null;
   }
   const share = shareIn([categoryId], parts, value.amount);
-  return entry.type === 'refund' ? -share : share;
+  return entry.type === 'refund' ? minor(-share) : share;
 }

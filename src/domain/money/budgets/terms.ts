@@ -1,5 +1,5 @@
 import { addMonths, type Day, type DayRange, monthsBetween } from '../../calendar/days';
-import type { Minor, Money } from '../amount';
+import { type Minor, minor, type Money, ZERO } from '../amount';
 import { moneyMonthOf, namingDayOf } from '../months';
 
 /** The first day of the calendar month that a budget month is named after. */
@@ -51,5 +51,5 @@ export function standingOf(spent: Minor, available: Minor): Standing {
 
 /** Rounded down, so that spending it every day never goes over. */
 export function perDay(left: Minor, days: number): Minor {
-  return days > 0 ? Math.floor(Math.max(0, left) / days) : 0;
+  return days > 0 ? minor(Math.floor(Math.max(0, left) / days)) : ZERO;
 }

@@ -1,5 +1,5 @@
 import { addMonths, type Day, monthsBetween } from '../../calendar/days';
-import type { Minor } from '../amount';
+import { type Minor, minor } from '../amount';
 
 export type Pace =
   | { state: 'reached' }
@@ -17,14 +17,14 @@ export function paceOf(
   { target, saved, deadline }: { target: Minor; saved: Minor; deadline: Day | null },
   today: Day,
 ): Pace {
-  const left = target - saved;
+  const left = minor(target - saved);
   if (left <= 0) {
     return { state: 'reached' };
   }
   if (deadline === null || deadline < today) {
     return { state: deadline === null ? 'open' : 'late', left };
   }
-  return { state: 'due', left, monthly: Math.ceil(left / monthsUntil(today, deadline)) };
+  return { state: 'due', left, monthly: minor(Math.ceil(left / monthsUntil(today, deadline))) };
 }
 
 /** Rounded down to a whole percent, so that 100% always means reached. */

@@ -1,4 +1,4 @@
-import type { Minor } from '../amount';
+import { type Minor, minor } from '../amount';
 import { divideRounded } from '../rates/convert';
 
 export interface GoalEntry {
@@ -17,8 +17,9 @@ export function potsOf(oldestFirst: GoalEntry[]): GoalEntry[] {
     pots.delete(accountId);
     pots.set(accountId, {
       accountId,
-      amount: (pot?.amount ?? 0) + amount,
-      accountAmount: accountId === null ? null : (pot?.accountAmount ?? 0) + (accountAmount ?? 0),
+      amount: minor((pot?.amount ?? 0) + amount),
+      accountAmount:
+        accountId === null ? null : minor((pot?.accountAmount ?? 0) + (accountAmount ?? 0)),
     });
   }
   return [...pots.values()].reverse();
@@ -38,11 +39,13 @@ export function withdrawalsFrom(pots: GoalEntry[], amount: Minor): GoalEntry[] |
     if (taken <= 0) {
       return [];
     }
-    left -= taken;
+    left = minor(left - taken);
     const accountAmount =
       pot.accountAmount === null
         ? null
-        : Number(divideRounded(BigInt(-pot.accountAmount) * BigInt(taken), BigInt(pot.amount)));
-    return { accountId: pot.accountId, amount: -taken, accountAmount };
+        : minor(
+            Number(divideRounded(BigInt(-pot.accountAmount) * BigInt(taken), BigInt(pot.amount))),
+          );
+    return { accountId: pot.accountId, amount: minor(-taken), accountAmount };
   });
 }

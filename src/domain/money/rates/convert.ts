@@ -1,4 +1,4 @@
-import type { Minor, Money } from '../amount';
+import { type Minor, minor, type Money } from '../amount';
 import { type Currency, exponentOf } from '../currency';
 import type { Rate } from './history';
 
@@ -24,14 +24,14 @@ export function convertAt(money: Money, fromRate: Rate, target: Currency, toRate
   const shift = exponentOf(target) - exponentOf(money.currency);
   const estimate = ((Math.abs(money.amount) * toRate) / fromRate) * 10 ** shift;
   if (estimate < FLOAT_LIMIT && Math.abs((estimate % 1) - 0.5) > TIE_MARGIN) {
-    return money.amount < 0 ? 0 - Math.round(estimate) : Math.round(estimate);
+    return money.amount < 0 ? minor(0 - Math.round(estimate)) : minor(Math.round(estimate));
   }
   const from = decimalOf(fromRate);
   const to = decimalOf(toRate);
   const power = shift + to.exponent - from.exponent;
   const dividend = BigInt(money.amount) * to.digits * BigInt(`1${'0'.repeat(Math.max(power, 0))}`);
   const divisor = from.digits * BigInt(`1${'0'.repeat(Math.max(-power, 0))}`);
-  return Number(divideRounded(dividend, divisor));
+  return minor(Number(divideRounded(dividend, divisor)));
 }
 
 /** Shares `total` in proportion to the positive `weights`. The shares add up to it exactly. */
@@ -43,6 +43,6 @@ export function allocate(total: Minor, weights: number[]): Minor[] {
     weighed += weight;
     const share = Number(divideRounded(BigInt(total) * BigInt(weighed), whole)) - given;
     given += share;
-    return share;
+    return minor(share);
   });
 }

@@ -1,4 +1,4 @@
-import type { Money } from '../amount';
+import { minor, type Money, ZERO } from '../amount';
 import type { Currency } from '../currency';
 import type { Converted } from './rates';
 
@@ -9,13 +9,13 @@ export interface Total extends Converted, Money {
 }
 
 export function emptyTotal(currency: Currency): Total {
-  return { amount: 0, currency, approximate: false, ratesAsOf: null, notConverted: [] };
+  return { amount: ZERO, currency, approximate: false, ratesAsOf: null, notConverted: [] };
 }
 
 /** Adds `converted` to the total in place or, if it is null, lists `original` as not converted. */
 export function addTo(total: Total, converted: Converted | null, original: Money): void {
   if (converted) {
-    total.amount += converted.amount;
+    total.amount = minor(total.amount + converted.amount);
     total.approximate ||= converted.approximate;
     if ((converted.ratesAsOf ?? '') > (total.ratesAsOf ?? '')) {
       total.ratesAsOf = converted.ratesAsOf;
@@ -24,7 +24,7 @@ export function addTo(total: Total, converted: Converted | null, original: Money
   }
   const same = total.notConverted.find(({ currency }) => currency === original.currency);
   if (same) {
-    same.amount += original.amount;
+    same.amount = minor(same.amount + original.amount);
   } else {
     total.notConverted.push({ amount: original.amount, currency: original.currency });
   }

@@ -20,7 +20,7 @@ export function occurrenceIdOf(repeatId: string, scheduledOn: Day): string {
 
 export function splitOccurrenceId(id: string): { repeatId: string; scheduledOn: Day } {
   const dot = id.lastIndexOf('.');
-  return { repeatId: id.slice(0, dot), scheduledOn: id.slice(dot + 1) };
+  return { repeatId: id.slice(0, dot), scheduledOn: id.slice(dot + 1) as Day };
 }
 
 export function openFrom({ appliesFrom, settledBefore }: Timing): Day {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { ValuedAccount } from '@/data/areas/money/ledger/account-views';
 import { useAppContext } from '@/data/engine/live/live';
 import { isOwedKind } from '@/domain/money/accounts';
+import { minor } from '@/domain/money/amount';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { ListRow } from '@/ui/layout/list-row';
@@ -17,7 +18,9 @@ export function AccountRow({ account }: { account: ValuedAccount }): ReactNode {
   const { id, name, kind, currency, balance, baseBalance } = account;
   const shown = (amount: number): number => (isOwedKind(kind) ? Math.abs(amount) : amount);
   const details = [
-    currency !== base && baseBalance !== null && `≈ ${format.money(shown(baseBalance), base)}`,
+    currency !== base &&
+      baseBalance !== null &&
+      `≈ ${format.money(minor(shown(baseBalance)), base)}`,
     isOwedKind(kind) && t(balance > 0 ? 'money.accounts.inCredit' : 'money.accounts.owed'),
   ];
   return (
@@ -26,7 +29,7 @@ export function AccountRow({ account }: { account: ValuedAccount }): ReactNode {
       testID="account-row"
       title={name}
       subtitle={t(`money.accounts.kinds.${kind}`)}
-      value={format.money(shown(balance), currency)}
+      value={format.money(minor(shown(balance)), currency)}
       valueTone={shown(balance) < 0 ? 'danger' : undefined}
       detail={joinParts(...details)}
       onPress={() => router.push({ pathname: '/account', params: { id } })}

@@ -11,6 +11,7 @@ import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/acc
 import { deleteAccount, setAccountArchived } from '@/data/areas/money/ledger/accounts';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { isOwedKind } from '@/domain/money/accounts';
+import { minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -41,7 +42,7 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
   const stateLabel = t(kind === 'asset' ? 'money.accounts.revalue' : 'money.accounts.setBalance');
   // A card is usually paid in full, and a loan by instalments.
   const due = kind === 'card' &&
-    balance < 0 && { amount: format.amountInput(-balance, currency), currency };
+    balance < 0 && { amount: format.amountInput(minor(-balance), currency), currency };
   const transfer = isOwedKind(kind)
     ? { label: t('money.accounts.transferTo'), params: { toAccountId: id, ...due } }
     : { label: t('money.types.transfer'), params: { accountId: id } };

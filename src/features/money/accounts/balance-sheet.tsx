@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { AccountDetail } from '@/data/areas/money/ledger/account-views';
 import { setBalance } from '@/data/areas/money/ledger/accounts';
 import { useAppContext } from '@/data/engine/live/live';
-import { parseAmount } from '@/domain/money/amount';
+import { minor, parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { SwitchRow } from '@/ui/layout/list-row';
@@ -30,7 +30,7 @@ export function BalanceSheet({
   const [text, setText] = useState('');
   const [day, setDay] = useState(today);
   const [withGoals, setWithGoals] = useState(true);
-  const expected = account.balance + (withGoals ? inGoals : 0);
+  const expected = minor(account.balance + (withGoals ? inGoals : 0));
   const save = useAction(setBalance, { message: t('money.accounts.balanceSet'), undo: true });
 
   async function submit(): Promise<void> {

@@ -1,10 +1,10 @@
 import { type AccountKind, isOwedKind } from '@/domain/money/accounts';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import type { Translate } from '@/i18n';
 
 /** Turns a signed balance into the figure that the user sees and types, and back. */
 export function asShown(kind: AccountKind, amount: Minor): Minor {
-  return isOwedKind(kind) ? 0 - amount : amount;
+  return isOwedKind(kind) ? minor(0 - amount) : amount;
 }
 
 export function balanceLabel(t: Translate, kind: AccountKind): string {

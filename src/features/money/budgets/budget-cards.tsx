@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { BudgetFigures, BudgetMonth, BudgetStatus } from '@/data/areas/money/budgets/month';
 import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
+import { minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Column, Row } from '@/ui/content/stack';
@@ -51,7 +52,7 @@ export function TotalCard({ month: { total, daysLeft } }: { month: BudgetMonth }
         )}
       </Row>
       <Text variant="title" tone={standing === 'over' ? 'danger' : 'text'} tabular>
-        {format.money(Math.abs(left), total.currency)}
+        {format.money(minor(Math.abs(left)), total.currency)}
       </Text>
       <ProgressBar value={used} tone={barTone} />
       <Row wrap justify="space-between" gap={space.xs}>
@@ -114,7 +115,7 @@ export function BudgetCard({
           <Text variant="caption" tabular>
             {t(carried > 0 ? 'budgets.carriedIn' : 'budgets.carriedOut', {
               limit: format.money(budget.limit, currency),
-              amount: format.money(Math.abs(carried), currency),
+              amount: format.money(minor(Math.abs(carried)), currency),
             })}
           </Text>
         )}

@@ -12,7 +12,7 @@ import { usualSpending } from '@/data/areas/money/budgets/views';
 import { listCategories } from '@/data/areas/money/lists';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
-import { parseAmount } from '@/domain/money/amount';
+import { parseAmount, ZERO } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Field } from '@/ui/controls/field';
@@ -61,7 +61,7 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
     onlyThisMonth: budget?.onlyThisMonth ?? false,
   });
   const categories = useLive(listCategories) ?? [];
-  const usual = useLive(usualSpending, values.categoryId, values.currency) ?? 0;
+  const usual = useLive(usualSpending, values.categoryId, values.currency) ?? ZERO;
   const save = useAction(saveBudget, { message: t('common.saved') });
   const remove = useAction(deleteBudget, { message: t('budgets.deleted'), undo: true });
   const finish = ({ ok }: { ok: boolean }): void => (ok ? leave(HOME) : undefined);

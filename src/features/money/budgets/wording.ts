@@ -1,5 +1,5 @@
 import type { BudgetFigures } from '@/data/areas/money/budgets/month';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import { perDay, type Standing, standingOf } from '@/domain/money/budgets/terms';
 import type { Wording } from '@/i18n';
 import type { Tone } from '@/ui/theme/tokens';
@@ -21,8 +21,8 @@ export function standingWords(
   { spent, available, currency }: BudgetFigures,
 ): StandingWords {
   const standing = standingOf(spent.amount, available);
-  const left = available - spent.amount;
-  const amount = format.money(Math.abs(left), currency);
+  const left = minor(available - spent.amount);
+  const amount = format.money(minor(Math.abs(left)), currency);
   return {
     standing,
     left,
@@ -39,16 +39,16 @@ export function paceWords(
   { spent, available, upcoming, currency }: BudgetFigures,
   daysLeft: number,
 ): { text: string; tone: Tone } | null {
-  const left = available - spent.amount;
+  const left = minor(available - spent.amount);
   if (daysLeft === 0 || left < 0 || (left === 0 && upcoming === 0)) {
     return null;
   }
   if (upcoming > left) {
-    const amount = format.money(upcoming - left, currency);
+    const amount = format.money(minor(upcoming - left), currency);
     return { text: t('budgets.short', { amount }), tone: 'warning' };
   }
   const daily = t('budgets.perDay', {
-    amount: format.money(perDay(left - upcoming, daysLeft), currency),
+    amount: format.money(perDay(minor(left - upcoming), daysLeft), currency),
   });
   const amount = format.money(upcoming, currency);
   return {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, ZERO } from '@/domain/money/amount';
 import {
   hasArithmetic,
   MAX_EXPRESSION_LENGTH,
@@ -33,7 +33,7 @@ function dressed(text: string, currency: Currency, format: NumberFormats): strin
   const [, whole = '', mark = '', fraction = ''] = /^(\d{1,15})([.,]?)(\d*)$/.exec(text) ?? [];
   const isPlain = whole !== '' && (mark === '' || mark === format.marks.decimal);
   const typed = isPlain ? format.number(Number(whole)) + mark + fraction : text;
-  return format.money(0, currency, { whole: true }).replace('0', () => typed || '0');
+  return format.money(ZERO, currency, { whole: true }).replace('0', () => typed || '0');
 }
 
 /** An unseen text field lies over the figure, so that keyboards, pasting and screen readers work. */

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
+import { ZERO } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
@@ -31,7 +32,7 @@ export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode 
   const label = t('money.entry.charged', {
     account: entry.accounts.find(({ id }) => id === draft.accountId)?.name ?? '',
   });
-  const figure = `${draft.accountAmount ? '=' : '≈'} ${format.money(input.accountAmount ?? 0, currency)}`;
+  const figure = `${draft.accountAmount ? '=' : '≈'} ${format.money(input.accountAmount ?? ZERO, currency)}`;
   const shown =
     input.amount > 0 && !input.accountAmount ? t('money.entry.noRate', { currency }) : figure;
   const close = (): void => setEditing(false);
@@ -57,7 +58,7 @@ export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode 
           autoFocus
           currency={currency}
           value={draft.accountAmount}
-          placeholder={format.amountInput(estimate(currency) ?? 0, currency)}
+          placeholder={format.amountInput(estimate(currency) ?? ZERO, currency)}
           hint={t('money.entry.chargedHint')}
           error={problems.accountAmount && format.problem(problems.accountAmount)}
           onChangeText={(accountAmount) => entry.set({ accountAmount })}

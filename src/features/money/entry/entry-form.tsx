@@ -11,6 +11,7 @@ import {
 import { repeatTransaction, type Rhythm } from '@/data/areas/money/repeats/rules';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
+import { ZERO } from '@/domain/money/amount';
 import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
 import type { Draft } from '@/domain/money/draft';
 import { firstVisibleDay } from '@/domain/plans/limits';
@@ -179,7 +180,7 @@ export function EntryForm({
               currency={others.toAmount}
               value={draft.toAmount}
               placeholder={format.amountInput(
-                entry.estimate(others.toAmount) ?? 0,
+                entry.estimate(others.toAmount) ?? ZERO,
                 others.toAmount,
               )}
               error={errors.toAmount}

@@ -3,6 +3,7 @@ import type { Transaction } from '@/data/areas/money/ledger/transactions';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, isDay } from '@/domain/calendar/days';
 import { mainAccount } from '@/domain/money/accounts';
+import { minor, ZERO } from '@/domain/money/amount';
 import { isCurrency } from '@/domain/money/currency';
 import { type Draft, otherCurrencies } from '@/domain/money/draft';
 import { categoryKindOf, type EntryType } from '@/domain/money/transactions';
@@ -115,8 +116,8 @@ export function draftOf(row: Transaction, choices: EntryChoices, format: NumberF
   return {
     ...draft,
     accountAmount: accountAmount
-      ? format.amountInput(Math.abs(row.accountAmount), accountAmount)
+      ? format.amountInput(minor(Math.abs(row.accountAmount)), accountAmount)
       : '',
-    toAmount: toAmount ? format.amountInput(row.toAmount ?? 0, toAmount) : '',
+    toAmount: toAmount ? format.amountInput(row.toAmount ?? ZERO, toAmount) : '',
   };
 }

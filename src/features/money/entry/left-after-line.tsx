@@ -4,7 +4,7 @@ import { budgetMonth, type BudgetStatus } from '@/data/areas/money/budgets/month
 import type { Transaction } from '@/data/areas/money/ledger/transactions';
 import { loadRates } from '@/data/areas/rates/load';
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import { type Filed, spendingEffect } from '@/domain/money/budgets/effect';
 import { monthKeyOf, standingOf } from '@/domain/money/budgets/terms';
 import { categoryKindOf } from '@/domain/money/transactions';
@@ -51,7 +51,7 @@ function Lines({ entry, edited }: LeftAfterProps): ReactNode {
   ): Minor | null => {
     const account = filed.accountAmount ? accounts.find(({ id }) => id === filed.accountId) : null;
     const priced = {
-      accountAmount: filed.accountAmount ?? 0,
+      accountAmount: filed.accountAmount ?? ZERO,
       accountCurrency: account?.currency ?? null,
     };
     return spendingEffect({ ...filed, ...priced }, category.id, currency, rates);
@@ -63,14 +63,14 @@ function Lines({ entry, edited }: LeftAfterProps): ReactNode {
       return null;
     }
     const removed = (replaced && effectOn(budget, replaced)) ?? 0;
-    const spent = budget.spent.amount + (isLater ? budget.datedLater : 0) + added - removed;
+    const spent = minor(budget.spent.amount + (isLater ? budget.datedLater : 0) + added - removed);
     const standing = standingOf(spent, budget.available);
     const key = standing === 'over' ? 'budgets.afterThisOver' : 'budgets.afterThis';
     return (
       <Text key={budget.id} variant="caption" tone={TONES[standing]} tabular>
         {t(month.daysLeft > 0 ? key : `${key}In`, {
           name: budget.category.name,
-          amount: format.money(Math.abs(budget.available - spent), budget.currency),
+          amount: format.money(minor(Math.abs(budget.available - spent)), budget.currency),
           month: format.month(month.key),
         })}
       </Text>

@@ -6,6 +6,7 @@ import { deleteGoalEntry } from '@/data/areas/money/goals/entries';
 import type { Goal, GoalDetail } from '@/data/areas/money/goals/queries';
 import { useAppContext } from '@/data/engine/live/live';
 import { byId } from '@/domain/collections';
+import { minor } from '@/domain/money/amount';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
@@ -46,7 +47,7 @@ export function GoalHistory({
     const value = format.money(item.amount, goal.currency, { signed: true });
     const inAccount =
       account && account.currency !== goal.currency
-        ? format.money(Math.abs(item.accountAmount ?? 0), account.currency)
+        ? format.money(minor(Math.abs(item.accountAmount ?? 0)), account.currency)
         : '';
     const openMenu = (): void =>
       showMenu({

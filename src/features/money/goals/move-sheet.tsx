@@ -7,7 +7,7 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import { type Minor, parseAmount } from '@/domain/money/amount';
+import { type Minor, parseAmount, ZERO } from '@/domain/money/amount';
 import { paceOf } from '@/domain/money/goals/pace';
 import { withdrawalsFrom } from '@/domain/money/goals/pots';
 import { useText } from '@/i18n';
@@ -71,10 +71,10 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
   const source = isAdding ? accounts.get(goal.accountId ?? '') : undefined;
   const foreign = source?.currency === currency ? undefined : source;
   const parsed = parseAmount(text, currency, format.marks);
-  const amount = parsed.ok ? parsed.value : 0;
+  const amount = parsed.ok ? parsed.value : ZERO;
   const converted = useLive(
     convertMoney,
-    { amount: foreign ? amount : 0, currency },
+    { amount: foreign ? amount : ZERO, currency },
     foreign?.currency ?? currency,
     day,
   );
@@ -83,7 +83,7 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
       const account = accounts.get(entry.accountId ?? '');
       return account
         ? t('worth.goals.goesBack', {
-            amount: format.money(entry.accountAmount ?? 0, account.currency),
+            amount: format.money(entry.accountAmount ?? ZERO, account.currency),
             account: account.name,
           })
         : [];
@@ -162,7 +162,7 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
           label={t('money.entry.charged', { account: foreign.name })}
           currency={foreign.currency}
           value={charged}
-          placeholder={format.amountInput(converted?.amount ?? 0, foreign.currency)}
+          placeholder={format.amountInput(converted?.amount ?? ZERO, foreign.currency)}
           hint={t('worth.goals.chargedHint')}
           error={save.errors.accountAmount}
           onChangeText={setCharged}

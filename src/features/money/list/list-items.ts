@@ -9,6 +9,7 @@ import type {
 } from '@/data/areas/money/ledger/page';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
+import { minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { joinParts } from '@/domain/text';
 import type { useText } from '@/i18n';
@@ -105,7 +106,7 @@ export function listItems(
     const sign = row.accountAmount < 0 || row.type === 'expense' ? -1 : 1;
     const valueTone = isNeutral ? 'muted' : sign > 0 ? 'money' : undefined;
     if (viewed) {
-      const effect = row.accountId === viewed.id ? row.accountAmount : (row.toAmount ?? 0);
+      const effect = row.accountId === viewed.id ? row.accountAmount : (row.toAmount ?? ZERO);
       const detail =
         row.currency === viewed.currency ? undefined : format.money(row.amount, row.currency);
       return { value: format.money(effect, viewed.currency, { signed: true }), valueTone, detail };
@@ -113,7 +114,9 @@ export function listItems(
     if (row.type === 'transfer') {
       const arrivedIn = accounts.get(row.toAccountId ?? '')?.currency ?? row.currency;
       const detail =
-        arrivedIn === row.currency ? undefined : `→ ${format.money(row.toAmount ?? 0, arrivedIn)}`;
+        arrivedIn === row.currency
+          ? undefined
+          : `→ ${format.money(row.toAmount ?? ZERO, arrivedIn)}`;
       return { value: format.money(row.amount, row.currency), valueTone, detail };
     }
     const inBase =
@@ -121,7 +124,7 @@ export function listItems(
         ? undefined
         : `≈ ${format.money(row.baseAmount, base)}`;
     return {
-      value: format.money(sign * row.amount, row.currency, { signed: true }),
+      value: format.money(minor(sign * row.amount), row.currency, { signed: true }),
       valueTone,
       detail: inBase,
     };

@@ -14,7 +14,7 @@ import {
   upcomingRepeats,
 } from '@/data/areas/money/repeats/views';
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import type { Money } from '@/domain/money/amount';
+import { minor, type Money } from '@/domain/money/amount';
 import { useText, type Wording } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
 import { IconButton } from '@/ui/controls/button';
@@ -54,7 +54,7 @@ function looksOf(
     title,
     icon: category?.icon ?? 'tag',
     tone: category?.color ?? 'gray',
-    value: format.money(isIncome ? amount : -amount, currency, { signed: true }),
+    value: format.money(isIncome ? amount : minor(-amount), currency, { signed: true }),
     valueTone: isIncome ? 'money' : undefined,
   };
 }

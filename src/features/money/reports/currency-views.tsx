@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { currencyReport, exchangeReport } from '@/data/areas/money/reports/currencies';
 import { useLive } from '@/data/engine/live/live';
 import { COLOR_NAMES } from '@/domain/appearance';
+import type { Minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Text } from '@/ui/content/text';
@@ -57,7 +58,7 @@ export function ExchangeView({ range }: ViewProps): ReactNode {
     );
   }
   const { currency, amount } = report.gain;
-  const signed = (value: number): string => format.money(value, currency, { signed: true });
+  const signed = (value: Minor): string => format.money(value, currency, { signed: true });
   const largest = Math.max(1, ...report.lines.map(({ gain }) => Math.abs(gain)));
   return (
     <>

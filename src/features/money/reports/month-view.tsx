@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { type MonthLine, monthReport } from '@/data/areas/money/reports/spending';
 import { useAppContext, useLive } from '@/data/engine/live/live';
+import { minor } from '@/domain/money/amount';
 import { namingDayOf } from '@/domain/money/months';
 import { useText } from '@/i18n';
 import { BarChart, type BarGroup } from '@/ui/charts/bar-chart';
@@ -32,7 +33,7 @@ function MonthRow({ line }: { line: MonthLine }): ReactNode {
   const { month, income, spending } = line;
   const { currency } = income;
   const isPart = line.from > month.from || (line.to < month.to && line.to < today);
-  const net = income.amount - spending.amount;
+  const net = minor(income.amount - spending.amount);
   return (
     <ListRow
       testID="report-month"
@@ -59,7 +60,7 @@ export function MonthView({ range }: ViewProps): ReactNode {
   }
   const { months, income, spending } = report;
   const { currency } = income;
-  const net = income.amount - spending.amount;
+  const net = minor(income.amount - spending.amount);
   const groups =
     months.length > MONTHS_AT_ONCE
       ? yearGroups(months)
@@ -77,7 +78,7 @@ export function MonthView({ range }: ViewProps): ReactNode {
             { label: t('worth.reports.spending'), tone: 'pink' },
           ]}
           groups={groups}
-          formatValue={(value) => format.money(value, currency, { whole: true })}
+          formatValue={(value) => format.money(minor(value), currency, { whole: true })}
         />
         <Divider />
         <Figure label={t('worth.reports.income')} value={format.money(income.amount, currency)} />

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { worthHistory } from '@/data/areas/money/worth/history';
 import { useAppContext, useLive } from '@/data/engine/live/live';
+import { minor } from '@/domain/money/amount';
 import { type Span, SPANS, spanStart, usualSpan } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
@@ -56,7 +57,7 @@ export function HistoryCard({ children }: { children: ReactNode }): ReactNode {
               label={t('worth.chart')}
               points={points}
               height={140}
-              formatValue={(value) => format.money(value, total.currency)}
+              formatValue={(value) => format.money(minor(value), total.currency)}
             />
             <Segmented
               label={t('worth.range')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AgendaItem, Page } from '@/data/areas/tasks/entries';
 import { useAppContext } from '@/data/engine/live/live';
-import type { Day } from '@/domain/calendar/days';
+import { type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { SectionHeader } from '@/ui/layout/card';
 import { CardSlice, List } from '@/ui/layout/list';
 import { space } from '@/ui/theme/tokens';
@@ -50,7 +50,7 @@ export function sectionsByDay(
 ): Section[] {
   const sections: Section[] = [];
   for (const entry of entries) {
-    const day = dayOf(entry) ?? '';
+    const day = dayOf(entry) ?? FIRST_DAY;
     const last = sections.at(-1);
     if (last?.day === day) {
       last.entries.push(entry);

@@ -5,7 +5,7 @@ import { loadRates } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { addMonths } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import { budgetIdOf, monthKeyOf, type Terms, termsIn } from '@/domain/money/budgets/terms';
 import type { Currency } from '@/domain/money/currency';
 import { refuseField } from '@/domain/refusal';
@@ -108,7 +108,7 @@ async function addLimitsTo(
     const [kept, added] = [held, given].flatMap((history) => termsIn(history, fromMonth) ?? []);
     if (kept) {
       const extra = added && rates.convert(added, kept.currency, fromMonth);
-      const amount = kept.amount + (extra?.amount ?? 0);
+      const amount = minor(kept.amount + (extra?.amount ?? 0));
       await putTerms(change, heirId, { ...kept, fromMonth, amount });
     }
   }

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { storeRateFiles } from '@/data/areas/rates/fetched';
 import { setManualRate } from '@/data/areas/rates/manual';
 import { updateSettings } from '@/data/areas/settings/actions';
 import { openTestApp } from '@/data/testing/test-app';
-import { computedFields } from '@/data/transfer/export/computed';
 import { addDays, addMonths } from '@/domain/calendar/days';
 import { monthKeyOf, monthNamed, perDay, standingOf } from '@/domain/money/budgets/terms';
 
 import { deleteCategory } from '../categories';
+import { moneyExportFields } from '../export-fields';
+import { createAccount } from '../ledger/accounts';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
 import { createRepeat } from '../repeats/rules';
 import { createBudget, deleteBudget, editBudget } from './actions';
@@ -62,8 +63,12 @@ test('spent is expenses less refunds up to today; later entries and bills are up
   const { budgets, daysLeft, total } = await app.read(budgetMonth);
   expect(budgets).toMatchObject([{ spent: { amount: 4200 }, upcoming: 4700, available: 30_000 }]);
   expect([daysLeft, total.spent.amount]).toEqual([26, 4200]);
-  const exported = (await app.read(computedFields)).budgets(budgets[0]);
-  expect(exported).toEqual({ monthlyLimit: 30_000, currency: 'USD', spent: 4200 });
+  const exported = (await app.read(moneyExportFields)).computed.budgets(budgets[0]);
+  expect(exported).toEqual({
+    monthlyLimit: { amount: 30_000, currency: 'USD' },
+    currency: 'USD',
+    spent: { amount: 4200, currency: 'USD' },
+  });
 });
 
 test('a month that starts on the 25th counts from payday and is named after January', async () => {
@@ -220,4 +225,31 @@ test('a bill still waiting from last month is set against what rolled over', asy
   expect(await figures()).toMatchObject({ available: 180_000, upcoming: 156_000 });
   await app.act(editBudget, id, { amount: 90_000, rollover: false });
   expect(await figures()).toMatchObject({ available: 90_000, upcoming: 78_000 });
+});
+
+test('a kept rollover follows fetched rates, and outlasts a save that cannot touch it', async () => {
+  const app = await openTestApp({ today: '2026-12-02' });
+  await app.act(createBudget, {
+    categoryId: FOOD,
+    amount: 50_000,
+    currency: 'USD',
+    rollover: true,
+  });
+  await spend(app, 10_000, {
+    currency: 'EUR',
+    accountId: (await app.act(createAccount, { name: 'Euros', kind: 'bank', currency: 'EUR' })).id,
+  });
+  await app.openOn('2027-03-05');
+  const carried = async () => (await app.store.readCached(budgetMonth)).budgets[0].carried;
+  await carried();
+  const timestamp = Date.parse('2026-12-01T00:00Z') / 1000;
+  await app.act(storeRateFiles, { timestamp, base: 'USD', rates: { EUR: 0.5 } });
+  expect(await carried()).toBe(3 * 50_000 - 20_000);
+
+  await spend(app, 100);
+  const query = vi.spyOn(app.connection, 'query');
+  await carried();
+  expect(query.mock.calls.filter(([, args]) => args.includes('2026-12-01'))).toEqual([]);
+  await spend(app, 100, { day: '2026-12-20' });
+  expect(await carried()).toBe(3 * 50_000 - 20_100);
 });

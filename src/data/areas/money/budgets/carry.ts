@@ -1,7 +1,7 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import { addMonths, type DayRange, earlierOf, monthsBetween } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import {
   type MonthKey,
   monthNamed,
@@ -39,11 +39,13 @@ function stretchesOf(history: Terms[], month: MonthKey): Stretch[] {
 }
 
 function limitsWithin(history: Terms[], { from, until }: Stretch): Minor {
-  return history.reduce((sum, { fromMonth, amount }, index) => {
-    const next = history[index + 1]?.fromMonth ?? until;
-    const applies = from <= fromMonth && fromMonth < until;
-    return applies ? sum + amount * monthsBetween(fromMonth, earlierOf(next, until)) : sum;
-  }, 0);
+  return minor(
+    history.reduce((sum, { fromMonth, amount }, index) => {
+      const next = history[index + 1]?.fromMonth ?? until;
+      const applies = from <= fromMonth && fromMonth < until;
+      return applies ? sum + amount * monthsBetween(fromMonth, earlierOf(next, until)) : sum;
+    }, 0),
+  );
 }
 
 /**
@@ -78,7 +80,7 @@ export async function carriedInto(
       const options = { currency: stretch.currency, categoryIds };
       const totals = await pastSpending(db, daysOfStretch(stretch), options);
       for (const { categoryId, amount } of totals) {
-        spent.set(`${key} ${categoryId}`, (spent.get(`${key} ${categoryId}`) ?? 0) + amount);
+        spent.set(`${key} ${categoryId}`, minor((spent.get(`${key} ${categoryId}`) ?? 0) + amount));
       }
     }),
   );
@@ -91,10 +93,10 @@ export async function carriedInto(
     rolling.map(({ categoryId, history, stretches }) => {
       const carried = stretches.reduce((before, stretch) => {
         const used = spent.get(`${keyOf(stretch)} ${categoryId}`) ?? 0;
-        const left = { ...stretch, amount: before + limitsWithin(history, stretch) - used };
+        const left = { ...stretch, amount: minor(before + limitsWithin(history, stretch) - used) };
         const target = termsIn(history, stretch.until)?.currency ?? stretch.currency;
-        return rates.convert(left, target, daysOfStretch(stretch).to)?.amount ?? 0;
-      }, 0);
+        return rates.convert(left, target, daysOfStretch(stretch).to)?.amount ?? ZERO;
+      }, ZERO);
       return [categoryId, carried];
     }),
   );

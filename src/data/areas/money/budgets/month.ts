@@ -9,7 +9,7 @@ import {
   daysBetween,
   earlierOf,
 } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import {
   type MonthKey,
   monthKeyOf,
@@ -69,14 +69,14 @@ function totalOf(
   rates: Rates,
   day: Day,
 ): BudgetFigures {
-  const total = { currency, available: 0, spent: emptyTotal(currency), upcoming: 0 };
+  const total = { currency, available: ZERO, spent: emptyTotal(currency), upcoming: ZERO };
   for (const budget of budgets) {
     const convert = (amount: Minor) =>
       rates.convert({ amount, currency: budget.currency }, currency, day);
-    total.available += convert(budget.available)?.amount ?? 0;
-    total.upcoming += convert(budget.upcoming)?.amount ?? 0;
+    total.available = minor(total.available + (convert(budget.available)?.amount ?? 0));
+    total.upcoming = minor(total.upcoming + (convert(budget.upcoming)?.amount ?? 0));
     addTo(total.spent, convert(budget.spent.amount), budget.spent);
-    total.spent = sumTotals(currency, [total.spent, { ...budget.spent, amount: 0 }]);
+    total.spent = sumTotals(currency, [total.spent, { ...budget.spent, amount: ZERO }]);
   }
   return total;
 }
@@ -149,7 +149,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     const billed = bills
       .filter(({ rule, dueDay }) => rule.categoryId === category.id && dueDay >= since)
       .reduce((sum, bill) => sum + (rates.convert(bill, currency, today)?.amount ?? 0), 0);
-    const brought = carried.get(category.id) ?? 0;
+    const brought = carried.get(category.id) ?? ZERO;
     return {
       id,
       category,
@@ -158,10 +158,10 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
       rollover,
       onlyThisMonth: (termsIn(history, addMonths(key, 1))?.amount ?? limit) !== limit,
       carried: brought,
-      available: limit + brought,
+      available: minor(limit + brought),
       spent: sumOf(false),
       datedLater,
-      upcoming: datedLater + billed,
+      upcoming: minor(datedLater + billed),
       readOnly: readOnly.includes(id),
     };
   });

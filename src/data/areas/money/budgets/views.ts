@@ -1,6 +1,6 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, daysBetween } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import type { Total } from '@/domain/money/rates/total';
 
@@ -39,9 +39,9 @@ export async function usualSpending(
   const first = await firstTransactionDay(db);
   const days = Math.min(RECENT_DAYS, daysBetween(first ?? db.today, db.today) + 1);
   if (days < DAYS_A_MONTH) {
-    return 0;
+    return ZERO;
   }
   const range = { from: addDays(db.today, 1 - days), to: db.today };
   const { spending } = await totalsWithin(db, range, { currency, categoryIds: [categoryId] });
-  return Math.round((spending.amount * DAYS_A_MONTH) / days);
+  return minor(Math.round((spending.amount * DAYS_A_MONTH) / days));
 }

@@ -5,7 +5,7 @@ import { convertMoney } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import { type GoalEntry, potsOf, withdrawalsFrom } from '@/domain/money/goals/pots';
 import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { amountRule, dayRule, validate } from '@/domain/validation';
@@ -61,7 +61,7 @@ export async function contribute(change: Change, goalId: string, move: GoalMove)
     amount,
     day,
     accountId: account?.id ?? null,
-    accountAmount: account ? -Math.max(1, taken) : null,
+    accountAmount: account ? minor(-Math.max(1, taken)) : null,
   });
   return saved < goal.target && saved + amount >= goal.target;
 }
@@ -89,7 +89,8 @@ export async function deleteGoalEntry(change: Change, id: string): Promise<void>
       let entry: GoalEntry = row;
       if (isLater && row.amount < 0) {
         entry =
-          withdrawalsFrom(pots, -row.amount)?.[0] ?? refuseField('form', { code: 'moreThanSaved' });
+          withdrawalsFrom(pots, minor(-row.amount))?.[0] ??
+          refuseField('form', { code: 'moreThanSaved' });
         change.patch('goal_contributions', row, entry);
       }
       pots = potsOf([...pots, entry]);

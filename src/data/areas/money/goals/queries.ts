@@ -1,7 +1,7 @@
 import { readOnlyIds } from '@/data/areas/plans/limits';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, ZERO } from '@/domain/money/amount';
 import { type GoalEntry, potsOf } from '@/domain/money/goals/pots';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { compareText } from '@/domain/text';
@@ -35,7 +35,7 @@ export async function listGoals(db: Reader): Promise<Goal[]> {
   const saved = new Map(sums.map((sum) => [sum.goalId, sum.saved]));
   return goals.map((goal) => ({
     ...goal,
-    saved: saved.get(goal.id) ?? 0,
+    saved: saved.get(goal.id) ?? ZERO,
     readOnly: readOnly.includes(goal.id),
   }));
 }

@@ -1,7 +1,7 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 
 import { type AccountBalance, accountBalances, holdingsOver } from '../sums/balances';
 import { accountHasRecords } from './accounts';
@@ -38,7 +38,7 @@ export async function accountDetail(db: Reader, id: string): Promise<AccountDeta
     ),
   ]);
   const account = accounts.find((candidate) => candidate.id === id);
-  return account ? { ...account, hasRecords, inGoals } : null;
+  return account ? { ...account, hasRecords, inGoals: minor(inGoals) } : null;
 }
 
 /** An account's balance at the end of each day, as its bank would state it: goals included. */
@@ -49,5 +49,5 @@ export async function closingBalances(
 ): Promise<[Day, Minor][]> {
   const ascending = [...days].sort();
   const account = (await holdingsOver(db, ascending)).find((candidate) => candidate.id === id);
-  return ascending.map((day, index) => [day, account?.balances[index] ?? 0]);
+  return ascending.map((day, index) => [day, account?.balances[index] ?? ZERO]);
 }

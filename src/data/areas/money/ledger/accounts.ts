@@ -7,7 +7,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { hasRecords } from '@/data/engine/store/references';
 import type { Day } from '@/domain/calendar/days';
 import type { AccountKind } from '@/domain/money/accounts';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { requireUniqueName } from '@/domain/unique-name';
@@ -40,7 +40,7 @@ export async function createAccount(
     'accounts',
     {
       ...input,
-      openingBalance: input.openingBalance ?? 0,
+      openingBalance: input.openingBalance ?? ZERO,
       balanceStatedOn: input.openingBalance === undefined ? null : change.today,
       position: await nextPosition(change, 'accounts'),
     },
@@ -103,7 +103,7 @@ const statementSchema = v.object({ balance: signedAmountRule, day: dayRule });
 function adjust(change: Change, account: Row<'accounts'>, difference: Minor, day: Day): void {
   change.insert('transactions', {
     type: 'adjustment',
-    amount: Math.abs(difference),
+    amount: minor(Math.abs(difference)),
     currency: account.currency,
     accountId: account.id,
     accountAmount: difference,
@@ -144,7 +144,9 @@ export async function setBalance(
   refuseFutureDay(day, change.today);
   const row = await change.get('accounts', id);
   const histories = await (withGoals ? holdingsOver : balancesOver)(change, [day]);
-  const difference = balance - (histories.find((account) => account.id === id)?.balances[0] ?? 0);
+  const difference = minor(
+    balance - (histories.find((account) => account.id === id)?.balances[0] ?? 0),
+  );
   validate(statementSchema, { balance: difference, day });
   const next = await nextStatement(change, row, day);
   if (day > (row.balanceStatedOn ?? '')) {
@@ -153,7 +155,7 @@ export async function setBalance(
   if (difference !== 0) {
     adjust(change, row, difference, day);
     if (next) {
-      adjust(change, row, -difference, next);
+      adjust(change, row, minor(-difference), next);
     }
   }
 }

@@ -1,5 +1,5 @@
 import type { Reader } from '@/data/engine/store/reader';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, ZERO } from '@/domain/money/amount';
 import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
@@ -26,7 +26,7 @@ export async function filteredTotal(db: Reader, filter: TransactionFilter): Prom
     from transactions t indexed by transactions_by_day where ${sql}`,
     [currency, currency, ...args],
   );
-  const net = { ...emptyTotal(currency), ...exactly(row?.plain ?? 0) };
+  const net = { ...emptyTotal(currency), ...exactly(row?.plain ?? ZERO) };
   const others = JSON.parse(row?.others ?? '[]') as Shareable[];
   for (const share of await sharesOf(db, others, currency, (type) =>
     type === 'expense' ? -1 : 1,

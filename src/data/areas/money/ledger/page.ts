@@ -4,7 +4,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor } from '@/domain/money/amount';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
 
@@ -94,7 +94,7 @@ export async function transactionPage(
     group.transactions.push({ ...row, baseAmount: value?.amount ?? null });
     if (categoryKindOf(row.type)) {
       const signed = (whole: Minor): Minor =>
-        shareOf(row, whole, filter) * (row.type === 'expense' ? -1 : 1);
+        minor(shareOf(row, whole, filter) * (row.type === 'expense' ? -1 : 1));
       const original = { amount: signed(row.amount), currency: row.currency };
       addTo(group.net, value && { ...value, amount: signed(value.amount) }, original);
     }

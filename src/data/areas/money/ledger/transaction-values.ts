@@ -5,7 +5,7 @@ import type { Row, Values } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import type { Minor, Money } from '@/domain/money/amount';
+import { type Minor, minor, type Money } from '@/domain/money/amount';
 import { type Currency, isCurrency } from '@/domain/money/currency';
 import type { Rates } from '@/domain/money/rates/rates';
 import {
@@ -90,7 +90,7 @@ function amountFor(
     return given > 0 ? given : refuseField(field, { code: 'notPositive' });
   }
   const converted = books.rates.convert(priced, account.currency, priced.day);
-  return Math.max(1, (converted ?? refuseField(field, { code: 'noRate' })).amount);
+  return minor(Math.max(1, (converted ?? refuseField(field, { code: 'noRate' })).amount));
 }
 
 function filingOf(
@@ -146,7 +146,7 @@ export function transactionValues(books: Books, input: TransactionInput): Entere
     currency: priced.currency,
     day: priced.day,
     accountId: account.id,
-    accountAmount: directionOf(input.type) * moved,
+    accountAmount: minor(directionOf(input.type) * moved),
     toAccountId: toAmount === null ? null : (input.toAccountId ?? null),
     toAmount,
     categoryId,

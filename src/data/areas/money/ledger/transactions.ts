@@ -3,6 +3,7 @@ import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
+import { minor } from '@/domain/money/amount';
 import type { CategoryKind } from '@/domain/money/categories';
 import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
@@ -87,7 +88,7 @@ export async function editTransaction(
   const complete = {
     ...input,
     day: input.day ?? row.day,
-    accountAmount: input.accountAmount ?? (sameSum ? Math.abs(row.accountAmount) : null),
+    accountAmount: input.accountAmount ?? (sameSum ? minor(Math.abs(row.accountAmount)) : null),
     toAmount: input.toAmount ?? (sameReceiver ? row.toAmount : null),
   };
   const values = transactionValues(await openBooks(change, [complete]), complete);

@@ -1,5 +1,5 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { addDays, type Day } from '@/domain/calendar/days';
+import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { scheduledAfter } from '@/domain/money/repeats/occurrences';
 
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
@@ -47,7 +47,7 @@ export async function nextScheduled(db: Reader, rule: Rule): Promise<Day | null>
   const yesterday = addDays(db.today, -1);
   const [running] = await runningRules(db, { where: 'id = ?', args: [rule.id] });
   const occurrences = await occurrencesOf(db, [rule], db.today);
-  const waiting = running ? firstOpen(running, occurrences, '') : null;
+  const waiting = running ? firstOpen(running, occurrences, FIRST_DAY) : null;
   return waiting ?? firstOpen(rule, occurrences, yesterday);
 }
 
@@ -62,7 +62,7 @@ export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
   const occurrences = await occurrencesOf(db, running, through);
   const rules = all.map((rule) => {
     const paused = !running.some(({ id }) => id === rule.id);
-    return { ...rule, paused, nextOn: paused ? null : firstOpen(rule, occurrences, '') };
+    return { ...rule, paused, nextOn: paused ? null : firstOpen(rule, occurrences, FIRST_DAY) };
   });
   const shown = occurrences.filter(
     ({ state, dueDay }) => state === 'open' || (state === 'skipped' && dueDay >= db.today),

@@ -1,7 +1,7 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 import { allowance } from '@/domain/plans/limits';
@@ -99,7 +99,7 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
   const rates = await loadRates(db, [base, ...accounts.map(({ currency }) => currency)]);
   const report: ExchangeReport = { lines: [], gain: emptyTotal(base) };
   for (const {
-    balances: [opened = 0, closed = 0],
+    balances: [opened = ZERO, closed = ZERO],
     ...account
   } of accounts) {
     const within = [account.id, addDays(eve, 1), to];
@@ -118,7 +118,7 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
       valueOf([{ day: to, amount: closed }]),
     ];
     const parts = sumTotals(base, [opening, flows, closing]);
-    const gain = closing.amount - opening.amount - flows.amount;
+    const gain = minor(closing.amount - opening.amount - flows.amount);
     const held = { amount: closed, currency: account.currency };
     if (parts.notConverted.length > 0) {
       addTo(report.gain, null, held);

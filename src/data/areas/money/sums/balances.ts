@@ -1,6 +1,6 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 
 import { type Account, listAccounts } from '../lists';
 import { toPieces, WITH_PIECES } from './periods';
@@ -60,7 +60,10 @@ async function historiesOver(
   }
   return accounts.map((account) => {
     let balance = account.openingBalance;
-    return { ...account, balances: (steps.get(account.id) ?? []).map((step) => (balance += step)) };
+    return {
+      ...account,
+      balances: (steps.get(account.id) ?? []).map((step) => (balance = minor(balance + step))),
+    };
   });
 }
 
@@ -77,7 +80,7 @@ export function holdingsOver(db: Reader, days: Day[]): Promise<AccountHistory[]>
 /** Every account, archived ones too. Entries dated later than `day` are left out. */
 export async function accountBalances(db: Reader, day: Day = db.today): Promise<AccountBalance[]> {
   const histories = await balancesOver(db, [day]);
-  return histories.map(({ balances: [balance = 0], ...account }) => ({ ...account, balance }));
+  return histories.map(({ balances: [balance = ZERO], ...account }) => ({ ...account, balance }));
 }
 
 /** The day of the oldest transaction, or null without any. */

@@ -2,7 +2,7 @@ import { loadRates } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
-import type { Money } from '@/domain/money/amount';
+import { minor, type Money, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { allocate } from '@/domain/money/rates/convert';
 import type { Converted } from '@/domain/money/rates/rates';
@@ -60,7 +60,7 @@ export async function sharesOf(
     const accountCurrency = currencies.get(accountId) ?? null;
     const value = valueIn({ day, amount, currency, accountAmount, accountCurrency }, target, rates);
     const parts = splits ?? [{ categoryId, amount }];
-    const whole = value?.amount ?? 0;
+    const whole = value?.amount ?? ZERO;
     const sizes = splits
       ? allocate(
           whole,
@@ -73,8 +73,8 @@ export async function sharesOf(
         day,
         type,
         categoryId: part.categoryId,
-        original: { amount: sign * part.amount, currency },
-        converted: value && { ...value, amount: sign * (sizes[index] ?? 0) },
+        original: { amount: minor(sign * part.amount), currency },
+        converted: value && { ...value, amount: minor(sign * (sizes[index] ?? 0)) },
       });
     }
   }

@@ -2,7 +2,7 @@ import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import type { ColorName, IconName } from '@/domain/appearance';
 import type { AccountKind } from '@/domain/money/accounts';
-import type { Minor, Money } from '@/domain/money/amount';
+import { type Minor, minor, type Money } from '@/domain/money/amount';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
 import { type ValuedAccount, valuedAccounts } from '../ledger/account-views';
@@ -68,10 +68,12 @@ export async function worthBreakdown(db: Reader): Promise<WorthBreakdown> {
     // Each goal is worth what it adds to the account's rounded value, so no cent goes astray.
     let running = { amount: balance, value: account.baseBalance };
     for (const row of setAside.filter(({ accountId }) => accountId === id)) {
-      const amount = running.amount + row.amount;
+      const amount = minor(running.amount + row.amount);
       const whole = rates.convert({ amount, currency }, base, db.today);
       const added =
-        whole && running.value !== null ? { ...whole, amount: whole.amount - running.value } : null;
+        whole && running.value !== null
+          ? { ...whole, amount: minor(whole.amount - running.value) }
+          : null;
       addTo(groups.goals.total, added, { amount: row.amount, currency });
       groups.goals.rows.push({
         ...row,

@@ -9,7 +9,7 @@ import {
   fromEpochDay,
   laterOf,
 } from '@/domain/calendar/days';
-import type { Minor } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { chartDays, type Span, spanStart } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
@@ -41,7 +41,7 @@ export async function netWorthOver(db: Reader, days: Day[]): Promise<Total[]> {
   return days.map((day, index) => {
     const total = emptyTotal(base);
     for (const { balances, currency } of accounts) {
-      const held = { amount: balances[index] ?? 0, currency };
+      const held = { amount: balances[index] ?? ZERO, currency };
       addTo(total, rates.convert(held, base, day), held);
     }
     return total;
@@ -73,8 +73,8 @@ export async function worthHistory(
   const total = totals.at(-1) as Total;
   return {
     total,
-    points: days.map((day, index) => ({ day, value: totals[index]?.amount ?? 0 })),
-    change: total.amount - (totals[0]?.amount ?? 0),
+    points: days.map((day, index) => ({ day, value: totals[index]?.amount ?? ZERO })),
+    change: minor(total.amount - (totals[0]?.amount ?? 0)),
     approximate: totals.some(({ approximate }) => approximate),
     hasOlder: first < visible,
   };
