@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { match } from 'ts-pattern';
 
 import { previewTick } from '@/data/areas/habits/ticks';
@@ -14,8 +14,8 @@ import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { FieldError } from '@/ui/controls/field';
 import { ListRow } from '@/ui/layout/list-row';
-import { Accent, ControlFill } from '@/ui/theme/theme';
-import { colors, radius, space } from '@/ui/theme/tokens';
+import { Accent, ControlFill, themedStyles } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 
 import type { EditorProps } from './editor-props';
 import { summaryOf } from './entry-summary';
@@ -32,6 +32,7 @@ interface EntryCardProps extends EditorProps<CapturedEntry> {
 
 /** One entry of the preview. It opens in place to be corrected. */
 export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps): ReactNode {
+  const styles = useStyles();
   const { entry, records, errors, onChange } = props;
   const wording = useText();
   const { t } = wording;
@@ -87,7 +88,7 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
           </Column>
         )}
         {(open || problem) && (
-          <ControlFill value={colors.card}>
+          <ControlFill value="card">
             <Column gap={space.md} style={styles.more}>
               {open && editor}
               <FieldError error={problem?.[1]} />
@@ -115,7 +116,7 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
 /** An open editor shows these problems at their fields. */
 const FIELDS_SHOWN = /^(amount|note|accountId|toAccountId|day|title|name|durationMin|quantity)$/;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
@@ -123,4 +124,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   more: { paddingTop: space.xs, paddingBottom: space.sm },
-});
+}));

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ColorName } from '@/domain/appearance';
 import type { DayState } from '@/domain/habits/days';
 import { Text } from '@/ui/content/text';
-import { colors, radius } from '@/ui/theme/tokens';
+import { themedStyles, useColors } from '@/ui/theme/theme';
+import { radius } from '@/ui/theme/tokens';
 
 interface DayDiscProps {
   text: string;
@@ -16,6 +17,8 @@ interface DayDiscProps {
 
 /** Full when done, filled from below when partly done, dashed when skipped or paused, bare on a rest day. */
 export function DayDisc({ text, state, fill, color, isToday }: DayDiscProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const paint = colors[color];
   const done = state === 'done';
   const excused = state === 'skipped' || state === 'paused';
@@ -40,7 +43,7 @@ export function DayDisc({ text, state, fill, color, isToday }: DayDiscProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   disc: {
     width: 37,
     maxWidth: '90%',
@@ -55,4 +58,4 @@ const styles = StyleSheet.create({
   level: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0.4 },
   ring: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: radius.round },
   dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.outline },
-});
+}));

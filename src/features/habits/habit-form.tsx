@@ -40,7 +40,10 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
     step: initial.step === null ? '' : format.numberInput(initial.step),
     weekdays: initial.weekdays ?? [...WEEKDAYS],
   });
-  const save = useAction(saveHabit, { message: t(id ? 'common.saved' : 'habits.created') });
+  const save = useAction(saveHabit, {
+    message: t(id ? 'common.saved' : 'habits.created'),
+    onSaved: () => leave('/habits'),
+  });
   const { errors } = save;
   const unit = values.unit.trim() || null;
 
@@ -58,9 +61,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
         step: step?.value ?? null,
         link: unit === null ? values.link : null,
       };
-      if ((await save.run(id, { ...values, ...read })).ok) {
-        leave('/habits');
-      }
+      await save.run(id, { ...values, ...read });
     }
   }
 

@@ -8,8 +8,7 @@ import type { ColorName } from '@/domain/appearance';
 import { addDays, daysBetween, weekOf } from '@/domain/calendar/days';
 import type { DayState } from '@/domain/habits/days';
 import { useText } from '@/i18n';
-import { useWide } from '@/ui/theme/theme';
-import { colors } from '@/ui/theme/tokens';
+import { useColors, useWide } from '@/ui/theme/theme';
 
 const PITCH = 15;
 const GAP = 3;
@@ -23,6 +22,7 @@ function square(index: number): string {
 
 /** The last weeks, a column each. One path per shade, since a view per day is slow to draw. */
 export function HeatMap({ habitId, color }: { habitId: string; color: ColorName }): ReactNode {
+  const colors = useColors();
   const { t } = useText();
   const { today, settings } = useAppContext();
   const weeks = useWide() ? 40 : 22;

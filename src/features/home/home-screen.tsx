@@ -4,7 +4,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { xpLevel } from '@/data/areas/xp/totals';
 import { useAppContext, useLive } from '@/data/engine/live/live';
@@ -16,12 +15,13 @@ import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
 import { Screen } from '@/ui/layout/screen';
-import { useWide } from '@/ui/theme/theme';
-import { CARD_PADDING, colors, radius, space, TARGET } from '@/ui/theme/tokens';
+import { themedStyles, useWide } from '@/ui/theme/theme';
+import { CARD_PADDING, radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { DayCards, MoneyCards, Notices, ProgressCards } from './cards';
 
 function LevelBar(): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const level = useLive(xpLevel);
   const name = level ? t('home.level', { level: level.level }) : undefined;
@@ -45,6 +45,7 @@ function LevelBar(): ReactNode {
 }
 
 function QuickAdd(): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   return (
     <Row>
@@ -117,7 +118,7 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   levelWords: { minHeight: 18 },
   quickAdd: {
     flex: 1,
@@ -129,4 +130,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-});
+}));

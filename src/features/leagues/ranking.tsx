@@ -2,7 +2,6 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useLive } from '@/data/engine/live/live';
 import type { Wire } from '@/data/online/api/contract';
@@ -18,7 +17,8 @@ import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { showMenu } from '@/ui/overlays/overlays';
-import { colors, radius, space, tint } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, tint } from '@/ui/theme/tokens';
 
 import { Avatar } from '../shared/online-parts';
 import { useRequest } from '../shared/use-request';
@@ -28,6 +28,7 @@ type Member = Wire<'LeagueMember'>;
 const ZONE_TONES = { up: 'money', stay: 'muted', down: 'danger' } as const;
 
 function ZoneHeading({ zone }: Pick<Member, 'zone'>): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   return zone === 'stay' ? null : (
     <Row gap={6} style={styles.zone}>
@@ -40,6 +41,7 @@ function ZoneHeading({ zone }: Pick<Member, 'zone'>): ReactNode {
 }
 
 export function Ranking({ members, userId }: { members: Member[]; userId: string }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const circle = useLive(keptCircle);
   const befriend = useRequest(
@@ -101,7 +103,7 @@ export function Ranking({ members, userId }: { members: Member[]; userId: string
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   zone: { paddingTop: space.md, paddingBottom: space.xs },
   member: {
     marginHorizontal: -space.sm,
@@ -110,4 +112,4 @@ const styles = StyleSheet.create({
   },
   me: { backgroundColor: tint(colors.xp) },
   rank: { minWidth: 22 },
-});
+}));

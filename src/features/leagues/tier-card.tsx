@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { KeptStanding } from '@/data/online/leagues/kept';
 import { tierNumbered, TIERS, timeLeft } from '@/domain/leagues';
@@ -9,8 +9,8 @@ import { Icon } from '@/ui/content/icon';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { useColor } from '@/ui/theme/theme';
-import { colors, radius, space } from '@/ui/theme/tokens';
+import { themedStyles, useColor } from '@/ui/theme/theme';
+import { radius, space } from '@/ui/theme/tokens';
 
 import { useNow } from '../shared/use-now';
 import { TIER_LOOKS, TierBadge } from './tier-badge';
@@ -38,6 +38,7 @@ function Countdown({ endsAt, serverTime, receivedAt }: KeptStanding): ReactNode 
 }
 
 export function TierCard({ standing }: { standing: KeptStanding }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   const tier = tierNumbered(standing.tier);
   const reached = { backgroundColor: useColor(TIER_LOOKS[tier].tone) };
@@ -74,6 +75,6 @@ export function TierCard({ standing }: { standing: KeptStanding }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   step: { flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.line },
-});
+}));

@@ -1,18 +1,19 @@
 import { SplashScreen } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState, BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { AppState, BackHandler, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useText } from '@/i18n';
 import { EmptyState } from '@/ui/layout/notice';
-import { colors } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
 
 import { useSession } from '../shared/session';
 import { followAppState, loadLock, unlock, useLock } from './lock-state';
 
 /** Sheets are windows of their own, so the cover has to be a window above them. */
 function Cover({ locked }: { locked: boolean }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   useEffect(() => void SplashScreen.hideAsync(), []);
   const cover = (
@@ -60,6 +61,6 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   cover: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
-});
+}));

@@ -28,14 +28,15 @@ function ChoiceForm({ kinds }: { kinds: Overflow[] }): ReactNode {
   const lockedUntil = nextChoiceDay(useAppContext());
   const activeNow = kinds.flatMap(({ records }) => records.filter(({ active }) => active));
   const draft = useDraft({ ids: activeNow.map(({ id }) => id) });
-  const save = useAction(chooseActive, { message: t('common.saved') });
+  const save = useAction(chooseActive, {
+    message: t('common.saved'),
+    onSaved: () => draft.leave(),
+  });
   const { ids } = draft.values;
   const { errors } = save;
 
   async function submit(): Promise<void> {
-    if ((await save.run(ids)).ok) {
-      draft.leave();
-    }
+    await save.run(ids);
   }
 
   const lists = kinds.map(({ limit, records }) => {

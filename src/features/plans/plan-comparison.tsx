@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FREE_LIMITS, type LimitName } from '@/domain/plans/limits';
 import { type Translate, useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
-import { useLargeText } from '@/ui/theme/theme';
-import { colors, radius, space, tint } from '@/ui/theme/tokens';
+import { themedStyles, useLargeText } from '@/ui/theme/theme';
+import { radius, space, tint } from '@/ui/theme/tokens';
 
 export const LIMIT_NAMES = Object.keys(FREE_LIMITS) as LimitName[];
 
@@ -22,6 +22,7 @@ function allowances(t: Translate, limit: LimitName): [free: string, pro: string]
 }
 
 export function PlanComparison({ hit }: { hit: LimitName | undefined }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   const large = useLargeText();
   const feature = large ? styles.featureAbove : styles.feature;
@@ -65,7 +66,7 @@ export function PlanComparison({ hit }: { hit: LimitName | undefined }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     minHeight: 40,
     marginHorizontal: -space.sm,
@@ -78,4 +79,4 @@ const styles = StyleSheet.create({
   featureAbove: { width: '100%' },
   free: { flex: 4, textAlign: 'center' },
   pro: { flex: 5, textAlign: 'center' },
-});
+}));

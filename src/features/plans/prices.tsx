@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Wire } from '@/data/online/api/contract';
 import { minor } from '@/domain/money/amount';
@@ -7,7 +6,8 @@ import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { CARD_PADDING, colors, radius, space, tint } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { CARD_PADDING, radius, space, tint } from '@/ui/theme/tokens';
 
 import type { Period } from './use-upgrade';
 
@@ -18,6 +18,7 @@ interface PricesProps {
 }
 
 export function Prices({ offer, value, onChange }: PricesProps): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const prices = { yearly: offer.yearlyPrice, monthly: offer.monthlyPrice };
   // Rounded down, so that it never promises more than it saves.
@@ -49,7 +50,7 @@ export function Prices({ offer, value, onChange }: PricesProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   price: {
     flex: 1,
     justifyContent: 'space-between',
@@ -61,4 +62,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.xp, backgroundColor: tint(colors.xp) },
-});
+}));

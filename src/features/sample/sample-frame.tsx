@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DATABASE_NAME } from '@/data/device-store';
@@ -8,7 +8,8 @@ import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
-import { colors, GUTTER, tint } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { GUTTER, tint } from '@/ui/theme/tokens';
 
 import { openSession, useIsSample } from '../shared/session';
 
@@ -22,6 +23,7 @@ function leave(): void {
 
 /** Marks every screen while the sample data shows, with the way out. */
 export function SampleFrame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   const insets = useSafeAreaInsets();
   const belowBanner = useMemo(() => ({ ...insets, top: 0 }), [insets]);
@@ -51,7 +53,7 @@ export function SampleFrame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   banner: { paddingHorizontal: GUTTER, backgroundColor: tint(colors.warning) },
-});
+}));

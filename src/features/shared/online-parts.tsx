@@ -12,7 +12,8 @@ import type { IconSource } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { EmptyState, Notice } from '@/ui/layout/notice';
-import { colors, radius, space, tint } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/theme';
+import { radius, space, tint } from '@/ui/theme/tokens';
 
 import { useServer } from './server';
 import { failureText, type Refresh } from './use-request';
@@ -23,6 +24,7 @@ export function openSignIn(mode?: 'up'): void {
 
 /** A handle's first letter, always in the same colour. */
 export function Avatar({ handle, size = 36 }: { handle: string; size?: number }): ReactNode {
+  const colors = useColors();
   const sum = Array.from(handle).reduce((total, letter) => total + letter.charCodeAt(0), 0);
   const tone = COLOR_NAMES[sum % COLOR_NAMES.length] ?? 'gray';
   const disc = { width: size, height: size, backgroundColor: tint(colors[tone]) };
@@ -43,6 +45,7 @@ export function ConnectionNotice({
   refresh: Refresh;
   kept: boolean;
 }): ReactNode {
+  const colors = useColors();
   const { t } = useText();
   if (!refresh.error) {
     return kept ? null : (

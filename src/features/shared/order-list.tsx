@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Grip from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -16,7 +16,8 @@ import { DraggableList } from '@/ui/layout/draggable-list';
 import { ListRow } from '@/ui/layout/list-row';
 import { useBodyPadding } from '@/ui/layout/screen';
 import { showMenu } from '@/ui/overlays/overlays';
-import { colors, radius, space, TARGET, type Tone } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, TARGET, type Tone } from '@/ui/theme/tokens';
 
 /** The pan must not claim a touch before the list has had its chance to scroll. */
 const ACTIVATION_DISTANCE = 12;
@@ -50,6 +51,7 @@ export function OrderList<Item extends OrderItem>({
   header,
   footer,
 }: OrderListProps<Item>): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
 
   function openMenu(item: Item): void {
@@ -159,10 +161,10 @@ export function StoredOrder({ stored, save }: StoredOrderProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   cell: { paddingBottom: space.sm },
   row: { gap: 0, minHeight: 52, borderRadius: radius.control, backgroundColor: colors.card },
   lifted: { backgroundColor: colors.selected },
   grip: { width: TARGET, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
-});
+}));

@@ -15,6 +15,8 @@ interface ActionOptions<Args extends unknown[], Value> {
   message?: string | ((value: Value, ...args: Args) => string | undefined);
   /** Shows the message in the snackbar, with Undo. */
   undo?: boolean;
+  /** Called once it is saved: this is how a form leaves. */
+  onSaved?: (value: Value) => void;
 }
 
 export type ActionOutcome<Value> = Outcome<Value> | { ok: false; refusal: { kind: 'repeated' } };
@@ -34,7 +36,7 @@ const NO_PROBLEMS: Problems = {};
 /** Runs an action and tells the user how it went: toasts, Undo, the paywall, or Retry. */
 export function useAction<Args extends unknown[], Value>(
   action: Action<Args, Value>,
-  { message, undo = false }: ActionOptions<Args, Value> = {},
+  { message, undo = false, onSaved }: ActionOptions<Args, Value> = {},
 ): ActionHandle<Args, Value> {
   const store = useStore();
   const { format } = useText();
@@ -65,6 +67,7 @@ export function useAction<Args extends unknown[], Value>(
         typeof message === 'function' ? message(outcome.value, ...args) : message,
         undo,
       );
+      onSaved?.(outcome.value);
     } else {
       reportRefusal(outcome.refusal, errorsRead.current);
     }

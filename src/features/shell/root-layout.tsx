@@ -1,14 +1,13 @@
 import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useContext, useEffect, useMemo } from 'react';
 
 import { StoreProvider, useAppContext } from '@/data/engine/live/live';
 import { GestureRoot } from '@/ui/layout/gesture-root';
 import { Toaster } from '@/ui/overlays/toaster';
 import { UserCalendar } from '@/ui/pickers/calendar';
 import { useFontsReady } from '@/ui/theme/fonts';
-import { colors } from '@/ui/theme/tokens';
+import { CurrentTheme, themedStyles } from '@/ui/theme/theme';
 
 import { LockGate } from '../lock';
 import { SampleFrame } from '../sample';
@@ -19,11 +18,6 @@ import { Services } from './services';
 import { startApp } from './start';
 
 startApp();
-
-const THEME = {
-  ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: colors.background, card: colors.card },
-};
 
 function OpenApp(): ReactNode {
   const { today, settings } = useAppContext();
@@ -59,11 +53,21 @@ function CurrentSession(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
+  const styles = useStyles();
+  const { scheme, colors } = useContext(CurrentTheme);
+  const navigation = useMemo(
+    () => ({
+      ...DarkTheme,
+      dark: scheme === 'dark',
+      colors: { ...DarkTheme.colors, background: colors.background, card: colors.card },
+    }),
+    [scheme, colors],
+  );
   const fontsReady = useFontsReady();
   return (
     <GestureRoot style={styles.root}>
-      <ThemeProvider value={THEME}>
-        <StatusBar style="light" />
+      <ThemeProvider value={navigation}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <LockGate>{fontsReady && <CurrentSession />}</LockGate>
         <Toaster />
       </ThemeProvider>
@@ -71,4 +75,6 @@ export function RootLayout(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });
+const useStyles = themedStyles((colors) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

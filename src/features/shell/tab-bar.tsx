@@ -4,14 +4,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mic from 'lucide-react-native/icons/mic';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { useWide } from '@/ui/theme/theme';
-import { colors, GUTTER, radius, space, tint } from '@/ui/theme/tokens';
+import { themedStyles, useColors, useWide } from '@/ui/theme/theme';
+import { GUTTER, radius, space, tint } from '@/ui/theme/tokens';
 
 export const TAB_BAR_HEIGHT = 60;
 export const MIC_SIZE = 58;
@@ -25,6 +25,7 @@ export const TABS = [
 ] as const;
 
 export function MicButton({ bottom }: { bottom?: number }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <Touchable
@@ -44,6 +45,8 @@ export function MicButton({ bottom }: { bottom?: number }): ReactNode {
 
 /** Along the bottom of a phone, and a rail at the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useText();
   const wide = useWide();
   const current = state.routes[state.index]?.name;
@@ -88,7 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.bar, borderTopWidth: 1, borderColor: colors.line },
   barTabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1 },
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
@@ -120,4 +123,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.xp,
   },
   floating: { position: 'absolute', right: GUTTER, boxShadow: '0 6px 20px #00000099' },
-});
+}));

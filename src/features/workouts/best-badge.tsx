@@ -1,14 +1,15 @@
 import Medal from 'lucide-react-native/icons/medal';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { colors, radius, tint } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, tint } from '@/ui/theme/tokens';
 
 export function BestBadge({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <Row gap={6} style={styles.badge}>
@@ -20,7 +21,7 @@ export function BestBadge({ text }: { text: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   badge: {
     minHeight: 32,
     maxWidth: '100%',
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
     borderColor: colors.warning,
     backgroundColor: tint(colors.warning),
   },
-});
+}));

@@ -116,7 +116,11 @@ export function ExerciseScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const [months, setMonths] = useState<number | null>(FIRST_MONTHS);
   const progress = useLive(exerciseProgress, id, months);
-  const remove = useAction(deleteExercise, { message: t('workouts.exercise.deleted'), undo: true });
+  const remove = useAction(deleteExercise, {
+    message: t('workouts.exercise.deleted'),
+    undo: true,
+    onSaved: leave,
+  });
   const editing = useExerciseSheet();
   if (!progress) {
     return <GoneScreen kind="workout" loading={progress === undefined} />;
@@ -125,11 +129,7 @@ export function ExerciseScreen(): ReactNode {
   const buttons = exercise.custom && (
     <>
       <IconButton icon="pencil" label={t('common.edit')} onPress={() => editing.open(exercise)} />
-      <IconButton
-        icon={Trash}
-        label={t('common.delete')}
-        onPress={() => void remove.run(id).then(({ ok }) => ok && leave())}
-      />
+      <IconButton icon={Trash} label={t('common.delete')} onPress={() => void remove.run(id)} />
     </>
   );
   return (

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { workoutHistory, workoutSummaries } from '@/data/areas/workouts/history';
@@ -10,6 +10,7 @@ import { space } from '@/ui/theme/tokens';
 
 import { ImportLink } from '../shared/import-link';
 import { OlderRecordsNotice } from '../shared/plan-notices';
+import { usePaging } from '../shared/use-paging';
 import { WorkoutRow } from './workout-row';
 
 const PAGE = 12;
@@ -28,7 +29,7 @@ function PagedRow({ ids, index }: { ids: string[]; index: number }): ReactNode {
 
 export function HistoryView({ onLog }: { onLog: () => void }): ReactNode {
   const { t } = useText();
-  const [limit, setLimit] = useState(IDS_AT_ONCE);
+  const { limit, showMore } = usePaging(IDS_AT_ONCE);
   const history = useLive(workoutHistory, limit);
   if (!history) {
     return null;
@@ -37,7 +38,7 @@ export function HistoryView({ onLog }: { onLog: () => void }): ReactNode {
   return (
     <List
       data={ids}
-      onEndReached={() => ids.length === limit && setLimit(limit * 2)}
+      onEndReached={() => showMore(ids.length)}
       keyExtractor={(id) => id}
       renderItem={({ index }) => <PagedRow ids={ids} index={index} />}
       ListEmptyComponent={

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { finishedSessions, liveWorkout } from '@/data/areas/workouts/sessions';
 import { useAppContext, useLive } from '@/data/engine/live/live';
@@ -10,10 +10,12 @@ import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
-import { colors, space, tint } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { space, tint } from '@/ui/theme/tokens';
 
 /** Draws nothing unless a workout is under way. */
 export function LiveWorkoutCard(): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const { today } = useAppContext();
   const workout = useLive(liveWorkout);
@@ -41,6 +43,7 @@ export function LiveWorkoutCard(): ReactNode {
 }
 
 export function TrainingCard(): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const { today, settings } = useAppContext();
   const week = weekOf(today, settings.weekStart);
@@ -81,9 +84,9 @@ export function TrainingCard(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   live: { backgroundColor: tint(colors.workouts) },
   day: { width: 7, height: 12, borderRadius: 3, backgroundColor: colors.line },
   today: { backgroundColor: colors.outline },
   trained: { height: 24, backgroundColor: colors.workouts },
-});
+}));

@@ -58,7 +58,11 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   const describe = useAction(describeLiveWorkout);
   const rest = useAction(setRest);
   const finish = useAction(finishWorkout, { message: t('workouts.live.finished') });
-  const discard = useAction(discardWorkout, { message: t('workouts.live.discarded'), undo: true });
+  const discard = useAction(discardWorkout, {
+    message: t('workouts.live.discarded'),
+    undo: true,
+    onSaved: leave,
+  });
   // Where the edits began that a failed write left unsaved. The next save carries them too.
   const unsavedSince = useRef<WorkoutExercise[] | null>(null);
   const unsavedTicks = useUnsavedTicks();
@@ -119,9 +123,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   }
 
   async function throwAway(): Promise<void> {
-    if ((await own(discard.run(id))).ok) {
-      leave();
-    }
+    await own(discard.run(id));
   }
 
   function askToFinish(): void {

@@ -1,6 +1,6 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { currentRest, setRest } from '@/data/areas/workouts/rest';
 import { useLive } from '@/data/engine/live/live';
@@ -14,7 +14,7 @@ import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
-import { colors } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
 
 import { useAction } from '../shared/use-action';
 import { useNow } from '../shared/use-now';
@@ -22,6 +22,7 @@ import { useNow } from '../shared/use-now';
 const ROOM_FOR_THREE_CHIPS = 360;
 
 function Countdown({ rest }: { rest: Rest }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const change = useAction(setRest);
   const left = secondsLeft(rest, useNow());
@@ -70,7 +71,7 @@ export function RestBar(): ReactNode {
   return rest ? <Countdown key={rest.endsAt - rest.seconds * 1000} rest={rest} /> : null;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.raised },
   time: { flexGrow: 1 },
-});
+}));

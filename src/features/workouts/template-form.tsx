@@ -26,12 +26,15 @@ function TemplateForm({
   const { t } = useText();
   const draft = useDraft({ name: stored.name ?? '', note: stored.note ?? '', edited: false });
   const editor = useEditor(stored, () => draft.set({ edited: true }));
-  const save = useAction(saveTemplate, { message: t('workouts.template.saved') });
+  const save = useAction(saveTemplate, {
+    message: t('workouts.template.saved'),
+    onSaved: () => draft.leave('/workouts'),
+  });
   const { name, note } = draft.values;
 
   async function submit(): Promise<void> {
-    if (!editor.hasUnreadable && (await save.run(id, { name, note, entries: editor.entries })).ok) {
-      draft.leave('/workouts');
+    if (!editor.hasUnreadable) {
+      await save.run(id, { name, note, entries: editor.entries });
     }
   }
 

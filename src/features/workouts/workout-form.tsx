@@ -35,8 +35,9 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
   });
   const editor = useEditor(stored ?? BLANK, () => draft.set({ edited: true }));
   const { name, day, duration, note } = draft.values;
-  const add = useAction(addWorkout, { message: t('workouts.form.logged') });
-  const edit = useAction(editWorkout, { message: t('common.saved'), undo: true });
+  const onSaved = (): void => draft.leave('/workouts');
+  const add = useAction(addWorkout, { message: t('workouts.form.logged'), onSaved });
+  const edit = useAction(editWorkout, { message: t('common.saved'), undo: true, onSaved });
   const { errors, setProblems } = workout ? edit : add;
 
   async function submit(): Promise<void> {
@@ -51,9 +52,7 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
         durationMin: minutes?.value,
         entries: withoutEmptySets(editor.entries),
       };
-      if ((await (workout ? edit.run(workout.id, values) : add.run(values))).ok) {
-        draft.leave('/workouts');
-      }
+      await (workout ? edit.run(workout.id, values) : add.run(values));
     }
   }
 

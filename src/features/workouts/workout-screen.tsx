@@ -43,7 +43,11 @@ function WorkoutReport({
   const unit = settings.weightUnit;
   const start = useStart();
   const keep = useAction(saveTemplate, { message: t('workouts.template.saved'), undo: true });
-  const remove = useAction(deleteWorkout, { message: t('workouts.deleted'), undo: true });
+  const remove = useAction(deleteWorkout, {
+    message: t('workouts.deleted'),
+    undo: true,
+    onSaved: leave,
+  });
   const { id, day, durationMin, note } = workout;
   const name = workoutName(wording, workout.name);
   const template = useLive(listTemplates)?.find((candidate) => candidate.name === name);
@@ -71,7 +75,7 @@ function WorkoutReport({
           icon: Trash,
           label: t('common.delete'),
           destructive: true,
-          onPress: () => void remove.run(id).then(({ ok }) => ok && leave()),
+          onPress: () => void remove.run(id),
         },
       ],
     });

@@ -1,5 +1,5 @@
 import { type ReactNode, useId, useMemo, useRef, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { type Day, toEpochDay } from '@/domain/calendar/days';
@@ -7,8 +7,8 @@ import { useText } from '@/i18n';
 
 import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
-import { useColor } from '../theme/theme';
-import { colors, radius, space, type Tone } from '../theme/tokens';
+import { themedStyles, useColor } from '../theme/theme';
+import { radius, space, type Tone } from '../theme/tokens';
 import { areaPath, linePath, plot } from './chart-path';
 
 export interface ChartPoint {
@@ -47,6 +47,7 @@ export function LineChart({
   tone,
   height = 160,
 }: LineChartProps): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const color = useColor(tone);
   const gradient = `fade${useId().replace(/\W/g, '')}`;
@@ -165,7 +166,7 @@ export function LineChart({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   drawing: { pointerEvents: 'none' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
   dot: {
@@ -177,4 +178,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.card,
   },
-});
+}));

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useColor } from '../theme/theme';
-import { colors, radius, type Tone } from '../theme/tokens';
+import { themedStyles, useColor } from '../theme/theme';
+import { radius, type Tone } from '../theme/tokens';
 
 interface ProgressBarProps {
   /** From 0 to 1. Beyond that the bar stays full. */
@@ -14,6 +14,7 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ value, label, tone, height = 6 }: ProgressBarProps): ReactNode {
+  const styles = useStyles();
   const backgroundColor = useColor(tone);
   const percent = value > 0 ? Math.min(1, value) * 100 : 0;
   const spoken = label
@@ -33,7 +34,7 @@ export function ProgressBar({ value, label, tone, height = 6 }: ProgressBarProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: {
     alignSelf: 'stretch',
     borderRadius: radius.round,
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   fill: { borderRadius: radius.round },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { sharedStyle } from '../theme/shared-style';
-import { colors, space } from '../theme/tokens';
+import { themedStyles } from '../theme/theme';
+import { space } from '../theme/tokens';
 
 interface BoxProps extends ViewProps {
   gap?: number;
@@ -35,6 +36,7 @@ export function Row({
   style,
   ...rest
 }: BoxProps & { wrap?: boolean }): ReactNode {
+  const styles = useStyles();
   const layout = rowLayout(gap, align, justify);
   return (
     <View {...rest} style={[styles.row, wrap && styles.wrap, grow && styles.grow, layout, style]} />
@@ -49,17 +51,19 @@ export function Column({
   style,
   ...rest
 }: BoxProps): ReactNode {
+  const styles = useStyles();
   const layout = columnLayout(gap, align, justify);
   return <View {...rest} style={[grow && styles.grow, layout, style]} />;
 }
 
 export function Divider(): ReactNode {
+  const styles = useStyles();
   return <View style={styles.divider} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },
   divider: { height: 1, backgroundColor: colors.line },
-});
+}));

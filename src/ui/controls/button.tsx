@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext } from 'react';
+import { type ReactNode, type Ref } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
@@ -9,8 +9,8 @@ import {
 
 import { Icon, type IconSource } from '../content/icon';
 import { Text } from '../content/text';
-import { ControlFill, useColor } from '../theme/theme';
-import { colors, radius, space, TARGET, tint, type Tone } from '../theme/tokens';
+import { useControlFill, useColor, useColors } from '../theme/theme';
+import { radius, space, TARGET, tint, type Tone } from '../theme/tokens';
 import { Touchable } from './touchable';
 
 interface PressProps {
@@ -46,6 +46,7 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactNode {
+  const colors = useColors();
   const color = useColor(tone);
   const fills = {
     primary: color,
@@ -95,7 +96,7 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactNode {
   const fills = {
-    filled: useContext(ControlFill),
+    filled: useControlFill(),
     tinted: tint(useColor(tone)),
     ghost: 'transparent',
   };

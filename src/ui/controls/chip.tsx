@@ -1,10 +1,10 @@
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconSource } from '../content/icon';
 import { Text } from '../content/text';
-import { useColor } from '../theme/theme';
-import { colors, GUTTER, radius, space, TARGET, tint, type Tone } from '../theme/tokens';
+import { themedStyles, useColor } from '../theme/theme';
+import { GUTTER, radius, space, TARGET, tint, type Tone } from '../theme/tokens';
 import type { Choice } from './segmented';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -41,6 +41,7 @@ export function Chip({
   accessibilityLabel,
   ...rest
 }: ChipProps): ReactNode {
+  const styles = useStyles();
   const color = useColor(tone);
   const pill = (
     <View style={[styles.pill, selected && { borderColor: color, backgroundColor: tint(color) }]}>
@@ -72,6 +73,7 @@ export function ChipTabs<Value extends string | number>({
   value,
   onChange,
 }: Choice<Value>): ReactNode {
+  const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
   const reveal = (chosen: Value, animated: boolean): void =>
@@ -113,7 +115,7 @@ export function ChipTabs<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: {
     minHeight: TARGET,
     maxWidth: '100%',
@@ -135,4 +137,4 @@ const styles = StyleSheet.create({
   },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
   tabs: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER },
-});
+}));

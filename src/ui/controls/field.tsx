@@ -1,15 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useContext, useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { useText } from '@/i18n';
 
 import { Icon, type IconSource } from '../content/icon';
 import { Column } from '../content/stack';
 import { Text } from '../content/text';
-import { ControlFill } from '../theme/theme';
-import { CARD_PADDING, colors, radius, space, type Tone } from '../theme/tokens';
+import { themedStyles } from '../theme/theme';
+import { useControlFill } from '../theme/theme';
+import { CARD_PADDING, radius, space, type Tone } from '../theme/tokens';
 import { RevealError } from './reveal-errors';
 import { Touchable } from './touchable';
 
@@ -21,6 +22,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ error }: { error: string | undefined }): ReactNode {
+  const fieldStyles = useFieldStyles();
   useEffect(() => {
     if (error) {
       AccessibilityInfo.announceForAccessibility(error);
@@ -85,8 +87,9 @@ export function SelectField({
   onPress,
   ...field
 }: SelectFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
   const { t } = useText();
-  const backgroundColor = useContext(ControlFill);
+  const backgroundColor = useControlFill();
   const shown = value || (placeholder ?? t('ui.choose'));
   return (
     <Field {...field}>
@@ -106,7 +109,7 @@ export function SelectField({
   );
 }
 
-export const fieldStyles = StyleSheet.create({
+export const useFieldStyles = themedStyles((colors) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -119,4 +122,4 @@ export const fieldStyles = StyleSheet.create({
   },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   invalid: { borderColor: colors.danger },
-});
+}));

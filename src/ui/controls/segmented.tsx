@@ -1,10 +1,10 @@
-import { type ReactNode, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { IconSource } from '../content/icon';
 import { Text } from '../content/text';
-import { ControlFill } from '../theme/theme';
-import { colors, radius, space, TARGET, type Tone } from '../theme/tokens';
+import { useControlFill, themedStyles } from '../theme/theme';
+import { radius, space, TARGET, type Tone } from '../theme/tokens';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -33,7 +33,8 @@ export function Segmented<Value extends string | number>({
   tabs,
   grow,
 }: Choice<Value> & { tabs?: boolean; grow?: boolean }): ReactNode {
-  const backgroundColor = useContext(ControlFill);
+  const styles = useStyles();
+  const backgroundColor = useControlFill();
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
@@ -68,7 +69,7 @@ export function Segmented<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -91,4 +92,4 @@ const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: colors.selected },
   label: { fontSize: 14 },
-});
+}));

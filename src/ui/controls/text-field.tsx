@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, type Ref, useContext, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useText } from '@/i18n';
 
@@ -9,10 +9,10 @@ import { Icon, type IconSource } from '../content/icon';
 import { Text } from '../content/text';
 import { font } from '../theme/fonts';
 import { scaled } from '../theme/text-size';
-import { ControlFill, useColor } from '../theme/theme';
-import { CARD_PADDING, colors, space } from '../theme/tokens';
+import { useControlFill, themedStyles, useColor, useColors } from '../theme/theme';
+import { CARD_PADDING, space } from '../theme/tokens';
 import { IconButton } from './button';
-import { Field, type FieldProps, fieldStyles } from './field';
+import { Field, type FieldProps, useFieldStyles } from './field';
 
 export interface TextFieldProps extends TextInputProps, FieldProps {
   label: string;
@@ -37,8 +37,11 @@ export function TextField({
   onBlur,
   ...input
 }: TextFieldProps): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const colors = useColors();
+  const styles = useStyles();
   const accent = useColor();
-  const backgroundColor = useContext(ControlFill);
+  const backgroundColor = useControlFill();
   const [focused, setFocused] = useState(false);
   return (
     <Field label={hideLabel ? undefined : label} error={error} hint={hint} grow={grow}>
@@ -83,6 +86,7 @@ interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
 }
 
 export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   const clear = (
     <IconButton
@@ -107,7 +111,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   input: {
     ...font('regular'),
     // The box around it shows focus.
@@ -123,4 +127,4 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
   clear: { marginRight: -CARD_PADDING },
-});
+}));

@@ -4,12 +4,11 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
-  StyleSheet,
   type View,
   type ViewStyle,
 } from 'react-native';
 
-import { colors } from '../theme/tokens';
+import { themedStyles } from '../theme/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -44,6 +43,7 @@ export function Touchable({
   style,
   ...rest
 }: TouchableProps): ReactNode {
+  const styles = useStyles();
   return (
     <Pressable
       role={role}
@@ -67,10 +67,10 @@ export function Touchable({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   base: Platform.select({ web: { outlineColor: colors.text, userSelect: 'none' }, default: {} }),
   hovered: { filter: 'brightness(1.15)' },
   pressed: { opacity: 0.7 },
   lit: { backgroundColor: '#FFFFFF0A' },
   disabled: { opacity: 0.4 },
-});
+}));

@@ -5,8 +5,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Touchable } from '../controls/touchable';
-import { ControlFill } from '../theme/theme';
-import { CARD_PADDING, colors, radius, space, TARGET } from '../theme/tokens';
+import { ControlFill, useColors } from '../theme/theme';
+import { CARD_PADDING, radius, space, TARGET } from '../theme/tokens';
 
 interface CardProps {
   title?: string;
@@ -40,7 +40,9 @@ export function Card({
   testID,
   children,
 }: CardProps): ReactNode {
-  const backgroundColor = useContext(ControlFill);
+  const colors = useColors();
+  const fill = useContext(ControlFill);
+  const backgroundColor = colors[fill];
   const box = [
     styles.card,
     rows && styles.rows,
@@ -48,11 +50,7 @@ export function Card({
     { backgroundColor, gap: gap ?? (rows ? 0 : space.sm) },
     style,
   ];
-  const content = (
-    <ControlFill value={backgroundColor === colors.card ? colors.raised : colors.line}>
-      {children}
-    </ControlFill>
-  );
+  const content = <ControlFill value={fill === 'card' ? 'raised' : 'line'}>{children}</ControlFill>;
   if (onPress && !title) {
     return (
       <Touchable onPress={onPress} label={label} testID={testID} style={box}>

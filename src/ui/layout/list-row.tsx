@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconSource, IconTile } from '../content/icon';
 import { Text } from '../content/text';
 import { Touchable, type TouchableProps } from '../controls/touchable';
-import { useColor, useLargeText } from '../theme/theme';
-import { colors, radius, space, TARGET, type Tone } from '../theme/tokens';
+import { themedStyles, useColor, useLargeText } from '../theme/theme';
+import { radius, space, TARGET, type Tone } from '../theme/tokens';
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -35,6 +35,7 @@ interface ListRowProps extends Pick<
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
+  const styles = useStyles();
   const {
     title,
     titleTone,
@@ -114,6 +115,7 @@ interface SwitchRowProps extends Pick<
 
 /** The whole row is the switch. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
   const backgroundColor = useColor();
   const track = (
     <View style={[styles.track, value && styles.trackOn, value && { backgroundColor }]}>
@@ -131,7 +133,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   main: {
     flex: 1,
@@ -151,4 +153,4 @@ const styles = StyleSheet.create({
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.muted },
   thumbOn: { backgroundColor: colors.background },
-});
+}));

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ControlFill } from '../theme/theme';
-import { CARD_PADDING, colors, radius } from '../theme/tokens';
+import { ControlFill, themedStyles } from '../theme/theme';
+import { CARD_PADDING, radius } from '../theme/tokens';
 import { useBodyPadding } from './screen';
 
 const FROM_THE_TOP = { disabled: true };
@@ -45,14 +45,15 @@ export function CardSlice({
   last: boolean;
   children: ReactNode;
 }): ReactNode {
+  const styles = useStyles();
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
-      <ControlFill value={colors.raised}>{children}</ControlFill>
+      <ControlFill value="raised">{children}</ControlFill>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   slice: { backgroundColor: colors.card, paddingHorizontal: CARD_PADDING },
   first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, paddingTop: 6 },
   last: {
@@ -60,4 +61,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.card,
     paddingBottom: 6,
   },
-});
+}));

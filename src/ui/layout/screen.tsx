@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, type Ref, useContext } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
@@ -9,8 +9,15 @@ import { useText } from '@/i18n';
 import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { IconButton } from '../controls/button';
-import { Accent, type AccentTone, InTabs, useLargeText, useWide } from '../theme/theme';
-import { colors, COLUMN_WIDTH, GUTTER, space, TARGET } from '../theme/tokens';
+import {
+  Accent,
+  type AccentTone,
+  InTabs,
+  themedStyles,
+  useLargeText,
+  useWide,
+} from '../theme/theme';
+import { COLUMN_WIDTH, GUTTER, space, TARGET } from '../theme/tokens';
 import { AboveKeyboard } from './above-keyboard';
 
 const MIC_CLEARANCE = 92;
@@ -46,6 +53,7 @@ export function useBodyPadding(): ViewStyle {
 }
 
 function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   const large = useLargeText();
   const nested = onBack ?? onClose;
@@ -88,6 +96,7 @@ function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): Re
 }
 
 export function Screen(props: ScreenProps): ReactNode {
+  const styles = useStyles();
   const { accent, header, footer, scroll = true, wide, scrollRef, children } = props;
   const insets = useSafeAreaInsets();
   const inherited = useContext(Accent);
@@ -131,7 +140,7 @@ export function Screen(props: ScreenProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
@@ -146,4 +155,4 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
-});
+}));

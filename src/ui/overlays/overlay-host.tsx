@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useId, useLayoutEffect, useState } from 'react';
-import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Animated, View, type ViewStyle } from 'react-native';
 import { create } from 'zustand';
 
 import { useText } from '@/i18n';
@@ -11,7 +11,8 @@ import { Button } from '../controls/button';
 import { ListRow } from '../layout/list-row';
 import { spring } from '../theme/motion';
 import { useFontScale } from '../theme/text-size';
-import { colors, GUTTER, radius, space } from '../theme/tokens';
+import { themedStyles } from '../theme/theme';
+import { GUTTER, radius, space } from '../theme/tokens';
 import {
   afterSheetCloses,
   type Celebration,
@@ -33,6 +34,7 @@ function QuestionSheet({
   destructive,
   answer,
 }: Question & { answer: (confirmed: boolean) => void }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   return (
     <SheetFrame title={title} onClose={() => answer(false)}>
@@ -85,6 +87,7 @@ function MenuSheet({ title, items }: Menu): ReactNode {
 }
 
 function Snackbar({ message, badge, action }: Snack): ReactNode {
+  const styles = useStyles();
   const flexBasis = NARROWEST_MESSAGE * useFontScale();
   return (
     <Row role="status" wrap gap={0} justify="flex-end" style={styles.snackbar}>
@@ -116,6 +119,7 @@ function Snackbar({ message, badge, action }: Snack): ReactNode {
 }
 
 function Moment({ title, message, icon, tone = 'xp' }: Celebration): ReactNode {
+  const styles = useStyles();
   const [scale] = useState(() => new Animated.Value(1));
   useEffect(() => void spring(scale, 0.6, 1), [scale]);
   return (
@@ -150,6 +154,7 @@ export function OverlayHost({
   layer,
   snackbarAt,
 }: Pick<Host, 'layer'> & { snackbarAt: ViewStyle }): ReactNode {
+  const styles = useStyles();
   const id = useId();
   useLayoutEffect(() => {
     useHosts.setState(({ hosts }) => ({ hosts: [...hosts, { id, layer }] }));
@@ -175,9 +180,9 @@ export function OverlayHost({
   );
 }
 
-const floating = { backgroundColor: colors.selected, boxShadow: '0 8px 24px #00000080' } as const;
+const SHADOW = '0 8px 24px #00000080';
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   answers: { paddingTop: space.sm },
   snackStage: {
     position: 'absolute',
@@ -187,7 +192,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   snackbar: {
-    ...floating,
+    backgroundColor: colors.selected,
+    boxShadow: SHADOW,
     width: '100%',
     maxWidth: 440,
     minHeight: 56,
@@ -207,11 +213,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   moment: {
-    ...floating,
+    backgroundColor: colors.selected,
+    boxShadow: SHADOW,
     alignItems: 'center',
     gap: space.sm,
     minWidth: 220,
     padding: space.xl,
     borderRadius: radius.sheet,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { Animated, PanResponder, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useText } from '@/i18n';
@@ -9,8 +9,8 @@ import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { IconButton } from '../controls/button';
 import { AboveKeyboard } from '../layout/above-keyboard';
-import { ControlFill, InTabs, useWide } from '../theme/theme';
-import { colors, GUTTER, radius, space } from '../theme/tokens';
+import { ControlFill, InTabs, themedStyles, useWide } from '../theme/theme';
+import { GUTTER, radius, space } from '../theme/tokens';
 import { useLatest } from '../use-latest';
 import { SheetWindow } from './sheet-window';
 
@@ -69,6 +69,7 @@ export function SheetFrame({
   children,
   above,
 }: SheetFrameProps & { above?: ReactNode }): ReactNode {
+  const styles = useStyles();
   const { t } = useText();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -103,7 +104,7 @@ export function SheetFrame({
               )}
             </View>
             <InTabs value={false}>
-              <ControlFill value={colors.raised}>
+              <ControlFill value="raised">
                 {header ? <View style={styles.header}>{header}</View> : null}
                 {scroll ? (
                   <ScrollView
@@ -126,7 +127,7 @@ export function SheetFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   wideStage: { justifyContent: 'center', paddingBottom: space.xl },
@@ -157,4 +158,4 @@ const styles = StyleSheet.create({
   body: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.xs },
   ownScroll: { flexGrow: 1, flexShrink: 1 },
   footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.md },
-});
+}));

@@ -1,10 +1,11 @@
 import { Toaster as BurntToaster } from 'burnt/web';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 
 import { useText } from '@/i18n';
 
 import { font } from '../theme/fonts';
-import { colors, GUTTER, radius } from '../theme/tokens';
+import { CurrentTheme } from '../theme/theme';
+import { GUTTER, radius } from '../theme/tokens';
 
 const STAGE_STYLE = {
   insetInline: GUTTER,
@@ -15,10 +16,8 @@ const STAGE_STYLE = {
 
 const TOAST_STYLE = {
   ...(font('medium') as { fontFamily: string; fontWeight: string }),
-  background: colors.selected,
   border: 'none',
   borderRadius: radius.control,
-  color: colors.text,
   fontSize: '0.875rem',
   insetInline: 0,
   marginInline: 'auto',
@@ -30,14 +29,15 @@ const TOAST_STYLE = {
 
 export function Toaster(): ReactNode {
   const { t } = useText();
+  const { scheme, colors } = useContext(CurrentTheme);
   return (
     <BurntToaster
-      theme="dark"
+      theme={scheme}
       position="top-center"
       visibleToasts={1}
       containerAriaLabel={t('shell.notifications')}
       style={STAGE_STYLE}
-      toastOptions={{ style: TOAST_STYLE }}
+      toastOptions={{ style: { ...TOAST_STYLE, background: colors.selected, color: colors.text } }}
     />
   );
 }

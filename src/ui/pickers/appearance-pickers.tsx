@@ -10,7 +10,8 @@ import { Row } from '../content/stack';
 import { Field, SelectField } from '../controls/field';
 import { Touchable } from '../controls/touchable';
 import { Sheet } from '../overlays/sheet';
-import { colors, radius, TARGET, tint, type Tone } from '../theme/tokens';
+import { useColors } from '../theme/theme';
+import { radius, TARGET, tint, type Tone } from '../theme/tokens';
 
 export function ColorField({
   value,
@@ -19,6 +20,7 @@ export function ColorField({
   value: ColorName;
   onChange: (color: ColorName) => void;
 }): ReactNode {
+  const colors = useColors();
   const { t } = useText();
   return (
     <Field label={t('common.color')}>

@@ -8,7 +8,7 @@ import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Field, type FieldProps } from '../controls/field';
 import { Touchable } from '../controls/touchable';
-import { ControlFill, useColor } from '../theme/theme';
+import { useControlFill, useColor } from '../theme/theme';
 import { radius, TARGET } from '../theme/tokens';
 import { UserCalendar } from './calendar';
 
@@ -22,7 +22,7 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
   const { t, format } = useText();
   const { today, weekStart } = useContext(UserCalendar);
   const accent = useColor();
-  const fill = useContext(ControlFill);
+  const fill = useControlFill();
   return (
     <Field {...field}>
       <Row gap={0} role="group" aria-label={field.label ?? t('ui.repeat.weekdays')}>

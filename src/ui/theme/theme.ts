@@ -1,17 +1,22 @@
 import { createContext, useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { cached } from '@/domain/cached';
+
+import { type Colors, DARK, type Theme } from './palettes';
 import { useFontScale } from './text-size';
-import { colors, type Tone, WIDE_FROM } from './tokens';
+import { type Tone, WIDE_FROM } from './tokens';
 
 const LARGE_TEXT_FROM = 1.3;
 
 export type AccentTone = Exclude<Tone, 'accent'>;
 
+export const CurrentTheme = createContext<Theme>(DARK);
+
 export const Accent = createContext<AccentTone>('xp');
 
 /** The fill of fields and quiet buttons: one step lighter than whatever they sit on. */
-export const ControlFill = createContext(colors.card);
+export const ControlFill = createContext<keyof Colors>('card');
 
 /** True under the tab bar, which covers the bottom safe area and brings the mic. */
 export const InTabs = createContext(false);
@@ -19,9 +24,27 @@ export const InTabs = createContext(false);
 /** False while another route covers this one. */
 export const SceneFocused = createContext(true);
 
+export function useColors(): Colors {
+  return useContext(CurrentTheme).colors;
+}
+
+/** A hook that gives a style sheet in the current theme's colours, made once for each theme. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesIn = cached((colors: Colors) => StyleSheet.create(make(colors)));
+  return function useStyles() {
+    return stylesIn(useColors());
+  };
+}
+
+export function useControlFill(): string {
+  return useColors()[useContext(ControlFill)];
+}
+
 export function useColor(tone: Tone = 'accent'): string {
   const accent = useContext(Accent);
-  return colors[tone === 'accent' ? accent : tone];
+  return useColors()[tone === 'accent' ? accent : tone];
 }
 
 export function useWide(): boolean {

@@ -42,7 +42,10 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     steps: initial.steps.map(toItem),
     typed: '',
   });
-  const save = useAction(saveRoutine, { message: t('common.saved') });
+  const save = useAction(saveRoutine, {
+    message: t('common.saved'),
+    onSaved: () => leave('/habits?tab=routines'),
+  });
   const { errors } = save;
   const typed = values.typed.trim();
 
@@ -66,9 +69,7 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     const steps: StepInput[] = typed
       ? [...values.steps, { kind: 'plain', title: typed }]
       : values.steps;
-    if ((await save.run(id, { ...values, steps })).ok) {
-      leave('/habits?tab=routines');
-    }
+    await save.run(id, { ...values, steps });
   }
 
   const header = (

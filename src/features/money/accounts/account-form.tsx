@@ -46,7 +46,15 @@ function AccountForm({
       ? format.amountInput(asShown(account.kind, account.openingBalance), account.currency)
       : '',
   });
-  const save = useAction(saveAccount, { message: t('common.saved') });
+  const save = useAction(saveAccount, {
+    message: t('common.saved'),
+    onSaved(id) {
+      leave('/accounts');
+      if (account && id !== account.id) {
+        router.dismissTo('/accounts');
+      }
+    },
+  });
   const { name, kind, currency, balance } = values;
   const locked = account?.hasRecords === true;
 
@@ -61,13 +69,7 @@ function AccountForm({
     }
     const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openingBalance));
     const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
-    const outcome = await save.run(account?.id ?? null, { name, kind, currency, openingBalance });
-    if (outcome.ok) {
-      leave('/accounts');
-      if (account && outcome.value !== account.id) {
-        router.dismissTo('/accounts');
-      }
-    }
+    await save.run(account?.id ?? null, { name, kind, currency, openingBalance });
   }
 
   return (

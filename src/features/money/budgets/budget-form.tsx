@@ -62,14 +62,14 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
   });
   const categories = useLive(listCategories) ?? [];
   const usual = useLive(usualSpending, values.categoryId, values.currency) ?? ZERO;
-  const save = useAction(saveBudget, { message: t('common.saved') });
-  const remove = useAction(deleteBudget, { message: t('budgets.deleted'), undo: true });
-  const finish = ({ ok }: { ok: boolean }): void => (ok ? leave(HOME) : undefined);
+  const onSaved = (): void => leave(HOME);
+  const save = useAction(saveBudget, { message: t('common.saved'), onSaved });
+  const remove = useAction(deleteBudget, { message: t('budgets.deleted'), undo: true, onSaved });
 
   function submit(): void {
     const parsed = parseAmount(values.amount, values.currency, format.marks);
     if (parsed.ok) {
-      void save.run(budget?.id, { ...values, amount: parsed.value }).then(finish);
+      void save.run(budget?.id, { ...values, amount: parsed.value });
     } else {
       save.setProblems({
         amount: parsed.problem,
@@ -144,7 +144,7 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
           variant="ghost"
           tone="danger"
           label={t('budgets.form.delete')}
-          onPress={() => void remove.run(budget.id).then(finish)}
+          onPress={() => void remove.run(budget.id)}
         />
       )}
     </FormScreen>

@@ -32,8 +32,6 @@ import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
 import { categoryOptions } from '../options';
 
-type Finish = (outcome: { ok: boolean }) => void;
-
 async function saveCategory(
   change: Change,
   id: string | null,
@@ -45,11 +43,11 @@ async function saveCategory(
 function Removal({
   category: { id, kind, archived },
   all,
-  onFinish,
+  onSaved,
 }: {
   category: Category;
   all: Category[];
-  onFinish: Finish;
+  onSaved: () => void;
 }): ReactNode {
   const { t } = useText();
   const store = useStore();
@@ -57,15 +55,20 @@ function Removal({
   const archive = useAction(setCategoryArchived, {
     message: t(archived ? 'money.categories.restored' : 'money.categories.archivedNow'),
     undo: true,
+    onSaved,
   });
-  const remove = useAction(deleteCategory, { message: t('money.categories.deleted'), undo: true });
+  const remove = useAction(deleteCategory, {
+    message: t('money.categories.deleted'),
+    undo: true,
+    onSaved,
+  });
   const heirs = categoryOptions(all, kind).filter(({ value }) => value !== id);
 
   async function startRemoving(): Promise<void> {
     if ((await store.read(countCategoryRecords, id)) > 0) {
       setAsking(true);
     } else {
-      onFinish(await remove.run(id, null));
+      await remove.run(id, null);
     }
   }
 
@@ -76,7 +79,7 @@ function Removal({
           icon={Archive}
           tone="gray"
           title={t(archived ? 'common.unarchive' : 'common.archive')}
-          onPress={() => void archive.run(id, !archived).then(onFinish)}
+          onPress={() => void archive.run(id, !archived)}
         />
         <ListRow
           icon={Trash}
@@ -94,7 +97,7 @@ function Removal({
           title={t('money.categories.moveTo')}
           options={heirs}
           value={null}
-          onChange={(heir) => void remove.run(id, heir).then(onFinish)}
+          onChange={(heir) => void remove.run(id, heir)}
           onClose={() => setAsking(false)}
         />
       )}
@@ -118,9 +121,9 @@ function CategoryForm({
     icon: category?.icon ?? 'tag',
     color: category?.color ?? 'green',
   });
-  const save = useAction(saveCategory, { message: t('common.saved') });
-  const finish: Finish = ({ ok }) => (ok ? leave('/categories') : undefined);
-  const submit = (): void => void save.run(category?.id ?? null, values).then(finish);
+  const onSaved = (): void => leave('/categories');
+  const save = useAction(saveCategory, { message: t('common.saved'), onSaved });
+  const submit = (): void => void save.run(category?.id ?? null, values);
   return (
     <FormScreen
       title={t(category ? 'money.categories.edit' : 'money.categories.new')}
@@ -146,7 +149,7 @@ function CategoryForm({
       />
       <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
       <ColorField value={values.color} onChange={(color) => set({ color })} />
-      {category && <Removal category={category} all={all} onFinish={finish} />}
+      {category && <Removal category={category} all={all} onSaved={onSaved} />}
     </FormScreen>
   );
 }

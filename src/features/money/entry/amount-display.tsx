@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { type Minor, ZERO } from '@/domain/money/amount';
 import {
@@ -11,8 +11,8 @@ import type { Currency } from '@/domain/money/currency';
 import { useText } from '@/i18n';
 import type { NumberFormats } from '@/i18n/number-formats';
 import { Text } from '@/ui/content/text';
-import { useWide } from '@/ui/theme/theme';
-import { colors, COLUMN_WIDTH, GUTTER } from '@/ui/theme/tokens';
+import { themedStyles, useWide } from '@/ui/theme/theme';
+import { COLUMN_WIDTH, GUTTER } from '@/ui/theme/tokens';
 
 const LARGEST = 56;
 const SMALLEST = 20;
@@ -45,6 +45,7 @@ export function AmountDisplay({
   onChangeText,
   onSubmit,
 }: AmountDisplayProps): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const [focused, setFocused] = useState(false);
   const wide = useWide();
@@ -92,7 +93,7 @@ export function AmountDisplay({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   box: { alignItems: 'center' },
   sum: { minHeight: 20 },
   figure: { maxWidth: '100%', borderBottomWidth: 2, borderColor: 'transparent' },
@@ -105,4 +106,4 @@ const styles = StyleSheet.create({
     color: 'transparent',
     fontSize: 16,
   },
-});
+}));

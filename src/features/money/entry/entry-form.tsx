@@ -74,8 +74,13 @@ export function EntryForm({
   const entry = useEntry(start, initial, given);
   const { draft, input, problems, others } = entry;
   const editedId = start.edited?.id ?? null;
-  const save = useAction(saveEntry, { message: t('common.saved'), undo: true });
-  const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
+  const onSaved = (): void => entry.leave();
+  const save = useAction(saveEntry, { message: t('common.saved'), undo: true, onSaved });
+  const remove = useAction(deleteTransactions, {
+    message: t('money.entry.deleted'),
+    undo: true,
+    onSaved,
+  });
   const [typing, setTyping] = useState(false);
   const [submitted, setSubmitted] = useState<Draft>();
   const [rhythm, setRhythm] = useState<Rhythm | null>(null);
@@ -99,14 +104,13 @@ export function EntryForm({
     body.current?.scrollTo({ y: 0 });
   });
   const onClear = useLatest(() => entry.set({ amount: '' }));
-  const finish = ({ ok }: { ok: boolean }): void => (ok ? entry.leave() : undefined);
 
   function submit(): void {
     setSubmitted(draft);
     if (Object.keys(problems).length > 0) {
       save.setProblems(problems);
     } else {
-      void save.run(editedId, input, canRepeat ? rhythm : null).then(finish);
+      void save.run(editedId, input, canRepeat ? rhythm : null);
     }
   }
 
@@ -130,7 +134,7 @@ export function EntryForm({
             tone="danger"
             label={t('common.delete')}
             style={styles.remove}
-            onPress={() => void remove.run([editedId]).then(finish)}
+            onPress={() => void remove.run([editedId])}
           />
         )}
         <Button grow label={t('common.save')} onPress={submit} />

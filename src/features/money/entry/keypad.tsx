@@ -1,6 +1,6 @@
 import Backspace from 'lucide-react-native/icons/delete';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { BACKSPACE, OPERATORS } from '@/domain/money/arithmetic';
 import { useText } from '@/i18n';
@@ -9,7 +9,8 @@ import { Icon } from '@/ui/content/icon';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 const TALL_FROM = 800;
 const TALL_KEY = 56;
@@ -21,6 +22,7 @@ export const Keypad = memo(function Keypad({
   onKey: (key: string) => void;
   onClear: () => void;
 }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const isTall = useWindowDimensions().height >= TALL_FROM;
   const [divide, multiply, subtract, add] = OPERATORS;
@@ -78,7 +80,7 @@ export const Keypad = memo(function Keypad({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   pad: { paddingBottom: space.xs },
   key: {
     flex: 1,
@@ -87,4 +89,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-});
+}));

@@ -39,15 +39,18 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
     icon: goal?.icon ?? GOAL_LOOK.icon,
     color: goal?.color ?? GOAL_LOOK.color,
   });
-  const save = useAction(saveGoal, { message: t('common.saved') });
+  const save = useAction(saveGoal, {
+    message: t('common.saved'),
+    onSaved: () => leave('/money?tab=goals'),
+  });
 
   async function submit(): Promise<void> {
     const target = parseAmount(values.target, values.currency, format.marks);
     if (!target.ok) {
       const name = values.name.trim() === '' ? ({ code: 'required' } as const) : undefined;
       save.setProblems({ name, target: target.problem });
-    } else if ((await save.run(goal?.id ?? null, { ...values, target: target.value })).ok) {
-      leave('/money?tab=goals');
+    } else {
+      await save.run(goal?.id ?? null, { ...values, target: target.value });
     }
   }
 

@@ -2,7 +2,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { matchingIds, type TransactionPage } from '@/data/areas/money/ledger/page';
 import {
@@ -16,7 +15,8 @@ import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { OptionPicker } from '@/ui/pickers/option-picker';
-import { colors, GUTTER, radius, space } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { GUTTER, radius, space } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';
 import { categoryOptions } from '../options';
@@ -29,6 +29,7 @@ export function SelectionBar({
   selection: Selection;
   page: TransactionPage;
 }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const store = useStore();
   const [picking, setPicking] = useState(false);
@@ -104,7 +105,7 @@ export function SelectionBar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   count: { minWidth: 0 },
   bar: {
     marginHorizontal: GUTTER,
@@ -112,4 +113,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.raised,
   },
-});
+}));

@@ -16,11 +16,11 @@ import { useAction } from '../../shared/use-action';
 import { type ListItem, listItems } from './list-items';
 import { DayHeading, TransactionRow } from './list-rows';
 import { SelectionBar } from './selection-bar';
-import type { Paging } from './use-page';
+import type { PagedSearch } from './use-page';
 import type { Selection } from './use-selection';
 
 interface TransactionListProps {
-  paging: Paging;
+  paging: PagedSearch;
   selection: Selection;
   /** Shows each row's effect on this account. */
   accountId?: string;

@@ -5,12 +5,14 @@ import type { TransactionFilter } from '@/data/areas/money/ledger/filter';
 import { type TransactionPage, transactionPage } from '@/data/areas/money/ledger/page';
 import { useLive, useReadAhead } from '@/data/engine/live/live';
 
+import { usePaging } from '../../shared/use-paging';
+
 const FIRST_PAGE = 30;
 
 const same = (first: unknown, second: unknown): boolean =>
   JSON.stringify(first) === JSON.stringify(second);
 
-export interface Paging {
+export interface PagedSearch {
   page: TransactionPage | undefined;
   /** The page answers the current filter. */
   isCurrent: boolean;
@@ -24,20 +26,18 @@ export function useListPrefetch(): void {
 }
 
 /** One search runs at a time, so fast typing skips the texts in between instead of queueing them. */
-export function usePage(filter: TransactionFilter): Paging {
-  const [asked, setAsked] = useState({ filter, limit: FIRST_PAGE });
-  const page = useLive(transactionPage, asked.filter, asked.limit);
-  if (!same(asked.filter, filter) && same(page?.filter, asked.filter)) {
-    setAsked({ filter, limit: FIRST_PAGE });
+export function usePage(filter: TransactionFilter): PagedSearch {
+  const [asked, setAsked] = useState(filter);
+  const { limit, showMore, restart } = usePaging(FIRST_PAGE);
+  const page = useLive(transactionPage, asked, limit);
+  if (!same(asked, filter) && same(page?.filter, asked)) {
+    setAsked(filter);
+    restart();
   }
-
-  function showMore(): void {
-    const shown = page?.days.reduce((count, { transactions }) => count + transactions.length, 0);
-    // Doubling keeps the cost of a long scroll in proportion to its length.
-    if (page?.hasMore && shown === asked.limit) {
-      setAsked({ ...asked, limit: asked.limit * 2 });
-    }
-  }
-
-  return { page, isCurrent: same(page?.filter, filter), showMore };
+  const shown = page?.days.reduce((count, { transactions }) => count + transactions.length, 0);
+  return {
+    page,
+    isCurrent: same(page?.filter, filter),
+    showMore: () => page?.hasMore && showMore(shown),
+  };
 }

@@ -30,7 +30,11 @@ export function RateFormScreen(): ReactNode {
     rate: '',
     day: today,
   });
-  const save = useAction(setManualRate, { message: t('common.saved'), undo: true });
+  const save = useAction(setManualRate, {
+    message: t('common.saved'),
+    undo: true,
+    onSaved: () => leave('/rates'),
+  });
   const found = useLive(quoteOf, values.currency, values.day)?.found;
   const { per, currency, rate } = asQuoted({
     per: base,
@@ -42,11 +46,8 @@ export function RateFormScreen(): ReactNode {
     const parsed = parseDecimal(values.rate, RATE_DECIMALS, format.marks);
     if (!parsed.ok) {
       save.setProblems({ rate: parsed.problem });
-    } else if (
-      (await save.run({ per, currency, day: values.day, rate: parsed.value / 10 ** RATE_DECIMALS }))
-        .ok
-    ) {
-      leave('/rates');
+    } else {
+      await save.run({ per, currency, day: values.day, rate: parsed.value / 10 ** RATE_DECIMALS });
     }
   }
 

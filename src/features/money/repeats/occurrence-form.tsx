@@ -37,24 +37,26 @@ function OccurrenceForm({ bill }: { bill: Bill }): ReactNode {
     dueDay: bill.dueDay,
   });
   const isSkipped = bill.state === 'skipped';
-  const save = useAction(changeOccurrence, { message: t('common.saved') });
+  const onSaved = (): void => leave('/money?tab=upcoming');
+  const save = useAction(changeOccurrence, { message: t('common.saved'), onSaved });
   // Undo would leave a deleted transaction, and a rule that posts itself never makes one of those again.
   const post = useAction(confirmOccurrence, {
     message: t('budgets.repeats.posted'),
     undo: !rule.postsItself,
+    onSaved,
   });
   const skip = useAction(setSkipped, {
     message: t(isSkipped ? 'common.saved' : 'budgets.repeats.skipped'),
     undo: !isSkipped,
+    onSaved,
   });
   const errors = { ...post.errors, ...save.errors };
-  const finish = ({ ok }: { ok: boolean }): void => (ok ? leave('/money?tab=upcoming') : undefined);
 
   function submit(action: Pick<ActionHandle<[string, OccurrenceChange], void>, 'run'>): void {
     const parsed = parseAmount(values.amount, currency, format.marks);
     save.setProblems(parsed.ok ? {} : { amount: parsed.problem });
     if (parsed.ok) {
-      void action.run(id, { amount: parsed.value, dueDay: values.dueDay }).then(finish);
+      void action.run(id, { amount: parsed.value, dueDay: values.dueDay });
     }
   }
 
@@ -102,7 +104,7 @@ function OccurrenceForm({ bill }: { bill: Bill }): ReactNode {
           icon={SkipForward}
           tone="gray"
           title={t(isSkipped ? 'budgets.repeats.unskip' : 'budgets.repeats.skip')}
-          onPress={() => void skip.run(id, !isSkipped).then(finish)}
+          onPress={() => void skip.run(id, !isSkipped)}
         />
         <ListRow
           chevron

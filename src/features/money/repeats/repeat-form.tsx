@@ -39,15 +39,19 @@ function RepeatForm({ start }: { start: RepeatStart }): ReactNode {
   const { t, format } = useText();
   const { rule, accounts, categories } = start;
   const { values, set, leave } = useDraft(repeatDraftOf(start, format));
-  const save = useAction(saveRepeat, { message: t('common.saved') });
-  const remove = useAction(deleteRepeat, { message: t('budgets.repeats.deleted'), undo: true });
+  const onSaved = (): void => leave('/money?tab=upcoming');
+  const save = useAction(saveRepeat, { message: t('common.saved'), onSaved });
+  const remove = useAction(deleteRepeat, {
+    message: t('budgets.repeats.deleted'),
+    undo: true,
+    onSaved,
+  });
   const { errors } = save;
   const currencyOf = (wanted: string | null): Currency =>
     accounts.find(({ id }) => id === wanted)?.currency ?? values.currency;
   const isTransfer = values.type === 'transfer';
   const arrivesIn = currencyOf(values.toAccountId);
   const isExchange = isTransfer && arrivesIn !== values.currency;
-  const finish = ({ ok }: { ok: boolean }): void => (ok ? leave('/money?tab=upcoming') : undefined);
 
   function setType(type: RepeatType): void {
     const { categoryId, toAccountId } = defaultsFor(start, type);
@@ -73,9 +77,7 @@ function RepeatForm({ start }: { start: RepeatStart }): ReactNode {
     } else if (received && !received.ok) {
       save.setProblems({ toAmount: received.problem });
     } else {
-      void save
-        .run(rule?.id, { ...values, amount: sent.value, toAmount: received?.value })
-        .then(finish);
+      void save.run(rule?.id, { ...values, amount: sent.value, toAmount: received?.value });
     }
   }
 
@@ -155,7 +157,7 @@ function RepeatForm({ start }: { start: RepeatStart }): ReactNode {
           variant="ghost"
           tone="danger"
           label={t('budgets.repeats.delete')}
-          onPress={() => void remove.run(rule.id).then(finish)}
+          onPress={() => void remove.run(rule.id)}
         />
       )}
     </FormScreen>

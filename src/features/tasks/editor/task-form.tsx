@@ -66,27 +66,21 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
   const leave = useDiscardGuard(
     newSubtasks.length > 0 || JSON.stringify(values) !== JSON.stringify(start),
   );
+  const onSaved = (): void => leave('/tasks');
   const save = useAction(saveTask, {
     message: (result, { done }) =>
       done ? (nextDueMessage(result, today) ?? t('common.done')) : t('common.saved'),
     undo: true,
+    onSaved,
   });
-  const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
+  const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true, onSaved });
 
   const { errors } = save;
   const set = (patch: Partial<TaskFields>): void =>
     setEdits((current) => ({ ...current, ...patch }));
 
-  async function leaveAfter(write: Promise<{ ok: boolean }>): Promise<void> {
-    if ((await write).ok) {
-      leave('/tasks');
-    }
-  }
-
   function submit(done?: boolean): void {
-    void leaveAfter(
-      save.run({ id: task?.id ?? null, fields: task ? edits : values, newSubtasks, done }),
-    );
+    void save.run({ id: task?.id ?? null, fields: task ? edits : values, newSubtasks, done });
   }
 
   const actions = task && (
@@ -94,7 +88,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
       <IconButton
         icon={Trash}
         label={t('common.delete')}
-        onPress={() => void leaveAfter(remove.run(task.id))}
+        onPress={() => void remove.run(task.id)}
       />
       <Button
         small

@@ -18,8 +18,9 @@ import { EmptyState, type Offer } from '@/ui/layout/notice';
 import { ImportLink } from '../../shared/import-link';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
+import { usePaging } from '../../shared/use-paging';
 import { useEntryActions } from '../use-entry-actions';
-import { EntryList, type Section, sectionsByDay, usePaging } from './entry-list';
+import { EntryList, type Section, sectionsByDay } from './entry-list';
 
 function useDayTitle(): (day: Day) => string {
   const { format } = useText();
@@ -34,7 +35,7 @@ function usePlannerOffer(): Offer {
 export function TodayList(): ReactNode {
   const { t } = useText();
   const { today } = useAppContext();
-  const [limit, more] = usePaging();
+  const { limit, showMore } = usePaging();
   const agenda = useLive(todayAgenda, limit);
   const { actions, ticked } = useEntryActions();
   const planner = usePlannerOffer();
@@ -81,7 +82,7 @@ export function TodayList(): ReactNode {
     <EntryList
       sections={agenda.hasMore ? sections.slice(0, 2) : sections}
       actions={actions}
-      onEndReached={() => more(agenda)}
+      onEndReached={() => agenda.hasMore && showMore(agenda.entries.length)}
       empty={
         <EmptyState
           icon="sun"
@@ -98,7 +99,7 @@ export function TodayList(): ReactNode {
 
 export function UpcomingList(): ReactNode {
   const { t } = useText();
-  const [limit, more] = usePaging();
+  const { limit, showMore } = usePaging();
   const page = useLive(upcomingAgenda, limit);
   const { actions, ticked } = useEntryActions();
   const dayTitle = useDayTitle();
@@ -111,7 +112,7 @@ export function UpcomingList(): ReactNode {
     <EntryList
       sections={sectionsByDay(shown, firstDayOf, dayTitle)}
       actions={actions}
-      onEndReached={() => more(page)}
+      onEndReached={() => page.hasMore && showMore(page.entries.length)}
       empty={
         <EmptyState
           icon={CalendarDays}
@@ -126,7 +127,7 @@ export function UpcomingList(): ReactNode {
 
 export function CompletedList(): ReactNode {
   const { t } = useText();
-  const [limit, more] = usePaging();
+  const { limit, showMore } = usePaging();
   const page = useLive(completedTasks, limit);
   const { actions } = useEntryActions();
   const dayTitle = useDayTitle();
@@ -137,7 +138,7 @@ export function CompletedList(): ReactNode {
     <EntryList
       sections={sectionsByDay(page.entries, ({ completedOn }) => completedOn, dayTitle)}
       actions={actions}
-      onEndReached={() => more(page)}
+      onEndReached={() => page.hasMore && showMore(page.entries.length)}
       empty={
         <EmptyState
           icon={CircleCheck}

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { AgendaItem, Page } from '@/data/areas/tasks/entries';
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { useAppContext } from '@/data/engine/live/live';
 import { type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { SectionHeader } from '@/ui/layout/card';
@@ -10,8 +10,6 @@ import { space } from '@/ui/theme/tokens';
 
 import { EntryRow } from '../entry-row';
 import type { EntryActions } from '../use-entry-actions';
-
-const PAGE_SIZE = 40;
 
 export interface Section {
   key: string;
@@ -34,12 +32,6 @@ interface EntryListProps {
   empty: ReactElement;
   footer?: ReactElement | null;
   hide?: 'project';
-}
-
-/** The limit doubles, so that scrolling to the end of a long list reads each row about twice. */
-export function usePaging(): [limit: number, more: (page: Page) => void] {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  return [limit, (page) => page.hasMore && page.entries.length >= limit && setLimit(limit * 2)];
 }
 
 /** Runs of entries that share a day. */

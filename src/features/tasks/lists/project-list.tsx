@@ -9,13 +9,14 @@ import { Row } from '@/ui/content/stack';
 import { EmptyState } from '@/ui/layout/notice';
 
 import { ReorderChip } from '../../shared/reorder-chip';
+import { usePaging } from '../../shared/use-paging';
 import { useEntryActions } from '../use-entry-actions';
-import { EntryList, usePaging } from './entry-list';
+import { EntryList } from './entry-list';
 
 /** A project's tasks, or with null the inbox. */
 export function ProjectTaskList({ projectId }: { projectId: string | null }): ReactNode {
   const { t } = useText();
-  const [limit, more] = usePaging();
+  const { limit, showMore } = usePaging();
   const page = useLive(projectTasks, projectId, limit);
   const { actions, ticked } = useEntryActions();
   if (!page) {
@@ -35,7 +36,7 @@ export function ProjectTaskList({ projectId }: { projectId: string | null }): Re
           </Row>
         ) : null
       }
-      onEndReached={() => more(page)}
+      onEndReached={() => page.hasMore && showMore(page.entries.length)}
       empty={
         <EmptyState
           icon={projectId ? ListChecks : Inbox}

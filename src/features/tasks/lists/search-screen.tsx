@@ -11,14 +11,15 @@ import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { usePaging } from '../../shared/use-paging';
 import { useEntryActions } from '../use-entry-actions';
-import { EntryList, usePaging } from './entry-list';
+import { EntryList } from './entry-list';
 
 export function TaskSearchScreen(): ReactNode {
   const { t } = useText();
   const [typed, setTyped] = useState('');
   const text = useDeferredValue(typed.trim());
-  const [limit, more] = usePaging();
+  const { limit, showMore } = usePaging();
   const page = useLive(searchTasks, text, limit);
   const { actions } = useEntryActions();
   const field = (
@@ -49,7 +50,7 @@ export function TaskSearchScreen(): ReactNode {
             },
           ]}
           actions={actions}
-          onEndReached={() => more(page)}
+          onEndReached={() => page.hasMore && showMore(page.entries.length)}
           empty={
             <EmptyState
               icon={Search}

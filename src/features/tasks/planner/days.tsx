@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { PlannerDay } from '@/data/areas/tasks/agenda';
 import { type Day, dayParts, weekdayOf } from '@/domain/calendar/days';
@@ -10,7 +10,8 @@ import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
-import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { DropTarget } from './drop-target';
 import { LaterCard } from './later-card';
@@ -48,6 +49,7 @@ export function DayStrip({
   board: Board;
   onPress: (day: Day) => void;
 }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   return (
     <Row gap={board.wide ? space.sm : space.xs} align="stretch">
@@ -92,6 +94,7 @@ export function DayColumn({
   onMore,
   onLayout,
 }: DayColumnProps): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const { wide, drag, today } = board;
   const name = format.day(day, 'long');
@@ -145,7 +148,7 @@ export function DayColumn({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   today: { borderColor: colors.outline },
   stripDay: { alignItems: 'center', paddingVertical: space.sm, borderRadius: radius.control },
@@ -163,4 +166,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.small,
   },
-});
+}));

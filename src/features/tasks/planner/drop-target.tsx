@@ -1,10 +1,11 @@
 import { type ReactNode, useCallback } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Animated, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
-import { colors, radius, space, tint } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, tint } from '@/ui/theme/tokens';
 
 import { type Drag, type Place, TRAY } from './drag';
 
@@ -25,6 +26,7 @@ export function DropTarget({
   style,
   ...rest
 }: DropTargetProps): ReactNode {
+  const styles = useStyles();
   const isOver = useStore(drag.state, ({ over }) => over === place);
   const register = useCallback(
     (view: View | null) => (view ? drag.addTarget({ place, view, scrolls }) : undefined),
@@ -42,6 +44,7 @@ export function DropTarget({
 
 /** What is being dragged, and where it would land. */
 export function Ghost({ drag }: { drag: Drag }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const { entry, over } = useStore(drag.state);
   const { width } = useWindowDimensions();
@@ -74,7 +77,7 @@ export function Ghost({ drag }: { drag: Drag }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: {
     borderWidth: 1,
     borderColor: 'transparent',
@@ -96,4 +99,4 @@ const styles = StyleSheet.create({
     boxShadow: '0 8px 24px #000000A6',
     pointerEvents: 'none',
   },
-});
+}));

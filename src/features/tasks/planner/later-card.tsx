@@ -1,13 +1,13 @@
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { LaterOccurrence } from '@/data/areas/tasks/occurrences';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import type { Board } from './planner-card';
 
@@ -19,6 +19,7 @@ export function LaterCard({
   occurrence: LaterOccurrence;
   board: Board;
 }): ReactNode {
+  const styles = useStyles();
   const { t, format } = useText();
   const { title, dueTime } = occurrence;
   const words = dueTime ? `${title} · ${format.time(dueTime)}` : title;
@@ -37,7 +38,7 @@ export function LaterCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
     borderColor: colors.selected,
   },
   wideCard: { gap: 10, paddingLeft: 10, paddingRight: space.xs },
-});
+}));

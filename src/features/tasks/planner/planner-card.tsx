@@ -1,6 +1,6 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
@@ -12,7 +12,8 @@ import { hasMouse } from '@/platform/feedback/dragging';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { EntryCheck } from '../entry-row';
 import type { EntryActions } from '../use-entry-actions';
@@ -50,6 +51,7 @@ export const PlannerCard = memo(function PlannerCard({
   day: Day | null;
   board: Board;
 }): ReactNode {
+  const styles = useStyles();
   const wording = useText();
   const { t } = wording;
   const { drag, actions, offerMove, today, wide } = board;
@@ -118,7 +120,7 @@ export const PlannerCard = memo(function PlannerCard({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -138,4 +140,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+}));

@@ -20,6 +20,7 @@ import { useWide } from '@/ui/theme/theme';
 
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { usePaging } from '../../shared/use-paging';
 import { useEntryActions } from '../use-entry-actions';
 import { AddSheet } from './add-sheet';
 import { Drag } from './drag';
@@ -37,7 +38,7 @@ export function PlannerScreen(): ReactNode {
   const { today, settings, plan } = useAppContext();
   const params = useLocalSearchParams<{ week?: string }>();
   const week = weekOf(params.week && isDay(params.week) ? params.week : today, settings.weekStart);
-  const [limit, setLimit] = useState(FIRST_PAGE);
+  const { limit, showMore } = usePaging(FIRST_PAGE);
   const days = useLive(weekAgenda, week, limit);
   const [moving, setMoving] = useState<AgendaItem | null>(null);
   const [addingOn, setAddingOn] = useState<Day | null>(null);
@@ -91,7 +92,7 @@ export function PlannerScreen(): ReactNode {
             days={days}
             board={board}
             onAdd={setAddingOn}
-            onMore={() => setLimit(limit * 2)}
+            onMore={() => showMore()}
             footer={week.from < firstVisibleDay(plan, today) && <OlderRecordsNotice />}
           />
         )}

@@ -15,6 +15,7 @@ import { Button, IconButton } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
+import { usePaging } from '../../shared/use-paging';
 import { TRAY } from './drag';
 import { DropTarget } from './drop-target';
 import { FIRST_PAGE } from './first-page';
@@ -35,7 +36,7 @@ export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
   const { t } = useText();
   const { height } = useWindowDimensions();
   const [open, setOpen] = useState(true);
-  const [limit, setLimit] = useState(FIRST_PAGE);
+  const { limit, showMore } = usePaging(FIRST_PAGE);
   const page = useLive(unplannedTasks, weekStart, limit);
   const opening = useDeferredValue(false, !board.wide);
   const waiting = page !== undefined && page.entries.length > 0;
@@ -83,12 +84,7 @@ export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
             </View>
           ))}
           {page.hasMore && (
-            <Button
-              small
-              variant="ghost"
-              label={t('tasks.showMore')}
-              onPress={() => setLimit(limit * 2)}
-            />
+            <Button small variant="ghost" label={t('tasks.showMore')} onPress={() => showMore()} />
           )}
         </ScrollView>
       )}

@@ -28,21 +28,24 @@ export function ProjectScreen(): ReactNode {
   const [editing, setEditing] = useState(false);
   const [dirty, setDirty] = useState(false);
   const leave = useDiscardGuard(dirty);
-  const remove = useAction(deleteProject, { message: t('tasks.project.deleted'), undo: true });
+  const remove = useAction(deleteProject, {
+    message: t('tasks.project.deleted'),
+    undo: true,
+    onSaved: () => leave(PROJECTS),
+  });
   const project = projects?.find((candidate) => candidate.id === id);
   if (!project) {
     return <GoneScreen kind="project" loading={!projects} />;
   }
 
-  async function removeAndLeave(): Promise<void> {
-    if ((await remove.run(id)).ok) {
-      leave(PROJECTS);
-    }
-  }
-
   const items = [
     { label: t('tasks.project.edit'), icon: 'pencil' as const, onPress: () => setEditing(true) },
-    { label: t('tasks.project.delete'), icon: Trash, destructive: true, onPress: removeAndLeave },
+    {
+      label: t('tasks.project.delete'),
+      icon: Trash,
+      destructive: true,
+      onPress: () => void remove.run(id),
+    },
   ];
   const actions = (
     <>

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 
 import type { Problem } from '@/domain/problems';
 import type { Measure, SetField } from '@/domain/workouts/exercise';
@@ -7,7 +7,8 @@ import { parseSetField } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
 import { font } from '@/ui/theme/fonts';
 import { scaled } from '@/ui/theme/text-size';
-import { colors, radius, TARGET } from '@/ui/theme/tokens';
+import { themedStyles, useColors } from '@/ui/theme/theme';
+import { radius, TARGET } from '@/ui/theme/tokens';
 
 interface SetInputProps {
   label: string;
@@ -29,6 +30,8 @@ export function SetInput({
   onValue,
   onProblem,
 }: SetInputProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
   const { format } = useText();
   const [typed, setTyped] = useState<{ text: string; readable: boolean } | null>(null);
   const [focused, setFocused] = useState(false);
@@ -73,7 +76,7 @@ export function SetInput({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   input: {
     ...font('semibold'),
     width: '100%',
@@ -91,4 +94,4 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.workouts },
   invalid: { borderColor: colors.danger },
-});
+}));

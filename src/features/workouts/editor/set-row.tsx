@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
 import type { Problem } from '@/domain/problems';
@@ -20,7 +20,8 @@ import { Check } from '@/ui/controls/check';
 import { FieldError } from '@/ui/controls/field';
 import { Touchable } from '@/ui/controls/touchable';
 import { useFontScale } from '@/ui/theme/text-size';
-import { colors, radius, space, TARGET } from '@/ui/theme/tokens';
+import { themedStyles } from '@/ui/theme/theme';
+import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { fieldHeading, setText } from '../wording';
 import { SetInput } from './set-input';
@@ -42,6 +43,7 @@ export function SetHeadings({
   measure: Measure;
   tickable: boolean;
 }): ReactNode {
+  const styles = useStyles();
   const wording = useText();
   const { t } = wording;
   const unit = useAppContext().settings.weightUnit;
@@ -87,6 +89,7 @@ interface SetRowProps {
 }
 
 export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
+  const styles = useStyles();
   const { set, entryId, place, mark, exercise, previous, actions, onMenu, onTick } = props;
   const wording = useText();
   const { t, format } = wording;
@@ -175,7 +178,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   headings: { marginHorizontal: -space.xs, paddingRight: 2 },
   row: {
     marginHorizontal: -space.xs,
@@ -199,4 +202,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   tick: { width: 38, alignItems: 'center' },
   notes: { paddingLeft: TARGET - space.xs },
-});
+}));
