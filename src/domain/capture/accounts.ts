@@ -1,53 +1,69 @@
+import { accountsNamedAt, accountsOfSort, isOfSort } from './account-names';
 import { type Clause, is, overlaps, type Span } from './clause';
-import type { CaptureContext } from './entries';
-import { SENSES } from './lexicon';
-import { isOneSlipApart } from './spelling';
-import { wordsOf } from './tokens';
+import type { AccountSort } from './entries';
+import { once } from './once';
 
-export interface AccountMention extends Span {
-  id: string;
+/** What some words say of an account. */
+export interface AccountClue {
+  /** Every account that they fit, which may be none: "by card" from someone with only cash. */
+  ids: string[];
+  sort: AccountSort | null;
+}
+
+export interface AccountMention extends AccountClue, Span {
   side: 'from' | 'to' | null;
   /** "In the bank" and "con la Visa" name an account; "visa fee" does not. */
   isLed: boolean;
 }
 
-/** The account that a plain word such as "cash" or "tarjeta" stands for. */
-export function accountOfKind({ accounts }: CaptureContext, kind: string): string | null {
-  const named = accounts.find(({ name }) =>
-    wordsOf(name).some((word) =>
-      SENSES.at([word], 0).some(
-        ({ value }) => value.role === 'accountName' && value.value === kind,
-      ),
-    ),
-  );
-  return (named ?? accounts.find((account) => account.kind === kind))?.id ?? null;
+export function clueOfSort({ context }: Clause, sort: AccountSort): AccountClue {
+  return { ids: accountsOfSort(context, sort), sort };
 }
 
-function accountAt(clause: Clause, start: number, names: string[][]): [string, number] | null {
-  const { line, context } = clause;
-  const lengths = names.map((name) => {
-    const said = name.findIndex((word, offset) => {
-      const heard = line.word(start + offset);
-      return word !== heard && !(word.length > 5 && isOneSlipApart(word, heard, false));
-    });
-    // The first word is enough for "Chase Sapphire", unless it is a word like "my" or "cuenta".
-    const isTelling = line.senses[start]?.length === 0 && line.word(start).length > 2;
-    return said < 0 ? name.length + 0.5 : said * Number(isTelling);
-  });
-  const longest = Math.max(0, ...lengths);
-  const alias = line.find('account', start);
-  const named = longest >= 1 ? context.accounts[lengths.indexOf(longest)]?.id : undefined;
-  const id = named ?? (alias && accountOfKind(context, alias.value));
-  return id ? [id, Math.max(start + Math.floor(longest), alias?.end ?? 0)] : null;
+export function isAll({ context }: Clause, clue: AccountClue, ...sorts: string[]): boolean {
+  return clue.ids.length > 0
+    ? clue.ids.every((id) => isOfSort(context, id, ...sorts))
+    : sorts.includes(clue.sort ?? '');
+}
+
+export function isSameAccount(first: AccountClue, second: AccountClue): boolean {
+  return first.ids.length + second.ids.length === 0
+    ? first.sort === second.sort
+    : first.ids.join() === second.ids.join();
+}
+
+/** "Por transferencia" and "me depositaron" say which sort of account without naming one. */
+export function impliedAccount(clause: Clause): AccountClue | null {
+  const { line, units } = clause;
+  for (let index = units[0]?.start ?? 0; index < (units.at(-1)?.end ?? 0); index++) {
+    const found = line.find('means', index) ?? line.find('impliesAccount', index);
+    if (found) {
+      return clueOfSort(clause, found.value as AccountSort);
+    }
+  }
+  return null;
+}
+
+function clueAt(clause: Clause, start: number): (AccountClue & { end: number }) | null {
+  const named = accountsNamedAt(clause, start);
+  const plain = clause.line.find('account', start);
+  if (named && named.end >= (plain?.end ?? 0)) {
+    return { ids: named.value, sort: null, end: named.end };
+  }
+  return plain && { ...clueOfSort(clause, plain.value as AccountSort), end: plain.end };
+}
+
+/** In "tarjeta Nu" and "Chase checking" each word narrows the other. Where they clash, the name wins. */
+function narrowed(first: AccountClue, second: AccountClue): AccountClue {
+  const shared = first.ids.filter((id) => second.ids.includes(id));
+  const named = first.sort && !second.sort ? second : first;
+  return { ids: shared.length > 0 ? shared : named.ids, sort: first.sort ?? second.sort };
 }
 
 /** The card that is paid off in "paid my Visa 300", as opposed to "paid 300 with my Visa". */
 export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMention | undefined {
-  const { context, line } = clause;
-  const isOwed = (id: string): boolean =>
-    id === accountOfKind(context, 'card') ||
-    context.accounts.some((account) => account.id === id && /card|debt/.test(account.kind ?? ''));
-  const isAll = clause.content.every(
+  const { line } = clause;
+  const saysNoMore = clause.content.every(
     (unit) =>
       is(unit, 'spent', 'light', 'outlay') ||
       /^(bill|balance|cleared)$/.test(line.word(unit.start)) ||
@@ -58,10 +74,10 @@ export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMen
   );
   const isMeans = ({ start }: Span): boolean =>
     /^(with|on|by|using|via|from|con|en|desde|por)$/.test(line.word(start));
-  return isAll && isPaying
+  return saysNoMore && isPaying
     ? mentions.find(
         (named) =>
-          isOwed(named.id) &&
+          (named.sort === 'card' || isAll(clause, named, 'card', 'debt')) &&
           (clause.has('outlay')
             ? !/^(with|con)$/.test(line.word(named.start))
             : named.isLed && !isMeans(named)),
@@ -69,24 +85,20 @@ export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMen
     : undefined;
 }
 
-export function findAccounts(clause: Clause): AccountMention[] {
-  const names = clause.context.accounts.map(({ name }) => wordsOf(name));
+export const findAccounts = once((clause: Clause): AccountMention[] => {
   const mentions: AccountMention[] = [];
   clause.units.forEach((unit, position) => {
-    const found = unit.kind === 'words' ? accountAt(clause, unit.start, names) : null;
+    const found = unit.kind === 'words' ? clueAt(clause, unit.start) : null;
     const isInThing = clause.categories.some(
       ({ start, end }) => end - start > 1 && start <= unit.start && unit.start < end,
     );
     if (!found || isInThing) {
       return;
     }
-    const [id, nameEnd] = found;
-    const end = clause.line.skip('accountNoun', nameEnd);
+    const end = clause.line.skip('accountNoun', found.end);
     const last = mentions.at(-1);
     if (last && unit.start <= last.end) {
-      // In "tarjeta Visa" the name says which card.
-      const isName = unit.start === last.end && !is(unit, 'account');
-      Object.assign(last, { end: Math.max(end, last.end) }, isName && { id });
+      Object.assign(last, narrowed(last, found), { end: Math.max(end, last.end) });
       return;
     }
     let first = position;
@@ -99,7 +111,7 @@ export function findAccounts(clause: Clause): AccountMention[] {
       .at(-1);
     const side = lead && (is(lead, 'from') ? 'from' : 'to');
     const start = clause.units[first]?.start ?? unit.start;
-    mentions.push({ id, start, end, side: side ?? null, isLed: first < position });
+    mentions.push({ ...found, start, end, side: side ?? null, isLed: first < position });
   });
   return mentions;
-}
+});

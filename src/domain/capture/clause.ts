@@ -89,7 +89,9 @@ export class Clause {
     this.named ??= this.body.filter((unit) => {
       const token = this.line.tokens[unit.start];
       const isName = token && (isWord(token) || unit.end > unit.start + 1);
-      return unit.kind === 'words' && isName && !is(unit, 'small', 'filler', 'self', 'joiner');
+      return (
+        unit.kind === 'words' && isName && !is(unit, 'small', 'filler', 'self', 'joiner', 'means')
+      );
     });
     return this.named;
   }

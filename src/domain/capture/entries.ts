@@ -36,6 +36,8 @@ export interface CaptureContext extends Setting {
   recall: CategoryRecall;
 }
 
+export type AccountSort = 'cash' | 'bank' | 'card' | 'savings';
+
 export interface MoneyEntry {
   kind: 'expense' | 'income' | 'refund' | 'transfer';
   /** As it would stand in an amount field, so that the one amount parser judges it. */
@@ -44,7 +46,12 @@ export interface MoneyEntry {
   currency: Currency | null;
   currencyChoices: Currency[];
   categoryId: string | null;
+  /** Set only when the line's words fit exactly one account: by its name, or by its sort. */
   accountId: string | null;
+  /** The accounts that the words fit, when there are several: "card" with two cards. */
+  accountChoices: string[];
+  /** The sort that the words name or imply, even if the user has no such account. */
+  accountSort: AccountSort | null;
   toAccountId: string | null;
   day: Day;
   note: string;

@@ -1,6 +1,6 @@
 import { match, P } from 'ts-pattern';
 
-import { accountOfKind, paidCard } from './accounts';
+import { isAll, isSameAccount, paidCard } from './accounts';
 import { type Clause, is } from './clause';
 import type { MoneyEntry } from './entries';
 import { isPast } from './names';
@@ -80,9 +80,8 @@ function factsOf(money: MoneyClause, verb: Verb) {
   const fromAccount = accounts.some(({ side }) => side === 'from');
   const isOf = /^(of|de)$/.test(clause.line.word(price.start - 1));
   const onlyAccounts = accounts.length > 0 && wordsBesideAccounts(money).length <= 1;
-  const savings = accountOfKind(clause.context, 'savings');
-  const isSaved = accounts.some(({ id, side }) => id === savings && side === 'to');
-  const isBetween = new Set(accounts.map(({ id }) => id)).size > 1;
+  const isSaved = accounts.some((named) => named.side === 'to' && isAll(clause, named, 'savings'));
+  const isBetween = accounts.some((named) => !isSameAccount(named, accounts[0] ?? named));
   return {
     role: verb.role,
     known,

@@ -137,7 +137,9 @@ function shareDetails(groups: Group[]): void {
         previous.day = entry.day;
       }
       if ('amount' in entry && 'amount' in previous && !complete) {
-        entry.accountId ??= previous.accountId;
+        const { accountId, accountChoices, accountSort } = previous;
+        const namesAccount = entry.accountId ?? entry.accountSort ?? entry.accountChoices[0];
+        Object.assign(entry, !namesAccount && { accountId, accountChoices, accountSort });
         const isUnnamed = group.clause.all('amount').every(({ amount }) => !amount.currency);
         Object.assign(
           entry,

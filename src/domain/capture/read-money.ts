@@ -4,7 +4,16 @@ import {
   SEED_CATEGORIES,
   seedCategoryId,
 } from '../money/categories';
-import { type AccountMention, accountOfKind, findAccounts, paidCard } from './accounts';
+import {
+  type AccountClue,
+  type AccountMention,
+  clueOfSort,
+  findAccounts,
+  impliedAccount,
+  isAll,
+  isSameAccount,
+  paidCard,
+} from './accounts';
 import { amountText, currencyOf } from './amounts';
 import { bestCategory, findMisspelled } from './categories';
 import { type Clause, is, overlaps, type Span, type Understood } from './clause';
@@ -64,27 +73,46 @@ function isBookedFor(clause: Clause): boolean {
   return isLed && date.when.future > clause.context.today;
 }
 
-function transferAccounts(clause: Clause, accounts: AccountMention[]): (string | null)[] {
-  const { context } = clause;
+/** Where the money left and where it arrived, with the usual end for one that is not said. */
+function transferEnds(clause: Clause, accounts: AccountMention[]): (AccountClue | undefined)[] {
   const role = verbOf(clause)?.role;
   const isTakenOut = role === 'bought' && accounts.every(({ side }) => side === 'from');
-  const on = (side: string | null): string | undefined =>
-    accounts.filter((named) => named.side === side).at(-1)?.id;
-  const cash = accountOfKind(context, 'cash');
-  const bank = accountOfKind(context, 'bank');
+  const on = (side: string | null): AccountClue | undefined =>
+    accounts.filter((named) => named.side === side).at(-1);
+  const cash = clueOfSort(clause, 'cash');
+  const bank = clueOfSort(clause, 'bank');
   if (role === 'withdrew' || isTakenOut) {
-    const source = on('from') ?? accounts.find(({ id }) => id !== cash)?.id ?? bank;
-    return [source, on('to') === source ? cash : (on('to') ?? cash)];
+    const source = on('from') ?? accounts.find((named) => !isAll(clause, named, 'cash')) ?? bank;
+    const target = on('to') ?? cash;
+    return [source, isSameAccount(source, target) ? cash : target];
   }
   const card = paidCard(clause, accounts);
   if (card) {
-    return [accounts.find((named) => named !== card)?.id ?? bank, card.id];
+    return [accounts.find((named) => named !== card) ?? bank, card];
   }
   // In "en efectivo en el banco" only the last is where it went.
-  const to = on('to') ?? on(null) ?? null;
-  const other = accounts.find(({ id }) => id !== to)?.id;
-  const usual = role === 'deposited' && to === bank ? cash : bank;
-  return [on('from') ?? other ?? (usual === to ? null : usual), to];
+  const to = on('to') ?? on(null);
+  const other = accounts.find((named) => !to || !isSameAccount(named, to));
+  const usual = role === 'deposited' && to && isAll(clause, to, 'bank') ? cash : bank;
+  return [on('from') ?? other ?? usual, to];
+}
+
+function accountsOf(
+  clause: Clause,
+  isTransfer: boolean,
+): Pick<MoneyEntry, 'accountId' | 'accountChoices' | 'accountSort' | 'toAccountId'> {
+  const named = findAccounts(clause);
+  const [from, to] = isTransfer
+    ? transferEnds(clause, named)
+    : [named.find(({ isLed }) => isLed) ?? named.at(-1) ?? impliedAccount(clause)];
+  const toAccountId = to?.ids.length === 1 ? (to.ids[0] ?? null) : null;
+  const ids = from?.ids.filter((id) => id !== toAccountId) ?? [];
+  return {
+    accountId: ids.length === 1 ? (ids[0] ?? null) : null,
+    accountChoices: ids.length > 1 ? ids : [],
+    accountSort: from?.sort ?? null,
+    toAccountId,
+  };
 }
 
 export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null): Understood | null {
@@ -102,7 +130,7 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
       !accounts.some((named) => overlaps(named, unit)) &&
       (clause.isThing(unit) ||
         (is(unit, 'deposited') && unit !== verb?.unit) ||
-        !is(unit, 'went', 'light', 'each', 'self', 'filler', ...MONEY_VERBS)),
+        !is(unit, 'went', 'light', 'each', 'means', 'self', 'filler', ...MONEY_VERBS)),
   );
   // The words on each side of the amount are trimmed apart, which drops the "for" of "for 20".
   const sides = [
@@ -129,15 +157,13 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
     !note[0];
   const fallback = kind === 'income' ? (isPayday ? 'salary' : 'other-income') : 'other';
   const isTransfer = kind === 'transfer';
-  const [accountId = null, toAccountId = null] = isTransfer
-    ? transferAccounts(clause, accounts)
-    : [(accounts.find(({ isLed }) => isLed) ?? accounts.at(-1))?.id];
+  const ends = accountsOf(clause, isTransfer);
   const times = timesPaid(clause, price);
   const amount =
     times === 1
       ? price.amount
       : { ...price.amount, value: price.amount.value * times, digits: null };
-  const held = accounts[0] && context.accounts.find(({ id }) => id === accountId)?.currency;
+  const held = accounts[0] && context.accounts.find(({ id }) => id === ends.accountId)?.currency;
   const currency = currencyOf(amount, { ...context, baseCurrency: held ?? context.baseCurrency });
   const entry: MoneyEntry = {
     kind,
@@ -145,14 +171,14 @@ export function readMoney(clause: Clause, inherited: MoneyEntry['kind'] | null):
     currency,
     currencyChoices: currency ? [] : (amount.currency?.codes ?? []),
     categoryId: isTransfer ? null : (category?.id ?? seedCategoryId(fallback)),
-    accountId,
-    toAccountId,
+    ...ends,
     day: verb && isBookedFor(clause) ? context.today : clause.day,
     note: clause.textOf(note),
   };
   const marked = [
     price,
     ...accounts,
+    ...clause.units.filter((unit) => is(unit, 'means')),
     ...clause.all('date'),
     ...(category?.span ? [category.span] : []),
   ];

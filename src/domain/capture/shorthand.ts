@@ -1,4 +1,4 @@
-import { type AccountMention, accountOfKind, paidCard } from './accounts';
+import { type AccountMention, isAll, paidCard } from './accounts';
 import { readCurrency } from './amounts';
 import { type Clause, is, overlaps } from './clause';
 import type { MoneyEntry } from './entries';
@@ -137,7 +137,7 @@ export function kindWithoutVerb(money: MoneyClause): MoneyEntry['kind'] | null {
     !known &&
     !is(head, 'states', 'device', 'other') &&
     (accounts.length > 1 ||
-      (accounts[0]?.id !== accountOfKind(clause.context, 'cash') &&
+      (!accounts.some((named) => isAll(clause, named, 'cash')) &&
         is(clause.next(price), 'small') &&
         isPast(clause, head)));
   const isBare = words.length === 0 && (accounts.length > 1 || opens);

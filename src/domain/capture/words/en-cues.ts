@@ -117,6 +117,15 @@ export const EN_CUES: CueWords = {
     card: 'card, credit, visa, mastercard, amex',
     savings: 'saving(s|)',
   },
+  means: {
+    bank: `(by|via|with|through|using) (a|) (bank|wire|e|) transfer, (by|via|with|through|using) (wire|ach|zelle|check|cheque),
+      (by|via|with|on) (direct debit|standing order|direct deposit)`,
+    card: '(by|via|with|using) (contactless|apple pay|google pay)',
+  },
+  impliesAccount: {
+    bank: `deposit(ed|), direct (debit|deposit), transfer(red|), wired, zelle(d|), hit my account,
+      (was|got|been) credited, debited, standing order`,
+  },
   accountNoun: 'account, card, credit card',
   newTask: `(can you|could you|) (please|) (add|create|make|set|set up|new|put|schedule) (a|an|me a|) (new|) ${TASK} (to|),
     make a note to,

@@ -121,6 +121,15 @@ export const ES_CUES: CueWords = {
     card: 'tarjeta, credito',
     savings: 'ahorro(s|)',
   },
+  means: {
+    bank: `(por|con|via|mediante|en) (una|) (transferencia|transfer|transfe) (bancaria|),
+      (por|con|via) (bizum|spei|pse|yape|plin|cheque|deposito|domiciliacion|debito automatico)`,
+    card: 'con (apple pay|google pay)',
+  },
+  impliesAccount: {
+    bank: `deposit(aron|o|ado), ingres(aron|ado), consign(aron|o), transf(eri|erido|irieron|irio|erencia),
+      acredit(aron|o), debit(aron|ado), abonaron, bizum, spei, domiciliad(o|a)`,
+  },
   accountNoun: 'cuenta (de|del|), tarjeta',
   newTask: `${ADD} (una|un|la|como|) (nueva|nuevo|) ${TASK} (nueva|pendiente|), ${TASK} (nueva|pendiente|), recuerdame, recordame, recordarme, recuerdeme,
     acuerdame, acordame, avisame, (hazme|haceme|hacerme) (acordar|recordar|acuerdo), (me|) (puedes|podrias|podes) recordar(me|), me recuerdas,

@@ -1,4 +1,5 @@
 import type { CategoryKey } from '../../money/categories';
+import type { AccountSort } from '../entries';
 import type { PhraseList } from '../phrases';
 
 type ByValue<Value extends string | number = number> = Partial<Record<Value, PhraseList>>;
@@ -132,9 +133,13 @@ export interface CueWords {
   withdrew: PhraseList;
   deposited: PhraseList;
   /** Ways to speak of an account without its name. */
-  account: ByValue<'cash' | 'bank' | 'card' | 'savings'>;
+  account: ByValue<AccountSort>;
   /** Words in the name of such an account. */
-  accountName: ByValue<'cash' | 'bank' | 'card' | 'savings'>;
+  accountName: ByValue<AccountSort>;
+  /** How it was paid, and nothing more: "by transfer". */
+  means: ByValue<AccountSort>;
+  /** Words that only one sort of account can do: "me depositaron". */
+  impliesAccount: ByValue<AccountSort>;
   accountNoun: PhraseList;
   newTask: PhraseList;
   /** "I have to": a task only when it is short and asks for nothing. */
