@@ -3,6 +3,9 @@ import type { ColorName, IconName } from '../appearance';
 export const CATEGORY_KINDS = ['expense', 'income'] as const;
 export type CategoryKind = (typeof CATEGORY_KINDS)[number];
 
+/** Stands in a total for a category's id: a shortfall that the user counts as spending. */
+export const UNLOGGED = 'unlogged';
+
 /** The categories every user starts with. Their names follow the language until renamed. */
 export const SEED_CATEGORIES = {
   food: { kind: 'expense', icon: 'utensils', color: 'orange' },

@@ -7,7 +7,7 @@ import { type Converted, exactly, type Rates } from './rates/rates';
 
 export const TRANSACTION_TYPES = ['expense', 'income', 'transfer', 'refund', 'adjustment'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
-/** An adjustment comes only from setting an account's balance. */
+/** An adjustment comes only from a file: its starting balance, or half of a transfer. */
 export type EntryType = Exclude<TransactionType, 'adjustment'>;
 
 export const MAX_SPLITS = 50;

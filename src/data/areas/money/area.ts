@@ -11,11 +11,13 @@ import {
   settleMergedRepeats,
   startRepeatsDay,
 } from './repeats/upkeep';
+import { statedTables } from './stated/table';
+import { stateAdjustedBalances } from './stated/upgrade';
 import { ACCOUNT_SUMS, CATEGORY_SUMS } from './sums/tables';
 import { worthTables } from './worth-tables';
 
 export const MONEY: Area = {
-  tables: { ...ledgerTables, ...budgetTables, ...worthTables },
+  tables: { ...ledgerTables, ...statedTables, ...budgetTables, ...worthTables },
   derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
   async followUp(change) {
     await keepRecordsFiled(change);
@@ -31,5 +33,8 @@ export const MONEY: Area = {
     await followEditedRepeats(change);
   },
   afterRestore: postDueRepeats,
+  async afterUpgrade(change) {
+    await stateAdjustedBalances(change);
+  },
   exportFields: moneyExportFields,
 };

@@ -25,9 +25,9 @@ export const ledgerTables = {
     name: optional(name),
     kind: oneOf(ACCOUNT_KINDS),
     currency,
-    /** Signed: what is owed is negative. */
+    /** Signed. What it held before its first entry, where no stated balance tells. */
     openingBalance: signedAmountIn('currency'),
-    /** The last day on which the user stated the real balance. */
+    /** From version 1, and emptied once it has become a stated balance. */
     balanceStatedOn: optional(day),
     archived: flag(),
     position,

@@ -1,13 +1,13 @@
 import { deleteHabit } from '@/data/areas/habits/actions';
 import { countCategoryRecords } from '@/data/areas/money/categories';
 import { accountHasRecords } from '@/data/areas/money/ledger/accounts';
+import { accountsWithBalance } from '@/data/areas/money/stated/queries';
 import { removeImportedWorkouts } from '@/data/areas/workouts/named';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { eachPaced, type Pace, UNPACED } from '@/domain/importing/pace';
 
-import { keepStatedBalances } from './stated-balance';
 import { withKey } from './stored-moves';
 import { partTransfers } from './transfers';
 
@@ -28,16 +28,19 @@ async function removeMoney(change: Change, record: Row<'imports'>, pace: Pace): 
     'select id from transactions where deleted_at is null and import_id = ?',
     [record.id],
   );
-  const removed: Row<'transactions'>[] = [];
   for (let start = 0; start < all.length; start += ROWS_PER_STEP) {
     const ids = all.slice(start, start + ROWS_PER_STEP).map(({ id }) => id);
     for (const row of (await change.findAllEvenDeleted('transactions', ids)).values()) {
-      removed.push(change.discard('transactions', row));
+      change.discard('transactions', row);
     }
     await change.flush();
     await pace(start / all.length);
   }
-  await keepStatedBalances(change, removed, -1, null);
+  const stated = await change.rows('stated_balances', {
+    where: 'import_id = ?',
+    args: [record.id],
+  });
+  stated.forEach((row) => change.discard('stated_balances', row));
   const typed = await change.findAllEvenDeleted(
     'transactions',
     record.matches.map(([id]) => id),
@@ -51,12 +54,13 @@ async function removeMoney(change: Change, record: Row<'imports'>, pace: Pace): 
       );
     }
   }
+  const withBalance = await accountsWithBalance(change);
   for (const id of record.madeIds) {
     const [account, category] = [
       await change.find('accounts', id),
       await change.find('categories', id),
     ];
-    if (account && !account.balanceStatedOn && !(await accountHasRecords(change, id))) {
+    if (account && !withBalance.includes(id) && !(await accountHasRecords(change, id))) {
       change.discard('accounts', account);
     }
     if (category && (await countCategoryRecords(change, id)) === 0) {

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
-import { createAccount, setBalance } from '@/data/areas/money/ledger/accounts';
+import { createAccount } from '@/data/areas/money/ledger/accounts';
 import { addTransaction, editTransaction } from '@/data/areas/money/ledger/transactions';
+import { setBalance } from '@/data/areas/money/stated/actions';
 import { accountBalances } from '@/data/areas/money/sums/balances';
 import { createTask } from '@/data/areas/tasks/actions';
 import type { TableName } from '@/data/engine/schema/rows';

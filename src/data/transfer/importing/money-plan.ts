@@ -1,4 +1,5 @@
 import { listAccounts } from '@/data/areas/money/lists';
+import { lastStatedDays } from '@/data/areas/money/stated/queries';
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
@@ -186,9 +187,11 @@ export async function planMoney(
       other.source.isJoined = planned.isJoined;
     }
   }
-  const statedBalances = accountList.flatMap(({ id, name, balanceStatedOn: day }) =>
-    day && firstDays.has(id) && (firstDays.get(id) ?? day) <= day ? [{ name, day }] : [],
-  );
+  const statedDays = await lastStatedDays(db);
+  const statedBalances = accountList.flatMap(({ id, name }) => {
+    const [day, firstDay] = [statedDays.get(id), firstDays.get(id)];
+    return day && firstDay && firstDay <= day ? [{ name, day }] : [];
+  });
   return {
     fresh: joinMarkedSides(fresh),
     transfers,

@@ -17,7 +17,6 @@ import { compareText } from '@/domain/text';
 import type { Filing } from './filing';
 import { exactMinor, type MoneyPlan, type PlannedRow, planMoney } from './money-plan';
 import { idForName, rowPlacer } from './row-ids';
-import { keepStatedBalances } from './stated-balance';
 import { withKey } from './stored-moves';
 import { labelKey, type MoneyReading, type Target } from './targets';
 import { joinTransfers } from './transfers';
@@ -162,7 +161,6 @@ export async function saveMoney(
   }
 
   const written = await writeRows(change, plan, importId, pace);
-  await keepStatedBalances(change, [...written.values()], 1, importId);
   const idOf = (end: string | PlannedRow): string =>
     typeof end === 'string' ? end : (written.get(end)?.id ?? '');
   const pairs = plan.transfers

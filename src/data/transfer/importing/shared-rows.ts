@@ -1,39 +1,23 @@
 import type { Fields } from '@/data/engine/schema/codec';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
-import { minor } from '@/domain/money/amount';
-
-import { effectUpTo, statedDayOf } from './stated-balance';
 
 /**
  * When two devices import the same rows, the rows end up under the import that synced first. The
- * other import then counts only what is left to it, and cancels only that from a stated balance.
+ * other import then counts only what is left to it.
  */
 export async function settleSharedImports(change: Change): Promise<void> {
   for (const record of await change.rows('imports', { where: UNSYNCED })) {
     if (Object.keys(record.accountIds).length === 0) {
       continue;
     }
-    const all = await change.rows('transactions', {
-      where: 'import_id = ?',
-      args: [record.id],
-      withDeleted: true,
-    });
-    const own = all.filter((row) => !statedDayOf(row));
-    if (own.length >= record.count) {
+    const sql = 'select count(*) from transactions where import_id = ?';
+    const count = await change.number(sql, [record.id]);
+    if (count >= record.count) {
       continue;
     }
-    for (const adjustment of all.filter(statedDayOf)) {
-      const { effect } = effectUpTo(
-        own,
-        adjustment.accountId,
-        statedDayOf(adjustment) ?? adjustment.day,
-      );
-      const left = { amount: minor(Math.abs(effect)), accountAmount: minor(-effect) };
-      change.patch('transactions', adjustment, effect === 0 ? { deletedAt: change.now } : left);
-    }
-    const isEmpty = own.length + record.matches.length === 0;
-    change.patch('imports', record, { count: own.length, deletedAt: isEmpty ? change.now : null });
+    const isEmpty = count + record.matches.length === 0;
+    change.patch('imports', record, { count, deletedAt: isEmpty ? change.now : null });
   }
 }
 

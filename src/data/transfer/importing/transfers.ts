@@ -1,4 +1,5 @@
 import { listAccounts } from '@/data/areas/money/lists';
+import { lastStatedDays } from '@/data/areas/money/stated/queries';
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
@@ -51,10 +52,11 @@ export async function offerTransfers(
     return { source, accountId, day, change, currency, note: row.note };
   });
   const stored = await storedEnds(db, rows, days);
+  const statedDays = await lastStatedDays(db);
   // A transfer has one date, and moving a row across a stated balance would change that balance.
   const keepsBalances = (row: End, other: End): boolean =>
     [row, other].every(({ accountId }) => {
-      const statedOn = accounts.get(accountId)?.balanceStatedOn ?? '';
+      const statedOn = statedDays.get(accountId) ?? '';
       return row.day <= statedOn === other.day <= statedOn;
     });
   const others = stored.concat(rows.filter(({ change }) => change > 0));

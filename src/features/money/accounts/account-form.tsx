@@ -42,8 +42,8 @@ function AccountForm({
     name: account?.name ?? '',
     kind: startKind,
     currency: account?.currency ?? settings.baseCurrency,
-    balance: account?.openingBalance
-      ? format.amountInput(asShown(account.kind, account.openingBalance), account.currency)
+    balance: account?.openedWith
+      ? format.amountInput(asShown(account.kind, account.openedWith), account.currency)
       : '',
   });
   const save = useAction(saveAccount, {
@@ -67,7 +67,7 @@ function AccountForm({
       save.setProblems({ openingBalance: parsed.problem });
       return;
     }
-    const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openingBalance));
+    const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openedWith));
     const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
     await save.run(account?.id ?? null, { name, kind, currency, openingBalance });
   }

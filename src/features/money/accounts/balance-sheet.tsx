@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import type { AccountDetail } from '@/data/areas/money/ledger/account-views';
-import { setBalance } from '@/data/areas/money/ledger/accounts';
+import { setBalance } from '@/data/areas/money/stated/actions';
 import { useAppContext } from '@/data/engine/live/live';
 import { minor, parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';

@@ -1,10 +1,11 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
-import { type Minor, minor, ZERO } from '@/domain/money/amount';
+import { type Minor, ZERO } from '@/domain/money/amount';
 
+import { setAsideFrom } from '../set-aside';
 import { type AccountBalance, accountBalances, holdingsOver } from '../sums/balances';
-import { accountHasRecords } from './accounts';
+import { accountHasRecords, openingBalanceOf } from './accounts';
 
 export interface ValuedAccount extends AccountBalance {
   /** In the base currency at today's rate, or null without one. */
@@ -25,20 +26,19 @@ export interface AccountDetail extends ValuedAccount {
   hasRecords: boolean;
   /** What has left the balance for goals, which the account's history does not list. */
   inGoals: Minor;
+  openedWith: Minor | undefined;
 }
 
 export async function accountDetail(db: Reader, id: string): Promise<AccountDetail | null> {
   const [accounts, hasRecords, inGoals] = await Promise.all([
     valuedAccounts(db),
     accountHasRecords(db, id),
-    db.number(
-      `select -sum(c.account_amount) from goal_contributions c join goals g on g.id = c.goal_id
-        where c.deleted_at is null and g.deleted_at is null and c.account_id = ? and c.day <= ?`,
-      [id, db.today],
-    ),
+    setAsideFrom(db, id, db.today),
   ]);
   const account = accounts.find((candidate) => candidate.id === id);
-  return account ? { ...account, hasRecords, inGoals: minor(inGoals) } : null;
+  return account
+    ? { ...account, hasRecords, inGoals, openedWith: await openingBalanceOf(db, account) }
+    : null;
 }
 
 /** An account's balance at the end of each day, as its bank would state it: goals included. */

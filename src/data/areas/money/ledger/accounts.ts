@@ -5,16 +5,15 @@ import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';
 import { hasRecords } from '@/data/engine/store/references';
-import type { Day } from '@/domain/calendar/days';
 import type { AccountKind } from '@/domain/money/accounts';
-import { type Minor, minor, ZERO } from '@/domain/money/amount';
+import { type Minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import { refuseField, refuseFutureDay } from '@/domain/refusal';
+import { refuseField } from '@/domain/refusal';
 import { requireUniqueName } from '@/domain/unique-name';
-import { dayRule, signedAmountRule, validate } from '@/domain/validation';
+import { signedAmountRule, validate } from '@/domain/validation';
 
 import { listAccounts } from '../lists';
-import { balancesOver, holdingsOver } from '../sums/balances';
+import { setBalance } from '../stated/actions';
 
 export interface AccountInput {
   name: string;
@@ -24,28 +23,46 @@ export interface AccountInput {
   openingBalance?: Minor;
 }
 
+const openingSchema = v.object({ openingBalance: v.optional(signedAmountRule) });
+
+const openingId = (accountId: string): string => `opening.${accountId}`;
+
 /** Such an account can only be archived, and its currency is locked. */
-export function accountHasRecords(db: Reader, id: string): Promise<boolean> {
-  return hasRecords(db, 'accounts', id);
+export async function accountHasRecords(db: Reader, id: string): Promise<boolean> {
+  const restated = await db.rows('stated_balances', {
+    where: "account_id = ? and source != 'opening'",
+    args: [id],
+    limit: 1,
+  });
+  return restated.length > 0 || hasRecords(db, 'accounts', id);
+}
+
+/** The balance that the account was opened with, if it was given one. */
+export async function openingBalanceOf(
+  db: Reader,
+  account: Row<'accounts'>,
+): Promise<Minor | undefined> {
+  const opening = await db.find('stated_balances', openingId(account.id));
+  return opening?.amount ?? (account.openingBalance || undefined);
+}
+
+async function open(change: Change, id: string, openingBalance: Minor | undefined): Promise<void> {
+  validate(openingSchema, { openingBalance });
+  if (openingBalance !== undefined) {
+    await setBalance(change, id, openingBalance, { id: openingId(id), source: 'opening' });
+  }
 }
 
 export async function createAccount(
   change: Change,
-  input: AccountInput,
+  { openingBalance, ...input }: AccountInput,
   id?: string,
 ): Promise<Row<'accounts'>> {
-  const accounts = await listAccounts(change);
-  requireUniqueName(accounts, input.name);
-  return change.insert(
-    'accounts',
-    {
-      ...input,
-      openingBalance: input.openingBalance ?? ZERO,
-      balanceStatedOn: input.openingBalance === undefined ? null : change.today,
-      position: await nextPosition(change, 'accounts'),
-    },
-    id,
-  );
+  requireUniqueName(await listAccounts(change), input.name);
+  const position = await nextPosition(change, 'accounts');
+  const account = change.insert('accounts', { ...input, openingBalance: ZERO, position }, id);
+  await open(change, account.id, openingBalance);
+  return account;
 }
 
 /** Returns the account's id, which is a new one after a change of currency. */
@@ -64,15 +81,14 @@ export async function editAccount(
       input.name,
     );
   }
-  const restated = (input.openingBalance ?? row.openingBalance) !== row.openingBalance;
   const edits = {
     name: renamed ? (input.name ?? row.name) : row.name,
     kind: input.kind ?? row.kind,
-    openingBalance: input.openingBalance ?? row.openingBalance,
-    balanceStatedOn: restated ? change.today : row.balanceStatedOn,
   };
-  const currency = input.currency ?? row.currency;
+  const opening = await openingBalanceOf(change, row);
+  const { currency = row.currency, openingBalance = opening } = input;
   if (currency === row.currency) {
+    await open(change, id, openingBalance === opening ? undefined : openingBalance);
     return change.patch('accounts', row, edits).id;
   }
   if (await accountHasRecords(change, id)) {
@@ -80,7 +96,9 @@ export async function editAccount(
   }
   // Another device may have records in the old currency that have not arrived yet.
   change.discard('accounts', row);
-  return change.insert('accounts', { ...row, ...edits, currency }).id;
+  const heir = change.insert('accounts', { ...row, ...edits, currency, openingBalance: ZERO });
+  await open(change, heir.id, openingBalance);
+  return heir.id;
 }
 
 export async function setAccountArchived(
@@ -96,66 +114,4 @@ export async function deleteAccount(change: Change, id: string): Promise<void> {
     refuseField('form', { code: 'accountHasRecords' });
   }
   await change.remove('accounts', id);
-}
-
-const statementSchema = v.object({ balance: signedAmountRule, day: dayRule });
-
-function adjust(change: Change, account: Row<'accounts'>, difference: Minor, day: Day): void {
-  change.insert('transactions', {
-    type: 'adjustment',
-    amount: minor(Math.abs(difference)),
-    currency: account.currency,
-    accountId: account.id,
-    accountAmount: difference,
-    day,
-    source: 'manual',
-  });
-}
-
-/** The first day after `day` for which the user stated the balance, if any. */
-async function nextStatement(db: Reader, account: Row<'accounts'>, day: Day): Promise<Day | null> {
-  const [later] = await db.rows('transactions', {
-    where: "account_id = ? and day > ? and type = 'adjustment' and import_id is null",
-    args: [account.id, day],
-    orderBy: 'day',
-    limit: 1,
-  });
-  return later?.day ?? ((account.balanceStatedOn ?? '') > day ? account.balanceStatedOn : null);
-}
-
-interface Statement {
-  /** Today unless given. */
-  day?: Day;
-  /** The figure includes what is set aside in goals, as a bank's own figure does. */
-  withGoals?: boolean;
-}
-
-/**
- * States the real, signed balance. The difference becomes an adjustment: not spending, not income.
- * A balance stated for a later day stays as it was stated.
- */
-export async function setBalance(
-  change: Change,
-  id: string,
-  balance: Minor,
-  { day = change.today, withGoals = false }: Statement = {},
-): Promise<void> {
-  validate(statementSchema, { balance, day });
-  refuseFutureDay(day, change.today);
-  const row = await change.get('accounts', id);
-  const histories = await (withGoals ? holdingsOver : balancesOver)(change, [day]);
-  const difference = minor(
-    balance - (histories.find((account) => account.id === id)?.balances[0] ?? 0),
-  );
-  validate(statementSchema, { balance: difference, day });
-  const next = await nextStatement(change, row, day);
-  if (day > (row.balanceStatedOn ?? '')) {
-    change.patch('accounts', row, { balanceStatedOn: day });
-  }
-  if (difference !== 0) {
-    adjust(change, row, difference, day);
-    if (next) {
-      adjust(change, row, minor(-difference), next);
-    }
-  }
 }

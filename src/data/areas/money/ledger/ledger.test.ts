@@ -7,16 +7,11 @@ import { recallCategories, suggestNotes } from '@/domain/money/notes';
 
 import { deleteCategory, editCategory } from '../categories';
 import { listCategories } from '../lists';
+import { setBalance } from '../stated/actions';
 import { accountBalances } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
 import { closingBalances } from './account-views';
-import {
-  createAccount,
-  deleteAccount,
-  editAccount,
-  setAccountArchived,
-  setBalance,
-} from './accounts';
+import { createAccount, deleteAccount, editAccount, setAccountArchived } from './accounts';
 import { filteredTotal } from './filtered-total';
 import { transactionPage } from './page';
 import { entryChoices, knownNotes } from './recent';

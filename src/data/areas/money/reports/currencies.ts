@@ -7,6 +7,7 @@ import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/t
 import { allowance } from '@/domain/plans/limits';
 
 import type { Account } from '../lists';
+import { explainedBalances } from '../stated/differences';
 import { holdingsOver } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
 import { firstWorthDay } from '../worth/history';
@@ -38,7 +39,7 @@ export async function currencyReport(db: Reader, asked: DayRange): Promise<Curre
     return null;
   }
   const used = await db.all<{ currency: Currency }>(
-    'select distinct currency from category_sums__keys',
+    'select currency from category_sums__keys union select currency from accounts where deleted_at is null',
   );
   const all = await Promise.all(
     used.map(async ({ currency }) => {
@@ -97,6 +98,7 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
   const eve = from > first ? addDays(from, -1) : first;
   const accounts = (await holdingsOver(db, [eve, to])).filter(({ currency }) => currency !== base);
   const rates = await loadRates(db, [base, ...accounts.map(({ currency }) => currency)]);
+  const stated = await explainedBalances(db, ({ day }) => eve < day && day <= to);
   const report: ExchangeReport = { lines: [], gain: emptyTotal(base) };
   for (const {
     balances: [opened = ZERO, closed = ZERO],
@@ -104,6 +106,11 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
   } of accounts) {
     const within = [account.id, addDays(eve, 1), to];
     const moves = await db.many<Flow>(['day', 'amount'], FLOWS, [...within, ...within]);
+    for (const { accountId, day, difference } of stated) {
+      if (accountId === account.id && difference !== 0) {
+        moves.push({ day, amount: difference });
+      }
+    }
     const valueOf = (amounts: Flow[]): Total => {
       const total = emptyTotal(base);
       for (const { day, amount } of amounts) {

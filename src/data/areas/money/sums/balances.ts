@@ -3,6 +3,8 @@ import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 
 import { type Account, listAccounts } from '../lists';
+import { CONTRIBUTIONS } from '../set-aside';
+import { baselinesOf, originOf, type StatedBalance, statedByAccount } from '../stated/baselines';
 import { toPieces, WITH_PIECES } from './periods';
 
 export interface AccountBalance extends Account {
@@ -26,11 +28,17 @@ const MOVES = `${WITH_PIECES}
     where account_id = k.account_id and period between first_period and last_period) as amount
   from account_sums__keys k cross join pieces`;
 
-// A deleted goal gives its money back, even if another device contributed to it meanwhile.
-const CONTRIBUTIONS = `
-  select c.account_id, c.day, c.account_amount as amount
-  from goal_contributions c join goals g on g.id = c.goal_id
-  where c.deleted_at is null and g.deleted_at is null and c.account_amount is not null`;
+/** The stated balance that decides the balance at the end of each of `days`, which must ascend. */
+function inForceOn(days: Day[], stated: StatedBalance[] = []): (StatedBalance | undefined)[] {
+  let inForce = originOf(stated);
+  let next = 0;
+  return days.map((day) => {
+    for (let row = stated[next]; row && row.day <= day; row = stated[++next]) {
+      inForce = row;
+    }
+    return inForce;
+  });
+}
 
 async function historiesOver(
   db: Reader,
@@ -41,8 +49,9 @@ async function historiesOver(
     const previous = days[index - 1];
     return { from: previous ? addDays(previous, 1) : FIRST_DAY, to };
   });
-  const [accounts, moves, contributions] = await Promise.all([
+  const [accounts, stated, moves, contributions] = await Promise.all([
     listAccounts(db),
+    statedByAccount(db),
     db.many<Move & { rangeIndex: number }>(['accountId', 'rangeIndex', 'amount'], MOVES, [
       toPieces(ranges),
     ]),
@@ -58,12 +67,15 @@ async function historiesOver(
       own[rangeIndex] += amount;
     }
   }
-  return accounts.map((account) => {
-    let balance = account.openingBalance;
-    return {
-      ...account,
-      balances: (steps.get(account.id) ?? []).map((step) => (balance = minor(balance + step))),
-    };
+  const inForce = accounts.map(({ id }) => inForceOn(days, stated.get(id)));
+  const baselineOf = await baselinesOf(db, inForce.flat());
+  return accounts.map((account, index) => {
+    let moved = 0;
+    const balances = (steps.get(account.id) ?? []).map((step, at) => {
+      moved += step;
+      return minor(baselineOf(account, inForce[index]?.[at]) + moved);
+    });
+    return { ...account, balances };
   });
 }
 
@@ -83,10 +95,11 @@ export async function accountBalances(db: Reader, day: Day = db.today): Promise<
   return histories.map(({ balances: [balance = ZERO], ...account }) => ({ ...account, balance }));
 }
 
-/** The day of the oldest transaction, or null without any. */
+/** The day of the oldest transaction or unlogged spending, or null without any. */
 export async function firstTransactionDay(db: Reader): Promise<Day | null> {
   const [row] = await db.all<{ day: Day | null }>(
-    'select min(day) as day from transactions where deleted_at is null',
+    `select min(day) as day from (select min(day) as day from transactions where deleted_at is null
+      union all select min(day) from stated_balances where deleted_at is null and counts_as_spending)`,
   );
   return row?.day ?? null;
 }

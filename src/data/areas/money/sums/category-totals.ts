@@ -1,23 +1,25 @@
+import { loadRates } from '@/data/areas/rates/load';
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import type { Day, DayRange } from '@/domain/calendar/days';
+import { type Day, type DayRange, FIRST_DAY } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
-import type { CategoryKind } from '@/domain/money/categories';
+import { type CategoryKind, UNLOGGED } from '@/domain/money/categories';
 import type { Currency } from '@/domain/money/currency';
 import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 
+import { unloggedWithin } from '../stated/differences';
 import { toPieces, WITH_PIECES } from './periods';
 import { SHAREABLE, type Shareable, sharesOf } from './shares';
 
 export interface CategoryTotal extends Total {
-  /** Null for transactions without a category, or whose category is gone. */
+  /** Null for transactions without a category, or whose category is gone. May be `UNLOGGED`. */
   categoryId: string | null;
   kind: CategoryKind;
 }
 
 export interface PeriodTotals extends DayRange {
-  /** Expenses less refunds. */
+  /** Expenses less refunds, and unlogged spending. */
   spending: Total;
   income: Total;
   /** Largest first. */
@@ -72,18 +74,19 @@ export async function totalsOver(
   { currency = db.settings.baseCurrency, categoryIds, madeIn }: TotalsOptions = {},
 ): Promise<PeriodTotals[]> {
   const wanted = [JSON.stringify(categoryIds ?? []), Number(!categoryIds)];
-  const span = [ranges[0]?.from ?? '', ranges.at(-1)?.to ?? ''];
+  const span = { from: ranges[0]?.from ?? FIRST_DAY, to: ranges.at(-1)?.to ?? FIRST_DAY };
   const summed = (madeIn ?? currency) === currency ? currency : '';
-  const [sums, [foreign], living] = await Promise.all([
+  const [sums, [foreign], living, shortfalls] = await Promise.all([
     db.many<Sum>(['rangeIndex', 'isIncome', 'categoryId', 'amount'], SUMS, [
       toPieces(ranges),
       summed,
       ...wanted,
     ]),
-    db.all<{ list: string }>(FOREIGN, [...span, currency, madeIn ?? null, ...wanted]),
+    db.all<{ list: string }>(FOREIGN, [span.from, span.to, currency, madeIn ?? null, ...wanted]),
     db.values<string>('id', 'select id from categories where deleted_at is null'),
+    categoryIds ? [] : unloggedWithin(db, span),
   ]);
-  const known = new Set<string | null>(living);
+  const known = new Set<string | null>([...living, UNLOGGED]);
   const periods = ranges.map(() => new Map<string, CategoryTotal>());
 
   function totalFor(index: number, isIncome: boolean, id: string | null): CategoryTotal {
@@ -113,6 +116,15 @@ export async function totalsOver(
   for (const { day, type, categoryId, converted, original } of shares) {
     if (!categoryIds || categoryIds.includes(categoryId ?? '')) {
       addTo(totalFor(rangeOf(day), type === 'income', categoryId), converted, original);
+    }
+  }
+  const counted = shortfalls.filter((row) => row.currency === (madeIn ?? row.currency));
+  if (counted.length > 0) {
+    const rates = await loadRates(db, [currency, ...counted.map((row) => row.currency)]);
+    for (const { day, unlogged, currency: held } of counted) {
+      const original = { amount: unlogged, currency: held };
+      const converted = rates.convert(original, currency, day);
+      addTo(totalFor(rangeOf(day), false, UNLOGGED), converted, original);
     }
   }
   return ranges.map(({ from, to }, index) => {

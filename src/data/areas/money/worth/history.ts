@@ -48,11 +48,12 @@ export async function netWorthOver(db: Reader, days: Day[]): Promise<Total[]> {
   });
 }
 
-/** The eve of the first transaction, which shows the opening balances, or the first account's day. */
+/** The eve of the first record, which shows the opening balances, or the first account's day. */
 export async function firstWorthDay(db: Reader): Promise<Day> {
   const [row] = await db.all<{ day: Day | null; opened: number | null }>(
-    `select (select min(day) from transactions where deleted_at is null) as day,
-      (select min(created_at) from accounts where deleted_at is null) as opened`,
+    `select min(day) as day, (select min(created_at) from accounts where deleted_at is null) as opened
+      from (select min(day) as day from transactions where deleted_at is null
+        union all select min(day) from stated_balances where deleted_at is null and source != 'opening')`,
   );
   const eve = row?.day && row.day > FIRST_DAY ? addDays(row.day, -1) : row?.day;
   const opened = fromEpochDay(Math.floor((row?.opened ?? db.now) / DAY_MS));

@@ -1,0 +1,55 @@
+import type { Fields } from '@/data/engine/schema/codec';
+import type { Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import { addToGroup } from '@/domain/collections';
+import { type Minor, minor } from '@/domain/money/amount';
+
+import { movedBefore } from './points';
+
+export type StatedBalance = Row<'stated_balances'>;
+
+/** The order of an account's stated balances, for a statement that calls them `p`. */
+export const STATED_ORDER = 'p.day, p.stated_at nulls last, p.created_at, p.id';
+
+/** By account, oldest first. */
+export async function statedByAccount(db: Reader): Promise<Map<string, StatedBalance[]>> {
+  const names = ['id', ...db.schema.columnsOf('stated_balances').map(({ sqlName }) => sqlName)];
+  const raws = await db.many<Fields>(
+    names,
+    `select * from stated_balances p where deleted_at is null order by ${STATED_ORDER}`,
+  );
+  const groups = new Map<string, StatedBalance[]>();
+  for (const raw of raws) {
+    const row = db.schema.decode('stated_balances', raw);
+    addToGroup(groups, row.accountId, row);
+  }
+  return groups;
+}
+
+/**
+ * The stated balance that an account's earlier history is counted back from. An account that was
+ * never opened with a balance has none, and counts forward from its `openingBalance`.
+ */
+export function originOf(stated: StatedBalance[]): StatedBalance | undefined {
+  const [first] = stated;
+  const isOpened = first?.source === 'file' || stated.some(({ source }) => source === 'opening');
+  return isOpened ? first : undefined;
+}
+
+/** Gives an account's baseline under a stated balance, or under none. */
+export type BaselineOf = (account: Row<'accounts'>, stated: StatedBalance | undefined) => Minor;
+
+/**
+ * A stated balance's baseline is what the account must have begun with for the entries to lead to
+ * it. A balance is a baseline plus the entries so far, and a difference is a step between baselines.
+ */
+export async function baselinesOf(
+  db: Reader,
+  wanted: (StatedBalance | undefined)[],
+): Promise<BaselineOf> {
+  const rows = [...new Set(wanted)].filter((row) => row !== undefined);
+  const sums = await movedBefore(db, rows);
+  const moved = new Map(rows.map((row, index) => [row, sums[index] ?? 0]));
+  return (account, stated) =>
+    stated ? minor(stated.amount - (moved.get(stated) ?? 0)) : account.openingBalance;
+}

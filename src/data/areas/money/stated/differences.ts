@@ -1,0 +1,50 @@
+import type { Reader } from '@/data/engine/store/reader';
+import type { DayRange } from '@/domain/calendar/days';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
+import type { Currency } from '@/domain/money/currency';
+
+import { listAccounts } from '../lists';
+import { baselinesOf, originOf, type StatedBalance, statedByAccount } from './baselines';
+
+export interface ExplainedBalance extends StatedBalance {
+  currency: Currency;
+  /** What the entries since the stated balance before it leave unexplained. Negative is a shortfall. */
+  difference: Minor;
+  /** The shortfall, as a positive amount, if it counts as spending. */
+  unlogged: Minor;
+}
+
+/** The stated balances that pass `isWanted`, by account and then oldest first. */
+export async function explainedBalances(
+  db: Reader,
+  isWanted: (stated: StatedBalance) => boolean,
+): Promise<ExplainedBalance[]> {
+  const [accounts, byAccount] = await Promise.all([listAccounts(db), statedByAccount(db)]);
+  const steps = accounts.flatMap((account) => {
+    const all = byAccount.get(account.id) ?? [];
+    return all.flatMap((stated, index) =>
+      isWanted(stated) ? [{ account, stated, previous: all[index - 1] ?? originOf(all) }] : [],
+    );
+  });
+  const baselineOf = await baselinesOf(
+    db,
+    steps.flatMap(({ stated, previous }) => [stated, previous]),
+  );
+  return steps.map(({ account, stated, previous }) => {
+    const difference = minor(baselineOf(account, stated) - baselineOf(account, previous));
+    const unlogged = stated.countsAsSpending && difference < 0 ? minor(-difference) : ZERO;
+    return { ...stated, currency: account.currency, difference, unlogged };
+  });
+}
+
+/** The stated balances within a range whose shortfall counts as spending. */
+export async function unloggedWithin(
+  db: Reader,
+  { from, to }: DayRange,
+): Promise<ExplainedBalance[]> {
+  const counted = await explainedBalances(
+    db,
+    ({ countsAsSpending, day }) => countsAsSpending && from <= day && day <= to,
+  );
+  return counted.filter(({ unlogged }) => unlogged > 0);
+}
