@@ -1,6 +1,7 @@
 import { HABITS } from './areas/habits/area';
 import { MISSIONS } from './areas/missions/area';
 import { MONEY } from './areas/money/area';
+import { PLANS } from './areas/plans/area';
 import { RATES } from './areas/rates/area';
 import { ROUTINES } from './areas/routines/area';
 import { SETTINGS } from './areas/settings/area';
@@ -19,6 +20,7 @@ const SCHEMA_VERSION = 2;
 /** Each step runs through the areas in this order. */
 export const AREAS: readonly Area[] = [
   SETTINGS,
+  PLANS,
   RATES,
   IMPORTS,
   MONEY,

@@ -19,6 +19,7 @@ export type ProblemCode =
   | 'nameTaken'
   | 'tooMany'
   | 'missingRecord'
+  | 'undoOutdated'
   | 'sameAccount'
   | 'accountHasRecords'
   | 'currencyLocked'

@@ -8,3 +8,8 @@ export function requireUniqueName(others: { name: string }[], name: string): voi
     refuseField('name', { code: 'nameTaken' });
   }
 }
+
+/** How many of these have a name that an earlier one has. */
+export function countNamesakes(records: { name: string }[]): number {
+  return records.length - new Set(records.map(({ name }) => fold(name))).size;
+}

@@ -1,15 +1,24 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { xpLevel } from '@/data/areas/xp/totals';
-import type { Outcome, Store } from '@/data/engine/store/store';
+import type { Outcome, Store, Undoable } from '@/data/engine/store/store';
 import type { Refusal } from '@/domain/refusal';
 import { joinParts } from '@/domain/text';
 import { currentText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
 import { showToast } from '@/platform/feedback/toast';
-import { celebrate, confirm, showSnackbar } from '@/ui/overlays/overlays';
+import {
+  celebrate,
+  confirm,
+  hideSnackbar,
+  showSnackbar,
+  useOverlays,
+} from '@/ui/overlays/overlays';
 
 import { openPaywall } from './navigation';
+
+/** Long enough for the later action to have shown its own Undo, which saves the trial. */
+const UNDO_CHECK_DELAY_MS = 200;
 
 /** Runs a write, and offers Retry for as long as the database fails it. */
 export async function withRetry<Value>(
@@ -55,24 +64,59 @@ async function celebrateNewLevel(store: Store, gained: number): Promise<void> {
   }
 }
 
-async function takeBack(undo: () => Promise<Outcome<void>>): Promise<void> {
+export async function takeBack({ undo }: Undoable): Promise<void> {
   const outcome = await withRetry(undo);
   if (!outcome.ok) {
     reportRefusal(outcome.refusal, false);
   }
 }
 
+/** Calls `onOutdated` once later changes rule the undo out. Returns the way to stop watching. */
+export function watchUndo(store: Store, { canUndo }: Undoable, onOutdated: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isWatching = true;
+  async function check(): Promise<void> {
+    if (!(await canUndo()) && isWatching) {
+      onOutdated();
+    }
+  }
+  function checkSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(check, UNDO_CHECK_DELAY_MS);
+  }
+  const unsubscribe = store.subscribe(checkSoon);
+  checkSoon();
+  return () => {
+    isWatching = false;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+function showUndo(store: Store, done: Undoable, message: string, badge?: string): void {
+  const action = { label: currentText().t('common.undo'), onPress: () => void takeBack(done) };
+  const shown = { message, badge, action };
+  showSnackbar(shown);
+  const stopWatching = watchUndo(store, done, hideSnackbar);
+  const unsubscribe = useOverlays.subscribe(({ snack }) => {
+    if (snack !== shown) {
+      stopWatching();
+      unsubscribe();
+    }
+  });
+}
+
 export function reportSuccess(
   store: Store,
-  { xp, undo }: Extract<Outcome<unknown>, { ok: true }>,
+  outcome: Extract<Outcome<unknown>, { ok: true }>,
   message: string | undefined,
   offerUndo: boolean,
 ): void {
   const { t } = currentText();
+  const { xp } = outcome;
   const badge = xp > 0 ? t('common.xp', { amount: xp }) : undefined;
   if (offerUndo) {
-    const action = { label: t('common.undo'), onPress: () => void takeBack(undo) };
-    showSnackbar({ message: message ?? t('common.saved'), badge, action });
+    showUndo(store, outcome, message ?? t('common.saved'), badge);
   } else if (message ?? badge) {
     showToast(joinParts(message, badge));
   }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { DATABASE_NAME, openDeviceStore } from '@/data/device-store';
 import type { Store } from '@/data/engine/store/store';
+import { hideSnackbar } from '@/ui/overlays/overlays';
 
 export type Session = { name: string } & (
   | { status: 'opening' }
@@ -34,6 +35,8 @@ export async function openSession(
 ): Promise<void> {
   const previous = useSession.getState();
   const report = (session: Session): void => useSession.setState(session, true);
+  // Its Undo belongs to the store that is closing.
+  hideSnackbar();
   report({ name, status: 'opening' });
   try {
     if (previous.status === 'open') {

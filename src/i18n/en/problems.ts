@@ -17,6 +17,7 @@ export const problems = {
   nameTaken: 'That name is already in use.',
   tooMany: 'That’s too many. The most is {{max}}.',
   missingRecord: 'That no longer exists. It may have been deleted.',
+  undoOutdated: 'That can’t be undone now, because of a later change.',
   sameAccount: 'Choose two different accounts.',
   accountHasRecords: 'This account has records. Archive it instead.',
   currencyLocked: 'The currency can’t change once there are records.',

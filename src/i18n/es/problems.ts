@@ -19,6 +19,7 @@ export const problems: typeof english = {
   nameTaken: 'Ese nombre ya está en uso.',
   tooMany: 'Son demasiados. El máximo es {{max}}.',
   missingRecord: 'Eso ya no existe. Puede que se haya eliminado.',
+  undoOutdated: 'Ya no se puede deshacer, porque hubo un cambio después.',
   sameAccount: 'Elige dos cuentas distintas.',
   accountHasRecords: 'Esta cuenta tiene movimientos. Puedes archivarla.',
   currencyLocked: 'La moneda no se puede cambiar si ya hay movimientos.',

@@ -1,8 +1,10 @@
 import type { Area } from '@/data/engine/store/area';
+import { countNamesakes } from '@/domain/unique-name';
 
 import { budgetTables } from './budget-tables';
 import { moneyExportFields } from './export-fields';
 import { ledgerTables } from './ledger-tables';
+import { listAccounts, listCategories } from './lists';
 import { keepRecordsFiled, mendOrphans } from './orphans';
 import { followEditedRepeats, noteEditedRepeats } from './repeats/edited-elsewhere';
 import {
@@ -22,6 +24,11 @@ export const MONEY: Area = {
   async followUp(change) {
     await keepRecordsFiled(change);
     await keepRepeatsInStep(change);
+  },
+  async breaches(db) {
+    const categories = await listCategories(db);
+    const named = categories.map(({ kind, name }) => ({ name: `${kind} ${name}` }));
+    return countNamesakes(named) + countNamesakes(await listAccounts(db));
   },
   async startDay(change) {
     await mendOrphans(change);

@@ -82,6 +82,13 @@ export const STAMP_COLUMNS = {
   deletedAt: optional(number(instantRule)),
 };
 
+/** The `deletedAt` of a row whose making was undone. Nobody deleted it, so it keeps nothing out. */
+export const UNDONE = 1;
+
+export function wasUndone(row: { deletedAt: number | null }): boolean {
+  return row.deletedAt === UNDONE;
+}
+
 /** Selects the rows that this device has made or changed since it last synced. Indexed. */
 export const UNSYNCED = "_status in ('created', 'updated')";
 

@@ -19,8 +19,13 @@ type Step = Action<[], void>;
 
 /** All that the engine, sync, export and restore know of an area. Steps run in the list's order. */
 export interface Area extends Stored {
-  /** Ends every action, in its transaction. It looks at what was written, and mostly returns at once. */
+  /** Ends every action, in its transaction. It looks at what was written, and is undone with it. */
   followUp?: Step;
+  /**
+   * How many times the records break a rule that the area's actions keep, such as one live workout.
+   * An Undo that would raise it is refused.
+   */
+  breaches?: Query<[], number>;
   /** Catches up with the calendar, on every open and when the day changes. Twice is harmless. */
   startDay?: Step;
   /** Sees another device's rows while this device's are still as they were. */

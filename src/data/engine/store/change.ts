@@ -7,6 +7,7 @@ import type { BatchRows, PendingRows, Resolver, Watermelon } from '../database/w
 import { checkFields, encodeValue, type Fields } from '../schema/codec';
 import type { NewValues, Patch, Row, TableName } from '../schema/rows';
 import { SYNC_STATE } from '../schema/schema';
+import { wasUndone } from '../schema/table';
 import { type Context, type Local, Reader, type ReaderServices } from './reader';
 import { localSource, Writes } from './staleness';
 
@@ -61,20 +62,24 @@ export class Change extends Reader {
     values: NewValues<Name>,
     id = this.newId(),
   ): Row<Name> {
-    const stamped = { createdAt: this.now, updatedAt: this.now, ...values };
+    const stamped = { ...this.newStamps(), ...values };
     const row = checkFields(this.schema.columnsOf(table), stamped);
     row.id = validate(idRule, id);
     return this.stage(table, null, row as Row<Name>);
   }
 
-  /** Makes the row with this id hold these values, creating or reviving it as needed. */
+  /** Makes the row with this id hold these values, creating or reviving it. An undone one starts afresh. */
   async put<Name extends TableName>(
     table: Name,
     id: string,
     values: NewValues<Name>,
   ): Promise<Row<Name>> {
     const row = await this.findEvenDeleted(table, id);
-    const revived = { deletedAt: null, ...values } as Patch<Name>;
+    const blank =
+      row &&
+      wasUndone(row) &&
+      checkFields(this.schema.columnsOf(table), { ...this.newStamps(), ...values });
+    const revived = (blank || { deletedAt: null, ...values }) as Patch<Name>;
     return row ? this.patch(table, row, revived) : this.insert(table, values, id);
   }
 
@@ -176,6 +181,10 @@ export class Change extends Reader {
   override async raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
     await this.flush();
     return this.connection.query(sql, args);
+  }
+
+  private newStamps(): Fields {
+    return { createdAt: this.now, updatedAt: this.now };
   }
 
   private latest<Name extends TableName>(table: Name, id: string): Row<Name> | undefined {

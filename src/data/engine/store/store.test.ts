@@ -55,9 +55,7 @@ test('bad values are refused at their fields', async () => {
 test('undo takes back its own columns and keeps a later edit', async () => {
   const app = await openTestApp();
   const { id } = await app.act(addProject, 'Work');
-  const edit = await app.store.run((change) =>
-    change.update('projects', id, { name: 'Job', color: 'red' }),
-  );
+  const edit = await app.store.run((change) => change.update('projects', id, { name: 'Job' }));
   await app.act((change) => change.update('projects', id, { color: 'teal' }));
   await edit.undo();
   expect(await app.read((db) => db.get('projects', id))).toMatchObject({

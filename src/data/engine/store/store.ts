@@ -11,13 +11,21 @@ import type { Area } from './area';
 import { finishUpgrades, runStep, UPGRADED_FROM } from './area-steps';
 import { type Action, Change, type ChangeServices } from './change';
 import { KeptResults } from './kept-results';
+import { refuseUndo, undoLate } from './late-undo';
 import { type Context, type Query, Reader } from './reader';
 import { type Reads, type StoreEvent, touches, Writes } from './staleness';
 import { Turns } from './turns';
-import { journalOf, undoJournal } from './undo';
+import { type Journal, journalOf, undoJournal } from './undo';
+
+export interface Undoable {
+  /** Refused once it no longer fits what has happened since. */
+  undo: () => Promise<Outcome<void>>;
+  /** Tries the undo, and keeps nothing of it. */
+  canUndo: () => Promise<boolean>;
+}
 
 export type Outcome<Value> =
-  | { ok: true; value: Value; xp: number; undo: () => Promise<Outcome<void>> }
+  | ({ ok: true; value: Value; xp: number } & Undoable)
   | { ok: false; refusal: Refusal };
 
 export interface Device {
@@ -52,6 +60,8 @@ export class Store {
   private readonly turns = new Turns();
   private readonly listeners = new Set<(event: StoreEvent) => void>();
   private stored: StoredContext;
+  /** Counts the commits that wrote records. */
+  private revision = 0;
 
   private constructor(options: StoreOptions) {
     const { connection, schema, areas, newId } = options;
@@ -139,19 +149,41 @@ export class Store {
     const change = new Change(this.services, this.context, clock().now);
     const { value, journal, stored } = await inTransaction(connection, async () => {
       const result = await action(change);
-      // Follow-ups run again after an undo, so only the action's own writes need taking back.
-      const own = journalOf(change);
       await runStep(change, 'followUp');
       await change.flush();
       return {
         value: result,
-        journal: own,
+        journal: journalOf(change),
         stored: touches(change.writes, this.stored) ? await this.readContext() : this.stored,
       };
     });
     this.stored = stored;
+    if ([...change.writes.keys()].some((source) => this.schema.isTable(source))) {
+      this.revision += 1;
+    }
     this.announce(change.writes);
-    return { ok: true, value, xp: xpGained(change), undo: () => this.run(undoJournal, journal) };
+    return { ok: true, value, xp: xpGained(change), ...this.undoable(journal, change.now) };
+  }
+
+  private undoable(journal: Journal, madeAt: number): Undoable {
+    const { revision } = this;
+    const undo = (change: Change): Promise<void> =>
+      this.revision === revision ? undoJournal(change, journal) : undoLate(change, journal, madeAt);
+    return {
+      undo: () => this.run(undo),
+      canUndo: async () => {
+        let fits = this.revision === revision;
+        if (!fits) {
+          await this.run(async (change) => {
+            await undo(change);
+            fits = true;
+            // Rolls the trial back.
+            refuseUndo();
+          });
+        }
+        return fits;
+      },
+    };
   }
 
   private announce(writes: Writes): void {

@@ -69,7 +69,12 @@ function handsOn(app: TestApp, undos: (() => Promise<unknown>)[] = []): Hands {
       const { refusal } = outcome;
       throw refusal.kind === 'failed' ? refusal.cause : new Error(JSON.stringify(refusal));
     }
-    undos.unshift(outcome.undo);
+    undos.unshift(async () => {
+      const undone = await outcome.undo();
+      if (!undone.ok) {
+        throw new Error(`Undo was refused: ${JSON.stringify(undone.refusal)}`);
+      }
+    });
     return outcome.value;
   }
   return { today: app.store.context.today, read: app.read, refused: app.refused, act };

@@ -3,6 +3,7 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { Fields } from '@/data/engine/schema/codec';
 import type { TableName } from '@/data/engine/schema/rows';
+import { UNDONE } from '@/data/engine/schema/table';
 import type { ExportFields } from '@/data/engine/store/area';
 import type { Reader } from '@/data/engine/store/reader';
 import type { NumberMarks } from '@/domain/decimal';
@@ -50,7 +51,7 @@ async function deletedIds(db: Reader): Promise<Record<string, string[]>> {
   const deleted: Record<string, string[]> = {};
   for (const table of db.schema.tableNames) {
     const rows = await db.all<{ id: string }>(
-      `select id from ${table} where deleted_at is not null`,
+      `select id from ${table} where deleted_at != ${UNDONE}`,
     );
     deleted[table] = rows.map(({ id }) => id);
   }

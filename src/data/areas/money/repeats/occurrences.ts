@@ -1,5 +1,6 @@
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
+import { wasUndone } from '@/data/engine/schema/table';
 import type { Reader, Selection } from '@/data/engine/store/reader';
 import { type Day, isDay, laterOf } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
@@ -43,7 +44,7 @@ function stateOf(rule: Rule, exception?: Exception, posting?: Posting): Occurren
     return 'skipped';
   }
   // Deleting what posted itself is final. Deleting a confirmed bill only takes the tick back.
-  return posting && rule.postsItself ? 'deleted' : 'open';
+  return posting && !wasUndone(posting) && rule.postsItself ? 'deleted' : 'open';
 }
 
 export function occurrenceFrom(

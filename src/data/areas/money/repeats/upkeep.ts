@@ -21,7 +21,7 @@ export async function postDueRepeats(change: Change): Promise<void> {
     try {
       const values = postedValues(books, occurrence, occurrence.dueDay);
       const repeatId = occurrence.rule.id;
-      change.insert('transactions', { ...values, source: 'repeat', repeatId }, occurrence.id);
+      await change.put('transactions', occurrence.id, { ...values, source: 'repeat', repeatId });
     } catch (error) {
       // One that cannot be priced stays in the upcoming list as due, and must not stop the day.
       if (!(error instanceof Refused)) {

@@ -1,0 +1,7 @@
+import type { Area } from '@/data/engine/store/area';
+
+import { readOnlyCount } from './active-choice';
+
+export const PLANS: Area = {
+  breaches: readOnlyCount,
+};
