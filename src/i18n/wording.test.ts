@@ -91,3 +91,22 @@ test('durations and repeats read as words', () => {
   );
   expect(formats('es-ES').repeat({ unit: 'month', interval: 1 })).toBe('Cada mes');
 });
+
+test('a repeat is worded whole in both languages', () => {
+  const monthly = { unit: 'month', interval: 1 };
+  const repeats = [
+    { ...monthly, monthDays: [22, 31], weekend: 'before', times: 6 },
+    { ...monthly, monthDays: [31], weekend: 'before' },
+    { ...monthly, nthWeekday: { nth: 3, weekday: 5 } },
+  ];
+  expect(repeats.map(wordingFor('en', 'US').format.repeat)).toEqual([
+    'Every month on the 22nd and the last day, before a weekend, 6 times',
+    'Every month on the last working day',
+    'Every month on the third Friday',
+  ]);
+  expect(repeats.map(wordingFor('es', 'MX').format.repeat)).toEqual([
+    'Cada mes: el 22 y el último día, antes del fin de semana, 6 veces',
+    'Cada mes: el último día hábil',
+    'Cada mes: el tercer viernes',
+  ]);
+});

@@ -1,10 +1,10 @@
-import { WEEKDAYS } from '@/domain/calendar/days';
 import type { Repeat } from '@/domain/calendar/repeat';
 import type { Problem } from '@/domain/problems';
 import type { Language } from '@/domain/settings';
 
 import { type DateFormats, dateFormats } from './date-formats';
 import { type NumberFormats, numberFormats } from './number-formats';
+import { repeatWords } from './repeat-words';
 import { type Translate, translatorFor } from './translate';
 
 export interface Formats extends NumberFormats, DateFormats {
@@ -30,18 +30,7 @@ export function wordingFor(language: Language, region: string | null, hour12?: b
   const format: Formats = {
     ...numberFormats(locale),
     ...dates,
-    repeat(repeat) {
-      if (!repeat) {
-        return t('ui.repeat.none');
-      }
-      const every = t(`ui.repeat.every.${repeat.unit}`, { count: repeat.interval });
-      const days = WEEKDAYS.filter(
-        (day) => repeat.unit === 'week' && repeat.weekdays?.includes(day),
-      )
-        .map((day) => dates.weekday(day, 'short'))
-        .join(', ');
-      return days ? t('ui.repeat.onDays', { every, days }) : every;
-    },
+    repeat: (repeat) => (repeat ? repeatWords(t, dates, repeat) : t('ui.repeat.none')),
     problem: ({ code, params }) => t(`problems.${code}`, params),
     capitalize: (text) => text.charAt(0).toUpperCase() + text.slice(1),
   };
