@@ -31,3 +31,11 @@ test('each .web file exports what its phone sibling does', () => {
 test('the lock file names no registry', () => {
   expect(readFileSync('package-lock.json', 'utf8')).not.toContain('"resolved":');
 });
+
+test('each patched package is pinned to the version that its patch was made for', () => {
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  for (const patch of filesUnder(['patches'])) {
+    const [, name, version] = /^patches\/(.+?)\+(\d+\.\d+\.\d+)/.exec(patch);
+    expect(dependencies[name.replace('+', '/')], patch).toBe(version);
+  }
+});

@@ -5,10 +5,20 @@ import type { Store } from '@/data/engine/store/store';
 import { quietBackupReminder } from '@/data/online/backup/reminder';
 import { currentText } from '@/i18n';
 import { shareFile } from '@/platform/files/share-file';
-import { showSnackbar } from '@/ui/overlays/overlays';
+import { confirm, showSnackbar } from '@/ui/overlays/overlays';
 
 /** Outside any screen, so that leaving Settings and coming back starts no second export. */
 const useProgress = create<{ progress: number | null }>(() => ({ progress: null }));
+
+function confirmSaved(): Promise<boolean> {
+  const { t } = currentText();
+  return confirm({
+    title: t('backup.export.savedQuestion'),
+    message: t('backup.export.savedWhy'),
+    confirmLabel: t('backup.export.saved'),
+    cancelLabel: t('backup.export.notSaved'),
+  });
+}
 
 async function exportData(store: Store): Promise<void> {
   if (useProgress.getState().progress !== null) {
@@ -21,8 +31,14 @@ async function exportData(store: Store): Promise<void> {
     const zip = await store.read(exportZip, format.marks, (fraction) =>
       useProgress.setState({ progress: Math.round(fraction * 100) / 100 }),
     );
-    await shareFile(`money-habits-${store.context.today}.zip`, zip, 'application/zip');
-    await store.run(quietBackupReminder);
+    const result = await shareFile(
+      `money-habits-${store.context.today}.zip`,
+      zip,
+      'application/zip',
+    );
+    if (result === 'shared' || (result === 'unknown' && (await confirmSaved()))) {
+      await store.run(quietBackupReminder);
+    }
   } catch (error) {
     console.error(error);
     showSnackbar({ message: t('backup.export.failed') });

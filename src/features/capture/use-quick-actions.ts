@@ -15,9 +15,5 @@ export function useQuickActions(): void {
       { title: t('capture.field'), symbol: 'keyboard', href: TYPE },
     ]);
   }, [t]);
-  // At launch the navigator mounts in the same commit, so the push waits a turn.
-  useEffect(
-    () => onQuickAction((href) => setTimeout(() => router.navigate(href === SPEAK ? SPEAK : TYPE))),
-    [],
-  );
+  useEffect(() => onQuickAction((href) => router.navigate(href === SPEAK ? SPEAK : TYPE)), []);
 }

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { useStore } from '@/data/engine/live/live';
 import { type PastImport, undoImport } from '@/data/transfer/importing/history';
-import { screenPace } from '@/data/transfer/importing/pace';
 import type { Prepared } from '@/data/transfer/importing/preview';
 import { saveImport } from '@/data/transfer/importing/save';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
 import { showToast } from '@/platform/feedback/toast';
+import { screenPace } from '@/platform/lifecycle/pace';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';

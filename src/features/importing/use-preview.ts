@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 
 import { useStore } from '@/data/engine/live/live';
-import { screenPace } from '@/data/transfer/importing/pace';
 import {
   type Choices,
   NO_CHOICES,
@@ -15,6 +14,7 @@ import type { NamedFile } from '@/domain/importing/read-file';
 import { MAX_FILE_BYTES, Unreadable } from '@/domain/importing/unreadable';
 import { useText } from '@/i18n';
 import { pickFile } from '@/platform/files/pick-file';
+import { screenPace } from '@/platform/lifecycle/pace';
 import { deviceLocale } from '@/platform/locale';
 
 import { describeUnreadable } from './causes';

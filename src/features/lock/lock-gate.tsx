@@ -9,7 +9,7 @@ import { EmptyState } from '@/ui/layout/notice';
 import { themedStyles } from '@/ui/theme/theme';
 
 import { useSession } from '../shared/session';
-import { followAppState, loadLock, unlock, useLock } from './lock-state';
+import { followAppState, loadLock, startLock, unlock, useLock } from './lock-state';
 
 /** Sheets are windows of their own, so the cover has to be a window above them. */
 function Cover({ locked }: { locked: boolean }): ReactNode {
@@ -44,7 +44,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     setStarted(true);
   }
   useEffect(() => {
-    void loadLock().then(() => (useLock.getState().locked ? unlock() : undefined));
+    void startLock();
     const listener = AppState.addEventListener('change', followAppState);
     // Deleting all data also removes the setting, and then opens a new session.
     const unsubscribe = useSession.subscribe(({ status }) => status === 'open' && loadLock());

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { currentText } from '@/i18n';
 import { checkOwner, hidePreview, type OwnerCheck } from '@/platform/security/device-lock';
-import { secrets } from '@/platform/security/secrets';
+import { readLockSetting, writeLockSetting } from '@/platform/security/lock-setting';
 
 /** Long enough to pick a file or answer a message without being asked again. */
 const GRACE_MS = 30_000;
@@ -53,7 +53,7 @@ function apply(enabled: boolean): void {
 
 /** A setting that cannot be read counts as on, since the owner can always get in. */
 export async function loadLock(): Promise<void> {
-  apply((await secrets.read('app-lock').catch(() => 'on')) !== null);
+  apply(await readLockSetting().catch(() => true));
 }
 
 /** Both ways need the owner, which also shows that they can get back in. */
@@ -62,9 +62,22 @@ export async function setLock(enabled: boolean): Promise<OwnerCheck> {
   if (check === 'refused' || (enabled && check === 'noScreenLock')) {
     return check;
   }
-  await (enabled ? secrets.write('app-lock', 'on') : secrets.remove('app-lock'));
+  await writeLockSetting(enabled);
   apply(enabled);
   return 'passed';
+}
+
+/**
+ * For each start of the screens. Android can recreate them while this state lives on, by then with
+ * a prompt that will never answer and a return that nobody heard of.
+ */
+export async function startLock(): Promise<void> {
+  useLock.setState({ asking: false });
+  followAppState('active');
+  await loadLock();
+  if (useLock.getState().locked) {
+    await unlock();
+  }
 }
 
 export function followAppState(state: AppStateStatus): void {

@@ -21,6 +21,7 @@ import type { Tone } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';
 import { refreshReminders } from './reminders';
+import { openExactTiming } from './wording';
 
 const LOOKS: Record<ReminderKind, { icon: IconSource; tone: Tone }> = {
   habit: { icon: 'flame', tone: 'habits' },
@@ -101,7 +102,7 @@ export function RemindersSection(): ReactNode {
             title={t('reminders.exact')}
             subtitle={t('reminders.exactWhy')}
             chevron
-            onPress={() => void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')}
+            onPress={openExactTiming}
           />
         )}
       </Card>

@@ -42,7 +42,10 @@ export function Reminders(): ReactNode {
     const service = new ReminderService(store, notifications, reminderWording);
     running = service;
     // Coming back finds a new time zone or permission. Leaving must not wait for a timer.
-    const subscription = AppState.addEventListener('change', () => void service.refresh());
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => void (state === 'active' ? service.resume() : service.refresh()),
+    );
     return () => {
       subscription.remove();
       void service.stop();

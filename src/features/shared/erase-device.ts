@@ -5,6 +5,7 @@ import type { Store } from '@/data/engine/store/store';
 import { deleteDatabase } from '@/platform/database/database-removal';
 import { forgetSharedFiles } from '@/platform/files/share-file';
 import { notifications } from '@/platform/notifications/notifications';
+import { writeLockSetting } from '@/platform/security/lock-setting';
 import { SECRET_NAMES } from '@/platform/security/secret-names';
 import { secrets } from '@/platform/security/secrets';
 
@@ -12,6 +13,7 @@ import { openSession, useSession } from './session';
 
 async function removeEverything(): Promise<void> {
   await Promise.all(SECRET_NAMES.map((name) => secrets.remove(name)));
+  await writeLockSetting(false);
   await deleteDatabase(DATABASE_NAME);
   forgetSharedFiles();
   // With the store closed, nothing can set a reminder again.

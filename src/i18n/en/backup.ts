@@ -4,6 +4,10 @@ export const backup = {
     title: 'Export',
     about: 'Everything in one zip, as JSON and CSV',
     working: 'Exporting',
+    savedQuestion: 'Did you save the file?',
+    savedWhy: 'If not, the app will remind you to keep a copy.',
+    saved: 'I saved it',
+    notSaved: 'Not yet',
     failed: 'The export failed. Check your free space and try again.',
   },
   reminder: {

@@ -95,7 +95,7 @@ export const capture = {
     },
     switchedOff: {
       title: 'Speech recognition is unavailable',
-      text: 'Check that dictation is turned on in this device’s settings, or type instead.',
+      text: 'This language isn’t downloaded for dictation, or dictation is off. Check both in the keyboard settings, or type instead.',
     },
     silence: {
       title: 'Nothing was heard',

@@ -6,6 +6,10 @@ export const backup: typeof english = {
     title: 'Exportar',
     about: 'Todo en un zip, en JSON y CSV',
     working: 'Exportando',
+    savedQuestion: '¿Guardaste el archivo?',
+    savedWhy: 'Si no, la app te recordará que guardes una copia.',
+    saved: 'Lo guardé',
+    notSaved: 'Todavía no',
     failed: 'No se pudo exportar. Revisa el espacio libre e inténtalo de nuevo.',
   },
   reminder: {

@@ -100,7 +100,7 @@ export const capture: typeof english = {
     },
     switchedOff: {
       title: 'El reconocimiento de voz no está disponible',
-      text: 'Comprueba que el dictado esté activado en los ajustes del dispositivo o escribe la frase.',
+      text: 'Este idioma no está descargado para el dictado, o el dictado está desactivado. Revisa ambos en los ajustes del teclado o escribe la frase.',
     },
     silence: {
       title: 'No se oyó nada',

@@ -1,4 +1,7 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import { Turns } from '@/domain/turns';
 
 import type { SqlConnection, SqlRow } from './sql-connection';
 import { claimStorage, JOURNAL_PRAGMAS } from './storage';
@@ -8,14 +11,22 @@ const MAX_IDLE_COPIES = 8;
 // It fills only as pages are read. With the usual 2 MB, a search or a restore reads each many times.
 const PAGE_CACHE_KILOBYTES = 24_000;
 
+/**
+ * On Android, a call looks its objects up in a map with no lock, and making a new one can resize
+ * that map under it. So there a statement or a database is made only while no other call runs.
+ */
+const turns = Platform.OS === 'android' ? new Turns() : null;
+const making = <Value>(work: () => Promise<Value>): Promise<Value> => turns?.write(work) ?? work();
+const using = <Value>(work: () => Promise<Value>): Promise<Value> => turns?.read(work) ?? work();
+
 function finalize(statements: SQLiteStatement[]): Promise<unknown> {
-  return Promise.all(statements.map((statement) => statement.finalizeAsync()));
+  return Promise.all(statements.map((statement) => using(() => statement.finalizeAsync())));
 }
 
 /** `onWaiting` is called if another browser tab holds the database; opening resumes when it closes. */
 export async function openConnection(name: string, onWaiting: () => void): Promise<SqlConnection> {
   await claimStorage(onWaiting);
-  const database = await openDatabaseAsync(name);
+  const database = await making(() => openDatabaseAsync(name));
   try {
     await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}; ${JOURNAL_PRAGMAS}`);
   } catch (error) {
@@ -30,7 +41,8 @@ export async function openConnection(name: string, onWaiting: () => void): Promi
   async function release(sql: string, statement: SQLiteStatement): Promise<void> {
     const copies = idle.get(sql) ?? [];
     if (copies.length >= MAX_IDLE_COPIES) {
-      return statement.finalizeAsync();
+      await finalize([statement]);
+      return;
     }
     // Added afresh, so that the first key is the least recently used.
     idle.delete(sql);
@@ -43,15 +55,15 @@ export async function openConnection(name: string, onWaiting: () => void): Promi
   }
 
   return {
-    exec: (sql) => database.execAsync(sql),
+    exec: (sql) => using(() => database.execAsync(sql)),
     async query(sql, args) {
-      const statement = idle.get(sql)?.pop() ?? (await database.prepareAsync(sql));
+      const statement = idle.get(sql)?.pop() ?? (await making(() => database.prepareAsync(sql)));
       let rows: SqlRow[];
       try {
-        rows = await (await statement.executeAsync<SqlRow>(args)).getAllAsync();
+        rows = await using(async () => (await statement.executeAsync<SqlRow>(args)).getAllAsync());
       } catch (error) {
         // Finalising a failed statement reports the same failure again.
-        await statement.finalizeAsync().catch(() => undefined);
+        await finalize([statement]).catch(() => undefined);
         throw error;
       }
       await release(sql, statement);

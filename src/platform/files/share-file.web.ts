@@ -12,4 +12,5 @@ export const shareFile: typeof native.shareFile = async (name, bytes, mimeType) 
   link.href = lastUrl;
   link.download = name;
   link.click();
+  return 'shared';
 };

@@ -8,25 +8,24 @@ export interface QuickAction {
   href: string;
 }
 
-let launchAction = QuickActions.initial;
-
-/** What a long press on the app's icon offers. */
+/** What a long press on the app's icon offers on iOS. Android's shortcuts are links in its manifest. */
 export function offerQuickActions(actions: QuickAction[]): void {
+  if (Platform.OS !== 'ios') {
+    return;
+  }
   const items = actions.map(({ title, symbol, href }) => ({
     id: href,
     title,
-    icon: Platform.OS === 'ios' ? `symbol:${symbol}` : null,
+    icon: `symbol:${symbol}`,
   }));
-  // Some Android launchers take no shortcuts, and the app works without them.
-  QuickActions.setItems(items).catch(() => undefined);
+  QuickActions.setItems(items).catch(console.error);
 }
 
-/** Reports the action that started the app, once, and every later one. Returns how to stop. */
+/**
+ * Returns how to stop. Under scenes the module is not told of the action that starts a closed app,
+ * which therefore opens on Home.
+ */
 export function onQuickAction(open: (href: string) => void): () => void {
-  if (launchAction) {
-    open(launchAction.id);
-    launchAction = undefined;
-  }
   const subscription = QuickActions.addListener(({ id }) => open(id));
   return () => subscription.remove();
 }

@@ -27,6 +27,8 @@ export interface NotificationLabels {
 export interface NotificationQueue {
   /** `exact-on-request` is Android 12 and later; `while-open` is a browser. */
   delivery: 'exact' | 'exact-on-request' | 'while-open';
+  /** From Android 14, on-time alarms are off until the user allows them. */
+  startsInexact?: boolean;
   /** Names the Android channels and the Done button. Call it before asking or scheduling. */
   prepare(labels: NotificationLabels): Promise<void>;
   permission(): Promise<NotificationPermission>;

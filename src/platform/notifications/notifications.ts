@@ -6,6 +6,7 @@ import type { NotificationPermission, NotificationQueue } from './notification-q
 const WITH_DONE = 'finishable';
 const DONE_ACTION = 'done';
 const ANDROID_12 = 31;
+const ANDROID_14 = 34;
 
 function permissionOf({
   granted,
@@ -20,6 +21,7 @@ function permissionOf({
 export const notifications: NotificationQueue = {
   delivery:
     Platform.OS === 'android' && Platform.Version >= ANDROID_12 ? 'exact-on-request' : 'exact',
+  startsInexact: Platform.OS === 'android' && Platform.Version >= ANDROID_14,
 
   async prepare({ channels, done }) {
     Notifications.setNotificationHandler({

@@ -2,6 +2,8 @@ import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-lo
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
+let previewKey = 0;
+
 export type OwnerCheck = 'passed' | 'refused' | 'noScreenLock';
 
 /** Biometrics, with the phone's passcode as the way in when they fail or are not set up. */
@@ -19,10 +21,16 @@ export async function checkOwner(promptMessage: string): Promise<OwnerCheck> {
 
 /**
  * Android takes the app switcher's picture before the app can draw a cover, so the window is marked
- * secure, which also stops screenshots. iOS gives notice in time.
+ * secure, which also stops screenshots. iOS gives notice in time. A recreated activity has a new
+ * window, and the module skips a key that it holds, so each call marks it under a new key.
  */
 export async function hidePreview(hidden: boolean): Promise<void> {
-  if (Platform.OS === 'android') {
-    await (hidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+  if (Platform.OS !== 'android') {
+    return;
   }
+  const held = previewKey++;
+  await Promise.all([
+    hidden && preventScreenCaptureAsync(`lock-${previewKey}`),
+    allowScreenCaptureAsync(`lock-${held}`),
+  ]);
 }

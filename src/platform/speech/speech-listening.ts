@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/settings';
 
 import { recognizer } from './speech';
-import type { SpeechListener, SpeechSession } from './speech-type';
+import type { SpeechListener, SpeechProblem, SpeechSession } from './speech-type';
 
 /** Apple's advice for `contextualStrings`. */
 const MAX_HINTS = 100;
@@ -21,9 +21,9 @@ export function listen(wanted: string[], hints: string[], listener: SpeechListen
   let cancelled = false;
   let heard = false;
 
-  function attempt([locale, ...others]: string[]): void {
+  function attempt([locale, ...others]: string[], lack: SpeechProblem = 'noModel'): void {
     if (!locale) {
-      return listener.onEnd('noModel');
+      return listener.onEnd(lack);
     }
     session = recognizer.start(locale, hints.slice(0, MAX_HINTS), {
       onStart: listener.onStart,
@@ -34,8 +34,9 @@ export function listen(wanted: string[], hints: string[], listener: SpeechListen
         }
       },
       onEnd(problem) {
-        if (problem === 'noModel') {
-          attempt(others);
+        // iOS gives one error for dictation that is off and for a model that is not installed.
+        if (problem === 'noModel' || problem === 'switchedOff') {
+          attempt(others, problem === 'noModel' ? lack : problem);
         } else {
           const isQuiet = problem === null || problem === 'silence';
           listener.onEnd(isQuiet ? (heard ? null : 'silence') : problem);

@@ -3,7 +3,7 @@ export type SpeechProblem =
   /** This device or browser cannot promise to keep the audio to itself. */
   | 'unsupported'
   | 'noModel'
-  /** The system's dictation is switched off. */
+  /** The system's dictation is switched off or, on iOS, lacks its model. */
   | 'switchedOff'
   | 'silence'
   | 'interrupted'

@@ -6,6 +6,29 @@ import { type Recognizer, type SpeechProblem, speechProblemOf } from './speech-t
 /** Before this, the module falls back to the network recogniser whatever it is asked. */
 const FIRST_ON_DEVICE_ANDROID = 33;
 
+let openSessions = 0;
+
+/**
+ * The iOS module never gives the audio session back, so music would stay paused. That can be done
+ * only once its engine has stopped, which `end` says, and not while another attempt is listening.
+ */
+function releaseAudioAtEnd(): void {
+  const subscription = speech.addListener('end', () => {
+    // After the session's own listener, which closes it.
+    queueMicrotask(() => {
+      if (openSessions > 0) {
+        return;
+      }
+      subscription.remove();
+      try {
+        speech.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+      } catch (error) {
+        console.warn('The audio session was not released', error);
+      }
+    });
+  });
+}
+
 function keepsAudioOnDevice(): boolean {
   if (Platform.OS === 'android') {
     return Platform.Version >= FIRST_ON_DEVICE_ANDROID && speech.supportsOnDeviceRecognition();
@@ -29,9 +52,6 @@ export const recognizer: Recognizer = {
       return 'denied';
     }
     // iOS lists every language as installed, so there only starting can tell.
-    if (Platform.OS !== 'android') {
-      return wanted;
-    }
     const installed = closest(wanted, (await speech.getSupportedLocales({})).installedLocales);
     return installed.length > 0 ? installed : 'noModel';
   },
@@ -39,7 +59,14 @@ export const recognizer: Recognizer = {
   start(locale, hints, listener) {
     let started = false;
     let settled = '';
-    const release = (): void => subscriptions.forEach((subscription) => subscription.remove());
+    openSessions += 1;
+    if (Platform.OS === 'ios') {
+      releaseAudioAtEnd();
+    }
+    const release = (): void => {
+      openSessions -= Math.min(subscriptions.length, 1);
+      subscriptions.splice(0).forEach((subscription) => subscription.remove());
+    };
     const end = (problem: SpeechProblem | null): void => {
       release();
       listener.onEnd(problem);

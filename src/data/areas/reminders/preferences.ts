@@ -28,3 +28,8 @@ export async function switchReminders(
   const others = (await mutedKinds(change)).filter((muted) => muted !== kind);
   await change.setLocal(MUTED, on ? others : [...others, kind]);
 }
+
+export const EXACT_OFFERED: Local<boolean> = {
+  ...PERMISSION_ASKED,
+  key: 'reminders.exact-offered',
+};

@@ -50,7 +50,9 @@ async function openPhone(
     clear: async () => scheduled.clear(),
     onResponse: () => () => undefined,
   } satisfies NotificationQueue;
+  const offerExactTiming = vi.fn();
   const service = new ReminderService(app.store, queue, {
+    offerExactTiming,
     labels: () => ({
       done: 'Done',
       channels: { habit: '', task: '', bill: '', missions: '', rest: '' },
@@ -67,7 +69,7 @@ async function openPhone(
     app
       .act(createHabit, { ...NEW_HABIT, name: `At ${reminderTime}`, reminderTime, ...more })
       .then(({ id }) => id);
-  return { app, queue, scheduled, shown, queued, addHabit };
+  return { app, queue, scheduled, shown, queued, addHabit, service, offerExactTiming };
 }
 
 const utc = ({ at }: LocalNotification) => new Date(at).toISOString().slice(0, 16);
@@ -187,4 +189,20 @@ test('a repeating task still reminds after a missed day, and Done finishes one o
   expect(await app.act(markReminderDone, tonight!.id, subjectOf(tonight!.data)!)).toBe('task');
   expect(await app.act(markReminderDone, missed!.id, subjectOf(missed!.data)!)).toBe('gone');
   expect((await queued('task'))[0]).toEqual(tomorrow);
+});
+
+test('Android offers exact timing with the first timed reminder, and sets alarms again on return', async () => {
+  const { queue, queued, addHabit, service, offerExactTiming } = await openPhone(
+    '2026-03-02',
+    'UTC',
+  );
+  Object.assign(queue, { delivery: 'exact-on-request', startsInexact: true });
+  await queued();
+  expect(offerExactTiming).not.toHaveBeenCalled();
+  await addHabit('18:00');
+  const { length } = await queued();
+  queue.schedule.mockClear();
+  await service.resume();
+  expect(queue.schedule).toHaveBeenCalledTimes(length);
+  expect(offerExactTiming).toHaveBeenCalledOnce();
 });

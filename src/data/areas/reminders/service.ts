@@ -1,3 +1,4 @@
+import type { Local } from '@/data/engine/store/reader';
 import { isStale } from '@/data/engine/store/staleness';
 import type { Store } from '@/data/engine/store/store';
 import { planReminders, type Reminder, type ReminderPlan } from '@/domain/reminders/plan';
@@ -9,12 +10,14 @@ import type {
 } from '@/platform/notifications/notification-queue';
 
 import { pendingReminders } from './pending';
-import { PERMISSION_ASKED } from './preferences';
+import { EXACT_OFFERED, PERMISSION_ASKED } from './preferences';
 
 /** In the current language. */
 export interface ReminderWording {
   labels(): NotificationLabels;
   message(reminder: Reminder): { title: string; body: string };
+  /** Asks whether to open the system's setting for on-time alarms. */
+  offerExactTiming(): void;
 }
 
 /** Long enough for a save to be drawn first, and for a burst of ticks to count as one. */
@@ -59,6 +62,14 @@ export class ReminderService {
     return this.running;
   }
 
+  /** Android makes an alarm exact only as it is set, and never says that the user allowed that. */
+  resume(): Promise<void> {
+    if (this.queue.delivery === 'exact-on-request') {
+      this.running = this.running.then(() => this.sent.clear());
+    }
+    return this.refresh();
+  }
+
   /** Leaves the queue as it is. Resolves once nothing more will be added to it. */
   stop(): Promise<void> {
     this.stopped = true;
@@ -81,21 +92,27 @@ export class ReminderService {
     const permission = await this.queue.permission();
     if (permission === 'granted') {
       await this.apply(plan);
+      const isTimed = plan.upcoming.some(({ kind }) => kind === 'habit' || kind === 'task');
+      if (isTimed && this.queue.startsInexact && (await this.isFirst(EXACT_OFFERED))) {
+        this.wording.offerExactTiming();
+      }
       return;
     }
     await this.apply({ upcoming: [], standing: [] });
     // Missions come unasked, so they are no reason to interrupt with a question.
-    if (permission === 'askable' && plan.upcoming.some(({ kind }) => kind !== 'missions')) {
-      await this.askOnce();
-    }
-  }
-
-  private async askOnce(): Promise<void> {
-    if (!(await this.store.read((db) => db.getLocal(PERMISSION_ASKED)))) {
-      await this.store.run((change) => change.setLocal(PERMISSION_ASKED, true));
+    const isWanted = plan.upcoming.some(({ kind }) => kind !== 'missions');
+    if (permission === 'askable' && isWanted && (await this.isFirst(PERMISSION_ASKED))) {
       // The question may stay open for long, and the records may change meanwhile.
       void this.queue.askPermission().finally(() => this.refresh());
     }
+  }
+
+  /** Each question is asked once on a device. */
+  private async isFirst(asked: Local<boolean>): Promise<boolean> {
+    if (await this.store.read((db) => db.getLocal(asked))) {
+      return false;
+    }
+    return (await this.store.run((change) => change.setLocal(asked, true))).ok;
   }
 
   private async apply({ upcoming, standing }: ReminderPlan): Promise<void> {

@@ -1,4 +1,5 @@
 import { type Refusal, Refused } from '@/domain/refusal';
+import { Turns } from '@/domain/turns';
 import type { Moment } from '@/platform/clock';
 import type { SqlConnection } from '@/platform/database/sql-connection';
 
@@ -14,7 +15,6 @@ import { KeptResults } from './kept-results';
 import { refuseUndo, undoLate } from './late-undo';
 import { type Context, type Query, Reader } from './reader';
 import { type Reads, type StoreEvent, touches, Writes } from './staleness';
-import { Turns } from './turns';
 import { type Journal, journalOf, undoJournal } from './undo';
 
 export interface Undoable {

@@ -50,3 +50,10 @@ test('a wait that the server asked for outlasts new requests', async () => {
   await vi.advanceTimersByTimeAsync(50_000);
   expect(starts).toEqual([0, 40_000]);
 });
+
+test('a run that is wanted now starts although timers stand still', async () => {
+  const { starts, runner } = startsOf(async () => undefined);
+  runner.request();
+  await Promise.resolve();
+  expect(starts).toEqual([0]);
+});

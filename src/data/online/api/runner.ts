@@ -34,8 +34,15 @@ export function createRunner(work: () => Promise<void>, intervalMs: number): Run
 
   function arm(): void {
     clearTimeout(timer);
-    if (!running && !stopped) {
-      timer = setTimeout(() => void run(), Math.max(0, dueAt - performance.now()));
+    if (running || stopped) {
+      return;
+    }
+    const wait = dueAt - performance.now();
+    if (wait > 0) {
+      timer = setTimeout(() => void run(), wait);
+    } else {
+      // Not by a timer, since Android stops those as the user leaves.
+      void run();
     }
   }
 
@@ -49,7 +56,8 @@ export function createRunner(work: () => Promise<void>, intervalMs: number): Run
     dueAt = Infinity;
     let wait = intervalMs;
     try {
-      await work();
+      // The caller's own turn ends first.
+      await Promise.resolve().then(work);
       failures = 0;
     } catch (error) {
       failures += 1;

@@ -1,5 +1,5 @@
 /**
- * Takes turns on the one connection. Reads run together, a write runs alone, and each waits only
+ * Takes turns on something shared. Reads run together, a write runs alone, and each waits only
  * for those that came before it, so no read sees half of a write.
  */
 export class Turns {
