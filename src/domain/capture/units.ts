@@ -1,7 +1,8 @@
 import type { Repeat } from '../calendar/repeat';
 import { type Amount, readAmount } from './amounts';
 import { findCategories } from './categories';
-import { readDate, type When } from './dates';
+import { readDate, readLedDate } from './dates/read-date';
+import type { When } from './dates/when';
 import type { Line } from './line';
 import { readNumber } from './numbers';
 import { once } from './once';
@@ -24,7 +25,6 @@ export type Unit = Meaning & { start: number; end: number; roles: Role[] };
 export type UnitOf<Kind extends Unit['kind']> = Extract<Unit, { kind: Kind }>;
 
 const MAX_SETS = 30;
-const MAX_LEAD_WORDS = 3;
 const TIME_ONLY_ROLES: Role[] = ['timeLead', 'beforeHour'];
 
 const hasExercise = once((line: Line): boolean =>
@@ -50,23 +50,6 @@ function readSets(line: Line, index: number): Found<Meaning> | null {
   return isCertain || hasExercise(line) ? { value, end: line.skip('reps', reps.end) } : null;
 }
 
-/** A date together with the words that lead to it: "by the 4th", "para el lunes". */
-function readLedDate(line: Line, index: number): Found<Meaning> | null {
-  let start = index;
-  for (let leads = 0; leads <= MAX_LEAD_WORDS; leads++) {
-    const date = readDate(line, start);
-    if (date) {
-      return { value: { kind: 'date', when: date.value }, end: date.end };
-    }
-    const lead = line.find('dateLead', start);
-    if (!lead) {
-      break;
-    }
-    start = lead.end;
-  }
-  return null;
-}
-
 function as<Value>(
   found: Found<Value> | null,
   meaning: (value: Value) => Meaning,
@@ -79,7 +62,7 @@ function readQuantity(line: Line, index: number, before: Unit[]): Found<Meaning>
   const isLifting = before.slice(-4).some(({ kind }) => kind === 'sets');
   return (
     as(readRepeat(line, index), (repeat) => ({ kind: 'repeat', repeat })) ??
-    readLedDate(line, index) ??
+    as(readLedDate(line, index), (when) => ({ kind: 'date', when })) ??
     as(isLifting ? null : readTime(line, index), (clock) => ({ kind: 'time', clock })) ??
     as(line.find('partOfDay', index), (half) => ({ kind: 'partOfDay', half })) ??
     as(readDuration(line, index), (minutes) => ({ kind: 'duration', minutes })) ??

@@ -1,4 +1,5 @@
 import { cached } from '../cached';
+import { writesMonthFirst } from '../calendar/date-order';
 import { addDays, makeDay, type Day, daysBetween, FIRST_DAY, isDay } from '../calendar/days';
 import { fold } from '../text';
 import { type Answers, ask, type Job } from './reading';
@@ -20,7 +21,6 @@ const MONTHS = [
   'nov',
   'dec|dic|dez',
 ].map((starts) => new RegExp(`^(?:${starts})[a-z]{0,7}$`));
-const MONTH_FIRST_REGIONS = ['US', 'PR', 'PH', 'CA'];
 const MAX_DATE_LENGTH = 60;
 const TIME = /(?:t|\b)(\d{1,2}):(\d\d)(?::(\d\d))?(?:[.,]\d+)?\s*(?:([ap])\.?\s?m\b)?.*$/;
 const NUMERIC = /^(\d{1,4}) ?([-/. ]) ?(\d{1,2}) ?[-/.' ] ?(\d{1,4})\.?$/;
@@ -122,7 +122,7 @@ function chooseOrder(job: Job, cells: string[]): Order {
       reading.order !== 'ymd' ||
       fitting.every((other) => other === reading || spanOf(reading.days) < spanOf(other.days)),
   );
-  const local = MONTH_FIRST_REGIONS.includes(job.region ?? '') ? 'mdy' : 'dmy';
+  const local = writesMonthFirst(job.region) ? 'mdy' : 'dmy';
   const likeliest = possible.filter(({ count }) => count === most).map(({ order }) => order);
   const guess =
     (['ymd', local] as const).find((order) => likeliest.includes(order)) ?? likeliest[0];

@@ -68,6 +68,7 @@ export const EN_QUANTITIES: QuantityWords = {
   shift: { '-1': 'last, past, previous', 0: 'this, current', 1: 'next, coming, upcoming, following' },
   weekend: 'weekend',
   endOf: 'end, last day',
+  partOf: { 1: 'start of, beginning of, early', 15: 'mid, middle of' },
   ago: 'ago, back, earlier, before',
   agoBefore: '',
   within: 'in, within, after',

@@ -59,6 +59,7 @@ export const ES_QUANTITIES: QuantityWords = {
   },
   weekend: 'fin de semana, finde',
   endOf: '(a|) (fin|final|finales|fines), ultimo dia',
+  partOf: { 1: '(a|al|) (principio|principios|inicio|inicios|comienzos|primeros) (de|del)', 15: '(a|) (mediados|mitad) (de|del)' },
   ago: 'atras',
   agoBefore: 'hace',
   within: 'en, dentro de',

@@ -35,6 +35,8 @@ export interface QuantityWords {
   shift: ByValue<-1 | 0 | 1>;
   weekend: PhraseList;
   endOf: PhraseList;
+  /** The day of the month that it stands for: "mid" is the 15th. */
+  partOf: ByValue;
   ago: PhraseList;
   agoBefore: PhraseList;
   within: PhraseList;
