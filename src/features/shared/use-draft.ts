@@ -2,6 +2,7 @@ import { type Href, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useContext, useEffect, useRef, useState } from 'react';
 
+import { changedFields } from '@/domain/changed-fields';
 import { currentText } from '@/i18n';
 import { askBeforeUnload, catchBrowserBack } from '@/platform/lifecycle/unload';
 import { confirm } from '@/ui/overlays/overlays';
@@ -49,6 +50,8 @@ export function useDiscardGuard(dirty: boolean): (fallback?: Href) => void {
 export interface Draft<Values> {
   values: Values;
   set: (patch: Partial<Values>) => void;
+  /** The values that differ from the first. An edit saves only these, so another device's stand. */
+  touched: Partial<Values>;
   dirty: boolean;
   /** Goes back without the question: after saving or deleting. */
   leave: (fallback?: Href) => void;
@@ -58,11 +61,13 @@ export interface Draft<Values> {
 export function useDraft<Values extends object>(initial: Values): Draft<Values> {
   const [start] = useState(initial);
   const [values, setValues] = useState(initial);
-  const dirty = values !== start && JSON.stringify(values) !== JSON.stringify(start);
+  const touched = changedFields(start, values);
+  const dirty = Object.keys(touched).length > 0;
   const leave = useDiscardGuard(dirty);
   return {
     values,
     set: (patch) => setValues((current) => ({ ...current, ...patch })),
+    touched,
     dirty,
     leave,
   };
