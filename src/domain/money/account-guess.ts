@@ -1,0 +1,126 @@
+import { type AccountKind, mainAccount } from './accounts';
+import type { Currency } from './currency';
+import { allWithin, tellingWords } from './matching/wording';
+import type { EntryType } from './transactions';
+
+export interface GuessedAccount {
+  id: string;
+  kind: AccountKind;
+  currency: Currency;
+  archived: boolean;
+}
+
+/** A payment whose account the user said or corrected, or a bank confirmed. */
+export interface Lesson {
+  isIncome: boolean;
+  words: string[];
+  categoryId: string | null;
+  accountId: string;
+}
+
+/** What is known of an entry whose account was not named. */
+export interface Clues {
+  type: EntryType;
+  note?: string | null;
+  categoryId?: string | null;
+  currency?: Currency | null;
+  /** The accounts that fit what was said, such as two cards for "card". */
+  among?: string[];
+  /** The account of the bill that it pays. */
+  billAccountId?: string | null;
+  /** Where a transfer goes, and so cannot come from. */
+  toAccountId?: string | null;
+}
+
+export type GuessReason = 'bill' | 'words' | 'currency' | 'category' | 'everyday' | 'first';
+
+export interface AccountGuess {
+  accountId: string;
+  reason: GuessReason;
+}
+
+/** Of how many of the latest payments a habit is the usual account, and how few make one. */
+const HABITS = {
+  words: { latest: 7, least: 1 },
+  category: { latest: 25, least: 2 },
+  everyday: { latest: 60, least: 3 },
+};
+
+/** The account that most of the latest lessons name. The newest breaks a tie. */
+function usualAccount(lessons: Lesson[], habit: keyof typeof HABITS): string | undefined {
+  const { latest, least } = HABITS[habit];
+  const counts = new Map<string, number>();
+  for (const { accountId } of lessons.slice(0, latest)) {
+    counts.set(accountId, (counts.get(accountId) ?? 0) + 1);
+  }
+  const [best] = [...counts].sort((first, second) => second[1] - first[1]);
+  return best && best[1] >= least ? best[0] : undefined;
+}
+
+/** The accounts that a guess may fall on. A filter that would leave none is passed over. */
+function possibleAccounts(accounts: GuessedAccount[], clues: Clues): GuessedAccount[] {
+  const { type, among = [], toAccountId } = clues;
+  const isCharge = type === 'expense' || type === 'refund';
+  const filters: ((account: GuessedAccount) => boolean)[] = [
+    ({ id }) => among.includes(id),
+    ({ kind }) => kind === 'cash' || kind === 'bank' || (kind === 'card' && isCharge),
+  ];
+  return filters.reduce(
+    (left, fits) => (left.some(fits) ? left.filter(fits) : left),
+    accounts.filter(({ id, archived }) => !archived && id !== toAccountId),
+  );
+}
+
+/**
+ * The account of an entry that names none, and why. `lessons` come newest first. Null only where
+ * there is no account in use.
+ */
+export function guessAccount(
+  clues: Clues,
+  accounts: GuessedAccount[],
+  lessons: Lesson[],
+): AccountGuess | null {
+  const { type, note = null, categoryId, currency, among = [], billAccountId } = clues;
+  const possible = possibleAccounts(accounts, clues);
+  const inCurrency = possible.filter((account) => account.currency === currency);
+  const likely = inCurrency.length > 0 ? inCurrency : possible;
+  const lessonsIn = (pool: GuessedAccount[]): Lesson[] =>
+    lessons.filter(
+      ({ isIncome, accountId }) =>
+        type !== 'transfer' &&
+        isIncome === (type === 'income') &&
+        pool.some(({ id }) => id === accountId),
+    );
+  const words = tellingWords(note);
+  const taught = lessonsIn(likely);
+  const sameWords = lessonsIn(possible).filter((lesson) => allWithin(words, lesson.words));
+  const sameCategory = taught.filter((lesson) => categoryId && lesson.categoryId === categoryId);
+  const isOnlyOne = inCurrency.length === 1 && possible.length > 1;
+  const first = type === 'income' || type === 'transfer' ? mainAccount(likely) : undefined;
+  const steps: [GuessReason, string | null | undefined][] = [
+    ['bill', among.length === 0 || among.includes(billAccountId ?? '') ? billAccountId : null],
+    ['words', usualAccount(sameWords, 'words')],
+    ['currency', isOnlyOne ? inCurrency[0]?.id : null],
+    ['category', usualAccount(sameCategory, 'category')],
+    ['everyday', usualAccount(taught, 'everyday')],
+    ['first', (first ?? likely[0])?.id],
+  ];
+  const [reason, accountId] = steps.find(([, id]) => id) ?? [];
+  return reason && accountId ? { accountId, reason } : null;
+}
+
+/** The accounts to offer beside an entry's own, the most used first. */
+export function likelyAccounts<Account extends GuessedAccount>(
+  clues: Clues,
+  accounts: Account[],
+  lessons: Lesson[],
+): Account[] {
+  const possible = new Set(possibleAccounts(accounts, clues));
+  const usesOf = ({ id }: Account): number =>
+    lessons.filter(({ accountId }) => accountId === id).length;
+  return accounts
+    .filter(({ id, archived }) => !archived && id !== clues.toAccountId)
+    .map((account) => ({ account, rank: (possible.has(account) ? lessons.length + 1 : 0) + usesOf(account) }))
+    .sort((first, second) => second.rank - first.rank)
+    .map(({ account }) => account);
+}

@@ -1,0 +1,104 @@
+import { addToGroup } from '../../collections';
+import type { CurrencyOf, Payment } from './payment';
+import { commonAmounts, type Side, sidesOf } from './sides';
+
+/** No two sources of a payment are further apart, unless one is a bill that is still waiting. */
+export const MATCH_DAYS = 10;
+/** A bill can be paid this late and still be recognised. */
+export const OVERDUE_DAYS = 25;
+/** A transfer sent on a Friday can arrive on the Tuesday. */
+export const TRANSFER_DAYS = 4;
+/** How many times larger one source's amount can be than another's: a tip, or a bill that varies. */
+export const AMOUNT_SPREAD = { payment: 1.35, bill: 2 };
+/** Keeps a file of thousands of equal rows on one day from being compared each with each. */
+const MAX_RIVALS_A_DAY = 100;
+
+/** A newcomer's side, and one that could be the same payment or its transfer's other end. */
+export type Candidate<Paid extends Payment = Payment> = [Side<Paid>, Side<Paid>];
+
+function isNear(first: Side, second: Side): boolean {
+  if (first.isOut !== second.isOut || (first.bill && second.bill)) {
+    return false;
+  }
+  const [one, other] = commonAmounts(first, second) ?? [0, Infinity];
+  const spread = AMOUNT_SPREAD[first.bill || second.bill ? 'bill' : 'payment'];
+  return first.typed && second.typed
+    ? one === other
+    : one <= other * spread && other <= one * spread;
+}
+
+/** Sides by day. Banks' sides are also kept by amount, since two banks' rows must agree exactly. */
+class Sides<Paid extends Payment> {
+  private readonly open = new Map<number, Side<Paid>[]>();
+  private readonly banked = new Map<number, Side<Paid>[]>();
+  private readonly bankedBySize = new Map<number, Map<number, Side<Paid>[]>>();
+  private readonly waiting: Side<Paid>[] = [];
+
+  add(side: Side<Paid>): void {
+    if (side.bank) {
+      const byDay = this.bankedBySize.get(side.size) ?? new Map<number, Side<Paid>[]>();
+      this.bankedBySize.set(side.size, byDay);
+      addToGroup(byDay, side.epochDay, side);
+      addToGroup(this.banked, side.epochDay, side);
+    } else if (side.bill?.witness === 'due' && side.payment.sightings.length === 1) {
+      this.waiting.push(side);
+    } else {
+      addToGroup(this.open, side.epochDay, side);
+    }
+  }
+
+  around(side: Side<Paid>): Side<Paid>[] {
+    const found = this.waiting.filter(
+      (bill) => Math.abs(side.epochDay - bill.epochDay) <= OVERDUE_DAYS && isNear(side, bill),
+    );
+    const equal = side.bank && this.bankedBySize.get(side.size);
+    const lists = side.bank ? [this.open] : [this.open, this.banked];
+    const reach = side.bill?.witness === 'due' ? OVERDUE_DAYS : MATCH_DAYS;
+    for (const byDay of lists.filter(({ size }) => size > 0)) {
+      for (let gap = -MATCH_DAYS; gap <= reach; gap++) {
+        const near = byDay.get(side.epochDay + gap)?.filter((other) => isNear(side, other)) ?? [];
+        found.push(...near.slice(0, MAX_RIVALS_A_DAY));
+      }
+    }
+    for (let gap = -TRANSFER_DAYS; equal && gap <= TRANSFER_DAYS; gap++) {
+      for (const other of equal.get(side.epochDay + gap)?.slice(0, MAX_RIVALS_A_DAY) ?? []) {
+        const isOwn = other.accountId === side.accountId;
+        if (other.isOut === side.isOut ? isOwn && gap === 0 : !isOwn) {
+          found.push(other);
+        }
+      }
+    }
+    return found;
+  }
+}
+
+/** The pairs worth weighing: each newcomer with what is stored, and with the other newcomers. */
+export function findCandidates<Paid extends Payment>(
+  newcomers: Paid[],
+  stored: Paid[],
+  currencyOf: CurrencyOf,
+): Candidate<Paid>[] {
+  const [known, arrived] = [new Sides<Paid>(), new Sides<Paid>()];
+  stored.forEach((payment) => sidesOf(payment, currencyOf).forEach((side) => known.add(side)));
+  // The rows of one account's statement have nothing to say to one another.
+  const isOneStatement = newcomers.every(
+    ({ accountId, sightings }) =>
+      accountId === newcomers[0]?.accountId && sightings.every(({ witness }) => witness === 'bank'),
+  );
+  const candidates: Candidate<Paid>[] = [];
+  for (const payment of isOneStatement && stored.length === 0 ? [] : newcomers) {
+    const sides = sidesOf(payment, currencyOf);
+    for (const side of sides) {
+      known.around(side).forEach((other) => candidates.push([side, other]));
+      for (const other of isOneStatement ? [] : arrived.around(side)) {
+        if (!(side.bank && other.bank && side.isOut === other.isOut)) {
+          candidates.push([side, other]);
+        }
+      }
+    }
+    if (!isOneStatement) {
+      sides.forEach((side) => arrived.add(side));
+    }
+  }
+  return candidates;
+}

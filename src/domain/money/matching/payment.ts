@@ -1,0 +1,77 @@
+import type { Day } from '../../calendar/days';
+import type { Minor, Money } from '../amount';
+import type { Currency } from '../currency';
+import type { Split, TransactionType } from '../transactions';
+
+/** What the matcher reads of a transaction. */
+export interface Figures extends Money {
+  type: TransactionType;
+  accountId: string;
+  accountAmount: Minor;
+  accountGuessed: boolean;
+  toAccountId: string | null;
+  toAmount: Minor | null;
+  categoryId: string | null;
+  splits: Split[] | null;
+  day: Day;
+  note: string | null;
+}
+
+/** `due` is a bill that was still waiting when it was paid. */
+export const WITNESSES = ['user', 'repeat', 'due', 'bank'] as const;
+export type Witness = (typeof WITNESSES)[number];
+
+/** A payment as one source told it. Its id is that of the transaction that it would be alone. */
+export interface Sighting extends Figures {
+  id: string;
+  witness: Witness;
+  createdAt: number;
+}
+
+/** A transaction as it stands, with every source that has told of it. */
+export interface Payment<Told extends Sighting = Sighting> extends Figures {
+  id: string;
+  sightings: Told[];
+}
+
+export type CurrencyOf = (accountId: string) => Currency | undefined;
+
+/** What a payment does to one account. A transfer has two. */
+export interface Leg {
+  accountId: string;
+  isOut: boolean;
+  /** In the account's currency. */
+  size: Minor;
+}
+
+export function legsOf({ accountId, accountAmount, toAccountId, toAmount }: Figures): Leg[] {
+  const own = { accountId, isOut: accountAmount < 0, size: Math.abs(accountAmount) as Minor };
+  return toAccountId && toAmount
+    ? [own, { accountId: toAccountId, isOut: false, size: toAmount }]
+    : [own];
+}
+
+export function legOf(figures: Figures, isOut: boolean): Leg | undefined {
+  return legsOf(figures).find((leg) => leg.isOut === isOut);
+}
+
+export function isBill({ witness }: Sighting): boolean {
+  return witness === 'repeat' || witness === 'due';
+}
+
+export function isTyped({ witness }: Sighting): boolean {
+  return witness === 'user';
+}
+
+/** The bank's row for the money that left, or for the money that arrived. */
+export function bankRowOf<Told extends Sighting>(
+  sightings: Told[],
+  isOut: boolean,
+): Told | undefined {
+  return sightings.find((told) => told.witness === 'bank' && legOf(told, isOut));
+}
+
+/** The same for both orders of the pair. */
+export function pairKey(first: string, second: string): string {
+  return first < second ? `${first} ${second}` : `${second} ${first}`;
+}
