@@ -1,7 +1,8 @@
+import type { Day } from '../calendar/days';
 import { readDay } from './dates';
 import { walkMarkup } from './files/markup';
 import { chooseMark, currencyIn, readWritten, valueOf } from './numbers';
-import { type Content, type Job, type MoneyRow, skip } from './reading';
+import { type Closing, type Content, type Job, type MoneyRow, skip } from './reading';
 import { MAX_ROWS, Unreadable } from './unreadable';
 import { joinNote } from './words';
 
@@ -9,6 +10,10 @@ type Fields = Partial<Record<string, string>>;
 
 const RECORD = /^(stmttrn|stmttrnp|invtran)$/;
 const STATEMENT = /^(cc|inv)?stmtrs$/;
+
+function dayIn(stamp: string): Day | null {
+  return readDay(stamp.replace(/[-/]/g, '').slice(0, 8), 'ymd');
+}
 
 /** Reads OFX and QFX, in their SGML and XML forms. A row's line is its place among the records. */
 export async function readOfx(job: Job, text: string): Promise<Content> {
@@ -50,7 +55,7 @@ export async function readOfx(job: Job, text: string): Promise<Content> {
     const value = (name: string): string => valueIn(record.fields, name);
     const line = at + 1;
     const written = amounts[at];
-    const day = readDay(value('dtposted').replace(/[-/]/g, '').slice(0, 8), 'ymd');
+    const day = dayIn(value('dtposted'));
     const note = joinNote([value('name'), value('memo')]);
     const quote = [value('dtposted'), note, value('trnamt')];
     if (record.kind !== 'stmttrn') {
@@ -75,5 +80,14 @@ export async function readOfx(job: Job, text: string): Promise<Content> {
       });
     }
   });
-  return { area: 'money', format: 'ofx', rows, isCard: /<ccstmtrs>/i.test(text) };
+  // A statement's first balance is its ledger balance, which the format requires.
+  const statements = new Set(records.map((record) => record.statement));
+  const closings = [...statements].flatMap((held): Closing[] => {
+    const written = 'ledgerbal' in held ? readWritten(valueIn(held, 'balamt')) : null;
+    const day = dayIn(valueIn(held, 'dtasof'));
+    const account = valueIn(held, 'acctid');
+    const currency = currencyIn(valueIn(held, 'curdef').toUpperCase());
+    return written && day ? [{ account, day, amount: valueOf(written, mark), currency }] : [];
+  });
+  return { area: 'money', format: 'ofx', rows, isCard: /<ccstmtrs>/i.test(text), closings };
 }

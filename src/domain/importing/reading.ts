@@ -92,6 +92,9 @@ export interface MoneyRow {
   parts?: { category?: string; amount: DecimalText }[];
 }
 
+/** What a file says that one of its accounts held at the end of a day. */
+export type Closing = Pick<MoneyRow, 'account' | 'day' | 'amount' | 'currency'>;
+
 export interface ReadWorkout {
   day: Day;
   secondOfDay: number;
@@ -127,7 +130,7 @@ export interface ReadTask {
 }
 
 export type Content = { format: Format; layout?: string } & (
-  | { area: 'money'; rows: MoneyRow[]; isCard?: boolean }
+  | { area: 'money'; rows: MoneyRow[]; isCard?: boolean; closings?: Closing[] }
   | { area: 'workouts'; workouts: ReadWorkout[] }
   | { area: 'habits'; habits: ReadHabit[] }
   | { area: 'tasks'; tasks: ReadTask[] }

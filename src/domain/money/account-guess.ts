@@ -120,7 +120,10 @@ export function likelyAccounts<Account extends GuessedAccount>(
     lessons.filter(({ accountId }) => accountId === id).length;
   return accounts
     .filter(({ id, archived }) => !archived && id !== clues.toAccountId)
-    .map((account) => ({ account, rank: (possible.has(account) ? lessons.length + 1 : 0) + usesOf(account) }))
+    .map((account) => ({
+      account,
+      rank: (possible.has(account) ? lessons.length + 1 : 0) + usesOf(account),
+    }))
     .sort((first, second) => second.rank - first.rank)
     .map(({ account }) => account);
 }

@@ -9,11 +9,13 @@ import {
   readWritten,
   sizeOf,
   sumOf,
+  valueOf,
   type Written,
 } from '../numbers';
 import { eachPaced } from '../pace';
 import { type Content, type Job, type MoneyRow, skip, type SkipReason } from '../reading';
 import { joinNote, plainWords } from '../words';
+import { closingsOf } from './closing';
 import { NOT_BOOKED, PENDING, type Role, SUMMARY } from './headings';
 import { findLayout, isBlank, type Layout } from './layout';
 import { chooseSigns, type Signed } from './signs';
@@ -177,7 +179,16 @@ export async function readStatement(job: Job, table: Table): Promise<Content> {
     });
   });
   const common = { area: 'money', layout: layout.name } as const;
-  return isYnab(layout.header)
-    ? { ...common, format: 'ynab', rows: withYnabMeanings(rows, sources, layout.header) }
-    : { ...common, format: 'bank', rows, isCard: job.used.sign === 'inverted' };
+  if (isYnab(layout.header)) {
+    return { ...common, format: 'ynab', rows: withYnabMeanings(rows, sources, layout.header) };
+  }
+  const isCard = job.used.sign === 'inverted';
+  const balanced = (layout.balance === null ? [] : rows).map((row, at) => ({
+    row,
+    balance() {
+      const written = readWritten(cellAt(sources[at] ?? [], layout.balance));
+      return written && valueOf({ ...written, sign: written.sign || written.flag }, mark);
+    },
+  }));
+  return { ...common, format: 'bank', rows, isCard, closings: closingsOf(balanced, isCard) };
 }

@@ -86,7 +86,8 @@ export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Figures {
   const level = isLevel ? (bank ? leg : bankRowOf(ordered, false) ? to : leg).size : null;
   const type = to ? 'transfer' : lead.type;
   const filed = ordered.find(
-    (told) => !to && categoryKindOf(told.type) === categoryKindOf(type) && (told.categoryId ?? told.splits),
+    (told) =>
+      !to && categoryKindOf(told.type) === categoryKindOf(type) && (told.categoryId ?? told.splits),
   );
   return {
     type,

@@ -117,7 +117,10 @@ function weighTypedAndBank(typed: Side, banked: Side, known: Knowledge): Weight 
 }
 
 function billKinship(bill: Side, typed: Side, known: Knowledge, isExact: boolean): Kinship {
-  const [billWords, words] = [known.wordsOf(bill.bill?.note ?? null), known.wordsOf(typed.payment.note)];
+  const [billWords, words] = [
+    known.wordsOf(bill.bill?.note ?? null),
+    known.wordsOf(typed.payment.note),
+  ];
   const isSameWords = allWithin(words, billWords) || (isExact && shareWord(words, billWords));
   const areTransfers = bill.payment.type === 'transfer' && typed.payment.type === 'transfer';
   if (isSameWords || areTransfers) {
@@ -156,7 +159,10 @@ function weighBill(bill: Side, other: Side, known: Knowledge): Weight | null {
   // A bank's row on the bill's own account, around its day, is what a bill usually looks like.
   const accountPoints = isOwn && isFromBank ? 2 : isOwn || isGuess || isKin ? 0 : -2;
   const points = (isExact ? rarityOf(paid) : inexact) + KINSHIP_POINTS[kinship] + accountPoints;
-  const mayBeSure = (isKin || (isOwn && isFromBank)) && off <= 0.25 && (isExact || kinship === 'named' || off <= 0.05);
+  const mayBeSure =
+    (isKin || (isOwn && isFromBank)) &&
+    off <= 0.25 &&
+    (isExact || kinship === 'named' || off <= 0.05);
   const weight = isLoose ? null : weighed(points - daysOff, mayBeSure);
   // Of two occurrences that fit, the nearer is meant.
   return weight && { ...weight, points: weight.points - Math.abs(late) / 100 };

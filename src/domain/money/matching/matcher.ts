@@ -43,7 +43,13 @@ function namingsAmong(candidates: Candidate[], wordsOf: Knowledge['wordsOf']): N
   for (const [first, second] of candidates) {
     const [banked, typed] = first.bank ? [first, second] : [second, first];
     const lag = banked.epochDay - typed.epochDay;
-    if (banked.bank && !typed.bank && first.size === second.size && lag >= 0 && lag <= POSTING_DAYS) {
+    if (
+      banked.bank &&
+      !typed.bank &&
+      first.size === second.size &&
+      lag >= 0 &&
+      lag <= POSTING_DAYS
+    ) {
       const { note, categoryId } = typed.payment;
       const bankNote = banked.bank.note;
       const key = `${payeeOf(wordsOf(bankNote))}\n${categoryId ?? wordsOf(note).join()}`;
@@ -70,7 +76,9 @@ function knowledgeOf(candidates: Candidate[], { namings, shareFile }: Precedents
     payees: learnPayees([...namings, ...namingsAmong(candidates, wordsOf)]),
     isRoutine({ payment }) {
       const words = wordsOf(payment.note).join();
-      const alike = twins.get(payment)?.filter((twin) => wordsOf(twin.payment.note).join() === words);
+      const alike = twins
+        .get(payment)
+        ?.filter((twin) => wordsOf(twin.payment.note).join() === words);
       return new Set(alike?.map(({ typed }) => typed?.day)).size >= ROUTINE_DAYS;
     },
   };
