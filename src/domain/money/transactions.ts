@@ -5,16 +5,26 @@ import type { Currency } from './currency';
 import { allocate } from './rates/convert';
 import { type Converted, exactly, type Rates } from './rates/rates';
 
-export const TRANSACTION_TYPES = ['expense', 'income', 'transfer', 'refund', 'adjustment'] as const;
+export const ENTRY_TYPES = ['expense', 'income', 'transfer', 'refund'] as const;
+export type EntryType = (typeof ENTRY_TYPES)[number];
+/** An adjustment comes only from a file, and is neither spending nor income. */
+export const TRANSACTION_TYPES = [...ENTRY_TYPES, 'adjustment'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
-/** An adjustment comes only from a file: its starting balance, or half of a transfer. */
-export type EntryType = Exclude<TransactionType, 'adjustment'>;
 
 export const MAX_SPLITS = 50;
 
 export interface Split {
   categoryId: string;
   amount: Minor;
+}
+
+/** The same parts, in the same proportions, of another amount. One too small to show drops out. */
+export function rescaled(splits: Split[], amount: Minor): Split[] {
+  const shares = allocate(
+    amount,
+    splits.map((part) => part.amount),
+  );
+  return splits.flatMap((part, at) => (shares[at] ? [{ ...part, amount: shares[at] }] : []));
 }
 
 interface Filing {

@@ -6,20 +6,17 @@ import { moneyExportFields } from './export-fields';
 import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
 import { keepRecordsFiled, mendOrphans } from './orphans';
-import { followEditedRepeats, noteEditedRepeats } from './repeats/edited-elsewhere';
-import {
-  keepRepeatsInStep,
-  postDueRepeats,
-  settleMergedRepeats,
-  startRepeatsDay,
-} from './repeats/upkeep';
+import { repeatTables } from './repeat-tables';
+import { preferredPosting, settleMergedRepeats } from './repeats/merged';
+import { postDueRepeats } from './repeats/posting';
+import { keepRepeatsInStep, reopenReleasedOnes, startRepeatsDay } from './repeats/upkeep';
 import { statedTables } from './stated/table';
 import { stateAdjustedBalances } from './stated/upgrade';
 import { ACCOUNT_SUMS, CATEGORY_SUMS } from './sums/tables';
 import { worthTables } from './worth-tables';
 
 export const MONEY: Area = {
-  tables: { ...ledgerTables, ...statedTables, ...budgetTables, ...worthTables },
+  tables: { ...ledgerTables, ...statedTables, ...budgetTables, ...repeatTables, ...worthTables },
   derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
   async followUp(change) {
     await keepRecordsFiled(change);
@@ -34,14 +31,12 @@ export const MONEY: Area = {
     await mendOrphans(change);
     await startRepeatsDay(change);
   },
-  beforeMerge: noteEditedRepeats,
-  async afterMerge(change) {
-    await settleMergedRepeats(change);
-    await followEditedRepeats(change);
-  },
+  preferredCopy: preferredPosting,
+  afterMerge: settleMergedRepeats,
   afterRestore: postDueRepeats,
   async afterUpgrade(change) {
     await stateAdjustedBalances(change);
+    await reopenReleasedOnes(change);
   },
   exportFields: moneyExportFields,
 };

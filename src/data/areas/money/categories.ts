@@ -1,4 +1,3 @@
-import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
@@ -12,6 +11,12 @@ import { requireUniqueName } from '@/domain/unique-name';
 import { rehomeBudgets } from './budgets/actions';
 import { inCategories } from './ledger/filter';
 import { listCategories } from './lists';
+import {
+  countRepeatsFiledUnder,
+  type FiledTerms,
+  refileTerms,
+  termsFiledUnder,
+} from './repeats/filing';
 
 export interface CategoryInput {
   name: string;
@@ -65,28 +70,22 @@ export async function setCategoryArchived(
 }
 
 /** How many transactions and repeats would need another category if this one were deleted. */
-export function countCategoryRecords(db: Reader, id: string): Promise<number> {
+export async function countCategoryRecords(db: Reader, id: string): Promise<number> {
   const { sql, args } = inCategories([id]);
-  return db.number(
-    `select (select count(*) from transactions where ${sql})
-      + (select count(*) from repeats where deleted_at is null and category_id = ?)`,
-    [...args, id],
-  );
+  const entries = await db.number(`select count(*) from transactions where ${sql}`, args);
+  return entries + (await countRepeatsFiledUnder(db, id));
 }
 
 interface Filed {
   transactions: Row<'transactions'>[];
-  repeats: Row<'repeats'>[];
+  repeats: FiledTerms[];
 }
 
 export async function filedUnder(db: Reader, ids: string[]): Promise<Filed> {
   const { sql, args } = inCategories(ids);
   const [transactions, repeats] = await Promise.all([
     db.rows('transactions', { where: sql, args }),
-    db.rows('repeats', {
-      where: `category_id ${IN_LIST}`,
-      args: [JSON.stringify(ids)],
-    }),
+    termsFiledUnder(db, ids),
   ]);
   return { transactions, repeats };
 }
@@ -101,7 +100,7 @@ export function refile(change: Change, filed: Filed, heirs: Map<string | null, s
     );
   }
   for (const row of filed.repeats) {
-    change.patch('repeats', row, { categoryId: heirs.get(row.categoryId) });
+    refileTerms(change, row, heirs);
   }
 }
 

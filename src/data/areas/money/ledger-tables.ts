@@ -9,15 +9,29 @@ import {
   icon,
   importId,
   name,
-  note,
   position,
   reference,
   signedAmountIn,
 } from '@/data/engine/schema/columns';
-import { flag, oneOf, optional, partsOf, table, text, together } from '@/data/engine/schema/table';
+import { flag, listOf, oneOf, optional, table, text } from '@/data/engine/schema/table';
 import { ACCOUNT_KINDS } from '@/domain/money/accounts';
 import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
-import { MAX_SPLITS, TRANSACTION_TYPES } from '@/domain/money/transactions';
+import { TRANSACTION_TYPES } from '@/domain/money/transactions';
+
+import { contentColumnsWith } from './content-columns';
+
+/** How a transaction came to be. Each is given to `addTransactions`, and stored as it is. */
+export const PROVENANCE_COLUMNS = {
+  source: oneOf(['manual', 'voice', 'import', 'repeat']),
+  repeatId: optional(reference('repeats')),
+  /** Posted by its repeat and not changed since, so it is whatever the repeat says for its day. */
+  followsRepeat: flag(),
+  /** The purchase that a refund was made from. */
+  refundOfId: optional(anyId),
+  importId,
+  /** What identifies the row in its bank file, so that importing it again adds nothing. */
+  importKey: optional(text(v.string())),
+};
 
 export const ledgerTables = {
   accounts: table({
@@ -46,32 +60,17 @@ export const ledgerTables = {
   }),
   transactions: table(
     {
-      ...together({
+      ...contentColumnsWith({
         type: oneOf(TRANSACTION_TYPES),
-        amount: amountIn('currency'),
-        currency,
-        accountId: reference('accounts'),
         /** The signed effect on the account, in the account's currency. */
         accountAmount: signedAmountIn('accountId'),
-        toAccountId: optional(reference('accounts')),
         /** What a transfer brought, in the receiving account's currency. */
         toAmount: optional(amountIn('toAccountId')),
-        /** In place of a category. The parts add up to `amount`. */
-        splits: optional(
-          partsOf(
-            { categoryId: reference('categories'), amount: amountIn('currency') },
-            MAX_SPLITS,
-          ),
-        ),
+        /** Where currencies differ: which of the two were given, and not converted. */
+        typedAmounts: optional(listOf(oneOf(['accountAmount', 'toAmount']))),
       }),
-      categoryId: optional(reference('categories')),
       day,
-      note,
-      source: oneOf(['manual', 'voice', 'import', 'repeat']),
-      repeatId: optional(reference('repeats')),
-      importId,
-      /** What identifies the row in its bank file, so that importing it again adds nothing. */
-      importKey: optional(text(v.string())),
+      ...PROVENANCE_COLUMNS,
     },
     {
       datedBy: 'day',
@@ -82,6 +81,8 @@ export const ledgerTables = {
         to_account: '(to_account_id, day) where deleted_at is null and to_account_id is not null',
         category: '(category_id, day) where deleted_at is null',
         split: '(day) where deleted_at is null and splits is not null',
+        repeat: '(repeat_id, day) where deleted_at is null and repeat_id is not null',
+        refund: '(refund_of_id) where deleted_at is null and refund_of_id is not null',
         currency: '(currency, day) where deleted_at is null',
       },
     },

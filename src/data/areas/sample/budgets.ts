@@ -48,7 +48,14 @@ async function continueSeries(change: Change, note: Wording, postsItself: boolea
   const [latest] = rows;
   if (latest && latest.type !== 'refund' && latest.type !== 'adjustment') {
     const nextOn = nextOccurrence(latest.day, MONTHLY, change.today);
-    const input = { ...latest, type: latest.type, schedule: MONTHLY, nextOn, postsItself };
+    const input = {
+      ...latest,
+      type: latest.type,
+      accountAmount: null,
+      schedule: MONTHLY,
+      nextOn,
+      postsItself,
+    };
     const rule = await createRepeat(change, input);
     for (const row of rows) {
       change.patch('transactions', row, { repeatId: rule.id });

@@ -3,6 +3,7 @@ import { billsThrough } from '@/data/areas/money/repeats/views';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
+import { directionOf } from '@/domain/money/transactions';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 
 import { planTask } from './actions';
@@ -23,7 +24,7 @@ export async function billEntries(db: Reader, through: Day): Promise<BillEntry[]
     completedOn: bill.confirmedOn,
     amount: bill.amount,
     currency: bill.currency,
-    isIncome: bill.rule.type === 'income',
+    isIncome: directionOf(bill.rule.type) > 0,
   }));
 }
 

@@ -1,9 +1,8 @@
 import { createCategory } from '@/data/areas/money/categories';
 import { createAccount } from '@/data/areas/money/ledger/accounts';
+import { type Books, openBooks } from '@/data/areas/money/ledger/books';
 import {
-  type Books,
   type EnteredValues,
-  openBooks,
   transactionValues,
 } from '@/data/areas/money/ledger/transaction-values';
 import type { Row, Values } from '@/data/engine/schema/rows';

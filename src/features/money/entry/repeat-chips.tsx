@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 
-import type { Rule } from '@/data/areas/money/repeats/occurrences';
 import type { Rhythm } from '@/data/areas/money/repeats/rules';
+import { findRule } from '@/data/areas/money/repeats/terms';
 import { useLive } from '@/data/engine/live/live';
-import type { Reader } from '@/data/engine/store/reader';
 import { MONTHLY } from '@/domain/calendar/repeat';
 import { MONEY_REPEAT_UNITS } from '@/domain/money/repeats/occurrences';
 import { useText } from '@/i18n';
@@ -20,10 +19,6 @@ interface RepeatChipsProps {
   repeatId: string | null | undefined;
   value: Rhythm | null;
   onChange: (value: Rhythm | null) => void;
-}
-
-function findRule(db: Reader, id: string): Promise<Rule | null> {
-  return db.find('repeats', id);
 }
 
 /** In the entry form: starts a repeat from this entry, or leads to the one it belongs to. */

@@ -7,6 +7,7 @@ import type {
   ListedTransaction,
   TransactionPage,
 } from '@/data/areas/money/ledger/page';
+import type { Rule } from '@/data/areas/money/repeats/terms';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { minor, ZERO } from '@/domain/money/amount';
@@ -47,6 +48,7 @@ interface Viewpoint {
   text: ReturnType<typeof useText>;
   today: Day;
   base: Currency;
+  rules: Rule[];
   /** In one account's history, rows show their effect on that account. */
   accountId?: string;
   /** What stands beside each day's heading, in place of its total. */
@@ -56,10 +58,10 @@ interface Viewpoint {
 /** Words a page for the list: a heading for each day, then its rows. */
 export function listItems(
   page: TransactionPage,
-  { text, today, base, accountId, dayFigures }: Viewpoint,
+  { text, today, base, rules, accountId, dayFigures }: Viewpoint,
 ): ListItem[] {
   const { t, format } = text;
-  const repeats = byId(page.repeats);
+  const repeats = byId(rules);
   const accounts = byId(page.accounts);
   const categories = byId(page.categories);
   const viewed = accounts.get(accountId ?? '');

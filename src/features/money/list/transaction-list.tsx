@@ -4,7 +4,8 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deleteTransactions } from '@/data/areas/money/ledger/transactions';
-import { useAppContext } from '@/data/engine/live/live';
+import { listRules } from '@/data/areas/money/repeats/terms';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { List } from '@/ui/layout/list';
 import { showMenu } from '@/ui/overlays/overlays';
@@ -46,9 +47,10 @@ export function TransactionList({
   const { t } = text;
   const { today, settings } = useAppContext();
   const base = settings.baseCurrency;
+  const rules = useLive(listRules);
   const items = useMemo(
-    () => page && listItems(page, { text, today, base, accountId, dayFigures }),
-    [page, text, today, base, accountId, dayFigures],
+    () => page && rules && listItems(page, { text, today, base, rules, accountId, dayFigures }),
+    [page, rules, text, today, base, accountId, dayFigures],
   );
   const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
 
@@ -79,7 +81,7 @@ export function TransactionList({
     );
   }
 
-  if (!page) {
+  if (!page || !items) {
     return null;
   }
   const endsAtPlan = page.hidesOlder && !page.hasMore;

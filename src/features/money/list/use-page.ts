@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { budgetMonth } from '@/data/areas/money/budgets/month';
 import type { TransactionFilter } from '@/data/areas/money/ledger/filter';
 import { type TransactionPage, transactionPage } from '@/data/areas/money/ledger/page';
+import { listRules } from '@/data/areas/money/repeats/terms';
 import { useLive, useReadAhead } from '@/data/engine/live/live';
 
 import { usePaging } from '../../shared/use-paging';
@@ -22,6 +23,7 @@ export interface PagedSearch {
 /** Reads what the Money tab opens with. */
 export function useListPrefetch(): void {
   useReadAhead(transactionPage, {}, FIRST_PAGE);
+  useReadAhead(listRules);
   useReadAhead(budgetMonth);
 }
 

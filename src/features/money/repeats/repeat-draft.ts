@@ -1,6 +1,6 @@
 import { type EntryChoices, entryChoices } from '@/data/areas/money/ledger/recent';
-import type { Rule } from '@/data/areas/money/repeats/occurrences';
 import type { RuleInput } from '@/data/areas/money/repeats/rules';
+import { findRule, type Rule } from '@/data/areas/money/repeats/terms';
 import { nextScheduled } from '@/data/areas/money/repeats/views';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
@@ -12,7 +12,9 @@ import type { NumberFormats } from '@/i18n/number-formats';
 import { defaultsFor } from '../entry/entry-start';
 
 /** The repeat form's content. Amounts are the text as typed. */
-export interface RepeatDraft extends Required<Omit<RuleInput, 'amount' | 'toAmount' | 'note'>> {
+export interface RepeatDraft extends Required<
+  Omit<RuleInput, 'amount' | 'toAmount' | 'note' | 'splits' | 'accountAmount' | 'accountGuessed'>
+> {
   amount: string;
   toAmount: string;
   note: string;
@@ -25,7 +27,7 @@ export interface RepeatStart extends EntryChoices {
 }
 
 export async function repeatStart(db: Reader, id: string | undefined): Promise<RepeatStart> {
-  const [choices, rule] = await Promise.all([entryChoices(db), id ? db.find('repeats', id) : null]);
+  const [choices, rule] = await Promise.all([entryChoices(db), id ? findRule(db, id) : null]);
   const nextOn = (rule && (await nextScheduled(db, rule))) ?? db.today;
   return { ...choices, rule, nextOn, baseCurrency: db.settings.baseCurrency };
 }

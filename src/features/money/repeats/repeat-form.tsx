@@ -10,8 +10,7 @@ import {
 import type { Change } from '@/data/engine/store/change';
 import { parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import { REPEAT_TYPES, type RepeatType } from '@/domain/money/repeats/occurrences';
-import { categoryKindOf } from '@/domain/money/transactions';
+import { categoryKindOf, type EntryType } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Segmented } from '@/ui/controls/segmented';
@@ -30,6 +29,8 @@ import { defaultsFor } from '../entry/entry-start';
 import { accountOptions, categoryOptions } from '../options';
 import { repeatDraftOf, type RepeatStart, repeatStart } from './repeat-draft';
 import { TimingFields } from './timing-fields';
+
+const REPEAT_TYPES: EntryType[] = ['expense', 'income', 'transfer'];
 
 async function saveRepeat(change: Change, id: string | undefined, input: RuleInput): Promise<void> {
   await (id ? editRepeat(change, id, input) : createRepeat(change, input));
@@ -53,7 +54,7 @@ function RepeatForm({ start }: { start: RepeatStart }): ReactNode {
   const arrivesIn = currencyOf(values.toAccountId);
   const isExchange = isTransfer && arrivesIn !== values.currency;
 
-  function setType(type: RepeatType): void {
+  function setType(type: EntryType): void {
     const { categoryId, toAccountId } = defaultsFor(start, type);
     const currency = type === 'transfer' ? currencyOf(values.accountId) : values.currency;
     if (type !== values.type) {

@@ -5,7 +5,8 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import { confirmOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
-import type { Occurrence, Rule } from '@/data/areas/money/repeats/occurrences';
+import type { Occurrence } from '@/data/areas/money/repeats/occurrences';
+import type { Terms } from '@/data/areas/money/repeats/terms';
 import {
   DAYS_AHEAD,
   type ListedRule,
@@ -15,6 +16,7 @@ import {
 } from '@/data/areas/money/repeats/views';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { minor, type Money } from '@/domain/money/amount';
+import { directionOf } from '@/domain/money/transactions';
 import { useText, type Wording } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
 import { IconButton } from '@/ui/controls/button';
@@ -40,7 +42,7 @@ interface Looks {
 function looksOf(
   { format }: Wording,
   names: Upcoming,
-  rule: Rule,
+  rule: Terms,
   { amount, currency }: Money,
 ): Looks {
   const title = titleOf(rule, names);
@@ -48,8 +50,8 @@ function looksOf(
     const value = format.money(amount, currency);
     return { title, icon: ArrowLeftRight, tone: 'purple', value, valueTone: 'muted' };
   }
-  const category = names.categories.find(({ id }) => id === rule.categoryId);
-  const isIncome = rule.type === 'income';
+  const category = names.categories.find(({ id }) => id === (rule.splits?.[0] ?? rule).categoryId);
+  const isIncome = directionOf(rule.type) > 0;
   return {
     title,
     icon: category?.icon ?? 'tag',

@@ -20,6 +20,7 @@ import {
 import type { Currency } from '@/domain/money/currency';
 import type { Rates } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
+import { shareIn } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { type Category, listCategories } from '../lists';
@@ -86,9 +87,7 @@ async function billsAndRates(
   through: Day | null,
   currencies: Currency[],
 ): Promise<{ bills: Occurrence[]; rates: Rates }> {
-  const where = `type = 'expense'
-    and category_id in (select category_id from budgets where deleted_at is null)`;
-  const bills = through ? await openOccurrences(db, through, { where }) : [];
+  const bills = through ? await openOccurrences(db, through, ({ type }) => type === 'expense') : [];
   return {
     bills,
     rates: await loadRates(db, [...currencies, ...bills.map(({ currency }) => currency)]),
@@ -147,8 +146,11 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     // A bill still waiting from an earlier month will come out of what rolled over.
     const since = monthNamed(rolloverStart(history, key), settings.monthStartDay).from;
     const billed = bills
-      .filter(({ rule, dueDay }) => rule.categoryId === category.id && dueDay >= since)
-      .reduce((sum, bill) => sum + (rates.convert(bill, currency, today)?.amount ?? 0), 0);
+      .filter(({ dueDay }) => dueDay >= since)
+      .reduce((sum, { rule }) => {
+        const whole = rates.convert(rule, currency, today)?.amount ?? ZERO;
+        return sum + shareIn([category.id], rule.splits ?? [rule], whole);
+      }, 0);
     const brought = carried.get(category.id) ?? ZERO;
     return {
       id,

@@ -1,6 +1,5 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Fields } from '@/data/engine/schema/codec';
-import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
@@ -34,7 +33,6 @@ export interface TransactionPage {
   hidesOlder: boolean;
   accounts: Account[];
   categories: Category[];
-  repeats: Row<'repeats'>[];
 }
 
 async function newestMatches(
@@ -72,11 +70,10 @@ export async function transactionPage(
   filter: TransactionFilter,
   limit: number,
 ): Promise<TransactionPage> {
-  const [found, accounts, categories, repeats, hidden] = await Promise.all([
+  const [found, accounts, categories, hidden] = await Promise.all([
     newestMatches(db, filter, limit + 1),
     listAccounts(db),
     listCategories(db),
-    db.rows('repeats'),
     hidesOlder(db, filter),
   ]);
   const base = db.settings.baseCurrency;
@@ -110,7 +107,6 @@ export async function transactionPage(
     hidesOlder: hidden,
     accounts,
     categories,
-    repeats,
   };
 }
 

@@ -1,73 +1,33 @@
 import * as v from 'valibot';
 
-import { loadRates } from '@/data/areas/rates/load';
-import type { Row, Values } from '@/data/engine/schema/rows';
-import type { Reader } from '@/data/engine/store/reader';
+import type { NewValues, Row } from '@/data/engine/schema/rows';
 import type { Day } from '@/domain/calendar/days';
-import { byId } from '@/domain/collections';
 import { type Minor, minor, type Money } from '@/domain/money/amount';
-import { type Currency, isCurrency } from '@/domain/money/currency';
-import type { Rates } from '@/domain/money/rates/rates';
-import {
-  categoryKindOf,
-  directionOf,
-  type EntryType,
-  type Split,
-} from '@/domain/money/transactions';
+import { categoryKindOf, directionOf } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
 import { amountRule, currencyRule, dayRule, validate } from '@/domain/validation';
 
-import { type Account, type Category, listAccounts, listCategories } from '../lists';
+import { type Content, CONTENT_COLUMNS } from '../content-columns';
+import type { PROVENANCE_COLUMNS } from '../ledger-tables';
+import type { Account } from '../lists';
+import type { Books } from './books';
+import { contentIn } from './content';
 
-/** What a person says about a transaction. Every amount is positive. */
-export interface TransactionInput {
-  type: EntryType;
-  amount: Minor;
-  /** The account's unless given. */
-  currency?: Currency;
-  accountId: string;
-  /** In the account's currency, where that differs. Converted at the day's rate unless given. */
-  accountAmount?: Minor | null;
-  toAccountId?: string | null;
-  /** What a transfer brought, where the currencies differ. Converted unless given. */
-  toAmount?: Minor | null;
-  categoryId?: string | null;
-  splits?: Split[] | null;
-  /** Today unless given. */
-  day?: Day;
-  note?: string | null;
-}
+/**
+ * Content with its day, which is today unless given. The currency is the account's unless given,
+ * and the amounts in other currencies are converted at the day's rate.
+ */
+export type TransactionInput = Pick<Content, 'type' | 'amount' | 'accountId'> &
+  Partial<Content> & { day?: Day };
 
-export type Provenance = Pick<
-  Row<'transactions'>,
-  'source' | 'repeatId' | 'importId' | 'importKey'
->;
-export type EnteredValues = Omit<Values<'transactions'>, keyof Provenance>;
+export type Provenance = Pick<Row<'transactions'>, keyof typeof PROVENANCE_COLUMNS>;
+export type EnteredValues = Omit<NewValues<'transactions'>, keyof Provenance>;
 
-/** What is needed to check any number of transactions without going back to the database. */
-export interface Books {
-  today: Day;
-  accounts: Map<string, Account>;
-  categories: Map<string, Category>;
-  rates: Rates;
-}
+type SecondAmount = 'accountAmount' | 'toAmount';
 
-export async function openBooks(db: Reader, inputs: TransactionInput[]): Promise<Books> {
-  const [accountList, categories] = await Promise.all([listAccounts(db), listCategories(db)]);
-  const accounts = byId(accountList);
-  const currencies = new Set<Currency>();
-  for (const { currency, accountId, toAccountId } of inputs) {
-    const held = [accountId, toAccountId].map((id) => accounts.get(id ?? '')?.currency);
-    for (const code of [currency, ...held]) {
-      if (code && isCurrency(code)) {
-        currencies.add(code);
-      }
-    }
-  }
-  const rates = await loadRates(db, currencies);
-  return { today: db.today, accounts, categories: byId(categories), rates };
-}
-
+const contentSchema = v.object(
+  Object.fromEntries(Object.entries(CONTENT_COLUMNS).map(([key, { rule }]) => [key, rule])),
+) as unknown as v.GenericSchema<unknown, Content>;
 const pricedSchema = v.object({ amount: amountRule, currency: currencyRule, day: dayRule });
 
 function accountAt(books: Books, id: string | null | undefined, field: string): Account {
@@ -80,7 +40,7 @@ function amountFor(
   books: Books,
   priced: Money & { day: Day },
   account: Account,
-  field: 'accountAmount' | 'toAmount',
+  field: SecondAmount,
   given: Minor | null | undefined,
 ): Minor {
   if (priced.currency === account.currency) {
@@ -93,10 +53,7 @@ function amountFor(
   return minor(Math.max(1, (converted ?? refuseField(field, { code: 'noRate' })).amount));
 }
 
-function filingOf(
-  books: Books,
-  input: TransactionInput,
-): Pick<EnteredValues, 'categoryId' | 'splits'> {
+function filingOf(books: Books, input: TransactionInput): Pick<Content, 'categoryId' | 'splits'> {
   const kind = categoryKindOf(input.type);
   const parts = input.splits?.length ? input.splits : null;
   const ids = parts?.map(({ categoryId }) => categoryId) ?? [input.categoryId];
@@ -128,30 +85,37 @@ export function transactionValues(books: Books, input: TransactionInput): Entere
     day: input.day ?? books.today,
   });
   const moved = amountFor(books, priced, account, 'accountAmount', input.accountAmount);
+  const converted: SecondAmount[] = priced.currency === account.currency ? [] : ['accountAmount'];
   let toAmount: Minor | null = null;
   if (input.type === 'transfer') {
     const receiver = accountAt(books, input.toAccountId, 'toAccountId');
     if (receiver === account) {
       refuseField('toAccountId', { code: 'sameAccount' });
     }
-    toAmount =
-      receiver.currency === account.currency
-        ? moved
-        : amountFor(books, priced, receiver, 'toAmount', input.toAmount);
+    toAmount = moved;
+    if (receiver.currency !== account.currency) {
+      toAmount = amountFor(books, priced, receiver, 'toAmount', input.toAmount);
+      converted.push(...(receiver.currency === priced.currency ? [] : ['toAmount' as const]));
+    }
   }
-  const { categoryId, splits } = filingOf(books, input);
-  return {
-    type: input.type,
-    amount: priced.amount,
-    currency: priced.currency,
-    day: priced.day,
-    accountId: account.id,
+  return Object.assign(contentIn(input), priced, filingOf(books, input), {
     accountAmount: minor(directionOf(input.type) * moved),
     toAccountId: toAmount === null ? null : (input.toAccountId ?? null),
     toAmount,
-    categoryId,
-    splits,
+    typedAmounts: converted.length > 0 ? converted.filter((field) => input[field]) : null,
     // Search matches letter by letter, so an accent must be one character with its letter.
     note: input.note?.trim().normalize('NFC') || null,
-  };
+  });
+}
+
+/** The input as content that can be posted again and again, or a refusal at the field. */
+export function checkedContent(books: Books, input: TransactionInput): Content {
+  const { typedAmounts, ...values } = transactionValues(books, input);
+  const typed = (field: SecondAmount): Minor | null =>
+    typedAmounts?.includes(field) ? (input[field] ?? null) : null;
+  return validate(contentSchema, {
+    ...values,
+    accountAmount: typed('accountAmount'),
+    toAmount: typed('toAmount'),
+  });
 }

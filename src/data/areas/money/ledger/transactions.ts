@@ -1,6 +1,8 @@
 import { awardXp, revokeTodaysXp } from '@/data/areas/xp/events';
 import { IN_LIST } from '@/data/engine/database/lists';
-import type { Row } from '@/data/engine/schema/rows';
+import type { Fields } from '@/data/engine/schema/codec';
+import type { NewValues, Patch, Row } from '@/data/engine/schema/rows';
+import { UNDONE, wasUndone } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { minor } from '@/domain/money/amount';
@@ -9,8 +11,11 @@ import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/tr
 import { refuseField } from '@/domain/refusal';
 import { XP } from '@/domain/xp/awards';
 
+import { PROVENANCE_COLUMNS } from '../ledger-tables';
+import { type Books, openBooks } from './books';
+import { contentOf, withChanges } from './content';
 import {
-  openBooks,
+  type EnteredValues,
   type Provenance,
   type TransactionInput,
   transactionValues,
@@ -19,18 +24,37 @@ import {
 export type Transaction = Row<'transactions'>;
 
 /** `source` is `manual` unless given. */
-export type NewTransaction = TransactionInput & Partial<Provenance> & { id?: string };
+export type NewTransaction = TransactionInput &
+  Partial<Provenance> & {
+    id?: string;
+    /** Takes the place of a deleted row with this id, and keeps nothing of it. */
+    revives?: boolean;
+    /** Moves its account, and is neither spending nor income. */
+    isAdjustment?: boolean;
+  };
 
 const BY_IDS = `id ${IN_LIST}`;
+const PROVENANCE_KEYS = Object.keys(PROVENANCE_COLUMNS) as (keyof Provenance)[];
+const PRICED_BY = [
+  'amount',
+  'currency',
+  'accountId',
+  'accountAmount',
+  'toAccountId',
+  'toAmount',
+] as const;
+const ADJUSTMENT = { type: 'adjustment', categoryId: null, splits: null } as const;
 
-async function takenIds(change: Change, inputs: NewTransaction[]): Promise<Set<string>> {
-  const ids = inputs.flatMap(({ id }) => id ?? []);
-  if (ids.length === 0) {
-    return new Set();
+function newValues(books: Books, input: NewTransaction): NewValues<'transactions'> {
+  const provenance: Fields = {};
+  for (const key of PROVENANCE_KEYS) {
+    provenance[key] = input[key];
   }
-  const sql = `select id from transactions where ${BY_IDS}`;
-  return new Set(
-    (await change.all<{ id: string }>(sql, [JSON.stringify(ids)])).map(({ id }) => id),
+  return Object.assign(
+    transactionValues(books, input),
+    provenance,
+    { source: input.source ?? 'manual' },
+    input.isAdjustment ? ADJUSTMENT : {},
   );
 }
 
@@ -42,22 +66,30 @@ export async function addTransactions(
   change: Change,
   inputs: NewTransaction[],
 ): Promise<Transaction[]> {
-  const [books, taken] = await Promise.all([openBooks(change, inputs), takenIds(change, inputs)]);
+  const fixedIds = inputs.flatMap(({ id }) => id ?? []);
+  const [books, stored] = await Promise.all([
+    openBooks(change, inputs),
+    fixedIds.length > 0
+      ? change.findAllEvenDeleted('transactions', fixedIds)
+      : new Map<string, Transaction>(),
+  ]);
   const added: Transaction[] = [];
   for (const input of inputs) {
-    const { id = change.newId(), source = 'manual', repeatId, importId, importKey } = input;
-    if (taken.has(id)) {
+    const { id = change.newId() } = input;
+    const old = stored.get(id);
+    if (old && !wasUndone(old) && !(old.deletedAt && input.revives)) {
       continue;
     }
-    taken.add(id);
-    const values = Object.assign(transactionValues(books, input), {
-      source,
-      repeatId,
-      importId,
-      importKey,
-    });
-    added.push(change.insert('transactions', values, id));
-    if (source === 'manual' || source === 'voice') {
+    const values = newValues(books, input);
+    if (old) {
+      change.patch('transactions', old, { deletedAt: UNDONE });
+    }
+    const row = old
+      ? await change.put('transactions', id, values)
+      : change.insert('transactions', values, id);
+    stored.set(id, row);
+    added.push(row);
+    if (row.source === 'manual' || row.source === 'voice') {
       await awardXp(change, 'transaction', id, XP.transaction);
     }
   }
@@ -70,29 +102,45 @@ export async function addTransaction(change: Change, input: NewTransaction): Pro
   return added ?? ((await change.findEvenDeleted('transactions', input.id ?? '')) as Transaction);
 }
 
-/** Replaces what was entered. The amounts in the accounts' currencies stay while the sum does. */
+/** Whatever the user has changed is theirs, and no longer its repeat's. */
+function amend(change: Change, row: Transaction, patch: Patch<'transactions'>): Transaction {
+  const amended = change.patch('transactions', row, patch);
+  return amended === row ? row : change.patch('transactions', row, { followsRepeat: false });
+}
+
+function editedValues(
+  books: Books,
+  row: Transaction,
+  changes: Partial<TransactionInput>,
+): EnteredValues {
+  const before = contentOf(books, row);
+  const after = { ...withChanges(books, before, changes), day: changes.day ?? row.day };
+  const isRepriced =
+    after.day !== row.day ||
+    (after.type === 'transfer') !== (before.type === 'transfer') ||
+    PRICED_BY.some((key) => after[key] !== before[key]);
+  if (isRepriced) {
+    return transactionValues(books, after);
+  }
+  // The day's rate may have been fetched since, and a new note must not move a balance.
+  const moved = { accountAmount: minor(Math.abs(row.accountAmount)), toAmount: row.toAmount };
+  return { ...transactionValues(books, { ...after, ...moved }), typedAmounts: row.typedAmounts };
+}
+
+/**
+ * Changes what `changes` names. An amount that was typed in another currency stays, and one that
+ * was converted follows the amount and the day.
+ */
 export async function editTransaction(
   change: Change,
   id: string,
-  input: TransactionInput,
+  changes: Partial<TransactionInput>,
 ): Promise<Transaction> {
   const row = await change.get('transactions', id);
   if (row.type === 'adjustment') {
     refuseField('form', { code: 'invalid' });
   }
-  const sameSum =
-    input.amount === row.amount &&
-    (input.currency ?? row.currency) === row.currency &&
-    input.accountId === row.accountId;
-  const sameReceiver = sameSum && input.toAccountId === row.toAccountId;
-  const complete = {
-    ...input,
-    day: input.day ?? row.day,
-    accountAmount: input.accountAmount ?? (sameSum ? minor(Math.abs(row.accountAmount)) : null),
-    toAmount: input.toAmount ?? (sameReceiver ? row.toAmount : null),
-  };
-  const values = transactionValues(await openBooks(change, [complete]), complete);
-  return change.patch('transactions', row, values);
+  return amend(change, row, editedValues(await openBooks(change, [row, changes]), row, changes));
 }
 
 function rowsWithIds(change: Change, ids: string[]): Promise<Transaction[]> {
@@ -120,8 +168,8 @@ export async function recategorise(
   const rows = (await rowsWithIds(change, ids)).filter(({ type }) => categoryKindOf(type) === kind);
   for (const row of rows) {
     const moves = (id: string | null): boolean => !row.splits || !only || only.includes(id ?? '');
-    change.patch(
-      'transactions',
+    amend(
+      change,
       row,
       refiled(row, (id) => (moves(id) ? categoryId : undefined)),
     );

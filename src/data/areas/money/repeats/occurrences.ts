@@ -1,42 +1,47 @@
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import { wasUndone } from '@/data/engine/schema/table';
-import type { Reader, Selection } from '@/data/engine/store/reader';
-import { type Day, isDay, laterOf } from '@/domain/calendar/days';
+import type { Reader } from '@/data/engine/store/reader';
+import { type Day, earlierOf, FIRST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Money } from '@/domain/money/amount';
 import {
-  occurrenceIdOf,
-  openFrom,
-  scheduledDays,
-  splitOccurrenceId,
+  repeatIdOf,
+  type Slot,
+  slotsWithin,
+  slotWithId,
+  termsOn,
 } from '@/domain/money/repeats/occurrences';
 import { compareText } from '@/domain/text';
 
-export type Rule = Row<'repeats'>;
-type Exception = Row<'repeat_exceptions'>;
-type Posting = Pick<Row<'transactions'>, 'id' | 'deletedAt' | 'amount' | 'currency'>;
+import type { Books } from '../ledger/books';
+import { withChanges } from '../ledger/content';
+import { listAccounts } from '../lists';
+import { edited, listRules, type Rule, runningRules, type Terms } from './terms';
 
-export interface Occurrence extends Money {
-  id: string;
-  rule: Rule;
-  scheduledOn: Day;
+type Exception = Row<'repeat_exceptions'>;
+const POSTING = ['id', 'deletedAt', 'amount', 'currency', 'day', 'source'] as const;
+type Posting = Pick<Row<'transactions'>, (typeof POSTING)[number]>;
+
+/** The amount is its transaction's, once it has one. */
+export interface Occurrence extends Slot, Money {
+  /** What it posts: its repeat's terms for its day, with any change made to this one alone. */
+  rule: Terms;
   /** The scheduled day, unless this one was moved. */
   dueDay: Day;
   plannedDay: Day | null;
   confirmedOn: Day | null;
   state: 'open' | 'posted' | 'skipped' | 'deleted';
+  /** It posted itself for a day that has not come, under a clock that was wrong. */
+  isAhead: boolean;
 }
 
-const IN_USE = '(select id from accounts where deleted_at is null and not archived)';
-/** A rule pauses while an account of its is archived or gone. */
-const RUNNING = `account_id in ${IN_USE} and (to_account_id is null or to_account_id in ${IN_USE})`;
-
-export function runningRules(db: Reader, { where = '1', args }: Selection = {}): Promise<Rule[]> {
-  return db.rows('repeats', { where: `${RUNNING} and ${where}`, args, orderBy: 'created_at, id' });
+/** Nothing scheduled earlier is still open. */
+export function openFrom(rule: Rule, today: Day): Day {
+  return earlierOf(rule.settledBefore ?? FIRST_DAY, today);
 }
 
-function stateOf(rule: Rule, exception?: Exception, posting?: Posting): Occurrence['state'] {
+function stateOf(terms: Terms, exception?: Exception, posting?: Posting): Occurrence['state'] {
   if (posting?.deletedAt === null) {
     return 'posted';
   }
@@ -44,28 +49,71 @@ function stateOf(rule: Rule, exception?: Exception, posting?: Posting): Occurren
     return 'skipped';
   }
   // Deleting what posted itself is final. Deleting a confirmed bill only takes the tick back.
-  return posting && !wasUndone(posting) && rule.postsItself ? 'deleted' : 'open';
+  return posting && !wasUndone(posting) && terms.postsItself ? 'deleted' : 'open';
 }
 
-export function occurrenceFrom(
+/** The repeat's own terms for an occurrence. A bill that waits takes its latest name and category. */
+export function usualTerms(rule: Rule, scheduledOn: Day, dueDay: Day): Terms {
+  const terms = termsOn(rule, earlierOf(scheduledOn, dueDay));
+  if (terms.postsItself || terms.type !== rule.type) {
+    return terms;
+  }
+  const { categoryId } = terms.splits || rule.splits ? terms : rule;
+  return { ...terms, note: rule.note, categoryId };
+}
+
+function ownTerms(
+  books: Pick<Books, 'accounts'>,
   rule: Rule,
-  scheduledOn: Day,
+  { id, scheduledOn }: Slot,
   exception?: Exception,
-  posting?: Posting,
-): Occurrence {
-  const changed = exception?.currency === rule.currency ? exception.amount : null;
-  const posted = posting?.deletedAt === null ? posting : null;
-  return {
-    id: occurrenceIdOf(rule.id, scheduledOn),
-    rule,
-    scheduledOn,
-    amount: posted?.amount ?? changed ?? rule.amount,
-    currency: posted?.currency ?? rule.currency,
-    dueDay: exception?.dueDay ?? scheduledOn,
-    plannedDay: exception?.plannedDay ?? null,
-    confirmedOn: posted ? (exception?.confirmedOn ?? scheduledOn) : null,
-    state: stateOf(rule, exception, posting),
-  };
+): Terms {
+  const terms = usualTerms(rule, scheduledOn, exception?.dueDay ?? scheduledOn);
+  const edit = rule.edits.find(({ occurrenceId }) => occurrenceId === id);
+  if (edit) {
+    return edited(books, terms, edit);
+  }
+  return exception?.amount && exception.currency === terms.currency
+    ? { ...terms, ...withChanges(books, terms, { amount: exception.amount, toAmount: null }) }
+    : terms;
+}
+
+async function occurrencesAt(db: Reader, slots: [Rule, Slot][]): Promise<Occurrence[]> {
+  if (slots.length === 0) {
+    return [];
+  }
+  const args = [JSON.stringify(slots.map(([, { id }]) => id))];
+  const [exceptions, postings, accounts] = await Promise.all([
+    db.rows('repeat_exceptions', { where: `id ${IN_LIST}`, args }).then(byId),
+    db.many<Posting>(POSTING, `select * from transactions where id ${IN_LIST}`, args).then(byId),
+    listAccounts(db).then(byId),
+  ]);
+  const occurrences = slots.map(([rule, slot]): Occurrence => {
+    const [exception, posting] = [exceptions.get(slot.id), postings.get(slot.id)];
+    const terms = ownTerms({ accounts }, rule, slot, exception);
+    const posted = posting?.deletedAt === null ? posting : null;
+    return {
+      ...slot,
+      rule: terms,
+      amount: (posted ?? terms).amount,
+      currency: (posted ?? terms).currency,
+      dueDay: exception?.dueDay ?? slot.scheduledOn,
+      plannedDay: exception?.plannedDay ?? null,
+      confirmedOn: posted ? (exception?.confirmedOn ?? slot.scheduledOn) : null,
+      state: stateOf(terms, exception, posting),
+      isAhead: posted?.source === 'repeat' && posted.day > db.today,
+    };
+  });
+  return occurrences.sort((first, second) => compareText(first.dueDay, second.dueDay));
+}
+
+function slotsWithIds(rules: Rule[], ids: string[]): [Rule, Slot][] {
+  const rulesById = byId(rules);
+  return ids.flatMap((id): [Rule, Slot][] => {
+    const rule = rulesById.get(repeatIdOf(id));
+    const slot = rule && slotWithId(rule, id);
+    return slot ? [[rule, slot]] : [];
+  });
 }
 
 /**
@@ -80,46 +128,40 @@ export async function occurrencesOf(
   if (rules.length === 0) {
     return [];
   }
-  const exceptions = await db.rows('repeat_exceptions', {
-    where: `rowid in (select e.rowid from json_each(?) cross join repeat_exceptions e
-      on e.repeat_id = value ->> 0 and e.scheduled_on >= value ->> 1)`,
-    args: [JSON.stringify(rules.map((rule) => [rule.id, openFrom(rule)]))],
-  });
-  const exceptionsById = byId(exceptions);
-  const slots = rules.flatMap((rule) => {
-    const last = exceptions
-      .filter(({ repeatId }) => repeatId === rule.id)
-      .reduce((day, { scheduledOn }) => laterOf(scheduledOn, day), through);
-    return scheduledDays(rule, last)
-      .map((day) => ({ rule, day, id: occurrenceIdOf(rule.id, day) }))
-      .filter(({ day, id }) => day <= through || exceptionsById.has(id));
-  });
-  const postings = await db.many<Posting>(
-    ['id', 'deletedAt', 'amount', 'currency'],
-    `select * from transactions where id ${IN_LIST}`,
-    [JSON.stringify(slots.map(({ id }) => id))],
+  const touched = await db.values<string>(
+    'id',
+    `select e.id from json_each(?) cross join repeat_exceptions e
+      on e.repeat_id = value ->> 0 and e.scheduled_on >= value ->> 1 where deleted_at is null`,
+    [JSON.stringify(rules.map((rule) => [rule.id, openFrom(rule, db.today)]))],
   );
-  const postingsById = byId(postings);
-  return slots
-    .map(({ rule, day, id }) =>
-      occurrenceFrom(rule, day, exceptionsById.get(id), postingsById.get(id)),
-    )
-    .sort((first, second) => compareText(first.dueDay, second.dueDay));
+  const scheduled = rules.flatMap((rule) =>
+    slotsWithin(rule, { from: openFrom(rule, db.today), to: through }).map((slot): [Rule, Slot] => [
+      rule,
+      slot,
+    ]),
+  );
+  const later = slotsWithIds(rules, touched).filter(([, slot]) => slot.scheduledOn > through);
+  return occurrencesAt(db, [...scheduled, ...later]);
 }
 
 /** What is neither posted nor skipped and falls due up to `through`, overdue ones included. */
 export async function openOccurrences(
   db: Reader,
   through: Day,
-  selection?: Selection,
+  test: (terms: Terms) => boolean = () => true,
 ): Promise<Occurrence[]> {
-  const all = await occurrencesOf(db, await runningRules(db, selection), through);
-  return all.filter(({ state, dueDay }) => state === 'open' && dueDay <= through);
+  const all = await occurrencesOf(db, await runningRules(db, test), through);
+  return all.filter(
+    ({ state, dueDay, rule }) => state === 'open' && dueDay <= through && test(rule),
+  );
+}
+
+/** Of paused repeats too. An id that its repeat does not schedule gives nothing. */
+export async function occurrencesWithIds(db: Reader, ids: string[]): Promise<Occurrence[]> {
+  const rules = await listRules(db, [...new Set(ids.map(repeatIdOf))]);
+  return occurrencesAt(db, slotsWithIds(rules, ids));
 }
 
 export async function findOccurrence(db: Reader, id: string): Promise<Occurrence | null> {
-  const { repeatId, scheduledOn } = splitOccurrenceId(id);
-  const rule = isDay(scheduledOn) ? await db.find('repeats', repeatId) : null;
-  const all = rule ? await occurrencesOf(db, [rule], scheduledOn) : [];
-  return all.find((occurrence) => occurrence.id === id) ?? null;
+  return (await occurrencesWithIds(db, [id]))[0] ?? null;
 }

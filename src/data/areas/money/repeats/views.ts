@@ -1,15 +1,10 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
-import { scheduledAfter } from '@/domain/money/repeats/occurrences';
+import { addDays, type Day } from '@/domain/calendar/days';
+import { slotAfter } from '@/domain/money/repeats/occurrences';
 
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
-import {
-  findOccurrence,
-  type Occurrence,
-  occurrencesOf,
-  type Rule,
-  runningRules,
-} from './occurrences';
+import { findOccurrence, type Occurrence, occurrencesOf, openFrom } from './occurrences';
+import { listRules, type Rule, runningRules, type Terms } from './terms';
 
 /** Long enough for every monthly rule to show once. */
 export const DAYS_AHEAD = 31;
@@ -17,7 +12,6 @@ export const DAYS_AHEAD = 31;
 export interface ListedRule extends Rule {
   /** Null when it has ended or is paused. */
   nextOn: Day | null;
-  paused: boolean;
 }
 
 export interface Upcoming {
@@ -28,42 +22,42 @@ export interface Upcoming {
   categories: Category[];
 }
 
-/** The first scheduled day after `after` that is neither posted nor skipped. */
-function firstOpen(rule: Rule, occurrences: Occurrence[], after: Day): Day | null {
+/** The first day, from `from` on, whose occurrence is neither posted nor skipped. */
+function firstOpen(rule: Rule, occurrences: Occurrence[], from: Day): Day | null {
   const closed = new Set(
     occurrences
-      .filter((occurrence) => occurrence.rule.id === rule.id && occurrence.state !== 'open')
-      .map(({ scheduledOn }) => scheduledOn),
+      .filter((one) => one.rule.id === rule.id && one.state !== 'open' && !one.isAhead)
+      .map(({ id }) => id),
   );
-  let day = scheduledAfter(rule, after);
-  while (day && closed.has(day)) {
-    day = scheduledAfter(rule, day);
+  let slot = slotAfter(rule, addDays(from, -1));
+  while (slot && closed.has(slot.id)) {
+    slot = slotAfter(rule, slot.scheduledOn);
   }
-  return day;
+  return slot?.scheduledOn ?? null;
 }
 
-/** Where an edit takes effect. A rule that is paused, or has ended, carries on from today. */
+/** The first occurrence that an edit changes. A rule that has ended carries on from today. */
 export async function nextScheduled(db: Reader, rule: Rule): Promise<Day | null> {
-  const yesterday = addDays(db.today, -1);
-  const [running] = await runningRules(db, { where: 'id = ?', args: [rule.id] });
+  const unending = rule.versions.map(({ from, terms }) => ({
+    from,
+    terms: { ...terms, endsOn: null },
+  }));
   const occurrences = await occurrencesOf(db, [rule], db.today);
-  const waiting = running ? firstOpen(running, occurrences, FIRST_DAY) : null;
-  return waiting ?? firstOpen(rule, occurrences, yesterday);
+  return firstOpen({ ...rule, versions: unending as Rule['versions'] }, occurrences, db.today);
 }
 
 export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
-  const through = addDays(db.today, DAYS_AHEAD);
-  const [all, running, accounts, categories] = await Promise.all([
-    db.rows('repeats', { orderBy: 'created_at, id' }),
-    runningRules(db),
+  const [all, accounts, categories] = await Promise.all([
+    listRules(db),
     listAccounts(db),
     listCategories(db),
   ]);
-  const occurrences = await occurrencesOf(db, running, through);
-  const rules = all.map((rule) => {
-    const paused = !running.some(({ id }) => id === rule.id);
-    return { ...rule, paused, nextOn: paused ? null : firstOpen(rule, occurrences, FIRST_DAY) };
-  });
+  const running = all.filter(({ paused }) => !paused);
+  const occurrences = await occurrencesOf(db, running, addDays(db.today, DAYS_AHEAD));
+  const rules = all.map((rule) => ({
+    ...rule,
+    nextOn: rule.paused ? null : firstOpen(rule, occurrences, openFrom(rule, db.today)),
+  }));
   const shown = occurrences.filter(
     ({ state, dueDay }) => state === 'open' || (state === 'skipped' && dueDay >= db.today),
   );
@@ -71,9 +65,9 @@ export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
 }
 
 /** Its note, or else where the money goes. */
-export function titleOf(rule: Rule, names: Pick<Upcoming, 'accounts' | 'categories'>): string {
+export function titleOf(rule: Terms, names: Pick<Upcoming, 'accounts' | 'categories'>): string {
   const named =
-    names.categories.find(({ id }) => id === rule.categoryId) ??
+    names.categories.find(({ id }) => id === (rule.splits?.[0] ?? rule).categoryId) ??
     names.accounts.find(({ id }) => id === (rule.toAccountId ?? rule.accountId));
   return rule.note ?? named?.name ?? '';
 }
@@ -84,7 +78,7 @@ export interface Bill extends Occurrence {
 
 /** Occurrences of the rules that wait for confirmation: open ones, and those already ticked. */
 export async function billsThrough(db: Reader, through: Day): Promise<Bill[]> {
-  const rules = await runningRules(db, { where: 'not posts_itself' });
+  const rules = await runningRules(db, ({ postsItself }) => !postsItself);
   if (rules.length === 0) {
     return [];
   }
@@ -94,7 +88,7 @@ export async function billsThrough(db: Reader, through: Day): Promise<Bill[]> {
     listCategories(db),
   ]);
   return occurrences
-    .filter(({ state }) => state !== 'skipped')
+    .filter(({ state, rule }) => state !== 'skipped' && !rule.postsItself)
     .map((occurrence) => ({
       ...occurrence,
       title: titleOf(occurrence.rule, { accounts, categories }),

@@ -1,0 +1,47 @@
+import { amountIn, currency, note, reference } from '@/data/engine/schema/columns';
+import {
+  type Columns,
+  flag,
+  oneOf,
+  optional,
+  partsOf,
+  together,
+  type ValuesOf,
+} from '@/data/engine/schema/table';
+import { ENTRY_TYPES, MAX_SPLITS } from '@/domain/money/transactions';
+
+const PAYMENT = {
+  type: oneOf(ENTRY_TYPES),
+  amount: amountIn('currency'),
+  currency,
+  accountId: reference('accounts'),
+  /** What the account was charged, in another currency. Null follows the day's rate. */
+  accountAmount: optional(amountIn('accountId')),
+  /** The app picked the account, so the record teaches it nothing. */
+  accountGuessed: flag(),
+  toAccountId: optional(reference('accounts')),
+  /** What a transfer brought, in another currency. Null follows the day's rate. */
+  toAmount: optional(amountIn('toAccountId')),
+  /** In place of a category. The parts add up to `amount`. */
+  splits: optional(
+    partsOf({ categoryId: reference('categories'), amount: amountIn('currency') }, MAX_SPLITS),
+  ),
+};
+
+const DETAILS = {
+  categoryId: optional(reference('categories')),
+  note,
+};
+
+/** What a person says about a payment, apart from its day. Every amount is positive. */
+export type Content = ValuesOf<typeof PAYMENT & typeof DETAILS>;
+
+export const CONTENT_COLUMNS = { ...together(PAYMENT), ...DETAILS };
+export const CONTENT_KEYS = Object.keys(CONTENT_COLUMNS) as (keyof Content)[];
+
+/** For a table that holds some of the payment's columns in its own way. */
+export function contentColumnsWith<Own extends Columns>(
+  own: Own,
+): Omit<typeof CONTENT_COLUMNS, keyof Own> & Own {
+  return { ...together({ ...PAYMENT, ...own }), ...DETAILS };
+}
