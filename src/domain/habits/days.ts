@@ -1,5 +1,5 @@
 import { type Day, type DayRange, daysOf, toEpochDay } from '../calendar/days';
-import { breakWithin, type History, totalOn } from './history';
+import { breakWithin, type History, totalOn, unitOn } from './history';
 import { isRestDay, type Period, periodAt } from './periods';
 import { roundQuantity } from './schedule';
 
@@ -9,6 +9,7 @@ export type DayState = 'done' | 'partial' | 'skipped' | 'paused' | 'rest' | 'emp
 export interface HabitDay {
   day: Day;
   total: number;
+  unit: string | null;
   state: DayState;
   /** From 0 to 1. */
   fill: number;
@@ -19,16 +20,17 @@ export function habitDays(history: History, range: DayRange): HabitDay[] {
   return daysOf(range).map((day, index) => {
     const at = first + index;
     const total = totalOn(history, at);
+    const cell = { day, total, unit: unitOn(history, at), fill: 0 };
     if (total > 0) {
       const { frequency, target } = periodAt(history, at);
       const fill = frequency === 'daily' ? Math.min(1, total / target) : 1;
-      return { day, total, state: fill < 1 ? 'partial' : 'done', fill };
+      return { ...cell, state: fill < 1 ? 'partial' : 'done', fill };
     }
     const pause = breakWithin(history, at, at);
     if (pause) {
-      return { day, total, state: pause.kind === 'skip' ? 'skipped' : 'paused', fill: 0 };
+      return { ...cell, state: pause.kind === 'skip' ? 'skipped' : 'paused' };
     }
-    return { day, total, state: isRestDay(history, at) ? 'rest' : 'empty', fill: 0 };
+    return { ...cell, state: isRestDay(history, at) ? 'rest' : 'empty' };
   });
 }
 
@@ -38,22 +40,35 @@ export interface Measure {
   step: number | null;
 }
 
-/** What a tick adds when nobody says how much: its step, or the rest of a day's target. */
-export function usualQuantity({ unit, step }: Measure, period: Period): number {
-  if (unit === null || step !== null) {
-    return step ?? 1;
-  }
-  if (period.frequency !== 'daily') {
-    return 1;
-  }
-  return period.met ? period.target : roundQuantity(period.target - period.count);
+type Standing = Pick<Period, 'frequency' | 'met'> & { total: number };
+
+/** Whether the day needs no further tick. A habit of so many times a week takes one a day. */
+export function isDayDone({ unit }: Measure, { frequency, met, total }: Standing): boolean {
+  return total > 0 && (met || (unit === null && frequency !== 'daily'));
 }
 
-/** The day's total after one step back. Two devices may have overshot the target between them. */
-export function totalAfterUntick({ unit, step }: Measure, period: Period, total: number): number {
-  if (unit !== null && step === null) {
+/**
+ * What a tick adds when nobody says how much: its step, or the rest of a day's target. Without a
+ * step, saying again that a day is done adds nothing.
+ */
+export function usualQuantity(measure: Measure, period: Period, total: number): number {
+  if (measure.step !== null) {
+    return measure.step;
+  }
+  if (isDayDone(measure, { ...period, total })) {
     return 0;
   }
-  const counted = period.frequency === 'daily' ? Math.min(total, period.target) : total;
-  return Math.max(0, roundQuantity(counted - (step ?? 1)));
+  return measure.unit !== null && period.frequency === 'daily'
+    ? roundQuantity(period.target - period.count)
+    : 1;
+}
+
+/** The day's total after one step back. */
+export function totalAfterUntick({ unit, step }: Measure, period: Period, total: number): number {
+  if (unit !== null) {
+    return step === null ? 0 : Math.max(0, roundQuantity(total - step));
+  }
+  // Two devices may have overshot the target between them.
+  const times = period.frequency === 'daily' ? Math.min(total, period.target) - 1 : 0;
+  return Math.max(0, Math.floor(times));
 }

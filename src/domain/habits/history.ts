@@ -19,6 +19,12 @@ export interface Break {
   to: EpochDay;
 }
 
+/** A term that has been replaced. It held on the days before `before`. */
+export interface Former<Value> {
+  before: EpochDay;
+  value: Value;
+}
+
 /** All that the rules need to know about one habit. */
 export interface History {
   /** The day it was made, or its first tick if that is earlier. */
@@ -29,7 +35,26 @@ export interface History {
   /** Each day's total, beginning with `totalsFrom`. */
   totals: number[];
   totalsFrom: EpochDay;
+  unit: string | null;
+  /** Oldest first, as are the week starts. */
+  formerUnits: Former<string | null>[];
   weekStart: WeekStart;
+  formerWeekStarts: Former<WeekStart>[];
+}
+
+function termOn<Value>(former: Former<Value>[], current: Value, day: EpochDay): Value {
+  const found = former.find(({ before }) => day < before);
+  return found ? found.value : current;
+}
+
+export function unitOn({ formerUnits, unit }: History, day: EpochDay): string | null {
+  return termOn(formerUnits, unit, day);
+}
+
+export type WeekStarts = Pick<History, 'weekStart' | 'formerWeekStarts'>;
+
+export function weekStartOn({ formerWeekStarts, weekStart }: WeekStarts, day: EpochDay): WeekStart {
+  return termOn(formerWeekStarts, weekStart, day);
 }
 
 export function totalOn({ totals, totalsFrom }: History, day: EpochDay): number {
@@ -46,8 +71,41 @@ export function scheduleOn({ schedules }: History, day: EpochDay): DatedSchedule
   return found;
 }
 
+/** Of those that reach into these days, the one that lasts longest. */
 export function breakWithin({ breaks }: History, from: EpochDay, to: EpochDay): Break | undefined {
-  return breaks.find((candidate) => candidate.from <= to && candidate.to >= from);
+  let found: Break | undefined;
+  for (const one of breaks) {
+    if (one.from <= to && one.to >= from && (!found || one.to > found.to)) {
+      found = one;
+    }
+  }
+  return found;
+}
+
+/** The sum of these days' totals, without the days that were counted in another unit. */
+export function totalWithin(
+  history: History,
+  from: EpochDay,
+  to: EpochDay,
+  unit: string | null,
+): number {
+  let sum = 0;
+  for (let day = from; day <= to; day += 1) {
+    sum += unitOn(history, day) === unit ? totalOn(history, day) : 0;
+  }
+  return Number.isInteger(sum) ? sum : roundQuantity(sum);
+}
+
+/** All that was ever ticked, in each unit that the habit has had, the present one last. */
+export function lifetimeTotals(history: History): { total: number; unit: string | null }[] {
+  const { totals, totalsFrom, formerUnits, unit: present } = history;
+  const former = new Set(formerUnits.map(({ value }) => value).filter((unit) => unit !== present));
+  const all = [...former, present].map((unit) => ({
+    total: totalWithin(history, totalsFrom, totalsFrom + totals.length, unit),
+    unit,
+  }));
+  const used = all.filter(({ total }) => total > 0);
+  return used.length > 0 ? used : all.slice(-1);
 }
 
 /** The history as it would be with `quantity` more on that day. */

@@ -1,53 +1,68 @@
+import { fromEpochDay, isoWeekKey, monthOf, toEpochDay, weekdayAt } from '../calendar/days';
 import {
-  type Day,
-  fromEpochDay,
-  isoWeekKey,
-  monthOf,
-  toEpochDay,
-  weekdayAt,
-  type WeekStart,
-} from '../calendar/days';
-import { breakWithin, type EpochDay, type History, scheduleOn, totalOn } from './history';
-import { type Frequency, roundQuantity } from './schedule';
+  breakWithin,
+  type EpochDay,
+  type History,
+  scheduleOn,
+  totalWithin,
+  unitOn,
+  weekStartOn,
+  type WeekStarts,
+} from './history';
+import type { Frequency } from './schedule';
 
 export interface Period {
   frequency: Frequency;
   from: EpochDay;
   to: EpochDay;
+  /** Its week's or month's first day. That is before `from` after a change of frequency. */
+  countsFrom: EpochDay;
+  unit: string | null;
   target: number;
   count: number;
   met: boolean;
-  /** The habit's first period, or one cut short by a change of frequency. */
+  /** The habit's first period, or one cut short by a change of frequency, unit or week start. */
   partial: boolean;
 }
 
 /** `open` can still be met. `excused` was not met, and breaks no streak. */
 export type Verdict = 'met' | 'open' | 'excused' | 'missed';
 
-/** The calendar's day, week or month around `day`. */
+/**
+ * Each Sunday goes with the week that the setting of that Sunday says. So a change of week start
+ * moves no past day, and makes one week a day shorter or longer.
+ */
+function weekAround(starts: WeekStarts, day: EpochDay): { from: EpochDay; to: EpochDay } {
+  const beginning = (monday: EpochDay): EpochDay =>
+    weekStartOn(starts, monday - 1) === 'sunday' ? monday - 1 : monday;
+  const latest = day - weekdayAt(day) + 1;
+  const monday = day < beginning(latest + 7) ? latest : latest + 7;
+  return { from: beginning(monday), to: beginning(monday + 7) - 1 };
+}
+
+/** The day, week or month around `day`. */
 export function spanOf(
   frequency: Frequency,
   day: EpochDay,
-  weekStart: WeekStart,
+  starts: WeekStarts,
 ): { from: EpochDay; to: EpochDay } {
   if (frequency === 'daily') {
     return { from: day, to: day };
   }
   if (frequency === 'weekly') {
-    const from = day - (weekStart === 'monday' ? weekdayAt(day) - 1 : weekdayAt(day) % 7);
-    return { from, to: from + 6 };
+    return weekAround(starts, day);
   }
   const month = monthOf(fromEpochDay(day));
   return { from: toEpochDay(month.from), to: toEpochDay(month.to) };
 }
 
 /** `2026-04-01`, `2026-W14` or `2026-04`. A week has the same key under either week start. */
-export function periodKey(frequency: Frequency, day: Day, weekStart: WeekStart): string {
+export function periodKey(history: History, day: EpochDay): string {
+  const { frequency } = scheduleOn(history, day);
   if (frequency === 'weekly') {
-    const midweek = spanOf(frequency, toEpochDay(day), weekStart).from + 3;
-    return isoWeekKey(fromEpochDay(midweek));
+    return isoWeekKey(fromEpochDay(weekAround(history, day).from + 3));
   }
-  return frequency === 'daily' ? day : day.slice(0, 7);
+  return frequency === 'daily' ? fromEpochDay(day) : fromEpochDay(day).slice(0, 7);
 }
 
 /**
@@ -56,7 +71,7 @@ export function periodKey(frequency: Frequency, day: Day, weekStart: WeekStart):
  */
 export function periodAt(history: History, day: EpochDay): Period {
   const { frequency } = scheduleOn(history, day);
-  const span = spanOf(frequency, day, history.weekStart);
+  const span = spanOf(frequency, day, history);
   let { from, to } = span;
   if (history.schedules.length > 1) {
     from = day;
@@ -68,14 +83,17 @@ export function periodAt(history: History, day: EpochDay): Period {
       to += 1;
     }
   }
-  let sum = 0;
-  for (let counted = span.from; counted <= to; counted += 1) {
-    sum += totalOn(history, counted);
-  }
-  const count = Number.isInteger(sum) ? sum : roundQuantity(sum);
+  const unit = unitOn(history, to);
+  const count = totalWithin(history, span.from, to, unit);
   const { target } = scheduleOn(history, to);
-  const partial = from <= history.start || from > span.from || to < span.to;
-  return { frequency, from, to, target, count, met: count >= target, partial };
+  const isCutShort =
+    from > span.from ||
+    to < span.to ||
+    unitOn(history, from) !== unit ||
+    (frequency === 'weekly' && to - from < 6);
+  const partial = from <= history.start || isCutShort;
+  const met = count >= target;
+  return { frequency, from, to, countsFrom: span.from, unit, target, count, met, partial };
 }
 
 export function isRestDay(history: History, day: EpochDay): boolean {

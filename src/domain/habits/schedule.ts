@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { type Weekday, WEEKDAYS } from '../calendar/days';
 import { refuseField } from '../refusal';
+import { fold } from '../text';
 import { because, integerRule, type Rule, validate } from '../validation';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
@@ -27,6 +28,12 @@ export interface Schedule {
 /** Sums are rounded to thousandths before they are compared, so 0.1 + 0.2 meets 0.3. */
 export function roundQuantity(quantity: number): number {
   return Number(quantity.toFixed(QUANTITY_DECIMALS));
+}
+
+/** "Page" and "pages" are one unit, spelt better. */
+export function isSameUnit(one: string | null, other: string | null): boolean {
+  const stem = (unit: string | null): string | null => unit && fold(unit).replace(/e?s?$/, '');
+  return stem(one) === stem(other);
 }
 
 export const quantityRule: Rule<number> = v.pipe(

@@ -36,6 +36,9 @@ const histories = fc
     history: {
       start,
       weekStart,
+      formerWeekStarts: [],
+      unit: null,
+      formerUnits: [],
       totals: totals.slice(0, length + 1),
       totalsFrom: start,
       breaks: breaks.map(([at, days]) => ({
@@ -63,25 +66,43 @@ function naive(history: History, today: number) {
       ? dateOf(day).getUTCDate() === 1
       : dateOf(day).getUTCDay() === Number(history.weekStart === 'monday'));
   const counts = { daily: 0, weekly: 0, monthly: 0 };
+  const began = { daily: 0, weekly: 0, monthly: 0 };
+  const present = scheduleOf(today).frequency;
+  const isPaused = (day) => history.breaks.some(({ from, to }) => from <= day && day <= to);
+  const lasted = (from, end, unit) =>
+    Math.round(
+      Array.from({ length: DAYS + 100 }, (_, at) => history.start + at).filter(
+        (day) => day >= from && day < end && !isPaused(day),
+      ).length / { daily: 1, weekly: 7, monthly: 365.25 / 12 }[unit],
+    );
   let current = 0;
   let best = 0;
   let excused = true;
+  let run = { since: Infinity, end: 0 };
   for (let day = history.start; day <= today; day += 1) {
     const { frequency, target, weekdays } = scheduleOf(day);
     for (const kind of ['daily', 'weekly', 'monthly']) {
       counts[kind] =
         (begins(kind, day) ? 0 : counts[kind]) + (history.totals[day - history.start] ?? 0);
+      began[kind] = begins(kind, day) ? day : began[kind];
     }
-    excused ||= history.breaks.some(({ from, to }) => from <= day && day <= to);
+    if (frequency !== scheduleOf(day - 1).frequency) {
+      current = lasted(run.since, began[frequency], frequency);
+      best = frequency === present ? Math.max(best, current) : best;
+    }
+    excused ||= isPaused(day);
     excused ||= weekdays !== null && !weekdays.includes(dateOf(day).getUTCDay() || 7);
     const next = scheduleOf(day + 1).frequency;
     if (day === today || begins(frequency, day + 1) || next !== frequency) {
       if (counts[frequency] >= target) {
         current += 1;
+        run = { since: Math.min(run.since, began[frequency]), end: day + 1 };
       } else if (!excused && day < today && begins(frequency, day + 1)) {
+        best = frequency === present ? best : Math.max(best, lasted(run.since, run.end, present));
         current = 0;
+        run = { since: Infinity, end: 0 };
       }
-      best = Math.max(best, current);
+      best = frequency === present ? Math.max(best, current) : best;
       excused = !begins(next, day + 1);
     }
   }

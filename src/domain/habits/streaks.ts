@@ -1,6 +1,9 @@
 import { weekdayAt } from '../calendar/days';
-import { type EpochDay, type History, scheduleOn } from './history';
+import { breakWithin, type EpochDay, type History, scheduleOn } from './history';
 import { periodAt, periodsWithin, verdictOf } from './periods';
+import type { Frequency } from './schedule';
+
+const PERIOD_DAYS: Record<Frequency, number> = { daily: 1, weekly: 7, monthly: 365.25 / 12 };
 
 export interface Streak {
   length: number;
@@ -8,73 +11,111 @@ export interface Streak {
   reached: EpochDay;
 }
 
+/** The time from `since` up to `end`, less any skips and pauses, in days, weeks or months. */
+function timeLasted(history: History, since: EpochDay, end: EpochDay, unit: Frequency): number {
+  let days = 0;
+  for (let day = Math.max(since, history.start); day < end; day += 1) {
+    days += breakWithin(history, day, day) ? 0 : 1;
+  }
+  return Math.round(days / PERIOD_DAYS[unit]);
+}
+
 /** The quick way through the met and rest days of one daily schedule, back from a met day. */
-function dailyRun(history: History, last: EpochDay): { met: number; stoppedAt: EpochDay } {
+function dailyRun(history: History, last: EpochDay): { met: number; since: EpochDay } {
   const { totals, totalsFrom } = history;
   const schedule = scheduleOn(history, last);
   const { target, weekdays } = schedule;
   const first = schedule === history.schedules[0] ? history.start : schedule.from;
   let met = 1;
-  let day = last - 1;
-  for (; day >= first; day -= 1) {
+  let since = last;
+  for (let day = last - 1; day >= first; day -= 1) {
     if ((totals[day - totalsFrom] ?? 0) >= target) {
       met += 1;
+      since = day;
     } else if (weekdays?.includes(weekdayAt(day)) ?? true) {
       break;
     }
   }
-  return { met, stoppedAt: day };
+  return { met, since };
 }
 
-/** Walks back from today and stops at the first missed period. */
+/**
+ * Walks back from today and stops at the first missed period. What came before a change of
+ * frequency counts as the time that it lasted.
+ */
 export function currentStreak(history: History, today: EpochDay): Streak {
+  const { frequency } = scheduleOn(history, today);
   let length = 0;
+  let since = Infinity;
+  let countedFrom = today;
+  let hasChanged = false;
   let day = today;
   while (day >= history.start) {
     const period = periodAt(history, day);
     if (verdictOf(history, period, today) === 'missed') {
-      return { length, reached: period.from };
+      day = period.from;
+      break;
     }
-    if (period.met && period.frequency === 'daily') {
-      const { met, stoppedAt } = dailyRun(history, day);
-      length += met;
-      day = stoppedAt;
-    } else {
-      length += Number(period.met);
-      day = period.from - 1;
+    const run =
+      period.met && period.frequency === 'daily'
+        ? dailyRun(history, day)
+        : { met: Number(period.met), since: period.countsFrom };
+    hasChanged ||= period.frequency !== frequency;
+    if (!hasChanged) {
+      length += run.met;
+      countedFrom = run.since;
     }
+    since = period.met ? Math.min(since, run.since) : since;
+    day = (period.frequency === 'daily' ? run.since : period.from) - 1;
   }
-  return { length, reached: day };
+  return { length: length + timeLasted(history, since, countedFrom, frequency), reached: day };
 }
 
 export interface Tally {
   met: number;
   /** Periods that were met or missed. Open and excused ones count neither way. */
   due: number;
-  bestStreak: number;
 }
 
 /** Sums up the periods that reach into the range. */
 export function tally(history: History, from: EpochDay, to: EpochDay, today: EpochDay): Tally {
-  const result = { met: 0, due: 0, bestStreak: 0 };
-  let run = 0;
-  for (const period of periodsWithin(history, from, Math.min(to, today))) {
-    const verdict = verdictOf(history, period, today);
-    if (verdict === 'met') {
-      run += 1;
-      result.met += 1;
-      result.due += 1;
-      result.bestStreak = Math.max(result.bestStreak, run);
-    } else if (verdict === 'missed') {
-      run = 0;
-      result.due += 1;
-    }
-  }
-  return result;
+  const verdicts = periodsWithin(history, from, Math.min(to, today)).map((period) =>
+    verdictOf(history, period, today),
+  );
+  const met = verdicts.filter((verdict) => verdict === 'met').length;
+  return { met, due: met + verdicts.filter((verdict) => verdict === 'missed').length };
 }
 
+/** The longest that the streak has been, in the periods that the habit has today. */
 export function bestStreak(history: History, today: EpochDay): number {
-  return tally(history, history.start, today, today).bestStreak;
+  const present = scheduleOn(history, today).frequency;
+  let { frequency } = scheduleOn(history, history.start);
+  let best = 0;
+  let length = 0;
+  let since = Infinity;
+  let end = -Infinity;
+  const endRun = (): void => {
+    // A run that ended under another frequency was never counted in today's periods.
+    best = frequency === present ? best : Math.max(best, timeLasted(history, since, end, present));
+    length = 0;
+    since = Infinity;
+  };
+  for (const period of periodsWithin(history, history.start, today)) {
+    if (period.frequency !== frequency) {
+      ({ frequency } = period);
+      length = timeLasted(history, since, period.countsFrom, frequency);
+    }
+    if (period.met) {
+      length += 1;
+      since = Math.min(since, period.countsFrom);
+      end = period.to + 1;
+    }
+    best = frequency === present ? Math.max(best, length) : best;
+    if (verdictOf(history, period, today) === 'missed') {
+      endRun();
+    }
+  }
+  return best;
 }
 
 /** A pause with no end would hold a streak for ever, so the promise stops here. */

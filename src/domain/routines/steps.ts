@@ -1,3 +1,5 @@
+import { roundQuantity } from '../habits/schedule';
+
 export const STEP_KINDS = ['habit', 'task', 'plain'] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 
@@ -11,6 +13,21 @@ export interface HabitStepFacts {
   daily: boolean;
   /** This very step was checked today. */
   checked: boolean;
+}
+
+/**
+ * The checks that a habit's total for the day still bears out, given the latest first. The others'
+ * ticks were taken back elsewhere.
+ */
+export function standingChecks<Check extends { quantity: number | null }>(
+  checks: Check[],
+  total: number,
+): Check[] {
+  let left = total;
+  return checks.filter(({ quantity }) => {
+    left = roundQuantity(left - (quantity ?? 0));
+    return left >= 0;
+  });
 }
 
 /**

@@ -76,7 +76,9 @@ function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroun
     details: [
       t('capture.kinds.habit'),
       entry.day !== today && format.relativeDay(entry.day, today),
-      outcome,
+      tick?.quantity === 0
+        ? t(tick.wasSpent ? 'problems.spentThatDay' : 'habits.tick.already')
+        : outcome,
     ],
     value: tick?.xp ? t('capture.xp', { xp: tick.xp }) : undefined,
   };

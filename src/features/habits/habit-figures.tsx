@@ -54,10 +54,11 @@ export function HabitHistory({ details }: { details: HabitDetails }): ReactNode 
   const wording = useText();
   const { t, format } = wording;
   const { habit, lifetime, start, months } = details;
-  const amount =
-    habit.unit === null
-      ? t('habits.times', { count: lifetime })
-      : amountText(wording, lifetime, habit.unit);
+  const amount = lifetime
+    .map(({ total, unit }) =>
+      unit === null ? t('habits.times', { count: total }) : amountText(wording, total, unit),
+    )
+    .join(' + ');
   const groups = months
     .filter(({ due }) => due > 0)
     .map(({ month, met, due }) => ({ label: format.month(month, 'short'), values: [met / due] }));

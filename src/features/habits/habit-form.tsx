@@ -6,12 +6,13 @@ import { habitOn } from '@/data/areas/habits/details';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { WEEKDAYS } from '@/domain/calendar/days';
-import { FREQUENCIES } from '@/domain/habits/schedule';
+import { FREQUENCIES, isSameUnit } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Field } from '@/ui/controls/field';
 import { Segmented } from '@/ui/controls/segmented';
 import { TextField } from '@/ui/controls/text-field';
+import { Notice } from '@/ui/layout/notice';
 import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
 import { TimeField } from '@/ui/pickers/time-picker';
 import { WeekdayPicker } from '@/ui/pickers/weekday-picker';
@@ -65,6 +66,9 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
     }
   }
 
+  const isRemeasured = id !== null && !isSameUnit(initial.unit, unit);
+  const plainHint = unit === null ? t('habits.form.unitHint') : undefined;
+  const unitHint = isRemeasured ? t('habits.form.unitFromNow') : plainHint;
   const rescheduled =
     id !== null &&
     (values.frequency !== initial.frequency ||
@@ -96,7 +100,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
           onChange={(frequency) => set({ frequency })}
         />
       </Field>
-      <Field hint={unit === null ? t('habits.form.unitHint') : undefined}>
+      <Field hint={unitHint}>
         <Row align="flex-start" gap={space.md}>
           <TextField
             grow
@@ -118,6 +122,9 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
           />
         </Row>
       </Field>
+      {unit !== null && values.link && (
+        <Notice tone="warning" text={t(`habits.form.unlinks.${values.link}`)} />
+      )}
       {unit !== null && (
         <TextField
           label={t('habits.form.step')}

@@ -5,7 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { resumeHabits } from '@/data/areas/habits/breaks';
+import { isPausedWithAll, resumeAllHabits } from '@/data/areas/habits/breaks';
 import { archivedHabits, habitSummaries, type HabitSummary } from '@/data/areas/habits/queries';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
@@ -32,10 +32,11 @@ function ListTools({ summaries }: { summaries: HabitSummary[] }): ReactNode {
   const { t } = useText();
   const archived = useLive(archivedHabits) ?? [];
   const [pausing, setPausing] = useState(false);
-  const resume = useAction(resumeHabits, { message: t('habits.pause.resumed'), undo: true });
+  const resume = useAction(resumeAllHabits, { message: t('habits.pause.resumed'), undo: true });
   const editable = summaries.filter(({ readOnly }) => !readOnly);
   const ids = editable.map(({ habit }) => habit.id);
-  const allPaused = editable.every(({ resting }) => resting === 'pause');
+  const isHeld = useLive(isPausedWithAll, ids);
+  const allPaused = isHeld || editable.every(({ resting }) => resting === 'pause');
   return (
     <Column gap={space.lg}>
       {summaries.length < SETTLED_IN && (
@@ -61,7 +62,7 @@ function ListTools({ summaries }: { summaries: HabitSummary[] }): ReactNode {
           />
         )}
       </Row>
-      {pausing && <PauseSheet habitIds={ids} onClose={() => setPausing(false)} />}
+      {pausing && <PauseSheet withAll habitIds={ids} onClose={() => setPausing(false)} />}
     </Column>
   );
 }

@@ -49,7 +49,7 @@ export function HabitMonth({
       return <View style={styles.day}>{disc}</View>;
     }
     const amount =
-      total > 0 && habit.unit !== null ? `, ${amountText(wording, total, habit.unit)}` : '';
+      total > 0 && cell.unit !== null ? `, ${amountText(wording, total, cell.unit)}` : '';
     return (
       <Touchable
         label={`${format.day(day, 'long')}, ${t(`habits.dayState.${state}`)}${amount}`}

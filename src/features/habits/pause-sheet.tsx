@@ -12,9 +12,11 @@ import { useAction } from '../shared/use-action';
 
 export function PauseSheet({
   habitIds,
+  withAll = false,
   onClose,
 }: {
   habitIds: string[];
+  withAll?: boolean;
   onClose: () => void;
 }): ReactNode {
   const { t } = useText();
@@ -23,7 +25,7 @@ export function PauseSheet({
   const pause = useAction(pauseHabits, { message: t('habits.pause.saved'), undo: true });
 
   async function submit(): Promise<void> {
-    if ((await pause.run(habitIds, days)).ok) {
+    if ((await pause.run(habitIds, days, withAll)).ok) {
       onClose();
     }
   }

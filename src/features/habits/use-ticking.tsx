@@ -1,10 +1,10 @@
 import { type ReactNode, useRef, useState } from 'react';
 
 import type { HabitStatus } from '@/data/areas/habits/queries';
-import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks';
+import { tickHabit, untickHabit } from '@/data/areas/habits/ticks';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
-import type { HabitDay } from '@/domain/habits/days';
+import { type HabitDay, isDayDone } from '@/domain/habits/days';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { celebrate } from '@/ui/overlays/overlays';
@@ -18,9 +18,13 @@ import { amountText } from './wording';
 const MILESTONES = [7, 14, 30, 50];
 const MILESTONE_EVERY = 100;
 
-/** A link ticks a day only once, so for a linked habit that one tick fills the ring. */
-export function isTicked({ habit, met, total }: HabitStatus): boolean {
-  return total > 0 && (met || habit.link !== null);
+export function isTicked(status: HabitStatus): boolean {
+  return isDayDone(status.habit, status);
+}
+
+/** One step back would leave it met, so a tap opens the day and the user says what they mean. */
+function isWellPastTarget({ habit, total, count, target }: HabitStatus): boolean {
+  return habit.step !== null && total > 0 && count - habit.step >= target;
 }
 
 export function asksAmount({ habit }: HabitStatus): boolean {
@@ -28,7 +32,7 @@ export function asksAmount({ habit }: HabitStatus): boolean {
 }
 
 export interface Ticking {
-  /** A tap on today's ring: one more tick, or one back once the habit is met. */
+  /** A tap on today's ring: one more tick, or one back once the day is done. */
   pressRing: (status: HabitStatus) => void;
   /** A tap on one day's circle. */
   pressDay: (status: HabitStatus, day: HabitDay) => void;
@@ -44,9 +48,7 @@ export function useTicking(): Ticking {
   const { today } = useAppContext();
   const [opened, setOpened] = useState<{ habitId: string; day: Day } | null>(null);
   const taps = useRef(0);
-  const removed = { message: t('habits.tick.removed'), undo: true };
-  const untick = useAction(untickHabit, removed);
-  const clear = useAction(setHabitTotal, removed);
+  const untick = useAction(untickHabit, { message: t('habits.tick.removed'), undo: true });
   const tick = useAction(
     (change, { habit }: HabitStatus, day: Day, _tap: number) => tickHabit(change, habit.id, day),
     {
@@ -90,7 +92,7 @@ export function useTicking(): Ticking {
   }
 
   const pressRing = useLatest((status: HabitStatus): void => {
-    if (asksAmount(status)) {
+    if (asksAmount(status) || isWellPastTarget(status)) {
       openDay(status, today);
     } else if (isTicked(status)) {
       void untick.run(status.habit.id, today);
@@ -99,16 +101,14 @@ export function useTicking(): Ticking {
     }
   });
 
-  const pressDay = useLatest((status: HabitStatus, { day, state }: HabitDay): void => {
-    const { habit, frequency } = status;
-    if (asksAmount(status) || (habit.unit !== null && state === 'done')) {
+  const pressDay = useLatest((status: HabitStatus, { day, state, unit }: HabitDay): void => {
+    const { habit } = status;
+    if (asksAmount(status) || unit !== habit.unit || (unit !== null && state === 'done')) {
       openDay(status, day);
-    } else if (state !== 'done') {
-      void add(status, day);
-    } else if (frequency === 'daily') {
+    } else if (state === 'done') {
       void untick.run(habit.id, day);
     } else {
-      void clear.run(habit.id, day, 0);
+      void add(status, day);
     }
   });
 

@@ -51,7 +51,7 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
           <ProgressBar tone="xp" value={progress / target} />
         </View>
       }
-      onPress={() => router.navigate(href)}
+      onPress={() => (ready ? void collect.run(id) : router.navigate(href))}
       accessory={!ready && <View style={styles.reward}>{reward}</View>}
       trailing={
         ready && (

@@ -22,6 +22,7 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
   const largest = money.categories
     .filter(({ kind, amount }) => kind === 'expense' && amount > 0)
     .slice(0, TOP_CATEGORIES);
+  const isComparable = week.hasSpendingLogged && before.hasSpendingLogged;
   const effort = [
     training.minutes > 0 && format.duration(training.minutes),
     training.sets > 0 && t('review.sets', { count: training.sets }),
@@ -33,7 +34,10 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
       return t('common.countOf', { done: met, total: due });
     }
     const amounts = { done: format.number(progress.count), total: format.number(progress.target) };
-    return `${t('common.countOf', amounts)} ${progress.unit ?? ''}`.trim();
+    const amount = `${t('common.countOf', amounts)} ${progress.unit ?? ''}`.trim();
+    return progress.frequency === 'monthly'
+      ? t('review.inMonth', { amount, month: format.month(progress.from) })
+      : amount;
   }
 
   return (
@@ -43,7 +47,8 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
         icon={Wallet}
         tone="money"
         value={money.spending.amount}
-        before={before.money.spending.amount}
+        before={isComparable ? before.money.spending.amount : null}
+        detail={week.hasSpendingLogged ? undefined : t('review.noSpending')}
         formatValue={asMoney}
         lowerIsBetter
       >
@@ -63,7 +68,7 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
         value={habitRate(week)}
         before={habitRate(before)}
         formatValue={(rate) => format.percent(rate / 100)}
-        detail={habits.due === 0 ? t('review.noHabits') : undefined}
+        detail={habits.habits.length === 0 ? t('review.noHabits') : undefined}
       >
         {habits.habits.map((habit) => (
           <Share key={habit.id} name={habit.name} value={score(habit)} />

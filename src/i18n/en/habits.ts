@@ -82,6 +82,7 @@ export const habits = {
   tick: {
     met: '{{name}} · streak {{count}}',
     removed: 'Tick removed',
+    already: 'already done',
     milestone: '{{periods}} in a row',
   },
   day: {
@@ -144,6 +145,12 @@ export const habits = {
     unit: 'Unit',
     unitPlaceholder: 'times',
     unitHint: 'Add a unit, such as pages or km, to track an amount.',
+    unitFromNow: 'The new unit applies from today on. Earlier days keep theirs.',
+    unlinks: {
+      workout: 'A habit with a unit can’t tick itself, so workouts will no longer tick this one.',
+      noSpend:
+        'A habit with a unit can’t tick itself, so days without spending will no longer tick this one.',
+    },
     step: 'Each tap adds',
     stepHint: 'Leave it empty to type the amount each time.',
     weekdays: 'On these days',
@@ -196,6 +203,7 @@ export const habits = {
       habit: 'Habit',
       task: 'Task',
     },
+    unchecked: 'Step unchecked',
     notToday: 'not needed today',
     next: 'Next: {{step}}',
     finished: 'Done for today',

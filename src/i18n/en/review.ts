@@ -10,6 +10,8 @@ export const review = {
   down: 'Down from {{before}}',
   same: 'Same as the week before',
   spending: 'Spending',
+  noSpending: 'You logged no spending, so there is nothing to compare.',
+  inMonth: '{{amount}} in {{month}}',
   noCategory: 'No category',
   habits: 'Habits kept',
   noHabits: 'No habit was due.',

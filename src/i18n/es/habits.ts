@@ -84,6 +84,7 @@ export const habits: typeof english = {
   tick: {
     met: '{{name}} · racha de {{count}}',
     removed: 'Desmarcado',
+    already: 'ya está hecho',
     milestone: 'Racha de {{periods}}',
   },
   day: {
@@ -147,6 +148,13 @@ export const habits: typeof english = {
     unitPlaceholder: 'veces',
     unitHint: 'Añade una unidad, como páginas o km, para registrar una cantidad.',
     step: 'Cada toque suma',
+    unitFromNow: 'La nueva unidad se aplica desde hoy. Los días anteriores conservan la suya.',
+    unlinks: {
+      workout:
+        'Un hábito con unidad no se marca solo, así que los entrenamientos dejarán de marcarlo.',
+      noSpend:
+        'Un hábito con unidad no se marca solo, así que los días sin gastos dejarán de marcarlo.',
+    },
     stepHint: 'Déjalo vacío para escribir la cantidad cada vez.',
     weekdays: 'Días de la semana',
     weekdaysRequired: 'Elige al menos un día.',
@@ -198,6 +206,7 @@ export const habits: typeof english = {
       habit: 'Hábito',
       task: 'Tarea',
     },
+    unchecked: 'Paso desmarcado',
     notToday: 'hoy no hace falta',
     next: 'Siguiente: {{step}}',
     finished: 'Completada por hoy',

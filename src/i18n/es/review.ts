@@ -12,6 +12,8 @@ export const review: typeof english = {
   down: 'Menos que la semana anterior ({{before}})',
   same: 'Igual que la semana anterior',
   spending: 'Gastos',
+  noSpending: 'No registraste gastos, así que no hay nada que comparar.',
+  inMonth: '{{amount}} en {{month}}',
   noCategory: 'Sin categoría',
   habits: 'Hábitos cumplidos',
   noHabits: 'No tocaba ningún hábito.',

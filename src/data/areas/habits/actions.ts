@@ -1,15 +1,21 @@
 import { requireSlot } from '@/data/areas/plans/limits';
-import type { Patch } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { ColorName, IconName } from '@/domain/appearance';
-import { fromEpochDay, type TimeOfDay, toEpochDay } from '@/domain/calendar/days';
-import { scheduleOn } from '@/domain/habits/history';
+import {
+  type Day,
+  fromEpochDay,
+  laterOf,
+  type TimeOfDay,
+  toEpochDay,
+} from '@/domain/calendar/days';
+import { type History, scheduleOn } from '@/domain/habits/history';
 import { periodAt, spanOf } from '@/domain/habits/periods';
-import { checkSchedule, type HabitLink, type Schedule } from '@/domain/habits/schedule';
+import { checkSchedule, type HabitLink, isSameUnit, type Schedule } from '@/domain/habits/schedule';
 import { refuseField } from '@/domain/refusal';
 
 import { resumeHabits } from './breaks';
+import { keepFormerLink, keepFormerUnit } from './former-terms';
 import { type Habit, historyOf } from './histories';
 import { relinkHabits } from './links';
 import { openBreak } from './open-breaks';
@@ -46,6 +52,8 @@ export const NEW_HABIT: HabitInput = {
   linkCategoryIds: null,
 };
 
+const NO_LINK = { link: null, linkCategoryIds: null };
+
 type Details = Omit<HabitInput, keyof Schedule>;
 
 function detailsOf(input: HabitInput): Details {
@@ -63,20 +71,38 @@ function detailsOf(input: HabitInput): Details {
   };
 }
 
-/** A workout link counts this week's or month's workouts so far. A no-spend link begins today. */
-function linkStart(change: Change, { link, frequency }: HabitInput): Patch<'habits'> {
-  const { from } = spanOf(frequency, toEpochDay(change.today), change.settings.weekStart);
-  return { linkedFrom: link && (link === 'workout' ? fromEpochDay(from) : change.today) };
+/**
+ * A link counts the period under way, as far back as the habit has counted times. Days without
+ * spending count only since the user began to watch them.
+ */
+function linkStart(change: Change, input: HabitInput, history: History, before: Habit): Day {
+  const { from } = spanOf(input.frequency, toEpochDay(change.today), history);
+  const countsTimesFrom = history.formerUnits.findLast(({ value }) => value !== null)?.before;
+  const first = fromEpochDay(Math.max(from, countsTimesFrom ?? from));
+  if (input.link === 'workout') {
+    return first;
+  }
+  return laterOf(first, (before.link === 'noSpend' && before.linkedFrom) || change.today);
+}
+
+/** Gives the habit this link from now on, and leaves earlier days to the one that it had. */
+async function changeLink(change: Change, before: Habit, input: HabitInput): Promise<Habit> {
+  const { link, linkCategoryIds } = detailsOf(input);
+  if (link === before.link && String(linkCategoryIds) === String(before.linkCategoryIds)) {
+    return change.get('habits', before.id);
+  }
+  const history = await historyOf(change, before, change.today);
+  const linkedFrom = link && linkStart(change, input, history, before);
+  const days = { from: linkedFrom ?? change.today, to: change.today };
+  await keepFormerLink(change, before, days.from);
+  const habit = change.patch('habits', before, { link, linkCategoryIds, linkedFrom });
+  await relinkHabits(change, days, { only: ({ id }) => id === habit.id });
+  return habit;
 }
 
 async function putSchedule(change: Change, habitId: string, schedule: Schedule): Promise<void> {
   const fromDay = change.today;
   await change.put('habit_schedules', `${habitId}.${fromDay}`, { ...schedule, habitId, fromDay });
-}
-
-function relinkSinceStart(change: Change, { id, linkedFrom }: Habit): Promise<void> {
-  const days = { from: linkedFrom ?? change.today, to: change.today };
-  return relinkHabits(change, days, { only: (habit) => habit.id === id });
 }
 
 async function requireRoom(change: Change): Promise<void> {
@@ -97,16 +123,15 @@ export async function createHabit(
   await requireRoom(change);
   const habit = change.insert('habits', {
     ...detailsOf(input),
-    ...linkStart(change, input),
+    ...NO_LINK,
     startedOn: change.today,
     position: await nextPosition(change, 'habits'),
   });
-  await putSchedule(change, habit.id, checkSchedule(input, habit));
-  await relinkSinceStart(change, habit);
-  return habit;
+  await putSchedule(change, habit.id, checkSchedule(input, input));
+  return changeLink(change, habit, input);
 }
 
-/** A new schedule or target applies from the current period on. */
+/** A new schedule, target, unit or link applies from the current period on. */
 export async function updateHabit(
   change: Change,
   id: string,
@@ -117,24 +142,22 @@ export async function updateHabit(
   const history = await historyOf(change, before, today);
   const { from: _from, ...current } = scheduleOn(history, toEpochDay(today));
   const input = { ...before, ...current, ...given };
-  const details = detailsOf(input);
-  const relinked =
-    details.link !== before.link ||
-    String(details.linkCategoryIds) !== String(before.linkCategoryIds);
-  const habit = change.patch('habits', before, {
-    ...details,
-    ...(relinked && linkStart(change, input)),
-  });
-  const schedule = checkSchedule(input, habit);
-  if (JSON.stringify(schedule) !== JSON.stringify(current)) {
+  const { link: _link, linkCategoryIds: _categories, ...details } = detailsOf(input);
+  const habit = change.patch('habits', before, details);
+  const schedule = checkSchedule(input, input);
+  const isRescheduled = JSON.stringify(schedule) !== JSON.stringify(current);
+  const isRemeasured = !isSameUnit(before.unit, habit.unit);
+  if (isRescheduled) {
     await putSchedule(change, id, schedule);
+  }
+  if (isRemeasured) {
+    await keepFormerUnit(change, { habit: before, history }, habit.unit);
+  }
+  if (isRescheduled || isRemeasured) {
     await takeBackUnmet(change, habit, { from: today, to: today });
     await payIfLowered(change, habit, periodAt(history, toEpochDay(today)).met);
   }
-  if (relinked) {
-    await relinkSinceStart(change, habit);
-  }
-  return habit;
+  return changeLink(change, before, input);
 }
 
 /** A target lowered to what is done already meets the period, as its last tick would have. */
@@ -169,6 +192,9 @@ export async function unarchiveHabit(change: Change, id: string): Promise<void> 
 
 const HABIT_PARTS = [
   'habit_schedules',
+  'habit_former_units',
+  'habit_former_week_starts',
+  'habit_former_links',
   'habit_ticks',
   'habit_breaks',
   'habit_link_answers',

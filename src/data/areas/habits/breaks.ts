@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
 import { IN_LIST } from '@/data/engine/database/lists';
+import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
+import type { Reader } from '@/data/engine/store/reader';
 import { type Day, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
 import type { BreakKind } from '@/domain/habits/history';
 import { periodAt } from '@/domain/habits/periods';
@@ -37,7 +39,13 @@ export interface Pause {
   toDay: Day | null;
 }
 
-export async function pauseHabits(change: Change, habitIds: string[], pause: Pause): Promise<void> {
+/** `withAll` is for Pause all, which lies over a habit's own pauses and leaves them as they are. */
+export async function pauseHabits(
+  change: Change,
+  habitIds: string[],
+  pause: Pause,
+  withAll = false,
+): Promise<void> {
   const { fromDay, toDay } = validate(
     v.object({ fromDay: dayRule, toDay: v.nullable(dayRule) }),
     pause,
@@ -47,8 +55,21 @@ export async function pauseHabits(change: Change, habitIds: string[], pause: Pau
   }
   for (const habitId of habitIds) {
     await editableHabit(change, habitId);
-    await openBreak(change, habitId, 'pause', fromDay, toDay);
+    const id = `${habitId}.${withAll ? 'all' : 'pause'}.${fromDay}`;
+    await change.put('habit_breaks', id, { habitId, kind: 'pause', fromDay, toDay, withAll });
   }
+}
+
+async function lastingBreaks(
+  db: Reader,
+  habitIds: string[],
+  kind: BreakKind,
+): Promise<Row<'habit_breaks'>[]> {
+  const lasting = await db.rows('habit_breaks', {
+    where: `habit_id ${IN_LIST} and kind = ? and (to_day is null or to_day >= ?)`,
+    args: [JSON.stringify(habitIds), kind, db.today],
+  });
+  return lasting.filter(({ fromDay }) => kind !== 'pause' || fromDay <= db.today);
 }
 
 /** Makes today an ordinary day again. Pauses that are still to come stay. */
@@ -57,11 +78,21 @@ export async function resumeHabits(
   habitIds: string[],
   kind: BreakKind = 'pause',
 ): Promise<void> {
-  const lasting = await change.rows('habit_breaks', {
-    where: `habit_id ${IN_LIST} and kind = ? and (to_day is null or to_day >= ?)`,
-    args: [JSON.stringify(habitIds), kind, change.today],
-  });
-  for (const row of lasting.filter(({ fromDay }) => kind !== 'pause' || fromDay <= change.today)) {
+  for (const row of await lastingBreaks(change, habitIds, kind)) {
+    endBreak(change, row);
+  }
+}
+
+/** Whether Pause all still holds any of these habits. */
+export async function isPausedWithAll(db: Reader, habitIds: string[]): Promise<boolean> {
+  return (await lastingBreaks(db, habitIds, 'pause')).some(({ withAll }) => withAll);
+}
+
+/** Ends what Pause all began. Where it began nothing, ends the habits' own pauses. */
+export async function resumeAllHabits(change: Change, habitIds: string[]): Promise<void> {
+  const lasting = await lastingBreaks(change, habitIds, 'pause');
+  const shared = lasting.filter(({ withAll }) => withAll);
+  for (const row of shared.length > 0 ? shared : lasting) {
     endBreak(change, row);
   }
 }

@@ -3,6 +3,7 @@ import { nextPosition } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
 import { checkSchedule } from '@/domain/habits/schedule';
+import { fingerprint } from '@/domain/importing/words';
 import { fold } from '@/domain/text';
 
 import { type HabitInput, NEW_HABIT } from './actions';
@@ -24,20 +25,35 @@ export interface AddedHistory {
   skipped: number;
 }
 
-/** The days on which the habit has a tick or a skip. */
-export async function recordedDays(db: Reader, habitId: string): Promise<Set<Day>> {
-  const sql = `
-    select day from habit_ticks where habit_id = ? and deleted_at is null union all
-    select from_day from habit_breaks where habit_id = ? and kind = 'skip' and deleted_at is null`;
-  return new Set(await db.values<Day>('day', sql, [habitId, habitId]));
+/** The id that any device gives a habit that is imported under this name. */
+function importedId(name: string): string {
+  return `imported.${fingerprint(fold(name.trim()))}`;
 }
 
-function insertHabit(
+/** Finds the habit that a file's name means: one of that name, or one imported and since renamed. */
+export async function habitFinder(db: Reader): Promise<(name: string) => Habit | undefined> {
+  const habits = await db.rows('habits');
+  return (name) =>
+    habits.find((habit) => fold(habit.name) === fold(name.trim())) ??
+    habits.find(({ id }) => id === importedId(name));
+}
+
+/** The days on which the habit has a tick or a skip, or had an imported one that the user removed. */
+export async function recordedDays(db: Reader, habit: Habit | undefined): Promise<Set<Day>> {
+  const counts = `habit_id = ? and (deleted_at is null
+    or import_id in (select id from imports where deleted_at is null))`;
+  const sql = `
+    select day from habit_ticks where ${counts} union all
+    select from_day from habit_breaks where kind = 'skip' and ${counts}`;
+  return new Set(habit && (await db.values<Day>('day', sql, [habit.id, habit.id])));
+}
+
+async function putHabit(
   change: Change,
   record: HabitRecord,
   position: number,
   importId: string | null,
-): Habit {
+): Promise<Habit> {
   const {
     ticks,
     skips: _skips,
@@ -45,28 +61,63 @@ function insertHabit(
     target,
     weekdays,
     ...details
-  } = { ...NEW_HABIT, ...record };
+  } = { ...NEW_HABIT, archived: false, ...record };
   const startedOn = ticks.reduce((first, { day }) => earlierOf(day, first), change.today);
   // The oldest stay editable on the free plan, so these are given ages in the order they came.
   const createdAt = change.now + Math.floor(position);
-  const habit = change.insert('habits', { ...details, startedOn, position, importId, createdAt });
-  const shared = { habitId: habit.id, importId };
+  const id = importedId(record.name);
+  const habit = await change.put('habits', id, {
+    ...details,
+    startedOn,
+    position,
+    importId,
+    createdAt,
+  });
+  const shared = { habitId: id, importId };
   const schedule = checkSchedule({ frequency, target, weekdays }, habit);
-  change.insert(
-    'habit_schedules',
-    { ...shared, ...schedule, fromDay: startedOn },
-    `${habit.id}.${startedOn}`,
-  );
+  await change.put('habit_schedules', `${id}.${startedOn}`, {
+    ...shared,
+    ...schedule,
+    fromDay: startedOn,
+  });
   if (habit.archived) {
     const fromDay = ticks.reduce((last, { day }) => laterOf(day, last), startedOn);
-    change.insert('habit_breaks', { ...shared, kind: 'archive', fromDay });
+    const archive = { ...shared, kind: 'archive', fromDay, toDay: null } as const;
+    await change.put('habit_breaks', `${id}.archive.${fromDay}`, archive);
   }
   return habit;
 }
 
+/** Writes the ticks of the days that are not taken, and returns how many. */
+async function putTicks(
+  change: Change,
+  shared: { habitId: string; importId: string | null },
+  ticks: HabitRecord['ticks'],
+  taken: Set<Day>,
+): Promise<number> {
+  const fresh = new Map(
+    ticks
+      .filter(({ day }) => !taken.has(day) && day <= change.today)
+      .map((tick) => [`${shared.habitId}.${tick.day}.import`, tick]),
+  );
+  const removed = await change.findAllEvenDeleted('habit_ticks', [...fresh.keys()]);
+  for (const [at, [id, { day, quantity = 1 }]] of [...fresh].entries()) {
+    const tick = { ...shared, day, quantity, source: 'import' } as const;
+    if (removed.has(id)) {
+      await change.put('habit_ticks', id, tick);
+    } else {
+      change.insert('habit_ticks', tick, id);
+    }
+    if ((at + 1) % ROWS_PER_FLUSH === 0) {
+      await change.flush();
+    }
+  }
+  return fresh.size;
+}
+
 /**
  * Adds habits with their history, for no XP and past the free limit. A habit of the same name gets
- * only the days that it lacks, so adding the same history twice adds nothing.
+ * only the days that it lacks, so adding the same history twice, here or on two devices, adds it once.
  */
 export async function addHabitHistory(
   change: Change,
@@ -74,29 +125,20 @@ export async function addHabitHistory(
   importId: string | null,
 ): Promise<AddedHistory> {
   const added = { habits: 0, ticks: 0, skipped: 0 };
-  const byName = new Map((await change.rows('habits')).map((habit) => [fold(habit.name), habit]));
+  const find = await habitFinder(change);
   const position = await nextPosition(change, 'habits');
   for (const record of records) {
-    let habit = byName.get(fold(record.name.trim()));
-    if (!habit) {
-      habit = insertHabit(change, record, position + added.habits, importId);
-      added.habits += 1;
-    }
+    const known = find(record.name);
+    const habit = known ?? (await putHabit(change, record, position + added.habits, importId));
     const shared = { habitId: habit.id, importId };
-    const taken = await recordedDays(change, habit.id);
-    for (const { day, quantity = 1 } of record.ticks) {
-      if (taken.has(day) || day > change.today) {
-        added.skipped += 1;
-        continue;
-      }
-      change.insert('habit_ticks', { ...shared, day, quantity, source: 'import' });
-      added.ticks += 1;
-      if (added.ticks % ROWS_PER_FLUSH === 0) {
-        await change.flush();
-      }
-    }
+    const taken = await recordedDays(change, known);
+    const ticks = await putTicks(change, shared, record.ticks, taken);
+    added.habits += known ? 0 : 1;
+    added.ticks += ticks;
+    added.skipped += record.ticks.length - ticks;
     for (const day of (record.skips ?? []).filter((candidate) => !taken.has(candidate))) {
-      change.insert('habit_breaks', { ...shared, kind: 'skip', fromDay: day, toDay: day });
+      const skip = { ...shared, kind: 'skip', fromDay: day, toDay: day } as const;
+      await change.put('habit_breaks', `${habit.id}.skip.${day}`, skip);
     }
   }
   return added;

@@ -11,11 +11,10 @@ import {
   toEpochDay,
 } from '@/domain/calendar/days';
 import { type HabitDay, habitDays } from '@/domain/habits/days';
-import { roundQuantity } from '@/domain/habits/schedule';
-import { currentStreak, tally } from '@/domain/habits/streaks';
+import { lifetimeTotals } from '@/domain/habits/history';
+import { bestStreak, currentStreak, type Tally, tally } from '@/domain/habits/streaks';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
-import type { HabitScore } from './figures';
 import { historyOf } from './histories';
 import { type HabitStatus, statusOn } from './queries';
 
@@ -24,12 +23,11 @@ const CHART_MONTHS = 6;
 export interface HabitDetails extends HabitStatus {
   streak: number;
   bestStreak: number;
-  score: HabitScore;
-  /** All that was ever ticked. */
-  lifetime: number;
+  score: Tally;
+  lifetime: ReturnType<typeof lifetimeTotals>;
   start: Day;
   /** The recent months that the plan shows, oldest first. */
-  months: (HabitScore & { month: Day })[];
+  months: (Tally & { month: Day })[];
   /** The pauses that the user set and the plan shows, latest first. */
   pauses: Row<'habit_breaks'>[];
 }
@@ -51,7 +49,6 @@ export async function habitDetails(db: Reader, id: string): Promise<HabitDetails
       limit: 5,
     }),
   ]);
-  const { bestStreak, ...score } = tally(history, history.start, today, today);
   const months = Array.from({ length: CHART_MONTHS }, (_, index) =>
     monthOf(addMonths(db.today, index + 1 - CHART_MONTHS)),
   )
@@ -63,9 +60,9 @@ export async function habitDetails(db: Reader, id: string): Promise<HabitDetails
   return {
     ...statusOn({ habit, history }, db.today, readOnly.includes(id)),
     streak: currentStreak(history, today).length,
-    bestStreak,
-    score,
-    lifetime: roundQuantity(history.totals.reduce((sum, total) => sum + total, 0)),
+    bestStreak: bestStreak(history, today),
+    score: tally(history, history.start, today, today),
+    lifetime: lifetimeTotals(history),
     start: fromEpochDay(history.start),
     months,
     pauses,

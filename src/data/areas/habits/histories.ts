@@ -2,7 +2,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, FIRST_DAY, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import type { Break, DatedSchedule, History } from '@/domain/habits/history';
+import { type Break, type DatedSchedule, type History, unitOn } from '@/domain/habits/history';
 import { currentStreak } from '@/domain/habits/streaks';
 
 import { BLOCK_BITS, BLOCK_DAYS, epochDaySql } from './totals';
@@ -17,12 +17,18 @@ export interface Tracked {
 /** A period that holds a day began at most this long before it. */
 export const LONGEST_PERIOD_DAYS = 31;
 
-interface Packed {
+interface Packed extends Pick<History, 'formerUnits' | 'formerWeekStarts'> {
   id: string;
   firstTick: number | null;
   schedules: DatedSchedule[];
   breaks: (Omit<Break, 'to'> & { to: number | null })[];
   blocks: { block: number; totals: number[] }[];
+}
+
+function formerSql(table: string, column: string): string {
+  return `(select json_group_array(json_object('before', ${epochDaySql('before_day')}, 'value', ${column}))
+    from (select * from ${table} where habit_id = habit.value and deleted_at is null
+      order by before_day, id))`;
 }
 
 // One text value for all habits: rows cost far more than bytes on their way out of the database.
@@ -34,6 +40,8 @@ const PACKED_SQL = `
     'schedules', (select json_group_array(json_object('from', ${epochDaySql('from_day')},
         'frequency', frequency, 'target', target, 'weekdays', json(weekdays)))
       from habit_schedules where habit_id = habit.value and deleted_at is null),
+    'formerUnits', ${formerSql('habit_former_units', 'unit')},
+    'formerWeekStarts', ${formerSql('habit_former_week_starts', 'week_start')},
     'breaks', (select json_group_array(json_object('kind', kind,
         'from', ${epochDaySql('from_day')}, 'to', ${epochDaySql('to_day')}))
       from habit_breaks where habit_id = habit.value and deleted_at is null
@@ -49,7 +57,7 @@ const EVERY_DAY: DatedSchedule = { from: 0, frequency: 'daily', target: 1, weekd
 function unpack(
   db: Reader,
   habit: Habit,
-  { firstTick, schedules, breaks, blocks }: Packed,
+  { firstTick, schedules, breaks, blocks, formerUnits, formerWeekStarts }: Packed,
 ): History {
   const [first = EVERY_DAY, ...later] = schedules.sort((one, other) => one.from - other.from);
   const byBlock = new Map(blocks.map(({ block, totals }) => [block, totals]));
@@ -62,7 +70,10 @@ function unpack(
     breaks: breaks.map(({ kind, from, to }): Break => ({ kind, from, to: to ?? Infinity })),
     totals: ([] as number[]).concat(...filled),
     totalsFrom: firstBlock * BLOCK_DAYS,
+    unit: habit.unit,
+    formerUnits,
     weekStart: db.settings.weekStart,
+    formerWeekStarts,
   };
 }
 
@@ -91,6 +102,12 @@ export async function track(
 export async function historyOf(db: Reader, habit: Habit, from?: Day): Promise<History> {
   const [tracked] = await track(db, [habit], from);
   return (tracked as Tracked).history;
+}
+
+/** The habit with the unit that it had on that day. */
+export function habitAsOn({ habit, history }: Tracked, day: Day): Habit {
+  const unit = unitOn(history, toEpochDay(day));
+  return unit === habit.unit ? habit : { ...habit, unit, step: null };
 }
 
 export function activeHabits(db: Reader): Promise<Habit[]> {

@@ -7,7 +7,7 @@ import { logWorkout } from '@/data/areas/workouts/named';
 import { openTestApp } from '@/data/testing/test-app';
 import { seedCategoryId } from '@/domain/money/categories';
 
-import { createHabit } from './actions';
+import { createHabit, updateHabit } from './actions';
 import { habitCalendar } from './details';
 import { answerLink, linkQuestions } from './links';
 import { habitsOn } from './queries';
@@ -90,6 +90,46 @@ it('follows a deleted category to its heir without rewriting the days before', a
   await spend('2027-01-08', { categoryId: FUN });
   await app.openOn('2027-01-09');
   expect(await ticked()).toEqual(['05x1', '06x1']);
+});
+
+it('takes back an early no-spend tick, with its XP, when the day has spending after all', async () => {
+  const { app, id, ticked, spend } = await start({ link: 'noSpend' });
+  expect([(await app.store.run(tickHabit, id)).xp, await ticked()]).toEqual([10, ['04x1']]);
+  const lunch = await spend('2027-01-04', { categoryId: FOOD });
+  expect([lunch.xp, await ticked()]).toEqual([-10, []]);
+  expect(await app.refused(tickHabit, id)).toMatchObject({
+    problems: { day: { code: 'spentThatDay' } },
+  });
+  await lunch.undo();
+  expect(await ticked()).toEqual(['04x1']);
+});
+
+it('still judges a no-spend day at its end after an early tick was taken back', async () => {
+  const { app, id, ticked } = await start({ link: 'noSpend' });
+  await app.act(tickHabit, id);
+  await app.act(untickHabit, id);
+  expect(await ticked()).toEqual([]);
+  await app.openOn('2027-01-05');
+  expect(await ticked()).toEqual(['04x1']);
+});
+
+it('judges past days by the categories that they had, late expenses too', async () => {
+  const { app, id, ticked, spend } = await start({ link: 'noSpend', linkCategoryIds: [FOOD] });
+  await app.openOn('2027-01-05');
+  await app.openOn('2027-01-06');
+  await app.act(updateHabit, id, { linkCategoryIds: [FOOD, FUN] });
+  await spend('2027-01-04', { categoryId: FOOD });
+  await spend('2027-01-05', { categoryId: FUN });
+  expect(await ticked()).toEqual(['05x1']);
+});
+
+it('takes a tick away with its workout, though it was unticked and ticked again', async () => {
+  const { app, id, ticked } = await start({ link: 'workout' });
+  const workout = await app.act(logWorkout, { durationMin: 30 });
+  await app.act(untickHabit, id);
+  expect([(await app.store.run(tickHabit, id)).xp, await ticked()]).toEqual([10, ['04x1']]);
+  await app.act(deleteWorkout, workout);
+  expect(await ticked()).toEqual([]);
 });
 
 it('asks about days on which the app was not opened', async () => {

@@ -1,23 +1,15 @@
-import { readOnlyIds, requireEditable } from '@/data/areas/plans/limits';
+import { requireEditable } from '@/data/areas/plans/limits';
 import { workoutDays } from '@/data/areas/workouts/totals';
-import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
-import {
-  addDays,
-  type Day,
-  type DayRange,
-  daysOf,
-  laterOf,
-  overlapOf,
-  toEpochDay,
-} from '@/domain/calendar/days';
+import { addDays, type Day, type DayRange, daysOf, toEpochDay } from '@/domain/calendar/days';
 import { totalOn } from '@/domain/habits/history';
 import { isScheduled } from '@/domain/habits/periods';
-import { localDayOf } from '@/platform/clock';
+import type { HabitLink } from '@/domain/habits/schedule';
 
 import { loggedWorkoutDays, openedDays, spendingDays } from './evidence';
 import { type Habit, historyOf } from './histories';
+import { type LinkTerm, linkTerms } from './link-terms';
 import { payIfMet } from './xp';
 
 /** Further back than this, nobody remembers whether they spent. */
@@ -30,66 +22,32 @@ interface LinkedDays {
   unsure: Day[];
 }
 
-/**
- * A deleted category's spending has moved to another. The link follows it from that day on, and
- * leaves the days before as they were judged.
- */
-function followDeleted(habit: Habit, deleted: Row<'categories'>[]): Habit {
-  let { linkedFrom, linkCategoryIds } = habit;
-  for (const { id, movedToId, deletedAt } of deleted) {
-    if (movedToId && linkCategoryIds?.includes(id)) {
-      const day = localDayOf(deletedAt ?? 0);
-      linkCategoryIds = [...linkCategoryIds, movedToId];
-      linkedFrom = laterOf(linkedFrom ?? day, day);
-    }
-  }
-  return { ...habit, linkedFrom, linkCategoryIds };
-}
-
-async function linkedHabits(db: Reader, only: (habit: Habit) => boolean): Promise<Habit[]> {
-  const all = await db.rows('habits', { where: 'link is not null and not archived' });
-  const linked = all.filter(only);
-  if (linked.length === 0) {
-    return [];
-  }
-  const [readOnly, deleted] = await Promise.all([
-    readOnlyIds(db, 'habits'),
-    db.rows('categories', {
-      where: 'deleted_at is not null',
-      orderBy: 'deleted_at',
-      withDeleted: true,
-    }),
-  ]);
-  return linked
-    .filter(({ id }) => !readOnly.includes(id))
-    .map((habit) => followDeleted(habit, deleted));
-}
-
-function linkedRange(db: Reader, habit: Habit, range: DayRange): DayRange {
-  return overlapOf(range, { from: habit.linkedFrom ?? habit.startedOn, to: db.today });
-}
-
-async function linkedDays(db: Reader, habit: Habit, range: DayRange): Promise<LinkedDays> {
+async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
+  const { habit, link, categoryIds } = range;
   const answers = await db.rows('habit_link_answers', {
     where: 'habit_id = ? and day between ? and ?',
     args: [habit.id, range.from, range.to],
   });
   const counts = new Map(answers.map((answer) => [answer.day, answer.counts]));
-  if (habit.link === 'workout') {
+  if (link === 'workout') {
     const days = await workoutDays(db, range);
     return { ticked: days.filter((day) => counts.get(day) !== false), unsure: [] };
   }
-  const spent = await spendingDays(db, range, habit.linkCategoryIds);
+  const spent = await spendingDays(db, range, categoryIds);
   const opened = await openedDays(db, range);
-  const clean = daysOf(range).filter((day) => day < db.today && !spent.has(day));
+  // Today counts only on the user's word, and only until they spend.
+  const clean = daysOf(range).filter(
+    (day) => !spent.has(day) && (day < db.today || counts.get(day)),
+  );
   return {
     ticked: clean.filter((day) => counts.get(day) ?? opened.has(day)),
     unsure: clean.filter((day) => !counts.has(day) && !opened.has(day)),
   };
 }
 
-async function relink(change: Change, habit: Habit, range: DayRange, earn: boolean): Promise<void> {
-  const { ticked } = await linkedDays(change, habit, range);
+async function relink(change: Change, range: LinkTerm, earn: boolean): Promise<void> {
+  const { habit, link } = range;
+  const { ticked } = await linkedDays(change, range);
   const { breaks } = await historyOf(change, habit, range.from);
   const closed = breaks.filter(({ kind }) => kind === 'archive' || kind === 'plan');
   const isClosed = (day: Day): boolean =>
@@ -114,23 +72,28 @@ async function relink(change: Change, habit: Habit, range: DayRange, earn: boole
   }
   if (earn && added.length > 0) {
     const history = await historyOf(change, habit, range.from);
-    const own = habit.link === 'workout' ? await loggedWorkoutDays(change, range) : missing;
+    const own = link === 'workout' ? await loggedWorkoutDays(change, range) : missing;
     for (const day of added.filter((candidate) => own.has(candidate))) {
       await payIfMet(change, habit.id, history, day);
     }
   }
 }
 
+interface RelinkOptions {
+  earn?: boolean;
+  only?: (habit: Habit) => boolean;
+  link?: HabitLink;
+}
+
 /** Makes the linked habits' ticks on these days agree with the workouts and the spending. */
 export async function relinkHabits(
   change: Change,
   days: DayRange,
-  { earn = true, only }: { earn?: boolean; only?: (habit: Habit) => boolean } = {},
+  { earn = true, only, link }: RelinkOptions = {},
 ): Promise<void> {
-  for (const habit of await linkedHabits(change, only ?? Boolean)) {
-    const range = linkedRange(change, habit, days);
-    if (range.from <= range.to) {
-      await relink(change, habit, range, earn);
+  for (const term of await linkTerms(change, days, only)) {
+    if (term.link === (link ?? term.link)) {
+      await relink(change, term, earn);
     }
   }
 }
@@ -148,11 +111,31 @@ export async function answerLink(
   }
 }
 
+/** What a habit's link makes of one day. A day without a workout is the user's own to tick. */
+export type LinkVerdict = 'unlinked' | 'noWorkout' | 'spent' | 'holds';
+
+export async function linkVerdict(db: Reader, habitId: string, day: Day): Promise<LinkVerdict> {
+  const [term] = await linkTerms(db, { from: day, to: day }, ({ id }) => id === habitId);
+  if (!term) {
+    return 'unlinked';
+  }
+  if (term.link === 'workout') {
+    return (await workoutDays(db, term)).length > 0 ? 'holds' : 'noWorkout';
+  }
+  return (await spendingDays(db, term, term.categoryIds)).size > 0 ? 'spent' : 'holds';
+}
+
 /** Keeps the link from ticking again a day that the user has just cleared. */
 export async function dismissLink(change: Change, habitId: string, day: Day): Promise<void> {
-  for (const habit of await linkedHabits(change, ({ id }) => id === habitId)) {
-    const range = linkedRange(change, habit, { from: day, to: day });
-    await answerLink(change, habit.id, (await linkedDays(change, habit, range)).ticked, false);
+  const [term] = await linkTerms(change, { from: day, to: day }, ({ id }) => id === habitId);
+  if (term?.link === 'noSpend' && day === change.today) {
+    // Taking back an early tick leaves the day to be judged when it ends.
+    const answer = await change.find('habit_link_answers', `${habitId}.${day}`);
+    if (answer) {
+      change.discard('habit_link_answers', answer);
+    }
+  } else if (term) {
+    await answerLink(change, habitId, (await linkedDays(change, term)).ticked, false);
   }
 }
 
@@ -166,8 +149,11 @@ export interface LinkQuestion {
 export async function linkQuestions(db: Reader): Promise<LinkQuestion[]> {
   const recent = { from: addDays(db.today, -ASK_ABOUT_DAYS), to: db.today };
   const questions: LinkQuestion[] = [];
-  for (const habit of await linkedHabits(db, ({ link }) => link === 'noSpend')) {
-    const { unsure } = await linkedDays(db, habit, linkedRange(db, habit, recent));
+  const terms = await linkTerms(db, recent, ({ link }) => link === 'noSpend');
+  for (const habit of new Set(terms.map((term) => term.habit))) {
+    const own = terms.filter((term) => term.habit === habit);
+    const judged = await Promise.all(own.map((term) => linkedDays(db, term)));
+    const unsure = judged.flatMap((days) => days.unsure).sort();
     if (unsure.length > 0) {
       const history = await historyOf(db, habit, recent.from);
       const days = unsure.filter(

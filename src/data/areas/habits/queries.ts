@@ -6,10 +6,18 @@ import { breakWithin, scheduleOn, totalOn } from '@/domain/habits/history';
 import { isScheduled, periodAt } from '@/domain/habits/periods';
 import type { Schedule } from '@/domain/habits/schedule';
 
-import { activeHabits, type Habit, type Tracked, track, trackStreaks } from './histories';
+import {
+  activeHabits,
+  type Habit,
+  habitAsOn,
+  type Tracked,
+  track,
+  trackStreaks,
+} from './histories';
 
 /** Where a habit stands on one day. */
 export interface HabitStatus extends Schedule {
+  /** With that day's unit. */
   habit: Habit;
   /** What that day holds. */
   total: number;
@@ -25,9 +33,12 @@ export interface HabitStatus extends Schedule {
   readOnly: boolean;
 }
 
-export function statusOn({ habit, history }: Tracked, day: Day, readOnly: boolean): HabitStatus {
+export function statusOn(tracked: Tracked, day: Day, readOnly: boolean): HabitStatus {
+  const { history } = tracked;
+  const habit = habitAsOn(tracked, day);
   const at = toEpochDay(day);
-  const { frequency, target, count, met } = periodAt(history, at);
+  const { frequency, unit, target, count, met } = periodAt(history, at);
+  const schedule = scheduleOn(history, at);
   // An upgrade frees a habit at once, before its read-only stretch has been closed.
   const own = { ...history, breaks: history.breaks.filter(({ kind }) => kind !== 'plan') };
   const pause = breakWithin(own, at, at);
@@ -36,8 +47,8 @@ export function statusOn({ habit, history }: Tracked, day: Day, readOnly: boolea
   return {
     habit,
     frequency,
-    target,
-    weekdays: scheduleOn(history, at).weekdays,
+    target: unit === habit.unit ? target : schedule.target,
+    weekdays: schedule.weekdays,
     total: totalOn(history, at),
     count,
     met,

@@ -32,6 +32,11 @@ import {
 import { requiredTextRule } from '@/domain/validation';
 
 const quantity = number(quantityRule);
+/** Null for a habit that counts times. */
+const unit = optional(text(requiredTextRule(MAX_UNIT_LENGTH)));
+/** For a no-spend link. Null for every category. */
+const linkCategoryIds = optional(listOf(anyId));
+const BY_HABIT = { indexes: { habit: '(habit_id) where deleted_at is null' } };
 
 export const habitTables = {
   habits: table({
@@ -39,16 +44,11 @@ export const habitTables = {
     note,
     icon,
     color,
-    ...together({
-      /** Null for a habit that counts times. */
-      unit: optional(text(requiredTextRule(MAX_UNIT_LENGTH))),
-      step: optional(quantity),
-    }),
+    ...together({ unit, step: optional(quantity) }),
     reminderTime: optional(time),
     ...together({
       link: optional(oneOf(HABIT_LINKS)),
-      /** For a no-spend link. Null for every category. */
-      linkCategoryIds: optional(listOf(anyId)),
+      linkCategoryIds,
       /** The link leaves earlier days alone. */
       linkedFrom: optional(day),
     }),
@@ -72,6 +72,19 @@ export const habitTables = {
       indexes: { habit: '(habit_id, from_day) where deleted_at is null' },
     },
   ),
+  /** The terms that a habit had on earlier days. Its own row and the settings hold today's. */
+  habit_former_units: table({ habitId: owner('habits'), beforeDay: day, unit }, BY_HABIT),
+  habit_former_week_starts: table(
+    { habitId: owner('habits'), beforeDay: day, weekStart: oneOf(['monday', 'sunday']) },
+    BY_HABIT,
+  ),
+  habit_former_links: table(
+    {
+      habitId: owner('habits'),
+      ...together({ link: oneOf(HABIT_LINKS), linkCategoryIds, linkedFrom: day, beforeDay: day }),
+    },
+    BY_HABIT,
+  ),
   habit_ticks: table(
     {
       habitId: owner('habits'),
@@ -90,6 +103,8 @@ export const habitTables = {
       fromDay: day,
       toDay: optional(day),
       importId,
+      /** A pause that came from Pause all, and so is Resume all's to end. */
+      withAll: flag(),
     },
     { indexes: { habit: '(habit_id, to_day) where deleted_at is null' } },
   ),

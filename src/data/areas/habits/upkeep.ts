@@ -9,6 +9,7 @@ import {
   laterOf,
 } from '@/domain/calendar/days';
 
+import { keepFormerWeekStart } from './former-terms';
 import { activeHabits, historyOf, track } from './histories';
 import { relinkHabits } from './links';
 import { lastOpenedDay, pauseReadOnlyHabits } from './open-breaks';
@@ -60,6 +61,7 @@ async function settleChangedTicks(change: Change): Promise<void> {
 
 /** The follow-up that keeps read-only pauses, linked ticks and habit XP in step with an action. */
 export async function keepHabitsInStep(change: Change): Promise<void> {
+  await keepFormerWeekStart(change);
   // A plan can change between two openings, so a tick looks at it too.
   const mayChangeAccess = ['habits', 'habit_ticks', 'settings'] as const;
   if (mayChangeAccess.some((table) => change.journal.has(table))) {
@@ -72,14 +74,13 @@ export async function keepHabitsInStep(change: Change): Promise<void> {
       await relinkHabits(change, days, { only: ({ id }) => ids.has(id) });
     }
   }
-  for (const [table, kind] of [
+  for (const [table, link] of [
     ['workouts', 'workout'],
     ['transactions', 'noSpend'],
   ] as const) {
     const days = daysWritten(change, table);
-    // Spending counts only once its day is over, so the usual entry costs no query here.
-    if (days && (kind === 'workout' || days.from < change.today)) {
-      await relinkHabits(change, days, { only: ({ link }) => link === kind });
+    if (days) {
+      await relinkHabits(change, days, { link });
     }
   }
   await settleChangedTicks(change);

@@ -3,8 +3,8 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
-import type { History } from '@/domain/habits/history';
-import { periodAt, periodKey, spanOf } from '@/domain/habits/periods';
+import { type History, totalOn } from '@/domain/habits/history';
+import { periodAt, periodKey } from '@/domain/habits/periods';
 import { XP, xpEventId } from '@/domain/xp/awards';
 import { localDayOf } from '@/platform/clock';
 
@@ -30,7 +30,7 @@ export async function unpaidSource(
   if (!period.met) {
     return null;
   }
-  const source = `${habitId}.${periodKey(period.frequency, day, history.weekStart)}`;
+  const source = `${habitId}.${periodKey(history, toEpochDay(day))}`;
   const event = await db.findEvenDeleted('xp_events', xpEventId('habit', source));
   // An older day earns nothing new, but gets back what unticking it took away.
   const earns = day >= addDays(db.today, -1) || event?.keepsDay;
@@ -38,8 +38,7 @@ export async function unpaidSource(
     return null;
   }
   // These days may have been paid under another schedule or week start.
-  const { from } = spanOf(period.frequency, period.from, history.weekStart);
-  const range = { from: fromEpochDay(from), to: fromEpochDay(period.to) };
+  const range = { from: fromEpochDay(period.countsFrom), to: fromEpochDay(period.to) };
   return (await eventsWithin(db, habitId, range)).length === 0 ? source : null;
 }
 
@@ -66,17 +65,16 @@ export async function takeBackUnmet(change: Change, habit: Habit, days: DayRange
     return;
   }
   const history = await historyOf(change, habit, from);
-  const shifted: History = {
-    ...history,
-    weekStart: history.weekStart === 'monday' ? 'sunday' : 'monday',
-  };
   for (const event of events) {
     const day = toEpochDay(event.day);
-    const period = periodAt(history, day);
-    const changed = period.from <= toEpochDay(days.to) && period.to >= toEpochDay(days.from);
-    // A nearby week that was met under the other week start keeps what it earned then.
-    if (!period.met && (changed || !periodAt(shifted, day).met)) {
-      await revokeXp(change, 'habit', event.id.slice(xpEventId('habit', '').length));
+    const { countsFrom, to, met } = periodAt(history, day);
+    const source = event.id.slice(xpEventId('habit', '').length);
+    // What was earned under another frequency also needs the tick that earned it.
+    const isEarned =
+      source === `${habit.id}.${periodKey(history, day)}` || totalOn(history, day) > 0;
+    const isChanged = countsFrom <= toEpochDay(days.to) && to >= toEpochDay(days.from);
+    if (isChanged && !(met && isEarned)) {
+      await revokeXp(change, 'habit', source);
     }
   }
 }

@@ -23,23 +23,45 @@ export interface Mission extends PlannedMission {
   collected: boolean;
 }
 
+/** `isNamed` is false for XP that version 1 wrote, which does not say what it was for. */
+type SettledMission = Mission & { isNamed: boolean };
+
 const COUNTED_REASON = `case m.kind ${MISSION_KINDS.map((kind) => `when '${kind}' then '${MISSION_RULES[kind].counts}'`).join(' ')} end`;
 
-/** Progress counts the day's XP events, which imported and automatic records never have. */
-async function selectMissions(db: Reader, where: string, args: string[]): Promise<Mission[]> {
-  const rows = await db.all<PlannedMission & { day: Day; count: number; paid: number }>(
-    `select id, day, slot, kind, target, xp,
-       (select count(*) from xp_events
-        where deleted_at is null and day = m.day and reason = ${COUNTED_REASON}) as count,
-       exists (select 1 from xp_events where deleted_at is null and id = ? || m.id) as paid
-     from missions m where deleted_at is null and ${where} order by day, slot`,
+interface MissionRow extends PlannedMission {
+  day: Day;
+  count: number;
+  paid: number;
+  named: number;
+}
+
+/**
+ * A collected mission is the one that its XP names. Progress counts the day's XP events, which
+ * imported and automatic records never have.
+ */
+async function selectMissions(
+  db: Reader,
+  where: string,
+  args: string[],
+): Promise<SettledMission[]> {
+  const rows = await db.all<MissionRow>(
+    `select m.*, (select count(*) from xp_events
+        where deleted_at is null and day = m.day and reason = ${COUNTED_REASON}) as count
+     from (
+       select plan.id, plan.day, slot, paid.id is not null as paid, paid.mission is not null as named,
+         coalesce(paid.mission ->> 'kind', kind) as kind,
+         coalesce(paid.mission ->> 'target', target) as target, coalesce(paid.amount, xp) as xp
+       from missions plan left join xp_events paid on paid.id = ? || plan.id and paid.deleted_at is null
+       where plan.deleted_at is null and plan.${where}) m
+     order by day, slot`,
     [xpEventId('mission', ''), ...args],
   );
-  return rows.map(({ count, paid, ...mission }) => ({
+  return rows.map(({ count, paid, named, ...mission }) => ({
     ...mission,
     progress: Math.min(count, mission.target),
     done: count >= mission.target,
     collected: paid === 1,
+    isNamed: named === 1,
   }));
 }
 
@@ -51,24 +73,34 @@ export function missionsOn(db: Reader, day: Day): Promise<Mission[]> {
   return missionsWithin(db, { from: day, to: day });
 }
 
+async function pay(change: Change, mission: Mission, earnedAt: number): Promise<void> {
+  const { id, kind, target, xp, day } = mission;
+  await awardXp(change, 'mission', id, xp, day, earnedAt);
+  await change.update('xp_events', xpEventId('mission', id), {
+    amount: xp,
+    mission: { kind, target },
+  });
+}
+
 export async function collectMission(change: Change, id: string): Promise<void> {
   const { day } = await change.get('missions', id);
   const mission = (await missionsOn(change, day)).find((candidate) => candidate.id === id);
   if (!mission?.done) {
     refuseField('form', { code: 'invalid' });
   }
-  await awardXp(change, 'mission', id, mission.xp, day);
+  await pay(change, mission, change.now);
 }
 
 /** Takes back the XP of missions that are no longer done, and collects those of a finished day. */
-export async function settleMissions(change: Change, days: Day[]): Promise<void> {
+export async function settleMissions(change: Change, days: Day[], isMerge = false): Promise<void> {
   const missions = await selectMissions(change, `day ${IN_LIST}`, [JSON.stringify(days)]);
-  for (const { id, day, xp, done, collected } of missions) {
-    if (collected && !done) {
+  for (const mission of missions) {
+    const { id, day, done, collected, isNamed } = mission;
+    if (collected && !done && (isNamed || !isMerge)) {
       await revokeXp(change, 'mission', id);
     } else if (done && !collected && day < change.today) {
       // Dated to its own day, or just opening the app would score in a later league week.
-      await awardXp(change, 'mission', id, xp, day, Math.min(endOfLocalDay(day), change.now));
+      await pay(change, mission, Math.min(endOfLocalDay(day), change.now));
     }
   }
 }

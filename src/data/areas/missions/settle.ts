@@ -22,11 +22,11 @@ async function capTransactionXp(change: Change, days: Day[]): Promise<void> {
   }
 }
 
-async function settleXpOn(change: Change, days: Day[]): Promise<void> {
+async function settleXpOn(change: Change, days: Day[], isMerge = false): Promise<void> {
   if (days.length > 0) {
     const distinct = [...new Set(days)];
     await capTransactionXp(change, distinct);
-    await settleMissions(change, distinct);
+    await settleMissions(change, distinct, isMerge);
   }
 }
 
@@ -37,5 +37,5 @@ export function settleXp(change: Change): Promise<void> {
 
 export async function settleMergedXp(change: Change): Promise<void> {
   const unsent = `select distinct day from xp_events where ${UNSYNCED}`;
-  await settleXpOn(change, await change.values<Day>('day', unsent));
+  await settleXpOn(change, await change.values<Day>('day', unsent), true);
 }

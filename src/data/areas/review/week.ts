@@ -17,6 +17,8 @@ import { firstVisibleDay } from '@/domain/plans/limits';
 
 export interface WeekFigures extends DayRange {
   money: PeriodTotals;
+  /** Without an expense that the user entered, low spending says nothing about the week. */
+  hasSpendingLogged: boolean;
   habits: Awaited<ReturnType<typeof habitScores>>;
   tasks: TaskCounts;
   training: TrainingTotals;
@@ -30,15 +32,22 @@ export interface WeekReview {
   categories: Category[];
 }
 
+async function isSpendingLogged(db: Reader, { from, to }: DayRange): Promise<boolean> {
+  const sql = `select exists (select 1 from transactions where deleted_at is null
+    and day between ? and ? and type = 'expense' and source != 'repeat')`;
+  return (await db.number(sql, [from, to])) === 1;
+}
+
 async function figuresOf(db: Reader, range: DayRange): Promise<WeekFigures> {
-  const [money, habits, tasks, training, xp] = await Promise.all([
+  const [money, hasSpendingLogged, habits, tasks, training, xp] = await Promise.all([
     totalsWithin(db, range),
+    isSpendingLogged(db, range),
     habitScores(db, range),
     taskCounts(db, range),
     trainingTotals(db, range),
     xpWithin(db, range),
   ]);
-  return { ...range, money, habits, tasks, training, xp };
+  return { ...range, money, hasSpendingLogged, habits, tasks, training, xp };
 }
 
 /** The week that holds `day`. Null where the plan hides any of it or of the week before. */

@@ -1,10 +1,9 @@
-import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks';
+import { tickHabit, untickHabit } from '@/data/areas/habits/ticks';
 import { completeTask, reopenTask } from '@/data/areas/tasks/completion';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { ColorName, IconName } from '@/domain/appearance';
-import { roundQuantity } from '@/domain/habits/schedule';
 import { refuseField } from '@/domain/refusal';
 import { MAX_STEPS, type StepKind } from '@/domain/routines/steps';
 
@@ -90,9 +89,10 @@ export async function checkStep(change: Change, stepId: string): Promise<void> {
   await change.put('routine_checks', `${stepId}.${today}`, check);
 }
 
+/** Takes back what the step added, or one tick. An amount that was typed elsewhere is left alone. */
 export async function uncheckStep(change: Change, stepId: string): Promise<void> {
   const { today } = change;
-  const { kind, refId, done, habit } = await runStep(change, stepId);
+  const { kind, refId, done, habit, added } = await runStep(change, stepId);
   if (!done) {
     return;
   }
@@ -102,10 +102,7 @@ export async function uncheckStep(change: Change, stepId: string): Promise<void>
   }
   if (kind === 'task' && refId) {
     await reopenTask(change, refId);
-  } else if (habit && check?.quantity) {
-    const left = Math.max(0, roundQuantity(habit.total - check.quantity));
-    await setHabitTotal(change, habit.habit.id, today, left);
-  } else if (habit) {
-    await untickHabit(change, habit.habit.id, today);
+  } else if (habit && (added !== null || habit.habit.unit === null)) {
+    await untickHabit(change, habit.habit.id, today, habit.habit.unit === null ? null : added);
   }
 }

@@ -1,7 +1,7 @@
 import { habitsOn, type HabitStatus } from '@/data/areas/habits/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import { isHabitStepDone, type StepKind } from '@/domain/routines/steps';
+import { isHabitStepDone, standingChecks, type StepKind } from '@/domain/routines/steps';
 
 export interface RunStep {
   id: string;
@@ -9,9 +9,14 @@ export interface RunStep {
   refId: string | null;
   title: string;
   done: boolean;
-  /** False for a habit that asks for nothing today, or a repeating task whose day has not come. */
+  /**
+   * False for a habit that asks for nothing today or ticks itself once the day is over, and for a
+   * repeating task whose day has not come.
+   */
   expected: boolean;
   habit: HabitStatus | null;
+  /** What checking this step added to its habit. */
+  added: number | null;
 }
 
 export interface RoutineRun {
@@ -54,21 +59,23 @@ export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
   }
   const [rows, checks, habits, tasks] = await Promise.all([
     db.rows('routine_steps', { orderBy: 'position, id' }),
-    db.rows('routine_checks', { where: 'day = ?', args: [db.today] }),
+    db.rows('routine_checks', { where: 'day = ?', args: [db.today], orderBy: 'updated_at desc' }),
     habitsOn(db),
     stepTasks(db),
   ]);
 
+  const refIds = new Map(rows.map(({ id, refId }) => [id, refId]));
+
   function toStep({ id, kind, refId, title }: Row<'routine_steps'>): RunStep[] {
-    const checked = checks.some(({ stepId }) => stepId === id);
     const step = {
       id,
       kind,
       refId,
       title: title ?? '',
-      done: checked,
+      done: checks.some(({ stepId }) => stepId === id),
       expected: true,
       habit: null,
+      added: null,
     };
     if (kind === 'task') {
       const task = tasks.find((candidate) => candidate.id === refId);
@@ -76,8 +83,16 @@ export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
     }
     const habit = habits.find((candidate) => candidate.habit.id === refId);
     if (kind === 'habit' && habit) {
-      const done = isHabitStepDone({ ...habit, daily: habit.frequency === 'daily', checked });
-      return [{ ...step, title: habit.habit.name, done, expected: habit.due, habit }];
+      const ofHabit = checks.filter(({ stepId }) => refIds.get(stepId) === refId);
+      const check = standingChecks(ofHabit, habit.total).find(({ stepId }) => stepId === id);
+      const done = isHabitStepDone({
+        ...habit,
+        daily: habit.frequency === 'daily',
+        checked: !!check,
+      });
+      const { name, link } = habit.habit;
+      const expected = habit.due && link !== 'noSpend';
+      return [{ ...step, title: name, done, expected, habit, added: check?.quantity ?? null }];
     }
     return kind === 'plain' ? [step] : [];
   }

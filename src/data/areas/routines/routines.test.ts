@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { archiveHabit, createHabit, unarchiveHabit } from '@/data/areas/habits/actions';
 import { habitsOn } from '@/data/areas/habits/queries';
-import { tickHabit } from '@/data/areas/habits/ticks';
+import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks';
 import { createTask } from '@/data/areas/tasks/actions';
 import { openTestApp } from '@/data/testing/test-app';
 
@@ -58,6 +58,38 @@ it('gives a twice-daily habit a tick from each of two routines', async () => {
   expect([await morning.marks(), await evening.marks()]).toEqual([['Teeth+'], ['Teeth']]);
   await app.act(checkStep, (await evening.run())[0].id);
   expect(await app.read(habitsOn)).toMatchObject([{ count: 2, met: true }]);
+});
+
+it('leaves the 45 pages that were typed elsewhere when its step is unchecked', async () => {
+  const app = await openTestApp();
+  const habit = await app.act(createHabit, { name: 'Read', unit: 'pages', target: 20 });
+  const { run } = await routineOf(app, [{ kind: 'habit', refId: habit.id }]);
+  await app.act(setHabitTotal, habit.id, '2027-01-06', 45);
+  await app.act(uncheckStep, (await run())[0].id);
+  expect(await app.read(habitsOn)).toMatchObject([{ total: 45 }]);
+});
+
+it('does not check a step whose tick was taken back with another routine’s tick', async () => {
+  const app = await openTestApp();
+  const habit = await app.act(createHabit, { name: 'Teeth', target: 2 });
+  const morning = await routineOf(app, [{ kind: 'habit', refId: habit.id }]);
+  const evening = await routineOf(app, [{ kind: 'habit', refId: habit.id }]);
+  await app.act(checkStep, (await morning.run())[0].id);
+  await app.act(untickHabit, habit.id);
+  await app.act(checkStep, (await evening.run())[0].id);
+  expect([await morning.marks(), await evening.marks()]).toEqual([['Teeth'], ['Teeth+']]);
+});
+
+it('can be finished without its no-spend habit', async () => {
+  const app = await openTestApp();
+  const habit = await app.act(createHabit, { name: 'Save', link: 'noSpend' });
+  const steps = [
+    { kind: 'plain', title: 'Bed' },
+    { kind: 'habit', refId: habit.id },
+  ];
+  const { id, run } = await routineOf(app, steps);
+  await app.act(checkStep, (await run())[0].id);
+  expect(await app.read(routineRun, id)).toMatchObject({ done: 1, total: 1 });
 });
 
 it('keeps today’s checks and an archived habit’s step through an edit', async () => {

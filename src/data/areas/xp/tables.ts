@@ -1,7 +1,10 @@
+import * as v from 'valibot';
+
 import { anyId, day, instant } from '@/data/engine/schema/columns';
-import { flag, number, oneOf, optional, table, together } from '@/data/engine/schema/table';
+import { flag, json, number, oneOf, optional, table, together } from '@/data/engine/schema/table';
 import { integerRule } from '@/domain/validation';
 import { XP_REASONS } from '@/domain/xp/awards';
+import { MISSION_KINDS } from '@/domain/xp/missions';
 
 export const xpTables = {
   /** XP that was taken back is a deleted event. */
@@ -14,6 +17,10 @@ export const xpTables = {
       keepsDay: flag(),
       /** The account that it counts for, once the data has passed to another. */
       creditedTo: optional(anyId),
+      /** The mission that was collected. Another device may have planned another for its slot. */
+      mission: optional(
+        json(v.object({ kind: v.picklist(MISSION_KINDS), target: integerRule(1, 3) })),
+      ),
     },
     {
       indexes: { day: '(day, reason, amount) where deleted_at is null' },

@@ -1,8 +1,7 @@
-import { recordedDays } from '@/data/areas/habits/bulk';
+import { habitFinder, recordedDays } from '@/data/areas/habits/bulk';
 import { alreadyImported, type ImportedWorkout } from '@/data/areas/workouts/named';
 import type { Reader } from '@/data/engine/store/reader';
 import type { ReadHabit, ReadTask, ReadWorkout } from '@/domain/importing/reading';
-import { fold } from '@/domain/text';
 import { localInstantOf } from '@/platform/clock';
 
 /** What is new in a file, and how many of its records are here already. */
@@ -38,13 +37,13 @@ export async function newTasks(db: Reader, tasks: ReadTask[]): Promise<Novelty<R
 
 /** Each habit that is new or has new days, with only those days. */
 export async function newHabits(db: Reader, habits: ReadHabit[]): Promise<Novelty<ReadHabit>> {
-  const stored = new Map((await db.rows('habits')).map(({ id, name }) => [fold(name), id]));
+  const find = await habitFinder(db);
   const fresh: ReadHabit[] = [];
   for (const habit of habits) {
-    const id = stored.get(fold(habit.name)) ?? '';
-    const taken = await recordedDays(db, id);
+    const known = find(habit.name);
+    const taken = await recordedDays(db, known);
     const ticks = habit.ticks.filter(({ day }) => !taken.has(day) && day <= db.today);
-    if (id === '' || ticks.length > 0 || habit.skips.some((day) => !taken.has(day))) {
+    if (!known || ticks.length > 0 || habit.skips.some((day) => !taken.has(day))) {
       fresh.push({ ...habit, ticks });
     }
   }

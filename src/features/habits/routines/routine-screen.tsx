@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import type { HabitStatus } from '@/data/areas/habits/queries';
 import { checkStep, deleteRoutine, uncheckStep } from '@/data/areas/routines/actions';
 import { routineRun, type RunStep } from '@/data/areas/routines/queries';
 import { useAppContext, useLive } from '@/data/engine/live/live';
@@ -28,6 +29,17 @@ import { progressText, restingText } from '../wording';
 
 const ROUTINES = '/habits?tab=routines';
 
+/**
+ * A day's target says how much a check means, and a week's does not. An amount that was entered
+ * elsewhere is not the step's to take back.
+ */
+function needsAmount({ done, added }: RunStep, status: HabitStatus): boolean {
+  if (!done) {
+    return asksAmount(status) && status.frequency !== 'daily';
+  }
+  return asksAmount(status) ? added !== status.total : status.habit.unit !== null && added === null;
+}
+
 export function RoutineScreen(): ReactNode {
   const wording = useText();
   const { t } = wording;
@@ -36,7 +48,7 @@ export function RoutineScreen(): ReactNode {
   const run = useLive(routineRun, id);
   const { openDay, sheet } = useTicking();
   const check = useAction(checkStep);
-  const uncheck = useAction(uncheckStep);
+  const uncheck = useAction(uncheckStep, { message: t('habits.routines.unchecked'), undo: true });
   const remove = useAction(deleteRoutine, { message: t('habits.routines.deleted'), undo: true });
   if (!run) {
     return <GoneScreen kind="routine" loading={run === undefined} />;
@@ -44,8 +56,7 @@ export function RoutineScreen(): ReactNode {
   const { routine, steps, done, total } = run;
 
   async function toggle(step: RunStep): Promise<void> {
-    // A day's target says how much a check means. A week's does not.
-    if (step.habit && asksAmount(step.habit) && step.habit.frequency !== 'daily') {
+    if (step.habit && needsAmount(step, step.habit)) {
       openDay(step.habit, today);
     } else if (step.done) {
       await uncheck.run(step.id);
@@ -61,7 +72,9 @@ export function RoutineScreen(): ReactNode {
 
   function describe({ kind, habit, done: checked, expected }: RunStep): string {
     const state = habit && (restingText(wording, habit) ?? progressText(wording, habit));
-    const idle = !expected && !checked && t('habits.routines.notToday');
+    const waits = habit?.habit.link === 'noSpend';
+    const idle =
+      !expected && !checked && t(waits ? 'habits.home.atDayEnd' : 'habits.routines.notToday');
     return joinParts(kind !== 'plain' && t(`habits.routines.kinds.${kind}`), state ?? idle);
   }
 

@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+
+import type { Row } from '@/data/engine/schema/rows';
+import type { Change } from '@/data/engine/store/change';
+import { addDays, type Day, toEpochDay, type WeekStart } from '@/domain/calendar/days';
+import { totalOn } from '@/domain/habits/history';
+import { periodAt } from '@/domain/habits/periods';
+import { isSameUnit } from '@/domain/habits/schedule';
+import { settingsSchema } from '@/domain/settings';
+
+import { type Habit, type Tracked, track } from './histories';
+
+// A day has one former term: what held when it began. Changing back the same day removes it.
+
+/** Leaves the days before today in the unit that the habit has had so far. */
+export async function keepFormerUnit(
+  change: Change,
+  { habit, history }: Tracked,
+  next: string | null,
+): Promise<void> {
+  const { today } = change;
+  const id = `${habit.id}.${today}`;
+  const kept = await change.find('habit_former_units', id);
+  if (kept && isSameUnit(kept.unit, next)) {
+    change.discard('habit_former_units', kept);
+  } else if (!kept && history.start < toEpochDay(today)) {
+    const former = { habitId: habit.id, beforeDay: today, unit: habit.unit };
+    await change.put('habit_former_units', id, former);
+  }
+}
+
+/** Lets the link that the habit has had so far go on judging the days before `beforeDay`. */
+export async function keepFormerLink(change: Change, habit: Habit, beforeDay: Day): Promise<void> {
+  const { id: habitId, link, linkCategoryIds } = habit;
+  const linkedFrom = habit.linkedFrom ?? habit.startedOn;
+  if (link && linkedFrom < beforeDay) {
+    const former = { habitId, link, linkCategoryIds, linkedFrom, beforeDay };
+    await change.put('habit_former_links', `${habitId}.${linkedFrom}`, former);
+  }
+}
+
+function weekStartIn(row: Row<'settings'> | null): WeekStart {
+  return v.parse(settingsSchema.entries.weekStart, row?.deletedAt === null ? row.value : null);
+}
+
+/** Leaves each habit's past weeks as they were when the week start changes. */
+export async function keepFormerWeekStart(change: Change): Promise<void> {
+  const setting = change.written('settings').find(({ after }) => after.id === 'weekStart');
+  if (!setting || weekStartIn(setting.before) === weekStartIn(setting.after)) {
+    return;
+  }
+  const { today } = change;
+  // A habit that arrives with the setting, in a restore, has lived under the new one.
+  const arrived = change.written('habits').filter(({ before }) => before?.deletedAt !== null);
+  const habits = (await change.rows('habits')).filter(
+    ({ id }) => !arrived.some(({ after }) => after.id === id),
+  );
+  for (const { habit, history } of await track(change, habits, today)) {
+    const id = `${habit.id}.${today}`;
+    const kept = await change.find('habit_former_week_starts', id);
+    if (kept?.weekStart === weekStartIn(setting.after)) {
+      change.discard('habit_former_week_starts', kept);
+    } else if (!kept) {
+      // A week that today's tick has helped to meet keeps today.
+      const { frequency, met } = periodAt(history, toEpochDay(today));
+      const keepsToday = frequency === 'weekly' && met && totalOn(history, toEpochDay(today)) > 0;
+      await change.put('habit_former_week_starts', id, {
+        habitId: habit.id,
+        beforeDay: addDays(today, Number(keepsToday)),
+        weekStart: weekStartIn(setting.before),
+      });
+    }
+  }
+}
