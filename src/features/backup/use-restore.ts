@@ -1,15 +1,14 @@
 import { useState } from 'react';
 
 import { useStore } from '@/data/engine/live/live';
-import type { Journal } from '@/data/engine/store/undo';
 import {
   type ExportArchive,
   type ExportFault,
-  MAX_EXPORT_BYTES,
   openExport,
   UnusableExport,
 } from '@/data/transfer/export/archive';
-import { restoreExport } from '@/data/transfer/export/restore';
+import { MAX_EXPORT_BYTES } from '@/data/transfer/export/manifest';
+import { type Restored, restoreExport } from '@/data/transfer/export/restore';
 import { undoRestore } from '@/data/transfer/export/undo-restore';
 import { pickFile } from '@/platform/files/pick-file';
 
@@ -18,7 +17,7 @@ import { withRetry } from '../shared/feedback';
 type Step =
   | { name: 'choose'; fault?: ExportFault | 'failed'; undone?: boolean }
   | { name: 'preview'; fileName: string; archive: ExportArchive; progress: number | null }
-  | { name: 'done'; restored: Journal; undoing: boolean };
+  | { name: 'done'; restored: Restored; undoing: boolean };
 
 interface Restoring {
   step: Step;

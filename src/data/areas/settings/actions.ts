@@ -19,13 +19,9 @@ export function seedAccountId(currency: Currency): string {
   return `account.cash.${currency}`;
 }
 
-export async function finishOnboarding(
-  change: Change,
-  choices: Pick<Settings, 'language' | 'baseCurrency'> & Partial<Settings>,
-): Promise<void> {
-  if (change.settings.onboarded) {
-    return;
-  }
+type Choices = Pick<Settings, 'language' | 'baseCurrency'> & Partial<Settings>;
+
+async function seed(change: Change, choices: Choices): Promise<void> {
   await updateSettings(change, { ...choices, onboarded: true });
   const currency = choices.baseCurrency;
   await change.put('accounts', seedAccountId(currency), {
@@ -40,5 +36,12 @@ export async function finishOnboarding(
       seedKey,
       position,
     });
+  }
+}
+
+/** What a new phone starts with gives way to whatever its owner's backup holds. */
+export async function finishOnboarding(change: Change, choices: Choices): Promise<void> {
+  if (!change.settings.onboarded) {
+    await change.automatically(() => seed(change, choices));
   }
 }

@@ -25,8 +25,8 @@ async function prepared(schema, connection = openNodeConnection()) {
 
 test('new columns and tables arrive as a new database has them, and rows take their steps', async () => {
   const old = await prepared(ONE);
-  await old.exec(`insert into notes values ('a', 'updated', 'title', 'buy oat milk', 1, 2, null),
-    ('gone', 'synced', '', '', 1, 2, 2)`);
+  await old.exec(`insert into notes values ('a', 'updated', 'title', null, 'buy oat milk', 1, 2, null),
+    ('gone', 'synced', '', null, '', 1, 2, 2)`);
   await prepared(TWO, old);
 
   const objects = 'select name, sql from sqlite_master order by name';

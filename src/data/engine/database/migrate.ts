@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/platform/database/sql-connection';
 
+import { CLOCKS, CLOCKS_OF_UNSENT } from '../schema/clocks';
 import { toSqlRow } from '../schema/codec';
 import type { TableName } from '../schema/rows';
 import type { Schema } from '../schema/schema';
@@ -27,22 +28,23 @@ function definitionOf(schema: Schema, table: TableName): string {
   const columns = schema
     .columnsOf(table)
     .map(({ sqlName, storage }) => `"${sqlName}" ${AFFINITY[storage]}`);
-  return `(id text primary key, _status text, _changed text, ${columns.join(', ')})`;
+  return `(id text primary key, _status text, _changed text, ${CLOCKS} text, ${columns.join(', ')})`;
 }
 
 /** Copies the rows into a table made as a new database's is, so that the two cannot differ. */
 async function rebuild(connection: SqlConnection, schema: Schema, table: TableName): Promise<void> {
   const held = await connection.query('select name from pragma_table_info(?)', [table]);
-  const kept = held.map(({ name }) => `"${name}"`);
+  const values = new Map(held.map(({ name }) => [String(name), `"${name}"`]));
   const newFlags = schema
     .columnsOf(table)
-    .filter(({ storage, sqlName }) => storage === 'boolean' && !kept.includes(`"${sqlName}"`));
-  const names = [...kept, ...newFlags.map(({ sqlName }) => `"${sqlName}"`)];
+    .filter(({ storage, sqlName }) => storage === 'boolean' && !values.has(sqlName));
+  newFlags.forEach(({ sqlName }) => values.set(sqlName, '0'));
+  values.set(CLOCKS, values.get(CLOCKS) ?? CLOCKS_OF_UNSENT);
   await connection.exec(`
     alter table "${table}" rename to outgrown;
     create table "${table}" ${definitionOf(schema, table)};
-    insert into "${table}" (${names.join()})
-      select ${[...kept, ...newFlags.map(() => 0)].join()} from outgrown order by rowid;
+    insert into "${table}" (${[...values.keys()].map((name) => `"${name}"`).join()})
+      select ${[...values.values()].join()} from outgrown order by rowid;
     drop table outgrown;`);
 }
 

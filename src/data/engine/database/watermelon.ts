@@ -4,20 +4,52 @@ import { synchronize } from '@nozbe/watermelondb/sync';
 
 import type { SqlConnection, SqlRow } from '@/platform/database/sql-connection';
 
-import { encodeRow, type Fields } from '../schema/codec';
+import { type Authorship, CLOCKS, clocksAfter, readClocks, writeClocks } from '../schema/clocks';
+import { encodeRow, type Fields, type NamedColumn } from '../schema/codec';
 import type { TableName } from '../schema/rows';
 import type { Schema } from '../schema/schema';
 import { createAdapter } from './adapter';
 
-export type PendingRows = Map<TableName, Map<string, { row: Fields; isNew: boolean }>>;
+interface PendingRow extends Authorship {
+  row: Fields;
+  isNew: boolean;
+}
+
+export type PendingRows = Map<TableName, Map<string, PendingRow>>;
 
 /** Whole rows as SQLite holds them, without WatermelonDB's bookkeeping. */
 export type BatchRows = [TableName, SqlRow[]][];
 
-/** Gives the row to keep. In `merged`, each column edited here has won over the incoming row. */
-export type Resolver = (table: TableName, local: Fields, remote: Fields, merged: Fields) => Fields;
+/** Gives the row to keep. */
+export type Resolver = (table: TableName, local: Fields, remote: Fields) => Fields;
 
-/** Writes records through WatermelonDB, which marks their changed columns and merges by them. */
+function isEdit({ key, signFollows }: NamedColumn, before: unknown, after: unknown): boolean {
+  const isTurned = signFollows && before === -Number(after);
+  return before !== after && key !== 'updatedAt' && !isTurned;
+}
+
+/** The row as WatermelonDB takes it, with the clocks that this write leaves it. */
+function clockedRaw(
+  columns: NamedColumn[],
+  pending: PendingRow,
+  stored: Fields | null,
+  now: number,
+): Fields {
+  const raw: Fields = encodeRow(columns, pending.row);
+  // A row that is made deleted must not lose to a living copy that nobody has touched.
+  const changed = columns.filter((column) =>
+    stored
+      ? isEdit(column, stored[column.sqlName], raw[column.sqlName])
+      : column.key === 'deletedAt' && raw.deleted_at !== null,
+  );
+  raw[CLOCKS] = writeClocks(
+    clocksAfter(stored ? readClocks(stored) : {}, changed, pending, now),
+    raw,
+  );
+  return raw;
+}
+
+/** Writes and merges records through WatermelonDB, which marks those that have yet to be sent. */
 export class Watermelon {
   private readonly schema: Schema;
   private readonly adapter: DatabaseAdapter;
@@ -27,11 +59,14 @@ export class Watermelon {
     const tables = schema.tableNames.map((name) =>
       tableSchema({
         name,
-        columns: schema.columnsOf(name).map(({ sqlName, storage, optional }) => ({
-          name: sqlName,
-          type: storage === 'json' ? 'string' : storage,
-          isOptional: optional,
-        })),
+        columns: [
+          { name: CLOCKS, type: 'string', isOptional: true },
+          ...schema.columnsOf(name).map(({ sqlName, storage, optional }) => ({
+            name: sqlName,
+            type: storage === 'json' ? 'string' : storage,
+            isOptional: optional,
+          })),
+        ],
       }),
     );
     this.schema = schema;
@@ -45,25 +80,25 @@ export class Watermelon {
   }
 
   /** Sends the rows as one batch. */
-  async write(pending: PendingRows): Promise<void> {
+  async write(pending: PendingRows, now: number): Promise<void> {
     const database = this.open();
     await database.write(async () => {
       const stored: [Model, Fields][] = [];
       const created: [TableName, Fields][] = [];
       for (const [table, rows] of pending) {
-        const raw = (id: string): Fields =>
-          encodeRow(this.schema.columnsOf(table), rows.get(id)?.row ?? {});
+        const raw = (id: string, held: Fields | null): Fields =>
+          clockedRaw(this.schema.columnsOf(table), rows.get(id) as PendingRow, held, now);
         const ids: string[] = [];
         for (const [id, { isNew }] of rows) {
           if (isNew) {
-            created.push([table, raw(id)]);
+            created.push([table, raw(id, null)]);
           } else {
             ids.push(id);
           }
         }
         const byId = ids.length > 0 && database.get(table).query(Q.where('id', Q.oneOf(ids)));
         for (const record of byId ? await byId.fetch() : []) {
-          stored.push([record, raw(record.id)]);
+          stored.push([record, raw(record.id, record._raw)]);
         }
       }
       // WatermelonDB wants records prepared and batched with no wait in between.
@@ -89,7 +124,7 @@ export class Watermelon {
       database: this.open(),
       sendCreatedAsUpdated: true,
       pullChanges: async () => ({ changes, timestamp: sequence }),
-      conflictResolver: (table, ...copies) => resolve(table as TableName, ...copies),
+      conflictResolver: (table, local, remote) => resolve(table as TableName, local, remote),
     });
   }
 

@@ -13,6 +13,8 @@ export type RawValue = string | number | boolean | null;
 export interface NamedColumn extends Column {
   key: string;
   sqlName: string;
+  /** The SQL names of the columns that merge as one with it, itself included. */
+  sqlGroup: string[];
 }
 
 export function sqlNameOf(key: string): string {

@@ -37,6 +37,11 @@ export function owner(refersTo: string): Column<string> {
   return { ...reference(refersTo), isOwner: true };
 }
 
+/** An id that stays when the rest of a deleted row is erased. */
+export function lasting<Value>(column: Column<Value>): Column<Value> {
+  return { ...column, outlastsErasure: true };
+}
+
 // Columns that many tables have.
 export const color = oneOf(COLOR_NAMES);
 export const currency = text(currencyRule);
@@ -50,4 +55,4 @@ export const position = number(v.pipe(v.number(), v.finite()));
 export const anyId = text(idRule);
 export const time = text(timeRule);
 /** The import that brought the record, by which the whole import can be undone. */
-export const importId = optional(reference('imports'));
+export const importId = lasting(optional(reference('imports')));

@@ -16,16 +16,24 @@ function namedColumns({ columns }: Table): NamedColumn[] {
     ...column,
     key,
     sqlName: sqlNameOf(key),
+    sqlGroup: (column.mergesWith ?? [key]).map(sqlNameOf),
   }));
 }
 
+function isLasting({ key, outlastsErasure = false }: NamedColumn): boolean {
+  return outlastsErasure || key in STAMP_COLUMNS;
+}
+
+const OWN_INDEXES = {
+  status: `(${SYNC_STATE}) where ${UNSYNCED}`,
+  deletion: '(deleted_at) where deleted_at is not null',
+};
+
 function indexesOf(name: string, { indexes }: Table): Derived[] {
-  return Object.entries({ ...indexes, status: `(${SYNC_STATE}) where ${UNSYNCED}` }).map(
-    ([suffix, definition]) => ({
-      name: `${name}_by_${suffix}`,
-      sql: `create index ${name}_by_${suffix} on "${name}" ${definition}`,
-    }),
-  );
+  return Object.entries({ ...indexes, ...OWN_INDEXES }).map(([suffix, definition]) => ({
+    name: `${name}_by_${suffix}`,
+    sql: `create index ${name}_by_${suffix} on "${name}" ${definition}`,
+  }));
 }
 
 /** Every area's tables and sums, at one version. */
@@ -86,11 +94,18 @@ export class Schema {
     return row;
   }
 
+  /** The columns that are emptied when a deleted row is erased. */
+  erasableColumns(name: TableName): NamedColumn[] {
+    return this.columnsOf(name).filter((column) => !isLasting(column));
+  }
+
+  lastingColumns(name: TableName): NamedColumn[] {
+    return this.columnsOf(name).filter(isLasting);
+  }
+
   /** Whether a row is deleted and nothing is left of it but its id and stamps. */
   isBare(name: TableName, row: Fields): boolean {
-    return (
-      row.deletedAt !== null && Object.keys(this.table(name).columns).every((key) => !row[key])
-    );
+    return row.deletedAt !== null && this.erasableColumns(name).every(({ key }) => !row[key]);
   }
 
   /**

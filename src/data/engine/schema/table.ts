@@ -13,6 +13,10 @@ export interface Column<Value = unknown> {
   refersTo?: string;
   /** The row is a part of the record that it refers to, and no reason to keep that record. */
   isOwner?: boolean;
+  /** It stays when a deleted row is erased. */
+  outlastsErasure?: boolean;
+  /** Its sign follows from another column, so a change of sign alone is no edit of it. */
+  signFollows?: boolean;
   /** The columns that come from one device when edits meet, this one included. */
   mergesWith?: string[];
   /** For a JSON list: what each of its items is, or the fields that each has. */
@@ -95,26 +99,34 @@ export const UNSYNCED = "_status in ('created', 'updated')";
 /** Gives the values to change in a row of the version before. Its new columns are null or false. */
 type UpgradeStep<Values> = (row: Values & { id: string; createdAt: number }) => Partial<Values>;
 
-/** Columns are camelCase here and snake_case in SQL. */
-export interface Table<Declared extends Columns = Columns> {
-  columns: Declared;
+interface TableOptions<Values> {
   /** By name: what follows `create index … on table`, such as `(day) where deleted_at is null`. */
   indexes?: Record<string, string>;
   /** A day column. With it, a write leaves the results about earlier days standing. */
-  datedBy?: string;
+  datedBy?: keyof Values & string;
   /** By the version that each leads to. They serve the database, exports and sync batches alike. */
-  upgrades?: Record<number, UpgradeStep<Record<string, unknown>>>;
+  upgrades?: Record<number, UpgradeStep<Values>>;
+  /**
+   * What to change in a row merged from two devices' edits, so that it is as valid as a typed one.
+   * `later` is the copy whose `together` columns were edited last.
+   */
+  mend?: (merged: Values, later: Values) => Partial<Values>;
+  /** SQL that holds for the rows that a new user starts with. */
+  starters?: string;
+  /** SQL that holds for a deleted row whose content is needed, though nothing refers to it. */
+  keptWhile?: string;
 }
 
-interface TableOptions<Declared> {
-  indexes?: Table['indexes'];
-  datedBy?: keyof Declared & string;
-  upgrades?: Record<number, UpgradeStep<ValuesOf<Declared>>>;
+/** Columns are camelCase here and snake_case in SQL. */
+export interface Table<Declared extends Columns = Columns> extends TableOptions<
+  Record<string, unknown>
+> {
+  columns: Declared;
 }
 
 export function table<Declared extends Columns>(
   columns: Declared,
-  options: TableOptions<NoInfer<Declared>> = {},
+  options: TableOptions<ValuesOf<NoInfer<Declared>>> = {},
 ): Table<Declared> {
   return { columns, ...options } as Table<Declared>;
 }

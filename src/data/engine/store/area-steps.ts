@@ -14,7 +14,7 @@ export async function runStep(
   step: 'followUp' | 'startDay' | 'afterMerge' | 'afterRestore',
 ): Promise<void> {
   for (const area of change.areas) {
-    await area[step]?.(change);
+    await change.automatically(async () => area[step]?.(change));
   }
 }
 
@@ -38,7 +38,7 @@ export async function finishUpgrades(change: Change): Promise<void> {
     return;
   }
   for (const area of change.areas) {
-    await area.afterUpgrade?.(change, fromVersion);
+    await change.automatically(async () => area.afterUpgrade?.(change, fromVersion));
   }
   await change.setLocal(UPGRADED_FROM, null);
 }

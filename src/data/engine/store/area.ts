@@ -30,8 +30,6 @@ export interface Area extends Stored {
   startDay?: Step;
   /** Sees another device's rows while this device's are still as they were. */
   beforeMerge?: Action<[incoming: BatchRows], void>;
-  /** Picks one of two copies of a row, as SQLite holds them, where merging columns would be wrong. */
-  preferredCopy?: (local: Fields, remote: Fields) => Fields | undefined;
   /** After a pull in which incoming rows met this device's unsent ones. */
   afterMerge?: Step;
   /** In the restore's own action, so that undoing it takes this back too. */

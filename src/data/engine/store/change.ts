@@ -4,6 +4,7 @@ import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database/sql-co
 
 import { writeLocal } from '../database/local-values';
 import type { BatchRows, PendingRows, Resolver, Watermelon } from '../database/watermelon';
+import type { Authorship, Clocks } from '../schema/clocks';
 import { checkFields, encodeValue, type Fields } from '../schema/codec';
 import type { NewValues, Patch, Row, TableName } from '../schema/rows';
 import { SYNC_STATE } from '../schema/schema';
@@ -48,6 +49,7 @@ export class Change extends Reader {
   private readonly watermelon: Watermelon;
   private pending: PendingRows = new Map();
   private sent: Promise<void> = Promise.resolve();
+  private isAutomatic = false;
 
   constructor(services: ChangeServices, context: Context, now: number) {
     super(services, context, now);
@@ -80,7 +82,12 @@ export class Change extends Reader {
       wasUndone(row) &&
       checkFields(this.schema.columnsOf(table), { ...this.newStamps(), ...values });
     const revived = (blank || { deletedAt: null, ...values }) as Patch<Name>;
-    return row ? this.patch(table, row, revived) : this.insert(table, values, id);
+    const made = row ? this.patch(table, row, revived) : this.insert(table, values, id);
+    // An imported row only repeats its file, which another device may have corrected since.
+    if (row?.deletedAt !== null && !this.isAutomatic && !(values as Fields).importId) {
+      this.attribute(table, id, { said: 'all' });
+    }
+    return made;
   }
 
   async update<Name extends TableName>(
@@ -96,10 +103,15 @@ export class Change extends Reader {
   }
 
   /** Adds a deleted row with no content, which keeps a fixed id from being made again. */
-  bury(table: TableName, id: string): void {
-    const empty = Object.fromEntries(this.schema.columnsOf(table).map(({ key }) => [key, null]));
-    const stamps = { createdAt: this.now, updatedAt: this.now, deletedAt: this.now };
-    this.stage(table, null, { ...empty, ...stamps, id: validate(idRule, id) } as Row<TableName>);
+  bury(table: TableName, id: string, left: Fields = {}): void {
+    const columns = this.schema.columnsOf(table);
+    const given = { ...this.newStamps(), deletedAt: this.now, ...left };
+    const row = {
+      ...Object.fromEntries(columns.map(({ key }) => [key, null])),
+      ...checkFields(this.schema.lastingColumns(table), given),
+      id: validate(idRule, id),
+    };
+    this.stage(table, null, row as Row<TableName>);
   }
 
   /** `remove` for a row that this action has read already. */
@@ -114,16 +126,37 @@ export class Change extends Reader {
       .columnsOf(table)
       .filter(({ key }) => (patch as Fields)[key] !== undefined);
     const checked = checkFields(given, patch);
-    const unchanged = given.every(
+    const changed = given.filter(
       (column) =>
-        encodeValue(column, checked[column.key]) ===
+        encodeValue(column, checked[column.key]) !==
         encodeValue(column, (row as Fields)[column.key]),
     );
-    if (unchanged) {
+    if (changed.length === 0) {
       return row;
     }
     const updatedAt = Math.max(this.now, row.updatedAt + 1);
-    return this.stage(table, row, { ...row, ...checked, updatedAt });
+    const patched = this.stage(table, row, { ...row, ...checked, updatedAt });
+    const { said = [] } = this.pending.get(table)?.get(row.id) ?? {};
+    if (!this.isAutomatic && said !== 'all' && this.journal.get(table)?.get(row.id)?.before) {
+      this.attribute(table, row.id, { said: new Set([...said, ...changed.map(({ key }) => key)]) });
+    }
+    return patched;
+  }
+
+  /** Runs what the app does by itself. None of it wins over the user's edit on another device. */
+  async automatically<Value>(work: () => Promise<Value>): Promise<Value> {
+    const was = this.isAutomatic;
+    this.isAutomatic = true;
+    try {
+      return await work();
+    } finally {
+      this.isAutomatic = was;
+    }
+  }
+
+  /** Gives a row that was just written from an export the clocks that it had there. */
+  restoreClocks(table: TableName, id: string, brought: Clocks): void {
+    this.attribute(table, id, { brought });
   }
 
   setLocal<Value>({ key }: Local<Value>, value: Value): Promise<void> {
@@ -166,7 +199,7 @@ export class Change extends Reader {
     const { pending } = this;
     if (pending.size > 0) {
       this.pending = new Map();
-      this.sent = this.sent.then(() => this.watermelon.write(pending));
+      this.sent = this.sent.then(() => this.watermelon.write(pending, this.now));
     }
     return this.sent;
   }
@@ -181,6 +214,10 @@ export class Change extends Reader {
   override async raw(sql: string, args: SqlValue[]): Promise<SqlRow[]> {
     await this.flush();
     return this.connection.query(sql, args);
+  }
+
+  private attribute(table: TableName, id: string, authorship: Authorship): void {
+    Object.assign(this.pending.get(table)?.get(id) ?? {}, authorship);
   }
 
   private newStamps(): Fields {
@@ -204,7 +241,7 @@ export class Change extends Reader {
     const earlier = journal.get(after.id);
     journal.set(after.id, { before: earlier ? earlier.before : before, after } as Written);
     const pending = entriesOf(this.pending, table);
-    pending.set(after.id, { row: after, isNew: pending.get(after.id)?.isNew ?? before === null });
+    pending.set(after.id, { isNew: before === null, ...pending.get(after.id), row: after });
     return after;
   }
 }

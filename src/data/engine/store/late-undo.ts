@@ -1,10 +1,10 @@
 import { refuseField } from '@/domain/refusal';
 
 import { IN_LIST } from '../database/lists';
-import type { NamedColumn } from '../schema/codec';
 import type { TableName } from '../schema/rows';
 import type { Change, Written } from './change';
 import type { Reader } from './reader';
+import { linksFrom } from './references';
 import { columnsWritten, forEachWritten, isSame, type Journal, undoJournal } from './undo';
 
 export function refuseUndo(): never {
@@ -29,21 +29,6 @@ function requireUnchanged(change: Change, journal: Journal): Promise<void> {
   });
 }
 
-/** How a column holds ids of other records: the SQL that reaches each, and the table it names. */
-function linksOf(column: NamedColumn): { from: string; id: string; target: string }[] {
-  const { sqlName, refersTo, item, itemFields = {} } = column;
-  const from = `, json_each(nullif(user.${sqlName}, ''))`;
-  return [
-    { from: '', id: `user.${sqlName}`, target: refersTo },
-    { from, id: 'value', target: item?.refersTo },
-    ...Object.entries(itemFields).map(([key, field]) => ({
-      from,
-      id: `value ->> '${key}'`,
-      target: field.refersTo,
-    })),
-  ].flatMap(({ target, ...link }) => (target ? [{ ...link, target }] : []));
-}
-
 /** Whether the undo left a living row pointing at one that it removed, or that went after `since`. */
 async function leftOrphans(change: Change, since: number): Promise<boolean> {
   const idsWritten = (table: string, keep: (written: Written) => boolean): string[] =>
@@ -53,7 +38,7 @@ async function leftOrphans(change: Change, since: number): Promise<boolean> {
       .map(({ after }) => after.id);
   for (const table of change.schema.tableNames) {
     const restored = idsWritten(table, ({ after }) => after.deletedAt === null);
-    for (const { from, id, target } of change.schema.columnsOf(table).flatMap(linksOf)) {
+    for (const { from, id, target } of linksFrom(change.schema, table)) {
       const removed = idsWritten(
         target,
         ({ before, after }) => before?.deletedAt === null && after.deletedAt !== null,
@@ -61,7 +46,7 @@ async function leftOrphans(change: Change, since: number): Promise<boolean> {
       const finds = async (ids: string[], where: string): Promise<boolean> =>
         ids.length > 0 &&
         (await change.number(
-          `select 1 from ${table} user ${from} where user.deleted_at is null and ${where} limit 1`,
+          `select 1 from ${from} and user.deleted_at is null and ${where} limit 1`,
           [JSON.stringify(ids)],
         )) > 0;
       const wentSince = `(select deleted_at from ${target} where id = ${id}) > ${since}`;

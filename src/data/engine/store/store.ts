@@ -28,6 +28,9 @@ export type Outcome<Value> =
   | ({ ok: true; value: Value; xp: number } & Undoable)
   | { ok: false; refusal: Refusal };
 
+/** A clock that is further behind the last action than this has been set back. */
+const STALLED_CLOCK_MS = 10_000;
+
 export interface Device {
   connection: SqlConnection;
   clock: () => Moment;
@@ -60,6 +63,7 @@ export class Store {
   private readonly turns = new Turns();
   private readonly listeners = new Set<(event: StoreEvent) => void>();
   private stored: StoredContext;
+  private lastInstant = 0;
   /** Counts the commits that wrote records. */
   private revision = 0;
 
@@ -138,15 +142,23 @@ export class Store {
     return new Reader({ ...this.services, kept }, this.context, this.options.clock().now);
   }
 
+  /** No two actions share an instant, so it orders their rows and tells which were deleted together. */
+  private nextInstant(): number {
+    const { now } = this.options.clock();
+    const isStalled = now <= this.lastInstant && this.lastInstant - now < STALLED_CLOCK_MS;
+    this.lastInstant = isStalled ? this.lastInstant + 1 : now;
+    return this.lastInstant;
+  }
+
   private async readContext(): Promise<StoredContext> {
     const db = this.reader();
     return { at: await this.options.readContext(db), sources: db.sources };
   }
 
   private async commit<Value>(action: Action<[], Value>): Promise<Outcome<Value>> {
-    const { connection, clock, xpGained } = this.options;
+    const { connection, xpGained } = this.options;
     this.checkClock();
-    const change = new Change(this.services, this.context, clock().now);
+    const change = new Change(this.services, this.context, this.nextInstant());
     const { value, journal, stored } = await inTransaction(connection, async () => {
       const result = await action(change);
       await runStep(change, 'followUp');

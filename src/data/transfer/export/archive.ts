@@ -1,12 +1,18 @@
 import { strFromU8, unzipSync, ZipPassThrough } from 'fflate';
 import * as v from 'valibot';
 
-import { EXPORT_APP, EXPORT_FORMAT, type Manifest, MANIFEST_FILE, manifestRule } from './manifest';
+import {
+  EXPORT_APP,
+  EXPORT_FORMAT,
+  type Manifest,
+  MANIFEST_FILE,
+  manifestRule,
+  MAX_EXPORT_BYTES,
+} from './manifest';
 
 const MEGABYTE = 1_000_000;
-export const MAX_EXPORT_BYTES = 300 * MEGABYTE;
-const MAX_FILE_BYTES = 128 * MEGABYTE;
-const MAX_UNPACKED_BYTES = 3000 * MEGABYTE;
+const MAX_FILE_BYTES = 500 * MEGABYTE;
+const MAX_UNPACKED_BYTES = 50_000 * MEGABYTE;
 
 export type ExportFault = 'notAnExport' | 'damaged' | 'newer' | 'tooLarge';
 
@@ -88,10 +94,9 @@ export function openExport(zip: Uint8Array, schemaVersion: number): ExportArchiv
     throw new UnusableExport('newer');
   }
   const manifest = orFault('damaged', () => v.parse(manifestRule, stated));
-  if (
-    manifest.files.reduce((sum, { name }) => sum + (sizes.get(folder + name) ?? 0), 0) >
-    MAX_UNPACKED_BYTES
-  ) {
+  const listed = [...manifest.files, ...manifest.deletedFiles];
+  const unpacked = listed.reduce((sum, { name }) => sum + (sizes.get(folder + name) ?? 0), 0);
+  if (unpacked > MAX_UNPACKED_BYTES) {
     throw new UnusableExport('tooLarge');
   }
   return {

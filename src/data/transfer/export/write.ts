@@ -1,22 +1,24 @@
-import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 import type { Fields } from '@/data/engine/schema/codec';
 import type { TableName } from '@/data/engine/schema/rows';
-import { UNDONE } from '@/data/engine/schema/table';
 import type { ExportFields } from '@/data/engine/store/area';
 import type { Reader } from '@/data/engine/store/reader';
 import type { NumberMarks } from '@/domain/decimal';
 
 import { createCsvWriter, isMoney } from './csv';
 import {
+  BYTES_PER_FILE,
   DELETED_FILE,
   EXPORT_APP,
   EXPORT_FORMAT,
+  type ListedFile,
   type Manifest,
   MANIFEST_FILE,
+  MAX_EXPORT_BYTES,
   ROWS_PER_FILE,
 } from './manifest';
+import { deletedIds, deletedPages, livingPages, type Page, type Pages } from './pages';
 
 interface ExportOptions {
   marks: NumberMarks;
@@ -24,38 +26,6 @@ interface ExportOptions {
   write: (bytes: Uint8Array) => void;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;
-}
-
-/** Few enough that a phone draws a frame between two pages. */
-const ROWS_PER_PAGE = 250;
-
-interface Page {
-  rows: Fields[];
-  /** Where the next page starts, if there may be one. */
-  next: number | null;
-}
-
-async function pageAfter(db: Reader, table: TableName, rowid: number): Promise<Page> {
-  const page = await db.raw(
-    `select rowid, * from ${table} where rowid > ? and deleted_at is null order by rowid limit ?`,
-    [rowid, ROWS_PER_PAGE + 1],
-  );
-  const rows = page.slice(0, ROWS_PER_PAGE).map((raw) => {
-    const { deletedAt: _deletedAt, ...row } = db.schema.decode(table, raw);
-    return row;
-  });
-  return { rows, next: page.length > rows.length ? Number(page.at(-2)?.rowid) : null };
-}
-
-async function deletedIds(db: Reader): Promise<Record<string, string[]>> {
-  const deleted: Record<string, string[]> = {};
-  for (const table of db.schema.tableNames) {
-    const rows = await db.all<{ id: string }>(
-      `select id from ${table} where deleted_at != ${UNDONE}`,
-    );
-    deleted[table] = rows.map(({ id }) => id);
-  }
-  return deleted;
 }
 
 async function exportFields(db: Reader): Promise<Required<ExportFields>> {
@@ -70,16 +40,51 @@ async function exportFields(db: Reader): Promise<Required<ExportFields>> {
 }
 
 /** In JSON, computed money is a number of minor units, as stored money is. */
-function withAmounts(row: Fields, computed: Fields = {}): Fields {
-  const figures = Object.entries(computed).map(([key, value]) => [
-    key,
-    isMoney(value) ? value.amount : value,
-  ]);
-  return figures.length > 0 ? { ...row, ...Object.fromEntries(figures) } : row;
+function asAmounts(computed: Fields): Fields {
+  return Object.fromEntries(
+    Object.entries(computed).map(([key, value]) => [key, isMoney(value) ? value.amount : value]),
+  );
 }
 
-function jsonLines(rows: Fields[]): string {
-  return rows.map((row) => JSON.stringify(row)).join(',\n');
+function jsonLines(rows: Fields[], extras: Page['extras'] = []): string {
+  return rows
+    .map((row, at) => JSON.stringify(extras[at] ? { ...row, ...extras[at] } : row))
+    .join(',\n');
+}
+
+function startFile(zip: Zip, name: string): ZipDeflate {
+  const file = new ZipDeflate(name, { level: 1 });
+  zip.add(file);
+  return file;
+}
+
+function addFile(zip: Zip, name: string, text: string): number {
+  const file = startFile(zip, name);
+  file.push(strToU8(text), true);
+  return file.crc;
+}
+
+async function addList(
+  zip: Zip,
+  folder: string,
+  table: TableName,
+  pages: Pages,
+): Promise<ListedFile[]> {
+  const files: ListedFile[] = [];
+  for (let after: number | null = 0; after !== null;) {
+    const name = `${folder}/${table}${files.length === 0 ? '' : `.${files.length + 1}`}.json`;
+    const json = startFile(zip, name);
+    let rows = 0;
+    while (after !== null && rows < ROWS_PER_FILE && json.size < BYTES_PER_FILE) {
+      const page: Page = await pages(after);
+      json.push(strToU8(`${rows === 0 ? '[' : ','}\n${jsonLines(page.rows, page.extras)}`));
+      after = page.next;
+      rows += page.rows.length;
+    }
+    json.push(strToU8('\n]\n'), true);
+    files.push({ name, table, rows, crc: json.crc });
+  }
+  return files;
 }
 
 /** Everything the user has, whatever the plan, as a zip with JSON and CSV for each entity. */
@@ -90,56 +95,50 @@ async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptio
     }
     write(bytes);
   });
-
-  function startFile(name: string): ZipDeflate {
-    const file = new ZipDeflate(name, { level: 1 });
-    zip.add(file);
-    return file;
-  }
-
-  function addFile(name: string, text: string): number {
-    const file = startFile(name);
-    file.push(strToU8(text), true);
-    return file.crc;
-  }
-
   const { computed, entities, names } = await exportFields(db);
   const toCsv = await createCsvWriter(db, marks, names);
   const total = await db.number(
     `select ${db.schema.tableNames.map((table) => `(select count(*) from ${table})`).join(' + ')}`,
   );
-  const files: Manifest['files'] = [];
   let done = 0;
-  for (const table of db.schema.tableNames) {
+
+  async function addTable(table: TableName): Promise<ListedFile[]> {
     const compute = computed[table] as ((row: Fields) => Fields) | undefined;
-    const csv = startFile(`csv/${table}.csv`);
+    const csv = startFile(zip, `csv/${table}.csv`);
     const stored = ['id', ...db.schema.columnsOf(table).map(({ key }) => key)].filter(
       (key) => key !== 'deletedAt',
     );
-    for (let part = 1, after: number | null = 0; after !== null; part += 1) {
-      const name = `json/${table}${part === 1 ? '' : `.${part}`}.json`;
-      const json = startFile(name);
-      let count = 0;
-      while (after !== null && count < ROWS_PER_FILE) {
-        const page: Page = await pageAfter(db, table, after);
-        const figures = page.rows.map((row) => compute?.(row));
-        const lines = jsonLines(page.rows.map((row, at) => withAmounts(row, figures[at])));
-        const rows = page.rows.map((row, at) => Object.assign(row, figures[at]));
-        json.push(strToU8(`${count === 0 ? '[' : ','}\n${lines}`));
-        csv.push(strToU8(toCsv(table, rows[0] ? Object.keys(rows[0]) : stored, rows, after === 0)));
-        after = page.next;
-        count += rows.length;
-        done += rows.length;
-        onProgress?.(done / Math.max(total, 1));
+    const pages = livingPages(db, table);
+    const files = await addList(zip, 'json', table, async (after) => {
+      const { rows, extras, next } = await pages(after);
+      for (const [at, row] of compute ? rows.entries() : []) {
+        const figures = compute?.(row) ?? {};
+        Object.assign(row, figures);
+        extras[at] = { ...asAmounts(figures), ...extras[at] };
       }
-      json.push(strToU8('\n]\n'), true);
-      files.push({ name, table, rows: count, crc: json.crc });
-    }
+      csv.push(strToU8(toCsv(table, rows[0] ? Object.keys(rows[0]) : stored, rows, after === 0)));
+      done += rows.length;
+      onProgress?.(done / Math.max(total, 1));
+      return { rows, extras, next };
+    });
     csv.push(new Uint8Array(), true);
+    return files;
+  }
+
+  const files: ListedFile[] = [];
+  const deletedFiles: ListedFile[] = [];
+  const deleted: Record<string, string[]> = {};
+  for (const table of db.schema.tableNames) {
+    files.push(...(await addTable(table)));
+    const ids = await deletedIds(db, table);
+    deleted[table] = ids;
+    if (ids.length > 0) {
+      deletedFiles.push(...(await addList(zip, 'deleted', table, await deletedPages(db, table))));
+    }
   }
   for (const [name, rows] of Object.entries(entities)) {
-    addFile(`json/${name}.json`, `[\n${jsonLines(rows)}\n]\n`);
-    addFile(`csv/${name}.csv`, toCsv(name, Object.keys(rows[0] ?? {}), rows, true));
+    addFile(zip, `json/${name}.json`, `[\n${jsonLines(rows)}\n]\n`);
+    addFile(zip, `csv/${name}.csv`, toCsv(name, Object.keys(rows[0] ?? {}), rows, true));
   }
   const manifest: Manifest = {
     app: EXPORT_APP,
@@ -147,9 +146,10 @@ async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptio
     schema: db.schema.version,
     exportedAt: new Date(db.now).toISOString(),
     files,
-    deletedCrc: addFile(DELETED_FILE, JSON.stringify(await deletedIds(db))),
+    deletedFiles,
+    deletedCrc: addFile(zip, DELETED_FILE, JSON.stringify(deleted)),
   };
-  addFile(MANIFEST_FILE, JSON.stringify(manifest, null, 2));
+  addFile(zip, MANIFEST_FILE, JSON.stringify(manifest, null, 2));
   zip.end();
 }
 
@@ -158,7 +158,17 @@ export async function exportZip(
   marks: NumberMarks,
   onProgress?: ExportOptions['onProgress'],
 ): Promise<Uint8Array> {
-  const pieces: Uint8Array[] = [];
-  await writeExport(db, { marks, onProgress, write: (bytes) => pieces.push(bytes) });
-  return concatBytes(...pieces);
+  const pieces = new Map<number, Uint8Array>();
+  let size = 0;
+  function write(bytes: Uint8Array): void {
+    pieces.set(size, bytes);
+    size += bytes.length;
+    if (size > MAX_EXPORT_BYTES) {
+      throw new RangeError('The export would be too large to restore');
+    }
+  }
+  await writeExport(db, { marks, onProgress, write });
+  const zip = new Uint8Array(size);
+  pieces.forEach((bytes, start) => zip.set(bytes, start));
+  return zip;
 }

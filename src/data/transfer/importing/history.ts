@@ -4,6 +4,7 @@ import { accountHasRecords } from '@/data/areas/money/ledger/accounts';
 import { accountsWithBalance } from '@/data/areas/money/stated/queries';
 import { removeImportedWorkouts } from '@/data/areas/workouts/named';
 import type { Row } from '@/data/engine/schema/rows';
+import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { eachPaced, type Pace, UNPACED } from '@/domain/importing/pace';
@@ -31,7 +32,7 @@ async function removeMoney(change: Change, record: Row<'imports'>, pace: Pace): 
   for (let start = 0; start < all.length; start += ROWS_PER_STEP) {
     const ids = all.slice(start, start + ROWS_PER_STEP).map(({ id }) => id);
     for (const row of (await change.findAllEvenDeleted('transactions', ids)).values()) {
-      change.discard('transactions', row);
+      change.patch('transactions', row, { deletedAt: UNDONE });
     }
     await change.flush();
     await pace(start / all.length);

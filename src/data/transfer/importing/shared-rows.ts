@@ -1,4 +1,3 @@
-import type { Fields } from '@/data/engine/schema/codec';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 
@@ -19,15 +18,4 @@ export async function settleSharedImports(change: Change): Promise<void> {
     const isEmpty = count + record.matches.length === 0;
     change.patch('imports', record, { count, deletedAt: isEmpty ? change.now : null });
   }
-}
-
-/**
- * Two devices imported the same row before syncing, and one has taken its copy back, which says
- * nothing about the other's. A row whose key has moved to a transfer was not taken back.
- */
-export function keptImport(local: Fields, remote: Fields): Fields | undefined {
-  const [kept, gone] = local.deleted_at === null ? [local, remote] : [remote, local];
-  const areTwoImports = local.import_id && remote.import_id && local.import_id !== remote.import_id;
-  const isOneLeft = kept.deleted_at === null && gone.deleted_at !== null && gone.import_key;
-  return local._status === 'created' && areTwoImports && isOneLeft ? kept : undefined;
 }

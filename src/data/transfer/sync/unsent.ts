@@ -1,5 +1,6 @@
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { BatchRows } from '@/data/engine/database/watermelon';
+import { CLOCKS } from '@/data/engine/schema/clocks';
 import type { TableName } from '@/data/engine/schema/rows';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
@@ -14,7 +15,7 @@ const CHARACTERS_PER_BATCH = 2_000_000;
 
 function selectColumns({ schema }: Reader, table: TableName): string {
   const columns = schema.columnsOf(table).map(({ sqlName }) => `"${sqlName}"`);
-  return `select id, ${columns.join(', ')} from ${table}`;
+  return `select id, ${CLOCKS}, ${columns.join(', ')} from ${table}`;
 }
 
 export function countUnsent(db: Reader): Promise<number> {
