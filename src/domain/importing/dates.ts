@@ -23,9 +23,15 @@ const MONTHS = [
 ].map((starts) => new RegExp(`^(?:${starts})[a-z]{0,7}$`));
 const MAX_DATE_LENGTH = 60;
 const TIME = /(?:t|\b)(\d{1,2}):(\d\d)(?::(\d\d))?(?:[.,]\d+)?\s*(?:([ap])\.?\s?m\b)?.*$/;
+const LEADING_TIME =
+  /^(\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\b\.?| ?h(?:rs?)?\b)?)[\s,]+(?:- |on )?(.*\d.*)$/i;
 const NUMERIC = /^(\d{1,4}) ?([-/. ]) ?(\d{1,2}) ?[-/.' ] ?(\d{1,4})\.?$/;
 const NAMED = /^(?:[a-z]+\W+)??(?:(\d{1,4})\W*([a-z]{3,})|([a-z]{3,})\W*(\d{1,2})\b)\W*(\d{1,4})$/;
 const CENTURY_PIVOT = 70;
+
+function withTimeLast(cell: string): string {
+  return cell.replace(LEADING_TIME, '$2 $1');
+}
 
 function dayOf(year: string, month: string | number, dayOfMonth: string): Day | null {
   const century = Number(year) < CENTURY_PIVOT ? 2000 : 1900;
@@ -45,12 +51,12 @@ function namedDay(text: string): Day | null {
   return dayOf(last, month, first);
 }
 
-/** The date as written, whatever time or zone follows it. `order` matters only where it is open. */
+/** The date as written, whatever time or zone stands beside it. `order` matters only where it is open. */
 export function readDay(cell: string, order: Order): Day | null {
   if (cell.length < 5 || cell.length > MAX_DATE_LENGTH || !/\d/.test(cell)) {
     return null;
   }
-  const text = fold(cell)
+  const text = fold(withTimeLast(cell))
     .replace(/\[.*/, '')
     .replace(TIME, '')
     .replace(/^[\s']+|[\s,'-]+$|z$/g, '');
@@ -99,9 +105,9 @@ function spanOf(days: (Day | null)[]): number {
 }
 
 function chooseOrder(job: Job, cells: string[]): Order {
-  const open = [...new Set(cells.map((cell) => cell.replace(/[ ,]+\d+:.*/, '')))].filter(
-    (cell) => !/^\d{4}\D/.test(cell),
-  );
+  const open = [
+    ...new Set(cells.map((cell) => withTimeLast(cell).replace(/[ ,]+\d+:.*/, ''))),
+  ].filter((cell) => !/^\d{4}\D/.test(cell));
   const readings = (['dmy', 'mdy', 'ymd'] as const).map((order) => {
     const days = open.map((cell) => readDay(cell, order));
     return { order, days, count: days.filter(Boolean).length };

@@ -20,8 +20,9 @@ test.each([
   ['damaged', zipOf({ 'a.csv': 'x' }).slice(0, 40)],
   ['damaged', '<OFX><STMTTRN><TRNAMT>-5'],
   ['openQuote', 'Date,Payee,Amount\n2026-03-14,"Shop,-1\n2026-03-15,Bar,-2\n2026-03-16,Bar,-2'],
-  ['oldExcel', '<html><table><tr><td>1'],
-  ['oldExcel', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0)],
+  ['unknown', JSON.stringify(Array.from({ length: 30_000 }, (_, id) => ({ id, name: 'a' })))],
+  ['damaged', '<Document><BkToCstmrStmt><Stmt><Ntry>'],
+  ['unknown', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0)],
   ['pdf', '%PDF-1.7'],
   ['backup', zipOf({ 'manifest.json': '{}' })],
   ['noDates', 'Date,Amount\n14/03,-5'],
@@ -163,4 +164,14 @@ test('Todoist keeps priorities, subtasks, comments and dates in words', async ()
       { dueDay: '2027-02-01', dueTime: '09:30' },
     ],
   });
+});
+
+test('Todoist’s dates without a year are the nearest ones, overdue or not, with their times', async () => {
+  const text =
+    'TYPE,CONTENT,PRIORITY,INDENT,DATE,DATE_LANG\ntask,A,1,1,Dec 28,en\ntask,B,1,1,20 Jan 14:30,en\ntask,C,1,1,28 de dic,es';
+  expect((await readSample(text)).tasks).toMatchObject([
+    { dueDay: '2026-12-28' },
+    { dueDay: '2027-01-20', dueTime: '14:30' },
+    { dueDay: '2026-12-28' },
+  ]);
 });

@@ -1,9 +1,10 @@
 import { readStatement } from './bank/statement';
+import { readCamt } from './camt';
 import { readDelimited, type Table, withHeadings } from './files/table';
 import { decodeText } from './files/text';
-import { readWorkbook } from './files/xlsx';
 import { unpack } from './files/zip';
 import { readLoop } from './loop';
+import { isNorma43, readNorma43 } from './norma43';
 import { readOfx } from './ofx';
 import { readQif } from './qif';
 import {
@@ -26,9 +27,10 @@ export interface NamedFile {
 const TODOIST_HEADINGS = ['type', 'content', 'priority'];
 const LOOP_HEADINGS = ['position', 'name', 'question'];
 const HEAD_CHARACTERS = 4000;
+const ZIP_START = 'PK\x03\x04';
+const EXCEL_97_START = '\xd0\xcf\x11\xe0';
 const REFUSED_STARTS: [string, Cause][] = [
   ['%PDF', 'pdf'],
-  ['\xd0\xcf\x11\xe0', 'oldExcel'],
   ['SQLi', 'loopNeedsZip'],
 ];
 
@@ -54,20 +56,32 @@ async function readTable(job: Job, table: Table, name: string): Promise<Content>
 async function readText(job: Job, { name, bytes }: NamedFile): Promise<Content> {
   const text = decodeText(bytes);
   const head = text.trimStart().slice(0, HEAD_CHARACTERS);
-  if (/<ofx[\s>]/i.test(head)) {
+  if (/^[{[]\s*[{["]/.test(head)) {
+    // JSON, whose quotes would take the CSV reader minutes to give up on.
+    throw new Unreadable('unknown');
+  }
+  if (/<(\w+:)?BkToCstmr(Stmt|AcctRpt|DbtCdtNtfctn)\b/.test(head)) {
+    return readCamt(job, text);
+  }
+  if (isNorma43(head)) {
+    return readNorma43(job, text);
+  }
+  if (/<(ofx|stmttrn)[\s>]/i.test(head)) {
     return readOfx(job, text);
   }
   if (/^\s*!(type|account|option)/im.test(head) || (/^D\d/m.test(head) && /^\^\s*$/m.test(head))) {
     return readQif(job, text);
   }
   if (/<(html|table|workbook)\b/i.test(head)) {
-    throw new Unreadable('oldExcel');
+    return readSheets(job, text, name);
   }
   return readTable(job, await readDelimited(text, job.pace), name);
 }
 
 /** Sheets with the same headings, such as one per month, are read as one. */
-async function readSheets(job: Job, sheets: Table[], name: string): Promise<Content> {
+async function readSheets(job: Job, source: Uint8Array | string, name: string): Promise<Content> {
+  const { readWorkbook } = await import('./files/workbook');
+  const sheets = await readWorkbook(source, job.pace);
   const [longest = [], ...others] = sheets.sort((first, second) => second.length - first.length);
   const headings = new Set(
     longest
@@ -89,10 +103,10 @@ async function readSheets(job: Job, sheets: Table[], name: string): Promise<Cont
 async function readArchive(job: Job, { name, bytes }: NamedFile): Promise<Content> {
   const files = unpack(
     bytes,
-    /^xl\/.*\.xml$|manifest\.json$|^(?!.*Scores).*\.(csv|tsv|ofx|qfx|qif)$/i,
+    /^xl\/workbook\.xml$|manifest\.json$|^(?!.*Scores).*\.(csv|tsv|ofx|qfx|qif|n43)$/i,
   );
   if (files.has('xl/workbook.xml')) {
-    return readSheets(job, await readWorkbook(files, job.pace), name);
+    return readSheets(job, bytes, name);
   }
   const paths = [...files.keys()];
   if (paths.some((path) => path.endsWith('manifest.json'))) {
@@ -130,6 +144,13 @@ async function readArchive(job: Job, { name, bytes }: NamedFile): Promise<Conten
   return { area: 'tasks', format: 'todoist', tasks };
 }
 
+function readContent(job: Job, file: NamedFile, start: string): Promise<Content> {
+  if (start === EXCEL_97_START) {
+    return readSheets(job, file.bytes, file.name);
+  }
+  return start === ZIP_START ? readArchive(job, file) : readText(job, file);
+}
+
 /** Reads any file that can be imported, known by its content. Throws `Unreadable` for the rest. */
 export async function readFile(file: NamedFile, options: ReadOptions): Promise<Reading> {
   if (file.bytes.length > MAX_FILE_BYTES) {
@@ -141,7 +162,7 @@ export async function readFile(file: NamedFile, options: ReadOptions): Promise<R
     throw new Unreadable(refused[1]);
   }
   const job: Job = { ...options, questions: [], used: {}, skipped: [] };
-  const content = await (start === 'PK\x03\x04' ? readArchive(job, file) : readText(job, file));
+  const content = await readContent(job, file, start);
   if (
     content.area === 'money' &&
     new Set(content.rows.map((row) => row.account)).size > MAX_FILE_ACCOUNTS

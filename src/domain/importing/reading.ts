@@ -18,7 +18,8 @@ export const answersSchema = v.partial(
   v.object({
     'date-order': v.picklist(['dmy', 'mdy', 'ymd']),
     'decimal-mark': v.picklist(['.', ',']),
-    sign: v.picklist(['asWritten', 'inverted']),
+    /** The last three are for a column that sorts the rows into two kinds. */
+    sign: v.picklist(['asWritten', 'inverted', 'kindIn', 'kindOut', 'allOut']),
     unit: v.picklist(['kg', 'lb']),
     columns: v.object({
       date: v.number(),

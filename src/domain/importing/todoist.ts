@@ -1,9 +1,9 @@
-import type { Day } from '../calendar/days';
+import { type Day, dayParts, daysBetween } from '../calendar/days';
 import { readTaskLine } from '../capture/task-line';
 import { LANGUAGES } from '../settings';
 import { DEFAULT_PRIORITY } from '../tasks/schedule';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../validation';
-import { dayReader, readSecondOfDay } from './dates';
+import { dayReader, readDay, readSecondOfDay } from './dates';
 import type { NamedTable } from './files/table';
 import { eachPaced } from './pace';
 import { type Job, type ReadTask, skip } from './reading';
@@ -40,6 +40,18 @@ function readDue(job: Job, text: string, code: string, dueDay: Day | null): Due 
     : null;
 }
 
+/** Todoist leaves the year off "Dec 28" whether it is coming or overdue, so the nearest is meant. */
+function nearestDay(text: string, today: Day): Day | null {
+  const date = text.replace(/\s*(\b(at|a las)\s+|@\s*)?\d+:\d\d.*$/i, '');
+  if (!/^(\d\d?\w{0,2}\s+(de\s+)?\D{3,10}|[^\d\s]{3,10}\s+\d\d?\w{0,2})$/.test(date)) {
+    return null;
+  }
+  const { year } = dayParts(today);
+  const distance = (day: Day): number => Math.abs(daysBetween(today, day));
+  const days = [year - 1, year, year + 1].flatMap((one) => readDay(`${date} ${one}`, 'dmy') ?? []);
+  return days.sort((one, other) => distance(one) - distance(other))[0] ?? null;
+}
+
 /** A backup names its files "Work [2203306141].csv", and a second download "Work (1).csv". */
 function projectOf(path: string): string | null {
   const name = path.replace(/^.*[/\\]|( ?\[\w+\])?( ?\(\d+\))?\.\w+$/g, '').trim();
@@ -63,7 +75,8 @@ export async function readTodoist(
   // "Jun 13" and "every 5 jan 2027" are words for the phrase reader, not whole dates.
   const isWhole = (text: string): boolean => /^\d/.test(text) && !/\b(every|cada)\b/i.test(text);
   const wholeDayOf = dayReader(job, dates.filter(isWhole));
-  const dayOf = (text: string): Day | null => (isWhole(text) ? wholeDayOf(text) : null);
+  const dayOf = (text: string): Day | null =>
+    nearestDay(text, job.today) ?? (isWhole(text) ? wholeDayOf(text) : null);
   let section = '';
   let last: ReadTask | undefined;
   await eachPaced(rows, job.pace, (row) => {

@@ -12,7 +12,7 @@ export type Cause =
   | 'empty'
   | 'damaged'
   | 'openQuote'
-  | 'oldExcel'
+  | 'protected'
   | 'pdf'
   | 'backup'
   | 'loopNeedsZip'

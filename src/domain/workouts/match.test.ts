@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { LIBRARY, libraryIn } from './library';
-import { guessMeasure, matchExercise, searchExercises } from './match';
+import { guessMeasure, matchExercise, matchImportedExercise, searchExercises } from './match';
 import { STARTERS } from './starters';
 
 test('every name and alias in the library leads to its own exercise', () => {
@@ -66,4 +66,19 @@ test('an unknown exercise is measured by what its sets hold', () => {
   expect(guessMeasure('Dragon flag', [{ reps: 5, weight: 0 }])).toBe('bodyweight');
   expect(guessMeasure('Carry', [{ weight: 20, seconds: 40 }])).toBe('carry');
   expect(guessMeasure('Ski', [{ distance: 2, seconds: 400 }])).toBe('distance');
+});
+
+test.each([
+  ['Chest Fly', null],
+  ['Chest Fly (Dumbbell)', 'dumbbell-fly'],
+  ['Chest Dip', 'dip'],
+  ['Triceps Dip', null],
+  ['Triceps Dip (Assisted)', null],
+  ['Overhead Press (Dumbbell)', 'dumbbell-shoulder-press'],
+  ['Seated Overhead Press (Dumbbell)', null],
+  ['Seated Row (Cable)', 'seated-cable-row'],
+  ['Bench Press (Barbell)', 'bench-press'],
+  ['Leg Press', 'leg-press'],
+])('an imported %s is kept apart unless it is surely %s', (name, id) => {
+  expect(matchImportedExercise(name)).toBe(id);
 });

@@ -82,6 +82,37 @@ export function matchExercise(
   );
 }
 
+/** Words that make another movement of an exercise, with other weights. */
+const VARIANT_WORDS = ['seated', 'standing', 'lying', 'one', 'single', 'iso', 'triceps'].map(stem);
+
+/**
+ * For another app's history, where a wrong match makes false bests. "Chest fly" is enough when
+ * spoken, but here a name must say its equipment, and add no variant to the exercise's own names.
+ */
+export function matchImportedExercise(
+  name: string,
+  own: readonly Pick<Exercise, 'id' | 'name'>[] = [],
+): string | null {
+  const id = matchExercise(name, own);
+  const exercise = LIBRARY.find((known) => known.id === id);
+  if (!exercise) {
+    return id;
+  }
+  const titles = [exercise.names.en, exercise.names.es];
+  const titleWords = titles.flatMap(wordsOf).map(stem);
+  const words = wordsOf(name).map(stem);
+  const isVariant = words.some(
+    (word) => VARIANT_WORDS.includes(word) && !titleWords.includes(word),
+  );
+  const saysEquipment =
+    exercise.equipment === 'none' ||
+    titles.some((title) => nameKey(title) === nameKey(name)) ||
+    [...EQUIPMENT_WORDS[exercise.equipment], 'assisted']
+      .flatMap(wordsOf)
+      .some((word) => words.includes(stem(word)));
+  return saysEquipment && !isVariant ? id : null;
+}
+
 let searchWords: Map<string, string[]> | undefined;
 
 /** Every typed word must begin a word of the exercise's names. The exact match comes first. */

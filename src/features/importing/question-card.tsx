@@ -33,7 +33,7 @@ function labelOf(
   }
   return topic === 'decimal-mark'
     ? format.number(Number(result), 3)
-    : t(`importing.questions.${value as 'inverted' | 'asWritten' | 'kg' | 'lb'}`);
+    : t(`importing.questions.${value as NonNullable<Answers['sign' | 'unit']>}`);
 }
 
 function ColumnFields({

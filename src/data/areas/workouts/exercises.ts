@@ -8,7 +8,12 @@ import { byId } from '@/domain/collections';
 import { refuseField } from '@/domain/refusal';
 import type { Exercise, Measure, Muscle } from '@/domain/workouts/exercise';
 import { libraryIn } from '@/domain/workouts/library';
-import { guessMeasure, matchExercise, nameKey } from '@/domain/workouts/match';
+import {
+  guessMeasure,
+  matchExercise,
+  matchImportedExercise,
+  nameKey,
+} from '@/domain/workouts/match';
 import type { SetValues } from '@/domain/workouts/sets';
 
 function asExercise({ id, name, muscle, measure }: Row<'exercises'>): Exercise {
@@ -36,7 +41,8 @@ export async function resolveExercise(
   sets: readonly Partial<SetValues>[] = [],
   importId: string | null = null,
 ): Promise<string> {
-  const matched = matchExercise(name, await change.rows('exercises'));
+  const match = importId ? matchImportedExercise : matchExercise;
+  const matched = match(name, await change.rows('exercises'));
   if (matched) {
     return matched;
   }

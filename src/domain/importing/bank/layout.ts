@@ -6,6 +6,7 @@ import { readWritten } from '../numbers';
 import { ask, type ChosenColumns, type Job, skip } from '../reading';
 import { Unreadable } from '../unreadable';
 import { fingerprint, plainWords } from '../words';
+import { withWholeDates } from './date-columns';
 import { type Role, type Roles, rolesOf } from './headings';
 
 export interface Layout extends ChosenColumns {
@@ -146,7 +147,7 @@ function guessAmounts(entries: string[][], numeric: number[]): Guess {
 
 /** Finds which column holds what, by its heading and by what is in it, or asks. */
 export function findLayout(job: Job, table: Table): Layout {
-  const { header, rows } = findBody(job, table);
+  const { header, rows } = findBody(job, withWholeDates(table));
   if (rows.length === 0) {
     throw new Unreadable('empty');
   }

@@ -1,7 +1,8 @@
 import { cached } from '../../cached';
 import type { Written } from '../numbers';
 import { ask, type Job } from '../reading';
-import { CARD_CREDIT, directionIn } from './headings';
+import { joinNote, plainWords } from '../words';
+import { CARD_CREDIT, directionIn, type Role } from './headings';
 import { type Layout, roughly } from './layout';
 
 export interface Signed {
@@ -41,8 +42,8 @@ function statedDirections(entries: Signed[], { width }: Layout): number[] | null
   return stated.map((value) => value || (hasIn ? -1 : 1));
 }
 
-/** Where amounts have no signs and the balance goes both ways. Nothing tells the oldest row's. */
-function directionsFromBalance(entries: Signed[], { amount, balance }: Layout): number[] | null {
+/** Which way the balance moves at each row, where the amounts explain it. The oldest row's is 0. */
+function stepsOfBalance(entries: Signed[], { amount, balance }: Layout): number[] | null {
   const valueAt = (at: number, column: number | null): number =>
     roughly(entries[at]?.cells[column ?? -1]);
   for (const earlier of [-1, 1]) {
@@ -52,15 +53,58 @@ function directionsFromBalance(entries: Signed[], { amount, balance }: Layout): 
         ? Math.sign(step)
         : 0;
     });
-    if (
-      steps.includes(1) &&
-      steps.includes(-1) &&
-      steps.filter(Boolean).length > entries.length / 2
-    ) {
+    if (steps.filter(Boolean).length >= entries.length / 2) {
       return steps;
     }
   }
   return null;
+}
+
+/** The column that sorts unsigned amounts into two kinds, such as D and K, whatever they mean. */
+function twoWayColumn(entries: Signed[], { width, header, roles }: Layout): number | undefined {
+  const headedAs = (role: Role): number[] => roles[role]?.map(({ column }) => column) ?? [];
+  const taken = (['status', 'currency', 'account', 'category', 'payee'] as const).flatMap(headedAs);
+  return Array.from({ length: width }, (_, column) => column).find((column) => {
+    const values = [...new Set(entries.map(({ cells }) => plainWords(cells[column] ?? '')))];
+    const heading = plainWords(header[column] ?? '').split(' ');
+    return (
+      values.length === 2 &&
+      !taken.includes(column) &&
+      (headedAs('direction').includes(column) ||
+        values.every((value) => heading.includes(value) || /^[a-z]{1,2}$/.test(value)) ||
+        values.some((value) => value !== '' && directionIn(value)))
+    );
+  });
+}
+
+/** The balances say what the two kinds mean. Without them, one question does. */
+function directionsByKind(job: Job, entries: Signed[], layout: Layout, column: number): number[] {
+  const kindOf = ({ cells }: Signed): string => plainWords(cells[column] ?? '');
+  // The same kind in every file of this layout, since the answer is remembered for the next.
+  const first = entries.reduce((least, entry) => (kindOf(entry) < kindOf(least) ? entry : least));
+  const sides = entries.map((entry) => (kindOf(entry) === kindOf(first) ? 1 : -1));
+  const vote = (ballots: number[]): number =>
+    Math.sign(ballots.reduce((sum, ballot, at) => sum + ballot * (sides[at] ?? 0), 0));
+  const steps = layout.balance === null ? null : stepsOfBalance(entries, layout);
+  if (steps) {
+    // Kinds such as "card" and "transfer" go both ways, and then only the steps can tell.
+    const isOneWay = steps.every(
+      (step, at) => step === 0 || step === vote(steps) * (sides[at] ?? 0),
+    );
+    return isOneWay ? sides.map((side) => side * vote(steps)) : steps;
+  }
+  const likely =
+    vote(entries.map(({ note }) => Number(PAY.test(note)))) ||
+    vote(entries.map(({ cells }) => directionIn(cells[column] ?? '') ?? 0)) ||
+    vote(entries.map(() => -1));
+  const example = joinNote([
+    first.note,
+    first.cells[layout.amount ?? 0] ?? '',
+    first.cells[column] ?? '',
+  ]);
+  const options = ['kindOut', 'kindIn', 'allOut'].map((value) => ({ value, result: '' }));
+  const answer = ask(job, { topic: 'sign', example, options }, likely > 0 ? 'kindIn' : 'kindOut');
+  return sides.map((side) => (answer === 'allOut' ? -1 : side * (answer === 'kindIn' ? 1 : -1)));
 }
 
 /** For a single column of amounts: whether each is money out (-1) or in (1). 0 if nothing can tell. */
@@ -81,8 +125,12 @@ export function chooseSigns(job: Job, entries: Signed[], layout: Layout): number
   const negatives = entries.filter(({ written }) => written.sign < 0);
   const positives = entries.filter(({ written }) => written.sign >= 0);
   const hasBalance = layout.balance !== null;
-  const stepped = hasBalance && negatives.length === 0 && directionsFromBalance(entries, layout);
-  if (stepped) {
+  const twoWay = negatives.length === 0 ? twoWayColumn(entries, layout) : undefined;
+  if (twoWay !== undefined) {
+    return directionsByKind(job, entries, layout, twoWay);
+  }
+  const stepped = hasBalance && negatives.length === 0 ? stepsOfBalance(entries, layout) : null;
+  if (stepped?.includes(1) && stepped.includes(-1)) {
     return stepped;
   }
   const says = (words: RegExp, { cells }: Signed): boolean =>

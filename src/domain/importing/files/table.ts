@@ -15,6 +15,7 @@ export type Table = Line[];
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROWS = 60;
 const SAMPLE_CHARACTERS = 30_000;
+const MAX_LINE_CHARACTERS = 50_000;
 const MAX_TITLE_ROWS = 100;
 
 /** Title rows and decimal commas mislead a count of columns, so whole dates weigh most. */
@@ -47,24 +48,31 @@ export function cleanCell(cell: string): string {
 
 export async function readDelimited(source: string, pace: Pace): Promise<Table> {
   const text = source.replace(/\r\n?/g, '\n').replace(/([,;]) +"/g, '$1"');
-  const { data, errors } = Papa.parse<string[]>(text, {
+  // On a line of stray quotes, the reader's time grows with the square of its length.
+  if (text.split('\n').some((row) => row.length > MAX_LINE_CHARACTERS)) {
+    throw new Unreadable('unknown');
+  }
+  const rows: Table = [];
+  let line = 0;
+  Papa.parse<string[]>(text, {
     delimiter: chooseDelimiter(text),
     newline: '\n',
-    preview: MAX_ROWS + 1,
+    step({ data, errors }) {
+      line += 1;
+      // A quote left open swallows the rows after it, which would go missing unnoticed.
+      if (errors.length > 0 && data.some((cell) => cell.trim().includes('\n'))) {
+        throw new Unreadable('openQuote', line);
+      }
+      if (data.some(Boolean) && rows.push({ line, cells: data }) > MAX_ROWS) {
+        throw new Unreadable('tooManyRows');
+      }
+    },
   });
-  if (data.length > MAX_ROWS) {
-    throw new Unreadable('tooManyRows');
-  }
-  // A quote left open swallows the rows after it, which would go missing unnoticed.
-  const open = errors.find(({ row = 0 }) => data[row]?.some((cell) => cell.trim().includes('\n')));
-  if (open) {
-    throw new Unreadable('openQuote', (open.row ?? 0) + 1);
-  }
   const table: Table = [];
-  await eachPaced(data, pace, (row, index) => {
-    const cells = row.slice(0, MAX_COLUMNS).map(cleanCell);
+  await eachPaced(rows, pace, (row) => {
+    const cells = row.cells.slice(0, MAX_COLUMNS).map(cleanCell);
     if (cells.some(Boolean)) {
-      table.push({ line: index + 1, cells });
+      table.push({ line: row.line, cells });
     }
   });
   return table;
