@@ -52,7 +52,7 @@ export const money = {
   },
   list: {
     search: 'Search transactions',
-    searchHint: 'Note, category or account',
+    searchHint: 'Note, amount, category or account',
     emptyTitle: 'No transactions yet',
     emptyText: 'Log what you spend and earn, and your balances and budgets keep up.',
     emptyAction: 'Add an expense',
@@ -63,6 +63,8 @@ export const money = {
     upcoming: '{{day}} · Upcoming',
     count_one: '{{shown}} transaction',
     count_other: '{{shown}} transactions',
+    hidden_one: 'The free plan hides {{shown}} older match',
+    hidden_other: 'The free plan hides {{shown}} older matches',
     select: 'Select',
     selectAll: 'Select all',
     stopSelecting: 'Stop selecting',

@@ -52,7 +52,7 @@ export const money = {
   },
   list: {
     search: 'Buscar movimientos',
-    searchHint: 'Nota, categoría o cuenta',
+    searchHint: 'Nota, importe, categoría o cuenta',
     emptyTitle: 'Aún no hay movimientos',
     emptyText: 'Anota lo que gastas y ganas, y tus saldos y presupuestos se mantienen al día.',
     emptyAction: 'Añadir un gasto',
@@ -63,6 +63,8 @@ export const money = {
     upcoming: '{{day}} · Próximo',
     count_one: '{{shown}} movimiento',
     count_other: '{{shown}} movimientos',
+    hidden_one: 'El plan gratuito oculta {{shown}} resultado más antiguo',
+    hidden_other: 'El plan gratuito oculta {{shown}} resultados más antiguos',
     select: 'Seleccionar',
     selectAll: 'Seleccionar todo',
     stopSelecting: 'Dejar de seleccionar',

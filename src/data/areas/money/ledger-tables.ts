@@ -8,6 +8,7 @@ import {
   day,
   icon,
   importId,
+  instant,
   name,
   position,
   reference,
@@ -32,6 +33,10 @@ export const PROVENANCE_COLUMNS = {
   /** What identifies the row in its bank file, so that importing it again adds nothing. */
   importKey: optional(text(v.string())),
 };
+
+/** A transaction whose day the user gave, and when they last did. */
+export const IS_ENTERED = "(source in ('manual', 'voice') or redated_at is not null)";
+export const ENTERED_AT = 'coalesce(redated_at, created_at)';
 
 export const ledgerTables = {
   accounts: table({
@@ -70,6 +75,8 @@ export const ledgerTables = {
         typedAmounts: optional(listOf(oneOf(['accountAmount', 'toAmount']))),
       }),
       day,
+      /** When an edit last changed the day. */
+      redatedAt: optional(instant),
       ...PROVENANCE_COLUMNS,
     },
     {
@@ -83,6 +90,7 @@ export const ledgerTables = {
         split: '(day) where deleted_at is null and splits is not null',
         repeat: '(repeat_id, day) where deleted_at is null and repeat_id is not null',
         refund: '(refund_of_id) where deleted_at is null and refund_of_id is not null',
+        entered: `(${ENTERED_AT}, day) where deleted_at is null and ${IS_ENTERED}`,
         currency: '(currency, day) where deleted_at is null',
       },
     },

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_SEARCH_LENGTH, type TransactionFilter } from '@/data/areas/money/ledger/filter';
+import { countHidden, MAX_SEARCH_LENGTH, type TransactionFilter } from '@/data/areas/money/ledger/filter';
 import { filteredTotal } from '@/data/areas/money/ledger/filtered-total';
 import { useLive } from '@/data/engine/live/live';
 import { isDay } from '@/domain/calendar/days';
@@ -52,6 +52,7 @@ function filterOf({
 function Summary({ filter }: { filter: TransactionFilter }): ReactNode {
   const { t, format } = useText();
   const total = useLive(filteredTotal, filter);
+  const hidden = useLive(countHidden, filter);
   if (!total) {
     return null;
   }
@@ -65,6 +66,11 @@ function Summary({ filter }: { filter: TransactionFilter }): ReactNode {
         </Text>
       </Row>
       <TotalNotes total={net} withDate={false} />
+      {hidden ? (
+        <Text variant="caption" tone="warning">
+          {t('money.list.hidden', { count: hidden, shown: format.number(hidden) })}
+        </Text>
+      ) : null}
     </>
   );
 }

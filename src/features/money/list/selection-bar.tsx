@@ -96,7 +96,7 @@ export function SelectionBar({
           options={categoryOptions(fitting, null)}
           value={null}
           onChange={(categoryId) =>
-            void move.run(ids, categoryId, page.filter.categoryIds).then(finish)
+            void move.run(ids, categoryId, page.filter).then(finish)
           }
           onClose={() => setPicking(false)}
         />

@@ -1,21 +1,23 @@
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, type DayRange, FIRST_DAY, LAST_DAY, laterOf } from '@/domain/calendar/days';
+import { type Day, type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
-import { CURRENCIES, type Currency, exponentOf } from '@/domain/money/currency';
+import type { Currency } from '@/domain/money/currency';
+import { type SearchWord, searchWords } from '@/domain/money/search-words';
 import type { TransactionType } from '@/domain/money/transactions';
-import { firstVisibleDay } from '@/domain/plans/limits';
 import { fold } from '@/domain/text';
 
 import { listAccounts, listCategories } from '../lists';
+import { amountIs, worthBetween } from './amount-match';
 import { type Condition, noteContains } from './note-match';
+import { hiddenScope, type Scope, shownScope } from './visibility';
 
 /** Stands for "no category" among a filter's `categoryIds`. */
 export const NO_CATEGORY = 'none';
 export const MAX_SEARCH_LENGTH = 200;
 
 export interface TransactionFilter {
-  /** Part of the note, or of a category's or an account's name. */
+  /** Words in any order: each a part of the note or of a category's or an account's name, or the amount. */
   text?: string;
   accountIds?: string[];
   categoryIds?: string[];
@@ -23,7 +25,7 @@ export interface TransactionFilter {
   currency?: Currency;
   from?: Day;
   to?: Day;
-  /** In the base currency's minor unit, and compared with the figure shown, in any currency. */
+  /** In the base currency, to which other amounts are converted. */
   minAmount?: Minor;
   maxAmount?: Minor;
 }
@@ -74,12 +76,26 @@ function inAccounts(ids: string[], range: DayRange): Condition {
   return foundBy(lookups, ids, range);
 }
 
-async function matchingText(db: Reader, text: string, range: DayRange): Promise<Condition> {
-  const wanted = fold(text);
-  const [accountIds = [], categoryIds = []] = (
-    await Promise.all([listAccounts(db), listCategories(db)])
-  ).map((items) => items.filter(({ name }) => fold(name).includes(wanted)).map(({ id }) => id));
-  const conditions = [noteContains(text)];
+/** A word of the search, with the accounts and categories whose names hold it. */
+interface NamedWord extends SearchWord {
+  accountIds: string[];
+  categoryIds: string[];
+}
+
+export async function namedWords(db: Reader, { text = '' }: TransactionFilter): Promise<NamedWord[]> {
+  const words = searchWords(text.slice(0, MAX_SEARCH_LENGTH));
+  const lists = words.length > 0 ? await Promise.all([listAccounts(db), listCategories(db)]) : [];
+  return words.map((word) => {
+    const [accountIds = [], categoryIds = []] = lists.map((items) =>
+      items.filter(({ name }) => fold(name).includes(word.text)).map(({ id }) => id),
+    );
+    return { ...word, accountIds, categoryIds };
+  });
+}
+
+function matchingWord(word: NamedWord, range: DayRange, base: Currency): Condition {
+  const { text, sizes, accountIds, categoryIds } = word;
+  const conditions = [noteContains(text), ...sizes.map((size) => amountIs(size, base))];
   if (accountIds.length > 0) {
     conditions.push(inAccounts(accountIds, range));
   }
@@ -89,43 +105,47 @@ async function matchingText(db: Reader, text: string, range: DayRange): Promise<
   return joined(conditions, 'or');
 }
 
-/** Compares in ten-thousandths, so that 500 means 500 yen as well as 500.00 euros. */
-function amountBound(operator: '>=' | '<=', bound: Minor, base: Currency): Condition {
-  const factorOf = (code: Currency): number => 10 ** (4 - exponentOf(code));
-  const unusual = CURRENCIES.filter((code) => exponentOf(code) !== 2);
-  const cases = unusual.map((code) => `when '${code}' then ${factorOf(code)}`).join(' ');
-  return {
-    sql: `amount * (case currency ${cases} else 100 end) ${operator} ?`,
-    args: [bound * factorOf(base)],
-  };
-}
-
-/** The days that a filter asks for and the plan shows. */
-export function visibleRange(
-  db: Reader,
-  { from = FIRST_DAY, to = LAST_DAY }: TransactionFilter,
-): DayRange {
-  const first = firstVisibleDay(db.plan, db.today);
-  return { from: laterOf(from, first), to };
-}
-
-export async function conditionOf(db: Reader, filter: TransactionFilter): Promise<Condition> {
+async function conditionIn(db: Reader, filter: TransactionFilter, scope: Scope): Promise<Condition> {
   const { accountIds, categoryIds, types, currency, minAmount, maxAmount } = filter;
-  const range = visibleRange(db, filter);
-  const text = filter.text?.trim().slice(0, MAX_SEARCH_LENGTH);
-  const base = db.settings.baseCurrency;
+  const { range } = scope;
+  const words = await namedWords(db, filter);
   const conditions = [
     { sql: 'deleted_at is null and day between ? and ?', args: [range.from, range.to] },
     types?.length ? { sql: `type ${IN_LIST}`, args: [JSON.stringify(types)] } : null,
     currency ? { sql: 'currency = ?', args: [currency] } : null,
-    minAmount === undefined ? null : amountBound('>=', minAmount, base),
-    maxAmount === undefined ? null : amountBound('<=', maxAmount, base),
+    (minAmount ?? maxAmount) === undefined
+      ? null
+      : await worthBetween(db, range, minAmount, maxAmount),
     accountIds?.length ? inAccounts(accountIds, range) : null,
     categoryIds?.length ? inCategories(categoryIds, range) : null,
-    text ? await matchingText(db, text, range) : null,
+    ...words.map((word) => matchingWord(word, range, db.settings.baseCurrency)),
+    scope.condition,
   ];
   return joined(
     conditions.filter((condition) => condition !== null),
     'and',
+  );
+}
+
+function rangeOf({ from = FIRST_DAY, to = LAST_DAY }: TransactionFilter): DayRange {
+  return { from, to };
+}
+
+/** Selects the matches that the plan shows. */
+export async function conditionOf(db: Reader, filter: TransactionFilter): Promise<Condition> {
+  return conditionIn(db, filter, await shownScope(db, rangeOf(filter)));
+}
+
+/** How many matches the free plan hides, counted no further than `limit`. */
+export async function countHidden(db: Reader, filter: TransactionFilter, limit = -1): Promise<number> {
+  const scope = hiddenScope(db, rangeOf(filter));
+  if (!scope) {
+    return 0;
+  }
+  const { sql, args } = await conditionIn(db, filter, scope);
+  return db.number(
+    `select count(*) from (select 1 from transactions indexed by transactions_by_day
+      where ${sql} limit ?)`,
+    [...args, limit],
   );
 }

@@ -4,7 +4,8 @@ import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
 import { SHAREABLE, type Shareable, sharesOf } from '../sums/shares';
-import { conditionOf, NO_CATEGORY, type TransactionFilter } from './filter';
+import { conditionOf, type TransactionFilter } from './filter';
+import { partTestOf } from './matching-parts';
 
 export interface FilteredTotal {
   count: number;
@@ -12,28 +13,32 @@ export interface FilteredTotal {
   net: Total;
 }
 
-/** Under a category filter, a split counts only with its parts in those categories. */
+/** A split that was found by a category counts only with its parts in that category. */
 export async function filteredTotal(db: Reader, filter: TransactionFilter): Promise<FilteredTotal> {
   const { sql, args } = await conditionOf(db, filter);
   const currency = db.settings.baseCurrency;
-  const wanted = filter.categoryIds?.length ? filter.categoryIds : null;
+  const isWanted = await partTestOf(db, filter);
   const counted = "type in ('expense', 'income', 'refund')";
-  const isPlain = `(currency = ? ${wanted ? 'and splits is null' : ''})`;
+  const splits = `select rowid from transactions indexed by transactions_by_split
+    where deleted_at is null and splits is not null`;
+  const mayBePart = filter.text || filter.categoryIds?.length;
+  const isPlain = `(currency = ? ${mayBePart ? `and t.rowid not in (${splits})` : ''})`;
   const [row] = await db.all<{ count: number; plain: Minor | null; others: string }>(
     `select count(*) as count,
       sum(iif(type = 'expense', -amount, amount)) filter (where ${counted} and ${isPlain}) as plain,
-      json_group_array(${SHAREABLE}) filter (where ${counted} and not ${isPlain}) as others
+      json_group_array(json_set(${SHAREABLE}, '$.note', note))
+        filter (where ${counted} and not ${isPlain}) as others
     from transactions t indexed by transactions_by_day where ${sql}`,
     [currency, currency, ...args],
   );
   const net = { ...emptyTotal(currency), ...exactly(row?.plain ?? ZERO) };
-  const others = JSON.parse(row?.others ?? '[]') as Shareable[];
-  for (const share of await sharesOf(db, others, currency, (type) =>
-    type === 'expense' ? -1 : 1,
-  )) {
-    if (!wanted || wanted.includes(share.categoryId ?? NO_CATEGORY)) {
-      addTo(net, share.converted, share.original);
-    }
+  const others = JSON.parse(row?.others ?? '[]') as (Shareable & { note: string | null })[];
+  const shares = await sharesOf(db, others, currency, (type) => (type === 'expense' ? -1 : 1));
+  const wanted = others.flatMap((other) =>
+    (other.splits ?? [other]).map(({ categoryId }) => isWanted(other, categoryId)),
+  );
+  for (const share of shares.filter((_, at) => wanted[at])) {
+    addTo(net, share.converted, share.original);
   }
   return { count: row?.count ?? 0, net };
 }

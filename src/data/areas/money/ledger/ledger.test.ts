@@ -177,7 +177,7 @@ describe('entering', () => {
     const part = (categoryId, amount) => ({ categoryId, amount });
     const { id } = await app.spend({ splits: [part(FOOD, 700), part(FUN, 300)] });
     const saved = () => app.read((db) => db.get('transactions', id));
-    await app.act(recategorise, [id], 'category.gifts', [FUN]);
+    await app.act(recategorise, [id], 'category.gifts', { categoryIds: [FUN] });
     expect((await saved()).splits).toEqual([part(FOOD, 700), part('category.gifts', 300)]);
     await app.act(recategorise, [id], FUN);
     expect(await saved()).toMatchObject({ categoryId: FUN, splits: null });
@@ -263,7 +263,7 @@ describe('search', () => {
   it('shows 90 days on the free plan, says that more is kept, and still counts it in balances', async () => {
     const app = await open();
     await app.spend({ note: 'day 90', day: '2026-10-09' });
-    await app.spend({ note: 'day 91', day: '2026-10-08' });
+    await app.spend({ note: 'day 91', day: '2026-10-08', source: 'import' });
     expect(await app.notes({ text: 'day' })).toEqual(['day 90']);
     expect(await app.read(transactionPage, {}, 50)).toMatchObject({ hidesOlder: true });
     expect(await app.balance(CASH)).toBe(-2000);

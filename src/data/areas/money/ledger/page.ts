@@ -1,15 +1,16 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Fields } from '@/data/engine/schema/codec';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, FIRST_DAY } from '@/domain/calendar/days';
+import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
 
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
-import { conditionOf, type TransactionFilter, visibleRange } from './filter';
+import { conditionOf, countHidden, type TransactionFilter } from './filter';
 import { filteredTotal } from './filtered-total';
+import { type PartTest, partTestOf } from './matching-parts';
 import type { Transaction } from './transactions';
 
 export interface ListedTransaction extends Transaction {
@@ -51,17 +52,10 @@ async function newestMatches(
   return raws.map((raw) => db.schema.decode('transactions', raw));
 }
 
-async function hidesOlder(db: Reader, filter: TransactionFilter): Promise<boolean> {
-  const asked = filter.from ?? FIRST_DAY;
-  const { from } = visibleRange(db, filter);
-  const sql = `select exists (select 1 from transactions
-    where deleted_at is null and day >= ? and day < ?)`;
-  return asked < from && (await db.number(sql, [asked, from])) === 1;
-}
-
-/** How much of `whole`, the row's size in some currency, belongs to the filter's categories. */
-function shareOf({ splits }: Transaction, whole: Minor, { categoryIds }: TransactionFilter): Minor {
-  return splits && categoryIds?.length ? shareIn(categoryIds, splits, whole) : whole;
+/** How much of `whole`, the row's size in some currency, was searched for. */
+function shareOf(row: Transaction, whole: Minor, isWanted: PartTest): Minor {
+  const ids = row.splits?.map(({ categoryId }) => categoryId).filter((id) => isWanted(row, id));
+  return ids && row.splits ? shareIn(ids, row.splits, whole) : whole;
 }
 
 /** The newest `limit` matches within what the plan shows, grouped by day. */
@@ -70,11 +64,12 @@ export async function transactionPage(
   filter: TransactionFilter,
   limit: number,
 ): Promise<TransactionPage> {
-  const [found, accounts, categories, hidden] = await Promise.all([
+  const [found, accounts, categories, hidden, isWanted] = await Promise.all([
     newestMatches(db, filter, limit + 1),
     listAccounts(db),
     listCategories(db),
-    hidesOlder(db, filter),
+    countHidden(db, { from: filter.from, to: filter.to }, 1),
+    partTestOf(db, filter),
   ]);
   const base = db.settings.baseCurrency;
   const rates = await loadRates(db, [base, ...found.map(({ currency }) => currency)]);
@@ -91,7 +86,7 @@ export async function transactionPage(
     group.transactions.push({ ...row, baseAmount: value?.amount ?? null });
     if (categoryKindOf(row.type)) {
       const signed = (whole: Minor): Minor =>
-        minor(shareOf(row, whole, filter) * (row.type === 'expense' ? -1 : 1));
+        minor(shareOf(row, whole, isWanted) * (row.type === 'expense' ? -1 : 1));
       const original = { amount: signed(row.amount), currency: row.currency };
       addTo(group.net, value && { ...value, amount: signed(value.amount) }, original);
     }
@@ -104,7 +99,7 @@ export async function transactionPage(
     filter,
     days,
     hasMore: found.length > limit,
-    hidesOlder: hidden,
+    hidesOlder: hidden > 0,
     accounts,
     categories,
   };

@@ -14,6 +14,9 @@ import { XP } from '@/domain/xp/awards';
 import { PROVENANCE_COLUMNS } from '../ledger-tables';
 import { type Books, openBooks } from './books';
 import { contentOf, withChanges } from './content';
+import type { TransactionFilter } from './filter';
+import { partTestOf } from './matching-parts';
+import { refileRefunds } from './refunds';
 import {
   type EnteredValues,
   type Provenance,
@@ -140,7 +143,11 @@ export async function editTransaction(
   if (row.type === 'adjustment') {
     refuseField('form', { code: 'invalid' });
   }
-  return amend(change, row, editedValues(await openBooks(change, [row, changes]), row, changes));
+  const values = editedValues(await openBooks(change, [row, changes]), row, changes);
+  const redatedAt = values.day === row.day ? row.redatedAt : change.now;
+  const edited = amend(change, row, { ...values, redatedAt });
+  await refileRefunds(change);
+  return edited;
 }
 
 function rowsWithIds(change: Change, ids: string[]): Promise<Transaction[]> {
@@ -155,25 +162,22 @@ export async function deleteTransactions(change: Change, ids: string[]): Promise
 }
 
 /**
- * Files under one category those of the transactions that are of its kind, and counts them. Given
- * `only`, a split moves just its parts in those categories.
+ * Files under one category those of the transactions that are of its kind, and counts them. A split
+ * that `filter` found by a category moves just its parts in that category.
  */
 export async function recategorise(
   change: Change,
   ids: string[],
   categoryId: string,
-  only?: string[],
+  filter: TransactionFilter = {},
 ): Promise<number> {
   const { kind } = await change.get('categories', categoryId, 'categoryId');
   const rows = (await rowsWithIds(change, ids)).filter(({ type }) => categoryKindOf(type) === kind);
+  const isWanted = await partTestOf(change, filter);
   for (const row of rows) {
-    const moves = (id: string | null): boolean => !row.splits || !only || only.includes(id ?? '');
-    amend(
-      change,
-      row,
-      refiled(row, (id) => (moves(id) ? categoryId : undefined)),
-    );
+    amend(change, row, refiled(row, (id) => (isWanted(row, id) ? categoryId : undefined)));
   }
+  await refileRefunds(change);
   return rows.length;
 }
 
