@@ -7,7 +7,7 @@ import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
 import { keepRecordsFiled, mendOrphans } from './orphans';
 import { repeatTables } from './repeat-tables';
-import { preferredPosting, settleMergedRepeats } from './repeats/merged';
+import { settleMergedRepeats } from './repeats/merged';
 import { postDueRepeats } from './repeats/posting';
 import { keepRepeatsInStep, reopenReleasedOnes, startRepeatsDay } from './repeats/upkeep';
 import { statedTables } from './stated/table';
@@ -31,7 +31,6 @@ export const MONEY: Area = {
     await mendOrphans(change);
     await startRepeatsDay(change);
   },
-  preferredCopy: preferredPosting,
   afterMerge: settleMergedRepeats,
   afterRestore: postDueRepeats,
   async afterUpgrade(change) {

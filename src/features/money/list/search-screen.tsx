@@ -4,7 +4,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { countHidden, MAX_SEARCH_LENGTH, type TransactionFilter } from '@/data/areas/money/ledger/filter';
+import {
+  countHidden,
+  MAX_SEARCH_LENGTH,
+  type TransactionFilter,
+} from '@/data/areas/money/ledger/filter';
 import { filteredTotal } from '@/data/areas/money/ledger/filtered-total';
 import { useLive } from '@/data/engine/live/live';
 import { isDay } from '@/domain/calendar/days';

@@ -95,9 +95,7 @@ export function SelectionBar({
           title={t('money.list.recategorise')}
           options={categoryOptions(fitting, null)}
           value={null}
-          onChange={(categoryId) =>
-            void move.run(ids, categoryId, page.filter).then(finish)
-          }
+          onChange={(categoryId) => void move.run(ids, categoryId, page.filter).then(finish)}
           onClose={() => setPicking(false)}
         />
       )}

@@ -11,23 +11,20 @@ import type { Condition } from './note-match';
 
 const factorOf = (code: Currency): number => 10 ** (SIZE_DECIMALS - exponentOf(code));
 
-function sizeSql(amount: string, currency: string): string {
+function sizeSql(): string {
   const unusual = CURRENCIES.filter((code) => exponentOf(code) !== 2);
   const cases = unusual.map((code) => `when '${code}' then ${factorOf(code)}`).join(' ');
-  return `${amount} * (case ${currency} ${cases} else 100 end)`;
+  return `amount * (case currency ${cases} else 100 end)`;
 }
 
 /** The amount as it was entered or, for a foreign one, as the account was charged in `base`. */
 export function amountIs({ from, below }: SearchWord['sizes'][number], base: Currency): Condition {
+  const fits = `between ${from} and ${below - 1}`;
   return {
-    sql: `iif(currency = ?, amount * ? between ? and ?,
-      ${sizeSql('amount', 'currency')} between ? and ? or abs(account_amount) * ? between ? and ?
+    sql: `iif(currency = ?, amount * ${factorOf(base)} ${fits},
+      ${sizeSql()} ${fits} or abs(account_amount) * ${factorOf(base)} ${fits}
         and account_id in (select id from accounts where accounts.currency = ?))`,
-    args: [
-      ...[base, factorOf(base), from, below - 1],
-      ...[from, below - 1],
-      ...[factorOf(base), from, below - 1, base],
-    ],
+    args: [base, base],
   };
 }
 

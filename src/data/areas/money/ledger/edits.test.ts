@@ -82,7 +82,10 @@ describe('an edit changes what it names', () => {
     const app = await open();
     const purchase = await app.spend({});
     await app.spend({ type: 'refund', amount: 500, refundOfId: purchase.id });
-    expect([await app.spending(), await app.read(refundedOf, purchase)]).toEqual([{ [FOOD]: 3000 }, 500]);
+    expect([await app.spending(), await app.read(refundedOf, purchase)]).toEqual([
+      { [FOOD]: 3000 },
+      500,
+    ]);
     await app.edit(purchase, { categoryId: FUN });
     expect(await app.spending()).toEqual({ [FUN]: 3000 });
     await app.act(recategorise, [purchase.id], HEALTH);

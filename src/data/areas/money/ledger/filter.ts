@@ -82,7 +82,10 @@ interface NamedWord extends SearchWord {
   categoryIds: string[];
 }
 
-export async function namedWords(db: Reader, { text = '' }: TransactionFilter): Promise<NamedWord[]> {
+export async function namedWords(
+  db: Reader,
+  { text = '' }: TransactionFilter,
+): Promise<NamedWord[]> {
   const words = searchWords(text.slice(0, MAX_SEARCH_LENGTH));
   const lists = words.length > 0 ? await Promise.all([listAccounts(db), listCategories(db)]) : [];
   return words.map((word) => {
@@ -105,7 +108,11 @@ function matchingWord(word: NamedWord, range: DayRange, base: Currency): Conditi
   return joined(conditions, 'or');
 }
 
-async function conditionIn(db: Reader, filter: TransactionFilter, scope: Scope): Promise<Condition> {
+async function conditionIn(
+  db: Reader,
+  filter: TransactionFilter,
+  scope: Scope,
+): Promise<Condition> {
   const { accountIds, categoryIds, types, currency, minAmount, maxAmount } = filter;
   const { range } = scope;
   const words = await namedWords(db, filter);
@@ -137,7 +144,11 @@ export async function conditionOf(db: Reader, filter: TransactionFilter): Promis
 }
 
 /** How many matches the free plan hides, counted no further than `limit`. */
-export async function countHidden(db: Reader, filter: TransactionFilter, limit = -1): Promise<number> {
+export async function countHidden(
+  db: Reader,
+  filter: TransactionFilter,
+  limit = -1,
+): Promise<number> {
   const scope = hiddenScope(db, rangeOf(filter));
   if (!scope) {
     return 0;

@@ -17,7 +17,9 @@ function refundsOf(db: Reader, purchaseIds: string[]): Promise<Transaction[]> {
 /** What has come back of a purchase, in its own currency. */
 export async function refundedOf(db: Reader, { id, currency }: Transaction): Promise<Minor> {
   const refunds = await refundsOf(db, [id]);
-  return sumOf(refunds.filter((refund) => refund.currency === currency).map(({ amount }) => amount));
+  return sumOf(
+    refunds.filter((refund) => refund.currency === currency).map(({ amount }) => amount),
+  );
 }
 
 const categoriesOf = (row: Transaction): string =>
@@ -38,7 +40,11 @@ export async function refileRefunds(change: Change): Promise<void> {
     const { before, after } = moved.get(refund.refundOfId ?? '') ?? {};
     if (before && after && categoriesOf(refund) === categoriesOf(before)) {
       const splits = after.splits && rescaled(after.splits, refund.amount);
-      change.patch('transactions', refund, refiled({ categoryId: after.categoryId, splits }, () => undefined));
+      change.patch(
+        'transactions',
+        refund,
+        refiled({ categoryId: after.categoryId, splits }, () => undefined),
+      );
     }
   }
 }

@@ -87,12 +87,15 @@ export async function addTransactions(
     if (old) {
       change.patch('transactions', old, { deletedAt: UNDONE });
     }
-    const row = old
-      ? await change.put('transactions', id, values)
-      : change.insert('transactions', values, id);
+    const isByHand = values.source === 'manual' || values.source === 'voice';
+    // Only `put` tells sync that this copy is the user's word, against another device's own posting.
+    const row =
+      old || (isByHand && input.id)
+        ? await change.put('transactions', id, values)
+        : change.insert('transactions', values, id);
     stored.set(id, row);
     added.push(row);
-    if (row.source === 'manual' || row.source === 'voice') {
+    if (isByHand) {
       await awardXp(change, 'transaction', id, XP.transaction);
     }
   }
@@ -175,7 +178,11 @@ export async function recategorise(
   const rows = (await rowsWithIds(change, ids)).filter(({ type }) => categoryKindOf(type) === kind);
   const isWanted = await partTestOf(change, filter);
   for (const row of rows) {
-    amend(change, row, refiled(row, (id) => (isWanted(row, id) ? categoryId : undefined)));
+    amend(
+      change,
+      row,
+      refiled(row, (id) => (isWanted(row, id) ? categoryId : undefined)),
+    );
   }
   await refileRefunds(change);
   return rows.length;

@@ -1,5 +1,14 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { addDays, type Day, DAY_MS, type DayRange, earlierOf, FIRST_DAY, laterOf, toEpochDay } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  DAY_MS,
+  type DayRange,
+  earlierOf,
+  FIRST_DAY,
+  laterOf,
+  toEpochDay,
+} from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { ENTERED_AT, IS_ENTERED } from '../ledger-tables';

@@ -1,5 +1,4 @@
-import type { Fields } from '@/data/engine/schema/codec';
-import { UNDONE, UNSYNCED } from '@/data/engine/schema/table';
+import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import { DAY_MS, fromEpochDay, laterOf } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
@@ -19,17 +18,6 @@ const IN_DOUBT = `${UNTOUCHED} and rowid in (
   union select rowid from transactions where deleted_at is null and repeat_id in (
     select id from repeats where ${UNSYNCED} and deleted_at is not null
     union select repeat_id from repeat_edits where ${UNSYNCED}))`;
-
-/** Of two devices' own postings of one occurrence, the one that the user has had a hand in. */
-export function preferredPosting(local: Fields, remote: Fields): Fields | undefined {
-  if (!local.repeat_id || local.created_at === remote.created_at) {
-    return undefined;
-  }
-  const touched = [local, remote].filter(
-    (copy) => copy.deleted_at !== UNDONE && !(copy.follows_repeat && copy.deleted_at === null),
-  );
-  return touched.length === 1 ? touched[0] : undefined;
-}
 
 function follow(change: Change, books: Books, row: Transaction, occurrence: Occurrence): void {
   const input = automaticPosting(books, occurrence);

@@ -50,10 +50,8 @@ export async function postDueRepeats(change: Change): Promise<void> {
   const due = await openOccurrences(change, change.today, ({ postsItself }) => postsItself);
   if (due.length > 0) {
     const books = await booksFor(change, due);
-    await addTransactions(
-      change,
-      due.flatMap((occurrence) => automaticPosting(books, occurrence) ?? []),
-    );
+    const postings = due.flatMap((occurrence) => automaticPosting(books, occurrence) ?? []);
+    await addTransactions(change, postings);
   }
 }
 
