@@ -167,6 +167,7 @@ test('after ten spoken captures the mic opens the paywall, and typing goes on', 
     dueTime: null,
     priority: null,
     projectId: null,
+    newProject: null,
     repeat: null,
   } as const;
   await app.open({

@@ -17,6 +17,7 @@ const phraseSchema = v.object({
   tasks: names,
   projects: names,
   accounts: names,
+  goals: names,
 });
 
 let lineNumber = 0;

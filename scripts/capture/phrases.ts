@@ -1,11 +1,19 @@
 import { match } from 'ts-pattern';
 
-import type { Day } from '@/domain/calendar/days';
-import type { CaptureContext, CapturedEntry, MoneyEntry, Named } from '@/domain/capture/entries';
+import { type Day, LAST_DAY } from '@/domain/calendar/days';
+import { occurrencesWithin, type Repeat } from '@/domain/calendar/repeat';
+import type {
+  CaptureContext,
+  CapturedEntry,
+  MoneyEntry,
+  Named,
+  WorkoutEntry,
+} from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
 import { parseAmount, toDecimalText } from '@/domain/money/amount';
 import { CATEGORY_KEYS, SEED_CATEGORIES, seedCategoryId } from '@/domain/money/categories';
 import { SEED_NAMES } from '@/domain/money/names';
+import { convertDistance } from '@/domain/workouts/units';
 import { numberFormats } from '@/i18n/number-formats';
 
 /** A user's records by name alone. */
@@ -17,6 +25,7 @@ export interface PhraseSetting {
   tasks?: string[];
   projects?: string[];
   accounts?: string[];
+  goals?: string[];
 }
 
 export function contextOf(setting: PhraseSetting): CaptureContext {
@@ -33,6 +42,7 @@ export function contextOf(setting: PhraseSetting): CaptureContext {
     tasks: named(setting.tasks),
     projects: named(setting.projects),
     accounts: named(setting.accounts),
+    goals: named(setting.goals),
     categories: CATEGORY_KEYS.map((key) => ({
       id: seedCategoryId(key),
       name: SEED_NAMES[language][key],
@@ -42,23 +52,53 @@ export function contextOf(setting: PhraseSetting): CaptureContext {
   };
 }
 
-function describeMoney(entry: MoneyEntry, { marks, baseCurrency }: CaptureContext): object {
-  const currency = entry.currency ?? entry.currencyChoices[0] ?? baseCurrency;
-  const parsed = parseAmount(entry.amount, currency, marks);
+const REPEATS_SHOWN = 3;
+
+function repeatsOf(start: Day | null, repeat: Repeat | null, today: Day): Day[] | undefined {
+  const ahead = { from: today, to: LAST_DAY };
+  return start && repeat ? occurrencesWithin(start, repeat, ahead, REPEATS_SHOWN) : undefined;
+}
+
+function decimalOf(text: string, currency: string, { marks }: CaptureContext): object {
+  const parsed = parseAmount(text, currency, marks, { allowZero: true, allowNegative: true });
+  return parsed.ok
+    ? { amount: toDecimalText({ amount: parsed.value, currency }) }
+    : { amount: null, problem: parsed.problem.code };
+}
+
+function describeMoney(entry: MoneyEntry, context: CaptureContext): object {
+  const currency = entry.currency ?? entry.currencyChoices[0] ?? context.baseCurrency;
+  const kind = entry.kind === 'refund' ? { kind: 'income', refund: true } : { kind: entry.kind };
   return {
-    ...(entry.kind === 'refund' ? { kind: 'income', refund: true } : { kind: entry.kind }),
-    amount: parsed.ok ? toDecimalText({ amount: parsed.value, currency }) : null,
-    problem: parsed.ok ? undefined : parsed.problem.code,
+    ...(entry.isAwaited ? { kind: 'expected', type: entry.kind } : kind),
+    ...decimalOf(entry.amount, currency, context),
     currency: entry.currency,
     category: CATEGORY_KEYS.find((key) => seedCategoryId(key) === entry.categoryId),
     date: entry.day,
+    repeats: repeatsOf(entry.day, entry.repeat, context.today),
+    times: entry.repeat?.times,
     account: entry.accountId ?? undefined,
     toAccount: entry.toAccountId ?? undefined,
     note: entry.note,
   };
 }
 
+function describeWorkout({ day, distance, durationMin, ...workout }: WorkoutEntry): object {
+  return {
+    ...workout,
+    date: day,
+    durationMin: durationMin && Math.round(durationMin),
+    km: distance ? convertDistance(distance.value, distance.unit, 'km') : undefined,
+    sets: workout.exercises.flatMap(({ sets }) =>
+      sets.flatMap(({ count, weight, reps }) =>
+        Array<string>(count).fill(`${weight ?? 0}x${reps ?? 0}`),
+      ),
+    ),
+  };
+}
+
 function describe(entry: CapturedEntry, context: CaptureContext): object {
+  const { baseCurrency, today } = context;
   return match(entry)
     .with({ kind: 'habit' }, ({ kind, habitId, day, quantity }) => ({
       kind,
@@ -66,14 +106,29 @@ function describe(entry: CapturedEntry, context: CaptureContext): object {
       date: day,
       quantity,
     }))
-    .with({ kind: 'task' }, ({ dueDay, dueTime, projectId, ...task }) => ({
+    .with({ kind: 'new-habit' }, (habit) => habit)
+    .with({ kind: 'task' }, ({ dueDay, dueTime, projectId, newProject, ...task }) => ({
       ...task,
       due: dueDay,
       time: dueTime,
-      project: projectId,
+      project: projectId ?? newProject,
+      repeats: repeatsOf(dueDay, task.repeat, today),
+      times: task.repeat?.times,
     }))
     .with({ kind: 'task-done' }, ({ kind, taskId }) => ({ kind, title: taskId }))
-    .with({ kind: 'workout' }, ({ day, ...workout }) => ({ ...workout, date: day }))
+    .with({ kind: 'workout' }, describeWorkout)
+    .with({ kind: 'goal' }, ({ kind, goalId, figure, isTakenOut, day }) => ({
+      kind,
+      goal: goalId,
+      ...decimalOf(isTakenOut ? `-${figure}` : figure, baseCurrency, context),
+      date: day,
+    }))
+    .with({ kind: 'balance' }, ({ kind, accountId, figure, day }) => ({
+      kind,
+      account: accountId,
+      ...decimalOf(figure, baseCurrency, context),
+      date: day,
+    }))
     .otherwise((money) => describeMoney(money, context));
 }
 

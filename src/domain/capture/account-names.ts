@@ -41,6 +41,10 @@ export function accountsOfSort({ accounts }: CaptureContext, sort: AccountSort):
   return (fitting.length > 0 ? fitting : nextBest).map(({ id }) => id);
 }
 
+export function hasAccountOfSort({ accounts }: CaptureContext, sort: AccountSort): boolean {
+  return knownAccounts(accounts).some((account) => account.sort === sort);
+}
+
 export function isOfSort({ accounts }: CaptureContext, id: string, ...sorts: string[]): boolean {
   return knownAccounts(accounts).some(
     (account) => account.id === id && sorts.includes(account.sort ?? ''),

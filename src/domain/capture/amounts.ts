@@ -83,7 +83,35 @@ function withThousandsUnsaid(line: Line, value: number, digits: string | null): 
     : value;
 }
 
+const MAX_PARTY = 12;
+
+/** The 2 of "dinner for 2 85". After "bought it for" the same figures are 2.85. */
+function isParty(line: Line, index: number): boolean {
+  const lead = line.word(index - 1);
+  if ((lead !== 'for' && lead !== 'para') || !/^\d+$/.test(line.word(index))) {
+    return false;
+  }
+  const isPriceNext =
+    /^\d/.test(line.word(index + 1)) ||
+    (readCurrency(line, index + 1)?.end === index + 2 && /^\d/.test(line.word(index + 2)));
+  const isPriceLead =
+    lead === 'for' &&
+    (['purchased', 'bought', 'got', 'earned'] as const).some((role) => line.mentions(role));
+  const isSpaced = !line.tokens[index + 1]?.glued;
+  return (
+    Number(line.word(index)) <= MAX_PARTY &&
+    isPriceNext &&
+    isSpaced &&
+    !isPriceLead &&
+    !line.mentions('exercise')
+  );
+}
+
 export function readAmount(line: Line, index: number): Found<Amount> | null {
+  if (isParty(line, index)) {
+    const value = Number(line.word(index));
+    return { value: { value, digits: null, currency: null, measure: 'other' }, end: index + 1 };
+  }
   const opening = readCurrency(line, index);
   const size = opening?.value.worth ?? 1;
   // "Tenner" and "luca y media" need no number, but a bare "Lucas" is a person.
@@ -98,12 +126,16 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
     return null;
   }
   let { value, end } = count;
-  // "$5m" is millions, where a bare "5m" is metres.
-  const isMillions = prefix !== null && line.word(end) === 'm' && line.tokens[end]?.glued === true;
+  // "$5m" and "1.5M" are millions, where a bare "5m" is metres.
+  const isCapital = line.tokens[end]?.text === 'M' && value < 1000 && !line.mentions('sport');
+  const isMillions =
+    isCapital || (prefix !== null && line.word(end) === 'm' && line.tokens[end]?.glued === true);
   if (isMillions) {
+    const name = readCurrency(line, /^(de|of)$/.test(line.word(end + 1)) ? end + 2 : end + 1);
+    const currency = (name ?? prefix)?.value ?? null;
     return {
-      value: { value: value * 1e6, digits: null, currency: prefix.value, measure: null },
-      end: end + 1,
+      value: { value: value * 1e6, digits: null, currency, measure: null },
+      end: name?.end ?? end + 1,
     };
   }
   // In "paid 20 day before yesterday" no days are counted.
@@ -134,6 +166,8 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
   const cents =
     whole &&
     worth === 1 &&
+    // "Pullups 12 10" are two sets.
+    (suffix !== null || prefix !== null || !line.mentions('exercise')) &&
     // "Dinner for two 37" changes from words to digits, which one amount does not.
     (suffix !== null || Boolean(number?.digits) || !/^\d/.test(line.word(end))) &&
     readCents(line, end, suffix !== null || (spelled && line.find('spent', index - 1) !== null));

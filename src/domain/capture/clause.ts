@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/days';
 import { type CategoryMatch, findCategories } from './categories';
-import type { CaptureContext, CapturedEntry } from './entries';
+import type { CaptureContext } from './entries';
 import type { Line } from './line';
 import { isWord } from './tokens';
 import type { Unit, UnitOf } from './units';
@@ -9,13 +9,6 @@ import type { Role } from './words/roles';
 export interface Span {
   start: number;
   end: number;
-}
-
-export interface Understood {
-  entry: CapturedEntry;
-  marked: Span[];
-  /** The clause has a verb of its own, so it does not lean on the one before. */
-  complete: boolean;
 }
 
 export function is(unit: Unit | undefined, ...roles: Role[]): boolean {
@@ -48,9 +41,14 @@ export class Clause {
 
   private isPreamble(unit: Unit): boolean {
     if (unit.kind !== 'words') {
-      return ['date', 'time', 'partOfDay'].includes(unit.kind);
+      return ['date', 'time', 'partOfDay', 'repeat'].includes(unit.kind);
     }
     return is(unit, 'filler', 'self', 'joiner', 'log') || this.isPunctuation(unit);
+  }
+
+  /** The same clause with some of its units only. */
+  only(units: Unit[]): Clause {
+    return new Clause(this.line, this.context, units);
   }
 
   isPunctuation({ start }: Unit): boolean {
@@ -77,6 +75,12 @@ export class Clause {
       position--;
     }
     return this.units[position];
+  }
+
+  /** As it was written, without the comma or "and" that opens it. */
+  get text(): string {
+    const first = this.units.findIndex((unit) => !this.isPunctuation(unit) && !is(unit, 'joiner'));
+    return this.textOf(this.units.slice(first));
   }
 
   /** The day on which something was done. */

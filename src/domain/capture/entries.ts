@@ -25,13 +25,18 @@ export interface Setting {
   marks: NumberMarks;
 }
 
+export interface KnownHabit extends Named {
+  unit?: string | null;
+}
+
 export interface CaptureContext extends Setting {
   baseCurrency: Currency;
-  habits: (Named & { unit?: string | null })[];
+  habits: KnownHabit[];
   /** Open tasks, named by their titles. */
   tasks: Named[];
   projects: Named[];
   accounts: (Named & { kind?: string; currency?: Currency })[];
+  goals?: (Named & { currency?: Currency; accountId?: string | null })[];
   categories: (Named & { kind: CategoryKind })[];
   recall: CategoryRecall;
 }
@@ -53,14 +58,44 @@ export interface MoneyEntry {
   /** The sort that the words name or imply, even if the user has no such account. */
   accountSort: AccountSort | null;
   toAccountId: string | null;
+  /** The sorts of account that it needs and the user lacks, for the preview to offer. */
+  missingAccounts: AccountSort[];
+  /** For a repeat, its first day. */
   day: Day;
+  repeat: Repeat | null;
+  /** An invoice or a bill that is due on `day`, and has not been paid. */
+  isAwaited: boolean;
   note: string;
+}
+
+export interface GoalEntry {
+  kind: 'goal';
+  goalId: string;
+  /** In the goal's currency, as it would stand in an amount field. */
+  figure: string;
+  isTakenOut: boolean;
+  day: Day;
+}
+
+export interface BalanceEntry {
+  kind: 'balance';
+  accountId: string | null;
+  /** As it would stand in the account's balance field: for a card or a debt, what is owed. */
+  figure: string;
+  day: Day;
+}
+
+export interface NewHabitEntry {
+  kind: 'new-habit';
+  name: string;
+  /** It starts with a tick for today. */
+  isDone: boolean;
 }
 
 export interface HabitEntry {
   kind: 'habit';
   habitId: string;
-  /** In the habit's own unit. Null for its usual step. */
+  /** In the habit's own unit. Null for its usual step, and zero for a day that was not kept. */
   quantity: number | null;
   day: Day;
 }
@@ -72,6 +107,8 @@ export interface TaskEntry {
   dueTime: TimeOfDay | null;
   priority: number | null;
   projectId: string | null;
+  /** The name of a project to make for it, from a tag that names none. */
+  newProject: string | null;
   repeat: Repeat | null;
 }
 
@@ -80,11 +117,16 @@ export interface TaskDoneEntry {
   taskId: string;
 }
 
+/** Equal sets, one after another. */
+export interface SetEntry {
+  count: number;
+  reps: number | null;
+  weight: number | null;
+}
+
 export interface ExerciseEntry {
   name: string;
-  sets: number;
-  reps: number;
-  weight: number | null;
+  sets: SetEntry[];
   /** Null for the unit in the user's settings. */
   unit: 'kg' | 'lb' | null;
 }
@@ -92,12 +134,26 @@ export interface ExerciseEntry {
 export interface WorkoutEntry {
   kind: 'workout';
   name: string;
+  /** With its seconds as a fraction, which a pace needs. */
   durationMin: number | null;
+  distance: {
+    value: number;
+    unit: 'km' | 'mi';
+    /** The exercise that covered it. */ sport: string;
+  } | null;
   exercises: ExerciseEntry[];
   day: Day;
 }
 
-export type CapturedEntry = MoneyEntry | HabitEntry | TaskEntry | TaskDoneEntry | WorkoutEntry;
+export type CapturedEntry =
+  | MoneyEntry
+  | GoalEntry
+  | BalanceEntry
+  | HabitEntry
+  | NewHabitEntry
+  | TaskEntry
+  | TaskDoneEntry
+  | WorkoutEntry;
 
 /** Characters of the line that gave an entry of this kind its meaning. */
 export interface Mark {
@@ -108,8 +164,10 @@ export interface Mark {
 
 export interface Reading {
   entries: CapturedEntry[];
+  /** For each entry, the words that it was read from. */
+  sources: string[];
   marks: Mark[];
-  /** Stretches of the line that gave nothing although others did. */
+  /** The words that no entry uses or keeps, when there is an entry at all. */
   skipped: string[];
   tooLong: boolean;
 }

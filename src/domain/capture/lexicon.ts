@@ -24,7 +24,9 @@ function buildSenses(): Phrases<Sense> {
   const senses = new Phrases<Sense>();
   for (const language of ['en', 'es'] as const) {
     for (const [role, lists] of Object.entries(WORDS[language])) {
-      for (const [value, list] of Object.entries(typeof lists === 'string' ? [lists] : lists)) {
+      for (const [value, list] of Object.entries(
+        typeof lists === 'string' ? { '': lists } : lists,
+      )) {
         const sense = { role: role as Role, value, language };
         phrasesOf(list ?? '').forEach((words) => senses.add(words, sense));
       }

@@ -26,6 +26,7 @@ export class Line {
   readonly words: string[];
   readonly language: Language;
   readonly senses: Found<Sense>[][];
+  private mentioned: Set<string> | undefined;
 
   constructor(text: string, setting: Setting) {
     this.text = text;
@@ -54,6 +55,16 @@ export class Line {
       }
     }
     return null;
+  }
+
+  /** Whether any phrase of the line has this role, and this value if one is given. */
+  mentions(role: Role, value?: string): boolean {
+    this.mentioned ??= new Set(
+      this.senses
+        .flat()
+        .flatMap(({ value: sense }) => [sense.role, `${sense.role} ${sense.value}`]),
+    );
+    return this.mentioned.has(value ? `${role} ${value}` : role);
   }
 
   findNumber(role: Role, index: number): Found<number> | null {

@@ -70,8 +70,8 @@ function keyWords(text: string): string[] {
   return telling.length > 0 ? telling : words;
 }
 
-export interface NameMatch {
-  record: Named;
+export interface NameMatch<Known extends Named> {
+  record: Known;
   /** For each word said, whether it is part of the name. */
   used: boolean[];
   /** For each word of the name, whether it was said. */
@@ -111,7 +111,10 @@ function buildIndex(records: Named[]): NameIndex {
 const MAX_MATCHES = 5;
 
 /** The few records that share most words with what was said, the fullest match first. */
-export function matchNames(records: Named[], words: string[]): NameMatch[] {
+export function matchNames<Known extends Named>(
+  records: Known[],
+  words: string[],
+): NameMatch<Known>[] {
   const { places, stems, lengths } = INDEXES.get(records) ?? buildIndex(records);
   const hits = words.map(stemOf).map((stem) => {
     const alike = stem.length >= MIN_FUZZY_LENGTH ? (stems.get(stem.slice(0, 2)) ?? []) : [];
@@ -127,7 +130,7 @@ export function matchNames(records: Named[], words: string[]): NameMatch[] {
     const own = hits.map((found) => found.filter((place) => place[0] === record));
     const said = new Set(own.flat().map(([, word]) => word));
     return {
-      record: records[record] as Named,
+      record: records[record] as Known,
       used: own.map((found) => found.length > 0),
       said: Array.from({ length: lengths[record] ?? 0 }, (_, word) => said.has(word)),
     };

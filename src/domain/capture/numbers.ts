@@ -75,7 +75,8 @@ function readWhole(line: Line, index: number): Numeral | null {
         group = 0;
       }
       lastScale = scale.value;
-      room = scale.value === 12 ? 0 : Math.min(scale.value - 1, 999);
+      // Nothing is added to "a dozen" or to "5k", as in "5k 28 min".
+      room = scale.value === 12 || line.word(end) === 'k' ? 0 : Math.min(scale.value - 1, 999);
       end = scale.end;
       continue;
     }
@@ -86,7 +87,8 @@ function readWhole(line: Line, index: number): Numeral | null {
       continue;
     }
     const joined = line.skip('numberAnd', end);
-    const digits = lastScale > 1 ? readDigits(line, joined) : null;
+    const isHalfSpelled = joined > end && !literal && line.language === 'es';
+    const digits = lastScale > 1 || isHalfSpelled ? readDigits(line, joined) : null;
     const next = digits ?? readWord(line, joined, true);
     // In "mil y un café" the "un" starts the next thing bought.
     const isArticle = line.find('one', joined) && room > 9 && joined > end;

@@ -50,7 +50,9 @@ function leadsInto(before: Unit | undefined, unit: Unit): boolean {
 function cutAtPrices(clause: Clause): Unit[][] {
   const lifts = clause.all('sets');
   const prices: Unit[] =
-    lifts.length > 0 ? [] : pricesIn(clause).filter((unit) => !isScore(clause, unit));
+    lifts.length > 0 || clause.has('exercise')
+      ? []
+      : pricesIn(clause).filter((unit) => !isScore(clause, unit));
   const [first] = prices;
   const priceLeads = first && !clause.categories.some(({ start }) => start < first.start);
   const runs: Unit[][] = [[]];
@@ -96,7 +98,7 @@ export function cutIntoPieces(line: Line, context: CaptureContext, units: Unit[]
     } else {
       current.units.push(unit);
     }
-    const isTime = ['date', 'time', 'partOfDay'].includes(unit.kind);
+    const isTime = ['date', 'time', 'partOfDay', 'repeat'].includes(unit.kind);
     hasBody ||= !isBreak && !isTime && !is(unit, 'filler', 'self', 'log');
   }
   return pieces.flatMap((piece) =>

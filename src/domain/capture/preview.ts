@@ -1,12 +1,13 @@
+import { changedFields } from '../changed-fields';
+import { type Correction, correctionsOf, standingChanges, twinsBefore } from './corrections';
 import type { CaptureContext, CapturedEntry } from './entries';
 
-/** The user's corrections, by `PreviewItem.key`. Null removes the entry. */
-export type Corrections = Record<string, CapturedEntry | null>;
-
 export interface PreviewItem {
-  /** Stays the same while the words behind the entry do, so a correction outlives more typing. */
-  key: string;
+  /** Its place among the line's entries, removed ones included. */
+  position: number;
   entry: CapturedEntry;
+  /** The fields that the user has changed in the preview. */
+  corrected: string[];
 }
 
 function capitalize(text: string): string {
@@ -22,10 +23,12 @@ function withDefaults(
   if ('amount' in entry) {
     const isKept = context.categories.some(({ id }) => id === entry.categoryId);
     const categoryId = isKept ? entry.categoryId : null;
+    // A transfer cannot come from where it goes, or from another sort of account than was said.
+    const isAsked =
+      entry.kind === 'transfer' && (accountId === entry.toAccountId || entry.accountSort !== null);
     return {
       ...entry,
-      // A transfer cannot come from where it goes, so then the account is asked for.
-      accountId: entry.accountId ?? (accountId === entry.toAccountId ? null : accountId),
+      accountId: entry.accountId ?? (isAsked ? null : accountId),
       categoryId,
       note: capitalize(entry.note),
     };
@@ -33,23 +36,51 @@ function withDefaults(
   if (entry.kind === 'task') {
     return { ...entry, title: capitalize(entry.title) };
   }
-  return entry.kind === 'workout' ? { ...entry, name: capitalize(entry.name) } : entry;
+  return 'name' in entry ? { ...entry, name: capitalize(entry.name) } : entry;
 }
 
 /** What Confirm would save. */
 export function previewOf(
   entries: CapturedEntry[],
-  corrections: Corrections,
+  corrections: Correction[],
   context: CaptureContext,
   defaultAccountId: string | null,
 ): PreviewItem[] {
-  const texts = entries.map((entry) => JSON.stringify(entry));
-  return entries.flatMap((entry, position) => {
-    const twins = texts.slice(0, position).filter((text) => text === texts[position]);
-    const key = `${twins.length}${texts[position]}`;
-    const corrected = corrections[key];
-    return corrected === null
-      ? []
-      : { key, entry: corrected ?? withDefaults(entry, context, defaultAccountId) };
+  const own = correctionsOf(entries, corrections);
+  return entries.flatMap((said, position) => {
+    const correction = own[position];
+    if (correction?.changes === null) {
+      return [];
+    }
+    const changes = correction ? standingChanges(correction, said) : {};
+    const entry = {
+      ...withDefaults(correction?.instead ?? said, context, defaultAccountId),
+      ...changes,
+    };
+    return { position, entry: entry as CapturedEntry, corrected: Object.keys(changes) };
   });
+}
+
+/** What the user does to an item: edits it, puts another kind of entry in its place, or removes it. */
+export type Edit = { edited: CapturedEntry } | { instead: CapturedEntry } | 'removed';
+
+export function withEdit(
+  entries: CapturedEntry[],
+  corrections: Correction[],
+  item: PreviewItem,
+  edit: Edit,
+): Correction[] {
+  const said = entries[item.position] ?? item.entry;
+  const earlier = correctionsOf(entries, corrections)[item.position];
+  const correction: Correction = { said, twin: twinsBefore(entries, item.position), changes: null };
+  if (edit !== 'removed' && 'instead' in edit) {
+    Object.assign(correction, { instead: edit.instead, changes: {} });
+  } else if (edit !== 'removed') {
+    const changes = {
+      ...(earlier && standingChanges(earlier, said)),
+      ...changedFields(item.entry, edit.edited),
+    };
+    Object.assign(correction, { instead: earlier?.instead, changes });
+  }
+  return [...corrections.filter((other) => other !== earlier), correction];
 }

@@ -123,20 +123,13 @@ export function isLabel(clause: Clause, unit: AmountUnit): boolean {
   return (hasArticle && value % 50 !== 0) || (value > 100 && value % 10 !== 0);
 }
 
-/** A weight, a rate, a year, a grade or what is left: figures that look like money and that nobody paid. */
+/** A weight, a year, a grade or what is left: figures that look like money and that nobody paid. */
 export function isNoPayment(clause: Clause, price: AmountUnit): boolean {
   const { line } = clause;
   const isWeight =
     /^(pound|libra)/.test(line.word(price.end - 1)) &&
     clause.has('bodyWeight') &&
     !/^(on|at|for|en)$/.test(line.word(price.end));
-  const isRate = clause.units.some(
-    ({ kind, start }) =>
-      kind !== 'date' &&
-      start >= price.end &&
-      line.find('rate', start) &&
-      !line.find('ago', line.skip('rate', start)),
-  );
   const isYear =
     /^(in|en|since|desde) (19|20)\d\d$/.test(
       line.slice(price.start - 1, price.end).toLowerCase(),
@@ -152,7 +145,18 @@ export function isNoPayment(clause: Clause, price: AmountUnit): boolean {
     line.word(clause.body[0]?.start ?? 0) === 'cleared' ||
     (clause.has('got') && line.word(price.end + 1) === 'my' && clause.categories.length === 0);
   const isRemainder = /^(left|off)$/.test(line.word(price.end)) && !isSettled;
-  return isWeight || isRate || isYear || isGrade || isRemainder || isScore(clause, price);
+  return isWeight || isYear || isGrade || isRemainder || isScore(clause, price);
+}
+
+/** "50 a week" and "20 an hour" describe a custom and no single payment. */
+export function isRate({ line, units }: Clause, price: AmountUnit): boolean {
+  return units.some(
+    ({ kind, start }) =>
+      kind !== 'date' &&
+      start >= price.end &&
+      line.find('rate', start) &&
+      !line.find('ago', line.skip('rate', start)),
+  );
 }
 
 function likelihood(clause: Clause, unit: AmountUnit): number {

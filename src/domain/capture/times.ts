@@ -1,5 +1,4 @@
-import type { TimeOfDay, Weekday } from '../calendar/days';
-import { MAX_REPEAT_INTERVAL, type Repeat } from '../calendar/repeat';
+import type { TimeOfDay } from '../calendar/days';
 import { readCurrency } from './amounts';
 import type { Line } from './line';
 import { readCount, readNumber } from './numbers';
@@ -82,7 +81,13 @@ export function readDuration(line: Line, index: number): Found<number> | null {
   const part = line.findNumber('andFraction', unit.end);
   const whole = { value: (count.value + (part?.value ?? 0)) * unit.value, end: (part ?? unit).end };
   const joined = line.skip('numberAnd', unit.end);
-  const rest = unit.value === 60 && !part ? readNumber(line, joined) : null;
+  const rest = part ? null : readNumber(line, joined);
+  const seconds = rest && line.find('measure', rest.end);
+  if (unit.value === 1) {
+    return rest && seconds?.value === 'seconds'
+      ? { value: whole.value + rest.value / 60, end: seconds.end }
+      : whole;
+  }
   if (!rest || rest.value >= 60 || readCurrency(line, rest.end)) {
     return whole;
   }
@@ -91,44 +96,29 @@ export function readDuration(line: Line, index: number): Found<number> | null {
   return isMinutes ? { value: whole.value + rest.value, end } : whole;
 }
 
-function repeatOf(period: string, interval: number): Repeat {
-  if (period === 'weekdays') {
-    return { unit: 'week', interval, weekdays: [1, 2, 3, 4, 5] };
-  }
-  return period === 'fortnight'
-    ? { unit: 'week', interval: interval * 2 }
-    : { unit: period as Repeat['unit'], interval };
-}
-
-export function readRepeat(line: Line, index: number): Found<Repeat> | null {
-  const named = line.find('repeats', index);
-  // "Weekly report" is a title, so a lone adjective repeats only at the end of its phrase.
-  const isAdjective = named && /^[a-z]/.test(line.word(named.end)) && !line.senses[named.end]?.[0];
-  if (named && !(isAdjective && named.end === index + 1)) {
-    return { value: repeatOf(named.value, 1), end: named.end };
-  }
-  const every = line.find('every', index);
-  if (!every) {
+/** The minutes of "5k in 27:30" or "en 1:45:00", where a sport makes it no time of day. */
+export function readStopwatch(line: Line, index: number): Found<number> | null {
+  if (
+    !line.word(index).includes(':') ||
+    !(line.mentions('sport') || line.mentions('race') || line.words.includes('k'))
+  ) {
     return null;
   }
-  const other = line.word(every.end) === 'other' ? { value: 2, end: every.end + 1 } : null;
-  const count = other ?? readNumber(line, every.end) ?? { value: 1, end: every.end };
-  if (!Number.isInteger(count.value) || count.value < 1 || count.value * 2 > MAX_REPEAT_INTERVAL) {
+  const parts = line.word(index).split(':').map(Number);
+  const before = index - (line.word(index - 1) === ',' ? 2 : 1);
+  const isTimed =
+    line.find('within', before) ??
+    line.find('measure', before) ??
+    line.find('during', before) ??
+    line.word(before) === 'k';
+  if (
+    (!isTimed && parts.length < 3) ||
+    /^(am|pm)$/.test(line.find('meridiem', index + 1)?.value ?? '')
+  ) {
     return null;
   }
-  const period = line.find('period', count.end);
-  if (period) {
-    return { value: repeatOf(period.value, count.value), end: period.end };
-  }
-  const weekdays: Weekday[] = [];
-  let end = count.end;
-  for (let next = end; ; next = line.word(end) === ',' ? end + 1 : line.skip('numberAnd', end)) {
-    const weekday = line.findNumber('weekday', next) ?? line.findNumber('shortWeekday', next);
-    if (!weekday) {
-      break;
-    }
-    weekdays.push(weekday.value as Weekday);
-    end = weekday.end;
-  }
-  return weekdays[0] ? { value: { unit: 'week', interval: count.value, weekdays }, end } : null;
+  const unit = line.findNumber('minutes', index + 1);
+  const seconds = parts.reduce((sum, part) => sum * 60 + part, 0);
+  const isInHours = unit?.value === 60 && parts.length < 3;
+  return { value: isInHours ? seconds : seconds / 60, end: unit?.end ?? index + 1 };
 }

@@ -14,7 +14,7 @@ const LETTER = 'a-zªµºß-öø-ɏ\\u0300-\\u036f\\u0370-\\u1fff\\u3040-\\ud7ff
 const TOKEN = new RegExp(
   [
     String.raw`u\$[sd]|s/\.?(?=\s?\d)|[ap]\.\s?m\b\.?`,
-    String.raw`\d{4}-\d\d?-\d\d?|\d\d?-\d\d?-\d{2,4}|\d\d?\.\d\d?\.\d{4}|\d{1,4}/\d\d?(?:/\d{1,4})?|\d\d?:\d\d`,
+    String.raw`\d{4}-\d\d?-\d\d?|\d\d?-\d\d?-\d{2,4}|\d\d?\.\d\d?\.\d{4}|\d\d?(?:/\d\d?){3,}|\d{1,4}/\d\d?(?:/\d{1,4})?|\d{1,3}:\d\d(?::\d\d)?`,
     String.raw`\d+(?:[.,'’]\d+)*|\B[.,]\d+`,
     `[${LETTER}]+(?:['’&][${LETTER}]+)*`,
     String.raw`[$€£¥₹₩₡₲₽₺¢%°#@×*+&,;:.!?¿=\n]`,
@@ -25,6 +25,7 @@ const TOKEN = new RegExp(
 /** Words that would mean something else without their accent or apostrophe. */
 const KEPT_APART = new Map([
   ['sí', 'yes'],
+  ['aparté', 'apartado'],
   ["we'll", 'will'],
   ['we’ll', 'will'],
 ]);

@@ -3,11 +3,13 @@ import { type Amount, readAmount } from './amounts';
 import { findCategories } from './categories';
 import { readDate, readLedDate } from './dates/read-date';
 import type { When } from './dates/when';
+import { merchantEnd } from './digit-names';
 import type { Line } from './line';
-import { readNumber } from './numbers';
-import { once } from './once';
 import type { Found } from './phrases';
-import { type Clock, readDuration, readRepeat, readTime } from './times';
+import { readRepeat } from './repeats';
+import { readSetFigures, type SetFigures } from './set-figures';
+import { readSurcharge } from './surcharges';
+import { type Clock, readDuration, readStopwatch, readTime } from './times';
 import type { Role } from './words/roles';
 
 type Meaning =
@@ -16,7 +18,8 @@ type Meaning =
   | { kind: 'partOfDay'; half: string }
   | { kind: 'repeat'; repeat: Repeat }
   | { kind: 'duration'; minutes: number }
-  | { kind: 'sets'; sets: number; reps: number }
+  | { kind: 'surcharge'; percent: number }
+  | ({ kind: 'sets' } & SetFigures)
   | { kind: 'amount'; amount: Amount }
   | { kind: 'words' };
 
@@ -24,31 +27,8 @@ type Meaning =
 export type Unit = Meaning & { start: number; end: number; roles: Role[] };
 export type UnitOf<Kind extends Unit['kind']> = Extract<Unit, { kind: Kind }>;
 
-const MAX_SETS = 30;
-const TIME_ONLY_ROLES: Role[] = ['timeLead', 'beforeHour'];
-
-const hasExercise = once((line: Line): boolean =>
-  line.words.some(
-    (_, at) => line.find('exercise', at) ?? /^(kg|lb)$/.test(line.find('measure', at)?.value ?? ''),
-  ),
-);
-
-function readSets(line: Line, index: number): Found<Meaning> | null {
-  const count = (at: number): Found<number> | null => {
-    const digits = /^\d+$/.test(line.word(at));
-    return digits ? { value: Number(line.word(at)), end: at + 1 } : readNumber(line, at);
-  };
-  const sets = count(index);
-  const word = sets && (line.find('sets', sets.end) ?? line.find('by', sets.end));
-  const reps = word && count(word.end);
-  if (!sets || !reps || sets.value > MAX_SETS || !Number.isInteger(sets.value + reps.value)) {
-    return null;
-  }
-  // "Compré 2 por 30" is a price, so "por" and "by" need an exercise nearby.
-  const isCertain = line.find('sets', sets.end) || line.find('reps', reps.end);
-  const value: Meaning = { kind: 'sets', sets: sets.value, reps: reps.value };
-  return isCertain || hasExercise(line) ? { value, end: line.skip('reps', reps.end) } : null;
-}
+/** Outside their own quantity these are plain words: "a la Visa", "gave 20 to Ana". */
+const QUANTITY_ONLY_ROLES: Role[] = ['timeLead', 'beforeHour', 'ofTheMonth'];
 
 function as<Value>(
   found: Found<Value> | null,
@@ -58,43 +38,49 @@ function as<Value>(
 }
 
 function readQuantity(line: Line, index: number, before: Unit[]): Found<Meaning> | null {
-  // After "3 by 8", "at 20" is a weight.
-  const isLifting = before.slice(-4).some(({ kind }) => kind === 'sets');
+  // After "3 by 8" or "8 reps", "at 20" is a weight.
+  const isLifting = before
+    .slice(-4)
+    .some(({ kind, roles }) => kind === 'sets' || roles.includes('reps'));
   return (
     as(readRepeat(line, index), (repeat) => ({ kind: 'repeat', repeat })) ??
+    as(readSurcharge(line, index), (percent) => ({ kind: 'surcharge', percent })) ??
+    as(readSetFigures(line, index), (sets) => ({ kind: 'sets', ...sets })) ??
     as(readLedDate(line, index), (when) => ({ kind: 'date', when })) ??
+    as(readStopwatch(line, index), (minutes) => ({ kind: 'duration', minutes })) ??
     as(isLifting ? null : readTime(line, index), (clock) => ({ kind: 'time', clock })) ??
     as(line.find('partOfDay', index), (half) => ({ kind: 'partOfDay', half })) ??
     as(readDuration(line, index), (minutes) => ({ kind: 'duration', minutes })) ??
-    readSets(line, index) ??
     as(readAmount(line, index), (amount) => ({ kind: 'amount', amount }))
   );
 }
 
-/** Where digits belong to a name: "7 Eleven", "PS5". */
+/** Where digits belong to a name: "7 Eleven", "PS5", "5th Avenue". */
 function nameEnd(line: Line, index: number): number | null {
-  const isNumber = /^\d/.test(line.word(index)) || line.find('number', index);
-  const [merchant] = isNumber ? findCategories(line.words.slice(index, index + 2), 'en') : [];
-  if (merchant?.start === 0 && merchant.end === 2) {
-    return index + 2;
+  if (!/^\d/.test(line.word(index)) && !line.find('number', index)) {
+    return null;
+  }
+  const merchant = merchantEnd(line, index);
+  if (merchant) {
+    return merchant;
   }
   const previous = line.word(index - 1);
-  if (isNumber && findCategories([previous, line.word(index)], 'es')[0]?.end === 2) {
+  if (findCategories([previous, line.word(index)], 'es')[0]?.end === 2) {
     return index + 1;
   }
-  if (isNumber && line.tokens[index + 1]?.glued && /^(st|nd|rd|th)$/.test(line.word(index + 1))) {
-    return readDate(line, index) ? null : index + 2;
+  if (line.tokens[index + 1]?.glued && /^(st|nd|rd|th)$/.test(line.word(index + 1))) {
+    return (readRepeat(line, index) ?? readDate(line, index)) ? null : index + 2;
   }
-  const isCode = /^\d+$/.test(line.word(index)) && /^[a-z]{1,3}$/.test(previous);
+  const isTimes = previous === 'x' && line.mentions('exercise');
+  const isCode = /^\d+$/.test(line.word(index)) && /^[a-z]{1,3}$/.test(previous) && !isTimes;
   return isCode && line.tokens[index]?.glued ? index + 1 : null;
 }
 
 export function readUnits(line: Line): Unit[] {
   const units: Unit[] = [];
   for (let start = 0; start < line.words.length;) {
-    // Outside a time, "a la" and "20 to" are two words each: "a la Visa", "gave 20 to Ana".
     const senses = (line.senses[start] ?? []).filter(
-      ({ value, end }) => !TIME_ONLY_ROLES.includes(value.role) || end === start + 1,
+      ({ value, end }) => !QUANTITY_ONLY_ROLES.includes(value.role) || end === start + 1,
     );
     const name = nameEnd(line, start);
     const quantity = name ? null : readQuantity(line, start, units);

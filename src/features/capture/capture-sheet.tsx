@@ -8,6 +8,7 @@ import { saveCapture } from '@/data/areas/capture/save';
 import { voiceCapturesLeft } from '@/data/areas/capture/voice-limit';
 import { useLive } from '@/data/engine/live/live';
 import { MAX_LINE_LENGTH } from '@/domain/capture/entries';
+import type { Edit, PreviewItem } from '@/domain/capture/preview';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { IconButton } from '@/ui/controls/button';
@@ -23,6 +24,7 @@ import { type FieldErrors, useAction } from '../shared/use-action';
 import { useDiscardGuard } from '../shared/use-draft';
 import { EntryCard } from './entry-card';
 import { Examples } from './examples';
+import { Offers } from './offers';
 import { SheetActions, type Stage } from './sheet-actions';
 import { SheetTop } from './sheet-top';
 import { SpeechNotice } from './speech-notice';
@@ -45,7 +47,7 @@ function Capture({
 }): ReactNode {
   const { t, format } = useText();
   const { listen } = useLocalSearchParams<{ listen?: string }>();
-  const [openKey, setOpenKey] = useState<string | null>(null);
+  const [opened, setOpened] = useState<number | null>(null);
   const [helping, setHelping] = useState(false);
   const [waitsToListen, setWaitsToListen] = useState(listen === '1');
 
@@ -55,10 +57,15 @@ function Capture({
   });
   const said = useSaid(() => {
     setHelping(false);
+    setOpened(null);
     save.setProblems({});
   });
   const { text, spoken, finished } = said;
-  const { reading, items, correct, restore } = usePreview(text, said.saidAt, records);
+  const { context, reading, items, correct, restore, takeAs } = usePreview(
+    text,
+    said.saidAt,
+    records,
+  );
   const leave = useDiscardGuard(text.trim() !== '');
 
   const hints = [
@@ -66,6 +73,7 @@ function Capture({
     ...records.accounts,
     ...records.categories,
     ...records.projects,
+    ...records.goals,
   ];
   const listening = useListening(
     hints.map(({ name }) => name),
@@ -89,10 +97,15 @@ function Capture({
     } else if (outcome.refusal.kind === 'invalid') {
       const [field = ''] = Object.keys(outcome.refusal.problems);
       // The question of the currency stands on the card itself.
-      setOpenKey(
-        field.endsWith('.currency') ? null : (items[Number.parseInt(field, 10)]?.key ?? null),
+      setOpened(
+        field.endsWith('.currency') ? null : (items[Number.parseInt(field, 10)]?.position ?? null),
       );
     }
+  }
+
+  function apply(item: PreviewItem, change: Edit): void {
+    correct(item, change);
+    save.setProblems({});
   }
 
   function edit(): void {
@@ -105,7 +118,7 @@ function Capture({
   const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
   const unclear =
     finished && !understood && text.trim() !== '' ? t('capture.notUnderstood') : undefined;
-  const showsSkipped = stage === 'review' && reading.skipped.length > 0;
+  const showsSkipped = stage !== 'listening' && reading.skipped.length > 0;
   // In a long preview the entry at fault may be out of sight.
   const refused = Number.parseInt(Object.keys(save.errors)[0] ?? '', 10);
   const close = (): void => {
@@ -188,22 +201,25 @@ function Capture({
       )}
       {items.length > 0 && (
         <Column gap={space.md} aria-live="polite">
-          {items.map(({ key, entry }, position) => (
+          {items.map((item, position) => (
             <EntryCard
-              key={position}
-              entry={entry}
+              key={item.position}
+              entry={item.entry}
               records={records}
               errors={errorsOf(save.errors, position)}
-              open={openKey === key}
-              onToggle={() => setOpenKey(openKey === key ? null : key)}
-              onChange={(corrected) => {
-                correct(key, corrected);
-                save.setProblems({});
-              }}
-              onRemove={() => {
-                correct(key, null);
-                save.setProblems({});
-              }}
+              open={opened === item.position}
+              mayBeMisheard={spoken && stage === 'review' && !item.corrected.includes('amount')}
+              otherKinds={
+                <Offers
+                  text={reading.sources[item.position] ?? ''}
+                  context={context}
+                  insteadOf={item.entry}
+                  onPick={(_, instead) => apply(item, { instead })}
+                />
+              }
+              onToggle={() => setOpened(opened === item.position ? null : item.position)}
+              onChange={(edited) => apply(item, { edited })}
+              onRemove={() => apply(item, 'removed')}
             />
           ))}
         </Column>
@@ -220,8 +236,19 @@ function Capture({
           text={t('capture.skipped', { words: reading.skipped.join(' … ') })}
         />
       )}
+      {unclear && !isListening && (
+        <Offers
+          text={text}
+          context={context}
+          onPick={(kind) => {
+            takeAs(kind);
+            setOpened(kind === 'expense' ? 0 : null);
+          }}
+        />
+      )}
       {(helping || (stage === 'typing' && !understood && !listening.problem)) && (
         <Examples
+          context={context}
           all={helping}
           onPick={(line) => {
             listening.cancel();

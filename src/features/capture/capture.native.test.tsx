@@ -50,7 +50,7 @@ test('a denied microphone leads to the settings, and a spoken line is then saved
 test('an example is added to typed text, and replaces only another example', async () => {
   await renderApp('/capture');
   fireEvent.changeText(await screen.findByPlaceholderText('Spent 20 on lunch'), 'taxi 12');
-  for (const example of ['Did my reading', 'Earned 300 freelancing']) {
+  for (const example of ['New habit: read', 'Earned 300 freelancing']) {
     fireEvent.press(screen.getByLabelText('What can I say?'));
     fireEvent.press(screen.getByText(example));
     expect(screen.getByDisplayValue(`taxi 12, ${example}`)).toBeTruthy();

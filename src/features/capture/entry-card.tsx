@@ -17,21 +17,35 @@ import { ListRow } from '@/ui/layout/list-row';
 import { Accent, ControlFill, themedStyles } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 
+import { AmountQuestion } from './amount-question';
 import type { EditorProps } from './editor-props';
 import { summaryOf } from './entry-summary';
+import { BalanceEditor, GoalEditor } from './figure-editors';
+import { MissingAccounts } from './missing-accounts';
 import { MoneyEditor } from './money-editor';
-import { HabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
+import { HabitEditor, NewHabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
 import { KIND_TONES } from './transcript';
 import { WorkoutEditor } from './workout-editor';
 
 interface EntryCardProps extends EditorProps<CapturedEntry> {
   open: boolean;
+  /** It was spoken, and its amount has not been corrected. */
+  mayBeMisheard: boolean;
+  /** Shown with the editor: what else its words could be. */
+  otherKinds: ReactNode;
   onToggle: () => void;
   onRemove: () => void;
 }
 
 /** One entry of the preview. It opens in place to be corrected. */
-export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps): ReactNode {
+export function EntryCard({
+  open,
+  mayBeMisheard,
+  otherKinds,
+  onToggle,
+  onRemove,
+  ...props
+}: EntryCardProps): ReactNode {
   const styles = useStyles();
   const { entry, records, errors, onChange } = props;
   const wording = useText();
@@ -56,6 +70,9 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
     .with({ kind: 'task' }, (chosen) => <TaskEditor {...props} entry={chosen} />)
     .with({ kind: 'task-done' }, (chosen) => <TaskDoneEditor {...props} entry={chosen} />)
     .with({ kind: 'workout' }, (chosen) => <WorkoutEditor {...props} entry={chosen} />)
+    .with({ kind: 'new-habit' }, (chosen) => <NewHabitEditor {...props} entry={chosen} />)
+    .with({ kind: 'goal' }, (chosen) => <GoalEditor {...props} entry={chosen} />)
+    .with({ kind: 'balance' }, (chosen) => <BalanceEditor {...props} entry={chosen} />)
     .otherwise((chosen) => <MoneyEditor {...props} entry={chosen} />);
   const asksCurrency = 'amount' in entry && entry.currency === null;
   const [problem] = Object.entries(errors).filter(
@@ -87,11 +104,14 @@ export function EntryCard({ open, onToggle, onRemove, ...props }: EntryCardProps
             </Row>
           </Column>
         )}
+        {'amount' in entry && mayBeMisheard && <AmountQuestion entry={entry} onChange={onChange} />}
+        {'amount' in entry && <MissingAccounts sorts={entry.missingAccounts} />}
         {(open || problem) && (
           <ControlFill value="card">
             <Column gap={space.md} style={styles.more}>
               {open && editor}
               <FieldError error={problem?.[1]} />
+              {open && otherKinds}
               {open && (
                 <Row justify="space-between" wrap>
                   <Button

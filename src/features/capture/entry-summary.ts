@@ -1,19 +1,23 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Scale from 'lucide-react-native/icons/scale';
 import { match } from 'ts-pattern';
 
 import type { CaptureRecords } from '@/data/areas/capture/records';
 import type { previewTick } from '@/data/areas/habits/ticks';
 import type { Day } from '@/domain/calendar/days';
 import type {
+  BalanceEntry,
   CapturedEntry,
+  GoalEntry,
   HabitEntry,
   MoneyEntry,
   Named,
   TaskEntry,
   WorkoutEntry,
 } from '@/domain/capture/entries';
+import { isOwedKind } from '@/domain/money/accounts';
 import { minor, parseAmount } from '@/domain/money/amount';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { XP } from '@/domain/xp/awards';
@@ -38,6 +42,55 @@ function nameOf(records: Named[], id: string | null): string | undefined {
   return records.find((record) => record.id === id)?.name;
 }
 
+function moneyDay(
+  entry: MoneyEntry,
+  { t, format, today }: Pick<Surroundings, 't' | 'format' | 'today'>,
+): string {
+  const day = format.relativeDay(entry.day, today);
+  if (entry.repeat) {
+    return t('capture.firstOn', { day });
+  }
+  return entry.isAwaited
+    ? t(entry.kind === 'income' ? 'capture.expectedOn' : 'capture.dueOn', { day })
+    : day;
+}
+
+function figureIn(currency: string | undefined, figure: string, { format }: Surroundings): string {
+  const parsed =
+    currency &&
+    parseAmount(figure, currency, format.marks, { allowZero: true, allowNegative: true });
+  return parsed && parsed.ok ? format.money(parsed.value, currency) : figure;
+}
+
+function ofGoal(entry: GoalEntry, around: Surroundings): Summary {
+  const { t, format, records, today } = around;
+  const goal = records.goals.find(({ id }) => id === entry.goalId);
+  return {
+    icon: goal?.icon ?? 'piggy-bank',
+    title: goal?.name ?? '',
+    details: [
+      t(entry.isTakenOut ? 'capture.goal.takenOut' : 'capture.goal.putIn'),
+      nameOf(records.accounts, goal?.accountId ?? null),
+      format.relativeDay(entry.day, today),
+    ],
+    value: figureIn(goal?.currency, entry.figure, around),
+  };
+}
+
+function ofBalance(entry: BalanceEntry, around: Surroundings): Summary {
+  const { t, format, records, today } = around;
+  const account = records.accounts.find(({ id }) => id === entry.accountId);
+  return {
+    icon: Scale,
+    title: account?.name ?? t('capture.whichAccount'),
+    details: [
+      t(account && isOwedKind(account.kind) ? 'capture.balance.owed' : 'capture.balance.held'),
+      format.relativeDay(entry.day, today),
+    ],
+    value: figureIn(account?.currency, entry.figure, around),
+  };
+}
+
 function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings): Summary {
   const { kind, currency, note } = entry;
   const category = records.categories.find(({ id }) => id === entry.categoryId);
@@ -52,7 +105,8 @@ function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings)
       kind === 'refund' && note !== '' && t('capture.kinds.refund'),
       category?.name,
       accounts.join(' → '),
-      format.relativeDay(entry.day, today),
+      entry.repeat && format.repeat(entry.repeat),
+      moneyDay(entry, { t, format, today }),
     ],
     value:
       currency && parsed?.ok
@@ -63,6 +117,10 @@ function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings)
 
 function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroundings): Summary {
   const habit = records.habits.find(({ id }) => id === entry.habitId);
+  if (entry.quantity === 0) {
+    const details = [t('capture.notKept'), format.relativeDay(entry.day, today)];
+    return { icon: habit?.icon ?? 'flame', title: habit?.name ?? '', details };
+  }
   const progress = tick && {
     count: format.number(tick.count),
     target: [format.number(tick.target), habit?.unit].filter(Boolean).join(' '),
@@ -93,23 +151,35 @@ function ofTask(entry: TaskEntry, { t, format, records, today }: Surroundings): 
       entry.dueDay && format.relativeDay(entry.dueDay, today),
       entry.dueTime && format.time(entry.dueTime),
       entry.repeat && format.repeat(entry.repeat),
-      nameOf(records.projects, entry.projectId),
+      entry.newProject
+        ? t('capture.newProject', { name: entry.newProject })
+        : nameOf(records.projects, entry.projectId),
     ],
     value: t('capture.priorityShort', { priority: entry.priority ?? DEFAULT_PRIORITY }),
   };
 }
 
 function ofWorkout(entry: WorkoutEntry, { t, format, today, weightUnit }: Surroundings): Summary {
-  const lifts = entry.exercises.map(({ name, sets, reps, weight, unit }) => {
-    const load = weight === null ? '' : ` × ${format.number(weight, 2)} ${unit ?? weightUnit}`;
-    return `${format.capitalize(name)} ${sets} × ${reps}${load}`;
+  const { distance, durationMin } = entry;
+  const lifts = entry.exercises.map(({ name, sets, unit }) => {
+    const runs = sets.map(({ count, reps, weight }) =>
+      [
+        count > 1 && count,
+        reps,
+        weight !== null && `${format.number(weight, 2)} ${unit ?? weightUnit}`,
+      ]
+        .filter(Boolean)
+        .join(' × '),
+    );
+    return `${format.capitalize(name)} ${runs.join(', ')}`;
   });
   return {
     icon: 'dumbbell',
     title: entry.name || t('capture.kinds.workout'),
     details: [
       ...lifts,
-      entry.durationMin !== null && format.duration(entry.durationMin),
+      distance && `${format.number(distance.value, 2)} ${distance.unit}`,
+      durationMin !== null && format.duration(Math.round(durationMin)),
       format.relativeDay(entry.day, today),
     ],
     value: t('capture.xp', { xp: XP.workout }),
@@ -126,5 +196,12 @@ export function summaryOf(entry: CapturedEntry, around: Surroundings): Summary {
       title: nameOf(around.records.tasks, taskId) ?? '',
       details: [around.t('capture.kinds.task-done')],
     }))
+    .with({ kind: 'new-habit' }, ({ name, isDone }) => ({
+      icon: 'flame' as const,
+      title: name,
+      details: [around.t('capture.kinds.new-habit'), isDone && around.t('capture.doneToday')],
+    }))
+    .with({ kind: 'goal' }, (move) => ofGoal(move, around))
+    .with({ kind: 'balance' }, (balance) => ofBalance(balance, around))
     .otherwise((money) => ofMoney(money, around));
 }

@@ -1,9 +1,13 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Scale from 'lucide-react-native/icons/scale';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
+import type { CaptureContext } from '@/domain/capture/entries';
+import { parseLine } from '@/domain/capture/parse-line';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { ListRow } from '@/ui/layout/list-row';
@@ -13,37 +17,60 @@ const EXAMPLES = [
   { name: 'task', icon: ListChecks, tone: 'tasks' },
   { name: 'workout', icon: 'dumbbell', tone: 'workouts' },
   { name: 'habit', icon: 'flame', tone: 'habits' },
+  { name: 'newHabit', icon: 'flame', tone: 'habits' },
   { name: 'income', icon: 'coins', tone: 'money' },
   { name: 'transfer', icon: ArrowLeftRight, tone: 'money' },
+  { name: 'repeat', icon: Repeat, tone: 'money' },
+  { name: 'goal', icon: 'piggy-bank', tone: 'money' },
+  { name: 'balance', icon: Scale, tone: 'money' },
   { name: 'done', icon: CircleCheck, tone: 'tasks' },
   { name: 'several', icon: Sparkles, tone: 'xp' },
 ] as const;
 const STARTERS = 3;
 
-/** What can be said. Tapping an example adds it to the field, and saves nothing. */
-export function Examples({
-  all,
-  onPick,
-}: {
+type Example = (typeof EXAMPLES)[number];
+
+/** Whether Confirm would save it as it stands, with the records that this user has. */
+function works(line: string, context: CaptureContext): boolean {
+  const { entries, skipped } = parseLine(line, context);
+  const isWhole = entries.every(
+    (entry) => entry.kind !== 'transfer' || (entry.toAccountId && !entry.missingAccounts[0]),
+  );
+  return entries.length > 0 && skipped.length === 0 && isWhole;
+}
+
+interface ExamplesProps {
   all: boolean;
+  context: CaptureContext;
   onPick: (text: string) => void;
-}): ReactNode {
+}
+
+/** What can be said. Tapping an example adds it to the field, and saves nothing. */
+export function Examples({ all, context, onPick }: ExamplesProps): ReactNode {
   const { t } = useText();
+  const names = {
+    habit: context.habits[0]?.name ?? '',
+    task: context.tasks[0]?.name ?? '',
+    goal: context.goals?.[0]?.name ?? '',
+    account: context.accounts[0]?.name ?? '',
+  };
+  const lineOf = ({ name }: Example): string => t(`capture.examples.${name}.line`, names);
+  // The starters name no record, and showing them must not wait for the parser.
+  const shown = all
+    ? EXAMPLES.filter((example) => works(lineOf(example), context))
+    : EXAMPLES.slice(0, STARTERS);
   return (
     <Column gap={0}>
-      {EXAMPLES.slice(0, all ? undefined : STARTERS).map(({ name, icon, tone }) => {
-        const line = t(`capture.examples.${name}.line`);
-        return (
-          <ListRow
-            key={name}
-            icon={icon}
-            tone={tone}
-            title={line}
-            subtitle={t(`capture.examples.${name}.about`)}
-            onPress={() => onPick(line)}
-          />
-        );
-      })}
+      {shown.map((example) => (
+        <ListRow
+          key={example.name}
+          icon={example.icon}
+          tone={example.tone}
+          title={lineOf(example)}
+          subtitle={t(`capture.examples.${example.name}.about`)}
+          onPress={() => onPick(lineOf(example))}
+        />
+      ))}
     </Column>
   );
 }

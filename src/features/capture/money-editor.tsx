@@ -8,6 +8,7 @@ import { TextField } from '@/ui/controls/text-field';
 import { CurrencyField } from '@/ui/pickers/currency-picker';
 import { DateField } from '@/ui/pickers/date-picker';
 import { OptionField } from '@/ui/pickers/option-picker';
+import { RepeatField } from '@/ui/pickers/repeat-picker';
 
 import { AmountField } from '../shared/amount-field';
 import { type EditorProps, optionsOf } from './editor-props';
@@ -96,6 +97,15 @@ export function MoneyEditor({
           />
         )}
       </FieldPair>
+      {entry.repeat && (
+        <RepeatField
+          label={t('capture.fields.repeat')}
+          start={entry.day}
+          value={entry.repeat}
+          onChange={(repeat) => set({ repeat })}
+          onClear={() => set({ repeat: null })}
+        />
+      )}
       <TextField
         label={t('capture.fields.note')}
         value={entry.note}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useAppContext } from '@/data/engine/live/live';
-import type { HabitEntry, TaskDoneEntry, TaskEntry } from '@/domain/capture/entries';
+import type { HabitEntry, NewHabitEntry, TaskDoneEntry, TaskEntry } from '@/domain/capture/entries';
 import { DEFAULT_PRIORITY, PRIORITIES } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { Segmented } from '@/ui/controls/segmented';
 import { TextField } from '@/ui/controls/text-field';
+import { SwitchRow } from '@/ui/layout/list-row';
 import { DateField } from '@/ui/pickers/date-picker';
 import { OptionField } from '@/ui/pickers/option-picker';
 import { RepeatField } from '@/ui/pickers/repeat-picker';
@@ -14,6 +15,28 @@ import { TimeField } from '@/ui/pickers/time-picker';
 import { type EditorProps, optionsOf } from './editor-props';
 import { FieldPair } from './field-pair';
 import { NumberField } from './number-field';
+
+/** Stands in the list of projects for the one that a tag will make. */
+const NEW_PROJECT = '#';
+
+export function NewHabitEditor({ entry, errors, onChange }: EditorProps<NewHabitEntry>): ReactNode {
+  const { t } = useText();
+  return (
+    <>
+      <TextField
+        label={t('capture.fields.name')}
+        value={entry.name}
+        error={errors.name}
+        onChangeText={(name) => onChange({ ...entry, name })}
+      />
+      <SwitchRow
+        title={t('capture.doneToday')}
+        value={entry.isDone}
+        onChange={(isDone) => onChange({ ...entry, isDone })}
+      />
+    </>
+  );
+}
 
 export function HabitEditor({
   entry,
@@ -71,6 +94,9 @@ export function TaskEditor({
   const projects = [
     { value: null, label: t('capture.fields.inbox') },
     ...optionsOf(records.projects),
+    ...(entry.newProject
+      ? [{ value: NEW_PROJECT, label: t('capture.newProject', { name: entry.newProject }) }]
+      : []),
   ];
   const dueDay = entry.dueDay ?? today;
   return (
@@ -100,8 +126,10 @@ export function TaskEditor({
         <OptionField<string | null>
           label={t('capture.fields.project')}
           options={projects}
-          value={entry.projectId}
-          onChange={(projectId) => set({ projectId })}
+          value={entry.newProject ? NEW_PROJECT : entry.projectId}
+          onChange={(projectId) =>
+            projectId !== NEW_PROJECT && set({ projectId, newProject: null })
+          }
         />
         <RepeatField
           label={t('capture.fields.repeat')}

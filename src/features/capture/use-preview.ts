@@ -3,9 +3,11 @@ import { useEffect, useMemo, useState } from 'react';
 import type { CaptureRecords } from '@/data/areas/capture/records';
 import { useAppContext } from '@/data/engine/live/live';
 import type { TimeOfDay } from '@/domain/calendar/days';
-import type { CaptureContext, CapturedEntry, Reading } from '@/domain/capture/entries';
+import type { Correction } from '@/domain/capture/corrections';
+import type { CaptureContext, Reading } from '@/domain/capture/entries';
+import { type OfferKind, offersFor } from '@/domain/capture/offers';
 import { parseLine } from '@/domain/capture/parse-line';
-import { type Corrections, type PreviewItem, previewOf } from '@/domain/capture/preview';
+import { type Edit, type PreviewItem, previewOf, withEdit } from '@/domain/capture/preview';
 import { recallCategories } from '@/domain/money/notes';
 import { useText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
@@ -14,18 +16,21 @@ import { useLatest } from '@/ui/use-latest';
 const WARM_UP_MS = 80;
 
 interface Preview {
+  context: CaptureContext;
   reading: Reading;
   items: PreviewItem[];
-  /** Null removes the entry. */
-  correct: (key: string, entry: CapturedEntry | null) => void;
+  correct: (item: PreviewItem, edit: Edit) => void;
   restore: () => void;
+  /** Takes a line that was not understood as this kind of entry, for as long as it is not. */
+  takeAs: (kind: OfferKind) => void;
 }
 
 export function usePreview(text: string, time: TimeOfDay, records: CaptureRecords): Preview {
   const { t, format, language } = useText();
   const { today, settings } = useAppContext();
   const { baseCurrency } = settings;
-  const [corrections, setCorrections] = useState<Corrections>({});
+  const [corrections, setCorrections] = useState<Correction[]>([]);
+  const [taken, takeAs] = useState<OfferKind | null>(null);
   const context = useMemo<CaptureContext>(
     () => ({
       ...records,
@@ -46,14 +51,23 @@ export function usePreview(text: string, time: TimeOfDay, records: CaptureRecord
     const timer = setTimeout(warmUp, WARM_UP_MS);
     return () => clearTimeout(timer);
   }, [warmUp]);
-  const reading = useMemo(() => parseLine(text, { ...context, time }), [text, time, context]);
+  const timed = useMemo(() => ({ ...context, time }), [context, time]);
+  const reading = useMemo(() => {
+    const parsed = parseLine(text, timed);
+    const offer = taken && !parsed.entries[0] ? offersFor(text, timed).get(taken) : undefined;
+    return offer ? { ...parsed, entries: [offer], sources: [text] } : parsed;
+  }, [text, timed, taken]);
+  if (text === '' && (taken || corrections[0])) {
+    takeAs(null);
+    setCorrections([]);
+  }
   return {
+    context: timed,
     reading,
     items: previewOf(reading.entries, corrections, context, records.defaultAccountId),
-    correct: (key, entry) => setCorrections((current) => ({ ...current, [key]: entry })),
-    restore: () =>
-      setCorrections((current) =>
-        Object.fromEntries(Object.entries(current).filter(([, entry]) => entry)),
-      ),
+    correct: (item, edit) =>
+      setCorrections((current) => withEdit(reading.entries, current, item, edit)),
+    restore: () => setCorrections((current) => current.filter(({ changes }) => changes)),
+    takeAs,
   };
 }

@@ -1,4 +1,5 @@
 import { activeHabits } from '@/data/areas/habits/histories';
+import { type Goal, listGoals } from '@/data/areas/money/goals/queries';
 import { entryChoices, knownNotes } from '@/data/areas/money/ledger/recent';
 import type { Account, Category } from '@/data/areas/money/lists';
 import { listProjects } from '@/data/areas/tasks/projects';
@@ -14,18 +15,20 @@ export interface CaptureRecords {
   tasks: Named[];
   projects: Named[];
   accounts: Account[];
+  goals: Goal[];
   categories: Category[];
   notes: KnownNote[];
   defaultAccountId: string | null;
 }
 
 export async function captureRecords(db: Reader): Promise<CaptureRecords> {
-  const [habits, tasks, projects, choices, notes] = await Promise.all([
+  const [habits, tasks, projects, choices, notes, goals] = await Promise.all([
     activeHabits(db),
     openTasks(db),
     listProjects(db),
     entryChoices(db),
     knownNotes(db),
+    listGoals(db),
   ]);
   return {
     habits,
@@ -33,6 +36,7 @@ export async function captureRecords(db: Reader): Promise<CaptureRecords> {
     projects,
     accounts: choices.accounts.filter(({ archived }) => !archived),
     categories: choices.categories.filter(({ archived }) => !archived),
+    goals: goals.filter(({ archived }) => !archived),
     notes,
     defaultAccountId: choices.defaultAccountId,
   };

@@ -1,10 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { createHabit } from '@/data/areas/habits/actions';
+import { createGoal } from '@/data/areas/money/goals/actions';
+import { listGoals } from '@/data/areas/money/goals/queries';
+import { createAccount } from '@/data/areas/money/ledger/accounts';
 import { createTask } from '@/data/areas/tasks/actions';
 import { openTestApp, type TestApp } from '@/data/testing/test-app';
 import { parseLine } from '@/domain/capture/parse-line';
 import { previewOf } from '@/domain/capture/preview';
+import { minor } from '@/domain/money/amount';
 import { recallCategories } from '@/domain/money/notes';
 
 import { captureRecords } from './records';
@@ -26,7 +30,7 @@ async function captureOf(
     marks,
     recall: recallCategories(records.notes),
   };
-  const items = previewOf(parseLine(text, context).entries, {}, context, records.defaultAccountId);
+  const items = previewOf(parseLine(text, context).entries, [], context, records.defaultAccountId);
   return { entries: items.map(({ entry }) => entry), source, marks };
 }
 
@@ -85,4 +89,61 @@ test('the free plan confirms ten spoken lines a day, and any number of typed one
   expect(await app.read(voiceCapturesLeft)).toBe(10);
   await app.setPlan('pro');
   expect(await app.read(voiceCapturesLeft)).toBeNull();
+});
+
+async function say(app: TestApp, text: string): Promise<void> {
+  await app.act(saveCapture, await captureOf(app, text, 'manual'));
+}
+
+test('a repeat posts from its first day to its end, and an invoice waits without moving money', async () => {
+  const app = await openTestApp();
+  await say(app, 'netflix 15.99 every month until February 20');
+  await say(app, 'invoiced Berlin 2000 due Feb 1');
+  await app.openOn('2027-04-10');
+  expect(await app.read((db) => db.rows('transactions', { orderBy: 'day' }))).toMatchObject([
+    { note: 'Netflix', amount: 1599, day: '2027-01-06' },
+    { note: 'Netflix', amount: 1599, day: '2027-02-06' },
+  ]);
+  expect(await app.read((db) => db.rows('repeats', { where: "type = 'income'" }))).toMatchObject([
+    { note: 'Berlin', amount: 200_000, startsOn: '2027-02-01', postsItself: false },
+  ]);
+});
+
+test("a goal is added to and taken from, and a card's stated balance is what is owed", async () => {
+  const app = await openTestApp();
+  await app.act(createGoal, { name: 'Vacation', target: minor(100_000), currency: 'USD' });
+  await app.act(createAccount, { name: 'Visa', kind: 'card', currency: 'USD' });
+  await say(app, 'put 50 toward my vacation goal, took 20 from my vacation goal');
+  await say(app, 'I owe 450 on the visa, cash balance is 80');
+  expect(await app.read(listGoals)).toMatchObject([{ saved: 3000 }]);
+  expect(await app.read((db) => db.rows('stated_balances', { orderBy: 'amount' }))).toMatchObject([
+    { amount: -45_000 },
+    { amount: 8000 },
+  ]);
+  expect(await app.read((db) => db.rows('transactions'))).toEqual([]);
+});
+
+test('a run is saved with its distance and seconds, and a new tag makes one project', async () => {
+  const app = await openTestApp();
+  await say(app, 'ran 5k in 27:30');
+  await say(app, 'add task send quote #Acme and add task call Bo #acme');
+  expect(await app.read((db) => db.rows('workout_entries'))).toMatchObject([
+    { exerciseId: 'running' },
+  ]);
+  expect(await app.read((db) => db.rows('workout_sets'))).toMatchObject([
+    { distance: 5, distanceUnit: 'km', seconds: 1650 },
+  ]);
+  const [project, ...more] = await app.read((db) => db.rows('projects'));
+  expect([project?.name, more]).toEqual(['Acme', []]);
+  expect(await app.read((db) => db.rows('tasks', { orderBy: 'title' }))).toMatchObject([
+    { title: 'Call Bo', projectId: project?.id },
+    { title: 'Send quote', projectId: project?.id },
+  ]);
+});
+
+test('a cup of water is one of eight glasses', async () => {
+  const app = await openTestApp();
+  await app.act(createHabit, { name: 'Drink water', unit: 'glasses', target: 8 });
+  await say(app, 'drank a cup of water');
+  expect(await app.read((db) => db.rows('habit_ticks'))).toMatchObject([{ quantity: 1 }]);
 });

@@ -1,22 +1,19 @@
 import { match } from 'ts-pattern';
-import * as v from 'valibot';
 
-import { tickHabit } from '@/data/areas/habits/ticks';
-import { addTransaction } from '@/data/areas/money/ledger/transactions';
-import { createTask } from '@/data/areas/tasks/actions';
+import { createHabit } from '@/data/areas/habits/actions';
+import { setHabitTotal, tickHabit } from '@/data/areas/habits/ticks';
 import { completeTask } from '@/data/areas/tasks/completion';
+import { addTypedTask } from '@/data/areas/tasks/typed';
 import { logWorkout } from '@/data/areas/workouts/named';
 import type { Change } from '@/data/engine/store/change';
-import type { CapturedEntry, MoneyEntry, WorkoutEntry } from '@/domain/capture/entries';
+import type { CapturedEntry, NewHabitEntry } from '@/domain/capture/entries';
 import type { NumberMarks } from '@/domain/decimal';
-import { parseAmount } from '@/domain/money/amount';
 import { Refused, refuseField } from '@/domain/refusal';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
-import { integerRule, validate } from '@/domain/validation';
 
+import { saveBalance, saveGoalMove, saveMoney } from './save-money';
 import { countVoiceCapture } from './voice-limit';
-
-const SETS = v.object({ sets: integerRule(1, 100) });
+import { namedWorkout } from './workout';
 
 export interface Capture {
   entries: CapturedEntry[];
@@ -24,51 +21,35 @@ export interface Capture {
   marks: NumberMarks;
 }
 
-function saveMoney(
+async function saveNewHabit(change: Change, { name, isDone }: NewHabitEntry): Promise<void> {
+  const { id } = await createHabit(change, { name });
+  if (isDone) {
+    await tickHabit(change, id);
+  }
+}
+
+function saveEntry(
   change: Change,
-  entry: MoneyEntry,
+  entry: CapturedEntry,
   { source, marks }: Capture,
 ): Promise<unknown> {
-  const currency = entry.currency ?? refuseField('currency', { code: 'required' });
-  const amount = parseAmount(entry.amount, currency, marks);
-  const { kind, toAccountId, categoryId, day, note } = entry;
-  return addTransaction(change, {
-    type: kind,
-    amount: amount.ok ? amount.value : refuseField('amount', amount.problem),
-    currency,
-    accountId: entry.accountId ?? '',
-    toAccountId,
-    categoryId,
-    day,
-    note,
-    source,
-  });
-}
-
-function saveWorkout(change: Change, entry: WorkoutEntry, { source }: Capture): Promise<unknown> {
-  const exercises = entry.exercises.map(({ name, sets, reps, weight, unit }) => ({
-    name,
-    sets: Array.from({ length: validate(SETS, { sets }).sets }, () => ({
-      reps,
-      weight,
-      weightUnit: unit ?? undefined,
-    })),
-  }));
-  const { name, day, durationMin } = entry;
-  return logWorkout(change, { name: name || null, day, durationMin, exercises, source });
-}
-
-function saveEntry(change: Change, entry: CapturedEntry, capture: Capture): Promise<unknown> {
   return match(entry)
     .with({ kind: 'habit' }, ({ habitId, day, quantity }) =>
-      tickHabit(change, habitId, day, quantity),
+      quantity === 0
+        ? setHabitTotal(change, habitId, day, 0)
+        : tickHabit(change, habitId, day, quantity),
     )
+    .with({ kind: 'new-habit' }, (habit) => saveNewHabit(change, habit))
     .with({ kind: 'task' }, ({ kind: _, priority, ...task }) =>
-      createTask(change, { ...task, priority: priority ?? DEFAULT_PRIORITY }),
+      addTypedTask(change, { ...task, priority: priority ?? DEFAULT_PRIORITY }),
     )
     .with({ kind: 'task-done' }, ({ taskId }) => completeTask(change, taskId))
-    .with({ kind: 'workout' }, (workout) => saveWorkout(change, workout, capture))
-    .otherwise((money) => saveMoney(change, money, capture));
+    .with({ kind: 'workout' }, (workout) =>
+      logWorkout(change, { ...namedWorkout(workout), source }),
+    )
+    .with({ kind: 'goal' }, (move) => saveGoalMove(change, move, marks))
+    .with({ kind: 'balance' }, (balance) => saveBalance(change, balance, marks))
+    .otherwise((money) => saveMoney(change, money, marks, source));
 }
 
 /** Saves all the entries of a line or none. A problem's field starts with its entry: `1.amount`. */

@@ -1,4 +1,5 @@
 import { readCurrency } from '../amounts';
+import { merchantEnd } from '../digit-names';
 import type { Line } from '../line';
 import { readCount, readNumber } from '../numbers';
 import { once } from '../once';
@@ -53,7 +54,7 @@ function readCardinal(line: Line, start: number): DatePart | null {
     return null;
   }
   const isArticle = !digits && !readNumber(line, start);
-  if (isArticle && !line.find('period', count.end)) {
+  if ((isArticle && !line.find('period', count.end)) || (digits && merchantEnd(line, start))) {
     return null;
   }
   const end = line.tokens[count.end]?.glued ? line.skip('ordinalEnding', count.end) : count.end;

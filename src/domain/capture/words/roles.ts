@@ -4,6 +4,37 @@ import type { PhraseList } from '../phrases';
 
 type ByValue<Value extends string | number = number> = Partial<Record<Value, PhraseList>>;
 
+export type Measure =
+  | 'kg'
+  | 'lb'
+  | 'km'
+  | 'mi'
+  | 'm'
+  | 'yd'
+  | 'laps'
+  | 'glass'
+  | 'bottle'
+  | 'litre'
+  | 'ml'
+  | 'oz'
+  | 'times'
+  | 'seconds'
+  | 'percent'
+  | 'other';
+
+export type RepeatName =
+  | 'day'
+  | 'weekdays'
+  | 'weekends'
+  | 'week'
+  | 'fortnight'
+  | 'halfMonth'
+  | 'month'
+  | 'twoMonths'
+  | 'quarter'
+  | 'halfYear'
+  | 'year';
+
 /** The words from which numbers, dates, times and measures are built. */
 export interface QuantityWords {
   number: ByValue;
@@ -20,7 +51,11 @@ export interface QuantityWords {
   /** Leads the cents: "tres con cincuenta". */
   withCents: PhraseList;
   ordinalEnding: PhraseList;
-  measure: ByValue<'kg' | 'lb' | 'distance' | 'portion' | 'other'>;
+  measure: ByValue<Measure>;
+  /** A distance with a name, by its kilometres. */
+  race: ByValue;
+  /** Leads a weight that is lifted. */
+  atWeight: PhraseList;
   minutes: ByValue;
   by: PhraseList;
   sets: PhraseList;
@@ -53,7 +88,28 @@ export interface QuantityWords {
   afterHour: ByValue;
   beforeHour: ByValue;
   every: PhraseList;
-  repeats: ByValue<'day' | 'week' | 'fortnight' | 'month' | 'year' | 'weekdays'>;
+  repeats: ByValue<RepeatName>;
+  /** "Other" in "every other week", by the interval. */
+  alternate: ByValue;
+  /** May stand before the days of a repeat: "on the", "los días". */
+  repeatLead: PhraseList;
+  lastOne: PhraseList;
+  workingDay: PhraseList;
+  ofTheMonth: PhraseList;
+  /** Leads the last day of a repeat. */
+  until: PhraseList;
+  /** Leads how long a repeat lasts. */
+  during: PhraseList;
+  /** Leads the day on which money is to be paid. */
+  due: PhraseList;
+  /** Leads a date that a task is about, and is not due on. */
+  aboutDate: PhraseList;
+  /** Adds a percent to a price. Some words do so only with its name, such as "tip". */
+  plus: ByValue<'certain' | 'named'>;
+  surcharge: PhraseList;
+  surchargeGlue: PhraseList;
+  /** Says that a tip or tax is in the price already. */
+  included: PhraseList;
   priority: ByValue;
 }
 
@@ -94,8 +150,8 @@ export interface CueWords {
   outlay: PhraseList;
   /** May stand between a verb and its amount: "paid Sam back 20". */
   particle: PhraseList;
-  /** Makes an amount a rate, which describes a custom and no single payment. */
-  rate: PhraseList;
+  /** Makes an amount a rate, by how often it repeats; under '' it does not. */
+  rate: ByValue<RepeatName | ''>;
   /** Makes "pounds" a weight. */
   bodyWeight: PhraseList;
   /** Things that are paid for, and also known by a number: "flight 815". */
@@ -132,6 +188,21 @@ export interface CueWords {
   sent: PhraseList;
   refund: PhraseList;
   moved: PhraseList;
+  /** Puts money by, so that it is never an expense. */
+  setAside: PhraseList;
+  contributed: PhraseList;
+  towards: PhraseList;
+  goalNoun: PhraseList;
+  /** Money was asked for, and has not come yet. */
+  billed: PhraseList;
+  balance: PhraseList;
+  /** Says what an account holds without the word "balance". */
+  holds: PhraseList;
+  owes: PhraseList;
+  /** Makes a balance negative. */
+  below: PhraseList;
+  /** May come with a balance without changing it. */
+  balanceGlue: PhraseList;
   withdrew: PhraseList;
   deposited: PhraseList;
   /** Ways to speak of an account without its name. */
@@ -149,7 +220,16 @@ export interface CueWords {
   toList: PhraseList;
   titleLead: PhraseList;
   chore: PhraseList;
+  /** With a day, it is a task without any verb. */
+  event: PhraseList;
   projectNoun: PhraseList;
+  newHabit: PhraseList;
+  /** Opens the name of a habit of not doing something; `freeOf` closes one. */
+  avoids: PhraseList;
+  freeOf: PhraseList;
+  /** Says that such a habit was not kept. */
+  broke: PhraseList;
+  consumed: PhraseList;
   did: PhraseList;
   went: PhraseList;
   /** Words that may come with a habit or a workout without changing it. */
@@ -157,7 +237,8 @@ export interface CueWords {
   trained: PhraseList;
   /** A workout only when little else is said. By the name it gets; under '' it keeps its own. */
   sport: ByValue<string>;
-  exercise: PhraseList;
+  /** By whether it is done with a weight. */
+  exercise: ByValue<'loaded' | 'either' | 'bodyweight'>;
 }
 
 export type Role = keyof QuantityWords | keyof CueWords;

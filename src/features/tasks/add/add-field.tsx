@@ -3,8 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { createTask, type Task } from '@/data/areas/tasks/actions';
+import type { Task } from '@/data/areas/tasks/actions';
 import { listProjects } from '@/data/areas/tasks/projects';
+import { addTypedTask, type TypedTask } from '@/data/areas/tasks/typed';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type * as TaskLine from '@/domain/capture/task-line';
 import { firstDayOf } from '@/domain/tasks/order';
@@ -46,7 +47,7 @@ export function AddField({ defaults, autoFocus, onDirtyChange }: AddFieldProps):
   const [parser, setParser] = useState<typeof TaskLine | null>(null);
   const [typedAt, setTypedAt] = useState(currentTime);
   const [line, setLine] = useState(BLANK);
-  const add = useAction(createTask, { message: addedMessage, undo: true });
+  const add = useAction(addTypedTask, { message: addedMessage, undo: true });
   const { title: titleError, ...otherErrors } = add.errors;
 
   const typed = line.text.trim();
@@ -60,10 +61,12 @@ export function AddField({ defaults, autoFocus, onDirtyChange }: AddFieldProps):
     return { fields: lineFields(said, line.picked, defaults, today), understood: saysMore };
   }
 
-  function addedMessage(task: Task): string {
+  function addedMessage(task: Task, { newProject }: TypedTask): string {
     const day = firstDayOf(task);
     const project =
-      projects.find(({ id }) => id === task.projectId)?.name ?? t('tasks.views.inbox');
+      projects.find(({ id }) => id === task.projectId)?.name ??
+      newProject ??
+      t('tasks.views.inbox');
     const where = day ? `${format.relativeDay(day, today)} · ${project}` : project;
     return t('tasks.add.added', { where });
   }

@@ -8,7 +8,7 @@ import Quote from 'lucide-react-native/icons/quote';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 
-import { ensureProject, type Project } from '@/data/areas/tasks/projects';
+import type { Project } from '@/data/areas/tasks/projects';
 import { useAppContext } from '@/data/engine/live/live';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
@@ -19,13 +19,9 @@ import { OptionPicker } from '@/ui/pickers/option-picker';
 import { RepeatPicker } from '@/ui/pickers/repeat-picker';
 import { TimePicker } from '@/ui/pickers/time-picker';
 
-import { useAction } from '../../shared/use-action';
 import { priorityOptions, projectOptions } from '../options';
 import { priorityTone } from '../wording';
 import type { LineFields } from './line-fields';
-
-/** Not a number such as "#12". */
-const UNKNOWN_TAG = /\s#([^\s\d#][^\s#.,;:!?]{0,29})(?=\s|$)/;
 
 interface FieldChipsProps {
   fields: LineFields;
@@ -47,11 +43,8 @@ export function FieldChips({
   const { t, format } = useText();
   const { today } = useAppContext();
   const [picking, setPicking] = useState<keyof LineFields | null>(null);
-  const { dueDay, dueTime, priority, projectId, repeat } = fields;
+  const { dueDay, dueTime, priority, projectId, newProject, repeat } = fields;
   const project = projects.find(({ id }) => id === projectId);
-  // Once the project exists, the line is read again and the tag finds it.
-  const tag = project || literal ? undefined : UNKNOWN_TAG.exec(fields.title)?.[1];
-  const create = useAction(ensureProject);
   const names = {
     dueDay: t('tasks.form.dueDay'),
     dueTime: t('common.time'),
@@ -86,18 +79,16 @@ export function FieldChips({
         selected={priority !== DEFAULT_PRIORITY}
       />
       <Chip
-        {...chip('projectId', project?.name ?? t('tasks.views.inbox'))}
-        icon={project ? Hash : Inbox}
+        {...chip(
+          'projectId',
+          newProject
+            ? t('tasks.add.createProject', { name: newProject })
+            : (project?.name ?? t('tasks.views.inbox')),
+        )}
+        icon={newProject ? Plus : project ? Hash : Inbox}
         tone={project?.color}
-        selected={project !== undefined}
+        selected={project !== undefined || newProject !== null}
       />
-      {tag !== undefined && (
-        <Chip
-          icon={Plus}
-          label={t('tasks.add.createProject', { name: tag })}
-          onPress={() => void create.run({ name: tag })}
-        />
-      )}
       {literal !== undefined && (
         <Chip
           role="checkbox"

@@ -2,11 +2,15 @@ import type { TaskFields } from '@/data/areas/tasks/actions';
 import type { Day } from '@/domain/calendar/days';
 import { DEFAULT_PRIORITY, settleSchedule } from '@/domain/tasks/schedule';
 
-export type LineFields = Omit<TaskFields, 'note' | 'repeatFromCompletion'>;
+export type LineFields = Omit<TaskFields, 'note' | 'repeatFromCompletion'> & {
+  newProject: string | null;
+};
 
 /** What a typed line says, with null where it is silent. */
 type Said = { title: string } & {
-  [Name in 'dueDay' | 'dueTime' | 'priority' | 'projectId' | 'repeat']?: LineFields[Name] | null;
+  [Name in 'dueDay' | 'dueTime' | 'priority' | 'projectId' | 'newProject' | 'repeat']?:
+    | LineFields[Name]
+    | null;
 };
 
 /** A chip that was picked wins over the line, and the line over the list it was typed in. */
@@ -24,7 +28,8 @@ export function lineFields(
     dueDay: implied ? null : (said.dueDay ?? defaults.dueDay ?? null),
     dueTime: said.dueTime ?? null,
     priority: said.priority ?? DEFAULT_PRIORITY,
-    projectId: said.projectId ?? defaults.projectId ?? null,
+    projectId: said.newProject ? null : (said.projectId ?? defaults.projectId ?? null),
+    newProject: 'projectId' in picked ? null : (said.newProject ?? null),
     repeat: said.repeat ?? null,
     plannedDay,
     ...picked,

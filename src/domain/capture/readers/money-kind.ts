@@ -1,14 +1,14 @@
 import { match, P } from 'ts-pattern';
 
-import { isAll, isSameAccount, paidCard } from './accounts';
-import { type Clause, is } from './clause';
-import type { MoneyEntry } from './entries';
-import { isPast } from './names';
-import { once } from './once';
-import { isHeadline, isNoPayment, isSum, namesIncome } from './prices';
+import { isAll, isSameAccount, paidCard } from '../accounts';
+import { type Clause, is } from '../clause';
+import type { MoneyEntry } from '../entries';
+import { isPast } from '../names';
+import { once } from '../once';
+import { isHeadline, isNoPayment, isSum, namesIncome } from '../prices';
+import type { Unit } from '../units';
+import type { Role } from '../words/roles';
 import { kindWithoutVerb, type MoneyClause, wordsBesideAccounts } from './shorthand';
-import type { Unit } from './units';
-import type { Role } from './words/roles';
 
 /** Where a clause has several, the earlier one here decides. */
 // prettier-ignore
@@ -113,8 +113,6 @@ function factsOf(money: MoneyClause, verb: Verb) {
       namesIncome(clause) &&
       clause.categories.some(({ end, vague }) => !vague && end <= verb.unit.start),
     byPayer: is(clause.previous(verb.unit), 'payer') && !is(next, 'on'),
-    /** "Saved 15 on groceries". */
-    thrift: /^(sav|ahorr)/.test(clause.line.word(verb.unit.start)),
     toSomeone: accounts.length === 0 && /^(a|al|to)$/.test(after),
     fromAccount,
     forSomething: is(next, 'on'),
@@ -196,7 +194,6 @@ export function kindOf(money: MoneyClause): MoneyEntry['kind'] | null {
         onlyAccounts ? 'transfer' : 'expense',
       ),
     )
-    .with({ role: 'moved', thrift: true }, () => null)
     .with({ role: 'moved' }, () =>
       when(
         known

@@ -1,8 +1,8 @@
-import { type AccountMention, isAll, paidCard } from './accounts';
-import { readCurrency } from './amounts';
-import { type Clause, is, overlaps } from './clause';
-import type { MoneyEntry } from './entries';
-import { isPast } from './names';
+import { type AccountMention, isAll, paidCard } from '../accounts';
+import { readCurrency } from '../amounts';
+import { type Clause, is, overlaps } from '../clause';
+import type { MoneyEntry } from '../entries';
+import { isPast } from '../names';
 import {
   type AmountUnit,
   isHeadline,
@@ -11,8 +11,8 @@ import {
   isSum,
   namesIncome,
   pricesIn,
-} from './prices';
-import type { Unit } from './units';
+} from '../prices';
+import type { Unit } from '../units';
 
 export interface MoneyClause {
   clause: Clause;
@@ -109,6 +109,7 @@ function isShorthand(money: MoneyClause): boolean {
   // "A table for 2" and "la luz a 50" are not prices.
   const isPriceWord =
     namesIncome(clause) ||
+    is(clause.next(price), 'each') ||
     (is(before, 'price') && !is(before, 'to') && price.amount.value > MAX_PARTY);
   const isSetting =
     is(before, 'small') &&
@@ -116,7 +117,12 @@ function isShorthand(money: MoneyClause): boolean {
     !isPriceWord;
   // One plain word and a number is how people note a purchase, whatever the word.
   const isYear = /^(19|20)\d[1-9]$/.test(price.amount.digits ?? '');
-  const isNoted = clause.body.length === 2 && !opens && !isYear && words[0]?.roles.length === 0;
+  const isNoted =
+    clause.body.filter(({ kind }) => kind !== 'surcharge').length === 2 &&
+    !opens &&
+    !isYear &&
+    words[0]?.roles.length === 0 &&
+    !/...ed$/.test(clause.textOf(words));
   return !isSetting && isAlone && (known ? strange.length <= 2 + Number(leads) : isNoted);
 }
 

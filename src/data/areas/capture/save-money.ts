@@ -1,0 +1,72 @@
+import { contribute, withdraw } from '@/data/areas/money/goals/entries';
+import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { setBalance } from '@/data/areas/money/stated/actions';
+import type { Change } from '@/data/engine/store/change';
+import { MONTHLY, type Repeat } from '@/domain/calendar/repeat';
+import type { BalanceEntry, GoalEntry, MoneyEntry } from '@/domain/capture/entries';
+import type { NumberMarks, Parsed } from '@/domain/decimal';
+import { isOwedKind } from '@/domain/money/accounts';
+import { type Minor, minor, parseAmount } from '@/domain/money/amount';
+import { refuseField } from '@/domain/refusal';
+
+/** An invoice or a single bill waits to be confirmed, as a repeat's does. */
+const ONCE: Repeat = { ...MONTHLY, times: 1 };
+
+function accepted(amount: Parsed<Minor>): Minor {
+  return amount.ok ? amount.value : refuseField('amount', amount.problem);
+}
+
+export function saveMoney(
+  change: Change,
+  entry: MoneyEntry,
+  marks: NumberMarks,
+  source: 'manual' | 'voice',
+): Promise<unknown> {
+  const { kind, toAccountId, categoryId, day, repeat, isAwaited, note } = entry;
+  const currency = entry.currency ?? refuseField('currency', { code: 'required' });
+  const amount = accepted(parseAmount(entry.amount, currency, marks));
+  const content = {
+    type: kind,
+    amount,
+    currency,
+    accountId: entry.accountId ?? '',
+    toAccountId,
+    categoryId,
+    note,
+  };
+  return repeat || isAwaited
+    ? createRepeat(change, {
+        ...content,
+        schedule: repeat ?? ONCE,
+        nextOn: day,
+        postsItself: !isAwaited,
+      })
+    : addTransaction(change, { ...content, day, source });
+}
+
+export async function saveGoalMove(
+  change: Change,
+  { goalId, figure, isTakenOut, day }: GoalEntry,
+  marks: NumberMarks,
+): Promise<void> {
+  const { currency } = await change.get('goals', goalId);
+  const amount = accepted(parseAmount(figure, currency, marks));
+  await (isTakenOut ? withdraw : contribute)(change, goalId, { amount, day });
+}
+
+export async function saveBalance(
+  change: Change,
+  { accountId, figure, day }: BalanceEntry,
+  marks: NumberMarks,
+): Promise<void> {
+  const { id, kind, currency } = await change.get(
+    'accounts',
+    accountId ?? refuseField('accountId', { code: 'required' }),
+    'accountId',
+  );
+  const shown = accepted(
+    parseAmount(figure, currency, marks, { allowZero: true, allowNegative: true }),
+  );
+  await setBalance(change, id, isOwedKind(kind) ? minor(0 - shown) : shown, { day });
+}
