@@ -91,3 +91,24 @@ def test_a_deleted_vault_is_not_re_created_by_an_append(ana, vault, database):
     assert ana.refusal("PUT", f"{vault}/batches/1", b"sealed") == "vault_not_found"
     assert ana.get("/vault")["vault"] is None
     assert database.value("SELECT count(*) FROM vault_batches") == 0
+
+
+def test_a_pull_names_the_batch_that_it_follows(ana, vault):
+    ana.call("PUT", f"{vault}/batches/1", bytes(range(20)))
+    pulls = [ana.send("GET", f"{vault}/batches?since={since}").headers for since in (1, 2)]
+    assert [headers["Vault-Mark"] for headers in pulls] == [bytes(range(4, 20)).hex(), "none"]
+    assert pulls[0]["Vault-Usage"] == f"20/{20 * MEGABYTE}"
+
+
+def test_older_batches_are_dropped_only_once_the_snapshot_is_whole(ana, vault):
+    for sequence, sealed in enumerate([b"old", b"older", b"snap", b"shot"], 1):
+        ana.call("PUT", f"{vault}/batches/{sequence}", sealed)
+    drop = f"{vault}/batches?before=3"
+    ana.call("DELETE", f"{drop}&last=5&mark={b'shot'.hex()}")
+    ana.call("DELETE", f"{drop}&last=4&mark={b'other'.hex()}")
+    assert ana.refusal("DELETE", f"{drop}&last=2&mark={b'older'.hex()}") == "invalid_request"
+    assert len(pull(ana, vault, 0)[1]) == 4
+    for _ in range(2):
+        ana.call("DELETE", f"{drop}&last=4&mark={b'shot'.hex()}")
+    assert pull(ana, vault, 0) == pull(ana, vault, 1) == (4, {3: b"snap", 4: b"shot"})
+    assert ana.call("PUT", f"{vault}/batches/5", b"new")["vault"]["usedBytes"] == 11

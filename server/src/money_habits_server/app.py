@@ -60,7 +60,7 @@ def create_app() -> Litestar:
     cors = CORSConfig(
         allow_origins=settings.app_origins,
         allow_headers=["Authorization", "Content-Type"],
-        expose_headers=["Retry-After", vault.HEAD_HEADER],
+        expose_headers=["Retry-After", *vault.PAGE_HEADERS],
         max_age=7200,
     )
     return Litestar(

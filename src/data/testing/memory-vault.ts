@@ -1,15 +1,19 @@
-import { createSealer } from '@/data/transfer/sync/batch-format';
+import { createSealer, markOf } from '@/data/transfer/sync/batch-format';
 import { joinVault } from '@/data/transfer/sync/position';
-import { syncWithVault, type Vault } from '@/data/transfer/sync/sync';
+import type { Vault, VaultPage } from '@/data/transfer/sync/run';
+import { syncWithVault } from '@/data/transfer/sync/sync';
 
 import { nodeCipher } from './node-cipher';
 import type { TestApp } from './test-app';
 
 const BATCHES_PER_PULL = 3;
+const QUOTA_BYTES = 200_000_000;
 
-/** The server's two rules for a vault, in memory, so that tests can steer races and faults. */
+/** The server's rules for a vault, in memory, so that tests can steer races and faults. */
 export class MemoryVault implements Vault {
-  readonly batches: Uint8Array[] = [];
+  batches: Uint8Array[] = [];
+  /** How many batches snapshots have replaced. */
+  dropped = 0;
   readonly id: string;
   readonly key = new Uint8Array(16).fill(7);
 
@@ -17,28 +21,62 @@ export class MemoryVault implements Vault {
     this.id = id;
   }
 
-  async pull(after: number): ReturnType<Vault['pull']> {
+  get head(): number {
+    return this.dropped + this.batches.length;
+  }
+
+  get usedBytes(): number {
+    return this.batches.reduce((sum, { length }) => sum + length, 0);
+  }
+
+  async pull(after: number): Promise<VaultPage> {
+    const start = Math.max(after - this.dropped, 0);
     return {
-      head: this.batches.length,
-      batches: this.batches.slice(after, after + BATCHES_PER_PULL),
+      head: this.head,
+      first: this.dropped + start + 1,
+      batches: this.batches.slice(start, start + BATCHES_PER_PULL),
+      mark: this.markAt(after),
+      usage: { usedBytes: this.usedBytes, quotaBytes: QUOTA_BYTES },
     };
   }
 
   async append(sequence: number, bytes: Uint8Array): Promise<boolean> {
-    const isNext = sequence === this.batches.length + 1;
+    const isNext = sequence === this.head + 1;
     if (isNext) {
       this.batches.push(bytes);
     }
     return isNext;
   }
 
-  /** Syncs a device, through a faulty network or with another key if given. */
-  async sync(app: TestApp, { vault = this as Vault, key = this.key } = {}): Promise<void> {
+  async dropBefore(first: number, last: number, mark: string): Promise<void> {
+    if (this.markAt(last) === mark) {
+      this.dropped += this.batches.splice(0, first - 1 - this.dropped).length;
+    }
+  }
+
+  /** Returns a function that puts the vault back as it is now. */
+  dump(): () => void {
+    const held = { batches: [...this.batches], dropped: this.dropped };
+    return () => Object.assign(this, held, { batches: [...held.batches] });
+  }
+
+  /** Syncs a device, with another key or with some calls going wrong if given. */
+  async sync(app: TestApp, { vault = {} as Partial<Vault>, key = this.key } = {}): Promise<void> {
     await app.act(joinVault, this.id);
     await syncWithVault({
       store: app.store,
-      vault,
+      vault: {
+        pull: (...args) => this.pull(...args),
+        append: (...args) => this.append(...args),
+        dropBefore: (...args) => this.dropBefore(...args),
+        ...vault,
+      },
       sealer: createSealer(nodeCipher, key, this.id),
     });
+  }
+
+  private markAt(sequence: number): string | null {
+    const batch = this.batches[sequence - this.dropped - 1];
+    return batch ? markOf(batch) : null;
   }
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SyncProgress } from '@/data/transfer/sync/sync';
+import type { SyncProgress } from '@/data/transfer/sync/run';
 
 export interface Activity {
   phase: 'idle' | 'syncing' | 'offline' | 'failed';

@@ -11,11 +11,16 @@ from money_habits_server.access import Call
 from money_habits_server.vault import service
 from money_habits_server.vault.schemas import NewVault, VaultStatus
 
-HEAD_HEADER = "Vault-Head"
+PAGE_HEADERS = {
+    "Vault-Head": "The last batch's number.",
+    "Vault-Mark": "The last 16 bytes of batch `since` in hex, or `none` if it is not held.",
+    "Vault-Usage": "The bytes used and the quota, with a slash between them.",
+}
 _BINARY = "application/octet-stream"
 _LARGEST_NUMBER = 2**31 - 1
 
 VaultId = Annotated[UUID, PathParameter(name="vaultId")]
+BatchNumber = Annotated[int, QueryParameter(ge=1, le=_LARGEST_NUMBER)]
 
 
 @dataclass
@@ -77,7 +82,8 @@ async def append_batch(
     operation_id="pullBatches",
     media_type=_BINARY,
     response_headers=[
-        ResponseHeader(HEAD_HEADER, documentation_only=True, description="The last batch's number.")
+        ResponseHeader(name, documentation_only=True, description=description)
+        for name, description in PAGE_HEADERS.items()
     ],
 )
 async def pull_batches(
@@ -88,10 +94,32 @@ async def pull_batches(
     """The batches after `since`, up to 500 or 8 MB of them. Ask again until the head is reached.
 
     Each is its number and its length, as big-endian 32-bit integers, and then its bytes.
+    Batches that were dropped are skipped.
     Refusals: vault_not_found, vault_replaced.
     """
     page = await service.read_page(request.pool, request.user.id, vault_id, since)
-    return Response(page.frames, media_type=_BINARY, headers={HEAD_HEADER: str(page.head)})
+    headers = {
+        "Vault-Head": str(page.vault.head),
+        "Vault-Mark": page.mark or "none",
+        "Vault-Usage": f"{page.vault.used_bytes}/{request.services.settings.vault_quota_bytes}",
+    }
+    return Response(page.frames, media_type=_BINARY, headers=headers)
 
 
-routes = [get_vault, create_vault, delete_vault, append_batch, pull_batches]
+@delete("/vault/{vaultId:uuid}/batches", operation_id="dropBatches")
+async def drop_batches(
+    request: Call,
+    vault_id: VaultId,
+    before: BatchNumber,
+    last: BatchNumber,
+    mark: Annotated[str, QueryParameter(pattern="^[0-9a-f]{1,32}$")],
+) -> None:
+    """Drops the batches below `before`, which a snapshot from there through `last` replaces.
+
+    Does nothing unless batch `last` has this mark, so a snapshot that is not whole drops none.
+    Safe to repeat. Refusals: vault_not_found, vault_replaced.
+    """
+    await service.drop_batches(request.pool, request.user.id, vault_id, before, last, mark)
+
+
+routes = [get_vault, create_vault, delete_vault, append_batch, pull_batches, drop_batches]

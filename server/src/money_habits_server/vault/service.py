@@ -1,4 +1,4 @@
-"""An append-only list of batches that were sealed on the device. The server cannot open them."""
+"""A list of batches that were sealed on the device. The server cannot open them."""
 
 import struct
 from dataclasses import dataclass
@@ -17,7 +17,8 @@ _FRAME_HEADER = struct.Struct(">II")
 
 @dataclass(frozen=True, slots=True)
 class Page:
-    head: int
+    vault: Vault
+    mark: str | None
     frames: bytes
 
 
@@ -39,6 +40,26 @@ async def _require_vault(database: Queryable, user_id: UUID, vault_id: UUID) -> 
     if vault.id != vault_id:
         raise RefusalError(ErrorCode.VAULT_REPLACED)
     return vault
+
+
+async def _first_sequence(database: Queryable, user_id: UUID) -> int:
+    first: int = await database.fetchval(
+        "SELECT coalesce(min(sequence), 1) FROM vault_batches WHERE user_id = $1", user_id
+    )
+    return first
+
+
+async def _mark_of(database: Queryable, user_id: UUID, sequence: int) -> str | None:
+    """A batch ends in its authentication tag, which tells it from any other."""
+    mark: str | None = await database.fetchval(
+        """
+        SELECT encode(substring(sealed FROM length(sealed) - 15), 'hex')
+        FROM vault_batches WHERE user_id = $1 AND sequence = $2
+        """,
+        user_id,
+        sequence,
+    )
+    return mark
 
 
 async def create_vault(pool: Pool, user_id: UUID, form: NewVault) -> None:
@@ -85,7 +106,8 @@ async def append_batch(
             if is_retry:
                 return
             raise RefusalError(ErrorCode.VAULT_HEAD_MOVED)
-        if vault.used_bytes + len(sealed) > quota_bytes or sequence > MAX_BATCHES:
+        held = sequence - await _first_sequence(connection, user_id)
+        if vault.used_bytes + len(sealed) > quota_bytes or held >= MAX_BATCHES:
             raise RefusalError(ErrorCode.VAULT_FULL)
         await connection.execute(
             """
@@ -101,6 +123,31 @@ async def append_batch(
         )
 
 
+async def drop_batches(
+    pool: Pool, user_id: UUID, vault_id: UUID, before: int, last: int, mark: str
+) -> None:
+    if before > last:
+        raise RefusalError(ErrorCode.INVALID_REQUEST)
+    async with transaction(pool) as connection:
+        await lock_own_account(connection, user_id)
+        await _require_vault(connection, user_id, vault_id)
+        if await _mark_of(connection, user_id, last) != mark:
+            return
+        await connection.execute(
+            """
+            WITH dropped AS (
+                DELETE FROM vault_batches WHERE user_id = $1 AND sequence < $2
+                RETURNING length(sealed) AS bytes
+            )
+            UPDATE vaults
+            SET used_bytes = used_bytes - (SELECT coalesce(sum(bytes), 0) FROM dropped)
+            WHERE user_id = $1
+            """,
+            user_id,
+            before,
+        )
+
+
 async def read_page(pool: Pool, user_id: UUID, vault_id: UUID, since: int) -> Page:
     # One snapshot, so that a vault replaced meanwhile cannot lend its batches to this reply.
     async with (
@@ -108,6 +155,8 @@ async def read_page(pool: Pool, user_id: UUID, vault_id: UUID, since: int) -> Pa
         connection.transaction(isolation="repeatable_read", readonly=True),
     ):
         vault = await _require_vault(connection, user_id, vault_id)
+        mark = await _mark_of(connection, user_id, since)
+        after = since if mark else max(since, await _first_sequence(connection, user_id) - 1)
         rows = await connection.fetch(
             """
             SELECT sequence, sealed FROM (
@@ -118,11 +167,11 @@ async def read_page(pool: Pool, user_id: UUID, vault_id: UUID, since: int) -> Pa
             WHERE page_bytes <= $4 ORDER BY sequence
             """,
             user_id,
-            since,
+            after,
             BATCHES_PER_PAGE,
             MAX_BATCH_BYTES,
         )
     parts = []
     for sequence, sealed in rows:
         parts += [_FRAME_HEADER.pack(sequence, len(sealed)), sealed]
-    return Page(vault.head, b"".join(parts))
+    return Page(vault, mark, b"".join(parts))

@@ -673,12 +673,20 @@ export interface paths {
          * @description The batches after `since`, up to 500 or 8 MB of them. Ask again until the head is reached.
          *
          *     Each is its number and its length, as big-endian 32-bit integers, and then its bytes.
+         *     Batches that were dropped are skipped.
          *     Refusals: vault_not_found, vault_replaced.
          */
         get: operations["pullBatches"];
         put?: never;
         post?: never;
-        delete?: never;
+        /**
+         * DropBatches
+         * @description Drops the batches below `before`, which a snapshot from there through `last` replaces.
+         *
+         *     Does nothing unless batch `last` has this mark, so a snapshot that is not whole drops none.
+         *     Safe to repeat. Refusals: vault_not_found, vault_replaced.
+         */
+        delete: operations["dropBatches"];
         options?: never;
         head?: never;
         patch?: never;
@@ -2157,11 +2165,48 @@ export interface operations {
                 headers: {
                     /** @description The last batch's number. */
                     "Vault-Head"?: unknown;
+                    /** @description The last 16 bytes of batch `since` in hex, or `none` if it is not held. */
+                    "Vault-Mark"?: unknown;
+                    /** @description The bytes used and the quota, with a slash between them. */
+                    "Vault-Usage"?: unknown;
                     [name: string]: unknown;
                 };
                 content: {
                     "application/octet-stream": string;
                 };
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    dropBatches: {
+        parameters: {
+            query: {
+                before: number;
+                last: number;
+                mark: string;
+            };
+            header?: never;
+            path: {
+                vaultId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Request fulfilled, nothing follows */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description A refusal or a failure, named by its code. */
             default: {

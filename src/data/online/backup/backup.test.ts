@@ -63,3 +63,12 @@ test('nothing is sent while signed out or as someone else, and the owner resumes
   await become('ana');
   await expect(sync()).rejects.toMatchObject({ code: 'offline' });
 });
+
+test.each([0, 5, 20])('a reply cut after %i bytes counts as being offline', async (length) => {
+  const frame = Uint8Array.of(0, 0, 0, 1, 0, 0, 0, 40, ...new Uint8Array(40));
+  const request = async () =>
+    new Response(frame.slice(0, length), { headers: { 'Vault-Head': '1' } });
+  const { sync, link } = await linkedDevice({ request });
+  await expect(sync()).rejects.toMatchObject({ code: 'offline' });
+  expect(await link()).toMatchObject({ stopped: null });
+});

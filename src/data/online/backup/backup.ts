@@ -1,7 +1,8 @@
 import { createSealer, keyCheckOf } from '@/data/transfer/sync/batch-format';
 import { joinVault } from '@/data/transfer/sync/position';
+import type { SyncProgress } from '@/data/transfer/sync/run';
 import { SyncStopped } from '@/data/transfer/sync/stop';
-import { type SyncProgress, syncWithVault } from '@/data/transfer/sync/sync';
+import { syncWithVault } from '@/data/transfer/sync/sync';
 import { readRecoveryKey, writeRecoveryKey } from '@/domain/sync/recovery-key';
 import type { Cipher } from '@/platform/security/cipher-type';
 import type { Secrets } from '@/platform/security/secret-names';
@@ -115,6 +116,7 @@ export async function syncBackup(
       onProgress,
       // Turning the backup off also ends a long first run.
       vault: {
+        ...vault,
         pull: (after) => requireOn().then(() => vault.pull(after)),
         append: (sequence, bytes) => requireOn().then(() => vault.append(sequence, bytes)),
       },

@@ -1,21 +1,43 @@
+import type { Vault, VaultPage } from '@/data/transfer/sync/run';
 import { SyncStopped } from '@/data/transfer/sync/stop';
-import type { Vault } from '@/data/transfer/sync/sync';
 
 import { ApiFailure, failedWith } from '../api/failure';
 import type { Server } from '../api/server';
 
 const FRAME_HEADER_BYTES = 8;
 
-/** A frame is a batch's number and length, then its bytes. The seal proves the number. */
-function readFrames(buffer: ArrayBuffer): Uint8Array[] {
-  const view = new DataView(buffer);
+const NO_MARK = 'none';
+
+function offline(): never {
+  throw new ApiFailure('offline');
+}
+
+/**
+ * A frame is a batch's number and length, then its bytes. A hotel's sign-in page, or a reply that
+ * was cut short and handed over as whole, must not pass for an emptied or a damaged backup.
+ */
+function readPage(headers: Headers, body: ArrayBuffer, since: number): VaultPage {
+  const head = Number(headers.get('Vault-Head') ?? offline());
+  const view = new DataView(body);
   const batches: Uint8Array[] = [];
-  for (let at = 0; at < buffer.byteLength;) {
-    const length = view.getUint32(at + FRAME_HEADER_BYTES / 2);
-    batches.push(new Uint8Array(buffer, at + FRAME_HEADER_BYTES, length));
-    at += FRAME_HEADER_BYTES + length;
+  for (let at = 0; at < body.byteLength;) {
+    const start = at + FRAME_HEADER_BYTES;
+    at =
+      start + (start > body.byteLength ? offline() : view.getUint32(at + FRAME_HEADER_BYTES / 2));
+    batches.push(at > body.byteLength ? offline() : new Uint8Array(body, start, at - start));
   }
-  return batches;
+  if (batches.length === 0 && head > since) {
+    offline();
+  }
+  const mark = headers.get('Vault-Mark') ?? undefined;
+  const [usedBytes = 0, quotaBytes] = headers.get('Vault-Usage')?.split('/').map(Number) ?? [];
+  return {
+    head,
+    first: batches.length > 0 ? view.getUint32(0) : since + 1,
+    batches,
+    mark: mark === NO_MARK ? null : mark,
+    usage: quotaBytes ? { usedBytes, quotaBytes } : undefined,
+  };
 }
 
 function stopIfRefused(error: unknown): never {
@@ -31,13 +53,7 @@ export function serverVault(server: Server, vaultId: string): Vault {
       const response = await server
         .request('get /vault/{vaultId}/batches', { path: { vaultId }, query: { since } })
         .catch(stopIfRefused);
-      const head = response.headers.get('Vault-Head');
-      const body = await response.arrayBuffer().catch(() => null);
-      // A hotel's sign-in page must not pass for an emptied backup.
-      if (head === null || body === null) {
-        throw new ApiFailure('offline');
-      }
-      return { head: Number(head), batches: readFrames(body) };
+      return readPage(response.headers, await response.arrayBuffer().catch(offline), since);
     },
     append: (sequence, bytes) =>
       server
@@ -46,5 +62,13 @@ export function serverVault(server: Server, vaultId: string): Vault {
           () => true,
           (error: unknown) => !failedWith(error, 'vault_head_moved') && stopIfRefused(error),
         ),
+    async dropBefore(before, last, mark) {
+      await server
+        .call('delete /vault/{vaultId}/batches', {
+          path: { vaultId },
+          query: { before, last, mark },
+        })
+        .catch(stopIfRefused);
+    },
   };
 }

@@ -10,7 +10,9 @@ import type { Cipher } from '@/platform/security/cipher-type';
 
 import { SyncStopped } from './stop';
 
-const FORMAT_VERSION = 1;
+/** Format 1 is sealed alike, but its apps would take a compacted list for a damaged one. */
+const FORMAT_VERSION = 2;
+const TAG_BYTES = 16;
 const KEY_BYTES = 32;
 
 export interface Batch {
@@ -19,11 +21,11 @@ export interface Batch {
   /** The schema version that wrote it. */
   schema: number;
   rows: BatchRows;
+  /** It and the batches after it hold every row, so a device may start here. */
+  opensSnapshot?: boolean;
 }
 
-interface Body {
-  schema: number;
-  id: string;
+interface Body extends Omit<Batch, 'rows'> {
   tables: { name: TableName; columns: string[]; rows: SqlValue[][] }[];
 }
 
@@ -33,7 +35,7 @@ export interface Sealer {
   open(sequence: number, bytes: Uint8Array): Promise<Batch>;
 }
 
-function pack({ id, schema, rows }: Batch): Uint8Array {
+export function pack({ rows, ...about }: Batch): Uint8Array {
   const tables = rows.map(([name, records]) => {
     const columns = Object.keys(records[0] ?? {});
     return {
@@ -42,15 +44,14 @@ function pack({ id, schema, rows }: Batch): Uint8Array {
       rows: records.map((row) => columns.map((column) => row[column] ?? null)),
     };
   });
-  const body: Body = { schema, id, tables };
+  const body: Body = { ...about, tables };
   return deflateSync(strToU8(JSON.stringify(body)), { level: 1 });
 }
 
 function unpack(bytes: Uint8Array): Batch {
-  const { schema, id, tables } = JSON.parse(strFromU8(inflateSync(bytes))) as Body;
+  const { tables, ...about } = JSON.parse(strFromU8(inflateSync(bytes))) as Body;
   return {
-    id,
-    schema,
+    ...about,
     rows: tables.map(({ name, columns, rows }) => [
       name,
       rows.map((values) =>
@@ -58,6 +59,11 @@ function unpack(bytes: Uint8Array): Batch {
       ),
     ]),
   };
+}
+
+/** A sealed batch's last bytes, which tell it from any other that could have its number. */
+export function markOf(sealed: Uint8Array): string {
+  return bytesToHex(sealed.subarray(-TAG_BYTES));
 }
 
 /** The server keeps it, so that a new device can tell a wrong key from a bad batch. */
@@ -68,25 +74,29 @@ export function keyCheckOf(recoveryKey: Uint8Array, vaultId: string): string {
 /** Each batch is bound to its format, vault and number, so the server cannot move or swap one. */
 export function createSealer(cipher: Cipher, recoveryKey: Uint8Array, vaultId: string): Sealer {
   const key = hkdf(sha256, recoveryKey, strToU8(vaultId), strToU8('sync batch'), KEY_BYTES);
-  const place = (sequence: number): Uint8Array =>
-    strToU8(`${FORMAT_VERSION}.${vaultId}.${sequence}`);
+  const place = (format: number, sequence: number): Uint8Array =>
+    strToU8(`${format}.${vaultId}.${sequence}`);
   return {
     vaultId,
     async seal(sequence, batch) {
       return concatBytes(
         Uint8Array.of(FORMAT_VERSION),
-        await cipher.seal(key, pack(batch), place(sequence)),
+        await cipher.seal(key, pack(batch), place(FORMAT_VERSION, sequence)),
       );
     },
     async open(sequence, bytes) {
       const [format = 0] = bytes;
-      if (format !== FORMAT_VERSION) {
-        throw new SyncStopped(format > FORMAT_VERSION ? 'newer' : 'unreadable');
+      if (format > FORMAT_VERSION) {
+        throw new SyncStopped('newer');
       }
-      const plain = await cipher.open(key, bytes.slice(1), place(sequence)).catch(() => {
+      const plain = await cipher.open(key, bytes.slice(1), place(format, sequence)).catch(() => {
         throw new SyncStopped('unreadable');
       });
       return unpack(plain);
     },
   };
+}
+
+export function rowsIn({ rows }: Batch): number {
+  return rows.reduce((sum, [, some]) => sum + some.length, 0);
 }

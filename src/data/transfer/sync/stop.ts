@@ -5,7 +5,7 @@ export const STOP_REASONS = [
   'newer',
   // The backup was deleted, or replaced from another device.
   'vaultGone',
-  // The server has fewer batches than this device has already seen.
+  // The server lacks the first batches, and has no snapshot in their place.
   'rolledBack',
   'quotaFull',
   // The system moved the database to a new phone, which never gets the keychain's copy.

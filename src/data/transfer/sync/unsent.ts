@@ -1,11 +1,10 @@
-import { IN_LIST } from '@/data/engine/database/lists';
 import type { BatchRows } from '@/data/engine/database/watermelon';
 import { CLOCKS } from '@/data/engine/schema/clocks';
 import type { TableName } from '@/data/engine/schema/rows';
 import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
-import type { SqlRow } from '@/platform/database/sql-connection';
+import type { SqlRow, SqlValue } from '@/platform/database/sql-connection';
 
 import { SYNC_POSITION } from './position';
 
@@ -31,51 +30,58 @@ export async function isLevel(db: Reader): Promise<boolean> {
   return Boolean(position?.sequence) && (await countUnsent(db)) === 0;
 }
 
-/** The next batch's worth of rows that this device made or changed. */
-export async function nextUnsent(db: Reader): Promise<BatchRows> {
-  const batch: BatchRows = [];
-  let rowsLeft = ROWS_PER_BATCH;
-  let charactersLeft = CHARACTERS_PER_BATCH;
-  for (const table of db.schema.tableNames) {
-    const rows: SqlRow[] = [];
-    for (const row of await db.raw(`${selectColumns(db, table)} where ${UNSYNCED} limit ?`, [
-      rowsLeft,
-    ])) {
-      if (charactersLeft > 0) {
-        charactersLeft -= Object.values(row).join().length;
-        rows.push(row);
+/** Fills one batch, a table at a time. */
+export class BatchFiller {
+  readonly rows: BatchRows = [];
+  private rowsLeft = ROWS_PER_BATCH;
+  private charactersLeft = CHARACTERS_PER_BATCH;
+
+  get isFull(): boolean {
+    return this.rowsLeft <= 0 || this.charactersLeft <= 0;
+  }
+
+  /** Takes as many of the selected rows as fit, and returns them. */
+  async take(
+    db: Reader,
+    table: TableName,
+    selection: string,
+    args: SqlValue[] = [],
+  ): Promise<SqlRow[]> {
+    const taken: SqlRow[] = [];
+    const sql = `${selectColumns(db, table)} ${selection} limit ?`;
+    for (const row of this.isFull ? [] : await db.raw(sql, [...args, this.rowsLeft])) {
+      if (this.charactersLeft > 0) {
+        this.charactersLeft -= Object.values(row).join().length;
+        taken.push(row);
       }
     }
-    if (rows.length > 0) {
-      batch.push([table, rows]);
-      rowsLeft -= rows.length;
+    if (taken.length > 0) {
+      this.rows.push([table, taken]);
+      this.rowsLeft -= taken.length;
     }
+    return taken;
   }
-  return batch;
+}
+
+/** The next batch's worth of rows that this device made or changed. */
+export async function nextUnsent(db: Reader): Promise<BatchRows> {
+  const batch = new BatchFiller();
+  for (const table of db.schema.tableNames) {
+    await batch.take(db, table, `where ${UNSYNCED}`);
+  }
+  return batch.rows;
 }
 
 /**
- * Notes that the server holds these rows. A row edited meanwhile stays unsent for just the columns
- * that differ. WatermelonDB's own marking is quadratic, and would keep the sent columns as edits.
+ * Notes that the server holds these rows. One that was edited meanwhile has another revision, and
+ * stays unsent. WatermelonDB's own marking takes quadratic time.
  */
 export async function markSent(change: Change, sent: BatchRows): Promise<void> {
-  const byIds = `where id ${IN_LIST}`;
   for (const [table, rows] of sent) {
-    const sentById = new Map(rows.map((row) => [row.id, row]));
-    const ids = JSON.stringify([...sentById.keys()]);
-    await change.markForSync(`update ${table} set _status = 'synced', _changed = '' ${byIds}`, [
-      ids,
-    ]);
-    for (const row of await change.raw(`${selectColumns(change, table)} ${byIds}`, [ids])) {
-      const edited = Object.keys(row).filter(
-        (column) => row[column] !== sentById.get(row.id)?.[column],
-      );
-      if (edited.length > 0) {
-        await change.markForSync(
-          `update ${table} set _status = 'updated', _changed = ? where id = ?`,
-          [edited.join(','), String(row.id)],
-        );
-      }
-    }
+    await change.markForSync(
+      `update ${table} set _status = iif(updated_at = sent.value, 'synced', 'updated'), _changed = ''
+       from json_each(?) as sent where ${table}.id = sent.key and +_status != 'synced'`,
+      [JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, row.updated_at])))],
+    );
   }
 }
