@@ -65,3 +65,6 @@ export const ICON_NAMES = [
   'star',
 ] as const;
 export type IconName = (typeof ICON_NAMES)[number];
+
+export const THEME_CHOICES = ['dark', 'light', 'system'] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];

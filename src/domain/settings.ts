@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { THEME_CHOICES } from './appearance';
 import { currencyRule, dayRule, idRule, integerRule } from './validation';
 
 export const LANGUAGES = ['en', 'es'] as const;
@@ -13,6 +14,7 @@ export const settingsSchema = v.object({
   weekStart: v.fallback(v.picklist(['monday', 'sunday']), 'monday'),
   /** The day on which a budget month begins: 1 for the calendar month, or payday. */
   monthStartDay: v.fallback(integerRule(1, 31), 1),
+  theme: v.fallback(v.picklist(THEME_CHOICES), 'dark'),
   weightUnit: v.fallback(v.picklist(['kg', 'lb']), 'kg'),
   /** Which records stay editable while there are more than the free plan allows. */
   activeChoice: v.fallback(v.nullable(v.object({ ids: v.array(idRule), day: dayRule })), null),

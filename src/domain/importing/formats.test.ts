@@ -113,3 +113,8 @@ test.each(['\r\n', ''])(
     await expect(read(records.slice(0, 3).join(gap))).rejects.toMatchObject({ reason: 'damaged' });
   },
 );
+
+test('with a purchase and a credit, the signs as written are the default', async () => {
+  const { rows } = await read('Date,Details,Amount\n2026-03-14,Shop,-13.20\n2026-03-15,Acme,1450');
+  expect(rows).toEqual(['2026-03-14 -13.2 Shop', '2026-03-15 1450 Acme']);
+});

@@ -1,8 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactNode, useState } from 'react';
 
 import { updateSettings } from '@/data/areas/settings/actions';
 import { useAppContext } from '@/data/engine/live/live';
+import { THEME_CHOICES } from '@/domain/appearance';
 import { LANGUAGES, type Settings } from '@/domain/settings';
 import { useText } from '@/i18n';
 import { Card, SectionHeader } from '@/ui/layout/card';
@@ -12,7 +14,7 @@ import { OptionPicker, type PickerProps } from '@/ui/pickers/option-picker';
 
 import { useAction } from '../shared/use-action';
 
-type Name = 'language' | 'baseCurrency' | 'weekStart' | 'weightUnit';
+type Name = 'language' | 'baseCurrency' | 'weekStart' | 'weightUnit' | 'theme';
 
 export function GeneralSection(): ReactNode {
   const { t } = useText();
@@ -65,11 +67,23 @@ export function GeneralSection(): ReactNode {
           tone="workouts"
           detail={settings.weightUnit}
         />
+        <ListRow
+          {...row('theme')}
+          icon={SunMoon}
+          tone="yellow"
+          detail={t(`settings.themes.${settings.theme}`)}
+        />
       </Card>
       {open === 'language' && (
         <OptionPicker
           {...picker('language')}
           options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+        />
+      )}
+      {open === 'theme' && (
+        <OptionPicker
+          {...picker('theme')}
+          options={THEME_CHOICES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
         />
       )}
       {open === 'baseCurrency' && <CurrencyPicker {...picker('baseCurrency')} />}

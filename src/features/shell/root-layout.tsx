@@ -1,13 +1,12 @@
-import { DarkTheme, SplashScreen, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useContext, useEffect, useMemo } from 'react';
+import { SplashScreen } from 'expo-router';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { StoreProvider, useAppContext } from '@/data/engine/live/live';
 import { GestureRoot } from '@/ui/layout/gesture-root';
 import { Toaster } from '@/ui/overlays/toaster';
 import { UserCalendar } from '@/ui/pickers/calendar';
 import { useFontsReady } from '@/ui/theme/fonts';
-import { CurrentTheme, themedStyles } from '@/ui/theme/theme';
+import { themedStyles } from '@/ui/theme/theme';
 
 import { LockGate } from '../lock';
 import { SampleFrame } from '../sample';
@@ -16,6 +15,7 @@ import { OpenFailedScreen, OtherTabScreen } from './problem-screens';
 import { RootStack } from './root-stack';
 import { Services } from './services';
 import { startApp } from './start';
+import { Themed } from './themed';
 
 startApp();
 
@@ -52,26 +52,22 @@ function CurrentSession(): ReactNode {
   }
 }
 
-export function RootLayout(): ReactNode {
+function Root(): ReactNode {
   const styles = useStyles();
-  const { scheme, colors } = useContext(CurrentTheme);
-  const navigation = useMemo(
-    () => ({
-      ...DarkTheme,
-      dark: scheme === 'dark',
-      colors: { ...DarkTheme.colors, background: colors.background, card: colors.card },
-    }),
-    [scheme, colors],
-  );
   const fontsReady = useFontsReady();
   return (
     <GestureRoot style={styles.root}>
-      <ThemeProvider value={navigation}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        <LockGate>{fontsReady && <CurrentSession />}</LockGate>
-        <Toaster />
-      </ThemeProvider>
+      <LockGate>{fontsReady && <CurrentSession />}</LockGate>
+      <Toaster />
     </GestureRoot>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  return (
+    <Themed>
+      <Root />
+    </Themed>
   );
 }
 

@@ -122,5 +122,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 20,
     backgroundColor: colors.xp,
   },
-  floating: { position: 'absolute', right: GUTTER, boxShadow: '0 6px 20px #00000099' },
+  floating: { position: 'absolute', right: GUTTER, boxShadow: `0 6px 20px ${colors.shadow}` },
 }));

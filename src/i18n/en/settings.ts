@@ -11,6 +11,8 @@ export const settings = {
   weekStart: 'Week starts on',
   monday: 'Monday',
   sunday: 'Sunday',
+  theme: 'Theme',
+  themes: { dark: 'Dark', light: 'Light', system: 'Follow the system' },
   weightUnit: 'Weight unit',
   kg: 'Kilograms (kg)',
   lb: 'Pounds (lb)',

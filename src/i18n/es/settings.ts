@@ -13,6 +13,8 @@ export const settings: typeof english = {
   weekStart: 'Inicio de semana',
   monday: 'Lunes',
   sunday: 'Domingo',
+  theme: 'Tema',
+  themes: { dark: 'Oscuro', light: 'Claro', system: 'Como el sistema' },
   weightUnit: 'Unidad de peso',
   kg: 'Kilogramos (kg)',
   lb: 'Libras (lb)',

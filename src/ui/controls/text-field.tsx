@@ -60,7 +60,6 @@ export function TextField({
           placeholder={hideLabel ? label : undefined}
           placeholderTextColor={colors.muted}
           selectionColor={accent}
-          keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           {...input}
           onFocus={(event) => {

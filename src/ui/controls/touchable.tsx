@@ -71,6 +71,6 @@ const useStyles = themedStyles((colors) => ({
   base: Platform.select({ web: { outlineColor: colors.text, userSelect: 'none' }, default: {} }),
   hovered: { filter: 'brightness(1.15)' },
   pressed: { opacity: 0.7 },
-  lit: { backgroundColor: '#FFFFFF0A' },
+  lit: { backgroundColor: colors.hover },
   disabled: { opacity: 0.4 },
 }));

@@ -180,8 +180,6 @@ export function OverlayHost({
   );
 }
 
-const SHADOW = '0 8px 24px #00000080';
-
 const useStyles = themedStyles((colors) => ({
   answers: { paddingTop: space.sm },
   snackStage: {
@@ -193,7 +191,7 @@ const useStyles = themedStyles((colors) => ({
   },
   snackbar: {
     backgroundColor: colors.selected,
-    boxShadow: SHADOW,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
     width: '100%',
     maxWidth: 440,
     minHeight: 56,
@@ -214,7 +212,7 @@ const useStyles = themedStyles((colors) => ({
   },
   moment: {
     backgroundColor: colors.selected,
-    boxShadow: SHADOW,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
     alignItems: 'center',
     gap: space.sm,
     minWidth: 220,

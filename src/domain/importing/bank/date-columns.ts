@@ -2,6 +2,7 @@ import type { Table } from '../files/table';
 import { plainWords } from '../words';
 
 const MAX_TITLE_ROWS = 100;
+const SAMPLE_ROWS = 20;
 const YEAR = /^(\w+ )?(year|ano|jahr|annee|anno|yyyy)$/;
 const MONTH = /^(\w+ )?(month|mes|monat|mois|mese|mm)$/;
 const DAY = /^(\w+ )?(day|dia|tag|jour|giorno|dd)$/;
@@ -15,15 +16,16 @@ export function withWholeDates(table: Table): Table {
       headings.findIndex((heading) => pattern.test(heading)),
     );
     const below = table.slice(at + 1);
-    const first = below[0]?.cells ?? [];
-    const isInThree = month >= 0 && /^\d\d?$/.test(first[day] ?? '');
-    const lacksYear = /^(\d\d?\W+(\d\d?|[^\d\s]+)|[^\d\s]+\W+\d\d?)\W?$/.test(first[date] ?? '');
+    const holds = (column: number, pattern: RegExp): boolean =>
+      below.slice(0, SAMPLE_ROWS).some(({ cells }) => pattern.test(cells[column] ?? ''));
+    const isInThree = month >= 0 && holds(day, /^\d\d?([.,]0+)?$/);
+    const lacksYear = holds(date, /^(\d\d?\W+(\d\d?|[^\d\s]+)|[^\d\s]+\W+\d\d?)\W?$/);
     if (year < 0 || !(isInThree || lacksYear)) {
       continue;
     }
     const parts = isInThree ? [year, month, day] : [date, year];
     const joined = (cells: string[]): string => {
-      const pieces = parts.map((column) => cells[column]?.replace(/\W$/, '') ?? '');
+      const pieces = parts.map((column) => cells[column]?.replace(/\W$|[.,]0+$/, '') ?? '');
       return pieces.join('/').replace(/^\d\d\//, isInThree ? '20$&' : '$&');
     };
     const replaced = (cells: string[], whole: string): string[] => [

@@ -145,7 +145,11 @@ export function chooseSigns(job: Job, entries: Signed[], layout: Layout): number
     return signs;
   }
   const looksLikeAccount =
-    !looksLikeCard && (hasBalance || hasPay || positives.some(({ note }) => INCOME.test(note)));
+    !looksLikeCard &&
+    (hasBalance ||
+      hasPay ||
+      negatives.length >= positives.length ||
+      positives.some(({ note }) => INCOME.test(note)));
   const [first] = positives;
   // The question is about a positive amount, so with none there is nothing to ask.
   if (!first) {

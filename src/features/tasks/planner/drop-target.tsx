@@ -96,7 +96,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.tasks,
     backgroundColor: colors.selected,
-    boxShadow: '0 8px 24px #000000A6',
+    boxShadow: `0 8px 24px ${colors.shadow}`,
     pointerEvents: 'none',
   },
 }));

@@ -57,7 +57,6 @@ export function SetInput({
       returnKeyType="done"
       selectTextOnFocus
       selectionColor={colors.workouts}
-      keyboardAppearance="dark"
       maxFontSizeMultiplier={1.5}
       onChangeText={type}
       onFocus={() => {
