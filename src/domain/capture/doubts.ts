@@ -28,6 +28,7 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
     (unit) =>
       unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo') && !name.includes(unit),
   );
+  const isCustom = clause.has('habitual') && !clause.all('repeat')[0];
   const isOthers = is(head, 'other') && !clause.has('paidMe', 'arrived', 'refund', 'cost', 'was');
   const isAhead =
     !clause.all('repeat')[0] &&
@@ -45,5 +46,5 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
       !clause.isThing(unit) &&
       !is(clause.previous(unit), 'went', 'self'),
   );
-  return isProspect || isAhead || doubts || isOthers || isAsking(clause);
+  return isProspect || isCustom || clause.has('disowns') || isAhead || doubts || isOthers || isAsking(clause);
 }

@@ -70,7 +70,7 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   const isNoun =
     next &&
     clause.content.includes(next) &&
-    !is(next, 'account', 'each') &&
+    !is(next, 'account', 'each', 'rate') &&
     !(is(next, 'withdrew') && clause.line.find('account', next.start));
   if (
     isPlainlyMoney(unit) ||

@@ -172,10 +172,14 @@ const periodThenDays: RepeatRule = (line, index) => {
 /** "On the last Friday of every month", "los días 15 y último de cada mes". */
 const daysThenPeriod: RepeatRule = (line, index) => {
   const days = readDaysOfMonth(line, skipLeads(line, index));
-  const period = days && readPeriod(line, days.end);
-  return period?.value.unit === 'month'
-    ? { value: { ...period.value, ...days?.value }, end: period.end }
-    : null;
+  if (!days) {
+    return null;
+  }
+  // "The last working day of the month" is a rule, where "the last day of the month" is a date.
+  const isRule = days.value.nthWeekday ?? days.value.weekend;
+  const month = isRule && line.find('ofTheMonth', days.end);
+  const period = readPeriod(line, days.end) ?? (month && { value: MONTHLY, end: month.end });
+  return period && period.value.unit === 'month' ? { value: { ...period.value, ...days.value }, end: period.end } : null;
 };
 
 /** "Every 14 March". The date is left to be read as the start. */
@@ -222,7 +226,7 @@ const REPEAT_RULES = [periodThenDays, daysThenPeriod, everyDayOfMonth, everyWeek
 
 /** By the rule that takes in most words. A yearly date is not weighed, as it leaves its own to the date. */
 export function readRepeat(line: Line, index: number): Found<Repeat> | null {
-  if (!line.mentions('every') && !line.mentions('repeats')) {
+  if (!line.mentions('every') && !line.mentions('repeats') && !line.mentions('ofTheMonth')) {
     return pluralWeekday(line, index);
   }
   return (

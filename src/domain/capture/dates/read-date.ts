@@ -82,7 +82,8 @@ function isLookalike(line: Line, index: number): boolean {
   const before = line.word(index - 1);
   const isName =
     line.language === 'es' && before === 'a' && /^[A-Z]/.test(line.slice(index, index + 1));
-  return isName || (before === 'la' && line.word(index) === 'manana');
+  const isInHoliday = before === 'black' && HOLIDAYS.at(line.words, index - 1).length > 0;
+  return isName || isInHoliday || (before === 'la' && line.word(index) === 'manana');
 }
 
 /** The longest date that starts exactly at `index`. */

@@ -52,11 +52,13 @@ function followsWordDay({ parts }: SaidDate): boolean {
 }
 
 /** The "5th" of "5th Avenue" and the "first" of "first aid". */
-function isAdjective({ line, start, end }: SaidDate): boolean {
+function isAdjective({ line, start, end, number }: SaidDate): boolean {
   const isNounNext = /^[a-z]/.test(line.word(end)) && line.senses[end]?.length === 0;
   const isSpelled = !/^\d/.test(line.word(start));
   const isLed = line.find('dateLead', start - 1) !== null;
-  return (isNounNext && line.language === 'en') || (isSpelled && (!isLed || isNounNext));
+  // Spanish has an ordinal for the first of the month only: "el cuarto" is a room.
+  const isRank = line.language === 'es' && number > 1 && line.find('ordinal', start) !== null;
+  return isRank || (isNounNext && line.language === 'en') || (isSpelled && (!isLed || isNounNext));
 }
 
 function nearestDayOfMonth({ today, number }: SaidDate): When | null {

@@ -21,7 +21,7 @@ const MAX_OTHER_WORDS = 1;
 export function speaksOfSaving(clause: Clause): boolean {
   const isTowards = clause.has('towards') && clause.has('moved');
   return (
-    clause.has('setAside') || isTowards || (clause.has('goalNoun') && !clause.has('purchased'))
+    clause.has('setAside') || isTowards || (clause.has('goalNoun') && !clause.has('purchased', 'spent'))
   );
 }
 
@@ -70,7 +70,7 @@ export function readGoal(clause: Clause): Understood[] {
     {
       entry: { kind: 'goal', goalId: goal.id, figure, isTakenOut, day: clause.day },
       marked: [price, ...named, ...ownAccount, ...clause.all('date').slice(0, 1)],
-      cues: [...VERBS, 'goalNoun'],
+      cues: [...VERBS, 'goalNoun', 'log'],
       complete: true,
     },
   ];

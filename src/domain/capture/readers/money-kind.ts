@@ -32,8 +32,13 @@ export const verbOf = once((clause: Clause): Verb | null => {
   if (light) {
     return { role: 'spent', unit: light };
   }
+  // A recogniser drops the ending of "paid 35 for gas". "Pay 35 for my phone" is still to be done.
+  const [head, figure, lead] = clause.body;
+  const isClipped = figure?.kind === 'amount' && is(lead, 'price') && clause.line.word(lead?.end ?? 0) !== 'my';
+  if (head && isClipped && clause.line.word(head.start) === 'pay') {
+    return { role: 'spent', unit: head };
+  }
   // After "paid", these are nouns: "paid the deposit", "paid an ATM fee".
-  const [head] = clause.body;
   const verbs = clause.body.filter(
     (unit) =>
       is(unit, ...MONEY_VERBS) &&
@@ -52,6 +57,7 @@ export const verbOf = once((clause: Clause): Verb | null => {
 function isSpeakers(clause: Clause, verb: Unit): boolean {
   const before = clause.previous(verb);
   const opens =
+    clause.body[0] === verb ||
     is(clause.body[0], 'went', 'light', ...MONEY_VERBS) ||
     is(clause.units[0], 'self') ||
     (isPast(clause, clause.body[0]) && is(before, 'joiner'));

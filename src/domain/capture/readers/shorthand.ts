@@ -62,6 +62,8 @@ function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[])
     // "Shoes from 30" is an offer.
     /^(from|desde)$/.test(clause.line.word(price.start - 1)) ||
     isLabel(clause, price) ||
+    // "Tip on 45 at 20 percent" is a sum to work out.
+    (clause.all('amount').some(({ amount }) => amount.measure === 'percent') && !clause.has('included')) ||
     strange.some(
       (unit) =>
         is(unit, 'states', 'device', 'other') ||

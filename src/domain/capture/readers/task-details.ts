@@ -20,12 +20,12 @@ function findDueDate(clause: Clause): UnitOf<'date'> | undefined {
 /** "Urgent" sets the priority, unless it describes the word after it: "email urgent care". */
 function findPriority(clause: Clause): Unit | undefined {
   const isAdjective = (unit: Unit): boolean => {
+    const isNoun = (word: Unit | undefined): boolean =>
+      word !== undefined && clause.content.includes(word) && !is(word, 'chore', 'newTask', 'priority', 'commands');
+    // Spanish puts it after its noun, so there it shows only in the middle of a title.
     const next = clause.next(unit);
-    const isNounNext =
-      next &&
-      clause.content.includes(next) &&
-      !is(next, 'chore', 'newTask', 'priority', 'commands');
-    return unit.end === unit.start + 1 && Boolean(isNounNext);
+    const isInside = is(next, 'small') && isNoun(clause.previous(unit)) && clause.line.language === 'es';
+    return unit.end === unit.start + 1 && (isNoun(next) || isInside);
   };
   return clause.units.filter((unit) => is(unit, 'priority') && !isAdjective(unit)).at(-1);
 }

@@ -12,6 +12,8 @@ import { readTaskDone } from './task-done';
 const MAX_UNPROMPTED_WORDS = 7;
 const MAX_WORDS_BEFORE_CUE = 7;
 const MAX_APPOINTMENT_WORDS = 4;
+/** With a day and a time these are appointments: "dinner Friday at 8". */
+const OUTINGS = ['food', 'fun', 'health', 'education'];
 
 /** "Remind me" or "add task". "Add a Work task" and "urgent task" put a word before it. */
 function cueIn(clause: Clause, head: Unit): Unit | undefined {
@@ -88,13 +90,14 @@ function isPlanned(clause: Clause, { dueDay, dueTime, repeat }: TaskEntry): bool
     return !(clause.isThing(head) && clause.all('amount')[0]);
   }
   const isDated = repeat !== null || dueDay > clause.context.today;
+  const isPastime = clause.categories.some(({ key, start }) => start === head?.start && OUTINGS.includes(key));
   const isOuting =
-    (clause.isThing(head) || is(head, 'sport', 'trained')) && (dueTime ?? repeat) !== null;
+    (isPastime || is(head, 'sport', 'trained')) && (dueTime ?? repeat) !== null;
   const isAppointment = clause.has('event') ? isDated || dueTime !== null : isDated && isOuting;
   const isSentence =
     clause.content.length > MAX_APPOINTMENT_WORDS ||
     clause.has('self', 'commands', 'other', 'unreal', 'did', 'went') ||
-    isPast(clause, head);
+    (isPast(clause, head) && !isPastime && !is(head, 'event'));
   const words = clause.units.filter(({ kind }) => kind !== 'date');
   return isAppointment && !isSentence && !priceOf(clause) && !isNoReport(clause.only(words));
 }

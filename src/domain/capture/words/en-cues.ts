@@ -36,6 +36,9 @@ export const EN_CUES: CueWords = {
     offered, quoted, asking, tempted, meant to, considered, refused, tried to,
     ready to, off to, heading to, must have,
     (that|it|they|he|she|you)ll, pending, waiting (for|on), saving (up|for)`,
+  habitual: '',
+  disowns: `(did not|didnt|never) (make|authorize|authorise|order|buy), (do not|dont) (recognize|recognise),
+    fraud(ulent|), unauthori(z|s)ed, suspicious`,
   other:
     'it, he, she, they, you, hes, shes, theyre, who, that, someone, somebody, everyone, people, your, because',
   states: `im, i am, live, rated, version, weight, score, chapter, episode, season, track, channel, floor, table, age, is, are, its, thats, theres, has, have, costs, starts, ends, opens, closes, leaves, arrives,
@@ -111,7 +114,7 @@ export const EN_CUES: CueWords = {
   setAside: 'saved, stashed, set aside, put (away|aside)',
   contributed: 'contributed, contribution, added',
   towards: 'toward(s|)',
-  goalNoun: '(saving|savings|) goal, (saving|savings) pot',
+  goalNoun: '(saving|savings|) goal, (saving|savings) pot, fund',
   billed: 'invoiced, sent (an|the|) invoice',
   balance: 'balance, (is|stands|sits) (now|) at, (is|) down to',
   holds: 'has, have, theres, there is, (ive|i have|have) got, left (in|on|)',

@@ -134,6 +134,10 @@ export interface CueWords {
   negation: PhraseList;
   /** Wishes, plans and conditions: nothing has happened yet. */
   unreal: PhraseList;
+  /** Tells what usually happens, which is an entry only with its repeat: "me pagan". */
+  habitual: PhraseList;
+  /** Says that a payment was not the speaker's. */
+  disowns: PhraseList;
   /** Someone else, or a clause within the clause. */
   other: PhraseList;
   /** Verbs that describe the world and log nothing. */
