@@ -128,8 +128,8 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
   let { value, end } = count;
   // "$5m" and "1.5M" are millions, where a bare "5m" is metres.
   const isCapital = line.tokens[end]?.text === 'M' && value < 1000 && !line.mentions('sport');
-  const isMillions =
-    isCapital || (prefix !== null && line.word(end) === 'm' && line.tokens[end]?.glued === true);
+  const isGlued = line.word(end) === 'm' && line.tokens[end]?.glued === true;
+  const isMillions = isCapital || (isGlued && (prefix ?? readCurrency(line, end + 1)) !== null);
   if (isMillions) {
     const name = readCurrency(line, /^(de|of)$/.test(line.word(end + 1)) ? end + 2 : end + 1);
     const currency = (name ?? prefix)?.value ?? null;

@@ -29,6 +29,11 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
       unit.start < settled && is(unit, 'negation', 'unreal', 'mustDo') && !name.includes(unit),
   );
   const isCustom = clause.has('habitual') && !clause.all('repeat')[0];
+  // "Tell Bo I sent 20".
+  const isMessage =
+    is(head, 'commands') &&
+    !clause.isThing(head) &&
+    is(verb ? clause.previous(verb.unit) : undefined, 'self');
   const isOthers = is(head, 'other') && !clause.has('paidMe', 'arrived', 'refund', 'cost', 'was');
   const isAhead =
     !clause.all('repeat')[0] &&
@@ -46,5 +51,14 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
       !clause.isThing(unit) &&
       !is(clause.previous(unit), 'went', 'self'),
   );
-  return isProspect || isCustom || clause.has('disowns') || isAhead || doubts || isOthers || isAsking(clause);
+  return (
+    isProspect ||
+    isCustom ||
+    isMessage ||
+    clause.has('disowns') ||
+    isAhead ||
+    doubts ||
+    isOthers ||
+    isAsking(clause)
+  );
 }

@@ -39,6 +39,9 @@ function readWord(line: Line, index: number, inside: boolean): Found<number> | n
 
 /** The largest value that may follow within one group: 9 after "twenty", 99 after "ciento". */
 function roomAfter(value: number): number {
+  if (value >= 1000) {
+    return 999;
+  }
   if (value >= 100 && value % 100 === 0) {
     return 99;
   }
@@ -81,7 +84,7 @@ function readWhole(line: Line, index: number): Numeral | null {
       continue;
     }
     if (part) {
-      group += part.value * (group === 0 ? lastScale : 1);
+      group += part.value * (group === 0 || lastScale === 12 ? lastScale : 1);
       room = 0;
       end = part.end;
       continue;

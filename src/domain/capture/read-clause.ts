@@ -15,7 +15,7 @@ import { readTraining } from './readers/training';
 const REQUESTS: Reader[] = [readNewHabit, readBalance, readTask];
 
 /** What has happened. Where two explain a clause equally well, the earlier wins. */
-const REPORTS: Reader[] = [readMoney, readGoal, readTaskDone, readAvoided, readTraining];
+const REPORTS: Reader[] = [readGoal, readMoney, readTaskDone, readAvoided, readTraining];
 
 /** A denial may belong to these: "no sugar today", "finished cancel the gym". */
 const DENIALS: Reader[] = [readTaskDone, readAvoided, readTraining];

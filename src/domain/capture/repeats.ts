@@ -179,7 +179,9 @@ const daysThenPeriod: RepeatRule = (line, index) => {
   const isRule = days.value.nthWeekday ?? days.value.weekend;
   const month = isRule && line.find('ofTheMonth', days.end);
   const period = readPeriod(line, days.end) ?? (month && { value: MONTHLY, end: month.end });
-  return period && period.value.unit === 'month' ? { value: { ...period.value, ...days.value }, end: period.end } : null;
+  return period && period.value.unit === 'month'
+    ? { value: { ...period.value, ...days.value }, end: period.end }
+    : null;
 };
 
 /** "Every 14 March". The date is left to be read as the start. */

@@ -106,9 +106,12 @@ export function readStopwatch(line: Line, index: number): Found<number> | null {
   }
   const parts = line.word(index).split(':').map(Number);
   const before = index - (line.word(index - 1) === ',' ? 2 : 1);
-  const isAfterEffort = (['within', 'during', 'measure', 'sport', 'race'] as const).some((role) => line.find(role, before));
+  const isAfterEffort = (['within', 'during', 'measure', 'sport', 'race'] as const).some((role) =>
+    line.find(role, before),
+  );
   const isFar = line.words.includes('k') || line.mentions('measure') || line.mentions('race');
-  const isTimed = line.word(before) === 'k' || (isAfterEffort && (isFar || !line.find('sport', before)));
+  const isTimed =
+    line.word(before) === 'k' || (isAfterEffort && (isFar || !line.find('sport', before)));
   if (
     (!isTimed && parts.length < 3) ||
     /^(am|pm)$/.test(line.find('meridiem', index + 1)?.value ?? '')

@@ -21,7 +21,9 @@ const MAX_OTHER_WORDS = 1;
 export function speaksOfSaving(clause: Clause): boolean {
   const isTowards = clause.has('towards') && clause.has('moved');
   return (
-    clause.has('setAside') || isTowards || (clause.has('goalNoun') && !clause.has('purchased', 'spent'))
+    clause.has('setAside') ||
+    isTowards ||
+    (clause.has('goalNoun') && !clause.has('purchased', 'spent'))
   );
 }
 
@@ -55,7 +57,11 @@ export function readGoal(clause: Clause): Understood[] {
       !accounts.some((account) => overlaps(account, unit)),
   );
   const isSpent = clause.has('spent') && !clause.has('contributed', 'moved');
-  if (!match || !isSaving || isSpent || others.length > MAX_OTHER_WORDS) {
+  // An account may have the goal's name, and then it is a transfer unless the line says "goal".
+  const isAccount =
+    !clause.has('goalNoun') &&
+    accounts.some((account) => named.some((unit) => overlaps(account, unit)));
+  if (!match || !isSaving || isSpent || isAccount || others.length > MAX_OTHER_WORDS) {
     return [];
   }
   const goal = match.record;

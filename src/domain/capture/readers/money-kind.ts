@@ -34,7 +34,8 @@ export const verbOf = once((clause: Clause): Verb | null => {
   }
   // A recogniser drops the ending of "paid 35 for gas". "Pay 35 for my phone" is still to be done.
   const [head, figure, lead] = clause.body;
-  const isClipped = figure?.kind === 'amount' && is(lead, 'price') && clause.line.word(lead?.end ?? 0) !== 'my';
+  const isClipped =
+    figure?.kind === 'amount' && is(lead, 'price') && clause.line.word(lead?.end ?? 0) !== 'my';
   if (head && isClipped && clause.line.word(head.start) === 'pay') {
     return { role: 'spent', unit: head };
   }

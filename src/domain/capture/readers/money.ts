@@ -24,7 +24,8 @@ export function noteOf(clause: Clause, price: Unit | null, used: Span[]): Unit[]
       unit.kind !== 'time' &&
       unit.kind !== 'partOfDay' &&
       !used.some((span) => overlaps(span, unit)) &&
-      (clause.isThing(unit) || (unit !== verb?.unit && (is(unit, 'deposited') || !is(unit, 'self', 'filler', ...CUES)))),
+      (clause.isThing(unit) ||
+        (unit !== verb?.unit && (is(unit, 'deposited') || !is(unit, 'self', 'filler', ...CUES)))),
   );
   // The words on each side of the amount are trimmed apart, which drops the "for" of "for 20".
   const left = words.filter(({ end }) => end <= (price?.start ?? Infinity));
@@ -103,5 +104,13 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
     ...clause.units.filter((unit) => is(unit, 'means')),
     ...(category?.span ? [category.span] : []),
   ];
-  return [{ entry, marked, kept: [...note, ...(verb ? [verb.unit] : [])], cues: CUES, complete: verb !== null }];
+  return [
+    {
+      entry,
+      marked,
+      kept: [...note, ...(verb ? [verb.unit] : [])],
+      cues: CUES,
+      complete: verb !== null,
+    },
+  ];
 }

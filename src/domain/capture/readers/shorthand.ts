@@ -35,6 +35,18 @@ export function wordsBesideAccounts({ clause, accounts }: MoneyClause): Unit[] {
   return clause.content.filter((unit) => !accounts.some((named) => overlaps(named, unit)));
 }
 
+/** "2 pounds in grams", "5 pounds of potatoes" and "a 3 pound roast", where money is not in pounds. */
+function isWeighed(clause: Clause, price: AmountUnit): boolean {
+  const { line, context } = clause;
+  const name = line.word(price.end - 1);
+  const isConverted = clause.content.some(
+    (unit) => unit.start > price.end && is(unit, 'measure') && line.word(unit.start - 1) === 'in',
+  );
+  const isOfGoods =
+    line.word(price.end) === 'of' || (name === 'pound' && clause.isThing(clause.next(price)));
+  return isConverted || (/^pounds?$/.test(name) && context.baseCurrency !== 'GBP' && isOfGoods);
+}
+
 function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[]): boolean {
   const [head, second, third] = clause.body;
   // "Book 12" is a purchase, and "book a table for 12" an order.
@@ -62,8 +74,10 @@ function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[])
     // "Shoes from 30" is an offer.
     /^(from|desde)$/.test(clause.line.word(price.start - 1)) ||
     isLabel(clause, price) ||
+    isWeighed(clause, price) ||
     // "Tip on 45 at 20 percent" is a sum to work out.
-    (clause.all('amount').some(({ amount }) => amount.measure === 'percent') && !clause.has('included')) ||
+    (clause.all('amount').some(({ amount }) => amount.measure === 'percent') &&
+      !clause.has('included')) ||
     strange.some(
       (unit) =>
         is(unit, 'states', 'device', 'other') ||

@@ -21,10 +21,13 @@ function findDueDate(clause: Clause): UnitOf<'date'> | undefined {
 function findPriority(clause: Clause): Unit | undefined {
   const isAdjective = (unit: Unit): boolean => {
     const isNoun = (word: Unit | undefined): boolean =>
-      word !== undefined && clause.content.includes(word) && !is(word, 'chore', 'newTask', 'priority', 'commands');
+      word !== undefined &&
+      clause.content.includes(word) &&
+      !is(word, 'chore', 'newTask', 'priority', 'commands');
     // Spanish puts it after its noun, so there it shows only in the middle of a title.
     const next = clause.next(unit);
-    const isInside = is(next, 'small') && isNoun(clause.previous(unit)) && clause.line.language === 'es';
+    const isInside =
+      is(next, 'small') && isNoun(clause.previous(unit)) && clause.line.language === 'es';
     return unit.end === unit.start + 1 && (isNoun(next) || isInside);
   };
   return clause.units.filter((unit) => is(unit, 'priority') && !isAdjective(unit)).at(-1);

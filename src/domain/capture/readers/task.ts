@@ -90,9 +90,10 @@ function isPlanned(clause: Clause, { dueDay, dueTime, repeat }: TaskEntry): bool
     return !(clause.isThing(head) && clause.all('amount')[0]);
   }
   const isDated = repeat !== null || dueDay > clause.context.today;
-  const isPastime = clause.categories.some(({ key, start }) => start === head?.start && OUTINGS.includes(key));
-  const isOuting =
-    (isPastime || is(head, 'sport', 'trained')) && (dueTime ?? repeat) !== null;
+  const isPastime = clause.categories.some(
+    ({ key, start }) => start === head?.start && OUTINGS.includes(key),
+  );
+  const isOuting = (isPastime || is(head, 'sport', 'trained')) && (dueTime ?? repeat) !== null;
   const isAppointment = clause.has('event') ? isDated || dueTime !== null : isDated && isOuting;
   const isSentence =
     clause.content.length > MAX_APPOINTMENT_WORDS ||
@@ -106,6 +107,7 @@ function isPlanned(clause: Clause, { dueDay, dueTime, repeat }: TaskEntry): bool
 function isUnpromptedTask(clause: Clause, head: Unit, task: TaskEntry): boolean {
   const isRequest =
     clause.has('device', 'wonders') ||
+    (clause.has('unreal') && clause.has('other')) ||
     clause.units.some((unit) => is(unit, 'negation') && !is(unit, 'chore')) ||
     (is(head, 'asks') && task.dueDay === null) ||
     is(clause.body[1], 'self') ||

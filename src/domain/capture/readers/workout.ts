@@ -63,7 +63,8 @@ function isSession(clause: Clause, effort: Effort): boolean {
   // "Did a 5k" and "hice una rutina de 35 minutos" name no sport.
   const isRace = effort.distance !== null && (clause.has('did') || effort.durationMin !== null);
   const isImplied =
-    others.every((unit) => is(unit, 'session')) && (clause.has('session') ? effort.durationMin !== null : isRace);
+    others.every((unit) => is(unit, 'session')) &&
+    (clause.has('session') ? effort.durationMin !== null : isRace);
   // "Gym at 6" and "off to the gym" are plans.
   const isPlan =
     (clause.all('time').length > 0 || is(clause.body[0], 'small')) &&

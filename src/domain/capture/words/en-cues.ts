@@ -36,7 +36,7 @@ export const EN_CUES: CueWords = {
     offered, quoted, asking, tempted, meant to, considered, refused, tried to,
     ready to, off to, heading to, must have,
     (that|it|they|he|she|you)ll, pending, waiting (for|on), saving (up|for)`,
-  habitual: '',
+  habitual: '(pays|pay|gives|sends) (me|us)',
   disowns: `(did not|didnt|never) (make|authorize|authorise|order|buy), (do not|dont) (recognize|recognise),
     fraud(ulent|), unauthori(z|s)ed, suspicious`,
   other:
@@ -100,7 +100,7 @@ export const EN_CUES: CueWords = {
     flogged, pawned, netted, raked in, pulled in, traded in, bagged`,
   paidMe: `got a (check|cheque|payment|transfer|deposit),
     (paid|gave|sent|transferred|venmoed|zelled|tipped|wired|lent|gifted) (me|us) (back|),
-    got paid back,
+    got paid back, (pays|pay|gives|sends) (me|us),
     invoice (was|got|) paid, (client|customer) paid (the|my|an) invoice,
     (my|) (pay|paycheck|salary) hit, (slipped|bunged|chucked|handed|paypaled) (me|us)`,
   arrived: `came (in|through), landed, hit my account, arrived, (went|gone|come) in,

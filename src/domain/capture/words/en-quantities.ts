@@ -38,7 +38,7 @@ export const EN_QUANTITIES: QuantityWords = {
     oz: 'oz, ounce(s|)', times: 'times, sessions', seconds: 'second(s|), sec(s|)', percent: '%, percent, per cent',
     other: `page(s|), chapter(s|), gallon(s|), words, lessons, rounds, gram(s|), g, slices, pack(s|),
       °, degree(s|), people, person(s|), adults, guests, kids, of us,
-      night(s|), (vacation|holiday|sick|pto|) day(s|), psi, week(s|), month(s|), year(s|), star(s|), point(s|),
+      night(s|), (vacation|holiday|sick|pto|) day(s|), psi, mpg, way(s|), week(s|), month(s|), year(s|), star(s|), point(s|),
       calorie(s|), kcal, inch(es|), feet, foot, cm, gb, mb, mph, likes, votes, goals`,
   },
   race: { 21.098: 'half marathon', 42.195: '(full|) marathon' },

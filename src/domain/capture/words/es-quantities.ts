@@ -1,23 +1,15 @@
+import { ES_NUMBERS } from './es-numbers';
 import type { QuantityWords } from './roles';
 
 // prettier-ignore
 export const ES_QUANTITIES: QuantityWords = {
-  number: {
-    0: 'cero', 1: 'uno', 2: 'dos, un par de', 3: 'tres', 4: 'cuatro', 5: 'cinco', 6: 'seis',
-    7: 'siete', 8: 'ocho', 9: 'nueve', 10: 'diez', 11: 'once', 12: 'doce', 13: 'trece',
-    14: 'catorce', 15: 'quince', 16: 'dieciseis, diez y seis', 17: 'diecisiete, diez y siete',
-    18: 'dieciocho, diez y ocho', 19: 'diecinueve, diez y nueve', 20: 'veinte', 21: 'veintiun(o|a|)', 22: 'veintidos', 23: 'veintitres',
-    24: 'veinticuatro', 25: 'veinticinco', 26: 'veintiseis', 27: 'veintisiete', 28: 'veintiocho',
-    29: 'veintinueve', 30: 'treinta', 40: 'cuarenta', 50: 'cincuenta', 60: 'sesenta',
-    70: 'setenta', 80: 'ochenta', 90: 'noventa', 100: 'cien(to|)', 200: 'do(s|)cient(o|a)s',
-    300: 'tre(s|)cient(o|a)s', 400: 'cuatrocient(o|a)s', 500: 'quinient(o|a)s',
-    600: 'sei(s|)cient(o|a)s', 700: 'setecient(o|a)s', 800: 'ochocient(o|a)s', 900: 'novecient(o|a)s',
-  },
+  number: ES_NUMBERS,
   ordinal: { 1: 'primer(o|)', 2: 'segundo', 3: 'tercer(o|)', 4: 'cuarto' },
-  scale: { 12: 'docena(s|)', 100: 'cient(o|a)s', 1e3: 'mil', 1e6: 'millon(es|)', 1e9: 'millardo(s|)', 1e12: 'billon(es|)' },
+  scale: { 10: 'decena(s|)', 12: 'docena(s|)', 100: 'cient(o|a)s, centenar(es|), centena(s|)', 1e3: 'mil, millar(es|)',
+    1e6: 'millon(es|), mill', 1e9: 'millardo(s|)', 1e12: 'billon(es|)' },
   fraction: { 0.25: '(un|) cuarto de', 0.5: 'medi(o|a)', 0.75: 'tres cuartos de' },
   one: 'un, una',
-  andFraction: { 0.25: 'y cuarto', 0.5: 'y medi(o|a)', 0.75: 'y tres cuartos' },
+  andFraction: { 0.25: 'y cuarto, (y|con) un cuarto', 0.5: 'y medi(o|a), (y|con) un medio', 0.75: '(y|con) tres cuartos' },
   numberAnd: 'y',
   point: 'coma, punto',
   withCents: 'con, y',
