@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { withHeldRows } from './held-rows';
+import { stillHeld, withHeldRows } from './held-rows';
 
 const keyOf = (row) => row[0];
 
@@ -21,4 +21,10 @@ test('in whatever order rows are held and leave the list, none moves', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('a row that left and came back is no longer held', () => {
+  const held = stillHeld([{ key: 'a', row: 'a', above: [] }], new Set('a'));
+  expect(stillHeld(held, new Set())).toHaveLength(1);
+  expect(stillHeld(stillHeld(held, new Set()), new Set('a'))).toEqual([]);
 });

@@ -5,6 +5,18 @@ export interface HeldRow<Row> {
   row: Row;
   /** The keys of the rows that were above it, from the top down. */
   above: string[];
+  /** The list has been seen without it. */
+  hasLeft?: boolean;
+}
+
+/** Lets go of a row that left the list and is back, as after an Undo: it may now leave for good. */
+export function stillHeld<Row>(
+  held: readonly HeldRow<Row>[],
+  liveKeys: ReadonlySet<string>,
+): HeldRow<Row>[] {
+  return held
+    .filter(({ key, hasLeft }) => !(hasLeft && liveKeys.has(key)))
+    .map((row) => (row.hasLeft || liveKeys.has(row.key) ? row : { ...row, hasLeft: true }));
 }
 
 /** The list as it is now, with each held row under the nearest of those that it was under. */

@@ -1,51 +1,100 @@
-import { addDays, type Day, type DayRange, isDay, laterOf, type TimeOfDay } from '../calendar/days';
-import { nextOccurrence, occurrencesWithin, type Repeat } from '../calendar/repeat';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysBetween,
+  isDay,
+  laterOf,
+  type TimeOfDay,
+} from '../calendar/days';
+import { namesItsDays, nextOccurrence, occurrencesWithin, type Repeat } from '../calendar/repeat';
 
 export const PRIORITIES = [1, 2, 3, 4] as const;
 export const DEFAULT_PRIORITY = 4;
 
-export interface Schedule {
+/** No day is further than this from one that a monthly rule names. */
+const DAYS_TO_NEAREST = 18;
+
+/** What the user says of when a task is due. */
+export interface ScheduleFields {
   dueDay: Day | null;
   dueTime: TimeOfDay | null;
   repeat: Repeat | null;
   repeatFromCompletion: boolean;
-  /** The day that occurrences are counted from, so that postponing one does not shift the rest. */
+}
+
+export interface Schedule extends ScheduleFields {
+  /** The day that occurrences are counted from. */
   repeatStart: Day | null;
+  /** The day that the repeat gave this occurrence, if it is due on another. */
+  movedFrom: Day | null;
+  round: number;
+  /** The round at which the repeat last started. */
+  startRound: number | null;
 }
 
-/** A time or a repeat needs a day: without one, it gets the first that fits from today on. */
-export function settleSchedule(schedule: Schedule, today: Day): Schedule {
-  const { dueDay, dueTime, repeat, repeatFromCompletion, repeatStart } = schedule;
-  if (!repeat) {
-    const day = dueDay ?? (dueTime ? today : null);
-    return { dueDay: day, dueTime, repeat, repeatFromCompletion: false, repeatStart: null };
+type PlannedSchedule = Schedule & { plannedDay: Day | null };
+
+/** The day that names the current occurrence, wherever it was moved. */
+export function scheduledDay(task: Pick<Schedule, 'dueDay' | 'movedFrom'>): Day | null {
+  return task.movedFrom ?? task.dueDay;
+}
+
+/** How often a task that counts from completion is still due after this time. */
+function timesLeft({ repeat, round, startRound }: Schedule): number {
+  return (repeat?.times ?? Infinity) - (round - (startRound ?? 0)) - 1;
+}
+
+function nextFromCompletion(repeat: Repeat, scheduled: Day, finishedOn: Day): Day {
+  const endless = { ...repeat, times: undefined };
+  if (!namesItsDays(repeat)) {
+    return nextOccurrence(finishedOn, endless, addDays(finishedOn, repeat.weekend ? 2 : 0));
   }
-  const day = dueDay ?? nextOccurrence(today, { ...repeat, interval: 1 }, addDays(today, -1));
-  return { dueDay: day, dueTime, repeat, repeatFromCompletion, repeatStart: repeatStart ?? day };
+  // Done on a Thursday, "every Friday" has been done for that Friday.
+  const from = addDays(finishedOn, -DAYS_TO_NEAREST);
+  const around = { from, to: addDays(finishedOn, DAYS_TO_NEAREST) };
+  const distance = (day: Day): number => Math.abs(daysBetween(finishedOn, day));
+  const nearest = occurrencesWithin(from, { ...endless, interval: 1 }, around).reduce(
+    (best, day) => (distance(day) < distance(best) ? day : best),
+    from,
+  );
+  const done = laterOf(nearest, scheduled);
+  return nextOccurrence(done, endless, done);
 }
 
-/** When a task finished today is due again. Missed occurrences are skipped. Null if never. */
-export function nextDueDay(schedule: Schedule, today: Day): Day | null {
-  const { repeat, repeatFromCompletion, repeatStart } = schedule;
-  if (!repeat) {
+/** Nobody does a daily or weekly chore twice in a day, while two months' rent is still two. */
+function standsInForToday(task: PlannedSchedule, today: Day): boolean {
+  const isChore = task.repeat?.unit === 'day' || task.repeat?.unit === 'week';
+  return isChore && (task.dueDay === today || task.plannedDay === today);
+}
+
+/** When a task finished today is due again, or null. Missed days are skipped, but never today. */
+export function nextDueDay(task: PlannedSchedule, today: Day): Day | null {
+  const { repeat, repeatFromCompletion, repeatStart } = task;
+  if (!repeat || (repeatFromCompletion && timesLeft(task) < 1)) {
     return null;
   }
-  const dueDay = schedule.dueDay ?? today;
+  const scheduled = scheduledDay(task) ?? today;
+  const past = standsInForToday(task, today) ? today : addDays(today, -1);
   const next = repeatFromCompletion
-    ? nextOccurrence(today, repeat, today)
-    : nextOccurrence(repeatStart ?? dueDay, repeat, laterOf(dueDay, today));
+    ? nextFromCompletion(repeat, scheduled, today)
+    : nextOccurrence(repeatStart ?? scheduled, repeat, laterOf(scheduled, past));
   return isDay(next) ? next : null;
 }
 
 /** The days after its current one on which a task will be due, if each is finished on its day. */
-export function laterDueDays(schedule: Schedule, range: DayRange, today: Day): Day[] {
-  const { dueDay, repeat, repeatFromCompletion, repeatStart } = schedule;
+export function laterDueDays(task: PlannedSchedule, range: DayRange, today: Day): Day[] {
+  const { dueDay, repeat, repeatFromCompletion, repeatStart, movedFrom } = task;
   if (!repeat || !dueDay) {
     return [];
   }
-  const finishedOn = laterOf(dueDay, today);
-  const start = repeatFromCompletion ? finishedOn : (repeatStart ?? dueDay);
-  return occurrencesWithin(start, repeat, range).filter((day) => day > dueDay);
+  if (repeatFromCompletion) {
+    const next = nextDueDay(task, laterOf(dueDay, today));
+    const rest = { ...repeat, times: repeat.times && timesLeft(task) };
+    return next ? occurrencesWithin(next, rest, range) : [];
+  }
+  const current = laterOf(dueDay, movedFrom ?? dueDay);
+  return occurrencesWithin(repeatStart ?? dueDay, repeat, range).filter((day) => day > current);
 }
 
 /** Names one occurrence the same on every device. A task that never repeats has only round 0. */

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { finishOnboarding } from '@/data/areas/settings/actions';
 import { isCurrency } from '@/domain/money/currency';
@@ -44,9 +45,13 @@ function devicePresets(): RegionDefaults {
   };
 }
 
+/** Outlasts the screen, which goes while the sample or Restore is open. */
+const useChosen = create<Partial<RegionDefaults>>(() => ({}));
+
 export function OnboardingScreen(): ReactNode {
   const { t, language } = useText();
-  const [choices, setChoices] = useState(devicePresets);
+  const [presets] = useState(devicePresets);
+  const choices = { ...presets, ...useChosen() };
   const finish = useAction(finishOnboarding);
   const footer = (
     <>
@@ -92,7 +97,7 @@ export function OnboardingScreen(): ReactNode {
           label={t('settings.baseCurrency')}
           hint={t('settings.baseCurrencyHint')}
           value={choices.baseCurrency}
-          onChange={(baseCurrency) => setChoices({ ...choices, baseCurrency })}
+          onChange={(baseCurrency) => useChosen.setState({ baseCurrency })}
         />
         <Button
           variant="secondary"

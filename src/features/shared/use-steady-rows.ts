@@ -1,6 +1,6 @@
 import { useContext, useState } from 'react';
 
-import { type HeldRow, withHeldRows } from '@/domain/held-rows';
+import { type HeldRow, stillHeld, withHeldRows } from '@/domain/held-rows';
 import { SceneFocused } from '@/ui/theme/theme';
 import { useLatest } from '@/ui/use-latest';
 
@@ -30,17 +30,24 @@ export function useSteadyRows<Row>(
   isListed?: (row: Row) => boolean,
 ): SteadyRows<Row> {
   const [held, setHeld] = useState<HeldRow<Row>[]>([]);
-  if (!useContext(SceneFocused) && held.length > 0) {
-    setHeld([]);
+  const liveKeys = new Set(held.length > 0 ? live.map(keyOf) : []);
+  const isFocused = useContext(SceneFocused);
+  const kept = isFocused ? stillHeld(held, liveKeys) : [];
+  if (kept.length !== held.length || kept.some((row, at) => row !== held[at])) {
+    setHeld(kept);
   }
-  const rows = withHeldRows(live, held, keyOf, isListed);
+  const rows = withHeldRows(live, kept, keyOf, isListed);
   const heldAs = (row: Row): Row | undefined => held.find(({ key }) => key === keyOf(row))?.row;
 
   const hold = useLatest((row: Row) => {
     const key = keyOf(row);
     const keys = rows.map(keyOf);
     const above = keys.slice(0, Math.max(0, keys.indexOf(key)));
-    setHeld((all) => [...all.filter((other) => other.key !== key), { key, row, above }]);
+    setHeld((all) =>
+      all.some((other) => other.key === key)
+        ? all.map((other) => (other.key === key ? { ...other, row } : other))
+        : [...all, { key, row, above }],
+    );
   });
   const release = useLatest((row: Row) =>
     setHeld((all) => all.filter(({ key }) => key !== keyOf(row))),
@@ -49,7 +56,6 @@ export function useSteadyRows<Row>(
     hold(row);
     setTimeout(() => release(row), BRIEFLY_MS);
   });
-  const hasLeft = (row: Row): boolean =>
-    heldAs(row) !== undefined && !live.some((other) => keyOf(other) === keyOf(row));
+  const hasLeft = (row: Row): boolean => heldAs(row) !== undefined && !liveKeys.has(keyOf(row));
   return { rows, hold, holdBriefly, release, heldAs, hasLeft };
 }

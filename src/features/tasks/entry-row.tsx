@@ -17,7 +17,7 @@ import { Check } from '@/ui/controls/check';
 import { ListRow } from '@/ui/layout/list-row';
 import { space, type Tone } from '@/ui/theme/tokens';
 
-import type { EntryActions } from './use-entry-actions';
+import type { EntryActions } from './use-entry-rows';
 import { amountWords, dueWords, priorityTone } from './wording';
 
 export interface EntryRowProps {

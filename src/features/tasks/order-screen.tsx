@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { subtasksOf } from '@/data/areas/tasks/actions';
 import { listProjects } from '@/data/areas/tasks/projects';
 import { projectTasks } from '@/data/areas/tasks/queries';
+import { subtasksOf } from '@/data/areas/tasks/series';
 import { useLive } from '@/data/engine/live/live';
 import { reorder } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';

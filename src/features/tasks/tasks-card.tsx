@@ -10,7 +10,7 @@ import { ListRow } from '@/ui/layout/list-row';
 import { Accent } from '@/ui/theme/theme';
 
 import { EntryRow } from './entry-row';
-import { useEntryActions } from './use-entry-actions';
+import { isOpen, useEntryRows } from './use-entry-rows';
 
 const OPEN_ROWS = 5;
 
@@ -22,12 +22,11 @@ export function TasksCard(): ReactNode {
   const { t } = useText();
   const { today } = useAppContext();
   const agenda = useLive(todayAgenda, OPEN_ROWS);
-  const { actions, ticked } = useEntryActions();
+  const { rows: shown, actions } = useEntryRows(agenda?.entries, { isListed: isOpen });
   if (!agenda) {
     return null;
   }
   const { entries, left } = agenda;
-  const shown = entries.filter(({ key, completedOn }) => !completedOn || ticked.has(key));
   const finished = entries.length > 0 ? t('tasks.allDone') : t('tasks.nothingToday');
   return (
     <Accent value="tasks">

@@ -6,10 +6,10 @@ import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { useText } from '@/i18n';
 import { showMenu } from '@/ui/overlays/overlays';
 
-import { useAction } from '../shared/use-action';
+import { type ActionOutcome, useAction } from '../shared/use-action';
 
 export interface BillActions {
-  toggle: (entry: AgendaItem, done: boolean) => void;
+  setDone: (id: string, done: boolean) => Promise<ActionOutcome<void>>;
   open: (entry: Pick<AgendaItem, 'id'>) => void;
   offerMenu: (entry: AgendaItem) => void;
 }
@@ -42,5 +42,5 @@ export function useBillActions(): BillActions {
     });
   }
 
-  return { toggle: ({ id }, done) => void tick.run(id, done), open, offerMenu };
+  return { setDone: tick.run, open, offerMenu };
 }

@@ -33,6 +33,13 @@ export const tasks = {
   priorityLong: 'Priority {{priority}}',
   editNamed: 'Edit {{title}}',
   menu: { today: 'Due today', tomorrow: 'Due tomorrow', nextWeek: 'Due next week' },
+  scope: {
+    change: 'This task repeats. Change…',
+    delete: 'This task repeats. Delete…',
+    one: 'Only this one',
+    all: 'This one and all to come',
+    deletedOne: 'This one deleted. The task still repeats',
+  },
   add: {
     label: 'Add a task',
     placeholder: 'Add a task: “dentist Friday”',
@@ -104,6 +111,7 @@ export const tasks = {
     unplan: 'Remove from plan',
     moved: 'Planned: {{day}}',
     removed: 'Removed from the plan',
+    done: 'Done: {{title}}',
     backOnDue: 'Stays on its due date: {{day}}',
   },
 };

@@ -35,6 +35,13 @@ export const tasks: typeof english = {
   priorityLong: 'Prioridad {{priority}}',
   editNamed: 'Editar {{title}}',
   menu: { today: 'Para hoy', tomorrow: 'Para mañana', nextWeek: 'Para la próxima semana' },
+  scope: {
+    change: 'Esta tarea se repite. Cambiar…',
+    delete: 'Esta tarea se repite. Eliminar…',
+    one: 'Solo esta',
+    all: 'Esta y todas las siguientes',
+    deletedOne: 'Se eliminó solo esta. La tarea se sigue repitiendo',
+  },
   add: {
     label: 'Añadir una tarea',
     placeholder: 'Añade: «dentista mañana»',
@@ -116,6 +123,7 @@ export const tasks: typeof english = {
     unplan: 'Quitar del plan',
     moved: 'Planificada: {{day}}',
     removed: 'Se quitó del plan',
+    done: 'Hecha: {{title}}',
     backOnDue: 'Queda en su fecha límite: {{day}}',
   },
 };

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { habitOn } from '@/data/areas/habits/details';
 import { tickHabit } from '@/data/areas/habits/ticks';
-import { completeTask } from '@/data/areas/tasks/completion';
+import { completeTaskFor } from '@/data/areas/tasks/completion';
 import type { Change } from '@/data/engine/store/change';
 import type { Local } from '@/data/engine/store/reader';
 import { REMINDER_KINDS, type Subject } from '@/domain/reminders/plan';
@@ -47,7 +47,7 @@ async function finishTask(change: Change, { subjectId, day }: Subject): Promise<
   if (!task || task.completedOn || (task.repeat && (task.dueDay ?? day) > day)) {
     return 'gone';
   }
-  await completeTask(change, subjectId);
+  await completeTaskFor(change, subjectId, day);
   return 'task';
 }
 

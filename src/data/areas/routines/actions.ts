@@ -1,5 +1,5 @@
 import { tickHabit, untickHabit } from '@/data/areas/habits/ticks';
-import { completeTask, reopenTask } from '@/data/areas/tasks/completion';
+import { completeTaskFor, reopenTask } from '@/data/areas/tasks/completion';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
@@ -81,7 +81,7 @@ export async function checkStep(change: Change, stepId: string): Promise<void> {
     return;
   }
   if (kind === 'task' && refId) {
-    await completeTask(change, refId);
+    await completeTaskFor(change, refId, change.today);
     return;
   }
   const tick = habit && (await tickHabit(change, habit.habit.id, today));

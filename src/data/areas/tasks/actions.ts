@@ -1,14 +1,15 @@
 import { revokeTodaysXp } from '@/data/areas/xp/events';
-import type { NewValues, Row, Values } from '@/data/engine/schema/rows';
+import type { NewValues, Values } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import type { Reader } from '@/data/engine/store/reader';
-import type { Day } from '@/domain/calendar/days';
+import { type Day, laterOf } from '@/domain/calendar/days';
 import { refuseField } from '@/domain/refusal';
-import { DEFAULT_PRIORITY, occurrenceId, settleSchedule } from '@/domain/tasks/schedule';
+import { editSchedule, movedTo, newSchedule, type Scope } from '@/domain/tasks/reschedule';
+import { DEFAULT_PRIORITY, nextDueDay, occurrenceId } from '@/domain/tasks/schedule';
 
-import { FIRST_DAY_SQL } from './tables';
+import { moveOn, patchWithSubtasks, seriesOf, subtasksOf, type Task } from './series';
+import { FIRST_DAY_SQL, SERIES_FIELDS } from './tables';
 
-export type Task = Row<'tasks'>;
+type SeriesField = (typeof SERIES_FIELDS)[number];
 
 export type TaskFields = Pick<
   Values<'tasks'>,
@@ -26,14 +27,6 @@ export type TaskInput = Partial<TaskFields> & { title: string; parentId?: string
 
 const MAX_SUBTASKS = 500;
 
-export function subtasksOf(db: Reader, parentId: string): Promise<Task[]> {
-  return db.rows('tasks', {
-    where: 'parent_id = ? and series_id is null',
-    args: [parentId],
-    orderBy: 'position, id',
-  });
-}
-
 export function newTaskValues(input: TaskInput, today: Day, position: number): NewValues<'tasks'> {
   const { title, note, projectId, parentId, plannedDay, priority = DEFAULT_PRIORITY } = input;
   const { dueDay = null, dueTime = null, repeat = null, repeatFromCompletion = false } = input;
@@ -45,8 +38,7 @@ export function newTaskValues(input: TaskInput, today: Day, position: number): N
     plannedDay,
     priority,
     position,
-    round: 0,
-    ...settleSchedule({ dueDay, dueTime, repeat, repeatFromCompletion, repeatStart: null }, today),
+    ...newSchedule({ dueDay, dueTime, repeat, repeatFromCompletion }, today),
   };
 }
 
@@ -67,33 +59,55 @@ export async function createTask(change: Change, input: TaskInput): Promise<Task
   return change.insert('tasks', values);
 }
 
-/** A new due day or rule starts the repeat again from the due day. */
+/** The fields that an edit changes, of those that every occurrence shares. */
+export function seriesFieldsIn(task: Task, fields: Partial<TaskFields>): SeriesField[] {
+  return SERIES_FIELDS.filter((key) => fields[key] !== undefined && fields[key] !== task[key]);
+}
+
+/** Edits the record of one finished occurrence, and with `all` the repeating task as well. */
+async function updateOccurrence(
+  change: Change,
+  task: Task,
+  fields: Partial<TaskFields>,
+  scope: Scope,
+): Promise<Task> {
+  if (fields.repeat) {
+    refuseField('repeat', { code: 'invalid' });
+  }
+  const edited = seriesFieldsIn(task, fields);
+  const series = scope === 'all' ? await seriesOf(change, task) : null;
+  if (series) {
+    await updateTask(
+      change,
+      series.id,
+      Object.fromEntries(edited.map((key) => [key, fields[key]])),
+    );
+  }
+  const own = SERIES_FIELDS.filter((key) =>
+    edited.includes(key) ? !series : task.ownFields?.includes(key),
+  );
+  const { dueDay = task.dueDay } = fields;
+  const ownFields = own.length > 0 ? own : null;
+  return patchWithSubtasks(change, task, { ...fields, ...movedTo(task, dueDay), ownFields });
+}
+
+/** Takes only the fields that were edited. `scope` matters to a repeating task and its occurrences. */
 export async function updateTask(
   change: Change,
   id: string,
-  fields: Partial<TaskFields>,
+  edits: Partial<TaskFields>,
+  scope: Scope = 'one',
 ): Promise<Task> {
   const task = await change.get('tasks', id);
-  const edited = { ...task, ...fields };
-  if (edited.repeat && task.seriesId) {
-    refuseField('repeat', { code: 'invalid' });
+  const fields = edits.note === '' ? { ...edits, note: null } : edits;
+  if (fields.projectId && fields.projectId !== task.projectId) {
+    await change.get('projects', fields.projectId, 'projectId');
   }
-  if (edited.projectId !== task.projectId) {
-    if (edited.projectId) {
-      await change.get('projects', edited.projectId, 'projectId');
-    }
-    for (const subtask of await subtasksOf(change, id)) {
-      change.patch('tasks', subtask, { projectId: edited.projectId });
-    }
+  if (task.seriesId) {
+    return updateOccurrence(change, task, fields, scope);
   }
-  const rescheduled =
-    edited.dueDay !== task.dueDay || JSON.stringify(edited.repeat) !== JSON.stringify(task.repeat);
-  const repeatStart = rescheduled ? null : task.repeatStart;
-  return change.patch('tasks', task, {
-    ...fields,
-    note: edited.note || null,
-    ...settleSchedule({ ...edited, repeatStart }, change.today),
-  });
+  const schedule = editSchedule(task, fields, change.today, scope);
+  return patchWithSubtasks(change, task, { ...fields, ...schedule });
 }
 
 /** Changes only the planned day. Null takes the task out of the plan. */
@@ -106,9 +120,12 @@ export async function postponeTask(change: Change, id: string, dueDay: Day): Pro
   return postpone(change, await change.get('tasks', id), dueDay);
 }
 
-function postpone(change: Change, task: Task, dueDay: Day): Task {
+export function postpone(change: Change, task: Task, dueDay: Day): Task {
   const plannedDay = task.plannedDay && task.plannedDay < dueDay ? null : task.plannedDay;
-  return change.patch('tasks', task, { dueDay, plannedDay });
+  return change.patch('tasks', task, {
+    ...(task.repeat ? movedTo(task, dueDay) : { dueDay }),
+    plannedDay,
+  });
 }
 
 /** Returns how many moved. */
@@ -124,11 +141,29 @@ export async function moveOverdueToToday(change: Change): Promise<number> {
   return overdue.length;
 }
 
-/** Takes its subtasks with it. The finished occurrences of a repeating task stay in the history. */
-export async function deleteTask(change: Change, id: string): Promise<void> {
-  const task = await change.get('tasks', id);
-  for (const row of [task, ...(await subtasksOf(change, id))]) {
+async function discardWithSubtasks(change: Change, task: Task): Promise<void> {
+  for (const row of [task, ...(await subtasksOf(change, task.id))]) {
     change.discard('tasks', row);
   }
   await revokeTodaysXp(change, 'task', [occurrenceId(task)]);
+}
+
+/**
+ * Takes its subtasks with it. Of a repeating task `one` drops only this occurrence, and `all` ends
+ * the repeat too. The other finished occurrences stay in the history.
+ */
+export async function deleteTask(change: Change, id: string, scope: Scope = 'all'): Promise<void> {
+  const { today } = change;
+  const task = await change.get('tasks', id);
+  const series = await seriesOf(change, task);
+  const skippedOn = task.repeatFromCompletion ? laterOf(task.dueDay ?? today, today) : today;
+  const nextDay = scope === 'one' && series === task && nextDueDay(task, skippedOn);
+  if (nextDay) {
+    await moveOn(change, task, nextDay);
+    return;
+  }
+  await discardWithSubtasks(change, task);
+  if (scope === 'all' && series && series !== task) {
+    await discardWithSubtasks(change, series);
+  }
 }

@@ -14,7 +14,7 @@ import { firstDayOf, LAST, plannerDayOf, sortBy, timeOn } from '@/domain/tasks/o
 import { billEntries } from './bills';
 import { type AgendaItem, openAndJustDone, type Page, taskPage } from './entries';
 import { type LaterOccurrence, laterOccurrences } from './occurrences';
-import { FIRST_DAY_SQL, OPEN, PLANNER_DAY_SQL } from './tables';
+import { FIRST_DAY_SQL, OPEN, PLANNER_DAY_SQL, TOP_LEVEL } from './tables';
 
 const timeOnSql = (day: string): string =>
   `coalesce(iif(due_day = ${day}, due_time, null), '${LAST}')`;
@@ -96,11 +96,9 @@ export interface PlannerDay extends Page {
 export async function weekAgenda(db: Reader, week: DayRange, limit: number): Promise<PlannerDay[]> {
   const where = `${PLANNER_DAY_SQL} between ? and ? and (completed_on is null or completed_on >= ?)`;
   const args = [week.from, week.to, firstVisibleDay(db.plan, db.today)];
-  // Finishing an overdue task today also settles today's occurrence.
-  const tomorrow = addDays(db.today, 1);
   const [bills, repeats, { entries }, counts] = await Promise.all([
     billEntries(db, week.to),
-    laterOccurrences(db, { from: laterOf(week.from, tomorrow), to: week.to }),
+    laterOccurrences(db, { from: laterOf(week.from, db.today), to: week.to }),
     taskPage(db, {
       where: `rowid in (select rowid from (
         select rowid, row_number() over (
@@ -122,7 +120,9 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
     const ofDay = [...bills, ...entries].filter((entry) => plannerDayOf(entry) === day);
     const waiting = ofDay.filter(({ kind, completedOn }) => kind === 'bill' && !completedOn);
     const sorted = sortBy(ofDay, (entry) => timeOn(entry, day));
-    const later = repeats.filter(({ dueDay }) => dueDay === day);
+    const later = repeats.filter(
+      ({ id, dueDay }) => dueDay === day && !ofDay.some((entry) => entry.id === id),
+    );
     return {
       day,
       entries: sorted,
@@ -145,7 +145,7 @@ export async function unplannedTasks(db: Reader, weekStart: Day, limit: number):
       limit,
     }),
     taskPage(db, {
-      where: `completed_on is null and ${FIRST_DAY_SQL} is null and parent_id is null`,
+      where: `completed_on is null and ${FIRST_DAY_SQL} is null and ${TOP_LEVEL}`,
       orderBy: 'priority, position',
       limit,
     }),

@@ -5,17 +5,11 @@ import { missionsOn } from '@/data/areas/missions/missions';
 import { openTestApp } from '@/data/testing/test-app';
 import { addDays } from '@/domain/calendar/days';
 
-import {
-  createTask,
-  deleteTask,
-  moveOverdueToToday,
-  postponeTask,
-  subtasksOf,
-  updateTask,
-} from './actions';
+import { createTask, deleteTask, moveOverdueToToday, postponeTask, updateTask } from './actions';
 import { addTasksInBulk } from './bulk';
 import { completeTask, reopenTask } from './completion';
 import { saveTask } from './save';
+import { subtasksOf } from './series';
 
 const TODAY = '2027-01-06';
 const DAILY = { unit: 'day', interval: 1 };
@@ -195,13 +189,13 @@ test('an edit saved while reopening an occurrence reaches the repeating task', a
   expect(await app.read(allTasks)).toMatchObject([{ id, note: 'Glass too', dueDay: TODAY }]);
 });
 
-test('postponing moves one occurrence, and a new due date moves them all', async () => {
+test('postponing moves one occurrence, and a new due date for all moves them all', async () => {
   const app = await openTestApp();
   const { id } = await app.act(createTask, { title: 'Rent', repeat: MONTHLY });
   await app.act(postponeTask, id, '2027-01-09');
   await app.act(completeTask, id);
   expect((await app.read(taskById, id)).dueDay).toBe('2027-02-06');
-  await app.act(updateTask, id, { dueDay: '2027-02-10' });
+  await app.act(updateTask, id, { dueDay: '2027-02-10' }, 'all');
   await app.act(completeTask, id);
   expect((await app.read(taskById, id)).dueDay).toBe('2027-03-10');
 });

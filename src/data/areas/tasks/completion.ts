@@ -1,12 +1,13 @@
 import { awardXp, revokeXp } from '@/data/areas/xp/events';
+import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
+import type { Day } from '@/domain/calendar/days';
 import { nextDueDay, occurrenceId } from '@/domain/tasks/schedule';
 import { taskXp } from '@/domain/xp/awards';
 
-import { subtasksOf, type Task } from './actions';
-
-const NOT_DONE = { completedOn: null, completedAt: null };
+import { postpone } from './actions';
+import { moveOn, NOT_DONE, patchWithSubtasks, seriesOf, subtasksOf, type Task } from './series';
 
 /** True once an occurrence has been paid today, or one that is not yet past has been. */
 async function isPaidAhead(db: Reader, task: Task): Promise<boolean> {
@@ -31,24 +32,19 @@ export async function completeTask(change: Change, id: string): Promise<Task> {
   if (task.completedOn) {
     return task;
   }
-  const subtasks = await subtasksOf(change, id);
   if (!task.parentId && !task.arrivedDone && !(await isPaidAhead(change, task))) {
     await awardXp(change, 'task', occurrenceId(task), taskXp(task.priority));
   }
   const done = { completedOn: change.today, completedAt: change.now };
   const nextDay = nextDueDay(task, change.today);
   if (!nextDay) {
+    const subtasks = await subtasksOf(change, id);
     for (const subtask of subtasks.filter(({ completedOn }) => !completedOn)) {
       change.patch('tasks', subtask, done);
     }
     return change.patch('tasks', task, done);
   }
-  const ticked = subtasks.filter(({ completedOn }) => completedOn);
-  for (const subtask of ticked) {
-    change.patch('tasks', subtask, NOT_DONE);
-  }
-  const next = { dueDay: nextDay, plannedDay: null, round: task.round + 1, arrivedDone: false };
-  change.patch('tasks', task, next);
+  const ticked = await moveOn(change, task, nextDay);
   return change.put('tasks', occurrenceId(task), {
     ...task,
     ...done,
@@ -56,8 +52,40 @@ export async function completeTask(change: Change, id: string): Promise<Task> {
     repeat: null,
     repeatStart: null,
     resetSubtaskIds: ticked.map((subtask) => subtask.id),
+    ownFields: null,
     importId: null,
   });
+}
+
+/** For a reminder or a routine, which are about one day: a chore missed before it is done with it. */
+export async function completeTaskFor(change: Change, id: string, day: Day): Promise<Task> {
+  const task = await change.get('tasks', id);
+  if (task.repeat && !task.completedOn && (task.dueDay ?? day) < day) {
+    postpone(change, task, day);
+  }
+  return completeTask(change, id);
+}
+
+/** Makes the repeating task that occurrence again, with all that was added to it once finished. */
+async function turnBack(change: Change, series: Task, finished: Task): Promise<void> {
+  const { movedFrom, plannedDay, round, arrivedDone, completedOn, completedAt } = finished;
+  for (const subtask of await subtasksOf(change, series.id)) {
+    if (finished.resetSubtaskIds?.includes(subtask.id)) {
+      change.patch('tasks', subtask, { completedOn, completedAt });
+    }
+  }
+  const { projectId } = await patchWithSubtasks(change, series, {
+    ...Object.fromEntries((finished.ownFields ?? []).map((key) => [key, finished[key]])),
+    dueDay: finished.dueDay ?? movedFrom,
+    movedFrom,
+    plannedDay,
+    round,
+    arrivedDone,
+  });
+  for (const subtask of await subtasksOf(change, finished.id)) {
+    change.patch('tasks', subtask, { parentId: series.id, projectId });
+  }
+  change.patch('tasks', finished, { deletedAt: UNDONE });
 }
 
 /** What finishing this task today left behind, if it was finished today. */
@@ -82,22 +110,15 @@ export async function reopenTask(change: Change, id: string): Promise<void> {
     return;
   }
   await revokeXp(change, 'task', occurrenceId(task));
-  const series = task.seriesId ? await change.find('tasks', task.seriesId) : null;
-  if (series && !series.completedOn && series.round === task.round + 1) {
-    const { dueDay, plannedDay, round, arrivedDone, completedOn, completedAt } = task;
-    for (const subtask of await subtasksOf(change, series.id)) {
-      if (task.resetSubtaskIds?.includes(subtask.id)) {
-        change.patch('tasks', subtask, { completedOn, completedAt });
-      }
-    }
-    change.patch('tasks', series, { dueDay, plannedDay, round, arrivedDone });
-    change.discard('tasks', task);
-    return;
-  }
   for (const subtask of await subtasksOf(change, task.id)) {
     if (subtask.completedAt === task.completedAt) {
       change.patch('tasks', subtask, NOT_DONE);
     }
   }
-  change.patch('tasks', task, NOT_DONE);
+  const series = await seriesOf(change, task);
+  if (series?.round === task.round + 1) {
+    await turnBack(change, series, task);
+  } else {
+    change.patch('tasks', task, NOT_DONE);
+  }
 }

@@ -20,6 +20,7 @@ export interface EntryBase {
 
 export interface TaskEntry extends EntryBase {
   kind: 'task';
+  /** It repeats, or is a finished occurrence of a task that still does. */
   repeats: boolean;
   hasNote: boolean;
   projectName: string | null;
@@ -58,7 +59,10 @@ export async function taskPage(db: Reader, selection: TaskSelection): Promise<Pa
   const rows = await db.all<TaskEntry>(
     `select 'task' as kind, id, coalesce(series_id, id) || '.' || cast(round as integer) as key,
        title, priority, position, due_day, due_time, planned_day, completed_on,
-       repeat is not null or series_id is not null as repeats, note is not null as has_note,
+       exists (select 1 from tasks series
+         where series.id = iif(page.completed_on is null, page.id, page.series_id)
+           and series.repeat is not null and series.completed_on is null and series.deleted_at is null
+       ) as repeats, note is not null as has_note,
        (select name from projects where id = page.project_id and deleted_at is null) as project_name,
        (select color from projects where id = page.project_id and deleted_at is null) as project_color,
        (select title from tasks where id = page.parent_id and deleted_at is null) as parent_title,

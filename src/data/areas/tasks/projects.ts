@@ -45,10 +45,10 @@ export async function ensureProject(change: Change, input: ProjectInput): Promis
 export async function updateProject(
   change: Change,
   id: string,
-  { name, color }: ProjectInput,
+  { name, color }: Partial<ProjectInput>,
 ): Promise<Project> {
   const project = await change.get('projects', id);
-  if (fold(name.trim()) !== fold(project.name)) {
+  if (name !== undefined && fold(name.trim()) !== fold(project.name)) {
     requireUniqueName(await listProjects(change), name);
   }
   return change.patch('projects', project, { name, color });

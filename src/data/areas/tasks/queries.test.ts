@@ -172,8 +172,8 @@ test('the planner shows the days on which a repeating task will come back', asyn
   ]);
   const later = async (week) =>
     (await app.read(weekAgenda, week, 8)).map((day) => titles({ entries: day.later }).join());
-  expect(await later(WEEK)).toEqual(['', '', '', '', 'Bins', 'Plants', '']);
+  expect(await later(WEEK)).toEqual(['', '', 'Bins', '', 'Bins', 'Plants', '']);
   expect(await later({ from: '2026-12-28', to: '2027-01-03' })).toEqual(Array(7).fill(''));
   await app.act(completeTask, 'Bins');
-  expect(await later(WEEK)).toEqual(['', '', '', '', '', 'Plants', '']);
+  expect(await later(WEEK)).toEqual(['', '', '', '', 'Bins', 'Plants', '']);
 });

@@ -2,14 +2,12 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { DayRange } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
-import { subtasksOf, type Task } from './actions';
 import { openAndJustDone, type Page, taskPage } from './entries';
 import { listProjects, type Project } from './projects';
-import { FIRST_DAY_SQL, OPEN } from './tables';
+import { seriesOf, subtasksOf, type Task } from './series';
+import { FIRST_DAY_SQL, OPEN, TOP_LEVEL } from './tables';
 
-// Another device may have deleted a task's parent or project. It then stands alone, in the inbox.
-const TOP_LEVEL = `(parent_id is null or not exists (
-  select 1 from tasks parent where parent.id = tasks.parent_id and parent.deleted_at is null))`;
+// Another device may have deleted a task's project.
 const IN_INBOX = `(project_id is null
   or project_id not in (select id from projects where deleted_at is null))`;
 
@@ -67,11 +65,13 @@ export async function completedTasks(
 export interface TaskDetails {
   task: Task;
   subtasks: Task[];
+  /** It repeats, or is a finished occurrence of a task that still does. */
+  hasSeries: boolean;
 }
 
 export async function taskDetails(db: Reader, id: string): Promise<TaskDetails | null> {
   const [task, subtasks] = await Promise.all([db.find('tasks', id), subtasksOf(db, id)]);
-  return task && { task, subtasks };
+  return task && { task, subtasks, hasSeries: (await seriesOf(db, task)) !== null };
 }
 
 /** The most pressing first, for matching a spoken title or choosing a routine's step. */

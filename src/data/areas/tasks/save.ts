@@ -1,10 +1,15 @@
 import * as v from 'valibot';
 
 import type { Change } from '@/data/engine/store/change';
+import type { Day } from '@/domain/calendar/days';
+import { refuseField } from '@/domain/refusal';
+import type { Scope } from '@/domain/tasks/reschedule';
+import { occurrenceId } from '@/domain/tasks/schedule';
 import { MAX_TITLE_LENGTH, requiredTextRule, validate } from '@/domain/validation';
 
-import { createTask, type Task, type TaskFields, updateTask } from './actions';
+import { createTask, type TaskFields, updateTask } from './actions';
 import { completeTask, reopenTask } from './completion';
+import { seriesOf, type Task } from './series';
 
 export const subtaskSchema = v.object({ subtask: requiredTextRule(MAX_TITLE_LENGTH) });
 
@@ -15,6 +20,7 @@ export interface TaskEdit {
   fields: Partial<TaskFields>;
   newSubtasks: string[];
   done?: boolean;
+  scope?: Scope;
 }
 
 export async function addSubtask(change: Change, parentId: string, title: string): Promise<Task> {
@@ -24,22 +30,49 @@ export async function addSubtask(change: Change, parentId: string, title: string
   });
 }
 
-export async function saveTask(change: Change, edit: TaskEdit): Promise<Task> {
-  const { fields, newSubtasks, done } = edit;
-  // Reopening an occurrence may fold it back into its repeating task, which then takes the edits.
-  const id = edit.id && done === false ? (await setTaskDone(change, edit.id, false)).id : edit.id;
-  const task = await (id
-    ? updateTask(change, id, fields)
-    : createTask(change, { title: '', ...fields }));
-  for (const title of newSubtasks) {
-    await addSubtask(change, task.id, title);
-  }
-  return done ? setTaskDone(change, task.id, true) : task;
+/** An occurrence after a tick or an untick. */
+export interface Ticked {
+  /** Its record, which for a repeating task is another once finished. */
+  task: Task;
+  /** When it comes back, if it was finished and repeats. */
+  nextDay: Day | null;
 }
 
-/** Returns the task as it now stands: a repeating one is open again, on its next day. */
-export async function setTaskDone(change: Change, id: string, done: boolean): Promise<Task> {
-  const { seriesId } = await change.get('tasks', id);
-  await (done ? completeTask(change, id) : reopenTask(change, id));
-  return (await change.find('tasks', id)) ?? change.get('tasks', seriesId ?? id);
+async function setTaskDone(change: Change, { id, seriesId }: Task, done: boolean): Promise<Ticked> {
+  if (done) {
+    const task = await completeTask(change, id);
+    return { task, nextDay: task.id === id ? null : (await change.get('tasks', id)).dueDay };
+  }
+  await reopenTask(change, id);
+  const task = (await change.find('tasks', id)) ?? (await change.get('tasks', seriesId ?? id));
+  return { task, nextDay: null };
+}
+
+export async function saveTask(change: Change, edit: TaskEdit): Promise<Ticked> {
+  const { id, fields, newSubtasks, done, scope } = edit;
+  const task = await (id
+    ? updateTask(change, id, fields, scope)
+    : createTask(change, { title: '', ...fields }));
+  const parent = (scope === 'all' && (await seriesOf(change, task))) || task;
+  for (const title of newSubtasks) {
+    await addSubtask(change, parent.id, title);
+  }
+  return done === undefined ? { task, nextDay: null } : setTaskDone(change, task, done);
+}
+
+/** Takes an `occurrenceId`, so that a repeated or late tap can never reach the next occurrence. */
+export async function setOccurrenceDone(
+  change: Change,
+  key: string,
+  done: boolean,
+): Promise<Ticked> {
+  const task =
+    (await change.find('tasks', key)) ??
+    (await change.get('tasks', key.slice(0, key.lastIndexOf('.'))));
+  if (occurrenceId(task) !== key) {
+    refuseField('form', { code: 'missingRecord' });
+  }
+  return done === Boolean(task.completedOn)
+    ? { task, nextDay: null }
+    : setTaskDone(change, task, done);
 }

@@ -1,7 +1,8 @@
 import type { Change } from '@/data/engine/store/change';
 
-import { createTask, type Task, type TaskInput } from './actions';
+import { createTask, type TaskInput } from './actions';
 import { ensureProject } from './projects';
+import type { Task } from './series';
 
 export type TypedTask = TaskInput & { newProject?: string | null };
 

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import type { Task } from '@/data/areas/tasks/actions';
 import { listProjects } from '@/data/areas/tasks/projects';
+import type { Task } from '@/data/areas/tasks/series';
 import { addTypedTask, type TypedTask } from '@/data/areas/tasks/typed';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type * as TaskLine from '@/domain/capture/task-line';

@@ -10,6 +10,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { Project } from '@/data/areas/tasks/projects';
 import { useAppContext } from '@/data/engine/live/live';
+import { newSchedule } from '@/domain/tasks/reschedule';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -43,7 +44,8 @@ export function FieldChips({
   const { t, format } = useText();
   const { today } = useAppContext();
   const [picking, setPicking] = useState<keyof LineFields | null>(null);
-  const { dueDay, dueTime, priority, projectId, newProject, repeat } = fields;
+  const { dueTime, priority, projectId, newProject, repeat } = fields;
+  const { dueDay } = newSchedule({ ...fields, repeatFromCompletion: false }, today);
   const project = projects.find(({ id }) => id === projectId);
   const names = {
     dueDay: t('tasks.form.dueDay'),
@@ -109,7 +111,7 @@ export function FieldChips({
         <TimePicker {...picker('dueTime')} onClear={() => onPick({ dueTime: null })} />
       )}
       {picking === 'repeat' && (
-        <RepeatPicker {...picker('repeat')} onClear={() => onPick({ repeat: null })} />
+        <RepeatPicker {...picker('repeat')} start={fields.dueDay} onClear={() => onPick({ repeat: null })} />
       )}
       {picking === 'priority' && (
         <OptionPicker {...picker('priority')} options={priorityOptions(t)} />

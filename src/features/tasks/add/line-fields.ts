@@ -1,7 +1,8 @@
 import type { TaskFields } from '@/data/areas/tasks/actions';
 import type { Day } from '@/domain/calendar/days';
-import { DEFAULT_PRIORITY, settleSchedule } from '@/domain/tasks/schedule';
+import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 
+/** A repeat counts from `dueDay`, and is first due on the first day from there that fits. */
 export type LineFields = Omit<TaskFields, 'note' | 'repeatFromCompletion'> & {
   newProject: string | null;
 };
@@ -34,6 +35,6 @@ export function lineFields(
     plannedDay,
     ...picked,
   };
-  const schedule = { ...fields, repeatFromCompletion: false, repeatStart: null };
-  return { ...fields, dueDay: settleSchedule(schedule, plannedDay ?? today).dueDay };
+  const needsDay = fields.dueTime !== null || fields.repeat !== null;
+  return { ...fields, dueDay: fields.dueDay ?? (needsDay ? (plannedDay ?? today) : null) };
 }

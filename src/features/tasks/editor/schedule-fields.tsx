@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TaskFields } from '@/data/areas/tasks/actions';
 import { useAppContext } from '@/data/engine/live/live';
-import { settleSchedule } from '@/domain/tasks/schedule';
+import type { Schedule } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { SwitchRow } from '@/ui/layout/list-row';
 import { DateField } from '@/ui/pickers/date-picker';
@@ -13,15 +13,21 @@ import { space } from '@/ui/theme/tokens';
 
 interface ScheduleFieldsProps {
   values: TaskFields;
+  /** What saving would make of the values: a time or a repeat brings a day with it. */
+  schedule: Schedule;
   onChange: (patch: Partial<TaskFields>) => void;
   canRepeat: boolean;
 }
 
-export function ScheduleFields({ values, onChange, canRepeat }: ScheduleFieldsProps): ReactNode {
+export function ScheduleFields({
+  values,
+  schedule,
+  onChange,
+  canRepeat,
+}: ScheduleFieldsProps): ReactNode {
   const { t } = useText();
   const { today } = useAppContext();
-  // Shows the day that a time or a repeat brings with it.
-  const { dueDay } = settleSchedule({ ...values, repeatStart: null }, today);
+  const { dueDay } = schedule;
   return (
     <>
       <View style={styles.grid}>
@@ -47,6 +53,7 @@ export function ScheduleFields({ values, onChange, canRepeat }: ScheduleFieldsPr
         <RepeatField
           label={t('common.repeat')}
           value={values.repeat}
+          start={values.dueDay ?? today}
           onChange={(repeat) => onChange({ repeat })}
           onClear={() => onChange({ repeat: null })}
         />

@@ -7,7 +7,10 @@ import * as v from 'valibot';
 
 import { deleteTask } from '@/data/areas/tasks/actions';
 import type { TaskDetails } from '@/data/areas/tasks/queries';
-import { addSubtask, setTaskDone, subtaskSchema } from '@/data/areas/tasks/save';
+import { addSubtask, setOccurrenceDone, subtaskSchema } from '@/data/areas/tasks/save';
+import type { Task } from '@/data/areas/tasks/series';
+import { useAppContext } from '@/data/engine/live/live';
+import { occurrenceId } from '@/domain/tasks/schedule';
 import { problemOf } from '@/domain/validation';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -20,6 +23,7 @@ import { ListRow } from '@/ui/layout/list-row';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { useAction } from '../../shared/use-action';
+import { useSteadyRows } from '../../shared/use-steady-rows';
 
 interface SubtaskDraft {
   /** Those of a task that is not saved yet. */
@@ -38,9 +42,20 @@ interface SubtasksProps {
 export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps): ReactNode {
   const { t } = useText();
   const add = useAction(addSubtask);
-  const tick = useAction(setTaskDone);
+  const tick = useAction(setOccurrenceDone);
   const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
-  const rows = saved?.subtasks ?? [];
+  const { today } = useAppContext();
+  const { rows, hold, holdBriefly } = useSteadyRows(saved?.subtasks ?? [], occurrenceId);
+
+  function toggle(subtask: Task, done: boolean): void {
+    hold({ ...subtask, completedOn: done ? today : null });
+    void tick.run(occurrenceId(subtask), done);
+  }
+
+  function discard(subtask: Task): void {
+    holdBriefly({ ...subtask, deletedAt: subtask.updatedAt });
+    void remove.run(subtask.id);
+  }
 
   async function submit(): Promise<void> {
     const { text, titles } = draft;
@@ -67,24 +82,30 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
     <Field label={t('tasks.form.subtasks')}>
       {rows.length + draft.titles.length > 0 && (
         <Card rows style={styles.card}>
-          {rows.map(({ id, title, completedOn }) => (
-            <ListRow
-              key={id}
-              title={title}
-              titleTone={completedOn ? 'muted' : undefined}
-              label={t('tasks.editNamed', { title })}
-              onPress={() => router.push(`/task-form?id=${id}`)}
-              leading={
-                <Check
-                  label={title}
-                  size={22}
-                  checked={completedOn !== null}
-                  onChange={(done) => void tick.run(id, done)}
-                />
-              }
-              trailing={removeButton(title, () => void remove.run(id))}
-            />
-          ))}
+          {rows.map((subtask) => {
+            const { id, title, completedOn, deletedAt } = subtask;
+            const key = occurrenceId(subtask);
+            return deletedAt ? (
+              <ListRow key={key} title={t('tasks.deleted')} titleTone="muted" />
+            ) : (
+              <ListRow
+                key={key}
+                title={title}
+                titleTone={completedOn ? 'muted' : undefined}
+                label={t('tasks.editNamed', { title })}
+                onPress={() => router.push(`/task-form?id=${id}`)}
+                leading={
+                  <Check
+                    label={title}
+                    size={22}
+                    checked={completedOn !== null}
+                    onChange={(done) => toggle(subtask, done)}
+                  />
+                }
+                trailing={removeButton(title, () => discard(subtask))}
+              />
+            );
+          })}
           {draft.titles.map((title, index) => (
             <ListRow
               key={index}

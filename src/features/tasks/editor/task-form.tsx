@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { deleteTask, type TaskFields } from '@/data/areas/tasks/actions';
+import { seriesFieldsIn, type TaskFields } from '@/data/areas/tasks/actions';
 import type { TaskDetails } from '@/data/areas/tasks/queries';
 import { saveTask } from '@/data/areas/tasks/save';
 import { useAppContext } from '@/data/engine/live/live';
+import { editSchedule, leavesScopeOpen, newSchedule, type Scope } from '@/domain/tasks/reschedule';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { useText } from '@/i18n';
 import { Button, IconButton } from '@/ui/controls/button';
@@ -15,8 +16,10 @@ import { FormScreen } from '../../shared/form-screen';
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
 import { useDiscardGuard } from '../../shared/use-draft';
+import { askScope } from '../ask-scope';
 import { priorityOptions } from '../options';
-import { nextDueMessage } from '../use-entry-actions';
+import { useDeleteTask } from '../use-delete-task';
+import { nextDueMessage } from '../use-entry-rows';
 import { ProjectField } from './project-field';
 import { ScheduleFields } from './schedule-fields';
 import { Subtasks } from './subtasks';
@@ -62,6 +65,7 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
   const [subtasks, setSubtasks] = useState({ titles: [] as string[], text: '' });
   const start = { ...BLANK, ...initial };
   const values = { ...start, ...edits };
+  const schedule = task ? editSchedule(task, edits, today) : newSchedule(values, today);
   const newSubtasks = [...subtasks.titles, subtasks.text.trim()].filter(Boolean);
   const leave = useDiscardGuard(
     newSubtasks.length > 0 || JSON.stringify(values) !== JSON.stringify(start),
@@ -73,22 +77,33 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
     undo: true,
     onSaved,
   });
-  const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true, onSaved });
+  const remove = useDeleteTask(onSaved);
 
   const { errors } = save;
   const set = (patch: Partial<TaskFields>): void =>
     setEdits((current) => ({ ...current, ...patch }));
 
   function submit(done?: boolean): void {
-    void save.run({ id: task?.id ?? null, fields: task ? edits : values, newSubtasks, done });
+    const fields = task ? edits : values;
+    const run = (scope?: Scope): void =>
+      void save.run({ id: task?.id ?? null, fields, newSubtasks, done, scope });
+    // Reopening makes the latest occurrence the repeating task again, so nothing is left to ask.
+    const isAmbiguous = task?.completedOn
+      ? done === undefined && seriesFieldsIn(task, edits).length > 0
+      : task && leavesScopeOpen(task, values);
+    if (saved?.hasSeries && isAmbiguous) {
+      askScope('change', run);
+    } else {
+      run();
+    }
   }
 
-  const actions = task && (
+  const actions = saved && task && (
     <>
       <IconButton
         icon={Trash}
         label={t('common.delete')}
-        onPress={() => void remove.run(task.id)}
+        onPress={() => remove(task.id, saved.hasSeries)}
       />
       <Button
         small
@@ -150,7 +165,12 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         value={values.priority}
         onChange={(priority) => set({ priority })}
       />
-      <ScheduleFields values={values} onChange={set} canRepeat={!task?.seriesId} />
+      <ScheduleFields
+        values={values}
+        schedule={schedule}
+        onChange={set}
+        canRepeat={!task?.seriesId}
+      />
       {!task?.parentId && (
         <ProjectField value={values.projectId} onChange={(projectId) => set({ projectId })} />
       )}

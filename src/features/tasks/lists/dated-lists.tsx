@@ -19,7 +19,7 @@ import { ImportLink } from '../../shared/import-link';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { usePaging } from '../../shared/use-paging';
-import { useEntryActions } from '../use-entry-actions';
+import { isOpen, useEntryRows } from '../use-entry-rows';
 import { EntryList, type Section, sectionsByDay } from './entry-list';
 
 function useDayTitle(): (day: Day) => string {
@@ -37,7 +37,7 @@ export function TodayList(): ReactNode {
   const { today } = useAppContext();
   const { limit, showMore } = usePaging();
   const agenda = useLive(todayAgenda, limit);
-  const { actions, ticked } = useEntryActions();
+  const { rows, actions, asListed } = useEntryRows(agenda?.entries);
   const planner = usePlannerOffer();
   const move = useAction(moveOverdueToToday, {
     message: (count) => t('tasks.movedToToday', { count }),
@@ -46,8 +46,9 @@ export function TodayList(): ReactNode {
   if (!agenda) {
     return null;
   }
-  const sectionOf = ({ key, completedOn, dueDay }: AgendaItem): string => {
-    if (completedOn && !ticked.has(key)) {
+  const sectionOf = (entry: AgendaItem): string => {
+    const { completedOn, dueDay } = asListed(entry);
+    if (completedOn) {
       return 'done';
     }
     return dueDay && dueDay < today ? 'overdue' : 'today';
@@ -61,7 +62,7 @@ export function TodayList(): ReactNode {
       style={styles.move}
     />
   );
-  const canMove = agenda.entries.some(
+  const canMove = rows.some(
     (entry) => entry.kind === 'task' && !entry.completedOn && sectionOf(entry) === 'overdue',
   );
   const dueToday = agenda.left - agenda.overdue;
@@ -76,7 +77,7 @@ export function TodayList(): ReactNode {
   ].map((section) => ({
     ...section,
     day: today,
-    entries: agenda.entries.filter((entry) => sectionOf(entry) === section.key),
+    entries: rows.filter((entry) => sectionOf(entry) === section.key),
   }));
   return (
     <EntryList
@@ -101,16 +102,15 @@ export function UpcomingList(): ReactNode {
   const { t } = useText();
   const { limit, showMore } = usePaging();
   const page = useLive(upcomingAgenda, limit);
-  const { actions, ticked } = useEntryActions();
+  const { rows, actions } = useEntryRows(page?.entries, { isListed: isOpen });
   const dayTitle = useDayTitle();
   const planner = usePlannerOffer();
   if (!page) {
     return null;
   }
-  const shown = page.entries.filter(({ key, completedOn }) => !completedOn || ticked.has(key));
   return (
     <EntryList
-      sections={sectionsByDay(shown, firstDayOf, dayTitle)}
+      sections={sectionsByDay(rows, firstDayOf, dayTitle)}
       actions={actions}
       onEndReached={() => page.hasMore && showMore(page.entries.length)}
       empty={
@@ -129,14 +129,14 @@ export function CompletedList(): ReactNode {
   const { t } = useText();
   const { limit, showMore } = usePaging();
   const page = useLive(completedTasks, limit);
-  const { actions } = useEntryActions();
+  const { rows, actions, asListed } = useEntryRows(page?.entries);
   const dayTitle = useDayTitle();
   if (!page) {
     return null;
   }
   return (
     <EntryList
-      sections={sectionsByDay(page.entries, ({ completedOn }) => completedOn, dayTitle)}
+      sections={sectionsByDay(rows, (entry) => asListed(entry).completedOn, dayTitle)}
       actions={actions}
       onEndReached={() => page.hasMore && showMore(page.entries.length)}
       empty={

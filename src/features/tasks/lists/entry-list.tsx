@@ -9,7 +9,7 @@ import { CardSlice, List } from '@/ui/layout/list';
 import { space } from '@/ui/theme/tokens';
 
 import { EntryRow } from '../entry-row';
-import type { EntryActions } from '../use-entry-actions';
+import type { EntryActions } from '../use-entry-rows';
 
 export interface Section {
   key: string;
@@ -34,7 +34,7 @@ interface EntryListProps {
   hide?: 'project';
 }
 
-/** Runs of entries that share a day. */
+/** The entries by day, in the order of each day's first. */
 export function sectionsByDay(
   entries: AgendaItem[],
   dayOf: (entry: AgendaItem) => Day | null,
@@ -43,9 +43,9 @@ export function sectionsByDay(
   const sections: Section[] = [];
   for (const entry of entries) {
     const day = dayOf(entry) ?? FIRST_DAY;
-    const last = sections.at(-1);
-    if (last?.day === day) {
-      last.entries.push(entry);
+    const section = sections.find((other) => other.day === day);
+    if (section) {
+      section.entries.push(entry);
     } else {
       sections.push({ key: day, day, title: titleOf(day), entries: [entry] });
     }

@@ -10,7 +10,7 @@ import { EmptyState } from '@/ui/layout/notice';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { usePaging } from '../../shared/use-paging';
-import { useEntryActions } from '../use-entry-actions';
+import { isOpen, useEntryRows } from '../use-entry-rows';
 import { EntryList } from './entry-list';
 
 /** A project's tasks, or with null the inbox. */
@@ -18,11 +18,10 @@ export function ProjectTaskList({ projectId }: { projectId: string | null }): Re
   const { t } = useText();
   const { limit, showMore } = usePaging();
   const page = useLive(projectTasks, projectId, limit);
-  const { actions, ticked } = useEntryActions();
+  const { rows: entries, actions } = useEntryRows(page?.entries, { isListed: isOpen });
   if (!page) {
     return null;
   }
-  const entries = page.entries.filter(({ key, completedOn }) => !completedOn || ticked.has(key));
   const kind = projectId ? 'project' : 'inbox';
   return (
     <EntryList

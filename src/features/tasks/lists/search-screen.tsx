@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { searchTasks } from '@/data/areas/tasks/search';
+import { type SearchResult, searchTasks } from '@/data/areas/tasks/search';
 import { useLive } from '@/data/engine/live/live';
 import { MAX_SEARCH_LENGTH } from '@/domain/tasks/search';
 import { useText } from '@/i18n';
@@ -11,9 +11,36 @@ import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
-import { usePaging } from '../../shared/use-paging';
-import { useEntryActions } from '../use-entry-actions';
+import { type Paging, usePaging } from '../../shared/use-paging';
+import { isOpen, useEntryRows } from '../use-entry-rows';
 import { EntryList } from './entry-list';
+
+function Results({ page, showMore }: { page: SearchResult } & Pick<Paging, 'showMore'>): ReactNode {
+  const { t } = useText();
+  const { rows, actions, asListed } = useEntryRows(page.entries);
+  return (
+    <EntryList
+      sections={[
+        { key: 'open', entries: rows.filter((entry) => isOpen(asListed(entry))) },
+        {
+          key: 'done',
+          title: t('tasks.views.completed'),
+          entries: rows.filter((entry) => !isOpen(asListed(entry))),
+        },
+      ]}
+      actions={actions}
+      onEndReached={() => page.hasMore && showMore(page.entries.length)}
+      empty={
+        <EmptyState
+          icon={Search}
+          title={page.text ? t('tasks.search.none', { text: page.text }) : t('tasks.search.label')}
+          text={t('tasks.search.hint')}
+        />
+      }
+      footer={page.hasHidden && !page.hasMore ? <OlderRecordsNotice /> : null}
+    />
+  );
+}
 
 export function TaskSearchScreen(): ReactNode {
   const { t } = useText();
@@ -21,7 +48,6 @@ export function TaskSearchScreen(): ReactNode {
   const text = useDeferredValue(typed.trim());
   const { limit, showMore } = usePaging();
   const page = useLive(searchTasks, text, limit);
-  const { actions } = useEntryActions();
   const field = (
     <SearchField
       autoFocus
@@ -39,30 +65,7 @@ export function TaskSearchScreen(): ReactNode {
       onBack={() => goBack('/tasks')}
       header={field}
     >
-      {page && (
-        <EntryList
-          sections={[
-            { key: 'open', entries: page.entries.filter(({ completedOn }) => !completedOn) },
-            {
-              key: 'done',
-              title: t('tasks.views.completed'),
-              entries: page.entries.filter(({ completedOn }) => completedOn),
-            },
-          ]}
-          actions={actions}
-          onEndReached={() => page.hasMore && showMore(page.entries.length)}
-          empty={
-            <EmptyState
-              icon={Search}
-              title={
-                page.text ? t('tasks.search.none', { text: page.text }) : t('tasks.search.label')
-              }
-              text={t('tasks.search.hint')}
-            />
-          }
-          footer={page.hasHidden && !page.hasMore ? <OlderRecordsNotice /> : null}
-        />
-      )}
+      {page && <Results key={page.text} page={page} showMore={showMore} />}
     </Screen>
   );
 }

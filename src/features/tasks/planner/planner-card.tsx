@@ -16,7 +16,7 @@ import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { EntryCheck } from '../entry-row';
-import type { EntryActions } from '../use-entry-actions';
+import type { EntryActions } from '../use-entry-rows';
 import { amountWords, dueWords } from '../wording';
 import type { Drag } from './drag';
 

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { weekAgenda } from '@/data/areas/tasks/agenda';
 import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { useAppContext, useLive } from '@/data/engine/live/live';
+import type { Undoable } from '@/data/engine/store/store';
 import { addDays, type Day, isDay, weekOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
@@ -21,13 +22,14 @@ import { useWide } from '@/ui/theme/theme';
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { usePaging } from '../../shared/use-paging';
-import { useEntryActions } from '../use-entry-actions';
+import { useEntryRows } from '../use-entry-rows';
 import { AddSheet } from './add-sheet';
 import { Drag } from './drag';
 import { Ghost } from './drop-target';
 import { FIRST_PAGE } from './first-page';
 import { PlannerMoveSheet } from './move-sheet';
 import { Tray } from './tray';
+import { useLastStep } from './use-last-step';
 import { useMove } from './use-move';
 import { WeekBoard } from './week-board';
 
@@ -43,8 +45,12 @@ export function PlannerScreen(): ReactNode {
   const [moving, setMoving] = useState<AgendaItem | null>(null);
   const [addingOn, setAddingOn] = useState<Day | null>(null);
   const [browsing, setBrowsing] = useState(false);
-  const { actions } = useEntryActions();
-  const [move, lastMove] = useMove();
+  const [lastStep, note] = useLastStep();
+  const onToggled = ({ title, completedOn }: AgendaItem, outcome: Undoable): void =>
+    note(completedOn ? t('tasks.planner.done', { title }) : t('tasks.reopened'), outcome);
+  // A ticked card stays on its day by itself, so only the tray has rows to hold.
+  const { actions } = useEntryRows([], { onToggled });
+  const move = useMove(note);
   const [drag] = useState(() => new Drag(move));
   const wide = useWide();
   const narrow = useWindowDimensions().width < ROOM_FOR_RANGE;
@@ -85,7 +91,7 @@ export function PlannerScreen(): ReactNode {
         eyebrow={narrow ? format.month(addDays(week.from, 3), 'shortYear') : format.range(week)}
         actions={steps}
         onBack={() => goBack('/tasks')}
-        footer={<Tray lastMove={lastMove} weekStart={week.from} board={board} />}
+        footer={<Tray key={week.from} {...{ lastStep, onToggled, board }} weekStart={week.from} />}
       >
         {days && (
           <WeekBoard

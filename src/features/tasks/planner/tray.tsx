@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { unplannedTasks } from '@/data/areas/tasks/agenda';
@@ -16,30 +16,33 @@ import { Touchable } from '@/ui/controls/touchable';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { usePaging } from '../../shared/use-paging';
+import { type EntryOptions, useEntryRows } from '../use-entry-rows';
 import { TRAY } from './drag';
 import { DropTarget } from './drop-target';
 import { FIRST_PAGE } from './first-page';
 import { type Board, PlannerCard } from './planner-card';
-import type { LastMove } from './use-move';
+import type { LastStep } from './use-last-step';
 
 /** These fill the tray on a phone. The rest are drawn just after it has opened. */
 const FIRST_CARDS = 3;
 const SHARE_OF_HEIGHT = 0.15;
 
-interface TrayProps {
+interface TrayProps extends Pick<EntryOptions, 'onToggled'> {
   weekStart: Day;
   board: Board;
-  lastMove: LastMove | null;
+  lastStep: LastStep | null;
 }
 
-export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
+export function Tray({ weekStart, board, lastStep, onToggled }: TrayProps): ReactNode {
   const { t } = useText();
   const { height } = useWindowDimensions();
   const [open, setOpen] = useState(true);
   const { limit, showMore } = usePaging(FIRST_PAGE);
   const page = useLive(unplannedTasks, weekStart, limit);
   const opening = useDeferredValue(false, !board.wide);
-  const waiting = page !== undefined && page.entries.length > 0;
+  const { rows: cards, actions } = useEntryRows(page?.entries, { onToggled });
+  const trayBoard = useMemo(() => ({ ...board, actions }), [board, actions]);
+  const waiting = page !== undefined && cards.length > 0;
   return (
     <DropTarget
       drag={board.drag}
@@ -58,18 +61,19 @@ export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
           grow
           align="right"
           aria-live="polite"
-          style={!lastMove?.undo && styles.hint}
+          numberOfLines={2}
+          style={!lastStep?.undo && styles.hint}
         >
-          {lastMove?.message ??
+          {lastStep?.message ??
             (page && t(waiting ? 'tasks.planner.hint' : 'tasks.planner.trayEmpty'))}
         </Text>
-        {lastMove?.undo && (
+        {lastStep?.undo && (
           <IconButton
             icon={Undo}
             variant="ghost"
             tone="accent"
             label={t('common.undo')}
-            onPress={lastMove.undo}
+            onPress={lastStep.undo}
           />
         )}
       </Row>
@@ -78,9 +82,9 @@ export function Tray({ weekStart, board, lastMove }: TrayProps): ReactNode {
           style={{ maxHeight: height * SHARE_OF_HEIGHT }}
           contentContainerStyle={[styles.cards, board.wide && styles.wideCards]}
         >
-          {page.entries.slice(0, opening ? FIRST_CARDS : undefined).map((entry) => (
+          {cards.slice(0, opening ? FIRST_CARDS : undefined).map((entry) => (
             <View key={entry.key} style={board.wide && styles.wideCard}>
-              <PlannerCard entry={entry} day={null} board={board} />
+              <PlannerCard entry={entry} day={null} board={trayBoard} />
             </View>
           ))}
           {page.hasMore && (

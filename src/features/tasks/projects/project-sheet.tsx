@@ -1,6 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { createProject, type Project, updateProject } from '@/data/areas/tasks/projects';
+import {
+  createProject,
+  type Project,
+  type ProjectInput,
+  updateProject,
+} from '@/data/areas/tasks/projects';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/controls/text-field';
@@ -19,14 +24,15 @@ interface ProjectSheetProps {
 
 export function ProjectSheet({ initial, onClose, onSaved }: ProjectSheetProps): ReactNode {
   const { t } = useText();
-  const [name, setName] = useState(initial.name);
-  const [color, setColor] = useState(initial.color);
+  const [edits, setEdits] = useState<Partial<ProjectInput>>({});
+  const { name, color } = { ...initial, ...edits };
   const create = useAction(createProject);
   const update = useAction(updateProject);
 
   async function save(): Promise<void> {
-    const input = { name, color };
-    const outcome = await (initial.id ? update.run(initial.id, input) : create.run(input));
+    const outcome = await (initial.id
+      ? update.run(initial.id, edits)
+      : create.run({ name, color }));
     if (outcome.ok) {
       onClose();
       onSaved?.(outcome.value);
@@ -44,10 +50,10 @@ export function ProjectSheet({ initial, onClose, onSaved }: ProjectSheetProps): 
         label={t('common.name')}
         value={name}
         error={create.errors.name ?? update.errors.name}
-        onChangeText={setName}
+        onChangeText={(typed) => setEdits({ ...edits, name: typed })}
         onSubmitEditing={save}
       />
-      <ColorField value={color} onChange={setColor} />
+      <ColorField value={color} onChange={(chosen) => setEdits({ ...edits, color: chosen })} />
     </Sheet>
   );
 }
