@@ -110,8 +110,9 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
   await page.keyboard.type('Stretch every day\nPost the letter\n');
   await expect(checkbox(page, 'Post the letter')).toBeVisible();
   await field.fill('buy milk #Groceries');
-  await button(page, 'New project “Groceries”').click();
-  await expect(button(page, 'Project: Groceries')).toBeVisible();
+  await expect(button(page, 'Project: New project “Groceries”')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Edit buy milk, Groceries')).toBeVisible();
   await field.fill('x'.repeat(201));
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert').filter({ hasText: '200' })).toBeVisible();
@@ -123,9 +124,9 @@ test('tasks are typed in a row, ticked on Home, found again and kept', async ({ 
   await tab(page, 'Home').click();
   const card = page.getByTestId('tasks-card');
   await checkbox(card, 'Stretch').click();
-  await expect(card.getByText('2 left')).toBeVisible();
-  await checkbox(card, 'Stretch').click();
   await expect(card.getByText('3 left')).toBeVisible();
+  await checkbox(card, 'Stretch').click();
+  await expect(card.getByText('4 left')).toBeVisible();
   await checkbox(card, 'Stretch').click();
   await expect(checkbox(card, 'Stretch')).toBeChecked();
   await page.reload();
@@ -211,4 +212,21 @@ test('a project and its tasks are put in order, and the planner shows repeats ah
     .getByRole('button', { name: 'Edit Stand-up, Repeats' })
     .click();
   await expect(button(page, 'Due date: Today')).toBeVisible();
+});
+
+test('a ticked occurrence asks how much an edit or a deletion means', async ({ app, page }) => {
+  const bins: BulkTask = { title: 'Bins', dueDay: TODAY, repeat: { unit: 'week', interval: 1 } };
+  await app.open({ path: '/tasks', fill: withTasks([bins]) });
+  await checkbox(page, 'Bins').click();
+  await expect(checkbox(page, 'Bins')).toBeChecked();
+  await button(page, /^Edit Bins/).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Recycling');
+  await button(page, 'Save').click();
+  await button(page, 'This one and all to come').click();
+  await button(page, /^Edit Recycling/).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Only this one').click();
+  await expect(page.getByText('The task still repeats')).toBeVisible();
+  await tab(page, 'Upcoming').click();
+  await expect(checkbox(page, 'Recycling')).not.toBeChecked();
 });

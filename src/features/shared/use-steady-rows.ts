@@ -1,5 +1,6 @@
 import { useContext, useState } from 'react';
 
+import { useAppContext } from '@/data/engine/live/live';
 import { type HeldRow, stillHeld, withHeldRows } from '@/domain/held-rows';
 import { SceneFocused } from '@/ui/theme/theme';
 import { useLatest } from '@/ui/use-latest';
@@ -21,8 +22,8 @@ export interface SteadyRows<Row> {
 }
 
 /**
- * Keeps each row that was acted on in its place until the screen is left, so that a second tap
- * never lands on another record. A held row shows even where `isListed` would now leave it out.
+ * Keeps each row that was acted on in its place until the screen is left or the day ends, so that
+ * a second tap never lands on another record. A held row shows even where `isListed` leaves it out.
  */
 export function useSteadyRows<Row>(
   live: readonly Row[],
@@ -31,8 +32,12 @@ export function useSteadyRows<Row>(
 ): SteadyRows<Row> {
   const [held, setHeld] = useState<HeldRow<Row>[]>([]);
   const liveKeys = new Set(held.length > 0 ? live.map(keyOf) : []);
-  const isFocused = useContext(SceneFocused);
-  const kept = isFocused ? stillHeld(held, liveKeys) : [];
+  const { today } = useAppContext();
+  const [heldOn, setHeldOn] = useState(today);
+  if (heldOn !== today) {
+    setHeldOn(today);
+  }
+  const kept = useContext(SceneFocused) && heldOn === today ? stillHeld(held, liveKeys) : [];
   if (kept.length !== held.length || kept.some((row, at) => row !== held[at])) {
     setHeld(kept);
   }
