@@ -15,10 +15,11 @@ import { Screen } from '@/ui/layout/screen';
 import { goBack } from '../shared/navigation';
 import { ConnectionNotice, SignInGate } from '../shared/online-parts';
 import { useRefresh } from '../shared/use-request';
+import { useSteadyRows } from '../shared/use-steady-rows';
 import { NudgeNotice } from './news';
 import { FriendRow, PersonRow } from './people';
 import { SearchResults } from './search-results';
-import { type Steps, useSteps } from './use-steps';
+import { type Person, type Steps, useSteps } from './use-steps';
 
 const SHORTEST_SEARCH = 2;
 const LONGEST_SEARCH = 64;
@@ -29,18 +30,42 @@ interface CircleListsProps {
   steps: Steps;
 }
 
+type Waiting = 'incoming' | 'outgoing' | 'blocked';
+
+function People({
+  people,
+  relation,
+  steps,
+}: {
+  people: Person[];
+  relation: Waiting;
+  steps: Steps;
+}): ReactNode {
+  const { t } = useText();
+  const { rows, hold, hasLeft } = useSteadyRows(people, ({ userId }) => userId);
+  return (
+    rows.length > 0 && (
+      <Card rows title={t(`online.friends.lists.${relation}`)}>
+        {rows.map((person) => (
+          <PersonRow
+            key={person.userId}
+            {...{ person, relation, steps }}
+            hasLeft={hasLeft(person)}
+            onStep={hold}
+          />
+        ))}
+      </Card>
+    )
+  );
+}
+
 function CircleLists({ circle, handle, steps }: CircleListsProps): ReactNode {
   const { t } = useText();
   const { friends } = circle;
   const active = friends.filter(({ activeToday }) => activeToday).length;
-  const listOf = (relation: 'incoming' | 'outgoing' | 'blocked'): ReactNode =>
-    circle[relation].length > 0 && (
-      <Card rows title={t(`online.friends.lists.${relation}`)}>
-        {circle[relation].map((person) => (
-          <PersonRow key={person.userId} person={person} relation={relation} steps={steps} />
-        ))}
-      </Card>
-    );
+  const listOf = (relation: Waiting): ReactNode => (
+    <People people={circle[relation]} relation={relation} steps={steps} />
+  );
   return (
     <>
       <NudgeNotice nudges={circle.nudges} />

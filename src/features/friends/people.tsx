@@ -1,9 +1,10 @@
 import Hand from 'lucide-react-native/icons/hand';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Wire } from '@/data/online/api/contract';
+import type { FriendStep } from '@/data/online/friends/circle';
 import { levelOf } from '@/domain/xp/levels';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
@@ -27,17 +28,36 @@ const OFFERS = {
   blocked: { step: 'unblock', word: 'unblock', variant: 'secondary' },
 } as const;
 
+type Outcome = (typeof OFFERS)[keyof typeof OFFERS]['word'] | 'decline';
+
 interface PersonRowProps {
   person: Person;
   relation: Relation;
   steps: Steps;
+  /** It stays in a list that it no longer belongs to. */
+  hasLeft?: boolean;
+  onStep?: (person: Person) => void;
 }
 
-export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNode {
+export function PersonRow({ person, relation, steps, hasLeft, onStep }: PersonRowProps): ReactNode {
   const { t } = useText();
   const fontScale = useFontScale();
   const { handle } = person;
-  const offer = relation === 'friends' ? null : OFFERS[relation];
+  const [taken, setTaken] = useState<{ outcome: Outcome; from: Relation } | null>(null);
+  // The next offer would be the opposite step, under the same finger.
+  const outcome = taken && (hasLeft || taken.from !== relation) ? taken.outcome : null;
+  const offer = relation === 'friends' || outcome ? null : OFFERS[relation];
+  const status =
+    relation === 'friends' || !outcome
+      ? t('online.league.friend')
+      : t(`online.friends.outcomes.${outcome}`);
+
+  function take(step: FriendStep, chosen: Outcome): void {
+    setTaken({ outcome: chosen, from: relation });
+    onStep?.(person);
+    steps.take(step, person);
+  }
+
   const trailing = offer && (
     <Row gap={space.xs}>
       <Button
@@ -45,13 +65,13 @@ export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNod
         variant={offer.variant}
         label={t(`online.friends.${offer.word}`)}
         accessibilityLabel={`${t(`online.friends.${offer.word}`)}: ${handle}`}
-        onPress={() => steps.take(offer.step, person)}
+        onPress={() => take(offer.step, offer.word)}
       />
       {relation === 'incoming' && (
         <IconButton
           icon={X}
           label={`${t('online.friends.decline')}: ${handle}`}
-          onPress={() => steps.take('remove', person)}
+          onPress={() => take('remove', 'decline')}
         />
       )}
     </Row>
@@ -64,8 +84,10 @@ export function PersonRow({ person, relation, steps }: PersonRowProps): ReactNod
         style={[styles.person, { flexBasis }]}
         leading={<Avatar handle={handle} />}
         title={handle}
-        detail={offer ? undefined : t('online.league.friend')}
-        onPress={relation === 'blocked' ? undefined : () => steps.openMenu(person, relation)}
+        detail={offer ? undefined : status}
+        onPress={
+          relation === 'blocked' || outcome ? undefined : () => steps.openMenu(person, relation)
+        }
       />
       {trailing}
     </Row>

@@ -13,37 +13,45 @@ import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
 import { useAction } from '../shared/use-action';
+import { useSteadyRows } from '../shared/use-steady-rows';
 import { openHabit } from './navigation';
 
 export function ArchiveScreen(): ReactNode {
   const { t } = useText();
-  const habits = useLive(archivedHabits);
+  const archived = useLive(archivedHabits);
+  const { rows: habits, hold, hasLeft } = useSteadyRows(archived ?? [], ({ id }) => id);
   const unarchive = useAction(unarchiveHabit, { message: t('habits.unarchived'), undo: true });
   const back = (): void => goBack('/habits');
   return (
     <Screen title={t('habits.archive.title')} accent="habits" onBack={back}>
-      {habits?.length === 0 && (
+      {archived && habits.length === 0 && (
         <EmptyState
           icon={Archive}
           title={t('habits.archive.empty')}
           action={{ label: t('habits.seeAll'), onPress: back }}
         />
       )}
-      {habits && habits.length > 0 && (
+      {habits.length > 0 && (
         <Card rows>
-          {habits.map(({ id, name, icon, color }) => (
+          {habits.map((habit) => (
             <ListRow
-              key={id}
-              title={name}
-              icon={icon}
-              tone={color}
-              onPress={() => openHabit(id)}
+              key={habit.id}
+              title={habit.name}
+              icon={habit.icon}
+              tone={habit.color}
+              onPress={() => openHabit(habit.id)}
+              detail={hasLeft(habit) ? t('habits.unarchived') : undefined}
               trailing={
-                <Chip
-                  label={t('common.unarchive')}
-                  accessibilityLabel={t('habits.archive.restore', { name })}
-                  onPress={() => void unarchive.run(id)}
-                />
+                !hasLeft(habit) && (
+                  <Chip
+                    label={t('common.unarchive')}
+                    accessibilityLabel={t('habits.archive.restore', { name: habit.name })}
+                    onPress={() => {
+                      hold(habit);
+                      void unarchive.run(habit.id);
+                    }}
+                  />
+                )
               }
             />
           ))}

@@ -11,6 +11,7 @@ import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { Card } from '@/ui/layout/card';
 
 import { useAction } from '../shared/use-action';
@@ -30,6 +31,12 @@ function Question({ question, style }: { question: LinkQuestion; style?: ViewSty
   const [refused, setRefused] = useState<Day[]>([]);
   const answer = useAction(answerDays, { undo: true });
   const toggle = (day: Day): void => setRefused(toggled(refused, day));
+
+  function reply(spentOn: Day[]): void {
+    ignoreSecondTap();
+    void answer.run(question, spentOn);
+  }
+
   return (
     <Card title={t('habits.question.title', { name })} style={style}>
       <Text variant="caption">
@@ -57,14 +64,9 @@ function Question({ question, style }: { question: LinkQuestion; style?: ViewSty
           grow
           variant="secondary"
           label={t('habits.question.no')}
-          onPress={() => void answer.run(question, days)}
+          onPress={() => reply(days)}
         />
-        <Button
-          small
-          grow
-          label={t('habits.question.yes')}
-          onPress={() => void answer.run(question, refused)}
-        />
+        <Button small grow label={t('habits.question.yes')} onPress={() => reply(refused)} />
       </Row>
     </Card>
   );

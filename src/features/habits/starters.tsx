@@ -6,6 +6,7 @@ import { type Translate, useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Chip } from '@/ui/controls/chip';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { space } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';
@@ -63,7 +64,10 @@ export function Starters({ taken }: { taken: string[] }): ReactNode {
               key={starter.name}
               label={starter.name}
               icon={starter.icon}
-              onPress={() => void create.run(starter)}
+              onPress={() => {
+                ignoreSecondTap();
+                void create.run(starter);
+              }}
             />
           ))}
       </Row>

@@ -12,6 +12,7 @@ import { Icon } from '@/ui/content/icon';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { space } from '@/ui/theme/tokens';
@@ -39,6 +40,12 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
     <Text variant="label" tone="xp">{`+${xp}`}</Text>
   );
   const ready = done && !collected;
+
+  function take(): void {
+    ignoreSecondTap();
+    void collect.run(id);
+  }
+
   return (
     <ListRow
       icon={icon}
@@ -51,7 +58,7 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
           <ProgressBar tone="xp" value={progress / target} />
         </View>
       }
-      onPress={() => (ready ? void collect.run(id) : router.navigate(href))}
+      onPress={() => (ready ? take() : router.navigate(href))}
       accessory={!ready && <View style={styles.reward}>{reward}</View>}
       trailing={
         ready && (
@@ -61,7 +68,7 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
             tone="xp"
             label={t('home.missions.collect', { xp })}
             accessibilityLabel={t('home.missions.collectLabel', { xp, mission: title })}
-            onPress={() => void collect.run(id)}
+            onPress={take}
           />
         )
       }

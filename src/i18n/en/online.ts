@@ -165,6 +165,13 @@ export const online = {
     requestSent: 'Request sent',
     accept: 'Accept',
     decline: 'Decline',
+    outcomes: {
+      add: 'Request sent',
+      accept: 'Accepted',
+      decline: 'Declined',
+      withdraw: 'Withdrawn',
+      unblock: 'Unblocked',
+    },
     withdraw: 'Withdraw',
     unblock: 'Unblock',
     nudge: 'Nudge',

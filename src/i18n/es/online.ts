@@ -171,6 +171,13 @@ export const online: typeof english = {
     requestSent: 'Solicitud enviada',
     accept: 'Aceptar',
     decline: 'Rechazar',
+    outcomes: {
+      add: 'Solicitud enviada',
+      accept: 'Aceptada',
+      decline: 'Rechazada',
+      withdraw: 'Retirada',
+      unblock: 'Desbloqueado',
+    },
     withdraw: 'Retirar',
     unblock: 'Desbloquear',
     nudge: 'Dar un toque',

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { themedStyles } from '../theme/theme';
+import { isIgnoredTap } from './second-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -49,7 +50,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && ((event) => isIgnoredTap(event) || onPress())}
       {...(Platform.OS === 'web' &&
         role !== 'button' &&
         onPress &&

@@ -1,7 +1,9 @@
 import type { Reader } from '@/data/engine/store/reader';
 import type { DayRange } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
+import { compareText } from '@/domain/text';
 
+import { tickedBills } from './bills';
 import { openAndJustDone, type Page, taskPage } from './entries';
 import { listProjects, type Project } from './projects';
 import { seriesOf, subtasksOf, type Task } from './series';
@@ -44,22 +46,27 @@ export async function hasHiddenTasks(db: Reader): Promise<boolean> {
   return (await db.number(sql, [firstVisibleDay(db.plan, db.today)])) > 0;
 }
 
-/** Newest first. */
+/** Tasks and ticked bills, newest first. */
 export async function completedTasks(
   db: Reader,
   limit: number,
 ): Promise<Page & { hasHidden: boolean }> {
   const from = firstVisibleDay(db.plan, db.today);
-  const [page, hasHidden] = await Promise.all([
+  const [page, bills, hasHidden] = await Promise.all([
     taskPage(db, {
       where: `completed_on >= ? and ${TOP_LEVEL}`,
       args: [from],
       orderBy: 'completed_on desc, completed_at desc',
       limit,
     }),
+    tickedBills(db, from, limit + 1),
     hasHiddenTasks(db),
   ]);
-  return { ...page, hasHidden };
+  const entries = [...page.entries, ...bills].sort((one, other) =>
+    compareText(other.completedOn ?? '', one.completedOn ?? ''),
+  );
+  const hasMore = page.hasMore || entries.length > limit;
+  return { entries: entries.slice(0, limit), hasMore, hasHidden };
 }
 
 export interface TaskDetails {

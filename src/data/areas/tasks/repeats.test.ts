@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { SCHEMA } from '@/data/area-list';
+import { setBillDone } from '@/data/areas/money/repeats/occurrence-actions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { openTestApp } from '@/data/testing/test-app';
 import { nextDueDay } from '@/domain/tasks/schedule';
@@ -13,7 +15,7 @@ import {
   postponeTask,
   updateTask,
 } from './actions';
-import { unplannedTasks, weekAgenda } from './agenda';
+import { todayAgenda, unplannedTasks, weekAgenda } from './agenda';
 import { completeTask, completeTaskFor, reopenTask } from './completion';
 import { listProjects } from './projects';
 import { completedTasks, projectTasks } from './queries';
@@ -216,4 +218,21 @@ test('a line with a new project makes both, and its Undo takes back both', async
   expect(await app.read(listProjects)).toMatchObject([{ id: added.value.projectId, name: 'Acme' }]);
   await added.undo();
   expect(await app.read(listProjects)).toEqual([]);
+});
+
+test('a ticked bill is in Completed among the tasks, until it is unticked', async () => {
+  const { app, finishOn, titles } = await withTask({});
+  const rent = { type: 'expense', amount: 780, accountId: 'account.cash.USD', note: 'Rent' };
+  await app.act(createRepeat, {
+    ...rent,
+    schedule: MONTHLY,
+    nextOn: '2027-01-06',
+    postsItself: false,
+  });
+  const [bill] = (await app.read(todayAgenda, 9)).entries;
+  await app.act(setBillDone, bill.id, true);
+  await finishOn('2027-03-20');
+  expect(await titles(completedTasks)).toEqual(['Bins', 'Rent']);
+  await app.act(setBillDone, bill.id, false);
+  expect(await titles(completedTasks)).toEqual(['Bins']);
 });

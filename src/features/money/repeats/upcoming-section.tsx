@@ -26,6 +26,7 @@ import { EmptyState } from '@/ui/layout/notice';
 import type { Tone } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';
+import { useSteadyRows } from '../../shared/use-steady-rows';
 import { SectionScroll } from '../section-scroll';
 
 /** More come into view as these are dealt with. */
@@ -78,6 +79,8 @@ function Occurrences({
     undo: true,
   });
 
+  const { rows, hold, hasLeft } = useSteadyRows(shown, ({ id }) => id);
+
   function row(occurrence: Occurrence): ReactNode {
     const { id, rule, dueDay, state } = occurrence;
     const looks = looksOf(wording, names, rule, occurrence);
@@ -88,8 +91,12 @@ function Occurrences({
       <IconButton
         variant="tinted"
         icon={Tick}
+        disabled={hasLeft(occurrence)}
         label={t('budgets.repeats.confirmNamed', { title: looks.title, day })}
-        onPress={() => void confirm.run(id)}
+        onPress={() => {
+          hold(occurrence);
+          void confirm.run(id);
+        }}
       />
     );
     return (
@@ -101,7 +108,7 @@ function Occurrences({
         value={tick ? undefined : looks.value}
         subtitle={
           tick
-            ? `${looks.value} · ${day}`
+            ? `${looks.value} · ${hasLeft(occurrence) ? t('budgets.repeats.posted') : day}`
             : `${day} · ${t(`budgets.repeats.${isSkipped ? 'skipped' : mode}`)}`
         }
         trailing={tick}
@@ -111,10 +118,10 @@ function Occurrences({
   }
 
   return (
-    shown.length > 0 && (
+    rows.length > 0 && (
       <>
         <SectionHeader title={title} />
-        <Card rows>{shown.slice(0, MAX_ROWS).map(row)}</Card>
+        <Card rows>{rows.slice(0, MAX_ROWS).map(row)}</Card>
       </>
     )
   );

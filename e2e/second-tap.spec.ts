@@ -1,0 +1,95 @@
+import { archiveHabit, createHabit } from '@/data/areas/habits/actions';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { addTasksInBulk } from '@/data/areas/tasks/bulk';
+import type { TestApp } from '@/data/testing/test-app';
+import { MONTHLY } from '@/domain/calendar/repeat';
+import { minor } from '@/domain/money/amount';
+
+import { expect, test, TODAY } from './support/fixtures';
+import { button, checkbox, field } from './support/locators';
+import { tapTwice } from './support/taps';
+
+async function fill({ act }: TestApp): Promise<void> {
+  await act(addTasksInBulk, [
+    { title: 'Bins', dueDay: TODAY, repeat: { unit: 'week', interval: 1 } },
+    { title: 'Pills', dueDay: '2027-01-04', repeat: { unit: 'day', interval: 1 } },
+    { title: 'Plants', dueDay: '2027-01-07', repeat: { unit: 'day', interval: 1 } },
+    { title: 'Paint', id: 'paint', subtasks: [{ title: 'Sand' }, { title: 'Prime' }] },
+    { title: 'Pack' },
+    { title: 'Post', completedOn: '2027-01-05' },
+    { title: 'Phone', completedOn: '2027-01-04' },
+  ]);
+  for (const note of ['Rent', 'Water']) {
+    const bill = { type: 'expense', amount: minor(7000), accountId: 'account.cash.USD' } as const;
+    await act(createRepeat, {
+      ...bill,
+      note,
+      schedule: MONTHLY,
+      nextOn: TODAY,
+      postsItself: false,
+    });
+  }
+  for (const name of ['Run', 'Swim']) {
+    await act(archiveHabit, (await act(createHabit, { name })).id);
+  }
+}
+
+test('a second tap on any kind of row never acts on another record', async ({ app, page }) => {
+  await app.open({ fill });
+  const ticked = page.getByRole('checkbox', { checked: true });
+
+  // Two taps on a tick leave it as it was.
+  for (const [path, title] of [
+    ['/', 'Bins'],
+    ['/', 'Rent'],
+    ['/tasks', 'Pills'],
+    ['/tasks?tab=upcoming', 'Plants'],
+    ['/tasks?tab=inbox', 'Bins'],
+    ['/planner', 'Bins'],
+    ['/planner', 'Paint'],
+  ] as const) {
+    await page.goto(path);
+    await tapTwice(checkbox(page, title));
+    await expect(ticked, `${title} in ${path}`).toHaveCount(0);
+    await expect(checkbox(page, title)).toHaveCount(1);
+  }
+  await checkbox(page, 'Paint').click();
+  await expect(page.getByText('Done: Paint')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(ticked).toHaveCount(0);
+
+  await page.goto('/task-search');
+  await field(page, 'Search tasks').fill('pa');
+  await tapTwice(checkbox(page, 'Pack'));
+  await expect(ticked).toHaveCount(0);
+
+  await page.goto('/tasks?tab=completed');
+  await tapTwice(checkbox(page, 'Post'));
+  await expect(ticked).toHaveCount(2);
+  await page.reload();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+
+  // Two taps on what takes a row away take that row alone.
+  await page.goto('/task-form?id=paint');
+  await tapTwice(button(page, 'Remove Sand'));
+  await expect(page.getByText('Task deleted')).toHaveCount(1);
+  await expect(button(page, /^Remove /)).toHaveCount(1);
+
+  for (const [path, name] of [
+    ['/money?tab=upcoming', /^Confirm /],
+    ['/habit-archive', /^(Restore|Unarchive) /],
+  ] as const) {
+    await page.goto(path);
+    await tapTwice(button(page, name).first());
+    await expect(button(page, 'Undo')).toBeVisible();
+    await page.reload();
+    await expect(button(page, name), path).toHaveCount(1);
+  }
+
+  await page.goto('/habits');
+  await tapTwice(button(page, 'Meditate'));
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: /Meditate/ }).first()).not.toBeChecked();
+  await expect(button(page, /^Read/)).toHaveText(/^Read[^0-9]*$/);
+});
