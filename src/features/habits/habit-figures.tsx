@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/layout/list-row';
 import { space, type Tone } from '@/ui/theme/tokens';
 
 import { useAction } from '../shared/use-action';
+import { useSteadyRows } from '../shared/use-steady-rows';
 import { HeatMap } from './heat-map';
 import { amountText } from './wording';
 
@@ -88,12 +89,14 @@ export function HabitHistory({ details }: { details: HabitDetails }): ReactNode 
 export function HabitPauses({ details }: { details: HabitDetails }): ReactNode {
   const { t, format } = useText();
   const remove = useAction(removePause, { message: t('habits.pause.removed'), undo: true });
-  if (details.pauses.length === 0) {
+  const { rows, holdBriefly, hasLeft } = useSteadyRows(details.pauses, ({ id }) => id);
+  if (rows.length === 0) {
     return null;
   }
   return (
     <Card rows title={t('habits.pause.list')}>
-      {details.pauses.map(({ id, fromDay, toDay }) => {
+      {rows.map((pause) => {
+        const { id, fromDay, toDay } = pause;
         const days = toDay
           ? format.range({ from: fromDay, to: toDay })
           : t('habits.pause.since', { day: format.day(fromDay, 'short') });
@@ -102,7 +105,11 @@ export function HabitPauses({ details }: { details: HabitDetails }): ReactNode {
             icon={X}
             variant="ghost"
             label={t('habits.pause.remove', { days })}
-            onPress={() => void remove.run(id)}
+            disabled={hasLeft(pause)}
+            onPress={() => {
+              holdBriefly(pause);
+              void remove.run(id);
+            }}
           />
         );
         return <ListRow key={id} title={days} trailing={!details.habit.archived && button} />;

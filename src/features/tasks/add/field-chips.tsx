@@ -111,7 +111,11 @@ export function FieldChips({
         <TimePicker {...picker('dueTime')} onClear={() => onPick({ dueTime: null })} />
       )}
       {picking === 'repeat' && (
-        <RepeatPicker {...picker('repeat')} start={fields.dueDay} onClear={() => onPick({ repeat: null })} />
+        <RepeatPicker
+          {...picker('repeat')}
+          start={fields.dueDay}
+          onClear={() => onPick({ repeat: null })}
+        />
       )}
       {picking === 'priority' && (
         <OptionPicker {...picker('priority')} options={priorityOptions(t)} />
