@@ -1,6 +1,6 @@
 import type { Exercise } from './exercise';
 import { DEFAULT_REST_SECONDS } from './rest';
-import { emptySet, type SetValues } from './sets';
+import { emptySet, isPerformed, type SetValues } from './sets';
 import type { WeightUnit } from './units';
 import { type WorkoutExercise, planSet, type WorkoutSet } from './workout';
 
@@ -64,11 +64,42 @@ export function moveEntry(
   return moved;
 }
 
-/** A row that was neither ticked nor filled in was not a set. */
+export function keepSets(
+  entries: readonly WorkoutExercise[],
+  keep: (set: WorkoutSet) => boolean,
+): WorkoutExercise[] {
+  return entries.map((entry) => ({ ...entry, sets: entry.sets.filter(keep) }));
+}
+
+/** A row with no number in it was not a set. */
 export function withoutEmptySets(entries: readonly WorkoutExercise[]): WorkoutExercise[] {
-  const filled = ({ done, weight, reps, seconds, distance }: WorkoutSet): boolean =>
-    done || (weight ?? reps ?? seconds ?? distance) !== null;
-  return entries.map((entry) => ({ ...entry, sets: entry.sets.filter(filled) }));
+  return keepSets(entries, (set) => isPerformed(set) || set.weight !== null);
+}
+
+export function hasPerformedSet(entries: readonly WorkoutExercise[]): boolean {
+  return entries.some(({ sets }) => sets.some(isPerformed));
+}
+
+/** Adds sets that were done: in the place of the exercise's next unticked ones, or after them. */
+export function withDoneSets(
+  entries: readonly WorkoutExercise[],
+  done: WorkoutExercise,
+): WorkoutExercise[] {
+  const isOpen = (set: WorkoutSet): boolean => !set.done && set.kind !== 'warmup';
+  const same = entries.filter(({ exerciseId }) => exerciseId === done.exerciseId);
+  const target = same.find(({ sets }) => sets.some(isOpen)) ?? same.at(-1);
+  if (!target) {
+    return [...entries, done];
+  }
+  const left = [...done.sets];
+  const filled = target.sets.map((set) => {
+    const said = isOpen(set) ? left.shift() : undefined;
+    const load = said?.weight === null ? { weight: set.weight, weightUnit: set.weightUnit } : {};
+    return said ? { ...said, ...load, id: set.id } : set;
+  });
+  return entries.map((entry) =>
+    entry === target ? { ...entry, sets: [...filled, ...left] } : entry,
+  );
 }
 
 /** Leaves out entries without joining their neighbours into a superset that they never were. */

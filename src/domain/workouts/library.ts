@@ -154,6 +154,11 @@ export const LIBRARY: LibraryExercise[] = Object.entries(LINES).flatMap(([muscle
   })),
 );
 
+/** The exercise that a name means when nothing was lifted. */
+export function withoutEquipment(id: string): string {
+  return id === 'squat' ? 'bodyweight-squat' : id;
+}
+
 export function libraryIn(language: Language): Exercise[] {
   return LIBRARY.map(({ id, names, muscle, measure }) => ({
     id,

@@ -1,12 +1,6 @@
+import { changedFields } from '../changed-fields';
 import { byId } from '../collections';
 import type { WorkoutExercise } from './workout';
-
-function changedFields<Item extends object>(before: Item, after: Item): Partial<Item> {
-  const changed = Object.entries(after).filter(
-    ([key, value]) => value !== before[key as keyof Item],
-  );
-  return Object.fromEntries(changed) as Partial<Item>;
-}
 
 function mergeList<Item extends { id: string }>(
   before: readonly Item[],
@@ -22,6 +16,12 @@ function mergeList<Item extends { id: string }>(
     return old && current ? mergeItem(old, item, current) : old === item ? [] : item;
   });
   return [...kept, ...stored.filter(({ id }) => !was.has(id) && !mine.has(id))];
+}
+
+/** A form's exercises: as it opened with them, and as the user left them. */
+export interface EntriesEdit {
+  before: WorkoutExercise[];
+  entries: WorkoutExercise[];
 }
 
 /** Applies one edit, from `before` to `edited`, to entries that another device may have changed. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { newBest, recordsOf } from './bests';
+import { bestTimes, newBest, recordsOf, scoreOf } from './bests';
 import { extendRest, restFrom, secondsLeft } from './rest';
 import { emptySet, parseSetField, type SetValues, volumeOf } from './sets';
 import { liveMinutes, pairWithPrevious } from './workout';
@@ -85,8 +85,43 @@ test('a new warm-up does not shift the previous working sets', () => {
 });
 
 test('a workout left running overnight ends with its last set', () => {
-  expect(liveMinutes(0, 50 * 60_000, 55 * 60_000)).toBe(55);
-  expect(liveMinutes(0, 50 * 60_000, 14 * 3_600_000)).toBe(50);
-  expect(liveMinutes(0, null, 40 * 60_000)).toBe(40);
-  expect(liveMinutes(0, null, 72 * 3_600_000)).toBeNull();
+  const minutes = (ticks: number[], now: number) =>
+    liveMinutes(
+      0,
+      ticks.map((tick) => tick * 60_000),
+      now * 60_000,
+    );
+  expect(minutes([50], 55)).toBe(55);
+  expect(minutes([50], 840)).toBe(50);
+  expect(minutes([20, 40, 839], 840)).toBe(40);
+  expect(minutes([600, 630], 640)).toBe(40);
+  expect(minutes([], 40)).toBe(40);
+  expect(minutes([], 4320)).toBeNull();
+});
+
+test.each([
+  ['1:05', 10, 3900],
+  ['1:05', 0.4, 65],
+  ['28:30', 5, 1710],
+  ['2.40', 60, 9600],
+  ['45:00', 50, 2700],
+])('%j beside %d km is %i seconds', (text, kilometres, value) => {
+  expect(parseSetField(text, 'seconds', 'distance', MARKS, kilometres)).toEqual({
+    ok: true,
+    value,
+  });
+});
+
+test('a run is a best when it is longer, or faster than every run at least as long', () => {
+  const run = (distance: number, minutes: number) => ({
+    ...emptySet('kg'),
+    distance,
+    seconds: minutes * 60,
+  });
+  const earlier = [run(1, 4), run(5, 28), run(10, 62)];
+  const isBest = (set) => newBest([set], 'distance', recordsOf(earlier, 'distance')) !== null;
+  expect([run(5, 31), run(5, 28), run(3, 18), run(10, 70)].filter(isBest)).toEqual([]);
+  expect([run(5, 27), run(10, 60), run(12, 90)].filter(isBest)).toHaveLength(3);
+  expect(3600 / scoreOf(run(5, 28), 'speed', 'kg')).toBeCloseTo(5 * 60 + 36);
+  expect(bestTimes([run(5, 31), ...earlier], 'kg')).toEqual(earlier);
 });

@@ -76,6 +76,15 @@ export function valuesOf(set: SetValues): SetValues {
   return { kind, weight, weightUnit, reps, seconds, distance, distanceUnit, rpe };
 }
 
+/** A weight alone says what was planned. Only reps, a time or a distance make it a set. */
+export function isPerformed({ reps, seconds, distance }: SetValues): boolean {
+  return reps !== null || Boolean(seconds) || Boolean(distance);
+}
+
+export function countWorkingSets(sets: readonly SetValues[]): number {
+  return sets.filter((set) => set.kind !== 'warmup' && isPerformed(set)).length;
+}
+
 /** A field of the set as the user's unit shows it. */
 export function shownValue(set: SetValues, field: SetField, unit: WeightUnit): number | null {
   if (field === 'weight' && set.weight !== null) {
@@ -110,23 +119,34 @@ export function volumeOf(sets: readonly SetValues[], measure: Measure, unit: Wei
   );
 }
 
+/** Faster than anyone runs, swims or rides for long. */
+const FASTEST_SECONDS_PER_KM = 60;
+
 /** Number pads have no colon, so a point or comma stands for one: "1.30" is 1:30. */
-function parseClock(text: string, bareUnitSeconds: number): Parsed<number> {
+function parseClock(text: string, bareUnitSeconds: number, kilometres: number): Parsed<number> {
   if (/^-?\d+$/.test(text)) {
     return { ok: true, value: Number(text) * bareUnitSeconds };
   }
   if (!/^\d+([:.,][0-5]\d){1,2}$/.test(text)) {
     return { ok: false, problem: { code: 'notADuration' } };
   }
-  return { ok: true, value: text.split(/\D/).reduce((sum, part) => sum * 60 + Number(part), 0) };
+  const parts = text.split(/\D/);
+  const seconds = parts.reduce((sum, part) => sum * 60 + Number(part), 0);
+  const meansHours =
+    parts.length === 2 && Number(parts[0]) < 24 && seconds < kilometres * FASTEST_SECONDS_PER_KM;
+  return { ok: true, value: meansHours ? seconds * 60 : seconds };
 }
 
-/** Reads a set's field. Empty is allowed. A bare time is minutes beside a distance, else seconds. */
+/**
+ * Reads a set's field. Empty is allowed. A bare time is minutes beside a distance, else seconds.
+ * "1:05" is hours and minutes where nobody could cover the set's `kilometres` in 65 seconds.
+ */
 export function parseSetField(
   text: string,
   field: SetField,
   measure: Measure,
   marks: NumberMarks,
+  kilometres = 0,
 ): Parsed<number | null> {
   const trimmed = text.trim();
   if (trimmed === '') {
@@ -134,7 +154,7 @@ export function parseSetField(
   }
   const parsed =
     field === 'seconds'
-      ? parseClock(trimmed, measure === 'distance' ? 60 : 1)
+      ? parseClock(trimmed, measure === 'distance' ? 60 : 1, kilometres)
       : parseDecimal(trimmed, DECIMALS[field], marks);
   if (!parsed.ok) {
     return parsed;

@@ -29,9 +29,7 @@ export interface WorkoutExercise {
 export const durationRule = integerRule(1, MAX_DURATION_MIN);
 export const restRule = integerRule(0, MAX_REST_SECONDS);
 
-const setSchema = v.object({
-  id: idRule,
-  done: v.boolean(),
+const SET_VALUES = {
   kind: v.picklist(SET_KINDS),
   weight: v.nullable(SET_RULES.weight),
   weightUnit: v.picklist(WEIGHT_UNITS),
@@ -40,7 +38,13 @@ const setSchema = v.object({
   distance: v.nullable(SET_RULES.distance),
   distanceUnit: v.picklist(DISTANCE_UNITS),
   rpe: v.nullable(SET_RULES.rpe),
-});
+};
+const setSchema = v.object({ id: idRule, done: v.boolean(), ...SET_VALUES });
+
+export const plannedSetsRule: v.GenericSchema<SetValues[]> = v.pipe(
+  v.array(v.object(SET_VALUES)),
+  v.maxLength(MAX_SETS, because('tooMany', { max: MAX_SETS })),
+);
 
 export const entriesRule: v.GenericSchema<WorkoutExercise[]> = v.pipe(
   v.array(
@@ -75,6 +79,12 @@ export function planEntries(
   }));
 }
 
+/** How many entries before this one are of the same exercise, as heavy and light deadlifts are. */
+export function occurrenceOf(entries: readonly WorkoutExercise[], index: number): number {
+  const exerciseId = entries[index]?.exerciseId;
+  return entries.slice(0, index).filter((entry) => entry.exerciseId === exerciseId).length;
+}
+
 /** Last time's set beside each of today's: warm-ups pair with warm-ups, working sets with working sets. */
 export function pairWithPrevious(
   sets: readonly SetValues[],
@@ -105,17 +115,41 @@ export function totalVolume(
   );
 }
 
-const FORGOTTEN_AFTER_MS = 3 * 3_600_000;
+/** The time that the sets themselves record, such as a run's. Null without a minute of it. */
+export function timedMinutes(entries: readonly WorkoutExercise[]): number | null {
+  const sets = entries.flatMap((entry) => entry.sets);
+  const minutes = Math.round(sets.reduce((sum, { seconds }) => sum + (seconds ?? 0), 0) / 60);
+  return Math.min(MAX_DURATION_MIN, minutes) || null;
+}
 
-/** A workout left running for hours after its last set ends with that set. With none, its length is unknown. */
-export function liveMinutes(
-  startedAt: number,
-  lastSetAt: number | null,
-  now: number,
+export function workoutMinutes(
+  { durationMin }: { durationMin: number | null },
+  entries: readonly WorkoutExercise[],
 ): number | null {
-  const end = now - (lastSetAt ?? startedAt) > FORGOTTEN_AFTER_MS ? lastSetAt : now;
-  if (end === null) {
+  return durationMin ?? timedMinutes(entries);
+}
+
+export const FORGOTTEN_AFTER_MS = 3 * 3_600_000;
+
+/**
+ * A live workout's length, from its start, its ticks and its end. Hours without a tick part it into
+ * sittings, and the one with most ticks was the training. With no tick, such a workout has no length.
+ */
+export function liveMinutes(startedAt: number, tickTimes: number[], now: number): number | null {
+  const sittings: { from: number; to: number; ticks: number }[] = [];
+  for (const time of [startedAt, ...tickTimes, now].sort((one, other) => one - other)) {
+    const last = sittings.at(-1);
+    const ticks = Number(tickTimes.includes(time));
+    if (last && time - last.to <= FORGOTTEN_AFTER_MS) {
+      Object.assign(last, { to: time, ticks: last.ticks + ticks });
+    } else {
+      sittings.push({ from: time, to: time, ticks });
+    }
+  }
+  const [main] = sittings.sort((one, other) => other.ticks - one.ticks);
+  if (!main || (main.ticks === 0 && sittings.length > 1)) {
     return null;
   }
-  return Math.min(MAX_DURATION_MIN, Math.max(1, Math.round((end - startedAt) / 60_000)));
+  const minutes = Math.min(MAX_DURATION_MIN, Math.round((main.to - main.from) / 60_000));
+  return Math.max(minutes, Math.sign(main.ticks)) || null;
 }

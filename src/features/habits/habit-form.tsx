@@ -6,6 +6,7 @@ import { habitOn } from '@/data/areas/habits/details';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { WEEKDAYS } from '@/domain/calendar/days';
+import { changedFields } from '@/domain/changed-fields';
 import { FREQUENCIES, isSameUnit } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -26,20 +27,29 @@ import { useSnapshot } from '../shared/use-snapshot';
 import { LinkFields } from './link-fields';
 import { readQuantity } from './wording';
 
-async function saveHabit(change: Change, id: string | null, input: HabitInput): Promise<void> {
-  await (id ? updateHabit(change, id, input) : createHabit(change, input));
+/** An edit writes only what differs from `opened`, so that another device's changes stand. */
+async function saveHabit(
+  change: Change,
+  id: string | null,
+  opened: HabitInput,
+  input: HabitInput,
+): Promise<void> {
+  await (id ? updateHabit(change, id, changedFields(opened, input)) : createHabit(change, input));
 }
 
 function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }): ReactNode {
   const wording = useText();
   const { t, format } = wording;
-  const { values, set, leave } = useDraft({
+  const opened = {
     ...initial,
     note: initial.note ?? '',
+    weekdays: initial.weekdays ?? [...WEEKDAYS],
+  };
+  const { values, set, leave } = useDraft({
+    ...opened,
     unit: initial.unit ?? '',
     target: format.numberInput(initial.target),
     step: initial.step === null ? '' : format.numberInput(initial.step),
-    weekdays: initial.weekdays ?? [...WEEKDAYS],
   });
   const save = useAction(saveHabit, {
     message: t(id ? 'common.saved' : 'habits.created'),
@@ -62,7 +72,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
         step: step?.value ?? null,
         link: unit === null ? values.link : null,
       };
-      await save.run(id, { ...values, ...read });
+      await save.run(id, opened, { ...values, ...read });
     }
   }
 

@@ -5,12 +5,14 @@ import { type ReactNode, useState } from 'react';
 import { deleteExercise } from '@/data/areas/workouts/exercises';
 import { type ExerciseProgress, exerciseProgress } from '@/data/areas/workouts/progress';
 import { useAppContext, useLive } from '@/data/engine/live/live';
+import { joinParts } from '@/domain/text';
 import type { Metric } from '@/domain/workouts/bests';
 import { useText } from '@/i18n';
 import { LineChart } from '@/ui/charts/line-chart';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Segmented } from '@/ui/controls/segmented';
 import { Card, SectionHeader } from '@/ui/layout/card';
+import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 import { Sheet } from '@/ui/overlays/sheet';
@@ -23,7 +25,7 @@ import { useAction } from '../shared/use-action';
 import { Figures } from './figures';
 import { SetLines } from './set-lines';
 import { useExerciseSheet } from './use-exercise-sheet';
-import { metricText, setText } from './wording';
+import { metricText, paceText, setText } from './wording';
 
 const leave = (): void => goBack('/workouts');
 
@@ -35,7 +37,7 @@ interface ProgressProps {
 }
 
 function Progress({
-  progress: { exercise, metrics, sessions, hasOlder },
+  progress: { exercise, metrics, bestTimes, sessions, hasOlder },
   onShowAll,
 }: ProgressProps): ReactNode {
   const wording = useText();
@@ -67,6 +69,17 @@ function Progress({
       {bests.length > 0 && (
         <Card title={t('workouts.exercise.bests')}>
           <Figures figures={bests} />
+        </Card>
+      )}
+      {bestTimes.length > 0 && (
+        <Card rows title={t('workouts.exercise.bestTimes')}>
+          {bestTimes.map((set, index) => (
+            <ListRow
+              key={index}
+              title={setText(wording, set, exercise.measure, unit)}
+              subtitle={joinParts(paceText(wording, set, unit), format.relativeDay(set.day, today))}
+            />
+          ))}
         </Card>
       )}
       {charted && charted.points.length > 0 && (

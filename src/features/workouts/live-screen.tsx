@@ -3,19 +3,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Medal from 'lucide-react-native/icons/medal';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
+import { editWorkout } from '@/data/areas/workouts/actions';
 import { type WorkoutInFull } from '@/data/areas/workouts/history';
-import {
-  describeLiveWorkout,
-  discardWorkout,
-  finishWorkout,
-  saveLiveEntries,
-} from '@/data/areas/workouts/live';
+import { discardWorkout, finishWorkout, saveLiveEntries } from '@/data/areas/workouts/live';
 import { setRest } from '@/data/areas/workouts/rest';
 import { useAppContext } from '@/data/engine/live/live';
 import { newBest } from '@/domain/workouts/bests';
 import { changeSet, restAfter } from '@/domain/workouts/edits';
 import { restFrom } from '@/domain/workouts/rest';
-import { volumeOf } from '@/domain/workouts/sets';
+import { isPerformed, volumeOf } from '@/domain/workouts/sets';
 import type { WorkoutExercise } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { showToast } from '@/platform/feedback/toast';
@@ -55,7 +51,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   const unit = useAppContext().settings.weightUnit;
   const { id, startedAt, createdAt } = stored.workout;
   const save = useAction(saveLiveEntries);
-  const describe = useAction(describeLiveWorkout);
+  const describe = useAction(editWorkout);
   const rest = useAction(setRest);
   const finish = useAction(finishWorkout, { message: t('workouts.live.finished') });
   const discard = useAction(discardWorkout, {
@@ -85,9 +81,8 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   useEffect(() => reload(stored), [reload, stored]);
 
   function write(patch: Partial<typeof words>): void {
-    const next = { ...words, ...patch };
     setTyped({ ...typed, ...patch });
-    void own(describe.run(id, next.name, next.note));
+    void own(describe.run(id, patch));
   }
 
   const tick = useLatest((entry: WorkoutExercise, setId: string, done: boolean) => {
@@ -129,22 +124,28 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   function askToFinish(): void {
     const sets = entries.flatMap((entry) => entry.sets);
     const open = sets.filter(({ done }) => !done).length;
-    const untouched = open === sets.length;
+    const untouched = !sets.some((set) => set.done && isPerformed(set));
+    const blank = sets.filter((set) => !isPerformed(set)).length;
     if (editor.hasUnreadable) {
       showToast(t('workouts.fixNumbers'), 'error');
-    } else if (open === 0 && !untouched) {
+    } else if (open === 0 && blank === 0 && !untouched) {
       void end('drop');
     } else {
+      const blanks = t('workouts.live.blank', { count: blank });
+      const lacking = open === sets.length ? t('workouts.live.noneTicked') : blanks;
       showMenu({
-        title: untouched
-          ? t('workouts.live.noneTicked')
-          : t('workouts.live.unticked', { count: open }),
+        title:
+          open > 0 && open < sets.length ? t('workouts.live.unticked', { count: open }) : lacking,
         items: [
           {
             label: t(untouched ? 'workouts.live.timeOnly' : 'workouts.live.dropUnticked'),
             onPress: () => void end('drop'),
           },
-          open > 0 && { label: t('workouts.live.countUnticked'), onPress: () => void end('count') },
+          open > 0 && {
+            label: t('workouts.live.countUnticked'),
+            detail: blank > 0 ? blanks : undefined,
+            onPress: () => void end('count'),
+          },
           untouched && { label: t('workouts.live.discard'), destructive: true, onPress: throwAway },
         ],
       });

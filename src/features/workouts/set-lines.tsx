@@ -8,7 +8,7 @@ import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 
-import { setMarks, setText } from './wording';
+import { paceText, setMarks, setText } from './wording';
 
 /** Finished sets, to read. */
 export function SetLines({ sets, measure }: { sets: SetValues[]; measure: Measure }): ReactNode {
@@ -24,6 +24,7 @@ export function SetLines({ sets, measure }: { sets: SetValues[]; measure: Measur
       <Text grow tabular>
         {setText(wording, set, measure, unit)}
       </Text>
+      {measure === 'distance' && <Text variant="caption">{paceText(wording, set, unit)}</Text>}
       {set.kind !== 'normal' && <Text variant="caption">{t(`workouts.kinds.${set.kind}`)}</Text>}
       {set.rpe ? (
         <Text variant="caption">

@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { WorkoutPlan } from '@/data/areas/workouts/live';
-import { saveTemplate, templateInFull } from '@/data/areas/workouts/templates';
+import {
+  editTemplate,
+  saveTemplate,
+  templateInFull,
+  type WorkoutPlan,
+} from '@/data/areas/workouts/templates';
 import { useText } from '@/i18n';
 import { TextField } from '@/ui/controls/text-field';
 
@@ -26,15 +30,17 @@ function TemplateForm({
   const { t } = useText();
   const draft = useDraft({ name: stored.name ?? '', note: stored.note ?? '', edited: false });
   const editor = useEditor(stored, () => draft.set({ edited: true }));
-  const save = useAction(saveTemplate, {
-    message: t('workouts.template.saved'),
-    onSaved: () => draft.leave('/workouts'),
-  });
+  const saved = { message: t('workouts.template.saved'), onSaved: () => draft.leave('/workouts') };
+  const create = useAction(saveTemplate, saved);
+  const edit = useAction(editTemplate, saved);
+  const { errors } = id ? edit : create;
   const { name, note } = draft.values;
 
   async function submit(): Promise<void> {
     if (!editor.hasUnreadable) {
-      await save.run(id, { name, note, entries: editor.entries });
+      await (id
+        ? edit.run(id, draft.touched, editor.edit)
+        : create.run(null, { name, note, entries: editor.entries }));
     }
   }
 
@@ -42,13 +48,13 @@ function TemplateForm({
     <FormScreen
       title={t(id ? 'workouts.template.edit' : 'workouts.template.create')}
       accent="workouts"
-      error={editor.hasUnreadable ? t('workouts.fixNumbers') : save.errors.form}
+      error={editor.hasUnreadable ? t('workouts.fixNumbers') : errors.form}
       onSave={submit}
     >
       <TextField
         label={t('common.name')}
         value={name}
-        error={save.errors.name}
+        error={errors.name}
         hint={t('workouts.template.hint')}
         onChangeText={(text) => draft.set({ name: text })}
       />
@@ -57,7 +63,7 @@ function TemplateForm({
         label={t('common.note')}
         multiline
         value={note}
-        error={save.errors.note}
+        error={errors.note}
         onChangeText={(text) => draft.set({ note: text })}
       />
     </FormScreen>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { type ExerciseInput, saveExercise } from '@/data/areas/workouts/exercises';
+import { changedFields } from '@/domain/changed-fields';
 import { type Exercise, MEASURES, MUSCLES } from '@/domain/workouts/exercise';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
@@ -24,23 +25,26 @@ export interface ExerciseSheet {
 export function useExerciseSheet(onSaved?: (exercise: Exercise) => void): ExerciseSheet {
   const { t } = useText();
   const save = useAction(saveExercise);
-  const [form, setForm] = useState<{ values: Values; typed: boolean } | null>(null);
+  const [form, setForm] = useState<{ values: Values; start: Values } | null>(null);
   const { errors } = save;
 
   const open: ExerciseSheet['open'] = (initial) => {
     save.setProblems({});
-    setForm({ values: { muscle: 'other', measure: 'weight', ...initial }, typed: false });
+    const start: Values = { muscle: 'other', measure: 'weight', ...initial };
+    setForm({ values: start, start });
   };
   if (!form) {
     return { open, sheet: null };
   }
-  const { values, typed } = form;
+  const { values, start } = form;
   const { id = null, name, muscle, measure } = values;
-  const set = (patch: Partial<Values>): void =>
-    setForm({ values: { ...values, ...patch }, typed: typed || 'name' in patch });
+  const set = (patch: Partial<Values>): void => setForm({ values: { ...values, ...patch }, start });
 
   async function submit(): Promise<void> {
-    const outcome = await save.run(id, { name, muscle, measure });
+    const outcome = await save.run(
+      id,
+      id ? changedFields(start, values) : { name, muscle, measure },
+    );
     if (outcome.ok) {
       setForm(null);
       onSaved?.(outcome.value);
@@ -75,7 +79,7 @@ export function useExerciseSheet(onSaved?: (exercise: Exercise) => void): Exerci
     open,
     sheet: {
       title: t(id ? 'workouts.exercise.edit' : 'workouts.exercise.create'),
-      onClose: () => closeAsking(typed, () => setForm(null)),
+      onClose: () => closeAsking(name !== start.name, () => setForm(null)),
       children,
       footer,
     },

@@ -1,5 +1,5 @@
 import { joinParts } from '@/domain/text';
-import type { Metric } from '@/domain/workouts/bests';
+import { type Metric, scoreOf, SECONDS_AN_HOUR } from '@/domain/workouts/bests';
 import type { Measure, SetField } from '@/domain/workouts/exercise';
 import { type SetValues, shownValue } from '@/domain/workouts/sets';
 import { distanceUnitFor, type WeightUnit } from '@/domain/workouts/units';
@@ -22,6 +22,10 @@ export function metricText(
 ): string {
   if (metric === 'seconds') {
     return format.clock(value);
+  }
+  if (metric === 'speed') {
+    const pace = value > 0 ? format.clock(Math.round(SECONDS_AN_HOUR / value)) : '–';
+    return `${pace} /${distanceUnitFor(unit)}`;
   }
   const suffix = {
     weight: ` ${unit}`,
@@ -62,6 +66,12 @@ export function setText(
     seconds && format.clock(seconds),
   ];
   return joinParts(...parts) || '–';
+}
+
+/** "5:36 /km", for a set with a distance and a time. */
+export function paceText(wording: Wording, set: SetValues, unit: WeightUnit): string | null {
+  const speed = scoreOf({ ...set, kind: 'normal' }, 'speed', unit);
+  return speed > 0 ? metricText(wording, 'speed', speed, unit) : null;
 }
 
 /** Each set's number, or the letter of its kind. */

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { addWorkout, editWorkout } from '@/data/areas/workouts/actions';
+import { addWorkout, editWorkout, type WorkoutDetails } from '@/data/areas/workouts/actions';
 import { type WorkoutInFull, workoutInFull } from '@/data/areas/workouts/history';
 import { useAppContext } from '@/data/engine/live/live';
+import { changedFields } from '@/domain/changed-fields';
 import { parseDecimal } from '@/domain/decimal';
-import { withoutEmptySets } from '@/domain/workouts/edits';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { TextField } from '@/ui/controls/text-field';
@@ -21,6 +21,10 @@ import { EntryList } from './editor/entry-list';
 import { useEditor } from './editor/use-editor';
 
 const BLANK = { entries: [], backgrounds: {} };
+
+function opened({ name, day, note, durationMin }: WorkoutDetails): WorkoutDetails {
+  return { name: name ?? '', day, note: note ?? '', durationMin };
+}
 
 function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
   const { t, format } = useText();
@@ -45,14 +49,10 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
     if (minutes && !minutes.ok) {
       setProblems({ durationMin: minutes.problem });
     } else if (!editor.hasUnreadable) {
-      const values = {
-        name,
-        day,
-        note,
-        durationMin: minutes?.value,
-        entries: withoutEmptySets(editor.entries),
-      };
-      await (workout ? edit.run(workout.id, values) : add.run(values));
+      const values = { name, day, note, durationMin: minutes?.value ?? null };
+      await (workout
+        ? edit.run(workout.id, changedFields<WorkoutDetails>(opened(workout), values), editor.edit)
+        : add.run({ ...values, entries: editor.entries }));
     }
   }
 

@@ -11,7 +11,8 @@ import { type WorkoutInFull, workoutInFull } from '@/data/areas/workouts/history
 import { listTemplates, saveTemplate } from '@/data/areas/workouts/templates';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { newBest } from '@/domain/workouts/bests';
-import { volumeOf } from '@/domain/workouts/sets';
+import { countWorkingSets, volumeOf } from '@/domain/workouts/sets';
+import { workoutMinutes } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Row } from '@/ui/content/stack';
@@ -48,7 +49,8 @@ function WorkoutReport({
     undo: true,
     onSaved: leave,
   });
-  const { id, day, durationMin, note } = workout;
+  const { id, day, note } = workout;
+  const durationMin = workoutMinutes(workout, entries);
   const name = workoutName(wording, workout.name);
   const template = useLive(listTemplates)?.find((candidate) => candidate.name === name);
   const known = entries.flatMap((entry) => {
@@ -95,7 +97,7 @@ function WorkoutReport({
     (sum, { sets, exercise }) => sum + volumeOf(sets, exercise.measure, unit),
     0,
   );
-  const workingSets = entries.flatMap(({ sets }) => sets).filter(({ kind }) => kind !== 'warmup');
+  const workingSets = countWorkingSets(entries.flatMap(({ sets }) => sets));
   return (
     <Screen
       accent="workouts"
@@ -123,7 +125,7 @@ function WorkoutReport({
               label: t('workouts.volume'),
               value: volume > 0 ? volumeText(wording, volume, unit) : '–',
             },
-            { label: t('workouts.sets'), value: format.number(workingSets.length) },
+            { label: t('workouts.sets'), value: format.number(workingSets) },
           ]}
         />
         {note ? <Text tone="muted">{note}</Text> : null}

@@ -51,6 +51,9 @@ export const workouts = {
     alreadyBody: 'Finish or discard it before you start another.',
     unticked_one: '{{count}} set isn’t ticked',
     unticked_other: '{{count}} sets aren’t ticked',
+    blank_one: '{{count}} set isn’t filled in and won’t count',
+    blank_other: '{{count}} sets aren’t filled in and won’t count',
+    joins: 'joins the workout in progress',
     noneTicked: 'No set is ticked',
     timeOnly: 'Finish with the time only',
     dropUnticked: 'Finish with ticked sets only',
@@ -73,6 +76,10 @@ export const workouts = {
     remove: 'Remove set',
     removed: 'Set removed',
     rpe: 'Effort (RPE)',
+    needs: {
+      reps: 'Counts once it has reps',
+      time: 'Counts once it has a time or a distance',
+    },
     rpeValue: 'RPE {{value}}',
   },
   fields: {
@@ -114,6 +121,7 @@ export const workouts = {
     muscle: 'Muscle group',
     measure: 'Measured by',
     bests: 'Personal bests',
+    bestTimes: 'Best times',
     chartAll: 'Chart the whole history',
     chart: 'Chart',
     emptyTitle: 'No sets yet',
@@ -140,6 +148,7 @@ export const workouts = {
   },
   metrics: {
     weight: 'Heaviest weight',
+    speed: 'Fastest pace',
     oneRepMax: 'Estimated 1RM',
     reps: 'Most reps',
     seconds: 'Longest time',

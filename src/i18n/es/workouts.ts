@@ -54,6 +54,9 @@ export const workouts: typeof english = {
     alreadyBody: 'Termínalo o descártalo antes de empezar otro.',
     unticked_one: 'Hay {{count}} serie sin marcar',
     unticked_other: 'Hay {{count}} series sin marcar',
+    blank_one: '{{count}} serie está incompleta y no contará',
+    blank_other: '{{count}} series están incompletas y no contarán',
+    joins: 'se suma al entrenamiento en curso',
     noneTicked: 'No hay series marcadas',
     timeOnly: 'Guardar solo la duración',
     dropUnticked: 'Terminar solo con las marcadas',
@@ -76,6 +79,10 @@ export const workouts: typeof english = {
     remove: 'Quitar serie',
     removed: 'Se quitó la serie',
     rpe: 'Esfuerzo (RPE)',
+    needs: {
+      reps: 'Contará cuando tenga repeticiones',
+      time: 'Contará cuando tenga tiempo o distancia',
+    },
     rpeValue: 'RPE {{value}}',
   },
   fields: {
@@ -117,6 +124,7 @@ export const workouts: typeof english = {
     muscle: 'Grupo muscular',
     measure: 'Cómo se mide',
     bests: 'Récords personales',
+    bestTimes: 'Mejores tiempos',
     chartAll: 'Ver el gráfico de todo el historial',
     chart: 'Gráfico',
     emptyTitle: 'Aún no hay series',
@@ -143,6 +151,7 @@ export const workouts: typeof english = {
   },
   metrics: {
     weight: 'Peso máximo',
+    speed: 'Mejor ritmo',
     oneRepMax: '1RM estimado',
     reps: 'Más repeticiones',
     seconds: 'Mayor duración',

@@ -4,6 +4,8 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { ColorName, IconName } from '@/domain/appearance';
+import { changedFields } from '@/domain/changed-fields';
+import { byId } from '@/domain/collections';
 import { refuseField } from '@/domain/refusal';
 import { MAX_STEPS, type StepKind } from '@/domain/routines/steps';
 
@@ -28,36 +30,61 @@ function stepsOf(change: Change, routineId: string): Promise<Row<'routine_steps'
   return change.rows('routine_steps', { where: 'routine_id = ?', args: [routineId] });
 }
 
-/** Creates the routine when `id` is null. */
-export async function saveRoutine(
+/** Only the steps in `seen` may go: not an archived habit's, nor one that another device has added. */
+async function writeSteps(
   change: Change,
-  id: string | null,
-  { name, icon, color, steps }: RoutineInput,
-): Promise<Row<'routines'>> {
-  const last = await nextPosition(change, 'routines');
-  const routine = id
-    ? await change.update('routines', id, { name, icon, color })
-    : change.insert('routines', { name, icon, color, position: last });
+  routineId: string,
+  steps: StepInput[],
+  seen: StepInput[],
+): Promise<void> {
   if (steps.length === 0) {
     refuseField('steps', { code: 'required' });
   }
   if (steps.length > MAX_STEPS) {
     refuseField('steps', { code: 'tooMany', params: { max: MAX_STEPS } });
   }
-  // Steps that are out of sight, such as an archived habit's, are not the form's to remove.
-  const shown = (await routineRun(change, routine.id))?.steps ?? [];
-  for (const old of shown.filter((step) => !steps.some((kept) => kept.id === step.id))) {
-    await change.remove('routine_steps', old.id);
-  }
-  for (const [position, { id: stepId, kind, refId, title }] of steps.entries()) {
-    if (kind !== 'plain') {
-      await change.get(kind === 'habit' ? 'habits' : 'tasks', refId ?? '', 'steps');
+  const stored = byId(await stepsOf(change, routineId));
+  for (const { id = '' } of seen.filter((step) => !steps.some((kept) => kept.id === step.id))) {
+    if (stored.has(id)) {
+      await change.remove('routine_steps', id);
     }
-    const content = kind === 'plain' ? { title: title ?? '' } : { refId };
-    const values = { routineId: routine.id, kind, position, ...content };
-    await change.put('routine_steps', stepId ?? change.newId(), values);
   }
+  for (const [position, { id, kind, refId, title }] of steps.entries()) {
+    if (id === undefined) {
+      if (kind !== 'plain') {
+        await change.get(kind === 'habit' ? 'habits' : 'tasks', refId ?? '', 'steps');
+      }
+      const content = kind === 'plain' ? { title: title ?? '' } : { refId };
+      change.insert('routine_steps', { routineId, kind, position, ...content });
+    } else if (stored.has(id)) {
+      await change.update('routine_steps', id, { position });
+    }
+  }
+}
+
+export async function createRoutine(
+  change: Change,
+  { name, icon, color, steps }: RoutineInput,
+): Promise<Row<'routines'>> {
+  const position = await nextPosition(change, 'routines');
+  const routine = change.insert('routines', { name, icon, color, position });
+  await writeSteps(change, routine.id, steps, []);
   return routine;
+}
+
+/** Changes only what differs from the routine as the form `opened` it. */
+export async function editRoutine(
+  change: Change,
+  id: string,
+  opened: RoutineInput,
+  input: RoutineInput,
+): Promise<void> {
+  const { name, icon, color } = changedFields(opened, input);
+  await change.update('routines', id, { name, icon, color });
+  const orderOf = ({ steps }: RoutineInput): string => steps.map((step) => step.id ?? '+').join();
+  if (orderOf(input) !== orderOf(opened)) {
+    await writeSteps(change, id, input.steps, opened.steps);
+  }
 }
 
 export async function deleteRoutine(change: Change, id: string): Promise<void> {

@@ -6,12 +6,12 @@ import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks
 import { createTask } from '@/data/areas/tasks/actions';
 import { openTestApp } from '@/data/testing/test-app';
 
-import { checkStep, saveRoutine, uncheckStep } from './actions';
+import { checkStep, createRoutine, editRoutine, uncheckStep } from './actions';
 import { routineRun } from './queries';
 
 async function routineOf(app, steps) {
   const input = { name: 'Morning', icon: 'sun', color: 'orange', steps };
-  const { id } = await app.act(saveRoutine, null, input);
+  const { id } = await app.act(createRoutine, input);
   const run = async () => (await app.read(routineRun, id)).steps;
   const marks = async () => (await run()).map(({ title, done }) => `${title}${done ? '+' : ''}`);
   return { id, input, run, marks };
@@ -102,10 +102,17 @@ it('keeps today’s checks and an archived habit’s step through an edit', asyn
   ]);
   await app.act(checkStep, (await run())[0].id);
   await app.act(archiveHabit, habit.id);
-  await app.act(saveRoutine, id, { ...input, steps: (await run()).reverse() });
+  await app.act(
+    editRoutine,
+    id,
+    { ...input, steps: await run() },
+    { ...input, steps: (await run()).reverse() },
+  );
   await app.act(unarchiveHabit, habit.id);
   expect(await marks()).toEqual(['Tea', 'Bed+', 'Stretch']);
-  expect(await app.refused(saveRoutine, id, { ...input, steps: [] })).toMatchObject({
+  expect(
+    await app.refused(editRoutine, id, { ...input, steps: await run() }, { ...input, steps: [] }),
+  ).toMatchObject({
     problems: { steps: { code: 'required' } },
   });
 });

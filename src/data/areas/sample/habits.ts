@@ -2,7 +2,7 @@ import type { HabitInput } from '@/data/areas/habits/actions';
 import { addHabitHistory, type HabitRecord } from '@/data/areas/habits/bulk';
 import { activeHabits } from '@/data/areas/habits/histories';
 import { relinkHabits } from '@/data/areas/habits/links';
-import { saveRoutine, type StepInput } from '@/data/areas/routines/actions';
+import { createRoutine, type StepInput } from '@/data/areas/routines/actions';
 import type { Change } from '@/data/engine/store/change';
 import type { ColorName, IconName } from '@/domain/appearance';
 import { addDays, type Day, daysOf, weekdayOf } from '@/domain/calendar/days';
@@ -134,7 +134,7 @@ export const sampleHabits: LifePart = async (change, size, random) => {
       }
       return made[step] ? [{ kind: 'habit', refId: made[step].id }] : [];
     });
-    await saveRoutine(change, null, {
+    await createRoutine(change, {
       name: names[language],
       icon,
       color: 'orange',

@@ -2,8 +2,10 @@ import type { Area } from '@/data/engine/store/area';
 import { countNamesakes } from '@/domain/unique-name';
 
 import { listExercises } from './exercises';
+import { endExtraLiveWorkouts } from './live';
 import { SET_LOG } from './set-log';
 import { workoutTables } from './tables';
+import { upgradeTemplates } from './templates';
 
 export const WORKOUTS: Area = {
   tables: workoutTables,
@@ -12,5 +14,8 @@ export const WORKOUTS: Area = {
     const live = await db.rows('workouts', { where: "status = 'live'" });
     return live.slice(1).length + countNamesakes(await db.rows('exercises'));
   },
+  afterMerge: (change) => endExtraLiveWorkouts(change, { earn: true }),
+  afterRestore: (change) => endExtraLiveWorkouts(change, { earn: false }),
+  afterUpgrade: upgradeTemplates,
   exportFields: async (db) => ({ names: { exercises: await listExercises(db) } }),
 };

@@ -6,6 +6,7 @@ import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { byId } from '@/domain/collections';
 import { refuseField } from '@/domain/refusal';
+import type { Language } from '@/domain/settings';
 import type { Exercise, Measure, Muscle } from '@/domain/workouts/exercise';
 import { libraryIn } from '@/domain/workouts/library';
 import {
@@ -20,18 +21,31 @@ function asExercise({ id, name, muscle, measure }: Row<'exercises'>): Exercise {
   return { id, name, muscle, measure, custom: true };
 }
 
+function unknownExercise(id: string, name: string): Exercise {
+  return { id, name, muscle: 'other', measure: 'weight', custom: false };
+}
+
 /** What can be picked: the library and the user's own. */
 export async function listExercises(db: Reader): Promise<Exercise[]> {
   return [...libraryIn(db.settings.language), ...(await db.rows('exercises')).map(asExercise)];
 }
 
+/** An export of version 1 has only the id of an exercise that was deleted. */
+const DELETED_NAMES: Record<Language, string> = {
+  en: 'Deleted exercise',
+  es: 'Ejercicio eliminado',
+};
+
 /** Past workouts keep the name of an exercise that was deleted since. */
 export async function exerciseLookup(db: Reader): Promise<(id: string) => Exercise> {
   const own = await db.rows('exercises', { withDeleted: true });
-  const known = byId([...libraryIn(db.settings.language), ...own.map(asExercise)]);
+  const { language } = db.settings;
+  const named = own.map((row) =>
+    row.name ? asExercise(row) : unknownExercise(row.id, DELETED_NAMES[language]),
+  );
+  const known = byId([...libraryIn(language), ...named]);
   // An id from a newer version's library is readable as it stands.
-  return (id) =>
-    known.get(id) ?? { id, name: id, muscle: 'other', measure: 'weight', custom: false };
+  return (id) => known.get(id) ?? unknownExercise(id, id);
 }
 
 /** The id of the exercise that a free-text name means, created if there is none. */
@@ -65,12 +79,16 @@ export interface ExerciseInput {
   measure: Measure;
 }
 
-/** Creates one of the user's own exercises, or changes the one with this id. */
+/** Creates one of the user's own exercises, or changes what is given of the one with this id. */
 export async function saveExercise(
   change: Change,
   id: string | null,
-  input: ExerciseInput,
+  given: Partial<ExerciseInput>,
 ): Promise<Exercise> {
+  const { name, muscle, measure } = id
+    ? await change.get('exercises', id)
+    : unknownExercise('', '');
+  const input = { name, muscle, measure, ...given };
   const key = nameKey(input.name);
   if (
     (await listExercises(change)).some((other) => other.id !== id && nameKey(other.name) === key)

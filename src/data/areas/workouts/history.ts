@@ -3,7 +3,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, LAST_DAY } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { type WorkoutExercise, totalVolume } from '@/domain/workouts/workout';
+import { type WorkoutExercise, totalVolume, workoutMinutes } from '@/domain/workouts/workout';
 
 import { entriesByWorkout, entriesOf } from './entries';
 import { exerciseLookup } from './exercises';
@@ -57,7 +57,8 @@ export async function workoutSummaries(
     const entries = byWorkout.get(id) ?? [];
     const volume = totalVolume(entries, exerciseOf, db.settings.weightUnit);
     const exerciseNames = entries.map(({ exerciseId }) => exerciseOf(exerciseId).name);
-    return [id, { id, name, day, durationMin, volume, exerciseNames }] as const;
+    const minutes = workoutMinutes({ durationMin }, entries);
+    return [id, { id, name, day, durationMin: minutes, volume, exerciseNames }] as const;
   });
   return Object.fromEntries(summaries);
 }

@@ -2,11 +2,15 @@ import { awardXp } from '@/data/areas/xp/events';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { refuseField } from '@/domain/refusal';
-import { keepEntries, withoutEmptySets } from '@/domain/workouts/edits';
+import { hasPerformedSet, keepEntries, keepSets, withoutEmptySets } from '@/domain/workouts/edits';
 import { mergeEntries } from '@/domain/workouts/merge';
+import { isPerformed } from '@/domain/workouts/sets';
 import {
   type WorkoutExercise,
+  type WorkoutSet,
   liveMinutes,
+  occurrenceOf,
+  timedMinutes,
   pairWithPrevious,
   planEntries,
   planSet,
@@ -15,28 +19,31 @@ import { XP } from '@/domain/xp/awards';
 
 import { allDone, deleteWorkout } from './actions';
 import { entriesOf, entryRows, replaceEntries, writeEntries } from './entries';
-import { lastEntry } from './progress';
+import { exerciseLookup } from './exercises';
+import { lastEntries } from './progress';
 import { setRest } from './rest';
 import { liveWorkout } from './sessions';
+import { templateEntries, type WorkoutPlan } from './templates';
 import { requireWorkoutAllowance } from './usage';
 
 export type WorkoutOrigin = { templateId: string } | { workoutId: string } | { plan: WorkoutPlan };
 
-export interface WorkoutPlan {
-  name: string | null;
-  note?: string | null;
-  entries: WorkoutExercise[];
-}
-
-/** A template gives the exercises and sets; last time gives the numbers, where there was one. */
-async function withLastNumbers(change: Change, entry: WorkoutExercise): Promise<WorkoutExercise> {
-  const last = await lastEntry(change, entry.exerciseId);
-  const previous = pairWithPrevious(entry.sets, last?.sets ?? []);
-  const sets = entry.sets.map((set, index) => ({
-    ...planSet(previous[index] ?? set, set.id),
-    kind: set.kind,
-  }));
-  return { ...entry, sets };
+/** A plan gives the exercises and sets; last time gives the numbers, where there was one. */
+async function withLastNumbers(
+  change: Change,
+  entries: WorkoutExercise[],
+): Promise<WorkoutExercise[]> {
+  const exerciseOf = await exerciseLookup(change);
+  const filled = entries.map(async (entry, place) => {
+    const last = await lastEntries(change, exerciseOf(entry.exerciseId));
+    const previous = pairWithPrevious(entry.sets, last[occurrenceOf(entries, place)]?.sets ?? []);
+    const sets = entry.sets.map((set, index) => ({
+      ...planSet(previous[index] ?? set, set.id),
+      kind: set.kind,
+    }));
+    return { ...entry, sets };
+  });
+  return Promise.all(filled);
 }
 
 async function planFrom(change: Change, origin: WorkoutOrigin): Promise<WorkoutPlan> {
@@ -44,12 +51,11 @@ async function planFrom(change: Change, origin: WorkoutOrigin): Promise<WorkoutP
     const { name } = await change.get('workouts', origin.workoutId);
     return { name, entries: await entriesOf(change, origin.workoutId) };
   }
-  const plan =
-    'plan' in origin ? origin.plan : await change.get('workout_templates', origin.templateId);
-  return {
-    ...plan,
-    entries: await Promise.all(plan.entries.map((entry) => withLastNumbers(change, entry))),
-  };
+  if ('templateId' in origin) {
+    const { name, note } = await change.get('workout_templates', origin.templateId);
+    return { name, note, entries: await templateEntries(change, origin.templateId) };
+  }
+  return origin.plan;
 }
 
 /** Starts a workout and returns its id. One that is under way is returned instead. */
@@ -69,7 +75,7 @@ export async function startWorkout(change: Change, origin?: WorkoutOrigin): Prom
     enteredOn: change.today,
     source: 'manual',
   });
-  writeEntries(change, id, planEntries(plan.entries, change.newId));
+  writeEntries(change, id, planEntries(await withLastNumbers(change, plan.entries), change.newId));
   return id;
 }
 
@@ -87,18 +93,36 @@ export async function saveLiveEntries(
 ): Promise<void> {
   await requireLive(change, id);
   await replaceEntries(change, id, mergeEntries(before, entries, await entriesOf(change, id)));
+  for (const { before: was, after } of change.written('workout_sets')) {
+    if (after.done && !was?.done && after.doneAt === null) {
+      change.patch('workout_sets', after, { doneAt: change.now });
+    }
+  }
 }
 
-export async function describeLiveWorkout(
+/** Ends the workout with these of its sets, unless it then has neither a set nor a length. */
+async function end(
   change: Change,
-  id: string,
-  name: string,
-  note: string,
-): Promise<void> {
-  change.patch('workouts', await requireLive(change, id), {
-    name: name.trim() || null,
-    note: note.trim() || null,
-  });
+  workout: Row<'workouts'>,
+  done: WorkoutExercise[],
+  now: number,
+): Promise<boolean> {
+  const rows = await entryRows(change, [workout.id], true);
+  const tickTimes = rows.sets
+    .filter((set) => set.done && set.deletedAt === null && isPerformed(set))
+    .map(({ doneAt, updatedAt }) => doneAt ?? updatedAt);
+  const lasted = liveMinutes(workout.startedAt ?? workout.createdAt, tickTimes, now);
+  if (lasted === null && !hasPerformedSet(done)) {
+    return false;
+  }
+  const kept = keepEntries(
+    withoutEmptySets(done),
+    ({ sets, note }) => sets.length > 0 || Boolean(note),
+  );
+  writeEntries(change, workout.id, kept, rows);
+  const durationMin = Math.max(lasted ?? 0, timedMinutes(done) ?? 0) || null;
+  change.patch('workouts', workout, { status: 'finished', durationMin });
+  return true;
 }
 
 /** Ends the workout with its XP. Filled sets that were not ticked are left out, or counted as done. */
@@ -108,20 +132,15 @@ export async function finishWorkout(
   unticked: 'drop' | 'count',
 ): Promise<void> {
   const workout = await requireLive(change, id);
-  const entries = await entriesOf(change, id);
-  const rows = await entryRows(change, [id], true);
-  const counted = unticked === 'count' ? allDone(withoutEmptySets(entries)) : entries;
-  const ticked = keepEntries(
-    counted.map((entry) => ({ ...entry, sets: entry.sets.filter(({ done }) => done) })),
-    ({ sets, note }) => sets.length > 0 || Boolean(note),
-  );
-  const setTimes = rows.sets.filter(({ done }) => done).map(({ updatedAt }) => updatedAt);
-  const lastSetAt = setTimes.length > 0 ? Math.max(...setTimes) : null;
-  writeEntries(change, id, ticked, rows);
-  change.patch('workouts', workout, {
-    status: 'finished',
-    durationMin: liveMinutes(workout.startedAt ?? workout.createdAt, lastSetAt, change.now),
-  });
+  const counts = (set: WorkoutSet): boolean =>
+    set.done || (unticked === 'count' && isPerformed(set));
+  const done = allDone(keepSets(await entriesOf(change, id), counts));
+  if (unticked === 'count' && !hasPerformedSet(done)) {
+    refuseField('form', { code: 'noSetsFilled' });
+  }
+  if (!(await end(change, workout, done, change.now))) {
+    refuseField('form', { code: 'emptyWorkout' });
+  }
   await setRest(change, null);
   await awardXp(change, 'workout', id, XP.workout);
 }
@@ -129,4 +148,27 @@ export async function finishWorkout(
 export async function discardWorkout(change: Change, id: string): Promise<void> {
   await deleteWorkout(change, id);
   await setRest(change, null);
+}
+
+/** Where devices or a restore bring live workouts together, the latest goes on and the others end. */
+export async function endExtraLiveWorkouts(
+  change: Change,
+  { earn }: { earn: boolean },
+): Promise<void> {
+  const [, ...earlier] = await change.rows('workouts', {
+    where: "status = 'live'",
+    orderBy: 'started_at desc, id',
+  });
+  for (const workout of earlier) {
+    const ticked = keepSets(await entriesOf(change, workout.id), ({ done }) => done);
+    if (!hasPerformedSet(ticked)) {
+      await deleteWorkout(change, workout.id);
+      continue;
+    }
+    // Nobody pressed Finish, so it ends with its last tick.
+    await end(change, workout, ticked, Infinity);
+    if (earn) {
+      await awardXp(change, 'workout', workout.id, XP.workout, workout.day);
+    }
+  }
 }

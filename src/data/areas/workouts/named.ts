@@ -1,13 +1,17 @@
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
-import type { Day } from '@/domain/calendar/days';
+import { withDoneSets } from '@/domain/workouts/edits';
+import { withoutEquipment } from '@/domain/workouts/library';
+import { matchExercise } from '@/domain/workouts/match';
 import { DEFAULT_REST_SECONDS } from '@/domain/workouts/rest';
 import { emptySet, type SetValues } from '@/domain/workouts/sets';
-import type { WorkoutExercise } from '@/domain/workouts/workout';
+import { FORGOTTEN_AFTER_MS, type WorkoutExercise } from '@/domain/workouts/workout';
 
-import { addWorkout, cleanDetails, deleteWorkouts, type WorkoutDetails } from './actions';
-import { writeEntries } from './entries';
-import { resolveExercise } from './exercises';
+import { recordWorkout, type WorkoutDetails } from './actions';
+import { entriesOf } from './entries';
+import { exerciseLookup, resolveExercise } from './exercises';
+import { saveLiveEntries } from './live';
+import { liveWorkout } from './sessions';
 
 /** An exercise known only by a free-text name. A set's units default to the user's. */
 export interface NamedExercise {
@@ -22,13 +26,7 @@ export interface NamedWorkout extends WorkoutDetails {
   exercises?: NamedExercise[];
 }
 
-export interface ImportedWorkout extends NamedWorkout {
-  day: Day;
-  /** Milliseconds since 1970. Orders the workouts of one day, and tells them apart. */
-  startedAt?: number | null;
-}
-
-async function resolveNames(
+export async function resolveNames(
   change: Change,
   exercises: NamedExercise[],
   importId: string | null,
@@ -46,19 +44,20 @@ async function resolveNames(
   return ids;
 }
 
-function toEntries(
+export function toEntries(
   change: Change,
   exercises: NamedExercise[],
   ids: Map<string, string>,
+  stem = change.newId(),
 ): WorkoutExercise[] {
   const blank = emptySet(change.settings.weightUnit);
   return exercises.map(({ name, sets, note, superset }, index) => ({
-    id: change.newId(),
+    id: `${stem}.${index}`,
     exerciseId: ids.get(name) ?? '',
     note: note ?? null,
     restSeconds: DEFAULT_REST_SECONDS,
     supersetWithNext: Boolean(superset) && superset === exercises[index + 1]?.superset,
-    sets: sets.map((set) => ({
+    sets: sets.map((set, place) => ({
       kind: set.kind ?? blank.kind,
       weight: set.weight ?? null,
       weightUnit: set.weightUnit ?? blank.weightUnit,
@@ -68,87 +67,65 @@ function toEntries(
       distance: set.distance || null,
       distanceUnit: set.distanceUnit ?? blank.distanceUnit,
       rpe: set.rpe || null,
-      id: change.newId(),
+      id: `${stem}.${index}.${place}`,
       done: true,
     })),
   }));
 }
 
-/** Records a spoken or typed workout, with its XP and within the plan's limit. Returns its id. */
+/** The live workout that these sets belong to. A day or a length of their own makes them another. */
+async function workoutToJoin(db: Reader, workout: NamedWorkout): Promise<string | null> {
+  const { day = db.today, durationMin, exercises = [] } = workout;
+  const live = exercises.length > 0 && !durationMin ? await liveWorkout(db) : null;
+  const isRecent = live && day === db.today && db.now - live.createdAt < FORGOTTEN_AFTER_MS;
+  return live && (live.day === day || isRecent) ? live.id : null;
+}
+
+/** "Did 20 squats", one set with no weight, is not the barbell's lift, unless a workout has that. */
+function asSaid(exerciseId: string, { sets }: NamedExercise, planned: WorkoutExercise[]): string {
+  const isUnloaded = sets.length === 1 && !sets[0]?.weight;
+  const isPlanned = planned.some((entry) => entry.exerciseId === exerciseId);
+  return isUnloaded && !isPlanned ? withoutEquipment(exerciseId) : exerciseId;
+}
+
+/** What `logWorkout` would do: each exercise's name as it is known here, and whether it joins. */
+export async function previewWorkout(
+  db: Reader,
+  workout: NamedWorkout,
+): Promise<{ names: string[]; joinsLive: boolean }> {
+  const [own, exerciseOf, liveId] = await Promise.all([
+    db.rows('exercises'),
+    exerciseLookup(db),
+    workoutToJoin(db, workout),
+  ]);
+  const planned = liveId ? await entriesOf(db, liveId) : [];
+  const names = (workout.exercises ?? []).map((exercise) => {
+    const id = matchExercise(exercise.name, own);
+    return id ? exerciseOf(asSaid(id, exercise, planned)).name : exercise.name;
+  });
+  return { names, joinsLive: liveId !== null };
+}
+
+/**
+ * Records a spoken or typed workout, with its XP and within the plan's limit, or adds its sets to
+ * the one under way. Returns the workout's id.
+ */
 export async function logWorkout(
   change: Change,
   workout: NamedWorkout & { source?: 'manual' | 'voice' },
 ): Promise<string> {
   const { exercises = [] } = workout;
-  const entries = toEntries(change, exercises, await resolveNames(change, exercises, null));
-  return addWorkout(change, { ...workout, entries });
-}
-
-/** For each workout, whether the same one is here already. Each stored workout stands for only one. */
-export async function alreadyImported(db: Reader, workouts: ImportedWorkout[]): Promise<boolean[]> {
-  const keyOf = ({ day, startedAt, name }: ImportedWorkout): string =>
-    // The start's hour depends on the time zone of the import; its place in a quarter hour does not.
-    JSON.stringify([day, (startedAt ?? 0) % 900_000, name?.trim() || null]);
-  const stored = await db.all<ImportedWorkout>(
-    "select day, started_at, name from workouts where deleted_at is null and source = 'import'",
+  const liveId = await workoutToJoin(change, workout);
+  const planned = liveId ? await entriesOf(change, liveId) : [];
+  const entries = toEntries(change, exercises, await resolveNames(change, exercises, null)).map(
+    (entry, index) => ({
+      ...entry,
+      exerciseId: asSaid(entry.exerciseId, exercises[index] as NamedExercise, planned),
+    }),
   );
-  const unmatched = new Map<string, number>();
-  for (const key of stored.map(keyOf)) {
-    unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
+  if (!liveId) {
+    return recordWorkout(change, { ...workout, entries });
   }
-  return workouts.map(keyOf).map((key) => {
-    const count = unmatched.get(key) ?? 0;
-    unmatched.set(key, count - 1);
-    return count > 0;
-  });
-}
-
-const WORKOUTS_PER_BATCH = 50;
-
-/** Adds history in bulk, with no XP and outside the plan's limit, leaving out what is here already. */
-export async function importWorkouts(
-  change: Change,
-  workouts: ImportedWorkout[],
-  importId: string | null,
-  onProgress?: (done: number, total: number) => Promise<void> | void,
-): Promise<{ added: number; duplicates: number }> {
-  const known = await alreadyImported(change, workouts);
-  const fresh = workouts.filter((_, index) => !known[index]);
-  const ids = await resolveNames(
-    change,
-    fresh.flatMap(({ exercises = [] }) => exercises),
-    importId,
-  );
-  for (const [index, workout] of fresh.entries()) {
-    const { id } = change.insert('workouts', {
-      ...cleanDetails(workout, workout.day),
-      startedAt: workout.startedAt ?? null,
-      status: 'finished',
-      enteredOn: change.today,
-      source: 'import',
-      importId,
-    });
-    writeEntries(change, id, toEntries(change, workout.exercises ?? [], ids));
-    if ((index + 1) % WORKOUTS_PER_BATCH === 0) {
-      await change.flush();
-      await onProgress?.(index + 1, fresh.length);
-    }
-  }
-  return { added: fresh.length, duplicates: workouts.length - fresh.length };
-}
-
-/** Takes back an import: its workouts, and the exercises it made that nothing else uses. */
-export async function removeImportedWorkouts(change: Change, importId: string): Promise<void> {
-  await deleteWorkouts(
-    change,
-    await change.rows('workouts', { where: 'import_id = ?', args: [importId] }),
-  );
-  const unused = await change.rows('exercises', {
-    where:
-      'import_id = ? and id not in (select exercise_id from workout_entries where deleted_at is null)',
-    args: [importId],
-  });
-  for (const exercise of unused) {
-    change.discard('exercises', exercise);
-  }
+  await saveLiveEntries(change, liveId, entries.reduce(withDoneSets, planned), planned);
+  return liveId;
 }

@@ -3,14 +3,16 @@ import { addMonths, type Day, LAST_DAY, laterOf } from '@/domain/calendar/days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import {
   bestSet,
+  bestTimes,
   type Metric,
   METRICS,
   type Records,
   recordsOf,
   scoreOf,
 } from '@/domain/workouts/bests';
+import { keepSets } from '@/domain/workouts/edits';
 import type { Exercise } from '@/domain/workouts/exercise';
-import type { SetValues } from '@/domain/workouts/sets';
+import { isPerformed, type SetValues } from '@/domain/workouts/sets';
 import type { WorkoutExercise } from '@/domain/workouts/workout';
 
 import { entriesByWorkout, entriesOf } from './entries';
@@ -26,18 +28,26 @@ const VALUES = 'weight, weight_unit, reps, seconds, distance, distance_unit';
 
 type DatedSet = SetValues & { day: Day };
 
-/** The exercise as it was last done. */
-export async function lastEntry(
+/**
+ * The exercise as it was last done: an entry for each time that it came in that workout. A lift
+ * that was logged with no weight is passed over while there is one with.
+ */
+export async function lastEntries(
   db: Reader,
-  exerciseId: string,
+  { id, measure }: Exercise,
   before = END,
-): Promise<WorkoutExercise | null> {
-  const [last] = await db.all<{ workoutId: string }>(
-    `select workout_id from set_log where ${BEFORE} ${NEWEST_FIRST} limit 1`,
-    [exerciseId, ...before],
+): Promise<WorkoutExercise[]> {
+  const latest = (where: string): string =>
+    `(select workout_id from set_log where ${BEFORE} and ${where} ${NEWEST_FIRST} limit 1)`;
+  const isLoaded = measure === 'weight' ? 'weight is not null' : 'true';
+  const [last] = await db.all<{ workoutId: string | null }>(
+    `select coalesce(${latest(isLoaded)}, ${latest('true')}) as workout_id`,
+    [id, ...before, id, ...before],
   );
-  const entries = last ? await entriesOf(db, last.workoutId) : [];
-  return entries.find((entry) => entry.exerciseId === exerciseId && entry.sets.length > 0) ?? null;
+  const entries = last?.workoutId ? await entriesOf(db, last.workoutId) : [];
+  return keepSets(entries, isPerformed).filter(
+    ({ exerciseId, sets }) => exerciseId === id && sets.length > 0,
+  );
 }
 
 const LOGGED = [
@@ -72,7 +82,7 @@ function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<D
 /** What a workout's exercise is held against. */
 export interface Background {
   exercise: Exercise;
-  last: WorkoutExercise | null;
+  last: WorkoutExercise[];
   records: Records;
 }
 
@@ -85,7 +95,7 @@ export async function backgroundsOf(
   const pairs = [...new Set(exerciseIds)].map(async (id) => {
     const exercise = exerciseOf(id);
     const [last, sets] = await Promise.all([
-      lastEntry(db, id, before),
+      lastEntries(db, exercise, before),
       distinctSets(db, id, before),
     ]);
     return [id, { exercise, last, records: recordsOf(sets, exercise.measure) }] as const;
@@ -124,6 +134,7 @@ export interface MetricProgress {
 export interface ExerciseProgress {
   exercise: Exercise;
   metrics: MetricProgress[];
+  bestTimes: DatedSet[];
   sessions: { workoutId: string; day: Day; sets: SetValues[] }[];
   /** Whether there are sets from before the chart begins. */
   hasOlder: boolean;
@@ -184,5 +195,6 @@ export async function exerciseProgress(
     const set = bestSet(sets, metric);
     return set ? [{ metric, best: { set, value: scoreOf(set, metric, unit) }, points }] : [];
   });
-  return { exercise, metrics, sessions, hasOlder: sets.some(({ day }) => day < chartFrom) };
+  const hasOlder = sets.some(({ day }) => day < chartFrom);
+  return { exercise, metrics, bestTimes: bestTimes(sets, unit), sessions, hasOlder };
 }

@@ -44,7 +44,7 @@ const FIRSTS = `
       order by day, began_at limit 1;
   end;`;
 
-/** The done sets of finished workouts, stored by exercise and day, so that a history is one range. */
+/** The performed sets of finished workouts, stored by exercise and day, so that a history is one range. */
 export const SET_LOG: Derived = {
   name: 'set_log',
   sql: `
@@ -58,7 +58,7 @@ export const SET_LOG: Derived = {
       from workout_sets s
       join workout_entries e on e.id = s.entry_id
       join workouts w on w.id = e.workout_id
-      where s.done and +w.status = 'finished'
+      where s.done and +w.status = 'finished' and (reps is not null or seconds > 0 or distance > 0)
         and coalesce(s.deleted_at, e.deleted_at, w.deleted_at) is null;
     ${FIRSTS}
     insert into set_log select * from set_log__source;

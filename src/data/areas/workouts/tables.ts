@@ -21,10 +21,19 @@ import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 import { MEASURES, MUSCLES } from '@/domain/workouts/exercise';
 import { SET_KINDS, SET_RULES } from '@/domain/workouts/sets';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/workouts/units';
-import { durationRule, entriesRule, restRule } from '@/domain/workouts/workout';
+import { durationRule, entriesRule, plannedSetsRule, restRule } from '@/domain/workouts/workout';
 
 // Other apps allow long names, and their history must fit.
 const name = text(requiredTextRule(MAX_TITLE_LENGTH));
+
+const exerciseInList = {
+  /** An id from the library, or of a row in `exercises`. */
+  exerciseId: reference('exercises'),
+  position,
+  note,
+  restSeconds: number(restRule),
+  supersetWithNext: flag(),
+};
 
 export const workoutTables = {
   workouts: table(
@@ -52,12 +61,7 @@ export const workoutTables = {
   workout_entries: table(
     {
       workoutId: owner('workouts'),
-      /** An id from the library, or of a row in `exercises`. */
-      exerciseId: reference('exercises'),
-      position,
-      note,
-      restSeconds: number(restRule),
-      supersetWithNext: flag(),
+      ...exerciseInList,
     },
     { indexes: { workout: '(workout_id)' } },
   ),
@@ -75,6 +79,8 @@ export const workoutTables = {
       }),
       rpe: optional(number(SET_RULES.rpe)),
       done: flag(),
+      /** When it was first ticked in a live workout. */
+      doneAt: optional(instant),
     },
     {
       indexes: { entry: '(entry_id)' },
@@ -82,7 +88,17 @@ export const workoutTables = {
   ),
   /** The user's own exercises. The library is part of the app. */
   exercises: table({ name, muscle: oneOf(MUSCLES), measure: oneOf(MEASURES), importId }),
+  /** `entries` is where version 1 kept a template's exercises. It is emptied once they are edited. */
   workout_templates: table({ name, note, entries: json(entriesRule) }),
+  /** A row for each exercise, so that two devices can each change another. */
+  template_exercises: table(
+    {
+      templateId: owner('workout_templates'),
+      ...exerciseInList,
+      sets: json(plannedSetsRule),
+    },
+    { indexes: { template: '(template_id)' } },
+  ),
 };
 
 type WorkoutTables = typeof workoutTables;

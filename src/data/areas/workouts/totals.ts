@@ -1,7 +1,8 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, weekOf } from '@/domain/calendar/days';
+import { countWorkingSets } from '@/domain/workouts/sets';
 import type { WeightUnit } from '@/domain/workouts/units';
-import { totalVolume } from '@/domain/workouts/workout';
+import { totalVolume, workoutMinutes } from '@/domain/workouts/workout';
 
 import { entriesByWorkout } from './entries';
 import { exerciseLookup } from './exercises';
@@ -42,8 +43,11 @@ export async function trainingTotals(db: Reader, { from, to }: DayRange): Promis
   return {
     workouts: workouts.length,
     days: [...new Set(workouts.map(({ day }) => day))],
-    minutes: workouts.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0),
-    sets: entries.flatMap(({ sets }) => sets).filter(({ kind }) => kind !== 'warmup').length,
+    minutes: workouts.reduce(
+      (sum, workout) => sum + (workoutMinutes(workout, byWorkout.get(workout.id) ?? []) ?? 0),
+      0,
+    ),
+    sets: countWorkingSets(entries.flatMap(({ sets }) => sets)),
     volume: Math.round(totalVolume(entries, exerciseOf, unit)),
     unit,
   };

@@ -8,11 +8,12 @@ import { addSet, changeSet, removeSet } from '@/domain/workouts/edits';
 import { shownValue } from '@/domain/workouts/sets';
 
 import { deleteWorkout, editWorkout } from './actions';
+import { importWorkouts, removeImportedWorkouts } from './bulk';
 import { entriesOf } from './entries';
 import { listExercises } from './exercises';
 import { workoutHistory, workoutInFull } from './history';
 import { finishWorkout, saveLiveEntries, startWorkout } from './live';
-import { importWorkouts, logWorkout, removeImportedWorkouts } from './named';
+import { logWorkout } from './named';
 import { backgroundsOf, exerciseProgress } from './progress';
 import { saveTemplate } from './templates';
 import { trainingTotals, workoutDays } from './totals';
@@ -40,7 +41,12 @@ test('100 lb shows as 45.36 kg, and is exactly 100 lb again after a save in kg',
   const app = await openTestApp({ weightUnit: 'lb' });
   const id = await app.act(logWorkout, bench(100));
   await app.act(updateSettings, { weightUnit: 'kg' });
-  await app.act(editWorkout, id, { name: 'Renamed', entries: await app.read(entriesOf, id) });
+  await app.act(
+    editWorkout,
+    id,
+    { name: 'Renamed' },
+    { before: [], entries: await app.read(entriesOf, id) },
+  );
   const set = (await app.read(entriesOf, id))[0]!.sets[0]!;
   expect(shownValue(set, 'weight', 'kg')).toBe(45.36);
   expect(shownValue(set, 'weight', 'lb')).toBe(100);
@@ -92,7 +98,9 @@ test('the free limit counts by month of entry, stops a start but not a finish, a
   for (let count = 0; count < 9; count += 1) {
     await app.act(logWorkout, { day: '2026-11-01' });
   }
-  await app.act(finishWorkout, await app.act(startWorkout), [], 'drop');
+  const last = await app.act(startWorkout);
+  await app.act(logWorkout, bench(60));
+  await app.act(finishWorkout, last, 'drop');
   expect(await app.refused(startWorkout)).toEqual({ kind: 'limit', limit: 'workoutsPerMonth' });
   expect(await app.refused(logWorkout, {})).toMatchObject({ kind: 'limit' });
   await app.openOn('2027-02-01');
@@ -176,14 +184,13 @@ test('records follow any series of edits, deletions and undos', async () => {
           if (!id || kind === 'add') {
             next.set(await logWorkout(change, bench(weight)), weight);
           } else if (kind === 'edit') {
-            const entries = (await entriesOf(change, id)).map((entry) => ({
+            const before = await entriesOf(change, id);
+            const entries = before.map((entry) => ({
               ...entry,
               sets: [{ ...entry.sets[0]!, weight }],
             }));
-            next.set(
-              await editWorkout(change, id, { day: addDays(TODAY, -pick), entries }),
-              weight,
-            );
+            await editWorkout(change, id, { day: addDays(TODAY, -pick) }, { before, entries });
+            next.set(id, weight);
           } else {
             await deleteWorkout(change, id);
             next.delete(id);

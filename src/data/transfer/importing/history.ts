@@ -2,7 +2,7 @@ import { deleteHabit } from '@/data/areas/habits/actions';
 import { countCategoryRecords } from '@/data/areas/money/categories';
 import { accountHasRecords } from '@/data/areas/money/ledger/accounts';
 import { accountsWithBalance } from '@/data/areas/money/stated/queries';
-import { removeImportedWorkouts } from '@/data/areas/workouts/named';
+import { removeImportedWorkouts } from '@/data/areas/workouts/bulk';
 import type { Row } from '@/data/engine/schema/rows';
 import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';

@@ -1,5 +1,5 @@
 import { habitFinder, recordedDays } from '@/data/areas/habits/bulk';
-import { alreadyImported, type ImportedWorkout } from '@/data/areas/workouts/named';
+import { alreadyImported, type ImportedWorkout } from '@/data/areas/workouts/bulk';
 import type { Reader } from '@/data/engine/store/reader';
 import type { ReadHabit, ReadTask, ReadWorkout } from '@/domain/importing/reading';
 import { localInstantOf } from '@/platform/clock';

@@ -1,6 +1,6 @@
 import { addHabitHistory } from '@/data/areas/habits/bulk';
 import { addTasksInBulk } from '@/data/areas/tasks/bulk';
-import { importWorkouts } from '@/data/areas/workouts/named';
+import { importWorkouts } from '@/data/areas/workouts/bulk';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Outcome, Store } from '@/data/engine/store/store';

@@ -2,7 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type RoutineInput, saveRoutine, type StepInput } from '@/data/areas/routines/actions';
+import {
+  createRoutine,
+  editRoutine,
+  type RoutineInput,
+  type StepInput,
+} from '@/data/areas/routines/actions';
 import { routineRun } from '@/data/areas/routines/queries';
 import { MAX_TITLE_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
@@ -42,10 +47,15 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     steps: initial.steps.map(toItem),
     typed: '',
   });
-  const save = useAction(saveRoutine, {
-    message: t('common.saved'),
-    onSaved: () => leave('/habits?tab=routines'),
-  });
+  const save = useAction(
+    async (change, input: RoutineInput) => {
+      await (id ? editRoutine(change, id, initial, input) : createRoutine(change, input));
+    },
+    {
+      message: t('common.saved'),
+      onSaved: () => leave('/habits?tab=routines'),
+    },
+  );
   const { errors } = save;
   const typed = values.typed.trim();
 
@@ -69,7 +79,7 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     const steps: StepInput[] = typed
       ? [...values.steps, { kind: 'plain', title: typed }]
       : values.steps;
-    await save.run(id, { ...values, steps });
+    await save.run({ ...values, steps });
   }
 
   const header = (

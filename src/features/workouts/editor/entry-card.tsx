@@ -33,6 +33,8 @@ const RPE_CHOICES = [6, 7, 8, 8.5, 9, 9.5, 10];
 interface EntryCardProps {
   entry: WorkoutExercise;
   background: Background;
+  /** How many earlier entries are of the same exercise. */
+  occurrence: number;
   first: boolean;
   last: boolean;
   /** Whether it follows an exercise that is in a superset with it. */
@@ -46,6 +48,7 @@ interface EntryCardProps {
 export const EntryCard = memo(function EntryCard({
   entry,
   background,
+  occurrence,
   first,
   last,
   joined,
@@ -78,7 +81,7 @@ export const EntryCard = memo(function EntryCard({
       exercise.measure,
       records,
     );
-  const previous = pairWithPrevious(entry.sets, background.last?.sets ?? []);
+  const previous = pairWithPrevious(entry.sets, background.last[occurrence]?.sets ?? []);
   const marks = setMarks(wording, entry.sets);
   return (
     <Card gap={space.xs} style={styles.card}>

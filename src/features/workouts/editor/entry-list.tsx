@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
-import { type WorkoutExercise, MAX_EXERCISES } from '@/domain/workouts/workout';
+import { type WorkoutExercise, MAX_EXERCISES, occurrenceOf } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 
@@ -36,6 +36,7 @@ export function EntryList({
               key={entry.id}
               entry={entry}
               background={background}
+              occurrence={occurrenceOf(entries, index)}
               first={index === 0}
               last={index === entries.length - 1}
               joined={entries[index - 1]?.supersetWithNext ?? false}

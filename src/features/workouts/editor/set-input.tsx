@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 
+import type { Parsed } from '@/domain/decimal';
 import type { Problem } from '@/domain/problems';
-import type { Measure, SetField } from '@/domain/workouts/exercise';
-import { parseSetField } from '@/domain/workouts/sets';
+import type { SetField } from '@/domain/workouts/exercise';
 import { useText } from '@/i18n';
 import { font } from '@/ui/theme/fonts';
 import { scaled } from '@/ui/theme/text-size';
@@ -13,7 +13,7 @@ import { radius, TARGET } from '@/ui/theme/tokens';
 interface SetInputProps {
   label: string;
   field: SetField;
-  measure: Measure;
+  read: (text: string) => Parsed<number | null>;
   value: number | null;
   onFocus: () => void;
   onValue: (value: number | null) => void;
@@ -24,7 +24,7 @@ interface SetInputProps {
 export function SetInput({
   label,
   field,
-  measure,
+  read,
   value,
   onFocus,
   onValue,
@@ -38,7 +38,7 @@ export function SetInput({
   const plain = field === 'seconds' ? format.clock(value ?? 0) : format.numberInput(value ?? 0);
 
   function type(text: string): void {
-    const parsed = parseSetField(text, field, measure, format.marks);
+    const parsed = read(text);
     setTyped({ text, readable: parsed.ok });
     onProblem(parsed.ok ? null : parsed.problem);
     if (parsed.ok) {

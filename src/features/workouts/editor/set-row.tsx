@@ -2,6 +2,7 @@ import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
+import type { Parsed } from '@/domain/decimal';
 import type { Problem } from '@/domain/problems';
 import { joinParts } from '@/domain/text';
 import { changeSet } from '@/domain/workouts/edits';
@@ -11,7 +12,13 @@ import {
   MEASURE_FIELDS,
   type SetField,
 } from '@/domain/workouts/exercise';
-import { type SetValues, shownValue, typedValue } from '@/domain/workouts/sets';
+import {
+  isPerformed,
+  parseSetField,
+  type SetValues,
+  shownValue,
+  typedValue,
+} from '@/domain/workouts/sets';
 import type { WorkoutSet } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
@@ -23,7 +30,7 @@ import { useFontScale } from '@/ui/theme/text-size';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
-import { fieldHeading, setText } from '../wording';
+import { fieldHeading, paceText, setText } from '../wording';
 import { SetInput } from './set-input';
 import type { EditorActions } from './use-editor';
 
@@ -105,8 +112,21 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
     return () => actions.markField(set.id, false);
   }, [actions, set.id, unreadable]);
 
+  // What "1:05" means depends on the distance, which may be typed after it.
+  const typedTime = useRef('');
+
+  function read(field: SetField, text: string, values: SetValues = set): Parsed<number | null> {
+    typedTime.current = field === 'seconds' ? text : typedTime.current;
+    const kilometres = shownValue(values, 'distance', 'kg') ?? 0;
+    return parseSetField(text, field, exercise.measure, format.marks, kilometres);
+  }
+
   function enter(field: SetField, value: number | null): void {
     const patch = typedValue(field, value, unit);
+    const time = field === 'distance' && read('seconds', typedTime.current, { ...set, ...patch });
+    if (time && time.ok && time.value !== null) {
+      actions.changeEntry(entryId, (entry) => changeSet(entry, set.id, { seconds: time.value }));
+    }
     actions.changeEntry(entryId, (entry) => {
       const waiting = entry.sets.filter(({ id, done }) => !done && followers.current.includes(id));
       return [set, ...waiting].reduce((changed, { id }) => changeSet(changed, id, patch), entry);
@@ -117,6 +137,13 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
   const previousText = previous ? setText(wording, previous, exercise.measure, unit, true) : '–';
   const notes = [
     !roomy && previous && `${t('workouts.set.previous')}: ${previousText}`,
+    paceText(wording, set, unit),
+    onTick &&
+      set.done &&
+      !isPerformed(set) &&
+      t(
+        `workouts.set.needs.${MEASURE_FIELDS[exercise.measure].includes('reps') ? 'reps' : 'time'}`,
+      ),
     set.rpe && t('workouts.set.rpeValue', { value: format.number(set.rpe) }),
   ];
   return (
@@ -146,7 +173,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
             <SetInput
               label={`${name}, ${fieldHeading(wording, field, exercise.measure, unit)}`}
               field={field}
-              measure={exercise.measure}
+              read={(text) => read(field, text)}
               value={shownValue(set, field, unit)}
               onFocus={() => {
                 followers.current = props.followersOf(set.id, field);

@@ -4,6 +4,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { type Background, backgroundsOf, type Cutoff } from '@/data/areas/workouts/progress';
 import { useStore } from '@/data/engine/live/live';
 import { newEntry } from '@/domain/workouts/edits';
+import type { EntriesEdit } from '@/domain/workouts/merge';
 import { type WorkoutExercise, MAX_EXERCISES } from '@/domain/workouts/workout';
 import { useLatest } from '@/ui/use-latest';
 
@@ -22,6 +23,8 @@ export interface Editor {
   backgrounds: Record<string, Background>;
   actions: EditorActions;
   hasUnreadable: boolean;
+  /** What the user has changed, if anything, for a form to save. */
+  edit: EntriesEdit | undefined;
   /** Shows entries that were saved elsewhere, without saving them again. */
   reload(content: EditorContent): void;
 }
@@ -55,9 +58,11 @@ export function useEditor(
     const found = await store.read(backgroundsOf, exerciseIds, before);
     const added = exerciseIds
       .flatMap((id) => found[id] ?? [])
-      .map(({ exercise, last }) =>
-        newEntry(exercise, last, store.context.settings.weightUnit, randomUUID),
-      );
+      .map(({ exercise, last }) => {
+        const earlier = latest.current.filter(({ exerciseId }) => exerciseId === exercise.id);
+        const like = last[earlier.length] ?? last.at(-1) ?? null;
+        return newEntry(exercise, like, store.context.settings.weightUnit, randomUUID);
+      });
     setBackgrounds((known) => ({ ...known, ...found }));
     changeEntries((current) =>
       replacing
@@ -89,5 +94,6 @@ export function useEditor(
     setBackgrounds(content.backgrounds);
   }, []);
 
-  return { entries, backgrounds, actions, reload, hasUnreadable: unreadable.length > 0 };
+  const edit = entries === initial.entries ? undefined : { before: initial.entries, entries };
+  return { entries, backgrounds, actions, reload, edit, hasUnreadable: unreadable.length > 0 };
 }
