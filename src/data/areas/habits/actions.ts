@@ -17,7 +17,7 @@ import { refuseField } from '@/domain/refusal';
 import { resumeHabits } from './breaks';
 import { keepFormerLink, keepFormerUnit } from './former-terms';
 import { type Habit, historyOf } from './histories';
-import { relinkHabits } from './links';
+import { linkTickId, relinkHabits } from './links';
 import { openBreak } from './open-breaks';
 import { editableHabit } from './ticks';
 import { payIfMet, takeBackTodays, takeBackUnmet } from './xp';
@@ -96,6 +96,11 @@ async function changeLink(change: Change, before: Habit, input: HabitInput): Pro
   const days = { from: linkedFrom ?? change.today, to: change.today };
   await keepFormerLink(change, before, days.from);
   const habit = change.patch('habits', before, { link, linkCategoryIds, linkedFrom });
+  const todays = link ? null : await change.find('habit_ticks', linkTickId(habit.id, change.today));
+  if (todays) {
+    // No link judges today any more, so its tick becomes the user's own.
+    change.patch('habit_ticks', todays, { source: 'manual' });
+  }
   await relinkHabits(change, days, { only: ({ id }) => id === habit.id });
   return habit;
 }

@@ -4,7 +4,9 @@ import { deleteCategory } from '@/data/areas/money/categories';
 import { seedAccountId } from '@/data/areas/settings/actions';
 import { deleteWorkout } from '@/data/areas/workouts/actions';
 import { logWorkout } from '@/data/areas/workouts/named';
+import { exportBytes, openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { restoreExport } from '@/data/transfer/export/restore';
 import { seedCategoryId } from '@/domain/money/categories';
 
 import { createHabit, updateHabit } from './actions';
@@ -130,6 +132,14 @@ it('takes a tick away with its workout, though it was unticked and ticked again'
   expect([(await app.store.run(tickHabit, id)).xp, await ticked()]).toEqual([10, ['04x1']]);
   await app.act(deleteWorkout, workout);
   expect(await ticked()).toEqual([]);
+});
+
+it('restores an export that holds a deleted workout', async () => {
+  const { app } = await start({ link: 'workout' });
+  await app.act(deleteWorkout, await app.act(logWorkout, { durationMin: 30 }));
+  const restored = await openTestApp({ today: '2027-01-04' });
+  await restored.act(restoreExport, openZip(await app.read(exportBytes)));
+  expect(await restored.read(habitsOn)).toMatchObject([{ total: 0 }]);
 });
 
 it('asks about days on which the app was not opened', async () => {

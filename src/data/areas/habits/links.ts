@@ -45,6 +45,10 @@ async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
   };
 }
 
+export function linkTickId(habitId: string, day: Day): string {
+  return `${habitId}.${day}.link`;
+}
+
 async function relink(change: Change, range: LinkTerm, earn: boolean): Promise<void> {
   const { habit, link } = range;
   const { ticked } = await linkedDays(change, range);
@@ -68,7 +72,7 @@ async function relink(change: Change, range: LinkTerm, earn: boolean): Promise<v
   const added = [...missing].filter((day) => !isClosed(day)).sort();
   for (const day of added) {
     const tick = { habitId: habit.id, day, quantity: 1, source: 'link' } as const;
-    await change.put('habit_ticks', `${habit.id}.${day}.link`, tick);
+    await change.put('habit_ticks', linkTickId(habit.id, day), tick);
   }
   if (earn && added.length > 0) {
     const history = await historyOf(change, habit, range.from);

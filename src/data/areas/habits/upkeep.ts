@@ -10,7 +10,7 @@ import {
 } from '@/domain/calendar/days';
 
 import { keepFormerWeekStart } from './former-terms';
-import { activeHabits, historyOf, track } from './histories';
+import { activeHabits, track } from './histories';
 import { relinkHabits } from './links';
 import { lastOpenedDay, pauseReadOnlyHabits } from './open-breaks';
 import { payIfMet, takeBackUnmet } from './xp';
@@ -25,7 +25,9 @@ type Dated = 'workouts' | 'transactions' | 'habit_ticks' | 'habit_link_answers';
 function daysWritten(change: Change, table: Dated): DayRange | undefined {
   let range: DayRange | undefined;
   for (const { before, after } of change.written(table)) {
-    range = widen(widen(range, after.day), (before ?? after).day);
+    for (const row of [before, after]) {
+      range = row?.deletedAt === null ? widen(range, row.day) : range;
+    }
   }
   return range;
 }
@@ -34,27 +36,18 @@ function worth(tick: Row<'habit_ticks'> | null): number {
   return tick?.deletedAt === null ? tick.quantity : 0;
 }
 
-/** Covers every way a tick can go or come back: unticking, an undo, a link that corrects itself. */
-async function settleChangedTicks(change: Change): Promise<void> {
+/** Covers every way a tick can go: unticking, a lower total, a link that corrects itself. */
+async function settleLostTicks(change: Change): Promise<void> {
   const lost = new Map<string, DayRange>();
-  const returned = new Map<string, DayRange>();
   for (const { before, after } of change.written('habit_ticks')) {
-    const days = worth(after) < worth(before) ? lost : returned;
-    if (before && worth(after) !== worth(before) && (days === lost || after.source === 'manual')) {
-      days.set(after.habitId, widen(days.get(after.habitId), after.day));
+    if (worth(after) < worth(before)) {
+      lost.set(after.habitId, widen(lost.get(after.habitId), after.day));
     }
   }
   for (const [habitId, days] of lost) {
     const habit = await change.find('habits', habitId);
     if (habit) {
       await takeBackUnmet(change, habit, days);
-    }
-  }
-  for (const [habitId, { from, to }] of returned) {
-    // Many days at once is a restore or a habit's own return, which bring their XP with them.
-    const habit = from === to && (await change.find('habits', habitId));
-    if (habit) {
-      await payIfMet(change, habitId, await historyOf(change, habit, from), from);
     }
   }
 }
@@ -83,7 +76,7 @@ export async function keepHabitsInStep(change: Change): Promise<void> {
       await relinkHabits(change, days, { link });
     }
   }
-  await settleChangedTicks(change);
+  await settleLostTicks(change);
 }
 
 /** Runs before the day's missions are made, which both mark the day as opened and count habits. */
