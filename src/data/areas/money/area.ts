@@ -2,6 +2,7 @@ import type { Area } from '@/data/engine/store/area';
 import { countNamesakes } from '@/domain/unique-name';
 
 import { budgetTables } from './budget-tables';
+import { dateNamedLimits } from './budgets/limits';
 import { moneyExportFields } from './export-fields';
 import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
@@ -36,6 +37,7 @@ export const MONEY: Area = {
   async afterUpgrade(change) {
     await stateAdjustedBalances(change);
     await reopenReleasedOnes(change);
+    await dateNamedLimits(change);
   },
   exportFields: moneyExportFields,
 };

@@ -1,14 +1,23 @@
-import { amountIn, currency, day, owner } from '@/data/engine/schema/columns';
-import { flag, table, together } from '@/data/engine/schema/table';
+import { amountIn, currency, day, owner, signedAmountIn } from '@/data/engine/schema/columns';
+import { flag, optional, table, together } from '@/data/engine/schema/table';
 
 export const budgetTables = {
   budgets: table({ categoryId: owner('categories') }),
-  /** A budget's terms from one month on, so that changing them never rewrites past months. */
+  /** A budget's terms from the month of one day on, so that changing them never rewrites the past. */
   budget_limits: table({
     budgetId: owner('budgets'),
-    fromMonth: day,
+    fromDay: optional(day),
+    /** From version 1, in place of the day: the name of its month. */
+    fromMonth: optional(day),
     ...together({ amount: amountIn('currency'), currency }),
     rollover: flag(),
+    onlyThisMonth: flag(),
+  }),
+  /** What joins a budget's rollover on a day, from a category that was merged into it. */
+  budget_carries: table({
+    budgetId: owner('budgets'),
+    day,
+    ...together({ amount: signedAmountIn('currency'), currency }),
   }),
 };
 

@@ -8,7 +8,7 @@ import { refiled } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
 import { requireUniqueName } from '@/domain/unique-name';
 
-import { rehomeBudgets } from './budgets/actions';
+import { keepingCarry, rehomeBudgets } from './budgets/merge';
 import { inCategories } from './ledger/filter';
 import { listCategories } from './lists';
 import {
@@ -46,12 +46,12 @@ export async function createCategory(
 export async function editCategory(
   change: Change,
   id: string,
-  { name, icon, color }: Omit<CategoryInput, 'kind'>,
+  { name, icon, color }: Partial<Omit<CategoryInput, 'kind'>>,
 ): Promise<void> {
   const row = await change.get('categories', id);
   const siblings = (await listCategories(change)).filter(({ kind }) => kind === row.kind);
   // Saving a seeded category under its shown name keeps that name following the language.
-  const renamed = name.trim() !== siblings.find((category) => category.id === id)?.name;
+  const renamed = name !== undefined && name.trim() !== siblings.find((category) => category.id === id)?.name;
   if (renamed) {
     requireUniqueName(
       siblings.filter((category) => category.id !== id),
@@ -123,7 +123,9 @@ export async function deleteCategory(
   if (heir.id === id || heir.kind !== category.kind) {
     refuseField('movedToId', { code: 'invalid' });
   }
-  refile(change, await filedUnder(change, [id]), new Map([[id, movedToId]]));
-  change.patch('categories', category, { movedToId, deletedAt: change.now });
-  await rehomeBudgets(change);
+  await keepingCarry(change, { fromId: id, heirId: movedToId }, async () => {
+    refile(change, await filedUnder(change, [id]), new Map([[id, movedToId]]));
+    change.patch('categories', category, { movedToId, deletedAt: change.now });
+    await rehomeBudgets(change);
+  });
 }

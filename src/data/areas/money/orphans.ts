@@ -5,7 +5,7 @@ import { byId } from '@/domain/collections';
 import { ZERO } from '@/domain/money/amount';
 import { RECOVERED_NAME } from '@/domain/money/names';
 
-import { rehomeBudgets } from './budgets/actions';
+import { rehomeBudgets } from './budgets/merge';
 import { filedUnder, refile } from './categories';
 
 /** A restore keeps nothing of a deleted row but its id. */

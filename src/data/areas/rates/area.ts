@@ -12,8 +12,8 @@ export const RATES: Area = {
     const inUse = currencies
       .filter((code) => code !== 'USD')
       .map((code) => {
-        const found = rates.on(code, db.today);
-        return { base: 'USD', code, rate: found?.rate, day: found?.day };
+        const found = rates.between('USD', code, db.today);
+        return { base: 'USD', code, rate: found ? found.to / found.from : undefined, day: found?.day };
       });
     return { entities: { fx_rates: inUse } };
   },

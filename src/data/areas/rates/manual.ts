@@ -7,8 +7,6 @@ import { RATE_BASE } from '@/domain/money/rates/rates';
 import { refuseField } from '@/domain/refusal';
 import { currencyRule, dayRule, validate } from '@/domain/validation';
 
-import { loadRates } from './load';
-
 export interface ManualRate {
   currency: Currency;
   /** Units of `currency` for one unit of `per`. */
@@ -17,12 +15,13 @@ export interface ManualRate {
   per?: Currency;
   /** Today unless given. */
   day?: Day;
+  /** It holds until the user changes it, whatever newer rates arrive. */
+  pinned?: boolean;
 }
 
-const RATE_DIGITS = 14;
 const subjectSchema = v.object({ currency: currencyRule, per: currencyRule, day: dayRule });
 
-/** The rate holds from its day until a newer one, from any source. */
+/** The rate belongs to this pair, in both directions, from its day until a newer one. */
 export async function setManualRate(change: Change, manual: ManualRate): Promise<void> {
   const { currency, per, day } = validate(subjectSchema, {
     per: RATE_BASE,
@@ -35,15 +34,20 @@ export async function setManualRate(change: Change, manual: ManualRate): Promise
   if (!(manual.rate > 0)) {
     refuseField('rate', { code: 'notPositive' });
   }
-  // Every rate is stored against the dollar, so pricing the dollar sets the other currency's rate.
-  let stored = { currency: per, rate: 1 / manual.rate };
-  if (currency !== RATE_BASE) {
-    const rates = await loadRates(change, [currency, per]);
-    const perRate = rates.on(per, day) ?? refuseField('rate', { code: 'noRate' });
-    stored = { currency, rate: manual.rate * perRate.rate };
-  }
-  const rate = String(Number(stored.rate.toPrecision(RATE_DIGITS)));
-  await change.put('manual_rates', `${stored.currency}.${day}`, { ...stored, day, rate });
+  const { rate, pinned = false } = manual;
+  const id = [...[currency, per].sort(), day].join('.');
+  await change.put('manual_rates', id, { currency, per, day, rate: String(rate), pinned });
+}
+
+/** Another pair or day is another rate, which takes this one's place. */
+export async function editManualRate(
+  change: Change,
+  id: string,
+  edits: Partial<ManualRate>,
+): Promise<void> {
+  const { currency, per, day, rate, pinned } = await change.remove('manual_rates', id);
+  const held = { currency, per: per ?? RATE_BASE, day, rate: Number(rate), pinned };
+  await setManualRate(change, { ...held, ...edits });
 }
 
 export async function deleteManualRate(change: Change, id: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, earlierOf } from '@/domain/calendar/days';
+import type { Day } from '@/domain/calendar/days';
 import type { Currency } from '@/domain/money/currency';
 
 import { loadRates } from './load';
@@ -16,10 +16,8 @@ const COMMON = ['USD', 'EUR', 'GBP', 'MXN', 'JPY', 'CAD'];
 export async function quoteOf(db: Reader, currency: Currency, day: Day): Promise<Quote> {
   const base = db.settings.baseCurrency;
   const rates = await loadRates(db, [base, currency]);
-  const from = rates.on(base, day);
-  const to = rates.on(currency, day);
-  const found = from && to && { rate: to.rate / from.rate, day: earlierOf(from.day, to.day) };
-  return { currency, found };
+  const parity = rates.between(base, currency, day);
+  return { currency, found: parity && { rate: parity.to / parity.from, day: parity.day } };
 }
 
 /** The currencies of the user's accounts, entries and rates set by hand. */
@@ -27,7 +25,8 @@ export async function currenciesInUse(db: Reader): Promise<Currency[]> {
   const rows = await db.all<{ currency: Currency }>(
     `select currency from accounts where deleted_at is null
       union select currency from category_sums__keys
-      union select currency from manual_rates where deleted_at is null`,
+      union select currency from manual_rates where deleted_at is null
+      union select per from manual_rates where deleted_at is null and per is not null`,
   );
   return [...new Set([db.settings.baseCurrency, ...rows.map(({ currency }) => currency)])];
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { currency, day } from '@/data/engine/schema/columns';
-import { table, text } from '@/data/engine/schema/table';
+import { flag, optional, table, text, together } from '@/data/engine/schema/table';
 import { MAX_RATE, MIN_RATE } from '@/domain/money/rates/rate-file';
 import { because } from '@/domain/validation';
 
@@ -12,8 +12,18 @@ const rateRule = v.pipe(
 );
 
 export const rateTables = {
-  /** Rates set by hand, as decimal text: units of the currency per US dollar. */
-  manual_rates: table({ currency, day, rate: text(rateRule) }),
+  /** Rates set by hand, as they were typed. */
+  manual_rates: table({
+    ...together({
+      currency,
+      /** Units of `currency` for one of `per`, as decimal text. */
+      rate: text(rateRule),
+      /** Null in version 1, whose rates are against the dollar and move every pair of `currency`. */
+      per: optional(currency),
+    }),
+    day,
+    pinned: flag(),
+  }),
 };
 
 type RateTables = typeof rateTables;

@@ -1,11 +1,11 @@
-import { putTerms } from '@/data/areas/money/budgets/actions';
+import { putLimit } from '@/data/areas/money/budgets/limits';
 import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { totalsWithin } from '@/data/areas/money/sums/category-totals';
 import type { Change } from '@/data/engine/store/change';
 import { addDays, addMonths, type Day } from '@/domain/calendar/days';
 import { nextOccurrence, MONTHLY } from '@/domain/calendar/repeat';
 import { minor } from '@/domain/money/amount';
-import { budgetIdOf, monthKeyOf } from '@/domain/money/budgets/terms';
+import { budgetIdOf } from '@/domain/money/budgets/terms';
 import { type CategoryKey, seedCategoryId } from '@/domain/money/categories';
 
 import { samplePricer } from './ledger';
@@ -22,10 +22,9 @@ const BUDGETS: { key: CategoryKey; room: number; rollover: boolean }[] = [
 const PHONE: Wording = { en: 'Phone bill', es: 'Factura del teléfono' };
 
 async function addBudgets(change: Change, firstDay: Day, days: number): Promise<void> {
-  const { baseCurrency: currency, monthStartDay } = change.settings;
+  const { baseCurrency: currency } = change.settings;
   const { categories } = await totalsWithin(change, { from: firstDay, to: change.today });
   const price = await samplePricer(change);
-  const fromMonth = monthKeyOf(firstDay, monthStartDay);
   for (const { key, room, rollover } of BUDGETS) {
     const categoryId = seedCategoryId(key);
     const spent = categories.find((total) => total.categoryId === categoryId)?.amount ?? 0;
@@ -34,7 +33,7 @@ async function addBudgets(change: Change, firstDay: Day, days: number): Promise<
       Math.max(1, Math.round((spent * room * DAYS_A_MONTH) / days / step)) * step,
     );
     await change.put('budgets', budgetIdOf(categoryId), { categoryId });
-    await putTerms(change, budgetIdOf(categoryId), { fromMonth, amount, currency, rollover });
+    await putLimit(change, budgetIdOf(categoryId), { fromDay: firstDay, amount, currency, rollover });
   }
 }
 

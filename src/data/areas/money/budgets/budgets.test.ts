@@ -117,7 +117,7 @@ test('limits and rollover agree with a month-by-month model, and the past never 
           const available = amount + (rollover ? left : 0);
           expected.push({ limit: amount, available, spent: { amount: spent } });
           left = rollover ? available - spent : 0;
-          usual = { amount: edit?.onlyThisMonth ? usual.amount : amount, rollover };
+          usual = edit?.onlyThisMonth ? usual : { amount, rollover };
         }
         for (const [index, figures] of expected.entries()) {
           expect(await first(app, addMonths('2027-01-10', index))).toMatchObject(figures);

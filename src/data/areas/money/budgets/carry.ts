@@ -1,4 +1,5 @@
 import { loadRates } from '@/data/areas/rates/load';
+import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { addMonths, type DayRange, earlierOf, monthsBetween } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
@@ -16,6 +17,8 @@ import { pastSpending } from './past-spending';
 export interface BudgetHistory {
   categoryId: string;
   history: Terms[];
+  /** What came with categories that were merged into it. */
+  merged: Row<'budget_carries'>[];
 }
 
 /** Months in a row during which a budget kept one currency. */
@@ -84,20 +87,29 @@ export async function carriedInto(
       }
     }),
   );
-  const rolling = planned.filter(({ stretches }) => stretches.length > 0);
+  const rolling = planned.filter(({ history }) => termsIn(history, month)?.rollover);
   const rates = await loadRates(
     db,
-    rolling.flatMap(({ history }) => history.map(({ currency }) => currency)),
+    rolling.flatMap(({ history, merged }) => [...history, ...merged].map(({ currency }) => currency)),
   );
   return new Map(
-    rolling.map(({ categoryId, history, stretches }) => {
+    rolling.map(({ categoryId, history, merged, stretches }) => {
+      const mergedWithin = (stretch: Stretch): number => {
+        const { from, to } = daysOfStretch(stretch);
+        return merged
+          .filter(({ day }) => from <= day && day <= to)
+          .reduce((sum, row) => sum + (rates.convert(row, stretch.currency, row.day)?.amount ?? 0), 0);
+      };
+      const currencyIn = (key: MonthKey): Currency => (termsIn(history, key) as Terms).currency;
       const carried = stretches.reduce((before, stretch) => {
+        const given = limitsWithin(history, stretch) + mergedWithin(stretch);
         const used = spent.get(`${keyOf(stretch)} ${categoryId}`) ?? 0;
-        const left = { ...stretch, amount: minor(before + limitsWithin(history, stretch) - used) };
-        const target = termsIn(history, stretch.until)?.currency ?? stretch.currency;
-        return rates.convert(left, target, daysOfStretch(stretch).to)?.amount ?? ZERO;
+        const left = { ...stretch, amount: minor(before + given - used) };
+        const lastDay = daysOfStretch(stretch).to;
+        return rates.convert(left, currencyIn(stretch.until), lastDay)?.amount ?? ZERO;
       }, ZERO);
-      return [categoryId, carried];
+      const own = { from: month, until: addMonths(month, 1), currency: currencyIn(month) };
+      return [categoryId, minor(carried + mergedWithin(own))];
     }),
   );
 }

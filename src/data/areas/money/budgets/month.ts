@@ -10,6 +10,7 @@ import {
   earlierOf,
 } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
+import { historyOf, isSameAllowance } from '@/domain/money/budgets/limits';
 import {
   type MonthKey,
   monthKeyOf,
@@ -27,6 +28,7 @@ import { type Category, listCategories } from '../lists';
 import { type Occurrence, openOccurrences } from '../repeats/occurrences';
 import { type PeriodTotals, totalsOver } from '../sums/category-totals';
 import { carriedInto } from './carry';
+import { limitsByBudget } from './limits';
 
 export interface BudgetFigures {
   currency: Currency;
@@ -44,7 +46,7 @@ export interface BudgetStatus extends BudgetFigures {
   limit: Minor;
   carried: Minor;
   rollover: boolean;
-  /** Next month goes back to another limit. */
+  /** Next month goes back to other terms. */
   onlyThisMonth: boolean;
   /** The part of `upcoming` that is already in the ledger. */
   datedLater: Minor;
@@ -100,19 +102,24 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
   const key = monthKeyOf(day, settings.monthStartDay);
   const { from, to } = monthNamed(key, settings.monthStartDay);
   // Statements are sent together where they can be, since each wait is a trip to SQLite's thread.
-  const [rows, limits, categories, readOnly] = await Promise.all([
+  const [rows, limits, carries, categories, readOnly] = await Promise.all([
     db.rows('budgets'),
-    db.rows('budget_limits', { orderBy: 'from_month' }),
+    limitsByBudget(db),
+    db.rows('budget_carries'),
     listCategories(db),
     readOnlyIds(db, 'budgets'),
   ]);
   const all = categories.flatMap((category) => {
     const row = rows.find(({ categoryId }) => categoryId === category.id);
-    const history = limits.filter(({ budgetId }) => budgetId === row?.id);
-    return row ? [{ id: row.id, category, categoryId: category.id, history }] : [];
+    if (!row) {
+      return [];
+    }
+    const history = historyOf(limits.get(row.id) ?? [], settings.monthStartDay);
+    const merged = carries.filter(({ budgetId }) => budgetId === row.id);
+    return { id: row.id, category, categoryId: category.id, history, merged };
   });
   const held = all.flatMap((budget) => {
-    // Moving payday can give the current month an earlier name than the budget's first.
+    // A budget can begin after today, by another device's clock or by its month's name.
     const terms = termsIn(budget.history, key) ?? (today <= to ? budget.history[0] : undefined);
     return terms ? [{ ...budget, terms }] : [];
   });
@@ -122,7 +129,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     { from: from > today ? from : addDays(lastDay, 1), to },
   ];
   const totals = new Map<Currency, PeriodTotals[]>();
-  const currencies = [settings.baseCurrency, ...limits.map(({ currency }) => currency)];
+  const currencies = [settings.baseCurrency, ...held.map(({ terms }) => terms.currency)];
   const [carried, { bills, rates }] = await Promise.all([
     carriedInto(db, held, key),
     billsAndRates(db, held.length > 0 && today <= to ? to : null, currencies),
@@ -158,7 +165,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
       currency,
       limit,
       rollover,
-      onlyThisMonth: (termsIn(history, addMonths(key, 1))?.amount ?? limit) !== limit,
+      onlyThisMonth: !isSameAllowance(terms, termsIn(history, addMonths(key, 1)) ?? terms),
       carried: brought,
       available: minor(limit + brought),
       spent: sumOf(false),
