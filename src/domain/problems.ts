@@ -29,6 +29,7 @@ export type ProblemCode =
   | 'budgetExists'
   | 'splitsDoNotAddUp'
   | 'moreThanSaved'
+  | 'notSavedYet'
   | 'noRate';
 
 export interface Problem {

@@ -26,6 +26,7 @@ export const problems = {
   currencyLocked: 'The currency can’t change once there are records.',
   budgetExists: 'This category already has a budget.',
   splitsDoNotAddUp: 'The parts must add up to the total.',
+  notSavedYet: 'That much wasn’t saved yet on that day.',
   moreThanSaved: 'That’s more than you have saved.',
   notADuration: 'Type a time like 1:30.',
   noRate: 'There is no exchange rate for this currency. Enter the converted amount or set a rate.',

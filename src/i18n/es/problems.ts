@@ -28,6 +28,7 @@ export const problems: typeof english = {
   currencyLocked: 'La moneda no se puede cambiar si ya hay movimientos.',
   budgetExists: 'Esta categoría ya tiene un presupuesto.',
   splitsDoNotAddUp: 'Las partes deben sumar el total.',
+  notSavedYet: 'Ese día aún no habías ahorrado tanto.',
   moreThanSaved: 'Es más de lo que has ahorrado.',
   notADuration: 'Escribe un tiempo como 1:30.',
   noRate:

@@ -4,6 +4,7 @@ import { countNamesakes } from '@/domain/unique-name';
 import { budgetTables } from './budget-tables';
 import { dateNamedLimits } from './budgets/limits';
 import { moneyExportFields } from './export-fields';
+import { countOverdrawnGoals } from './goals/entries';
 import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
 import { keepRecordsFiled, mendOrphans } from './orphans';
@@ -11,6 +12,7 @@ import { repeatTables } from './repeat-tables';
 import { settleMergedRepeats } from './repeats/merged';
 import { postDueRepeats } from './repeats/posting';
 import { keepRepeatsInStep, reopenReleasedOnes, startRepeatsDay } from './repeats/upkeep';
+import { moveUnusedCash } from './starter-cash';
 import { statedTables } from './stated/table';
 import { stateAdjustedBalances } from './stated/upgrade';
 import { ACCOUNT_SUMS, CATEGORY_SUMS } from './sums/tables';
@@ -20,13 +22,18 @@ export const MONEY: Area = {
   tables: { ...ledgerTables, ...statedTables, ...budgetTables, ...repeatTables, ...worthTables },
   derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
   async followUp(change) {
+    await moveUnusedCash(change);
     await keepRecordsFiled(change);
     await keepRepeatsInStep(change);
   },
   async breaches(db) {
     const categories = await listCategories(db);
     const named = categories.map(({ kind, name }) => ({ name: `${kind} ${name}` }));
-    return countNamesakes(named) + countNamesakes(await listAccounts(db));
+    return (
+      countNamesakes(named) +
+      countNamesakes(await listAccounts(db)) +
+      (await countOverdrawnGoals(db))
+    );
   },
   async startDay(change) {
     await mendOrphans(change);

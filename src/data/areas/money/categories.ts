@@ -51,7 +51,8 @@ export async function editCategory(
   const row = await change.get('categories', id);
   const siblings = (await listCategories(change)).filter(({ kind }) => kind === row.kind);
   // Saving a seeded category under its shown name keeps that name following the language.
-  const renamed = name !== undefined && name.trim() !== siblings.find((category) => category.id === id)?.name;
+  const renamed =
+    name !== undefined && name.trim() !== siblings.find((category) => category.id === id)?.name;
   if (renamed) {
     requireUniqueName(
       siblings.filter((category) => category.id !== id),

@@ -13,7 +13,12 @@ export const RATES: Area = {
       .filter((code) => code !== 'USD')
       .map((code) => {
         const found = rates.between('USD', code, db.today);
-        return { base: 'USD', code, rate: found ? found.to / found.from : undefined, day: found?.day };
+        return {
+          base: 'USD',
+          code,
+          rate: found ? found.to / found.from : undefined,
+          day: found?.day,
+        };
       });
     return { entities: { fx_rates: inUse } };
   },

@@ -45,6 +45,9 @@ export async function editManualRate(
   id: string,
   edits: Partial<ManualRate>,
 ): Promise<void> {
+  if (Object.keys(edits).length === 0) {
+    return;
+  }
   const { currency, per, day, rate, pinned } = await change.remove('manual_rates', id);
   const held = { currency, per: per ?? RATE_BASE, day, rate: Number(rate), pinned };
   await setManualRate(change, { ...held, ...edits });

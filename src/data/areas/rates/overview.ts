@@ -13,7 +13,17 @@ export interface Quote {
 
 const COMMON = ['USD', 'EUR', 'GBP', 'MXN', 'JPY', 'CAD'];
 
-export async function quoteOf(db: Reader, currency: Currency, day: Day): Promise<Quote> {
+/** Units of `currency` for one of `per`, or null without a rate. */
+export async function knownRate(
+  db: Reader,
+  { per, currency }: { per: Currency; currency: Currency },
+  day: Day,
+): Promise<number | null> {
+  const parity = (await loadRates(db, [per, currency])).between(per, currency, day);
+  return parity && parity.to / parity.from;
+}
+
+async function quoteOf(db: Reader, currency: Currency, day: Day): Promise<Quote> {
   const base = db.settings.baseCurrency;
   const rates = await loadRates(db, [base, currency]);
   const parity = rates.between(base, currency, day);

@@ -33,7 +33,12 @@ async function addBudgets(change: Change, firstDay: Day, days: number): Promise<
       Math.max(1, Math.round((spent * room * DAYS_A_MONTH) / days / step)) * step,
     );
     await change.put('budgets', budgetIdOf(categoryId), { categoryId });
-    await putLimit(change, budgetIdOf(categoryId), { fromDay: firstDay, amount, currency, rollover });
+    await putLimit(change, budgetIdOf(categoryId), {
+      fromDay: firstDay,
+      amount,
+      currency,
+      rollover,
+    });
   }
 }
 

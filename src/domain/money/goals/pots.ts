@@ -1,3 +1,4 @@
+import { type Day, laterOf } from '../../calendar/days';
 import { type Minor, minor } from '../amount';
 import { divideRounded } from '../rates/convert';
 
@@ -8,6 +9,8 @@ export interface GoalEntry {
   /** The signed effect on the account, in the account's currency. */
   accountAmount: Minor | null;
 }
+
+export type DatedEntry = GoalEntry & { day: Day };
 
 /** The sum of a goal's entries for each account that they came from, the latest used first. */
 export function potsOf(oldestFirst: GoalEntry[]): GoalEntry[] {
@@ -26,16 +29,25 @@ export function potsOf(oldestFirst: GoalEntry[]): GoalEntry[] {
 }
 
 /**
- * The entries that take `amount` out, or null if there is not that much. Each account gets back the
- * same share of what it gave, whatever rates did since, so emptying a goal leaves nothing behind.
+ * The entries that take `amount` out on `day`, or null if there is not that much to spare from then
+ * on. Each account gets back the same share of what it gave, whatever rates did since, so emptying
+ * a goal leaves nothing behind.
  */
-export function withdrawalsFrom(pots: GoalEntry[], amount: Minor): GoalEntry[] | null {
-  if (amount > pots.reduce((sum, pot) => sum + pot.amount, 0)) {
+export function withdrawalsFrom(
+  entries: DatedEntry[],
+  amount: Minor,
+  day: Day,
+): GoalEntry[] | null {
+  const pots = potsOf(entries).map((pot) => {
+    const own = entries.filter(({ accountId }) => accountId === pot.accountId);
+    return { ...pot, spare: leastSaved(own, day) };
+  });
+  if (amount > pots.reduce((sum, { spare }) => sum + spare, 0)) {
     return null;
   }
   let left = amount;
   return pots.flatMap((pot) => {
-    const taken = Math.min(left, pot.amount);
+    const taken = Math.min(left, pot.spare);
     if (taken <= 0) {
       return [];
     }
@@ -48,4 +60,20 @@ export function withdrawalsFrom(pots: GoalEntry[], amount: Minor): GoalEntry[] |
           );
     return { accountId: pot.accountId, amount: minor(-taken), accountAmount };
   });
+}
+
+/** The least that these entries add up to at the end of any day from `from` on. */
+export function leastSaved(entries: DatedEntry[], from: Day): Minor {
+  const byDay = new Map<Day, number>([[from, 0]]);
+  for (const { day, amount } of entries) {
+    const counted = laterOf(day, from);
+    byDay.set(counted, (byDay.get(counted) ?? 0) + amount);
+  }
+  let saved = 0;
+  let least = Infinity;
+  for (const day of [...byDay.keys()].sort()) {
+    saved += byDay.get(day) ?? 0;
+    least = Math.min(least, saved);
+  }
+  return minor(least);
 }

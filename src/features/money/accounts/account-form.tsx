@@ -24,9 +24,10 @@ import { asShown, balanceLabel } from './wording';
 async function saveAccount(
   change: Change,
   id: string | null,
-  input: AccountInput,
+  whole: AccountInput,
+  edits: Partial<AccountInput>,
 ): Promise<string> {
-  return id ? editAccount(change, id, input) : (await createAccount(change, input)).id;
+  return id ? editAccount(change, id, edits) : (await createAccount(change, whole)).id;
 }
 
 function AccountForm({
@@ -38,7 +39,7 @@ function AccountForm({
 }): ReactNode {
   const { t, format } = useText();
   const { settings } = useAppContext();
-  const { values, set, leave } = useDraft({
+  const { values, touched, set, leave } = useDraft({
     name: account?.name ?? '',
     kind: startKind,
     currency: account?.currency ?? settings.baseCurrency,
@@ -69,7 +70,14 @@ function AccountForm({
     }
     const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openedWith));
     const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
-    await save.run(account?.id ?? null, { name, kind, currency, openingBalance });
+    const { balance: typed, ...edits } = touched;
+    // The same figure means something else under another kind or currency.
+    const isRestated = (typed ?? edits.kind ?? edits.currency) !== undefined;
+    await save.run(
+      account?.id ?? null,
+      { name, kind, currency, openingBalance },
+      isRestated ? { ...edits, openingBalance } : edits,
+    );
   }
 
   return (

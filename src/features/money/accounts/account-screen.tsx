@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/account-views';
 import { deleteAccount, setAccountArchived } from '@/data/areas/money/ledger/accounts';
+import type { ExplainedBalance } from '@/data/areas/money/stated/differences';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { isOwedKind } from '@/domain/money/accounts';
 import { minor } from '@/domain/money/amount';
@@ -29,7 +30,9 @@ import { TransactionList } from '../list/transaction-list';
 import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
 import { BalanceSheet } from './balance-sheet';
+import { StatedSheet } from './stated-sheet';
 import { useClosingBalances } from './use-closing-balances';
+import { useStatedRows } from './use-stated-rows';
 import { asShown, balanceLabel } from './wording';
 
 const back = (): void => goBack('/accounts');
@@ -96,7 +99,9 @@ export function AccountScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const account = useLive(accountDetail, id);
   const paging = usePage({ accountIds: [id] });
-  const dayFigures = useClosingBalances(account, paging.page);
+  const [editing, setEditing] = useState<ExplainedBalance | null>(null);
+  const marks = useStatedRows(account, paging.page, setEditing);
+  const dayFigures = useClosingBalances(account, [...(paging.page?.days ?? []), ...(marks ?? [])]);
   const selection = useSelection();
   const archive = useAction(setAccountArchived, {
     undo: true,
@@ -160,9 +165,13 @@ export function AccountScreen(): ReactNode {
         selection={selection}
         accountId={id}
         dayFigures={dayFigures}
+        marks={marks}
         header={<Summary account={account} />}
         empty={empty}
       />
+      {editing && (
+        <StatedSheet account={account} stated={editing} onClose={() => setEditing(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 
-import type { AccountDetail } from '@/data/areas/money/ledger/account-views';
+import { type AccountDetail, closingBalances } from '@/data/areas/money/ledger/account-views';
+import { setAsideFrom } from '@/data/areas/money/set-aside';
 import { setBalance } from '@/data/areas/money/stated/actions';
-import { useAppContext } from '@/data/engine/live/live';
-import { minor, parseAmount } from '@/domain/money/amount';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { minor, ZERO } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { SwitchRow } from '@/ui/layout/list-row';
 import { Sheet } from '@/ui/overlays/sheet';
-import { DateField } from '@/ui/pickers/date-picker';
 
-import { AmountField } from '../../shared/amount-field';
 import { useAction } from '../../shared/use-action';
 import { closeAsking } from '../../shared/use-draft';
-import { asShown, balanceLabel } from './wording';
+import { BalanceFields, type BalanceValues, parseBalance } from './balance-fields';
 
+/** States an account's balance. */
 export function BalanceSheet({
   account,
   title,
@@ -26,22 +26,28 @@ export function BalanceSheet({
 }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const { id, kind, currency, inGoals } = account;
-  const [text, setText] = useState('');
-  const [day, setDay] = useState(today);
+  const { id, currency } = account;
+  const [values, setValues] = useState<BalanceValues>({
+    text: '',
+    day: today,
+    countsAsSpending: false,
+  });
   const [withGoals, setWithGoals] = useState(true);
-  const expected = minor(account.balance + (withGoals ? inGoals : 0));
-  const save = useAction(setBalance, { message: t('money.accounts.balanceSet'), undo: true });
+  const { text, ...statement } = values;
+  const held = useLive(closingBalances, id, [values.day])?.[0]?.[1];
+  const inGoals = useLive(setAsideFrom, id, values.day) ?? ZERO;
+  const save = useAction(setBalance, {
+    message: t('money.accounts.balanceSet'),
+    undo: true,
+    onSaved: onClose,
+  });
 
-  async function submit(): Promise<void> {
-    const parsed = parseAmount(text, currency, format.marks, {
-      allowZero: true,
-      allowNegative: true,
-    });
-    if (!parsed.ok) {
+  function submit(): void {
+    const parsed = parseBalance(text, account, format.marks);
+    if (parsed.ok) {
+      void save.run(id, parsed.value, { ...statement, withGoals });
+    } else {
       save.setProblems({ balance: parsed.problem });
-    } else if ((await save.run(id, asShown(kind, parsed.value), { day, withGoals })).ok) {
-      onClose();
     }
   }
 
@@ -51,33 +57,23 @@ export function BalanceSheet({
       onClose={() => closeAsking(text !== '', onClose)}
       footer={<Button label={t('common.save')} onPress={submit} />}
     >
-      <AmountField
-        label={balanceLabel(t, kind)}
+      <BalanceFields
+        account={account}
         autoFocus
-        allowZero
-        allowNegative
-        currency={currency}
-        value={text}
-        placeholder={format.amountInput(asShown(kind, expected), currency)}
-        hint={t('money.accounts.setBalanceHint')}
-        error={save.errors.balance ?? save.errors.form}
-        onChangeText={setText}
-        onSubmitEditing={submit}
-      />
-      {inGoals > 0 && (
-        <SwitchRow
-          title={t('money.accounts.withGoals', { amount: format.money(inGoals, currency) })}
-          value={withGoals}
-          onChange={setWithGoals}
-        />
-      )}
-      <DateField
-        label={t('common.date')}
-        value={day}
-        max={today}
-        error={save.errors.day}
-        onChange={setDay}
-      />
+        values={values}
+        expected={held === undefined || withGoals ? held : minor(held - inGoals)}
+        errors={save.errors}
+        onChange={(patch) => setValues({ ...values, ...patch })}
+        onSubmit={submit}
+      >
+        {inGoals > 0 && (
+          <SwitchRow
+            title={t('money.accounts.withGoals', { amount: format.money(inGoals, currency) })}
+            value={withGoals}
+            onChange={setWithGoals}
+          />
+        )}
+      </BalanceFields>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 
 import { type AccountDetail, closingBalances } from '@/data/areas/money/ledger/account-views';
-import type { TransactionPage } from '@/data/areas/money/ledger/page';
 import { useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
@@ -11,10 +10,10 @@ import { asShown, balanceLabel } from './wording';
 /** Each listed day's closing balance in words, for checking the history against a statement. */
 export function useClosingBalances(
   account: AccountDetail | null | undefined,
-  page: TransactionPage | undefined,
+  listed: { day: Day }[],
 ): Record<Day, string> | undefined {
   const { t, format } = useText();
-  const days = page?.days.map(({ day }) => day) ?? [];
+  const days = [...new Set(listed.map(({ day }) => day))];
   const balances = useLive(closingBalances, account?.id ?? '', account ? days : []);
   return useMemo(() => {
     if (!account || !balances) {

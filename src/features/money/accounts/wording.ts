@@ -1,6 +1,7 @@
+import type { ExplainedBalance } from '@/data/areas/money/stated/differences';
 import { type AccountKind, isOwedKind } from '@/domain/money/accounts';
 import { type Minor, minor } from '@/domain/money/amount';
-import type { Translate } from '@/i18n';
+import type { Translate, useText } from '@/i18n';
 
 /** Turns a signed balance into the figure that the user sees and types, and back. */
 export function asShown(kind: AccountKind, amount: Minor): Minor {
@@ -12,4 +13,18 @@ export function balanceLabel(t: Translate, kind: AccountKind): string {
     return t('money.accounts.balance.asset');
   }
   return t(isOwedKind(kind) ? 'money.accounts.balance.owed' : 'money.accounts.balance.held');
+}
+
+export function differenceWords(
+  { t, format }: ReturnType<typeof useText>,
+  { difference, unlogged, currency }: ExplainedBalance,
+): string {
+  if (unlogged > 0) {
+    return t('money.stated.unloggedAmount', { amount: format.money(unlogged, currency) });
+  }
+  return difference === 0
+    ? t('money.stated.matches')
+    : t('money.stated.difference', {
+        amount: format.money(difference, currency, { signed: true }),
+      });
 }

@@ -38,9 +38,10 @@ const SCOPES = ['fromNow', 'onlyThisMonth'] as const;
 async function saveBudget(
   change: Change,
   id: string | undefined,
-  input: LimitInput & { categoryId: string },
+  whole: LimitInput & { categoryId: string },
+  edits: Partial<LimitInput>,
 ): Promise<void> {
-  await (id ? editBudget(change, id, input) : createBudget(change, input));
+  await (id ? editBudget(change, id, edits) : createBudget(change, whole));
 }
 
 interface BudgetFormProps {
@@ -53,7 +54,7 @@ interface BudgetFormProps {
 function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactNode {
   const { t, format } = useText();
   const { settings } = useAppContext();
-  const { values, set, leave } = useDraft({
+  const { values, touched, set, leave } = useDraft({
     categoryId: budget?.category.id ?? categoryId,
     amount: budget ? format.amountInput(budget.limit, budget.currency) : '',
     currency: budget?.currency ?? settings.baseCurrency,
@@ -69,7 +70,10 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
   function submit(): void {
     const parsed = parseAmount(values.amount, values.currency, format.marks);
     if (parsed.ok) {
-      void save.run(budget?.id, { ...values, amount: parsed.value });
+      const { amount, currency, ...edits } = touched;
+      const limit = { amount: parsed.value, currency: values.currency };
+      const whole = { ...values, ...limit };
+      void save.run(budget?.id, whole, amount || currency ? { ...edits, ...limit } : edits);
     } else {
       save.setProblems({
         amount: parsed.problem,

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { type BudgetOverview, budgetOverview } from '@/data/areas/money/budgets/views';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { addDays, type Day } from '@/domain/calendar/days';
+import { UNLOGGED } from '@/domain/money/categories';
 import { moneyMonthOf } from '@/domain/money/months';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
@@ -21,6 +22,7 @@ import { categoryName } from '../../shared/names';
 import { openPaywall } from '../../shared/navigation';
 import { OlderRecordsNotice, ReadOnlyNotice } from '../../shared/plan-notices';
 import { SectionScroll } from '../section-scroll';
+import { useUnloggedRow } from '../unlogged';
 import { BudgetCard, openSpending, TotalCard } from './budget-cards';
 import { MonthStartField } from './month-start-field';
 
@@ -68,13 +70,14 @@ function MonthSteps({
 
 function Unbudgeted({ month }: { month: BudgetOverview }): ReactNode {
   const { t, format } = useText();
+  const unlogged = useUnloggedRow(month);
   return (
     <>
       <SectionHeader title={t('budgets.unbudgeted')} />
       <Card rows>
         {month.unbudgeted.map(({ category, spent }) => (
           <ListRow
-            key={category?.id ?? ''}
+            key={spent.categoryId ?? ''}
             title={categoryName(t, category ?? undefined)}
             icon={category?.icon ?? 'tag'}
             tone={category?.color ?? 'gray'}
@@ -83,6 +86,7 @@ function Unbudgeted({ month }: { month: BudgetOverview }): ReactNode {
               .map(({ amount, currency }) => format.money(amount, currency))
               .join(' · ')}
             onPress={() => openSpending(category?.id ?? null, month)}
+            {...(spent.categoryId === UNLOGGED && unlogged)}
             trailing={
               category &&
               month.daysLeft > 0 && (

@@ -23,14 +23,19 @@ import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
 import { accountOptions } from '../options';
 
-async function saveGoal(change: Change, id: string | null, input: GoalInput): Promise<void> {
-  await (id ? editGoal(change, id, input) : createGoal(change, input));
+async function saveGoal(
+  change: Change,
+  id: string | null,
+  whole: GoalInput,
+  edits: Partial<GoalInput>,
+): Promise<void> {
+  await (id ? editGoal(change, id, edits) : createGoal(change, whole));
 }
 
 function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): ReactNode {
   const { t, format } = useText();
   const { today, settings } = useAppContext();
-  const { values, set, leave } = useDraft({
+  const { values, touched, set, leave } = useDraft({
     name: goal?.name ?? '',
     target: goal ? format.amountInput(goal.target, goal.currency) : '',
     currency: goal?.currency ?? settings.baseCurrency,
@@ -50,7 +55,11 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
       const name = values.name.trim() === '' ? ({ code: 'required' } as const) : undefined;
       save.setProblems({ name, target: target.problem });
     } else {
-      await save.run(goal?.id ?? null, { ...values, target: target.value });
+      await save.run(
+        goal?.id ?? null,
+        { ...values, target: target.value },
+        { ...touched, target: touched.target ? target.value : undefined },
+      );
     }
   }
 

@@ -9,6 +9,7 @@ import { deleteGoal, setGoalArchived } from '@/data/areas/money/goals/actions';
 import { type Goal, type GoalDetail, goalDetail } from '@/data/areas/money/goals/queries';
 import { useLive } from '@/data/engine/live/live';
 import { shareSaved } from '@/domain/money/goals/pace';
+import { potsOf } from '@/domain/money/goals/pots';
 import { useText } from '@/i18n';
 import { IconTile } from '@/ui/content/icon';
 import { Column, Row } from '@/ui/content/stack';
@@ -50,9 +51,9 @@ function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNod
           <IconTile icon={goal.icon} tone={goal.color} />
         </Row>
         <GoalProgress goal={goal} />
-        {!goal.readOnly && (
+        {(!goal.readOnly || goal.saved > 0) && (
           <Row wrap style={styles.buttons}>
-            {!goal.archived && (
+            {!goal.archived && !goal.readOnly && (
               <Button
                 small
                 grow
@@ -88,7 +89,7 @@ export function GoalScreen(): ReactNode {
   const { t } = useText();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const detail = useLive(goalDetail, id);
-  const holdsMoney = detail?.pots.some((pot) => pot.accountAmount);
+  const holdsMoney = potsOf(detail?.entries ?? []).some((pot) => pot.accountAmount);
   const archive = useAction(setGoalArchived, {
     undo: true,
     message: (_value, _id, archived) =>

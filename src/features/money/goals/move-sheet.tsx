@@ -7,13 +7,14 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import { type Minor, parseAmount, ZERO } from '@/domain/money/amount';
+import { type Minor, minor, parseAmount, ZERO } from '@/domain/money/amount';
 import { paceOf } from '@/domain/money/goals/pace';
 import { withdrawalsFrom } from '@/domain/money/goals/pots';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
+import { Notice } from '@/ui/layout/notice';
 import { celebrate } from '@/ui/overlays/overlays';
 import { Sheet } from '@/ui/overlays/sheet';
 import { DateField } from '@/ui/pickers/date-picker';
@@ -78,7 +79,7 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
     foreign?.currency ?? currency,
     day,
   );
-  const returns = (isAdding ? [] : (withdrawalsFrom(detail.pots, amount) ?? [])).flatMap(
+  const returns = (isAdding ? [] : (withdrawalsFrom(detail.entries, amount, day) ?? [])).flatMap(
     (entry) => {
       const account = accounts.get(entry.accountId ?? '');
       return account
@@ -89,12 +90,11 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
         : [];
     },
   );
+  const given =
+    foreign && charged.trim() !== '' ? parseAmount(charged, foreign.currency, format.marks) : null;
+  const taken = given?.ok ? given.value : foreign ? (converted?.amount ?? ZERO) : amount;
 
   async function submit(): Promise<void> {
-    const given =
-      foreign && charged.trim() !== ''
-        ? parseAmount(charged, foreign.currency, format.marks)
-        : null;
     if (!parsed.ok) {
       save.setProblems({ amount: parsed.problem });
       return;
@@ -144,6 +144,15 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
         }}
         onSubmitEditing={submit}
       />
+      {source && taken > Math.max(0, source.balance) && (
+        <Notice
+          tone="warning"
+          text={t('worth.goals.overdraws', {
+            account: source.name,
+            amount: format.money(minor(source.balance - taken), source.currency),
+          })}
+        />
+      )}
       <Row wrap gap={6}>
         {suggestionsFor(goal, direction, today).map(([key, suggested]) => (
           <Chip

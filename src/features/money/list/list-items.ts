@@ -2,11 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Scale from 'lucide-react-native/icons/scale';
 import Split from 'lucide-react-native/icons/split';
 
-import type {
-  DayOfTransactions,
-  ListedTransaction,
-  TransactionPage,
-} from '@/data/areas/money/ledger/page';
+import type { ListedTransaction, TransactionPage } from '@/data/areas/money/ledger/page';
 import type { Rule } from '@/data/areas/money/repeats/terms';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
@@ -19,6 +15,7 @@ import type { Tone } from '@/ui/theme/tokens';
 
 import { accountName, categoryName } from '../../shared/names';
 import { repeatsWords } from '../repeat-wording';
+import { type Mark, type MarkedDay, withMarks } from './marks';
 
 export interface DayItem {
   kind: 'day';
@@ -40,7 +37,11 @@ export interface RowItem {
   value: string;
   valueTone?: Tone;
   detail?: string;
+  /** A mark's own. It opens no transaction, and cannot be selected. */
+  onPress?: () => void;
 }
+
+export type MarkRow = Mark & Omit<RowItem, 'kind' | 'isAdjustment' | 'first' | 'last'>;
 
 export type ListItem = DayItem | RowItem;
 
@@ -53,12 +54,13 @@ interface Viewpoint {
   accountId?: string;
   /** What stands beside each day's heading, in place of its total. */
   dayFigures?: Record<Day, string>;
+  marks?: MarkRow[];
 }
 
 /** Words a page for the list: a heading for each day, then its rows. */
 export function listItems(
   page: TransactionPage,
-  { text, today, base, rules, accountId, dayFigures }: Viewpoint,
+  { text, today, base, rules, accountId, dayFigures, marks = [] }: Viewpoint,
 ): ListItem[] {
   const { t, format } = text;
   const repeats = byId(rules);
@@ -132,9 +134,11 @@ export function listItems(
     };
   }
 
-  function headingOf({ day, net }: DayOfTransactions): DayItem {
+  function headingOf({ day, net }: MarkedDay<MarkRow>): DayItem {
     const name = format.capitalize(format.relativeDay(day, today));
-    const sums = [net, ...net.notConverted].filter(({ amount }) => amount !== 0 && !viewed);
+    const sums = (net && !viewed ? [net, ...net.notConverted] : []).filter(
+      ({ amount }) => amount !== 0,
+    );
     return {
       kind: 'day',
       id: `day ${day}`,
@@ -147,16 +151,26 @@ export function listItems(
     };
   }
 
-  return page.days.flatMap((group) => [
-    headingOf(group),
-    ...group.transactions.map((row, index): RowItem => ({
-      kind: 'row',
+  function contentOf(row: ListedTransaction | MarkRow): Omit<RowItem, 'kind' | 'first' | 'last'> {
+    if ('laterIds' in row) {
+      const { day: _day, laterIds: _laterIds, ...shown } = row;
+      return { ...shown, isAdjustment: false };
+    }
+    return {
       id: row.id,
       isAdjustment: row.type === 'adjustment',
-      first: index === 0,
-      last: index === group.transactions.length - 1,
       ...wordsOf(row),
       ...figuresOf(row),
+    };
+  }
+
+  return withMarks(page.days, marks).flatMap((group) => [
+    headingOf(group),
+    ...group.rows.map((row, index): RowItem => ({
+      kind: 'row',
+      first: index === 0,
+      last: index === group.rows.length - 1,
+      ...contentOf(row),
     })),
   ]);
 }

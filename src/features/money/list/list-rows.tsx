@@ -33,6 +33,13 @@ interface TransactionRowProps extends RowItem {
 export const TransactionRow = memo(function TransactionRow(props: TransactionRowProps): ReactNode {
   const { kind: _kind, id, isAdjustment, first, last, checked, onOpen, onToggle, ...shown } = props;
   const selecting = checked !== undefined;
+  if (shown.onPress) {
+    return (
+      <CardSlice first={first} last={last}>
+        <ListRow {...shown} testID="marked-row" disabled={selecting} />
+      </CardSlice>
+    );
+  }
   return (
     <CardSlice first={first} last={last}>
       <ListRow

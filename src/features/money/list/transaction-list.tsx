@@ -14,7 +14,7 @@ import { useLatest } from '@/ui/use-latest';
 
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
-import { type ListItem, listItems } from './list-items';
+import { type ListItem, listItems, type MarkRow } from './list-items';
 import { DayHeading, TransactionRow } from './list-rows';
 import { SelectionBar } from './selection-bar';
 import type { PagedSearch } from './use-page';
@@ -27,6 +27,7 @@ interface TransactionListProps {
   accountId?: string;
   /** By day, what stands beside its heading. */
   dayFigures?: Record<string, string>;
+  marks?: MarkRow[];
   /** Scrolls with the list, and brings its own space below. */
   header?: ReactNode;
   empty: ReactNode;
@@ -40,6 +41,7 @@ export function TransactionList({
   selection,
   accountId,
   dayFigures,
+  marks,
   header,
   empty,
 }: TransactionListProps): ReactNode {
@@ -49,8 +51,9 @@ export function TransactionList({
   const base = settings.baseCurrency;
   const rules = useLive(listRules);
   const items = useMemo(
-    () => page && rules && listItems(page, { text, today, base, rules, accountId, dayFigures }),
-    [page, rules, text, today, base, accountId, dayFigures],
+    () =>
+      page && rules && listItems(page, { text, today, base, rules, accountId, dayFigures, marks }),
+    [page, rules, text, today, base, accountId, dayFigures, marks],
   );
   const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
 

@@ -1,5 +1,6 @@
 import type { Currency } from '@/domain/money/currency';
 import { RATE_BASE } from '@/domain/money/rates/rates';
+import type { useText } from '@/i18n';
 import type { NumberFormats } from '@/i18n/number-formats';
 
 const SHOWN_DIGITS = 6;
@@ -20,4 +21,11 @@ export function asQuoted(equation: Equation): Equation {
 
 export function rateText(rate: number, format: NumberFormats): string {
   return format.number(rate, Math.max(0, SHOWN_DIGITS - 1 - Math.floor(Math.log10(rate))));
+}
+
+export function equationWords(
+  { t, format }: ReturnType<typeof useText>,
+  { per, currency, rate }: Equation,
+): string {
+  return t('money.rates.equation', { per, currency, rate: rateText(rate, format) });
 }

@@ -18,15 +18,14 @@ import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
-import { asQuoted, type Equation, rateText } from './equation';
+import { asQuoted, equationWords } from './equation';
 
 export function RatesScreen(): ReactNode {
-  const { t, format, language } = useText();
+  const text = useText();
+  const { t, format, language } = text;
   const base = useAppContext().settings.baseCurrency;
   const { quotes = [], manual = [] } = useLive(ratesOverview) ?? {};
   const remove = useAction(deleteManualRate, { message: t('money.rates.removed'), undo: true });
-  const wordsOf = ({ per, currency, rate }: Equation): string =>
-    t('money.rates.equation', { per, currency, rate: rateText(rate, format) });
   return (
     <Screen
       title={t('money.rates.title')}
@@ -47,7 +46,7 @@ export function RatesScreen(): ReactNode {
             key={currency}
             title={
               found
-                ? wordsOf(asQuoted({ per: base, currency, rate: found.rate }))
+                ? equationWords(text, asQuoted({ per: base, currency, rate: found.rate }))
                 : t('money.rates.none')
             }
             subtitle={joinParts(currencyName(currency, language), found && format.day(found.day))}
@@ -60,8 +59,12 @@ export function RatesScreen(): ReactNode {
         <>
           <SectionHeader title={t('money.rates.byHand')} />
           <Card rows>
-            {manual.map(({ id, currency, day, rate }) => {
-              const title = wordsOf({ per: RATE_BASE, currency, rate: Number(rate) });
+            {manual.map(({ id, currency, per, day, rate, pinned }) => {
+              const title = equationWords(text, {
+                per: per ?? RATE_BASE,
+                currency,
+                rate: Number(rate),
+              });
               const button = (
                 <IconButton
                   icon={Trash}
@@ -74,7 +77,11 @@ export function RatesScreen(): ReactNode {
                 <ListRow
                   key={id}
                   title={title}
-                  subtitle={t('money.filters.since', { day: format.day(day) })}
+                  subtitle={joinParts(
+                    t('money.filters.since', { day: format.day(day) }),
+                    pinned && t('money.rates.pinned'),
+                  )}
+                  onPress={() => router.push({ pathname: '/rate-form', params: { id } })}
                   trailing={button}
                 />
               );

@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
 import { categoryReport } from '@/data/areas/money/reports/spending';
 import { useLive } from '@/data/engine/live/live';
+import { UNLOGGED } from '@/domain/money/categories';
 import { useText } from '@/i18n';
 
 import { categoryName } from '../../shared/names';
+import { useUnloggedRow } from '../unlogged';
 import { drillDown, NothingToReport, type ViewProps } from './parts';
 import { type Share, SharesCard } from './shares-card';
 
@@ -17,6 +19,7 @@ const SIDES = [
 export function CategoryView({ range }: ViewProps): ReactNode {
   const { t } = useText();
   const report = useLive(categoryReport, range);
+  const unlogged = useUnloggedRow(report ?? range);
   if (!report) {
     return report === null && <NothingToReport />;
   }
@@ -25,6 +28,9 @@ export function CategoryView({ range }: ViewProps): ReactNode {
       .filter((line) => line.kind === kind)
       .map((line): Share => {
         const categoryId = line.categoryId ?? NO_CATEGORY;
+        if (categoryId === UNLOGGED) {
+          return { ...unlogged, key: categoryId, total: line };
+        }
         return {
           key: categoryId,
           title: categoryName(t, line.category),

@@ -90,7 +90,9 @@ export async function carriedInto(
   const rolling = planned.filter(({ history }) => termsIn(history, month)?.rollover);
   const rates = await loadRates(
     db,
-    rolling.flatMap(({ history, merged }) => [...history, ...merged].map(({ currency }) => currency)),
+    rolling.flatMap(({ history, merged }) =>
+      [...history, ...merged].map(({ currency }) => currency),
+    ),
   );
   return new Map(
     rolling.map(({ categoryId, history, merged, stretches }) => {
@@ -98,7 +100,10 @@ export async function carriedInto(
         const { from, to } = daysOfStretch(stretch);
         return merged
           .filter(({ day }) => from <= day && day <= to)
-          .reduce((sum, row) => sum + (rates.convert(row, stretch.currency, row.day)?.amount ?? 0), 0);
+          .reduce(
+            (sum, row) => sum + (rates.convert(row, stretch.currency, row.day)?.amount ?? 0),
+            0,
+          );
       };
       const currencyIn = (key: MonthKey): Currency => (termsIn(history, key) as Terms).currency;
       const carried = stretches.reduce((before, stretch) => {

@@ -39,10 +39,12 @@ export async function putLimit(
 
 /** Version 1 kept only a month's name. A limit that was made within its month began on that day. */
 export async function dateNamedLimits(change: Change): Promise<void> {
+  // A restore brings the setting in this same action.
+  const startDay = Number((await change.find('settings', 'monthStartDay'))?.value ?? 1);
   for (const row of await change.rows('budget_limits', { where: 'from_day is null' })) {
     const fromDay = fromEpochDay(Math.floor(row.createdAt / DAY_MS));
-    const isWithin = monthKeyOf(fromDay, change.settings.monthStartDay) === row.fromMonth;
-    if (isWithin && fromDay < change.today) {
+    const isWithin = monthKeyOf(fromDay, startDay) === row.fromMonth;
+    if (isWithin && fromDay <= change.today) {
       change.patch('budget_limits', row, { fromDay });
     }
   }

@@ -32,7 +32,8 @@ async function addLimitsTo(
     }
     const amount = minor(kept.amount + (rates.convert(added, kept.currency, day)?.amount ?? 0));
     // From today it rolls over if either did, so that what was saved up does not lapse.
-    const rollover = day < today ? kept.rollover && added.rollover : kept.rollover || added.rollover;
+    const rollover =
+      day < today ? kept.rollover && added.rollover : kept.rollover || added.rollover;
     return { amount, currency: kept.currency, rollover };
   }
 

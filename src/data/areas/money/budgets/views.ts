@@ -2,16 +2,15 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, daysBetween } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import type { Total } from '@/domain/money/rates/total';
 
 import { type Category, listCategories } from '../lists';
 import { firstTransactionDay } from '../sums/balances';
-import { totalsWithin } from '../sums/category-totals';
+import { type CategoryTotal, totalsWithin } from '../sums/category-totals';
 import { type BudgetMonth, budgetMonth } from './month';
 
 export interface BudgetOverview extends BudgetMonth {
   /** The month's other spending, largest first. The category is null for what has none. */
-  unbudgeted: { category: Category | null; spent: Total }[];
+  unbudgeted: { category: Category | null; spent: CategoryTotal }[];
 }
 
 export async function budgetOverview(db: Reader, day: Day): Promise<BudgetOverview> {

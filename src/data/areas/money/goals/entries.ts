@@ -4,9 +4,11 @@ import { requireEditable } from '@/data/areas/plans/limits';
 import { convertMoney } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import type { Day } from '@/domain/calendar/days';
+import type { Reader } from '@/data/engine/store/reader';
+import { type Day, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
+import { addToGroup } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
-import { type GoalEntry, potsOf, withdrawalsFrom } from '@/domain/money/goals/pots';
+import { type DatedEntry, leastSaved, withdrawalsFrom } from '@/domain/money/goals/pots';
 import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { amountRule, dayRule, validate } from '@/domain/validation';
 
@@ -33,7 +35,6 @@ async function checkMove(
   move: GoalMove,
 ): Promise<{ goal: Row<'goals'>; day: Day }> {
   const goal = await change.get('goals', goalId);
-  await requireEditable(change, 'goals', goalId);
   const { day } = validate(moveSchema, { ...move, day: move.day ?? change.today });
   refuseFutureDay(day, change.today);
   return { goal, day };
@@ -42,6 +43,7 @@ async function checkMove(
 /** Sets money aside from the goal's account. Returns whether this is what reached the target. */
 export async function contribute(change: Change, goalId: string, move: GoalMove): Promise<boolean> {
   const { goal, day } = await checkMove(change, goalId, move);
+  await requireEditable(change, 'goals', goalId);
   if (goal.archived) {
     refuseField('form', { code: 'invalid' });
   }
@@ -66,34 +68,44 @@ export async function contribute(change: Change, goalId: string, move: GoalMove)
   return saved < goal.target && saved + amount >= goal.target;
 }
 
-/** Gives money back to the accounts that it came from. */
+/** Gives money back to the accounts that it came from. No plan keeps the user from their money. */
 export async function withdraw(change: Change, goalId: string, move: GoalMove): Promise<void> {
   const { day } = await checkMove(change, goalId, move);
-  const entries = withdrawalsFrom(potsOf(await goalEntries(change, goalId)), move.amount);
-  for (const entry of entries ?? refuseField('amount', { code: 'moreThanSaved' })) {
+  const held = await goalEntries(change, goalId);
+  if (!withdrawalsFrom(held, move.amount, LAST_DAY)) {
+    refuseField('amount', { code: 'moreThanSaved' });
+  }
+  const entries = withdrawalsFrom(held, move.amount, day);
+  for (const entry of entries ?? refuseField('day', { code: 'notSavedYet' })) {
     change.insert('goal_contributions', { ...entry, goalId, day });
   }
 }
 
 /** Later withdrawals are worked out again, since they gave back a share of what was there. */
 export async function deleteGoalEntry(change: Change, id: string): Promise<void> {
-  const { goalId, accountId } = await change.get('goal_contributions', id);
-  await requireEditable(change, 'goals', goalId);
-  let pots: GoalEntry[] = [];
-  let isLater = false;
-  for (const row of await goalEntries(change, goalId)) {
-    if (row.id === id) {
-      change.discard('goal_contributions', row);
-      isLater = true;
-    } else if (row.accountId === accountId) {
-      let entry: GoalEntry = row;
-      if (isLater && row.amount < 0) {
-        entry =
-          withdrawalsFrom(pots, minor(-row.amount))?.[0] ??
-          refuseField('form', { code: 'moreThanSaved' });
-        change.patch('goal_contributions', row, entry);
-      }
-      pots = potsOf([...pots, entry]);
-    }
+  const deleted = await change.get('goal_contributions', id);
+  await requireEditable(change, 'goals', deleted.goalId);
+  const pot = (await goalEntries(change, deleted.goalId)).filter(
+    ({ accountId }) => accountId === deleted.accountId,
+  );
+  const at = pot.findIndex((row) => row.id === id);
+  const kept: DatedEntry[] = pot.slice(0, at);
+  if (deleted.amount > 0 && leastSaved(pot, deleted.day) < deleted.amount) {
+    refuseField('form', { code: 'moreThanSaved' });
   }
+  change.discard('goal_contributions', deleted);
+  for (const row of pot.slice(at + 1)) {
+    const [entry = row] =
+      (row.amount < 0 && withdrawalsFrom(kept, minor(-row.amount), LAST_DAY)) || [];
+    kept.push(change.patch('goal_contributions', row, { accountAmount: entry.accountAmount }));
+  }
+}
+
+/** How many goals gave an account back, on some day, more than it had put in by then. */
+export async function countOverdrawnGoals(db: Reader): Promise<number> {
+  const pots = new Map<string, DatedEntry[]>();
+  for (const entry of await db.rows('goal_contributions')) {
+    addToGroup(pots, `${entry.goalId} ${entry.accountId}`, entry);
+  }
+  return [...pots.values()].filter((pot) => leastSaved(pot, FIRST_DAY) < 0).length;
 }

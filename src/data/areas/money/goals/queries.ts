@@ -2,11 +2,11 @@ import { readOnlyIds } from '@/data/areas/plans/limits';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Minor, ZERO } from '@/domain/money/amount';
-import { type GoalEntry, potsOf } from '@/domain/money/goals/pots';
+import type { DatedEntry } from '@/domain/money/goals/pots';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { compareText } from '@/domain/text';
 
-import { type Account, listAccounts } from '../lists';
+import { type AccountBalance, accountBalances } from '../sums/balances';
 
 export interface Goal extends Row<'goals'> {
   saved: Minor;
@@ -42,18 +42,19 @@ export async function listGoals(db: Reader): Promise<Goal[]> {
 
 export interface GoalDetail {
   goal: Goal | null;
-  accounts: Account[];
+  accounts: AccountBalance[];
   /** The entries that the plan shows, newest first. */
   history: Row<'goal_contributions'>[];
   hasOlder: boolean;
-  pots: GoalEntry[];
+  /** All of them, in the order in which they were made. */
+  entries: DatedEntry[];
 }
 
 export async function goalDetail(db: Reader, id: string): Promise<GoalDetail> {
   const [goals, entries, accounts] = await Promise.all([
     listGoals(db),
     goalEntries(db, id),
-    listAccounts(db),
+    accountBalances(db),
   ]);
   const firstDay = firstVisibleDay(db.plan, db.today);
   const history = entries
@@ -65,6 +66,6 @@ export async function goalDetail(db: Reader, id: string): Promise<GoalDetail> {
     accounts,
     history,
     hasOlder: history.length < entries.length,
-    pots: potsOf(entries),
+    entries,
   };
 }

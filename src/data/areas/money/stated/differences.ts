@@ -12,6 +12,8 @@ export interface ExplainedBalance extends StatedBalance {
   difference: Minor;
   /** The shortfall, as a positive amount, if it counts as spending. */
   unlogged: Minor;
+  /** The account's history is counted back from it, so it has no difference. */
+  isOrigin: boolean;
 }
 
 /** The stated balances that pass `isWanted`, by account and then oldest first. */
@@ -33,7 +35,13 @@ export async function explainedBalances(
   return steps.map(({ account, stated, previous }) => {
     const difference = minor(baselineOf(account, stated) - baselineOf(account, previous));
     const unlogged = stated.countsAsSpending && difference < 0 ? minor(-difference) : ZERO;
-    return { ...stated, currency: account.currency, difference, unlogged };
+    return {
+      ...stated,
+      currency: account.currency,
+      difference,
+      unlogged,
+      isOrigin: previous === stated,
+    };
   });
 }
 
