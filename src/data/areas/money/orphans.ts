@@ -33,6 +33,12 @@ async function reviveAccounts(change: Change): Promise<void> {
       } as const;
       await change.put('accounts', account.id, values);
     } else {
+      const stated = await change.rows('stated_balances', {
+        where: 'account_id = ? and deleted_at = ?',
+        args: [account.id, account.deletedAt],
+        withDeleted: true,
+      });
+      stated.forEach((row) => change.patch('stated_balances', row, { deletedAt: null }));
       change.patch('accounts', account, { deletedAt: null });
     }
   }

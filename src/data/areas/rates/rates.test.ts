@@ -5,7 +5,7 @@ import { openTestApp } from '@/data/testing/test-app';
 import { bundledRateSource, bundledSeries } from './bundled';
 import { storeRateFiles } from './fetched';
 import { convertMoney } from './load';
-import { setManualRate } from './manual';
+import { editManualRate, setManualRate } from './manual';
 
 const NINETY_EUROS = { amount: 9000, currency: 'EUR' };
 const fileOf = (day, EUR) => ({
@@ -60,4 +60,28 @@ it('takes a rate by hand against any currency', async () => {
   expect(await app.read(convertMoney, NINETY_EUROS, 'ARS', '2027-01-06')).toMatchObject({
     amount: 18_000_000,
   });
+});
+
+it('lets a rate set by hand move its own pair, both ways, and no other', async () => {
+  const app = await openTestApp({ baseCurrency: 'EUR' });
+  const value = async (amount, currency, target = 'EUR') =>
+    (await app.read(convertMoney, { amount, currency }, target, '2027-01-06')).amount;
+  const others = async () => [await value(100_000, 'USD'), await value(40_000, 'GBP', 'USD')];
+  const before = await others();
+  await app.act(setManualRate, { per: 'GBP', currency: 'EUR', rate: 1.25 });
+  expect([await value(40_000, 'GBP'), await value(50_000, 'EUR', 'GBP')]).toEqual([50_000, 40_000]);
+  expect(await others()).toEqual(before);
+  await app.act(setManualRate, { per: 'USD', currency: 'EUR', rate: 0.88 });
+  expect([await value(40_000, 'GBP'), await value(100_000, 'USD')]).toEqual([50_000, 88_000]);
+});
+
+it('edits a rate in its place, and leaves an untouched one alone', async () => {
+  const app = await openTestApp();
+  const rows = () => app.read((db) => db.rows('manual_rates'));
+  await app.act(setManualRate, { currency: 'EUR', rate: 0.9 });
+  const before = await rows();
+  await app.act(editManualRate, before[0].id, {});
+  expect(await rows()).toEqual(before);
+  await app.act(editManualRate, before[0].id, { day: '2027-01-02', pinned: true });
+  expect(await rows()).toMatchObject([{ rate: '0.9', per: 'USD', day: '2027-01-02', pinned: true }]);
 });

@@ -253,3 +253,48 @@ test('a kept rollover follows fetched rates, and outlasts a save that cannot tou
   await spend(app, 100, { day: '2026-12-20' });
   expect(await carried()).toBe(3 * 50_000 - 20_100);
 });
+
+test('a payday set after a budget was made carries nothing from before the budget', async () => {
+  const app = await openTestApp({ today: '2027-01-26' });
+  await app.act(createBudget, { categoryId: FOOD, amount: 110_000, rollover: true });
+  await app.act(updateSettings, { monthStartDay: 25 });
+  expect(await first(app)).toMatchObject({ available: 110_000 });
+});
+
+test("a payday set after a budget was made still carries that first month's leftover", async () => {
+  const app = await openTestApp({ today: '2027-01-07' });
+  await app.act(createBudget, { categoryId: FOOD, amount: 110_000, rollover: true });
+  await app.act(updateSettings, { monthStartDay: 15 });
+  await spend(app, 100_000, { day: '2027-01-10' });
+  await app.openOn('2027-01-15');
+  expect(await first(app)).toMatchObject({ carried: 10_000 });
+});
+
+test.each([
+  ['one without rollover', { amount: 20_000 }, 155_000],
+  ['one with its own', { amount: 20_000, rollover: true }, 155_000 + 15_000],
+  ['a category without a budget', null, 135_000],
+])('merging a budget of 1,100 and 250 carried into %s keeps the total', async (_, heir, available) => {
+  const app = await openTestApp();
+  await app.act(createBudget, { categoryId: FUN, amount: 110_000, rollover: true });
+  if (heir) {
+    await app.act(createBudget, { ...heir, categoryId: FOOD });
+  }
+  await spend(app, 85_000, { categoryId: FUN });
+  await spend(app, 5000);
+  await app.openOn('2027-02-06');
+  await app.act(deleteCategory, FUN, FOOD);
+  expect((await app.read(budgetMonth)).budgets).toMatchObject([{ available, rollover: true }]);
+  await app.openOn('2027-03-06');
+  expect(await first(app)).toMatchObject({ carried: available });
+});
+
+test('rollover turned off for only this month is on again the next', async () => {
+  const app = await openTestApp();
+  const id = await app.act(createBudget, { categoryId: FOOD, amount: 1000, rollover: true });
+  await app.openOn('2027-02-06');
+  await app.act(editBudget, id, { rollover: false, onlyThisMonth: true });
+  expect(await first(app)).toMatchObject({ rollover: false, onlyThisMonth: true, available: 1000 });
+  await app.openOn('2027-03-06');
+  expect(await first(app)).toMatchObject({ rollover: true, onlyThisMonth: false });
+});

@@ -56,7 +56,7 @@ test('bad amounts, future dates and a change of currency are refused at their fi
   expect(await app.act(contribute, id, { amount: 99_500 })).toBe(true);
 });
 
-test('the free plan holds two goals, keeps the rest read-only, and hides only old rows', async () => {
+test('the free plan holds two goals, keeps the rest read-only but for withdrawing, and hides only old rows', async () => {
   const app = await openTestApp({ plan: 'pro' });
   const [first, , third] = [
     await app.act(createGoal, TRIP),
@@ -74,6 +74,7 @@ test('the free plan holds two goals, keeps the rest read-only, and hides only ol
     history: [],
     hasOlder: true,
   });
+  await app.act(withdraw, third.id, { amount: 700 });
   await app.act(setGoalArchived, first.id, true);
   await app.act(contribute, third.id, { amount: 1 });
   expect(await app.refused(setGoalArchived, first.id, false)).toEqual({
@@ -113,4 +114,19 @@ test.each([
 
 test('a goal a cent short shows 99%', () => {
   expect(shareSaved({ target: 100_000, saved: 99_999 })).toBe(0.99);
+});
+
+test('a goal never gives back, on any day, more than it held by then', async () => {
+  const app = await openTestApp();
+  const { id } = await app.act(createGoal, TRIP);
+  await app.act(contribute, id, { amount: 500, day: '2027-01-03' });
+  const late = await app.store.run(contribute, id, { amount: 300, day: '2027-01-05' });
+  const tooEarly = problem('day', 'notSavedYet');
+  expect(await app.refused(withdraw, id, { amount: 1, day: '2027-01-02' })).toEqual(tooEarly);
+  expect(await app.refused(withdraw, id, { amount: 501, day: '2027-01-04' })).toEqual(tooEarly);
+  await app.act(withdraw, id, { amount: 300, day: '2027-01-04' });
+  const [early] = await app.read(goalEntries, id);
+  expect(await app.refused(deleteGoalEntry, early.id)).toEqual(problem('form', 'moreThanSaved'));
+  await app.act(withdraw, id, { amount: 500 });
+  expect((await late.undo()).ok).toBe(false);
 });

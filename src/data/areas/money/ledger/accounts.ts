@@ -95,7 +95,7 @@ export async function editAccount(
     refuseField('currency', { code: 'currencyLocked' });
   }
   // Another device may have records in the old currency that have not arrived yet.
-  change.discard('accounts', row);
+  await deleteAccount(change, id);
   const heir = change.insert('accounts', { ...row, ...edits, currency, openingBalance: ZERO });
   await open(change, heir.id, openingBalance);
   return heir.id;
@@ -114,4 +114,8 @@ export async function deleteAccount(change: Change, id: string): Promise<void> {
     refuseField('form', { code: 'accountHasRecords' });
   }
   await change.remove('accounts', id);
+  const opening = await change.find('stated_balances', openingId(id));
+  if (opening) {
+    change.discard('stated_balances', opening);
+  }
 }
