@@ -83,5 +83,7 @@ it('edits a rate in its place, and leaves an untouched one alone', async () => {
   await app.act(editManualRate, before[0].id, {});
   expect(await rows()).toEqual(before);
   await app.act(editManualRate, before[0].id, { day: '2027-01-02', pinned: true });
-  expect(await rows()).toMatchObject([{ rate: '0.9', per: 'USD', day: '2027-01-02', pinned: true }]);
+  expect(await rows()).toMatchObject([
+    { rate: '0.9', per: 'USD', day: '2027-01-02', pinned: true },
+  ]);
 });

@@ -274,20 +274,23 @@ test.each([
   ['one without rollover', { amount: 20_000 }, 155_000],
   ['one with its own', { amount: 20_000, rollover: true }, 155_000 + 15_000],
   ['a category without a budget', null, 135_000],
-])('merging a budget of 1,100 and 250 carried into %s keeps the total', async (_, heir, available) => {
-  const app = await openTestApp();
-  await app.act(createBudget, { categoryId: FUN, amount: 110_000, rollover: true });
-  if (heir) {
-    await app.act(createBudget, { ...heir, categoryId: FOOD });
-  }
-  await spend(app, 85_000, { categoryId: FUN });
-  await spend(app, 5000);
-  await app.openOn('2027-02-06');
-  await app.act(deleteCategory, FUN, FOOD);
-  expect((await app.read(budgetMonth)).budgets).toMatchObject([{ available, rollover: true }]);
-  await app.openOn('2027-03-06');
-  expect(await first(app)).toMatchObject({ carried: available });
-});
+])(
+  'merging a budget of 1,100 and 250 carried into %s keeps the total',
+  async (_, heir, available) => {
+    const app = await openTestApp();
+    await app.act(createBudget, { categoryId: FUN, amount: 110_000, rollover: true });
+    if (heir) {
+      await app.act(createBudget, { ...heir, categoryId: FOOD });
+    }
+    await spend(app, 85_000, { categoryId: FUN });
+    await spend(app, 5000);
+    await app.openOn('2027-02-06');
+    await app.act(deleteCategory, FUN, FOOD);
+    expect((await app.read(budgetMonth)).budgets).toMatchObject([{ available, rollover: true }]);
+    await app.openOn('2027-03-06');
+    expect(await first(app)).toMatchObject({ carried: available });
+  },
+);
 
 test('rollover turned off for only this month is on again the next', async () => {
   const app = await openTestApp();

@@ -19,7 +19,9 @@ import { netWorthOver } from '../worth/history';
 // Version 1 wrote these files and these figures. Its user opened three accounts with balances, set
 // four balances (one backdated, one that agreed), imported older rows, set two rates by hand in
 // euros, and gave one of two budgets a limit for January only.
-const DAYS = ['11-01', '12-01', '12-09', '12-10', '12-15', '12-20', '12-26'].map((day) => `2026-${day}`);
+const DAYS = ['11-01', '12-01', '12-09', '12-10', '12-15', '12-20', '12-26'].map(
+  (day) => `2026-${day}`,
+);
 const BANK = [250_000, 250_000, 249_000, 236_667, 236_000, 233_000, 229_000];
 const NET_WORTH = [387_483, 397_221, 396_221, 400_280, 399_613, 396_613, 392_613];
 const BUDGETS = {
@@ -74,7 +76,12 @@ describe.each(Object.entries(OPENERS))('a released %s', (_name, open) => {
     const app = await open();
     const before = await app.read(accountBalances);
     for (const [at, day] of ['2026-11-30', '2026-12-24', '2026-12-24', '2026-11-30'].entries()) {
-      await app.act(addTransaction, { type: 'expense', amount: 1883, accountId: before[at].id, day });
+      await app.act(addTransaction, {
+        type: 'expense',
+        amount: 1883,
+        accountId: before[at].id,
+        day,
+      });
     }
     expect(await app.read(accountBalances)).toEqual(before);
   });
@@ -87,7 +94,11 @@ describe.each(Object.entries(OPENERS))('a released %s', (_name, open) => {
 });
 
 test('two devices that upgrade apart state each balance once', async () => {
-  const [phone, tablet, vault] = [await OPENERS.database(), await OPENERS.database(), new MemoryVault()];
+  const [phone, tablet, vault] = [
+    await OPENERS.database(),
+    await OPENERS.database(),
+    new MemoryVault(),
+  ];
   vault.batches.push(read('batch.bin'));
   for (const app of [phone, tablet, phone]) {
     await vault.sync(app);

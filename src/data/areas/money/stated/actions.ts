@@ -77,6 +77,14 @@ export async function editStatedBalance(
     statedAt = await momentOn(change, row.accountId, day);
   }
   change.patch('stated_balances', row, { ...marks, amount: balance, day, statedAt });
+  if (marks.importsAfter) {
+    // What came after this balance also came after that day's earlier ones.
+    const earlier = await change.rows('stated_balances', {
+      where: 'account_id = ? and day = ? and stated_at < ?',
+      args: [row.accountId, day, statedAt],
+    });
+    earlier.forEach((other) => change.patch('stated_balances', other, { importsAfter: true }));
+  }
 }
 
 export async function deleteStatedBalance(change: Change, id: string): Promise<void> {

@@ -6,8 +6,8 @@ import type { Minor } from '@/domain/money/amount';
 export type Point = Pick<Row<'stated_balances'>, 'accountId' | 'day' | 'statedAt' | 'importsAfter'>;
 
 /** Whether an entry `t` comes after a point `p` of the same day. */
-export const COMES_AFTER = `(p.stated_at is not null
-  and iif(t.source = 'import', p.imports_after, t.created_at >= p.stated_at))`;
+export const COMES_AFTER = `(p.stated_at is not null and t.created_at >= p.stated_at
+  and (t.source != 'import' or p.imports_after))`;
 
 const MOVED = `with p as (select key, value ->> 0 as account_id, value ->> 1 as day,
     value ->> 2 as stated_at, value ->> 3 as imports_after from json_each(?))

@@ -33,7 +33,11 @@ const history = (app) => app.read(statedHistory, BANK, '2000-01-01');
 
 async function withBank(openingBalance, today = '2027-01-01') {
   const app = await openTestApp({ today });
-  await app.act(createAccount, { name: 'Bank', kind: 'bank', currency: 'USD', openingBalance }, BANK);
+  await app.act(
+    createAccount,
+    { name: 'Bank', kind: 'bank', currency: 'USD', openingBalance },
+    BANK,
+  );
   return app;
 }
 
@@ -110,7 +114,9 @@ test('a shortfall counted as spending shrinks as the real entries arrive', async
   await app.act(setBalance, BANK, 131_000, { countsAsSpending: true });
   expect((await app.read(monthReport, JANUARY)).spending.amount).toBe(49_000);
   await spend(app, 40_000, { day: '2027-01-12', source: 'import', categoryId: 'category.food' });
-  expect([await balance(app), (await app.read(monthSpending)).spending.amount]).toEqual([131_000, 49_000]);
+  expect([await balance(app), (await app.read(monthSpending)).spending.amount]).toEqual([
+    131_000, 49_000,
+  ]);
   expect((await app.read(categoryReport, JANUARY)).categories).toMatchObject([
     { categoryId: 'category.food', amount: 40_000 },
     { categoryId: 'unlogged', amount: 9000 },
@@ -124,7 +130,12 @@ test('a shortfall counted as spending shrinks as the real entries arrive', async
 
 test("a balance stated without a goal's money still gets that money back", async () => {
   const app = await withBank(100_000);
-  const goal = await app.act(createGoal, { name: 'Trip', target: 1, currency: 'USD', accountId: BANK });
+  const goal = await app.act(createGoal, {
+    name: 'Trip',
+    target: 1,
+    currency: 'USD',
+    accountId: BANK,
+  });
   await app.act(contribute, goal.id, { amount: 30_000 });
   await app.act(setBalance, BANK, 65_000, { withGoals: false });
   expect(await balance(app)).toBe(65_000);
@@ -186,7 +197,8 @@ test('the same dated facts give the same figures in any order', async () => {
         balance: () => app.act(setBalance, BANK, amount, { day, countsAsSpending: true }),
         rate: () => app.act(setManualRate, { currency: 'EUR', rate: amount / 1000, day }),
         payday: () => app.act(updateSettings, { monthStartDay: 15 }),
-        budget: () => app.act(createBudget, { categoryId: 'category.food', amount, rollover: true }),
+        budget: () =>
+          app.act(createBudget, { categoryId: 'category.food', amount, rollover: true }),
       }[kind]();
     }
     await app.openOn('2027-02-20');
@@ -196,7 +208,9 @@ test('the same dated facts give the same figures in any order', async () => {
   const orders = fc
     .uniqueArray(fact, { minLength: 8, maxLength: 14, selector: ({ kind, ago }) => kind + ago })
     .map((facts) => [...facts, { kind: 'payday', ago: 0 }, { kind: 'budget', amount: 500, ago: 0 }])
-    .chain((facts) => fc.tuple(fc.constant(facts), fc.shuffledSubarray(facts, { minLength: facts.length })));
+    .chain((facts) =>
+      fc.tuple(fc.constant(facts), fc.shuffledSubarray(facts, { minLength: facts.length })),
+    );
   await fc.assert(
     fc.asyncProperty(orders, async ([first, second]) => {
       expect(await figuresAfter(second)).toEqual(await figuresAfter(first));

@@ -14,7 +14,7 @@ export const statedTables = {
         statedAt: optional(instant),
       }),
       source: oneOf(['opening', 'user', 'file']),
-      /** A file gives no time, so its rows of that day come before it unless the user says not. */
+      /** A file gives no time, so that day's rows, whenever imported, come before it unless this is set. */
       importsAfter: flag(),
       /** A shortfall is unlogged spending. */
       countsAsSpending: flag(),
