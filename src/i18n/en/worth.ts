@@ -80,6 +80,7 @@ export const worth = {
     emptyTitle: 'Nothing in this period',
     emptyText: 'Choose another period, or log what you spend and earn.',
     byMonth: 'Income against spending',
+    nothingLogged: 'Nothing logged',
     inAndOut: 'In {{income}} · Out {{spending}}',
     earlier: 'Show earlier months',
     byCurrency: 'Spending by currency',

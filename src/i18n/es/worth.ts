@@ -82,6 +82,7 @@ export const worth: typeof english = {
     emptyTitle: 'No hay nada en este periodo',
     emptyText: 'Elige otro periodo o registra lo que gastas y ganas.',
     byMonth: 'Ingresos frente a gastos',
+    nothingLogged: 'Sin registros',
     inAndOut: 'Entró {{income}} · Salió {{spending}}',
     earlier: 'Ver meses anteriores',
     byCurrency: 'Gastos por moneda',

@@ -30,7 +30,7 @@ function yearGroups(months: MonthLine[]): BarGroup[] {
 function MonthRow({ line }: { line: MonthLine }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const { month, income, spending } = line;
+  const { month, income, spending, isLogged } = line;
   const { currency } = income;
   const isPart = line.from > month.from || (line.to < month.to && line.to < today);
   const net = minor(income.amount - spending.amount);
@@ -45,7 +45,8 @@ function MonthRow({ line }: { line: MonthLine }): ReactNode {
         spending: format.money(spending.amount, currency),
       })}
       value={format.money(net, currency, { signed: true })}
-      valueTone={net > 0 ? 'money' : undefined}
+      valueTone={net > 0 && isLogged ? 'money' : undefined}
+      detail={isLogged ? undefined : t('worth.reports.nothingLogged')}
       onPress={() => drillDown(line, 'both')}
     />
   );
@@ -94,7 +95,7 @@ export function MonthView({ range }: ViewProps): ReactNode {
         <Figure
           label={t('worth.reports.net')}
           value={format.money(net, currency, { signed: true })}
-          tone={net < 0 ? 'danger' : 'money'}
+          tone={net < 0 ? 'danger' : months.some(({ isLogged }) => isLogged) ? 'money' : undefined}
         />
       </Card>
       <Card rows>

@@ -47,6 +47,8 @@ export async function categoryReport(db: Reader, asked: DayRange): Promise<Categ
 export interface MonthLine extends Omit<PeriodTotals, 'categories'> {
   /** The whole month, of which the range may hold only a part. */
   month: DayRange;
+  /** Without anything typed or imported, its figures are only what repeats posted. */
+  isLogged: boolean;
 }
 
 export interface MonthReport {
@@ -55,6 +57,10 @@ export interface MonthReport {
   income: Total;
   spending: Total;
 }
+
+const LOGGED = `select exists (select 1 from transactions where deleted_at is null
+    and day between value ->> 'from' and value ->> 'to' and source != 'repeat') as logged
+  from json_each(?)`;
 
 /** Income against spending. Null when there is nothing to report. */
 export async function monthReport(db: Reader, asked: DayRange): Promise<MonthReport | null> {
@@ -72,10 +78,11 @@ export async function monthReport(db: Reader, asked: DayRange): Promise<MonthRep
   ) {
     wholeMonths.push(month);
   }
-  const totals = await totalsOver(
-    db,
-    wholeMonths.map((month) => overlapOf(month, range)),
-  );
+  const ranges = wholeMonths.map((month) => overlapOf(month, range));
+  const [totals, logged] = await Promise.all([
+    totalsOver(db, ranges),
+    db.values<number>('logged', LOGGED, [JSON.stringify(ranges)]),
+  ]);
   if (totals.every(({ categories }) => categories.length === 0)) {
     return null;
   }
@@ -83,6 +90,7 @@ export async function monthReport(db: Reader, asked: DayRange): Promise<MonthRep
     months: totals.map(({ categories: _categories, ...line }, index) => ({
       ...line,
       month: wholeMonths[index] as DayRange,
+      isLogged: logged[index] === 1,
     })),
     income: sumTotals(
       baseCurrency,

@@ -143,3 +143,14 @@ test('a chart of any length has both its ends and a bounded number of ascending 
     { seed: 1 },
   );
 });
+
+test('a month with only what repeats posted is marked as not logged', async () => {
+  const app = await openTestApp();
+  const pay = { type: 'income', amount: 5000, accountId: CASH };
+  await app.act(addTransaction, { ...pay, day: '2026-12-25', source: 'repeat' });
+  await app.act(addTransaction, pay);
+  expect((await app.read(monthReport, ALL)).months).toMatchObject([
+    { isLogged: false },
+    { isLogged: true },
+  ]);
+});
