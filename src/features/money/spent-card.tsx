@@ -63,8 +63,9 @@ export function SpentCard(): ReactNode {
   const budgeted = budgets?.budgets.length ? budgets : null;
   const month = format.month(monthKeyOf(today, settings.monthStartDay));
   const latest = figures?.latest;
-  const latestText =
-    latest && joinParts(format.money(minor(-latest.amount), latest.currency), latest.note);
+  const latestText = latest
+    ? joinParts(format.money(minor(-latest.amount), latest.currency), latest.note)
+    : t((figures?.spending.amount ?? 0) > 0 ? 'money.stated.unlogged' : 'money.nothingSpent');
   return (
     <Card
       grow
@@ -80,7 +81,7 @@ export function SpentCard(): ReactNode {
         <AgainstBudget month={budgeted} allSpent={figures.spending.amount} />
       ) : (
         <Text variant="caption" numberOfLines={2}>
-          {figures ? (latestText ?? t('money.nothingSpent')) : NOTHING_YET}
+          {figures ? latestText : NOTHING_YET}
         </Text>
       )}
       {figures && <TotalNotes total={figures.spending} withDate={false} />}

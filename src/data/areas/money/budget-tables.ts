@@ -1,5 +1,5 @@
 import { amountIn, currency, day, owner, signedAmountIn } from '@/data/engine/schema/columns';
-import { flag, optional, table, together } from '@/data/engine/schema/table';
+import { flag, oneOf, optional, table, together } from '@/data/engine/schema/table';
 
 export const budgetTables = {
   budgets: table({ categoryId: owner('categories') }),
@@ -12,6 +12,8 @@ export const budgetTables = {
     ...together({ amount: amountIn('currency'), currency }),
     rollover: flag(),
     onlyThisMonth: flag(),
+    /** Set when the user changed just that one. The other is as the limit before has it. */
+    changes: optional(oneOf(['amount', 'rollover'])),
   }),
   /** What joins a budget's rollover on a day, from a category that was merged into it. */
   budget_carries: table({

@@ -22,6 +22,15 @@ export function isSameAllowance(first: Allowance, second: Allowance): boolean {
   );
 }
 
+/** Which of the two differs, if just one does. The currency goes with the amount. */
+export function soleChange(before: Allowance, after: Allowance): 'amount' | 'rollover' | null {
+  const keepsAmount = before.amount === after.amount && before.currency === after.currency;
+  if (keepsAmount === (before.rollover === after.rollover)) {
+    return null;
+  }
+  return keepsAmount ? 'rollover' : 'amount';
+}
+
 /** Oldest first. On one day, a limit for that month alone overrides the usual one. */
 export function compareLimits(first: Limit, second: Limit): number {
   return (

@@ -4,7 +4,7 @@ import { requireEditable, requireSlot } from '@/data/areas/plans/limits';
 import type { Change } from '@/data/engine/store/change';
 import { addMonths } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
-import { compareLimits, historyOf, isSameAllowance } from '@/domain/money/budgets/limits';
+import { historyOf, isSameAllowance, soleChange } from '@/domain/money/budgets/limits';
 import { budgetIdOf, monthKeyOf, termsIn } from '@/domain/money/budgets/terms';
 import type { Currency } from '@/domain/money/currency';
 import { refuseField } from '@/domain/refusal';
@@ -22,6 +22,14 @@ export interface LimitInput {
 }
 
 const limitSchema = v.object({ amount: amountRule, currency: currencyRule });
+
+async function discardParts(change: Change, id: string): Promise<void> {
+  for (const table of ['budget_limits', 'budget_carries'] as const) {
+    for (const row of await change.rows(table, { where: 'budget_id = ?', args: [id] })) {
+      change.discard(table, row);
+    }
+  }
+}
 
 /** Starts with the current month. Returns the budget's id, which is made from the category's. */
 export async function createBudget(
@@ -41,6 +49,8 @@ export async function createBudget(
   }
   const limit = validate(limitSchema, { amount: input.amount, currency });
   await requireSlot(change, 'budgets');
+  // Another device may have changed an earlier budget after this one deleted it.
+  await discardParts(change, id);
   await change.put('budgets', id, { categoryId, createdAt: change.now });
   await putLimit(change, id, { ...limit, fromDay: change.today, rollover });
   return id;
@@ -71,18 +81,22 @@ export async function editBudget(
   if (affected.every((terms) => terms && isSameAllowance(terms, limit))) {
     return;
   }
-  const fresh = { ...limit, fromDay: today, onlyThisMonth };
-  for (const later of limits.filter((old) => !onlyThisMonth && compareLimits(old, fresh) > 0)) {
-    change.discard('budget_limits', later);
+  if (onlyThisMonth) {
+    return putLimit(change, id, { ...limit, fromDay: today, onlyThisMonth });
   }
-  await putLimit(change, id, fresh);
+  // Naming the one thing that changed lets another device's change of the other stand.
+  const usual = limits.findLast((old) => !old.onlyThisMonth && old.fromDay <= today);
+  const changes = usual ? soleChange(usual, limit) : null;
+  for (const old of limits) {
+    const isOverridden = old.fromDay === today && (old.onlyThisMonth || changes === null);
+    if (isOverridden || old.fromDay > today) {
+      change.discard('budget_limits', old);
+    }
+  }
+  await putLimit(change, id, { ...limit, fromDay: today, changes });
 }
 
 export async function deleteBudget(change: Change, id: string): Promise<void> {
   await change.remove('budgets', id);
-  for (const table of ['budget_limits', 'budget_carries'] as const) {
-    for (const row of await change.rows(table, { where: 'budget_id = ?', args: [id] })) {
-      change.discard(table, row);
-    }
-  }
+  await discardParts(change, id);
 }

@@ -4,6 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { storeRateFiles } from '@/data/areas/rates/fetched';
 import { setManualRate } from '@/data/areas/rates/manual';
 import { updateSettings } from '@/data/areas/settings/actions';
+import { MemoryVault } from '@/data/testing/memory-vault';
 import { openTestApp } from '@/data/testing/test-app';
 import { addDays, addMonths } from '@/domain/calendar/days';
 import { monthKeyOf, monthNamed, perDay, standingOf } from '@/domain/money/budgets/terms';
@@ -301,3 +302,19 @@ test('rollover turned off for only this month is on again the next', async () =>
   await app.openOn('2027-03-06');
   expect(await first(app)).toMatchObject({ rollover: true, onlyThisMonth: false });
 });
+
+test.each(['2027-01-06', '2027-01-08'])(
+  'a new limit on one device and rollover on another, on %s, both hold',
+  async (day) => {
+    const [phone, tablet, vault] = [await openTestApp(), await openTestApp(), new MemoryVault()];
+    const id = await phone.act(createBudget, { categoryId: FOOD, amount: 300 });
+    await vault.sync(phone);
+    await vault.sync(tablet);
+    await phone.act(editBudget, id, { amount: 500 });
+    await tablet.openOn(day);
+    await tablet.act(editBudget, id, { rollover: true });
+    await vault.sync(phone);
+    await vault.sync(tablet);
+    expect(await first(tablet)).toMatchObject({ limit: 500, rollover: true });
+  },
+);

@@ -17,7 +17,10 @@ export async function limitsByBudget(db: Reader): Promise<Map<string, StoredLimi
   }));
   const groups = new Map<string, StoredLimit[]>();
   for (const limit of limits.sort(compareLimits)) {
-    addToGroup(groups, limit.budgetId, limit);
+    const usual = groups.get(limit.budgetId)?.findLast(({ onlyThisMonth }) => !onlyThisMonth);
+    const { amount, currency } = (limit.changes === 'rollover' && usual) || limit;
+    const { rollover } = (limit.changes === 'amount' && usual) || limit;
+    addToGroup(groups, limit.budgetId, { ...limit, amount, currency, rollover });
   }
   return groups;
 }
@@ -29,11 +32,11 @@ export async function limitsOf(db: Reader, budgetId: string): Promise<StoredLimi
 export async function putLimit(
   change: Change,
   budgetId: string,
-  limit: Omit<Limit, 'onlyThisMonth'> & Partial<Limit>,
+  limit: Omit<Limit, 'onlyThisMonth'> & Partial<Pick<StoredLimit, 'onlyThisMonth' | 'changes'>>,
 ): Promise<void> {
-  const { fromDay, amount, currency, rollover, onlyThisMonth = false } = limit;
-  const id = `${budgetId}.${fromDay}${onlyThisMonth ? '.only' : ''}`;
-  const values = { budgetId, fromDay, amount, currency, rollover, onlyThisMonth };
+  const { fromDay, amount, currency, rollover, onlyThisMonth = false, changes = null } = limit;
+  const id = [budgetId, fromDay, onlyThisMonth ? 'only' : (changes ?? 'usual')].join('.');
+  const values = { budgetId, fromDay, amount, currency, rollover, onlyThisMonth, changes };
   await change.put('budget_limits', id, values);
 }
 

@@ -53,7 +53,7 @@ async function addLimitsTo(
       fromDay,
     );
     if (usual) {
-      await putLimit(change, heirId, { ...usual, fromDay });
+      await putLimit(change, heirId, { ...usual, fromDay, changes: null });
     }
     if (current && !(usual && isSameAllowance(usual, current))) {
       await putLimit(change, heirId, { ...current, fromDay, onlyThisMonth: true });
