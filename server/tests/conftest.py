@@ -7,8 +7,9 @@ from http.server import ThreadingHTTPServer
 
 import pytest
 from aiosmtpd.controller import Controller
+from fake_stripe import WEBHOOK_SECRET, FakeStripe
 from harness import APP_ORIGIN, Database, Person, environment, free_port, serving, wait_for
-from outside import WEBHOOK_SECRET, FakeStripe, Mailbox, OutsideHandler
+from outside import Mailbox, OutsideHandler
 
 from money_habits_server import schema
 from money_habits_server.database import open_pool
@@ -96,6 +97,7 @@ def _start_afresh(database, redis, outside):
     outside.stripe = FakeStripe()
     outside.rates = (404, {})
     outside.mailbox.messages.clear()
+    outside.mailbox.is_busy = False
 
 
 @pytest.fixture
@@ -106,3 +108,9 @@ def ana(api):
 @pytest.fixture
 def ben(api):
     return Person(api, "ben")
+
+
+@pytest.fixture
+def confirmed(ana, database):
+    """Ana's address is confirmed, so she can start a trial."""
+    database.execute("UPDATE users SET email_status = 'confirmed' WHERE id = $1", ana.id)

@@ -119,6 +119,7 @@ class Database:
         self.execute(
             f"""
             DELETE FROM league_seats;
+            UPDATE earlier_league_results SET week_start = week_start - {7 * weeks};
             UPDATE xp_events SET earned_at = earned_at - interval '{weeks} weeks';
             UPDATE league_memberships SET week_start = week_start - {7 * weeks},
                                           result_week_start = result_week_start - {7 * weeks}

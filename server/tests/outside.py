@@ -1,112 +1,80 @@
-"""Local stand-ins for Stripe, a source of rates and a mail server."""
+"""Local stand-ins for what lies outside the server."""
 
 import email
 import email.policy
 import json
-import time
+import re
+import socket
+import threading
+from contextlib import suppress
 from http.server import BaseHTTPRequestHandler
-from urllib.parse import parse_qsl
-from uuid import uuid4
-
-import stripe
-
-WEBHOOK_SECRET = "whsec_for_tests"
-DAY = 86400
+from urllib.parse import parse_qsl, urlsplit
 
 
 class Mailbox:
     def __init__(self):
         self.messages = []
+        self.is_busy = False
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        if self.is_busy:
+            return "451 Try again later"
         if "full@example.com" in envelope.rcpt_tos:
             return "552 The mailbox of full@example.com is full"
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
         return "250 OK"
 
-
-class FakeStripe:
-    """Objects carry the fields, and the names, of the official library's types."""
-
-    def __init__(self, pages_url="https://checkout.example.com"):
-        self.pages_url = pages_url
-        self.objects = {}
-        self.is_down = False
-
-    def answer(self, method, path, form):
-        if self.is_down:
-            return 500, {"error": {"type": "api_error", "message": "Down"}}
-        if path == "/v1/checkout/sessions":
-            return 200, self._create_checkout(form)
-        found = self.objects.get(path.removesuffix("/expire").rsplit("/", 1)[1])
-        if found is None:
-            return 404, {"error": {"type": "invalid_request_error", "code": "resource_missing"}}
-        if method != "GET" and found["status"] in ("canceled", "complete"):
-            return 400, {"error": {"type": "invalid_request_error", "message": "Not possible"}}
-        if path.endswith("/expire"):
-            found["status"] = "expired"
-        elif method == "DELETE":
-            found["status"] = "canceled"
-        elif method == "POST":
-            found["cancel_at_period_end"] = form["cancel_at_period_end"].lower() == "true"
-        return 200, found
-
-    def _create_checkout(self, form):
-        checkout_id = f"cs_{uuid4().hex}"
-        self.objects[checkout_id] = {
-            "id": checkout_id,
-            "object": "checkout.session",
-            "status": "open",
-            "subscription": None,
-            "url": f"{self.pages_url}/{checkout_id}",
-            "metadata": {"money_habits_user_id": form["metadata[money_habits_user_id]"]},
-            "form": form,
-        }
-        return self.objects[checkout_id]
-
-    def checkout_at(self, url):
-        return self.objects[url.rsplit("/", 1)[1]]
-
-    def pay(self, checkout):
-        assert checkout["status"] == "open"
-        form = checkout["form"]
-        now = int(time.time())
-        interval = form["line_items[0][price_data][recurring][interval]"]
-        item = {
-            "object": "subscription_item",
-            "current_period_start": now,
-            "current_period_end": now + (365 if interval == "year" else 30) * DAY,
-            "price": {"object": "price", "recurring": {"interval": interval}},
-        }
-        owner = form["subscription_data[metadata][money_habits_user_id]"]
-        subscription = {
-            "id": f"sub_{uuid4().hex}",
-            "object": "subscription",
-            "status": "active",
-            "cancel_at": None,
-            "cancel_at_period_end": False,
-            "metadata": {"money_habits_user_id": owner},
-            "items": {"object": "list", "data": [item]},
-        }
-        self.objects[subscription["id"]] = subscription
-        checkout.update(status="complete", subscription=subscription["id"])
-        return subscription
+    def take_code(self, address):
+        message = self.messages.pop()
+        assert message["To"] == address
+        return re.search(r"\d{8}", message.get_content())[0]
 
 
-def signed_event(subject, secret=WEBHOOK_SECRET, age=0):
-    payload = json.dumps({"id": "evt_1", "object": "event", "data": {"object": subject}})
-    timestamp = int(time.time()) - age
-    signature = stripe.WebhookSignature._compute_signature(f"{timestamp}.{payload}", secret)
-    return {"content": payload, "headers": {"Stripe-Signature": f"t={timestamp},v1={signature}"}}
+class Relay:
+    """Stands between a process and one of the tests' own stores, so that the link can be cut."""
+
+    def __init__(self, url):
+        parts = urlsplit(url)
+        self._target = (parts.hostname, parts.port)
+        self._listener = socket.create_server(("127.0.0.1", 0))
+        self._sockets = []
+        self.is_up = True
+        self.url = url.replace(f":{parts.port}/", f":{self._listener.getsockname()[1]}/")
+        threading.Thread(target=self._accept, daemon=True).start()
+
+    def _accept(self):
+        while True:
+            caller, _ = self._listener.accept()
+            if not self.is_up:
+                caller.close()
+                continue
+            store = socket.create_connection(self._target)
+            self._sockets += [caller, store]
+            for ends in ((caller, store), (store, caller)):
+                threading.Thread(target=self._copy, args=ends, daemon=True).start()
+
+    def _copy(self, source, sink):
+        with suppress(OSError):
+            while data := source.recv(65536):
+                sink.sendall(data)
+            sink.shutdown(socket.SHUT_RDWR)
+
+    def cut(self):
+        self.is_up = False
+        for each in self._sockets:
+            with suppress(OSError):
+                each.shutdown(socket.SHUT_RDWR)
 
 
 class OutsideHandler(BaseHTTPRequestHandler):
     def reply(self):
-        form = dict(parse_qsl(self.rfile.read(int(self.headers["Content-Length"] or 0)).decode()))
+        address = urlsplit(self.path)
+        sent = self.rfile.read(int(self.headers["Content-Length"] or 0)).decode()
+        form = dict(parse_qsl(address.query) + parse_qsl(sent))
         if self.path == "/rates":
             status, body = self.server.rates
         else:
-            status, body = self.server.stripe.answer(self.command, self.path, form)
+            status, body = self.server.stripe.answer(self.command, address.path, form)
         content = body if isinstance(body, bytes) else json.dumps(body).encode()
         self.send_response(status)
         self.send_header("Content-Length", str(len(content)))

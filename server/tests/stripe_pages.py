@@ -5,7 +5,8 @@ from contextlib import suppress
 from http.server import ThreadingHTTPServer
 
 import httpx
-from outside import FakeStripe, OutsideHandler, signed_event
+from fake_stripe import FakeStripe, signed_event
+from outside import OutsideHandler
 
 
 class PagesHandler(OutsideHandler):

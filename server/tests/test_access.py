@@ -28,6 +28,7 @@ def test_only_these_routes_are_public():
         "getOffer",
         "receiveStripeEvent",
         "refreshTokens",
+        "requestClaim",
         "requestPasswordReset",
         "signIn",
         "signOut",
@@ -56,11 +57,12 @@ def test_every_private_route_refuses_a_bad_token(api, ana, ben, fault):
     }[fault]
     headers = {"Authorization": f"Bearer {token}"} if token else {}
     for method, path in PRIVATE.values():
-        url = path.format(userId=ben.id, vaultId=uuid4(), sequence=1)
+        url = path.format(userId=ben.id, deviceId=uuid4(), vaultId=uuid4(), sequence=1)
         response = api.request(method, url, headers=headers)
         assert (response.status_code, refusal(response)) == (401, "unauthorized"), path
 
 
+@pytest.mark.usefixtures("confirmed")
 def test_no_route_reads_or_changes_another_accounts_data(api, ana, ben, database):
     ana.befriend(ben)
     ben.call("POST", f"/friends/{ana.id}/nudge")
@@ -72,6 +74,7 @@ def test_no_route_reads_or_changes_another_accounts_data(api, ana, ben, database
     ana.call("PUT", f"/vault/{vault_id}/batches/1", b"anas sealed batch")
     database.age_leagues()
     week = ana.get("/league")["result"]["weekStart"]
+    device_id = ana.get("/me/devices")[0]["id"]
     eve = Person(api, "eve")
 
     def rows_of_others():
@@ -83,6 +86,9 @@ def test_no_route_reads_or_changes_another_accounts_data(api, ana, ben, database
     bodies = {
         "changeHandle": {"handle": "Ana"},
         "changePassword": {"currentPassword": PASSWORD, "newPassword": "eve's own password"},
+        "changeEmail": {"email": ana.email, "currentPassword": PASSWORD, "language": "en"},
+        "requestEmailCode": {"language": "en"},
+        "confirmEmail": {"code": "12345678"},
         "startCheckout": {"period": "monthly"},
         "uploadXp": {"events": [event | {"revision": 2, "voided": True}]},
         "switchLeagues": {"enabled": False},
@@ -100,9 +106,11 @@ def test_no_route_reads_or_changes_another_accounts_data(api, ana, ben, database
     # Twice, so that each route is also tried once Eve holds a vault with the same id.
     for name in [*(name for name in PRIVATE if name != "deleteAccount")] * 2 + ["deleteAccount"]:
         method, path = PRIVATE[name]
-        url = path.format(userId=ana.id, vaultId=vault_id, sequence=2) + "?since=0&handle=ana"
+        ids = {"userId": ana.id, "vaultId": vault_id, "deviceId": device_id, "sequence": 2}
+        url = path.format(**ids) + "?since=0&handle=ana"
         response = eve.send(method, url, bodies.get(name))
-        assert response.status_code not in (400, 401, 500), name
+        assert response.status_code not in (401, 500), name
+        assert "invalid_request" not in response.text, name
         for private in (ana.email, "anasKeyCheck", "anas sealed", '"totalXp":37', str(ben.id)):
             assert private not in response.text, name
         assert rows_of_others() == before, name

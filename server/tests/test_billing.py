@@ -1,12 +1,13 @@
-import time
 from datetime import datetime, timedelta
 from functools import partial
 
 import pytest
+from fake_stripe import signed_event
 from harness import APP_ORIGIN, at_once, refusal, run_command
-from outside import DAY, signed_event
 
 from money_habits_server import jobs
+
+pytestmark = pytest.mark.usefixtures("confirmed")
 
 
 @pytest.fixture
@@ -40,7 +41,7 @@ def subscribe(person, stripe):
 def end_periods(database, ago):
     database.execute(
         f"""
-        UPDATE subscriptions SET ends_at = now() - interval '{ago}';
+        UPDATE subscriptions SET ends_at = now() - interval '{ago}', starts_at = '2020-01-01';
         UPDATE profiles SET plan_ends_at = now() - interval '{ago}' WHERE plan <> 'free'
         """
     )
@@ -61,6 +62,7 @@ def test_a_cancelled_trial_runs_to_its_end_and_cannot_be_had_again(ana, database
     ana.call("POST", "/billing/trial")
     cancelled = ana.call("POST", "/billing/cancel")
     assert (cancelled["name"], cancelled["cancelled"]) == ("trial", True)
+    assert not ana.call("POST", "/billing/resume")["cancelled"]
     jobs.end_lapsed_plans()
     assert database.value("SELECT plan FROM profiles") == "trial"
     end_periods(database, "1 second")
@@ -80,18 +82,21 @@ def test_the_operator_grants_and_ends_pro(ana):
     assert (missing.returncode, "No account" in missing.stderr) == (1, True)
 
 
-def test_only_a_signed_webhook_activates_a_checkout(api, ana, stripe):
+def test_only_a_signed_webhook_activates_a_checkout(api, ana, stripe, database):
     checkout = open_checkout(ana, stripe, period="yearly")
     offer = api.get("/billing/offer").json()
-    assert checkout["form"]["line_items[0][price_data][unit_amount]"] == str(offer["yearlyPrice"])
-    assert ana.email not in str(checkout["form"])
+    assert stripe.forms[checkout["id"]]["line_items[0][price_data][unit_amount]"] == str(
+        offer["yearlyPrice"]
+    )
+    assert ana.email not in str(stripe.forms[checkout["id"]])
     stripe.pay(checkout)
     assert refusal(notify(api, checkout, secret="whsec_other")) == "invalid_signature"
     assert refusal(notify(api, checkout, age=3600)) == "invalid_signature"
     assert refusal(api.post("/billing/stripe-webhook", json=checkout)) == "invalid_signature"
     assert ana.refusal("PUT", "/me/handle", {"handle": "Ana", "plan": "pro"}) == "invalid_request"
-    assert plan(ana)["name"] == "free"
+    assert database.value("SELECT plan FROM profiles") == "free"
     assert notify(api, checkout).status_code == 204
+    assert database.value("SELECT plan FROM profiles") == "pro"
     assert [plan(ana)[key] for key in ("name", "period", "renews")] == ["pro", "yearly", True]
     assert ana.refusal("POST", "/billing/checkout", {"period": "monthly"}) == "already_subscribed"
 
@@ -127,15 +132,99 @@ def test_cancelling_keeps_access_to_the_end_of_the_period(ana, stripe, database)
     cancelled = ana.call("POST", "/billing/cancel")
     assert (cancelled["name"], cancelled["renews"], time_left(cancelled).days) == ("pro", False, 29)
     assert subscription["cancel_at_period_end"]
+    subscription["status"] = "canceled"
     end_periods(database, "1 second")
     assert plan(ana)["name"] == "free"
+    assert ana.refusal("POST", "/billing/resume") == "nothing_to_resume"
+
+
+def test_a_payment_whose_webhook_was_lost_is_found_by_a_look_or_by_the_job(
+    ana, ben, stripe, database
+):
+    checkout = open_checkout(ana, stripe)
+    assert (plan(ana)["name"], checkout["status"]) == ("free", "open")
+    stripe.pay(checkout)
+    stripe.pay(open_checkout(ben, stripe))
+    assert ana.get("/billing/plan")["name"] == "pro"
+    jobs.find_payments()
+    assert database.rows("SELECT plan, stripe_checkout_id FROM profiles") == [("pro", None)] * 2
+
+
+@pytest.mark.parametrize(("days_left", "free_days"), [(6.5, 6), (0.5, 2)])
+def test_buying_during_the_trial_loses_no_day_and_a_cancellation_can_be_taken_back(
+    ana, stripe, database, days_left, free_days
+):
+    ana.call("POST", "/billing/trial")
+    end_periods(database, f"{-days_left} days")
+    subscription = subscribe(ana, stripe)
+    assert (plan(ana)["name"], time_left(plan(ana)).days) == ("pro", free_days)
+    cancelled = ana.call("POST", "/billing/cancel")
+    assert (cancelled["cancelled"], time_left(cancelled).days) == (True, free_days)
+    resumed = ana.call("POST", "/billing/resume")
+    assert (resumed["renews"], subscription["cancel_at_period_end"]) == (True, False)
+
+
+def test_a_renewal_keeps_pro_while_its_invoice_is_drafted_and_extends_it_once_paid(
+    api, ana, stripe
+):
+    subscription = subscribe(ana, stripe)
+    stripe.renew(subscription, days_ago=0.01, invoice_status="draft")
+    notify(api, subscription).raise_for_status()
+    assert (plan(ana)["name"], time_left(plan(ana)).days) == ("pro", -1)
+    stripe.invoice_of(subscription)["status"] = "paid"
+    jobs.find_payments()
+    assert (plan(ana)["renews"], time_left(plan(ana)).days) == (True, 29)
+
+
+@pytest.mark.parametrize(("outcome", "name"), [("paid", "pro"), ("void", "free")])
+def test_a_delayed_payment_gives_pro_only_once_it_has_arrived(api, ana, stripe, outcome, name):
+    subscription = stripe.pay(open_checkout(ana, stripe), invoice_status="open")
+    notify(api, subscription).raise_for_status()
+    assert (plan(ana)["name"], plan(ana)["renewalUnpaid"]) == ("free", True)
+    assert ana.refusal("POST", "/billing/checkout", {"period": "monthly"}) == "payment_pending"
+    stripe.invoice_of(subscription)["status"] = outcome
+    notify(api, {"object": "invoice", "parent": {"subscription_details": about(subscription)}})
+    assert (subscription["status"], plan(ana)["name"]) == ("active", name)
+    assert ana.send("POST", "/billing/checkout", {"period": "monthly"}).is_success == (
+        name == "free"
+    )
+
+
+def about(subscription):
+    return {"subscription": subscription["id"], "metadata": subscription["metadata"]}
+
+
+def test_a_subscription_that_stripe_no_longer_knows_runs_out_and_blocks_nothing(
+    api, ana, ben, stripe, database
+):
+    subscription = subscribe(ana, stripe)
+    subscribe(ben, stripe)
+    stripe.objects.clear()
+    assert ana.call("POST", "/billing/cancel")["name"] == "pro"
+    assert ana.refusal("POST", "/billing/resume") == "nothing_to_resume"
+    assert notify(api, subscription).status_code == 204
+    end_periods(database, "1 hour")
+    jobs.end_lapsed_plans()
+    assert database.rows("SELECT plan FROM profiles") == [("free",)] * 2
+    assert open_checkout(ben, stripe)["status"] == "open"
+
+
+def test_a_stripe_that_hangs_is_blamed_before_the_app_stops_waiting(ana, stripe):
+    open_checkout(ana, stripe)
+    stripe.hangs = True
+    try:
+        assert plan(ana)["name"] == "free"
+        form = {"period": "monthly"}
+        reply = ana.api.post("/billing/checkout", json=form, headers=ana.headers, timeout=15)
+    finally:
+        stripe.hangs = False
+    assert refusal(reply) == "payment_provider_unavailable"
 
 
 def test_the_job_finds_a_renewal_whose_webhook_was_lost(ana, ben, stripe, database):
     subscribe(ana, stripe)
     failed = subscribe(ben, stripe)
-    failed["status"] = "past_due"
-    failed["items"]["data"][0]["current_period_start"] = int(time.time()) - 2 * DAY
+    stripe.renew(failed, days_ago=2, status="past_due", invoice_status="open")
     end_periods(database, "1 hour")
     assert plan(ana)["name"] == "pro"
     end_periods(database, "2 days")
@@ -148,8 +237,7 @@ def test_the_job_finds_a_renewal_whose_webhook_was_lost(ana, ben, stripe, databa
 @pytest.mark.parametrize(("days_overdue", "name"), [(0.5, "pro"), (2, "free")])
 def test_cancelling_stops_the_retries_of_a_failed_renewal(api, ana, stripe, days_overdue, name):
     failed = subscribe(ana, stripe)
-    failed["status"] = "past_due"
-    failed["items"]["data"][0]["current_period_start"] = int(time.time() - days_overdue * DAY)
+    stripe.renew(failed, days_ago=days_overdue, status="past_due", invoice_status="open")
     notify(api, failed).raise_for_status()
     assert (plan(ana)["name"], plan(ana)["renewalUnpaid"]) == (name, name == "free")
     cancelled = ana.call("POST", "/billing/cancel")
@@ -160,7 +248,7 @@ def test_two_checkouts_cannot_both_be_paid(ana, stripe):
     first = open_checkout(ana, stripe)
     second = open_checkout(ana, stripe)
     assert first["status"] == "expired"
-    assert second["form"]["success_url"] == f"{APP_ORIGIN}/checkout-done.html"
+    assert stripe.forms[second["id"]]["success_url"] == f"{APP_ORIGIN}/checkout-done.html"
     stripe.pay(second)
     assert ana.refusal("POST", "/billing/checkout", {"period": "monthly"}) == "already_subscribed"
     assert plan(ana)["name"] == "pro"

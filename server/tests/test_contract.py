@@ -31,8 +31,9 @@ def test_schemathesis_finds_no_server_error_and_no_reply_outside_the_contract(
             f"--url={api.base_url}",
             f"--header=Authorization: {ana.headers['Authorization']}",
             "--checks=not_a_server_error,content_type_conformance,response_schema_conformance",
-            # It would end the session that every other operation is tried with.
+            # These would end the session that every other operation is tried with.
             "--exclude-operation-id=deleteAccount",
+            "--exclude-operation-id=signOutDevice",
             "--phases=coverage,fuzzing",
             f"--max-examples={os.environ.get('FUZZ_EXAMPLES', '15')}",
             "--generation-deterministic",

@@ -117,6 +117,19 @@ def test_streak_and_activity_go_by_the_friends_own_day(ana, ben, local_hour):
     assert seen_after(midnight) == (12, True)
 
 
+def test_a_second_device_with_no_habits_leaves_the_streak_standing(ana, ben):
+    def seen_after(tokens, length):
+        ben.tokens = tokens
+        streak = {"length": length, "frequency": "daily", "utcOffsetMinutes": 0}
+        ben.call("PUT", "/me/streak", streak | {"holdsUntil": "2999-01-01" if length else None})
+        return ana.get("/friends")["friends"][0]["streak"]
+
+    ana.befriend(ben)
+    phone, tablet = ben.tokens, ben.sign_in().json()["tokens"]
+    steps = [(phone, 12), (tablet, 0), (phone, 11), (tablet, 12), (tablet, 0)]
+    assert [seen_after(*step) for step in steps] == [12, 12, 11, 12, 0]
+
+
 def test_the_list_of_friends_has_a_limit(ana, ben, database):
     database.seat_members(500)
     database.execute(

@@ -101,7 +101,7 @@ def test_the_close_catches_up_and_a_returner_keeps_their_tier(ana, database):
     database.age_leagues(weeks=3)
     close(database)
     database.age_leagues()
-    assert (table(ana), ana.get("/league")["result"]["weeklyXp"]) == ([], 0)
+    assert table(ana) == []
     ana.upload(xp_event())
     assert (ana.get("/league")["tier"], table(ana)) == (2, [("Ana", 5, "up")])
 
@@ -111,16 +111,55 @@ def test_switching_leagues_off_hides_the_member_and_keeps_their_xp(ana, ben, dat
     ben.upload(xp_event(10))
     assert ana.call("PUT", "/league/enabled", {"enabled": False})["members"] == []
     ana.upload(xp_event(5))
-    assert table(ben) == [("ben", 10, "up")]
+    assert table(ben) == [("ben", 10, "stay")]
     ana.call("PUT", "/league/enabled", {"enabled": True})
     assert table(ben) == [("Ana", 25, "up"), ("ben", 10, "stay")]
     ana.call("PUT", "/league/enabled", {"enabled": False})
     database.age_leagues()
     close(database)
     ana.upload(xp_event(5))
-    standing = ana.get("/league")
-    assert (standing["tier"], standing["result"], ben.get("/league")["tier"]) == (1, None, 2)
+    assert (ana.get("/league")["tier"], ben.get("/league")["tier"]) == (2, 1)
     assert ana.call("PUT", "/league/enabled", {"enabled": True})["members"][0]["weeklyXp"] == 5
+
+
+def test_switching_off_just_before_the_close_does_not_escape_relegation(api, ana, ben, database):
+    cam = Person(api, "cam")
+    database.execute("UPDATE league_memberships SET tier = 3")
+    for person, amount in ((ana, 5), (ben, 10), (cam, 20)):
+        person.upload(xp_event(amount))
+    ana.call("PUT", "/league/enabled", {"enabled": False})
+    database.age_leagues()
+    standing = ana.get("/league")
+    assert (standing["tier"], standing["result"]["outcome"], standing["members"]) == (2, "down", [])
+
+
+def test_a_promotion_and_the_week_away_after_it_are_both_told_in_order(ana, database):
+    ana.upload(xp_event())
+    database.age_leagues()
+    close(database)
+    database.seat_members(2, tier=2)
+    database.execute(
+        """
+        UPDATE league_memberships SET week_start = week_start + 7, seat = seat + 1
+        WHERE weekly_xp > 0
+        """
+    )
+    database.age_leagues()
+    close(database)
+    told = []
+    while result := ana.get("/league")["result"]:
+        told.append((result["outcome"], result["toTier"]))
+        ana.call("POST", "/league/result/seen", {"weekStart": result["weekStart"]})
+    assert told == [("up", 2), ("down", 1)]
+
+
+def test_a_block_either_way_takes_away_the_offer_of_friendship(ana, ben):
+    ana.upload(xp_event())
+    ben.upload(xp_event())
+    assert ana.get("/league")["cannotAdd"] == []
+    ana.call("PUT", f"/blocks/{ben.id}")
+    assert ana.get("/league")["cannotAdd"] == [str(ben.id)]
+    assert ben.get("/league")["cannotAdd"] == [str(ana.id)]
 
 
 def test_concurrent_joins_through_two_processes_never_overfill_a_group(apis):

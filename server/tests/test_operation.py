@@ -1,7 +1,21 @@
 """What an operator relies on: settings, health, limits and logs."""
 
+import os
+
 import pytest
-from harness import APP_ORIGIN, Person, free_port, refusal, run_command, serving, wait_for
+from harness import (
+    APP_ORIGIN,
+    PASSWORD,
+    Person,
+    free_port,
+    refusal,
+    run_command,
+    running,
+    serving,
+    wait_for,
+    wait_until,
+)
+from outside import Relay
 
 
 def test_there_is_no_default_secret_and_a_weak_one_is_not_echoed():
@@ -42,6 +56,9 @@ def test_without_keys_the_trial_works_and_purchase_is_not_set_up(plain_api):
     assert ana.call("POST", "/billing/trial")["name"] == "trial"
     reset = {"email": ana.email, "language": "en"}
     assert ana.refusal("POST", "/auth/password-reset", reset) == "mail_not_set_up"
+    move = {"email": "new@example.com", "currentPassword": PASSWORD, "language": "en"}
+    assert ana.call("PUT", "/me/email", move) == {"awaitsCode": False}
+    assert ana.get("/me")["email"] == "new@example.com"
 
 
 def test_each_account_has_a_ceiling_on_requests(plain_api, ana, ben):
@@ -94,10 +111,39 @@ def test_only_the_apps_origins_may_call_from_a_browser(api):
 
 
 def test_health_tells_a_live_process_from_a_working_one(api, log_file):
-    assert api.get("/health").json() == {"status": "ok"}
+    assert api.get("/health").json() == {"status": "ok", "worker": "down"}
     with serving(log_file, DATABASE_URL=f"postgresql://app@127.0.0.1:{free_port()}/app") as cut_off:
         response = wait_for(cut_off).get("/health")
     assert (response.status_code, refusal(response)) == (503, "unavailable")
+
+
+def test_right_passwords_during_a_database_outage_lock_nobody_out(ana, log_file):
+    postgres = Relay(os.environ["MONEY_HABITS_DATABASE_URL"])
+    postgres.cut()
+    with serving(log_file, DATABASE_URL=postgres.url) as api:
+        ana.api = wait_for(api)
+        assert {refusal(ana.sign_in()) for _ in range(12)} == {"unavailable"}
+        postgres.is_up = True
+        assert ana.sign_in().is_success
+
+
+def test_the_worker_carries_on_after_redis_drops_during_a_job(api, database, redis, tmp_path):
+    def open_weeks():
+        return database.value("SELECT count(*) FROM league_memberships WHERE result_rank IS NULL")
+
+    relay, log = Relay(os.environ["MONEY_HABITS_REDIS_URL"]), tmp_path / "worker.log"
+    database.seat_members(3)
+    with running(log, "worker", REDIS_URL=relay.url) as worker:
+        with database.holding("SELECT FROM league_memberships FOR UPDATE"):
+            wait_until(lambda: database.value("SELECT count(*) FROM pg_locks WHERE NOT granted"))
+            relay.cut()
+        wait_until(lambda: "The worker could not reach Redis" in log.read_text())
+        redis.flushdb()
+        assert api.get("/health").json()["worker"] == "down"
+        database.seat_members(3, tier=8)
+        relay.is_up = True
+        wait_until(lambda: open_weeks() == 0)
+        assert (worker.poll(), api.get("/health").json()["worker"]) == (None, "ok")
 
 
 def test_logs_name_nobody_even_when_a_query_fails(ana, ben, database, log_file):

@@ -7,6 +7,7 @@ import pytest
 from harness import wait_until
 
 
+@pytest.mark.usefixtures("confirmed")
 @pytest.mark.parametrize(
     ("write", "read"),
     [

@@ -7,6 +7,7 @@ from litestar.datastructures import CacheControlHeader
 
 from money_habits_server import health
 from money_habits_server.access import Call, limit_by_address, require_session
+from money_habits_server.accounts import auth_routes as auth
 from money_habits_server.accounts import routes as accounts
 from money_habits_server.billing import routes as billing
 from money_habits_server.errors import reply_with_error
@@ -27,7 +28,7 @@ def build_routers() -> list[Router]:
         guards=[limit_by_address],
         route_handlers=[
             *health.public_routes,
-            *accounts.public_routes,
+            *auth.public_routes,
             *billing.public_routes,
             *rates.public_routes,
         ],
@@ -61,6 +62,7 @@ def create_app() -> Litestar:
         allow_origins=settings.app_origins,
         allow_headers=["Authorization", "Content-Type"],
         expose_headers=["Retry-After", *vault.PAGE_HEADERS],
+        allow_credentials=True,
         max_age=7200,
     )
     return Litestar(

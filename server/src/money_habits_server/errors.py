@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     UNAUTHORIZED = "unauthorized", 401
     INVALID_CREDENTIALS = "invalid_credentials", 403
     WRONG_PASSWORD = "wrong_password", 403
+    EMAIL_NOT_CONFIRMED = "email_not_confirmed", 403
     NOT_FOUND = "not_found", 404
     USER_NOT_FOUND = "user_not_found", 404
     REQUEST_NOT_FOUND = "request_not_found", 404
@@ -47,12 +48,16 @@ class ErrorCode(StrEnum):
     TRIAL_ALREADY_USED = "trial_already_used", 409
     ALREADY_SUBSCRIBED = "already_subscribed", 409
     NOTHING_TO_CANCEL = "nothing_to_cancel", 409
+    NOTHING_TO_RESUME = "nothing_to_resume", 409
+    PAYMENT_PENDING = "payment_pending", 409
     PURCHASE_NOT_SET_UP = "purchase_not_set_up", 409
     VAULT_EXISTS = "vault_exists", 409
     VAULT_REPLACED = "vault_replaced", 409
     VAULT_HEAD_MOVED = "vault_head_moved", 409
     VAULT_FULL = "vault_full", 409
     TOO_LARGE = "too_large", 413
+    MAIL_DELAYED = "mail_delayed", 424
+    MAIL_REFUSED = "mail_refused", 424
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
     PAYMENT_PROVIDER_UNAVAILABLE = "payment_provider_unavailable", 502
@@ -63,6 +68,7 @@ class ApiError(Body):
     code: ErrorCode
     field: str | UnsetType = UNSET
     retry_after_seconds: int | UnsetType = UNSET
+    account_deleted: bool | UnsetType = UNSET
 
 
 class RefusalError(Exception):
@@ -72,9 +78,10 @@ class RefusalError(Exception):
         *,
         field: str | UnsetType = UNSET,
         retry_after_seconds: int | UnsetType = UNSET,
+        account_deleted: bool | UnsetType = UNSET,
     ) -> None:
         super().__init__(code.value)
-        self.body = ApiError(code, field, retry_after_seconds)
+        self.body = ApiError(code, field, retry_after_seconds, account_deleted)
 
 
 _CODE_BY_STATUS = {

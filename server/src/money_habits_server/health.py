@@ -5,17 +5,22 @@ from litestar.openapi import ResponseSpec
 
 from money_habits_server.access import Call
 from money_habits_server.errors import ApiError
+from money_habits_server.queues import WORKER_KEY
 from money_habits_server.wire import Body
 
 
-class Health(Body):
+class Liveness(Body):
     status: Literal["ok"]
 
 
+class Health(Liveness):
+    worker: Literal["ok", "down"]
+
+
 @get("/health/live", operation_id="checkLive")
-async def check_live() -> Health:
+async def check_live() -> Liveness:
     """The process answers."""
-    return Health("ok")
+    return Liveness("ok")
 
 
 @get(
@@ -24,10 +29,9 @@ async def check_live() -> Health:
     responses={503: ResponseSpec(ApiError, generate_examples=False)},
 )
 async def check_health(request: Call) -> Health:
-    """PostgreSQL holds the schema and Redis answers."""
+    """PostgreSQL holds the schema and Redis answers. Requests are served without a worker."""
     await request.pool.execute("SELECT FROM users LIMIT 0")
-    await request.services.redis.ping()
-    return Health("ok")
+    return Health("ok", "ok" if await request.services.redis.exists(WORKER_KEY) else "down")
 
 
 public_routes = [check_live, check_health]

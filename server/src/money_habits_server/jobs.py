@@ -4,11 +4,9 @@ import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
-from uuid import UUID
 
-from money_habits_server.accounts import resets, sessions
-from money_habits_server.accounts.schemas import Language
-from money_habits_server.billing import purchases
+from money_habits_server.accounts import codes, sessions
+from money_habits_server.billing import catch_up
 from money_habits_server.database import read_clock
 from money_habits_server.leagues.close import close_overdue_weeks
 from money_habits_server.leagues.rules import week_of
@@ -40,7 +38,11 @@ def close_leagues() -> None:
 
 
 def end_lapsed_plans() -> None:
-    _run(lambda services: purchases.end_lapsed_plans(services.pool, services.stripe))
+    _run(lambda services: catch_up.end_lapsed_plans(services.pool, services.stripe))
+
+
+def find_payments() -> None:
+    _run(lambda services: catch_up.find_payments(services.pool, services.stripe))
 
 
 def refresh_rates() -> None:
@@ -50,15 +52,19 @@ def refresh_rates() -> None:
 
 def remove_expired_sessions() -> None:
     _run(lambda services: sessions.remove_expired(services.pool))
+    _run(lambda services: codes.remove_expired(services.pool))
 
 
-def mail_reset_code(user_id: str, language: Language) -> None:
-    _run(lambda services: resets.mail_reset_code(services, UUID(user_id), language))
+def retry_mail() -> None:
+    if Settings().smtp_host is not None:
+        _run(codes.retry_unsent)
 
 
 SCHEDULE: dict[Callable[[], None], timedelta] = {
+    retry_mail: timedelta(seconds=10),
     close_leagues: timedelta(minutes=1),
     end_lapsed_plans: timedelta(minutes=5),
+    find_payments: timedelta(minutes=15),
     refresh_rates: timedelta(hours=6),
     remove_expired_sessions: timedelta(hours=1),
 }

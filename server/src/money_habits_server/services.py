@@ -5,11 +5,9 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from redis.asyncio import Redis
-from rq import Queue
 
 from money_habits_server.billing.gateway import StripeGateway, open_gateway
 from money_habits_server.database import Pool, open_pool
-from money_habits_server.queues import open_queue
 from money_habits_server.settings import Settings
 from money_habits_server.throttle import RequestLimit, Throttle
 
@@ -20,7 +18,6 @@ class Services:
     secret: str
     pool: Pool
     redis: Redis
-    queue: Queue
     throttle: Throttle
     request_limit: RequestLimit
     stripe: StripeGateway | None
@@ -39,7 +36,6 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
             secret=secret,
             pool=pool,
             redis=redis,
-            queue=open_queue(settings),
             throttle=Throttle(redis, secret),
             request_limit=RequestLimit(settings.requests_per_minute),
             stripe=open_gateway(settings),

@@ -1,7 +1,8 @@
 import hashlib
 import time
 from collections import Counter
-from collections.abc import Hashable
+from collections.abc import AsyncIterator, Hashable
+from contextlib import asynccontextmanager
 from datetime import timedelta
 
 from redis.asyncio import Redis
@@ -48,6 +49,20 @@ class Throttle:
             _, attempts, wait = await pipeline.execute()
         if attempts > limit:
             raise RefusalError(ErrorCode.RATE_LIMITED, retry_after_seconds=max(wait, 1))
+
+    @asynccontextmanager
+    async def counting_success(
+        self, subject: str, limit: int, window: timedelta
+    ) -> AsyncIterator[None]:
+        """Counts first, so that parallel tries keep to the limit, and takes a failure back."""
+        try:
+            await self.count(subject, limit, window)
+            yield
+        except Exception:
+            # Nothing is left to count, or the window has ended meanwhile.
+            if await self._redis.decr(self._key(subject)) <= 0:
+                await self.forget(subject)
+            raise
 
     async def forget(self, *subjects: str) -> None:
         await self._redis.delete(*map(self._key, subjects))

@@ -1,7 +1,9 @@
 import logging
+import signal
 import threading
 import time
 from collections.abc import Callable
+from types import FrameType
 from uuid import uuid4
 
 from redis import RedisError
@@ -9,12 +11,13 @@ from rq import Queue, SimpleWorker
 from rq.serializers import JSONSerializer
 
 from money_habits_server.jobs import SCHEDULE
-from money_habits_server.queues import open_queue
+from money_habits_server.queues import WORKER_KEY, open_queue
 from money_habits_server.settings import Settings
 
 logger = logging.getLogger(__name__)
 
 _SECONDS_BETWEEN_CHECKS = 5
+_SECONDS_BEFORE_RECONNECTING = 2
 
 
 def _enqueue(queue: Queue, job: Callable[[], None]) -> None:
@@ -28,6 +31,7 @@ def _keep_schedule(queue: Queue) -> None:
     """
     while True:
         try:
+            queue.connection.set(WORKER_KEY, 1, ex=3 * _SECONDS_BETWEEN_CHECKS)
             for job, interval in SCHEDULE.items():
                 if queue.connection.set(f"schedule:{job.__name__}", 1, nx=True, ex=interval):
                     _enqueue(queue, job)
@@ -39,16 +43,36 @@ def _keep_schedule(queue: Queue) -> None:
 class _Worker(SimpleWorker):
     """Runs jobs in its own process, because forking beside the schedule's thread is unsafe."""
 
+    was_told_to_stop = False
+
     def __init__(self, queue: Queue) -> None:
         super().__init__([queue], connection=queue.connection, serializer=JSONSerializer)
+
+    def request_stop(self, signum: int, frame: FrameType | None) -> None:
+        self.was_told_to_stop = True
+        super().request_stop(signum, frame)  # type: ignore[no-untyped-call]
 
     def subscribe(self) -> None:
         """Takes no remote commands: stopping RQ's listener for them can hang for a minute."""
 
 
+def _work_until_interrupted(settings: Settings) -> bool:
+    """True if it was told to stop. RQ also gives up when Redis drops during a job."""
+    worker = None
+    try:
+        worker = _Worker(open_queue(settings))
+        worker.work(logging_level="WARNING")
+    except RedisError:
+        logger.exception("The worker could not reach Redis")
+    for number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(number, signal.SIG_DFL)
+    return worker is not None and worker.was_told_to_stop
+
+
 def work_forever(settings: Settings) -> None:
     threading.Thread(target=_keep_schedule, args=[open_queue(settings)], daemon=True).start()
-    _Worker(open_queue(settings)).work(logging_level="WARNING")
+    while not _work_until_interrupted(settings):
+        time.sleep(_SECONDS_BEFORE_RECONNECTING)
 
 
 def work_once(settings: Settings) -> bool:

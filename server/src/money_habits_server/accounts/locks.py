@@ -1,4 +1,8 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
+
+import asyncpg
 
 from money_habits_server.database import Connection
 from money_habits_server.errors import ErrorCode, RefusalError
@@ -15,3 +19,13 @@ async def lock_accounts(connection: Connection, *user_ids: UUID) -> set[UUID]:
 async def lock_own_account(connection: Connection, user_id: UUID) -> None:
     if not await lock_accounts(connection, user_id):
         raise RefusalError(ErrorCode.UNAUTHORIZED)
+
+
+@contextmanager
+def refusing_taken_names() -> Iterator[None]:
+    try:
+        yield
+    except asyncpg.UniqueViolationError as error:
+        if error.as_dict()["table_name"] == "users":
+            raise RefusalError(ErrorCode.EMAIL_TAKEN, field="email") from None
+        raise RefusalError(ErrorCode.HANDLE_TAKEN, field="handle") from None

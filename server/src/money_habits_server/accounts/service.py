@@ -1,40 +1,24 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import timedelta
 from uuid import UUID
 
-import asyncpg
-
+from money_habits_server.accounts.addresses import find_holder, take_from_holder
+from money_habits_server.accounts.codes import check_code
 from money_habits_server.accounts.credentials import hash_password, is_password, normalize_email
-from money_habits_server.accounts.locks import lock_own_account
-from money_habits_server.accounts.schemas import PasswordChange, Profile, Session, SignIn, SignUp
-from money_habits_server.accounts.sessions import Caller, start_session
-from money_habits_server.accounts.tokens import issue_tokens
+from money_habits_server.accounts.locks import lock_own_account, refusing_taken_names
+from money_habits_server.accounts.passwords import find_account
+from money_habits_server.accounts.schemas import Profile, SignIn, SignUp
+from money_habits_server.accounts.sessions import start_session
+from money_habits_server.accounts.tokens import Claims
 from money_habits_server.billing.plans import read_plan
 from money_habits_server.billing.purchases import stop_all_payments
-from money_habits_server.database import Connection, Pool, Queryable, transaction
+from money_habits_server.database import Pool, transaction
 from money_habits_server.errors import ErrorCode, RefusalError
 from money_habits_server.services import Services
 
-GUESS_WINDOW = timedelta(minutes=15)
-GUESSES_FROM_ONE_ADDRESS = 10
-GUESSES_FROM_ANYWHERE = 50
 
-
-@contextmanager
-def _refusing_taken_names() -> Iterator[None]:
-    try:
-        yield
-    except asyncpg.UniqueViolationError as error:
-        if error.as_dict()["table_name"] == "users":
-            raise RefusalError(ErrorCode.EMAIL_TAKEN, field="email") from None
-        raise RefusalError(ErrorCode.HANDLE_TAKEN, field="handle") from None
-
-
-async def read_profile(database: Queryable, user_id: UUID) -> Profile:
-    row = await database.fetchrow(
+async def read_profile(services: Services, user_id: UUID) -> Profile:
+    row = await services.pool.fetchrow(
         """
-        SELECT email, handle, total_xp, enabled
+        SELECT email, email_status, handle, total_xp, enabled
         FROM users
         JOIN profiles ON profiles.user_id = users.id
         JOIN league_memberships USING (user_id)
@@ -44,10 +28,12 @@ async def read_profile(database: Queryable, user_id: UUID) -> Profile:
     )
     if row is None:
         raise RefusalError(ErrorCode.UNAUTHORIZED)
-    plan = await read_plan(database, user_id)
+    plan = await read_plan(services.pool, user_id)
     return Profile(
         user_id=user_id,
         email=row["email"],
+        email_status=row["email_status"],
+        sends_mail=services.settings.smtp_host is not None,
         handle=row["handle"],
         total_xp=row["total_xp"],
         leagues_enabled=row["enabled"],
@@ -56,19 +42,33 @@ async def read_profile(database: Queryable, user_id: UUID) -> Profile:
     )
 
 
-async def open_session(connection: Connection, secret: str, user_id: UUID) -> Session:
-    claims = await start_session(connection, user_id)
-    return Session(issue_tokens(secret, claims), await read_profile(connection, user_id))
+async def _proves_address(services: Services, email: str, form: SignUp) -> bool:
+    holder = await find_holder(services.pool, email) if form.code is not None else None
+    if holder is None or form.code is None:
+        return False
+    if await check_code(services, holder["id"], "claim", form.code) != email:
+        raise RefusalError(ErrorCode.INVALID_RESET_CODE, field="code")
+    # The account is their own, and a second one with its password would hide it for good.
+    if await is_password(form.password, holder["password_hash"]):
+        raise RefusalError(ErrorCode.EMAIL_TAKEN, field="email")
+    return True
 
 
-async def sign_up(services: Services, form: SignUp) -> Session:
+async def sign_up(services: Services, form: SignUp) -> Claims:
     email = normalize_email(form.email)
+    is_proved = await _proves_address(services, email, form)
     password_hash = await hash_password(form.password)
     async with transaction(services.pool) as connection:
-        with _refusing_taken_names():
+        if is_proved:
+            await take_from_holder(connection, email)
+        with refusing_taken_names():
             user_id = await connection.fetchval(
-                "INSERT INTO users (email, password_hash) VALUES ($1, $2) RETURNING id",
+                """
+                INSERT INTO users (email, email_status, password_hash) VALUES ($1, $2, $3)
+                RETURNING id
+                """,
                 email,
+                "confirmed" if is_proved else "unconfirmed",
                 password_hash,
             )
             await connection.execute(
@@ -77,65 +77,24 @@ async def sign_up(services: Services, form: SignUp) -> Session:
                 form.handle.strip(),
             )
         await connection.execute("INSERT INTO league_memberships (user_id) VALUES ($1)", user_id)
-        return await open_session(connection, services.secret, user_id)
+        return await start_session(connection, user_id, form.device)
 
 
-def guess_subjects(email: str, address: str) -> tuple[str, str]:
-    return f"sign-in:{email}:{address}", f"sign-in:{email}"
-
-
-async def sign_in(services: Services, form: SignIn, address: str) -> Session:
-    email = normalize_email(form.email)
-    # The tighter limit is per address, so that one stranger cannot lock the owner out.
-    from_here, from_anywhere = guess_subjects(email, address)
-    await services.throttle.count(from_here, GUESSES_FROM_ONE_ADDRESS, GUESS_WINDOW)
-    await services.throttle.count(from_anywhere, GUESSES_FROM_ANYWHERE, GUESS_WINDOW)
-    password_hash = await services.pool.fetchval(
-        "SELECT password_hash FROM users WHERE email = $1", email
-    )
-    if not await is_password(form.password, password_hash):
-        raise RefusalError(ErrorCode.INVALID_CREDENTIALS)
-    await services.throttle.forget(from_here, from_anywhere)
+async def sign_in(services: Services, form: SignIn, address: str) -> Claims:
+    account = await find_account(services, normalize_email(form.email), form.password, address)
     async with transaction(services.pool) as connection:
         # The password may have been changed while it was being checked.
-        user_id = await connection.fetchval(
-            "SELECT id FROM users WHERE email = $1 AND password_hash = $2 FOR SHARE",
-            email,
-            password_hash,
-        )
-        if user_id is None:
+        if not await connection.fetchval(
+            "SELECT true FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE",
+            account["id"],
+            account["password_hash"],
+        ):
             raise RefusalError(ErrorCode.INVALID_CREDENTIALS)
-        return await open_session(connection, services.secret, user_id)
-
-
-async def replace_password(
-    connection: Connection, user_id: UUID, password_hash: str, kept_session_id: UUID | None
-) -> None:
-    await connection.execute(
-        "UPDATE users SET password_hash = $2 WHERE id = $1", user_id, password_hash
-    )
-    await connection.execute(
-        "DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2",
-        user_id,
-        kept_session_id,
-    )
-    await connection.execute("DELETE FROM password_resets WHERE user_id = $1", user_id)
-
-
-async def change_password(services: Services, caller: Caller, form: PasswordChange) -> None:
-    await services.throttle.count(f"password:{caller.id}", GUESSES_FROM_ONE_ADDRESS, GUESS_WINDOW)
-    current_hash = await services.pool.fetchval(
-        "SELECT password_hash FROM users WHERE id = $1", caller.id
-    )
-    if not await is_password(form.current_password, current_hash):
-        raise RefusalError(ErrorCode.WRONG_PASSWORD, field="currentPassword")
-    password_hash = await hash_password(form.new_password)
-    async with transaction(services.pool) as connection:
-        await replace_password(connection, caller.id, password_hash, caller.session_id)
+        return await start_session(connection, account["id"], form.device)
 
 
 async def change_handle(pool: Pool, user_id: UUID, handle: str) -> None:
-    with _refusing_taken_names():
+    with refusing_taken_names():
         await pool.execute(
             "UPDATE profiles SET handle = $2 WHERE user_id = $1", user_id, handle.strip()
         )

@@ -10,7 +10,7 @@ import jwt
 from money_habits_server.accounts.schemas import Tokens
 from money_habits_server.errors import ErrorCode, RefusalError
 
-Purpose = Literal["access", "refresh"]
+Purpose = Literal["access", "refresh", "cookie"]
 
 ACCESS_LIFETIME = timedelta(minutes=15)
 REFRESH_LIFETIME = timedelta(days=90)
@@ -28,7 +28,7 @@ def _signing_key(secret: str) -> jwt.Key:
     return jwt.Key.from_secret(secret, "HS256")
 
 
-def _sign(secret: str, claims: Claims, purpose: Purpose, lifetime: timedelta) -> str:
+def sign_token(secret: str, claims: Claims, purpose: Purpose, lifetime: timedelta) -> str:
     payload = {
         "sub": str(claims.user_id),
         "sid": str(claims.session_id),
@@ -41,8 +41,8 @@ def _sign(secret: str, claims: Claims, purpose: Purpose, lifetime: timedelta) ->
 
 def issue_tokens(secret: str, claims: Claims) -> Tokens:
     return Tokens(
-        access_token=_sign(secret, claims, "access", ACCESS_LIFETIME),
-        refresh_token=_sign(secret, claims, "refresh", REFRESH_LIFETIME),
+        access_token=sign_token(secret, claims, "access", ACCESS_LIFETIME),
+        refresh_token=sign_token(secret, claims, "refresh", REFRESH_LIFETIME),
         expires_in_seconds=int(ACCESS_LIFETIME.total_seconds()),
     )
 

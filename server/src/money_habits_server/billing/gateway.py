@@ -1,10 +1,12 @@
 """Every call to Stripe. Its library takes a second to import, so it loads only when set up."""
 
+import asyncio
+import math
 import time
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import TYPE_CHECKING
 from uuid import UUID
 
@@ -15,16 +17,33 @@ from money_habits_server.settings import Settings
 
 if TYPE_CHECKING:
     import stripe
+    from stripe.params.checkout import SessionCreateParamsSubscriptionData
 
 OWNER_KEY = "money_habits_user_id"
-_PAID_STATES = ("active", "trialing")
 _FINAL_STATES = ("canceled", "incomplete_expired")
+# Stripe wants 48 hours before a first charge that is put off.
+_SHORTEST_FREE_START = timedelta(hours=49)
+# Shorter than the app waits for a reply, so that it can tell a slow Stripe from being offline.
+_SECONDS_PER_REQUEST = 10
 
 
 @dataclass(frozen=True, slots=True)
 class SubscriptionNews:
     user_id: UUID
     subscription_id: str
+
+
+@asynccontextmanager
+async def deadline(seconds: float = _SECONDS_PER_REQUEST) -> AsyncIterator[None]:
+    """Bounds all of one request's calls to Stripe together."""
+    limit = asyncio.timeout(seconds)
+    try:
+        async with limit:
+            yield
+    except TimeoutError as error:
+        if limit.expired():
+            raise RefusalError(ErrorCode.PAYMENT_PROVIDER_UNAVAILABLE) from error
+        raise
 
 
 @contextmanager
@@ -34,7 +53,7 @@ def _calling_stripe(*, may_be_gone: bool = False) -> Iterator[None]:
     try:
         yield
     except stripe.StripeError as error:
-        # What was made with test keys is unknown to live ones, and must not block a deletion.
+        # What was made with test keys is unknown to live ones, and must block nothing.
         if may_be_gone and error.code == "resource_missing":
             return
         raise RefusalError(ErrorCode.PAYMENT_PROVIDER_UNAVAILABLE) from error
@@ -42,10 +61,14 @@ def _calling_stripe(*, may_be_gone: bool = False) -> Iterator[None]:
 
 def _to_subscription(user_id: UUID, remote: "stripe.Subscription") -> Subscription:
     item = remote["items"].data[0]
-    is_paid = remote.status in _PAID_STATES
+    # A subscription is `active` while a delayed payment is under way, and also after it has failed.
+    invoice = remote.latest_invoice
+    invoice_status = None if invoice is None or isinstance(invoice, str) else invoice.status
+    is_active = remote.status == "active"
+    is_paid = remote.status == "trialing" or (is_active and invoice_status == "paid")
     # An unpaid period gives no access. Only a renewal that is being retried keeps its grace.
     ends_at = item.current_period_end if is_paid else min(item.current_period_start, time.time())
-    is_running = is_paid or remote.status == "past_due"
+    is_running = remote.status in ("trialing", "active", "past_due")
     stops_at = remote.cancel_at
     stops_this_period = remote.cancel_at_period_end or (stops_at or ends_at + 1) <= ends_at
     return Subscription(
@@ -53,9 +76,10 @@ def _to_subscription(user_id: UUID, remote: "stripe.Subscription") -> Subscripti
         id=remote.id,
         source="stripe",
         period="yearly" if item.price.recurring.interval == "year" else "monthly",
-        starts_at=datetime.fromtimestamp(item.current_period_start, UTC),
+        starts_at=datetime.fromtimestamp(remote.start_date, UTC),
         ends_at=datetime.fromtimestamp(min(ends_at, stops_at or ends_at), UTC),
         cancelled=stops_this_period or not is_running,
+        is_being_paid=is_active and invoice_status in ("draft", "open"),
     )
 
 
@@ -81,17 +105,27 @@ class StripeGateway:
         except (stripe.SignatureVerificationError, ValueError):
             raise RefusalError(ErrorCode.INVALID_SIGNATURE) from None
         subject = event.to_dict()["data"]["object"]
-        id_field = {"subscription": "id", "checkout.session": "subscription"}.get(subject["object"])
+        if subject["object"] == "invoice":
+            # A delayed payment changes only its invoice, which repeats the subscription's metadata.
+            subject = (subject.get("parent") or {}).get("subscription_details") or {}
+        is_subscription = subject.get("object") == "subscription"
+        subscription_id = subject.get("id" if is_subscription else "subscription")
         owner = (subject.get("metadata") or {}).get(OWNER_KEY)
-        if id_field is None or owner is None or subject.get(id_field) is None:
+        if owner is None or subscription_id is None:
             return None
-        return SubscriptionNews(UUID(owner), subject[id_field])
+        return SubscriptionNews(UUID(owner), subscription_id)
 
-    async def open_checkout(self, user_id: UUID, period: Period) -> tuple[str, str]:
+    async def open_checkout(
+        self, user_id: UUID, period: Period, free_until: datetime | None
+    ) -> tuple[str, str]:
         """Returns the checkout's id and address. The price charged is the price shown."""
         settings = self._settings
         is_yearly = period == "yearly"
         owner = {OWNER_KEY: str(user_id)}
+        subscription: SessionCreateParamsSubscriptionData = {"metadata": owner}
+        if free_until is not None:
+            first_charge = max(free_until, datetime.now(UTC) + _SHORTEST_FREE_START)
+            subscription["trial_end"] = math.ceil(first_charge.timestamp())
         with _calling_stripe():
             session = await self._client.v1.checkout.sessions.create_async(
                 {
@@ -99,7 +133,7 @@ class StripeGateway:
                     "success_url": settings.page_after_checkout,
                     "cancel_url": settings.page_after_checkout,
                     "metadata": owner,
-                    "subscription_data": {"metadata": owner},
+                    "subscription_data": subscription,
                     "line_items": [
                         {
                             "quantity": 1,
@@ -119,28 +153,32 @@ class StripeGateway:
             raise RefusalError(ErrorCode.PAYMENT_PROVIDER_UNAVAILABLE)
         return session.id, session.url
 
-    async def close_checkout(self, checkout_id: str) -> str | None:
-        """Stops a checkout from being paid. If it already was, returns its subscription's id."""
-        sessions = self._client.v1.checkout.sessions
-        subscription = None
+    async def read_checkout(self, checkout_id: str) -> tuple[bool, str | None]:
+        """Whether it can still be paid, and the id of the subscription that it bought."""
         with _calling_stripe(may_be_gone=True):
-            session = await sessions.retrieve_async(checkout_id)
-            subscription = session.subscription
-            if session.status == "open":
-                await sessions.expire_async(checkout_id)
-        return subscription if isinstance(subscription, str) else None
+            session = await self._client.v1.checkout.sessions.retrieve_async(checkout_id)
+            bought = session.subscription
+            return session.status == "open", bought if isinstance(bought, str) else None
+        return False, None
 
-    async def fetch_subscription(self, user_id: UUID, subscription_id: str) -> Subscription:
-        with _calling_stripe():
-            remote = await self._client.v1.subscriptions.retrieve_async(subscription_id)
-        return _to_subscription(user_id, remote)
+    async def expire_checkout(self, checkout_id: str) -> None:
+        with _calling_stripe(may_be_gone=True):
+            await self._client.v1.checkout.sessions.expire_async(checkout_id)
 
-    async def stop_renewing(self, user_id: UUID, subscription_id: str) -> Subscription:
-        with _calling_stripe():
-            remote = await self._client.v1.subscriptions.update_async(
-                subscription_id, {"cancel_at_period_end": True}
+    async def fetch_subscription(self, user_id: UUID, subscription_id: str) -> Subscription | None:
+        """None if Stripe does not know it."""
+        with _calling_stripe(may_be_gone=True):
+            remote = await self._client.v1.subscriptions.retrieve_async(
+                subscription_id, {"expand": ["latest_invoice"]}
             )
-        return _to_subscription(user_id, remote)
+            return _to_subscription(user_id, remote)
+        return None
+
+    async def set_renewal(self, subscription_id: str, *, renews: bool) -> None:
+        with _calling_stripe(may_be_gone=True):
+            await self._client.v1.subscriptions.update_async(
+                subscription_id, {"cancel_at_period_end": not renews}
+            )
 
     async def cancel_now(self, subscription_id: str) -> None:
         subscriptions = self._client.v1.subscriptions

@@ -12,8 +12,10 @@ from money_habits_server.errors import ErrorCode, RefusalError
 TRIAL_DAYS = 7
 
 # News of a renewal comes after the old period has ended, so a renewing plan gets a day's grace.
+# One that was never paid for ends as it starts, and gets none.
 _ACCESS_ENDS_AT = """
-    ends_at + CASE WHEN source = 'stripe' AND NOT cancelled THEN interval '1 day' ELSE '0' END
+    ends_at + CASE WHEN source = 'stripe' AND NOT cancelled AND ends_at > starts_at
+                   THEN interval '1 day' ELSE '0' END
 """
 
 
@@ -26,6 +28,8 @@ class Subscription:
     starts_at: datetime
     ends_at: datetime
     cancelled: bool = False
+    # A payment is under way, such as a bank debit, which takes days. It is not stored.
+    is_being_paid: bool = False
 
 
 async def read_plan(database: Queryable, user_id: UUID) -> Plan:
@@ -126,7 +130,7 @@ async def grant_plan(pool: Pool, account: str, period: Period, days: int | None)
                 CASE $2 WHEN 'yearly' THEN interval '1 year' ELSE interval '1 month' END
             ) AS ends_at
             FROM (
-                SELECT id FROM users WHERE email = $1
+                SELECT id FROM users WHERE email = $1 AND email_status <> 'lost'
                 UNION SELECT user_id FROM profiles WHERE lower(handle) = $1
             ) AS found
             """,

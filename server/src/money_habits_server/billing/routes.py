@@ -4,7 +4,9 @@ from litestar import get, post
 from litestar.params import JSONBody
 
 from money_habits_server.access import Call
+from money_habits_server.accounts.addresses import require_confirmed
 from money_habits_server.billing import plans, purchases
+from money_habits_server.billing.catch_up import catch_up_briefly
 from money_habits_server.billing.gateway import StripeGateway
 from money_habits_server.billing.schemas import Checkout, CheckoutRequest, Offer, Plan
 from money_habits_server.errors import ErrorCode, RefusalError
@@ -41,18 +43,24 @@ async def receive_stripe_event(request: Call) -> None:
 
 @get("/billing/plan", operation_id="getPlan")
 async def get_plan(request: Call) -> Plan:
+    await catch_up_briefly(request.services, request.user.id)
     return await plans.read_plan(request.pool, request.user.id)
 
 
 @post("/billing/trial", operation_id="startTrial", status_code=200)
 async def start_trial(request: Call) -> Plan:
-    """Refusals: trial_already_used, already_subscribed."""
+    """Refusals: email_not_confirmed, trial_already_used, already_subscribed."""
+    await require_confirmed(request.services, request.user.id)
     return await plans.start_trial(request.pool, request.user.id)
 
 
 @post("/billing/checkout", operation_id="startCheckout", status_code=200)
 async def start_checkout(request: Call, data: JSONBody[CheckoutRequest]) -> Checkout:
-    """Refusals: purchase_not_set_up, already_subscribed, payment_provider_unavailable."""
+    """During a trial, the first charge waits for its end.
+
+    Refusals: purchase_not_set_up, already_subscribed, payment_pending,
+    payment_provider_unavailable.
+    """
     stripe = _require_stripe(request)
     services = request.services
     user_id = request.user.id
@@ -66,5 +74,11 @@ async def cancel_plan(request: Call) -> Plan:
     return await purchases.cancel_plan(request.pool, request.services.stripe, request.user.id)
 
 
+@post("/billing/resume", operation_id="resumePlan", status_code=200)
+async def resume_plan(request: Call) -> Plan:
+    """Takes a cancellation back. Refusals: nothing_to_resume, payment_provider_unavailable."""
+    return await purchases.resume_plan(request.pool, request.services.stripe, request.user.id)
+
+
 public_routes = [get_offer, receive_stripe_event]
-routes = [get_plan, start_trial, start_checkout, cancel_plan]
+routes = [get_plan, start_trial, start_checkout, cancel_plan, resume_plan]

@@ -96,16 +96,25 @@ async def search_people(pool: Pool, user_id: UUID, query: str) -> list[FoundPers
     return [FoundPerson(**row) for row in await pool.fetch(_SEARCH, user_id, prefix)]
 
 
-async def publish_streak(pool: Pool, user_id: UUID, streak: Streak) -> None:
+async def publish_streak(pool: Pool, caller: Caller, streak: Streak) -> None:
+    """While a streak holds, another device can only better it: that one may have no habits."""
     await pool.execute(
-        """
+        "UPDATE profiles SET utc_offset_minutes = $2 WHERE user_id = $1",
+        caller.id,
+        streak.utc_offset_minutes,
+    )
+    await pool.execute(
+        f"""
         UPDATE profiles
-        SET streak = $2, streak_frequency = $3, streak_holds_until = $4, utc_offset_minutes = $5
-        WHERE user_id = $1
+        SET streak_session_id = $2, streak = $3, streak_frequency = $4, streak_holds_until = $5
+        WHERE user_id = $1 AND (
+            streak_session_id = $2 OR streak <= $3
+            OR (streak_holds_until >= {LOCAL_DAY}) IS NOT TRUE
+        )
         """,
-        user_id,
+        caller.id,
+        caller.session_id,
         streak.length,
         streak.frequency,
         streak.holds_until,
-        streak.utc_offset_minutes,
     )

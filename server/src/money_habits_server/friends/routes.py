@@ -80,7 +80,7 @@ async def mark_nudges_seen(request: Call, data: JSONBody[SeenNudges]) -> None:
 @put("/me/streak", operation_id="publishStreak", status_code=204)
 async def publish_streak(request: Call, data: JSONBody[Streak]) -> None:
     """Send it with no streak too: the offset decides what "today" is for this account."""
-    await circle.publish_streak(request.pool, request.user.id, data)
+    await circle.publish_streak(request.pool, request.user, data)
 
 
 routes = [

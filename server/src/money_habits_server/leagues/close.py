@@ -12,20 +12,30 @@ _CLOSE_LOCK = 1
 # Members go straight into the current week: nobody drops a tier for weeks that were never run.
 _CLOSE_GROUPS = f"""
     WITH locked AS MATERIALIZED (
-        SELECT user_id, enabled, tier, seat, weekly_xp, reached_at FROM league_memberships
+        SELECT user_id, enabled, tier, seat, weekly_xp, reached_at, result_seen,
+               result_week_start, result_rank, result_group_size, result_xp, result_tier
+        FROM league_memberships
         WHERE week_start = $1 AND tier = $2 AND seat >= $3 AND seat < $4
         ORDER BY seat
         FOR NO KEY UPDATE
+    ), unseen AS (
+        INSERT INTO earlier_league_results
+            (user_id, week_start, rank, group_size, weekly_xp, from_tier, to_tier)
+        SELECT user_id, result_week_start, result_rank, result_group_size, result_xp, result_tier,
+               tier
+        FROM locked WHERE NOT result_seen
+        ON CONFLICT DO NOTHING
     ), ranked AS (
-        SELECT *, row_number() OVER whole_group AS rank, count(*) OVER whole_group AS size
+        -- A week that was joined counts, also for a member who has switched leagues off since.
+        SELECT user_id, enabled, tier, weekly_xp,
+               row_number() OVER whole_group AS rank, count(*) OVER whole_group AS size
         FROM locked
         WINDOW whole_group AS (
-            PARTITION BY seat / {GROUP_SIZE}, enabled ORDER BY {RANK_ORDER}
+            PARTITION BY seat / {GROUP_SIZE} ORDER BY {RANK_ORDER}
             ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING
         )
     ), judged AS (
-        SELECT *, enabled AND weekly_xp > 0 AS plays_on,
-               tier + CASE WHEN enabled THEN {TIER_CHANGE} ELSE 0 END AS next_tier
+        SELECT *, enabled AND weekly_xp > 0 AS plays_on, tier + {TIER_CHANGE} AS next_tier
         FROM ranked
     ), queued AS (
         -- Places count back from the tier's last seat. The hash deals people new rivals.
@@ -52,7 +62,7 @@ _CLOSE_GROUPS = f"""
         result_rank = rank,
         result_group_size = size,
         result_xp = queued.weekly_xp,
-        result_seen = NOT queued.enabled
+        result_seen = false
     FROM queued LEFT JOIN seats ON seats.tier = next_tier
     WHERE member.user_id = queued.user_id
 """

@@ -57,7 +57,7 @@ async def recount_week(connection: Connection, user_id: UUID, week: date) -> int
 
 
 async def switch_leagues(pool: Pool, caller: Caller, enabled: bool) -> None:
-    """The seat is kept until the week closes, so switching off and on finds no easier group."""
+    """The seat is kept until the week closes, so switching off does not escape its result."""
     week = week_of(caller.now)
     await close_own_group(pool, caller.id, week)
     async with transaction(pool) as connection:
@@ -71,6 +71,9 @@ async def switch_leagues(pool: Pool, caller: Caller, enabled: bool) -> None:
 async def mark_result_seen(pool: Pool, user_id: UUID, week_start: date) -> None:
     await pool.execute(
         """
+        WITH earlier AS (
+            DELETE FROM earlier_league_results WHERE user_id = $1 AND week_start <= $2
+        )
         UPDATE league_memberships SET result_seen = true
         WHERE user_id = $1 AND result_week_start = $2
         """,

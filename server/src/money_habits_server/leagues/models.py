@@ -62,3 +62,16 @@ league_memberships = Table(
         postgresql_where=text("week_start IS NOT NULL"),
     ),
 )
+
+# A membership holds its latest result. One that was still unseen at the next close waits here.
+earlier_league_results = Table(
+    "earlier_league_results",
+    metadata,
+    user_column(primary_key=True),
+    Column("week_start", Date, primary_key=True),
+    Column("rank", SmallInteger, nullable=False),
+    Column("group_size", SmallInteger, nullable=False),
+    Column("weekly_xp", Integer, nullable=False),
+    Column("from_tier", SmallInteger, nullable=False),
+    Column("to_tier", SmallInteger, nullable=False),
+)

@@ -63,7 +63,8 @@ class Standing(Body):
     members: Annotated[
         list[LeagueMember], Meta(description="By rank. Empty until the caller is in a group.")
     ]
-    result: Annotated[LeagueResult, Meta(description="Until it is marked as seen.")] | None
+    cannot_add: Annotated[list[UUID], Meta(description="Members who cannot be asked as friends.")]
+    result: Annotated[LeagueResult, Meta(description="The oldest not marked as seen.")] | None
     server_time: Instant
 
 
