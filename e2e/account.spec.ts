@@ -1,7 +1,7 @@
 import { createHabit } from '@/data/areas/habits/actions';
 import type { TestApp } from '@/data/testing/test-app';
 
-import { signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';
+import { confirmEmail, signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';
 import { PASSWORD, test } from './support/backend';
 import { expect, expectAccessible } from './support/fixtures';
 import { button, field } from './support/locators';
@@ -24,6 +24,7 @@ test('a trial goes from the limit through sign-up, back to the form, and on to i
   await expect(page.getByText('Purchase isn’t set up on this server.')).toBeVisible();
   await button(page, 'Start 7-day free trial').click();
   await submitSignUp(page, 'ana');
+  await confirmEmail(page, backend, 'ana');
   await expect(field(page, 'Name')).toHaveValue('Six');
   await button(page, 'Save').click();
   await expect(button(page, /^Six Daily/)).toBeVisible();
@@ -33,6 +34,8 @@ test('a trial goes from the limit through sign-up, back to the form, and on to i
   await button(page, 'Cancel trial').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel trial' }).click();
   await expect(page.getByText(/^Cancelled\. Yours until/).last()).toBeVisible();
+  await button(page, 'Resume').click();
+  await expect(button(page, 'Cancel trial')).toBeVisible();
 
   await backend.lapsePlan('ana');
   await page.goto('/');
@@ -81,7 +84,7 @@ test('passwords are reset and changed, and someone else is asked about the recor
   await expect(page.getByText('That email and password don’t match.')).toBeVisible();
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send code').click();
-  await field(page, 'Code').fill(await backend.readResetCode('ana@example.com'));
+  await field(page, 'Code').fill(await backend.readCode('ana@example.com'));
   await field(page, 'New password').fill('short');
   await button(page, 'Set password and sign in').click();
   await expect(page.getByText('Use 8 to 256 characters.')).toBeVisible();
@@ -148,7 +151,7 @@ test('someone else keeps the records, and the first account keeps its XP', async
   await expect.poll(totals).toBe('20\n10');
 });
 
-test('without the server, signing up keeps what was typed and the paywall offers a retry', async ({
+test('signing up keeps what was typed without the server, and waits for one that is starting', async ({
   app,
   page,
   backend,
@@ -162,7 +165,90 @@ test('without the server, signing up keeps what was typed and the paywall offers
   backend.isReachable = false;
   await submitSignUp(page, 'ana');
   await expect(page.getByText(/reach the server/)).toBeVisible();
-  backend.isReachable = true;
+  backend.isStarting = true;
   await field(page, 'Password').press('Enter');
+  await expect(page.getByText(/^The server is still starting. This goes on/)).toBeVisible();
+  Object.assign(backend, { isReachable: true, isStarting: false });
+  await confirmEmail(page, backend, 'ana');
   await expect(page.getByText('Your Pro trial has started')).toBeVisible();
+});
+
+test('the owner claims an address, changes it, and signs another device out', async ({
+  app,
+  page,
+  backend,
+}) => {
+  await backend.signUp('ana');
+  await app.open({ path: '/sign-in?mode=up&next=/profile', realClock: true });
+  await field(page, 'Handle').fill('real_ana');
+  await submitSignIn(page, 'ana', 'her own password');
+  await button(page, 'It’s my email, but not my account').click();
+  await confirmEmail(page, backend, 'ana');
+  await button(page, 'Change email').click();
+  await field(page, 'New email').fill('new@example.com');
+  await field(page, 'Current password').fill('her own password');
+  await button(page, 'Continue').click();
+  await field(page, 'Code').fill(await backend.readCode('new@example.com'));
+  await expectAccessible(page);
+  await button(page, 'Confirm').click();
+  await expect(page.getByText('new@example.com', { exact: true })).toBeVisible();
+
+  await backend.sql(
+    "insert into sessions (user_id, device) select user_id, 'Pixel 8' from profiles",
+  );
+  await button(page, 'Signed-in devices').click();
+  await expect(page.getByText('This device')).toBeVisible();
+  await button(page, 'Sign out: Pixel 8').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Sign out: Pixel 8')).toHaveCount(0);
+});
+
+test('scripts cannot read the refresh token, not even an older one, and one server never gets another’s', async ({
+  app,
+  page,
+  context,
+  backend,
+  baseURL,
+}) => {
+  const { userId, email } = await backend.signUp('ana');
+  const stored = () => page.evaluate(() => localStorage.getItem('secret.tokens') + document.cookie);
+  const store = (tokens: object) =>
+    page.evaluate((text) => localStorage.setItem('secret.tokens', text), JSON.stringify(tokens));
+  await app.open({ path: '/sign-in', realClock: true });
+  await signIn(page, 'ana');
+  expect(await stored()).not.toMatch(/refreshToken|session-/);
+  await store({ ...JSON.parse(await stored()), accessToken: 'expired' });
+  await page.goto('/devices');
+  await expect(page.getByText('This device')).toBeVisible();
+
+  const older = await fetch(`${baseURL}/api/auth/sign-in`, {
+    method: 'POST',
+    body: JSON.stringify({ email, password: PASSWORD }),
+  });
+  await store({ ...(await older.json()).tokens, userId });
+  await page.reload();
+  await expect(page.getByText('This device')).toBeVisible();
+  expect(await stored()).not.toMatch(/refreshToken|session-/);
+
+  // To the app, the same backend under its full address is another server.
+  await page.goto('/server-form');
+  for (const [address, message] of [
+    ['http://example.com', /^Use an https/],
+    [`${baseURL}/elsewhere`, /^No up-to-date server/],
+  ] as const) {
+    await field(page, 'Server address').fill(address);
+    await button(page, 'Use this server').click();
+    await expect(page.getByText(message)).toBeVisible();
+  }
+  const held = JSON.parse(await stored());
+  await field(page, 'Server address').fill(`${baseURL}/api/`);
+  await button(page, 'Use this server').click();
+  await button(page, 'Switch').click();
+  await expect(page.getByText('Server changed')).toBeVisible();
+  await expect.poll(async () => (await context.cookies()).length).toBe(1);
+  await page.goto('/sign-in');
+  await signIn(page, 'ana');
+  await store(held);
+  await page.goto('/league');
+  await expect(page.getByText('Your session ended. Sign in again.')).toBeVisible();
 });

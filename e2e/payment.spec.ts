@@ -29,10 +29,11 @@ test('a plan is paid for, starts on the webhook, is cancelled, and runs to its e
 
   await expect(button(page, /^Pro monthly Renews on/)).toBeVisible();
 
-  // A renewal whose news never came looks unpaid, and cancelling finds that it was paid.
+  // A renewal whose news never came is found by the next look at the plan.
   await backend.sql("update subscriptions set ends_at = now() - interval '2 days'");
   await page.reload();
-  await button(page, /^Free plan Your renewal hasn’t been paid/).click();
+  await expect.poll(() => backend.sql('select ends_at > now() from subscriptions')).toBe('t');
+  await button(page, /^Pro monthly Renews on/).click();
   await button(page, 'Cancel subscription').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel subscription' }).click();
   await expect(page.getByText(/^Cancelled\. Yours until/).last()).toBeVisible();

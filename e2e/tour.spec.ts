@@ -69,6 +69,7 @@ async function walkFull(
   await ana.call('POST', `/friends/${ben.userId}/request`);
   await ben.call('POST', `/friends/${ana.userId}/accept`);
   await longest.call('POST', `/friends/${ana.userId}/request`);
+  await backend.sql("update users set email_status = 'confirmed'");
 
   const { database, resolve } = await buildTourLife();
   await app.open({ path: '/sign-in?next=/settings', today: TOUR_DAY, database });

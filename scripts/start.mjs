@@ -9,7 +9,7 @@ const { launch } = await import('./web/launch.mjs');
 
 await buildWhenStale();
 
-/** @type {{ port?: number }} */
-const backend = {};
+/** @type {{ port: import('./web/serve.mjs').BackendPort }} */
+const backend = { port: 'starting' };
 const app = await launch(() => backend.port);
 backend.port = await runBesideApp(app.url);

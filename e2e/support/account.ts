@@ -2,8 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { addDays, asDay } from '@/domain/calendar/days';
 
-import { PASSWORD } from './backend';
-import { field } from './locators';
+import { type Backend, PASSWORD } from './backend';
+import { button, field } from './locators';
 
 /** Seeds are made at noon, so those that must be older than the real clock are made on this day. */
 export const YESTERDAY = addDays(asDay(new Date().toISOString().slice(0, 10)), -1);
@@ -23,4 +23,11 @@ export async function signIn(page: Page, handle: string): Promise<void> {
 export async function submitSignUp(page: Page, handle: string): Promise<void> {
   await field(page, 'Handle').fill(handle);
   await submitSignIn(page, handle);
+}
+
+/** Goes through the screen that confirms an address, which must be open. */
+export async function confirmEmail(page: Page, backend: Backend, handle: string): Promise<void> {
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill(await backend.readCode(`${handle}@example.com`));
+  await field(page, 'Code').press('Enter');
 }

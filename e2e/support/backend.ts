@@ -36,6 +36,8 @@ export interface Backend {
   port: number;
   /** Set it to false for an outage: `/api` then answers 503. */
   isReachable: boolean;
+  /** Set it to have `/api` say that the server is on its way up. */
+  isStarting: boolean;
   /** Makes an account without the screens: `<handle>@example.com`, with `PASSWORD`. */
   signUp(handle: string): Promise<Account>;
   /** The operator's command. */
@@ -44,8 +46,8 @@ export interface Backend {
   lapsePlan(handle: string): Promise<void>;
   /** Moves everyone's league week and XP back by seven days, and closes that week. */
   closeLeagueWeek(): Promise<void>;
-  /** Waits for a password reset mail to this address, and takes it out of the mailbox. */
-  readResetCode(email: string): Promise<string>;
+  /** Waits for a mailed code to this address, and takes it out of the mailbox. */
+  readCode(email: string): Promise<string>;
   /** Rows as lines of text, with `|` between columns. */
   sql(query: string): Promise<string>;
   /** The whole database. Binary columns appear with their printable bytes as text. */
@@ -82,7 +84,7 @@ async function startStripeStandIn(
   };
 }
 
-async function takeResetCode(mailbox: string, email: string): Promise<string> {
+async function takeCode(mailbox: string, email: string): Promise<string> {
   const findMail = () =>
     readdirSync(join(mailbox, 'new'))
       .map((name) => join(mailbox, 'new', name))
@@ -148,6 +150,7 @@ export async function startTestBackend({ takesPayments = false } = {}): Promise<
   return {
     port: server.port,
     isReachable: true,
+    isStarting: false,
     sql,
     signUp: (handle) => createAccount(server.url, handle),
     async grant(emailOrHandle, period = 'monthly') {
@@ -165,10 +168,11 @@ export async function startTestBackend({ takesPayments = false } = {}): Promise<
     closeLeagueWeek: () =>
       ageAndRunJobs(`
         delete from league_seats;
+        update earlier_league_results set week_start = week_start - 7;
         update xp_events set earned_at = earned_at - interval '168 hours';
         update league_memberships
         set week_start = week_start - 7, result_week_start = result_week_start - 7`),
-    readResetCode: (email) => takeResetCode(mailbox, email),
+    readCode: (email) => takeCode(mailbox, email),
     dump: () => run(join(server.postgresFolder, 'pg_dump'), database),
     logs: () => readFileSync(server.logFile, 'utf8'),
     async stop() {
@@ -193,12 +197,13 @@ export const test = base.extend<
     { scope: 'worker', timeout: 600_000 },
   ],
   async backend({ workerBackend }, provide) {
-    workerBackend.isReachable = true;
+    Object.assign(workerBackend, { isReachable: true, isStarting: false });
     await workerBackend.sql('delete from users; delete from league_seats; delete from fx_rates');
     await provide(workerBackend);
   },
   async baseURL({ backend }, provide) {
-    const backendPort = () => (backend.isReachable ? backend.port : undefined);
+    const port = () => (backend.isReachable ? backend.port : undefined);
+    const backendPort = () => (backend.isStarting ? 'starting' : port());
     const server = await serve({ port: 0, backendPort });
     await provide(server.url);
     await server.close();

@@ -16,8 +16,17 @@ interface Fixtures {
   newDevice: (options?: BrowserContextOptions) => Promise<Device>;
   /** Where `/api` leads. Override it to run a test with the server. */
   backendPort: number | undefined;
-  /** Uncaught errors in any page. The test fails unless this ends empty. */
+  /** Uncaught errors and policy violations in any page. The test fails unless this ends empty. */
   pageErrors: Error[];
+}
+
+function collectErrors(context: BrowserContext, errors: Error[]): void {
+  context.on('weberror', (event) => errors.push(event.error()));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) {
+      errors.push(new Error(message.text()));
+    }
+  });
 }
 
 export const test = base.extend<Fixtures>({
@@ -32,7 +41,7 @@ export const test = base.extend<Fixtures>({
   pageErrors: [
     async ({ context }, provide) => {
       const errors: Error[] = [];
-      context.on('weberror', (event) => errors.push(event.error()));
+      collectErrors(context, errors);
       await provide(errors);
       expect(errors, 'uncaught errors in the page').toEqual([]);
     },
@@ -46,7 +55,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      context.on('weberror', (event) => pageErrors.push(event.error()));
+      collectErrors(context, pageErrors);
       return createDevice(await context.newPage(), String(baseURL));
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -63,6 +63,7 @@ export const FULL: Step[][] = [
   ['/', '<Dictar un registro', '?Aquí no se puede dictar'],
   ['/league', '/friends', '>ben', '>Bloquear', '!Escape'],
   ['/profile', ...peek('Cerrar sesión'), '/handle-form', '/password-form', '>Guardar'],
+  ['/devices', '/server-form', '>Usar este', '/email-form', '/email-form?mode=confirm'],
   ['/active-records-form', '/paywall', '<Probar', '?Empezó tu prueba', '/settings'],
   [...MONEY.map((tab) => `/money?tab=${tab}`), '>Meses', '>Monedas', '>Cambio'],
   ['/money?tab=upcoming', '>Luz', '/repeat-form?id={repeats:Alquiler}'],

@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { basename, join, parse } from 'node:path';
 
 import { DIST, filesUnder } from '../lib/project.mjs';
+import { PAGE_POLICY } from './policy.mjs';
 
 /**
  * @param {string} url
@@ -34,5 +35,11 @@ export function finishPage() {
       .map((url) => `<link rel="prefetch" href="${url}">`),
     `<script id="chunks" type="application/json">${JSON.stringify(chunks)}</script>`,
   ];
-  writeFileSync(file, page.replace('</head>', `${tags.join('\n')}\n</head>`));
+  const policy = `<meta http-equiv="Content-Security-Policy" content="${PAGE_POLICY}">`;
+  writeFileSync(
+    file,
+    page
+      .replace(/<meta charset[^>]*>/, (tag) => `${tag}\n${policy}`)
+      .replace('</head>', `${tags.join('\n')}\n</head>`),
+  );
 }

@@ -4,7 +4,7 @@ const DEFAULT_PORT = 8081;
 
 /**
  * Serves the app at `PORT` and says where, or ends the process with the reason.
- * @param {() => number | undefined} backendPort
+ * @param {() => import('./serve.mjs').BackendPort} backendPort
  * @returns {Promise<import('./serve.mjs').WebServer>}
  */
 export async function launch(backendPort) {

@@ -6,18 +6,21 @@ import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { DIST, HASHED_NAME } from '../lib/project.mjs';
+import { PAGE_POLICY } from './policy.mjs';
 
 const HEADERS = {
-  'Content-Security-Policy': "frame-ancestors 'none'; object-src 'none'; base-uri 'self'",
+  'Content-Security-Policy': `${PAGE_POLICY}; frame-ancestors 'none'`,
   'Cross-Origin-Opener-Policy': 'same-origin',
   'Referrer-Policy': 'no-referrer',
   'X-Content-Type-Options': 'nosniff',
 };
 
 /**
+ * @typedef {number | 'starting' | undefined} BackendPort
+ *
  * @typedef {object} ServeOptions
  * @property {number} port 0 takes a free one.
- * @property {() => number | undefined} [backendPort] Asked on each request, as the backend may start later.
+ * @property {() => BackendPort} [backendPort] Asked on each request, as the backend may start later.
  * @property {string} [directory]
  *
  * @typedef {{ url: string, close: () => Promise<void> }} WebServer
@@ -36,8 +39,9 @@ export async function serve({ port, backendPort = () => undefined, directory = D
   });
 
   app.use('/api', (request, response, next) => {
-    if (backendPort() === undefined) {
-      response.status(503).json({ code: 'unavailable' });
+    const target = backendPort();
+    if (typeof target !== 'number') {
+      response.status(503).json({ code: 'unavailable', starting: target === 'starting' });
     } else {
       void proxy(request, response, next);
     }

@@ -38,6 +38,8 @@ test('a hashed file is compressed and cached for good', async () => {
 
 test('/api leads to the backend once there is one', async () => {
   expect((await fetch(`${site.url}/api/health`)).status).toBe(503);
+  backendPort = 'starting';
+  expect(await (await fetch(`${site.url}/api/health`)).json()).toMatchObject({ starting: true });
   const backend = createServer((request, response) => {
     response.write(`${request.url} `);
     request.pipe(response);

@@ -33,6 +33,8 @@ jest.mock('expo-crypto', () => {
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {
+    getItem: (key: string) => items.get(key) ?? null,
+    setItem: (key: string, value: string) => void items.set(key, value),
     getItemAsync: async (key: string) => items.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void items.set(key, value),
     deleteItemAsync: async (key: string) => void items.delete(key),

@@ -11,9 +11,10 @@ export function AccountRow(): ReactNode {
   const { t } = useText();
   const owner = useLive(dataOwner);
   const account = owner?.status === 'signedIn' ? owner : null;
-  const invitation = t(
-    owner?.status === 'expired' ? 'online.account.expired' : 'online.account.why',
-  );
+  const invitation =
+    owner?.status === 'deleted'
+      ? t('online.account.deleted', { handle: owner.handle })
+      : t(owner?.status === 'expired' ? 'online.account.expired' : 'online.account.why');
   return (
     <ListRow
       icon={UserRound}

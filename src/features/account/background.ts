@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { Store } from '@/data/engine/store/store';
-import { startCourier } from '@/data/online/outbox/courier';
+import { startCourier } from '@/data/online/courier';
 import { refreshRates } from '@/data/online/rates/from-server';
 
 import { serverOf, useServer } from '../shared/server';

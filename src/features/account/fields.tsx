@@ -11,7 +11,7 @@ import { space } from '@/ui/theme/tokens';
 
 type FieldProps = Partial<TextFieldProps>;
 
-const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
 export function EmailField(props: FieldProps): ReactNode {
   const { t } = useText();

@@ -2,42 +2,29 @@ import { router } from 'expo-router';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/engine/live/live';
-import { signOut } from '@/data/online/account/session';
 import type { Account } from '@/data/online/api/owner';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
+import { Notice } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
-import { confirm } from '@/ui/overlays/overlays';
 import { space } from '@/ui/theme/tokens';
 
 import { goBack } from '../shared/navigation';
 import { Avatar, SignInGate } from '../shared/online-parts';
-import { useRequest } from '../shared/use-request';
+import { useSignOut } from './use-sign-out';
 
-function Profile({ handle, email }: Account): ReactNode {
+function Profile({ handle, email, emailNeeds }: Account): ReactNode {
   const { t } = useText();
-  const { plan } = useAppContext();
-  const leave = useRequest(signOut, { toast: true });
-
-  async function askToSignOut(): Promise<void> {
-    const sure = await confirm({
-      title: t('online.account.signOutTitle'),
-      message: t(plan === 'free' ? 'online.account.signOutBody' : 'online.account.signOutProBody'),
-      confirmLabel: t('online.account.signOut'),
-    });
-    if (sure && (await leave.run())) {
-      goBack('/settings');
-    }
-  }
-
+  const askToSignOut = useSignOut();
   return (
     <>
       <Card>
@@ -49,6 +36,17 @@ function Profile({ handle, email }: Account): ReactNode {
           </Text>
         </Column>
       </Card>
+      {emailNeeds && (
+        <Notice
+          icon={Mail}
+          tone={emailNeeds === 'code' ? 'xp' : 'warning'}
+          text={t(`online.email.needs.${emailNeeds}`)}
+          action={{
+            label: t(emailNeeds === 'code' ? 'online.email.confirm' : 'online.email.useAnother'),
+            onPress: () => router.push('/email-form?mode=confirm'),
+          }}
+        />
+      )}
       <Card rows>
         <ListRow
           icon={AtSign}
@@ -58,11 +56,25 @@ function Profile({ handle, email }: Account): ReactNode {
           onPress={() => router.push('/handle-form')}
         />
         <ListRow
+          icon={Mail}
+          tone="money"
+          title={t('online.email.change')}
+          chevron
+          onPress={() => router.push('/email-form')}
+        />
+        <ListRow
           icon={KeyRound}
           tone="tasks"
           title={t('online.account.changePassword')}
           chevron
           onPress={() => router.push('/password-form')}
+        />
+        <ListRow
+          icon={MonitorSmartphone}
+          tone="habits"
+          title={t('online.devices.title')}
+          chevron
+          onPress={() => router.push('/devices')}
         />
         <ListRow
           icon={LogOut}

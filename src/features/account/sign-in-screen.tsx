@@ -1,4 +1,5 @@
 import { type Href, router, useLocalSearchParams } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
@@ -16,11 +17,12 @@ import { goBack } from '../shared/navigation';
 import { useServer } from '../shared/server';
 import { useRequest } from '../shared/use-request';
 import { useSnapshot } from '../shared/use-snapshot';
+import { ClaimForm } from './claim-form';
 import { EmailField, HandleField, PasswordField } from './fields';
 import { ResetForm } from './reset-form';
 import { useArrival } from './use-arrival';
 
-type Mode = 'in' | 'up' | 'reset';
+type Mode = 'in' | 'up' | 'reset' | 'claim';
 
 /** `next` is followed only if it is one of the app's own paths. */
 function moveOn(next: string | undefined): void {
@@ -35,7 +37,9 @@ function SignInForm({ owner }: { owner: Account | null }): ReactNode {
   const { t } = useText();
   const params = useLocalSearchParams<{ mode?: string; next?: string }>();
   const [mode, setMode] = useState<Mode>(params.mode === 'up' ? 'up' : 'in');
-  const [email, setEmail] = useState(mode === 'in' ? (owner?.email ?? '') : '');
+  const [email, setEmail] = useState(
+    mode === 'in' && owner?.status !== 'deleted' ? (owner?.email ?? '') : '',
+  );
   const [handle, setHandle] = useState('');
   const [password, setPassword] = useState('');
   const handleInput = useRef<TextInput>(null);
@@ -44,12 +48,12 @@ function SignInForm({ owner }: { owner: Account | null }): ReactNode {
 
   const credentials = { email: email.trim(), password };
   const signIn = useRequest(async (server) =>
-    arrive(await server.callPublic('post /auth/sign-in', { json: credentials })),
+    arrive(await server.authenticate('post /auth/sign-in', credentials)),
   );
-  const signUp = useRequest(async (server) => {
-    const json = { email: credentials.email, handle: bareHandle(handle), password };
-    await arrive(await server.callPublic('post /auth/sign-up', { json }));
-  });
+  const newAccount = { ...credentials, handle: bareHandle(handle) };
+  const signUp = useRequest(async (server) =>
+    arrive(await server.authenticate('post /auth/sign-up', newAccount)),
+  );
 
   if (question) {
     return question;
@@ -57,8 +61,11 @@ function SignInForm({ owner }: { owner: Account | null }): ReactNode {
   if (mode === 'reset') {
     return <ResetForm initialEmail={email} onSession={arrive} onBack={() => setMode('in')} />;
   }
+  if (mode === 'claim') {
+    return <ClaimForm form={newAccount} onSession={arrive} onBack={() => setMode('up')} />;
+  }
   const isNew = mode === 'up';
-  const { run, busy, errors } = isNew ? signUp : signIn;
+  const { run, busy, waiting, failure, errors } = isNew ? signUp : signIn;
   const submit = (): void => void run();
   const options = [
     { value: 'in', label: t('online.account.signIn') },
@@ -72,6 +79,7 @@ function SignInForm({ owner }: { owner: Account | null }): ReactNode {
       onSave={submit}
       busy={busy}
       error={errors.form}
+      footer={waiting && <Notice icon={Hourglass} tone="xp" text={t('online.startingWait')} />}
     >
       <Segmented
         tabs
@@ -87,6 +95,14 @@ function SignInForm({ owner }: { owner: Account | null }): ReactNode {
         returnKeyType="next"
         onSubmitEditing={() => (isNew ? handleInput : passwordInput).current?.focus()}
       />
+      {failure === 'email_taken' && (
+        <Button
+          label={t('online.email.claim')}
+          variant="ghost"
+          small
+          onPress={() => setMode('claim')}
+        />
+      )}
       {isNew && (
         <HandleField
           ref={handleInput}
@@ -131,6 +147,11 @@ export function SignInScreen(): ReactNode {
           icon="users"
           title={t('online.solo')}
           text={t(`online.failures.${unavailable}`)}
+          action={
+            unavailable === 'no_server'
+              ? { label: t('online.server.title'), onPress: () => router.push('/server-form') }
+              : undefined
+          }
         />
       </Screen>
     );

@@ -1,10 +1,11 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
-import { beginSession, otherOwner, revoke } from '@/data/online/account/session';
+import { beginSession, otherOwner } from '@/data/online/account/session';
 import type { Wire } from '@/data/online/api/contract';
 import type { Account } from '@/data/online/api/owner';
 import type { Server } from '@/data/online/api/server';
+import { parkXp, xpToPark } from '@/data/online/outbox/parked';
 import { useText } from '@/i18n';
 import { showToast } from '@/platform/feedback/toast';
 import { Button } from '@/ui/controls/button';
@@ -28,18 +29,26 @@ interface OwnerQuestionProps extends Waiting {
 
 function OwnerQuestion({ session, owner, onKeep, onCancel }: OwnerQuestionProps): ReactNode {
   const { t } = useText();
+  const server = useServer();
   const keep = useRequest(onKeep, { toast: true });
   const names = { owner: owner.handle, handle: session.profile.handle };
 
   async function erase(): Promise<void> {
     const sure = await confirm({
       title: t('online.owner.eraseTitle'),
-      message: t('online.owner.eraseBody', names),
+      message: t(
+        owner.status === 'deleted' ? 'online.owner.eraseDeletedBody' : 'online.owner.eraseBody',
+        names,
+      ),
       confirmLabel: t('online.owner.eraseConfirm'),
       destructive: true,
     });
     if (sure) {
-      await eraseDevice((store) => beginSession(serverOf(store), session));
+      const unsent = await server.store.read(xpToPark);
+      await eraseDevice(async (store) => {
+        await serverOf(store).save(parkXp, unsent);
+        await beginSession(serverOf(store), session);
+      });
     }
   }
 
@@ -88,7 +97,7 @@ export function useArrival(onSignedIn: () => void): Arrival {
         {...waiting}
         onKeep={() => begin(waiting.session)}
         onCancel={() => {
-          void revoke(server, waiting.session.tokens);
+          void server.revoke(waiting.session.tokens);
           setWaiting(null);
         }}
       />

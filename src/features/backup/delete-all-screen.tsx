@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useLive } from '@/data/engine/live/live';
 import { deleteAccount } from '@/data/online/account/session';
+import { failedWith } from '@/data/online/api/failure';
 import { dataOwner, signedInAccount } from '@/data/online/api/owner';
 import { useText } from '@/i18n';
 import { showToast } from '@/platform/feedback/toast';
@@ -26,6 +27,7 @@ import { ownDataOnly } from './own-data-only';
 function DeleteAll(): ReactNode {
   const { t } = useText();
   const owner = useLive(dataOwner);
+  const hasAccount = owner ? owner.status !== 'deleted' : false;
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState(false);
   const word = t('backup.erase.word');
@@ -33,14 +35,16 @@ function DeleteAll(): ReactNode {
 
   /** The server goes first: once the device is erased, nothing here can reach the account. */
   const erase = useRequest(async (server) => {
-    let accountRemains = Boolean(owner);
+    let accountRemains = hasAccount;
     if (await server.store.read(signedInAccount)) {
       try {
         await deleteAccount(server);
         accountRemains = false;
       } catch (error) {
+        // With no reply, or no session, there is no telling.
+        const isUnknown = failedWith(error, 'offline', 'signed_out');
         const deviceOnly = await confirm({
-          title: t('backup.erase.unreachableTitle'),
+          title: t(isUnknown ? 'backup.erase.unknownTitle' : 'backup.erase.unreachableTitle'),
           message: t('backup.erase.unreachable', { cause: failureText(t, error) }),
           confirmLabel: t('backup.erase.deviceOnly'),
           destructive: true,
@@ -64,7 +68,7 @@ function DeleteAll(): ReactNode {
   }
 
   const isSignedIn = owner?.status === 'signedIn';
-  const leavesAccount = owner && !isSignedIn && !erase.busy;
+  const leavesAccount = owner && hasAccount && !isSignedIn && !erase.busy;
   const footer = (
     <Button
       tone="danger"

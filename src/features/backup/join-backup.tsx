@@ -9,6 +9,7 @@ import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/controls/field';
 
+import { mayUpload } from '../shared/may-upload';
 import { useRequest } from '../shared/use-request';
 import { useActivity } from './activity';
 import { BackupFrame } from './backup-frame';
@@ -30,6 +31,9 @@ export function JoinBackup({ vault, notice, children }: JoinBackupProps): ReactN
   const [error, setError] = useState<string>();
   const join = useRequest(async () => {
     const key = readRecoveryKey(typed);
+    if (key && !(await mayUpload(store))) {
+      return;
+    }
     if (key && (await joinBackup(backupServices(store), vault, key))) {
       useActivity.getState().syncNow();
     } else {

@@ -9,6 +9,7 @@ import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 
 import { FormScreen } from '../shared/form-screen';
+import { mayUpload } from '../shared/may-upload';
 import { useRequest } from '../shared/use-request';
 import { KeyCard, KeyField } from './key-parts';
 import { backupServices } from './services';
@@ -30,8 +31,10 @@ export function NewBackup({ replaces, onClose }: NewBackupProps): ReactNode {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const start = useRequest(async () => {
-    await startBackup(backupServices(store), { ...made, replaces });
-    onClose();
+    if (await mayUpload(store)) {
+      await startBackup(backupServices(store), { ...made, replaces });
+      onClose();
+    }
   });
 
   function submit(): void {

@@ -51,7 +51,7 @@ function League({ userId }: { userId: string }): ReactNode {
           text={t('online.league.offBody')}
         />
       )}
-      {enabled && members.length > 0 && <Ranking members={members} userId={userId} />}
+      {enabled && members.length > 0 && <Ranking standing={standing} userId={userId} />}
       {enabled && members.length === 1 && (
         <Text variant="caption" align="center">
           {t('online.league.alone')}

@@ -40,10 +40,21 @@ function ZoneHeading({ zone }: Pick<Member, 'zone'>): ReactNode {
   );
 }
 
-export function Ranking({ members, userId }: { members: Member[]; userId: string }): ReactNode {
+interface RankingProps {
+  standing: Wire<'Standing'>;
+  userId: string;
+}
+
+export function Ranking({ standing, userId }: RankingProps): ReactNode {
   const styles = useStyles();
   const { t, format } = useText();
   const circle = useLive(keptCircle);
+  // A standing that the first release kept has no such list.
+  const { members, cannotAdd = [] } = standing;
+  const blocked = new Set([
+    ...cannotAdd,
+    ...(circle?.blocked ?? []).map((person) => person.userId),
+  ]);
   const befriend = useRequest(
     async (server, member: Member) => {
       await takeStep(server, 'request', member.userId);
@@ -68,6 +79,7 @@ export function Ranking({ members, userId }: { members: Member[]; userId: string
           isMe && t('online.league.you'),
           relation === 'friends' && t('online.league.friend'),
         ];
+        const canAdd = !isMe && relation === 'none' && !blocked.has(member.userId);
         const opensZone = members[index - 1]?.zone !== member.zone;
         return (
           <Fragment key={member.userId}>
@@ -94,7 +106,7 @@ export function Ranking({ members, userId }: { members: Member[]; userId: string
               subtitle={joinParts(...words)}
               value={t('online.xp', { amount: format.number(member.weeklyXp) })}
               valueTone={isMe ? 'xp' : undefined}
-              onPress={!isMe && relation === 'none' ? () => offerFriendship(member) : undefined}
+              onPress={canAdd ? () => offerFriendship(member) : undefined}
             />
           </Fragment>
         );

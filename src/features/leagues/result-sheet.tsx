@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useLive } from '@/data/engine/live/live';
 import { keptStanding, markResultSeen } from '@/data/online/leagues/kept';
 import { refreshStanding } from '@/data/online/leagues/standing';
+import { asDay } from '@/domain/calendar/days';
 import { tierNumbered } from '@/domain/leagues';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
@@ -15,7 +16,7 @@ import { useServer } from '../shared/server';
 import { useAction } from '../shared/use-action';
 import { TierBadge } from './tier-badge';
 
-/** Last week's result, until it is closed once on any of the account's devices. */
+/** Each week's result, oldest first, until it is closed once on any of the account's devices. */
 export function ResultSheet(): ReactNode {
   const { t, format } = useText();
   const server = useServer();
@@ -40,6 +41,9 @@ export function ResultSheet(): ReactNode {
       footer={<Button label={t('online.result.close')} tone="xp" onPress={close} />}
     >
       <Column align="center" gap={space.md}>
+        <Text variant="caption">
+          {t('online.result.week', { date: format.day(asDay(weekStart)) })}
+        </Text>
         <TierBadge tier={tier} size={84} />
         <Text variant="heading" align="center">
           {t(`online.result.${outcome}`, { tier: t(`online.tiers.${tier}`) })}

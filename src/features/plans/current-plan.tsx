@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import { cancelPlan } from '@/data/online/account/billing';
+import { cancelPlan, resumePlan } from '@/data/online/account/billing';
 import { planStatus } from '@/data/online/account/plan-status';
 import { useText } from '@/i18n';
 import { Notice } from '@/ui/layout/notice';
@@ -18,6 +18,7 @@ export function CurrentPlan(): ReactNode {
   const { plan } = useAppContext();
   const status = useLive(planStatus);
   const cancel = useRequest(cancelPlan, { toast: true });
+  const resume = useRequest(resumePlan, { toast: true });
   const label = t(status?.name === 'trial' ? 'online.plan.cancelTrial' : 'online.plan.cancel');
 
   async function askToCancel(): Promise<void> {
@@ -39,13 +40,17 @@ export function CurrentPlan(): ReactNode {
     ) : null;
   }
   const cancellable = status?.renews || (status?.name === 'trial' && !status.cancelled);
+  const resumeAction =
+    status?.cancelled && status.source !== 'operator'
+      ? { label: t('online.plan.resume'), onPress: () => void resume.run() }
+      : undefined;
   return (
     <Notice
       icon={CircleCheck}
       tone="money"
       title={name}
       text={state}
-      action={cancellable ? { label, onPress: askToCancel } : undefined}
+      action={cancellable ? { label, onPress: askToCancel } : resumeAction}
     />
   );
 }

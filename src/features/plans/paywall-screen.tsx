@@ -54,6 +54,11 @@ function Buttons({ upgrade, period }: { upgrade: Upgrade; period: Period }): Rea
           {t(canTry ? 'online.plan.trialTerms' : 'online.failures.trial_already_used')}
         </Text>
       )}
+      {canBuy && plan === 'trial' && (
+        <Text variant="caption" align="center">
+          {t('online.plan.chargedAfterTrial')}
+        </Text>
+      )}
       {canTry && (
         <Button
           label={t('online.plan.startTrial', { days: offer.trialDays })}

@@ -1,10 +1,11 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
 import { refreshPlan, startCheckout, startTrial } from '@/data/online/account/billing';
 import type { Wire } from '@/data/online/api/contract';
+import { failedWith } from '@/data/online/api/failure';
 import { signedInAccount } from '@/data/online/api/owner';
 import type { Server } from '@/data/online/api/server';
 import { useText } from '@/i18n';
@@ -44,7 +45,8 @@ export function useUpgrade(): Upgrade {
   const { t } = useText();
   const server = useServer();
   const { plan } = useAppContext();
-  const afterSignIn = useRef<Wish | null>(null);
+  /** Taken up again on coming back from signing in, or from confirming the address. */
+  const putOff = useRef<{ wanted: Wish; needsCode: boolean } | null>(null);
   const [wish, setWish] = useState<Wish | null>(null);
   const [paymentPage, setPaymentPage] = useState<string | null>(null);
   const offer = useRefresh('offer', readOfferAndPlan, paymentPage ? WHILE_PAYING_MS : undefined);
@@ -60,7 +62,13 @@ export function useUpgrade(): Upgrade {
       setPaymentPage(page);
       await Linking.openURL(page);
     } else if (server.store.context.plan === 'free') {
-      await startTrial(server);
+      await startTrial(server).catch((error: unknown) => {
+        if (!failedWith(error, 'email_not_confirmed')) {
+          throw error;
+        }
+        putOff.current = { wanted, needsCode: true };
+        router.push('/email-form?mode=confirm');
+      });
     }
   });
 
@@ -68,20 +76,21 @@ export function useUpgrade(): Upgrade {
     if (await server.store.read(signedInAccount)) {
       await grant.run(wanted);
     } else {
-      afterSignIn.current = wanted;
+      putOff.current = { wanted, needsCode: false };
       openSignIn('up');
     }
   }
 
-  useFocusEffect(
-    useLatest(() => {
-      const wanted = afterSignIn.current;
-      afterSignIn.current = null;
-      if (wanted) {
-        void server.store.read(signedInAccount).then((account) => account && grant.run(wanted));
-      }
-    }),
-  );
+  async function takeUpAgain(): Promise<void> {
+    const step = putOff.current;
+    putOff.current = null;
+    const account = step && (await server.store.read(signedInAccount));
+    if (step && account && !(step.needsCode && account.emailNeeds)) {
+      await grant.run(step.wanted);
+    }
+  }
+
+  useFocusEffect(useLatest(() => void takeUpAgain()));
 
   const granted = wish !== null && (plan === 'pro' || (plan === 'trial' && wish === 'trial'));
   const finish = useLatest(() => {

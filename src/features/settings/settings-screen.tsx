@@ -7,7 +7,7 @@ import { Card, SectionHeader } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Screen } from '@/ui/layout/screen';
 
-import { AccountRow } from '../account';
+import { AccountRow, ServerRow } from '../account';
 import { DataRows, DeleteAllRow } from '../backup';
 import { LockRow } from '../lock';
 import { ActiveChoiceRow, PlanRow } from '../plans';
@@ -41,6 +41,7 @@ export function SettingsScreen(): ReactNode {
         </>
       )}
       <Card rows>
+        {!isSample && <ServerRow />}
         <ListRow
           icon={Info}
           tone="gray"

@@ -56,7 +56,7 @@ export function ConnectionNotice({
       />
     );
   }
-  const offline = failedWith(refresh.error, 'offline');
+  const offline = failedWith(refresh.error, 'offline') && !refresh.error.starting;
   return (
     <Notice
       icon={CloudOff}
@@ -89,14 +89,20 @@ export function SignInGate({ children, ...pitch }: SignInGateProps): ReactNode {
   if (owner?.status === 'signedIn') {
     return children(owner);
   }
+  const hasAccount = owner !== null && owner.status !== 'deleted';
   return (
     <>
       {owner?.status === 'expired' && <Notice tone="warning" text={t('online.account.expired')} />}
+      {owner?.status === 'deleted' && (
+        <Notice text={t('online.account.deleted', { handle: owner.handle })} />
+      )}
       <EmptyState {...pitch} />
-      {!owner && <Button label={t('online.account.create')} onPress={() => openSignIn('up')} />}
+      {!hasAccount && (
+        <Button label={t('online.account.create')} onPress={() => openSignIn('up')} />
+      )}
       <Button
         label={t('online.account.signIn')}
-        variant={owner ? 'primary' : 'secondary'}
+        variant={hasAccount ? 'primary' : 'secondary'}
         onPress={() => openSignIn()}
       />
       <Text variant="caption" align="center">

@@ -1,5 +1,6 @@
 import { DATABASE_NAME } from '@/data/device-store';
 import type { Address } from '@/data/online/api/server';
+import { ownServer } from '@/platform/security/own-server';
 
 import { useSession } from './session';
 
@@ -8,6 +9,7 @@ export function serverAddress(): Address {
   if (useSession.getState().name !== DATABASE_NAME) {
     return { unavailable: 'sample_data' };
   }
-  const url = process.env.EXPO_PUBLIC_SERVER_URL;
-  return url ? { url } : { unavailable: 'no_server' };
+  const own = ownServer.read();
+  const url = own ?? process.env.EXPO_PUBLIC_SERVER_URL;
+  return url ? { url, isOwn: own !== null } : { unavailable: 'no_server' };
 }

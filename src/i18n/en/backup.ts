@@ -132,13 +132,14 @@ export const backup = {
     final: 'This cannot be undone. Export first if you want a copy.',
     goes: 'What will be deleted',
     signedOut:
-      'You are signed out, so the account {{email}} and its backup stay on the server. Sign in first to delete them too.',
+      'You are signed out, so this leaves the account {{email}} and its backup alone. If they still exist, sign in first to delete them too.',
     field: 'Type {{word}} to confirm',
     notTyped: 'Nothing is deleted until this says {{word}}',
     action: 'Delete everything',
+    unknownTitle: 'Your account may not have been deleted',
     unreachableTitle: 'Your account was not deleted',
     unreachable:
-      '{{cause}} If you delete this device only, your account, backup, XP, friends and any subscription stay on the server until you sign in and delete them.',
+      '{{cause}} If you delete this device only, your account, backup, XP, friends and any subscription may stay on the server until you sign in and delete them.',
     deviceOnly: 'Delete this device only',
     done: 'Everything was deleted',
     deviceDone: 'This device was erased',

@@ -4,6 +4,8 @@ export const online = {
   offline: 'Offline',
   offlineKept: 'This is the last update. XP you earn now is sent once you’re back online.',
   trying: 'Trying…',
+  starting: 'The server is still starting. It will be ready in a moment.',
+  startingWait: 'The server is still starting. This goes on by itself as soon as it’s ready.',
   tooManyTries_one: 'Too many tries. Wait a minute and try again.',
   tooManyTries_other: 'Too many tries. Wait {{count}} minutes and try again.',
   failures: {
@@ -19,7 +21,17 @@ export const online = {
     invalid_reset_code: 'That code is wrong or has expired.',
     email_taken: 'This email already has an account. Sign in instead.',
     handle_taken: 'That handle is taken. Try another.',
-    mail_not_set_up: 'This server can’t send mail, so it can’t reset passwords.',
+    mail_not_set_up: 'This server can’t send mail, so it can’t send you a code.',
+    mail_delayed:
+      'The mail couldn’t be sent yet. The server keeps trying for half an hour, and a code you already have still works.',
+    mail_refused: 'The mail couldn’t be sent: that address was refused. Check its spelling.',
+    email_not_confirmed: 'Confirm your email first.',
+    nothing_to_resume: 'That plan can no longer be resumed.',
+    payment_pending: 'Your payment is still on its way. Pro starts as soon as it arrives.',
+    invalid_address: 'Enter an address like https://life.example.com.',
+    insecure_address: 'Use an https:// address. Plain http works only for a server on this device.',
+    not_a_server:
+      'No up-to-date server for this app answered there. Check the address and your connection. For a browser, the server must also list this site in APP_ORIGINS.',
     user_not_found: 'That person is no longer available.',
     request_not_found: 'That request was withdrawn.',
     not_friends: 'You’re no longer friends.',
@@ -43,6 +55,7 @@ export const online = {
     signIn: 'Sign in',
     create: 'Create account',
     signedInAs: 'Signed in as @{{handle}}',
+    deleted: 'The account @{{handle}} was deleted. Your records are still here.',
     expired: 'Your session ended. Sign in again.',
     privacy:
       'The server sees your email, handle, XP and best streak. It can never read your money, tasks, habits or workouts.',
@@ -77,6 +90,51 @@ export const online = {
     sendAgain: 'Send a new code',
     sentAgain: 'A new code is on its way',
   },
+  email: {
+    confirm: 'Confirm email',
+    confirmBody:
+      'We’ll send a code to {{email}}. A confirmed email lets you start the free trial, and keeps the address yours.',
+    useAnother: 'Use another email',
+    change: 'Change email',
+    new: 'New email',
+    sent: 'An 8-digit code was sent to {{email}}.',
+    next: 'Continue',
+    finish: 'Confirm',
+    confirmed: 'Email confirmed',
+    changed: 'Email changed',
+    needs: {
+      code: 'Your email isn’t confirmed yet.',
+      change:
+        'Someone else proved that this email is theirs. You can still sign in with it, but not reset your password.',
+    },
+    claim: 'It’s my email, but not my account',
+    claimTitle: 'Claim your email',
+    claimBody:
+      'We’ll send a code to {{email}}, and your new account takes the address. If the account there is yours, go back and sign in or reset its password instead.',
+  },
+  devices: {
+    title: 'Signed-in devices',
+    this: 'This device',
+    unnamed: 'Unnamed device',
+    lastUsed: 'Last used: {{when}}',
+    signOutTitle: 'Sign out {{name}}?',
+    signOutBody: 'It stops syncing at once. The records already on it stay there.',
+    signedOut: 'That device was signed out',
+    hint: 'If you don’t know one of these, change your password. That signs out all the others.',
+  },
+  server: {
+    title: 'Your own server',
+    body: 'If you run a server for this app, accounts, leagues, friends and the backup can use it. Your records stay on this device either way.',
+    address: 'Server address',
+    hint: 'Such as https://life.example.com',
+    use: 'Use this server',
+    useDefault: 'Stop using it',
+    switchTitle: 'Switch servers?',
+    switchBody:
+      'You’ll be signed out. @{{handle}}, with its XP, plan and backup, stays on the old server. Your records stay on this device.',
+    switch: 'Switch',
+    changed: 'Server changed',
+  },
   owner: {
     title: 'This device holds @{{owner}}’s records',
     body: 'Keep them to go on as @{{handle}}, or erase them and start fresh. XP that @{{owner}} earned stays with that account. Nothing has been uploaded.',
@@ -85,6 +143,11 @@ export const online = {
     eraseTitle: 'Erase this device?',
     eraseBody:
       'Every record here is removed for good, with the recovery key. @{{owner}}’s account stays on the server.',
+    eraseDeletedBody: 'Every record here is removed for good, with the recovery key.',
+    uploadTitle: 'Upload @{{owner}}’s records too?',
+    uploadBody:
+      'This device holds records kept from @{{owner}}. They would go into your backup and onto your other devices. To leave them out, sign out and use Delete all data first.',
+    upload: 'Upload them',
     eraseConfirm: 'Erase',
   },
   tiers: {
@@ -117,7 +180,8 @@ export const online = {
     joinBody: 'Tick a habit, finish a task, or log an expense or a workout.',
     seeToday: 'See what’s due',
     offTitle: 'Leagues are off',
-    offBody: 'You appear in no ranking. You still earn XP and levels, and keep your friends.',
+    offBody:
+      'You appear in no ranking, though a week you had joined still counts. You still earn XP and levels, and keep your friends.',
     takePart: 'Take part in leagues',
     rules:
       'Weeks end on Monday at 00:00 UTC. Up to 500 XP a day counts, and a tie goes to whoever got there first.',
@@ -127,6 +191,7 @@ export const online = {
     up: 'You moved up to {{tier}}!',
     stay: 'You stay in {{tier}}',
     down: 'You moved down to {{tier}}',
+    week: 'Week starting: {{date}}',
     place: 'You finished #{{rank}} of {{size}} with {{amount}} XP.',
     close: 'Continue',
   },
@@ -200,8 +265,8 @@ export const online = {
     freeState: 'Pro lifts every limit',
     trialUsed: 'You’ve had your free trial',
     unconfirmed: 'Go online to check your Pro plan',
-    unpaid: 'Your renewal hasn’t been paid. The card will be tried again',
-    cancelUnpaidBody: 'The card won’t be charged again.',
+    unpaid: 'Your payment hasn’t arrived. It may still be collected',
+    cancelUnpaidBody: 'You won’t be charged again.',
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',
     cancelled: 'Cancelled. Yours until {{date}}',
@@ -217,6 +282,8 @@ export const online = {
     paying: 'Finish paying in your browser. Pro starts here as soon as it’s confirmed.',
     openPayment: 'Open payment page',
     cancel: 'Cancel subscription',
+    resume: 'Resume',
+    chargedAfterTrial: 'You keep your trial days: the first charge comes after them.',
     cancelTrial: 'Cancel trial',
     cancelTitle: 'Cancel Pro?',
     cancelBody:

@@ -138,13 +138,14 @@ export const backup: typeof english = {
     final: 'No se puede deshacer. Exporta antes si quieres una copia.',
     goes: 'Qué se eliminará',
     signedOut:
-      'No has iniciado sesión, así que la cuenta {{email}} y su copia siguen en el servidor. Inicia sesión antes para eliminarlas también.',
+      'No has iniciado sesión, así que esto no toca la cuenta {{email}} ni su copia. Si aún existen, inicia sesión antes para eliminarlas también.',
     field: 'Escribe {{word}} para confirmar',
     notTyped: 'No se elimina nada hasta que escribas {{word}}',
     action: 'Eliminar todo',
+    unknownTitle: 'Puede que tu cuenta no se haya eliminado',
     unreachableTitle: 'Tu cuenta no se eliminó',
     unreachable:
-      '{{cause}} Si borras solo este dispositivo, tu cuenta, copia, XP, amigos y suscripción siguen en el servidor hasta que inicies sesión y los elimines.',
+      '{{cause}} Si borras solo este dispositivo, tu cuenta, copia, XP, amigos y suscripción pueden seguir en el servidor hasta que inicies sesión y los elimines.',
     deviceOnly: 'Borrar solo este dispositivo',
     done: 'Se eliminó todo',
     deviceDone: 'Se borró este dispositivo',

@@ -7,11 +7,13 @@ export const online: typeof english = {
   offlineKept:
     'Esta es la última actualización. Los XP que ganes se enviarán cuando vuelva la conexión.',
   trying: 'Conectando…',
-  tooManyTries_one: 'Demasiados intentos. Espera un minuto y inténtalo de nuevo.',
-  tooManyTries_other: 'Demasiados intentos. Espera {{count}} minutos y inténtalo de nuevo.',
+  starting: 'El servidor aún se está iniciando. Estará listo en un momento.',
+  startingWait: 'El servidor aún se está iniciando. Seguiremos en cuanto esté listo.',
+  tooManyTries_one: 'Demasiados intentos. Espera un minuto e inténtalo de nuevo.',
+  tooManyTries_other: 'Demasiados intentos. Espera {{count}} minutos e inténtalo de nuevo.',
   failures: {
     unknown: 'Algo salió mal. Inténtalo de nuevo en un momento.',
-    offline: 'No se puede conectar con el servidor. Revisa tu conexión y inténtalo de nuevo.',
+    offline: 'No se puede conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
     no_server:
       'Esta versión no tiene servidor, así que no hay cuentas, ligas, amigos, sincronización ni Pro. Todo lo demás funciona.',
     sample_data:
@@ -23,7 +25,19 @@ export const online: typeof english = {
     invalid_reset_code: 'El código es incorrecto o ya no es válido.',
     email_taken: 'Ya hay una cuenta con este correo. Inicia sesión.',
     handle_taken: 'Ese alias ya está en uso. Prueba con otro.',
-    mail_not_set_up: 'Este servidor no envía correos, así que no puede restablecer contraseñas.',
+    mail_not_set_up: 'Este servidor no envía correos, así que no puede darte un código.',
+    mail_delayed:
+      'Aún no se pudo enviar el correo. El servidor lo intentará durante media hora, y si ya tienes un código, sigue valiendo.',
+    mail_refused:
+      'No se pudo enviar el correo: esa dirección fue rechazada. Revisa cómo está escrita.',
+    email_not_confirmed: 'Primero confirma tu correo.',
+    nothing_to_resume: 'Ese plan ya no se puede reanudar.',
+    payment_pending: 'Tu pago sigue en camino. Pro se activará en cuanto llegue.',
+    invalid_address: 'Escribe una dirección como https://vida.example.com.',
+    insecure_address:
+      'Usa una dirección https://. Con http solo vale un servidor en este dispositivo.',
+    not_a_server:
+      'Ahí no respondió un servidor actualizado de esta app. Revisa la dirección y tu conexión. Para un navegador, el servidor también debe incluir este sitio en APP_ORIGINS.',
     user_not_found: 'Esa persona ya no está disponible.',
     request_not_found: 'Esa solicitud se retiró.',
     not_friends: 'Ya no está entre tus amigos.',
@@ -48,6 +62,7 @@ export const online: typeof english = {
     signIn: 'Iniciar sesión',
     create: 'Crear cuenta',
     signedInAs: 'Iniciaste sesión como @{{handle}}',
+    deleted: 'La cuenta @{{handle}} se eliminó. Tus registros siguen aquí.',
     expired: 'Tu sesión caducó. Vuelve a iniciar sesión.',
     privacy:
       'El servidor ve tu correo, tu alias, tus XP y tu mejor racha. Nunca puede leer tu dinero, tareas, hábitos ni entrenamientos.',
@@ -83,6 +98,51 @@ export const online: typeof english = {
     sendAgain: 'Enviar otro código',
     sentAgain: 'Te enviamos otro código',
   },
+  email: {
+    confirm: 'Confirmar correo',
+    confirmBody:
+      'Enviaremos un código a {{email}}. Con el correo confirmado puedes empezar la prueba gratuita, y nadie más puede usar tu dirección.',
+    useAnother: 'Usar otro correo',
+    change: 'Cambiar correo',
+    new: 'Nuevo correo',
+    sent: 'Se envió un código de 8 dígitos a {{email}}.',
+    next: 'Continuar',
+    finish: 'Confirmar',
+    confirmed: 'Correo confirmado',
+    changed: 'Correo cambiado',
+    needs: {
+      code: 'Tu correo aún no está confirmado.',
+      change:
+        'Otra persona demostró que este correo es suyo. Aún puedes iniciar sesión con él, pero no restablecer tu contraseña.',
+    },
+    claim: 'El correo es mío, pero la cuenta no',
+    claimTitle: 'Recupera tu correo',
+    claimBody:
+      'Enviaremos un código a {{email}}, y tu nueva cuenta se quedará con la dirección. Si esa cuenta es tuya, vuelve e inicia sesión o restablece su contraseña.',
+  },
+  devices: {
+    title: 'Dispositivos con sesión',
+    this: 'Este dispositivo',
+    unnamed: 'Dispositivo sin nombre',
+    lastUsed: 'Último uso: {{when}}',
+    signOutTitle: '¿Cerrar la sesión en {{name}}?',
+    signOutBody: 'Dejará de sincronizarse de inmediato. Los registros que ya tiene se quedan ahí.',
+    signedOut: 'Se cerró la sesión en ese dispositivo',
+    hint: 'Si no reconoces alguno, cambia tu contraseña. Así se cierra la sesión en todos los demás.',
+  },
+  server: {
+    title: 'Tu propio servidor',
+    body: 'Si tienes un servidor para esta app, las cuentas, las ligas, los amigos y la copia pueden usarlo. Tus registros se quedan en este dispositivo.',
+    address: 'Dirección del servidor',
+    hint: 'Por ejemplo, https://vida.example.com',
+    use: 'Usar este servidor',
+    useDefault: 'Dejar de usarlo',
+    switchTitle: '¿Cambiar de servidor?',
+    switchBody:
+      'Se cerrará tu sesión. @{{handle}}, con sus XP, su plan y su copia, se queda en el servidor anterior. Tus registros se quedan en este dispositivo.',
+    switch: 'Cambiar',
+    changed: 'Servidor cambiado',
+  },
   owner: {
     title: 'Este dispositivo tiene los registros de @{{owner}}',
     body: 'Consérvalos para seguir como @{{handle}}, o bórralos y empieza de cero. Los XP que ganó @{{owner}} se quedan en su cuenta. No se ha subido nada.',
@@ -91,6 +151,11 @@ export const online: typeof english = {
     eraseTitle: '¿Borrar este dispositivo?',
     eraseBody:
       'Todos sus registros y la clave de recuperación se borran para siempre. La cuenta de @{{owner}} sigue en el servidor.',
+    eraseDeletedBody: 'Todos sus registros y la clave de recuperación se borran para siempre.',
+    uploadTitle: '¿Subir también los registros de @{{owner}}?',
+    uploadBody:
+      'Este dispositivo conserva registros de @{{owner}}. Irían a tu copia y a tus otros dispositivos. Para dejarlos fuera, cierra sesión y usa antes Eliminar todos los datos.',
+    upload: 'Subirlos',
     eraseConfirm: 'Borrar',
   },
   tiers: {
@@ -124,7 +189,7 @@ export const online: typeof english = {
     seeToday: 'Ver lo de hoy',
     offTitle: 'Las ligas están desactivadas',
     offBody:
-      'No apareces en ninguna clasificación. Sigues ganando XP y niveles, y conservas a tus amigos.',
+      'No apareces en ninguna clasificación, aunque una semana ya empezada sí cuenta. Sigues ganando XP y niveles, y conservas a tus amigos.',
     takePart: 'Participar en las ligas',
     rules:
       'Las semanas terminan el lunes a las 00:00 UTC. Cuentan hasta 500 XP al día, y en un empate gana quien llegó primero.',
@@ -134,6 +199,7 @@ export const online: typeof english = {
     up: '¡Subiste a {{tier}}!',
     stay: 'Sigues en {{tier}}',
     down: 'Bajaste a {{tier}}',
+    week: 'Inicio de la semana: {{date}}',
     place: 'Quedaste en el puesto {{rank}} de {{size}} con {{amount}} XP.',
     close: 'Continuar',
   },
@@ -206,7 +272,7 @@ export const online: typeof english = {
     freeState: 'Pro elimina todos los límites',
     trialUsed: 'Ya usaste tu prueba gratuita',
     unconfirmed: 'Conéctate para comprobar tu plan Pro',
-    unpaid: 'La renovación no se pagó. Se volverá a intentar el cobro',
+    unpaid: 'Tu pago no ha llegado. Aún podría cobrarse',
     cancelUnpaidBody: 'No se te volverá a cobrar.',
     renews: 'Se renueva el {{date}}',
     ends: 'Termina el {{date}}',
@@ -223,6 +289,8 @@ export const online: typeof english = {
     paying: 'Termina el pago en el navegador. Pro se activará aquí en cuanto se confirme.',
     openPayment: 'Abrir la página de pago',
     cancel: 'Cancelar suscripción',
+    resume: 'Reanudar',
+    chargedAfterTrial: 'Conservas tus días de prueba: el primer cobro llega después.',
     cancelTrial: 'Cancelar prueba',
     cancelTitle: '¿Cancelar Pro?',
     cancelBody:

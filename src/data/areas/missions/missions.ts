@@ -33,11 +33,13 @@ interface MissionRow extends PlannedMission {
   count: number;
   paid: number;
   named: number;
+  creditedTo: string | null;
 }
 
 /**
  * A collected mission is the one that its XP names. Progress counts the day's XP events, which
- * imported and automatic records never have.
+ * imported and automatic records never have. Those of an earlier owner of the data count only
+ * toward the missions that they were paid for.
  */
 async function selectMissions(
   db: Reader,
@@ -46,9 +48,11 @@ async function selectMissions(
 ): Promise<SettledMission[]> {
   const rows = await db.all<MissionRow>(
     `select m.*, (select count(*) from xp_events
-        where deleted_at is null and day = m.day and reason = ${COUNTED_REASON}) as count
+        where deleted_at is null and day = m.day and reason = ${COUNTED_REASON}
+          and credited_to is m.credited_to) as count
      from (
        select plan.id, plan.day, slot, paid.id is not null as paid, paid.mission is not null as named,
+         paid.credited_to,
          coalesce(paid.mission ->> 'kind', kind) as kind,
          coalesce(paid.mission ->> 'target', target) as target, coalesce(paid.amount, xp) as xp
        from missions plan left join xp_events paid on paid.id = ? || plan.id and paid.deleted_at is null
@@ -56,7 +60,7 @@ async function selectMissions(
      order by day, slot`,
     [xpEventId('mission', ''), ...args],
   );
-  return rows.map(({ count, paid, named, ...mission }) => ({
+  return rows.map(({ count, paid, named, creditedTo: _, ...mission }) => ({
     ...mission,
     progress: Math.min(count, mission.target),
     done: count >= mission.target,

@@ -16,7 +16,7 @@ export async function awardXp(
   const event = await change.findEvenDeleted('xp_events', id);
   if (!event) {
     change.insert('xp_events', { amount, reason, day, earnedAt }, id);
-  } else if (event.deletedAt !== null) {
+  } else if (event.deletedAt !== null && !event.creditedTo) {
     const earnedAgain = event.keepsDay ? {} : { amount, reason, day, earnedAt };
     change.patch('xp_events', event, { ...earnedAgain, deletedAt: null });
   }
@@ -25,7 +25,7 @@ export async function awardXp(
 /** For unticking: takes the XP back whenever it was earned. */
 export async function revokeXp(change: Change, reason: XpReason, source: string): Promise<void> {
   const event = await change.find('xp_events', xpEventId(reason, source));
-  if (event) {
+  if (event && !event.creditedTo) {
     const keepsDay = event.keepsDay || event.day !== change.today;
     change.patch('xp_events', event, { keepsDay, deletedAt: change.now });
   }
@@ -39,7 +39,7 @@ export async function revokeTodaysXp(
 ): Promise<void> {
   const ids = new Set(sources.map((source) => xpEventId(reason, source)));
   const events = await change.rows('xp_events', {
-    where: 'day = ? and reason = ?',
+    where: 'day = ? and reason = ? and credited_to is null',
     args: [change.today, reason],
   });
   for (const event of events.filter(({ id }) => ids.has(id))) {

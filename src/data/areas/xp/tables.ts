@@ -15,7 +15,7 @@ export const xpTables = {
       ...together({ day, earnedAt: instant }),
       /** Set once it has outlived its day, so that unticking and ticking cannot move it to today. */
       keepsDay: flag(),
-      /** The account that it counts for, once the data has passed to another. */
+      /** The account that it counts for, while the data is another's. It then never changes. */
       creditedTo: optional(anyId),
       /** The mission that was collected. Another device may have planned another for its slot. */
       mission: optional(

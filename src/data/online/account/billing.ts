@@ -9,7 +9,16 @@ export async function refreshPlan(server: Server): Promise<void> {
 
 /** These refusals mean that the plan changed on another device, or that a reply was lost. */
 async function catchUp(server: Server, error: unknown): Promise<never> {
-  if (failedWith(error, 'trial_already_used', 'already_subscribed', 'nothing_to_cancel')) {
+  if (
+    failedWith(
+      error,
+      'trial_already_used',
+      'already_subscribed',
+      'nothing_to_cancel',
+      'nothing_to_resume',
+      'payment_pending',
+    )
+  ) {
     await refreshPlan(server);
   }
   throw error;
@@ -22,6 +31,11 @@ export async function startTrial(server: Server): Promise<void> {
 
 export async function cancelPlan(server: Server): Promise<void> {
   const plan = await server.call('post /billing/cancel').catch((error) => catchUp(server, error));
+  await server.save(keepPlan, plan);
+}
+
+export async function resumePlan(server: Server): Promise<void> {
+  const plan = await server.call('post /billing/resume').catch((error) => catchUp(server, error));
   await server.save(keepPlan, plan);
 }
 

@@ -5,10 +5,10 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { Wire } from '../api/contract';
 import { keptReply } from '../api/kept-reply';
 
-export const PLAN_STATUS = keptReply<Wire<'Plan'>>('plan');
+const PLAN_STATUS = keptReply<Wire<'Plan'>>('plan');
 
 /** Kept until the user has been told that it ended. */
-export const LAST_PRO_PLAN = keptReply<Pick<Wire<'Plan'>, 'name'>>('last-pro-plan');
+const LAST_PRO_PLAN = keptReply<Pick<Wire<'Plan'>, 'name'>>('last-pro-plan');
 
 /** For wording only. What the user may do is `db.plan`. */
 export function planStatus(db: Reader): Promise<Wire<'Plan'> | null> {

@@ -1,70 +1,39 @@
-import { ENTITLEMENT } from '@/data/areas/plans/entitlement';
-import { XP_COMPARISON } from '@/data/areas/xp/account-total';
 import type { Change } from '@/data/engine/store/change';
 
 import type { Wire } from '../api/contract';
-import { ACCOUNT, type Account, dataOwner, signedInAccount } from '../api/owner';
+import { failedWith } from '../api/failure';
+import { collectFinishedMissions, forgetReplies, leaveAccount } from '../api/leaving';
+import { ACCOUNT, type Account, dataOwner, PAST_OWNERS, signedInAccount } from '../api/owner';
 import type { Server } from '../api/server';
-import { CIRCLE, SEEN_NUDGES } from '../friends/kept';
-import { SEEN_RESULT, STANDING } from '../leagues/kept';
-import { keepPlan, LAST_PRO_PLAN, PLAN_STATUS } from './plan-status';
+import { sendXp } from '../outbox/xp';
+import { handOverXp } from './handover';
+import { keepPlan } from './plan-status';
 
-const REPLIES = [
-  ENTITLEMENT,
-  PLAN_STATUS,
-  LAST_PRO_PLAN,
-  STANDING,
-  SEEN_RESULT,
-  CIRCLE,
-  SEEN_NUDGES,
-  XP_COMPARISON,
-];
+const LAST_UPLOAD_MS = 3000;
 
-async function forgetReplies(change: Change): Promise<void> {
-  for (const kept of REPLIES) {
-    await change.setLocal<unknown>(kept, null);
-  }
-}
-
-/** XP from before the owner left stays theirs. What was earned since is solo XP, and moves on. */
-async function leaveXpWith(change: Change, { userId, since }: Account): Promise<void> {
-  const events = await change.rows('xp_events', {
-    where: 'credited_to is null and created_at <= ?',
-    args: [since],
-    withDeleted: true,
-  });
-  for (const event of events) {
-    change.patch('xp_events', event, { creditedTo: userId });
-  }
+function namesIn(profile: Wire<'Profile'>): Omit<Account, 'status' | 'since'> {
+  const { userId, email, handle, emailStatus, sendsMail } = profile;
+  const unproved = emailStatus === 'unconfirmed' && sendsMail ? 'code' : undefined;
+  return { userId, email, handle, emailNeeds: emailStatus === 'lost' ? 'change' : unproved };
 }
 
 async function becomeSignedIn(change: Change, profile: Wire<'Profile'>): Promise<void> {
-  const { userId, email, handle } = profile;
   const owner = await dataOwner(change);
-  if (owner && owner.userId !== userId) {
-    await leaveXpWith(
-      change,
-      owner.status === 'signedIn' ? { ...owner, since: change.now } : owner,
-    );
+  if (owner && owner.userId !== profile.userId) {
+    const { userId, handle } = owner;
+    const others = (await change.getLocal(PAST_OWNERS)).filter((past) => past.userId !== userId);
+    await change.setLocal(PAST_OWNERS, [{ userId, handle }, ...others]);
+    await handOverXp(change, owner, profile.userId);
     await forgetReplies(change);
   }
-  await change.setLocal(ACCOUNT, { userId, email, handle, status: 'signedIn', since: change.now });
+  await change.setLocal(ACCOUNT, { ...namesIn(profile), status: 'signedIn', since: change.now });
   await keepPlan(change, profile.plan);
-}
-
-async function becomeSignedOut(change: Change): Promise<void> {
-  const owner = await dataOwner(change);
-  if (owner) {
-    const since = owner.status === 'signedIn' ? change.now : owner.since;
-    await change.setLocal(ACCOUNT, { ...owner, status: 'signedOut', since });
-  }
-  await forgetReplies(change);
 }
 
 export async function keepProfile(change: Change, profile: Wire<'Profile'>): Promise<void> {
   const account = await signedInAccount(change);
   if (account?.userId === profile.userId) {
-    await change.setLocal(ACCOUNT, { ...account, email: profile.email, handle: profile.handle });
+    await change.setLocal(ACCOUNT, { ...account, ...namesIn(profile) });
     await keepPlan(change, profile.plan);
   }
 }
@@ -88,23 +57,39 @@ export async function beginSession(server: Server, session: Wire<'Session'>): Pr
   await server.save(becomeSignedIn, session.profile);
 }
 
-/** Out of reach, the server keeps the session until it expires, and nobody holds its tokens. */
-export async function revoke(server: Server, { refreshToken }: Wire<'Tokens'>): Promise<void> {
-  await server.callPublic('post /auth/sign-out', { json: { refreshToken } }).catch(() => undefined);
-}
-
-/** Works offline, and keeps the records. */
+/** Works offline, and keeps the records. XP that is still on the device goes first, if it can. */
 export async function signOut(server: Server): Promise<void> {
-  await server.save(becomeSignedOut);
+  if (await server.store.read(signedInAccount)) {
+    await server.save(collectFinishedMissions);
+    const patience = new Promise((resolve) => setTimeout(resolve, LAST_UPLOAD_MS));
+    await Promise.race([sendXp(server).catch(() => undefined), patience]);
+  }
+  const owner = await server.store.read(dataOwner);
+  if (owner && owner.status !== 'deleted') {
+    await server.save(leaveAccount, owner.userId, 'signedOut');
+  }
   const tokens = await server.forgetTokens();
   if (tokens) {
-    void revoke(server, tokens);
+    void server.revoke(tokens);
   }
 }
 
 /** Deletes the account and all that the server holds for it. The device's records stay. */
 export async function deleteAccount(server: Server): Promise<void> {
-  await server.call('delete /me');
-  await server.save(becomeSignedOut);
+  const owner = await server.store.read(dataOwner);
+  try {
+    await server.call('delete /me');
+  } catch (error) {
+    // If only the reply was lost, the next call learns that the account is gone.
+    if (failedWith(error, 'offline')) {
+      await server.call('get /me').catch(() => undefined);
+    }
+    if ((await server.store.read(dataOwner))?.status !== 'deleted') {
+      throw error;
+    }
+  }
+  if (owner) {
+    await server.save(leaveAccount, owner.userId, 'deleted');
+  }
   await server.forgetTokens();
 }

@@ -6,18 +6,30 @@ export type FailureCode =
   | 'offline'
   | 'no_server'
   | 'sample_data'
-  | 'signed_out';
+  | 'signed_out'
+  | 'invalid_address'
+  | 'insecure_address'
+  | 'not_a_server';
+
+interface Details extends Omit<Wire<'ApiError'>, 'code'> {
+  starting?: boolean;
+}
 
 export class ApiFailure extends Error {
   readonly code: FailureCode;
   readonly field: string | undefined;
   readonly retryAfterSeconds: number | undefined;
+  readonly accountDeleted: boolean;
+  /** The server is offline only because it is still starting. */
+  readonly starting: boolean;
 
-  constructor(code: FailureCode, details: Omit<Wire<'ApiError'>, 'code'> = {}) {
+  constructor(code: FailureCode, details: Details = {}) {
     super(`The server call failed: ${code}`);
     this.code = code;
     this.field = details.field;
     this.retryAfterSeconds = details.retryAfterSeconds;
+    this.accountDeleted = details.accountDeleted ?? false;
+    this.starting = details.starting ?? false;
   }
 }
 

@@ -1,14 +1,15 @@
 import * as v from 'valibot';
 
-import type { Change } from '@/data/engine/store/change';
 import type { Local, Reader } from '@/data/engine/store/reader';
 
 const accountRule = v.object({
   userId: v.string(),
   email: v.string(),
   handle: v.string(),
+  /** What the server would have the user do about their address. */
+  emailNeeds: v.optional(v.picklist(['code', 'change'])),
   /** `expired`: the server ended the session, and the user has not signed in again. */
-  status: v.picklist(['signedIn', 'signedOut', 'expired']),
+  status: v.picklist(['signedIn', 'signedOut', 'expired', 'deleted']),
   /** When the status last changed. */
   since: v.number(),
 });
@@ -29,10 +30,13 @@ export async function signedInAccount(db: Reader): Promise<Account | null> {
   return account?.status === 'signedIn' ? account : null;
 }
 
-/** The plan stays as it does offline, so an ended session locks no record at once. */
-export async function expireAccount(change: Change, userId: string): Promise<void> {
-  const account = await signedInAccount(change);
-  if (account?.userId === userId) {
-    await change.setLocal(ACCOUNT, { ...account, status: 'expired', since: change.now });
-  }
+/** Everyone whose records this database has kept when someone else signed in. */
+export const PAST_OWNERS: Local<Pick<Account, 'userId' | 'handle'>[]> = {
+  key: 'account.past-owners',
+  rule: v.fallback(v.array(v.pick(accountRule, ['userId', 'handle'])), []),
+};
+
+export async function earlierOwners(db: Reader): Promise<Pick<Account, 'userId' | 'handle'>[]> {
+  const [owner, past] = await Promise.all([dataOwner(db), db.getLocal(PAST_OWNERS)]);
+  return past.filter(({ userId }) => userId !== owner?.userId);
 }

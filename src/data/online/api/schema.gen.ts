@@ -29,7 +29,7 @@ export interface paths {
         };
         /**
          * CheckHealth
-         * @description PostgreSQL holds the schema and Redis answers.
+         * @description PostgreSQL holds the schema and Redis answers. Requests are served without a worker.
          */
         get: operations["checkHealth"];
         put?: never;
@@ -51,7 +51,7 @@ export interface paths {
         put?: never;
         /**
          * SignUp
-         * @description Refusals: invalid_email, email_taken, handle_taken.
+         * @description Refusals: invalid_email, email_taken, handle_taken, invalid_reset_code.
          */
         post: operations["signUp"];
         delete?: never;
@@ -117,6 +117,28 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/auth/email-claim": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * RequestClaim
+         * @description Mails a code with which a sign-up takes the address from an account that never confirmed it.
+         *
+         *     Refusals: email_taken, user_not_found, mail_not_set_up, mail_delayed, mail_refused.
+         */
+        post: operations["requestClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/password-reset": {
         parameters: {
             query?: never;
@@ -128,7 +150,9 @@ export interface paths {
         put?: never;
         /**
          * RequestPasswordReset
-         * @description Mails an 8-digit code if the account exists. Refusals: invalid_email, mail_not_set_up.
+         * @description Mails an 8-digit code if the account exists.
+         *
+         *     Refusals: invalid_email, mail_not_set_up, mail_refused, and mail_delayed, which is retried.
          */
         post: operations["requestPasswordReset"];
         delete?: never;
@@ -275,6 +299,108 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/email": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * ChangeEmail
+         * @description Refusals: invalid_email, wrong_password, email_taken, mail_delayed, mail_refused.
+         */
+        put: operations["changeEmail"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/email/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * RequestEmailCode
+         * @description To the present address. Refusals: mail_not_set_up, mail_delayed, mail_refused.
+         */
+        post: operations["requestEmailCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/email/confirm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * ConfirmEmail
+         * @description The address that the code went to becomes the account's.
+         *
+         *     Refusals: invalid_reset_code, email_taken.
+         */
+        post: operations["confirmEmail"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/devices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * ListDevices
+         * @description This one first, then the most recently used.
+         */
+        get: operations["listDevices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/devices/{deviceId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * SignOutDevice
+         * @description Safe to repeat.
+         */
+        delete: operations["signOutDevice"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/billing/plan": {
         parameters: {
             query?: never;
@@ -303,7 +429,7 @@ export interface paths {
         put?: never;
         /**
          * StartTrial
-         * @description Refusals: trial_already_used, already_subscribed.
+         * @description Refusals: email_not_confirmed, trial_already_used, already_subscribed.
          */
         post: operations["startTrial"];
         delete?: never;
@@ -323,7 +449,10 @@ export interface paths {
         put?: never;
         /**
          * StartCheckout
-         * @description Refusals: purchase_not_set_up, already_subscribed, payment_provider_unavailable.
+         * @description During a trial, the first charge waits for its end.
+         *
+         *     Refusals: purchase_not_set_up, already_subscribed, payment_pending,
+         *     payment_provider_unavailable.
          */
         post: operations["startCheckout"];
         delete?: never;
@@ -346,6 +475,26 @@ export interface paths {
          * @description Access stays until endsAt. Refusals: nothing_to_cancel, payment_provider_unavailable.
          */
         post: operations["cancelPlan"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/billing/resume": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * ResumePlan
+         * @description Takes a cancellation back. Refusals: nothing_to_resume, payment_provider_unavailable.
+         */
+        post: operations["resumePlan"];
         delete?: never;
         options?: never;
         head?: never;
@@ -701,6 +850,7 @@ export interface components {
             code: components["schemas"]["ErrorCode"];
             field?: string;
             retryAfterSeconds?: number;
+            accountDeleted?: boolean;
         };
         /** Checkout */
         Checkout: {
@@ -720,11 +870,42 @@ export interface components {
             /** @description Received, and not yet marked as seen. */
             nudges: components["schemas"]["Nudge"][];
         };
+        /** CodeRequest */
+        CodeRequest: {
+            email: string;
+            /** @enum {string} */
+            language: "en" | "es";
+        };
+        /** ConfirmationRequest */
+        ConfirmationRequest: {
+            /** @enum {string} */
+            language: "en" | "es";
+        };
+        /** Device */
+        Device: {
+            /** Format: uuid */
+            id: string;
+            name: string | null;
+            /** Format: date-time */
+            lastUsedAt: string;
+            isCurrent: boolean;
+        };
+        /** EmailChange */
+        EmailChange: {
+            email: string;
+            currentPassword: string;
+            /** @enum {string} */
+            language: "en" | "es";
+        };
+        /** EmailChangeReceipt */
+        EmailChangeReceipt: {
+            awaitsCode: boolean;
+        };
         /**
          * ErrorCode
          * @enum {string}
          */
-        ErrorCode: "invalid_request" | "invalid_email" | "invalid_reset_code" | "invalid_signature" | "unauthorized" | "invalid_credentials" | "wrong_password" | "not_found" | "user_not_found" | "request_not_found" | "not_friends" | "vault_not_found" | "no_rates" | "method_not_allowed" | "email_taken" | "handle_taken" | "mail_not_set_up" | "too_many_friends" | "too_many_xp_events" | "already_nudged" | "trial_already_used" | "already_subscribed" | "nothing_to_cancel" | "purchase_not_set_up" | "vault_exists" | "vault_replaced" | "vault_head_moved" | "vault_full" | "too_large" | "rate_limited" | "internal_error" | "payment_provider_unavailable" | "unavailable";
+        ErrorCode: "invalid_request" | "invalid_email" | "invalid_reset_code" | "invalid_signature" | "unauthorized" | "invalid_credentials" | "wrong_password" | "email_not_confirmed" | "not_found" | "user_not_found" | "request_not_found" | "not_friends" | "vault_not_found" | "no_rates" | "method_not_allowed" | "email_taken" | "handle_taken" | "mail_not_set_up" | "too_many_friends" | "too_many_xp_events" | "already_nudged" | "trial_already_used" | "already_subscribed" | "nothing_to_cancel" | "nothing_to_resume" | "payment_pending" | "purchase_not_set_up" | "vault_exists" | "vault_replaced" | "vault_head_moved" | "vault_full" | "too_large" | "mail_delayed" | "mail_refused" | "rate_limited" | "internal_error" | "payment_provider_unavailable" | "unavailable";
         /** FoundPerson */
         FoundPerson: {
             /** Format: uuid */
@@ -757,6 +938,8 @@ export interface components {
         Health: {
             /** @constant */
             status: "ok";
+            /** @enum {string} */
+            worker: "ok" | "down";
         };
         /** LatestRates */
         LatestRates: {
@@ -795,6 +978,11 @@ export interface components {
         /** LeagueSwitch */
         LeagueSwitch: {
             enabled: boolean;
+        };
+        /** Liveness */
+        Liveness: {
+            /** @constant */
+            status: "ok";
         };
         /** NewVault */
         NewVault: {
@@ -858,6 +1046,9 @@ export interface components {
             /** Format: uuid */
             userId: string;
             email: string;
+            /** @enum {string} */
+            emailStatus: "unconfirmed" | "confirmed" | "lost";
+            sendsMail: boolean;
             handle: string;
             totalXp: number;
             leaguesEnabled: boolean;
@@ -877,7 +1068,11 @@ export interface components {
         };
         /** RefreshToken */
         RefreshToken: {
-            refreshToken: string;
+            refreshToken?: string | null;
+            cookieKey?: string | null;
+            device?: string | null;
+            /** @description A browser's path to these routes. The refresh token is then put in a cookie. */
+            cookiePath?: string | null;
         };
         /** RejectedXpEvent */
         RejectedXpEvent: {
@@ -890,12 +1085,9 @@ export interface components {
             email: string;
             code: string;
             newPassword: string;
-        };
-        /** ResetRequest */
-        ResetRequest: {
-            email: string;
-            /** @enum {string} */
-            language: "en" | "es";
+            device?: string | null;
+            /** @description A browser's path to these routes. The refresh token is then put in a cookie. */
+            cookiePath?: string | null;
         };
         /** SeenNudges */
         SeenNudges: {
@@ -919,12 +1111,19 @@ export interface components {
         SignIn: {
             email: string;
             password: string;
+            device?: string | null;
+            /** @description A browser's path to these routes. The refresh token is then put in a cookie. */
+            cookiePath?: string | null;
         };
         /** SignUp */
         SignUp: {
             email: string;
             password: string;
             handle: string;
+            code?: string | null;
+            device?: string | null;
+            /** @description A browser's path to these routes. The refresh token is then put in a cookie. */
+            cookiePath?: string | null;
         };
         /** Standing */
         Standing: {
@@ -936,7 +1135,9 @@ export interface components {
             endsAt: string;
             /** @description By rank. Empty until the caller is in a group. */
             members: components["schemas"]["LeagueMember"][];
-            /** @description Until it is marked as seen. */
+            /** @description Members who cannot be asked as friends. */
+            cannotAdd: string[];
+            /** @description The oldest not marked as seen. */
             result: components["schemas"]["LeagueResult"] | null;
             /** Format: date-time */
             serverTime: string;
@@ -954,8 +1155,13 @@ export interface components {
         /** Tokens */
         Tokens: {
             accessToken: string;
-            refreshToken: string;
             expiresInSeconds: number;
+            refreshToken?: string;
+            cookieKey?: string;
+        };
+        /** TypedCode */
+        TypedCode: {
+            code: string;
         };
         /** Vault */
         Vault: {
@@ -1022,7 +1228,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["Health"];
+                    "application/json": components["schemas"]["Liveness"];
                 };
             };
             /** @description A refusal or a failure, named by its code. */
@@ -1182,6 +1388,39 @@ export interface operations {
                 headers: {
                     [name: string]: unknown;
                 };
+                content: {
+                    "application/json": null;
+                };
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    requestClaim: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CodeRequest"];
+            };
+        };
+        responses: {
+            /** @description Request fulfilled, nothing follows */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
                 content?: never;
             };
             /** @description A refusal or a failure, named by its code. */
@@ -1204,7 +1443,7 @@ export interface operations {
         };
         requestBody: {
             content: {
-                "application/json": components["schemas"]["ResetRequest"];
+                "application/json": components["schemas"]["CodeRequest"];
             };
         };
         responses: {
@@ -1466,6 +1705,161 @@ export interface operations {
             };
         };
     };
+    changeEmail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailChange"];
+            };
+        };
+        responses: {
+            /** @description Request fulfilled, document follows */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EmailChangeReceipt"];
+                };
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    requestEmailCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ConfirmationRequest"];
+            };
+        };
+        responses: {
+            /** @description Request fulfilled, nothing follows */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    confirmEmail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TypedCode"];
+            };
+        };
+        responses: {
+            /** @description Request fulfilled, document follows */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    listDevices: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Request fulfilled, document follows */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Device"][];
+                };
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    signOutDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                deviceId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Request fulfilled, nothing follows */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
     getPlan: {
         parameters: {
             query?: never;
@@ -1558,6 +1952,35 @@ export interface operations {
         };
     };
     cancelPlan: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Request fulfilled, document follows */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Plan"];
+                };
+            };
+            /** @description A refusal or a failure, named by its code. */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApiError"];
+                };
+            };
+        };
+    };
+    resumePlan: {
         parameters: {
             query?: never;
             header?: never;
@@ -2165,10 +2588,10 @@ export interface operations {
                 headers: {
                     /** @description The last batch's number. */
                     "Vault-Head"?: unknown;
-                    /** @description The last 16 bytes of batch `since` in hex, or `none` if it is not held. */
-                    "Vault-Mark"?: unknown;
                     /** @description The bytes used and the quota, with a slash between them. */
                     "Vault-Usage"?: unknown;
+                    /** @description The last 16 bytes of batch `since` in hex, or `none` if it is not held. */
+                    "Vault-Mark"?: unknown;
                     [name: string]: unknown;
                 };
                 content: {

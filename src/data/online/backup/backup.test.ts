@@ -8,7 +8,10 @@ import { ACCOUNT } from '../api/owner';
 import { startBackup, syncBackup } from './backup';
 import { activeBackup } from './link';
 
-const emptyVault = async () => new Response(new Uint8Array(), { headers: { 'Vault-Head': '0' } });
+const emptyVault = async () => ({
+  headers: new Headers({ 'Vault-Head': '0' }),
+  body: new Uint8Array(),
+});
 const refuse = (code) => () => Promise.reject(new ApiFailure(code));
 
 /** A device with its backup on, whose server then answers as the test says. */
@@ -48,7 +51,9 @@ test('a database that arrives without its key asks for it', async () => {
 });
 
 test("a hotel's sign-in page counts as being offline, and stops nothing", async () => {
-  const { sync, link } = await linkedDevice({ request: async () => new Response('<html>') });
+  const { sync, link } = await linkedDevice({
+    request: async () => ({ headers: new Headers(), body: Uint8Array.of(60) }),
+  });
   await expect(sync()).rejects.toMatchObject({ code: 'offline' });
   expect(await link()).toMatchObject({ stopped: null });
 });
@@ -66,8 +71,10 @@ test('nothing is sent while signed out or as someone else, and the owner resumes
 
 test.each([0, 5, 20])('a reply cut after %i bytes counts as being offline', async (length) => {
   const frame = Uint8Array.of(0, 0, 0, 1, 0, 0, 0, 40, ...new Uint8Array(40));
-  const request = async () =>
-    new Response(frame.slice(0, length), { headers: { 'Vault-Head': '1' } });
+  const request = async () => ({
+    headers: new Headers({ 'Vault-Head': '1' }),
+    body: frame.slice(0, length),
+  });
   const { sync, link } = await linkedDevice({ request });
   await expect(sync()).rejects.toMatchObject({ code: 'offline' });
   expect(await link()).toMatchObject({ stopped: null });

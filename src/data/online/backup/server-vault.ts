@@ -3,6 +3,7 @@ import { SyncStopped } from '@/data/transfer/sync/stop';
 
 import { ApiFailure, failedWith } from '../api/failure';
 import type { Server } from '../api/server';
+import type { WholeReply } from '../api/transport';
 
 const FRAME_HEADER_BYTES = 8;
 
@@ -16,15 +17,15 @@ function offline(): never {
  * A frame is a batch's number and length, then its bytes. A hotel's sign-in page, or a reply that
  * was cut short and handed over as whole, must not pass for an emptied or a damaged backup.
  */
-function readPage(headers: Headers, body: ArrayBuffer, since: number): VaultPage {
+function readPage({ headers, body }: WholeReply, since: number): VaultPage {
   const head = Number(headers.get('Vault-Head') ?? offline());
-  const view = new DataView(body);
+  const view = new DataView(body.buffer, body.byteOffset);
   const batches: Uint8Array[] = [];
   for (let at = 0; at < body.byteLength;) {
     const start = at + FRAME_HEADER_BYTES;
     at =
       start + (start > body.byteLength ? offline() : view.getUint32(at + FRAME_HEADER_BYTES / 2));
-    batches.push(at > body.byteLength ? offline() : new Uint8Array(body, start, at - start));
+    batches.push(at > body.byteLength ? offline() : body.subarray(start, at));
   }
   if (batches.length === 0 && head > since) {
     offline();
@@ -53,7 +54,7 @@ export function serverVault(server: Server, vaultId: string): Vault {
       const response = await server
         .request('get /vault/{vaultId}/batches', { path: { vaultId }, query: { since } })
         .catch(stopIfRefused);
-      return readPage(response.headers, await response.arrayBuffer().catch(offline), since);
+      return readPage(response, since);
     },
     append: (sequence, bytes) =>
       server

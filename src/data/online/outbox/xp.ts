@@ -11,7 +11,7 @@ import type { Wire } from '../api/contract';
 import { signedInAccount } from '../api/owner';
 import type { Server } from '../api/server';
 
-const EVENTS_PER_UPLOAD = 500;
+export const EVENTS_PER_UPLOAD = 500;
 const HASH_BYTES = 16;
 
 interface Queued {
@@ -33,32 +33,42 @@ function hashedId(userId: string, id: string): string {
   return base64urlnopad.encode(sha256(utf8ToBytes(`${userId}:${id}`)).slice(0, HASH_BYTES));
 }
 
-async function queuedAfter(
+async function queuedFor(
   db: Reader,
+  userId: string,
   cursor: string,
-  limit = EVENTS_PER_UPLOAD,
+  limit: number,
 ): Promise<Queued[]> {
-  const account = await signedInAccount(db);
-  if (!account) {
-    return [];
-  }
   const rows = await db.all<QueuedRow>(
     `select id, updated_at, deleted_at, amount, earned_at
      from xp_outbox cross join xp_events using (id)
      where xp_outbox.id > ? and (credited_to is null or credited_to = ?)
      order by xp_outbox.id limit ?`,
-    [cursor, account.userId, limit],
+    [cursor, userId, limit],
   );
   return rows.map(({ id, updatedAt, deletedAt, amount, earnedAt }) => ({
     id,
     wire: {
-      id: hashedId(account.userId, id),
+      id: hashedId(userId, id),
       revision: updatedAt,
       amount: amount ?? 0,
       at: new Date(earnedAt ?? 0).toISOString(),
       voided: deletedAt !== null,
     },
   }));
+}
+
+async function queuedAfter(
+  db: Reader,
+  cursor: string,
+  limit = EVENTS_PER_UPLOAD,
+): Promise<Queued[]> {
+  const account = await signedInAccount(db);
+  return account ? queuedFor(db, account.userId, cursor, limit) : [];
+}
+
+export async function unsentEvents(db: Reader, userId: string): Promise<Wire<'XpEvent'>[]> {
+  return (await queuedFor(db, userId, '', Number.MAX_SAFE_INTEGER)).map(({ wire }) => wire);
 }
 
 /** An event that changed while it was on its way stays in the queue. */

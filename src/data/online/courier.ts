@@ -1,10 +1,11 @@
-import { refreshProfile } from '../account/session';
-import { createRunner } from '../api/runner';
-import type { Server } from '../api/server';
-import { refreshCircle } from '../friends/circle';
-import { currentStreak } from '../friends/streak';
-import { refreshStanding } from '../leagues/standing';
-import { compareXp, sendXp } from './xp';
+import { refreshProfile } from './account/session';
+import { createRunner } from './api/runner';
+import type { Server } from './api/server';
+import { refreshCircle } from './friends/circle';
+import { currentStreak } from './friends/streak';
+import { refreshStanding } from './leagues/standing';
+import { sendParkedXp } from './outbox/parked';
+import { compareXp, sendXp } from './outbox/xp';
 
 const AFTER_SAVE_MS = 1500;
 const CHECK_EVERY_MS = 15 * 60_000;
@@ -28,6 +29,7 @@ export function startCourier(server: Server): Courier {
       await server.call('put /me/streak', { json: streak });
       publishedStreak = JSON.stringify(streak);
     }
+    await sendParkedXp(server);
     if (await sendXp(server)) {
       await refreshStanding(server);
     }

@@ -1,0 +1,1 @@
+export { EmailFormScreen as default } from '@/features/account/email-form';

@@ -1,0 +1,1 @@
+export { ServerFormScreen as default } from '@/features/account/server-form';
