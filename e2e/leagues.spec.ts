@@ -129,7 +129,7 @@ test('two people find each other, see streaks, nudge, and part', async ({
   await app.open({ path: '/sign-in?next=/friends', realClock: true });
   await signIn(page, 'ana');
   await field(page, 'Find by handle').fill('@BE');
-  await tapTwice(button(page, 'Add: ben'));
+  await tapTwice(button(page, 'Add: ben'), page.getByText('Request sent'));
   await expect(page.getByText('Request sent')).toBeVisible();
 
   const { page: ben, open } = await newDevice();
@@ -146,8 +146,7 @@ test('two people find each other, see streaks, nudge, and part', async ({
   await button(ben, 'Add: ana').click();
   await expect(ben.getByText('Request sent')).toBeVisible();
   await page.reload();
-  await tapTwice(button(page, 'Accept: ben'));
-  await expect(page.getByText('Accepted')).toBeVisible();
+  await tapTwice(button(page, 'Accept: ben'), page.getByText('Accepted'));
   await expect(page.getByTestId('friend-ben')).toContainText('Not yet today');
   await button(page, 'Nudge: ben').click();
   await expect(page.getByTestId('friend-ben')).toContainText('Nudged');

@@ -37,6 +37,7 @@ async function fill({ act }: TestApp): Promise<void> {
 test('a second tap on any kind of row never acts on another record', async ({ app, page }) => {
   await app.open({ fill });
   const ticked = page.getByRole('checkbox', { checked: true });
+  const undo = button(page, 'Undo');
 
   // Two taps on a tick leave it as it was.
   for (const [path, title] of [
@@ -49,29 +50,30 @@ test('a second tap on any kind of row never acts on another record', async ({ ap
     ['/planner', 'Paint'],
   ] as const) {
     await page.goto(path);
-    await tapTwice(checkbox(page, title));
+    await tapTwice(checkbox(page, title), ticked);
     await expect(ticked, `${title} in ${path}`).toHaveCount(0);
     await expect(checkbox(page, title)).toHaveCount(1);
   }
+  await expect(page.getByText('Task reopened')).toBeVisible();
   await checkbox(page, 'Paint').click();
   await expect(page.getByText('Done: Paint')).toBeVisible();
-  await button(page, 'Undo').click();
+  await undo.click();
   await expect(ticked).toHaveCount(0);
 
   await page.goto('/task-search');
   await field(page, 'Search tasks').fill('pa');
-  await tapTwice(checkbox(page, 'Pack'));
+  await tapTwice(checkbox(page, 'Pack'), ticked);
   await expect(ticked).toHaveCount(0);
 
   await page.goto('/tasks?tab=completed');
-  await tapTwice(checkbox(page, 'Post'));
+  await tapTwice(checkbox(page, 'Post'), undo);
   await expect(ticked).toHaveCount(2);
   await page.reload();
   await expect(page.getByRole('checkbox')).toHaveCount(2);
 
-  // Two taps on what takes a row away take that row alone.
+  // Two taps on what takes a row away take that row alone, so one Undo brings all back.
   await page.goto('/task-form?id=paint');
-  await tapTwice(button(page, 'Remove Sand'));
+  await tapTwice(button(page, 'Remove Sand'), undo);
   await expect(page.getByText('Task deleted')).toHaveCount(1);
   await expect(button(page, /^Remove /)).toHaveCount(1);
 
@@ -80,16 +82,16 @@ test('a second tap on any kind of row never acts on another record', async ({ ap
     ['/habit-archive', /^(Restore|Unarchive) /],
   ] as const) {
     await page.goto(path);
-    await tapTwice(button(page, name).first());
-    await expect(button(page, 'Undo')).toBeVisible();
-    await page.reload();
-    await expect(button(page, name), path).toHaveCount(1);
+    await tapTwice(button(page, name).first(), undo);
+    await undo.click();
+    await expect(button(page, name).and(page.locator(':enabled')), path).toHaveCount(2);
   }
 
   await page.goto('/habits');
-  await tapTwice(button(page, 'Meditate'));
-  await expect(button(page, 'Undo')).toBeVisible();
-  await page.reload();
-  await expect(page.getByRole('checkbox', { name: /Meditate/ }).first()).not.toBeChecked();
-  await expect(button(page, /^Read/)).toHaveText(/^Read[^0-9]*$/);
+  await tapTwice(button(page, 'Meditate'), undo);
+  await undo.click();
+  for (const name of ['Meditate', 'Read']) {
+    await expect(button(page, name)).toBeVisible();
+  }
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
 });

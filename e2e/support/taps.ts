@@ -1,14 +1,11 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
-/** Long enough for the first tap's result to be drawn, and short enough to be one double tap. */
-const BETWEEN_TAPS_MS = 350;
-
-/** Taps the same place on the screen twice, whatever is there the second time. */
-export async function tapTwice(target: Locator): Promise<void> {
+/** Taps one place on the screen, and again once `result` is drawn, whatever is there by then. */
+export async function tapTwice(target: Locator, result: Locator): Promise<void> {
   await target.click({ trial: true });
   const { x, y, width, height } = (await target.boundingBox())!;
-  const { touchscreen } = target.page();
-  await touchscreen.tap(x + width / 2, y + height / 2);
-  await target.page().waitForTimeout(BETWEEN_TAPS_MS);
-  await touchscreen.tap(x + width / 2, y + height / 2);
+  const tap = () => target.page().touchscreen.tap(x + width / 2, y + height / 2);
+  await tap();
+  await expect.poll(() => result.count(), { intervals: [20] }).toBeGreaterThan(0);
+  await tap();
 }

@@ -1,4 +1,4 @@
-import { addDays, type Day, earlierOf, isDay } from '../calendar/days';
+import { addDays, type Day, dayParts, earlierOf, isDay } from '../calendar/days';
 import {
   firstOccurrence,
   namesItsDays,
@@ -63,7 +63,20 @@ export function leavesScopeOpen(saved: Schedule, edited: ScheduleFields): boolea
   return followsItsDay && hasNewDay(saved, edited) && !hasNewRule(saved, edited);
 }
 
-/** A new rule applies from today on: the current occurrence stays if it fits, or is overdue. */
+/** The rule for a new start, so that one for the 31st can start again on 28 February. */
+function withDayOf(oldStart: Day, newStart: Day, repeat: Repeat): Repeat {
+  const { dayOfMonth } = dayParts(oldStart);
+  const wouldDrift =
+    repeat.unit === 'month' &&
+    !namesItsDays(repeat) &&
+    dayParts(newStart).dayOfMonth !== dayOfMonth;
+  return wouldDrift ? { ...repeat, monthDays: [dayOfMonth] } : repeat;
+}
+
+/**
+ * A new rule applies from today on: the current occurrence stays if it fits, or is overdue. A new
+ * number of times counts from it.
+ */
 function withNewRule(
   saved: Schedule,
   edited: ScheduleFields,
@@ -75,9 +88,14 @@ function withNewRule(
   const start = saved.repeatStart ?? scheduled;
   const stillFits =
     (saved.repeatFromCompletion && edited.repeatFromCompletion) ||
-    nextOccurrence(start, repeat, addDays(scheduled, -1)) === scheduled;
+    nextOccurrence(start, { ...repeat, times: undefined }, addDays(scheduled, -1)) === scheduled;
   if (hasSameDays && stillFits) {
-    return { ...saved, ...edited };
+    const recounted = repeat.times !== saved.repeat?.times && {
+      repeat: edited.repeatFromCompletion ? repeat : withDayOf(start, scheduled, repeat),
+      repeatStart: scheduled,
+      startRound: saved.round,
+    };
+    return { ...saved, ...edited, ...recounted };
   }
   if ((saved.dueDay ?? today) < today) {
     const repeatStart = namesItsDays(repeat) ? today : scheduled;

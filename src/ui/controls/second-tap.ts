@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-const DOUBLE_TAP_MS = 700;
+const DOUBLE_TAP_MS = 1000;
 const FINGER_WIDTH = 24;
 
 let last = { x: NaN, y: NaN, at: 0, isGuarded: false };

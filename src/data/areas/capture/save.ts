@@ -2,7 +2,7 @@ import { match } from 'ts-pattern';
 
 import { createHabit } from '@/data/areas/habits/actions';
 import { setHabitTotal, tickHabit } from '@/data/areas/habits/ticks';
-import { completeTask } from '@/data/areas/tasks/completion';
+import { completeTaskFor } from '@/data/areas/tasks/completion';
 import { addTypedTask } from '@/data/areas/tasks/typed';
 import { logWorkout } from '@/data/areas/workouts/named';
 import type { Change } from '@/data/engine/store/change';
@@ -43,7 +43,7 @@ function saveEntry(
     .with({ kind: 'task' }, ({ kind: _, priority, ...task }) =>
       addTypedTask(change, { ...task, priority: priority ?? DEFAULT_PRIORITY }),
     )
-    .with({ kind: 'task-done' }, ({ taskId }) => completeTask(change, taskId))
+    .with({ kind: 'task-done' }, ({ taskId }) => completeTaskFor(change, taskId, change.today))
     .with({ kind: 'workout' }, (workout) =>
       logWorkout(change, { ...namedWorkout(workout), source }),
     )

@@ -174,7 +174,7 @@ test.each([false, true])('a repeat ends after its times (from completion: %s)', 
   ]);
 });
 
-test('a new rule applies from today on, and one that still fits keeps the 31st', async () => {
+test('a new rule applies from today on, and so does a new number of times, keeping the 31st', async () => {
   const weekly = await withTask({ repeat: FRIDAYS });
   await weekly.finishOn('2027-01-08');
   await weekly.app.act(updateTask, weekly.id, { repeat: { ...WEEKLY, weekdays: [1, 5] } });
@@ -182,8 +182,9 @@ test('a new rule applies from today on, and one that still fits keeps the 31st',
 
   const monthly = await withTask({ dueDay: '2027-01-31', repeat: MONTHLY });
   await monthly.finishOn('2027-01-31');
-  await monthly.app.act(updateTask, monthly.id, { repeat: { ...MONTHLY, times: 6 } });
+  await monthly.app.act(updateTask, monthly.id, { repeat: { ...MONTHLY, times: 2 } });
   expect(await monthly.finishOn('2027-02-28')).toBe('2027-03-31');
+  expect(await monthly.finishOn('2027-03-31')).toBeNull();
 });
 
 test('an occurrence finished on one device and moved on another is done once', async () => {
