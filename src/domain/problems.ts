@@ -15,6 +15,7 @@ export type ProblemCode =
   | 'invalidDate'
   | 'futureDate'
   | 'pastDate'
+  | 'alreadyUpcoming'
   | 'endBeforeStart'
   | 'nameTaken'
   | 'tooMany'

@@ -180,6 +180,46 @@ test("a quantity counts only in the habit's own unit", () => {
   expect(first('read for 20 minutes')).toMatchObject({ quantity: null });
 });
 
+test('a quantity is put in the habit\'s unit, and none at all is no tick', () => {
+  const habits = [
+    { id: 'water', name: 'Drink water', unit: 'glasses' },
+    { id: 'agua', name: 'Beber agua', unit: 'litros' },
+    { id: 'run', name: 'Run', unit: 'km' },
+  ];
+  const quantity = (text: string, id: string) =>
+    parseLine(text, { ...CONTEXT, habits: habits.filter((habit) => habit.id === id) }).entries.flatMap((entry) =>
+      entry.kind === 'habit' ? [entry.quantity] : [],
+    );
+  expect(quantity('drank a bottle of water', 'water')).toEqual([2]);
+  expect(quantity('me tomé un vaso de agua', 'agua')).toEqual([0.25]);
+  expect(quantity('ran 5k in 28 min', 'run')).toEqual([5]);
+  expect(quantity('drank 0 glasses of water', 'water')).toEqual([]);
+});
+
+test('a word or a figure put anywhere in a line is kept or shown as left out', () => {
+  const context = { ...CONTEXT, goals: [{ id: 'trip', name: 'Trip' }] };
+  const lines = [
+    'spent 20 on lunch yesterday with Wise',
+    'netflix 15.99 every month until June',
+    'ayer gasté 45 en tacos y leí',
+    'read 20 pages and filed the taxes',
+    'please add a new task call Bo on Friday #home p1',
+    'bench 135x8 , 155x6 and ran 5k in 28 minutes',
+    'put 50 toward my trip goal',
+    'cash balance is 80',
+    'new habit floss daily',
+  ];
+  for (const words of lines.map((line) => line.split(' '))) {
+    for (const stray of ['zorblat', '77 degrees']) {
+      for (let at = 0; at <= words.length; at++) {
+        const text = words.toSpliced(at, 0, stray).join(' ');
+        const { entries, skipped } = parseLine(text, context);
+        expect(entries.length === 0 || JSON.stringify([entries, skipped]).includes(stray), text).toBe(true);
+      }
+    }
+  }
+});
+
 test('a habit may have a denial or a sport in its name', () => {
   const habits = ['No sugar', 'Yoga'].map((name) => ({ id: name, name }));
   const kinds = (text: string) =>

@@ -63,7 +63,26 @@ function shareMeans(groups: Group[]): void {
   });
 }
 
+/** "Every month" before or after a list of payments is said of them all. */
+function shareRepeats(groups: Group[]): void {
+  groups.forEach((group, position) => {
+    const { repeat = null, day } = moneyOf(group) ?? {};
+    const [said] = group.clause.all('repeat');
+    const opens = said !== undefined && said.start < (group.clause.body[0]?.start ?? 0);
+    const step = opens ? 1 : -1;
+    for (let at = position + step; repeat && continues(groups[opens ? at : at + 1]); at += step) {
+      const other = groups[at];
+      const entry = moneyOf(other);
+      if (!other || !entry || entry.repeat || datePlace(other)) {
+        break;
+      }
+      Object.assign(entry, { repeat, day });
+    }
+  });
+}
+
 export function shareDetails(groups: Group[]): void {
+  shareRepeats(groups);
   shareDays(groups);
   shareMeans(groups);
 }

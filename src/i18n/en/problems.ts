@@ -13,6 +13,7 @@ export const problems = {
   invalidDate: 'Choose a valid date.',
   pastDate: 'Pick today or a later day.',
   futureDate: 'Choose today or an earlier day.',
+  alreadyUpcoming: 'This is in Upcoming already. Change it there.',
   endBeforeStart: 'The end can’t be before the start.',
   nameTaken: 'That name is already in use.',
   tooMany: 'That’s too many. The most is {{max}}.',

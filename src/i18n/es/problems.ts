@@ -15,6 +15,7 @@ export const problems: typeof english = {
   invalidDate: 'Elige una fecha válida.',
   pastDate: 'Elige hoy o un día posterior.',
   futureDate: 'Elige hoy o un día anterior.',
+  alreadyUpcoming: 'Ya está entre los próximos movimientos. Cámbialo allí.',
   endBeforeStart: 'El final no puede ser anterior al inicio.',
   nameTaken: 'Ese nombre ya está en uso.',
   tooMany: 'Son demasiados. El máximo es {{max}}.',

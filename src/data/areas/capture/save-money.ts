@@ -1,20 +1,36 @@
 import { contribute, withdraw } from '@/data/areas/money/goals/entries';
 import { addTransaction } from '@/data/areas/money/ledger/transactions';
-import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { createRepeat, type RuleInput } from '@/data/areas/money/repeats/rules';
+import { listRules, type Rule } from '@/data/areas/money/repeats/terms';
 import { setBalance } from '@/data/areas/money/stated/actions';
 import type { Change } from '@/data/engine/store/change';
-import { MONTHLY, type Repeat } from '@/domain/calendar/repeat';
+import { LAST_DAY } from '@/domain/calendar/days';
+import { lastOccurrence, MONTHLY, type Repeat } from '@/domain/calendar/repeat';
 import type { BalanceEntry, GoalEntry, MoneyEntry } from '@/domain/capture/entries';
 import type { NumberMarks, Parsed } from '@/domain/decimal';
 import { isOwedKind } from '@/domain/money/accounts';
 import { type Minor, minor, parseAmount } from '@/domain/money/amount';
 import { refuseField } from '@/domain/refusal';
+import { fold } from '@/domain/text';
 
 /** An invoice or a single bill waits to be confirmed, as a repeat's does. */
 const ONCE: Repeat = { ...MONTHLY, times: 1 };
 
 function accepted(amount: Parsed<Minor>): Minor {
   return amount.ok ? amount.value : refuseField('amount', amount.problem);
+}
+
+/** The same words said again would double the payment in every month to come. */
+async function createOnce(change: Change, input: RuleInput): Promise<unknown> {
+  const termsOf = ({ type, amount, currency, note, schedule }: RuleInput | Rule): string =>
+    JSON.stringify([type, amount, currency, fold(note ?? ''), schedule]);
+  const isRunning = ({ startsOn, endsOn, schedule }: Rule): boolean =>
+    (endsOn ?? lastOccurrence(startsOn, schedule) ?? LAST_DAY) >= input.nextOn &&
+    (schedule.times !== 1 || startsOn === input.nextOn);
+  if ((await listRules(change)).some((rule) => termsOf(rule) === termsOf(input) && isRunning(rule))) {
+    refuseField('form', { code: 'alreadyUpcoming' });
+  }
+  return createRepeat(change, input);
 }
 
 export function saveMoney(
@@ -36,12 +52,7 @@ export function saveMoney(
     note,
   };
   return repeat || isAwaited
-    ? createRepeat(change, {
-        ...content,
-        schedule: repeat ?? ONCE,
-        nextOn: day,
-        postsItself: !isAwaited,
-      })
+    ? createOnce(change, { ...content, schedule: repeat ?? ONCE, nextOn: day, postsItself: !isAwaited })
     : addTransaction(change, { ...content, day, source });
 }
 

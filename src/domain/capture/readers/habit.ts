@@ -29,7 +29,9 @@ function countIn(clause: Clause, unit: string | undefined, count: UnitOf<'amount
     return (measure === 'times' || measure === 'glass') && Number.isInteger(value) ? value : null;
   }
   const own = SENSES.at([unit], 0).find((sense) => sense.value.role === 'measure')?.value.value;
-  const converted = convertMeasure(value, measure, own ?? '');
+  // "5k" was read as 5,000, which is its metres.
+  const isInK = clause.line.word(count.end - 1) === 'k';
+  const converted = convertMeasure(value, isInK ? 'm' : measure, own ?? '');
   const counted = clause.line.word(measure ? count.end - 1 : count.end);
   const isInUnit = !/^[a-z]/.test(counted) || stemOf(counted).startsWith(stemOf(unit));
   return converted ?? (isInUnit ? value : null);
@@ -74,7 +76,7 @@ export function readHabit(clause: Clause): Understood[] {
     !clause.has('did') &&
     (clause.content.length > 2 || clause.line.language === 'es');
   const isAsked = /^[a-z]{3,}[ai]ste$/.test(clause.line.word(clause.body[0]?.start ?? 0));
-  if (isOrder || isAsked || amounts.some(({ amount }) => amount.currency)) {
+  if (isOrder || isAsked || amounts.some(({ amount }) => amount.currency || amount.value === 0)) {
     return [];
   }
   const isMeasured =

@@ -1,0 +1,126 @@
+import { expect, test } from 'vitest';
+
+import { asDay } from '@/domain/calendar/days';
+
+import { parsePhrase } from './phrases';
+import { sampleContext } from './sample-setting';
+
+const spent = (amount: string, more = {}) => ({ kind: 'expense', amount, ...more });
+const earned = (amount: string, more = {}) => ({ kind: 'income', amount, ...more });
+const task = (title: string, more = {}) => ({ kind: 'task', title, ...more });
+const lifted = (sets: string) => ({ kind: 'workout', sets: sets.split(' ') });
+const covered = (km: number, durationMin: number | null) => ({ kind: 'workout', km, durationMin });
+const on = (...days: string[]) => ({ repeats: days.map((day) => `2027-${day}`) });
+const YESTERDAY = { date: '2027-01-05' };
+
+type Case = [locale: string, text: string, ...entries: object[]];
+
+// prettier-ignore
+const KINDS: Record<string, Case[]> = {
+  'sets are weights and reps': [
+    ['en-US', 'bench 135x8', lifted('135x8')],
+    ['en-US', 'bench 135x10 155x8, squat 225x5x2', lifted('135x10 155x8 225x5 225x5')],
+    ['en-GB', 'deadlift 5x140kg', lifted('140x5')],
+    ['en-US', 'benched 200 for 5, 5, 4', lifted('200x5 200x5 200x4')],
+    ['en-US', 'chin ups 8/7/5', lifted('0x8 0x7 0x5')],
+    ['en-US', 'dips 12 10 8', lifted('0x12 0x10 0x8')],
+    ['es-MX', 'press banca 60x10, 70x8, 80x6', lifted('60x10 70x8 80x6')],
+    ['es-ES', '2 series de 5 de peso muerto con 140', lifted('140x5 140x5')],
+  ],
+  'a distance keeps its time': [
+    ['en-US', 'ran 5k 28 min', covered(5, 28)],
+    ['en-US', 'ran 5k in 28 minutes', covered(5, 28)],
+    ['en-US', '10k run 55:00', covered(10, 55)],
+    ['en-GB', 'swam 1500m 35 min', covered(1.5, 35)],
+    ['es-ES', 'media maratón en 1:50', covered(21.098, 110)],
+    ['en-US', 'ran 5k and swam 1k', covered(5, null), covered(1, null)],
+  ],
+  'money put by is not spent': [
+    ['en-US', 'put 50 toward my new bike goal', { kind: 'goal', goal: 'New bike', amount: '50.00' }],
+    ['en-US', 'put 50 toward my vacation goal'],
+    ['en-US', 'spent 50 on my bike', spent('50.00')],
+    ['es-MX', 'aparté 500 para el viaje', { kind: 'goal', amount: '500.00' }],
+    ['es-MX', 'saqué 200 de la meta Japón', { kind: 'goal', amount: '-200.00' }],
+  ],
+  'a balance is stated': [
+    ['en-US', 'I have 200 in savings', { kind: 'balance', account: 'Savings', amount: '200.00' }],
+    ['en-US', 'checking balance -20', { kind: 'balance', amount: '-20.00' }],
+    ['en-US', 'do I have 200 in savings'],
+    ['es-MX', 'me quedan 300 en efectivo', { kind: 'balance', account: 'Efectivo' }],
+    ['es-MX', 'tengo 5000 en la tarjeta'],
+  ],
+  'a repeat has its days and its end': [
+    ['en-US', 'netflix 15.99 every month', spent('15.99', on('01-06', '02-06', '03-06'))],
+    ['en-US', 'netflix 15 and spotify 10 every month', spent('15.00', on('01-06', '02-06', '03-06')), spent('10.00', on('01-06', '02-06', '03-06'))],
+    ['en-US', 'icloud 2.99 a month', spent('2.99', { note: 'icloud', ...on('01-06', '02-06', '03-06') })],
+    ['en-US', 'salary 2100 every 15th and last day of the month', earned('2100.00', on('01-15', '01-31', '02-15'))],
+    ['en-US', 'add task physio every monday until March 1', task('physio', { due: '2027-01-11', times: 8 })],
+    ['en-US', 'add task book club the 2nd Tuesday of every month', task('book club', on('01-12', '02-09', '03-09'))],
+    ['en-US', 'remind me to rest every day for 2 days', task('rest', on('01-06', '01-07'))],
+    ['es-MX', 'me pagan 9000 cada quincena', earned('9000.00', on('01-15', '01-31', '02-15'))],
+    ['es-MX', 'me pagan 9000'],
+    ['es-AR', 'recordame facturar el último día hábil de cada mes', task('facturar', on('01-29', '02-26', '03-31'))],
+    ['es-ES', 'recuérdame nadar los martes y viernes hasta marzo', task('nadar', { due: '2027-01-08', times: 24 })],
+  ],
+  'what is due has not been paid': [
+    ['en-US', 'invoiced Berlin 2000 euros due Feb 1', { kind: 'expected', type: 'income', currency: 'EUR', date: '2027-02-01' }],
+    ['en-US', 'paid the rent due Friday 900', spent('900.00', { date: '2027-01-06' })],
+    ['es-ES', 'recibo de la luz 62 vence el día 20', { kind: 'expected', type: 'expense', date: '2027-01-20' }],
+  ],
+  "a recogniser's marks and endings change nothing": [
+    ['en-US', 'Did my journaling?', { kind: 'habit', habit: 'Journal' }],
+    ['en-US', 'Did I journal?'],
+    ['en-US', 'Receive $120 from a client.', earned('120.00')],
+    ['en-US', 'Pay 35 for gas.', spent('35.00', { note: 'gas' })],
+  ],
+  'a title keeps its own words': [
+    ['en-US', 'add task study for the SAT', task('study for the SAT', { due: null })],
+    ['en-US', 'add task email urgent care', task('email urgent care', { priority: null })],
+    ['en-US', 'add task archive invoices older than March 3rd', task('archive invoices older than March 3rd', { due: null })],
+    ['en-US', 'add task learn C# #Acme', task('learn C#', { project: 'Acme' })],
+    ['es-MX', 'tarea pintar el cuarto', task('pintar el cuarto', { due: null })],
+  ],
+  'a line is cut where its entries end': [
+    ['en-US', 'remind me to call mom tomorrow, coffee 4', task('call mom'), spent('4.00', { date: '2027-01-06' })],
+    ['en-US', 'remind me to buy milk, eggs 12', task('buy milk, eggs 12')],
+    ['en-US', 'coffee 4, lunch 12 and uber 18 yesterday', spent('4.00', YESTERDAY), spent('12.00', YESTERDAY), spent('18.00', YESTERDAY)],
+    ['es-MX', 'leí ayer y hoy', { habit: 'Leer', ...YESTERDAY }, { habit: 'Leer', date: '2027-01-06' }],
+    ['es-MX', 'junta mañana a las 9', task('junta', { due: '2027-01-07', time: '09:00' })],
+  ],
+  'figures beside a price stay out of it': [
+    ['en-US', 'dinner for 2 85', spent('85.00')],
+    ['en-US', 'bought a tea for 2 85', spent('2.85')],
+    ['es-MX', 'cena para 2 650', spent('650.00')],
+    ['es-MX', 'gasté 45 en el 7-eleven', spent('45.00', { date: '2027-01-06', note: '7-eleven' })],
+    ['en-US', 'lunch 20 plus 18% tip', spent('23.60', { note: 'lunch' })],
+    ['en-US', 'lunch 22 including 10% tip', spent('22.00')],
+    ['es-CL', 'cena 12345 más 10% de propina', spent('13580')],
+    ['es-ES', 'gasté treintaicinco en pan y dosmil quinientos en muebles', spent('35.00'), spent('2500.00')],
+    ['en-US', '5 pounds of potatoes in kilos'],
+  ],
+  'only a day without it keeps a habit of not doing something': [
+    ['en-US', 'smoked today'],
+    ['en-US', 'had a cigarette'],
+    ['en-US', "didn't smoke yesterday", { habit: 'No smoking', ...YESTERDAY }],
+    ['es-MX', 'hoy fumé'],
+    ['es-MX', 'hoy sin fumar', { habit: 'No fumar' }],
+  ],
+};
+
+test.each(Object.entries(KINDS))('%s', (_, cases) => {
+  for (const [locale, text, ...entries] of cases) {
+    expect.soft(parsePhrase(text, sampleContext(locale)), text).toMatchObject(entries);
+  }
+});
+
+test('the 31st of every month is the 28th in February', () => {
+  const context = { ...sampleContext('en-US'), today: asDay('2027-02-02') };
+  expect(parsePhrase('add task pay rent every month on the 31st', context)).toMatchObject([on('02-28', '03-31', '04-30')]);
+});
+
+test('a tag names the project of exactly that name before a longer one', () => {
+  const projects = ['Home office', 'Home'].map((name) => ({ id: name, name }));
+  const projectOf = (text: string) => parsePhrase(text, { ...sampleContext('en-US'), projects });
+  expect(projectOf('call mum #Home')).toMatchObject([task('call mum', { project: 'Home' })]);
+  expect(projectOf('tidy #Home office')).toMatchObject([task('tidy', { project: 'Home office' })]);
+});
