@@ -78,6 +78,7 @@ const KINDS: Record<string, Case[]> = {
     ['en-US', 'add task email urgent care', task('email urgent care', { priority: null })],
     ['en-US', 'add task archive invoices older than March 3rd', task('archive invoices older than March 3rd', { due: null })],
     ['en-US', 'add task learn C# #Acme', task('learn C#', { project: 'Acme' })],
+    ['en-US', 'add task buy Sunday paper', task('buy Sunday paper', { due: null })],
     ['es-MX', 'tarea pintar el cuarto', task('pintar el cuarto', { due: null })],
   ],
   'a line is cut where its entries end': [
@@ -96,6 +97,7 @@ const KINDS: Record<string, Case[]> = {
     ['en-US', 'lunch 22 including 10% tip', spent('22.00')],
     ['es-CL', 'cena 12345 más 10% de propina', spent('13580')],
     ['es-ES', 'gasté treintaicinco en pan y dosmil quinientos en muebles', spent('35.00'), spent('2500.00')],
+    ['es-MX', 'gasté 90 en el Oxxo de la 5 de mayo', spent('90.00', { date: '2027-01-06' })],
     ['en-US', '5 pounds of potatoes in kilos'],
   ],
   'only a day without it keeps a habit of not doing something': [
@@ -115,7 +117,9 @@ test.each(Object.entries(KINDS))('%s', (_, cases) => {
 
 test('the 31st of every month is the 28th in February', () => {
   const context = { ...sampleContext('en-US'), today: asDay('2027-02-02') };
-  expect(parsePhrase('add task pay rent every month on the 31st', context)).toMatchObject([on('02-28', '03-31', '04-30')]);
+  expect(parsePhrase('add task pay rent every month on the 31st', context)).toMatchObject([
+    on('02-28', '03-31', '04-30'),
+  ]);
 });
 
 test('a tag names the project of exactly that name before a longer one', () => {

@@ -33,6 +33,8 @@ test.each([
   ['le mandé 1000 a mi mamá por transferencia', { kind: 'expense', accountId: 'bank' }],
   ['renta 7500 por transferencia', { kind: 'expense', accountId: 'bank', note: 'renta' }],
   ['paid the plumber 90 by bank transfer', { kind: 'expense', accountId: 'bank' }],
+  ['paid a 300 deposit', { accountId: null, accountSort: null }],
+  ['llené el depósito por 900', { accountId: null, accountSort: null }],
   ['tacos 80 cash', { accountId: 'cash' }],
   ['tacos 80 card', { accountId: null, accountChoices: ['nu', 'amazon'], accountSort: 'card' }],
   ['tacos 80', { accountId: null, accountChoices: [], accountSort: null }],

@@ -2,6 +2,7 @@ import { accountsNamedAt, accountsOfSort, isOfSort } from './account-names';
 import { type Clause, is, overlaps, type Span } from './clause';
 import type { AccountSort } from './entries';
 import { once } from './once';
+import type { Unit } from './units';
 
 /** What some words say of an account. */
 export interface AccountClue {
@@ -33,10 +34,15 @@ export function isSameAccount(first: AccountClue, second: AccountClue): boolean 
 }
 
 /** "Por transferencia" and "me depositaron" say which sort of account without naming one. */
-export function impliedAccount(clause: Clause): AccountClue | null {
+export function impliedAccount(clause: Clause, verb: Unit | undefined): AccountClue | null {
   const { line, units } = clause;
   for (let index = units[0]?.start ?? 0; index < (units.at(-1)?.end ?? 0); index++) {
-    const found = line.find('means', index) ?? line.find('impliesAccount', index);
+    const implied = line.find('impliesAccount', index);
+    // A deposit that is paid says nothing of the account, where one that is made does.
+    const isVerb =
+      verb && implied && overlaps(verb, { start: index, end: implied.end }) && !is(verb, 'bought');
+    const found =
+      line.find('means', index) ?? (isVerb || implied?.end !== index + 1 ? implied : null);
     if (found) {
       return clueOfSort(clause, found.value as AccountSort);
     }

@@ -6,7 +6,9 @@ import { MONEY_VERBS, verbOf } from './readers/money-kind';
 /** A recogniser puts a question mark after "did my meditation", which asks nothing. */
 function isAsking(clause: Clause): boolean {
   const [head] = clause.body;
-  const isTold = is(head, 'did', 'went', 'trained', ...MONEY_VERBS) || isPast(clause, head);
+  const isMeasured = clause.units.some(({ kind }) => kind === 'duration' || kind === 'sets');
+  const isTold =
+    isMeasured || is(head, 'did', 'went', 'trained', ...MONEY_VERBS) || isPast(clause, head);
   return (
     is(head, 'asks') ||
     clause.units.some(

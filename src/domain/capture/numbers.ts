@@ -90,7 +90,7 @@ function readWhole(line: Line, index: number): Numeral | null {
       continue;
     }
     const joined = line.skip('numberAnd', end);
-    const isHalfSpelled = joined > end && !literal && line.language === 'es';
+    const isHalfSpelled = (joined > end || group >= 100) && !literal && line.language === 'es';
     const digits = lastScale > 1 || isHalfSpelled ? readDigits(line, joined) : null;
     const next = digits ?? readWord(line, joined, true);
     // In "mil y un café" the "un" starts the next thing bought.

@@ -180,16 +180,17 @@ test("a quantity counts only in the habit's own unit", () => {
   expect(first('read for 20 minutes')).toMatchObject({ quantity: null });
 });
 
-test('a quantity is put in the habit\'s unit, and none at all is no tick', () => {
+test("a quantity is put in the habit's unit, and none at all is no tick", () => {
   const habits = [
     { id: 'water', name: 'Drink water', unit: 'glasses' },
     { id: 'agua', name: 'Beber agua', unit: 'litros' },
     { id: 'run', name: 'Run', unit: 'km' },
   ];
   const quantity = (text: string, id: string) =>
-    parseLine(text, { ...CONTEXT, habits: habits.filter((habit) => habit.id === id) }).entries.flatMap((entry) =>
-      entry.kind === 'habit' ? [entry.quantity] : [],
-    );
+    parseLine(text, {
+      ...CONTEXT,
+      habits: habits.filter((habit) => habit.id === id),
+    }).entries.flatMap((entry) => (entry.kind === 'habit' ? [entry.quantity] : []));
   expect(quantity('drank a bottle of water', 'water')).toEqual([2]);
   expect(quantity('me tomé un vaso de agua', 'agua')).toEqual([0.25]);
   expect(quantity('ran 5k in 28 min', 'run')).toEqual([5]);
@@ -214,7 +215,10 @@ test('a word or a figure put anywhere in a line is kept or shown as left out', (
       for (let at = 0; at <= words.length; at++) {
         const text = words.toSpliced(at, 0, stray).join(' ');
         const { entries, skipped } = parseLine(text, context);
-        expect(entries.length === 0 || JSON.stringify([entries, skipped]).includes(stray), text).toBe(true);
+        expect(
+          entries.length === 0 || JSON.stringify([entries, skipped]).includes(stray),
+          text,
+        ).toBe(true);
       }
     }
   }

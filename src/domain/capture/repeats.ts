@@ -184,6 +184,15 @@ const daysThenPeriod: RepeatRule = (line, index) => {
     : null;
 };
 
+/** "Lunes y jueves de cada semana". */
+const weekdaysThenPeriod: RepeatRule = (line, index) => {
+  const weekdays = readWeekdays(line, skipLeads(line, index));
+  const period = weekdays && readPeriod(line, weekdays.end);
+  return period?.value.unit === 'week'
+    ? { value: { ...period.value, weekdays: weekdays?.value }, end: period.end }
+    : null;
+};
+
 /** "Every 14 March". The date is left to be read as the start. */
 const everyDate: RepeatRule = (line, index) => {
   const every = line.find('every', index);
@@ -224,7 +233,14 @@ const pluralWeekday: RepeatRule = (line, index) => {
   );
 };
 
-const REPEAT_RULES = [periodThenDays, daysThenPeriod, everyDayOfMonth, everyWeekday, pluralWeekday];
+const REPEAT_RULES = [
+  periodThenDays,
+  daysThenPeriod,
+  weekdaysThenPeriod,
+  everyDayOfMonth,
+  everyWeekday,
+  pluralWeekday,
+];
 
 /** By the rule that takes in most words. A yearly date is not weighed, as it leaves its own to the date. */
 export function readRepeat(line: Line, index: number): Found<Repeat> | null {

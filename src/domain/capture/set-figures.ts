@@ -18,7 +18,7 @@ export interface SetFigures {
 
 const MAX_FIGURES = 3;
 
-export function weightUnitAt(line: Line, index: number): Found<'kg' | 'lb'> | null {
+function weightUnitAt(line: Line, index: number): Found<'kg' | 'lb'> | null {
   const measure = line.find('measure', index);
   if (measure?.value === 'kg' || measure?.value === 'lb') {
     return { value: measure.value, end: measure.end };

@@ -27,7 +27,9 @@ async function createOnce(change: Change, input: RuleInput): Promise<unknown> {
   const isRunning = ({ startsOn, endsOn, schedule }: Rule): boolean =>
     (endsOn ?? lastOccurrence(startsOn, schedule) ?? LAST_DAY) >= input.nextOn &&
     (schedule.times !== 1 || startsOn === input.nextOn);
-  if ((await listRules(change)).some((rule) => termsOf(rule) === termsOf(input) && isRunning(rule))) {
+  if (
+    (await listRules(change)).some((rule) => termsOf(rule) === termsOf(input) && isRunning(rule))
+  ) {
     refuseField('form', { code: 'alreadyUpcoming' });
   }
   return createRepeat(change, input);
@@ -52,7 +54,12 @@ export function saveMoney(
     note,
   };
   return repeat || isAwaited
-    ? createOnce(change, { ...content, schedule: repeat ?? ONCE, nextOn: day, postsItself: !isAwaited })
+    ? createOnce(change, {
+        ...content,
+        schedule: repeat ?? ONCE,
+        nextOn: day,
+        postsItself: !isAwaited,
+      })
     : addTransaction(change, { ...content, day, source });
 }
 

@@ -99,7 +99,9 @@ test('a repeat posts from its first day to its end, and an invoice waits without
   const app = await openTestApp();
   await say(app, 'netflix 15.99 every month until February 20');
   await say(app, 'invoiced Berlin 2000 due Feb 1');
-  expect(await app.refused(saveCapture, await captureOf(app, 'Netflix 15.99 monthly until Feb 20'))).toMatchObject({
+  expect(
+    await app.refused(saveCapture, await captureOf(app, 'Netflix 15.99 monthly until Feb 20')),
+  ).toMatchObject({
     problems: { '0.form': { code: 'alreadyUpcoming' } },
   });
   await app.openOn('2027-04-10');

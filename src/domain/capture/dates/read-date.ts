@@ -77,13 +77,13 @@ function readByRule(line: Line, index: number): Found<When> | null {
   return null;
 }
 
-/** "La mañana" is the morning, and in "llamar a Domingo" or "a Julio" the word is a name. */
+/** "La mañana" is the morning, "la 5 de mayo" a street, and in "llamar a Domingo" or "a Julio" the word is a name. */
 function isLookalike(line: Line, index: number): boolean {
   const before = line.word(index - 1);
   const isName =
     line.language === 'es' && before === 'a' && /^[A-Z]/.test(line.slice(index, index + 1));
   const isInHoliday = before === 'black' && HOLIDAYS.at(line.words, index - 1).length > 0;
-  return isName || isInHoliday || (before === 'la' && line.word(index) === 'manana');
+  return isName || isInHoliday || (before === 'la' && /^(manana$|\d)/.test(line.word(index)));
 }
 
 /** The longest date that starts exactly at `index`. */

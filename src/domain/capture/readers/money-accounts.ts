@@ -47,7 +47,11 @@ export function accountsOf(
   const named = findAccounts(clause);
   const [from, to] = isTransfer
     ? transferEnds(clause, named)
-    : [named.find(({ isLed }) => isLed) ?? named.at(-1) ?? impliedAccount(clause)];
+    : [
+        named.find(({ isLed }) => isLed) ??
+          named.at(-1) ??
+          impliedAccount(clause, verbOf(clause)?.unit),
+      ];
   const toAccountId = to?.ids.length === 1 ? (to.ids[0] ?? null) : null;
   const ids = from?.ids.filter((id) => id !== toAccountId) ?? [];
   return {

@@ -11,7 +11,7 @@ export interface Timing extends Pick<MoneyEntry, 'day' | 'repeat' | 'isAwaited'>
 }
 
 /** The date of "due Feb 1", "vence el 10" and "payable on the 20th". */
-export function dueDateIn(clause: Clause): UnitOf<'date'> | undefined {
+function dueDateIn(clause: Clause): UnitOf<'date'> | undefined {
   return clause
     .all('date')
     .find((date) => clause.line.find('due', date.start) ?? is(clause.previous(date), 'due'));

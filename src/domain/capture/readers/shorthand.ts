@@ -65,6 +65,11 @@ function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[])
       namesIncome(clause) ||
       (!clause.has('sport') && clause.next(price)?.kind !== 'words'));
   const before = clause.body[clause.body.indexOf(price) - 1];
+  // "An oil change runs about 40" and "water boils at 100" have a verb after all.
+  const isPresentTense = (unit: Unit): boolean =>
+    unit !== head &&
+    clause.next(unit) === before &&
+    /s (about|around|at)$/.test(clause.line.slice(unit.start, price.start));
   return (
     isOrder ||
     (is(before, 'states') &&
@@ -83,6 +88,7 @@ function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[])
         is(unit, 'states', 'device', 'other') ||
         (is(unit, 'did') && !isErrand) ||
         isOtherTense(unit) ||
+        isPresentTense(unit) ||
         isCurrency(unit),
     )
   );

@@ -9,26 +9,36 @@ import type { Understood } from './reader';
 
 const MINUTES_A_DAY = 1440;
 
-/** The date of "older than March 3rd" or "photos since Monday" is part of what is to be done. */
+function isNoun(clause: Clause, word: Unit | undefined): boolean {
+  return (
+    word !== undefined &&
+    clause.content.includes(word) &&
+    !is(word, 'chore', 'newTask', 'priority', 'commands')
+  );
+}
+
+/** The dates of "older than March 3rd" and "buy Sunday paper" are part of what is to be done. */
+function describes(clause: Clause, date: Unit): boolean {
+  const before = clause.units[clause.units.indexOf(date) - 1];
+  const isWeekday = date.end === date.start + 1 && clause.line.find('weekday', date.start) !== null;
+  const isBeforeObject =
+    is(before, 'chore', 'commands') && !is(before, 'event') && isNoun(clause, clause.next(date));
+  return is(before, 'aboutDate') || (isWeekday && isBeforeObject && clause.line.language === 'en');
+}
+
 function findDueDate(clause: Clause): UnitOf<'date'> | undefined {
-  const dates = clause
-    .all('date')
-    .filter((date) => !is(clause.units[clause.units.indexOf(date) - 1], 'aboutDate'));
+  const dates = clause.all('date').filter((date) => !describes(clause, date));
   return dates.filter(({ when }) => when.future >= clause.context.today).at(-1) ?? dates.at(-1);
 }
 
 /** "Urgent" sets the priority, unless it describes the word after it: "email urgent care". */
 function findPriority(clause: Clause): Unit | undefined {
   const isAdjective = (unit: Unit): boolean => {
-    const isNoun = (word: Unit | undefined): boolean =>
-      word !== undefined &&
-      clause.content.includes(word) &&
-      !is(word, 'chore', 'newTask', 'priority', 'commands');
     // Spanish puts it after its noun, so there it shows only in the middle of a title.
     const next = clause.next(unit);
     const isInside =
-      is(next, 'small') && isNoun(clause.previous(unit)) && clause.line.language === 'es';
-    return unit.end === unit.start + 1 && (isNoun(next) || isInside);
+      is(next, 'small') && isNoun(clause, clause.previous(unit)) && clause.line.language === 'es';
+    return unit.end === unit.start + 1 && (isNoun(clause, next) || isInside);
   };
   return clause.units.filter((unit) => is(unit, 'priority') && !isAdjective(unit)).at(-1);
 }

@@ -36,7 +36,7 @@ export const EN_CUES: CueWords = {
     offered, quoted, asking, tempted, meant to, considered, refused, tried to,
     ready to, off to, heading to, must have,
     (that|it|they|he|she|you)ll, pending, waiting (for|on), saving (up|for)`,
-  habitual: '(pays|pay|gives|sends) (me|us)',
+  habitual: '(pays|gives|sends) (me|us)',
   disowns: `(did not|didnt|never) (make|authorize|authorise|order|buy), (do not|dont) (recognize|recognise),
     fraud(ulent|), unauthori(z|s)ed, suspicious`,
   other:
@@ -100,7 +100,7 @@ export const EN_CUES: CueWords = {
     flogged, pawned, netted, raked in, pulled in, traded in, bagged`,
   paidMe: `got a (check|cheque|payment|transfer|deposit),
     (paid|gave|sent|transferred|venmoed|zelled|tipped|wired|lent|gifted) (me|us) (back|),
-    got paid back, (pays|pay|gives|sends) (me|us),
+    got paid back, (pays|gives|sends) (me|us),
     invoice (was|got|) paid, (client|customer) paid (the|my|an) invoice,
     (my|) (pay|paycheck|salary) hit, (slipped|bunged|chucked|handed|paypaled) (me|us)`,
   arrived: `came (in|through), landed, hit my account, arrived, (went|gone|come) in,
@@ -154,7 +154,7 @@ export const EN_CUES: CueWords = {
   mustDo:
     '(need|needs|have|got|ought) to, gotta, (i|) must, i need to, (ive|i have) got to, i have to, we have to, should (really|)',
   toList: `(to|on|onto|in) (my|the|) ${LIST}, as a ${TASK}`,
-  titleLead: `not to forget (to|), to, that, about, for, called, named, i (need|have) to, i must, :,
+  titleLead: `not to forget (to|), to, that, about, of, for, called, named, i (need|have) to, i must, :,
     remember to`,
   chore: `call, ring, phone, email, text, message, buy, pay, send, submit, renew, pick up, drop off, collect,
     return, clean, wash, fix, finish, write, prepare, review, file, take out, water, pack, print, post, mail,

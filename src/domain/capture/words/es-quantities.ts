@@ -16,7 +16,7 @@ export const ES_QUANTITIES: QuantityWords = {
   ordinalEnding: 'º, . º, °, ro, ero, do, er, to, mo, vo',
   measure: {
     kg: 'kg(s|), kilo(s|), kilogramo(s|)',
-    km: 'km(s|), kilometro(s|)', mi: 'milla(s|)', m: 'metro(s), mts', laps: 'vueltas, largos, pasos, cuadras',
+    km: 'km(s|), kilometro(s|)', mi: 'milla(s|)', m: 'metro(s), mts, m', laps: 'vueltas, largos, pasos, cuadras',
     glass: 'vaso(s|), vasito(s|), taza(s|)', bottle: 'botella(s|)', litre: 'litro(s|), lt(s|)', ml: 'mililitros',
     times: 'veces, sesiones', seconds: 'segundo(s|), seg', percent: 'por cien(to|), porciento',
     other: `pagina(s|), hojas, capitulo(s|), galones, palabras, lecciones, rondas, gramos,
