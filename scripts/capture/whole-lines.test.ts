@@ -88,6 +88,14 @@ const KINDS: Record<string, Case[]> = {
     ['es-MX', 'leí ayer y hoy', { habit: 'Leer', ...YESTERDAY }, { habit: 'Leer', date: '2027-01-06' }],
     ['es-MX', 'junta mañana a las 9', task('junta', { due: '2027-01-07', time: '09:00' })],
   ],
+  'speech that only sounds like an appointment, a set or a balance is none': [
+    ['en-US', 'move my appointment to monday'],
+    ['en-US', 'dinner options for tomorrow at 7'],
+    ['en-US', 'press 1 for english'],
+    ['en-US', 'i have one savings account'],
+    ['en-US', 'minimum 35 due on the 25th'],
+    ['es-ES', 'La fiesta empezará el viernes a las 8'],
+  ],
   'figures beside a price stay out of it': [
     ['en-US', 'dinner for 2 85', spent('85.00')],
     ['en-US', 'bought a tea for 2 85', spent('2.85')],

@@ -4,6 +4,7 @@ import { type Clause, is, overlaps } from '../clause';
 import type { Role } from '../words/roles';
 import type { Understood } from './reader';
 
+const MAX_ACCOUNTS = 9;
 const CUES: Role[] = ['balance', 'holds', 'owes', 'below', 'balanceGlue'];
 
 /** "Checking balance is 1520", "me quedan 300 en efectivo", "I owe 450 on the Visa". */
@@ -27,6 +28,13 @@ export function readBalance(clause: Clause): Understood[] {
   const isAsked =
     clause.has('wonders') || (is(clause.body[0], 'asks') && !is(clause.body[0], 'holds'));
   if (!account || moreAccounts[0] || !saysNoMore || isAsked || clause.day > context.today) {
+    return [];
+  }
+  // "One savings account" counts them, and "account 1234 balance" names one.
+  const isCount =
+    figure.end === account.start && !account.isLed && figure.amount.value <= MAX_ACCOUNTS;
+  const isNumber = figure.start === account.end && is(clause.next(figure), 'balance');
+  if (!figure.amount.currency && (isCount || isNumber)) {
     return [];
   }
   const accountId = account.ids.length === 1 ? (account.ids[0] ?? null) : null;

@@ -1,5 +1,6 @@
 import { type Clause, is, type Span } from '../clause';
 import type { ExerciseEntry } from '../entries';
+import { isPast } from '../names';
 import type { Figure } from '../set-figures';
 import type { Unit, UnitOf } from '../units';
 
@@ -145,10 +146,15 @@ export function exerciseIn(clause: Clause): { exercise: ExerciseEntry; spans: Sp
       !is(unit, 'did', 'went', 'trained', 'sets', 'reps', 'by', 'sport', 'each'),
   );
   const known = words.filter((unit) => is(unit, 'exercise')).at(-1);
-  const isLifted = products.length > 0 || (known && figures.length > 0 && words.length <= 3);
+  // With no "3x8" to go by, the name is said in one piece: "press 1 for English" is no set.
+  const isOnePiece = !figures.some(
+    ({ start }) => start > (words[0]?.start ?? 0) && start < (words.at(-1)?.start ?? 0),
+  );
+  const isLifted =
+    products.length > 0 || (known && figures.length > 0 && words.length <= 3 && isOnePiece);
   const isOdd =
     words.length > MAX_EXERCISE_WORDS ||
-    words.some((unit) => is(unit, 'states', 'commands', 'spent', 'purchased'));
+    words.some((unit) => is(unit, 'states', 'commands', 'device', 'spent', 'purchased'));
   if (!isLifted || isOdd || words.length === 0) {
     return null;
   }
@@ -169,7 +175,9 @@ export function exerciseIn(clause: Clause): { exercise: ExerciseEntry; spans: Sp
     pairsAreLoaded,
     hasOwnWeight: weights.length > 0,
   });
-  if (runs.length === 0 || !runs.every(isWhole)) {
+  // A weight alone needs its unit or a verb: "benched 225", but not "extension 204".
+  const isBareWeight = runs[0]?.reps === null && !runs[0].weight?.unit && !isPast(clause, known);
+  if (runs.length === 0 || isBareWeight || !runs.every(isWhole)) {
     return null;
   }
   const sets = runs.map(({ sets: count, reps, weight }) => ({

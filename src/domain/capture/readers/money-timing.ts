@@ -17,9 +17,12 @@ function dueDateIn(clause: Clause): UnitOf<'date'> | undefined {
     .find((date) => clause.line.find('due', date.start) ?? is(clause.previous(date), 'due'));
 }
 
-/** "15 a month" repeats in a note of a price. After a verb it only describes a custom. */
+/** "15 a month" repeats in a note of a price. In a sentence it only describes a custom. */
 export function repeatIn(clause: Clause): (Span & { repeat: Repeat }) | null {
-  return clause.all('repeat').at(-1) ?? (verbOf(clause) ? null : rateIn(clause));
+  return (
+    clause.all('repeat').at(-1) ??
+    (verbOf(clause) || is(clause.body[0], 'small') ? null : rateIn(clause))
+  );
 }
 
 /** When money moves: once, again and again, or on a day that is still to come. */

@@ -71,7 +71,9 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
     ? clause.only(clause.units.filter((unit) => !spans.some((span) => overlaps(span, unit))))
     : clause;
   const said = kindOf({ clause: rest, price, accounts, known, inherited });
-  if (!said || (said === 'expense' && speaksOfSaving(clause))) {
+  // A bank's "minimum 35 due on the 25th" names nothing that was bought.
+  const isReminder = timing.isAwaited && !verb && !known;
+  if (!said || isReminder || (said === 'expense' && speaksOfSaving(clause))) {
     return [];
   }
   const isOwnIncome = !verb && said === 'expense' && !expense && income && !clause.categories[0];

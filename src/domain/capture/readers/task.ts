@@ -1,19 +1,16 @@
 import { type Clause, is } from '../clause';
-import { isNoReport } from '../doubts';
 import type { TaskEntry } from '../entries';
 import { isPast } from '../names';
 import { priceOf } from '../prices';
 import { wordsOf } from '../tokens';
 import type { Unit } from '../units';
+import { isAppointment } from './appointment';
 import type { Understood } from './reader';
 import { describeTask } from './task-details';
 import { readTaskDone } from './task-done';
 
 const MAX_UNPROMPTED_WORDS = 7;
 const MAX_WORDS_BEFORE_CUE = 7;
-const MAX_APPOINTMENT_WORDS = 4;
-/** With a day and a time these are appointments: "dinner Friday at 8". */
-const OUTINGS = ['food', 'fun', 'health', 'education'];
 
 /** "Remind me" or "add task". "Add a Work task" and "urgent task" put a word before it. */
 function cueIn(clause: Clause, head: Unit): Unit | undefined {
@@ -80,27 +77,15 @@ function isFiled(clause: Clause, { projectId, newProject, priority }: TaskEntry)
   );
 }
 
-/** "Call the bank on Friday", "dentist appointment Friday", "junta mañana a las 9". */
-function isPlanned(clause: Clause, { dueDay, dueTime, repeat }: TaskEntry): boolean {
+/** "Call the bank on Friday", or an appointment. */
+function isPlanned(clause: Clause, task: TaskEntry): boolean {
   const [head] = clause.body;
-  if (dueDay === null || dueDay < clause.context.today || clause.has('states', 'was')) {
+  if (task.dueDay === null || task.dueDay < clause.context.today || clause.has('states', 'was')) {
     return false;
   }
-  if (is(head, 'chore')) {
-    return !(clause.isThing(head) && clause.all('amount')[0]);
-  }
-  const isDated = repeat !== null || dueDay > clause.context.today;
-  const isPastime = clause.categories.some(
-    ({ key, start }) => start === head?.start && OUTINGS.includes(key),
-  );
-  const isOuting = (isPastime || is(head, 'sport', 'trained')) && (dueTime ?? repeat) !== null;
-  const isAppointment = clause.has('event') ? isDated || dueTime !== null : isDated && isOuting;
-  const isSentence =
-    clause.content.length > MAX_APPOINTMENT_WORDS ||
-    clause.has('self', 'commands', 'other', 'unreal', 'did', 'went') ||
-    (isPast(clause, head) && !isPastime && !is(head, 'event'));
-  const words = clause.units.filter(({ kind }) => kind !== 'date');
-  return isAppointment && !isSentence && !priceOf(clause) && !isNoReport(clause.only(words));
+  return is(head, 'chore')
+    ? !(clause.isThing(head) && clause.all('amount')[0])
+    : isAppointment(clause, task);
 }
 
 /** With no cue, only a short line that asks for nothing can be a task. */

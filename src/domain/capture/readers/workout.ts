@@ -61,7 +61,10 @@ function isSession(clause: Clause, effort: Effort): boolean {
   );
   const isPriced = figures.some(({ amount }) => amount.measure === null);
   // "Did a 5k" and "hice una rutina de 35 minutos" name no sport.
-  const isRace = effort.distance !== null && (clause.has('did') || effort.durationMin !== null);
+  const isRunnersName = clause.has('race') || line.word((effort.far?.end ?? 0) - 1) === 'k';
+  const isRace =
+    effort.distance !== null &&
+    (clause.has('did') || (isRunnersName && effort.durationMin !== null));
   const isImplied =
     others.every((unit) => is(unit, 'session')) &&
     (clause.has('session') ? effort.durationMin !== null : isRace);

@@ -161,6 +161,7 @@ export const EN_CUES: CueWords = {
     cancel, reply, visit, feed, mow, vacuum, hoover, sign, update, study, meeting, appointment`,
   event: `meeting, appointment, appt, interview, exam, checkup, check up, deadline, party, birthday, wedding,
     rehearsal, dentist, doctor, vet, physio, haircut, standup`,
+  company: 'with, at, for',
   newHabit: '(add|create|start|) (a|) new habit, (add|create|start|track) (a|the|) habit (of|)',
   avoids:
     'no, not, dont, never, quit, stop, avoid(ed|), without, zero, give up, stayed off, resisted',

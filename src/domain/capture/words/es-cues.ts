@@ -165,6 +165,7 @@ export const ES_CUES: CueWords = {
     buscar, planchar, ordenar, tirar, confirmar, cortar, colgar, tramitar, agendar`,
   event: `reunion, junta, cita, turno, entrevista, examen, consulta, fiesta, cumpleanos, boda, ensayo, dentista,
     medico, doctor(a|), fisio, veterinario`,
+  company: 'con, en, de, del',
   newHabit:
     '(anadir|anade|agregar|agrega|crear|crea|) (un|) nuevo habito (de|), (anadir|anade|agregar|agrega|crear|crea) (un|el|) habito (de|)',
   avoids: 'no, sin, dejar, cero, evit(ar|e), nada de',

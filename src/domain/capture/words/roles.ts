@@ -226,6 +226,8 @@ export interface CueWords {
   chore: PhraseList;
   /** With a day, it is a task without any verb. */
   event: PhraseList;
+  /** Leads with whom, where or what for, after such a word. */
+  company: PhraseList;
   projectNoun: PhraseList;
   newHabit: PhraseList;
   /** Opens the name of a habit of not doing something; `freeOf` closes one. */
