@@ -43,7 +43,7 @@ export interface OtherCurrencies {
 }
 
 export function otherCurrencies(
-  draft: Draft,
+  draft: Pick<Draft, 'type' | 'currency' | 'accountId' | 'toAccountId'>,
   accounts: { id: string; currency: Currency }[],
 ): OtherCurrencies {
   const [from, to] = [draft.accountId, draft.type === 'transfer' && draft.toAccountId].map(
@@ -96,4 +96,32 @@ export function readDraft(
     splits,
   };
   return { amounts, problems };
+}
+
+/**
+ * The draft with a change, and what follows from it: the currency goes with the account, and a
+ * second amount is dropped once its currencies change.
+ */
+export function withConsequences<Values extends Draft>(
+  draft: Values,
+  patch: Partial<Values>,
+  accounts: { id: string; currency: Currency }[],
+): Values {
+  const currencyOf = (wanted: string | null): Currency | undefined =>
+    accounts.find(({ id }) => id === wanted)?.currency;
+  const next = { ...draft, ...patch };
+  const followsAccount = draft.currency === (currencyOf(draft.accountId) ?? draft.currency);
+  const becomesTransfer = next.type === 'transfer' && draft.type !== 'transfer';
+  if (becomesTransfer || (followsAccount && next.accountId !== draft.accountId)) {
+    next.currency = patch.currency ?? currencyOf(next.accountId) ?? next.currency;
+  }
+  const differs = (field: 'accountId' | 'toAccountId'): boolean =>
+    next.currency !== draft.currency || currencyOf(next[field]) !== currencyOf(draft[field]);
+  if (differs('accountId')) {
+    next.accountAmount = patch.accountAmount ?? '';
+  }
+  if (differs('toAccountId')) {
+    next.toAmount = patch.toAmount ?? '';
+  }
+  return next;
 }

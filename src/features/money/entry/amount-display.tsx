@@ -15,6 +15,7 @@ import { themedStyles, useWide } from '@/ui/theme/theme';
 import { COLUMN_WIDTH, GUTTER } from '@/ui/theme/tokens';
 
 const LARGEST = 56;
+const LARGEST_COMPACT = 40;
 const SMALLEST = 20;
 const GLYPH_WIDTH = 0.64;
 
@@ -23,6 +24,7 @@ interface AmountDisplayProps {
   /** What the text works out to, or 0. */
   amount: Minor;
   currency: Currency;
+  compact: boolean;
   invalid: boolean;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
@@ -41,6 +43,7 @@ export function AmountDisplay({
   text,
   amount,
   currency,
+  compact,
   invalid,
   onChangeText,
   onSubmit,
@@ -52,10 +55,11 @@ export function AmountDisplay({
   const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
   const isSum = hasArithmetic(text);
   const figure = isSum ? format.money(amount, currency) : dressed(text, currency, format);
-  const fontSize = Math.max(SMALLEST, Math.min(LARGEST, room / (figure.length * GLYPH_WIDTH)));
+  const largest = compact ? LARGEST_COMPACT : LARGEST;
+  const fontSize = Math.max(SMALLEST, Math.min(largest, room / (figure.length * GLYPH_WIDTH)));
   return (
     <View style={styles.box}>
-      <Text tone="muted" align="center" numberOfLines={2} style={styles.sum}>
+      <Text tone="muted" align="center" numberOfLines={2} style={!compact && styles.sum}>
         {isSum ? text.replace(/[÷×−+]/g, ' $& ') : ''}
       </Text>
       <View style={[styles.figure, focused && wide && styles.focused]}>

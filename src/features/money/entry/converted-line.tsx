@@ -15,7 +15,7 @@ import { AmountField } from '../../shared/amount-field';
 import type { TransactionForm } from './use-entry';
 
 /** The amount in the account's currency, which can be edited, or else in the base currency. */
-export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode {
+export function ConvertedLine({ entry, compact }: { entry: TransactionForm; compact: boolean }): ReactNode {
   const { t, format } = useText();
   const base = useAppContext().settings.baseCurrency;
   const [editing, setEditing] = useState(false);
@@ -24,7 +24,7 @@ export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode 
   if (!currency) {
     const inBase = draft.currency === base ? null : estimate(base);
     return (
-      <Text tone="muted" align="center" style={styles.line}>
+      <Text tone="muted" align="center" style={compact ? styles.compactLine : styles.line}>
         {inBase === null ? '' : `≈ ${format.money(inBase, base)}`}
       </Text>
     );
@@ -32,9 +32,10 @@ export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode 
   const label = t('money.entry.charged', {
     account: entry.accounts.find(({ id }) => id === draft.accountId)?.name ?? '',
   });
-  const figure = `${draft.accountAmount ? '=' : '≈'} ${format.money(input.accountAmount ?? ZERO, currency)}`;
+  const charged = input.accountAmount ?? estimate(currency);
+  const figure = `${draft.accountAmount ? '=' : '≈'} ${format.money(charged ?? ZERO, currency)}`;
   const shown =
-    input.amount > 0 && !input.accountAmount ? t('money.entry.noRate', { currency }) : figure;
+    input.amount > 0 && !charged ? t('money.entry.noRate', { currency }) : figure;
   const close = (): void => setEditing(false);
   return (
     <>
@@ -71,13 +72,13 @@ export function ConvertedLine({ entry }: { entry: TransactionForm }): ReactNode 
 
 const styles = StyleSheet.create({
   line: { minHeight: TARGET, paddingTop: space.xs },
+  compactLine: { paddingBottom: space.xs },
   target: {
     alignSelf: 'center',
     flexDirection: 'row',
     gap: 6,
     minHeight: TARGET,
     alignItems: 'center',
-    paddingBottom: space.lg,
     paddingHorizontal: space.md,
   },
 });

@@ -1,12 +1,14 @@
+import type { Content } from '@/data/areas/money/content-columns';
 import { type EntryChoices, entryChoices } from '@/data/areas/money/ledger/recent';
-import type { Transaction } from '@/data/areas/money/ledger/transactions';
+import { accountLessons } from '@/data/areas/money/matching/lessons';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, isDay } from '@/domain/calendar/days';
+import { type Clues, guessAccount, type Lesson } from '@/domain/money/account-guess';
 import { mainAccount } from '@/domain/money/accounts';
-import { minor, ZERO } from '@/domain/money/amount';
-import { isCurrency } from '@/domain/money/currency';
+import type { Minor } from '@/domain/money/amount';
+import { type Currency, isCurrency } from '@/domain/money/currency';
 import { type Draft, otherCurrencies } from '@/domain/money/draft';
-import { categoryKindOf, type EntryType } from '@/domain/money/transactions';
+import { categoryKindOf, ENTRY_TYPES, type EntryType } from '@/domain/money/transactions';
 import type { NumberFormats } from '@/i18n/number-formats';
 
 /** What a link may fill in. `amount` is text as it would be typed. */
@@ -25,99 +27,92 @@ export type EntryParams = Partial<
   >
 >;
 
+/** A form's values. Content that needs no reading from text is held as it is stored. */
+export type EntryDraft = Draft & Partial<Omit<Content, keyof Draft | 'splits'>>;
+
+/** What every form of a payment starts from. */
 export interface EntryStart extends EntryChoices {
-  edited: Transaction | null;
+  lessons: Lesson[];
+  today: Day;
+  baseCurrency: Currency;
 }
 
-const TYPES: EntryType[] = ['expense', 'income', 'transfer', 'refund'];
-
-export async function entryStart(db: Reader, id: string | undefined): Promise<EntryStart> {
-  const [choices, edited] = await Promise.all([
-    entryChoices(db),
-    id ? db.find('transactions', id) : null,
-  ]);
-  return { ...choices, edited };
+export async function entryStart(db: Reader): Promise<EntryStart> {
+  const [choices, lessons] = await Promise.all([entryChoices(db), accountLessons(db)]);
+  return { ...choices, lessons, today: db.today, baseCurrency: db.settings.baseCurrency };
 }
 
-/** The accounts and category that an entry of this type starts with: those of the last such entry. */
-export function defaultsFor(
-  { accounts, categories, last, defaultAccountId }: EntryChoices,
-  type: EntryType,
-): Pick<Draft, 'accountId' | 'toAccountId' | 'categoryId'> {
-  const recent = last[type === 'refund' ? 'expense' : type];
-  // Pay rarely lands on the card that paid for lunch, and no card pays off a loan.
-  const main = type === 'income' || type === 'transfer' ? mainAccount(accounts) : undefined;
-  const accountId = recent?.accountId ?? main?.id ?? defaultAccountId ?? '';
-  const other = accounts.find(({ id, archived }) => !archived && id !== accountId);
-  const usual = categories.find(({ kind, archived }) => !archived && kind === categoryKindOf(type));
-  return {
-    accountId,
-    toAccountId: recent?.toAccountId ?? other?.id ?? null,
-    categoryId: recent?.categoryId ?? usual?.id ?? null,
-  };
+export function guessedAccountId({ accounts, lessons }: EntryStart, clues: Clues): string {
+  return guessAccount(clues, accounts, lessons)?.accountId ?? '';
 }
 
-export function newDraft(
-  choices: EntryChoices,
-  params: EntryParams,
-  today: Day,
-  base: string,
-): Draft {
-  const type = TYPES.find((known) => known === params.type) ?? 'expense';
-  const defaults = defaultsFor(choices, type);
-  const accountOf = (wanted?: string | null) => choices.accounts.find(({ id }) => id === wanted);
-  const toAccountId = accountOf(params.toAccountId)?.id;
-  const payer = mainAccount(choices.accounts.filter(({ id }) => id !== toAccountId));
-  const usual = toAccountId ? (payer?.id ?? defaults.accountId) : defaults.accountId;
-  const account = accountOf(params.accountId) ?? accountOf(usual);
-  const category = choices.categories.find(
+/** The category of the last entry of this type, else the most used. */
+export function usualCategoryId({ categories, last }: EntryStart, type: EntryType): string | null {
+  const kind = categoryKindOf(type);
+  const mostUsed = categories.find((category) => !category.archived && category.kind === kind);
+  return last[type === 'refund' ? 'expense' : type]?.categoryId ?? mostUsed?.id ?? null;
+}
+
+/** Where the last transfer went, else any account but the one that pays. */
+export function usualReceiverId({ accounts, last }: EntryStart, payerId: string): string | null {
+  const others = accounts.filter(({ id, archived }) => !archived && id !== payerId);
+  const usual = others.find(({ id }) => id === last.transfer?.toAccountId);
+  return (usual ?? mainAccount(others) ?? others[0])?.id ?? null;
+}
+
+export function newDraft(start: EntryStart, params: EntryParams): EntryDraft {
+  const { accounts, categories, baseCurrency } = start;
+  const accountOf = (wanted?: string) => accounts.find(({ id }) => id === wanted);
+  const type = ENTRY_TYPES.find((known) => known === params.type) ?? 'expense';
+  const named = categories.find(
     ({ id, kind }) => id === params.categoryId && kind === categoryKindOf(type),
   );
+  const categoryId = named?.id ?? usualCategoryId(start, type);
+  const currency = params.currency && isCurrency(params.currency) ? params.currency : undefined;
+  const toAccountId = accountOf(params.toAccountId)?.id;
+  const note = params.note ?? '';
+  const clues = { type, note, categoryId, currency: currency ?? baseCurrency, toAccountId };
+  const said = accountOf(params.accountId);
+  const account = said ?? accountOf(guessedAccountId(start, clues));
+  const accountId = account?.id ?? '';
   return {
     type,
     amount: params.amount ?? '',
-    currency:
-      params.currency && isCurrency(params.currency)
-        ? params.currency
-        : (account?.currency ?? base),
-    accountId: account?.id ?? '',
+    currency: currency ?? account?.currency ?? baseCurrency,
+    accountId,
+    accountGuessed: !said,
     accountAmount: '',
-    toAccountId:
-      toAccountId ??
-      (defaults.toAccountId === account?.id ? defaults.accountId : defaults.toAccountId),
+    toAccountId: toAccountId ?? usualReceiverId(start, accountId),
     toAmount: '',
-    categoryId: category?.id ?? defaults.categoryId,
+    categoryId,
     parts: [],
-    day: params.day && isDay(params.day) ? params.day : today,
-    note: params.note ?? '',
+    day: params.day && isDay(params.day) ? params.day : start.today,
+    note,
   };
 }
 
-export function draftOf(row: Transaction, choices: EntryChoices, format: NumberFormats): Draft {
-  const [first, ...others] = row.splits ?? [];
-  const filedUnder = first?.categoryId ?? row.categoryId;
-  const draft: Draft = {
-    type: TYPES.find((known) => known === row.type) ?? 'expense',
-    amount: format.amountInput(row.amount, row.currency),
-    currency: row.currency,
-    accountId: row.accountId,
-    accountAmount: '',
-    toAccountId: row.toAccountId,
-    toAmount: '',
-    categoryId: choices.categories.some(({ id }) => id === filedUnder) ? filedUnder : null,
+export function draftOf(
+  { splits, ...content }: Content,
+  day: Day,
+  { accounts, categories }: EntryStart,
+  format: NumberFormats,
+): EntryDraft {
+  const [first, ...others] = splits ?? [];
+  const filedUnder = first?.categoryId ?? content.categoryId;
+  const textOf = (amount: Minor | null, currency?: Currency): string =>
+    amount && currency ? format.amountInput(amount, currency) : '';
+  const second = otherCurrencies(content, accounts);
+  return {
+    ...content,
+    amount: textOf(content.amount, content.currency),
+    accountAmount: textOf(content.accountAmount, second.accountAmount),
+    toAmount: textOf(content.toAmount, second.toAmount),
+    categoryId: categories.some(({ id }) => id === filedUnder) ? filedUnder : null,
     parts: others.map(({ categoryId, amount }) => ({
       categoryId,
-      amount: format.amountInput(amount, row.currency),
+      amount: textOf(amount, content.currency),
     })),
-    day: row.day,
-    note: row.note ?? '',
-  };
-  const { accountAmount, toAmount } = otherCurrencies(draft, choices.accounts);
-  return {
-    ...draft,
-    accountAmount: accountAmount
-      ? format.amountInput(minor(Math.abs(row.accountAmount)), accountAmount)
-      : '',
-    toAmount: toAmount ? format.amountInput(row.toAmount ?? ZERO, toAmount) : '',
+    day,
+    note: content.note ?? '',
   };
 }

@@ -12,8 +12,9 @@ import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
-const TALL_FROM = 800;
-const TALL_KEY = 56;
+/** The window's height from which the form can spread out. */
+export const TALL_FROM = 800;
+const TALL_KEY = 52;
 
 export const Keypad = memo(function Keypad({
   onKey,

@@ -25,7 +25,9 @@ interface LeftAfterProps {
 function Lines({ entry, edited }: LeftAfterProps): ReactNode {
   const { t, format } = useText();
   const { today, plan } = useAppContext();
-  const { input, accounts } = entry;
+  const { accounts, others } = entry;
+  const accountAmount = entry.input.accountAmount ?? entry.estimate(others.accountAmount);
+  const input = { ...entry.input, accountAmount };
   // Not live, or the entry would count twice between saving and the form sliding away.
   const month = useSnapshot(budgetMonth, input.day);
   const filedUnder = (input.splits ?? [input]).map(({ categoryId }) => categoryId);

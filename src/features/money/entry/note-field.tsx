@@ -18,11 +18,11 @@ const LABEL_LENGTH = 40;
 
 interface NoteFieldProps {
   entry: TransactionForm;
+  label: string;
   error: string | undefined;
-  onTyping: (typing: boolean) => void;
 }
 
-export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode {
+export function NoteField({ entry, label, error }: NoteFieldProps): ReactNode {
   const { t } = useText();
   const store = useStore();
   const [known, setKnown] = useState<KnownNote[]>();
@@ -39,7 +39,6 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
 
   function focus(): void {
     categoryBefore.current = entry.draft.categoryId;
-    onTyping(true);
     setSuggesting(true);
     if (!known) {
       void store.read(knownNotes).then(setKnown);
@@ -50,17 +49,17 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
     const before = entry.categories.find(({ id }) => id === categoryBefore.current);
     const fallback = before?.kind === kind ? before.id : null;
     const categoryId = kind && parts.length === 0 ? (recall(text, kind) ?? fallback) : null;
-    entry.setNote(text, categoryId ? { categoryId } : {});
+    entry.setNote(text, categoryId);
   }
 
   function choose({ note: text, categoryId, accountId, toAccountId }: KnownNote): void {
     const inUse = (wanted: string | null): boolean =>
       entry.accounts.some(({ id, archived }) => id === wanted && !archived);
-    entry.setNote(text, {
-      ...(categoryId && { categoryId }),
-      ...(inUse(accountId) && { accountId }),
-      ...(inUse(toAccountId) && { toAccountId }),
-    });
+    if (type === 'transfer' && entry.draft.accountGuessed && inUse(accountId) && inUse(toAccountId)) {
+      entry.set({ note: text, accountId, toAccountId });
+    } else {
+      entry.setNote(text, parts.length === 0 ? categoryId : null);
+    }
     setSuggesting(false);
     Keyboard.dismiss();
   }
@@ -68,7 +67,7 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
   return (
     <>
       <TextField
-        label={t('common.note')}
+        label={label}
         hideLabel
         icon="pencil"
         returnKeyType="done"
@@ -77,7 +76,6 @@ export function NoteField({ entry, error, onTyping }: NoteFieldProps): ReactNode
         error={error}
         onChangeText={write}
         onFocus={focus}
-        onBlur={() => onTyping(false)}
       />
       {suggestions.length > 0 && (
         <ChipScroller label={t('money.entry.earlierNotes')}>

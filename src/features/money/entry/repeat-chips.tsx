@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import type { Rhythm } from '@/data/areas/money/repeats/rules';
 import { findRule } from '@/data/areas/money/repeats/terms';
 import { useLive } from '@/data/engine/live/live';
+import type { Day } from '@/domain/calendar/days';
 import { MONTHLY } from '@/domain/calendar/repeat';
 import { MONEY_REPEAT_UNITS } from '@/domain/money/repeats/occurrences';
 import { useText } from '@/i18n';
@@ -17,12 +18,31 @@ import { repeatsWords } from '../repeat-wording';
 interface RepeatChipsProps {
   /** The rule that the edited transaction came from. */
   repeatId: string | null | undefined;
+  day: Day;
   value: Rhythm | null;
   onChange: (value: Rhythm | null) => void;
 }
 
+export function ConfirmFirstChip({
+  postsItself,
+  onChange,
+}: {
+  postsItself: boolean;
+  onChange: (postsItself: boolean) => void;
+}): ReactNode {
+  const { t } = useText();
+  return (
+    <Chip
+      role="checkbox"
+      label={t('budgets.repeats.confirmFirst')}
+      selected={!postsItself}
+      onPress={() => onChange(!postsItself)}
+    />
+  );
+}
+
 /** In the entry form: starts a repeat from this entry, or leads to the one it belongs to. */
-export function RepeatChips({ repeatId, value, onChange }: RepeatChipsProps): ReactNode {
+export function RepeatChips({ repeatId, day, value, onChange }: RepeatChipsProps): ReactNode {
   const wording = useText();
   const { t } = wording;
   const rule = useLive(findRule, repeatId ?? '');
@@ -48,11 +68,9 @@ export function RepeatChips({ repeatId, value, onChange }: RepeatChipsProps): Re
             label={repeatsWords(wording, value.schedule)}
             onPress={() => setOpen(true)}
           />
-          <Chip
-            role="checkbox"
-            label={t('budgets.repeats.confirmFirst')}
-            selected={!value.postsItself}
-            onPress={() => onChange({ ...value, postsItself: !value.postsItself })}
+          <ConfirmFirstChip
+            postsItself={value.postsItself}
+            onChange={(postsItself) => onChange({ ...value, postsItself })}
           />
         </>
       ) : (
@@ -68,6 +86,7 @@ export function RepeatChips({ repeatId, value, onChange }: RepeatChipsProps): Re
         <RepeatPicker
           units={MONEY_REPEAT_UNITS}
           weekdays={false}
+          start={day}
           value={value?.schedule ?? MONTHLY}
           onChange={(schedule) => onChange({ postsItself: true, ...value, schedule })}
           onClear={() => onChange(null)}

@@ -1,6 +1,8 @@
+import type { Href } from 'expo-router';
 import { useRef } from 'react';
 
-import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
+import type { Content } from '@/data/areas/money/content-columns';
+import { contentIn } from '@/data/areas/money/ledger/content';
 import {
   type Account,
   type Category,
@@ -8,143 +10,154 @@ import {
   listCategories,
 } from '@/data/areas/money/lists';
 import { loadRates } from '@/data/areas/rates/load';
-import { useAppContext, useLive } from '@/data/engine/live/live';
+import { useLive } from '@/data/engine/live/live';
+import type { Day } from '@/domain/calendar/days';
+import { changedFields } from '@/domain/changed-fields';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import { type Draft, type OtherCurrencies, otherCurrencies, readDraft } from '@/domain/money/draft';
-import { categoryKindOf, type EntryType } from '@/domain/money/transactions';
+import {
+  type Draft,
+  type DraftAmounts,
+  type OtherCurrencies,
+  otherCurrencies,
+  readDraft,
+  withConsequences,
+} from '@/domain/money/draft';
+import { categoryKindOf, type EntryType, rescaled, type Split } from '@/domain/money/transactions';
 import type { Problems } from '@/domain/problems';
 import { useText } from '@/i18n';
 
 import { useDraft } from '../../shared/use-draft';
-import { defaultsFor, type EntryStart } from './entry-start';
+import {
+  type EntryDraft,
+  type EntryStart,
+  guessedAccountId,
+  usualCategoryId,
+  usualReceiverId,
+} from './entry-start';
 
-export interface TransactionForm {
-  draft: Draft;
+export type EntryInput = Partial<Content> &
+  DraftAmounts &
+  Omit<Draft, keyof DraftAmounts | 'parts'>;
+
+export interface TransactionForm<Values extends EntryDraft = EntryDraft> {
+  draft: Values;
+  initial: Values;
   accounts: Account[];
   categories: Category[];
+  /** The categories as the form opened, the most used first. */
+  mostUsed: Category[];
   others: OtherCurrencies;
   /** What saving would write. An amount that has a problem reads as 0. */
-  input: TransactionInput & { currency: Currency; day: string };
+  input: EntryInput;
+  /** The part of `input` that the user has changed, which is all that an edit writes. */
+  changes: Partial<Content> & { day?: Day };
   problems: Problems;
   /** The amount in another currency at the day's rate, or null without one. */
-  estimate: (currency: Currency) => Minor | null;
+  estimate: (currency: Currency | undefined) => Minor | null;
   /** A change by the user. */
-  set: (patch: Partial<Draft>) => void;
-  /** What the note implies gives way wherever the user has already chosen. */
-  setNote: (note: string, implied: Partial<Draft>) => void;
+  set: (patch: Partial<Values>) => void;
+  /** The category that the note implies gives way to one that the user has chosen. */
+  setNote: (note: string, categoryId?: string | null) => void;
   setType: (type: EntryType) => void;
-  leave: () => void;
+  leave: (fallback: Href) => void;
 }
 
-/** A second amount is dropped as soon as what it was typed for changes. */
-function withConsequences(
-  draft: Draft,
-  patch: Partial<Draft>,
-  accounts: Account[],
-): Partial<Draft> {
-  const currencyOf = (wanted: string | null): Currency | undefined =>
-    accounts.find(({ id }) => id === wanted)?.currency;
-  const next = { ...draft, ...patch };
-  const followsAccount = draft.currency === (currencyOf(draft.accountId) ?? draft.currency);
-  const becomesTransfer = next.type === 'transfer' && draft.type !== 'transfer';
-  if (becomesTransfer || (followsAccount && next.accountId !== draft.accountId)) {
-    next.currency = currencyOf(next.accountId) ?? next.currency;
-  }
-  const repriced = next.currency !== draft.currency || next.amount !== draft.amount;
-  if (repriced || currencyOf(next.accountId) !== currencyOf(draft.accountId)) {
-    next.accountAmount = '';
-  }
-  if (
-    next.currency !== draft.currency ||
-    currencyOf(next.toAccountId) !== currencyOf(draft.toAccountId)
-  ) {
-    next.toAmount = '';
-  }
-  return {
-    ...patch,
-    currency: next.currency,
-    accountAmount: next.accountAmount,
-    toAmount: next.toAmount,
-  };
+interface EntryOptions {
+  /** A new entry's account is guessed afresh from its words and category, until the user picks one. */
+  guessesAccount?: boolean;
+  /** A link or a saved record has settled the category. */
+  hasCategory?: boolean;
+  /** With no category of its own, the amount is shared as these parts are. */
+  sharedAs?: Split[] | null;
 }
 
-/** `given` names the fields that a link or the edited record has settled already. */
-export function useEntry(start: EntryStart, initial: Draft, given: string[]): TransactionForm {
+/** The draft of a transaction, a repeat or one of its occurrences. */
+export function useEntry<Values extends EntryDraft>(
+  start: EntryStart,
+  initial: Values,
+  { guessesAccount = false, hasCategory = false, sharedAs }: EntryOptions,
+): TransactionForm<Values> {
   const { format } = useText();
-  const base = useAppContext().settings.baseCurrency;
   const { values: draft, set: write, leave } = useDraft(initial);
-  const chosen = useRef(new Set(given));
+  const isCategoryChosen = useRef(hasCategory);
   // Live, since the pickers can create an account or a category without leaving the form.
   const accounts = useLive(listAccounts) ?? start.accounts;
   const categories = useLive(listCategories) ?? start.categories;
   const others = otherCurrencies(draft, accounts);
   const rates = useLive(loadRates, [
     draft.currency,
-    base,
-    others.accountAmount ?? base,
-    others.toAmount ?? base,
+    start.baseCurrency,
+    others.accountAmount ?? start.baseCurrency,
+    others.toAmount ?? start.baseCurrency,
   ]);
-  const { amounts, problems } = readDraft(draft, others, format.marks);
 
-  const estimate = (currency: Currency | undefined): Minor | null =>
-    (currency &&
-      rates?.convert({ amount: amounts.amount, currency: draft.currency }, currency, draft.day)
-        ?.amount) ||
-    null;
-
-  function apply(patch: Partial<Draft>): void {
-    // What a saved transfer brought says nothing of another amount. One typed here stays.
-    const isStale =
-      (patch.amount ?? draft.amount) !== draft.amount && !chosen.current.has('toAmount');
-    write(withConsequences(draft, isStale ? { ...patch, toAmount: '' } : patch, accounts));
+  function read(values: EntryDraft): { input: EntryInput; problems: Problems } {
+    const { amounts, problems } = readDraft(values, otherCurrencies(values, accounts), format.marks);
+    const shared = sharedAs && !values.categoryId && amounts.amount > 0;
+    const splits = amounts.splits ?? (shared ? rescaled(sharedAs, amounts.amount) : null);
+    const categoryId = splits ? null : values.categoryId;
+    const content = contentIn({ ...values, ...amounts, splits, categoryId });
+    return { input: { ...content, day: values.day } as EntryInput, problems };
   }
 
-  const unchosen = (patch: Partial<Draft>): Partial<Draft> =>
-    Object.fromEntries(Object.entries(patch).filter(([field]) => !chosen.current.has(field)));
+  const { input, problems } = read(draft);
+  const changes = changedFields(read(initial).input, input);
 
-  function set(patch: Partial<Draft>): void {
-    for (const field of Object.keys(patch)) {
-      chosen.current.add(field);
+  function apply(patch: Partial<EntryDraft>): void {
+    let next = withConsequences<EntryDraft>(draft, patch, accounts);
+    if (guessesAccount && next.accountGuessed) {
+      const isTransfer = next.type === 'transfer';
+      const toAccountId = isTransfer && draft.type === 'transfer' ? next.toAccountId : null;
+      const accountId = guessedAccountId(start, { ...next, toAccountId });
+      // The amount was typed in this currency, whichever account pays it.
+      next = withConsequences(next, { accountId, currency: next.currency }, accounts);
     }
-    apply(patch);
+    if (next.type !== draft.type && (next.toAccountId ?? next.accountId) === next.accountId) {
+      next.toAccountId = usualReceiverId(start, next.accountId);
+    }
+    write({ ...patch, ...changedFields<EntryDraft>(draft, next) } as Partial<Values>);
+  }
+
+  function set(patch: Partial<Values>): void {
+    isCategoryChosen.current ||= 'categoryId' in patch;
+    apply('accountId' in patch ? { ...patch, accountGuessed: false } : patch);
   }
 
   function setType(type: EntryType): void {
     if (categoryKindOf(type) === categoryKindOf(draft.type)) {
       apply({ type });
-      return;
+    } else if (categoryKindOf(type) === categoryKindOf(initial.type)) {
+      isCategoryChosen.current = hasCategory;
+      const { categoryId, parts, currency, accountAmount, toAmount, toAccountId } = initial;
+      const second = draft.accountId === initial.accountId && { currency, accountAmount, toAmount };
+      apply({ type, categoryId, parts, toAccountId, ...(!guessesAccount && second) });
+    } else {
+      isCategoryChosen.current = false;
+      apply({ type, categoryId: usualCategoryId(start, type), parts: [] });
     }
-    chosen.current.delete('categoryId');
-    apply({ ...unchosen(defaultsFor(start, type)), type, parts: [] });
   }
 
-  const { type, currency, accountId, toAccountId, categoryId, day, note } = draft;
-  const input = {
-    ...amounts,
-    accountAmount: amounts.accountAmount ?? estimate(others.accountAmount),
-    toAmount: amounts.toAmount ?? estimate(others.toAmount),
-    type,
-    currency,
-    accountId,
-    toAccountId,
-    categoryId,
-    day,
-    note,
-  };
-  const setNote = (text: string, implied: Partial<Draft>): void =>
-    apply({ ...unchosen(implied), note: text });
   return {
     draft,
+    initial,
     accounts,
     categories,
+    mostUsed: start.categories,
     others,
     input,
+    // An amount was typed in a currency, and parts for an amount, whatever has arrived since.
+    changes:
+      changes.amount || changes.splits
+        ? { ...changes, amount: input.amount, currency: input.currency }
+        : changes,
     problems,
-    estimate,
+    estimate: (currency) =>
+      (currency && rates?.convert(input, currency, draft.day)?.amount) || null,
     set,
-    setNote,
+    setNote: (note, categoryId) =>
+      apply(categoryId && !isCategoryChosen.current ? { note, categoryId } : { note }),
     setType,
-    leave: () => leave('/money'),
+    leave,
   };
 }

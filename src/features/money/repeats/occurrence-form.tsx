@@ -3,133 +3,109 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 
+import { contentIn } from '@/data/areas/money/ledger/content';
 import {
   changeOccurrence,
   confirmOccurrence,
-  type OccurrenceChange,
   setSkipped,
 } from '@/data/areas/money/repeats/occurrence-actions';
 import { type Bill, findBill } from '@/data/areas/money/repeats/views';
 import { useAppContext } from '@/data/engine/live/live';
-import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/controls/button';
-import { Card } from '@/ui/layout/card';
-import { ListRow } from '@/ui/layout/list-row';
+import { Text } from '@/ui/content/text';
+import { Chip } from '@/ui/controls/chip';
 import { Screen } from '@/ui/layout/screen';
-import { DateField } from '@/ui/pickers/date-picker';
 
-import { AmountField } from '../../shared/amount-field';
-import { FormScreen } from '../../shared/form-screen';
 import { GoneScreen } from '../../shared/gone-screen';
-import { type ActionHandle, useAction } from '../../shared/use-action';
-import { useDraft } from '../../shared/use-draft';
+import { useAction } from '../../shared/use-action';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { repeatsWords } from '../repeat-wording';
+import { ContentForm } from '../entry/content-form';
+import { DayNotices } from '../entry/entry-notices';
+import { draftOf, type EntryStart, entryStart } from '../entry/entry-start';
+import { useEntry } from '../entry/use-entry';
 
-function OccurrenceForm({ bill }: { bill: Bill }): ReactNode {
-  const wording = useText();
-  const { t, format } = wording;
+const HOME = '/money?tab=upcoming';
+
+function OccurrenceForm({ start, bill }: { start: EntryStart; bill: Bill }): ReactNode {
+  const { t, format } = useText();
   const { today } = useAppContext();
-  const { id, rule, currency } = bill;
-  const { values, set, leave } = useDraft({
-    amount: format.amountInput(bill.amount, currency),
-    dueDay: bill.dueDay,
+  const { id, rule } = bill;
+  const entry = useEntry(start, draftOf(contentIn(rule), bill.dueDay, start, format), {
+    hasCategory: true,
   });
   const isSkipped = bill.state === 'skipped';
-  const onSaved = (): void => leave('/money?tab=upcoming');
-  const save = useAction(changeOccurrence, { message: t('common.saved'), onSaved });
-  // Undo would leave a deleted transaction, and a rule that posts itself never makes one of those again.
+  const onSaved = (): void => entry.leave(HOME);
+  const save = useAction(changeOccurrence, { message: t('common.saved'), undo: true, onSaved });
   const post = useAction(confirmOccurrence, {
     message: t('budgets.repeats.posted'),
-    undo: !rule.postsItself,
+    undo: true,
     onSaved,
   });
   const skip = useAction(setSkipped, {
     message: t(isSkipped ? 'common.saved' : 'budgets.repeats.skipped'),
-    undo: !isSkipped,
+    undo: true,
     onSaved,
   });
-  const errors = { ...post.errors, ...save.errors };
 
-  function submit(action: Pick<ActionHandle<[string, OccurrenceChange], void>, 'run'>): void {
-    const parsed = parseAmount(values.amount, currency, format.marks);
-    save.setProblems(parsed.ok ? {} : { amount: parsed.problem });
-    if (parsed.ok) {
-      void action.run(id, { amount: parsed.value, dueDay: values.dueDay });
-    }
-  }
-
-  const saving = { label: t('budgets.repeats.saveThis'), onPress: () => submit(save) };
-  const isDue = values.dueDay <= today;
+  const { accountAmount, toAmount } = entry.input;
+  // The second amounts are saved as they show, since another amount would otherwise drop them.
+  const second = entry.changes.amount ? { accountAmount, toAmount } : {};
+  const changes = { ...entry.changes, ...second, dueDay: entry.changes.day };
+  const isDue = entry.draft.day <= today;
+  const saving = { label: t('budgets.repeats.saveThis'), onPress: () => void save.run(id, changes) };
   const posting = {
     label: t(isDue ? 'common.confirm' : 'budgets.repeats.postNow'),
-    onPress: () => submit(post),
+    onPress: () => void post.run(id, changes),
   };
-  const [main, other] = isDue ? [posting, saving] : [saving, posting];
   return (
-    <FormScreen
+    <ContentForm
+      entry={entry}
       title={bill.title}
-      eyebrow={isSkipped ? t('budgets.repeats.skipped') : repeatsWords(wording, rule.schedule)}
-      accent="money"
-      saveLabel={main.label}
-      onSave={main.onPress}
-      footer={<Button variant="secondary" {...other} />}
-      error={
-        errors.form ??
-        errors.accountAmount ??
-        errors.toAmount ??
-        errors.accountId ??
-        errors.toAccountId
+      hasFixedType
+      home={HOME}
+      day={{ title: t('budgets.repeats.dueDate'), shortcuts: 'future' }}
+      firstOptions={
+        <>
+          <Chip
+            icon={SkipForward}
+            label={t(isSkipped ? 'budgets.repeats.unskip' : 'budgets.repeats.skip')}
+            onPress={() => void skip.run(id, !isSkipped)}
+          />
+          <Chip
+            icon={RepeatIcon}
+            label={t('budgets.repeats.edit')}
+            onPress={() => router.replace({ pathname: '/repeat-form', params: { id: rule.id } })}
+          />
+        </>
       }
-    >
-      <AmountField
-        label={t('common.amount')}
-        currency={currency}
-        value={values.amount}
-        hint={t('budgets.repeats.onlyThis')}
-        error={errors.amount}
-        onChangeText={(amount) => set({ amount })}
-        onSubmitEditing={main.onPress}
-      />
-      <DateField
-        label={t('budgets.repeats.dueDate')}
-        shortcuts="future"
-        value={values.dueDay}
-        error={errors.dueDay}
-        onChange={(dueDay) => set({ dueDay })}
-      />
-      <Card rows>
-        <ListRow
-          icon={SkipForward}
-          tone="gray"
-          title={t(isSkipped ? 'budgets.repeats.unskip' : 'budgets.repeats.skip')}
-          onPress={() => void skip.run(id, !isSkipped)}
-        />
-        <ListRow
-          chevron
-          icon={RepeatIcon}
-          tone="gray"
-          title={t('budgets.repeats.edit')}
-          onPress={() => router.replace({ pathname: '/repeat-form', params: { id: rule.id } })}
-        />
-      </Card>
-    </FormScreen>
+      notices={
+        <>
+          <Text variant="caption">
+            {t(isSkipped ? 'budgets.repeats.skipped' : 'budgets.repeats.onlyThis')}
+          </Text>
+          {isDue && <DayNotices entry={entry} />}
+        </>
+      }
+      save={isDue ? posting : saving}
+      secondary={isDue ? saving : posting}
+      errors={{ ...post.errors, ...save.errors }}
+    />
   );
 }
 
 /** One occurrence of a repeat: confirm it, change it or skip it. */
 export function OccurrenceFormScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const start = useSnapshot(entryStart);
   const bill = useSnapshot(findBill, id);
-  if (bill === undefined) {
+  if (!start || bill === undefined) {
     return <Screen />;
   }
   if (bill?.state === 'posted') {
     return <Redirect href={{ pathname: '/transaction-form', params: { id } }} />;
   }
   return bill && bill.state !== 'deleted' ? (
-    <OccurrenceForm bill={bill} />
+    <OccurrenceForm start={start} bill={bill} />
   ) : (
     <GoneScreen kind="money" />
   );

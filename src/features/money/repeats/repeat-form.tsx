@@ -5,163 +5,162 @@ import {
   createRepeat,
   deleteRepeat,
   editRepeat,
-  type RuleInput,
+  retimingOf,
+  type RuleChanges,
 } from '@/data/areas/money/repeats/rules';
-import type { Change } from '@/data/engine/store/change';
-import { parseAmount } from '@/domain/money/amount';
-import type { Currency } from '@/domain/money/currency';
-import { categoryKindOf, type EntryType } from '@/domain/money/transactions';
+import type { Rule } from '@/data/areas/money/repeats/terms';
+import { useAppContext, useStore } from '@/data/engine/live/live';
+import { type Day, earlierOf } from '@/domain/calendar/days';
+import { occurrencesWithin } from '@/domain/calendar/repeat';
+import { changedFields } from '@/domain/changed-fields';
 import { useText } from '@/i18n';
-import { Button } from '@/ui/controls/button';
-import { Segmented } from '@/ui/controls/segmented';
-import { TextField } from '@/ui/controls/text-field';
+import { Text } from '@/ui/content/text';
 import { Screen } from '@/ui/layout/screen';
-import { CurrencyField } from '@/ui/pickers/currency-picker';
-import { OptionField } from '@/ui/pickers/option-picker';
+import { confirm, showMenu } from '@/ui/overlays/overlays';
 
-import { AmountField } from '../../shared/amount-field';
-import { FormScreen } from '../../shared/form-screen';
 import { GoneScreen } from '../../shared/gone-screen';
 import { useAction } from '../../shared/use-action';
-import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { defaultsFor } from '../entry/entry-start';
-import { accountOptions, categoryOptions } from '../options';
-import { repeatDraftOf, type RepeatStart, repeatStart } from './repeat-draft';
-import { TimingFields } from './timing-fields';
+import { ContentForm } from '../entry/content-form';
+import { RefundChip } from '../entry/option-chips';
+import { ConfirmFirstChip } from '../entry/repeat-chips';
+import { type TransactionForm, useEntry } from '../entry/use-entry';
+import { type RepeatDraft, repeatDraftOf, type RepeatStart, repeatStart } from './repeat-draft';
+import { EndChip, ScheduleChip } from './timing-chips';
 
-const REPEAT_TYPES: EntryType[] = ['expense', 'income', 'transfer'];
+const HOME = '/money?tab=upcoming';
+/** More past dates than this are likelier a mistyped year than a wish to fill in the past. */
+const MOST_PAST_UNASKED = 3;
 
-async function saveRepeat(change: Change, id: string | undefined, input: RuleInput): Promise<void> {
-  await (id ? editRepeat(change, id, input) : createRepeat(change, input));
+function timingOf({ day: nextOn, schedule, endsOn, postsItself }: RepeatDraft) {
+  return { nextOn, schedule, endsOn, postsItself };
 }
 
-function RepeatForm({ start }: { start: RepeatStart }): ReactNode {
+/** What the forms of a new repeat and of a saved one have in common. */
+function sharedParts(entry: TransactionForm<RepeatDraft>) {
+  return {
+    entry,
+    home: HOME,
+    when: <ScheduleChip entry={entry} />,
+    firstOptions: (
+      <>
+        <ConfirmFirstChip
+          postsItself={entry.draft.postsItself}
+          onChange={(postsItself) => entry.set({ postsItself })}
+        />
+        <EndChip entry={entry} />
+      </>
+    ),
+    options: <RefundChip entry={entry} />,
+  } as const;
+}
+
+function NewRepeatForm({ start }: { start: RepeatStart }): ReactNode {
   const { t, format } = useText();
-  const { rule, accounts, categories } = start;
-  const { values, set, leave } = useDraft(repeatDraftOf(start, format));
-  const onSaved = (): void => leave('/money?tab=upcoming');
-  const save = useAction(saveRepeat, { message: t('common.saved'), onSaved });
+  const { today } = useAppContext();
+  const entry = useEntry(start, repeatDraftOf(start, format), {});
+  const create = useAction(createRepeat, {
+    message: t('common.saved'),
+    undo: true,
+    onSaved: () => entry.leave(HOME),
+  });
+  const { day, schedule, endsOn } = entry.draft;
+  const past = { from: day, to: earlierOf(endsOn ?? today, today) };
+  const count = occurrencesWithin(day, schedule, past).length;
+  const counted = { count, shown: format.number(count) };
+
+  async function submit(): Promise<void> {
+    const question = {
+      title: t('budgets.repeats.addPast', counted),
+      message: t('budgets.repeats.addPastWhy', { day: format.day(day, 'medium') }),
+      confirmLabel: t('budgets.repeats.addThem'),
+    };
+    if (count <= MOST_PAST_UNASKED || (await confirm(question))) {
+      await create.run({ ...entry.input, ...timingOf(entry.draft) });
+    }
+  }
+
+  return (
+    <ContentForm
+      {...sharedParts(entry)}
+      title={t('budgets.repeats.new')}
+      noteLabel={t('common.name')}
+      day={{ title: t('budgets.repeats.first'), shortcuts: 'future' }}
+      notices={
+        count > 0 && (
+          <Text variant="caption" tone={count > MOST_PAST_UNASKED ? 'warning' : undefined}>
+            {t('budgets.repeats.catchUp', counted)}
+          </Text>
+        )
+      }
+      save={{ label: t('common.save'), onPress: () => void submit() }}
+      errors={create.errors}
+    />
+  );
+}
+
+function SavedRepeatForm({ start, rule }: { start: RepeatStart; rule: Rule }): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const store = useStore();
+  const entry = useEntry(start, repeatDraftOf(start, format), { hasCategory: true });
+  const onSaved = (): void => entry.leave(HOME);
+  const edit = useAction(editRepeat, { message: t('common.saved'), undo: true, onSaved });
   const remove = useAction(deleteRepeat, {
     message: t('budgets.repeats.deleted'),
     undo: true,
     onSaved,
   });
-  const { errors } = save;
-  const currencyOf = (wanted: string | null): Currency =>
-    accounts.find(({ id }) => id === wanted)?.currency ?? values.currency;
-  const isTransfer = values.type === 'transfer';
-  const arrivesIn = currencyOf(values.toAccountId);
-  const isExchange = isTransfer && arrivesIn !== values.currency;
+  const dayName = (day: Day): string => format.day(day, 'short');
 
-  function setType(type: EntryType): void {
-    const { categoryId, toAccountId } = defaultsFor(start, type);
-    const currency = type === 'transfer' ? currencyOf(values.accountId) : values.currency;
-    if (type !== values.type) {
-      set({ type, categoryId, currency, toAccountId: values.toAccountId ?? toAccountId });
+  async function submit(): Promise<void> {
+    const timing = changedFields(timingOf(entry.initial), timingOf(entry.draft));
+    const changes: RuleChanges = { ...entry.changes, ...timing };
+    // What cannot be read here is refused, with its reason, by the edit itself.
+    const retiming = await store.read(retimingOf, rule.id, changes).catch(() => null);
+    if (!retiming?.clash) {
+      await edit.run(rule.id, changes);
+      return;
     }
+    const { takenOn, followingOn } = retiming.clash;
+    showMenu({
+      title: t('budgets.repeats.alreadyOn', { day: dayName(takenOn) }),
+      items: [
+        {
+          label: t('budgets.repeats.nextThen', { day: dayName(followingOn) }),
+          onPress: () => void edit.run(rule.id, changes),
+        },
+        {
+          label: t('budgets.repeats.againOn', { day: dayName(entry.draft.day) }),
+          onPress: () => void edit.run(rule.id, { ...changes, postsAgain: true }),
+        },
+      ],
+    });
   }
 
-  function setAccount(accountId: string): void {
-    const followsAccount = isTransfer || values.currency === currencyOf(values.accountId);
-    set({ accountId, currency: followsAccount ? currencyOf(accountId) : values.currency });
-  }
-
-  function submit(): void {
-    const sent = parseAmount(values.amount, values.currency, format.marks);
-    const received =
-      isExchange && values.toAmount.trim()
-        ? parseAmount(values.toAmount, arrivesIn, format.marks)
-        : null;
-    if (!sent.ok) {
-      save.setProblems({ amount: sent.problem });
-    } else if (received && !received.ok) {
-      save.setProblems({ toAmount: received.problem });
-    } else {
-      void save.run(rule?.id, { ...values, amount: sent.value, toAmount: received?.value });
+  async function askToDelete(): Promise<void> {
+    const question = {
+      title: t('budgets.repeats.delete'),
+      message: t('budgets.repeats.waitingGo', { count: start.waiting }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
+    if (start.waiting === 0 || (await confirm(question))) {
+      await remove.run(rule.id);
     }
   }
 
   return (
-    <FormScreen
-      title={t(rule ? 'budgets.repeats.edit' : 'budgets.repeats.new')}
-      accent="money"
-      onSave={submit}
-      error={errors.form}
-    >
-      <Segmented
-        label={t('money.type')}
-        options={REPEAT_TYPES.map((value) => ({ value, label: t(`money.types.${value}`) }))}
-        value={values.type}
-        onChange={setType}
-      />
-      <TextField
-        label={t('common.name')}
-        autoFocus={!rule}
-        value={values.note}
-        error={errors.note}
-        onChangeText={(note) => set({ note })}
-      />
-      <AmountField
-        label={t('common.amount')}
-        currency={values.currency}
-        value={values.amount}
-        error={errors.amount}
-        onChangeText={(amount) => set({ amount })}
-        onSubmitEditing={submit}
-      />
-      <OptionField
-        label={t(isTransfer ? 'money.entry.from' : 'money.account')}
-        options={accountOptions(accounts, values.accountId)}
-        value={values.accountId}
-        error={errors.accountId}
-        onChange={setAccount}
-      />
-      {isTransfer ? (
-        <OptionField
-          label={t('money.entry.to')}
-          options={accountOptions(accounts, values.toAccountId)}
-          value={values.toAccountId}
-          error={errors.toAccountId}
-          onChange={(toAccountId) => set({ toAccountId, toAmount: '' })}
-        />
-      ) : (
-        <OptionField
-          label={t('budgets.form.category')}
-          options={categoryOptions(categories, categoryKindOf(values.type), values.categoryId)}
-          value={values.categoryId}
-          error={errors.categoryId}
-          onChange={(categoryId) => set({ categoryId })}
-        />
-      )}
-      {isExchange && (
-        <AmountField
-          label={t('money.entry.received')}
-          currency={arrivesIn}
-          value={values.toAmount}
-          hint={t('budgets.repeats.followRate')}
-          error={errors.toAmount}
-          onChangeText={(toAmount) => set({ toAmount })}
-        />
-      )}
-      <TimingFields values={values} set={set} errors={errors} isNew={!rule} />
-      {!isTransfer && (
-        <CurrencyField
-          label={t('common.currency')}
-          value={values.currency}
-          error={errors.currency ?? errors.accountAmount}
-          onChange={(currency) => set({ currency })}
-        />
-      )}
-      {rule && (
-        <Button
-          variant="ghost"
-          tone="danger"
-          label={t('budgets.repeats.delete')}
-          onPress={() => void remove.run(rule.id)}
-        />
-      )}
-    </FormScreen>
+    <ContentForm
+      {...sharedParts(entry)}
+      title={t('budgets.repeats.edit')}
+      noteLabel={t('common.name')}
+      day={{ title: t('budgets.repeats.next'), shortcuts: 'future', min: today }}
+      notices={<Text variant="caption">{t('budgets.repeats.pastKept')}</Text>}
+      save={{ label: t('common.save'), onPress: () => void submit() }}
+      remove={{ label: t('budgets.repeats.delete'), onPress: () => void askToDelete() }}
+      errors={edit.errors}
+    />
   );
 }
 
@@ -172,5 +171,8 @@ export function RepeatFormScreen(): ReactNode {
   if (!start) {
     return <Screen />;
   }
-  return id && !start.rule ? <GoneScreen kind="money" /> : <RepeatForm start={start} />;
+  if (!id) {
+    return <NewRepeatForm start={start} />;
+  }
+  return start.rule ? <SavedRepeatForm start={start} rule={start.rule} /> : <GoneScreen kind="money" />;
 }

@@ -1,0 +1,214 @@
+import type { Href } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ZERO } from '@/domain/money/amount';
+import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
+import type { ProblemCode } from '@/domain/problems';
+import { useText } from '@/i18n';
+import { Column, Row } from '@/ui/content/stack';
+import { Text } from '@/ui/content/text';
+import { Button, IconButton } from '@/ui/controls/button';
+import { FieldError } from '@/ui/controls/field';
+import { Segmented } from '@/ui/controls/segmented';
+import { Screen } from '@/ui/layout/screen';
+import { useKeyboardUp } from '@/ui/layout/use-keyboard-up';
+import { useLargeText } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
+import { useLatest } from '@/ui/use-latest';
+
+import { AmountField } from '../../shared/amount-field';
+import { goBack } from '../../shared/navigation';
+import type { FieldErrors } from '../../shared/use-action';
+import { AmountDisplay } from './amount-display';
+import { CategoryChips } from './category-chips';
+import { ConvertedLine } from './converted-line';
+import { type DayRules, DetailChips } from './detail-chips';
+import { Keypad, TALL_FROM } from './keypad';
+import { NoteField } from './note-field';
+import { OptionChips } from './option-chips';
+import { SplitSheet } from './split-sheet';
+import type { TransactionForm } from './use-entry';
+
+const TABS = ['expense', 'income', 'transfer'] as const;
+/** Typing on cannot mend these, so they show at once and not only on saving. */
+const SHOWN_WHILE_TYPING: (ProblemCode | undefined)[] = [
+  'tooManyDecimals',
+  'noDecimals',
+  'tooLarge',
+];
+/** Below this, the phone's keyboard leaves no room for both the amount and the note. */
+const ROOMY_FROM = 640;
+
+export interface FormAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ContentFormProps {
+  entry: TransactionForm;
+  title: string;
+  /** Shows the title in place of the choice of type. */
+  hasFixedType?: boolean;
+  /** Where closing leads when nothing came before. */
+  home: Href;
+  noteLabel?: string;
+  day?: DayRules;
+  /** Chips beside the account and the date. */
+  when?: ReactNode;
+  /** Chips for what few need, ahead of the currency and Split, and after them. */
+  firstOptions?: ReactNode;
+  options?: ReactNode;
+  /** What the user should know before saving. */
+  notices?: ReactNode;
+  /** Both run only once every amount can be read. */
+  save: FormAction;
+  secondary?: FormAction;
+  remove?: FormAction;
+  errors: FieldErrors;
+}
+
+/**
+ * The form of a transaction, a repeat and an occurrence. Whatever saving would decide is pinned
+ * with Save: the category, the account, the day and any warning.
+ */
+export function ContentForm(props: ContentFormProps): ReactNode {
+  const { entry, title, hasFixedType, save, secondary, remove } = props;
+  const { draft, initial, input, problems, others } = entry;
+  const { t, format } = useText();
+  const { height } = useWindowDimensions();
+  const isKeyboardUp = useKeyboardUp();
+  const compact = useLargeText() || isKeyboardUp || height < TALL_FROM;
+  const [splitting, setSplitting] = useState(false);
+  const [submitted, setSubmitted] = useState<unknown>();
+  const keyed = useRef(false);
+  const body = useRef<ScrollView>(null);
+  const fieldsTop = useRef(0);
+  useEffect(() => {
+    body.current?.scrollTo({ y: isKeyboardUp && height < ROOMY_FROM ? fieldsTop.current : 0 });
+  }, [isKeyboardUp, height]);
+
+  const unread = Object.entries(problems).map(([field, problem]) => [
+    field,
+    problem && format.problem(problem),
+  ]);
+  const refused: FieldErrors = unread.length > 0 ? Object.fromEntries(unread) : props.errors;
+  const { amount, toAmount, note, ...elsewhere } = submitted === draft ? refused : {};
+  const amountError = SHOWN_WHILE_TYPING.includes(problems.amount?.code) ? refused.amount : amount;
+
+  const onKey = useLatest((key: string) => {
+    // As on a calculator, the first digit replaces the amount that the form opened with.
+    const replaces =
+      !keyed.current && draft.amount === initial.amount && key !== BACKSPACE && /[\d.,]/.test(key);
+    keyed.current = true;
+    entry.set({ amount: pressKey(replaces ? '' : draft.amount, key) });
+    body.current?.scrollTo({ y: 0 });
+  });
+  const onClear = useLatest(() => entry.set({ amount: '' }));
+  const onSplit = (): void => setSplitting(true);
+
+  function submit({ onPress }: FormAction): void {
+    setSubmitted(draft);
+    if (unread.length === 0) {
+      onPress();
+    } else {
+      body.current?.scrollTo({ y: 0 });
+    }
+  }
+
+  const tabs = (
+    <Segmented
+      grow
+      label={t('money.type')}
+      options={TABS.map((value) => ({ value, label: t(`money.types.${value}`) }))}
+      value={draft.type === 'refund' ? 'expense' : draft.type}
+      onChange={entry.setType}
+    />
+  );
+  // What comes and goes is above the chips, so that they never move under a finger.
+  const footer = (
+    <>
+      <Column gap={0}>
+        <FieldError error={Object.values(elsewhere)[0] ?? (others.toAmount ? undefined : toAmount)} />
+        {props.notices}
+        {draft.type !== 'transfer' && (
+          <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />
+        )}
+        <DetailChips entry={entry} day={props.day}>
+          {props.when}
+        </DetailChips>
+      </Column>
+      {!isKeyboardUp && <Keypad onKey={onKey} onClear={onClear} />}
+      <Row align="stretch">
+        {remove && <IconButton {...remove} icon={Trash} tone="danger" style={styles.remove} />}
+        {secondary && (
+          <Button grow variant="secondary" label={secondary.label} onPress={() => submit(secondary)} />
+        )}
+        <Button grow label={save.label} onPress={() => submit(save)} />
+      </Row>
+    </>
+  );
+  return (
+    <Screen
+      accent="money"
+      onClose={() => goBack(props.home)}
+      {...(hasFixedType ? { title } : { actions: tabs })}
+      footer={footer}
+      scrollRef={body}
+    >
+      {!hasFixedType && (
+        <Text level={1} style={styles.unseen}>
+          {title}
+        </Text>
+      )}
+      <Column gap={0}>
+        <AmountDisplay
+          text={draft.amount}
+          amount={input.amount}
+          currency={draft.currency}
+          compact={compact}
+          invalid={Boolean(amountError)}
+          onChangeText={(text) => entry.set({ amount: text })}
+          onSubmit={() => submit(save)}
+        />
+        {amountError ? (
+          <Row justify="center" align="flex-start" style={styles.amountError}>
+            <FieldError error={amountError} />
+          </Row>
+        ) : (
+          <ConvertedLine entry={entry} compact={compact} />
+        )}
+        <View onLayout={({ nativeEvent }) => void (fieldsTop.current = nativeEvent.layout.y)}>
+          <Column gap={space.xs}>
+            {others.toAmount && (
+              <AmountField
+                label={t('money.entry.received')}
+                currency={others.toAmount}
+                value={draft.toAmount}
+                placeholder={format.amountInput(entry.estimate(others.toAmount) ?? ZERO, others.toAmount)}
+                error={toAmount}
+                onChangeText={(text) => entry.set({ toAmount: text })}
+              />
+            )}
+            {!hasFixedType && (
+              <NoteField entry={entry} label={props.noteLabel ?? t('common.note')} error={note} />
+            )}
+            <Row wrap gap={6}>
+              {props.firstOptions}
+              <OptionChips entry={entry} onSplit={onSplit} />
+              {props.options}
+            </Row>
+          </Column>
+        </View>
+      </Column>
+      {splitting && <SplitSheet entry={entry} onClose={() => setSplitting(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { width: 52, height: 'auto' },
+  amountError: { minHeight: 28, paddingTop: space.xs },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+
+import type { Transaction } from '@/data/areas/money/ledger/transactions';
+import { statedBalanceAfter } from '@/data/areas/money/stated/queries';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { type Minor, minor } from '@/domain/money/amount';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { useText } from '@/i18n';
+import { Text } from '@/ui/content/text';
+
+import type { TransactionForm } from './use-entry';
+
+const MOVES_MONEY = ['type', 'amount', 'currency', 'accountId', 'accountAmount', 'toAccountId', 'toAmount', 'day'];
+
+interface NoticeProps {
+  entry: TransactionForm;
+  edited?: Transaction | null;
+}
+
+function StatedLine({ entry, edited, accountId }: NoticeProps & { accountId: string }): ReactNode {
+  const { t, format } = useText();
+  const stated = useLive(statedBalanceAfter, {
+    accountId,
+    day: entry.draft.day,
+    ...(edited && { createdAt: edited.createdAt, source: edited.source }),
+  });
+  const account = entry.accounts.find(({ id }) => id === accountId)?.name ?? '';
+  return (
+    stated && (
+      <Text variant="caption" tone="warning">
+        {t('money.entry.beforeStated', { account, day: format.day(stated.day, 'short') })}
+      </Text>
+    )
+  );
+}
+
+/** What the entry's day means: not yet in the balance, long ago, or in a stated balance already. */
+export function DayNotices({ entry, edited }: NoticeProps): ReactNode {
+  const { t, format } = useText();
+  const { today } = useAppContext();
+  const { day, type, accountId, toAccountId } = entry.draft;
+  const isLongAgo = day !== edited?.day && day < firstVisibleDay('free', today);
+  const movesMoney = !edited || Object.keys(entry.changes).some((key) => MOVES_MONEY.includes(key));
+  const accountIds = new Set([accountId, type === 'transfer' ? toAccountId : null]);
+  return (
+    <>
+      {day > today && <Text variant="caption">{t('money.entry.upcoming')}</Text>}
+      {isLongAgo && (
+        <Text variant="caption" tone="warning">
+          {t('money.entry.longAgo', { day: format.day(day, 'medium') })}
+        </Text>
+      )}
+      {movesMoney &&
+        [...accountIds].map(
+          (id) => id && <StatedLine key={id} entry={entry} edited={edited} accountId={id} />,
+        )}
+    </>
+  );
+}
+
+interface RefundLineProps {
+  entry: TransactionForm;
+  purchase: Transaction;
+  refunded: Minor;
+  /** The form adds a refund of the purchase, and does not edit it. */
+  isRefunding: boolean;
+}
+
+export function RefundLine({ entry, purchase, refunded, isRefunding }: RefundLineProps): ReactNode {
+  const { t, format } = useText();
+  const money = (amount: Minor): string => format.money(amount, purchase.currency);
+  const left = minor(Math.max(0, purchase.amount - refunded));
+  if (!isRefunding) {
+    return (
+      refunded > 0 && (
+        <Text variant="caption">{t('money.entry.refunded', { amount: money(refunded) })}</Text>
+      )
+    );
+  }
+  return entry.input.currency === purchase.currency && entry.input.amount > left ? (
+    <Text variant="caption" tone="warning">
+      {t('money.entry.refundsMore', { amount: money(left) })}
+    </Text>
+  ) : (
+    <Text variant="caption">{t('money.entry.refundOf', { amount: money(purchase.amount) })}</Text>
+  );
+}
