@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { createGoal } from '@/data/areas/money/goals/actions';
 import { contribute } from '@/data/areas/money/goals/entries';
-import { createRepeat, deleteRepeat, editRepeat } from '@/data/areas/money/repeats/rules';
+import { editRepeat } from '@/data/areas/money/repeats/editing';
+import { createRepeat, deleteRepeat } from '@/data/areas/money/repeats/rules';
 import { createTask, deleteTask } from '@/data/areas/tasks/actions';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { exportBytes } from '@/data/testing/records';

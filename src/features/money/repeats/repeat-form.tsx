@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import {
-  createRepeat,
-  deleteRepeat,
-  editRepeat,
-  retimingOf,
-  type RuleChanges,
-} from '@/data/areas/money/repeats/rules';
+import { editRepeat, retimingOf, type RuleChanges } from '@/data/areas/money/repeats/editing';
+import { createRepeat, deleteRepeat } from '@/data/areas/money/repeats/rules';
 import type { Rule } from '@/data/areas/money/repeats/terms';
 import { useAppContext, useStore } from '@/data/engine/live/live';
 import { type Day, earlierOf } from '@/domain/calendar/days';

@@ -10,7 +10,8 @@ import { budgetMonth } from '../budgets/month';
 import { deleteCategory } from '../categories';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
 import { changeOccurrence, confirmOccurrence, setBillDone, setSkipped } from './occurrence-actions';
-import { createRepeat, deleteRepeat, editRepeat, repeatTransaction, retimingOf } from './rules';
+import { editRepeat, retimingOf } from './editing';
+import { createRepeat, deleteRepeat, repeatTransaction } from './rules';
 import { upcomingRepeats } from './views';
 
 const MONTHLY = { unit: 'month', interval: 1 };

@@ -14,7 +14,8 @@ import { addDays, daysOf } from '@/domain/calendar/days';
 import { createAccount, setAccountArchived } from '../ledger/accounts';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
 import { changeOccurrence, confirmOccurrence, setBillDone, setSkipped } from './occurrence-actions';
-import { createRepeat, deleteRepeat, editRepeat, repeatTransaction } from './rules';
+import { editRepeat } from './editing';
+import { createRepeat, deleteRepeat, repeatTransaction } from './rules';
 import { upcomingRepeats } from './views';
 
 const CASH = 'account.cash.USD';

@@ -40,6 +40,10 @@ function picked(terms: Omit<Terms, 'id'>, keys: readonly string[]): Partial<Term
   );
 }
 
+export function timingIn(terms: Terms): Partial<Terms> {
+  return picked(terms, TIMING);
+}
+
 /** The columns of an edit that turns one set of terms into another. */
 export function editBetween(
   before: Terms,
