@@ -93,7 +93,7 @@ test('a category is made from the entry form, and filters by type, amount and da
   await button(page, 'New category').click();
   await field(page, 'Name').fill('Pets');
   await button(page, 'Save').last().click();
-  await inDialog(page, 'radio', 'Pets').click();
+  await expect(button(page, 'Pets')).toHaveAttribute('aria-pressed', 'true');
   await button(page, 'Save').click();
 
   await button(page, 'Search transactions').click();

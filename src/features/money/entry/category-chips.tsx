@@ -23,6 +23,54 @@ interface CategoryChipsProps {
   onSplit: () => void;
 }
 
+function CategoryPicker({
+  entry: { draft, categories, set },
+  onChosen,
+  onClose,
+}: {
+  entry: TransactionForm;
+  onChosen?: () => void;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useText();
+  const kind = categoryKindOf(draft.type);
+  return (
+    <ChoicePicker
+      title={t('money.category')}
+      options={categoryOptions(categories, kind, draft.categoryId)}
+      value={draft.categoryId}
+      create={{ label: t('money.categories.new'), href: `/category-form?kind=${kind}` }}
+      onChange={(categoryId) => {
+        onChosen?.();
+        set({ categoryId });
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The chosen category alone, or those of a split. */
+export function CategoryChip({ entry, onSplit }: Omit<CategoryChipsProps, 'compact'>): ReactNode {
+  const { t } = useText();
+  const [picking, setPicking] = useState(false);
+  const { input, categories } = entry;
+  const filed = (input.splits ?? [input]).map(({ categoryId }) =>
+    categories.find(({ id }) => id === categoryId),
+  );
+  const names = filed.map((category) => categoryName(t, category)).join(' + ');
+  return (
+    <>
+      <Chip
+        icon={filed[0]?.icon ?? 'tag'}
+        label={names}
+        accessibilityLabel={`${t('money.category')}: ${names}`}
+        onPress={input.splits ? onSplit : () => setPicking(true)}
+      />
+      {picking && <CategoryPicker entry={entry} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
 /** The most used categories and the way to all the others, or the parts of a split. */
 export function CategoryChips({ entry, compact, onSplit }: CategoryChipsProps): ReactNode {
   const { t, format } = useText();
@@ -49,7 +97,7 @@ export function CategoryChips({ entry, compact, onSplit }: CategoryChipsProps): 
     );
   });
   const chips = shown.map(({ value, label, icon }) => {
-    const isRevealed = value === draft.categoryId && value !== tapped;
+    const isRevealed = compact && value === draft.categoryId && value !== tapped;
     return (
       <Chip
         // A new key lays the chip out again, which is when it is scrolled to.
@@ -92,17 +140,7 @@ export function CategoryChips({ entry, compact, onSplit }: CategoryChipsProps): 
       )}
       {more}
       {picking && (
-        <ChoicePicker
-          title={t('money.category')}
-          options={all}
-          value={draft.categoryId}
-          create={{ label: t('money.categories.new'), href: `/category-form?kind=${kind}` }}
-          onChange={(categoryId) => {
-            setTapped(undefined);
-            set({ categoryId });
-          }}
-          onClose={() => setPicking(false)}
-        />
+        <CategoryPicker entry={entry} onChosen={() => setTapped(undefined)} onClose={() => setPicking(false)} />
       )}
     </Row>
   );

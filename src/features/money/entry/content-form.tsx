@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import type { ProblemCode } from '@/domain/problems';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Button, IconButton } from '@/ui/controls/button';
+import { Chip } from '@/ui/controls/chip';
 import { FieldError } from '@/ui/controls/field';
 import { Segmented } from '@/ui/controls/segmented';
 import { Screen } from '@/ui/layout/screen';
@@ -22,9 +22,10 @@ import { AmountField } from '../../shared/amount-field';
 import { goBack } from '../../shared/navigation';
 import type { FieldErrors } from '../../shared/use-action';
 import { AmountDisplay } from './amount-display';
-import { CategoryChips } from './category-chips';
+import { CategoryChip, CategoryChips } from './category-chips';
 import { ConvertedLine } from './converted-line';
 import { type DayRules, DetailChips } from './detail-chips';
+import { type FormAction, type FormActions, FormKeys } from './form-keys';
 import { Keypad, TALL_FROM } from './keypad';
 import { NoteField } from './note-field';
 import { OptionChips } from './option-chips';
@@ -38,15 +39,11 @@ const SHOWN_WHILE_TYPING: (ProblemCode | undefined)[] = [
   'noDecimals',
   'tooLarge',
 ];
-/** Below this, the phone's keyboard leaves no room for both the amount and the note. */
+/** Below this height every row counts. */
 const ROOMY_FROM = 640;
 
-export interface FormAction {
-  label: string;
-  onPress: () => void;
-}
-
-interface ContentFormProps {
+/** `save` and `secondary` run only once every amount can be read. */
+interface ContentFormProps extends FormActions {
   entry: TransactionForm;
   title: string;
   /** Shows the title in place of the choice of type. */
@@ -57,15 +54,14 @@ interface ContentFormProps {
   day?: DayRules;
   /** Chips beside the account and the date. */
   when?: ReactNode;
-  /** Chips for what few need, ahead of the currency and Split, and after them. */
-  firstOptions?: ReactNode;
+  /** Shows the chosen category alone, and keeps the currency, Split and `options` behind More. */
+  isFolded?: boolean;
+  /** Chips under the note that are never folded. */
+  mainOptions?: ReactNode;
   options?: ReactNode;
+  hint?: string;
   /** What the user should know before saving. */
   notices?: ReactNode;
-  /** Both run only once every amount can be read. */
-  save: FormAction;
-  secondary?: FormAction;
-  remove?: FormAction;
   errors: FieldErrors;
 }
 
@@ -74,12 +70,14 @@ interface ContentFormProps {
  * with Save: the category, the account, the day and any warning.
  */
 export function ContentForm(props: ContentFormProps): ReactNode {
-  const { entry, title, hasFixedType, save, secondary, remove } = props;
+  const { entry, title, hasFixedType, isFolded, save, secondary, remove } = props;
   const { draft, initial, input, problems, others } = entry;
   const { t, format } = useText();
   const { height } = useWindowDimensions();
   const isKeyboardUp = useKeyboardUp();
-  const compact = useLargeText() || isKeyboardUp || height < TALL_FROM;
+  const isLarge = useLargeText();
+  const compact = isLarge || isKeyboardUp || height < TALL_FROM;
+  const [isUnfolded, setUnfolded] = useState(!isFolded);
   const [splitting, setSplitting] = useState(false);
   const [submitted, setSubmitted] = useState<unknown>();
   const keyed = useRef(false);
@@ -126,27 +124,28 @@ export function ContentForm(props: ContentFormProps): ReactNode {
       onChange={entry.setType}
     />
   );
+  const hasCategory = draft.type !== 'transfer';
   // What comes and goes is above the chips, so that they never move under a finger.
   const footer = (
     <>
       <Column gap={0}>
         <FieldError error={Object.values(elsewhere)[0] ?? (others.toAmount ? undefined : toAmount)} />
         {props.notices}
-        {draft.type !== 'transfer' && (
-          <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />
-        )}
-        <DetailChips entry={entry} day={props.day}>
-          {props.when}
-        </DetailChips>
+        {hasCategory && !isFolded && <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />}
+        <DetailChips
+          entry={entry}
+          day={props.day}
+          first={hasCategory && isFolded && <CategoryChip entry={entry} onSplit={onSplit} />}
+          last={props.when}
+        />
       </Column>
-      {!isKeyboardUp && <Keypad onKey={onKey} onClear={onClear} />}
-      <Row align="stretch">
-        {remove && <IconButton {...remove} icon={Trash} tone="danger" style={styles.remove} />}
-        {secondary && (
-          <Button grow variant="secondary" label={secondary.label} onPress={() => submit(secondary)} />
-        )}
-        <Button grow label={save.label} onPress={() => submit(save)} />
-      </Row>
+      <FormKeys
+        keypad={isKeyboardUp ? null : <Keypad onKey={onKey} onClear={onClear} />}
+        isBeside={height < ROOMY_FROM && !isLarge}
+        save={{ ...save, onPress: () => submit(save) }}
+        secondary={secondary && { ...secondary, onPress: () => submit(secondary) }}
+        remove={remove}
+      />
     </>
   );
   return (
@@ -195,10 +194,17 @@ export function ContentForm(props: ContentFormProps): ReactNode {
               <NoteField entry={entry} label={props.noteLabel ?? t('common.note')} error={note} />
             )}
             <Row wrap gap={6}>
-              {props.firstOptions}
-              <OptionChips entry={entry} onSplit={onSplit} />
-              {props.options}
+              {props.mainOptions}
+              {isUnfolded ? (
+                <>
+                  <OptionChips entry={entry} onSplit={onSplit} />
+                  {props.options}
+                </>
+              ) : (
+                <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />
+              )}
             </Row>
+            {props.hint ? <Text variant="caption">{props.hint}</Text> : null}
           </Column>
         </View>
       </Column>
@@ -208,7 +214,6 @@ export function ContentForm(props: ContentFormProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  remove: { width: 52, height: 'auto' },
   amountError: { minHeight: 28, paddingTop: space.xs },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

@@ -1,6 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
@@ -14,6 +15,9 @@ import { ACCOUNT_LOOKS, accountOptions } from '../options';
 import { ChoicePicker } from './choice-picker';
 import type { TransactionForm } from './use-entry';
 
+/** On a narrower screen, icons would push the date onto a line of its own. */
+const ICONS_FROM = 350;
+
 type AccountField = 'accountId' | 'toAccountId';
 
 /** What the draft's day is, where it is not simply the date of a payment made. */
@@ -26,18 +30,21 @@ export interface DayRules {
 interface DetailChipsProps {
   entry: TransactionForm;
   day?: DayRules;
-  /** Further chips. */
-  children?: ReactNode;
+  /** Further chips, at either end. */
+  first?: ReactNode;
+  last?: ReactNode;
 }
 
 /** Account and date; for a transfer, both accounts and the date. */
 export function DetailChips({
   entry: { draft, accounts, set },
   day: dayRules,
-  children,
+  first,
+  last,
 }: DetailChipsProps): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
+  const hasIcons = useWindowDimensions().width >= ICONS_FROM;
   const [open, setOpen] = useState<AccountField | 'day' | null>(null);
   const onClose = (): void => setOpen(null);
   const isTransfer = draft.type === 'transfer';
@@ -52,7 +59,7 @@ export function DetailChips({
     const name = account?.name ?? t('money.entry.chooseAccount');
     return (
       <Chip
-        icon={ACCOUNT_LOOKS[account?.kind ?? 'bank'].icon}
+        icon={hasIcons ? ACCOUNT_LOOKS[account?.kind ?? 'bank'].icon : undefined}
         label={name}
         accessibilityLabel={`${titles[field]}: ${name}`}
         onPress={() => setOpen(field)}
@@ -62,16 +69,17 @@ export function DetailChips({
 
   return (
     <Row wrap gap={6}>
+      {first}
       {accountChip('accountId')}
       {isTransfer && <Icon icon={ArrowRight} size={16} />}
       {isTransfer && accountChip('toAccountId')}
       <Chip
-        icon={Calendar}
+        icon={hasIcons ? Calendar : undefined}
         label={dayName}
         accessibilityLabel={`${dayRules?.title ?? t('common.date')}: ${dayName}`}
         onPress={() => setOpen('day')}
       />
-      {children}
+      {last}
       {open === 'day' && (
         <DatePicker {...dayRules} value={draft.day} onChange={(day) => set({ day })} onClose={onClose} />
       )}

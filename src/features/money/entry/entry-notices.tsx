@@ -28,7 +28,8 @@ function StatedLine({ entry, edited, accountId }: NoticeProps & { accountId: str
   return (
     stated && (
       <Text variant="caption" tone="warning">
-        {t('money.entry.beforeStated', { account, day: format.day(stated.day, 'short') })}
+        {entry.draft.type === 'transfer' && `${account}: `}
+        {t('money.entry.beforeStated', { day: format.day(stated.day, 'short') })}
       </Text>
     )
   );

@@ -12,7 +12,6 @@ import {
 import { type Bill, findBill } from '@/data/areas/money/repeats/views';
 import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Text } from '@/ui/content/text';
 import { Chip } from '@/ui/controls/chip';
 import { Screen } from '@/ui/layout/screen';
 
@@ -64,7 +63,8 @@ function OccurrenceForm({ start, bill }: { start: EntryStart; bill: Bill }): Rea
       hasFixedType
       home={HOME}
       day={{ title: t('budgets.repeats.dueDate'), shortcuts: 'future' }}
-      firstOptions={
+      isFolded
+      mainOptions={
         <>
           <Chip
             icon={SkipForward}
@@ -78,14 +78,8 @@ function OccurrenceForm({ start, bill }: { start: EntryStart; bill: Bill }): Rea
           />
         </>
       }
-      notices={
-        <>
-          <Text variant="caption">
-            {t(isSkipped ? 'budgets.repeats.skipped' : 'budgets.repeats.onlyThis')}
-          </Text>
-          {isDue && <DayNotices entry={entry} />}
-        </>
-      }
+      hint={t(isSkipped ? 'budgets.repeats.skipped' : 'budgets.repeats.onlyThis')}
+      notices={isDue && <DayNotices entry={entry} />}
       save={isDue ? posting : saving}
       secondary={isDue ? saving : posting}
       errors={{ ...post.errors, ...save.errors }}

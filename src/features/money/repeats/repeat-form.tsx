@@ -33,20 +33,29 @@ function timingOf({ day: nextOn, schedule, endsOn, postsItself }: RepeatDraft) {
 
 /** What the forms of a new repeat and of a saved one have in common. */
 function sharedParts(entry: TransactionForm<RepeatDraft>) {
+  const hasEnd = entry.draft.endsOn !== null;
   return {
     entry,
     home: HOME,
-    when: <ScheduleChip entry={entry} />,
-    firstOptions: (
+    when: (
+<>
+<ScheduleChip entry={entry} />
+{hasEnd && <EndChip entry={entry} />}
+</>
+),
+    isFolded: true,
+    mainOptions: (
+      <ConfirmFirstChip
+        postsItself={entry.draft.postsItself}
+        onChange={(postsItself) => entry.set({ postsItself })}
+      />
+    ),
+    options: (
       <>
-        <ConfirmFirstChip
-          postsItself={entry.draft.postsItself}
-          onChange={(postsItself) => entry.set({ postsItself })}
-        />
-        <EndChip entry={entry} />
+        <RefundChip entry={entry} />
+        {!hasEnd && <EndChip entry={entry} />}
       </>
     ),
-    options: <RefundChip entry={entry} />,
   } as const;
 }
 
@@ -151,7 +160,7 @@ function SavedRepeatForm({ start, rule }: { start: RepeatStart; rule: Rule }): R
       title={t('budgets.repeats.edit')}
       noteLabel={t('common.name')}
       day={{ title: t('budgets.repeats.next'), shortcuts: 'future', min: today }}
-      notices={<Text variant="caption">{t('budgets.repeats.pastKept')}</Text>}
+      hint={t('budgets.repeats.pastKept')}
       save={{ label: t('common.save'), onPress: () => void submit() }}
       remove={{ label: t('budgets.repeats.delete'), onPress: () => void askToDelete() }}
       errors={edit.errors}
