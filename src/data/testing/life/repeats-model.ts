@@ -37,7 +37,9 @@ export const amountOf = (turn: Turn): number => turn.ownAmount ?? turn.amount;
 
 /** The day `count` weeks or months after `day`. */
 export function stepped(unit: ModelRepeat['unit'], day: Day, count: number): Day {
-  return unit === 'week' ? addDays(day, 7 * count) : addMonths(day, count, dayParts(day).dayOfMonth);
+  return unit === 'week'
+    ? addDays(day, 7 * count)
+    : addMonths(day, count, dayParts(day).dayOfMonth);
 }
 
 export function turnsFrom(
@@ -45,12 +47,15 @@ export function turnsFrom(
   first: Day,
   terms: Pick<Turn, 'amount' | 'postsItself'>,
 ): Turn[] {
-  return Array.from({ length: Math.ceil(DAYS_PLANNED / (unit === 'week' ? 7 : 28)) }, (_, count) => ({
-    ...terms,
-    day: stepped(unit, first, count),
-    isOff: false,
-    state: 'open',
-  }));
+  return Array.from(
+    { length: Math.ceil(DAYS_PLANNED / (unit === 'week' ? 7 : 28)) },
+    (_, count) => ({
+      ...terms,
+      day: stepped(unit, first, count),
+      isOff: false,
+      state: 'open',
+    }),
+  );
 }
 
 /** Those that an edit made today reaches. */
@@ -64,7 +69,8 @@ export function reached({ turns }: ModelRepeat, today: Day): Turn[] {
 /** What waits up to a day: overdue bills, and what is still to come. */
 export function waiting(repeat: ModelRepeat, through: Day): Turn[] {
   return repeat.turns.filter(
-    (turn) => !repeat.isDeleted && !turn.isOff && turn.state === 'open' && dueDayOf(turn) <= through,
+    (turn) =>
+      !repeat.isDeleted && !turn.isOff && turn.state === 'open' && dueDayOf(turn) <= through,
   );
 }
 

@@ -144,7 +144,9 @@ const move = onRepeat('move', async ({ act, today }, repeat, { days, flag }) => 
   const at = turns.findIndex((turn) => turn.day >= today && isOpen(turn));
   const [last, next] = [turns[at - 1], turns[at]];
   const dayBeside = (day: Day): Day =>
-    unit === 'week' ? addDays(weekOf(day, 'monday').from, days % 7) : addDays(monthOf(day).from, days);
+    unit === 'week'
+      ? addDays(weekOf(day, 'monday').from, days % 7)
+      : addDays(monthOf(day).from, days);
   if (!next || turns.some(({ isOff }) => isOff)) {
     return;
   }
@@ -163,7 +165,9 @@ export const REPEAT_STEPS = fc.oneof(
   move,
   move,
   onRepeat('reprice', (hands, repeat, { amount }) => setTerms(hands, repeat, { amount })),
-  onRepeat('posts itself', (hands, repeat, { flag }) => setTerms(hands, repeat, { postsItself: flag })),
+  onRepeat('posts itself', (hands, repeat, { flag }) =>
+    setTerms(hands, repeat, { postsItself: flag }),
+  ),
   onRepeat('end', (hands, repeat, { flag, days }) =>
     setTerms(hands, repeat, { endsOn: flag ? addDays(hands.today, days) : null }),
   ),

@@ -20,7 +20,9 @@ async function figures(db: Reader, accountId: string): Promise<unknown> {
   return {
     posted: rows.map(({ note, day, amount }) => `${note} ${day} ${amount}`).sort(),
     waiting: occurrences
-      .filter((one) => one.rule.accountId === accountId && one.state === 'open' && one.dueDay <= through)
+      .filter(
+        (one) => one.rule.accountId === accountId && one.state === 'open' && one.dueDay <= through,
+      )
       .map(({ rule, dueDay, amount }) => `${rule.note} ${dueDay} ${amount}`)
       .sort(),
     balance: accounts.find(({ id }) => id === accountId)?.balance,

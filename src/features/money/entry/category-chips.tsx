@@ -87,13 +87,22 @@ export function CategoryChips({ entry, compact, onSplit }: CategoryChipsProps): 
   // One that was tapped is in view already, and must stay under the finger.
   const [tapped, setTapped] = useState<string>();
   const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
-    scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 3 * GUTTER), animated: false });
+    scroller.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - 3 * GUTTER),
+      animated: false,
+    });
 
   const parts = input.splits?.map(({ categoryId, amount }, index) => {
     const category = categories.find(({ id }) => id === categoryId);
     const label = `${categoryName(t, category)} ${format.money(amount, draft.currency)}`;
     return (
-      <Chip key={`${index} ${categoryId}`} icon={category?.icon} label={label} selected onPress={onSplit} />
+      <Chip
+        key={`${index} ${categoryId}`}
+        icon={category?.icon}
+        label={label}
+        selected
+        onPress={onSplit}
+      />
     );
   });
   const chips = shown.map(({ value, label, icon }) => {
@@ -140,7 +149,11 @@ export function CategoryChips({ entry, compact, onSplit }: CategoryChipsProps): 
       )}
       {more}
       {picking && (
-        <CategoryPicker entry={entry} onChosen={() => setTapped(undefined)} onClose={() => setPicking(false)} />
+        <CategoryPicker
+          entry={entry}
+          onChosen={() => setTapped(undefined)}
+          onClose={() => setPicking(false)}
+        />
       )}
     </Row>
   );

@@ -129,9 +129,13 @@ export function ContentForm(props: ContentFormProps): ReactNode {
   const footer = (
     <>
       <Column gap={0}>
-        <FieldError error={Object.values(elsewhere)[0] ?? (others.toAmount ? undefined : toAmount)} />
+        <FieldError
+          error={Object.values(elsewhere)[0] ?? (others.toAmount ? undefined : toAmount)}
+        />
         {props.notices}
-        {hasCategory && !isFolded && <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />}
+        {hasCategory && !isFolded && (
+          <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />
+        )}
         <DetailChips
           entry={entry}
           day={props.day}
@@ -185,7 +189,10 @@ export function ContentForm(props: ContentFormProps): ReactNode {
                 label={t('money.entry.received')}
                 currency={others.toAmount}
                 value={draft.toAmount}
-                placeholder={format.amountInput(entry.estimate(others.toAmount) ?? ZERO, others.toAmount)}
+                placeholder={format.amountInput(
+                  entry.estimate(others.toAmount) ?? ZERO,
+                  others.toAmount,
+                )}
                 error={toAmount}
                 onChangeText={(text) => entry.set({ toAmount: text })}
               />

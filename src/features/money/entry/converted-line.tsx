@@ -15,7 +15,13 @@ import { AmountField } from '../../shared/amount-field';
 import type { TransactionForm } from './use-entry';
 
 /** The amount in the account's currency, which can be edited, or else in the base currency. */
-export function ConvertedLine({ entry, compact }: { entry: TransactionForm; compact: boolean }): ReactNode {
+export function ConvertedLine({
+  entry,
+  compact,
+}: {
+  entry: TransactionForm;
+  compact: boolean;
+}): ReactNode {
   const { t, format } = useText();
   const base = useAppContext().settings.baseCurrency;
   const [editing, setEditing] = useState(false);
@@ -34,8 +40,7 @@ export function ConvertedLine({ entry, compact }: { entry: TransactionForm; comp
   });
   const charged = input.accountAmount ?? estimate(currency);
   const figure = `${draft.accountAmount ? '=' : '≈'} ${format.money(charged ?? ZERO, currency)}`;
-  const shown =
-    input.amount > 0 && !charged ? t('money.entry.noRate', { currency }) : figure;
+  const shown = input.amount > 0 && !charged ? t('money.entry.noRate', { currency }) : figure;
   const close = (): void => setEditing(false);
   return (
     <>

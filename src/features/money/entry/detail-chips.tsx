@@ -81,7 +81,12 @@ export function DetailChips({
       />
       {last}
       {open === 'day' && (
-        <DatePicker {...dayRules} value={draft.day} onChange={(day) => set({ day })} onClose={onClose} />
+        <DatePicker
+          {...dayRules}
+          value={draft.day}
+          onChange={(day) => set({ day })}
+          onClose={onClose}
+        />
       )}
       {(open === 'accountId' || open === 'toAccountId') && (
         <ChoicePicker

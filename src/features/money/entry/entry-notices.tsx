@@ -10,7 +10,16 @@ import { Text } from '@/ui/content/text';
 
 import type { TransactionForm } from './use-entry';
 
-const MOVES_MONEY = ['type', 'amount', 'currency', 'accountId', 'accountAmount', 'toAccountId', 'toAmount', 'day'];
+const MOVES_MONEY = [
+  'type',
+  'amount',
+  'currency',
+  'accountId',
+  'accountAmount',
+  'toAccountId',
+  'toAmount',
+  'day',
+];
 
 interface NoticeProps {
   entry: TransactionForm;

@@ -66,7 +66,13 @@ test('Refund on a 35 purchase, then 5, keeps the purchase and adds a linked refu
   await press('5', 'Save');
   await expectRows(app, [
     SHOES,
-    { type: 'refund', amount: 500, refundOfId: 'shoes', categoryId: SHOES.categoryId, day: '2027-01-06' },
+    {
+      type: 'refund',
+      amount: 500,
+      refundOfId: 'shoes',
+      categoryId: SHOES.categoryId,
+      day: '2027-01-06',
+    },
   ]);
 });
 
@@ -109,7 +115,12 @@ test('an entry before a stated balance says that the balance stays', async () =>
 });
 
 test('moving rent into the month that has had it asks, and the first answer posts it once', async () => {
-  const rent = { ...SHOES, note: 'Rent', schedule: { unit: 'month', interval: 1 }, postsItself: true };
+  const rent = {
+    ...SHOES,
+    note: 'Rent',
+    schedule: { unit: 'month', interval: 1 },
+    postsItself: true,
+  };
   const app = await renderApp('/money?tab=upcoming', {
     fill: (data) => data.act(createRepeat, { ...rent, nextOn: '2027-01-01' }),
   });

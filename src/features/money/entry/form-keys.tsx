@@ -31,7 +31,9 @@ export function FormKeys({ keypad, isBeside, save, secondary, remove }: FormKeys
       <Row align="stretch" gap={space.xs}>
         <View style={styles.keypad}>{keypad}</View>
         <Column gap={space.xs} style={styles.side}>
-          {remove && <IconButton {...remove} icon={Trash} tone="danger" style={styles.sideRemove} />}
+          {remove && (
+            <IconButton {...remove} icon={Trash} tone="danger" style={styles.sideRemove} />
+          )}
           <Button {...save} small grow style={styles.sideSave} />
         </Column>
       </Row>

@@ -55,7 +55,12 @@ export function NoteField({ entry, label, error }: NoteFieldProps): ReactNode {
   function choose({ note: text, categoryId, accountId, toAccountId }: KnownNote): void {
     const inUse = (wanted: string | null): boolean =>
       entry.accounts.some(({ id, archived }) => id === wanted && !archived);
-    if (type === 'transfer' && entry.draft.accountGuessed && inUse(accountId) && inUse(toAccountId)) {
+    if (
+      type === 'transfer' &&
+      entry.draft.accountGuessed &&
+      inUse(accountId) &&
+      inUse(toAccountId)
+    ) {
       entry.set({ note: text, accountId, toAccountId });
     } else {
       entry.setNote(text, parts.length === 0 ? categoryId : null);

@@ -93,7 +93,11 @@ export function useEntry<Values extends EntryDraft>(
   ]);
 
   function read(values: EntryDraft): { input: EntryInput; problems: Problems } {
-    const { amounts, problems } = readDraft(values, otherCurrencies(values, accounts), format.marks);
+    const { amounts, problems } = readDraft(
+      values,
+      otherCurrencies(values, accounts),
+      format.marks,
+    );
     const shared = sharedAs && !values.categoryId && amounts.amount > 0;
     const splits = amounts.splits ?? (shared ? rescaled(sharedAs, amounts.amount) : null);
     const categoryId = splits ? null : values.categoryId;

@@ -51,7 +51,10 @@ function OccurrenceForm({ start, bill }: { start: EntryStart; bill: Bill }): Rea
   const second = entry.changes.amount ? { accountAmount, toAmount } : {};
   const changes = { ...entry.changes, ...second, dueDay: entry.changes.day };
   const isDue = entry.draft.day <= today;
-  const saving = { label: t('budgets.repeats.saveThis'), onPress: () => void save.run(id, changes) };
+  const saving = {
+    label: t('budgets.repeats.saveThis'),
+    onPress: () => void save.run(id, changes),
+  };
   const posting = {
     label: t(isDue ? 'common.confirm' : 'budgets.repeats.postNow'),
     onPress: () => void post.run(id, changes),

@@ -45,7 +45,9 @@ export function repeatDraftOf(start: RepeatStart, format: NumberFormats): Repeat
   }
   // Rent should not start out in the account, or the category, of the last lunch.
   const accountId = mainAccount(accounts)?.id;
-  const categoryId = categories.find(({ seedKey, archived }) => seedKey === 'bills' && !archived)?.id;
+  const categoryId = categories.find(
+    ({ seedKey, archived }) => seedKey === 'bills' && !archived,
+  )?.id;
   const draft = newDraft(start, { accountId, categoryId });
   return { ...draft, accountGuessed: true, schedule: MONTHLY, endsOn: null, postsItself: true };
 }

@@ -38,11 +38,11 @@ function sharedParts(entry: TransactionForm<RepeatDraft>) {
     entry,
     home: HOME,
     when: (
-<>
-<ScheduleChip entry={entry} />
-{hasEnd && <EndChip entry={entry} />}
-</>
-),
+      <>
+        <ScheduleChip entry={entry} />
+        {hasEnd && <EndChip entry={entry} />}
+      </>
+    ),
     isFolded: true,
     mainOptions: (
       <ConfirmFirstChip
@@ -178,5 +178,9 @@ export function RepeatFormScreen(): ReactNode {
   if (!id) {
     return <NewRepeatForm start={start} />;
   }
-  return start.rule ? <SavedRepeatForm start={start} rule={start.rule} /> : <GoneScreen kind="money" />;
+  return start.rule ? (
+    <SavedRepeatForm start={start} rule={start.rule} />
+  ) : (
+    <GoneScreen kind="money" />
+  );
 }

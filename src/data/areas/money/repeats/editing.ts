@@ -98,9 +98,17 @@ async function forgetUnticked(change: Change, id: string, from: Day): Promise<vo
     args: [`${id}.*`],
     withDeleted: true,
   });
-  const occurrences = await occurrencesWithIds(change, deleted.map((row) => row.id));
-  const coming = occurrences.filter(({ state, scheduledOn }) => state === 'deleted' && scheduledOn >= from);
-  await withdraw(change, deleted.filter((row) => coming.some((one) => one.id === row.id)));
+  const occurrences = await occurrencesWithIds(
+    change,
+    deleted.map((row) => row.id),
+  );
+  const coming = occurrences.filter(
+    ({ state, scheduledOn }) => state === 'deleted' && scheduledOn >= from,
+  );
+  await withdraw(
+    change,
+    deleted.filter((row) => coming.some((one) => one.id === row.id)),
+  );
 }
 
 function addEdit(change: Change, before: Terms, after: Terms, fromDay: Day): void {

@@ -9,8 +9,8 @@ import { createBudget } from '../budgets/actions';
 import { budgetMonth } from '../budgets/month';
 import { deleteCategory } from '../categories';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
-import { changeOccurrence, confirmOccurrence, setBillDone, setSkipped } from './occurrence-actions';
 import { editRepeat, retimingOf } from './editing';
+import { changeOccurrence, confirmOccurrence, setBillDone, setSkipped } from './occurrence-actions';
 import { createRepeat, deleteRepeat, repeatTransaction } from './rules';
 import { upcomingRepeats } from './views';
 

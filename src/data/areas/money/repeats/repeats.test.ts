@@ -13,8 +13,8 @@ import { addDays, daysOf } from '@/domain/calendar/days';
 
 import { createAccount, setAccountArchived } from '../ledger/accounts';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
-import { changeOccurrence, confirmOccurrence, setBillDone, setSkipped } from './occurrence-actions';
 import { editRepeat } from './editing';
+import { changeOccurrence, confirmOccurrence, setBillDone, setSkipped } from './occurrence-actions';
 import { createRepeat, deleteRepeat, repeatTransaction } from './rules';
 import { upcomingRepeats } from './views';
 
