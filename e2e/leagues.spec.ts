@@ -141,7 +141,7 @@ test('two people find each other, see streaks, nudge, and part', async ({
   await signIn(ben, 'ben');
   await button(ben, 'View').click();
   await button(ben, 'Decline: ana').click();
-  await expect(ben.getByText('Requests')).toHaveCount(0);
+  await expect(ben.getByText('Declined')).toBeVisible();
   await field(ben, 'Find by handle').fill('ana');
   await button(ben, 'Add: ana').click();
   await expect(ben.getByText('Request sent')).toBeVisible();

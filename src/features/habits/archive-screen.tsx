@@ -39,7 +39,7 @@ export function ArchiveScreen(): ReactNode {
               title={habit.name}
               icon={habit.icon}
               tone={habit.color}
-              onPress={() => openHabit(habit.id)}
+              onPress={hasLeft(habit) ? undefined : () => openHabit(habit.id)}
               detail={hasLeft(habit) ? t('habits.unarchived') : undefined}
               trailing={
                 !hasLeft(habit) && (

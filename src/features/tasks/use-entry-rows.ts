@@ -72,12 +72,12 @@ export function useEntryRows(
     undo: true,
   });
 
-  // A repeating task's finished occurrence is another record, which the row must open.
+  // Its new state shows once saved. A repeating task's finished occurrence is another record.
   const follow = useLatest((entry: HeldEntry) => heldAs(entry) && hold(entry));
   const toggle = useLatest(async (entry: AgendaItem, done: boolean) => {
     const was = asListed(entry);
     const toggled = { ...entry, completedOn: done ? today : null, was };
-    hold(toggled);
+    hold({ ...entry, was });
     const outcome = await (entry.kind === 'bill'
       ? bills.setDone(entry.id, done)
       : (done || isOpen(was) || onToggled ? tick : reopen).run(entry.key, done));

@@ -18,6 +18,7 @@ import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
+import { useSteadyRows } from '../../shared/use-steady-rows';
 import { asQuoted, equationWords } from './equation';
 
 export function RatesScreen(): ReactNode {
@@ -25,6 +26,7 @@ export function RatesScreen(): ReactNode {
   const { t, format, language } = text;
   const base = useAppContext().settings.baseCurrency;
   const { quotes = [], manual = [] } = useLive(ratesOverview) ?? {};
+  const { rows, holdBriefly, hasLeft } = useSteadyRows(manual, ({ id }) => id);
   const remove = useAction(deleteManualRate, { message: t('money.rates.removed'), undo: true });
   return (
     <Screen
@@ -55,11 +57,12 @@ export function RatesScreen(): ReactNode {
           />
         ))}
       </Card>
-      {manual.length > 0 && (
+      {rows.length > 0 && (
         <>
           <SectionHeader title={t('money.rates.byHand')} />
           <Card rows>
-            {manual.map(({ id, currency, per, day, rate, pinned }) => {
+            {rows.map((row) => {
+              const { id, currency, per, day, rate, pinned } = row;
               const title = equationWords(text, {
                 per: per ?? RATE_BASE,
                 currency,
@@ -70,7 +73,11 @@ export function RatesScreen(): ReactNode {
                   icon={Trash}
                   variant="ghost"
                   label={t('money.rates.remove', { rate: title })}
-                  onPress={() => void remove.run(id)}
+                  disabled={hasLeft(row)}
+                  onPress={() => {
+                    holdBriefly(row);
+                    void remove.run(id);
+                  }}
                 />
               );
               return (

@@ -9,7 +9,6 @@ import { deleteTask } from '@/data/areas/tasks/actions';
 import type { TaskDetails } from '@/data/areas/tasks/queries';
 import { addSubtask, setOccurrenceDone, subtaskSchema } from '@/data/areas/tasks/save';
 import type { Task } from '@/data/areas/tasks/series';
-import { useAppContext } from '@/data/engine/live/live';
 import { occurrenceId } from '@/domain/tasks/schedule';
 import { problemOf } from '@/domain/validation';
 import { useText } from '@/i18n';
@@ -44,12 +43,14 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
   const add = useAction(addSubtask);
   const tick = useAction(setOccurrenceDone);
   const remove = useAction(deleteTask, { message: t('tasks.deleted'), undo: true });
-  const { today } = useAppContext();
   const { rows, hold, holdBriefly } = useSteadyRows(saved?.subtasks ?? [], occurrenceId);
 
-  function toggle(subtask: Task, done: boolean): void {
-    hold({ ...subtask, completedOn: done ? today : null });
-    void tick.run(occurrenceId(subtask), done);
+  async function toggle(subtask: Task, done: boolean): Promise<void> {
+    hold(subtask);
+    const outcome = await tick.run(occurrenceId(subtask), done);
+    if (outcome.ok) {
+      hold(outcome.value.task);
+    }
   }
 
   function discard(subtask: Task): void {
@@ -99,7 +100,7 @@ export function Subtasks({ saved, draft, onDraftChange, error }: SubtasksProps):
                     label={title}
                     size={22}
                     checked={completedOn !== null}
-                    onChange={(done) => toggle(subtask, done)}
+                    onChange={(done) => void toggle(subtask, done)}
                   />
                 }
                 trailing={removeButton(title, () => discard(subtask))}
