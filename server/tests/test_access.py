@@ -107,7 +107,7 @@ def test_no_route_reads_or_changes_another_accounts_data(api, ana, ben, database
     for name in [*(name for name in PRIVATE if name != "deleteAccount")] * 2 + ["deleteAccount"]:
         method, path = PRIVATE[name]
         ids = {"userId": ana.id, "vaultId": vault_id, "deviceId": device_id, "sequence": 2}
-        url = path.format(**ids) + "?since=0&handle=ana"
+        url = path.format(**ids) + "?since=0&handle=ana&before=1&last=1&mark=00"
         response = eve.send(method, url, bodies.get(name))
         assert response.status_code not in (401, 500), name
         assert "invalid_request" not in response.text, name

@@ -17,8 +17,17 @@ export function because(code: ProblemCode, params?: Problem['params']): string {
   return JSON.stringify({ code, params });
 }
 
+/** Half of an emoji that was cut at the limit, as it was written or as SQLite gives it back. */
+const BROKEN_END = /(?:[\uD800-\uDBFF]|\uFFFD+)$/;
+
 export function textRule(max: number): Rule<string> {
-  return v.pipe(v.string(), v.trim(), v.maxLength(max, because('tooLong', { max })));
+  const whole = (text: string): string => (text.length < max ? text : text.replace(BROKEN_END, ''));
+  return v.pipe(
+    v.string(),
+    v.transform(whole),
+    v.trim(),
+    v.maxLength(max, because('tooLong', { max })),
+  );
 }
 
 export function requiredTextRule(max: number): Rule<string> {

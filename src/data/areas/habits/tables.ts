@@ -39,24 +39,29 @@ const linkCategoryIds = optional(listOf(anyId));
 const BY_HABIT = { indexes: { habit: '(habit_id) where deleted_at is null' } };
 
 export const habitTables = {
-  habits: table({
-    name,
-    note,
-    icon,
-    color,
-    ...together({ unit, step: optional(quantity) }),
-    reminderTime: optional(time),
-    ...together({
-      link: optional(oneOf(HABIT_LINKS)),
-      linkCategoryIds,
-      /** The link leaves earlier days alone. */
-      linkedFrom: optional(day),
-    }),
-    startedOn: day,
-    archived: flag(),
-    position,
-    importId,
-  }),
+  habits: table(
+    {
+      name,
+      note,
+      icon,
+      color,
+      ...together({ unit, step: optional(quantity) }),
+      reminderTime: optional(time),
+      ...together({
+        link: optional(oneOf(HABIT_LINKS)),
+        linkCategoryIds,
+        /** The link leaves earlier days alone. */
+        linkedFrom: optional(day),
+      }),
+      startedOn: day,
+      archived: flag(),
+      position,
+      importId,
+    },
+    {
+      recoverable: {},
+    },
+  ),
   habit_schedules: table(
     {
       habitId: owner('habits'),

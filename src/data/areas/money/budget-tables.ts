@@ -2,7 +2,10 @@ import { amountIn, currency, day, owner, signedAmountIn } from '@/data/engine/sc
 import { flag, oneOf, optional, table, together } from '@/data/engine/schema/table';
 
 export const budgetTables = {
-  budgets: table({ categoryId: owner('categories') }),
+  budgets: table(
+    { categoryId: owner('categories') },
+    { recoverable: { namedAfter: 'categoryId' } },
+  ),
   /** A budget's terms from the month of one day on, so that changing them never rewrites the past. */
   budget_limits: table({
     budgetId: owner('budgets'),

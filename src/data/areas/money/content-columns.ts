@@ -36,12 +36,20 @@ const DETAILS = {
 /** What a person says about a payment, apart from its day. Every amount is positive. */
 export type Content = ValuesOf<typeof PAYMENT & typeof DETAILS>;
 
-export const CONTENT_COLUMNS = { ...together(PAYMENT), ...DETAILS };
+export const CONTENT_COLUMNS = {
+  ...together({ ...PAYMENT, categoryId: DETAILS.categoryId }),
+  note,
+};
 export const CONTENT_KEYS = Object.keys(CONTENT_COLUMNS) as (keyof Content)[];
 
-/** For a table that holds some of the payment's columns in its own way. */
+/**
+ * For a table that holds some of the payment's columns in its own way. Its type and filing
+ * merge apart from its amount and accounts, so the table must `mend` a merged row.
+ */
 export function contentColumnsWith<Own extends Columns>(
   own: Own,
 ): Omit<typeof CONTENT_COLUMNS, keyof Own> & Own {
-  return { ...together({ ...PAYMENT, ...own }), ...DETAILS };
+  const all = { ...PAYMENT, ...own, ...DETAILS };
+  const { type, categoryId, splits, note: _note, ...moved } = all;
+  return { ...all, ...together(moved), ...together({ type, categoryId, splits }) };
 }

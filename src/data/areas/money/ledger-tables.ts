@@ -9,6 +9,7 @@ import {
   icon,
   importId,
   instant,
+  lasting,
   name,
   position,
   reference,
@@ -17,9 +18,11 @@ import {
 import { flag, listOf, oneOf, optional, table, text } from '@/data/engine/schema/table';
 import { ACCOUNT_KINDS } from '@/domain/money/accounts';
 import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
+import { accountName, categoryName } from '@/domain/money/names';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 
 import { contentColumnsWith } from './content-columns';
+import { mendTransaction } from './merged-transaction';
 
 /** How a transaction came to be. Each is given to `addTransactions`, and stored as it is. */
 export const PROVENANCE_COLUMNS = {
@@ -39,36 +42,52 @@ export const IS_ENTERED = "(source in ('manual', 'voice') or redated_at is not n
 export const ENTERED_AT = 'coalesce(redated_at, created_at)';
 
 export const ledgerTables = {
-  accounts: table({
-    /** Null for the seeded cash account until it is renamed. */
-    name: optional(name),
-    kind: oneOf(ACCOUNT_KINDS),
-    currency,
-    /** Signed. What it held before its first entry, where no stated balance tells. */
-    openingBalance: signedAmountIn('currency'),
-    /** From version 1, and emptied once it has become a stated balance. */
-    balanceStatedOn: optional(day),
-    archived: flag(),
-    position,
-  }),
-  categories: table({
-    /** Null for a seeded category until it is renamed. */
-    name: optional(name),
-    seedKey: optional(oneOf(CATEGORY_KEYS)),
-    kind: oneOf(CATEGORY_KINDS),
-    icon,
-    color,
-    archived: flag(),
-    position,
-    /** Set on deletion: the category that took its records. */
-    movedToId: optional(anyId),
-  }),
+  accounts: table(
+    {
+      /** Null for the seeded cash account until it is renamed. */
+      name: optional(name),
+      kind: oneOf(ACCOUNT_KINDS),
+      currency,
+      /** Signed. What it held before its first entry, where no stated balance tells. */
+      openingBalance: signedAmountIn('currency'),
+      /** From version 1, and emptied once it has become a stated balance. */
+      balanceStatedOn: optional(day),
+      archived: flag(),
+      position,
+    },
+    {
+      nameOf: accountName,
+      uniqueName: { among: ['currency', 'openingBalance'] },
+      starters: 'name is null',
+      recoverable: {},
+    },
+  ),
+  categories: table(
+    {
+      /** Null for a seeded category until it is renamed. */
+      name: optional(name),
+      seedKey: optional(oneOf(CATEGORY_KEYS)),
+      kind: oneOf(CATEGORY_KINDS),
+      icon,
+      color,
+      archived: flag(),
+      position,
+      /** Set on deletion: the category that took its records. */
+      movedToId: lasting(optional(anyId)),
+    },
+    {
+      nameOf: categoryName,
+      uniqueName: { among: ['kind'], heirIn: 'movedToId' },
+      starters: 'seed_key is not null',
+      recoverable: {},
+    },
+  ),
   transactions: table(
     {
       ...contentColumnsWith({
         type: oneOf(TRANSACTION_TYPES),
         /** The signed effect on the account, in the account's currency. */
-        accountAmount: signedAmountIn('accountId'),
+        accountAmount: { ...signedAmountIn('accountId'), signFollows: true },
         /** What a transfer brought, in the receiving account's currency. */
         toAmount: optional(amountIn('toAccountId')),
         /** Where currencies differ: which of the two were given, and not converted. */
@@ -80,6 +99,9 @@ export const ledgerTables = {
       ...PROVENANCE_COLUMNS,
     },
     {
+      mend: mendTransaction,
+      nameOf: ({ note }) => note,
+      recoverable: { namedAfter: 'categoryId', amount: 'amount' },
       datedBy: 'day',
       indexes: {
         // Holds what search and its total read, so that they never walk the much wider table.

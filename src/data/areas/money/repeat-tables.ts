@@ -36,11 +36,17 @@ export const TERMS_COLUMNS = {
 
 export const repeatTables = {
   /** A repeat as it was first entered. `repeats/terms.ts` gives its terms on any day. */
-  repeats: table({
-    ...TERMS_COLUMNS,
-    /** Nothing earlier is still open, so reads need not walk the rule's whole life. */
-    settledBefore: optional(day),
-  }),
+  repeats: table(
+    {
+      ...TERMS_COLUMNS,
+      /** Nothing earlier is still open, so reads need not walk the rule's whole life. */
+      settledBefore: optional(day),
+    },
+    {
+      nameOf: ({ note: words }) => words,
+      recoverable: { namedAfter: 'categoryId', amount: 'amount' },
+    },
+  ),
   /** The terms as an edit left them. Only those in `changed` count, so two devices' edits both hold. */
   repeat_edits: table({
     repeatId: owner('repeats'),

@@ -14,28 +14,38 @@ import {
 import { flag, number, optional, table, together } from '@/data/engine/schema/table';
 
 export const worthTables = {
-  goals: table({
-    name,
-    target: amountIn('currency'),
-    currency,
-    deadline: optional(day),
-    /** Where contributions come from. Without one, the goal only tracks. */
-    accountId: optional(reference('accounts')),
-    icon,
-    color,
-    archived: flag(),
-  }),
-  goal_contributions: table({
-    goalId: owner('goals'),
-    ...together({
-      /** In the goal's currency. Negative for a withdrawal. */
-      amount: signedAmountIn('goalId'),
+  goals: table(
+    {
+      name,
+      ...together({ target: amountIn('currency'), currency }),
+      deadline: optional(day),
+      /** Where contributions come from. Without one, the goal only tracks. */
       accountId: optional(reference('accounts')),
-      /** The signed effect on the account, in the account's currency. */
-      accountAmount: optional(signedAmountIn('accountId')),
-    }),
-    day,
-  }),
+      icon,
+      color,
+      archived: flag(),
+    },
+    {
+      recoverable: {},
+    },
+  ),
+  goal_contributions: table(
+    {
+      goalId: owner('goals'),
+      ...together({
+        /** In the goal's currency. Negative for a withdrawal. */
+        amount: signedAmountIn('goalId'),
+        accountId: optional(reference('accounts')),
+        /** The signed effect on the account, in the account's currency. */
+        accountAmount: optional(signedAmountIn('accountId')),
+      }),
+      day,
+    },
+    {
+      // A withdrawal might no longer have the money to take.
+      recoverable: { where: 'amount > 0', namedAfter: 'goalId', amount: 'amount' },
+    },
+  ),
   net_worth_snapshots: table({
     day,
     ...together({

@@ -13,17 +13,20 @@ const rateRule = v.pipe(
 
 export const rateTables = {
   /** Rates set by hand, as they were typed. */
-  manual_rates: table({
-    ...together({
-      currency,
-      /** Units of `currency` for one of `per`, as decimal text. */
-      rate: text(rateRule),
-      /** Null in version 1, whose rates are against the dollar and move every pair of `currency`. */
-      per: optional(currency),
-    }),
-    day,
-    pinned: flag(),
-  }),
+  manual_rates: table(
+    {
+      ...together({
+        currency,
+        /** Units of `currency` for one of `per`, as decimal text. */
+        rate: text(rateRule),
+        /** Null in version 1, whose rates are against the dollar and move every pair of `currency`. */
+        per: optional(currency),
+      }),
+      day,
+      pinned: flag(),
+    },
+    { nameOf: (row) => `${row.per ?? 'USD'} / ${row.currency}`, recoverable: {} },
+  ),
 };
 
 type RateTables = typeof rateTables;

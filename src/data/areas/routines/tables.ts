@@ -5,7 +5,12 @@ import { STEP_KINDS } from '@/domain/routines/steps';
 import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 
 export const routineTables = {
-  routines: table({ name, icon, color, position }),
+  routines: table(
+    { name, icon, color, position },
+    {
+      recoverable: {},
+    },
+  ),
   routine_steps: table(
     {
       routineId: owner('routines'),

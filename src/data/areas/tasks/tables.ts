@@ -53,7 +53,13 @@ function startInCountedWeek(start: Day | null, repeat: Repeat | null): Day | nul
 }
 
 export const taskTables = {
-  projects: table({ name, color, position, importId }),
+  projects: table(
+    { name, color, position, importId },
+    {
+      uniqueName: {},
+      recoverable: {},
+    },
+  ),
   /**
    * A repeating task is one row that moves on to its next day, so its id and subtasks last. Each
    * finished occurrence is a copy with a fixed id, whose `seriesId` points back at that row.
@@ -93,6 +99,9 @@ export const taskTables = {
       upgrades: {
         2: ({ repeatStart, repeat }) => ({ repeatStart: startInCountedWeek(repeatStart, repeat) }),
       },
+      mend: ({ dueDay }) => (dueDay ? {} : { dueTime: null, repeat: null }),
+      nameOf: ({ title }) => title,
+      recoverable: { where: 'series_id is null' },
       indexes: {
         first_day: `(${FIRST_DAY_SQL}, due_day, due_time, priority, position) where ${OPEN}`,
         planner_day: `(${PLANNER_DAY_SQL}) where deleted_at is null and ${PLANNER_DAY_SQL} is not null`,

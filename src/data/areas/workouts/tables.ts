@@ -52,6 +52,7 @@ export const workoutTables = {
       importId,
     },
     {
+      recoverable: { where: "status = 'finished'" },
       indexes: {
         day: '(status, day) where deleted_at is null',
         entry: '(entered_on, source) where deleted_at is null',
@@ -87,9 +88,12 @@ export const workoutTables = {
     },
   ),
   /** The user's own exercises. The library is part of the app. */
-  exercises: table({ name, muscle: oneOf(MUSCLES), measure: oneOf(MEASURES), importId }),
+  exercises: table(
+    { name, muscle: oneOf(MUSCLES), measure: oneOf(MEASURES), importId },
+    { uniqueName: { among: ['measure'] }, recoverable: {} },
+  ),
   /** `entries` is where version 1 kept a template's exercises. It is emptied once they are edited. */
-  workout_templates: table({ name, note, entries: json(entriesRule) }),
+  workout_templates: table({ name, note, entries: json(entriesRule) }, { recoverable: {} }),
   /** A row for each exercise, so that two devices can each change another. */
   template_exercises: table(
     {

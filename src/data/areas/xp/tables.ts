@@ -23,6 +23,7 @@ export const xpTables = {
       ),
     },
     {
+      keptWhile: 'keeps_day',
       indexes: { day: '(day, reason, amount) where deleted_at is null' },
     },
   ),

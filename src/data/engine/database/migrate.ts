@@ -107,7 +107,11 @@ async function upgrade(
 }
 
 /** Makes a new database, or brings an older one to this schema. One transaction holds all of it. */
-export async function migrate(connection: SqlConnection, schema: Schema): Promise<void> {
+export async function migrate(
+  connection: SqlConnection,
+  schema: Schema,
+  beforeUpgrade?: () => Promise<void>,
+): Promise<void> {
   const [row] = await connection.query('pragma user_version', []);
   const fromVersion = Number(row?.user_version);
   if (fromVersion === schema.version) {
@@ -115,6 +119,9 @@ export async function migrate(connection: SqlConnection, schema: Schema): Promis
   }
   if (fromVersion > schema.version) {
     throw new UnknownSchemaError(`Schema ${fromVersion} is newer than ${schema.version}`);
+  }
+  if (fromVersion > 0) {
+    await beforeUpgrade?.();
   }
   await inTransaction(connection, async () => {
     if (fromVersion === 0) {

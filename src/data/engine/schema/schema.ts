@@ -1,3 +1,5 @@
+import type { Language } from '@/domain/settings';
+
 import { decodeRow, type Fields, type NamedColumn, sqlNameOf } from './codec';
 import type { Row, TableName } from './rows';
 import { type Column, type Derived, STAMP_COLUMNS, type Table, UNSYNCED } from './table';
@@ -73,6 +75,11 @@ export class Schema {
 
   decode<Name extends TableName>(name: Name, raw: Fields): Row<Name> {
     return decodeRow(this.columnsOf(name), raw) as Row<Name>;
+  }
+
+  nameOf(name: TableName, row: Fields, language: Language): string | null {
+    const { nameOf } = this.table(name);
+    return nameOf ? nameOf(row, language) : ((row.name as string | undefined) ?? null);
   }
 
   /** The steps that a row of that version has yet to take, in order. */

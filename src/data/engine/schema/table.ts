@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { Language } from '@/domain/settings';
 import { because, instantRule } from '@/domain/validation';
 
 export interface Column<Value = unknown> {
@@ -111,6 +112,23 @@ interface TableOptions<Values> {
    * `later` is the copy whose `together` columns were edited last.
    */
   mend?: (merged: Values, later: Values) => Partial<Values>;
+  /** What a record is called, if that is not its `name`. */
+  nameOf?: (row: Values, language: Language) => string | null;
+  /** No two records that agree in the `among` columns share a name. Two devices' become one. */
+  uniqueName?: {
+    among?: (keyof Values & string)[];
+    /** Takes the id of the one that stays. The area then moves the records, in its own way. */
+    heirIn?: keyof Values & string;
+  };
+  /** Its deleted records wait in Recently deleted, unless their owner is deleted too. */
+  recoverable?: {
+    /** SQL that holds for the deleted rows that the user thinks of as records. */
+    where?: string;
+    /** Refers to the record whose name stands in where it has none. */
+    namedAfter?: keyof Values & string;
+    /** Money to show beside it. */
+    amount?: keyof Values & string;
+  };
   /** SQL that holds for the rows that a new user starts with. */
   starters?: string;
   /** SQL that holds for a deleted row whose content is needed, though nothing refers to it. */

@@ -35,6 +35,8 @@ export interface Device {
   connection: SqlConnection;
   clock: () => Moment;
   newId: () => string;
+  /** Called while an older database is still as it was. */
+  beforeUpgrade?: () => Promise<void>;
 }
 
 /** What the records say of the context. The clock supplies the rest. */
@@ -79,7 +81,9 @@ export class Store {
 
   /** Each stage commits whole and leaves a trace of the next, so a kill at any point loses nothing. */
   static async open(options: StoreOptions): Promise<Store> {
-    await migrate(options.connection, options.schema);
+    // Otherwise what is erased would linger in the file's free space.
+    await options.connection.exec('pragma secure_delete = on');
+    await migrate(options.connection, options.schema, options.beforeUpgrade);
     await buildDerived(options.connection, options.schema);
     const store = new Store(options);
     const [stored, upgradedFrom] = await Promise.all([
@@ -132,6 +136,11 @@ export class Store {
   subscribe(listener: (event: StoreEvent) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  /** Empties the write-ahead log, which holds pages as they were before the last writes. */
+  checkpoint(): Promise<void> {
+    return this.turns.write(() => this.options.connection.exec('pragma wal_checkpoint(truncate)'));
   }
 
   close(): Promise<void> {

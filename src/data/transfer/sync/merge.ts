@@ -6,6 +6,7 @@ import { checkFields, toSqlRow } from '@/data/engine/schema/codec';
 import type { Schema } from '@/data/engine/schema/schema';
 import { finishUpgrades, noteVersion, runStep, startDay } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
+import { joinNamesakes } from '@/data/engine/store/namesakes';
 import { idRule, validate } from '@/domain/validation';
 
 import type { Batch } from './batch-format';
@@ -52,6 +53,7 @@ export async function settleMerge(change: Change): Promise<void> {
   await finishUpgrades(change);
   // Each device's records agree with themselves, so only unsent rows can be at odds with new ones.
   if ((await countUnsent(change)) > 0) {
+    await joinNamesakes(change);
     await runStep(change, 'afterMerge');
   }
   // What arrived may have fallen due since the other device last opened.

@@ -20,7 +20,10 @@ export const statedTables = {
       countsAsSpending: flag(),
       importId,
     },
-    { indexes: { account: '(account_id, day) where deleted_at is null' } },
+    {
+      recoverable: { namedAfter: 'accountId', amount: 'amount' },
+      indexes: { account: '(account_id, day) where deleted_at is null' },
+    },
   ),
 };
 

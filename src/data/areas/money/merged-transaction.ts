@@ -1,0 +1,23 @@
+import { type Minor, minor } from '@/domain/money/amount';
+import { directionOf, refiled, rescaled, type TransactionType } from '@/domain/money/transactions';
+
+import { type Content, CONTENT_KEYS } from './content-columns';
+
+type Stored = Omit<Content, 'type'> & {
+  type: TransactionType;
+  accountAmount: Minor;
+  typedAmounts: ('accountAmount' | 'toAmount')[] | null;
+};
+
+/** Makes one device's type and filing fit another's amount and accounts. */
+export function mendTransaction(merged: Stored, later: Stored): Partial<Stored> {
+  const { type, amount, splits, toAccountId, accountAmount } = merged;
+  if (type === 'adjustment' || (type === 'transfer') !== (toAccountId !== null)) {
+    const keys = [...CONTENT_KEYS.filter((key) => key !== 'note'), 'typedAmounts' as const];
+    return Object.fromEntries(keys.map((key) => [key, later[key]]));
+  }
+  return {
+    accountAmount: minor(directionOf(type) * Math.abs(accountAmount)),
+    ...(splits && refiled({ categoryId: null, splits: rescaled(splits, amount) }, () => undefined)),
+  };
+}
