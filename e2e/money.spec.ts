@@ -160,7 +160,9 @@ test('accounts take a rate by hand, a transfer across currencies and a real bala
   await button(page, 'Set balance').click();
   await page.getByRole('textbox', { name: 'Balance' }).fill('40');
   await button(page, 'Save').click();
-  await expect(page.getByTestId('marked-row').first()).toContainText('Difference: −€5.00');
+  await expect(page.getByTestId('marked-row').filter({ hasText: 'Stated balance' })).toContainText(
+    'Difference: −€5.00',
+  );
   await expect(row(page, 'Euros → Cash')).toContainText('−€45.00');
   await expectAccessible(page);
   await button(page, 'Back').click();

@@ -1,4 +1,4 @@
-import { addDays, type Day, FIRST_DAY } from '../calendar/days';
+import { addDays, type Day, DAY_MS, FIRST_DAY, toEpochDay } from '../calendar/days';
 
 export type Plan = 'free' | 'trial' | 'pro';
 
@@ -28,6 +28,15 @@ export function allowance(plan: Plan, limit: LimitName): number {
 /** The earliest day that lists and charts show. Today counts as one of the free plan's days. */
 export function firstVisibleDay(plan: Plan, today: Day): Day {
   return plan === 'free' ? addDays(today, 1 - FREE_LIMITS.historyDays) : FIRST_DAY;
+}
+
+/** What was entered within the plan's days stays reachable, even with a mistyped date. */
+export function isListed(
+  { plan, today }: { plan: Plan; today: Day },
+  { day, createdAt }: { day: Day; createdAt: number },
+): boolean {
+  const first = firstVisibleDay(plan, today);
+  return day >= first || createdAt >= toEpochDay(first) * DAY_MS;
 }
 
 /** The records beyond the allowance: the chosen ones stay active, then the oldest. */

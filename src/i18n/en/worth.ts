@@ -42,7 +42,7 @@ export const worth = {
     withdrawal: 'Withdrawal',
     contributed: 'Added to your goal',
     withdrawn: 'Withdrawn from your goal',
-    overdraws: 'That’s more than {{account}} holds. It would be left at {{amount}}.',
+    overdraws: 'That’s {{amount}} more than {{account}} holds.',
     comesFrom: 'Comes from {{account}}.',
     goesBack: '{{amount}} goes back to {{account}}.',
     chargedHint: 'Leave it empty to use the day’s rate.',

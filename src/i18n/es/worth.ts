@@ -44,7 +44,7 @@ export const worth: typeof english = {
     withdrawal: 'Retiro',
     contributed: 'Añadido a tu meta',
     withdrawn: 'Retirado de tu meta',
-    overdraws: 'Es más de lo que hay en {{account}}. Quedaría en {{amount}}.',
+    overdraws: 'Son {{amount}} más de lo que hay en {{account}}.',
     comesFrom: 'Sale de {{account}}.',
     goesBack: 'Vuelven {{amount}} a {{account}}.',
     chargedHint: 'Déjalo vacío para usar el tipo de cambio del día.',

@@ -149,7 +149,7 @@ export function GoalMoveSheet({ goal, detail, direction, onClose }: GoalMoveShee
           tone="warning"
           text={t('worth.goals.overdraws', {
             account: source.name,
-            amount: format.money(minor(source.balance - taken), source.currency),
+            amount: format.money(minor(taken - Math.max(0, source.balance)), source.currency),
           })}
         />
       )}

@@ -65,6 +65,8 @@ test('the free plan holds two goals, keeps the rest read-only but for withdrawin
   ];
   await app.act(contribute, third.id, { amount: 700, day: '2026-01-01' });
   await app.setPlan('free');
+  expect((await app.read(goalDetail, third.id)).history).toHaveLength(1);
+  await app.openOn('2027-05-01');
   const readOnly = { kind: 'readOnly', limit: 'goals' };
   expect(await app.refused(createGoal, TRIP)).toEqual({ kind: 'limit', limit: 'goals' });
   expect(await app.refused(contribute, third.id, { amount: 1 })).toEqual(readOnly);

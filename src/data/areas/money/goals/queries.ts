@@ -3,7 +3,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Minor, ZERO } from '@/domain/money/amount';
 import type { DatedEntry } from '@/domain/money/goals/pots';
-import { firstVisibleDay } from '@/domain/plans/limits';
+import { isListed } from '@/domain/plans/limits';
 import { compareText } from '@/domain/text';
 
 import { type AccountBalance, accountBalances } from '../sums/balances';
@@ -56,9 +56,8 @@ export async function goalDetail(db: Reader, id: string): Promise<GoalDetail> {
     goalEntries(db, id),
     accountBalances(db),
   ]);
-  const firstDay = firstVisibleDay(db.plan, db.today);
   const history = entries
-    .filter(({ day }) => day >= firstDay)
+    .filter((entry) => isListed(db, entry))
     .sort((first, second) => compareText(first.day, second.day))
     .reverse();
   return {

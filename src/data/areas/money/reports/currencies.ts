@@ -98,7 +98,7 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
   const eve = from > first ? addDays(from, -1) : first;
   const accounts = (await holdingsOver(db, [eve, to])).filter(({ currency }) => currency !== base);
   const rates = await loadRates(db, [base, ...accounts.map(({ currency }) => currency)]);
-  const stated = await explainedBalances(db, ({ day }) => eve < day && day <= to);
+  const stated = await explainedBalances(db, () => true, { from: addDays(eve, 1), to });
   const report: ExchangeReport = { lines: [], gain: emptyTotal(base) };
   for (const {
     balances: [opened = ZERO, closed = ZERO],

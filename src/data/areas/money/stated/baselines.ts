@@ -1,6 +1,7 @@
 import type { Fields } from '@/data/engine/schema/codec';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
+import { type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
 
@@ -11,13 +12,26 @@ export type StatedBalance = Row<'stated_balances'>;
 /** The order of an account's stated balances, for a statement that calls them `p`. */
 export const STATED_ORDER = 'p.day, p.stated_at nulls last, p.created_at, p.id';
 
-/** By account, oldest first. */
-export async function statedByAccount(db: Reader): Promise<Map<string, StatedBalance[]>> {
+const OF_ACCOUNT = 'from stated_balances where deleted_at is null and account_id = a.id';
+const AROUND = `select * from stated_balances p where rowid in (
+    select s.rowid from accounts a cross join stated_balances s
+      on s.deleted_at is null and s.account_id = a.id
+        and s.day between coalesce((select max(day) ${OF_ACCOUNT} and day < ?), '') and ?
+    union all select s.rowid from accounts a cross join stated_balances s
+      on s.deleted_at is null and s.account_id = a.id and s.day = (select min(day) ${OF_ACCOUNT})
+    union all select rowid from stated_balances where deleted_at is null and source = 'opening')
+  order by ${STATED_ORDER}`;
+
+/**
+ * By account, oldest first: those within a range, the last before it, and what `originOf` needs.
+ * Years of weekly balances therefore cost today's figures nothing.
+ */
+export async function statedByAccount(
+  db: Reader,
+  { from = FIRST_DAY, to = LAST_DAY }: Partial<DayRange> = {},
+): Promise<Map<string, StatedBalance[]>> {
   const names = ['id', ...db.schema.columnsOf('stated_balances').map(({ sqlName }) => sqlName)];
-  const raws = await db.many<Fields>(
-    names,
-    `select * from stated_balances p where deleted_at is null order by ${STATED_ORDER}`,
-  );
+  const raws = await db.many<Fields>(names, AROUND, [from, to]);
   const groups = new Map<string, StatedBalance[]>();
   for (const raw of raws) {
     const row = db.schema.decode('stated_balances', raw);

@@ -1,5 +1,5 @@
 import type { Reader } from '@/data/engine/store/reader';
-import type { DayRange } from '@/domain/calendar/days';
+import { type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 
@@ -16,16 +16,22 @@ export interface ExplainedBalance extends StatedBalance {
   isOrigin: boolean;
 }
 
-/** The stated balances that pass `isWanted`, by account and then oldest first. */
+/** The stated balances within a range that pass `isWanted`, by account and then oldest first. */
 export async function explainedBalances(
   db: Reader,
   isWanted: (stated: StatedBalance) => boolean,
+  { from = FIRST_DAY, to = LAST_DAY }: Partial<DayRange> = {},
 ): Promise<ExplainedBalance[]> {
-  const [accounts, byAccount] = await Promise.all([listAccounts(db), statedByAccount(db)]);
+  const [accounts, byAccount] = await Promise.all([
+    listAccounts(db),
+    statedByAccount(db, { from, to }),
+  ]);
   const steps = accounts.flatMap((account) => {
     const all = byAccount.get(account.id) ?? [];
     return all.flatMap((stated, index) =>
-      isWanted(stated) ? [{ account, stated, previous: all[index - 1] ?? originOf(all) }] : [],
+      from <= stated.day && stated.day <= to && isWanted(stated)
+        ? [{ account, stated, previous: all[index - 1] ?? originOf(all) }]
+        : [],
     );
   });
   const baselineOf = await baselinesOf(
@@ -46,13 +52,7 @@ export async function explainedBalances(
 }
 
 /** The stated balances within a range whose shortfall counts as spending. */
-export async function unloggedWithin(
-  db: Reader,
-  { from, to }: DayRange,
-): Promise<ExplainedBalance[]> {
-  const counted = await explainedBalances(
-    db,
-    ({ countsAsSpending, day }) => countsAsSpending && from <= day && day <= to,
-  );
+export async function unloggedWithin(db: Reader, range: DayRange): Promise<ExplainedBalance[]> {
+  const counted = await explainedBalances(db, ({ countsAsSpending }) => countsAsSpending, range);
   return counted.filter(({ unlogged }) => unlogged > 0);
 }

@@ -1,7 +1,7 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, laterOf } from '@/domain/calendar/days';
+import type { Day } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
-import { firstVisibleDay } from '@/domain/plans/limits';
+import { isListed } from '@/domain/plans/limits';
 
 import { type ExplainedBalance, explainedBalances } from './differences';
 import { COMES_AFTER } from './points';
@@ -22,10 +22,15 @@ export async function statedHistory(
   accountId: string,
   from: Day,
 ): Promise<ListedBalance[]> {
-  const first = laterOf(from, firstVisibleDay(db.plan, db.today));
   const [stated, later] = await Promise.all([
-    explainedBalances(db, (row) => row.accountId === accountId && row.day >= first),
-    db.many<{ statedId: string; id: string }>(['statedId', 'id'], LATER, [accountId, first]),
+    explainedBalances(
+      db,
+      (row) =>
+        row.accountId === accountId &&
+        isListed(db, row.source === 'file' ? { ...row, createdAt: 0 } : row),
+      { from },
+    ),
+    db.many<{ statedId: string; id: string }>(['statedId', 'id'], LATER, [accountId, from]),
   ]);
   const laterIds = new Map<string, string[]>();
   later.forEach(({ statedId, id }) => addToGroup(laterIds, statedId, id));

@@ -22,7 +22,7 @@ export const statedTables = {
     },
     {
       recoverable: { namedAfter: 'accountId', amount: 'amount' },
-      indexes: { account: '(account_id, day) where deleted_at is null' },
+      indexes: { account: '(account_id, day) where deleted_at is null', opening: "(account_id) where deleted_at is null and source = 'opening'" },
     },
   ),
 };

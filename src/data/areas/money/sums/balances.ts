@@ -51,7 +51,7 @@ async function historiesOver(
   });
   const [accounts, stated, moves, contributions] = await Promise.all([
     listAccounts(db),
-    statedByAccount(db),
+    statedByAccount(db, { from: days[0], to: days.at(-1) }),
     db.many<Move & { rangeIndex: number }>(['accountId', 'rangeIndex', 'amount'], MOVES, [
       toPieces(ranges),
     ]),
