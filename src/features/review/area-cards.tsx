@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { WeekFigures, WeekReview } from '@/data/areas/review/week';
 import { minor } from '@/domain/money/amount';
+import { UNLOGGED } from '@/domain/money/categories';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 
@@ -55,7 +56,10 @@ export function AreaCards({ week, before, categories }: WeekReview): ReactNode {
         {largest.map(({ categoryId, amount }) => (
           <Share
             key={categoryId}
-            name={categories.find(({ id }) => id === categoryId)?.name ?? t('review.noCategory')}
+            name={
+              categories.find(({ id }) => id === categoryId)?.name ??
+              t(categoryId === UNLOGGED ? 'money.stated.unlogged' : 'review.noCategory')
+            }
             value={asMoney(amount)}
           />
         ))}

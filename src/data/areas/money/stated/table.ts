@@ -22,7 +22,10 @@ export const statedTables = {
     },
     {
       recoverable: { namedAfter: 'accountId', amount: 'amount' },
-      indexes: { account: '(account_id, day) where deleted_at is null', opening: "(account_id) where deleted_at is null and source = 'opening'" },
+      indexes: {
+        account: '(account_id, day) where deleted_at is null',
+        opening: "(account_id) where deleted_at is null and source = 'opening'",
+      },
     },
   ),
 };
