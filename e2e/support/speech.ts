@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 interface Microphone {
   /** One entry for each time that recognition was started. */
@@ -25,7 +25,9 @@ export async function fakeMicrophone(page: Page, { onDevice = true } = {}): Prom
       abort() {}
     };`);
   const deliver = async (script: string): Promise<void> => {
-    await page.waitForFunction('recognitions.at(-1)?.onend && !recognitions.at(-1).ended');
+    // `waitForFunction` would run the text through `eval`, which the page's policy forbids.
+    const isListening = 'Boolean(recognitions.at(-1)?.onend && !recognitions.at(-1).ended)';
+    await expect.poll(() => page.evaluate(isListening), { timeout: 15_000 }).toBe(true);
     await page.evaluate(`{ const current = recognitions.at(-1); ${script} }`);
   };
   return {
