@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
+import type { CopyReason } from '@/domain/sync/copies';
 import { currentMoment } from '@/platform/clock';
-import { openConnection } from '@/platform/database/sqlite';
+import { saveCopy } from '@/platform/database/copies';
+import { openCopyFile } from '@/platform/database/copy-files';
+import { connectTo, type DeviceConnection, openConnection } from '@/platform/database/sqlite';
 
 import { takeWorthSnapshot } from './areas/money/worth/snapshot';
 import { startDay } from './engine/store/area-steps';
@@ -15,14 +18,39 @@ const MINUTE_MS = 60_000;
 // Long enough for Home to have its figures before the snapshot takes a turn at the database.
 const SNAPSHOT_DELAY_MS = 1500;
 
-export async function openDeviceStore(name: string, onWaiting: () => void): Promise<Store> {
-  const connection = await openConnection(name, onWaiting);
+const connections = new WeakMap<Store, DeviceConnection>();
+
+async function storeOn(connection: DeviceConnection): Promise<Store> {
+  // An upgrade is one transaction, so a disk too full for the copy need not hold it up.
+  const beforeUpgrade = (): Promise<unknown> =>
+    saveCopy(connection.database, 'upgrade').catch(console.warn);
   try {
-    return await openStore({ connection, clock: currentMoment, newId: randomUUID });
+    const store = await openStore({
+      connection,
+      clock: currentMoment,
+      newId: randomUUID,
+      beforeUpgrade,
+    });
+    connections.set(store, connection);
+    return store;
   } catch (error) {
     await connection.close();
     throw error;
   }
+}
+
+export async function openDeviceStore(name: string, onWaiting: () => void): Promise<Store> {
+  return storeOn(await openConnection(name, onWaiting));
+}
+
+export async function openCopyStore(copy: string): Promise<Store> {
+  return storeOn(await connectTo(await openCopyFile(copy)));
+}
+
+/** Returns the copy's name. It takes a reader's turn, so that no write is under way. */
+export function copyDatabase(store: Store, reason: CopyReason): Promise<string> {
+  const { database } = connections.get(store) as DeviceConnection;
+  return store.read(() => saveCopy(database, reason));
 }
 
 /** Starts each day as it comes, until the returned function is called. */

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import Cloud from 'lucide-react-native/icons/cloud';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { useLive } from '@/data/engine/live/live';
-import type { Reader } from '@/data/engine/store/reader';
-import { activeBackup } from '@/data/online/backup/link';
 import { needsBackupReminder, quietBackupReminder } from '@/data/online/backup/reminder';
+import { backupTrouble, type Trouble } from '@/data/online/backup/trouble';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -18,12 +17,13 @@ import { useIsSample } from '../shared/session';
 import { useAction } from '../shared/use-action';
 import { useExport } from './use-export';
 
-async function noticeDue(db: Reader): Promise<'stopped' | 'reminder' | null> {
-  if ((await activeBackup(db))?.stopped) {
-    return 'stopped';
-  }
-  return (await needsBackupReminder(db)) ? 'reminder' : null;
-}
+const REMEDIES = {
+  signInEnded: '/sign-in',
+  signInEndedSync: '/sign-in',
+  stopped: '/backup-restore',
+  stalled: '/backup-restore',
+  folder: '/copies',
+} as const satisfies Record<Trouble, string>;
 
 function openBackup(): void {
   router.push('/backup-restore');
@@ -60,21 +60,27 @@ function Reminder(): ReactNode {
   );
 }
 
-/** On Home: sync has stopped, or there has long been no copy of the records. */
+/** On Home: the records are not being kept safe as the user thinks, or have long had no copy. */
 export function BackupNotice(): ReactNode {
   const { t } = useText();
-  const due = useLive(noticeDue);
-  if (useIsSample() || !due) {
+  const trouble = useLive(backupTrouble);
+  const isReminderDue = useLive(needsBackupReminder);
+  if (useIsSample() || trouble === undefined) {
     return null;
   }
-  return due === 'reminder' ? (
-    <Reminder />
-  ) : (
+  if (trouble === null) {
+    return isReminderDue && <Reminder />;
+  }
+  const remedy = REMEDIES[trouble];
+  return (
     <Notice
-      icon={Cloud}
+      icon={CloudOff}
       tone="warning"
-      text={t('backup.sync.status.stopped')}
-      action={{ label: t('backup.sync.review'), onPress: openBackup }}
+      text={t(`backup.trouble.${trouble}`)}
+      action={{
+        label: t(remedy === '/sign-in' ? 'backup.trouble.signIn' : 'backup.sync.review'),
+        onPress: () => router.push(remedy),
+      }}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Cloud from 'lucide-react-native/icons/cloud';
+import History from 'lucide-react-native/icons/history';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { useLive } from '@/data/engine/live/live';
@@ -54,6 +56,22 @@ export function DataRows(): ReactNode {
         subtitle={t('backup.restore.about')}
         chevron
         onPress={() => router.push('/restore')}
+      />
+      <ListRow
+        icon={History}
+        tone="tasks"
+        title={t('backup.copies.title')}
+        subtitle={t('backup.copies.about')}
+        chevron
+        onPress={() => router.push('/copies')}
+      />
+      <ListRow
+        icon={Undo2}
+        tone="gray"
+        title={t('backup.deleted.title')}
+        subtitle={t('backup.deleted.about')}
+        chevron
+        onPress={() => router.push('/recently-deleted')}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { whenSignedIn } from '../shared/when-signed-in';
 
 export { BackupNotice } from './backup-notice';
+export { DailyService } from './daily-service';
 export { DataRows, DeleteAllRow } from './data-rows';
 
 export const BackupService = whenSignedIn(() =>

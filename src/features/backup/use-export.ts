@@ -27,15 +27,11 @@ async function exportData(store: Store): Promise<void> {
   const { t, format } = currentText();
   useProgress.setState({ progress: 0 });
   try {
-    const { exportZip } = await import('@/data/transfer/export/write');
+    const { exportName, exportZip } = await import('@/data/transfer/export/write');
     const zip = await store.read(exportZip, format.marks, (fraction) =>
       useProgress.setState({ progress: Math.round(fraction * 100) / 100 }),
     );
-    const result = await shareFile(
-      `money-habits-${store.context.today}.zip`,
-      zip,
-      'application/zip',
-    );
+    const result = await shareFile(exportName(store.context.today), zip, 'application/zip');
     if (result === 'shared' || (result === 'unknown' && (await confirmSaved()))) {
       await store.run(quietBackupReminder);
     }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { copyDatabase } from '@/data/device-store';
 import { useStore } from '@/data/engine/live/live';
 import {
   type ExportArchive,
@@ -10,6 +11,7 @@ import {
 import { MAX_EXPORT_BYTES } from '@/data/transfer/export/manifest';
 import { type Restored, restoreExport } from '@/data/transfer/export/restore';
 import { undoRestore } from '@/data/transfer/export/undo-restore';
+import { removeOldCopies } from '@/platform/database/copies';
 import { pickFile } from '@/platform/files/pick-file';
 
 import { withRetry } from '../shared/feedback';
@@ -51,6 +53,10 @@ export function useRestore(): Restoring {
     }
     const report = (progress: number): void => setStep({ ...step, progress });
     report(0);
+    if (store.context.settings.onboarded) {
+      // A restore can be undone, so a disk too full for the copy need not hold it up.
+      await copyDatabase(store, 'restore').then(removeOldCopies).catch(console.warn);
+    }
     const outcome = await store.run(restoreExport, step.archive, report);
     if (outcome.ok) {
       setStep({ name: 'done', restored: outcome.value, undoing: false });

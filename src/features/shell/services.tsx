@@ -4,7 +4,7 @@ import { followCalendar } from '@/data/device-store';
 import { useStore } from '@/data/engine/live/live';
 
 import { OnlineServices } from '../account';
-import { BackupService } from '../backup';
+import { BackupService, DailyService } from '../backup';
 import { useQuickActions } from '../capture';
 import { Reminders } from '../reminders';
 import { useIsSample } from '../shared/session';
@@ -19,6 +19,7 @@ export function Services(): ReactNode {
       <Reminders />
       <OnlineServices />
       <BackupService />
+      <DailyService />
     </>
   );
 }

@@ -26,7 +26,7 @@ export const backup: typeof english = {
     fromAccount: 'Restaurar desde tu cuenta',
     fromAccountAbout: 'Necesitas tu clave de recuperación',
     effect:
-      'Al restaurar se añaden estos registros, y los que cambiaste o eliminaste vuelven a estar como en el archivo. No se quita nada y puedes deshacerlo.',
+      'Al restaurar se añaden estos registros, y los que cambiaste o eliminaste vuelven a estar como en el archivo. No se quita nada que hayas creado y puedes deshacerlo.',
     exportedOn: 'Exportado: {{when}}',
     another: 'Elegir otro archivo',
     working: 'Restaurando',
@@ -48,8 +48,73 @@ export const backup: typeof english = {
         'Este archivo no es una exportación de esta app. Si es de un banco o de otra app, usa Importar en Ajustes.',
       damaged: 'Este archivo está dañado o fue editado. Prueba con otra copia o exporta de nuevo.',
       newer: 'Este archivo es de una versión más reciente. Actualiza la app e inténtalo de nuevo.',
-      tooLarge: 'Este archivo supera los 300 MB que admite una restauración.',
+      tooLarge: 'Este archivo supera los 2 GB que admite una restauración.',
       failed: 'No se pudo leer o guardar el archivo. Revisa el espacio libre e inténtalo de nuevo.',
+    },
+  },
+  trouble: {
+    signInEnded: 'Tu sesión terminó.',
+    signInEndedSync: 'Tu sesión terminó, y la sincronización se detuvo.',
+    signIn: 'Iniciar sesión',
+    stopped: 'La sincronización se detuvo',
+    stalled: 'Hace días que no se sincroniza. Tus últimos cambios solo están en este dispositivo.',
+    folder: 'No se pudo guardar la copia diaria en tu carpeta.',
+  },
+  copies: {
+    title: 'Copias automáticas',
+    about: 'Vuelve a un día anterior',
+    intro:
+      'La app guarda una copia de cada uno de los últimos 7 días que la abriste, y otra antes de cada actualización y restauración. Se quedan en este dispositivo.',
+    none: 'Aún no hay copias',
+    noneWhy: 'No se pudo guardar la de hoy. Revisa el espacio libre.',
+    reasons: {
+      daily: 'Copia diaria',
+      upgrade: 'Antes de actualizar',
+      restore: 'Antes de restaurar',
+      goingBack: 'Antes de volver atrás',
+    },
+    question: '¿Volver a esta copia ({{when}})?',
+    effect:
+      'Tus registros quedarán como estaban entonces. Lo que tienes ahora se guarda aquí como copia.',
+    effectWithSync:
+      'Tus registros quedarán como estaban entonces. Lo que tienes ahora se guarda aquí como copia. La sincronización se desactiva en este dispositivo y, si la reactivas, regresan los cambios posteriores.',
+    goBack: 'Volver a la copia',
+    done: 'Tus registros están como estaban',
+    failed: 'No se cambió nada. Revisa el espacio libre.',
+    folder: {
+      choose: 'Guardar también en una carpeta',
+      about: 'En una tarjeta o una carpeta sincronizada, la copia sobrevive a este teléfono',
+      saved: 'Última copia: {{when}}',
+      failed: 'No se pudo guardar ahí. Vuelve a elegir la carpeta.',
+      stop: 'Dejar de guardar en esta carpeta',
+    },
+  },
+  deleted: {
+    title: 'Eliminado hace poco',
+    about: 'Recupera lo de los últimos 30 días',
+    intro: 'Lo que eliminas espera aquí 30 días y después se borra.',
+    none: 'No has eliminado nada últimamente',
+    on: 'Se eliminó: {{day}}',
+    restore: 'Restaurar {{name}}',
+    restored: 'Se restauró',
+    more: 'Ver más',
+    kinds: {
+      accounts: 'Cuenta',
+      budgets: 'Presupuesto',
+      categories: 'Categoría',
+      exercises: 'Ejercicio',
+      goal_contributions: 'Aportación',
+      goals: 'Meta',
+      habits: 'Hábito',
+      manual_rates: 'Tipo de cambio',
+      projects: 'Proyecto',
+      repeats: 'Repetición',
+      routines: 'Rutina',
+      stated_balances: 'Saldo',
+      tasks: 'Tarea',
+      transactions: 'Movimiento',
+      workout_templates: 'Plantilla',
+      workouts: 'Entrenamiento',
     },
   },
   sync: {
@@ -85,7 +150,7 @@ export const backup: typeof english = {
       vaultGone:
         'La copia se eliminó o se reemplazó desde otro dispositivo. Tus registros de aquí siguen intactos.',
       rolledBack:
-        'El servidor perdió cambios que ya tenía. Crea una copia nueva desde el dispositivo con los registros más recientes.',
+        'El servidor perdió el principio de la copia. Crea una copia nueva desde el dispositivo con los registros más recientes.',
       quotaFull:
         'La copia está llena. Una nueva guarda tus registros sin el historial de sus cambios, así que ocupa menos.',
       keyMissing:

@@ -1,32 +1,32 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
-import { Platform } from 'react-native';
-
-import { Turns } from '@/domain/turns';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlConnection, SqlRow } from './sql-connection';
 import { claimStorage, JOURNAL_PRAGMAS } from './storage';
+import { making, using } from './turns';
 
 const MAX_IDLE_STATEMENTS = 200;
 const MAX_IDLE_COPIES = 8;
 // It fills only as pages are read. With the usual 2 MB, a search or a restore reads each many times.
 const PAGE_CACHE_KILOBYTES = 24_000;
 
-/**
- * On Android, a call looks its objects up in a map with no lock, and making a new one can resize
- * that map under it. So there a statement or a database is made only while no other call runs.
- */
-const turns = Platform.OS === 'android' ? new Turns() : null;
-const making = <Value>(work: () => Promise<Value>): Promise<Value> => turns?.write(work) ?? work();
-const using = <Value>(work: () => Promise<Value>): Promise<Value> => turns?.read(work) ?? work();
+export interface DeviceConnection extends SqlConnection {
+  database: SQLiteDatabase;
+}
 
 function finalize(statements: SQLiteStatement[]): Promise<unknown> {
   return Promise.all(statements.map((statement) => using(() => statement.finalizeAsync())));
 }
 
 /** `onWaiting` is called if another browser tab holds the database; opening resumes when it closes. */
-export async function openConnection(name: string, onWaiting: () => void): Promise<SqlConnection> {
+export async function openConnection(
+  name: string,
+  onWaiting: () => void,
+): Promise<DeviceConnection> {
   await claimStorage(onWaiting);
-  const database = await making(() => openDatabaseAsync(name));
+  return connectTo(await making(() => openDatabaseAsync(name)));
+}
+
+export async function connectTo(database: SQLiteDatabase): Promise<DeviceConnection> {
   try {
     await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KILOBYTES}; ${JOURNAL_PRAGMAS}`);
   } catch (error) {
@@ -55,6 +55,7 @@ export async function openConnection(name: string, onWaiting: () => void): Promi
   }
 
   return {
+    database,
     exec: (sql) => using(() => database.execAsync(sql)),
     async query(sql, args) {
       const statement = idle.get(sql)?.pop() ?? (await making(() => database.prepareAsync(sql)));

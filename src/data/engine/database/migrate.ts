@@ -110,7 +110,7 @@ async function upgrade(
 export async function migrate(
   connection: SqlConnection,
   schema: Schema,
-  beforeUpgrade?: () => Promise<void>,
+  beforeUpgrade?: () => Promise<unknown>,
 ): Promise<void> {
   const [row] = await connection.query('pragma user_version', []);
   const fromVersion = Number(row?.user_version);

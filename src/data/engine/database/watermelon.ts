@@ -116,14 +116,15 @@ export class Watermelon {
     });
   }
 
-  async merge(rows: BatchRows, sequence: number, resolve: Resolver): Promise<void> {
+  async merge(rows: BatchRows, resolve: Resolver): Promise<void> {
     const changes = Object.fromEntries(
       rows.map(([table, updated]) => [table, { created: [], updated, deleted: [] }]),
     );
     await synchronize({
       database: this.open(),
       sendCreatedAsUpdated: true,
-      pullChanges: async () => ({ changes, timestamp: sequence }),
+      // Sync keeps its own position, which can go back. WatermelonDB's must not.
+      pullChanges: async () => ({ changes, timestamp: Number.MAX_SAFE_INTEGER }),
       conflictResolver: (table, local, remote) => resolve(table as TableName, local, remote),
     });
   }

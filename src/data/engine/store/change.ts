@@ -183,10 +183,10 @@ export class Change extends Reader {
   }
 
   /** Takes in another device's rows. Undo and follow-ups do not see them. */
-  async merge(rows: BatchRows, sequence: number, resolve: Resolver): Promise<void> {
+  async merge(rows: BatchRows, resolve: Resolver): Promise<void> {
     await this.flush();
     rows.forEach(([table]) => this.writes.add(table));
-    await this.watermelon.merge(rows, sequence, resolve);
+    await this.watermelon.merge(rows, resolve);
   }
 
   /** The rows of a table that this action has written so far. */

@@ -36,7 +36,7 @@ export interface Device {
   clock: () => Moment;
   newId: () => string;
   /** Called while an older database is still as it was. */
-  beforeUpgrade?: () => Promise<void>;
+  beforeUpgrade?: () => Promise<unknown>;
 }
 
 /** What the records say of the context. The clock supplies the rest. */

@@ -7,6 +7,7 @@ import { ApiFailure } from '../api/failure';
 import { ACCOUNT } from '../api/owner';
 import { startBackup, syncBackup } from './backup';
 import { activeBackup } from './link';
+import { backupTrouble } from './trouble';
 
 const emptyVault = async () => ({
   headers: new Headers({ 'Vault-Head': '0' }),
@@ -31,7 +32,13 @@ async function linkedDevice(answers = {}) {
   await become('ana');
   await startBackup(services, { vaultId: 'vault', key: new Uint8Array(16) });
   Object.assign(server, answers);
-  return { become, held, sync: () => syncBackup(services), link: () => app.read(activeBackup) };
+  return {
+    app,
+    become,
+    held,
+    sync: () => syncBackup(services),
+    link: () => app.read(activeBackup),
+  };
 }
 
 test.each([
@@ -78,4 +85,19 @@ test.each([0, 5, 20])('a reply cut after %i bytes counts as being offline', asyn
   const { sync, link } = await linkedDevice({ request });
   await expect(sync()).rejects.toMatchObject({ code: 'offline' });
   expect(await link()).toMatchObject({ stopped: null });
+});
+
+test('Home is told of an ended sign-in, and of sync that has failed for three days', async () => {
+  const { app, become, sync } = await linkedDevice({ request: refuse('offline') });
+  const troubleOn = async (day) => {
+    await app.openOn(day);
+    await sync().catch(() => undefined);
+    return app.read(backupTrouble);
+  };
+  expect([await troubleOn('2027-02-01'), await troubleOn('2027-02-03')]).toEqual([null, null]);
+  expect(await troubleOn('2027-02-04')).toBe('stalled');
+  await become('ana', 'expired');
+  expect(await app.read(backupTrouble)).toBe('signInEndedSync');
+  await become('ana', 'signedOut');
+  expect(await app.read(backupTrouble)).toBeNull();
 });

@@ -11,7 +11,7 @@ import type { Wire } from '../api/contract';
 import { ApiFailure } from '../api/failure';
 import { signedInAccount } from '../api/owner';
 import type { Server } from '../api/server';
-import { activeBackup, BACKUP_LINK, noteSyncResult } from './link';
+import { activeBackup, BACKUP_LINK, noteSyncFailure, noteSyncResult } from './link';
 import { markOffered } from './offer';
 import { serverVault } from './server-vault';
 
@@ -124,6 +124,7 @@ export async function syncBackup(
     await server.save(noteSyncResult, vaultId, null);
   } catch (error) {
     if (!(error instanceof SyncStopped)) {
+      await store.run(noteSyncFailure, vaultId);
       throw error;
     }
     await server.save(noteSyncResult, vaultId, error.reason);

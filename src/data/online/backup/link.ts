@@ -12,6 +12,8 @@ const linkRule = v.object({
   /** When this device was last level with the vault. */
   syncedAt: v.nullable(v.number()),
   stopped: v.nullable(v.picklist(STOP_REASONS)),
+  /** When the runs began to fail, and when the last one did. */
+  failing: v.optional(v.object({ since: v.number(), until: v.number() })),
 });
 export type BackupLink = v.InferOutput<typeof linkRule>;
 
@@ -35,6 +37,14 @@ export async function noteSyncResult(
   const link = await change.getLocal(BACKUP_LINK);
   if (link?.vaultId === vaultId) {
     const syncedAt = stopped ? link.syncedAt : change.now;
-    await change.setLocal(BACKUP_LINK, { ...link, syncedAt, stopped });
+    await change.setLocal(BACKUP_LINK, { ...link, syncedAt, stopped, failing: undefined });
+  }
+}
+
+export async function noteSyncFailure(change: Change, vaultId: string): Promise<void> {
+  const link = await change.getLocal(BACKUP_LINK);
+  if (link?.vaultId === vaultId) {
+    const failing = { since: link.failing?.since ?? change.now, until: change.now };
+    await change.setLocal(BACKUP_LINK, { ...link, failing });
   }
 }

@@ -8,6 +8,7 @@ import { addDays, type Day } from '@/domain/calendar/days';
 import { MemoryVault } from '../memory-vault';
 import { exportBytes, openZip } from '../records';
 import { openTestApp, type TestApp } from '../test-app';
+import { type Fault, FAULTS, syncWithFault } from './faults';
 
 /** What a step does things with. Its writes go through `act`, so that they can be undone. */
 export interface Hands {
@@ -37,11 +38,26 @@ export interface LifePart<Model> {
 type Happening =
   | { kind: 'step'; part: number; step: LifeStep<unknown>; isUndone: boolean }
   | { kind: 'days'; count: number }
-  | { kind: 'otherDevice' };
+  | { kind: 'otherDevice' }
+  | { kind: 'badSync'; device: number; fault: Fault }
+  | { kind: 'serverPutBack' };
 
 const DEVICES = 3;
 
-function happenings(parts: LifePart<unknown>[]): fc.Arbitrary<Happening> {
+const TROUBLES: fc.Arbitrary<Happening> = fc.oneof(
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      kind: fc.constant('badSync' as const),
+      device: fc.nat(DEVICES - 1),
+      fault: FAULTS,
+    }),
+  },
+  { weight: 2, arbitrary: fc.constant({ kind: 'otherDevice' as const }) },
+  { weight: 1, arbitrary: fc.constant({ kind: 'serverPutBack' as const }) },
+);
+
+function happenings(parts: LifePart<unknown>[], onBadDays: boolean): fc.Arbitrary<Happening> {
   const isUndone = fc.nat(5).map((draw) => draw === 5);
   const steps = parts.map(({ steps: step }, part) =>
     fc.record({ kind: fc.constant('step' as const), part: fc.constant(part), step, isUndone }),
@@ -56,6 +72,7 @@ function happenings(parts: LifePart<unknown>[]): fc.Arbitrary<Happening> {
       }),
     },
     { weight: 1, arbitrary: fc.constant({ kind: 'otherDevice' as const }) },
+    ...(onBadDays ? [{ weight: 5, arbitrary: TROUBLES }] : []),
   );
 }
 
@@ -84,6 +101,7 @@ async function live(parts: LifePart<unknown>[], life: Happening[]): Promise<void
   const vault = new MemoryVault();
   const devices = [await openTestApp({ plan: 'pro' })];
   let turn = 0;
+  let putBack = vault.dump();
   let app = devices[0] as TestApp;
   const models: unknown[] = [];
   for (const part of parts) {
@@ -109,6 +127,18 @@ async function live(parts: LifePart<unknown>[], life: Happening[]): Promise<void
     } else if (happening.kind === 'days') {
       await app.openOn(addDays(today, happening.count));
       parts.forEach((part, at) => part.openOn?.(models[at], app.store.context.today));
+    } else if (happening.kind === 'badSync') {
+      // A device that is not in use starts the day on what it last knew.
+      const woken = devices[happening.device] ?? app;
+      await woken.openOn(today);
+      await syncWithFault(vault, woken, happening.fault);
+      if (woken === app) {
+        await vault.sync(app);
+      }
+    } else if (happening.kind === 'serverPutBack') {
+      putBack();
+      await vault.sync(app);
+      putBack = vault.dump();
     } else {
       await vault.sync(app);
       turn = (turn + 1) % DEVICES;
@@ -131,15 +161,23 @@ async function live(parts: LifePart<unknown>[], life: Happening[]): Promise<void
   await expectFigures(restored);
 }
 
+interface LifeOptions {
+  seed: number;
+  lives: number;
+  steps: number;
+  /** Adds lost replies, kills, compactions, stale devices and a server put back from a dump. */
+  onBadDays?: boolean;
+}
+
 /**
  * Lives random lives made of these parts, with Undo, passing days and changes of device. After each
  * step the figures must be the model's, read afresh and from the cache, and at the end once restored.
  */
 export async function expectLivesToMatch(
   parts: LifePart<unknown>[],
-  { seed, lives, steps }: { seed: number; lives: number; steps: number },
+  { seed, lives, steps, onBadDays = false }: LifeOptions,
 ): Promise<void> {
-  const life = fc.array(happenings(parts), { maxLength: steps, size: 'max' });
+  const life = fc.array(happenings(parts, onBadDays), { maxLength: steps, size: 'max' });
   await fc.assert(
     fc.asyncProperty(life, (drawn) => live(parts, drawn)),
     { seed: Number(process.env.SEED ?? seed), numRuns: Number(process.env.LIVES ?? lives) },

@@ -4,6 +4,7 @@ import type { Fields } from '@/data/engine/schema/codec';
 import type { TableName } from '@/data/engine/schema/rows';
 import type { ExportFields } from '@/data/engine/store/area';
 import type { Reader } from '@/data/engine/store/reader';
+import type { Day } from '@/domain/calendar/days';
 import type { NumberMarks } from '@/domain/decimal';
 
 import { createCsvWriter, isMoney } from './csv';
@@ -151,6 +152,10 @@ async function writeExport(db: Reader, { marks, write, onProgress }: ExportOptio
   };
   addFile(zip, MANIFEST_FILE, JSON.stringify(manifest, null, 2));
   zip.end();
+}
+
+export function exportName(day: Day): string {
+  return `money-habits-${day}.zip`;
 }
 
 export async function exportZip(

@@ -40,13 +40,13 @@ function currentRows(schema: Schema, batch: Batch): BatchRows {
   }
 }
 
-export async function mergeBatch(change: Change, sequence: number, batch: Batch): Promise<void> {
+export async function mergeBatch(change: Change, batch: Batch): Promise<void> {
   const rows = currentRows(change.schema, batch);
   await noteVersion(change, batch.schema);
   for (const area of change.areas) {
     await area.beforeMerge?.(change, rows);
   }
-  await change.merge(rows, sequence, (...copies) => mergeRow(change.schema, ...copies));
+  await change.merge(rows, (...copies) => mergeRow(change.schema, ...copies));
 }
 
 export async function settleMerge(change: Change): Promise<void> {

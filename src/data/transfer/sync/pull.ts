@@ -32,7 +32,7 @@ export async function takeBatch(
     throw new SyncStopped('rolledBack');
   }
   const own = position.offered.includes(batch.id);
-  await (own ? markSent(change, batch.rows) : mergeBatch(change, sequence, batch));
+  await (own ? markSent(change, batch.rows) : mergeBatch(change, batch));
   const reached = {
     ...position,
     sequence,

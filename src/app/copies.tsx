@@ -1,0 +1,1 @@
+export { CopiesScreen as default } from '@/features/backup/copies-screen';

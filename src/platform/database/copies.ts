@@ -1,0 +1,48 @@
+import { backupDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import {
+  copiesAmong,
+  copiesToKeep,
+  type Copy,
+  copyName,
+  type CopyReason,
+} from '@/domain/sync/copies';
+
+import { listCopyFiles, openCopyFile, removeCopyFile, saveCopyFile } from './copy-files';
+import { openConnection } from './sqlite';
+import { using } from './turns';
+
+export async function listCopies(): Promise<Copy[]> {
+  return copiesAmong(await listCopyFiles());
+}
+
+export async function removeCopies(but: Copy[] = []): Promise<void> {
+  for (const file of await listCopyFiles()) {
+    if (!but.some(({ name }) => file.startsWith(name) && !file.includes('.part'))) {
+      await removeCopyFile(file);
+    }
+  }
+}
+
+export function removeOldCopies(): Promise<void> {
+  return listCopies().then((copies) => removeCopies(copiesToKeep(copies)));
+}
+
+export async function saveCopy(database: SQLiteDatabase, reason: CopyReason): Promise<string> {
+  const name = copyName(Date.now(), reason);
+  await saveCopyFile(name, database);
+  return name;
+}
+
+/** In one transaction, so a kill leaves the database as it was. The app must not have it open. */
+export async function replaceWithCopy(databaseName: string, copy: string): Promise<void> {
+  const sourceDatabase = await openCopyFile(copy);
+  try {
+    const replaced = await openConnection(databaseName, () => undefined);
+    await using(() =>
+      backupDatabaseAsync({ sourceDatabase, destDatabase: replaced.database }),
+    ).finally(() => replaced.close());
+  } finally {
+    await sourceDatabase.closeAsync();
+  }
+}
