@@ -1,6 +1,7 @@
 import { HABITS } from './areas/habits/area';
 import { MISSIONS } from './areas/missions/area';
 import { MONEY } from './areas/money/area';
+import { MATCHING } from './areas/money/matching/area';
 import { PLANS } from './areas/plans/area';
 import { RATES } from './areas/rates/area';
 import { ROUTINES } from './areas/routines/area';
@@ -24,6 +25,8 @@ export const AREAS: readonly Area[] = [
   RATES,
   IMPORTS,
   MONEY,
+  // After money, whose repeats may have posted.
+  MATCHING,
   WORKOUTS,
   // After money and workouts, which tick linked habits.
   HABITS,

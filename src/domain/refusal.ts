@@ -28,3 +28,15 @@ export function refuseFutureDay(day: Day, today: Day): void {
     refuseField('day', { code: 'futureDate' });
   }
 }
+
+/** Null where the work is refused. */
+export function unlessRefused<Value>(work: () => Value): Value | null {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Refused) {
+      return null;
+    }
+    throw error;
+  }
+}

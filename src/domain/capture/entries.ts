@@ -1,6 +1,7 @@
 import type { Day, TimeOfDay } from '../calendar/days';
 import type { Repeat } from '../calendar/repeat';
 import type { NumberMarks } from '../decimal';
+import type { AccountGuess } from '../money/account-guess';
 import type { CategoryKind } from '../money/categories';
 import type { Currency } from '../money/currency';
 import type { CategoryRecall } from '../money/notes';
@@ -57,6 +58,10 @@ export interface MoneyEntry {
   accountChoices: string[];
   /** The sort that the words name or imply, even if the user has no such account. */
   accountSort: AccountSort | null;
+  /** Added by the preview, for an entry that names no account. */
+  guess?: AccountGuess | null;
+  /** From the preview: by the id of a bill or a record, whether this is the same payment. */
+  answers?: Record<string, boolean>;
   toAccountId: string | null;
   /** The sorts of account that it needs and the user lacks, for the preview to offer. */
   missingAccounts: AccountSort[];

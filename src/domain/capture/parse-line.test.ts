@@ -277,8 +277,10 @@ test('"in 2 hours" counts from the time of day, past midnight too', () => {
 
 test('a transfer never takes its own destination as the unsaid source', () => {
   const context = { ...CONTEXT, accounts: [{ id: 'cash', name: 'Cash' }] };
-  const [item] = previewOf(parseLine('withdrew 50', context).entries, [], context, 'cash');
-  expect(item?.entry).toMatchObject({ kind: 'transfer', accountId: null, toAccountId: 'cash' });
+  const accounts = [{ id: 'cash', kind: 'cash', currency: 'USD', archived: false } as const];
+  const { entries } = parseLine('withdrew 50', context);
+  const [item] = previewOf(entries, [], context, { accounts, lessons: [] });
+  expect(item?.entry).toMatchObject({ accountId: null, guess: null, toAccountId: 'cash' });
 });
 
 test('a list as long as a line can be loses none of its entries', () => {

@@ -22,7 +22,7 @@ const CONTEXT: CaptureContext = {
 
 const entriesOf = (text: string) => parseLine(text, CONTEXT).entries;
 const itemsOf = (text: string, corrections: Correction[]) =>
-  previewOf(entriesOf(text), corrections, CONTEXT, 'cash');
+  previewOf(entriesOf(text), corrections, CONTEXT, { accounts: [], lessons: [] });
 const shown = (text: string, corrections: Correction[]) =>
   itemsOf(text, corrections).map(({ entry }) => entry);
 

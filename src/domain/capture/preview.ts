@@ -1,6 +1,7 @@
 import { changedFields } from '../changed-fields';
+import { type Clues, guessAccount, type GuessedAccount, type Lesson } from '../money/account-guess';
 import { type Correction, correctionsOf, standingChanges, twinsBefore } from './corrections';
-import type { CaptureContext, CapturedEntry } from './entries';
+import type { CaptureContext, CapturedEntry, MoneyEntry } from './entries';
 
 export interface PreviewItem {
   /** Its place among the line's entries, removed ones included. */
@@ -15,23 +16,11 @@ function capitalize(text: string): string {
   return /^\S*[A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-function withDefaults(
-  entry: CapturedEntry,
-  context: CaptureContext,
-  accountId: string | null,
-): CapturedEntry {
+function withDefaults(entry: CapturedEntry, context: CaptureContext): CapturedEntry {
   if ('amount' in entry) {
     const isKept = context.categories.some(({ id }) => id === entry.categoryId);
     const categoryId = isKept ? entry.categoryId : null;
-    // A transfer cannot come from where it goes, or from another sort of account than was said.
-    const isAsked =
-      entry.kind === 'transfer' && (accountId === entry.toAccountId || entry.accountSort !== null);
-    return {
-      ...entry,
-      accountId: entry.accountId ?? (isAsked ? null : accountId),
-      categoryId,
-      note: capitalize(entry.note),
-    };
+    return { ...entry, categoryId, note: capitalize(entry.note) };
   }
   if (entry.kind === 'task') {
     return { ...entry, title: capitalize(entry.title) };
@@ -39,12 +28,39 @@ function withDefaults(
   return 'name' in entry ? { ...entry, name: capitalize(entry.name) } : entry;
 }
 
+/** What the account is guessed from. */
+interface AccountHabits {
+  accounts: GuessedAccount[];
+  lessons: Lesson[];
+}
+
+export function cluesOf(entry: MoneyEntry, accounts: GuessedAccount[]): Clues {
+  const { kind, note, categoryId, currency, toAccountId, accountChoices, accountSort } = entry;
+  // "By card", from someone with no card account, still rules out cash.
+  const others = accounts.filter((account) => account.kind === 'bank' || account.kind === 'card');
+  const isCashless = accountSort === 'card' || accountSort === 'bank';
+  const among =
+    accountChoices.length === 0 && isCashless ? others.map(({ id }) => id) : accountChoices;
+  const isBill = Boolean(entry.repeat || entry.isAwaited);
+  return { type: kind, note, categoryId, currency, toAccountId, among, isBill };
+}
+
+function withGuess(entry: CapturedEntry, { accounts, lessons }: AccountHabits): CapturedEntry {
+  if (!('amount' in entry)) {
+    return entry;
+  }
+  // A transfer cannot come from another sort of account than was said, so then it is asked for.
+  const isAsked = entry.kind === 'transfer' && entry.accountSort && !entry.accountChoices[0];
+  const guess = isAsked ? null : guessAccount(cluesOf(entry, accounts), accounts, lessons);
+  return { ...entry, guess };
+}
+
 /** What Confirm would save. */
 export function previewOf(
   entries: CapturedEntry[],
   corrections: Correction[],
   context: CaptureContext,
-  defaultAccountId: string | null,
+  habits: AccountHabits,
 ): PreviewItem[] {
   const own = correctionsOf(entries, corrections);
   return entries.flatMap((said, position) => {
@@ -54,10 +70,14 @@ export function previewOf(
     }
     const changes = correction ? standingChanges(correction, said) : {};
     const entry = {
-      ...withDefaults(correction?.instead ?? said, context, defaultAccountId),
+      ...withDefaults(correction?.instead ?? said, context),
       ...changes,
     };
-    return { position, entry: entry as CapturedEntry, corrected: Object.keys(changes) };
+    return {
+      position,
+      entry: withGuess(entry as CapturedEntry, habits),
+      corrected: Object.keys(changes),
+    };
   });
 }
 

@@ -26,13 +26,13 @@ export interface Clues {
   currency?: Currency | null;
   /** The accounts that fit what was said, such as two cards for "card". */
   among?: string[];
-  /** The account of the bill that it pays. */
-  billAccountId?: string | null;
+  /** It repeats or falls due, as few payments in cash do. */
+  isBill?: boolean;
   /** Where a transfer goes, and so cannot come from. */
   toAccountId?: string | null;
 }
 
-export type GuessReason = 'bill' | 'words' | 'currency' | 'category' | 'everyday' | 'first';
+export type GuessReason = 'words' | 'currency' | 'category' | 'everyday' | 'first';
 
 export interface AccountGuess {
   accountId: string;
@@ -41,7 +41,7 @@ export interface AccountGuess {
 
 /** Of how many of the latest payments a habit is the usual account, and how few make one. */
 const HABITS = {
-  words: { latest: 7, least: 1 },
+  words: { latest: 5, least: 1 },
   category: { latest: 25, least: 2 },
   everyday: { latest: 60, least: 3 },
 };
@@ -73,14 +73,14 @@ function possibleAccounts(accounts: GuessedAccount[], clues: Clues): GuessedAcco
 
 /**
  * The account of an entry that names none, and why. `lessons` come newest first. Null only where
- * there is no account in use.
+ * there is no account in use. An entry that pays a bill takes that bill's account when they are matched.
  */
 export function guessAccount(
   clues: Clues,
   accounts: GuessedAccount[],
   lessons: Lesson[],
 ): AccountGuess | null {
-  const { type, note = null, categoryId, currency, among = [], billAccountId } = clues;
+  const { type, note = null, categoryId, currency, isBill } = clues;
   const possible = possibleAccounts(accounts, clues);
   const inCurrency = possible.filter((account) => account.currency === currency);
   const likely = inCurrency.length > 0 ? inCurrency : possible;
@@ -96,13 +96,13 @@ export function guessAccount(
   const sameWords = lessonsIn(possible).filter((lesson) => allWithin(words, lesson.words));
   const sameCategory = taught.filter((lesson) => categoryId && lesson.categoryId === categoryId);
   const isOnlyOne = inCurrency.length === 1 && possible.length > 1;
-  const first = type === 'income' || type === 'transfer' ? mainAccount(likely) : undefined;
+  const first =
+    isBill || type === 'income' || type === 'transfer' ? mainAccount(likely) : undefined;
   const steps: [GuessReason, string | null | undefined][] = [
-    ['bill', among.length === 0 || among.includes(billAccountId ?? '') ? billAccountId : null],
     ['words', usualAccount(sameWords, 'words')],
     ['currency', isOnlyOne ? inCurrency[0]?.id : null],
     ['category', usualAccount(sameCategory, 'category')],
-    ['everyday', usualAccount(taught, 'everyday')],
+    ['everyday', isBill ? null : usualAccount(taught, 'everyday')],
     ['first', (first ?? likely[0])?.id],
   ];
   const [reason, accountId] = steps.find(([, id]) => id) ?? [];

@@ -3,6 +3,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { moneyInputOf } from '@/data/areas/capture/money-input';
 import { type CaptureRecords, captureRecords } from '@/data/areas/capture/records';
 import { saveCapture } from '@/data/areas/capture/save';
 import { voiceCapturesLeft } from '@/data/areas/capture/voice-limit';
@@ -81,6 +82,7 @@ function Capture({
   );
   const speak = useLatest(() => {
     setWaitsToListen(false);
+    said.beginHearing(listening.problem !== null);
     return voiceLeft === 0 ? openPaywall('voicePerDay') : listening.start();
   });
   useEffect(() => (listen === '1' ? speak() : undefined), [listen, speak]);
@@ -113,6 +115,9 @@ function Capture({
     said.setFinished(false);
   }
 
+  const inputs = items.map(({ entry }) =>
+    'toAccountId' in entry ? moneyInputOf(entry, format.marks) : null,
+  );
   const isListening = waitsToListen || listening.phase !== 'idle';
   const understood = reading.entries.length > 0;
   const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
@@ -206,6 +211,7 @@ function Capture({
               key={item.position}
               entry={item.entry}
               records={records}
+              earlier={inputs.slice(0, position).flatMap((input) => input ?? [])}
               errors={errorsOf(save.errors, position)}
               open={opened === item.position}
               mayBeMisheard={spoken && stage === 'review' && !item.corrected.includes('amount')}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { match } from 'ts-pattern';
 
 import { previewTick } from '@/data/areas/habits/ticks';
+import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
 import { useLive, useAppContext } from '@/data/engine/live/live';
 import type { CapturedEntry } from '@/domain/capture/entries';
 import { joinParts } from '@/domain/text';
@@ -22,12 +23,15 @@ import type { EditorProps } from './editor-props';
 import { summaryOf } from './entry-summary';
 import { BalanceEditor, GoalEditor } from './figure-editors';
 import { MissingAccounts } from './missing-accounts';
+import { MoneyDetails } from './money-details';
 import { MoneyEditor } from './money-editor';
 import { HabitEditor, NewHabitEditor, TaskDoneEditor, TaskEditor } from './plan-editors';
 import { KIND_TONES } from './transcript';
 import { WorkoutEditor } from './workout-editor';
 
 interface EntryCardProps extends EditorProps<CapturedEntry> {
+  /** The money entries above this one in the line. */
+  earlier: TransactionInput[];
   open: boolean;
   /** It was spoken, and its amount has not been corrected. */
   mayBeMisheard: boolean;
@@ -39,6 +43,7 @@ interface EntryCardProps extends EditorProps<CapturedEntry> {
 
 /** One entry of the preview. It opens in place to be corrected. */
 export function EntryCard({
+  earlier,
   open,
   mayBeMisheard,
   otherKinds,
@@ -74,6 +79,7 @@ export function EntryCard({
     .with({ kind: 'goal' }, (chosen) => <GoalEditor {...props} entry={chosen} />)
     .with({ kind: 'balance' }, (chosen) => <BalanceEditor {...props} entry={chosen} />)
     .otherwise((chosen) => <MoneyEditor {...props} entry={chosen} />);
+  const money = 'toAccountId' in entry ? entry : null;
   const asksCurrency = 'amount' in entry && entry.currency === null;
   const [problem] = Object.entries(errors).filter(
     ([field]) => !(field === 'currency' && asksCurrency) && (!open || !FIELDS_SHOWN.test(field)),
@@ -86,6 +92,7 @@ export function EntryCard({
           title={title}
           subtitle={joinParts(...details)}
           value={value}
+          largeValue={money !== null}
           onPress={onToggle}
         />
         {asksCurrency && (
@@ -106,6 +113,11 @@ export function EntryCard({
         )}
         {'amount' in entry && mayBeMisheard && <AmountQuestion entry={entry} onChange={onChange} />}
         {'amount' in entry && <MissingAccounts sorts={entry.missingAccounts} />}
+        {money && !open && (
+          <View style={styles.details}>
+            <MoneyDetails {...props} entry={money} earlier={earlier} onMore={onToggle} />
+          </View>
+        )}
         {(open || problem) && (
           <ControlFill value="card">
             <Column gap={space.md} style={styles.more}>
@@ -143,5 +155,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.raised,
   },
+  details: { paddingBottom: space.xs },
   more: { paddingTop: space.xs, paddingBottom: space.sm },
 }));

@@ -42,7 +42,7 @@ function nameOf(records: Named[], id: string | null): string | undefined {
   return records.find((record) => record.id === id)?.name;
 }
 
-function moneyDay(
+export function moneyDay(
   entry: MoneyEntry,
   { t, format, today }: Pick<Surroundings, 't' | 'format' | 'today'>,
 ): string {
@@ -91,22 +91,17 @@ function ofBalance(entry: BalanceEntry, around: Surroundings): Summary {
   };
 }
 
-function ofMoney(entry: MoneyEntry, { t, format, records, today }: Surroundings): Summary {
+function ofMoney(entry: MoneyEntry, { t, format, records }: Surroundings): Summary {
   const { kind, currency, note } = entry;
   const category = records.categories.find(({ id }) => id === entry.categoryId);
   const parsed = currency ? parseAmount(entry.amount, currency, format.marks) : null;
   const sign = kind === 'expense' ? -1 : 1;
-  const ids = kind === 'transfer' ? [entry.accountId, entry.toAccountId] : [entry.accountId];
-  const accounts = ids.map((id) => nameOf(records.accounts, id) ?? t('capture.whichAccount'));
   return {
     icon: kind === 'transfer' ? ArrowLeftRight : (category?.icon ?? 'tag'),
     title: note || t(`capture.kinds.${kind}`),
     details: [
       kind === 'refund' && note !== '' && t('capture.kinds.refund'),
-      category?.name,
-      accounts.join(' → '),
       entry.repeat && format.repeat(entry.repeat),
-      moneyDay(entry, { t, format, today }),
     ],
     value:
       currency && parsed?.ok

@@ -60,7 +60,7 @@ export function MoneyEditor({
         <OptionField
           label={t('capture.fields.account')}
           options={accounts}
-          value={entry.accountId}
+          value={entry.accountId ?? entry.guess?.accountId}
           error={errors.accountId}
           onChange={(accountId) => set({ accountId })}
         />

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { CaptureRecords } from '@/data/areas/capture/records';
 import { useAppContext } from '@/data/engine/live/live';
-import type { TimeOfDay } from '@/domain/calendar/days';
 import type { Correction } from '@/domain/capture/corrections';
 import type { CaptureContext, Reading } from '@/domain/capture/entries';
 import { type OfferKind, offersFor } from '@/domain/capture/offers';
@@ -12,6 +11,8 @@ import { recallCategories } from '@/domain/money/notes';
 import { useText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
 import { useLatest } from '@/ui/use-latest';
+
+import type { SaidAt } from './use-said';
 
 const WARM_UP_MS = 80;
 
@@ -25,9 +26,13 @@ interface Preview {
   takeAs: (kind: OfferKind) => void;
 }
 
-export function usePreview(text: string, time: TimeOfDay, records: CaptureRecords): Preview {
+export function usePreview(
+  text: string,
+  { today, time }: SaidAt,
+  records: CaptureRecords,
+): Preview {
   const { t, format, language } = useText();
-  const { today, settings } = useAppContext();
+  const { settings } = useAppContext();
   const { baseCurrency } = settings;
   const [corrections, setCorrections] = useState<Correction[]>([]);
   const [taken, takeAs] = useState<OfferKind | null>(null);
@@ -64,7 +69,7 @@ export function usePreview(text: string, time: TimeOfDay, records: CaptureRecord
   return {
     context: timed,
     reading,
-    items: previewOf(reading.entries, corrections, context, records.defaultAccountId),
+    items: previewOf(reading.entries, corrections, context, records),
     correct: (item, edit) =>
       setCorrections((current) => withEdit(reading.entries, current, item, edit)),
     restore: () => setCorrections((current) => current.filter(({ changes }) => changes)),

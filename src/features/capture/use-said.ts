@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
-import type { TimeOfDay } from '@/domain/calendar/days';
+import { useAppContext } from '@/data/engine/live/live';
+import type { Day, TimeOfDay } from '@/domain/calendar/days';
+import { fold } from '@/domain/text';
 import { currentTime } from '@/platform/clock';
 
 interface Said {
@@ -11,11 +13,18 @@ interface Said {
   finished: boolean;
 }
 
+/** The day on which a line was begun, which midnight does not move, and its last change that day. */
+export interface SaidAt {
+  today: Day;
+  time: TimeOfDay;
+}
+
 interface SaidLine extends Said {
-  /** When it last changed, from which "in 2 hours" counts. */
-  saidAt: TimeOfDay;
+  saidAt: SaidAt;
   type: (text: string) => void;
   hear: (words: string) => void;
+  /** Before listening: whether it carries on from the words heard so far, or replaces them. */
+  beginHearing: (carriesOn: boolean) => void;
   pickExample: (example: string) => void;
   setFinished: (finished: boolean) => void;
 }
@@ -27,15 +36,25 @@ function joinLine(...parts: string[]): string {
     .join(', ');
 }
 
+/** Someone who was cut off may say it all again. */
+function continued(kept: string, words: string): string {
+  return fold(words).startsWith(fold(kept)) ? words : `${kept} ${words}`.trim();
+}
+
 /** The line being captured. Speech and examples replace each other, but only add to what was typed. */
 export function useSaid(onChange: () => void): SaidLine {
   const [said, setSaid] = useState<Said>({ text: '', spoken: false, finished: false });
   const [typed, setTyped] = useState('');
-  const [saidAt, setSaidAt] = useState(currentTime);
+  const [heard, setHeard] = useState('');
+  const [kept, setKept] = useState('');
+  const { today } = useAppContext();
+  const [saidAt, setSaidAt] = useState<SaidAt>(() => ({ today, time: currentTime() }));
 
   function change(next: Said): void {
     setSaid(next);
-    setSaidAt(currentTime());
+    if (said.text === '' || saidAt.today === today) {
+      setSaidAt({ today, time: currentTime() });
+    }
     onChange();
   }
 
@@ -44,10 +63,17 @@ export function useSaid(onChange: () => void): SaidLine {
     saidAt,
     type(text) {
       setTyped(text);
+      setHeard('');
       change({ text, spoken: said.spoken && text !== '', finished: false });
     },
-    hear: (words) => change({ text: joinLine(typed, words), spoken: true, finished: true }),
+    hear(words) {
+      const all = continued(kept, words);
+      setHeard(all);
+      change({ text: joinLine(typed, all), spoken: true, finished: true });
+    },
+    beginHearing: (carriesOn) => setKept(carriesOn ? heard : ''),
     pickExample(example) {
+      setHeard('');
       const spoken = said.spoken && typed !== '';
       change({ text: joinLine(typed, example), spoken, finished: false });
     },

@@ -8,7 +8,7 @@ import { BackupNotice } from '../backup';
 import { FriendNews } from '../friends';
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
-import { SpentCard, WorthCard } from '../money';
+import { SpentCard, ToCheckNotice, WorthCard } from '../money';
 import { LapseNotice } from '../plans';
 import { ReviewNotice, ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
@@ -21,6 +21,7 @@ export function Notices(): ReactNode {
     <>
       <LiveWorkoutCard />
       <LapseNotice />
+      <ToCheckNotice />
       <ReviewNotice />
       <FriendNews />
       <LeagueResult />

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { Match, PlannedRow } from '@/data/transfer/importing/money-plan';
+import type { PlannedRow } from '@/data/transfer/importing/money-rows';
 import type { Plan } from '@/data/transfer/importing/preview';
-import type { TransferOffer } from '@/data/transfer/importing/transfers';
 import type { Skipped } from '@/domain/importing/reading';
 import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
 import { Text } from '@/ui/content/text';
-import { Check } from '@/ui/controls/check';
 import { ListRow } from '@/ui/layout/list-row';
 
 import { countOf } from './wording';
@@ -73,47 +71,6 @@ export function FreshRow({ plan, index }: { plan: Plan; index: number }): ReactN
       return day !== '' && line(name || t('importing.preview.noNote'), format.day(day), sets);
     }
   }
-}
-
-interface OfferRowProps {
-  offer: Match | TransferOffer;
-  storedNotes: Map<string, string | null>;
-  isAccepted: boolean;
-  onChange: (isAccepted: boolean) => void;
-}
-
-/** A row beside the entry that looks like the same payment, or like its transfer's other side. */
-export function OfferRow({ offer, storedNotes, isAccepted, onChange }: OfferRowProps): ReactNode {
-  const { t, format } = useText();
-  const { planned } = offer;
-  const noNote = t('importing.preview.noNote');
-  const note = planned.row.note || noNote;
-  const isMatch = 'stored' in offer;
-  const subtitle = isMatch
-    ? t('importing.preview.yours', {
-        note: storedNotes.get(offer.stored.id) ?? noNote,
-        day: format.day(offer.stored.day, 'short'),
-      })
-    : t('importing.preview.otherSide', {
-        account: offer.other.accountName,
-        note: offer.other.note || noNote,
-        day: format.day(offer.other.day, 'short'),
-      });
-  return (
-    <ListRow
-      leading={
-        <Check
-          label={t(`importing.preview.${isMatch ? 'same' : 'isTransfer'}`, { note })}
-          checked={isAccepted}
-          onChange={onChange}
-        />
-      }
-      title={note}
-      subtitle={subtitle}
-      value={format.money(planned.amount, planned.currency, { signed: true })}
-      detail={format.day(planned.day, 'short')}
-    />
-  );
 }
 
 export function SkippedRow({ skipped: { line, reason, text } }: { skipped: Skipped }): ReactNode {

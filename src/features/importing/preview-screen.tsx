@@ -2,8 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { listAccounts } from '@/data/areas/money/lists';
-import { NO_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
-import type { SkipReason } from '@/domain/importing/reading';
+import { NO_CHOICES, NO_ROW_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
@@ -14,16 +13,15 @@ import { space } from '@/ui/theme/tokens';
 
 import { useDiscardGuard } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
+import { BalanceCards } from './balance-cards';
+import { DeletedRow, MovedRow, OfferRow } from './choice-rows';
 import { PlanNotices } from './plan-notices';
-import { FreshRow, OfferRow, SkippedRow } from './preview-rows';
+import { listsOf, type Tab, TABS } from './preview-lists';
+import { FreshRow, SkippedRow } from './preview-rows';
 import { QuestionCard } from './question-card';
 import { nameProblem, TargetCard } from './target-fields';
 import type { Preview, Previewing } from './use-preview';
 import { counted, countOf } from './wording';
-
-const TABS = ['fresh', 'matches', 'transfers', 'skipped', 'changed'] as const;
-/** These rows are imported, though not quite as they were. */
-const CHANGES: SkipReason[] = ['dueInNote', 'scheduleChanged', 'limitHabit'];
 
 interface PreviewProps extends Previewing {
   preview: Preview;
@@ -38,20 +36,12 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
   const { t } = wording;
   const accounts = useSnapshot(listAccounts) ?? [];
   useDiscardGuard(choices !== NO_CHOICES);
-  const [wantedTab, setTab] = useState<(typeof TABS)[number]>('fresh');
+  const [wantedTab, setTab] = useState<Tab | null>(null);
 
-  const lists = useMemo(() => {
-    const noted = reading.skipped.concat(plan.area === 'money' ? plan.skipped : []);
-    return {
-      fresh: plan.fresh,
-      matches: plan.area === 'money' ? plan.matches : [],
-      transfers: plan.area === 'money' ? plan.transfers : [],
-      skipped: noted.filter(({ reason }) => !CHANGES.includes(reason)),
-      changed: noted.filter(({ reason }) => CHANGES.includes(reason)),
-    };
-  }, [reading, plan]);
+  const lists = useMemo(() => listsOf(reading, plan), [reading, plan]);
+  const money = plan.area === 'money' ? plan : null;
   const tabs = TABS.filter((name) => lists[name].length > 0);
-  const tab = tabs.includes(wantedTab) ? wantedTab : (tabs[0] ?? 'fresh');
+  const tab = wantedTab && tabs.includes(wantedTab) ? wantedTab : (tabs[0] ?? 'fresh');
   const shown: unknown[] = lists[tab];
 
   const targets = prepared.targets.map(
@@ -59,8 +49,13 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
   );
   const isOpen =
     prepared.open.length > 0 ||
+    money?.overlaps.some(
+      ({ stated, sameDay }) => sameDay.length > 0 && choices.cameAfter?.[stated.id] === undefined,
+    ) ||
     targets.some((target) => target.isOpen || nameProblem(target, targets, accounts));
-  const hasWork = plan.fresh.length > 0 || lists.matches.some(({ stored }) => stored.key === '');
+  const hasMatches = money !== null && money.offers.length > 0;
+  const hasBalance = !choices.withoutClosing && money?.closings.some(({ isKnown }) => !isKnown);
+  const hasWork = plan.fresh.length > 0 || hasMatches || hasBalance;
 
   function saveLabel(): string {
     if (isOpen || !hasWork) {
@@ -68,7 +63,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     }
     return plan.fresh.length > 0
       ? t('importing.preview.save', { what: countOf(wording, plan.area, plan.fresh.length) })
-      : t('importing.preview.saveMatches');
+      : t(hasMatches ? 'importing.preview.saveMatches' : 'importing.preview.saveBalance');
   }
 
   function rowAt(at: number): ReactNode {
@@ -79,20 +74,17 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
       const skipped = lists[tab][at];
       return skipped && <SkippedRow skipped={skipped} />;
     }
+    const choosing = { choices, choose, accountNames: money?.accountNames ?? new Map() };
+    if (tab === 'deleted') {
+      const planned = lists.deleted[at];
+      return planned && <DeletedRow {...choosing} planned={planned} />;
+    }
+    if (tab === 'moved') {
+      const unclaimed = lists.moved[at];
+      return unclaimed && <MovedRow {...choosing} unclaimed={unclaimed} />;
+    }
     const offer = lists[tab][at];
-    const index = offer?.planned.index ?? -1;
-    const others = choices.separate.filter((other) => other !== index);
-    return (
-      offer &&
-      plan.area === 'money' && (
-        <OfferRow
-          offer={offer}
-          storedNotes={plan.storedNotes}
-          isAccepted={!choices.separate.includes(index)}
-          onChange={(isAccepted) => choose({ separate: isAccepted ? others : [...others, index] })}
-        />
-      )
-    );
+    return offer && <OfferRow {...choosing} offer={offer} />;
   }
 
   const header = (
@@ -105,11 +97,12 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
           answers={{ ...reading.used, ...choices.answers }}
           isOpen={prepared.open.includes(question.topic) && !choices.answers[question.topic]}
           onAnswer={(answer) =>
-            choose({ answers: { ...choices.answers, ...answer }, separate: [] })
+            choose({ answers: { ...choices.answers, ...answer }, ...NO_ROW_CHOICES })
           }
         />
       ))}
-      <PlanNotices plan={plan} shownTab={tab} onReview={setTab} />
+      {money && <BalanceCards plan={money} choices={choices} choose={choose} />}
+      <PlanNotices plan={plan} lists={lists} shownTab={tab} onReview={setTab} />
       {tabs.length > 0 && (
         <ChipTabs
           label={t('importing.preview.lists')}

@@ -4,6 +4,7 @@ import { useStore } from '@/data/engine/live/live';
 import {
   type Choices,
   NO_CHOICES,
+  NO_ROW_CHOICES,
   type Plan,
   planImport,
   type Prepared,
@@ -104,7 +105,7 @@ export function usePreview(): Previewing {
     if ('name' in changes || 'kind' in changes) {
       setChoices({ ...choices, targets });
     } else {
-      choose({ targets, separate: [] });
+      choose({ targets, ...NO_ROW_CHOICES });
     }
   }
 

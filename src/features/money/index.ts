@@ -1,3 +1,6 @@
 export { SpentCard } from './spent-card';
 export { WorthCard } from './worth/worth-card';
 export { TotalNotes } from './total-notes';
+export { CashQuestion } from './matching/cash-question';
+export { ToCheckNotice } from './matching/doubts-notice';
+export { isAccepted, MatchNotices } from './matching/match-notices';

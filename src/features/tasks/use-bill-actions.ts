@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
-import { setBillDone, setSkipped } from '@/data/areas/money/repeats/occurrence-actions';
+import { setBillTicked } from '@/data/areas/money/matching/take-apart';
+import { setSkipped } from '@/data/areas/money/repeats/occurrence-actions';
 import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { useText } from '@/i18n';
 import { showMenu } from '@/ui/overlays/overlays';
@@ -21,7 +22,7 @@ function open({ id }: Pick<AgendaItem, 'id'>): void {
 /** What the row of a bill does in place of a task's actions. */
 export function useBillActions(): BillActions {
   const { t } = useText();
-  const tick = useAction(setBillDone, {
+  const tick = useAction(setBillTicked, {
     message: (_value, _id, done) =>
       t(done ? 'budgets.repeats.posted' : 'budgets.repeats.takenBack'),
   });

@@ -9,6 +9,7 @@ export const capture = {
   listening: 'Listening…',
   stop: 'Stop listening',
   type: 'Type',
+  more: 'More',
   edit: 'Edit',
   confirm: 'Confirm',
   help: 'What can I say?',

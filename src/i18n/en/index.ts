@@ -5,6 +5,7 @@ import { common } from './common';
 import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
+import { matching } from './matching';
 import { money } from './money';
 import { onboarding } from './onboarding';
 import { online } from './online';
@@ -28,6 +29,7 @@ export const en = {
   habits,
   home,
   importing,
+  matching,
   money,
   onboarding,
   online,

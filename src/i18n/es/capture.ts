@@ -11,6 +11,7 @@ export const capture: typeof english = {
   listening: 'Te escucho…',
   stop: 'Terminar',
   type: 'Escribir',
+  more: 'Más',
   edit: 'Editar',
   confirm: 'Confirmar',
   help: '¿Qué puedo decir?',

@@ -77,6 +77,33 @@ export const importing: typeof english = {
     fresh: 'Nuevas {{number}}',
     matches: 'Coinciden {{number}}',
     transfers: 'Traspasos {{number}}',
+    doubts: 'Por revisar {{number}}',
+    deleted: 'Eliminadas {{number}}',
+    moved: 'Cambian de cuenta {{number}}',
+    doubtsFound_one: '{{number}} fila podría ser un movimiento que ya tienes.',
+    doubtsFound_other: '{{number}} filas podrían ser movimientos que ya tienes.',
+    doubtsHint: 'Una fila sin responder se añade y espera en Por revisar.',
+    deletedFound_one: '{{number}} fila que eliminaste antes se queda fuera.',
+    deletedFound_other: '{{number}} filas que eliminaste antes se quedan fuera.',
+    deletedHint: 'Las eliminaste tras otra importación. Marca una para recuperarla.',
+    bringBack: 'Recuperar: {{note}}',
+    movedFound_one:
+      '{{number}} movimiento con cuenta supuesta no está en este extracto y cambia de cuenta.',
+    movedFound_other:
+      '{{number}} movimientos con cuenta supuesta no están en este extracto y cambian de cuenta.',
+    movedHint:
+      'Se supuso que eran de esta cuenta, pero el banco no los muestra. Desmarca uno para dejarlo ahí.',
+    move: 'Mover: {{note}}',
+    closing: '{{name}} cierra con {{amount}}',
+    closingOwed: '{{name}} cierra con una deuda de {{amount}}',
+    closingHint: 'El saldo del archivo al {{day}}',
+    sameDay_one:
+      'El {{day}} indicaste que {{name}} tenía {{amount}}. ¿Ya incluía esta fila de ese día?',
+    sameDay_other:
+      'El {{day}} indicaste que {{name}} tenía {{amount}}. ¿Ya incluía estas filas de ese día?',
+    included: 'Ya estaba incluido',
+    cameAfter: 'Fue después',
+    saveBalance: 'Guardar el saldo',
     skipped: 'Omitidas {{number}}',
     changed: 'Adaptadas {{number}}',
     duplicates_one: '{{number}} ya está aquí y no se repite.',

@@ -6,6 +6,7 @@ import { common } from './common';
 import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
+import { matching } from './matching';
 import { money } from './money';
 import { onboarding } from './onboarding';
 import { online } from './online';
@@ -29,6 +30,7 @@ export const es: typeof en = {
   habits,
   home,
   importing,
+  matching,
   money,
   onboarding,
   online,

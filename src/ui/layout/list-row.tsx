@@ -22,6 +22,8 @@ interface ListRowProps extends Pick<
   /** A figure at the right, with `detail` under it. */
   value?: string;
   valueTone?: Tone;
+  /** For the one figure that the row is about. */
+  largeValue?: boolean;
   /** Muted text at the right. */
   detail?: string;
   detailTone?: Tone;
@@ -45,6 +47,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     tone,
     value,
     valueTone,
+    largeValue,
     detail,
     detailTone,
     chevron,
@@ -61,7 +64,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     value || detail ? (
       <View style={large ? styles.figuresBelow : styles.figures}>
         {value ? (
-          <Text variant="strong" tone={valueTone} align={align} tabular>
+          <Text variant={largeValue ? 'heading' : 'strong'} tone={valueTone} align={align} tabular>
             {value}
           </Text>
         ) : null}

@@ -2,11 +2,13 @@ import { activeHabits } from '@/data/areas/habits/histories';
 import { type Goal, listGoals } from '@/data/areas/money/goals/queries';
 import { entryChoices, knownNotes } from '@/data/areas/money/ledger/recent';
 import type { Account, Category } from '@/data/areas/money/lists';
+import { accountLessons } from '@/data/areas/money/matching/lessons';
 import { listProjects } from '@/data/areas/tasks/projects';
 import { openTasks } from '@/data/areas/tasks/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Named } from '@/domain/capture/entries';
+import type { Lesson } from '@/domain/money/account-guess';
 import type { KnownNote } from '@/domain/money/notes';
 
 /** Everything of the user's that a line can name. */
@@ -18,17 +20,18 @@ export interface CaptureRecords {
   goals: Goal[];
   categories: Category[];
   notes: KnownNote[];
-  defaultAccountId: string | null;
+  lessons: Lesson[];
 }
 
 export async function captureRecords(db: Reader): Promise<CaptureRecords> {
-  const [habits, tasks, projects, choices, notes, goals] = await Promise.all([
+  const [habits, tasks, projects, choices, notes, goals, lessons] = await Promise.all([
     activeHabits(db),
     openTasks(db),
     listProjects(db),
     entryChoices(db),
     knownNotes(db),
     listGoals(db),
+    accountLessons(db),
   ]);
   return {
     habits,
@@ -38,6 +41,6 @@ export async function captureRecords(db: Reader): Promise<CaptureRecords> {
     categories: choices.categories.filter(({ archived }) => !archived),
     goals: goals.filter(({ archived }) => !archived),
     notes,
-    defaultAccountId: choices.defaultAccountId,
+    lessons,
   };
 }

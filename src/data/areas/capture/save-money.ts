@@ -1,5 +1,5 @@
 import { contribute, withdraw } from '@/data/areas/money/goals/entries';
-import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { addPayment } from '@/data/areas/money/matching/new-payment';
 import { createRepeat, type RuleInput } from '@/data/areas/money/repeats/rules';
 import { listRules, type Rule } from '@/data/areas/money/repeats/terms';
 import { setBalance } from '@/data/areas/money/stated/actions';
@@ -12,6 +12,8 @@ import { isOwedKind } from '@/domain/money/accounts';
 import { type Minor, minor, parseAmount } from '@/domain/money/amount';
 import { refuseField } from '@/domain/refusal';
 import { fold } from '@/domain/text';
+
+import { requireMoneyInput } from './money-input';
 
 /** An invoice or a single bill waits to be confirmed, as a repeat's does. */
 const ONCE: Repeat = { ...MONTHLY, times: 1 };
@@ -41,18 +43,8 @@ export function saveMoney(
   marks: NumberMarks,
   source: 'manual' | 'voice',
 ): Promise<unknown> {
-  const { kind, toAccountId, categoryId, day, repeat, isAwaited, note } = entry;
-  const currency = entry.currency ?? refuseField('currency', { code: 'required' });
-  const amount = accepted(parseAmount(entry.amount, currency, marks));
-  const content = {
-    type: kind,
-    amount,
-    currency,
-    accountId: entry.accountId ?? '',
-    toAccountId,
-    categoryId,
-    note,
-  };
+  const { day, repeat, isAwaited, answers } = entry;
+  const content = requireMoneyInput(entry, marks);
   return repeat || isAwaited
     ? createOnce(change, {
         ...content,
@@ -60,7 +52,7 @@ export function saveMoney(
         nextOn: day,
         postsItself: !isAwaited,
       })
-    : addTransaction(change, { ...content, day, source });
+    : addPayment(change, { ...content, source }, answers);
 }
 
 export async function saveGoalMove(

@@ -5,34 +5,12 @@ import { createGoal } from '@/data/areas/money/goals/actions';
 import { listGoals } from '@/data/areas/money/goals/queries';
 import { createAccount } from '@/data/areas/money/ledger/accounts';
 import { createTask } from '@/data/areas/tasks/actions';
-import { openTestApp, type TestApp } from '@/data/testing/test-app';
-import { parseLine } from '@/domain/capture/parse-line';
-import { previewOf } from '@/domain/capture/preview';
+import { openTestApp } from '@/data/testing/test-app';
+import { captureOf } from '@/data/testing/typing';
 import { minor } from '@/domain/money/amount';
-import { recallCategories } from '@/domain/money/notes';
 
-import { captureRecords } from './records';
-import { type Capture, saveCapture } from './save';
+import { saveCapture } from './save';
 import { voiceCapturesLeft } from './voice-limit';
-
-async function captureOf(
-  app: TestApp,
-  text: string,
-  source: Capture['source'] = 'voice',
-): Promise<Capture> {
-  const records = await app.read(captureRecords);
-  const marks = { decimal: '.', group: ',' } as const;
-  const context = {
-    ...records,
-    ...app.store.context.settings,
-    today: app.store.context.today,
-    region: null,
-    marks,
-    recall: recallCategories(records.notes),
-  };
-  const items = previewOf(parseLine(text, context).entries, [], context, records.defaultAccountId);
-  return { entries: items.map(({ entry }) => entry), source, marks };
-}
 
 test('one line saves entries in every area, and one undo takes them all back', async () => {
   const app = await openTestApp();

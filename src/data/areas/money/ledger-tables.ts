@@ -23,6 +23,7 @@ import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 
 import { contentColumnsWith } from './content-columns';
 import { mendTransaction } from './merged-transaction';
+import { MATCH_COLUMNS } from './sighting-columns';
 
 /** How a transaction came to be. Each is given to `addTransactions`, and stored as it is. */
 export const PROVENANCE_COLUMNS = {
@@ -33,7 +34,7 @@ export const PROVENANCE_COLUMNS = {
   /** The purchase that a refund was made from. */
   refundOfId: optional(anyId),
   importId,
-  /** What identifies the row in its bank file, so that importing it again adds nothing. */
+  /** From version 1, where it identified the row in its bank file. Its id does that now. */
   importKey: optional(text(v.string())),
 };
 
@@ -97,6 +98,7 @@ export const ledgerTables = {
       /** When an edit last changed the day. */
       redatedAt: optional(instant),
       ...PROVENANCE_COLUMNS,
+      ...MATCH_COLUMNS,
     },
     {
       mend: mendTransaction,
@@ -113,6 +115,8 @@ export const ledgerTables = {
         repeat: '(repeat_id, day) where deleted_at is null and repeat_id is not null',
         refund: '(refund_of_id) where deleted_at is null and refund_of_id is not null',
         entered: `(${ENTERED_AT}, day) where deleted_at is null and ${IS_ENTERED}`,
+        matched: '(day) where deleted_at is null and sightings is not null',
+        absorbed: '(merged_into_id) where merged_into_id is not null',
         currency: '(currency, day) where deleted_at is null',
       },
     },

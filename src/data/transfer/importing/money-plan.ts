@@ -1,205 +1,182 @@
+import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { listAccounts } from '@/data/areas/money/lists';
-import { lastStatedDays } from '@/data/areas/money/stated/queries';
-import { loadRates } from '@/data/areas/rates/load';
+import { findMatches } from '@/data/areas/money/matching/find';
+import { daysOf, type Paid } from '@/data/areas/money/matching/payments';
+import type { Stretch } from '@/data/areas/money/matching/statements';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
-import { addToGroup, byId } from '@/domain/collections';
-import { type Move, pairMoves } from '@/domain/importing/matching';
+import { byId } from '@/domain/collections';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
-import type { MoneyRow, Skipped } from '@/domain/importing/reading';
-import { fingerprint } from '@/domain/importing/words';
-import { type Minor, minor, parseAmount } from '@/domain/money/amount';
-import type { Currency } from '@/domain/money/currency';
+import type { Match } from '@/domain/money/matching/matcher';
 
-import { type Filed, type Filing, openFiling } from './filing';
-import { type StoredMove, storedMoves } from './stored-moves';
+import {
+  planClosings,
+  type PlannedClosing,
+  type StatedOverlap,
+  statedOverlaps,
+} from './file-balances';
+import type { Filing } from './filing';
+import { knownRows } from './known-rows';
+import {
+  joinMarkedSides,
+  paymentOfRow,
+  type Place,
+  type PlannedRow,
+  type PricedRows,
+  priceRows,
+  transactionOf,
+} from './money-rows';
 import type { MoneyReading, Target } from './targets';
-import { offerTransfers, type TransferOffer } from './transfers';
+import { findUnclaimed, type Unclaimed } from './unclaimed';
 
-export interface PlannedRow extends Move {
-  /** Its place among the reading's rows. */
-  index: number;
-  row: MoneyRow;
-  /** Signed, in `currency`. */
-  amount: Minor;
-  currency: Currency;
-  category?: Filed;
-  /** For the leaving side of a transfer whose arriving side is new too. */
-  arrival?: PlannedRow;
-  /** It and a row of another account will become one transfer. */
-  isJoined?: boolean;
+/** What the user has said about a file's rows. Rows are known by their `index`. */
+export interface RowChoices {
+  /** Rows that are other payments than the ones they look like. */
+  separate: number[];
+  /** Rows in doubt that are the same payment. */
+  same?: number[];
+  /** Rows that the user had deleted, and wants after all. */
+  revived?: number[];
+  /** The ids of entries that stay in their account although its statement lacks them. */
+  staying?: string[];
+  /** By stated balance, whether the file's rows of that day came after it. */
+  cameAfter?: Record<string, boolean>;
+  withoutClosing?: boolean;
 }
 
-export interface Match {
+/** A row, and the record that it is or may be. */
+export interface Offer {
   planned: PlannedRow;
-  stored: StoredMove;
-  /** False once the user has said that they are different payments. */
-  isAccepted: boolean;
+  match: Match<Paid>;
+  /** `open` is a doubt that the user has not answered. It waits in the list to check. */
+  verdict: 'same' | 'separate' | 'open';
+  /** The other record is the far end of a transfer. */
+  isTransfer: boolean;
 }
 
-export interface MoneyPlan {
+export interface MoneyPlan extends PricedRows {
+  /** The rows that add a transaction. */
   fresh: PlannedRow[];
-  matches: Match[];
-  /** Offered, whether or not the user has refused them. */
-  transfers: TransferOffer[];
+  offers: Offer[];
+  /** Rows that the user deleted after an earlier file, whether or not they are wanted now. */
+  deleted: PlannedRow[];
   duplicates: number;
-  /** Rows in another currency than their account's. */
-  converted: number;
-  skipped: Skipped[];
+  closings: PlannedClosing[];
+  overlaps: StatedOverlap[];
+  unclaimed: Unclaimed[];
+  /** The days for which the file is a bank's whole list. */
+  stretches: Stretch[];
+  /** What each row that is not here yet would write. */
+  inputs: Map<PlannedRow, NewTransaction>;
   filing: Filing;
-  /** Accounts whose stated balance already holds some of the new rows. */
-  statedBalances: { name: string; day: Day }[];
+  accountNames: Map<string, string>;
 }
 
-const MARKS = { decimal: '.', group: ',' } as const;
-
-export function exactMinor(amount: string, currency: Currency): Minor | 'decimals' | 'badAmount' {
-  const parsed = parseAmount(amount, currency, MARKS, { allowNegative: true });
-  if (parsed.ok) {
-    return parsed.value;
-  }
-  return /decimals/i.test(parsed.problem.code) ? 'decimals' : 'badAmount';
+interface Importing extends RowChoices {
+  reading: MoneyReading;
+  targets: Target[];
+  filing: Filing;
+  /** Null for a preview. */
+  importId: string | null;
 }
 
-/** Makes one row of the two sides of each transfer: by their amount, or else across currencies. */
-function joinMarkedSides(rows: PlannedRow[]): PlannedRow[] {
-  const sides = rows.filter(({ row }) => row.transferWith);
-  const joined = new Set<PlannedRow>();
-  for (const byAmount of [true, false]) {
-    const keyOf = ({ row, day, amount, currency }: PlannedRow): string => {
-      const ends = amount < 0 ? [row.account, row.transferWith] : [row.transferWith, row.account];
-      return `${ends.join('\n')} ${day} ${byAmount ? Math.abs(amount) + currency : ''}`;
-    };
-    const arrivals = new Map<string, PlannedRow[]>();
-    for (const side of sides.filter((found) => found.amount > 0 && !joined.has(found)).reverse()) {
-      addToGroup(arrivals, keyOf(side), side);
+function offersOf(matches: Match<Paid>[], rows: PlannedRow[], choices: RowChoices): Offer[] {
+  const rowsById = byId(matches.length > 0 ? rows : []);
+  const [separate, same] = [new Set(choices.separate), new Set(choices.same)];
+  const offers = matches.flatMap((match): Offer[] => {
+    const { newcomer, other, isSure } = match;
+    const planned = rowsById.get(newcomer.id);
+    if (!planned) {
+      return [];
     }
-    for (const side of sides.filter(({ amount, arrival }) => amount < 0 && !arrival)) {
-      const arrival = arrivals.get(keyOf(side))?.pop();
-      if (
-        arrival &&
-        arrival.accountId !== side.accountId &&
-        (byAmount || arrival.currency !== side.currency)
-      ) {
-        side.arrival = arrival;
-        joined.add(arrival);
-      }
+    const isSame = isSure || same.has(planned.index);
+    const verdict = separate.has(planned.index) ? 'separate' : isSame ? 'same' : 'open';
+    const isTransfer =
+      other.type !== 'transfer' && newcomer.accountAmount < 0 !== other.accountAmount < 0;
+    for (const end of isTransfer ? [planned, rowsById.get(other.id) ?? planned] : []) {
+      end.isJoined = verdict === 'same';
     }
-  }
-  return rows.filter((row) => !joined.has(row));
+    return [{ planned, match, verdict, isTransfer }];
+  });
+  return offers.sort((first, second) => first.planned.index - second.planned.index);
 }
 
-/** Works out what an import would write. `separate` lists the rows whose offer the user refused. */
-export async function planMoney(
-  db: Reader,
-  reading: MoneyReading,
-  { targets, separate }: { targets: Target[]; separate: number[] },
-  pace: Pace,
-): Promise<MoneyPlan> {
-  const [accountList, filing] = await Promise.all([listAccounts(db), openFiling(db, reading)]);
-  const accounts = byId(accountList);
-  const places = new Map(
-    targets.map(({ label, accountId, currency }, at) => [
+/** Works out what an import would write. */
+export async function planMoney(db: Reader, importing: Importing, pace: Pace): Promise<MoneyPlan> {
+  const { reading, targets, filing, importId } = importing;
+  const accounts = await listAccounts(db);
+  const places = new Map<string, Place>(
+    targets.map(({ label, accountId, name, currency }, at) => [
       label,
-      accounts.get(accountId ?? '') ?? { id: `new.${at}`, currency },
+      accounts.find(({ id }) => id === accountId) ?? { id: `new.${at}`, name, currency },
     ]),
   );
-  const currencies = new Set([...places.values()].map(({ currency }) => currency));
-  reading.rows.forEach(({ currency }) => currency && currencies.add(currency));
-  const rates = await loadRates(db, currencies);
+  const everyPlace = byId([...accounts, ...places.values()]);
+  const usedPlaces = [...byId([...places.values()]).values()];
+  const priced = await priceRows(db, reading.rows, places, pace);
+  const ids = priced.rows.map(({ id }) => id);
+  const known = await knownRows(db, ids, daysOf(priced.rows, db.today));
+  const whole = joinMarkedSides(priced.rows.filter(({ id }) => known.get(id) !== 'here'));
+  const deleted = whole.filter(({ id }) => known.get(id) === 'deleted');
+  const revived = new Set(importing.revived);
+  const incoming = whole.filter(
+    ({ id, index }) => !known.has(id) || (known.get(id) === 'deleted' && revived.has(index)),
+  );
 
-  const moves: PlannedRow[] = [];
-  const skipped: Skipped[] = [];
-  const days = { from: reading.rows[0]?.day ?? db.today, to: reading.rows[0]?.day ?? db.today };
-  let converted = 0;
-  await eachPaced(reading.rows, pace, (row, index) => {
-    const { day, line, note } = row;
-    const place = places.get(row.account) ?? { id: '', currency: db.settings.baseCurrency };
-    const currency = row.currency ?? place.currency;
-    const amount = exactMinor(row.amount, currency);
-    let change = typeof amount === 'number' ? amount : 0;
-    if (change !== 0 && currency !== place.currency) {
-      const size = rates.convert(
-        { amount: minor(Math.abs(change)), currency },
-        place.currency,
-        day,
-      );
-      change = size ? Math.sign(change) * Math.max(1, size.amount) : 0;
-      converted += size ? 1 : 0;
+  const inputs = new Map<PlannedRow, NewTransaction>();
+  const newcomers: Paid[] = [];
+  await eachPaced(incoming, pace, (planned) => {
+    const { row, amount } = planned;
+    if (!row.transferWith && !row.isAdjustment && !row.parts) {
+      planned.category = filing.categoryOf(row.note, row.category, amount < 0);
     }
-    if (typeof amount !== 'number' || change === 0) {
-      const reason = typeof amount === 'number' ? 'noRate' : amount;
-      skipped.push({ line, reason, text: `${note} · ${row.amount} ${currency}` });
-      return;
-    }
-    days.from = earlierOf(day, days.from);
-    days.to = laterOf(day, days.to);
-    const key = `${day} ${fingerprint(`${row.amount} ${row.id ?? ''} ${note}`)}`;
-    moves.push({
-      index,
-      row,
-      accountId: place.id,
-      day,
-      amount: minor(amount),
-      currency,
-      change: minor(change),
-      key,
-    });
+    const input = transactionOf(planned, filing, importId);
+    inputs.set(planned, input);
+    newcomers.push(paymentOfRow(planned, input, db.now));
   });
 
-  const accountIds = [...places.values()].map(({ id }) => id);
-  const pairings = pairMoves(moves, await storedMoves(db, accountIds, days));
-  const refused = new Set(separate);
-  const fresh: PlannedRow[] = [];
-  const matches: Match[] = [];
-  const unmarked: PlannedRow[] = [];
+  const closings = await planClosings(db, reading, places, priced.rows);
+  const taken = importing.withoutClosing ? [] : closings;
+  const matches = await findMatches(db, newcomers, {
+    rowIds: new Set(ids),
+    currencyOf: (id) => everyPlace.get(id)?.currency,
+    statedDays: new Map(taken.map(({ place, day }) => [place.id, day])),
+  });
+  const offers = offersOf(matches, incoming, importing);
+  const matched = new Set(
+    offers
+      .filter(({ verdict, isTransfer }) => verdict === 'same' && !isTransfer)
+      .map(({ planned }) => planned),
+  );
+  const fresh = incoming.filter((planned) => !matched.has(planned));
   const isBanks = reading.format === 'bank' || reading.format === 'ofx';
-  const firstDays = new Map<string, Day>();
-  let duplicates = 0;
-  await eachPaced(moves, pace, (planned, at) => {
-    const { row, index, accountId, day } = planned;
-    const pairing = pairings[at];
-    if (pairing?.isSame) {
-      duplicates += 1;
-      return;
-    }
-    if (pairing) {
-      matches.push({ planned, stored: pairing.stored, isAccepted: !refused.has(index) });
-    }
-    if (!pairing || refused.has(index)) {
-      if (!row.transferWith && !row.isAdjustment && !row.parts) {
-        planned.category = filing.categoryOf(row.note, row.category, planned.amount < 0);
-      }
-      fresh.push(planned);
-      if (isBanks && !pairing && planned.currency === places.get(row.account)?.currency) {
-        unmarked.push(planned);
-      }
-      if (day <= (firstDays.get(accountId) ?? day)) {
-        firstDays.set(accountId, day);
-      }
-    }
+  const stretches = (isBanks ? usedPlaces : []).flatMap(({ id }) => {
+    const own = priced.rows.filter(({ accountId }) => accountId === id);
+    return own.length > 0 ? [{ accountId: id, ...daysOf(own, db.today) }] : [];
   });
-  const newNames = new Map(targets.map(({ name }, at) => [`new.${at}`, name]));
-  const transfers = await offerTransfers(db, unmarked, days, newNames);
-  for (const { planned, other } of transfers) {
-    planned.isJoined = !refused.has(planned.index);
-    if (typeof other.source !== 'string') {
-      other.source.isJoined = planned.isJoined;
-    }
-  }
-  const statedDays = await lastStatedDays(db);
-  const statedBalances = accountList.flatMap(({ id, name }) => {
-    const [day, firstDay] = [statedDays.get(id), firstDays.get(id)];
-    return day && firstDay && firstDay <= day ? [{ name, day }] : [];
-  });
+  const claimed = offers.filter(({ verdict }) => verdict !== 'separate');
+  // A bill that a row pays counts from now on, as a new row does.
+  const counted = claimed.filter(({ match }) => match.other.sightings[0]?.witness === 'due');
   return {
-    fresh: joinMarkedSides(fresh),
-    transfers,
-    matches,
-    duplicates,
-    converted,
-    skipped,
+    ...priced,
+    fresh,
+    offers,
+    deleted,
+    duplicates: [...known.values()].filter((state) => state !== 'deleted').length,
+    closings,
+    overlaps: await statedOverlaps(
+      db,
+      usedPlaces,
+      [...new Set(fresh.concat(counted.map(({ planned }) => planned)))],
+      taken,
+    ),
+    unclaimed: await findUnclaimed(
+      db,
+      stretches,
+      new Set(claimed.map(({ match }) => match.other.id)),
+    ),
+    stretches,
+    inputs,
     filing,
-    statedBalances,
+    accountNames: new Map([...everyPlace].map(([id, { name }]) => [id, name])),
   };
 }

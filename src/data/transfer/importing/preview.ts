@@ -1,4 +1,3 @@
-import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Store } from '@/data/engine/store/store';
 import type { NumberMarks } from '@/domain/decimal';
@@ -13,7 +12,8 @@ import type {
   Topic,
 } from '@/domain/importing/reading';
 
-import { type MoneyPlan, planMoney } from './money-plan';
+import { openFiling } from './filing';
+import { type MoneyPlan, planMoney, type RowChoices } from './money-plan';
 import { newHabits, newTasks, newWorkouts, type Novelty } from './other-areas';
 import { recallAnswers, suggestTargets, type Target } from './targets';
 
@@ -24,28 +24,27 @@ export interface Device {
 }
 
 /** What the user has said about a file. */
-export interface Choices {
+export interface Choices extends RowChoices {
   answers: Answers;
   /** Suggested unless given. */
   targets?: Target[];
-  /** The rows whose offered match is a different payment. */
-  separate: number[];
 }
 
-export const NO_CHOICES: Choices = { answers: {}, separate: [] };
+/** Another reading or another account gives other rows, and what was said of the old ones goes. */
+export const NO_ROW_CHOICES: RowChoices = { separate: [], same: [], revived: [], staying: [] };
+export const NO_CHOICES: Choices = { answers: {}, ...NO_ROW_CHOICES };
 
 /** A file as it will be imported. */
-export interface Prepared {
+export interface Prepared extends RowChoices {
   fileName: string;
   reading: Reading;
   targets: Target[];
-  separate: number[];
   /** Questions that the user has answered neither now nor for an earlier file. */
   open: Topic[];
 }
 
 export type Plan =
-  | ({ area: 'money'; storedNotes: Map<string, string | null> } & MoneyPlan)
+  | ({ area: 'money' } & MoneyPlan)
   | ({ area: 'workouts' } & Novelty<ReadWorkout>)
   | ({ area: 'habits' } & Novelty<ReadHabit>)
   | ({ area: 'tasks' } & Novelty<ReadTask>);
@@ -85,7 +84,7 @@ export async function prepareImport(
     targets = await targetsFor(reading);
   }
   const open = reading.questions.map(({ topic }) => topic).filter((topic) => !(topic in answers));
-  return { fileName: file.name, reading, targets, separate: choices.separate, open };
+  return { ...choices, fileName: file.name, reading, targets, open };
 }
 
 /** What importing would add, without writing anything. */
@@ -99,16 +98,13 @@ export async function planImport(db: Reader, prepared: Prepared, pace: Pace): Pr
     case 'tasks':
       return { area: 'tasks', ...(await newTasks(db, reading.tasks)) };
     case 'money': {
-      const plan = await planMoney(db, reading, prepared, pace);
-      const notes = await db.all<{ id: string; note: string | null }>(
-        `select id, note from transactions where id ${IN_LIST}`,
-        [JSON.stringify(plan.matches.map(({ stored }) => stored.id))],
-      );
-      return {
-        area: 'money',
-        ...plan,
-        storedNotes: new Map(notes.map(({ id, note }) => [id, note])),
+      const importing = {
+        ...prepared,
+        reading,
+        filing: await openFiling(db, reading),
+        importId: null,
       };
+      return { area: 'money', ...(await planMoney(db, importing, pace)) };
     }
   }
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { anyId, day } from '@/data/engine/schema/columns';
-import { json, listOf, number, oneOf, table, text } from '@/data/engine/schema/table';
+import { json, listOf, number, oneOf, optional, table, text } from '@/data/engine/schema/table';
 import { answersSchema, FORMATS } from '@/domain/importing/reading';
 import { idRule, integerRule, MAX_TITLE_LENGTH, textRule } from '@/domain/validation';
 
@@ -18,9 +18,13 @@ export const importTables = {
     answers: json(answersSchema),
     /** The accounts and categories that it made. */
     madeIds: listOf(anyId),
-    /** The entries that it recognised in the file, each with the side of it that was. */
+    /** The stated balances that its file closes with. */
+    closingIds: optional(listOf(anyId)),
+    /** Each guessed entry that its statement lacked, with the accounts that it went from and to. */
+    moved: optional(json(v.array(v.tuple([idRule, idRule, idRule])))),
+    /** From version 1: the entries that it recognised, each with the side of it that was. */
     matches: json(v.array(v.tuple([idRule, v.picklist([0, 1])]))),
-    /** Each transfer that it made of two banks' rows, with the rows that left and arrived. */
+    /** From version 1: each transfer that it made, with the rows that left and arrived. */
     transfers: json(v.array(v.tuple([idRule, idRule, idRule]))),
   }),
 };

@@ -83,7 +83,9 @@ test.each([0, 1])(
     expect(await ledger(app)).toEqual(joined);
     expect(await balances(app)).toEqual(['Main -12000', 'Savings 12000']);
     for (const [name, rows] of files) {
-      expect((await bring(app, name, rows)).count).toBe(0);
+      const again = await bring(app, name, rows);
+      expect(again.count).toBe(0);
+      await app.act(undoImport, again.id);
     }
     await app.act(undoImport, records[at].id);
     expect(await ledger(app)).toEqual(

@@ -1,4 +1,4 @@
-import { daysBetween } from '../../calendar/days';
+import { type Day, daysBetween, toEpochDay } from '../../calendar/days';
 import { seedCategoryId } from '../categories';
 import { exponentOf } from '../currency';
 import type { Payees } from './payees';
@@ -17,7 +17,11 @@ export interface Knowledge {
   wordsOf: (note: string | null) => string[];
   /** Whether one file holds both rows. */
   shareFile: (firstId: string, secondId: string) => boolean;
-  /** Whether the user types these words with this amount day after day. */
+  /** The days between a repeat's occurrences. */
+  periodOf: (repeatId: string | null) => number;
+  /** The day of an account's latest stated balance. */
+  statedOn: (accountId: string) => Day | undefined;
+  /** Whether the user types these words with this amount again and again. */
   isRoutine: (side: Side) => boolean;
 }
 
@@ -26,6 +30,8 @@ export const POSTING_DAYS = 5;
 
 const SURE_POINTS = 4;
 const DOUBT_POINTS = 2;
+/** Above all the rest, so that an entry is matched with one copy of a row and not with each. */
+const COPY_POINTS = 20;
 const KINSHIP_POINTS = { named: 4, learned: 3, filed: 2, unknown: 0, unlike: -2 };
 type Kinship = keyof typeof KINSHIP_POINTS;
 
@@ -35,7 +41,8 @@ const TELLING_CATEGORIES = new Set<string | null>([
   seedCategoryId('salary'),
   seedCategoryId('housing'),
 ]);
-const TIPPED_CATEGORIES = new Set<string | null>([
+const TIPPED_CATEGORIES = new Set([
+  null,
   seedCategoryId('food'),
   seedCategoryId('fun'),
   seedCategoryId('transport'),
@@ -151,6 +158,10 @@ function weighBill(bill: Side, other: Side, known: Knowledge): Weight | null {
   const isLoose = !isExact && KINSHIP_POINTS[kinship] < KINSHIP_POINTS.learned;
   const late = other.epochDay - bill.epochDay;
   const isWaiting = bill.payment.sightings.every(({ witness }) => witness === 'due');
+  const reach = known.periodOf(bill.bill?.repeatId ?? null) / 2;
+  if (late < -reach || (late > reach && !isWaiting)) {
+    return null;
+  }
   const isKin = KINSHIP_POINTS[kinship] >= KINSHIP_POINTS.learned;
   const grace = isKin ? (isWaiting && late > 0 ? Infinity : 7) : 4;
   const daysOff = Math.max(0, Math.abs(late) - grace);
@@ -196,14 +207,23 @@ function weighCopies(first: Side, second: Side, known: Knowledge): Weight | null
   }
   const [words, otherWords] = [known.wordsOf(one.note), known.wordsOf(other.note)];
   const isAlike = shareWord(words, otherWords) || words.length + otherWords.length === 0;
-  // It outranks the rest, so that an entry is matched with one copy and not with each.
-  return { points: isAlike ? 20 + Number(one.note === other.note) : DOUBT_POINTS, isSure: isAlike };
+  return {
+    points: isAlike ? COPY_POINTS + Number(one.note === other.note) : DOUBT_POINTS,
+    isSure: isAlike,
+  };
 }
 
 /** Equal amounts are common, so one of a transfer's two rows must be worded as one. */
-function weighTransferEnds(first: Side, second: Side): Weight | null {
+function weighTransferEnds(first: Side, second: Side, known: Knowledge): Weight | null {
   const ends = [first, second];
+  // A transfer has one date, and moving a row across a stated balance would change that balance.
+  const keepsBalance = ({ accountId, epochDay }: Side): boolean => {
+    const statedOn = known.statedOn(accountId);
+    const earliest = Math.min(first.epochDay, second.epochDay);
+    return !statedOn || toEpochDay(statedOn) < earliest || toEpochDay(statedOn) >= epochDay;
+  };
   const isFit =
+    ends.every(keepsBalance) &&
     first.prices[0]?.currency === second.prices[0]?.currency &&
     ends.every(({ prices, payment }) => prices.length === 1 && !payment.splits) &&
     ends.every(({ payment }) => payment.type !== 'transfer') &&
@@ -224,7 +244,11 @@ function farEndsAgree(first: Side, second: Side): boolean {
 /** Null where the two are different payments. The order of the two makes no difference. */
 export function weigh(first: Side, second: Side, known: Knowledge): Weight | null {
   if (first.isOut !== second.isOut) {
-    return weighTransferEnds(first, second);
+    return weighTransferEnds(first, second, known);
+  }
+  // Two devices have each matched the same row of a file.
+  if (first.bank && first.bank.id === second.bank?.id) {
+    return { points: COPY_POINTS + 2, isSure: !(first.typed && second.typed) };
   }
   if (!farEndsAgree(first, second)) {
     return null;
@@ -241,9 +265,10 @@ export function weigh(first: Side, second: Side, known: Knowledge): Weight | nul
     return null;
   }
   const [banked, unbanked] = first.bank ? [first, second] : [second, first];
-  if (banked.bank && !banked.bill && (!unbanked.bill || unbanked.typed)) {
-    return weighTypedAndBank(unbanked, banked, known);
-  }
   const [bill, other] = first.bill ? [first, second] : [second, first];
-  return weighBill(bill, other, known);
+  // A payment that was both typed and billed can be recognised as either.
+  const isTypedAndBank = banked.bank && !banked.bill && unbanked.typed;
+  const asTyped = isTypedAndBank ? weighTypedAndBank(unbanked, banked, known) : null;
+  const asBill = bill.bill ? weighBill(bill, other, known) : null;
+  return asBill?.isSure ? asBill : (asTyped ?? asBill);
 }

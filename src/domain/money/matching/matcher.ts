@@ -16,20 +16,19 @@ export interface Match<Paid extends Payment = Payment> {
 }
 
 /** What the user and earlier matches have settled. Pairs are sightings' ids, by `pairKey`. */
-export interface Precedents {
+export interface Precedents extends Pick<Knowledge, 'shareFile' | 'periodOf' | 'statedOn'> {
   namings: Naming[];
   apart: Set<string>;
   /** Pairs that wait in the list to check, which only the user's answer joins. */
   asked: Set<string>;
-  shareFile: Knowledge['shareFile'];
 }
 
 interface Weighed<Paid extends Payment> extends Weight {
   sides: Candidate<Paid>;
 }
 
-/** Twice is a coincidence worth asking about; on this many days it is the usual fare. */
-const ROUTINE_DAYS = 2;
+/** Twice is worth asking about. With this many others like it, it is the usual fare. */
+const ROUTINE_TWINS = 2;
 
 function hasPair(pairs: Set<string>, first: Sighting[], second: Sighting[]): boolean {
   return (
@@ -61,25 +60,25 @@ function namingsAmong(candidates: Candidate[], wordsOf: Knowledge['wordsOf']): N
     .flat();
 }
 
-function knowledgeOf(candidates: Candidate[], { namings, shareFile }: Precedents): Knowledge {
+function knowledgeOf(candidates: Candidate[], { namings, ...precedents }: Precedents): Knowledge {
   const wordsOf = cached(tellingWords);
   const twins = new Map<Payment, Side[]>();
   for (const [first, second] of candidates) {
-    if (first.typed && second.typed && first.typed.day !== second.typed.day) {
+    if (first.typed && second.typed) {
       addToGroup(twins, first.payment, second);
       addToGroup(twins, second.payment, first);
     }
   }
   return {
+    ...precedents,
     wordsOf,
-    shareFile,
     payees: learnPayees([...namings, ...namingsAmong(candidates, wordsOf)]),
     isRoutine({ payment }) {
       const words = wordsOf(payment.note).join();
       const alike = twins
         .get(payment)
         ?.filter((twin) => wordsOf(twin.payment.note).join() === words);
-      return new Set(alike?.map(({ typed }) => typed?.day)).size >= ROUTINE_DAYS;
+      return new Set(alike?.map((twin) => twin.payment)).size >= ROUTINE_TWINS;
     },
   };
 }
@@ -97,13 +96,26 @@ function byStrength(first: Weighed<Payment>, second: Weighed<Payment>): number {
   );
 }
 
-/** The parts that a source can play in a payment. Each is played once. */
-const ROLES: ((sightings: Sighting[]) => unknown)[] = [
-  (sightings) => sightings.some(isTyped),
-  (sightings) => sightings.some(isBill),
-  (sightings) => bankRowOf(sightings, true),
-  (sightings) => bankRowOf(sightings, false),
-];
+/** A payment has one bill, and one bank's row for each of its legs. */
+function haveRoom(first: Sighting[], second: Sighting[]): boolean {
+  const fit = (one?: Sighting, other?: Sighting): boolean => !one || !other || one.id === other.id;
+  return (
+    fit(first.find(isBill), second.find(isBill)) &&
+    [true, false].every((isOut) => {
+      const [one, other] = [bankRowOf(first, isOut), bankRowOf(second, isOut)];
+      const areCopies =
+        one?.accountId === other?.accountId &&
+        one?.day === other?.day &&
+        one?.accountAmount === other?.accountAmount;
+      return fit(one, other) || areCopies;
+    })
+  );
+}
+
+/** Whether a pair that was in doubt can still be one, after the matches made since. */
+export function mayBeOne(first: Payment, second: Payment): boolean {
+  return first.id !== second.id && haveRoom(first.sightings, second.sightings);
+}
 
 /**
  * Decides which candidates are one payment and which the user should be asked about. Sure matches
@@ -133,10 +145,14 @@ export function decideMatches<Paid extends Payment>(
     );
     const isCopy = sides.every(({ bank }) => bank) && sides[0].isOut === sides[1].isOut;
     const isTwin = sides.every(({ typed }) => typed);
-    const roles = isCopy ? ROLES.slice(0, 2) : ROLES.slice(isTwin ? 1 : 0);
+    const bothHave = (find: (sightings: Sighting[]) => unknown): boolean =>
+      Boolean(find(first) && find(second));
     const isTaken =
-      roles.some((plays) => plays(first) && plays(second)) ||
-      (isCopy && (copied.has(newcomer) || copied.has(other)));
+      !haveRoom(first, second) ||
+      (!isTwin && bothHave((told) => told.find(isTyped))) ||
+      (isCopy
+        ? copied.has(newcomer) || copied.has(other)
+        : [true, false].some((isOut) => bothHave((told) => bankRowOf(told, isOut))));
     if (one.includes(other) || isTaken || hasPair(precedents.apart, first, second)) {
       continue;
     }

@@ -26,6 +26,7 @@ export interface Sighting extends Figures {
   id: string;
   witness: Witness;
   createdAt: number;
+  repeatId: string | null;
 }
 
 /** A transaction as it stands, with every source that has told of it. */

@@ -2,12 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { budgetMonth } from '@/data/areas/money/budgets/month';
+import { countDoubts } from '@/data/areas/money/matching/doubts';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
+import { Column } from '@/ui/content/stack';
 import { EmptyState } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { ImportLink } from '../../shared/import-link';
 import { BudgetSummary } from '../budgets/summary-card';
+import { DoubtsNotice } from '../matching/doubts-notice';
 import { TransactionList } from './transaction-list';
 import { usePage } from './use-page';
 import { useSelection } from './use-selection';
@@ -17,7 +21,17 @@ export function TransactionsSection(): ReactNode {
   const paging = usePage({});
   const selection = useSelection();
   const month = useLive(budgetMonth);
-  const header = month && month.budgets.length > 0 && <BudgetSummary month={month} />;
+  const doubts = useLive(countDoubts) ?? 0;
+  const summary = month && month.budgets.length > 0 && <BudgetSummary month={month} />;
+  const header =
+    doubts === 0 ? (
+      summary
+    ) : (
+      <Column gap={space.md}>
+        <DoubtsNotice count={doubts} />
+        {summary}
+      </Column>
+    );
   const empty = (
     <EmptyState
       icon="receipt"

@@ -1,0 +1,1 @@
+export { ToCheckScreen as default } from '@/features/money/matching/to-check-screen';

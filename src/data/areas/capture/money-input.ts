@@ -1,0 +1,30 @@
+import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
+import type { MoneyEntry } from '@/domain/capture/entries';
+import type { NumberMarks } from '@/domain/decimal';
+import { parseAmount } from '@/domain/money/amount';
+import { refuseField, unlessRefused } from '@/domain/refusal';
+
+/** What a money entry saves, or a refusal at the field that is missing or unreadable. */
+export function requireMoneyInput(entry: MoneyEntry, marks: NumberMarks): TransactionInput {
+  const currency = entry.currency ?? refuseField('currency', { code: 'required' });
+  const amount = parseAmount(entry.amount, currency, marks);
+  const { kind, accountId, guess, toAccountId, categoryId, day, note } = entry;
+  return {
+    type: kind,
+    amount: amount.ok ? amount.value : refuseField('amount', amount.problem),
+    currency,
+    accountId: accountId ?? guess?.accountId ?? '',
+    accountGuessed: accountId === null,
+    toAccountId,
+    categoryId,
+    day,
+    note,
+  };
+}
+
+/** Null while the entry cannot be saved, and for one that is only planned. */
+export function moneyInputOf(entry: MoneyEntry, marks: NumberMarks): TransactionInput | null {
+  return entry.repeat || entry.isAwaited
+    ? null
+    : unlessRefused(() => requireMoneyInput(entry, marks));
+}

@@ -1,0 +1,96 @@
+import { IN_LIST } from '@/data/engine/database/lists';
+import type { Reader } from '@/data/engine/store/reader';
+import type { Day } from '@/domain/calendar/days';
+import { type Candidate, findCandidates } from '@/domain/money/matching/candidates';
+import { decideMatches, type Match, type Precedents } from '@/domain/money/matching/matcher';
+import type { Naming } from '@/domain/money/matching/payees';
+import { type CurrencyOf, pairKey } from '@/domain/money/matching/payment';
+
+import { lastStatedDays } from '../stated/queries';
+import { billsAround, repeatPeriods } from './bills';
+import { accountCurrencies, daysOf, type Paid, paymentsAround } from './payments';
+import { importsByRow } from './statements';
+
+const NAMINGS_REMEMBERED = 300;
+
+/** What a file that is not saved yet adds to what is stored. */
+export interface Unsaved {
+  rowIds: Set<string>;
+  currencyOf: CurrencyOf;
+  /** By account, the day of its closing balance. */
+  statedDays: Map<string, Day>;
+}
+
+function recentNamings(db: Reader): Promise<Naming[]> {
+  return db.many<Naming>(
+    ['bankNote', 'note', 'categoryId'],
+    `select value ->> 'note' as bank_note, note, category_id
+    from (select note, category_id, sightings from transactions indexed by transactions_by_matched
+      where deleted_at is null and sightings is not null
+      order by day desc limit ${NAMINGS_REMEMBERED}), json_each(sightings)
+    where value ->> 'witness' = 'bank'`,
+  );
+}
+
+/** Reads only what these candidates can need, since most saves need none of it. */
+async function precedentsFor(
+  db: Reader,
+  candidates: Candidate<Paid>[],
+  unsaved: Unsaved | undefined,
+): Promise<Precedents> {
+  const payments = [...new Set(candidates.flat().map(({ payment }) => payment))];
+  const sightings = payments.flatMap((payment) => payment.sightings);
+  const banked = candidates.filter((sides) => sides.every(({ bank }) => bank));
+  const hasCopies = banked.some(([first, second]) => first.isOut === second.isOut);
+  const hasNames = candidates.some(([first, second]) => !first.bank !== !second.bank);
+  const [pairs, namings, imports, statedDays, periodOf] = await Promise.all([
+    db.rows('payment_pairs', {
+      where: `first_id ${IN_LIST}`,
+      args: [JSON.stringify(sightings.map(({ id }) => id))],
+    }),
+    hasNames ? recentNamings(db) : [],
+    hasCopies ? importsByRow(db, daysOf(sightings, db.today)) : null,
+    banked.length > 0 ? lastStatedDays(db) : null,
+    repeatPeriods(db, sightings),
+  ]);
+  const keysOf = (state: string): Set<string> =>
+    new Set(
+      pairs
+        .filter((pair) => pair.state === state)
+        .map((pair) => pairKey(pair.firstId, pair.secondId)),
+    );
+  return {
+    namings,
+    apart: keysOf('apart'),
+    asked: keysOf('doubt'),
+    periodOf,
+    shareFile: (first, second) =>
+      (unsaved?.rowIds.has(first) === true && unsaved.rowIds.has(second)) ||
+      (imports?.get(first) ?? []).some((id) => imports?.get(second)?.includes(id)),
+    statedOn: (accountId) =>
+      [statedDays?.get(accountId), unsaved?.statedDays.get(accountId)]
+        .filter(Boolean)
+        .sort()
+        .at(-1),
+  };
+}
+
+/** What these payments have in common with stored ones, waiting bills and each other. Writes nothing. */
+export async function findMatches(
+  db: Reader,
+  newcomers: Paid[],
+  unsaved?: Unsaved,
+): Promise<Match<Paid>[]> {
+  if (newcomers.length === 0) {
+    return [];
+  }
+  const [stored, bills, currencyOf] = await Promise.all([
+    paymentsAround(db, newcomers),
+    billsAround(db, newcomers),
+    unsaved?.currencyOf ?? accountCurrencies(db),
+  ]);
+  const candidates = findCandidates(newcomers, stored.concat(bills), currencyOf);
+  return candidates.length === 0
+    ? []
+    : decideMatches(candidates, await precedentsFor(db, candidates, unsaved));
+}

@@ -1,0 +1,136 @@
+import { IN_LIST } from '@/data/engine/database/lists';
+import type { Fields } from '@/data/engine/schema/codec';
+import type { NewValues, Row } from '@/data/engine/schema/rows';
+import type { Reader } from '@/data/engine/store/reader';
+import { addDays, type DayRange, earlierOf, laterOf } from '@/domain/calendar/days';
+import { AMOUNT_SPREAD, MATCH_DAYS, OVERDUE_DAYS } from '@/domain/money/matching/candidates';
+import type { CurrencyOf, Payment, Witness } from '@/domain/money/matching/payment';
+import type { SqlValue } from '@/platform/database/sql-connection';
+
+import { type Told, TOLD_KEYS } from '../sighting-columns';
+
+/** A transaction, a row of a file or a waiting bill, as the matcher takes it. */
+export type Paid = Payment<Told> & Omit<Told, 'witness'>;
+
+type Telling = NewValues<'transactions'> & Pick<Row<'transactions'>, 'id' | 'createdAt'>;
+
+const FLAGS = ['accountGuessed', 'followsRepeat'] as const;
+const LISTS = ['splits', 'typedAmounts', 'sightings'] as const;
+const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
+
+function witnessOf({ source, repeatId }: Telling): Witness {
+  if (source === 'import') {
+    return 'bank';
+  }
+  return repeatId ? 'repeat' : 'user';
+}
+
+/** A transaction that no other source has told of is its own only sighting. */
+export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
+  const told: Fields = {};
+  for (const key of TOLD_KEYS) {
+    told[key] = (row as Fields)[key] ?? null;
+  }
+  told.witness = witness;
+  for (const key of FLAGS) {
+    told[key] = Boolean(told[key]);
+  }
+  return { ...(told as Told), sightings: row.sightings ?? [told as Told] };
+}
+
+export async function paymentsWhere(db: Reader, where: string, args: SqlValue[]): Promise<Paid[]> {
+  const rows = await db.many<Fields>(
+    STORED_KEYS,
+    `select * from transactions where deleted_at is null and type != 'adjustment' and ${where}`,
+    args,
+  );
+  return rows.map((row) => {
+    for (const key of LISTS) {
+      row[key] = row[key] ? JSON.parse(String(row[key])) : null;
+    }
+    return paymentOf(row as Telling);
+  });
+}
+
+export function paymentsWithIds(db: Reader, ids: string[]): Promise<Paid[]> {
+  return paymentsWhere(db, `id ${IN_LIST}`, [JSON.stringify(ids)]);
+}
+
+/** The living payments that have any of these as a sighting. `near` is where most of them are. */
+export async function paymentsHolding(db: Reader, ids: string[], near: DayRange): Promise<Paid[]> {
+  const holds = `sightings is not null
+    and exists (select 1 from json_each(sightings) where value ->> 'id' ${IN_LIST})`;
+  const days = [addDays(near.from, -OVERDUE_DAYS), addDays(near.to, OVERDUE_DAYS)];
+  const search = (where: string, wanted: string[]): Promise<Paid[]> =>
+    wanted.length === 0
+      ? Promise.resolve([])
+      : paymentsWhere(db, `${where} and ${holds}`, [...days, JSON.stringify(wanted)]);
+  const close = await search('day between ? and ?', ids);
+  const found = new Set(close.flatMap(({ sightings }) => sightings.map(({ id }) => id)));
+  const missing = ids.filter((id) => !found.has(id));
+  return close.concat(await search('day not between ? and ?', missing));
+}
+
+export function daysOf(payments: Pick<Paid, 'day'>[], first: DayRange['from']): DayRange {
+  const range = { from: payments[0]?.day ?? first, to: payments[0]?.day ?? first };
+  for (const { day } of payments) {
+    range.from = earlierOf(day, range.from);
+    range.to = laterOf(day, range.to);
+  }
+  return range;
+}
+
+const SIZES = ['amount', 'abs(account_amount)', 'to_amount'];
+
+function sizesOf({ amount, accountAmount, toAmount }: Paid): number[] {
+  return [amount, Math.abs(accountAmount), toAmount ?? amount];
+}
+
+export function sizeRangeOf(payments: Paid[]): { least: number; most: number } {
+  const range = { least: Infinity, most: 0 };
+  for (const size of payments.flatMap(sizesOf)) {
+    range.least = Math.min(size, range.least);
+    range.most = Math.max(size, range.most);
+  }
+  return range;
+}
+
+/** Two records of one kind are the same payment only if their amounts are equal. */
+const OTHER_KINDS: Partial<Record<Witness, string>> = {
+  user: "(source = 'import' or repeat_id is not null or sightings is not null)",
+  bank: "(source != 'import' or sightings is not null)",
+};
+
+/** The stored payments that are near enough to any of these, in day and amount, to be weighed. */
+export async function paymentsAround(db: Reader, newcomers: Paid[]): Promise<Paid[]> {
+  const { from, to } = daysOf(newcomers, db.today);
+  const witnesses = new Set<Witness>();
+  const sizes = new Set<number>();
+  for (const newcomer of newcomers) {
+    newcomer.sightings.forEach(({ witness }) => witnesses.add(witness));
+    sizesOf(newcomer).forEach((size) => sizes.add(size));
+  }
+  const [only = 'due'] = witnesses.size === 1 ? witnesses : [];
+  const { least, most } = sizeRangeOf(newcomers);
+  const anySize = (test: string): string => SIZES.map((size) => `${size} ${test}`).join(' or ');
+  const equal = JSON.stringify([...sizes]);
+  const stored = await paymentsWhere(
+    db,
+    `day between ? and ?
+      and (${anySize(IN_LIST)} or ${OTHER_KINDS[only] ?? 'true'} and (${anySize('between ? and ?')}))`,
+    [
+      addDays(from, -MATCH_DAYS),
+      addDays(to, witnesses.has('due') ? OVERDUE_DAYS : MATCH_DAYS),
+      ...SIZES.map(() => equal),
+      ...SIZES.flatMap(() => [least / AMOUNT_SPREAD.bill, most * AMOUNT_SPREAD.bill]),
+    ],
+  );
+  const own = new Set(stored.length > 0 ? newcomers.map(({ id }) => id) : []);
+  return stored.filter(({ id }) => !own.has(id));
+}
+
+export async function accountCurrencies(db: Reader): Promise<CurrencyOf> {
+  const rows = await db.all<{ id: string; currency: string }>('select id, currency from accounts');
+  const currencies = new Map(rows.map(({ id, currency }) => [id, currency]));
+  return (accountId) => currencies.get(accountId) || undefined;
+}

@@ -1,0 +1,121 @@
+import { revokeTodaysXp } from '@/data/areas/xp/events';
+import type { Row } from '@/data/engine/schema/rows';
+import { UNDONE, UNSYNCED, wasUndone } from '@/data/engine/schema/table';
+import type { Change, Written } from '@/data/engine/store/change';
+
+import { billsOfEditedRepeats, waitingBills } from './bills';
+import { findMatches } from './find';
+import { applyMatches, matchPayments } from './join';
+import { dropDoubts } from './pairs';
+import { accountCurrencies, paymentOf, paymentsWhere } from './payments';
+import { regroup } from './regroup';
+
+type Transaction = Row<'transactions'>;
+
+const WEIGHED = ['type', 'amount', 'currency', 'accountId', 'toAccountId', 'day', 'note'] as const;
+/** Longer than any chain of matches, which only a loop made by two devices would reach. */
+const MAX_CHAIN = 8;
+
+/** What matching itself wrote, or an Undo of it, is settled already. */
+function isRegrouped({ before, after }: Written<'transactions'>): boolean {
+  const count = (row: Transaction | null): number => row?.sightings?.length ?? 0;
+  return count(before) !== count(after) || (before?.mergedIntoId ?? null) !== after.mergedIntoId;
+}
+
+function isEdited({ before, after }: Written<'transactions'>): boolean {
+  return before?.deletedAt === null && WEIGHED.some((key) => before[key] !== after[key]);
+}
+
+/** A file's rows are matched by its preview, and restored rows keep the revision that they had. */
+function hasArrived(change: Change, { before, after }: Written<'transactions'>): boolean {
+  if (before && !wasUndone(before)) {
+    return before.deletedAt !== null;
+  }
+  return after.source !== 'import' && after.updatedAt >= change.now;
+}
+
+/** Matches whatever the action added, changed or brought back, whichever screen or repeat it came from. */
+export async function matchWritten(change: Change): Promise<void> {
+  const written = change.written('transactions');
+  const living = written.filter((one) => one.after.deletedAt === null && !isRegrouped(one));
+  const edited = living.filter(isEdited);
+  await dropDoubts(
+    change,
+    edited.map(({ after }) => after.id),
+  );
+  const arrived = living.filter((one) => hasArrived(change, one));
+  const bills = await billsOfEditedRepeats(change);
+  await matchPayments(
+    change,
+    [...arrived, ...edited].map(({ after }) => paymentOf(after)).concat(bills),
+  );
+
+  const deleted = written.filter(
+    ({ before, after }) =>
+      before?.deletedAt === null && after.deletedAt === change.now && !after.mergedIntoId,
+  );
+  const sources = deleted.flatMap(({ after }) => after.sightings?.map(({ id }) => id) ?? []);
+  if (sources.length > 0) {
+    await revokeTodaysXp(change, 'transaction', sources);
+  }
+}
+
+async function keeperOf(change: Change, absorbed: Transaction): Promise<Transaction | null> {
+  let row: Transaction | null = absorbed;
+  for (let steps = 0; row?.deletedAt && row.mergedIntoId && !wasUndone(row); steps += 1) {
+    row = steps < MAX_CHAIN ? await change.findEvenDeleted('transactions', row.mergedIntoId) : null;
+  }
+  return row;
+}
+
+/** Two devices can each add a source to one payment, and a merge keeps one list. The rest come back. */
+async function freeDroppedSightings(change: Change): Promise<void> {
+  const absorbed = await change.rows('transactions', {
+    where: `merged_into_id is not null and deleted_at > ${UNDONE} and type != ''
+      and (${UNSYNCED} or merged_into_id in (select id from transactions where ${UNSYNCED}))`,
+    withDeleted: true,
+  });
+  for (const row of absorbed) {
+    const keeper = await keeperOf(change, row);
+    const isHeld = keeper?.sightings?.some(({ id }) => id === row.id) === true;
+    if (!keeper || wasUndone(keeper) || (keeper.deletedAt === null && !isHeld)) {
+      change.patch('transactions', row, { deletedAt: null, mergedIntoId: null });
+    }
+  }
+}
+
+/** Each device's own records are matched already, so every new pair has one that is still unsent. */
+export async function matchMerged(change: Change): Promise<void> {
+  await freeDroppedSightings(change);
+  // A repeat that another device posted by itself may have written over the payment's figures.
+  const overwritten = await paymentsWhere(
+    change,
+    `${UNSYNCED} and follows_repeat and sightings is not null`,
+    [],
+  );
+  await regroup(change, overwritten, overwritten, await accountCurrencies(change));
+  await matchPayments(change, await paymentsWhere(change, UNSYNCED, []));
+  await matchPayments(change, await waitingBills(change));
+}
+
+/** An export agrees with itself, but may tell of payments that the device knows in another way. */
+export async function matchRestored(change: Change): Promise<void> {
+  const written = change.written('transactions').filter(({ after }) => after.deletedAt === null);
+  const all = await change.number('select count(*) from transactions where deleted_at is null');
+  if (all > written.length) {
+    await matchPayments(
+      change,
+      written.map(({ after }) => paymentOf(after)),
+    );
+  }
+}
+
+/** Version 1 matched little. Its doubles are only offered, so that an upgrade changes no figure. */
+export async function offerOldDoubles(change: Change): Promise<void> {
+  const entered = await paymentsWhere(change, "source != 'import'", []);
+  const matches = await findMatches(change, entered.concat(await waitingBills(change)));
+  await applyMatches(
+    change,
+    matches.map((match) => ({ ...match, isSure: false })),
+  );
+}

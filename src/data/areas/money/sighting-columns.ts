@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+
+import { amountIn, anyId, currency, day, instant, note } from '@/data/engine/schema/columns';
+import {
+  flag,
+  json,
+  listOf,
+  number,
+  oneOf,
+  optional,
+  partsOf,
+  type ValuesOf,
+} from '@/data/engine/schema/table';
+import { WITNESSES } from '@/domain/money/matching/payment';
+import { TRANSACTION_TYPES } from '@/domain/money/transactions';
+import { amountRule, idRule, signedAmountRule } from '@/domain/validation';
+
+const MAX_SIGHTINGS = 50;
+
+/** Its ids are no references: what a source once said is no reason to keep an account or a category. */
+const SIGHTING = {
+  id: anyId,
+  witness: oneOf(WITNESSES),
+  createdAt: instant,
+  type: oneOf(TRANSACTION_TYPES),
+  amount: amountIn('currency'),
+  currency,
+  accountId: anyId,
+  accountAmount: number(signedAmountRule),
+  accountGuessed: flag(),
+  toAccountId: optional(anyId),
+  toAmount: optional(number(amountRule)),
+  typedAmounts: optional(listOf(oneOf(['accountAmount', 'toAmount']))),
+  categoryId: optional(anyId),
+  splits: optional(json(v.array(v.object({ categoryId: idRule, amount: amountRule })))),
+  day,
+  note,
+  source: oneOf(['manual', 'voice', 'import', 'repeat']),
+  repeatId: optional(anyId),
+  followsRepeat: flag(),
+  refundOfId: optional(anyId),
+  importId: optional(anyId),
+};
+
+/** A transaction as one source told it. */
+export type Told = ValuesOf<typeof SIGHTING>;
+export const TOLD_KEYS = Object.keys(SIGHTING) as (keyof Told)[];
+
+export const MATCH_COLUMNS = {
+  /** What each source said, once more than one has told of the payment. */
+  sightings: optional(partsOf(SIGHTING, MAX_SIGHTINGS)),
+  /** On a deleted row: the transaction that it became a sighting of. Nobody deleted it. */
+  mergedIntoId: optional(anyId),
+};

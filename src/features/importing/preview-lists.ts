@@ -1,0 +1,46 @@
+import type { Offer } from '@/data/transfer/importing/money-plan';
+import type { PlannedRow } from '@/data/transfer/importing/money-rows';
+import type { Plan } from '@/data/transfer/importing/preview';
+import type { Unclaimed } from '@/data/transfer/importing/unclaimed';
+import type { Reading, Skipped, SkipReason } from '@/domain/importing/reading';
+
+/** The first that has rows is open, so that a doubt is asked in view. */
+export const TABS = [
+  'doubts',
+  'fresh',
+  'matches',
+  'transfers',
+  'moved',
+  'deleted',
+  'skipped',
+  'changed',
+] as const;
+export type Tab = (typeof TABS)[number];
+
+export interface Lists
+  extends
+    Record<'doubts' | 'matches' | 'transfers', Offer[]>,
+    Record<'skipped' | 'changed', Skipped[]> {
+  fresh: unknown[];
+  moved: Unclaimed[];
+  deleted: PlannedRow[];
+}
+
+/** These rows are imported, though not quite as they were. */
+const CHANGES: SkipReason[] = ['dueInNote', 'scheduleChanged', 'limitHabit'];
+
+export function listsOf(reading: Reading, plan: Plan): Lists {
+  const money = plan.area === 'money' ? plan : null;
+  const noted = reading.skipped.concat(money?.skipped ?? []);
+  const offers = money?.offers ?? [];
+  return {
+    doubts: offers.filter(({ match }) => !match.isSure),
+    fresh: plan.fresh,
+    matches: offers.filter(({ match, isTransfer }) => match.isSure && !isTransfer),
+    transfers: offers.filter(({ match, isTransfer }) => match.isSure && isTransfer),
+    moved: money?.unclaimed ?? [],
+    deleted: money?.deleted ?? [],
+    skipped: noted.filter(({ reason }) => !CHANGES.includes(reason)),
+    changed: noted.filter(({ reason }) => CHANGES.includes(reason)),
+  };
+}
