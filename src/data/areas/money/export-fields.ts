@@ -5,6 +5,7 @@ import { byId } from '@/domain/collections';
 import { budgetMonth } from './budgets/month';
 import { listGoals } from './goals/queries';
 import { listCategories } from './lists';
+import { upcomingRepeats } from './repeats/views';
 import { accountBalances } from './sums/balances';
 
 export async function moneyExportFields(db: Reader): Promise<ExportFields> {
@@ -12,6 +13,7 @@ export async function moneyExportFields(db: Reader): Promise<ExportFields> {
   const balances = byId(accounts);
   const budgets = byId((await budgetMonth(db)).budgets);
   const goals = byId(await listGoals(db));
+  const rules = byId((await upcomingRepeats(db)).rules);
   return {
     names: { accounts, categories: await listCategories(db) },
     computed: {
@@ -25,6 +27,13 @@ export async function moneyExportFields(db: Reader): Promise<ExportFields> {
           monthlyLimit: money(budget?.limit),
           currency: budget?.currency,
           spent: money(budget?.spent.amount),
+        };
+      },
+      repeats({ id }) {
+        const rule = rules.get(id);
+        return {
+          currentAmount: rule && { amount: rule.amount, currency: rule.currency },
+          nextOn: rule?.nextOn,
         };
       },
       goals: ({ id, currency }) => ({ saved: { amount: goals.get(id)?.saved ?? 0, currency } }),

@@ -62,6 +62,8 @@ interface ContentFormProps extends FormActions {
   hint?: string;
   /** What the user should know before saving. */
   notices?: ReactNode;
+  /** Longer notices, which scroll under the amount. */
+  children?: ReactNode;
   errors: FieldErrors;
 }
 
@@ -184,6 +186,7 @@ export function ContentForm(props: ContentFormProps): ReactNode {
         )}
         <View onLayout={({ nativeEvent }) => void (fieldsTop.current = nativeEvent.layout.y)}>
           <Column gap={space.xs}>
+            {props.children}
             {others.toAmount && (
               <AmountField
                 label={t('money.entry.received')}

@@ -101,7 +101,7 @@ async function occurrencesAt(db: Reader, slots: [Rule, Slot][]): Promise<Occurre
       plannedDay: exception?.plannedDay ?? null,
       confirmedOn: posted ? (exception?.confirmedOn ?? slot.scheduledOn) : null,
       state: stateOf(terms, exception, posting),
-      isAhead: posted?.source === 'repeat' && posted.day > db.today,
+      isAhead: posted?.source === 'repeat' && earlierOf(posted.day, slot.scheduledOn) > db.today,
     };
   });
   return occurrences.sort((first, second) => compareText(first.dueDay, second.dueDay));

@@ -22,13 +22,13 @@ export interface Upcoming {
   categories: Category[];
 }
 
+function closedIds(occurrences: Occurrence[]): Set<string> {
+  const closed = occurrences.filter(({ state, isAhead }) => state !== 'open' && !isAhead);
+  return new Set(closed.map(({ id }) => id));
+}
+
 /** The first day, from `from` on, whose occurrence is neither posted nor skipped. */
-function firstOpen(rule: Rule, occurrences: Occurrence[], from: Day): Day | null {
-  const closed = new Set(
-    occurrences
-      .filter((one) => one.rule.id === rule.id && one.state !== 'open' && !one.isAhead)
-      .map(({ id }) => id),
-  );
+function firstOpen(rule: Rule, closed: Set<string>, from: Day): Day | null {
   let slot = slotAfter(rule, addDays(from, -1));
   while (slot && closed.has(slot.id)) {
     slot = slotAfter(rule, slot.scheduledOn);
@@ -42,8 +42,8 @@ export async function nextScheduled(db: Reader, rule: Rule): Promise<Day | null>
     from,
     terms: { ...terms, endsOn: null },
   }));
-  const occurrences = await occurrencesOf(db, [rule], db.today);
-  return firstOpen({ ...rule, versions: unending as Rule['versions'] }, occurrences, db.today);
+  const closed = closedIds(await occurrencesOf(db, [rule], db.today));
+  return firstOpen({ ...rule, versions: unending as Rule['versions'] }, closed, db.today);
 }
 
 export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
@@ -54,9 +54,10 @@ export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
   ]);
   const running = all.filter(({ paused }) => !paused);
   const occurrences = await occurrencesOf(db, running, addDays(db.today, DAYS_AHEAD));
+  const closed = closedIds(occurrences);
   const rules = all.map((rule) => ({
     ...rule,
-    nextOn: rule.paused ? null : firstOpen(rule, occurrences, openFrom(rule, db.today)),
+    nextOn: rule.paused ? null : firstOpen(rule, closed, openFrom(rule, db.today)),
   }));
   const shown = occurrences.filter(
     ({ state, dueDay }) => state === 'open' || (state === 'skipped' && dueDay >= db.today),
