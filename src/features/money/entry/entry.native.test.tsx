@@ -1,25 +1,53 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createAccount } from '@/data/areas/money/ledger/accounts';
-import { addTransaction, editTransaction } from '@/data/areas/money/ledger/transactions';
+import { addTransactions, editTransaction } from '@/data/areas/money/ledger/transactions';
 import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { upcomingRepeats } from '@/data/areas/money/repeats/views';
 import { renderApp } from '@/testing/render-app';
 
-const SHOES = {
-  id: 'shoes',
+const BOUGHT = {
   type: 'expense',
   amount: 3500,
   accountId: 'account.cash.USD',
   categoryId: 'category.shopping',
-  note: 'Shoes',
 };
+const SPLITS = [
+  { categoryId: 'category.food', amount: 2800 },
+  { categoryId: 'category.health', amount: 700 },
+];
+const BANK = { name: 'Bank', kind: 'bank', currency: 'USD', openingBalance: 200_000 };
+const RENT = { note: 'Rent', amount: 78_000, schedule: { unit: 'month', interval: 1 } };
+
+async function fill(data) {
+  await data.act(createAccount, BANK, 'bank');
+  await data.act(addTransactions, [
+    { ...BOUGHT, id: 'shoes', note: 'Shoes', day: '2027-01-02' },
+    { ...BOUGHT, id: 'market', note: 'Market', splits: SPLITS },
+    { ...BOUGHT, id: 'coat', note: 'Coat' },
+    { ...BOUGHT, id: 'paris', note: 'Paris', currency: 'EUR', accountAmount: 3999 },
+  ]);
+  await data.act(createRepeat, { ...BOUGHT, ...RENT, postsItself: true, nextOn: '2027-01-01' });
+}
+
+let app;
+
+/** The app opens its database once, so the tests share one, and each has records of its own. */
+async function open(path) {
+  if (app) {
+    renderRouter('src/app', { initialUrl: path });
+  } else {
+    app = await renderApp(path, { fill });
+  }
+}
 
 const button = (name) => screen.findByRole('button', { name });
-const rows = (app) => app.read((db) => db.rows('transactions', { orderBy: 'created_at' }));
-const expectRows = (app, expected) =>
-  waitFor(async () => expect(await rows(app)).toMatchObject(expected));
+const noted = (note) =>
+  app.read((db) => db.rows('transactions', { where: 'note = ?', args: [note], orderBy: 'type' }));
+const expectNoted = (note, expected) =>
+  waitFor(async () => expect(await noted(note)).toMatchObject(expected));
 
 async function press(...names) {
   for (const name of names) {
@@ -33,14 +61,8 @@ function keyboard(change: 'Show' | 'Hide') {
   act(() => DeviceEventEmitter.emit(name, { endCoordinates, duration: 0, easing: 'keyboard' }));
 }
 
-function editing(entry) {
-  return renderApp('/transaction-form?id=shoes', {
-    fill: (app) => app.act(addTransaction, { ...SHOES, ...entry }),
-  });
-}
-
 test("with the phone's keyboard up, only the keypad makes way, and the first tap on Refund counts", async () => {
-  const app = await renderApp('/transaction-form');
+  await open('/transaction-form');
   await press('1', '2');
   const note = screen.getByLabelText('Note');
   fireEvent(note, 'focus');
@@ -48,82 +70,59 @@ test("with the phone's keyboard up, only the keypad makes way, and the first tap
   fireEvent.changeText(note, 'Returned');
   fireEvent(note, 'blur');
   expect(screen.queryByRole('button', { name: '7' })).toBeNull();
-  for (const name of ['Food', 'Account: Cash', 'Date: Today', 'Save']) {
+  for (const name of ['Shopping', 'Account: Cash', 'Date: Today', 'Save']) {
     expect(await button(name)).toBeOnTheScreen();
   }
-  await press('Refund', 'Transport');
+  await press('Refund', 'Food');
   keyboard('Hide');
   await press('0', 'Save');
-  await expectRows(app, [
-    { type: 'refund', amount: 12_000, note: 'Returned', categoryId: 'category.transport' },
-  ]);
+  await expectNoted('Returned', [{ type: 'refund', amount: 12_000, categoryId: 'category.food' }]);
 });
 
 test('Refund on a 35 purchase, then 5, keeps the purchase and adds a linked refund', async () => {
-  const app = await editing({ day: '2027-01-02' });
+  await open('/transaction-form?id=shoes');
   await press('Refund');
   await screen.findByText('A refund of the $35.00 purchase.');
   await press('5', 'Save');
-  await expectRows(app, [
-    SHOES,
-    {
-      type: 'refund',
-      amount: 500,
-      refundOfId: 'shoes',
-      categoryId: SHOES.categoryId,
-      day: '2027-01-06',
-    },
+  await expectNoted('Shoes', [
+    BOUGHT,
+    { ...BOUGHT, type: 'refund', amount: 500, refundOfId: 'shoes', day: '2027-01-06' },
   ]);
 });
 
 test('a refund of a split goes back to its parts', async () => {
-  const splits = [
-    { categoryId: 'category.food', amount: 2800 },
-    { categoryId: 'category.health', amount: 700 },
-  ];
-  const app = await editing({ splits });
+  await open('/transaction-form?id=market');
   await press('Refund', '5', 'Save');
-  await expectRows(app, [{ splits }, { splits: [{ amount: 400 }, { amount: 100 }] }]);
+  await expectNoted('Market', [{ splits: SPLITS }, { splits: [{ amount: 400 }, { amount: 100 }] }]);
 });
 
 test("a new note leaves the amount that another device's edit brought while the form was open", async () => {
-  const app = await editing({});
+  await open('/transaction-form?id=coat');
   const note = await screen.findByLabelText('Note');
-  await app.act(editTransaction, 'shoes', { amount: 4000 });
-  fireEvent.changeText(note, 'Boots');
+  await app.act(editTransaction, 'coat', { amount: 4000 });
+  fireEvent.changeText(note, 'Jacket');
   await press('Save');
-  await expectRows(app, [{ note: 'Boots', amount: 4000 }]);
+  await expectNoted('Jacket', [{ amount: 4000 }]);
 });
 
 test('a look at the other types, and Save, changes nothing', async () => {
-  const app = await editing({ currency: 'EUR', accountAmount: 3999 });
-  const before = await rows(app);
+  await open('/transaction-form?id=paris');
+  const before = await noted('Paris');
   for (const name of ['Income', 'Transfer', 'Expense']) {
     fireEvent.press(await screen.findByRole('radio', { name }));
   }
   await press('Save');
   await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
-  expect(await rows(app)).toEqual(before);
+  expect(await noted('Paris')).toEqual(before);
 });
 
 test('an entry before a stated balance says that the balance stays', async () => {
-  const bank = { name: 'Bank', kind: 'bank', currency: 'USD', openingBalance: 200_000 };
-  await renderApp('/transaction-form?accountId=bank&day=2027-01-05', {
-    fill: (app) => app.act(createAccount, bank, 'bank'),
-  });
+  await open('/transaction-form?accountId=bank&day=2027-01-05');
   expect(await screen.findByText('Already in your Jan 6 balance, which stays.')).toBeOnTheScreen();
 });
 
 test('moving rent into the month that has had it asks, and the first answer posts it once', async () => {
-  const rent = {
-    ...SHOES,
-    note: 'Rent',
-    schedule: { unit: 'month', interval: 1 },
-    postsItself: true,
-  };
-  const app = await renderApp('/money?tab=upcoming', {
-    fill: (data) => data.act(createRepeat, { ...rent, nextOn: '2027-01-01' }),
-  });
+  await open('/money?tab=upcoming');
   fireEvent.press(await screen.findByTestId('repeat'));
   await press(/^Next date/, 'Tomorrow', 'Save', 'Next on Feb 7');
   await waitFor(async () =>

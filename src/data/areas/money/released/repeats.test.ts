@@ -33,7 +33,9 @@ test("released repeats carry on as they would have, and get back the month that 
   expect(await posted(app, 'Rent')).toBe(
     '08-31 700, 09-30 700, 10-31 700, 11-30 750, 01-31 750, 03-02 800, 03-31 750',
   );
-  expect(await posted(app, 'Gym')).toBe('09-01 30, 10-01 30, 11-01 30, 12-10 30, 01-10 30, 03-10 30');
+  expect(await posted(app, 'Gym')).toBe(
+    '09-01 30, 10-01 30, 11-01 30, 12-10 30, 01-10 30, 03-10 30',
+  );
   const { occurrences } = await app.read(upcomingRepeats);
   expect(occurrences.map(({ rule, dueDay }) => `${rule.note} ${dueDay.slice(5)}`).join(', ')).toBe(
     'Power 12-15, Power 01-15, Power 02-15, Power 03-15, Gym 04-10, Power 04-15, Rent 04-30',
