@@ -7,6 +7,7 @@ import type { AccountSort } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Chip } from '@/ui/controls/chip';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 
 import { useAction } from '../shared/use-action';
 
@@ -26,7 +27,10 @@ export function MissingAccounts({ sorts }: { sorts: AccountSort[] }): ReactNode 
               key={sort}
               icon={Plus}
               label={t('capture.addAccount', { name })}
-              onPress={() => void create.run({ name, kind, currency })}
+              onPress={() => {
+                ignoreSecondTap();
+                void create.run({ name, kind, currency });
+              }}
             />
           );
         })}
