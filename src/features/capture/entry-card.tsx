@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { match } from 'ts-pattern';
 
+import { previewLifts } from '@/data/areas/capture/workout';
 import { previewTick } from '@/data/areas/habits/ticks';
 import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
 import { useLive, useAppContext } from '@/data/engine/live/live';
@@ -63,11 +64,13 @@ export function EntryCard({
     habit?.day ?? today,
     habit?.quantity ?? null,
   );
+  const matched = useLive(previewLifts, entry);
   const { icon, title, details, value } = summaryOf(entry, {
     ...wording,
     records,
     today,
     tick,
+    matched,
     weightUnit: settings.weightUnit,
   });
   const editor = match(entry)

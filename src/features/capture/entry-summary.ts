@@ -5,6 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import { match } from 'ts-pattern';
 
 import type { CaptureRecords } from '@/data/areas/capture/records';
+import type { previewLifts } from '@/data/areas/capture/workout';
 import type { previewTick } from '@/data/areas/habits/ticks';
 import type { Day } from '@/domain/calendar/days';
 import type {
@@ -36,6 +37,7 @@ interface Surroundings extends Wording {
   today: Day;
   weightUnit: string;
   tick: Awaited<ReturnType<typeof previewTick>> | undefined;
+  matched: Awaited<ReturnType<typeof previewLifts>> | undefined;
 }
 
 function nameOf(records: Named[], id: string | null): string | undefined {
@@ -154,9 +156,12 @@ function ofTask(entry: TaskEntry, { t, format, records, today }: Surroundings): 
   };
 }
 
-function ofWorkout(entry: WorkoutEntry, { t, format, today, weightUnit }: Surroundings): Summary {
+function ofWorkout(
+  entry: WorkoutEntry,
+  { t, format, today, weightUnit, matched }: Surroundings,
+): Summary {
   const { distance, durationMin } = entry;
-  const lifts = entry.exercises.map(({ name, sets, unit }) => {
+  const lifts = entry.exercises.map(({ name, sets, unit }, place) => {
     const runs = sets.map(({ count, reps, weight }) =>
       [
         count > 1 && count,
@@ -166,7 +171,7 @@ function ofWorkout(entry: WorkoutEntry, { t, format, today, weightUnit }: Surrou
         .filter(Boolean)
         .join(' × '),
     );
-    return `${format.capitalize(name)} ${runs.join(', ')}`;
+    return `${format.capitalize(matched?.names[place] ?? name)} ${runs.join(', ')}`;
   });
   return {
     icon: 'dumbbell',
@@ -175,9 +180,9 @@ function ofWorkout(entry: WorkoutEntry, { t, format, today, weightUnit }: Surrou
       ...lifts,
       distance && `${format.number(distance.value, 2)} ${distance.unit}`,
       durationMin !== null && format.duration(Math.round(durationMin)),
-      format.relativeDay(entry.day, today),
+      matched?.joinsLive ? t('workouts.live.joins') : format.relativeDay(entry.day, today),
     ],
-    value: t('capture.xp', { xp: XP.workout }),
+    value: matched?.joinsLive ? undefined : t('capture.xp', { xp: XP.workout }),
   };
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { habitSummaries, type HabitSummary } from '@/data/areas/habits/queries';
+import { type HabitStatus, habitSummaries, type HabitSummary } from '@/data/areas/habits/queries';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -13,7 +13,9 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Accent } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
+import { useLatest } from '@/ui/use-latest';
 
+import { useSteadyRows } from '../shared/use-steady-rows';
 import { HabitCheck } from './habit-check';
 import { LinkQuestions } from './link-questions';
 import { openHabit } from './navigation';
@@ -26,6 +28,10 @@ const FIRST_ROWS = 6;
 /** A no-spend day cannot be finished before it ends, so it is not counted as left to do. */
 function waitsForDayEnd(summary: HabitSummary): boolean {
   return summary.habit.link === 'noSpend' && !isTicked(summary);
+}
+
+function isForToday({ due, total, readOnly }: HabitSummary): boolean {
+  return due || (total > 0 && !readOnly);
 }
 
 const HabitRow = memo(function HabitRow({
@@ -55,12 +61,20 @@ const HabitRow = memo(function HabitRow({
 export function HabitsCard(): ReactNode {
   const { t } = useText();
   const summaries = useLive(habitSummaries);
-  const { pressRing, openDay, sheet } = useTicking();
+  const { pressRing: press, openDay, sheet } = useTicking();
+  const { rows: todays, hold } = useSteadyRows(
+    summaries ?? [],
+    ({ habit }) => habit.id,
+    isForToday,
+  );
+  const pressRing = useLatest((status: HabitStatus) => {
+    todays.filter(({ habit }) => habit.id === status.habit.id).forEach((row) => hold(row));
+    press(status);
+  });
   const [expanded, setExpanded] = useState(false);
   if (!summaries) {
     return null;
   }
-  const todays = summaries.filter(({ due, total, readOnly }) => due || (total > 0 && !readOnly));
   const total = todays.filter((summary) => !waitsForDayEnd(summary)).length;
   const shown = expanded || todays.length <= FIRST_ROWS + 1 ? todays : todays.slice(0, FIRST_ROWS);
   const openHabits = (): void => router.navigate('/habits');

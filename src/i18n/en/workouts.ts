@@ -53,6 +53,7 @@ export const workouts = {
     unticked_other: '{{count}} sets aren’t ticked',
     blank_one: '{{count}} set isn’t filled in and won’t count',
     blank_other: '{{count}} sets aren’t filled in and won’t count',
+    joins: 'joins the workout in progress',
     noneTicked: 'No set is ticked',
     timeOnly: 'Finish with the time only',
     dropUnticked: 'Finish with ticked sets only',

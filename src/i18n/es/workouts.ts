@@ -56,6 +56,7 @@ export const workouts: typeof english = {
     unticked_other: 'Hay {{count}} series sin marcar',
     blank_one: '{{count}} serie está incompleta y no contará',
     blank_other: '{{count}} series están incompletas y no contarán',
+    joins: 'se suma al entrenamiento en curso',
     noneTicked: 'No hay series marcadas',
     timeOnly: 'Guardar solo la duración',
     dropUnticked: 'Terminar solo con las marcadas',

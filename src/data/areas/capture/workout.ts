@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import type { NamedExercise, NamedWorkout } from '@/data/areas/workouts/named';
-import type { ExerciseEntry, WorkoutEntry } from '@/domain/capture/entries';
+import { type NamedExercise, type NamedWorkout, previewWorkout } from '@/data/areas/workouts/named';
+import type { Reader } from '@/data/engine/store/reader';
+import type { CapturedEntry, ExerciseEntry, WorkoutEntry } from '@/domain/capture/entries';
 import { integerRule, validate } from '@/domain/validation';
 
 const SETS = v.object({ sets: integerRule(1, 100) });
@@ -42,4 +43,18 @@ export function namedWorkout({
     durationMin: durationMin && Math.max(1, Math.round(durationMin)),
     exercises: [...covered, ...exercises.map(namedExercise)],
   };
+}
+
+/** For a workout: the exercises that its lifts were matched to, and whether they join a live one. */
+export async function previewLifts(
+  db: Reader,
+  entry: CapturedEntry,
+): Promise<{ names: string[]; joinsLive: boolean } | null> {
+  const isValid = ({ sets }: ExerciseEntry): boolean =>
+    sets.every(({ count }) => v.is(SETS, { sets: count }));
+  if (entry.kind !== 'workout' || !entry.exercises.every(isValid)) {
+    return null;
+  }
+  const { names, joinsLive } = await previewWorkout(db, namedWorkout(entry));
+  return { names: names.slice(entry.distance ? 1 : 0), joinsLive };
 }

@@ -4,6 +4,7 @@ import { nextPosition } from '@/data/engine/store/positions';
 import type { ColorName, IconName } from '@/domain/appearance';
 import {
   type Day,
+  FIRST_DAY,
   fromEpochDay,
   laterOf,
   type TimeOfDay,
@@ -192,6 +193,8 @@ export async function unarchiveHabit(change: Change, id: string): Promise<void> 
     await requireRoom(change);
     await change.update('habits', id, { archived: false });
     await resumeHabits(change, [id], 'archive');
+    const days = { from: FIRST_DAY, to: change.today };
+    await relinkHabits(change, days, { only: (habit) => habit.id === id });
   }
 }
 

@@ -21,6 +21,14 @@ export function openedDays(db: Reader, { from, to }: DayRange): Promise<Set<Day>
   return daysFrom(db, `select day from missions where ${WITHIN}`, [from, to]);
 }
 
+export function tickedDays(db: Reader, { from, to }: DayRange, habitId: string): Promise<Set<Day>> {
+  return daysFrom(db, `select day from habit_ticks where ${WITHIN} and habit_id = ?`, [
+    from,
+    to,
+    habitId,
+  ]);
+}
+
 /** Days with an expense, or a part of a split one, in those categories; in any, given null. */
 export function spendingDays(
   db: Reader,

@@ -46,7 +46,9 @@ function weekStartIn(row: Row<'settings'> | null): WeekStart {
 /** Leaves each habit's past weeks as they were when the week start changes. */
 export async function keepFormerWeekStart(change: Change): Promise<void> {
   const setting = change.written('settings').find(({ after }) => after.id === 'weekStart');
-  if (!setting || weekStartIn(setting.before) === weekStartIn(setting.after)) {
+  // An Undo or a restore brings the former week starts along with the setting.
+  const isBrought = change.journal.has('habit_former_week_starts');
+  if (!setting || isBrought || weekStartIn(setting.before) === weekStartIn(setting.after)) {
     return;
   }
   const { today } = change;

@@ -12,21 +12,29 @@ export interface LinkTerm extends DayRange {
   habit: Habit;
   link: HabitLink;
   categoryIds: string[] | null;
+  /** A category's spending has moved since, so a day that now looks clean may not have been. */
+  isSettled: boolean;
 }
 
-/**
- * A deleted category's spending has moved to another. The link follows it from that day on, and
- * leaves the days before as they were judged.
- */
-function followDeleted(term: LinkTerm, deleted: Row<'categories'>[]): LinkTerm {
+/** A deleted category's spending has moved to another, which the link follows from that day on. */
+function followDeleted(term: LinkTerm, deleted: Row<'categories'>[]): LinkTerm[] {
+  const settled: LinkTerm[] = [];
   let { from, categoryIds } = term;
   for (const { id, movedToId, deletedAt } of deleted) {
     if (movedToId && categoryIds?.includes(id)) {
+      const day = localDayOf(deletedAt ?? 0);
+      settled.push({
+        ...term,
+        from,
+        to: earlierOf(term.to, addDays(day, -1)),
+        categoryIds,
+        isSettled: true,
+      });
       categoryIds = [...categoryIds, movedToId];
-      from = laterOf(from, localDayOf(deletedAt ?? 0));
+      from = laterOf(from, day);
     }
   }
-  return { ...term, from, categoryIds };
+  return [...settled, { ...term, from, categoryIds }];
 }
 
 /** Latest first. A link that reaches back into an earlier one's days takes them over. */
@@ -39,7 +47,7 @@ function termsOf(db: Reader, habit: Habit, former: Row<'habit_former_links'>[]):
     }
     const [from, to] = [linkedFrom ?? habit.startedOn, addDays(earlierOf(beforeDay, end), -1)];
     end = earlierOf(from, end);
-    return { habit, link, categoryIds: linkCategoryIds, from, to };
+    return { habit, link, categoryIds: linkCategoryIds, from, to, isSettled: false };
   });
 }
 
@@ -76,7 +84,7 @@ export async function linkTerms(
         former.filter(({ habitId }) => habitId === habit.id),
       ),
     )
-    .map((term) => followDeleted(term, deleted))
+    .flatMap((term) => followDeleted(term, deleted))
     .map((term) => ({ ...term, ...overlapOf(term, days) }))
     .filter(({ from, to }) => from <= to);
 }

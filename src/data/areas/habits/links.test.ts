@@ -9,7 +9,7 @@ import { openTestApp } from '@/data/testing/test-app';
 import { restoreExport } from '@/data/transfer/export/restore';
 import { seedCategoryId } from '@/domain/money/categories';
 
-import { createHabit, updateHabit } from './actions';
+import { archiveHabit, createHabit, unarchiveHabit, updateHabit } from './actions';
 import { habitCalendar } from './details';
 import { answerLink, linkQuestions } from './links';
 import { habitsOn } from './queries';
@@ -140,6 +140,19 @@ it('restores an export that holds a deleted workout', async () => {
   const restored = await openTestApp({ today: '2027-01-04' });
   await restored.act(restoreExport, openZip(await app.read(exportBytes)));
   expect(await restored.read(habitsOn)).toMatchObject([{ total: 0 }]);
+});
+
+it('follows late expenses past a deleted category and a time in the archive', async () => {
+  const { app, id, ticked, spend } = await start({ link: 'noSpend', linkCategoryIds: [FOOD, FUN] });
+  await app.openOn('2027-01-05');
+  await app.openOn('2027-01-06');
+  await app.act(deleteCategory, FUN, seedCategoryId('other'));
+  await spend('2027-01-04', { categoryId: FOOD });
+  expect(await ticked()).toEqual(['05x1']);
+  await app.act(archiveHabit, id);
+  await spend('2027-01-05', { categoryId: FOOD });
+  await app.act(unarchiveHabit, id);
+  expect(await ticked()).toEqual([]);
 });
 
 it('asks about days on which the app was not opened', async () => {

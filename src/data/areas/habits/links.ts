@@ -7,7 +7,7 @@ import { totalOn } from '@/domain/habits/history';
 import { isScheduled } from '@/domain/habits/periods';
 import type { HabitLink } from '@/domain/habits/schedule';
 
-import { loggedWorkoutDays, openedDays, spendingDays } from './evidence';
+import { loggedWorkoutDays, openedDays, spendingDays, tickedDays } from './evidence';
 import { type Habit, historyOf } from './histories';
 import { type LinkTerm, linkTerms } from './link-terms';
 import { payIfMet } from './xp';
@@ -23,7 +23,7 @@ interface LinkedDays {
 }
 
 async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
-  const { habit, link, categoryIds } = range;
+  const { habit, link, categoryIds, isSettled } = range;
   const answers = await db.rows('habit_link_answers', {
     where: 'habit_id = ? and day between ? and ?',
     args: [habit.id, range.from, range.to],
@@ -34,14 +34,14 @@ async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
     return { ticked: days.filter((day) => counts.get(day) !== false), unsure: [] };
   }
   const spent = await spendingDays(db, range, categoryIds);
-  const opened = await openedDays(db, range);
+  const known = await (isSettled ? tickedDays(db, range, habit.id) : openedDays(db, range));
   // Today counts only on the user's word, and only until they spend.
   const clean = daysOf(range).filter(
     (day) => !spent.has(day) && (day < db.today || counts.get(day)),
   );
   return {
-    ticked: clean.filter((day) => counts.get(day) ?? opened.has(day)),
-    unsure: clean.filter((day) => !counts.has(day) && !opened.has(day)),
+    ticked: clean.filter((day) => counts.get(day) ?? known.has(day)),
+    unsure: clean.filter((day) => !isSettled && !counts.has(day) && !known.has(day)),
   };
 }
 

@@ -73,6 +73,14 @@ describe('a change leaves the past as it was', () => {
     expect(await restored.read(habitDetails, id)).toMatchObject({ streak: 2 });
   });
 
+  it('leaves no trace of a change of week start that was undone', async () => {
+    const { app, tickOn, details } = await start(4, { frequency: 'weekly' });
+    await tickOn(10);
+    await app.openOn(jan(12));
+    await (await app.store.run(updateSettings, { weekStart: 'sunday' })).undo();
+    expect(await details()).toMatchObject({ count: 0, streak: 1 });
+  });
+
   it('keeps pages as pages when the unit becomes minutes', async () => {
     const { app, id, tickOn, details } = await start(4, { unit: 'pages', target: 20 });
     await tickOn(4, 5);

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { describe, expect, test } from 'vitest';
 
 import { xpLevel } from '@/data/areas/xp/totals';
@@ -173,8 +175,18 @@ test('a restored workout opens though its exercise was deleted', async () => {
   await app.act(deleteExercise, exerciseId);
   const restored = await openTestApp();
   await restored.act(restoreExport, openZip(await app.read(exportBytes)));
-  const { exercise, records } = (await restored.read(workoutInFull, id)).backgrounds[exerciseId];
-  expect([exercise.measure, records.weight]).toEqual(['weight', 0]);
+  const { exercise } = (await restored.read(workoutInFull, id)).backgrounds[exerciseId];
+  expect(exercise).toMatchObject({ name: 'Sled push', measure: 'weight' });
+});
+
+test('the templates of a version 1 export keep their exercises and sets', async () => {
+  const app = await openTestApp({ onboarded: false });
+  await app.act(restoreExport, openZip(readFileSync('src/data/frozen/schema-1/export.zip')));
+  const templates = await app.read((db) => db.rows('workout_templates'));
+  expect(templates.length).toBeGreaterThan(0);
+  for (const { id, entries } of templates) {
+    expect(numbers(await app.read(templateEntries, id))).toEqual(numbers(entries));
+  }
 });
 
 describe('two devices', () => {
