@@ -78,6 +78,19 @@ test('a backup is turned off, rejoined, outgrown, replaced without its key and d
     expect(fresh).not.toBe(old);
   });
 
+  await test.step('an outgrown list is compacted, and what the server loses is sent again', async () => {
+    const numbers = () => backend.sql('select min(sequence), max(sequence) from vault_batches');
+    await expectSyncStatus(page, 'Up to date');
+    const snapshot = (await batches()) + 1;
+    await backend.sql('update vaults set used_bytes = used_bytes + 100000');
+    await button(page, 'Sync now').click();
+    await expect.poll(numbers).toBe(`${snapshot}|${snapshot}`);
+    await expectSyncStatus(page, 'Up to date');
+    await backend.sql('delete from vault_batches; update vaults set head = 0, used_bytes = 0');
+    await button(page, 'Sync now').click();
+    await expect.poll(numbers).toBe('1|1');
+  });
+
   await test.step('deleting leaves the records here and nothing there', async () => {
     await expectSyncStatus(page, 'Up to date');
     await button(page, 'Delete the backup').click();

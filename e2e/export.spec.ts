@@ -69,3 +69,23 @@ test('acceptance 10: Export offers a zip with JSON and CSV per entity, which a n
   await button(page, 'Not now').click();
   await expect(page.getByText('Your records are only on this device')).toBeHidden();
 });
+
+test("going back to the day's automatic copy takes back what came after it", async ({
+  app,
+  page,
+}) => {
+  const task = page.getByRole('checkbox', { name: 'Water the fern' }).filter({ visible: true });
+  await app.open({
+    path: '/copies',
+    fill: ({ act, store }) =>
+      act(createTask, { title: 'Water the fern', dueDay: store.context.today }),
+  });
+  await expect(page.getByText('Daily copy')).toBeVisible();
+  await page.goto('/');
+  await task.click();
+  await expect(page.getByText('+5 XP').filter({ visible: true }).first()).toBeVisible();
+  await page.goto('/copies');
+  await page.getByText('Daily copy').click();
+  await page.getByRole('button', { name: 'Go back' }).last().click();
+  await expect(task).not.toBeChecked();
+});

@@ -3,10 +3,13 @@ import type { Store } from '@/data/engine/store/store';
 import { COPY_FOLDER, type CopyFolder } from '@/data/transfer/copies/folder';
 import { eraseOldDeletions } from '@/data/transfer/deleted/erase';
 import { DAILY_COPIES_KEPT } from '@/domain/sync/copies';
+import { Turns } from '@/domain/turns';
 import { currentText } from '@/i18n';
 import { localDayOf } from '@/platform/clock';
 import { listCopies, removeOldCopies } from '@/platform/database/copies';
 import { removeFromFolder, saveInFolder } from '@/platform/files/chosen-folder';
+
+const turns = new Turns();
 
 /** It reads a copy, since an export holds up every save until it is written. */
 async function exportTo(folder: CopyFolder, copy: string): Promise<CopyFolder> {
@@ -34,8 +37,7 @@ export async function saveToFolder(store: Store, folder: CopyFolder, copy: strin
   });
 }
 
-/** Makes the day's copies, and erases old deletions. After the day's first run it does nothing. */
-export async function takeDailyCare(store: Store): Promise<void> {
+async function doWhatIsDue(store: Store): Promise<void> {
   const isToday = (at: number | null): boolean =>
     at !== null && localDayOf(at) === store.context.today;
   let copy = (await listCopies()).find(({ reason, at }) => reason === 'daily' && isToday(at))?.name;
@@ -51,4 +53,9 @@ export async function takeDailyCare(store: Store): Promise<void> {
   if (folder && !isToday(folder.savedAt)) {
     await saveToFolder(store, folder, copy);
   }
+}
+
+/** Makes the day's copies, and erases old deletions. After the day's first run it does nothing. */
+export function takeDailyCare(store: Store): Promise<void> {
+  return turns.write(() => doWhatIsDue(store));
 }

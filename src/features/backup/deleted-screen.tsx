@@ -1,8 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
-import { useLive } from '@/data/engine/live/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { type DeletedRecord, recentlyDeleted, recoverRecord } from '@/data/transfer/deleted/recent';
+import type { Day } from '@/domain/calendar/days';
+import { addToGroup } from '@/domain/collections';
 import { useText } from '@/i18n';
 import type { backup } from '@/i18n/en/backup';
 import { localDayOf } from '@/platform/clock';
@@ -31,15 +33,13 @@ function DeletedRow({
   onRestore?: () => void;
 }): ReactNode {
   const { t, format } = useText();
-  const { table, name, money, deletedAt } = record;
+  const { table, name, money, day } = record;
   const kind = t(`backup.deleted.kinds.${table as Kind}`);
-  const when = t('backup.deleted.on', { day: format.day(localDayOf(deletedAt)) });
+  const amount = money && format.money(money.amount, money.currency);
   return (
     <ListRow
       title={name ?? kind}
-      subtitle={[name && kind, money && format.money(money.amount, money.currency), when]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[name && kind, amount, day && format.day(day, 'short')].filter(Boolean).join(' · ')}
       detail={onRestore ? undefined : t('backup.deleted.restored')}
       trailing={
         onRestore && (
@@ -55,11 +55,15 @@ function DeletedRow({
 }
 
 export function DeletedScreen(): ReactNode {
-  const { t } = useText();
+  const { t, format } = useText();
+  const { today } = useAppContext();
   const { limit, showMore } = usePaging();
   const deleted = useLive(recentlyDeleted, limit);
   const { rows, hold, hasLeft } = useSteadyRows(deleted ?? [], keyOf);
   const recover = useAction(recoverRecord, { message: t('backup.deleted.restored'), undo: true });
+
+  const days = new Map<Day, DeletedRecord[]>();
+  rows.forEach((record) => addToGroup(days, localDayOf(record.deletedAt), record));
 
   function restore(record: DeletedRecord): void {
     hold(record);
@@ -75,20 +79,18 @@ export function DeletedScreen(): ReactNode {
           text={t('backup.deleted.intro')}
         />
       )}
-      {rows.length > 0 && (
-        <>
-          <Text tone="muted">{t('backup.deleted.intro')}</Text>
-          <Card rows>
-            {rows.map((record) => (
-              <DeletedRow
-                key={keyOf(record)}
-                record={record}
-                onRestore={hasLeft(record) ? undefined : () => restore(record)}
-              />
-            ))}
-          </Card>
-        </>
-      )}
+      {rows.length > 0 && <Text tone="muted">{t('backup.deleted.intro')}</Text>}
+      {[...days].map(([day, records]) => (
+        <Card key={day} rows title={format.relativeDay(day, today)}>
+          {records.map((record) => (
+            <DeletedRow
+              key={keyOf(record)}
+              record={record}
+              onRestore={hasLeft(record) ? undefined : () => restore(record)}
+            />
+          ))}
+        </Card>
+      ))}
       {deleted?.length === limit && (
         <Button small variant="ghost" label={t('backup.deleted.more')} onPress={() => showMore()} />
       )}

@@ -91,7 +91,6 @@ export const backup = {
     about: 'Bring back anything from the last 30 days',
     intro: 'What you delete waits here for 30 days, and is then erased.',
     none: 'Nothing deleted lately',
-    on: 'Deleted: {{day}}',
     restore: 'Restore {{name}}',
     restored: 'Restored',
     more: 'Show more',

@@ -94,7 +94,6 @@ export const backup: typeof english = {
     about: 'Recupera lo de los últimos 30 días',
     intro: 'Lo que eliminas espera aquí 30 días y después se borra.',
     none: 'No has eliminado nada últimamente',
-    on: 'Se eliminó: {{day}}',
     restore: 'Restaurar {{name}}',
     restored: 'Se restauró',
     more: 'Ver más',

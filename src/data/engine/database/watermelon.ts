@@ -4,7 +4,14 @@ import { synchronize } from '@nozbe/watermelondb/sync';
 
 import type { SqlConnection, SqlRow } from '@/platform/database/sql-connection';
 
-import { type Authorship, CLOCKS, clocksAfter, readClocks, writeClocks } from '../schema/clocks';
+import {
+  type Authorship,
+  CLOCKS,
+  type Clocks,
+  clocksAfter,
+  readClocks,
+  writeClocks,
+} from '../schema/clocks';
 import { encodeRow, type Fields, type NamedColumn } from '../schema/codec';
 import type { TableName } from '../schema/rows';
 import type { Schema } from '../schema/schema';
@@ -28,25 +35,20 @@ function isEdit({ key, signFollows }: NamedColumn, before: unknown, after: unkno
   return before !== after && key !== 'updatedAt' && !isTurned;
 }
 
-/** The row as WatermelonDB takes it, with the clocks that this write leaves it. */
-function clockedRaw(
-  columns: NamedColumn[],
-  pending: PendingRow,
-  stored: Fields | null,
-  now: number,
-): Fields {
-  const raw: Fields = encodeRow(columns, pending.row);
+/** One action's writes. */
+export interface Edition {
+  now: number;
+  /** The clocks that each row had before them, by table and id. */
+  formerClocks: Map<string, Clocks>;
+  /** The action that this one takes back whole. */
+  undoes?: Edition;
+}
+
+function clocksOfNew(columns: NamedColumn[], pending: PendingRow, now: number): Clocks {
   // A row that is made deleted must not lose to a living copy that nobody has touched.
-  const changed = columns.filter((column) =>
-    stored
-      ? isEdit(column, stored[column.sqlName], raw[column.sqlName])
-      : column.key === 'deletedAt' && raw.deleted_at !== null,
-  );
-  raw[CLOCKS] = writeClocks(
-    clocksAfter(stored ? readClocks(stored) : {}, changed, pending, now),
-    raw,
-  );
-  return raw;
+  const changed =
+    pending.row.deletedAt === null ? [] : columns.filter(({ key }) => key === 'deletedAt');
+  return clocksAfter({}, changed, pending, now);
 }
 
 /** Writes and merges records through WatermelonDB, which marks those that have yet to be sent. */
@@ -80,25 +82,24 @@ export class Watermelon {
   }
 
   /** Sends the rows as one batch. */
-  async write(pending: PendingRows, now: number): Promise<void> {
+  async write(pending: PendingRows, edition: Edition): Promise<void> {
     const database = this.open();
     await database.write(async () => {
       const stored: [Model, Fields][] = [];
       const created: [TableName, Fields][] = [];
       for (const [table, rows] of pending) {
-        const raw = (id: string, held: Fields | null): Fields =>
-          clockedRaw(this.schema.columnsOf(table), rows.get(id) as PendingRow, held, now);
         const ids: string[] = [];
-        for (const [id, { isNew }] of rows) {
-          if (isNew) {
-            created.push([table, raw(id, null)]);
+        for (const [id, row] of rows) {
+          if (row.isNew) {
+            created.push([table, this.toRaw(table, row, null, edition)]);
           } else {
             ids.push(id);
           }
         }
         const byId = ids.length > 0 && database.get(table).query(Q.where('id', Q.oneOf(ids)));
         for (const record of byId ? await byId.fetch() : []) {
-          stored.push([record, raw(record.id, record._raw)]);
+          const row = rows.get(record.id) as PendingRow;
+          stored.push([record, this.toRaw(table, row, record._raw, edition)]);
         }
       }
       // WatermelonDB wants records prepared and batched with no wait in between.
@@ -127,6 +128,31 @@ export class Watermelon {
       pullChanges: async () => ({ changes, timestamp: Number.MAX_SAFE_INTEGER }),
       conflictResolver: (table, local, remote) => resolve(table as TableName, local, remote),
     });
+  }
+
+  /** The row as WatermelonDB takes it, with the clocks that this write leaves it. */
+  private toRaw(
+    table: TableName,
+    pending: PendingRow,
+    stored: Fields | null,
+    { now, formerClocks, undoes }: Edition,
+  ): Fields {
+    const columns = this.schema.columnsOf(table);
+    const raw: Fields = encodeRow(columns, pending.row);
+    if (!stored) {
+      raw[CLOCKS] = writeClocks(clocksOfNew(columns, pending, now), raw);
+      return raw;
+    }
+    const key = `${table} ${String(stored.id)}`;
+    const held = readClocks(stored);
+    formerClocks.set(key, formerClocks.get(key) ?? held);
+    // An edit that is undone before it was sent must not beat another device's.
+    const former = stored._status === 'synced' ? undefined : undoes?.formerClocks.get(key);
+    const changed = columns.filter((column) =>
+      isEdit(column, stored[column.sqlName], raw[column.sqlName]),
+    );
+    raw[CLOCKS] = writeClocks(former ?? clocksAfter(held, changed, pending, now), raw);
+    return raw;
   }
 
   /** A `Database` keeps every record it has touched, even after a failed write, so each use has its own. */

@@ -3,7 +3,7 @@ import { idRule, validate } from '@/domain/validation';
 import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database/sql-connection';
 
 import { writeLocal } from '../database/local-values';
-import type { BatchRows, PendingRows, Resolver, Watermelon } from '../database/watermelon';
+import type { BatchRows, Edition, PendingRows, Resolver, Watermelon } from '../database/watermelon';
 import type { Authorship, Clocks } from '../schema/clocks';
 import { checkFields, encodeValue, type Fields } from '../schema/codec';
 import type { NewValues, Patch, Row, TableName } from '../schema/rows';
@@ -45,6 +45,7 @@ export class Change extends Reader {
   readonly newId: () => string;
   readonly journal = new Map<TableName, Map<string, Written>>();
   readonly writes = new Writes();
+  readonly edition: Edition;
   private readonly connection: SqlConnection;
   private readonly watermelon: Watermelon;
   private pending: PendingRows = new Map();
@@ -56,6 +57,7 @@ export class Change extends Reader {
     this.connection = services.connection;
     this.watermelon = services.watermelon;
     this.newId = services.newId;
+    this.edition = { now, formerClocks: new Map() };
   }
 
   /** Adds a row. For a fixed id that may exist already, deleted or not, use `put`. */
@@ -199,7 +201,7 @@ export class Change extends Reader {
     const { pending } = this;
     if (pending.size > 0) {
       this.pending = new Map();
-      this.sent = this.sent.then(() => this.watermelon.write(pending, this.now));
+      this.sent = this.sent.then(() => this.watermelon.write(pending, this.edition));
     }
     return this.sent;
   }

@@ -6,7 +6,7 @@ import type { SqlConnection } from '@/platform/database/sql-connection';
 import { buildDerived } from '../database/derived';
 import { migrate } from '../database/migrate';
 import { inTransaction } from '../database/transaction';
-import { Watermelon } from '../database/watermelon';
+import { type Edition, Watermelon } from '../database/watermelon';
 import type { Schema } from '../schema/schema';
 import type { Area } from './area';
 import { finishUpgrades, runStep, UPGRADED_FROM } from './area-steps';
@@ -183,13 +183,18 @@ export class Store {
       this.revision += 1;
     }
     this.announce(change.writes);
-    return { ok: true, value, xp: xpGained(change), ...this.undoable(journal, change.now) };
+    return { ok: true, value, xp: xpGained(change), ...this.undoable(journal, change.edition) };
   }
 
-  private undoable(journal: Journal, madeAt: number): Undoable {
+  private undoable(journal: Journal, edition: Edition): Undoable {
     const { revision } = this;
-    const undo = (change: Change): Promise<void> =>
-      this.revision === revision ? undoJournal(change, journal) : undoLate(change, journal, madeAt);
+    const undo = (change: Change): Promise<void> => {
+      if (this.revision !== revision) {
+        return undoLate(change, journal, edition.now);
+      }
+      change.edition.undoes = edition;
+      return undoJournal(change, journal);
+    };
     return {
       undo: () => this.run(undo),
       canUndo: async () => {

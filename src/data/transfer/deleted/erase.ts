@@ -6,7 +6,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { isNeededSql } from '@/data/engine/store/references';
 import { DAY_MS } from '@/domain/calendar/days';
 
-export const DAYS_KEPT = 30;
+const DAYS_KEPT = 30;
 
 /** Deletions before this instant are no longer recent. */
 export function keptSince({ now }: Reader): number {

@@ -6,6 +6,7 @@ import type { Change } from '@/data/engine/store/change';
 import { joinNamesakes } from '@/data/engine/store/namesakes';
 import type { Reader } from '@/data/engine/store/reader';
 import { linksFrom, linksTo } from '@/data/engine/store/references';
+import type { Day } from '@/domain/calendar/days';
 import type { Money } from '@/domain/money/amount';
 import { refuseField } from '@/domain/refusal';
 
@@ -17,6 +18,8 @@ export interface DeletedRecord {
   deletedAt: number;
   name: string | null;
   money: Money | null;
+  /** The day that the record is about. */
+  day: Day | null;
 }
 
 function recoverableSql(db: Reader, table: TableName): string {
@@ -64,6 +67,7 @@ async function describe(
       schema.nameOf(table, row, settings.language) ??
       (namesake && schema.nameOf(...namesake, settings.language)),
     money: currency ? ({ amount: row[amount], currency } as Money) : null,
+    day: (row.day as Day | undefined) ?? null,
   };
 }
 

@@ -65,6 +65,33 @@ story('a clock a year ahead wins only until the next edit', async ({ phone, tabl
   expect(await rowsOf(phone, 'tasks')).toMatchObject([{ title: 'Friday' }]);
 });
 
+story(
+  'an edit that was undone takes nothing from another device',
+  async ({ phone, tablet, sync }) => {
+    const { id } = await phone.act(createTask, { title: 'Call' });
+    await sync();
+    await phone.act(updateTask, id, { title: 'Kept' });
+    await (await tablet.store.run(updateTask, id, { title: 'Undone' })).undo();
+    await sync();
+    expect(await rowsOf(tablet, 'tasks')).toMatchObject([{ title: 'Kept' }]);
+  },
+);
+
+story(
+  'an edit that was sent and then undone is undone everywhere',
+  async ({ vault, phone, tablet, sync }) => {
+    const { id } = await phone.act(createTask, { title: 'Call' });
+    await sync();
+    const { undo } = await phone.store.run(updateTask, id, { title: 'Undone' });
+    await vault.sync(phone);
+    await vault.sync(tablet);
+    await tablet.act(updateTask, id, { priority: 1 });
+    await undo();
+    await sync();
+    expect(await rowsOf(tablet, 'tasks')).toMatchObject([{ title: 'Call', priority: 1 }]);
+  },
+);
+
 const INCOME = { type: 'income', categoryId: 'category.salary' };
 const SPLITS = [
   { categoryId: 'category.food', amount: 750 },

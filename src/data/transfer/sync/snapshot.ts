@@ -2,6 +2,7 @@ import type { BatchRows } from '@/data/engine/database/watermelon';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 
+import { eraseOldDeletions } from '../deleted/erase';
 import { pack } from './batch-format';
 import { type Snapshot, SYNC_POSITION, type SyncPosition } from './position';
 import type { Usage } from './run';
@@ -42,6 +43,9 @@ export async function beginSnapshotIfDue(
   }
   const snapshotBytes = Math.max(known, await estimateSnapshot(change));
   const isDue = isOutgrown(snapshotBytes) && usedBytes + snapshotBytes * OUTGROWN_AT < quotaBytes;
+  if (isDue) {
+    await eraseOldDeletions(change);
+  }
   const snapshot = isDue ? startOfSnapshot(change, sequence + 1) : undefined;
   await change.setLocal(SYNC_POSITION, { ...position, snapshotBytes, snapshot });
   return isDue;
