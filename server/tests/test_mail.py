@@ -6,7 +6,7 @@ import subprocess
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
-from harness import PASSWORD, Person, free_port, refusal
+from harness import PASSWORD, Person, free_port, refusal, wait_until
 from outside import Mailbox
 
 from money_habits_server import jobs
@@ -85,7 +85,7 @@ def test_a_delayed_mail_goes_once_when_the_mail_server_is_back(ana, mailbox, dat
         assert ana.refusal("POST", "/me/email/code", ENGLISH) == "mail_delayed"
     jobs.retry_mail()
     mailbox.is_busy = False
-    database.execute("UPDATE unsent_mails SET retry_at = now()")
+    wait_until(lambda: database.value("SELECT retry_at <= now() FROM unsent_mails"))
     jobs.retry_mail()
     ana.call("POST", "/me/email/confirm", {"code": mailbox.take_code(ana.email)})
     assert (mailbox.messages, database.rows("SELECT * FROM unsent_mails")) == ([], [])

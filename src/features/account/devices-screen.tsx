@@ -1,3 +1,4 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactNode } from 'react';
 
@@ -6,7 +7,7 @@ import { useText } from '@/i18n';
 import { localDayOf } from '@/platform/clock';
 import { showToast } from '@/platform/feedback/toast';
 import { Text } from '@/ui/content/text';
-import { Button } from '@/ui/controls/button';
+import { IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Screen } from '@/ui/layout/screen';
@@ -54,11 +55,9 @@ function Devices(): ReactNode {
           device.isCurrent ? t('online.devices.this') : t('online.devices.lastUsed', { when })
         }
         trailing={
-          <Button
-            small
-            variant="secondary"
-            label={t('online.account.signOut')}
-            accessibilityLabel={`${t('online.account.signOut')}: ${name}`}
+          <IconButton
+            icon={LogOut}
+            label={`${t('online.account.signOut')}: ${name}`}
             onPress={device.isCurrent ? signOutHere : () => void askToSignOut(device, name)}
           />
         }

@@ -4,11 +4,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
+import { useAppContext } from '@/data/engine/live/live';
 import { type Account, dataOwner } from '@/data/online/api/owner';
 import { bareHandle } from '@/domain/handle';
 import { useText } from '@/i18n';
+import { ownServer } from '@/platform/security/own-server';
 import { Button } from '@/ui/controls/button';
 import { Segmented } from '@/ui/controls/segmented';
+import { Card } from '@/ui/layout/card';
 import { EmptyState, Notice } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 
@@ -20,6 +23,7 @@ import { useSnapshot } from '../shared/use-snapshot';
 import { ClaimForm } from './claim-form';
 import { EmailField, HandleField, PasswordField } from './fields';
 import { ResetForm } from './reset-form';
+import { ServerRow } from './server-row';
 import { useArrival } from './use-arrival';
 
 type Mode = 'in' | 'up' | 'reset' | 'claim';
@@ -35,6 +39,7 @@ function moveOn(next: string | undefined): void {
 
 function SignInForm({ owner }: { owner: Account | null }): ReactNode {
   const { t } = useText();
+  const { onboarded } = useAppContext().settings;
   const params = useLocalSearchParams<{ mode?: string; next?: string }>();
   const [mode, setMode] = useState<Mode>(params.mode === 'up' ? 'up' : 'in');
   const [email, setEmail] = useState(
@@ -131,6 +136,12 @@ function SignInForm({ owner }: { owner: Account | null }): ReactNode {
           small
           onPress={() => setMode('reset')}
         />
+      )}
+      {/* A new device has no Settings yet, and a password should not go to a forgotten choice. */}
+      {(!onboarded || ownServer.read() !== null) && (
+        <Card rows>
+          <ServerRow />
+        </Card>
       )}
     </FormScreen>
   );

@@ -34,17 +34,16 @@ function OwnerQuestion({ session, owner, onKeep, onCancel }: OwnerQuestionProps)
   const names = { owner: owner.handle, handle: session.profile.handle };
 
   async function erase(): Promise<void> {
+    const unsent = await server.store.read(xpToPark);
+    const body = owner.status === 'deleted' ? 'eraseDeletedBody' : 'eraseBody';
+    const xpWaits = unsent[owner.userId]?.length ? ` ${t('online.owner.xpWaits', names)}` : '';
     const sure = await confirm({
       title: t('online.owner.eraseTitle'),
-      message: t(
-        owner.status === 'deleted' ? 'online.owner.eraseDeletedBody' : 'online.owner.eraseBody',
-        names,
-      ),
+      message: t(`online.owner.${body}`, names) + xpWaits,
       confirmLabel: t('online.owner.eraseConfirm'),
       destructive: true,
     });
     if (sure) {
-      const unsent = await server.store.read(xpToPark);
       await eraseDevice(async (store) => {
         await serverOf(store).save(parkXp, unsent);
         await beginSession(serverOf(store), session);

@@ -143,6 +143,7 @@ export const online = {
     eraseTitle: 'Erase this device?',
     eraseBody:
       'Every record here is removed for good, with the recovery key. @{{owner}}’s account stays on the server.',
+    xpWaits: 'XP that wasn’t uploaded is kept until @{{owner}} next signs in on this device.',
     eraseDeletedBody: 'Every record here is removed for good, with the recovery key.',
     uploadTitle: 'Upload @{{owner}}’s records too?',
     uploadBody:

@@ -151,6 +151,8 @@ export const online: typeof english = {
     eraseTitle: '¿Borrar este dispositivo?',
     eraseBody:
       'Todos sus registros y la clave de recuperación se borran para siempre. La cuenta de @{{owner}} sigue en el servidor.',
+    xpWaits:
+      'Los XP sin subir se guardan hasta que @{{owner}} vuelva a iniciar sesión en este dispositivo.',
     eraseDeletedBody: 'Todos sus registros y la clave de recuperación se borran para siempre.',
     uploadTitle: '¿Subir también los registros de @{{owner}}?',
     uploadBody:

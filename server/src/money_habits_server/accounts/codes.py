@@ -7,6 +7,7 @@ import asyncio
 import hmac
 import logging
 import secrets
+import time
 from dataclasses import astuple, dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -24,7 +25,8 @@ CODE_DIGITS = 8
 ATTEMPTS_PER_CODE = 5
 MAILS_PER_HOUR = 3
 # Shorter than the app waits for a reply, so that it can tell a slow mail server from being offline.
-SEND_SECONDS = 10
+REQUEST_SECONDS = 10
+RETRY_SECONDS = 60
 
 
 @dataclass(frozen=True, slots=True)
@@ -44,7 +46,7 @@ def require_mail(services: Services) -> None:
         raise RefusalError(ErrorCode.MAIL_NOT_SET_UP)
 
 
-async def _deliver(services: Services, mail: CodeMail) -> bool:
+async def _deliver(services: Services, mail: CodeMail, seconds: int) -> bool:
     """False if the mail server could not take it now. Only a mail that went counts to the limit."""
     code = str(secrets.randbelow(10**CODE_DIGITS)).zfill(CODE_DIGITS)
     subject = f"{mail.purpose}:{mail.email}"
@@ -52,7 +54,7 @@ async def _deliver(services: Services, mail: CodeMail) -> bool:
     try:
         async with (
             services.throttle.counting_success(subject, MAILS_PER_HOUR, timedelta(hours=1)),
-            asyncio.timeout(SEND_SECONDS),
+            asyncio.timeout(seconds),
         ):
             await asyncio.to_thread(send_code_mail, *letter)
     except MailRefusedError:
@@ -81,7 +83,7 @@ async def _deliver(services: Services, mail: CodeMail) -> bool:
 async def mail_code(services: Services, mail: CodeMail) -> None:
     """Returns only if the mail went. One that may yet go is left to the worker."""
     require_mail(services)
-    if await _deliver(services, mail):
+    if await _deliver(services, mail, REQUEST_SECONDS):
         return
     await services.pool.execute(
         """
@@ -95,26 +97,45 @@ async def mail_code(services: Services, mail: CodeMail) -> None:
     raise RefusalError(ErrorCode.MAIL_DELAYED)
 
 
+async def _put_off(services: Services, failed: CodeMail, seconds_spent: float) -> None:
+    """A mail's waits grow with its age. The others wait as long as the failure took, so that a mail
+    server that hangs leaves the worker time for its other jobs.
+    """
+    await services.pool.execute(
+        """
+        UPDATE unsent_mails
+        SET retry_at = now() + make_interval(secs => $3)
+                     + (now() - asked_at) / 4 * ((user_id, purpose) = ($1, $2))::int
+        WHERE (user_id, purpose) = ($1, $2) OR retry_at <= now()
+        """,
+        failed.user_id,
+        failed.purpose,
+        seconds_spent,
+    )
+
+
 async def retry_unsent(services: Services) -> None:
-    """Takes one mail at a time, so that workers share them. Waits grow with a mail's age."""
+    """Takes one mail at a time, so that workers share them."""
     await services.pool.execute(
         "DELETE FROM unsent_mails WHERE asked_at < now() - make_interval(mins => $1)", CODE_MINUTES
     )
     while row := await services.pool.fetchrow(
         """
         UPDATE unsent_mails
-        SET retry_at = now() + make_interval(secs => $1) + (now() - asked_at) / 4
+        SET retry_at = now() + make_interval(secs => $1)
         WHERE (user_id, purpose) = (
             SELECT user_id, purpose FROM unsent_mails WHERE retry_at <= now()
             ORDER BY retry_at LIMIT 1 FOR UPDATE SKIP LOCKED
         )
         RETURNING user_id, purpose, email, language
         """,
-        SEND_SECONDS,
+        RETRY_SECONDS,
     ):
         mail = CodeMail(**row)
+        started = time.monotonic()
         try:
-            if not await _deliver(services, mail):
+            if not await _deliver(services, mail, RETRY_SECONDS):
+                await _put_off(services, mail, time.monotonic() - started)
                 return
         except RefusalError:
             await services.pool.execute(

@@ -9,7 +9,7 @@ from money_habits_server.settings import Settings
 
 CodePurpose = Literal["reset", "confirm", "claim"]
 
-_STEP_SECONDS = 8
+_STEP_SECONDS = 30
 
 # Each mail's subject, and what its code is for.
 _MAILS: dict[Language, dict[CodePurpose, tuple[str, str]]] = {
