@@ -79,8 +79,10 @@ class OutsideHandler(BaseHTTPRequestHandler):
         self.send_response(status)
         self.send_header("Content-Length", str(len(content)))
         self.send_header("Stripe-Should-Retry", "false")
-        self.end_headers()
-        self.wfile.write(content)
+        # The server does not wait for a Stripe that hangs.
+        with suppress(ConnectionError):
+            self.end_headers()
+            self.wfile.write(content)
 
     do_GET = do_POST = do_DELETE = reply  # noqa: N815
 
