@@ -57,11 +57,7 @@ export interface EntryChoices {
   /** Archived ones too. The most used lately come first. */
   categories: Category[];
   /** What the last entry of each type was filed under, where it is still in use. */
-  last: Partial<
-    Record<EntryType, { accountId?: string; toAccountId?: string; categoryId?: string }>
-  >;
-  /** For an entry that names no account: that of the last expense, else the first one in use. */
-  defaultAccountId: string | null;
+  last: Partial<Record<EntryType, { toAccountId?: string; categoryId?: string }>>;
 }
 
 /** What a new entry starts from. Entries made one by one come first, and bills never count. */
@@ -83,15 +79,13 @@ export async function entryChoices(db: Reader): Promise<EntryChoices> {
   const usable = (id: string | null): string | undefined => (id && inUse.has(id) ? id : undefined);
   const last: EntryChoices['last'] = {};
   const uses = new Map<string | null, number>();
-  for (const { type, accountId, toAccountId, categoryId } of recent) {
+  for (const { type, toAccountId, categoryId } of recent) {
     last[type] ??= {
-      accountId: usable(accountId),
       toAccountId: usable(toAccountId),
       categoryId: usable(categoryId),
     };
     uses.set(categoryId, (uses.get(categoryId) ?? 0) + 1);
   }
   categories.sort((first, second) => (uses.get(second.id) ?? 0) - (uses.get(first.id) ?? 0));
-  const fallback = accounts.find(({ archived }) => !archived)?.id ?? null;
-  return { accounts, categories, last, defaultAccountId: last.expense?.accountId ?? fallback };
+  return { accounts, categories, last };
 }
