@@ -26,20 +26,19 @@ const PAYMENT = {
   splits: optional(
     partsOf({ categoryId: reference('categories'), amount: amountIn('currency') }, MAX_SPLITS),
   ),
+  categoryId: optional(reference('categories')),
 };
 
+/** Each of these is valid whatever the others hold. */
 const DETAILS = {
-  categoryId: optional(reference('categories')),
   note,
 };
 
 /** What a person says about a payment, apart from its day. Every amount is positive. */
 export type Content = ValuesOf<typeof PAYMENT & typeof DETAILS>;
 
-export const CONTENT_COLUMNS = {
-  ...together({ ...PAYMENT, categoryId: DETAILS.categoryId }),
-  note,
-};
+export const CONTENT_COLUMNS = { ...together(PAYMENT), ...DETAILS };
+export const PAYMENT_KEYS = Object.keys(PAYMENT) as (keyof typeof PAYMENT)[];
 export const CONTENT_KEYS = Object.keys(CONTENT_COLUMNS) as (keyof Content)[];
 
 /**
@@ -49,7 +48,7 @@ export const CONTENT_KEYS = Object.keys(CONTENT_COLUMNS) as (keyof Content)[];
 export function contentColumnsWith<Own extends Columns>(
   own: Own,
 ): Omit<typeof CONTENT_COLUMNS, keyof Own> & Own {
-  const all = { ...PAYMENT, ...own, ...DETAILS };
-  const { type, categoryId, splits, note: _note, ...moved } = all;
-  return { ...all, ...together(moved), ...together({ type, categoryId, splits }) };
+  const payment = { ...PAYMENT, ...own };
+  const { type, categoryId, splits, ...moved } = payment;
+  return { ...payment, ...together(moved), ...together({ type, categoryId, splits }), ...DETAILS };
 }

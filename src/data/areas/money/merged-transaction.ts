@@ -1,7 +1,7 @@
 import { type Minor, minor } from '@/domain/money/amount';
 import { directionOf, refiled, rescaled, type TransactionType } from '@/domain/money/transactions';
 
-import { type Content, CONTENT_KEYS } from './content-columns';
+import { type Content, PAYMENT_KEYS } from './content-columns';
 
 type Stored = Omit<Content, 'type'> & {
   type: TransactionType;
@@ -13,7 +13,7 @@ type Stored = Omit<Content, 'type'> & {
 export function mendTransaction(merged: Stored, later: Stored): Partial<Stored> {
   const { type, amount, splits, toAccountId, accountAmount } = merged;
   if (type === 'adjustment' || (type === 'transfer') !== (toAccountId !== null)) {
-    const keys = [...CONTENT_KEYS.filter((key) => key !== 'note'), 'typedAmounts' as const];
+    const keys = [...PAYMENT_KEYS, 'typedAmounts' as const];
     return Object.fromEntries(keys.map((key) => [key, later[key]]));
   }
   return {
