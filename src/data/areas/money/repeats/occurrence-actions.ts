@@ -108,11 +108,6 @@ export async function planOccurrence(
   await note(change, await occurrenceAt(change, id), { plannedDay });
 }
 
-/** Notes that the user settled it today, for whatever gives it its transaction. */
-export function noteConfirmed(change: Change, occurrence: Occurrence): Promise<void> {
-  return note(change, occurrence, { skipped: false, confirmedOn: change.today });
-}
-
 /** Posts it on its due day or, if that is still to come, today. Confirming twice posts once. */
 export async function confirmOccurrence(
   change: Change,
@@ -131,7 +126,7 @@ export async function confirmOccurrence(
     revives: true,
     repeatId: occurrence.rule.id,
   });
-  await noteConfirmed(change, occurrence);
+  await note(change, occurrence, { skipped: false, confirmedOn: change.today });
 }
 
 /** Ticking a bill posts it, and unticking takes the transaction back. */
