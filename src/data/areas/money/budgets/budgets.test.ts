@@ -6,10 +6,11 @@ import { setManualRate } from '@/data/areas/rates/manual';
 import { updateSettings } from '@/data/areas/settings/actions';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { openTestApp } from '@/data/testing/test-app';
+import { recoverRecord } from '@/data/transfer/deleted/recent';
 import { addDays, addMonths } from '@/domain/calendar/days';
 import { monthKeyOf, monthNamed, perDay, standingOf } from '@/domain/money/budgets/terms';
 
-import { deleteCategory } from '../categories';
+import { createCategory, deleteCategory } from '../categories';
 import { moneyExportFields } from '../export-fields';
 import { createAccount } from '../ledger/accounts';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
@@ -318,3 +319,43 @@ test.each(['2027-01-06', '2027-01-08'])(
     expect(await first(tablet)).toMatchObject({ limit: 500, rollover: true });
   },
 );
+
+test('recovering a merged category does not count its budget twice', async () => {
+  const app = await openTestApp();
+  await app.act(createBudget, { categoryId: FOOD, amount: 3000 });
+  await app.act(createBudget, { categoryId: FUN, amount: 2000 });
+  await app.act(deleteCategory, FUN, FOOD);
+  await app.act(recoverRecord, 'categories', FUN);
+  expect((await app.read(budgetMonth)).total.available).toBe(5000);
+  await app.act(createBudget, { categoryId: FUN, amount: 100 });
+  expect((await app.read(budgetMonth)).total.available).toBe(5100);
+});
+
+test('a category and budget that two devices both made are one budget, not their sum', async () => {
+  const [phone, tablet, vault] = [await openTestApp(), await openTestApp(), new MemoryVault()];
+  for (const app of [phone, tablet]) {
+    const pets = { name: 'Pets', kind: 'expense', icon: 'tag', color: 'gray' };
+    await app.act(createBudget, { categoryId: (await app.act(createCategory, pets)).id, amount: 5000 });
+  }
+  for (const app of [phone, tablet, phone]) {
+    await vault.sync(app);
+  }
+  for (const app of [phone, tablet]) {
+    expect((await app.read(budgetMonth)).budgets).toMatchObject([{ limit: 5000 }]);
+  }
+});
+
+test('two devices that merge the same categories on different days add the budget once', async () => {
+  const [phone, tablet, vault] = [await openTestApp(), await openTestApp(), new MemoryVault()];
+  await phone.act(createBudget, { categoryId: FOOD, amount: 3000 });
+  await phone.act(createBudget, { categoryId: FUN, amount: 2000, rollover: true });
+  await vault.sync(phone);
+  await vault.sync(tablet);
+  await phone.openOn('2027-02-06');
+  await tablet.openOn('2027-02-08');
+  for (const app of [phone, tablet]) {
+    await app.act(deleteCategory, FUN, FOOD);
+    await vault.sync(app);
+  }
+  expect((await tablet.read(budgetMonth)).total.available).toBe(7000);
+});

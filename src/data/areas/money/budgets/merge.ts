@@ -1,24 +1,22 @@
 import { loadRates } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
+import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { minor } from '@/domain/money/amount';
 import { type Allowance, historyOf, isSameAllowance } from '@/domain/money/budgets/limits';
 import { budgetIdOf, monthKeyOf, termsIn } from '@/domain/money/budgets/terms';
+import { categoryName } from '@/domain/money/names';
+import { fold } from '@/domain/text';
 
 import { deleteBudget } from './actions';
 import { limitsOf, putLimit } from './limits';
 import { budgetMonth } from './month';
 
 /** Day by day, since the past months' spending has moved too. */
-async function addLimitsTo(
-  change: Change,
-  from: Row<'budgets'>,
-  categoryId: string,
-): Promise<void> {
+async function addLimitsTo(change: Change, budgetId: string, heirId: string): Promise<void> {
   const { today, settings } = change;
-  const heirId = budgetIdOf(categoryId);
-  const both = [await limitsOf(change, heirId), await limitsOf(change, from.id)];
+  const both = [await limitsOf(change, heirId), await limitsOf(change, budgetId)];
   const all = both.flat();
   const rates = await loadRates(
     change,
@@ -37,9 +35,6 @@ async function addLimitsTo(
     return { amount, currency: kept.currency, rollover };
   }
 
-  if (!(await change.find('budgets', heirId))) {
-    await change.put('budgets', heirId, { categoryId, createdAt: from.createdAt });
-  }
   both[0]?.forEach((limit) => change.discard('budget_limits', limit));
   for (const fromDay of new Set([today, ...all.map((limit) => limit.fromDay)])) {
     const month = monthKeyOf(fromDay, settings.monthStartDay);
@@ -61,18 +56,35 @@ async function addLimitsTo(
   }
 }
 
+/** Two devices made the same category, so its two budgets are one, and the later limit holds. */
+async function copyLimitsTo(change: Change, budgetId: string, heirId: string): Promise<void> {
+  for (const limit of await limitsOf(change, budgetId)) {
+    await putLimit(change, heirId, limit);
+  }
+}
+
 /** A deleted category's budget follows its records, or is deleted if they went nowhere. */
 export async function rehomeBudgets(change: Change): Promise<void> {
   const orphans = await change.rows('budgets', {
     where: 'category_id in (select id from categories where deleted_at is not null)',
   });
+  const nameOf = (row: Row<'categories'>): string => fold(categoryName(row, change.settings.language));
   for (const budget of orphans) {
     const category = await change.findEvenDeleted('categories', budget.categoryId);
     const heir = await change.find('categories', category?.movedToId ?? '');
-    if (heir) {
-      await addLimitsTo(change, budget, heir.id);
+    if (!category || !heir) {
+      await deleteBudget(change, budget.id);
+      continue;
     }
+    const heirId = budgetIdOf(heir.id);
+    if (!(await change.find('budgets', heirId))) {
+      await change.put('budgets', heirId, { categoryId: heir.id, createdAt: budget.createdAt });
+    }
+    const isNamesake = nameOf(category) === nameOf(heir);
+    await (isNamesake ? copyLimitsTo : addLimitsTo)(change, budget.id, heirId);
     await deleteBudget(change, budget.id);
+    // It lives on in the heir's, so recovering the category must not bring it back a second time.
+    change.patch('budgets', budget, { deletedAt: UNDONE });
   }
 }
 
