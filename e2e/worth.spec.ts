@@ -77,7 +77,7 @@ test('a goal takes money from an account in another currency, and gives it back'
 });
 
 async function aYearOfEntries(app) {
-  const euros = await euroAccount(app, 0);
+  const euros = await euroAccount(app, undefined);
   await app.act(setManualRate, { currency: 'EUR', rate: 0.75, day: '2027-01-02' });
   await app.act(addTransactions, [
     {

@@ -335,7 +335,10 @@ test('a category and budget that two devices both made are one budget, not their
   const [phone, tablet, vault] = [await openTestApp(), await openTestApp(), new MemoryVault()];
   for (const app of [phone, tablet]) {
     const pets = { name: 'Pets', kind: 'expense', icon: 'tag', color: 'gray' };
-    await app.act(createBudget, { categoryId: (await app.act(createCategory, pets)).id, amount: 5000 });
+    await app.act(createBudget, {
+      categoryId: (await app.act(createCategory, pets)).id,
+      amount: 5000,
+    });
   }
   for (const app of [phone, tablet, phone]) {
     await vault.sync(app);

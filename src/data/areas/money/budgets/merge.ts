@@ -68,7 +68,8 @@ export async function rehomeBudgets(change: Change): Promise<void> {
   const orphans = await change.rows('budgets', {
     where: 'category_id in (select id from categories where deleted_at is not null)',
   });
-  const nameOf = (row: Row<'categories'>): string => fold(categoryName(row, change.settings.language));
+  const nameOf = (row: Row<'categories'>): string =>
+    fold(categoryName(row, change.settings.language));
   for (const budget of orphans) {
     const category = await change.findEvenDeleted('categories', budget.categoryId);
     const heir = await change.find('categories', category?.movedToId ?? '');
