@@ -138,7 +138,9 @@ test('accounts take a rate by hand, a transfer across currencies and a real bala
   await page.getByRole('button', { name: /1 USD = .* EUR/ }).click();
   await page.getByRole('textbox', { name: 'EUR for 1 USD' }).fill('0.9');
   await button(page, 'Save').click();
-  await expect(page.getByRole('button', { name: /^1 USD = 0.9 EUR/ })).toContainText('Jan 6, 2027');
+  await expect(page.getByRole('button', { name: /^1 USD = 0.9 EUR/ }).first()).toContainText(
+    'Jan 6, 2027',
+  );
   await button(page, 'Back').click();
   const euros = page.getByTestId('account-row').filter({ hasText: 'Euros' });
   await expect(euros).toContainText('€90.00≈ $100.00');
