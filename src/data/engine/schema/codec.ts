@@ -21,9 +21,29 @@ export function sqlNameOf(key: string): string {
   return key.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 }
 
+const blanks = { key: new WeakMap<object, Fields>(), sqlName: new WeakMap<object, Fields>() };
+
+/**
+ * A row of nulls, to be filled in. A wide object that gains its fields one at a time becomes a hash
+ * table, which takes twice the memory and is slow to copy.
+ */
+export function blankRow<Value>(
+  columns: NamedColumn[],
+  names: keyof typeof blanks = 'key',
+): Record<string, Value | null> {
+  let blank = blanks[names].get(columns);
+  if (!blank) {
+    blank = Object.fromEntries([
+      ['id', null],
+      ...columns.map((column) => [column[names], null]),
+    ]) as Fields;
+    blanks[names].set(columns, blank);
+  }
+  return { ...blank } as Record<string, null>;
+}
+
 /** Checks and cleans the given columns' values, or refuses with a problem for each bad one. */
-export function checkFields(columns: NamedColumn[], fields: Fields): Fields {
-  const checked: Fields = {};
+export function checkFields(columns: NamedColumn[], fields: Fields, checked: Fields = {}): Fields {
   let problems: Problems | undefined;
   for (const { key, rule } of columns) {
     const result = v.safeParse(rule, fields[key]);
@@ -44,7 +64,8 @@ export function encodeValue({ storage }: Column, value: unknown): RawValue {
 }
 
 export function encodeRow(columns: NamedColumn[], row: Fields): Record<string, RawValue> {
-  const raw: Record<string, RawValue> = { id: row.id as string };
+  const raw = blankRow<RawValue>(columns, 'sqlName');
+  raw.id = row.id as string;
   for (const column of columns) {
     raw[column.sqlName] = encodeValue(column, row[column.key]);
   }
@@ -53,7 +74,8 @@ export function encodeRow(columns: NamedColumn[], row: Fields): Record<string, R
 
 /** A column that the row lacks is null, or false for a flag. */
 export function decodeRow(columns: NamedColumn[], raw: Fields): Fields {
-  const row: Fields = { id: raw.id };
+  const row = blankRow(columns);
+  row.id = raw.id;
   for (const { key, sqlName, storage } of columns) {
     const value = raw[sqlName] ?? null;
     if (storage === 'json' && typeof value === 'string') {
@@ -68,7 +90,8 @@ export function decodeRow(columns: NamedColumn[], raw: Fields): Fields {
 
 /** The row as SQLite holds it, where a flag is 0 or 1. */
 export function toSqlRow(columns: NamedColumn[], row: Fields): SqlRow {
-  const raw: SqlRow = { id: row.id as string };
+  const raw: SqlRow = blankRow(columns, 'sqlName');
+  raw.id = row.id as string;
   for (const column of columns) {
     const value = encodeValue(column, row[column.key]);
     raw[column.sqlName] = typeof value === 'boolean' ? Number(value) : value;

@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/settings';
 
-import { decodeRow, type Fields, type NamedColumn, sqlNameOf } from './codec';
+import { blankRow, decodeRow, type Fields, type NamedColumn, sqlNameOf } from './codec';
 import type { Row, TableName } from './rows';
 import { type Column, type Derived, STAMP_COLUMNS, type Table, UNSYNCED } from './table';
 
@@ -91,7 +91,8 @@ export class Schema {
 
   /** A row that `version` wrote, as this version would have. Fields of no column are dropped. */
   upgraded(name: TableName, version: number, old: Fields): Fields {
-    const row: Fields = { id: old.id };
+    const row = blankRow(this.columnsOf(name));
+    row.id = old.id;
     for (const { key, storage } of this.columnsOf(name)) {
       row[key] = old[key] ?? (storage === 'boolean' ? false : null);
     }

@@ -5,7 +5,7 @@ import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database/sql-co
 import { writeLocal } from '../database/local-values';
 import type { BatchRows, Edition, PendingRows, Resolver, Watermelon } from '../database/watermelon';
 import type { Authorship, Clocks } from '../schema/clocks';
-import { checkFields, encodeValue, type Fields } from '../schema/codec';
+import { blankRow, checkFields, encodeValue, type Fields } from '../schema/codec';
 import type { NewValues, Patch, Row, TableName } from '../schema/rows';
 import { SYNC_STATE } from '../schema/schema';
 import { wasUndone } from '../schema/table';
@@ -66,8 +66,8 @@ export class Change extends Reader {
     values: NewValues<Name>,
     id = this.newId(),
   ): Row<Name> {
-    const stamped = { ...this.newStamps(), ...values };
-    const row = checkFields(this.schema.columnsOf(table), stamped);
+    const columns = this.schema.columnsOf(table);
+    const row = checkFields(columns, Object.assign(this.newStamps(), values), blankRow(columns));
     row.id = validate(idRule, id);
     return this.stage(table, null, row as Row<Name>);
   }
@@ -109,7 +109,7 @@ export class Change extends Reader {
     const columns = this.schema.columnsOf(table);
     const given = { ...this.newStamps(), deletedAt: this.now, ...left };
     const row = {
-      ...Object.fromEntries(columns.map(({ key }) => [key, null])),
+      ...blankRow(columns),
       ...checkFields(this.schema.lastingColumns(table), given),
       id: validate(idRule, id),
     };
