@@ -36,6 +36,7 @@ test('a bank file is asked about, matched, imported once and undone', async ({ a
         accountId: id,
         day: '2027-01-01',
         note: 'Coffee',
+        categoryId: 'category.food',
       });
     },
   });

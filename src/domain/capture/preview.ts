@@ -1,5 +1,6 @@
 import { changedFields } from '../changed-fields';
 import { type Clues, guessAccount, type GuessedAccount, type Lesson } from '../money/account-guess';
+import { parseAmount } from '../money/amount';
 import { type Correction, correctionsOf, standingChanges, twinsBefore } from './corrections';
 import type { CaptureContext, CapturedEntry, MoneyEntry } from './entries';
 
@@ -45,13 +46,19 @@ export function cluesOf(entry: MoneyEntry, accounts: GuessedAccount[]): Clues {
   return { type: kind, note, categoryId, currency, toAccountId, among, isBill };
 }
 
-function withGuess(entry: CapturedEntry, { accounts, lessons }: AccountHabits): CapturedEntry {
+function withGuess(
+  entry: CapturedEntry,
+  { marks }: CaptureContext,
+  { accounts, lessons }: AccountHabits,
+): CapturedEntry {
   if (!('amount' in entry)) {
     return entry;
   }
   // A transfer cannot come from another sort of account than was said, so then it is asked for.
   const isAsked = entry.kind === 'transfer' && entry.accountSort && !entry.accountChoices[0];
-  const guess = isAsked ? null : guessAccount(cluesOf(entry, accounts), accounts, lessons);
+  const amount = entry.currency ? parseAmount(entry.amount, entry.currency, marks) : null;
+  const clues = { ...cluesOf(entry, accounts), size: amount?.ok ? amount.value : null };
+  const guess = isAsked ? null : guessAccount(clues, accounts, lessons);
   return { ...entry, guess };
 }
 
@@ -75,7 +82,7 @@ export function previewOf(
     };
     return {
       position,
-      entry: withGuess(entry as CapturedEntry, habits),
+      entry: withGuess(entry as CapturedEntry, context, habits),
       corrected: Object.keys(changes),
     };
   });

@@ -15,7 +15,9 @@ export interface Lesson {
   isIncome: boolean;
   words: string[];
   categoryId: string | null;
+  amount: number;
   accountId: string;
+  from: 'user' | 'bank';
 }
 
 /** What is known of an entry whose account was not named. */
@@ -23,6 +25,8 @@ export interface Clues {
   type: EntryType;
   note?: string | null;
   categoryId?: string | null;
+  /** The amount, in minor units. */
+  size?: number | null;
   currency?: Currency | null;
   /** The accounts that fit what was said, such as two cards for "card". */
   among?: string[];
@@ -39,22 +43,27 @@ export interface AccountGuess {
   reason: GuessReason;
 }
 
-/** Of how many of the latest payments a habit is the usual account, and how few make one. */
+/**
+ * How many of the latest payments a habit is read from, and what share of a habit one lesson is.
+ * People name the account when it is not the usual one, so that says little of other payments.
+ */
 const HABITS = {
-  words: { latest: 5, least: 1 },
-  category: { latest: 25, least: 2 },
-  everyday: { latest: 60, least: 3 },
+  words: { latest: 5, user: 1, bank: 1 },
+  category: { latest: 25, user: 0.5, bank: 1 },
+  everyday: { latest: 60, user: 0.34, bank: 0.34 },
 };
+
+/** Amounts within this factor of each other are of one sort of purchase. */
+const SIMILAR_SIZE = 1.5;
 
 /** The account that most of the latest lessons name. The newest breaks a tie. */
 function usualAccount(lessons: Lesson[], habit: keyof typeof HABITS): string | undefined {
-  const { latest, least } = HABITS[habit];
   const counts = new Map<string, number>();
-  for (const { accountId } of lessons.slice(0, latest)) {
-    counts.set(accountId, (counts.get(accountId) ?? 0) + 1);
+  for (const { accountId, from } of lessons.slice(0, HABITS[habit].latest)) {
+    counts.set(accountId, (counts.get(accountId) ?? 0) + HABITS[habit][from]);
   }
   const [best] = [...counts].sort((first, second) => second[1] - first[1]);
-  return best && best[1] >= least ? best[0] : undefined;
+  return best && best[1] >= 1 ? best[0] : undefined;
 }
 
 /** The accounts that a guess may fall on. A filter that would leave none is passed over. */
@@ -80,7 +89,7 @@ export function guessAccount(
   accounts: GuessedAccount[],
   lessons: Lesson[],
 ): AccountGuess | null {
-  const { type, note = null, categoryId, currency, isBill } = clues;
+  const { type, note = null, categoryId, size, currency, isBill } = clues;
   const possible = possibleAccounts(accounts, clues);
   const inCurrency = possible.filter((account) => account.currency === currency);
   const likely = inCurrency.length > 0 ? inCurrency : possible;
@@ -95,13 +104,17 @@ export function guessAccount(
   const taught = lessonsIn(likely);
   const sameWords = lessonsIn(possible).filter((lesson) => allWithin(words, lesson.words));
   const sameCategory = taught.filter((lesson) => categoryId && lesson.categoryId === categoryId);
+  // A coffee and a dinner are both food, and often paid in different ways.
+  const sameSize = sameCategory.filter(
+    (lesson) => size && Math.max(lesson.amount / size, size / lesson.amount) <= SIMILAR_SIZE,
+  );
   const isOnlyOne = inCurrency.length === 1 && possible.length > 1;
   const first =
     isBill || type === 'income' || type === 'transfer' ? mainAccount(likely) : undefined;
   const steps: [GuessReason, string | null | undefined][] = [
     ['words', usualAccount(sameWords, 'words')],
     ['currency', isOnlyOne ? inCurrency[0]?.id : null],
-    ['category', usualAccount(sameCategory, 'category')],
+    ['category', usualAccount(sameSize, 'category') ?? usualAccount(sameCategory, 'category')],
     ['everyday', isBill ? null : usualAccount(taught, 'everyday')],
     ['first', (first ?? likely[0])?.id],
   ];

@@ -57,6 +57,7 @@ export function MoneyDetails({
   const category = categories.find(
     ({ id }) => id === (entry.categoryId ?? match?.other.categoryId),
   );
+  const isFiledAsMatch = category !== undefined && category.id === match?.other.categoryId;
   const offersAccounts = !match && kind !== 'transfer' && likely.length > 1;
   const route = (kind === 'transfer' ? [accountId, entry.toAccountId] : [accountId])
     .map((id) => nameOf(id) ?? t('capture.whichAccount'))
@@ -88,7 +89,7 @@ export function MoneyDetails({
       />
       <CashQuestion input={match ? null : input} earlier={earlier} accounts={records.accounts} />
       <Row wrap gap={6}>
-        {kind !== 'transfer' && (
+        {kind !== 'transfer' && !isFiledAsMatch && (
           <Chip
             icon={category?.icon ?? 'tag'}
             label={category?.name ?? t('capture.fields.category')}

@@ -65,10 +65,10 @@ export function OfferRow({
     const without = (list: number[]): number[] => list.filter((at) => at !== index);
     choose({
       separate: isSame ? without(separate) : [...without(separate), index],
-      same: isSame && !match.isSure ? [...without(same), index] : without(same),
+      same: isSame ? [...without(same), index] : without(same),
     });
   };
-  if (match.isSure) {
+  if (match.certainty === 'sure') {
     const check = <Check label={label} checked={!separate.includes(index)} onChange={answer} />;
     return <FileRow planned={planned} subtitle={subtitle} leading={check} />;
   }
@@ -80,7 +80,9 @@ export function OfferRow({
           <Chip
             role="radio"
             label={t(isTransfer ? 'importing.preview.transfer' : 'matching.list.same')}
-            selected={same.includes(index)}
+            selected={
+              !separate.includes(index) && (match.certainty === 'likely' || same.includes(index))
+            }
             onPress={() => answer(true)}
           />
           <Chip

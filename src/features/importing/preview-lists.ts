@@ -34,10 +34,10 @@ export function listsOf(reading: Reading, plan: Plan): Lists {
   const noted = reading.skipped.concat(money?.skipped ?? []);
   const offers = money?.offers ?? [];
   return {
-    doubts: offers.filter(({ match }) => !match.isSure),
+    doubts: offers.filter(({ match }) => match.certainty !== 'sure'),
     fresh: plan.fresh,
-    matches: offers.filter(({ match, isTransfer }) => match.isSure && !isTransfer),
-    transfers: offers.filter(({ match, isTransfer }) => match.isSure && isTransfer),
+    matches: offers.filter(({ match, isTransfer }) => match.certainty === 'sure' && !isTransfer),
+    transfers: offers.filter(({ match, isTransfer }) => match.certainty === 'sure' && isTransfer),
     moved: money?.unclaimed ?? [],
     deleted: money?.deleted ?? [],
     skipped: noted.filter(({ reason }) => !CHANGES.includes(reason)),

@@ -76,7 +76,7 @@ export const importing = {
     moved: 'Moved {{number}}',
     doubtsFound_one: '{{number}} row may be an entry you already have.',
     doubtsFound_other: '{{number}} rows may be entries you already have.',
-    doubtsHint: 'A row that you leave unanswered is added, and waits in To check.',
+    doubtsHint: 'A row with no answer chosen is added, and waits in To check.',
     deletedFound_one: '{{number}} row that you deleted before stays out.',
     deletedFound_other: '{{number}} rows that you deleted before stay out.',
     deletedHint: 'You deleted these after an earlier import. Tick one to bring it back.',

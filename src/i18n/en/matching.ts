@@ -45,6 +45,7 @@ export const matching = {
   },
   sources: {
     title: 'One payment',
+    mark: 'Matched',
     chip: '{{count}} records, counted once',
     text: 'The bank’s amount and account count, with your words and category.',
     takeApart: 'Take apart',

@@ -82,7 +82,7 @@ export const importing: typeof english = {
     moved: 'Cambian de cuenta {{number}}',
     doubtsFound_one: '{{number}} fila podría ser un movimiento que ya tienes.',
     doubtsFound_other: '{{number}} filas podrían ser movimientos que ya tienes.',
-    doubtsHint: 'Una fila sin responder se añade y espera en Por revisar.',
+    doubtsHint: 'Una fila sin respuesta marcada se añade y espera en Por revisar.',
     deletedFound_one: '{{number}} fila que eliminaste antes se queda fuera.',
     deletedFound_other: '{{number}} filas que eliminaste antes se quedan fuera.',
     deletedHint: 'Las eliminaste tras otra importación. Marca una para recuperarla.',

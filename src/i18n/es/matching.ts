@@ -47,6 +47,7 @@ export const matching: typeof english = {
   },
   sources: {
     title: 'Un solo pago',
+    mark: 'Conciliado',
     chip: '{{count}} registros, un solo pago',
     text: 'Cuentan el importe y la cuenta del banco, con tus palabras y tu categoría.',
     takeApart: 'Separar',

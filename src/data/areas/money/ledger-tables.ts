@@ -103,7 +103,7 @@ export const ledgerTables = {
     {
       mend: mendTransaction,
       nameOf: ({ note }) => note,
-      recoverable: { namedAfter: 'categoryId', amount: 'amount' },
+      recoverable: { where: 'merged_into_id is null', namedAfter: 'categoryId', amount: 'amount' },
       datedBy: 'day',
       indexes: {
         // Holds what search and its total read, so that they never walk the much wider table.

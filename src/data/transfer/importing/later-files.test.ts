@@ -96,6 +96,14 @@ test("a new account ends at its file's closing balance of 1,170.00", async () =>
   expect(await balanceOf(app, 'Bank')).toBeUndefined();
 });
 
+test('a card that is paid off closes at zero', async () => {
+  const app = await openWallet();
+  await importRows(app, ['2026-12-14,Shop,10,,-90', '2026-12-15,Paid,,90,0'], {
+    name: 'Nu crédito',
+  });
+  expect(await balanceOf(app, 'Nu crédito')).toBe(0);
+});
+
 test.each([
   ["the file's balance", '2027-01-06,PAYROLL,,2000,2890', 0],
   ['one question', '2027-01-06,PAYROLL,,2000', 1],

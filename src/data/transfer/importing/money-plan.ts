@@ -83,12 +83,12 @@ function offersOf(matches: Match<Paid>[], rows: PlannedRow[], choices: RowChoice
   const rowsById = byId(matches.length > 0 ? rows : []);
   const [separate, same] = [new Set(choices.separate), new Set(choices.same)];
   const offers = matches.flatMap((match): Offer[] => {
-    const { newcomer, other, isSure } = match;
+    const { newcomer, other, certainty } = match;
     const planned = rowsById.get(newcomer.id);
     if (!planned) {
       return [];
     }
-    const isSame = isSure || same.has(planned.index);
+    const isSame = certainty !== 'possible' || same.has(planned.index);
     const verdict = separate.has(planned.index) ? 'separate' : isSame ? 'same' : 'open';
     const isTransfer =
       other.type !== 'transfer' && newcomer.accountAmount < 0 !== other.accountAmount < 0;

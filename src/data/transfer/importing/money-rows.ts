@@ -49,7 +49,7 @@ export interface PricedRows {
 const MARKS = { decimal: '.', group: ',' } as const;
 
 export function exactMinor(amount: string, currency: Currency): Minor | 'decimals' | 'badAmount' {
-  const parsed = parseAmount(amount, currency, MARKS, { allowNegative: true });
+  const parsed = parseAmount(amount, currency, MARKS, { allowNegative: true, allowZero: true });
   if (parsed.ok) {
     return parsed.value;
   }

@@ -75,7 +75,10 @@ async function writeMatches(change: Change, { offers }: MoneyPlan): Promise<void
     change,
     offers
       .filter(({ verdict }) => verdict !== 'separate')
-      .map(({ match, verdict }) => ({ ...match, isSure: verdict === 'same' })),
+      .map(({ match, verdict }) => ({
+        ...match,
+        certainty: verdict === 'same' ? 'sure' : 'possible',
+      })),
   );
 }
 

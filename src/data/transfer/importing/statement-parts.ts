@@ -1,5 +1,6 @@
+import { MAX_SPACING } from '@/data/areas/money/matching/tables';
 import type { Change } from '@/data/engine/store/change';
-import type { Day } from '@/domain/calendar/days';
+import { type Day, daysBetween } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
 import { compareText } from '@/domain/text';
 
@@ -27,7 +28,11 @@ export function holdRows(
       const part = own.slice(start, start + ROWS_PER_PART);
       const [fromDay, toDay] = [part[0]?.day, part.at(-1)?.day] as [Day, Day];
       const rowIds = part.map(({ id }) => id);
-      const values = { importId, accountId, fromDay, toDay, rowIds, isComplete };
+      const spacing = Math.min(
+        MAX_SPACING,
+        Math.round(daysBetween(fromDay, toDay) / (part.length - 1 || 1)),
+      );
+      const values = { importId, accountId, fromDay, toDay, spacing, rowIds, isComplete };
       change.insert('statement_parts', values, `${importId}.${count}`);
       count += 1;
     }

@@ -1,6 +1,7 @@
 import { addToGroup } from '../../collections';
 import type { CurrencyOf, Payment } from './payment';
 import { commonAmounts, type Side, sidesOf } from './sides';
+import { POSTING_DAYS } from './weight';
 
 /** No two sources of a payment are further apart, unless one is a bill that is still waiting. */
 export const MATCH_DAYS = 10;
@@ -10,6 +11,8 @@ export const OVERDUE_DAYS = 25;
 export const TRANSFER_DAYS = 4;
 /** How many times larger one source's amount can be than another's: a tip, or a bill that varies. */
 export const AMOUNT_SPREAD = { payment: 1.35, bill: 2 };
+/** A bank takes no less than this share of what was typed, which allows for rounding up. */
+const LEAST_SHARE = 0.88;
 /** Keeps a file of thousands of equal rows on one day from being compared each with each. */
 const MAX_RIVALS_A_DAY = 100;
 
@@ -19,6 +22,22 @@ export type Candidate<Paid extends Payment = Payment> = [Side<Paid>, Side<Paid>]
 function isNear(first: Side, second: Side): boolean {
   if (first.isOut !== second.isOut || (first.bill && second.bill)) {
     return false;
+  }
+  const isPlain = first.prices.length === 1 && second.prices.length === 1;
+  const [banked, typed] = first.bank ? [first, second] : [second, first];
+  // Most pairs end here, so it asks no more than it must.
+  if (isPlain && !first.bill && !second.bill && first.size !== second.size) {
+    const mayBeThere = typed.accountId === banked.accountId || typed.payment.accountGuessed;
+    const isWithin =
+      banked.size <= typed.size * AMOUNT_SPREAD.payment && banked.size >= typed.size * LEAST_SHARE;
+    if (
+      !banked.bank ||
+      !mayBeThere ||
+      !isWithin ||
+      banked.epochDay < typed.epochDay - POSTING_DAYS
+    ) {
+      return false;
+    }
   }
   const [one, other] = commonAmounts(first, second) ?? [0, Infinity];
   const spread = AMOUNT_SPREAD[first.bill || second.bill ? 'bill' : 'payment'];
@@ -56,8 +75,12 @@ class Sides<Paid extends Payment> {
     const reach = side.bill?.witness === 'due' ? OVERDUE_DAYS : MATCH_DAYS;
     for (const byDay of lists.filter(({ size }) => size > 0)) {
       for (let gap = -MATCH_DAYS; gap <= reach; gap++) {
-        const near = byDay.get(side.epochDay + gap)?.filter((other) => isNear(side, other)) ?? [];
-        found.push(...near.slice(0, MAX_RIVALS_A_DAY));
+        const most = found.length + MAX_RIVALS_A_DAY;
+        for (const other of byDay.get(side.epochDay + gap) ?? []) {
+          if (found.length < most && isNear(side, other)) {
+            found.push(other);
+          }
+        }
       }
     }
     for (let gap = -TRANSFER_DAYS; equal && gap <= TRANSFER_DAYS; gap++) {

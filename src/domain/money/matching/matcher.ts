@@ -2,22 +2,24 @@ import { cached } from '../../cached';
 import { addToGroup } from '../../collections';
 import { compareText } from '../../text';
 import type { Candidate } from './candidates';
-import { type Knowledge, POSTING_DAYS, weigh, type Weight } from './evidence';
-import { learnPayees, type Naming } from './payees';
+import { learnPayees, type Meeting, type Naming, namingsAmong } from './payees';
 import { bankRowOf, isBill, isTyped, pairKey, type Payment, type Sighting } from './payment';
-import type { Side } from './sides';
-import { payeeOf, tellingWords } from './wording';
+import { commonAmounts, type Side } from './sides';
+import { weigh } from './weigh';
+import { CERTAINTIES, type Certainty, type Knowledge, POSTING_DAYS, type Weight } from './weight';
+import { tellingWords } from './wording';
 
 export interface Match<Paid extends Payment = Payment> {
   newcomer: Paid;
   other: Paid;
-  /** Otherwise the user is asked. */
-  isSure: boolean;
+  certainty: Certainty;
 }
 
 /** What the user and earlier matches have settled. Pairs are sightings' ids, by `pairKey`. */
 export interface Precedents extends Pick<Knowledge, 'shareFile' | 'periodOf' | 'statedOn'> {
   namings: Naming[];
+  /** Those of the pairs that wait in the list to check. */
+  meetings: Meeting[];
   apart: Set<string>;
   /** Pairs that wait in the list to check, which only the user's answer joins. */
   asked: Set<string>;
@@ -29,6 +31,7 @@ interface Weighed<Paid extends Payment> extends Weight {
 
 /** Twice is worth asking about. With this many others like it, it is the usual fare. */
 const ROUTINE_TWINS = 2;
+const RIVAL_POINTS = 1;
 
 function hasPair(pairs: Set<string>, first: Sighting[], second: Sighting[]): boolean {
   return (
@@ -36,31 +39,30 @@ function hasPair(pairs: Set<string>, first: Sighting[], second: Sighting[]): boo
   );
 }
 
-/** Words that meet one payee again and again, at equal amounts that differ, are its name. */
-function namingsAmong(candidates: Candidate[], wordsOf: Knowledge['wordsOf']): Naming[] {
-  const meetings = new Map<string, (Naming & { size: number })[]>();
-  for (const [first, second] of candidates) {
-    const [banked, typed] = first.bank ? [first, second] : [second, first];
-    const lag = banked.epochDay - typed.epochDay;
-    if (
-      banked.bank &&
-      !typed.bank &&
-      first.size === second.size &&
-      lag >= 0 &&
-      lag <= POSTING_DAYS
-    ) {
-      const { note, categoryId } = typed.payment;
-      const bankNote = banked.bank.note;
-      const key = `${payeeOf(wordsOf(bankNote))}\n${categoryId ?? wordsOf(note).join()}`;
-      addToGroup(meetings, key, { bankNote, note, categoryId, size: first.size });
+function meetingsAmong(candidates: Candidate[]): Meeting[] {
+  return candidates.flatMap(([first, second]) => {
+    const [banked, told] = first.bank ? [first, second] : [second, first];
+    const lag = banked.epochDay - told.epochDay;
+    const fits = first.size === second.size && lag >= 0 && lag <= POSTING_DAYS;
+    if (!fits || !banked.bank || told.bank) {
+      return [];
     }
-  }
-  return [...meetings.values()]
-    .filter((namings) => new Set(namings.map(({ size }) => size)).size > 1)
-    .flat();
+    const { id, note, categoryId } = told.payment;
+    return {
+      entryId: id,
+      rowId: banked.bank.id,
+      bankNote: banked.bank.note,
+      note,
+      categoryId,
+      size: told.size,
+    };
+  });
 }
 
-function knowledgeOf(candidates: Candidate[], { namings, ...precedents }: Precedents): Knowledge {
+function knowledgeOf(
+  candidates: Candidate[],
+  { namings, meetings, ...precedents }: Precedents,
+): Knowledge {
   const wordsOf = cached(tellingWords);
   const twins = new Map<Payment, Side[]>();
   for (const [first, second] of candidates) {
@@ -72,7 +74,7 @@ function knowledgeOf(candidates: Candidate[], { namings, ...precedents }: Preced
   return {
     ...precedents,
     wordsOf,
-    payees: learnPayees([...namings, ...namingsAmong(candidates, wordsOf)]),
+    payees: learnPayees([...namings, ...namingsAmong([...meetings, ...meetingsAmong(candidates)])]),
     isRoutine({ payment }) {
       const words = wordsOf(payment.note).join();
       const alike = twins
@@ -83,13 +85,19 @@ function knowledgeOf(candidates: Candidate[], { namings, ...precedents }: Preced
   };
 }
 
+/** An equal amount goes before a tip or a rounding that is one step more certain. */
+function rankOf({ sides, certainty }: Weighed<Payment>): number {
+  const [one, other] = commonAmounts(...sides) ?? [];
+  return CERTAINTIES.indexOf(certainty) + (one === other ? 1.5 : 0);
+}
+
 /** The strongest first. Among equals the earliest, so that a run of equal fares pairs off in order. */
 function byStrength(first: Weighed<Payment>, second: Weighed<Payment>): number {
   const daysOf = ({ sides }: Weighed<Payment>): number => sides[0].epochDay + sides[1].epochDay;
   const keyOf = ({ sides }: Weighed<Payment>): string =>
     pairKey(sides[0].payment.id, sides[1].payment.id);
   return (
-    Number(second.isSure) - Number(first.isSure) ||
+    rankOf(second) - rankOf(first) ||
     second.points - first.points ||
     daysOf(first) - daysOf(second) ||
     compareText(keyOf(first), keyOf(second))
@@ -117,6 +125,32 @@ export function mayBeOne(first: Payment, second: Payment): boolean {
   return first.id !== second.id && haveRoom(first.sightings, second.sightings);
 }
 
+/** Tells whether an entry fits about as well with a bank's row that is left over, and that differs. */
+function rivalsAmong<Paid extends Payment>(
+  pairs: Weighed<Paid>[],
+  isLeftOver: (payment: Paid) => boolean,
+): (pair: Weighed<Paid>) => boolean {
+  const split = ({ sides }: Weighed<Paid>): (Side<Paid> | undefined)[] => [
+    sides.find(({ bank }) => !bank),
+    sides.find(({ bank }) => bank),
+  ];
+  const rivals = new Map<Side<Paid>, { row: Side<Paid>; points: number }[]>();
+  for (const pair of pairs) {
+    const [entry, row] = split(pair);
+    if (entry && row && isLeftOver(row.payment)) {
+      addToGroup(rivals, entry, { row, points: pair.points });
+    }
+  }
+  return (pair) => {
+    const [entry, row] = split(pair);
+    return ((entry && rivals.get(entry)) ?? []).some(
+      (rival) =>
+        rival.points >= pair.points - RIVAL_POINTS &&
+        (rival.row.accountId !== row?.accountId || rival.row.size !== row.size),
+    );
+  };
+}
+
 /**
  * Decides which candidates are one payment and which the user should be asked about. Sure matches
  * come first, and may chain: an entry, its bill and its bank row are two matches.
@@ -129,15 +163,16 @@ export function decideMatches<Paid extends Payment>(
   const pairs = candidates.flatMap((sides): Weighed<Paid>[] => {
     const weight = weigh(...sides, known);
     const [first, second] = [sides[0].payment.sightings, sides[1].payment.sightings];
-    const isSure = weight?.isSure === true && !hasPair(precedents.asked, first, second);
-    return weight ? [{ sides, points: weight.points, isSure }] : [];
+    const isAsked = weight && hasPair(precedents.asked, first, second);
+    return weight ? [{ sides, ...weight, ...(isAsked && { certainty: 'possible' as const }) }] : [];
   });
 
   // Doubts join groups too, so that one row is not asked about with several entries.
   const groups = new Map<Paid, Paid[]>();
   const copied = new Set<Paid>();
-  const matches: Match<Paid>[] = [];
-  for (const { sides, isSure } of pairs.sort(byStrength)) {
+  const chosen: Weighed<Paid>[] = [];
+  for (const pair of pairs.sort(byStrength)) {
+    const { sides } = pair;
     const [{ payment: newcomer }, { payment: other }] = sides;
     const [one = [], another = []] = [newcomer, other].map((paid) => groups.get(paid) ?? [paid]);
     const [first = [], second = []] = [one, another].map((group) =>
@@ -149,19 +184,25 @@ export function decideMatches<Paid extends Payment>(
       Boolean(find(first) && find(second));
     const isTaken =
       !haveRoom(first, second) ||
-      (!isTwin && bothHave((told) => told.find(isTyped))) ||
+      (isTwin ? copied.has(newcomer) : bothHave((told) => told.find(isTyped))) ||
       (isCopy
         ? copied.has(newcomer) || copied.has(other)
         : [true, false].some((isOut) => bothHave((told) => bankRowOf(told, isOut))));
     if (one.includes(other) || isTaken || hasPair(precedents.apart, first, second)) {
       continue;
     }
-    const joined = [...one, ...another];
+    // Until the user says otherwise twins are two payments, each with a bank's row of its own.
+    const joined = isTwin ? [] : [...one, ...another];
     joined.forEach((paid) => groups.set(paid, joined));
-    if (isCopy) {
+    if (isCopy || isTwin) {
       copied.add(newcomer).add(other);
     }
-    matches.push({ newcomer, other, isSure });
+    chosen.push(pair);
   }
-  return matches;
+  const isRivalled = rivalsAmong(pairs, (payment) => !groups.has(payment));
+  return chosen.map((pair) => ({
+    newcomer: pair.sides[0].payment,
+    other: pair.sides[1].payment,
+    certainty: pair.certainty === 'sure' && isRivalled(pair) ? 'likely' : pair.certainty,
+  }));
 }

@@ -76,3 +76,8 @@ export function bankRowOf<Told extends Sighting>(
 export function pairKey(first: string, second: string): string {
   return first < second ? `${first} ${second}` : `${second} ${first}`;
 }
+
+/** Many payments are of 40, and few of 43.17. */
+export function rarityOf(amount: number): number {
+  return Math.min(4, String(amount).replace(/(99|0+)$/, '').length);
+}

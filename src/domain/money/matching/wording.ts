@@ -16,6 +16,11 @@ const TRANSFER_WORDS =
 const MOVING_WORDS =
   /\b(atm|withdrawal|cash|cajero|retiro|reintegro|efectivo|deposit|dep[oó]sito|card (payment|pmt)|tdc)\b/i;
 
+/** These say how the money went, and stand before the name of whom it went to. */
+const RAILS =
+  /^(transf.*|spei|enviad.|recibid.|sent|received|zelle|venmo|bizum|pix|sepa|faster|standing|order)$/;
+const PAYEE_LENGTH = 6;
+
 /** Banks cut names short and run them together, so a word this long may be part of another. */
 const MIN_PART_LENGTH = 4;
 
@@ -46,7 +51,7 @@ export function allWithin(words: string[], whole: string[]): boolean {
 
 /** On a statement the payee comes first, and the rest is an address or a reference. */
 export function payeeOf(bankWords: string[]): string {
-  return bankWords.slice(0, 2).join(' ');
+  return bankWords.find((word) => !RAILS.test(word))?.slice(0, PAYEE_LENGTH) ?? '';
 }
 
 export function saysTransfer(note: string | null): boolean {

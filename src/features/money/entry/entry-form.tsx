@@ -2,18 +2,20 @@ import { type ReactNode, useState } from 'react';
 
 import type { TransactionInput } from '@/data/areas/money/ledger/transaction-values';
 import {
-  addTransaction,
   deleteTransactions,
   editTransaction,
   type NewTransaction,
   type Transaction,
 } from '@/data/areas/money/ledger/transactions';
+import { addPayment, type MatchAnswers } from '@/data/areas/money/matching/new-payment';
 import { repeatTransaction, type Rhythm } from '@/data/areas/money/repeats/rules';
 import type { Change } from '@/data/engine/store/change';
 import type { Minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 
 import { useAction } from '../../shared/use-action';
+import { NewEntryNotices } from '../matching/new-entry-notices';
+import { SourcesChip } from '../matching/sources-chip';
 import { ContentForm } from './content-form';
 import { DayNotices, RefundLine } from './entry-notices';
 import type { EntryDraft, EntryStart } from './entry-start';
@@ -24,12 +26,14 @@ import { useEntry } from './use-entry';
 
 const HOME = '/money';
 
-type Saved = { input: NewTransaction } | { id: string; changes: Partial<TransactionInput> };
+type Saved =
+  | { input: NewTransaction; answers: MatchAnswers }
+  | { id: string; changes: Partial<TransactionInput> };
 
 async function saveEntry(change: Change, saved: Saved, rhythm: Rhythm | null): Promise<void> {
   const row = await ('id' in saved
     ? editTransaction(change, saved.id, saved.changes)
-    : addTransaction(change, saved.input));
+    : addPayment(change, saved.input, rhythm ? {} : saved.answers));
   if (rhythm) {
     await repeatTransaction(change, row.id, rhythm);
   }
@@ -69,11 +73,12 @@ export function EntryForm(props: EntryFormProps): ReactNode {
     onSaved,
   });
   const [rhythm, setRhythm] = useState<Rhythm | null>(null);
+  const [answers, setAnswers] = useState<MatchAnswers>({});
 
   function submit(): void {
     if (!edited) {
       const refundOfId = input.type === 'refund' ? refundOf?.id : null;
-      void save.run({ input: { ...input, refundOfId } }, rhythm);
+      void save.run({ input: { ...input, refundOfId }, answers }, rhythm);
     } else if (rhythm || Object.keys(changes).length > 0) {
       void save.run({ id: edited.id, changes }, rhythm);
     } else {
@@ -88,6 +93,7 @@ export function EntryForm(props: EntryFormProps): ReactNode {
       home={HOME}
       options={
         <>
+          {edited && <SourcesChip transaction={edited} onTakenApart={onSaved} />}
           <RefundChip entry={entry} onPress={purchase && (() => purchase.toggleRefund(draft))} />
           <RepeatChips
             repeatId={edited?.repeatId}
@@ -107,6 +113,15 @@ export function EntryForm(props: EntryFormProps): ReactNode {
       save={{ label: t('common.save'), onPress: submit }}
       remove={edited && { label: t('common.delete'), onPress: () => void remove.run([edited.id]) }}
       errors={save.errors}
-    />
+    >
+      {!edited && !rhythm && (
+        <NewEntryNotices
+          input={input}
+          accounts={entry.accounts}
+          answers={answers}
+          onChange={setAnswers}
+        />
+      )}
+    </ContentForm>
   );
 }

@@ -1,5 +1,6 @@
 import type { Content } from '@/data/areas/money/content-columns';
 import { type EntryChoices, entryChoices } from '@/data/areas/money/ledger/recent';
+import { accountLessons } from '@/data/areas/money/matching/lessons';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, isDay } from '@/domain/calendar/days';
 import { type Clues, guessAccount, type Lesson } from '@/domain/money/account-guess';
@@ -37,7 +38,7 @@ export interface EntryStart extends EntryChoices {
 }
 
 export async function entryStart(db: Reader): Promise<EntryStart> {
-  const [choices, lessons] = await Promise.all([entryChoices(db), []]);
+  const [choices, lessons] = await Promise.all([entryChoices(db), accountLessons(db)]);
   return { ...choices, lessons, today: db.today, baseCurrency: db.settings.baseCurrency };
 }
 

@@ -113,7 +113,11 @@ export function useEntry<Values extends EntryDraft>(
     if (guessesAccount && next.accountGuessed) {
       const isTransfer = next.type === 'transfer';
       const toAccountId = isTransfer && draft.type === 'transfer' ? next.toAccountId : null;
-      const accountId = guessedAccountId(start, { ...next, toAccountId });
+      const accountId = guessedAccountId(start, {
+        ...next,
+        toAccountId,
+        size: read(next).input.amount,
+      });
       // The amount was typed in this currency, whichever account pays it.
       next = withConsequences(next, { accountId, currency: next.currency }, accounts);
     }

@@ -85,7 +85,7 @@ export function listItems(
       const route = rhythm && !row.note ? account : `${account} → ${receiver}`;
       return {
         title: row.note ?? t('money.list.transferTo', { account: receiver }),
-        subtitle: rhythm ? `${rhythm} · ${route}` : route,
+        subtitle: joinParts(rhythm, route, row.sightings !== null && t('matching.sources.mark')),
         icon: ArrowLeftRight,
         tone: 'purple',
       };
@@ -96,6 +96,7 @@ export function listItems(
       row.type === 'refund' && t('money.types.refund'),
       rhythm ?? (row.note && names),
       !viewed && account,
+      row.sightings !== null && t('matching.sources.mark'),
     ];
     return {
       title: row.note ?? names,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { budgetMonth } from '@/data/areas/money/budgets/month';
 import { countDoubts } from '@/data/areas/money/matching/doubts';
@@ -27,7 +28,7 @@ export function TransactionsSection(): ReactNode {
     doubts === 0 ? (
       summary
     ) : (
-      <Column gap={space.md}>
+      <Column gap={space.md} style={!summary && styles.notice}>
         <DoubtsNotice count={doubts} />
         {summary}
       </Column>
@@ -50,3 +51,5 @@ export function TransactionsSection(): ReactNode {
     month && <TransactionList header={header} paging={paging} selection={selection} empty={empty} />
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingBottom: space.md } });

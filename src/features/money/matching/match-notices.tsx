@@ -33,7 +33,7 @@ export function MatchNotices({
     const bill = other.sightings.find(isBill);
     const note = other.note ?? t('matching.noNote');
     const amount = format.money(other.amount, other.currency);
-    const day = format.day((bill ?? other).day, 'short');
+    const day = format.day((isAccepted(match, answers) && bill ? bill : other).day, 'short');
     const account = accounts.find(({ id }) => id === other.accountId)?.name ?? '';
     const answer = (isSame: boolean) => () => onChange({ ...answers, [other.id]: isSame });
     if (!isAccepted(match, answers)) {

@@ -3,7 +3,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { type Candidate, findCandidates } from '@/domain/money/matching/candidates';
 import { decideMatches, type Match, type Precedents } from '@/domain/money/matching/matcher';
-import type { Naming } from '@/domain/money/matching/payees';
+import type { Meeting, Naming } from '@/domain/money/matching/payees';
 import { type CurrencyOf, pairKey } from '@/domain/money/matching/payment';
 
 import { lastStatedDays } from '../stated/queries';
@@ -32,6 +32,20 @@ function recentNamings(db: Reader): Promise<Naming[]> {
   );
 }
 
+function openMeetings(db: Reader): Promise<Meeting[]> {
+  return db.many<Meeting>(
+    ['entryId', 'rowId', 'bankNote', 'note', 'categoryId', 'size'],
+    `select entry.id as entry_id, banked.id as row_id, banked.note as bank_note, entry.note,
+      entry.category_id, entry.amount as size
+    from payment_pairs pair
+    cross join transactions banked on banked.id in (first_id, second_id)
+    cross join transactions entry on entry.id in (first_id, second_id)
+    where pair.deleted_at is null and state = 'doubt' and entry.amount = banked.amount
+      and banked.source = 'import' and entry.source != 'import'
+    order by pair.day desc limit ${NAMINGS_REMEMBERED}`,
+  );
+}
+
 /** Reads only what these candidates can need, since most saves need none of it. */
 async function precedentsFor(
   db: Reader,
@@ -43,12 +57,13 @@ async function precedentsFor(
   const banked = candidates.filter((sides) => sides.every(({ bank }) => bank));
   const hasCopies = banked.some(([first, second]) => first.isOut === second.isOut);
   const hasNames = candidates.some(([first, second]) => !first.bank !== !second.bank);
-  const [pairs, namings, imports, statedDays, periodOf] = await Promise.all([
+  const [pairs, namings, meetings, imports, statedDays, periodOf] = await Promise.all([
     db.rows('payment_pairs', {
       where: `first_id ${IN_LIST}`,
       args: [JSON.stringify(sightings.map(({ id }) => id))],
     }),
     hasNames ? recentNamings(db) : [],
+    hasNames ? openMeetings(db) : [],
     hasCopies ? importsByRow(db, daysOf(sightings, db.today)) : null,
     banked.length > 0 ? lastStatedDays(db) : null,
     repeatPeriods(db, sightings),
@@ -61,6 +76,7 @@ async function precedentsFor(
     );
   return {
     namings,
+    meetings,
     apart: keysOf('apart'),
     asked: keysOf('doubt'),
     periodOf,

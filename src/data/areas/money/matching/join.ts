@@ -38,10 +38,10 @@ export async function joinPairs(change: Change, pairs: [Paid, Paid][]): Promise<
 
 /** Makes the sure matches, and leaves the doubtful ones in the list to check. */
 export async function applyMatches(change: Change, matches: Match<Paid>[]): Promise<void> {
-  for (const { newcomer, other } of matches.filter(({ isSure }) => !isSure)) {
+  for (const { newcomer, other } of matches.filter(({ certainty }) => certainty !== 'sure')) {
     await notePair(change, 'doubt', newcomer, other);
   }
-  const sure = matches.filter(({ isSure }) => isSure);
+  const sure = matches.filter(({ certainty }) => certainty === 'sure');
   await joinPairs(
     change,
     sure.map(({ newcomer, other }) => [newcomer, other]),

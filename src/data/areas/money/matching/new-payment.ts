@@ -43,9 +43,9 @@ export async function entryMatches(
     findMatches(db, [draft]),
     accountCurrencies(db),
   ]);
-  return matches.map(({ other, isSure }) => ({
+  return matches.map(({ other, certainty }) => ({
     other,
-    isSure,
+    isSure: certainty === 'sure',
     accountId: blend([...draft.sightings, ...other.sightings], currencyOf).accountId,
   }));
 }
@@ -67,7 +67,7 @@ export async function addPayment(
   const kept = matches.filter(({ other }) => answers[other.id] !== false);
   await applyMatches(
     change,
-    kept.map((match) => ({ ...match, isSure: answers[match.other.id] ?? match.isSure })),
+    kept.map((match) => (answers[match.other.id] ? { ...match, certainty: 'sure' } : match)),
   );
   return row;
 }

@@ -5,6 +5,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type DayRange, earlierOf, laterOf } from '@/domain/calendar/days';
 import { AMOUNT_SPREAD, MATCH_DAYS, OVERDUE_DAYS } from '@/domain/money/matching/candidates';
 import type { CurrencyOf, Payment, Witness } from '@/domain/money/matching/payment';
+import { repeatIdOf } from '@/domain/money/repeats/occurrences';
 import type { SqlValue } from '@/platform/database/sql-connection';
 
 import { type Told, TOLD_KEYS } from '../sighting-columns';
@@ -18,11 +19,12 @@ const FLAGS = ['accountGuessed', 'followsRepeat'] as const;
 const LISTS = ['splits', 'typedAmounts', 'sightings'] as const;
 const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
 
-function witnessOf({ source, repeatId }: Telling): Witness {
+function witnessOf({ id, source, repeatId }: Telling): Witness {
   if (source === 'import') {
     return 'bank';
   }
-  return repeatId ? 'repeat' : 'user';
+  // The entry that a repeat was made from belongs to it, but is none of its occurrences.
+  return repeatId && repeatIdOf(id) === repeatId ? 'repeat' : 'user';
 }
 
 /** A transaction that no other source has told of is its own only sighting. */
@@ -95,11 +97,20 @@ export function sizeRangeOf(payments: Paid[]): { least: number; most: number } {
   return range;
 }
 
-/** Two records of one kind are the same payment only if their amounts are equal. */
-const OTHER_KINDS: Partial<Record<Witness, string>> = {
-  user: "(source = 'import' or repeat_id is not null or sightings is not null)",
-  bank: "(source != 'import' or sightings is not null)",
-};
+const IS_BILLED = 'repeat_id is not null';
+
+/** SQL for the rows that can be the same payment as these at another amount. */
+function mayDiffer(witnesses: Set<Witness>, newcomers: Paid[]): [string, SqlValue[]] {
+  const [only] = witnesses.size === 1 ? witnesses : [];
+  if (only === 'user') {
+    return [`${IS_BILLED} or source = 'import'`, []];
+  }
+  const accountIds = JSON.stringify([...new Set(newcomers.map(({ accountId }) => accountId))]);
+  const isOwn = `account_id ${IN_LIST} or to_account_id is not null`;
+  return only === 'bank'
+    ? [`${IS_BILLED} or account_guessed or source != 'import' and (${isOwn})`, [accountIds]]
+    : ['true', []];
+}
 
 /** The stored payments that are near enough to any of these, in day and amount, to be weighed. */
 export async function paymentsAround(db: Reader, newcomers: Paid[]): Promise<Paid[]> {
@@ -110,18 +121,19 @@ export async function paymentsAround(db: Reader, newcomers: Paid[]): Promise<Pai
     newcomer.sightings.forEach(({ witness }) => witnesses.add(witness));
     sizesOf(newcomer).forEach((size) => sizes.add(size));
   }
-  const [only = 'due'] = witnesses.size === 1 ? witnesses : [];
   const { least, most } = sizeRangeOf(newcomers);
   const anySize = (test: string): string => SIZES.map((size) => `${size} ${test}`).join(' or ');
+  const [condition, conditionArgs] = mayDiffer(witnesses, newcomers);
   const equal = JSON.stringify([...sizes]);
   const stored = await paymentsWhere(
     db,
     `day between ? and ?
-      and (${anySize(IN_LIST)} or ${OTHER_KINDS[only] ?? 'true'} and (${anySize('between ? and ?')}))`,
+      and (${anySize(IN_LIST)} or (${condition}) and (${anySize('between ? and ?')}))`,
     [
       addDays(from, -MATCH_DAYS),
       addDays(to, witnesses.has('due') ? OVERDUE_DAYS : MATCH_DAYS),
       ...SIZES.map(() => equal),
+      ...conditionArgs,
       ...SIZES.flatMap(() => [least / AMOUNT_SPREAD.bill, most * AMOUNT_SPREAD.bill]),
     ],
   );

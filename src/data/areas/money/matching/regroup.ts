@@ -25,7 +25,10 @@ export function sightingsOf(payment: Paid, currencyOf: CurrencyOf): Told[] {
   const own =
     lead.witness === 'bank' && payment.type === 'transfer' ? { note: payment.note } : edits;
   const isEdited = Object.keys(edits).length > 0;
-  return [isEdited ? { ...lead, ...own, followsRepeat: false } : lead, ...others];
+  const edited = isEdited ? { ...lead, ...own, followsRepeat: false } : lead;
+  // It may have been made the first of a repeat since.
+  const repeatId = lead.id === payment.id ? payment.repeatId : lead.repeatId;
+  return [{ ...edited, repeatId }, ...others];
 }
 
 /** Which of the amounts in another currency are facts, and so must not follow the day's rate. */

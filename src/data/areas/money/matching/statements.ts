@@ -1,7 +1,7 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, laterOf } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
-import { POSTING_DAYS } from '@/domain/money/matching/evidence';
+import { POSTING_DAYS } from '@/domain/money/matching/weight';
 import { compareText } from '@/domain/text';
 
 /** A file's days are those of its first and last rows, so two files in a row leave a small gap. */
@@ -24,15 +24,18 @@ export interface Stretch extends DayRange {
   accountId: string;
 }
 
-export function statementStretches(db: Reader): Promise<Stretch[]> {
-  return db.all<Stretch>(
-    `select account_id, min(from_day) as "from", max(to_day) as "to" from statement_parts
-    where deleted_at is null and is_complete group by import_id, account_id`,
+export function statementStretches(db: Reader): Promise<(Stretch & { spacing: number })[]> {
+  return db.all(
+    `select account_id, min(from_day) as "from", max(to_day) as "to", max(spacing) as spacing
+    from statement_parts where deleted_at is null and is_complete group by import_id, account_id`,
   );
 }
 
 /** Tells whether an account's statements would show a payment of that day by now. */
-export function coverageOf(stretches: Stretch[]): (accountId: string, day: Day) => boolean {
+export function coverageOf(
+  stretches: Stretch[],
+  postingDays = POSTING_DAYS,
+): (accountId: string, day: Day) => boolean {
   const joined = new Map<string, DayRange[]>();
   const ordered = stretches.slice().sort((first, second) => compareText(first.from, second.from));
   for (const { accountId, from, to } of ordered) {
@@ -44,7 +47,7 @@ export function coverageOf(stretches: Stretch[]): (accountId: string, day: Day) 
     }
   }
   for (const range of [...joined.values()].flat()) {
-    range.to = addDays(range.to, -POSTING_DAYS);
+    range.to = addDays(range.to, -postingDays);
   }
   return (accountId, day) =>
     joined.get(accountId)?.some(({ from, to }) => from <= day && day <= to) ?? false;

@@ -1,5 +1,8 @@
 import { anyId, day, owner } from '@/data/engine/schema/columns';
-import { flag, listOf, oneOf, table } from '@/data/engine/schema/table';
+import { flag, listOf, number, oneOf, table } from '@/data/engine/schema/table';
+import { integerRule } from '@/domain/validation';
+
+export const MAX_SPACING = 10;
 
 export const matchingTables = {
   /** Two records that may be one payment (`doubt`), or that the user says are two (`apart`). */
@@ -24,6 +27,8 @@ export const matchingTables = {
     accountId: anyId,
     fromDay: day,
     toDay: day,
+    /** The mean days from one row to the next, by which the file may reach past its first and last. */
+    spacing: number(integerRule(0, MAX_SPACING)),
     /** The ids that the rows have as transactions. */
     rowIds: listOf(anyId),
     /** It is a bank's own list, so a payment that it lacks was not made from this account. */

@@ -2,12 +2,13 @@ import { revokeTodaysXp } from '@/data/areas/xp/events';
 import type { Row } from '@/data/engine/schema/rows';
 import { UNDONE, UNSYNCED, wasUndone } from '@/data/engine/schema/table';
 import type { Change, Written } from '@/data/engine/store/change';
+import { isTyped } from '@/domain/money/matching/payment';
 
 import { billsOfEditedRepeats, waitingBills } from './bills';
 import { findMatches } from './find';
-import { applyMatches, matchPayments } from './join';
-import { dropDoubts } from './pairs';
-import { accountCurrencies, paymentOf, paymentsWhere } from './payments';
+import { matchPayments } from './join';
+import { dropDoubts, notePair } from './pairs';
+import { accountCurrencies, type Paid, paymentOf, paymentsWhere } from './payments';
 import { regroup } from './regroup';
 
 type Transaction = Row<'transactions'>;
@@ -110,12 +111,22 @@ export async function matchRestored(change: Change): Promise<void> {
   }
 }
 
-/** Version 1 matched little. Its doubles are only offered, so that an upgrade changes no figure. */
+/**
+ * Version 1 matched little. Its doubles are only offered, so that an upgrade changes no figure. It
+ * did not record whether an account was said, so one that another source contradicts was a guess.
+ */
 export async function offerOldDoubles(change: Change): Promise<void> {
   const entered = await paymentsWhere(change, "source != 'import'", []);
-  const matches = await findMatches(change, entered.concat(await waitingBills(change)));
-  await applyMatches(
-    change,
-    matches.map((match) => ({ ...match, isSure: false })),
+  const isLoneEntry = ({ sightings }: Paid): boolean => sightings.every(isTyped);
+  const newcomers = entered.map((paid) =>
+    isLoneEntry(paid) ? { ...paid, accountGuessed: true } : paid,
   );
+  const matches = await findMatches(change, newcomers.concat(await waitingBills(change)));
+  for (const { newcomer, other } of matches) {
+    const [entry, told] = isLoneEntry(newcomer) ? [newcomer, other] : [other, newcomer];
+    await notePair(change, 'doubt', newcomer, other);
+    if (isLoneEntry(entry) && !isLoneEntry(told) && entry.accountId !== told.accountId) {
+      await change.update('transactions', entry.id, { accountGuessed: true });
+    }
+  }
 }

@@ -1,0 +1,63 @@
+import { type CategoryKey, seedCategoryId } from '../categories';
+import type { Side } from './sides';
+import type { Knowledge } from './weight';
+import { allWithin, payeeOf, saysMoneyMoved, shareWord } from './wording';
+
+/** What two records' words and categories say of their being one payment, in points. */
+export const KINSHIP = { named: 4, learned: 3, filed: 2, akin: 1, unknown: 0, unlike: -2 };
+export type Kinship = keyof typeof KINSHIP;
+
+export function categoryIds(...keys: (CategoryKey | null)[]): Set<string | null> {
+  return new Set(keys.map((key) => key && seedCategoryId(key)));
+}
+
+const VAGUE = categoryIds(null, 'other', 'other-income');
+/** One shop sells both: a snack at the supermarket, a beer with the burger. */
+const AKIN = [
+  categoryIds('food', 'groceries'),
+  categoryIds('food', 'fun'),
+  categoryIds('groceries', 'shopping'),
+  categoryIds('shopping', 'gifts'),
+  categoryIds('transport', 'travel'),
+  categoryIds('bills', 'housing'),
+];
+
+export function filingKinship(first: string | null, second: string | null): Kinship {
+  if (VAGUE.has(first) || VAGUE.has(second)) {
+    return 'unknown';
+  }
+  if (first === second) {
+    return 'filed';
+  }
+  return AKIN.some((pair) => pair.has(first) && pair.has(second)) ? 'akin' : 'unlike';
+}
+
+/** `isStrict` wants every word: "Amazon Prime" is not any charge from Amazon. */
+export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict = false): Kinship {
+  const bankNote = banked.bank?.note ?? null;
+  const { categoryId, type, note } = told.payment;
+  if (type === 'transfer' && saysMoneyMoved(bankNote)) {
+    return 'named';
+  }
+  const bankWords = known.wordsOf(bankNote);
+  const words = known.wordsOf(note);
+  const heard = [...bankWords, ...known.wordsOf(banked.payment.note)];
+  if ((isStrict ? allWithin : shareWord)(words, heard)) {
+    return 'named';
+  }
+  const payee = known.payees.get(payeeOf(bankWords));
+  if (words.some((word) => payee?.words.has(word))) {
+    return 'learned';
+  }
+  const filed = banked.payment.categoryId;
+  if (type === 'transfer') {
+    return VAGUE.has(filed) ? 'unknown' : 'unlike';
+  }
+  // Where the user has filed this payee counts for more than where its name suggests.
+  const kinships = [...(payee?.categoryIds ?? []), filed].map((id) =>
+    filingKinship(categoryId, id),
+  );
+  const best = (['filed', 'akin', 'unlike'] as const).find((one) => kinships.includes(one));
+  // The user has had other words for this payee so far: the bus company sells no parking.
+  return best === 'filed' && payee?.words.size && words.length > 0 ? 'akin' : (best ?? 'unknown');
+}

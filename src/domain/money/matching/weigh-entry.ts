@@ -1,0 +1,95 @@
+import { daysBetween } from '../../calendar/days';
+import { exponentOf } from '../currency';
+import { bankKinship, categoryIds, KINSHIP } from './kinship';
+import { rarityOf } from './payment';
+import { commonAmounts, type Side } from './sides';
+import { type Knowledge, POINTS, POSTING_DAYS, weighed, type Weight } from './weight';
+import { allWithin } from './wording';
+
+const TIPPED = categoryIds(null, 'food', 'fun', 'transport', 'other');
+const USUAL_TIPS = [0.1, 0.15, 0.18, 0.2, 0.25];
+
+function tipPoints(said: number, tip: number, unit: number): number {
+  const isShare = USUAL_TIPS.some((share) => Math.abs(tip - said * share) < 1);
+  if (isShare) {
+    return (said + tip) % 10 === 0 ? 1.5 : 3;
+  }
+  // A round tip leaves the cents as they were.
+  if (tip % unit === 0 && tip >= said * 0.08 && tip <= said * 0.25) {
+    return said % unit !== 0 ? 2 : Number(tip >= said * 0.1 && tip <= said * 0.2);
+  }
+  return -3;
+}
+
+/** A tip, a rounded figure or a bank's own rate. Null where the difference is none of those. */
+function inexactPoints(
+  { payment, prices }: Side,
+  banked: Side,
+  said: number,
+  charged: number,
+): number | null {
+  const unit = 10 ** exponentOf(payment.currency);
+  const excess = charged - said;
+  if (prices.length > 1) {
+    return Math.abs(excess) <= said * 0.06 ? 1 : null;
+  }
+  if (said % unit === 0 && Math.abs(excess) < unit) {
+    return rarityOf(said) - 1.5;
+  }
+  if (
+    payment.type === 'expense' &&
+    excess > 0 &&
+    [payment, banked.payment].every(({ categoryId }) => TIPPED.has(categoryId))
+  ) {
+    return tipPoints(said, excess, unit);
+  }
+  return Math.abs(excess) <= said * 0.03 ? -1.5 : null;
+}
+
+/** What the user typed against a bank's row. */
+export function weighEntry(typed: Side, banked: Side, known: Knowledge): Weight | null {
+  const [said = 0, charged = 0] = commonAmounts(typed, banked) ?? [];
+  const amountPoints =
+    said === charged ? rarityOf(said) : inexactPoints(typed, banked, said, charged);
+  const lag = banked.epochDay - typed.epochDay;
+  if (amountPoints === null || lag < -POSTING_DAYS) {
+    return null;
+  }
+  const kinship = bankKinship(typed, banked, known);
+  // A shop's own name says more than the amount does. What it sells says little of a different one.
+  const kinPoints = KINSHIP[kinship] + (kinship === 'named' && amountPoints < 0 ? 1 : 0);
+  // People type a payment a day or two late without changing its date.
+  const daysOff = lag < 0 ? -lag / 2 + 0.25 : Math.max(0, lag - POSTING_DAYS + 0.5);
+  const isOwn = typed.accountId === banked.accountId;
+  const isGuess = typed.payment.accountGuessed || typed.bill !== undefined;
+  if (said !== charged && kinship === 'akin' && amountPoints < POINTS.possible + 0.5) {
+    return null;
+  }
+  const points = amountPoints + kinPoints + (isOwn ? 1 : isGuess ? 0 : -2) - daysOff;
+  if (kinship === 'unlike' || !(isOwn || isGuess)) {
+    return weighed(points, 'possible');
+  }
+  const isBorneOut =
+    (said === charged && isOwn) || (kinPoints >= KINSHIP.filed && (said === charged || lag >= 0));
+  return weighed(points, isBorneOut ? 'sure' : 'likely');
+}
+
+/** Two payments typed by hand are never merged unasked. */
+export function weighTwins(first: Side, second: Side, known: Knowledge): Weight | null {
+  const [one, other] = [first.typed, second.typed];
+  if (!one || !other || one.createdAt === other.createdAt || (first.bank && second.bank)) {
+    return null;
+  }
+  const [words, otherWords] = [known.wordsOf(one.note), known.wordsOf(other.note)];
+  const isAlike =
+    words.length > 0 && otherWords.length > 0
+      ? allWithin(words, otherWords) || allWithin(otherWords, words)
+      : one.categoryId === other.categoryId;
+  const days = first.bill || second.bill ? POSTING_DAYS : 0;
+  const isTwin =
+    isAlike &&
+    one.type === other.type &&
+    one.amount === other.amount &&
+    Math.abs(daysBetween(one.day, other.day)) <= days;
+  return isTwin && !known.isRoutine(first) ? weighed(POINTS.likely, 'possible') : null;
+}

@@ -1,0 +1,85 @@
+import { toEpochDay } from '../../calendar/days';
+import { legOf } from './payment';
+import type { Side } from './sides';
+import { weighBill } from './weigh-bill';
+import { weighEntry, weighTwins } from './weigh-entry';
+import { type Knowledge, POINTS, weighed, type Weight } from './weight';
+import { saysTransfer, shareWord } from './wording';
+
+/** Above all the rest, so that an entry is matched with one copy of a row and not with each. */
+const COPY_POINTS = 20;
+
+/** One row in two of the bank's files, which may word it differently. */
+function weighCopies(first: Side, second: Side, known: Knowledge): Weight | null {
+  const [one, other] = [first.bank, second.bank];
+  if (!one || !other || known.shareFile(one.id, other.id)) {
+    return null;
+  }
+  const [words, otherWords] = [known.wordsOf(one.note), known.wordsOf(other.note)];
+  const isAlike = shareWord(words, otherWords) || words.length + otherWords.length === 0;
+  return isAlike
+    ? weighed(COPY_POINTS + Number(one.note === other.note), 'sure')
+    : weighed(POINTS.likely, 'possible');
+}
+
+/** Equal amounts are common, so one of a transfer's two rows must be worded as one. */
+function weighTransferEnds(first: Side, second: Side, known: Knowledge): Weight | null {
+  const ends = [first, second];
+  // A transfer has one date, and moving a row across a stated balance would change that balance.
+  const keepsBalance = ({ accountId, epochDay }: Side): boolean => {
+    const statedOn = known.statedOn(accountId);
+    const earliest = Math.min(first.epochDay, second.epochDay);
+    return !statedOn || toEpochDay(statedOn) < earliest || toEpochDay(statedOn) >= epochDay;
+  };
+  const isFit =
+    ends.every(keepsBalance) &&
+    first.prices[0]?.currency === second.prices[0]?.currency &&
+    ends.every(({ prices, payment }) => prices.length === 1 && !payment.splits) &&
+    ends.every(({ payment }) => payment.type !== 'transfer') &&
+    ends.some(({ bank }) => saysTransfer(bank?.note ?? null));
+  const points = POINTS.sure + 1 - Math.abs(first.epochDay - second.epochDay) / 10;
+  return isFit
+    ? weighed(points, ends.some(({ typed, bill }) => typed ?? bill) ? 'possible' : 'sure')
+    : null;
+}
+
+/** A transfer's far end must not be the other payment's own account, nor differ from its far end. */
+function farEndsAgree(first: Side, second: Side): boolean {
+  const [one, other] = [first, second].map(({ payment, isOut }) => legOf(payment, !isOut));
+  if (one && other) {
+    return one.accountId === other.accountId;
+  }
+  return one?.accountId !== second.accountId && other?.accountId !== first.accountId;
+}
+
+/** Null where the two are different payments. The order of the two makes no difference. */
+export function weigh(first: Side, second: Side, known: Knowledge): Weight | null {
+  if (first.isOut !== second.isOut) {
+    return weighTransferEnds(first, second, known);
+  }
+  // Two devices have each matched the same row of a file.
+  if (first.bank && first.bank.id === second.bank?.id) {
+    return weighed(COPY_POINTS + 2, first.typed && second.typed ? 'possible' : 'sure');
+  }
+  if (!farEndsAgree(first, second)) {
+    return null;
+  }
+  if (first.typed && second.typed) {
+    return weighTwins(first, second, known);
+  }
+  if (first.bank && second.bank) {
+    return weighCopies(first, second, known);
+  }
+  // What was typed as spending is no transfer, whatever its amount. Only a bank cannot tell.
+  const areTold = [first, second].every(({ typed, bill }) => typed ?? bill);
+  if (areTold && first.payment.type !== second.payment.type) {
+    return null;
+  }
+  const [banked, unbanked] = first.bank ? [first, second] : [second, first];
+  const [bill, other] = first.bill ? [first, second] : [second, first];
+  // A payment that was both typed and billed can be recognised as either.
+  const isTypedAndBank = banked.bank && !banked.bill && unbanked.typed;
+  const asTyped = isTypedAndBank ? weighEntry(unbanked, banked, known) : null;
+  const asBill = bill.bill ? weighBill(bill, other, known) : null;
+  return asBill?.certainty === 'sure' ? asBill : (asTyped ?? asBill);
+}
