@@ -43,11 +43,13 @@ test.describe('the installed web app', () => {
     }
 
     await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
-    // Chromium now and then keeps the old worker for a start or two after being told to switch.
-    await expect(async () => {
-      await page.reload({ waitUntil: 'commit' });
-      await expect(version).toHaveCount(1, { timeout: 8000 });
-    }).toPass({ timeout: 60_000 });
+    // Under an open page, the switch waits for the old worker to go idle, at a time that no test
+    // controls. Once the app is closed it happens at once.
+    const newest = page.context().serviceWorkers().at(-1)!;
+    await page.goto('about:blank');
+    await expect.poll(() => newest.evaluate('serviceWorker.state')).toBe('activated');
+    await page.goto(server.url);
+    await expect(version).toHaveCount(1);
     await expect(moneyTab).toBeVisible();
     await page.goto(`${server.url}/settings`);
     await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();

@@ -25,7 +25,12 @@ const STEPS = [
     after: ['sqlite'],
   },
   { name: 'bundles', command: 'node scripts/checks/export-phone-bundles.mjs' },
-  { name: 'unit', command: `vitest run --maxWorkers=${half}`, after: ['sqlite'] },
+  {
+    name: 'unit',
+    command: `vitest run --exclude '**/*.server.test.ts' --maxWorkers=${half}`,
+    after: ['sqlite'],
+  },
+  { name: 'client', command: 'vitest run .server.test.ts', after: ['sqlite', 'python'] },
   {
     name: 'server',
     command: 'node scripts/backend/with-stores.mjs -m pytest -q',

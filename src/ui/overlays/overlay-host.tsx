@@ -195,6 +195,7 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 440,
     minHeight: 56,
+    alignContent: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,
     borderRadius: radius.card,

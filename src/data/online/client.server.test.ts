@@ -1,3 +1,5 @@
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
 import { fetchedRates, newestRateDay } from '@/data/areas/rates/fetched';
 import { awardXp, revokeXp } from '@/data/areas/xp/events';
 import { xpLevel } from '@/data/areas/xp/totals';
@@ -16,16 +18,21 @@ import { refreshRates } from '@/data/online/rates/from-server';
 import { openTestApp } from '@/data/testing/test-app';
 import { addDays, fromEpochDay } from '@/domain/calendar/days';
 
-import { YESTERDAY } from './support/account';
-import { type Backend, PASSWORD, test } from './support/backend';
-import { expect } from './support/fixtures';
+import { type Backend, PASSWORD, startTestBackend } from '../../../e2e/support/test-backend';
+
+const YESTERDAY = addDays(new Date().toISOString().slice(0, 10), -1);
+
+let backend: Backend;
+beforeAll(async () => void (backend = await startTestBackend()), 600_000);
+beforeEach(() => backend.reset());
+afterAll(() => backend.stop(), 60_000);
 
 // The app's data layer against the real server, without a browser.
 
-async function openDevice(
-  backend: Backend,
-  { address, today = YESTERDAY }: { address?: Address; today?: string } = {},
-) {
+async function openDevice({
+  address,
+  today = YESTERDAY,
+}: { address?: Address; today?: string } = {}) {
   const app = await openTestApp({ today });
   const held = new Map<string, string>();
   const server = new Server(app.store, address ?? { url: `http://127.0.0.1:${backend.port}/` }, {
@@ -42,15 +49,13 @@ async function openDevice(
   return { ...app, server, held, signIn, earn };
 }
 
-const totals = (backend: Backend) =>
+const totals = () =>
   backend.sql("select string_agg(handle || ' ' || total_xp, ', ' order by handle) from profiles");
 
-test('XP counts once across devices, and an old copy cannot revive what was undone', async ({
-  backend,
-}) => {
+test('XP counts once across devices, and an old copy cannot revive what was undone', async () => {
   await backend.signUp('ana');
-  const phone = await openDevice(backend);
-  const tablet = await openDevice(backend, { today: addDays(YESTERDAY, -1) });
+  const phone = await openDevice();
+  const tablet = await openDevice({ today: addDays(YESTERDAY, -1) });
   await phone.act(async (change) => {
     for (let index = 0; index < 1200; index += 1) {
       await awardXp(change, 'mission', String(index), 5);
@@ -61,41 +66,37 @@ test('XP counts once across devices, and an old copy cannot revive what was undo
   await tablet.earn('2');
   await phone.signIn('ana');
   await sendXp(phone.server);
-  expect(await totals(backend)).toBe('ana 6000');
+  expect(await totals()).toBe('ana 6000');
   expect(await sendXp(phone.server)).toBe(false);
 
   await phone.act(revokeXp, 'mission', '1');
   await sendXp(phone.server);
   await tablet.signIn('ana');
   await sendXp(tablet.server);
-  expect(await totals(backend)).toBe('ana 5995');
+  expect(await totals()).toBe('ana 5995');
 });
 
-test('XP undone during its upload is taken back, and XP from a fast clock waits', async ({
-  backend,
-}) => {
+test('XP undone during its upload is taken back, and XP from a fast clock waits', async () => {
   await backend.signUp('ana');
-  const phone = await openDevice(backend);
+  const phone = await openDevice();
   await phone.signIn('ana');
   await phone.earn('undone');
   await Promise.all([sendXp(phone.server), phone.act(revokeXp, 'mission', 'undone')]);
-  expect(await totals(backend)).toBe('ana 5');
+  expect(await totals()).toBe('ana 5');
   await phone.openOn(addDays(YESTERDAY, 3));
   await phone.earn('early');
   await sendXp(phone.server);
-  expect(await totals(backend)).toBe('ana 0');
+  expect(await totals()).toBe('ana 0');
   expect(await phone.read((db) => db.all('select id from xp_outbox'))).toEqual([
     { id: 'mission.early' },
   ]);
 });
 
-test('when the data passes to someone else, each event is credited to one account', async ({
-  backend,
-}) => {
+test('when the data passes to someone else, each event is credited to one account', async () => {
   await backend.signUp('ana');
   await backend.signUp('ben');
   await backend.grant('ana');
-  const phone = await openDevice(backend);
+  const phone = await openDevice();
   await phone.signIn('ana');
   expect(phone.store.context.plan).toBe('pro');
   await phone.earn('sent');
@@ -108,41 +109,39 @@ test('when the data passes to someone else, each event is credited to one accoun
   await phone.signIn('ben');
   await phone.act(revokeXp, 'mission', 'sent');
   await sendXp(phone.server);
-  expect(await totals(backend)).toBe('ana 10, ben 5');
+  expect(await totals()).toBe('ana 10, ben 5');
   expect(await phone.read(earlierOwners)).toMatchObject([{ handle: 'ana' }]);
   await signOut(phone.server);
   await phone.signIn('ana');
   await sendXp(phone.server);
-  expect(await totals(backend)).toBe('ana 10, ben 5');
+  expect(await totals()).toBe('ana 10, ben 5');
   await phone.act(revokeXp, 'mission', 'sent');
   await sendXp(phone.server);
-  expect(await totals(backend)).toBe('ana 5, ben 5');
+  expect(await totals()).toBe('ana 5, ben 5');
 });
 
-test('XP that could not be sent outlives the erasing of its records by someone else', async ({
-  backend,
-}) => {
+test('XP that could not be sent outlives the erasing of its records by someone else', async () => {
   await backend.signUp('ana');
   await backend.signUp('ben');
-  const phone = await openDevice(backend);
+  const phone = await openDevice();
   await phone.signIn('ana');
   await phone.earn('unsent');
   await backend.sql('delete from sessions');
   await signOut(phone.server);
 
-  const erased = await openDevice(backend);
+  const erased = await openDevice();
   await erased.act(parkXp, await phone.read(xpToPark));
   await erased.signIn('ben');
   await sendParkedXp(erased.server);
-  expect(await totals(backend)).toBe('ana 0, ben 0');
+  expect(await totals()).toBe('ana 0, ben 0');
   await erased.signIn('ana');
   await sendParkedXp(erased.server);
-  expect(await totals(backend)).toBe('ana 5, ben 0');
+  expect(await totals()).toBe('ana 5, ben 0');
 });
 
-test('a deletion whose reply was lost is still known to have happened', async ({ backend }) => {
+test('a deletion whose reply was lost is still known to have happened', async () => {
   await backend.signUp('ana');
-  const { server, signIn, read } = await openDevice(backend);
+  const { server, signIn, read } = await openDevice();
   await signIn('ana');
   const request = server.request.bind(server);
   server.request = async (route, ...input) => {
@@ -153,17 +152,15 @@ test('a deletion whose reply was lost is still known to have happened', async ({
   expect(await read(dataOwner)).toMatchObject({ status: 'deleted' });
 });
 
-test('a second device shows the account’s level, and a restore does not double it', async ({
-  backend,
-}) => {
+test('a second device shows the account’s level, and a restore does not double it', async () => {
   await backend.signUp('ana');
-  const phone = await openDevice(backend);
+  const phone = await openDevice();
   await phone.signIn('ana');
   await phone.earn('old');
   await phone.earn('older');
   await sendXp(phone.server);
 
-  const tablet = await openDevice(backend);
+  const tablet = await openDevice();
   const shown = async () => (await tablet.read(xpLevel)).total;
   await tablet.signIn('ana');
   await tablet.earn('own');
@@ -185,12 +182,12 @@ test('a second device shows the account’s level, and a restore does not double
   expect(await shown()).toBe(15);
   await sendXp(tablet.server);
   await compareXp(tablet.server);
-  expect([await shown(), await totals(backend)]).toEqual([15, 'ana 15']);
+  expect([await shown(), await totals()]).toEqual([15, 'ana 15']);
 });
 
-test('refused calls share one refresh, and a refused refresh signs out', async ({ backend }) => {
+test('refused calls share one refresh, and a refused refresh signs out', async () => {
   await backend.signUp('ana');
-  const phone = await openDevice(backend);
+  const phone = await openDevice();
   await phone.signIn('ana');
   const tokens = JSON.parse(String(phone.held.get('tokens')));
   phone.held.set('tokens', JSON.stringify({ ...tokens, accessToken: 'expired' }));
@@ -198,7 +195,7 @@ test('refused calls share one refresh, and a refused refresh signs out', async (
   expect(profiles.map(({ handle }) => handle)).toEqual(['ana', 'ana', 'ana']);
   expect(await backend.sql('select max(generation) from sessions')).toBe('1');
 
-  const tablet = await openDevice(backend);
+  const tablet = await openDevice();
   await tablet.signIn('ana');
   await deleteAccount(tablet.server);
   await expect(refreshProfile(phone.server)).rejects.toMatchObject({ code: 'signed_out' });
@@ -206,18 +203,16 @@ test('refused calls share one refresh, and a refused refresh signs out', async (
   expect([...phone.held, ...tablet.held]).toEqual([]);
 });
 
-test('sample data makes no call and leaves the tokens alone', async ({ backend }) => {
-  const sample = await openDevice(backend, { address: { unavailable: 'sample_data' } });
+test('sample data makes no call and leaves the tokens alone', async () => {
+  const sample = await openDevice({ address: { unavailable: 'sample_data' } });
   sample.held.set('tokens', '{}');
   await expect(sample.signIn('ana')).rejects.toMatchObject({ code: 'sample_data' });
   await expect(signOut(sample.server)).rejects.toMatchObject({ code: 'sample_data' });
   expect(sample.held.size).toBe(1);
 });
 
-test('rates arrive with every day missed, and are read at most twice a day', async ({
-  backend,
-}) => {
-  const phone = await openDevice(backend);
+test('rates arrive with every day missed, and are read at most twice a day', async () => {
+  const phone = await openDevice();
   const first = (await phone.read(newestRateDay)) + 1;
   const addDaysOfRates = (from: number, to: number) =>
     backend.sql(`
