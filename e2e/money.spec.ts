@@ -118,7 +118,7 @@ test('what Save decides is in view on the smallest phone, and a tap after typing
   await page.getByRole('textbox', { name: 'Note' }).fill('Returned');
   await button(page, 'Refund').click({ delay: 100 });
   await button(page, 'Save').click();
-  await expect(rows(page)).toHaveText([/Refund.*\+\$25.00/]);
+  await expect(page.getByTestId('spent-card')).toContainText('Spent in January−$25.00');
 });
 
 test('accounts take a rate by hand, a transfer across currencies and a real balance', async ({

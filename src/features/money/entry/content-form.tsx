@@ -21,6 +21,7 @@ import { useLatest } from '@/ui/use-latest';
 import { AmountField } from '../../shared/amount-field';
 import { goBack } from '../../shared/navigation';
 import type { FieldErrors } from '../../shared/use-action';
+import { ChipScroller } from '../chip-scroller';
 import { AmountDisplay } from './amount-display';
 import { CategoryChip, CategoryChips } from './category-chips';
 import { ConvertedLine } from './converted-line';
@@ -126,6 +127,16 @@ export function ContentForm(props: ContentFormProps): ReactNode {
       onChange={entry.setType}
     />
   );
+  const options = (<>              {props.mainOptions}
+              {isUnfolded ? (
+                <>
+                  <OptionChips entry={entry} onSplit={onSplit} />
+                  {props.options}
+                </>
+              ) : (
+                <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />
+              )}
+            </>);
   const hasCategory = draft.type !== 'transfer';
   // What comes and goes is above the chips, so that they never move under a finger.
   const footer = (
@@ -203,17 +214,7 @@ export function ContentForm(props: ContentFormProps): ReactNode {
             {!hasFixedType && (
               <NoteField entry={entry} label={props.noteLabel ?? t('common.note')} error={note} />
             )}
-            <Row wrap gap={6}>
-              {props.mainOptions}
-              {isUnfolded ? (
-                <>
-                  <OptionChips entry={entry} onSplit={onSplit} />
-                  {props.options}
-                </>
-              ) : (
-                <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />
-              )}
-            </Row>
+{height < ROOMY_FROM ? <ChipScroller>{options}</ChipScroller> : <Row wrap gap={6}>{options}</Row>}
             {props.hint ? <Text variant="caption">{props.hint}</Text> : null}
           </Column>
         </View>
