@@ -87,8 +87,10 @@ export function ContentForm(props: ContentFormProps): ReactNode {
   const body = useRef<ScrollView>(null);
   const fieldsTop = useRef(0);
   useEffect(() => {
-    body.current?.scrollTo({ y: isKeyboardUp && height < ROOMY_FROM ? fieldsTop.current : 0 });
-  }, [isKeyboardUp, height]);
+    body.current?.scrollTo({
+      y: isKeyboardUp && (isLarge || height < ROOMY_FROM) ? fieldsTop.current : 0,
+    });
+  }, [isKeyboardUp, isLarge, height]);
 
   const unread = Object.entries(problems).map(([field, problem]) => [
     field,
@@ -127,35 +129,41 @@ export function ContentForm(props: ContentFormProps): ReactNode {
       onChange={entry.setType}
     />
   );
-  const options = (<>              {props.mainOptions}
-              {isUnfolded ? (
-                <>
-                  <OptionChips entry={entry} onSplit={onSplit} />
-                  {props.options}
-                </>
-              ) : (
-                <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />
-              )}
-            </>);
+  const options = (
+    <>
+      {' '}
+      {props.mainOptions}
+      {isUnfolded ? (
+        <>
+          <OptionChips entry={entry} onSplit={onSplit} />
+          {props.options}
+        </>
+      ) : (
+        <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />
+      )}
+    </>
+  );
   const hasCategory = draft.type !== 'transfer';
   // What comes and goes is above the chips, so that they never move under a finger.
+  const decided = (
+    <Column gap={0}>
+      {props.notices}
+      {hasCategory && !isFolded && (
+        <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />
+      )}
+      <DetailChips
+        entry={entry}
+        day={props.day}
+        first={hasCategory && isFolded && <CategoryChip entry={entry} onSplit={onSplit} />}
+        last={props.when}
+      />
+    </Column>
+  );
+  // Large text would fill the screen with them, so there they scroll with the rest.
   const footer = (
     <>
-      <Column gap={0}>
-        <FieldError
-          error={Object.values(elsewhere)[0] ?? (others.toAmount ? undefined : toAmount)}
-        />
-        {props.notices}
-        {hasCategory && !isFolded && (
-          <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />
-        )}
-        <DetailChips
-          entry={entry}
-          day={props.day}
-          first={hasCategory && isFolded && <CategoryChip entry={entry} onSplit={onSplit} />}
-          last={props.when}
-        />
-      </Column>
+      <FieldError error={Object.values(elsewhere)[0] ?? (others.toAmount ? undefined : toAmount)} />
+      {!isLarge && decided}
       <FormKeys
         keypad={isKeyboardUp ? null : <Keypad onKey={onKey} onClear={onClear} />}
         isBeside={height < ROOMY_FROM && !isLarge}
@@ -195,6 +203,7 @@ export function ContentForm(props: ContentFormProps): ReactNode {
         ) : (
           <ConvertedLine entry={entry} compact={compact} />
         )}
+        {isLarge && decided}
         <View onLayout={({ nativeEvent }) => void (fieldsTop.current = nativeEvent.layout.y)}>
           <Column gap={space.xs}>
             {props.children}
@@ -214,7 +223,13 @@ export function ContentForm(props: ContentFormProps): ReactNode {
             {!hasFixedType && (
               <NoteField entry={entry} label={props.noteLabel ?? t('common.note')} error={note} />
             )}
-{height < ROOMY_FROM ? <ChipScroller>{options}</ChipScroller> : <Row wrap gap={6}>{options}</Row>}
+            {height < ROOMY_FROM ? (
+              <ChipScroller>{options}</ChipScroller>
+            ) : (
+              <Row wrap gap={6}>
+                {options}
+              </Row>
+            )}
             {props.hint ? <Text variant="caption">{props.hint}</Text> : null}
           </Column>
         </View>

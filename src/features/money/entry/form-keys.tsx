@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/ui/content/stack';
 import { Button, IconButton } from '@/ui/controls/button';
+import { useLargeText } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 
 export interface FormAction {
@@ -26,6 +27,7 @@ interface FormKeysProps extends FormActions {
 
 /** The keypad and the form's buttons. */
 export function FormKeys({ keypad, isBeside, save, secondary, remove }: FormKeysProps): ReactNode {
+  const isLarge = useLargeText();
   if (keypad && isBeside && !secondary) {
     return (
       <Row align="stretch" gap={space.xs}>
@@ -42,7 +44,7 @@ export function FormKeys({ keypad, isBeside, save, secondary, remove }: FormKeys
   return (
     <>
       {keypad}
-      <Row align="stretch">
+      <Row align="stretch" wrap={isLarge && !!secondary} style={styles.buttons}>
         {remove && <IconButton {...remove} icon={Trash} tone="danger" style={styles.remove} />}
         {secondary && <Button {...secondary} grow variant="secondary" />}
         <Button {...save} grow />
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
   side: { width: 76, paddingBottom: space.xs },
   sideRemove: { width: 'auto' },
   sideSave: { paddingHorizontal: 0 },
+  buttons: { rowGap: space.sm },
   remove: { width: 52, height: 'auto' },
 });
