@@ -16,11 +16,13 @@ function recordsOf(reading: Reading): object {
   switch (reading.area) {
     case 'money':
       return {
-        rows: reading.rows.map(({ line: _line, day, amount, account, ...details }) => {
-          const [whole, decimals = ''] = amount.split('.');
-          const padded = `${whole}.${decimals.padEnd(2, '0')}`;
-          return { date: day, amount: padded, ...details, account: account || undefined };
-        }),
+        rows: reading.rows
+          .filter(({ isImplied }) => !isImplied)
+          .map(({ line: _line, day, amount, account, ...details }) => {
+            const [whole, decimals = ''] = amount.split('.');
+            const padded = `${whole}.${decimals.padEnd(2, '0')}`;
+            return { date: day, amount: padded, ...details, account: account || undefined };
+          }),
       };
     case 'workouts':
       return {

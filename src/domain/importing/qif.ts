@@ -1,8 +1,8 @@
-import { joinSplit } from './bank/splits';
 import { dayReader } from './dates';
 import { chooseMark, negate, readWritten, sumOf, valueOf } from './numbers';
 import { eachPaced } from './pace';
 import { type Content, type Job, type MoneyRow, skip } from './reading';
+import { joinSplit } from './splits';
 import { MAX_ROWS, Unreadable } from './unreadable';
 import { joinNote } from './words';
 

@@ -175,3 +175,16 @@ test('Todoist’s dates without a year are the nearest ones, overdue or not, wit
     { dueDay: '2026-12-28' },
   ]);
 });
+
+test.each([
+  ['every 1st', '2027-02-01', { monthDays: [1] }],
+  ['every 14 march', '2027-03-14', { unit: 'year' }],
+  ['every last day', '2027-01-31', { monthDays: [31] }],
+  ['every quarter', '2027-01-06', { unit: 'month', interval: 3 }],
+  ['every 2, 15', '2027-01-15', { monthDays: [2, 15] }],
+  ['every monday starting 2199-12-31', null, null],
+])('Todoist’s “%s” is due on %s', async (date, dueDay, repeat) => {
+  const text = `TYPE,CONTENT,PRIORITY,INDENT,DATE,DATE_LANG\ntask,A,1,1,"${date}",en`;
+  const skipped = dueDay ? [] : [{ reason: 'dueInNote' }];
+  expect(await readSample(text)).toMatchObject({ tasks: [{ dueDay, repeat }], skipped });
+});

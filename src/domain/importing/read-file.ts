@@ -128,10 +128,15 @@ async function readArchive(job: Job, { name, bytes }: NamedFile): Promise<Conten
     }
     return readLoop(job, habits, marks);
   }
-  const only =
-    paths.length === 1 ? paths[0] : paths.find((path) => /Register\.[ct]sv$/i.test(path));
-  if (only) {
+  const [only, second] = paths;
+  if (only && !second) {
     return readText(job, fileAt(only));
+  }
+  const register = paths.find((path) => /Register\.[ct]sv$/i.test(path));
+  if (register) {
+    const plan = paths.find((path) => /(Plan|Budget)\.[ct]sv$/i.test(path));
+    const months = plan ? withHeadings(await tableAt(plan), ['month']) : null;
+    return readStatement(job, await tableAt(register), months);
   }
   let tasks: ReadTask[] = [];
   for (const path of paths) {

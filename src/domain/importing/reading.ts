@@ -4,6 +4,7 @@ import type { Day, TimeOfDay } from '../calendar/days';
 import type { Repeat } from '../calendar/repeat';
 import type { Setting } from '../capture/entries';
 import type { Frequency } from '../habits/schedule';
+import type { AccountKind } from '../money/accounts';
 import type { Currency } from '../money/currency';
 import type { SetValues } from '../workouts/sets';
 import type { WeightUnit } from '../workouts/units';
@@ -43,6 +44,20 @@ export interface Question {
   options: { value: string; result: string }[];
 }
 
+/** These rows are imported, though not quite as they were. */
+export const CHANGES = [
+  'dueInNote',
+  'scheduleChanged',
+  'limitHabit',
+  'renamed',
+  'tracked',
+  'paidInto',
+  'lessIncome',
+  'loneTransfer',
+  'tooManyCategories',
+  'readOnly',
+] as const;
+
 export type SkipReason =
   | 'pending'
   | 'notBooked'
@@ -61,13 +76,14 @@ export type SkipReason =
   | 'tooManySets'
   | 'badValue'
   | 'noTitle'
-  | 'dueInNote'
-  | 'scheduleChanged'
-  | 'limitHabit';
+  | 'oldBudget'
+  | 'hasBudget'
+  | (typeof CHANGES)[number];
 
 /** A row that is left out, or that comes in changed. */
 export interface Skipped {
-  line: number;
+  /** Null for what no single row holds. */
+  line: number | null;
   reason: SkipReason;
   text: string;
 }
@@ -88,6 +104,10 @@ export interface MoneyRow {
   id?: string;
   /** The other account of a transfer. Each side is a row of its own. */
   transferWith?: string;
+  /** For the side that arrives, the day of the side that left. */
+  leftOn?: Day;
+  /** The arriving side of a transfer that the file gives in one row. */
+  isImplied?: boolean;
   /** A starting balance or a correction: neither spending nor income. */
   isAdjustment?: boolean;
   parts?: { category?: string; amount: DecimalText }[];
@@ -95,6 +115,23 @@ export interface MoneyRow {
 
 /** What a file says that one of its accounts held at the end of a day. */
 export type Closing = Pick<MoneyRow, 'account' | 'day' | 'amount' | 'currency'>;
+
+export interface ReadBudget {
+  line: number;
+  category: string;
+  /** Months in a row, oldest first. */
+  limits: { month: Day; amount: DecimalText }[];
+  /** What was left over when the last of them began. */
+  carried: DecimalText;
+}
+
+/** What another money app's export says beyond its rows. Its categories are the user's own. */
+export interface Book {
+  accountKinds: Map<string, AccountKind>;
+  /** Given where the app tells them from the categories for spending. */
+  incomeCategories?: Set<string>;
+  budgets: ReadBudget[];
+}
 
 export interface ReadWorkout {
   day: Day;
@@ -131,7 +168,7 @@ export interface ReadTask {
 }
 
 export type Content = { format: Format; layout?: string } & (
-  | { area: 'money'; rows: MoneyRow[]; isCard?: boolean; closings?: Closing[] }
+  | { area: 'money'; rows: MoneyRow[]; isCard?: boolean; closings?: Closing[]; book?: Book }
   | { area: 'workouts'; workouts: ReadWorkout[] }
   | { area: 'habits'; habits: ReadHabit[] }
   | { area: 'tasks'; tasks: ReadTask[] }

@@ -1,4 +1,4 @@
-import { type Day, dayParts, daysBetween } from '../calendar/days';
+import { type Day, dayParts, daysBetween, isDay } from '../calendar/days';
 import { readTaskLine } from '../capture/task-line';
 import { LANGUAGES } from '../settings';
 import { DEFAULT_PRIORITY } from '../tasks/schedule';
@@ -13,6 +13,8 @@ type Due = Pick<ReadTask, 'dueDay' | 'dueTime' | 'repeat' | 'repeatFromCompletio
 
 const NOT_DUE: Due = { dueDay: null, dueTime: null, repeat: null, repeatFromCompletion: false };
 const STAND_IN_TITLE = 'Xyz';
+/** To Todoist, "every 2, 15" names days of the month. */
+const BARE_MONTH_DAYS = /^every \d\d?(, ?\d\d?)*(?=$| at )/i;
 
 /** Todoist writes dates as they were typed. Null where some of the words were not understood. */
 function readDue(job: Job, text: string, code: string, dueDay: Day | null): Due | null {
@@ -26,7 +28,10 @@ function readDue(job: Job, text: string, code: string, dueDay: Day | null): Due 
   }
   const { today, region, marks } = job;
   const language = LANGUAGES.find((known) => known === code) ?? job.language;
-  const words = text.replace('!', '').replace(/^ev\b/i, 'every');
+  const words = text
+    .replace('!', '')
+    .replace(/^ev\b/i, 'every')
+    .replace(BARE_MONTH_DAYS, (days) => days.replace(/\d+/g, '$&th'));
   const read = readTaskLine(`${STAND_IN_TITLE} ${words}`, {
     today,
     region,
@@ -35,9 +40,9 @@ function readDue(job: Job, text: string, code: string, dueDay: Day | null): Due 
     projects: [],
   });
   const { dueTime, repeat } = read;
-  return read.title === STAND_IN_TITLE
-    ? { dueDay: read.dueDay, dueTime, repeat, repeatFromCompletion: text.includes('!') }
-    : null;
+  const due = { dueDay: read.dueDay, dueTime, repeat, repeatFromCompletion: text.includes('!') };
+  const isUsable = read.title === STAND_IN_TITLE && isDay(read.dueDay ?? today);
+  return isUsable ? due : null;
 }
 
 /** Todoist leaves the year off "Dec 28" whether it is coming or overdue, so the nearest is meant. */

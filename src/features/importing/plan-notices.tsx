@@ -7,7 +7,7 @@ import { Notice } from '@/ui/layout/notice';
 import type { Lists } from './preview-lists';
 import { counted } from './wording';
 
-const OFFERS = ['doubts', 'matches', 'transfers', 'moved', 'deleted'] as const;
+const OFFERS = ['doubts', 'matches', 'transfers', 'moved', 'deleted', 'changed'] as const;
 
 interface PlanNoticesProps {
   plan: Plan;
@@ -22,12 +22,18 @@ export function PlanNotices({ plan, lists, shownTab, onReview }: PlanNoticesProp
   const { t, format } = wording;
   const money = plan.area === 'money' ? plan : null;
   const tell = (
-    key: 'duplicates' | 'converted' | 'newCategories' | `${(typeof OFFERS)[number]}Found`,
+    key:
+      | 'duplicates'
+      | 'converted'
+      | 'newCategories'
+      | 'newBudgets'
+      | `${(typeof OFFERS)[number]}Found`,
     count = 0,
   ): string => (count > 0 ? t(`importing.preview.${key}`, counted(wording, count)) : '');
   const facts = [
     tell('duplicates', plan.duplicates),
     tell('newCategories', money?.filing.missing.length),
+    tell('newBudgets', money?.budgets.length),
     ...(money?.overlaps ?? [])
       .filter(({ sameDay }) => sameDay.length === 0)
       .map(({ place, stated }) =>

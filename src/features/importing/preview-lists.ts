@@ -2,7 +2,7 @@ import type { Offer } from '@/data/transfer/importing/money-plan';
 import type { PlannedRow } from '@/data/transfer/importing/money-rows';
 import type { Plan } from '@/data/transfer/importing/preview';
 import type { Unclaimed } from '@/data/transfer/importing/unclaimed';
-import type { Reading, Skipped, SkipReason } from '@/domain/importing/reading';
+import { CHANGES, type Reading, type Skipped } from '@/domain/importing/reading';
 
 /** The first that has rows is open, so that a doubt is asked in view. */
 export const TABS = [
@@ -26,12 +26,11 @@ export interface Lists
   deleted: PlannedRow[];
 }
 
-/** These rows are imported, though not quite as they were. */
-const CHANGES: SkipReason[] = ['dueInNote', 'scheduleChanged', 'limitHabit'];
+const isChange = ({ reason }: Skipped): boolean => CHANGES.some((change) => change === reason);
 
 export function listsOf(reading: Reading, plan: Plan): Lists {
   const money = plan.area === 'money' ? plan : null;
-  const noted = reading.skipped.concat(money?.skipped ?? []);
+  const noted = reading.skipped.concat(plan.skipped ?? []);
   const offers = money?.offers ?? [];
   return {
     doubts: offers.filter(({ match }) => match.certainty !== 'sure'),
@@ -40,7 +39,7 @@ export function listsOf(reading: Reading, plan: Plan): Lists {
     transfers: offers.filter(({ match, isTransfer }) => match.certainty === 'sure' && isTransfer),
     moved: money?.unclaimed ?? [],
     deleted: money?.deleted ?? [],
-    skipped: noted.filter(({ reason }) => !CHANGES.includes(reason)),
-    changed: noted.filter(({ reason }) => CHANGES.includes(reason)),
+    skipped: noted.filter((note) => !isChange(note)),
+    changed: noted.filter(isChange),
   };
 }

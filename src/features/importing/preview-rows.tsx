@@ -80,7 +80,10 @@ export function SkippedRow({ skipped: { line, reason, text } }: { skipped: Skipp
       title={text}
       subtitle={
         <Text variant="caption" tone="muted">
-          {joinParts(t('importing.preview.row', { line }), t(`importing.skipped.${reason}`))}
+          {joinParts(
+            line !== null && t('importing.preview.row', { line }),
+            t(`importing.skipped.${reason}`),
+          )}
         </Text>
       }
     />

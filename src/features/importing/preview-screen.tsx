@@ -55,7 +55,8 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     targets.some((target) => target.isOpen || nameProblem(target, targets, accounts));
   const hasMatches = money !== null && money.offers.length > 0;
   const hasBalance = !choices.withoutClosing && money?.closings.some(({ isKnown }) => !isKnown);
-  const hasWork = plan.fresh.length > 0 || hasMatches || hasBalance;
+  const hasWork =
+    plan.fresh.length > 0 || hasMatches || hasBalance || Boolean(money?.budgets.length);
 
   function saveLabel(): string {
     if (isOpen || !hasWork) {
@@ -63,7 +64,9 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     }
     return plan.fresh.length > 0
       ? t('importing.preview.save', { what: countOf(wording, plan.area, plan.fresh.length) })
-      : t(hasMatches ? 'importing.preview.saveMatches' : 'importing.preview.saveBalance');
+      : t(
+          `importing.preview.${hasMatches ? 'saveMatches' : hasBalance ? 'saveBalance' : 'saveBudgets'}`,
+        );
   }
 
   function rowAt(at: number): ReactNode {

@@ -5,7 +5,7 @@ import type { Account } from '@/data/areas/money/lists';
 import type { Target } from '@/data/transfer/importing/targets';
 import { ACCOUNT_KINDS } from '@/domain/money/accounts';
 import type { Problem } from '@/domain/problems';
-import { fold } from '@/domain/text';
+import { fold, joinParts } from '@/domain/text';
 import { MAX_NAME_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
@@ -95,9 +95,9 @@ export function TargetCard(props: Omit<TargetFieldsProps, 'target'>): ReactNode 
   const { t } = useText();
   const { targets, accounts } = props;
   const [opened, setOpened] = useState<string[]>([]);
-  const summaryOf = ({ accountId, currency }: Target): string =>
+  const summaryOf = ({ accountId, kind, currency }: Target): string =>
     accounts.find(({ id }) => id === accountId)?.name ??
-    `${t('importing.account.new')} · ${currency}`;
+    joinParts(t('importing.account.new'), t(`money.accounts.kinds.${kind}`), currency);
   return (
     targets.length > 0 && (
       <Card>

@@ -1,4 +1,5 @@
 import { UNDONE } from '@/data/engine/schema/table';
+import { settle } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
@@ -46,6 +47,7 @@ export async function alreadyImported(db: Reader, workouts: ImportedWorkout[]): 
 }
 
 const WORKOUTS_PER_BATCH = 50;
+const WORKOUTS_PER_UNDO_STEP = 250;
 
 /** Adds history in bulk, with no XP and outside the plan's limit, leaving out what is here already. */
 export async function importWorkouts(
@@ -94,11 +96,15 @@ export async function importWorkouts(
 
 /** Takes back an import: its workouts, and the exercises it made that nothing else uses. */
 export async function removeImportedWorkouts(change: Change, importId: string): Promise<void> {
-  await deleteWorkouts(
-    change,
-    await change.rows('workouts', { where: 'import_id = ?', args: [importId] }),
-    UNDONE,
-  );
+  const query = { where: 'import_id = ?', args: [importId], limit: WORKOUTS_PER_UNDO_STEP };
+  for (let isFull = true; isFull;) {
+    const workouts = await change.rows('workouts', query);
+    await deleteWorkouts(change, workouts, UNDONE);
+    isFull = workouts.length === WORKOUTS_PER_UNDO_STEP;
+    if (isFull) {
+      await settle(change);
+    }
+  }
   const unused = await change.rows('exercises', {
     where: `import_id = ? and id not in (select exercise_id from workout_entries where deleted_at is null
       union select exercise_id from template_exercises where deleted_at is null)`,

@@ -18,6 +18,15 @@ export async function runStep(
   }
 }
 
+/** Follows up on what a long action has written and lets go of it, so the action cannot be undone. */
+export async function settle(change: Change): Promise<void> {
+  await runStep(change, 'followUp');
+  await change.flush();
+  change.journal.clear();
+  change.edition.formerClocks.clear();
+  change.isUndoable = false;
+}
+
 /** Catches up with the calendar, on every open and when the day changes. */
 export function startDay(change: Change): Promise<void> {
   return runStep(change, 'startDay');

@@ -46,6 +46,8 @@ export class Change extends Reader {
   readonly journal = new Map<TableName, Map<string, Written>>();
   readonly writes = new Writes();
   readonly edition: Edition;
+  /** False once the journal no longer holds all that was written. */
+  isUndoable = true;
   private readonly connection: SqlConnection;
   private readonly watermelon: Watermelon;
   private pending: PendingRows = new Map();

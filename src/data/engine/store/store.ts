@@ -174,7 +174,7 @@ export class Store {
       await change.flush();
       return {
         value: result,
-        journal: journalOf(change),
+        journal: change.isUndoable ? journalOf(change) : null,
         stored: touches(change.writes, this.stored) ? await this.readContext() : this.stored,
       };
     });
@@ -186,9 +186,12 @@ export class Store {
     return { ok: true, value, xp: xpGained(change), ...this.undoable(journal, change.edition) };
   }
 
-  private undoable(journal: Journal, edition: Edition): Undoable {
+  private undoable(journal: Journal | null, edition: Edition): Undoable {
     const { revision } = this;
     const undo = (change: Change): Promise<void> => {
+      if (!journal) {
+        return refuseUndo();
+      }
       if (this.revision !== revision) {
         return undoLate(change, journal, edition.now);
       }
@@ -198,7 +201,7 @@ export class Store {
     return {
       undo: () => this.run(undo),
       canUndo: async () => {
-        let fits = this.revision === revision;
+        let fits = journal !== null && this.revision === revision;
         if (!fits) {
           await this.run(async (change) => {
             await undo(change);

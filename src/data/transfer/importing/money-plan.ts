@@ -6,8 +6,10 @@ import type { Stretch } from '@/data/areas/money/matching/statements';
 import type { Reader } from '@/data/engine/store/reader';
 import { byId } from '@/domain/collections';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
+import type { Skipped } from '@/domain/importing/reading';
 import type { Match } from '@/domain/money/matching/matcher';
 
+import { planBudgets, type PlannedBudget } from './budgets';
 import {
   planClosings,
   type PlannedClosing,
@@ -25,6 +27,7 @@ import {
   priceRows,
   transactionOf,
 } from './money-rows';
+import { readOnlyArrivals } from './read-only';
 import type { MoneyReading, Target } from './targets';
 import { findUnclaimed, type Unclaimed } from './unclaimed';
 
@@ -60,6 +63,7 @@ export interface MoneyPlan extends PricedRows {
   /** Rows that the user deleted after an earlier file, whether or not they are wanted now. */
   deleted: PlannedRow[];
   duplicates: number;
+  budgets: PlannedBudget[];
   closings: PlannedClosing[];
   overlaps: StatedOverlap[];
   unclaimed: Unclaimed[];
@@ -98,6 +102,16 @@ function offersOf(matches: Match<Paid>[], rows: PlannedRow[], choices: RowChoice
     return [{ planned, match, verdict, isTransfer }];
   });
   return offers.sort((first, second) => first.planned.index - second.planned.index);
+}
+
+/** What comes in otherwise than the file has it. */
+function changesOf(incoming: PlannedRow[], { leftOut }: Filing): Skipped[] {
+  return [
+    ...incoming
+      .filter(({ row, arrival }) => row.transferWith && !arrival)
+      .map(({ row }): Skipped => ({ line: row.line, reason: 'loneTransfer', text: row.note })),
+    ...leftOut.map((text): Skipped => ({ line: null, reason: 'tooManyCategories', text })),
+  ];
 }
 
 /** Works out what an import would write. */
@@ -141,7 +155,13 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
     currencyOf: (id) => everyPlace.get(id)?.currency,
     statedDays: new Map(taken.map(({ place, day }) => [place.id, day])),
   });
-  const offers = offersOf(matches, incoming, importing);
+  // Another app has marked its own transfers, and its other rows are what it says they are.
+  const own = new Set(reading.book ? ids : []);
+  const offers = offersOf(
+    matches.filter(({ other }) => !own.has(other.id)),
+    incoming,
+    importing,
+  );
   const matched = new Set(
     offers
       .filter(({ verdict, isTransfer }) => verdict === 'same' && !isTransfer)
@@ -156,8 +176,13 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
   const claimed = offers.filter(({ verdict }) => verdict !== 'separate');
   // A bill that a row pays counts from now on, as a new row does.
   const counted = claimed.filter(({ match }) => match.other.sightings[0]?.witness === 'due');
+  const currency = usedPlaces[0]?.currency ?? db.settings.baseCurrency;
+  const { budgets, skipped } = await planBudgets(db, reading.book?.budgets ?? [], filing, currency);
+  const readOnly = await readOnlyArrivals(db, 'budgets', budgets);
   return {
     ...priced,
+    skipped: priced.skipped.concat(skipped, changesOf(incoming, filing), readOnly),
+    budgets,
     fresh,
     offers,
     deleted,

@@ -6,7 +6,7 @@ import type { Day } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { MoneyRow, Skipped } from '@/domain/importing/reading';
-import { type Minor, minor, parseAmount } from '@/domain/money/amount';
+import { MAX_AMOUNT, type Minor, minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import type { Split } from '@/domain/money/transactions';
 
@@ -83,8 +83,9 @@ export async function priceRows(
       change = size ? Math.sign(change) * Math.max(1, size.amount) : 0;
       priced.converted += size ? 1 : 0;
     }
-    if (typeof amount !== 'number' || change === 0) {
-      const reason = typeof amount === 'number' ? 'noRate' : amount;
+    if (typeof amount !== 'number' || change === 0 || Math.abs(change) > MAX_AMOUNT) {
+      const unusable = change === 0 ? 'noRate' : 'badValue';
+      const reason = typeof amount === 'number' ? unusable : amount;
       priced.skipped.push({ line, reason, text: `${note} · ${row.amount} ${currency}` });
       return;
     }
@@ -102,7 +103,7 @@ export function joinMarkedSides(rows: PlannedRow[]): PlannedRow[] {
   for (const byAmount of [true, false]) {
     const endsOf = ({ row, day, amount, currency }: PlannedRow): string => {
       const ends = amount < 0 ? [row.account, row.transferWith] : [row.transferWith, row.account];
-      return `${ends.join('\n')} ${day} ${byAmount ? Math.abs(amount) + currency : ''}`;
+      return `${ends.join('\n')} ${row.leftOn ?? day} ${byAmount ? Math.abs(amount) + currency : ''}`;
     };
     const arrivals = new Map<string, PlannedRow[]>();
     for (const side of sides.filter((found) => found.amount > 0 && !joined.has(found)).reverse()) {

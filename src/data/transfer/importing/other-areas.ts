@@ -1,13 +1,14 @@
 import { habitFinder, recordedDays } from '@/data/areas/habits/bulk';
 import { alreadyImported, type ImportedWorkout } from '@/data/areas/workouts/bulk';
 import type { Reader } from '@/data/engine/store/reader';
-import type { ReadHabit, ReadTask, ReadWorkout } from '@/domain/importing/reading';
+import type { ReadHabit, ReadTask, ReadWorkout, Skipped } from '@/domain/importing/reading';
 import { localInstantOf } from '@/platform/clock';
 
 /** What is new in a file, and how many of its records are here already. */
 export interface Novelty<Item> {
   fresh: Item[];
   duplicates: number;
+  skipped?: Skipped[];
 }
 
 export function startedLocally(workout: ReadWorkout): ImportedWorkout {

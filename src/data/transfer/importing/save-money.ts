@@ -10,6 +10,7 @@ import { COLOR_NAMES } from '@/domain/appearance';
 import type { Pace } from '@/domain/importing/pace';
 import { compareText } from '@/domain/text';
 
+import { saveBudgets } from './budgets';
 import { type Filing, openFiling } from './filing';
 import { type MoneyPlan, planMoney, type RowChoices } from './money-plan';
 import { idForName } from './row-ids';
@@ -120,6 +121,7 @@ export async function saveMoney(
       ...targets.flatMap(({ accountId }, at) =>
         choices.targets[at]?.accountId ? [] : (accountId ?? []),
       ),
+      ...(await saveBudgets(change, plan.budgets)),
       ...filing.missing.map(({ id }) => id),
     ],
     closingIds: closings.map(({ id }) => id),

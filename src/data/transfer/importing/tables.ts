@@ -16,7 +16,7 @@ export const importTables = {
     layout: text(v.string()),
     accountIds: json(v.record(v.string(), idRule)),
     answers: json(answersSchema),
-    /** The accounts and categories that it made. */
+    /** The accounts, budgets and categories that it made. */
     madeIds: listOf(anyId),
     /** The stated balances that its file closes with. */
     closingIds: optional(listOf(anyId)),

@@ -78,7 +78,7 @@ export async function suggestTargets(
       label,
       accountId: known?.id ?? null,
       name,
-      kind: reading.isCard ? 'card' : 'bank',
+      kind: reading.book?.accountKinds.get(label) ?? (reading.isCard ? 'card' : 'bank'),
       currency,
       isOpen: isUnknown || (label === '' && used.length > 1),
     };

@@ -1,3 +1,4 @@
+import { deleteBudget } from '@/data/areas/money/budgets/actions';
 import { countCategoryRecords } from '@/data/areas/money/categories';
 import { accountHasRecords } from '@/data/areas/money/ledger/accounts';
 import { paymentsHolding } from '@/data/areas/money/matching/payments';
@@ -6,8 +7,12 @@ import { withdrawSightings } from '@/data/areas/money/matching/take-apart';
 import { accountsWithBalance } from '@/data/areas/money/stated/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import { UNDONE } from '@/data/engine/schema/table';
+import { settle } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
 import type { Pace } from '@/domain/importing/pace';
+import { budgetIdOf } from '@/domain/money/budgets/terms';
+
+const PARTS_PER_STEP = 10;
 
 /** A row that another import holds too stays, as that import's. */
 async function removeRows(change: Change, part: Row<'statement_parts'>): Promise<void> {
@@ -63,7 +68,7 @@ async function moveBack(change: Change, { moved }: Row<'imports'>): Promise<void
 /** What another import still uses goes when that one is undone. */
 async function removeUnused(
   change: Change,
-  { madeIds, accountIds }: Row<'imports'>,
+  { madeIds, accountIds, format }: Row<'imports'>,
 ): Promise<void> {
   const withBalance = await accountsWithBalance(change);
   const used = Object.values(accountIds);
@@ -81,7 +86,11 @@ async function removeUnused(
     if (account && !withBalance.includes(id) && !(await accountHasRecords(change, id))) {
       change.discard('accounts', account);
     }
-    if (category && (await countCategoryRecords(change, id)) === 0) {
+    if (format === 'ynab' && heir?.format !== format && (await change.find('budgets', id))) {
+      await deleteBudget(change, id, UNDONE);
+    }
+    const isBudgeted = category && (await change.find('budgets', budgetIdOf(id)));
+    if (category && !isBudgeted && (await countCategoryRecords(change, id)) === 0) {
       change.discard('categories', category);
     }
   }
@@ -96,6 +105,9 @@ export async function removeMoney(
   parts.forEach((part) => change.discard('statement_parts', part));
   for (const [at, part] of parts.entries()) {
     await removeRows(change, part);
+    if ((at + 1) % PARTS_PER_STEP === 0) {
+      await settle(change);
+    }
     await pace(at / parts.length);
   }
   await removeClosings(change, record);

@@ -36,7 +36,7 @@ const PATTERNS = {
     /\b(amount|amt|importe|monto|betrag|montant|importo|bedrag|kwota|valor|gross|sum|total|pesos)\b/,
   ],
   status: [/^(status|state|estado|situacion|info)$/],
-  account: [/^(account|account name|cuenta)$/],
+  account: [/^((from |source )?accounts?( name)?|wallet|cuenta|cartera|billetera)$/],
   id: [/^(id|transaction id|fitid)$/],
   payer: [/^zahlungspflichtige r$/],
   payee: [
@@ -71,9 +71,9 @@ export function rolesOf(cells: string[]): Roles {
 }
 
 const MONEY_OUT =
-  /^(nota )?(debit|debito|debet|d|dr|db|dbit|s|soll|af|out|cargo|gasto|egreso|retiro|debe|expense|withdrawal|ausgang|salida|saida)$/;
+  /^(nota )?(debit|debito|debet|d|dr|db|dbit|s|soll|af|out|cargo|gasto|egreso|retiro|debe|expenses?|exp|transfer out|outgoing transfer|withdrawal|ausgang|salida|saida)$/;
 const MONEY_IN =
-  /^(nota )?(credit|credito|c|cr|crdt|h|haben|bij|in|abono|ingreso|deposito|haber|income|deposit|eingang|entrada)$/;
+  /^(nota )?(credit|credito|c|cr|crdt|h|haben|bij|in|abono|ingreso|deposito|haber|income|transfer in|incoming transfer|deposit|eingang|entrada)$/;
 
 /** What a cell such as "debit" or "CR" says of its amount. 0 if empty, null for anything else. */
 export function directionIn(cell: string): -1 | 0 | 1 | null {

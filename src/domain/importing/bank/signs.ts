@@ -1,4 +1,5 @@
 import { cached } from '../../cached';
+import { RECEIVING_ACCOUNT } from '../apps/register';
 import type { Written } from '../numbers';
 import { ask, type Job } from '../reading';
 import { joinNote, plainWords } from '../words';
@@ -18,8 +19,12 @@ const INCOME = /interest|inter[eé]s|deposit|ingreso/i;
 const ROWS_TO_TELL = 3;
 
 /** From marks in the amounts, or from a column that holds nothing but words such as "debit". */
-function statedDirections(entries: Signed[], { width }: Layout): number[] | null {
-  const direction = cached(directionIn);
+function statedDirections(entries: Signed[], { width, header }: Layout): number[] | null {
+  // A transfer that names where it goes leaves the row's own account.
+  const namesReceiver = header.some((heading) => RECEIVING_ACCOUNT.test(plainWords(heading)));
+  const direction = cached((cell) =>
+    namesReceiver && /^(transfer(encia)?|traspaso)$/i.test(cell) ? -1 : directionIn(cell),
+  );
   const isSigned = entries.some(({ written }) => written.sign < 0);
   let stated: number[] = entries.map(({ written }) => written.flag);
   for (let column = 0; column < width && !stated.some(Boolean); column++) {

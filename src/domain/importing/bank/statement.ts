@@ -1,7 +1,10 @@
 import type { Day } from '../../calendar/days';
 import { isCurrency } from '../../money/currency';
+import { isOtherApp, readOtherApp } from '../apps/other-app';
+import type { Register } from '../apps/register';
+import { isYnab, readYnab } from '../apps/ynab';
 import { dayReader } from '../dates';
-import type { Line, Table } from '../files/table';
+import type { Line, NamedTable, Table } from '../files/table';
 import {
   chooseMark,
   currencyIn,
@@ -19,7 +22,6 @@ import { closingsOf } from './closing';
 import { NOT_BOOKED, PENDING, type Role, SUMMARY } from './headings';
 import { findLayout, isBlank, type Layout } from './layout';
 import { chooseSigns, type Signed } from './signs';
-import { isYnab, withYnabMeanings } from './ynab';
 
 interface StatementLine extends Line, Signed {
   day: Day;
@@ -120,8 +122,12 @@ function columnSigns(column: Written[], direction: number): number[] {
   return column.map(({ sign }) => (sign || 1) * (usual < 0 ? -1 : 1) * direction);
 }
 
-/** Reads a bank's table, or YNAB's register. */
-export async function readStatement(job: Job, table: Table): Promise<Content> {
+/** Reads a bank's table, or another money app's. `plan` holds YNAB's budgets. */
+export async function readStatement(
+  job: Job,
+  table: Table,
+  plan: NamedTable | null = null,
+): Promise<Content> {
   const layout = findLayout(job, table);
   const entries = await readEntries(job, layout);
   const [firsts, seconds] = [
@@ -179,8 +185,15 @@ export async function readStatement(job: Job, table: Table): Promise<Content> {
     });
   });
   const common = { area: 'money', layout: layout.name } as const;
+  const register = (): Register => ({
+    header: layout.header,
+    entries: rows.map((row, at) => ({ row, cells: sources[at] ?? [] })),
+  });
   if (isYnab(layout.header)) {
-    return { ...common, format: 'ynab', rows: withYnabMeanings(rows, sources, layout.header) };
+    return { ...common, format: 'ynab', ...readYnab(job, register(), plan) };
+  }
+  if (layout.balance === null && isOtherApp(rows)) {
+    return { ...common, format: 'bank', ...readOtherApp(register()) };
   }
   const isCard = job.used.sign === 'inverted';
   const balanced = (layout.balance === null ? [] : rows).map((row, at) => ({

@@ -23,10 +23,10 @@ export interface LimitInput {
 
 const limitSchema = v.object({ amount: amountRule, currency: currencyRule });
 
-async function discardParts(change: Change, id: string): Promise<void> {
+async function discardParts(change: Change, id: string, deletedAt = change.now): Promise<void> {
   for (const table of ['budget_limits', 'budget_carries'] as const) {
     for (const row of await change.rows(table, { where: 'budget_id = ?', args: [id] })) {
-      change.discard(table, row);
+      change.patch(table, row, { deletedAt });
     }
   }
 }
@@ -96,7 +96,11 @@ export async function editBudget(
   await putLimit(change, id, { ...limit, fromDay: today, changes });
 }
 
-export async function deleteBudget(change: Change, id: string): Promise<void> {
-  await change.remove('budgets', id);
-  await discardParts(change, id);
+export async function deleteBudget(
+  change: Change,
+  id: string,
+  deletedAt = change.now,
+): Promise<void> {
+  await change.update('budgets', id, { deletedAt });
+  await discardParts(change, id, deletedAt);
 }

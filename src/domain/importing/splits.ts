@@ -1,7 +1,7 @@
-import { MAX_SPLITS } from '../../money/transactions';
-import { sumOf } from '../numbers';
-import type { MoneyRow } from '../reading';
-import { joinNote } from '../words';
+import { MAX_SPLITS } from '../money/transactions';
+import { sumOf } from './numbers';
+import type { MoneyRow } from './reading';
+import { joinNote } from './words';
 
 /** One split transaction where the parts allow it. Transfers and opposite signs stay apart. */
 export function joinSplit(parts: MoneyRow[]): MoneyRow[] {
