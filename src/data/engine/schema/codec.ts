@@ -45,8 +45,13 @@ export function blankRow<Value>(
 /** Checks and cleans the given columns' values, or refuses with a problem for each bad one. */
 export function checkFields(columns: NamedColumn[], fields: Fields, checked: Fields = {}): Fields {
   let problems: Problems | undefined;
-  for (const { key, rule } of columns) {
-    const result = v.safeParse(rule, fields[key]);
+  for (const { key, rule, optional } of columns) {
+    const value = fields[key];
+    if (optional && (value === null || value === undefined)) {
+      checked[key] = null;
+      continue;
+    }
+    const result = v.safeParse(rule, value);
     if (result.success) {
       checked[key] = result.output;
     } else {

@@ -28,7 +28,7 @@ export function isMoney(value: unknown): value is Money {
 
 /** A leading apostrophe keeps a spreadsheet from running the user's text as a formula. */
 function textCell(text: unknown): string {
-  return String(text ?? '').replace(/^[=+\-@\t\r]/, "'$&");
+  return text === null || text === undefined ? '' : String(text).replace(/^[=+\-@\t\r]/, "'$&");
 }
 
 async function readLabels(db: Reader, names: ExportFields['names']): Promise<Labels> {
@@ -112,14 +112,16 @@ export async function createCsvWriter(
     const header = fields.flatMap((field) =>
       named.has(field) ? [field.replace(/Id$/, ''), field] : [field],
     );
-    const lines = rows.map((row) =>
-      fields.flatMap((field) => {
-        const text = cell(name, columns, row, field);
-        return named.has(field)
-          ? [textCell(labelOf(columns[field]?.refersTo, row[field])?.name), text]
-          : [text];
-      }),
-    );
+    const lines = rows.map((row) => {
+      const cells: string[] = [];
+      for (const field of fields) {
+        if (named.has(field)) {
+          cells.push(textCell(labelOf(columns[field]?.refersTo, row[field])?.name));
+        }
+        cells.push(cell(name, columns, row, field));
+      }
+      return cells;
+    });
     const text = Papa.unparse(isFirst ? [header, ...lines] : lines, {
       delimiter: decimal === ',' ? ';' : ',',
     });

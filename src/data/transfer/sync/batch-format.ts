@@ -5,7 +5,7 @@ import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
 import type { BatchRows } from '@/data/engine/database/watermelon';
 import type { TableName } from '@/data/engine/schema/rows';
-import type { SqlValue } from '@/platform/database/sql-connection';
+import type { SqlRow, SqlValue } from '@/platform/database/sql-connection';
 import type { Cipher } from '@/platform/security/cipher-type';
 
 import { SyncStopped } from './stop';
@@ -52,12 +52,15 @@ function unpack(bytes: Uint8Array): Batch {
   const { tables, ...about } = JSON.parse(strFromU8(inflateSync(bytes))) as Body;
   return {
     ...about,
-    rows: tables.map(({ name, columns, rows }) => [
-      name,
-      rows.map((values) =>
-        Object.fromEntries(columns.map((column, index) => [column, values[index] ?? null])),
-      ),
-    ]),
+    rows: tables.map(({ name, columns, rows }) => {
+      const blank: SqlRow = Object.fromEntries(columns.map((column) => [column, null]));
+      const filled = rows.map((values) => {
+        const row = { ...blank };
+        columns.forEach((column, at) => (row[column] = values[at] ?? null));
+        return row;
+      });
+      return [name, filled];
+    }),
   };
 }
 

@@ -16,11 +16,13 @@ import { countUnsent } from './unsent';
 
 /** The batch's rows as this version writes them. Each passes the same checks as a typed one. */
 function currentRows(schema: Schema, batch: Batch): BatchRows {
+  const isCurrent = batch.schema === schema.version;
   try {
     return batch.rows.map(([table, rows]) => {
       const columns = schema.columnsOf(table);
       const current = rows.map((raw) => {
-        const row = schema.upgraded(table, batch.schema, schema.decode(table, raw));
+        const sent = schema.decode(table, raw);
+        const row = isCurrent ? sent : schema.upgraded(table, batch.schema, sent);
         validate(idRule, row.id);
         // A deleted row may have been emptied.
         if (row.deletedAt === null) {

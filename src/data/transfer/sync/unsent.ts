@@ -78,10 +78,11 @@ export async function nextUnsent(db: Reader): Promise<BatchRows> {
  */
 export async function markSent(change: Change, sent: BatchRows): Promise<void> {
   for (const [table, rows] of sent) {
+    const revisions = rows.map((row) => `${JSON.stringify(row.id)}:${row.updated_at}`);
     await change.markForSync(
       `update ${table} set _status = iif(updated_at = sent.value, 'synced', 'updated'), _changed = ''
        from json_each(?) as sent where ${table}.id = sent.key and +_status != 'synced'`,
-      [JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, row.updated_at])))],
+      [`{${revisions.join()}}`],
     );
   }
 }
