@@ -34,7 +34,7 @@ test('a budget is made, spent from, rolled over and changed without rewriting it
   await expect(budget).toContainText('$260.00 left$10.00 a day');
   await expectAccessible(page);
 
-  await tab(page, 'Transactions').click();
+  await tab(page, 'Now').click();
   await button(page, 'Add transaction').click();
   await button(page, 'Food').click();
   await field(page, 'Amount').fill('274');
@@ -47,11 +47,12 @@ test('a budget is made, spent from, rolled over and changed without rewriting it
   await button(page, 'Save').click();
   await expect(visible(page, 'budget-summary')).toContainText('Nearly spent · $52.00 left');
   await tab(page, 'Home').click();
-  await expect(visible(page, 'spent-card')).toContainText('$223.00Budgets: $208 of $260');
+  await expect(visible(page, 'spent-card')).toContainText('$223.00');
+  await expect(visible(page, 'budgets-card')).toHaveText('Budgets$208 of $260Nearly spent');
 
   await app.reopenOn('2027-02-03');
   await tab(page, 'Money').click();
-  await tab(page, 'Budgets').click();
+  await button(page, 'Budgets').click();
   await button(page, 'Edit the Food budget').click();
   await field(page, 'Monthly limit').fill('300');
   await button(page, 'Save').click();
@@ -113,7 +114,8 @@ test('a repeat starts from the entry form, is skipped once, changed once and cat
   await button(page, 'Save').click();
   const rows = visible(page, 'transaction-row');
   await expect(rows).toContainText('Repeats monthly · Cash−$39.00');
-  await tab(page, 'Upcoming').click();
+  await tab(page, 'Ahead').click();
+  await button(page, 'All repeats').click();
   await visible(page, 'occurrence').click();
   await expectAccessible(page);
   await button(page, 'Skip this one').click();
@@ -130,7 +132,7 @@ test('a repeat starts from the entry form, is skipped once, changed once and cat
   await field(page, 'Amount').fill('50');
   await button(page, 'Save for this one').click();
   await expect(visible(page, 'occurrence')).toContainText('−$50.00');
-  await tab(page, 'Transactions').click();
+  await tab(page, 'Now').click();
   await app.reopenOn('2027-04-05');
   await expect(rows).toHaveCount(2);
   await app.reopenOn('2027-04-06');

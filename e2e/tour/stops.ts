@@ -14,7 +14,7 @@ export type Step = string;
 /** Opens each sheet in turn and closes it again. */
 const peek = (...names: string[]): Step[] => names.flatMap((name) => [`>${name}`, '!Escape']);
 
-const MONEY = ['transactions', 'budgets', 'upcoming', 'goals', 'worth', 'reports'];
+const MONEY = ['now', 'budgets', 'worth', 'ahead', 'upcoming', 'goals', 'past'];
 const TASKS = ['today', 'upcoming', 'inbox', 'projects', 'completed'];
 const STATEMENT =
   'Fecha;Concepto;Importe\n02/01/2026;Farmacia;-4,50\n03/01/2026;Sueldo;900,00\n;Taxi;-9';
@@ -67,11 +67,20 @@ export const FULL: Step[][] = [
   ['/active-records-form', '/paywall', '<Probar', '?Empezó tu prueba', '/settings'],
   [...MONEY.map((tab) => `/money?tab=${tab}`), '>Meses', '>Monedas', '>Cambio'],
   ['/money?tab=upcoming', '>Luz', '/repeat-form?id={repeats:Alquiler}'],
+  [
+    '/money?tab=ahead',
+    ...peek('Puedes gastar', 'Previsión de', 'Aparta'),
+    '/repeat-form?kind=expected',
+  ],
   ['/transaction-form', ...peek('Cuenta', 'Fecha', 'Más categorías'), '>Repetir', '!Escape'],
   ['/transaction-form', '>Guardar', '>Traspaso', '<Cerrar'],
   ['/transaction-form?id={transactions:Café}', ...peek('Repartir'), '>Eliminar'],
   ['/transactions', ...peek('Categoría', 'Fechas', 'Importe'), '>Seleccionar'],
-  ['/accounts', '/account?id={accounts:Visa}', ...peek('Más acciones', 'Ajustar saldo')],
+  [
+    '/accounts',
+    '/account?id={accounts:Visa}',
+    ...peek('Más acciones', 'Ajustar saldo', 'Días de cierre'),
+  ],
   [
     '/to-check',
     '/account-form',

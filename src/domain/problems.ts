@@ -26,6 +26,7 @@ export type ProblemCode =
   | 'undoOutdated'
   | 'sameAccount'
   | 'accountHasRecords'
+  | 'noAccountToPayFrom'
   | 'currencyLocked'
   | 'budgetExists'
   | 'splitsDoNotAddUp'

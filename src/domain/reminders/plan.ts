@@ -1,6 +1,6 @@
 import type { Day, TimeOfDay } from '../calendar/days';
 
-export const REMINDER_KINDS = ['habit', 'task', 'bill', 'missions', 'rest'] as const;
+export const REMINDER_KINDS = ['habit', 'task', 'bill', 'overdraft', 'missions', 'rest'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** iOS keeps only this many scheduled notifications. */

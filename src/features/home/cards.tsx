@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '@/ui/content/stack';
-import { useLargeText } from '@/ui/theme/theme';
-import { space } from '@/ui/theme/tokens';
-
 import { BackupNotice } from '../backup';
 import { FriendNews } from '../friends';
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
-import { SpentCard, ToCheckNotice, WorthCard } from '../money';
+import { ToCheckNotice } from '../money';
 import { LapseNotice } from '../plans';
 import { ReviewNotice, ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
@@ -27,25 +23,6 @@ export function Notices(): ReactNode {
       <LeagueResult />
       <BackupNotice />
     </>
-  );
-}
-
-/** Spending and net worth, side by side unless the text is large. */
-export function MoneyCards(): ReactNode {
-  return useLargeText() ? (
-    <>
-      <Row>
-        <SpentCard />
-      </Row>
-      <Row>
-        <WorthCard />
-      </Row>
-    </>
-  ) : (
-    <Row align="stretch" gap={space.md}>
-      <SpentCard />
-      <WorthCard />
-    </Row>
   );
 }
 

@@ -18,7 +18,8 @@ import { Screen } from '@/ui/layout/screen';
 import { themedStyles, useWide } from '@/ui/theme/theme';
 import { CARD_PADDING, radius, space, TARGET } from '@/ui/theme/tokens';
 
-import { DayCards, MoneyCards, Notices, ProgressCards } from './cards';
+import { MoneyCard } from '../money';
+import { DayCards, Notices, ProgressCards } from './cards';
 
 function LevelBar(): ReactNode {
   const styles = useStyles();
@@ -103,13 +104,13 @@ export function HomeScreen(): ReactNode {
             <DayCards />
           </Column>
           <Column grow>
-            <MoneyCards />
+            <MoneyCard />
             <ProgressCards />
           </Column>
         </Row>
       ) : (
         <>
-          <MoneyCards />
+          <MoneyCard />
           <DayCards />
           <ProgressCards />
         </>

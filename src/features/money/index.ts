@@ -1,5 +1,4 @@
-export { SpentCard } from './spent-card';
-export { WorthCard } from './worth/worth-card';
+export { MoneyCard } from './home/money-card';
 export { TotalNotes } from './total-notes';
 export { CashQuestion } from './matching/cash-question';
 export { ToCheckNotice } from './matching/doubts-notice';

@@ -27,6 +27,7 @@ const LOOKS: Record<ReminderKind, { icon: IconSource; tone: Tone }> = {
   habit: { icon: 'flame', tone: 'habits' },
   task: { icon: ListChecks, tone: 'tasks' },
   bill: { icon: 'receipt', tone: 'money' },
+  overdraft: { icon: 'landmark', tone: 'warning' },
   missions: { icon: Sparkles, tone: 'xp' },
   rest: { icon: Timer, tone: 'workouts' },
 };

@@ -9,6 +9,7 @@ import type { ReminderKind, Subject } from '@/domain/reminders/plan';
 import { useText } from '@/i18n';
 import { notifications } from '@/platform/notifications/notifications';
 
+import { billHref } from '../shared/navigation';
 import { useAction } from '../shared/use-action';
 import { reminderWording } from './wording';
 
@@ -16,7 +17,8 @@ function screenFor({ kind, subjectId }: Subject): Href {
   const screens: Record<ReminderKind, Href> = {
     habit: { pathname: '/habit', params: { id: subjectId } },
     task: `/task-form?id=${subjectId}`,
-    bill: { pathname: '/occurrence-form', params: { id: subjectId } },
+    bill: billHref(subjectId),
+    overdraft: `/money?tab=ahead&of=${subjectId}`,
     missions: '/',
     rest: '/live-workout',
   };

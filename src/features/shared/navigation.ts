@@ -1,5 +1,6 @@
 import { type Href, router } from 'expo-router';
 
+import { cardIdOf } from '@/domain/money/ahead/card-cycle';
 import type { LimitName } from '@/domain/plans/limits';
 
 /** After a deep link or a reload there may be nothing to go back to, so it goes to `fallback`. */
@@ -9,6 +10,14 @@ export function goBack(fallback: Href = '/'): void {
   } else {
     router.replace(fallback);
   }
+}
+
+/** Where a bill is seen and paid: a statement on its card, and any other in its own form. */
+export function billHref(id: string): Href {
+  const cardId = cardIdOf(id);
+  return cardId
+    ? { pathname: '/account', params: { id: cardId } }
+    : { pathname: '/occurrence-form', params: { id } };
 }
 
 /** Opens over the current screen, which keeps its state. */

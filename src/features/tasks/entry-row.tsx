@@ -1,4 +1,5 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hash from 'lucide-react-native/icons/hash';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
@@ -8,6 +9,7 @@ import { StyleSheet } from 'react-native';
 
 import type { AgendaItem } from '@/data/areas/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
+import { cardIdOf } from '@/domain/money/ahead/card-cycle';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { type Translate, useText } from '@/i18n';
 import { Icon, type IconSource } from '@/ui/content/icon';
@@ -56,7 +58,9 @@ export function EntryCheck({
 
 function detailsOf(t: Translate, entry: AgendaItem, hide: EntryRowProps['hide']): Detail[] {
   if (entry.kind === 'bill') {
-    return [{ icon: RepeatIcon, text: t('tasks.repeats') }];
+    return cardIdOf(entry.id)
+      ? [{ icon: CreditCard, text: t('ahead.status.statement') }]
+      : [{ icon: RepeatIcon, text: t('tasks.repeats') }];
   }
   const { projectName, projectColor, parentTitle, subtasks } = entry;
   const candidates: (Detail | false)[] = [

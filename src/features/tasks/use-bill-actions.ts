@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 
-import { setBillTicked } from '@/data/areas/money/matching/take-apart';
-import { setSkipped } from '@/data/areas/money/repeats/occurrence-actions';
+import { setBillPaid, setBillSkipped } from '@/data/areas/money/bills';
 import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { useText } from '@/i18n';
 import { showMenu } from '@/ui/overlays/overlays';
 
+import { billHref } from '../shared/navigation';
 import { type ActionOutcome, useAction } from '../shared/use-action';
 
 export interface BillActions {
@@ -16,17 +16,17 @@ export interface BillActions {
 }
 
 function open({ id }: Pick<AgendaItem, 'id'>): void {
-  router.push({ pathname: '/occurrence-form', params: { id } });
+  router.push(billHref(id));
 }
 
 /** What the row of a bill does in place of a task's actions. */
 export function useBillActions(): BillActions {
   const { t } = useText();
-  const tick = useAction(setBillTicked, {
+  const tick = useAction(setBillPaid, {
     message: (_value, _id, done) =>
       t(done ? 'budgets.repeats.posted' : 'budgets.repeats.takenBack'),
   });
-  const skip = useAction(setSkipped, { message: t('budgets.repeats.skipped'), undo: true });
+  const skip = useAction(setBillSkipped, { message: t('budgets.repeats.skipped'), undo: true });
 
   function offerMenu(entry: AgendaItem): void {
     const skipItem = {

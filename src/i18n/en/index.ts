@@ -1,3 +1,4 @@
+import { ahead } from './ahead';
 import { backup } from './backup';
 import { budgets } from './budgets';
 import { capture } from './capture';
@@ -22,6 +23,7 @@ import { workouts } from './workouts';
 import { worth } from './worth';
 
 export const en = {
+  ahead,
   backup,
   budgets,
   capture,

@@ -24,6 +24,7 @@ export const problems = {
   undoOutdated: 'That can’t be undone now, because of a later change.',
   sameAccount: 'Choose two different accounts.',
   accountHasRecords: 'This account has records. Archive it instead.',
+  noAccountToPayFrom: 'Add a cash or bank account to pay it from.',
   currencyLocked: 'The currency can’t change once there are records.',
   budgetExists: 'This category already has a budget.',
   splitsDoNotAddUp: 'The parts must add up to the total.',

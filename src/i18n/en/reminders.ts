@@ -31,6 +31,11 @@ export const reminders = {
     when: 'On the due day at {{time}}',
     body: 'Due today. Confirm it to add it to your transactions.',
   },
+  overdraft: {
+    name: 'Low balance',
+    when: 'Three days and one day before an account would go below zero',
+    body: 'It would soon go below zero. See what’s coming.',
+  },
   missions: {
     name: 'New missions',
     when: 'Each morning at {{time}}',

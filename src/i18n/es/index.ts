@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { ahead } from './ahead';
 import { backup } from './backup';
 import { budgets } from './budgets';
 import { capture } from './capture';
@@ -23,6 +24,7 @@ import { workouts } from './workouts';
 import { worth } from './worth';
 
 export const es: typeof en = {
+  ahead,
   backup,
   budgets,
   capture,

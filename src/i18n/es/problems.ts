@@ -26,6 +26,7 @@ export const problems: typeof english = {
   undoOutdated: 'Ya no se puede deshacer, porque hubo un cambio después.',
   sameAccount: 'Elige dos cuentas distintas.',
   accountHasRecords: 'Esta cuenta tiene movimientos. Puedes archivarla.',
+  noAccountToPayFrom: 'Añade una cuenta de efectivo o de banco desde la que pagarlo.',
   currencyLocked: 'La moneda no se puede cambiar si ya hay movimientos.',
   budgetExists: 'Esta categoría ya tiene un presupuesto.',
   splitsDoNotAddUp: 'Las partes deben sumar el total.',

@@ -35,6 +35,11 @@ export const reminders: typeof english = {
     when: 'El día que vencen, a las {{time}}',
     body: 'Vence hoy. Confírmalo para añadirlo a tus movimientos.',
   },
+  overdraft: {
+    name: 'Saldo bajo',
+    when: 'Tres días y un día antes de que una cuenta quede en negativo',
+    body: 'Pronto quedaría en negativo. Mira lo que viene.',
+  },
   missions: {
     name: 'Nuevas misiones',
     when: 'Cada mañana, a las {{time}}',

@@ -1,4 +1,4 @@
-import { area, curveMonotoneX, line } from 'd3-shape';
+import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
 
 export type Position = [x: number, y: number];
 
@@ -9,9 +9,10 @@ export function plot(
   height: number,
   inset: number,
   places: readonly number[] = values.map((_, index) => index),
+  inView: readonly number[] = values,
 ): Position[] {
-  const low = Math.min(...values);
-  const high = Math.max(...values);
+  const low = Math.min(...inView);
+  const high = Math.max(...inView);
   const first = places[0] ?? 0;
   const span = (places[places.length - 1] ?? 0) - first;
   return values.map((value, index) => [
@@ -21,14 +22,16 @@ export function plot(
 }
 
 // A monotone curve never overshoots, so it shows no peak that the data lacks.
-export function linePath(positions: Position[]): string {
-  return line().curve(curveMonotoneX)(positions) ?? '';
+const curveOf = (stepped?: boolean) => (stepped ? curveStepAfter : curveMonotoneX);
+
+export function linePath(positions: Position[], stepped?: boolean): string {
+  return line().curve(curveOf(stepped))(positions) ?? '';
 }
 
-export function areaPath(positions: Position[], height: number): string {
+export function areaPath(positions: Position[], height: number, stepped?: boolean): string {
   return (
     area()
-      .curve(curveMonotoneX)
+      .curve(curveOf(stepped))
       .y0(height)
       .y1(([, y]) => y)(positions) ?? ''
   );

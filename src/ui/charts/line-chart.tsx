@@ -9,7 +9,7 @@ import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
 import { themedStyles, useColor } from '../theme/theme';
 import { radius, space, type Tone } from '../theme/tokens';
-import { areaPath, linePath, plot } from './chart-path';
+import { areaPath, linePath, plot, type Position } from './chart-path';
 
 export interface ChartPoint {
   day: Day;
@@ -21,6 +21,14 @@ interface LineChartProps {
   /** Oldest first. */
   points: readonly ChartPoint[];
   formatValue: (value: number) => string;
+  /** With it, the scale takes in zero and its ends are labelled. */
+  formatAxis?: (value: number) => string;
+  /** Each value holds until the next, as a balance does. */
+  stepped?: boolean;
+  /** A second line over the same days. */
+  dashed?: readonly ChartPoint[];
+  /** The point that is read out until another is picked, in place of the latest. */
+  restsOn?: { day: Day; caption: string };
   tone?: Tone;
   height?: number;
 }
@@ -44,6 +52,10 @@ export function LineChart({
   label,
   points,
   formatValue,
+  formatAxis,
+  stepped,
+  dashed,
+  restsOn,
   tone,
   height = 160,
 }: LineChartProps): ReactNode {
@@ -53,19 +65,35 @@ export function LineChart({
   const gradient = `fade${useId().replace(/\W/g, '')}`;
   const width = useRef(WIDTH);
   const [pickedDay, setPickedDay] = useState<Day | null>(null);
-  const { positions, stroke, fill } = useMemo(() => {
-    const plotted = plot(
-      points.map(({ value }) => value),
-      WIDTH,
-      height,
-      INSET,
-      points.map(({ day }) => toEpochDay(day)),
-    );
-    return { positions: plotted, stroke: linePath(plotted), fill: areaPath(plotted, height) };
-  }, [points, height]);
+  const hasAxis = formatAxis !== undefined;
+  const { positions, stroke, fill, dashes, ends, zeroAt } = useMemo(() => {
+    const inView = [...points, ...(dashed ?? [])]
+      .map(({ value }) => value)
+      .concat(hasAxis ? 0 : []);
+    const place = (series: readonly ChartPoint[]): Position[] =>
+      plot(
+        series.map(({ value }) => value),
+        WIDTH,
+        height,
+        INSET,
+        series.map(({ day }) => toEpochDay(day)),
+        inView,
+      );
+    const plotted = place(points);
+    const zero = hasAxis ? plot([0], WIDTH, height, INSET, [0], inView)[0]?.[1] : undefined;
+    return {
+      positions: plotted,
+      stroke: linePath(plotted, stepped),
+      fill: areaPath(plotted, zero ?? height, stepped),
+      dashes: dashed && linePath(place(dashed), stepped),
+      ends: [...new Set([Math.max(...inView), Math.min(...inView)])],
+      zeroAt: zero,
+    };
+  }, [points, dashed, hasAxis, stepped, height]);
   const last = points.length - 1;
   const picked = points.findIndex(({ day }) => day === pickedDay);
-  const index = picked < 0 ? last : picked;
+  const resting = points.findIndex(({ day }) => day === restsOn?.day);
+  const index = [picked, resting].find((at) => at >= 0) ?? last;
   const [first, latest, point, position] = [
     points[0],
     points[last],
@@ -99,61 +127,89 @@ export function LineChart({
   return (
     <Column gap={space.sm}>
       <Row justify="space-between" wrap>
-        <Text variant="caption">{format.day(point.day)}</Text>
+        <Text variant="caption">
+          {index === resting ? restsOn?.caption : format.day(point.day)}
+        </Text>
         <Text variant="strong" tabular>
           {formatValue(point.value)}
         </Text>
       </Row>
-      <View
-        accessible
-        role="slider"
-        tabIndex={0}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={last}
-        aria-valuenow={index}
-        aria-valuetext={`${format.day(point.day)}: ${formatValue(point.value)}`}
-        accessibilityHint={t('ui.chartHint')}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          pick(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
-        onLayout={({ nativeEvent }) => {
-          width.current = nativeEvent.layout.width;
-        }}
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={follow}
-        onResponderMove={follow}
-        {...keyboard}
-      >
-        <View style={styles.drawing}>
-          <Svg
+      <Row align="stretch" gap={space.xs}>
+        {formatAxis && (
+          <Column
             aria-hidden
-            width="100%"
-            height={height}
-            viewBox={`0 0 ${WIDTH} ${height}`}
-            preserveAspectRatio="none"
+            align="flex-end"
+            justify={ends.length > 1 ? 'space-between' : 'center'}
           >
-            <Defs>
-              <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={color} stopOpacity={0.28} />
-                <Stop offset="1" stopColor={color} stopOpacity={0} />
-              </LinearGradient>
-            </Defs>
-            <Path d={fill} fill={`url(#${gradient})`} />
-            <Path
-              d={stroke}
-              fill="none"
-              stroke={color}
-              strokeWidth={2}
-              strokeLinecap="round"
-              vectorEffect="non-scaling-stroke"
-            />
-          </Svg>
-          {picked >= 0 && <View style={[styles.cursor, { left }]} />}
-          <View style={[styles.dot, { left, top: position[1], backgroundColor: color }]} />
+            {ends.map((value) => (
+              <Text key={value} variant="tiny" tone="muted" tabular maxFontSizeMultiplier={1.3}>
+                {formatAxis(value)}
+              </Text>
+            ))}
+          </Column>
+        )}
+        <View
+          style={styles.plot}
+          accessible
+          role="slider"
+          tabIndex={0}
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={last}
+          aria-valuenow={index}
+          aria-valuetext={`${format.day(point.day)}: ${formatValue(point.value)}`}
+          accessibilityHint={t('ui.chartHint')}
+          accessibilityActions={ADJUSTMENTS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            pick(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
+          }
+          onLayout={({ nativeEvent }) => {
+            width.current = nativeEvent.layout.width;
+          }}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={follow}
+          onResponderMove={follow}
+          {...keyboard}
+        >
+          <View style={styles.drawing}>
+            {zeroAt !== undefined && <View style={[styles.zero, { top: zeroAt }]} />}
+            <Svg
+              aria-hidden
+              width="100%"
+              height={height}
+              viewBox={`0 0 ${WIDTH} ${height}`}
+              preserveAspectRatio="none"
+            >
+              <Defs>
+                <LinearGradient id={gradient} x1="0" y1="0" x2="0" y2="1">
+                  <Stop offset="0" stopColor={color} stopOpacity={0.28} />
+                  <Stop offset="1" stopColor={color} stopOpacity={0} />
+                </LinearGradient>
+              </Defs>
+              <Path d={fill} fill={`url(#${gradient})`} />
+              <Path
+                d={stroke}
+                fill="none"
+                stroke={color}
+                strokeWidth={2}
+                strokeLinecap="round"
+                vectorEffect="non-scaling-stroke"
+              />
+              {dashes ? (
+                <Path
+                  d={dashes}
+                  fill="none"
+                  stroke={color}
+                  strokeDasharray="4 4"
+                  vectorEffect="non-scaling-stroke"
+                />
+              ) : null}
+            </Svg>
+            {picked >= 0 && <View style={[styles.cursor, { left }]} />}
+            <View style={[styles.dot, { left, top: position[1], backgroundColor: color }]} />
+          </View>
         </View>
-      </View>
+      </Row>
       <Row justify="space-between" aria-hidden>
         <Text variant="tiny" tone="muted">
           {format.day(first.day)}
@@ -167,6 +223,8 @@ export function LineChart({
 }
 
 const useStyles = themedStyles((colors) => ({
+  plot: { flex: 1 },
+  zero: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.outline },
   drawing: { pointerEvents: 'none' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
   dot: {

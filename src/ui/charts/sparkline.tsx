@@ -10,10 +10,13 @@ const WIDTH = 150;
 /** A trend with no axes. It stretches to its parent's width, so it needs no measuring. */
 export function Sparkline({
   values,
+  places,
   tone,
   height = 32,
 }: {
   values: readonly number[];
+  /** Where each value begins. It then holds until the next. */
+  places?: readonly number[];
   tone?: Tone;
   height?: number;
 }): ReactNode {
@@ -27,7 +30,7 @@ export function Sparkline({
       preserveAspectRatio="none"
     >
       <Path
-        d={linePath(plot(values, WIDTH, height, 2))}
+        d={linePath(plot(values, WIDTH, height, 2, places), places !== undefined)}
         fill="none"
         stroke={stroke}
         strokeWidth={2}

@@ -112,12 +112,14 @@ interface SwitchRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'
 > {
+  /** An amount beside the switch, muted while it is off. */
+  figure?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
+export function SwitchRow({ figure, value, onChange, ...row }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const backgroundColor = useColor();
   const track = (
@@ -128,6 +130,8 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
   return (
     <ListRow
       {...row}
+      value={figure}
+      valueTone={value ? undefined : 'muted'}
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}

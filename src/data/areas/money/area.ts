@@ -3,6 +3,7 @@ import { countNamesakes } from '@/domain/unique-name';
 
 import { budgetTables } from './budget-tables';
 import { dateNamedLimits } from './budgets/limits';
+import { cardTables } from './cards/table';
 import { moneyExportFields } from './export-fields';
 import { countOverdrawnGoals } from './goals/entries';
 import { ledgerTables } from './ledger-tables';
@@ -19,7 +20,14 @@ import { ACCOUNT_SUMS, CATEGORY_SUMS } from './sums/tables';
 import { worthTables } from './worth-tables';
 
 export const MONEY: Area = {
-  tables: { ...ledgerTables, ...statedTables, ...budgetTables, ...repeatTables, ...worthTables },
+  tables: {
+    ...ledgerTables,
+    ...statedTables,
+    ...budgetTables,
+    ...repeatTables,
+    ...worthTables,
+    ...cardTables,
+  },
   derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
   async followUp(change) {
     await moveUnusedCash(change);

@@ -17,10 +17,12 @@ import {
 } from '@/data/engine/schema/columns';
 import { flag, listOf, oneOf, optional, table, text } from '@/data/engine/schema/table';
 import { ACCOUNT_KINDS } from '@/domain/money/accounts';
+import { ACCOUNT_PURPOSES } from '@/domain/money/ahead/spending-accounts';
 import { CATEGORY_KEYS, CATEGORY_KINDS } from '@/domain/money/categories';
 import { accountName, categoryName } from '@/domain/money/names';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 
+import { CYCLE_COLUMNS } from './cards/table';
 import { contentColumnsWith } from './content-columns';
 import { mendTransaction } from './merged-transaction';
 import { MATCH_COLUMNS } from './sighting-columns';
@@ -55,6 +57,9 @@ export const ledgerTables = {
       balanceStatedOn: optional(day),
       archived: flag(),
       position,
+      /** Whether safe to spend counts it. Null leaves that to its kind and name. */
+      purpose: optional(oneOf(ACCOUNT_PURPOSES)),
+      ...CYCLE_COLUMNS,
     },
     {
       nameOf: accountName,

@@ -41,6 +41,10 @@ export const repeatTables = {
       ...TERMS_COLUMNS,
       /** Nothing earlier is still open, so reads need not walk the rule's whole life. */
       settledBefore: optional(day),
+      /** Null for one from version 1. */
+      enteredOn: optional(day),
+      /** The user does not want it saved for month by month. */
+      notSavedFor: flag(),
     },
     {
       nameOf: ({ note: words }) => words,

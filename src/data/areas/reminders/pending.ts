@@ -1,5 +1,7 @@
 import { habitsOnDays } from '@/data/areas/habits/queries';
-import { billsThrough, DAYS_AHEAD } from '@/data/areas/money/repeats/views';
+import { comingOverdrafts } from '@/data/areas/money/ahead/outlook';
+import { DAYS_AHEAD } from '@/data/areas/money/repeats/views';
+import { billEntries } from '@/data/areas/tasks/bills';
 import { laterOccurrences } from '@/data/areas/tasks/occurrences';
 import { timedTasks } from '@/data/areas/tasks/queries';
 import { currentRest } from '@/data/areas/workouts/rest';
@@ -19,6 +21,8 @@ import { mutedKinds } from './preferences';
 const REPEAT_DAYS_AHEAD = 14;
 /** Someone who stays away longer than this is not nagged about missions. */
 const MISSION_DAYS_AHEAD = 3;
+/** Time to move money, and a last call for what only came into view since. */
+const OVERDRAFT_DAYS_BEFORE = [3, 1];
 /** Today's earlier tasks come first in the list, so it is longer than the queue. */
 const TIMED_TASKS = MAX_QUEUED * 4;
 
@@ -54,15 +58,24 @@ async function pendingTasks(db: Reader): Promise<Pending[]> {
 }
 
 async function pendingBills(db: Reader): Promise<Pending[]> {
-  return (await billsThrough(db, addDays(db.today, DAYS_AHEAD)))
-    .filter(({ state }) => state === 'open')
-    .map(({ id, dueDay, title }) => ({
-      kind: 'bill',
-      subjectId: id,
-      day: dueDay,
-      name: title,
+  const bills = await billEntries(db, addDays(db.today, DAYS_AHEAD));
+  return bills.flatMap(({ id, dueDay, title, completedOn }): Pending[] =>
+    dueDay && !completedOn
+      ? [{ kind: 'bill', subjectId: id, day: dueDay, name: title, when: MORNING }]
+      : [],
+  );
+}
+
+async function pendingOverdrafts(db: Reader): Promise<Pending[]> {
+  return (await comingOverdrafts(db)).flatMap(({ accountId, name, day }) =>
+    OVERDRAFT_DAYS_BEFORE.map((before) => ({
+      kind: 'overdraft',
+      subjectId: accountId,
+      day: addDays(day, -before),
+      name,
       when: MORNING,
-    }));
+    })),
+  );
 }
 
 /** Today's missions have been seen, since the app is open. */
@@ -82,6 +95,7 @@ const SOURCES: Record<ReminderKind, Query<[], Pending[]>> = {
   habit: pendingHabits,
   task: pendingTasks,
   bill: pendingBills,
+  overdraft: pendingOverdrafts,
   missions: pendingMissions,
   rest: pendingRest,
 };

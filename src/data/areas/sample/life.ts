@@ -1,5 +1,6 @@
 import type { Change } from '@/data/engine/store/change';
 
+import { sampleAhead } from './ahead';
 import { sampleBudgets } from './budgets';
 import { sampleGoals } from './goals';
 import { sampleHabits } from './habits';
@@ -40,6 +41,7 @@ const PARTS: LifePart[] = [
   sampleLedger,
   sampleBudgets,
   sampleGoals,
+  sampleAhead,
   sampleTasks,
   sampleWorkouts,
   sampleHabits,

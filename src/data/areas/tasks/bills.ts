@@ -1,5 +1,6 @@
+import { planBill } from '@/data/areas/money/bills';
+import { isWaiting, lastStatements, type Statement } from '@/data/areas/money/cards/statements';
 import { listAccounts, listCategories } from '@/data/areas/money/lists';
-import { planOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
 import { occurrencesWithIds } from '@/data/areas/money/repeats/occurrences';
 import { type Bill, billsThrough, titleOf } from '@/data/areas/money/repeats/views';
 import type { Change } from '@/data/engine/store/change';
@@ -11,16 +12,20 @@ import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { planTask } from './actions';
 import type { BillEntry, AgendaItem } from './entries';
 
+const AS_A_TASK = {
+  kind: 'bill',
+  priority: DEFAULT_PRIORITY,
+  position: Number.MIN_SAFE_INTEGER,
+  dueTime: null,
+} as const;
+
 function entryOf(bill: Bill): BillEntry {
   return {
-    kind: 'bill',
+    ...AS_A_TASK,
     id: bill.id,
     key: bill.id,
     title: bill.title,
-    priority: DEFAULT_PRIORITY,
-    position: Number.MIN_SAFE_INTEGER,
     dueDay: bill.dueDay,
-    dueTime: null,
     plannedDay: bill.plannedDay,
     completedOn: bill.confirmedOn,
     amount: bill.amount,
@@ -29,9 +34,30 @@ function entryOf(bill: Bill): BillEntry {
   };
 }
 
-/** Repeating transactions that wait for confirmation, as rows to put among the tasks. */
+/** None for a statement that was skipped, or paid by anything but its own tick. */
+function statementEntries(statement: Statement): BillEntry[] {
+  const { id, card, dueDay, toPay, said, payments } = statement;
+  const ticked = toPay === 0 ? payments.at(-1) : undefined;
+  const entry = {
+    ...AS_A_TASK,
+    id,
+    key: id,
+    title: card.name,
+    dueDay,
+    plannedDay: said?.plannedDay ?? null,
+    completedOn: ticked ? (said?.confirmedOn ?? ticked.day) : null,
+    amount: ticked?.toAmount ?? toPay,
+    currency: card.currency,
+    isIncome: false,
+  };
+  return ticked || isWaiting(statement) ? [entry] : [];
+}
+
+/** Repeats that wait for confirmation and cards' statements, as rows to put among the tasks. */
 export async function billEntries(db: Reader, through: Day): Promise<BillEntry[]> {
-  return (await billsThrough(db, through)).map(entryOf);
+  const [bills, statements] = await Promise.all([billsThrough(db, through), lastStatements(db)]);
+  const inView = statements.filter(({ dueDay, said }) => dueDay <= through || said !== null);
+  return [...bills.map(entryOf), ...inView.flatMap(statementEntries)];
 }
 
 /** The latest `limit` of the bills ticked on `from` or later. */
@@ -61,5 +87,5 @@ export async function planEntry(
   { kind, id }: Pick<AgendaItem, 'kind' | 'id'>,
   plannedDay: Day | null,
 ): Promise<void> {
-  await (kind === 'bill' ? planOccurrence : planTask)(change, id, plannedDay);
+  await (kind === 'bill' ? planBill : planTask)(change, id, plannedDay);
 }

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -31,6 +32,7 @@ import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
 import { BalanceSheet } from './balance-sheet';
 import { StatedSheet } from './stated-sheet';
+import { StatementCard } from './statement-card';
 import { useClosingBalances } from './use-closing-balances';
 import { useStatedRows } from './use-stated-rows';
 import { asShown, balanceLabel } from './wording';
@@ -87,6 +89,7 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
           />
         </Row>
       </Card>
+      {kind === 'card' && !account.archived && <StatementCard card={account} />}
       {stating && (
         <BalanceSheet account={account} title={stateLabel} onClose={() => setStating(false)} />
       )}
@@ -121,6 +124,11 @@ export function AccountScreen(): ReactNode {
           label: t('common.edit'),
           icon: 'pencil',
           onPress: () => router.push({ pathname: '/account-form', params: { id } }),
+        },
+        !account.archived && {
+          label: t('ahead.forecast.title'),
+          icon: ChartLine,
+          onPress: () => router.dismissTo(`/money?tab=ahead&of=${id}`),
         },
         {
           label: t('money.list.search'),

@@ -23,6 +23,6 @@ test('confirming a bill spends from its budget', async () => {
   });
   fireEvent.press(await screen.findByRole('button', { name: 'Confirm Rent, Yesterday' }));
   await screen.findByText(/Every month · Next: .*Feb 5/);
-  fireEvent.press(screen.getByRole('tab', { name: 'Budgets' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Now' }));
   expect(await screen.findByText('Nearly spent · $20.00 left')).toBeTruthy();
 });

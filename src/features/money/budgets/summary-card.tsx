@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { BudgetMonth } from '@/data/areas/money/budgets/month';
 import { useText } from '@/i18n';
@@ -10,6 +8,7 @@ import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { space } from '@/ui/theme/tokens';
 
+import { openSection } from '../open-section';
 import { standingWords } from './wording';
 
 const ROWS = 3;
@@ -17,20 +16,11 @@ const ROWS = 3;
 /** Above the transaction list: the budgets closest to their limits, in their usual order. */
 export function BudgetSummary({ month }: { month: BudgetMonth }): ReactNode {
   const wording = useText();
-  const { t, format } = wording;
+  const { t } = wording;
   const all = month.budgets.map((budget) => ({ ...budget, ...standingWords(wording, budget) }));
   const fullest = [...all].sort((first, second) => second.used - first.used).slice(0, ROWS);
   return (
-    <Card
-      testID="budget-summary"
-      gap={10}
-      style={styles.card}
-      onPress={() => router.setParams({ tab: 'budgets' })}
-    >
-      <Row wrap justify="space-between">
-        <Text variant="strong">{format.capitalize(format.month(month.key))}</Text>
-        <Text variant="caption">{t('budgets.daysLeft', { count: month.daysLeft })}</Text>
-      </Row>
+    <Card testID="budget-summary" gap={10} onPress={() => openSection('budgets')}>
       {all
         .filter((budget) => fullest.includes(budget))
         .map(({ id, category, text, textTone, barTone, used }) => (
@@ -50,5 +40,3 @@ export function BudgetSummary({ month }: { month: BudgetMonth }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginBottom: space.md } });

@@ -18,9 +18,10 @@ test('a contribution shows in net worth, and leaves it and the reports as they w
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   expect(await screen.findByText('+$20.00')).toBeTruthy();
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Net worth' }));
+  fireEvent.press(await screen.findByRole('tab', { name: 'Now' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Net worth/ }));
   expect(await screen.findByTestId('net-worth')).toHaveTextContent('$90.00');
   expect(await screen.findByTestId('worth-goals')).toHaveTextContent(/\$20\.00/);
-  fireEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Past' }));
   expect(await screen.findByTestId('report-income')).toHaveTextContent(/\$90\.00/);
 });

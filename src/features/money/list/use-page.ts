@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { budgetMonth } from '@/data/areas/money/budgets/month';
 import type { TransactionFilter } from '@/data/areas/money/ledger/filter';
 import { type TransactionPage, transactionPage } from '@/data/areas/money/ledger/page';
 import { listRules } from '@/data/areas/money/repeats/terms';
+import { standing } from '@/data/areas/money/standing';
 import { useLive, useReadAhead } from '@/data/engine/live/live';
 
 import { usePaging } from '../../shared/use-paging';
@@ -24,7 +24,7 @@ export interface PagedSearch {
 export function useListPrefetch(): void {
   useReadAhead(transactionPage, {}, FIRST_PAGE);
   useReadAhead(listRules);
-  useReadAhead(budgetMonth);
+  useReadAhead(standing);
 }
 
 /** One search runs at a time, so fast typing skips the texts in between instead of queueing them. */

@@ -7,6 +7,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { MONTHLY } from '@/domain/calendar/repeat';
 import { mainAccount } from '@/domain/money/accounts';
+import { seedCategoryId } from '@/domain/money/categories';
 import type { NumberFormats } from '@/i18n/number-formats';
 
 import {
@@ -50,4 +51,9 @@ export function repeatDraftOf(start: RepeatStart, format: NumberFormats): Repeat
   )?.id;
   const draft = newDraft(start, { accountId, categoryId });
   return { ...draft, accountGuessed: true, schedule: MONTHLY, endsOn: null, postsItself: true };
+}
+
+export function expectedDraftOf(start: RepeatStart): RepeatDraft {
+  const draft = newDraft(start, { type: 'income', categoryId: seedCategoryId('other-income') });
+  return { ...draft, schedule: { ...MONTHLY, times: 1 }, endsOn: null, postsItself: false };
 }

@@ -20,7 +20,13 @@ import { ContentForm } from '../entry/content-form';
 import { RefundChip } from '../entry/option-chips';
 import { ConfirmFirstChip } from '../entry/repeat-chips';
 import { type TransactionForm, useEntry } from '../entry/use-entry';
-import { type RepeatDraft, repeatDraftOf, type RepeatStart, repeatStart } from './repeat-draft';
+import {
+  expectedDraftOf,
+  type RepeatDraft,
+  repeatDraftOf,
+  type RepeatStart,
+  repeatStart,
+} from './repeat-draft';
 import { EndChip, ScheduleChip } from './timing-chips';
 
 const HOME = '/money?tab=upcoming';
@@ -103,6 +109,32 @@ function NewRepeatForm({ start }: { start: RepeatStart }): ReactNode {
   );
 }
 
+/** Income that is awaited once, such as an invoice. It waits like a bill, and can be overdue. */
+function ExpectedPaymentForm({ start }: { start: RepeatStart }): ReactNode {
+  const { t } = useText();
+  const entry = useEntry(start, expectedDraftOf(start), {});
+  const create = useAction(createRepeat, {
+    message: t('common.saved'),
+    undo: true,
+    onSaved: () => entry.leave(HOME),
+  });
+  const submit = (): void => void create.run({ ...entry.input, ...timingOf(entry.draft) });
+  return (
+    <ContentForm
+      entry={entry}
+      home={HOME}
+      isFolded
+      hasFixedType
+      title={t('ahead.expected.new')}
+      noteLabel={t('common.name')}
+      day={{ title: t('ahead.expected.on'), shortcuts: 'future' }}
+      hint={t('ahead.sum.expectedLeftOut')}
+      save={{ label: t('common.save'), onPress: submit }}
+      errors={create.errors}
+    />
+  );
+}
+
 function SavedRepeatForm({ start, rule }: { start: RepeatStart; rule: Rule }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
@@ -168,15 +200,19 @@ function SavedRepeatForm({ start, rule }: { start: RepeatStart; rule: Rule }): R
   );
 }
 
-/** Creates a repeating transaction or, given an `id`, edits one. */
+/** Creates a repeating transaction or an expected payment or, given an `id`, edits one. */
 export function RepeatFormScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
   const start = useSnapshot(repeatStart, id);
   if (!start) {
     return <Screen />;
   }
   if (!id) {
-    return <NewRepeatForm start={start} />;
+    return kind === 'expected' ? (
+      <ExpectedPaymentForm start={start} />
+    ) : (
+      <NewRepeatForm start={start} />
+    );
   }
   return start.rule ? (
     <SavedRepeatForm start={start} rule={start.rule} />

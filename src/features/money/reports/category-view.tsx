@@ -3,18 +3,14 @@ import type { ReactNode } from 'react';
 import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
 import { categoryReport } from '@/data/areas/money/reports/spending';
 import { useLive } from '@/data/engine/live/live';
-import { UNLOGGED } from '@/domain/money/categories';
+import { CATEGORY_KINDS, UNLOGGED } from '@/domain/money/categories';
 import { useText } from '@/i18n';
 
 import { categoryName } from '../../shared/names';
 import { useUnloggedRow } from '../unlogged';
 import { drillDown, NothingToReport, type ViewProps } from './parts';
 import { type Share, SharesCard } from './shares-card';
-
-const SIDES = [
-  ['expense', 'spending'],
-  ['income', 'income'],
-] as const;
+import { SpendingBars } from './spending-bars';
 
 export function CategoryView({ range }: ViewProps): ReactNode {
   const { t } = useText();
@@ -23,7 +19,7 @@ export function CategoryView({ range }: ViewProps): ReactNode {
   if (!report) {
     return report === null && <NothingToReport />;
   }
-  return SIDES.map(([kind, side]) => {
+  return CATEGORY_KINDS.map((kind) => {
     const shares = report.categories
       .filter((line) => line.kind === kind)
       .map((line): Share => {
@@ -40,16 +36,19 @@ export function CategoryView({ range }: ViewProps): ReactNode {
           onPress: () => drillDown(report, kind, { categoryId }),
         };
       });
-    return (
-      shares.length > 0 && (
-        <SharesCard
-          key={kind}
-          testID={`report-${side}`}
-          title={t(`worth.reports.${side}`)}
-          total={report[side]}
-          shares={shares}
-        />
-      )
+    if (shares.length === 0) {
+      return null;
+    }
+    return kind === 'expense' ? (
+      <SpendingBars key={kind} shares={shares} before={report.before} />
+    ) : (
+      <SharesCard
+        key={kind}
+        testID="report-income"
+        title={t('worth.reports.income')}
+        total={report.income}
+        shares={shares}
+      />
     );
   });
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { Total } from '@/domain/money/rates/total';
-import { useText } from '@/i18n';
+import { useText, type Wording } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -46,6 +46,14 @@ function Arc({ tone, start, share }: { tone: Tone; start: number; share: number 
   );
 }
 
+/** A total, with whatever had no rate added in its own currency. */
+export function amountsOf({ format }: Wording, total: Total): string {
+  const converted = total.amount !== 0 || total.notConverted.length === 0 ? [total] : [];
+  return [...converted, ...total.notConverted]
+    .map(({ amount, currency }) => format.money(amount, currency))
+    .join(' + ');
+}
+
 const sizeOf = (shares: Share[]): number =>
   shares.reduce((sum, { total }) => sum + total.amount, 0);
 
@@ -61,7 +69,8 @@ export function SharesCard({
   shares: Share[];
   testID: string;
 }): ReactNode {
-  const { format } = useText();
+  const wording = useText();
+  const { format } = wording;
   const drawn = shares.filter((share) => share.total.amount > 0);
   const whole = sizeOf(drawn);
   return (
@@ -91,23 +100,14 @@ export function SharesCard({
           </View>
         )}
       </Row>
-      {shares.map(({ key, total: part, ...row }) => {
-        const unconverted = part.notConverted.map(({ amount, currency }) =>
-          format.money(amount, currency),
-        );
-        const converted =
-          part.amount !== 0 || unconverted.length === 0
-            ? [format.money(part.amount, part.currency)]
-            : [];
-        return (
-          <ListRow
-            key={key}
-            {...row}
-            value={[...converted, ...unconverted].join(' + ')}
-            detail={part.amount > 0 ? format.percent(part.amount / whole) : ''}
-          />
-        );
-      })}
+      {shares.map(({ key, total: part, ...row }) => (
+        <ListRow
+          key={key}
+          {...row}
+          value={amountsOf(wording, part)}
+          detail={part.amount > 0 ? format.percent(part.amount / whole) : ''}
+        />
+      ))}
     </Card>
   );
 }

@@ -38,7 +38,7 @@ export async function createRepeat(change: Change, input: RuleInput): Promise<Ro
   const content = checkedContent(await openBooks(change, [input]), contentIn(input));
   requireEndAfter(nextOn, endsOn);
   const timing = { schedule, startsOn: nextOn, appliesFrom: nextOn, endsOn, postsItself };
-  return change.insert('repeats', { ...content, ...timing });
+  return change.insert('repeats', { ...content, ...timing, enteredOn: change.today });
 }
 
 /** Its transactions stay, but for those that it posted for a day that has not come. */
@@ -67,6 +67,7 @@ export async function repeatTransaction(
     // What one payment came to in another currency says nothing of the next.
     accountAmount: null,
     toAmount: null,
+    enteredOn: change.today,
     startsOn: row.day,
     appliesFrom: earlierOf(nextOccurrence(row.day, rhythm.schedule, after), LAST_DAY),
   });

@@ -1,10 +1,11 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day } from '@/domain/calendar/days';
-import { slotAfter } from '@/domain/money/repeats/occurrences';
+import { type Slot, slotAfter } from '@/domain/money/repeats/occurrences';
 
+import type { Content } from '../content-columns';
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
 import { findOccurrence, type Occurrence, occurrencesOf, openFrom } from './occurrences';
-import { listRules, type Rule, runningRules, type Terms } from './terms';
+import { listRules, type Rule, runningRules } from './terms';
 
 /** Long enough for every monthly rule to show once. */
 export const DAYS_AHEAD = 31;
@@ -22,18 +23,22 @@ export interface Upcoming {
   categories: Category[];
 }
 
-function closedIds(occurrences: Occurrence[]): Set<string> {
+export function closedIds(occurrences: Occurrence[]): Set<string> {
   const closed = occurrences.filter(({ state, isAhead }) => state !== 'open' && !isAhead);
   return new Set(closed.map(({ id }) => id));
 }
 
-/** The first day, from `from` on, whose occurrence is neither posted nor skipped. */
-function firstOpen(rule: Rule, closed: Set<string>, from: Day): Day | null {
+/** The first occurrence, from `from` on, that is neither posted nor skipped. */
+export function firstOpenSlot(rule: Rule, closed: Set<string>, from: Day): Slot | null {
   let slot = slotAfter(rule, addDays(from, -1));
   while (slot && closed.has(slot.id)) {
     slot = slotAfter(rule, slot.scheduledOn);
   }
-  return slot?.scheduledOn ?? null;
+  return slot;
+}
+
+function firstOpen(rule: Rule, closed: Set<string>, from: Day): Day | null {
+  return firstOpenSlot(rule, closed, from)?.scheduledOn ?? null;
 }
 
 /** The first occurrence that an edit changes. A rule that has ended carries on from today. */
@@ -66,7 +71,7 @@ export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
 }
 
 /** Its note, or else where the money goes. */
-export function titleOf(rule: Terms, names: Pick<Upcoming, 'accounts' | 'categories'>): string {
+export function titleOf(rule: Content, names: Pick<Upcoming, 'accounts' | 'categories'>): string {
   const named =
     names.categories.find(({ id }) => id === (rule.splits?.[0] ?? rule).categoryId) ??
     names.accounts.find(({ id }) => id === (rule.toAccountId ?? rule.accountId));

@@ -1,10 +1,19 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { addDays, type DayRange, laterOf, overlapOf } from '@/domain/calendar/days';
+import {
+  addDays,
+  type DayRange,
+  daysBetween,
+  earlierOf,
+  laterOf,
+  overlapOf,
+} from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
+import type { Minor } from '@/domain/money/amount';
 import { moneyMonthOf } from '@/domain/money/months';
 import { sumTotals, type Total } from '@/domain/money/rates/total';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
+import { NO_CATEGORY } from '../ledger/filter';
 import { type Category, listCategories } from '../lists';
 import { firstTransactionDay } from '../sums/balances';
 import {
@@ -27,6 +36,31 @@ export interface CategoryLine extends CategoryTotal {
 
 export interface CategoryReport extends PeriodTotals {
   categories: CategoryLine[];
+  /** For a month: spending by category over as many days of the month before. */
+  before: (DayRange & { spent: Record<string, Minor> }) | null;
+}
+
+/** Null unless `asked` is one month, and the month before is on record and within the plan. */
+async function monthBefore(db: Reader, asked: DayRange): Promise<CategoryReport['before']> {
+  const { monthStartDay } = db.settings;
+  const month = moneyMonthOf(asked.from, monthStartDay);
+  const { from, to: last } = moneyMonthOf(asked.from, monthStartDay, -1);
+  if (
+    month.from !== asked.from ||
+    month.to !== asked.to ||
+    from < firstVisibleDay(db.plan, db.today)
+  ) {
+    return null;
+  }
+  const to =
+    month.to <= db.today ? last : earlierOf(last, addDays(from, daysBetween(month.from, db.today)));
+  const lines = (await totalsWithin(db, { from, to })).categories.filter(
+    ({ kind }) => kind === 'expense',
+  );
+  const spent = Object.fromEntries(
+    lines.map((line) => [line.categoryId ?? NO_CATEGORY, line.amount]),
+  );
+  return lines.length > 0 ? { from, to, spent } : null;
 }
 
 /** Null when there is nothing to report. */
@@ -35,13 +69,17 @@ export async function categoryReport(db: Reader, asked: DayRange): Promise<Categ
   if (!range) {
     return null;
   }
-  const [totals, list] = await Promise.all([totalsWithin(db, range), listCategories(db)]);
+  const [totals, list, before] = await Promise.all([
+    totalsWithin(db, range),
+    listCategories(db),
+    monthBefore(db, asked),
+  ]);
   const known = byId(list);
   const categories = totals.categories.map((total) => ({
     ...total,
     category: known.get(total.categoryId ?? '') ?? null,
   }));
-  return categories.length > 0 ? { ...totals, categories } : null;
+  return categories.length > 0 ? { ...totals, categories, before } : null;
 }
 
 export interface MonthLine extends Omit<PeriodTotals, 'categories'> {

@@ -28,8 +28,6 @@ export interface WorthHistory {
   hasOlder: boolean;
 }
 
-const SPARKLINE_POINTS = 13;
-
 /**
  * Net worth at the end of each of `days`, which must ascend. Money in goals counts with the account
  * that it came from, in that currency, so setting it aside cannot move the total even by rounding.
@@ -79,9 +77,4 @@ export async function worthHistory(
     approximate: totals.some(({ approximate }) => approximate),
     hasOlder: first < visible,
   };
-}
-
-/** For Home: the last three months in few points. */
-export function worthTrend(db: Reader): Promise<WorthHistory> {
-  return worthHistory(db, 'quarter', SPARKLINE_POINTS);
 }

@@ -14,14 +14,14 @@ import { addTransaction } from '../ledger/transactions';
 import { currencyReport, exchangeReport } from '../reports/currencies';
 import { categoryReport, monthReport } from '../reports/spending';
 import { worthBreakdown } from './breakdown';
-import { worthHistory, worthTrend } from './history';
+import { worthHistory } from './history';
 import { takeWorthSnapshot } from './snapshot';
 
 const CASH = 'account.cash.USD';
 const ALL = rangeOf({ kind: 'all' }, '2027-01-06', 1);
 const open = (app, kind, openingBalance, currency = 'USD') =>
   app.act(createAccount, { name: kind + currency, kind, currency, openingBalance });
-const worth = async (app) => (await app.read(worthTrend)).total.amount;
+const worth = async (app) => (await app.read(worthHistory, 'quarter')).total.amount;
 
 test('repaying a debt leaves net worth as it was', async () => {
   const app = await openTestApp();
@@ -61,9 +61,12 @@ test('a currency without rates is listed apart, and days before its first rate a
     day: '2027-01-01',
   });
   const notConverted = [{ amount: 7000, currency }];
-  expect((await app.read(worthTrend)).total).toMatchObject({ amount: 100, notConverted });
+  expect((await app.read(worthHistory, 'quarter')).total).toMatchObject({
+    amount: 100,
+    notConverted,
+  });
   await app.act(setManualRate, { currency, rate: 2 });
-  expect(await app.read(worthTrend)).toMatchObject({
+  expect(await app.read(worthHistory, 'quarter')).toMatchObject({
     approximate: true,
     total: { approximate: false, notConverted: [], ratesAsOf: '2027-01-06' },
   });

@@ -14,6 +14,7 @@ import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { SectionScroll } from '../section-scroll';
 import { CategoryView } from './category-view';
 import { CurrencyView, ExchangeView } from './currency-views';
+import { HeadlineCard } from './headline-card';
 import { MonthView } from './month-view';
 import { PeriodBar } from './period-bar';
 
@@ -25,7 +26,8 @@ const REPORTS = {
 } as const;
 type Kind = keyof typeof REPORTS;
 
-export function ReportsSection(): ReactNode {
+/** What was spent, and the reports behind it. */
+export function PastSection(): ReactNode {
   const { t } = useText();
   const { today, plan, settings } = useAppContext();
   const [kind, setKind] = useState<Kind>('categories');
@@ -39,8 +41,17 @@ export function ReportsSection(): ReactNode {
   const period = !chosen || (kind === 'months' && chosen.kind === 'month') ? usual : chosen;
   const range = rangeOf(period, today, settings.monthStartDay);
   const firstDay = firstVisibleDay(plan, today);
+
+  function showMonth(month: Period): void {
+    setChosen(month);
+    setKind(kind === 'months' ? 'categories' : kind);
+  }
+
   return (
     <SectionScroll>
+      <HeadlineCard period={period} onChange={showMonth}>
+        <PeriodBar period={period} offersMonth={kind !== 'months'} onChange={setChosen} />
+      </HeadlineCard>
       <Segmented
         tabs
         label={t('worth.reports.kind')}
@@ -61,7 +72,6 @@ export function ReportsSection(): ReactNode {
         />
       ) : (
         <>
-          <PeriodBar period={period} offersMonth={kind !== 'months'} onChange={setChosen} />
           {range.from <= firstDay && (firstRecord ?? today) < firstDay && <OlderRecordsNotice />}
           <View range={range} />
         </>
