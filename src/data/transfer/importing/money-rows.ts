@@ -177,8 +177,15 @@ export function transactionOf(
 /** The row as the matcher takes it. */
 export function paymentOfRow(planned: PlannedRow, input: NewTransaction, now: number): Paid {
   const { id, currency, day, change } = planned;
+  const { amount, accountId, toAccountId, toAmount, categoryId, splits, importId } = input;
   return paymentOf({
-    ...input,
+    amount,
+    accountId,
+    toAccountId,
+    toAmount,
+    categoryId,
+    splits,
+    importId,
     id,
     currency,
     day,

@@ -70,7 +70,10 @@ export function weighEntry(typed: Side, banked: Side, known: Knowledge): Weight 
     return weighed(points, 'possible');
   }
   const isBorneOut =
-    (said === charged && isOwn) || (kinPoints >= KINSHIP.filed && (said === charged || lag >= 0));
+    kinship === 'named' ||
+    (said === charged
+      ? isOwn || kinPoints >= KINSHIP.filed
+      : kinPoints >= KINSHIP.filed && lag >= 0);
   return weighed(points, isBorneOut ? 'sure' : 'likely');
 }
 

@@ -15,7 +15,6 @@ export type Paid = Payment<Told> & Omit<Told, 'witness'>;
 
 type Telling = NewValues<'transactions'> & Pick<Row<'transactions'>, 'id' | 'createdAt'>;
 
-const FLAGS = ['accountGuessed', 'followsRepeat'] as const;
 const LISTS = ['splits', 'typedAmounts', 'sightings'] as const;
 const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
 
@@ -29,15 +28,31 @@ function witnessOf({ id, source, repeatId }: Telling): Witness {
 
 /** A transaction that no other source has told of is its own only sighting. */
 export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
-  const told: Fields = {};
-  for (const key of TOLD_KEYS) {
-    told[key] = (row as Fields)[key] ?? null;
-  }
-  told.witness = witness;
-  for (const key of FLAGS) {
-    told[key] = Boolean(told[key]);
-  }
-  return { ...(told as Told), sightings: row.sightings ?? [told as Told] };
+  // Spelled out, since a file makes one for each of its rows and a loop over keys is much slower.
+  const told: Told = {
+    id: row.id,
+    witness,
+    createdAt: row.createdAt,
+    type: row.type,
+    amount: row.amount,
+    currency: row.currency,
+    accountId: row.accountId,
+    accountAmount: row.accountAmount,
+    accountGuessed: Boolean(row.accountGuessed),
+    toAccountId: row.toAccountId ?? null,
+    toAmount: row.toAmount ?? null,
+    typedAmounts: row.typedAmounts ?? null,
+    categoryId: row.categoryId ?? null,
+    splits: row.splits ?? null,
+    day: row.day,
+    note: row.note ?? null,
+    source: row.source,
+    repeatId: row.repeatId ?? null,
+    followsRepeat: Boolean(row.followsRepeat),
+    refundOfId: row.refundOfId ?? null,
+    importId: row.importId ?? null,
+  };
+  return { sightings: row.sightings ?? [told], ...told };
 }
 
 export async function paymentsWhere(db: Reader, where: string, args: SqlValue[]): Promise<Paid[]> {
@@ -90,9 +105,9 @@ function sizesOf({ amount, accountAmount, toAmount }: Paid): number[] {
 
 export function sizeRangeOf(payments: Paid[]): { least: number; most: number } {
   const range = { least: Infinity, most: 0 };
-  for (const size of payments.flatMap(sizesOf)) {
-    range.least = Math.min(size, range.least);
-    range.most = Math.max(size, range.most);
+  for (const payment of payments) {
+    range.least = Math.min(range.least, ...sizesOf(payment));
+    range.most = Math.max(range.most, ...sizesOf(payment));
   }
   return range;
 }
