@@ -28,6 +28,8 @@ export interface Setting {
 
 export interface KnownHabit extends Named {
   unit?: string | null;
+  /** Its ticks are slips. */
+  isLimit?: boolean;
 }
 
 export interface CaptureContext extends Setting {
@@ -100,7 +102,7 @@ export interface NewHabitEntry {
 export interface HabitEntry {
   kind: 'habit';
   habitId: string;
-  /** In the habit's own unit. Null for its usual step, and zero for a day that was not kept. */
+  /** In the habit's own unit. Null for its usual step, and zero to clear the day. */
   quantity: number | null;
   day: Day;
 }

@@ -90,3 +90,18 @@ test('a transfer names the accounts that it lacks, and never takes Cash for one 
     { kind: 'transfer', accountId: null, missingAccounts: ['bank', 'savings'] },
   ]);
 });
+
+test.each([
+  ['en', 'smoked today', { habitId: 'smoke', quantity: null }],
+  ['en', 'smoked 3 cigarettes yesterday', { habitId: 'smoke', quantity: 3, day: '2027-01-05' }],
+  ['en', 'didn’t smoke today', { habitId: 'smoke', quantity: 0 }],
+  ['en', 'had 2 coffees', { habitId: 'coffee', quantity: 2 }],
+  ['en', 'coffee 4', { kind: 'expense', amount: '4' }],
+  ['es', 'hoy fumé', { habitId: 'smoke', quantity: null }],
+])('with limit habits, in %s, “%s” is %o', (language, text, entry) => {
+  const habits = [
+    { id: 'smoke', name: language === 'en' ? 'No smoking' : 'No fumar', isLimit: true },
+    { id: 'coffee', name: 'Coffee', isLimit: true },
+  ];
+  expect(parseLine(text, { ...CONTEXT, language, habits }).entries).toMatchObject([entry]);
+});

@@ -40,6 +40,8 @@ export interface History {
   formerUnits: Former<string | null>[];
   weekStart: WeekStart;
   formerWeekStarts: Former<WeekStart>[];
+  /** Set for a limit habit, whose periods are met only once they have closed. */
+  limit?: { today: EpochDay };
 }
 
 function termOn<Value>(former: Former<Value>[], current: Value, day: EpochDay): Value {

@@ -9,10 +9,12 @@ import {
   weekStartOn,
   type WeekStarts,
 } from './history';
-import type { Frequency } from './schedule';
+import { type Frequency, periodDays, roundQuantity } from './schedule';
 
 export interface Period {
   frequency: Frequency;
+  /** The usual length of such a period. */
+  days: number;
   from: EpochDay;
   to: EpochDay;
   /** Its week's or month's first day. That is before `from` after a change of frequency. */
@@ -40,25 +42,40 @@ function weekAround(starts: WeekStarts, day: EpochDay): { from: EpochDay; to: Ep
   return { from: beginning(monday), to: beginning(monday + 7) - 1 };
 }
 
-/** The day, week or month around `day`. */
-export function spanOf(
-  frequency: Frequency,
-  day: EpochDay,
-  starts: WeekStarts,
-): { from: EpochDay; to: EpochDay } {
+/** Intervals follow one another from the day on which their length was chosen. */
+function intervalAround(history: History, day: EpochDay): { from: EpochDay; to: EpochDay } {
+  const schedule = scheduleOn(history, day);
+  const days = periodDays(schedule);
+  const begun = history.schedules.filter(({ from }) => from <= schedule.from);
+  const { from: first } =
+    begun[begun.findLastIndex((one) => periodDays(one) !== days) + 1] ?? schedule;
+  const from = first + Math.floor((day - first) / days) * days;
+  return { from, to: from + days - 1 };
+}
+
+/** The day, week, month or interval around `day`. */
+export function spanOf(history: History, day: EpochDay): { from: EpochDay; to: EpochDay } {
+  const { frequency } = scheduleOn(history, day);
+  if (frequency === 'interval') {
+    return intervalAround(history, day);
+  }
   if (frequency === 'daily') {
     return { from: day, to: day };
   }
   if (frequency === 'weekly') {
-    return weekAround(starts, day);
+    return weekAround(history, day);
   }
   const month = monthOf(fromEpochDay(day));
   return { from: toEpochDay(month.from), to: toEpochDay(month.to) };
 }
 
-/** `2026-04-01`, `2026-W14` or `2026-04`. A week has the same key under either week start. */
+/** `2026-04-01`, `2026-W14`, `2026-04` or `2026-04-01_3`. A week has the same key under either week start. */
 export function periodKey(history: History, day: EpochDay): string {
   const { frequency } = scheduleOn(history, day);
+  if (frequency === 'interval') {
+    const { from, to } = intervalAround(history, day);
+    return `${fromEpochDay(from)}_${to - from + 1}`;
+  }
   if (frequency === 'weekly') {
     return isoWeekKey(fromEpochDay(weekAround(history, day).from + 3));
   }
@@ -70,16 +87,17 @@ export function periodKey(history: History, day: EpochDay): string {
  * frequency ends the old period there, and the new one counts the ticks its week or month has had.
  */
 export function periodAt(history: History, day: EpochDay): Period {
-  const { frequency } = scheduleOn(history, day);
-  const span = spanOf(frequency, day, history);
+  const schedule = scheduleOn(history, day);
+  const [{ frequency }, days] = [schedule, periodDays(schedule)];
+  const span = spanOf(history, day);
   let { from, to } = span;
   if (history.schedules.length > 1) {
     from = day;
     to = day;
-    while (from > span.from && scheduleOn(history, from - 1).frequency === frequency) {
+    while (from > span.from && periodDays(scheduleOn(history, from - 1)) === days) {
       from -= 1;
     }
-    while (to < span.to && scheduleOn(history, to + 1).frequency === frequency) {
+    while (to < span.to && periodDays(scheduleOn(history, to + 1)) === days) {
       to += 1;
     }
   }
@@ -92,8 +110,11 @@ export function periodAt(history: History, day: EpochDay): Period {
     unitOn(history, from) !== unit ||
     (frequency === 'weekly' && to - from < 6);
   const partial = from <= history.start || isCutShort;
-  const met = count >= target;
-  return { frequency, from, to, countsFrom: span.from, unit, target, count, met, partial };
+  const { limit, start } = history;
+  const met = limit
+    ? count <= target && start <= to && to < limit.today && !breakWithin(history, from, to)
+    : count >= target;
+  return { frequency, days, from, to, countsFrom: span.from, unit, target, count, met, partial };
 }
 
 export function isRestDay(history: History, day: EpochDay): boolean {
@@ -106,10 +127,22 @@ export function isScheduled(history: History, day: EpochDay): boolean {
   return day >= history.start && !isRestDay(history, day) && !breakWithin(history, day, day);
 }
 
+/** Going over is a miss at once, unless it was on days that were skipped or paused. */
+function isBroken(history: History, { countsFrom, to, unit, count, target }: Period): boolean {
+  let excused = 0;
+  for (let day = countsFrom; count > target && day <= to; day += 1) {
+    excused += breakWithin(history, day, day) ? totalWithin(history, day, day, unit) : 0;
+  }
+  return roundQuantity(count - excused) > target;
+}
+
 export function verdictOf(history: History, period: Period, today: EpochDay): Verdict {
   const { from, to, met, partial } = period;
   if (met) {
     return 'met';
+  }
+  if (history.limit && isBroken(history, period)) {
+    return 'missed';
   }
   if (isRestDay(history, from) || breakWithin(history, from, to)) {
     return 'excused';
@@ -117,7 +150,7 @@ export function verdictOf(history: History, period: Period, today: EpochDay): Ve
   if (to >= today) {
     return 'open';
   }
-  return partial ? 'excused' : 'missed';
+  return partial || history.limit ? 'excused' : 'missed';
 }
 
 /** The periods that reach into the range, oldest first. */

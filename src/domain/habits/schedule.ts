@@ -5,7 +5,8 @@ import { refuseField } from '../refusal';
 import { fold } from '../text';
 import { because, integerRule, type Rule, validate } from '../validation';
 
-export const FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
+/** `interval` is every so many days. */
+export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'interval'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
 /** What a habit can tick itself from. */
@@ -15,14 +16,25 @@ export type HabitLink = (typeof HABIT_LINKS)[number];
 export const QUANTITY_DECIMALS = 3;
 export const MAX_QUANTITY = 100_000_000;
 export const MAX_TIMES = 31;
+export const MAX_LIMIT_TIMES = 999;
+export const MAX_EVERY_DAYS = 365;
 export const MAX_UNIT_LENGTH = 20;
 
 export interface Schedule {
   frequency: Frequency;
-  /** Ticks per period or, for a habit with a unit, the amount. */
+  /** Ticks per period or, for a habit with a unit, the amount. For a limit habit, the most allowed. */
   target: number;
   /** For a daily habit that rests on the other days. Null for every day. */
   weekdays: Weekday[] | null;
+  /** The length of an `interval`. */
+  everyDays: number | null;
+}
+
+const PERIOD_DAYS = { daily: 1, weekly: 7, monthly: 365.25 / 12, interval: 1 };
+
+/** The usual length of a period, which no two kinds of period share. */
+export function periodDays({ frequency, everyDays }: Schedule): number {
+  return everyDays ?? PERIOD_DAYS[frequency];
 }
 
 /** Sums are rounded to thousandths before they are compared, so 0.1 + 0.2 meets 0.3. */
@@ -36,37 +48,64 @@ export function isSameUnit(one: string | null, other: string | null): boolean {
   return stem(one) === stem(other);
 }
 
-export const quantityRule: Rule<number> = v.pipe(
+/** Only a limit can be nothing. */
+export const targetRule: Rule<number> = v.pipe(
   v.number(because('notANumber')),
   v.maxValue(MAX_QUANTITY, because('tooLarge')),
   v.transform(roundQuantity),
-  v.gtValue(0, because('notPositive')),
+  v.minValue(0, because('notPositive')),
 );
+
+export const quantityRule: Rule<number> = v.pipe(targetRule, v.gtValue(0, because('notPositive')));
+
+export const everyDaysRule: Rule<number> = integerRule(1, MAX_EVERY_DAYS);
 
 export const weekdaysRule: Rule<Weekday[]> = v.pipe(
   v.array(v.picklist(WEEKDAYS)),
   v.nonEmpty(because('required')),
 );
 
-/** A link ticks at most once a day, which bounds what it can reach. */
-const MAX_LINKED_TIMES: Record<Frequency, number> = { daily: 1, weekly: 7, monthly: MAX_TIMES };
+interface Kind {
+  unit: string | null;
+  link: HabitLink | null;
+  isLimit: boolean;
+}
+
+function ruleOfTarget(schedule: Schedule, { unit, link, isLimit }: Kind): Rule<number> {
+  if (unit !== null) {
+    return isLimit ? targetRule : quantityRule;
+  }
+  const days = Math.ceil(periodDays(schedule));
+  // A link ticks at most once a day, which bounds what it can reach.
+  const most = link ? days : Math.max(days, MAX_TIMES);
+  return isLimit ? integerRule(0, MAX_LIMIT_TIMES) : integerRule(1, most);
+}
+
+/** Every day and every seven days go by their usual names. */
+function rhythmOf({ frequency, everyDays }: Schedule): Pick<Schedule, 'frequency' | 'everyDays'> {
+  if (frequency !== 'interval') {
+    return { frequency, everyDays: null };
+  }
+  const { everyDays: days } = validate(v.object({ everyDays: everyDaysRule }), { everyDays });
+  const named = (['daily', 'weekly'] as const).find((name) => PERIOD_DAYS[name] === days);
+  return named ? { frequency: named, everyDays: null } : { frequency, everyDays: days };
+}
 
 /** Refuses a schedule that could never be met, and drops weekdays that say nothing. */
-export function checkSchedule(
-  { frequency, target, weekdays }: Schedule,
-  habit: { unit: string | null; link: HabitLink | null },
-): Schedule {
-  if (habit.link && habit.unit !== null) {
+export function checkSchedule(given: Schedule, habit: Kind): Schedule {
+  if (habit.link && (habit.unit !== null || habit.isLimit)) {
     refuseField('link', { code: 'invalid' });
   }
-  const timesRule = integerRule(1, habit.link ? MAX_LINKED_TIMES[frequency] : MAX_TIMES);
-  const chosen = WEEKDAYS.filter((weekday) => weekdays?.includes(weekday) ?? true);
+  const schedule = { ...given, ...rhythmOf(given) };
+  const chosen = WEEKDAYS.filter((weekday) => given.weekdays?.includes(weekday) ?? true);
+  const hasRestDays = given.frequency === 'daily' && !habit.isLimit && chosen.length < 7;
   return validate(
     v.object({
       frequency: v.picklist(FREQUENCIES),
-      target: habit.unit === null ? timesRule : quantityRule,
+      target: ruleOfTarget(schedule, habit),
       weekdays: v.nullable(weekdaysRule),
+      everyDays: v.nullable(everyDaysRule),
     }),
-    { frequency, target, weekdays: frequency === 'daily' && chosen.length < 7 ? chosen : null },
+    { ...schedule, weekdays: hasRestDays ? chosen : null },
   );
 }

@@ -65,6 +65,20 @@ function isWorthShowing(history: History, { period, isTicked, isMet, isMissed }:
   return isTicked || isMet || isMissed || (frequency === 'weekly' && !isOff);
 }
 
+/** A limit's periods count where they end. */
+function limitScore(
+  history: History,
+  { from, to }: { from: EpochDay; to: EpochDay },
+  today: EpochDay,
+): Score | null {
+  const verdicts = periodsWithin(history, from, Math.min(to, today))
+    .filter((period) => period.to <= to)
+    .map((period) => verdictOf(history, period, today));
+  const met = verdicts.filter((verdict) => verdict === 'met').length;
+  const due = met + verdicts.filter((verdict) => verdict === 'missed').length;
+  return due > 0 ? { met, due, progress: null } : null;
+}
+
 /**
  * What a habit did on some days, such as a week's. A period counts where its last needed tick
  * falls or, if missed, where it ends, so it counts once and never moves. Null with nothing to say.
@@ -74,6 +88,9 @@ export function scoreWithin(
   range: { from: EpochDay; to: EpochDay },
   today: EpochDay,
 ): Score | null {
+  if (history.limit) {
+    return limitScore(history, range, today);
+  }
   const judged = periodsWithin(history, range.from, Math.min(range.to, today))
     .map((period) => judge(history, period, range, today))
     .filter((one) => isWorthShowing(history, one));

@@ -1,9 +1,7 @@
 import { weekdayAt } from '../calendar/days';
 import { breakWithin, type EpochDay, type History, scheduleOn } from './history';
 import { periodAt, periodsWithin, verdictOf } from './periods';
-import type { Frequency } from './schedule';
-
-const PERIOD_DAYS: Record<Frequency, number> = { daily: 1, weekly: 7, monthly: 365.25 / 12 };
+import { periodDays } from './schedule';
 
 export interface Streak {
   length: number;
@@ -11,13 +9,13 @@ export interface Streak {
   reached: EpochDay;
 }
 
-/** The time from `since` up to `end`, less any skips and pauses, in days, weeks or months. */
-function timeLasted(history: History, since: EpochDay, end: EpochDay, unit: Frequency): number {
+/** The time from `since` up to `end`, less any skips and pauses, in periods of `unit` days. */
+function timeLasted(history: History, since: EpochDay, end: EpochDay, unit: number): number {
   let days = 0;
   for (let day = Math.max(since, history.start); day < end; day += 1) {
     days += breakWithin(history, day, day) ? 0 : 1;
   }
-  return Math.round(days / PERIOD_DAYS[unit]);
+  return Math.round(days / unit);
 }
 
 /** The quick way through the met and rest days of one daily schedule, back from a met day. */
@@ -29,7 +27,8 @@ function dailyRun(history: History, last: EpochDay): { met: number; since: Epoch
   let met = 1;
   let since = last;
   for (let day = last - 1; day >= first; day -= 1) {
-    if ((totals[day - totalsFrom] ?? 0) >= target) {
+    const total = totals[day - totalsFrom] ?? 0;
+    if (history.limit ? total <= target && !breakWithin(history, day, day) : total >= target) {
       met += 1;
       since = day;
     } else if (weekdays?.includes(weekdayAt(day)) ?? true) {
@@ -44,7 +43,7 @@ function dailyRun(history: History, last: EpochDay): { met: number; since: Epoch
  * frequency counts as the time that it lasted.
  */
 export function currentStreak(history: History, today: EpochDay): Streak {
-  const { frequency } = scheduleOn(history, today);
+  const present = periodDays(scheduleOn(history, today));
   let length = 0;
   let since = Infinity;
   let countedFrom = today;
@@ -60,7 +59,7 @@ export function currentStreak(history: History, today: EpochDay): Streak {
       period.met && period.frequency === 'daily'
         ? dailyRun(history, day)
         : { met: Number(period.met), since: period.countsFrom };
-    hasChanged ||= period.frequency !== frequency;
+    hasChanged ||= period.days !== present;
     if (!hasChanged) {
       length += run.met;
       countedFrom = run.since;
@@ -68,7 +67,7 @@ export function currentStreak(history: History, today: EpochDay): Streak {
     since = period.met ? Math.min(since, run.since) : since;
     day = (period.frequency === 'daily' ? run.since : period.from) - 1;
   }
-  return { length: length + timeLasted(history, since, countedFrom, frequency), reached: day };
+  return { length: length + timeLasted(history, since, countedFrom, present), reached: day };
 }
 
 export interface Tally {
@@ -88,29 +87,29 @@ export function tally(history: History, from: EpochDay, to: EpochDay, today: Epo
 
 /** The longest that the streak has been, in the periods that the habit has today. */
 export function bestStreak(history: History, today: EpochDay): number {
-  const present = scheduleOn(history, today).frequency;
-  let { frequency } = scheduleOn(history, history.start);
+  const present = periodDays(scheduleOn(history, today));
+  let days = periodDays(scheduleOn(history, history.start));
   let best = 0;
   let length = 0;
   let since = Infinity;
   let end = -Infinity;
   const endRun = (): void => {
     // A run that ended under another frequency was never counted in today's periods.
-    best = frequency === present ? best : Math.max(best, timeLasted(history, since, end, present));
+    best = days === present ? best : Math.max(best, timeLasted(history, since, end, present));
     length = 0;
     since = Infinity;
   };
   for (const period of periodsWithin(history, history.start, today)) {
-    if (period.frequency !== frequency) {
-      ({ frequency } = period);
-      length = timeLasted(history, since, period.countsFrom, frequency);
+    if (period.days !== days) {
+      ({ days } = period);
+      length = timeLasted(history, since, period.countsFrom, days);
     }
     if (period.met) {
       length += 1;
       since = Math.min(since, period.countsFrom);
       end = period.to + 1;
     }
-    best = frequency === present ? Math.max(best, length) : best;
+    best = days === present ? Math.max(best, length) : best;
     if (verdictOf(history, period, today) === 'missed') {
       endRun();
     }

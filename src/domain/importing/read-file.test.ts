@@ -129,7 +129,7 @@ test('Loop counts only what was ticked by hand, in old and new files', async () 
     '003 Swim/Checkmarks.csv': '2026-03-04,2\n2026-03-03,1',
   });
   expect(await readSample(zip)).toMatchObject({
-    skipped: [{ reason: 'scheduleChanged', text: 'Swim' }],
+    skipped: [],
     habits: [
       {
         name: 'Meditación, 5 min',
@@ -139,7 +139,7 @@ test('Loop counts only what was ticked by hand, in old and new files', async () 
         skips: ['2026-03-02'],
       },
       { unit: 'km', target: 5, archived: true, ticks: [{ quantity: 7.5 }] },
-      { frequency: 'weekly', target: 4, ticks: [{ day: '2026-03-04' }] },
+      { frequency: 'interval', everyDays: 3, target: 2, ticks: [{ day: '2026-03-04' }] },
     ],
   });
 });

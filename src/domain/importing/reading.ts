@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { Day, TimeOfDay } from '../calendar/days';
+import type { Day, DayRange, TimeOfDay } from '../calendar/days';
 import type { Repeat } from '../calendar/repeat';
 import type { Setting } from '../capture/entries';
-import type { Frequency } from '../habits/schedule';
+import type { Schedule } from '../habits/schedule';
 import type { AccountKind } from '../money/accounts';
 import type { Currency } from '../money/currency';
 import type { SetValues } from '../workouts/sets';
@@ -49,6 +49,8 @@ export const CHANGES = [
   'dueInNote',
   'scheduleChanged',
   'limitHabit',
+  'otherHabit',
+  'sameHabit',
   'renamed',
   'tracked',
   'paidInto',
@@ -142,11 +144,12 @@ export interface ReadWorkout {
   exercises: { name: string; note: string; superset: string; sets: SetValues[] }[];
 }
 
-export interface ReadHabit {
+export interface ReadHabit extends Omit<Schedule, 'weekdays'> {
   name: string;
   note: string | null;
-  frequency: Frequency;
-  target: number;
+  isLimit: boolean;
+  /** For a limit habit, the first and last day with an entry. */
+  recorded?: DayRange;
   unit: string | null;
   archived: boolean;
   ticks: { day: Day; quantity: number }[];

@@ -115,13 +115,20 @@ function ofMoney(entry: MoneyEntry, { t, format, records }: Surroundings): Summa
 function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroundings): Summary {
   const habit = records.habits.find(({ id }) => id === entry.habitId);
   if (entry.quantity === 0) {
-    const details = [t('capture.notKept'), format.relativeDay(entry.day, today)];
+    const details = [
+      t(habit?.isLimit ? 'habits.limit.noSlips' : 'capture.notKept'),
+      format.relativeDay(entry.day, today),
+    ];
     return { icon: habit?.icon ?? 'flame', title: habit?.name ?? '', details };
   }
   const progress = tick && {
     count: format.number(tick.count),
     target: [format.number(tick.target), habit?.unit].filter(Boolean).join(' '),
   };
+  if (habit?.isLimit && progress) {
+    progress.target = t('habits.limit.most', { amount: progress.target });
+  }
+  const isSlip = habit?.isLimit && tick?.target === 0;
   const outcome = tick?.justMet
     ? t('capture.streak', { streak: tick.streak })
     : progress && t('capture.progress', { done: progress.count, target: progress.target });
@@ -133,7 +140,9 @@ function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroun
       entry.day !== today && format.relativeDay(entry.day, today),
       tick?.quantity === 0
         ? t(tick.wasSpent ? 'problems.spentThatDay' : 'habits.tick.already')
-        : outcome,
+        : isSlip
+          ? t('habits.limit.slips', { count: tick.count })
+          : outcome,
     ],
     value: tick?.xp ? t('capture.xp', { xp: tick.xp }) : undefined,
   };

@@ -15,7 +15,7 @@ interface DayDiscProps {
   isToday: boolean;
 }
 
-/** Full when done, filled from below when partly done, dashed when skipped or paused, bare on a rest day. */
+/** Full when done, filled from below when partly done, struck out for a slip, dashed when skipped or paused, bare on a rest day. */
 export function DayDisc({ text, state, fill, color, isToday }: DayDiscProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
@@ -29,13 +29,15 @@ export function DayDisc({ text, state, fill, color, isToday }: DayDiscProps): Re
       {state === 'partial' && (
         <View style={[styles.level, { backgroundColor: paint, height: `${fill * 100}%` }]} />
       )}
-      {(excused || (isToday && !done)) && (
+      {state === 'slip' && <View style={[styles.ring, { borderColor: colors.danger }]} />}
+      {(excused || (isToday && !done && state !== 'slip')) && (
         <View style={[styles.ring, excused && styles.dashed, isToday && { borderColor: paint }]} />
       )}
       <Text
         variant="label"
         tone={done ? 'background' : isToday || state === 'partial' ? 'text' : 'muted'}
         maxFontSizeMultiplier={1.4}
+        style={state === 'slip' && styles.struck}
       >
         {text}
       </Text>
@@ -54,6 +56,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.raised,
     overflow: 'hidden',
   },
+  struck: { textDecorationLine: 'line-through' },
   bare: { backgroundColor: 'transparent' },
   level: { position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0.4 },
   ring: { position: 'absolute', inset: 0, borderWidth: 2, borderRadius: radius.round },

@@ -6,7 +6,7 @@ import type { HabitStatus } from '@/data/areas/habits/queries';
 import { setHabitTotal } from '@/data/areas/habits/ticks';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
-import { MAX_TIMES } from '@/domain/habits/schedule';
+import { MAX_LIMIT_TIMES, MAX_TIMES } from '@/domain/habits/schedule';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -33,7 +33,7 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
   const { today } = useAppContext();
   const { habit, frequency, target, total, resting } = status;
   // An empty day opens on the likeliest answer, so that Save is the only other tap.
-  const usual = frequency === 'daily' ? target : Number(habit.unit === null);
+  const usual = frequency === 'daily' && !habit.isLimit ? target : Number(habit.unit === null);
   const [times, setTimes] = useState(Math.ceil(total || usual));
   const [typed, setTyped] = useState<string | null>(null);
   const text = typed ?? (total || usual ? format.numberInput(total || usual) : '');
@@ -56,6 +56,7 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
     }
   }
 
+  const mostTimes = habit.isLimit ? MAX_LIMIT_TIMES : MAX_TIMES;
   const skipped = resting === 'skip';
   const past = day <= today;
   const error = save.errors.quantity ?? save.errors.day;
@@ -93,7 +94,7 @@ function DayForm({ status, day, onClose }: DayProps & { status: HabitStatus }): 
         <Stepper
           label={t('habits.day.times')}
           value={times}
-          max={habit.link ? 1 : MAX_TIMES}
+          max={habit.link ? 1 : mostTimes}
           onChange={setTimes}
           error={error}
         />

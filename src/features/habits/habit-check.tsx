@@ -1,7 +1,10 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import type { HabitStatus } from '@/data/areas/habits/queries';
 import { useAppContext } from '@/data/engine/live/live';
+import { useText } from '@/i18n';
+import { IconButton } from '@/ui/controls/button';
 import { Check } from '@/ui/controls/check';
 
 import { isTicked, type Ticking } from './use-ticking';
@@ -17,6 +20,20 @@ interface HabitCheckProps extends Pick<Ticking, 'pressRing' | 'openDay'> {
 export function HabitCheck({ status, size, pressRing, openDay }: HabitCheckProps): ReactNode {
   const { today } = useAppContext();
   const { habit, count } = status;
+  const { t } = useText();
+  if (habit.isLimit) {
+    return (
+      <IconButton
+        icon={Plus}
+        variant="ghost"
+        tone={count > status.target ? 'danger' : habit.color}
+        label={t(status.target === 0 ? 'habits.limit.logSlip' : 'habits.limit.log', {
+          name: habit.name,
+        })}
+        onPress={() => pressRing(status)}
+      />
+    );
+  }
   const fits = count > 0 && count <= MAX_SHOWN_COUNT && Number.isInteger(count);
   return (
     <Check

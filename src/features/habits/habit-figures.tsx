@@ -33,7 +33,7 @@ function Figure({ label, value, tone }: { label: string; value: string; tone?: T
 
 export function HabitFigures({ details }: { details: HabitDetails }): ReactNode {
   const { t, format } = useText();
-  const { habit, frequency, streak, bestStreak, score } = details;
+  const { habit, frequency, streak, bestStreak, daysSinceSlip, score } = details;
   // A bare number is taken for days.
   const length = (count: number): string =>
     frequency === 'daily' ? format.number(count) : t(`habits.periods.${frequency}`, { count });
@@ -42,6 +42,9 @@ export function HabitFigures({ details }: { details: HabitDetails }): ReactNode 
       <Row wrap align="flex-start" style={styles.figures}>
         <Figure label={t('habits.page.current')} value={length(streak)} tone={habit.color} />
         <Figure label={t('habits.page.best')} value={length(bestStreak)} />
+        {daysSinceSlip !== null && (
+          <Figure label={t('habits.limit.sinceSlip')} value={format.number(daysSinceSlip)} />
+        )}
         <Figure
           label={t('habits.page.rate')}
           value={score.due > 0 ? format.percent(score.met / score.due) : NO_FIGURE}

@@ -7,11 +7,10 @@ import { useAppContext } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { WEEKDAYS } from '@/domain/calendar/days';
 import { changedFields } from '@/domain/changed-fields';
-import { FREQUENCIES, isSameUnit } from '@/domain/habits/schedule';
+import { isSameUnit } from '@/domain/habits/schedule';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Field } from '@/ui/controls/field';
-import { Segmented } from '@/ui/controls/segmented';
 import { TextField } from '@/ui/controls/text-field';
 import { Notice } from '@/ui/layout/notice';
 import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
@@ -25,7 +24,10 @@ import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
 import { LinkFields } from './link-fields';
+import { FrequencyFields, LimitChoice } from './schedule-fields';
 import { readQuantity } from './wording';
+
+const USUAL_INTERVAL = 2;
 
 /** An edit writes only what differs from `opened`, so that another device's changes stand. */
 async function saveHabit(
@@ -49,6 +51,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
     ...opened,
     unit: initial.unit ?? '',
     target: format.numberInput(initial.target),
+    everyDays: String(initial.everyDays ?? USUAL_INTERVAL),
     step: initial.step === null ? '' : format.numberInput(initial.step),
   });
   const save = useAction(saveHabit, {
@@ -56,12 +59,17 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
     onSaved: () => leave('/habits'),
   });
   const { errors } = save;
+  const { isLimit } = values;
   const unit = values.unit.trim() || null;
 
   async function submit(): Promise<void> {
     const target = readQuantity(wording, values.target, unit === null);
     const step = unit !== null && values.step.trim() ? readQuantity(wording, values.step) : null;
-    if (!target.ok) {
+    const days =
+      values.frequency === 'interval' ? readQuantity(wording, values.everyDays, true) : null;
+    if (days && !days.ok) {
+      save.setProblems({ everyDays: days.problem });
+    } else if (!target.ok) {
       save.setProblems({ target: target.problem });
     } else if (step && !step.ok) {
       save.setProblems({ step: step.problem });
@@ -70,7 +78,8 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
         unit,
         target: target.value,
         step: step?.value ?? null,
-        link: unit === null ? values.link : null,
+        everyDays: days?.value ?? null,
+        link: unit === null && !isLimit ? values.link : null,
       };
       await save.run(id, opened, { ...values, ...read });
     }
@@ -82,6 +91,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
   const rescheduled =
     id !== null &&
     (values.frequency !== initial.frequency ||
+      values.everyDays !== String(initial.everyDays ?? USUAL_INTERVAL) ||
       values.target !== format.numberInput(initial.target));
   return (
     <FormScreen
@@ -99,22 +109,18 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
         onChangeText={(name) => set({ name })}
         onSubmitEditing={() => void submit()}
       />
-      <Field
-        label={t('habits.form.frequency')}
+      <FrequencyFields
+        frequency={values.frequency}
+        everyDays={values.everyDays}
         hint={rescheduled ? t('habits.form.fromNow') : undefined}
-      >
-        <Segmented
-          label={t('habits.form.frequency')}
-          options={FREQUENCIES.map((value) => ({ value, label: t(`habits.frequency.${value}`) }))}
-          value={values.frequency}
-          onChange={(frequency) => set({ frequency })}
-        />
-      </Field>
+        error={errors.everyDays}
+        onChange={set}
+      />
       <Field hint={unitHint}>
         <Row align="flex-start" gap={space.md}>
           <TextField
             grow
-            label={t(`habits.form.target.${values.frequency}`)}
+            label={t(`habits.${isLimit ? 'limit' : 'form'}.target.${values.frequency}`)}
             value={values.target}
             error={errors.target}
             keyboardType="decimal-pad"
@@ -132,6 +138,16 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
           />
         </Row>
       </Field>
+      {id === null && (
+        <LimitChoice
+          isLimit={isLimit}
+          onChange={(chosen) => {
+            // A target that was not typed becomes "none at all", and back.
+            const isUsual = values.target === (chosen ? '1' : '0');
+            set({ isLimit: chosen, target: isUsual ? String(Number(!chosen)) : values.target });
+          }}
+        />
+      )}
       {unit !== null && values.link && (
         <Notice tone="warning" text={t(`habits.form.unlinks.${values.link}`)} />
       )}
@@ -146,7 +162,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
           onChangeText={(step) => set({ step })}
         />
       )}
-      {values.frequency === 'daily' && (
+      {values.frequency === 'daily' && !isLimit && (
         <WeekdayPicker
           label={t('habits.form.weekdays')}
           value={values.weekdays}
@@ -154,14 +170,16 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
           onChange={(weekdays) => set({ weekdays })}
         />
       )}
-      <TimeField
-        label={t('habits.form.reminder')}
-        placeholder={t('habits.form.noReminder')}
-        value={values.reminderTime}
-        onChange={(reminderTime) => set({ reminderTime })}
-        onClear={() => set({ reminderTime: null })}
-      />
-      {unit === null && (
+      {!isLimit && (
+        <TimeField
+          label={t('habits.form.reminder')}
+          placeholder={t('habits.form.noReminder')}
+          value={values.reminderTime}
+          onChange={(reminderTime) => set({ reminderTime })}
+          onClear={() => set({ reminderTime: null })}
+        />
+      )}
+      {unit === null && !isLimit && (
         <LinkFields link={values.link} linkCategoryIds={values.linkCategoryIds} onChange={set} />
       )}
       <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
@@ -182,8 +200,8 @@ function EditHabit({ id }: { id: string }): ReactNode {
   if (!status) {
     return <GoneScreen kind="habit" loading={status === undefined} />;
   }
-  const { habit, frequency, target, weekdays } = status;
-  return <HabitForm id={id} initial={{ ...habit, frequency, target, weekdays }} />;
+  const { habit, frequency, target, weekdays, everyDays } = status;
+  return <HabitForm id={id} initial={{ ...habit, frequency, target, weekdays, everyDays }} />;
 }
 
 export function HabitFormScreen(): ReactNode {

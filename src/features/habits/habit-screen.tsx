@@ -60,7 +60,12 @@ function TodayCard({
         subtitle={state}
         leading={<HabitCheck status={details} size={36} {...ticking} />}
       />
-      {progress && <ProgressBar value={count / target} tone={habit.color} />}
+      {progress && target > 0 && (
+        <ProgressBar
+          value={count / target}
+          tone={habit.isLimit && count > target ? 'danger' : habit.color}
+        />
+      )}
       <Row wrap gap={6}>
         {due && (
           <Chip

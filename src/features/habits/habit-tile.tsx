@@ -40,7 +40,8 @@ export const HabitTile = memo(function HabitTile({
   const { t, format } = wording;
   const { habit, streak, count, frequency } = summary;
   // The week's circles already show how far a plain weekly habit has come.
-  const showsProgress = count > 0 && (frequency !== 'weekly' || habit.unit !== null);
+  const showsProgress =
+    count > 0 && (frequency !== 'weekly' || habit.unit !== null || habit.isLimit);
   const detail =
     restingText(wording, summary) ??
     (habit.link ? t(`habits.linked.${habit.link}`) : null) ??

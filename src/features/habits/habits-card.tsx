@@ -25,13 +25,13 @@ import { progressText } from './wording';
 
 const FIRST_ROWS = 6;
 
-/** A no-spend day cannot be finished before it ends, so it is not counted as left to do. */
+/** A no-spend day or a limit cannot be finished before it ends, so it is not counted as left to do. */
 function waitsForDayEnd(summary: HabitSummary): boolean {
-  return summary.habit.link === 'noSpend' && !isTicked(summary);
+  return summary.habit.isLimit || (summary.habit.link === 'noSpend' && !isTicked(summary));
 }
 
-function isForToday({ due, total, readOnly }: HabitSummary): boolean {
-  return due || (total > 0 && !readOnly);
+function isForToday({ habit, due, total, resting, readOnly }: HabitSummary): boolean {
+  return due || ((total > 0 || (habit.isLimit && !resting)) && !readOnly);
 }
 
 const HabitRow = memo(function HabitRow({
@@ -40,9 +40,10 @@ const HabitRow = memo(function HabitRow({
 }: Pick<Ticking, 'pressRing' | 'openDay'> & { summary: HabitSummary }): ReactNode {
   const wording = useText();
   const { habit, streak } = summary;
-  const note = waitsForDayEnd(summary)
-    ? wording.t('habits.home.atDayEnd')
-    : progressText(wording, summary);
+  const note =
+    waitsForDayEnd(summary) && !habit.isLimit
+      ? wording.t('habits.home.atDayEnd')
+      : progressText(wording, summary);
   return (
     <Row gap={space.md}>
       <HabitCheck status={summary} {...ticking} />

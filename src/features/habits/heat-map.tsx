@@ -51,6 +51,7 @@ export function HeatMap({ habitId, color }: { habitId: string; color: ColorName 
         <Path d={pathOf('rest')} fill={colors.line} opacity={0.5} />
         <Path d={pathOf('skipped', 'paused')} fill={colors.outline} opacity={0.6} />
         <Path d={pathOf('partial')} fill={colors[color]} opacity={0.4} />
+        <Path d={pathOf('slip')} fill="none" stroke={colors.danger} />
         <Path d={pathOf('done')} fill={colors[color]} />
       </Svg>
     </View>

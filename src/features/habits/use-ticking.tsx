@@ -13,7 +13,7 @@ import { useLatest } from '@/ui/use-latest';
 import { openPaywall } from '../shared/navigation';
 import { useAction } from '../shared/use-action';
 import { DaySheet } from './day-sheet';
-import { amountText } from './wording';
+import { amountText, progressText } from './wording';
 
 const MILESTONES = [7, 14, 30, 50];
 const MILESTONE_EVERY = 100;
@@ -24,7 +24,7 @@ export function isTicked(status: HabitStatus): boolean {
 
 /** One step back would leave it met, so a tap opens the day and the user says what they mean. */
 function isWellPastTarget({ habit, total, count, target }: HabitStatus): boolean {
-  return habit.step !== null && total > 0 && count - habit.step >= target;
+  return !habit.isLimit && habit.step !== null && total > 0 && count - habit.step >= target;
 }
 
 export function asksAmount({ habit }: HabitStatus): boolean {
@@ -53,7 +53,11 @@ export function useTicking(): Ticking {
     (change, { habit }: HabitStatus, day: Day, _tap: number) => tickHabit(change, habit.id, day),
     {
       undo: true,
-      message({ met, count, target, streak }, { habit }) {
+      message({ met, count, target, streak }, status) {
+        const { habit } = status;
+        if (habit.isLimit) {
+          return joinParts(habit.name, progressText(wording, { ...status, count }));
+        }
         const progress = {
           done: amountText(wording, count, null),
           target: amountText(wording, target, habit.unit),
@@ -103,7 +107,10 @@ export function useTicking(): Ticking {
 
   const pressDay = useLatest((status: HabitStatus, { day, state, unit }: HabitDay): void => {
     const { habit } = status;
-    if (asksAmount(status) || unit !== habit.unit || (unit !== null && state === 'done')) {
+    const isMeasured =
+      asksAmount(status) || unit !== habit.unit || (unit !== null && state === 'done');
+    // A tap on a limit's day could mean that it was kept or that it was not.
+    if (isMeasured || habit.isLimit) {
       openDay(status, day);
     } else if (state === 'done') {
       void untick.run(habit.id, day);

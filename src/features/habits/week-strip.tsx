@@ -48,7 +48,7 @@ export function WeekStrip({
             role="checkbox"
             aria-checked={state === 'partial' ? 'mixed' : state === 'done'}
             label={
-              state === 'skipped' || state === 'paused'
+              state === 'skipped' || state === 'paused' || state === 'slip'
                 ? `${name}, ${t(`habits.dayState.${state}`)}`
                 : name
             }

@@ -21,31 +21,43 @@ function weekdaysText({ t, format }: Wording, weekdays: Weekday[]): string {
 /** "Daily", "3 a week" or "20 pages a day · Mon, Wed". */
 export function scheduleText(wording: Wording, status: HabitStatus): string {
   const { t, format } = wording;
-  const { habit, frequency, target, weekdays } = status;
+  const { habit, frequency, target, weekdays, everyDays } = status;
+  const amount = amountText(wording, target, habit.unit);
+  const perPeriod = t(`habits.per.${frequency}`, { amount, days: everyDays ?? 1 });
+  if (habit.isLimit) {
+    return target === 0 ? t('habits.limit.none') : t('habits.limit.atMost', { limit: perPeriod });
+  }
   const days = weekdays && weekdaysText(wording, weekdays);
   if (target === 1 && habit.unit === null) {
-    return days ? format.capitalize(days) : t(`habits.frequency.${frequency}`);
+    const plain = everyDays
+      ? t('habits.every', { days: everyDays })
+      : t(`habits.frequency.${frequency}`);
+    return days ? format.capitalize(days) : plain;
   }
-  const amount = amountText(wording, target, habit.unit);
-  return joinParts(t(`habits.per.${frequency}`, { amount }), days);
+  return joinParts(perPeriod, days);
 }
 
 /** "2 of 3 this week". Null for a once-a-day habit, whose ring says it all. */
 export function progressText(
   wording: Wording,
-  {
-    habit,
-    frequency,
-    target,
-    count,
-  }: Pick<HabitStatus, 'habit' | 'frequency' | 'target' | 'count'>,
+  status: Pick<HabitStatus, 'habit' | 'frequency' | 'target' | 'count' | 'until'>,
 ): string | null {
-  if (frequency === 'daily' && target === 1 && habit.unit === null) {
+  const { t, format } = wording;
+  const { habit, frequency, target, count, until } = status;
+  if (habit.isLimit && target === 0) {
+    const slips = habit.unit === null ? t('habits.limit.slips', { count }) : null;
+    return count === 0
+      ? t('habits.limit.noSlips')
+      : (slips ?? amountText(wording, count, habit.unit));
+  }
+  if (frequency === 'daily' && target === 1 && habit.unit === null && !habit.isLimit) {
     return null;
   }
-  return wording.t(`habits.progress.${frequency}`, {
+  const amount = amountText(wording, target, habit.unit);
+  return t(`habits.progress.${frequency}`, {
     done: amountText(wording, count, null),
-    target: amountText(wording, target, habit.unit),
+    target: habit.isLimit ? t('habits.limit.most', { amount }) : amount,
+    day: format.day(until, 'short'),
   });
 }
 

@@ -33,8 +33,8 @@ export const importing = {
     workouts_other: '{{number}} workouts',
     sets_one: '{{number}} set',
     sets_other: '{{number}} sets',
-    days_one: '{{number}} day done',
-    days_other: '{{number}} days done',
+    days_one: '{{number}} day logged',
+    days_other: '{{number}} days logged',
   },
   account: {
     label: 'Account',
@@ -166,8 +166,11 @@ export const importing = {
     tooManyCategories: 'One category too many for a file, so its rows have none',
     readOnly: 'Will be read-only on the free plan',
     dueInNote: 'Its date was not understood, and is kept in its note',
-    scheduleChanged: 'Gets the nearest weekly or monthly goal',
-    limitHabit: 'Becomes a daily tick for staying within the limit',
+    scheduleChanged: 'Its goal is out of range, and becomes the nearest possible',
+    limitHabit:
+      'Days left blank count as within the limit, and the time since its last entry as a pause',
+    otherHabit: 'Comes in under this name, apart from another habit of its name',
+    sameHabit: 'Joins your habit of this name, which keeps its own goal',
   },
   done: 'Imported {{what}}',
   past: {

@@ -39,8 +39,8 @@ export const importing: typeof english = {
     workouts_other: '{{number}} entrenamientos',
     sets_one: '{{number}} serie',
     sets_other: '{{number}} series',
-    days_one: '{{number}} día marcado',
-    days_other: '{{number}} días marcados',
+    days_one: '{{number}} día anotado',
+    days_other: '{{number}} días anotados',
   },
   account: {
     label: 'Cuenta',
@@ -175,8 +175,11 @@ export const importing: typeof english = {
       'Son demasiadas categorías para un archivo, así que sus filas quedan sin ella',
     readOnly: 'Será de solo lectura en el plan gratuito',
     dueInNote: 'Su fecha no se entendió y queda en su nota',
-    scheduleChanged: 'Pasa al objetivo semanal o mensual más cercano',
-    limitHabit: 'Pasa a ser una marca diaria por no superar el límite',
+    scheduleChanged: 'Su objetivo está fuera de rango y pasa al más cercano posible',
+    limitHabit:
+      'Los días en blanco cuentan como dentro del límite, y el tiempo desde su último registro, como pausa',
+    otherHabit: 'Entra con este nombre, aparte de otro hábito que se llama igual',
+    sameHabit: 'Se une a tu hábito de este nombre, que conserva su objetivo',
   },
   done: 'Importaste {{what}}',
   past: {

@@ -36,6 +36,8 @@ export interface HabitInput extends Schedule {
   reminderTime: TimeOfDay | null;
   link: HabitLink | null;
   linkCategoryIds: string[] | null;
+  /** An edit never changes it, since that would turn ticks into slips. */
+  isLimit: boolean;
 }
 
 export const NEW_HABIT: HabitInput = {
@@ -46,6 +48,8 @@ export const NEW_HABIT: HabitInput = {
   frequency: 'daily',
   target: 1,
   weekdays: null,
+  everyDays: null,
+  isLimit: false,
   unit: null,
   step: null,
   reminderTime: null,
@@ -58,7 +62,8 @@ const NO_LINK = { link: null, linkCategoryIds: null };
 type Details = Omit<HabitInput, keyof Schedule>;
 
 function detailsOf(input: HabitInput): Details {
-  const { name, note, icon, color, unit, step, reminderTime, link, linkCategoryIds } = input;
+  const { name, note, icon, color, unit, step, reminderTime, link, linkCategoryIds, isLimit } =
+    input;
   return {
     name,
     note: note?.trim() || null,
@@ -66,7 +71,8 @@ function detailsOf(input: HabitInput): Details {
     color,
     unit,
     step: unit === null ? null : step,
-    reminderTime,
+    isLimit,
+    reminderTime: isLimit ? null : reminderTime,
     link,
     linkCategoryIds: link === 'noSpend' && linkCategoryIds?.length ? linkCategoryIds : null,
   };
@@ -77,7 +83,7 @@ function detailsOf(input: HabitInput): Details {
  * spending count only since the user began to watch them.
  */
 function linkStart(change: Change, input: HabitInput, history: History, before: Habit): Day {
-  const { from } = spanOf(input.frequency, toEpochDay(change.today), history);
+  const { from } = spanOf(history, toEpochDay(change.today));
   const countsTimesFrom = history.formerUnits.findLast(({ value }) => value !== null)?.before;
   const first = fromEpochDay(Math.max(from, countsTimesFrom ?? from));
   if (input.link === 'workout') {
@@ -147,7 +153,7 @@ export async function updateHabit(
   const before = await editableHabit(change, id);
   const history = await historyOf(change, before, today);
   const { from: _from, ...current } = scheduleOn(history, toEpochDay(today));
-  const input = { ...before, ...current, ...given };
+  const input = { ...before, ...current, ...given, isLimit: before.isLimit };
   const { link: _link, linkCategoryIds: _categories, ...details } = detailsOf(input);
   const habit = change.patch('habits', before, details);
   const schedule = checkSchedule(input, input);

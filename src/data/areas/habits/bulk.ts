@@ -1,7 +1,7 @@
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, earlierOf, laterOf } from '@/domain/calendar/days';
+import { addDays, type Day, type DayRange, earlierOf, laterOf } from '@/domain/calendar/days';
 import { checkSchedule } from '@/domain/habits/schedule';
 import { fingerprint } from '@/domain/importing/words';
 import { fold } from '@/domain/text';
@@ -16,6 +16,8 @@ export interface HabitRecord extends Partial<Omit<HabitInput, 'link' | 'linkCate
   archived?: boolean;
   ticks: { day: Day; quantity?: number }[];
   skips?: Day[];
+  /** For a limit habit, the first and last day with an entry. An entry may be of nothing. */
+  recorded?: DayRange;
 }
 
 export interface AddedHistory {
@@ -57,12 +59,15 @@ async function putHabit(
   const {
     ticks,
     skips: _skips,
+    recorded,
     frequency,
     target,
     weekdays,
+    everyDays,
     ...details
   } = { ...NEW_HABIT, archived: false, ...record };
-  const startedOn = ticks.reduce((first, { day }) => earlierOf(day, first), change.today);
+  const days = ticks.map(({ day }) => day).sort();
+  const startedOn = earlierOf(recorded?.from ?? days[0] ?? change.today, change.today);
   // The oldest stay editable on the free plan, so these are given ages in the order they came.
   const createdAt = change.now + Math.floor(position);
   const id = importedId(record.name);
@@ -74,18 +79,38 @@ async function putHabit(
     createdAt,
   });
   const shared = { habitId: id, importId };
-  const schedule = checkSchedule({ frequency, target, weekdays }, habit);
-  await change.put('habit_schedules', `${id}.${startedOn}`, {
-    ...shared,
-    ...schedule,
-    fromDay: startedOn,
-  });
+  const schedule = checkSchedule({ frequency, target, weekdays, everyDays }, habit);
+  // An interval begins with the ticks that last met it, so the habit is next due when it was before.
+  const began = (everyDays && habit.unit === null && days.at(-target)) || startedOn;
+  await change.put('habit_schedules', `${id}.${began}`, { ...shared, ...schedule, fromDay: began });
   if (habit.archived) {
-    const fromDay = ticks.reduce((last, { day }) => laterOf(day, last), startedOn);
+    const fromDay = laterOf(recorded?.to ?? days.at(-1) ?? startedOn, startedOn);
     const archive = { ...shared, kind: 'archive', fromDay, toDay: null } as const;
     await change.put('habit_breaks', `${id}.archive.${fromDay}`, archive);
   }
   return habit;
+}
+
+/** The time since a limit's last entry says nothing of whether it was kept, so it is a pause. */
+async function pauseUnrecorded(
+  change: Change,
+  shared: { habitId: string; importId: string | null },
+  { to }: DayRange,
+  isNew: boolean,
+): Promise<void> {
+  const id = `${shared.habitId}.unrecorded`;
+  const earlier = await change.find('habit_breaks', id);
+  const fromDay = laterOf(addDays(to, 1), earlier?.fromDay ?? to);
+  const toDay = earlier?.toDay ?? addDays(change.today, -1);
+  if (earlier) {
+    change.patch(
+      'habit_breaks',
+      earlier,
+      fromDay > toDay ? { deletedAt: change.now } : { fromDay },
+    );
+  } else if (isNew && fromDay <= toDay) {
+    await change.put('habit_breaks', id, { ...shared, kind: 'pause', fromDay, toDay });
+  }
 }
 
 /** Writes the ticks of the days that are not taken, and returns how many. */
@@ -133,6 +158,9 @@ export async function addHabitHistory(
     const shared = { habitId: habit.id, importId };
     const taken = await recordedDays(change, known);
     const ticks = await putTicks(change, shared, record.ticks, taken);
+    if (record.recorded && !habit.archived) {
+      await pauseUnrecorded(change, shared, record.recorded, !known);
+    }
     added.habits += known ? 0 : 1;
     added.ticks += ticks;
     added.skipped += record.ticks.length - ticks;

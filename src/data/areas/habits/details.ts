@@ -12,6 +12,7 @@ import {
 } from '@/domain/calendar/days';
 import { type HabitDay, habitDays } from '@/domain/habits/days';
 import { lifetimeTotals } from '@/domain/habits/history';
+import { daysSinceSlip } from '@/domain/habits/limits';
 import { bestStreak, currentStreak, type Tally, tally } from '@/domain/habits/streaks';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
@@ -23,6 +24,8 @@ const CHART_MONTHS = 6;
 export interface HabitDetails extends HabitStatus {
   streak: number;
   bestStreak: number;
+  /** For a limit habit. */
+  daysSinceSlip: number | null;
   score: Tally;
   lifetime: ReturnType<typeof lifetimeTotals>;
   start: Day;
@@ -61,6 +64,7 @@ export async function habitDetails(db: Reader, id: string): Promise<HabitDetails
     ...statusOn({ habit, history }, db.today, readOnly.includes(id)),
     streak: currentStreak(history, today).length,
     bestStreak: bestStreak(history, today),
+    daysSinceSlip: habit.isLimit ? daysSinceSlip(history, today) : null,
     score: tally(history, history.start, today, today),
     lifetime: lifetimeTotals(history),
     start: fromEpochDay(history.start),

@@ -26,17 +26,21 @@ export async function habitScores(
   };
 }
 
-/** The longest streak now running, and the last day it stands if nothing more is ticked. */
+/** The longest streak of days, weeks or months now running, and the last day it stands if nothing more is ticked. */
 export async function bestCurrentStreak(
   db: Reader,
-): Promise<{ streak: number; frequency: Frequency; holdsUntil: Day }> {
+): Promise<{ streak: number; frequency: Exclude<Frequency, 'interval'>; holdsUntil: Day }> {
   const today = toEpochDay(db.today);
   const [best] = (await trackStreaks(db, await activeHabits(db)))
-    .map(({ streak, history }) => ({ streak, history, until: streakHoldsUntil(history, today) }))
+    .flatMap(({ streak, history }) => {
+      const { frequency } = scheduleOn(history, today);
+      const until = streakHoldsUntil(history, today);
+      return frequency === 'interval' ? [] : { streak, frequency, until };
+    })
     .sort((one, other) => other.streak - one.streak || other.until - one.until);
   return {
     streak: best?.streak ?? 0,
-    frequency: best ? scheduleOn(best.history, today).frequency : 'daily',
+    frequency: best?.frequency ?? 'daily',
     holdsUntil: fromEpochDay(best?.until ?? today),
   };
 }

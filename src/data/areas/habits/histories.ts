@@ -14,8 +14,12 @@ export interface Tracked {
   history: History;
 }
 
+const LONGEST_MONTH = 31;
+
 /** A period that holds a day began at most this long before it. */
-export const LONGEST_PERIOD_DAYS = 31;
+export function longestPeriod({ schedules }: History): number {
+  return Math.max(LONGEST_MONTH, ...schedules.map(({ everyDays }) => everyDays ?? 0));
+}
 
 interface Packed extends Pick<History, 'formerUnits' | 'formerWeekStarts'> {
   id: string;
@@ -38,21 +42,30 @@ const PACKED_SQL = `
     'firstTick', (select ${epochDaySql('min(day)')} from habit_ticks
       where habit_id = habit.value and deleted_at is null),
     'schedules', (select json_group_array(json_object('from', ${epochDaySql('from_day')},
-        'frequency', frequency, 'target', target, 'weekdays', json(weekdays)))
+        'frequency', frequency, 'target', target, 'weekdays', json(weekdays),
+        'everyDays', every_days))
       from habit_schedules where habit_id = habit.value and deleted_at is null),
     'formerUnits', ${formerSql('habit_former_units', 'unit')},
     'formerWeekStarts', ${formerSql('habit_former_week_starts', 'week_start')},
     'breaks', (select json_group_array(json_object('kind', kind,
         'from', ${epochDaySql('from_day')}, 'to', ${epochDaySql('to_day')}))
       from habit_breaks where habit_id = habit.value and deleted_at is null
-      and (to_day is null or to_day >= ?)),
+      and (to_day is null or ${epochDaySql('to_day')} >= habit.first)),
     'blocks', (select json_group_array(json_object('block', block, 'totals', json(totals)))
-      from habit_totals where habit_id = habit.value and block >= ?))) as list
-  from json_each(?) habit`;
+      from habit_totals where habit_id = habit.value and block >= habit.first >> ${BLOCK_BITS}))) as list
+  from (select listed.value, cast(? - (select max(${LONGEST_MONTH}, coalesce(max(every_days), 0))
+      from habit_schedules where habit_id = listed.value and deleted_at is null) as integer) as first
+    from json_each(?) listed) habit`;
 
 const EMPTY_BLOCK = Array<number>(BLOCK_DAYS).fill(0);
 /** Stands in while a sync has brought a habit but not yet its schedule. */
-const EVERY_DAY: DatedSchedule = { from: 0, frequency: 'daily', target: 1, weekdays: null };
+const EVERY_DAY: DatedSchedule = {
+  from: 0,
+  frequency: 'daily',
+  target: 1,
+  weekdays: null,
+  everyDays: null,
+};
 
 function unpack(
   db: Reader,
@@ -74,6 +87,7 @@ function unpack(
     formerUnits,
     weekStart: db.settings.weekStart,
     formerWeekStarts,
+    limit: habit.isLimit ? { today: toEpochDay(db.today) } : undefined,
   };
 }
 
@@ -86,10 +100,8 @@ export async function track(
   if (habits.length === 0) {
     return [];
   }
-  const first = toEpochDay(from) - LONGEST_PERIOD_DAYS;
   const [row] = await db.all<{ list: string }>(PACKED_SQL, [
-    fromEpochDay(first),
-    first >> BLOCK_BITS,
+    toEpochDay(from),
     JSON.stringify(habits.map(({ id }) => id)),
   ]);
   const packed = byId(JSON.parse(row?.list ?? '[]') as Packed[]);

@@ -24,6 +24,8 @@ export interface HabitStatus extends Schedule {
   /** What its period holds. */
   count: number;
   met: boolean;
+  /** Its period's last day. */
+  until: Day;
   /** Scheduled for that day and not yet met. */
   due: boolean;
   /** Why the habit asks for nothing on that day. */
@@ -37,7 +39,7 @@ export function statusOn(tracked: Tracked, day: Day, readOnly: boolean): HabitSt
   const { history } = tracked;
   const habit = habitAsOn(tracked, day);
   const at = toEpochDay(day);
-  const { frequency, unit, target, count, met } = periodAt(history, at);
+  const { frequency, unit, target, count, met, to } = periodAt(history, at);
   const schedule = scheduleOn(history, at);
   // An upgrade frees a habit at once, before its read-only stretch has been closed.
   const own = { ...history, breaks: history.breaks.filter(({ kind }) => kind !== 'plan') };
@@ -49,10 +51,12 @@ export function statusOn(tracked: Tracked, day: Day, readOnly: boolean): HabitSt
     frequency,
     target: unit === habit.unit ? target : schedule.target,
     weekdays: schedule.weekdays,
+    everyDays: schedule.everyDays,
+    until: fromEpochDay(to),
     total: totalOn(history, at),
     count,
     met,
-    due: scheduled && !met && !readOnly,
+    due: scheduled && !met && !readOnly && !habit.isLimit,
     resting: pause ? (pause.kind === 'skip' ? 'skip' : 'pause') : offDay,
     restingUntil: pause && pause.to < Infinity ? fromEpochDay(pause.to) : null,
     readOnly,

@@ -23,10 +23,12 @@ import {
 } from '@/data/engine/schema/table';
 import { BREAK_KINDS } from '@/domain/habits/history';
 import {
+  everyDaysRule,
   FREQUENCIES,
   HABIT_LINKS,
   MAX_UNIT_LENGTH,
   quantityRule,
+  targetRule,
   weekdaysRule,
 } from '@/domain/habits/schedule';
 import { requiredTextRule } from '@/domain/validation';
@@ -53,6 +55,8 @@ export const habitTables = {
         /** The link leaves earlier days alone. */
         linkedFrom: optional(day),
       }),
+      /** Its ticks are slips, and its target the most allowed. Chosen when the habit is made. */
+      isLimit: flag(),
       startedOn: day,
       archived: flag(),
       position,
@@ -68,8 +72,9 @@ export const habitTables = {
       fromDay: day,
       ...together({
         frequency: oneOf(FREQUENCIES),
-        target: quantity,
+        target: number(targetRule),
         weekdays: optional(json(weekdaysRule)),
+        everyDays: optional(number(everyDaysRule)),
       }),
       importId,
     },

@@ -97,13 +97,14 @@ function quantityToAdd(
 
 function planTick(
   db: Reader,
-  { history, day, period }: HabitOnDay,
+  { habit, history, day, period }: HabitOnDay,
   quantity: number,
 ): { result: TickResult; after: History } {
   const after = withTick(history, toEpochDay(day), quantity);
   const { count, target, met } = periodAt(after, toEpochDay(day));
   const streak = currentStreak(after, toEpochDay(db.today)).length;
-  return { after, result: { quantity, count, target, met, justMet: met && !period.met, streak } };
+  const justMet = met && !period.met && !habit.isLimit;
+  return { after, result: { quantity, count, target, met, justMet, streak } };
 }
 
 /** What `tickHabit` would do, and the XP it would earn. Null if the habit is gone. */
@@ -139,7 +140,7 @@ function meansTheDay({ habit, period, total }: HabitOnDay, asked: number | null)
   const isDaily = period.frequency === 'daily';
   const isWhole =
     habit.unit === null ? !isDaily || period.target === 1 : habit.step === null && asked === null;
-  return total === 0 && isWhole;
+  return total === 0 && isWhole && !habit.isLimit;
 }
 
 /** Adds one tick. Without a quantity it is one time, the habit's step, or the rest of the day's target. */

@@ -11,9 +11,13 @@ import {
 
 import { keepFormerWeekStart } from './former-terms';
 import { activeHabits, track } from './histories';
+import { settleLimit, settleLimits } from './limit-xp';
 import { relinkHabits } from './links';
 import { lastOpenedDay, pauseReadOnlyHabits } from './open-breaks';
 import { payIfMet, takeBackUnmet } from './xp';
+
+/** How long another device may have kept a slip to itself, and still cost its period's XP. */
+const LATE_SLIP_DAYS = 31;
 
 function widen(range: DayRange | undefined, day: Day): DayRange {
   const { from, to } = range ?? { from: day, to: day };
@@ -36,18 +40,21 @@ function worth(tick: Row<'habit_ticks'> | null): number {
   return tick?.deletedAt === null ? tick.quantity : 0;
 }
 
-/** Covers every way a tick can go: unticking, a lower total, a link that corrects itself. */
-async function settleLostTicks(change: Change): Promise<void> {
-  const lost = new Map<string, DayRange>();
+/** Covers every way a tick can go, or a slip come: a lower total, a link that corrects itself. */
+async function settleChangedTicks(change: Change): Promise<void> {
+  const [lost, changed] = [new Map<string, DayRange>(), new Map<string, DayRange>()];
   for (const { before, after } of change.written('habit_ticks')) {
+    changed.set(after.habitId, widen(changed.get(after.habitId), after.day));
     if (worth(after) < worth(before)) {
       lost.set(after.habitId, widen(lost.get(after.habitId), after.day));
     }
   }
-  for (const [habitId, days] of lost) {
-    const habit = await change.find('habits', habitId);
-    if (habit) {
-      await takeBackUnmet(change, habit, days);
+  for (const [habitId, days] of changed) {
+    const [habit, lostDays] = [await change.find('habits', habitId), lost.get(habitId)];
+    if (habit?.isLimit) {
+      await settleLimit(change, habit, days);
+    } else if (habit && lostDays) {
+      await takeBackUnmet(change, habit, lostDays);
     }
   }
 }
@@ -76,7 +83,7 @@ export async function keepHabitsInStep(change: Change): Promise<void> {
       await relinkHabits(change, days, { link });
     }
   }
-  await settleLostTicks(change);
+  await settleChangedTicks(change);
 }
 
 /** Runs before the day's missions are made, which both mark the day as opened and count habits. */
@@ -84,6 +91,7 @@ export async function startHabitsDay(change: Change): Promise<void> {
   await pauseReadOnlyHabits(change);
   const from = addDays(await lastOpenedDay(change), -1);
   await relinkHabits(change, { from, to: change.today });
+  await settleLimits(change);
 }
 
 /**
@@ -98,7 +106,9 @@ export async function recomputeHabits(change: Change, { earn }: { earn: boolean 
     return;
   }
   const recent = { from: addDays(today, -1), to: today };
-  for (const { habit, history } of await track(change, await activeHabits(change), recent.from)) {
+  await settleLimits(change, addDays(today, -LATE_SLIP_DAYS));
+  const ticked = (await activeHabits(change)).filter(({ isLimit }) => !isLimit);
+  for (const { habit, history } of await track(change, ticked, recent.from)) {
     const days = await change.all<{ day: Day }>(
       `select distinct day from habit_ticks
        where habit_id = ? and day between ? and ? and deleted_at is null and source = 'manual'`,

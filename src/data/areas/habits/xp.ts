@@ -8,7 +8,7 @@ import { periodAt, periodKey } from '@/domain/habits/periods';
 import { XP, xpEventId } from '@/domain/xp/awards';
 import { localDayOf } from '@/platform/clock';
 
-import { type Habit, historyOf, LONGEST_PERIOD_DAYS } from './histories';
+import { type Habit, historyOf, longestPeriod } from './histories';
 
 // A habit's XP event is named after its period and dated by the tick that met it.
 
@@ -56,10 +56,11 @@ export async function payIfMet(
 
 /** Takes back the XP of the periods that a change to these days has left unmet. */
 export async function takeBackUnmet(change: Change, habit: Habit, days: DayRange): Promise<void> {
-  const from = addDays(days.from, -LONGEST_PERIOD_DAYS);
+  const reach = longestPeriod(await historyOf(change, habit, change.today));
+  const from = addDays(days.from, -reach);
   const events = await eventsWithin(change, habit.id, {
     from,
-    to: addDays(days.to, LONGEST_PERIOD_DAYS),
+    to: addDays(days.to, reach),
   });
   if (events.length === 0) {
     return;
@@ -71,7 +72,9 @@ export async function takeBackUnmet(change: Change, habit: Habit, days: DayRange
     const source = event.id.slice(xpEventId('habit', '').length);
     // What was earned under another frequency also needs the tick that earned it.
     const isEarned =
-      source === `${habit.id}.${periodKey(history, day)}` || totalOn(history, day) > 0;
+      habit.isLimit ||
+      source === `${habit.id}.${periodKey(history, day)}` ||
+      totalOn(history, day) > 0;
     const isChanged = countsFrom <= toEpochDay(days.to) && to >= toEpochDay(days.from);
     if (isChanged && !(met && isEarned)) {
       await revokeXp(change, 'habit', source);

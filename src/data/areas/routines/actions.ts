@@ -54,6 +54,10 @@ async function writeSteps(
       if (kind !== 'plain') {
         await change.get(kind === 'habit' ? 'habits' : 'tasks', refId ?? '', 'steps');
       }
+      // Checking the step would log a slip.
+      if (kind === 'habit' && (await change.get('habits', refId ?? '')).isLimit) {
+        refuseField('steps', { code: 'invalid' });
+      }
       const content = kind === 'plain' ? { title: title ?? '' } : { refId };
       change.insert('routine_steps', { routineId, kind, position, ...content });
     } else if (stored.has(id)) {

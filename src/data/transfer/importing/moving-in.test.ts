@@ -1,6 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
+import { createHabit } from '@/data/areas/habits/actions';
+import { habitSummaries } from '@/data/areas/habits/queries';
 import { createBudget } from '@/data/areas/money/budgets/actions';
 import { budgetMonth } from '@/data/areas/money/budgets/month';
 import { listCategories } from '@/data/areas/money/lists';
@@ -170,4 +172,51 @@ test('an import too large to undo in one step is undone whole, or not at all', a
   expect(await count()).toBe(5500);
   const outcome = await app.store.run(undoImport, id);
   expect([await count(), await outcome.canUndo()]).toEqual([0, false]);
+});
+
+function loop(...habits: [string, string][]) {
+  const header =
+    'Position,Name,Type,Question,Description,FrequencyNumerator,FrequencyDenominator,Color,Unit,Target Type,Target Value,Archived?';
+  return zip({
+    'Habits.csv': [header, ...habits.map(([row], at) => `00${at + 1},${row},false`)].join('\n'),
+    ...Object.fromEntries(habits.map(([, marks], at) => [`00${at + 1} A/Checkmarks.csv`, marks])),
+  });
+}
+
+test('Loop’s “at most 5 a week” with 28 logged is no streak, and once in 60 days stays so', async () => {
+  const week = Array.from({ length: 7 }, (_, at) => `2026-12-${14 + at},4000`).join('\n');
+  const { app, told } = await moveIn(
+    loop(
+      ['Beer,NUMERICAL,,,1,7,#fff,pints,AT_MOST,5.0', `2026-12-07,0\n${week}\n2027-01-05,UNKNOWN`],
+      ['Filter,YES_NO,,,1,60,#fff,,,', '2026-09-05,2\n2026-10-30,2\n2026-12-20,2'],
+    ),
+  );
+  await app.openOn('2027-01-06');
+  expect(await app.read(habitSummaries)).toMatchObject([
+    { habit: { isLimit: true }, frequency: 'weekly', target: 5, streak: 0 },
+    { everyDays: 60, streak: 3, due: false, until: '2027-02-17' },
+  ]);
+  expect([told, await app.read((db) => db.rows('xp_events'))]).toEqual([['limitHabit Beer'], []]);
+});
+
+test('a measured habit stays apart from a yes-or-no one of its name, and the preview says so', async () => {
+  const app = await openTestApp();
+  for (const name of ['Run', 'Read', 'Walk', 'Swim']) {
+    await app.act(createHabit, { name });
+  }
+  const file = loop(
+    ['Run,NUMERICAL,,,1,1,#fff,km,AT_LEAST,5.0', '2027-01-05,7500'],
+    ['Read,YES_NO,,,1,1,#fff,,,', '2027-01-05,2'],
+    ['Steps,NUMERICAL,,,1,1,#fff,,AT_LEAST,1e12', ''],
+  );
+  expect((await moveIn(file, app)).told).toEqual([
+    'scheduleChanged Steps',
+    'otherHabit Run (km)',
+    'sameHabit Read',
+    'readOnly Steps',
+  ]);
+  await moveIn(file, app);
+  expect(
+    (await app.read(habitSummaries)).map(({ habit, streak }) => `${habit.name} ${streak}`),
+  ).toEqual(['Run 0', 'Read 1', 'Walk 0', 'Swim 0', 'Run (km) 1', 'Steps 0']);
 });

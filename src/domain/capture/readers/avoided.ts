@@ -6,7 +6,7 @@ import { once } from '../once';
 import { isPlainlyMoney } from '../prices';
 import { wordsOf } from '../tokens';
 import type { Unit } from '../units';
-import { isAvoidance, ticksOf } from './habit';
+import { isAvoidance, quantityOf, ticksOf } from './habit';
 import type { Understood } from './reader';
 
 /** Each such habit under the name of what it avoids: "No smoking" as "smoking". */
@@ -27,7 +27,7 @@ const avoidedThings = once((habits: KnownHabit[]) =>
 const MAX_OTHER_WORDS = 1;
 
 /** What is said of such a habit: that the day was kept, or that it was not. */
-function verdictOf(clause: Clause): { habitId: string; isKept: boolean; marked: Unit[] } | null {
+function verdictOf(clause: Clause): { habit: KnownHabit; isKept: boolean; marked: Unit[] } | null {
   const { line, context } = clause;
   const things = avoidedThings(context.habits);
   if (things.length === 0 || clause.day > context.today || clause.all('repeat')[0]) {
@@ -55,21 +55,27 @@ function verdictOf(clause: Clause): { habitId: string; isKept: boolean; marked: 
   const isSlip =
     !isKept && (denials.length > 0 || clause.has('consumed') || isPast(clause, words[0]));
   const marked = [...named, ...denials, ...clause.units.filter((unit) => is(unit, 'consumed'))];
-  return isKept || isSlip ? { habitId: match.record.id, isKept, marked } : null;
+  return isKept || isSlip ? { habit: match.record, isKept, marked } : null;
 }
 
-/** "Didn't smoke" ticks "No smoking". */
+/** "Didn't smoke" ticks "No smoking". If that is a limit, it clears the day, and "smoked" logs a slip. */
 export function readAvoided(clause: Clause): Understood[] {
   const verdict = verdictOf(clause);
-  return verdict?.isKept
-    ? ticksOf(clause, verdict.habitId, null, { marked: verdict.marked, complete: true })
-    : [];
+  if (!verdict || !(verdict.isKept || verdict.habit.isLimit)) {
+    return [];
+  }
+  const { habit, isKept, marked } = verdict;
+  const quantity = isKept ? null : quantityOf(clause, habit);
+  const ticks = ticksOf(clause, habit.id, quantity, { marked, complete: true });
+  return isKept && habit.isLimit
+    ? ticks.map((tick) => ({ ...tick, entry: { ...(tick.entry as HabitEntry), quantity: 0 } }))
+    : ticks;
 }
 
-/** "Smoked today" logs nothing by itself. It can take back a tick that was made too early. */
+/** For a habit that is ticked when kept, "smoked today" can take back a tick that was made too early. */
 export function readSlip(clause: Clause): HabitEntry | null {
   const verdict = verdictOf(clause);
-  return verdict && !verdict.isKept
-    ? { kind: 'habit', habitId: verdict.habitId, quantity: 0, day: clause.day }
+  return verdict && !verdict.isKept && !verdict.habit.isLimit
+    ? { kind: 'habit', habitId: verdict.habit.id, quantity: 0, day: clause.day }
     : null;
 }

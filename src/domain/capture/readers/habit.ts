@@ -23,10 +23,13 @@ export function isAvoidance({ name }: KnownHabit): boolean {
 
 const habitsToDo = once((habits: KnownHabit[]) => habits.filter((habit) => !isAvoidance(habit)));
 
-function countIn(clause: Clause, unit: string | undefined, count: UnitOf<'amount'>): number | null {
+function countIn(clause: Clause, habit: KnownHabit, count: UnitOf<'amount'>): number | null {
+  const [unit] = wordsOf(habit.unit ?? '');
   const { value, measure } = count.amount;
   if (!unit) {
-    return (measure === 'times' || measure === 'glass') && Number.isInteger(value) ? value : null;
+    // A limit counts the things themselves: "had 3 coffees".
+    const isCount = measure ? measure === 'times' || measure === 'glass' : habit.isLimit;
+    return isCount && Number.isInteger(value) ? value : null;
   }
   const own = SENSES.at([unit], 0).find((sense) => sense.value.role === 'measure')?.value.value;
   // "5k" was read as 5,000, which is its metres.
@@ -38,7 +41,10 @@ function countIn(clause: Clause, unit: string | undefined, count: UnitOf<'amount
 }
 
 /** The amount said, where it can be put in the unit that the habit counts. */
-function quantityOf(clause: Clause, habit: KnownHabit): { value: number; span: Span } | null {
+export function quantityOf(
+  clause: Clause,
+  habit: KnownHabit,
+): { value: number; span: Span } | null {
   const [unit] = wordsOf(habit.unit ?? '');
   const [duration] = clause.all('duration');
   const minutes = SENSES.at([unit ?? ''], 0).find(({ value }) => value.role === 'minutes');
@@ -47,7 +53,7 @@ function quantityOf(clause: Clause, habit: KnownHabit): { value: number; span: S
   const value =
     duration && minutes
       ? duration.minutes / Number(minutes.value.value)
-      : count && countIn(clause, unit, count);
+      : count && countIn(clause, habit, count);
   return span && value ? { value: Math.round(value * 100) / 100, span } : null;
 }
 

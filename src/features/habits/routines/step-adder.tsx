@@ -39,6 +39,7 @@ export function StepAdder({
   const unused = ({ id }: { id: string }): boolean => !usedIds.includes(id);
   const options = {
     habit: (useLive(activeHabits) ?? [])
+      .filter(({ isLimit }) => !isLimit)
       .filter(unused)
       .map(({ id, name, icon, color }) => ({ value: id, label: name, icon, tone: color })),
     task: (useLive(openTasks) ?? [])
