@@ -65,7 +65,10 @@ test('acceptance 10: Export offers a zip with JSON and CSV per entity, which a n
   // Three months after the export, with still no backup.
   await app.setClock('2027-04-08');
   await page.goto('/');
+  await expect(page.getByText('Welcome back')).toBeVisible();
+  await button(page, 'Not now').click();
   await expect(page.getByText('Your records are only on this device')).toBeVisible();
+  await page.reload();
   await button(page, 'Not now').click();
   await expect(page.getByText('Your records are only on this device')).toBeHidden();
 });

@@ -18,7 +18,15 @@ const MAY_IMPORT = {
 const DATA_LAYERS = ['engine', 'areas', 'transfer', 'online'];
 
 /** These bring areas together, each through its `index.ts`. */
-const GATHERING_AREAS = ['shell', 'home', 'capture', 'review', 'settings', 'onboarding'];
+const GATHERING_AREAS = [
+  'shell',
+  'home',
+  'capture',
+  'review',
+  'catch-up',
+  'settings',
+  'onboarding',
+];
 
 const IMPURE_PACKAGE = /^(react|expo|@expo|zustand|ky$|@tanstack|burnt|node:)/;
 

@@ -1,3 +1,4 @@
+import { CATCH_UP } from './areas/catch-up/area';
 import { HABITS } from './areas/habits/area';
 import { MISSIONS } from './areas/missions/area';
 import { MONEY } from './areas/money/area';
@@ -32,6 +33,7 @@ export const AREAS: readonly Area[] = [
   HABITS,
   ROUTINES,
   TASKS,
+  CATCH_UP,
   XP,
   // After everything that can earn XP or take it back.
   MISSIONS,

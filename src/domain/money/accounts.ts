@@ -6,6 +6,11 @@ export function isOwedKind(kind: AccountKind): boolean {
   return kind === 'card' || kind === 'debt';
 }
 
+/** Day-to-day payments come out of these kinds. */
+export function isSpendingKind(kind: AccountKind): boolean {
+  return kind !== 'asset' && kind !== 'debt';
+}
+
 /** Where money is most likely kept: the first bank account in use, or else the first cash. */
 export function mainAccount<Account extends { kind: AccountKind; archived: boolean }>(
   accounts: Account[],

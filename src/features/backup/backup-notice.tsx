@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { useLive } from '@/data/engine/live/live';
-import { needsBackupReminder, quietBackupReminder } from '@/data/online/backup/reminder';
+import { quietBackupReminder } from '@/data/online/backup/reminder';
 import { backupTrouble, type Trouble } from '@/data/online/backup/trouble';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -13,7 +13,6 @@ import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { Notice } from '@/ui/layout/notice';
 
-import { useIsSample } from '../shared/session';
 import { useAction } from '../shared/use-action';
 import { useExport } from './use-export';
 
@@ -29,7 +28,8 @@ function openBackup(): void {
   router.push('/backup-restore');
 }
 
-function Reminder(): ReactNode {
+/** On Home: the records have long had no copy. */
+export function BackupReminder(): ReactNode {
   const { t } = useText();
   const { start, progress } = useExport();
   const quiet = useAction(quietBackupReminder);
@@ -60,16 +60,12 @@ function Reminder(): ReactNode {
   );
 }
 
-/** On Home: the records are not being kept safe as the user thinks, or have long had no copy. */
-export function BackupNotice(): ReactNode {
+/** On Home: the records are not being kept safe as the user thinks. */
+export function BackupTroubleNotice(): ReactNode {
   const { t } = useText();
   const trouble = useLive(backupTrouble);
-  const isReminderDue = useLive(needsBackupReminder);
-  if (useIsSample() || trouble === undefined) {
+  if (!trouble) {
     return null;
-  }
-  if (trouble === null) {
-    return isReminderDue && <Reminder />;
   }
   const remedy = REMEDIES[trouble];
   return (

@@ -1,6 +1,6 @@
 import { whenSignedIn } from '../shared/when-signed-in';
 
-export { BackupNotice } from './backup-notice';
+export { BackupReminder, BackupTroubleNotice } from './backup-notice';
 export { DailyService } from './daily-service';
 export { DataRows, DeleteAllRow } from './data-rows';
 

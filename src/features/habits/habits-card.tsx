@@ -59,7 +59,7 @@ const HabitRow = memo(function HabitRow({
 });
 
 /** Today's habits on Home. Ticked ones stay where they are. */
-export function HabitsCard(): ReactNode {
+export function HabitsCard({ mayAsk }: { mayAsk: boolean }): ReactNode {
   const { t } = useText();
   const summaries = useLive(habitSummaries);
   const { pressRing: press, openDay, sheet } = useTicking();
@@ -106,7 +106,7 @@ export function HabitsCard(): ReactNode {
           />
         )}
       </Card>
-      {summaries.some(({ habit }) => habit.link === 'noSpend') && <LinkQuestions />}
+      {mayAsk && summaries.some(({ habit }) => habit.link === 'noSpend') && <LinkQuestions />}
       {sheet}
     </Accent>
   );

@@ -1,27 +1,29 @@
 import type { ReactNode } from 'react';
 
-import { BackupNotice } from '../backup';
-import { FriendNews } from '../friends';
+import { offeredAbsence } from '@/data/areas/catch-up/backlog';
+import { useLive } from '@/data/engine/live/live';
+
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
-import { ToCheckNotice } from '../money';
-import { LapseNotice } from '../plans';
-import { ReviewNotice, ReviewRow } from '../review';
+import { ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
 import { MissionsCard } from './missions-card';
+import { FirstPrompt } from './prompts';
+
+/** While Home offers to catch up, it asks nothing else. */
+function useMayAsk(): boolean {
+  return useLive(offeredAbsence) === null;
+}
 
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
 export function Notices(): ReactNode {
+  const mayAsk = useMayAsk();
   return (
     <>
       <LiveWorkoutCard />
-      <LapseNotice />
-      <ToCheckNotice />
-      <ReviewNotice />
-      <FriendNews />
-      <LeagueResult />
-      <BackupNotice />
+      <FirstPrompt />
+      {mayAsk && <LeagueResult />}
     </>
   );
 }
@@ -30,7 +32,7 @@ export function Notices(): ReactNode {
 export function DayCards(): ReactNode {
   return (
     <>
-      <HabitsCard />
+      <HabitsCard mayAsk={useMayAsk()} />
       <TasksCard />
     </>
   );

@@ -1,3 +1,5 @@
+export { parseBalance } from './accounts/balance-fields';
+export { asShown } from './accounts/wording';
 export { MoneyCard } from './home/money-card';
 export { TotalNotes } from './total-notes';
 export { CashQuestion } from './matching/cash-question';

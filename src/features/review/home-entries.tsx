@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 
-import { isReviewWaiting } from '@/data/areas/review/prompt';
-import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
@@ -13,9 +11,6 @@ const openReview = (): void => router.push('/review');
 
 export function ReviewNotice(): ReactNode {
   const { t } = useText();
-  if (!useLive(isReviewWaiting)) {
-    return null;
-  }
   return (
     <Notice
       icon={CalendarCheck}

@@ -9,6 +9,7 @@ import { Screen } from '@/ui/layout/screen';
 
 import { AccountRow, ServerRow } from '../account';
 import { DataRows, DeleteAllRow } from '../backup';
+import { CatchUpRow } from '../catch-up';
 import { LockRow } from '../lock';
 import { ActiveChoiceRow, PlanRow } from '../plans';
 import { RemindersSection } from '../reminders';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
         <PlanRow />
       </Card>
       <ActiveChoiceRow />
+      <CatchUpRow />
       <GeneralSection />
       <RemindersSection />
       {!isSample && (

@@ -13,13 +13,16 @@ function openImport(): void {
   router.push('/import');
 }
 
-/** For an area's empty state. */
-export function ImportLink({ area }: { area: Reading['area'] }): ReactNode {
-  const { t } = useText();
-  const label = t(`importing.links.${area}`);
+export function ImportButton({ label }: { label: string }): ReactNode {
   return useIsSample() ? null : (
     <Button small variant="ghost" icon={FileUp} label={label} onPress={openImport} />
   );
+}
+
+/** For an area's empty state. */
+export function ImportLink({ area }: { area: Reading['area'] }): ReactNode {
+  const { t } = useText();
+  return <ImportButton label={t(`importing.links.${area}`)} />;
 }
 
 export function ImportRow(): ReactNode {

@@ -27,6 +27,7 @@ export function TasksCard(): ReactNode {
     return null;
   }
   const { entries, left } = agenda;
+  const hidden = left - entries.filter(({ completedOn }) => !completedOn).length;
   const finished = entries.length > 0 ? t('tasks.allDone') : t('tasks.nothingToday');
   return (
     <Accent value="tasks">
@@ -47,10 +48,10 @@ export function TasksCard(): ReactNode {
             hide="details"
           />
         ))}
-        {left > OPEN_ROWS && (
+        {hidden > 0 && (
           <ListRow
             chevron
-            title={t('tasks.more', { count: left - OPEN_ROWS })}
+            title={t('tasks.more', { count: hidden })}
             titleTone="muted"
             onPress={openToday}
           />

@@ -2,6 +2,7 @@ import { ahead } from './ahead';
 import { backup } from './backup';
 import { budgets } from './budgets';
 import { capture } from './capture';
+import { catchUp } from './catch-up';
 import { common } from './common';
 import { habits } from './habits';
 import { home } from './home';
@@ -27,6 +28,7 @@ export const en = {
   backup,
   budgets,
   capture,
+  catchUp,
   common,
   habits,
   home,

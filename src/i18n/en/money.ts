@@ -14,7 +14,7 @@ export const money = {
     adjustment: 'Balance adjustment',
   },
   spentIn: 'Spent in {{month}}',
-  nothingSpent: 'Nothing yet',
+  nothingSpent: 'Nothing logged yet',
   total: {
     asOf: 'Rates as of {{day}}',
     approximate: 'Approximate: some dates are before the first known rate',

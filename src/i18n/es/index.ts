@@ -3,6 +3,7 @@ import { ahead } from './ahead';
 import { backup } from './backup';
 import { budgets } from './budgets';
 import { capture } from './capture';
+import { catchUp } from './catch-up';
 import { common } from './common';
 import { habits } from './habits';
 import { home } from './home';
@@ -28,6 +29,7 @@ export const es: typeof en = {
   backup,
   budgets,
   capture,
+  catchUp,
   common,
   habits,
   home,

@@ -14,7 +14,7 @@ export const money = {
     adjustment: 'Ajuste de saldo',
   },
   spentIn: 'Gastado en {{month}}',
-  nothingSpent: 'Nada por ahora',
+  nothingSpent: 'Nada registrado aún',
   total: {
     asOf: 'Tipos de cambio del {{day}}',
     approximate: 'Aproximado: hay fechas anteriores al primer tipo de cambio conocido',

@@ -11,9 +11,10 @@ export function ChipField<Value extends string | number>({
   options,
   value,
   onChange,
-}: Choice<Value>): ReactNode {
+  hint,
+}: Choice<Value> & { hint?: string }): ReactNode {
   return (
-    <Field label={label}>
+    <Field label={label} hint={hint}>
       <Row wrap gap={6} role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip

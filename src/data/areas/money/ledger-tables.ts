@@ -44,6 +44,9 @@ export const PROVENANCE_COLUMNS = {
 export const IS_ENTERED = "(source in ('manual', 'voice') or redated_at is not null)";
 export const ENTERED_AT = 'coalesce(redated_at, created_at)';
 
+/** A transaction that shows the user was keeping records. A bill, posted or ticked later, does not. */
+export const IS_LOGGED = "source != 'repeat' and repeat_id is null";
+
 export const ledgerTables = {
   accounts: table(
     {

@@ -1,4 +1,5 @@
 import { habitScores } from '@/data/areas/habits/figures';
+import { IS_LOGGED } from '@/data/areas/money/ledger-tables';
 import { type Category, listCategories } from '@/data/areas/money/lists';
 import { type PeriodTotals, totalsWithin } from '@/data/areas/money/sums/category-totals';
 import { type TaskCounts, taskCounts } from '@/data/areas/tasks/queries';
@@ -17,7 +18,7 @@ import { firstVisibleDay } from '@/domain/plans/limits';
 
 export interface WeekFigures extends DayRange {
   money: PeriodTotals;
-  /** Without an expense that the user entered, low spending says nothing about the week. */
+  /** Without an expense other than its bills, low spending says nothing about the week. */
   hasSpendingLogged: boolean;
   habits: Awaited<ReturnType<typeof habitScores>>;
   tasks: TaskCounts;
@@ -32,9 +33,9 @@ export interface WeekReview {
   categories: Category[];
 }
 
-async function isSpendingLogged(db: Reader, { from, to }: DayRange): Promise<boolean> {
+export async function isSpendingLogged(db: Reader, { from, to }: DayRange): Promise<boolean> {
   const sql = `select exists (select 1 from transactions where deleted_at is null
-    and day between ? and ? and type = 'expense' and source != 'repeat')`;
+    and day between ? and ? and type = 'expense' and ${IS_LOGGED})`;
   return (await db.number(sql, [from, to])) === 1;
 }
 

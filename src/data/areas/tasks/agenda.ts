@@ -24,13 +24,20 @@ function isCurrent({ completedOn }: AgendaItem, today: Day): boolean {
   return (completedOn ?? today) === today;
 }
 
+function placeToday(entry: AgendaItem, today: Day): string {
+  if (!entry.dueDay || entry.dueDay >= today) {
+    return `2${timeOn(entry, today)}`;
+  }
+  return entry.kind === 'bill' ? `0${entry.dueDay}` : '1';
+}
+
 export interface TodayAgenda extends Page {
   /** Open entries, on this page or not. */
   left: number;
   overdue: number;
 }
 
-/** Overdue, due today, or planned for today or earlier. Overdue comes first. */
+/** Overdue, due today, or planned for today or earlier. Overdue comes first, and of that every bill. */
 export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgenda> {
   const { today } = db;
   const where = `${FIRST_DAY_SQL} <= ?`;
@@ -53,17 +60,15 @@ export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgend
     (bill) => isCurrent(bill, today) && (firstDayOf(bill) ?? LAST) <= today,
   );
   const waiting = bills.filter(({ completedOn }) => !completedOn);
-  const entries = sortBy([...bills, ...page.entries], (entry) =>
-    entry.dueDay && entry.dueDay < today ? '0' : `1${timeOn(entry, today)}`,
-  );
+  const lateBills = waiting.filter(({ dueDay }) => (dueDay ?? LAST) < today).length;
+  const entries = sortBy([...bills, ...page.entries], (entry) => placeToday(entry, today));
   const open = entries.filter(({ completedOn }) => !completedOn);
-  const beyond = new Set(open.slice(limit));
+  const beyond = new Set(open.slice(Math.max(limit, lateBills)));
   return {
     entries: entries.filter((entry) => !beyond.has(entry)),
     hasMore: page.hasMore || beyond.size > 0,
     left: (counts?.open ?? 0) + waiting.length,
-    overdue:
-      (counts?.overdue ?? 0) + waiting.filter(({ dueDay }) => (dueDay ?? LAST) < today).length,
+    overdue: (counts?.overdue ?? 0) + lateBills,
   };
 }
 

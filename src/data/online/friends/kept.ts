@@ -18,6 +18,11 @@ export async function keptCircle(db: Reader): Promise<Wire<'Circle'> | null> {
   return { ...circle, nudges };
 }
 
+export async function hasFriendNews(db: Reader): Promise<boolean> {
+  const circle = await keptCircle(db);
+  return circle !== null && circle.nudges.length + circle.incoming.length > 0;
+}
+
 export async function markNudgesSeen(change: Change, shown: Wire<'Nudge'>[]): Promise<void> {
   const [newest] = [...shown].sort(
     (one, other) => Date.parse(other.sentAt) - Date.parse(one.sentAt),

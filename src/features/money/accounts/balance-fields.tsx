@@ -4,6 +4,7 @@ import type { Account } from '@/data/areas/money/lists';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import type { NumberMarks, Parsed } from '@/domain/decimal';
+import { isSpendingKind } from '@/domain/money/accounts';
 import { type Minor, minor, parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { SwitchRow } from '@/ui/layout/list-row';
@@ -48,7 +49,6 @@ export function BalanceFields(props: BalanceFieldsProps): ReactNode {
   const { kind, currency } = account;
   const typed = parseBalance(values.text, account, format.marks);
   const difference = typed.ok && expected !== undefined ? typed.value - expected : 0;
-  const isSpentFrom = kind !== 'asset' && kind !== 'debt';
   const comparison =
     expected !== undefined &&
     difference !== 0 &&
@@ -73,7 +73,7 @@ export function BalanceFields(props: BalanceFieldsProps): ReactNode {
         onChangeText={(text) => onChange({ text })}
         onSubmitEditing={onSubmit}
       />
-      {isSpentFrom && (difference < 0 || values.countsAsSpending) && (
+      {isSpendingKind(kind) && (difference < 0 || values.countsAsSpending) && (
         <SwitchRow
           title={t('money.stated.countAsSpending')}
           subtitle={t('money.stated.shrinks')}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { unloggedGap } from '@/data/areas/catch-up/absence';
 import { type Outlook, outlook } from '@/data/areas/money/ahead/outlook';
 import type { BudgetFigures } from '@/data/areas/money/budgets/month';
 import { type Standing, standing } from '@/data/areas/money/standing';
@@ -126,6 +127,19 @@ function Trend({ levels }: Pick<Outlook, 'levels'>): ReactNode {
   );
 }
 
+/** After an absence, the figures above know nothing of those days. */
+function GapLine(): ReactNode {
+  const { t, format } = useText();
+  const gap = useLive(unloggedGap);
+  return (
+    gap && (
+      <Text variant="caption" tone="warning">
+        {t('catchUp.notLogged', { range: format.range(gap) })}
+      </Text>
+    )
+  );
+}
+
 /** Home's money: safe to spend or, until a balance is known, the month's spending. */
 export function MoneyCard(): ReactNode {
   const { t, format } = useText();
@@ -149,6 +163,7 @@ export function MoneyCard(): ReactNode {
         <SpentPart figures={spent} leads />
       )}
       <OverdraftLine overdrafts={ahead.overdrafts} />
+      <GapLine />
       <Divider />
       <Row wrap align="flex-start" justify="space-between" gap={space.md}>
         {ahead.isKnown && <SpentPart figures={spent} leads={false} />}

@@ -13,6 +13,7 @@ import { moneyMonthOf } from '@/domain/money/months';
 import { sumTotals, type Total } from '@/domain/money/rates/total';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
+import { IS_LOGGED } from '../ledger-tables';
 import { NO_CATEGORY } from '../ledger/filter';
 import { type Category, listCategories } from '../lists';
 import { firstTransactionDay } from '../sums/balances';
@@ -85,7 +86,7 @@ export async function categoryReport(db: Reader, asked: DayRange): Promise<Categ
 export interface MonthLine extends Omit<PeriodTotals, 'categories'> {
   /** The whole month, of which the range may hold only a part. */
   month: DayRange;
-  /** Without anything typed or imported, its figures are only what repeats posted. */
+  /** Without anything typed or imported, its figures are only those of its repeats. */
   isLogged: boolean;
 }
 
@@ -97,7 +98,7 @@ export interface MonthReport {
 }
 
 const LOGGED = `select exists (select 1 from transactions where deleted_at is null
-    and day between value ->> 'from' and value ->> 'to' and source != 'repeat') as logged
+    and day between value ->> 'from' and value ->> 'to' and ${IS_LOGGED}) as logged
   from json_each(?)`;
 
 /** Income against spending. Null when there is nothing to report. */

@@ -1,0 +1,1 @@
+export { CatchUpScreen as default } from '@/features/catch-up/catch-up-screen';

@@ -1,0 +1,1 @@
+export { CatchUpNotice, CatchUpRow } from './entrances';

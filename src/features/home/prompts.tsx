@@ -1,0 +1,54 @@
+import type { ComponentType, ReactNode } from 'react';
+
+import { offeredAbsence } from '@/data/areas/catch-up/backlog';
+import { countDoubts } from '@/data/areas/money/matching/doubts';
+import { isReviewWaiting } from '@/data/areas/review/prompt';
+import { useLive } from '@/data/engine/live/live';
+import type { Query, Reader } from '@/data/engine/store/reader';
+import { untoldLapse } from '@/data/online/account/plan-status';
+import { signedInAccount } from '@/data/online/api/owner';
+import { needsBackupReminder } from '@/data/online/backup/reminder';
+import { backupTrouble } from '@/data/online/backup/trouble';
+import { hasFriendNews } from '@/data/online/friends/kept';
+
+import { BackupReminder, BackupTroubleNotice } from '../backup';
+import { CatchUpNotice } from '../catch-up';
+import { FriendNews } from '../friends';
+import { ToCheckNotice } from '../money';
+import { LapseNotice } from '../plans';
+import { ReviewNotice } from '../review';
+import { useIsSample } from '../shared/session';
+
+interface Prompt {
+  /** Truthy while it has something to say. */
+  isWaiting: Query<[], unknown>;
+  Notice: ComponentType;
+  needs?: 'ownData' | 'account';
+}
+
+/** Home shows only the first of these that is waiting. */
+const PROMPTS: Prompt[] = [
+  { isWaiting: backupTrouble, Notice: BackupTroubleNotice, needs: 'ownData' },
+  { isWaiting: offeredAbsence, Notice: CatchUpNotice },
+  { isWaiting: untoldLapse, Notice: LapseNotice, needs: 'account' },
+  { isWaiting: countDoubts, Notice: ToCheckNotice },
+  { isWaiting: needsBackupReminder, Notice: BackupReminder, needs: 'ownData' },
+  { isWaiting: hasFriendNews, Notice: FriendNews, needs: 'account' },
+  { isWaiting: isReviewWaiting, Notice: ReviewNotice },
+];
+
+/** A position, since a live result must be plain data. */
+async function firstWaiting(db: Reader, isSample: boolean): Promise<number> {
+  const has = { ownData: !isSample, account: Boolean(await signedInAccount(db)) };
+  for (const [position, { isWaiting, needs }] of PROMPTS.entries()) {
+    if ((!needs || has[needs]) && (await isWaiting(db))) {
+      return position;
+    }
+  }
+  return -1;
+}
+
+export function FirstPrompt(): ReactNode {
+  const prompt = PROMPTS[useLive(firstWaiting, useIsSample()) ?? -1];
+  return prompt && <prompt.Notice />;
+}

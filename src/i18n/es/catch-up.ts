@@ -1,0 +1,48 @@
+import type { catchUp as english } from '../en/catch-up';
+
+export const catchUp: typeof english = {
+  title: 'Ponerme al día',
+  welcome: 'Hola de nuevo',
+  away_one: '{{count}} día fuera',
+  away_other: '{{count}} días fuera',
+  awayOver: 'Fuera: {{range}}',
+  offer: 'En una pantalla arreglas pagos, saldos, hábitos y tareas.',
+  intro: 'En un minuto tus cifras vuelven a cuadrar.',
+  skip: 'Ahora no',
+  skipped: 'Puedes ponerte al día desde Ajustes',
+  done: 'Ya estás al día',
+  undoAll: 'Deshacer todo',
+  nothing: 'No hay nada pendiente',
+  nothingText: 'No tienes pagos ni tareas con retraso.',
+  notLogged: 'Sin registrar: {{range}}',
+  paid: '¿Hiciste estos pagos?',
+  arrived: '¿Recibiste estos ingresos?',
+  balance: {
+    held: '¿Cuánto hay ahora en {{name}}?',
+    owed: '¿Cuánto debes ahora en {{name}}?',
+    optional: 'Opcional',
+    expected: 'Saldo esperado: {{amount}}',
+    countAs: 'Contar la diferencia de {{amount}} como',
+    spending: 'Gasto',
+    correction: 'Una corrección',
+    import: 'Mejor importar un extracto',
+  },
+  habits: {
+    pause: 'Pausar esos días',
+    fill: 'Completarlos',
+    leave: 'Dejarlos sin cumplir',
+    hints: {
+      pause: 'Tus rachas siguen donde las dejaste.',
+      fill: 'Marca los días que cumpliste. Los demás quedan en pausa.',
+      leave: 'Las rachas empiezan de nuevo.',
+    },
+  },
+  tasks: {
+    title_one: '{{count}} tarea atrasada',
+    title_other: '{{count}} tareas atrasadas',
+    spread: 'Repartir en la semana',
+    oneByOne: 'Una por una',
+    spreadHint: '{{range}}, primero las más urgentes.',
+    oneByOneHint: 'Después se abre tu lista, para marcar o mover cada una.',
+  },
+};
