@@ -1,4 +1,4 @@
-import { confirmOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
+import { setBillPaid } from '@/data/areas/money/bills';
 import { setBalance } from '@/data/areas/money/stated/actions';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
@@ -38,7 +38,7 @@ export async function catchUp(change: Change, answers: CatchUpAnswers = {}): Pro
   // Bills go first, so that a stated balance holds today's too.
   for (const { id } of await dueBills(change)) {
     if (paidBillIds.includes(id)) {
-      await confirmOccurrence(change, id);
+      await setBillPaid(change, id, true);
     }
   }
   for (const { accountId, balance, countsAsSpending } of balances) {

@@ -10,6 +10,8 @@ import { UNLOGGED } from '@/domain/money/categories';
 import { createHabit } from '../habits/actions';
 import { habitSummaries } from '../habits/queries';
 import { tickHabit } from '../habits/ticks';
+import { setCardCycle } from '../money/cards/actions';
+import { createAccount } from '../money/ledger/accounts';
 import { addTransaction } from '../money/ledger/transactions';
 import { setSkipped } from '../money/repeats/occurrence-actions';
 import { createRepeat } from '../money/repeats/rules';
@@ -130,6 +132,21 @@ describe('catching up', () => {
     await importRows(app, rows, { name: 'Checking' });
     expect(await balanceOf(app, 'Checking')).toBe(1310);
     expect(await spendingOf(app)).toEqual({ all: 600 + 490, unlogged: 90 });
+  });
+
+  test("a card's overdue statement is paid once, as a transfer and not as spending", async () => {
+    const app = await away(async ({ act }) => {
+      await act(createAccount, { name: 'Visa', kind: 'card', currency: 'USD' }, 'card');
+      await act(addTransaction, { ...BILL, amount: 20_000, accountId: 'card', day: '2027-01-15' });
+      await act(setCardCycle, 'card', { closesOn: 20, dueOn: 10 });
+    });
+    const { bills, accounts } = await app.read(loadBacklog);
+    expect(accounts.map((account) => expectedBalance(account, [bills[0]]))).toEqual([220_000, 0]);
+    const answers = { paidBillIds: [bills[0].id], balances: [{ ...STATED[0], balance: 220_000 }] };
+    await app.act(catchUp, answers);
+    await app.act(catchUp, answers);
+    expect(await ledgerOf(app)).toEqual(['01-15 -200 Visa', '02-10 -200 Checking Visa']);
+    expect(await spendingOf(app)).toEqual({ all: 0, unlogged: 0 });
   });
 
   test('a bill due today is inside the typed balance', async () => {

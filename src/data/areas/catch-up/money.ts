@@ -1,6 +1,8 @@
+import { isWaiting, lastStatements, paymentOf } from '@/data/areas/money/cards/statements';
 import type { Account } from '@/data/areas/money/lists';
 import { billsWithIds } from '@/data/areas/money/matching/bills';
 import { doubtsToCheck } from '@/data/areas/money/matching/doubts';
+import { draftOf } from '@/data/areas/money/matching/new-payment';
 import { billsThrough } from '@/data/areas/money/repeats/views';
 import { accountsWithBalance, statedBalanceAfter } from '@/data/areas/money/stated/queries';
 import { holdingsOver } from '@/data/areas/money/sums/balances';
@@ -28,8 +30,8 @@ async function movingLegs(db: Reader, legs: Leg[], day: Day): Promise<Leg[]> {
   return legs.filter((_, index) => !held[index]);
 }
 
-/** The bills due by today. One that a logged payment may have paid is left to the list to check. */
-export async function dueBills(db: Reader): Promise<DueBill[]> {
+/** One that a logged payment may have paid is left to the list to check. */
+async function dueRepeats(db: Reader): Promise<DueBill[]> {
   const [all, doubts] = await Promise.all([billsThrough(db, db.today), doubtsToCheck(db)]);
   const doubted = new Set(doubts.flatMap(({ first, second }) => [first.id, second.id]));
   const bills = all.filter(({ id, dueDay }) => dueDay <= db.today && !doubted.has(id));
@@ -44,6 +46,26 @@ export async function dueBills(db: Reader): Promise<DueBill[]> {
     }
   }
   return due;
+}
+
+async function dueStatements(db: Reader): Promise<DueBill[]> {
+  const waiting = (await lastStatements(db)).filter(isWaiting);
+  const due: DueBill[] = [];
+  for (const statement of waiting.filter(({ dueDay }) => dueDay <= db.today)) {
+    const { id, card, dueDay, toPay: amount } = statement;
+    const payment = await draftOf(db, { ...paymentOf(statement, amount), day: dueDay });
+    if (payment) {
+      const { name: title, currency } = card;
+      const legs = await movingLegs(db, legsOf(payment), dueDay);
+      due.push({ id, title, dueDay, amount, currency, isIncome: false, legs });
+    }
+  }
+  return due;
+}
+
+/** The bills due by today. Cards' statements lead, since a bill charged to a card could raise one. */
+export async function dueBills(db: Reader): Promise<DueBill[]> {
+  return (await Promise.all([dueStatements(db), dueRepeats(db)])).flat();
 }
 
 export interface SpendingAccount extends Account {
