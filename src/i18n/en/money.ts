@@ -45,6 +45,7 @@ export const money = {
     upcoming: 'Upcoming: it stays out of your balance until that day.',
     longAgo: '{{day}} is over three months ago.',
     beforeStated: 'Already in your {{day}} balance, which stays.',
+    farFromRate: '{{typed}} is far from the day’s rate, which gives {{usual}}.',
     refundOf: 'A refund of the {{amount}} purchase.',
     refundsMore: 'This is more than the {{amount}} left to refund.',
     refunded: '{{amount}} of this has been refunded.',

@@ -45,6 +45,7 @@ export const money = {
     upcoming: 'Próximo: no cuenta en tu saldo hasta ese día.',
     longAgo: 'El {{day}} fue hace más de tres meses.',
     beforeStated: 'Ya está en tu saldo del {{day}}, que no cambia.',
+    farFromRate: '{{typed}} se aleja del cambio del día, que da {{usual}}.',
     refundOf: 'Reembolso de la compra de {{amount}}.',
     refundsMore: 'Es más de lo que queda por reembolsar: {{amount}}.',
     refunded: 'Ya se han reembolsado {{amount}}.',

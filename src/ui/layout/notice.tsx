@@ -25,6 +25,30 @@ interface NoticeProps {
   action?: Offer;
 }
 
+/** A notice's title and action on one row, for where every row counts. */
+export function BriefNotice({ title, text, tone = 'muted', action }: NoticeProps): ReactNode {
+  return (
+    <Row gap={space.xs}>
+      <Text variant="caption" tone={tone} grow>
+        {title ?? text}
+      </Text>
+      {action && <NoticeAction {...action} tone={tone} />}
+    </Row>
+  );
+}
+
+function NoticeAction({ tone, ...offer }: Offer & { tone: Tone }): ReactNode {
+  return (
+    <Button
+      {...offer}
+      small
+      variant="ghost"
+      tone={tone === 'muted' ? 'accent' : tone}
+      style={styles.action}
+    />
+  );
+}
+
 export function Notice({
   text,
   title,
@@ -50,15 +74,7 @@ export function Notice({
           </Text>
         </Column>
       </Row>
-      {action && (
-        <Button
-          {...action}
-          small
-          variant="ghost"
-          tone={tone === 'muted' ? 'accent' : tone}
-          style={styles.action}
-        />
-      )}
+      {action && <NoticeAction {...action} tone={tone} />}
     </Row>
   );
 }

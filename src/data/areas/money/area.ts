@@ -5,7 +5,7 @@ import { budgetTables } from './budget-tables';
 import { dateNamedLimits } from './budgets/limits';
 import { cardTables } from './cards/table';
 import { moneyExportFields } from './export-fields';
-import { countOverdrawnGoals } from './goals/entries';
+import { capWithdrawals, countOverdrawnGoals } from './goals/entries';
 import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
 import { keepRecordsFiled, mendOrphans } from './orphans';
@@ -47,8 +47,14 @@ export const MONEY: Area = {
     await mendOrphans(change);
     await startRepeatsDay(change);
   },
-  afterMerge: settleMergedRepeats,
-  afterRestore: postDueRepeats,
+  async afterMerge(change) {
+    await settleMergedRepeats(change);
+    await capWithdrawals(change);
+  },
+  async afterRestore(change) {
+    await postDueRepeats(change);
+    await capWithdrawals(change);
+  },
   async afterUpgrade(change) {
     await stateAdjustedBalances(change);
     await reopenReleasedOnes(change);

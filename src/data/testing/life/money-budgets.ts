@@ -78,8 +78,7 @@ function joined(model: MoneyModel, both: ModelBudget[], today: Day): ModelLimit[
       const from = isOnce ? monthAround(day, model.payday).from : addDays(day, 1);
       const parts = both.flatMap(({ limits }) => limitIn(limits, { from, to: day }) ?? []);
       const currency = parts[0]?.currency ?? '';
-      const rolling = parts.filter(({ rollover }) => rollover).length;
-      const rollover = day < today ? rolling === parts.length : rolling > 0;
+      const rollover = parts.some((part) => part.rollover);
       const amount = sum(parts.map((part) => exchange(model, part, currency, day)));
       return parts.length > 0 ? { day, amount, currency, rollover, isOnce } : [];
     }),

@@ -18,6 +18,7 @@ import { minor } from '@/domain/money/amount';
 
 import type { Hands, LifePart } from './life';
 import { budgetSteps, expectBudgets, monthAround } from './money-budgets';
+import { saveUntouched } from './money-forms';
 import { goalSteps } from './money-goals';
 import { ledgerSteps } from './money-ledger';
 import {
@@ -190,7 +191,7 @@ async function expectTotals(read: Read, model: MoneyModel, range: DayRange): Pro
 /** Entries, stated balances, rates, budgets, merges and goals, on accounts and categories of its own. */
 export const MONEY_LIFE: LifePart<MoneyModel> = {
   start,
-  steps: fc.oneof(...ledgerSteps, ...budgetSteps, ...goalSteps),
+  steps: fc.oneof(...ledgerSteps, ...budgetSteps, ...goalSteps, saveUntouched),
   async expectFigures(read, model, today) {
     const range = { from: addDays(today, -40), to: today };
     await expectAccounts(read, model, today);

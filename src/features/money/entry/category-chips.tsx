@@ -14,7 +14,8 @@ import { categoryOptions } from '../options';
 import { ChoicePicker } from './choice-picker';
 import type { TransactionForm } from './use-entry';
 
-const SHOWN = 5;
+/** Wrapped, more than four can take a third row. */
+const SHOWN = { compact: 5, wrapped: 4 };
 
 interface CategoryChipsProps {
   entry: TransactionForm;
@@ -79,10 +80,11 @@ export function CategoryChips({ entry, compact, onSplit }: CategoryChipsProps): 
   const { draft, input, categories, set } = entry;
   const kind = categoryKindOf(draft.type);
   const all = categoryOptions(categories, kind, draft.categoryId);
-  const shown = categoryOptions(entry.mostUsed, kind).slice(0, SHOWN);
+  const count = compact ? SHOWN.compact : SHOWN.wrapped;
+  const shown = categoryOptions(entry.mostUsed, kind).slice(0, count);
   const chosen = all.find(({ value }) => value === draft.categoryId);
   if (chosen && !shown.some(({ value }) => value === chosen.value)) {
-    shown.splice(SHOWN - 1, 1, chosen);
+    shown.splice(count - 1, 1, chosen);
   }
   // One that was tapped is in view already, and must stay under the finger.
   const [tapped, setTapped] = useState<string>();

@@ -26,6 +26,7 @@ import { AmountDisplay } from './amount-display';
 import { CategoryChip, CategoryChips } from './category-chips';
 import { ConvertedLine } from './converted-line';
 import { type DayRules, DetailChips } from './detail-chips';
+import { FarAmountLines } from './entry-notices';
 import { type FormAction, type FormActions, FormKeys } from './form-keys';
 import { Keypad, TALL_FROM } from './keypad';
 import { NoteField } from './note-field';
@@ -53,6 +54,8 @@ interface ContentFormProps extends FormActions {
   home: Href;
   noteLabel?: string;
   day?: DayRules;
+  /** Where a match would put the payment, if not in the draft's account. */
+  accountId?: string;
   /** Chips beside the account and the date. */
   when?: ReactNode;
   /** Shows the chosen category alone, and keeps the currency, Split and `options` behind More. */
@@ -63,8 +66,6 @@ interface ContentFormProps extends FormActions {
   hint?: string;
   /** What the user should know before saving. */
   notices?: ReactNode;
-  /** Longer notices, which scroll under the amount. */
-  children?: ReactNode;
   errors: FieldErrors;
 }
 
@@ -131,7 +132,6 @@ export function ContentForm(props: ContentFormProps): ReactNode {
   );
   const options = (
     <>
-      {' '}
       {props.mainOptions}
       {isUnfolded ? (
         <>
@@ -148,11 +148,12 @@ export function ContentForm(props: ContentFormProps): ReactNode {
   const decided = (
     <Column gap={0}>
       {props.notices}
+      <FarAmountLines entry={entry} />
       {hasCategory && !isFolded && (
         <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />
       )}
       <DetailChips
-        entry={entry}
+        entry={{ ...entry, draft: { ...draft, accountId: props.accountId ?? draft.accountId } }}
         day={props.day}
         first={hasCategory && isFolded && <CategoryChip entry={entry} onSplit={onSplit} />}
         last={props.when}
@@ -206,7 +207,6 @@ export function ContentForm(props: ContentFormProps): ReactNode {
         {isLarge && decided}
         <View onLayout={({ nativeEvent }) => void (fieldsTop.current = nativeEvent.layout.y)}>
           <Column gap={space.xs}>
-            {props.children}
             {others.toAmount && (
               <AmountField
                 label={t('money.entry.received')}

@@ -14,7 +14,8 @@ import type { Minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 
 import { useAction } from '../../shared/use-action';
-import { NewEntryNotices } from '../matching/new-entry-notices';
+import { CashQuestion } from '../matching/cash-question';
+import { MatchNotices } from '../matching/match-notices';
 import { SourcesChip } from '../matching/sources-chip';
 import { ContentForm } from './content-form';
 import { DayNotices, RefundLine } from './entry-notices';
@@ -23,6 +24,7 @@ import { LeftAfterLine } from './left-after-line';
 import { RefundChip } from './option-chips';
 import { RepeatChips } from './repeat-chips';
 import { useEntry } from './use-entry';
+import { useMatches } from './use-matches';
 
 const HOME = '/money';
 
@@ -73,7 +75,9 @@ export function EntryForm(props: EntryFormProps): ReactNode {
     onSaved,
   });
   const [rhythm, setRhythm] = useState<Rhythm | null>(null);
-  const [answers, setAnswers] = useState<MatchAnswers>({});
+  const added = !edited && !rhythm && input.amount > 0 ? input : null;
+  const { matches, answers, setAnswers, accepted } = useMatches(entry, added);
+  const accountId = accepted?.accountId ?? draft.accountId;
 
   function submit(): void {
     if (!edited) {
@@ -91,6 +95,7 @@ export function EntryForm(props: EntryFormProps): ReactNode {
       entry={entry}
       title={t(edited ? 'money.entry.edit' : 'money.entry.add')}
       home={HOME}
+      accountId={accountId}
       options={
         <>
           {edited && <SourcesChip transaction={edited} onTakenApart={onSaved} />}
@@ -105,23 +110,22 @@ export function EntryForm(props: EntryFormProps): ReactNode {
       }
       notices={
         <>
+          <MatchNotices
+            isBrief
+            matches={matches}
+            answers={answers}
+            accounts={entry.accounts}
+            onChange={setAnswers}
+          />
+          <CashQuestion isBrief input={accepted ? null : added} accounts={entry.accounts} />
           {purchase && <RefundLine {...purchase} entry={entry} purchase={purchase.row} />}
-          <DayNotices entry={entry} edited={edited} />
+          <DayNotices entry={entry} edited={edited} accountId={accountId} />
           <LeftAfterLine entry={entry} edited={edited ?? null} />
         </>
       }
       save={{ label: t('common.save'), onPress: submit }}
       remove={edited && { label: t('common.delete'), onPress: () => void remove.run([edited.id]) }}
       errors={save.errors}
-    >
-      {!edited && !rhythm && (
-        <NewEntryNotices
-          input={input}
-          accounts={entry.accounts}
-          answers={answers}
-          onChange={setAnswers}
-        />
-      )}
-    </ContentForm>
+    />
   );
 }

@@ -4,6 +4,7 @@ import type { Transaction } from '@/data/areas/money/ledger/transactions';
 import { statedBalanceAfter } from '@/data/areas/money/stated/queries';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { type Minor, minor } from '@/domain/money/amount';
+import { isFarFrom } from '@/domain/money/rates/typed-rate';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
@@ -24,9 +25,10 @@ const MOVES_MONEY = [
 interface NoticeProps {
   entry: TransactionForm;
   edited?: Transaction | null;
+  accountId: string;
 }
 
-function StatedLine({ entry, edited, accountId }: NoticeProps & { accountId: string }): ReactNode {
+function StatedLine({ entry, edited, accountId }: NoticeProps): ReactNode {
   const { t, format } = useText();
   const stated = useLive(statedBalanceAfter, {
     accountId,
@@ -45,10 +47,10 @@ function StatedLine({ entry, edited, accountId }: NoticeProps & { accountId: str
 }
 
 /** What the entry's day means: not yet in the balance, long ago, or in a stated balance already. */
-export function DayNotices({ entry, edited }: NoticeProps): ReactNode {
+export function DayNotices({ entry, edited, accountId }: NoticeProps): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const { day, type, accountId, toAccountId } = entry.draft;
+  const { day, type, toAccountId } = entry.draft;
   const isLongAgo = day !== edited?.day && day < firstVisibleDay('free', today);
   const movesMoney = !edited || Object.keys(entry.changes).some((key) => MOVES_MONEY.includes(key));
   const accountIds = new Set([accountId, type === 'transfer' ? toAccountId : null]);
@@ -66,6 +68,24 @@ export function DayNotices({ entry, edited }: NoticeProps): ReactNode {
         )}
     </>
   );
+}
+
+/** An amount typed in another currency stays through an edit, so it may no longer fit. */
+export function FarAmountLines({ entry }: { entry: TransactionForm }): ReactNode {
+  const { t, format } = useText();
+  const { input, changes, others, estimate } = entry;
+  return (['accountAmount', 'toAmount'] as const).map((field) => {
+    const [typed, currency] = [input[field], others[field]];
+    const usual = (changes.amount ?? changes[field]) ? estimate(currency) : null;
+    return typed && currency && usual && isFarFrom(usual, typed) ? (
+      <Text key={field} variant="caption" tone="warning">
+        {t('money.entry.farFromRate', {
+          typed: format.money(typed, currency),
+          usual: format.money(usual, currency),
+        })}
+      </Text>
+    ) : null;
+  });
 }
 
 interface RefundLineProps {

@@ -129,3 +129,26 @@ test('moving rent into the month that has had it asks, and the first answer post
     expect((await app.read(upcomingRepeats)).rules).toMatchObject([{ nextOn: '2027-02-07' }]),
   );
 });
+
+test('an entry that pays a bill shows the bill’s account and category before Save', async () => {
+  await open('/money');
+  const bill = { note: 'Internet', amount: 4500, accountId: 'bank', categoryId: 'category.bills' };
+  await app.act(createRepeat, {
+    ...BOUGHT,
+    ...RENT,
+    ...bill,
+    postsItself: true,
+    nextOn: '2027-01-07',
+  });
+  await open('/transaction-form?amount=45&note=Internet');
+  await screen.findByText('Pays the bill due Jan 7');
+  await button('Account: Bank');
+  await press('Save');
+  await expectNoted('Internet', [bill]);
+});
+
+test('a typed conversion that no longer fits the amount is pointed out', async () => {
+  await open('/transaction-form?id=paris');
+  await press('3', '5', '0');
+  expect(await screen.findByText(/^\$39.99 is far from the day’s rate/)).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ import { mainAccount } from '@/domain/money/accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
-import { Notice } from '@/ui/layout/notice';
+import { BriefNotice, Notice } from '@/ui/layout/notice';
 import { Sheet } from '@/ui/overlays/sheet';
 import { OptionField } from '@/ui/pickers/option-picker';
 
@@ -23,12 +23,14 @@ interface CashQuestionProps {
   /** Those saved with it that come first. */
   earlier?: TransactionInput[];
   accounts: Account[];
+  isBrief?: boolean;
 }
 
 const NONE: TransactionInput[] = [];
 
 /** Shows when an entry would take cash below zero. */
-export function CashQuestion({ input, earlier = NONE, accounts }: CashQuestionProps): ReactNode {
+export function CashQuestion(props: CashQuestionProps): ReactNode {
+  const { input, earlier = NONE, accounts, isBrief } = props;
   const { t, format } = useText();
   const shortfall = useLive(cashShortfall, input, earlier);
   const cash = accounts.find(({ id }) => id === input?.accountId);
@@ -66,10 +68,11 @@ export function CashQuestion({ input, earlier = NONE, accounts }: CashQuestionPr
     }
   }
 
+  const Shown = isBrief ? BriefNotice : Notice;
   const addWithdrawal = { label: t('matching.cash.withdrawal'), onPress: () => setOpen(true) };
   return (
     <>
-      <Notice
+      <Shown
         icon={Banknote}
         tone="warning"
         title={t('matching.cash.title', {

@@ -7,12 +7,13 @@ import type { EntryMatch, MatchAnswers } from '@/data/areas/money/matching/new-p
 import { isBill } from '@/domain/money/matching/payment';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Notice } from '@/ui/layout/notice';
+import { BriefNotice, Notice } from '@/ui/layout/notice';
 
 interface MatchNoticesProps {
   matches: EntryMatch[];
   answers: MatchAnswers;
   accounts: Account[];
+  isBrief?: boolean;
   onChange: (answers: MatchAnswers) => void;
 }
 
@@ -25,9 +26,11 @@ export function MatchNotices({
   matches,
   answers,
   accounts,
+  isBrief,
   onChange,
 }: MatchNoticesProps): ReactNode {
   const { t, format } = useText();
+  const Shown = isBrief ? BriefNotice : Notice;
   return matches.map((match) => {
     const { other } = match;
     const bill = other.sightings.find(isBill);
@@ -39,7 +42,7 @@ export function MatchNotices({
     if (!isAccepted(match, answers)) {
       const isRefused = other.id in answers;
       return (
-        <Notice
+        <Shown
           key={other.id}
           icon={Unlink}
           tone={isRefused ? 'muted' : 'warning'}
@@ -54,7 +57,7 @@ export function MatchNotices({
       day,
     });
     return (
-      <Notice
+      <Shown
         key={other.id}
         icon={Link}
         tone="money"

@@ -82,7 +82,7 @@ function OccurrenceForm({ start, bill }: { start: EntryStart; bill: Bill }): Rea
         </>
       }
       hint={t(isSkipped ? 'budgets.repeats.skipped' : 'budgets.repeats.onlyThis')}
-      notices={isDue && <DayNotices entry={entry} />}
+      notices={isDue && <DayNotices entry={entry} accountId={entry.draft.accountId} />}
       save={isDue ? posting : saving}
       secondary={isDue ? saving : posting}
       errors={{ ...post.errors, ...save.errors }}

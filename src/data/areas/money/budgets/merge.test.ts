@@ -11,8 +11,14 @@ import { budgetMonth } from './month';
 
 const FOOD = 'category.food';
 const FUN = 'category.fun';
-const spend = (app, amount, { categoryId = FOOD } = {}) =>
-  app.act(addTransaction, { type: 'expense', amount, accountId: 'account.cash.USD', categoryId });
+const spend = (app, amount, values = {}) =>
+  app.act(addTransaction, {
+    type: 'expense',
+    amount,
+    accountId: 'account.cash.USD',
+    categoryId: FOOD,
+    ...values,
+  });
 const first = async (app) => (await app.read(budgetMonth)).budgets[0];
 
 test('a deleted category takes its budget to where its records went, and Undo parts them', async () => {
@@ -49,6 +55,8 @@ test.each([
     expect((await app.read(budgetMonth)).budgets).toMatchObject([{ available, rollover: true }]);
     await app.openOn('2027-03-06');
     expect(await first(app)).toMatchObject({ carried: available });
+    await spend(app, 5000, { day: '2027-01-20' });
+    expect(await first(app), 'after a late entry').toMatchObject({ carried: available - 5000 });
   },
 );
 

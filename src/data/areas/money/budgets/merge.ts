@@ -29,10 +29,8 @@ async function addLimitsTo(change: Change, budgetId: string, heirId: string): Pr
       return kept;
     }
     const amount = minor(kept.amount + (rates.convert(added, kept.currency, day)?.amount ?? 0));
-    // From today it rolls over if either did, so that what was saved up does not lapse.
-    const rollover =
-      day < today ? kept.rollover && added.rollover : kept.rollover || added.rollover;
-    return { amount, currency: kept.currency, rollover };
+    // It rolls over if either did, so that what was saved up stays, and still follows late entries.
+    return { amount, currency: kept.currency, rollover: kept.rollover || added.rollover };
   }
 
   both[0]?.forEach((limit) => change.discard('budget_limits', limit));

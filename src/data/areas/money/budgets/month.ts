@@ -21,10 +21,10 @@ import {
 import type { Currency } from '@/domain/money/currency';
 import type { Rates } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
-import { shareIn } from '@/domain/money/transactions';
+import { type Priced, shareIn, valueIn } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
-import { type Category, listCategories } from '../lists';
+import { type Category, listAccounts, listCategories } from '../lists';
 import { type Occurrence, openOccurrences } from '../repeats/occurrences';
 import { type PeriodTotals, totalsOver } from '../sums/category-totals';
 import { carriedInto } from './carry';
@@ -84,16 +84,29 @@ function totalOf(
   return total;
 }
 
+/** Priced as if it were paid today. */
+type Bill = Priced & Pick<Occurrence, 'dueDay' | 'rule'>;
+
 async function billsAndRates(
   db: Reader,
   through: Day | null,
   currencies: Currency[],
-): Promise<{ bills: Occurrence[]; rates: Rates }> {
-  const bills = through ? await openOccurrences(db, through, ({ type }) => type === 'expense') : [];
-  return {
-    bills,
-    rates: await loadRates(db, [...currencies, ...bills.map(({ currency }) => currency)]),
-  };
+): Promise<{ bills: Bill[]; rates: Rates }> {
+  const open = through ? await openOccurrences(db, through, ({ type }) => type === 'expense') : [];
+  const [rates, accounts] = await Promise.all([
+    loadRates(db, [...currencies, ...open.map(({ currency }) => currency)]),
+    open.some(({ rule }) => rule.accountAmount) ? listAccounts(db) : [],
+  ]);
+  const bills = open.map(({ dueDay, rule }) => {
+    const { amount, currency, accountAmount, accountId } = rule;
+    const charged = accountAmount ? accounts.find(({ id }) => id === accountId) : null;
+    const moved = {
+      accountAmount: accountAmount ?? ZERO,
+      accountCurrency: charged?.currency ?? null,
+    };
+    return { dueDay, rule, amount, currency, day: db.today, ...moved };
+  });
+  return { bills, rates };
 }
 
 /** The budgets of the month that holds `day`: by default, today. */
@@ -154,9 +167,9 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     const since = monthNamed(rolloverStart(history, key), settings.monthStartDay).from;
     const billed = bills
       .filter(({ dueDay }) => dueDay >= since)
-      .reduce((sum, { rule }) => {
-        const whole = rates.convert(rule, currency, today)?.amount ?? ZERO;
-        return sum + shareIn([category.id], rule.splits ?? [rule], whole);
+      .reduce((sum, bill) => {
+        const whole = valueIn(bill, currency, rates)?.amount ?? ZERO;
+        return sum + shareIn([category.id], bill.rule.splits ?? [bill.rule], whole);
       }, 0);
     const brought = carried.get(category.id) ?? ZERO;
     return {

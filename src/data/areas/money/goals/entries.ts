@@ -3,11 +3,12 @@ import * as v from 'valibot';
 import { requireEditable } from '@/data/areas/plans/limits';
 import { convertMoney } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
+import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
-import { type Minor, minor } from '@/domain/money/amount';
+import { type Minor, minor, sumOf } from '@/domain/money/amount';
 import { type DatedEntry, leastSaved, withdrawalsFrom } from '@/domain/money/goals/pots';
 import { refuseField, refuseFutureDay } from '@/domain/refusal';
 import { amountRule, dayRule, validate } from '@/domain/validation';
@@ -101,11 +102,32 @@ export async function deleteGoalEntry(change: Change, id: string): Promise<void>
   }
 }
 
-/** How many goals gave an account back, on some day, more than it had put in by then. */
-export async function countOverdrawnGoals(db: Reader): Promise<number> {
-  const pots = new Map<string, DatedEntry[]>();
-  for (const entry of await db.rows('goal_contributions')) {
+/** The entries of each goal and account, in the order in which they were made. */
+async function allPots(db: Reader): Promise<Row<'goal_contributions'>[][]> {
+  const pots = new Map<string, Row<'goal_contributions'>[]>();
+  for (const entry of await db.rows('goal_contributions', { orderBy: 'created_at, id' })) {
     addToGroup(pots, `${entry.goalId} ${entry.accountId}`, entry);
   }
-  return [...pots.values()].filter((pot) => leastSaved(pot, FIRST_DAY) < 0).length;
+  return [...pots.values()];
+}
+
+/** How many goals gave an account back, on some day, more than it had put in by then. */
+export async function countOverdrawnGoals(db: Reader): Promise<number> {
+  return (await allPots(db)).filter((pot) => leastSaved(pot, FIRST_DAY) < 0).length;
+}
+
+/** Two devices can each take out the same money. The latest withdrawals then get only what was left. */
+export async function capWithdrawals(change: Change): Promise<void> {
+  for (const pot of await allPots(change)) {
+    let kept = pot;
+    for (const row of pot.filter(({ amount }) => amount < 0).reverse()) {
+      if (sumOf(kept.map(({ amount }) => amount)) >= 0) {
+        break;
+      }
+      kept = kept.filter((other) => other !== row);
+      const left = sumOf(kept.map(({ amount }) => amount));
+      const [rest] = (left > 0 && withdrawalsFrom(kept, left, LAST_DAY)) || [];
+      change.patch('goal_contributions', row, rest ?? { deletedAt: UNDONE });
+    }
+  }
 }

@@ -105,6 +105,29 @@ test('+50 on one device and +30 on another make 80, and deleting gives all of it
 });
 
 test.each([
+  ['empties it', (app, id) => app.act(withdraw, id, { amount: 20_000 })],
+  ['takes out 150', (app, id) => app.act(withdraw, id, { amount: 15_000 })],
+  [
+    'deletes the contribution',
+    async (app, id) => app.act(deleteGoalEntry, (await app.read(goalEntries, id))[0].id),
+  ],
+])('a goal of 200 gives back 200 when one device %s while another empties it', async (_, act) => {
+  const vault = new MemoryVault();
+  const [phone, tablet] = [await openTestApp(), await openTestApp()];
+  const { id } = await phone.act(createGoal, TRIP);
+  await phone.act(contribute, id, { amount: 20_000 });
+  await vault.sync(phone);
+  await vault.sync(tablet);
+  await act(phone, id);
+  await tablet.act(withdraw, id, { amount: 20_000 });
+  for (const app of [phone, tablet, phone]) {
+    await vault.sync(app);
+  }
+  const empty = { cash: 0, saved: 0, worth: 0 };
+  expect([await figures(phone), await figures(tablet)]).toEqual([empty, empty]);
+});
+
+test.each([
   ['2027-07-06', { state: 'due', monthly: 16_667 }],
   ['2027-07-07', { state: 'due', monthly: 14_286 }],
   ['2027-01-06', { state: 'due', monthly: 100_000 }],

@@ -11,10 +11,10 @@ import type { Condition } from './note-match';
 
 const factorOf = (code: Currency): number => 10 ** (SIZE_DECIMALS - exponentOf(code));
 
-function sizeSql(): string {
+function factorSql(): string {
   const unusual = CURRENCIES.filter((code) => exponentOf(code) !== 2);
   const cases = unusual.map((code) => `when '${code}' then ${factorOf(code)}`).join(' ');
-  return `amount * (case currency ${cases} else 100 end)`;
+  return `(case currency ${cases} else 100 end)`;
 }
 
 /** The amount as it was entered or, for a foreign one, as the account was charged in `base`. */
@@ -22,9 +22,18 @@ export function amountIs({ from, below }: SearchWord['sizes'][number], base: Cur
   const fits = `between ${from} and ${below - 1}`;
   return {
     sql: `iif(currency = ?, amount * ${factorOf(base)} ${fits},
-      ${sizeSql()} ${fits} or abs(account_amount) * ${factorOf(base)} ${fits}
+      amount * ${factorSql()} ${fits} or abs(account_amount) * ${factorOf(base)} ${fits}
         and account_id in (select id from accounts where accounts.currency = ?))`,
     args: [base, base],
+  };
+}
+
+export function partIs({ from, below }: SearchWord['sizes'][number]): Condition {
+  return {
+    sql: `rowid in (select rowid from transactions indexed by transactions_by_split
+      where deleted_at is null and splits is not null and exists (select 1 from json_each(splits)
+        where (value ->> 'amount') * ${factorSql()} between ? and ?))`,
+    args: [from, below - 1],
   };
 }
 

@@ -8,7 +8,7 @@ import type { TransactionType } from '@/domain/money/transactions';
 import { fold } from '@/domain/text';
 
 import { listAccounts, listCategories } from '../lists';
-import { amountIs, worthBetween } from './amount-match';
+import { amountIs, partIs, worthBetween } from './amount-match';
 import { type Condition, noteContains } from './note-match';
 import { hiddenScope, type Scope, shownScope } from './visibility';
 
@@ -17,7 +17,7 @@ export const NO_CATEGORY = 'none';
 export const MAX_SEARCH_LENGTH = 200;
 
 export interface TransactionFilter {
-  /** Words in any order: each a part of the note or of a category's or an account's name, or the amount. */
+  /** Words in any order: each a part of the note or of a category's or an account's name, or an amount. */
   text?: string;
   accountIds?: string[];
   categoryIds?: string[];
@@ -98,7 +98,8 @@ export async function namedWords(
 
 function matchingWord(word: NamedWord, range: DayRange, base: Currency): Condition {
   const { text, sizes, accountIds, categoryIds } = word;
-  const conditions = [noteContains(text), ...sizes.map((size) => amountIs(size, base))];
+  const amounts = sizes.flatMap((size) => [amountIs(size, base), partIs(size)]);
+  const conditions = [noteContains(text), ...amounts];
   if (accountIds.length > 0) {
     conditions.push(inAccounts(accountIds, range));
   }

@@ -13,7 +13,7 @@ export interface FilteredTotal {
   net: Total;
 }
 
-/** A split that was found by a category counts only with its parts in that category. */
+/** A split counts only with the parts that it was found by. */
 export async function filteredTotal(db: Reader, filter: TransactionFilter): Promise<FilteredTotal> {
   const { sql, args } = await conditionOf(db, filter);
   const currency = db.settings.baseCurrency;

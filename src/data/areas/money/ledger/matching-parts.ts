@@ -10,24 +10,31 @@ type Match = Pick<Row<'transactions'>, 'amount' | 'currency' | 'accountId' | 'no
 /** Whether a match's part in this category is among what was searched for. */
 export type PartTest = (row: Match, categoryId: string | null) => boolean;
 
-/** A split that was found by a category counts, and moves, with its parts in that category only. */
+/** A split that was found by a part's category or amount counts, and moves, with those parts only. */
 export async function partTestOf(db: Reader, filter: TransactionFilter): Promise<PartTest> {
-  const words = (await namedWords(db, filter)).filter(({ categoryIds }) => categoryIds.length > 0);
+  const words = await namedWords(db, filter);
   const { categoryIds: filtered = [] } = filter;
   return (row, categoryId) => {
-    const id = categoryId ?? NO_CATEGORY;
-    if (!row.splits) {
+    const { splits, currency } = row;
+    if (!splits) {
       return true;
     }
-    const byCategory = words.filter(
-      (word) =>
-        !fold(row.note ?? '').includes(word.text) &&
-        !word.accountIds.includes(row.accountId) &&
-        !isSizeOf(word, row),
-    );
+    const named = words
+      .filter(
+        (word) =>
+          !fold(row.note ?? '').includes(word.text) &&
+          !word.accountIds.includes(row.accountId) &&
+          !isSizeOf(word, row),
+      )
+      .flatMap((word) =>
+        splits.filter(
+          (part) =>
+            word.categoryIds.includes(part.categoryId) || isSizeOf(word, { ...part, currency }),
+        ),
+      );
     return (
-      (filtered.length === 0 || filtered.includes(id)) &&
-      (byCategory.length === 0 || byCategory.some(({ categoryIds }) => categoryIds.includes(id)))
+      (filtered.length === 0 || filtered.includes(categoryId ?? NO_CATEGORY)) &&
+      (named.length === 0 || named.some((part) => part.categoryId === categoryId))
     );
   };
 }

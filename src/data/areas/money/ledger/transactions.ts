@@ -148,7 +148,14 @@ export async function editTransaction(
   }
   const values = editedValues(await openBooks(change, [row, changes]), row, changes);
   const redatedAt = values.day === row.day ? row.redatedAt : change.now;
-  const edited = amend(change, row, { ...values, redatedAt });
+  const { accountAmount, toAmount } = values;
+  // What a new day's rate gives must not win over an amount that was corrected on another device.
+  const converted = PRICED_BY.some((key) => key in changes)
+    ? row
+    : await change.automatically(async () =>
+        change.patch('transactions', row, { accountAmount, toAmount }),
+      );
+  const edited = amend(change, converted, { ...values, redatedAt });
   await refileRefunds(change);
   return edited;
 }

@@ -58,9 +58,12 @@ function valuesOf({ sightings, edits }: Group, currencyOf: CurrencyOf): NewValue
   const figures = { ...blend(ordered, currencyOf), ...edits };
   // Where the user entered nothing, it is the bank's row, and stands among that day's as one.
   const bank = lead.source === 'repeat' ? ordered.find(({ witness }) => witness === 'bank') : lead;
+  // A stated balance that held the payment still does, whoever tells of it afterwards.
+  const thatDay = ordered.filter((told) => hasHappened(told) && told.day === figures.day);
   return {
     ...alone,
     ...figures,
+    createdAt: Math.min(lead.createdAt, ...thatDay.map(({ createdAt }) => createdAt)),
     typedAmounts: typedAmountsOf(figures, ordered, currencyOf),
     source: bank?.source ?? lead.source,
     repeatId: keeperOf(ordered).repeatId,
