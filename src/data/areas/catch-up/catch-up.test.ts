@@ -233,6 +233,14 @@ describe('catching up', () => {
     expect((await streaksOf(app))[1]).toBe(1);
   });
 
+  test('neither pauses a limit nor offers its days to tick as slips', async () => {
+    const app = await away(async ({ act }) => {
+      const limit = await act(createHabit, { name: 'Smoking', isLimit: true, target: 0 });
+      await act(tickHabit, limit.id);
+    });
+    expect((await app.read(loadBacklog)).habits.map(({ habit }) => habit.name)).toEqual(['Read']);
+  });
+
   test('a chore comes today, a subtask goes with its task, and a deadline to come stays', async () => {
     const app = await away(async ({ act }) => {
       const repeat = { unit: 'day', interval: 1 };

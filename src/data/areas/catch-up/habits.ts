@@ -37,8 +37,9 @@ function fillableDay({ habit, history }: Tracked, at: EpochDay): EmptyDay[] {
 /** The habits whose streak the absence breaks, or may yet break. */
 export async function habitGaps(db: Reader, absence: Absence): Promise<HabitGap[]> {
   const [habits, readOnly] = await Promise.all([activeHabits(db), readOnlyIds(db, 'habits')]);
-  const editable = habits.filter(({ id }) => !readOnly.includes(id));
-  return (await track(db, editable, absence.leftOn)).flatMap((tracked) => {
+  // A limit is broken only by a slip, and its ticks are slips.
+  const atRisk = habits.filter(({ id, isLimit }) => !isLimit && !readOnly.includes(id));
+  return (await track(db, atRisk, absence.leftOn)).flatMap((tracked) => {
     const days = lostDays(tracked.history, absence, db.today);
     const [first, last] = [days[0], days.at(-1)];
     if (first === undefined || last === undefined) {
