@@ -38,6 +38,8 @@ export interface History {
   unit: string | null;
   /** Oldest first, as are the week starts. */
   formerUnits: Former<string | null>[];
+  /** What a day held before its unit was changed. */
+  formerAmounts: { day: EpochDay; unit: string | null; quantity: number }[];
   weekStart: WeekStart;
   formerWeekStarts: Former<WeekStart>[];
   /** Set for a limit habit, whose periods are met only once they have closed. */
@@ -100,10 +102,14 @@ export function totalWithin(
 
 /** All that was ever ticked, in each unit that the habit has had, the present one last. */
 export function lifetimeTotals(history: History): { total: number; unit: string | null }[] {
-  const { totals, totalsFrom, formerUnits, unit: present } = history;
-  const former = new Set(formerUnits.map(({ value }) => value).filter((unit) => unit !== present));
+  const { totals, totalsFrom, formerUnits, formerAmounts, unit: present } = history;
+  const units = [...formerUnits.map(({ value }) => value), ...formerAmounts.map(({ unit }) => unit)];
+  const former = new Set(units.filter((unit) => unit !== present));
   const all = [...former, present].map((unit) => ({
-    total: totalWithin(history, totalsFrom, totalsFrom + totals.length, unit),
+    total: formerAmounts.reduce(
+      (sum, amount) => roundQuantity(sum + (amount.unit === unit ? amount.quantity : 0)),
+      totalWithin(history, totalsFrom, totalsFrom + totals.length, unit),
+    ),
     unit,
   }));
   const used = all.filter(({ total }) => total > 0);

@@ -108,6 +108,7 @@ export function periodAt(history: History, day: EpochDay): Period {
     from > span.from ||
     to < span.to ||
     unitOn(history, from) !== unit ||
+    history.formerAmounts.some((amount) => from <= amount.day && amount.day <= to) ||
     (frequency === 'weekly' && to - from < 6);
   const partial = from <= history.start || isCutShort;
   const { limit, start } = history;

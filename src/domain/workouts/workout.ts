@@ -131,6 +131,15 @@ export function workoutMinutes(
 
 export const FORGOTTEN_AFTER_MS = 3 * 3_600_000;
 
+const LONGEST_COOL_DOWN_MS = 3_600_000;
+
+/** When training ended. With every set ticked, an hour's wait for Finish was no part of it. */
+export function endOfTraining(tickTimes: number[], sets: number, now: number): number {
+  const lastTick = Math.max(...tickTimes);
+  const isAllTicked = sets > 0 && tickTimes.length >= sets;
+  return isAllTicked && now - lastTick > LONGEST_COOL_DOWN_MS ? lastTick : now;
+}
+
 /**
  * A live workout's length, from its start, its ticks and its end. Hours without a tick part it into
  * sittings, and the one with most ticks was the training. With no tick, such a workout has no length.

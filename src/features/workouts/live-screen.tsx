@@ -16,6 +16,7 @@ import type { WorkoutExercise } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { showToast } from '@/platform/feedback/toast';
 import { Button, IconButton } from '@/ui/controls/button';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { TextField } from '@/ui/controls/text-field';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen, type ScreenProps } from '@/ui/layout/screen';
@@ -111,6 +112,8 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   });
 
   async function end(unticked: 'drop' | 'count'): Promise<void> {
+    // The finished workout offers to repeat it, just where the menu's last choice was.
+    ignoreSecondTap();
     const saved = !unsavedSince.current || (await persist(entries, entries));
     if (saved && (await own(finish.run(id, unticked))).ok) {
       router.replace({ pathname: '/workout', params: { id } });

@@ -174,7 +174,7 @@ export const habits = {
     unit: 'Unit',
     unitPlaceholder: 'times',
     unitHint: 'Add a unit, such as pages or km, to track an amount.',
-    unitFromNow: 'The new unit applies from today on. Earlier days keep theirs.',
+    unitFromNow: 'The new unit counts from zero today. All that is ticked so far keeps its unit.',
     unlinks: {
       workout: 'A habit with a unit can’t tick itself, so workouts will no longer tick this one.',
       noSpend:

@@ -177,7 +177,7 @@ export const habits: typeof english = {
     unitPlaceholder: 'veces',
     unitHint: 'Añade una unidad, como páginas o km, para registrar una cantidad.',
     step: 'Cada toque suma',
-    unitFromNow: 'La nueva unidad se aplica desde hoy. Los días anteriores conservan la suya.',
+    unitFromNow: 'La nueva unidad cuenta desde cero hoy. Lo ya marcado conserva su unidad.',
     unlinks: {
       workout:
         'Un hábito con unidad no se marca solo, así que los entrenamientos dejarán de marcarlo.',

@@ -16,7 +16,7 @@ import { checkSchedule, type HabitLink, isSameUnit, type Schedule } from '@/doma
 import { refuseField } from '@/domain/refusal';
 
 import { resumeHabits } from './breaks';
-import { keepFormerLink, keepFormerUnit } from './former-terms';
+import { keepFormerAmount, keepFormerLink, keepFormerUnit } from './former-terms';
 import { type Habit, historyOf } from './histories';
 import { linkTickId, relinkHabits } from './links';
 import { openBreak } from './open-breaks';
@@ -164,6 +164,7 @@ export async function updateHabit(
   }
   if (isRemeasured) {
     await keepFormerUnit(change, { habit: before, history }, habit.unit);
+    await keepFormerAmount(change, before, habit.unit);
   }
   if (isRescheduled || isRemeasured) {
     await takeBackUnmet(change, habit, { from: today, to: today });
@@ -207,6 +208,7 @@ export async function unarchiveHabit(change: Change, id: string): Promise<void> 
 const HABIT_PARTS = [
   'habit_schedules',
   'habit_former_units',
+  'habit_former_amounts',
   'habit_former_week_starts',
   'habit_former_links',
   'habit_ticks',

@@ -9,6 +9,7 @@ import { isSameUnit } from '@/domain/habits/schedule';
 import { settingsSchema } from '@/domain/settings';
 
 import { type Habit, type Tracked, track } from './histories';
+import { putDaysTick } from './ticks';
 
 // A day has one former term: what held when it began. Changing back the same day removes it.
 
@@ -26,6 +27,31 @@ export async function keepFormerUnit(
   } else if (!kept && history.start < toEpochDay(today)) {
     const former = { habitId: habit.id, beforeDay: today, unit: habit.unit };
     await change.put('habit_former_units', id, former);
+  }
+}
+
+/** Sets today's ticks aside in the unit that they were made in, and brings back any made in `next`. */
+export async function keepFormerAmount(
+  change: Change,
+  { id: habitId, unit }: Habit,
+  next: string | null,
+): Promise<void> {
+  const day = change.today;
+  const ofToday = { where: 'habit_id = ? and day = ?', args: [habitId, day] };
+  let quantity = 0;
+  for (const tick of await change.rows('habit_ticks', ofToday)) {
+    // A link's tick comes back with the link.
+    quantity += tick.source === 'link' ? 0 : tick.quantity;
+    change.discard('habit_ticks', tick);
+  }
+  const amounts = await change.rows('habit_former_amounts', ofToday);
+  const kept = amounts.find((amount) => isSameUnit(amount.unit, next));
+  if (kept) {
+    change.discard('habit_former_amounts', kept);
+    await putDaysTick(change, habitId, day, kept.quantity);
+  }
+  if (quantity > 0) {
+    change.insert('habit_former_amounts', { habitId, day, unit, quantity });
   }
 }
 

@@ -21,7 +21,7 @@ export function longestPeriod({ schedules }: History): number {
   return Math.max(LONGEST_MONTH, ...schedules.map(({ everyDays }) => everyDays ?? 0));
 }
 
-interface Packed extends Pick<History, 'formerUnits' | 'formerWeekStarts'> {
+interface Packed extends Pick<History, 'formerUnits' | 'formerAmounts' | 'formerWeekStarts'> {
   id: string;
   firstTick: number | null;
   schedules: DatedSchedule[];
@@ -46,6 +46,9 @@ const PACKED_SQL = `
         'everyDays', every_days))
       from habit_schedules where habit_id = habit.value and deleted_at is null),
     'formerUnits', ${formerSql('habit_former_units', 'unit')},
+    'formerAmounts', (select json_group_array(json_object('day', ${epochDaySql('day')},
+        'unit', unit, 'quantity', quantity))
+      from habit_former_amounts where habit_id = habit.value and deleted_at is null),
     'formerWeekStarts', ${formerSql('habit_former_week_starts', 'week_start')},
     'breaks', (select json_group_array(json_object('kind', kind,
         'from', ${epochDaySql('from_day')}, 'to', ${epochDaySql('to_day')}))
@@ -70,7 +73,7 @@ const EVERY_DAY: DatedSchedule = {
 function unpack(
   db: Reader,
   habit: Habit,
-  { firstTick, schedules, breaks, blocks, formerUnits, formerWeekStarts }: Packed,
+  { firstTick, schedules, breaks, blocks, formerUnits, formerAmounts, formerWeekStarts }: Packed,
 ): History {
   const [first = EVERY_DAY, ...later] = schedules.sort((one, other) => one.from - other.from);
   const byBlock = new Map(blocks.map(({ block, totals }) => [block, totals]));
@@ -85,6 +88,7 @@ function unpack(
     totalsFrom: firstBlock * BLOCK_DAYS,
     unit: habit.unit,
     formerUnits,
+    formerAmounts,
     weekStart: db.settings.weekStart,
     formerWeekStarts,
     limit: habit.isLimit ? { today: toEpochDay(db.today) } : undefined,

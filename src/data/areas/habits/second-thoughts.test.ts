@@ -100,6 +100,27 @@ describe('a change leaves the past as it was', () => {
     });
   });
 
+  it('keeps this morning’s pages as pages, and has them back if the unit is changed back', async () => {
+    const { app, id, tickOn, details } = await start(4, { unit: 'pages', target: 20 });
+    await tickOn(4, 5, 6);
+    await app.act(updateHabit, id, { unit: 'minutes' });
+    expect(await details()).toMatchObject({ total: 0, lifetime: [{ total: 60, unit: 'pages' }] });
+    await app.act(tickHabit, id, jan(6), 5);
+    await app.act(updateHabit, id, { unit: 'pages' });
+    expect(await details()).toMatchObject({ total: 20, streak: 3 });
+    expect((await app.read(xpLevel)).earned).toBeGreaterThanOrEqual(30);
+
+    await app.act(updateHabit, id, { unit: 'minutes' });
+    await tickOn(7);
+    expect(await details()).toMatchObject({
+      streak: 3,
+      lifetime: [
+        { total: 60, unit: 'pages' },
+        { total: 25, unit: 'minutes' },
+      ],
+    });
+  });
+
   it('counts no runs as kilometres in the week that a habit gets a unit', async () => {
     const { app, id, tickOn, details } = await start(4, { frequency: 'weekly', target: 3 });
     await tickOn(4, 5);

@@ -84,6 +84,8 @@ export const habitTables = {
   ),
   /** The terms that a habit had on earlier days. Its own row and the settings hold today's. */
   habit_former_units: table({ habitId: owner('habits'), beforeDay: day, unit }, BY_HABIT),
+  /** What a day held when its unit was changed. It stays in the lifetime total, and meets no target. */
+  habit_former_amounts: table({ habitId: owner('habits'), day, unit, quantity }, BY_HABIT),
   habit_former_week_starts: table(
     { habitId: owner('habits'), beforeDay: day, weekStart: oneOf(['monday', 'sunday']) },
     BY_HABIT,

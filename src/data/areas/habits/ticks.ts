@@ -126,13 +126,14 @@ export async function previewTick(
 }
 
 /** Writes a tick that stands for the whole day. Its id is fixed, so two devices make it once. */
-async function putDaysTick(
+export async function putDaysTick(
   change: Change,
-  { habit, day }: HabitOnDay,
+  habitId: string,
+  day: Day,
   quantity: number,
 ): Promise<void> {
-  const tick = { habitId: habit.id, day, quantity, source: 'manual' } as const;
-  await change.put('habit_ticks', `${habit.id}.${day}`, tick);
+  const tick = { habitId, day, quantity, source: 'manual' } as const;
+  await change.put('habit_ticks', `${habitId}.${day}`, tick);
 }
 
 /** Glasses of water add up between devices, while "done for today" is said only once. */
@@ -164,7 +165,7 @@ export async function tickHabit(
     return result;
   }
   if (meansTheDay(state, quantity)) {
-    await putDaysTick(change, state, result.quantity);
+    await putDaysTick(change, habitId, day, result.quantity);
   } else {
     change.insert('habit_ticks', { habitId, day, quantity: result.quantity, source: 'manual' });
   }
@@ -215,7 +216,7 @@ export async function setHabitTotal(
     for (const tick of await ticksOn(change, state)) {
       change.discard('habit_ticks', tick);
     }
-    await putDaysTick(change, state, wanted);
+    await putDaysTick(change, habitId, day, wanted);
     const { result, after } = planTick(change, state, wanted - state.total);
     if (result.justMet) {
       await payIfMet(change, habitId, after, day);

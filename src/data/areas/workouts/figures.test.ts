@@ -100,6 +100,22 @@ describe('training time', () => {
     await app.act(finishWorkout, id, 'drop');
     expect(await app.read(trainingTotals, WEEK)).toMatchObject({ minutes: 40, sets: 1 });
   });
+
+  test.each([
+    [10, 50],
+    [140, 40],
+  ])('of 40 minutes, finished %i minutes after the last tick, is %i', async (wait, minutes) => {
+    const app = await openTestApp();
+    const id = await startBlank(app);
+    await changeLive(app, id, { weight: 60, reps: 5, done: true });
+    await app.act(async (change) => {
+      const doneAt = change.now - wait * 60_000;
+      await change.update('workouts', id, { startedAt: doneAt - 40 * 60_000 });
+      await change.update('workout_sets', (await entriesOf(change, id))[0].sets[0].id, { doneAt });
+    });
+    await app.act(finishWorkout, id, 'drop');
+    expect(await app.read(trainingTotals, WEEK)).toMatchObject({ minutes });
+  });
 });
 
 describe('what was not done', () => {

@@ -8,6 +8,7 @@ import { isPerformed } from '@/domain/workouts/sets';
 import {
   type WorkoutExercise,
   type WorkoutSet,
+  endOfTraining,
   liveMinutes,
   occurrenceOf,
   timedMinutes,
@@ -111,7 +112,9 @@ async function end(
   const tickTimes = rows.sets
     .filter((set) => set.done && set.deletedAt === null && isPerformed(set))
     .map(({ doneAt, updatedAt }) => doneAt ?? updatedAt);
-  const lasted = liveMinutes(workout.startedAt ?? workout.createdAt, tickTimes, now);
+  const performed = done.flatMap(({ sets }) => sets).filter(isPerformed).length;
+  const endedAt = endOfTraining(tickTimes, performed, now);
+  const lasted = liveMinutes(workout.startedAt ?? workout.createdAt, tickTimes, endedAt);
   if (lasted === null && !hasPerformedSet(done)) {
     return false;
   }

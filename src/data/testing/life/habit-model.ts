@@ -16,6 +16,8 @@ export interface Terms {
 export interface ModelDay extends Terms {
   /** What the user entered by hand. */
   entered: number;
+  /** What they had entered in other units, before changing it that day. */
+  aside?: Record<string, number>;
   /** What they said of the link on that day. */
   answer?: boolean;
 }
@@ -95,6 +97,8 @@ export function isPaused({ pauses }: ModelHabit, day: number): boolean {
   return pauses.some(({ from, to }) => from <= day && day <= to);
 }
 
+const hasAside = ({ aside = {} }: ModelDay): boolean => Object.values(aside).some(Boolean);
+
 export function streakOf(habit: ModelHabit, evidence: Evidence): number {
   const start = range(habit.start - 31, habit.start).find((day) => totalOf(habit, day, evidence));
   const first = start ?? habit.start;
@@ -115,7 +119,7 @@ export function streakOf(habit: ModelHabit, evidence: Evidence): number {
         from > first &&
         dayOf(habit, from).unit === unit &&
         (frequency !== 'weekly' || day - from >= 6) &&
-        !range(from, day).some((one) => isPaused(habit, one));
+        !range(from, day).some((one) => isPaused(habit, one) || hasAside(dayOf(habit, one)));
       if (standing(habit, day, evidence).met) {
         [streak, since] = [streak + 1, Math.min(since, opening)];
       } else if (closes && isWhole && day < evidence.today) {

@@ -159,6 +159,9 @@ const remeasure = step(
   async ({ act }, habit, unit, { today }) => {
     if (habit.terms.link === null && today > habit.start) {
       await act(updateHabit, habit.id, { unit });
+      const { entered, aside } = dayOf(habit, today);
+      const held = { ...aside, [String(habit.terms.unit)]: entered };
+      write(habit, today, { entered: held[String(unit)] ?? 0, aside: { ...held, [String(unit)]: 0 } });
       setTerms(habit, today, { unit });
     }
   },
