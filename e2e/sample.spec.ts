@@ -9,6 +9,9 @@ test('sample data is marked, goes with one tap and leaves no record, XP or Undo 
   await button(page, /^Base currency/).click();
   await topSheet(page).getByRole('textbox').fill('GBP');
   await option(page, /GBP/).click();
+  await button(page, 'I already have data').click();
+  await page.getByText('Choose an export file').waitFor();
+  await page.goBack();
   await page.getByRole('button', { name: 'Look around with sample data' }).click();
   const banner = page.getByRole('region', { name: 'Sample data' });
   await page.getByRole('checkbox', { checked: false }).first().click();

@@ -1,7 +1,11 @@
 import { archiveHabit, createHabit } from '@/data/areas/habits/actions';
+import { pauseHabits } from '@/data/areas/habits/breaks';
 import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { createTask } from '@/data/areas/tasks/actions';
 import { addTasksInBulk } from '@/data/areas/tasks/bulk';
+import { completeTask } from '@/data/areas/tasks/completion';
 import type { TestApp } from '@/data/testing/test-app';
+import { asDay } from '@/domain/calendar/days';
 import { MONTHLY } from '@/domain/calendar/repeat';
 import { minor } from '@/domain/money/amount';
 
@@ -94,4 +98,53 @@ test('a second tap on any kind of row never acts on another record', async ({ ap
     await expect(button(page, name)).toBeVisible();
   }
   await expect(page.getByRole('checkbox')).toHaveCount(0);
+});
+
+test('a second tap on a habit, a question, a mission or a pause does no more than the first', async ({
+  app,
+  page,
+}) => {
+  await app.open({
+    async fill({ act, openOn }) {
+      await openOn(asDay('2027-01-04'));
+      const gym = await act(createHabit, { name: 'Gym', frequency: 'weekly', target: 3 });
+      await act(createHabit, { name: 'Call', frequency: 'weekly' });
+      for (const name of ['No cafés', 'No taxis']) {
+        await act(createHabit, { name, link: 'noSpend' });
+      }
+      await openOn(TODAY);
+      for (const day of [asDay('2027-02-01'), asDay('2027-03-01')]) {
+        await act(pauseHabits, [gym.id], { fromDay: day, toDay: day });
+      }
+      for (const title of ['Paint', 'Pack', 'Post']) {
+        await act(completeTask, (await act(createTask, { title })).id);
+      }
+    },
+  });
+  const ticked = page.getByRole('checkbox', { checked: true });
+  const undo = button(page, 'Undo');
+
+  for (const name of ['Gym', 'Call']) {
+    await tapTwice(checkbox(page, name), ticked);
+    await expect(ticked, name).toHaveCount(0);
+    await expect(page.getByText('Tick removed')).toBeVisible();
+  }
+
+  await tapTwice(button(page, 'I didn’t spend').first(), page.getByText('Saved'));
+  await undo.click();
+  await expect(button(page, 'I didn’t spend')).toHaveCount(2);
+
+  const collected = button(page, /^Finish 3 tasks, Collected/);
+  await tapTwice(button(page, /^Finish 3 tasks, 3 of 3/), collected);
+  await expect(page.getByText('30 / 200 XP')).toBeVisible();
+  await expect(page).toHaveURL('/');
+
+  await button(page, /^Gym/).click();
+  await tapTwice(button(page, /^Remove pause/).first(), undo);
+  await undo.click();
+  await expect(button(page, /^Remove pause/).and(page.locator(':enabled'))).toHaveCount(2);
+
+  await tapTwice(button(page, 'Skip this week'), button(page, 'Don’t skip'));
+  await undo.click();
+  await expect(button(page, 'Skip this week')).toBeVisible();
 });

@@ -1,11 +1,23 @@
 import { expect, type Locator } from '@playwright/test';
 
-/** Taps one place on the screen, and again once `result` is drawn, whatever is there by then. */
+/** Enough for the timers that draw a result. A poll looks some twenty times at most. */
+const FRAME_MS = 25;
+
+/**
+ * Taps one place on the screen, and again once `result` is drawn, whatever is there by then. The
+ * page's clock is held meanwhile, so the taps are as close on a slow machine as on a fast one.
+ */
 export async function tapTwice(target: Locator, result: Locator): Promise<void> {
   await target.click({ trial: true });
   const { x, y, width, height } = (await target.boundingBox())!;
-  const tap = () => target.page().touchscreen.tap(x + width / 2, y + height / 2);
+  const page = target.page();
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await tap();
-  await expect.poll(() => result.count(), { intervals: [20] }).toBeGreaterThan(0);
+  await expect
+    .poll(() => page.clock.runFor(FRAME_MS).then(() => result.count()))
+    .toBeGreaterThan(0);
   await tap();
+  await page.clock.runFor(FRAME_MS);
+  await page.clock.resume();
 }

@@ -103,7 +103,10 @@ export function totalWithin(
 /** All that was ever ticked, in each unit that the habit has had, the present one last. */
 export function lifetimeTotals(history: History): { total: number; unit: string | null }[] {
   const { totals, totalsFrom, formerUnits, formerAmounts, unit: present } = history;
-  const units = [...formerUnits.map(({ value }) => value), ...formerAmounts.map(({ unit }) => unit)];
+  const units = [
+    ...formerUnits.map(({ value }) => value),
+    ...formerAmounts.map(({ unit }) => unit),
+  ];
   const former = new Set(units.filter((unit) => unit !== present));
   const all = [...former, present].map((unit) => ({
     total: formerAmounts.reduce(

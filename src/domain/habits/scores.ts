@@ -1,6 +1,6 @@
 import { type Day, fromEpochDay } from '../calendar/days';
-import { breakWithin, type EpochDay, type History, totalWithin } from './history';
-import { isRestDay, type Period, periodsWithin, verdictOf } from './periods';
+import { breakWithin, type EpochDay, type History, scheduleOn, totalWithin } from './history';
+import { isRestDay, type Period, periodsWithin, spanOf, verdictOf } from './periods';
 import type { Frequency } from './schedule';
 
 /** How far a week or a month had come by the end of the days under review. */
@@ -16,6 +16,11 @@ export interface Score {
   met: number;
   due: number;
   progress: Progress | null;
+}
+
+interface Days {
+  from: EpochDay;
+  to: EpochDay;
 }
 
 interface Judged {
@@ -37,12 +42,7 @@ function isMissedBy(history: History, period: Period, to: EpochDay, today: Epoch
   return period.to <= to && verdictOf(before, whole, Infinity) === 'missed';
 }
 
-function judge(
-  history: History,
-  period: Period,
-  { from, to }: { from: EpochDay; to: EpochDay },
-  today: EpochDay,
-): Judged {
+function judge(history: History, period: Period, { from, to }: Days, today: EpochDay): Judged {
   const end = Math.min(to, period.to);
   const countBy = (day: EpochDay): number =>
     totalWithin(history, period.countsFrom, day, period.unit);
@@ -68,7 +68,7 @@ function isWorthShowing(history: History, { period, isTicked, isMet, isMissed }:
 /** A limit's periods count where they end. */
 function limitScore(
   history: History,
-  { from, to }: { from: EpochDay; to: EpochDay },
+  { from, to }: Days,
   today: EpochDay,
 ): Score | null {
   const verdicts = periodsWithin(history, from, Math.min(to, today))
@@ -79,15 +79,21 @@ function limitScore(
   return due > 0 ? { met, due, progress: null } : null;
 }
 
+/** A weekly habit's past weeks stay whole, though weeks have since begun on another day. */
+function inOwnWeek(history: History, week: Days): Days {
+  const middle = week.from + 3;
+  if (week.to - week.from !== 6 || scheduleOn(history, middle).frequency !== 'weekly') {
+    return week;
+  }
+  return spanOf(history, middle);
+}
+
 /**
  * What a habit did on some days, such as a week's. A period counts where its last needed tick
  * falls or, if missed, where it ends, so it counts once and never moves. Null with nothing to say.
  */
-export function scoreWithin(
-  history: History,
-  range: { from: EpochDay; to: EpochDay },
-  today: EpochDay,
-): Score | null {
+export function scoreWithin(history: History, days: Days, today: EpochDay): Score | null {
+  const range = inOwnWeek(history, days);
   if (history.limit) {
     return limitScore(history, range, today);
   }

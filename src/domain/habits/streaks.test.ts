@@ -39,7 +39,7 @@ const histories = fc
       formerWeekStarts: [],
       unit: null,
       formerUnits: [],
-    formerAmounts: [],
+      formerAmounts: [],
       totals: totals.slice(0, length + 1),
       totalsFrom: start,
       breaks: breaks.map(([at, days]) => ({

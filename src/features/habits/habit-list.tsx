@@ -11,6 +11,7 @@ import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Chip } from '@/ui/controls/chip';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { List } from '@/ui/layout/list';
 import { EmptyState } from '@/ui/layout/notice';
 import { space } from '@/ui/theme/tokens';
@@ -48,7 +49,10 @@ function ListTools({ summaries }: { summaries: HabitSummary[] }): ReactNode {
           <Chip
             icon={Play}
             label={t('habits.pause.resumeAll')}
-            onPress={() => void resume.run(ids)}
+            onPress={() => {
+              ignoreSecondTap();
+              void resume.run(ids);
+            }}
           />
         )}
         {ids.length > 1 && !allPaused && (

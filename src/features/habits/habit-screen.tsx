@@ -18,6 +18,7 @@ import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Notice } from '@/ui/layout/notice';
@@ -53,6 +54,13 @@ function TodayCard({
     restingText(wording, details) ??
     progress ??
     format.capitalize(t(met ? 'habits.dayState.done' : 'habits.dayState.empty'));
+
+  /** Each of these chips turns into its opposite. */
+  const once = (run: () => Promise<unknown>) => (): void => {
+    ignoreSecondTap();
+    void run();
+  };
+
   return (
     <Card gap={6}>
       <ListRow
@@ -71,17 +79,17 @@ function TodayCard({
           <Chip
             icon={SkipForward}
             label={t(frequency === 'daily' ? 'habits.skip.today' : `habits.skip.${frequency}`)}
-            onPress={() => void skip.run(habit.id, today)}
+            onPress={once(() => skip.run(habit.id, today))}
           />
         )}
         {resting === 'skip' && (
-          <Chip label={t('habits.day.unskip')} onPress={() => void unskip.run(habit.id, today)} />
+          <Chip label={t('habits.day.unskip')} onPress={once(() => unskip.run(habit.id, today))} />
         )}
         {resting === 'pause' ? (
           <Chip
             icon={Play}
             label={t('habits.pause.resume')}
-            onPress={() => void resume.run([habit.id])}
+            onPress={once(() => resume.run([habit.id]))}
           />
         ) : (
           <Chip icon={Pause} label={t('habits.pause.action')} onPress={() => setPausing(true)} />

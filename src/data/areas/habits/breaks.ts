@@ -88,11 +88,14 @@ export async function isPausedWithAll(db: Reader, habitIds: string[]): Promise<b
   return (await lastingBreaks(db, habitIds, 'pause')).some(({ withAll }) => withAll);
 }
 
-/** Ends what Pause all began. Where it began nothing, ends the habits' own pauses. */
+/** Ends what Pause all began, on habits archived since too. Where it began nothing, ends their own. */
 export async function resumeAllHabits(change: Change, habitIds: string[]): Promise<void> {
-  const lasting = await lastingBreaks(change, habitIds, 'pause');
-  const shared = lasting.filter(({ withAll }) => withAll);
-  for (const row of shared.length > 0 ? shared : lasting) {
+  if (!(await isPausedWithAll(change, habitIds))) {
+    return resumeHabits(change, habitIds);
+  }
+  const everyId = (await change.rows('habits')).map(({ id }) => id);
+  const lasting = await lastingBreaks(change, everyId, 'pause');
+  for (const row of lasting.filter(({ withAll }) => withAll)) {
     endBreak(change, row);
   }
 }

@@ -6,6 +6,7 @@ import { addDays, type Day, toEpochDay, type WeekStart } from '@/domain/calendar
 import { totalOn } from '@/domain/habits/history';
 import { periodAt } from '@/domain/habits/periods';
 import { isSameUnit } from '@/domain/habits/schedule';
+import { fingerprint } from '@/domain/importing/words';
 import { settingsSchema } from '@/domain/settings';
 
 import { type Habit, type Tracked, track } from './histories';
@@ -51,7 +52,8 @@ export async function keepFormerAmount(
     await putDaysTick(change, habitId, day, kept.quantity);
   }
   if (quantity > 0) {
-    change.insert('habit_former_amounts', { habitId, day, unit, quantity });
+    const id = `${habitId}.${day}.${fingerprint(unit ?? '')}`;
+    await change.put('habit_former_amounts', id, { habitId, day, unit, quantity });
   }
 }
 

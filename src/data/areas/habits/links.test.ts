@@ -65,6 +65,15 @@ it('leaves a day unticked once the user has cleared it', async () => {
   expect(await ticked()).toEqual(['04x1']);
 });
 
+it('ticks for a new workout once the one whose tick was cleared has been deleted', async () => {
+  const { app, id, ticked } = await start({ link: 'workout' });
+  const mistake = await app.act(logWorkout, { durationMin: 30 });
+  await app.act(untickHabit, id);
+  await app.act(deleteWorkout, mistake);
+  await app.act(logWorkout, { durationMin: 45 });
+  expect(await ticked()).toEqual(['04x1']);
+});
+
 it('ticks a finished day with no spending in its categories, and follows later entries', async () => {
   const { app, ticked, spend } = await start({ link: 'noSpend', linkCategoryIds: [FOOD] });
   await spend('2027-01-04', { categoryId: FUN });

@@ -1,5 +1,6 @@
 import { requireEditable } from '@/data/areas/plans/limits';
 import { workoutDays } from '@/data/areas/workouts/totals';
+import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, daysOf, toEpochDay } from '@/domain/calendar/days';
@@ -20,6 +21,8 @@ interface LinkedDays {
   ticked: Day[];
   /** Nothing was spent, but the app was not opened either, so the user has to say. */
   unsure: Day[];
+  /** Answers about a workout that has since been deleted or moved. */
+  stale: Row<'habit_link_answers'>[];
 }
 
 async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
@@ -31,7 +34,8 @@ async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
   const counts = new Map(answers.map((answer) => [answer.day, answer.counts]));
   if (link === 'workout') {
     const days = await workoutDays(db, range);
-    return { ticked: days.filter((day) => counts.get(day) !== false), unsure: [] };
+    const stale = answers.filter(({ day }) => !days.includes(day));
+    return { ticked: days.filter((day) => counts.get(day) !== false), unsure: [], stale };
   }
   const spent = await spendingDays(db, range, categoryIds);
   const known = await (isSettled ? tickedDays(db, range, habit.id) : openedDays(db, range));
@@ -42,6 +46,7 @@ async function linkedDays(db: Reader, range: LinkTerm): Promise<LinkedDays> {
   return {
     ticked: clean.filter((day) => counts.get(day) ?? known.has(day)),
     unsure: clean.filter((day) => !isSettled && !counts.has(day) && !known.has(day)),
+    stale: [],
   };
 }
 
@@ -51,7 +56,10 @@ export function linkTickId(habitId: string, day: Day): string {
 
 async function relink(change: Change, range: LinkTerm, earn: boolean): Promise<void> {
   const { habit, link } = range;
-  const { ticked } = await linkedDays(change, range);
+  const { ticked, stale } = await linkedDays(change, range);
+  for (const answer of stale) {
+    change.discard('habit_link_answers', answer);
+  }
   const { breaks } = await historyOf(change, habit, range.from);
   const closed = breaks.filter(({ kind }) => kind === 'archive' || kind === 'plan');
   const isClosed = (day: Day): boolean =>

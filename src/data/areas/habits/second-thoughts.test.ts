@@ -8,7 +8,7 @@ import { openTestApp } from '@/data/testing/test-app';
 import { restoreExport } from '@/data/transfer/export/restore';
 import { daysOf } from '@/domain/calendar/days';
 
-import { createHabit, updateHabit } from './actions';
+import { archiveHabit, createHabit, unarchiveHabit, updateHabit } from './actions';
 import { pauseHabits, resumeAllHabits } from './breaks';
 import { addHabitHistory } from './bulk';
 import { habitDetails, habitOn } from './details';
@@ -121,6 +121,20 @@ describe('a change leaves the past as it was', () => {
     });
   });
 
+  it('keeps today’s pages once when two devices both change the unit', async () => {
+    const { app, id, tickOn, details } = await start(4, { unit: 'pages', target: 20 });
+    const other = await openTestApp({ today: jan(5), onboarded: false });
+    const vault = new MemoryVault();
+    await tickOn(4, 5);
+    await vault.sync(app);
+    await vault.sync(other);
+    for (const device of [other, app]) {
+      await device.act(updateHabit, id, { unit: 'minutes' });
+      await vault.sync(device);
+    }
+    expect((await details()).lifetime).toEqual([{ total: 40, unit: 'pages' }]);
+  });
+
   it('counts no runs as kilometres in the week that a habit gets a unit', async () => {
     const { app, id, tickOn, details } = await start(4, { frequency: 'weekly', target: 3 });
     await tickOn(4, 5);
@@ -147,6 +161,17 @@ describe('a change leaves the past as it was', () => {
       { resting: 'pause', restingUntil: '2027-02-20' },
       { resting: null },
     ]);
+  });
+
+  it('resumes a habit that was archived while all were paused', async () => {
+    const { app, id, details } = await start(6);
+    const walk = await app.act(createHabit, { name: 'Walk' });
+    await app.act(pauseHabits, [id, walk.id], { fromDay: jan(6), toDay: null }, true);
+    await app.act(archiveHabit, id);
+    await app.openOn(jan(9));
+    await app.act(resumeAllHabits, [walk.id]);
+    await app.act(unarchiveHabit, id);
+    expect((await details()).resting).toBeNull();
   });
 });
 
@@ -232,6 +257,19 @@ describe('the review', () => {
       due: 0,
       habits: [{ progress: { count: 1, target: 3 } }],
     });
+  });
+
+  it('shows two met weeks as met after the week’s first day has changed', async () => {
+    const { app, tickOn } = await start(4, { frequency: 'weekly', target: 2 });
+    await tickOn(4, 10, 11, 17);
+    await app.openOn(jan(19));
+    await app.act(updateSettings, { weekStart: 'sunday' });
+    for (const from of [3, 10]) {
+      expect(await app.read(habitScores, week(from))).toMatchObject({
+        met: 1,
+        habits: [{ progress: { count: 2 } }],
+      });
+    }
   });
 
   it('keeps a monthly habit in the week of its tick, whenever it is opened', async () => {

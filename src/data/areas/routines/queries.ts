@@ -37,13 +37,13 @@ interface StepTask {
 function stepTasks(db: Reader): Promise<StepTask[]> {
   return db.all<StepTask>(
     `select id, title, repeat is not null and due_day > ? as ahead,
-       completed_on is not null or exists (
+       completed_on is not null or (due_day > ? and exists (
          select 1 from tasks finished where finished.series_id = tasks.id
-         and finished.deleted_at is null and finished.completed_on = ?) as done
+         and finished.deleted_at is null and finished.completed_on = ?)) as done
      from tasks
      where deleted_at is null and (completed_on is null or completed_on >= ?)
        and id in (select ref_id from routine_steps where kind = 'task' and deleted_at is null)`,
-    [db.today, db.today, db.today],
+    [db.today, db.today, db.today, db.today],
   );
 }
 

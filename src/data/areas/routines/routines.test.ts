@@ -4,6 +4,7 @@ import { archiveHabit, createHabit, unarchiveHabit } from '@/data/areas/habits/a
 import { habitsOn } from '@/data/areas/habits/queries';
 import { setHabitTotal, tickHabit, untickHabit } from '@/data/areas/habits/ticks';
 import { createTask } from '@/data/areas/tasks/actions';
+import { completeTask } from '@/data/areas/tasks/completion';
 import { openTestApp } from '@/data/testing/test-app';
 
 import { checkStep, createRoutine, editRoutine, uncheckStep } from './actions';
@@ -78,6 +79,17 @@ it('does not check a step whose tick was taken back with another routine’s tic
   await app.act(untickHabit, habit.id);
   await app.act(checkStep, (await evening.run())[0].id);
   expect([await morning.marks(), await evening.marks()]).toEqual([['Teeth'], ['Teeth+']]);
+});
+
+it('still asks for today’s chore when only a missed one was ticked in the list', async () => {
+  const app = await openTestApp();
+  const task = await app.act(createTask, { title: 'Pills', repeat: { unit: 'day', interval: 1 } });
+  const { run, marks } = await routineOf(app, [{ kind: 'task', refId: task.id }]);
+  await app.openOn('2027-01-08');
+  await app.act(completeTask, task.id);
+  expect(await marks()).toEqual(['Pills']);
+  await app.act(checkStep, (await run())[0].id);
+  expect(await marks()).toEqual(['Pills+']);
 });
 
 it('can be finished without its no-spend habit', async () => {

@@ -70,6 +70,11 @@ test('rent due 15 January and finished on 15 February is still due for February'
   }
 });
 
+test('a monthly task due 15 January and finished on 16 February has missed February and goes on to March', async () => {
+  const { finishOn } = await withTask({ dueDay: '2027-01-15', repeat: MONTHLY });
+  expect(await finishOn('2027-02-16')).toBe('2027-03-15');
+});
+
 test('a missed daily task is still due today, unless its reminder or routine was for today', async () => {
   const { app, id, task, finishOn } = await withTask({ repeat: DAILY });
   expect(await finishOn('2027-01-09')).toBe('2027-01-09');

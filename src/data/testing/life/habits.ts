@@ -161,7 +161,10 @@ const remeasure = step(
       await act(updateHabit, habit.id, { unit });
       const { entered, aside } = dayOf(habit, today);
       const held = { ...aside, [String(habit.terms.unit)]: entered };
-      write(habit, today, { entered: held[String(unit)] ?? 0, aside: { ...held, [String(unit)]: 0 } });
+      write(habit, today, {
+        entered: held[String(unit)] ?? 0,
+        aside: { ...held, [String(unit)]: 0 },
+      });
       setTerms(habit, today, { unit });
     }
   },
@@ -311,6 +314,12 @@ export const HABITS_PART: LifePart<Model> = {
       read(routineRun, routineId),
     ]);
     for (const habit of habits) {
+      // The model learns only here of the workouts that other parts have deleted or moved.
+      for (const day of range(habit.start - 31, evidence.today)) {
+        if (dayOf(habit, day).link === 'workout' && !evidence.trained.includes(day)) {
+          write(habit, day, { answer: undefined });
+        }
+      }
       const days = await read(habitCalendar, habit.id, {
         from: fromEpochDay(habit.start),
         to: today,

@@ -1,14 +1,13 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { updateSettings } from '@/data/areas/settings/actions';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { unpackedDatabase } from '@/data/testing/unpacked-database';
 import { restoreExport } from '@/data/transfer/export/restore';
 
 import { budgetMonth } from '../budgets/month';
@@ -37,12 +36,7 @@ const budgetsOn = async (app, day) =>
   (await app.read(budgetMonth, day)).budgets.map(({ limit, carried }) => `${limit}+${carried}`);
 
 const OPENERS = {
-  database() {
-    const folder = mkdtempSync(join(tmpdir(), 'released-'));
-    onTestFinished(() => rmSync(folder, { recursive: true }));
-    writeFileSync(join(folder, 'life.db'), gunzipSync(read('life.db.gz')));
-    return emptyApp(join(folder, 'life.db'));
-  },
+  database: () => emptyApp(unpackedDatabase(import.meta.dirname, 'life.db.gz')),
   async export() {
     const app = await emptyApp();
     await restore(app);

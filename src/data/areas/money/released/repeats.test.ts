@@ -1,11 +1,7 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { openTestApp } from '@/data/testing/test-app';
+import { unpackedDatabase } from '@/data/testing/unpacked-database';
 
 import { editRepeat } from '../repeats/editing';
 import { upcomingRepeats } from '../repeats/views';
@@ -13,10 +9,7 @@ import { upcomingRepeats } from '../repeats/views';
 // Version 1 wrote this file on 6 January. Its user raised the rent, deleted December's and changed
 // February's; moved the gym's day, skipped February, and posted January early and deleted it.
 async function openReleased() {
-  const folder = mkdtempSync(join(tmpdir(), 'released-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const file = join(folder, 'repeats.db');
-  writeFileSync(file, gunzipSync(readFileSync(join(import.meta.dirname, 'repeats.db.gz'))));
+  const file = unpackedDatabase(import.meta.dirname, 'repeats.db.gz');
   return openTestApp({ onboarded: false, plan: 'pro', file });
 }
 

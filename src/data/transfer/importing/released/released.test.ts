@@ -1,13 +1,12 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { answerDoubt, doubtsToCheck } from '@/data/areas/money/matching/doubts';
 import { openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { unpackedDatabase } from '@/data/testing/unpacked-database';
 import { doubtsOf, importRows, ledgerOf } from '@/data/testing/wallet';
 
 import { restoreExport } from '../../export/restore';
@@ -35,12 +34,7 @@ const read = (name) => readFileSync(join(import.meta.dirname, name));
 const emptyApp = (file?) => openTestApp({ onboarded: false, plan: 'pro', file });
 
 const OPENERS = {
-  database() {
-    const folder = mkdtempSync(join(tmpdir(), 'released-'));
-    onTestFinished(() => rmSync(folder, { recursive: true }));
-    writeFileSync(join(folder, 'life.db'), gunzipSync(read('life.db.gz')));
-    return emptyApp(join(folder, 'life.db'));
-  },
+  database: () => emptyApp(unpackedDatabase(import.meta.dirname, 'life.db.gz')),
   async export() {
     const app = await emptyApp();
     await app.act(restoreExport, openZip(read('export.zip')));
