@@ -2,6 +2,8 @@ import { expect, type Locator } from '@playwright/test';
 
 /** Enough for the timers that draw a result. A poll looks some twenty times at most. */
 const FRAME_MS = 25;
+/** A clock can only be paused at a time that is still to come. */
+const TIME_TO_PAUSE_MS = 10_000;
 
 /**
  * Taps one place on the screen, and again once `result` is drawn, whatever is there by then. The
@@ -12,12 +14,14 @@ export async function tapTwice(target: Locator, result: Locator): Promise<void> 
   const { x, y, width, height } = (await target.boundingBox())!;
   const page = target.page();
   const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.pauseAt(now + TIME_TO_PAUSE_MS);
   await tap();
   await expect
     .poll(() => page.clock.runFor(FRAME_MS).then(() => result.count()))
     .toBeGreaterThan(0);
   await tap();
   await page.clock.runFor(FRAME_MS);
+  await page.clock.setSystemTime(now);
   await page.clock.resume();
 }

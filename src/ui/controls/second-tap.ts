@@ -3,22 +3,27 @@ import type { GestureResponderEvent } from 'react-native';
 const DOUBLE_TAP_MS = 1000;
 const FINGER_WIDTH = 24;
 
-let last = { x: NaN, y: NaN, at: 0, isGuarded: false };
+let last = { x: NaN, y: NaN, at: 0, isGuarded: false, isSecond: false };
 
 /** For a press that redraws all that is around it, so that no row can be held under the finger. */
 export function ignoreSecondTap(): void {
   last.isGuarded = true;
 }
 
+/** For a control that appears under the finger: whether the press being handled was not meant for it. */
+export function isSecondTap(): boolean {
+  return last.isSecond;
+}
+
 /** Notes a press, and says whether it only repeats one that asked for that to be ignored. */
 export function isIgnoredTap(event: GestureResponderEvent | undefined): boolean {
   // A keyboard or a screen reader presses at no place, and so is never ignored.
   const { pageX, pageY } = event?.nativeEvent ?? {};
-  const press = { x: pageX || NaN, y: pageY || NaN, at: performance.now(), isGuarded: false };
-  const isRepeat =
-    last.isGuarded &&
+  const press = { x: pageX || NaN, y: pageY || NaN, at: performance.now() };
+  const isSecond =
     press.at - last.at < DOUBLE_TAP_MS &&
     Math.hypot(press.x - last.x, press.y - last.y) < FINGER_WIDTH;
-  last = isRepeat ? last : press;
-  return isRepeat;
+  const isIgnored = isSecond && last.isGuarded;
+  last = isIgnored ? last : { ...press, isGuarded: false, isSecond };
+  return isIgnored;
 }

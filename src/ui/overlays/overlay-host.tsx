@@ -8,6 +8,7 @@ import { IconTile } from '../content/icon';
 import { Column, Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Button } from '../controls/button';
+import { isSecondTap } from '../controls/second-tap';
 import { ListRow } from '../layout/list-row';
 import { spring } from '../theme/motion';
 import { useFontScale } from '../theme/text-size';
@@ -109,8 +110,10 @@ function Snackbar({ message, badge, action }: Snack): ReactNode {
           tone="text"
           style={styles.snackAction}
           onPress={() => {
-            hideSnackbar();
-            action.onPress();
+            if (!isSecondTap()) {
+              hideSnackbar();
+              action.onPress();
+            }
           }}
         />
       )}

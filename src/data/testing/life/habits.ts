@@ -104,14 +104,30 @@ function step<Drawn>(
 const isBarred = (habit: ModelHabit, day: number, evidence: Evidence): boolean =>
   dayOf(habit, day).link === 'noSpend' && !linkHolds(habit, day, evidence);
 
-const setTotal = step(
-  'set the total of',
-  fc.tuple(fc.nat(8), fc.nat(3)),
-  async ({ act }, habit, [back, total], evidence) => {
-    const day = Math.max(habit.start, evidence.today - back);
-    if (total === 0 || !isBarred(habit, day, evidence)) {
-      await act(setHabitTotal, habit.id, fromEpochDay(day), total);
-      enter(habit, day, total, evidence);
+async function setTotalOn(
+  { act }: Hands,
+  habit: ModelHabit,
+  [back, total]: [back: number, total: number],
+  evidence: Evidence,
+): Promise<void> {
+  const day = Math.max(habit.start, evidence.today - back);
+  if (total === 0 || !isBarred(habit, day, evidence)) {
+    await act(setHabitTotal, habit.id, fromEpochDay(day), total);
+    enter(habit, day, total, evidence);
+  }
+}
+
+const setTotal = step('set the total of', fc.tuple(fc.nat(8), fc.nat(3)), setTotalOn);
+
+/** Gives a change of terms a past to spoil: every day, or every few, up to today. */
+const keepUp = step(
+  'keep up',
+  fc.integer({ min: 1, max: 3 }),
+  async (hands, habit, gap, evidence) => {
+    for (const back of range(0, Math.min(9, evidence.today - habit.start)).filter(
+      (one) => one % gap === 0,
+    )) {
+      await setTotalOn(hands, habit, [back, habit.terms.link ? 1 : 2], evidence);
     }
   },
 );
@@ -293,9 +309,10 @@ export const HABITS_PART: LifePart<Model> = {
   steps: fc.oneof(
     { weight: 4, arbitrary: tick },
     { weight: 4, arbitrary: setTotal },
+    { weight: 4, arbitrary: keepUp },
     { weight: 2, arbitrary: reschedule },
-    { weight: 2, arbitrary: startWeeksOn },
-    remeasure,
+    { weight: 3, arbitrary: startWeeksOn },
+    { weight: 3, arbitrary: remeasure },
     relink,
     pause,
     resume,

@@ -137,7 +137,7 @@ const STEPS = [
   taskStep('save untouched', Boolean, async ({ id }, { act }, _, { scope }) => {
     await act(saveTask, { id, fields: {}, newSubtasks: [], scope });
   }),
-  taskStep('reword', Boolean, async (task, { act }, model, { field, scope }) => {
+  taskStep('reword', Boolean, async (task, { act }, model, { field, scope, isDated: unticks }) => {
     const value = field === 'priority' ? (task.priority % 4) + 1 : `Words ${model.named++}`;
     const fields: Partial<Words> = { [field]: value };
     await act(saveTask, { id: task.id, fields, newSubtasks: [], scope });
@@ -146,6 +146,10 @@ const STEPS = [
     Object.assign(series || (task.of?.edits ?? {}), fields);
     if (series) {
       delete task.of?.edits[field];
+    }
+    if (task.completedOn && unticks) {
+      await act(setOccurrenceDone, keyOf(task), false);
+      untick(model, task);
     }
   }),
   taskStep(

@@ -191,6 +191,22 @@ const start = step(
   },
 );
 
+const typeSet = step(
+  'type a set',
+  fc.constantFrom(...EXERCISES),
+  async ({ act, today }, model, name) => {
+    const live = model.sessions.find(({ id }) => id === model.liveId);
+    // Its one tick gives it a minute. A second typed set is left to the area's own tests.
+    if (live?.day === today && live.minutes === 0) {
+      const set = { weight: 55, reps: 7 };
+      await act(logWorkout, { exercises: [{ name, sets: [{ ...set, weightUnit: 'kg' }] }] });
+      const planned = live.lifts.findIndex((one) => one.name === name);
+      live.lifts[planned < 0 ? live.lifts.length : planned] = { name, ...set };
+      live.minutes = 1;
+    }
+  },
+);
+
 const end = step(
   'finish or discard',
   fc.boolean(),
@@ -224,6 +240,8 @@ export const WORKOUTS_PART: LifePart<Model> = {
     keep,
     start,
     start,
+    typeSet,
+    typeSet,
     end,
     end,
     switchUnit,
