@@ -1,6 +1,7 @@
 import type { Area } from '@/data/engine/store/area';
 
 import { computedHabits } from './figures';
+import { dropUnlinkedTicks } from './links';
 import { habitTables } from './tables';
 import { HABIT_TOTALS } from './totals';
 import { keepHabitsInStep, recomputeHabits, startHabitsDay } from './upkeep';
@@ -10,7 +11,10 @@ export const HABITS: Area = {
   derived: [HABIT_TOTALS],
   followUp: keepHabitsInStep,
   startDay: startHabitsDay,
-  afterMerge: (change) => recomputeHabits(change, { earn: true }),
+  async afterMerge(change) {
+    await dropUnlinkedTicks(change);
+    await recomputeHabits(change, { earn: true });
+  },
   afterRestore: (change) => recomputeHabits(change, { earn: false }),
   async exportFields(db) {
     const habits = await computedHabits(db);

@@ -4,6 +4,8 @@ import { deleteCategory } from '@/data/areas/money/categories';
 import { seedAccountId } from '@/data/areas/settings/actions';
 import { deleteWorkout } from '@/data/areas/workouts/actions';
 import { logWorkout } from '@/data/areas/workouts/named';
+import { xpLevel } from '@/data/areas/xp/totals';
+import { MemoryVault } from '@/data/testing/memory-vault';
 import { exportBytes, openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
 import { restoreExport } from '@/data/transfer/export/restore';
@@ -162,6 +164,20 @@ it('follows late expenses past a deleted category and a time in the archive', as
   await spend('2027-01-05', { categoryId: FOOD });
   await app.act(unarchiveHabit, id);
   expect(await ticked()).toEqual([]);
+});
+
+it('takes back a tick and its XP when another device had ended the link', async () => {
+  const { app, id, ticked } = await start({ link: 'noSpend' });
+  const other = await openTestApp({ today: '2027-01-04', onboarded: false });
+  const vault = new MemoryVault();
+  await vault.sync(app);
+  await vault.sync(other);
+  await other.act(updateHabit, id, { link: null });
+  await vault.sync(other);
+  await app.openOn('2027-01-05');
+  expect(await ticked()).toEqual(['04x1']);
+  await vault.sync(app);
+  expect([await ticked(), (await app.read(xpLevel)).earned]).toEqual([[], 0]);
 });
 
 it('asks about days on which the app was not opened', async () => {

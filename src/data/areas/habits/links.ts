@@ -1,9 +1,18 @@
-import { requireEditable } from '@/data/areas/plans/limits';
+import { readOnlyIds, requireEditable } from '@/data/areas/plans/limits';
 import { workoutDays } from '@/data/areas/workouts/totals';
 import type { Row } from '@/data/engine/schema/rows';
+import { UNSYNCED } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
-import { addDays, type Day, type DayRange, daysOf, toEpochDay } from '@/domain/calendar/days';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  daysOf,
+  FIRST_DAY,
+  LAST_DAY,
+  toEpochDay,
+} from '@/domain/calendar/days';
 import { totalOn } from '@/domain/habits/history';
 import { isScheduled } from '@/domain/habits/periods';
 import type { HabitLink } from '@/domain/habits/schedule';
@@ -106,6 +115,26 @@ export async function relinkHabits(
   for (const term of await linkTerms(change, days, only)) {
     if (term.link === (link ?? term.link)) {
       await relink(change, term, earn);
+    }
+  }
+}
+
+/** Takes back what a link ticked here after another device had ended it. */
+export async function dropUnlinkedTicks(change: Change): Promise<void> {
+  const ticks = await change.rows('habit_ticks', {
+    where: `${UNSYNCED} and source = 'link'
+      and created_at > (select updated_at from habits where id = habit_id and not archived)`,
+  });
+  const readOnly = await readOnlyIds(change, 'habits');
+  const terms = await linkTerms(change, { from: FIRST_DAY, to: LAST_DAY });
+  for (const tick of ticks.filter(({ habitId }) => !readOnly.includes(habitId))) {
+    const { habitId, day } = tick;
+    const isJudged = terms.some(
+      ({ habit, from, to }) => habit.id === habitId && from <= day && day <= to,
+    );
+    // After flying west, a tick may lie ahead of today, where no link has looked yet.
+    if (!isJudged && day <= change.today) {
+      change.discard('habit_ticks', tick);
     }
   }
 }
