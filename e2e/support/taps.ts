@@ -2,6 +2,8 @@ import { expect, type Locator } from '@playwright/test';
 
 /** Enough for the timers that draw a result. A poll looks some twenty times at most. */
 const FRAME_MS = 25;
+/** What the test presses next is no third tap. */
+const UNTIL_NEXT_TAP_MS = 1000;
 /** A clock can only be paused at a time that is still to come. */
 const TIME_TO_PAUSE_MS = 10_000;
 
@@ -22,6 +24,7 @@ export async function tapTwice(target: Locator, result: Locator): Promise<void> 
     .toBeGreaterThan(0);
   await tap();
   await page.clock.runFor(FRAME_MS);
+  await page.clock.runFor(UNTIL_NEXT_TAP_MS);
   await page.clock.setSystemTime(now);
   await page.clock.resume();
 }
