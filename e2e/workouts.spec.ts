@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { logWorkout } from '@/data/areas/workouts/named';
 
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, field } from './support/locators';
+import { button, field, topSheet } from './support/locators';
 
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).last();
@@ -60,7 +60,12 @@ test('a live workout is prefilled, survives a restart, sets a best and becomes a
   await expect(shown(page, '91.8 kg')).toBeVisible();
   await expectAccessible(page);
   await page.goto('/workouts');
-  await expect(button(page, 'Start Leg day')).toBeVisible();
+  await button(page, 'Start Leg day').click();
+  await page.getByRole('checkbox').first().click();
+  await button(page, 'Finish').click();
+  await expect(topSheet(page)).toContainText('No set is filled in');
+  await expect(button(page, 'Tick all and finish')).toBeHidden();
+  await button(topSheet(page), 'Discard workout').click();
   await button(page, 'Start Chest').click();
   await button(page, 'Add set: Bench press').click();
   await button(page, 'Finish').click();

@@ -66,11 +66,7 @@ function isWorthShowing(history: History, { period, isTicked, isMet, isMissed }:
 }
 
 /** A limit's periods count where they end. */
-function limitScore(
-  history: History,
-  { from, to }: Days,
-  today: EpochDay,
-): Score | null {
+function limitScore(history: History, { from, to }: Days, today: EpochDay): Score | null {
   const verdicts = periodsWithin(history, from, Math.min(to, today))
     .filter((period) => period.to <= to)
     .map((period) => verdictOf(history, period, today));

@@ -126,19 +126,22 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
 
   function askToFinish(): void {
     const sets = entries.flatMap((entry) => entry.sets);
-    const open = sets.filter(({ done }) => !done).length;
-    const untouched = !sets.some((set) => set.done && isPerformed(set));
-    const blank = sets.filter((set) => !isPerformed(set)).length;
+    const filled = sets.filter(isPerformed);
+    const blank = sets.length - filled.length;
+    const open = filled.filter(({ done }) => !done).length;
+    const untouched = open === filled.length;
     if (editor.hasUnreadable) {
       showToast(t('workouts.fixNumbers'), 'error');
     } else if (open === 0 && blank === 0 && !untouched) {
       void end('drop');
     } else {
       const blanks = t('workouts.live.blank', { count: blank });
-      const lacking = open === sets.length ? t('workouts.live.noneTicked') : blanks;
+      const unticked = untouched
+        ? t('workouts.live.noneTicked')
+        : t('workouts.live.unticked', { count: open });
+      const lacking = untouched ? t('workouts.live.noneFilled') : blanks;
       showMenu({
-        title:
-          open > 0 && open < sets.length ? t('workouts.live.unticked', { count: open }) : lacking,
+        title: open > 0 ? unticked : lacking,
         items: [
           {
             label: t(untouched ? 'workouts.live.timeOnly' : 'workouts.live.dropUnticked'),

@@ -54,6 +54,7 @@ export const workouts = {
     blank_one: '{{count}} set isn’t filled in and won’t count',
     blank_other: '{{count}} sets aren’t filled in and won’t count',
     joins: 'joins the workout in progress',
+    noneFilled: 'No set is filled in',
     noneTicked: 'No set is ticked',
     timeOnly: 'Finish with the time only',
     dropUnticked: 'Finish with ticked sets only',

@@ -57,6 +57,7 @@ export const workouts: typeof english = {
     blank_one: '{{count}} serie está incompleta y no contará',
     blank_other: '{{count}} series están incompletas y no contarán',
     joins: 'se suma al entrenamiento en curso',
+    noneFilled: 'No hay series completas',
     noneTicked: 'No hay series marcadas',
     timeOnly: 'Guardar solo la duración',
     dropUnticked: 'Terminar solo con las marcadas',
