@@ -67,6 +67,33 @@ export function totalOf(habit: ModelHabit, day: number, evidence: Evidence): num
   return entered || Number(linkHolds(habit, day, evidence) && (answer ?? isKnown));
 }
 
+export function write(habit: ModelHabit, day: number, values: Partial<ModelDay>): void {
+  habit.days[day] = { ...dayOf(habit, day), ...values };
+}
+
+export function setTerms(habit: ModelHabit, today: number, terms: Partial<Terms>): void {
+  write(habit, today, terms);
+  habit.terms = { ...habit.terms, ...terms };
+}
+
+/** Makes a day hold `total`, as far as its link lets it. */
+export function enter(habit: ModelHabit, day: number, total: number, evidence: Evidence): void {
+  const { link } = dayOf(habit, day);
+  const [held, holds] = [totalOf(habit, day, evidence), linkHolds(habit, day, evidence)];
+  if (total > 0 && held === 0 && link) {
+    write(habit, day, holds ? { answer: true } : { entered: 1 });
+  } else if (total > 0 && total !== held) {
+    write(habit, day, { entered: total });
+  } else if (total === 0 && held > 0) {
+    write(habit, day, { entered: 0 });
+    if (link === 'noSpend' && day === evidence.today) {
+      write(habit, day, { answer: undefined });
+    } else if (totalOf(habit, day, evidence) > 0) {
+      write(habit, day, { answer: false });
+    }
+  }
+}
+
 function begins(habit: ModelHabit, frequency: ModelFrequency, day: number): boolean {
   const date = new Date(day * DAY_MS);
   if (frequency !== 'weekly') {

@@ -15,19 +15,21 @@ import { addDays, fromEpochDay } from '@/domain/calendar/days';
 
 import {
   dayOf,
+  enter,
   type Evidence,
   firstDayOf,
   isPaused,
   linkHolds,
-  type ModelDay,
   type ModelHabit,
   type ModelLink,
   numberOf,
   range,
+  setTerms,
   standing,
   streakOf,
   type Terms,
   totalOf,
+  write,
 } from './habit-model';
 import type { Hands, LifePart, LifeStep } from './life';
 
@@ -52,33 +54,6 @@ async function evidenceOf(db: Reader): Promise<Evidence> {
     spent: await days("transactions where type = 'expense' and"),
     opened: await days('missions where'),
   };
-}
-
-function write(habit: ModelHabit, day: number, values: Partial<ModelDay>): void {
-  habit.days[day] = { ...dayOf(habit, day), ...values };
-}
-
-function setTerms(habit: ModelHabit, today: number, terms: Partial<Terms>): void {
-  write(habit, today, terms);
-  habit.terms = { ...habit.terms, ...terms };
-}
-
-/** Makes a day hold `total`, as far as its link lets it. */
-function enter(habit: ModelHabit, day: number, total: number, evidence: Evidence): void {
-  const { link } = dayOf(habit, day);
-  const [held, holds] = [totalOf(habit, day, evidence), linkHolds(habit, day, evidence)];
-  if (total > 0 && held === 0 && link) {
-    write(habit, day, holds ? { answer: true } : { entered: 1 });
-  } else if (total > 0 && total !== held) {
-    write(habit, day, { entered: total });
-  } else if (total === 0 && held > 0) {
-    write(habit, day, { entered: 0 });
-    if (link === 'noSpend' && day === evidence.today) {
-      write(habit, day, { answer: undefined });
-    } else if (totalOf(habit, day, evidence) > 0) {
-      write(habit, day, { answer: false });
-    }
-  }
 }
 
 type Run<Drawn> = (
