@@ -101,7 +101,7 @@ test('a database from a newer version is explained and never wiped', async ({ ap
   await page.getByRole('button', { name: 'Retry' }).click();
   await page.reload();
   await page.getByRole('button', { name: 'Technical details' }).click();
-  await expect(page.getByText(/schema 999/)).toBeVisible();
+  await expect(page.getByText(/^Schema 999 is newer/)).toBeVisible();
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save a copy of the data' }).click();

@@ -36,11 +36,7 @@ async function walk(page: Page, stops: Step[][], inspect: Inspect): Promise<stri
       }
       const { pathname } = new URL(page.url());
       seen.push(pathname);
-      // A fade can look like a fault, so one is looked at again.
-      await expect
-        .configure({ soft: true })
-        .poll(() => inspect(page), { message: `${step} at ${pathname}`, timeout: 15_000 })
-        .toEqual([]);
+      expect.soft(await inspect(page), `${step} at ${pathname}`).toEqual([]);
       if (process.env.TOUR_PICTURES) {
         const name = `${String(seen.length).padStart(3, '0')}${step.replace(/\W+/g, '-')}`;
         await page.screenshot({ path: test.info().outputPath(`${name.slice(0, 40)}.png`) });
@@ -102,6 +98,8 @@ function routesMissingFrom(seen: string[]): string[] {
 
 test.describe.configure({ timeout: 400_000 });
 test.beforeEach(async ({ page }) => {
+  // A fade can look like a fault.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await watchWork(page);
   await fakeMicrophone(page, { onDevice: false });
 });
@@ -129,7 +127,7 @@ test.describe('on a small Spanish phone', () => {
 
   async function expectFine(page: Page, text: string): Promise<void> {
     await expect(page.getByText(text).first()).toBeVisible();
-    await expect.poll(() => fitsInSpanishAndPassesAxe(page)).toEqual([]);
+    expect(await fitsInSpanishAndPassesAxe(page)).toEqual([]);
   }
 
   test('acceptance 12: so are a broken screen and a second tab', async ({ app, page, context }) => {

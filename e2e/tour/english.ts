@@ -20,7 +20,7 @@ function vocabulary(tree: object): string[] {
 const DATES = `monday tuesday wednesday thursday friday saturday sunday mon tue wed thu fri sat sun
   january february march april june july august september october november december jan apr aug dec`;
 /** Spanish too, in records or dates, though the interface has them only in English. */
-const SHARED = ['press', 'may', 'real'];
+const SHARED = ['press', 'may', 'ago', 'real'];
 
 const SPANISH = new Set([...vocabulary(es), ...SHARED]);
 const ENGLISH = new Set(

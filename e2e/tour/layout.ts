@@ -66,10 +66,9 @@ function measure(): Look {
     words.push(text);
     const forScreenReaders =
       !owner.checkVisibility({ opacityProperty: true }) || owner.offsetWidth <= 1;
-    const isToastOnItsWay = owner.closest('[data-sonner-toast]')?.getAnimations().length;
     // A one-line list, such as a workout's exercises, ends in an ellipsis by design.
     const isSummary = getComputedStyle(owner).whiteSpace === 'nowrap' && text.includes(', ');
-    if (forScreenReaders || isToastOnItsWay || isSummary) {
+    if (forScreenReaders || isSummary) {
       continue;
     }
     const layer = layerOf(owner);

@@ -125,7 +125,7 @@ export const FULL: Step[][] = [
   ['/live-workout', '>Press de banca, serie 2', ...peek('Terminar'), '/'],
   ['/import', `@${STATEMENT}`, '?¿Qué fecha es'],
   ['/catch-up', '¿Cuánto hay ahora=1', '?Contar la diferencia', '>Cerrar', '<Descartar'],
-  ['/recently-deleted', '/copies', '>Copia diaria'],
+  ['/recently-deleted', '/copies', '?Copia diaria', '>24 sept'],
   ['/backup-restore', '/restore', '@nada', '?No se cambió nada', '/delete-all', '>Eliminar todo'],
   ['/settings', '>Copia y sincronización', '>Activar la copia', '>Ya la guardé'],
 ];

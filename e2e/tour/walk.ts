@@ -3,6 +3,8 @@ import { type ElementHandle, expect, type Page } from '@playwright/test';
 import { settle } from './settle';
 import type { Step } from './stops';
 
+const MOST_SHEETS = 5;
+
 /** The control in front with that name, or else the first whose name starts so. */
 async function control(page: Page, name: string, kinds: string): Promise<ElementHandle> {
   const found = await page.waitForFunction(
@@ -58,15 +60,10 @@ export async function take(page: Page, step: Step): Promise<boolean> {
 /** Closes every sheet, and discards what was typed. */
 export async function leave(page: Page): Promise<void> {
   const discard = page.locator('[role=dialog] button', { hasText: /^Descartar$/ });
-  await expect(async () => {
-    if (await discard.isVisible()) {
-      await discard.click();
-    } else if (await page.locator('[role=dialog]').count()) {
-      await page.keyboard.press('Escape');
-    } else {
-      return;
-    }
+  const sheets = page.locator('[role=dialog]');
+  for (let closed = 0; closed < MOST_SHEETS && (await sheets.count()) > 0; closed += 1) {
+    await ((await discard.isVisible()) ? discard.click() : page.keyboard.press('Escape'));
     await settle(page);
-    expect(await page.locator('[role=dialog]').count()).toBe(0);
-  }).toPass({ intervals: [0], timeout: 15_000 });
+  }
+  expect(await sheets.count(), 'sheets that would not close').toBe(0);
 }
