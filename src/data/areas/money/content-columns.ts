@@ -30,14 +30,16 @@ const PAYMENT = {
 };
 
 /** Each of these is valid whatever the others hold. */
-const DETAILS = {
+export const DETAIL_COLUMNS = {
   note,
 };
 
-/** What a person says about a payment, apart from its day. Every amount is positive. */
-export type Content = ValuesOf<typeof PAYMENT & typeof DETAILS>;
+export type Details = ValuesOf<typeof DETAIL_COLUMNS>;
 
-export const CONTENT_COLUMNS = { ...together(PAYMENT), ...DETAILS };
+/** What a person says about a payment, apart from its day. Every amount is positive. */
+export type Content = ValuesOf<typeof PAYMENT> & Details;
+
+export const CONTENT_COLUMNS = { ...together(PAYMENT), ...DETAIL_COLUMNS };
 export const PAYMENT_KEYS = Object.keys(PAYMENT) as (keyof typeof PAYMENT)[];
 export const CONTENT_KEYS = Object.keys(CONTENT_COLUMNS) as (keyof Content)[];
 
@@ -50,5 +52,10 @@ export function contentColumnsWith<Own extends Columns>(
 ): Omit<typeof CONTENT_COLUMNS, keyof Own> & Own {
   const payment = { ...PAYMENT, ...own };
   const { type, categoryId, splits, ...moved } = payment;
-  return { ...payment, ...together(moved), ...together({ type, categoryId, splits }), ...DETAILS };
+  return {
+    ...payment,
+    ...together(moved),
+    ...together({ type, categoryId, splits }),
+    ...DETAIL_COLUMNS,
+  };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { amountIn, anyId, currency, day, instant, note } from '@/data/engine/schema/columns';
+import { amountIn, anyId, currency, day, instant } from '@/data/engine/schema/columns';
 import {
   flag,
   json,
@@ -14,6 +14,8 @@ import {
 import { WITNESSES } from '@/domain/money/matching/payment';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { amountRule, idRule, signedAmountRule } from '@/domain/validation';
+
+import { DETAIL_COLUMNS } from './content-columns';
 
 const MAX_SIGHTINGS = 50;
 
@@ -34,7 +36,7 @@ const SIGHTING = {
   categoryId: optional(anyId),
   splits: optional(json(v.array(v.object({ categoryId: idRule, amount: amountRule })))),
   day,
-  note,
+  ...DETAIL_COLUMNS,
   source: oneOf(['manual', 'voice', 'import', 'repeat']),
   repeatId: optional(anyId),
   followsRepeat: flag(),

@@ -66,8 +66,10 @@ function dayAmong(ordered: Sighting[], lead: Sighting): Day {
   return known.reduce((day, told) => earlierOf(day, told.day), known[0]?.day ?? lead.day);
 }
 
-/** The one transaction that these sightings make, in whatever order they came. */
-export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Figures {
+type Blend = Omit<Figures, 'note'>;
+
+/** The money and day of the one transaction that these sightings make, in whatever order they came. */
+export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Blend {
   const ordered = inOrder(sightings);
   const lead = ordered[0] as Sighting;
   const [leaving, arriving] = [true, false].map((isOut) => legAmong(ordered, isOut, currencyOf));
@@ -101,7 +103,6 @@ export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Figures {
     categoryId: filed?.categoryId ?? null,
     splits: filed?.splits ? rescaled(filed.splits, amount) : null,
     day: dayAmong(ordered, lead),
-    note: ordered.find(({ note }) => note)?.note ?? null,
   };
 }
 
@@ -119,13 +120,13 @@ const MONEY_FIELDS = [
 ] as const;
 
 /** What the user has changed since the sightings made the payment. Money's fields go together. */
-export function editsOf(payment: Figures, blended: Figures): Partial<Figures> {
-  const differs = (field: keyof Figures): boolean =>
+export function editsOf(payment: Blend, blended: Blend): Partial<Blend> {
+  const differs = (field: keyof Blend): boolean =>
     JSON.stringify(payment[field]) !== JSON.stringify(blended[field]);
   const isMoneyEdited = MONEY_FIELDS.some((field) => field !== 'categoryId' && differs(field));
   const fields = [
     ...(isMoneyEdited ? MONEY_FIELDS : []),
-    ...(['categoryId', 'day', 'note'] as const).filter(differs),
+    ...(['categoryId', 'day'] as const).filter(differs),
   ];
   return Object.fromEntries(fields.map((field) => [field, payment[field]]));
 }

@@ -61,6 +61,28 @@ function newValues(books: Books, input: NewTransaction): NewValues<'transactions
   );
 }
 
+interface Making {
+  /** The deleted row that has its id. Nothing of it is kept. */
+  replaces?: Transaction;
+  /** In sync, it beats the copy that another device made by itself under the same id. */
+  isUsersWord?: boolean;
+}
+
+/** Every transaction's row is made here: a new entry's, and each that matching joins or parts. */
+export async function makeTransaction(
+  change: Change,
+  id: string,
+  values: NewValues<'transactions'>,
+  { replaces, isUsersWord }: Making,
+): Promise<Transaction> {
+  if (replaces) {
+    change.patch('transactions', replaces, { deletedAt: UNDONE });
+  }
+  return replaces || isUsersWord
+    ? change.put('transactions', id, values)
+    : change.insert('transactions', values, id);
+}
+
 /**
  * Adds any number of transactions and returns the new rows. One whose fixed id exists already,
  * deleted or not, is skipped. Only those entered by hand or by voice earn XP.
@@ -84,15 +106,9 @@ export async function addTransactions(
       continue;
     }
     const values = newValues(books, input);
-    if (old) {
-      change.patch('transactions', old, { deletedAt: UNDONE });
-    }
     const isByHand = values.source === 'manual' || values.source === 'voice';
-    // Only `put` tells sync that this copy is the user's word, against another device's own posting.
-    const row =
-      old || (isByHand && input.id)
-        ? await change.put('transactions', id, values)
-        : change.insert('transactions', values, id);
+    const isUsersWord = isByHand && input.id !== undefined;
+    const row = await makeTransaction(change, id, values, { replaces: old, isUsersWord });
     stored.set(id, row);
     added.push(row);
     if (isByHand) {

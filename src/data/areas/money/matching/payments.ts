@@ -9,13 +9,13 @@ import { repeatIdOf } from '@/domain/money/repeats/occurrences';
 import type { SqlValue } from '@/platform/database/sql-connection';
 
 import { type Told, TOLD_KEYS } from '../sighting-columns';
+import { detailsAmong } from './details';
 
 /** A transaction, a row of a file or a waiting bill, as the matcher takes it. */
 export type Paid = Payment<Told> & Omit<Told, 'witness'>;
 
 type Telling = NewValues<'transactions'> & Pick<Row<'transactions'>, 'id' | 'createdAt'>;
 
-const LISTS = ['splits', 'typedAmounts', 'sightings'] as const;
 const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
 
 function witnessOf({ id, source, repeatId }: Telling): Witness {
@@ -45,12 +45,12 @@ export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
     categoryId: row.categoryId ?? null,
     splits: row.splits ?? null,
     day: row.day,
-    note: row.note ?? null,
     source: row.source,
     repeatId: row.repeatId ?? null,
     followsRepeat: Boolean(row.followsRepeat),
     refundOfId: row.refundOfId ?? null,
     importId: row.importId ?? null,
+    ...detailsAmong(row),
   };
   return { sightings: row.sightings ?? [told], ...told };
 }
@@ -61,8 +61,11 @@ export async function paymentsWhere(db: Reader, where: string, args: SqlValue[])
     `select * from transactions where deleted_at is null and type != 'adjustment' and ${where}`,
     args,
   );
+  const lists = db.schema
+    .columnsOf('transactions')
+    .filter(({ key, storage }) => storage === 'json' && STORED_KEYS.includes(key));
   return rows.map((row) => {
-    for (const key of LISTS) {
+    for (const { key } of lists) {
       row[key] = row[key] ? JSON.parse(String(row[key])) : null;
     }
     return paymentOf(row as Telling);

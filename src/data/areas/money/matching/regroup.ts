@@ -2,20 +2,31 @@ import { IN_LIST } from '@/data/engine/database/lists';
 import type { NewValues, Patch, Row } from '@/data/engine/schema/rows';
 import { UNDONE, wasUndone } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
+import { changedFields } from '@/domain/changed-fields';
 import { blend, editsOf, inOrder, keeperOf } from '@/domain/money/matching/blend';
 import { bankRowOf, type CurrencyOf, type Figures } from '@/domain/money/matching/payment';
 
+import type { Details } from '../content-columns';
+import { makeTransaction } from '../ledger/transactions';
 import type { Told } from '../sighting-columns';
+import { detailsAmong } from './details';
 import type { Paid } from './payments';
 
 /** The sightings that are to be one payment, and the user's edits that stand above them all. */
 export interface Group {
   sightings: Told[];
-  edits?: Partial<Figures>;
+  edits?: Partial<Figures & Details>;
 }
 
-export function editsTo(payment: Paid, currencyOf: CurrencyOf): Partial<Figures> {
-  return payment.sightings.length > 1 ? editsOf(payment, blend(payment.sightings, currencyOf)) : {};
+export function editsTo(payment: Paid, currencyOf: CurrencyOf): Partial<Figures & Details> {
+  const { sightings } = payment;
+  if (sightings.length === 1) {
+    return {};
+  }
+  return {
+    ...editsOf(payment, blend(sightings, currencyOf)),
+    ...changedFields(detailsAmong(...inOrder(sightings)), detailsAmong(payment)),
+  };
 }
 
 /** A payment's sightings, with what the user has changed since written into the leading one. */
@@ -23,7 +34,7 @@ export function sightingsOf(payment: Paid, currencyOf: CurrencyOf): Told[] {
   const [lead, ...others] = inOrder(payment.sightings) as [Told, ...Told[]];
   const edits = editsTo(payment, currencyOf);
   const own =
-    lead.witness === 'bank' && payment.type === 'transfer' ? { note: payment.note } : edits;
+    lead.witness === 'bank' && payment.type === 'transfer' ? detailsAmong(payment) : edits;
   const isEdited = Object.keys(edits).length > 0;
   const edited = isEdited ? { ...lead, ...own, followsRepeat: false } : lead;
   // It may have been made the first of a repeat since.
@@ -55,7 +66,7 @@ function valuesOf({ sightings, edits }: Group, currencyOf: CurrencyOf): NewValue
   if (ordered.length === 1) {
     return alone;
   }
-  const figures = { ...blend(ordered, currencyOf), ...edits };
+  const figures = { ...blend(ordered, currencyOf), ...detailsAmong(...ordered), ...edits };
   // Where the user entered nothing, it is the bank's row, and stands among that day's as one.
   const bank = lead.source === 'repeat' ? ordered.find(({ witness }) => witness === 'bank') : lead;
   // A stated balance that held the payment still does, whoever tells of it afterwards.
@@ -79,13 +90,10 @@ async function write(
   row: Row<'transactions'> | undefined,
   values: NewValues<'transactions'>,
 ): Promise<void> {
-  if (!row) {
-    change.insert('transactions', values, id);
-  } else if (row.deletedAt === null) {
+  if (row?.deletedAt === null) {
     change.patch('transactions', row, values as Patch<'transactions'>);
   } else {
-    change.patch('transactions', row, { deletedAt: UNDONE });
-    await change.put('transactions', id, values);
+    await makeTransaction(change, id, values, { replaces: row });
   }
 }
 
