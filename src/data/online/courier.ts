@@ -1,3 +1,6 @@
+import { deviceXp } from '@/data/areas/xp/totals';
+import { isStale, type Reads } from '@/data/engine/store/staleness';
+
 import { refreshProfile } from './account/session';
 import { createRunner } from './api/runner';
 import type { Server } from './api/server';
@@ -22,9 +25,15 @@ export interface Courier {
  */
 export function startCourier(server: Server): Courier {
   let publishedStreak = '';
+  let reads: Reads = { sources: new Set() };
 
   async function deliver(): Promise<void> {
-    const streak = await server.store.read(currentStreak);
+    const streak = await server.store.read(async (db) => {
+      reads = db;
+      // The total stands for the queue, which a delivery itself writes.
+      await deviceXp(db);
+      return currentStreak(db);
+    });
     if (JSON.stringify(streak) !== publishedStreak) {
       await server.call('put /me/streak', { json: streak });
       publishedStreak = JSON.stringify(streak);
@@ -45,8 +54,8 @@ export function startCourier(server: Server): Courier {
   // They back off apart, so that a refused upload cannot cost anyone their plan.
   const deliveries = createRunner(deliver, CHECK_EVERY_MS);
   const collections = createRunner(collect, CHECK_EVERY_MS);
-  const unsubscribe = server.store.subscribe(({ writes, contextChanged }) => {
-    if (contextChanged || [...writes.keys()].some((name) => /^(xp_events|habit)/.test(name))) {
+  const unsubscribe = server.store.subscribe((event) => {
+    if (isStale(reads, event)) {
       deliveries.request(AFTER_SAVE_MS);
     }
   });

@@ -1,4 +1,5 @@
 import type { Change } from '@/data/engine/store/change';
+import { changedFields } from '@/domain/changed-fields';
 
 import type { Wire } from '../api/contract';
 import { failedWith } from '../api/failure';
@@ -33,7 +34,10 @@ async function becomeSignedIn(change: Change, profile: Wire<'Profile'>): Promise
 export async function keepProfile(change: Change, profile: Wire<'Profile'>): Promise<void> {
   const account = await signedInAccount(change);
   if (account?.userId === profile.userId) {
-    await change.setLocal(ACCOUNT, { ...account, ...namesIn(profile) });
+    const renamed = changedFields(account, { ...account, ...namesIn(profile) });
+    if (Object.keys(renamed).length > 0) {
+      await change.setLocal(ACCOUNT, { ...account, ...renamed });
+    }
     await keepPlan(change, profile.plan);
   }
 }
