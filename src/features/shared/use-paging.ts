@@ -9,12 +9,14 @@ export interface Paging {
   restart: () => void;
 }
 
+const USUAL_PAGE = 40;
+
 /** The limit doubles, so that scrolling to the end of a long list reads each row about twice. */
-export function usePaging(firstPage = 40): Paging {
+export function usePaging(firstPage = USUAL_PAGE): Paging {
   const [limit, setLimit] = useState(firstPage);
   return {
     limit,
-    showMore: (shown = limit) => setLimit(shown >= limit ? limit * 2 : limit),
+    showMore: (shown = limit) => setLimit(shown >= limit ? Math.max(limit * 2, USUAL_PAGE) : limit),
     restart: () => setLimit(firstPage),
   };
 }

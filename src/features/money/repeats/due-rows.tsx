@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Tick from 'lucide-react-native/icons/check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { Coming } from '@/data/areas/money/ahead/events';
 import { setBillPaid } from '@/data/areas/money/bills';
@@ -20,9 +20,8 @@ import type { Tone } from '@/ui/theme/tokens';
 
 import { billHref } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
+import { usePaging } from '../../shared/use-paging';
 import { useSteadyRows } from '../../shared/use-steady-rows';
-
-const MORE_AT_ONCE = 50;
 
 type Names = Pick<Upcoming, 'accounts' | 'categories'>;
 
@@ -75,11 +74,11 @@ interface DueRowsProps {
 }
 
 /** Payments to come, each opening its own form. One that is due and waits has a tick. */
-export function DueRows({ title, shown, names, atFirst = MORE_AT_ONCE }: DueRowsProps): ReactNode {
+export function DueRows({ title, shown, names, atFirst }: DueRowsProps): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const { today } = useAppContext();
-  const [limit, setLimit] = useState(atFirst);
+  const { limit, showMore } = usePaging(atFirst);
   const confirm = useAction(setBillPaid, { message: t('budgets.repeats.posted'), undo: true });
   const { rows, hold, hasLeft } = useSteadyRows(shown, ({ id }) => id);
 
@@ -137,7 +136,7 @@ export function DueRows({ title, shown, names, atFirst = MORE_AT_ONCE }: DueRows
               title={t('ahead.more', { count: rows.length - limit })}
               titleTone="muted"
               chevron
-              onPress={() => setLimit(limit + MORE_AT_ONCE)}
+              onPress={() => showMore()}
             />
           )}
         </Card>

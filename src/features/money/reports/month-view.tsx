@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { type MonthLine, monthReport } from '@/data/areas/money/reports/spending';
 import { useAppContext, useLive } from '@/data/engine/live/live';
@@ -11,6 +11,7 @@ import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 
+import { usePaging } from '../../shared/use-paging';
 import { TotalNotes } from '../total-notes';
 import { drillDown, Figure, NothingToReport, type ViewProps } from './parts';
 
@@ -55,7 +56,7 @@ function MonthRow({ line }: { line: MonthLine }): ReactNode {
 export function MonthView({ range }: ViewProps): ReactNode {
   const { t, format } = useText();
   const report = useLive(monthReport, range);
-  const [shown, setShown] = useState(MONTHS_AT_ONCE);
+  const { limit, showMore } = usePaging(MONTHS_AT_ONCE);
   if (!report) {
     return report === null && <NothingToReport />;
   }
@@ -100,18 +101,18 @@ export function MonthView({ range }: ViewProps): ReactNode {
       </Card>
       <Card rows>
         {months
-          .slice(-shown)
+          .slice(-limit)
           .reverse()
           .map((line) => (
             <MonthRow key={line.from} line={line} />
           ))}
       </Card>
-      {months.length > shown && (
+      {months.length > limit && (
         <Button
           small
           variant="secondary"
           label={t('worth.reports.earlier')}
-          onPress={() => setShown(shown + MONTHS_AT_ONCE)}
+          onPress={() => showMore()}
         />
       )}
     </>
