@@ -17,6 +17,7 @@ import type { WorkoutExercise } from '@/domain/workouts/workout';
 
 import { entriesByWorkout, entriesOf } from './entries';
 import { exerciseLookup, listExercises } from './exercises';
+import { SET_NUMBERS, UNPACKED_NUMBERS } from './set-log';
 
 /** A place in the history: a day, and the start of a workout on it. */
 export type Cutoff = [day: Day, beganAt: number];
@@ -24,7 +25,6 @@ export type Cutoff = [day: Day, beganAt: number];
 const END: Cutoff = [LAST_DAY, 0];
 const BEFORE = 'exercise_id = ? and (day, began_at) < (?, ?)';
 const NEWEST_FIRST = 'order by day desc, began_at desc';
-const VALUES = 'weight, weight_unit, reps, seconds, distance, distance_unit';
 
 type DatedSet = SetValues & { day: Day };
 
@@ -71,10 +71,9 @@ async function readSets(
 
 /** Each different working set, on the day it was first done. */
 function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<DatedSet[]> {
-  const numbers = VALUES.split(', ').map((name, index) => `numbers ->> ${index} as ${name}`);
   return readSets(
     db,
-    `select day, ${numbers.join(', ')} from set_log__firsts where ${BEFORE} order by day`,
+    `select day, ${UNPACKED_NUMBERS} from set_log__firsts where ${BEFORE} order by day`,
     [exerciseId, ...before],
   );
 }
@@ -178,7 +177,7 @@ export async function exerciseProgress(
     distinctSets(db, exerciseId, END),
     readSets(
       db,
-      `select day, ${VALUES} from set_log where exercise_id = ? and day >= ? and kind != 'warmup' order by day`,
+      `select day, ${SET_NUMBERS} from set_log where exercise_id = ? and day >= ? and kind != 'warmup' order by day`,
       [exerciseId, chartFrom],
     ),
     recentSessions(db, exerciseId, from),

@@ -1,7 +1,9 @@
 import type { Derived } from '@/data/engine/schema/table';
 
 const KEY = 'exercise_id, day, began_at, set_id';
-const VALUES = 'kind, weight, weight_unit, reps, seconds, distance, distance_unit';
+const NUMBERS = ['weight', 'weight_unit', 'reps', 'seconds', 'distance', 'distance_unit'];
+export const SET_NUMBERS = NUMBERS.join(', ');
+const VALUES = `kind, ${SET_NUMBERS}`;
 
 /** Rows leave under their old values before a write, and return under the new ones after it. */
 function triggers(table: string, column: string, watched: string): string {
@@ -16,8 +18,11 @@ function triggers(table: string, column: string, watched: string): string {
 }
 
 function packed(row: string): string {
-  return `json_array(${row}.weight, ${row}.weight_unit, ${row}.reps, ${row}.seconds, ${row}.distance, ${row}.distance_unit)`;
+  return `json_array(${NUMBERS.map((name) => `${row}.${name}`).join(', ')})`;
 }
+
+/** Selects each of a first set's `numbers` under its name. */
+export const UNPACKED_NUMBERS = NUMBERS.map((name, at) => `numbers ->> ${at} as ${name}`).join();
 
 /**
  * Each different working set of an exercise, where it was first done. Years of training repeat few,

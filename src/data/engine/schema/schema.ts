@@ -117,8 +117,8 @@ export class Schema {
   }
 
   /**
-   * The tables and sums that a statement names. SQL cannot touch one without naming it, and the
-   * database has no views, so none is missed.
+   * The tables and sums that a statement names. SQL cannot touch one without naming it, and a
+   * view carries the name of its sum, so none is missed.
    */
   namedIn(sql: string): string[] {
     const words = new Set(sql.match(/\w+/g)?.map((word) => word.split('__')[0] ?? word));

@@ -17,12 +17,18 @@ import { addDays, type Day } from '@/domain/calendar/days';
 import { minor } from '@/domain/money/amount';
 
 import { draws, pick, step } from './money-draws';
-import { type Entry, exchange, type MoneyModel, setAside } from './money-model';
+import { type ModelTransaction, exchange, type MoneyModel, setAside } from './money-model';
 
 const DAY_CLOSE = Number.MAX_SAFE_INTEGER;
 
 const entryDraws = {
-  type: fc.constantFrom<Entry['type']>('expense', 'expense', 'income', 'refund', 'transfer'),
+  type: fc.constantFrom<ModelTransaction['type']>(
+    'expense',
+    'expense',
+    'income',
+    'refund',
+    'transfer',
+  ),
   amount: draws.amount,
   given: fc.option(draws.amount, { freq: 2 }),
   currency: draws.currency,

@@ -4,7 +4,7 @@
  */
 import type { Day } from '@/domain/calendar/days';
 
-export interface Entry {
+export interface ModelTransaction {
   id: string;
   /** When it was made, among all entries and stated balances. */
   turn: number;
@@ -56,7 +56,7 @@ export interface MoneyModel {
   payday: number;
   accounts: { id: string; currency: string }[];
   categories: Record<'expense' | 'income', string[]>;
-  entries: Entry[];
+  entries: ModelTransaction[];
   stated: Stated[];
   /** One unit of `per` buys this many hundredths of `currency`. */
   rates: { per: string; currency: string; day: Day; hundredths: number }[];
@@ -167,7 +167,7 @@ export interface Question {
 }
 
 /** A counted shortfall is spent like an expense on the stated day. */
-function shortfalls(model: MoneyModel): Omit<Entry, 'id' | 'turn'>[] {
+function shortfalls(model: MoneyModel): Omit<ModelTransaction, 'id' | 'turn'>[] {
   return model.accounts.flatMap(({ id, currency }) =>
     historyOf(model, id)
       .flows.filter(({ stated, amount }) => stated?.isSpending && amount < 0)

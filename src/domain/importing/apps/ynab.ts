@@ -14,7 +14,7 @@ import {
 } from './ynab-categories';
 import { budgetsOf, readPlan } from './ynab-plan';
 
-interface Entry {
+interface RegisterLine {
   row: MoneyRow;
   filed: YnabCategory;
   /** Its number within a split, or null. */
@@ -30,7 +30,7 @@ export function isYnab(header: string[]): boolean {
   return ['account', 'payee', 'outflow', 'inflow'].every((name) => headings.includes(name));
 }
 
-function entriesOf({ header, entries }: Register): Entry[] {
+function entriesOf({ header, entries }: Register): RegisterLine[] {
   const [payeeOf, memoOf] = [cellReader(header, /^payee$/), cellReader(header, /^memo$/)];
   const categoryOf = categoryReader(header);
   return entries.map(({ row, cells }) => {
@@ -51,7 +51,7 @@ function entriesOf({ header, entries }: Register): Entry[] {
 }
 
 /** Accounts outside the budget, such as a pension or a mortgage. None of their rows has a category. */
-function trackingAccounts(entries: Entry[]): Set<string> {
+function trackingAccounts(entries: RegisterLine[]): Set<string> {
   const filed = entries.filter((entry) => entry.filed.name !== '');
   const budgeted = new Set(filed.map(({ row }) => row.account));
   const paidInto = new Set(filed.map(({ row }) => row.transferWith));
@@ -89,7 +89,7 @@ function unlinkFiledTransfers(rows: MoneyRow[]): MoneyRow[] {
   return filed;
 }
 
-function withSplitsJoined(entries: Entry[]): MoneyRow[] {
+function withSplitsJoined(entries: RegisterLine[]): MoneyRow[] {
   const groups: MoneyRow[][] = [];
   entries.forEach(({ row, part }, at) => {
     const above = entries[at - 1];
