@@ -82,24 +82,20 @@ test('solo XP merges, an outage counts queued XP once, and the week closes for b
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await expect(member(page, 'ana')).toContainText(/You5 XP/);
 
-  // The first upload after the outage arrives, and its reply is lost.
-  await page.context().route(
-    '**/api/xp',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  // The first uploads after the outage arrive, and their replies are lost.
+  const totalXp = () => backend.sql("select total_xp from profiles where handle = 'ana'");
+  await page.route('**/api/xp', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
   backend.isReachable = true;
-  await expect(async () => {
-    await button(page, 'Retry')
-      .click({ timeout: 500 })
-      .catch(() => undefined);
-    await expect(page.getByText('Offline', { exact: true })).toBeHidden({ timeout: 500 });
-  }).toPass();
+  await button(page, 'Retry').click();
+  await expect.poll(totalXp).toBe('15');
+  await page.unrouteAll({ behavior: 'wait' });
+  await button(page, 'Retry').click();
+  await expect(page.getByText('Offline', { exact: true })).toBeHidden();
   await expect(member(page, 'ana')).toContainText('15 XP');
-  expect(await backend.sql("select total_xp from profiles where handle = 'ana'")).toBe('15');
+  expect(await totalXp()).toBe('15');
 
   await backend.closeLeagueWeek();
   await page.goto('/');

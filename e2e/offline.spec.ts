@@ -66,9 +66,15 @@ test('the database opens once a closing page has let go of its files', async ({ 
   const next = await page.context().newPage();
   const sqliteLoaded = next.waitForEvent('worker');
   await next.goto('/');
-  await sqliteLoaded;
-  // Nothing shows while it waits, so there is no event to wait for instead.
-  await next.waitForTimeout(1000);
+  const sqlite = await sqliteLoaded;
+  await sqlite.evaluate(`new Promise((wasRefused) => {
+    const open = FileSystemFileHandle.prototype.createSyncAccessHandle;
+    FileSystemFileHandle.prototype.createSyncAccessHandle = function () {
+      const opening = open.call(this);
+      opening.catch(() => wasRefused());
+      return opening;
+    };
+  })`);
   await page.evaluate('held.abort()');
   await expect(next.getByRole('tab', { name: 'Money' })).toBeVisible();
 });

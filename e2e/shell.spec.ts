@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
 import Database from 'better-sqlite3';
 
 import { missionsOn, startMissions } from '@/data/areas/missions/missions';
@@ -5,6 +8,7 @@ import { awardXp } from '@/data/areas/xp/events';
 import { MISSION_RULES } from '@/domain/xp/missions';
 
 import { expect, expectAccessible, test, TODAY } from './support/fixtures';
+import { visible } from './support/locators';
 
 test.describe('on a device set to Mexico', () => {
   test.use({ locale: 'es-MX' });
@@ -93,6 +97,23 @@ test('a second tab waits, and takes over when the first closes', async ({ app, p
   await expect(second.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
   await page.close();
   await expect(second.getByText('0 / 200 XP')).toBeVisible();
+});
+
+test('a database of the first release keeps its balances and takes an expense', async ({
+  app,
+  page,
+}) => {
+  const account = (hasText: string) => visible(page, 'account-row').filter({ hasText });
+  const database = gunzipSync(readFileSync('src/data/frozen/schema-1/life.db.gz'));
+  await app.open({ path: '/accounts', database });
+  await expect(account('Cuenta corriente')).toContainText('1,710.40');
+  await expect(account('Cuenta de viajes')).toContainText('601.63');
+
+  await page.goto('/transaction-form?amount=10.40&accountId=sample.account.checking');
+  await page.getByRole('button', { name: 'Guardar', exact: true }).click();
+  await expect(page).not.toHaveURL(/transaction-form/);
+  await page.goto('/accounts');
+  await expect(account('Cuenta corriente')).toContainText('1,700.00');
 });
 
 test('a database from a newer version is explained and never wiped', async ({ app, page }) => {

@@ -32,7 +32,12 @@ export function settle(page: Page): Promise<void> {
       );
     let quiet = 0;
     const observer = new MutationObserver(() => (quiet = 0));
-    observer.observe(document.body, { subtree: true, childList: true, characterData: true, attributes: true });
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+      attributes: true,
+    });
     while (quiet < QUIET_FRAMES) {
       await new Promise(requestAnimationFrame);
       quiet = underWay.size === 0 && isDrawn() ? quiet + 1 : 0;

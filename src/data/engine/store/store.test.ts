@@ -82,7 +82,7 @@ test('a read never sees half of a write', async () => {
   const write = app.store.run(async (change) => {
     await addProject(change, 'Half');
     await change.flush();
-    await new Promise((resolve) => setTimeout(resolve, 5));
+    await new Promise(setImmediate);
     throw new Error('interrupted');
   });
   expect(await app.read(projectNames)).toEqual([]);
