@@ -1,28 +1,25 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { xpLevel } from '@/data/areas/xp/totals';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/content/icon';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
-import { Touchable } from '@/ui/controls/touchable';
 import { Screen } from '@/ui/layout/screen';
-import { themedStyles, useWide } from '@/ui/theme/theme';
-import { CARD_PADDING, radius, space, TARGET } from '@/ui/theme/tokens';
+import { useWide } from '@/ui/theme/theme';
+import { space } from '@/ui/theme/tokens';
 
 import { MoneyCard } from '../money';
 import { DayCards, Notices, ProgressCards } from './cards';
 
 function LevelBar(): ReactNode {
-  const styles = useStyles();
   const { t, format } = useText();
   const level = useLive(xpLevel);
   const name = level ? t('home.level', { level: level.level }) : undefined;
@@ -45,19 +42,12 @@ function LevelBar(): ReactNode {
   );
 }
 
-function QuickAdd(): ReactNode {
-  const styles = useStyles();
+export function HomeScreen(): ReactNode {
   const { t, format } = useText();
-  return (
-    <Row>
-      <Touchable
-        label={t('home.quickAdd')}
-        onPress={() => router.push('/capture')}
-        style={styles.quickAdd}
-      >
-        <Icon icon={Sparkles} size={17} />
-        <Text tone="muted">{t('home.quickAddHint', { amount: `3${format.marks.decimal}50` })}</Text>
-      </Touchable>
+  const { today } = useAppContext();
+  const wide = useWide();
+  const actions = (
+    <>
       <IconButton
         icon={Plus}
         variant="tinted"
@@ -65,16 +55,6 @@ function QuickAdd(): ReactNode {
         label={t('home.addTransaction')}
         onPress={() => router.push('/transaction-form')}
       />
-    </Row>
-  );
-}
-
-export function HomeScreen(): ReactNode {
-  const { t, format } = useText();
-  const { today } = useAppContext();
-  const wide = useWide();
-  const actions = (
-    <>
       <IconButton
         icon={Trophy}
         tone="xp"
@@ -95,8 +75,6 @@ export function HomeScreen(): ReactNode {
       title={t('home.title')}
       actions={actions}
     >
-      <LevelBar />
-      <QuickAdd />
       <Notices />
       {wide ? (
         <Row align="flex-start" gap={space.md}>
@@ -105,6 +83,7 @@ export function HomeScreen(): ReactNode {
           </Column>
           <Column grow>
             <MoneyCard />
+            <LevelBar />
             <ProgressCards />
           </Column>
         </Row>
@@ -112,6 +91,7 @@ export function HomeScreen(): ReactNode {
         <>
           <MoneyCard />
           <DayCards />
+          <LevelBar />
           <ProgressCards />
         </>
       )}
@@ -119,16 +99,4 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  levelWords: { minHeight: 18 },
-  quickAdd: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: TARGET,
-    paddingHorizontal: CARD_PADDING,
-    borderRadius: radius.control,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({ levelWords: { minHeight: 18 } });

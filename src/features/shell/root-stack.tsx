@@ -8,11 +8,11 @@ import { OverlayHost } from '@/ui/overlays/overlay-host';
 import { hideSnackbar } from '@/ui/overlays/overlays';
 import { InSheetRoute } from '@/ui/overlays/sheet-window';
 import { SceneFocused, useWide } from '@/ui/theme/theme';
-import { GUTTER, space } from '@/ui/theme/tokens';
+import { space } from '@/ui/theme/tokens';
 
 import { OnboardingScreen } from '../onboarding';
 import { OUT_OF_SIGHT } from './out-of-sight';
-import { MIC_SIZE, TAB_BAR_HEIGHT } from './tab-bar';
+import { TAB_BAR_HEIGHT } from './tab-bar';
 import { useFocusReturn } from './use-focus-return';
 
 const FORM_ROUTE = /(^|-)(form|paywall)$/;
@@ -47,7 +47,7 @@ function useSnackbarPlace(name: string): ViewStyle {
     return { bottom: bottom + FOOTER_CLEARANCE };
   }
   return name === '(tabs)'
-    ? { bottom: bottom + TAB_BAR_HEIGHT + GUTTER, right: GUTTER + MIC_SIZE + space.sm }
+    ? { bottom: bottom + TAB_BAR_HEIGHT + space.sm }
     : { bottom: bottom + FOOTER_CLEARANCE };
 }
 

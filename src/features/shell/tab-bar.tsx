@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Mic from 'lucide-react-native/icons/mic';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,10 +9,12 @@ import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles, useColors, useWide } from '@/ui/theme/theme';
-import { GUTTER, radius, space, tint } from '@/ui/theme/tokens';
+import { radius, space, tint } from '@/ui/theme/tokens';
 
-export const TAB_BAR_HEIGHT = 60;
-export const MIC_SIZE = 58;
+import { CAPTURE_BAR_HEIGHT, CaptureBar } from './capture-bar';
+
+const TABS_HEIGHT = 54;
+export const TAB_BAR_HEIGHT = CAPTURE_BAR_HEIGHT + TABS_HEIGHT;
 
 export const TABS = [
   { name: 'index', icon: 'house', tone: 'xp' },
@@ -23,25 +23,6 @@ export const TABS = [
   { name: 'habits', icon: 'flame', tone: 'habits' },
   { name: 'workouts', icon: 'dumbbell', tone: 'workouts' },
 ] as const;
-
-export function MicButton({ bottom }: { bottom?: number }): ReactNode {
-  const styles = useStyles();
-  const { t } = useText();
-  return (
-    <Touchable
-      label={t('shell.speak')}
-      onPress={() => router.push('/capture?listen=1')}
-      style={[styles.mic, bottom !== undefined && [styles.floating, { bottom }]]}
-    >
-      <Icon icon={Mic} tone="background" size={26} />
-      {bottom === undefined && (
-        <Text variant="strong" tone="background">
-          {t('shell.speak')}
-        </Text>
-      )}
-    </Touchable>
-  );
-}
 
 /** Along the bottom of a phone, and a rail at the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -59,6 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       aria-label={t('shell.sections')}
       style={[wide ? styles.rail : styles.bar, edges]}
     >
+      {!wide && <CaptureBar />}
       <View role="tablist" style={wide ? styles.railTabs : styles.barTabs}>
         {TABS.map(({ name, icon, tone }) => {
           const selected = name === current;
@@ -86,17 +68,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           );
         })}
       </View>
-      {wide && <MicButton />}
+      {wide && <CaptureBar />}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { backgroundColor: colors.bar, borderTopWidth: 1, borderColor: colors.line },
-  barTabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1 },
+  bar: {
+    paddingHorizontal: space.md,
+    backgroundColor: colors.bar,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  barTabs: { flexDirection: 'row', height: TABS_HEIGHT, marginHorizontal: -space.md },
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
   rail: {
-    width: 216,
+    width: 280,
     justifyContent: 'space-between',
     paddingHorizontal: space.md,
     backgroundColor: colors.bar,
@@ -112,15 +99,4 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
-  mic: {
-    flexDirection: 'row',
-    gap: space.xs,
-    height: MIC_SIZE,
-    minWidth: MIC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 20,
-    backgroundColor: colors.xp,
-  },
-  floating: { position: 'absolute', right: GUTTER, boxShadow: `0 6px 20px ${colors.shadow}` },
 }));

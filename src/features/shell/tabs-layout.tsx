@@ -1,14 +1,12 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LivePaused } from '@/data/engine/live/live';
 import { Accent, InTabs, SceneFocused, useWide } from '@/ui/theme/theme';
-import { GUTTER } from '@/ui/theme/tokens';
 
 import { OUT_OF_SIGHT } from './out-of-sight';
-import { MicButton, TAB_BAR_HEIGHT, TabBar, TABS } from './tab-bar';
+import { TabBar, TABS } from './tab-bar';
 
 const CurrentTab = createContext<string | undefined>(undefined);
 
@@ -29,7 +27,6 @@ function TabScene({ name, children }: { name: string; children: ReactNode }): Re
 
 export function TabsLayout(): ReactNode {
   const wide = useWide();
-  const { bottom } = useSafeAreaInsets();
   return (
     <InTabs value>
       <Tabs
@@ -44,7 +41,6 @@ export function TabsLayout(): ReactNode {
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-      {!wide && <MicButton bottom={bottom + TAB_BAR_HEIGHT + GUTTER} />}
     </InTabs>
   );
 }

@@ -3,8 +3,6 @@ export const home = {
   league: 'League and friends',
   level: 'Level {{level}}',
   levelProgress: '{{earned}} / {{needed}} XP',
-  quickAdd: 'Quick add',
-  quickAddHint: 'Quick add: “coffee {{amount}}”',
   addTransaction: 'Add transaction',
   missions: {
     title: 'Missions',

@@ -7,6 +7,7 @@ export const shell = {
     workouts: 'Workouts',
   },
   sections: 'Sections',
+  typeOrSay: 'Type or say anything',
   speak: 'Speak an entry',
   notifications: 'Notifications',
   levelUp: 'Level {{level}}',

@@ -5,8 +5,6 @@ export const home: typeof english = {
   league: 'Liga y amigos',
   level: 'Nivel {{level}}',
   levelProgress: '{{earned}} / {{needed}} XP',
-  quickAdd: 'Registro rápido',
-  quickAddHint: 'Registro rápido: «café\u00A0{{amount}}»',
   addTransaction: 'Añadir movimiento',
   missions: {
     title: 'Misiones',

@@ -9,6 +9,7 @@ export const shell: typeof english = {
     workouts: 'Entrenos',
   },
   sections: 'Secciones',
+  typeOrSay: 'Escribe o dicta algo',
   speak: 'Dictar un registro',
   notifications: 'Notificaciones',
   levelUp: 'Nivel {{level}}',

@@ -20,7 +20,7 @@ import {
 import { COLUMN_WIDTH, GUTTER, space, TARGET } from '../theme/tokens';
 import { AboveKeyboard } from './above-keyboard';
 
-const MIC_CLEARANCE = 92;
+const SNACKBAR_CLEARANCE = 72;
 const WIDE_COLUMN_WIDTH = 1120;
 
 export interface ScreenProps {
@@ -45,11 +45,14 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
-/** The gutter, and room for the last row to scroll clear of the mic. */
+/** The gutter, and room for the last row to scroll clear of the snackbar. */
 export function useBodyPadding(): ViewStyle {
   const inTabs = useContext(InTabs);
   const wide = useWide();
-  return { paddingHorizontal: GUTTER, paddingBottom: inTabs && !wide ? MIC_CLEARANCE : space.xl };
+  return {
+    paddingHorizontal: GUTTER,
+    paddingBottom: inTabs && !wide ? SNACKBAR_CLEARANCE : space.xl,
+  };
 }
 
 function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): ReactNode {

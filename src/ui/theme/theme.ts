@@ -18,7 +18,7 @@ export const Accent = createContext<AccentTone>('xp');
 /** The fill of fields and quiet buttons: one step lighter than whatever they sit on. */
 export const ControlFill = createContext<keyof Colors>('card');
 
-/** True under the tab bar, which covers the bottom safe area and brings the mic. */
+/** True under the tab bar, which covers the bottom safe area. */
 export const InTabs = createContext(false);
 
 /** False while another route covers this one. */
