@@ -24,6 +24,7 @@ export const money = {
     add: 'Add transaction',
     edit: 'Edit transaction',
     deleted: 'Transaction deleted',
+    deletedBeforeStated: 'Transaction deleted. Your {{day}} balance stays.',
     keypad: 'Keypad',
     keys: {
       divide: 'Divide',

@@ -24,6 +24,7 @@ export const money = {
     add: 'Añadir movimiento',
     edit: 'Editar movimiento',
     deleted: 'Movimiento eliminado',
+    deletedBeforeStated: 'Movimiento eliminado. Tu saldo del {{day}} no cambia.',
     keypad: 'Teclado numérico',
     keys: {
       divide: 'Dividir',

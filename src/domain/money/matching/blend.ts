@@ -1,8 +1,7 @@
 import { type Day, earlierOf } from '../../calendar/days';
 import { compareText } from '../../text';
-import { type Minor, minor } from '../amount';
-import { allocate } from '../rates/convert';
-import { categoryKindOf, type Split } from '../transactions';
+import { minor } from '../amount';
+import { categoryKindOf, rescaled } from '../transactions';
 import {
   bankRowOf,
   type CurrencyOf,
@@ -48,16 +47,6 @@ function legAmong(ordered: Sighting[], isOut: boolean, currencyOf: CurrencyOf): 
     return { ...billed, size: telling.amount };
   }
   return currency === currencyOf(leg.accountId) ? { ...billed, size: leg.size } : leg;
-}
-
-function rescaled(splits: Split[], amount: Minor): Split[] {
-  const shares = allocate(
-    amount,
-    splits.map((part) => part.amount),
-  );
-  return splits
-    .map(({ categoryId }, at) => ({ categoryId, amount: minor(shares[at] ?? 0) }))
-    .filter((part) => part.amount > 0);
 }
 
 /** The day that the user gave, unless the bank had it earlier. A bill's day is only a plan. */

@@ -9,7 +9,9 @@ import {
 } from '@/data/areas/money/ledger/transactions';
 import { addPayment, type MatchAnswers } from '@/data/areas/money/matching/new-payment';
 import { repeatTransaction, type Rhythm } from '@/data/areas/money/repeats/rules';
+import { statedBalanceAfter } from '@/data/areas/money/stated/queries';
 import type { Change } from '@/data/engine/store/change';
+import type { Day } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 
@@ -41,6 +43,13 @@ async function saveEntry(change: Change, saved: Saved, rhythm: Rhythm | null): P
   }
 }
 
+/** Returns the day of the stated balance that held it, which therefore stays. */
+async function deleteEntry(change: Change, row: Transaction): Promise<Day | undefined> {
+  const stated = await statedBalanceAfter(change, row);
+  await deleteTransactions(change, [row.id]);
+  return stated?.day;
+}
+
 /** A saved expense, which the form either edits or adds a refund of. */
 export interface Purchase {
   row: Transaction;
@@ -59,7 +68,7 @@ interface EntryFormProps {
 
 export function EntryForm(props: EntryFormProps): ReactNode {
   const { start, initial, hasCategory, edited, purchase } = props;
-  const { t } = useText();
+  const { t, format } = useText();
   const refundOf = purchase?.isRefunding ? purchase.row : undefined;
   const entry = useEntry(start, initial, {
     guessesAccount: !edited && !purchase,
@@ -69,8 +78,11 @@ export function EntryForm(props: EntryFormProps): ReactNode {
   const { draft, input, changes } = entry;
   const onSaved = (): void => entry.leave(HOME);
   const save = useAction(saveEntry, { message: t('common.saved'), undo: true, onSaved });
-  const remove = useAction(deleteTransactions, {
-    message: t('money.entry.deleted'),
+  const remove = useAction(deleteEntry, {
+    message: (day) =>
+      day
+        ? t('money.entry.deletedBeforeStated', { day: format.day(day, 'short') })
+        : t('money.entry.deleted'),
     undo: true,
     onSaved,
   });
@@ -124,7 +136,7 @@ export function EntryForm(props: EntryFormProps): ReactNode {
         </>
       }
       save={{ label: t('common.save'), onPress: submit }}
-      remove={edited && { label: t('common.delete'), onPress: () => void remove.run([edited.id]) }}
+      remove={edited && { label: t('common.delete'), onPress: () => void remove.run(edited) }}
       errors={save.errors}
     />
   );

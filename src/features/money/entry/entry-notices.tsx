@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Transaction } from '@/data/areas/money/ledger/transactions';
+import { PRICED_BY, type Transaction } from '@/data/areas/money/ledger/transactions';
 import { statedBalanceAfter } from '@/data/areas/money/stated/queries';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { type Minor, minor } from '@/domain/money/amount';
@@ -11,16 +11,7 @@ import { Text } from '@/ui/content/text';
 
 import type { TransactionForm } from './use-entry';
 
-const MOVES_MONEY = [
-  'type',
-  'amount',
-  'currency',
-  'accountId',
-  'accountAmount',
-  'toAccountId',
-  'toAmount',
-  'day',
-];
+const MOVES_MONEY: string[] = ['type', 'day', ...PRICED_BY];
 
 interface NoticeProps {
   entry: TransactionForm;

@@ -3,7 +3,7 @@ import type { Day } from '@/domain/calendar/days';
 import { nextOccurrence } from '@/domain/calendar/repeat';
 import type { ForecastEvent, Move } from '@/domain/money/ahead/forecast';
 import { seedCategoryId } from '@/domain/money/categories';
-import { Refused } from '@/domain/refusal';
+import { unlessRefused } from '@/domain/refusal';
 
 import type { Content } from '../content-columns';
 import type { Books } from '../ledger/books';
@@ -40,14 +40,10 @@ function movesIn(
 
 /** What it would do to its accounts at today's rates. Nothing, where there is no rate. */
 export function movesOf(books: Books, content: Content): Move[] {
-  try {
-    return movesIn(transactionValues(books, { ...content, categoryId: null, splits: null }));
-  } catch (error) {
-    if (error instanceof Refused) {
-      return [];
-    }
-    throw error;
-  }
+  const values = unlessRefused(() =>
+    transactionValues(books, { ...content, categoryId: null, splits: null }),
+  );
+  return values ? movesIn(values) : [];
 }
 
 export const datedEntries: EventSource = async (db, { books }, through) => {

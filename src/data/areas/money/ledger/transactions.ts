@@ -38,7 +38,8 @@ export type NewTransaction = TransactionInput &
 
 const BY_IDS = `id ${IN_LIST}`;
 const PROVENANCE_KEYS = Object.keys(PROVENANCE_COLUMNS) as (keyof Provenance)[];
-const PRICED_BY = [
+/** With its type and day, all that decides what a transaction does to its accounts. */
+export const PRICED_BY = [
   'amount',
   'currency',
   'accountId',

@@ -2,7 +2,7 @@ import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import { addDays, type Day } from '@/domain/calendar/days';
 import { categoryKindOf } from '@/domain/money/transactions';
-import { Refused } from '@/domain/refusal';
+import { unlessRefused } from '@/domain/refusal';
 
 import type { Content } from '../content-columns';
 import { type Books, openBooks } from '../ledger/books';
@@ -35,15 +35,8 @@ export function automaticPosting(
   { id, rule, dueDay }: Occurrence,
 ): NewTransaction | null {
   const input = { ...postedContent(books, rule), day: dueDay };
-  try {
-    transactionValues(books, input);
-  } catch (error) {
-    if (error instanceof Refused) {
-      return null;
-    }
-    throw error;
-  }
-  return { ...input, id, source: 'repeat', repeatId: rule.id, followsRepeat: true };
+  const isPriced = unlessRefused(() => transactionValues(books, input));
+  return isPriced && { ...input, id, source: 'repeat', repeatId: rule.id, followsRepeat: true };
 }
 
 export async function postDueRepeats(change: Change): Promise<void> {
