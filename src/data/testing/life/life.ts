@@ -40,6 +40,7 @@ type Happening =
   | { kind: 'days'; count: number }
   | { kind: 'otherDevice' }
   | { kind: 'badSync'; device: number; fault: Fault }
+  | { kind: 'wrongClock'; device: number; offBy: number }
   | { kind: 'serverPutBack' };
 
 const DEVICES = 3;
@@ -51,6 +52,14 @@ const TROUBLES: fc.Arbitrary<Happening> = fc.oneof(
       kind: fc.constant('badSync' as const),
       device: fc.nat(DEVICES - 1),
       fault: FAULTS,
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constant('wrongClock' as const),
+      device: fc.nat(DEVICES - 1),
+      offBy: fc.constantFrom(1, -1, 365, -365),
     }),
   },
   { weight: 2, arbitrary: fc.constant({ kind: 'otherDevice' as const }) },
@@ -135,6 +144,13 @@ async function live(parts: LifePart<unknown>[], life: Happening[]): Promise<void
       if (woken === app) {
         await vault.sync(app);
       }
+    } else if (happening.kind === 'wrongClock') {
+      const woken = devices[happening.device] ?? app;
+      for (const day of [addDays(today, happening.offBy), today]) {
+        await woken.openOn(day);
+        await vault.sync(woken);
+        await vault.sync(app);
+      }
     } else if (happening.kind === 'serverPutBack') {
       putBack();
       await vault.sync(app);
@@ -165,7 +181,7 @@ interface LifeOptions {
   seed: number;
   lives: number;
   steps: number;
-  /** Adds lost replies, kills, compactions, stale devices and a server put back from a dump. */
+  /** Adds lost replies, kills, compactions, stale devices, wrong clocks and a server put back from a dump. */
   onBadDays?: boolean;
 }
 

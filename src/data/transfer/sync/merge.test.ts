@@ -8,7 +8,8 @@ import { updateSettings } from '@/data/areas/settings/actions';
 import { createTask, updateTask } from '@/data/areas/tasks/actions';
 import { createProject } from '@/data/areas/tasks/projects';
 import { MemoryVault } from '@/data/testing/memory-vault';
-import { allRecords, exportBytes, openZip } from '@/data/testing/records';
+import { exportBytes, openZip } from '@/data/testing/records';
+import { story, syncAll } from '@/data/testing/story';
 import { openTestApp } from '@/data/testing/test-app';
 
 import { restoreExport } from '../export/restore';
@@ -22,24 +23,6 @@ const LUNCH = {
 const PETS = { name: 'Pets', kind: 'expense', icon: 'tag', color: 'blue' };
 const rowsOf = (app, table, where?) => app.read((db) => db.rows(table, { where }));
 const restoreOn = async (app, zip) => app.act(restoreExport, openZip(zip));
-
-async function syncAll(vault, devices) {
-  for (const app of [...devices, ...devices]) {
-    await vault.sync(app);
-  }
-  const [first, ...others] = await Promise.all(devices.map((app) => app.read(allRecords)));
-  others.forEach((records) => expect(records).toEqual(first));
-}
-
-/** Plays a story twice, since its end must not depend on which device syncs first. */
-function story(title, play) {
-  test.each(['phone', 'tablet'])(`${title} (the %s syncs first)`, async (first) => {
-    const vault = new MemoryVault();
-    const [phone, tablet] = [await openTestApp(), await openTestApp()];
-    const sync = () => syncAll(vault, first === 'phone' ? [phone, tablet] : [tablet, phone]);
-    await play({ vault, phone, tablet, sync });
-  });
-}
 
 story("Friday's name wins over Wednesday's", async ({ phone, tablet, sync }) => {
   const { id } = await phone.act(createTask, { title: 'Call' });
