@@ -8,6 +8,7 @@ import { THREE_MONTHS } from '@/data/areas/sample/life';
 import { createTask } from '@/data/areas/tasks/actions';
 
 import { button } from './support/backup';
+import { placeDatabase } from './support/browser-storage';
 import { expect, expectAccessible, test } from './support/fixtures';
 
 async function chooseFile(page: Page, buffer: Buffer): Promise<void> {
@@ -73,9 +74,10 @@ test('acceptance 10: Export offers a zip with JSON and CSV per entity, which a n
   await expect(page.getByText('Your records are only on this device')).toBeHidden();
 });
 
-test("going back to the day's automatic copy takes back what came after it", async ({
+test("going back to the day's automatic copy takes back what came after it, and replaces a damaged file", async ({
   app,
   page,
+  baseURL,
 }) => {
   const task = page.getByRole('checkbox', { name: 'Water the fern' }).filter({ visible: true });
   await app.open({
@@ -91,4 +93,11 @@ test("going back to the day's automatic copy takes back what came after it", asy
   await page.getByText('Daily copy').click();
   await page.getByRole('button', { name: 'Go back' }).last().click();
   await expect(task).not.toBeChecked();
+
+  await page.goto('/robots.txt');
+  await placeDatabase(page.context(), String(baseURL), Buffer.alloc(8192, 'damaged'));
+  await page.goto('/');
+  await button(page, 'Go back to an automatic copy').click();
+  await page.getByText('Before going back').click();
+  await expect(task).toBeChecked();
 });

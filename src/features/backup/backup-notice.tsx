@@ -5,24 +5,16 @@ import type { ReactNode } from 'react';
 
 import { useLive } from '@/data/engine/live/live';
 import { quietBackupReminder } from '@/data/online/backup/reminder';
-import { backupTrouble, type Trouble } from '@/data/online/backup/trouble';
+import { backupTrouble, markDeletionTold, type Trouble } from '@/data/online/backup/trouble';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { Notice } from '@/ui/layout/notice';
+import { Notice, type Offer } from '@/ui/layout/notice';
 
 import { useAction } from '../shared/use-action';
 import { useExport } from './use-export';
-
-const REMEDIES = {
-  signInEnded: '/sign-in',
-  signInEndedSync: '/sign-in',
-  stopped: '/backup-restore',
-  stalled: '/backup-restore',
-  folder: '/copies',
-} as const satisfies Record<Trouble, string>;
 
 function openBackup(): void {
   router.push('/backup-restore');
@@ -64,19 +56,26 @@ export function BackupReminder(): ReactNode {
 export function BackupTroubleNotice(): ReactNode {
   const { t } = useText();
   const trouble = useLive(backupTrouble);
+  const told = useAction(markDeletionTold);
   if (!trouble) {
     return null;
   }
-  const remedy = REMEDIES[trouble];
+  const signIn = { label: t('backup.trouble.signIn'), onPress: () => router.push('/sign-in') };
+  const review = { label: t('backup.sync.review'), onPress: openBackup };
+  const remedies: Record<Trouble, Offer> = {
+    accountDeleted: { label: t('backup.trouble.told'), onPress: () => void told.run() },
+    signInEnded: signIn,
+    signInEndedSync: signIn,
+    stopped: review,
+    stalled: review,
+    folder: { ...review, onPress: () => router.push('/copies') },
+  };
   return (
     <Notice
       icon={CloudOff}
       tone="warning"
       text={t(`backup.trouble.${trouble}`)}
-      action={{
-        label: t(remedy === '/sign-in' ? 'backup.trouble.signIn' : 'backup.sync.review'),
-        onPress: () => router.push(remedy),
-      }}
+      action={remedies[trouble]}
     />
   );
 }

@@ -9,14 +9,13 @@ import { listCopies } from '@/platform/database/copies';
 import { showToast } from '@/platform/feedback/toast';
 import { CAN_CHOOSE_FOLDER } from '@/platform/files/chosen-folder';
 import { Text } from '@/ui/content/text';
-import { Card } from '@/ui/layout/card';
-import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 import { confirm } from '@/ui/overlays/overlays';
 
 import { goBack } from '../shared/navigation';
 import { CopyFolderCard } from './copy-folder-card';
+import { CopyList } from './copy-list';
 import { takeDailyCare } from './daily-care';
 import { goBackTo } from './go-back';
 import { ownDataOnly } from './own-data-only';
@@ -65,20 +64,7 @@ function Copies(): ReactNode {
         />
       )}
       {copies && copies.length > 0 && (
-        <Card rows>
-          {copies.map((copy) => (
-            <ListRow
-              key={copy.name}
-              icon={History}
-              tone={copy.reason === 'daily' ? 'money' : 'habits'}
-              title={dayAndTime(format, copy.at)}
-              subtitle={t(`backup.copies.reasons.${copy.reason}`)}
-              chevron
-              disabled={isBusy}
-              onPress={() => void choose(copy)}
-            />
-          ))}
-        </Card>
+        <CopyList copies={copies} disabled={isBusy} onChoose={(copy) => void choose(copy)} />
       )}
     </Screen>
   );

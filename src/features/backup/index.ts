@@ -1,6 +1,7 @@
 import { whenSignedIn } from '../shared/when-signed-in';
 
 export { BackupReminder, BackupTroubleNotice } from './backup-notice';
+export { CopyOffer } from './copy-offer';
 export { DailyService } from './daily-service';
 export { DataRows, DeleteAllRow } from './data-rows';
 

@@ -6,6 +6,7 @@ import Database from 'lucide-react-native/icons/database';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ComponentProps, type ReactNode, useContext, useEffect, useState } from 'react';
 
+import { DATABASE_NAME } from '@/data/device-store';
 import { UnknownSchemaError } from '@/data/engine/database/migrate';
 import { useText } from '@/i18n';
 import { shareDatabaseCopy } from '@/platform/database/database-copy';
@@ -16,6 +17,7 @@ import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 
+import { CopyOffer } from '../backup';
 import { openSession } from '../shared/session';
 
 function ProblemScreen({
@@ -64,14 +66,13 @@ export function OtherTabScreen(): ReactNode {
 
 export function OpenFailedScreen({ name, error }: { name: string; error: unknown }): ReactNode {
   const { t } = useText();
+  const isNewer = error instanceof UnknownSchemaError;
   return (
     <ProblemScreen
       icon={Database}
       tone="warning"
       title={t('shell.openFailed.title')}
-      text={t(
-        error instanceof UnknownSchemaError ? 'shell.openFailed.newer' : 'shell.openFailed.body',
-      )}
+      text={t(isNewer ? 'shell.openFailed.newer' : 'shell.openFailed.body')}
       cause={error}
       action={{ label: t('common.retry'), onPress: () => void openSession(name) }}
     >
@@ -85,6 +86,7 @@ export function OpenFailedScreen({ name, error }: { name: string; error: unknown
           )
         }
       />
+      {name === DATABASE_NAME && !isNewer && <CopyOffer cause={error} />}
     </ProblemScreen>
   );
 }

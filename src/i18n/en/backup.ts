@@ -51,6 +51,9 @@ export const backup = {
     },
   },
   trouble: {
+    accountDeleted:
+      'Your account was deleted, and any backup with it. Your records are still on this device.',
+    told: 'Got it',
     signInEnded: 'Your sign-in has ended.',
     signInEndedSync: 'Your sign-in has ended, so sync has stopped.',
     signIn: 'Sign in',
@@ -71,6 +74,9 @@ export const backup = {
       restore: 'Before a restore',
       goingBack: 'Before going back',
     },
+    offer: 'Go back to an automatic copy',
+    offerEffect:
+      'Choose a copy. The data that won’t open is kept as another, unless it is too damaged to read.',
     question: 'Go back to {{when}}?',
     effect: 'Your records will be as they were then. What you have now is kept here as a copy.',
     effectWithSync:

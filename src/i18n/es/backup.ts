@@ -53,6 +53,9 @@ export const backup: typeof english = {
     },
   },
   trouble: {
+    accountDeleted:
+      'Tu cuenta se eliminó, y con ella su copia de seguridad. Tus registros siguen en este dispositivo.',
+    told: 'Entendido',
     signInEnded: 'Tu sesión terminó.',
     signInEndedSync: 'Tu sesión terminó, y la sincronización se detuvo.',
     signIn: 'Iniciar sesión',
@@ -78,6 +81,9 @@ export const backup: typeof english = {
       'Tus registros quedarán como estaban entonces. Lo que tienes ahora se guarda aquí como copia.',
     effectWithSync:
       'Tus registros quedarán como estaban entonces. Lo que tienes ahora se guarda aquí como copia. La sincronización se desactiva en este dispositivo y, si la reactivas, regresan los cambios posteriores.',
+    offer: 'Volver a una copia automática',
+    offerEffect:
+      'Elige una copia. Los datos que no abren se guardan como otra, salvo que estén demasiado dañados.',
     goBack: 'Volver a la copia',
     done: 'Tus registros están como estaban',
     failed: 'No se cambió nada. Revisa el espacio libre.',

@@ -9,8 +9,12 @@ import {
 } from '@/domain/sync/copies';
 
 import { listCopyFiles, openCopyFile, removeCopyFile, saveCopyFile } from './copy-files';
+import { deleteDatabase } from './database-removal';
 import { openConnection } from './sqlite';
 import { using } from './turns';
+
+/** How SQLite words SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite passes on only the words. */
+const DAMAGE = /malformed|not a database/;
 
 export async function listCopies(): Promise<Copy[]> {
   return copiesAmong(await listCopyFiles());
@@ -32,6 +36,22 @@ export async function saveCopy(database: SQLiteDatabase, reason: CopyReason): Pr
   const name = copyName(Date.now(), reason);
   await saveCopyFile(name, database);
   return name;
+}
+
+/**
+ * Copies a database that the app could not open. If the `cause` was damage, the file is then
+ * deleted, copied or not, since SQLite may refuse to write over it.
+ */
+export async function setAside(databaseName: string, cause: unknown): Promise<void> {
+  const saving = openConnection(databaseName, () => undefined).then((connection) =>
+    saveCopy(connection.database, 'goingBack').finally(() => connection.close()),
+  );
+  if (DAMAGE.test(String(cause))) {
+    await saving.catch(console.warn);
+    await deleteDatabase(databaseName);
+  } else {
+    await saving;
+  }
 }
 
 /** In one transaction, so a kill leaves the database as it was. The app must not have it open. */

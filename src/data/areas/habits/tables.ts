@@ -63,6 +63,13 @@ export const habitTables = {
       importId,
     },
     {
+      // A link ticks times, and cannot tell an amount.
+      mend: (merged, later) => {
+        const dropped = later.link
+          ? { unit: null, step: null }
+          : { link: null, linkCategoryIds: null, linkedFrom: null };
+        return merged.unit && merged.link ? dropped : {};
+      },
       recoverable: {},
     },
   ),

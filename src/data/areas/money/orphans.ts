@@ -15,9 +15,15 @@ function recovered(change: Change): { name: string; position: number; archived: 
   return { name: RECOVERED_NAME[change.settings.language], position: 0, archived: false };
 }
 
-/** Without its account, a record's money would be in no balance. */
+/** Without its account, an entry's money or a stated balance would be in no total. */
 async function reviveAccounts(change: Change): Promise<void> {
-  for (const account of await deletedButUsed(change, 'accounts')) {
+  const restated = await change.rows('accounts', {
+    where: `deleted_at is not null and exists (select 1 from stated_balances
+      where account_id = accounts.id and deleted_at is null and source != 'opening')`,
+    withDeleted: true,
+  });
+  const used = await deletedButUsed(change, 'accounts');
+  for (const account of byId([...used, ...restated]).values()) {
     if (isBare(account)) {
       const [own] = await change.rows('transactions', {
         where: 'account_id = ? and amount = abs(account_amount)',

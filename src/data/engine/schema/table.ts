@@ -100,6 +100,8 @@ export const UNSYNCED = "_status in ('created', 'updated')";
 /** Gives the values to change in a row of the version before. Its new columns are null or false. */
 type UpgradeStep<Values> = (row: Values & { id: string; createdAt: number }) => Partial<Values>;
 
+type Copy<Values> = Values & { deletedAt: number | null };
+
 interface TableOptions<Values> {
   /** By name: what follows `create index … on table`, such as `(day) where deleted_at is null`. */
   indexes?: Record<string, string>;
@@ -109,9 +111,9 @@ interface TableOptions<Values> {
   upgrades?: Record<number, UpgradeStep<Values>>;
   /**
    * What to change in a row merged from two devices' edits, so that it is as valid as a typed one.
-   * `later` is the copy whose `together` columns were edited last.
+   * `later` is the copy whose `together` columns were edited last, and `earlier` the other.
    */
-  mend?: (merged: Values, later: Values) => Partial<Values>;
+  mend?: (merged: Copy<Values>, later: Copy<Values>, earlier: Copy<Values>) => Partial<Values>;
   /** What a record is called, if that is not its `name`. */
   nameOf?: (row: Values, language: Language) => string | null;
   /** No two records that agree in the `among` columns share a name. Two devices' become one. */

@@ -7,7 +7,7 @@ import { ApiFailure } from '../api/failure';
 import { ACCOUNT } from '../api/owner';
 import { startBackup, syncBackup } from './backup';
 import { activeBackup } from './link';
-import { backupTrouble } from './trouble';
+import { backupTrouble, markDeletionTold } from './trouble';
 
 const emptyVault = async () => ({
   headers: new Headers({ 'Vault-Head': '0' }),
@@ -87,7 +87,7 @@ test.each([0, 5, 20])('a reply cut after %i bytes counts as being offline', asyn
   expect(await link()).toMatchObject({ stopped: null });
 });
 
-test('Home is told of an ended sign-in, and of sync that has failed for three days', async () => {
+test('Home is told of an ended sign-in, a deleted account, and of sync that has failed for three days', async () => {
   const { app, become, sync } = await linkedDevice({ request: refuse('offline') });
   const troubleOn = async (day) => {
     await app.openOn(day);
@@ -99,5 +99,9 @@ test('Home is told of an ended sign-in, and of sync that has failed for three da
   await become('ana', 'expired');
   expect(await app.read(backupTrouble)).toBe('signInEndedSync');
   await become('ana', 'signedOut');
+  expect(await app.read(backupTrouble)).toBeNull();
+  await become('ana', 'deleted');
+  expect(await app.read(backupTrouble)).toBe('accountDeleted');
+  await app.act(markDeletionTold);
   expect(await app.read(backupTrouble)).toBeNull();
 });

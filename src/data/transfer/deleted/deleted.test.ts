@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { strToU8 } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { deleteHabit } from '@/data/areas/habits/actions';
@@ -10,6 +11,7 @@ import { deleteGoal } from '@/data/areas/money/goals/actions';
 import { createAccount, deleteAccount } from '@/data/areas/money/ledger/accounts';
 import { addTransaction, deleteTransactions } from '@/data/areas/money/ledger/transactions';
 import { accountBalances } from '@/data/areas/money/sums/balances';
+import { checkStep, createRoutine, deleteRoutine } from '@/data/areas/routines/actions';
 import { generateLife } from '@/data/areas/sample/life';
 import { createTask, deleteTask, updateTask } from '@/data/areas/tasks/actions';
 import { createProject, deleteProject } from '@/data/areas/tasks/projects';
@@ -19,8 +21,11 @@ import { deleteExercise, exerciseLookup, saveExercise } from '@/data/areas/worko
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { allRecords, exportBytes, openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { importRows } from '@/data/testing/wallet';
 
 import { restoreExport } from '../export/restore';
+import { undoImport } from '../importing/history';
+import { importFile } from '../importing/save';
 import { countUnsent } from '../sync/unsent';
 import { eraseOldDeletions } from './erase';
 import { recentlyDeleted, recoverRecord } from './recent';
@@ -93,6 +98,36 @@ test('a part that was deleted earlier stays deleted, and what was undone is not 
   await app.act(recoverRecord, 'tasks', id);
   expect(await rowsOf(app, 'tasks')).toMatchObject([{ title: 'Trip' }, { title: 'Pack' }]);
   expect(await listed(app)).toMatchObject([{ name: 'Earlier' }]);
+});
+
+test('an import that was taken back leaves nothing in the list', async () => {
+  const app = await openTestApp();
+  const bytes = strToU8('TYPE,CONTENT,PRIORITY,INDENT,DATE\ntask,One,4,1,\ntask,Two,4,1,');
+  await importFile(app.store, { name: 'Home.csv', bytes }, { answers: {}, separate: [] });
+  await importRows(app, ['2027-01-06,OLIVE GARDEN,62.40,']);
+  const imports = await rowsOf(app, 'imports');
+  for (const { id } of imports) {
+    await app.act(undoImport, id);
+  }
+  expect([imports.length, await listed(app)]).toEqual([2, []]);
+});
+
+test('parts that outlived their record are erased with it, and not before', async () => {
+  const app = await openTestApp();
+  const steps = [{ kind: 'plain', title: 'Stretch' }];
+  const { id } = await app.act(createRoutine, {
+    name: 'Morning',
+    icon: 'sun',
+    color: 'blue',
+    steps,
+  });
+  await app.act(checkStep, (await rowsOf(app, 'routine_steps'))[0].id);
+  await app.act(deleteRoutine, id);
+  const checks = () => app.read((db) => db.rows('routine_checks', { withDeleted: true }));
+  await eraseOn(app, '2027-02-04');
+  expect(await checks()).toMatchObject([{ day: '2027-01-06', deletedAt: null }]);
+  await eraseOn(app, '2027-02-06');
+  expect(await checks()).toMatchObject([{ day: '' }]);
 });
 
 test('a record whose name has been taken joins the one that took it', async () => {

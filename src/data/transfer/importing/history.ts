@@ -1,6 +1,7 @@
 import { deleteHabit } from '@/data/areas/habits/actions';
 import { removeImportedWorkouts } from '@/data/areas/workouts/bulk';
 import type { Row } from '@/data/engine/schema/rows';
+import { UNDONE } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { eachPaced, type Pace, UNPACED } from '@/domain/importing/pace';
@@ -24,15 +25,16 @@ async function removeHabits(change: Change, importId: string, pace: Pace): Promi
   }
   const where =
     'import_id = ? and id not in (select habit_id from habit_ticks where deleted_at is null)';
-  for (const { id } of await change.rows('habits', { where, args })) {
-    await deleteHabit(change, id);
+  for (const habit of await change.rows('habits', { where, args })) {
+    await deleteHabit(change, habit.id);
+    change.patch('habits', habit, { deletedAt: UNDONE });
   }
 }
 
 async function removeTasks(change: Change, importId: string, pace: Pace): Promise<void> {
   const args = [importId];
   const tasks = await change.rows('tasks', { where: 'import_id = ?', args });
-  await eachPaced(tasks, pace, (task) => change.discard('tasks', task));
+  await eachPaced(tasks, pace, (task) => change.patch('tasks', task, { deletedAt: UNDONE }));
   const orphans = await change.rows('tasks', {
     where: 'parent_id in (select id from tasks where import_id = ?)',
     args,
@@ -43,7 +45,7 @@ async function removeTasks(change: Change, importId: string, pace: Pace): Promis
       (select project_id from tasks where deleted_at is null and project_id is not null)`,
     args,
   });
-  projects.forEach((project) => change.discard('projects', project));
+  projects.forEach((project) => change.patch('projects', project, { deletedAt: UNDONE }));
 }
 
 /** Takes back what an import brought, however long ago. What the user has added since stays. */

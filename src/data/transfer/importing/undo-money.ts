@@ -84,14 +84,14 @@ async function removeUnused(
       await change.find('categories', id),
     ];
     if (account && !withBalance.includes(id) && !(await accountHasRecords(change, id))) {
-      change.discard('accounts', account);
+      change.patch('accounts', account, { deletedAt: UNDONE });
     }
     if (format === 'ynab' && heir?.format !== format && (await change.find('budgets', id))) {
       await deleteBudget(change, id, UNDONE);
     }
     const isBudgeted = category && (await change.find('budgets', budgetIdOf(id)));
     if (category && !isBudgeted && (await countCategoryRecords(change, id)) === 0) {
-      change.discard('categories', category);
+      change.patch('categories', category, { deletedAt: UNDONE });
     }
   }
 }

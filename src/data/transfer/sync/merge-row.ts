@@ -21,7 +21,7 @@ interface Copy {
 /** Field by field the later edit wins. Where neither was edited, the vault's copy does. */
 function laterFields(schema: Schema, table: TableName, mine: Copy, theirs: Copy): Fields {
   const columns = schema.columnsOf(table);
-  const later = (some: typeof columns): Fields =>
+  const later = (some: typeof columns): Copy['row'] =>
     compareEdits(some, mine.clocks, theirs.clocks) > 0 ? mine.row : theirs.row;
   const merged = { ...theirs.row };
   for (const column of columns) {
@@ -31,9 +31,11 @@ function laterFields(schema: Schema, table: TableName, mine: Copy, theirs: Copy)
     merged.createdAt = Math.min(mine.row.createdAt, theirs.row.createdAt);
   }
   const { mend } = schema.table(table);
-  return mend && !mine.isBare && !theirs.isBare
-    ? { ...merged, ...mend(merged, later(columns.filter(({ mergesWith }) => mergesWith))) }
-    : merged;
+  if (!mend || mine.isBare || theirs.isBare) {
+    return merged;
+  }
+  const last = later(columns.filter(({ mergesWith }) => mergesWith));
+  return { ...merged, ...mend(merged, last, last === mine.row ? theirs.row : mine.row) };
 }
 
 function combine(schema: Schema, table: TableName, mine: Copy, theirs: Copy): Omit<Copy, 'isBare'> {

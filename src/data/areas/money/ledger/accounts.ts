@@ -95,7 +95,7 @@ export async function editAccount(
     refuseField('currency', { code: 'currencyLocked' });
   }
   // Another device may have records in the old currency that have not arrived yet.
-  await deleteAccount(change, id);
+  await change.automatically(() => deleteAccount(change, id));
   const heir = change.insert('accounts', { ...row, ...edits, currency, openingBalance: ZERO });
   await open(change, heir.id, openingBalance);
   return heir.id;

@@ -69,7 +69,7 @@ async function keeperOf(change: Change, absorbed: Transaction): Promise<Transact
   return row;
 }
 
-/** Two devices can each add a source to one payment, and a merge keeps one list. The rest come back. */
+/** A merge keeps one device's list of a payment's sources. Those that it lacks come back. */
 async function freeDroppedSightings(change: Change): Promise<void> {
   const absorbed = await change.rows('transactions', {
     where: `merged_into_id is not null and deleted_at > ${UNDONE} and type != ''
@@ -79,7 +79,7 @@ async function freeDroppedSightings(change: Change): Promise<void> {
   for (const row of absorbed) {
     const keeper = await keeperOf(change, row);
     const isHeld = keeper?.sightings?.some(({ id }) => id === row.id) === true;
-    if (!keeper || wasUndone(keeper) || (keeper.deletedAt === null && !isHeld)) {
+    if (!keeper || wasUndone(keeper) || !(isHeld || change.schema.isBare('transactions', keeper))) {
       change.patch('transactions', row, { deletedAt: null, mergedIntoId: null });
     }
   }
@@ -99,14 +99,37 @@ export async function matchMerged(change: Change): Promise<void> {
   await matchPayments(change, await waitingBills(change));
 }
 
+function livingWritten(change: Change): Written<'transactions'>[] {
+  return change.written('transactions').filter(({ after }) => after.deletedAt === null);
+}
+
+/** An export from before a match puts the payment back without its later sources, which stay. */
+async function freeLaterSightings(change: Change): Promise<void> {
+  const written = livingWritten(change);
+  const had = written.flatMap(
+    ({ before }) => (before?.deletedAt === null && before.sightings) || [],
+  );
+  if (had.length === 0) {
+    return;
+  }
+  const held = new Set(
+    written.flatMap(({ after }) => (after.sightings ?? [after]).map(({ id }) => id)),
+  );
+  const freed = had
+    .filter(({ id }) => !held.has(id))
+    .map((told) => ({ ...told, sightings: [told] }));
+  await regroup(change, freed, freed, await accountCurrencies(change));
+}
+
 /** An export agrees with itself, but may tell of payments that the device knows in another way. */
 export async function matchRestored(change: Change): Promise<void> {
-  const written = change.written('transactions').filter(({ after }) => after.deletedAt === null);
+  const restored = livingWritten(change).length;
+  await freeLaterSightings(change);
   const all = await change.number('select count(*) from transactions where deleted_at is null');
-  if (all > written.length) {
+  if (all > restored) {
     await matchPayments(
       change,
-      written.map(({ after }) => paymentOf(after)),
+      livingWritten(change).map(({ after }) => paymentOf(after)),
     );
   }
 }
