@@ -40,6 +40,12 @@ test('Home asks for a balance, then leads with safe to spend, its sum and its fo
   await expectAccessible(page);
   await page.keyboard.press('Escape');
 
+  await button(page, 'Quick add').click();
+  await field(page, 'Quick add').fill('can I afford 1500?');
+  await expect(visible(page, 'afford-answer')).toContainText(/\$1,100.00 short.*from Jan 25/);
+  await field(page, 'Quick add').fill('');
+  await page.keyboard.press('Escape');
+
   await button(page, 'Forecast').click();
   await button(page, 'Expected payment').click();
   await field(page, 'Amount').fill('900');

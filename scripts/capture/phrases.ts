@@ -134,5 +134,8 @@ function describe(entry: CapturedEntry, context: CaptureContext): object {
 
 /** What the capture sheet would preview, with names in place of ids. */
 export function parsePhrase(text: string, context: CaptureContext): object[] {
-  return parseLine(text, context).entries.map((entry) => describe(entry, context));
+  const { entries, afford } = parseLine(text, context);
+  return afford
+    ? [{ kind: 'question', topic: 'afford', ...decimalOf(afford.amount, afford.currency, context) }]
+    : entries.map((entry) => describe(entry, context));
 }

@@ -27,6 +27,8 @@ export type ProblemCode =
   | 'sameAccount'
   | 'accountHasRecords'
   | 'noAccountToPayFrom'
+  | 'goalFollowsAccount'
+  | 'moreThanLeft'
   | 'currencyLocked'
   | 'budgetExists'
   | 'splitsDoNotAddUp'

@@ -169,6 +169,12 @@ export interface Mark {
   kind: CapturedEntry['kind'];
 }
 
+export interface AffordQuestion {
+  /** As it would stand in an amount field. */
+  amount: string;
+  currency: Currency;
+}
+
 export interface Reading {
   entries: CapturedEntry[];
   /** For each entry, the words that it was read from. */
@@ -177,4 +183,6 @@ export interface Reading {
   /** The words that no entry uses or keeps, when there is an entry at all. */
   skipped: string[];
   tooLong: boolean;
+  /** The line asks whether an amount can be spent, and has no entries. */
+  afford: AffordQuestion | null;
 }

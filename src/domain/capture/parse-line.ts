@@ -1,4 +1,5 @@
 import { leftOut } from './accounting';
+import { readAffordQuestion } from './afford';
 import {
   type CaptureContext,
   type CapturedEntry,
@@ -54,14 +55,26 @@ function marksOf({ clause: { line }, found }: Group): Mark[] {
   );
 }
 
-const NOTHING: Reading = { entries: [], sources: [], marks: [], skipped: [], tooLong: false };
+const NOTHING: Reading = {
+  entries: [],
+  sources: [],
+  marks: [],
+  skipped: [],
+  tooLong: false,
+  afford: null,
+};
 
 export function parseLine(text: string, context: CaptureContext): Reading {
   if (text.length > MAX_LINE_LENGTH) {
     return { ...NOTHING, tooLong: true };
   }
   const line = new Line(text, context);
-  const groups = groupPieces(line, context, cutIntoPieces(line, context, readUnits(line)));
+  const units = readUnits(line);
+  const afford = readAffordQuestion(line, context, units);
+  if (afford) {
+    return { ...NOTHING, afford };
+  }
+  const groups = groupPieces(line, context, cutIntoPieces(line, context, units));
   if (groups.every(({ found }) => !found[0]) || isListOfFigures(groups)) {
     return NOTHING;
   }
@@ -80,5 +93,6 @@ export function parseLine(text: string, context: CaptureContext): Reading {
     marks: groups.flatMap(marksOf).sort((first, second) => first.start - second.start),
     skipped: groups.flatMap(({ clause, found }) => leftOut(clause, found)),
     tooLong: false,
+    afford: null,
   };
 }

@@ -20,6 +20,7 @@ import { Accent } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
+import { AffordAnswer } from '../money';
 import { goBack, openPaywall } from '../shared/navigation';
 import { type FieldErrors, useAction } from '../shared/use-action';
 import { useDiscardGuard } from '../shared/use-draft';
@@ -122,7 +123,9 @@ function Capture({
   const understood = reading.entries.length > 0;
   const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
   const unclear =
-    finished && !understood && text.trim() !== '' ? t('capture.notUnderstood') : undefined;
+    finished && !understood && !reading.afford && text.trim() !== ''
+      ? t('capture.notUnderstood')
+      : undefined;
   const showsSkipped = stage !== 'listening' && reading.skipped.length > 0;
   // In a long preview the entry at fault may be out of sight.
   const refused = Number.parseInt(Object.keys(save.errors)[0] ?? '', 10);
@@ -204,6 +207,7 @@ function Capture({
           onRetry={speak}
         />
       )}
+      {reading.afford && !isListening && <AffordAnswer {...reading.afford} />}
       {items.length > 0 && (
         <Column gap={space.md} aria-live="polite">
           {items.map((item, position) => (
@@ -252,7 +256,8 @@ function Capture({
           }}
         />
       )}
-      {(helping || (stage === 'typing' && !understood && !listening.problem)) && (
+      {(helping ||
+        (stage === 'typing' && !understood && !reading.afford && !listening.problem)) && (
         <Examples
           context={context}
           all={helping}

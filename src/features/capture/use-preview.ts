@@ -59,7 +59,8 @@ export function usePreview(
   const timed = useMemo(() => ({ ...context, time }), [context, time]);
   const reading = useMemo(() => {
     const parsed = parseLine(text, timed);
-    const offer = taken && !parsed.entries[0] ? offersFor(text, timed).get(taken) : undefined;
+    const offer =
+      taken && !parsed.entries[0] && !parsed.afford ? offersFor(text, timed).get(taken) : undefined;
     return offer ? { ...parsed, entries: [offer], sources: [text] } : parsed;
   }, [text, timed, taken]);
   if (text === '' && (taken || corrections[0])) {

@@ -5,3 +5,4 @@ export { TotalNotes } from './total-notes';
 export { CashQuestion } from './matching/cash-question';
 export { ToCheckNotice } from './matching/doubts-notice';
 export { isAccepted, MatchNotices } from './matching/match-notices';
+export { AffordAnswer } from './ahead/afford-answer';

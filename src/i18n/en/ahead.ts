@@ -63,6 +63,15 @@ export const ahead = {
     basis_one: 'From last month. Savings accounts count, and goals don’t.',
     basis_other: 'From the last {{count}} whole months. Savings accounts count, and goals don’t.',
   },
+  afford: {
+    yes: 'Yes, {{amount}} fits',
+    no: '{{amount}} doesn’t fit today',
+    leaves: 'You would still have {{left}} safe to spend: {{daily}} a day until {{day}}.',
+    short: 'Safe to spend is {{safe}}, so you would be {{short}} short.',
+    later: 'It would fit from {{day}}, if you spent on nothing but bills.',
+    noBalance: 'To answer that, the app needs a balance. Add one on Home first.',
+    noRate: 'There is no exchange rate for that currency. Ask in your own.',
+  },
   card: {
     days: 'Closing and due days',
     why: 'With these, each statement shows as a bill in Tasks and in your forecast.',

@@ -42,6 +42,23 @@ export const budgets = {
     day: 'Day {{day}}',
     last: 'The last day',
   },
+  halves: {
+    title: 'Release in two halves',
+    why: 'Half when the month starts, and half on your second payday.',
+    day: 'Second payday',
+    more: '{{amount}} more on {{day}}',
+  },
+  move: {
+    offer: 'Move money here',
+    to: 'Move money to {{name}}',
+    from: 'From',
+    action: 'Move',
+    why: 'It holds for this month. No account changes.',
+    done: 'Money moved',
+    in: '{{amount}} moved from other budgets',
+    out: '{{amount}} moved to other budgets',
+  },
+  suggested: { title: 'From what you usually spend a month', take: 'Use these budgets' },
   form: {
     category: 'Category',
     choose: 'Choose a category',

@@ -24,6 +24,8 @@ export const problems = {
   undoOutdated: 'That can’t be undone now, because of a later change.',
   sameAccount: 'Choose two different accounts.',
   accountHasRecords: 'This account has records. Archive it instead.',
+  goalFollowsAccount: 'This goal follows an account. Transfer the money to that account instead.',
+  moreThanLeft: 'That’s more than this budget has left.',
   noAccountToPayFrom: 'Add a cash or bank account to pay it from.',
   currencyLocked: 'The currency can’t change once there are records.',
   budgetExists: 'This category already has a budget.',

@@ -25,6 +25,9 @@ export const worth = {
     noAccount: 'No account, only track it',
     accountHint: 'Contributions lower this account’s balance. Your net worth stays the same.',
     noAccountHint: 'Contributions will change neither a balance nor your net worth.',
+    follow: 'Follow an account’s balance',
+    followHint: 'For a savings account: all that it holds counts toward the goal.',
+    following: 'Follows the balance of {{name}}',
     savedOf: '{{saved}} of {{target}}',
     of: 'of {{target}}',
     pace: {

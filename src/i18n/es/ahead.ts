@@ -65,6 +65,15 @@ export const ahead = {
     basis_other:
       'Según los últimos {{count}} meses completos. Cuentan las cuentas de ahorro, no las metas.',
   },
+  afford: {
+    yes: 'Sí, te alcanza para {{amount}}',
+    no: 'Hoy no te alcanza para {{amount}}',
+    leaves: 'Aún podrías gastar {{left}}: {{daily}} al día hasta el {{day}}.',
+    short: 'Puedes gastar {{safe}}, así que te faltarían {{short}}.',
+    later: 'Te alcanzaría desde el {{day}}, si solo hicieras los pagos fijos.',
+    noBalance: 'Para responder hace falta un saldo. Añádelo primero en Inicio.',
+    noRate: 'No hay tipo de cambio para esa moneda. Pregunta en la tuya.',
+  },
   card: {
     days: 'Días de cierre y de pago',
     why: 'Con ellos, cada cierre aparece como un pago en Tareas y en tu previsión.',

@@ -42,6 +42,23 @@ export const budgets = {
     day: 'El día {{day}}',
     last: 'El último día',
   },
+  halves: {
+    title: 'Por quincenas',
+    why: 'Una mitad al empezar el mes y la otra en tu segundo día de cobro.',
+    day: 'Segundo día de cobro',
+    more: '{{amount}} más el {{day}}',
+  },
+  move: {
+    offer: 'Traer dinero de otro',
+    to: 'Pasar dinero a {{name}}',
+    from: 'Desde',
+    action: 'Pasar',
+    why: 'Vale para este mes. No cambia ninguna cuenta.',
+    done: 'Dinero pasado',
+    in: '{{amount}} de otros presupuestos',
+    out: '{{amount}} para otros presupuestos',
+  },
+  suggested: { title: 'Según lo que sueles gastar al mes', take: 'Usar estos presupuestos' },
   form: {
     category: 'Categoría',
     choose: 'Elige una categoría',

@@ -26,6 +26,8 @@ export const problems: typeof english = {
   undoOutdated: 'Ya no se puede deshacer, porque hubo un cambio después.',
   sameAccount: 'Elige dos cuentas distintas.',
   accountHasRecords: 'Esta cuenta tiene movimientos. Puedes archivarla.',
+  goalFollowsAccount: 'Esta meta sigue una cuenta. Pasa el dinero a esa cuenta.',
+  moreThanLeft: 'Es más de lo que le queda a ese presupuesto.',
   noAccountToPayFrom: 'Añade una cuenta de efectivo o de banco desde la que pagarlo.',
   currencyLocked: 'La moneda no se puede cambiar si ya hay movimientos.',
   budgetExists: 'Esta categoría ya tiene un presupuesto.',

@@ -27,6 +27,9 @@ export const worth: typeof english = {
     noAccount: 'Ninguna cuenta, solo llevar el registro',
     accountHint: 'Lo que aportes baja el saldo de esta cuenta. Tu patrimonio no cambia.',
     noAccountHint: 'Lo que aportes no cambiará ningún saldo ni tu patrimonio.',
+    follow: 'Seguir el saldo de una cuenta',
+    followHint: 'Para una cuenta de ahorro: todo su saldo cuenta para la meta.',
+    following: 'Sigue el saldo de {{name}}',
     savedOf: '{{saved}} de {{target}}',
     of: 'de {{target}}',
     pace: {

@@ -1,9 +1,20 @@
-import { amountIn, currency, day, owner, signedAmountIn } from '@/data/engine/schema/columns';
+import {
+  amountIn,
+  currency,
+  day,
+  dayOfMonth,
+  owner,
+  signedAmountIn,
+} from '@/data/engine/schema/columns';
 import { flag, oneOf, optional, table, together } from '@/data/engine/schema/table';
 
 export const budgetTables = {
   budgets: table(
-    { categoryId: owner('categories') },
+    {
+      categoryId: owner('categories'),
+      /** The day of the month until which half of the limit is held back. */
+      secondPayday: optional(dayOfMonth),
+    },
     { recoverable: { namedAfter: 'categoryId' } },
   ),
   /** A budget's terms from the month of one day on, so that changing them never rewrites the past. */
@@ -18,11 +29,13 @@ export const budgetTables = {
     /** Set when the user changed just that one. The other is as the limit before has it. */
     changes: optional(oneOf(['amount', 'rollover'])),
   }),
-  /** What joins a budget's rollover on a day, from a category that was merged into it. */
+  /** What a budget gains or loses on a day: a merged category's rollover, or a move. */
   budget_carries: table({
     budgetId: owner('budgets'),
     day,
     ...together({ amount: signedAmountIn('currency'), currency }),
+    /** One side of a move between budgets. It counts in its month, with or without rollover. */
+    isMove: flag(),
   }),
 };
 

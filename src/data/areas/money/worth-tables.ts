@@ -21,6 +21,8 @@ export const worthTables = {
       deadline: optional(day),
       /** Where contributions come from. Without one, the goal only tracks. */
       accountId: optional(reference('accounts')),
+      /** Its progress is that account's balance, and it takes no contributions. */
+      follows: flag(),
       icon,
       color,
       archived: flag(),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { COLOR_NAMES, ICON_NAMES } from '@/domain/appearance';
+import { LAST_OF_MONTH } from '@/domain/calendar/repeat';
 import type { Minor } from '@/domain/money/amount';
 import {
   amountRule,
@@ -8,6 +9,7 @@ import {
   dayRule,
   idRule,
   instantRule,
+  integerRule,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   requiredTextRule,
@@ -46,6 +48,8 @@ export function lasting<Value>(column: Column<Value>): Column<Value> {
 export const color = oneOf(COLOR_NAMES);
 export const currency = text(currencyRule);
 export const day = text(dayRule);
+/** One that a month is too short for means its last. */
+export const dayOfMonth = number(integerRule(1, LAST_OF_MONTH));
 export const icon = oneOf(ICON_NAMES);
 export const instant = number(instantRule);
 export const name = text(requiredTextRule(MAX_NAME_LENGTH));

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 
 import { createBudget, deleteBudget, editBudget } from '@/data/areas/money/budgets/actions';
 import { budgetMonth } from '@/data/areas/money/budgets/month';
+import { moveBetweenBudgets } from '@/data/areas/money/budgets/moves';
 import { deleteCategory } from '@/data/areas/money/categories';
 import { updateSettings } from '@/data/areas/settings/actions';
 import { addDays, type Day, type DayRange } from '@/domain/calendar/days';
@@ -45,12 +46,13 @@ function limitIn(limits: ModelLimit[], { from, to }: DayRange): ModelLimit | und
 interface Month extends DayRange {
   limit: ModelLimit;
   carried: number;
+  available: number;
   spent: number;
 }
 
 /** A budget's months from its first through today's. */
 function monthsOf(model: MoneyModel, categoryId: string, today: Day): Month[] {
-  const { limits = [], gifts = [] } = model.budgets[categoryId] ?? {};
+  const { limits = [], gifts = [], moves = [], secondPayday } = model.budgets[categoryId] ?? {};
   const months: Month[] = [];
   for (let day = limits.map((limit) => limit.day).sort()[0]; day && day <= today;) {
     const { from, to } = monthAround(day, model.payday);
@@ -59,13 +61,20 @@ function monthsOf(model: MoneyModel, categoryId: string, today: Day): Month[] {
     const last = months.at(-1);
     const brought = gifts.filter((gift) => from <= gift.day && gift.day <= to);
     if (last?.limit.rollover) {
-      const left = last.limit.amount + last.carried - last.spent;
+      const left = last.available - last.spent;
       brought.push({ day: last.to, amount: left, currency: last.limit.currency });
     }
     const carried = sum(brought.map((one) => exchange(model, one, currency, one.day)));
     const upTo = to < today ? to : today;
     const spent = total(model, { kind: 'expense', categoryId, currency, from, to: upTo });
-    months.push({ from, to, limit, carried: limit.rollover ? carried : 0, spent });
+    const own = moves.filter((move) => from <= move.day && move.day <= to);
+    const moved = sum(own.map((move) => exchange(model, move, currency, move.day)));
+    // Half waits while the second payday is still ahead within the month.
+    const second = monthAround(today, secondPayday ?? model.payday);
+    const waits = today <= to && second.from < from && second.to < to;
+    const given = waits ? Math.ceil(limit.amount / 2) : limit.amount;
+    const kept = limit.rollover ? carried : 0;
+    months.push({ from, to, limit, carried: kept, available: given + kept + moved, spent });
     day = addDays(to, 1);
   }
   return months;
@@ -99,7 +108,12 @@ function mergeInModel(model: MoneyModel, id: string, heirId: string, today: Day)
   const [heir, given] = [model.budgets[heirId], model.budgets[id]];
   if (given) {
     const limits = joined(model, heir ? [heir, given] : [given], today);
-    model.budgets[heirId] = { limits, gifts: heir?.gifts ?? [] };
+    model.budgets[heirId] = {
+      limits,
+      gifts: heir?.gifts ?? [],
+      moves: [...(heir?.moves ?? []), ...(given.moves ?? [])],
+      secondPayday: (heir ?? given).secondPayday,
+    };
     delete model.budgets[id];
   }
   const after = monthsOf(model, heirId, today).at(-1);
@@ -153,6 +167,36 @@ export const budgetSteps = [
   setLimit,
   setLimit,
   step(
+    'move money between budgets',
+    { from: draws.index, to: draws.index, amount: draws.amount },
+    async ({ act, today }, model, { from, to, amount: wanted }) => {
+      const [giver = '', taker = ''] = [from, to].map((at) => pick(Object.keys(model.budgets), at));
+      const month = monthsOf(model, giver, today).at(-1);
+      const amount = minor(Math.min(wanted, month ? month.available - month.spent : 0));
+      if (month && giver !== taker && amount > 0) {
+        const move = { day: today, currency: month.limit.currency };
+        ((model.budgets[giver] as ModelBudget).moves ??= []).push({ ...move, amount: -amount });
+        ((model.budgets[taker] as ModelBudget).moves ??= []).push({ ...move, amount });
+        await act(moveBetweenBudgets, {
+          fromId: `budget.${giver}`,
+          toId: `budget.${taker}`,
+          amount,
+        });
+      }
+    },
+  ),
+  step(
+    'release a budget in halves',
+    { at: draws.index, secondPayday: fc.constantFrom(null, 15, 22, 31) },
+    async ({ act }, model, { at, secondPayday }) => {
+      const [categoryId, budget] = pick(Object.entries(model.budgets), at) ?? [];
+      if (budget) {
+        budget.secondPayday = secondPayday;
+        await act(editBudget, `budget.${categoryId}`, { secondPayday });
+      }
+    },
+  ),
+  step(
     'save a budget untouched, or delete it',
     { at: draws.index, deletes: fc.boolean() },
     async ({ act }, model, { at, deletes }) => {
@@ -199,8 +243,16 @@ export async function expectBudgets(
       const month = monthsOf(model, categoryId, today).find(
         ({ from, to }) => from <= day && day <= to,
       );
-      expect(shown && [shown.limit, shown.rollover, shown.carried, shown.spent.amount]).toEqual(
-        month && [month.limit.amount, month.limit.rollover, month.carried, month.spent],
+      expect(
+        shown && [shown.limit, shown.rollover, shown.carried, shown.available, shown.spent.amount],
+      ).toEqual(
+        month && [
+          month.limit.amount,
+          month.limit.rollover,
+          month.carried,
+          month.available,
+          month.spent,
+        ],
       );
     }
   }

@@ -24,7 +24,15 @@ export const goalSteps = [
     'contribute',
     { ...move, given: fc.option(draws.amount, { freq: 2 }) },
     async ({ act, today }, model, { at, amount, ago, given }) => {
-      const { id: goalId = '', currency = '', accountId = null } = pick(model.goals, at) ?? {};
+      const {
+        id: goalId = '',
+        currency = '',
+        accountId = null,
+        follows,
+      } = pick(model.goals, at) ?? {};
+      if (follows && accountId) {
+        return;
+      }
       const day = addDays(today, -ago);
       const held = accountId ? currencyOf(model, accountId) : currency;
       const converted = given ?? Math.max(1, exchange(model, { amount, currency }, held, day));
@@ -71,12 +79,17 @@ export const goalSteps = [
   }),
   step(
     'link a goal',
-    { at: draws.index, account: fc.option(draws.index, { freq: 4 }) },
-    async ({ act }, model, { at, account }) => {
+    {
+      at: draws.index,
+      account: fc.option(draws.index, { freq: 4 }),
+      follows: fc.constantFrom(false, false, true),
+    },
+    async ({ act }, model, { at, account, follows }) => {
       const goal = pick(model.goals, at);
       if (goal) {
         goal.accountId = account === null ? null : (pick(model.accounts, account)?.id ?? null);
-        await act(editGoal, goal.id, { accountId: goal.accountId });
+        goal.follows = follows;
+        await act(editGoal, goal.id, { accountId: goal.accountId, follows });
       }
     },
   ),

@@ -48,6 +48,8 @@ export interface ModelLimit {
 export interface ModelBudget {
   limits: ModelLimit[];
   gifts: { day: Day; amount: number; currency: string }[];
+  moves?: ModelBudget['gifts'];
+  secondPayday?: number | null;
 }
 
 export interface MoneyModel {
@@ -61,7 +63,7 @@ export interface MoneyModel {
   /** One unit of `per` buys this many hundredths of `currency`. */
   rates: { per: string; currency: string; day: Day; hundredths: number }[];
   budgets: Record<string, ModelBudget>;
-  goals: { id: string; currency: string; accountId: string | null }[];
+  goals: { id: string; currency: string; accountId: string | null; follows?: boolean }[];
   savings: Saving[];
 }
 

@@ -126,9 +126,15 @@ async function expectAccounts(read: Read, model: MoneyModel, today: Day): Promis
       historyOf(model, id).flows.flatMap((flow) => (flow.stated ? flow.amount : [])),
     );
   }
-  for (const { id } of model.goals) {
+  for (const { id, currency, accountId, follows } of model.goals) {
+    const followed = model.accounts.find((account) => follows && account.id === accountId);
+    const held = followed && {
+      ...followed,
+      amount: holding(model, followed.id, today) - setAside(model, followed.id, today),
+    };
     expect(goals.find((goal) => goal.id === id)?.saved).toBe(
-      sum(model.savings.filter(({ goalId }) => goalId === id).map(({ amount }) => amount)),
+      Math.max(0, held ? exchange(model, held, currency, today) : 0) +
+        sum(model.savings.filter(({ goalId }) => goalId === id).map(({ amount }) => amount)),
     );
   }
 }

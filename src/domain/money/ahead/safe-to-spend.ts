@@ -1,5 +1,5 @@
 import { addDays, type Day, daysBetween, laterOf } from '../../calendar/days';
-import type { Minor } from '../amount';
+import { type Minor, minor } from '../amount';
 import { perDay } from '../budgets/terms';
 import { type Course, type Level, lowestOf, type Step } from './forecast';
 
@@ -35,4 +35,15 @@ export function safeToSpend<Event>({ levels, steps }: Course<Event>): SafeToSpen
     until: addDays(tightest.to, 1),
     steps: steps.filter(({ day }) => day <= lowest.from),
   };
+}
+
+/** The same course, had this much been spent today. */
+export function afterSpending<Event>({ steps, levels }: Course<Event>, cost: Minor): Course<Event> {
+  const lowered = levels.map((level) => ({ ...level, value: minor(level.value - cost) }));
+  return { steps, levels: lowered as Course<Event>['levels'] };
+}
+
+/** The first day from which a course stays at zero or above. */
+export function firstDayToAfford({ levels }: Course<unknown>): Day | null {
+  return levels[levels.findLastIndex(({ value }) => value < 0) + 1]?.from ?? null;
 }

@@ -5,7 +5,6 @@ import { setCardCycle } from '@/data/areas/money/cards/actions';
 import { lastStatementOf } from '@/data/areas/money/cards/statements';
 import type { Account } from '@/data/areas/money/lists';
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import { LAST_OF_MONTH } from '@/domain/calendar/repeat';
 import { minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
@@ -14,8 +13,10 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Sheet } from '@/ui/overlays/sheet';
 import { OptionField } from '@/ui/pickers/option-picker';
+import { space } from '@/ui/theme/tokens';
 
 import { useAction } from '../../shared/use-action';
+import { dayOfMonthOptions } from '../day-of-month';
 
 function CycleSheet({ card, onClose }: { card: Account; onClose: () => void }): ReactNode {
   const { t, format } = useText();
@@ -27,11 +28,7 @@ function CycleSheet({ card, onClose }: { card: Account; onClose: () => void }): 
     onSaved: onClose,
   });
   const [isTried, setTried] = useState(false);
-  const options = Array.from({ length: LAST_OF_MONTH }, (_, at) => at + 1).map((day) => ({
-    value: day,
-    label:
-      day < LAST_OF_MONTH ? t('budgets.monthStart.day', { day }) : t('budgets.monthStart.last'),
-  }));
+  const options = dayOfMonthOptions(t);
   const missing = isTried ? format.problem({ code: 'required' }) : undefined;
 
   function submit(): void {
@@ -122,7 +119,7 @@ export function StatementCard({ card }: { card: Account }): ReactNode {
   const [isEditing, setEditing] = useState(false);
   const { closesOn, dueOn } = card;
   return (
-    <Card rows>
+    <Card rows gap={space.xs}>
       {closesOn !== null && <LastStatement cardId={card.id} />}
       <ListRow
         title={t('ahead.card.days')}

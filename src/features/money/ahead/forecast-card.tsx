@@ -22,6 +22,7 @@ import { Card } from '@/ui/layout/card';
 import { OptionPicker } from '@/ui/pickers/option-picker';
 import { space } from '@/ui/theme/tokens';
 
+import { briefAmount } from '../brief-amount';
 import { MainFigure } from '../main-figure';
 import { accountOption } from '../options';
 import { BalancePrompt } from './balance-prompt';
@@ -30,7 +31,8 @@ import { OverdraftLine, SafeFigure } from './safe-figure';
 import { SumSheet } from './sum-sheet';
 
 function ForecastChart({ levels, hoped, lowest, currency }: Forecast): ReactNode {
-  const { t, format } = useText();
+  const wording = useText();
+  const { t, format } = wording;
   const points = useMemo(() => pointsOf(levels), [levels]);
   const dashed = useMemo(() => (hoped ? pointsOf(hoped) : undefined), [hoped]);
   const days = lowest.from === lowest.to ? format.day(lowest.from) : format.range(lowest);
@@ -44,7 +46,7 @@ function ForecastChart({ levels, hoped, lowest, currency }: Forecast): ReactNode
         height={130}
         restsOn={{ day: lowest.from, caption: t('ahead.forecast.lowest', { days }) }}
         formatValue={(value) => format.money(minor(value), currency)}
-        formatAxis={(value) => format.money(minor(value), currency, { whole: true })}
+        formatAxis={(value) => briefAmount(wording, minor(value), currency)}
       />
       {hoped && <Text variant="caption">{t('ahead.forecast.dashed')}</Text>}
     </>

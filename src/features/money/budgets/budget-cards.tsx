@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BudgetFigures, BudgetMonth, BudgetStatus } from '@/data/areas/money/budgets/month';
@@ -10,12 +10,13 @@ import { useText } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { IconButton } from '@/ui/controls/button';
+import { Button, IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { space } from '@/ui/theme/tokens';
 
 import { TotalNotes } from '../total-notes';
+import { giversFor, MoveSheet } from './move-sheet';
 import { paceWords, standingWords } from './wording';
 
 /** Up to today, so that the list's total is the figure that was tapped. */
@@ -33,6 +34,20 @@ function Pace({ figures, daysLeft }: { figures: BudgetFigures; daysLeft: number 
     pace && (
       <Text variant="caption" tone={pace.tone} tabular>
         {pace.text}
+      </Text>
+    )
+  );
+}
+
+function ReleaseLine({ release, currency }: BudgetFigures): ReactNode {
+  const { t, format } = useText();
+  return (
+    release && (
+      <Text variant="caption" tabular>
+        {t('budgets.halves.more', {
+          amount: format.money(release.amount, currency),
+          day: format.day(release.day, 'short'),
+        })}
       </Text>
     )
   );
@@ -64,6 +79,7 @@ export function TotalCard({ month: { total, daysLeft } }: { month: BudgetMonth }
         </Text>
         <Pace figures={total} daysLeft={daysLeft} />
       </Row>
+      <ReleaseLine {...total} />
       <TotalNotes total={total.spent} />
     </Card>
   );
@@ -78,8 +94,10 @@ export function BudgetCard({
 }): ReactNode {
   const wording = useText();
   const { t, format } = wording;
-  const { id, category, currency, carried, readOnly } = budget;
-  const { text, textTone, barTone, used } = standingWords(wording, budget);
+  const { id, category, currency, carried, moved, readOnly } = budget;
+  const [isMoving, setMoving] = useState(false);
+  const givers = month.daysLeft > 0 ? giversFor(budget, month.budgets) : [];
+  const { standing, text, textTone, barTone, used } = standingWords(wording, budget);
   const spentOf = t('budgets.spentOf', {
     spent: format.money(budget.spent.amount, currency),
     available: format.money(budget.available, currency),
@@ -119,8 +137,26 @@ export function BudgetCard({
             })}
           </Text>
         )}
+        {moved !== 0 && (
+          <Text variant="caption" tabular>
+            {t(moved > 0 ? 'budgets.move.in' : 'budgets.move.out', {
+              amount: format.money(minor(Math.abs(moved)), currency),
+            })}
+          </Text>
+        )}
+        <ReleaseLine {...budget} />
         <TotalNotes total={budget.spent} withDate={false} />
+        {standing !== 'within' && givers.length > 0 && (
+          <Button
+            small
+            variant="secondary"
+            label={t('budgets.move.offer')}
+            accessibilityLabel={`${t('budgets.move.offer')}: ${category.name}`}
+            onPress={() => setMoving(true)}
+          />
+        )}
       </Column>
+      {isMoving && <MoveSheet taker={budget} givers={givers} onClose={() => setMoving(false)} />}
     </Card>
   );
 }

@@ -8,11 +8,12 @@ import {
   type LimitInput,
 } from '@/data/areas/money/budgets/actions';
 import { budgetMonth, type BudgetStatus } from '@/data/areas/money/budgets/month';
-import { usualSpending } from '@/data/areas/money/budgets/views';
+import { likelySecondPayday, usualSpending } from '@/data/areas/money/budgets/views';
 import { listCategories } from '@/data/areas/money/lists';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { parseAmount, ZERO } from '@/domain/money/amount';
+import { usualSecondPayday } from '@/domain/money/budgets/halves';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
 import { Field } from '@/ui/controls/field';
@@ -30,6 +31,7 @@ import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
+import { dayOfMonthOptions } from '../day-of-month';
 import { categoryOptions } from '../options';
 
 const HOME = '/money?tab=budgets';
@@ -59,10 +61,12 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
     amount: budget ? format.amountInput(budget.limit, budget.currency) : '',
     currency: budget?.currency ?? settings.baseCurrency,
     rollover: budget?.rollover ?? false,
+    secondPayday: budget?.secondPayday ?? null,
     onlyThisMonth: budget?.onlyThisMonth ?? false,
   });
   const categories = useLive(listCategories) ?? [];
   const usual = useLive(usualSpending, values.categoryId, values.currency) ?? ZERO;
+  const payday = useLive(likelySecondPayday) ?? null;
   const onSaved = (): void => leave(HOME);
   const save = useAction(saveBudget, { message: t('common.saved'), onSaved });
   const remove = useAction(deleteBudget, { message: t('budgets.deleted'), undo: true, onSaved });
@@ -142,7 +146,27 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
           value={values.rollover}
           onChange={(rollover) => set({ rollover })}
         />
+        {(values.secondPayday !== null || payday !== null) && (
+          <SwitchRow
+            title={t('budgets.halves.title')}
+            subtitle={t('budgets.halves.why')}
+            value={values.secondPayday !== null}
+            onChange={(isOn) =>
+              set({
+                secondPayday: isOn ? (payday ?? usualSecondPayday(settings.monthStartDay)) : null,
+              })
+            }
+          />
+        )}
       </Card>
+      {values.secondPayday !== null && (
+        <OptionField
+          label={t('budgets.halves.day')}
+          options={dayOfMonthOptions(t).filter(({ value }) => value !== settings.monthStartDay)}
+          value={values.secondPayday}
+          onChange={(secondPayday) => set({ secondPayday })}
+        />
+      )}
       {budget && (
         <Button
           variant="ghost"

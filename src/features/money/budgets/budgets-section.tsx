@@ -25,6 +25,7 @@ import { SectionScroll } from '../section-scroll';
 import { useUnloggedRow } from '../unlogged';
 import { BudgetCard, openSpending, TotalCard } from './budget-cards';
 import { MonthStartField } from './month-start-field';
+import { SuggestionsCard } from './suggestions-card';
 
 function MonthSteps({
   month,
@@ -134,6 +135,7 @@ export function BudgetsSection(): ReactNode {
       ) : (
         <MonthSteps month={month} onShow={(shown) => setDay(shown < current.from ? shown : null)} />
       )}
+      {isEmpty && <SuggestionsCard />}
       {budgets.length > 0 && <TotalCard month={month} />}
       {budgets.length === 0 && !isEmpty && (
         <EmptyState icon={Gauge} title={t('budgets.noneThatMonth')} />

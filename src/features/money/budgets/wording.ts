@@ -1,6 +1,7 @@
 import type { BudgetFigures } from '@/data/areas/money/budgets/month';
 import { type Minor, minor } from '@/domain/money/amount';
-import { perDay, type Standing, standingOf } from '@/domain/money/budgets/terms';
+import { dailyAllowance } from '@/domain/money/budgets/halves';
+import { type Standing, standingOf } from '@/domain/money/budgets/terms';
 import type { Wording } from '@/i18n';
 import type { Tone } from '@/ui/theme/tokens';
 
@@ -36,19 +37,21 @@ export function standingWords(
 /** What can be spent each day once upcoming bills are set aside. Null when there is nothing to pace. */
 export function paceWords(
   { t, format }: Wording,
-  { spent, available, upcoming, currency }: BudgetFigures,
+  figures: BudgetFigures,
   daysLeft: number,
 ): { text: string; tone: Tone } | null {
+  const { spent, available, upcoming, release, currency } = figures;
   const left = minor(available - spent.amount);
   if (daysLeft === 0 || left < 0 || (left === 0 && upcoming === 0)) {
     return null;
   }
-  if (upcoming > left) {
-    const amount = format.money(minor(upcoming - left), currency);
+  const short = upcoming - left - Math.min(release?.upcoming ?? 0, release?.amount ?? 0);
+  if (short > 0) {
+    const amount = format.money(minor(short), currency);
     return { text: t('budgets.short', { amount }), tone: 'warning' };
   }
   const daily = t('budgets.perDay', {
-    amount: format.money(perDay(minor(left - upcoming), daysLeft), currency),
+    amount: format.money(dailyAllowance(left, figures, daysLeft), currency),
   });
   const amount = format.money(upcoming, currency);
   return {

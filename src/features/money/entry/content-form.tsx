@@ -220,7 +220,7 @@ export function ContentForm(props: ContentFormProps): ReactNode {
                 onChangeText={(text) => entry.set({ toAmount: text })}
               />
             )}
-            {!hasFixedType && (
+            {(!hasFixedType || props.noteLabel !== undefined) && (
               <NoteField entry={entry} label={props.noteLabel ?? t('common.note')} error={note} />
             )}
             {height < ROOMY_FROM ? (

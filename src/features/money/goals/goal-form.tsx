@@ -5,10 +5,13 @@ import { createGoal, editGoal, GOAL_LOOK, type GoalInput } from '@/data/areas/mo
 import { type GoalDetail, goalDetail } from '@/data/areas/money/goals/queries';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
-import { mainAccount } from '@/domain/money/accounts';
+import { isOwedKind, mainAccount } from '@/domain/money/accounts';
+import { isSpentFrom } from '@/domain/money/ahead/spending-accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { TextField } from '@/ui/controls/text-field';
+import { Card } from '@/ui/layout/card';
+import { SwitchRow } from '@/ui/layout/list-row';
 import { Screen } from '@/ui/layout/screen';
 import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
 import { CurrencyField } from '@/ui/pickers/currency-picker';
@@ -41,6 +44,7 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
     currency: goal?.currency ?? settings.baseCurrency,
     deadline: goal?.deadline ?? null,
     accountId: goal ? goal.accountId : (mainAccount(accounts)?.id ?? null),
+    follows: goal?.follows ?? false,
     icon: goal?.icon ?? GOAL_LOOK.icon,
     color: goal?.color ?? GOAL_LOOK.color,
   });
@@ -48,6 +52,15 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
     message: t('common.saved'),
     onSaved: () => leave('/money?tab=goals'),
   });
+
+  const holders = accounts.filter(({ kind, archived }) => !archived && !isOwedKind(kind));
+
+  /** Everyday money is rarely what a goal means to follow, so it looks for a savings account. */
+  function follow(follows: boolean): void {
+    const savings = holders.find((one) => one.kind !== 'asset' && !isSpentFrom(one, accounts));
+    const chosen = touched.accountId ?? savings?.id ?? values.accountId ?? holders[0]?.id;
+    set(follows ? { follows, accountId: chosen ?? null } : { follows });
+  }
 
   async function submit(): Promise<void> {
     const target = parseAmount(values.target, values.currency, format.marks);
@@ -102,16 +115,30 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
         onClear={() => set({ deadline: null })}
       />
       <OptionField<string | null>
-        label={t('worth.goals.account')}
+        label={t(values.follows ? 'money.account' : 'worth.goals.account')}
         options={[
           ...accountOptions(accounts, values.accountId),
           { value: null, label: t('worth.goals.noAccount') },
         ]}
         value={values.accountId}
-        hint={t(values.accountId ? 'worth.goals.accountHint' : 'worth.goals.noAccountHint')}
+        hint={
+          values.follows
+            ? undefined
+            : t(values.accountId ? 'worth.goals.accountHint' : 'worth.goals.noAccountHint')
+        }
         error={save.errors.accountId}
-        onChange={(accountId) => set({ accountId })}
+        onChange={(accountId) => set({ accountId, follows: values.follows && accountId !== null })}
       />
+      {(values.follows || holders.length > 1) && (
+        <Card rows>
+          <SwitchRow
+            title={t('worth.goals.follow')}
+            subtitle={t('worth.goals.followHint')}
+            value={values.follows}
+            onChange={follow}
+          />
+        </Card>
+      )}
       <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
       <ColorField value={values.color} onChange={(color) => set({ color })} />
     </FormScreen>

@@ -34,6 +34,7 @@ export function GoalHistory({
   const remove = useAction(deleteGoalEntry, { message: t('worth.goals.entryDeleted'), undo: true });
   const { history, hasOlder } = detail;
   const accounts = byId(detail.accounts);
+  const hasHistory = !goal.follows || detail.entries.length > 0;
 
   function renderEntry({
     item,
@@ -84,10 +85,12 @@ export function GoalHistory({
       ListHeaderComponent={
         <Column gap={space.md} style={styles.header}>
           {header}
-          <SectionHeader title={t('worth.goals.history')} />
+          {hasHistory && <SectionHeader title={t('worth.goals.history')} />}
         </Column>
       }
-      ListEmptyComponent={hasOlder ? null : <Text tone="muted">{t('worth.goals.noHistory')}</Text>}
+      ListEmptyComponent={
+        hasOlder || !hasHistory ? null : <Text tone="muted">{t('worth.goals.noHistory')}</Text>
+      }
       ListFooterComponent={
         <Column style={styles.footer}>{hasOlder && <OlderRecordsNotice />}</Column>
       }

@@ -30,10 +30,13 @@ import { GoalProgress } from './goal-progress';
 import { type Direction, GoalMoveSheet } from './move-sheet';
 
 const back = (): void => goBack('/money?tab=goals');
+const transferTo = (toAccountId: string): void =>
+  router.push({ pathname: '/transaction-form', params: { type: 'transfer', toAccountId } });
 
 function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNode {
   const { t, format } = useText();
   const [direction, setDirection] = useState<Direction | null>(null);
+  const followed = detail.accounts.find(({ id }) => goal.follows && id === goal.accountId);
   return (
     <>
       {goal.readOnly && <ReadOnlyNotice limit="goals" />}
@@ -51,17 +54,22 @@ function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNod
           <IconTile icon={goal.icon} tone={goal.color} />
         </Row>
         <GoalProgress goal={goal} />
-        {(!goal.readOnly || goal.saved > 0) && (
+        {followed && (
+          <Text variant="caption">{t('worth.goals.following', { name: followed.name })}</Text>
+        )}
+        {(!goal.readOnly || goal.contributed > 0) && (
           <Row wrap style={styles.buttons}>
             {!goal.archived && !goal.readOnly && (
               <Button
                 small
                 grow
                 label={t('worth.goals.contribute')}
-                onPress={() => setDirection('contribute')}
+                onPress={
+                  followed ? () => transferTo(followed.id) : () => setDirection('contribute')
+                }
               />
             )}
-            {goal.saved > 0 && (
+            {goal.contributed > 0 && (
               <Button
                 small
                 grow

@@ -38,7 +38,7 @@ function moveMoney(
 function suggestionsFor(goal: Goal, direction: Direction, today: Day): Suggestion[] {
   const pace = paceOf(goal, today);
   if (direction === 'withdraw') {
-    return [['allAmount', goal.saved]];
+    return [['allAmount', goal.contributed]];
   }
   if (pace.state === 'reached') {
     return [];

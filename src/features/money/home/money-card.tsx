@@ -20,7 +20,7 @@ import { Divider, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
-import { useLargeText } from '@/ui/theme/theme';
+import { Accent, useLargeText } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { BalancePrompt } from '../ahead/balance-prompt';
@@ -178,7 +178,9 @@ export function MoneyCard(): ReactNode {
       {!ahead.isKnown && (
         <BalancePrompt accounts={ahead.accounts} onChoose={() => setShowsSum(true)} />
       )}
-      {showsSum && <SumSheet outlook={ahead} onClose={() => setShowsSum(false)} />}
+      <Accent value="money">
+        {showsSum && <SumSheet outlook={ahead} onClose={() => setShowsSum(false)} />}
+      </Accent>
     </Card>
   );
 }

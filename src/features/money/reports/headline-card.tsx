@@ -5,11 +5,10 @@ import { monthReport } from '@/data/areas/money/reports/spending';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Reader } from '@/data/engine/store/reader';
 import { type DayRange, monthsBetween } from '@/domain/calendar/days';
-import { type Minor, minor, ZERO } from '@/domain/money/amount';
-import { type Currency, exponentOf } from '@/domain/money/currency';
+import { minor, ZERO } from '@/domain/money/amount';
 import { moneyMonthOf, namingDayOf } from '@/domain/money/months';
 import { type Period, rangeOf } from '@/domain/money/worth/periods';
-import { useText, type Wording } from '@/i18n';
+import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
@@ -17,6 +16,7 @@ import { Card } from '@/ui/layout/card';
 import { useColor } from '@/ui/theme/theme';
 import { radius, space } from '@/ui/theme/tokens';
 
+import { briefAmount } from '../brief-amount';
 import { MainFigure } from '../main-figure';
 import { TotalNotes } from '../total-notes';
 
@@ -26,13 +26,6 @@ const DIMMED = 0.35;
 function headline(db: Reader, range: DayRange) {
   const recent = rangeOf({ kind: 'half' }, db.today, db.settings.monthStartDay);
   return Promise.all([monthReport(db, range), monthReport(db, recent)]);
-}
-
-/** Short enough to stand over a bar: 840, 1.7k, 2.4M. */
-function briefly({ format }: Wording, amount: Minor, currency: Currency): string {
-  const units = amount / 10 ** exponentOf(currency);
-  const [scale, suffix] = units >= 1e6 ? [1e6, 'M'] : units >= 1e3 ? [1e3, 'k'] : [1, ''];
-  return `${format.number(units / scale, suffix && units / scale < 100 ? 1 : 0)}${suffix}`;
 }
 
 interface HeadlineProps {
@@ -90,7 +83,7 @@ export function HeadlineCard({ period, onChange, children }: HeadlineProps): Rea
                 onPress={() => onChange({ kind: 'month', offset })}
               >
                 <Text variant="tiny" tone={isShown ? 'text' : 'muted'} maxFontSizeMultiplier={1.2}>
-                  {briefly(wording, amount, currency)}
+                  {briefAmount(wording, amount, currency)}
                 </Text>
                 <View
                   style={[styles.bar, { height, backgroundColor, opacity: isShown ? 1 : DIMMED }]}

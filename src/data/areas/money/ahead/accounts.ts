@@ -15,21 +15,26 @@ export interface AheadAccount extends AccountBalance {
   counted: Minor;
 }
 
+const FOLLOWED =
+  'select account_id from goals where deleted_at is null and follows and not archived';
+
 /**
  * The accounts in use. Cash or a bank that was never given a balance cannot really have been below
  * zero when the user last stated what they have, so only what it has lost since then counts.
  */
 export async function aheadAccounts(db: Reader): Promise<AheadAccount[]> {
-  const [all, known, statedDays] = await Promise.all([
+  const [all, known, statedDays, followed] = await Promise.all([
     accountBalances(db),
     accountsWithBalance(db),
     lastStatedDays(db),
+    db.values<string>('accountId', FOLLOWED),
   ]);
   const accounts = all
     .filter(({ archived }) => !archived)
     .map((account) => ({
       ...account,
-      isSpentFrom: isSpentFrom(account, all),
+      isSpentFrom:
+        isSpentFrom(account, all) && (account.purpose !== null || !followed.includes(account.id)),
       isKnown: known.includes(account.id),
       counted: account.balance,
     }));

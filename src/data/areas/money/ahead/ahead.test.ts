@@ -6,12 +6,15 @@ import { openTestApp } from '@/data/testing/test-app';
 
 import { createGoal } from '../goals/actions';
 import { contribute } from '../goals/entries';
+import { listGoals } from '../goals/queries';
 import { createAccount } from '../ledger/accounts';
 import { addTransaction } from '../ledger/transactions';
 import { confirmOccurrence, setSkipped } from '../repeats/occurrence-actions';
 import { createRepeat } from '../repeats/rules';
+import { standing } from '../standing';
 import { setBalance } from '../stated/actions';
 import { setSpentFrom } from './accounts';
+import { affordability } from './afford';
 import { ALL_ACCOUNTS, forecast, SPENDING } from './forecast';
 import { setSavedFor } from './large-bills';
 import { outlook } from './outlook';
@@ -253,4 +256,31 @@ test('without fixed pay, whole months give the average income and how long the m
   });
   await repeat(app, 'Salary', 2000, '2027-01-25');
   expect(await app.read(runway)).toBeNull();
+});
+
+test('a goal of 8,000 that follows an account of 4,000 is half way, and is counted once', async () => {
+  const app = await withBank(0);
+  await open(app, 'Rainy', 'bank', 4000);
+  const goal = {
+    name: 'Fund',
+    target: 800_000,
+    currency: 'USD',
+    accountId: 'Rainy',
+    follows: true,
+  };
+  const { id } = await app.act(createGoal, goal);
+  expect(await app.read(listGoals)).toMatchObject([{ saved: 400_000 }]);
+  expect((await app.read(standing)).worth.amount).toBe(400_000);
+  expect(await safe(app)).toBe(0);
+  expect(await app.refused(contribute, id, { amount: 100 })).toMatchObject({
+    problems: { form: { code: 'goalFollowsAccount' } },
+  });
+});
+
+test('“can I afford it?” says what would be left, or from when it would fit', async () => {
+  const app = await salaried();
+  const ask = (amount) => app.read(affordability, { amount, currency: 'USD' });
+  expect(await ask(21_000)).toMatchObject({ left: 19_000, daily: 1000, until: '2027-01-25' });
+  expect(await ask(150_000)).toMatchObject({ left: -110_000, fitsFrom: '2027-01-25' });
+  expect(await ask(300_000)).toMatchObject({ fitsFrom: null });
 });

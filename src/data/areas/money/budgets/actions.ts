@@ -19,6 +19,8 @@ export interface LimitInput {
   rollover?: boolean;
   /** Next month goes back to the usual limit, currency and rollover. */
   onlyThisMonth?: boolean;
+  /** The day of the month on which the second half is released. Null gives it all at once. */
+  secondPayday?: number | null;
 }
 
 const limitSchema = v.object({ amount: amountRule, currency: currencyRule });
@@ -51,7 +53,11 @@ export async function createBudget(
   await requireSlot(change, 'budgets');
   // Another device may have changed an earlier budget after this one deleted it.
   await discardParts(change, id);
-  await change.put('budgets', id, { categoryId, createdAt: change.now });
+  await change.put('budgets', id, {
+    categoryId,
+    secondPayday: input.secondPayday ?? null,
+    createdAt: change.now,
+  });
   await putLimit(change, id, { ...limit, fromDay: change.today, rollover });
   return id;
 }
@@ -62,8 +68,11 @@ export async function editBudget(
   id: string,
   input: Partial<LimitInput>,
 ): Promise<void> {
-  await change.get('budgets', id);
+  const budget = await change.get('budgets', id);
   await requireEditable(change, 'budgets', id);
+  if (input.secondPayday !== undefined) {
+    change.patch('budgets', budget, { secondPayday: input.secondPayday });
+  }
   const { today, settings } = change;
   const limits = await limitsOf(change, id);
   const history = historyOf(limits, settings.monthStartDay);

@@ -17,7 +17,7 @@ import { pastSpending } from './past-spending';
 export interface BudgetHistory {
   categoryId: string;
   history: Terms[];
-  /** What came with categories that were merged into it. */
+  /** What came with categories that were merged into it, and what was moved in or out. */
   merged: Row<'budget_carries'>[];
 }
 
@@ -98,8 +98,11 @@ export async function carriedInto(
     rolling.map(({ categoryId, history, merged, stretches }) => {
       const mergedWithin = (stretch: Stretch): number => {
         const { from, to } = daysOfStretch(stretch);
+        // This month's moves are no part of what was brought into it.
         return merged
-          .filter(({ day }) => from <= day && day <= to)
+          .filter(
+            ({ day, isMove }) => from <= day && day <= to && !(isMove && stretch.from === month),
+          )
           .reduce(
             (sum, row) => sum + (rates.convert(row, stretch.currency, row.day)?.amount ?? 0),
             0,

@@ -77,10 +77,19 @@ export async function rehomeBudgets(change: Change): Promise<void> {
     }
     const heirId = budgetIdOf(heir.id);
     if (!(await change.find('budgets', heirId))) {
-      await change.put('budgets', heirId, { categoryId: heir.id, createdAt: budget.createdAt });
+      await change.put('budgets', heirId, {
+        categoryId: heir.id,
+        secondPayday: budget.secondPayday,
+        createdAt: budget.createdAt,
+      });
     }
     const isNamesake = nameOf(category) === nameOf(heir);
     await (isNamesake ? copyLimitsTo : addLimitsTo)(change, budget.id, heirId);
+    const moves = await change.rows('budget_carries', {
+      where: 'budget_id = ? and is_move',
+      args: [budget.id],
+    });
+    moves.forEach((move) => change.patch('budget_carries', move, { budgetId: heirId }));
     await deleteBudget(change, budget.id);
     // It lives on in the heir's, so recovering the category must not bring it back a second time.
     change.patch('budgets', budget, { deletedAt: UNDONE });

@@ -10,6 +10,7 @@ import {
   earlierOf,
 } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
+import { type Release, secondHalf } from '@/domain/money/budgets/halves';
 import { historyOf, isSameAllowance } from '@/domain/money/budgets/limits';
 import {
   type MonthKey,
@@ -32,12 +33,14 @@ import { limitsByBudget } from './limits';
 
 export interface BudgetFigures {
   currency: Currency;
-  /** The limit and what rollover brought. */
+  /** The limit so far, with what rollover brought and what was moved in or out. */
   available: Minor;
   /** Expenses less refunds, up to today. */
   spent: Total;
   /** Entries dated later in the month, and repeats not yet posted. */
   upcoming: Minor;
+  /** The half of the limit that is still to come. */
+  release: Release | null;
 }
 
 export interface BudgetStatus extends BudgetFigures {
@@ -45,6 +48,8 @@ export interface BudgetStatus extends BudgetFigures {
   category: Category;
   limit: Minor;
   carried: Minor;
+  moved: Minor;
+  secondPayday: number | null;
   rollover: boolean;
   /** Next month goes back to other terms. */
   onlyThisMonth: boolean;
@@ -72,12 +77,28 @@ function totalOf(
   rates: Rates,
   day: Day,
 ): BudgetFigures {
-  const total = { currency, available: ZERO, spent: emptyTotal(currency), upcoming: ZERO };
+  const total: BudgetFigures = {
+    currency,
+    available: ZERO,
+    spent: emptyTotal(currency),
+    upcoming: ZERO,
+    release: null,
+  };
   for (const budget of budgets) {
     const convert = (amount: Minor) =>
       rates.convert({ amount, currency: budget.currency }, currency, day);
     total.available = minor(total.available + (convert(budget.available)?.amount ?? 0));
     total.upcoming = minor(total.upcoming + (convert(budget.upcoming)?.amount ?? 0));
+    const { release } = budget;
+    if (release) {
+      const sum = total.release ?? { ...release, amount: ZERO, upcoming: ZERO };
+      // Where budgets have different paydays, the total waits for the last.
+      total.release = {
+        ...(release.day > sum.day ? release : sum),
+        amount: minor(sum.amount + (convert(release.amount)?.amount ?? 0)),
+        upcoming: minor(sum.upcoming + (convert(release.upcoming)?.amount ?? 0)),
+      };
+    }
     addTo(total.spent, convert(budget.spent.amount), budget.spent);
     total.spent = sumTotals(currency, [total.spent, { ...budget.spent, amount: ZERO }]);
   }
@@ -129,7 +150,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     }
     const history = historyOf(limits.get(row.id) ?? [], settings.monthStartDay);
     const merged = carries.filter(({ budgetId }) => budgetId === row.id);
-    return { id: row.id, category, categoryId: category.id, history, merged };
+    return { ...row, category, history, merged };
   });
   const held = all.flatMap((budget) => {
     // A budget can begin after today, by another device's clock or by its month's name.
@@ -142,7 +163,11 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     { from: from > today ? from : addDays(lastDay, 1), to },
   ];
   const totals = new Map<Currency, PeriodTotals[]>();
-  const currencies = [settings.baseCurrency, ...held.map(({ terms }) => terms.currency)];
+  const currencies = [
+    settings.baseCurrency,
+    ...held.map(({ terms }) => terms.currency),
+    ...carries.map(({ currency }) => currency),
+  ];
   const [carried, { bills, rates }] = await Promise.all([
     carriedInto(db, held, key),
     billsAndRates(db, held.length > 0 && today <= to ? to : null, currencies),
@@ -155,38 +180,48 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
     }),
   ]);
 
-  const budgets = held.map(({ id, category, terms, history }): BudgetStatus => {
-    const { amount: limit, currency, rollover } = terms;
-    const sumOf = (isLater: boolean): Total =>
-      totals
-        .get(currency)
-        ?.find((period) => period.from > today === isLater)
-        ?.categories.find(({ categoryId }) => categoryId === category.id) ?? emptyTotal(currency);
-    const datedLater = sumOf(true).amount;
-    // A bill still waiting from an earlier month will come out of what rolled over.
-    const since = monthNamed(rolloverStart(history, key), settings.monthStartDay).from;
-    const billed = bills
-      .filter(({ dueDay }) => dueDay >= since)
-      .reduce((sum, bill) => {
-        const whole = valueIn(bill, currency, rates)?.amount ?? ZERO;
-        return sum + shareIn([category.id], bill.rule.splits ?? [bill.rule], whole);
-      }, 0);
-    const brought = carried.get(category.id) ?? ZERO;
-    return {
-      id,
-      category,
-      currency,
-      limit,
-      rollover,
-      onlyThisMonth: !isSameAllowance(terms, termsIn(history, addMonths(key, 1)) ?? terms),
-      carried: brought,
-      available: minor(limit + brought),
-      spent: sumOf(false),
-      datedLater,
-      upcoming: minor(datedLater + billed),
-      readOnly: readOnly.includes(id),
-    };
-  });
+  const budgets = held.map(
+    ({ id, category, terms, history, merged, secondPayday }): BudgetStatus => {
+      const { amount: limit, currency, rollover } = terms;
+      const sumOf = (isLater: boolean): Total =>
+        totals
+          .get(currency)
+          ?.find((period) => period.from > today === isLater)
+          ?.categories.find(({ categoryId }) => categoryId === category.id) ?? emptyTotal(currency);
+      const datedLater = sumOf(true).amount;
+      // A bill still waiting from an earlier month will come out of what rolled over.
+      const since = monthNamed(rolloverStart(history, key), settings.monthStartDay).from;
+      const billedFrom = (first: Day): number =>
+        bills
+          .filter(({ dueDay }) => dueDay >= first)
+          .reduce((sum, bill) => {
+            const whole = valueIn(bill, currency, rates)?.amount ?? ZERO;
+            return sum + shareIn([category.id], bill.rule.splits ?? [bill.rule], whole);
+          }, 0);
+      const brought = carried.get(category.id) ?? ZERO;
+      const moved = merged
+        .filter((row) => row.isMove && from <= row.day && row.day <= to)
+        .reduce((sum, row) => sum + (rates.convert(row, currency, row.day)?.amount ?? 0), 0);
+      const half = secondPayday ? secondHalf(limit, secondPayday, { from, to }, today) : null;
+      return {
+        id,
+        category,
+        currency,
+        limit,
+        rollover,
+        onlyThisMonth: !isSameAllowance(terms, termsIn(history, addMonths(key, 1)) ?? terms),
+        carried: brought,
+        moved: minor(moved),
+        secondPayday,
+        release: half && { ...half, upcoming: minor(billedFrom(half.day)) },
+        available: minor(limit - (half?.amount ?? 0) + brought + moved),
+        spent: sumOf(false),
+        datedLater,
+        upcoming: minor(datedLater + billedFrom(since)),
+        readOnly: readOnly.includes(id),
+      };
+    },
+  );
   const hasEarlier = all.some(({ history }) => termsIn(history, addMonths(key, -1)));
   const earlierShown = from > firstVisibleDay(db.plan, today) ? 'shown' : 'hidden';
   return {

@@ -1,20 +1,20 @@
 import * as v from 'valibot';
 
+import { dayOfMonth } from '@/data/engine/schema/columns';
 import type { Patch } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { earlierOf } from '@/domain/calendar/days';
-import { LAST_OF_MONTH } from '@/domain/calendar/repeat';
 import { type CardCycle, cardIdOf } from '@/domain/money/ahead/card-cycle';
 import { refuseField } from '@/domain/refusal';
-import { integerRule, validate } from '@/domain/validation';
+import { validate } from '@/domain/validation';
 
 import { addTransaction } from '../ledger/transactions';
 import { setBillTicked } from '../matching/take-apart';
 import { lastStatementOf, paymentOf, type Statement } from './statements';
 
 const cycleSchema = v.object({
-  closesOn: integerRule(1, LAST_OF_MONTH),
-  dueOn: integerRule(1, LAST_OF_MONTH),
+  closesOn: dayOfMonth.rule,
+  dueOn: dayOfMonth.rule,
 });
 
 /** Null stops the card's statements. */

@@ -1,3 +1,4 @@
+import { loadRates } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, laterOf } from '@/domain/calendar/days';
@@ -63,8 +64,13 @@ async function scheduledFor(db: Reader, card: Card, dueDay: Day): Promise<number
     db.number(PAID, [card.id, addDays(db.today, 1), dueDay]),
     openOccurrences(db, dueDay, ({ toAccountId }) => toAccountId === card.id),
   ]);
+  const rates = await loadRates(
+    db,
+    [card, ...repeats].map(({ currency }) => currency),
+  );
   return repeats.reduce(
-    (sum, { rule }) => sum + (rule.currency === card.currency ? rule.amount : (rule.toAmount ?? 0)),
+    (sum, { rule }) =>
+      sum + (rule.toAmount ?? rates.convert(rule, card.currency, db.today)?.amount ?? 0),
     dated,
   );
 }

@@ -1,14 +1,10 @@
-import { day, owner } from '@/data/engine/schema/columns';
-import { flag, number, optional, table, together } from '@/data/engine/schema/table';
-import { LAST_OF_MONTH } from '@/domain/calendar/repeat';
-import { integerRule } from '@/domain/validation';
-
-const dayOfMonth = optional(number(integerRule(1, LAST_OF_MONTH)));
+import { day, dayOfMonth, owner } from '@/data/engine/schema/columns';
+import { flag, optional, table, together } from '@/data/engine/schema/table';
 
 /** Of an account that is a card. All are set, or none. */
 export const CYCLE_COLUMNS = together({
-  closesOn: dayOfMonth,
-  dueOn: dayOfMonth,
+  closesOn: optional(dayOfMonth),
+  dueOn: optional(dayOfMonth),
   /** When they were given. A statement that was due before then is not asked for. */
   cycleSetOn: optional(day),
 });

@@ -15,6 +15,7 @@ export interface GoalInput {
   currency: Currency;
   deadline?: Day | null;
   accountId?: string | null;
+  follows?: boolean;
   icon?: IconName;
   color?: ColorName;
 }

@@ -48,6 +48,9 @@ export async function contribute(change: Change, goalId: string, move: GoalMove)
   if (goal.archived) {
     refuseField('form', { code: 'invalid' });
   }
+  if (goal.follows && goal.accountId) {
+    refuseField('form', { code: 'goalFollowsAccount' });
+  }
   const { amount } = move;
   const account = await change.find('accounts', goal.accountId ?? '');
   let taken = amount;

@@ -1,7 +1,8 @@
 import { readOnlyIds } from '@/data/areas/plans/limits';
+import { loadRates } from '@/data/areas/rates/load';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Minor, ZERO } from '@/domain/money/amount';
+import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { DatedEntry } from '@/domain/money/goals/pots';
 import { isListed } from '@/domain/plans/limits';
 import { compareText } from '@/domain/text';
@@ -10,6 +11,8 @@ import { type AccountBalance, accountBalances } from '../sums/balances';
 
 export interface Goal extends Row<'goals'> {
   saved: Minor;
+  /** The part of `saved` that contributions make up. The rest is a followed account's balance. */
+  contributed: Minor;
   readOnly: boolean;
 }
 
@@ -20,6 +23,23 @@ export function goalEntries(db: Reader, goalId: string): Promise<Row<'goal_contr
     args: [goalId],
     orderBy: 'created_at, id',
   });
+}
+
+/** By goal, its followed account's balance, in the goal's currency at today's rate. */
+async function followedBalances(db: Reader, goals: Row<'goals'>[]): Promise<Map<string, number>> {
+  const following = goals.filter(({ follows }) => follows);
+  const accounts = following.length > 0 ? await accountBalances(db) : [];
+  const rates = await loadRates(
+    db,
+    [...following, ...accounts].map(({ currency }) => currency),
+  );
+  return new Map(
+    following.map(({ id, accountId, currency }) => {
+      const account = accounts.find((one) => one.id === accountId);
+      const held = account && { amount: account.balance, currency: account.currency };
+      return [id, Math.max(0, (held && rates.convert(held, currency, db.today))?.amount ?? 0)];
+    }),
+  );
 }
 
 /** Archived ones too, oldest first. */
@@ -33,9 +53,11 @@ export async function listGoals(db: Reader): Promise<Goal[]> {
     readOnlyIds(db, 'goals'),
   ]);
   const saved = new Map(sums.map((sum) => [sum.goalId, sum.saved]));
+  const followed = await followedBalances(db, goals);
   return goals.map((goal) => ({
     ...goal,
-    saved: saved.get(goal.id) ?? ZERO,
+    saved: minor((saved.get(goal.id) ?? 0) + (followed.get(goal.id) ?? 0)),
+    contributed: saved.get(goal.id) ?? ZERO,
     readOnly: readOnly.includes(goal.id),
   }));
 }
