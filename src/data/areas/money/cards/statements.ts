@@ -13,6 +13,7 @@ import { isSpentFrom } from '@/domain/money/ahead/spending-accounts';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 
 import type { Content } from '../content-columns';
+import { detailsAmong } from '../ledger/content';
 import { type Account, listAccounts } from '../lists';
 import { openOccurrences } from '../repeats/occurrences';
 import { balancesOver } from '../sums/balances';
@@ -125,6 +126,6 @@ export function paymentOf({ card, payer }: Statement, amount: Minor): Content {
     toAmount: null,
     categoryId: null,
     splits: null,
-    note: null,
+    ...detailsAmong(),
   };
 }

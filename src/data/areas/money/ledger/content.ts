@@ -2,8 +2,10 @@ import type { Row } from '@/data/engine/schema/rows';
 import { type Minor, minor } from '@/domain/money/amount';
 import { categoryKindOf, rescaled } from '@/domain/money/transactions';
 
-import { type Content, CONTENT_KEYS } from '../content-columns';
+import { type Content, CONTENT_KEYS, DETAIL_COLUMNS, type Details } from '../content-columns';
 import type { Books } from './books';
+
+const DETAIL_KEYS = Object.keys(DETAIL_COLUMNS) as (keyof Details)[];
 
 /** Takes the content out of anything that holds some. What is undefined stays out. */
 export function contentIn<Holder extends Partial<Content>>(
@@ -16,6 +18,17 @@ export function contentIn<Holder extends Partial<Content>>(
     }
   }
   return content as Pick<Holder, keyof Content & keyof Holder>;
+}
+
+/** Each detail, such as the note, as the first of these to give it did. Given none, all are blank. */
+export function detailsAmong(...tellings: Partial<Details>[]): Details {
+  const details: Record<string, unknown> = {};
+  for (const key of DETAIL_KEYS) {
+    const values = tellings.map((told) => told[key] ?? null).filter((value) => value !== null);
+    const isFlag = DETAIL_COLUMNS[key].storage === 'boolean';
+    details[key] = isFlag ? values.some(Boolean) : (values[0] ?? null);
+  }
+  return details as Details;
 }
 
 /** What was said of a transaction. An amount that the app converted is null. */

@@ -8,8 +8,8 @@ import type { CurrencyOf, Payment, Witness } from '@/domain/money/matching/payme
 import { repeatIdOf } from '@/domain/money/repeats/occurrences';
 import type { SqlValue } from '@/platform/database/sql-connection';
 
+import { detailsAmong } from '../ledger/content';
 import { type Told, TOLD_KEYS } from '../sighting-columns';
-import { detailsAmong } from './details';
 
 /** A transaction, a row of a file or a waiting bill, as the matcher takes it. */
 export type Paid = Payment<Told> & Omit<Told, 'witness'>;

@@ -7,9 +7,9 @@ import { blend, editsOf, inOrder, keeperOf } from '@/domain/money/matching/blend
 import { bankRowOf, type CurrencyOf, type Figures } from '@/domain/money/matching/payment';
 
 import type { Details } from '../content-columns';
+import { detailsAmong } from '../ledger/content';
 import { makeTransaction } from '../ledger/transactions';
 import type { Told } from '../sighting-columns';
-import { detailsAmong } from './details';
 import type { Paid } from './payments';
 
 /** The sightings that are to be one payment, and the user's edits that stand above them all. */
