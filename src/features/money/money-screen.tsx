@@ -39,11 +39,13 @@ export function MoneyScreen(): ReactNode {
   useAheadPrefetch();
   const actions = (
     <>
-      <IconButton
-        icon={Search}
-        label={t('money.list.search')}
-        onPress={() => router.push('/transactions')}
-      />
+      {!title && (
+        <IconButton
+          icon={Search}
+          label={t('money.list.search')}
+          onPress={() => router.push('/transactions')}
+        />
+      )}
       <IconButton
         icon={Plus}
         variant="tinted"
