@@ -41,8 +41,10 @@ test('a new user’s day is all there after a restart, however soon it comes', a
   await tab(page, 'Workouts').click();
   await button(page, 'Start At home').click();
   const set = await page.getByRole('checkbox').first().getAttribute('aria-label');
+  await field(page, `${set}, Reps`).fill('12');
   await tickAndReloadAtOnce(page, String(set));
   await expect(checkbox(page, String(set))).toBeChecked();
+  await expect(field(page, `${set}, Reps`)).toHaveValue('12');
   await button(page, 'Finish').click();
   await button(page, 'Finish with ticked sets only').click();
   await expect(page.getByText('Workout finished')).toBeVisible();
