@@ -1,4 +1,4 @@
-import type { Language } from '../settings';
+import { type Language, LANGUAGES } from '../settings';
 import { Phrases, phrasesOf, type PhraseList } from './phrases';
 import { EN_CUES, EN_FORMS } from './words/en-cues';
 import { EN_QUANTITIES } from './words/en-quantities';
@@ -22,7 +22,7 @@ const WORDS: Record<Language, RoleLists> = {
 
 function buildSenses(): Phrases<Sense> {
   const senses = new Phrases<Sense>();
-  for (const language of ['en', 'es'] as const) {
+  for (const language of LANGUAGES) {
     for (const [role, lists] of Object.entries(WORDS[language])) {
       for (const [value, list] of Object.entries(
         typeof lists === 'string' ? { '': lists } : lists,
