@@ -6,18 +6,25 @@ import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
 import { Check } from '@/ui/controls/check';
+import { TARGET } from '@/ui/theme/tokens';
 
 import { isTicked, type Ticking } from './use-ticking';
 
 /** More digits than this do not fit in the ring. */
 const MAX_SHOWN_COUNT = 99;
+const RING_SIZE = 26;
 
 interface HabitCheckProps extends Pick<Ticking, 'pressRing' | 'openDay'> {
   status: HabitStatus;
   size?: number;
 }
 
-export function HabitCheck({ status, size, pressRing, openDay }: HabitCheckProps): ReactNode {
+export function HabitCheck({
+  status,
+  size = RING_SIZE,
+  pressRing,
+  openDay,
+}: HabitCheckProps): ReactNode {
   const { today } = useAppContext();
   const { habit, count } = status;
   const { t } = useText();
@@ -31,6 +38,7 @@ export function HabitCheck({ status, size, pressRing, openDay }: HabitCheckProps
           name: habit.name,
         })}
         onPress={() => pressRing(status)}
+        style={{ marginHorizontal: (size - TARGET) / 2, zIndex: 1 }}
       />
     );
   }

@@ -42,13 +42,14 @@ export function HabitFigures({ details }: { details: HabitDetails }): ReactNode 
       <Row wrap align="flex-start" style={styles.figures}>
         <Figure label={t('habits.page.current')} value={length(streak)} tone={habit.color} />
         <Figure label={t('habits.page.best')} value={length(bestStreak)} />
-        {daysSinceSlip !== null && (
+        {daysSinceSlip === null ? (
+          <Figure
+            label={t('habits.page.rate')}
+            value={score.due > 0 ? format.percent(score.met / score.due) : NO_FIGURE}
+          />
+        ) : (
           <Figure label={t('habits.limit.sinceSlip')} value={format.number(daysSinceSlip)} />
         )}
-        <Figure
-          label={t('habits.page.rate')}
-          value={score.due > 0 ? format.percent(score.met / score.due) : NO_FIGURE}
-        />
       </Row>
     </Card>
   );

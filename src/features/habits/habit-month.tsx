@@ -80,7 +80,11 @@ export function HabitMonth({
           }}
         />
       </Row>
-      {!habit.archived && <Text variant="caption">{t('habits.page.calendarHint')}</Text>}
+      {!habit.archived && (
+        <Text variant="caption">
+          {t(`habits.${habit.isLimit ? 'limit' : 'page'}.calendarHint`)}
+        </Text>
+      )}
       <MonthGrid month={month} renderDay={renderDay} />
       {month <= visibleFrom && <OlderRecordsNotice />}
     </Card>

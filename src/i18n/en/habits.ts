@@ -53,6 +53,7 @@ export const habits = {
     slips_other: '{{count}} slips',
     log: 'Log one more: {{name}}',
     logSlip: 'Log a slip: {{name}}',
+    calendarHint: 'Tap a day to log what you had, or to skip it.',
     sinceSlip: 'Days since a slip',
   },
   workdays: 'weekdays',

@@ -55,6 +55,7 @@ export const habits: typeof english = {
     slips_other: '{{count}} recaídas',
     log: 'Anotar uno más: {{name}}',
     logSlip: 'Anotar una recaída: {{name}}',
+    calendarHint: 'Toca un día para anotar lo que consumiste u omitirlo.',
     sinceSlip: 'Días sin recaer',
   },
   workdays: 'entre semana',

@@ -62,6 +62,14 @@ const SAMPLES: Sample[] = [
   [['In bed by 11', 'Acostarme a las 11'], 'moon', 'blue', 65],
   [['Eat fruit', 'Comer fruta'], 'apple', 'red', 88],
   [['Play guitar', 'Tocar la guitarra'], 'music', 'yellow', 50, { frequency: 'weekly', target: 3 }],
+  [['No sweets', 'Sin dulces'], 'apple', 'pink', 6, { isLimit: true, target: 0 }],
+  [
+    ['Water the plants', 'Regar las plantas'],
+    'droplet',
+    'green',
+    45,
+    { frequency: 'interval', everyDays: 3 },
+  ],
 ];
 
 const ROUTINES: { names: Names; icon: IconName; steps: (number | Names)[] }[] = [

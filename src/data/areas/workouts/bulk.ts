@@ -1,5 +1,5 @@
 import { UNDONE } from '@/data/engine/schema/table';
-import { settle } from '@/data/engine/store/area-steps';
+import { removeInSteps } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
@@ -97,14 +97,7 @@ export async function importWorkouts(
 /** Takes back an import: its workouts, and the exercises it made that nothing else uses. */
 export async function removeImportedWorkouts(change: Change, importId: string): Promise<void> {
   const query = { where: 'import_id = ?', args: [importId], limit: WORKOUTS_PER_UNDO_STEP };
-  for (let isFull = true; isFull;) {
-    const workouts = await change.rows('workouts', query);
-    await deleteWorkouts(change, workouts, UNDONE);
-    isFull = workouts.length === WORKOUTS_PER_UNDO_STEP;
-    if (isFull) {
-      await settle(change);
-    }
-  }
+  await removeInSteps(change, 'workouts', query, (rows) => deleteWorkouts(change, rows, UNDONE));
   const unused = await change.rows('exercises', {
     where: `import_id = ? and id not in (select exercise_id from workout_entries where deleted_at is null
       union select exercise_id from template_exercises where deleted_at is null)`,

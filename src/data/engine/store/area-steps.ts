@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
 import { UPGRADED_FROM_KEY } from '../database/migrate';
+import type { Row, TableName } from '../schema/rows';
 import type { Change } from './change';
-import type { Local } from './reader';
+import type { Local, Selection } from './reader';
 
 export const UPGRADED_FROM: Local<number | null> = {
   key: UPGRADED_FROM_KEY,
@@ -25,6 +26,23 @@ export async function settle(change: Change): Promise<void> {
   change.journal.clear();
   change.edition.formerClocks.clear();
   change.isUndoable = false;
+}
+
+/** Has `remove` take away the selected rows, `limit` at a time, and settles after each full step. */
+export async function removeInSteps<Name extends TableName>(
+  change: Change,
+  table: Name,
+  selection: Selection & { limit: number },
+  remove: (rows: Row<Name>[]) => Promise<void>,
+): Promise<void> {
+  for (;;) {
+    const rows = await change.rows(table, selection);
+    await remove(rows);
+    if (rows.length < selection.limit) {
+      return;
+    }
+    await settle(change);
+  }
 }
 
 /** Catches up with the calendar, on every open and when the day changes. */

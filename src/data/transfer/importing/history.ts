@@ -2,6 +2,7 @@ import { deleteHabit } from '@/data/areas/habits/actions';
 import { removeImportedWorkouts } from '@/data/areas/workouts/bulk';
 import type { Row } from '@/data/engine/schema/rows';
 import { UNDONE } from '@/data/engine/schema/table';
+import { removeInSteps } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { eachPaced, type Pace, UNPACED } from '@/domain/importing/pace';
@@ -17,11 +18,15 @@ export function pastImports(db: Reader): Promise<PastImport[]> {
   );
 }
 
+const TICKS_PER_STEP = 5000;
+
 async function removeHabits(change: Change, importId: string, pace: Pace): Promise<void> {
   const args = [importId];
   for (const table of ['habit_ticks', 'habit_breaks'] as const) {
-    const rows = await change.rows(table, { where: 'import_id = ?', args });
-    await eachPaced(rows, pace, (row) => change.discard(table, row));
+    const query = { where: 'import_id = ?', args, limit: TICKS_PER_STEP };
+    await removeInSteps(change, table, query, (rows) =>
+      eachPaced(rows, pace, (row) => change.discard(table, row)),
+    );
   }
   const where =
     'import_id = ? and id not in (select habit_id from habit_ticks where deleted_at is null)';

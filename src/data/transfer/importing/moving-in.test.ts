@@ -8,6 +8,7 @@ import { budgetMonth } from '@/data/areas/money/budgets/month';
 import { listCategories } from '@/data/areas/money/lists';
 import { accountBalances } from '@/data/areas/money/sums/balances';
 import { openTestApp } from '@/data/testing/test-app';
+import { daysOf } from '@/domain/calendar/days';
 import { UNPACED } from '@/domain/importing/pace';
 
 import { undoImport } from './history';
@@ -219,4 +220,18 @@ test('a measured habit stays apart from a yes-or-no one of its name, and the pre
   expect(
     (await app.read(habitSummaries)).map(({ habit, streak }) => `${habit.name} ${streak}`),
   ).toEqual(['Run 0', 'Read 1', 'Walk 0', 'Swim 0', 'Run (km) 1', 'Steps 0']);
+});
+
+test('ten years of two Loop habits are undone whole', async () => {
+  const marks = daysOf({ from: '2017-01-01', to: '2026-12-31' })
+    .map((day) => `${day},2`)
+    .join('\n');
+  const { app, id } = await moveIn(
+    loop(['A,YES_NO,,,1,1,#fff,,,', marks], ['B,YES_NO,,,1,1,#fff,,,', marks]),
+  );
+  await app.act(undoImport, id);
+  expect([await app.read(habitSummaries), await app.read((db) => db.rows('habit_ticks'))]).toEqual([
+    [],
+    [],
+  ]);
 });

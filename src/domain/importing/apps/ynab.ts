@@ -1,3 +1,4 @@
+import { cached } from '../../cached';
 import type { NamedTable } from '../files/table';
 import { type Book, type Job, type MoneyRow, skip } from '../reading';
 import { joinSplit } from '../splits';
@@ -53,13 +54,15 @@ function entriesOf({ header, entries }: Register): RegisterLine[] {
 /** Accounts outside the budget, such as a pension or a mortgage. None of their rows has a category. */
 function trackingAccounts(entries: RegisterLine[]): Set<string> {
   const filed = entries.filter((entry) => entry.filed.name !== '');
-  const budgeted = new Set(filed.map(({ row }) => row.account));
+  const isHolding = cached((account) => ['asset', 'debt'].includes(kindNamed(account) ?? ''));
+  const budgeted = new Set(
+    filed.flatMap(({ row }) => (row.isAdjustment && isHolding(row.account) ? [] : row.account)),
+  );
   const paidInto = new Set(filed.map(({ row }) => row.transferWith));
   const active = new Set(entries.flatMap(({ row }) => (row.transferWith ? [] : row.account)));
   const isTracking = (account: string): boolean => {
-    const kind = kindNamed(account);
-    const isUnfiled = active.has(account) && filed.length > 0 && kind === undefined;
-    return paidInto.has(account) || isUnfiled || kind === 'asset' || kind === 'debt';
+    const isUnfiled = active.has(account) && filed.length > 0 && !kindNamed(account);
+    return paidInto.has(account) || isUnfiled || isHolding(account);
   };
   const accounts = [...new Set(entries.map(({ row }) => row.account))];
   return new Set(accounts.filter((account) => !budgeted.has(account) && isTracking(account)));
