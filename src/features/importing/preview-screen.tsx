@@ -1,8 +1,8 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { listAccounts } from '@/data/areas/money/lists';
-import { NO_CHOICES, NO_ROW_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
+import { type Choices, NO_CHOICES, NO_ROW_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
@@ -48,7 +48,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     (target) => choices.targets?.find(({ label }) => label === target.label) ?? target,
   );
   const isOpen =
-    prepared.open.length > 0 ||
+    prepared.open.some((topic) => !choices.answers[topic]) ||
     money?.overlaps.some(
       ({ stated, sameDay }) => sameDay.length > 0 && choices.cameAfter?.[stated.id] === undefined,
     ) ||
@@ -57,9 +57,20 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
   const hasBalance = !choices.withoutClosing && money?.closings.some(({ isKnown }) => !isKnown);
   const hasWork =
     plan.fresh.length > 0 || hasMatches || hasBalance || Boolean(money?.budgets.length);
+  const canSave = !isOpen && hasWork;
+
+  // A tap on Import waits for the plan of the choices that it was made on. A later choice withdraws it.
+  const [confirmed, setConfirmed] = useState<Choices | null>(null);
+  const isDue = confirmed === choices && !isBusy && canSave;
+  const save = useEffectEvent(() => onSave({ ...prepared, targets }));
+  useEffect(() => {
+    if (isDue) {
+      save();
+    }
+  }, [isDue]);
 
   function saveLabel(): string {
-    if (isOpen || !hasWork) {
+    if (!canSave) {
       return t(isOpen ? 'importing.preview.answerFirst' : 'importing.preview.nothing');
     }
     return plan.fresh.length > 0
@@ -129,10 +140,10 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
       footer={
         <Button
           label={saveLabel()}
-          variant={isOpen || !hasWork ? 'secondary' : 'primary'}
-          busy={isBusy}
-          disabled={isOpen || !hasWork}
-          onPress={() => onSave({ ...prepared, targets })}
+          variant={canSave ? 'primary' : 'secondary'}
+          busy={isBusy && confirmed === choices}
+          disabled={!canSave && !isBusy}
+          onPress={() => setConfirmed(choices)}
         />
       }
     >
