@@ -1,4 +1,5 @@
 import { type CategoryKey, seedCategoryId } from '../categories';
+import { hasOneName } from './payees';
 import type { Side } from './sides';
 import type { Knowledge } from './weight';
 import { allWithin, payeeOf, saysMoneyMoved, shareWord } from './wording';
@@ -23,11 +24,11 @@ const AKIN = [
 ];
 
 export function filingKinship(first: string | null, second: string | null): Kinship {
+  if (first !== null && first === second) {
+    return 'filed';
+  }
   if (VAGUE.has(first) || VAGUE.has(second)) {
     return 'unknown';
-  }
-  if (first === second) {
-    return 'filed';
   }
   return AKIN.some((pair) => pair.has(first) && pair.has(second)) ? 'akin' : 'unlike';
 }
@@ -46,7 +47,7 @@ export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict
     return 'named';
   }
   const payee = known.payees.get(payeeOf(bankWords));
-  if (words.some((word) => payee?.words.has(word))) {
+  if (payee?.names.some((name) => shareWord(words, name))) {
     return 'learned';
   }
   const filed = banked.payment.categoryId;
@@ -58,6 +59,7 @@ export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict
     filingKinship(categoryId, id),
   );
   const best = (['filed', 'akin', 'unlike'] as const).find((one) => kinships.includes(one));
-  // The user has had other words for this payee so far: the bus company sells no parking.
-  return best === 'filed' && payee?.words.size && words.length > 0 ? 'akin' : (best ?? 'unknown');
+  // The user always has other words for this payee: the bus company sells no parking.
+  const isOther = payee && hasOneName(payee) && words.length > 0 && !told.bill;
+  return best === 'filed' && isOther ? 'akin' : (best ?? 'unknown');
 }

@@ -1,13 +1,11 @@
-import { cached } from '../../cached';
-import { addToGroup } from '../../collections';
 import { compareText } from '../../text';
 import type { Candidate } from './candidates';
-import { learnPayees, type Meeting, type Naming, namingsAmong } from './payees';
+import { knowledgeOf, type Precedents } from './knowledge';
 import { bankRowOf, isBill, isTyped, pairKey, type Payment, type Sighting } from './payment';
-import { commonAmounts, type Side } from './sides';
+import { rivalsAmong, type Weighed } from './rivals';
+import { commonAmounts } from './sides';
 import { weigh } from './weigh';
-import { CERTAINTIES, type Certainty, type Knowledge, POSTING_DAYS, type Weight } from './weight';
-import { tellingWords } from './wording';
+import { CERTAINTIES, type Certainty } from './weight';
 
 export interface Match<Paid extends Payment = Payment> {
   newcomer: Paid;
@@ -15,74 +13,10 @@ export interface Match<Paid extends Payment = Payment> {
   certainty: Certainty;
 }
 
-/** What the user and earlier matches have settled. Pairs are sightings' ids, by `pairKey`. */
-export interface Precedents extends Pick<Knowledge, 'shareFile' | 'periodOf' | 'statedOn'> {
-  namings: Naming[];
-  /** Those of the pairs that wait in the list to check. */
-  meetings: Meeting[];
-  apart: Set<string>;
-  /** Pairs that wait in the list to check, which only the user's answer joins. */
-  asked: Set<string>;
-}
-
-interface Weighed<Paid extends Payment> extends Weight {
-  sides: Candidate<Paid>;
-}
-
-/** Twice is worth asking about. With this many others like it, it is the usual fare. */
-const ROUTINE_TWINS = 2;
-const RIVAL_POINTS = 1;
-
 function hasPair(pairs: Set<string>, first: Sighting[], second: Sighting[]): boolean {
   return (
     pairs.size > 0 && first.some((one) => second.some(({ id }) => pairs.has(pairKey(one.id, id))))
   );
-}
-
-function meetingsAmong(candidates: Candidate[]): Meeting[] {
-  return candidates.flatMap(([first, second]) => {
-    const [banked, told] = first.bank ? [first, second] : [second, first];
-    const lag = banked.epochDay - told.epochDay;
-    const fits = first.size === second.size && lag >= 0 && lag <= POSTING_DAYS;
-    if (!fits || !banked.bank || told.bank) {
-      return [];
-    }
-    const { id, note, categoryId } = told.payment;
-    return {
-      entryId: id,
-      rowId: banked.bank.id,
-      bankNote: banked.bank.note,
-      note,
-      categoryId,
-      size: told.size,
-    };
-  });
-}
-
-function knowledgeOf(
-  candidates: Candidate[],
-  { namings, meetings, ...precedents }: Precedents,
-): Knowledge {
-  const wordsOf = cached(tellingWords);
-  const twins = new Map<Payment, Side[]>();
-  for (const [first, second] of candidates) {
-    if (first.typed && second.typed) {
-      addToGroup(twins, first.payment, second);
-      addToGroup(twins, second.payment, first);
-    }
-  }
-  return {
-    ...precedents,
-    wordsOf,
-    payees: learnPayees([...namings, ...namingsAmong([...meetings, ...meetingsAmong(candidates)])]),
-    isRoutine({ payment }) {
-      const words = wordsOf(payment.note).join();
-      const alike = twins
-        .get(payment)
-        ?.filter((twin) => wordsOf(twin.payment.note).join() === words);
-      return new Set(alike?.map((twin) => twin.payment)).size >= ROUTINE_TWINS;
-    },
-  };
 }
 
 /** An equal amount goes before a tip or a rounding that is one step more certain. */
@@ -125,32 +59,6 @@ export function mayBeOne(first: Payment, second: Payment): boolean {
   return first.id !== second.id && haveRoom(first.sightings, second.sightings);
 }
 
-/** Tells whether an entry fits about as well with a bank's row that is left over, and that differs. */
-function rivalsAmong<Paid extends Payment>(
-  pairs: Weighed<Paid>[],
-  isLeftOver: (payment: Paid) => boolean,
-): (pair: Weighed<Paid>) => boolean {
-  const split = ({ sides }: Weighed<Paid>): (Side<Paid> | undefined)[] => [
-    sides.find(({ bank }) => !bank),
-    sides.find(({ bank }) => bank),
-  ];
-  const rivals = new Map<Side<Paid>, { row: Side<Paid>; points: number }[]>();
-  for (const pair of pairs) {
-    const [entry, row] = split(pair);
-    if (entry && row && isLeftOver(row.payment)) {
-      addToGroup(rivals, entry, { row, points: pair.points });
-    }
-  }
-  return (pair) => {
-    const [entry, row] = split(pair);
-    return ((entry && rivals.get(entry)) ?? []).some(
-      (rival) =>
-        rival.points >= pair.points - RIVAL_POINTS &&
-        (rival.row.accountId !== row?.accountId || rival.row.size !== row.size),
-    );
-  };
-}
-
 /**
  * Decides which candidates are one payment and which the user should be asked about. Sure matches
  * come first, and may chain: an entry, its bill and its bank row are two matches.
@@ -188,7 +96,13 @@ export function decideMatches<Paid extends Payment>(
       (isCopy
         ? copied.has(newcomer) || copied.has(other)
         : [true, false].some((isOut) => bothHave((told) => bankRowOf(told, isOut))));
-    if (one.includes(other) || isTaken || hasPair(precedents.apart, first, second)) {
+    // A row that is a bill's does not make the bill of an entry that merely resembles the row.
+    const isBillsRow =
+      pair.certainty !== 'sure' &&
+      sides.every(({ bill }) => !bill) &&
+      sides.some(({ typed }) => typed) &&
+      first.concat(second).some(isBill);
+    if (one.includes(other) || isBillsRow || isTaken || hasPair(precedents.apart, first, second)) {
       continue;
     }
     // Until the user says otherwise twins are two payments, each with a bank's row of its own.
@@ -199,7 +113,7 @@ export function decideMatches<Paid extends Payment>(
     }
     chosen.push(pair);
   }
-  const isRivalled = rivalsAmong(pairs, (payment) => !groups.has(payment));
+  const isRivalled = rivalsAmong(pairs, (payment) => !groups.has(payment), known);
   return chosen.map((pair) => ({
     newcomer: pair.sides[0].payment,
     other: pair.sides[1].payment,

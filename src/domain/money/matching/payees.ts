@@ -1,6 +1,6 @@
 import { addToGroup } from '../../collections';
 import { rarityOf } from './payment';
-import { payeeOf, tellingWords } from './wording';
+import { payeeOf, shareWord, tellingWords } from './wording';
 
 /** A bank's description beside what the user called the same payment. */
 export interface Naming {
@@ -46,8 +46,17 @@ export function namingsAmong(meetings: Meeting[]): Naming[] {
 }
 
 interface KnownPayee {
-  words: Set<string>;
+  /** The words of each payment that had any. */
+  names: string[][];
   categoryIds: Set<string | null>;
+}
+
+/** Called the same so often, a payee sells that one thing. Before then, a latte may follow a coffee. */
+const SETTLED_TIMES = 4;
+
+export function hasOneName({ names }: KnownPayee): boolean {
+  const [first = []] = names;
+  return names.length >= SETTLED_TIMES && names.every((words) => shareWord(words, first));
 }
 
 /** What the user calls each of the bank's payees, and where they file it. */
@@ -57,8 +66,11 @@ export function learnPayees(namings: Naming[]): Payees {
   const payees: Payees = new Map();
   for (const { bankNote, note, categoryId } of namings) {
     const payee = payeeOf(tellingWords(bankNote));
-    const known = payees.get(payee) ?? { words: new Set(), categoryIds: new Set() };
-    tellingWords(note).forEach((word) => known.words.add(word));
+    const known = payees.get(payee) ?? { names: [], categoryIds: new Set() };
+    const words = tellingWords(note);
+    if (words.length > 0) {
+      known.names.push(words);
+    }
     known.categoryIds.add(categoryId);
     payees.set(payee, known);
   }

@@ -61,7 +61,8 @@ export function weighBill(bill: Side, other: Side, known: Knowledge): Weight | n
     return null;
   }
 
-  const amountPoints = off === 0 ? rarityOf(paid) : off <= 0.05 ? 1 : off <= 0.25 ? -0.5 : -1.5;
+  const nearPoints = bill.isOut ? 1 : 2;
+  const amountPoints = off === 0 ? rarityOf(paid) : off <= 0.05 ? nearPoints : off <= 0.25 ? -0.5 : -1.5;
   const isFree = isOwn || isKnown || (!other.bank && other.payment.accountGuessed);
   const grace = isKnown && isWaiting && late > 0 ? late : GRACE[isKnown ? 'known' : 'unknown'];
   const points =
@@ -71,7 +72,9 @@ export function weighBill(bill: Side, other: Side, known: Knowledge): Weight | n
     Math.max(0, Math.abs(late) - grace);
   const isClose = off <= (kinship === 'named' || isUsual ? 0.25 : 0.05);
   let atMost: Certainty = isUsual && kinship !== 'unlike' ? 'likely' : 'possible';
-  if (isKnown ? isClose : isUsual && off === 0) {
+  // Much leaves an account at about a bill's amount, but little arrives at about a salary's.
+  const isAsExpected = off === 0 || (!bill.isOut && off <= 0.05);
+  if (isKnown ? isClose : isUsual && isAsExpected) {
     atMost = 'sure';
   }
   const weight = weighed(points, atMost);

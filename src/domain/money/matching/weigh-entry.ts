@@ -16,7 +16,8 @@ function tipPoints(said: number, tip: number, unit: number): number {
   }
   // A round tip leaves the cents as they were.
   if (tip % unit === 0 && tip >= said * 0.08 && tip <= said * 0.25) {
-    return said % unit !== 0 ? 2 : Number(tip >= said * 0.1 && tip <= said * 0.2);
+    const isUsual = tip >= said * 0.1 && tip <= said * 0.2;
+    return said % unit !== 0 ? 2 : isUsual ? 1 : -0.5;
   }
   return -3;
 }
@@ -60,19 +61,31 @@ export function weighEntry(typed: Side, banked: Side, known: Knowledge): Weight 
   const kinPoints = KINSHIP[kinship] + (kinship === 'named' && amountPoints < 0 ? 1 : 0);
   // People type a payment a day or two late without changing its date.
   const daysOff = lag < 0 ? -lag / 2 + 0.25 : Math.max(0, lag - POSTING_DAYS + 0.5);
-  const isOwn = typed.accountId === banked.accountId;
+  // A first statement shows the habit that the guess could not know yet.
+  const isOwn =
+    typed.accountId === banked.accountId ||
+    (typed.payment.accountGuessed && known.isHabit(typed, banked.accountId));
   const isGuess = typed.payment.accountGuessed || typed.bill !== undefined;
-  if (said !== charged && kinship === 'akin' && amountPoints < POINTS.possible + 0.5) {
+  const isSlight = kinship === 'akin' && amountPoints < POINTS.possible + 0.5;
+  if (said !== charged && (isSlight || kinship === 'unlike')) {
     return null;
   }
   const points = amountPoints + kinPoints + (isOwn ? 1 : isGuess ? 0 : -2) - daysOff;
-  if (kinship === 'unlike' || !(isOwn || isGuess)) {
+  // Another amount is a stretch where the day is odd too, or only the category speaks for it.
+  const isThin =
+    amountPoints <= POINTS.possible &&
+    kinPoints < KINSHIP.learned &&
+    typed.accountId !== banked.accountId;
+  const isStretch = said !== charged && kinship !== 'named' && (isThin || lag < -1);
+  if (kinship === 'unlike' || !(isOwn || isGuess) || isStretch) {
     return weighed(points, 'possible');
   }
+  // A guessed account bears out only an amount that is rare in itself.
+  const isPlaced = isOwn && (!typed.payment.accountGuessed || amountPoints >= POINTS.likely);
   const isBorneOut =
     kinship === 'named' ||
     (said === charged
-      ? isOwn || kinPoints >= KINSHIP.filed
+      ? isPlaced || kinPoints >= KINSHIP.filed
       : kinPoints >= KINSHIP.filed && lag >= 0);
   return weighed(points, isBorneOut ? 'sure' : 'likely');
 }

@@ -23,6 +23,8 @@ export interface Knowledge {
   statedOn: (accountId: string) => Day | undefined;
   /** Whether the user types these words with this amount again and again. */
   isRoutine: (side: Side) => boolean;
+  /** Whether other entries of this one's category turn up in that account's rows. */
+  isHabit: (typed: Side, accountId: string) => boolean;
 }
 
 /** A card payment can take this long to reach the statement. */

@@ -2,7 +2,8 @@ import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { type Candidate, findCandidates } from '@/domain/money/matching/candidates';
-import { decideMatches, type Match, type Precedents } from '@/domain/money/matching/matcher';
+import type { Precedents } from '@/domain/money/matching/knowledge';
+import { decideMatches, type Match } from '@/domain/money/matching/matcher';
 import type { Meeting, Naming } from '@/domain/money/matching/payees';
 import { type CurrencyOf, pairKey } from '@/domain/money/matching/payment';
 
