@@ -56,14 +56,25 @@ const HABITS = {
 /** Amounts within this factor of each other are of one sort of purchase. */
 const SIMILAR_SIZE = 1.5;
 
-/** The account that most of the latest lessons name. The newest breaks a tie. */
-function usualAccount(lessons: Lesson[], habit: keyof typeof HABITS): string | undefined {
+type Habit = [name: keyof typeof HABITS, lessons: Lesson[]];
+
+/** The accounts that most of the latest lessons name, the newest first. */
+function usualAccounts([habit, lessons]: Habit, among?: string[]): string[] {
   const counts = new Map<string, number>();
-  for (const { accountId, from } of lessons.slice(0, HABITS[habit].latest)) {
+  const fitting = lessons.filter(({ accountId }) => among?.includes(accountId) ?? true);
+  for (const { accountId, from } of fitting.slice(0, HABITS[habit].latest)) {
     counts.set(accountId, (counts.get(accountId) ?? 0) + HABITS[habit][from]);
   }
-  const [best] = [...counts].sort((first, second) => second[1] - first[1]);
-  return best && best[1] >= 1 ? best[0] : undefined;
+  const most = Math.max(1, ...counts.values());
+  return [...counts.keys()].filter((id) => counts.get(id) === most);
+}
+
+/** The account of the first of these habits. The wider ones that follow break a tie. */
+function usualAccount(habit: Habit, ...wider: Habit[]): string | undefined {
+  return wider.reduce((tied, next) => {
+    const narrowed = tied.length > 1 ? usualAccounts(next, tied) : [];
+    return narrowed.length > 0 ? narrowed : tied;
+  }, usualAccounts(habit))[0];
 }
 
 /** The accounts that a guess may fall on. A filter that would leave none is passed over. */
@@ -108,14 +119,19 @@ export function guessAccount(
   const sameSize = sameCategory.filter(
     (lesson) => size && Math.max(lesson.amount / size, size / lesson.amount) <= SIMILAR_SIZE,
   );
-  const isOnlyOne = inCurrency.length === 1 && possible.length > 1;
+  const isOnlyOne =
+    possible.length > 1 &&
+    accounts.filter((account) => !account.archived && account.currency === currency).length === 1;
+  const bySize: Habit = ['category', sameSize];
+  const byCategory: Habit = ['category', sameCategory];
+  const everyday: Habit = ['everyday', taught];
   const first =
     isBill || type === 'income' || type === 'transfer' ? mainAccount(likely) : undefined;
   const steps: [GuessReason, string | null | undefined][] = [
-    ['words', usualAccount(sameWords, 'words')],
+    ['words', usualAccount(['words', sameWords], bySize, byCategory, everyday)],
     ['currency', isOnlyOne ? inCurrency[0]?.id : null],
-    ['category', usualAccount(sameSize, 'category') ?? usualAccount(sameCategory, 'category')],
-    ['everyday', isBill ? null : usualAccount(taught, 'everyday')],
+    ['category', usualAccount(bySize, byCategory, everyday) ?? usualAccount(byCategory, everyday)],
+    ['everyday', isBill ? null : usualAccount(everyday)],
     ['first', (first ?? likely[0])?.id],
   ];
   const [reason, accountId] = steps.find(([, id]) => id) ?? [];

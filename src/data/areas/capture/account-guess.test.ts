@@ -5,6 +5,7 @@ import { cashShortfall } from '@/data/areas/money/matching/cash-shortfall';
 import { setBalance } from '@/data/areas/money/stated/actions';
 import { captureOf } from '@/data/testing/typing';
 import { importRows, ledgerOf, openWallet, typeLine } from '@/data/testing/wallet';
+import { addDays, asDay } from '@/domain/calendar/days';
 
 import { requireMoneyInput } from './money-input';
 
@@ -27,10 +28,13 @@ test.each([
   expect(await accountOf(app, line)).toBe(account);
 });
 
-test('euros go to the only account in euros', async () => {
-  const app = await openWallet();
+test.each([
+  ['en', '1,500 euros from a client'],
+  ['es', '1,500 euros de un cliente'],
+] as const)('euros go to the only account in euros, in %s', async (language, line) => {
+  const app = await openWallet({ language });
   await app.act(createAccount, { name: 'Wise', kind: 'bank', currency: 'EUR' }, 'euros');
-  expect(await inputOf(app, '1,500 euros from a client')).toMatchObject({
+  expect(await inputOf(app, line)).toMatchObject({
     type: 'income',
     accountId: 'euros',
     accountGuessed: true,
@@ -50,6 +54,23 @@ test('the same words come before the category, and the category before the every
     await accountOf(app, 'sushi 15'),
     await accountOf(app, 'dentist 60'),
   ]).toEqual(['cash', 'card', 'bank']);
+});
+
+test('an account is not called the only one in a currency that others have too', async () => {
+  const app = await openWallet();
+  await app.act(createAccount, { name: 'Wise', kind: 'bank', currency: 'EUR' }, 'euros');
+  const { entries } = await captureOf(app, 'sent 100 to mom by transfer');
+  expect(entries).toMatchObject([{ guess: { accountId: 'bank', reason: 'first' } }]);
+});
+
+test('words paid in two ways go by the wider habit', async () => {
+  const app = await openWallet();
+  const lines = ['lunch 9 by card', 'lunch 10 by card', 'pizza 8 by card', 'pizza 9 in cash'];
+  for (const [at, line] of lines.entries()) {
+    await app.openOn(addDays(asDay('2027-01-06'), at));
+    await typeLine(app, line);
+  }
+  expect(await accountOf(app, 'pizza 11')).toBe('card');
 });
 
 test('a guess that was only confirmed teaches nothing, and one that a bank confirmed does', async () => {

@@ -173,8 +173,11 @@ export function kindWithoutVerb(money: MoneyClause): MoneyEntry['kind'] | null {
     return 'transfer';
   }
   const isSigned = price.start === 1 && clause.line.word(0) === '+';
-  const isFromSomeone =
-    opens && !known && clause.line.word(price.end) === 'from' && words.length === 1;
+  // "De" also says what was bought, so it needs someone who pays: "1500 de un cliente".
+  const isFrom =
+    clause.line.word(price.end) === 'from' ||
+    (is(clause.next(price), 'from') && is(words[0], 'payer'));
+  const isFromSomeone = opens && !known && isFrom && words.length === 1;
   if (isSigned || isFromSomeone) {
     return 'income';
   }
