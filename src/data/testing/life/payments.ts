@@ -14,10 +14,10 @@ import type { Reader } from '@/data/engine/store/reader';
 import { undoImport } from '@/data/transfer/importing/history';
 import { saveImport } from '@/data/transfer/importing/save';
 import { addDays, type Day } from '@/domain/calendar/days';
-import { readSample } from '@/domain/importing/testing';
 import { minor } from '@/domain/money/amount';
 
 import type { Hands, LifePart, LifeStep } from './life';
+import { preparedStatement } from './statement';
 
 const PURSE = 'statement.purse';
 const BANK = 'statement.bank';
@@ -139,24 +139,8 @@ const importing = fc
     async run({ act }, model) {
       const listed = model.purchases.slice(from, from + count);
       const lines = listed.map((one) => `${one.postedOn},${bankText(one)},${one.charged / 100},`);
-      const reading = await readSample(['Date,Payee,Debit,Credit', ...lines].join('\n'));
-      const target = {
-        label: '',
-        accountId: BANK,
-        name: '',
-        kind: 'bank',
-        currency: 'USD',
-        isOpen: false,
-      } as const;
       const revived = revives ? listed.map((_, index) => index) : [];
-      const prepared = {
-        fileName: 'Bank.csv',
-        reading,
-        targets: [target],
-        separate: [],
-        revived,
-        open: [],
-      };
+      const prepared = await preparedStatement(BANK, lines, revived);
       // Two devices' imports of one and the same file become one, which the model does not follow.
       const key = `${from} ${listed.length}`;
       if (!model.imports.some((held) => held.startsWith(`${key} `))) {
