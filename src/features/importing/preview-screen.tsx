@@ -2,7 +2,12 @@ import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 're
 import { StyleSheet } from 'react-native';
 
 import { listAccounts } from '@/data/areas/money/lists';
-import { type Choices, NO_CHOICES, NO_ROW_CHOICES, type Prepared } from '@/data/transfer/importing/preview';
+import {
+  type Choices,
+  NO_CHOICES,
+  NO_ROW_CHOICES,
+  type Prepared,
+} from '@/data/transfer/importing/preview';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';

@@ -59,7 +59,7 @@ test('the same words come before the category, and the category before the every
 test('an account is not called the only one in a currency that others have too', async () => {
   const app = await openWallet();
   await app.act(createAccount, { name: 'Wise', kind: 'bank', currency: 'EUR' }, 'euros');
-  const { entries } = await captureOf(app, 'sent 100 to mom by transfer');
+  const { entries } = await captureOf(app, 'sent mom 100 by transfer');
   expect(entries).toMatchObject([{ guess: { accountId: 'bank', reason: 'first' } }]);
 });
 

@@ -103,7 +103,7 @@ function factsOf(money: MoneyClause, verb: Verb) {
       (known && (isOf || is(before, 'particle') || !is(before, 'small'))),
     /** The amount closes the clause, as in "paid the driver 5" and "a payment of 250". */
     closes:
-      (!next || next.kind !== 'words') &&
+      (!next || next.kind !== 'words' || is(next, 'means')) &&
       (isOf || is(before, 'particle') || !is(before, 'small', 'states')),
     mine: isSpeakers(clause, verb.unit),
     brief: clause.content.length <= MAX_WORDS,

@@ -62,7 +62,8 @@ export function weighBill(bill: Side, other: Side, known: Knowledge): Weight | n
   }
 
   const nearPoints = bill.isOut ? 1 : 2;
-  const amountPoints = off === 0 ? rarityOf(paid) : off <= 0.05 ? nearPoints : off <= 0.25 ? -0.5 : -1.5;
+  const amountPoints =
+    off === 0 ? rarityOf(paid) : off <= 0.05 ? nearPoints : off <= 0.25 ? -0.5 : -1.5;
   const isFree = isOwn || isKnown || (!other.bank && other.payment.accountGuessed);
   const grace = isKnown && isWaiting && late > 0 ? late : GRACE[isKnown ? 'known' : 'unknown'];
   const points =
