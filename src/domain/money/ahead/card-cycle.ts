@@ -37,7 +37,7 @@ export function statementDays(
 }
 
 /** What these events bring an account, less what they take. */
-export function movedIn(accountId: string, events: readonly ForecastEvent[]): Minor {
+function movedIn(accountId: string, events: readonly ForecastEvent[]): Minor {
   const moves = events.flatMap((event) => event.moves);
   return minor(
     moves.reduce((sum, move) => sum + (move.accountId === accountId ? move.amount : 0), 0),

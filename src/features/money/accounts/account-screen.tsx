@@ -111,7 +111,11 @@ export function AccountScreen(): ReactNode {
     message: (_value, _id, archived) =>
       t(archived ? 'money.accounts.archivedNow' : 'money.accounts.restored'),
   });
-  const remove = useAction(deleteAccount, { message: t('money.accounts.deleted'), undo: true });
+  const remove = useAction(deleteAccount, {
+    message: t('money.accounts.deleted'),
+    undo: true,
+    onSaved: back,
+  });
   if (!account) {
     return <GoneScreen kind="money" loading={account === undefined} />;
   }
@@ -144,7 +148,7 @@ export function AccountScreen(): ReactNode {
           label: t('common.delete'),
           icon: Trash,
           destructive: true,
-          onPress: () => void remove.run(id).then(({ ok }) => ok && back()),
+          onPress: () => void remove.run(id),
         },
       ],
     });

@@ -106,6 +106,7 @@ export function GoalScreen(): ReactNode {
   const remove = useAction(deleteGoal, {
     undo: true,
     message: t(holdsMoney ? 'worth.goals.deletedWithMoney' : 'worth.goals.deleted'),
+    onSaved: back,
   });
   const goal = detail?.goal;
   if (!goal) {
@@ -130,7 +131,7 @@ export function GoalScreen(): ReactNode {
           label: t('common.delete'),
           icon: Trash,
           destructive: true,
-          onPress: () => void remove.run(id).then(({ ok }) => ok && back()),
+          onPress: () => void remove.run(id),
         },
       ],
     });
