@@ -3,6 +3,7 @@ import type { TestApp } from '@/data/testing/test-app';
 
 import { confirmEmail, signIn, submitSignIn, submitSignUp, YESTERDAY } from './support/account';
 import { PASSWORD, test } from './support/backend';
+import { enterKey } from './support/backup';
 import { expect, expectAccessible } from './support/fixtures';
 import { button, field } from './support/locators';
 
@@ -149,6 +150,14 @@ test('someone else keeps the records, and the first account keeps its XP', async
   await page.getByRole('checkbox', { name: 'Three' }).click();
   await expect(page.getByText('10 / 200 XP')).toBeVisible();
   await expect.poll(totals).toBe('20\n10');
+
+  await page.goto('/backup-restore');
+  await button(page, 'Turn on backup').click();
+  const key = await page.getByTestId('recovery-key').innerText();
+  await button(page, 'I have saved it').click();
+  await enterKey(page, key);
+  await expect(page.getByText('Upload @ana’s records too?')).toBeVisible();
+  expect(await backend.sql('select count(*) from vaults')).toBe('0');
 });
 
 test('signing up keeps what was typed without the server, and waits for one that is starting', async ({

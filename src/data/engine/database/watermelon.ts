@@ -10,11 +10,13 @@ import {
   type Clocks,
   clocksAfter,
   readClocks,
+  undoneMaking,
   writeClocks,
 } from '../schema/clocks';
 import { encodeRow, type Fields, type NamedColumn } from '../schema/codec';
 import type { TableName } from '../schema/rows';
 import type { Schema } from '../schema/schema';
+import { UNDONE } from '../schema/table';
 import { createAdapter } from './adapter';
 
 interface PendingRow extends Authorship {
@@ -151,7 +153,9 @@ export class Watermelon {
     const changed = columns.filter((column) =>
       isEdit(column, stored[column.sqlName], raw[column.sqlName]),
     );
-    raw[CLOCKS] = writeClocks(former ?? clocksAfter(held, changed, pending, now), raw);
+    const isAfresh = stored.deleted_at === UNDONE && stored.created_at !== raw.created_at;
+    const known = isAfresh ? { ...held, ...undoneMaking(Number(stored.created_at)) } : held;
+    raw[CLOCKS] = writeClocks(former ?? clocksAfter(known, changed, pending, now), raw);
     return raw;
   }
 

@@ -20,6 +20,9 @@ const WHOLE = '*';
 /** The last edit of a row from before fields had clocks. It decides only between fields with none. */
 const UNATTRIBUTED = '~';
 
+/** Before an instant: the row was made then too, and was undone and started afresh. */
+const MADE = '@';
+
 const NEVER: Clock = [0, 0];
 
 const instant = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -42,6 +45,14 @@ function latest(clocks: (Clock | undefined)[]): Clock {
 /** Of a row that is only known to have been as it is at that instant. */
 export function unattributed(instant: number): Clocks {
   return { [UNATTRIBUTED]: [instant, instant] };
+}
+
+export function undoneMaking(createdAt: number): Clocks {
+  return { [MADE + createdAt]: NEVER };
+}
+
+export function hasUndoneMaking(clocks: Clocks, createdAt: number): boolean {
+  return MADE + createdAt in clocks;
 }
 
 export function impliedClocks(createdAt: unknown, updatedAt: unknown): Clocks {
@@ -111,7 +122,8 @@ export function clocksAfter(
   now: number,
 ): Clocks {
   if (said === 'all') {
-    return { [WHOLE]: tick(latest(Object.values(held)), now) };
+    const makings = Object.entries(held).filter(([name]) => name.startsWith(MADE));
+    return { ...Object.fromEntries(makings), [WHOLE]: tick(latest(Object.values(held)), now) };
   }
   const clocks = brought ? joinClocks(held, brought) : { ...held };
   for (const column of changed) {

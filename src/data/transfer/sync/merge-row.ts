@@ -2,6 +2,7 @@ import {
   CLOCKS,
   type Clocks,
   compareEdits,
+  hasUndoneMaking,
   holdsLaterEdit,
   joinClocks,
   readClocks,
@@ -40,11 +41,11 @@ function laterFields(schema: Schema, table: TableName, mine: Copy, theirs: Copy)
 
 function combine(schema: Schema, table: TableName, mine: Copy, theirs: Copy): Omit<Copy, 'isBare'> {
   // Undoing one device's making of a record says nothing about another's.
-  if (
-    mine.row.createdAt !== theirs.row.createdAt &&
-    wasUndone(mine.row) !== wasUndone(theirs.row)
-  ) {
-    return wasUndone(mine.row) ? theirs : mine;
+  const [undone, other] = wasUndone(mine.row) ? [mine, theirs] : [theirs, mine];
+  const { createdAt } = other.row;
+  const isKnown = undone.row.createdAt === createdAt || hasUndoneMaking(undone.clocks, createdAt);
+  if (wasUndone(undone.row) && !wasUndone(other.row) && !isKnown) {
+    return other;
   }
   return {
     row: laterFields(schema, table, mine, theirs) as Copy['row'],

@@ -5,7 +5,9 @@ import { accountBalances } from '@/data/areas/money/sums/balances';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { allRecords } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { importRows, ledgerOf } from '@/data/testing/wallet';
 
+import { undoImport } from '../importing/history';
 import { countUnsent } from './unsent';
 
 const enter = (app, type, amount) =>
@@ -62,6 +64,21 @@ test.each([0, 1, 2, 5])(
     await expectHeld(vault, phone);
   },
 );
+
+test('a server put back revives no import that was taken back twice', async () => {
+  const [vault, app] = [new MemoryVault(), await openTestApp()];
+  const statement = ['2027-01-06,OLIVE GARDEN,62.40,'];
+  const first = await importRows(app, statement);
+  await vault.sync(app);
+  const putBack = vault.dump();
+  await app.act(undoImport, first.id);
+  await app.act(undoImport, (await importRows(app, statement)).id);
+  await vault.sync(app);
+  putBack();
+  await vault.sync(app);
+  expect(await ledgerOf(app)).toEqual([]);
+  await expectHeld(vault, app);
+});
 
 test('daily use stays within twice the size of one snapshot', async () => {
   const { vault, phone } = await twoDevices(900);
