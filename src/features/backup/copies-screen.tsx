@@ -27,6 +27,8 @@ function Copies(): ReactNode {
   const [copies, setCopies] = useState<Copy[]>();
   const [isBusy, setBusy] = useState(false);
   useEffect(() => {
+    // Today's copy can take a while, so the earlier ones do not wait for it.
+    void listCopies().then((held) => held.length > 0 && setCopies(held), console.warn);
     void takeDailyCare(store)
       .catch(console.warn)
       .then(listCopies)
