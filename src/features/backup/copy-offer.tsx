@@ -8,6 +8,7 @@ import { listCopies, replaceWithCopy, setAside } from '@/platform/database/copie
 import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 
 import { openSession } from '../shared/session';
 import { CopyList } from './copy-list';
@@ -18,6 +19,11 @@ export function CopyOffer({ cause }: { cause: unknown }): ReactNode {
   const [copies, setCopies] = useState<Copy[]>([]);
   const [isListed, setListed] = useState(false);
   useEffect(() => void listCopies().then(setCopies, console.warn), []);
+
+  function list(): void {
+    ignoreSecondTap();
+    setListed(true);
+  }
 
   function choose({ name }: Copy): void {
     void openSession(DATABASE_NAME, {
@@ -39,12 +45,7 @@ export function CopyOffer({ cause }: { cause: unknown }): ReactNode {
       <CopyList copies={copies} onChoose={choose} />
     </Column>
   ) : (
-    <Button
-      small
-      variant="secondary"
-      label={t('backup.copies.offer')}
-      onPress={() => setListed(true)}
-    />
+    <Button small variant="secondary" label={t('backup.copies.offer')} onPress={list} />
   );
 }
 
