@@ -2,7 +2,7 @@ import { IN_LIST } from '@/data/engine/database/lists';
 import type { Row } from '@/data/engine/schema/rows';
 import type { ValuesOf } from '@/data/engine/schema/table';
 import type { Reader } from '@/data/engine/store/reader';
-import { FIRST_DAY } from '@/domain/calendar/days';
+import { FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { addToGroup, byId } from '@/domain/collections';
 import type { Series } from '@/domain/money/repeats/occurrences';
 
@@ -73,8 +73,7 @@ function ruleOf(books: Pick<Books, 'accounts'>, row: Row<'repeats'>, edits: Edit
   return { ...terms, versions, edits, paused, settledBefore: row.settledBefore };
 }
 
-/** The living repeats, oldest first: all of them, or those with these ids. */
-export async function listRules(db: Reader, ids?: string[]): Promise<Rule[]> {
+async function readRules(db: Reader, ids?: string[]): Promise<Rule[]> {
   const among = (column: string): { where?: string; args?: string[] } =>
     ids ? { where: `${column} ${IN_LIST}`, args: [JSON.stringify(ids)] } : {};
   const [rows, edits, accounts] = await Promise.all([
@@ -86,6 +85,12 @@ export async function listRules(db: Reader, ids?: string[]): Promise<Rule[]> {
   edits.forEach((edit) => addToGroup(editsOf, edit.repeatId, edit));
   const books = { accounts: byId(accounts) };
   return rows.map((row) => ruleOf(books, row, editsOf.get(row.id) ?? []));
+}
+
+/** The living repeats, oldest first: all of them, or those with these ids. */
+export function listRules(db: Reader, ids?: string[]): Promise<Rule[]> {
+  // Budgets, bills, statements and the forecast all start from the whole list.
+  return ids ? readRules(db, ids) : db.keep(LAST_DAY, readRules);
 }
 
 export async function findRule(db: Reader, id: string): Promise<Rule | null> {
