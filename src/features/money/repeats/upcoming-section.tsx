@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Occurrence } from '@/data/areas/money/repeats/occurrences';
 import { DAYS_AHEAD, type ListedRule, upcomingRepeats } from '@/data/areas/money/repeats/views';
@@ -13,6 +13,9 @@ import { EmptyState } from '@/ui/layout/notice';
 import { SectionScroll } from '../section-scroll';
 import { type Due, DueRows, looksOf } from './due-rows';
 
+const FIRST_DUE = 12;
+const RULES_AT_ONCE = 30;
+
 function dueOf({ id, dueDay, rule, state }: Occurrence): Due {
   const isSkipped = state === 'skipped';
   return { id, source: 'repeat', dueDay, content: rule, waits: !rule.postsItself, isSkipped };
@@ -23,6 +26,7 @@ export function UpcomingSection(): ReactNode {
   const { t, format } = wording;
   const { today } = useAppContext();
   const upcoming = useLive(upcomingRepeats);
+  const [limit, setLimit] = useState(RULES_AT_ONCE);
   if (!upcoming) {
     return null;
   }
@@ -58,11 +62,12 @@ export function UpcomingSection(): ReactNode {
       <DueRows
         title={t('budgets.repeats.ahead', { days: DAYS_AHEAD })}
         shown={upcoming.occurrences.filter((occurrence) => !isDue(occurrence)).map(dueOf)}
+        atFirst={FIRST_DUE}
         names={upcoming}
       />
       <SectionHeader title={t('budgets.repeats.title')} />
       <Card rows>
-        {upcoming.rules.map((rule) => (
+        {upcoming.rules.slice(0, limit).map((rule) => (
           <ListRow
             key={rule.id}
             testID="repeat"
@@ -71,6 +76,14 @@ export function UpcomingSection(): ReactNode {
             onPress={() => router.push({ pathname: '/repeat-form', params: { id: rule.id } })}
           />
         ))}
+        {upcoming.rules.length > limit && (
+          <ListRow
+            title={t('ahead.more', { count: upcoming.rules.length - limit })}
+            titleTone="muted"
+            chevron
+            onPress={() => setLimit(limit * 2)}
+          />
+        )}
       </Card>
     </SectionScroll>
   );
