@@ -35,7 +35,8 @@ function inexactPoints(
     return Math.abs(excess) <= said * 0.06 ? 1 : null;
   }
   if (said % unit === 0 && Math.abs(excess) < unit) {
-    return rarityOf(said) - 1.5;
+    const isNearest = Math.abs(excess) <= unit / 2;
+    return rarityOf(said) - (isNearest ? 1 : 1.5);
   }
   if (
     payment.type === 'expense' &&
