@@ -17,7 +17,7 @@ import { OUTBOX } from './online/outbox/area';
 import { IMPORTS } from './transfer/importing/area';
 
 /** Raised once a release, by the first change to a table. Tables and columns are only ever added. */
-const SCHEMA_VERSION = 2;
+const SCHEMA_VERSION = 3;
 
 /** Each step runs through the areas in this order. */
 export const AREAS: readonly Area[] = [

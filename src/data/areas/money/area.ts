@@ -55,10 +55,12 @@ export const MONEY: Area = {
     await postDueRepeats(change);
     await capWithdrawals(change);
   },
-  async afterUpgrade(change) {
-    await stateAdjustedBalances(change);
-    await reopenReleasedOnes(change);
-    await dateNamedLimits(change);
+  afterUpgrade: {
+    async 2(change) {
+      await stateAdjustedBalances(change);
+      await reopenReleasedOnes(change);
+      await dateNamedLimits(change);
+    },
   },
   exportFields: moneyExportFields,
 };

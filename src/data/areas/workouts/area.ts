@@ -16,6 +16,6 @@ export const WORKOUTS: Area = {
   },
   afterMerge: (change) => endExtraLiveWorkouts(change, { earn: true }),
   afterRestore: (change) => endExtraLiveWorkouts(change, { earn: false }),
-  afterUpgrade: upgradeTemplates,
+  afterUpgrade: { 2: upgradeTemplates },
   exportFields: async (db) => ({ names: { exercises: await listExercises(db) } }),
 };

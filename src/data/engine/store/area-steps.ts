@@ -64,8 +64,10 @@ export async function finishUpgrades(change: Change): Promise<void> {
   if (fromVersion === null) {
     return;
   }
-  for (const area of change.areas) {
-    await change.automatically(async () => area.afterUpgrade?.(change, fromVersion));
+  for (let version = fromVersion + 1; version <= change.schema.version; version += 1) {
+    for (const area of change.areas) {
+      await change.automatically(async () => area.afterUpgrade?.[version]?.(change));
+    }
   }
   await change.setLocal(UPGRADED_FROM, null);
 }

@@ -35,9 +35,10 @@ export interface Area extends Stored {
   /** In the restore's own action, so that undoing it takes this back too. */
   afterRestore?: Step;
   /**
-   * After an older database, export or batch was taken in, for what a table's `upgrades` cannot do
-   * a row at a time. It may run again, and on every device, so what it makes needs fixed ids.
+   * After a database, export or batch older than the key's version was taken in, for what a table's
+   * `upgrades` cannot do a row at a time. It may run again, and on every device, so what it makes
+   * needs fixed ids.
    */
-  afterUpgrade?: Action<[fromVersion: number], void>;
+  afterUpgrade?: Record<number, Step>;
   exportFields?: Query<[], ExportFields>;
 }

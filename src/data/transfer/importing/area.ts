@@ -7,5 +7,5 @@ import { upgradeImports } from './upgrade';
 export const IMPORTS: Area = {
   tables: importTables,
   afterMerge: settleSharedImports,
-  afterUpgrade: upgradeImports,
+  afterUpgrade: { 2: upgradeImports },
 };

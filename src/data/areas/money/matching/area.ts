@@ -8,5 +8,5 @@ export const MATCHING: Area = {
   followUp: matchWritten,
   afterMerge: matchMerged,
   afterRestore: matchRestored,
-  afterUpgrade: offerOldDoubles,
+  afterUpgrade: { 2: offerOldDoubles },
 };
