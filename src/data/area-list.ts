@@ -7,6 +7,7 @@ import { PLANS } from './areas/plans/area';
 import { RATES } from './areas/rates/area';
 import { ROUTINES } from './areas/routines/area';
 import { SETTINGS } from './areas/settings/area';
+import { TAGS } from './areas/tags/area';
 import { TASKS } from './areas/tasks/area';
 import { WORKOUTS } from './areas/workouts/area';
 import { XP } from './areas/xp/area';
@@ -25,6 +26,7 @@ export const AREAS: readonly Area[] = [
   PLANS,
   RATES,
   IMPORTS,
+  TAGS,
   MONEY,
   // After money, whose repeats may have posted.
   MATCHING,

@@ -113,6 +113,7 @@ export const backup = {
       repeats: 'Repeat',
       routines: 'Routine',
       stated_balances: 'Balance',
+      tags: 'Tag',
       tasks: 'Task',
       transactions: 'Transaction',
       workout_templates: 'Template',

@@ -18,6 +18,7 @@ import { review } from './review';
 import { seeds } from './seeds';
 import { settings } from './settings';
 import { shell } from './shell';
+import { tags } from './tags';
 import { tasks } from './tasks';
 import { ui } from './ui';
 import { workouts } from './workouts';
@@ -44,6 +45,7 @@ export const en = {
   seeds,
   settings,
   shell,
+  tags,
   tasks,
   ui,
   workouts,

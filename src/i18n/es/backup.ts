@@ -116,6 +116,7 @@ export const backup: typeof english = {
       repeats: 'Repetición',
       routines: 'Rutina',
       stated_balances: 'Saldo',
+      tags: 'Etiqueta',
       tasks: 'Tarea',
       transactions: 'Movimiento',
       workout_templates: 'Plantilla',

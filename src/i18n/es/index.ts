@@ -19,6 +19,7 @@ import { review } from './review';
 import { seeds } from './seeds';
 import { settings } from './settings';
 import { shell } from './shell';
+import { tags } from './tags';
 import { tasks } from './tasks';
 import { ui } from './ui';
 import { workouts } from './workouts';
@@ -45,6 +46,7 @@ export const es: typeof en = {
   seeds,
   settings,
   shell,
+  tags,
   tasks,
   ui,
   workouts,

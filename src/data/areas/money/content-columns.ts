@@ -1,3 +1,4 @@
+import { tagIds } from '@/data/areas/tags/tables';
 import { amountIn, currency, note, reference } from '@/data/engine/schema/columns';
 import {
   type Columns,
@@ -32,6 +33,7 @@ const PAYMENT = {
 /** Each of these is valid whatever the others hold. */
 export const DETAIL_COLUMNS = {
   note,
+  tagIds,
 };
 
 export type Details = ValuesOf<typeof DETAIL_COLUMNS>;

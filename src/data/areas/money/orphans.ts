@@ -1,5 +1,5 @@
-import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
+import { heirOf } from '@/data/engine/store/heirs';
 import { deletedButUsed } from '@/data/engine/store/references';
 import { byId } from '@/domain/collections';
 import { ZERO } from '@/domain/money/amount';
@@ -48,15 +48,6 @@ async function reviveAccounts(change: Change): Promise<void> {
       change.patch('accounts', account, { deletedAt: null });
     }
   }
-}
-
-/** The living category at the end of a chain of deletions, which two devices can make a loop of. */
-function heirOf(id: string, categories: Map<string, Row<'categories'>>): string | undefined {
-  let category = categories.get(id);
-  for (let steps = 0; category?.deletedAt && steps < categories.size; steps += 1) {
-    category = categories.get(category.movedToId ?? '');
-  }
-  return category?.deletedAt === null ? category.id : undefined;
 }
 
 async function mendCategories(change: Change): Promise<void> {

@@ -119,6 +119,8 @@ interface TableOptions<Values> {
   /** No two records that agree in the `among` columns share a name. Two devices' become one. */
   uniqueName?: {
     among?: (keyof Values & string)[];
+    /** What two names that are the same have in common, if more than case and accents may differ. */
+    keyOf?: (name: string) => string;
     /** Takes the id of the one that stays. The area then moves the records, in its own way. */
     heirIn?: keyof Values & string;
   };

@@ -2,38 +2,15 @@ import { fold } from '@/domain/text';
 
 import { DELETED_BY_USER } from '../schema/clocks';
 import type { Fields } from '../schema/codec';
-import type { Patch, Row, TableName } from '../schema/rows';
+import type { Row, TableName } from '../schema/rows';
 import { type Table, UNDONE, UNSYNCED } from '../schema/table';
 import type { Change } from './change';
-import { type Link, linksTo } from './references';
-
-function repointed({ field }: Link, value: unknown, from: string, to: string): unknown {
-  if (!Array.isArray(value)) {
-    return to;
-  }
-  return field
-    ? value.map((part: Fields) => (part[field] === from ? { ...part, [field]: to } : part))
-    : [...new Set(value.map((id) => (id === from ? to : id)))];
-}
-
-async function repoint(change: Change, target: TableName, from: string, to: string): Promise<void> {
-  for (const link of linksTo(change.schema, target)) {
-    const { key } = link.column;
-    const users = await change.rows(link.table, {
-      where: `id in (select user.id from ${link.from} and user.deleted_at is null and ${link.id} = ?)`,
-      args: [from],
-    });
-    for (const row of users) {
-      const value = repointed(link, (row as Fields)[key], from, to);
-      change.patch(link.table, row, { [key]: value } as Patch<TableName>);
-    }
-  }
-}
+import { repoint } from './heirs';
 
 async function joinIn(
   change: Change,
   table: TableName,
-  { among = [], heirIn }: NonNullable<Table['uniqueName']>,
+  { among = [], keyOf = fold, heirIn }: NonNullable<Table['uniqueName']>,
 ): Promise<void> {
   const { starters = 'null' } = change.schema.table(table);
   const unsent = new Set(await change.values('id', `select id from ${table} where ${UNSYNCED}`));
@@ -45,7 +22,7 @@ async function joinIn(
   });
   const firsts = new Map<string, Row<TableName>>();
   for (const row of rows.filter((held) => !change.schema.isBare(table, held))) {
-    const name = fold(change.schema.nameOf(table, row, change.settings.language) ?? row.id);
+    const name = keyOf(change.schema.nameOf(table, row, change.settings.language) ?? row.id);
     const key = JSON.stringify([name, among.map((column) => (row as Fields)[column])]);
     const first = firsts.get(key) ?? row;
     firsts.set(key, first);

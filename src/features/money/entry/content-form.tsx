@@ -20,6 +20,7 @@ import { useLatest } from '@/ui/use-latest';
 
 import { AmountField } from '../../shared/amount-field';
 import { goBack } from '../../shared/navigation';
+import { TagsChip } from '../../shared/tag-picker';
 import type { FieldErrors } from '../../shared/use-action';
 import { ChipScroller } from '../chip-scroller';
 import { AmountDisplay } from './amount-display';
@@ -137,6 +138,7 @@ export function ContentForm(props: ContentFormProps): ReactNode {
         <>
           <OptionChips entry={entry} onSplit={onSplit} />
           {props.options}
+          <TagsChip value={draft.tagIds ?? null} onChange={(tagIds) => entry.set({ tagIds })} />
         </>
       ) : (
         <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />
