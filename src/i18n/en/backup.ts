@@ -102,6 +102,7 @@ export const backup = {
     more: 'Show more',
     kinds: {
       accounts: 'Account',
+      body_measurements: 'Measurement',
       budgets: 'Budget',
       categories: 'Category',
       exercises: 'Exercise',

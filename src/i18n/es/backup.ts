@@ -105,6 +105,7 @@ export const backup: typeof english = {
     more: 'Ver más',
     kinds: {
       accounts: 'Cuenta',
+      body_measurements: 'Medida',
       budgets: 'Presupuesto',
       categories: 'Categoría',
       exercises: 'Ejercicio',

@@ -18,6 +18,7 @@ import {
   together,
 } from '@/data/engine/schema/table';
 import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
+import { BODY_KINDS, BODY_UNITS } from '@/domain/workouts/body';
 import { MEASURES, MUSCLES } from '@/domain/workouts/exercise';
 import { SET_KINDS, SET_RULES } from '@/domain/workouts/sets';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/workouts/units';
@@ -102,6 +103,14 @@ export const workoutTables = {
       sets: json(plannedSetsRule),
     },
     { indexes: { template: '(template_id)' } },
+  ),
+  body_measurements: table(
+    {
+      kind: oneOf(BODY_KINDS),
+      day,
+      ...together({ value: number(SET_RULES.weight), unit: oneOf(BODY_UNITS) }),
+    },
+    { recoverable: {}, indexes: { day: '(kind, day) where deleted_at is null' } },
   ),
 };
 
