@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { currentText } from '@/i18n';
 import { checkOwner, hidePreview, type OwnerCheck } from '@/platform/security/device-lock';
-import { readLockSetting, writeLockSetting } from '@/platform/security/lock-setting';
+import { isLockOn, writeLockSetting } from '@/platform/security/lock-setting';
 
 /** Long enough to pick a file or answer a message without being asked again. */
 const GRACE_MS = 30_000;
@@ -51,9 +51,8 @@ function apply(enabled: boolean): void {
   hidePreview(enabled).catch(console.error);
 }
 
-/** A setting that cannot be read counts as on, since the owner can always get in. */
 export async function loadLock(): Promise<void> {
-  apply(await readLockSetting().catch(() => true));
+  apply(await isLockOn());
 }
 
 /** Both ways need the owner, which also shows that they can get back in. */

@@ -3,7 +3,7 @@ import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authenticat
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-import { readLockSetting, writeLockSetting } from '@/platform/security/lock-setting';
+import { isLockOn, writeLockSetting } from '@/platform/security/lock-setting';
 import { secrets } from '@/platform/security/secrets';
 import { renderApp } from '@/testing/render-app';
 
@@ -30,7 +30,7 @@ test('the lock holds the app back, covers it when away, and never shuts its owne
   expect(await screen.findByText('Settings')).toBeOnTheScreen();
 
   expect(await secrets.read('app-lock')).toBeNull();
-  expect(await readLockSetting()).toBe(true);
+  expect(await isLockOn()).toBe(true);
 
   await leaveFor(5000);
   expect(cover()).toBeNull();
@@ -45,7 +45,7 @@ test('the lock holds the app back, covers it when away, and never shuts its owne
   fireEvent.press(screen.getByText('Unlock'));
   await waitFor(() => expect(cover()).toBeNull());
   fireEvent.press(screen.getByText('App lock'));
-  await waitFor(async () => expect(await readLockSetting()).toBe(false));
+  await waitFor(async () => expect(await isLockOn()).toBe(false));
   fireEvent.press(screen.getByText('App lock'));
   expect(await screen.findByText('Set a screen lock on this phone first')).toBeOnTheScreen();
 });

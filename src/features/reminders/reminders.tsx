@@ -2,8 +2,10 @@ import { type Href, router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { markReminderDone, subjectOf } from '@/data/areas/reminders/respond';
+import { markReminderDone } from '@/data/areas/reminders/respond';
 import { ReminderService } from '@/data/areas/reminders/service';
+import { snoozeReminder } from '@/data/areas/reminders/snooze';
+import { subjectOf } from '@/data/areas/reminders/subject';
 import { useStore } from '@/data/engine/live/live';
 import type { ReminderKind, Subject } from '@/domain/reminders/plan';
 import { useText } from '@/i18n';
@@ -34,10 +36,13 @@ export function refreshReminders(): void {
 
 /** Keeps reminders in step with the open database, and answers taps on them. */
 export function Reminders(): ReactNode {
-  const { t, locale } = useText();
+  const { t, format, locale } = useText();
   const store = useStore();
   const markDone = useAction(markReminderDone, {
     message: (result) => t(`reminders.done.${result}`),
+  }).run;
+  const snooze = useAction(snoozeReminder, {
+    message: (until) => t('reminders.snoozed', { time: format.timeAt(until) }),
   }).run;
 
   useEffect(() => {
@@ -58,21 +63,28 @@ export function Reminders(): ReactNode {
 
   useEffect(
     () =>
-      notifications.onResponse(({ id, action, data }) => {
-        const subject = subjectOf(data);
-        if (subject && action === 'done') {
-          void markDone(id, subject).then((outcome) => {
-            if (outcome.ok && outcome.value === 'needsAmount') {
-              router.navigate(screenFor(subject));
-            }
-          });
-          // Android leaves a notification up after one of its buttons is pressed.
-          void notifications.dismiss(id);
-        } else if (subject) {
-          router.navigate(screenFor(subject));
+      notifications.onResponse(({ id, action, data, shownAt }) => {
+        const subject = subjectOf(data, shownAt);
+        if (!subject) {
+          return;
         }
+        if (action === 'open') {
+          router.navigate(screenFor(subject));
+          return;
+        }
+        // Android leaves a notification up after one of its buttons is pressed.
+        void notifications.dismiss(id);
+        if (action === 'snooze') {
+          void snooze(subject);
+          return;
+        }
+        void markDone(id, subject).then((outcome) => {
+          if (outcome.ok && outcome.value === 'needsAmount') {
+            router.navigate(screenFor(subject));
+          }
+        });
       }),
-    [markDone],
+    [markDone, snooze],
   );
   return null;
 }

@@ -1,8 +1,10 @@
 import { Linking } from 'react-native';
 
 import type { ReminderWording } from '@/data/areas/reminders/service';
+import { SNOOZE_MINUTES } from '@/data/areas/reminders/snooze';
 import { REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
 import { currentText } from '@/i18n';
+import { isLockOn } from '@/platform/security/lock-setting';
 import { confirm } from '@/ui/overlays/overlays';
 
 export function openExactTiming(): void {
@@ -15,7 +17,11 @@ export const reminderWording: ReminderWording = {
     const channels = Object.fromEntries(
       REMINDER_KINDS.map((kind) => [kind, t(`reminders.${kind}.name`)]),
     );
-    return { channels: channels as Record<ReminderKind, string>, done: t('common.done') };
+    return {
+      channels: channels as Record<ReminderKind, string>,
+      done: t('common.done'),
+      snooze: t('reminders.snooze', { minutes: SNOOZE_MINUTES }),
+    };
   },
   offerExactTiming() {
     const { t } = currentText();
@@ -27,9 +33,20 @@ export const reminderWording: ReminderWording = {
     };
     void confirm(question).then((isWanted) => isWanted && openExactTiming());
   },
-  message({ kind, name, at }) {
+  isDiscreet: isLockOn,
+  message({ kind, name, day, due, together }, isDiscreet) {
     const { t, format } = currentText();
-    const title = kind === 'missions' || kind === 'rest' ? t(`reminders.${kind}.title`) : name;
-    return { title, body: t(`reminders.${kind}.body`, { time: format.timeAt(at) }) };
+    if (together) {
+      return {
+        title: t('reminders.several.title'),
+        body: isDiscreet ? t('reminders.several.body') : together.join(' · '),
+      };
+    }
+    const hasName = kind !== 'missions' && kind !== 'rest';
+    const title = hasName && !isDiscreet ? name : t(`reminders.${kind}.title`);
+    const time = due ? format.time(due.time) : '';
+    return due && due.day !== day
+      ? { title, body: t('reminders.dueOn', { day: format.day(due.day, 'weekday'), time }) }
+      : { title, body: t(`reminders.${kind}.body`, { time }) };
   },
 };

@@ -6,6 +6,10 @@ export const reminders = {
     gone: 'That was already done',
     needsAmount: 'Tap the day to enter how much',
   },
+  snooze: 'Snooze {{minutes}} min',
+  snoozed: 'Snoozed until {{time}}',
+  dueOn: 'Due {{day}} at {{time}}',
+  several: { title: 'Today’s reminders', body: 'Open the app to see them.' },
   needsPermission: 'Reminders need your permission to show notifications.',
   allow: 'Allow',
   blocked: 'Notifications are off for this app, so no reminder will show.',
@@ -19,21 +23,25 @@ export const reminders = {
   habit: {
     name: 'Habit reminders',
     when: 'At the time set on each habit',
+    title: 'Habit reminder',
     body: 'It’s time for your habit.',
   },
   task: {
     name: 'Task times',
     when: 'When a task with a time is due',
+    title: 'Task reminder',
     body: 'Due at {{time}}',
   },
   bill: {
     name: 'Bills to confirm',
     when: 'On the due day at {{time}}',
+    title: 'A bill is due',
     body: 'Due today. Confirm it to add it to your transactions.',
   },
   overdraft: {
     name: 'Low balance',
     when: 'Three days and one day before an account would go below zero',
+    title: 'One of your accounts',
     body: 'It would soon go below zero. See what’s coming.',
   },
   missions: {

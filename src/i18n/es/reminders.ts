@@ -8,6 +8,10 @@ export const reminders: typeof english = {
     gone: 'Eso ya estaba hecho',
     needsAmount: 'Toca el día para anotar la cantidad',
   },
+  snooze: 'Posponer {{minutes}} min',
+  snoozed: 'Pospuesto hasta: {{time}}',
+  dueOn: 'Vence: {{day}}, {{time}}',
+  several: { title: 'Recordatorios de hoy', body: 'Abre la app para verlos.' },
   needsPermission: 'Los recordatorios necesitan tu permiso para mostrar notificaciones.',
   allow: 'Permitir',
   blocked: 'Las notificaciones de esta app están desactivadas, así que no verás recordatorios.',
@@ -23,21 +27,25 @@ export const reminders: typeof english = {
   habit: {
     name: 'Recordatorios de hábitos',
     when: 'A la hora de cada hábito',
+    title: 'Recordatorio de un hábito',
     body: 'Es el momento de tu hábito.',
   },
   task: {
     name: 'Tareas con hora',
     when: 'Cuando vence una tarea con hora',
-    body: 'Vence ahora ({{time}})',
+    title: 'Recordatorio de una tarea',
+    body: 'Vence hoy ({{time}})',
   },
   bill: {
     name: 'Pagos por confirmar',
     when: 'El día que vencen, a las {{time}}',
+    title: 'Vence un pago',
     body: 'Vence hoy. Confírmalo para añadirlo a tus movimientos.',
   },
   overdraft: {
     name: 'Saldo bajo',
     when: 'Tres días y un día antes de que una cuenta quede en negativo',
+    title: 'Una de tus cuentas',
     body: 'Pronto quedaría en negativo. Mira lo que viene.',
   },
   missions: {

@@ -1,3 +1,4 @@
+import type { TimeOfDay } from '@/domain/calendar/days';
 import type { ReminderKind } from '@/domain/reminders/plan';
 
 export type NotificationPermission = 'granted' | 'askable' | 'blocked' | 'unsupported';
@@ -7,29 +8,37 @@ export interface LocalNotification {
   kind: ReminderKind;
   /** Milliseconds since 1970. */
   at: number;
+  /** Repeats it at this time every day, starting with the next. */
+  dailyAt?: TimeOfDay;
   title: string;
   body: string;
   data: Record<string, string>;
+  /** Done and Snooze. */
+  hasButtons: boolean;
 }
 
 export interface NotificationResponse {
   id: string;
-  action: 'open' | 'done';
+  action: 'open' | 'done' | 'snooze';
   data: unknown;
+  shownAt: number;
 }
 
 export interface NotificationLabels {
   channels: Record<ReminderKind, string>;
   done: string;
+  snooze: string;
 }
 
 /** The system's scheduled and shown notifications. */
 export interface NotificationQueue {
   /** `exact-on-request` is Android 12 and later; `while-open` is a browser. */
   delivery: 'exact' | 'exact-on-request' | 'while-open';
+  /** How many notifications may wait at once. */
+  capacity: number;
   /** From Android 14, on-time alarms are off until the user allows them. */
   startsInexact?: boolean;
-  /** Names the Android channels and the Done button. Call it before asking or scheduling. */
+  /** Names the Android channels and the buttons. Call it before asking or scheduling. */
   prepare(labels: NotificationLabels): Promise<void>;
   permission(): Promise<NotificationPermission>;
   askPermission(): Promise<NotificationPermission>;

@@ -1,10 +1,18 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { NotificationPermission, NotificationQueue } from './notification-queue';
+import { SMALLEST_QUEUE } from '@/domain/reminders/queue';
 
-const WITH_DONE = 'finishable';
-const DONE_ACTION = 'done';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  NotificationQueue,
+} from './notification-queue';
+
+const WITH_BUTTONS = 'finishable';
+const BUTTONS = ['done', 'snooze'] as const;
+/** Android refuses an app's 501st alarm. */
+const ANDROID_QUEUE = 400;
 const ANDROID_12 = 31;
 const ANDROID_14 = 34;
 
@@ -18,12 +26,27 @@ function permissionOf({
   return canAskAgain ? 'askable' : 'blocked';
 }
 
+function triggerFor({
+  kind,
+  at,
+  dailyAt,
+}: LocalNotification): Notifications.NotificationTriggerInput {
+  const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
+  if (dailyAt) {
+    const [hour = 0, minute = 0] = dailyAt.split(':').map(Number);
+    return { type: DAILY, hour, minute, channelId: kind };
+  }
+  // iOS drops the milliseconds, and throws if that leaves the date in the past.
+  return { type: DATE, date: Math.ceil(at / 1000) * 1000, channelId: kind };
+}
+
 export const notifications: NotificationQueue = {
   delivery:
     Platform.OS === 'android' && Platform.Version >= ANDROID_12 ? 'exact-on-request' : 'exact',
+  capacity: Platform.OS === 'ios' ? SMALLEST_QUEUE : ANDROID_QUEUE,
   startsInexact: Platform.OS === 'android' && Platform.Version >= ANDROID_14,
 
-  async prepare({ channels, done }) {
+  async prepare({ channels, ...titles }) {
     Notifications.setNotificationHandler({
       handleNotification: () =>
         Promise.resolve({
@@ -34,9 +57,14 @@ export const notifications: NotificationQueue = {
         }),
     });
     // An action that leaves the app closed is not delivered once the app has been killed.
-    await Notifications.setNotificationCategoryAsync(WITH_DONE, [
-      { identifier: DONE_ACTION, buttonTitle: done, options: { opensAppToForeground: true } },
-    ]);
+    await Notifications.setNotificationCategoryAsync(
+      WITH_BUTTONS,
+      BUTTONS.map((identifier) => ({
+        identifier,
+        buttonTitle: titles[identifier],
+        options: { opensAppToForeground: true },
+      })),
+    );
     if (Platform.OS === 'android') {
       const { HIGH, LOW } = Notifications.AndroidImportance;
       for (const [kind, name] of Object.entries(channels)) {
@@ -58,7 +86,8 @@ export const notifications: NotificationQueue = {
   shownIds: async () =>
     (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
 
-  async schedule({ id, kind, at, title, body, data }) {
+  async schedule(notification) {
+    const { id, kind, title, body, data, hasButtons } = notification;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -66,14 +95,9 @@ export const notifications: NotificationQueue = {
         body,
         data,
         sound: kind !== 'missions',
-        ...((kind === 'habit' || kind === 'task') && { categoryIdentifier: WITH_DONE }),
+        ...(hasButtons && { categoryIdentifier: WITH_BUTTONS }),
       },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        // iOS drops the milliseconds, and throws if that leaves the date in the past.
-        date: Math.ceil(at / 1000) * 1000,
-        channelId: kind,
-      },
+      trigger: triggerFor(notification),
     });
   },
 
@@ -89,13 +113,15 @@ export const notifications: NotificationQueue = {
   onResponse(listener) {
     function deliver({
       actionIdentifier,
-      notification: { request },
+      notification: { request, date },
     }: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
       listener({
         id: request.identifier,
-        action: actionIdentifier === DONE_ACTION ? 'done' : 'open',
+        action: BUTTONS.find((button) => button === actionIdentifier) ?? 'open',
         data: request.content.data,
+        // iOS counts in seconds, and Android in milliseconds.
+        shownAt: Platform.OS === 'ios' ? date * 1000 : date,
       });
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(deliver);

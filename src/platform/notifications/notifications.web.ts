@@ -6,6 +6,7 @@ import type {
 } from './notification-queue';
 
 // A page cannot schedule a notification, so these wait in the open tab and end with it.
+// One that repeats is set again by the refresh at midnight.
 const waiting = new Map<string, ReturnType<typeof setTimeout>>();
 const shown = new Map<string, Notification>();
 const listeners = new Set<(response: NotificationResponse) => void>();
@@ -23,12 +24,12 @@ function currentPermission(): NotificationPermission {
   ];
 }
 
-function show({ id, title, body, data }: LocalNotification): void {
+function show({ id, at, title, body, data }: LocalNotification): void {
   const notification = new Notification(title, { body, tag: id });
   notification.addEventListener('click', () => {
     window.focus();
     for (const listener of listeners) {
-      listener({ id, action: 'open', data });
+      listener({ id, action: 'open', data, shownAt: at });
     }
   });
   shown.set(id, notification);
@@ -59,6 +60,7 @@ function showWhenDue(notification: LocalNotification): void {
 
 export const notifications: NotificationQueue = {
   delivery: 'while-open',
+  capacity: Infinity,
   prepare: async () => undefined,
   permission: async () => currentPermission(),
   async askPermission() {

@@ -15,10 +15,15 @@ export async function writeLockSetting(isOn: boolean): Promise<void> {
   await secrets.remove('app-lock');
 }
 
-export async function readLockSetting(): Promise<boolean> {
+async function readLockSetting(): Promise<boolean> {
   // Version 1.0 kept it in the keychain.
   if (!marker().exists && (await secrets.read('app-lock')) !== null) {
     await writeLockSetting(true);
   }
   return marker().exists;
+}
+
+/** A setting that cannot be read counts as on, since the owner can always get in. */
+export function isLockOn(): Promise<boolean> {
+  return readLockSetting().catch(() => true);
 }

@@ -2,4 +2,4 @@ import type * as native from './lock-setting';
 
 // A browser has no app lock.
 export const writeLockSetting: typeof native.writeLockSetting = () => Promise.resolve();
-export const readLockSetting: typeof native.readLockSetting = () => Promise.resolve(false);
+export const isLockOn: typeof native.isLockOn = () => Promise.resolve(false);

@@ -18,8 +18,10 @@ import type {
 } from '@/platform/notifications/notification-queue';
 
 import { switchReminders } from './preferences';
-import { markReminderDone, subjectOf } from './respond';
+import { markReminderDone } from './respond';
 import { ReminderService } from './service';
+import { snoozeReminder } from './snooze';
+import { subjectOf } from './subject';
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -37,6 +39,7 @@ async function openPhone(
   const shown = new Set<string>();
   const queue = {
     delivery: 'exact',
+    capacity: 64,
     prepare: async () => undefined,
     permission: async () => permission,
     askPermission: vi.fn(async () => permission),
@@ -53,11 +56,12 @@ async function openPhone(
   const offerExactTiming = vi.fn();
   const service = new ReminderService(app.store, queue, {
     offerExactTiming,
+    isDiscreet: async () => false,
     labels: () => ({
       done: 'Done',
       channels: { habit: '', task: '', bill: '', missions: '', rest: '' },
     }),
-    message: ({ name }) => ({ title: name, body: '' }),
+    message: ({ name, together }) => ({ title: name, body: together?.join() ?? '' }),
   });
   const queued = async (kind?: string) => {
     await service.refresh();
@@ -74,16 +78,69 @@ async function openPhone(
 
 const utc = ({ at }: LocalNotification) => new Date(at).toISOString().slice(0, 16);
 
-test('ten daily reminders queue at most 64, soonest first, with a place kept for the rest timer', async () => {
-  const { app, queued, addHabit } = await openPhone('2026-03-02', 'UTC');
+async function withTenHabits() {
+  const phone = await openPhone('2026-03-02', 'UTC');
+  const ids = [];
   for (let hour = 13; hour < 23; hour += 1) {
-    await addHabit(`${hour}:00`);
+    ids.push(await phone.addHabit(`${hour}:00`));
+  }
+  return { ...phone, ids };
+}
+
+test('ten daily reminders are repeated by the system, and each Done ticks the day it rang', async () => {
+  const { app, queued, ids } = await withTenHabits();
+  const habits = await queued('habit');
+  expect(habits.map(({ dailyAt }) => dailyAt)).toEqual(ids.map((_, at) => `${13 + at}:00`));
+
+  const { id, data } = habits[9]!;
+  await app.openOn('2026-03-30');
+  // Android delivered the first one late, after midnight.
+  for (const shownAt of ['2026-03-29T00:20Z', '2026-03-29T22:00Z']) {
+    const subject = subjectOf(data, Date.parse(shownAt))!;
+    expect(await app.act(markReminderDone, id, subject)).toBe('habit');
+  }
+  const total = async (day) => (await app.read(habitOn, ids[9], day))?.total;
+  expect([await total('2026-03-28'), await total('2026-03-29'), await total('2026-03-30')]).toEqual(
+    [1, 1, 0],
+  );
+});
+
+test('ten habits ticked early are quiet today, named on each of 30 days, and leave a place for the rest timer', async () => {
+  const { app, queued, ids } = await withTenHabits();
+  await queued();
+  for (const id of ids) {
+    await app.act(tickHabit, id);
   }
   const before = await queued();
-  expect(before).toHaveLength(63);
-  expect([utc(before[0]!), utc(before[62]!)]).toEqual(['2026-03-02T13:00', '2026-03-07T22:00']);
+  expect(before.length).toBeLessThan(64);
+  const namesByDay = new Map();
+  for (const one of await queued('habit')) {
+    const day = utc(one).slice(0, 10);
+    expect(one.dailyAt).toBeUndefined();
+    namesByDay.set(day, (namesByDay.get(day) ?? 0) + (one.body || one.title).split(',').length);
+  }
+  expect([...namesByDay.values()]).toEqual(Array.from({ length: 30 }, () => 10));
+  expect([...namesByDay.keys()].at(-1)).toBe('2026-04-01');
+
   await app.act(setRest, { endsAt: Date.parse('2026-03-02T12:01:30Z'), seconds: 90 });
   expect(await queued()).toEqual([expect.objectContaining({ kind: 'rest' }), ...before]);
+});
+
+test('Snooze rings once more in 15 minutes, unless the task is done by then', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  const { id } = await app.act(createTask, {
+    title: 'Call',
+    dueDay: '2026-03-02',
+    dueTime: '11:55',
+  });
+  const subject = { kind: 'task', subjectId: id, day: '2026-03-02' } as const;
+  await app.act(snoozeReminder, subject);
+  await app.act(snoozeReminder, subject);
+  const snoozed = await queued('task');
+  expect(snoozed.map(utc)).toEqual(['2026-03-02T12:15']);
+  expect(snoozed[0]!.data).toEqual(subject);
+  await app.act(completeTask, id);
+  expect(await queued('task')).toEqual([]);
 });
 
 test('02:30 in Madrid on the day the clocks skip it gives one reminder, never in the past', async () => {

@@ -5,14 +5,7 @@ import { tickHabit } from '@/data/areas/habits/ticks';
 import { completeTaskFor } from '@/data/areas/tasks/completion';
 import type { Change } from '@/data/engine/store/change';
 import type { Local } from '@/data/engine/store/reader';
-import { REMINDER_KINDS, type Subject } from '@/domain/reminders/plan';
-import { dayRule, idRule } from '@/domain/validation';
-
-const subjectSchema = v.object({
-  kind: v.picklist(REMINDER_KINDS),
-  subjectId: idRule,
-  day: dayRule,
-});
+import type { Subject } from '@/domain/reminders/plan';
 
 const ANSWERS_KEPT = 20;
 /** The system can deliver one press twice: as an event, and as what launched the app. */
@@ -20,11 +13,6 @@ const ANSWERED: Local<string[]> = {
   key: 'reminders.answered',
   rule: v.fallback(v.array(v.string()), []),
 };
-
-export function subjectOf(data: unknown): Subject | null {
-  const parsed = v.safeParse(subjectSchema, data);
-  return parsed.success ? parsed.output : null;
-}
 
 /** `gone` if there was nothing left to do; `needsAmount` if only the user can say how much. */
 export type DoneResult = 'habit' | 'task' | 'gone' | 'needsAmount';
@@ -58,9 +46,11 @@ export async function markReminderDone(
   subject: Subject,
 ): Promise<DoneResult> {
   const answered = await change.getLocal(ANSWERED);
-  if (answered.includes(reminderId)) {
+  // A notification that repeats has the same id every day.
+  const answer = `${reminderId} ${subject.day}`;
+  if (answered.includes(answer)) {
     return 'gone';
   }
-  await change.setLocal(ANSWERED, [reminderId, ...answered].slice(0, ANSWERS_KEPT));
+  await change.setLocal(ANSWERED, [answer, ...answered].slice(0, ANSWERS_KEPT));
   return (subject.kind === 'task' ? finishTask : finishHabit)(change, subject);
 }

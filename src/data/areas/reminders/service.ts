@@ -1,7 +1,8 @@
 import type { Local } from '@/data/engine/store/reader';
 import { isStale } from '@/data/engine/store/staleness';
 import type { Store } from '@/data/engine/store/store';
-import { planReminders, type Reminder, type ReminderPlan } from '@/domain/reminders/plan';
+import { FINISHABLE_KINDS, subjectDayOf } from '@/domain/reminders/plan';
+import { queueReminders, type Reminder, type ReminderQueue } from '@/domain/reminders/queue';
 import { localInstantOf } from '@/platform/clock';
 import type {
   LocalNotification,
@@ -15,7 +16,9 @@ import { EXACT_OFFERED, PERMISSION_ASKED } from './preferences';
 /** In the current language. */
 export interface ReminderWording {
   labels(): NotificationLabels;
-  message(reminder: Reminder): { title: string; body: string };
+  /** Whether the app lock is on, which keeps the records' names out of notifications. */
+  isDiscreet(): Promise<boolean>;
+  message(reminder: Reminder, isDiscreet: boolean): { title: string; body: string };
   /** Asks whether to open the system's setting for on-time alarms. */
   offerExactTiming(): void;
 }
@@ -36,6 +39,7 @@ export class ReminderService {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private running: Promise<void> = Promise.resolve();
   private stopped = false;
+  private mayAsk = true;
 
   constructor(store: Store, queue: NotificationQueue, wording: ReminderWording) {
     this.store = store;
@@ -62,6 +66,13 @@ export class ReminderService {
     return this.running;
   }
 
+  /** One refresh with nobody there to answer a question, for work in the background. */
+  async refreshOnce(): Promise<void> {
+    this.mayAsk = false;
+    await this.refresh();
+    await this.stop();
+  }
+
   /** Android makes an alarm exact only as it is set, and never says that the user allowed that. */
   resume(): Promise<void> {
     if (this.queue.delivery === 'exact-on-request') {
@@ -82,7 +93,9 @@ export class ReminderService {
     const plan = await this.store.read(async (db) => {
       const pending = await pendingReminders(db);
       this.sources = db.sources;
-      return planReminders(pending, db.now, localInstantOf);
+      const { now, today } = db;
+      const { capacity } = this.queue;
+      return queueReminders(pending, { now, today, capacity, instantOf: localInstantOf });
     });
     const labels = this.wording.labels();
     if (JSON.stringify(labels) !== this.preparedWith) {
@@ -98,7 +111,7 @@ export class ReminderService {
       }
       return;
     }
-    await this.apply({ upcoming: [], standing: [] });
+    await this.apply({ upcoming: [], standing: [], onShow: [] });
     // Missions come unasked, so they are no reason to interrupt with a question.
     const isWanted = plan.upcoming.some(({ kind }) => kind !== 'missions');
     if (permission === 'askable' && isWanted && (await this.isFirst(PERMISSION_ASKED))) {
@@ -109,25 +122,29 @@ export class ReminderService {
 
   /** Each question is asked once on a device. */
   private async isFirst(asked: Local<boolean>): Promise<boolean> {
-    if (await this.store.read((db) => db.getLocal(asked))) {
+    if (!this.mayAsk || (await this.store.read((db) => db.getLocal(asked)))) {
       return false;
     }
     return (await this.store.run((change) => change.setLocal(asked, true))).ok;
   }
 
-  private async apply({ upcoming, standing }: ReminderPlan): Promise<void> {
+  private async apply({ upcoming, standing, onShow }: ReminderQueue): Promise<void> {
     const { queue, sent } = this;
-    const [scheduled, shown] = await Promise.all([queue.scheduledIds(), queue.shownIds()]);
-    const wanted = new Set([...upcoming, ...standing].map(({ id }) => id));
+    const [scheduled, shown, isDiscreet] = await Promise.all([
+      queue.scheduledIds(),
+      queue.shownIds(),
+      this.wording.isDiscreet(),
+    ]);
+    const wanted = new Set([...upcoming.map(({ id }) => id), ...standing]);
     await Promise.all([
       ...scheduled.filter((id) => !wanted.has(id)).map((id) => queue.cancel(id)),
-      ...shown.filter((id) => !wanted.has(id)).map((id) => queue.dismiss(id)),
+      ...shown.filter((id) => !onShow.includes(id)).map((id) => queue.dismiss(id)),
     ]);
     const delivered = new Map<string, string>();
     this.sent = delivered;
     await Promise.all(
       upcoming.map(async (reminder) => {
-        const notification = this.notificationFor(reminder);
+        const notification = this.notificationFor(reminder, isDiscreet);
         const content = JSON.stringify(notification);
         if (sent.get(reminder.id) !== content || !scheduled.includes(reminder.id)) {
           await queue.schedule(notification);
@@ -137,8 +154,18 @@ export class ReminderService {
     );
   }
 
-  private notificationFor(reminder: Reminder): LocalNotification {
-    const { id, kind, at, subjectId, day } = reminder;
-    return { id, kind, at, ...this.wording.message(reminder), data: { kind, subjectId, day } };
+  private notificationFor(reminder: Reminder, isDiscreet: boolean): LocalNotification {
+    const { id, kind, at, subjectId, dailyAt, together } = reminder;
+    const subject = { kind, subjectId, day: subjectDayOf(reminder), ...(dailyAt && { dailyAt }) };
+    return {
+      id,
+      kind,
+      at,
+      dailyAt,
+      ...this.wording.message(reminder, isDiscreet),
+      // One that stands for several has no one record to open or to finish.
+      data: together ? {} : subject,
+      hasButtons: !together && FINISHABLE_KINDS.includes(kind),
+    };
   }
 }
