@@ -2,6 +2,8 @@ import { readdirSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { inRegionalWords } from '@/domain/regional-words';
+
 import { accessibilityFaults } from './support/accessibility';
 import { signIn } from './support/account';
 import { type Backend, test } from './support/backend';
@@ -31,7 +33,7 @@ async function walk(page: Page, stops: Step[][], inspect: Inspect): Promise<stri
   const seen: string[] = [];
   for (const steps of stops) {
     for (const step of steps) {
-      if (!(await test.step(step, () => take(page, step)))) {
+      if (!(await test.step(step, () => take(page, inRegionalWords(step, 'es', 'US'))))) {
         continue;
       }
       const { pathname } = new URL(page.url());

@@ -6,6 +6,7 @@ import { currentMoment } from '@/platform/clock';
 import { saveCopy } from '@/platform/database/copies';
 import { openCopyFile } from '@/platform/database/copy-files';
 import { connectTo, type DeviceConnection, openConnection } from '@/platform/database/sqlite';
+import { deviceLocale } from '@/platform/locale';
 
 import { takeWorthSnapshot } from './areas/money/worth/snapshot';
 import { startDay } from './engine/store/area-steps';
@@ -25,12 +26,10 @@ async function storeOn(connection: DeviceConnection): Promise<Store> {
   const beforeUpgrade = (): Promise<unknown> =>
     saveCopy(connection.database, 'upgrade').catch(console.warn);
   try {
-    const store = await openStore({
-      connection,
-      clock: currentMoment,
-      newId: randomUUID,
-      beforeUpgrade,
-    });
+    const store = await openStore(
+      { connection, clock: currentMoment, newId: randomUUID, beforeUpgrade },
+      deviceLocale().region,
+    );
     connections.set(store, connection);
     return store;
   } catch (error) {

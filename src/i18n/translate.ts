@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import type { ProblemCode } from '@/domain/problems';
+import { inRegionalWords } from '@/domain/regional-words';
 import type { Language } from '@/domain/settings';
 
 import { en } from './en';
@@ -34,10 +35,27 @@ void i18next.init({
 i18next.services.pluralResolver.getSuffix = (_language: string, count: number) =>
   count === 1 ? '_one' : '_other';
 
-export function translatorFor(language: Language): Translate {
-  const translate = i18next.getFixedT(language);
+/** Swaps the words of a text before its parameters are filled in, so the user's own stay as typed. */
+function followRegion(language: Language, region: string | null, key: TextKey): void {
+  for (const path of [key, `${key}_zero`, `${key}_one`, `${key}_other`]) {
+    const written: unknown = i18next.getResource(language, 'translation', path);
+    if (typeof written === 'string') {
+      const text = inRegionalWords(written, language, region);
+      i18next.addResource(`${language}-${region}`, 'translation', path, text, { silent: true });
+    }
+  }
+}
+
+export function translatorFor(language: Language, region: string | null = null): Translate {
+  const isRegional = language === 'es' && region !== null;
+  const translate = i18next.getFixedT(isRegional ? `${language}-${region}` : language);
   const plain = new Map<TextKey, string>();
+  const followed = new Set<TextKey>();
   return (key, params) => {
+    if (isRegional && !followed.has(key)) {
+      followed.add(key);
+      followRegion(language, region, key);
+    }
     if (params) {
       // Under `replace`, a parameter named like one of i18next's options stays a parameter.
       const count = typeof params.count === 'number' ? params.count : undefined;

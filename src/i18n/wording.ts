@@ -25,7 +25,7 @@ export interface Wording {
 
 export function wordingFor(language: Language, region: string | null, hour12?: boolean): Wording {
   const locale = region ? `${language}-${region}` : language;
-  const t = translatorFor(language);
+  const t = translatorFor(language, region);
   const dates = dateFormats(locale, t, hour12);
   const format: Formats = {
     ...numberFormats(locale),

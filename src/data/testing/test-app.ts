@@ -32,6 +32,7 @@ interface TestAppOptions extends Partial<Settings> {
   today?: Day;
   plan?: Plan;
   file?: string;
+  region?: string;
 }
 
 /** Shared, so that what a test does later is later on every device of that day. */
@@ -43,6 +44,7 @@ export async function openTestApp(options: TestAppOptions = {}): Promise<TestApp
     today = asDay('2027-01-06'),
     plan = 'free',
     file,
+    region,
     onboarded = true,
     ...settings
   } = options;
@@ -50,7 +52,7 @@ export async function openTestApp(options: TestAppOptions = {}): Promise<TestApp
   let moment = noonOf(today);
   const clock = (): Moment => ({ ...moment, now: moment.now + ++ticks });
   const connection = openNodeConnection(file);
-  const store = await openStore({ connection, clock, newId: randomUUID });
+  const store = await openStore({ connection, clock, newId: randomUUID }, region);
 
   const app: TestApp = {
     store,

@@ -5,10 +5,10 @@ import { type ReactNode, useState } from 'react';
 import { failedWith } from '@/data/online/api/failure';
 import type { Server } from '@/data/online/api/server';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/controls/text-field';
 import { Notice } from '@/ui/layout/notice';
+import { showToast } from '@/ui/overlays/overlays';
 
 import { type RequestHandle, useRequest } from '../shared/use-request';
 

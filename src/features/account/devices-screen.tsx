@@ -5,13 +5,12 @@ import type { ReactNode } from 'react';
 import type { Wire } from '@/data/online/api/contract';
 import { useText } from '@/i18n';
 import { localDayOf } from '@/platform/clock';
-import { showToast } from '@/platform/feedback/toast';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Screen } from '@/ui/layout/screen';
-import { confirm } from '@/ui/overlays/overlays';
+import { confirm, showToast } from '@/ui/overlays/overlays';
 
 import { goBack } from '../shared/navigation';
 import { ConnectionNotice, SignInGate } from '../shared/online-parts';

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { keepProfile, refreshProfile } from '@/data/online/account/session';
 import { signedInAccount } from '@/data/online/api/owner';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
+import { showToast } from '@/ui/overlays/overlays';
 
 import { FormScreen } from '../shared/form-screen';
 import { useDraft } from '../shared/use-draft';

@@ -4,8 +4,8 @@ import { keepProfile } from '@/data/online/account/session';
 import { signedInAccount } from '@/data/online/api/owner';
 import { bareHandle } from '@/domain/handle';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Text } from '@/ui/content/text';
+import { showToast } from '@/ui/overlays/overlays';
 
 import { FormScreen } from '../shared/form-screen';
 import { useDraft } from '../shared/use-draft';

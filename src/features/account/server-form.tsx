@@ -6,12 +6,11 @@ import { signOut } from '@/data/online/account/session';
 import { signedInAccount } from '@/data/online/api/owner';
 import type { Server } from '@/data/online/api/server';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { ownServer } from '@/platform/security/own-server';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/controls/text-field';
-import { confirm } from '@/ui/overlays/overlays';
+import { confirm, showToast } from '@/ui/overlays/overlays';
 
 import { FormScreen } from '../shared/form-screen';
 import { goBack } from '../shared/navigation';

@@ -7,11 +7,10 @@ import type { Account } from '@/data/online/api/owner';
 import type { Server } from '@/data/online/api/server';
 import { parkXp, xpToPark } from '@/data/online/outbox/parked';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
-import { confirm } from '@/ui/overlays/overlays';
+import { confirm, showToast } from '@/ui/overlays/overlays';
 
 import { eraseDevice } from '../shared/erase-device';
 import { serverOf, useServer } from '../shared/server';

@@ -6,12 +6,11 @@ import { BACKUP_LINK } from '@/data/online/backup/link';
 import type { Copy } from '@/domain/sync/copies';
 import { useText } from '@/i18n';
 import { listCopies } from '@/platform/database/copies';
-import { showToast } from '@/platform/feedback/toast';
 import { CAN_CHOOSE_FOLDER } from '@/platform/files/chosen-folder';
 import { Text } from '@/ui/content/text';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
-import { confirm } from '@/ui/overlays/overlays';
+import { confirm, showToast } from '@/ui/overlays/overlays';
 
 import { goBack } from '../shared/navigation';
 import { CopyFolderCard } from './copy-folder-card';

@@ -7,7 +7,6 @@ import { deleteAccount } from '@/data/online/account/session';
 import { failedWith } from '@/data/online/api/failure';
 import { dataOwner, signedInAccount } from '@/data/online/api/owner';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { TextField } from '@/ui/controls/text-field';
@@ -15,7 +14,7 @@ import { Card, SectionHeader } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { Notice } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
-import { confirm } from '@/ui/overlays/overlays';
+import { confirm, showToast } from '@/ui/overlays/overlays';
 
 import { eraseDevice } from '../shared/erase-device';
 import { goBack } from '../shared/navigation';

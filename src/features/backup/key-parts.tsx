@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import { writeRecoveryKey } from '@/domain/sync/recovery-key';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { shareFile } from '@/platform/files/share-file';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { TextField, type TextFieldProps } from '@/ui/controls/text-field';
 import { Card } from '@/ui/layout/card';
 import { Notice } from '@/ui/layout/notice';
+import { showToast } from '@/ui/overlays/overlays';
 import { space } from '@/ui/theme/tokens';
 
 export function KeyCard({ recoveryKey }: { recoveryKey: Uint8Array }): ReactNode {

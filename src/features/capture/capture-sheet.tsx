@@ -24,6 +24,7 @@ import { AffordAnswer } from '../money';
 import { goBack, openPaywall } from '../shared/navigation';
 import { type FieldErrors, useAction } from '../shared/use-action';
 import { useDiscardGuard } from '../shared/use-draft';
+import { useExamplePrices } from '../shared/use-example-prices';
 import { EntryCard } from './entry-card';
 import { Examples } from './examples';
 import { Offers } from './offers';
@@ -48,6 +49,7 @@ function Capture({
   voiceLeft: number | null;
 }): ReactNode {
   const { t, format } = useText();
+  const prices = useExamplePrices();
   const { listen } = useLocalSearchParams<{ listen?: string }>();
   const [opened, setOpened] = useState<number | null>(null);
   const [helping, setHelping] = useState(false);
@@ -124,7 +126,7 @@ function Capture({
   const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
   const unclear =
     finished && !understood && !reading.afford && text.trim() !== ''
-      ? t('capture.notUnderstood')
+      ? t(spoken ? 'capture.notUnderstood' : 'capture.typedNotUnderstood')
       : undefined;
   const showsSkipped = stage !== 'listening' && reading.skipped.length > 0;
   // In a long preview the entry at fault may be out of sight.
@@ -163,7 +165,7 @@ function Capture({
               autoFocus
               hideLabel
               label={t('capture.field')}
-              placeholder={t('capture.placeholder')}
+              placeholder={t('capture.placeholder', prices)}
               value={text}
               error={reading.tooLong ? t('capture.tooLong', { max: MAX_LINE_LENGTH }) : unclear}
               returnKeyType="done"

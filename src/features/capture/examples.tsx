@@ -12,6 +12,8 @@ import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { ListRow } from '@/ui/layout/list-row';
 
+import { useExamplePrices } from '../shared/use-example-prices';
+
 const EXAMPLES = [
   { name: 'expense', icon: 'utensils', tone: 'money' },
   { name: 'task', icon: ListChecks, tone: 'tasks' },
@@ -49,6 +51,7 @@ interface ExamplesProps {
 export function Examples({ all, context, onPick }: ExamplesProps): ReactNode {
   const { t } = useText();
   const names = {
+    ...useExamplePrices(),
     habit: context.habits[0]?.name ?? '',
     task: context.tasks[0]?.name ?? '',
     goal: context.goals?.[0]?.name ?? '',

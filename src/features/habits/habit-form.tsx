@@ -20,6 +20,7 @@ import { space } from '@/ui/theme/tokens';
 
 import { FormScreen } from '../shared/form-screen';
 import { GoneScreen } from '../shared/gone-screen';
+import { LimitNotice } from '../shared/plan-notices';
 import { useAction } from '../shared/use-action';
 import { useDraft } from '../shared/use-draft';
 import { useSnapshot } from '../shared/use-snapshot';
@@ -100,6 +101,7 @@ function HabitForm({ id, initial }: { id: string | null; initial: HabitInput }):
       onSave={() => void submit()}
       error={errors.form}
     >
+      {!id && <LimitNotice limit="habits" />}
       <TextField
         label={t('common.name')}
         placeholder={t('habits.form.namePlaceholder')}

@@ -6,13 +6,12 @@ import type { Prepared } from '@/data/transfer/importing/preview';
 import { saveImport } from '@/data/transfer/importing/save';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
-import { showToast } from '@/platform/feedback/toast';
 import { screenPace } from '@/platform/lifecycle/pace';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { Screen } from '@/ui/layout/screen';
-import { confirm, showSnackbar } from '@/ui/overlays/overlays';
+import { confirm, showSnackbar, showToast } from '@/ui/overlays/overlays';
 
 import { reportRefusal, withRetry } from '../shared/feedback';
 import { PreviewScreen } from './preview-screen';

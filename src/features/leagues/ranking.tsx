@@ -10,13 +10,12 @@ import { keptCircle } from '@/data/online/friends/kept';
 import { joinParts } from '@/domain/text';
 import { levelOf } from '@/domain/xp/levels';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Icon } from '@/ui/content/icon';
 import { Divider, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
-import { showMenu } from '@/ui/overlays/overlays';
+import { showMenu, showToast } from '@/ui/overlays/overlays';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, tint } from '@/ui/theme/tokens';
 

@@ -27,6 +27,7 @@ import { space } from '@/ui/theme/tokens';
 import { lookAround } from '../sample';
 import { showLanguage } from '../shared/language';
 import { useAction } from '../shared/use-action';
+import { useExamplePrices } from '../shared/use-example-prices';
 
 const AREAS = [
   { area: 'money', icon: Wallet },
@@ -52,6 +53,7 @@ export function OnboardingScreen(): ReactNode {
   const { t, language } = useText();
   const [presets] = useState(devicePresets);
   const choices = { ...presets, ...useChosen() };
+  const prices = useExamplePrices(choices.baseCurrency);
   const finish = useAction(finishOnboarding);
   const footer = (
     <>
@@ -82,7 +84,12 @@ export function OnboardingScreen(): ReactNode {
         </Column>
         <Card rows>
           {AREAS.map(({ area, icon }) => (
-            <ListRow key={area} icon={icon} tone={area} title={t(`onboarding.examples.${area}`)} />
+            <ListRow
+              key={area}
+              icon={icon}
+              tone={area}
+              title={t(`onboarding.examples.${area}`, prices)}
+            />
           ))}
         </Card>
         <Field label={t('settings.language')}>

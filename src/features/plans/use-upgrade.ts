@@ -10,7 +10,7 @@ import { signedInAccount } from '@/data/online/api/owner';
 import type { Server } from '@/data/online/api/server';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
-import { showToast } from '@/platform/feedback/toast';
+import { showToast } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { goBack } from '../shared/navigation';

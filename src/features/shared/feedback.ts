@@ -6,12 +6,12 @@ import type { Refusal } from '@/domain/refusal';
 import { joinParts } from '@/domain/text';
 import { currentText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
-import { showToast } from '@/platform/feedback/toast';
 import {
   celebrate,
   confirm,
   hideSnackbar,
   showSnackbar,
+  showToast,
   useOverlays,
 } from '@/ui/overlays/overlays';
 

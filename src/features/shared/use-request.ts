@@ -6,7 +6,7 @@ import type { Server } from '@/data/online/api/server';
 import { currentText, type Translate } from '@/i18n';
 import { online } from '@/i18n/en/online';
 import { haptic } from '@/platform/feedback/haptics';
-import { showToast } from '@/platform/feedback/toast';
+import { showToast } from '@/ui/overlays/overlays';
 import { SceneFocused } from '@/ui/theme/theme';
 import { useLatest } from '@/ui/use-latest';
 

@@ -10,12 +10,12 @@ import { DATABASE_NAME } from '@/data/device-store';
 import { UnknownSchemaError } from '@/data/engine/database/migrate';
 import { useText } from '@/i18n';
 import { shareDatabaseCopy } from '@/platform/database/database-copy';
-import { showToast } from '@/platform/feedback/toast';
 import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
+import { showToast } from '@/ui/overlays/overlays';
 
 import { CopyOffer } from '../backup';
 import { openSession } from '../shared/session';

@@ -14,13 +14,12 @@ import { restFrom } from '@/domain/workouts/rest';
 import { isPerformed, volumeOf } from '@/domain/workouts/sets';
 import type { WorkoutExercise } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { showToast } from '@/platform/feedback/toast';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { TextField } from '@/ui/controls/text-field';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen, type ScreenProps } from '@/ui/layout/screen';
-import { celebrate, showMenu } from '@/ui/overlays/overlays';
+import { celebrate, showMenu, showToast } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { goBack } from '../shared/navigation';

@@ -7,13 +7,13 @@ import { useLive } from '@/data/engine/live/live';
 import { extendRest, type Rest, REST_STEP_SECONDS, secondsLeft } from '@/domain/workouts/rest';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
-import { showToast } from '@/platform/feedback/toast';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
+import { showToast } from '@/ui/overlays/overlays';
 import { themedStyles } from '@/ui/theme/theme';
 
 import { useAction } from '../shared/use-action';

@@ -10,7 +10,7 @@ export const onboarding = {
     leave: 'Remove',
   },
   examples: {
-    money: '“Spent 12 on lunch”',
+    money: '“Spent {{lunch}} on lunch”',
     habits: '“Did my reading”',
     tasks: '“Call the bank on Friday”',
     workouts: '“Workout for 45 minutes”',

@@ -27,6 +27,11 @@ export const plans = {
     historyDays: 'History',
     advancedReports: 'Reports',
   },
+  full: {
+    budgets: 'All {{limit}} free budgets are in use. To add another, delete one or get Pro.',
+    goals: 'All {{limit}} free goals are in use. To add another, archive one or get Pro.',
+    habits: 'All {{limit}} free habits are in use. To add another, archive one or get Pro.',
+  },
   hit: {
     budgets: 'The free plan includes {{limit}} budgets.',
     goals: 'The free plan includes {{limit}} savings goals.',

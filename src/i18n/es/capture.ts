@@ -3,7 +3,7 @@ import type { capture as english } from '../en/capture';
 export const capture: typeof english = {
   title: 'Nuevo registro',
   field: 'Registro rápido',
-  placeholder: 'Gasté 20 en el almuerzo',
+  placeholder: 'Gasté {{lunch}} en el almuerzo',
   invite: 'Di o escribe una frase',
   private: 'Tu voz no sale del dispositivo',
   speak: 'Dictar un registro',
@@ -23,6 +23,7 @@ export const capture: typeof english = {
   saved_one: 'Guardado',
   saved_other: '{{count}} guardados',
   notUnderstood: 'No se entendió. Inténtalo de nuevo o escríbelo',
+  typedNotUnderstood: 'No se entendió: prueba con otras palabras',
   tooLong: 'Son más de {{max}} caracteres. Añádelo en frases más cortas.',
   skipped: 'Queda fuera: «{{words}}»',
   whichAccount: '¿Qué cuenta?',
@@ -89,7 +90,7 @@ export const capture: typeof english = {
     weight: 'Peso',
   },
   examples: {
-    expense: { line: 'Café 3 ayer', about: 'Un gasto, en cualquier moneda' },
+    expense: { line: 'Café {{coffee}} ayer', about: 'Un gasto, en cualquier moneda' },
     task: {
       line: 'Recuérdame llamar a Ana el viernes',
       about: 'Una tarea. Añade hora, p1 o #proyecto',
@@ -97,17 +98,23 @@ export const capture: typeof english = {
     workout: { line: 'Sentadillas 3 por 8 con 70 kilos', about: 'Series, o «corrí 45 minutos»' },
     habit: { line: 'Hecho: {{habit}}', about: 'Marca tu hábito con ese nombre' },
     newHabit: { line: 'Nuevo hábito: leer', about: 'Empieza un hábito diario' },
-    repeat: { line: 'Alquiler 900 el 1 de cada mes', about: 'Un gasto o ingreso que se repite' },
-    goal: { line: 'Ahorré 50 para {{goal}}', about: 'Aporta a tu meta con ese nombre' },
-    balance: { line: 'Saldo de {{account}} 120', about: 'Fija lo que de verdad hay en una cuenta' },
-    income: { line: 'Cobré 300 de honorarios', about: 'Un ingreso o un reembolso' },
+    repeat: {
+      line: 'Alquiler {{rent}} el 1 de cada mes',
+      about: 'Un gasto o ingreso que se repite',
+    },
+    goal: { line: 'Ahorré {{saving}} para {{goal}}', about: 'Aporta a tu meta con ese nombre' },
+    balance: {
+      line: 'Saldo de {{account}} {{balance}}',
+      about: 'Fija lo que de verdad hay en una cuenta',
+    },
+    income: { line: 'Cobré {{fee}} de honorarios', about: 'Un ingreso o un reembolso' },
     transfer: {
-      line: 'Pasé 200 del banco a ahorros',
+      line: 'Pasé {{transfer}} del banco a ahorros',
       about: 'Un traspaso entre tus cuentas',
     },
     done: { line: 'Terminé {{task}}', about: 'Completa tu tarea con ese nombre' },
     several: {
-      line: 'Taxi 12, cena 30 y corrí 5 km',
+      line: 'Taxi {{taxi}}, cena {{dinner}} y corrí 5 km',
       about: 'Varios a la vez, en español o inglés',
     },
   },

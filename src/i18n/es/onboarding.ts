@@ -12,7 +12,7 @@ export const onboarding: typeof english = {
     leave: 'Quitar',
   },
   examples: {
-    money: '«Gasté 12 en comida»',
+    money: '«Gasté {{lunch}} en comida»',
     habits: '«Hice mi lectura»',
     tasks: '«Llamar al banco el viernes»',
     workouts: '«Entrené 45 minutos»',

@@ -30,6 +30,11 @@ export const plans: typeof english = {
     historyDays: 'Historial',
     advancedReports: 'Informes',
   },
+  full: {
+    budgets: 'Ya usas los {{limit}} presupuestos gratuitos. Para otro, elimina uno o pasa a Pro.',
+    goals: 'Ya usas las {{limit}} metas gratuitas. Para otra, archiva una o pasa a Pro.',
+    habits: 'Ya usas los {{limit}} hábitos gratuitos. Para otro, archiva uno o pasa a Pro.',
+  },
   hit: {
     budgets: 'El plan gratuito incluye {{limit}} presupuestos.',
     goals: 'El plan gratuito incluye {{limit}} metas de ahorro.',

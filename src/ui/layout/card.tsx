@@ -1,14 +1,18 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useContext } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { Icon } from '../content/icon';
 import { Row } from '../content/stack';
 import { Text } from '../content/text';
 import { Touchable } from '../controls/touchable';
-import { ControlFill, useColors } from '../theme/theme';
-import { CARD_PADDING, radius, space, TARGET } from '../theme/tokens';
+import { sharedStyle } from '../theme/shared-style';
+import { ControlFill, useColor, useColors } from '../theme/theme';
+import { CARD_PADDING, radius, space, TARGET, tint, type Tone } from '../theme/tokens';
 
 interface CardProps {
+  /** Stands above the card. */
   title?: string;
   /** Muted text or a control at the title's right. */
   aside?: ReactNode;
@@ -17,12 +21,20 @@ interface CardProps {
   label?: string;
   /** For a card of `ListRow`s, which bring their own vertical space. */
   rows?: boolean;
+  /** Washes the card in this colour, for the one that holds a screen's main figure. */
+  leads?: Tone;
   gap?: number;
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;
 }
+
+const GRADIENT = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
+
+const wash = sharedStyle((color: string): ViewStyle => ({
+  [GRADIENT]: `linear-gradient(150deg, ${tint(color)}, ${color}00 70%)`,
+}));
 
 function Aside({ children }: { children: ReactNode }): ReactNode {
   return typeof children === 'string' ? <Text variant="caption">{children}</Text> : children;
@@ -34,6 +46,7 @@ export function Card({
   onPress,
   label,
   rows,
+  leads,
   gap,
   grow,
   style,
@@ -43,64 +56,76 @@ export function Card({
   const colors = useColors();
   const fill = useContext(ControlFill);
   const backgroundColor = colors[fill];
+  const leadColor = useColor(leads);
   const box = [
     styles.card,
     rows && styles.rows,
+    leads && wash(leadColor),
     grow && styles.grow,
     { backgroundColor, gap: gap ?? (rows ? 0 : space.sm) },
     style,
   ];
   const content = <ControlFill value={fill === 'card' ? 'raised' : 'line'}>{children}</ControlFill>;
-  if (onPress && !title) {
-    return (
+  if (!title) {
+    return onPress ? (
       <Touchable onPress={onPress} label={label} testID={testID} style={box}>
         {content}
       </Touchable>
+    ) : (
+      <View testID={testID} style={box}>
+        {content}
+      </View>
     );
   }
-  const headerStyle = [styles.header, rows ? styles.rowsHeader : styles.paddedHeader];
-  const header = (
-    <>
-      <Text variant="strong" grow level={onPress ? undefined : 2}>
-        {title}
-      </Text>
-      <Aside>{aside}</Aside>
-    </>
-  );
   return (
-    <View testID={testID} style={box}>
-      {title && onPress ? (
-        <Touchable onPress={onPress} label={label} style={headerStyle}>
-          {header}
-        </Touchable>
-      ) : null}
-      {title && !onPress ? <View style={headerStyle}>{header}</View> : null}
-      {content}
+    <View testID={testID} style={[styles.titled, grow && styles.grow]}>
+      <SectionHeader {...{ title, aside, onPress, label }} />
+      <View style={box}>{content}</View>
     </View>
   );
 }
 
-/** The muted line above a card or a group of rows. */
-export function SectionHeader({
-  title,
-  aside,
-}: Pick<CardProps, 'aside'> & { title: string }): ReactNode {
-  return (
-    <Row style={styles.section}>
-      <Text variant="label" tone="muted" level={2} grow>
+type SectionHeaderProps = Pick<CardProps, 'aside' | 'onPress' | 'label'> & { title: string };
+
+/** The line above a card or a group of rows. With `onPress` it leads to the whole of them. */
+export function SectionHeader({ title, aside, onPress, label }: SectionHeaderProps): ReactNode {
+  const words = (
+    <>
+      <Text variant="strong" level={onPress ? undefined : 2}>
         {title}
       </Text>
-      <Aside>{aside}</Aside>
-    </Row>
+      <Row gap={2} style={styles.aside}>
+        <Aside>{aside}</Aside>
+        {onPress && <Icon icon={ChevronRight} size={14} />}
+      </Row>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} label={label} style={[styles.header, styles.link]}>
+      {words}
+    </Touchable>
+  ) : (
+    <View style={styles.header}>{words}</View>
   );
 }
+
+const HEADER_HEIGHT = 24;
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, padding: CARD_PADDING },
   rows: { paddingVertical: 6 },
   grow: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TARGET },
-  rowsHeader: { marginTop: -4, marginBottom: -6 },
-  paddedHeader: { marginTop: -12, marginBottom: -8 },
-  section: { paddingTop: space.xs },
+  titled: { gap: space.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: 2,
+  },
+  link: { minHeight: TARGET, marginTop: -space.md, marginBottom: -space.sm, paddingTop: space.xs },
+  aside: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { haptic } from '@/platform/feedback/haptics';
+import { hideSystemToast, showSystemToast } from '@/platform/feedback/toast';
 
 import type { IconSource } from '../content/icon';
 import type { Offer } from '../layout/notice';
@@ -98,7 +99,14 @@ function showBriefly<Key extends 'snack' | 'celebration'>(
   }, milliseconds);
 }
 
+/** One message shows at a time: a toast takes the snackbar's place, and the other way round. */
+export function showToast(title: string, preset: 'done' | 'error' = 'done'): void {
+  hideSnackbar();
+  showSystemToast(title, preset);
+}
+
 export function showSnackbar(snack: Snack): void {
+  hideSystemToast();
   showBriefly('snack', snack, SNACK_MS);
   AccessibilityInfo.announceForAccessibility(snack.message);
 }

@@ -1,6 +1,7 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { accountName, categoryName } from '@/domain/money/names';
+import { inRegionalWords } from '@/domain/regional-words';
 
 export type Account = Row<'accounts'> & { name: string };
 export type Category = Row<'categories'> & { name: string };
@@ -13,8 +14,15 @@ export async function listAccounts(db: Reader): Promise<Account[]> {
   return rows.map((row) => ({ ...row, name: accountName(row, db.settings.language) }));
 }
 
-/** Archived ones too, with seeded names in the user's language. */
+/** Archived ones too, with seeded names in the user's language and the region's words. */
 export async function listCategories(db: Reader): Promise<Category[]> {
   const rows = await db.rows('categories', ORDER);
-  return rows.map((row) => ({ ...row, name: categoryName(row, db.settings.language) }));
+  const { language } = db.settings;
+  return rows.map((row) => {
+    const name = categoryName(row, language);
+    const regional = row.name ?? inRegionalWords(name, language, db.region);
+    // The user may have given the regional word to a category of their own.
+    const isTaken = regional !== name && rows.some((other) => other.name === regional);
+    return { ...row, name: isTaken ? name : regional };
+  });
 }

@@ -7,14 +7,21 @@ import { settingsSchema } from '@/domain/settings';
 
 import { ENTITLEMENT } from './entitlement';
 
-function contextOf(values: Record<string, unknown>, entitlement: Entitlement | null): ContextAt {
+function contextOf(
+  values: Record<string, unknown>,
+  entitlement: Entitlement | null,
+  region: string | null,
+): ContextAt {
   const settings = v.parse(settingsSchema, values);
-  return ({ now, today }) => ({ today, settings, plan: planAt(entitlement, now) });
+  return ({ now, today }) => ({ today, settings, plan: planAt(entitlement, now), region });
 }
 
-export const blankContext = contextOf({}, null);
+export function blankContext(region: string | null): ContextAt {
+  return contextOf({}, null, region);
+}
 
 export async function readContext(db: Reader): Promise<ContextAt> {
   const [rows, entitlement] = await Promise.all([db.rows('settings'), db.getLocal(ENTITLEMENT)]);
-  return contextOf(Object.fromEntries(rows.map(({ id, value }) => [id, value])), entitlement);
+  const values = Object.fromEntries(rows.map(({ id, value }) => [id, value]));
+  return contextOf(values, entitlement, db.region);
 }

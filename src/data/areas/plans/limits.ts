@@ -22,6 +22,10 @@ export function requireAllowance(db: Reader, limit: LimitName, used: number): vo
   }
 }
 
+export async function hasFreeSlot(db: Reader, limit: SlotLimit): Promise<boolean> {
+  return (await activeIds(db, limit)).length < allowance(db.plan, limit);
+}
+
 /** Call before creating or unarchiving a budget, goal or habit. */
 export async function requireSlot(db: Reader, limit: SlotLimit): Promise<void> {
   requireAllowance(db, limit, (await activeIds(db, limit)).length);

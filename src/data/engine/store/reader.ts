@@ -24,6 +24,8 @@ export interface Context {
   today: Day;
   settings: Settings;
   plan: Plan;
+  /** The device's, such as `MX`. It changes words only, never what is stored. */
+  region: string | null;
 }
 
 /** A value that stays on this device: never exported or synced. Its rule needs a fallback. */
@@ -78,6 +80,7 @@ export class Reader implements Context {
   readonly today: Day;
   readonly settings: Settings;
   readonly plan: Plan;
+  readonly region: string | null;
   /** Milliseconds since 1970, fixed for this read or write. */
   readonly now: number;
   readonly sources = new Set<string>();
@@ -92,6 +95,7 @@ export class Reader implements Context {
     this.today = context.today;
     this.settings = context.settings;
     this.plan = context.plan;
+    this.region = context.region;
     this.now = now;
   }
 

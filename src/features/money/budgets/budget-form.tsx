@@ -27,7 +27,7 @@ import { OptionField } from '@/ui/pickers/option-picker';
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
 import { GoneScreen } from '../../shared/gone-screen';
-import { ReadOnlyNotice } from '../../shared/plan-notices';
+import { LimitNotice, ReadOnlyNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
@@ -94,6 +94,7 @@ function BudgetForm({ budget, categoryId = '', taken }: BudgetFormProps): ReactN
       onSave={submit}
       error={save.errors.form}
     >
+      {!budget && <LimitNotice limit="budgets" />}
       {budget?.readOnly && <ReadOnlyNotice limit="budgets" />}
       {!budget && (
         <OptionField

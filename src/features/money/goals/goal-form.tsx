@@ -21,6 +21,7 @@ import { OptionField } from '@/ui/pickers/option-picker';
 import { AmountField } from '../../shared/amount-field';
 import { FormScreen } from '../../shared/form-screen';
 import { GoneScreen } from '../../shared/gone-screen';
+import { LimitNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
@@ -83,6 +84,7 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
       onSave={submit}
       error={save.errors.form}
     >
+      {!goal && <LimitNotice limit="goals" />}
       <TextField
         label={t('common.name')}
         autoFocus={!goal}

@@ -153,7 +153,7 @@ export function MoneyCard(): ReactNode {
   }
   const [spent, { worth, budgets }, ahead] = figures;
   return (
-    <Card gap={10}>
+    <Card leads="money" gap={10}>
       {ahead.isKnown ? (
         <Row gap={space.md}>
           <SafeFigure outlook={ahead} onPress={() => setShowsSum(true)} />
