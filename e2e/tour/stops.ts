@@ -42,7 +42,14 @@ export const EMPTY: Step[][] = [
 
 /** Three months of records, signed in with a friend and a request waiting. */
 export const FULL: Step[][] = [
-  ['/settings', ...peek('Moneda base', 'Inicio de semana'), '/about', '/', '/review'],
+  [
+    '/settings',
+    ...peek('Moneda base', 'Inicio de semana'),
+    '/about',
+    '/home-layout',
+    '/',
+    '/review',
+  ],
   [
     '/',
     '<Registro rápido',

@@ -24,6 +24,7 @@ export type ProblemCode =
   | 'emptyWorkout'
   | 'noSetsFilled'
   | 'undoOutdated'
+  | 'lastArea'
   | 'sameAccount'
   | 'accountHasRecords'
   | 'noAccountToPayFrom'

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { THEME_CHOICES } from './appearance';
+import { LIFE_AREAS } from './home-layout';
 import { currencyRule, dayRule, idRule, integerRule } from './validation';
 
 export const LANGUAGES = ['en', 'es'] as const;
@@ -16,6 +17,11 @@ export const settingsSchema = v.object({
   monthStartDay: v.fallback(integerRule(1, 31), 1),
   theme: v.fallback(v.picklist(THEME_CHOICES), 'dark'),
   weightUnit: v.fallback(v.picklist(['kg', 'lb']), 'kg'),
+  hiddenAreas: v.fallback(v.array(v.picklist(LIFE_AREAS)), []),
+  hidesXp: v.fallback(v.boolean(), false),
+  /** The order of Home's cards, once the user has changed it. */
+  homeCards: v.fallback(v.array(v.string()), []),
+  hidesFirstSteps: v.fallback(v.boolean(), false),
   /** Which records stay editable while there are more than the free plan allows. */
   activeChoice: v.fallback(v.nullable(v.object({ ids: v.array(idRule), day: dayRule })), null),
 });

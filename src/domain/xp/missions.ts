@@ -1,4 +1,5 @@
 import { type Day, toEpochDay } from '../calendar/days';
+import type { LifeArea } from '../home-layout';
 import type { XpReason } from './awards';
 
 export const MISSION_KINDS = [
@@ -11,13 +12,15 @@ export type MissionKind = (typeof MISSION_KINDS)[number];
 
 export const MISSION_RULES: Record<
   MissionKind,
-  { xp: number; maxTarget: number; counts: XpReason }
+  { xp: number; maxTarget: number; counts: XpReason; area: LifeArea }
 > = {
-  log_transaction: { xp: 10, maxTarget: 3, counts: 'transaction' },
-  complete_habit: { xp: 15, maxTarget: 3, counts: 'habit' },
-  finish_task: { xp: 15, maxTarget: 3, counts: 'task' },
-  log_workout: { xp: 20, maxTarget: 1, counts: 'workout' },
+  log_transaction: { xp: 10, maxTarget: 3, counts: 'transaction', area: 'money' },
+  complete_habit: { xp: 15, maxTarget: 3, counts: 'habit', area: 'habits' },
+  finish_task: { xp: 15, maxTarget: 3, counts: 'task', area: 'tasks' },
+  log_workout: { xp: 20, maxTarget: 1, counts: 'workout', area: 'workouts' },
 };
+
+const SLOTS = 3;
 
 export interface PlannedMission {
   id: string;
@@ -31,27 +34,39 @@ export interface PlannedMission {
 export interface Reachable {
   habits: number;
   workout: boolean;
+  hiddenAreas: readonly LifeArea[];
+}
+
+/** How many of each kind there is room for, in the order of the kinds, without those with none. */
+function roomOf({ habits, workout, hiddenAreas }: Reachable): Map<MissionKind, number> {
+  const room: Record<MissionKind, number> = {
+    log_transaction: Infinity,
+    complete_habit: habits,
+    finish_task: Infinity,
+    log_workout: workout ? 1 : 0,
+  };
+  const possible = MISSION_KINDS.filter(
+    (kind) => room[kind] > 0 && !hiddenAreas.includes(MISSION_RULES[kind].area),
+  );
+  if (possible.length > 0) {
+    return new Map(possible.map((kind) => [kind, room[kind]]));
+  }
+  // A habit can still be started, and a task can always be said.
+  return new Map([hiddenAreas.includes('habits') ? ['finish_task', 3] : ['complete_habit', 1]]);
 }
 
 /** The day's three missions. They depend on the date and not on chance, so devices agree. */
 export function planMissions(day: Day, reachable: Reachable): PlannedMission[] {
   const turn = toEpochDay(day);
-  const room: Record<MissionKind, number> = {
-    log_transaction: Infinity,
-    complete_habit: reachable.habits,
-    finish_task: Infinity,
-    log_workout: reachable.workout ? 1 : 0,
-  };
-  const possible = MISSION_KINDS.filter((kind) => room[kind] > 0);
-  const resting = possible.length > 3 ? possible[turn % possible.length] : undefined;
-  const kinds = possible.filter((kind) => kind !== resting);
-  if (kinds.length < 3) {
-    kinds.push('log_transaction');
-  }
+  const room = roomOf(reachable);
+  const possible = [...room.keys()];
+  const resting = possible.length > SLOTS ? possible[turn % possible.length] : undefined;
+  const taking = possible.filter((kind) => kind !== resting);
+  const kinds = [...taking, ...taking, ...taking].slice(0, SLOTS);
   return kinds.map((kind, slot) => {
     const { xp, maxTarget } = MISSION_RULES[kind];
-    // A repeated kind sits in slots 0 and 2, which this gives different targets.
-    const target = Math.min(1 + ((turn + slot) % maxTarget), room[kind]);
+    // This gives a repeated kind different targets, as far as there is room.
+    const target = Math.min(1 + ((turn + slot) % maxTarget), room.get(kind) ?? 1);
     return { id: `${day}.${slot}`, slot, kind, target, xp };
   });
 }

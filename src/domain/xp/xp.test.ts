@@ -14,7 +14,7 @@ test('every day has three different missions that can all be done', () => {
   const days = fc.integer({ min: 15_000, max: 30_000 }).map(fromEpochDay);
   fc.assert(
     fc.property(days, fc.nat(6), fc.boolean(), (day, habits, workout) => {
-      const missions = planMissions(day, { habits, workout });
+      const missions = planMissions(day, { habits, workout, hiddenAreas: [] });
       expect(new Set(missions.map(({ kind, target }) => `${kind} ${target}`)).size).toBe(3);
       const room = {
         log_transaction: 3,

@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ComponentType, Fragment, type ReactNode } from 'react';
 
 import { offeredAbsence } from '@/data/areas/catch-up/backlog';
-import { useLive } from '@/data/engine/live/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import type { HomeCard } from '@/domain/home-layout';
 
 import { HabitsCard } from '../habits';
 import { LeagueResult } from '../leagues';
+import { MoneyCard } from '../money';
 import { ReviewRow } from '../review';
 import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
+import { FirstStepsCard } from './first-steps-card';
 import { MissionsCard } from './missions-card';
-import { FirstPrompt } from './prompts';
+import { FirstPrompt, useShowsFirstSteps } from './prompts';
 
 /** While Home offers to catch up, it asks nothing else. */
 function useMayAsk(): boolean {
@@ -19,31 +22,44 @@ function useMayAsk(): boolean {
 /** What needs attention now, such as a workout in progress. Each draws nothing most of the time. */
 export function Notices(): ReactNode {
   const mayAsk = useMayAsk();
+  const { hidesXp } = useAppContext().settings;
   return (
     <>
       <LiveWorkoutCard />
       <FirstPrompt />
-      {mayAsk && <LeagueResult />}
+      {mayAsk && !hidesXp && <LeagueResult />}
     </>
   );
 }
 
-/** What is due today: habits, then tasks. */
-export function DayCards(): ReactNode {
-  return (
-    <>
-      <HabitsCard mayAsk={useMayAsk()} />
-      <TasksCard />
-    </>
-  );
+function Money(): ReactNode {
+  return <MoneyCard mayAsk={useShowsFirstSteps() === false} />;
 }
 
-export function ProgressCards(): ReactNode {
-  return (
-    <>
-      <MissionsCard />
-      <TrainingCard />
-      <ReviewRow />
-    </>
-  );
+function Habits(): ReactNode {
+  return <HabitsCard mayAsk={useMayAsk()} />;
+}
+
+const CARDS: Record<HomeCard, ComponentType> = {
+  money: Money,
+  habits: Habits,
+  routines: () => null,
+  tasks: TasksCard,
+  workouts: TrainingCard,
+  missions: MissionsCard,
+  review: ReviewRow,
+};
+
+/** With `isFirst`, a new user's first steps follow the leading card. */
+export function Cards({ cards, isFirst }: { cards: HomeCard[]; isFirst: boolean }): ReactNode {
+  const showsSteps = useShowsFirstSteps() && isFirst;
+  return cards.map((card, index) => {
+    const Shown = CARDS[card];
+    return (
+      <Fragment key={card}>
+        <Shown />
+        {showsSteps && index === 0 && <FirstStepsCard />}
+      </Fragment>
+    );
+  });
 }

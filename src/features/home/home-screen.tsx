@@ -3,64 +3,43 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { xpLevel } from '@/data/areas/xp/totals';
-import { useAppContext, useLive } from '@/data/engine/live/live';
+import { useAppContext } from '@/data/engine/live/live';
+import { isUsed, shownCards } from '@/domain/home-layout';
 import { useText } from '@/i18n';
-import { ProgressBar } from '@/ui/content/progress-bar';
 import { Column, Row } from '@/ui/content/stack';
-import { Text } from '@/ui/content/text';
-import { IconButton } from '@/ui/controls/button';
+import { Button, IconButton } from '@/ui/controls/button';
 import { Screen } from '@/ui/layout/screen';
 import { useWide } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 
-import { MoneyCard } from '../money';
-import { DayCards, Notices, ProgressCards } from './cards';
-
-function LevelBar(): ReactNode {
-  const { t, format } = useText();
-  const level = useLive(xpLevel);
-  const name = level ? t('home.level', { level: level.level }) : undefined;
-  return (
-    <Column gap={space.xs}>
-      <Row justify="space-between" style={styles.levelWords}>
-        <Text variant="label" tone="xp">
-          {name}
-        </Text>
-        <Text variant="caption">
-          {level &&
-            t('home.levelProgress', {
-              earned: format.number(level.earned),
-              needed: format.number(level.needed),
-            })}
-        </Text>
-      </Row>
-      <ProgressBar label={name} tone="xp" value={level ? level.earned / level.needed : 0} />
-    </Column>
-  );
-}
+import { Cards, Notices } from './cards';
 
 export function HomeScreen(): ReactNode {
   const { t, format } = useText();
-  const { today } = useAppContext();
+  const { today, settings } = useAppContext();
+  const cards = shownCards(settings);
+  const half = Math.max(1, Math.floor(cards.length / 2));
   const wide = useWide();
   const actions = (
     <>
-      <IconButton
-        icon={Plus}
-        variant="tinted"
-        tone="money"
-        label={t('home.addTransaction')}
-        onPress={() => router.push('/transaction-form')}
-      />
-      <IconButton
-        icon={Trophy}
-        tone="xp"
-        label={t('home.league')}
-        onPress={() => router.push('/league')}
-      />
+      {isUsed(settings, 'money') && (
+        <IconButton
+          icon={Plus}
+          variant="tinted"
+          tone="money"
+          label={t('home.addTransaction')}
+          onPress={() => router.push('/transaction-form')}
+        />
+      )}
+      {isUsed(settings, 'xp') && (
+        <IconButton
+          icon={Trophy}
+          tone="xp"
+          label={t('home.league')}
+          onPress={() => router.push('/league')}
+        />
+      )}
       <IconButton
         icon={Settings}
         label={t('settings.title')}
@@ -77,26 +56,24 @@ export function HomeScreen(): ReactNode {
     >
       <Notices />
       {wide ? (
-        <Row align="flex-start" gap={space.md}>
+        <Row align="flex-start" gap={space.lg}>
           <Column grow>
-            <DayCards />
+            <Cards cards={cards.slice(0, half)} isFirst />
           </Column>
           <Column grow>
-            <MoneyCard />
-            <LevelBar />
-            <ProgressCards />
+            <Cards cards={cards.slice(half)} isFirst={false} />
           </Column>
         </Row>
       ) : (
-        <>
-          <MoneyCard />
-          <DayCards />
-          <LevelBar />
-          <ProgressCards />
-        </>
+        <Cards cards={cards} isFirst />
       )}
+      <Button
+        small
+        variant="ghost"
+        tone="muted"
+        label={t('home.layout.title')}
+        onPress={() => router.push('/home-layout')}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ levelWords: { minHeight: 18 } });

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { collectMission, type Mission, missionsOn } from '@/data/areas/missions/missions';
+import { xpLevel } from '@/data/areas/xp/totals';
 import { useAppContext, useLive } from '@/data/engine/live/live';
+import { MISSION_RULES } from '@/domain/xp/missions';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { ProgressBar } from '@/ui/content/progress-bar';
+import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { ignoreSecondTap } from '@/ui/controls/second-tap';
@@ -17,19 +18,19 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { space } from '@/ui/theme/tokens';
 
+import { AREA_LOOKS } from '../shared/area-looks';
 import { useAction } from '../shared/use-action';
 
-const KINDS = {
-  log_transaction: { icon: Wallet, tone: 'money', href: '/transaction-form' },
-  complete_habit: { icon: 'flame', tone: 'habits', href: '/habits' },
-  finish_task: { icon: ListChecks, tone: 'tasks', href: '/tasks' },
-  log_workout: { icon: 'dumbbell', tone: 'workouts', href: '/workouts' },
+const PLACES = {
+  log_transaction: '/transaction-form',
+  complete_habit: '/habits',
+  finish_task: '/tasks',
+  log_workout: '/workouts',
 } as const;
 
 function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission): ReactNode {
   const { t } = useText();
   const collect = useAction(collectMission);
-  const { icon, tone, href } = KINDS[kind];
   const title = t(`home.missions.${kind}`, { count: target });
   const state = collected
     ? t('home.missions.collected')
@@ -48,17 +49,12 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
 
   return (
     <ListRow
-      icon={icon}
-      tone={tone}
+      {...AREA_LOOKS[MISSION_RULES[kind].area]}
       title={title}
       titleTone={collected ? 'muted' : 'text'}
       label={`${title}, ${state}, ${t('common.xp', { amount: xp })}`}
-      subtitle={
-        <View style={styles.bar}>
-          <ProgressBar tone="xp" value={progress / target} />
-        </View>
-      }
-      onPress={() => (ready ? take() : router.navigate(href))}
+      subtitle={state}
+      onPress={() => (ready ? take() : router.navigate(PLACES[kind]))}
       accessory={!ready && <View style={styles.reward}>{reward}</View>}
       trailing={
         ready && (
@@ -77,18 +73,27 @@ function MissionRow({ id, kind, target, progress, xp, done, collected }: Mission
 }
 
 export function MissionsCard(): ReactNode {
-  const { t } = useText();
+  const { t, format } = useText();
   const missions = useLive(missionsOn, useAppContext().today);
-  if (!missions?.length) {
+  const level = useLive(xpLevel);
+  if (!missions || !level) {
     return null;
   }
-  const done = missions.filter((mission) => mission.done).length;
+  const name = t('home.level', { level: level.level });
+  const earned = { earned: format.number(level.earned), needed: format.number(level.needed) };
+  const standing = (
+    <Row wrap gap={6} style={styles.standing}>
+      <Text variant="label" tone="xp">
+        {name}
+      </Text>
+      <Text variant="caption">{t('home.levelProgress', earned)}</Text>
+    </Row>
+  );
   return (
-    <Card
-      rows
-      title={t('home.missions.title')}
-      aside={t('common.countOf', { done, total: missions.length })}
-    >
+    <Card rows title={t('home.missions.title')} aside={standing}>
+      <View style={styles.level}>
+        <ProgressBar label={name} tone="xp" value={level.earned / level.needed} />
+      </View>
       {missions.map((mission) => (
         <MissionRow key={mission.id} {...mission} />
       ))}
@@ -97,6 +102,7 @@ export function MissionsCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: space.xs },
+  standing: { flexShrink: 1 },
+  level: { paddingTop: space.md, paddingBottom: space.sm },
   reward: { minWidth: 28, alignItems: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import { offeredAbsence } from '@/data/areas/catch-up/backlog';
+import { firstSteps } from '@/data/areas/home/first-steps';
 import { countDoubts } from '@/data/areas/money/matching/doubts';
 import { isReviewWaiting } from '@/data/areas/review/prompt';
 import { useLive } from '@/data/engine/live/live';
@@ -10,6 +11,7 @@ import { signedInAccount } from '@/data/online/api/owner';
 import { needsBackupReminder } from '@/data/online/backup/reminder';
 import { backupTrouble } from '@/data/online/backup/trouble';
 import { hasFriendNews } from '@/data/online/friends/kept';
+import { isUsed } from '@/domain/home-layout';
 
 import { BackupReminder, BackupTroubleNotice } from '../backup';
 import { CatchUpNotice } from '../catch-up';
@@ -23,7 +25,7 @@ interface Prompt {
   /** Truthy while it has something to say. */
   isWaiting: Query<[], unknown>;
   Notice: ComponentType;
-  needs?: 'ownData' | 'account';
+  needs?: 'ownData' | 'account' | 'money';
 }
 
 /** Home shows only the first of these that is waiting. */
@@ -31,7 +33,7 @@ const PROMPTS: Prompt[] = [
   { isWaiting: backupTrouble, Notice: BackupTroubleNotice, needs: 'ownData' },
   { isWaiting: offeredAbsence, Notice: CatchUpNotice },
   { isWaiting: untoldLapse, Notice: LapseNotice, needs: 'account' },
-  { isWaiting: countDoubts, Notice: ToCheckNotice },
+  { isWaiting: countDoubts, Notice: ToCheckNotice, needs: 'money' },
   { isWaiting: needsBackupReminder, Notice: BackupReminder, needs: 'ownData' },
   { isWaiting: hasFriendNews, Notice: FriendNews, needs: 'account' },
   { isWaiting: isReviewWaiting, Notice: ReviewNotice },
@@ -39,7 +41,11 @@ const PROMPTS: Prompt[] = [
 
 /** A position, since a live result must be plain data. */
 async function firstWaiting(db: Reader, isSample: boolean): Promise<number> {
-  const has = { ownData: !isSample, account: Boolean(await signedInAccount(db)) };
+  const has = {
+    ownData: !isSample,
+    account: Boolean(await signedInAccount(db)),
+    money: isUsed(db.settings, 'money'),
+  };
   for (const [position, { isWaiting, needs }] of PROMPTS.entries()) {
     if ((!needs || has[needs]) && (await isWaiting(db))) {
       return position;
@@ -51,4 +57,13 @@ async function firstWaiting(db: Reader, isSample: boolean): Promise<number> {
 export function FirstPrompt(): ReactNode {
   const prompt = PROMPTS[useLive(firstWaiting, useIsSample()) ?? -1];
   return prompt && <prompt.Notice />;
+}
+
+async function showsFirstSteps(db: Reader, isSample: boolean): Promise<boolean> {
+  return !isSample && (await firstSteps(db)).length > 0 && (await firstWaiting(db, false)) === -1;
+}
+
+/** The first steps are a prompt too, which gives way to any other. Undefined until it is known. */
+export function useShowsFirstSteps(): boolean | undefined {
+  return useLive(showsFirstSteps, useIsSample());
 }

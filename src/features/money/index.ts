@@ -6,3 +6,4 @@ export { CashQuestion } from './matching/cash-question';
 export { ToCheckNotice } from './matching/doubts-notice';
 export { isAccepted, MatchNotices } from './matching/match-notices';
 export { AffordAnswer } from './ahead/afford-answer';
+export { FirstBalance } from './ahead/balance-prompt';

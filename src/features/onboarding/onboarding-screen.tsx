@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { finishOnboarding } from '@/data/areas/settings/actions';
+import { LIFE_AREAS } from '@/domain/home-layout';
 import { isCurrency } from '@/domain/money/currency';
 import { type RegionDefaults, regionDefaults } from '@/domain/region';
 import { LANGUAGES } from '@/domain/settings';
@@ -25,16 +24,10 @@ import { CurrencyField } from '@/ui/pickers/currency-picker';
 import { space } from '@/ui/theme/tokens';
 
 import { lookAround } from '../sample';
+import { AREA_LOOKS } from '../shared/area-looks';
 import { showLanguage } from '../shared/language';
 import { useAction } from '../shared/use-action';
 import { useExamplePrices } from '../shared/use-example-prices';
-
-const AREAS = [
-  { area: 'money', icon: Wallet },
-  { area: 'habits', icon: 'flame' },
-  { area: 'tasks', icon: ListChecks },
-  { area: 'workouts', icon: 'dumbbell' },
-] as const;
 
 function devicePresets(): RegionDefaults {
   const { region, currency, startsOnSunday } = deviceLocale();
@@ -83,11 +76,10 @@ export function OnboardingScreen(): ReactNode {
           <Text tone="muted">{t('onboarding.body')}</Text>
         </Column>
         <Card rows>
-          {AREAS.map(({ area, icon }) => (
+          {LIFE_AREAS.map((area) => (
             <ListRow
               key={area}
-              icon={icon}
-              tone={area}
+              {...AREA_LOOKS[area]}
               title={t(`onboarding.examples.${area}`, prices)}
             />
           ))}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,13 +10,11 @@ import { Button } from '@/ui/controls/button';
 import { themedStyles } from '@/ui/theme/theme';
 import { GUTTER, tint } from '@/ui/theme/tokens';
 
+import { goHome } from '../shared/navigation';
 import { openSession, useIsSample } from '../shared/session';
 
 function leave(): void {
-  if (router.canDismiss()) {
-    router.dismissAll();
-  }
-  router.navigate('/');
+  goHome();
   void openSession(DATABASE_NAME);
 }
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactNode, useState } from 'react';
@@ -72,6 +73,14 @@ export function GeneralSection(): ReactNode {
           icon={SunMoon}
           tone="yellow"
           detail={t(`settings.themes.${settings.theme}`)}
+        />
+        <ListRow
+          icon="house"
+          tone="habits"
+          title={t('home.layout.title')}
+          subtitle={t('home.layout.about')}
+          chevron
+          onPress={() => router.push('/home-layout')}
         />
       </Card>
       {open === 'language' && (

@@ -13,6 +13,7 @@ import { CatchUpRow } from '../catch-up';
 import { LockRow } from '../lock';
 import { ActiveChoiceRow, PlanRow } from '../plans';
 import { RemindersSection } from '../reminders';
+import { SampleRow } from '../sample';
 import { ImportRow } from '../shared/import-link';
 import { goBack } from '../shared/navigation';
 import { useIsSample } from '../shared/session';
@@ -43,6 +44,7 @@ export function SettingsScreen(): ReactNode {
         </>
       )}
       <Card rows>
+        {!isSample && <SampleRow />}
         {!isSample && <ServerRow />}
         <ListRow
           icon={Info}

@@ -113,7 +113,7 @@ export function reportSuccess(
   offerUndo: boolean,
 ): void {
   const { t } = currentText();
-  const { xp } = outcome;
+  const xp = store.context.settings.hidesXp ? 0 : outcome.xp;
   const badge = xp > 0 ? t('common.xp', { amount: xp }) : undefined;
   if (offerUndo) {
     showUndo(store, outcome, message ?? t('common.saved'), badge);

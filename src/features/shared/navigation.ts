@@ -12,6 +12,14 @@ export function goBack(fallback: Href = '/'): void {
   }
 }
 
+/** Closes whatever is open over the tabs. */
+export function goHome(): void {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.navigate('/');
+}
+
 /** Where a bill is seen and paid: a statement on its card, and any other in its own form. */
 export function billHref(id: string): Href {
   const cardId = cardIdOf(id);

@@ -138,11 +138,12 @@ export function OrderList<Item extends OrderItem>({
 
 interface StoredOrderProps {
   stored: OrderItem[];
+  header?: ReactElement;
   save: (keys: string[]) => Promise<{ ok: boolean }>;
 }
 
 /** An order that is saved with each move. */
-export function StoredOrder({ stored, save }: StoredOrderProps): ReactNode {
+export function StoredOrder({ stored, header, save }: StoredOrderProps): ReactNode {
   // Shown until the save is read back, or the dropped row would jump home for a moment.
   const [dropped, setDropped] = useState<{ over: OrderItem[]; items: OrderItem[] } | null>(null);
 
@@ -155,6 +156,7 @@ export function StoredOrder({ stored, save }: StoredOrderProps): ReactNode {
 
   return (
     <OrderList
+      header={header}
       items={dropped?.over === stored ? dropped.items : stored}
       onChange={(items) => void drop(items)}
     />

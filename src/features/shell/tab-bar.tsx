@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAppContext } from '@/data/engine/live/live';
+import { isUsed, LIFE_AREAS } from '@/domain/home-layout';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
@@ -11,18 +11,16 @@ import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles, useColors, useWide } from '@/ui/theme/theme';
 import { radius, space, tint } from '@/ui/theme/tokens';
 
+import { AREA_LOOKS } from '../shared/area-looks';
 import { CAPTURE_BAR_HEIGHT, CaptureBar } from './capture-bar';
 
 const TABS_HEIGHT = 54;
 export const TAB_BAR_HEIGHT = CAPTURE_BAR_HEIGHT + TABS_HEIGHT;
 
 export const TABS = [
-  { name: 'index', icon: 'house', tone: 'xp' },
-  { name: 'money', icon: Wallet, tone: 'money' },
-  { name: 'tasks', icon: ListChecks, tone: 'tasks' },
-  { name: 'habits', icon: 'flame', tone: 'habits' },
-  { name: 'workouts', icon: 'dumbbell', tone: 'workouts' },
-] as const;
+  { name: 'index', icon: 'house', tone: 'xp' } as const,
+  ...LIFE_AREAS.map((name) => ({ name, ...AREA_LOOKS[name] })),
+];
 
 /** Along the bottom of a phone, and a rail at the side of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -31,6 +29,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useText();
   const wide = useWide();
   const current = state.routes[state.index]?.name;
+  const { settings } = useAppContext();
+  // A link or a reminder can still open a hidden area.
+  const tabs = TABS.filter(
+    ({ name }) => name === 'index' || name === current || isUsed(settings, name),
+  );
   const edges = wide
     ? { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.xl }
     : { paddingBottom: insets.bottom };
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     >
       {!wide && <CaptureBar />}
       <View role="tablist" style={wide ? styles.railTabs : styles.barTabs}>
-        {TABS.map(({ name, icon, tone }) => {
+        {tabs.map(({ name, icon, tone }) => {
           const selected = name === current;
           const ink = selected ? tone : 'muted';
           return (

@@ -5,6 +5,7 @@ export const onboarding = {
   start: 'Get started',
   sample: {
     offer: 'Look around with sample data',
+    harmless: 'Your own records stay as they are',
     name: 'Sample data',
     banner: 'Sample data. Nothing here is kept.',
     leave: 'Remove',

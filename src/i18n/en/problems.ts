@@ -34,4 +34,5 @@ export const problems = {
   moreThanSaved: 'That’s more than you have saved.',
   notADuration: 'Type a time like 1:30.',
   noRate: 'There is no exchange rate for this currency. Enter the converted amount or set a rate.',
+  lastArea: 'Keep at least one area.',
 };

@@ -7,6 +7,7 @@ export const onboarding: typeof english = {
   start: 'Empezar',
   sample: {
     offer: 'Explorar con datos de ejemplo',
+    harmless: 'Tus registros se quedan como están',
     name: 'Datos de ejemplo',
     banner: 'Datos de ejemplo. Aquí no se guarda nada.',
     leave: 'Quitar',

@@ -37,4 +37,5 @@ export const problems: typeof english = {
   notADuration: 'Escribe un tiempo como 1:30.',
   noRate:
     'No hay tipo de cambio para esta moneda. Escribe el importe convertido o fija un tipo de cambio.',
+  lastArea: 'Deja al menos un área.',
 };

@@ -5,6 +5,7 @@ import { IN_LIST } from '@/data/engine/database/lists';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day, DayRange } from '@/domain/calendar/days';
+import type { LifeArea } from '@/domain/home-layout';
 import { allowance } from '@/domain/plans/limits';
 import { refuseField } from '@/domain/refusal';
 import { xpEventId } from '@/domain/xp/awards';
@@ -109,6 +110,18 @@ export async function settleMissions(change: Change, days: Day[], isMerge = fals
   }
 }
 
+async function plannedToday(db: Reader, hiddenAreas: LifeArea[]): Promise<PlannedMission[]> {
+  const habits = await countHabitsWithinReach(db);
+  const workout = (await countWorkoutsThisMonth(db)) < allowance(db.plan, 'workoutsPerMonth');
+  return planMissions(db.today, { habits, workout, hiddenAreas });
+}
+
+async function putMissions(change: Change, missions: PlannedMission[]): Promise<void> {
+  for (const { id, ...mission } of missions) {
+    await change.put('missions', id, { ...mission, day: change.today });
+  }
+}
+
 export async function startMissions(change: Change): Promise<void> {
   const { today } = change;
   const [last] = await change.rows('missions', {
@@ -123,10 +136,21 @@ export async function startMissions(change: Change): Promise<void> {
   if (last) {
     await settleMissions(change, [last.day]);
   }
-  const habits = await countHabitsWithinReach(change);
-  const workout =
-    (await countWorkoutsThisMonth(change)) < allowance(change.plan, 'workoutsPerMonth');
-  for (const { id, ...mission } of planMissions(today, { habits, workout })) {
-    await change.put('missions', id, { ...mission, day: today });
-  }
+  await putMissions(change, await plannedToday(change, change.settings.hiddenAreas));
+}
+
+/** Replaces today's missions of areas that are no longer used, unless they are done. */
+export async function followAreas(change: Change, hiddenAreas: LifeArea[]): Promise<void> {
+  const missions = await missionsOn(change, change.today);
+  const outdated = missions.filter(
+    ({ kind, done }) => !done && hiddenAreas.includes(MISSION_RULES[kind].area),
+  );
+  const likeness = ({ kind, target }: PlannedMission): number =>
+    missions.reduce((sum, one) => sum + (one.kind !== kind ? 0 : one.target === target ? 2 : 1), 0);
+  const planned = await plannedToday(change, hiddenAreas);
+  const others = planned.sort((one, other) => likeness(one) - likeness(other));
+  await putMissions(
+    change,
+    outdated.map(({ id, slot }, index) => ({ ...(others[index] as PlannedMission), id, slot })),
+  );
 }

@@ -197,9 +197,9 @@ export class Reader implements Context {
     if (!kept) {
       return query(this, ...args);
     }
-    const { today, settings, plan } = this;
+    const { today, settings, plan, region } = this;
     const result = kept.get(JSON.stringify([idOf(query), upTo, today, args]), () => {
-      const db = new Reader(this.reading, { today, settings, plan }, this.now);
+      const db = new Reader(this.reading, { today, settings, plan, region }, this.now);
       return { upTo, sources: db.sources, value: query(db, ...args) };
     });
     const value = await result.value;

@@ -141,7 +141,7 @@ function GapLine(): ReactNode {
 }
 
 /** Home's money: safe to spend or, until a balance is known, the month's spending. */
-export function MoneyCard(): ReactNode {
+export function MoneyCard({ mayAsk }: { mayAsk: boolean }): ReactNode {
   const { t, format } = useText();
   const figures = useLive(homeFigures);
   const isLarge = useLargeText();
@@ -175,7 +175,7 @@ export function MoneyCard(): ReactNode {
           <TotalNotes total={worth} withDate={false} />
         </Part>
       </Row>
-      {!ahead.isKnown && (
+      {!ahead.isKnown && mayAsk && (
         <BalancePrompt accounts={ahead.accounts} onChoose={() => setShowsSum(true)} />
       )}
       <Accent value="money">

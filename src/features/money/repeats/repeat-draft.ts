@@ -4,7 +4,7 @@ import type { Rhythm } from '@/data/areas/money/repeats/rules';
 import { findRule, type Rule } from '@/data/areas/money/repeats/terms';
 import { nextScheduled } from '@/data/areas/money/repeats/views';
 import type { Reader } from '@/data/engine/store/reader';
-import type { Day } from '@/domain/calendar/days';
+import { addMonths, type Day } from '@/domain/calendar/days';
 import { MONTHLY } from '@/domain/calendar/repeat';
 import { mainAccount } from '@/domain/money/accounts';
 import { seedCategoryId } from '@/domain/money/categories';
@@ -56,4 +56,23 @@ export function repeatDraftOf(start: RepeatStart, format: NumberFormats): Repeat
 export function expectedDraftOf(start: RepeatStart): RepeatDraft {
   const draft = newDraft(start, { type: 'income', categoryId: seedCategoryId('other-income') });
   return { ...draft, schedule: { ...MONTHLY, times: 1 }, endsOn: null, postsItself: false };
+}
+
+/** It starts next month, since pay that came today is already in the balance that the user gave. */
+export function payDraftOf(start: RepeatStart): RepeatDraft {
+  const accountId = mainAccount(start.accounts)?.id;
+  const draft = newDraft(start, {
+    type: 'income',
+    categoryId: seedCategoryId('salary'),
+    accountId,
+  });
+  const day = addMonths(start.nextOn, 1, 1);
+  return {
+    ...draft,
+    day,
+    accountGuessed: true,
+    schedule: MONTHLY,
+    endsOn: null,
+    postsItself: true,
+  };
 }

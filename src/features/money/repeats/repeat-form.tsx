@@ -22,6 +22,7 @@ import { ConfirmFirstChip } from '../entry/repeat-chips';
 import { type TransactionForm, useEntry } from '../entry/use-entry';
 import {
   expectedDraftOf,
+  payDraftOf,
   type RepeatDraft,
   repeatDraftOf,
   type RepeatStart,
@@ -65,10 +66,10 @@ function sharedParts(entry: TransactionForm<RepeatDraft>) {
   } as const;
 }
 
-function NewRepeatForm({ start }: { start: RepeatStart }): ReactNode {
+function NewRepeatForm({ start, isPay }: { start: RepeatStart; isPay: boolean }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const entry = useEntry(start, repeatDraftOf(start, format), {});
+  const entry = useEntry(start, isPay ? payDraftOf(start) : repeatDraftOf(start, format), {});
   const create = useAction(createRepeat, {
     message: t('common.saved'),
     undo: true,
@@ -211,7 +212,7 @@ export function RepeatFormScreen(): ReactNode {
     return kind === 'expected' ? (
       <ExpectedPaymentForm start={start} />
     ) : (
-      <NewRepeatForm start={start} />
+      <NewRepeatForm start={start} isPay={kind === 'pay'} />
     );
   }
   return start.rule ? (
