@@ -10,6 +10,6 @@ export function requireUniqueName(others: { name: string }[], name: string): voi
 }
 
 /** How many of these have a name that an earlier one has. */
-export function countNamesakes(records: { name: string }[]): number {
-  return records.length - new Set(records.map(({ name }) => fold(name))).size;
+export function countNamesakes(records: { name: string }[], keyOf = fold): number {
+  return records.length - new Set(records.map(({ name }) => keyOf(name))).size;
 }

@@ -110,6 +110,7 @@ export const backup = {
       goals: 'Goal',
       habits: 'Habit',
       manual_rates: 'Exchange rate',
+      payees: 'Payee',
       projects: 'Project',
       repeats: 'Repeat',
       routines: 'Routine',

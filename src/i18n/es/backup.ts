@@ -113,6 +113,7 @@ export const backup: typeof english = {
       goals: 'Meta',
       habits: 'Hábito',
       manual_rates: 'Tipo de cambio',
+      payees: 'Beneficiario',
       projects: 'Proyecto',
       repeats: 'Repetición',
       routines: 'Rutina',

@@ -1,4 +1,6 @@
 import type { Area } from '@/data/engine/store/area';
+import { followHeirs } from '@/data/engine/store/heirs';
+import { payeeKey } from '@/domain/money/filing/payees';
 import { countNamesakes } from '@/domain/unique-name';
 
 import { budgetTables } from './budget-tables';
@@ -9,6 +11,9 @@ import { capWithdrawals, countOverdrawnGoals } from './goals/entries';
 import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
 import { keepRecordsFiled, mendOrphans } from './orphans';
+import { keepPayeesLiving } from './payees/actions';
+import { listPayees } from './payees/directory';
+import { payeeTables } from './payees/table';
 import { repeatTables } from './repeat-tables';
 import { settleMergedRepeats } from './repeats/merged';
 import { postDueRepeats } from './repeats/posting';
@@ -22,6 +27,7 @@ import { worthTables } from './worth-tables';
 export const MONEY: Area = {
   tables: {
     ...ledgerTables,
+    ...payeeTables,
     ...statedTables,
     ...budgetTables,
     ...repeatTables,
@@ -32,6 +38,7 @@ export const MONEY: Area = {
   async followUp(change) {
     await moveUnusedCash(change);
     await keepRecordsFiled(change);
+    await keepPayeesLiving(change);
     await keepRepeatsInStep(change);
   },
   async breaches(db) {
@@ -39,6 +46,7 @@ export const MONEY: Area = {
     const named = categories.map(({ kind, name }) => ({ name: `${kind} ${name}` }));
     return (
       countNamesakes(named) +
+      countNamesakes(await listPayees(db), payeeKey) +
       countNamesakes(await listAccounts(db)) +
       (await countOverdrawnGoals(db))
     );
@@ -48,10 +56,12 @@ export const MONEY: Area = {
     await startRepeatsDay(change);
   },
   async afterMerge(change) {
+    await followHeirs(change, 'payees');
     await settleMergedRepeats(change);
     await capWithdrawals(change);
   },
   async afterRestore(change) {
+    await followHeirs(change, 'payees');
     await postDueRepeats(change);
     await capWithdrawals(change);
   },

@@ -33,6 +33,7 @@ const PAYMENT = {
 /** Each of these is valid whatever the others hold. */
 export const DETAIL_COLUMNS = {
   note,
+  payeeId: optional(reference('payees')),
   tagIds,
 };
 

@@ -124,6 +124,8 @@ export const ledgerTables = {
         refund: '(refund_of_id) where deleted_at is null and refund_of_id is not null',
         entered: `(${ENTERED_AT}, day) where deleted_at is null and ${IS_ENTERED}`,
         matched: '(day) where deleted_at is null and sightings is not null',
+        payee: `(payee_id, day, type, category_id, currency, amount)
+          where deleted_at is null and payee_id is not null`,
         tagged: '(day, tag_ids) where deleted_at is null and tag_ids is not null',
         absorbed: '(merged_into_id) where merged_into_id is not null',
         currency: '(currency, day) where deleted_at is null',

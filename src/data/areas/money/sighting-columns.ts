@@ -37,6 +37,7 @@ const SIGHTING = {
   splits: optional(json(v.array(v.object({ categoryId: idRule, amount: amountRule })))),
   day,
   ...DETAIL_COLUMNS,
+  payeeId: optional(anyId),
   source: oneOf(['manual', 'voice', 'import', 'repeat']),
   repeatId: optional(anyId),
   followsRepeat: flag(),

@@ -7,7 +7,6 @@ import { tagTables } from './tables';
 
 export const TAGS: Area = {
   tables: tagTables,
-  breaches: async (db) =>
-    countNamesakes((await db.rows('tags')).map(({ name }) => ({ name: tagKey(name) }))),
+  breaches: async (db) => countNamesakes(await db.rows('tags'), tagKey),
   startDay: (change) => followHeirs(change, 'tags'),
 };

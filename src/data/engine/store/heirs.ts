@@ -2,6 +2,7 @@ import { byId } from '@/domain/collections';
 
 import type { Fields } from '../schema/codec';
 import type { Patch, TableName } from '../schema/rows';
+import { wasUndone } from '../schema/table';
 import type { Change } from './change';
 import { deletedButUsed, type Link, linksTo } from './references';
 
@@ -51,8 +52,8 @@ export function heirOf(id: string, records: Map<string, Mortal>): string | undef
 
 /**
  * For a table with a `movedToId`, which rows can do without. One device can merge or delete a
- * record while another still uses it: those uses follow its heir, or go. Of two that were merged
- * into each other, one comes back.
+ * record while another still uses it: those uses follow its heir, or go. One whose making was
+ * only undone comes back, and so does one of two that were merged into each other.
  */
 export async function followHeirs(change: Change, table: TableName): Promise<void> {
   const gone = await deletedButUsed(change, table);
@@ -62,7 +63,7 @@ export async function followHeirs(change: Change, table: TableName): Promise<voi
     const revived = { id: row.id, deletedAt: null, movedToId: null };
     const movedToId = records.get(row.id)?.movedToId;
     const isLoop = movedToId && heirOf(movedToId, new Map(records).set(row.id, revived)) === row.id;
-    if (isLoop && !change.schema.isBare(table, row)) {
+    if ((isLoop || wasUndone(row)) && !change.schema.isBare(table, row)) {
       change.patch(table, row, revived as Patch<TableName>);
       records.set(row.id, revived);
     } else {

@@ -28,15 +28,20 @@ import { TransactionList } from './transaction-list';
 import { usePage } from './use-page';
 import { useSelection } from './use-selection';
 
-/** `categoryId`, `accountId` and `type` take several values with commas between them. */
+/** `type` and the ids take several values with commas between them. */
 type Params = Partial<
-  Record<'text' | 'categoryId' | 'accountId' | 'type' | 'currency' | 'from' | 'to', string>
+  Record<
+    'text' | 'categoryId' | 'accountId' | 'payeeId' | 'tagId' | 'type' | 'currency' | 'from' | 'to',
+    string
+  >
 >;
 
 function filterOf({
   text,
   categoryId,
   accountId,
+  payeeId,
+  tagId,
   type,
   currency,
   from = '',
@@ -46,6 +51,8 @@ function filterOf({
     text,
     categoryIds: categoryId?.split(','),
     accountIds: accountId?.split(','),
+    payeeIds: payeeId?.split(','),
+    tagIds: tagId?.split(','),
     types: type ? TRANSACTION_TYPES.filter((known) => type.split(',').includes(known)) : undefined,
     currency,
     from: isDay(from) ? from : undefined,

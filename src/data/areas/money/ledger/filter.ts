@@ -1,3 +1,4 @@
+import { listTags } from '@/data/areas/tags/tags';
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
@@ -8,6 +9,7 @@ import type { TransactionType } from '@/domain/money/transactions';
 import { fold } from '@/domain/text';
 
 import { listAccounts, listCategories } from '../lists';
+import { listPayees } from '../payees/directory';
 import { amountIs, partIs, worthBetween } from './amount-match';
 import { type Condition, noteContains } from './note-match';
 import { hiddenScope, type Scope, shownScope } from './visibility';
@@ -17,10 +19,13 @@ export const NO_CATEGORY = 'none';
 export const MAX_SEARCH_LENGTH = 200;
 
 export interface TransactionFilter {
-  /** Words in any order: each a part of the note or of a category's or an account's name, or an amount. */
+  /** Words in any order: each an amount, or a part of the note or of the name of whatever it is filed under. */
   text?: string;
   accountIds?: string[];
   categoryIds?: string[];
+  payeeIds?: string[];
+  /** Any of them. */
+  tagIds?: string[];
   types?: TransactionType[];
   currency?: Currency;
   from?: Day;
@@ -76,37 +81,63 @@ function inAccounts(ids: string[], range: DayRange): Condition {
   return foundBy(lookups, ids, range);
 }
 
-/** A word of the search, with the accounts and categories whose names hold it. */
-interface NamedWord extends SearchWord {
-  accountIds: string[];
-  categoryIds: string[];
+function withPayees(ids: string[], range: DayRange): Condition {
+  return foundBy([['payee', `payee_id is not null and payee_id ${IN_LIST}`]], ids, range);
 }
+
+function withTags(ids: string[], range: DayRange): Condition {
+  const test = `tag_ids is not null and exists (select 1 from json_each(tag_ids) where value ${IN_LIST})`;
+  return foundBy([['tagged', test]], ids, range);
+}
+
+const LOOKUPS = {
+  accountIds: inAccounts,
+  categoryIds: inCategories,
+  payeeIds: withPayees,
+  tagIds: withTags,
+};
+type Named = Record<keyof typeof LOOKUPS, string[]>;
+
+/** A condition for each list of ids that holds any. */
+function lookupsOf(named: Partial<Named>, range: DayRange): Condition[] {
+  return Object.entries(LOOKUPS).flatMap(([key, lookUp]) => {
+    const ids = named[key as keyof Named];
+    return ids?.length ? lookUp(ids, range) : [];
+  });
+}
+
+/** A word of the search, with the records whose names hold it. */
+type NamedWord = SearchWord & Named;
 
 export async function namedWords(
   db: Reader,
   { text = '' }: TransactionFilter,
 ): Promise<NamedWord[]> {
   const words = searchWords(text.slice(0, MAX_SEARCH_LENGTH));
-  const lists = words.length > 0 ? await Promise.all([listAccounts(db), listCategories(db)]) : [];
+  if (words.length === 0) {
+    return [];
+  }
+  const [accounts, categories, payees, tags] = await Promise.all([
+    listAccounts(db),
+    listCategories(db),
+    listPayees(db),
+    listTags(db),
+  ]);
+  const hashed = tags.map(({ id, name }) => ({ id, name: `#${name}` }));
+  const folded = [accounts, categories, payees, hashed].map((items) =>
+    items.map(({ id, name }) => ({ id, name: fold(name) })),
+  );
   return words.map((word) => {
-    const [accountIds = [], categoryIds = []] = lists.map((items) =>
-      items.filter(({ name }) => fold(name).includes(word.text)).map(({ id }) => id),
+    const [accountIds = [], categoryIds = [], payeeIds = [], tagIds = []] = folded.map((items) =>
+      items.filter(({ name }) => name.includes(word.text)).map(({ id }) => id),
     );
-    return { ...word, accountIds, categoryIds };
+    return { ...word, accountIds, categoryIds, payeeIds, tagIds };
   });
 }
 
 function matchingWord(word: NamedWord, range: DayRange, base: Currency): Condition {
-  const { text, sizes, accountIds, categoryIds } = word;
-  const amounts = sizes.flatMap((size) => [amountIs(size, base), partIs(size)]);
-  const conditions = [noteContains(text), ...amounts];
-  if (accountIds.length > 0) {
-    conditions.push(inAccounts(accountIds, range));
-  }
-  if (categoryIds.length > 0) {
-    conditions.push(inCategories(categoryIds, range));
-  }
-  return joined(conditions, 'or');
+  const amounts = word.sizes.flatMap((size) => [amountIs(size, base), partIs(size)]);
+  return joined([noteContains(word.text), ...amounts, ...lookupsOf(word, range)], 'or');
 }
 
 async function conditionIn(
@@ -114,7 +145,7 @@ async function conditionIn(
   filter: TransactionFilter,
   scope: Scope,
 ): Promise<Condition> {
-  const { accountIds, categoryIds, types, currency, minAmount, maxAmount } = filter;
+  const { types, currency, minAmount, maxAmount } = filter;
   const { range } = scope;
   const words = await namedWords(db, filter);
   const conditions = [
@@ -124,8 +155,7 @@ async function conditionIn(
     (minAmount ?? maxAmount) === undefined
       ? null
       : await worthBetween(db, range, minAmount, maxAmount),
-    accountIds?.length ? inAccounts(accountIds, range) : null,
-    categoryIds?.length ? inCategories(categoryIds, range) : null,
+    ...lookupsOf(filter, range),
     ...words.map((word) => matchingWord(word, range, db.settings.baseCurrency)),
     scope.condition,
   ];

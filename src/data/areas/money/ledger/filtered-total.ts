@@ -3,6 +3,7 @@ import { type Minor, ZERO } from '@/domain/money/amount';
 import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
+import type { Details } from '../content-columns';
 import { SHAREABLE, type Shareable, sharesOf } from '../sums/shares';
 import { conditionOf, type TransactionFilter } from './filter';
 import { partTestOf } from './matching-parts';
@@ -26,13 +27,14 @@ export async function filteredTotal(db: Reader, filter: TransactionFilter): Prom
   const [row] = await db.all<{ count: number; plain: Minor | null; others: string }>(
     `select count(*) as count,
       sum(iif(type = 'expense', -amount, amount)) filter (where ${counted} and ${isPlain}) as plain,
-      json_group_array(json_set(${SHAREABLE}, '$.note', note))
+      json_group_array(json_set(${SHAREABLE}, '$.note', note, '$.payeeId', payee_id,
+        '$.tagIds', json(tag_ids)))
         filter (where ${counted} and not ${isPlain}) as others
     from transactions t indexed by transactions_by_day where ${sql}`,
     [currency, currency, ...args],
   );
   const net = { ...emptyTotal(currency), ...exactly(row?.plain ?? ZERO) };
-  const others = JSON.parse(row?.others ?? '[]') as (Shareable & { note: string | null })[];
+  const others = JSON.parse(row?.others ?? '[]') as (Shareable & Details)[];
   const shares = await sharesOf(db, others, currency, (type) => (type === 'expense' ? -1 : 1));
   const wanted = others.flatMap((other) =>
     (other.splits ?? [other]).map(({ categoryId }) => isWanted(other, categoryId)),

@@ -5,7 +5,10 @@ import { fold } from '@/domain/text';
 
 import { namedWords, NO_CATEGORY, type TransactionFilter } from './filter';
 
-type Match = Pick<Row<'transactions'>, 'amount' | 'currency' | 'accountId' | 'note' | 'splits'>;
+type Match = Pick<
+  Row<'transactions'>,
+  'amount' | 'currency' | 'accountId' | 'note' | 'payeeId' | 'tagIds' | 'splits'
+>;
 
 /** Whether a match's part in this category is among what was searched for. */
 export type PartTest = (row: Match, categoryId: string | null) => boolean;
@@ -24,6 +27,8 @@ export async function partTestOf(db: Reader, filter: TransactionFilter): Promise
         (word) =>
           !fold(row.note ?? '').includes(word.text) &&
           !word.accountIds.includes(row.accountId) &&
+          !word.payeeIds.includes(row.payeeId ?? '') &&
+          !row.tagIds?.some((id) => word.tagIds.includes(id)) &&
           !isSizeOf(word, row),
       )
       .flatMap((word) =>

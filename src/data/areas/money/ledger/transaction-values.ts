@@ -12,13 +12,15 @@ import type { PROVENANCE_COLUMNS } from '../ledger-tables';
 import type { Account } from '../lists';
 import type { Books } from './books';
 import { contentIn } from './content';
+import type { Names } from './names';
 
 /**
  * Content with its day, which is today unless given. The currency is the account's unless given,
  * and the amounts in other currencies are converted at the day's rate.
  */
 export type TransactionInput = Pick<Content, 'type' | 'amount' | 'accountId'> &
-  Partial<Content> & { day?: Day };
+  Partial<Content> &
+  Names & { day?: Day };
 
 export type Provenance = Pick<Row<'transactions'>, keyof typeof PROVENANCE_COLUMNS>;
 export type EnteredValues = Omit<NewValues<'transactions'>, keyof Provenance>;

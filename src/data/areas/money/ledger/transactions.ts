@@ -16,6 +16,7 @@ import { type Books, openBooks } from './books';
 import { contentOf, withChanges } from './content';
 import type { TransactionFilter } from './filter';
 import { partTestOf } from './matching-parts';
+import { withNames } from './names';
 import { refileRefunds } from './refunds';
 import {
   type EnteredValues,
@@ -100,7 +101,7 @@ export async function addTransactions(
       : new Map<string, Transaction>(),
   ]);
   const added: Transaction[] = [];
-  for (const input of inputs) {
+  for (const input of await withNames(change, inputs)) {
     const { id = change.newId() } = input;
     const old = stored.get(id);
     if (old && !wasUndone(old) && !(old.deletedAt && input.revives)) {
@@ -163,7 +164,8 @@ export async function editTransaction(
   if (row.type === 'adjustment') {
     refuseField('form', { code: 'invalid' });
   }
-  const values = editedValues(await openBooks(change, [row, changes]), row, changes);
+  const [named = changes] = await withNames(change, [changes]);
+  const values = editedValues(await openBooks(change, [row, changes]), row, named);
   const redatedAt = values.day === row.day ? row.redatedAt : change.now;
   const { accountAmount, toAmount } = values;
   // What a new day's rate gives must not win over an amount that was corrected on another device.

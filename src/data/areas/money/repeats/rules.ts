@@ -9,6 +9,7 @@ import { dayRule, validate } from '@/domain/validation';
 
 import { openBooks } from '../ledger/books';
 import { contentIn, contentOf } from '../ledger/content';
+import { withNames } from '../ledger/names';
 import { checkedContent, type TransactionInput } from '../ledger/transaction-values';
 import { withdrawAhead } from './posting';
 
@@ -35,7 +36,8 @@ export function requireEndAfter(first: Day, endsOn: Day | null): void {
 export async function createRepeat(change: Change, input: RuleInput): Promise<Row<'repeats'>> {
   const { nextOn, schedule } = validate(timingSchema, input);
   const { endsOn = null, postsItself } = input;
-  const content = checkedContent(await openBooks(change, [input]), contentIn(input));
+  const [named = input] = await withNames(change, [input]);
+  const content = checkedContent(await openBooks(change, [input]), contentIn(named));
   requireEndAfter(nextOn, endsOn);
   const timing = { schedule, startsOn: nextOn, appliesFrom: nextOn, endsOn, postsItself };
   return change.insert('repeats', { ...content, ...timing, enteredOn: change.today });
