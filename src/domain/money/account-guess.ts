@@ -1,5 +1,6 @@
 import { type AccountKind, mainAccount } from './accounts';
 import type { Currency } from './currency';
+import type { Instalments } from './instalments/terms';
 import { allWithin, tellingWords } from './matching/wording';
 import type { EntryType } from './transactions';
 
@@ -34,6 +35,7 @@ export interface Clues {
   isBill?: boolean;
   /** Where a transfer goes, and so cannot come from. */
   toAccountId?: string | null;
+  instalments?: Instalments | null;
 }
 
 export type GuessReason = 'words' | 'currency' | 'category' | 'everyday' | 'first';
@@ -83,6 +85,7 @@ function possibleAccounts(accounts: GuessedAccount[], clues: Clues): GuessedAcco
   const isCharge = type === 'expense' || type === 'refund';
   const filters: ((account: GuessedAccount) => boolean)[] = [
     ({ id }) => among.includes(id),
+    ({ kind }) => !clues.instalments || !isCharge || kind === 'card',
     ({ kind }) => kind === 'cash' || kind === 'bank' || (kind === 'card' && isCharge),
   ];
   return filters.reduce(

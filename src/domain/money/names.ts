@@ -42,6 +42,9 @@ export const SEED_NAMES: Record<Language, Record<CategoryKey | 'cash', string>> 
 /** For an account or category that has records, though only its id was left of it. */
 export const RECOVERED_NAME: Record<Language, string> = { en: 'Recovered', es: 'Recuperada' };
 
+/** For the card that a first purchase in instalments makes. */
+export const CARD_NAME: Record<Language, string> = { en: 'Card', es: 'Tarjeta' };
+
 export function categoryName(
   category: { name: string | null; seedKey: CategoryKey | null },
   language: Language,

@@ -7,6 +7,7 @@ import { common } from './common';
 import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
+import { instalments } from './instalments';
 import { matching } from './matching';
 import { money } from './money';
 import { onboarding } from './onboarding';
@@ -34,6 +35,7 @@ export const en = {
   habits,
   home,
   importing,
+  instalments,
   matching,
   money,
   onboarding,

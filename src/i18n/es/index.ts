@@ -8,6 +8,7 @@ import { common } from './common';
 import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
+import { instalments } from './instalments';
 import { matching } from './matching';
 import { money } from './money';
 import { onboarding } from './onboarding';
@@ -35,6 +36,7 @@ export const es: typeof en = {
   habits,
   home,
   importing,
+  instalments,
   matching,
   money,
   onboarding,

@@ -3,12 +3,14 @@ import { amountIn, currency, note, reference } from '@/data/engine/schema/column
 import {
   type Columns,
   flag,
+  json,
   oneOf,
   optional,
   partsOf,
   together,
   type ValuesOf,
 } from '@/data/engine/schema/table';
+import { instalmentsSchema } from '@/domain/money/instalments/terms';
 import { ENTRY_TYPES, MAX_SPLITS } from '@/domain/money/transactions';
 
 const PAYMENT = {
@@ -32,6 +34,7 @@ const PAYMENT = {
 
 /** Each of these is valid whatever the others hold. */
 export const DETAIL_COLUMNS = {
+  instalments: optional(json(instalmentsSchema)),
   note,
   payeeId: optional(reference('payees')),
   tagIds,

@@ -24,6 +24,7 @@ import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 
 import { CYCLE_COLUMNS } from './cards/table';
 import { contentColumnsWith } from './content-columns';
+import { INSTALMENT_COLUMNS, INSTALMENT_INDEXES } from './instalment-columns';
 import { mendTransaction } from './merged-transaction';
 import { MATCH_COLUMNS } from './sighting-columns';
 
@@ -107,6 +108,7 @@ export const ledgerTables = {
       redatedAt: optional(instant),
       ...PROVENANCE_COLUMNS,
       ...MATCH_COLUMNS,
+      ...INSTALMENT_COLUMNS,
     },
     {
       mend: mendTransaction,
@@ -129,6 +131,7 @@ export const ledgerTables = {
         tagged: '(day, tag_ids) where deleted_at is null and tag_ids is not null',
         absorbed: '(merged_into_id) where merged_into_id is not null',
         currency: '(currency, day) where deleted_at is null',
+        ...INSTALMENT_INDEXES,
       },
     },
   ),

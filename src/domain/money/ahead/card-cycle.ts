@@ -1,6 +1,6 @@
 import { addMonths, type Day } from '../../calendar/days';
 import { type Minor, minor } from '../amount';
-import type { ForecastEvent } from './forecast';
+import { billedBy, type ForecastEvent } from './forecast';
 
 /** Days of the month. One that a month is too short for falls on its last. */
 export interface CardCycle {
@@ -38,15 +38,16 @@ export function statementDays(
 
 /** What these events bring an account, less what they take. */
 function movedIn(accountId: string, events: readonly ForecastEvent[]): Minor {
-  const moves = events.flatMap((event) => event.moves);
+  const moves = events.flatMap(billedBy);
   return minor(
     moves.reduce((sum, move) => sum + (move.accountId === accountId ? move.amount : 0), 0),
   );
 }
 
 /**
- * The statements that have yet to close and fall due by `through`, each paid in full. `events` are
- * all the others, and those that move two accounts are payments.
+ * The statements that have yet to close and fall due by `through`, each paid in full. The balance
+ * is without later instalments. `events` are all the others, and those that move two accounts
+ * are payments.
  */
 export function laterStatements(
   card: CardCycle & { id: string; balance: Minor },

@@ -13,6 +13,8 @@ export interface ForecastEvent {
   /** One that is overdue counts today. */
   dueDay: Day;
   moves: Move[];
+  /** What it does to cards' statements, where instalments make that something else. */
+  billed?: Move[];
   /** Hoped for, and so outside every figure until it arrives. */
   isExpected: boolean;
 }
@@ -23,6 +25,8 @@ export interface Gauge {
   valueOf: (accountId: string, balance: Minor) => Minor;
   /** By event, what is kept out of the total until that event spends it. */
   heldBack?: ReadonlyMap<string, Minor>;
+  /** Its balances leave out instalments until they fall due. */
+  isAsBilled?: boolean;
 }
 
 export interface Step<Event> {
@@ -41,6 +45,10 @@ export interface Course<Event> {
   steps: Step<Event>[];
   /** They cover the range without a gap, and neighbours differ. */
   levels: [Level, ...Level[]];
+}
+
+export function billedBy({ billed, moves }: ForecastEvent): Move[] {
+  return billed ?? moves;
 }
 
 function startOf({ balances, valueOf, heldBack }: Gauge): Minor {
@@ -73,7 +81,7 @@ export function courseOf<Event extends ForecastEvent>(
   const steps: Step<Event>[] = [];
   for (const event of events.filter(({ dueDay }) => dueDay <= range.to)) {
     let effect = gauge.heldBack?.get(event.id) ?? ZERO;
-    for (const { accountId, amount } of event.moves) {
+    for (const { accountId, amount } of gauge.isAsBilled ? billedBy(event) : event.moves) {
       const before = balances.get(accountId);
       if (before !== undefined) {
         const after = minor(before + amount);

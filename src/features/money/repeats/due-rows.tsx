@@ -18,6 +18,7 @@ import { Card, SectionHeader } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import type { Tone } from '@/ui/theme/tokens';
 
+import { partWords } from '../../shared/instalment-words';
 import { billHref } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
 import { usePaging } from '../../shared/use-paging';
@@ -25,7 +26,10 @@ import { useSteadyRows } from '../../shared/use-steady-rows';
 
 type Names = Pick<Upcoming, 'accounts' | 'categories'>;
 
-export interface Due extends Pick<Coming, 'id' | 'source' | 'dueDay' | 'content' | 'waits'> {
+export interface Due extends Pick<
+  Coming,
+  'id' | 'source' | 'dueDay' | 'content' | 'waits' | 'part'
+> {
   isExpected?: boolean;
   isSkipped?: boolean;
 }
@@ -56,7 +60,11 @@ export function looksOf({ format }: Wording, names: Names, content: Content): Lo
   };
 }
 
-function statusOf({ t }: Wording, { source, waits, isExpected, isSkipped }: Due): string {
+function statusOf({ t }: Wording, due: Due): string {
+  const { source, waits, isExpected, isSkipped, part, content } = due;
+  if (source === 'instalment') {
+    return partWords(t, part?.number ?? null, content.instalments);
+  }
   if (isSkipped) {
     return t('budgets.repeats.skipped');
   }

@@ -4,6 +4,7 @@ import { addDays, earlierOf } from '@/domain/calendar/days';
 import { isSpentFrom } from '@/domain/money/ahead/spending-accounts';
 import { type Minor, minor } from '@/domain/money/amount';
 
+import { currentPlans, notYetDue } from '../instalment-plans';
 import { accountsWithBalance, lastStatedDays } from '../stated/queries';
 import { type AccountBalance, accountBalances } from '../sums/balances';
 
@@ -11,7 +12,7 @@ export interface AheadAccount extends AccountBalance {
   isSpentFrom: boolean;
   /** It was given a balance. Otherwise it has only the sum of its entries. */
   isKnown: boolean;
-  /** The balance that safe to spend starts from. */
+  /** The balance that safe to spend starts from. A card's is without its later instalments. */
   counted: Minor;
 }
 
@@ -23,11 +24,12 @@ const FOLLOWED =
  * zero when the user last stated what they have, so only what it has lost since then counts.
  */
 export async function aheadAccounts(db: Reader): Promise<AheadAccount[]> {
-  const [all, known, statedDays, followed] = await Promise.all([
+  const [all, known, statedDays, followed, plans] = await Promise.all([
     accountBalances(db),
     accountsWithBalance(db),
     lastStatedDays(db),
     db.values<string>('accountId', FOLLOWED),
+    currentPlans(db),
   ]);
   const accounts = all
     .filter(({ archived }) => !archived)
@@ -36,7 +38,7 @@ export async function aheadAccounts(db: Reader): Promise<AheadAccount[]> {
       isSpentFrom:
         isSpentFrom(account, all) && (account.purpose !== null || !followed.includes(account.id)),
       isKnown: known.includes(account.id),
-      counted: account.balance,
+      counted: minor(account.balance + notYetDue(plans, account.id, db.today)),
     }));
   const holders = accounts.filter((account) => account.isSpentFrom && account.kind !== 'card');
   const unknown = holders.filter(({ isKnown }) => !isKnown);
@@ -48,7 +50,7 @@ export async function aheadAccounts(db: Reader): Promise<AheadAccount[]> {
     const before = await accountBalances(db, addDays(earlierOf(statedOn, db.today), -1));
     for (const account of unknown) {
       const then = before.find(({ id }) => id === account.id)?.balance ?? 0;
-      account.counted = minor(account.balance - Math.min(0, then));
+      account.counted = minor(account.counted - Math.min(0, then));
     }
   }
   return accounts;

@@ -6,6 +6,7 @@ import { seedCategoryId } from '@/domain/money/categories';
 import { unlessRefused } from '@/domain/refusal';
 
 import type { Content } from '../content-columns';
+import type { Plan } from '../instalment-plans';
 import type { Books } from '../ledger/books';
 import { contentOf } from '../ledger/content';
 import { type EnteredValues, transactionValues } from '../ledger/transaction-values';
@@ -14,7 +15,9 @@ import type { Rule, Terms } from '../repeats/terms';
 
 /** A forecast's event, with what a list needs to show it and to open it. */
 export interface Coming extends ForecastEvent {
-  source: 'entry' | 'repeat' | 'statement';
+  source: 'entry' | 'repeat' | 'statement' | 'instalment';
+  /** For an instalment: its purchase, and which one it is. */
+  part?: { planId: string; number: number | null };
   content: Content;
   /** It happens only once the user confirms it. */
   waits: boolean;
@@ -25,6 +28,8 @@ export interface Groundwork {
   books: Books;
   /** The running repeats. */
   rules: Rule[];
+  /** Those that may have instalments to come. */
+  plans: Plan[];
 }
 
 /** Gives its events up to `through`, overdue ones included. No other source may give the same money. */
@@ -46,7 +51,7 @@ export function movesOf(books: Books, content: Content): Move[] {
   return values ? movesIn(values) : [];
 }
 
-export const datedEntries: EventSource = async (db, { books }, through) => {
+export const datedEntries: EventSource = async (db, { books, plans }, through) => {
   const rows = await db.rows('transactions', {
     where: 'day > ? and day <= ?',
     args: [db.today, through],
@@ -58,6 +63,7 @@ export const datedEntries: EventSource = async (db, { books }, through) => {
     dueDay: row.day,
     content: contentOf(books, row),
     moves: movesIn(row),
+    ...(plans.some(({ id }) => id === row.id) && { billed: [] }),
     waits: false,
     isExpected: false,
   }));

@@ -6,6 +6,7 @@ import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import { compareText } from '@/domain/text';
 
 import { lastStatements } from '../cards/statements';
+import { currentPlans } from '../instalment-plans';
 import { type Books, openBooks } from '../ledger/books';
 import { occurrencesOf } from '../repeats/occurrences';
 import { runningRules } from '../repeats/terms';
@@ -19,12 +20,13 @@ import {
   isPay,
   openRepeats,
 } from './events';
+import { laterInstalments } from './instalments';
 import { type LargeBill, largeBills } from './large-bills';
 
 export const MAX_MONTHS_AHEAD = 12;
 
 /** Card payments are not here, since they follow from all of these. */
-const SOURCES: EventSource[] = [datedEntries, openRepeats];
+const SOURCES: EventSource[] = [datedEntries, openRepeats, laterInstalments];
 
 export interface Facts {
   books: Books;
@@ -49,13 +51,14 @@ async function nextPayday(db: Reader, { rules }: Groundwork, into: string[]): Pr
 }
 
 async function readFacts(db: Reader, atLeastThrough: Day): Promise<Facts> {
-  const [accounts, rules, statements] = await Promise.all([
+  const [accounts, rules, statements, plans] = await Promise.all([
     aheadAccounts(db),
     runningRules(db),
     lastStatements(db),
+    currentPlans(db),
   ]);
   const currencies = [{ currency: db.settings.baseCurrency }, ...accounts, ...rules];
-  const ground = { books: await openBooks(db, currencies), rules };
+  const ground = { books: await openBooks(db, currencies), rules, plans };
   const spentFrom = accounts.filter(({ isSpentFrom }) => isSpentFrom).map(({ id }) => id);
   const [payday, large] = await Promise.all([
     nextPayday(db, ground, spentFrom),
@@ -65,7 +68,7 @@ async function readFacts(db: Reader, atLeastThrough: Day): Promise<Facts> {
   const through = laterOf(horizon, atLeastThrough);
   const given = (await Promise.all(SOURCES.map((source) => source(db, ground, through)))).flat();
   const payments = statements.flatMap((statement) => {
-    const balance = accounts.find(({ id }) => id === statement.card.id)?.balance ?? ZERO;
+    const balance = accounts.find(({ id }) => id === statement.card.id)?.counted ?? ZERO;
     return cardPayments(ground.books, statement, balance, given, through);
   });
   const events = [...given, ...payments].sort((first, second) =>
@@ -102,6 +105,7 @@ export function spendingGauge(db: Reader, facts: Facts): Gauge {
     balances: new Map(accounts.map(({ id, counted }) => [id, counted])),
     valueOf: (id, balance) =>
       inBase(db, facts, id, isCard(id) ? minor(Math.min(0, balance)) : balance),
+    isAsBilled: true,
     heldBack: new Map(facts.largeBills.map(({ id, saved }) => [id, saved])),
   };
 }

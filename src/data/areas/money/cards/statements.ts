@@ -13,6 +13,7 @@ import { isSpentFrom } from '@/domain/money/ahead/spending-accounts';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 
 import type { Content } from '../content-columns';
+import { notYetDue, plansWithin } from '../instalment-plans';
 import { detailsAmong } from '../ledger/content';
 import { type Account, listAccounts } from '../lists';
 import { openOccurrences } from '../repeats/occurrences';
@@ -24,7 +25,7 @@ type Card = Account & CardCycle & { cycleSetOn: Day };
 export interface Statement extends StatementDays {
   id: string;
   card: Card;
-  /** What was owed at the close, less payments since. */
+  /** What was owed at the close, without later instalments, less payments since. */
   owed: Minor;
   /** The part of that which no later entry or repeat will have paid by the due day. */
   toPay: Minor;
@@ -79,7 +80,7 @@ async function scheduledFor(db: Reader, card: Card, dueDay: Day): Promise<number
 async function statementOf(db: Reader, card: Card, accounts: Account[]): Promise<Statement> {
   const { closeDay, dueDay } = statementDays(card, db.today);
   const id = statementId(card.id, closeDay);
-  const [histories, paid, scheduled, payer, payments, said] = await Promise.all([
+  const [histories, paid, scheduled, payer, payments, said, plans] = await Promise.all([
     balancesOver(db, [closeDay, db.today]),
     db.number(PAID, [card.id, addDays(closeDay, 1), db.today]),
     scheduledFor(db, card, laterOf(dueDay, db.today)),
@@ -90,8 +91,12 @@ async function statementOf(db: Reader, card: Card, accounts: Account[]): Promise
       orderBy: 'id',
     }),
     db.find('card_statements', id),
+    plansWithin(db, { from: closeDay, to: db.today }),
   ]);
-  const [atClose = ZERO, now = ZERO] = histories.find((one) => one.id === card.id)?.balances ?? [];
+  const balances = histories.find((one) => one.id === card.id)?.balances ?? [];
+  const [atClose = 0, now = 0] = [closeDay, db.today].map(
+    (day, at) => (balances[at] ?? 0) + notYetDue(plans, card.id, day),
+  );
   // Refunds and a stated balance can leave less owed on the card than the statement asks.
   const left = Math.max(0, Math.min(0 - atClose - paid, 0 - now));
   const owed = dueDay < card.cycleSetOn ? ZERO : minor(left);

@@ -78,6 +78,13 @@ function filingOf(books: Books, input: TransactionInput): Pick<Content, 'categor
     : { categoryId: ids[0] ?? null, splits: null };
 }
 
+function instalmentsOf(input: TransactionInput, account: Account): Content['instalments'] {
+  const instalments = (input.type === 'expense' && input.instalments) || null;
+  return instalments && account.kind !== 'card'
+    ? refuseField('instalments', { code: 'instalmentsNeedCard' })
+    : instalments;
+}
+
 /** Checks an entry and works out what it does to its accounts, or refuses at the field. */
 export function transactionValues(books: Books, input: TransactionInput): EnteredValues {
   const account = accountAt(books, input.accountId, 'accountId');
@@ -105,6 +112,7 @@ export function transactionValues(books: Books, input: TransactionInput): Entere
     toAccountId: toAmount === null ? null : (input.toAccountId ?? null),
     toAmount,
     typedAmounts: converted.length > 0 ? converted.filter((field) => input[field]) : null,
+    instalments: instalmentsOf(input, account),
     // Search matches letter by letter, so an accent must be one character with its letter.
     note: input.note?.trim().normalize('NFC') || null,
   });
@@ -113,6 +121,9 @@ export function transactionValues(books: Books, input: TransactionInput): Entere
 /** The input as content that can be posted again and again, or a refusal at the field. */
 export function checkedContent(books: Books, input: TransactionInput): Content {
   const { typedAmounts, ...values } = transactionValues(books, input);
+  if (values.instalments) {
+    refuseField('instalments', { code: 'instalmentsCannotRepeat' });
+  }
   const typed = (field: SecondAmount): Minor | null =>
     typedAmounts?.includes(field) ? (input[field] ?? null) : null;
   return validate(contentSchema, {

@@ -4,6 +4,7 @@ import { blend } from '@/domain/money/matching/blend';
 import { unlessRefused } from '@/domain/refusal';
 
 import { openBooks } from '../ledger/books';
+import { onCard } from '../ledger/on-card';
 import { type TransactionInput, transactionValues } from '../ledger/transaction-values';
 import { addTransaction, type NewTransaction, type Transaction } from '../ledger/transactions';
 import { findMatches } from './find';
@@ -56,7 +57,7 @@ export async function addPayment(
   input: NewTransaction,
   answers: MatchAnswers = {},
 ): Promise<Transaction> {
-  const row = await addTransaction(change, input);
+  const row = await addTransaction(change, await onCard(change, input));
   if (Object.keys(answers).length === 0) {
     return row;
   }

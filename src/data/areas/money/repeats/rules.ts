@@ -62,6 +62,9 @@ export async function repeatTransaction(
   if (row.type === 'adjustment') {
     refuseField('form', { code: 'invalid' });
   }
+  if (row.instalments) {
+    refuseField('instalments', { code: 'instalmentsCannotRepeat' });
+  }
   const after = laterOf(row.day, addDays(change.today, -1));
   const repeat = change.insert('repeats', {
     ...contentOf(await openBooks(change, [row]), row),

@@ -9,6 +9,7 @@ import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 
 import { unloggedWithin } from '../stated/differences';
+import { spreadShares } from './instalments';
 import { toPieces, WITH_PIECES } from './periods';
 import { SHAREABLE, type Shareable, sharesOf } from './shares';
 
@@ -76,7 +77,7 @@ export async function totalsOver(
   const wanted = [JSON.stringify(categoryIds ?? []), Number(!categoryIds)];
   const span = { from: ranges[0]?.from ?? FIRST_DAY, to: ranges.at(-1)?.to ?? FIRST_DAY };
   const summed = (madeIn ?? currency) === currency ? currency : '';
-  const [sums, [foreign], living, shortfalls] = await Promise.all([
+  const [sums, [foreign], living, shortfalls, spread] = await Promise.all([
     db.many<Sum>(['rangeIndex', 'isIncome', 'categoryId', 'amount'], SUMS, [
       toPieces(ranges),
       summed,
@@ -85,6 +86,7 @@ export async function totalsOver(
     db.all<{ list: string }>(FOREIGN, [span.from, span.to, currency, madeIn ?? null, ...wanted]),
     db.values<string>('id', 'select id from categories where deleted_at is null'),
     categoryIds ? [] : unloggedWithin(db, span),
+    spreadShares(db, span, currency),
   ]);
   const known = new Set<string | null>([...living, UNLOGGED]);
   const periods = ranges.map(() => new Map<string, CategoryTotal>());
@@ -113,7 +115,10 @@ export async function totalsOver(
     currency,
     (type) => (type === 'refund' ? -1 : 1),
   );
-  for (const { day, type, categoryId, converted, original } of shares) {
+  const parts = spread.filter(
+    ({ original }) => original.currency === (madeIn ?? original.currency),
+  );
+  for (const { day, type, categoryId, converted, original } of shares.concat(parts)) {
     if (!categoryIds || categoryIds.includes(categoryId ?? '')) {
       addTo(totalFor(rangeOf(day), type === 'income', categoryId), converted, original);
     }

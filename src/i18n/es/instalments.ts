@@ -1,0 +1,5 @@
+export const instalments = {
+  timesEach: '{{times}} × {{each}}',
+  numberOf: 'Cuota {{number}} de {{total}}',
+  broughtForward: 'Cuotas adelantadas',
+};
