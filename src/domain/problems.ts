@@ -23,6 +23,8 @@ export type ProblemCode =
   | 'spentThatDay'
   | 'emptyWorkout'
   | 'noSetsFilled'
+  | 'noProgrammeDays'
+  | 'noProgrammeWeekday'
   | 'undoOutdated'
   | 'lastArea'
   | 'sameAccount'

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { THEME_CHOICES } from './appearance';
 import { LIFE_AREAS } from './home-layout';
 import { currencyRule, dayRule, idRule, integerRule } from './validation';
+import { rackRule } from './workouts/plates';
 
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -22,6 +23,9 @@ export const settingsSchema = v.object({
   /** The order of Home's cards, once the user has changed it. */
   homeCards: v.fallback(v.array(v.string()), []),
   hidesFirstSteps: v.fallback(v.boolean(), false),
+  /** The user's own bar and plates, in each unit. */
+  rackKg: v.fallback(v.nullable(rackRule), null),
+  rackLb: v.fallback(v.nullable(rackRule), null),
   /** Which records stay editable while there are more than the free plan allows. */
   activeChoice: v.fallback(v.nullable(v.object({ ids: v.array(idRule), day: dayRule })), null),
 });

@@ -154,6 +154,10 @@ export const LIBRARY: LibraryExercise[] = Object.entries(LINES).flatMap(([muscle
   })),
 );
 
+export function hasBarbell(id: string): boolean {
+  return LIBRARY.some((exercise) => exercise.id === id && exercise.equipment === 'barbell');
+}
+
 /** The exercise that a name means when nothing was lifted. */
 export function withoutEquipment(id: string): string {
   return id === 'squat' ? 'bodyweight-squat' : id;

@@ -111,6 +111,7 @@ export const backup = {
       habits: 'Habit',
       manual_rates: 'Exchange rate',
       payees: 'Payee',
+      programmes: 'Program',
       projects: 'Project',
       repeats: 'Repeat',
       routines: 'Routine',

@@ -19,6 +19,8 @@ export const problems = {
   tooMany: 'That’s too many. The most is {{max}}.',
   spentThatDay: 'That day has spending that this habit watches.',
   emptyWorkout: 'There’s nothing to save yet. Add a set or a duration.',
+  noProgrammeDays: 'Add at least one workout.',
+  noProgrammeWeekday: 'Choose a day for each workout.',
   noSetsFilled: 'No set has its reps, time or distance yet.',
   missingRecord: 'That no longer exists. It may have been deleted.',
   undoOutdated: 'That can’t be undone now, because of a later change.',

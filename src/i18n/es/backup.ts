@@ -114,6 +114,7 @@ export const backup: typeof english = {
       habits: 'Hábito',
       manual_rates: 'Tipo de cambio',
       payees: 'Beneficiario',
+      programmes: 'Programa',
       projects: 'Proyecto',
       repeats: 'Repetición',
       routines: 'Rutina',

@@ -21,6 +21,8 @@ export const problems: typeof english = {
   tooMany: 'Son demasiados. El máximo es {{max}}.',
   spentThatDay: 'Ese día tiene gastos de los que vigila este hábito.',
   emptyWorkout: 'Aún no hay nada que guardar. Añade una serie o una duración.',
+  noProgrammeDays: 'Añade al menos un entrenamiento.',
+  noProgrammeWeekday: 'Elige un día para cada entrenamiento.',
   noSetsFilled: 'Ninguna serie tiene aún repeticiones, tiempo o distancia.',
   missingRecord: 'Eso ya no existe. Puede que se haya eliminado.',
   undoOutdated: 'Ya no se puede deshacer, porque hubo un cambio después.',

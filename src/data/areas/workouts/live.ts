@@ -10,51 +10,33 @@ import {
   type WorkoutSet,
   endOfTraining,
   liveMinutes,
-  occurrenceOf,
   timedMinutes,
-  pairWithPrevious,
   planEntries,
-  planSet,
 } from '@/domain/workouts/workout';
 import { XP } from '@/domain/xp/awards';
 
 import { allDone, deleteWorkout } from './actions';
 import { entriesOf, entryRows, replaceEntries, writeEntries } from './entries';
-import { exerciseLookup } from './exercises';
-import { lastEntries } from './progress';
+import { prefilled } from './prefill';
 import { setRest } from './rest';
 import { liveWorkout } from './sessions';
+import { followedLifts, liftAt } from './targets';
 import { templateEntries, type WorkoutPlan } from './templates';
 import { requireWorkoutAllowance } from './usage';
 
 export type WorkoutOrigin = { templateId: string } | { workoutId: string } | { plan: WorkoutPlan };
 
-/** A plan gives the exercises and sets; last time gives the numbers, where there was one. */
-async function withLastNumbers(
+async function planFrom(
   change: Change,
-  entries: WorkoutExercise[],
-): Promise<WorkoutExercise[]> {
-  const exerciseOf = await exerciseLookup(change);
-  const filled = entries.map(async (entry, place) => {
-    const last = await lastEntries(change, exerciseOf(entry.exerciseId));
-    const previous = pairWithPrevious(entry.sets, last[occurrenceOf(entries, place)]?.sets ?? []);
-    const sets = entry.sets.map((set, index) => ({
-      ...planSet(previous[index] ?? set, set.id),
-      kind: set.kind,
-    }));
-    return { ...entry, sets };
-  });
-  return Promise.all(filled);
-}
-
-async function planFrom(change: Change, origin: WorkoutOrigin): Promise<WorkoutPlan> {
+  origin: WorkoutOrigin,
+): Promise<WorkoutPlan & { templateId?: string | null }> {
   if ('workoutId' in origin) {
-    const { name } = await change.get('workouts', origin.workoutId);
-    return { name, entries: await entriesOf(change, origin.workoutId) };
+    const { name, templateId } = await change.get('workouts', origin.workoutId);
+    return { name, templateId, entries: await entriesOf(change, origin.workoutId) };
   }
   if ('templateId' in origin) {
-    const { name, note } = await change.get('workout_templates', origin.templateId);
-    return { name, note, entries: await templateEntries(change, origin.templateId) };
+    const { id, name, note } = await change.get('workout_templates', origin.templateId);
+    return { name, note, templateId: id, entries: await templateEntries(change, id) };
   }
   return origin.plan;
 }
@@ -66,7 +48,8 @@ export async function startWorkout(change: Change, origin?: WorkoutOrigin): Prom
     return running.id;
   }
   await requireWorkoutAllowance(change);
-  const plan: WorkoutPlan = origin ? await planFrom(change, origin) : { name: null, entries: [] };
+  const plan = await planFrom(change, origin ?? { plan: { name: null, entries: [] } });
+  const { templateId = null } = plan;
   const { id } = change.insert('workouts', {
     name: plan.name,
     note: plan.note ?? null,
@@ -75,8 +58,15 @@ export async function startWorkout(change: Change, origin?: WorkoutOrigin): Prom
     startedAt: change.now,
     enteredOn: change.today,
     source: 'manual',
+    templateId,
   });
-  writeEntries(change, id, planEntries(await withLastNumbers(change, plan.entries), change.newId));
+  const lifts = await followedLifts(change, templateId);
+  const entries = planEntries(await prefilled(change, plan.entries, lifts), change.newId);
+  writeEntries(change, id, entries);
+  for (const [place, entry] of entries.entries()) {
+    const setsAsked = liftAt(lifts, entries, place)?.rule?.goal.length;
+    await change.update('workout_entries', entry.id, { setsAsked });
+  }
   return id;
 }
 

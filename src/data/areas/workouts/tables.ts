@@ -1,4 +1,7 @@
+import * as v from 'valibot';
+
 import {
+  anyId,
   day,
   importId,
   instant,
@@ -10,19 +13,30 @@ import {
 import {
   flag,
   json,
+  listOf,
   number,
   oneOf,
   optional,
+  partsOf,
   table,
   text,
   together,
 } from '@/data/engine/schema/table';
-import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
+import { WEEKDAYS } from '@/domain/calendar/days';
+import { because, integerRule, MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 import { BODY_KINDS, BODY_UNITS } from '@/domain/workouts/body';
 import { MEASURES, MUSCLES } from '@/domain/workouts/exercise';
+import { PROGRESSIONS } from '@/domain/workouts/progression';
+import { MAX_PROGRAMME_DAYS, SCHEDULES } from '@/domain/workouts/schedule';
 import { SET_KINDS, SET_RULES } from '@/domain/workouts/sets';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/workouts/units';
-import { durationRule, entriesRule, plannedSetsRule, restRule } from '@/domain/workouts/workout';
+import {
+  durationRule,
+  entriesRule,
+  MAX_SETS,
+  plannedSetsRule,
+  restRule,
+} from '@/domain/workouts/workout';
 
 // Other apps allow long names, and their history must fit.
 const name = text(requiredTextRule(MAX_TITLE_LENGTH));
@@ -35,6 +49,15 @@ const exerciseInList = {
   restSeconds: number(restRule),
   supersetWithNext: flag(),
 };
+
+const weekdays = listOf(number(v.picklist(WEEKDAYS)));
+
+const STEP_RANGE = because('outOfRange', { min: 0.1, max: 100 });
+const step = together({
+  /** What a success adds to the weight. */
+  step: number(v.pipe(v.number(), v.minValue(0.1, STEP_RANGE), v.maxValue(100, STEP_RANGE))),
+  stepUnit: oneOf(WEIGHT_UNITS),
+});
 
 export const workoutTables = {
   workouts: table(
@@ -51,6 +74,8 @@ export const workoutTables = {
       enteredOn: day,
       source: oneOf(['manual', 'voice', 'import']),
       importId,
+      /** The template that it was started from, which may be gone. */
+      templateId: optional(anyId),
     },
     {
       recoverable: { where: "status = 'finished'" },
@@ -64,6 +89,8 @@ export const workoutTables = {
     {
       workoutId: owner('workouts'),
       ...exerciseInList,
+      /** How many sets a programme asked for, so that asking for more later makes no past miss. */
+      setsAsked: optional(number(integerRule(1, MAX_SETS))),
     },
     { indexes: { workout: '(workout_id)' } },
   ),
@@ -104,6 +131,30 @@ export const workoutTables = {
     },
     { indexes: { template: '(template_id)' } },
   ),
+  /** Its rules only. The next workout and its weights are computed from the logged sets. */
+  programmes: table(
+    {
+      name,
+      ...together({
+        schedule: oneOf(SCHEDULES),
+        days: partsOf({ templateId: reference('workout_templates'), weekdays }, MAX_PROGRAMME_DAYS),
+      }),
+      weekdays,
+      progression: oneOf(PROGRESSIONS),
+      extraReps: number(integerRule(1, 10)),
+      ...step,
+      deloadAfter: number(integerRule(0, 10)),
+      deloadPercent: number(integerRule(5, 50)),
+      followedAt: optional(instant),
+    },
+    { recoverable: {} },
+  ),
+  /** The lifts that go up by another step than their programme's. */
+  programme_steps: table({
+    programmeId: owner('programmes'),
+    exerciseId: reference('exercises'),
+    ...step,
+  }),
   body_measurements: table(
     {
       kind: oneOf(BODY_KINDS),

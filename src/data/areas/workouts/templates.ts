@@ -79,7 +79,7 @@ export async function templateInFull(
 }
 
 /** Makes the template hold exactly these exercises, writing only what differs. */
-async function writeExercises(
+export async function writeExercises(
   change: Change,
   templateId: string,
   wanted: WorkoutExercise[],

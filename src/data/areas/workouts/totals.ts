@@ -1,5 +1,6 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, weekOf } from '@/domain/calendar/days';
+import type { Muscle } from '@/domain/workouts/exercise';
 import { countWorkingSets } from '@/domain/workouts/sets';
 import type { WeightUnit } from '@/domain/workouts/units';
 import { totalVolume, workoutMinutes } from '@/domain/workouts/workout';
@@ -51,6 +52,30 @@ export async function trainingTotals(db: Reader, { from, to }: DayRange): Promis
     volume: Math.round(totalVolume(entries, exerciseOf, unit)),
     unit,
   };
+}
+
+export type MuscleSets = Partial<Record<Muscle, number>>;
+
+/** The working sets of each muscle group that had any. Cardio is no muscle group. */
+export async function setsByMuscle(db: Reader, { from, to }: DayRange): Promise<MuscleSets> {
+  const [counts, exerciseOf] = await Promise.all([
+    db.all<{ exerciseId: string; sets: number }>(
+      `select exercise_id, count(*) as sets from set_log
+        where exercise_id in (select exercise_id from workout_entries where workout_id in
+          (select id from workouts where deleted_at is null and ${FINISHED_WITHIN}))
+        and day between ? and ? and kind != 'warmup' group by exercise_id`,
+      [from, to, from, to],
+    ),
+    exerciseLookup(db),
+  ]);
+  const byMuscle: MuscleSets = {};
+  for (const { exerciseId, sets } of counts) {
+    const { muscle } = exerciseOf(exerciseId);
+    if (muscle !== 'cardio') {
+      byMuscle[muscle] = (byMuscle[muscle] ?? 0) + sets;
+    }
+  }
+  return byMuscle;
 }
 
 /** Finished workouts in each of the last `count` weeks, oldest first. */

@@ -1,0 +1,231 @@
+import { expect, test } from 'vitest';
+
+import { updateSettings } from '@/data/areas/settings/actions';
+import { MemoryVault } from '@/data/testing/memory-vault';
+import { openTestApp } from '@/data/testing/test-app';
+import { addDays } from '@/domain/calendar/days';
+import { LIBRARY } from '@/domain/workouts/library';
+import { emptySet } from '@/domain/workouts/sets';
+import { STARTER_PROGRAMME_KEYS, STARTER_PROGRAMMES } from '@/domain/workouts/starter-programmes';
+
+import { deleteWorkout, editWorkout } from './actions';
+import { entriesOf } from './entries';
+import { finishWorkout, saveLiveEntries, startWorkout } from './live';
+import { logWorkout } from './named';
+import { nextWorkout, nextWorkoutFilledIn, plannedWorkouts } from './next-workout';
+import { createProgramme, deleteProgramme, editProgramme, listProgrammes } from './programmes';
+import { beginStarterProgramme } from './starter-programmes';
+import { deleteTemplate, listTemplates, saveTemplate } from './templates';
+import { setsByMuscle } from './totals';
+
+let ids = 0;
+const entry = (exerciseId, weight, reps) => ({
+  id: `entry${++ids}`,
+  exerciseId,
+  note: null,
+  restSeconds: 90,
+  supersetWithNext: false,
+  sets: reps.map((count) => ({
+    ...emptySet('kg'),
+    weight,
+    reps: count,
+    id: `set${++ids}`,
+    done: false,
+  })),
+});
+
+async function following(plans, rules = {}) {
+  const app = await openTestApp({ plan: 'pro' });
+  const days = [];
+  for (const [name, entries] of Object.entries(plans)) {
+    const templateId = await app.act(saveTemplate, null, { name, entries });
+    days.push({ templateId, weekdays: rules.on?.[name] ?? [] });
+  }
+  const id = await app.act(createProgramme, { name: 'Mine', days, ...rules });
+  return { ...app, id, templateIds: days.map(({ templateId }) => templateId) };
+}
+
+const threeByFive = (rules) => following({ A: [entry('bench-press', 60, [5, 5, 5])] }, rules);
+
+/** Does the next workout tomorrow, with these reps in its first exercise, and returns its id. */
+async function train(app, reps) {
+  await app.openOn(addDays(app.store.context.today, 1));
+  const id = await app.act(startWorkout, { templateId: (await app.read(nextWorkout)).templateId });
+  const [first, ...rest] = await app.read(entriesOf, id);
+  const sets = first.sets.map((set, at) => ({
+    ...set,
+    reps: reps ? (reps[at] ?? null) : set.reps,
+  }));
+  await app.act(saveLiveEntries, id, [{ ...first, sets }, ...rest], [first, ...rest]);
+  await app.act(finishWorkout, id, 'count');
+  return id;
+}
+
+async function next(app) {
+  const [{ entry: first, target }] = (await app.read(nextWorkoutFilledIn)).lifts;
+  return `${first.sets[0].weight} × ${first.sets.map(({ reps }) => reps)} ${target?.reason ?? 'first'}`;
+}
+
+const say = (app, name, weight, reps, more = {}) =>
+  app.act(logWorkout, {
+    exercises: [{ name, sets: reps.map((count) => ({ weight, reps: count })) }],
+    ...more,
+  });
+
+test('3×5 at 60 kg goes to 62.5 three times, and after three misses to 55', async () => {
+  const app = await threeByFive();
+  const seen = [await next(app)];
+  for (const reps of [
+    [5, 5, 5],
+    [5, 5, 4],
+    [5, 4, 3],
+    [5, 5],
+    [5, 5, 5],
+  ]) {
+    await train(app, reps);
+    seen.push(await next(app));
+  }
+  expect(seen).toEqual([
+    '60 × 5,5,5 first',
+    '62.5 × 5,5,5 up',
+    '62.5 × 5,5,5 miss',
+    '62.5 × 5,5,5 miss',
+    '55 × 5,5,5 deload',
+    '57.5 × 5,5,5 up',
+  ]);
+});
+
+test('correcting, deleting or backdating a workout gives the next weight that it would have', async () => {
+  const app = await threeByFive();
+  await train(app);
+  const misses = [await train(app, [5, 5, 4]), await train(app, [5, 5, 4]), await train(app, [4])];
+  const before = await app.read(entriesOf, misses[1]);
+  const entries = [{ ...before[0], sets: before[0].sets.map((set) => ({ ...set, reps: 5 })) }];
+  await app.act(editWorkout, misses[1], {}, { before, entries });
+  expect(await next(app)).toBe('62.5 × 5,5,5 miss');
+  await app.act(editWorkout, misses[2], { day: '2027-01-01' });
+  expect(await next(app)).toBe('65 × 5,5,5 up');
+  await app.act(deleteWorkout, misses[1]);
+  expect(await next(app)).toBe('62.5 × 5,5,5 miss');
+});
+
+test('double progression adds reps, then weight at the top of the range', async () => {
+  const app = await following(
+    { A: [entry('dumbbell-row', 20, [8, 8, 8])] },
+    { progression: 'double', step: 2 },
+  );
+  await train(app, [12, 10, 8]);
+  expect(await next(app)).toBe('20 × 12,11,9 more');
+  await train(app, [12, 12, 12]);
+  expect(await next(app)).toBe('22 × 8,8,8 up');
+});
+
+test('a said workout advances the lift, but a heavy single, a light day and warm-ups do not', async () => {
+  const app = await threeByFive();
+  await train(app);
+  await say(app, 'bench', 62.5, [5, 5, 5]);
+  await say(app, 'bench', 80, [1]);
+  await say(app, 'bench', 40, [5, 5, 5]);
+  await say(app, 'bench', 55, [12, 12, 12]);
+  const warmUps = [5, 5, 5].map((reps) => ({ kind: 'warmup', weight: 65, reps }));
+  await app.act(logWorkout, { name: 'A', exercises: [{ name: 'bench', sets: warmUps }] });
+  expect(await next(app)).toBe('65 × 5,5,5 up');
+  expect(await app.read(setsByMuscle, { from: '2027-01-04', to: '2027-01-10' })).toEqual({
+    chest: 13,
+  });
+});
+
+test('a lift of two days advances as one, and its light day apart', async () => {
+  const app = await following({
+    A: [entry('squat', 100, [5, 5, 5])],
+    B: [entry('squat', 100, [5, 5, 5])],
+    Light: [entry('squat', 70, [5, 5, 5])],
+  });
+  const seen = [];
+  for (let count = 0; count < 3; count += 1) {
+    await train(app);
+    seen.push(await next(app));
+  }
+  expect(seen).toEqual(['102.5 × 5,5,5 up', '70 × 5,5,5 first', '105 × 5,5,5 up']);
+});
+
+test('asking for a fourth set makes no miss of the workouts that had three', async () => {
+  const app = await threeByFive({ progression: 'double' });
+  for (let count = 0; count < 3; count += 1) {
+    await train(app);
+  }
+  const entries = [entry('bench-press', 60, [5, 5, 5, 5])];
+  await app.act(saveTemplate, app.templateIds[0], { name: 'A', entries });
+  expect(await next(app)).toBe('60 × 8,8,8,5 more');
+});
+
+test('in pounds the next weight is one that pound plates make, and kilograms come back exactly', async () => {
+  const app = await threeByFive();
+  await train(app);
+  await app.act(updateSettings, { weightUnit: 'lb' });
+  expect(await next(app)).toBe('135 × 5,5,5 up');
+  await app.act(updateSettings, { weightUnit: 'kg' });
+  expect(await next(app)).toBe('62.5 × 5,5,5 up');
+});
+
+const AB = () => ({ A: [entry('squat', 60, [5])], B: [entry('deadlift', 80, [5])] });
+const planned = async (app) =>
+  (await app.read(plannedWorkouts, { from: '2027-01-04', to: '2027-01-13' })).map(
+    ({ day, name }) => `${day.slice(8)} ${name}`,
+  );
+
+test('a rotation waits for a missed workout, follows a said one, and passes a deleted template', async () => {
+  const app = await following(AB(), { weekdays: [1, 3, 5] });
+  expect(await planned(app)).toEqual(['06 A', '08 B', '11 A', '13 B']);
+  await app.openOn('2027-01-08');
+  expect(await planned(app)).toEqual(['08 A', '11 B', '13 A']);
+  await say(app, 'squat', 60, [5]);
+  expect(await planned(app)).toEqual(['11 B', '13 A']);
+  await app.act(deleteTemplate, app.templateIds[1]);
+  expect(await planned(app)).toEqual(['11 A', '13 A']);
+  await app.act(deleteTemplate, app.templateIds[0]);
+  expect(await app.read(nextWorkout)).toBeNull();
+});
+
+test('weekdays move on past a missed workout, and one done early is not asked for again', async () => {
+  const app = await following(AB(), { schedule: 'weekdays', on: { A: [3], B: [5] } });
+  expect(await planned(app)).toEqual(['06 A', '08 B', '13 A']);
+  await app.openOn('2027-01-07');
+  await say(app, 'deadlift', 80, [5]);
+  expect(await planned(app)).toEqual(['13 A']);
+  const days = [{ templateId: app.templateIds[0], weekdays: [] }];
+  expect(await app.refused(editProgramme, app.id, { days })).toMatchObject({
+    problems: { days: { code: 'noProgrammeWeekday' } },
+  });
+});
+
+test('a starter begun on two devices is one programme, and the later choice is followed', async () => {
+  const [phone, tablet, vault] = [await openTestApp(), await openTestApp(), new MemoryVault()];
+  await phone.act(beginStarterProgramme, 'strength', ['Strength', 'A', 'B']);
+  await tablet.act(beginStarterProgramme, 'strength', ['Strength', 'A', 'B']);
+  const later = await phone.act(beginStarterProgramme, 'dumbbells', ['Home', 'C', 'D']);
+  for (const app of [phone, tablet, phone]) {
+    await vault.sync(app);
+  }
+  expect(await tablet.read(listProgrammes)).toMatchObject({
+    programmes: [{}, {}],
+    followedId: later,
+  });
+  expect((await phone.read(listTemplates)).map((one) => one.exerciseNames.length)).toEqual([
+    3, 4, 5, 5,
+  ]);
+  await phone.act(deleteProgramme, later);
+  expect(await phone.read(nextWorkout)).toBeNull();
+});
+
+test('a starter begins at last time’s weight with its own reps', async () => {
+  const app = await openTestApp();
+  await say(app, 'squat', 50, [12, 12]);
+  await app.act(beginStarterProgramme, 'strength', ['Strength', 'A', 'B']);
+  expect(await next(app)).toBe('50 × 5,5,5 first');
+});
+
+test.each(STARTER_PROGRAMME_KEYS)('the starter “%s” has only exercises of the library', (key) => {
+  const lifts = STARTER_PROGRAMMES[key].days.flatMap((day) => day.lifts);
+  expect(lifts.filter(([id]) => !LIBRARY.some((known) => known.id === id))).toEqual([]);
+});
