@@ -113,6 +113,7 @@ export const FULL: Step[][] = [
     ...peek('Hora'),
     '/project?id={projects}',
   ],
+  ['/postpone-sheet?id={tasks:Regar las plantas}.0'],
   ['/planner', ...peek('Mover', 'Añadir una tarea')],
   [
     '/habits',

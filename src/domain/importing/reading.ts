@@ -162,6 +162,10 @@ export interface ReadTask {
   title: string;
   note: string;
   project: string | null;
+  projectSections: string[];
+  section: string | null;
+  tags: string[];
+  durationMin: number | null;
   priority: number;
   dueDay: Day | null;
   dueTime: TimeOfDay | null;

@@ -1,7 +1,8 @@
 import { type Day, dayParts, daysBetween, isDay } from '../calendar/days';
 import { readTaskLine } from '../capture/task-line';
 import { LANGUAGES } from '../settings';
-import { DEFAULT_PRIORITY } from '../tasks/schedule';
+import { takeTags } from '../tasks/line-extras';
+import { DEFAULT_PRIORITY, MINUTES_A_DAY } from '../tasks/schedule';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../validation';
 import { dayReader, readDay, readSecondOfDay } from './dates';
 import type { NamedTable } from './files/table';
@@ -67,7 +68,15 @@ function withNote(task: ReadTask, ...texts: string[]): void {
   task.note = [task.note, ...texts].filter(Boolean).join('\n').slice(0, MAX_NOTE_LENGTH);
 }
 
-/** Reads one project. Comments, deadlines and the section's name go into the task's note. */
+/** Todoist counts minutes or days. More than a day is no duration here, and stays as words. */
+function readDuration(amount: string, unit: string): { minutes: number | null; words: string } {
+  const minutes = Math.round(Number(amount) * (/^d/i.test(unit) ? MINUTES_A_DAY : 1));
+  return minutes > MINUTES_A_DAY
+    ? { minutes: null, words: `${amount} ${unit}` }
+    : { minutes: minutes > 0 ? minutes : null, words: '' };
+}
+
+/** Reads one project. Comments, deadlines and the inbox's sections go into the task's note. */
 export async function readTodoist(
   job: Job,
   { rows, cell }: NamedTable,
@@ -82,18 +91,22 @@ export async function readTodoist(
   const wholeDayOf = dayReader(job, dates.filter(isWhole));
   const dayOf = (text: string): Day | null =>
     nearestDay(text, job.today) ?? (isWhole(text) ? wholeDayOf(text) : null);
+  const projectSections: string[] = [];
   let section = '';
   let last: ReadTask | undefined;
   await eachPaced(rows, job.pace, (row) => {
     const [type, content] = [plainWords(cell(row, 'type')), cell(row, 'content')];
     if (type === 'section') {
-      section = content;
+      section = tidy(content).slice(0, MAX_NAME_LENGTH);
+      projectSections.push(...(section ? [section] : []));
     } else if (type === 'note' && last) {
       withNote(last, content);
     } else if (type === 'task' && content !== '') {
       const parent = Number(cell(row, 'indent')) > 1 ? tasks.at(-1) : undefined;
-      const title = tidy(content).replace(/^\* /, '');
-      const identity = fingerprint(JSON.stringify([project, parent?.id, title]));
+      const labelled = tidy(content).replace(/^\* /, '');
+      const { rest: title, tags } = takeTags(labelled);
+      const duration = readDuration(cell(row, 'duration'), cell(row, 'duration unit'));
+      const identity = fingerprint(JSON.stringify([project, parent?.id, labelled]));
       seen.set(identity, (seen.get(identity) ?? 0) + 1);
       const [date, deadline] = [cell(row, 'date'), cell(row, 'deadline')];
       const due = readDue(
@@ -108,12 +121,17 @@ export async function readTodoist(
         title: title.slice(0, MAX_TITLE_LENGTH),
         note: '',
         project,
+        projectSections,
+        section: section || null,
+        tags,
+        durationMin: duration.minutes,
         priority: Number(/^[1-4]/.exec(cell(row, 'priority'))?.[0] ?? DEFAULT_PRIORITY),
         subtasks: [],
       };
       const cutTitle = title.length > MAX_TITLE_LENGTH ? title : '';
       const keptDates = [due ? '' : date, date || !due ? deadline : ''];
-      withNote(last, cutTitle, cell(row, 'description'), ...keptDates, parent ? '' : section);
+      withNote(last, cutTitle, cell(row, 'description'), ...keptDates, duration.words);
+      withNote(last, parent || project ? '' : section);
       (parent?.subtasks ?? tasks).push(last);
       if (!due) {
         skip(job, row.line, 'dueInNote', [title, date || deadline]);

@@ -37,6 +37,14 @@ export function movedTo(
   return { dueDay, movedFrom: scheduled === dueDay ? null : scheduled };
 }
 
+/** Putting off a task that is planned ahead of its deadline must not bring the deadline forward. */
+export function movesOnlyPlan(
+  { dueDay, plannedDay }: { dueDay: Day | null; plannedDay: Day | null },
+  day: Day,
+): boolean {
+  return plannedDay !== null && day <= (dueDay ?? day);
+}
+
 function hasNewDay(saved: Schedule, { dueDay }: ScheduleFields): boolean {
   return dueDay !== saved.dueDay;
 }

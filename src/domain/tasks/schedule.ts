@@ -11,6 +11,7 @@ import { namesItsDays, nextOccurrence, occurrencesWithin, type Repeat } from '..
 
 export const PRIORITIES = [1, 2, 3, 4] as const;
 export const DEFAULT_PRIORITY = 4;
+export const MINUTES_A_DAY = 1440;
 
 /** No day is further than this from one that a monthly rule names. */
 const DAYS_TO_NEAREST = 18;
@@ -62,24 +63,34 @@ function nextFromCompletion(repeat: Repeat, scheduled: Day, finishedOn: Day): Da
   return nextOccurrence(done, endless, done);
 }
 
-/** Nobody does a daily or weekly chore twice in a day, while two months' rent is still two. */
-function standsInForToday(task: PlannedSchedule, today: Day): boolean {
-  const isChore = task.repeat?.unit === 'day' || task.repeat?.unit === 'week';
-  return isChore && (task.dueDay === today || task.plannedDay === today);
+/** Nobody makes up for a missed daily or weekly chore, while two months' rent is still two. */
+function isChore({ unit }: Repeat): boolean {
+  return unit === 'day' || unit === 'week';
 }
 
-/** When a task finished today is due again, or null. Missed days are skipped, but never today. */
-export function nextDueDay(task: PlannedSchedule, today: Day): Day | null {
-  const { repeat, repeatFromCompletion, repeatStart } = task;
+/**
+ * When a task finished today is due again, or null. A chore passes over the days that were missed,
+ * and any other only if told to. Today is passed over only by a chore that was put on it.
+ */
+export function nextDueDay(task: PlannedSchedule, today: Day, passesMissed = false): Day | null {
+  const { repeat, repeatFromCompletion, repeatStart, dueDay, plannedDay } = task;
   if (!repeat || (repeatFromCompletion && timesLeft(task) < 1)) {
     return null;
   }
   const scheduled = scheduledDay(task) ?? today;
-  const past = standsInForToday(task, today) ? today : addDays(today, -1);
+  const standsInForToday = isChore(repeat) && (dueDay === today || plannedDay === today);
+  const past = standsInForToday ? today : addDays(today, -1);
+  const covered = isChore(repeat) || passesMissed ? laterOf(scheduled, past) : scheduled;
   const next = repeatFromCompletion
     ? nextFromCompletion(repeat, scheduled, today)
-    : nextOccurrence(repeatStart ?? scheduled, repeat, laterOf(scheduled, past));
+    : nextOccurrence(repeatStart ?? scheduled, repeat, covered);
   return isDay(next) ? next : null;
+}
+
+/** When a task is due again if this occurrence is skipped, or null if it is the last. */
+export function dueAfterSkip(task: PlannedSchedule, today: Day, passesMissed = false): Day | null {
+  const skippedOn = task.repeatFromCompletion ? laterOf(task.dueDay ?? today, today) : today;
+  return nextDueDay(task, skippedOn, passesMissed);
 }
 
 /** The days after its current one on which a task will be due, if each is finished on its day. */

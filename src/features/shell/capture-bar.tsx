@@ -1,39 +1,39 @@
-import { router } from 'expo-router';
-import Mic from 'lucide-react-native/icons/mic';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { themedStyles } from '@/ui/theme/theme';
+import { themedStyles, useWide } from '@/ui/theme/theme';
 import { CARD_PADDING, radius, space, TARGET } from '@/ui/theme/tokens';
+import { useKeys } from '@/ui/use-keys';
+
+import { MicButton, openCapture } from '../shared/bar-controls';
+import { useExamplePrices } from '../shared/use-example-prices';
+import { KeyCap } from './key-cap';
 
 export const CAPTURE_BAR_HEIGHT = TARGET + space.sm;
 
-/** Typing or speaking, from every tab. */
-export function CaptureBar(): ReactNode {
+const WITH_EXAMPLE = ['money', 'habits', 'workouts'] as const;
+
+/** Typing or speaking, with an example for the tab. Tasks draws its own, which adds to its list. */
+export function CaptureBar({ tab }: { tab: string | undefined }): ReactNode {
   const styles = useStyles();
   const { t } = useText();
+  const prices = useExamplePrices();
+  const wide = useWide();
+  const on = WITH_EXAMPLE.find((name) => name === tab);
+  const place = on ? { on } : {};
+  useKeys({ q: () => openCapture(place) });
   return (
     <View style={styles.bar}>
-      <Touchable
-        label={t('capture.field')}
-        onPress={() => router.push('/capture')}
-        style={styles.field}
-      >
-        <Text tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {t('shell.typeOrSay')}
+      <Touchable label={t('capture.field')} onPress={() => openCapture(place)} style={styles.field}>
+        <Text grow tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          {wide ? t('capture.field') : t(on ? `shell.example.${on}` : 'shell.typeOrSay', prices)}
         </Text>
+        {wide && <KeyCap name="Q" />}
       </Touchable>
-      <Touchable
-        label={t('shell.speak')}
-        onPress={() => router.push('/capture?listen=1')}
-        style={styles.mic}
-      >
-        <Icon icon={Mic} tone="background" size={22} />
-      </Touchable>
+      <MicButton place={place} />
     </View>
   );
 }
@@ -42,16 +42,10 @@ const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', gap: space.sm, height: CAPTURE_BAR_HEIGHT, paddingTop: space.sm },
   field: {
     flex: 1,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: CARD_PADDING,
     borderRadius: radius.control,
     backgroundColor: colors.raised,
-  },
-  mic: {
-    width: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    backgroundColor: colors.xp,
   },
 }));

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,9 +11,11 @@ import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles, useColors, useWide } from '@/ui/theme/theme';
 import { radius, space, tint } from '@/ui/theme/tokens';
+import { useKeys } from '@/ui/use-keys';
 
 import { AREA_LOOKS } from '../shared/area-looks';
 import { CAPTURE_BAR_HEIGHT, CaptureBar } from './capture-bar';
+import { KeyCap } from './key-cap';
 
 const TABS_HEIGHT = 54;
 export const TAB_BAR_HEIGHT = CAPTURE_BAR_HEIGHT + TABS_HEIGHT;
@@ -34,6 +37,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const tabs = TABS.filter(
     ({ name }) => name === 'index' || name === current || isUsed(settings, name),
   );
+  const hasOwnBar = current === 'tasks';
+  const captureBar = !hasOwnBar && <CaptureBar tab={current} />;
+  useKeys({
+    '/': () => router.push('/search'),
+    ...Object.fromEntries(tabs.map(({ name }, at) => [at + 1, () => navigation.navigate(name)])),
+  });
   const edges = wide
     ? { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.xl }
     : { paddingBottom: insets.bottom };
@@ -41,11 +50,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     <View
       role="navigation"
       aria-label={t('shell.sections')}
-      style={[wide ? styles.rail : styles.bar, edges]}
+      style={[wide ? styles.rail : styles.bar, !wide && !hasOwnBar && styles.topLine, edges]}
     >
-      {!wide && <CaptureBar />}
+      {!wide && captureBar}
       <View role="tablist" style={wide ? styles.railTabs : styles.barTabs}>
-        {tabs.map(({ name, icon, tone }) => {
+        {tabs.map(({ name, icon, tone }, at) => {
           const selected = name === current;
           const ink = selected ? tone : 'muted';
           return (
@@ -67,11 +76,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               >
                 {t(`shell.tabs.${name}`)}
               </Text>
+              {wide && <KeyCap name={String(at + 1)} />}
             </Touchable>
           );
         })}
       </View>
-      {wide && <CaptureBar />}
+      {wide && captureBar}
     </View>
   );
 }
@@ -80,9 +90,8 @@ const useStyles = themedStyles((colors) => ({
   bar: {
     paddingHorizontal: space.md,
     backgroundColor: colors.bar,
-    borderTopWidth: 1,
-    borderColor: colors.line,
   },
+  topLine: { borderTopWidth: 1, borderColor: colors.line },
   barTabs: { flexDirection: 'row', height: TABS_HEIGHT, marginHorizontal: -space.md },
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
   rail: {

@@ -6,14 +6,17 @@ import { currentText } from '@/i18n';
 import { showMenu } from '@/ui/overlays/overlays';
 
 /** "This one or all?" Closing the question does nothing. */
-export function askScope(about: 'change' | 'delete', then: (scope: Scope) => void): void {
+export function askScope(
+  about: 'change' | 'delete' | 'deleteMany',
+  then: (scope: Scope) => void,
+): void {
   const { t } = currentText();
   showMenu({
     title: t(`tasks.scope.${about}`),
     items: (['one', 'all'] as const).map((scope) => ({
       label: t(`tasks.scope.${scope}`),
       icon: scope === 'one' ? Calendar : RepeatIcon,
-      destructive: about === 'delete',
+      destructive: about !== 'change',
       onPress: () => then(scope),
     })),
   });

@@ -1,1 +1,2 @@
 export { TasksCard } from './tasks-card';
+export { TaggedTasks } from './tagged-tasks';

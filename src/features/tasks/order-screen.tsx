@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { listProjects } from '@/data/areas/tasks/projects';
 import { projectTasks } from '@/data/areas/tasks/queries';
+import { sectionsOf } from '@/data/areas/tasks/sections';
 import { subtasksOf } from '@/data/areas/tasks/series';
 import { useLive } from '@/data/engine/live/live';
 import { reorder } from '@/data/engine/store/positions';
@@ -14,34 +15,40 @@ import { goBack } from '../shared/navigation';
 import { type OrderItem, StoredOrder } from '../shared/order-list';
 import { useAction } from '../shared/use-action';
 
-const LISTS = ['tasks', 'subtasks', 'projects'] as const;
+const LISTS = ['tasks', 'subtasks', 'sections', 'projects'] as const;
 const MOST_TASKS = 500;
 
-/** `id` is the subtasks' parent or the tasks' project. Tasks without one are the inbox. */
+/** `id` is the subtasks' parent, or the project. Tasks without one are the inbox. */
 async function orderItems(
   db: Reader,
   list: (typeof LISTS)[number],
   id: string,
+  section: string,
 ): Promise<OrderItem[]> {
-  if (list === 'projects') {
-    return (await listProjects(db)).map((project) => ({ key: project.id, title: project.name }));
+  if (list === 'projects' || list === 'sections') {
+    const named = list === 'projects' ? await listProjects(db) : await sectionsOf(db, id);
+    return named.map((record) => ({ key: record.id, title: record.name }));
   }
   const tasks =
     list === 'subtasks'
       ? await subtasksOf(db, id)
       : (await projectTasks(db, id || null, MOST_TASKS)).entries.filter(
-          ({ completedOn }) => !completedOn,
+          ({ completedOn, sectionId }) => !completedOn && (sectionId ?? '') === section,
         );
   return tasks.map((task) => ({ key: task.id, title: task.title }));
 }
 
 export function TaskOrderScreen(): ReactNode {
   const { t } = useText();
-  const { of, id = '' } = useLocalSearchParams<{ of?: string; id?: string }>();
+  const {
+    of,
+    id = '',
+    section = '',
+  } = useLocalSearchParams<Partial<Record<'of' | 'id' | 'section', string>>>();
   const list = LISTS.find((name) => name === of) ?? 'tasks';
-  const stored = useLive(orderItems, list, id);
+  const stored = useLive(orderItems, list, id, section);
   const { run } = useAction(reorder);
-  const table = list === 'projects' ? 'projects' : 'tasks';
+  const table = list === 'subtasks' ? 'tasks' : list;
 
   return (
     <Screen

@@ -1,31 +1,55 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
 import { addDays } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
-import { ChipTabs } from '@/ui/controls/chip';
+import { Segmented } from '@/ui/controls/segmented';
 import { Screen } from '@/ui/layout/screen';
+import { showMenu } from '@/ui/overlays/overlays';
 
-import { AddField } from './add/add-field';
+import { TaskBar } from './add/task-bar';
+import { useTaskLine } from './add/use-task-line';
 import { CompletedList, TodayList, UpcomingList } from './lists/dated-lists';
 import { ProjectTaskList } from './lists/project-list';
 import { usePlannerReadAhead } from './planner/first-page';
 import { ProjectsView } from './projects/projects-view';
+import { SelectionContext, useSelection } from './select/selection';
 
-const VIEWS = ['today', 'upcoming', 'inbox', 'projects', 'completed'] as const;
+const TABS = ['today', 'upcoming', 'inbox', 'projects'] as const;
+const VIEWS = [...TABS, 'completed'] as const;
 
 export function TasksScreen(): ReactNode {
   const { t } = useText();
   const { today } = useAppContext();
   const params = useLocalSearchParams<{ tab?: string }>();
   const view = VIEWS.find((name) => name === params.tab) ?? 'today';
-  const dueDay = { today, upcoming: addDays(today, 1) }[view as string] ?? null;
+  const isDated = view === 'today' || view === 'upcoming';
+  const dueDay = isDated ? addDays(today, view === 'today' ? 0 : 1) : null;
+  const line = useTaskLine({ dueDay });
+  const input = useRef<TextInput>(null);
+  const selection = useSelection(view);
+  const canSelect = isDated || view === 'inbox';
   usePlannerReadAhead();
+  const show = (tab: (typeof VIEWS)[number]): void => router.setParams({ tab });
+  const items = [
+    canSelect && {
+      label: t('tasks.select.start'),
+      icon: ListChecks,
+      onPress: () => selection.start(),
+    },
+    { label: t('tasks.walk.title'), icon: CalendarCheck, onPress: () => router.push('/plan-week') },
+    { label: t('tasks.views.completed'), icon: CircleCheck, onPress: () => show('completed') },
+  ];
   const actions = (
     <>
       <IconButton
@@ -39,6 +63,11 @@ export function TasksScreen(): ReactNode {
         onPress={() => router.push('/planner')}
       />
       <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions')}
+        onPress={() => showMenu({ title: t('tasks.title'), items })}
+      />
+      <IconButton
         icon={Plus}
         variant="tinted"
         label={t('tasks.form.new')}
@@ -47,29 +76,32 @@ export function TasksScreen(): ReactNode {
     </>
   );
   const header = (
-    <>
-      <ChipTabs
-        label={t('tasks.views.label')}
-        options={VIEWS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
-        value={view}
-        onChange={(tab) => router.setParams({ tab })}
-      />
-      <AddField defaults={{ dueDay }} />
-    </>
+    <Segmented
+      tabs
+      label={t('tasks.views.label')}
+      options={TABS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
+      value={view}
+      onChange={show}
+    />
   );
+  const placeholder = t(`tasks.add.in.${isDated ? view : 'inbox'}`);
   return (
     <Screen
       title={t('tasks.title')}
+      eyebrow={view === 'completed' ? t('tasks.views.completed') : undefined}
       accent="tasks"
       scroll={false}
       actions={actions}
       header={header}
+      bar={!selection.marks && <TaskBar {...{ line, input, placeholder }} />}
     >
-      {view === 'today' && <TodayList />}
-      {view === 'upcoming' && <UpcomingList />}
-      {view === 'inbox' && <ProjectTaskList projectId={null} />}
-      {view === 'projects' && <ProjectsView />}
-      {view === 'completed' && <CompletedList />}
+      <SelectionContext value={canSelect ? selection : null}>
+        {view === 'today' && <TodayList />}
+        {view === 'upcoming' && <UpcomingList />}
+        {view === 'inbox' && <ProjectTaskList projectId={null} />}
+        {view === 'projects' && <ProjectsView />}
+        {view === 'completed' && <CompletedList />}
+      </SelectionContext>
     </Screen>
   );
 }

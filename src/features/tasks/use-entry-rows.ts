@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 
 import { postponeTask } from '@/data/areas/tasks/actions';
 import type { AgendaItem } from '@/data/areas/tasks/entries';
@@ -16,6 +19,8 @@ import { useLatest } from '@/ui/use-latest';
 
 import { useAction } from '../shared/use-action';
 import { useSteadyRows } from '../shared/use-steady-rows';
+import { useSkip } from './postpone/use-postpone';
+import { SelectionContext } from './select/selection';
 import { useBillActions } from './use-bill-actions';
 import { useDeleteTask } from './use-delete-task';
 
@@ -23,6 +28,7 @@ export interface EntryActions {
   toggle: (entry: AgendaItem, done: boolean) => void;
   open: (entry: Pick<AgendaItem, 'id'> & Partial<Pick<AgendaItem, 'kind'>>) => void;
   offerMenu: (entry: AgendaItem) => void;
+  offerDays: (entry: AgendaItem) => void;
 }
 
 export interface EntryOptions {
@@ -67,6 +73,8 @@ export function useEntryRows(
   const tick = useAction(setOccurrenceDone, { message: (ticked) => nextDueMessage(ticked, today) });
   const reopen = useAction(setOccurrenceDone, { message: t('tasks.reopened'), undo: true });
   const remove = useDeleteTask();
+  const skip = useSkip();
+  const selection = useContext(SelectionContext);
   const postpone = useAction(postponeTask, {
     message: (_task, _id, day) => t('tasks.dueOn', { day: format.relativeDay(day, today) }),
     undo: true,
@@ -88,6 +96,11 @@ export function useEntryRows(
   });
   const open = useLatest((entry: Parameters<EntryActions['open']>[0]) =>
     entry.kind === 'bill' ? bills.open(entry) : router.push(`/task-form?id=${entry.id}`),
+  );
+  const offerDays = useLatest((entry: AgendaItem) =>
+    entry.kind === 'bill'
+      ? bills.offerMenu(entry)
+      : router.push({ pathname: '/postpone-sheet', params: { id: entry.key } }),
   );
   const offerMenu = useLatest((entry: AgendaItem) => {
     // What the menu does may well take the row out of this list.
@@ -114,6 +127,23 @@ export function useEntryRows(
             ...item,
             onPress: () => void postpone.run(entry.id, day),
           })),
+        isOpen(entry) && {
+          label: t('tasks.planner.otherDay'),
+          icon: CalendarClock,
+          onPress: () => offerDays(entry),
+        },
+        isOpen(entry) &&
+          entry.repeats && {
+            label: t('tasks.skip.one'),
+            icon: SkipForward,
+            onPress: () => void skip(entry.key),
+          },
+        isOpen(entry) &&
+          selection && {
+            label: t('tasks.select.start'),
+            icon: ListChecks,
+            onPress: () => selection.start(entry.key),
+          },
         { label: t('common.edit'), icon: 'pencil', onPress: () => open(entry) },
         {
           label: t('common.delete'),
@@ -124,6 +154,9 @@ export function useEntryRows(
       ],
     });
   });
-  const actions = useMemo(() => ({ toggle, open, offerMenu }), [toggle, open, offerMenu]);
+  const actions = useMemo(
+    () => ({ toggle, open, offerMenu, offerDays }),
+    [toggle, open, offerMenu, offerDays],
+  );
   return { rows, actions, asListed };
 }

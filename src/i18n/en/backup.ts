@@ -115,6 +115,7 @@ export const backup = {
       projects: 'Project',
       repeats: 'Repeat',
       routines: 'Routine',
+      sections: 'Section',
       stated_balances: 'Balance',
       tags: 'Tag',
       tasks: 'Task',

@@ -8,6 +8,11 @@ export const shell = {
   },
   sections: 'Sections',
   typeOrSay: 'Type or say anything',
+  example: {
+    money: '“lunch {{lunch}} by card”',
+    habits: '“read 10 pages”',
+    workouts: '“ran 5 km in 28 min”',
+  },
   speak: 'Speak an entry',
   notifications: 'Notifications',
   levelUp: 'Level {{level}}',

@@ -118,6 +118,7 @@ export const backup: typeof english = {
       projects: 'Proyecto',
       repeats: 'Repetición',
       routines: 'Rutina',
+      sections: 'Sección',
       stated_balances: 'Saldo',
       tags: 'Etiqueta',
       tasks: 'Tarea',

@@ -10,6 +10,11 @@ export const shell: typeof english = {
   },
   sections: 'Secciones',
   typeOrSay: 'Escribe o dicta algo',
+  example: {
+    money: '«comida {{lunch}} con tarjeta»',
+    habits: '«leí 10 páginas»',
+    workouts: '«corrí 5 km en 28 min»',
+  },
   speak: 'Dictar un registro',
   notifications: 'Notificaciones',
   levelUp: 'Nivel {{level}}',

@@ -10,7 +10,7 @@ import { Text } from '../content/text';
 import { font } from '../theme/fonts';
 import { scaled } from '../theme/text-size';
 import { useControlFill, themedStyles, useColor, useColors } from '../theme/theme';
-import { CARD_PADDING, space } from '../theme/tokens';
+import { CARD_PADDING, space, TARGET } from '../theme/tokens';
 import { IconButton } from './button';
 import { Field, type FieldProps, useFieldStyles } from './field';
 
@@ -18,6 +18,8 @@ export interface TextFieldProps extends TextInputProps, FieldProps {
   label: string;
   /** Shows the label as the placeholder only. */
   hideLabel?: boolean;
+  /** No taller than a button. */
+  compact?: boolean;
   icon?: IconSource;
   /** A unit, or a control, at the right. */
   suffix?: ReactNode;
@@ -27,6 +29,7 @@ export interface TextFieldProps extends TextInputProps, FieldProps {
 export function TextField({
   label,
   hideLabel,
+  compact,
   error,
   hint,
   grow,
@@ -48,6 +51,7 @@ export function TextField({
       <View
         style={[
           fieldStyles.box,
+          compact && styles.compactBox,
           { backgroundColor },
           focused && { borderColor: accent },
           !!error && fieldStyles.invalid,
@@ -70,7 +74,10 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={scaled([styles.input, input.multiline && styles.multiline, style], 2)}
+          style={scaled(
+            [styles.input, input.multiline && styles.multiline, compact && styles.compact, style],
+            2,
+          )}
         />
         {typeof suffix === 'string' ? <Text tone="muted">{suffix}</Text> : suffix}
       </View>
@@ -125,5 +132,8 @@ const useStyles = themedStyles((colors) => ({
     fontSize: 16,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
+  compactBox: { minHeight: TARGET },
+  // It reaches over the box's border, so that the target is whole.
+  compact: { minHeight: TARGET, marginVertical: -1, lineHeight: 20 },
   clear: { marginRight: -CARD_PADDING },
 }));

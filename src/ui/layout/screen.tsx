@@ -37,6 +37,8 @@ export interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Like `footer`, but from edge to edge. */
+  bar?: ReactNode;
   /** False for a body that scrolls itself, such as `List`. It then has no gutter. */
   scroll?: boolean;
   /** Uses more of a desktop window. */
@@ -100,7 +102,7 @@ function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): Re
 
 export function Screen(props: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { accent, header, footer, scroll = true, wide, scrollRef, children } = props;
+  const { accent, header, footer, bar, scroll = true, wide, scrollRef, children } = props;
   const insets = useSafeAreaInsets();
   const inherited = useContext(Accent);
   const inTabs = useContext(InTabs);
@@ -136,6 +138,7 @@ export function Screen(props: ScreenProps): ReactNode {
               <View style={[column, styles.fill]}>{children}</View>
             )}
             {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+            {bar}
           </View>
         </AboveKeyboard>
       </View>

@@ -29,7 +29,8 @@ export function DatePicker({
   min = FIRST_DAY,
   max = LAST_DAY,
   shortcuts = 'past',
-}: PickerProps<Day | null, Day> & DateRules): ReactNode {
+  children,
+}: PickerProps<Day | null, Day> & DateRules & { children?: ReactNode }): ReactNode {
   const { t } = useText();
   const { today, weekStart } = useContext(UserCalendar);
   const others =
@@ -61,6 +62,7 @@ export function DatePicker({
         ))}
         {onClear && <Chip label={t('ui.date.none')} selected={value === null} onPress={clear} />}
       </Row>
+      {children}
       <Calendar value={value} onChange={choose} min={min} max={max} />
     </Sheet>
   );

@@ -1,11 +1,12 @@
 import { revokeTodaysXp } from '@/data/areas/xp/events';
 import type { NewValues, Values } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
-import { type Day, laterOf } from '@/domain/calendar/days';
+import type { Day } from '@/domain/calendar/days';
 import { refuseField } from '@/domain/refusal';
 import { editSchedule, movedTo, newSchedule, type Scope } from '@/domain/tasks/reschedule';
-import { DEFAULT_PRIORITY, nextDueDay, occurrenceId } from '@/domain/tasks/schedule';
+import { DEFAULT_PRIORITY, dueAfterSkip, occurrenceId } from '@/domain/tasks/schedule';
 
+import { placeAfter } from './places';
 import { moveOn, patchWithSubtasks, seriesOf, subtasksOf, type Task } from './series';
 import { FIRST_DAY_SQL, SERIES_FIELDS } from './tables';
 
@@ -16,7 +17,11 @@ export type TaskFields = Pick<
   | 'title'
   | 'note'
   | 'projectId'
+  | 'sectionId'
+  | 'tagIds'
   | 'priority'
+  | 'durationMin'
+  | 'remindBeforeMin'
   | 'dueDay'
   | 'dueTime'
   | 'plannedDay'
@@ -29,13 +34,18 @@ const MAX_SUBTASKS = 500;
 
 export function newTaskValues(input: TaskInput, today: Day, position: number): NewValues<'tasks'> {
   const { title, note, projectId, parentId, plannedDay, priority = DEFAULT_PRIORITY } = input;
+  const { sectionId, tagIds, durationMin, remindBeforeMin } = input;
   const { dueDay = null, dueTime = null, repeat = null, repeatFromCompletion = false } = input;
   return {
     title,
     note: note || null,
     projectId,
+    sectionId,
+    tagIds,
     parentId,
     plannedDay,
+    durationMin,
+    remindBeforeMin,
     priority,
     position,
     ...newSchedule({ dueDay, dueTime, repeat, repeatFromCompletion }, today),
@@ -53,15 +63,18 @@ export async function createTask(change: Change, input: TaskInput): Promise<Task
     // Subtasks go one level deep.
     values.parentId = parent.parentId ?? parent.id;
     values.projectId = parent.projectId;
-  } else if (input.projectId) {
-    await change.get('projects', input.projectId, 'projectId');
+    values.sectionId = null;
+  } else {
+    Object.assign(values, await placeAfter(change, input));
   }
   return change.insert('tasks', values);
 }
 
 /** The fields that an edit changes, of those that every occurrence shares. */
 export function seriesFieldsIn(task: Task, fields: Partial<TaskFields>): SeriesField[] {
-  return SERIES_FIELDS.filter((key) => fields[key] !== undefined && fields[key] !== task[key]);
+  return SERIES_FIELDS.filter(
+    (key) => fields[key] !== undefined && JSON.stringify(fields[key]) !== JSON.stringify(task[key]),
+  );
 }
 
 /** Edits the record of one finished occurrence, and with `all` the repeating task as well. */
@@ -99,10 +112,11 @@ export async function updateTask(
   scope: Scope = 'one',
 ): Promise<Task> {
   const task = await change.get('tasks', id);
-  const fields = edits.note === '' ? { ...edits, note: null } : edits;
-  if (fields.projectId && fields.projectId !== task.projectId) {
-    await change.get('projects', fields.projectId, 'projectId');
-  }
+  const fields = {
+    ...edits,
+    ...(edits.note === '' && { note: null }),
+    ...(await placeAfter(change, edits, task)),
+  };
   if (task.seriesId) {
     return updateOccurrence(change, task, fields, scope);
   }
@@ -153,11 +167,9 @@ async function discardWithSubtasks(change: Change, task: Task): Promise<void> {
  * the repeat too. The other finished occurrences stay in the history.
  */
 export async function deleteTask(change: Change, id: string, scope: Scope = 'all'): Promise<void> {
-  const { today } = change;
   const task = await change.get('tasks', id);
   const series = await seriesOf(change, task);
-  const skippedOn = task.repeatFromCompletion ? laterOf(task.dueDay ?? today, today) : today;
-  const nextDay = scope === 'one' && series === task && nextDueDay(task, skippedOn);
+  const nextDay = scope === 'one' && series === task && dueAfterSkip(task, change.today);
   if (nextDay) {
     await moveOn(change, task, nextDay);
     return;

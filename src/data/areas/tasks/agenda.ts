@@ -35,6 +35,10 @@ export interface TodayAgenda extends Page {
   /** Open entries, on this page or not. */
   left: number;
   overdue: number;
+  /** How many of the day's entries were ticked today. */
+  done: number;
+  /** What the durations of the open tasks add up to. */
+  minutes: number;
 }
 
 /** Overdue, due today, or planned for today or earlier. Overdue comes first, and of that every bill. */
@@ -43,7 +47,7 @@ export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgend
   const where = `${FIRST_DAY_SQL} <= ?`;
   // Today comes from the app's clock, never from the user, so it can stand in the SQL.
   const day = `'${today}'`;
-  const [allBills, page, [counts]] = await Promise.all([
+  const [allBills, page, [counts], done] = await Promise.all([
     billEntries(db, today),
     openAndJustDone(db, {
       where,
@@ -51,8 +55,13 @@ export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgend
       orderBy: `iif(due_day < ${day}, '0', '1' || ${timeOnSql(day)}), priority, position`,
       limit,
     }),
-    db.all<{ open: number; overdue: number }>(
-      `select count(*) as open, total(due_day < ?) as overdue from tasks where ${OPEN} and ${where}`,
+    db.all<{ open: number; overdue: number; minutes: number }>(
+      `select count(*) as open, total(due_day < ?) as overdue, total(duration_min) as minutes
+       from tasks where ${OPEN} and ${where}`,
+      [today, today],
+    ),
+    db.number(
+      `select count(*) from tasks where deleted_at is null and completed_on = ? and ${where}`,
       [today, today],
     ),
   ]);
@@ -69,6 +78,8 @@ export async function todayAgenda(db: Reader, limit: number): Promise<TodayAgend
     hasMore: page.hasMore || beyond.size > 0,
     left: (counts?.open ?? 0) + waiting.length,
     overdue: (counts?.overdue ?? 0) + lateBills,
+    done: done + bills.length - waiting.length,
+    minutes: counts?.minutes ?? 0,
   };
 }
 
@@ -95,6 +106,8 @@ export interface PlannerDay extends Page {
   later: LaterOccurrence[];
   /** Open entries, on this page or not. */
   left: number;
+  /** The day's load: what their durations add up to. */
+  minutes: number;
 }
 
 /** Each day's entries, up to `limit` a day. A task with no planned day shows on its due day. */
@@ -114,14 +127,15 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
       orderBy: 'position',
       limit: limit * 7,
     }),
-    db.all<{ day: Day; size: number; open: number }>(
-      `select ${PLANNER_DAY_SQL} as day, count(*) as size, total(completed_on is null) as open
+    db.all<{ day: Day; size: number; open: number; minutes: number }>(
+      `select ${PLANNER_DAY_SQL} as day, count(*) as size, total(completed_on is null) as open,
+         total(iif(completed_on is null, duration_min, 0)) as minutes
        from tasks where deleted_at is null and ${where} group by 1`,
       args,
     ),
   ]);
   return daysOf(week).map((day) => {
-    const { size = 0, open = 0 } = counts.find((count) => count.day === day) ?? {};
+    const { size = 0, open = 0, minutes = 0 } = counts.find((count) => count.day === day) ?? {};
     const ofDay = [...bills, ...entries].filter((entry) => plannerDayOf(entry) === day);
     const waiting = ofDay.filter(({ kind, completedOn }) => kind === 'bill' && !completedOn);
     const sorted = sortBy(ofDay, (entry) => timeOn(entry, day));
@@ -134,6 +148,7 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
       later: later.slice(0, limit),
       hasMore: size > limit || later.length > limit,
       left: open + waiting.length + later.length,
+      minutes: later.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), minutes),
     };
   });
 }

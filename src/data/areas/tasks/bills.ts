@@ -17,6 +17,7 @@ const AS_A_TASK = {
   priority: DEFAULT_PRIORITY,
   position: Number.MIN_SAFE_INTEGER,
   dueTime: null,
+  durationMin: null,
 } as const;
 
 function entryOf(bill: Bill): BillEntry {

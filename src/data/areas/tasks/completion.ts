@@ -27,12 +27,12 @@ async function isPaidAhead(db: Reader, task: Task): Promise<boolean> {
  * Returns the finished record: the task, or the finished occurrence of a repeating one, which
  * itself moves on to its next day. Finishing a finished task changes nothing.
  */
-export async function completeTask(change: Change, id: string): Promise<Task> {
+export async function completeTask(change: Change, id: string, mayEarn = true): Promise<Task> {
   const task = await change.get('tasks', id);
   if (task.completedOn) {
     return task;
   }
-  if (!task.parentId && !task.arrivedDone && !(await isPaidAhead(change, task))) {
+  if (mayEarn && !task.parentId && !task.arrivedDone && !(await isPaidAhead(change, task))) {
     await awardXp(change, 'task', occurrenceId(task), taskXp(task.priority));
   }
   const done = { completedOn: change.today, completedAt: change.now };

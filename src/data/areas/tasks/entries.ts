@@ -16,6 +16,7 @@ export interface EntryBase {
   dueTime: TimeOfDay | null;
   plannedDay: Day | null;
   completedOn: Day | null;
+  durationMin: number | null;
 }
 
 export interface TaskEntry extends EntryBase {
@@ -23,8 +24,11 @@ export interface TaskEntry extends EntryBase {
   /** It repeats, or is a finished occurrence of a task that still does. */
   repeats: boolean;
   hasNote: boolean;
+  sectionId: string | null;
   projectName: string | null;
   projectColor: ColorName | null;
+  /** "#lisbon #work". */
+  tagLine: string | null;
   parentTitle: string | null;
   subtasks: number;
   subtasksDone: number;
@@ -58,7 +62,10 @@ export async function taskPage(db: Reader, selection: TaskSelection): Promise<Pa
   const { where, args = [], orderBy, limit } = selection;
   const rows = await db.all<TaskEntry>(
     `select 'task' as kind, id, coalesce(series_id, id) || '.' || cast(round as integer) as key,
-       title, priority, position, due_day, due_time, planned_day, completed_on,
+       title, priority, position, due_day, due_time, planned_day, completed_on, duration_min,
+       section_id,
+       (select group_concat('#' || tags.name, ' ') from json_each(page.tag_ids) held
+         join tags on tags.id = held.value and tags.deleted_at is null) as tag_line,
        exists (select 1 from tasks series
          where series.id = iif(page.completed_on is null, page.id, page.series_id)
            and series.repeat is not null and series.completed_on is null and series.deleted_at is null

@@ -8,6 +8,8 @@ export interface LaterOccurrence {
   title: string;
   dueDay: Day;
   dueTime: TimeOfDay | null;
+  durationMin: number | null;
+  remindBeforeMin: number | null;
 }
 
 export async function laterOccurrences(db: Reader, range: DayRange): Promise<LaterOccurrence[]> {
@@ -15,12 +17,9 @@ export async function laterOccurrences(db: Reader, range: DayRange): Promise<Lat
     where: 'completed_on is null and repeat is not null and due_day < ?',
     args: [range.to],
   });
-  return tasks.flatMap(({ id, title, dueTime, ...schedule }) =>
-    laterDueDays({ ...schedule, dueTime }, range, db.today).map((dueDay) => ({
-      id,
-      title,
-      dueDay,
-      dueTime,
-    })),
-  );
+  return tasks.flatMap((task) => {
+    const { id, title, dueTime, durationMin, remindBeforeMin } = task;
+    const shared = { id, title, dueTime, durationMin, remindBeforeMin };
+    return laterDueDays(task, range, db.today).map((dueDay) => ({ ...shared, dueDay }));
+  });
 }

@@ -6,6 +6,8 @@ import { COLOR_NAMES, type ColorName } from '@/domain/appearance';
 import { fold } from '@/domain/text';
 import { requireUniqueName } from '@/domain/unique-name';
 
+import { sectionsOf } from './sections';
+
 export type Project = Row<'projects'>;
 
 export interface ProjectInput {
@@ -54,11 +56,14 @@ export async function updateProject(
   return change.patch('projects', project, { name, color });
 }
 
-/** Its open tasks move to the inbox. */
+/** Its sections go with it, and its open tasks move to the inbox. */
 export async function deleteProject(change: Change, id: string): Promise<void> {
   await change.remove('projects', id);
+  for (const section of await sectionsOf(change, id)) {
+    change.discard('sections', section);
+  }
   const where = 'completed_on is null and project_id = ?';
   for (const task of await change.rows('tasks', { where, args: [id] })) {
-    change.patch('tasks', task, { projectId: null });
+    change.patch('tasks', task, { projectId: null, sectionId: null });
   }
 }

@@ -1,11 +1,13 @@
 import type { Reader } from '@/data/engine/store/reader';
 import type { DayRange } from '@/domain/calendar/days';
+import { byId } from '@/domain/collections';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { compareText } from '@/domain/text';
 
 import { tickedBills } from './bills';
-import { openAndJustDone, type Page, taskPage } from './entries';
+import { openAndJustDone, type Page, type TaskEntry, taskPage } from './entries';
 import { listProjects, type Project } from './projects';
+import { type Section, sectionsOf } from './sections';
 import { seriesOf, subtasksOf, type Task } from './series';
 import { FIRST_DAY_SQL, OPEN, TOP_LEVEL } from './tables';
 
@@ -13,19 +15,32 @@ import { FIRST_DAY_SQL, OPEN, TOP_LEVEL } from './tables';
 const IN_INBOX = `(project_id is null
   or project_id not in (select id from projects where deleted_at is null))`;
 
-/** A project's tasks, or with null the inbox, in the user's own order. */
+export interface ProjectPage extends Page<TaskEntry> {
+  sections: Section[];
+}
+
+const SECTION_PLACE = `(select position from sections
+  where sections.id = section_id and sections.deleted_at is null)`;
+
+/** A project's tasks by section, or with null the inbox's, in the user's own order. */
 export async function projectTasks(
   db: Reader,
   projectId: string | null,
   limit: number,
-): Promise<Page> {
-  const page = await openAndJustDone(db, {
+): Promise<ProjectPage> {
+  const sections = projectId ? await sectionsOf(db, projectId) : [];
+  const { entries, hasMore } = await openAndJustDone(db, {
     where: `${projectId ? 'project_id = ?' : IN_INBOX} and ${TOP_LEVEL}`,
     args: projectId ? [projectId] : [],
-    orderBy: 'position',
+    orderBy: sections.length > 0 ? `${SECTION_PLACE}, position` : 'position',
     limit,
   });
-  return { ...page, entries: page.entries.sort((one, other) => one.position - other.position) };
+  const own = byId(sections);
+  const filed = entries.map((entry) => ({
+    ...entry,
+    sectionId: own.get(entry.sectionId ?? '')?.id ?? null,
+  }));
+  return { sections, hasMore, entries: filed.sort((one, other) => one.position - other.position) };
 }
 
 export async function projectsWithCounts(db: Reader): Promise<(Project & { open: number })[]> {

@@ -17,6 +17,7 @@ import {
 } from './actions';
 import { todayAgenda, unplannedTasks, weekAgenda } from './agenda';
 import { completeTask, completeTaskFor, reopenTask } from './completion';
+import { skipOccurrence } from './picked';
 import { listProjects } from './projects';
 import { completedTasks, projectTasks } from './queries';
 import { addSubtask, saveTask, setOccurrenceDone } from './save';
@@ -70,9 +71,18 @@ test('rent due 15 January and finished on 15 February is still due for February'
   }
 });
 
-test('a monthly task due 15 January and finished on 16 February has missed February and goes on to March', async () => {
+test('rent due 15 January and finished on 16 February loses no month', async () => {
   const { finishOn } = await withTask({ dueDay: '2027-01-15', repeat: MONTHLY });
+  expect(await finishOn('2027-02-16')).toBe('2027-02-15');
   expect(await finishOn('2027-02-16')).toBe('2027-03-15');
+});
+
+test('skipping passes over one month, or all that are overdue, and never twice', async () => {
+  const { app, id } = await withTask({ dueDay: '2027-01-15', repeat: MONTHLY });
+  await app.openOn('2027-05-15');
+  expect(await app.act(skipOccurrence, `${id}.0`)).toBe('2027-02-15');
+  await expect(app.act(skipOccurrence, `${id}.0`)).rejects.toThrow();
+  expect(await app.act(skipOccurrence, `${id}.1`, true)).toBe('2027-05-15');
 });
 
 test('a missed daily task is still due today, unless its reminder or routine was for today', async () => {

@@ -4,12 +4,11 @@ import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import { refuseField } from '@/domain/refusal';
 import type { Scope } from '@/domain/tasks/reschedule';
-import { occurrenceId } from '@/domain/tasks/schedule';
 import { MAX_TITLE_LENGTH, requiredTextRule, validate } from '@/domain/validation';
 
 import { createTask, type TaskFields, updateTask } from './actions';
 import { completeTask, reopenTask } from './completion';
-import { seriesOf, type Task } from './series';
+import { findOccurrence, seriesOf, type Task } from './series';
 
 export const subtaskSchema = v.object({ subtask: requiredTextRule(MAX_TITLE_LENGTH) });
 
@@ -67,11 +66,7 @@ export async function setOccurrenceDone(
   done: boolean,
 ): Promise<Ticked> {
   const task =
-    (await change.find('tasks', key)) ??
-    (await change.get('tasks', key.slice(0, key.lastIndexOf('.'))));
-  if (occurrenceId(task) !== key) {
-    refuseField('form', { code: 'missingRecord' });
-  }
+    (await findOccurrence(change, key)) ?? refuseField('form', { code: 'missingRecord' });
   return done === Boolean(task.completedOn)
     ? { task, nextDay: null }
     : setTaskDone(change, task, done);

@@ -2,7 +2,7 @@ import type { Patch, Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, daysBetween, isDay } from '@/domain/calendar/days';
-import { scheduledDay } from '@/domain/tasks/schedule';
+import { occurrenceId, scheduledDay } from '@/domain/tasks/schedule';
 
 export type Task = Row<'tasks'>;
 
@@ -14,6 +14,13 @@ export function subtasksOf(db: Reader, parentId: string): Promise<Task[]> {
     args: [parentId],
     orderBy: 'position, id',
   });
+}
+
+/** The record of an `occurrenceId`, open or finished. Null once it was skipped or deleted. */
+export async function findOccurrence(db: Reader, key: string): Promise<Task | null> {
+  const task =
+    (await db.find('tasks', key)) ?? (await db.find('tasks', key.slice(0, key.lastIndexOf('.'))));
+  return task && occurrenceId(task) === key ? task : null;
 }
 
 /** The repeating task that this is, or that it is a finished occurrence of, while it goes on. */

@@ -1,3 +1,4 @@
+import { tagIds } from '@/data/areas/tags/tables';
 import {
   anyId,
   color,
@@ -24,6 +25,7 @@ import {
 } from '@/data/engine/schema/table';
 import { addDays, type Day, weekdayOf, weekOf } from '@/domain/calendar/days';
 import { type Repeat, repeatSchema } from '@/domain/calendar/repeat';
+import { MINUTES_A_DAY } from '@/domain/tasks/schedule';
 import { integerRule, MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 
 export const OPEN = 'deleted_at is null and completed_on is null';
@@ -40,7 +42,19 @@ export const FIRST_DAY_SQL = 'min(coalesce(due_day, planned_day), coalesce(plann
 export const PLANNER_DAY_SQL = 'coalesce(planned_day, due_day)';
 
 /** What every occurrence takes from its repeating task. */
-export const SERIES_FIELDS = ['title', 'note', 'projectId', 'priority', 'dueTime'] as const;
+export const SERIES_FIELDS = [
+  'title',
+  'note',
+  'projectId',
+  'priority',
+  'dueTime',
+  'sectionId',
+  'tagIds',
+  'durationMin',
+  'remindBeforeMin',
+] as const;
+
+const MAX_LEAD_MINUTES = 7 * MINUTES_A_DAY;
 
 const round = number(integerRule(0, 1_000_000));
 
@@ -60,6 +74,10 @@ export const taskTables = {
       recoverable: {},
     },
   ),
+  sections: table(
+    { name, projectId: owner('projects'), position, importId },
+    { uniqueName: { among: ['projectId'] }, recoverable: {} },
+  ),
   /**
    * A repeating task is one row that moves on to its next day, so its id and subtasks last. Each
    * finished occurrence is a copy with a fixed id, whose `seriesId` points back at that row.
@@ -69,6 +87,9 @@ export const taskTables = {
       title: text(requiredTextRule(MAX_TITLE_LENGTH)),
       note,
       projectId: optional(reference('projects')),
+      /** It counts only while it is one of that project's, which two devices' edits can undo. */
+      sectionId: optional(reference('sections')),
+      tagIds,
       parentId: optional(owner('tasks')),
       position,
       priority: number(integerRule(1, 4)),
@@ -82,7 +103,10 @@ export const taskTables = {
         startRound: optional(round),
       }),
       dueTime: optional(time),
+      /** How long before the due time a first reminder comes. */
+      remindBeforeMin: optional(number(integerRule(1, MAX_LEAD_MINUTES))),
       plannedDay: optional(day),
+      durationMin: optional(number(integerRule(1, MINUTES_A_DAY))),
       repeat: optional(json(repeatSchema)),
       repeatFromCompletion: flag(),
       seriesId: optional(reference('tasks')),
@@ -103,13 +127,14 @@ export const taskTables = {
       nameOf: ({ title }) => title,
       recoverable: { where: 'series_id is null' },
       indexes: {
-        first_day: `(${FIRST_DAY_SQL}, due_day, due_time, priority, position) where ${OPEN}`,
+        first_day: `(${FIRST_DAY_SQL}, due_day, due_time, priority, position, duration_min) where ${OPEN}`,
         planner_day: `(${PLANNER_DAY_SQL}) where deleted_at is null and ${PLANNER_DAY_SQL} is not null`,
         time: `(due_day, due_time) where ${OPEN} and due_time is not null`,
         project: `(project_id, position, parent_id) where ${OPEN}`,
         repeating: `(due_day) where ${OPEN} and repeat is not null`,
         completion:
           '(completed_on, completed_at) where deleted_at is null and completed_on is not null',
+        tags: '(tag_ids) where deleted_at is null and tag_ids is not null',
         parent: '(parent_id) where parent_id is not null',
         series: '(series_id, round) where series_id is not null',
       },

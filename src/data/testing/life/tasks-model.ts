@@ -75,7 +75,8 @@ export function goToNext(model: TasksModel, task: ModelTask, today: Day): void {
   const { name, start } = task.rule as NonNullable<ModelTask['rule']>;
   const isChore = name !== 'monthly' && name !== 'paydays';
   const coversToday = isChore && [task.dueDay, task.plannedDay].includes(today);
-  const earliest = [addDays(task.slot ?? today, 1), addDays(today, coversToday ? 1 : 0)].sort()[1];
+  const after = addDays(task.slot ?? today, 1);
+  const earliest = isChore ? [after, addDays(today, coversToday ? 1 : 0)].sort()[1] : after;
   setSlot(model, task, firstFitting(name, start, earliest ?? today));
   Object.assign(task, { plannedDay: null, round: task.round + 1 });
   for (const child of childrenOf(model, task)) {

@@ -5,6 +5,7 @@ import { UNDONE } from '@/data/engine/schema/table';
 import { removeInSteps } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
+import { hasRecords } from '@/data/engine/store/references';
 import { eachPaced, type Pace, UNPACED } from '@/domain/importing/pace';
 
 import { removeMoney } from './undo-money';
@@ -36,8 +37,8 @@ async function removeHabits(change: Change, importId: string, pace: Pace): Promi
   }
 }
 
-async function removeTasks(change: Change, importId: string, pace: Pace): Promise<void> {
-  const args = [importId];
+async function removeTasks(change: Change, record: Row<'imports'>, pace: Pace): Promise<void> {
+  const args = [record.id];
   const tasks = await change.rows('tasks', { where: 'import_id = ?', args });
   await eachPaced(tasks, pace, (task) => change.patch('tasks', task, { deletedAt: UNDONE }));
   const orphans = await change.rows('tasks', {
@@ -45,12 +46,29 @@ async function removeTasks(change: Change, importId: string, pace: Pace): Promis
     args,
   });
   orphans.forEach((task) => change.patch('tasks', task, { parentId: null }));
+  const sections = await change.rows('sections', {
+    where: `import_id = ? and id not in
+      (select section_id from tasks where deleted_at is null and section_id is not null)`,
+    args,
+  });
+  sections.forEach((section) => change.patch('sections', section, { deletedAt: UNDONE }));
   const projects = await change.rows('projects', {
     where: `import_id = ? and id not in
-      (select project_id from tasks where deleted_at is null and project_id is not null)`,
+      (select project_id from tasks where deleted_at is null and project_id is not null
+       union select project_id from sections where deleted_at is null)`,
     args,
   });
   projects.forEach((project) => change.patch('projects', project, { deletedAt: UNDONE }));
+  const tagIds = new Set(tasks.flatMap((task) => task.tagIds ?? []));
+  // The tags that it made were written in the same action, and so at the same instant.
+  for (const tag of await change.rows('tags', {
+    where: 'created_at = ?',
+    args: [record.createdAt],
+  })) {
+    if (tagIds.has(tag.id) && !(await hasRecords(change, 'tags', tag.id))) {
+      change.patch('tags', tag, { deletedAt: UNDONE });
+    }
+  }
 }
 
 /** Takes back what an import brought, however long ago. What the user has added since stays. */
@@ -61,7 +79,7 @@ export async function undoImport(change: Change, id: string, pace = UNPACED): Pr
   } else if (record.format === 'loop') {
     await removeHabits(change, id, pace);
   } else if (record.format === 'todoist') {
-    await removeTasks(change, id, pace);
+    await removeTasks(change, record, pace);
   } else {
     await removeMoney(change, record, pace);
   }

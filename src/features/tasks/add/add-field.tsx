@@ -1,136 +1,113 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { type ReactNode, type RefObject } from 'react';
+import {
+  Platform,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextStyle,
+} from 'react-native';
 
-import { listProjects } from '@/data/areas/tasks/projects';
-import type { Task } from '@/data/areas/tasks/series';
-import { addTypedTask, type TypedTask } from '@/data/areas/tasks/typed';
-import { useAppContext, useLive } from '@/data/engine/live/live';
-import type * as TaskLine from '@/domain/capture/task-line';
-import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
-import { currentTime } from '@/platform/clock';
-import { deviceLocale } from '@/platform/locale';
-import { Column } from '@/ui/content/stack';
-import { IconButton } from '@/ui/controls/button';
+import { Column, Row } from '@/ui/content/stack';
+import { FieldError } from '@/ui/controls/field';
+import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { TextField } from '@/ui/controls/text-field';
-import { CARD_PADDING, space } from '@/ui/theme/tokens';
+import { space } from '@/ui/theme/tokens';
 
-import { useAction } from '../../shared/use-action';
+import { BarButton } from '../../shared/bar-controls';
 import { FieldChips } from './field-chips';
-import { type LineFields, lineFields } from './line-fields';
+import { ListPreview } from './list-preview';
+import type { TaskLine } from './use-task-line';
+
+const MOST_ROWS = 3;
+
+// A phone's field grows with its text. A browser's has `rows`, and scrolls along a long line.
+const FIELD = Platform.select({
+  web: { whiteSpace: 'pre', overflowX: 'hidden' } as TextStyle,
+  default: { maxHeight: 96 },
+});
 
 interface AddFieldProps {
-  /** What the surrounding list implies, such as its day or project. */
-  defaults: Partial<LineFields>;
+  line: TaskLine;
+  input: RefObject<TextInput | null>;
+  placeholder: string;
   autoFocus?: boolean;
-  /** Tells a screen that can be left whether there is text to lose. */
-  onDirtyChange?: (dirty: boolean) => void;
+  /** Stands in for the Add button while the field is empty. */
+  idle?: ReactNode;
+  /** A last chip. */
+  extra?: ReactNode;
 }
 
-const BLANK = { text: '', literal: false, picked: {} as Partial<LineFields> };
+/**
+ * Enter saves and keeps the keyboard, so that several tasks can be typed in a row. The field takes
+ * several lines only so that a pasted list keeps its own.
+ */
+export function AddField({
+  line,
+  input,
+  placeholder,
+  autoFocus,
+  idle,
+  extra,
+}: AddFieldProps): ReactNode {
+  const { t } = useText();
+  const { text, count } = line;
 
-/** It builds its vocabulary as it loads, so that waits until someone means to type. */
-function loadParser(): Promise<typeof TaskLine | null> {
-  // If a browser cannot fetch it, the line is still saved, word for word.
-  return import('@/domain/capture/task-line').catch(() => null);
-}
-
-/** Enter saves and keeps the keyboard, so that several tasks can be typed in a row. */
-export function AddField({ defaults, autoFocus, onDirtyChange }: AddFieldProps): ReactNode {
-  const { t, format, language } = useText();
-  const { today } = useAppContext();
-  const projects = useLive(listProjects) ?? [];
-  const input = useRef<TextInput>(null);
-  const [{ region }] = useState(deviceLocale);
-  const [parser, setParser] = useState<typeof TaskLine | null>(null);
-  const [typedAt, setTypedAt] = useState(currentTime);
-  const [line, setLine] = useState(BLANK);
-  const add = useAction(addTypedTask, { message: addedMessage, undo: true });
-  const { title: titleError, ...otherErrors } = add.errors;
-
-  const typed = line.text.trim();
-  const { fields, understood } = readLine(parser);
-
-  function readLine(loaded: typeof TaskLine | null): { fields: LineFields; understood: boolean } {
-    const context = { today, time: typedAt, language, region, marks: format.marks, projects };
-    const read = typed ? loaded?.readTaskLine(typed, context) : undefined;
-    const saysMore = read !== undefined && read.title !== typed;
-    const said = saysMore && !line.literal ? read : { title: typed };
-    return { fields: lineFields(said, line.picked, defaults, today), understood: saysMore };
-  }
-
-  function addedMessage(task: Task, { newProject }: TypedTask): string {
-    const day = firstDayOf(task);
-    const project =
-      projects.find(({ id }) => id === task.projectId)?.name ??
-      newProject ??
-      t('tasks.views.inbox');
-    const where = day ? `${format.relativeDay(day, today)} · ${project}` : project;
-    return t('tasks.add.added', { where });
-  }
-
-  async function submit(): Promise<void> {
-    // Cleared before the write, or the first letters of the next task would be wiped with it.
-    setLine(BLANK);
-    onDirtyChange?.(false);
+  function add(): void {
+    ignoreSecondTap();
     input.current?.focus();
-    if (!(await add.run(readLine(parser ?? (await loadParser())).fields)).ok) {
-      setLine((next) => ({ ...line, text: line.text + next.text }));
-      onDirtyChange?.(typed !== '');
+    void line.submit();
+  }
+
+  // In a browser, a field of several lines submits only by losing the focus.
+  function submitOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+    if (key === 'Enter' && !shiftKey && !isComposing) {
+      event.preventDefault();
+      void line.submit();
     }
   }
 
-  function type(text: string): void {
-    setLine((current) => (text ? { ...current, text } : BLANK));
-    setTypedAt(currentTime());
-    onDirtyChange?.(text.trim() !== '');
-    if (titleError) {
-      add.setProblems({});
-    }
-  }
-
+  const onWeb = Platform.OS === 'web' && {
+    onKeyPress: submitOnEnter,
+    rows: Math.min(MOST_ROWS, text.split('\n').length),
+  };
   return (
     <Column gap={space.xs}>
-      <TextField
-        ref={input}
-        hideLabel
-        icon={Plus}
-        label={t('tasks.add.label')}
-        placeholder={t('tasks.add.placeholder')}
-        autoFocus={autoFocus}
-        submitBehavior="submit"
-        // Browsers know only the older prop.
-        blurOnSubmit={false}
-        value={line.text}
-        error={titleError ?? Object.values(otherErrors)[0]}
-        onFocus={() => void loadParser().then(setParser)}
-        onChangeText={type}
-        onSubmitEditing={submit}
-        suffix={
-          typed ? (
-            <IconButton
-              icon={ArrowUp}
-              variant="tinted"
-              label={t('tasks.add.submit')}
-              onPress={submit}
-              style={styles.submit}
-            />
-          ) : null
-        }
-      />
-      {typed !== '' && (
-        <FieldChips
-          fields={fields}
-          projects={projects}
-          literal={understood ? line.literal : undefined}
-          onLiteralChange={(literal) => setLine({ ...line, literal })}
-          onPick={(picked) => setLine({ ...line, picked: { ...line.picked, ...picked } })}
+      {count > 1 && <ListPreview count={count} lines={line.preview} />}
+      {count > 0 && <FieldChips line={line} extra={extra} />}
+      <FieldError error={line.error} />
+      <Row align="flex-end">
+        <TextField
+          {...onWeb}
+          ref={input}
+          grow
+          compact
+          hideLabel
+          multiline
+          label={t('tasks.add.label')}
+          placeholder={placeholder}
+          autoFocus={autoFocus}
+          returnKeyType="done"
+          submitBehavior="submit"
+          aria-invalid={line.error !== undefined}
+          value={text}
+          style={FIELD}
+          onFocus={line.prepare}
+          onChangeText={line.type}
+          onSubmitEditing={line.submit}
         />
-      )}
+        {count > 0 ? (
+          <BarButton
+            icon={ArrowUp}
+            tone="tasks"
+            label={t('tasks.add.submit', { count })}
+            onPress={add}
+          />
+        ) : (
+          idle
+        )}
+      </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ submit: { marginRight: 1 - CARD_PADDING } });

@@ -1,14 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
-import Hash from 'lucide-react-native/icons/hash';
+import Folder from 'lucide-react-native/icons/folder';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import Quote from 'lucide-react-native/icons/quote';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
 
-import type { Project } from '@/data/areas/tasks/projects';
 import { useAppContext } from '@/data/engine/live/live';
 import { newSchedule } from '@/domain/tasks/reschedule';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
@@ -20,37 +20,33 @@ import { OptionPicker } from '@/ui/pickers/option-picker';
 import { RepeatPicker } from '@/ui/pickers/repeat-picker';
 import { TimePicker } from '@/ui/pickers/time-picker';
 
-import { priorityOptions, projectOptions } from '../options';
+import {
+  durationOptions,
+  placeName,
+  placeOf,
+  placeOptions,
+  placeValue,
+  priorityOptions,
+} from '../options';
 import { priorityTone } from '../wording';
 import type { LineFields } from './line-fields';
-
-interface FieldChipsProps {
-  fields: LineFields;
-  projects: Project[];
-  onPick: (picked: Partial<LineFields>) => void;
-  /** Whether the line is taken word for word. Undefined when that would make no difference. */
-  literal: boolean | undefined;
-  onLiteralChange: (literal: boolean) => void;
-}
+import type { TaskLine } from './use-task-line';
 
 /** What the typed line will be saved with. Each chip opens its picker. */
-export function FieldChips({
-  fields,
-  projects,
-  onPick,
-  literal,
-  onLiteralChange,
-}: FieldChipsProps): ReactNode {
-  const { t, format } = useText();
+export function FieldChips({ line, extra }: { line: TaskLine; extra: ReactNode }): ReactNode {
+  const wording = useText();
+  const { t, format } = wording;
   const { today } = useAppContext();
   const [picking, setPicking] = useState<keyof LineFields | null>(null);
-  const { dueTime, priority, projectId, newProject, repeat } = fields;
+  const { fields, places, literal, pick: onPick } = line;
+  const { dueTime, priority, projectId, newProject, repeat, durationMin, tags } = fields;
   const { dueDay } = newSchedule({ ...fields, repeatFromCompletion: false }, today);
-  const project = projects.find(({ id }) => id === projectId);
+  const project = places.projects.find(({ id }) => id === projectId);
   const names = {
     dueDay: t('tasks.form.dueDay'),
     dueTime: t('common.time'),
     repeat: t('common.repeat'),
+    durationMin: t('tasks.duration.label'),
     priority: t('tasks.form.priority'),
     projectId: t('tasks.form.project'),
   };
@@ -74,6 +70,9 @@ export function FieldChips({
       />
       {dueTime && <Chip {...chip('dueTime', format.time(dueTime))} icon={Clock} selected />}
       {repeat && <Chip {...chip('repeat', format.repeat(repeat))} icon={RepeatIcon} selected />}
+      {durationMin !== null && (
+        <Chip {...chip('durationMin', format.duration(durationMin))} icon={Hourglass} selected />
+      )}
       <Chip
         {...chip('priority', t('tasks.priorityShort', { priority }))}
         icon={Flag}
@@ -85,21 +84,23 @@ export function FieldChips({
           'projectId',
           newProject
             ? t('tasks.add.createProject', { name: newProject })
-            : (project?.name ?? t('tasks.views.inbox')),
+            : placeName(t, places, fields),
         )}
-        icon={newProject ? Plus : project ? Hash : Inbox}
+        icon={newProject ? Plus : project ? Folder : Inbox}
         tone={project?.color}
         selected={project !== undefined || newProject !== null}
       />
+      {tags.length > 0 && <Chip label={tags.map((name) => `#${name}`).join(' ')} selected />}
       {literal !== undefined && (
         <Chip
           role="checkbox"
           icon={Quote}
           label={t('tasks.add.literal')}
           selected={literal}
-          onPress={() => onLiteralChange(!literal)}
+          onPress={() => line.setLiteral(!literal)}
         />
       )}
+      {extra}
       {picking === 'dueDay' && (
         <DatePicker
           {...picker('dueDay')}
@@ -121,7 +122,15 @@ export function FieldChips({
         <OptionPicker {...picker('priority')} options={priorityOptions(t)} />
       )}
       {picking === 'projectId' && (
-        <OptionPicker {...picker('projectId')} options={projectOptions(t, projects)} />
+        <OptionPicker
+          {...picker('projectId')}
+          options={placeOptions(t, places)}
+          value={placeValue(places, fields)}
+          onChange={(id) => onPick(placeOf(places, id))}
+        />
+      )}
+      {picking === 'durationMin' && (
+        <OptionPicker {...picker('durationMin')} options={durationOptions(wording, durationMin)} />
       )}
     </Row>
   );

@@ -3,13 +3,17 @@ import type { Day } from '@/domain/calendar/days';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 
 /** A repeat counts from `dueDay`, and is first due on the first day from there that fits. */
-export type LineFields = Omit<TaskFields, 'note' | 'repeatFromCompletion'> & {
+export type LineFields = Omit<
+  TaskFields,
+  'note' | 'repeatFromCompletion' | 'remindBeforeMin' | 'tagIds'
+> & {
   newProject: string | null;
+  tags: string[];
 };
 
 /** What a typed line says, with null where it is silent. */
-type Said = { title: string } & {
-  [Name in 'dueDay' | 'dueTime' | 'priority' | 'projectId' | 'newProject' | 'repeat']?:
+export type Said = { title: string } & {
+  [Name in Exclude<keyof LineFields, 'title' | 'sectionId' | 'plannedDay'>]?:
     | LineFields[Name]
     | null;
 };
@@ -24,14 +28,18 @@ export function lineFields(
   const { plannedDay = null } = defaults;
   // The parser dates a bare time or repeat today. On a day of the planner, that day is meant.
   const implied = plannedDay && said.dueDay === today && (said.dueTime ?? said.repeat);
+  const projectId = said.newProject ? null : (said.projectId ?? defaults.projectId ?? null);
   const fields = {
     title: said.title,
     dueDay: implied ? null : (said.dueDay ?? defaults.dueDay ?? null),
     dueTime: said.dueTime ?? null,
     priority: said.priority ?? DEFAULT_PRIORITY,
-    projectId: said.newProject ? null : (said.projectId ?? defaults.projectId ?? null),
+    projectId,
+    sectionId: projectId === defaults.projectId ? (defaults.sectionId ?? null) : null,
     newProject: 'projectId' in picked ? null : (said.newProject ?? null),
     repeat: said.repeat ?? null,
+    tags: said.tags ?? [],
+    durationMin: said.durationMin ?? null,
     plannedDay,
     ...picked,
   };

@@ -1,44 +1,47 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { listProjects, nextProjectColor } from '@/data/areas/tasks/projects';
+import { listPlaces, type Place } from '@/data/areas/tasks/places';
+import { nextProjectColor } from '@/data/areas/tasks/projects';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { afterSheetCloses } from '@/ui/overlays/overlays';
 import { OptionField } from '@/ui/pickers/option-picker';
 
-import { projectOptions } from '../options';
+import { NO_PLACES, placeOf, placeOptions, placeValue } from '../options';
 import { ProjectSheet } from '../projects/project-sheet';
 
 /** No id can hold this sign. */
 const NEW_PROJECT = '+';
 
 interface ProjectFieldProps {
-  value: string | null;
-  onChange: (projectId: string | null) => void;
+  value: Place;
+  onChange: (place: Place) => void;
 }
 
 export function ProjectField({ value, onChange }: ProjectFieldProps): ReactNode {
   const { t } = useText();
-  const projects = useLive(listProjects) ?? [];
+  const places = useLive(listPlaces) ?? NO_PLACES;
   const [adding, setAdding] = useState(false);
   return (
     <>
       <OptionField
         label={t('tasks.form.project')}
         options={[
-          ...projectOptions(t, projects),
+          ...placeOptions(t, places),
           { value: NEW_PROJECT, label: t('tasks.project.new'), icon: Plus },
         ]}
-        value={projects.some(({ id }) => id === value) ? value : null}
+        value={placeValue(places, value)}
         onChange={(chosen) =>
-          chosen === NEW_PROJECT ? afterSheetCloses(() => setAdding(true)) : onChange(chosen)
+          chosen === NEW_PROJECT
+            ? afterSheetCloses(() => setAdding(true))
+            : onChange(placeOf(places, chosen))
         }
       />
       {adding && (
         <ProjectSheet
-          initial={{ name: '', color: nextProjectColor(projects) }}
-          onSaved={({ id }) => onChange(id)}
+          initial={{ name: '', color: nextProjectColor(places.projects) }}
+          onSaved={({ id }) => onChange({ projectId: id, sectionId: null })}
           onClose={() => setAdding(false)}
         />
       )}

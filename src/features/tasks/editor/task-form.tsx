@@ -18,8 +18,10 @@ import { useAction } from '../../shared/use-action';
 import { useDiscardGuard } from '../../shared/use-draft';
 import { askScope } from '../ask-scope';
 import { priorityOptions } from '../options';
+import { SkipChips } from '../postpone/skip-chips';
 import { useDeleteTask } from '../use-delete-task';
 import { nextDueMessage } from '../use-entry-rows';
+import { ExtraChips } from './extra-chips';
 import { ProjectField } from './project-field';
 import { ScheduleFields } from './schedule-fields';
 import { Subtasks } from './subtasks';
@@ -43,6 +45,10 @@ const BLANK: TaskFields = {
   title: '',
   note: null,
   projectId: null,
+  sectionId: null,
+  tagIds: null,
+  durationMin: null,
+  remindBeforeMin: null,
   priority: DEFAULT_PRIORITY,
   dueDay: null,
   dueTime: null,
@@ -67,9 +73,8 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
   const values = { ...start, ...edits };
   const schedule = task ? editSchedule(task, edits, today) : newSchedule(values, today);
   const newSubtasks = [...subtasks.titles, subtasks.text.trim()].filter(Boolean);
-  const leave = useDiscardGuard(
-    newSubtasks.length > 0 || JSON.stringify(values) !== JSON.stringify(start),
-  );
+  const isDirty = newSubtasks.length > 0 || JSON.stringify(values) !== JSON.stringify(start);
+  const leave = useDiscardGuard(isDirty);
   const onSaved = (): void => leave('/tasks');
   const save = useAction(saveTask, {
     message: (result, { done }) =>
@@ -171,9 +176,9 @@ export function TaskForm({ initial, saved }: TaskFormProps): ReactNode {
         onChange={set}
         canRepeat={!task?.seriesId}
       />
-      {!task?.parentId && (
-        <ProjectField value={values.projectId} onChange={(projectId) => set({ projectId })} />
-      )}
+      {!task?.parentId && <ProjectField value={values} onChange={set} />}
+      <ExtraChips values={values} onChange={set} />
+      {task && !isDirty && <SkipChips task={task} onSaved={onSaved} />}
     </FormScreen>
   );
 }

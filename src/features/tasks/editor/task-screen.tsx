@@ -8,7 +8,7 @@ import { isDay } from '@/domain/calendar/days';
 import { GoneScreen } from '../../shared/gone-screen';
 import { TaskForm } from './task-form';
 
-type Params = Partial<Record<'id' | 'dueDay' | 'projectId', string>>;
+type Params = Partial<Record<'id' | 'dueDay' | 'projectId' | 'sectionId', string>>;
 
 function EditTask({ id }: { id: string }): ReactNode {
   const live = useLive(taskDetails, id);
@@ -23,12 +23,12 @@ function EditTask({ id }: { id: string }): ReactNode {
   return <TaskForm key={details.task.id} initial={details.task} saved={details} />;
 }
 
-/** Creates a task, for the `dueDay` and `projectId` given, or edits the one with `id`. */
+/** Creates a task, for the day and place given, or edits the one with `id`. */
 export function TaskFormScreen(): ReactNode {
-  const { id, dueDay = '', projectId = null } = useLocalSearchParams<Params>();
+  const { id, dueDay = '', projectId = null, sectionId = null } = useLocalSearchParams<Params>();
   return id ? (
     <EditTask id={id} />
   ) : (
-    <TaskForm initial={{ dueDay: isDay(dueDay) ? dueDay : null, projectId }} />
+    <TaskForm initial={{ dueDay: isDay(dueDay) ? dueDay : null, projectId, sectionId }} />
   );
 }

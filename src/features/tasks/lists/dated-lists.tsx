@@ -21,6 +21,7 @@ import { useAction } from '../../shared/use-action';
 import { usePaging } from '../../shared/use-paging';
 import { isOpen, useEntryRows } from '../use-entry-rows';
 import { EntryList, type Section, sectionsByDay } from './entry-list';
+import { TodaySummary } from './today-summary';
 
 function useDayTitle(): (day: Day) => string {
   const { format } = useText();
@@ -65,13 +66,11 @@ export function TodayList(): ReactNode {
   const canMove = rows.some(
     (entry) => entry.kind === 'task' && !entry.completedOn && sectionOf(entry) === 'overdue',
   );
-  const dueToday = agenda.left - agenda.overdue;
   const sections: Section[] = [
     { key: 'overdue', title: t('tasks.overdue'), aside: canMove && moveAll },
     {
       key: 'today',
       title: t('common.today'),
-      aside: dueToday > 0 ? t('tasks.left', { count: dueToday }) : t('tasks.allDone'),
     },
     { key: 'done', title: t('tasks.doneToday') },
   ].map((section) => ({
@@ -82,6 +81,7 @@ export function TodayList(): ReactNode {
   return (
     <EntryList
       sections={agenda.hasMore ? sections.slice(0, 2) : sections}
+      header={<TodaySummary agenda={agenda} />}
       actions={actions}
       onEndReached={() => agenda.hasMore && showMore(agenda.entries.length)}
       empty={

@@ -2,8 +2,11 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
+import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { projectTasks } from '@/data/areas/tasks/queries';
+import type { Section } from '@/data/areas/tasks/sections';
 import { useLive } from '@/data/engine/live/live';
+import { byId } from '@/domain/collections';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { EmptyState } from '@/ui/layout/notice';
@@ -13,8 +16,14 @@ import { usePaging } from '../../shared/use-paging';
 import { isOpen, useEntryRows } from '../use-entry-rows';
 import { EntryList } from './entry-list';
 
-/** A project's tasks, or with null the inbox. */
-export function ProjectTaskList({ projectId }: { projectId: string | null }): ReactNode {
+interface ProjectTaskListProps {
+  /** Null for the inbox. */
+  projectId: string | null;
+  /** The controls in a section's heading. */
+  toolsOf?: (section: Section) => ReactNode;
+}
+
+export function ProjectTaskList({ projectId, toolsOf }: ProjectTaskListProps): ReactNode {
   const { t } = useText();
   const { limit, showMore } = usePaging();
   const page = useLive(projectTasks, projectId, limit);
@@ -23,13 +32,24 @@ export function ProjectTaskList({ projectId }: { projectId: string | null }): Re
     return null;
   }
   const kind = projectId ? 'project' : 'inbox';
+  const own = byId(page.sections);
+  const entriesIn = (id: string | undefined): AgendaItem[] =>
+    entries.filter((entry) => entry.kind === 'task' && own.get(entry.sectionId ?? '')?.id === id);
+  const loose = entriesIn(undefined);
+  const sections = page.sections.map((section) => ({
+    key: section.id,
+    title: section.name,
+    aside: toolsOf?.(section),
+    isKept: true,
+    entries: entriesIn(section.id),
+  }));
   return (
     <EntryList
-      sections={[{ key: kind, entries }]}
+      sections={[{ key: kind, entries: loose }, ...sections]}
       actions={actions}
       hide="project"
       footer={
-        entries.length > 1 ? (
+        loose.length > 1 ? (
           <Row justify="center">
             <ReorderChip href={`/task-order?id=${projectId ?? ''}`} />
           </Row>

@@ -1,10 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Rows from 'lucide-react-native/icons/rows-3';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { deleteProject, listProjects } from '@/data/areas/tasks/projects';
+import { type Section, sectionsOf } from '@/data/areas/tasks/sections';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
@@ -15,9 +19,13 @@ import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
 import { useDiscardGuard } from '../../shared/use-draft';
-import { AddField } from '../add/add-field';
+import { TaskBar } from '../add/task-bar';
+import { useTaskLine } from '../add/use-task-line';
 import { ProjectTaskList } from '../lists/project-list';
+import { SelectionContext, useSelection } from '../select/selection';
 import { ProjectSheet } from './project-sheet';
+import { type SectionDraft, SectionSheet } from './section-sheet';
+import { SectionTools } from './section-tools';
 
 const PROJECTS = '/tasks?tab=projects';
 
@@ -26,8 +34,13 @@ export function ProjectScreen(): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const projects = useLive(listProjects);
   const [editing, setEditing] = useState(false);
-  const [dirty, setDirty] = useState(false);
-  const leave = useDiscardGuard(dirty);
+  const [naming, setNaming] = useState<SectionDraft | null>(null);
+  const [targetId, setTargetId] = useState<string | null>(null);
+  const target = useLive(sectionsOf, id)?.find((section) => section.id === targetId);
+  const line = useTaskLine({ projectId: id, sectionId: target?.id ?? null });
+  const input = useRef<TextInput>(null);
+  const selection = useSelection(id);
+  const leave = useDiscardGuard(line.count > 0);
   const remove = useAction(deleteProject, {
     message: t('tasks.project.deleted'),
     undo: true,
@@ -38,7 +51,26 @@ export function ProjectScreen(): ReactNode {
     return <GoneScreen kind="project" loading={!projects} />;
   }
 
+  function addTo(section: Section): void {
+    setTargetId(section.id);
+    input.current?.focus();
+  }
+
+  const toolsOf = (section: Section): ReactNode => (
+    <SectionTools
+      section={section}
+      isTarget={section.id === targetId}
+      onAdd={() => addTo(section)}
+      onRename={() => setNaming(section)}
+    />
+  );
   const items = [
+    {
+      label: t('tasks.section.new'),
+      icon: Rows,
+      onPress: () => setNaming({ projectId: id, name: '' }),
+    },
+    { label: t('tasks.select.start'), icon: ListChecks, onPress: () => selection.start() },
     { label: t('tasks.project.edit'), icon: 'pencil' as const, onPress: () => setEditing(true) },
     {
       label: t('tasks.project.delete'),
@@ -59,7 +91,12 @@ export function ProjectScreen(): ReactNode {
         variant="tinted"
         tone={project.color}
         label={t('tasks.form.new')}
-        onPress={() => router.push(`/task-form?projectId=${id}`)}
+        onPress={() =>
+          router.push({
+            pathname: '/task-form',
+            params: { projectId: id, ...(target && { sectionId: target.id }) },
+          })
+        }
       />
     </>
   );
@@ -70,9 +107,20 @@ export function ProjectScreen(): ReactNode {
       scroll={false}
       onBack={() => goBack(PROJECTS)}
       actions={actions}
-      header={<AddField defaults={{ projectId: id }} onDirtyChange={setDirty} />}
+      bar={
+        !selection.marks && (
+          <TaskBar
+            line={line}
+            input={input}
+            placeholder={t('tasks.add.to', { name: (target ?? project).name })}
+          />
+        )
+      }
     >
-      <ProjectTaskList projectId={id} />
+      <SelectionContext value={selection}>
+        <ProjectTaskList projectId={id} toolsOf={toolsOf} />
+      </SelectionContext>
+      {naming && <SectionSheet initial={naming} onClose={() => setNaming(null)} />}
       {editing && <ProjectSheet initial={project} onClose={() => setEditing(false)} />}
     </Screen>
   );

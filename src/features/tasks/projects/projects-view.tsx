@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
@@ -7,10 +8,12 @@ import { StyleSheet } from 'react-native';
 
 import { nextProjectColor } from '@/data/areas/tasks/projects';
 import { projectsWithCounts } from '@/data/areas/tasks/queries';
+import { tagsWithCounts } from '@/data/areas/tasks/tagged';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/content/stack';
+import { Column, Row } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
+import { Card, SectionHeader } from '@/ui/layout/card';
 import { CardSlice, List } from '@/ui/layout/list';
 import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
@@ -18,6 +21,41 @@ import { space } from '@/ui/theme/tokens';
 
 import { ReorderChip } from '../../shared/reorder-chip';
 import { ProjectSheet } from './project-sheet';
+
+/** The other ways to reach tasks: by tag, and once finished. */
+function OtherLists(): ReactNode {
+  const { t } = useText();
+  const tags = useLive(tagsWithCounts) ?? [];
+  return (
+    <>
+      <Card rows>
+        <ListRow
+          chevron
+          icon={CircleCheck}
+          title={t('tasks.views.completed')}
+          onPress={() => router.setParams({ tab: 'completed' })}
+        />
+      </Card>
+      {tags.length > 0 && (
+        <>
+          <SectionHeader title={t('tags.title')} />
+          <Card rows>
+            {tags.map(({ id, name, open }) => (
+              <ListRow
+                key={id}
+                chevron
+                icon={Hash}
+                title={name}
+                detail={t('tasks.count', { count: open })}
+                onPress={() => router.push({ pathname: '/tag', params: { id } })}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
 
 export function ProjectsView(): ReactNode {
   const { t } = useText();
@@ -36,7 +74,7 @@ export function ProjectsView(): ReactNode {
           <CardSlice first={index === 0} last={index === projects.length - 1}>
             <ListRow
               chevron
-              icon={Hash}
+              icon={Folder}
               tone={item.color}
               title={item.name}
               detail={t('tasks.count', { count: item.open })}
@@ -53,12 +91,15 @@ export function ProjectsView(): ReactNode {
           />
         }
         ListFooterComponent={
-          projects.length > 0 ? (
-            <Row wrap style={styles.add}>
-              <Button {...add} small grow variant="tinted" icon={Plus} />
-              {projects.length > 1 && <ReorderChip href="/task-order?of=projects" />}
-            </Row>
-          ) : null
+          <Column gap={space.md} style={styles.add}>
+            {projects.length > 0 && (
+              <Row wrap>
+                <Button {...add} small grow variant="tinted" icon={Plus} />
+                {projects.length > 1 && <ReorderChip href="/task-order?of=projects" />}
+              </Row>
+            )}
+            <OtherLists />
+          </Column>
         }
       />
       {adding && (

@@ -1,0 +1,1 @@
+export { PostponeSheet as default } from '@/features/tasks/postpone/postpone-sheet';
