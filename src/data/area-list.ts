@@ -3,6 +3,7 @@ import { HABITS } from './areas/habits/area';
 import { MISSIONS } from './areas/missions/area';
 import { MONEY } from './areas/money/area';
 import { MATCHING } from './areas/money/matching/area';
+import { PEOPLE } from './areas/money/people/area';
 import { PLANS } from './areas/plans/area';
 import { RATES } from './areas/rates/area';
 import { ROUTINES } from './areas/routines/area';
@@ -30,6 +31,7 @@ export const AREAS: readonly Area[] = [
   MONEY,
   // After money, whose repeats may have posted.
   MATCHING,
+  PEOPLE,
   WORKOUTS,
   // After money and workouts, which tick linked habits.
   HABITS,

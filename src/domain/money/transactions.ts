@@ -70,9 +70,12 @@ export interface Priced extends Money {
   accountCurrency: Currency | null;
 }
 
-/** A transaction's size in `target`: what the account really moved by, else at its day's rate. */
+/** A transaction's size in `target`: what the account really moved by, if it did, else at its day's rate. */
 export function valueIn(priced: Priced, target: Currency, rates: Rates): Converted | null {
-  return priced.currency !== target && priced.accountCurrency === target
+  if (priced.amount === 0) {
+    return exactly(priced.amount);
+  }
+  return priced.currency !== target && priced.accountCurrency === target && priced.accountAmount
     ? exactly(minor(Math.abs(priced.accountAmount)))
     : rates.convert(priced, target, priced.day);
 }

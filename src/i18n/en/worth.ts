@@ -10,6 +10,7 @@ export const worth = {
     assets: 'Assets',
     debts: 'Cards and debts',
     goals: 'Set aside in goals',
+    people: 'People',
   },
   addMore: 'Add an account, asset or debt',
   goals: {

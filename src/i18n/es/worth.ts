@@ -12,6 +12,7 @@ export const worth: typeof english = {
     assets: 'Bienes',
     debts: 'Tarjetas y deudas',
     goals: 'Apartado en metas',
+    people: 'Personas',
   },
   addMore: 'Añadir cuenta, bien o deuda',
   goals: {

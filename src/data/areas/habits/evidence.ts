@@ -1,3 +1,4 @@
+import { HAS_OWN_PART } from '@/data/areas/money/people-tables';
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day, DayRange } from '@/domain/calendar/days';
@@ -35,7 +36,8 @@ export function spendingDays(
   { from, to }: DayRange,
   categoryIds: string[] | null,
 ): Promise<Set<Day>> {
-  const expenses = `select day from transactions where ${WITHIN} and type = 'expense'`;
+  const expenses = `select day from transactions where ${WITHIN} and type = 'expense'
+    and ${HAS_OWN_PART}`;
   if (categoryIds === null) {
     return daysFrom(db, expenses, [from, to]);
   }

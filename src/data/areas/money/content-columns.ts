@@ -13,6 +13,8 @@ import {
 import { instalmentsSchema } from '@/domain/money/instalments/terms';
 import { ENTRY_TYPES, MAX_SPLITS } from '@/domain/money/transactions';
 
+import { SHARES_COLUMN } from './people-tables';
+
 const PAYMENT = {
   type: oneOf(ENTRY_TYPES),
   amount: amountIn('currency'),
@@ -20,6 +22,8 @@ const PAYMENT = {
   accountId: reference('accounts'),
   /** What the account was charged, in another currency. Null follows the day's rate. */
   accountAmount: optional(amountIn('accountId')),
+  /** The person whose money moved. The account's then does not. */
+  paidById: optional(reference('people')),
   /** The app picked the account, so the record teaches it nothing. */
   accountGuessed: flag(),
   toAccountId: optional(reference('accounts')),
@@ -37,6 +41,7 @@ export const DETAIL_COLUMNS = {
   instalments: optional(json(instalmentsSchema)),
   note,
   payeeId: optional(reference('payees')),
+  shares: SHARES_COLUMN,
   tagIds,
 };
 

@@ -26,6 +26,7 @@ import { CYCLE_COLUMNS } from './cards/table';
 import { contentColumnsWith } from './content-columns';
 import { INSTALMENT_COLUMNS, INSTALMENT_INDEXES } from './instalment-columns';
 import { mendTransaction } from './merged-transaction';
+import { IS_SHARED } from './people-tables';
 import { MATCH_COLUMNS } from './sighting-columns';
 
 /** How a transaction came to be. Each is given to `addTransactions`, and stored as it is. */
@@ -122,6 +123,7 @@ export const ledgerTables = {
         to_account: '(to_account_id, day) where deleted_at is null and to_account_id is not null',
         category: '(category_id, day) where deleted_at is null',
         split: '(day) where deleted_at is null and splits is not null',
+        shared: `(day, created_at) where deleted_at is null and ${IS_SHARED}`,
         repeat: '(repeat_id, day) where deleted_at is null and repeat_id is not null',
         refund: '(refund_of_id) where deleted_at is null and refund_of_id is not null',
         entered: `(${ENTERED_AT}, day) where deleted_at is null and ${IS_ENTERED}`,

@@ -2,9 +2,11 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { accountName, categoryName } from '@/domain/money/names';
 import { inRegionalWords } from '@/domain/regional-words';
+import { compareText, fold } from '@/domain/text';
 
 export type Account = Row<'accounts'> & { name: string };
 export type Category = Row<'categories'> & { name: string };
+export type Person = Row<'people'>;
 
 const ORDER = { orderBy: 'position, created_at, id' };
 
@@ -25,4 +27,10 @@ export async function listCategories(db: Reader): Promise<Category[]> {
     const isTaken = regional !== name && rows.some((other) => other.name === regional);
     return { ...row, name: isTaken ? name : regional };
   });
+}
+
+/** By name, those that the user has deleted too. */
+export async function listPeople(db: Reader): Promise<Person[]> {
+  const people = await db.rows('people');
+  return people.sort((first, second) => compareText(fold(first.name), fold(second.name)));
 }

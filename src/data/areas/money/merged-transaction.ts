@@ -20,7 +20,7 @@ function fitted(merged: Stored, later: Stored): Partial<Stored> {
     return Object.fromEntries(keys.map((key) => [key, later[key]]));
   }
   return {
-    accountAmount: minor(directionOf(type) * Math.abs(accountAmount)),
+    accountAmount: minor(accountAmount && directionOf(type) * Math.abs(accountAmount)),
     ...(splits && refiled({ categoryId: null, splits: rescaled(splits, amount) }, () => undefined)),
   };
 }

@@ -30,6 +30,7 @@ const SIGHTING = {
   accountId: anyId,
   accountAmount: number(signedAmountRule),
   accountGuessed: flag(),
+  paidById: optional(anyId),
   toAccountId: optional(anyId),
   toAmount: optional(number(amountRule)),
   typedAmounts: optional(listOf(oneOf(['accountAmount', 'toAmount']))),

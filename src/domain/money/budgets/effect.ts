@@ -1,5 +1,6 @@
 import { type Minor, minor, ZERO } from '../amount';
 import type { Currency } from '../currency';
+import { ownPart, type Sharing } from '../people/shares';
 import type { Rates } from '../rates/rates';
 import {
   categoryKindOf,
@@ -10,7 +11,7 @@ import {
   valueIn,
 } from '../transactions';
 
-export interface Filed extends Priced {
+export interface Filed extends Priced, Sharing {
   type: TransactionType;
   categoryId?: string | null;
   splits?: Split[] | null;
@@ -27,7 +28,7 @@ export function spendingEffect(
   if (categoryKindOf(entry.type) !== 'expense' || parts.some(({ amount }) => amount <= 0)) {
     return ZERO;
   }
-  const value = valueIn(entry, currency, rates);
+  const value = valueIn(ownPart(entry), currency, rates);
   if (!value) {
     return null;
   }

@@ -1,6 +1,6 @@
 import { type Day, earlierOf } from '../../calendar/days';
 import { compareText } from '../../text';
-import { minor } from '../amount';
+import { minor, ZERO } from '../amount';
 import { categoryKindOf, rescaled } from '../transactions';
 import {
   bankRowOf,
@@ -55,7 +55,7 @@ function dayAmong(ordered: Sighting[], lead: Sighting): Day {
   return known.reduce((day, told) => earlierOf(day, told.day), known[0]?.day ?? lead.day);
 }
 
-type Blend = Omit<Figures, 'note'>;
+type Blend = Omit<Figures, 'note' | 'shares'>;
 
 /** The money and day of the one transaction that these sightings make, in whatever order they came. */
 export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Blend {
@@ -84,8 +84,9 @@ export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Blend {
     type,
     amount: level && !priced ? level : amount,
     currency,
-    accountId: leg.accountId,
-    accountAmount: minor((leg.isOut ? -1 : 1) * (level ?? leg.size)),
+    accountId: (lead.paidById ? lead : leg).accountId,
+    accountAmount: lead.paidById ? ZERO : minor((leg.isOut ? -1 : 1) * (level ?? leg.size)),
+    paidById: lead.paidById ?? null,
     accountGuessed: ordered.every((told) => isTyped(told) && told.accountGuessed),
     toAccountId: to?.accountId ?? null,
     toAmount: level ?? to?.size ?? null,
@@ -102,6 +103,7 @@ const MONEY_FIELDS = [
   'accountId',
   'accountAmount',
   'accountGuessed',
+  'paidById',
   'toAccountId',
   'toAmount',
   'splits',

@@ -1,8 +1,9 @@
 import { type CategoryKey, seedCategoryId } from '../categories';
+import { isForOthers, peopleIn } from '../people/shares';
 import { hasOneName } from './payees';
 import type { Side } from './sides';
 import type { Knowledge } from './weight';
-import { allWithin, payeeOf, saysMoneyMoved, shareWord } from './wording';
+import { allWithin, payeeOf, saysMoneyMoved, saysSentToPerson, shareWord } from './wording';
 
 /** What two records' words and categories say of their being one payment, in points. */
 export const KINSHIP = { named: 4, learned: 3, filed: 2, akin: 1, unknown: 0, unlike: -2 };
@@ -45,6 +46,19 @@ export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict
   const heard = [...bankWords, ...known.wordsOf(banked.payment.note)];
   if ((isStrict ? allWithin : shareWord)(words, heard)) {
     return 'named';
+  }
+  if (isForOthers(told.payment)) {
+    const names = peopleIn(told.payment).flatMap((id) =>
+      known.wordsOf(known.people.get(id) ?? null),
+    );
+    if (shareWord(names, bankWords)) {
+      return 'named';
+    }
+    // Without the name, it has to be money sent from one person to another, and no shop's.
+    if (saysSentToPerson(bankNote)) {
+      return 'akin';
+    }
+    return VAGUE.has(banked.payment.categoryId) ? 'unknown' : 'unlike';
   }
   const payee = known.payees.get(payeeOf(bankWords));
   if (payee?.names.some((name) => shareWord(words, name))) {

@@ -8,7 +8,10 @@ import { type Knowledge, POSTING_DAYS } from './weight';
 import { tellingWords } from './wording';
 
 /** What the user and earlier matches have settled. Pairs are sightings' ids, by `pairKey`. */
-export interface Precedents extends Pick<Knowledge, 'shareFile' | 'periodOf' | 'statedOn'> {
+export interface Precedents extends Pick<
+  Knowledge,
+  'people' | 'shareFile' | 'periodOf' | 'statedOn'
+> {
   namings: Naming[];
   /** Those of the pairs that wait in the list to check. */
   meetings: Meeting[];

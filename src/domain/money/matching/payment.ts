@@ -1,10 +1,11 @@
 import type { Day } from '../../calendar/days';
 import type { Minor, Money } from '../amount';
 import type { Currency } from '../currency';
+import type { Sharing } from '../people/shares';
 import type { Split, TransactionType } from '../transactions';
 
 /** What the matcher reads of a transaction. */
-export interface Figures extends Money {
+export interface Figures extends Money, Sharing {
   type: TransactionType;
   accountId: string;
   accountAmount: Minor;
@@ -45,7 +46,12 @@ export interface Leg {
   size: Minor;
 }
 
-export function legsOf({ accountId, accountAmount, toAccountId, toAmount }: Figures): Leg[] {
+/** Where another person paid, that person stands in for the account. */
+export function legsOf(figures: Figures): Leg[] {
+  const { type, amount, accountId, accountAmount, toAccountId, toAmount, paidById } = figures;
+  if (paidById) {
+    return [{ accountId: paidById, isOut: type === 'expense', size: amount }];
+  }
   const own = { accountId, isOut: accountAmount < 0, size: Math.abs(accountAmount) as Minor };
   return toAccountId && toAmount
     ? [own, { accountId: toAccountId, isOut: false, size: toAmount }]

@@ -54,6 +54,9 @@ function farEndsAgree(first: Side, second: Side): boolean {
 
 /** Null where the two are different payments. The order of the two makes no difference. */
 export function weigh(first: Side, second: Side, known: Knowledge): Weight | null {
+  if ((first.payment.paidById ?? null) !== (second.payment.paidById ?? null)) {
+    return null;
+  }
   if (first.isOut !== second.isOut) {
     return weighTransferEnds(first, second, known);
   }

@@ -14,6 +14,8 @@ export interface Weight {
 
 export interface Knowledge {
   payees: Payees;
+  /** People's names, by their ids. */
+  people: Map<string | null, string>;
   wordsOf: (note: string | null) => string[];
   /** Whether one file holds both rows. */
   shareFile: (firstId: string, secondId: string) => boolean;

@@ -58,6 +58,10 @@ export function saysTransfer(note: string | null): boolean {
   return TRANSFER_WORDS.test(note ?? '');
 }
 
+export function saysSentToPerson(note: string | null): boolean {
+  return tellingWords(note).some((word) => RAILS.test(word));
+}
+
 /** A transfer, a withdrawal, a deposit or the payment of a card. */
 export function saysMoneyMoved(note: string | null): boolean {
   return saysTransfer(note) || MOVING_WORDS.test(note ?? '');

@@ -97,6 +97,7 @@ export const openRepeats: EventSource = async (db, { books, rules }, through) =>
         accountAmount,
         toAccountId,
         toAmount,
+        rule.paidById,
       ].join();
       const moves = priced.get(price) ?? movesOf(books, rule);
       priced.set(price, moves);

@@ -20,6 +20,7 @@ import {
   termsIn,
 } from '@/domain/money/budgets/terms';
 import type { Currency } from '@/domain/money/currency';
+import { ownPart } from '@/domain/money/people/shares';
 import type { Rates } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 import { type Priced, shareIn, valueIn } from '@/domain/money/transactions';
@@ -119,13 +120,13 @@ async function billsAndRates(
     open.some(({ rule }) => rule.accountAmount) ? listAccounts(db) : [],
   ]);
   const bills = open.map(({ dueDay, rule }) => {
-    const { amount, currency, accountAmount, accountId } = rule;
+    const { amount, currency, accountAmount, accountId, shares } = rule;
     const charged = accountAmount ? accounts.find(({ id }) => id === accountId) : null;
     const moved = {
       accountAmount: accountAmount ?? ZERO,
       accountCurrency: charged?.currency ?? null,
     };
-    return { dueDay, rule, amount, currency, day: db.today, ...moved };
+    return ownPart({ dueDay, rule, amount, currency, shares, day: db.today, ...moved });
   });
   return { bills, rates };
 }

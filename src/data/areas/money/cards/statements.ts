@@ -127,6 +127,7 @@ export function paymentOf({ card, payer }: Statement, amount: Minor): Content {
     accountId: payer?.id ?? '',
     accountAmount: null,
     accountGuessed: true,
+    paidById: null,
     toAccountId: card.id,
     toAmount: null,
     categoryId: null,

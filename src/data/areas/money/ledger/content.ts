@@ -35,7 +35,7 @@ export function detailsAmong(...tellings: Partial<Details>[]): Details {
 export function contentOf(books: Books, row: Row<'transactions'>): Content {
   function typed(field: 'accountAmount' | 'toAmount', accountId: string | null): Minor | null {
     const currency = books.accounts.get(accountId ?? '')?.currency ?? row.currency;
-    if (currency === row.currency) {
+    if (currency === row.currency || row.paidById) {
       return null;
     }
     const amount = minor(Math.abs(row[field] ?? 0));

@@ -10,6 +10,7 @@ import { fold } from '@/domain/text';
 
 import { listAccounts, listCategories } from '../lists';
 import { listPayees } from '../payees/directory';
+import { HAS_OWN_PART } from '../people-tables';
 import { amountIs, partIs, worthBetween } from './amount-match';
 import { type Condition, noteContains } from './note-match';
 import { hiddenScope, type Scope, shownScope } from './visibility';
@@ -67,7 +68,8 @@ export function inCategories(ids: string[], range = ALL_TIME): Condition {
   if (ids.includes(NO_CATEGORY)) {
     lookups.push([
       'category',
-      "category_id is null and splits is null and type in ('expense', 'income', 'refund')",
+      `category_id is null and splits is null and type in ('expense', 'income', 'refund')
+        and ${HAS_OWN_PART}`,
     ]);
   }
   return foundBy(lookups, ids, range);
@@ -75,7 +77,7 @@ export function inCategories(ids: string[], range = ALL_TIME): Condition {
 
 function inAccounts(ids: string[], range: DayRange): Condition {
   const lookups: [string, string][] = [
-    ['account', `account_id ${IN_LIST}`],
+    ['account', `account_id ${IN_LIST} and paid_by_id is null`],
     ['to_account', `to_account_id is not null and to_account_id ${IN_LIST}`],
   ];
   return foundBy(lookups, ids, range);

@@ -4,6 +4,7 @@ import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
 import type { Details } from '../content-columns';
+import { IS_SHARED } from '../people-tables';
 import { SHAREABLE, type Shareable, sharesOf } from '../sums/shares';
 import { conditionOf, type TransactionFilter } from './filter';
 import { partTestOf } from './matching-parts';
@@ -23,7 +24,10 @@ export async function filteredTotal(db: Reader, filter: TransactionFilter): Prom
   const splits = `select rowid from transactions indexed by transactions_by_split
     where deleted_at is null and splits is not null`;
   const mayBePart = filter.text || filter.categoryIds?.length;
-  const isPlain = `(currency = ? ${mayBePart ? `and t.rowid not in (${splits})` : ''})`;
+  const shared = `select rowid from transactions indexed by transactions_by_shared
+    where deleted_at is null and ${IS_SHARED}`;
+  const isPlain = `(currency = ? and t.rowid not in (${shared})
+    ${mayBePart ? `and t.rowid not in (${splits})` : ''})`;
   const [row] = await db.all<{ count: number; plain: Minor | null; others: string }>(
     `select count(*) as count,
       sum(iif(type = 'expense', -amount, amount)) filter (where ${counted} and ${isPlain}) as plain,

@@ -4,10 +4,18 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
+import { ownPart } from '@/domain/money/people/shares';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
 
-import { type Account, type Category, listAccounts, listCategories } from '../lists';
+import {
+  type Account,
+  type Category,
+  listAccounts,
+  listCategories,
+  listPeople,
+  type Person,
+} from '../lists';
 import { conditionOf, countHidden, type TransactionFilter } from './filter';
 import { filteredTotal } from './filtered-total';
 import { type PartTest, partTestOf } from './matching-parts';
@@ -34,6 +42,7 @@ export interface TransactionPage {
   hidesOlder: boolean;
   accounts: Account[];
   categories: Category[];
+  people: Person[];
 }
 
 async function newestMatches(
@@ -64,10 +73,11 @@ export async function transactionPage(
   filter: TransactionFilter,
   limit: number,
 ): Promise<TransactionPage> {
-  const [found, accounts, categories, hidden, isWanted] = await Promise.all([
+  const [found, accounts, categories, people, hidden, isWanted] = await Promise.all([
     newestMatches(db, filter, limit + 1),
     listAccounts(db),
     listCategories(db),
+    listPeople(db),
     countHidden(db, { from: filter.from, to: filter.to }, 1),
     partTestOf(db, filter),
   ]);
@@ -87,8 +97,10 @@ export async function transactionPage(
     if (categoryKindOf(row.type)) {
       const signed = (whole: Minor): Minor =>
         minor(shareOf(row, whole, isWanted) * (row.type === 'expense' ? -1 : 1));
-      const original = { amount: signed(row.amount), currency: row.currency };
-      addTo(group.net, value && { ...value, amount: signed(value.amount) }, original);
+      const own = ownPart({ ...row, accountCurrency });
+      const ownValue = row.shares ? valueIn(own, base, rates) : value;
+      const original = { amount: signed(own.amount), currency: row.currency };
+      addTo(group.net, ownValue && { ...ownValue, amount: signed(ownValue.amount) }, original);
     }
   }
   const last = days.at(-1);
@@ -102,6 +114,7 @@ export async function transactionPage(
     hidesOlder: hidden > 0,
     accounts,
     categories,
+    people,
   };
 }
 

@@ -7,7 +7,7 @@ import { refiled, rescaled } from '@/domain/money/transactions';
 
 type Transaction = Row<'transactions'>;
 
-function refundsOf(db: Reader, purchaseIds: string[]): Promise<Transaction[]> {
+export function refundsOf(db: Reader, purchaseIds: string[]): Promise<Transaction[]> {
   return db.rows('transactions', {
     where: `refund_of_id is not null and refund_of_id ${IN_LIST} and type = 'refund'`,
     args: [JSON.stringify(purchaseIds)],

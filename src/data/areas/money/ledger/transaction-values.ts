@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import type { NewValues, Row } from '@/data/engine/schema/rows';
 import type { Day } from '@/domain/calendar/days';
-import { type Minor, minor, type Money } from '@/domain/money/amount';
+import { type Minor, minor, type Money, ZERO } from '@/domain/money/amount';
+import { tidyShares } from '@/domain/money/people/shares';
 import { categoryKindOf, directionOf } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
 import { amountRule, currencyRule, dayRule, validate } from '@/domain/validation';
@@ -79,7 +80,7 @@ function filingOf(books: Books, input: TransactionInput): Pick<Content, 'categor
 }
 
 function instalmentsOf(input: TransactionInput, account: Account): Content['instalments'] {
-  const instalments = (input.type === 'expense' && input.instalments) || null;
+  const instalments = (input.type === 'expense' && !input.paidById && input.instalments) || null;
   return instalments && account.kind !== 'card'
     ? refuseField('instalments', { code: 'instalmentsNeedCard' })
     : instalments;
@@ -93,8 +94,12 @@ export function transactionValues(books: Books, input: TransactionInput): Entere
     currency: input.currency ?? account.currency,
     day: input.day ?? books.today,
   });
-  const moved = amountFor(books, priced, account, 'accountAmount', input.accountAmount);
-  const converted: SecondAmount[] = priced.currency === account.currency ? [] : ['accountAmount'];
+  const { shares = null, paidById = null } = input.type === 'transfer' ? {} : input;
+  const moved = paidById
+    ? ZERO
+    : amountFor(books, priced, account, 'accountAmount', input.accountAmount);
+  const converted: SecondAmount[] =
+    paidById || priced.currency === account.currency ? [] : ['accountAmount'];
   let toAmount: Minor | null = null;
   if (input.type === 'transfer') {
     const receiver = accountAt(books, input.toAccountId, 'toAccountId');
@@ -108,7 +113,9 @@ export function transactionValues(books: Books, input: TransactionInput): Entere
     }
   }
   return Object.assign(contentIn(input), priced, filingOf(books, input), {
-    accountAmount: minor(directionOf(input.type) * moved),
+    accountAmount: minor(moved && directionOf(input.type) * moved),
+    shares: tidyShares(shares),
+    paidById,
     toAccountId: toAmount === null ? null : (input.toAccountId ?? null),
     toAmount,
     typedAmounts: converted.length > 0 ? converted.filter((field) => input[field]) : null,

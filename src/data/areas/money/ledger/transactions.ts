@@ -45,6 +45,7 @@ export const PRICED_BY = [
   'currency',
   'accountId',
   'accountAmount',
+  'paidById',
   'toAccountId',
   'toAmount',
 ] as const;

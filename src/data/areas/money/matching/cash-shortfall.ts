@@ -22,7 +22,7 @@ export async function cashShortfall(
 ): Promise<CashShortfall | null> {
   const account = input && (await db.find('accounts', input.accountId));
   const draft = input && account?.kind === 'cash' ? await draftOf(db, input) : null;
-  if (!draft || draft.accountAmount > 0 || draft.day > db.today) {
+  if (!draft || draft.accountAmount >= 0 || draft.day > db.today) {
     return null;
   }
   const { accountId, day } = draft;

@@ -6,6 +6,7 @@ import type { Precedents } from '@/domain/money/matching/knowledge';
 import { decideMatches, type Match } from '@/domain/money/matching/matcher';
 import type { Meeting, Naming } from '@/domain/money/matching/payees';
 import { type CurrencyOf, pairKey } from '@/domain/money/matching/payment';
+import { isForOthers } from '@/domain/money/people/shares';
 
 import { lastStatedDays } from '../stated/queries';
 import { billsAround, repeatPeriods } from './bills';
@@ -58,7 +59,7 @@ async function precedentsFor(
   const banked = candidates.filter((sides) => sides.every(({ bank }) => bank));
   const hasCopies = banked.some(([first, second]) => first.isOut === second.isOut);
   const hasNames = candidates.some(([first, second]) => !first.bank !== !second.bank);
-  const [pairs, namings, meetings, imports, statedDays, periodOf] = await Promise.all([
+  const [pairs, namings, meetings, imports, statedDays, periodOf, people] = await Promise.all([
     db.rows('payment_pairs', {
       where: `first_id ${IN_LIST}`,
       args: [JSON.stringify(sightings.map(({ id }) => id))],
@@ -68,6 +69,7 @@ async function precedentsFor(
     hasCopies ? importsByRow(db, daysOf(sightings, db.today)) : null,
     banked.length > 0 ? lastStatedDays(db) : null,
     repeatPeriods(db, sightings),
+    hasNames && payments.some(isForOthers) ? db.rows('people') : [],
   ]);
   const keysOf = (state: string): Set<string> =>
     new Set(
@@ -78,6 +80,7 @@ async function precedentsFor(
   return {
     namings,
     meetings,
+    people: new Map(people.map(({ id, name }) => [id, name])),
     apart: keysOf('apart'),
     asked: keysOf('doubt'),
     periodOf,

@@ -35,7 +35,7 @@ export async function accountLessons(db: Reader): Promise<Lesson[]> {
     db.many<Use>(
       [...KEYS, 'isMatched'],
       `select *, sightings is not null as is_matched from transactions indexed by transactions_by_day
-      where deleted_at is null and (type = 'income' or type = 'expense' and repeat_id is null)
+      where deleted_at is null and paid_by_id is null and (type = 'income' or type = 'expense' and repeat_id is null)
       order by day desc, created_at desc limit ${PAYMENTS_REMEMBERED}`,
     ),
     listAccounts(db),

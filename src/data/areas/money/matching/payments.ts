@@ -39,6 +39,7 @@ export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
     accountId: row.accountId,
     accountAmount: row.accountAmount,
     accountGuessed: Boolean(row.accountGuessed),
+    paidById: row.paidById ?? null,
     toAccountId: row.toAccountId ?? null,
     toAmount: row.toAmount ?? null,
     typedAmounts: row.typedAmounts ?? null,

@@ -52,7 +52,9 @@ function typedAmountsOf(
     ['accountAmount', figures.accountId, figures.accountAmount < 0],
     ['toAmount', figures.toAccountId, false],
   ] as const;
-  const converted = legs.filter(([, id]) => id && currencyOf(id) !== figures.currency);
+  const converted = legs.filter(
+    ([, id]) => id && !figures.paidById && currencyOf(id) !== figures.currency,
+  );
   const given = converted.filter(
     ([field, , isOut]) => ordered[0]?.typedAmounts?.includes(field) || bankRowOf(ordered, isOut),
   );

@@ -13,7 +13,16 @@ import { regroup } from './regroup';
 
 type Transaction = Row<'transactions'>;
 
-const WEIGHED = ['type', 'amount', 'currency', 'accountId', 'toAccountId', 'day', 'note'] as const;
+const WEIGHED = [
+  'type',
+  'amount',
+  'currency',
+  'accountId',
+  'paidById',
+  'toAccountId',
+  'day',
+  'note',
+] as const;
 /** Longer than any chain of matches, which only a loop made by two devices would reach. */
 const MAX_CHAIN = 8;
 

@@ -30,6 +30,8 @@ const TIMING: Key[] = ['schedule', 'startsOn', 'appliesFrom', 'shift'];
 const COMPANIONS: Partial<Record<Key, Key[]>> = {
   amount: ['currency'],
   splits: ['amount', 'currency'],
+  shares: ['paidById'],
+  paidById: ['shares'],
   type: ['categoryId', 'splits', 'toAccountId'],
   ...Object.fromEntries(TIMING.map((key) => [key, TIMING])),
 };

@@ -8,6 +8,7 @@ import type { Currency } from '@/domain/money/currency';
 import { exactly } from '@/domain/money/rates/rates';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 
+import { IS_SHARED } from '../people-tables';
 import { unloggedWithin } from '../stated/differences';
 import { spreadShares } from './instalments';
 import { toPieces, WITH_PIECES } from './periods';
@@ -59,6 +60,12 @@ const FOREIGN = `select json_group_array(${SHAREABLE}) as list
       select currency from category_sums__keys where currency != ? and currency = coalesce(?, currency))
     and (category_id ${IN_LIST} or ? or splits is not null)`;
 
+const SHARED = `select json_group_array(${SHAREABLE}) as list
+  from transactions t indexed by transactions_by_shared
+  where deleted_at is null and ${IS_SHARED} and shares is not null and day between ? and ?
+    and type in ('expense', 'income', 'refund') and currency = ?
+    and (category_id ${IN_LIST} or ? or splits is not null)`;
+
 function rangeFinder(ranges: DayRange[]): (day: Day) => number {
   const found = new Map<Day, number>();
   return (day) => {
@@ -77,13 +84,14 @@ export async function totalsOver(
   const wanted = [JSON.stringify(categoryIds ?? []), Number(!categoryIds)];
   const span = { from: ranges[0]?.from ?? FIRST_DAY, to: ranges.at(-1)?.to ?? FIRST_DAY };
   const summed = (madeIn ?? currency) === currency ? currency : '';
-  const [sums, [foreign], living, shortfalls, spread] = await Promise.all([
+  const [sums, [foreign], [shared], living, shortfalls, spread] = await Promise.all([
     db.many<Sum>(['rangeIndex', 'isIncome', 'categoryId', 'amount'], SUMS, [
       toPieces(ranges),
       summed,
       ...wanted,
     ]),
     db.all<{ list: string }>(FOREIGN, [span.from, span.to, currency, madeIn ?? null, ...wanted]),
+    db.all<{ list: string }>(SHARED, [span.from, span.to, summed, ...wanted]),
     db.values<string>('id', 'select id from categories where deleted_at is null'),
     categoryIds ? [] : unloggedWithin(db, span),
     spreadShares(db, span, currency),
@@ -111,7 +119,7 @@ export async function totalsOver(
   const rangeOf = rangeFinder(ranges);
   const shares = await sharesOf(
     db,
-    JSON.parse(foreign?.list ?? '[]') as Shareable[],
+    [foreign, shared].flatMap((found) => JSON.parse(found?.list ?? '[]') as Shareable[]),
     currency,
     (type) => (type === 'refund' ? -1 : 1),
   );

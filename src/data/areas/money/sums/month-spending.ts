@@ -4,6 +4,7 @@ import type { Money } from '@/domain/money/amount';
 import { moneyMonthOf } from '@/domain/money/months';
 import type { Total } from '@/domain/money/rates/total';
 
+import { HAS_OWN_PART } from '../people-tables';
 import { totalsWithin } from './category-totals';
 
 export interface MonthSpending {
@@ -19,7 +20,7 @@ export async function monthSpending(db: Reader): Promise<MonthSpending> {
     totalsWithin(db, { from: month.from, to: db.today }),
     db.all<NonNullable<MonthSpending['latest']>>(
       `select amount, currency, note from transactions
-        where deleted_at is null and day between ? and ? and type = 'expense'
+        where deleted_at is null and day between ? and ? and type = 'expense' and ${HAS_OWN_PART}
         order by day desc, created_at desc limit 1`,
       [month.from, db.today],
     ),

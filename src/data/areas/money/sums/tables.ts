@@ -75,23 +75,24 @@ export const ACCOUNT_SUMS = sumsTable(
 );
 
 const HAS_CATEGORY = "$.type != 'transfer' and $.type != 'adjustment'";
-const REFUND_SIGN = "iif($.type = 'refund', -1, 1)";
+/** A shared transaction adds nothing, since the user's part of it takes a division. */
+const SIGN = "iif($.shares is not null, 0, iif($.type = 'refund', -1, 1))";
 
 /** Spending less refunds, and income, by the transactions' own currency. No category is ''. */
 export const CATEGORY_SUMS = sumsTable(
   'category_sums',
   'currency, is_income, category_id',
-  'type, amount, currency, category_id, splits',
+  'type, amount, currency, category_id, splits, shares',
   [
     {
       when: `${HAS_CATEGORY} and $.splits is null`,
       key: "$.currency, $.type = 'income', coalesce($.category_id, '')",
-      amount: `$.amount * ${REFUND_SIGN}`,
+      amount: `$.amount * ${SIGN}`,
     },
     {
       when: `${HAS_CATEGORY} and $.splits is not null`,
       key: "$.currency, $.type = 'income', value ->> 'categoryId'",
-      amount: `(value ->> 'amount') * ${REFUND_SIGN}`,
+      amount: `(value ->> 'amount') * ${SIGN}`,
       parts: 'json_each($.splits)',
     },
   ],

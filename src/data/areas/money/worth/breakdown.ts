@@ -3,9 +3,10 @@ import type { Reader } from '@/data/engine/store/reader';
 import type { ColorName, IconName } from '@/domain/appearance';
 import type { AccountKind } from '@/domain/money/accounts';
 import { type Minor, minor, type Money } from '@/domain/money/amount';
-import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
+import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 
 import { type ValuedAccount, valuedAccounts } from '../ledger/account-views';
+import { peopleBalances, type PersonBalance } from '../people/balances';
 
 export const WORTH_GROUPS = ['accounts', 'assets', 'debts'] as const;
 type WorthGroup = (typeof WORTH_GROUPS)[number];
@@ -33,9 +34,10 @@ export interface GoalHolding extends SetAside, Money {
   baseAmount: Minor | null;
 }
 
-/** The four totals add up to net worth exactly. */
+/** The five totals add up to net worth exactly. */
 export type WorthBreakdown = Record<WorthGroup, { total: Total; rows: ValuedAccount[] }> & {
   goals: { total: Total; rows: GoalHolding[] };
+  people: { total: Total; rows: PersonBalance[] };
 };
 
 const SET_ASIDE = `select c.goal_id, g.name, g.icon, g.color, c.account_id, -sum(c.account_amount) as amount
@@ -45,9 +47,10 @@ const SET_ASIDE = `select c.goal_id, g.name, g.icon, g.color, c.account_id, -sum
 
 export async function worthBreakdown(db: Reader): Promise<WorthBreakdown> {
   const base = db.settings.baseCurrency;
-  const [accounts, setAside] = await Promise.all([
+  const [accounts, setAside, people] = await Promise.all([
     valuedAccounts(db),
     db.all<SetAside>(SET_ASIDE, [db.today]),
+    peopleBalances(db),
   ]);
   const rates = await loadRates(db, [base, ...accounts.map(({ currency }) => currency)]);
   const empty = (): { total: Total; rows: [] } => ({ total: emptyTotal(base), rows: [] });
@@ -56,6 +59,13 @@ export async function worthBreakdown(db: Reader): Promise<WorthBreakdown> {
     assets: empty(),
     debts: empty(),
     goals: empty(),
+    people: {
+      total: sumTotals(
+        base,
+        people.map(({ total }) => total),
+      ),
+      rows: people.filter(({ balances }) => balances.length > 0),
+    },
   };
   for (const account of accounts) {
     const { id, currency, balance } = account;

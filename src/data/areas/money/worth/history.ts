@@ -10,10 +10,11 @@ import {
   laterOf,
 } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
-import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
+import { addTo, sumTotals, type Total } from '@/domain/money/rates/total';
 import { chartDays, type Span, spanStart } from '@/domain/money/worth/chart-days';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
+import { owedOver } from '../people/balances';
 import { holdingsOver } from '../sums/balances';
 
 export interface WorthHistory {
@@ -34,10 +35,14 @@ export interface WorthHistory {
  */
 export async function netWorthOver(db: Reader, days: Day[]): Promise<Total[]> {
   const base = db.settings.baseCurrency;
-  const accounts = await holdingsOver(db, days);
+  const [accounts, owed] = await Promise.all([holdingsOver(db, days), owedOver(db, days)]);
   const rates = await loadRates(db, [base, ...accounts.map(({ currency }) => currency)]);
   return days.map((day, index) => {
-    const total = emptyTotal(base);
+    const people = [...(owed[index]?.values() ?? [])];
+    const total = sumTotals(
+      base,
+      people.map((person) => person.total),
+    );
     for (const { balances, currency } of accounts) {
       const held = { amount: balances[index] ?? ZERO, currency };
       addTo(total, rates.convert(held, base, day), held);
