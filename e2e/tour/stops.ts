@@ -49,6 +49,8 @@ export const FULL: Step[][] = [
     '/home-layout',
     '/',
     '/review',
+    '>Mes',
+    '>Año',
   ],
   [
     '/',
@@ -72,7 +74,8 @@ export const FULL: Step[][] = [
   ['/profile', ...peek('Cerrar sesión'), '/handle-form', '/password-form', '>Guardar'],
   ['/devices', '/server-form', '>Usar este', '/email-form', '/email-form?mode=confirm'],
   ['/active-records-form', '/paywall', '<Probar', '?Empezó tu prueba', '/settings'],
-  [...MONEY.map((tab) => `/money?tab=${tab}`), '>Meses', '>Monedas', '>Cambio'],
+  [...MONEY.map((tab) => `/money?tab=${tab}`), ...peek('Periodo')],
+  ['months', 'currencies', 'exchange'].map((kind) => `/report?kind=${kind}`),
   ['/money?tab=upcoming', '>Luz', '/repeat-form?id={repeats:Alquiler}'],
   [
     '/money?tab=ahead',

@@ -7,3 +7,6 @@ export { ToCheckNotice } from './matching/doubts-notice';
 export { isAccepted, MatchNotices } from './matching/match-notices';
 export { AffordAnswer } from './ahead/afford-answer';
 export { FirstBalance } from './ahead/balance-prompt';
+export { briefAmount } from './brief-amount';
+export { standingWords } from './budgets/wording';
+export { KeptLine } from './kept-line';

@@ -1,1 +1,2 @@
 export { LiveWorkoutCard, TrainingCard } from './home-cards';
+export { setText } from './wording';

@@ -57,6 +57,7 @@ function WeekCard(): ReactNode {
           values: [workouts],
         }))}
         formatValue={(count) => t('workouts.count', { count })}
+        formatAxis={(count) => (Number.isInteger(count) ? String(count) : '')}
       />
     </Card>
   );

@@ -17,10 +17,13 @@ interface BarChartProps {
   series: readonly { label: string; tone?: Tone }[];
   groups: readonly BarGroup[];
   formatValue: (value: number) => string;
+  /** For the axis, where `formatValue` is too long. */
+  formatAxis?: (value: number) => string;
   height?: number;
 }
 
 const MAX_LABELS = 7;
+const AXIS_SHARES = [1, 0.5, 0];
 
 function Bar({ tone, height }: { tone: Tone | undefined; height: number }): ReactNode {
   return <View style={[styles.bar, { height, backgroundColor: useColor(tone) }]} />;
@@ -40,6 +43,7 @@ export function BarChart({
   series,
   groups,
   formatValue,
+  formatAxis = formatValue,
   height = 120,
 }: BarChartProps): ReactNode {
   const highest = Math.max(0, ...groups.flatMap(({ values }) => values));
@@ -48,55 +52,67 @@ export function BarChart({
     `${group.label}: ${series.map((one, index) => `${one.label} ${formatValue(group.values[index] ?? 0)}`).join(', ')}`;
   return (
     <Column gap={space.sm} role="group" aria-label={label}>
-      <Row wrap gap={space.md} justify="space-between" aria-hidden>
-        <Text variant="tiny" tone="muted">
-          {formatValue(highest)}
-        </Text>
-        <Row gap={space.md}>
-          {series.length > 1 && series.map((one) => <Key key={one.label} {...one} />)}
+      {series.length > 1 && (
+        <Row wrap gap={space.md} justify="flex-end" aria-hidden>
+          {series.map((one) => (
+            <Key key={one.label} {...one} />
+          ))}
         </Row>
-      </Row>
-      <Row gap={groups.length > 24 ? 0 : space.xs}>
-        {groups.map((group, place) => (
-          <View
-            key={place}
-            accessible
-            role="img"
-            aria-label={describe(group)}
-            style={[styles.group, { height }]}
-          >
-            {series.map((one, index) => (
-              <Bar
-                key={one.label}
-                tone={one.tone}
-                height={Math.max(2, ((group.values[index] ?? 0) / (highest || 1)) * height)}
-              />
-            ))}
-          </View>
-        ))}
-      </Row>
-      <Row gap={0} aria-hidden>
-        {groups.map(
-          (group, place) =>
-            place % labelEvery === 0 && (
-              <Text
+      )}
+      <Row align="flex-start">
+        <View aria-hidden style={[styles.axis, { height }]}>
+          {(highest > 0 ? AXIS_SHARES : []).map((share) => (
+            <Text key={share} variant="tiny" tone="muted" align="right" maxFontSizeMultiplier={1.1}>
+              {formatAxis(highest * share)}
+            </Text>
+          ))}
+        </View>
+        <Column grow gap={space.sm}>
+          <Row gap={groups.length > 24 ? 0 : space.xs}>
+            {groups.map((group, place) => (
+              <View
                 key={place}
-                variant="tiny"
-                tone="muted"
-                align={labelEvery === 1 ? 'center' : undefined}
-                numberOfLines={1}
-                style={{ flex: Math.min(labelEvery, groups.length - place) }}
+                accessible
+                role="img"
+                aria-label={describe(group)}
+                style={[styles.group, { height }]}
               >
-                {group.label}
-              </Text>
-            ),
-        )}
+                {series.map((one, index) => (
+                  <Bar
+                    key={one.label}
+                    tone={one.tone}
+                    height={Math.max(2, ((group.values[index] ?? 0) / (highest || 1)) * height)}
+                  />
+                ))}
+              </View>
+            ))}
+          </Row>
+          <Row gap={0} aria-hidden>
+            {groups.map(
+              (group, place) =>
+                place % labelEvery === 0 && (
+                  <Text
+                    key={place}
+                    variant="tiny"
+                    tone="muted"
+                    align={labelEvery === 1 ? 'center' : undefined}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.1}
+                    style={{ flex: Math.min(labelEvery, groups.length - place) }}
+                  >
+                    {group.label}
+                  </Text>
+                ),
+            )}
+          </Row>
+        </Column>
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  axis: { justifyContent: 'space-between' },
   group: {
     flex: 1,
     flexDirection: 'row',

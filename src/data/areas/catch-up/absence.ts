@@ -1,5 +1,5 @@
 import { lastStatedDays } from '@/data/areas/money/stated/queries';
-import { isSpendingLogged } from '@/data/areas/review/week';
+import { isSpendingLogged } from '@/data/areas/review/money';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type DayRange } from '@/domain/calendar/days';
 import { type Absence, AWAY_DAYS, gapOf, latestAbsence } from '@/domain/catch-up/absence';

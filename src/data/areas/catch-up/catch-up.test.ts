@@ -17,7 +17,7 @@ import { setSkipped } from '../money/repeats/occurrence-actions';
 import { createRepeat } from '../money/repeats/rules';
 import { setBalance } from '../money/stated/actions';
 import { totalsWithin } from '../money/sums/category-totals';
-import { weekReview } from '../review/week';
+import { review } from '../review/review';
 import { createTask } from '../tasks/actions';
 import { todayAgenda } from '../tasks/agenda';
 import { recentAbsence, unloggedGap } from './absence';
@@ -183,7 +183,7 @@ describe('catching up', () => {
   test('a week that holds only its ticked bills is not compared in the review', async () => {
     const app = await away();
     await app.act(catchUp, { paidBillIds: (await billsOf(app)).map(({ id }) => id) });
-    expect((await app.read(weekReview, '2027-02-10')).week.hasSpendingLogged).toBe(false);
+    expect((await app.read(review, 'week', -1)).money.isLogged).toBe(false);
   });
 
   test('asks about an account that was never given a balance only once it is used', async () => {

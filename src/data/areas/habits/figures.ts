@@ -1,5 +1,7 @@
+import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
+import { type HabitDay, habitDays } from '@/domain/habits/days';
 import { scheduleOn } from '@/domain/habits/history';
 import { periodKey } from '@/domain/habits/periods';
 import type { Frequency } from '@/domain/habits/schedule';
@@ -8,16 +10,19 @@ import { bestStreak, currentStreak, streakHoldsUntil, type Tally } from '@/domai
 
 import { activeHabits, track, trackStreaks } from './histories';
 
+type ScoredHabit = Score & Pick<Row<'habits'>, 'id' | 'name' | 'color'> & { days: HabitDay[] };
+
 /** What the habits did on those days, together and one by one. */
 export async function habitScores(
   db: Reader,
   range: DayRange,
-): Promise<Tally & { habits: (Score & { id: string; name: string })[] }> {
+): Promise<Tally & { habits: ScoredHabit[] }> {
   const days = { from: toEpochDay(range.from), to: toEpochDay(range.to) };
   const all = await db.rows('habits', { orderBy: 'position, created_at' });
   const habits = (await track(db, all, range.from)).flatMap(({ habit, history }) => {
     const score = scoreWithin(history, days, toEpochDay(db.today));
-    return score ? { id: habit.id, name: habit.name, ...score } : [];
+    const { id, name, color } = habit;
+    return score ? { id, name, color, days: habitDays(history, range), ...score } : [];
   });
   return {
     met: habits.reduce((sum, { met }) => sum + met, 0),

@@ -70,7 +70,7 @@ async function readSets(
 }
 
 /** Each different working set, on the day it was first done. */
-function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<DatedSet[]> {
+export function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<DatedSet[]> {
   return readSets(
     db,
     `select day, ${UNPACKED_NUMBERS} from set_log__firsts where ${BEFORE} order by day`,

@@ -1,4 +1,15 @@
-import { type Day, dayParts, type DayRange, FIRST_DAY, makeDay } from '../../calendar/days';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  dayParts,
+  type DayRange,
+  daysBetween,
+  earlierOf,
+  FIRST_DAY,
+  makeDay,
+  monthsBetween,
+} from '../../calendar/days';
 import { firstVisibleDay } from '../../plans/limits';
 import { moneyMonthOf } from '../months';
 
@@ -28,4 +39,25 @@ export function rangeOf(period: Period, today: Day, monthStartDay: number): DayR
     case 'custom':
       return period.range;
   }
+}
+
+/**
+ * What a range is held against: the year before for one that starts a year, as many months before
+ * for one that starts a month, or else as many days. Of one under way, only as much as has passed.
+ */
+export function periodBefore({ from, to }: DayRange, today: Day, monthStartDay: number): DayRange {
+  const passed = daysBetween(from, earlierOf(to, today));
+  const last = moneyMonthOf(to, monthStartDay);
+  const months = monthsBetween(from, last.from) + 1;
+  const startsMonth = moneyMonthOf(from, monthStartDay).from === from;
+  const isOneMonth = startsMonth && last.from === from && last.to === to;
+  if (from.endsWith('-01-01') && !isOneMonth && to.slice(0, 4) === from.slice(0, 4)) {
+    return { from: addMonths(from, -12), to: addMonths(earlierOf(to, today), -12) };
+  }
+  const start = startsMonth
+    ? moneyMonthOf(from, monthStartDay, -months).from
+    : addDays(from, -passed - 1);
+  const isOver = startsMonth && last.to === to && to <= today;
+  const eve = addDays(from, -1);
+  return { from: start, to: isOver ? eve : earlierOf(eve, addDays(start, passed)) };
 }

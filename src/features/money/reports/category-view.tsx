@@ -9,8 +9,7 @@ import { useText } from '@/i18n';
 import { categoryName } from '../../shared/names';
 import { useUnloggedRow } from '../unlogged';
 import { drillDown, NothingToReport, type ViewProps } from './parts';
-import { type Share, SharesCard } from './shares-card';
-import { SpendingBars } from './spending-bars';
+import { type Share, ShareBars } from './share-bars';
 
 export function CategoryView({ range }: ViewProps): ReactNode {
   const { t } = useText();
@@ -30,7 +29,6 @@ export function CategoryView({ range }: ViewProps): ReactNode {
         return {
           key: categoryId,
           title: categoryName(t, line.category),
-          icon: line.category?.icon ?? 'tag',
           tone: line.category?.color ?? 'gray',
           total: line,
           onPress: () => drillDown(report, kind, { categoryId }),
@@ -40,9 +38,15 @@ export function CategoryView({ range }: ViewProps): ReactNode {
       return null;
     }
     return kind === 'expense' ? (
-      <SpendingBars key={kind} shares={shares} before={report.before} />
+      <ShareBars
+        key={kind}
+        testID="report-spending"
+        title={t('worth.reports.byCategory')}
+        shares={shares}
+        before={report.before}
+      />
     ) : (
-      <SharesCard
+      <ShareBars
         key={kind}
         testID="report-income"
         title={t('worth.reports.income')}

@@ -13,7 +13,7 @@ import { space, type Tone } from '@/ui/theme/tokens';
 
 import { TotalNotes } from '../total-notes';
 import { drillDown, Figure, NothingToReport, type ViewProps } from './parts';
-import { type Share, SharesCard } from './shares-card';
+import { type Share, ShareBars } from './share-bars';
 
 export function CurrencyView({ range }: ViewProps): ReactNode {
   const { t, format } = useText();
@@ -25,16 +25,15 @@ export function CurrencyView({ range }: ViewProps): ReactNode {
     key: currency,
     title: currency,
     subtitle: currency === spending.currency ? '' : format.money(spent, currency),
-    icon: 'coins',
     // Neighbouring colours look alike, so every other one is taken.
     tone: COLOR_NAMES[(index * 2) % COLOR_NAMES.length] ?? 'gray',
     total: spending,
     onPress: () => drillDown(report, 'expense', { currency }),
   }));
   return (
-    <SharesCard
+    <ShareBars
       testID="report-currencies"
-      title={t('worth.reports.byCurrency')}
+      title={t('worth.reports.spending')}
       total={report.spending}
       shares={shares}
     />
@@ -62,7 +61,7 @@ export function ExchangeView({ range }: ViewProps): ReactNode {
   const largest = Math.max(1, ...report.lines.map(({ gain }) => Math.abs(gain)));
   return (
     <>
-      <Card gap={space.xs} testID="report-exchange">
+      <Card leads="money" gap={space.xs} testID="report-exchange">
         <Text tone="muted">{t('worth.reports.exchange')}</Text>
         <Text variant="title" tone={toneOf(amount)} tabular>
           {signed(amount)}

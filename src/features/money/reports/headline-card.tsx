@@ -1,108 +1,76 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { monthReport } from '@/data/areas/money/reports/spending';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Reader } from '@/data/engine/store/reader';
 import { type DayRange, monthsBetween } from '@/domain/calendar/days';
-import { minor, ZERO } from '@/domain/money/amount';
+import { ZERO } from '@/domain/money/amount';
 import { moneyMonthOf, namingDayOf } from '@/domain/money/months';
-import { type Period, rangeOf } from '@/domain/money/worth/periods';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
+import { ColumnChart } from '@/ui/charts/column-chart';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
-import { Touchable } from '@/ui/controls/touchable';
+import { IconButton } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
-import { useColor } from '@/ui/theme/theme';
-import { radius, space } from '@/ui/theme/tokens';
+import { space } from '@/ui/theme/tokens';
 
 import { briefAmount } from '../brief-amount';
+import { KeptLine } from '../kept-line';
 import { MainFigure } from '../main-figure';
 import { TotalNotes } from '../total-notes';
+import type { PeriodChoice } from './use-period';
 
-const BAR_HEIGHT = 72;
-const DIMMED = 0.35;
+const COLUMNS = 6;
 
-function headline(db: Reader, range: DayRange) {
-  const recent = rangeOf({ kind: 'half' }, db.today, db.settings.monthStartDay);
-  return Promise.all([monthReport(db, range), monthReport(db, recent)]);
+/** The period's report, and that of the months in the chart, which hold one before the shown one. */
+function headline(db: Reader, range: DayRange, offset: number) {
+  const last = Math.min(0, offset + COLUMNS - 2);
+  const monthAt = (at: number): DayRange => moneyMonthOf(db.today, db.settings.monthStartDay, at);
+  const charted = { from: monthAt(last + 1 - COLUMNS).from, to: monthAt(last).to };
+  return Promise.all([monthReport(db, range), monthReport(db, charted)]);
 }
 
-interface HeadlineProps {
-  period: Period;
-  onChange: (period: Period) => void;
-  /** The controls under the figure and its chart. */
-  children: ReactNode;
-}
-
-/** What the period's spending came to, over the last six months' bars. A bar opens its month. */
-export function HeadlineCard({ period, onChange, children }: HeadlineProps): ReactNode {
+/** What the period's spending came to, over six months' columns. A column opens its month. */
+export function HeadlineCard(choice: PeriodChoice): ReactNode {
+  const { period, range, name, days, showMonth, openMenu, sheet } = choice;
   const wording = useText();
   const { t, format } = wording;
   const { today, settings } = useAppContext();
-  const backgroundColor = useColor('money');
-  const range = rangeOf(period, today, settings.monthStartDay);
-  const [report, recent] = useLive(headline, range) ?? [];
+  const [report, recent] =
+    useLive(headline, range, period.kind === 'month' ? period.offset : 0) ?? [];
   const currency = settings.baseCurrency;
-  const [spent, earned] = [report?.spending.amount ?? ZERO, report?.income.amount ?? ZERO];
-  const whole = (amount: number): string => format.money(minor(amount), currency, { whole: true });
-  const months = recent && recent.months.length > 1 ? recent.months : [];
-  const highest = Math.max(1, ...months.map(({ spending }) => spending.amount));
+  const spent = report?.spending.amount ?? ZERO;
   const current = moneyMonthOf(today, settings.monthStartDay);
+  const columns = (recent?.months ?? []).map(({ month, spending: { amount } }) => ({
+    name: format.month(namingDayOf(month), 'short'),
+    value: amount,
+    figure: briefAmount(wording, amount, currency),
+    label: `${format.month(namingDayOf(month), 'year')}: ${format.money(amount, currency)}`,
+    isMarked: month.from <= range.to && range.from <= month.to,
+    onPress: () => showMonth(monthsBetween(current.from, month.from)),
+  }));
+  const isThisYear = namingDayOf(range).slice(0, 4) === today.slice(0, 4);
+  const month = format.month(namingDayOf(range), isThisYear ? 'long' : 'year');
   return (
-    <Card gap={space.md} testID="report-headline">
-      <Column gap={0}>
-        <Text variant="caption">
-          {period.kind === 'month'
-            ? t('money.spentIn', { month: format.month(namingDayOf(range)) })
-            : t('worth.reports.spending')}
-        </Text>
-        <MainFigure text={report === undefined ? '\u00a0' : format.money(spent, currency)} />
-        <Text variant="caption">
-          {earned > 0
-            ? t(spent <= earned ? 'worth.reports.kept' : 'worth.reports.beyond', {
-                earned: whole(earned),
-                amount: whole(Math.abs(earned - spent)),
-              })
-            : t('worth.reports.noIncome')}
-        </Text>
-        {report && <TotalNotes total={report.spending} withDate={false} />}
-      </Column>
-      {months.length > 0 && (
-        <Row gap={0} align="stretch" style={styles.months}>
-          {months.map(({ month, spending: { amount } }) => {
-            const isShown = month.from <= range.to && range.from <= month.to;
-            const name = format.month(namingDayOf(month), 'year');
-            const height = Math.max(2, (amount / highest) * BAR_HEIGHT);
-            const offset = monthsBetween(current.from, month.from);
-            return (
-              <Touchable
-                key={month.from}
-                label={`${name}: ${format.money(amount, currency)}`}
-                style={styles.month}
-                onPress={() => onChange({ kind: 'month', offset })}
-              >
-                <Text variant="tiny" tone={isShown ? 'text' : 'muted'} maxFontSizeMultiplier={1.2}>
-                  {briefAmount(wording, amount, currency)}
-                </Text>
-                <View
-                  style={[styles.bar, { height, backgroundColor, opacity: isShown ? 1 : DIMMED }]}
-                />
-                <Text variant="tiny" tone={isShown ? 'text' : 'muted'} maxFontSizeMultiplier={1.2}>
-                  {format.month(namingDayOf(month), 'short')}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </Row>
-      )}
-      {children}
+    <Card leads="money" gap={space.md} testID="report-headline">
+      <Row>
+        <Column gap={0} grow>
+          <Text variant="caption">
+            {joinParts(
+              period.kind === 'month' ? t('money.spentIn', { month }) : t('worth.reports.spending'),
+              period.kind === 'month' ? days : name,
+            )}
+          </Text>
+          <MainFigure text={report === undefined ? '\u00a0' : format.money(spent, currency)} />
+          <KeptLine spent={spent} earned={report?.income.amount ?? ZERO} />
+          {report && <TotalNotes total={report.spending} withDate={false} />}
+        </Column>
+        <IconButton icon={SlidersHorizontal} label={t('worth.reports.period')} onPress={openMenu} />
+      </Row>
+      {columns.length > 1 && <ColumnChart columns={columns} tone="money" />}
+      {sheet}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  months: { marginHorizontal: -space.xs },
-  month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
-  bar: { width: '90%', maxWidth: 56, borderRadius: radius.small / 2 },
-});

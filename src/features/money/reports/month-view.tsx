@@ -6,12 +6,14 @@ import { minor } from '@/domain/money/amount';
 import { namingDayOf } from '@/domain/money/months';
 import { useText } from '@/i18n';
 import { BarChart, type BarGroup } from '@/ui/charts/bar-chart';
-import { Divider } from '@/ui/content/stack';
+import { Column, Divider } from '@/ui/content/stack';
+import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 
 import { usePaging } from '../../shared/use-paging';
+import { MainFigure } from '../main-figure';
 import { TotalNotes } from '../total-notes';
 import { drillDown, Figure, NothingToReport, type ViewProps } from './parts';
 
@@ -72,7 +74,16 @@ export function MonthView({ range }: ViewProps): ReactNode {
         }));
   return (
     <>
-      <Card title={t('worth.reports.byMonth')} testID="report-months">
+      <Card leads="money" testID="report-months">
+        <Column gap={0}>
+          <Text variant="caption">{t('worth.reports.net')}</Text>
+          <MainFigure
+            text={format.money(net, currency, { signed: true })}
+            tone={
+              net < 0 ? 'danger' : months.some(({ isLogged }) => isLogged) ? 'money' : undefined
+            }
+          />
+        </Column>
         <BarChart
           label={t('worth.reports.byMonth')}
           series={[
@@ -80,7 +91,7 @@ export function MonthView({ range }: ViewProps): ReactNode {
             { label: t('worth.reports.spending'), tone: 'pink' },
           ]}
           groups={groups}
-          formatValue={(value) => format.money(minor(value), currency, { whole: true })}
+          formatValue={(value) => format.money(minor(Math.round(value)), currency, { whole: true })}
         />
         <Divider />
         <Figure label={t('worth.reports.income')} value={format.money(income.amount, currency)} />
@@ -92,11 +103,6 @@ export function MonthView({ range }: ViewProps): ReactNode {
         <TotalNotes
           total={{ ...spending, approximate: spending.approximate || income.approximate }}
           withDate={false}
-        />
-        <Figure
-          label={t('worth.reports.net')}
-          value={format.money(net, currency, { signed: true })}
-          tone={net < 0 ? 'danger' : months.some(({ isLogged }) => isLogged) ? 'money' : undefined}
         />
       </Card>
       <Card rows>

@@ -1,16 +1,10 @@
 import type { Reader } from '@/data/engine/store/reader';
-import {
-  addDays,
-  type DayRange,
-  daysBetween,
-  earlierOf,
-  laterOf,
-  overlapOf,
-} from '@/domain/calendar/days';
+import { addDays, type DayRange, FIRST_DAY, laterOf, overlapOf } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import type { Minor } from '@/domain/money/amount';
 import { moneyMonthOf } from '@/domain/money/months';
 import { sumTotals, type Total } from '@/domain/money/rates/total';
+import { periodBefore } from '@/domain/money/worth/periods';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { IS_LOGGED } from '../ledger-tables';
@@ -37,24 +31,16 @@ export interface CategoryLine extends CategoryTotal {
 
 export interface CategoryReport extends PeriodTotals {
   categories: CategoryLine[];
-  /** For a month: spending by category over as many days of the month before. */
+  /** Spending by category over as many days of the period before. */
   before: (DayRange & { spent: Record<string, Minor> }) | null;
 }
 
-/** Null unless `asked` is one month, and the month before is on record and within the plan. */
-async function monthBefore(db: Reader, asked: DayRange): Promise<CategoryReport['before']> {
-  const { monthStartDay } = db.settings;
-  const month = moneyMonthOf(asked.from, monthStartDay);
-  const { from, to: last } = moneyMonthOf(asked.from, monthStartDay, -1);
-  if (
-    month.from !== asked.from ||
-    month.to !== asked.to ||
-    from < firstVisibleDay(db.plan, db.today)
-  ) {
+/** Null unless the period before is on record and within the plan. */
+async function spentBefore(db: Reader, asked: DayRange): Promise<CategoryReport['before']> {
+  const { from, to } = periodBefore(asked, db.today, db.settings.monthStartDay);
+  if (asked.from === FIRST_DAY || from < firstVisibleDay(db.plan, db.today)) {
     return null;
   }
-  const to =
-    month.to <= db.today ? last : earlierOf(last, addDays(from, daysBetween(month.from, db.today)));
   const lines = (await totalsWithin(db, { from, to })).categories.filter(
     ({ kind }) => kind === 'expense',
   );
@@ -73,7 +59,7 @@ export async function categoryReport(db: Reader, asked: DayRange): Promise<Categ
   const [totals, list, before] = await Promise.all([
     totalsWithin(db, range),
     listCategories(db),
-    monthBefore(db, asked),
+    spentBefore(db, asked),
   ]);
   const known = byId(list);
   const categories = totals.categories.map((total) => ({

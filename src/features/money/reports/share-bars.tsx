@@ -3,30 +3,51 @@ import { StyleSheet } from 'react-native';
 
 import type { CategoryReport } from '@/data/areas/money/reports/spending';
 import { minor } from '@/domain/money/amount';
-import { useText } from '@/i18n';
+import type { Total } from '@/domain/money/rates/total';
+import { useText, type Wording } from '@/i18n';
 import { ProgressBar } from '@/ui/content/progress-bar';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
-import { space, TARGET } from '@/ui/theme/tokens';
+import { space, TARGET, type Tone } from '@/ui/theme/tokens';
 
-import { amountsOf, type Share } from './shares-card';
+import { TotalNotes } from '../total-notes';
+
+export interface Share {
+  key: string;
+  title: string;
+  subtitle?: string;
+  tone: Tone;
+  total: Total;
+  onPress: () => void;
+}
 
 /** A change smaller than this share of what it was reads as "same". */
 const SAME_WITHIN = 0.01;
 
-/** Spending by category, largest first, each against the month before or else as its share. */
-export function SpendingBars({
-  shares,
-  before,
-}: {
+/** A total, with whatever had no rate added in its own currency. */
+function amountsOf({ format }: Wording, total: Total): string {
+  const converted = total.amount !== 0 || total.notConverted.length === 0 ? [total] : [];
+  return [...converted, ...total.notConverted]
+    .map(({ amount, currency }) => format.money(amount, currency))
+    .join(' + ');
+}
+
+interface ShareBarsProps {
+  title: string;
   shares: Share[];
-  before: CategoryReport['before'];
-}): ReactNode {
+  /** What the shares add up to, where no figure above says it. */
+  total?: Total;
+  before?: CategoryReport['before'];
+  testID: string;
+}
+
+/** The parts of a total, largest first, each against the period before or else as its share. */
+export function ShareBars({ title, shares, total, before, testID }: ShareBarsProps): ReactNode {
   const wording = useText();
   const { t, format } = wording;
-  const sizes = shares.map(({ total }) => Math.max(0, total.amount));
+  const sizes = shares.map((share) => Math.max(0, share.total.amount));
   const whole = sizes.reduce((sum, size) => sum + size, 0);
 
   function comparison({ key, total: { amount, currency } }: Share): ReactNode {
@@ -47,9 +68,13 @@ export function SpendingBars({
   return (
     <Card
       rows
-      testID="report-spending"
-      title={t('worth.reports.byCategory')}
-      aside={before ? t('worth.reports.against', { days: format.range(before) }) : undefined}
+      testID={testID}
+      title={title}
+      aside={
+        before
+          ? t('worth.reports.against', { days: format.range(before) })
+          : total && amountsOf(wording, total)
+      }
     >
       {shares.map((share) => (
         <Touchable key={share.key} style={styles.row} onPress={share.onPress}>
@@ -66,6 +91,7 @@ export function SpendingBars({
           {share.subtitle ? <Text variant="caption">{share.subtitle}</Text> : null}
         </Touchable>
       ))}
+      {total && <TotalNotes total={total} withDate={false} />}
     </Card>
   );
 }

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import type { Review } from '@/data/areas/review/review';
+import { useAppContext } from '@/data/engine/live/live';
+import { minor } from '@/domain/money/amount';
+import type { Remark } from '@/domain/review/headline';
+import { useText } from '@/i18n';
+import { MarkedText } from '@/ui/content/marked-text';
+import type { Tone } from '@/ui/theme/tokens';
+
+const TONES: Record<Remark['about'], Tone> = {
+  trained: 'workouts',
+  finished: 'tasks',
+  kept: 'habits',
+  keptAll: 'habits',
+  spent: 'money',
+  spentLess: 'money',
+  spentAsUsual: 'money',
+  spentMore: 'warning',
+};
+
+export function Headline({ span, headline }: Review): ReactNode {
+  const { t, format } = useText();
+  const { baseCurrency } = useAppContext().settings;
+  const [first, second] = headline.map((remark) => {
+    const value = 'value' in remark ? remark.value : 0;
+    return t(`review.remarks.${remark.about}`, {
+      count: value,
+      // Rounded down, so that only all of it reads as 100%.
+      percent: format.percent(Math.floor(value * 100) / 100),
+      amount: format.money(minor(Math.round(value)), baseCurrency, { whole: true }),
+      usual: t(`review.${span}.usual`),
+    });
+  });
+  const sentence = first
+    ? t(second ? 'review.twoRemarks' : 'review.oneRemark', { first, second: second ?? '' })
+    : t('review.nothing');
+  return (
+    <MarkedText
+      variant="heading"
+      maxFontSizeMultiplier={1.5}
+      testID="review-headline"
+      tones={headline.map(({ about }) => TONES[about])}
+    >
+      {format.capitalize(sentence)}
+    </MarkedText>
+  );
+}
