@@ -28,6 +28,11 @@ export function billHref(id: string): Href {
     : { pathname: '/occurrence-form', params: { id } };
 }
 
+/** The page of a purchase in instalments. */
+export function planHref(id: string): Href {
+  return { pathname: '/instalment-plan', params: { id } };
+}
+
 /** Opens over the current screen, which keeps its state. */
 export function openPaywall(limit?: LimitName, reason?: 'readOnly'): void {
   router.push({

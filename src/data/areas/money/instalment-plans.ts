@@ -29,6 +29,7 @@ export async function plansWhere(db: Reader, where: string, args: SqlValue[]): P
   const raws = await db.raw(
     `select * from transactions indexed by transactions_by_instalments
     where deleted_at is null and instalments is not null and type = 'expense' and account_amount < 0
+      and account_id in (select id from accounts where kind = 'card')
       and ${where} order by day, created_at, id`,
     args,
   );
@@ -67,4 +68,8 @@ export async function findPlan(db: Reader, id: string): Promise<Plan | null> {
 export function notYetDue(plans: Plan[], cardId: string, day: Day): Minor {
   const bought = plans.filter((plan) => plan.accountId === cardId && plan.day <= day);
   return sumOf(bought.map(({ parts }) => sumAfter(parts, day)));
+}
+
+export async function laterOnCard(db: Reader, cardId: string, day: Day): Promise<Minor> {
+  return notYetDue(await plansWithin(db, { from: day, to: day }), cardId, day);
 }

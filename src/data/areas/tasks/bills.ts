@@ -1,5 +1,6 @@
 import { planBill } from '@/data/areas/money/bills';
 import { isWaiting, lastStatements, type Statement } from '@/data/areas/money/cards/statements';
+import { tickedStatements } from '@/data/areas/money/cards/ticked';
 import { listAccounts, listCategories } from '@/data/areas/money/lists';
 import { occurrencesWithIds } from '@/data/areas/money/repeats/occurrences';
 import { type Bill, billsThrough, titleOf } from '@/data/areas/money/repeats/views';
@@ -61,8 +62,7 @@ export async function billEntries(db: Reader, through: Day): Promise<BillEntry[]
   return [...bills.map(entryOf), ...inView.flatMap(statementEntries)];
 }
 
-/** The latest `limit` of the bills ticked on `from` or later. */
-export async function tickedBills(db: Reader, from: Day, limit: number): Promise<BillEntry[]> {
+async function tickedRepeats(db: Reader, from: Day, limit: number): Promise<BillEntry[]> {
   const ids = await db.values<string>(
     'id',
     `select bill.id from repeat_exceptions bill cross join transactions paid on paid.id = bill.id
@@ -81,6 +81,28 @@ export async function tickedBills(db: Reader, from: Day, limit: number): Promise
   return occurrences
     .filter(({ rule }) => !rule.postsItself)
     .map((bill) => entryOf({ ...bill, title: titleOf(bill.rule, { accounts, categories }) }));
+}
+
+/** At least the latest `limit` of the bills ticked on `from` or later. */
+export async function tickedBills(db: Reader, from: Day, limit: number): Promise<BillEntry[]> {
+  const [repeats, statements] = await Promise.all([
+    tickedRepeats(db, from, limit),
+    tickedStatements(db, from, limit),
+  ]);
+  return repeats.concat(
+    statements.map(({ id, card, dueDay, confirmedOn, amount }) => ({
+      ...AS_A_TASK,
+      id,
+      key: id,
+      title: card.name,
+      dueDay,
+      plannedDay: null,
+      completedOn: confirmedOn,
+      amount,
+      currency: card.currency,
+      isIncome: false,
+    })),
+  );
 }
 
 export async function planEntry(

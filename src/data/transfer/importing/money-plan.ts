@@ -1,5 +1,6 @@
 import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { listAccounts } from '@/data/areas/money/lists';
+import { cardBillMatches } from '@/data/areas/money/matching/card-payments';
 import { findMatches } from '@/data/areas/money/matching/find';
 import { daysOf, type Paid } from '@/data/areas/money/matching/payments';
 import type { Stretch } from '@/data/areas/money/matching/statements';
@@ -8,6 +9,7 @@ import { byId } from '@/domain/collections';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { Skipped } from '@/domain/importing/reading';
 import type { Match } from '@/domain/money/matching/matcher';
+import type { CurrencyOf } from '@/domain/money/matching/payment';
 
 import { planBudgets, type PlannedBudget } from './budgets';
 import {
@@ -150,15 +152,17 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
 
   const closings = await planClosings(db, reading, places, priced.rows);
   const taken = importing.withoutClosing ? [] : closings;
+  const currencyOf: CurrencyOf = (id) => everyPlace.get(id)?.currency;
   const matches = await findMatches(db, newcomers, {
     rowIds: new Set(ids),
-    currencyOf: (id) => everyPlace.get(id)?.currency,
+    currencyOf,
     statedDays: new Map(taken.map(({ place, day }) => [place.id, day])),
   });
   // Another app has marked its own transfers, and its other rows are what it says they are.
   const own = new Set(reading.book ? ids : []);
+  const cardBills = reading.book ? [] : await cardBillMatches(db, newcomers, matches, currencyOf);
   const offers = offersOf(
-    matches.filter(({ other }) => !own.has(other.id)),
+    matches.filter(({ other }) => !own.has(other.id)).concat(cardBills),
     incoming,
     importing,
   );

@@ -36,6 +36,12 @@ export function statementDays(
   return { closeDay, dueDay: addMonths(closeDay, dueOn > closesOn ? 0 : 1, dueOn) };
 }
 
+/** For the statement with this id, by the card's present days. */
+export function dueDayOf(id: string, cycle: CardCycle): Day {
+  const closedIn = `${id.slice(-'YYYY-MM'.length)}-01` as Day;
+  return statementDays(cycle, addMonths(closedIn, 1)).dueDay;
+}
+
 /** What these events bring an account, less what they take. */
 function movedIn(accountId: string, events: readonly ForecastEvent[]): Minor {
   const moves = events.flatMap(billedBy);

@@ -1,6 +1,7 @@
 import type { Day } from '../../calendar/days';
 import type { Minor, Money } from '../amount';
 import type { Currency } from '../currency';
+import type { Instalments } from '../instalments/terms';
 import type { Sharing } from '../people/shares';
 import type { Split, TransactionType } from '../transactions';
 
@@ -16,6 +17,7 @@ export interface Figures extends Money, Sharing {
   splits: Split[] | null;
   day: Day;
   note: string | null;
+  instalments?: Instalments | null;
 }
 
 /** `due` is a bill that was still waiting when it was paid. */

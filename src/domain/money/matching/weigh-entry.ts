@@ -29,6 +29,10 @@ function inexactPoints(
   said: number,
   charged: number,
 ): number | null {
+  // A row for the price alone must not take the interest off the purchase.
+  if (payment.instalments?.interest) {
+    return null;
+  }
   const unit = 10 ** exponentOf(payment.currency);
   const excess = charged - said;
   if (prices.length > 1) {

@@ -1,4 +1,5 @@
 import { toEpochDay } from '../../calendar/days';
+import { saysPayment } from './card-payments';
 import { legOf } from './payment';
 import type { Side } from './sides';
 import { weighBill } from './weigh-bill';
@@ -8,6 +9,7 @@ import { saysTransfer, shareWord } from './wording';
 
 /** Above all the rest, so that an entry is matched with one copy of a row and not with each. */
 const COPY_POINTS = 20;
+const CARD_PAYMENT_POINTS = 12;
 
 /** One row in two of the bank's files, which may word it differently. */
 function weighCopies(first: Side, second: Side, known: Knowledge): Weight | null {
@@ -36,11 +38,27 @@ function weighTransferEnds(first: Side, second: Side, known: Knowledge): Weight 
     first.prices[0]?.currency === second.prices[0]?.currency &&
     ends.every(({ prices, payment }) => prices.length === 1 && !payment.splits) &&
     ends.every(({ payment }) => payment.type !== 'transfer') &&
-    ends.some(({ bank }) => saysTransfer(bank?.note ?? null));
+    (ends.some(({ bank }) => saysTransfer(bank?.note ?? null)) ||
+      ends.some(({ bank }, at) => bank && known.cardOf(bank) === ends[1 - at]?.accountId));
   const points = POINTS.sure + 1 - Math.abs(first.epochDay - second.epochDay) / 10;
   return isFit
     ? weighed(points, ends.some(({ typed, bill }) => typed ?? bill) ? 'possible' : 'sure')
     : null;
+}
+
+/** A transfer against a bank's row that names the card it went to, or says that a payment came. */
+function weighCardPayment(told: Side, banked: Side, known: Knowledge): Weight | null {
+  const { bank, isOut, size } = banked;
+  const { toAccountId } = told.payment;
+  const isMeant =
+    bank &&
+    toAccountId !== null &&
+    size === told.size &&
+    (isOut
+      ? known.cardOf(bank) === toAccountId
+      : banked.accountId === toAccountId && saysPayment(bank.note));
+  const points = CARD_PAYMENT_POINTS - Math.abs(told.epochDay - banked.epochDay) / 10;
+  return isMeant ? weighed(points, 'sure') : null;
 }
 
 /** A transfer's far end must not be the other payment's own account, nor differ from its far end. */
@@ -79,6 +97,10 @@ export function weigh(first: Side, second: Side, known: Knowledge): Weight | nul
     return null;
   }
   const [banked, unbanked] = first.bank ? [first, second] : [second, first];
+  const asCardPayment = weighCardPayment(unbanked, banked, known);
+  if (asCardPayment) {
+    return asCardPayment;
+  }
   const [bill, other] = first.bill ? [first, second] : [second, first];
   // A payment that was both typed and billed can be recognised as either.
   const isTypedAndBank = banked.bank && !banked.bill && unbanked.typed;

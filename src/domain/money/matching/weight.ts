@@ -1,5 +1,6 @@
 import type { Day } from '../../calendar/days';
 import type { Payees } from './payees';
+import type { Figures } from './payment';
 import type { Side } from './sides';
 
 /** A sure match is made. The others are asked about, and a likely one with "the same" as its answer. */
@@ -23,6 +24,8 @@ export interface Knowledge {
   periodOf: (repeatId: string | null) => number;
   /** The day of an account's latest stated balance. */
   statedOn: (accountId: string) => Day | undefined;
+  /** The card that a bank's row says it pays. */
+  cardOf: (row: Figures) => string | undefined;
   /** Whether the user types these words with this amount again and again. */
   isRoutine: (side: Side) => boolean;
   /** Whether other entries of this one's category turn up in that account's rows. */

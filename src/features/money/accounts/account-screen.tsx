@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { laterOnCard } from '@/data/areas/money/instalment-plans';
 import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/account-views';
 import { deleteAccount, setAccountArchived } from '@/data/areas/money/ledger/accounts';
 import type { ExplainedBalance } from '@/data/areas/money/stated/differences';
@@ -41,13 +42,15 @@ const back = (): void => goBack('/accounts');
 
 function Summary({ account }: { account: AccountDetail }): ReactNode {
   const { t, format } = useText();
-  const base = useAppContext().settings.baseCurrency;
+  const { today, settings } = useAppContext();
+  const base = settings.baseCurrency;
   const [stating, setStating] = useState(false);
   const { id, kind, currency, balance, baseBalance, inGoals } = account;
   const stateLabel = t(kind === 'asset' ? 'money.accounts.revalue' : 'money.accounts.setBalance');
-  // A card is usually paid in full, and a loan by instalments.
+  // A card is usually paid in full, but for its later instalments, and a loan in parts.
+  const billed = minor(0 - balance - (useLive(laterOnCard, id, today) ?? 0));
   const due = kind === 'card' &&
-    balance < 0 && { amount: format.amountInput(minor(-balance), currency), currency };
+    billed > 0 && { amount: format.amountInput(billed, currency), currency };
   const transfer = isOwedKind(kind)
     ? { label: t('money.accounts.transferTo'), params: { toAccountId: id, ...due } }
     : { label: t('money.types.transfer'), params: { accountId: id } };

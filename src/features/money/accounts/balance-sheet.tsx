@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { laterOnCard } from '@/data/areas/money/instalment-plans';
 import { type AccountDetail, closingBalances } from '@/data/areas/money/ledger/account-views';
 import { setAsideFrom } from '@/data/areas/money/set-aside';
 import { setBalance } from '@/data/areas/money/stated/actions';
@@ -36,6 +37,11 @@ export function BalanceSheet({
   const { text, ...statement } = values;
   const held = useLive(closingBalances, id, [values.day])?.[0]?.[1];
   const inGoals = useLive(setAsideFrom, id, values.day) ?? ZERO;
+  const later = useLive(laterOnCard, id, values.day) ?? ZERO;
+  const parsed = parseBalance(text, account, format.marks);
+  // Banks show it either way, and the figure is usually nearer to the one that is meant.
+  const looksWhole = !parsed.ok || parsed.value <= (held ?? 0) + later / 2;
+  const [withInstalments = looksWhole, setWithInstalments] = useState<boolean>();
   const save = useAction(setBalance, {
     message: t('money.accounts.balanceSet'),
     undo: true,
@@ -43,9 +49,8 @@ export function BalanceSheet({
   });
 
   function submit(): void {
-    const parsed = parseBalance(text, account, format.marks);
     if (parsed.ok) {
-      void save.run(id, parsed.value, { ...statement, withGoals });
+      void save.run(id, parsed.value, { ...statement, withGoals, withInstalments });
     } else {
       save.setProblems({ balance: parsed.problem });
     }
@@ -61,7 +66,11 @@ export function BalanceSheet({
         account={account}
         autoFocus
         values={values}
-        expected={held === undefined || withGoals ? held : minor(held - inGoals)}
+        expected={
+          held === undefined
+            ? held
+            : minor(held - (withGoals ? 0 : inGoals) + (withInstalments ? 0 : later))
+        }
         errors={save.errors}
         onChange={(patch) => setValues({ ...values, ...patch })}
         onSubmit={submit}
@@ -71,6 +80,13 @@ export function BalanceSheet({
             title={t('money.accounts.withGoals', { amount: format.money(inGoals, currency) })}
             value={withGoals}
             onChange={setWithGoals}
+          />
+        )}
+        {later > 0 && (
+          <SwitchRow
+            title={t('instalments.inBalance', { amount: format.money(later, currency) })}
+            value={withInstalments}
+            onChange={setWithInstalments}
           />
         )}
       </BalanceFields>

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { setBillPaid, setBillSkipped } from '@/data/areas/money/bills';
 import { setCardCycle } from '@/data/areas/money/cards/actions';
 import { lastStatementOf } from '@/data/areas/money/cards/statements';
+import { laterOnCard } from '@/data/areas/money/instalment-plans';
 import type { Account } from '@/data/areas/money/lists';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { minor } from '@/domain/money/amount';
@@ -115,7 +117,8 @@ function LastStatement({ cardId }: { cardId: string }): ReactNode {
 
 /** A card's last statement, and the days that make it. */
 export function StatementCard({ card }: { card: Account }): ReactNode {
-  const { t } = useText();
+  const { t, format } = useText();
+  const later = useLive(laterOnCard, card.id, useAppContext().today);
   const [isEditing, setEditing] = useState(false);
   const { closesOn, dueOn } = card;
   return (
@@ -126,6 +129,14 @@ export function StatementCard({ card }: { card: Account }): ReactNode {
         subtitle={closesOn && dueOn ? t('ahead.card.cycle', { closesOn, dueOn }) : ''}
         chevron
         onPress={() => setEditing(true)}
+      />
+      <ListRow
+        title={t('instalments.title')}
+        subtitle={
+          later ? t('instalments.later', { amount: format.money(later, card.currency) }) : ''
+        }
+        chevron
+        onPress={() => router.push({ pathname: '/instalments', params: { accountId: card.id } })}
       />
       {isEditing && <CycleSheet card={card} onClose={() => setEditing(false)} />}
     </Card>

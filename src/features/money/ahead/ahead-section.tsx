@@ -17,6 +17,7 @@ import { Card } from '@/ui/layout/card';
 import { space } from '@/ui/theme/tokens';
 
 import { Heading, HeadingLink } from '../heading-link';
+import { CommittedCard } from '../instalments/committed-card';
 import { openSection } from '../open-section';
 import { DueRows } from '../repeats/due-rows';
 import { Figure } from '../reports/parts';
@@ -72,6 +73,7 @@ export function AheadSection(): ReactNode {
       </Heading>
       <DueRows shown={ahead.events} names={ahead} atFirst={FIRST_EVENTS} />
       {ahead.events.length === 0 && <Text tone="muted">{t('ahead.nothingComing')}</Text>}
+      <CommittedCard />
       {(isSaving || allGoals.length > 0) && (
         <Heading title={t('ahead.savingFor')}>
           <HeadingLink text={t('worth.goals.title')} onPress={() => openSection('goals')} />

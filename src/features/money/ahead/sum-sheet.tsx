@@ -13,6 +13,7 @@ import { SectionHeader } from '@/ui/layout/card';
 import { ListRow, SwitchRow } from '@/ui/layout/list-row';
 import { Sheet } from '@/ui/overlays/sheet';
 
+import { partWords } from '../../shared/instalment-words';
 import { useAction } from '../../shared/use-action';
 import { TotalNotes } from '../total-notes';
 
@@ -54,6 +55,9 @@ export function SumSheet({
             subtitle={joinParts(
               account.currency !== total.currency &&
                 format.money(account.balance, account.currency),
+              account.kind === 'card' &&
+                account.counted !== account.balance &&
+                t('instalments.leftOut'),
               !account.isKnown && account.kind !== 'card' && t('ahead.sum.noBalance'),
             )}
             figure={signed(account.value)}
@@ -75,7 +79,10 @@ export function SumSheet({
           <ListRow
             key={event.id}
             title={titleOf(event.content, outlook)}
-            subtitle={format.day(event.dueDay, 'short')}
+            subtitle={joinParts(
+              format.day(event.dueDay, 'short'),
+              event.part && partWords(t, event.part.number, event.content.instalments),
+            )}
             value={signed(effect)}
           />
         ))}

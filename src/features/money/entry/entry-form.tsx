@@ -22,6 +22,7 @@ import { SourcesChip } from '../matching/sources-chip';
 import { ContentForm } from './content-form';
 import { DayNotices, RefundLine } from './entry-notices';
 import type { EntryDraft, EntryStart } from './entry-start';
+import { InstalmentsChip } from './instalments-chip';
 import { LeftAfterLine } from './left-after-line';
 import { RefundChip } from './option-chips';
 import { RepeatChips } from './repeat-chips';
@@ -91,6 +92,8 @@ export function EntryForm(props: EntryFormProps): ReactNode {
   const { matches, answers, setAnswers, accepted } = useMatches(entry, added);
   const accountId = accepted?.accountId ?? draft.accountId;
 
+  const isInInstalments = draft.type === 'expense' && Boolean(draft.instalments);
+
   function submit(): void {
     if (!edited) {
       const refundOfId = input.type === 'refund' ? refundOf?.id : null;
@@ -112,12 +115,15 @@ export function EntryForm(props: EntryFormProps): ReactNode {
         <>
           {edited && <SourcesChip transaction={edited} onTakenApart={onSaved} />}
           <RefundChip entry={entry} onPress={purchase && (() => purchase.toggleRefund(draft))} />
-          <RepeatChips
-            repeatId={edited?.repeatId}
-            day={draft.day}
-            value={rhythm}
-            onChange={setRhythm}
-          />
+          {!rhythm && <InstalmentsChip entry={entry} edited={edited} />}
+          {!isInInstalments && (
+            <RepeatChips
+              repeatId={edited?.repeatId}
+              day={draft.day}
+              value={rhythm}
+              onChange={setRhythm}
+            />
+          )}
         </>
       }
       notices={

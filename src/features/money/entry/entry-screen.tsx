@@ -43,8 +43,9 @@ async function savedEntry(db: Reader, id: string | undefined): Promise<SavedEntr
 function SavedEntryForm({ start, saved }: { start: EntryStart; saved: SavedEntry }): ReactNode {
   const { format } = useText();
   const { row, content, refunded } = saved;
-  const [refund, setRefund] = useState<EntryDraft | null>(null);
+  const { opens } = useLocalSearchParams<EntryParams>();
   const initial = draftOf(content, row.day, start, format);
+  const [refund, setRefund] = useState(() => (opens === 'refund' ? refundFrom(initial) : null));
 
   /** An amount or a day that was given before the tap was meant for the refund. */
   function refundFrom(draft: EntryDraft): EntryDraft {

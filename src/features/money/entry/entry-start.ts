@@ -15,6 +15,8 @@ import type { NumberFormats } from '@/i18n/number-formats';
 export type EntryParams = Partial<
   Record<
     | 'id'
+    /** What the form opens on: `refund` of the purchase, or its `instalments`. */
+    | 'opens'
     | 'type'
     | 'amount'
     | 'currency'

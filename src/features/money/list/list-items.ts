@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Scale from 'lucide-react-native/icons/scale';
 import Split from 'lucide-react-native/icons/split';
 
@@ -13,6 +14,7 @@ import type { useText } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
 import type { Tone } from '@/ui/theme/tokens';
 
+import { instalmentWords } from '../../shared/instalment-words';
 import { accountName, categoryName } from '../../shared/names';
 import { repeatsWords } from '../repeat-wording';
 import { type Mark, type MarkedDay, withMarks } from './marks';
@@ -72,6 +74,15 @@ export function listItems(
     const account = accountName(t, accounts.get(row.accountId));
     const schedule = repeats.get(row.repeatId ?? '')?.schedule;
     const rhythm = schedule && repeatsWords(text, schedule);
+    if (row.instalmentOfId) {
+      const subtitle = joinParts(t('instalments.counted'), !viewed && account);
+      return {
+        title: row.note ?? t('instalments.title'),
+        subtitle,
+        icon: CalendarClock,
+        tone: 'gray',
+      };
+    }
     if (row.type === 'adjustment') {
       return {
         title: t('money.types.adjustment'),
@@ -95,6 +106,7 @@ export function listItems(
     const details = [
       row.type === 'refund' && t('money.types.refund'),
       rhythm ?? (row.note && names),
+      instalmentWords(text, row),
       !viewed && account,
       row.sightings !== null && t('matching.sources.mark'),
     ];
@@ -107,6 +119,9 @@ export function listItems(
   }
 
   function figuresOf(row: ListedTransaction): Pick<RowItem, 'value' | 'valueTone' | 'detail'> {
+    if (row.instalmentOfId) {
+      return { value: format.money(row.amount, row.currency), valueTone: 'muted' };
+    }
     const isNeutral = row.type === 'transfer' || row.type === 'adjustment';
     const sign = row.accountAmount < 0 || row.type === 'expense' ? -1 : 1;
     const valueTone = isNeutral ? 'muted' : sign > 0 ? 'money' : undefined;

@@ -24,6 +24,7 @@ import { Screen } from '@/ui/layout/screen';
 import { goBack } from '../../shared/navigation';
 import { TotalNotes } from '../total-notes';
 import { FilterBar } from './filter-bar';
+import { SpreadNote } from './spread-note';
 import { TransactionList } from './transaction-list';
 import { usePage } from './use-page';
 import { useSelection } from './use-selection';
@@ -77,6 +78,7 @@ function Summary({ filter }: { filter: TransactionFilter }): ReactNode {
         </Text>
       </Row>
       <TotalNotes total={net} withDate={false} />
+      <SpreadNote filter={filter} />
       {hidden ? (
         <Text variant="caption" tone="warning">
           {t('money.list.hidden', { count: hidden, shown: format.number(hidden) })}

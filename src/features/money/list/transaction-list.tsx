@@ -12,6 +12,7 @@ import { showMenu } from '@/ui/overlays/overlays';
 import { space } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
+import { planHref } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
 import { type ListItem, listItems, type MarkRow } from './list-items';
@@ -58,7 +59,10 @@ export function TransactionList({
   const remove = useAction(deleteTransactions, { message: t('money.entry.deleted'), undo: true });
 
   const open = useLatest((id: string, isAdjustment: boolean) => {
-    if (isAdjustment) {
+    const row = page?.days.flatMap(({ transactions }) => transactions).find((one) => one.id === id);
+    if (row?.instalmentOfId) {
+      router.push(planHref(row.instalmentOfId));
+    } else if (isAdjustment) {
       const item = {
         label: t('common.delete'),
         icon: Trash,

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Tick from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ import { ListRow } from '@/ui/layout/list-row';
 import type { Tone } from '@/ui/theme/tokens';
 
 import { partWords } from '../../shared/instalment-words';
-import { billHref } from '../../shared/navigation';
+import { billHref, planHref } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
 import { usePaging } from '../../shared/use-paging';
 import { useSteadyRows } from '../../shared/use-steady-rows';
@@ -74,6 +74,13 @@ function statusOf({ t }: Wording, due: Due): string {
   return t(waits ? 'budgets.repeats.toConfirm' : 'budgets.repeats.automatic');
 }
 
+function hrefOf({ id, source, part }: Due): Href {
+  if (part) {
+    return planHref(part.planId);
+  }
+  return source === 'entry' ? { pathname: '/transaction-form', params: { id } } : billHref(id);
+}
+
 interface DueRowsProps {
   title?: string;
   shown: Due[];
@@ -91,7 +98,7 @@ export function DueRows({ title, shown, names, atFirst }: DueRowsProps): ReactNo
   const { rows, hold, hasLeft } = useSteadyRows(shown, ({ id }) => id);
 
   function row(due: Due): ReactNode {
-    const { id, source, content, dueDay, waits, isSkipped } = due;
+    const { id, content, dueDay, waits, isSkipped } = due;
     const looks = looksOf(wording, names, content);
     const day = format.capitalize(format.relativeDay(dueDay, today));
     const tick = dueDay <= today && !isSkipped && waits && (
@@ -124,11 +131,7 @@ export function DueRows({ title, shown, names, atFirst }: DueRowsProps): ReactNo
         value={tick ? undefined : looks.value}
         subtitle={subtitle}
         trailing={tick}
-        onPress={() =>
-          router.push(
-            source === 'entry' ? { pathname: '/transaction-form', params: { id } } : billHref(id),
-          )
-        }
+        onPress={() => router.push(hrefOf(due))}
       />
     );
   }

@@ -53,7 +53,7 @@ export function movesOf(books: Books, content: Content): Move[] {
 
 export const datedEntries: EventSource = async (db, { books, plans }, through) => {
   const rows = await db.rows('transactions', {
-    where: 'day > ? and day <= ?',
+    where: 'day > ? and day <= ? and instalment_of_id is null',
     args: [db.today, through],
     orderBy: 'day, created_at',
   });

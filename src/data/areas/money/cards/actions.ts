@@ -10,7 +10,7 @@ import { validate } from '@/domain/validation';
 
 import { addTransaction } from '../ledger/transactions';
 import { setBillTicked } from '../matching/take-apart';
-import { lastStatementOf, paymentOf, type Statement } from './statements';
+import { lastStatementOf, paymentOf, paymentsOf, type Statement } from './statements';
 
 const cycleSchema = v.object({
   closesOn: dayOfMonth.rule,
@@ -75,11 +75,14 @@ async function pay(change: Change, statement: Statement): Promise<void> {
 
 /** Ticking a statement makes the transfer, and unticking takes it back. */
 export async function setStatementPaid(change: Change, id: string, isPaid: boolean): Promise<void> {
-  const statement = await statementAt(change, id);
-  const last = statement.payments.at(-1);
-  if (isPaid && statement.toPay > 0) {
-    await pay(change, statement);
-  } else if (!isPaid && last && statement.toPay === 0) {
+  if (isPaid) {
+    const statement = await statementAt(change, id);
+    await (statement.toPay > 0 ? pay(change, statement) : undefined);
+    return;
+  }
+  const current = await lastStatementOf(change, cardIdOf(id) ?? '');
+  const last = (await paymentsOf(change, id)).at(-1);
+  if (last && !(current?.id === id && current.toPay > 0)) {
     await setBillTicked(change, last.id, false);
   }
 }

@@ -2,9 +2,11 @@ import { expect, test } from 'vitest';
 
 import { todayAgenda, weekAgenda } from '@/data/areas/tasks/agenda';
 import { billEntries, planEntry } from '@/data/areas/tasks/bills';
+import { completedTasks } from '@/data/areas/tasks/queries';
 import { MemoryVault } from '@/data/testing/memory-vault';
 import { openTestApp } from '@/data/testing/test-app';
-import { balanceOf, importRows, ledgerOf, openWallet } from '@/data/testing/wallet';
+import { balanceOf, doubtsOf, importRows, ledgerOf, openWallet } from '@/data/testing/wallet';
+import { undoImport } from '@/data/transfer/importing/history';
 
 import { forecast } from '../ahead/forecast';
 import { outlook } from '../ahead/outlook';
@@ -126,4 +128,42 @@ test('a card’s days, given after a due day, do not make that statement overdue
   expect(await app.refused(setCardCycle, 'card', { closesOn: 32, dueOn: 1 })).toMatchObject({
     kind: 'invalid',
   });
+});
+
+const PAYS_CARD = {
+  tick: (app) => app.act(setBillPaid, ID, true),
+  bank: (app) => importRows(app, ['2027-02-03,PAYMENT TO NU CREDITO,70.00,']),
+  card: (app) => importRows(app, ['2027-02-05,PAYMENT,,70.00'], { name: 'Nu crédito' }),
+};
+
+test.each(['bank', 'tick bank', 'bank tick', 'bank card', 'card bank', 'tick card bank'])(
+  'a card’s payment is one transfer and no spending, with no question: %s',
+  async (order) => {
+    const app = await inFebruary();
+    await app.openOn('2027-02-12');
+    for (const step of order.split(' ')) {
+      await PAYS_CARD[step](app);
+    }
+    expect([await balanceOf(app, 'Bank'), await balanceOf(app, 'Nu crédito')]).toEqual([900, -40]);
+    expect((await app.read(monthSpending)).spending.amount).toBe(0);
+    expect(await doubtsOf(app)).toEqual([]);
+  },
+);
+
+test('undoing the file that paid a card leaves no transfer', async () => {
+  const app = await inFebruary();
+  await app.openOn('2027-02-12');
+  await app.act(undoImport, (await PAYS_CARD.bank(app)).id);
+  expect(await bills(app)).toEqual(['2027-02-10 70']);
+});
+
+test('a paid statement stays under Completed, also once the next has closed', async () => {
+  const app = await inFebruary();
+  await app.act(setBillPaid, ID, true);
+  await app.openOn('2027-03-01');
+  expect((await app.read(completedTasks, 9)).entries).toMatchObject([
+    { id: ID, amount: 7000, dueDay: '2027-02-10', completedOn: '2027-02-01' },
+  ]);
+  await app.act(setBillPaid, ID, false);
+  expect((await app.read(completedTasks, 9)).entries).toEqual([]);
 });

@@ -77,6 +77,11 @@ async function scheduledFor(db: Reader, card: Card, dueDay: Day): Promise<number
   );
 }
 
+export function paymentsOf(db: Reader, id: string): Promise<Row<'transactions'>[]> {
+  const args = [`${id}.`, `${id}/`];
+  return db.rows('transactions', { where: 'id > ? and id < ?', args, orderBy: 'id' });
+}
+
 async function statementOf(db: Reader, card: Card, accounts: Account[]): Promise<Statement> {
   const { closeDay, dueDay } = statementDays(card, db.today);
   const id = statementId(card.id, closeDay);
@@ -85,11 +90,7 @@ async function statementOf(db: Reader, card: Card, accounts: Account[]): Promise
     db.number(PAID, [card.id, addDays(closeDay, 1), db.today]),
     scheduledFor(db, card, laterOf(dueDay, db.today)),
     payerOf(db, card, accounts),
-    db.rows('transactions', {
-      where: 'id > ? and id < ?',
-      args: [`${id}.`, `${id}/`],
-      orderBy: 'id',
-    }),
+    paymentsOf(db, id),
     db.find('card_statements', id),
     plansWithin(db, { from: closeDay, to: db.today }),
   ]);

@@ -7,6 +7,7 @@ import { pairKey } from '@/domain/money/matching/payment';
 import { refuseField } from '@/domain/refusal';
 
 import { billsWithIds } from './bills';
+import { joinAsInstalment } from './instalments';
 import { joinPairs } from './join';
 import { notePair } from './pairs';
 import { type Paid, paymentsWithIds } from './payments';
@@ -65,5 +66,9 @@ export async function answerDoubt(change: Change, id: string, isSame: boolean): 
   const [doubt] = await doubtsWhere(change, 'id = ?', [id]);
   const { first, second } = doubt ?? refuseField('form', { code: 'missingRecord' });
   await change.update('payment_pairs', id, { deletedAt: UNDONE });
-  await (isSame ? joinPairs(change, [[first, second]]) : notePair(change, 'apart', first, second));
+  if (!isSame) {
+    await notePair(change, 'apart', first, second);
+  } else if (!(await joinAsInstalment(change, first, second))) {
+    await joinPairs(change, [[first, second]]);
+  }
 }

@@ -10,6 +10,7 @@ import { isForOthers } from '@/domain/money/people/shares';
 
 import { lastStatedDays } from '../stated/queries';
 import { billsAround, repeatPeriods } from './bills';
+import { cardFinder } from './card-payments';
 import { accountCurrencies, daysOf, type Paid, paymentsAround } from './payments';
 import { importsByRow } from './statements';
 
@@ -59,18 +60,20 @@ async function precedentsFor(
   const banked = candidates.filter((sides) => sides.every(({ bank }) => bank));
   const hasCopies = banked.some(([first, second]) => first.isOut === second.isOut);
   const hasNames = candidates.some(([first, second]) => !first.bank !== !second.bank);
-  const [pairs, namings, meetings, imports, statedDays, periodOf, people] = await Promise.all([
-    db.rows('payment_pairs', {
-      where: `first_id ${IN_LIST}`,
-      args: [JSON.stringify(sightings.map(({ id }) => id))],
-    }),
-    hasNames ? recentNamings(db) : [],
-    hasNames ? openMeetings(db) : [],
-    hasCopies ? importsByRow(db, daysOf(sightings, db.today)) : null,
-    banked.length > 0 ? lastStatedDays(db) : null,
-    repeatPeriods(db, sightings),
-    hasNames && payments.some(isForOthers) ? db.rows('people') : [],
-  ]);
+  const [pairs, namings, meetings, imports, statedDays, periodOf, cardOf, people] =
+    await Promise.all([
+      db.rows('payment_pairs', {
+        where: `first_id ${IN_LIST}`,
+        args: [JSON.stringify(sightings.map(({ id }) => id))],
+      }),
+      hasNames ? recentNamings(db) : [],
+      hasNames ? openMeetings(db) : [],
+      hasCopies ? importsByRow(db, daysOf(sightings, db.today)) : null,
+      banked.length > 0 ? lastStatedDays(db) : null,
+      repeatPeriods(db, sightings),
+      cardFinder(db),
+      hasNames && payments.some(isForOthers) ? db.rows('people') : [],
+    ]);
   const keysOf = (state: string): Set<string> =>
     new Set(
       pairs
@@ -84,6 +87,7 @@ async function precedentsFor(
     apart: keysOf('apart'),
     asked: keysOf('doubt'),
     periodOf,
+    cardOf,
     shareFile: (first, second) =>
       (unsaved?.rowIds.has(first) === true && unsaved.rowIds.has(second)) ||
       (imports?.get(first) ?? []).some((id) => imports?.get(second)?.includes(id)),

@@ -7,6 +7,7 @@ import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import { refuseFutureDay } from '@/domain/refusal';
 import { dayRule, signedAmountRule, validate } from '@/domain/validation';
 
+import { laterOnCard } from '../instalment-plans';
 import { setAsideFrom } from '../set-aside';
 import type { StatedBalance } from './baselines';
 
@@ -17,6 +18,8 @@ interface Statement extends Partial<Marks & Pick<StatedBalance, 'id' | 'source' 
   day?: Day;
   /** The figure includes what is set aside in goals, as a bank's does. It does unless told not to. */
   withGoals?: boolean;
+  /** A card's figure includes its later instalments. It does unless told not to. */
+  withInstalments?: boolean;
 }
 
 const statementSchema = v.object({ balance: signedAmountRule, day: dayRule });
@@ -46,16 +49,18 @@ export async function setBalance(
     day = change.today,
     source = 'user',
     withGoals = true,
+    withInstalments = true,
     ...marks
   } = statement;
   validate(statementSchema, { balance, day });
   refuseFutureDay(day, change.today);
   await change.get('accounts', accountId);
   const inGoals = withGoals ? ZERO : await setAsideFrom(change, accountId, day);
+  const later = withInstalments ? ZERO : await laterOnCard(change, accountId, day);
   return change.put('stated_balances', id, {
     ...marks,
     accountId,
-    amount: minor(balance + inGoals),
+    amount: minor(balance + inGoals - later),
     day,
     statedAt: await momentOn(change, accountId, day),
     source,

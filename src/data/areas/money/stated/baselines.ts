@@ -5,6 +5,7 @@ import { type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
 
+import { leftOutOfFiles } from './instalments';
 import { movedBefore } from './points';
 
 export type StatedBalance = Row<'stated_balances'>;
@@ -62,8 +63,10 @@ export async function baselinesOf(
   wanted: (StatedBalance | undefined)[],
 ): Promise<BaselineOf> {
   const rows = [...new Set(wanted)].filter((row) => row !== undefined);
-  const sums = await movedBefore(db, rows);
+  const [sums, leftOut] = await Promise.all([movedBefore(db, rows), leftOutOfFiles(db, rows)]);
   const moved = new Map(rows.map((row, index) => [row, sums[index] ?? 0]));
   return (account, stated) =>
-    stated ? minor(stated.amount - (moved.get(stated) ?? 0)) : account.openingBalance;
+    stated
+      ? minor(stated.amount - leftOut(stated) - (moved.get(stated) ?? 0))
+      : account.openingBalance;
 }

@@ -1,0 +1,1 @@
+export { InstalmentsScreen as default } from '@/features/money/instalments/instalments-screen';
