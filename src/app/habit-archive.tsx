@@ -1,1 +1,1 @@
-export { ArchiveScreen as default } from '@/features/habits/archive-screen';
+export { ArchiveScreen as default } from '@/features/habits/list/archive-screen';

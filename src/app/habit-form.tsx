@@ -1,1 +1,1 @@
-export { HabitFormScreen as default } from '@/features/habits/habit-form';
+export { HabitFormScreen as default } from '@/features/habits/form/habit-form';

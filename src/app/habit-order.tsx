@@ -1,1 +1,1 @@
-export { HabitOrderScreen as default } from '@/features/habits/order-screen';
+export { HabitOrderScreen as default } from '@/features/habits/list/order-screen';

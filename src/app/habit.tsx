@@ -1,1 +1,1 @@
-export { HabitScreen as default } from '@/features/habits/habit-screen';
+export { HabitScreen as default } from '@/features/habits/page/habit-screen';

@@ -61,6 +61,12 @@ export const ICON_NAMES = [
   'pencil',
   'languages',
   'leaf',
+  'activity',
+  'waves',
+  'smile',
+  'sparkles',
+  'candy',
+  'cigarette-off',
   'users',
   'star',
 ] as const;

@@ -1,1 +1,1 @@
-export { HabitsScreen as default } from '@/features/habits/habits-screen';
+export { HabitsScreen as default } from '@/features/habits/list/habits-screen';

@@ -1,5 +1,5 @@
 import { type Day, type DayRange, daysOf, toEpochDay } from '../calendar/days';
-import { breakWithin, type History, totalOn, unitOn } from './history';
+import { breakWithin, type History, type Meaning, meaningOn, totalOn } from './history';
 import { isSlipOn } from './limits';
 import { isRestDay, type Period, periodAt } from './periods';
 import { roundQuantity } from './schedule';
@@ -7,10 +7,9 @@ import { roundQuantity } from './schedule';
 export type DayState = 'done' | 'partial' | 'slip' | 'skipped' | 'paused' | 'rest' | 'empty';
 
 /** One cell of a week strip, a calendar or a heat map. */
-export interface HabitDay {
+export interface HabitDay extends Meaning {
   day: Day;
   total: number;
-  unit: string | null;
   state: DayState;
   /** From 0 to 1. */
   fill: number;
@@ -35,11 +34,12 @@ export function habitDays(history: History, range: DayRange): HabitDay[] {
   return daysOf(range).map((day, index) => {
     const at = first + index;
     const total = totalOn(history, at);
-    const cell = { day, total, unit: unitOn(history, at), fill: 0 };
-    if (history.limit && !breakWithin(history, at, at)) {
+    const { unit, isLimit } = meaningOn(history, at);
+    const cell = { day, total, unit, isLimit, fill: 0 };
+    if (history.limit && isLimit && !breakWithin(history, at, at)) {
       return { ...cell, ...limitDay(history, at, history.limit.today) };
     }
-    if (total > 0 && !history.limit) {
+    if (total > 0 && !isLimit) {
       const { frequency, target } = periodAt(history, at);
       const fill = frequency === 'daily' ? Math.min(1, total / target) : 1;
       return { ...cell, state: fill < 1 ? 'partial' : 'done', fill };
@@ -52,11 +52,9 @@ export function habitDays(history: History, range: DayRange): HabitDay[] {
   });
 }
 
-export interface Measure {
-  unit: string | null;
+export interface Measure extends Meaning {
   /** What one tap adds to a habit with a unit. Without it, the app asks. */
   step: number | null;
-  isLimit: boolean;
 }
 
 type Standing = Pick<Period, 'frequency' | 'met'> & { total: number };

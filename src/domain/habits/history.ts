@@ -25,6 +25,12 @@ export interface Former<Value> {
   value: Value;
 }
 
+/** What a day's ticks stand for. Only days that agree in both add up. */
+export interface Meaning {
+  unit: string | null;
+  isLimit: boolean;
+}
+
 /** All that the rules need to know about one habit. */
 export interface History {
   /** The day it was made, or its first tick if that is earlier. */
@@ -38,12 +44,12 @@ export interface History {
   unit: string | null;
   /** Oldest first, as are the week starts. */
   formerUnits: Former<string | null>[];
-  /** What a day held before its unit was changed. */
-  formerAmounts: { day: EpochDay; unit: string | null; quantity: number }[];
+  /** What a day held before its meaning was changed. */
+  formerAmounts: (Meaning & { day: EpochDay; quantity: number })[];
   weekStart: WeekStart;
   formerWeekStarts: Former<WeekStart>[];
-  /** Set for a limit habit, whose periods are met only once they have closed. */
-  limit?: { today: EpochDay };
+  /** Set for a habit that is or has been a limit. Such a period is met only once it has closed. */
+  limit?: { today: EpochDay; isCurrent: boolean; former: Former<boolean>[] };
 }
 
 function termOn<Value>(former: Former<Value>[], current: Value, day: EpochDay): Value {
@@ -53,6 +59,18 @@ function termOn<Value>(former: Former<Value>[], current: Value, day: EpochDay): 
 
 export function unitOn({ formerUnits, unit }: History, day: EpochDay): string | null {
   return termOn(formerUnits, unit, day);
+}
+
+export function isLimitOn({ limit }: Pick<History, 'limit'>, day: EpochDay): boolean {
+  return limit !== undefined && termOn(limit.former, limit.isCurrent, day);
+}
+
+export function meaningOn(history: History, day: EpochDay): Meaning {
+  return { unit: unitOn(history, day), isLimit: isLimitOn(history, day) };
+}
+
+export function hasMeaning(history: History, day: EpochDay, { unit, isLimit }: Meaning): boolean {
+  return unitOn(history, day) === unit && isLimitOn(history, day) === isLimit;
 }
 
 export type WeekStarts = Pick<History, 'weekStart' | 'formerWeekStarts'>;
@@ -86,23 +104,25 @@ export function breakWithin({ breaks }: History, from: EpochDay, to: EpochDay): 
   return found;
 }
 
-/** The sum of these days' totals, without the days that were counted in another unit. */
+/** The sum of these days' totals, without the days whose ticks meant something else. */
 export function totalWithin(
   history: History,
   from: EpochDay,
   to: EpochDay,
-  unit: string | null,
+  meaning: Meaning,
 ): number {
   let sum = 0;
   for (let day = from; day <= to; day += 1) {
-    sum += unitOn(history, day) === unit ? totalOn(history, day) : 0;
+    sum += hasMeaning(history, day, meaning) ? totalOn(history, day) : 0;
   }
   return Number.isInteger(sum) ? sum : roundQuantity(sum);
 }
 
-/** All that was ever ticked, in each unit that the habit has had, the present one last. */
+/** All that was ever ticked or, for a limit, had. In each unit, the present one last. */
 export function lifetimeTotals(history: History): { total: number; unit: string | null }[] {
-  const { totals, totalsFrom, formerUnits, formerAmounts, unit: present } = history;
+  const { totals, totalsFrom, formerUnits, unit: present } = history;
+  const isLimit = history.limit?.isCurrent ?? false;
+  const formerAmounts = history.formerAmounts.filter((amount) => amount.isLimit === isLimit);
   const units = [
     ...formerUnits.map(({ value }) => value),
     ...formerAmounts.map(({ unit }) => unit),
@@ -111,7 +131,7 @@ export function lifetimeTotals(history: History): { total: number; unit: string 
   const all = [...former, present].map((unit) => ({
     total: formerAmounts.reduce(
       (sum, amount) => roundQuantity(sum + (amount.unit === unit ? amount.quantity : 0)),
-      totalWithin(history, totalsFrom, totalsFrom + totals.length, unit),
+      totalWithin(history, totalsFrom, totalsFrom + totals.length, { unit, isLimit }),
     ),
     unit,
   }));

@@ -2,16 +2,18 @@ import { fromEpochDay, isoWeekKey, monthOf, toEpochDay, weekdayAt } from '../cal
 import {
   breakWithin,
   type EpochDay,
+  hasMeaning,
   type History,
+  type Meaning,
+  meaningOn,
   scheduleOn,
   totalWithin,
-  unitOn,
   weekStartOn,
   type WeekStarts,
 } from './history';
 import { type Frequency, periodDays, roundQuantity } from './schedule';
 
-export interface Period {
+export interface Period extends Meaning {
   frequency: Frequency;
   /** The usual length of such a period. */
   days: number;
@@ -19,11 +21,10 @@ export interface Period {
   to: EpochDay;
   /** Its week's or month's first day. That is before `from` after a change of frequency. */
   countsFrom: EpochDay;
-  unit: string | null;
   target: number;
   count: number;
   met: boolean;
-  /** The habit's first period, or one cut short by a change of frequency, unit or week start. */
+  /** The habit's first period, or one cut short by a change of frequency, meaning or week start. */
   partial: boolean;
 }
 
@@ -101,21 +102,24 @@ export function periodAt(history: History, day: EpochDay): Period {
       to += 1;
     }
   }
-  const unit = unitOn(history, to);
-  const count = totalWithin(history, span.from, to, unit);
+  const meaning = meaningOn(history, to);
+  const { unit, isLimit } = meaning;
+  const count = totalWithin(history, span.from, to, meaning);
   const { target } = scheduleOn(history, to);
   const isCutShort =
     from > span.from ||
     to < span.to ||
-    unitOn(history, from) !== unit ||
+    !hasMeaning(history, from, meaning) ||
     history.formerAmounts.some((amount) => from <= amount.day && amount.day <= to) ||
     (frequency === 'weekly' && to - from < 6);
   const partial = from <= history.start || isCutShort;
   const { limit, start } = history;
-  const met = limit
-    ? count <= target && start <= to && to < limit.today && !breakWithin(history, from, to)
-    : count >= target;
-  return { frequency, days, from, to, countsFrom: span.from, unit, target, count, met, partial };
+  const met =
+    limit && isLimit
+      ? count <= target && start <= to && to < limit.today && !breakWithin(history, from, to)
+      : count >= target && count > 0;
+  const countsFrom = span.from;
+  return { frequency, days, from, to, countsFrom, unit, isLimit, target, count, met, partial };
 }
 
 export function isRestDay(history: History, day: EpochDay): boolean {
@@ -129,20 +133,21 @@ export function isScheduled(history: History, day: EpochDay): boolean {
 }
 
 /** Going over is a miss at once, unless it was on days that were skipped or paused. */
-function isBroken(history: History, { countsFrom, to, unit, count, target }: Period): boolean {
+function isBroken(history: History, period: Period): boolean {
+  const { countsFrom, to, count, target } = period;
   let excused = 0;
   for (let day = countsFrom; count > target && day <= to; day += 1) {
-    excused += breakWithin(history, day, day) ? totalWithin(history, day, day, unit) : 0;
+    excused += breakWithin(history, day, day) ? totalWithin(history, day, day, period) : 0;
   }
   return roundQuantity(count - excused) > target;
 }
 
 export function verdictOf(history: History, period: Period, today: EpochDay): Verdict {
-  const { from, to, met, partial } = period;
+  const { from, to, met, partial, isLimit } = period;
   if (met) {
     return 'met';
   }
-  if (history.limit && isBroken(history, period)) {
+  if (isLimit && isBroken(history, period)) {
     return 'missed';
   }
   if (isRestDay(history, from) || breakWithin(history, from, to)) {
@@ -151,7 +156,7 @@ export function verdictOf(history: History, period: Period, today: EpochDay): Ve
   if (to >= today) {
     return 'open';
   }
-  return partial || history.limit ? 'excused' : 'missed';
+  return partial || isLimit ? 'excused' : 'missed';
 }
 
 /** The periods that reach into the range, oldest first. */

@@ -13,6 +13,11 @@ export type Frequency = (typeof FREQUENCIES)[number];
 export const HABIT_LINKS = ['workout', 'noSpend'] as const;
 export type HabitLink = (typeof HABIT_LINKS)[number];
 
+/** The groups of the list, in their order. */
+export const DAY_PARTS = ['morning', 'afternoon', 'evening'] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
+
+export const MAX_REMINDERS = 12;
 export const QUANTITY_DECIMALS = 3;
 export const MAX_QUANTITY = 100_000_000;
 export const MAX_TIMES = 31;
@@ -30,7 +35,7 @@ export interface Schedule {
   everyDays: number | null;
 }
 
-const PERIOD_DAYS = { daily: 1, weekly: 7, monthly: 365.25 / 12, interval: 1 };
+export const PERIOD_DAYS = { daily: 1, weekly: 7, monthly: 365.25 / 12, interval: 1 };
 
 /** The usual length of a period, which no two kinds of period share. */
 export function periodDays({ frequency, everyDays }: Schedule): number {
@@ -91,14 +96,19 @@ function rhythmOf({ frequency, everyDays }: Schedule): Pick<Schedule, 'frequency
   return named ? { frequency: named, everyDays: null } : { frequency, everyDays: days };
 }
 
+/** In the week's order. Null for every day. */
+export function tidyWeekdays(weekdays: readonly Weekday[] | null): Weekday[] | null {
+  const chosen = WEEKDAYS.filter((weekday) => weekdays?.includes(weekday) ?? true);
+  return chosen.length < WEEKDAYS.length ? chosen : null;
+}
+
 /** Refuses a schedule that could never be met, and drops weekdays that say nothing. */
 export function checkSchedule(given: Schedule, habit: Kind): Schedule {
   if (habit.link && (habit.unit !== null || habit.isLimit)) {
     refuseField('link', { code: 'invalid' });
   }
   const schedule = { ...given, ...rhythmOf(given) };
-  const chosen = WEEKDAYS.filter((weekday) => given.weekdays?.includes(weekday) ?? true);
-  const hasRestDays = given.frequency === 'daily' && !habit.isLimit && chosen.length < 7;
+  const mayRest = given.frequency === 'daily' && !habit.isLimit;
   return validate(
     v.object({
       frequency: v.picklist(FREQUENCIES),
@@ -106,6 +116,6 @@ export function checkSchedule(given: Schedule, habit: Kind): Schedule {
       weekdays: v.nullable(weekdaysRule),
       everyDays: v.nullable(everyDaysRule),
     }),
-    { ...schedule, weekdays: hasRestDays ? chosen : null },
+    { ...schedule, weekdays: mayRest ? tidyWeekdays(given.weekdays) : null },
   );
 }

@@ -12,9 +12,13 @@ export interface Progress {
   unit: string | null;
 }
 
-export interface Score {
+export interface Tally {
   met: number;
+  /** Periods that were met or missed. Open and excused ones count neither way. */
   due: number;
+}
+
+export interface Score extends Tally {
   progress: Progress | null;
 }
 
@@ -44,8 +48,7 @@ function isMissedBy(history: History, period: Period, to: EpochDay, today: Epoch
 
 function judge(history: History, period: Period, { from, to }: Days, today: EpochDay): Judged {
   const end = Math.min(to, period.to);
-  const countBy = (day: EpochDay): number =>
-    totalWithin(history, period.countsFrom, day, period.unit);
+  const countBy = (day: EpochDay): number => totalWithin(history, period.countsFrom, day, period);
   const [earlier, count] = [countBy(from - 1), countBy(end)];
   const wasMet = period.from < from && earlier >= period.target;
   return {
@@ -65,16 +68,6 @@ function isWorthShowing(history: History, { period, isTicked, isMet, isMissed }:
   return isTicked || isMet || isMissed || (frequency === 'weekly' && !isOff);
 }
 
-/** A limit's periods count where they end. */
-function limitScore(history: History, { from, to }: Days, today: EpochDay): Score | null {
-  const verdicts = periodsWithin(history, from, Math.min(to, today))
-    .filter((period) => period.to <= to)
-    .map((period) => verdictOf(history, period, today));
-  const met = verdicts.filter((verdict) => verdict === 'met').length;
-  const due = met + verdicts.filter((verdict) => verdict === 'missed').length;
-  return due > 0 ? { met, due, progress: null } : null;
-}
-
 /** A weekly habit's past weeks stay whole, though weeks have since begun on another day. */
 function inOwnWeek(history: History, week: Days): Days {
   const middle = week.from + 3;
@@ -90,14 +83,18 @@ function inOwnWeek(history: History, week: Days): Days {
  */
 export function scoreWithin(history: History, days: Days, today: EpochDay): Score | null {
   const range = inOwnWeek(history, days);
-  if (history.limit) {
-    return limitScore(history, range, today);
-  }
-  const judged = periodsWithin(history, range.from, Math.min(range.to, today))
+  const periods = periodsWithin(history, range.from, Math.min(range.to, today));
+  // A limit's periods count where they end.
+  const limits = periods
+    .filter(({ isLimit, to }) => isLimit && to <= range.to)
+    .map((period) => verdictOf(history, period, today))
+    .map((verdict) => ({ isMet: verdict === 'met', isMissed: verdict === 'missed' }));
+  const judged = periods
+    .filter(({ isLimit }) => !isLimit)
     .map((period) => judge(history, period, range, today))
     .filter((one) => isWorthShowing(history, one));
-  const met = judged.filter(({ isMet }) => isMet).length;
-  const due = met + judged.filter(({ isMissed }) => isMissed).length;
+  const met = [...limits, ...judged].filter(({ isMet }) => isMet).length;
+  const due = met + [...limits, ...judged].filter(({ isMissed }) => isMissed).length;
   const [main] = judged
     .filter(({ period }) => period.frequency !== 'daily' || due === 0)
     .sort((one, other) => Number(other.isTicked) - Number(one.isTicked) || other.days - one.days);

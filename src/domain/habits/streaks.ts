@@ -1,5 +1,5 @@
 import { weekdayAt } from '../calendar/days';
-import { breakWithin, type EpochDay, type History, scheduleOn } from './history';
+import { breakWithin, type EpochDay, type History, isLimitOn, scheduleOn } from './history';
 import { periodAt, periodsWithin, verdictOf } from './periods';
 import { periodDays } from './schedule';
 
@@ -28,7 +28,10 @@ function dailyRun(history: History, last: EpochDay): { met: number; since: Epoch
   let since = last;
   for (let day = last - 1; day >= first; day -= 1) {
     const total = totals[day - totalsFrom] ?? 0;
-    if (history.limit ? total <= target && !breakWithin(history, day, day) : total >= target) {
+    const isMet = isLimitOn(history, day)
+      ? total <= target && !breakWithin(history, day, day)
+      : total >= target && total > 0;
+    if (isMet) {
       met += 1;
       since = day;
     } else if (weekdays?.includes(weekdayAt(day)) ?? true) {
@@ -68,21 +71,6 @@ export function currentStreak(history: History, today: EpochDay): Streak {
     day = (period.frequency === 'daily' ? run.since : period.from) - 1;
   }
   return { length: length + timeLasted(history, since, countedFrom, present), reached: day };
-}
-
-export interface Tally {
-  met: number;
-  /** Periods that were met or missed. Open and excused ones count neither way. */
-  due: number;
-}
-
-/** Sums up the periods that reach into the range. */
-export function tally(history: History, from: EpochDay, to: EpochDay, today: EpochDay): Tally {
-  const verdicts = periodsWithin(history, from, Math.min(to, today)).map((period) =>
-    verdictOf(history, period, today),
-  );
-  const met = verdicts.filter((verdict) => verdict === 'met').length;
-  return { met, due: met + verdicts.filter((verdict) => verdict === 'missed').length };
 }
 
 /** The longest that the streak has been, in the periods that the habit has today. */

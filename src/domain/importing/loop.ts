@@ -47,13 +47,18 @@ function goalOf(amount: number, days: number, kind: 'times' | 'amount' | 'limit'
 function readMarks(job: Job, habit: ReadHabit, entries: Table): void {
   const { name, unit, isLimit } = habit;
   for (const [at, { line, cells }] of entries.entries()) {
-    const [date = '', value = ''] = cells;
+    const [date = '', value = '', ...words] = cells;
     const day = readDay(date, 'ymd');
     if (!day) {
       if (at > 0) {
         skip(job, line, 'noDate', [name, ...cells]);
       }
       continue;
+    }
+    // Loop has not always quoted its notes, so a comma may have split one.
+    const text = joinNote([words.filter(Boolean).join(', ')]);
+    if (text) {
+      habit.notes.push({ day, text });
     }
     const quantity = value === 'NO' ? 0 : Number(value || NaN) / SCALE;
     if (/^(skip|-?3)$/i.test(value)) {
@@ -112,6 +117,7 @@ export function readLoop(job: Job, { rows, cell }: NamedTable, marks: Map<number
       archived: /^(true|1)$/i.test(cell(row, 'archived')),
       ticks: [],
       skips: [],
+      notes: [],
     };
     readMarks(job, habit, entries);
     habits.push(habit);

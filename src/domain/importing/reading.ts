@@ -154,6 +154,7 @@ export interface ReadHabit extends Omit<Schedule, 'weekdays'> {
   archived: boolean;
   ticks: { day: Day; quantity: number }[];
   skips: Day[];
+  notes: { day: Day; text: string }[];
 }
 
 export interface ReadTask {

@@ -1,6 +1,14 @@
 import { addDays, type Day, type DayRange, type TimeOfDay } from '../calendar/days';
 
-export const REMINDER_KINDS = ['habit', 'task', 'bill', 'overdraft', 'missions', 'rest'] as const;
+export const REMINDER_KINDS = [
+  'habit',
+  'routine',
+  'task',
+  'bill',
+  'overdraft',
+  'missions',
+  'rest',
+] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 /** These have Done and Snooze. */

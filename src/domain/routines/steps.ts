@@ -1,9 +1,14 @@
+import { type Day, type Weekday, weekdayOf } from '../calendar/days';
 import { roundQuantity } from '../habits/schedule';
 
 export const STEP_KINDS = ['habit', 'task', 'plain'] as const;
 export type StepKind = (typeof STEP_KINDS)[number];
 
 export const MAX_STEPS = 100;
+
+export function isRoutineDay(weekdays: Weekday[] | null, day: Day): boolean {
+  return weekdays?.includes(weekdayOf(day)) ?? true;
+}
 
 export interface HabitStepFacts {
   /** The day's total. */

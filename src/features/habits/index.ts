@@ -1,1 +1,2 @@
-export { HabitsCard } from './habits-card';
+export { HabitsCard } from './home/habits-card';
+export { RoutinesCard } from './routines/routines-card';

@@ -4,7 +4,7 @@ import { offeredAbsence } from '@/data/areas/catch-up/backlog';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { HomeCard } from '@/domain/home-layout';
 
-import { HabitsCard } from '../habits';
+import { HabitsCard, RoutinesCard } from '../habits';
 import { LeagueResult } from '../leagues';
 import { MoneyCard } from '../money';
 import { ReviewRow } from '../review';
@@ -43,7 +43,7 @@ function Habits(): ReactNode {
 const CARDS: Record<HomeCard, ComponentType> = {
   money: Money,
   habits: Habits,
-  routines: () => null,
+  routines: RoutinesCard,
   tasks: TasksCard,
   workouts: TrainingCard,
   missions: MissionsCard,

@@ -26,6 +26,12 @@ export const reminders = {
     title: 'Habit reminder',
     body: 'It’s time for your habit.',
   },
+  routine: {
+    name: 'Routine reminders',
+    when: 'At the time set on each routine, on its days',
+    title: 'Routine reminder',
+    body: 'It’s time for your routine.',
+  },
   task: {
     name: 'Task times',
     when: 'When a task with a time is due',

@@ -30,6 +30,12 @@ export const reminders: typeof english = {
     title: 'Recordatorio de un hábito',
     body: 'Es el momento de tu hábito.',
   },
+  routine: {
+    name: 'Recordatorios de rutinas',
+    when: 'A la hora de cada rutina, en sus días',
+    title: 'Recordatorio de rutina',
+    body: 'Es la hora de tu rutina.',
+  },
   task: {
     name: 'Tareas con hora',
     when: 'Cuando vence una tarea con hora',

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Activity from 'lucide-react-native/icons/activity';
 import Apple from 'lucide-react-native/icons/apple';
 import Baby from 'lucide-react-native/icons/baby';
 import Beer from 'lucide-react-native/icons/beer';
@@ -7,11 +8,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Brain from 'lucide-react-native/icons/brain';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Bus from 'lucide-react-native/icons/bus';
+import Candy from 'lucide-react-native/icons/candy';
 import Car from 'lucide-react-native/icons/car';
+import CigaretteOff from 'lucide-react-native/icons/cigarette-off';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Coins from 'lucide-react-native/icons/coins';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Smile from 'lucide-react-native/icons/face-slightly-smiling';
 import Flame from 'lucide-react-native/icons/flame';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Fuel from 'lucide-react-native/icons/fuel';
@@ -37,6 +41,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import Sun from 'lucide-react-native/icons/sun';
 import Tag from 'lucide-react-native/icons/tag';
@@ -46,6 +51,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Tv from 'lucide-react-native/icons/tv';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Wifi from 'lucide-react-native/icons/wifi';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
@@ -101,6 +107,12 @@ export const NAMED_ICONS: Record<IconName, LucideIcon> = {
   pencil: Pencil,
   languages: Languages,
   leaf: Leaf,
+  activity: Activity,
+  waves: Waves,
+  smile: Smile,
+  sparkles: Sparkles,
+  candy: Candy,
+  'cigarette-off': CigaretteOff,
   users: Users,
   star: Star,
 };

@@ -2,48 +2,50 @@ import { requireSlot } from '@/data/areas/plans/limits';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { ColorName, IconName } from '@/domain/appearance';
-import {
-  type Day,
-  FIRST_DAY,
-  fromEpochDay,
-  laterOf,
-  type TimeOfDay,
-  toEpochDay,
-} from '@/domain/calendar/days';
+import { type Day, FIRST_DAY, fromEpochDay, laterOf, toEpochDay } from '@/domain/calendar/days';
 import { type History, scheduleOn } from '@/domain/habits/history';
+import { lookOf } from '@/domain/habits/look';
 import { periodAt, spanOf } from '@/domain/habits/periods';
-import { checkSchedule, type HabitLink, isSameUnit, type Schedule } from '@/domain/habits/schedule';
+import { type Reminders, remindersAt, reminderTimes } from '@/domain/habits/reminders';
+import {
+  checkSchedule,
+  type DayPart,
+  type HabitLink,
+  isSameUnit,
+  MAX_REMINDERS,
+  type Schedule,
+} from '@/domain/habits/schedule';
 import { refuseField } from '@/domain/refusal';
 
 import { resumeHabits } from './breaks';
-import { keepFormerAmount, keepFormerLink, keepFormerUnit } from './former-terms';
+import { keepFormerAmount, keepFormerKind, keepFormerLink, keepFormerUnit } from './former-terms';
 import { type Habit, historyOf } from './histories';
 import { linkTickId, relinkHabits } from './links';
 import { openBreak } from './open-breaks';
 import { editableHabit } from './ticks';
+import { discardTimer } from './timers';
 import { payIfMet, takeBackTodays, takeBackUnmet } from './xp';
 
 /** Far above what anyone keeps, and low enough for every screen to stay quick. */
 const MAX_HABITS = 200;
 
-export interface HabitInput extends Schedule {
+export interface HabitInput extends Schedule, Reminders {
   name: string;
   note: string | null;
   icon: IconName;
   color: ColorName;
   unit: string | null;
   step: number | null;
-  reminderTime: TimeOfDay | null;
+  dayPart: DayPart | null;
   link: HabitLink | null;
   linkCategoryIds: string[] | null;
-  /** An edit never changes it, since that would turn ticks into slips. */
   isLimit: boolean;
 }
 
 export const NEW_HABIT: HabitInput = {
   name: '',
   note: null,
-  icon: 'flame',
+  icon: 'target',
   color: 'orange',
   frequency: 'daily',
   target: 1,
@@ -53,6 +55,8 @@ export const NEW_HABIT: HabitInput = {
   unit: null,
   step: null,
   reminderTime: null,
+  laterReminderTimes: null,
+  dayPart: null,
   link: null,
   linkCategoryIds: null,
 };
@@ -62,8 +66,11 @@ const NO_LINK = { link: null, linkCategoryIds: null };
 type Details = Omit<HabitInput, keyof Schedule>;
 
 function detailsOf(input: HabitInput): Details {
-  const { name, note, icon, color, unit, step, reminderTime, link, linkCategoryIds, isLimit } =
-    input;
+  const { name, note, icon, color, unit, step, dayPart, link, linkCategoryIds, isLimit } = input;
+  const times = isLimit ? [] : reminderTimes(input);
+  if (times.length > MAX_REMINDERS) {
+    refuseField('reminderTime', { code: 'tooMany', params: { max: MAX_REMINDERS } });
+  }
   return {
     name,
     note: note?.trim() || null,
@@ -72,20 +79,23 @@ function detailsOf(input: HabitInput): Details {
     unit,
     step: unit === null ? null : step,
     isLimit,
-    reminderTime: isLimit ? null : reminderTime,
+    ...remindersAt(times),
+    dayPart,
     link,
     linkCategoryIds: link === 'noSpend' && linkCategoryIds?.length ? linkCategoryIds : null,
   };
 }
 
 /**
- * A link counts the period under way, as far back as the habit has counted times. Days without
+ * A link counts the period under way, as far back as the habit has counted times toward a target. Days without
  * spending count only since the user began to watch them.
  */
 function linkStart(change: Change, input: HabitInput, history: History, before: Habit): Day {
   const { from } = spanOf(history, toEpochDay(change.today));
-  const countsTimesFrom = history.formerUnits.findLast(({ value }) => value !== null)?.before;
-  const first = fromEpochDay(Math.max(from, countsTimesFrom ?? from));
+  const unlinkable = [...history.formerUnits, ...(history.limit?.former ?? [])].filter(
+    ({ value }) => value,
+  );
+  const first = fromEpochDay(Math.max(from, ...unlinkable.map(({ before: day }) => day)));
   if (input.link === 'workout') {
     return first;
   }
@@ -131,7 +141,7 @@ export async function createHabit(
   change: Change,
   given: Partial<HabitInput> & { name: string },
 ): Promise<Habit> {
-  const input = { ...NEW_HABIT, ...given };
+  const input = { ...NEW_HABIT, ...lookOf(given.name), ...given };
   await requireRoom(change);
   const habit = change.insert('habits', {
     ...detailsOf(input),
@@ -143,7 +153,7 @@ export async function createHabit(
   return changeLink(change, habit, input);
 }
 
-/** A new schedule, target, unit or link applies from the current period on. */
+/** A new schedule, target, unit, kind or link applies from the current period on. */
 export async function updateHabit(
   change: Change,
   id: string,
@@ -153,18 +163,25 @@ export async function updateHabit(
   const before = await editableHabit(change, id);
   const history = await historyOf(change, before, today);
   const { from: _from, ...current } = scheduleOn(history, toEpochDay(today));
-  const input = { ...before, ...current, ...given, isLimit: before.isLimit };
+  const input = { ...before, ...current, ...given };
   const { link: _link, linkCategoryIds: _categories, ...details } = detailsOf(input);
   const habit = change.patch('habits', before, details);
   const schedule = checkSchedule(input, input);
   const isRescheduled = JSON.stringify(schedule) !== JSON.stringify(current);
-  const isRemeasured = !isSameUnit(before.unit, habit.unit);
+  const hasNewUnit = !isSameUnit(before.unit, habit.unit);
+  const hasNewKind = before.isLimit !== habit.isLimit;
+  const isRemeasured = hasNewUnit || hasNewKind;
   if (isRescheduled) {
     await putSchedule(change, id, schedule);
   }
-  if (isRemeasured) {
+  if (hasNewUnit) {
     await keepFormerUnit(change, { habit: before, history }, habit.unit);
-    await keepFormerAmount(change, before, habit.unit);
+  }
+  if (hasNewKind) {
+    await keepFormerKind(change, { habit: before, history });
+  }
+  if (isRemeasured) {
+    await keepFormerAmount(change, before, habit);
   }
   if (isRescheduled || isRemeasured) {
     await takeBackUnmet(change, habit, { from: today, to: today });
@@ -192,6 +209,7 @@ export async function archiveHabit(change: Change, id: string): Promise<void> {
   if (!(await change.get('habits', id)).archived) {
     await change.update('habits', id, { archived: true });
     await openBreak(change, id, 'archive', change.today);
+    await discardTimer(change, id);
   }
 }
 
@@ -208,10 +226,14 @@ export async function unarchiveHabit(change: Change, id: string): Promise<void> 
 const HABIT_PARTS = [
   'habit_schedules',
   'habit_former_units',
+  'habit_former_kinds',
   'habit_former_amounts',
   'habit_former_week_starts',
   'habit_former_links',
   'habit_ticks',
+  'habit_notes',
+  'habit_costs',
+  'habit_timers',
   'habit_breaks',
   'habit_link_answers',
 ] as const;

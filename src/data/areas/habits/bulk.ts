@@ -2,12 +2,14 @@ import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, earlierOf, laterOf } from '@/domain/calendar/days';
+import { lookOf } from '@/domain/habits/look';
 import { checkSchedule } from '@/domain/habits/schedule';
 import { fingerprint } from '@/domain/importing/words';
 import { fold } from '@/domain/text';
 
 import { type HabitInput, NEW_HABIT } from './actions';
 import type { Habit } from './histories';
+import { noteId } from './notes';
 
 const ROWS_PER_FLUSH = 2000;
 
@@ -16,6 +18,7 @@ export interface HabitRecord extends Partial<Omit<HabitInput, 'link' | 'linkCate
   archived?: boolean;
   ticks: { day: Day; quantity?: number }[];
   skips?: Day[];
+  notes?: { day: Day; text: string }[];
   /** For a limit habit, the first and last day with an entry. An entry may be of nothing. */
   recorded?: DayRange;
 }
@@ -40,13 +43,28 @@ export async function habitFinder(db: Reader): Promise<(name: string) => Habit |
     habits.find(({ id }) => id === importedId(name));
 }
 
+const COUNTS = `habit_id = ? and (deleted_at is null
+  or import_id in (select id from imports where deleted_at is null))`;
+
+/** The notes for days that have none, and had no imported one that the user removed. */
+export async function missingNotes(
+  db: Reader,
+  habit: Habit | undefined,
+  notes: HabitRecord['notes'] = [],
+): Promise<{ day: Day; text: string }[]> {
+  if (!habit || notes.length === 0) {
+    return notes;
+  }
+  const sql = `select id from habit_notes where ${COUNTS}`;
+  const taken = new Set(await db.values<string>('id', sql, [habit.id]));
+  return notes.filter(({ day }) => !taken.has(noteId(habit.id, day)));
+}
+
 /** The days on which the habit has a tick or a skip, or had an imported one that the user removed. */
 export async function recordedDays(db: Reader, habit: Habit | undefined): Promise<Set<Day>> {
-  const counts = `habit_id = ? and (deleted_at is null
-    or import_id in (select id from imports where deleted_at is null))`;
   const sql = `
-    select day from habit_ticks where ${counts} union all
-    select from_day from habit_breaks where kind = 'skip' and ${counts}`;
+    select day from habit_ticks where ${COUNTS} union all
+    select from_day from habit_breaks where kind = 'skip' and ${COUNTS}`;
   return new Set(habit && (await db.values<Day>('day', sql, [habit.id, habit.id])));
 }
 
@@ -59,13 +77,14 @@ async function putHabit(
   const {
     ticks,
     skips: _skips,
+    notes: _notes,
     recorded,
     frequency,
     target,
     weekdays,
     everyDays,
     ...details
-  } = { ...NEW_HABIT, archived: false, ...record };
+  } = { ...NEW_HABIT, ...lookOf(record.name), archived: false, ...record };
   const days = ticks.map(({ day }) => day).sort();
   const startedOn = earlierOf(recorded?.from ?? days[0] ?? change.today, change.today);
   // The oldest stay editable on the free plan, so these are given ages in the order they came.
@@ -167,6 +186,9 @@ export async function addHabitHistory(
     for (const day of (record.skips ?? []).filter((candidate) => !taken.has(candidate))) {
       const skip = { ...shared, kind: 'skip', fromDay: day, toDay: day } as const;
       await change.put('habit_breaks', `${habit.id}.skip.${day}`, skip);
+    }
+    for (const note of await missingNotes(change, known, record.notes)) {
+      await change.put('habit_notes', noteId(habit.id, note.day), { ...shared, ...note });
     }
   }
   return added;

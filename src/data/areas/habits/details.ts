@@ -2,35 +2,44 @@ import { readOnlyIds } from '@/data/areas/plans/limits';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import {
-  addMonths,
+  addDays,
   type Day,
   type DayRange,
   fromEpochDay,
   laterOf,
-  monthOf,
   toEpochDay,
 } from '@/domain/calendar/days';
 import { type HabitDay, habitDays } from '@/domain/habits/days';
 import { lifetimeTotals } from '@/domain/habits/history';
 import { daysSinceSlip } from '@/domain/habits/limits';
-import { bestStreak, currentStreak, type Tally, tally } from '@/domain/habits/streaks';
+import { bestStreak, currentStreak } from '@/domain/habits/streaks';
+import { strengthOn, strengthOverTime } from '@/domain/habits/strength';
+import { weekdayPattern, type WeekdayShare } from '@/domain/habits/weekdays';
+import type { Money } from '@/domain/money/amount';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
+import { savedBy } from './costs';
 import { historyOf } from './histories';
 import { type HabitStatus, statusOn } from './queries';
 
-const CHART_MONTHS = 6;
+const CHART_WEEKS = 26;
+const PATTERN_DAYS = 52 * 7;
 
 export interface HabitDetails extends HabitStatus {
   streak: number;
   bestStreak: number;
   /** For a limit habit. */
   daysSinceSlip: number | null;
-  score: Tally;
+  /** For a limit with a cost. */
+  saved: Money | null;
+  /** From 0 to 1. */
+  strength: number;
   lifetime: ReturnType<typeof lifetimeTotals>;
   start: Day;
-  /** The recent months that the plan shows, oldest first. */
-  months: (Tally & { month: Day })[];
+  /** A week apart and ending today, as far back as the plan shows. */
+  recentStrength: { day: Day; value: number }[];
+  /** Over the last year, or as much of it as the plan shows. */
+  weekdayPattern: WeekdayShare[];
   /** The pauses that the user set and the plan shows, latest first. */
   pauses: Row<'habit_breaks'>[];
 }
@@ -52,23 +61,26 @@ export async function habitDetails(db: Reader, id: string): Promise<HabitDetails
       limit: 5,
     }),
   ]);
-  const months = Array.from({ length: CHART_MONTHS }, (_, index) =>
-    monthOf(addMonths(db.today, index + 1 - CHART_MONTHS)),
+  const start = fromEpochDay(history.start);
+  const first = laterOf(start, visible);
+  const strength = strengthOverTime(history, today);
+  const recentStrength = Array.from({ length: CHART_WEEKS + 1 }, (_, week) =>
+    addDays(db.today, 7 * (week - CHART_WEEKS)),
   )
-    .filter(({ from, to }) => from >= visible && toEpochDay(to) >= history.start)
-    .map(({ from, to }) => {
-      const { met, due } = tally(history, toEpochDay(from), toEpochDay(to), today);
-      return { month: from, met, due };
-    });
+    .filter((day) => day >= first)
+    .map((day) => ({ day, value: strengthOn(strength, toEpochDay(day)) }));
+  const lastYear = { from: laterOf(first, addDays(db.today, -PATTERN_DAYS)), to: db.today };
   return {
     ...statusOn({ habit, history }, db.today, readOnly.includes(id)),
     streak: currentStreak(history, today).length,
     bestStreak: bestStreak(history, today),
     daysSinceSlip: habit.isLimit ? daysSinceSlip(history, today) : null,
-    score: tally(history, history.start, today, today),
+    saved: await savedBy(db, { habit, history }),
+    strength: strengthOn(strength, today),
     lifetime: lifetimeTotals(history),
-    start: fromEpochDay(history.start),
-    months,
+    start,
+    recentStrength,
+    weekdayPattern: weekdayPattern(habitDays(history, lastYear), db.today),
     pauses,
   };
 }

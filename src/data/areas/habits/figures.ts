@@ -5,8 +5,8 @@ import { type HabitDay, habitDays } from '@/domain/habits/days';
 import { scheduleOn } from '@/domain/habits/history';
 import { periodKey } from '@/domain/habits/periods';
 import type { Frequency } from '@/domain/habits/schedule';
-import { type Score, scoreWithin } from '@/domain/habits/scores';
-import { bestStreak, currentStreak, streakHoldsUntil, type Tally } from '@/domain/habits/streaks';
+import { type Score, scoreWithin, type Tally } from '@/domain/habits/scores';
+import { bestStreak, currentStreak, streakHoldsUntil } from '@/domain/habits/streaks';
 
 import { activeHabits, track, trackStreaks } from './histories';
 

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { addDays, type Day, toEpochDay, type WeekStart } from '@/domain/calendar/days';
-import { totalOn } from '@/domain/habits/history';
+import { type Meaning, totalOn } from '@/domain/habits/history';
 import { periodAt } from '@/domain/habits/periods';
 import { isSameUnit } from '@/domain/habits/schedule';
 import { fingerprint } from '@/domain/importing/words';
@@ -31,12 +31,26 @@ export async function keepFormerUnit(
   }
 }
 
-/** Sets today's ticks aside in the unit that they were made in, and brings back any made in `next`. */
+/** Leaves the days before today as limits, or as targets, when the habit becomes the other. */
+export async function keepFormerKind(change: Change, { habit, history }: Tracked): Promise<void> {
+  const { today } = change;
+  const id = `${habit.id}.${today}`;
+  const kept = await change.find('habit_former_kinds', id);
+  if (kept) {
+    change.discard('habit_former_kinds', kept);
+  } else if (history.start < toEpochDay(today)) {
+    const former = { habitId: habit.id, beforeDay: today, isLimit: habit.isLimit };
+    await change.put('habit_former_kinds', id, former);
+  }
+}
+
+/** Sets today's ticks aside with the meaning that they had, and brings back any that meant `next`. */
 export async function keepFormerAmount(
   change: Change,
-  { id: habitId, unit }: Habit,
-  next: string | null,
+  { id: habitId, unit, isLimit }: Habit,
+  next: Meaning,
 ): Promise<void> {
+  const kind = isLimit ? 'limit' : 'target';
   const day = change.today;
   const ofToday = { where: 'habit_id = ? and day = ?', args: [habitId, day] };
   let quantity = 0;
@@ -46,14 +60,17 @@ export async function keepFormerAmount(
     change.discard('habit_ticks', tick);
   }
   const amounts = await change.rows('habit_former_amounts', ofToday);
-  const kept = amounts.find((amount) => isSameUnit(amount.unit, next));
+  const kept = amounts.find(
+    (amount) =>
+      isSameUnit(amount.unit, next.unit) && ((amount.kind ?? kind) === 'limit') === next.isLimit,
+  );
   if (kept) {
     change.discard('habit_former_amounts', kept);
     await putDaysTick(change, habitId, day, kept.quantity);
   }
   if (quantity > 0) {
-    const id = `${habitId}.${day}.${fingerprint(unit ?? '')}`;
-    await change.put('habit_former_amounts', id, { habitId, day, unit, quantity });
+    const id = `${habitId}.${day}.${kind}.${fingerprint(unit ?? '')}`;
+    await change.put('habit_former_amounts', id, { habitId, day, unit, quantity, kind });
   }
 }
 

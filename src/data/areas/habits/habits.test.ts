@@ -62,10 +62,10 @@ describe('streaks', () => {
     const { app, tickOn } = await start('2026-03-02', { frequency: 'weekly', target: 3 });
     await tickOn('2026-03-07', '2026-03-08');
     const week = async () =>
-      (await app.read(habitSummaries)).map(({ count, week: days }) => [count, days[0]?.day]);
-    expect(await week()).toEqual([[2, '2026-03-02']]);
+      (await app.read(habitSummaries)).map(({ count, until }) => [count, until]);
+    expect(await week()).toEqual([[2, '2026-03-08']]);
     await app.act(updateSettings, { weekStart: 'sunday' });
-    expect(await week()).toEqual([[1, '2026-03-08']]);
+    expect(await week()).toEqual([[1, '2026-03-14']]);
   });
 
   it('survives a skip, a pause, a rest day and the archive', async () => {

@@ -2,7 +2,14 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, FIRST_DAY, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import { type Break, type DatedSchedule, type History, unitOn } from '@/domain/habits/history';
+import {
+  type Break,
+  type DatedSchedule,
+  type Former,
+  type History,
+  isLimitOn,
+  meaningOn,
+} from '@/domain/habits/history';
 import { currentStreak } from '@/domain/habits/streaks';
 
 import { BLOCK_BITS, BLOCK_DAYS, epochDaySql } from './totals';
@@ -21,8 +28,12 @@ export function longestPeriod({ schedules }: History): number {
   return Math.max(LONGEST_MONTH, ...schedules.map(({ everyDays }) => everyDays ?? 0));
 }
 
-interface Packed extends Pick<History, 'formerUnits' | 'formerAmounts' | 'formerWeekStarts'> {
+interface Packed extends Pick<History, 'formerUnits' | 'formerWeekStarts'> {
   id: string;
+  formerKinds: Former<number>[];
+  formerAmounts: (Pick<Row<'habit_former_amounts'>, 'unit' | 'quantity' | 'kind'> & {
+    day: number;
+  })[];
   firstTick: number | null;
   schedules: DatedSchedule[];
   breaks: (Omit<Break, 'to'> & { to: number | null })[];
@@ -46,8 +57,9 @@ const PACKED_SQL = `
         'everyDays', every_days))
       from habit_schedules where habit_id = habit.value and deleted_at is null),
     'formerUnits', ${formerSql('habit_former_units', 'unit')},
+    'formerKinds', ${formerSql('habit_former_kinds', 'is_limit')},
     'formerAmounts', (select json_group_array(json_object('day', ${epochDaySql('day')},
-        'unit', unit, 'quantity', quantity))
+        'unit', unit, 'quantity', quantity, 'kind', kind))
       from habit_former_amounts where habit_id = habit.value and deleted_at is null),
     'formerWeekStarts', ${formerSql('habit_former_week_starts', 'week_start')},
     'breaks', (select json_group_array(json_object('kind', kind,
@@ -70,11 +82,13 @@ const EVERY_DAY: DatedSchedule = {
   everyDays: null,
 };
 
-function unpack(
-  db: Reader,
-  habit: Habit,
-  { firstTick, schedules, breaks, blocks, formerUnits, formerAmounts, formerWeekStarts }: Packed,
-): History {
+function unpack(db: Reader, habit: Habit, packed: Packed): History {
+  const { firstTick, schedules, breaks, blocks, formerUnits, formerWeekStarts } = packed;
+  const former = packed.formerKinds.map(({ before, value }) => ({ before, value: value === 1 }));
+  const limit =
+    habit.isLimit || former.length > 0
+      ? { today: toEpochDay(db.today), isCurrent: habit.isLimit, former }
+      : undefined;
   const [first = EVERY_DAY, ...later] = schedules.sort((one, other) => one.from - other.from);
   const byBlock = new Map(blocks.map(({ block, totals }) => [block, totals]));
   const firstBlock = blocks.length > 0 ? Math.min(...byBlock.keys()) : 0;
@@ -88,10 +102,13 @@ function unpack(
     totalsFrom: firstBlock * BLOCK_DAYS,
     unit: habit.unit,
     formerUnits,
-    formerAmounts,
+    formerAmounts: packed.formerAmounts.map(({ kind, ...amount }) => ({
+      ...amount,
+      isLimit: kind ? kind === 'limit' : isLimitOn({ limit }, amount.day),
+    })),
     weekStart: db.settings.weekStart,
     formerWeekStarts,
-    limit: habit.isLimit ? { today: toEpochDay(db.today) } : undefined,
+    limit,
   };
 }
 
@@ -120,10 +137,10 @@ export async function historyOf(db: Reader, habit: Habit, from?: Day): Promise<H
   return (tracked as Tracked).history;
 }
 
-/** The habit with the unit that it had on that day. */
+/** The habit with the unit and the kind that it had on that day. */
 export function habitAsOn({ habit, history }: Tracked, day: Day): Habit {
-  const unit = unitOn(history, toEpochDay(day));
-  return unit === habit.unit ? habit : { ...habit, unit, step: null };
+  const { unit, isLimit } = meaningOn(history, toEpochDay(day));
+  return { ...habit, unit, isLimit, step: unit === habit.unit ? habit.step : null };
 }
 
 export function activeHabits(db: Reader): Promise<Habit[]> {

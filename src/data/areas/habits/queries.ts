@@ -1,10 +1,10 @@
 import { readOnlyIds } from '@/data/areas/plans/limits';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, type DayRange, fromEpochDay, toEpochDay, weekOf } from '@/domain/calendar/days';
+import { addDays, type Day, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
 import { type HabitDay, habitDays } from '@/domain/habits/days';
 import { breakWithin, scheduleOn, totalOn } from '@/domain/habits/history';
 import { isScheduled, periodAt } from '@/domain/habits/periods';
-import type { Schedule } from '@/domain/habits/schedule';
+import { DAY_PARTS, type Schedule } from '@/domain/habits/schedule';
 
 import {
   activeHabits,
@@ -17,7 +17,7 @@ import {
 
 /** Where a habit stands on one day. */
 export interface HabitStatus extends Schedule {
-  /** With that day's unit. */
+  /** With that day's unit and kind. */
   habit: Habit;
   /** What that day holds. */
   total: number;
@@ -39,7 +39,7 @@ export function statusOn(tracked: Tracked, day: Day, readOnly: boolean): HabitSt
   const { history } = tracked;
   const habit = habitAsOn(tracked, day);
   const at = toEpochDay(day);
-  const { frequency, unit, target, count, met, to } = periodAt(history, at);
+  const { frequency, unit, isLimit, target, count, met, to } = periodAt(history, at);
   const schedule = scheduleOn(history, at);
   // An upgrade frees a habit at once, before its read-only stretch has been closed.
   const own = { ...history, breaks: history.breaks.filter(({ kind }) => kind !== 'plan') };
@@ -49,7 +49,7 @@ export function statusOn(tracked: Tracked, day: Day, readOnly: boolean): HabitSt
   return {
     habit,
     frequency,
-    target: unit === habit.unit ? target : schedule.target,
+    target: unit === habit.unit && isLimit === habit.isLimit ? target : schedule.target,
     weekdays: schedule.weekdays,
     everyDays: schedule.everyDays,
     until: fromEpochDay(to),
@@ -81,14 +81,20 @@ export async function habitsOn(db: Reader, day: Day = db.today): Promise<HabitSt
 
 export interface HabitSummary extends HabitStatus {
   streak: number;
+  /** The seven days that end today. */
   week: HabitDay[];
 }
 
-/** The active habits in the user's order, as they stand today. */
+function placeInDay({ dayPart }: Habit): number {
+  return dayPart ? DAY_PARTS.indexOf(dayPart) : DAY_PARTS.length;
+}
+
+/** The active habits by part of the day and then in the user's order, as they stand today. */
 export async function habitSummaries(db: Reader): Promise<HabitSummary[]> {
   const [habits, readOnly] = await Promise.all([activeHabits(db), readOnlyIds(db, 'habits')]);
-  const week: DayRange = weekOf(db.today, db.settings.weekStart);
-  return (await trackStreaks(db, habits)).map((tracked) => ({
+  const week = { from: addDays(db.today, -6), to: db.today };
+  const inOrder = [...habits].sort((one, other) => placeInDay(one) - placeInDay(other));
+  return (await trackStreaks(db, inOrder)).map((tracked) => ({
     ...statusOn(tracked, db.today, readOnly.includes(tracked.habit.id)),
     streak: tracked.streak,
     week: habitDays(tracked.history, week),

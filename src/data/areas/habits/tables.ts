@@ -1,9 +1,12 @@
 import {
+  amountIn,
   anyId,
   color,
+  currency,
   day,
   icon,
   importId,
+  instant,
   name,
   note,
   owner,
@@ -22,7 +25,10 @@ import {
   together,
 } from '@/data/engine/schema/table';
 import { BREAK_KINDS } from '@/domain/habits/history';
+import { lookOf } from '@/domain/habits/look';
+import { COST_PERIODS } from '@/domain/habits/savings';
 import {
+  DAY_PARTS,
   everyDaysRule,
   FREQUENCIES,
   HABIT_LINKS,
@@ -31,7 +37,7 @@ import {
   targetRule,
   weekdaysRule,
 } from '@/domain/habits/schedule';
-import { requiredTextRule } from '@/domain/validation';
+import { MAX_NOTE_LENGTH, requiredTextRule } from '@/domain/validation';
 
 const quantity = number(quantityRule);
 /** Null for a habit that counts times. */
@@ -48,14 +54,15 @@ export const habitTables = {
       icon,
       color,
       ...together({ unit, step: optional(quantity) }),
-      reminderTime: optional(time),
+      ...together({ reminderTime: optional(time), laterReminderTimes: optional(listOf(time)) }),
+      dayPart: optional(oneOf(DAY_PARTS)),
       ...together({
         link: optional(oneOf(HABIT_LINKS)),
         linkCategoryIds,
         /** The link leaves earlier days alone. */
         linkedFrom: optional(day),
       }),
-      /** Its ticks are slips, and its target the most allowed. Chosen when the habit is made. */
+      /** Its ticks are slips, and its target the most allowed. */
       isLimit: flag(),
       startedOn: day,
       archived: flag(),
@@ -63,11 +70,17 @@ export const habitTables = {
       importId,
     },
     {
-      // A link ticks times, and cannot tell an amount.
+      upgrades: {
+        // Until then, every habit began as an orange flame.
+        3: (row) => (row.icon === 'flame' && row.color === 'orange' ? lookOf(row.name) : {}),
+      },
+      // A link ticks times, and can tell neither an amount nor a slip.
       mend: (merged, later) => {
-        const dropped = later.link
-          ? { unit: null, step: null }
-          : { link: null, linkCategoryIds: null, linkedFrom: null };
+        const unlinked = { link: null, linkCategoryIds: null, linkedFrom: null };
+        if (merged.isLimit && merged.link) {
+          return unlinked;
+        }
+        const dropped = later.link ? { unit: null, step: null } : unlinked;
         return merged.unit && merged.link ? dropped : {};
       },
       recoverable: {},
@@ -91,8 +104,22 @@ export const habitTables = {
   ),
   /** The terms that a habit had on earlier days. Its own row and the settings hold today's. */
   habit_former_units: table({ habitId: owner('habits'), beforeDay: day, unit }, BY_HABIT),
-  /** What a day held when its unit was changed. It stays in the lifetime total, and meets no target. */
-  habit_former_amounts: table({ habitId: owner('habits'), day, unit, quantity }, BY_HABIT),
+  habit_former_kinds: table(
+    { habitId: owner('habits'), beforeDay: day, isLimit: flag() },
+    BY_HABIT,
+  ),
+  /** What a day held when its unit or kind was changed. It meets no target. */
+  habit_former_amounts: table(
+    {
+      habitId: owner('habits'),
+      day,
+      unit,
+      quantity,
+      /** Null for the kind that the day has now. */
+      kind: optional(oneOf(['target', 'limit'])),
+    },
+    BY_HABIT,
+  ),
   habit_former_week_starts: table(
     { habitId: owner('habits'), beforeDay: day, weekStart: oneOf(['monday', 'sunday']) },
     BY_HABIT,
@@ -114,6 +141,26 @@ export const habitTables = {
     },
     { indexes: { habit: '(habit_id, day) where deleted_at is null' } },
   ),
+  habit_notes: table(
+    { habitId: owner('habits'), day, text: text(requiredTextRule(MAX_NOTE_LENGTH)), importId },
+    { indexes: { habit: '(habit_id, day) where deleted_at is null' } },
+  ),
+  /** What a limit saves: the price of one from that day on, and how many the user used to have. */
+  habit_costs: table(
+    {
+      habitId: owner('habits'),
+      fromDay: day,
+      ...together({
+        amount: amountIn('currency'),
+        currency,
+        usual: quantity,
+        per: oneOf(COST_PERIODS),
+      }),
+    },
+    BY_HABIT,
+  ),
+  /** A running timer, which has its habit's id. */
+  habit_timers: table({ habitId: owner('habits'), ...together({ day, startedAt: instant }) }),
   /** Days that cannot break a streak. */
   habit_breaks: table(
     {

@@ -55,7 +55,7 @@ function checkQuantity(habit: Habit, quantity: number): number {
   return validate(v.object({ quantity: ruleFor(habit) }), { quantity }).quantity;
 }
 
-/** A habit on one day, in the unit and under the link that it had then. */
+/** A habit on one day, of the kind, in the unit and under the link that it had then. */
 interface HabitOnDay {
   habit: Habit;
   history: History;
@@ -144,12 +144,16 @@ function meansTheDay({ habit, period, total }: HabitOnDay, asked: number | null)
   return total === 0 && isWhole && !habit.isLimit;
 }
 
-/** Adds one tick. Without a quantity it is one time, the habit's step, or the rest of the day's target. */
+/**
+ * Adds one tick. Without a quantity it is one time, the habit's step, or the rest of the day's
+ * target. `tickId` is for an amount that two devices may both add.
+ */
 export async function tickHabit(
   change: Change,
   habitId: string,
   day: Day = change.today,
   quantity: number | null = null,
+  tickId?: string,
 ): Promise<TickResult> {
   const state = await onDay(change, await editableHabit(change, habitId), day);
   if (state.verdict === 'spent' && state.total === 0) {
@@ -167,7 +171,8 @@ export async function tickHabit(
   if (meansTheDay(state, quantity)) {
     await putDaysTick(change, habitId, day, result.quantity);
   } else {
-    change.insert('habit_ticks', { habitId, day, quantity: result.quantity, source: 'manual' });
+    const tick = { habitId, day, quantity: result.quantity, source: 'manual' } as const;
+    await change.put('habit_ticks', tickId ?? change.newId(), tick);
   }
   if (result.justMet) {
     await payIfMet(change, habitId, after, day);

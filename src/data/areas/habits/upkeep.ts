@@ -11,7 +11,7 @@ import {
 
 import { keepFormerWeekStart } from './former-terms';
 import { activeHabits, track } from './histories';
-import { settleLimit, settleLimits } from './limit-xp';
+import { everLimits, settleLimit, settleLimits } from './limit-xp';
 import { relinkHabits } from './links';
 import { lastOpenedDay, pauseReadOnlyHabits } from './open-breaks';
 import { payIfMet, takeBackUnmet } from './xp';
@@ -49,9 +49,10 @@ async function settleChangedTicks(change: Change): Promise<void> {
       lost.set(after.habitId, widen(lost.get(after.habitId), after.day));
     }
   }
+  const limits = changed.size > 0 ? await everLimits(change) : [];
   for (const [habitId, days] of changed) {
     const [habit, lostDays] = [await change.find('habits', habitId), lost.get(habitId)];
-    if (habit?.isLimit) {
+    if (habit && limits.some(({ id }) => id === habitId)) {
       await settleLimit(change, habit, days);
     } else if (habit && lostDays) {
       await takeBackUnmet(change, habit, lostDays);

@@ -68,13 +68,11 @@ export async function takeBackUnmet(change: Change, habit: Habit, days: DayRange
   const history = await historyOf(change, habit, from);
   for (const event of events) {
     const day = toEpochDay(event.day);
-    const { countsFrom, to, met } = periodAt(history, day);
+    const { countsFrom, to, met, isLimit } = periodAt(history, day);
     const source = event.id.slice(xpEventId('habit', '').length);
     // What was earned under another frequency also needs the tick that earned it.
     const isEarned =
-      habit.isLimit ||
-      source === `${habit.id}.${periodKey(history, day)}` ||
-      totalOn(history, day) > 0;
+      isLimit || source === `${habit.id}.${periodKey(history, day)}` || totalOn(history, day) > 0;
     const isChanged = countsFrom <= toEpochDay(days.to) && to >= toEpochDay(days.from);
     if (isChanged && !(met && isEarned)) {
       await revokeXp(change, 'habit', source);

@@ -7,6 +7,7 @@ import { mutedKinds } from './preferences';
 import { snoozedAmong } from './snooze';
 import { pendingHabits } from './sources/habits';
 import { pendingBills, pendingOverdrafts } from './sources/money';
+import { pendingRoutines } from './sources/routines';
 import { pendingTasks } from './sources/tasks';
 
 /** Someone who stays away longer than this is not nagged about missions. */
@@ -27,6 +28,7 @@ async function pendingRest(db: Reader): Promise<Pending[]> {
 
 const SOURCES: Record<ReminderKind, Query<[], Pending[]>> = {
   habit: pendingHabits,
+  routine: pendingRoutines,
   task: pendingTasks,
   bill: pendingBills,
   overdraft: pendingOverdrafts,

@@ -105,7 +105,7 @@ export class ReminderService {
     const permission = await this.queue.permission();
     if (permission === 'granted') {
       await this.apply(plan);
-      const isTimed = plan.upcoming.some(({ kind }) => kind === 'habit' || kind === 'task');
+      const isTimed = plan.upcoming.some(({ kind }) => ['habit', 'routine', 'task'].includes(kind));
       if (isTimed && this.queue.startsInexact && (await this.isFirst(EXACT_OFFERED))) {
         this.wording.offerExactTiming();
       }

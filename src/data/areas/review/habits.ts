@@ -2,8 +2,7 @@ import { habitScores } from '@/data/areas/habits/figures';
 import type { Reader } from '@/data/engine/store/reader';
 import type { ColorName } from '@/domain/appearance';
 import { type DayRange, daysBetween } from '@/domain/calendar/days';
-import type { Score } from '@/domain/habits/scores';
-import type { Tally } from '@/domain/habits/streaks';
+import type { Score, Tally } from '@/domain/habits/scores';
 
 export interface HabitReview extends Score {
   id: string;

@@ -4,8 +4,10 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { nextPosition } from '@/data/engine/store/positions';
 import type { ColorName, IconName } from '@/domain/appearance';
+import type { TimeOfDay, Weekday } from '@/domain/calendar/days';
 import { changedFields } from '@/domain/changed-fields';
 import { byId } from '@/domain/collections';
+import { tidyWeekdays } from '@/domain/habits/schedule';
 import { refuseField } from '@/domain/refusal';
 import { MAX_STEPS, type StepKind } from '@/domain/routines/steps';
 
@@ -23,6 +25,8 @@ export interface RoutineInput {
   name: string;
   icon: IconName;
   color: ColorName;
+  weekdays?: Weekday[] | null;
+  reminderTime?: TimeOfDay | null;
   steps: StepInput[];
 }
 
@@ -68,10 +72,17 @@ async function writeSteps(
 
 export async function createRoutine(
   change: Change,
-  { name, icon, color, steps }: RoutineInput,
+  { name, icon, color, weekdays = null, reminderTime = null, steps }: RoutineInput,
 ): Promise<Row<'routines'>> {
   const position = await nextPosition(change, 'routines');
-  const routine = change.insert('routines', { name, icon, color, position });
+  const routine = change.insert('routines', {
+    name,
+    icon,
+    color,
+    weekdays: tidyWeekdays(weekdays),
+    reminderTime,
+    position,
+  });
   await writeSteps(change, routine.id, steps, []);
   return routine;
 }
@@ -83,8 +94,14 @@ export async function editRoutine(
   opened: RoutineInput,
   input: RoutineInput,
 ): Promise<void> {
-  const { name, icon, color } = changedFields(opened, input);
-  await change.update('routines', id, { name, icon, color });
+  const { name, icon, color, weekdays, reminderTime } = changedFields(opened, input);
+  await change.update('routines', id, {
+    name,
+    icon,
+    color,
+    weekdays: weekdays && tidyWeekdays(weekdays),
+    reminderTime,
+  });
   const orderOf = ({ steps }: RoutineInput): string => steps.map((step) => step.id ?? '+').join();
   if (orderOf(input) !== orderOf(opened)) {
     await writeSteps(change, id, input.steps, opened.steps);

@@ -1,7 +1,12 @@
 import { habitsOn, type HabitStatus } from '@/data/areas/habits/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import { isHabitStepDone, standingChecks, type StepKind } from '@/domain/routines/steps';
+import {
+  isHabitStepDone,
+  isRoutineDay,
+  standingChecks,
+  type StepKind,
+} from '@/domain/routines/steps';
 
 export interface RunStep {
   id: string;
@@ -21,6 +26,8 @@ export interface RunStep {
 
 export interface RoutineRun {
   routine: Row<'routines'>;
+  /** Today is one of its days. It can be run on the others too. */
+  isDue: boolean;
   steps: RunStep[];
   done: number;
   total: number;
@@ -51,7 +58,7 @@ export function listRoutines(db: Reader): Promise<Row<'routines'>[]> {
   return db.rows('routines', { orderBy: 'position, created_at' });
 }
 
-/** Today's run of each routine. Steps whose habit or task is gone are left out. */
+/** Today's run of each routine. Steps whose habit or task is gone, or is now a limit, are left out. */
 export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
   const routines = await listRoutines(db);
   if (routines.length === 0) {
@@ -82,7 +89,7 @@ export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
       return task ? [{ ...step, title: task.title, done: !!task.done, expected: !task.ahead }] : [];
     }
     const habit = habits.find((candidate) => candidate.habit.id === refId);
-    if (kind === 'habit' && habit) {
+    if (kind === 'habit' && habit && !habit.habit.isLimit) {
       const ofHabit = checks.filter(({ stepId }) => refIds.get(stepId) === refId);
       const check = standingChecks(ofHabit, habit.total).find(({ stepId }) => stepId === id);
       const done = isHabitStepDone({
@@ -101,6 +108,7 @@ export async function routineRuns(db: Reader): Promise<RoutineRun[]> {
     const steps = rows.filter(({ routineId }) => routineId === routine.id).flatMap(toStep);
     return {
       routine,
+      isDue: isRoutineDay(routine.weekdays, db.today),
       steps,
       done: steps.filter(({ done }) => done).length,
       total: steps.filter(({ done, expected }) => done || expected).length,

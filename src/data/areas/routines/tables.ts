@@ -1,12 +1,20 @@
-import { anyId, color, day, icon, name, owner, position } from '@/data/engine/schema/columns';
-import { number, oneOf, optional, table, text } from '@/data/engine/schema/table';
-import { quantityRule } from '@/domain/habits/schedule';
+import { anyId, color, day, icon, name, owner, position, time } from '@/data/engine/schema/columns';
+import { json, number, oneOf, optional, table, text } from '@/data/engine/schema/table';
+import { quantityRule, weekdaysRule } from '@/domain/habits/schedule';
 import { STEP_KINDS } from '@/domain/routines/steps';
 import { MAX_TITLE_LENGTH, requiredTextRule } from '@/domain/validation';
 
 export const routineTables = {
   routines: table(
-    { name, icon, color, position },
+    {
+      name,
+      icon,
+      color,
+      position,
+      /** Null for every day. */
+      weekdays: optional(json(weekdaysRule)),
+      reminderTime: optional(time),
+    },
     {
       recoverable: {},
     },

@@ -4,9 +4,12 @@ import { activeHabits } from '@/data/areas/habits/histories';
 import { relinkHabits } from '@/data/areas/habits/links';
 import { createRoutine, type StepInput } from '@/data/areas/routines/actions';
 import type { Change } from '@/data/engine/store/change';
-import type { ColorName, IconName } from '@/domain/appearance';
-import { addDays, type Day, daysOf, weekdayOf } from '@/domain/calendar/days';
+import { addDays, type Day, daysOf, type Weekday, weekdayOf } from '@/domain/calendar/days';
+import { lookOf } from '@/domain/habits/look';
+import { minor } from '@/domain/money/amount';
 import { seedCategoryId } from '@/domain/money/categories';
+import { exponentOf } from '@/domain/money/currency';
+import { examplePrices } from '@/domain/money/example-prices';
 
 import type { LifePart } from './life';
 import type { Random } from './random';
@@ -14,73 +17,36 @@ import type { Random } from './random';
 type Names = [en: string, es: string];
 type Extras = Partial<Omit<HabitInput, 'unit'>> & { unit?: Names };
 /** `percent` is the share of days with a tick. */
-type Sample = [names: Names, icon: IconName, color: ColorName, percent: number, extras?: Extras];
+type Sample = [names: Names, percent: number, extras?: Extras];
 
 const SAMPLES: Sample[] = [
-  [['Meditate', 'Meditar'], 'brain', 'orange', 78],
-  [
-    ['Gym', 'Gimnasio'],
-    'dumbbell',
-    'orange',
-    0,
-    { frequency: 'weekly', target: 2, link: 'workout' },
-  ],
-  [
-    ['Read', 'Leer'],
-    'book-open',
-    'orange',
-    85,
-    { target: 20, unit: ['pages', 'páginas'], reminderTime: '21:30' },
-  ],
-  [
-    ['Drink water', 'Beber agua'],
-    'droplet',
-    'blue',
-    90,
-    { target: 6, step: 1, unit: ['glasses', 'vasos'] },
-  ],
-  [['No eating out', 'No comer fuera'], 'piggy-bank', 'green', 60, { link: 'noSpend' }],
-  [
-    ['Practise French', 'Practicar francés'],
-    'languages',
-    'purple',
-    80,
-    { weekdays: [1, 2, 3, 4, 5] },
-  ],
-  [['Call my parents', 'Llamar a mis padres'], 'users', 'pink', 25, { frequency: 'weekly' }],
-  [['Take vitamins', 'Tomar vitaminas'], 'pill', 'yellow', 100],
-  [
-    ['Run', 'Correr'],
-    'footprints',
-    'teal',
-    45,
-    { frequency: 'weekly', target: 12, unit: ['km', 'km'] },
-  ],
-  [['Deep clean', 'Limpieza a fondo'], 'house', 'gray', 10, { frequency: 'monthly', target: 2 }],
-  [['Journal', 'Escribir el diario'], 'pencil', 'purple', 70],
-  [['Stretch', 'Estirar'], 'heart-pulse', 'red', 75],
-  [['In bed by 11', 'Acostarme a las 11'], 'moon', 'blue', 65],
-  [['Eat fruit', 'Comer fruta'], 'apple', 'red', 88],
-  [['Play guitar', 'Tocar la guitarra'], 'music', 'yellow', 50, { frequency: 'weekly', target: 3 }],
-  [['No sweets', 'Sin dulces'], 'apple', 'pink', 6, { isLimit: true, target: 0 }],
-  [
-    ['Water the plants', 'Regar las plantas'],
-    'droplet',
-    'green',
-    45,
-    { frequency: 'interval', everyDays: 3 },
-  ],
+  [['Meditate', 'Meditar'], 78],
+  [['Gym', 'Gimnasio'], 0, { frequency: 'weekly', target: 2, link: 'workout' }],
+  [['Read', 'Leer'], 85, { target: 20, unit: ['pages', 'páginas'], reminderTime: '21:30' }],
+  [['Drink water', 'Beber agua'], 90, { target: 6, step: 1, unit: ['glasses', 'vasos'] }],
+  [['No eating out', 'No comer fuera'], 60, { link: 'noSpend' }],
+  [['Practise French', 'Practicar francés'], 80, { weekdays: [1, 2, 3, 4, 5] }],
+  [['Call my parents', 'Llamar a mis padres'], 25, { frequency: 'weekly' }],
+  [['Take vitamins', 'Tomar vitaminas'], 100, { dayPart: 'morning' }],
+  [['Run', 'Correr'], 45, { frequency: 'weekly', target: 12, unit: ['km', 'km'] }],
+  [['Deep clean', 'Limpieza a fondo'], 10, { frequency: 'monthly', target: 2 }],
+  [['Journal', 'Escribir el diario'], 70],
+  [['Stretch', 'Estirar'], 75, { target: 10, unit: ['min', 'min'], dayPart: 'morning' }],
+  [['In bed by 11', 'Acostarme a las 11'], 65, { dayPart: 'evening' }],
+  [['Eat fruit', 'Comer fruta'], 88],
+  [['Play guitar', 'Tocar la guitarra'], 50, { frequency: 'weekly', target: 3 }],
+  [['No sweets', 'Sin dulces'], 6, { isLimit: true, target: 0 }],
+  [['Water the plants', 'Regar las plantas'], 45, { frequency: 'interval', everyDays: 3 }],
 ];
 
-const ROUTINES: { names: Names; icon: IconName; steps: (number | Names)[] }[] = [
+const ROUTINES: { names: Names; weekdays?: Weekday[]; steps: (number | Names)[] }[] = [
   {
     names: ['Morning', 'Mañana'],
-    icon: 'sun',
     steps: [['Make the bed', 'Hacer la cama'], 3, 0, ['Plan the day', 'Planear el día']],
   },
   {
     names: ['Wind down', 'Antes de dormir'],
-    icon: 'moon',
+    weekdays: [1, 2, 3, 4, 7],
     steps: [
       ['Put the phone away', 'Guardar el teléfono'],
       2,
@@ -89,12 +55,17 @@ const ROUTINES: { names: Names; icon: IconName; steps: (number | Names)[] }[] = 
   },
 ];
 
+const NOTES: [daysAgo: number, words: Names][] = [
+  [2, ['Easier before breakfast', 'Cuesta menos antes de desayunar']],
+  [9, ['Ten minutes on the train', 'Diez minutos en el tren']],
+];
+
 /** The last days are all kept, so that the sample opens on streaks worth looking at. */
 const GOOD_RUN_DAYS = [23, 0, 6, 11];
 
 function recordOf(change: Change, index: number, days: Day[], random: Random): HabitRecord {
   const language = change.settings.language === 'es' ? 1 : 0;
-  const [names, icon, color, percent, extras = {}] = SAMPLES[index % SAMPLES.length] as Sample;
+  const [names, percent, extras = {}] = SAMPLES[index % SAMPLES.length] as Sample;
   const { unit, link: _link, ...schedule } = extras;
   const round = Math.floor(index / SAMPLES.length);
   const runFrom = addDays(change.today, -(GOOD_RUN_DAYS[index] ?? 0));
@@ -105,8 +76,12 @@ function recordOf(change: Change, index: number, days: Day[], random: Random): H
       const amount = schedule.frequency ? random.integer(3, 8) : (schedule.target ?? 1);
       return { day, quantity: unit ? amount : 1 };
     });
+  const notes = (index === 0 ? NOTES : []).map(([daysAgo, words]) => ({
+    day: addDays(change.today, -daysAgo),
+    text: words[language],
+  }));
   const name = round > 0 ? `${names[language]} ${round + 1}` : names[language];
-  return { ...schedule, name, icon, color, unit: unit?.[language] ?? null, ticks };
+  return { ...schedule, name, unit: unit?.[language] ?? null, ticks, notes };
 }
 
 /** Runs after the workouts, from which the gym habit ticks itself. */
@@ -123,7 +98,14 @@ export const sampleHabits: LifePart = async (change, size, random) => {
   const habits = await activeHabits(change);
   const made = records.flatMap(({ name }) => habits.filter((habit) => habit.name === name));
   for (const [index, habit] of made.entries()) {
-    const link = SAMPLES[index % SAMPLES.length]?.[4]?.link;
+    const link = SAMPLES[index % SAMPLES.length]?.[2]?.link;
+    if (habit.isLimit) {
+      const currency = change.settings.baseCurrency;
+      const price = new Map(examplePrices(currency)).get('coffee') ?? 1;
+      const amount = minor(price * 10 ** exponentOf(currency));
+      const cost = { amount, currency, usual: 1, per: 'daily' } as const;
+      change.insert('habit_costs', { ...cost, habitId: habit.id, fromDay: from });
+    }
     if (link === 'workout') {
       change.patch('habits', habit, { link, linkedFrom: from });
     } else if (link) {
@@ -135,7 +117,7 @@ export const sampleHabits: LifePart = async (change, size, random) => {
     }
   }
   await relinkHabits(change, { from, to: today }, { earn: false });
-  for (const { names, icon, steps } of made.length > 0 ? ROUTINES : []) {
+  for (const { names, weekdays, steps } of made.length > 0 ? ROUTINES : []) {
     const inputs = steps.flatMap((step): StepInput[] => {
       if (typeof step !== 'number') {
         return [{ kind: 'plain', title: step[language] }];
@@ -144,8 +126,8 @@ export const sampleHabits: LifePart = async (change, size, random) => {
     });
     await createRoutine(change, {
       name: names[language],
-      icon,
-      color: 'orange',
+      ...lookOf(names[language]),
+      weekdays,
       steps: inputs,
     });
   }

@@ -15,7 +15,10 @@ import type { Hands, LifePart, LifeStep } from './life';
 /** A habit whose periods are runs of `length` days from its first. */
 interface Counted {
   id: string;
-  isLimit: boolean;
+  /** Whether it was made a limit or a target on each day. */
+  kinds: Record<number, boolean>;
+  /** By day: what was logged as the kind that the day no longer has. */
+  aside: Record<number, number>;
   length: number;
   start: number;
   /** The target that was set on each day. */
@@ -35,17 +38,29 @@ const KINDS = [
   { isLimit: false, length: 4, target: 2 },
 ];
 
+function isLimitOn({ start, kinds }: Counted, day: number): boolean {
+  return range(start, day).reduce((held, at) => kinds[at] ?? held, false);
+}
+
+function targetOn({ start, targets }: Counted, day: number): number {
+  return range(start, day).reduce((held, at) => targets[at] ?? held, 0);
+}
+
 function runsOf(habit: Counted, today: number): Run[] {
-  const { isLimit, length, start, targets, totals, paused } = habit;
+  const { length, start, aside, totals, paused } = habit;
   const sum = (days: number[]): number => days.reduce((all, day) => all + (totals[day] ?? 0), 0);
   return range(0, Math.floor((today - start) / length)).map((index) => {
     const last = start + (index + 1) * length - 1;
     const days = range(last - length + 1, last);
-    const target = range(start, last).reduce((held, day) => targets[day] ?? held, 0);
+    const [target, isLimit] = [targetOn(habit, last), isLimitOn(habit, last)];
+    const alike = days.filter((day) => isLimitOn(habit, day) === isLimit);
+    const isMixed = alike[0] !== days[0] || days.some((day) => aside[day]);
     const watched = days.filter((day) => !paused.includes(day));
     const isWhole = last < today && watched.length === length;
-    const isMet = isLimit ? isWhole && sum(days) <= target : sum(days) >= target;
-    const isMissed = isLimit ? sum(watched) > target : isWhole && index > 0;
+    const isMet = isLimit ? isWhole && sum(alike) <= target : sum(alike) >= target;
+    const isMissed = isLimit
+      ? sum(watched.filter((day) => alike.includes(day))) > target
+      : isWhole && index > 0 && !isMixed;
     return { last, verdict: isMet ? 'met' : isMissed ? 'missed' : 'neither' };
   });
 }
@@ -71,7 +86,7 @@ function step(
   }));
 }
 
-/** Two limits and a habit of every four days, through slips, corrections, new targets and pauses. */
+/** Two limits and a habit of every four days, through slips, corrections, new targets, new kinds and pauses. */
 export const LIMIT_HABITS_PART: LifePart<Counted[]> = {
   async start({ act, today }) {
     const habits: Counted[] = [];
@@ -81,7 +96,8 @@ export const LIMIT_HABITS_PART: LifePart<Counted[]> = {
       const { id } = await act(createHabit, { name: `Counted ${at}`, ...terms });
       habits.push({
         id,
-        isLimit,
+        kinds: { [start]: isLimit },
+        aside: {},
         length,
         start,
         targets: { [start]: target },
@@ -95,16 +111,27 @@ export const LIMIT_HABITS_PART: LifePart<Counted[]> = {
     step('tick', async ({ act }, habit, day) => {
       await act(tickHabit, habit.id, fromEpochDay(day));
       const held = habit.totals[day] ?? 0;
-      habit.totals[day] = habit.isLimit ? held + 1 : held || 1;
+      const takesMore =
+        isLimitOn(habit, day) || (habit.length === 1 && held < targetOn(habit, day));
+      habit.totals[day] = takesMore ? held + 1 : held || 1;
     }),
     step('set the total of', async ({ act }, habit, day, total) => {
       await act(setHabitTotal, habit.id, fromEpochDay(day), total);
       habit.totals[day] = total;
     }),
     step('change the target of', async ({ act, today }, habit, _day, amount) => {
-      const target = amount + Number(!habit.isLimit);
+      const target = amount + Number(!isLimitOn(habit, numberOf(today)));
       await act(updateHabit, habit.id, { target });
       habit.targets[numberOf(today)] = target;
+    }),
+    step('change the kind of', async ({ act, today }, habit, _day, amount) => {
+      const at = numberOf(today);
+      const isLimit = !isLimitOn(habit, at);
+      const target = amount + Number(!isLimit);
+      await act(updateHabit, habit.id, { isLimit, target });
+      habit.kinds[at] = isLimit;
+      habit.targets[at] = target;
+      [habit.totals[at], habit.aside[at]] = [habit.aside[at] ?? 0, habit.totals[at] ?? 0];
     }),
     step('pause', async ({ act, today }, habit) => {
       await act(pauseHabits, [habit.id], { fromDay: today, toDay: today });

@@ -23,14 +23,14 @@ const TICKS_PER_STEP = 5000;
 
 async function removeHabits(change: Change, importId: string, pace: Pace): Promise<void> {
   const args = [importId];
-  for (const table of ['habit_ticks', 'habit_breaks'] as const) {
+  for (const table of ['habit_ticks', 'habit_breaks', 'habit_notes'] as const) {
     const query = { where: 'import_id = ?', args, limit: TICKS_PER_STEP };
     await removeInSteps(change, table, query, (rows) =>
       eachPaced(rows, pace, (row) => change.discard(table, row)),
     );
   }
-  const where =
-    'import_id = ? and id not in (select habit_id from habit_ticks where deleted_at is null)';
+  const where = `import_id = ? and id not in (select habit_id from habit_ticks where deleted_at is null
+    union select habit_id from habit_notes where deleted_at is null)`;
   for (const habit of await change.rows('habits', { where, args })) {
     await deleteHabit(change, habit.id);
     change.patch('habits', habit, { deletedAt: UNDONE });

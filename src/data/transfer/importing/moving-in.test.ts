@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { createHabit } from '@/data/areas/habits/actions';
+import { latestNotes, setHabitNote } from '@/data/areas/habits/notes';
 import { habitSummaries } from '@/data/areas/habits/queries';
 import { createBudget } from '@/data/areas/money/budgets/actions';
 import { budgetMonth } from '@/data/areas/money/budgets/month';
@@ -198,6 +199,18 @@ test('Loop’s “at most 5 a week” with 28 logged is no streak, and once in 6
     { everyDays: 60, streak: 3, due: false, until: '2027-02-17' },
   ]);
   expect([told, await app.read((db) => db.rows('xp_events'))]).toEqual([['limitHabit Beer'], []]);
+});
+
+test('Loop’s notes arrive once, on missed days too, and never replace the user’s own', async () => {
+  const row = 'Run,YES_NO,,,1,1,#fff,,,';
+  const marks =
+    'Date,Value,Notes\n2027-01-04,NO,"Rain, wind"\n2027-01-03,YES_MANUAL,Slow, but fine\n2027-01-02,YES_MANUAL,';
+  const { app } = await moveIn(loop([row, marks]));
+  const [{ habit }] = await app.read(habitSummaries);
+  await app.act(setHabitNote, habit.id, '2027-01-03', 'Mine');
+  await moveIn(loop([row, `${marks}\n2027-01-05,NO,Ill, in bed`]), app);
+  const notes = await app.read(latestNotes, habit.id, 9);
+  expect(notes.map(({ text }) => text)).toEqual(['Ill, in bed', 'Rain, wind', 'Mine']);
 });
 
 test('a measured habit stays apart from a yes-or-no one of its name, and the preview says so', async () => {

@@ -1,4 +1,4 @@
-import { habitFinder, recordedDays } from '@/data/areas/habits/bulk';
+import { habitFinder, missingNotes, recordedDays } from '@/data/areas/habits/bulk';
 import { alreadyImported, type ImportedWorkout } from '@/data/areas/workouts/bulk';
 import type { Reader } from '@/data/engine/store/reader';
 import { isSameUnit } from '@/domain/habits/schedule';
@@ -64,8 +64,9 @@ export async function newHabits(db: Reader, habits: ReadHabit[]): Promise<Novelt
     const known = find(name);
     const taken = await recordedDays(db, known);
     const ticks = habit.ticks.filter(({ day }) => !taken.has(day) && day <= db.today);
-    if (!known || ticks.length > 0 || habit.skips.some((day) => !taken.has(day))) {
-      fresh.push({ ...habit, name, ticks });
+    const notes = await missingNotes(db, known, habit.notes);
+    if (!known || ticks.length + notes.length > 0 || habit.skips.some((day) => !taken.has(day))) {
+      fresh.push({ ...habit, name, ticks, notes });
       if (known ? !known.importId : name !== habit.name) {
         changes.push({ line: null, reason: known ? 'sameHabit' : 'otherHabit', text: name });
       }

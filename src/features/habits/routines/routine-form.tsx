@@ -9,12 +9,15 @@ import {
   type StepInput,
 } from '@/data/areas/routines/actions';
 import { routineRun } from '@/data/areas/routines/queries';
+import { WEEKDAYS } from '@/domain/calendar/days';
+import { type Look, lookOf } from '@/domain/habits/look';
 import { MAX_TITLE_LENGTH } from '@/domain/validation';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { TextField } from '@/ui/controls/text-field';
-import { ColorField, IconField } from '@/ui/pickers/appearance-pickers';
+import { TimeField } from '@/ui/pickers/time-picker';
+import { WeekdayPicker } from '@/ui/pickers/weekday-picker';
 import { space } from '@/ui/theme/tokens';
 
 import { FormScreen } from '../../shared/form-screen';
@@ -23,10 +26,11 @@ import { type OrderItem, OrderList } from '../../shared/order-list';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
+import { LookButton } from '../shared/look-button';
 import { routineStarters } from './starters';
 import { StepAdder } from './step-adder';
 
-const NEW_ROUTINE: RoutineInput = { name: '', icon: 'sun', color: 'orange', steps: [] };
+const NEW_ROUTINE: RoutineInput = { name: '', ...lookOf(''), steps: [] };
 
 function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput }): ReactNode {
   const { t } = useText();
@@ -42,14 +46,16 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     title: title ?? '',
     subtitle: kind === 'plain' ? undefined : t(`habits.routines.kinds.${kind}`),
   });
+  const opened = { ...initial, weekdays: initial.weekdays ?? [...WEEKDAYS] };
   const { values, set, leave } = useDraft({
-    ...initial,
+    ...opened,
+    picked: {} as Partial<Look>,
     steps: initial.steps.map(toItem),
     typed: '',
   });
   const save = useAction(
     async (change, input: RoutineInput) => {
-      await (id ? editRoutine(change, id, initial, input) : createRoutine(change, input));
+      await (id ? editRoutine(change, id, opened, input) : createRoutine(change, input));
     },
     {
       message: t('common.saved'),
@@ -57,6 +63,7 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     },
   );
   const { errors } = save;
+  const look = { ...(initial.name ? initial : lookOf(values.name)), ...values.picked };
   const typed = values.typed.trim();
 
   function add(step: StepInput): void {
@@ -79,7 +86,7 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
     const steps: StepInput[] = typed
       ? [...values.steps, { kind: 'plain', title: typed }]
       : values.steps;
-    await save.run({ ...values, steps });
+    await save.run({ ...values, icon: look.icon, color: look.color, steps });
   }
 
   const header = (
@@ -90,6 +97,12 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
         value={values.name}
         error={errors.name}
         autoFocus={initial.name === ''}
+        suffix={
+          <LookButton
+            look={look}
+            onChange={(picked) => set({ picked: { ...values.picked, ...picked } })}
+          />
+        }
         onChangeText={(name) => set({ name })}
       />
       <Text variant="label" tone="muted" level={2}>
@@ -109,8 +122,19 @@ function RoutineForm({ id, initial }: { id: string | null; initial: RoutineInput
         onAddTyped={addTyped}
         onAdd={add}
       />
-      <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
-      <ColorField value={values.color} onChange={(color) => set({ color })} />
+      <WeekdayPicker
+        label={t('habits.form.weekdays')}
+        value={values.weekdays}
+        error={errors.weekdays && t('habits.form.weekdaysRequired')}
+        onChange={(weekdays) => set({ weekdays })}
+      />
+      <TimeField
+        label={t('habits.form.reminder')}
+        placeholder={t('habits.form.noReminder')}
+        value={values.reminderTime ?? null}
+        onChange={(reminderTime) => set({ reminderTime })}
+        onClear={() => set({ reminderTime: null })}
+      />
     </Column>
   );
   return (

@@ -10,7 +10,9 @@ import { routineRun, type RunStep } from '@/data/areas/routines/queries';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
+import { IconTile } from '@/ui/content/icon';
 import { ProgressBar } from '@/ui/content/progress-bar';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { IconButton } from '@/ui/controls/button';
 import { Check } from '@/ui/controls/check';
@@ -19,13 +21,15 @@ import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 import { celebrate } from '@/ui/overlays/overlays';
+import { space } from '@/ui/theme/tokens';
 
 import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
-import { openRoutineForm } from '../navigation';
-import { asksAmount, useTicking } from '../use-ticking';
-import { progressText, restingText } from '../wording';
+import { RunningTimers } from '../day/running-timers';
+import { asksAmount, useTicking } from '../day/use-ticking';
+import { openRoutineForm } from '../shared/navigation';
+import { progressText, restingText, routineText } from '../shared/wording';
 
 const ROUTINES = '/habits?tab=routines';
 
@@ -92,16 +96,21 @@ export function RoutineScreen(): ReactNode {
   );
   return (
     <Screen title={routine.name} accent="habits" onBack={() => goBack(ROUTINES)} actions={actions}>
-      {total > 0 && (
-        <Card>
-          <Text variant="strong" aria-live="polite">
-            {done === total
-              ? t('habits.routines.finished')
-              : t('habits.routines.progress', { done, total })}
-          </Text>
-          <ProgressBar value={done / total} tone={routine.color} />
-        </Card>
-      )}
+      <Card leads={routine.color} gap={space.md}>
+        <Row gap={space.md}>
+          <IconTile icon={routine.icon} tone={routine.color} size={48} />
+          <Column gap={2} grow>
+            <Text variant="heading" aria-live="polite">
+              {done < total
+                ? t('habits.routines.progress', { done, total })
+                : t(total > 0 ? 'habits.routines.finished' : 'habits.routines.nothingToday')}
+            </Text>
+            <Text variant="caption">{routineText(wording, routine)}</Text>
+          </Column>
+        </Row>
+        {total > 0 && <ProgressBar value={done / total} tone={routine.color} />}
+      </Card>
+      <RunningTimers openDay={openDay} />
       {steps.length === 0 ? (
         <EmptyState icon={ListChecks} title={t('habits.routines.noSteps')} action={edit} />
       ) : (
@@ -123,7 +132,7 @@ export function RoutineScreen(): ReactNode {
                     label={step.title}
                     checked={step.done}
                     size={30}
-                    tone={routine.color}
+                    tone={step.habit?.habit.color ?? routine.color}
                     onChange={() => void toggle(step)}
                   />
                 }

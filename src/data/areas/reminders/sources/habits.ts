@@ -1,6 +1,7 @@
 import { habitsOnDays } from '@/data/areas/habits/queries';
 import type { Reader } from '@/data/engine/store/reader';
 import { daysOf } from '@/domain/calendar/days';
+import { reminderTimes } from '@/domain/habits/reminders';
 import { type Pending, remindedDays } from '@/domain/reminders/plan';
 
 export async function pendingHabits(db: Reader): Promise<Pending[]> {
@@ -13,8 +14,14 @@ export async function pendingHabits(db: Reader): Promise<Pending[]> {
     (statuses[day] ?? []).flatMap(({ habit, due, total, frequency }): Pending[] => {
       // Three times a week asks for no second time on the same day.
       const doneForTheDay = frequency !== 'daily' && total > 0;
-      return habit.reminderTime && due && !doneForTheDay
-        ? [{ kind: 'habit', subjectId: habit.id, day, name: habit.name, when: habit.reminderTime }]
+      return due && !doneForTheDay
+        ? reminderTimes(habit).map((when) => ({
+            kind: 'habit',
+            subjectId: habit.id,
+            day,
+            name: habit.name,
+            when,
+          }))
         : [];
     }),
   );
