@@ -190,7 +190,10 @@ export function readAmount(line: Line, index: number): Found<Amount> | null {
 }
 
 /** Null when the name fits several currencies and nothing chooses among them. */
-export function currencyOf({ currency }: Amount, context: CaptureContext): Currency | null {
+export function currencyOf(
+  { currency }: Pick<Amount, 'currency'>,
+  context: CaptureContext,
+): Currency | null {
   if (!currency || currency.codes.length === 0) {
     return context.baseCurrency;
   }

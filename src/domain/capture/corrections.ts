@@ -19,6 +19,7 @@ export interface Correction {
 /** What the entry is about, which outlasts a change to its date or amount. */
 function subjectOf(entry: CapturedEntry): string {
   const subject = match(entry)
+    .with({ message: { identity: P.string } }, ({ message }) => `message ${message.identity}.`)
     .with({ note: P.string }, ({ note, amount }) => `money ${note || amount}`)
     .with({ kind: 'task' }, ({ title }) => `task ${title}`)
     .with({ kind: 'task-done' }, ({ taskId }) => `done ${taskId}`)

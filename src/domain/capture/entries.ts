@@ -8,6 +8,8 @@ import type { CategoryRecall } from '../money/notes';
 import type { Language } from '../settings';
 
 export const MAX_LINE_LENGTH = 500;
+/** For banks' messages: about 500 texts, or dozens of emails. */
+export const MAX_PASTE_LENGTH = 100_000;
 
 export interface Named {
   id: string;
@@ -32,6 +34,11 @@ export interface KnownHabit extends Named {
   isLimit?: boolean;
 }
 
+export interface KnownDigits {
+  digits: string;
+  accountId: string;
+}
+
 export interface CaptureContext extends Setting {
   baseCurrency: Currency;
   habits: KnownHabit[];
@@ -42,6 +49,10 @@ export interface CaptureContext extends Setting {
   goals?: (Named & { currency?: Currency; accountId?: string | null })[];
   categories: (Named & { kind: CategoryKind })[];
   recall: CategoryRecall;
+  /** The accounts that banks' messages with these last digits belong to, the newest first. */
+  knownDigits?: KnownDigits[];
+  /** The user records what they pay in cash, so a cash machine only moves money there. */
+  keepsCash?: boolean;
 }
 
 export type AccountSort = 'cash' | 'bank' | 'card' | 'savings';
@@ -73,6 +84,13 @@ export interface MoneyEntry {
   /** An invoice or a bill that is due on `day`, and has not been paid. */
   isAwaited: boolean;
   note: string;
+  /** Set when a bank's message told of it. */
+  message?: {
+    /** Equal for two copies of one message. Only its hash is saved. */
+    identity: string;
+    /** The last digits of the card or account. */
+    digits: string | null;
+  };
 }
 
 export interface GoalEntry {
@@ -182,7 +200,10 @@ export interface Reading {
   marks: Mark[];
   /** The words that no entry uses or keeps, when there is an entry at all. */
   skipped: string[];
-  tooLong: boolean;
+  /** The limit that the text is over, in characters. */
+  tooLong: number | null;
+  /** Set for banks' messages: how many told of no payment, and the charges named beside the sums. */
+  pasted: { notices: number; fees: string[] } | null;
   /** The line asks whether an amount can be spent, and has no entries. */
   afford: AffordQuestion | null;
 }

@@ -144,7 +144,7 @@ test('no text makes the parser throw, or give a day or a mark that cannot be', (
 
 test('a line of 500 characters is read, and a longer one is refused', () => {
   expect(parseLine('taxi 12, '.repeat(55).padEnd(500), CONTEXT).entries).toHaveLength(55);
-  expect(parseLine('taxi 12'.padEnd(501), CONTEXT)).toMatchObject({ tooLong: true, entries: [] });
+  expect(parseLine('taxi 12'.padEnd(501), CONTEXT)).toMatchObject({ tooLong: 500, entries: [] });
 });
 
 test('"$" and "pesos" follow the base currency, then the region', () => {

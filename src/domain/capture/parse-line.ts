@@ -5,11 +5,13 @@ import {
   type CapturedEntry,
   type Mark,
   MAX_LINE_LENGTH,
+  MAX_PASTE_LENGTH,
   type Reading,
   type WorkoutEntry,
 } from './entries';
 import { type Group, groupPieces } from './groups';
 import { Line } from './line';
+import { readMessages } from './messages/read-messages';
 import { cutIntoPieces } from './pieces';
 import { shareDetails } from './sharing';
 import { readUnits } from './units';
@@ -60,13 +62,22 @@ const NOTHING: Reading = {
   sources: [],
   marks: [],
   skipped: [],
-  tooLong: false,
+  tooLong: null,
+  pasted: null,
   afford: null,
 };
 
 export function parseLine(text: string, context: CaptureContext): Reading {
+  if (text.length > MAX_PASTE_LENGTH) {
+    return { ...NOTHING, tooLong: MAX_PASTE_LENGTH };
+  }
+  const messages = readMessages(text, context);
+  if (messages) {
+    const { entries, ...pasted } = messages;
+    return { ...NOTHING, entries, pasted };
+  }
   if (text.length > MAX_LINE_LENGTH) {
-    return { ...NOTHING, tooLong: true };
+    return { ...NOTHING, tooLong: MAX_LINE_LENGTH };
   }
   const line = new Line(text, context);
   const units = readUnits(line);
@@ -88,11 +99,10 @@ export function parseLine(text: string, context: CaptureContext): Reading {
     }
   }
   return {
+    ...NOTHING,
     entries,
     sources,
     marks: groups.flatMap(marksOf).sort((first, second) => first.start - second.start),
     skipped: groups.flatMap(({ clause, found }) => leftOut(clause, found)),
-    tooLong: false,
-    afford: null,
   };
 }

@@ -50,15 +50,24 @@ function withGuess(
   entry: CapturedEntry,
   { marks }: CaptureContext,
   { accounts, lessons }: AccountHabits,
+  cardGuesses: Map<string, MoneyEntry['guess']>,
 ): CapturedEntry {
   if (!('amount' in entry)) {
     return entry;
+  }
+  // All the messages of one card go to one account.
+  const card = entry.message && (entry.message.digits ?? `${entry.kind} ${entry.accountSort}`);
+  if (card && cardGuesses.has(card)) {
+    return { ...entry, guess: cardGuesses.get(card) };
   }
   // A transfer cannot come from another sort of account than was said, so then it is asked for.
   const isAsked = entry.kind === 'transfer' && entry.accountSort && !entry.accountChoices[0];
   const amount = entry.currency ? parseAmount(entry.amount, entry.currency, marks) : null;
   const clues = { ...cluesOf(entry, accounts), size: amount?.ok ? amount.value : null };
   const guess = isAsked ? null : guessAccount(clues, accounts, lessons);
+  if (card) {
+    cardGuesses.set(card, guess);
+  }
   return { ...entry, guess };
 }
 
@@ -70,6 +79,7 @@ export function previewOf(
   habits: AccountHabits,
 ): PreviewItem[] {
   const own = correctionsOf(entries, corrections);
+  const cardGuesses = new Map<string, MoneyEntry['guess']>();
   return entries.flatMap((said, position) => {
     const correction = own[position];
     if (correction?.changes === null) {
@@ -82,7 +92,7 @@ export function previewOf(
     };
     return {
       position,
-      entry: withGuess(entry as CapturedEntry, context, habits),
+      entry: withGuess(entry as CapturedEntry, context, habits, cardGuesses),
       corrected: Object.keys(changes),
     };
   });

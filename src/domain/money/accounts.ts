@@ -18,3 +18,6 @@ export function mainAccount<Account extends { kind: AccountKind; archived: boole
   const inUse = accounts.filter(({ archived }) => !archived);
   return inUse.find(({ kind }) => kind === 'bank') ?? inUse.find(({ kind }) => kind === 'cash');
 }
+
+/** How many of an account's last digits are kept, to know its bank's messages by. */
+export const MAX_ACCOUNT_DIGITS = 4;

@@ -1,7 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import Mic from 'lucide-react-native/icons/mic';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { moneyInputOf } from '@/data/areas/capture/money-input';
 import { type CaptureRecords, captureRecords } from '@/data/areas/capture/records';
@@ -12,8 +10,6 @@ import { MAX_LINE_LENGTH } from '@/domain/capture/entries';
 import type { Edit, PreviewItem } from '@/domain/capture/preview';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
-import { IconButton } from '@/ui/controls/button';
-import { TextField } from '@/ui/controls/text-field';
 import { Notice } from '@/ui/layout/notice';
 import { Sheet } from '@/ui/overlays/sheet';
 import { Accent } from '@/ui/theme/theme';
@@ -27,6 +23,9 @@ import { useDiscardGuard } from '../shared/use-draft';
 import { useExamplePrices } from '../shared/use-example-prices';
 import { EntryCard } from './entry-card';
 import { Examples } from './examples';
+import { LineField } from './line-field';
+import { MessageList } from './message-list';
+import { MessageNotices } from './message-notices';
 import { Offers } from './offers';
 import { SheetActions, type Stage } from './sheet-actions';
 import { SheetTop } from './sheet-top';
@@ -65,12 +64,11 @@ function Capture({
     save.setProblems({});
   });
   const { text, spoken, finished } = said;
-  const { context, reading, items, correct, restore, takeAs } = usePreview(
-    text,
-    said.saidAt,
-    records,
+  const { context, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } =
+    usePreview(text, said.saidAt, records);
+  const leave = useDiscardGuard(
+    text.trim() !== '' && (items.length > 0 || !(reading.afford ?? reading.pasted)),
   );
-  const leave = useDiscardGuard(text.trim() !== '');
 
   const hints = [
     ...records.habits,
@@ -122,10 +120,13 @@ function Capture({
     'toAccountId' in entry ? moneyInputOf(entry, format.marks) : null,
   );
   const isListening = waitsToListen || listening.phase !== 'idle';
+  const { pasted, tooLong: max } = reading;
   const understood = reading.entries.length > 0;
+  const isAnswered = Boolean(reading.afford ?? pasted);
+  const removed = reading.entries.length - items.length - addedBefore;
   const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
   const unclear =
-    finished && !understood && !reading.afford && text.trim() !== ''
+    finished && !understood && !isAnswered && text.trim() !== ''
       ? t(spoken ? 'capture.notUnderstood' : 'capture.typedNotUnderstood')
       : undefined;
   const showsSkipped = stage !== 'listening' && reading.skipped.length > 0;
@@ -135,6 +136,28 @@ function Capture({
     listening.cancel();
     goBack();
   };
+  const cardOf = (item: PreviewItem, position: number): ReactNode => (
+    <EntryCard
+      key={item.position}
+      entry={item.entry}
+      records={records}
+      earlier={inputs.slice(0, position).flatMap((input) => input ?? [])}
+      errors={errorsOf(save.errors, position)}
+      open={opened === item.position}
+      mayBeMisheard={spoken && stage === 'review' && !item.corrected.includes('amount')}
+      otherKinds={
+        <Offers
+          text={reading.sources[item.position] ?? ''}
+          context={context}
+          insteadOf={item.entry}
+          onPick={(_, instead) => apply(item, { instead })}
+        />
+      }
+      onToggle={() => setOpened(opened === item.position ? null : item.position)}
+      onChange={(edited) => apply(item, { edited })}
+      onRemove={() => apply(item, 'removed')}
+    />
+  );
   return (
     <Sheet
       title={t('capture.title')}
@@ -161,38 +184,28 @@ function Capture({
             onClose={close}
           />
           {stage === 'typing' && (
-            <TextField
-              autoFocus
-              hideLabel
-              label={t('capture.field')}
+            <LineField
               placeholder={t('capture.placeholder', prices)}
               value={text}
-              error={reading.tooLong ? t('capture.tooLong', { max: MAX_LINE_LENGTH }) : unclear}
-              returnKeyType="done"
-              submitBehavior="submit"
-              blurOnSubmit={false}
-              autoComplete="off"
+              error={
+                max
+                  ? t(max > MAX_LINE_LENGTH ? 'capture.messages.tooLong' : 'capture.tooLong', {
+                      max: format.number(max),
+                    })
+                  : unclear
+              }
               onChangeText={said.type}
-              onSubmitEditing={() => {
+              onSubmit={() => {
                 listening.cancel();
                 said.setFinished(true);
               }}
-              suffix={
-                <IconButton
-                  icon={Mic}
-                  variant="ghost"
-                  tone="xp"
-                  label={t('capture.speak')}
-                  onPress={speak}
-                  style={styles.mic}
-                />
-              }
+              onSpeak={speak}
             />
           )}
         </>
       }
     >
-      {stage !== 'typing' && (
+      {stage !== 'typing' && !pasted && (
         <Transcript
           text={
             text || t(listening.phase === 'listening' ? 'capture.listening' : 'capture.starting')
@@ -210,35 +223,26 @@ function Capture({
         />
       )}
       {reading.afford && !isListening && <AffordAnswer {...reading.afford} />}
-      {items.length > 0 && (
-        <Column gap={space.md} aria-live="polite">
-          {items.map((item, position) => (
-            <EntryCard
-              key={item.position}
-              entry={item.entry}
-              records={records}
-              earlier={inputs.slice(0, position).flatMap((input) => input ?? [])}
-              errors={errorsOf(save.errors, position)}
-              open={opened === item.position}
-              mayBeMisheard={spoken && stage === 'review' && !item.corrected.includes('amount')}
-              otherKinds={
-                <Offers
-                  text={reading.sources[item.position] ?? ''}
-                  context={context}
-                  insteadOf={item.entry}
-                  onPick={(_, instead) => apply(item, { instead })}
-                />
-              }
-              onToggle={() => setOpened(opened === item.position ? null : item.position)}
-              onChange={(edited) => apply(item, { edited })}
-              onRemove={() => apply(item, 'removed')}
-            />
-          ))}
-        </Column>
+      {pasted && items.length > 1 ? (
+        <MessageList
+          items={items}
+          records={records}
+          assigned={assigned.map(({ digits }) => digits)}
+          opened={opened}
+          renderCard={cardOf}
+          onAssign={(digits, accountId) => assign({ digits, accountId })}
+        />
+      ) : (
+        items.length > 0 && (
+          <Column gap={space.md} aria-live="polite">
+            {items.map(cardOf)}
+          </Column>
+        )
       )}
-      {items.length < reading.entries.length && (
+      {pasted && <MessageNotices {...pasted} added={addedBefore} />}
+      {removed > 0 && (
         <Notice
-          text={t('capture.removed', { count: reading.entries.length - items.length })}
+          text={t('capture.removed', { count: removed })}
           action={{ label: t('capture.restore'), onPress: restore }}
         />
       )}
@@ -258,8 +262,7 @@ function Capture({
           }}
         />
       )}
-      {(helping ||
-        (stage === 'typing' && !understood && !reading.afford && !listening.problem)) && (
+      {(helping || (stage === 'typing' && !understood && !isAnswered && !listening.problem)) && (
         <Examples
           context={context}
           all={helping}
@@ -282,5 +285,3 @@ export function CaptureSheet(): ReactNode {
     </Accent>
   );
 }
-
-const styles = StyleSheet.create({ mic: { marginRight: -space.md } });

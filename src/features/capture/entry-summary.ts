@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Scale from 'lucide-react-native/icons/scale';
@@ -13,24 +12,17 @@ import type {
   CapturedEntry,
   GoalEntry,
   HabitEntry,
-  MoneyEntry,
   Named,
   TaskEntry,
   WorkoutEntry,
 } from '@/domain/capture/entries';
 import { isOwedKind } from '@/domain/money/accounts';
-import { minor, parseAmount } from '@/domain/money/amount';
+import { parseAmount } from '@/domain/money/amount';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
 import { XP } from '@/domain/xp/awards';
 import type { Wording } from '@/i18n';
-import type { IconSource } from '@/ui/content/icon';
 
-export interface Summary {
-  icon: IconSource;
-  title: string;
-  details: (string | null | undefined | false)[];
-  value?: string;
-}
+import { moneySummary, type Summary } from './money-summary';
 
 interface Surroundings extends Wording {
   records: CaptureRecords;
@@ -42,19 +34,6 @@ interface Surroundings extends Wording {
 
 function nameOf(records: Named[], id: string | null): string | undefined {
   return records.find((record) => record.id === id)?.name;
-}
-
-export function moneyDay(
-  entry: MoneyEntry,
-  { t, format, today }: Pick<Surroundings, 't' | 'format' | 'today'>,
-): string {
-  const day = format.relativeDay(entry.day, today);
-  if (entry.repeat) {
-    return t('capture.firstOn', { day });
-  }
-  return entry.isAwaited
-    ? t(entry.kind === 'income' ? 'capture.expectedOn' : 'capture.dueOn', { day })
-    : day;
 }
 
 function figureIn(currency: string | undefined, figure: string, { format }: Surroundings): string {
@@ -90,25 +69,6 @@ function ofBalance(entry: BalanceEntry, around: Surroundings): Summary {
       format.relativeDay(entry.day, today),
     ],
     value: figureIn(account?.currency, entry.figure, around),
-  };
-}
-
-function ofMoney(entry: MoneyEntry, { t, format, records }: Surroundings): Summary {
-  const { kind, currency, note } = entry;
-  const category = records.categories.find(({ id }) => id === entry.categoryId);
-  const parsed = currency ? parseAmount(entry.amount, currency, format.marks) : null;
-  const sign = kind === 'expense' ? -1 : 1;
-  return {
-    icon: kind === 'transfer' ? ArrowLeftRight : (category?.icon ?? 'tag'),
-    title: note || t(`capture.kinds.${kind}`),
-    details: [
-      kind === 'refund' && note !== '' && t('capture.kinds.refund'),
-      entry.repeat && format.repeat(entry.repeat),
-    ],
-    value:
-      currency && parsed?.ok
-        ? format.money(minor(sign * parsed.value), currency, { signed: kind !== 'transfer' })
-        : entry.amount,
   };
 }
 
@@ -212,5 +172,5 @@ export function summaryOf(entry: CapturedEntry, around: Surroundings): Summary {
     }))
     .with({ kind: 'goal' }, (move) => ofGoal(move, around))
     .with({ kind: 'balance' }, (balance) => ofBalance(balance, around))
-    .otherwise((money) => ofMoney(money, around));
+    .otherwise((money) => moneySummary(money, around));
 }

@@ -20,7 +20,7 @@ import { space } from '@/ui/theme/tokens';
 import { CashQuestion, isAccepted, MatchNotices } from '../money';
 import { AccountChips } from './account-chips';
 import { type EditorProps, optionsOf } from './editor-props';
-import { moneyDay } from './entry-summary';
+import { moneyDay } from './money-summary';
 
 interface MoneyDetailsProps extends Omit<EditorProps<MoneyEntry>, 'errors'> {
   /** The money entries above this one in the line. */

@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { messagesAdded } from '@/data/areas/capture/messages';
 import type { CaptureRecords } from '@/data/areas/capture/records';
-import { useAppContext } from '@/data/engine/live/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Correction } from '@/domain/capture/corrections';
-import type { CaptureContext, Reading } from '@/domain/capture/entries';
+import type { CaptureContext, CapturedEntry, KnownDigits, Reading } from '@/domain/capture/entries';
 import { type OfferKind, offersFor } from '@/domain/capture/offers';
 import { parseLine } from '@/domain/capture/parse-line';
 import { type Edit, type PreviewItem, previewOf, withEdit } from '@/domain/capture/preview';
@@ -24,6 +25,15 @@ interface Preview {
   restore: () => void;
   /** Takes a line that was not understood as this kind of entry, for as long as it is not. */
   takeAs: (kind: OfferKind) => void;
+  /** How many of the pasted messages were added before. They have no item. */
+  addedBefore: number;
+  /** The accounts that the user has picked here for cards that messages name. */
+  assigned: KnownDigits[];
+  assign: (card: KnownDigits) => void;
+}
+
+function identityOf(entry: CapturedEntry): string {
+  return ('message' in entry && entry.message?.identity) || '';
 }
 
 export function usePreview(
@@ -36,6 +46,7 @@ export function usePreview(
   const { baseCurrency } = settings;
   const [corrections, setCorrections] = useState<Correction[]>([]);
   const [taken, takeAs] = useState<OfferKind | null>(null);
+  const [assigned, setAssigned] = useState<KnownDigits[]>([]);
   const context = useMemo<CaptureContext>(
     () => ({
       ...records,
@@ -45,8 +56,9 @@ export function usePreview(
       region: deviceLocale().region,
       marks: format.marks,
       recall: recallCategories(records.notes),
+      knownDigits: [...assigned, ...records.knownDigits],
     }),
-    [records, today, language, baseCurrency, format],
+    [records, today, language, baseCurrency, format, assigned],
   );
   // The first line ever read builds the vocabulary, which is better done before the first key.
   const warmUp = useLatest(() =>
@@ -60,9 +72,14 @@ export function usePreview(
   const reading = useMemo(() => {
     const parsed = parseLine(text, timed);
     const offer =
-      taken && !parsed.entries[0] && !parsed.afford ? offersFor(text, timed).get(taken) : undefined;
+      taken && !parsed.entries[0] && !parsed.afford && !parsed.pasted
+        ? offersFor(text, timed).get(taken)
+        : undefined;
     return offer ? { ...parsed, entries: [offer], sources: [text] } : parsed;
   }, [text, timed, taken]);
+  const added = new Set(useLive(messagesAdded, reading.entries.map(identityOf).filter(Boolean)));
+  const items = previewOf(reading.entries, corrections, context, records);
+  const fresh = items.filter(({ entry }) => !added.has(identityOf(entry)));
   if (text === '' && (taken || corrections[0])) {
     takeAs(null);
     setCorrections([]);
@@ -70,7 +87,10 @@ export function usePreview(
   return {
     context: timed,
     reading,
-    items: previewOf(reading.entries, corrections, context, records),
+    items: fresh,
+    addedBefore: items.length - fresh.length,
+    assigned,
+    assign: (card) => setAssigned((current) => [card, ...current]),
     correct: (item, edit) =>
       setCorrections((current) => withEdit(reading.entries, current, item, edit)),
     restore: () => setCorrections((current) => current.filter(({ changes }) => changes)),

@@ -44,6 +44,23 @@ export const capture = {
   useAmount: 'Use {{amount}}',
   addAccount: 'Add account “{{name}}”',
   accountNames: { cash: 'Cash', bank: 'Bank', card: 'Card', savings: 'Savings' },
+  messages: {
+    found_one: '{{count}} payment in these messages',
+    found_other: '{{count}} payments in these messages',
+    whose: 'Which account ends in {{digits}}? Pick it once and it is remembered.',
+    more_one: 'Show {{count}} more',
+    more_other: 'Show {{count}} more',
+    countsOnce: 'Already recorded, counts once',
+    mayBeDouble: 'May be recorded already',
+    added_one: '{{count}} message was added before, and is not added again.',
+    added_other: '{{count}} messages were added before, and are not added again.',
+    notices_one:
+      '{{count}} message is a code, a decline, an offer or a notice. It adds nothing, and its text is not kept.',
+    notices_other:
+      '{{count}} messages are codes, declines, offers or notices. They add nothing, and their text is not kept.',
+    fees: 'Charges named beside the amounts are left out: {{fees}}',
+    tooLong: 'That is more than {{max}} characters. Paste the messages in smaller batches.',
+  },
   offers: {
     slip: 'Mark “{{name}}” as not kept',
     task: 'Add as a task',

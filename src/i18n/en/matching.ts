@@ -1,6 +1,12 @@
 export const matching = {
   noNote: 'No description',
-  witnesses: { user: 'You entered', repeat: 'Repeat', due: 'Bill', bank: 'From your bank' },
+  witnesses: {
+    user: 'You entered',
+    repeat: 'Repeat',
+    due: 'Bill',
+    message: 'Your bank’s message',
+    bank: 'From your bank',
+  },
   guess: {
     label: 'Account',
     other: 'Another account',

@@ -46,6 +46,23 @@ export const capture: typeof english = {
   useAmount: 'Usar {{amount}}',
   addAccount: 'Añadir la cuenta «{{name}}»',
   accountNames: { cash: 'Efectivo', bank: 'Banco', card: 'Tarjeta', savings: 'Ahorros' },
+  messages: {
+    found_one: '{{count}} movimiento en estos mensajes',
+    found_other: '{{count}} movimientos en estos mensajes',
+    whose: '¿Qué cuenta termina en {{digits}}? Elígela una vez y se recordará.',
+    more_one: 'Ver {{count}} más',
+    more_other: 'Ver {{count}} más',
+    countsOnce: 'Ya anotado, cuenta una vez',
+    mayBeDouble: 'Puede que ya esté anotado',
+    added_one: '{{count}} mensaje ya se añadió antes y no se repite.',
+    added_other: '{{count}} mensajes ya se añadieron antes y no se repiten.',
+    notices_one:
+      '{{count}} mensaje es un código, un rechazo, una oferta o un aviso. No añade nada y su texto no se guarda.',
+    notices_other:
+      '{{count}} mensajes son códigos, rechazos, ofertas o avisos. No añaden nada y su texto no se guarda.',
+    fees: 'Las comisiones citadas junto a los importes quedan fuera: {{fees}}',
+    tooLong: 'Son más de {{max}} caracteres. Pega los mensajes en tandas más pequeñas.',
+  },
   offers: {
     slip: 'Marcar «{{name}}» como no cumplido',
     task: 'Añadir como tarea',

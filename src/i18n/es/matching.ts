@@ -2,7 +2,13 @@ import type { matching as english } from '../en/matching';
 
 export const matching: typeof english = {
   noNote: 'Sin descripción',
-  witnesses: { user: 'Anotado por ti', repeat: 'Periódico', due: 'Recibo', bank: 'De tu banco' },
+  witnesses: {
+    user: 'Anotado por ti',
+    repeat: 'Periódico',
+    due: 'Recibo',
+    message: 'Mensaje de tu banco',
+    bank: 'De tu banco',
+  },
   guess: {
     label: 'Cuenta',
     other: 'Otra cuenta',

@@ -7,9 +7,11 @@ import { listProjects } from '@/data/areas/tasks/projects';
 import { openTasks } from '@/data/areas/tasks/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import type { Named } from '@/domain/capture/entries';
+import type { KnownDigits, Named } from '@/domain/capture/entries';
 import type { Lesson } from '@/domain/money/account-guess';
 import type { KnownNote } from '@/domain/money/notes';
+
+import { keepsCash, knownDigits } from './messages';
 
 /** Everything of the user's that a line can name. */
 export interface CaptureRecords {
@@ -21,18 +23,23 @@ export interface CaptureRecords {
   categories: Category[];
   notes: KnownNote[];
   lessons: Lesson[];
+  knownDigits: KnownDigits[];
+  keepsCash: boolean;
 }
 
 export async function captureRecords(db: Reader): Promise<CaptureRecords> {
-  const [habits, tasks, projects, choices, notes, goals, lessons] = await Promise.all([
-    activeHabits(db),
-    openTasks(db),
-    listProjects(db),
-    entryChoices(db),
-    knownNotes(db),
-    listGoals(db),
-    accountLessons(db),
-  ]);
+  const [habits, tasks, projects, choices, notes, goals, lessons, digits, hasCash] =
+    await Promise.all([
+      activeHabits(db),
+      openTasks(db),
+      listProjects(db),
+      entryChoices(db),
+      knownNotes(db),
+      listGoals(db),
+      accountLessons(db),
+      knownDigits(db),
+      keepsCash(db),
+    ]);
   return {
     habits,
     tasks: tasks.map(({ id, title }) => ({ id, name: title })),
@@ -42,5 +49,7 @@ export async function captureRecords(db: Reader): Promise<CaptureRecords> {
     goals: goals.filter(({ archived }) => !archived),
     notes,
     lessons,
+    knownDigits: digits,
+    keepsCash: hasCash,
   };
 }

@@ -13,6 +13,7 @@ import { type Minor, minor, parseAmount } from '@/domain/money/amount';
 import { refuseField } from '@/domain/refusal';
 import { fold } from '@/domain/text';
 
+import { messageId } from './messages';
 import { requireMoneyInput } from './money-input';
 
 /** An invoice or a single bill waits to be confirmed, as a repeat's does. */
@@ -43,7 +44,7 @@ export function saveMoney(
   marks: NumberMarks,
   source: 'manual' | 'voice',
 ): Promise<unknown> {
-  const { day, repeat, isAwaited, answers } = entry;
+  const { day, repeat, isAwaited, answers, message } = entry;
   const content = requireMoneyInput(entry, marks);
   return repeat || isAwaited
     ? createOnce(change, {
@@ -52,7 +53,11 @@ export function saveMoney(
         nextOn: day,
         postsItself: !isAwaited,
       })
-    : addPayment(change, { ...content, source }, answers);
+    : addPayment(
+        change,
+        { source, ...content, id: message && messageId(message.identity) },
+        answers,
+      );
 }
 
 export async function saveGoalMove(

@@ -27,11 +27,11 @@ import { contentColumnsWith } from './content-columns';
 import { INSTALMENT_COLUMNS, INSTALMENT_INDEXES } from './instalment-columns';
 import { mendTransaction } from './merged-transaction';
 import { IS_SHARED } from './people-tables';
-import { MATCH_COLUMNS } from './sighting-columns';
+import { MATCH_COLUMNS, SOURCE_COLUMNS } from './sighting-columns';
 
 /** How a transaction came to be. Each is given to `addTransactions`, and stored as it is. */
 export const PROVENANCE_COLUMNS = {
-  source: oneOf(['manual', 'voice', 'import', 'repeat']),
+  ...SOURCE_COLUMNS,
   repeatId: optional(reference('repeats')),
   /** Posted by its repeat and not changed since, so it is whatever the repeat says for its day. */
   followsRepeat: flag(),
@@ -131,6 +131,7 @@ export const ledgerTables = {
         payee: `(payee_id, day, type, category_id, currency, amount)
           where deleted_at is null and payee_id is not null`,
         tagged: '(day, tag_ids) where deleted_at is null and tag_ids is not null',
+        digits: '(account_digits) where deleted_at is null and account_digits is not null',
         absorbed: '(merged_into_id) where merged_into_id is not null',
         currency: '(currency, day) where deleted_at is null',
         ...INSTALMENT_INDEXES,

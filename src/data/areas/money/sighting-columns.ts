@@ -9,8 +9,10 @@ import {
   oneOf,
   optional,
   partsOf,
+  text,
   type ValuesOf,
 } from '@/data/engine/schema/table';
+import { MAX_ACCOUNT_DIGITS } from '@/domain/money/accounts';
 import { WITNESSES } from '@/domain/money/matching/payment';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { amountRule, idRule, signedAmountRule } from '@/domain/validation';
@@ -18,6 +20,12 @@ import { amountRule, idRule, signedAmountRule } from '@/domain/validation';
 import { DETAIL_COLUMNS } from './content-columns';
 
 const MAX_SIGHTINGS = 50;
+
+export const SOURCE_COLUMNS = {
+  source: oneOf(['manual', 'voice', 'message', 'import', 'repeat']),
+  /** The last digits of the card or account that a bank's message named. */
+  accountDigits: optional(text(v.pipe(v.string(), v.digits(), v.maxLength(MAX_ACCOUNT_DIGITS)))),
+};
 
 /** Its ids are no references: what a source once said is no reason to keep an account or a category. */
 const SIGHTING = {
@@ -39,7 +47,7 @@ const SIGHTING = {
   day,
   ...DETAIL_COLUMNS,
   payeeId: optional(anyId),
-  source: oneOf(['manual', 'voice', 'import', 'repeat']),
+  ...SOURCE_COLUMNS,
   repeatId: optional(anyId),
   followsRepeat: flag(),
   refundOfId: optional(anyId),

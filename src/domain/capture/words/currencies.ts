@@ -93,3 +93,19 @@ export const CURRENCY_NAMES: [PhraseList, CurrencyName][] = [
   ['luca(s|), luquita(s|), luka(s|)', { codes: [], worth: 1000 }],
   ['palo(s|)', { codes: [], worth: 1_000_000 }],
 ];
+
+/** How banks shorten currencies in their messages. People's own lines do not use these. */
+// prettier-ignore
+export const BANK_SIGNS: [PhraseList, CurrencyName][] = [
+  ['rs, re', { codes: ['INR', 'PKR', 'LKR', 'NPR', 'MUR'], otherwise: 'INR' }],
+  ['bs', { codes: ['VES', 'BOB'] }],
+  ['k', { codes: ['ZMW', 'MWK', 'PGK'] }],
+  ['p', { codes: ['PHP', 'BWP'], otherwise: 'PHP' }],
+  ['c $', { codes: ['CAD', 'NIO'], otherwise: 'CAD' }],
+  ...Object.entries({
+    NGN: '₦, n', KES: 'ksh(s|), kes', TZS: 'tsh(s|)', UGX: 'ush(s|)', GHS: '₵, gh (₵|¢), ghc', ETB: 'birr, br',
+    ZAR: 'r', EGP: 'le', AED: 'dh(s|)', SAR: 'sr', QAR: 'qr', KWD: 'kd', BHD: 'bd', OMR: 'ro', JOD: 'jd',
+    BDT: '৳, tk', NPR: 'nrs', MYR: 'rm', IDR: 'rp', PHP: '₱, php', SGD: 's $', PEN: 's', GTQ: 'q', HNL: 'l, lps',
+    PYG: 'gs', MXN: 'mn, m . n',
+  }).map(([code, list]): [PhraseList, CurrencyName] => [list, { codes: [code] }]),
+];

@@ -7,7 +7,6 @@ import {
   type CurrencyOf,
   type Figures,
   isBill,
-  isTyped,
   type Leg,
   legOf,
   type Sighting,
@@ -37,8 +36,11 @@ export function keeperOf<Told extends Sighting>(sightings: Told[]): Told {
 function legAmong(ordered: Sighting[], isOut: boolean, currencyOf: CurrencyOf): Leg | undefined {
   const telling = bankRowOf(ordered, isOut) ?? ordered.find((told) => legOf(told, isOut));
   const leg = telling && legOf(telling, isOut);
-  const bill = ordered.find(isBill);
-  const billed = bill && legOf(bill, isOut);
+  // A message from a card that is not known yet has only a guess.
+  const said =
+    telling?.witness === 'message' ? ordered.find((told) => !told.accountGuessed) : undefined;
+  const placed = ordered.find(isBill) ?? said;
+  const billed = placed && legOf(placed, isOut);
   if (!leg || !billed || !telling.accountGuessed || leg.accountId !== telling.accountId) {
     return leg;
   }
@@ -87,7 +89,7 @@ export function blend(sightings: Sighting[], currencyOf: CurrencyOf): Blend {
     accountId: (lead.paidById ? lead : leg).accountId,
     accountAmount: lead.paidById ? ZERO : minor((leg.isOut ? -1 : 1) * (level ?? leg.size)),
     paidById: lead.paidById ?? null,
-    accountGuessed: ordered.every((told) => isTyped(told) && told.accountGuessed),
+    accountGuessed: ordered.every((told) => !isBill(told) && told.accountGuessed),
     toAccountId: to?.accountId ?? null,
     toAmount: level ?? to?.size ?? null,
     categoryId: filed?.categoryId ?? null,

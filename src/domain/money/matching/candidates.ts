@@ -1,6 +1,6 @@
 import { addToGroup } from '../../collections';
 import type { CurrencyOf, Payment } from './payment';
-import { commonAmounts, type Side, sidesOf } from './sides';
+import { commonAmounts, firmerFirst, type Side, sidesOf } from './sides';
 import { POSTING_DAYS } from './weight';
 
 /** No two sources of a payment are further apart, unless one is a bill that is still waiting. */
@@ -24,10 +24,13 @@ function isNear(first: Side, second: Side): boolean {
     return false;
   }
   const isPlain = first.prices.length === 1 && second.prices.length === 1;
-  const [banked, typed] = first.bank ? [first, second] : [second, first];
+  const [banked, typed] = firmerFirst(first, second);
   // Most pairs end here, so it asks no more than it must.
   if (isPlain && !first.bill && !second.bill && first.size !== second.size) {
-    const mayBeThere = typed.accountId === banked.accountId || typed.payment.accountGuessed;
+    const mayBeThere =
+      typed.accountId === banked.accountId ||
+      typed.payment.accountGuessed ||
+      banked.payment.accountGuessed;
     const isWithin =
       banked.size <= typed.size * AMOUNT_SPREAD.payment && banked.size >= typed.size * LEAST_SHARE;
     if (
@@ -48,8 +51,7 @@ function isNear(first: Side, second: Side): boolean {
 
 /** Sides by day. Banks' sides are also kept by amount, since two banks' rows must agree exactly. */
 class Sides<Paid extends Payment> {
-  private readonly open = new Map<number, Side<Paid>[]>();
-  private readonly banked = new Map<number, Side<Paid>[]>();
+  private readonly byFirmness = [0, 1, 2].map(() => new Map<number, Side<Paid>[]>());
   private readonly bankedBySize = new Map<number, Map<number, Side<Paid>[]>>();
   private readonly waiting: Side<Paid>[] = [];
 
@@ -58,11 +60,12 @@ class Sides<Paid extends Payment> {
       const byDay = this.bankedBySize.get(side.size) ?? new Map<number, Side<Paid>[]>();
       this.bankedBySize.set(side.size, byDay);
       addToGroup(byDay, side.epochDay, side);
-      addToGroup(this.banked, side.epochDay, side);
-    } else if (side.bill?.witness === 'due' && side.payment.sightings.length === 1) {
+    }
+    const days = this.byFirmness[side.firmness];
+    if (side.bill?.witness === 'due' && side.payment.sightings.length === 1) {
       this.waiting.push(side);
-    } else {
-      addToGroup(this.open, side.epochDay, side);
+    } else if (days) {
+      addToGroup(days, side.epochDay, side);
     }
   }
 
@@ -71,7 +74,7 @@ class Sides<Paid extends Payment> {
       (bill) => Math.abs(side.epochDay - bill.epochDay) <= OVERDUE_DAYS && isNear(side, bill),
     );
     const equal = side.bank && this.bankedBySize.get(side.size);
-    const lists = side.bank ? [this.open] : [this.open, this.banked];
+    const lists = this.byFirmness.filter((_, firmness) => !side.bank || firmness !== side.firmness);
     const reach = side.bill?.witness === 'due' ? OVERDUE_DAYS : MATCH_DAYS;
     for (const byDay of lists.filter(({ size }) => size > 0)) {
       for (let gap = -MATCH_DAYS; gap <= reach; gap++) {
@@ -86,7 +89,8 @@ class Sides<Paid extends Payment> {
     for (let gap = -TRANSFER_DAYS; equal && gap <= TRANSFER_DAYS; gap++) {
       for (const other of equal.get(side.epochDay + gap)?.slice(0, MAX_RIVALS_A_DAY) ?? []) {
         const isOwn = other.accountId === side.accountId;
-        if (other.isOut === side.isOut ? isOwn && gap === 0 : !isOwn) {
+        const isCopy = isOwn && gap === 0 && other.firmness === side.firmness;
+        if (other.isOut === side.isOut ? isCopy : !isOwn) {
           found.push(other);
         }
       }

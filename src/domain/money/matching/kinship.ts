@@ -42,7 +42,7 @@ export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict
     return 'named';
   }
   const bankWords = known.wordsOf(bankNote);
-  const words = known.wordsOf(note);
+  const words = known.wordsOf(told.bank?.note ?? note);
   const heard = [...bankWords, ...known.wordsOf(banked.payment.note)];
   if ((isStrict ? allWithin : shareWord)(words, heard)) {
     return 'named';

@@ -1,7 +1,15 @@
 import { compareText } from '../../text';
 import type { Candidate } from './candidates';
 import { knowledgeOf, type Precedents } from './knowledge';
-import { bankRowOf, isBill, isTyped, pairKey, type Payment, type Sighting } from './payment';
+import {
+  BANK_WITNESSES,
+  isBill,
+  isTyped,
+  pairKey,
+  type Payment,
+  rowOf,
+  type Sighting,
+} from './payment';
 import { rivalsAmong, type Weighed } from './rivals';
 import { commonAmounts } from './sides';
 import { weigh } from './weigh';
@@ -38,13 +46,17 @@ function byStrength(first: Weighed<Payment>, second: Weighed<Payment>): number {
   );
 }
 
-/** A payment has one bill, and one bank's row for each of its legs. */
+const BANK_PLACES = BANK_WITNESSES.flatMap((witness) =>
+  [true, false].map((isOut) => (sightings: Sighting[]) => rowOf(sightings, witness, isOut)),
+);
+
+/** A payment has one bill, and for each of its legs one message and one row from the bank. */
 function haveRoom(first: Sighting[], second: Sighting[]): boolean {
   const fit = (one?: Sighting, other?: Sighting): boolean => !one || !other || one.id === other.id;
   return (
     fit(first.find(isBill), second.find(isBill)) &&
-    [true, false].every((isOut) => {
-      const [one, other] = [bankRowOf(first, isOut), bankRowOf(second, isOut)];
+    BANK_PLACES.every((toldIn) => {
+      const [one, other] = [toldIn(first), toldIn(second)];
       const areCopies =
         one?.accountId === other?.accountId &&
         one?.day === other?.day &&
@@ -86,16 +98,17 @@ export function decideMatches<Paid extends Payment>(
     const [first = [], second = []] = [one, another].map((group) =>
       group.flatMap(({ sightings }) => sightings),
     );
-    const isCopy = sides.every(({ bank }) => bank) && sides[0].isOut === sides[1].isOut;
+    const isCopy = sides.every(
+      ({ bank, firmness, isOut }) =>
+        bank && firmness === sides[0].firmness && isOut === sides[0].isOut,
+    );
     const isTwin = sides.every(({ typed }) => typed);
     const bothHave = (find: (sightings: Sighting[]) => unknown): boolean =>
       Boolean(find(first) && find(second));
     const isTaken =
       !haveRoom(first, second) ||
       (isTwin ? copied.has(newcomer) : bothHave((told) => told.find(isTyped))) ||
-      (isCopy
-        ? copied.has(newcomer) || copied.has(other)
-        : [true, false].some((isOut) => bothHave((told) => bankRowOf(told, isOut))));
+      (isCopy ? copied.has(newcomer) || copied.has(other) : BANK_PLACES.some(bothHave));
     // A row that is a bill's does not make the bill of an entry that merely resembles the row.
     const isBillsRow =
       pair.certainty !== 'sure' &&

@@ -20,8 +20,8 @@ export interface Figures extends Money, Sharing {
   instalments?: Instalments | null;
 }
 
-/** `due` is a bill that was still waiting when it was paid. */
-export const WITNESSES = ['user', 'repeat', 'due', 'bank'] as const;
+/** `due` is a bill that was still waiting when it was paid. `bank` is a row of a bank's file. */
+export const WITNESSES = ['user', 'repeat', 'due', 'message', 'bank'] as const;
 export type Witness = (typeof WITNESSES)[number];
 
 /** A payment as one source told it. Its id is that of the transaction that it would be alone. */
@@ -72,12 +72,28 @@ export function isTyped({ witness }: Sighting): boolean {
   return witness === 'user';
 }
 
-/** The bank's row for the money that left, or for the money that arrived. */
+/** A bank tells of a payment twice: in a message as it is made, and in its statement. */
+export const BANK_WITNESSES = ['message', 'bank'] as const;
+
+export function isBanks({ witness }: Sighting): boolean {
+  return witness === 'bank' || witness === 'message';
+}
+
+/** What one witness told of the money that left, or of the money that arrived. */
+export function rowOf<Told extends Sighting>(
+  sightings: Told[],
+  witness: Witness,
+  isOut: boolean,
+): Told | undefined {
+  return sightings.find((told) => told.witness === witness && legOf(told, isOut));
+}
+
+/** The bank's last word on it: its statement's row, or else its message. */
 export function bankRowOf<Told extends Sighting>(
   sightings: Told[],
   isOut: boolean,
 ): Told | undefined {
-  return sightings.find((told) => told.witness === 'bank' && legOf(told, isOut));
+  return rowOf(sightings, 'bank', isOut) ?? rowOf(sightings, 'message', isOut);
 }
 
 /** The same for both orders of the pair. */

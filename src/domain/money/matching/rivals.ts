@@ -31,7 +31,7 @@ export function rivalsAmong<Paid extends Payment>(
   known: Knowledge,
 ): (pair: Weighed<Paid>) => boolean {
   const bothWays = ({ sides: [first, second] }: Weighed<Paid>): Candidate<Paid>[] =>
-    !first.bank === !second.bank
+    first.firmness === second.firmness
       ? []
       : [
           [first, second],

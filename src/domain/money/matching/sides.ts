@@ -19,6 +19,8 @@ export interface Side<Paid extends Payment = Payment> extends Leg {
   /** The bank's day where a bank has told of it. */
   epochDay: number;
   bank: Sighting | undefined;
+  /** How final its figures are: 2 with a statement's row, 1 with only a bank's message, else 0. */
+  firmness: number;
   typed: Sighting | undefined;
   bill: Sighting | undefined;
 }
@@ -36,10 +38,15 @@ export function sidesOf<Paid extends Payment>(payment: Paid, currencyOf: Currenc
       prices: held.currency === currency ? [held] : [held, { amount, currency }],
       epochDay: toEpochDay((bank ?? payment).day),
       bank,
+      firmness: bank ? 1 + Number(bank.witness === 'bank') : 0,
       typed: sightings.find(isTyped),
       bill: sightings.find(isBill),
     };
   });
+}
+
+export function firmerFirst(first: Side, second: Side): [Side, Side] {
+  return first.firmness > second.firmness ? [first, second] : [second, first];
 }
 
 /** The two sides' amounts in a currency that both have: equal ones if there are any. */

@@ -70,7 +70,8 @@ export function weighEntry(typed: Side, banked: Side, known: Knowledge): Weight 
   const isOwn =
     typed.accountId === banked.accountId ||
     (typed.payment.accountGuessed && known.isHabit(typed, banked.accountId));
-  const isGuess = typed.payment.accountGuessed || typed.bill !== undefined;
+  const isGuess =
+    typed.payment.accountGuessed || banked.payment.accountGuessed || typed.bill !== undefined;
   const isSlight = kinship === 'akin' && amountPoints < POINTS.possible + 0.5;
   if (said !== charged && (isSlight || kinship === 'unlike')) {
     return null;

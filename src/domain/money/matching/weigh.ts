@@ -1,10 +1,10 @@
 import { toEpochDay } from '../../calendar/days';
 import { saysPayment } from './card-payments';
 import { legOf } from './payment';
-import type { Side } from './sides';
+import { firmerFirst, type Side } from './sides';
 import { weighBill } from './weigh-bill';
 import { weighEntry, weighTwins } from './weigh-entry';
-import { type Knowledge, POINTS, weighed, type Weight } from './weight';
+import { type Knowledge, POINTS, POSTING_DAYS, weighed, type Weight } from './weight';
 import { saysTransfer, shareWord } from './wording';
 
 /** Above all the rest, so that an entry is matched with one copy of a row and not with each. */
@@ -19,9 +19,29 @@ function weighCopies(first: Side, second: Side, known: Knowledge): Weight | null
   }
   const [words, otherWords] = [known.wordsOf(one.note), known.wordsOf(other.note)];
   const isAlike = shareWord(words, otherWords) || words.length + otherWords.length === 0;
+  // Two messages that differ are a text and an email of one payment, or else two coffees.
+  if (one.witness === 'message') {
+    return isAlike && one.createdAt !== other.createdAt ? weighed(POINTS.likely, 'possible') : null;
+  }
   return isAlike
     ? weighed(COPY_POINTS + Number(one.note === other.note), 'sure')
     : weighed(POINTS.likely, 'possible');
+}
+
+/** A bank's message against its statement, which has the same amount unless a tip was added. */
+function weighPosting(told: Side, posted: Side, known: Knowledge): Weight | null {
+  const asEntry = weighEntry(told, posted, known);
+  const lag = posted.epochDay - told.epochDay;
+  const [words = [], rowWords = []] = [told, posted].map(({ bank }) =>
+    known.wordsOf(bank?.note ?? null),
+  );
+  const isSame =
+    told.size === posted.size &&
+    told.accountId === posted.accountId &&
+    lag >= 0 &&
+    lag <= POSTING_DAYS &&
+    (shareWord(words, rowWords) || words.length === 0);
+  return isSame ? weighed(Math.max(asEntry?.points ?? 0, POINTS.sure), 'sure') : asEntry;
 }
 
 /** Equal amounts are common, so one of a transfer's two rows must be worded as one. */
@@ -35,6 +55,7 @@ function weighTransferEnds(first: Side, second: Side, known: Knowledge): Weight 
   };
   const isFit =
     ends.every(keepsBalance) &&
+    ends.every(({ payment }) => !payment.accountGuessed) &&
     first.prices[0]?.currency === second.prices[0]?.currency &&
     ends.every(({ prices, payment }) => prices.length === 1 && !payment.splits) &&
     ends.every(({ payment }) => payment.type !== 'transfer') &&
@@ -88,15 +109,17 @@ export function weigh(first: Side, second: Side, known: Knowledge): Weight | nul
   if (first.typed && second.typed) {
     return weighTwins(first, second, known);
   }
+  const [banked, unbanked] = firmerFirst(first, second);
   if (first.bank && second.bank) {
-    return weighCopies(first, second, known);
+    return first.firmness === second.firmness
+      ? weighCopies(first, second, known)
+      : weighPosting(unbanked, banked, known);
   }
   // What was typed as spending is no transfer, whatever its amount. Only a bank cannot tell.
   const areTold = [first, second].every(({ typed, bill }) => typed ?? bill);
   if (areTold && first.payment.type !== second.payment.type) {
     return null;
   }
-  const [banked, unbanked] = first.bank ? [first, second] : [second, first];
   const asCardPayment = weighCardPayment(unbanked, banked, known);
   if (asCardPayment) {
     return asCardPayment;

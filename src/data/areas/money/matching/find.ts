@@ -31,7 +31,7 @@ function recentNamings(db: Reader): Promise<Naming[]> {
     from (select note, category_id, sightings from transactions indexed by transactions_by_matched
       where deleted_at is null and sightings is not null
       order by day desc limit ${NAMINGS_REMEMBERED}), json_each(sightings)
-    where value ->> 'witness' = 'bank'`,
+    where value ->> 'witness' in ('bank', 'message')`,
   );
 }
 
@@ -59,7 +59,7 @@ async function precedentsFor(
   const sightings = payments.flatMap((payment) => payment.sightings);
   const banked = candidates.filter((sides) => sides.every(({ bank }) => bank));
   const hasCopies = banked.some(([first, second]) => first.isOut === second.isOut);
-  const hasNames = candidates.some(([first, second]) => !first.bank !== !second.bank);
+  const hasNames = candidates.some(([first, second]) => first.firmness !== second.firmness);
   const [pairs, namings, meetings, imports, statedDays, periodOf, cardOf, people] =
     await Promise.all([
       db.rows('payment_pairs', {

@@ -2,7 +2,7 @@ import type { Change } from '@/data/engine/store/change';
 import { byId } from '@/domain/collections';
 import { blend } from '@/domain/money/matching/blend';
 import type { Match } from '@/domain/money/matching/matcher';
-import type { CurrencyOf } from '@/domain/money/matching/payment';
+import { type CurrencyOf, isBanks } from '@/domain/money/matching/payment';
 
 import { findMatches } from './find';
 import { notePair } from './pairs';
@@ -14,7 +14,7 @@ function groupOf(payments: Paid[], currencyOf: CurrencyOf): Group {
   const { type } = blend(sightings, currencyOf);
   // What the user changed after seeing the bank's row stays changed.
   const edits = payments
-    .filter((payment) => payment.sightings.some(({ witness }) => witness === 'bank'))
+    .filter((payment) => payment.sightings.some(isBanks))
     .map((payment) => editsTo(payment, currencyOf))
     .filter((edited) => (edited.type ?? type) === type);
   return { sightings, edits: Object.assign({}, ...edits) as Group['edits'] };

@@ -72,7 +72,10 @@ export async function accountLessons(db: Reader): Promise<Lesson[]> {
       words: wordsOf(note),
       categoryId,
       amount,
-      from: accountGuessed || isMatched || source === 'import' ? 'bank' : 'user',
+      from:
+        accountGuessed || isMatched || source === 'import' || source === 'message'
+          ? 'bank'
+          : 'user',
       accountId,
     }));
 }

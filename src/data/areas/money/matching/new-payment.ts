@@ -5,7 +5,7 @@ import { unlessRefused } from '@/domain/refusal';
 
 import { openBooks } from '../ledger/books';
 import { onCard } from '../ledger/on-card';
-import { type TransactionInput, transactionValues } from '../ledger/transaction-values';
+import { transactionValues } from '../ledger/transaction-values';
 import { addTransaction, type NewTransaction, type Transaction } from '../ledger/transactions';
 import { findMatches } from './find';
 import { applyMatches } from './join';
@@ -17,11 +17,21 @@ export type MatchAnswers = Record<string, boolean>;
 
 const DRAFT_ID = 'draft';
 
+async function draftsOf(db: Reader, inputs: (NewTransaction | null)[]): Promise<(Paid | null)[]> {
+  const books = await openBooks(
+    db,
+    inputs.flatMap((input) => input ?? []),
+  );
+  return inputs.map((input, position) => {
+    const values = input && unlessRefused(() => transactionValues(books, input));
+    const origin = { id: `${DRAFT_ID}${position}`, source: input?.source ?? 'manual' };
+    return values && paymentOf({ ...values, ...origin, createdAt: db.now });
+  });
+}
+
 /** The entry as it would be saved, or null if it would be refused. */
-export async function draftOf(db: Reader, input: TransactionInput): Promise<Paid | null> {
-  const books = await openBooks(db, [input]);
-  const values = unlessRefused(() => transactionValues(books, input));
-  return values && paymentOf({ ...values, id: DRAFT_ID, source: 'manual', createdAt: db.now });
+export async function draftOf(db: Reader, input: NewTransaction): Promise<Paid | null> {
+  return (await draftsOf(db, [input]))[0] ?? null;
 }
 
 export interface EntryMatch {
@@ -31,24 +41,35 @@ export interface EntryMatch {
   accountId: string;
 }
 
-/** The bills that an entry would pay and the records that already tell of it, the surest first. */
-export async function entryMatches(
+/** For each entry, the bills that it would pay and the records that already tell of it, the surest first. */
+export async function matchesOfAll(
   db: Reader,
-  input: TransactionInput | null,
-): Promise<EntryMatch[]> {
-  const draft = input && (await draftOf(db, input));
-  if (!draft) {
-    return [];
-  }
+  inputs: (NewTransaction | null)[],
+): Promise<EntryMatch[][]> {
+  const drafts = await draftsOf(db, inputs);
   const [matches, currencyOf] = await Promise.all([
-    findMatches(db, [draft]),
+    findMatches(
+      db,
+      drafts.flatMap((draft) => draft ?? []),
+    ),
     accountCurrencies(db),
   ]);
-  return matches.map(({ other, certainty }) => ({
-    other,
-    isSure: certainty === 'sure',
-    accountId: blend([...draft.sightings, ...other.sightings], currencyOf).accountId,
-  }));
+  return drafts.map((draft) =>
+    matches
+      .filter(({ newcomer }) => newcomer === draft)
+      .map(({ newcomer, other, certainty }) => ({
+        other,
+        isSure: certainty === 'sure',
+        accountId: blend([...newcomer.sightings, ...other.sightings], currencyOf).accountId,
+      })),
+  );
+}
+
+export async function entryMatches(
+  db: Reader,
+  input: NewTransaction | null,
+): Promise<EntryMatch[]> {
+  return input ? (await matchesOfAll(db, [input])).flat() : [];
 }
 
 /** `addTransaction`, with what the user answered about its matches. */

@@ -19,8 +19,8 @@ type Telling = NewValues<'transactions'> & Pick<Row<'transactions'>, 'id' | 'cre
 const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
 
 function witnessOf({ id, source, repeatId }: Telling): Witness {
-  if (source === 'import') {
-    return 'bank';
+  if (source === 'import' || source === 'message') {
+    return source === 'import' ? 'bank' : 'message';
   }
   // The entry that a repeat was made from belongs to it, but is none of its occurrences.
   return repeatId && repeatIdOf(id) === repeatId ? 'repeat' : 'user';
@@ -47,6 +47,7 @@ export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
     splits: row.splits ?? null,
     day: row.day,
     source: row.source,
+    accountDigits: row.accountDigits ?? null,
     repeatId: row.repeatId ?? null,
     followsRepeat: Boolean(row.followsRepeat),
     refundOfId: row.refundOfId ?? null,
@@ -122,7 +123,7 @@ const IS_BILLED = 'repeat_id is not null';
 function mayDiffer(witnesses: Set<Witness>, newcomers: Paid[]): [string, SqlValue[]] {
   const [only] = witnesses.size === 1 ? witnesses : [];
   if (only === 'user') {
-    return [`${IS_BILLED} or source = 'import'`, []];
+    return [`${IS_BILLED} or source in ('import', 'message')`, []];
   }
   const accountIds = JSON.stringify([...new Set(newcomers.map(({ accountId }) => accountId))]);
   const isOwn = `account_id ${IN_LIST} or to_account_id is not null`;

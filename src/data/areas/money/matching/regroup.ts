@@ -4,7 +4,13 @@ import { UNDONE, wasUndone } from '@/data/engine/schema/table';
 import type { Change } from '@/data/engine/store/change';
 import { changedFields } from '@/domain/changed-fields';
 import { blend, editsOf, inOrder, keeperOf } from '@/domain/money/matching/blend';
-import { bankRowOf, type CurrencyOf, type Figures } from '@/domain/money/matching/payment';
+import {
+  bankRowOf,
+  type CurrencyOf,
+  type Figures,
+  isBanks,
+  rowOf,
+} from '@/domain/money/matching/payment';
 
 import type { Details } from '../content-columns';
 import { detailsAmong } from '../ledger/content';
@@ -33,8 +39,7 @@ export function editsTo(payment: Paid, currencyOf: CurrencyOf): Partial<Figures 
 export function sightingsOf(payment: Paid, currencyOf: CurrencyOf): Told[] {
   const [lead, ...others] = inOrder(payment.sightings) as [Told, ...Told[]];
   const edits = editsTo(payment, currencyOf);
-  const own =
-    lead.witness === 'bank' && payment.type === 'transfer' ? detailsAmong(payment) : edits;
+  const own = isBanks(lead) && payment.type === 'transfer' ? detailsAmong(payment) : edits;
   const isEdited = Object.keys(edits).length > 0;
   const edited = isEdited ? { ...lead, ...own, followsRepeat: false } : lead;
   // It may have been made the first of a repeat since.
@@ -79,6 +84,7 @@ function valuesOf({ sightings, edits }: Group, currencyOf: CurrencyOf): NewValue
     createdAt: Math.min(lead.createdAt, ...thatDay.map(({ createdAt }) => createdAt)),
     typedAmounts: typedAmountsOf(figures, ordered, currencyOf),
     source: bank?.source ?? lead.source,
+    accountDigits: rowOf(ordered, 'message', figures.accountAmount < 0)?.accountDigits ?? null,
     repeatId: keeperOf(ordered).repeatId,
     followsRepeat: false,
     importId: null,
