@@ -42,6 +42,8 @@ export type ProblemCode =
   | 'splitsDoNotAddUp'
   | 'moreThanSaved'
   | 'notSavedYet'
+  | 'paymentBelowInterest'
+  | 'loanTooLong'
   | 'noRate';
 
 export interface Problem {

@@ -36,6 +36,8 @@ export const problems = {
   noAccountToPayFrom: 'Add a cash or bank account to pay it from.',
   currencyLocked: 'The currency can’t change once there are records.',
   budgetExists: 'This category already has a budget.',
+  paymentBelowInterest: 'This does not cover a month’s interest, so the debt would never fall.',
+  loanTooLong: 'At this payment the loan would take over {{max}} years.',
   splitsDoNotAddUp: 'The parts must add up to the total.',
   notSavedYet: 'That much wasn’t saved yet on that day.',
   moreThanSaved: 'That’s more than you have saved.',

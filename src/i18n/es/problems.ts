@@ -38,6 +38,8 @@ export const problems: typeof english = {
   noAccountToPayFrom: 'Añade una cuenta de efectivo o de banco desde la que pagarlo.',
   currencyLocked: 'La moneda no se puede cambiar si ya hay movimientos.',
   budgetExists: 'Esta categoría ya tiene un presupuesto.',
+  paymentBelowInterest: 'No cubre los intereses de un mes, así que la deuda nunca bajaría.',
+  loanTooLong: 'Con esta cuota el préstamo duraría más de {{max}} años.',
   splitsDoNotAddUp: 'Las partes deben sumar el total.',
   notSavedYet: 'Ese día aún no habías ahorrado tanto.',
   moreThanSaved: 'Es más de lo que has ahorrado.',

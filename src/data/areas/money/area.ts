@@ -10,6 +10,7 @@ import { moneyExportFields } from './export-fields';
 import { capWithdrawals, countOverdrawnGoals } from './goals/entries';
 import { ledgerTables } from './ledger-tables';
 import { listAccounts, listCategories } from './lists';
+import { loanTables } from './loan-tables';
 import { keepRecordsFiled, mendOrphans } from './orphans';
 import { keepPayeesLiving } from './payees/actions';
 import { listPayees } from './payees/directory';
@@ -33,6 +34,7 @@ export const MONEY: Area = {
     ...repeatTables,
     ...worthTables,
     ...cardTables,
+    ...loanTables,
   },
   derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
   async followUp(change) {

@@ -13,6 +13,7 @@ import {
 import { instalmentsSchema } from '@/domain/money/instalments/terms';
 import { ENTRY_TYPES, MAX_SPLITS } from '@/domain/money/transactions';
 
+import { INTEREST_COLUMN } from './loan-tables';
 import { SHARES_COLUMN } from './people-tables';
 
 const PAYMENT = {
@@ -39,6 +40,7 @@ const PAYMENT = {
 /** Each of these is valid whatever the others hold. */
 export const DETAIL_COLUMNS = {
   instalments: optional(json(instalmentsSchema)),
+  loanInterest: INTEREST_COLUMN,
   note,
   payeeId: optional(reference('payees')),
   shares: SHARES_COLUMN,

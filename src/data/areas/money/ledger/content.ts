@@ -73,6 +73,9 @@ export function withChanges(
   if (!keepsCurrency('toAccountId')) {
     follows.toAmount = null;
   }
+  if (next.toAccountId !== content.toAccountId) {
+    follows.loanInterest = null;
+  }
   if (next.accountId !== content.accountId) {
     follows.accountGuessed = false;
   }

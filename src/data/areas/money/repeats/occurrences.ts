@@ -4,7 +4,9 @@ import { wasUndone } from '@/data/engine/schema/table';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, earlierOf, FIRST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import type { Money } from '@/domain/money/amount';
+import { minor, type Money } from '@/domain/money/amount';
+import { loanTermsOn } from '@/domain/money/loans/interest';
+import { monthsInterest } from '@/domain/money/loans/terms';
 import {
   repeatIdOf,
   type Slot,
@@ -17,6 +19,7 @@ import { compareText } from '@/domain/text';
 import type { Books } from '../ledger/books';
 import { withChanges } from '../ledger/content';
 import { listAccounts } from '../lists';
+import { listLoans, type Loan } from '../loan-books';
 import { edited, listRules, type Rule, runningRules, type Terms } from './terms';
 
 type Exception = Row<'repeat_exceptions'>;
@@ -78,15 +81,32 @@ function ownTerms(
     : terms;
 }
 
+/** A loan's last payment is only what is left of it, and none is due once it is paid off. */
+function withinDebt(occurrence: Occurrence, loans: Loan[]): Occurrence {
+  const { rule, state, dueDay } = occurrence;
+  const loan = state === 'open' && loans.find(({ id }) => id === rule.toAccountId);
+  if (!loan) {
+    return occurrence;
+  }
+  if (loan.owed <= 0) {
+    return { ...occurrence, state: 'deleted' };
+  }
+  const amount = minor(loan.owed + monthsInterest(loan.owed, loanTermsOn(loan.terms, dueDay)));
+  return rule.currency === loan.currency && amount < rule.amount
+    ? { ...occurrence, amount, rule: { ...rule, amount, accountAmount: null } }
+    : occurrence;
+}
+
 async function occurrencesAt(db: Reader, slots: [Rule, Slot][]): Promise<Occurrence[]> {
   if (slots.length === 0) {
     return [];
   }
   const args = [JSON.stringify(slots.map(([, { id }]) => id))];
-  const [exceptions, postings, accounts] = await Promise.all([
+  const [exceptions, postings, accounts, loans] = await Promise.all([
     db.rows('repeat_exceptions', { where: `id ${IN_LIST}`, args }).then(byId),
     db.many<Posting>(POSTING, `select * from transactions where id ${IN_LIST}`, args).then(byId),
     listAccounts(db).then(byId),
+    slots.some(([rule]) => rule.toAccountId) ? listLoans(db) : [],
   ]);
   const occurrences = slots.map(([rule, slot]): Occurrence => {
     const [exception, posting] = [exceptions.get(slot.id), postings.get(slot.id)];
@@ -104,7 +124,7 @@ async function occurrencesAt(db: Reader, slots: [Rule, Slot][]): Promise<Occurre
       isAhead: posted?.source === 'repeat' && earlierOf(posted.day, slot.scheduledOn) > db.today,
     };
   });
-  return occurrences.sort((first, second) => compareText(first.dueDay, second.dueDay));
+  return occurrences.map((one) => withinDebt(one, loans)).sort((first, second) => compareText(first.dueDay, second.dueDay));
 }
 
 function slotsWithIds(rules: Rule[], ids: string[]): [Rule, Slot][] {

@@ -33,14 +33,14 @@ export function requireEndAfter(first: Day, endsOn: Day | null): void {
 }
 
 /** A first day in the past makes every occurrence since then due at once. */
-export async function createRepeat(change: Change, input: RuleInput): Promise<Row<'repeats'>> {
+export async function createRepeat(change: Change, input: RuleInput, id?: string): Promise<Row<'repeats'>> {
   const { nextOn, schedule } = validate(timingSchema, input);
   const { endsOn = null, postsItself } = input;
   const [named = input] = await withNames(change, [input]);
   const content = checkedContent(await openBooks(change, [input]), contentIn(named));
   requireEndAfter(nextOn, endsOn);
   const timing = { schedule, startsOn: nextOn, appliesFrom: nextOn, endsOn, postsItself };
-  return change.insert('repeats', { ...content, ...timing, enteredOn: change.today });
+  return change.insert('repeats', { ...content, ...timing, enteredOn: change.today }, id);
 }
 
 /** Its transactions stay, but for those that it posted for a day that has not come. */
@@ -72,6 +72,7 @@ export async function repeatTransaction(
     // What one payment came to in another currency says nothing of the next.
     accountAmount: null,
     toAmount: null,
+    loanInterest: null,
     enteredOn: change.today,
     startsOn: row.day,
     appliesFrom: earlierOf(nextOccurrence(row.day, rhythm.schedule, after), LAST_DAY),

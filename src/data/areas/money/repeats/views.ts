@@ -4,6 +4,7 @@ import { type Slot, slotAfter } from '@/domain/money/repeats/occurrences';
 
 import type { Content } from '../content-columns';
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
+import { listLoans } from '../loan-books';
 import { findOccurrence, type Occurrence, occurrencesOf, openFrom } from './occurrences';
 import { listRules, type Rule, runningRules } from './terms';
 
@@ -52,17 +53,19 @@ export async function nextScheduled(db: Reader, rule: Rule): Promise<Day | null>
 }
 
 export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
-  const [all, accounts, categories] = await Promise.all([
+  const [all, loans, accounts, categories] = await Promise.all([
     listRules(db),
+    listLoans(db),
     listAccounts(db),
     listCategories(db),
   ]);
   const running = all.filter(({ paused }) => !paused);
   const occurrences = await occurrencesOf(db, running, addDays(db.today, DAYS_AHEAD));
   const closed = closedIds(occurrences);
+  const paidOff = loans.filter(({ owed }) => owed <= 0).map(({ id }) => id);
   const rules = all.map((rule) => ({
     ...rule,
-    nextOn: rule.paused ? null : firstOpen(rule, closed, openFrom(rule, db.today)),
+    nextOn: rule.paused || paidOff.includes(rule.toAccountId ?? '') ? null : firstOpen(rule, closed, openFrom(rule, db.today)),
   }));
   const shown = occurrences.filter(
     ({ state, dueDay }) => state === 'open' || (state === 'skipped' && dueDay >= db.today),

@@ -7,6 +7,7 @@ import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/t
 import { allowance } from '@/domain/plans/limits';
 
 import type { Account } from '../lists';
+import { findLoan } from '../loan-books';
 import { explainedBalances } from '../stated/differences';
 import { holdingsOver } from '../sums/balances';
 import { totalsWithin } from '../sums/category-totals';
@@ -109,6 +110,11 @@ export async function exchangeReport(db: Reader, asked: DayRange): Promise<Excha
     for (const { accountId, day, difference } of stated) {
       if (accountId === account.id && difference !== 0) {
         moves.push({ day, amount: difference });
+      }
+    }
+    for (const { day, amount } of (await findLoan(db, account.id))?.interest ?? []) {
+      if (eve < day && day <= to) {
+        moves.push({ day, amount: minor(-amount) });
       }
     }
     const valueOf = (amounts: Flow[]): Total => {

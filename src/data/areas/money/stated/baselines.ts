@@ -6,12 +6,10 @@ import { addToGroup } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
 
 import { leftOutOfFiles } from './instalments';
-import { movedBefore } from './points';
+import { interestBefore, listLoans } from '../loan-books';
+import { movedBefore, STATED_ORDER } from './points';
 
 export type StatedBalance = Row<'stated_balances'>;
-
-/** The order of an account's stated balances, for a statement that calls them `p`. */
-export const STATED_ORDER = 'p.day, p.stated_at nulls last, p.created_at, p.id';
 
 const OF_ACCOUNT = 'from stated_balances where deleted_at is null and account_id = a.id';
 const AROUND = `select * from stated_balances p where rowid in (
@@ -41,16 +39,6 @@ export async function statedByAccount(
   return groups;
 }
 
-/**
- * The stated balance that an account's earlier history is counted back from. An account that was
- * never opened with a balance has none, and counts forward from its `openingBalance`.
- */
-export function originOf(stated: StatedBalance[]): StatedBalance | undefined {
-  const [first] = stated;
-  const isOpened = first?.source === 'file' || stated.some(({ source }) => source === 'opening');
-  return isOpened ? first : undefined;
-}
-
 /** Gives an account's baseline under a stated balance, or under none. */
 export type BaselineOf = (account: Row<'accounts'>, stated: StatedBalance | undefined) => Minor;
 
@@ -63,8 +51,13 @@ export async function baselinesOf(
   wanted: (StatedBalance | undefined)[],
 ): Promise<BaselineOf> {
   const rows = [...new Set(wanted)].filter((row) => row !== undefined);
-  const [sums, leftOut] = await Promise.all([movedBefore(db, rows), leftOutOfFiles(db, rows)]);
-  const moved = new Map(rows.map((row, index) => [row, sums[index] ?? 0]));
+  const [sums, leftOut, loans] = await Promise.all([movedBefore(db, rows), leftOutOfFiles(db, rows), listLoans(db)]);
+  const moved = new Map(
+    rows.map((row, index) => {
+      const loan = loans.find(({ id }) => id === row.accountId);
+      return [row, (sums[index] ?? 0) - (loan ? interestBefore(loan, row.id) : 0)];
+    }),
+  );
   return (account, stated) =>
     stated
       ? minor(stated.amount - leftOut(stated) - (moved.get(stated) ?? 0))

@@ -4,7 +4,8 @@ import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 
 import { listAccounts } from '../lists';
-import { baselinesOf, originOf, type StatedBalance, statedByAccount } from './baselines';
+import { baselinesOf, type StatedBalance, statedByAccount } from './baselines';
+import { originOf } from './points';
 
 export interface ExplainedBalance extends StatedBalance {
   currency: Currency;

@@ -9,6 +9,19 @@ export type Point = Pick<Row<'stated_balances'>, 'accountId' | 'day' | 'statedAt
 export const COMES_AFTER = `(p.stated_at is not null and t.created_at >= p.stated_at
   and (t.source != 'import' or p.imports_after))`;
 
+/** The order of an account's stated balances, for a statement that calls them `p`. */
+export const STATED_ORDER = 'p.day, p.stated_at nulls last, p.created_at, p.id';
+
+/**
+ * The stated balance that an account's earlier history is counted back from. An account that was
+ * never opened with a balance has none, and counts forward from its `openingBalance`.
+ */
+export function originOf(stated: Row<'stated_balances'>[]): Row<'stated_balances'> | undefined {
+  const [first] = stated;
+  const isOpened = first?.source === 'file' || stated.some(({ source }) => source === 'opening');
+  return isOpened ? first : undefined;
+}
+
 const MOVED = `with p as (select key, value ->> 0 as account_id, value ->> 1 as day,
     value ->> 2 as stated_at, value ->> 3 as imports_after from json_each(?))
   select (select coalesce(sum(amount), 0) from account_sums where account_id = p.account_id

@@ -2,8 +2,8 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 
-import { STATED_ORDER, type StatedBalance } from './baselines';
-import { COMES_AFTER } from './points';
+import type { StatedBalance } from './baselines';
+import { COMES_AFTER, STATED_ORDER } from './points';
 
 /** A saved transaction, or a new one, which is typed now unless it says otherwise. */
 export type Placed = Pick<Row<'transactions'>, 'accountId' | 'day'> &

@@ -3,8 +3,8 @@ import type { Change } from '@/data/engine/store/change';
 import { addDays, DAY_MS, fromEpochDay } from '@/domain/calendar/days';
 import { minor, ZERO } from '@/domain/money/amount';
 
-import { baselinesOf, originOf, statedByAccount } from './baselines';
-import { movedBefore, type Point } from './points';
+import { baselinesOf, statedByAccount } from './baselines';
+import { movedBefore, originOf, type Point } from './points';
 
 type Found = Point &
   Pick<NewValues<'stated_balances'>, 'source'> & { id: string; statedAt: number };

@@ -3,8 +3,10 @@ import { addDays, type Day, FIRST_DAY } from '@/domain/calendar/days';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 
 import { type Account, listAccounts } from '../lists';
+import { allInterest } from '../loan-books';
 import { CONTRIBUTIONS } from '../set-aside';
-import { baselinesOf, originOf, type StatedBalance, statedByAccount } from '../stated/baselines';
+import { baselinesOf, type StatedBalance, statedByAccount } from '../stated/baselines';
+import { originOf } from '../stated/points';
 import { toPieces, WITH_PIECES } from './periods';
 
 export interface AccountBalance extends Account {
@@ -49,15 +51,17 @@ async function historiesOver(
     const previous = days[index - 1];
     return { from: previous ? addDays(previous, 1) : FIRST_DAY, to };
   });
-  const [accounts, stated, moves, contributions] = await Promise.all([
+  const [accounts, stated, moves, contributions, interest] = await Promise.all([
     listAccounts(db),
     statedByAccount(db, { from: days[0], to: days.at(-1) }),
     db.many<Move & { rangeIndex: number }>(['accountId', 'rangeIndex', 'amount'], MOVES, [
       toPieces(ranges),
     ]),
     lessGoals ? db.many<Move & { day: Day }>(['accountId', 'day', 'amount'], CONTRIBUTIONS) : [],
+    allInterest(db),
   ]);
-  for (const { accountId, day, amount } of contributions) {
+  const kept = interest.map((paid) => ({ ...paid, amount: minor(-paid.amount) }));
+  for (const { accountId, day, amount } of [...contributions, ...kept]) {
     moves.push({ accountId, rangeIndex: days.findIndex((end) => end >= day), amount });
   }
   const steps = new Map(accounts.map(({ id }) => [id, days.map(() => 0)]));

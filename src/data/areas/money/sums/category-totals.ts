@@ -11,6 +11,7 @@ import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/t
 import { IS_SHARED } from '../people-tables';
 import { unloggedWithin } from '../stated/differences';
 import { spreadShares } from './instalments';
+import { interestShares } from './interest';
 import { toPieces, WITH_PIECES } from './periods';
 import { SHAREABLE, type Shareable, sharesOf } from './shares';
 
@@ -84,7 +85,7 @@ export async function totalsOver(
   const wanted = [JSON.stringify(categoryIds ?? []), Number(!categoryIds)];
   const span = { from: ranges[0]?.from ?? FIRST_DAY, to: ranges.at(-1)?.to ?? FIRST_DAY };
   const summed = (madeIn ?? currency) === currency ? currency : '';
-  const [sums, [foreign], [shared], living, shortfalls, spread] = await Promise.all([
+  const [sums, [foreign], [shared], living, shortfalls, spread, interest] = await Promise.all([
     db.many<Sum>(['rangeIndex', 'isIncome', 'categoryId', 'amount'], SUMS, [
       toPieces(ranges),
       summed,
@@ -95,6 +96,7 @@ export async function totalsOver(
     db.values<string>('id', 'select id from categories where deleted_at is null'),
     categoryIds ? [] : unloggedWithin(db, span),
     spreadShares(db, span, currency),
+    interestShares(db, span, currency),
   ]);
   const known = new Set<string | null>([...living, UNLOGGED]);
   const periods = ranges.map(() => new Map<string, CategoryTotal>());
@@ -123,7 +125,7 @@ export async function totalsOver(
     currency,
     (type) => (type === 'refund' ? -1 : 1),
   );
-  const parts = spread.filter(
+  const parts = [...spread, ...interest].filter(
     ({ original }) => original.currency === (madeIn ?? original.currency),
   );
   for (const { day, type, categoryId, converted, original } of shares.concat(parts)) {
