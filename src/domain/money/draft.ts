@@ -4,6 +4,7 @@ import type { Problems } from '../problems';
 import { type Minor, minor, parseAmount, sumOf, ZERO } from './amount';
 import { evaluateAmount } from './arithmetic';
 import type { Currency } from './currency';
+import type { Sharing } from './people/shares';
 import type { EntryType, Split } from './transactions';
 
 /** A further part of a split. The draft's own category takes whatever these leave. */
@@ -43,14 +44,15 @@ export interface OtherCurrencies {
 }
 
 export function otherCurrencies(
-  draft: Pick<Draft, 'type' | 'currency' | 'accountId' | 'toAccountId'>,
+  draft: Pick<Draft, 'type' | 'currency' | 'accountId' | 'toAccountId'> & Sharing,
   accounts: { id: string; currency: Currency }[],
 ): OtherCurrencies {
   const [from, to] = [draft.accountId, draft.type === 'transfer' && draft.toAccountId].map(
     (wanted) => accounts.find(({ id }) => id === wanted)?.currency,
   );
   return {
-    accountAmount: from === draft.currency ? undefined : from,
+    accountAmount:
+      from === draft.currency || (draft.paidById && draft.type !== 'transfer') ? undefined : from,
     toAmount: to === draft.currency || to === from ? undefined : to,
   };
 }

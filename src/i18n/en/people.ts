@@ -12,7 +12,6 @@ export const people = {
   owesYouShort: 'owes you',
   youOweShort: 'you owe',
   settled: 'Settled up',
-  allOwed: 'You are owed {{amount}}',
   allOwing: 'You owe {{amount}}',
   share: {
     chip: 'Share',

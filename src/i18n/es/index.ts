@@ -9,10 +9,12 @@ import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
 import { instalments } from './instalments';
+import { loans } from './loans';
 import { matching } from './matching';
 import { money } from './money';
 import { onboarding } from './onboarding';
 import { online } from './online';
+import { people } from './people';
 import { plans } from './plans';
 import { problems } from './problems';
 import { reminders } from './reminders';
@@ -37,10 +39,12 @@ export const es: typeof en = {
   home,
   importing,
   instalments,
+  loans,
   matching,
   money,
   onboarding,
   online,
+  people,
   plans,
   problems,
   reminders,

@@ -1,6 +1,6 @@
-import type { loans as en } from '../en/loans';
+import type { loans as english } from '../en/loans';
 
-export const loans: typeof en = {
+export const loans: typeof english = {
   rate: 'Interés anual',
   payment: 'Cuota mensual',
   hint: 'Opcional. Con ambos datos, cada pago se divide solo en intereses y capital.',

@@ -1,6 +1,6 @@
-import type { people as en } from '../en/people';
+import type { people as english } from '../en/people';
 
-export const people: typeof en = {
+export const people: typeof english = {
   title: 'Personas',
   rowHint: 'Gastos compartidos y deudas',
   you: 'Tú',
@@ -15,7 +15,6 @@ export const people: typeof en = {
   owesYouShort: 'te debe',
   youOweShort: 'le debes',
   settled: 'Cuentas saldadas',
-  allOwed: 'Te deben {{amount}}',
   allOwing: 'Debes {{amount}}',
   share: {
     chip: 'Compartir',

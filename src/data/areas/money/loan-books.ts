@@ -62,9 +62,18 @@ async function readLoan(db: Reader, account: Row<'accounts'>, terms: Loan['terms
   const categoryId = heirOf(terms.at(-1)?.categoryId ?? '', byId(categories)) ?? null;
   const interest = entries.flatMap(({ id: paymentId, day, stretch }) => {
     const amount = divided.interest.get(paymentId) ?? ZERO;
-    return amount ? { id: paymentId, day, stretch, amount, currency, accountId: id, categoryId } : [];
+    return amount
+      ? { id: paymentId, day, stretch, amount, currency, accountId: id, categoryId }
+      : [];
   });
-  return { ...history, id, currency, interest, owed: divided.owed, statedIds: points.map((row) => row.id) };
+  return {
+    ...history,
+    id,
+    currency,
+    interest,
+    owed: divided.owed,
+    statedIds: points.map((row) => row.id),
+  };
 }
 
 async function readLoans(db: Reader): Promise<Loan[]> {

@@ -92,7 +92,8 @@ export function dividePayments(history: LoanHistory): Divided {
     if (entry.kind !== 'payment') {
       return entry.amount;
     }
-    const due = entry.given ?? (monthly.has(entry) ? dueUnder(loanTermsOn(terms, entry.day)) : ZERO);
+    const due =
+      entry.given ?? (monthly.has(entry) ? dueUnder(loanTermsOn(terms, entry.day)) : ZERO);
     const paid = minor(Math.min(due, entry.amount));
     interest.set(entry.id, paid);
     return entry.amount - paid;

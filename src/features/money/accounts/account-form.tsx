@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/account-views';
 import { type AccountInput, createAccount, editAccount } from '@/data/areas/money/ledger/accounts';
+import { type LoanInput, removeLoanTerms, setLoanTerms } from '@/data/areas/money/loans/actions';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import { ACCOUNT_KINDS, type AccountKind } from '@/domain/money/accounts';
@@ -18,6 +19,8 @@ import { GoneScreen } from '../../shared/gone-screen';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
+import { isBlank, loanDraftOf, type LoanStart, loanStart, readLoan } from '../loans/loan-draft';
+import { LoanFields } from '../loans/loan-fields';
 import { ACCOUNT_LOOKS } from '../options';
 import { asShown, balanceLabel } from './wording';
 
@@ -26,16 +29,26 @@ async function saveAccount(
   id: string | null,
   whole: AccountInput,
   edits: Partial<AccountInput>,
+  /** Null removes the terms, and undefined leaves them. */
+  loan: LoanInput | null | undefined,
 ): Promise<string> {
-  return id ? editAccount(change, id, edits) : (await createAccount(change, whole)).id;
+  const savedId = id
+    ? await editAccount(change, id, edits)
+    : (await createAccount(change, whole)).id;
+  if (loan !== undefined) {
+    await (loan ? setLoanTerms(change, savedId, loan) : removeLoanTerms(change, savedId));
+  }
+  return savedId;
 }
 
 function AccountForm({
   account,
   kind: startKind,
+  start,
 }: {
   account: AccountDetail | null;
   kind: AccountKind;
+  start: LoanStart;
 }): ReactNode {
   const { t, format } = useText();
   const { settings } = useAppContext();
@@ -46,9 +59,11 @@ function AccountForm({
     balance: account?.openedWith
       ? format.amountInput(asShown(account.kind, account.openedWith), account.currency)
       : '',
+    loan: loanDraftOf(start, account?.currency ?? settings.baseCurrency, format),
   });
   const save = useAction(saveAccount, {
     message: t('common.saved'),
+    undo: account !== null && touched.loan !== undefined,
     onSaved(id) {
       leave('/accounts');
       if (account && id !== account.id) {
@@ -58,25 +73,31 @@ function AccountForm({
   });
   const { name, kind, currency, balance } = values;
   const locked = account?.hasRecords === true;
+  const loan = readLoan(values.loan, start, values, format.marks);
+  const isLoan = kind === 'debt' && !isBlank(values.loan);
 
   async function submit(): Promise<void> {
     const parsed = parseAmount(balance.trim() || '0', currency, format.marks, {
       allowZero: true,
       allowNegative: true,
     });
-    if (!parsed.ok) {
-      save.setProblems({ openingBalance: parsed.problem });
+    if (!parsed.ok || (isLoan && !loan.input)) {
+      save.setProblems({
+        ...(!parsed.ok && { openingBalance: parsed.problem }),
+        ...(isLoan && loan.problems),
+      });
       return;
     }
     const isStated = !locked && (balance.trim() !== '' || Boolean(account?.openedWith));
     const openingBalance = isStated ? asShown(kind, parsed.value) : undefined;
-    const { balance: typed, ...edits } = touched;
+    const { balance: typed, loan: terms, ...edits } = touched;
     // The same figure means something else under another kind or currency.
     const isRestated = (typed ?? edits.kind ?? edits.currency) !== undefined;
     await save.run(
       account?.id ?? null,
       { name, kind, currency, openingBalance },
       isRestated ? { ...edits, openingBalance } : edits,
+      terms || isRestated ? (isLoan ? loan.input : null) : undefined,
     );
   }
 
@@ -125,6 +146,16 @@ function AccountForm({
           onSubmitEditing={submit}
         />
       )}
+      {kind === 'debt' && (
+        <LoanFields
+          start={start}
+          draft={values.loan}
+          reading={loan}
+          currency={currency}
+          errors={save.errors}
+          onChange={(draft) => set({ loan: draft })}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -133,12 +164,14 @@ function AccountForm({
 export function AccountFormScreen(): ReactNode {
   const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
   const account = useSnapshot(accountDetail, id ?? '');
-  if (id && !account) {
-    return <GoneScreen kind="money" loading={account === undefined} />;
+  const start = useSnapshot(loanStart, id ?? '');
+  if (!start || (id && !account)) {
+    return <GoneScreen kind="money" loading={!start || account === undefined} />;
   }
   return (
     <AccountForm
       account={account ?? null}
+      start={start}
       kind={account?.kind ?? ACCOUNT_KINDS.find((known) => known === kind) ?? 'bank'}
     />
   );

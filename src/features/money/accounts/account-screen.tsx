@@ -11,10 +11,11 @@ import { StyleSheet } from 'react-native';
 import { laterOnCard } from '@/data/areas/money/instalment-plans';
 import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/account-views';
 import { deleteAccount, setAccountArchived } from '@/data/areas/money/ledger/accounts';
+import { loanOutlook } from '@/data/areas/money/loans/queries';
 import type { ExplainedBalance } from '@/data/areas/money/stated/differences';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { isOwedKind } from '@/domain/money/accounts';
-import { minor } from '@/domain/money/amount';
+import { minor, ZERO } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -31,6 +32,7 @@ import { useAction } from '../../shared/use-action';
 import { TransactionList } from '../list/transaction-list';
 import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
+import { LoanCard } from '../loans/loan-card';
 import { BalanceSheet } from './balance-sheet';
 import { StatedSheet } from './stated-sheet';
 import { StatementCard } from './statement-card';
@@ -49,8 +51,13 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
   const stateLabel = t(kind === 'asset' ? 'money.accounts.revalue' : 'money.accounts.setBalance');
   // A card is usually paid in full, but for its later instalments, and a loan in parts.
   const billed = minor(0 - balance - (useLive(laterOnCard, id, today) ?? 0));
-  const due = kind === 'card' &&
-    billed > 0 && { amount: format.amountInput(billed, currency), currency };
+  const loan = useLive(loanOutlook, id);
+  const toPay = kind === 'card' ? billed : (loan?.nextPayment ?? ZERO);
+  const due = toPay > 0 && {
+    amount: format.amountInput(toPay, currency),
+    currency,
+    accountId: loan?.payerId,
+  };
   const transfer = isOwedKind(kind)
     ? { label: t('money.accounts.transferTo'), params: { toAccountId: id, ...due } }
     : { label: t('money.types.transfer'), params: { accountId: id } };
@@ -93,6 +100,7 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
         </Row>
       </Card>
       {kind === 'card' && !account.archived && <StatementCard card={account} />}
+      {kind === 'debt' && loan !== undefined && <LoanCard account={account} loan={loan} />}
       {stating && (
         <BalanceSheet account={account} title={stateLabel} onClose={() => setStating(false)} />
       )}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { type ValuedAccount, valuedAccounts } from '@/data/areas/money/ledger/account-views';
@@ -45,6 +46,14 @@ export function AccountsScreen(): ReactNode {
     >
       <AccountsCard accounts={accounts.filter((account) => !account.archived)} />
       <Card rows>
+        <ListRow
+          icon={Users}
+          tone="green"
+          title={t('people.title')}
+          subtitle={t('people.rowHint')}
+          chevron
+          onPress={() => router.push('/people')}
+        />
         <ListRow
           icon="tag"
           tone="pink"

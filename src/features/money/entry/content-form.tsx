@@ -5,6 +5,7 @@ import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-na
 
 import { ZERO } from '@/domain/money/amount';
 import { BACKSPACE, pressKey } from '@/domain/money/arithmetic';
+import { isForOthers } from '@/domain/money/people/shares';
 import type { ProblemCode } from '@/domain/problems';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
@@ -23,6 +24,7 @@ import { goBack } from '../../shared/navigation';
 import { TagsChip } from '../../shared/tag-picker';
 import type { FieldErrors } from '../../shared/use-action';
 import { ChipScroller } from '../chip-scroller';
+import { ShareChip, ShareLine } from '../people/share-chip';
 import { AmountDisplay } from './amount-display';
 import { CategoryChip, CategoryChips } from './category-chips';
 import { ConvertedLine } from './converted-line';
@@ -57,6 +59,8 @@ interface ContentFormProps extends FormActions {
   day?: DayRules;
   /** Where a match would put the payment, if not in the draft's account. */
   accountId?: string;
+  /** The bank has told of it. */
+  isBanked?: boolean;
   /** Chips beside the account and the date. */
   when?: ReactNode;
   /** Shows the chosen category alone, and keeps the currency, Split and `options` behind More. */
@@ -137,6 +141,9 @@ export function ContentForm(props: ContentFormProps): ReactNode {
       {isUnfolded ? (
         <>
           <OptionChips entry={entry} onSplit={onSplit} />
+          {draft.type !== 'transfer' && (
+            <ShareChip payment={input} isBanked={props.isBanked} onChange={entry.set} />
+          )}
           {props.options}
           <TagsChip value={draft.tagIds ?? null} onChange={(tagIds) => entry.set({ tagIds })} />
         </>
@@ -145,11 +152,12 @@ export function ContentForm(props: ContentFormProps): ReactNode {
       )}
     </>
   );
-  const hasCategory = draft.type !== 'transfer';
+  const hasCategory = draft.type !== 'transfer' && !isForOthers(draft);
   // What comes and goes is above the chips, so that they never move under a finger.
   const decided = (
     <Column gap={0}>
       {props.notices}
+      <ShareLine payment={input} />
       <FarAmountLines entry={entry} />
       {hasCategory && !isFolded && (
         <CategoryChips entry={entry} compact={compact} onSplit={onSplit} />

@@ -70,7 +70,7 @@ export function DetailChips({
   return (
     <Row wrap gap={6}>
       {first}
-      {accountChip('accountId')}
+      {(isTransfer || !draft.paidById) && accountChip('accountId')}
       {isTransfer && <Icon icon={ArrowRight} size={16} />}
       {isTransfer && accountChip('toAccountId')}
       <Chip

@@ -7,18 +7,24 @@ import {
   type NewTransaction,
   type Transaction,
 } from '@/data/areas/money/ledger/transactions';
+import { listPeople } from '@/data/areas/money/lists';
 import { addPayment, type MatchAnswers } from '@/data/areas/money/matching/new-payment';
+import { paymentOf } from '@/data/areas/money/matching/payments';
 import { repeatTransaction, type Rhythm } from '@/data/areas/money/repeats/rules';
 import { statedBalanceAfter } from '@/data/areas/money/stated/queries';
+import { useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
 import type { Day } from '@/domain/calendar/days';
 import type { Minor } from '@/domain/money/amount';
+import { isForOthers } from '@/domain/money/people/shares';
 import { useText } from '@/i18n';
 
 import { useAction } from '../../shared/use-action';
+import { InterestChip } from '../loans/interest-chip';
 import { CashQuestion } from '../matching/cash-question';
 import { MatchNotices } from '../matching/match-notices';
 import { SourcesChip } from '../matching/sources-chip';
+import { sharingWords } from '../people/wording';
 import { ContentForm } from './content-form';
 import { DayNotices, RefundLine } from './entry-notices';
 import type { EntryDraft, EntryStart } from './entry-start';
@@ -69,7 +75,8 @@ interface EntryFormProps {
 
 export function EntryForm(props: EntryFormProps): ReactNode {
   const { start, initial, hasCategory, edited, purchase } = props;
-  const { t, format } = useText();
+  const wording = useText();
+  const { t, format } = wording;
   const refundOf = purchase?.isRefunding ? purchase.row : undefined;
   const entry = useEntry(start, initial, {
     guessesAccount: !edited && !purchase,
@@ -94,6 +101,14 @@ export function EntryForm(props: EntryFormProps): ReactNode {
 
   const isInInstalments = draft.type === 'expense' && Boolean(draft.instalments);
 
+  const people = useLive(listPeople);
+  const handover =
+    isForOthers(initial) && isForOthers(draft) && sharingWords(wording, draft, people);
+  const loan = entry.accounts.find(
+    ({ id, kind }) => draft.type === 'transfer' && id === draft.toAccountId && kind === 'debt',
+  );
+  const arriving = input.toAmount ?? entry.estimate(loan?.currency) ?? input.amount;
+
   function submit(): void {
     if (!edited) {
       const refundOfId = input.type === 'refund' ? refundOf?.id : null;
@@ -108,7 +123,19 @@ export function EntryForm(props: EntryFormProps): ReactNode {
   return (
     <ContentForm
       entry={entry}
-      title={t(edited ? 'money.entry.edit' : 'money.entry.add')}
+      title={handover || t(edited ? 'money.entry.edit' : 'money.entry.add')}
+      {...(handover && { hasFixedType: true, noteLabel: t('common.note') })}
+      isBanked={edited && paymentOf(edited).sightings.some(({ witness }) => witness === 'bank')}
+      mainOptions={
+        loan && (
+          <InterestChip
+            loan={loan}
+            payment={{ id: edited?.id, day: draft.day, amount: arriving }}
+            value={draft.loanInterest ?? null}
+            onChange={(loanInterest) => entry.set({ loanInterest })}
+          />
+        )
+      }
       home={HOME}
       accountId={accountId}
       options={

@@ -8,6 +8,7 @@ import { mainAccount } from '@/domain/money/accounts';
 import type { Minor } from '@/domain/money/amount';
 import { type Currency, isCurrency } from '@/domain/money/currency';
 import { type Draft, otherCurrencies } from '@/domain/money/draft';
+import { whollyFor } from '@/domain/money/people/shares';
 import { categoryKindOf, ENTRY_TYPES, type EntryType } from '@/domain/money/transactions';
 import type { NumberFormats } from '@/i18n/number-formats';
 
@@ -24,7 +25,10 @@ export type EntryParams = Partial<
     | 'toAccountId'
     | 'categoryId'
     | 'day'
-    | 'note',
+    | 'note'
+    /** The person that it is lent to or had from, and the person that it is shared with. */
+    | 'forPersonId'
+    | 'withPersonId',
     string
   >
 >;
@@ -62,6 +66,13 @@ export function usualReceiverId({ accounts, last }: EntryStart, payerId: string)
   return (usual ?? mainAccount(others) ?? others[0])?.id ?? null;
 }
 
+function sharesIn({ forPersonId, withPersonId }: EntryParams): Content['shares'] {
+  if (forPersonId) {
+    return whollyFor(forPersonId);
+  }
+  return withPersonId ? [null, withPersonId].map((personId) => ({ personId, amount: null })) : null;
+}
+
 export function newDraft(start: EntryStart, params: EntryParams): EntryDraft {
   const { accounts, categories, baseCurrency } = start;
   const accountOf = (wanted?: string) => accounts.find(({ id }) => id === wanted);
@@ -88,6 +99,7 @@ export function newDraft(start: EntryStart, params: EntryParams): EntryDraft {
     toAmount: '',
     categoryId,
     parts: [],
+    shares: sharesIn(params),
     day: params.day && isDay(params.day) ? params.day : start.today,
     note,
   };

@@ -25,7 +25,7 @@ export function InstalmentsChip({ entry, edited }: InstalmentsChipProps): ReactN
   const [isOpen, setOpen] = useState(opens === 'instalments');
   const { draft, input, accounts } = entry;
   const isOnCard = accounts.some(({ id, kind }) => id === draft.accountId && kind === 'card');
-  if (draft.type !== 'expense' || !(isOnCard || draft.instalments || isOpen)) {
+  if (draft.type !== 'expense' || draft.paidById || !(isOnCard || draft.instalments || isOpen)) {
     return null;
   }
   const words = instalmentWords(wording, input);

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { currenciesInUse } from '@/data/areas/rates/overview';
 import { useLive } from '@/data/engine/live/live';
 import type { Currency } from '@/domain/money/currency';
+import { isForOthers } from '@/domain/money/people/shares';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
 import { Chip } from '@/ui/controls/chip';
@@ -39,7 +40,9 @@ export function OptionChips({
           onPress={() => setPicking(true)}
         />
       )}
-      {!isTransfer && <Chip icon={Split} label={t('money.entry.split')} onPress={onSplit} />}
+      {!isTransfer && !isForOthers(draft) && (
+        <Chip icon={Split} label={t('money.entry.split')} onPress={onSplit} />
+      )}
       {picking && (
         <UsedCurrencyPicker
           value={draft.currency}
@@ -62,7 +65,8 @@ export function RefundChip({
   const { t } = useText();
   const isRefund = draft.type === 'refund';
   return (
-    categoryKindOf(draft.type) === 'expense' && (
+    categoryKindOf(draft.type) === 'expense' &&
+    (isRefund || !isForOthers(draft)) && (
       <Chip
         icon={Undo}
         tone="blue"

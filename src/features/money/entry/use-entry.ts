@@ -23,6 +23,7 @@ import {
   readDraft,
   withConsequences,
 } from '@/domain/money/draft';
+import { isForOthers } from '@/domain/money/people/shares';
 import { categoryKindOf, type EntryType, rescaled, type Split } from '@/domain/money/transactions';
 import type { Problems } from '@/domain/problems';
 import { useText } from '@/i18n';
@@ -100,8 +101,10 @@ export function useEntry<Values extends EntryDraft>(
     );
     const shared = sharedAs && !values.categoryId && amounts.amount > 0;
     const splits = amounts.splits ?? (shared ? rescaled(sharedAs, amounts.amount) : null);
-    const categoryId = splits ? null : values.categoryId;
-    const content = contentIn({ ...values, ...amounts, splits, categoryId });
+    const filing = isForOthers(values)
+      ? { splits: null, categoryId: null }
+      : { splits, categoryId: splits ? null : values.categoryId };
+    const content = contentIn({ ...values, ...amounts, ...filing });
     return { input: { ...content, day: values.day } as EntryInput, problems };
   }
 

@@ -2,6 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Scale from 'lucide-react-native/icons/scale';
 import Split from 'lucide-react-native/icons/split';
+import User from 'lucide-react-native/icons/user';
 
 import type { ListedTransaction, TransactionPage } from '@/data/areas/money/ledger/page';
 import type { Rule } from '@/data/areas/money/repeats/terms';
@@ -9,6 +10,7 @@ import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
+import { isForOthers, ownAmountOf } from '@/domain/money/people/shares';
 import { joinParts } from '@/domain/text';
 import type { useText } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
@@ -16,6 +18,7 @@ import type { Tone } from '@/ui/theme/tokens';
 
 import { instalmentWords } from '../../shared/instalment-words';
 import { accountName, categoryName } from '../../shared/names';
+import { sharingWords } from '../people/wording';
 import { repeatsWords } from '../repeat-wording';
 import { type Mark, type MarkedDay, withMarks } from './marks';
 
@@ -101,13 +104,20 @@ export function listItems(
         tone: 'purple',
       };
     }
+    const sharing = sharingWords(text, row, page.people);
+    if (isForOthers(row)) {
+      const mark = row.sightings !== null && t('matching.sources.mark');
+      const subtitle = joinParts(rhythm, row.note, !viewed && !row.paidById && account, mark);
+      return { title: sharing, subtitle, icon: User, tone: 'purple' };
+    }
     const filed = (row.splits ?? [row]).map(({ categoryId }) => categories.get(categoryId ?? ''));
     const names = filed.map((category) => categoryName(t, category)).join(' + ');
     const details = [
       row.type === 'refund' && t('money.types.refund'),
       rhythm ?? (row.note && names),
       instalmentWords(text, row),
-      !viewed && account,
+      sharing,
+      !viewed && !row.paidById && account,
       row.sightings !== null && t('matching.sources.mark'),
     ];
     return {
@@ -122,7 +132,7 @@ export function listItems(
     if (row.instalmentOfId) {
       return { value: format.money(row.amount, row.currency), valueTone: 'muted' };
     }
-    const isNeutral = row.type === 'transfer' || row.type === 'adjustment';
+    const isNeutral = row.type === 'transfer' || row.type === 'adjustment' || isForOthers(row);
     const sign = row.accountAmount < 0 || row.type === 'expense' ? -1 : 1;
     const valueTone = isNeutral ? 'muted' : sign > 0 ? 'money' : undefined;
     if (viewed) {
@@ -148,6 +158,17 @@ export function listItems(
       valueTone,
       detail: inBase,
     };
+  }
+
+  /** What a row's figure hides of what was spent. */
+  function spentWithin(row: ListedTransaction): Pick<RowItem, 'detail'> | false {
+    const { interest, shares, currency } = row;
+    if (interest) {
+      const amount = format.money(minor(-interest.amount), interest.currency);
+      return { detail: t('loans.interestOf', { amount }) };
+    }
+    const amount = shares && !isForOthers(row) && format.money(ownAmountOf(row), currency);
+    return amount ? { detail: t('people.share.yours', { amount }) } : false;
   }
 
   function headingOf({ day, net }: MarkedDay<MarkRow>): DayItem {
@@ -177,6 +198,7 @@ export function listItems(
       isAdjustment: row.type === 'adjustment',
       ...wordsOf(row),
       ...figuresOf(row),
+      ...spentWithin(row),
     };
   }
 

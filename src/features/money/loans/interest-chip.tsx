@@ -31,7 +31,9 @@ function InterestSheet(props: InterestProps & { usual: Minor; onClose: () => voi
   const [error, setError] = useState<string>();
 
   function finish(): void {
-    const parsed = typed.trim() ? parseAmount(typed, currency, format.marks, { allowZero: true }) : null;
+    const parsed = typed.trim()
+      ? parseAmount(typed, currency, format.marks, { allowZero: true })
+      : null;
     if (parsed && !parsed.ok) {
       setError(format.problem(parsed.problem));
     } else if (parsed && parsed.value > payment.amount) {

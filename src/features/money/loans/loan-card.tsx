@@ -10,7 +10,13 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 
 /** When a loan ends and what it costs or, for a debt with no terms, the way to give them. */
-export function LoanCard({ account, loan }: { account: Account; loan: LoanOutlook | null }): ReactNode {
+export function LoanCard({
+  account,
+  loan,
+}: {
+  account: Account;
+  loan: LoanOutlook | null;
+}): ReactNode {
   const { t, format } = useText();
   const { id, currency } = account;
   const edit = (): void => router.push({ pathname: '/account-form', params: { id } });

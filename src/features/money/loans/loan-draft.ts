@@ -121,7 +121,8 @@ export function readLoan(
   return {
     choices,
     alike,
-    input: rate.ok && payment.ok ? { ...choices, yearlyRate: rate.value, payment: payment.value } : null,
+    input:
+      rate.ok && payment.ok ? { ...choices, yearlyRate: rate.value, payment: payment.value } : null,
     problems: {
       ...(!rate.ok && { yearlyRate: rate.problem }),
       ...(!payment.ok && { payment: payment.problem }),

@@ -57,7 +57,11 @@ export function LoanFields(props: LoanFieldsProps): ReactNode {
         currency={currency}
         value={draft.payment}
         hint={
-          isBlank(draft) ? t('loans.hint') : !terms && hasPayments ? t('loans.earlierHint') : undefined
+          isBlank(draft)
+            ? t('loans.hint')
+            : !terms && hasPayments
+              ? t('loans.earlierHint')
+              : undefined
         }
         error={errors.payment}
         onChangeText={(payment) => set({ payment })}

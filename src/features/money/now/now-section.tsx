@@ -19,8 +19,9 @@ import { useSelection } from '../list/use-selection';
 import { DoubtsNotice } from '../matching/doubts-notice';
 import { openSection } from '../open-section';
 import { AccountTiles } from './account-tiles';
+import { PeopleTiles } from './people-tiles';
 
-function Overview({ accounts, worth, budgets }: Standing): ReactNode {
+function Overview({ accounts, people, worth, budgets }: Standing): ReactNode {
   const { t, format } = useText();
   const doubts = useLive(countDoubts) ?? 0;
   const hasBudgets = budgets.budgets.length > 0;
@@ -40,7 +41,12 @@ function Overview({ accounts, worth, budgets }: Standing): ReactNode {
         />
       </Heading>
       <AccountTiles accounts={accounts} />
-      <Column gap={space.sm} style={styles.budgets}>
+      {people.length > 0 && (
+        <Column gap={space.sm} style={styles.later}>
+          <PeopleTiles people={people} />
+        </Column>
+      )}
+      <Column gap={space.sm} style={styles.later}>
         <Heading>
           <HeadingLink isTitle text={t('budgets.title')} onPress={openBudgets} />
           {hasBudgets && (
@@ -90,5 +96,5 @@ export function NowSection(): ReactNode {
 
 const styles = StyleSheet.create({
   overview: { paddingTop: space.sm, paddingBottom: space.lg },
-  budgets: { paddingTop: space.xs },
+  later: { paddingTop: space.xs },
 });

@@ -18,7 +18,10 @@ function subjectOf({ transaction }: HistoryLine, { categories }: PersonHistory):
 }
 
 /** Money handed over pays back what was owed the other way, and is otherwise lent. */
-function handoverOf({ amount, before }: HistoryLine): 'lent' | 'borrowed' | 'paidBack' | 'paidYouBack' {
+function handoverOf({
+  amount,
+  before,
+}: HistoryLine): 'lent' | 'borrowed' | 'paidBack' | 'paidYouBack' {
   const paysBack = before.some((held) => held.amount * amount < 0);
   if (amount > 0) {
     return paysBack ? 'paidBack' : 'lent';
@@ -66,14 +69,19 @@ export function summaryOf(wording: Wording, history: PersonHistory, today: Day):
   function describe(line: HistoryLine): string {
     const { transaction } = line;
     if (isForOthers(transaction)) {
-      return joinParts(t(`people.summary.${line.amount > 0 ? 'iGave' : 'youGave'}`), transaction.note);
+      return joinParts(
+        t(`people.summary.${line.amount > 0 ? 'iGave' : 'youGave'}`),
+        transaction.note,
+      );
     }
     const paid = t(`people.summary.${transaction.paidById ? 'youPaid' : 'iPaid'}`, {
       amount: format.money(transaction.amount, transaction.currency),
     });
     return joinParts(
       subjectOf(line, history),
-      transaction.type === 'expense' ? paid : transaction.type === 'refund' && t('money.types.refund'),
+      transaction.type === 'expense'
+        ? paid
+        : transaction.type === 'refund' && t('money.types.refund'),
     );
   }
 
@@ -83,7 +91,9 @@ export function summaryOf(wording: Wording, history: PersonHistory, today: Day):
     ),
     '',
     ...(open[0]?.before ?? []).map((held) => `${t('people.summary.earlier')}: ${figure(held)}`),
-    ...open.map((line) => `${joinParts(format.day(line.day, 'short'), describe(line))}: ${figure(line)}`),
+    ...open.map(
+      (line) => `${joinParts(format.day(line.day, 'short'), describe(line))}: ${figure(line)}`,
+    ),
   ]
     .join('\n')
     .trim();

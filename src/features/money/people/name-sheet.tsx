@@ -19,7 +19,11 @@ export function NameSheet({ title, name = '', error, onSave, onClose }: NameShee
   const [typed, setTyped] = useState(name);
   const save = (): void => void onSave(typed);
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={t('common.save')} onPress={save} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
       <TextField
         label={t('common.name')}
         autoFocus

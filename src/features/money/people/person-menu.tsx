@@ -24,16 +24,27 @@ import { NameSheet } from './name-sheet';
 import { debtsOf, personName } from './wording';
 
 /** Rename, merge, write off and delete. */
-export function PersonMenu({ person, onGone }: { person: PersonBalance; onGone: () => void }): ReactNode {
+export function PersonMenu({
+  person,
+  onGone,
+}: {
+  person: PersonBalance;
+  onGone: () => void;
+}): ReactNode {
   const wording = useText();
   const { t } = wording;
   const { id, name } = person;
   const others = (useLive(listPeople) ?? []).filter((one) => one.id !== id && !one.archived);
   const [open, setOpen] = useState<'name' | 'merge' | null>(null);
   const onClose = (): void => setOpen(null);
-  const rename = useAction(renamePerson, { message: t('common.saved'), undo: true, onSaved: onClose });
+  const rename = useAction(renamePerson, {
+    message: t('common.saved'),
+    undo: true,
+    onSaved: onClose,
+  });
   const merge = useAction(mergePeople, {
-    message: (_value, _id, heirId) => t('people.person.merged', { name: personName(others, heirId) }),
+    message: (_value, _id, heirId) =>
+      t('people.person.merged', { name: personName(others, heirId) }),
     undo: true,
   });
   const forgive = useAction(writeOff, { message: t('people.person.writtenOff'), undo: true });
@@ -43,11 +54,17 @@ export function PersonMenu({ person, onGone }: { person: PersonBalance; onGone: 
     onSaved: onGone,
   });
   const loss = debtsOf(wording, person.balances)
-    .map(({ isOwed, amount }) => t(`people.person.${isOwed ? 'forgiven' : 'letOff'}`, { name, amount }))
+    .map(({ isOwed, amount }) =>
+      t(`people.person.${isOwed ? 'forgiven' : 'letOff'}`, { name, amount }),
+    )
     .join(' ');
 
   /** Asks only where it changes spending or income. */
-  async function afterAsking(title: string, confirmLabel: string, action: typeof remove): Promise<void> {
+  async function afterAsking(
+    title: string,
+    confirmLabel: string,
+    action: typeof remove,
+  ): Promise<void> {
     if (!loss || (await confirm({ title, message: loss, confirmLabel, destructive: true }))) {
       await action.run(id);
     }

@@ -75,7 +75,14 @@ function Balance({ person }: { person: PersonBalance }): ReactNode {
         ))}
         <Row wrap gap={space.sm}>
           {others.map(({ label, params }) => (
-            <Button key={label} small grow variant="secondary" label={label} onPress={() => openForm(params)} />
+            <Button
+              key={label}
+              small
+              grow
+              variant="secondary"
+              label={label}
+              onPress={() => openForm(params)}
+            />
           ))}
         </Row>
       </Column>
@@ -98,7 +105,11 @@ export function PersonScreen(): ReactNode {
   const actions = (
     <>
       <PersonMenu person={person} onGone={back} />
-      <IconButton icon={Share} label={t('people.person.summary')} onPress={() => setSharing(true)} />
+      <IconButton
+        icon={Share}
+        label={t('people.person.summary')}
+        onPress={() => setSharing(true)}
+      />
     </>
   );
   const empty = (

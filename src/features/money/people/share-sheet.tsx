@@ -38,7 +38,9 @@ export interface ShareProps {
 }
 
 /** Who a payment is between, how much is each one's, and who made it. */
-export function ShareSheet(props: ShareProps & { people: Person[]; onClose: () => void }): ReactNode {
+export function ShareSheet(
+  props: ShareProps & { people: Person[]; onClose: () => void },
+): ReactNode {
   const { payment, people, isBanked, onChange, onClose } = props;
   const { t, format } = useText();
   const { currency } = payment;
@@ -146,7 +148,11 @@ export function ShareSheet(props: ShareProps & { people: Person[]; onClose: () =
           />
         ))}
         {wanted !== '' && !offered.some(({ name }) => fold(name) === wanted) && (
-          <Chip icon={Plus} label={t('people.addNamed', { name: typed.trim() })} onPress={addTyped} />
+          <Chip
+            icon={Plus}
+            label={t('people.addNamed', { name: typed.trim() })}
+            onPress={addTyped}
+          />
         )}
       </Row>
       {payers.length > 0 && isIn(null) && !paidById && (

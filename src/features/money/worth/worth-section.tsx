@@ -17,6 +17,7 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 
 import { AccountRow } from '../accounts/account-row';
+import { PersonRow } from '../people/person-row';
 import { SectionScroll } from '../section-scroll';
 import { TotalNotes } from '../total-notes';
 import { HistoryCard } from './history-card';
@@ -82,6 +83,11 @@ function Breakdown(): ReactNode {
       <Group name="goals" total={groups.goals.total}>
         {groups.goals.rows.map((holding) => (
           <HoldingRow key={`${holding.goalId} ${holding.accountId}`} holding={holding} />
+        ))}
+      </Group>
+      <Group name="people" total={groups.people.total}>
+        {groups.people.rows.map((person) => (
+          <PersonRow key={person.id} person={person} />
         ))}
       </Group>
       <Button

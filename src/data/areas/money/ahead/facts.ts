@@ -8,6 +8,7 @@ import { compareText } from '@/domain/text';
 import { lastStatements } from '../cards/statements';
 import { currentPlans } from '../instalment-plans';
 import { type Books, openBooks } from '../ledger/books';
+import { listLoans } from '../loan-books';
 import { occurrencesOf } from '../repeats/occurrences';
 import { runningRules } from '../repeats/terms';
 import { type AheadAccount, aheadAccounts } from './accounts';
@@ -22,6 +23,7 @@ import {
 } from './events';
 import { laterInstalments } from './instalments';
 import { type LargeBill, largeBills } from './large-bills';
+import { withLoanTerms } from './loan-payments';
 
 export const MAX_MONTHS_AHEAD = 12;
 
@@ -51,11 +53,12 @@ async function nextPayday(db: Reader, { rules }: Groundwork, into: string[]): Pr
 }
 
 async function readFacts(db: Reader, atLeastThrough: Day): Promise<Facts> {
-  const [accounts, rules, statements, plans] = await Promise.all([
+  const [accounts, rules, statements, plans, loans] = await Promise.all([
     aheadAccounts(db),
     runningRules(db),
     lastStatements(db),
     currentPlans(db),
+    listLoans(db),
   ]);
   const currencies = [{ currency: db.settings.baseCurrency }, ...accounts, ...rules];
   const ground = { books: await openBooks(db, currencies), rules, plans };
@@ -66,7 +69,8 @@ async function readFacts(db: Reader, atLeastThrough: Day): Promise<Facts> {
   ]);
   const horizon = horizonOf(db.today, payday);
   const through = laterOf(horizon, atLeastThrough);
-  const given = (await Promise.all(SOURCES.map((source) => source(db, ground, through)))).flat();
+  const found = await Promise.all(SOURCES.map((source) => source(db, ground, through)));
+  const given = withLoanTerms(ground.books, loans, found.flat());
   const payments = statements.flatMap((statement) => {
     const balance = accounts.find(({ id }) => id === statement.card.id)?.counted ?? ZERO;
     return cardPayments(ground.books, statement, balance, given, through);

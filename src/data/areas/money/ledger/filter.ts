@@ -9,6 +9,7 @@ import type { TransactionType } from '@/domain/money/transactions';
 import { fold } from '@/domain/text';
 
 import { listAccounts, listCategories } from '../lists';
+import { allInterest } from '../loan-books';
 import { listPayees } from '../payees/directory';
 import { HAS_OWN_PART } from '../people-tables';
 import { amountIs, partIs, worthBetween } from './amount-match';
@@ -36,7 +37,7 @@ export interface TransactionFilter {
   maxAmount?: Minor;
 }
 
-const ALL_TIME: DayRange = { from: FIRST_DAY, to: LAST_DAY };
+export const ALL_TIME: DayRange = { from: FIRST_DAY, to: LAST_DAY };
 
 function joined(conditions: Condition[], operator: 'and' | 'or'): Condition {
   return {
@@ -142,6 +143,19 @@ function matchingWord(word: NamedWord, range: DayRange, base: Currency): Conditi
   return joined([noteContains(word.text), ...amounts, ...lookupsOf(word, range)], 'or');
 }
 
+async function paymentsFiledUnder(
+  db: Reader,
+  { categoryIds = [], types = [] }: TransactionFilter,
+): Promise<string[]> {
+  const isAsked = types.length > 0 ? types.includes('expense') : categoryIds.length > 0;
+  return (isAsked ? await allInterest(db) : [])
+    .filter(
+      ({ categoryId }) =>
+        categoryIds.length === 0 || categoryIds.includes(categoryId ?? NO_CATEGORY),
+    )
+    .map(({ id }) => id);
+}
+
 async function conditionIn(
   db: Reader,
   filter: TransactionFilter,
@@ -150,14 +164,22 @@ async function conditionIn(
   const { types, currency, minAmount, maxAmount } = filter;
   const { range } = scope;
   const words = await namedWords(db, filter);
+  // A loan's payment is a transfer, and is found as an expense too by its interest's category.
+  const loanIds = await paymentsFiledUnder(db, filter);
+  const orLoans = (condition: Condition): Condition =>
+    loanIds.length > 0
+      ? joined([condition, { sql: `id ${IN_LIST}`, args: [JSON.stringify(loanIds)] }], 'or')
+      : condition;
+  const { categoryIds, ...named } = filter;
   const conditions = [
     { sql: 'deleted_at is null and day between ? and ?', args: [range.from, range.to] },
-    types?.length ? { sql: `type ${IN_LIST}`, args: [JSON.stringify(types)] } : null,
+    types?.length ? orLoans({ sql: `type ${IN_LIST}`, args: [JSON.stringify(types)] }) : null,
     currency ? { sql: 'currency = ?', args: [currency] } : null,
     (minAmount ?? maxAmount) === undefined
       ? null
       : await worthBetween(db, range, minAmount, maxAmount),
-    ...lookupsOf(filter, range),
+    ...lookupsOf(named, range),
+    ...lookupsOf({ categoryIds }, range).map(orLoans),
     ...words.map((word) => matchingWord(word, range, db.settings.baseCurrency)),
     scope.condition,
   ];

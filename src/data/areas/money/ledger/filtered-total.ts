@@ -1,3 +1,4 @@
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Minor, ZERO } from '@/domain/money/amount';
 import { exactly } from '@/domain/money/rates/rates';
@@ -5,14 +6,30 @@ import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 
 import type { Details } from '../content-columns';
 import { IS_SHARED } from '../people-tables';
-import { SHAREABLE, type Shareable, sharesOf } from '../sums/shares';
-import { conditionOf, type TransactionFilter } from './filter';
+import { interestShares } from '../sums/interest';
+import { type Share, SHAREABLE, type Shareable, sharesOf } from '../sums/shares';
+import { ALL_TIME, conditionOf, type TransactionFilter } from './filter';
 import { partTestOf } from './matching-parts';
+import type { Condition } from './note-match';
 
 export interface FilteredTotal {
   count: number;
   /** Income and refunds less expenses, in the base currency. */
   net: Total;
+}
+
+async function interestAmong(db: Reader, { sql, args }: Condition): Promise<Share[]> {
+  const all = await interestShares(db, ALL_TIME, db.settings.baseCurrency, -1);
+  if (all.length === 0) {
+    return [];
+  }
+  const found = new Set(
+    await db.values('id', `select id from transactions where id ${IN_LIST} and ${sql}`, [
+      JSON.stringify(all.map(({ id }) => id)),
+      ...args,
+    ]),
+  );
+  return all.filter(({ id }) => found.has(id));
 }
 
 /** A split counts only with the parts that it was found by. */
@@ -45,6 +62,9 @@ export async function filteredTotal(db: Reader, filter: TransactionFilter): Prom
   );
   for (const share of shares.filter((_, at) => wanted[at])) {
     addTo(net, share.converted, share.original);
+  }
+  for (const { converted, original } of await interestAmong(db, { sql, args })) {
+    addTo(net, converted, original);
   }
   return { count: row?.count ?? 0, net };
 }

@@ -3,7 +3,7 @@ import type { Fields } from '@/data/engine/schema/codec';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import { type Minor, minor } from '@/domain/money/amount';
+import { type Minor, minor, type Money } from '@/domain/money/amount';
 import { ownPart } from '@/domain/money/people/shares';
 import { addTo, emptyTotal, type Total } from '@/domain/money/rates/total';
 import { categoryKindOf, shareIn, valueIn } from '@/domain/money/transactions';
@@ -16,7 +16,8 @@ import {
   listPeople,
   type Person,
 } from '../lists';
-import { conditionOf, countHidden, type TransactionFilter } from './filter';
+import { interestShares } from '../sums/interest';
+import { ALL_TIME, conditionOf, countHidden, type TransactionFilter } from './filter';
 import { filteredTotal } from './filtered-total';
 import { type PartTest, partTestOf } from './matching-parts';
 import type { Transaction } from './transactions';
@@ -24,6 +25,8 @@ import type { Transaction } from './transactions';
 export interface ListedTransaction extends Transaction {
   /** Its size in the base currency, or null without a rate. */
   baseAmount: Minor | null;
+  /** Of a payment into a loan, as a negative amount in the loan's currency. */
+  interest?: Money;
 }
 
 export interface DayOfTransactions {
@@ -73,13 +76,14 @@ export async function transactionPage(
   filter: TransactionFilter,
   limit: number,
 ): Promise<TransactionPage> {
-  const [found, accounts, categories, people, hidden, isWanted] = await Promise.all([
+  const [found, accounts, categories, people, hidden, isWanted, interest] = await Promise.all([
     newestMatches(db, filter, limit + 1),
     listAccounts(db),
     listCategories(db),
     listPeople(db),
     countHidden(db, { from: filter.from, to: filter.to }, 1),
     partTestOf(db, filter),
+    interestShares(db, ALL_TIME, db.settings.baseCurrency, -1).then(byId),
   ]);
   const base = db.settings.baseCurrency;
   const rates = await loadRates(db, [base, ...found.map(({ currency }) => currency)]);
@@ -93,7 +97,15 @@ export async function transactionPage(
     }
     const accountCurrency = accountsById.get(row.accountId)?.currency ?? null;
     const value = valueIn({ ...row, accountCurrency }, base, rates);
-    group.transactions.push({ ...row, baseAmount: value?.amount ?? null });
+    const paid = interest.get(row.id);
+    group.transactions.push({
+      ...row,
+      baseAmount: value?.amount ?? null,
+      interest: paid?.original,
+    });
+    if (paid) {
+      addTo(group.net, paid.converted, paid.original);
+    }
     if (categoryKindOf(row.type)) {
       const signed = (whole: Minor): Minor =>
         minor(shareOf(row, whole, isWanted) * (row.type === 'expense' ? -1 : 1));

@@ -38,9 +38,14 @@ const termsSchema = v.object({ payment: amountRule });
 async function writeTerms(change: Change, accountId: string, input: LoanInput): Promise<void> {
   const { yearlyRate, payment, categoryId = null, changedOn } = input;
   const held = (await findLoan(change, accountId))?.terms ?? [];
-  const fromDay = (held.length > 0 && (changedOn ?? held.at(-1)?.fromDay)) || FIRST_DAY;
-  for (const later of held.filter((terms) => terms.fromDay > fromDay)) {
-    change.discard('loan_terms', later);
+  const last = held.at(-1);
+  const isSame = last?.yearlyRate === yearlyRate && last.payment === payment;
+  const isChange = last && changedOn && changedOn > last.fromDay && !isSame;
+  const fromDay = isChange ? changedOn : (last?.fromDay ?? FIRST_DAY);
+  // A corrected rate was as wrong before the payment last changed.
+  const since = held.findLastIndex((terms) => terms.yearlyRate !== last?.yearlyRate) + 1;
+  for (const terms of changedOn ? [] : held.slice(since)) {
+    change.patch('loan_terms', terms, { yearlyRate });
   }
   const values = { accountId, fromDay, yearlyRate, payment, categoryId };
   await change.put('loan_terms', `loan.${fingerprint(accountId)}.${fromDay}`, values);
@@ -65,7 +70,11 @@ async function schedulePayment(change: Change, loan: Account, input: LoanInput):
     const bill = { ...transfer, note: loan.name, schedule: MONTHLY, nextOn, postsItself: false };
     // Two devices that are given the same loan make one repeat of it.
     const id = `loan-${fingerprint(loan.id)}`;
-    await createRepeat(change, bill, (await change.findEvenDeleted('repeats', id)) ? undefined : id);
+    await createRepeat(
+      change,
+      bill,
+      (await change.findEvenDeleted('repeats', id)) ? undefined : id,
+    );
   } else if (isMonthly(repeat)) {
     await editRepeat(change, repeat.id, {
       ...transfer,

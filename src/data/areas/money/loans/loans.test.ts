@@ -99,7 +99,12 @@ test('the lender’s balance agrees with the interest, and the next is worked ou
 test('interest that the lender’s own row records is not added again', async () => {
   const app = await openLoan();
   await pay(app, '2027-01-06');
-  await app.act(addTransaction, { type: 'expense', accountId: 'loan', amount: 5100, note: 'Intereses' });
+  await app.act(addTransaction, {
+    type: 'expense',
+    accountId: 'loan',
+    amount: 5100,
+    note: 'Intereses',
+  });
   expect([(await figuresOf(app)).spent, await balanceOf(app, 'Car loan')]).toEqual([51, -9851]);
 });
 
@@ -164,7 +169,9 @@ test.each([
   [{ yearlyRate: 1e8 }, { yearlyRate: { code: 'outOfRange' } }],
 ])('impossible terms are refused with their cause: %o', async (terms, problems) => {
   const app = await openLoan();
-  expect(await app.refused(setLoanTerms, 'loan', { ...TERMS, ...terms })).toMatchObject({ problems });
+  expect(await app.refused(setLoanTerms, 'loan', { ...TERMS, ...terms })).toMatchObject({
+    problems,
+  });
 });
 
 story('a loan set up and paid on two devices has one bill', async ({ phone, tablet, sync }) => {

@@ -1,7 +1,7 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { addMonths, type Day, laterOf } from '@/domain/calendar/days';
-import { type Minor, sumOf, ZERO } from '@/domain/money/amount';
+import { type Minor, minor, sumOf, ZERO } from '@/domain/money/amount';
 import { dividePayments, type LoanEntry, loanTermsOn } from '@/domain/money/loans/interest';
 import { monthsInterest, type Payoff, payoffOf } from '@/domain/money/loans/terms';
 import { compareText } from '@/domain/text';
@@ -23,12 +23,12 @@ export function repeatInto(rules: ListedRule[], accountId: string): ListedRule |
 
 export interface LoanOutlook {
   terms: Row<'loan_terms'>;
-  repeat: ListedRule | undefined;
   /** The repeat's, where it pays monthly in the loan's currency. */
   payment: Minor;
-  nextInterest: Minor;
+  /** The same, unless less is left. */
+  nextPayment: Minor;
+  payerId: string | undefined;
   interestPaid: Minor;
-  hasPayments: boolean;
   /** Null where these payments never end it. */
   payoff: (Payoff & { day: Day }) | null;
 }
@@ -49,13 +49,12 @@ export async function loanOutlook(db: Reader, accountId: string): Promise<LoanOu
   const payoff = payoffOf(loan.owed, { ...terms, payment });
   return {
     terms,
-    repeat,
     payment,
-    nextInterest: monthsInterest(loan.owed, terms),
+    nextPayment: minor(Math.min(payment, loan.owed + monthsInterest(loan.owed, terms))),
+    payerId: repeat?.accountId,
     interestPaid: sumOf(
       loan.interest.filter(({ day }) => day <= db.today).map(({ amount }) => amount),
     ),
-    hasPayments: last !== undefined,
     payoff: payoff && { ...payoff, day: addMonths(next, payoff.payments - 1) },
   };
 }

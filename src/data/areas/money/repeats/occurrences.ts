@@ -124,7 +124,9 @@ async function occurrencesAt(db: Reader, slots: [Rule, Slot][]): Promise<Occurre
       isAhead: posted?.source === 'repeat' && earlierOf(posted.day, slot.scheduledOn) > db.today,
     };
   });
-  return occurrences.map((one) => withinDebt(one, loans)).sort((first, second) => compareText(first.dueDay, second.dueDay));
+  return occurrences
+    .map((one) => withinDebt(one, loans))
+    .sort((first, second) => compareText(first.dueDay, second.dueDay));
 }
 
 function slotsWithIds(rules: Rule[], ids: string[]): [Rule, Slot][] {

@@ -33,7 +33,11 @@ export function requireEndAfter(first: Day, endsOn: Day | null): void {
 }
 
 /** A first day in the past makes every occurrence since then due at once. */
-export async function createRepeat(change: Change, input: RuleInput, id?: string): Promise<Row<'repeats'>> {
+export async function createRepeat(
+  change: Change,
+  input: RuleInput,
+  id?: string,
+): Promise<Row<'repeats'>> {
   const { nextOn, schedule } = validate(timingSchema, input);
   const { endsOn = null, postsItself } = input;
   const [named = input] = await withNames(change, [input]);

@@ -65,7 +65,10 @@ export async function upcomingRepeats(db: Reader): Promise<Upcoming> {
   const paidOff = loans.filter(({ owed }) => owed <= 0).map(({ id }) => id);
   const rules = all.map((rule) => ({
     ...rule,
-    nextOn: rule.paused || paidOff.includes(rule.toAccountId ?? '') ? null : firstOpen(rule, closed, openFrom(rule, db.today)),
+    nextOn:
+      rule.paused || paidOff.includes(rule.toAccountId ?? '')
+        ? null
+        : firstOpen(rule, closed, openFrom(rule, db.today)),
   }));
   const shown = occurrences.filter(
     ({ state, dueDay }) => state === 'open' || (state === 'skipped' && dueDay >= db.today),

@@ -5,8 +5,8 @@ import { type DayRange, FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
 
-import { leftOutOfFiles } from './instalments';
 import { interestBefore, listLoans } from '../loan-books';
+import { leftOutOfFiles } from './instalments';
 import { movedBefore, STATED_ORDER } from './points';
 
 export type StatedBalance = Row<'stated_balances'>;
@@ -51,7 +51,11 @@ export async function baselinesOf(
   wanted: (StatedBalance | undefined)[],
 ): Promise<BaselineOf> {
   const rows = [...new Set(wanted)].filter((row) => row !== undefined);
-  const [sums, leftOut, loans] = await Promise.all([movedBefore(db, rows), leftOutOfFiles(db, rows), listLoans(db)]);
+  const [sums, leftOut, loans] = await Promise.all([
+    movedBefore(db, rows),
+    leftOutOfFiles(db, rows),
+    listLoans(db),
+  ]);
   const moved = new Map(
     rows.map((row, index) => {
       const loan = loans.find(({ id }) => id === row.accountId);
