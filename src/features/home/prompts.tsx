@@ -39,19 +39,17 @@ const PROMPTS: Prompt[] = [
   { isWaiting: isReviewWaiting, Notice: ReviewNotice },
 ];
 
+/** The first steps come last, and have their own place on Home. */
+const FIRST_STEPS = PROMPTS.length;
+
 /** A position, since a live result must be plain data. */
 async function firstWaiting(db: Reader, isSample: boolean): Promise<number> {
-  const has = {
-    ownData: !isSample,
-    account: Boolean(await signedInAccount(db)),
-    money: isUsed(db.settings, 'money'),
-  };
-  for (const [position, { isWaiting, needs }] of PROMPTS.entries()) {
-    if ((!needs || has[needs]) && (await isWaiting(db))) {
-      return position;
-    }
-  }
-  return -1;
+  const [account, steps] = await Promise.all([signedInAccount(db), isSample ? [] : firstSteps(db)]);
+  const has = { ownData: !isSample, account, money: isUsed(db.settings, 'money') };
+  const waiting = await Promise.all(
+    PROMPTS.map(async ({ isWaiting, needs }) => (!needs || has[needs]) && isWaiting(db)),
+  );
+  return [...waiting, steps.length > 0].findIndex(Boolean);
 }
 
 export function FirstPrompt(): ReactNode {
@@ -59,11 +57,8 @@ export function FirstPrompt(): ReactNode {
   return prompt && <prompt.Notice />;
 }
 
-async function showsFirstSteps(db: Reader, isSample: boolean): Promise<boolean> {
-  return !isSample && (await firstSteps(db)).length > 0 && (await firstWaiting(db, false)) === -1;
-}
-
-/** The first steps are a prompt too, which gives way to any other. Undefined until it is known. */
+/** Undefined until it is known. */
 export function useShowsFirstSteps(): boolean | undefined {
-  return useLive(showsFirstSteps, useIsSample());
+  const position = useLive(firstWaiting, useIsSample());
+  return position === undefined ? undefined : position === FIRST_STEPS;
 }

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 
 import type { Review } from '@/data/areas/review/review';
@@ -6,6 +7,7 @@ import { minor } from '@/domain/money/amount';
 import type { Remark } from '@/domain/review/headline';
 import { useText } from '@/i18n';
 import { MarkedText } from '@/ui/content/marked-text';
+import { EmptyState } from '@/ui/layout/notice';
 import type { Tone } from '@/ui/theme/tokens';
 
 const TONES: Record<Remark['about'], Tone> = {
@@ -32,9 +34,13 @@ export function Headline({ span, headline }: Review): ReactNode {
       usual: t(`review.${span}.usual`),
     });
   });
-  const sentence = first
-    ? t(second ? 'review.twoRemarks' : 'review.oneRemark', { first, second: second ?? '' })
-    : t('review.nothing');
+  if (!first) {
+    return <EmptyState icon={CalendarCheck} title={t('review.nothing')} text={t('review.what')} />;
+  }
+  const sentence = t(second ? 'review.twoRemarks' : 'review.oneRemark', {
+    first,
+    second: second ?? '',
+  });
   return (
     <MarkedText
       variant="heading"

@@ -26,6 +26,7 @@ import { StepButtons } from '../controls/step-buttons';
 import { Touchable } from '../controls/touchable';
 import { useColor } from '../theme/theme';
 import { radius, space, TARGET } from '../theme/tokens';
+import { SevenAcross } from './seven-across';
 
 /** The shell provides the user's calendar, so that pickers need no props for it. */
 export const UserCalendar = createContext<{ today: Day; weekStart: WeekStart }>({
@@ -50,7 +51,7 @@ export function MonthGrid({
     daysOf(firstWeek).map((day) => addDays(day, offset)),
   );
   return (
-    <View>
+    <SevenAcross>
       <Row gap={0} aria-hidden>
         {daysOf(firstWeek).map((day) => (
           <Text key={day} variant="caption" align="center" grow>
@@ -67,7 +68,7 @@ export function MonthGrid({
           ))}
         </Row>
       ))}
-    </View>
+    </SevenAcross>
   );
 }
 

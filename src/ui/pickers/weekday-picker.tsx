@@ -11,6 +11,7 @@ import { Touchable } from '../controls/touchable';
 import { useControlFill, useColor } from '../theme/theme';
 import { radius, TARGET } from '../theme/tokens';
 import { UserCalendar } from './calendar';
+import { SevenAcross } from './seven-across';
 
 interface WeekdayPickerProps extends FieldProps {
   value: readonly Weekday[];
@@ -25,36 +26,38 @@ export function WeekdayPicker({ value, onChange, ...field }: WeekdayPickerProps)
   const fill = useControlFill();
   return (
     <Field {...field}>
-      <Row gap={0} role="group" aria-label={field.label ?? t('ui.repeat.weekdays')}>
-        {daysOf(weekOf(today, weekStart))
-          .map(weekdayOf)
-          .map((weekday) => {
-            const chosen = value.includes(weekday);
-            const toggled = WEEKDAYS.filter((other) =>
-              other === weekday ? !chosen : value.includes(other),
-            );
-            return (
-              <Touchable
-                key={weekday}
-                role="checkbox"
-                aria-checked={chosen}
-                label={format.weekday(weekday)}
-                onPress={() => onChange(toggled)}
-                style={styles.target}
-              >
-                <View style={[styles.disc, { backgroundColor: chosen ? accent : fill }]}>
-                  <Text
-                    variant="label"
-                    tone={chosen ? 'background' : 'muted'}
-                    maxFontSizeMultiplier={1.5}
-                  >
-                    {format.weekday(weekday, 'narrow')}
-                  </Text>
-                </View>
-              </Touchable>
-            );
-          })}
-      </Row>
+      <SevenAcross>
+        <Row gap={0} role="group" aria-label={field.label ?? t('ui.repeat.weekdays')}>
+          {daysOf(weekOf(today, weekStart))
+            .map(weekdayOf)
+            .map((weekday) => {
+              const chosen = value.includes(weekday);
+              const toggled = WEEKDAYS.filter((other) =>
+                other === weekday ? !chosen : value.includes(other),
+              );
+              return (
+                <Touchable
+                  key={weekday}
+                  role="checkbox"
+                  aria-checked={chosen}
+                  label={format.weekday(weekday)}
+                  onPress={() => onChange(toggled)}
+                  style={styles.target}
+                >
+                  <View style={[styles.disc, { backgroundColor: chosen ? accent : fill }]}>
+                    <Text
+                      variant="label"
+                      tone={chosen ? 'background' : 'muted'}
+                      maxFontSizeMultiplier={1.5}
+                    >
+                      {format.weekday(weekday, 'narrow')}
+                    </Text>
+                  </View>
+                </Touchable>
+              );
+            })}
+        </Row>
+      </SevenAcross>
     </Field>
   );
 }

@@ -1,19 +1,22 @@
 import { type BudgetStatus, budgetMonth } from '@/data/areas/money/budgets/month';
 import { IS_LOGGED } from '@/data/areas/money/ledger-tables';
 import { listCategories } from '@/data/areas/money/lists';
+import { firstTransactionDay } from '@/data/areas/money/sums/balances';
 import {
   type PeriodTotals,
   totalsOver,
   totalsWithin,
 } from '@/data/areas/money/sums/category-totals';
 import type { Reader } from '@/data/engine/store/reader';
-import { type DayRange, overlapOf } from '@/domain/calendar/days';
+import { type DayRange, daysBetween, overlapOf } from '@/domain/calendar/days';
 import { median } from '@/domain/collections';
 import { type Minor, minor } from '@/domain/money/amount';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { earlierSpans, slicesOf, type Span } from '@/domain/review/spans';
 
 const TOP_CATEGORIES = 3;
+/** A span in which the ledger began later than this is only a part of one. */
+const DAYS_OF_GRACE = 3;
 
 export interface MoneyReview extends Pick<PeriodTotals, 'spending' | 'income'> {
   /** Without an expense other than its bills, low spending says nothing about the span. */
@@ -35,8 +38,10 @@ export async function isSpendingLogged(db: Reader, { from, to }: DayRange): Prom
 }
 
 async function usualSpending(db: Reader, span: Span, whole: DayRange): Promise<Minor | null> {
+  const firstRecord = (await firstTransactionDay(db)) ?? db.today;
   const earlier = earlierSpans(span, whole, db.today, db.settings).filter(
-    ({ from }) => from >= firstVisibleDay(db.plan, db.today),
+    ({ from }) =>
+      from >= firstVisibleDay(db.plan, db.today) && daysBetween(from, firstRecord) <= DAYS_OF_GRACE,
   );
   const [totals, logged] = await Promise.all([
     totalsOver(db, earlier),

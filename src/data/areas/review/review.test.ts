@@ -41,8 +41,9 @@ test('the usual week is the median of those with spending, so one large bill doe
   ]);
 });
 
-test('a month under way is held against as many days of the months before', async () => {
+test('a month under way is held against as many days of the whole months before', async () => {
   const app = await spending('2027-01-12', {
+    '2026-11-10': 100,
     '2026-12-12': 5000,
     '2026-12-13': 70_000,
     '2027-01-09': 6000,
