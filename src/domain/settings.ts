@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { THEME_CHOICES } from './appearance';
 import { LIFE_AREAS } from './home-layout';
-import { currencyRule, dayRule, idRule, integerRule } from './validation';
+import { currencyRule, dayRule, idRule, instantRule, integerRule } from './validation';
 import { rackRule } from './workouts/plates';
 
 export const LANGUAGES = ['en', 'es'] as const;
@@ -26,6 +26,8 @@ export const settingsSchema = v.object({
   /** The user's own bar and plates, in each unit. */
   rackKg: v.fallback(v.nullable(rackRule), null),
   rackLb: v.fallback(v.nullable(rackRule), null),
+  /** Imported rows from before this instant were left without a category on purpose. */
+  unfiledLeftAt: v.fallback(instantRule, 0),
   /** Which records stay editable while there are more than the free plan allows. */
   activeChoice: v.fallback(v.nullable(v.object({ ids: v.array(idRule), day: dayRule })), null),
 });

@@ -4,7 +4,7 @@ import type { Vault, VaultPage } from '@/data/transfer/sync/run';
 import { syncWithVault } from '@/data/transfer/sync/sync';
 
 import { nodeCipher } from './node-cipher';
-import type { TestApp } from './test-app';
+import { openTestApp, type TestApp } from './test-app';
 
 const BATCHES_PER_PULL = 3;
 const QUOTA_BYTES = 200_000_000;
@@ -79,4 +79,26 @@ export class MemoryVault implements Vault {
     const batch = this.batches[sequence - this.dropped - 1];
     return batch ? markOf(batch) : null;
   }
+}
+
+interface Pair {
+  phone: TestApp;
+  tablet: TestApp;
+  /** Until both have everything. */
+  sync: () => Promise<void>;
+}
+
+/** The app, and a new device that has all that it has. */
+export async function pairedDevices(phone: TestApp, isTabletFirst = false): Promise<Pair> {
+  const vault = new MemoryVault();
+  const tablet = await openTestApp({ plan: 'pro', onboarded: false });
+  await vault.sync(phone);
+  await vault.sync(tablet);
+  async function sync(): Promise<void> {
+    const [first, second] = isTabletFirst ? [tablet, phone] : [phone, tablet];
+    for (const app of [first, second, first, second]) {
+      await vault.sync(app);
+    }
+  }
+  return { phone, tablet, sync };
 }

@@ -90,7 +90,12 @@ export interface MoneyEntry {
     identity: string;
     /** The last digits of the card or account. */
     digits: string | null;
+    /** Once a rule has made it a transfer: the only end that the bank told of. */
+    end?: 'out';
   };
+  /** By name. The preview finds one in the note, and adds the tags of any rule. */
+  payee?: string;
+  tags?: string[];
 }
 
 export interface GoalEntry {

@@ -279,7 +279,13 @@ test('a transfer never takes its own destination as the unsaid source', () => {
   const context = { ...CONTEXT, accounts: [{ id: 'cash', name: 'Cash' }] };
   const accounts = [{ id: 'cash', kind: 'cash', currency: 'USD', archived: false } as const];
   const { entries } = parseLine('withdrew 50', context);
-  const [item] = previewOf(entries, [], context, { accounts, lessons: [] });
+  const [item] = previewOf(entries, [], context, {
+    accounts,
+    lessons: [],
+    payees: [],
+    rules: [],
+    categories: [],
+  });
   expect(item?.entry).toMatchObject({ accountId: null, guess: null, toAccountId: 'cash' });
 });
 

@@ -167,7 +167,7 @@ export function payeeSaid(note: string, isKnown: (key: string) => boolean): Said
     const mayBeName =
       start === 0 || BEFORE_NAME.test(before) || isCapital(written[start]) || known === keys.length;
     let end = mayBeName && !BEFORE_COMPANY.test(before) ? Math.max(known, chain) : 0;
-    if (end === 0 && BEFORE_PLACE.test(before) && !AFTER.at(keys, start)[0]) {
+    if (end === 0 && BEFORE_PLACE.test(before) && !TOWN.at(keys, start)[0]) {
       for (let at = start; at < start + MAX_WORDS; at++) {
         if (isCapital(written[at])) {
           end = at + 1;

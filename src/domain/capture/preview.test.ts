@@ -22,7 +22,13 @@ const CONTEXT: CaptureContext = {
 
 const entriesOf = (text: string) => parseLine(text, CONTEXT).entries;
 const itemsOf = (text: string, corrections: Correction[]) =>
-  previewOf(entriesOf(text), corrections, CONTEXT, { accounts: [], lessons: [] });
+  previewOf(entriesOf(text), corrections, CONTEXT, {
+    accounts: [],
+    lessons: [],
+    payees: [],
+    rules: [],
+    categories: [],
+  });
 const shown = (text: string, corrections: Correction[]) =>
   itemsOf(text, corrections).map(({ entry }) => entry);
 

@@ -1,8 +1,9 @@
 import { changedFields } from '../changed-fields';
 import { type Clues, guessAccount, type GuessedAccount, type Lesson } from '../money/account-guess';
-import { parseAmount } from '../money/amount';
+import { type Minor, parseAmount } from '../money/amount';
 import { type Correction, correctionsOf, standingChanges, twinsBefore } from './corrections';
 import type { CaptureContext, CapturedEntry, MoneyEntry } from './entries';
+import { type FilingHabits, payeeNamed, tidied } from './tidy';
 
 export interface PreviewItem {
   /** Its place among the line's entries, removed ones included. */
@@ -29,8 +30,8 @@ function withDefaults(entry: CapturedEntry, context: CaptureContext): CapturedEn
   return 'name' in entry ? { ...entry, name: capitalize(entry.name) } : entry;
 }
 
-/** What the account is guessed from. */
-interface AccountHabits {
+/** What the account and the filing are guessed from. */
+interface Habits extends FilingHabits {
   accounts: GuessedAccount[];
   lessons: Lesson[];
 }
@@ -46,29 +47,39 @@ export function cluesOf(entry: MoneyEntry, accounts: GuessedAccount[]): Clues {
   return { type: kind, note, categoryId, currency, toAccountId, among, isBill };
 }
 
-function withGuess(
+function withGuess(entry: MoneyEntry, size: Minor | null, habits: Habits): MoneyEntry {
+  const { accounts, lessons, payees } = habits;
+  // A transfer cannot come from another sort of account than was said, so then it is asked for.
+  const isAsked = entry.kind === 'transfer' && entry.accountSort && !entry.accountChoices[0];
+  const clues = { ...cluesOf(entry, accounts), size, payeeId: payeeNamed(payees, entry.payee)?.id };
+  return { ...entry, guess: isAsked ? null : guessAccount(clues, accounts, lessons) };
+}
+
+function withHabits(
   entry: CapturedEntry,
+  corrected: string[],
   { marks }: CaptureContext,
-  { accounts, lessons }: AccountHabits,
+  habits: Habits,
   cardGuesses: Map<string, MoneyEntry['guess']>,
 ): CapturedEntry {
   if (!('amount' in entry)) {
     return entry;
   }
+  const amount = entry.currency ? parseAmount(entry.amount, entry.currency, marks) : null;
+  const size = amount?.ok ? amount.value : null;
   // All the messages of one card go to one account.
   const card = entry.message && (entry.message.digits ?? `${entry.kind} ${entry.accountSort}`);
-  if (card && cardGuesses.has(card)) {
-    return { ...entry, guess: cardGuesses.get(card) };
-  }
-  // A transfer cannot come from another sort of account than was said, so then it is asked for.
-  const isAsked = entry.kind === 'transfer' && entry.accountSort && !entry.accountChoices[0];
-  const amount = entry.currency ? parseAmount(entry.amount, entry.currency, marks) : null;
-  const clues = { ...cluesOf(entry, accounts), size: amount?.ok ? amount.value : null };
-  const guess = isAsked ? null : guessAccount(clues, accounts, lessons);
+  const guessed = (told: MoneyEntry): MoneyEntry =>
+    card && cardGuesses.has(card)
+      ? { ...told, guess: cardGuesses.get(card) }
+      : withGuess(told, size, habits);
+  // A rule may go by the account, and the payee or category that it sets may change the guess.
+  const asked = habits.rules.some(({ accountId }) => accountId) ? guessed(entry) : entry;
+  const filed = guessed(tidied(asked, size, corrected, habits));
   if (card) {
-    cardGuesses.set(card, guess);
+    cardGuesses.set(card, filed.guess);
   }
-  return { ...entry, guess };
+  return filed;
 }
 
 /** What Confirm would save. */
@@ -76,7 +87,7 @@ export function previewOf(
   entries: CapturedEntry[],
   corrections: Correction[],
   context: CaptureContext,
-  habits: AccountHabits,
+  habits: Habits,
 ): PreviewItem[] {
   const own = correctionsOf(entries, corrections);
   const cardGuesses = new Map<string, MoneyEntry['guess']>();
@@ -92,7 +103,7 @@ export function previewOf(
     };
     return {
       position,
-      entry: withGuess(entry as CapturedEntry, context, habits, cardGuesses),
+      entry: withHabits(entry as CapturedEntry, Object.keys(changes), context, habits, cardGuesses),
       corrected: Object.keys(changes),
     };
   });

@@ -56,6 +56,7 @@ export const CHANGES = [
   'paidInto',
   'lessIncome',
   'loneTransfer',
+  'strayDay',
   'tooManyCategories',
   'readOnly',
 ] as const;
@@ -98,6 +99,8 @@ export interface MoneyRow {
   day: Day;
   amount: DecimalText;
   note: string;
+  /** As the file has it in a column of its own. The note holds it too. */
+  payee?: string;
   /** The account's name in the file, or empty. */
   account: string;
   currency?: Currency;

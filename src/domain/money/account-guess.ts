@@ -15,6 +15,7 @@ export interface GuessedAccount {
 export interface Lesson {
   isIncome: boolean;
   words: string[];
+  payeeId?: string | null;
   categoryId: string | null;
   amount: number;
   accountId: string;
@@ -25,6 +26,7 @@ export interface Lesson {
 export interface Clues {
   type: EntryType;
   note?: string | null;
+  payeeId?: string | null;
   categoryId?: string | null;
   /** The amount, in minor units. */
   size?: number | null;
@@ -103,7 +105,7 @@ export function guessAccount(
   accounts: GuessedAccount[],
   lessons: Lesson[],
 ): AccountGuess | null {
-  const { type, note = null, categoryId, size, currency, isBill } = clues;
+  const { type, note = null, payeeId, categoryId, size, currency, isBill } = clues;
   const possible = possibleAccounts(accounts, clues);
   const inCurrency = possible.filter((account) => account.currency === currency);
   const likely = inCurrency.length > 0 ? inCurrency : possible;
@@ -117,6 +119,7 @@ export function guessAccount(
   const words = tellingWords(note);
   const taught = lessonsIn(likely);
   const sameWords = lessonsIn(possible).filter((lesson) => allWithin(words, lesson.words));
+  const samePayee = lessonsIn(possible).filter((lesson) => payeeId && lesson.payeeId === payeeId);
   const sameCategory = taught.filter((lesson) => categoryId && lesson.categoryId === categoryId);
   // A coffee and a dinner are both food, and often paid in different ways.
   const sameSize = sameCategory.filter(
@@ -132,6 +135,7 @@ export function guessAccount(
     isBill || type === 'income' || type === 'transfer' ? mainAccount(likely) : undefined;
   const steps: [GuessReason, string | null | undefined][] = [
     ['words', usualAccount(['words', sameWords], bySize, byCategory, everyday)],
+    ['words', usualAccount(['words', samePayee], bySize, byCategory, everyday)],
     ['currency', isOnlyOne ? inCurrency[0]?.id : null],
     ['category', usualAccount(bySize, byCategory, everyday) ?? usualAccount(byCategory, everyday)],
     ['everyday', isBill ? null : usualAccount(everyday)],

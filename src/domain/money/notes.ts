@@ -28,10 +28,11 @@ function wordsOf(folded: string): string {
   return folded.replace(/[\s!-@[-`{-~]+/g, ' ').trim();
 }
 
+export type FiledNote = Pick<KnownNote, 'folded' | 'type' | 'categoryId'>;
 export type CategoryRecall = (text: string, kind: CategoryKind) => string | null;
 
 /** Finds the id of the category that the user chose before for the same words. */
-export function recallCategories(known: KnownNote[]): CategoryRecall {
+export function recallCategories(known: FiledNote[]): CategoryRecall {
   const chosen = new Map<string, string>();
   const keysOf = (folded: string, kind: CategoryKind | null): string[] =>
     [folded, wordsOf(folded)].map((text, index) => (text ? `${kind} ${index} ${text}` : ''));

@@ -35,6 +35,7 @@ export const backup = {
       transactions: 'Transactions',
       accounts: 'Accounts',
       budgets: 'Budgets',
+      filing_rules: 'Rule',
       goals: 'Goals',
       habits: 'Habits',
       tasks: 'Tasks',

@@ -162,6 +162,7 @@ export const importing = {
     tracked: 'Its changes in value move its balance, and are neither spending nor income',
     paidInto: 'Transfers in this category count as spending, and adjust the other account',
     lessIncome: 'Taken out of income, so it becomes an adjustment',
+    strayDay: 'Dated far before the rest of the file. Check its year',
     loneTransfer: 'The other side of this transfer is not in the file, so it becomes an adjustment',
     tooManyCategories: 'One category too many for a file, so its rows have none',
     readOnly: 'Will be read-only on the free plan',

@@ -37,6 +37,7 @@ export const backup: typeof english = {
       transactions: 'Movimientos',
       accounts: 'Cuentas',
       budgets: 'Presupuestos',
+      filing_rules: 'Regla',
       goals: 'Metas',
       habits: 'Hábitos',
       tasks: 'Tareas',

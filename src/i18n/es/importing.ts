@@ -169,6 +169,7 @@ export const importing: typeof english = {
     tracked: 'Sus cambios de valor mueven su saldo y no son gasto ni ingreso',
     paidInto: 'Los traspasos de esta categoría cuentan como gasto y ajustan la otra cuenta',
     lessIncome: 'Se restó de los ingresos, así que pasa a ser un ajuste',
+    strayDay: 'Su fecha es muy anterior al resto del archivo. Revisa el año',
     loneTransfer:
       'La otra parte de este traspaso no está en el archivo, así que pasa a ser un ajuste',
     tooManyCategories:

@@ -8,7 +8,8 @@ import { refuseField, unlessRefused } from '@/domain/refusal';
 export function requireMoneyInput(entry: MoneyEntry, marks: NumberMarks): NewTransaction {
   const currency = entry.currency ?? refuseField('currency', { code: 'required' });
   const amount = parseAmount(entry.amount, currency, marks);
-  const { kind, accountId, guess, toAccountId, categoryId, day, note } = entry;
+  const { kind, accountId, guess, toAccountId, categoryId, day, note, payee, tags, message } =
+    entry;
   return {
     type: kind,
     amount: amount.ok ? amount.value : refuseField('amount', amount.problem),
@@ -19,7 +20,9 @@ export function requireMoneyInput(entry: MoneyEntry, marks: NumberMarks): NewTra
     categoryId,
     day,
     note,
-    ...(entry.message && { source: 'message', accountDigits: entry.message.digits }),
+    payee,
+    tags,
+    ...(message && { source: 'message', accountDigits: message.digits, bankEnd: message.end }),
   };
 }
 

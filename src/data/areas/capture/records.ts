@@ -3,13 +3,18 @@ import { type Goal, listGoals } from '@/data/areas/money/goals/queries';
 import { entryChoices, knownNotes } from '@/data/areas/money/ledger/recent';
 import type { Account, Category } from '@/data/areas/money/lists';
 import { accountLessons } from '@/data/areas/money/matching/lessons';
+import { knownPayees } from '@/data/areas/money/payees/habits';
+import { filingRules } from '@/data/areas/money/rules/rules';
 import { listProjects } from '@/data/areas/tasks/projects';
 import { openTasks } from '@/data/areas/tasks/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import type { KnownDigits, Named } from '@/domain/capture/entries';
+import { notesOfPayees } from '@/domain/capture/tidy';
 import type { Lesson } from '@/domain/money/account-guess';
-import type { KnownNote } from '@/domain/money/notes';
+import type { KnownPayee } from '@/domain/money/filing/payees';
+import type { FilingRule } from '@/domain/money/filing/rules';
+import type { FiledNote } from '@/domain/money/notes';
 
 import { keepsCash, knownDigits } from './messages';
 
@@ -21,14 +26,16 @@ export interface CaptureRecords {
   accounts: Account[];
   goals: Goal[];
   categories: Category[];
-  notes: KnownNote[];
+  notes: FiledNote[];
   lessons: Lesson[];
+  payees: KnownPayee[];
+  rules: FilingRule[];
   knownDigits: KnownDigits[];
   keepsCash: boolean;
 }
 
 export async function captureRecords(db: Reader): Promise<CaptureRecords> {
-  const [habits, tasks, projects, choices, notes, goals, lessons, digits, hasCash] =
+  const [habits, tasks, projects, choices, notes, goals, lessons, payees, rules, digits, hasCash] =
     await Promise.all([
       activeHabits(db),
       openTasks(db),
@@ -37,6 +44,8 @@ export async function captureRecords(db: Reader): Promise<CaptureRecords> {
       knownNotes(db),
       listGoals(db),
       accountLessons(db),
+      knownPayees(db),
+      filingRules(db),
       knownDigits(db),
       keepsCash(db),
     ]);
@@ -47,8 +56,10 @@ export async function captureRecords(db: Reader): Promise<CaptureRecords> {
     accounts: choices.accounts.filter(({ archived }) => !archived),
     categories: choices.categories.filter(({ archived }) => !archived),
     goals: goals.filter(({ archived }) => !archived),
-    notes,
+    notes: [...notes, ...notesOfPayees(payees)],
     lessons,
+    payees,
+    rules,
     knownDigits: digits,
     keepsCash: hasCash,
   };

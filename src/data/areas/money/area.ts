@@ -9,6 +9,7 @@ import { cardTables } from './cards/table';
 import { moneyExportFields } from './export-fields';
 import { capWithdrawals, countOverdrawnGoals } from './goals/entries';
 import { ledgerTables } from './ledger-tables';
+import { noteRefundsFiling, refileMergedRefunds } from './ledger/refunds';
 import { listAccounts, listCategories } from './lists';
 import { loanTables } from './loan-tables';
 import { keepRecordsFiled, mendOrphans } from './orphans';
@@ -19,6 +20,7 @@ import { repeatTables } from './repeat-tables';
 import { settleMergedRepeats } from './repeats/merged';
 import { postDueRepeats } from './repeats/posting';
 import { keepRepeatsInStep, reopenReleasedOnes, startRepeatsDay } from './repeats/upkeep';
+import { ruleTables } from './rules/table';
 import { moveUnusedCash } from './starter-cash';
 import { statedTables } from './stated/table';
 import { stateAdjustedBalances } from './stated/upgrade';
@@ -29,6 +31,7 @@ export const MONEY: Area = {
   tables: {
     ...ledgerTables,
     ...payeeTables,
+    ...ruleTables,
     ...statedTables,
     ...budgetTables,
     ...repeatTables,
@@ -41,6 +44,7 @@ export const MONEY: Area = {
     await moveUnusedCash(change);
     await keepRecordsFiled(change);
     await keepPayeesLiving(change);
+    await noteRefundsFiling(change);
     await keepRepeatsInStep(change);
   },
   async breaches(db) {
@@ -59,6 +63,7 @@ export const MONEY: Area = {
   },
   async afterMerge(change) {
     await followHeirs(change, 'payees');
+    await refileMergedRefunds(change);
     await settleMergedRepeats(change);
     await capWithdrawals(change);
   },

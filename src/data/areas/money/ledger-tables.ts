@@ -27,7 +27,7 @@ import { contentColumnsWith } from './content-columns';
 import { INSTALMENT_COLUMNS, INSTALMENT_INDEXES } from './instalment-columns';
 import { mendTransaction } from './merged-transaction';
 import { IS_SHARED } from './people-tables';
-import { MATCH_COLUMNS, SOURCE_COLUMNS } from './sighting-columns';
+import { BANK_END, MATCH_COLUMNS, SOURCE_COLUMNS } from './sighting-columns';
 
 /** How a transaction came to be. Each is given to `addTransactions`, and stored as it is. */
 export const PROVENANCE_COLUMNS = {
@@ -38,6 +38,7 @@ export const PROVENANCE_COLUMNS = {
   /** The purchase that a refund was made from. */
   refundOfId: optional(anyId),
   importId,
+  bankEnd: BANK_END,
   /** From version 1, where it identified the row in its bank file. Its id does that now. */
   importKey: optional(text(v.string())),
 };
@@ -48,6 +49,16 @@ export const ENTERED_AT = 'coalesce(redated_at, created_at)';
 
 /** A transaction that shows the user was keeping records. A bill, posted or ticked later, does not. */
 export const IS_LOGGED = "source != 'repeat' and repeat_id is null";
+
+/** A row of a file, or a bank's message. */
+export function isFromBank({ source }: { source: string }): boolean {
+  return source === 'import' || source === 'message';
+}
+export const IS_BANKS = "source in ('import', 'message')";
+
+/** An imported row that nothing gave a category. */
+export const IS_UNFILED = `${IS_BANKS} and category_id is null and splits is null
+  and type in ('expense', 'income', 'refund')`;
 
 export const ledgerTables = {
   accounts: table(
@@ -105,8 +116,10 @@ export const ledgerTables = {
         typedAmounts: optional(listOf(oneOf(['accountAmount', 'toAmount']))),
       }),
       day,
-      /** When an edit last changed the day. */
+      /** When an edit last changed the day, or a file brought it with a day far from its others. */
       redatedAt: optional(instant),
+      /** A refund that is filed as its purchase is, and so goes with it to other categories. */
+      followsPurchase: flag(),
       ...PROVENANCE_COLUMNS,
       ...MATCH_COLUMNS,
       ...INSTALMENT_COLUMNS,
@@ -130,6 +143,7 @@ export const ledgerTables = {
         matched: '(day) where deleted_at is null and sightings is not null',
         payee: `(payee_id, day, type, category_id, currency, amount)
           where deleted_at is null and payee_id is not null`,
+        unfiled: `(day, created_at) where deleted_at is null and ${IS_UNFILED}`,
         tagged: '(day, tag_ids) where deleted_at is null and tag_ids is not null',
         digits: '(account_digits) where deleted_at is null and account_digits is not null',
         absorbed: '(merged_into_id) where merged_into_id is not null',

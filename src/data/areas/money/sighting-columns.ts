@@ -13,6 +13,7 @@ import {
   type ValuesOf,
 } from '@/data/engine/schema/table';
 import { MAX_ACCOUNT_DIGITS } from '@/domain/money/accounts';
+import { DIRECTIONS } from '@/domain/money/filing/rules';
 import { WITNESSES } from '@/domain/money/matching/payment';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { amountRule, idRule, signedAmountRule } from '@/domain/validation';
@@ -26,6 +27,9 @@ export const SOURCE_COLUMNS = {
   /** The last digits of the card or account that a bank's message named. */
   accountDigits: optional(text(v.pipe(v.string(), v.digits(), v.maxLength(MAX_ACCOUNT_DIGITS)))),
 };
+
+/** For a bank's row that a rule or an edit made a transfer: the only end that the bank told of. */
+export const BANK_END = optional(oneOf(DIRECTIONS));
 
 /** Its ids are no references: what a source once said is no reason to keep an account or a category. */
 const SIGHTING = {
@@ -52,6 +56,7 @@ const SIGHTING = {
   followsRepeat: flag(),
   refundOfId: optional(anyId),
   importId: optional(anyId),
+  bankEnd: BANK_END,
 };
 
 /** A transaction as one source told it. */

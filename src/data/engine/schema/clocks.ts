@@ -139,6 +139,12 @@ export function clocksAfter(
 /** Holds for a deleted row unless the app deleted it by itself. */
 export const DELETED_BY_USER = `coalesce(${CLOCKS} ->> '$.deleted_at[1]', deleted_at) = deleted_at`;
 
+/** Holds for a row whose column the user has set, or may have before fields had clocks. */
+export function editedByUser(sqlName: string): string {
+  const ranks = [sqlName, WHOLE, UNATTRIBUTED].map((name) => `${CLOCKS} ->> '$."${name}"[0]' > 0`);
+  return `iif(${CLOCKS} is null, updated_at > created_at, coalesce(${ranks.join(' or ')}, false))`;
+}
+
 /** SQL for the clocks of a row of schema 1, which knew only the columns that it had yet to send. */
 export const CLOCKS_OF_UNSENT = `iif(_changed = '', null, (
   select json_group_object(value, json_array(updated_at, updated_at))

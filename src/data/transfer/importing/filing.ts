@@ -5,6 +5,7 @@ import { cached } from '@/domain/cached';
 import { guessCategory } from '@/domain/capture/categories';
 import type { MoneyRow } from '@/domain/importing/reading';
 import { CATEGORY_KINDS, type CategoryKind } from '@/domain/money/categories';
+import type { KnownPayee } from '@/domain/money/filing/payees';
 import { SEED_NAMES } from '@/domain/money/names';
 import { recallCategories } from '@/domain/money/notes';
 import { fold } from '@/domain/text';
@@ -23,7 +24,14 @@ export interface Filing {
   missing: Filed[];
   /** Those past the number that one file may add. */
   leftOut: string[];
-  categoryOf: (note: string, label: string | undefined, isOut: boolean) => Filed | undefined;
+  /** The file's categories are the user's own choices, and no bank's hints. */
+  isOwn: boolean;
+  categoryOf: (
+    note: string,
+    label: string | undefined,
+    isOut: boolean,
+    usual?: KnownPayee['usual'],
+  ) => Filed | undefined;
   /** For a part of a split, which needs some category. */
   fallback: (kind: CategoryKind) => Filed | undefined;
 }
@@ -105,7 +113,7 @@ function ownCategories({ rows, book }: MoneyReading, byName: Map<string, Filed>)
 
 /**
  * Categories that the user chose in another app are kept. A bank's are only hints, after what the
- * user chose here for the same words.
+ * user chose here for the same words or the same payee.
  */
 export async function openFiling(db: Reader, reading: MoneyReading): Promise<Filing> {
   const [categories, notes] = await Promise.all([listCategories(db), knownNotes(db)]);
@@ -121,6 +129,7 @@ export async function openFiling(db: Reader, reading: MoneyReading): Promise<Fil
   const [expenses, incomes] = CATEGORY_KINDS.map((kind) => {
     const guess = cached((words) => seeded(guessCategory(words, kind, db.settings.language)));
     return {
+      kind,
       named: cached((label) => byName.get(keyOf(label, kind))),
       recalled: cached((note) => (notes.length > 0 ? byId.get(recall(note, kind)) : undefined)),
       // References make every description different, and say nothing of its category.
@@ -129,10 +138,11 @@ export async function openFiling(db: Reader, reading: MoneyReading): Promise<Fil
   });
 
   return {
+    isOwn,
     missing: own?.missing ?? [],
     leftOut: own?.leftOut ?? [],
     fallback: (kind) => seeded(kind === 'expense' ? 'other' : 'other-income'),
-    categoryOf(note, label = '', isOut) {
+    categoryOf(note, label = '', isOut, usual) {
       // Spending that another app left without a category is not given one.
       if (own && (label !== '' || (isOut && reading.book))) {
         return own.chosen(label, isOut);
@@ -140,6 +150,7 @@ export async function openFiling(db: Reader, reading: MoneyReading): Promise<Fil
       const source = isOut || (!reading.book && REFUND.test(note)) ? expenses : incomes;
       return (
         source?.recalled(note) ??
+        byId.get((source && usual?.[source.kind]) ?? null) ??
         (isOut ? expenses : incomes)?.named(label) ??
         source?.guessed(note) ??
         source?.guessed(label)

@@ -1,7 +1,6 @@
 import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { listAccounts } from '@/data/areas/money/lists';
 import { cardBillMatches } from '@/data/areas/money/matching/card-payments';
-import { findMatches } from '@/data/areas/money/matching/find';
 import { daysOf, type Paid } from '@/data/areas/money/matching/payments';
 import type { Stretch } from '@/data/areas/money/matching/statements';
 import type { Reader } from '@/data/engine/store/reader';
@@ -19,6 +18,7 @@ import {
   statedOverlaps,
 } from './file-balances';
 import type { Filing } from './filing';
+import { fileMatches } from './kept-matches';
 import { knownRows } from './known-rows';
 import {
   joinMarkedSides,
@@ -31,6 +31,7 @@ import {
 } from './money-rows';
 import { readOnlyArrivals } from './read-only';
 import type { MoneyReading, Target } from './targets';
+import { openTidying, type Tidying } from './tidying';
 import { findUnclaimed, type Unclaimed } from './unclaimed';
 
 /** What the user has said about a file's rows. Rows are known by their `index`. */
@@ -74,6 +75,7 @@ export interface MoneyPlan extends PricedRows {
   /** What each row that is not here yet would write. */
   inputs: Map<PlannedRow, NewTransaction>;
   filing: Filing;
+  tidying: Tidying;
   accountNames: Map<string, string>;
 }
 
@@ -81,6 +83,8 @@ interface Importing extends RowChoices {
   reading: MoneyReading;
   targets: Target[];
   filing: Filing;
+  /** From `matchBasis`, before the import has written anything. */
+  basis: string;
   /** Null for a preview. */
   importId: string | null;
 }
@@ -97,7 +101,9 @@ function offersOf(matches: Match<Paid>[], rows: PlannedRow[], choices: RowChoice
     const isSame = certainty !== 'possible' || same.has(planned.index);
     const verdict = separate.has(planned.index) ? 'separate' : isSame ? 'same' : 'open';
     const isTransfer =
-      other.type !== 'transfer' && newcomer.accountAmount < 0 !== other.accountAmount < 0;
+      other.type !== 'transfer' &&
+      !newcomer.bankEnd &&
+      newcomer.accountAmount < 0 !== other.accountAmount < 0;
     for (const end of isTransfer ? [planned, rowsById.get(other.id) ?? planned] : []) {
       end.isJoined = verdict === 'same';
     }
@@ -112,6 +118,13 @@ function changesOf(incoming: PlannedRow[], { leftOut }: Filing): Skipped[] {
     ...incoming
       .filter(({ row, arrival }) => row.transferWith && !arrival)
       .map(({ row }): Skipped => ({ line: row.line, reason: 'loneTransfer', text: row.note })),
+    ...incoming
+      .filter(({ isStray }) => isStray)
+      .map(({ row, day }): Skipped => ({
+        line: row.line,
+        reason: 'strayDay',
+        text: `${day} · ${row.note}`,
+      })),
     ...leftOut.map((text): Skipped => ({ line: null, reason: 'tooManyCategories', text })),
   ];
 }
@@ -138,13 +151,11 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
     ({ id, index }) => !known.has(id) || (known.get(id) === 'deleted' && revived.has(index)),
   );
 
+  const tidying = await openTidying(db, reading, filing);
   const inputs = new Map<PlannedRow, NewTransaction>();
   const newcomers: Paid[] = [];
   await eachPaced(incoming, pace, (planned) => {
-    const { row, amount } = planned;
-    if (!row.transferWith && !row.isAdjustment && !row.parts) {
-      planned.category = filing.categoryOf(row.note, row.category, amount < 0);
-    }
+    tidying.tidy(planned);
     const input = transactionOf(planned, filing, importId);
     inputs.set(planned, input);
     newcomers.push(paymentOfRow(planned, input, db.now));
@@ -153,7 +164,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
   const closings = await planClosings(db, reading, places, priced.rows);
   const taken = importing.withoutClosing ? [] : closings;
   const currencyOf: CurrencyOf = (id) => everyPlace.get(id)?.currency;
-  const matches = await findMatches(db, newcomers, {
+  const matches = await fileMatches(db, importing, newcomers, {
     rowIds: new Set(ids),
     currencyOf,
     statedDays: new Map(taken.map(({ place, day }) => [place.id, day])),
@@ -206,6 +217,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
     stretches,
     inputs,
     filing,
+    tidying,
     accountNames: new Map([...everyPlace].map(([id, { name }]) => [id, name])),
   };
 }

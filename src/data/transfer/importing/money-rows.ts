@@ -1,11 +1,13 @@
 import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { type Paid, paymentOf } from '@/data/areas/money/matching/payments';
+import type { Payee } from '@/data/areas/money/payees/directory';
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { MoneyRow, Skipped } from '@/domain/importing/reading';
+import { lastStrayDay } from '@/domain/importing/strays';
 import { MAX_AMOUNT, type Minor, minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import type { Split } from '@/domain/money/transactions';
@@ -33,6 +35,12 @@ export interface PlannedRow {
   /** Signed, in the account's currency. */
   change: Minor;
   category?: Filed;
+  payee?: Payee;
+  tagIds?: string[];
+  /** The other account of the transfer that a rule makes it. */
+  ruledAccountId?: string;
+  /** Its day is far before those of the rest of the file. */
+  isStray?: boolean;
   /** For the leaving side of a transfer that the file marks as one. */
   arrival?: PlannedRow;
   /** It and a row of another account will become one transfer. */
@@ -93,6 +101,10 @@ export async function priceRows(
     const id = idOf(keyOf(row), accountId);
     priced.rows.push({ index, id, row, accountId, day, amount, currency, change: minor(change) });
   });
+  const strayUntil = lastStrayDay(priced.rows);
+  for (const planned of strayUntil ? priced.rows : []) {
+    planned.isStray = strayUntil !== null && planned.day <= strayUntil;
+  }
   return priced;
 }
 
@@ -144,6 +156,20 @@ function splitsOf(
   return splits.length === parts.length ? { splits, isRefund: kind === 'expense' } : null;
 }
 
+function ruledTransfer({
+  amount,
+  accountId,
+  ruledAccountId,
+}: PlannedRow): Partial<NewTransaction> | null {
+  if (!ruledAccountId) {
+    return null;
+  }
+  const moved = { type: 'transfer', toAmount: minor(Math.abs(amount)) } as const;
+  return amount < 0
+    ? { ...moved, toAccountId: ruledAccountId, bankEnd: 'out' }
+    : { ...moved, accountId: ruledAccountId, toAccountId: accountId, bankEnd: 'in' };
+}
+
 export function transactionOf(
   planned: PlannedRow,
   filing: Filing,
@@ -169,8 +195,12 @@ export function transactionOf(
     splits: split?.splits,
     day,
     note: arrival ? row.note.replace(/^Transfer ?:[^·]*·? ?/i, '') : row.note,
+    payeeId: planned.payee?.id,
+    tagIds: planned.tagIds,
+    isStray: planned.isStray,
     // Half of a transfer moves its own account, and is neither spending nor income.
     isAdjustment: row.isAdjustment || (row.transferWith !== undefined && !arrival),
+    ...ruledTransfer(planned),
   };
 }
 
@@ -186,12 +216,15 @@ export function paymentOfRow(planned: PlannedRow, input: NewTransaction, now: nu
     categoryId,
     splits,
     importId,
+    payeeId: input.payeeId,
+    tagIds: input.tagIds?.length ? input.tagIds : null,
+    bankEnd: input.bankEnd,
     id,
     currency,
     day,
     source: 'import',
     type: input.isAdjustment ? 'adjustment' : input.type,
-    accountAmount: change,
+    accountAmount: input.bankEnd === 'in' ? minor(-change) : change,
     note: input.note?.normalize('NFC') || null,
     createdAt: now,
   });

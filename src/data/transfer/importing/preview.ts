@@ -13,6 +13,7 @@ import type {
 } from '@/domain/importing/reading';
 
 import { openFiling } from './filing';
+import { matchBasis } from './kept-matches';
 import { type MoneyPlan, planMoney, type RowChoices } from './money-plan';
 import { newHabits, newTasks, newWorkouts, type Novelty } from './other-areas';
 import { recallAnswers, suggestTargets, type Target } from './targets';
@@ -102,6 +103,7 @@ export async function planImport(db: Reader, prepared: Prepared, pace: Pace): Pr
         ...prepared,
         reading,
         filing: await openFiling(db, reading),
+        basis: await matchBasis(db, prepared),
         importId: null,
       };
       return { area: 'money', ...(await planMoney(db, importing, pace)) };

@@ -12,6 +12,7 @@ import { compareText } from '@/domain/text';
 
 import { saveBudgets } from './budgets';
 import { type Filing, openFiling } from './filing';
+import { matchBasis } from './kept-matches';
 import { type MoneyPlan, planMoney, type RowChoices } from './money-plan';
 import { idForName } from './row-ids';
 import { holdRows } from './statement-parts';
@@ -19,7 +20,7 @@ import { labelKey, type MoneyReading, type Target } from './targets';
 
 export type MoneyReceipt = Pick<
   Values<'imports'>,
-  'count' | 'accountIds' | 'madeIds' | 'closingIds' | 'moved'
+  'count' | 'accountIds' | 'madeIds' | 'closingIds' | 'moved' | 'hasOwnFiling'
 >;
 
 const ROWS_PER_STEP = 1000;
@@ -91,11 +92,13 @@ export async function saveMoney(
   importId: string,
   pace: Pace,
 ): Promise<MoneyReceipt> {
+  const basis = await matchBasis(change, choices);
   const targets = await makeAccounts(change, choices.targets);
   const filing = await openFiling(change, reading);
   await makeCategories(change, filing);
-  const importing = { ...choices, reading, targets, filing, importId };
+  const importing = { ...choices, reading, targets, filing, basis, importId };
   const plan = await planMoney(change, importing, () => pace(0));
+  await plan.tidying.savePayees(change, [...plan.inputs.keys()]);
   await writeRows(change, plan, pace);
   await writeMatches(change, plan);
   holdRows(change, importId, plan.rows, plan.stretches.length > 0);
@@ -114,6 +117,7 @@ export async function saveMoney(
   }
   return {
     count: plan.fresh.length,
+    hasOwnFiling: filing.isOwn,
     accountIds: Object.fromEntries(
       targets.map(({ label, accountId }) => [labelKey(label), accountId ?? '']),
     ),

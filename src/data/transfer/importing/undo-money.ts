@@ -4,6 +4,7 @@ import { accountHasRecords } from '@/data/areas/money/ledger/accounts';
 import { paymentsHolding } from '@/data/areas/money/matching/payments';
 import { importsByRow } from '@/data/areas/money/matching/statements';
 import { withdrawSightings } from '@/data/areas/money/matching/take-apart';
+import { dropUnusedPayees } from '@/data/areas/money/payees/actions';
 import { accountsWithBalance } from '@/data/areas/money/stated/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import { UNDONE } from '@/data/engine/schema/table';
@@ -113,4 +114,5 @@ export async function removeMoney(
   await removeClosings(change, record);
   await moveBack(change, record);
   await removeUnused(change, record);
+  await dropUnusedPayees(change);
 }

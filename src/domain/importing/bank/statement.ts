@@ -178,6 +178,7 @@ export async function readStatement(
       day,
       amount,
       note,
+      payee: cellAt(cells, columnOf(layout, 'payee')) || undefined,
       account: cellAt(cells, columnOf(layout, 'account')),
       currency: written.currency ?? incoming.currency ?? headedCurrency ?? listed,
       category: cellAt(cells, columnOf(layout, 'category')) || undefined,

@@ -52,14 +52,20 @@ function isNear(first: Side, second: Side): boolean {
 /** Sides by day. Banks' sides are also kept by amount, since two banks' rows must agree exactly. */
 class Sides<Paid extends Payment> {
   private readonly byFirmness = [0, 1, 2].map(() => new Map<number, Side<Paid>[]>());
-  private readonly bankedBySize = new Map<number, Map<number, Side<Paid>[]>>();
+  /** By size and day, and then in runs of sides that are equal. */
+  private readonly bankedBySize = new Map<number, Map<number, Side<Paid>[][]>>();
   private readonly waiting: Side<Paid>[] = [];
 
   add(side: Side<Paid>): void {
     if (side.bank) {
-      const byDay = this.bankedBySize.get(side.size) ?? new Map<number, Side<Paid>[]>();
+      const byDay = this.bankedBySize.get(side.size) ?? new Map<number, Side<Paid>[][]>();
       this.bankedBySize.set(side.size, byDay);
-      addToGroup(byDay, side.epochDay, side);
+      const equals = this.equalsOf(side);
+      if (equals) {
+        equals.push(side);
+      } else {
+        addToGroup(byDay, side.epochDay, [side]);
+      }
     }
     const days = this.byFirmness[side.firmness];
     if (side.bill?.witness === 'due' && side.payment.sightings.length === 1) {
@@ -69,7 +75,17 @@ class Sides<Paid extends Payment> {
     }
   }
 
-  around(side: Side<Paid>): Side<Paid>[] {
+  /** The banks' sides of the same size, day, account, direction and firmness. */
+  equalsOf({ size, epochDay, accountId, isOut, firmness }: Side): Side<Paid>[] | undefined {
+    const runs = this.bankedBySize.get(size)?.get(epochDay);
+    return runs?.find(
+      ([first]) =>
+        first?.accountId === accountId && first.isOut === isOut && first.firmness === firmness,
+    );
+  }
+
+  /** `place` counts the newcomers before this one that are equal to it. */
+  around(side: Side<Paid>, place: number): Side<Paid>[] {
     const found = this.waiting.filter(
       (bill) => Math.abs(side.epochDay - bill.epochDay) <= OVERDUE_DAYS && isNear(side, bill),
     );
@@ -86,12 +102,15 @@ class Sides<Paid extends Payment> {
         }
       }
     }
+    // Long runs of equal rows meet a hundred with a hundred, so that each row still finds its own.
+    const start = place - (place % MAX_RIVALS_A_DAY);
     for (let gap = -TRANSFER_DAYS; equal && gap <= TRANSFER_DAYS; gap++) {
-      for (const other of equal.get(side.epochDay + gap)?.slice(0, MAX_RIVALS_A_DAY) ?? []) {
+      for (const run of equal.get(side.epochDay + gap) ?? []) {
+        const other = run[0] as Side<Paid>;
         const isOwn = other.accountId === side.accountId;
         const isCopy = isOwn && gap === 0 && other.firmness === side.firmness;
         if (other.isOut === side.isOut ? isCopy : !isOwn) {
-          found.push(other);
+          found.push(...run.slice(start, start + MAX_RIVALS_A_DAY));
         }
       }
     }
@@ -116,16 +135,15 @@ export function findCandidates<Paid extends Payment>(
   for (const payment of isOneStatement && stored.length === 0 ? [] : newcomers) {
     const sides = sidesOf(payment, currencyOf);
     for (const side of sides) {
-      known.around(side).forEach((other) => candidates.push([side, other]));
-      for (const other of isOneStatement ? [] : arrived.around(side)) {
+      const place = arrived.equalsOf(side)?.length ?? 0;
+      known.around(side, place).forEach((other) => candidates.push([side, other]));
+      for (const other of isOneStatement ? [] : arrived.around(side, place)) {
         if (!(side.bank && other.bank && side.isOut === other.isOut)) {
           candidates.push([side, other]);
         }
       }
     }
-    if (!isOneStatement) {
-      sides.forEach((side) => arrived.add(side));
-    }
+    sides.forEach((side) => arrived.add(side));
   }
   return candidates;
 }

@@ -1,6 +1,7 @@
 import type { Day } from '../../calendar/days';
 import type { Minor, Money } from '../amount';
 import type { Currency } from '../currency';
+import type { Direction } from '../filing/rules';
 import type { Instalments } from '../instalments/terms';
 import type { Sharing } from '../people/shares';
 import type { Split, TransactionType } from '../transactions';
@@ -30,6 +31,8 @@ export interface Sighting extends Figures {
   witness: Witness;
   createdAt: number;
   repeatId: string | null;
+  /** For a transfer, the only end that its bank told of. */
+  bankEnd?: Direction | null;
 }
 
 /** A transaction as it stands, with every source that has told of it. */
@@ -85,7 +88,11 @@ export function rowOf<Told extends Sighting>(
   witness: Witness,
   isOut: boolean,
 ): Told | undefined {
-  return sightings.find((told) => told.witness === witness && legOf(told, isOut));
+  const isFarEnd = ({ type, bankEnd }: Told): boolean =>
+    type === 'transfer' && bankEnd === (isOut ? 'in' : 'out');
+  return sightings.find(
+    (told) => told.witness === witness && legOf(told, isOut) && !isFarEnd(told),
+  );
 }
 
 /** The bank's last word on it: its statement's row, or else its message. */

@@ -1,11 +1,12 @@
 import { toEpochDay } from '../../calendar/days';
+import { TRANSFER_DAYS } from './candidates';
 import { saysPayment } from './card-payments';
 import { legOf } from './payment';
 import { firmerFirst, type Side } from './sides';
 import { weighBill } from './weigh-bill';
 import { weighEntry, weighTwins } from './weigh-entry';
 import { type Knowledge, POINTS, POSTING_DAYS, weighed, type Weight } from './weight';
-import { saysTransfer, shareWord } from './wording';
+import { saysMoneyMoved, saysTransfer, shareWord } from './wording';
 
 /** Above all the rest, so that an entry is matched with one copy of a row and not with each. */
 const COPY_POINTS = 20;
@@ -82,6 +83,25 @@ function weighCardPayment(told: Side, banked: Side, known: Knowledge): Weight | 
   return isMeant ? weighed(points, 'sure') : null;
 }
 
+/** The end of a transfer that nobody has told of, and the other bank's row for it. */
+function weighFarEnd(untold: Side, other: Side): Weight | null {
+  const days = Math.abs(untold.epochDay - other.epochDay);
+  if (
+    !other.bank ||
+    other.accountId !== untold.accountId ||
+    other.size !== untold.size ||
+    days > TRANSFER_DAYS
+  ) {
+    return null;
+  }
+  // The user named the account, so a row there needs only to be nothing else, such as a salary.
+  const isMoved = other.payment.categoryId === null || saysMoneyMoved(other.bank.note);
+  return weighed(
+    POINTS.sure + Number(isMoved) - days / 10,
+    (other.typed ?? other.bill) ? 'possible' : isMoved ? 'sure' : 'likely',
+  );
+}
+
 /** A transfer's far end must not be the other payment's own account, nor differ from its far end. */
 function farEndsAgree(first: Side, second: Side): boolean {
   const [one, other] = [first, second].map(({ payment, isOut }) => legOf(payment, !isOut));
@@ -105,6 +125,10 @@ export function weigh(first: Side, second: Side, known: Knowledge): Weight | nul
   }
   if (!farEndsAgree(first, second)) {
     return null;
+  }
+  const untold = [first, second].find(({ bank, typed, bill }) => !(bank ?? typed ?? bill));
+  if (untold) {
+    return weighFarEnd(untold, untold === first ? second : first);
   }
   if (first.typed && second.typed) {
     return weighTwins(first, second, known);

@@ -1,6 +1,7 @@
 import type { Row } from '@/data/engine/schema/rows';
 import { type Minor, minor } from '@/domain/money/amount';
 import { categoryKindOf, rescaled } from '@/domain/money/transactions';
+import { MAX_TAGS } from '@/domain/tags';
 
 import { type Content, CONTENT_KEYS, DETAIL_COLUMNS, type Details } from '../content-columns';
 import type { Books } from './books';
@@ -20,13 +21,21 @@ export function contentIn<Holder extends Partial<Content>>(
   return content as Pick<Holder, keyof Content & keyof Holder>;
 }
 
-/** Each detail, such as the note, as the first of these to give it did. Given none, all are blank. */
+/** Each detail, such as the note, as the first of these to give it did, and the tags of them all. */
 export function detailsAmong(...tellings: Partial<Details>[]): Details {
   const details: Record<string, unknown> = {};
   for (const key of DETAIL_KEYS) {
-    const values = tellings.map((told) => told[key] ?? null).filter((value) => value !== null);
-    const isFlag = DETAIL_COLUMNS[key].storage === 'boolean';
-    details[key] = isFlag ? values.some(Boolean) : (values[0] ?? null);
+    let value: unknown = DETAIL_COLUMNS[key].storage === 'boolean' ? false : null;
+    for (const told of tellings) {
+      value ||= told[key] ?? value;
+    }
+    details[key] = value;
+  }
+  if (tellings.length > 1 && details.tagIds) {
+    details.tagIds = [...new Set(tellings.flatMap(({ tagIds }) => tagIds ?? []))].slice(
+      0,
+      MAX_TAGS,
+    );
   }
   return details as Details;
 }

@@ -25,6 +25,12 @@ export async function refundedOf(db: Reader, { id, currency }: Transaction): Pro
 const categoriesOf = (row: Transaction): string =>
   (row.splits ?? [row]).map(({ categoryId }) => categoryId).join();
 
+function fileAs(change: Change, refund: Transaction, purchase: Transaction): void {
+  const splits = purchase.splits && rescaled(purchase.splits, refund.amount);
+  const filing = refiled({ categoryId: purchase.categoryId, splits }, () => undefined);
+  change.patch('transactions', refund, { ...filing, followsPurchase: true });
+}
+
 /** A refund that is filed as its purchase was goes with it to other categories. */
 export async function refileRefunds(change: Change): Promise<void> {
   const moved = new Map(
@@ -36,15 +42,52 @@ export async function refileRefunds(change: Change): Promise<void> {
           : [],
       ),
   );
-  for (const refund of moved.size > 0 ? await refundsOf(change, [...moved.keys()]) : []) {
-    const { before, after } = moved.get(refund.refundOfId ?? '') ?? {};
-    if (before && after && categoriesOf(refund) === categoriesOf(before)) {
-      const splits = after.splits && rescaled(after.splits, refund.amount);
-      change.patch(
-        'transactions',
-        refund,
-        refiled({ categoryId: after.categoryId, splits }, () => undefined),
-      );
+  const refunds = moved.size > 0 ? await refundsOf(change, [...moved.keys()]) : [];
+  await change.automatically(async () => {
+    for (const refund of refunds) {
+      const { before, after } = moved.get(refund.refundOfId ?? '') ?? {};
+      if (before && after && categoriesOf(refund) === categoriesOf(before)) {
+        fileAs(change, refund, after);
+      }
+    }
+  });
+}
+
+function purchasesOf(db: Reader, refunds: Transaction[]): Promise<Map<string, Transaction>> {
+  const ids = refunds.flatMap(({ refundOfId }) => refundOfId ?? []);
+  return ids.length > 0 ? db.findAllEvenDeleted('transactions', ids) : Promise.resolve(new Map());
+}
+
+/** Notes whether each refund that was just made or refiled is filed as its purchase is. */
+export async function noteRefundsFiling(change: Change): Promise<void> {
+  const refunds = change
+    .written('transactions')
+    .filter(({ after }) => after.refundOfId !== null && after.deletedAt === null)
+    // Restored rows keep the revision that they had.
+    .filter(({ after }) => after.updatedAt >= change.now)
+    .filter(({ before, after }) => !before || categoriesOf(before) !== categoriesOf(after))
+    .map(({ after }) => after);
+  const purchases = await purchasesOf(change, refunds);
+  for (const refund of refunds) {
+    const purchase = purchases.get(refund.refundOfId ?? '');
+    if (purchase) {
+      const followsPurchase = categoriesOf(purchase) === categoriesOf(refund);
+      change.patch('transactions', refund, { followsPurchase });
+    }
+  }
+}
+
+/** One device may have made a refund while another moved its purchase. */
+export async function refileMergedRefunds(change: Change): Promise<void> {
+  const refunds = await change.rows('transactions', {
+    where: "refund_of_id is not null and follows_purchase and type = 'refund'",
+  });
+  const purchases = await purchasesOf(change, refunds);
+  for (const refund of refunds) {
+    const purchase = purchases.get(refund.refundOfId ?? '');
+    const isLiving = purchase?.deletedAt === null && purchase.type === 'expense';
+    if (isLiving && categoriesOf(purchase) !== categoriesOf(refund)) {
+      fileAs(change, refund, purchase);
     }
   }
 }

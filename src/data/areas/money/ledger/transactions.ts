@@ -11,7 +11,7 @@ import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/tr
 import { refuseField } from '@/domain/refusal';
 import { XP } from '@/domain/xp/awards';
 
-import { PROVENANCE_COLUMNS } from '../ledger-tables';
+import { isFromBank, PROVENANCE_COLUMNS } from '../ledger-tables';
 import { type Books, openBooks } from './books';
 import { contentOf, withChanges } from './content';
 import type { TransactionFilter } from './filter';
@@ -35,6 +35,8 @@ export type NewTransaction = TransactionInput &
     revives?: boolean;
     /** Moves its account, and is neither spending nor income. */
     isAdjustment?: boolean;
+    /** Its day may be a mistake, so it is shown as one that was just entered is. */
+    isStray?: boolean;
   };
 
 const BY_IDS = `id ${IN_LIST}`;
@@ -109,6 +111,7 @@ export async function addTransactions(
       continue;
     }
     const values = newValues(books, input);
+    values.redatedAt = input.isStray ? change.now : null;
     const isByHand = values.source === 'manual' || values.source === 'voice';
     const isUsersWord = isByHand && input.id !== undefined;
     const row = await makeTransaction(change, id, values, { replaces: old, isUsersWord });
@@ -152,6 +155,17 @@ function editedValues(
   return { ...transactionValues(books, { ...after, ...moved }), typedAmounts: row.typedAmounts };
 }
 
+/** A bank's row that becomes a transfer still tells only of its own account. */
+function bankEndOf(row: Transaction, edited: EnteredValues): Transaction['bankEnd'] {
+  if (edited.type !== 'transfer' || !isFromBank(row)) {
+    return null;
+  }
+  if (row.type === 'transfer') {
+    return row.bankEnd;
+  }
+  return edited.toAccountId === row.accountId ? 'in' : 'out';
+}
+
 /**
  * Changes what `changes` names. An amount that was typed in another currency stays, and one that
  * was converted follows the amount and the day.
@@ -175,7 +189,11 @@ export async function editTransaction(
     : await change.automatically(async () =>
         change.patch('transactions', row, { accountAmount, toAmount }),
       );
-  const edited = amend(change, converted, { ...values, redatedAt });
+  const edited = amend(change, converted, {
+    ...values,
+    redatedAt,
+    bankEnd: bankEndOf(row, values),
+  });
   await refileRefunds(change);
   return edited;
 }

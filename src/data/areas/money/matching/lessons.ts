@@ -19,6 +19,7 @@ const KEYS = [
   'amount',
   'type',
   'note',
+  'payeeId',
   'categoryId',
   'accountId',
   'accountGuessed',
@@ -67,15 +68,28 @@ export async function accountLessons(db: Reader): Promise<Lesson[]> {
     banks.every(({ id }) => isCovered(id, day));
   return uses
     .filter((use) => !use.accountGuessed || isConfirmed(use))
-    .map(({ type, note, categoryId, amount, accountId, accountGuessed, source, isMatched }) => ({
-      isIncome: type === 'income',
-      words: wordsOf(note),
-      categoryId,
-      amount,
-      from:
-        accountGuessed || isMatched || source === 'import' || source === 'message'
-          ? 'bank'
-          : 'user',
-      accountId,
-    }));
+    .map(
+      ({
+        type,
+        note,
+        payeeId,
+        categoryId,
+        amount,
+        accountId,
+        accountGuessed,
+        source,
+        isMatched,
+      }) => ({
+        isIncome: type === 'income',
+        words: wordsOf(note),
+        payeeId,
+        categoryId,
+        amount,
+        from:
+          accountGuessed || isMatched || source === 'import' || source === 'message'
+            ? 'bank'
+            : 'user',
+        accountId,
+      }),
+    );
 }

@@ -52,6 +52,7 @@ export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
     followsRepeat: Boolean(row.followsRepeat),
     refundOfId: row.refundOfId ?? null,
     importId: row.importId ?? null,
+    bankEnd: row.bankEnd ?? null,
     ...detailsAmong(row),
   };
   return { sightings: row.sightings ?? [told], ...told };
