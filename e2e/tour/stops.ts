@@ -37,6 +37,7 @@ export const EMPTY: Step[][] = [
     '!Enter',
     '?Usa de 8',
   ],
+  ['/subscriptions', '/instalments'],
   ['/habit?id=none', '/no/such/screen'],
 ];
 
@@ -82,6 +83,8 @@ export const FULL: Step[][] = [
     ...peek('Puedes gastar', 'Previsión de', 'Aparta'),
     '/repeat-form?kind=expected',
   ],
+  ['/subscriptions', '/instalments', '/transaction-form?opens=instalments'],
+  ['/instalment-plan?id={transactions:Portátil}', ...peek('Liquidar ya')],
   ['/transaction-form', ...peek('Cuenta', 'Fecha', 'Más categorías'), '>Repetir', '!Escape'],
   ['/transaction-form', '>Guardar', '>Traspaso', '<Cerrar'],
   ['/transaction-form?id={transactions:Café}', ...peek('Repartir'), '>Eliminar'],

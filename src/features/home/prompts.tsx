@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import { offeredAbsence } from '@/data/areas/catch-up/backlog';
 import { firstSteps } from '@/data/areas/home/first-steps';
+import { hasShareOffer } from '@/data/areas/money/goals/income-share';
 import { countDoubts } from '@/data/areas/money/matching/doubts';
 import { isReviewWaiting } from '@/data/areas/review/prompt';
 import { useLive } from '@/data/engine/live/live';
@@ -16,7 +17,7 @@ import { isUsed } from '@/domain/home-layout';
 import { BackupReminder, BackupTroubleNotice } from '../backup';
 import { CatchUpNotice } from '../catch-up';
 import { FriendNews } from '../friends';
-import { ToCheckNotice } from '../money';
+import { ShareOfferCard, ToCheckNotice } from '../money';
 import { LapseNotice } from '../plans';
 import { ReviewNotice } from '../review';
 import { useIsSample } from '../shared/session';
@@ -34,6 +35,7 @@ const PROMPTS: Prompt[] = [
   { isWaiting: offeredAbsence, Notice: CatchUpNotice },
   { isWaiting: untoldLapse, Notice: LapseNotice, needs: 'account' },
   { isWaiting: countDoubts, Notice: ToCheckNotice, needs: 'money' },
+  { isWaiting: hasShareOffer, Notice: ShareOfferCard, needs: 'money' },
   { isWaiting: needsBackupReminder, Notice: BackupReminder, needs: 'ownData' },
   { isWaiting: hasFriendNews, Notice: FriendNews, needs: 'account' },
   { isWaiting: isReviewWaiting, Notice: ReviewNotice },

@@ -10,3 +10,4 @@ export { FirstBalance } from './ahead/balance-prompt';
 export { briefAmount } from './brief-amount';
 export { standingWords } from './budgets/wording';
 export { KeptLine } from './kept-line';
+export { ShareOfferCard } from './goals/share-offer';

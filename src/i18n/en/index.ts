@@ -11,6 +11,7 @@ import { instalments } from './instalments';
 import { loans } from './loans';
 import { matching } from './matching';
 import { money } from './money';
+import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { online } from './online';
 import { people } from './people';
@@ -41,6 +42,7 @@ export const en = {
   loans,
   matching,
   money,
+  offers,
   onboarding,
   online,
   people,

@@ -12,6 +12,7 @@ import { instalments } from './instalments';
 import { loans } from './loans';
 import { matching } from './matching';
 import { money } from './money';
+import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { online } from './online';
 import { people } from './people';
@@ -42,6 +43,7 @@ export const es: typeof en = {
   loans,
   matching,
   money,
+  offers,
   onboarding,
   online,
   people,

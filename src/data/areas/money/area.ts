@@ -12,6 +12,7 @@ import { ledgerTables } from './ledger-tables';
 import { noteRefundsFiling, refileMergedRefunds } from './ledger/refunds';
 import { listAccounts, listCategories } from './lists';
 import { loanTables } from './loan-tables';
+import { offerTables } from './offers';
 import { keepRecordsFiled, mendOrphans } from './orphans';
 import { keepPayeesLiving } from './payees/actions';
 import { listPayees } from './payees/directory';
@@ -38,6 +39,7 @@ export const MONEY: Area = {
     ...worthTables,
     ...cardTables,
     ...loanTables,
+    ...offerTables,
   },
   derived: [ACCOUNT_SUMS, CATEGORY_SUMS],
   async followUp(change) {

@@ -12,6 +12,7 @@ import {
   signedAmountIn,
 } from '@/data/engine/schema/columns';
 import { flag, number, optional, table, together } from '@/data/engine/schema/table';
+import { integerRule } from '@/domain/validation';
 
 export const worthTables = {
   goals: table(
@@ -23,6 +24,11 @@ export const worthTables = {
       accountId: optional(reference('accounts')),
       /** Its progress is that account's balance, and it takes no contributions. */
       follows: flag(),
+      ...together({
+        /** The percentage of each income that it offers to take, from that day on. */
+        incomeShare: optional(number(integerRule(1, 100))),
+        shareFrom: optional(day),
+      }),
       icon,
       color,
       archived: flag(),

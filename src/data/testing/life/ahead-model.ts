@@ -23,12 +23,25 @@ interface ModelRepeat {
   isSavedFor: boolean;
 }
 
+export interface ModelPlan {
+  id: string;
+  note: string;
+  day: Day;
+  amount: number;
+  count: number;
+  /** What was brought forward by each refund, and by paying off. */
+  cuts: { day: Day; most: number; isRefund: boolean }[];
+  /** The bank's rows for its parts. */
+  listed: { day: Day; amount: number }[];
+}
+
 export interface AheadModel {
   turns: number;
   opening: Record<string, number>;
   spentFrom: Record<string, boolean>;
   flows: Flow[];
   repeats: ModelRepeat[];
+  plans: ModelPlan[];
   cycle: { closesOn: number; dueOn: number; since: Day } | null;
   skippedMonths: string[];
 }
@@ -38,13 +51,47 @@ const TURNS = 40;
 const daysOf = ({ first, months }: ModelRepeat): Day[] =>
   Array.from({ length: TURNS }, (_, turn) => addMonths(first, turn * months));
 
-function knownFlows({ flows, repeats }: AheadModel): Flow[] {
+export function partsOfPlan({
+  day,
+  amount,
+  count,
+  cuts,
+}: ModelPlan): { day: Day; amount: number }[] {
+  const each = Math.floor(amount / count);
+  const parts = Array.from({ length: count }, (_, at) => ({
+    day: addMonths(day, at),
+    amount: each + (at === 0 ? amount % count : 0),
+  }));
+  for (const cut of cuts) {
+    const forward = { day: cut.day, amount: 0 };
+    for (const part of parts.filter((one) => one.day > cut.day).reverse()) {
+      const taken = Math.min(part.amount, cut.most - forward.amount);
+      part.amount -= taken;
+      forward.amount += taken;
+    }
+    parts.push(forward);
+  }
+  return parts;
+}
+
+/** As the card bills them. */
+export function planFlows({ plans }: AheadModel): Flow[] {
+  return plans.flatMap((plan) => [
+    ...partsOfPlan(plan).map((part) => ({ ...part, from: CARD, to: null })),
+    ...plan.cuts
+      .filter(({ isRefund }) => isRefund)
+      .map(({ day, most }) => ({ day, amount: most, from: null, to: CARD })),
+  ]);
+}
+
+export function knownFlows(model: AheadModel): Flow[] {
+  const { flows, repeats } = model;
   const repeated = repeats.flatMap((repeat) => {
     const { amount, accountId, isPay } = repeat;
     const ends = isPay ? { from: null, to: accountId } : { from: accountId, to: null };
     return daysOf(repeat).map((day) => ({ day, amount, ...ends }));
   });
-  return [...flows, ...repeated];
+  return [...flows, ...repeated, ...planFlows(model)];
 }
 
 export function heldIn(model: AheadModel, flows: Flow[], id: string, day: Day): number {
@@ -60,7 +107,9 @@ function walk(from: Day, step: 1 | -1, dayOfMonth: number): Day {
 }
 
 function leftOf(model: AheadModel, flows: Flow[], close: Day, paidBy: Day): number {
-  const paid = flows.filter(({ day, to }) => to === CARD && close < day && day <= paidBy);
+  const paid = flows.filter(
+    ({ day, from, to }) => from && to === CARD && close < day && day <= paidBy,
+  );
   return -heldIn(model, flows, CARD, close) - sum(paid.map(({ amount }) => amount));
 }
 
@@ -73,7 +122,10 @@ export function statementIn(model: AheadModel, today: Day): (Flow & { month: str
   const close = walk(today, -1, cycle.closesOn);
   const day = walk(close, 1, cycle.dueOn);
   const month = close.slice(0, 7);
-  const amount = leftOf(model, knownFlows(model), close, laterOf(day, today));
+  const flows = knownFlows(model);
+  const unpaid = leftOf(model, flows, close, today);
+  const scheduled = unpaid - leftOf(model, flows, close, laterOf(day, today));
+  const amount = Math.min(unpaid, -heldIn(model, flows, CARD, today)) - scheduled;
   const waits = amount > 0 && day >= cycle.since && !skippedMonths.includes(month);
   return waits ? { day, month, amount, from: 'ahead.bank', to: CARD } : null;
 }

@@ -7,13 +7,16 @@ import { setSavedFor } from '@/data/areas/money/ahead/large-bills';
 import { outlook } from '@/data/areas/money/ahead/outlook';
 import { setBillPaid, setBillSkipped } from '@/data/areas/money/bills';
 import { setCardCycle } from '@/data/areas/money/cards/actions';
+import { createCategory } from '@/data/areas/money/categories';
 import { createAccount } from '@/data/areas/money/ledger/accounts';
 import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { listAccounts } from '@/data/areas/money/lists';
 import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { billEntries } from '@/data/areas/tasks/bills';
 import { addDays, earlierOf, LAST_DAY } from '@/domain/calendar/days';
 import { minor } from '@/domain/money/amount';
 
+import { expectPlans, instalmentSteps, PLANS_CATEGORY } from './ahead-instalments';
 import { type AheadModel, CARD, flowsThrough, heldIn, safeIn, statementIn } from './ahead-model';
 import type { LifePart, LifeStep } from './life';
 
@@ -121,9 +124,12 @@ const settle: Step = fc.constantFrom('pay', 'pay', 'skip').map((how) => ({
   },
 }));
 
-/** Safe to spend, the forecast, large bills and statements. It needs every account to itself. */
+/** Safe to spend, the forecast, large bills, statements and instalments. Its accounts are the only ones spent from, so it starts last. */
 export const AHEAD_LIFE: LifePart<AheadModel> = {
-  async start({ act }) {
+  async start({ act, read, today }) {
+    for (const { id } of await read(listAccounts)) {
+      await act(setSpentFrom, id, false);
+    }
     for (const [id, amount] of Object.entries(OPENING)) {
       const kind = id === CARD ? 'card' : 'bank';
       await act(
@@ -132,24 +138,54 @@ export const AHEAD_LIFE: LifePart<AheadModel> = {
         id,
       );
     }
-    await act(setSpentFrom, 'account.cash.USD', false);
+    const look = { icon: 'tag', color: 'gray' } as const;
+    await act(createCategory, { name: 'Instalments', kind: 'expense', ...look }, PLANS_CATEGORY);
+    // A statement is paid from wherever the last payment came.
+    const paid = { day: today, amount: minor(503), from: 'ahead.bank', to: CARD };
+    await act(addTransaction, {
+      ...paid,
+      type: 'transfer',
+      accountId: paid.from,
+      toAccountId: paid.to,
+    });
     const spentFrom = { 'ahead.bank': true, 'ahead.savings': false, [CARD]: true };
     return {
       turns: 0,
       opening: OPENING,
       spentFrom,
-      flows: [],
+      flows: [paid],
+      plans: [],
       repeats: [],
       cycle: null,
       skippedMonths: [],
     };
   },
-  steps: fc.oneof(entry, entry, repeat, spendFrom, saveFor, cycle, settle),
+  steps: fc.oneof(
+    entry,
+    entry,
+    repeat,
+    spendFrom,
+    saveFor,
+    cycle,
+    settle,
+    instalmentSteps,
+    instalmentSteps,
+    instalmentSteps,
+  ),
   async expectFigures(read, model, today) {
-    const { total, daily } = await read(outlook);
-    expect({ safe: total.amount, daily }).toEqual(safeIn(model, today));
+    const { total, daily, accounts } = await read(outlook);
+    // Another part may have changed the base currency, or opened an account.
+    if (
+      total.currency === 'USD' &&
+      accounts.every(({ id, isSpentFrom }) => id in OPENING || !isSpentFrom)
+    ) {
+      expect({ safe: total.amount, daily }).toEqual(safeIn(model, today));
+    }
+    await expectPlans(read, model, today);
     const statement = statementIn(model, today);
-    const bills = (await read(billEntries, LAST_DAY)).filter(({ completedOn }) => !completedOn);
+    const bills = (await read(billEntries, LAST_DAY)).filter(
+      ({ id, completedOn }) => id.includes(CARD) && !completedOn,
+    );
     expect(bills.map(({ dueDay, amount }) => [dueDay, amount])).toEqual(
       statement ? [[statement.day, statement.amount]] : [],
     );

@@ -16,12 +16,13 @@ import { Chip } from '@/ui/controls/chip';
 import { Card } from '@/ui/layout/card';
 import { space } from '@/ui/theme/tokens';
 
+import { ShareOfferCard } from '../goals/share-offer';
 import { Heading, HeadingLink } from '../heading-link';
-import { CommittedCard } from '../instalments/committed-card';
 import { openSection } from '../open-section';
 import { DueRows } from '../repeats/due-rows';
 import { Figure } from '../reports/parts';
 import { SectionScroll } from '../section-scroll';
+import { CommitmentsCard } from './commitments-card';
 import { ForecastCard } from './forecast-card';
 import { SavingFor } from './saving-for';
 
@@ -73,12 +74,13 @@ export function AheadSection(): ReactNode {
       </Heading>
       <DueRows shown={ahead.events} names={ahead} atFirst={FIRST_EVENTS} />
       {ahead.events.length === 0 && <Text tone="muted">{t('ahead.nothingComing')}</Text>}
-      <CommittedCard />
+      <CommitmentsCard />
       {(isSaving || allGoals.length > 0) && (
         <Heading title={t('ahead.savingFor')}>
           <HeadingLink text={t('worth.goals.title')} onPress={() => openSection('goals')} />
         </Heading>
       )}
+      <ShareOfferCard />
       {isSaving && <SavingFor outlook={ahead} goals={goals} />}
       {lasting && <RunwayCard figures={lasting} currency={ahead.total.currency} />}
       <Row wrap style={{ rowGap: space.xs }}>

@@ -27,6 +27,8 @@ import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
 import { accountOptions } from '../options';
 
+const INCOME_SHARES = [1, 2, 3, 5, 10, 15, 20, 25, 30, 35, 40, 50];
+
 async function saveGoal(
   change: Change,
   id: string | null,
@@ -46,6 +48,7 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
     deadline: goal?.deadline ?? null,
     accountId: goal ? goal.accountId : (mainAccount(accounts)?.id ?? null),
     follows: goal?.follows ?? false,
+    incomeShare: goal?.incomeShare ?? null,
     icon: goal?.icon ?? GOAL_LOOK.icon,
     color: goal?.color ?? GOAL_LOOK.color,
   });
@@ -141,6 +144,16 @@ function GoalForm({ detail: { goal, accounts } }: { detail: GoalDetail }): React
           />
         </Card>
       )}
+      <OptionField<number | null>
+        label={t('offers.share.label')}
+        options={[
+          { value: null, label: t('offers.share.none') },
+          ...INCOME_SHARES.map((value) => ({ value, label: format.percent(value / 100) })),
+        ]}
+        value={values.incomeShare}
+        hint={values.incomeShare ? t('offers.share.hint') : undefined}
+        onChange={(incomeShare) => set({ incomeShare })}
+      />
       <IconField value={values.icon} tone={values.color} onChange={(icon) => set({ icon })} />
       <ColorField value={values.color} onChange={(color) => set({ color })} />
     </FormScreen>

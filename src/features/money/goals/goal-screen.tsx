@@ -28,6 +28,7 @@ import { useAction } from '../../shared/use-action';
 import { GoalHistory } from './goal-history';
 import { GoalProgress } from './goal-progress';
 import { type Direction, GoalMoveSheet } from './move-sheet';
+import { ShareOfferCard } from './share-offer';
 
 const back = (): void => goBack('/money?tab=goals');
 const transferTo = (toAccountId: string): void =>
@@ -81,6 +82,7 @@ function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNod
           </Row>
         )}
       </Card>
+      <ShareOfferCard goalId={goal.id} />
       {direction && (
         <GoalMoveSheet
           goal={goal}

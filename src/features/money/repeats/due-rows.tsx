@@ -21,8 +21,8 @@ import type { Tone } from '@/ui/theme/tokens';
 import { partWords } from '../../shared/instalment-words';
 import { billHref, planHref } from '../../shared/navigation';
 import { useAction } from '../../shared/use-action';
-import { usePaging } from '../../shared/use-paging';
 import { useSteadyRows } from '../../shared/use-steady-rows';
+import { PagedRows } from '../paged-rows';
 
 type Names = Pick<Upcoming, 'accounts' | 'categories'>;
 
@@ -93,7 +93,6 @@ export function DueRows({ title, shown, names, atFirst }: DueRowsProps): ReactNo
   const wording = useText();
   const { t, format } = wording;
   const { today } = useAppContext();
-  const { limit, showMore } = usePaging(atFirst);
   const confirm = useAction(setBillPaid, { message: t('budgets.repeats.posted'), undo: true });
   const { rows, hold, hasLeft } = useSteadyRows(shown, ({ id }) => id);
 
@@ -141,15 +140,9 @@ export function DueRows({ title, shown, names, atFirst }: DueRowsProps): ReactNo
       <>
         {title ? <SectionHeader title={title} /> : null}
         <Card rows>
-          {rows.slice(0, limit).map(row)}
-          {rows.length > limit && (
-            <ListRow
-              title={t('ahead.more', { count: rows.length - limit })}
-              titleTone="muted"
-              chevron
-              onPress={() => showMore()}
-            />
-          )}
+          <PagedRows items={rows} atFirst={atFirst}>
+            {row}
+          </PagedRows>
         </Card>
       </>
     )

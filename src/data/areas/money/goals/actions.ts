@@ -16,6 +16,7 @@ export interface GoalInput {
   deadline?: Day | null;
   accountId?: string | null;
   follows?: boolean;
+  incomeShare?: number | null;
   icon?: IconName;
   color?: ColorName;
 }
@@ -30,7 +31,11 @@ export async function createGoal(change: Change, input: GoalInput): Promise<Row<
   if (input.accountId) {
     await change.get('accounts', input.accountId, 'accountId');
   }
-  return change.insert('goals', { ...GOAL_LOOK, ...input });
+  return change.insert('goals', {
+    ...GOAL_LOOK,
+    ...input,
+    shareFrom: input.incomeShare ? change.today : null,
+  });
 }
 
 /** Another account applies to later contributions. Earlier ones still go back where they came from. */
@@ -48,7 +53,8 @@ export async function editGoal(
   if ((input.currency ?? goal.currency) !== goal.currency) {
     refuseField('currency', { code: 'currencyLocked' });
   }
-  change.patch('goals', goal, input);
+  const isNewShare = input.incomeShare && !goal.incomeShare;
+  change.patch('goals', goal, { ...input, ...(isNewShare && { shareFrom: change.today }) });
 }
 
 export async function setGoalArchived(

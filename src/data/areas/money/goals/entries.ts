@@ -16,6 +16,8 @@ import { amountRule, dayRule, validate } from '@/domain/validation';
 import { goalEntries } from './queries';
 
 export interface GoalMove {
+  /** For a contribution that another device may make too. */
+  id?: string;
   /** Positive, in the goal's currency. */
   amount: Minor;
   /** What a contribution takes from an account in another currency. Converted unless given. */
@@ -62,13 +64,14 @@ export async function contribute(change: Change, goalId: string, move: GoalMove)
       refuseField('accountAmount', { code: 'noRate' });
   }
   const saved = (await goalEntries(change, goalId)).reduce((sum, entry) => sum + entry.amount, 0);
-  change.insert('goal_contributions', {
+  const values = {
     goalId,
     amount,
     day,
     accountId: account?.id ?? null,
     accountAmount: account ? minor(-Math.max(1, taken)) : null,
-  });
+  };
+  await change.put('goal_contributions', move.id ?? change.newId(), values);
   return saved < goal.target && saved + amount >= goal.target;
 }
 

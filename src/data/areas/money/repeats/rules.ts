@@ -44,7 +44,8 @@ export async function createRepeat(
   const content = checkedContent(await openBooks(change, [input]), contentIn(named));
   requireEndAfter(nextOn, endsOn);
   const timing = { schedule, startsOn: nextOn, appliesFrom: nextOn, endsOn, postsItself };
-  return change.insert('repeats', { ...content, ...timing, enteredOn: change.today }, id);
+  const values = { ...content, ...timing, enteredOn: change.today };
+  return id ? change.put('repeats', id, values) : change.insert('repeats', values);
 }
 
 /** Its transactions stay, but for those that it posted for a day that has not come. */

@@ -1,0 +1,1 @@
+export { SubscriptionsScreen as default } from '@/features/money/subscriptions/subscriptions-screen';
