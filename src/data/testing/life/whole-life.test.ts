@@ -1,14 +1,25 @@
 import { test } from 'vitest';
 
+import { AHEAD_LIFE } from './ahead';
 import { HABITS_PART } from './habits';
 import { expectLivesToMatch } from './life';
 import { MONEY_LIFE } from './money';
+import { OFFERS_LIFE } from './offers';
 import { PAYMENTS } from './payments';
 import { REPEATS_LIFE } from './repeats';
 import { TASKS_LIFE } from './tasks';
 import { WORKOUTS_PART } from './workouts';
 
-const PARTS = [MONEY_LIFE, REPEATS_LIFE, PAYMENTS, TASKS_LIFE, HABITS_PART, WORKOUTS_PART];
+const PARTS = [
+  MONEY_LIFE,
+  REPEATS_LIFE,
+  PAYMENTS,
+  TASKS_LIFE,
+  HABITS_PART,
+  WORKOUTS_PART,
+  OFFERS_LIFE,
+  AHEAD_LIFE,
+];
 
 test('a life lived in every area at once keeps each area’s figures', async () => {
   await expectLivesToMatch(PARTS, { seed: 12, lives: 2, steps: 120 });
