@@ -214,6 +214,35 @@ test('a project and its tasks are put in order, and the planner shows repeats ah
   await expect(button(page, 'Due date: Today')).toBeVisible();
 });
 
+test('a pasted list is swiped, selected and found by the keys', async ({ app, page }) => {
+  await app.open({ path: '/tasks' });
+  await page
+    .getByRole('textbox', { name: 'Add a task' })
+    .fill('- Milk\n- Eggs @shop\n\n- Rice\n- Bins every week');
+  await button(page, 'Add 4 tasks').click();
+  const milk = await centerOf(button(page, /^Edit Milk/));
+  await swipe(page, milk, { ...milk, x: milk.x + 150 });
+  await expect(checkbox(page, 'Milk')).toBeChecked();
+  const bins = await centerOf(button(page, /^Edit Bins/));
+  await swipe(page, bins, { ...bins, x: bins.x - 150 });
+  await button(page, 'Skip this one').click();
+  await expect(page.getByText('Skipped. Next: Wed, Jan 13')).toBeVisible();
+
+  await button(page, 'More actions').click();
+  await button(page, 'Select tasks').click();
+  await button(page, /^All$/).click();
+  await expectAccessible(page);
+  await button(page, /^Date$/).click();
+  await button(page, /^Tomorrow$/).click();
+  await expect(page.getByText('2 tasks moved: Tomorrow')).toBeVisible();
+
+  await page.keyboard.press('1');
+  await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
+  await page.keyboard.press('/');
+  await page.getByRole('textbox', { name: 'Search everything' }).fill('#shop');
+  await expect(page.getByTestId('search-tasks')).toContainText('Eggs');
+});
+
 test('a ticked occurrence asks how much an edit or a deletion means', async ({ app, page }) => {
   const bins: BulkTask = { title: 'Bins', dueDay: TODAY, repeat: { unit: 'week', interval: 1 } };
   await app.open({ path: '/tasks', fill: withTasks([bins]) });

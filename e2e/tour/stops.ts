@@ -120,6 +120,8 @@ export const FULL: Step[][] = [
     '/project?id={projects}',
   ],
   ['/postpone-sheet?id={tasks:Regar las plantas}.0'],
+  ['/plan-week', '>Ahora no', '/search', '/search?text=ca'],
+  ['/tasks', '<Más acciones', '>Seleccionar tareas', '>Todas'],
   ['/planner', ...peek('Mover', 'Añadir una tarea')],
   [
     '/habits',

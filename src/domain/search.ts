@@ -35,3 +35,24 @@ function globOf(letter: string): string {
 export function containsGlob(text: string): string {
   return `*${Array.from(fold(text).normalize('NFC'), globOf).join('')}*`;
 }
+
+export const MAX_SEARCH_LENGTH = 100;
+
+/** A record matches when it holds every one of these, in any order. */
+export function wordsOf(text: string): string[] {
+  return fold(text.slice(0, MAX_SEARCH_LENGTH)).match(/\S+/g) ?? [];
+}
+
+/** The records whose name holds every word: the same name first, then those that start so. */
+export function namedLike<Item extends { name: string }>(items: Item[], words: string[]): Item[] {
+  const typed = words.join(' ');
+  return items
+    .map((item) => ({ item, name: fold(item.name) }))
+    .filter(({ name }) => words.every((word) => name.includes(word)))
+    .map(({ item, name }) => ({
+      item,
+      fit: Number(name === typed) + Number(name.startsWith(typed)),
+    }))
+    .sort((one, other) => other.fit - one.fit)
+    .map(({ item }) => item);
+}

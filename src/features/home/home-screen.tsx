@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
@@ -23,6 +24,7 @@ export function HomeScreen(): ReactNode {
   const wide = useWide();
   const actions = (
     <>
+      <IconButton icon={Search} label={t('search.label')} onPress={() => router.push('/search')} />
       {isUsed(settings, 'money') && (
         <IconButton
           icon={Plus}

@@ -29,3 +29,26 @@ export function dueWords(
   const text = joinParts(day, dueTime && format.time(dueTime));
   return { text, tone: late ? 'danger' : 'muted' };
 }
+
+/** More than this leaves no room for anything else. */
+const FULL_DAY_MINUTES = 8 * 60;
+
+/** A day's load, in full and in the few letters that fit under a date. Null without durations. */
+export function loadWords(
+  { t, format }: Wording,
+  minutes: number,
+): { text: string; short: string; tone: Tone } | null {
+  if (minutes === 0) {
+    return null;
+  }
+  const isHeavy = minutes > FULL_DAY_MINUTES;
+  const short =
+    minutes < 60
+      ? t('tasks.load.minutes', { minutes })
+      : t('tasks.load.hours', { hours: format.number(minutes / 60, minutes < 600 ? 1 : 0) });
+  return {
+    text: joinParts(format.duration(minutes), isHeavy && t('tasks.load.heavy')),
+    short: isHeavy ? `${short}!` : short,
+    tone: isHeavy ? 'warning' : 'muted',
+  };
+}

@@ -19,6 +19,7 @@ import { plans } from './plans';
 import { problems } from './problems';
 import { reminders } from './reminders';
 import { review } from './review';
+import { search } from './search';
 import { seeds } from './seeds';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -51,6 +52,7 @@ export const en = {
   reminders,
   review,
   seeds,
+  search,
   settings,
   shell,
   tags,

@@ -20,6 +20,7 @@ import { plans } from './plans';
 import { problems } from './problems';
 import { reminders } from './reminders';
 import { review } from './review';
+import { search } from './search';
 import { seeds } from './seeds';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -52,6 +53,7 @@ export const es: typeof en = {
   reminders,
   review,
   seeds,
+  search,
   settings,
   shell,
   tags,

@@ -8,6 +8,9 @@ type Words = readonly [english: string, spanish: string];
 const HOME: Words = ['Home', 'Casa'];
 const WORK: Words = ['Work', 'Trabajo'];
 const TRIP: Words = ['Lisbon trip', 'Viaje a Lisboa'];
+const BOOKINGS: Words = ['Bookings', 'Reservas'];
+const PAPERS: Words = ['Papers', 'Papeles'];
+const LISBON: Words = ['lisbon', 'lisboa'];
 
 const CHORES: [title: Words, project: Words | null][] = [
   [['Send the invoice', 'Enviar la factura'], WORK],
@@ -35,6 +38,10 @@ export const sampleTasks: LifePart = async (change, size, random) => {
     project: project && say(project),
     ...rest,
   });
+  const forTrip = (section: Words): Partial<BulkTask> => ({
+    section: say(section),
+    tags: [say(LISBON)],
+  });
   const current = [
     task(['Renew the car insurance', 'Renovar el seguro del auto'], HOME, {
       priority: 1,
@@ -44,11 +51,14 @@ export const sampleTasks: LifePart = async (change, size, random) => {
       priority: 3,
       dueDay: day(0),
       dueTime: '16:00',
+      remindBeforeMin: 30,
+      durationMin: 15,
     }),
     task(['Finish the quarterly report', 'Terminar el informe trimestral'], WORK, {
       priority: 2,
       plannedDay: day(0),
       dueDay: day(2),
+      durationMin: 120,
       note: say(['Two pages at most.', 'Dos páginas como máximo.']),
       subtasks: [
         task(['Collect the figures', 'Reunir las cifras'], null, { completedOn: day(-1) }),
@@ -61,14 +71,26 @@ export const sampleTasks: LifePart = async (change, size, random) => {
       repeat: { unit: 'day', interval: 3 },
       repeatFromCompletion: true,
     }),
-    task(['Book the flights', 'Reservar los vuelos'], TRIP, { priority: 2, dueDay: day(1) }),
+    task(['Book the flights', 'Reservar los vuelos'], TRIP, {
+      ...forTrip(BOOKINGS),
+      priority: 2,
+      dueDay: day(1),
+      durationMin: 45,
+    }),
     task(['Call Mum', 'Llamar a mamá'], null, {
       dueDay: day(3),
       dueTime: '18:30',
       repeat: { unit: 'week', interval: 1 },
     }),
-    task(['Renew the passport', 'Renovar el pasaporte'], TRIP, { priority: 1, dueDay: day(12) }),
-    task(['Find a place to stay', 'Buscar alojamiento'], TRIP, { priority: 3 }),
+    task(['Renew the passport', 'Renovar el pasaporte'], TRIP, {
+      ...forTrip(PAPERS),
+      priority: 1,
+      dueDay: day(12),
+    }),
+    task(['Find a place to stay', 'Buscar alojamiento'], TRIP, {
+      ...forTrip(BOOKINGS),
+      priority: 3,
+    }),
     task(['Fix the bike light', 'Arreglar la luz de la bici'], null),
     task(['Sell the old desk', 'Vender el escritorio viejo'], HOME),
   ].slice(0, size.tasks);

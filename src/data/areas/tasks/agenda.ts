@@ -1,4 +1,5 @@
 import { DAYS_AHEAD } from '@/data/areas/money/repeats/views';
+import { type PlannedWorkout, plannedWorkouts } from '@/data/areas/workouts/next-workout';
 import type { Reader } from '@/data/engine/store/reader';
 import {
   addDays,
@@ -8,6 +9,7 @@ import {
   earlierOf,
   laterOf,
 } from '@/domain/calendar/days';
+import { isUsed } from '@/domain/home-layout';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import { firstDayOf, LAST, plannerDayOf, sortBy, timeOn } from '@/domain/tasks/order';
 
@@ -104,6 +106,8 @@ export async function upcomingAgenda(db: Reader, limit: number): Promise<Page> {
 export interface PlannerDay extends Page {
   day: Day;
   later: LaterOccurrence[];
+  /** Those that the followed programme puts on this day. */
+  workouts: PlannedWorkout[];
   /** Open entries, on this page or not. */
   left: number;
   /** The day's load: what their durations add up to. */
@@ -114,8 +118,9 @@ export interface PlannerDay extends Page {
 export async function weekAgenda(db: Reader, week: DayRange, limit: number): Promise<PlannerDay[]> {
   const where = `${PLANNER_DAY_SQL} between ? and ? and (completed_on is null or completed_on >= ?)`;
   const args = [week.from, week.to, firstVisibleDay(db.plan, db.today)];
-  const [bills, repeats, { entries }, counts] = await Promise.all([
+  const [bills, workouts, repeats, { entries }, counts] = await Promise.all([
     billEntries(db, week.to),
+    isUsed(db.settings, 'workouts') ? plannedWorkouts(db, week) : [],
     laterOccurrences(db, { from: laterOf(week.from, db.today), to: week.to }),
     taskPage(db, {
       where: `rowid in (select rowid from (
@@ -146,6 +151,7 @@ export async function weekAgenda(db: Reader, week: DayRange, limit: number): Pro
       day,
       entries: sorted,
       later: later.slice(0, limit),
+      workouts: workouts.filter((workout) => workout.day === day),
       hasMore: size > limit || later.length > limit,
       left: open + waiting.length + later.length,
       minutes: later.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), minutes),

@@ -56,7 +56,7 @@ export async function projectsWithCounts(db: Reader): Promise<(Project & { open:
 }
 
 /** Whether any task was finished too long ago for the free plan to show it. */
-export async function hasHiddenTasks(db: Reader): Promise<boolean> {
+async function hasHiddenTasks(db: Reader): Promise<boolean> {
   const sql = 'select 1 from tasks where deleted_at is null and completed_on < ? limit 1';
   return (await db.number(sql, [firstVisibleDay(db.plan, db.today)])) > 0;
 }

@@ -1,28 +1,42 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { searchPatterns } from '@/domain/tasks/search';
+import { containsGlob, wordsOf } from '@/domain/search';
 
-import { type Page, taskPage } from './entries';
-import { hasHiddenTasks } from './queries';
+import { type Page, type TaskEntry, taskPage } from './entries';
 
-export interface SearchResult extends Page {
+export interface SearchResult extends Page<TaskEntry> {
   text: string;
-  /** The free plan kept older tasks out of the search. */
-  hasHidden: boolean;
 }
 
-/** Tasks with every word in their title or note: open ones first, then the newest. */
+const HOLDS_WORD = `(title glob ? or note glob ? or (tag_ids is not null and exists (
+  select 1 from json_each(tag_ids) held join tags on tags.id = held.value
+  where tags.deleted_at is null and '#' || tags.name glob ?)))`;
+
+function matching(text: string): { where: string; args: string[] } {
+  const patterns = wordsOf(text).map(containsGlob);
+  return {
+    where: patterns.map(() => HOLDS_WORD).join(' and ') || 'false',
+    args: patterns.flatMap((glob) => [glob, glob, glob]),
+  };
+}
+
+/** Tasks with every word in their title, note or tags: open ones first, then the newest. */
 export async function searchTasks(db: Reader, text: string, limit: number): Promise<SearchResult> {
-  const patterns = searchPatterns(text);
-  if (patterns.length === 0) {
-    return { entries: [], hasMore: false, hasHidden: false, text };
-  }
-  const matches = patterns.map(() => '(title glob ? or note glob ?)').join(' and ');
+  const { where, args } = matching(text);
   const page = await taskPage(db, {
-    where: `(completed_on is null or completed_on >= ?) and ${matches}`,
-    args: [firstVisibleDay(db.plan, db.today), ...patterns.flatMap((glob) => [glob, glob])],
+    where: `(completed_on is null or completed_on >= ?) and ${where}`,
+    args: [firstVisibleDay(db.plan, db.today), ...args],
     orderBy: 'completed_on desc nulls first, priority, position desc',
     limit,
   });
-  return { ...page, hasHidden: await hasHiddenTasks(db), text };
+  return { ...page, text };
+}
+
+/** How many matches were finished too long ago for the free plan to show them. */
+export function countHiddenTasks(db: Reader, text: string): Promise<number> {
+  const { where, args } = matching(text);
+  return db.number(
+    `select count(*) from tasks where deleted_at is null and completed_on < ? and ${where}`,
+    [firstVisibleDay(db.plan, db.today), ...args],
+  );
 }

@@ -25,6 +25,9 @@ export interface ModelTask extends Words {
   id: string;
   parentId: string | null;
   projectId: string | null;
+  sectionId: string | null;
+  tagIds: string[] | null;
+  durationMin: number | null;
   dueDay: Day | null;
   plannedDay: Day | null;
   completedOn: Day | null;
@@ -41,6 +44,7 @@ export interface ModelTask extends Words {
 export interface TasksModel {
   tasks: ModelTask[];
   projectIds: string[];
+  sections: { id: string; projectId: string }[];
   /** Makes each name unique. */
   named: number;
 }

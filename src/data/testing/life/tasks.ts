@@ -13,10 +13,9 @@ import type { Page } from '@/data/areas/tasks/entries';
 import { createProject, deleteProject } from '@/data/areas/tasks/projects';
 import { projectTasks } from '@/data/areas/tasks/queries';
 import { saveTask, setOccurrenceDone } from '@/data/areas/tasks/save';
-import { addDays, type Day } from '@/domain/calendar/days';
-import type { Repeat } from '@/domain/calendar/repeat';
 
-import type { Hands, LifePart, LifeStep } from './life';
+import type { Hands, LifePart } from './life';
+import { FILING_STEPS } from './tasks-filing';
 import {
   childrenOf,
   firstFitting,
@@ -25,58 +24,15 @@ import {
   postpone,
   remove,
   repeatOf,
-  type RuleName,
   setSlot,
   type TasksModel,
   tick,
   untick,
   type Words,
 } from './tasks-model';
+import { type Draw, isOpen, isParent, keyOf, RULES, step, taskStep } from './tasks-steps';
 
 const ALL = 1000;
-const RULES: Record<RuleName, Repeat> = {
-  daily: { unit: 'day', interval: 1 },
-  weekly: { unit: 'week', interval: 1 },
-  fridays: { unit: 'week', interval: 1, weekdays: [5] },
-  monthly: { unit: 'month', interval: 1 },
-  paydays: { unit: 'month', interval: 1, monthDays: [15, 31] },
-};
-
-const draws = fc.record({
-  pick: fc.nat(50),
-  offset: fc.integer({ min: -9, max: 25 }),
-  isDated: fc.boolean(),
-  rule: fc.constantFrom(null, ...(Object.keys(RULES) as RuleName[])),
-  scope: fc.constantFrom('one' as const, 'all' as const),
-  field: fc.constantFrom('title', 'note', 'priority'),
-});
-
-type Draw = (typeof draws extends fc.Arbitrary<infer Value> ? Value : never) & { day: Day };
-type Run = (hands: Hands, model: TasksModel, draw: Draw) => Promise<void>;
-
-function step(name: string, run: Run): fc.Arbitrary<LifeStep<TasksModel>> {
-  return draws.map((draw) => ({
-    title: `${name} ${JSON.stringify(draw)}`,
-    run: (hands, model) => run(hands, model, { ...draw, day: addDays(hands.today, draw.offset) }),
-  }));
-}
-
-/** A step about one of the tasks that it suits. */
-function taskStep(
-  name: string,
-  suits: (task: ModelTask) => unknown,
-  run: (task: ModelTask, ...args: Parameters<Run>) => Promise<void>,
-): fc.Arbitrary<LifeStep<TasksModel>> {
-  return step(name, async (hands, model, draw) => {
-    const tasks = model.tasks.filter(suits);
-    const task = tasks[draw.pick % tasks.length];
-    await (task && run(task, hands, model, draw));
-  });
-}
-
-const isOpen = ({ completedOn }: ModelTask): boolean => !completedOn;
-const isParent = ({ parentId }: ModelTask): boolean => !parentId;
-const keyOf = ({ id, of, round }: ModelTask): string => `${of?.id ?? id}.${round}`;
 
 async function add(
   { act, today }: Hands,
@@ -91,7 +47,8 @@ async function add(
   const { id } = await act(createTask, { ...fields, dueDay, repeat: rule && RULES[rule.name] });
   const slot = rule && firstFitting(rule.name, rule.start, rule.start);
   const blank = { note: null, priority: 4, plannedDay: null, completedOn: null, round: 0 };
-  model.tasks.push({ ...fields, ...blank, id, rule, slot, dueDay: slot ?? dueDay });
+  const extras = { sectionId: null, tagIds: null, durationMin: null };
+  model.tasks.push({ ...fields, ...blank, ...extras, id, rule, slot, dueDay: slot ?? dueDay });
 }
 
 const ticking = taskStep('tick twice', isOpen, async (task, { act, today }, model) => {
@@ -178,8 +135,9 @@ const STEPS = [
   step('add a project', async ({ act }, model) => {
     model.projectIds.push((await act(createProject, { name: `Project ${model.named++}` })).id);
   }),
-  step('delete a project', async ({ act }, { projectIds }) => {
-    const id = projectIds.shift();
+  step('delete a project', async ({ act }, model) => {
+    const id = model.projectIds.shift();
+    model.sections = model.sections.filter(({ projectId }) => projectId !== id);
     await (id && act(deleteProject, id));
   }),
   taskStep(
@@ -188,6 +146,7 @@ const STEPS = [
     async (task, { act }, model, { pick }) => {
       const projectId = model.projectIds[pick % 3] ?? null;
       await act(saveTask, { id: task.id, fields: { projectId }, newSubtasks: [] });
+      task.sectionId = projectId === task.projectId ? task.sectionId : null;
       for (const moved of [task, ...childrenOf(model, task)]) {
         moved.projectId = projectId;
       }
@@ -197,10 +156,23 @@ const STEPS = [
 
 function factsOf(tasks: Omit<ModelTask, 'rule' | 'slot'>[]): Record<string, unknown[]> {
   return Object.fromEntries(
-    tasks.map(({ id, title, note, priority, parentId, dueDay, plannedDay, completedOn }) => [
-      id,
-      [title, note, priority, parentId, dueDay, plannedDay, completedOn],
-    ]),
+    tasks.map(
+      ({
+        id,
+        title,
+        note,
+        priority,
+        parentId,
+        dueDay,
+        plannedDay,
+        completedOn,
+        tagIds,
+        durationMin,
+      }) => [
+        id,
+        [title, note, priority, parentId, dueDay, plannedDay, completedOn, tagIds, durationMin],
+      ],
+    ),
   );
 }
 
@@ -211,9 +183,9 @@ function openIds({ entries }: Page): string[] {
 }
 
 export const TASKS_LIFE: LifePart<TasksModel> = {
-  start: async () => ({ tasks: [], projectIds: [], named: 0 }),
-  steps: fc.oneof(...STEPS),
-  async expectFigures(read, { tasks, projectIds }, today) {
+  start: async () => ({ tasks: [], projectIds: [], sections: [], named: 0 }),
+  steps: fc.oneof(...STEPS, ...FILING_STEPS),
+  async expectFigures(read, { tasks, projectIds, sections }, today) {
     expect(factsOf(await read((db) => db.rows('tasks')))).toEqual(factsOf(tasks));
     const idsOf = (keep: (task: ModelTask) => unknown): string[] =>
       tasks.flatMap((task) => (isOpen(task) && keep(task) ? task.id : [])).sort();
@@ -228,9 +200,16 @@ export const TASKS_LIFE: LifePart<TasksModel> = {
     for (const id of [null, ...projectIds]) {
       const isIn = ({ projectId }: ModelTask): boolean =>
         (projectIds.find((living) => living === projectId) ?? null) === id;
-      expect(openIds(await read(projectTasks, id, ALL))).toEqual(
-        idsOf((task) => isIn(task) && standsAlone(task)),
-      );
+      const page = await read(projectTasks, id, ALL);
+      expect(openIds(page)).toEqual(idsOf((task) => isIn(task) && standsAlone(task)));
+      const own = sections.filter(({ projectId }) => projectId === id);
+      expect(page.sections).toMatchObject(own);
+      for (const section of own) {
+        const entries = page.entries.filter(({ sectionId }) => sectionId === section.id);
+        expect(openIds({ ...page, entries })).toEqual(
+          idsOf((task) => isIn(task) && task.sectionId === section.id),
+        );
+      }
     }
   },
 };

@@ -7,6 +7,7 @@ import { addTransaction, editTransaction } from '@/data/areas/money/ledger/trans
 import { setBalance } from '@/data/areas/money/stated/actions';
 import { accountBalances } from '@/data/areas/money/sums/balances';
 import { createTask } from '@/data/areas/tasks/actions';
+import { projectTasks } from '@/data/areas/tasks/queries';
 import type { TableName } from '@/data/engine/schema/rows';
 import { openTestApp, type TestApp } from '@/data/testing/test-app';
 import { UNPACED } from '@/domain/importing/pace';
@@ -240,6 +241,34 @@ test.each([
   expect(await counts()).toEqual([0, 0]);
   await bring(app, file);
   expect(await counts()).toEqual([2, 1]);
+});
+
+test('Todoist’s sections, labels and durations come as such, and go with undo', async () => {
+  const app = await openTestApp();
+  const rows = [
+    'TYPE,CONTENT,PRIORITY,INDENT,DURATION,DURATION_UNIT',
+    'task,Measure,4,1,,None',
+    'section,Hall,,,,',
+    'task,Paint @diy @Weekend,1,1,90,minute',
+    'task,Ask ana@example.com @DIY,4,2,3,day',
+    'section,Done,,,,',
+  ];
+  const { id } = await bring(app, fileOf(rows.join('\n'), 'Home.csv'));
+  const [project] = await rowsOf(app, 'projects');
+  const { sections, entries } = await app.read(projectTasks, project.id, 9);
+  expect(sections).toMatchObject([{ name: 'Hall' }, { name: 'Done' }]);
+  expect(entries).toMatchObject([
+    { title: 'Measure', sectionId: null, durationMin: null },
+    { title: 'Paint', sectionId: sections[0].id, tagLine: '#diy #Weekend', durationMin: 90 },
+  ]);
+  expect(await rowsOf(app, 'tasks')).toContainEqual(
+    expect.objectContaining({ title: 'Ask ana@example.com', note: '3 day' }),
+  );
+  expect(await rowsOf(app, 'tags')).toHaveLength(2);
+  await app.act(undoImport, id);
+  for (const table of ['projects', 'sections', 'tags'] as const) {
+    expect(await rowsOf(app, table)).toEqual([]);
+  }
 });
 
 test('undo keeps what the user has added to an imported task', async () => {

@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 
 import type { PlannerDay } from '@/data/areas/tasks/agenda';
 import { type Day, dayParts, weekdayOf } from '@/domain/calendar/days';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Row } from '@/ui/content/stack';
@@ -13,8 +14,9 @@ import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
+import { loadWords } from '../wording';
 import { DropTarget } from './drop-target';
-import { LaterCard } from './later-card';
+import { LaterCard, WorkoutCard } from './later-card';
 import { type Board, PlannerCard } from './planner-card';
 
 const MOST_DOTS = 4;
@@ -39,6 +41,25 @@ function DateLabel({ day, today }: { day: Day; today: Day }): ReactNode {
   );
 }
 
+/** The day's load if its tasks have durations, and else a dot for each. */
+function Load({ plan: { left, minutes } }: { plan: PlannerDay }): ReactNode {
+  const styles = useStyles();
+  const load = loadWords(useText(), minutes);
+  return (
+    <View style={styles.load}>
+      {load ? (
+        <Text variant="tiny" tone={load.tone} tabular numberOfLines={1} maxFontSizeMultiplier={1}>
+          {load.short}
+        </Text>
+      ) : (
+        Array.from({ length: Math.min(left, MOST_DOTS) }, (_, index) => (
+          <View key={index} style={styles.dot} />
+        ))
+      )}
+    </View>
+  );
+}
+
 /** Stays in view, so that every day can be dropped on without scrolling. */
 export function DayStrip({
   days,
@@ -50,27 +71,26 @@ export function DayStrip({
   onPress: (day: Day) => void;
 }): ReactNode {
   const styles = useStyles();
-  const { t, format } = useText();
+  const wording = useText();
+  const { t, format } = wording;
+  const labelOf = ({ day, left, minutes }: PlannerDay): string =>
+    `${format.day(day, 'long')}: ${joinParts(t('tasks.count', { count: left }), loadWords(wording, minutes)?.text)}`;
   return (
     <Row gap={board.wide ? space.sm : space.xs} align="stretch">
-      {days.map(({ day, left }) => (
+      {days.map((plan) => (
         <DropTarget
-          key={day}
+          key={plan.day}
           drag={board.drag}
-          place={day}
-          style={[styles.fill, day === board.today && styles.today]}
+          place={plan.day}
+          style={[styles.fill, plan.day === board.today && styles.today]}
         >
           <Touchable
-            label={`${format.day(day, 'long')}: ${t('tasks.count', { count: left })}`}
-            onPress={() => onPress(day)}
+            label={labelOf(plan)}
+            onPress={() => onPress(plan.day)}
             style={styles.stripDay}
           >
-            <DateLabel day={day} today={board.today} />
-            <View style={styles.dots}>
-              {Array.from({ length: Math.min(left, MOST_DOTS) }, (_, index) => (
-                <View key={index} style={styles.dot} />
-              ))}
-            </View>
+            <DateLabel day={plan.day} today={board.today} />
+            <Load plan={plan} />
           </Touchable>
         </DropTarget>
       ))}
@@ -88,7 +108,7 @@ interface DayColumnProps {
 
 /** A column under its date on a wide screen, and a band of full-width titles on a phone. */
 export function DayColumn({
-  plan: { day, entries, later, hasMore },
+  plan: { day, entries, later, workouts, hasMore },
   board,
   onAdd,
   onMore,
@@ -99,7 +119,7 @@ export function DayColumn({
   const { wide, drag, today } = board;
   const name = format.day(day, 'long');
   const addLabel = t('tasks.planner.addOn', { day: name });
-  const empty = entries.length + later.length === 0;
+  const empty = entries.length + later.length + workouts.length === 0;
   return (
     <DropTarget
       scrolls
@@ -136,6 +156,9 @@ export function DayColumn({
           {later.map((occurrence) => (
             <LaterCard key={occurrence.id} occurrence={occurrence} board={board} />
           ))}
+          {workouts.map((workout) => (
+            <WorkoutCard key={workout.templateId} workout={workout} board={board} />
+          ))}
           {hasMore && <Button small variant="ghost" label={t('tasks.showMore')} onPress={onMore} />}
         </View>
       )}
@@ -151,8 +174,8 @@ export function DayColumn({
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   today: { borderColor: colors.outline },
-  stripDay: { alignItems: 'center', paddingVertical: space.sm, borderRadius: radius.control },
-  dots: { flexDirection: 'row', gap: 3, height: 4, marginTop: 3 },
+  stripDay: { alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.control },
+  load: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 14 },
   dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.tasks },
   day: { gap: space.xs, padding: 3 },
   band: { flexDirection: 'row' },

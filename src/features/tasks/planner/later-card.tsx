@@ -1,17 +1,42 @@
+import { router } from 'expo-router';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import type { LaterOccurrence } from '@/data/areas/tasks/occurrences';
+import type { PlannedWorkout } from '@/data/areas/workouts/next-workout';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Icon } from '@/ui/content/icon';
+import { Icon, type IconSource } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles } from '@/ui/theme/theme';
-import { radius, space, TARGET } from '@/ui/theme/tokens';
+import { radius, space, TARGET, type Tone } from '@/ui/theme/tokens';
 
 import type { Board } from './planner-card';
 
-/** Shows that a day is spoken for. It cannot be ticked or moved before the earlier ones are done. */
+interface OutlineProps {
+  icon: IconSource;
+  tone?: Tone;
+  words: string;
+  label: string;
+  board: Board;
+  onPress: () => void;
+}
+
+/** Shows that a day is spoken for, by something that cannot be ticked or moved here. */
+function Outline({ icon, tone, words, board, ...press }: OutlineProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...press} highlight style={[styles.card, board.wide && styles.wideCard]}>
+      <Icon icon={icon} tone={tone} size={16} />
+      <Text grow variant={board.wide ? 'caption' : 'body'} tone="muted" numberOfLines={3}>
+        {words}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A repeating task's later day, which waits for the earlier ones to be done. */
 export function LaterCard({
   occurrence,
   board,
@@ -19,22 +44,40 @@ export function LaterCard({
   occurrence: LaterOccurrence;
   board: Board;
 }): ReactNode {
-  const styles = useStyles();
   const { t, format } = useText();
-  const { title, dueTime } = occurrence;
-  const words = dueTime ? `${title} · ${format.time(dueTime)}` : title;
+  const { title, dueTime, durationMin } = occurrence;
+  const words = joinParts(
+    title,
+    dueTime && format.time(dueTime),
+    durationMin && format.duration(durationMin),
+  );
   return (
-    <Touchable
-      highlight
+    <Outline
+      {...{ words, board }}
+      icon={RepeatIcon}
       label={`${t('tasks.editNamed', { title: words })}, ${t('tasks.repeats')}`}
       onPress={() => board.actions.open(occurrence)}
-      style={[styles.card, board.wide && styles.wideCard]}
-    >
-      <Icon icon={RepeatIcon} size={16} />
-      <Text grow variant={board.wide ? 'caption' : 'body'} tone="muted" numberOfLines={3}>
-        {words}
-      </Text>
-    </Touchable>
+    />
+  );
+}
+
+export function WorkoutCard({
+  workout,
+  board,
+}: {
+  workout: PlannedWorkout;
+  board: Board;
+}): ReactNode {
+  const { t } = useText();
+  return (
+    <Outline
+      icon="dumbbell"
+      tone="workouts"
+      words={workout.name}
+      label={`${workout.name}, ${t('search.workout')}`}
+      board={board}
+      onPress={() => router.navigate('/workouts')}
+    />
   );
 }
 

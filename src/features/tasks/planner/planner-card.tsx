@@ -53,7 +53,7 @@ export const PlannerCard = memo(function PlannerCard({
 }): ReactNode {
   const styles = useStyles();
   const wording = useText();
-  const { t } = wording;
+  const { t, format } = wording;
   const { drag, actions, offerMove, today, wide } = board;
   const lifted = useStore(drag.state, (state) => state.entry?.key === entry.key);
   const gestures = useMemo(() => {
@@ -70,7 +70,11 @@ export const PlannerCard = memo(function PlannerCard({
   const onDueDay = due.tone === 'danger' ? t('tasks.late') : due.text;
   const dayText =
     entry.dueDay && entry.dueDay !== day ? t('tasks.dueOn', { day: due.text }) : onDueDay;
-  const dueText = joinParts(amountWords(wording, entry), dayText);
+  const dueText = joinParts(
+    amountWords(wording, entry),
+    dayText,
+    entry.durationMin && format.duration(entry.durationMin),
+  );
   const done = entry.completedOn !== null;
 
   function press(): void {

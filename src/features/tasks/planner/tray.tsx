@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -62,11 +63,19 @@ export function Tray({ weekStart, board, lastStep, onToggled }: TrayProps): Reac
           align="right"
           aria-live="polite"
           numberOfLines={2}
-          style={!lastStep?.undo && styles.hint}
+          style={(lastStep ? !lastStep.undo : !waiting) && styles.hint}
         >
-          {lastStep?.message ??
-            (page && t(waiting ? 'tasks.planner.hint' : 'tasks.planner.trayEmpty'))}
+          {lastStep?.message ?? (page && !waiting && t('tasks.planner.trayEmpty'))}
         </Text>
+        {waiting && !lastStep && (
+          <Button
+            small
+            variant="ghost"
+            label={t('tasks.walk.title')}
+            style={styles.walk}
+            onPress={() => router.push({ pathname: '/plan-week', params: { week: weekStart } })}
+          />
+        )}
         {lastStep?.undo && (
           <IconButton
             icon={Undo}
@@ -106,6 +115,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   hint: { paddingRight: space.md },
+  walk: { flexShrink: 1, paddingLeft: 0, paddingRight: space.md },
   cards: { gap: space.xs, paddingHorizontal: 6, paddingBottom: 6 },
   wideCards: { flexDirection: 'row', flexWrap: 'wrap' },
   wideCard: { width: 210 },

@@ -15,9 +15,9 @@ const FIRST_ROWS = 9;
 
 function daysInSight(days: PlannerDay[]): PlannerDay[] {
   let rows = 0;
-  return days.filter(({ entries, later }) => {
+  return days.filter(({ entries, later, workouts }) => {
     const inSight = rows < FIRST_ROWS;
-    rows += Math.max(1, entries.length + later.length);
+    rows += Math.max(1, entries.length + later.length + workouts.length);
     return inSight;
   });
 }

@@ -21,12 +21,10 @@ import { listPlaces } from '@/data/areas/tasks/places';
 import { useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { useText } from '@/i18n';
-import { Icon, type IconSource } from '@/ui/content/icon';
 import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ignoreSecondTap } from '@/ui/controls/second-tap';
-import { Touchable } from '@/ui/controls/touchable';
 import { hideSnackbar, showMenu } from '@/ui/overlays/overlays';
 import { DatePicker } from '@/ui/pickers/date-picker';
 import { OptionPicker } from '@/ui/pickers/option-picker';
@@ -40,26 +38,8 @@ import { useAction } from '../../shared/use-action';
 import { askScope } from '../ask-scope';
 import { NO_PLACES, placeOf, placeOptions, priorityOptions } from '../options';
 import { useReschedule } from '../postpone/use-postpone';
+import { Tool } from '../tool';
 import type { Selection } from './selection';
-
-interface ToolProps {
-  icon: IconSource;
-  label: string;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function Tool({ icon, label, ...press }: ToolProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable {...press} highlight style={styles.tool}>
-      <Icon icon={icon} tone="tasks" size={22} />
-      <Text variant="tiny" align="center" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 /** Escape and Android's back button end the selection before they leave the screen. */
 function useWayOut(end: () => void): void {
@@ -223,13 +203,5 @@ const useStyles = themedStyles((colors) => ({
     padding: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.raised,
-  },
-  tool: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minHeight: 52,
-    borderRadius: radius.control,
   },
 }));

@@ -48,7 +48,7 @@ export interface TransactionPage {
   people: Person[];
 }
 
-async function newestMatches(
+export async function newestMatches(
   db: Reader,
   filter: TransactionFilter,
   limit: number,

@@ -1,0 +1,39 @@
+import { newestMatches } from '@/data/areas/money/ledger/page';
+import type { Transaction } from '@/data/areas/money/ledger/transactions';
+import { listAccounts, listCategories } from '@/data/areas/money/lists';
+import type { Reader } from '@/data/engine/store/reader';
+import { byId } from '@/domain/collections';
+
+export interface TransactionMatch extends Pick<
+  Transaction,
+  'id' | 'type' | 'day' | 'amount' | 'currency' | 'accountId'
+> {
+  /** Those that it has of its note, payee, category and account, in that order. */
+  names: string[];
+}
+
+/** The newest first, of those that the plan shows. It matches as Money's own search does. */
+export async function transactionsMatching(
+  db: Reader,
+  text: string,
+  limit: number,
+): Promise<TransactionMatch[]> {
+  const rows = await newestMatches(db, { text }, limit);
+  const [payees, accounts, categories] = await Promise.all([
+    db.findAllEvenDeleted(
+      'payees',
+      rows.flatMap(({ payeeId }) => payeeId ?? []),
+    ),
+    listAccounts(db).then(byId),
+    listCategories(db).then(byId),
+  ]);
+  return rows.map(({ id, type, day, amount, currency, note, payeeId, categoryId, accountId }) => {
+    const records = [
+      payees.get(payeeId ?? ''),
+      categories.get(categoryId ?? ''),
+      accounts.get(accountId),
+    ];
+    const names = [note, ...records.map((record) => record?.name)].flatMap((name) => name || []);
+    return { id, type, day, amount, currency, accountId, names: [...new Set(names)] };
+  });
+}

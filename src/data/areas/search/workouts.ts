@@ -1,0 +1,46 @@
+import { listExercises } from '@/data/areas/workouts/exercises';
+import { type WorkoutSummary, workoutSummaries } from '@/data/areas/workouts/history';
+import { IN_LIST } from '@/data/engine/database/lists';
+import type { Reader } from '@/data/engine/store/reader';
+import { firstVisibleDay } from '@/domain/plans/limits';
+import { containsGlob, namedLike } from '@/domain/search';
+
+const HOLDS_WORD = `(name glob ? or note glob ? or id in (
+  select workout_id from workout_entries where deleted_at is null and exercise_id ${IN_LIST}))`;
+
+/** Finished workouts with every word in their name, their note or an exercise's name. */
+async function matching(db: Reader, words: string[]): Promise<{ from: string; args: string[] }> {
+  const exercises = await listExercises(db);
+  return {
+    from: `workouts where deleted_at is null and status = 'finished'
+      and ${words.map(() => HOLDS_WORD).join(' and ')}`,
+    args: words.flatMap((word) => {
+      const ids = namedLike(exercises, [word]).map(({ id }) => id);
+      return [containsGlob(word), containsGlob(word), JSON.stringify(ids)];
+    }),
+  };
+}
+
+/** The newest first, of those that the plan shows. */
+export async function workoutsMatching(
+  db: Reader,
+  words: string[],
+  limit: number,
+): Promise<WorkoutSummary[]> {
+  const { from, args } = await matching(db, words);
+  const ids = await db.values<string>(
+    'id',
+    `select id from ${from} and day >= ? order by day desc limit ?`,
+    [...args, firstVisibleDay(db.plan, db.today), limit],
+  );
+  const summaries = ids.length > 0 ? await workoutSummaries(db, ids) : {};
+  return ids.flatMap((id) => summaries[id] ?? []);
+}
+
+export async function countHiddenWorkouts(db: Reader, words: string[]): Promise<number> {
+  const { from, args } = await matching(db, words);
+  return db.number(`select count(*) from ${from} and day < ?`, [
+    ...args,
+    firstVisibleDay(db.plan, db.today),
+  ]);
+}
