@@ -1,1 +1,1 @@
-export { WorkoutScreen as default } from '@/features/workouts/workout-screen';
+export { WorkoutScreen as default } from '@/features/workouts/summary/workout-screen';

@@ -15,6 +15,8 @@ interface ActionOptions<Args extends unknown[], Value> {
   message?: string | ((value: Value, ...args: Args) => string | undefined);
   /** Shows the message in the snackbar, with Undo. */
   undo?: boolean;
+  /** Shows no toast, for an action whose next screen tells of it and of its XP. */
+  quiet?: boolean;
   /** Called once it is saved: this is how a form leaves. */
   onSaved?: (value: Value) => void;
 }
@@ -36,7 +38,7 @@ const NO_PROBLEMS: Problems = {};
 /** Runs an action and tells the user how it went: toasts, Undo, the paywall, or Retry. */
 export function useAction<Args extends unknown[], Value>(
   action: Action<Args, Value>,
-  { message, undo = false, onSaved }: ActionOptions<Args, Value> = {},
+  { message, undo = false, quiet = false, onSaved }: ActionOptions<Args, Value> = {},
 ): ActionHandle<Args, Value> {
   const store = useStore();
   const { format } = useText();

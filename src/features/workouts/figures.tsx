@@ -5,11 +5,28 @@ import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { space } from '@/ui/theme/tokens';
 
+interface Figure {
+  label: string;
+  value: string;
+  detail?: string | null;
+}
+
+/** The one figure that a screen is about. */
+export function LeadFigure({ label, value, detail }: Figure): ReactNode {
+  return (
+    <Column gap={0}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="figure" tabular>{value}</Text>
+      {detail ? <Text variant="caption" tone="workouts" weight="medium">{detail}</Text> : null}
+    </Column>
+  );
+}
+
 /** A few headline numbers side by side, which wrap under large text. */
 export function Figures({
   figures,
 }: {
-  figures: { label: string; value: string; detail?: string }[];
+  figures: Figure[];
 }): ReactNode {
   return (
     <Row wrap align="flex-start" gap={space.lg} style={styles.row}>

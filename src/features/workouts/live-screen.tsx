@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Medal from 'lucide-react-native/icons/medal';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { editWorkout } from '@/data/areas/workouts/actions';
 import { type WorkoutInFull } from '@/data/areas/workouts/history';
@@ -14,12 +14,14 @@ import { restFrom } from '@/domain/workouts/rest';
 import { isPerformed, volumeOf } from '@/domain/workouts/sets';
 import type { WorkoutExercise } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
+import { haptic } from '@/platform/feedback/haptics';
+import { useScreenAwake } from '@/platform/lifecycle/screen-awake';
 import { Button, IconButton } from '@/ui/controls/button';
 import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { TextField } from '@/ui/controls/text-field';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen, type ScreenProps } from '@/ui/layout/screen';
-import { celebrate, showMenu, showToast } from '@/ui/overlays/overlays';
+import { showMenu, showToast } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { goBack } from '../shared/navigation';
@@ -30,7 +32,7 @@ import { useEditor } from './editor/use-editor';
 import { RestBar } from './rest-bar';
 import { type OwnWrite, useLiveWorkout } from './use-live-workout';
 import { useUnsavedTicks } from './use-unsaved-ticks';
-import { setText, volumeText, workoutName } from './wording';
+import { volumeText, workoutName } from './wording';
 
 const leave = (): void => goBack('/workouts');
 
@@ -53,7 +55,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   const save = useAction(saveLiveEntries);
   const describe = useAction(editWorkout);
   const rest = useAction(setRest);
-  const finish = useAction(finishWorkout, { message: t('workouts.live.finished') });
+  const finish = useAction(finishWorkout, { quiet: true });
   const discard = useAction(discardWorkout, {
     message: t('workouts.live.discarded'),
     undo: true,
@@ -62,6 +64,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
   // Where the edits began that a failed write left unsaved. The next save carries them too.
   const unsavedSince = useRef<WorkoutExercise[] | null>(null);
   const unsavedTicks = useUnsavedTicks();
+  useScreenAwake();
 
   async function persist(changed: WorkoutExercise[], before: WorkoutExercise[]): Promise<boolean> {
     const since = unsavedSince.current ?? before;
@@ -101,21 +104,18 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
       records,
     );
     if (best?.id === setId) {
-      celebrate({
-        icon: Medal,
-        tone: 'warning',
-        title: t('workouts.live.best'),
-        message: `${exercise.name} · ${setText(wording, best, exercise.measure, unit)}`,
-      });
+      haptic('success');
+      AccessibilityInfo.announceForAccessibility(t('workouts.live.best'));
     }
   });
 
   async function end(unticked: 'drop' | 'count'): Promise<void> {
-    // The finished workout offers to repeat it, just where the menu's last choice was.
+    // The summary has its Done just where the menu's last choice was.
     ignoreSecondTap();
     const saved = !unsavedSince.current || (await persist(entries, entries));
-    if (saved && (await own(finish.run(id, unticked))).ok) {
-      router.replace({ pathname: '/workout', params: { id } });
+    const outcome = saved ? await own(finish.run(id, unticked)) : null;
+    if (outcome?.ok) {
+      router.replace({ pathname: '/workout', params: { id, xp: outcome.xp } });
     }
   }
 
@@ -188,7 +188,7 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
           text={t('workouts.live.emptyBody')}
         />
       )}
-      <EntryList editor={{ ...editor, entries: unsavedTicks.without(entries) }} onTick={tick} />
+      <EntryList editor={{ ...editor, entries: unsavedTicks.without(entries) }} lifts={stored.lifts} onTick={tick} />
       <TextField
         label={t('common.name')}
         placeholder={t('workouts.untitled')}

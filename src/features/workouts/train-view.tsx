@@ -2,11 +2,13 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { recentWorkouts } from '@/data/areas/workouts/history';
+import { nextWorkoutFilledIn } from '@/data/areas/workouts/next-workout';
 import { liveWorkout } from '@/data/areas/workouts/sessions';
 import { trainingTotals, weeklyCounts } from '@/data/areas/workouts/totals';
 import { workoutsLeft } from '@/data/areas/workouts/usage';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { weekOf } from '@/domain/calendar/days';
+import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { BarChart } from '@/ui/charts/bar-chart';
 import { Button } from '@/ui/controls/button';
@@ -15,9 +17,12 @@ import { Notice } from '@/ui/layout/notice';
 import { space } from '@/ui/theme/tokens';
 
 import { openPaywall } from '../shared/navigation';
-import { Figures } from './figures';
+import { LeadFigure } from './figures';
 import { LiveWorkoutCard } from './home-cards';
+import { MuscleCard } from './muscle-card';
+import { NextCard } from './programmes/next-card';
 import { TemplateList } from './template-list';
+import { ToolRows } from './tool-rows';
 import { useStart } from './use-start';
 import { volumeText } from './wording';
 import { WorkoutRow } from './workout-row';
@@ -27,7 +32,7 @@ const CHART_WEEKS = 8;
 /** The free plan's count is mentioned only once it is nearly used. */
 const FEW_LEFT = 3;
 
-function WeekCard(): ReactNode {
+function WeekCard({ leads }: { leads: boolean }): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const { today, settings } = useAppContext();
@@ -37,16 +42,14 @@ function WeekCard(): ReactNode {
     return null;
   }
   return (
-    <Card title={t('workouts.thisWeek')} gap={space.md}>
-      <Figures
-        figures={[
-          { label: t('workouts.title'), value: format.number(totals.workouts) },
-          { label: t('workouts.duration'), value: format.duration(totals.minutes) },
-          {
-            label: t('workouts.volume'),
-            value: totals.volume > 0 ? volumeText(wording, totals.volume, totals.unit) : '–',
-          },
-        ]}
+    <Card leads={leads ? 'workouts' : undefined} gap={space.md}>
+      <LeadFigure
+        label={t('workouts.thisWeek')}
+        value={t('workouts.count', { count: totals.workouts })}
+        detail={joinParts(
+          totals.minutes > 0 && format.duration(totals.minutes),
+          totals.volume > 0 && volumeText(wording, totals.volume, totals.unit),
+        )}
       />
       <BarChart
         label={t('workouts.perWeek')}
@@ -68,13 +71,18 @@ export function TrainView(): ReactNode {
   const live = useLive(liveWorkout);
   const left = useLive(workoutsLeft);
   const recent = useLive(recentWorkouts, RECENT) ?? [];
+  const next = useLive(nextWorkoutFilledIn);
   const start = useStart();
+  if (next === undefined) {
+    return null;
+  }
   return (
     <>
+      {next && <NextCard next={next} />}
       {live ? (
         <LiveWorkoutCard />
       ) : (
-        <Button icon={Play} label={t('workouts.start')} onPress={() => void start()} />
+        <Button variant={next ? 'secondary' : 'primary'} icon={Play} label={t('workouts.start')} onPress={() => void start()} />
       )}
       {typeof left === 'number' && left <= FEW_LEFT && (
         <Notice
@@ -83,8 +91,10 @@ export function TrainView(): ReactNode {
           action={{ label: t('plans.seePro'), onPress: () => openPaywall('workoutsPerMonth') }}
         />
       )}
-      <WeekCard />
+      <WeekCard leads={!next} />
       <TemplateList />
+      <ToolRows />
+      <MuscleCard />
       {recent.length > 0 && (
         <>
           <SectionHeader title={t('workouts.recent')} />

@@ -1,5 +1,6 @@
 import { joinParts } from '@/domain/text';
 import { type Metric, scoreOf, SECONDS_AN_HOUR } from '@/domain/workouts/bests';
+import type { BodyUnit } from '@/domain/workouts/body';
 import type { Measure, SetField } from '@/domain/workouts/exercise';
 import { type SetValues, shownValue } from '@/domain/workouts/sets';
 import { distanceUnitFor, type WeightUnit } from '@/domain/workouts/units';
@@ -10,8 +11,18 @@ export function workoutName({ t }: Wording, name: string | null): string {
   return name || t('workouts.untitled');
 }
 
-export function volumeText({ format }: Wording, volume: number, unit: WeightUnit): string {
-  return `${format.number(Math.round(volume))} ${unit}`;
+/** A weight, or a length or share of the body. */
+export function weightText({ format }: Wording, value: number, unit: BodyUnit): string {
+  return `${format.number(value)} ${unit}`;
+}
+
+/** A change with its sign, such as "+2.5 kg". */
+export function signed(change: number, text: (size: number) => string): string {
+  return `${change < 0 ? '−' : '+'}${text(Math.abs(change))}`;
+}
+
+export function volumeText(wording: Wording, volume: number, unit: WeightUnit): string {
+  return weightText(wording, Math.round(volume), unit);
 }
 
 export function metricText(
@@ -38,6 +49,16 @@ export function metricText(
 
 const WEIGHT_SIGNS: Partial<Record<Measure, string>> = { bodyweight: '+', assisted: '−' };
 
+/** A set's weight, with a sign where it is added to the body's or taken off it. */
+export function loadText(wording: Wording, set: SetValues, measure: Measure, unit: WeightUnit, bare = false): string | null {
+  const weight = shownValue(set, 'weight', unit);
+  if (!weight) {
+    return null;
+  }
+  const size = bare ? wording.format.number(weight) : weightText(wording, weight, unit);
+  return `${WEIGHT_SIGNS[measure] ?? ''}${size}`;
+}
+
 /** "72.5 kg × 8", "12 reps" or "5 km · 27:30". `brief` leaves out a unit that a column shows. */
 export function setText(
   wording: Wording,
@@ -48,11 +69,8 @@ export function setText(
 ): string {
   const { t, format } = wording;
   const { reps, seconds } = set;
-  const weight = shownValue(set, 'weight', unit);
   const distance = shownValue(set, 'distance', unit);
-  const load = weight
-    ? `${WEIGHT_SIGNS[measure] ?? ''}${format.number(weight)}${brief && reps !== null ? '' : ` ${unit}`}`
-    : null;
+  const load = loadText(wording, set, measure, unit, brief && reps !== null);
   const counted = reps === null || (reps === 0 && (seconds ?? distance) !== null) ? null : reps;
   const lift =
     counted === null

@@ -25,6 +25,7 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { tags } from './tags';
 import { tasks } from './tasks';
+import { training } from './training';
 import { ui } from './ui';
 import { workouts } from './workouts';
 import { worth } from './worth';
@@ -57,6 +58,7 @@ export const en = {
   shell,
   tags,
   tasks,
+  training,
   ui,
   workouts,
   worth,

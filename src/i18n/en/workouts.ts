@@ -18,7 +18,6 @@ export const workouts = {
   repCount_other: '{{count}} reps',
   left_one: '{{count}} free workout left this month.',
   left_other: '{{count}} free workouts left this month.',
-  newBest: 'New best: {{set}}',
   optionsFor: 'Options for {{name}}',
   fixNumbers: 'Correct the numbers marked in red first.',
   sections: {

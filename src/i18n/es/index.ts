@@ -26,6 +26,7 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { tags } from './tags';
 import { tasks } from './tasks';
+import { training } from './training';
 import { ui } from './ui';
 import { workouts } from './workouts';
 import { worth } from './worth';
@@ -58,6 +59,7 @@ export const es: typeof en = {
   shell,
   tags,
   tasks,
+  training,
   ui,
   workouts,
   worth,

@@ -20,7 +20,6 @@ export const workouts: typeof english = {
   repCount_other: '{{count}} reps',
   left_one: 'Te queda {{count}} entrenamiento gratis este mes.',
   left_other: 'Te quedan {{count}} entrenamientos gratis este mes.',
-  newBest: 'Récord: {{set}}',
   optionsFor: 'Opciones de {{name}}',
   fixNumbers: 'Corrige primero los números marcados en rojo.',
   sections: {

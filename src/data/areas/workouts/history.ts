@@ -9,6 +9,7 @@ import { entriesByWorkout, entriesOf } from './entries';
 import { exerciseLookup } from './exercises';
 import { type Background, backgroundsOf, type Cutoff } from './progress';
 import { FINISHED_WITHIN, liveWorkout } from './sessions';
+import { followedLifts, type Lift } from './targets';
 
 export interface WorkoutSummary {
   id: string;
@@ -69,6 +70,8 @@ export interface WorkoutInFull {
   /** By exercise id, as things stood before this workout. */
   backgrounds: Record<string, Background>;
   before: Cutoff;
+  /** What the followed programme asks of a live workout. */
+  lifts: Lift[];
 }
 
 export async function workoutInFull(db: Reader, id: string): Promise<WorkoutInFull | null> {
@@ -85,7 +88,8 @@ export async function workoutInFull(db: Reader, id: string): Promise<WorkoutInFu
     entries.map(({ exerciseId }) => exerciseId),
     before,
   );
-  return { workout, entries, backgrounds, before };
+  const lifts = workout.status === 'live' ? await followedLifts(db, workout.templateId) : [];
+  return { workout, entries, backgrounds, before, lifts };
 }
 
 export async function liveWorkoutInFull(db: Reader): Promise<WorkoutInFull | null> {

@@ -2,7 +2,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange } from '@/domain/calendar/days';
 import { comingSlots, likelyTemplate, type Slot } from '@/domain/workouts/schedule';
 
-import { prefilled } from './prefill';
+import { filledIn } from './prefill';
 import { followedProgramme, type Programme } from './programmes';
 import { liveWorkout } from './sessions';
 import { type Lift, liftsOf, type PlannedTemplate, templatesOf } from './targets';
@@ -87,16 +87,6 @@ export async function nextWorkout(db: Reader): Promise<NextWorkout | null> {
     : null;
 }
 
-/** The lifts with the sets that their workout would start with. */
-async function filledIn(db: Reader, lifts: Lift[]): Promise<Lift[]> {
-  const entries = await prefilled(
-    db,
-    lifts.map(({ entry }) => entry),
-    lifts,
-  );
-  return lifts.map((lift, place) => ({ ...lift, entry: entries[place] ?? lift.entry }));
-}
-
 export async function nextWorkoutFilledIn(db: Reader): Promise<NextWorkout | null> {
   const next = await nextWorkout(db);
   return next && { ...next, lifts: await filledIn(db, next.lifts) };
@@ -109,16 +99,15 @@ export interface ProgrammeInFull {
   workouts: { id: string; name: string; lifts: Lift[] }[];
 }
 
-export async function programmeInFull(db: Reader, id: string): Promise<ProgrammeInFull | null> {
-  const [programme, followed] = await Promise.all([
-    db.find('programmes', id),
-    followedProgramme(db),
-  ]);
+/** The programme with this id, or with null the followed one. */
+export async function programmeInFull(db: Reader, id: string | null): Promise<ProgrammeInFull | null> {
+  const followed = await followedProgramme(db);
+  const programme = id ? await db.find('programmes', id) : followed;
   if (!programme) {
     return null;
   }
   const templates = await templatesOf(db, programme);
-  const isFollowed = followed?.id === id;
+  const isFollowed = followed?.id === programme.id;
   const [next = null] = isFollowed ? await coming(db, programme, templates) : [];
   const workouts = templates.map(async (template) => ({
     id: template.id,

@@ -55,3 +55,9 @@ export async function prefilled(
   });
   return Promise.all(filled);
 }
+
+/** The lifts with the sets that their workout would start with. */
+export async function filledIn(db: Reader, lifts: Lift[]): Promise<Lift[]> {
+  const entries = await prefilled(db, lifts.map(({ entry }) => entry), lifts);
+  return lifts.map((lift, place) => ({ ...lift, entry: entries[place] ?? lift.entry }));
+}

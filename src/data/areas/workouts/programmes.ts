@@ -2,13 +2,13 @@ import type { Row, Values } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { refuseField } from '@/domain/refusal';
-import { USUAL_STEP } from '@/domain/workouts/progression';
+import { stepIn, USUAL_STEP } from '@/domain/workouts/progression';
 import type { WeightUnit } from '@/domain/workouts/units';
 
 export type Programme = Row<'programmes'>;
 export type ProgrammeInput = Omit<Values<'programmes'>, 'followedAt' | 'stepUnit'>;
 
-export function usualProgramme(unit: WeightUnit): ProgrammeInput {
+function usualProgramme(unit: WeightUnit): ProgrammeInput {
   return {
     name: '',
     schedule: 'rotation',
@@ -19,6 +19,20 @@ export function usualProgramme(unit: WeightUnit): ProgrammeInput {
     step: USUAL_STEP[unit],
     deloadAfter: 3,
     deloadPercent: 10,
+  };
+}
+
+/** What a form opens with: the programme in the user's unit, or with no id a new one. */
+export async function programmeInput(db: Reader, id: string | null): Promise<ProgrammeInput | null> {
+  const unit = db.settings.weightUnit;
+  if (!id) {
+    return usualProgramme(unit);
+  }
+  const [stored, templates] = await Promise.all([db.find('programmes', id), db.rows('workout_templates')]);
+  return stored && {
+    ...stored,
+    step: stepIn(stored.step, stored.stepUnit, unit),
+    days: stored.days.filter(({ templateId }) => templates.some((one) => one.id === templateId)),
   };
 }
 

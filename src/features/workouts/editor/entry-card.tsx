@@ -5,6 +5,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Background } from '@/data/areas/workouts/progress';
+import type { Lift } from '@/data/areas/workouts/targets';
 import { useAppContext } from '@/data/engine/live/live';
 import { MAX_NOTE_LENGTH } from '@/domain/validation';
 import { newBest } from '@/domain/workouts/bests';
@@ -13,7 +14,7 @@ import type { SetField } from '@/domain/workouts/exercise';
 import { REST_CHOICES } from '@/domain/workouts/rest';
 import { type WorkoutExercise, MAX_SETS, pairWithPrevious } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/content/stack';
+import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { TextField } from '@/ui/controls/text-field';
@@ -22,8 +23,8 @@ import { OptionPicker } from '@/ui/pickers/option-picker';
 import { space, TARGET } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
-import { BestBadge } from '../best-badge';
-import { restText, setMarks, setText } from '../wording';
+import { LiftReason } from '../programmes/lift-row';
+import { restText, setMarks } from '../wording';
 import { SetHeadings, SetRow } from './set-row';
 import type { EditorActions } from './use-editor';
 import { type Picking, useEntryMenus } from './use-entry-menus';
@@ -35,6 +36,8 @@ interface EntryCardProps {
   background: Background;
   /** How many earlier entries are of the same exercise. */
   occurrence: number;
+  /** What a programme asks of it. */
+  lift: Lift | undefined;
   first: boolean;
   last: boolean;
   /** Whether it follows an exercise that is in a superset with it. */
@@ -49,6 +52,7 @@ export const EntryCard = memo(function EntryCard({
   entry,
   background,
   occurrence,
+  lift,
   first,
   last,
   joined,
@@ -82,16 +86,18 @@ export const EntryCard = memo(function EntryCard({
       records,
     );
   const previous = pairWithPrevious(entry.sets, background.last[occurrence]?.sets ?? []);
+  const needsWeight = Boolean(lift?.rule) && background.last.length === 0 && !lift?.entry.sets.some(({ weight }) => weight);
   const marks = setMarks(wording, entry.sets);
   return (
     <Card gap={space.xs} style={styles.card}>
       <Row gap={0}>
-        <Row wrap grow justify="space-between" style={styles.title}>
+        <Column grow gap={0}>
           <Text variant="strong" level={2}>
             {exercise.name}
           </Text>
-          {best && <BestBadge text={setText(wording, best, exercise.measure, unit, true)} />}
-        </Row>
+          {lift && <LiftReason lift={lift} />}
+          {needsWeight && <Text variant="caption">{t('training.next.first')}</Text>}
+        </Column>
         <IconButton
           icon={Ellipsis}
           variant="ghost"
@@ -126,6 +132,7 @@ export const EntryCard = memo(function EntryCard({
           entryId={entry.id}
           place={index + 1}
           mark={marks[index] ?? ''}
+          isBest={set.id === best?.id}
           exercise={exercise}
           previous={previous[index] ?? null}
           actions={actions}
@@ -171,7 +178,6 @@ export const EntryCard = memo(function EntryCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: 2 },
-  title: { rowGap: space.xs },
   menu: { marginRight: -space.sm },
   note: { minHeight: TARGET },
 });

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 
+import { type Lift, liftAt } from '@/data/areas/workouts/targets';
 import { type WorkoutExercise, MAX_EXERCISES, occurrenceOf } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
@@ -14,12 +15,14 @@ const FIRST_CARDS = 2;
 
 interface EntryListProps {
   editor: Editor;
+  lifts?: Lift[];
   onTick?: (entry: WorkoutExercise, setId: string, done: boolean) => void;
 }
 
 /** The exercises of a live workout, a past one or a template, and the way to add more. */
 export function EntryList({
   editor: { entries, backgrounds, actions },
+  lifts = [],
   onTick,
 }: EntryListProps): ReactNode {
   const { t } = useText();
@@ -37,6 +40,7 @@ export function EntryList({
               entry={entry}
               background={background}
               occurrence={occurrenceOf(entries, index)}
+              lift={liftAt(lifts, entries, index)}
               first={index === 0}
               last={index === entries.length - 1}
               joined={entries[index - 1]?.supersetWithNext ?? false}

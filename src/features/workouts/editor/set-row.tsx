@@ -30,6 +30,7 @@ import { useFontScale } from '@/ui/theme/text-size';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
+import { BestMark } from '../best-mark';
 import { fieldHeading, paceText, setText } from '../wording';
 import { SetInput } from './set-input';
 import type { EditorActions } from './use-editor';
@@ -87,6 +88,7 @@ interface SetRowProps {
   /** Its place among the entry's rows, from 1. */
   place: number;
   mark: string;
+  isBest: boolean;
   exercise: Exercise;
   previous: SetValues | null;
   actions: EditorActions;
@@ -97,7 +99,7 @@ interface SetRowProps {
 
 export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
   const styles = useStyles();
-  const { set, entryId, place, mark, exercise, previous, actions, onMenu, onTick } = props;
+  const { set, entryId, place, mark, isBest, exercise, previous, actions, onMenu, onTick } = props;
   const wording = useText();
   const { t, format } = wording;
   const unit = useAppContext().settings.weightUnit;
@@ -148,25 +150,26 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
   ];
   return (
     <Column gap={2}>
-      <Row gap={6} style={[styles.row, onTick && set.done && styles.done]}>
+      <Row gap={6} style={[styles.row, onTick && set.done && styles.done, isBest && styles.best]}>
         <Touchable
-          label={t('workouts.set.options', { name, kind: t(`workouts.kinds.${set.kind}`) })}
+          label={t('workouts.set.options', { name, kind: t(isBest ? 'training.summary.best' : `workouts.kinds.${set.kind}`) })}
           highlight
           onPress={() => onMenu(set.id)}
           style={styles.mark}
         >
-          <Text
+          {isBest ? <BestMark /> : <Text
             variant="strong"
             tone={set.kind === 'normal' ? 'muted' : 'warning'}
             maxFontSizeMultiplier={1.5}
           >
             {mark}
-          </Text>
+          </Text>}
         </Touchable>
         {roomy && (
-          <Text variant="caption" grow>
-            {previousText}
-          </Text>
+          <Column gap={0} grow>
+            {isBest && <Text variant="label" tone="warning">{t('training.summary.best')}</Text>}
+            <Text variant="caption">{previousText}</Text>
+          </Column>
         )}
         {MEASURE_FIELDS[exercise.measure].map((field) => (
           <View key={field} style={roomy ? styles[field] : styles.fill}>
@@ -214,6 +217,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.small,
   },
   done: { backgroundColor: `${colors.workouts}17` },
+  best: { backgroundColor: `${colors.warning}17` },
   mark: {
     width: TARGET,
     minHeight: TARGET,

@@ -1,14 +1,20 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Disc from 'lucide-react-native/icons/disc';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 
+import { rackOf } from '@/data/areas/workouts/rack';
+import { useAppContext } from '@/data/engine/live/live';
 import { changeSet, keepEntries, moveEntry, removeSet, restore } from '@/domain/workouts/edits';
 import type { Exercise } from '@/domain/workouts/exercise';
+import { hasBarbell } from '@/domain/workouts/library';
 import { SET_KINDS } from '@/domain/workouts/sets';
+import { rampTo, weightInHand, withWarmUps } from '@/domain/workouts/warm-ups';
 import type { WorkoutExercise, WorkoutSet } from '@/domain/workouts/workout';
 import { useText } from '@/i18n';
 import { showMenu, showSnackbar } from '@/ui/overlays/overlays';
@@ -41,6 +47,7 @@ export function useEntryMenus(
 ): EntryMenus {
   const wording = useText();
   const { t } = wording;
+  const { settings } = useAppContext();
   const change = (edit: (current: WorkoutExercise) => WorkoutExercise): void =>
     actions.changeEntry(entry.id, edit);
 
@@ -88,6 +95,11 @@ export function useEntryMenus(
   function openMenu(): void {
     const move = (step: -1 | 1) => () =>
       actions.changeEntries((entries) => moveEntry(entries, entry.id, step));
+    const unit = settings.weightUnit;
+    const isLift = exercise.measure === 'weight';
+    const onBar = hasBarbell(exercise.id);
+    const weight = weightInHand(entry, unit);
+    const ramp = isLift ? rampTo(weight, unit, onBar ? rackOf(settings) : null) : [];
     showMenu({
       title: exercise.name,
       items: [
@@ -96,6 +108,17 @@ export function useEntryMenus(
           label: t('workouts.rest.timer'),
           detail: restText(wording, entry.restSeconds),
           onPress: () => pick('rest'),
+        },
+        ramp.length > 0 && {
+          icon: 'flame',
+          label: t('training.warmUps'),
+          detail: ramp.map((set) => wording.format.number(set.weight)).join(' · '),
+          onPress: () => change((current) => withWarmUps(current, ramp, unit, randomUUID)),
+        },
+        isLift && (onBar || exercise.custom) && {
+          icon: Disc,
+          label: t('training.plates.title'),
+          onPress: () => router.push({ pathname: '/plates', params: { weight } }),
         },
         entry.note === null && {
           icon: 'pencil',

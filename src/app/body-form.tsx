@@ -1,0 +1,1 @@
+export { ReadingFormScreen as default } from '@/features/workouts/body/reading-form';

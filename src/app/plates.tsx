@@ -1,0 +1,1 @@
+export { PlatesScreen as default } from '@/features/workouts/plates/plates-screen';

@@ -1,0 +1,1 @@
+export { ProgrammeFormScreen as default } from '@/features/workouts/programmes/programme-form';

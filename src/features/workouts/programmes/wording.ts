@@ -1,0 +1,110 @@
+import type { Programme } from '@/data/areas/workouts/programmes';
+import type { Lift } from '@/data/areas/workouts/targets';
+import type { Weekday } from '@/domain/calendar/days';
+import { joinParts } from '@/domain/text';
+import { stepIn, type Target, topSets } from '@/domain/workouts/progression';
+import { isPerformed } from '@/domain/workouts/sets';
+import type { WeightUnit } from '@/domain/workouts/units';
+import type { Wording } from '@/i18n';
+import type { Tone } from '@/ui/theme/tokens';
+
+import { loadText, weightText } from '../wording';
+
+/** "3 × 5 · 62.5 kg", or "12, 11, 9 · 20 kg" where the sets differ. */
+export function planText(wording: Wording, { entry, exercise }: Lift, unit: WeightUnit): string {
+  const sets = topSets(entry.sets).filter(isPerformed);
+  const amounts = sets.map(({ reps, seconds }) => reps ?? wording.format.clock(seconds ?? 0));
+  const isEven = new Set(amounts).size === 1;
+  return joinParts(
+    isEven ? `${amounts.length} × ${amounts[0]}` : amounts.join(', '),
+    sets[0] && loadText(wording, sets[0], exercise.measure, unit),
+  );
+}
+
+export const REASON_TONES: Record<Target['reason'], Tone> = {
+  up: 'workouts',
+  more: 'workouts',
+  deload: 'warning',
+  miss: 'muted',
+  hold: 'muted',
+};
+
+/** Why a lift has the weight that it has, if its programme chose it. */
+export function whyText(wording: Wording, { rule, target }: Lift): string | null {
+  const { t } = wording;
+  if (!rule || !target) {
+    return null;
+  }
+  const { reason, last, misses } = target;
+  const isCounted = reason === 'miss' && misses < rule.deloadAfter;
+  return t(`training.why.${isCounted ? 'missOf' : reason}`, {
+    last: weightText(wording, last.weight, rule.unit),
+    reps: last.reps.join(', '),
+    top: t('workouts.repCount', { count: Math.max(...rule.goal) + rule.extraReps }),
+    count: misses,
+    misses,
+    most: rule.deloadAfter,
+  });
+}
+
+const MOST_TELLING_FIRST = ['deload', 'up', 'miss', 'more'] as const;
+
+/** The one change worth a line on Home: "Bench press goes up to 62.5 kg". */
+export function headline(wording: Wording, lifts: readonly Lift[]): string {
+  for (const reason of MOST_TELLING_FIRST) {
+    const { exercise, rule, target } = lifts.find((lift) => lift.target?.reason === reason) ?? {};
+    if (exercise && rule && target) {
+      const weight = weightText(wording, target.weight, rule.unit);
+      return wording.t(`training.change.${reason}`, { name: exercise.name, weight });
+    }
+  }
+  return lifts.map(({ exercise }) => exercise.name).join(', ');
+}
+
+export function weekdaysText({ format }: Wording, weekdays: readonly Weekday[]): string {
+  return [...new Set(weekdays)]
+    .sort((one, other) => one - other)
+    .map((weekday) => format.weekday(weekday, 'short'))
+    .join(', ');
+}
+
+export function scheduleText(
+  wording: Wording,
+  { schedule, weekdays, days }: Pick<Programme, 'schedule' | 'weekdays'> & { days: { weekdays?: Weekday[] }[] },
+): string {
+  const { t, format } = wording;
+  if (schedule === 'weekdays') {
+    return format.capitalize(weekdaysText(wording, days.flatMap((day) => day.weekdays ?? [])));
+  }
+  return weekdays.length > 0
+    ? t('training.programme.inTurn', { days: weekdaysText(wording, weekdays) })
+    : t('training.programme.anyDay');
+}
+
+type Rules = Pick<
+  Programme,
+  'progression' | 'extraReps' | 'step' | 'stepUnit' | 'deloadAfter' | 'deloadPercent'
+>;
+
+/** A programme's progression and deload, in a sentence each. */
+export function rulesText(wording: Wording, rules: Rules, unit: WeightUnit): string {
+  const { t, format } = wording;
+  const advance = t(`training.programme.rule.${rules.progression}`, {
+    step: weightText(wording, stepIn(rules.step, rules.stepUnit, unit), unit),
+    reps: t('workouts.repCount', { count: rules.extraReps }),
+  });
+  const deload = t('training.programme.rule.deload', {
+    count: rules.deloadAfter,
+    percent: format.percent(rules.deloadPercent / 100),
+  });
+  return rules.progression === 'none' || rules.deloadAfter === 0 ? advance : `${advance} ${deload}`;
+}
+
+const STEPS_IN_KG = [0.5, 1, 1.25, 2, 2.5, 4, 5, 10];
+
+export function stepOptions(wording: Wording, unit: WeightUnit): { value: number; label: string }[] {
+  return STEPS_IN_KG.map((step) => stepIn(step, 'kg', unit)).map((value) => ({
+    value,
+    label: weightText(wording, value, unit),
+  }));
+}
