@@ -26,6 +26,7 @@ export const EMPTY: Step[][] = [
   MONEY.map((tab) => `/money?tab=${tab}`),
   TASKS.map((view) => `/tasks?tab=${view}`),
   ['/habits', '>Rutinas', '/habit-archive', '/workouts', '>Historial', '/review', '/planner'],
+  ['/programmes', '/body', '/plates'],
   ['/league', '/friends', '/backup-restore', '/paywall?limit=habits'],
   [
     '/sign-in',
@@ -136,6 +137,9 @@ export const FULL: Step[][] = [
   ['/habits?tab=routines', '/routine?id={routines}', '/routine-form?id={routines}'],
   ['/workouts', '>Historial', '>Ejercicios', ...peek('Nuevo ejercicio')],
   ['/workout?id={workouts:Empuje}', '>Press de banca', '/workout-form?id={workouts:Empuje}'],
+  ['/programmes', ...peek('Torso y pierna'), '/programme-form', '>Días fijos', '>Ajustar'],
+  ['/programme?id={programmes}', ...peek('Press de banca'), '/programme-form?id={programmes}'],
+  ['/plates?weight=103', '>Tu barra', '/body', '>Cintura', '/body-form'],
   ['/workout-template-form?id={workout_templates}', ...peek('Añadir ejercicio')],
   ['/workouts', '<Entrenar', '>Empezar Empuje', ...peek('Opciones de')],
   ['/live-workout', '>Press de banca, serie 2', ...peek('Terminar'), '/'],

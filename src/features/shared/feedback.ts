@@ -111,13 +111,14 @@ export function reportSuccess(
   outcome: Extract<Outcome<unknown>, { ok: true }>,
   message: string | undefined,
   offerUndo: boolean,
+  quiet = false,
 ): void {
   const { t } = currentText();
   const xp = store.context.settings.hidesXp ? 0 : outcome.xp;
   const badge = xp > 0 ? t('common.xp', { amount: xp }) : undefined;
   if (offerUndo) {
     showUndo(store, outcome, message ?? t('common.saved'), badge);
-  } else if (message ?? badge) {
+  } else if (!quiet && (message ?? badge)) {
     showToast(joinParts(message, badge));
   }
   if (message ?? badge) {

@@ -68,6 +68,7 @@ export function useAction<Args extends unknown[], Value>(
         outcome,
         typeof message === 'function' ? message(outcome.value, ...args) : message,
         undo,
+        quiet,
       );
       onSaved?.(outcome.value);
     } else {

@@ -22,7 +22,8 @@ import { GoneScreen } from '../shared/gone-screen';
 import { goBack } from '../shared/navigation';
 import { OlderRecordsNotice } from '../shared/plan-notices';
 import { useAction } from '../shared/use-action';
-import { Figures } from './figures';
+import { Figures, LeadFigure } from './figures';
+import { GuideCard } from './guide-card';
 import { SetLines } from './set-lines';
 import { useExerciseSheet } from './use-exercise-sheet';
 import { metricText, paceText, setText } from './wording';
@@ -34,11 +35,13 @@ const FIRST_MONTHS = 12;
 interface ProgressProps {
   progress: ExerciseProgress;
   onShowAll: () => void;
+  guide: ReactNode;
 }
 
 function Progress({
   progress: { exercise, metrics, bestTimes, sessions, hasOlder },
   onShowAll,
+  guide,
 }: ProgressProps): ReactNode {
   const wording = useText();
   const { t, format } = wording;
@@ -48,29 +51,34 @@ function Progress({
   const charted = metrics.find(({ metric }) => metric === chosen) ?? metrics[0];
   if (!charted && sessions.length === 0) {
     return (
-      <EmptyState
-        icon="trending-up"
-        title={t('workouts.exercise.emptyTitle')}
-        text={t('workouts.exercise.emptyBody')}
-      />
+      <>
+        {guide}
+        <EmptyState
+          icon="trending-up"
+          title={t('workouts.exercise.emptyTitle')}
+          text={t('workouts.exercise.emptyBody')}
+        />
+      </>
     );
   }
   const options = metrics.map(({ metric }) => ({
     value: metric,
     label: t(`workouts.metrics.${metric}`),
   }));
-  const bests = metrics.map(({ metric, best }) => ({
+  const [lead, ...bests] = metrics.map(({ metric, best }) => ({
     label: t(`workouts.metrics.${metric}`),
     value: metricText(wording, metric, best.value, unit),
     detail: `${setText(wording, best.set, exercise.measure, unit, true)} · ${format.relativeDay(best.set.day, today)}`,
   }));
   return (
     <>
-      {bests.length > 0 && (
-        <Card title={t('workouts.exercise.bests')}>
-          <Figures figures={bests} />
+      {lead && (
+        <Card title={t('workouts.exercise.bests')} leads="workouts" gap={space.md}>
+          <LeadFigure {...lead} />
+          {bests.length > 0 && <Figures figures={bests} />}
         </Card>
       )}
+      {guide}
       {bestTimes.length > 0 && (
         <Card rows title={t('workouts.exercise.bestTimes')}>
           {bestTimes.map((set, index) => (
@@ -153,7 +161,11 @@ export function ExerciseScreen(): ReactNode {
       onBack={leave}
       actions={buttons}
     >
-      <Progress progress={progress} onShowAll={() => setMonths(null)} />
+      <Progress
+        progress={progress}
+        onShowAll={() => setMonths(null)}
+        guide={!exercise.custom && <GuideCard exerciseId={id} />}
+      />
       {editing.sheet && <Sheet {...editing.sheet} />}
     </Screen>
   );

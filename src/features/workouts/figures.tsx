@@ -16,18 +16,20 @@ export function LeadFigure({ label, value, detail }: Figure): ReactNode {
   return (
     <Column gap={0}>
       <Text variant="caption">{label}</Text>
-      <Text variant="figure" tabular>{value}</Text>
-      {detail ? <Text variant="caption" tone="workouts" weight="medium">{detail}</Text> : null}
+      <Text variant="figure" tabular>
+        {value}
+      </Text>
+      {detail ? (
+        <Text variant="caption" tone="workouts" weight="medium">
+          {detail}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
 /** A few headline numbers side by side, which wrap under large text. */
-export function Figures({
-  figures,
-}: {
-  figures: Figure[];
-}): ReactNode {
+export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <Row wrap align="flex-start" gap={space.lg} style={styles.row}>
       {figures.map(({ label, value, detail }) => (

@@ -188,7 +188,11 @@ function LiveEditor({ stored, own }: { stored: WorkoutInFull; own: OwnWrite }): 
           text={t('workouts.live.emptyBody')}
         />
       )}
-      <EntryList editor={{ ...editor, entries: unsavedTicks.without(entries) }} lifts={stored.lifts} onTick={tick} />
+      <EntryList
+        editor={{ ...editor, entries: unsavedTicks.without(entries) }}
+        lifts={stored.lifts}
+        onTick={tick}
+      />
       <TextField
         label={t('common.name')}
         placeholder={t('workouts.untitled')}

@@ -29,7 +29,10 @@ export function MuscleCard(): ReactNode {
     <Card title={t('training.muscles.title')} gap={space.md} testID="muscle-sets">
       <Row>
         <StepButtons
-          previous={{ label: t('training.muscles.earlier'), onPress: () => setWeeksBack(weeksBack + 1) }}
+          previous={{
+            label: t('training.muscles.earlier'),
+            onPress: () => setWeeksBack(weeksBack + 1),
+          }}
           next={{
             label: t('training.muscles.later'),
             disabled: weeksBack === 0,

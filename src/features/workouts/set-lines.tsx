@@ -12,20 +12,40 @@ import { BestMark } from './best-mark';
 import { paceText, setMarks, setText } from './wording';
 
 /** Finished sets, to read. */
-export function SetLines({ sets, measure, best }: { sets: SetValues[]; measure: Measure; best?: SetValues }): ReactNode {
+export function SetLines({
+  sets,
+  measure,
+  best,
+}: {
+  sets: SetValues[];
+  measure: Measure;
+  best?: SetValues;
+}): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const unit = useAppContext().settings.weightUnit;
   const marks = setMarks(wording, sets);
   return sets.map((set, index) => (
     <Row key={index} wrap>
-      {set === best ? <BestMark /> : <Text variant="strong" tone={set.kind === 'normal' ? 'muted' : 'warning'} style={styles.mark}>
-        {marks[index]}
-      </Text>}
+      {set === best ? (
+        <BestMark />
+      ) : (
+        <Text
+          variant="strong"
+          tone={set.kind === 'normal' ? 'muted' : 'warning'}
+          style={styles.mark}
+        >
+          {marks[index]}
+        </Text>
+      )}
       <Text tabular style={styles.numbers}>
         {setText(wording, set, measure, unit)}
       </Text>
-      {set === best && <Text variant="label" tone="warning">{t('training.summary.best')}</Text>}
+      {set === best && (
+        <Text variant="label" tone="warning">
+          {t('training.summary.best')}
+        </Text>
+      )}
       {measure === 'distance' && <Text variant="caption">{paceText(wording, set, unit)}</Text>}
       {set.kind !== 'normal' && <Text variant="caption">{t(`workouts.kinds.${set.kind}`)}</Text>}
       {set.rpe ? (

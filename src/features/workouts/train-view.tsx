@@ -82,7 +82,12 @@ export function TrainView(): ReactNode {
       {live ? (
         <LiveWorkoutCard />
       ) : (
-        <Button variant={next ? 'secondary' : 'primary'} icon={Play} label={t('workouts.start')} onPress={() => void start()} />
+        <Button
+          variant={next ? 'secondary' : 'primary'}
+          icon={Play}
+          label={t('workouts.start')}
+          onPress={() => void start()}
+        />
       )}
       {typeof left === 'number' && left <= FEW_LEFT && (
         <Notice

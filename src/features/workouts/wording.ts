@@ -50,7 +50,13 @@ export function metricText(
 const WEIGHT_SIGNS: Partial<Record<Measure, string>> = { bodyweight: '+', assisted: '−' };
 
 /** A set's weight, with a sign where it is added to the body's or taken off it. */
-export function loadText(wording: Wording, set: SetValues, measure: Measure, unit: WeightUnit, bare = false): string | null {
+export function loadText(
+  wording: Wording,
+  set: SetValues,
+  measure: Measure,
+  unit: WeightUnit,
+  bare = false,
+): string | null {
   const weight = shownValue(set, 'weight', unit);
   if (!weight) {
     return null;

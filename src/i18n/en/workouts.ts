@@ -102,7 +102,7 @@ export const workouts = {
     addCount_one: 'Add {{count}} exercise',
     addCount_other: 'Add {{count}} exercises',
     addNote: 'Add a note',
-    progress: 'See progress',
+    progress: 'Progress and how to do it',
     superset: 'Superset',
     joinSuperset: 'Superset with the next',
     splitSuperset: 'Separate from the next',

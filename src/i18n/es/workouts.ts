@@ -105,7 +105,7 @@ export const workouts: typeof english = {
     addCount_one: 'Añadir {{count}} ejercicio',
     addCount_other: 'Añadir {{count}} ejercicios',
     addNote: 'Añadir una nota',
-    progress: 'Ver progreso',
+    progress: 'Progreso y técnica',
     superset: 'Superserie',
     joinSuperset: 'Superserie con el siguiente',
     splitSuperset: 'Separar del siguiente',

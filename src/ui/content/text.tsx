@@ -9,6 +9,7 @@ import type { Tone } from '../theme/tokens';
 
 const variants = StyleSheet.create({
   display: { ...font('bold'), fontSize: 52, lineHeight: 62, letterSpacing: -1.5 },
+  figure: { ...font('bold'), fontSize: 38, lineHeight: 46, letterSpacing: -1 },
   title: { ...font('bold'), fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { ...font('bold'), fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   strong: { ...font('semibold'), fontSize: 15, lineHeight: 20 },
@@ -59,7 +60,7 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const color = useColor(tone ?? (variant === 'caption' ? 'muted' : 'text'));
-  const cap = maxFontSizeMultiplier ?? (variant === 'display' ? 1.2 : 2);
+  const cap = maxFontSizeMultiplier ?? (variant === 'display' || variant === 'figure' ? 1.2 : 2);
   return (
     <NativeText
       maxFontSizeMultiplier={cap}

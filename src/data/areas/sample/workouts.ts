@@ -1,14 +1,18 @@
+import { logMeasurement } from '@/data/areas/workouts/body';
 import { writeEntries } from '@/data/areas/workouts/entries';
+import { createProgramme } from '@/data/areas/workouts/programmes';
 import { saveTemplate } from '@/data/areas/workouts/templates';
 import type { Change } from '@/data/engine/store/change';
 import { addDays } from '@/domain/calendar/days';
 import { LIBRARY } from '@/domain/workouts/library';
+import { isJudged } from '@/domain/workouts/progression';
 import { DEFAULT_REST_SECONDS } from '@/domain/workouts/rest';
 import { emptySet, type SetValues } from '@/domain/workouts/sets';
 import { STARTERS } from '@/domain/workouts/starters';
+import { roundTo } from '@/domain/workouts/units';
 import type { WorkoutExercise } from '@/domain/workouts/workout';
 
-import type { LifePart } from './life';
+import type { LifePart, LifeSize } from './life';
 import type { Random } from './random';
 
 const ROTATION = [
@@ -64,8 +68,44 @@ function sampleSets(
   return plates > 15 ? [warmup, ...working] : working;
 }
 
+const PROGRAMME_NAMES = { en: 'Push, pull, legs', es: 'Empuje, tirón y pierna' };
+const GOAL_REPS = 6;
+
+/** A workout as a template, whose lifts ask for the foot of their range. */
+function asPlan(entries: WorkoutExercise[]): WorkoutExercise[] {
+  return entries.map((entry) => ({
+    ...entry,
+    sets: entry.sets.map((set) =>
+      isJudged(set) && set.weight ? { ...set, reps: GOAL_REPS } : set,
+    ),
+  }));
+}
+
+/** A weighing for each workout and a waist for every fourth, both falling slowly. */
+async function sampleBody(change: Change, size: LifeSize): Promise<void> {
+  const perKilogram = change.settings.weightUnit === 'kg' ? 1 : 2.2;
+  for (let index = 0; index < size.workouts; index += 1) {
+    const ago = index / size.workouts;
+    const day = addDays(change.today, -1 - Math.floor(ago * size.days));
+    const wobble = 0.4 * Math.sin(index * 2.4);
+    await logMeasurement(change, {
+      day,
+      value: roundTo((79 + 2.6 * ago + wobble) * perKilogram, 1),
+    });
+    if (index % 4 === 0) {
+      await logMeasurement(change, {
+        kind: 'waist',
+        day,
+        unit: 'kg',
+        value: roundTo(84 + 3 * ago, 1),
+      });
+    }
+  }
+}
+
 export const sampleWorkouts: LifePart = async (change, size, random) => {
   const { language, weightUnit } = change.settings;
+  const days = [];
   for (let index = 0; index < size.workouts; index += 1) {
     const { names, exerciseIds } = ROTATION[index % ROTATION.length] as (typeof ROTATION)[number];
     const left = (size.workouts - 1 - index) / size.workouts;
@@ -96,10 +136,22 @@ export const sampleWorkouts: LifePart = async (change, size, random) => {
     });
     writeEntries(change, id, entries);
     if (!runSeconds && index >= size.workouts - ROTATION.length) {
-      await saveTemplate(change, null, { name: names[language], entries });
+      const plan = { name: names[language], entries: asPlan(entries) };
+      days.push({ templateId: await saveTemplate(change, null, plan), weekdays: [] });
     }
     if ((index + 1) % WORKOUTS_PER_BATCH === 0) {
       await change.flush();
     }
   }
+  if (days.length > 0) {
+    const name = PROGRAMME_NAMES[language];
+    await createProgramme(change, {
+      name,
+      days,
+      weekdays: [1, 3, 5],
+      progression: 'double',
+      extraReps: 2,
+    });
+  }
+  await sampleBody(change, size);
 };

@@ -100,7 +100,10 @@ export interface ProgrammeInFull {
 }
 
 /** The programme with this id, or with null the followed one. */
-export async function programmeInFull(db: Reader, id: string | null): Promise<ProgrammeInFull | null> {
+export async function programmeInFull(
+  db: Reader,
+  id: string | null,
+): Promise<ProgrammeInFull | null> {
   const followed = await followedProgramme(db);
   const programme = id ? await db.find('programmes', id) : followed;
   if (!programme) {

@@ -58,6 +58,10 @@ export async function prefilled(
 
 /** The lifts with the sets that their workout would start with. */
 export async function filledIn(db: Reader, lifts: Lift[]): Promise<Lift[]> {
-  const entries = await prefilled(db, lifts.map(({ entry }) => entry), lifts);
+  const entries = await prefilled(
+    db,
+    lifts.map(({ entry }) => entry),
+    lifts,
+  );
   return lifts.map((lift, place) => ({ ...lift, entry: entries[place] ?? lift.entry }));
 }

@@ -23,17 +23,25 @@ function usualProgramme(unit: WeightUnit): ProgrammeInput {
 }
 
 /** What a form opens with: the programme in the user's unit, or with no id a new one. */
-export async function programmeInput(db: Reader, id: string | null): Promise<ProgrammeInput | null> {
+export async function programmeInput(
+  db: Reader,
+  id: string | null,
+): Promise<ProgrammeInput | null> {
   const unit = db.settings.weightUnit;
   if (!id) {
     return usualProgramme(unit);
   }
-  const [stored, templates] = await Promise.all([db.find('programmes', id), db.rows('workout_templates')]);
-  return stored && {
-    ...stored,
-    step: stepIn(stored.step, stored.stepUnit, unit),
-    days: stored.days.filter(({ templateId }) => templates.some((one) => one.id === templateId)),
-  };
+  const [stored, templates] = await Promise.all([
+    db.find('programmes', id),
+    db.rows('workout_templates'),
+  ]);
+  return (
+    stored && {
+      ...stored,
+      step: stepIn(stored.step, stored.stepUnit, unit),
+      days: stored.days.filter(({ templateId }) => templates.some((one) => one.id === templateId)),
+    }
+  );
 }
 
 /** Where two devices each began one, it is the later. */

@@ -38,7 +38,15 @@ import { signed, weightText } from '../wording';
 const PERIODS = ['quarter', 'year', 'all'] as const;
 const MONTHS = { quarter: 3, year: 12 };
 
-function TrendCard({ readings, latest, unit }: { readings: Reading[]; latest: Reading; unit: BodyUnit }): ReactNode {
+function TrendCard({
+  readings,
+  latest,
+  unit,
+}: {
+  readings: Reading[];
+  latest: Reading;
+  unit: BodyUnit;
+}): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const { today } = useAppContext();
@@ -143,7 +151,12 @@ export function BodyScreen(): ReactNode {
       scroll={false}
       onBack={() => goBack('/workouts')}
       actions={
-        <IconButton icon={Plus} variant="tinted" label={t('training.body.add')} onPress={() => open()} />
+        <IconButton
+          icon={Plus}
+          variant="tinted"
+          label={t('training.body.add')}
+          onPress={() => open()}
+        />
       }
       header={
         <ChipTabs

@@ -65,7 +65,9 @@ function ReadingForm({ kind, readings, edited }: ReadingFormProps): ReactNode {
       title={t(id ? 'training.body.edit' : 'training.body.add')}
       error={errors.form}
       actions={
-        id && <IconButton icon={Trash} label={t('common.delete')} onPress={() => void remove.run(id)} />
+        id && (
+          <IconButton icon={Trash} label={t('common.delete')} onPress={() => void remove.run(id)} />
+        )
       }
       onSave={submit}
     >
@@ -86,7 +88,10 @@ function ReadingForm({ kind, readings, edited }: ReadingFormProps): ReactNode {
         max={today}
         shortcuts="past"
         error={errors.day}
-        hint={replaced && t('training.body.replaces', { value: weightText(wording, replaced.value, unit) })}
+        hint={
+          replaced &&
+          t('training.body.replaces', { value: weightText(wording, replaced.value, unit) })
+        }
         onChange={(chosen) => draft.set({ day: chosen })}
       />
     </FormScreen>

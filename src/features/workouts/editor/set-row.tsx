@@ -152,22 +152,33 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
     <Column gap={2}>
       <Row gap={6} style={[styles.row, onTick && set.done && styles.done, isBest && styles.best]}>
         <Touchable
-          label={t('workouts.set.options', { name, kind: t(isBest ? 'training.summary.best' : `workouts.kinds.${set.kind}`) })}
+          label={t('workouts.set.options', {
+            name,
+            kind: t(isBest ? 'training.summary.best' : `workouts.kinds.${set.kind}`),
+          })}
           highlight
           onPress={() => onMenu(set.id)}
           style={styles.mark}
         >
-          {isBest ? <BestMark /> : <Text
-            variant="strong"
-            tone={set.kind === 'normal' ? 'muted' : 'warning'}
-            maxFontSizeMultiplier={1.5}
-          >
-            {mark}
-          </Text>}
+          {isBest ? (
+            <BestMark />
+          ) : (
+            <Text
+              variant="strong"
+              tone={set.kind === 'normal' ? 'muted' : 'warning'}
+              maxFontSizeMultiplier={1.5}
+            >
+              {mark}
+            </Text>
+          )}
         </Touchable>
         {roomy && (
           <Column gap={0} grow>
-            {isBest && <Text variant="label" tone="warning">{t('training.summary.best')}</Text>}
+            {isBest && (
+              <Text variant="label" tone="warning">
+                {t('training.summary.best')}
+              </Text>
+            )}
             <Text variant="caption">{previousText}</Text>
           </Column>
         )}

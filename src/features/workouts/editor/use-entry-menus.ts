@@ -115,11 +115,12 @@ export function useEntryMenus(
           detail: ramp.map((set) => wording.format.number(set.weight)).join(' · '),
           onPress: () => change((current) => withWarmUps(current, ramp, unit, randomUUID)),
         },
-        isLift && (onBar || exercise.custom) && {
-          icon: Disc,
-          label: t('training.plates.title'),
-          onPress: () => router.push({ pathname: '/plates', params: { weight } }),
-        },
+        isLift &&
+          (onBar || exercise.custom) && {
+            icon: Disc,
+            label: t('training.plates.title'),
+            onPress: () => router.push({ pathname: '/plates', params: { weight } }),
+          },
         entry.note === null && {
           icon: 'pencil',
           label: t('workouts.entry.addNote'),

@@ -29,7 +29,13 @@ interface DaysFieldProps {
 }
 
 /** A programme's templates: in their order, or each with its weekdays. */
-export function DaysField({ days, templates, onWeekdays, error, onChange }: DaysFieldProps): ReactNode {
+export function DaysField({
+  days,
+  templates,
+  onWeekdays,
+  error,
+  onChange,
+}: DaysFieldProps): ReactNode {
   const { t } = useText();
   const [picking, setPicking] = useState(false);
   const known = byId(templates);

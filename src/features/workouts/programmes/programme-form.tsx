@@ -47,7 +47,12 @@ function ProgressionFields({ values, set }: Draft<ProgrammeInput>): ReactNode {
         onChange={(chosen) => set({ progression: chosen })}
       />
       {progression !== 'none' && !isOpen && (
-        <Button small variant="ghost" label={t('training.form.adjust')} onPress={() => setOpen(true)} />
+        <Button
+          small
+          variant="ghost"
+          label={t('training.form.adjust')}
+          onPress={() => setOpen(true)}
+        />
       )}
       {progression !== 'none' && isOpen && (
         <>
@@ -100,7 +105,11 @@ function ProgrammeForm({ id, initial, templates }: ProgrammeFormProps): ReactNod
   const { t } = useText();
   const draft = useDraft(initial);
   const { values, set } = draft;
-  const saved = { message: t('training.programme.saved'), undo: true, onSaved: () => draft.leave('/workouts') };
+  const saved = {
+    message: t('training.programme.saved'),
+    undo: true,
+    onSaved: () => draft.leave('/workouts'),
+  };
   const create = useAction(createProgramme, saved);
   const edit = useAction(editProgramme, saved);
   const { errors } = id ? edit : create;
@@ -129,7 +138,10 @@ function ProgrammeForm({ id, initial, templates }: ProgrammeFormProps): ReactNod
       />
       <Segmented
         label={t('training.form.schedule')}
-        options={SCHEDULES.map((value) => ({ value, label: t(`training.form.schedules.${value}`) }))}
+        options={SCHEDULES.map((value) => ({
+          value,
+          label: t(`training.form.schedules.${value}`),
+        }))}
         value={values.schedule}
         onChange={(schedule) => set({ schedule })}
       />

@@ -43,7 +43,13 @@ function WorkoutCard({ workout, when, isNext, canStart, onLift }: WorkoutCardPro
   const start = useStart();
   const { id, name, lifts } = workout;
   return (
-    <Card title={name} aside={when} gap={0} leads={isNext ? 'workouts' : undefined} style={styles.card}>
+    <Card
+      title={name}
+      aside={when}
+      gap={0}
+      leads={isNext ? 'workouts' : undefined}
+      style={styles.card}
+    >
       {lifts.map((lift) =>
         lift.rule ? (
           <Touchable key={lift.entry.id} style={styles.lift} onPress={() => onLift(lift)}>
@@ -120,7 +126,9 @@ function ProgrammeView({ programme, isFollowed, next, workouts }: ProgrammeInFul
       return t('training.programme.nextOn', { day: format.relativeDay(next.day, today) });
     }
     const day = programme.days.find((one) => one.templateId === templateId);
-    return day && programme.schedule === 'weekdays' ? weekdaysText(wording, day.weekdays) : undefined;
+    return day && programme.schedule === 'weekdays'
+      ? weekdaysText(wording, day.weekdays)
+      : undefined;
   }
 
   const edit = (): void => router.push({ pathname: '/programme-form', params: { id } });

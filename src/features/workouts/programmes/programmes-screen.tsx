@@ -3,7 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { listProgrammes } from '@/data/areas/workouts/programmes';
-import { beginStarterProgramme, starterProgrammeId } from '@/data/areas/workouts/starter-programmes';
+import {
+  beginStarterProgramme,
+  starterProgrammeId,
+} from '@/data/areas/workouts/starter-programmes';
 import { useLive } from '@/data/engine/live/live';
 import { byId } from '@/domain/collections';
 import { libraryIn } from '@/domain/workouts/library';

@@ -70,11 +70,20 @@ export function weekdaysText({ format }: Wording, weekdays: readonly Weekday[]):
 
 export function scheduleText(
   wording: Wording,
-  { schedule, weekdays, days }: Pick<Programme, 'schedule' | 'weekdays'> & { days: { weekdays?: Weekday[] }[] },
+  {
+    schedule,
+    weekdays,
+    days,
+  }: Pick<Programme, 'schedule' | 'weekdays'> & { days: { weekdays?: Weekday[] }[] },
 ): string {
   const { t, format } = wording;
   if (schedule === 'weekdays') {
-    return format.capitalize(weekdaysText(wording, days.flatMap((day) => day.weekdays ?? [])));
+    return format.capitalize(
+      weekdaysText(
+        wording,
+        days.flatMap((day) => day.weekdays ?? []),
+      ),
+    );
   }
   return weekdays.length > 0
     ? t('training.programme.inTurn', { days: weekdaysText(wording, weekdays) })
@@ -102,7 +111,10 @@ export function rulesText(wording: Wording, rules: Rules, unit: WeightUnit): str
 
 const STEPS_IN_KG = [0.5, 1, 1.25, 2, 2.5, 4, 5, 10];
 
-export function stepOptions(wording: Wording, unit: WeightUnit): { value: number; label: string }[] {
+export function stepOptions(
+  wording: Wording,
+  unit: WeightUnit,
+): { value: number; label: string }[] {
   return STEPS_IN_KG.map((step) => stepIn(step, 'kg', unit)).map((value) => ({
     value,
     label: weightText(wording, value, unit),

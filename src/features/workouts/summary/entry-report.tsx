@@ -42,7 +42,10 @@ export function EntryReportCard({
     <Card
       title={exercise.name}
       aside={
-        <Text variant={difference ? 'label' : 'caption'} tone={difference?.isBetter ? 'workouts' : 'muted'}>
+        <Text
+          variant={difference ? 'label' : 'caption'}
+          tone={difference?.isBetter ? 'workouts' : 'muted'}
+        >
           {verdict}
         </Text>
       }

@@ -21,18 +21,29 @@ export function TotalsCard({ report, xp }: { report: WorkoutReport; xp: number }
   const { today, settings } = useAppContext();
   const { workout, totals, lastTotals, entries } = report;
 
-  function figure(key: Exclude<keyof WorkoutTotals, 'day'>, label: string, text: (value: number) => string) {
+  function figure(
+    key: Exclude<keyof WorkoutTotals, 'day'>,
+    label: string,
+    text: (value: number) => string,
+  ) {
     const [value, last] = [totals[key], lastTotals?.[key]];
     const detail = value && last && value !== last ? signed(value - last, text) : null;
     return value ? [{ label, value: text(value), detail }] : [];
   }
 
   const [lead, ...others] = [
-    ...figure('volume', t('workouts.volume'), (value) => volumeText(wording, value, settings.weightUnit)),
+    ...figure('volume', t('workouts.volume'), (value) =>
+      volumeText(wording, value, settings.weightUnit),
+    ),
     ...figure('minutes', t('workouts.duration'), format.duration),
     ...figure('sets', t('workouts.sets'), format.number),
   ];
-  const day = lastTotals && format.day(lastTotals.day, lastTotals.day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium');
+  const day =
+    lastTotals &&
+    format.day(
+      lastTotals.day,
+      lastTotals.day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium',
+    );
   const bests = entries.filter(({ bestSetId }) => bestSetId).length;
   const better = entries.filter(({ difference }) => difference?.isBetter).length;
   if (!lead && !workout.note && xp === 0) {
@@ -52,14 +63,26 @@ export function TotalsCard({ report, xp }: { report: WorkoutReport; xp: number }
         />
       )}
       {better > 0 && (
-        <Text>{t(`training.summary.${entries.length > 1 ? 'better' : 'betterInAll'}`, { better, total: entries.length })}</Text>
+        <Text>
+          {t(`training.summary.${entries.length > 1 ? 'better' : 'betterInAll'}`, {
+            better,
+            total: entries.length,
+          })}
+        </Text>
       )}
       {bests + xp > 0 && (
         <Row wrap>
           {bests > 0 && (
-            <Chip selected tone="warning" icon={Medal} label={t('training.summary.bests', { count: bests })} />
+            <Chip
+              selected
+              tone="warning"
+              icon={Medal}
+              label={t('training.summary.bests', { count: bests })}
+            />
           )}
-          {xp > 0 && <Chip selected tone="xp" icon={Sparkles} label={t('common.xp', { amount: xp })} />}
+          {xp > 0 && (
+            <Chip selected tone="xp" icon={Sparkles} label={t('common.xp', { amount: xp })} />
+          )}
         </Row>
       )}
       {others.length > 0 && (

@@ -101,7 +101,9 @@ function Summary({ report, xp }: { report: WorkoutReport; xp: number | null }): 
     <Screen
       accent="workouts"
       eyebrow={
-        xp === null ? format.capitalize(format.relativeDay(day, today)) : t('workouts.live.finished')
+        xp === null
+          ? format.capitalize(format.relativeDay(day, today))
+          : t('workouts.live.finished')
       }
       title={name}
       onBack={leave}
