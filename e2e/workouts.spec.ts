@@ -137,3 +137,36 @@ test('a past workout is logged, edited and deleted, and the free limit comes bef
   await button(page, 'Undo').click();
   await expect(button(page, /^Garage.*1,300 lb/)).toBeVisible();
 });
+
+test('a starter programme leads from Home, keeps the screen awake, and says why a weight rose', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const mark = (value: string) => (document.documentElement.dataset.awake = value);
+    const request = async () => mark('yes') && { release: () => mark('no') };
+    Object.defineProperty(navigator, 'wakeLock', { value: { request } });
+  });
+  await app.open({ path: '/programmes' });
+  await button(page, /^First barbell strength/).click();
+  await button(page, 'Follow this program').click();
+  await button(page, 'Start Strength A').click();
+  await expect(page.locator('html')).toHaveAttribute('data-awake', 'yes');
+  await field(page, 'Squat, set 1, kg').fill('60');
+  await button(page, 'Options for Squat').click();
+  await button(page, /^Add warm-up sets/).click();
+  await expect(field(page, 'Squat, set 3, kg')).toHaveValue('47.5');
+  await button(page, 'Options for Squat').click();
+  await button(page, 'Plate calculator').click();
+  await expect(page.getByTestId('loaded-bar')).toHaveText('On each side20');
+  await button(page, 'Back').click();
+  await button(page, 'Finish').click();
+  await button(page, 'Tick all and finish').click();
+  await expect(shown(page, '900 kg')).toBeVisible();
+  await expect(shown(page, 'Up from 60 kg: you made every rep')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('data-awake', 'no');
+
+  await page.goto('/');
+  await button(page, /^Strength B.*Squat goes up to 62.5 kg/).click();
+  await expect(field(page, 'Squat, set 3, kg')).toHaveValue('62.5');
+});

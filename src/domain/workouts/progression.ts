@@ -32,6 +32,8 @@ export function topSets<Set extends SetValues>(sets: readonly Set[]): Set[] {
 export interface LiftRule {
   /** The reps that each top set asks for. */
   goal: number[];
+  /** The weight to begin with, if the plan names one. */
+  start: number | null;
   /** How far the reps climb before the weight does. Zero is linear progression. */
   extraReps: number;
   step: number;
@@ -69,14 +71,14 @@ interface Lifted {
 
 /** Another workout counts if it has up to this many reps more than the programme asks for. */
 const SPARE_REPS = 2;
-/** And, once the programme is under way, if its weight is within this share of the target. */
-const NEAR = 0.2;
+/** And, once the plan has a weight of its own, if it is within a step or this share of that. */
+const NEAR = 0.15;
 
 const descending = (numbers: readonly number[]): number[] =>
   [...numbers].sort((one, other) => other - one);
 
 /** The weight that was worked at, past any heavy single, ramp or back-off set around it. */
-function workingWeight(lifted: Lifted[], sets: number, expected = 0): number {
+function workingWeight(lifted: Lifted[], sets: number, expected: number): number {
   const weights = descending(lifted.map(({ weight }) => weight));
   const full = weights.find((weight) => weights.filter((one) => one === weight).length >= sets);
   if ((full ?? 0) < expected && weights.includes(expected)) {
@@ -123,14 +125,14 @@ function resembles(rule: LiftRule, { weight, reps }: Target['last'], near: numbe
   return (
     most >= Math.min(...rule.goal) &&
     most <= Math.max(...rule.goal) + rule.extraReps + SPARE_REPS &&
-    (near === null || Math.abs(weight - near) <= near * NEAR)
+    (near === null || Math.abs(weight - near) <= Math.max(rule.step, near * NEAR))
   );
 }
 
 /** What to lift next, from the sessions so far, oldest first. Null until one of them counts. */
 export function nextTarget(rule: LiftRule, sessions: readonly LiftSession[]): Target | null {
   let target: Target | null = null;
-  let isUnderWay = false;
+  let hasOwnWeight = rule.start !== null;
   for (const { sets, isPlanned, setsAsked } of sessions) {
     const loaded = sets.filter((set) => isJudged(set) && set.weight && set.reps !== null);
     if (loaded.length === 0) {
@@ -140,12 +142,12 @@ export function nextTarget(rule: LiftRule, sessions: readonly LiftSession[]): Ta
       weight: shownValue(set, 'weight', rule.unit) ?? 0,
       reps: set.reps ?? 0,
     }));
-    const expected: number | undefined = target?.weight;
-    const weight = workingWeight(lifted, rule.goal.length, expected);
+    const expected: number | null = target?.weight ?? rule.start;
+    const weight = workingWeight(lifted, rule.goal.length, expected ?? 0);
     const reps = lifted.filter((set) => set.weight >= weight).map((set) => set.reps);
-    const near = isUnderWay ? (expected ?? null) : null;
+    const near = hasOwnWeight ? expected : null;
     if (isPlanned || weight === expected || resembles(rule, { weight, reps }, near)) {
-      isUnderWay ||= isPlanned;
+      hasOwnWeight ||= isPlanned;
       target = judge(rule, { weight, reps }, setsAsked ?? 0, target);
       // After a change of units, the weight moves to one that these plates can make.
       if (loaded.every(({ weightUnit }) => weightUnit !== rule.unit)) {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { nextWorkout } from '@/data/areas/workouts/next-workout';
 import { finishedSessions, liveWorkout } from '@/data/areas/workouts/sessions';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { daysOf, weekOf } from '@/domain/calendar/days';
@@ -12,6 +13,8 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { themedStyles } from '@/ui/theme/theme';
 import { space, tint } from '@/ui/theme/tokens';
+
+import { NextWorkoutRow } from './programmes/next-rows';
 
 /** Draws nothing unless a workout is under way. */
 export function LiveWorkoutCard(): ReactNode {
@@ -42,13 +45,15 @@ export function LiveWorkoutCard(): ReactNode {
   );
 }
 
+/** The followed programme's next workout, and the week so far. */
 export function TrainingCard(): ReactNode {
   const styles = useStyles();
   const { t, format } = useText();
   const { today, settings } = useAppContext();
   const week = weekOf(today, settings.weekStart);
   const sessions = useLive(finishedSessions, week);
-  if (!sessions) {
+  const next = useLive(nextWorkout);
+  if (!sessions || next === undefined) {
     return null;
   }
   const minutes = sessions.reduce((sum, { durationMin }) => sum + (durationMin ?? 0), 0);
@@ -72,8 +77,9 @@ export function TrainingCard(): ReactNode {
   );
   return (
     <Card rows>
+      {next && <NextWorkoutRow next={next} />}
       <ListRow
-        icon="dumbbell"
+        icon={next ? 'trending-up' : 'dumbbell'}
         tone="workouts"
         title={t('workouts.trainingThisWeek')}
         subtitle={sessions.length > 0 ? joinParts(...summary) : t('workouts.noneThisWeek')}

@@ -1,3 +1,3 @@
 export { LiveWorkoutCard, TrainingCard } from './home-cards';
 export { setText } from './wording';
-export { NextWorkoutCard, NextWorkoutRow, PlannedWorkoutRow } from './programmes/next-rows';
+export { PlannedWorkoutRow } from './programmes/next-rows';

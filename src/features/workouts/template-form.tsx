@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { followedLifts } from '@/data/areas/workouts/targets';
 import {
   editTemplate,
   saveTemplate,
   templateInFull,
   type WorkoutPlan,
 } from '@/data/areas/workouts/templates';
+import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { TextField } from '@/ui/controls/text-field';
 
@@ -35,6 +37,7 @@ function TemplateForm({
   const edit = useAction(editTemplate, saved);
   const { errors } = id ? edit : create;
   const { name, note } = draft.values;
+  const isGoal = useLive(followedLifts, id)?.some(({ rule }) => rule);
 
   async function submit(): Promise<void> {
     if (!editor.hasUnreadable) {
@@ -55,7 +58,7 @@ function TemplateForm({
         label={t('common.name')}
         value={name}
         error={errors.name}
-        hint={t('workouts.template.hint')}
+        hint={t(isGoal ? 'training.programme.goalHint' : 'workouts.template.hint')}
         onChangeText={(text) => draft.set({ name: text })}
       />
       <EntryList editor={editor} />

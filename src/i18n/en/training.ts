@@ -12,7 +12,7 @@ export const training = {
   },
   why: {
     up: 'Up from {{last}}: you made every rep',
-    more: 'One more rep. The weight goes up at {{top}} in every set',
+    more: 'One more rep, until every set has {{top}}',
     hold: 'The same again: last time had fewer sets',
     miss: 'Another try: last time was {{reps}}',
     missOf: 'Another try: last time was {{reps}} (miss {{misses}} of {{most}})',
@@ -31,6 +31,7 @@ export const training = {
     following: 'Following',
     follow: 'Follow this program',
     followed: 'Following {{name}}',
+    goalHint: 'In your program these reps are the goal. The weight follows what you lift.',
     others: 'All programs',
     stop: 'Stop following',
     stopped: 'No longer following {{name}}',
@@ -119,7 +120,7 @@ export const training = {
   plates: {
     title: 'Plate calculator',
     weight: 'Weight to lift',
-    withBar: 'With the bar of {{bar}}.',
+    withBar: 'Includes the {{bar}} bar.',
     side: 'On each side',
     empty: 'The empty bar',
     closest: 'Your plates can’t make {{wanted}}. This is {{total}}.',
@@ -132,6 +133,7 @@ export const training = {
   },
   body: {
     title: 'Weight and measurements',
+    heading: 'Body',
     pitch: 'See the trend behind the scale',
     kind: 'Measurement',
     add: 'Add a reading',

@@ -14,7 +14,7 @@ export const training: typeof english = {
   },
   why: {
     up: 'Sube desde {{last}}: hiciste todas las repeticiones',
-    more: 'Una repetición más. El peso sube con {{top}} en cada serie',
+    more: 'Una más, hasta llegar a {{top}} por serie',
     hold: 'Se repite: la última vez hubo menos series',
     miss: 'Otro intento: la última vez hiciste {{reps}}',
     missOf: 'Otro intento: la última vez hiciste {{reps}} (fallo {{misses}} de {{most}})',
@@ -33,6 +33,8 @@ export const training: typeof english = {
     following: 'En curso',
     follow: 'Seguir este programa',
     followed: 'Ahora sigues {{name}}',
+    goalHint:
+      'En tu programa, estas repeticiones son el objetivo. El peso sigue a lo que levantas.',
     others: 'Todos los programas',
     stop: 'Dejar de seguir',
     stopped: 'Ya no sigues {{name}}',
@@ -121,7 +123,7 @@ export const training: typeof english = {
   plates: {
     title: 'Calculadora de discos',
     weight: 'Peso que vas a levantar',
-    withBar: 'Con la barra de {{bar}}.',
+    withBar: 'Incluye la barra de {{bar}}.',
     side: 'En cada lado',
     empty: 'La barra sola',
     closest: 'Con tus discos no salen {{wanted}}. Esto son {{total}}.',
@@ -134,6 +136,7 @@ export const training: typeof english = {
   },
   body: {
     title: 'Peso y medidas',
+    heading: 'Cuerpo',
     pitch: 'Mira la tendencia, no solo la báscula',
     kind: 'Medida',
     add: 'Añadir una medición',

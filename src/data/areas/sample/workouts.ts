@@ -71,7 +71,7 @@ function sampleSets(
 const PROGRAMME_NAMES = { en: 'Push, pull, legs', es: 'Empuje, tirón y pierna' };
 const GOAL_REPS = 6;
 
-/** A workout as a template, whose lifts ask for the foot of their range. */
+/** A workout as a template, whose lifts ask for reps that it reached. */
 function asPlan(entries: WorkoutExercise[]): WorkoutExercise[] {
   return entries.map((entry) => ({
     ...entry,
@@ -145,13 +145,7 @@ export const sampleWorkouts: LifePart = async (change, size, random) => {
   }
   if (days.length > 0) {
     const name = PROGRAMME_NAMES[language];
-    await createProgramme(change, {
-      name,
-      days,
-      weekdays: [1, 3, 5],
-      progression: 'double',
-      extraReps: 2,
-    });
+    await createProgramme(change, { name, days, weekdays: [1, 3, 5] });
   }
   await sampleBody(change, size);
 };

@@ -14,7 +14,9 @@ import { finishWorkout, saveLiveEntries, startWorkout } from './live';
 import { logWorkout } from './named';
 import { nextWorkout, nextWorkoutFilledIn, plannedWorkouts } from './next-workout';
 import { createProgramme, deleteProgramme, editProgramme, listProgrammes } from './programmes';
+import { workoutReport } from './report';
 import { beginStarterProgramme } from './starter-programmes';
+import { updateTemplate } from './template-update';
 import { deleteTemplate, listTemplates, saveTemplate } from './templates';
 import { setsByMuscle } from './totals';
 
@@ -132,6 +134,34 @@ test('a said workout advances the lift, but a heavy single, a light day and warm
   expect(await next(app)).toBe('65 × 5,5,5 up');
   expect(await app.read(setsByMuscle, { from: '2027-01-04', to: '2027-01-10' })).toEqual({
     chest: 13,
+  });
+});
+
+test('a template’s own weight is the start, whatever was lifted long before, and said misses count', async () => {
+  const app = await threeByFive();
+  await say(app, 'bench', 80, [5, 5, 5], { day: '2026-03-01' });
+  expect(await next(app)).toBe('60 × 5,5,5 first');
+  for (let count = 0; count < 3; count += 1) {
+    await say(app, 'bench', 60, [4, 4, 4]);
+  }
+  expect(await next(app)).toBe('52.5 × 5,5,5 deload');
+});
+
+test('updating a programme’s template from a missed workout keeps its goal', async () => {
+  const app = await threeByFive();
+  await app.act(updateTemplate, app.templateIds[0], await train(app, [5, 4, 3]));
+  expect(await next(app)).toBe('60 × 5,5,5 miss');
+});
+
+test('a summary holds a workout against the one before it, and only the latest tells of next time', async () => {
+  const app = await threeByFive();
+  const [first, second] = [await train(app), await train(app)];
+  expect(await app.read(workoutReport, first)).toMatchObject({ lastTotals: null, nextLifts: [] });
+  expect(await app.read(workoutReport, second)).toMatchObject({
+    totals: { volume: 938, sets: 3 },
+    lastTotals: { volume: 900, day: '2027-01-07' },
+    entries: [{ bestSetId: expect.any(String), difference: { metric: 'weight', by: 2.5 } }],
+    nextLifts: [{ target: { weight: 65 } }],
   });
 });
 

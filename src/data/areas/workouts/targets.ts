@@ -145,7 +145,8 @@ export async function liftsOf(
   const lifts = entries.map(async (entry, place): Promise<Lift> => {
     const exercise = exerciseOf(entry.exerciseId);
     const lift = { entry, exercise, occurrence: occurrenceOf(entries, place) };
-    const goal = topSets(entry.sets).map(({ reps }) => reps ?? 0);
+    const top = topSets(entry.sets);
+    const goal = top.map(({ reps }) => reps ?? 0);
     const hasGoal = goal.length > 0 && !goal.includes(0);
     if (progression === 'none' || exercise.measure !== 'weight' || !hasGoal) {
       return { ...lift, rule: null, target: null };
@@ -154,6 +155,7 @@ export async function liftsOf(
     const step = stepIn(own.step, own.stepUnit, unit);
     const rule: LiftRule = {
       goal,
+      start: top.map((set) => shownValue(set, 'weight', unit)).find(Boolean) ?? null,
       extraReps: progression === 'double' ? programme.extraReps : 0,
       step,
       deloadAfter,

@@ -1,6 +1,7 @@
 import { test } from 'vitest';
 
 import { AHEAD_LIFE } from './ahead';
+import { BODY_PART } from './body';
 import { HABITS_PART } from './habits';
 import { expectLivesToMatch } from './life';
 import { MONEY_LIFE } from './money';
@@ -17,6 +18,7 @@ const PARTS = [
   TASKS_LIFE,
   HABITS_PART,
   WORKOUTS_PART,
+  BODY_PART,
   OFFERS_LIFE,
   AHEAD_LIFE,
 ];

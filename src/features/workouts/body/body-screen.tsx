@@ -147,7 +147,7 @@ export function BodyScreen(): ReactNode {
   return (
     <Screen
       accent="workouts"
-      title={t('training.body.title')}
+      title={t('training.body.heading')}
       scroll={false}
       onBack={() => goBack('/workouts')}
       actions={

@@ -9,7 +9,6 @@ import {
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
-import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 
 import { useStart } from '../use-start';
@@ -33,16 +32,6 @@ export function NextWorkoutRow({ next }: { next: NextWorkout }): ReactNode {
       onPress={() => void start({ templateId: next.templateId })}
     />
   );
-}
-
-/** Draws nothing unless the user follows a programme. */
-export function NextWorkoutCard(): ReactNode {
-  const next = useLive(nextWorkout);
-  return next ? (
-    <Card rows>
-      <NextWorkoutRow next={next} />
-    </Card>
-  ) : null;
 }
 
 /** A workout in the planner. Only the next has its weights, since the others' depend on it. */

@@ -44,9 +44,9 @@ function StarterSheet({
   const begin = useAction(beginStarterProgramme, {
     message: t('training.programme.followed', { name }),
     undo: true,
-    onSaved() {
+    onSaved(id) {
       onClose();
-      afterSheetCloses(leave);
+      afterSheetCloses(() => router.replace({ pathname: '/programme', params: { id } }));
     },
   });
   const exercises = byId(libraryIn(language));

@@ -23,7 +23,7 @@ export function planText(wording: Wording, { entry, exercise }: Lift, unit: Weig
 
 export const REASON_TONES: Record<Target['reason'], Tone> = {
   up: 'workouts',
-  more: 'workouts',
+  more: 'muted',
   deload: 'warning',
   miss: 'muted',
   hold: 'muted',
