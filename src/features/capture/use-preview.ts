@@ -6,6 +6,7 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Correction } from '@/domain/capture/corrections';
 import type { CaptureContext, CapturedEntry, KnownDigits, Reading } from '@/domain/capture/entries';
 import { type OfferKind, offersFor } from '@/domain/capture/offers';
+import { onList } from '@/domain/capture/on-list';
 import { parseLine } from '@/domain/capture/parse-line';
 import { type Edit, type PreviewItem, previewOf, withEdit } from '@/domain/capture/preview';
 import { recallCategories } from '@/domain/money/notes';
@@ -14,6 +15,7 @@ import { deviceLocale } from '@/platform/locale';
 import { useLatest } from '@/ui/use-latest';
 
 import type { SaidAt } from './use-said';
+import { useTaskList } from './use-task-list';
 
 const WARM_UP_MS = 80;
 
@@ -45,7 +47,9 @@ export function usePreview(
   const { settings } = useAppContext();
   const { baseCurrency } = settings;
   const [corrections, setCorrections] = useState<Correction[]>([]);
-  const [taken, takeAs] = useState<OfferKind | null>(null);
+  const [picked, takeAs] = useState<OfferKind | null>(null);
+  const list = useTaskList(records.projects);
+  const taken = picked ?? (list && 'task');
   const [assigned, setAssigned] = useState<KnownDigits[]>([]);
   const context = useMemo<CaptureContext>(
     () => ({
@@ -75,12 +79,12 @@ export function usePreview(
       taken && !parsed.entries[0] && !parsed.afford && !parsed.pasted
         ? offersFor(text, timed).get(taken)
         : undefined;
-    return offer ? { ...parsed, entries: [offer], sources: [text] } : parsed;
-  }, [text, timed, taken]);
+    return onList(offer ? { ...parsed, entries: [offer], sources: [text] } : parsed, list);
+  }, [text, timed, taken, list]);
   const added = new Set(useLive(messagesAdded, reading.entries.map(identityOf).filter(Boolean)));
   const items = previewOf(reading.entries, corrections, context, records);
   const fresh = items.filter(({ entry }) => !added.has(identityOf(entry)));
-  if (text === '' && (taken || corrections[0])) {
+  if (text === '' && (picked || corrections[0])) {
     takeAs(null);
     setCorrections([]);
   }

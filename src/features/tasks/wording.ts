@@ -2,6 +2,7 @@ import type { AgendaItem, EntryBase } from '@/data/areas/tasks/entries';
 import type { Day } from '@/domain/calendar/days';
 import { joinParts } from '@/domain/text';
 import type { Wording } from '@/i18n';
+import { twoDigits } from '@/i18n/date-formats';
 import type { Tone } from '@/ui/theme/tokens';
 
 const PRIORITY_TONES: Tone[] = ['danger', 'orange', 'tasks'];
@@ -42,10 +43,13 @@ export function loadWords(
     return null;
   }
   const isHeavy = minutes > FULL_DAY_MINUTES;
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
   const short =
-    minutes < 60
+    hours === 0
       ? t('tasks.load.minutes', { minutes })
-      : t('tasks.load.hours', { hours: format.number(minutes / 60, minutes < 600 ? 1 : 0) });
+      : rest === 0 || hours > 9
+        ? t('tasks.load.hours', { hours: Math.round(minutes / 60) })
+        : t('tasks.load.both', { hours, minutes: twoDigits(rest) });
   return {
     text: joinParts(format.duration(minutes), isHeavy && t('tasks.load.heavy')),
     short: isHeavy ? `${short}!` : short,

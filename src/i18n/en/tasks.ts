@@ -176,7 +176,12 @@ export const tasks = {
     lateBills: 'Overdue bills',
     toPlanner: 'Open the planner',
   },
-  load: { hours: '{{hours}} h', minutes: '{{minutes}} m', heavy: 'A full day' },
+  load: {
+    hours: '{{hours}}h',
+    both: '{{hours}}h{{minutes}}',
+    minutes: '{{minutes}}m',
+    heavy: 'A full day',
+  },
   order: {
     sections: 'Order of sections',
     tasks: 'Order of tasks',

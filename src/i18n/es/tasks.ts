@@ -183,7 +183,12 @@ export const tasks: typeof english = {
     lateBills: 'Facturas vencidas',
     toPlanner: 'Abrir el planificador',
   },
-  load: { hours: '{{hours}} h', minutes: '{{minutes}} m', heavy: 'Día muy lleno' },
+  load: {
+    hours: '{{hours}}h',
+    both: '{{hours}}h{{minutes}}',
+    minutes: '{{minutes}}m',
+    heavy: 'Día muy lleno',
+  },
   order: {
     sections: 'Orden de las secciones',
 

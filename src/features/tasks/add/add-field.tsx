@@ -2,6 +2,9 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, type RefObject } from 'react';
 import {
   Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
   type TextInput,
   type TextInputKeyPressEvent,
   type TextStyle,
@@ -12,6 +15,7 @@ import { Column, Row } from '@/ui/content/stack';
 import { FieldError } from '@/ui/controls/field';
 import { ignoreSecondTap } from '@/ui/controls/second-tap';
 import { TextField } from '@/ui/controls/text-field';
+import { useKeyboardUp } from '@/ui/layout/use-keyboard-up';
 import { space } from '@/ui/theme/tokens';
 
 import { BarButton } from '../../shared/bar-controls';
@@ -52,6 +56,8 @@ export function AddField({
 }: AddFieldProps): ReactNode {
   const { t } = useText();
   const { text, count } = line;
+  // The field must stay in sight above the keyboard, however many chips there are.
+  const maxHeight = useWindowDimensions().height * (useKeyboardUp() ? 0.2 : 0.4);
 
   function add(): void {
     ignoreSecondTap();
@@ -74,8 +80,16 @@ export function AddField({
   };
   return (
     <Column gap={space.xs}>
-      {count > 1 && <ListPreview count={count} lines={line.preview} />}
-      {count > 0 && <FieldChips line={line} extra={extra} />}
+      {count > 0 && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight }}
+          contentContainerStyle={styles.guesses}
+        >
+          {count > 1 && <ListPreview count={count} lines={line.preview} />}
+          <FieldChips line={line} extra={extra} />
+        </ScrollView>
+      )}
       <FieldError error={line.error} />
       <Row align="flex-end">
         <TextField
@@ -111,3 +125,5 @@ export function AddField({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ guesses: { gap: space.xs } });

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { findOccurrence } from '@/data/areas/tasks/series';
-import { useLive } from '@/data/engine/live/live';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
@@ -23,6 +23,7 @@ function close(): void {
 /** Picks another day for the occurrence whose key is `id`. */
 export function PostponeSheet(): ReactNode {
   const { t } = useText();
+  const { today } = useAppContext();
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
   const live = useLive(findOccurrence, id);
   // The sheet outlives a skipped occurrence, so that it does not flash a notice on the way out.
@@ -35,9 +36,11 @@ export function PostponeSheet(): ReactNode {
     return live === null && <Sheet title={t('tasks.form.gone')} onClose={close} />;
   }
 
-  function moveTo(day: Day | null): void {
+  const day = firstDayOf(task);
+
+  function moveTo(chosen: Day | null): void {
     ignoreSecondTap();
-    reschedule([id], day);
+    reschedule([id], chosen);
   }
 
   return (
@@ -45,9 +48,10 @@ export function PostponeSheet(): ReactNode {
       <DatePicker
         title={task.title}
         shortcuts="future"
-        value={firstDayOf(task)}
+        // An overdue task's calendar opens on this month, not on the one that it was due in.
+        value={day && day >= today ? day : null}
         onChange={moveTo}
-        onClear={task.repeat ? undefined : () => moveTo(null)}
+        onClear={task.repeat || !day ? undefined : () => moveTo(null)}
         onClose={close}
       >
         {task.repeat && <Text variant="caption">{t('tasks.postpone.keepsRhythm')}</Text>}
