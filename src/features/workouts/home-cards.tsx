@@ -14,7 +14,7 @@ import { ListRow } from '@/ui/layout/list-row';
 import { themedStyles } from '@/ui/theme/theme';
 import { space, tint } from '@/ui/theme/tokens';
 
-import { NextWorkoutRow } from './programmes/next-rows';
+import { NextWorkoutRow } from './programmes/next-row';
 
 /** Draws nothing unless a workout is under way. */
 export function LiveWorkoutCard(): ReactNode {

@@ -3,7 +3,8 @@ import RepeatIcon from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import type { LaterOccurrence } from '@/data/areas/tasks/occurrences';
-import type { PlannedWorkout } from '@/data/areas/workouts/next-workout';
+import { nextWorkout, type PlannedWorkout } from '@/data/areas/workouts/next-workout';
+import { useLive } from '@/data/engine/live/live';
 import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Icon, type IconSource } from '@/ui/content/icon';
@@ -12,6 +13,7 @@ import { Touchable } from '@/ui/controls/touchable';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET, type Tone } from '@/ui/theme/tokens';
 
+import { workoutHeadline } from '../../shared/workout-headline';
 import type { Board } from './planner-card';
 
 interface OutlineProps {
@@ -68,15 +70,19 @@ export function WorkoutCard({
   workout: PlannedWorkout;
   board: Board;
 }): ReactNode {
-  const { t } = useText();
+  const wording = useText();
+  // Only the next has its weights, since the others' depend on it.
+  const next = useLive(nextWorkout);
+  const isNext = next?.day === workout.day && next.templateId === workout.templateId;
+  const words = joinParts(workout.name, isNext && workoutHeadline(wording, next.lifts));
   return (
     <Outline
       icon="dumbbell"
       tone="workouts"
-      words={workout.name}
-      label={`${workout.name}, ${t('search.workout')}`}
+      words={words}
+      label={`${words}, ${wording.t('search.workout')}`}
       board={board}
-      onPress={() => router.navigate('/workouts')}
+      onPress={() => router.push('/programme')}
     />
   );
 }

@@ -47,20 +47,6 @@ export function whyText(wording: Wording, { rule, target }: Lift): string | null
   });
 }
 
-const MOST_TELLING_FIRST = ['deload', 'up', 'miss', 'more'] as const;
-
-/** The one change worth a line on Home: "Bench press goes up to 62.5 kg". */
-export function headline(wording: Wording, lifts: readonly Lift[]): string {
-  for (const reason of MOST_TELLING_FIRST) {
-    const { exercise, rule, target } = lifts.find((lift) => lift.target?.reason === reason) ?? {};
-    if (exercise && rule && target) {
-      const weight = weightText(wording, target.weight, rule.unit);
-      return wording.t(`training.change.${reason}`, { name: exercise.name, weight });
-    }
-  }
-  return lifts.map(({ exercise }) => exercise.name).join(', ');
-}
-
 export function weekdaysText({ format }: Wording, weekdays: readonly Weekday[]): string {
   return [...new Set(weekdays)]
     .sort((one, other) => one - other)
