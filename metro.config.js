@@ -15,12 +15,19 @@ config.resolver.blockList = [
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const isFrom = (library) => platform === 'web' && context.originModulePath.includes(library);
-  if (name === 'react-native-svg' && isFrom('lucide-react-native')) {
+  if (name === 'react-native-svg' && platform === 'web') {
     return context.resolveRequest(
       context,
       join(__dirname, 'src/ui/content/svg-tags.web.ts'),
       platform,
     );
+  }
+  // WatermelonDB's way to take only the parts of RxJS that it uses. The whole would load at launch.
+  if (name === './__wmelonRxShim') {
+    return context.resolveRequest(context, `${name}ESM2015`, platform);
+  }
+  if (name.startsWith('rxjs/dist/esm5/')) {
+    return context.resolveRequest(context, name.replace('dist/esm5/', ''), platform);
   }
   // Gestures use Reanimated, if it is there, to run on another thread, which a browser cannot do.
   if (name === 'react-native-reanimated' && isFrom('react-native-gesture-handler')) {

@@ -1,4 +1,5 @@
 const LONGEST_WAIT_MS = 24;
+const QUIET_MS = 300;
 
 let running = 0;
 let waiting: (() => void)[] = [];
@@ -44,4 +45,10 @@ export async function countedAsRunning<Value>(query: Promise<Value>): Promise<Va
 /** Resolves as the next batch is delivered, so that what follows is drawn in the same frame. */
 export function nextBatch(): Promise<void> {
   return new Promise(deliverInBatch);
+}
+
+/** Resolves a moment later, once no screen waits for its figures: the time for background work. */
+export async function whenQuiet(): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
+  return running > 0 ? whenQuiet() : undefined;
 }

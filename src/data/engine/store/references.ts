@@ -1,3 +1,5 @@
+import { cached } from '@/domain/cached';
+
 import type { NamedColumn } from '../schema/codec';
 import type { Row, TableName } from '../schema/rows';
 import type { Schema } from '../schema/schema';
@@ -34,10 +36,12 @@ export function linksFrom(schema: Schema, table: TableName): Link[] {
   });
 }
 
+const allLinks = cached((schema: Schema) =>
+  schema.tableNames.flatMap((table) => linksFrom(schema, table)),
+);
+
 export function linksTo(schema: Schema, target: TableName): Link[] {
-  return schema.tableNames
-    .flatMap((table) => linksFrom(schema, table))
-    .filter((link) => link.target === target);
+  return allLinks(schema).filter((link) => link.target === target);
 }
 
 /** A record's own parts do not count as using it. */

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useColor } from '@/ui/theme/theme';
@@ -27,7 +26,7 @@ export function Arc({ size, width, fill, color }: ArcProps): ReactNode {
   const there = `M${outer} 0A${outer} ${outer} 0 ${isLong} 1 ${end(outer)}`;
   const back = `L${end(inner)}A${inner} ${inner} 0 ${isLong} 0 ${outer} ${width}z`;
   return (
-    <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+    <Svg aria-hidden width={size} height={size} style={{ position: 'absolute' }}>
       <Path d={there + back} fill={useColor(color)} />
     </Svg>
   );
