@@ -23,6 +23,7 @@ const GATHERING_AREAS = [
   'home',
   'capture',
   'review',
+  'tags',
   'catch-up',
   'settings',
   'onboarding',

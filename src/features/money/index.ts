@@ -11,3 +11,4 @@ export { briefAmount } from './brief-amount';
 export { standingWords } from './budgets/wording';
 export { KeptLine } from './kept-line';
 export { ShareOfferCard } from './goals/share-offer';
+export { LabelScreen } from './payees/label-screen';

@@ -39,7 +39,8 @@ export function TagPicker({
   value,
   onChange,
   onClose,
-}: TagsProps & { onClose: () => void }): ReactNode {
+  onDone = onClose,
+}: TagsProps & { onClose: () => void; onDone?: (ids: string[]) => void }): ReactNode {
   const { t } = useText();
   const tags = useLive(listTags);
   const make = useAction(tagsNamed);
@@ -52,12 +53,15 @@ export function TagPicker({
     .sort((one, other) => Number(first.includes(other.id)) - Number(first.includes(one.id)));
   const isNew = key !== '' && !matches.some(({ name }) => tagKey(name) === key);
 
-  async function addTyped(): Promise<void> {
+  async function addTyped(): Promise<string[]> {
     const outcome = key ? await make.run([typed]) : undefined;
-    if (outcome?.ok) {
-      onChange([...new Set([...chosen, ...outcome.value])]);
-      setTyped('');
+    if (!outcome?.ok) {
+      return chosen;
     }
+    const ids = [...new Set([...chosen, ...outcome.value])];
+    onChange(ids);
+    setTyped('');
+    return ids;
   }
 
   function toggle(id: string): void {
@@ -80,7 +84,7 @@ export function TagPicker({
       tall
       title={t('tags.title')}
       header={search}
-      footer={<Button label={t('common.done')} onPress={() => addTyped().then(onClose)} />}
+      footer={<Button label={t('common.done')} onPress={() => addTyped().then(onDone)} />}
       onClose={onClose}
     >
       {tags?.length === 0 && !isNew && <Text tone="muted">{t('tags.hint')}</Text>}

@@ -4,6 +4,7 @@ import { budgets } from './budgets';
 import { capture } from './capture';
 import { catchUp } from './catch-up';
 import { common } from './common';
+import { filing } from './filing';
 import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
@@ -37,6 +38,7 @@ export const en = {
   capture,
   catchUp,
   common,
+  filing,
   habits,
   home,
   importing,

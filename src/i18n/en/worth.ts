@@ -67,6 +67,8 @@ export const worth = {
     beyond: '[{{amount}} more] than the {{earned}} earned',
     noIncome: 'No income in this period',
     byCategory: 'By category',
+    byPayee: 'By payee',
+    byTag: 'By tag',
     against: 'against {{days}}',
     same: 'same',
     more: '{{amount}} more',

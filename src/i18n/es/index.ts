@@ -5,6 +5,7 @@ import { budgets } from './budgets';
 import { capture } from './capture';
 import { catchUp } from './catch-up';
 import { common } from './common';
+import { filing } from './filing';
 import { habits } from './habits';
 import { home } from './home';
 import { importing } from './importing';
@@ -38,6 +39,7 @@ export const es: typeof en = {
   capture,
   catchUp,
   common,
+  filing,
   habits,
   home,
   importing,

@@ -69,6 +69,8 @@ export const worth: typeof english = {
     beyond: '[{{amount}} más] que los {{earned}} ingresados',
     noIncome: 'Sin ingresos en este periodo',
     byCategory: 'Por categoría',
+    byPayee: 'Por beneficiario',
+    byTag: 'Por etiqueta',
     against: 'frente a {{days}}',
     same: 'igual',
     more: '{{amount}} más',

@@ -58,7 +58,7 @@ export const IS_BANKS = "source in ('import', 'message')";
 
 /** An imported row that nothing gave a category. */
 export const IS_UNFILED = `${IS_BANKS} and category_id is null and splits is null
-  and type in ('expense', 'income', 'refund')`;
+  and shares is null and type in ('expense', 'income', 'refund')`;
 
 export const ledgerTables = {
   accounts: table(
@@ -144,7 +144,8 @@ export const ledgerTables = {
         payee: `(payee_id, day, type, category_id, currency, amount)
           where deleted_at is null and payee_id is not null`,
         unfiled: `(day, created_at) where deleted_at is null and ${IS_UNFILED}`,
-        tagged: '(day, tag_ids) where deleted_at is null and tag_ids is not null',
+        tagged: `(day, tag_ids, type, category_id, currency, amount)
+          where deleted_at is null and tag_ids is not null`,
         digits: '(account_digits) where deleted_at is null and account_digits is not null',
         absorbed: '(merged_into_id) where merged_into_id is not null',
         currency: '(currency, day) where deleted_at is null',

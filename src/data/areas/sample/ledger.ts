@@ -9,6 +9,7 @@ import { seedCategoryId } from '@/domain/money/categories';
 import type { Currency } from '@/domain/money/currency';
 import type { Language } from '@/domain/settings';
 
+import { labelPurchases } from './filing';
 import {
   BILLS,
   NOTES,
@@ -158,6 +159,7 @@ export async function sampleLedger(change: Change, size: LifeSize, random: Rando
     }
   }
   const entries = spender.entries.slice(Math.max(0, spender.entries.length - size.transactions));
+  await labelPurchases(change, entries);
   for (let start = 0; start < entries.length; start += CHUNK) {
     await addTransactions(change, entries.slice(start, start + CHUNK));
   }

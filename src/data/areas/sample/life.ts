@@ -2,6 +2,7 @@ import type { Change } from '@/data/engine/store/change';
 
 import { sampleAhead } from './ahead';
 import { sampleBudgets } from './budgets';
+import { sampleRules } from './filing';
 import { sampleGoals } from './goals';
 import { sampleHabits } from './habits';
 import { sampleLedger } from './ledger';
@@ -39,6 +40,7 @@ export type LifePart = (change: Change, size: LifeSize, random: Random) => Promi
 
 const PARTS: LifePart[] = [
   sampleLedger,
+  sampleRules,
   sampleBudgets,
   sampleGoals,
   sampleAhead,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
@@ -60,6 +61,13 @@ export function AccountsScreen(): ReactNode {
           title={t('money.categories.title')}
           chevron
           onPress={() => router.push('/categories')}
+        />
+        <ListRow
+          icon={Store}
+          tone="teal"
+          title={t('filing.title')}
+          chevron
+          onPress={() => router.push('/payees')}
         />
         <ListRow
           icon="coins"

@@ -21,7 +21,6 @@ import { useLatest } from '@/ui/use-latest';
 
 import { AmountField } from '../../shared/amount-field';
 import { goBack } from '../../shared/navigation';
-import { TagsChip } from '../../shared/tag-picker';
 import type { FieldErrors } from '../../shared/use-action';
 import { ChipScroller } from '../chip-scroller';
 import { ShareChip, ShareLine } from '../people/share-chip';
@@ -32,6 +31,7 @@ import { type DayRules, DetailChips } from './detail-chips';
 import { FarAmountLines } from './entry-notices';
 import { type FormAction, type FormActions, FormKeys } from './form-keys';
 import { Keypad, TALL_FROM } from './keypad';
+import { LabelChips } from './label-chips';
 import { NoteField } from './note-field';
 import { OptionChips } from './option-chips';
 import { SplitSheet } from './split-sheet';
@@ -145,7 +145,7 @@ export function ContentForm(props: ContentFormProps): ReactNode {
             <ShareChip payment={input} isBanked={props.isBanked} onChange={entry.set} />
           )}
           {props.options}
-          <TagsChip value={draft.tagIds ?? null} onChange={(tagIds) => entry.set({ tagIds })} />
+          <LabelChips entry={entry} />
         </>
       ) : (
         <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />

@@ -11,6 +11,8 @@ import { listPeople } from '@/data/areas/money/lists';
 import { addPayment, type MatchAnswers } from '@/data/areas/money/matching/new-payment';
 import { paymentOf } from '@/data/areas/money/matching/payments';
 import { repeatTransaction, type Rhythm } from '@/data/areas/money/repeats/rules';
+import { ruleForCorrection } from '@/data/areas/money/rules/offer';
+import { addRule, type RuleValues } from '@/data/areas/money/rules/rules';
 import { statedBalanceAfter } from '@/data/areas/money/stated/queries';
 import { useLive } from '@/data/engine/live/live';
 import type { Change } from '@/data/engine/store/change';
@@ -25,6 +27,8 @@ import { CashQuestion } from '../matching/cash-question';
 import { MatchNotices } from '../matching/match-notices';
 import { SourcesChip } from '../matching/sources-chip';
 import { sharingWords } from '../people/wording';
+import { PastSheet } from '../rules/past-sheet';
+import { RuleOffer } from '../rules/rule-offer';
 import { ContentForm } from './content-form';
 import { DayNotices, RefundLine } from './entry-notices';
 import type { EntryDraft, EntryStart } from './entry-start';
@@ -39,15 +43,21 @@ const HOME = '/money';
 
 type Saved =
   | { input: NewTransaction; answers: MatchAnswers }
-  | { id: string; changes: Partial<TransactionInput> };
+  | { id: string; changes: Partial<TransactionInput>; rule: Partial<RuleValues> | null };
 
-async function saveEntry(change: Change, saved: Saved, rhythm: Rhythm | null): Promise<void> {
+/** Returns the id of the rule that was made with it, if one was. */
+async function saveEntry(
+  change: Change,
+  saved: Saved,
+  rhythm: Rhythm | null,
+): Promise<string | null> {
   const row = await ('id' in saved
     ? editTransaction(change, saved.id, saved.changes)
     : addPayment(change, saved.input, rhythm ? {} : saved.answers));
   if (rhythm) {
     await repeatTransaction(change, row.id, rhythm);
   }
+  return 'id' in saved && saved.rule ? addRule(change, saved.rule) : null;
 }
 
 /** Returns the day of the stated balance that held it, which therefore stays. */
@@ -85,7 +95,14 @@ export function EntryForm(props: EntryFormProps): ReactNode {
   });
   const { draft, input, changes } = entry;
   const onSaved = (): void => entry.leave(HOME);
-  const save = useAction(saveEntry, { message: t('common.saved'), undo: true, onSaved });
+  const offer = edited ? ruleForCorrection(edited, changes) : null;
+  const [wantsRule, setWantsRule] = useState(false);
+  const [ruleId, setRuleId] = useState<string>();
+  const save = useAction(saveEntry, {
+    message: (made) => t(made ? 'filing.rule.saved' : 'common.saved'),
+    undo: true,
+    onSaved: (made) => (made ? setRuleId(made) : onSaved()),
+  });
   const remove = useAction(deleteEntry, {
     message: (day) =>
       day
@@ -114,7 +131,7 @@ export function EntryForm(props: EntryFormProps): ReactNode {
       const refundOfId = input.type === 'refund' ? refundOf?.id : null;
       void save.run({ input: { ...input, refundOfId }, answers }, rhythm);
     } else if (rhythm || Object.keys(changes).length > 0) {
-      void save.run({ id: edited.id, changes }, rhythm);
+      void save.run({ id: edited.id, changes, rule: wantsRule ? offer : null }, rhythm);
     } else {
       onSaved();
     }
@@ -166,6 +183,10 @@ export function EntryForm(props: EntryFormProps): ReactNode {
           {purchase && <RefundLine {...purchase} entry={entry} purchase={purchase.row} />}
           <DayNotices entry={entry} edited={edited} accountId={accountId} />
           <LeftAfterLine entry={entry} edited={edited ?? null} />
+          {offer?.text && (
+            <RuleOffer text={offer.text} isTaken={wantsRule} onChange={setWantsRule} />
+          )}
+          {ruleId && <PastSheet ruleId={ruleId} onClose={onSaved} />}
         </>
       }
       save={{ label: t('common.save'), onPress: submit }}

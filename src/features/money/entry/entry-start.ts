@@ -1,4 +1,5 @@
 import type { Content } from '@/data/areas/money/content-columns';
+import type { Names } from '@/data/areas/money/ledger/names';
 import { type EntryChoices, entryChoices } from '@/data/areas/money/ledger/recent';
 import { accountLessons } from '@/data/areas/money/matching/lessons';
 import type { Reader } from '@/data/engine/store/reader';
@@ -34,7 +35,9 @@ export type EntryParams = Partial<
 >;
 
 /** A form's values. Content that needs no reading from text is held as it is stored. */
-export type EntryDraft = Draft & Partial<Omit<Content, keyof Draft | 'splits'>>;
+export type EntryDraft = Draft &
+  Partial<Omit<Content, keyof Draft | 'splits'>> &
+  Pick<Names, 'payee'>;
 
 /** What every form of a payment starts from. */
 export interface EntryStart extends EntryChoices {

@@ -3,7 +3,10 @@ import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { knownNotes } from '@/data/areas/money/ledger/recent';
+import { knownPayees } from '@/data/areas/money/payees/habits';
 import { useStore } from '@/data/engine/live/live';
+import { payeeInNote } from '@/domain/capture/tidy';
+import type { KnownPayee } from '@/domain/money/filing/payees';
 import { type KnownNote, recallCategories, suggestNotes } from '@/domain/money/notes';
 import { categoryKindOf } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
@@ -26,6 +29,7 @@ export function NoteField({ entry, label, error }: NoteFieldProps): ReactNode {
   const { t } = useText();
   const store = useStore();
   const [known, setKnown] = useState<KnownNote[]>();
+  const [payees, setPayees] = useState<KnownPayee[]>([]);
   const [suggesting, setSuggesting] = useState(false);
   // Typing on from "Bus" to "Business lunch" must take back the category that "Bus" brought.
   const categoryBefore = useRef(entry.draft.categoryId);
@@ -42,14 +46,16 @@ export function NoteField({ entry, label, error }: NoteFieldProps): ReactNode {
     setSuggesting(true);
     if (!known) {
       void store.read(knownNotes).then(setKnown);
+      void store.read(knownPayees).then(setPayees);
     }
   }
 
   function write(text: string): void {
     const before = entry.categories.find(({ id }) => id === categoryBefore.current);
     const fallback = before?.kind === kind ? before.id : null;
-    const categoryId = kind && parts.length === 0 ? (recall(text, kind) ?? fallback) : null;
-    entry.setNote(text, categoryId);
+    const payee = payeeInNote(payees, text);
+    const implied = kind && (recall(text, kind) ?? payee?.known?.usual[kind] ?? fallback);
+    entry.setNote(text, parts.length === 0 ? implied : null, payee);
   }
 
   function choose({ note: text, categoryId, accountId, toAccountId }: KnownNote): void {
@@ -63,7 +69,7 @@ export function NoteField({ entry, label, error }: NoteFieldProps): ReactNode {
     ) {
       entry.set({ note: text, accountId, toAccountId });
     } else {
-      entry.setNote(text, parts.length === 0 ? categoryId : null);
+      entry.setNote(text, parts.length === 0 ? categoryId : null, payeeInNote(payees, text));
     }
     setSuggesting(false);
     Keyboard.dismiss();

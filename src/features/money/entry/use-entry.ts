@@ -12,6 +12,7 @@ import {
 import { loadRates } from '@/data/areas/rates/load';
 import { useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
+import type { NotedPayee } from '@/domain/capture/tidy';
 import { changedFields } from '@/domain/changed-fields';
 import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
@@ -23,8 +24,15 @@ import {
   readDraft,
   withConsequences,
 } from '@/domain/money/draft';
+import type { KnownPayee } from '@/domain/money/filing/payees';
 import { isForOthers } from '@/domain/money/people/shares';
-import { categoryKindOf, type EntryType, rescaled, type Split } from '@/domain/money/transactions';
+import {
+  categoryKindOf,
+  directionOf,
+  type EntryType,
+  rescaled,
+  type Split,
+} from '@/domain/money/transactions';
 import type { Problems } from '@/domain/problems';
 import { useText } from '@/i18n';
 
@@ -59,7 +67,9 @@ export interface TransactionForm<Values extends EntryDraft = EntryDraft> {
   /** A change by the user. */
   set: (patch: Partial<Values>) => void;
   /** The category that the note implies gives way to one that the user has chosen. */
-  setNote: (note: string, categoryId?: string | null) => void;
+  setNote: (note: string, categoryId?: string | null, payee?: NotedPayee | null) => void;
+  /** A new entry takes the payee's usual category and account, unless the user has chosen them. */
+  setPayee: (payee: KnownPayee | null) => void;
   setType: (type: EntryType) => void;
   leave: (fallback: Href) => void;
 }
@@ -82,6 +92,7 @@ export function useEntry<Values extends EntryDraft>(
   const { format } = useText();
   const { values: draft, set: write, leave } = useDraft(initial);
   const isCategoryChosen = useRef(hasCategory);
+  const isPayeeChosen = useRef(!guessesAccount);
   // Live, since the pickers can create an account or a category without leaving the form.
   const accounts = useLive(listAccounts) ?? start.accounts;
   const categories = useLive(listCategories) ?? start.categories;
@@ -104,8 +115,9 @@ export function useEntry<Values extends EntryDraft>(
     const filing = isForOthers(values)
       ? { splits: null, categoryId: null }
       : { splits, categoryId: splits ? null : values.categoryId };
+    const named = values.type === 'transfer' ? { payeeId: null } : { payee: values.payee };
     const content = contentIn({ ...values, ...amounts, ...filing });
-    return { input: { ...content, day: values.day } as EntryInput, problems };
+    return { input: { ...content, ...named, day: values.day } as EntryInput, problems };
   }
 
   const { input, problems } = read(draft);
@@ -135,17 +147,48 @@ export function useEntry<Values extends EntryDraft>(
     apply('accountId' in patch ? { ...patch, accountGuessed: false } : patch);
   }
 
+  function setNote(note: string, categoryId?: string | null, payee?: NotedPayee | null): void {
+    const named = { payeeId: payee?.known?.id, payee: payee?.name };
+    apply({
+      note,
+      ...(categoryId && !isCategoryChosen.current && { categoryId }),
+      ...(!isPayeeChosen.current && named),
+    });
+  }
+
+  function setPayee(payee: KnownPayee | null): void {
+    isPayeeChosen.current = true;
+    const kind = categoryKindOf(draft.type);
+    const isOpen = kind && !isCategoryChosen.current && draft.parts.length === 0;
+    const categoryId = isOpen ? payee?.usual[kind] : undefined;
+    apply({ payeeId: payee?.id ?? null, payee: undefined, ...(categoryId && { categoryId }) });
+  }
+
   function setType(type: EntryType): void {
     if (categoryKindOf(type) === categoryKindOf(draft.type)) {
       apply({ type });
     } else if (categoryKindOf(type) === categoryKindOf(initial.type)) {
       isCategoryChosen.current = hasCategory;
       const { categoryId, parts, currency, accountAmount, toAmount, toAccountId } = initial;
-      const second = draft.accountId === initial.accountId && { currency, accountAmount, toAmount };
+      const isBack =
+        draft.type === 'transfer' &&
+        draft.toAccountId === initial.accountId &&
+        directionOf(type) > 0;
+      const accountId = isBack ? initial.accountId : draft.accountId;
+      const second = accountId === initial.accountId && {
+        accountId,
+        currency,
+        accountAmount,
+        toAmount,
+      };
       apply({ type, categoryId, parts, toAccountId, ...(!guessesAccount && second) });
     } else {
       isCategoryChosen.current = false;
-      apply({ type, categoryId: usualCategoryId(start, type), parts: [] });
+      // Money that a saved entry brought in still arrives, once it is a transfer.
+      const arrives = !guessesAccount && type === 'transfer' && directionOf(draft.type) > 0;
+      const from = arrives && usualReceiverId(start, draft.accountId);
+      const ends = from && { accountId: from, toAccountId: draft.accountId };
+      apply({ type, categoryId: usualCategoryId(start, type), parts: [], ...ends });
     }
   }
 
@@ -166,8 +209,8 @@ export function useEntry<Values extends EntryDraft>(
     estimate: (currency) =>
       (currency && rates?.convert(input, currency, draft.day)?.amount) || null,
     set,
-    setNote: (note, categoryId) =>
-      apply(categoryId && !isCategoryChosen.current ? { note, categoryId } : { note }),
+    setNote,
+    setPayee,
     setType,
     leave,
   };

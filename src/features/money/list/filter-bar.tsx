@@ -3,12 +3,15 @@ import { type ReactNode, useState } from 'react';
 
 import { NO_CATEGORY, type TransactionFilter } from '@/data/areas/money/ledger/filter';
 import type { Account, Category } from '@/data/areas/money/lists';
-import { useAppContext } from '@/data/engine/live/live';
+import { listPayees } from '@/data/areas/money/payees/directory';
+import { listTags } from '@/data/areas/tags/tags';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { exponentOf } from '@/domain/money/currency';
 import { TRANSACTION_TYPES } from '@/domain/money/transactions';
 import { useText } from '@/i18n';
 import { Chip } from '@/ui/controls/chip';
 import type { Option } from '@/ui/controls/segmented';
+import { OptionPicker } from '@/ui/pickers/option-picker';
 
 import { ChipScroller } from '../chip-scroller';
 import { accountOption, categoryOption } from '../options';
@@ -21,7 +24,7 @@ interface FilterBarProps {
   onChange: (filter: TransactionFilter) => void;
 }
 
-type Facet = 'account' | 'category' | 'type' | 'dates' | 'amount';
+type Facet = 'account' | 'category' | 'payee' | 'tag' | 'type' | 'dates' | 'amount';
 
 function summaryOf(options: Option<string>[], values: string[] = []): string | undefined {
   const first = options.find(({ value }) => value === values[0])?.label;
@@ -44,6 +47,9 @@ export function FilterBar({ filter, accounts, categories, onChange }: FilterBarP
     tone: 'gray',
   };
   const categoryChoices = [...categories.map(categoryOption), uncategorized];
+  const [payees = [], tags = []] = [useLive(listPayees), useLive(listTags)].map((labels) =>
+    labels?.map(({ id, name }) => ({ value: id, label: name })),
+  );
   const typeChoices = TRANSACTION_TYPES.map((value) => ({
     value,
     label: t(`money.types.${value}`),
@@ -56,10 +62,13 @@ export function FilterBar({ filter, accounts, categories, onChange }: FilterBarP
   const facets: [Facet, string, string | undefined][] = [
     ['account', t('money.account'), summaryOf(accountChoices, filter.accountIds)],
     ['category', t('money.category'), summaryOf(categoryChoices, filter.categoryIds)],
+    ['payee', t('filing.payee.title'), summaryOf(payees, filter.payeeIds)],
+    ['tag', t('filing.tag.title'), summaryOf(tags, filter.tagIds)],
     ['type', t('money.type'), summaryOf(typeChoices, filter.types)],
     ['dates', t('money.filters.dates'), from && to ? format.range({ from, to }) : openEnded],
     ['amount', t('common.amount'), `${bound('≥', minAmount)} ${bound('≤', maxAmount)}`.trim()],
   ];
+  const unused = [payees.length === 0 && 'payee', tags.length === 0 && 'tag'];
   const isFiltered = Boolean(currency) || facets.some(([, , summary]) => summary);
   return (
     <>
@@ -75,15 +84,17 @@ export function FilterBar({ filter, accounts, categories, onChange }: FilterBarP
         {currency ? (
           <Chip label={currency} selected onPress={() => patch({ currency: undefined })} />
         ) : null}
-        {facets.map(([facet, name, summary]) => (
-          <Chip
-            key={facet}
-            label={summary || name}
-            accessibilityLabel={summary ? `${name}: ${summary}` : name}
-            selected={Boolean(summary)}
-            onPress={() => setOpen(facet)}
-          />
-        ))}
+        {facets
+          .filter(([facet]) => !unused.includes(facet))
+          .map(([facet, name, summary]) => (
+            <Chip
+              key={facet}
+              label={summary || name}
+              accessibilityLabel={summary ? `${name}: ${summary}` : name}
+              selected={Boolean(summary)}
+              onPress={() => setOpen(facet)}
+            />
+          ))}
       </ChipScroller>
       {open === 'account' && (
         <ChoicesSheet
@@ -100,6 +111,24 @@ export function FilterBar({ filter, accounts, categories, onChange }: FilterBarP
           options={categoryChoices}
           values={filter.categoryIds}
           onChange={(categoryIds) => patch({ categoryIds })}
+          onClose={onClose}
+        />
+      )}
+      {open === 'payee' && (
+        <OptionPicker
+          title={t('filing.payee.title')}
+          options={[{ value: '', label: t('common.all') }, ...payees]}
+          value={filter.payeeIds?.[0] ?? ''}
+          onChange={(id) => patch({ payeeIds: id ? [id] : undefined })}
+          onClose={onClose}
+        />
+      )}
+      {open === 'tag' && (
+        <ChoicesSheet
+          title={t('filing.tag.title')}
+          options={tags}
+          values={filter.tagIds}
+          onChange={(tagIds) => patch({ tagIds })}
           onClose={onClose}
         />
       )}

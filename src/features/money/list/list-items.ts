@@ -4,12 +4,14 @@ import Scale from 'lucide-react-native/icons/scale';
 import Split from 'lucide-react-native/icons/split';
 import User from 'lucide-react-native/icons/user';
 
+import { isFromBank } from '@/data/areas/money/ledger-tables';
 import type { ListedTransaction, TransactionPage } from '@/data/areas/money/ledger/page';
 import type { Rule } from '@/data/areas/money/repeats/terms';
 import type { Day } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
+import { rowHeading } from '@/domain/money/filing/wording';
 import { isForOthers, ownAmountOf } from '@/domain/money/people/shares';
 import { joinParts } from '@/domain/text';
 import type { useText } from '@/i18n';
@@ -77,6 +79,7 @@ export function listItems(
     const account = accountName(t, accounts.get(row.accountId));
     const schedule = repeats.get(row.repeatId ?? '')?.schedule;
     const rhythm = schedule && repeatsWords(text, schedule);
+    const tags = row.tagIds?.map((id) => (page.labels[id] ? `#${page.labels[id]}` : '')).join(' ');
     if (row.instalmentOfId) {
       const subtitle = joinParts(t('instalments.counted'), !viewed && account);
       return {
@@ -99,7 +102,12 @@ export function listItems(
       const route = rhythm && !row.note ? account : `${account} → ${receiver}`;
       return {
         title: row.note ?? t('money.list.transferTo', { account: receiver }),
-        subtitle: joinParts(rhythm, route, row.sightings !== null && t('matching.sources.mark')),
+        subtitle: joinParts(
+          rhythm,
+          route,
+          tags,
+          row.sightings !== null && t('matching.sources.mark'),
+        ),
         icon: ArrowLeftRight,
         tone: 'purple',
       };
@@ -112,16 +120,20 @@ export function listItems(
     }
     const filed = (row.splits ?? [row]).map(({ categoryId }) => categories.get(categoryId ?? ''));
     const names = filed.map((category) => categoryName(t, category)).join(' + ');
+    const payee = page.labels[row.payeeId ?? ''];
+    const { title, aside } = rowHeading({ note: row.note, payee, isFromBank: isFromBank(row) });
     const details = [
+      aside,
       row.type === 'refund' && t('money.types.refund'),
-      rhythm ?? (row.note && names),
+      rhythm ?? (title && names),
       instalmentWords(text, row),
       sharing,
       !viewed && !row.paidById && account,
+      tags,
       row.sightings !== null && t('matching.sources.mark'),
     ];
     return {
-      title: row.note ?? names,
+      title: title ?? names,
       subtitle: joinParts(...details),
       icon: row.splits ? Split : (filed[0]?.icon ?? 'tag'),
       tone: filed[0]?.color ?? 'gray',

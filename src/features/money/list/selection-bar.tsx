@@ -1,3 +1,4 @@
+import Hash from 'lucide-react-native/icons/hash';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
@@ -8,6 +9,7 @@ import {
   categoryKindsOf,
   deleteTransactions,
   recategorise,
+  tagTransactions,
 } from '@/data/areas/money/ledger/transactions';
 import { useLive, useStore } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
@@ -18,6 +20,7 @@ import { OptionPicker } from '@/ui/pickers/option-picker';
 import { themedStyles } from '@/ui/theme/theme';
 import { GUTTER, radius, space } from '@/ui/theme/tokens';
 
+import { TagPicker } from '../../shared/tag-picker';
 import { useAction } from '../../shared/use-action';
 import { categoryOptions } from '../options';
 import type { Selection } from './use-selection';
@@ -46,12 +49,25 @@ export function SelectionBar({
     undo: true,
     message: (count) => t('money.list.recategorised', counted(count)),
   });
+  const [tagIds, setTagIds] = useState<string[] | null>(null);
+  const tag = useAction(tagTransactions, {
+    undo: true,
+    message: (_, tagged) => t('filing.past.applied', counted(tagged.length)),
+  });
   const finish = ({ ok }: { ok: boolean }): void => (ok ? selection.set(null) : undefined);
   const kinds = useLive(categoryKindsOf, ids) ?? [];
   const fitting = page.categories.filter(({ kind }) => kinds.includes(kind));
   const none = ids.length === 0;
+
+  function addTags(chosen: string[]): void {
+    setTagIds(null);
+    if (chosen.length > 0) {
+      void tag.run(ids, chosen).then(finish);
+    }
+  }
+
   return (
-    <Row gap={0} style={styles.bar}>
+    <Row wrap gap={0} justify="flex-end" style={styles.bar}>
       <IconButton
         icon={X}
         variant="ghost"
@@ -83,6 +99,14 @@ export function SelectionBar({
         onPress={() => setPicking(true)}
       />
       <IconButton
+        icon={Hash}
+        variant="ghost"
+        tone="text"
+        disabled={none}
+        label={t('tags.title')}
+        onPress={() => setTagIds([])}
+      />
+      <IconButton
         icon={Trash}
         variant="ghost"
         tone="danger"
@@ -90,6 +114,14 @@ export function SelectionBar({
         label={t('common.delete')}
         onPress={() => void remove.run(ids).then(finish)}
       />
+      {tagIds && (
+        <TagPicker
+          value={tagIds}
+          onChange={setTagIds}
+          onDone={addTags}
+          onClose={() => setTagIds(null)}
+        />
+      )}
       {picking && (
         <OptionPicker
           title={t('money.list.recategorise')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { TransactionFilter } from '@/data/areas/money/ledger/filter';
 import { type TransactionPage, transactionPage } from '@/data/areas/money/ledger/page';
+import { countUnfiled } from '@/data/areas/money/ledger/unfiled';
 import { listRules } from '@/data/areas/money/repeats/terms';
 import { standing } from '@/data/areas/money/standing';
 import { useLive, useReadAhead } from '@/data/engine/live/live';
@@ -25,6 +26,7 @@ export function useListPrefetch(): void {
   useReadAhead(transactionPage, {}, FIRST_PAGE);
   useReadAhead(listRules);
   useReadAhead(standing);
+  useReadAhead(countUnfiled);
 }
 
 /** One search runs at a time, so fast typing skips the texts in between instead of queueing them. */

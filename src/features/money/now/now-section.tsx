@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { countUnfiled } from '@/data/areas/money/ledger/unfiled';
 import { countDoubts } from '@/data/areas/money/matching/doubts';
 import { type Standing, standing } from '@/data/areas/money/standing';
 import { useLive } from '@/data/engine/live/live';
@@ -18,17 +19,20 @@ import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
 import { DoubtsNotice } from '../matching/doubts-notice';
 import { openSection } from '../open-section';
+import { UnfiledNotice } from '../rules/unfiled-notice';
 import { AccountTiles } from './account-tiles';
 import { PeopleTiles } from './people-tiles';
 
 function Overview({ accounts, people, worth, budgets }: Standing): ReactNode {
   const { t, format } = useText();
   const doubts = useLive(countDoubts) ?? 0;
+  const unfiled = useLive(countUnfiled) ?? 0;
   const hasBudgets = budgets.budgets.length > 0;
   const openBudgets = (): void => openSection('budgets');
   return (
     <Column gap={space.sm} style={styles.overview}>
       {doubts > 0 && <DoubtsNotice count={doubts} />}
+      {unfiled > 0 && <UnfiledNotice count={unfiled} />}
       <Heading>
         <HeadingLink
           isTitle

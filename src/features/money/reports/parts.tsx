@@ -20,7 +20,7 @@ const TYPES = { expense: 'expense,refund', income: 'income', both: 'expense,refu
 export function drillDown(
   { from, to }: DayRange,
   kind: CategoryKind | 'both',
-  filter: { categoryId?: string; currency?: string } = {},
+  filter: { categoryId?: string; currency?: string; payeeId?: string; tagId?: string } = {},
 ): void {
   router.push({ pathname: '/transactions', params: { from, to, type: TYPES[kind], ...filter } });
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAppContext } from '@/data/engine/live/live';
+import { labelsInUse } from '@/data/areas/money/reports/labels';
+import { useAppContext, useLive } from '@/data/engine/live/live';
 import { allowance } from '@/domain/plans/limits';
 import { useText } from '@/i18n';
 import { Card } from '@/ui/layout/card';
@@ -17,26 +18,29 @@ import { usePeriod } from './use-period';
 
 function MoreReports(): ReactNode {
   const { t } = useText();
+  const inUse = useLive(labelsInUse);
   const hasPro = allowance(useAppContext().plan, 'advancedReports') > 0;
   return (
     <Card rows title={t('worth.reports.others')}>
-      {REPORT_KINDS.map((kind) => {
-        const { title, icon, isPro } = REPORTS[kind];
-        const isLocked = isPro && !hasPro;
-        return (
-          <ListRow
-            key={kind}
-            icon={icon}
-            title={t(`worth.reports.${title}`)}
-            detail={isLocked ? t('plans.pro') : undefined}
-            detailTone="xp"
-            chevron
-            onPress={() =>
-              isLocked ? openPaywall('advancedReports') : router.push(`/report?kind=${kind}`)
-            }
-          />
-        );
-      })}
+      {REPORT_KINDS.filter((kind) => (kind !== 'payee' && kind !== 'tag') || inUse?.[kind]).map(
+        (kind) => {
+          const { title, icon, isPro } = REPORTS[kind];
+          const isLocked = isPro && !hasPro;
+          return (
+            <ListRow
+              key={kind}
+              icon={icon}
+              title={t(`worth.reports.${title}`)}
+              detail={isLocked ? t('plans.pro') : undefined}
+              detailTone="xp"
+              chevron
+              onPress={() =>
+                isLocked ? openPaywall('advancedReports') : router.push(`/report?kind=${kind}`)
+              }
+            />
+          );
+        },
+      )}
     </Card>
   );
 }

@@ -16,10 +16,17 @@ import { goBack, openPaywall } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { CurrencyView, ExchangeView } from './currency-views';
 import { REPORT_KINDS, REPORTS } from './kinds';
+import { PayeeView, TagView } from './label-views';
 import { MonthView } from './month-view';
 import { type PeriodChoice, usePeriod } from './use-period';
 
-const VIEWS = { months: MonthView, currencies: CurrencyView, exchange: ExchangeView };
+const VIEWS = {
+  payee: PayeeView,
+  tag: TagView,
+  months: MonthView,
+  currencies: CurrencyView,
+  exchange: ExchangeView,
+};
 
 function PeriodBar({ period, name, days, showMonth, openMenu, sheet }: PeriodChoice): ReactNode {
   const { t } = useText();

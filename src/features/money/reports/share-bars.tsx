@@ -40,11 +40,20 @@ interface ShareBarsProps {
   /** What the shares add up to, where no figure above says it. */
   total?: Total;
   before?: CategoryReport['before'];
+  /** How many of them to show. */
+  limit?: number;
   testID: string;
 }
 
 /** The parts of a total, largest first, each against the period before or else as its share. */
-export function ShareBars({ title, shares, total, before, testID }: ShareBarsProps): ReactNode {
+export function ShareBars({
+  title,
+  shares,
+  total,
+  before,
+  limit,
+  testID,
+}: ShareBarsProps): ReactNode {
   const wording = useText();
   const { t, format } = wording;
   const sizes = shares.map((share) => Math.max(0, share.total.amount));
@@ -76,7 +85,7 @@ export function ShareBars({ title, shares, total, before, testID }: ShareBarsPro
           : total && amountsOf(wording, total)
       }
     >
-      {shares.map((share) => (
+      {shares.slice(0, limit).map((share) => (
         <Touchable key={share.key} style={styles.row} onPress={share.onPress}>
           <Row wrap justify="space-between">
             <Text>{share.title}</Text>

@@ -1,4 +1,5 @@
 import { loadRates } from '@/data/areas/rates/load';
+import { IN_LIST } from '@/data/engine/database/lists';
 import type { Fields } from '@/data/engine/schema/codec';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
@@ -46,6 +47,8 @@ export interface TransactionPage {
   accounts: Account[];
   categories: Category[];
   people: Person[];
+  /** By id, the names of its rows' payees and tags. */
+  labels: Record<string, string>;
 }
 
 export async function newestMatches(
@@ -62,6 +65,19 @@ export async function newestMatches(
     [...args, limit],
   );
   return raws.map((raw) => db.schema.decode('transactions', raw));
+}
+
+async function labelsOf(db: Reader, rows: Transaction[]): Promise<Record<string, string>> {
+  const ids = JSON.stringify(
+    rows.flatMap(({ payeeId, tagIds }) => [payeeId ?? [], tagIds ?? []].flat()),
+  );
+  const named = await db.all<{ id: string; name: string }>(
+    ['payees', 'tags']
+      .map((table) => `select id, name from ${table} where deleted_at is null and id ${IN_LIST}`)
+      .join(' union all '),
+    [ids, ids],
+  );
+  return Object.fromEntries(named.map(({ id, name }) => [id, name]));
 }
 
 /** How much of `whole`, the row's size in some currency, was searched for. */
@@ -127,6 +143,7 @@ export async function transactionPage(
     accounts,
     categories,
     people,
+    labels: await labelsOf(db, found),
   };
 }
 

@@ -233,6 +233,17 @@ export async function recategorise(
   return rows.length;
 }
 
+/** Adds these tags to those that each of the transactions has. */
+export async function tagTransactions(
+  change: Change,
+  ids: string[],
+  tagIds: string[],
+): Promise<void> {
+  for (const row of await rowsWithIds(change, ids)) {
+    amend(change, row, { tagIds: [...(row.tagIds ?? []), ...tagIds] });
+  }
+}
+
 /** The kinds of category that any of these transactions can be filed under. */
 export async function categoryKindsOf(db: Reader, ids: string[]): Promise<CategoryKind[]> {
   const rows = await db.all<{ type: TransactionType }>(

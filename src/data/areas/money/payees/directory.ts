@@ -37,6 +37,10 @@ export class PayeeDirectory {
     return this.records.get(heirOf(id ?? '', this.records) ?? '');
   }
 
+  hasKey(key: string): boolean {
+    return this.living.has(key);
+  }
+
   /** By its name, or by the one that it first had. */
   byName(name: string): Payee | undefined {
     return this.living.get(payeeKey(name)) ?? this.byId(payeeIdFor(name));
@@ -68,7 +72,7 @@ export class PayeeDirectory {
   }
 }
 
-export function everyPayee(db: Reader): Promise<(Payee & Mortal)[]> {
+function everyPayee(db: Reader): Promise<(Payee & Mortal)[]> {
   return db.many(['id', 'name', 'deletedAt', 'movedToId'], 'select * from payees');
 }
 
@@ -77,5 +81,8 @@ export async function openDirectory(db: Reader): Promise<PayeeDirectory> {
 }
 
 export function listPayees(db: Reader): Promise<Payee[]> {
-  return db.many(['id', 'name'], 'select id, name from payees where deleted_at is null');
+  return db.many(
+    ['id', 'name'],
+    'select id, name from payees where deleted_at is null order by name collate nocase',
+  );
 }

@@ -20,6 +20,7 @@ import { refileRefunds } from '../ledger/refunds';
 import type { TransactionInput } from '../ledger/transaction-values';
 import { editTransaction, type Transaction } from '../ledger/transactions';
 import { listPayees, type Payee } from '../payees/directory';
+import { HAS_OWN_PART } from '../people-tables';
 import { filingRules } from './rules';
 
 const SHOWN = 20;
@@ -48,13 +49,13 @@ type PastRow = Pick<Transaction, (typeof KEYS)[number]> &
 
 const IS_OWN = `(not ${IS_BANKS}
   or coalesce(import_id in (select id from imports where has_own_filing), false))`;
-const PAST_ROWS = `select *, ${IS_BANKS} and sightings is null as is_lone_row,
+const PAST_ROWS = `select *, ${IS_BANKS} and sightings is null and shares is null and instalments is null as is_lone_row,
     splits is not null as is_split, typed_amounts is not null as is_converted,
     category_id is not null and (${IS_OWN} or ${editedByUser('category_id')}) as said_category,
     payee_id is not null and ${IS_OWN} or ${editedByUser('payee_id')} as said_payee,
     ${IS_BANKS} and ${editedByUser('tag_ids')} as said_tags
   from transactions indexed by transactions_by_day
-  where deleted_at is null and type in ('expense', 'income', 'refund')`;
+  where deleted_at is null and type in ('expense', 'income', 'refund') and ${HAS_OWN_PART}`;
 
 /** Lets through whatever the rule's words can match, and little else. */
 function mayHaveWords({ text }: FilingRule, payees: Payee[]): Condition {
@@ -100,12 +101,15 @@ function changesTo(row: PastRow, verdict: Verdict, overOwn: boolean): Changes {
 }
 
 /** The rows that the rule applies to, newest first, with what it decides there: a narrower rule wins. */
-async function ruledRows(db: Reader, id: string): Promise<{ row: PastRow; verdict: Verdict }[]> {
-  const [rules, payees] = await Promise.all([filingRules(db), listPayees(db)]);
-  const rule = rules.find((one) => one.id === id);
+async function ruledRows(
+  db: Reader,
+  rule: FilingRule | undefined,
+  rules: FilingRule[],
+): Promise<{ row: PastRow; verdict: Verdict }[]> {
   if (!rule) {
     return [];
   }
+  const payees = await listPayees(db);
   const { sql, args } = mayHaveWords(rule, payees);
   const rows = await db.many<PastRow>(
     [...KEYS, ...FACTS, 'tagIds'],
@@ -130,38 +134,56 @@ async function ruledRows(db: Reader, id: string): Promise<{ row: PastRow; verdic
   });
 }
 
-const isAny = (changes: Changes): boolean => Object.keys(changes).length > 0;
-
-export interface PastPreview {
-  /** How many transactions would change. */
+interface Affected {
   count: number;
   /** The latest of them that the plan shows. */
   rows: Pick<Transaction, (typeof KEYS)[number]>[];
+}
+
+export interface PastPreview {
+  rule: FilingRule;
+  /** The transactions that would change, without and with those that the user filed. */
+  open: Affected;
+  all: Affected;
   /** How many differ from the rule by the user's own word. */
   own: number;
 }
 
-/** `overOwn` lets the rule change what the user said too. */
-export async function previewPast(db: Reader, id: string, overOwn: boolean): Promise<PastPreview> {
-  const preview: PastPreview = { count: 0, rows: [], own: 0 };
+/** Null when the rule would change nothing. */
+export async function previewPast(db: Reader, id: string): Promise<PastPreview | null> {
+  const rules = await filingRules(db);
+  const rule = rules.find((one) => one.id === id);
+  const [open, all]: [Affected, Affected] = [
+    { count: 0, rows: [] },
+    { count: 0, rows: [] },
+  ];
   const first = firstVisibleDay(db.plan, db.today);
-  for (const { row, verdict } of await ruledRows(db, id)) {
-    const [kept, all] = [changesTo(row, verdict, false), changesTo(row, verdict, true)];
-    preview.own += Number(Object.keys(all).length > Object.keys(kept).length);
-    if (isAny(overOwn ? all : kept)) {
-      preview.count += 1;
-      preview.rows.push(...(preview.rows.length < SHOWN && row.day >= first ? [row] : []));
-    }
+  let own = 0;
+  for (const { row, verdict } of await ruledRows(db, rule, rules)) {
+    const [some = 0, every = 0] = [open, all].map((affected) => {
+      const { length } = Object.keys(changesTo(row, verdict, affected === all));
+      affected.count += Number(length > 0);
+      if (length > 0 && affected.rows.length < SHOWN && row.day >= first) {
+        affected.rows.push(row);
+      }
+      return length;
+    });
+    own += Number(every > some);
   }
-  return preview;
+  return rule && all.count > 0 ? { rule, open, all, own } : null;
 }
 
-/** Counts the transactions that it changed. Like any rule's work, it gives way to an edit on another device. */
+/**
+ * Counts the transactions that it changed. `overOwn` lets it change what the user said too. Like any
+ * rule's work, it gives way to an edit on another device.
+ */
 export async function applyToPast(change: Change, id: string, overOwn: boolean): Promise<number> {
+  const rules = await filingRules(change);
+  const rule = rules.find((one) => one.id === id);
   const edits = new Map(
-    (await ruledRows(change, id))
+    (await ruledRows(change, rule, rules))
       .map(({ row, verdict }) => [row.id, changesTo(row, verdict, overOwn)] as const)
-      .filter(([, changes]) => isAny(changes)),
+      .filter(([, changes]) => Object.keys(changes).length > 0),
   );
   await change.automatically(async () => {
     for (const row of (

@@ -14,7 +14,6 @@ import { listAccounts } from '../lists';
 const MAX_RULES = 1000;
 
 export type RuleValues = Values<'filing_rules'>;
-export type StoredRule = RuleValues & Pick<Row<'filing_rules'>, 'id' | 'createdAt'>;
 
 export const BLANK_RULE: RuleValues = {
   text: null,
@@ -30,7 +29,7 @@ export const BLANK_RULE: RuleValues = {
 };
 
 /** With what they name as it is now: a deleted category gives way to the one that took its records. */
-export async function resolveRules(db: Reader, rules: StoredRule[]): Promise<FilingRule[]> {
+async function resolveRules(db: Reader, rules: Row<'filing_rules'>[]): Promise<FilingRule[]> {
   if (rules.length === 0) {
     return [];
   }
@@ -67,7 +66,31 @@ export async function filingRules(db: Reader): Promise<FilingRule[]> {
   return rules.sort((one, other) => compareText(fold(one.text ?? ''), fold(other.text ?? '')));
 }
 
-export function cleanRule(values: RuleValues): RuleValues {
+/** A rule as its form starts. */
+export async function ruleValues(db: Reader, id: string): Promise<RuleValues | null> {
+  const [rule] = await resolveRules(
+    db,
+    await db.rows('filing_rules', { where: 'id = ?', args: [id] }),
+  );
+  if (!rule) {
+    return null;
+  }
+  const { text, direction, accountId, currency, minAmount, maxAmount } = rule;
+  return {
+    text,
+    direction,
+    accountId,
+    currency,
+    minAmount,
+    maxAmount,
+    categoryId: rule.category?.id ?? null,
+    transferAccountId: rule.transfer?.id ?? null,
+    payeeId: rule.payee?.id ?? null,
+    tagIds: rule.tags.map((tag) => tag.id),
+  };
+}
+
+function cleanRule(values: RuleValues): RuleValues {
   const hasAmount = (values.minAmount ?? values.maxAmount) !== null;
   return {
     ...values,
@@ -132,7 +155,7 @@ export async function editRule(
   changes: Partial<RuleValues>,
 ): Promise<void> {
   const row = await change.get('filing_rules', id);
-  const rule = cleanRule({ ...row, ...changes });
+  const rule = cleanRule({ ...row, ...(await ruleValues(change, id)), ...changes });
   await checkRule(change, rule);
   change.patch('filing_rules', row, rule);
 }

@@ -1,0 +1,1 @@
+export { UnfiledScreen as default } from '@/features/money/rules/unfiled-screen';
