@@ -1,1 +1,4 @@
 import 'expo-router/entry';
+import { serveInBackground } from './src/features/shell/background-work';
+
+serveInBackground();

@@ -39,7 +39,7 @@ export const EMPTY: Step[][] = [
     '?Usa de 8',
   ],
   ['/subscriptions', '/instalments'],
-  ['/habit?id=none', '/no/such/screen'],
+  ['/shared', '/habit?id=none', '/no/such/screen'],
 ];
 
 /** Three months of records, signed in with a friend and a request waiting. */

@@ -13,12 +13,16 @@ const compiled = new Map();
  * @param {string} root
  * @param {string} file
  * @param {Buffer} source
- * @param {{ type: string }} options
+ * @param {{ type: string, customTransformOptions?: object }} options
  */
 function transform(config, root, file, source, options) {
   const key =
     options.type === 'asset' || BY_PLATFORM.test(String(source)) ? null : `${options.type} ${file}`;
-  const result = compiled.get(key) ?? worker.transform(config, root, file, source, options);
+  // React Compiler takes half the time, adds no import, and runs in Jest and in the web build.
+  const customTransformOptions = { ...options.customTransformOptions, reactCompiler: undefined };
+  const result =
+    compiled.get(key) ??
+    worker.transform(config, root, file, source, { ...options, customTransformOptions });
   if (key) {
     compiled.set(key, result);
   }

@@ -16,6 +16,8 @@ const toolchain = createHash('sha1')
 const NEEDS_COMPILING = /^(import|export)\b|\bimport[.(]|@flow|<\/|\/>|EXPO_|jest\.mock/m;
 /** Flow, and what Expo's and Jest's own plugins rewrite. */
 const NEEDS_BABEL = /@flow|import\.meta|EXPO_(?!OS)|jest\.mock|codegenNative/;
+/** The rules, the data and the words: most of the app, and nothing for React Compiler to do. */
+const IS_PLAIN = /\/src\/(domain|data(?!\/engine\/live)|i18n\/e[ns])\/.*(?<!\.test)\.ts$/;
 const IS_REACT_NATIVE = /node_modules\/@?react-native\//;
 
 /**
@@ -24,7 +26,7 @@ const IS_REACT_NATIVE = /node_modules\/@?react-native\//;
  * @param {string} file
  * @param {string} platform
  */
-function compileLibrary(source, file, platform) {
+function compileQuickly(source, file, platform) {
   const { code } = transformSync(source, {
     loader: /\.tsx?$/.test(file) ? (file.endsWith('x') ? 'tsx' : 'ts') : 'jsx',
     format: 'cjs',
@@ -87,8 +89,9 @@ exports.createTransformer = ({ platform }) => {
       if (kind === 'library' && file.endsWith('.js') && !NEEDS_COMPILING.test(source)) {
         return { code: source };
       }
-      if (kind === 'library' && !NEEDS_BABEL.test(source) && !IS_REACT_NATIVE.test(file)) {
-        return compileLibrary(source, file, platform);
+      const isSimple = kind === 'library' ? !IS_REACT_NATIVE.test(file) : IS_PLAIN.test(file);
+      if (isSimple && !NEEDS_BABEL.test(source)) {
+        return compileQuickly(source, file, platform);
       }
       return babel[kind].process(source, file, options);
     },

@@ -72,7 +72,13 @@ test('iOS is asked only for what the app uses, in both languages', () => {
   expect(ios.infoPlist).toMatchObject(textsIn('en'));
 });
 
-test('iOS has no push entitlement and no background modes', () => {
-  expect(ios.entitlements).toEqual({});
-  expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
+test('iOS has no push entitlement, and runs in the background only for the task', () => {
+  expect(ios.entitlements).toEqual({
+    'com.apple.security.application-groups': ['group.app.moneyhabits'],
+  });
+  // expo-task-manager adds the first by itself.
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['fetch', 'processing']);
+  expect(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+    'com.expo.modules.backgroundtask.processing',
+  ]);
 });

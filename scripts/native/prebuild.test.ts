@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { WIDGET_NAME } from '../../src/platform/widgets/widget-type';
 import { toolEnvironment } from '../lib/run.mjs';
 
 const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
@@ -41,4 +42,39 @@ test("Android's shortcuts are links that its activity takes, named in both langu
   expect(generated(`${main}/res/xml/shortcuts.xml`)).toContain('"moneyhabits://capture?listen=1"');
   expect(generated(`${main}/res/values/strings.xml`)).toContain('Quick add');
   expect(generated(`${main}/res/values-b+es/strings.xml`)).toContain('Registro rápido');
+});
+
+test('iOS builds the widget and the share extension into the app, and all three share one group', () => {
+  const xcode = generated('ios/MoneyHabits.xcodeproj/project.pbxproj');
+  const targets = /Begin PBXNativeTarget section[^]*End PBXNativeTarget/.exec(xcode)[0];
+  const names = [...targets.matchAll(/\bname = "?([\w-]+)/g)].map(([, name]) => name);
+  expect(names.sort()).toEqual(['ExpoWidgetsTarget', 'MoneyHabits', 'expo-sharing-extension']);
+  for (const name of names) {
+    const entitlements = generated(`ios/${name}/${name}.entitlements`);
+    expect(entitlements.match(/<key>.*|<string>.*/g)).toEqual([
+      '<key>com.apple.security.application-groups</key>',
+      '<string>group.app.moneyhabits</string>',
+    ]);
+  }
+  expect(xcode).toMatch(/ExpoWidgetsTarget\.appex in /);
+  expect(xcode).toMatch(/expo-sharing-extension\.appex in /);
+  expect(generated(`ios/ExpoWidgetsTarget/${WIDGET_NAME}.swift`)).toContain('.systemLarge');
+  expect(generated('ios/expo-sharing-extension/Info.plist')).toMatch(
+    /SupportsFileWithMaxCount[^]*SupportsText|SupportsText[^]*SupportsFileWithMaxCount/,
+  );
+});
+
+test('Android offers the app for shared text, statements and exports, and for no picture', () => {
+  const manifest = generated('android/app/src/main/AndroidManifest.xml');
+  const [filter] = /android\.intent\.action\.SEND"[^]*?<\/intent-filter>/.exec(manifest);
+  expect(filter).toMatch(/"text\/\*"[^]*"application\/zip"/);
+  expect(manifest).not.toMatch(/mimeType="(\*|image)/);
+});
+
+test('Android’s widget is redrawn every half hour, and no other app can read its picture', () => {
+  const main = 'android/app/src/main';
+  const manifest = generated(`${main}/AndroidManifest.xml`);
+  expect(manifest).toMatch(new RegExp(`widget\\.${WIDGET_NAME}" android:exported="false"`));
+  expect(manifest).toMatch(/RNWidgetImageProvider[^>]*readPermission="[\w.]*BIND_APPWIDGET"/);
+  expect(generated(`${main}/res/xml/widgetprovider_today.xml`)).toContain('Millis="1800000"');
 });

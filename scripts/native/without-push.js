@@ -1,8 +1,8 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
 /**
- * Reminders are scheduled on the phone, so the push entitlement that expo-notifications adds goes.
- * Mods run last to first, which is why app.json lists this plugin before that one.
+ * Reminders are scheduled on the phone, so the push entitlement that two modules add goes.
+ * Mods run last to first, which is why app.json lists this plugin before theirs.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = (config) =>

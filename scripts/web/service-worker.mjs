@@ -20,6 +20,7 @@ export async function writeServiceWorker(directory) {
     dontCacheBustURLsMatching: HASHED_NAME,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['/share-target.js'],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

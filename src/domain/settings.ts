@@ -8,10 +8,13 @@ import { rackRule } from './workouts/plates';
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const SPEECH_LANGUAGES = ['app', ...LANGUAGES] as const;
+
 /** A missing or unreadable value takes its default, so one bad row never stops the app. */
 export const settingsSchema = v.object({
   onboarded: v.fallback(v.boolean(), false),
   language: v.fallback(v.picklist(LANGUAGES), 'en'),
+  speechLanguage: v.fallback(v.picklist(SPEECH_LANGUAGES), 'app'),
   baseCurrency: v.fallback(currencyRule, 'USD'),
   weekStart: v.fallback(v.picklist(['monday', 'sunday']), 'monday'),
   /** The day on which a budget month begins: 1 for the calendar month, or payday. */

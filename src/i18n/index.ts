@@ -2,12 +2,25 @@ import { create } from 'zustand';
 
 import type { Language } from '@/domain/settings';
 
-import { type Wording, wordingFor } from './wording';
+import { type Wording, withHiddenAmounts, wordingFor } from './wording';
 
 export type { Translate } from './translate';
 export type { Wording } from './wording';
 
-const useWording = create<Wording>(() => wordingFor('en', null));
+interface Choice {
+  inFull: Wording;
+  areAmountsHidden: boolean;
+}
+
+let choice: Choice = { inFull: wordingFor('en', null), areAmountsHidden: false };
+
+const useWording = create<Wording>(() => choice.inFull);
+
+function choose(changes: Partial<Choice>): void {
+  choice = { ...choice, ...changes };
+  const { inFull, areAmountsHidden } = choice;
+  useWording.setState(areAmountsHidden ? withHiddenAmounts(inFull) : inFull, true);
+}
 
 /** Text and formats in the current language. The component draws again when that changes. */
 export function useText(): Wording {
@@ -20,5 +33,9 @@ export function currentText(): Wording {
 }
 
 export function setLocale(language: Language, region: string | null, hour12?: boolean): void {
-  useWording.setState(wordingFor(language, region, hour12), true);
+  choose({ inFull: wordingFor(language, region, hour12) });
+}
+
+export function setAmountsHidden(areAmountsHidden: boolean): void {
+  choose({ areAmountsHidden });
 }

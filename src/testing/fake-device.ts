@@ -88,6 +88,28 @@ jest.mock('expo-screen-capture', () => ({
   allowScreenCaptureAsync: jest.fn(async () => undefined),
 }));
 
+jest.mock('expo-widgets', () => require('./fake-widgets').expoWidgets);
+
+jest.mock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget/src/widgets/FlexWidget'),
+  ...jest.requireActual('react-native-android-widget/src/widgets/TextWidget'),
+  ...require('./fake-widgets').androidWidgetCalls,
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock('expo-sharing', () => ({
+  shareAsync: jest.fn(async () => undefined),
+  getSharedPayloads: jest.fn(() => []),
+  getResolvedSharedPayloadsAsync: jest.fn(async () => []),
+  clearSharedPayloads: jest.fn(),
+}));
+
 // Node's Buffer would make this library trust Expo's TextDecoder, which knows only UTF-8. Without
 // it the library takes the path that it takes on Hermes.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {

@@ -19,6 +19,20 @@ export interface Courier {
   stop(): void;
 }
 
+async function deliverXp(server: Server): Promise<void> {
+  await sendParkedXp(server);
+  if (await sendXp(server)) {
+    await refreshStanding(server);
+  }
+  await compareXp(server);
+}
+
+/** One delivery, for work in the background. */
+export async function deliverOnce(server: Server): Promise<void> {
+  await server.call('put /me/streak', { json: await server.store.read(currentStreak) });
+  await deliverXp(server);
+}
+
 /**
  * While someone is signed in, takes their XP and streak to the server, and brings back the plan,
  * the standing and the friends. It runs after saves, never inside them.
@@ -38,11 +52,7 @@ export function startCourier(server: Server): Courier {
       await server.call('put /me/streak', { json: streak });
       publishedStreak = JSON.stringify(streak);
     }
-    await sendParkedXp(server);
-    if (await sendXp(server)) {
-      await refreshStanding(server);
-    }
-    await compareXp(server);
+    await deliverXp(server);
   }
 
   async function collect(): Promise<void> {

@@ -11,8 +11,8 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { confirm } from '@/ui/overlays/overlays';
 
+import { backupServices } from '../shared/backup-services';
 import { useRequest } from '../shared/use-request';
-import { backupServices } from './services';
 
 interface BackupOptionsProps {
   /** The backup on the server, if this device may replace or delete it. */

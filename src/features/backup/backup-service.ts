@@ -13,9 +13,9 @@ import { takeRestoreOffer } from '@/data/online/backup/offer';
 import { currentText } from '@/i18n';
 import { confirm } from '@/ui/overlays/overlays';
 
+import { backupServices } from '../shared/backup-services';
 import { serverOf } from '../shared/server';
 import { type Activity, useActivity } from './activity';
-import { backupServices } from './services';
 
 const AFTER_WRITE_MS = 2000;
 const INTERVAL_MS = 120_000;

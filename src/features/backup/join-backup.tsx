@@ -9,12 +9,12 @@ import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { FieldError } from '@/ui/controls/field';
 
+import { backupServices } from '../shared/backup-services';
 import { mayUpload } from '../shared/may-upload';
 import { useRequest } from '../shared/use-request';
 import { useActivity } from './activity';
 import { BackupFrame } from './backup-frame';
 import { KeyField } from './key-parts';
-import { backupServices } from './services';
 
 interface JoinBackupProps {
   vault: Wire<'Vault'>;

@@ -8,11 +8,11 @@ import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 
+import { backupServices } from '../shared/backup-services';
 import { FormScreen } from '../shared/form-screen';
 import { mayUpload } from '../shared/may-upload';
 import { useRequest } from '../shared/use-request';
 import { KeyCard, KeyField } from './key-parts';
-import { backupServices } from './services';
 
 interface NewBackupProps {
   replaces: string | undefined;

@@ -13,8 +13,10 @@ import { type Restored, restoreExport } from '@/data/transfer/export/restore';
 import { undoRestore } from '@/data/transfer/export/undo-restore';
 import { removeOldCopies } from '@/platform/database/copies';
 import { pickFile } from '@/platform/files/pick-file';
+import type { PickedFile } from '@/platform/files/pick-file-type';
 
 import { withRetry } from '../shared/feedback';
+import { useHandedFile } from '../shared/handed-file';
 
 type Step =
   | { name: 'choose'; fault?: ExportFault | 'failed'; undone?: boolean }
@@ -36,8 +38,7 @@ export function useRestore(): Restoring {
     setStep({ name: 'choose', fault: error instanceof UnusableExport ? error.fault : 'failed' });
   }
 
-  async function choose(): Promise<void> {
-    const file = await pickFile(MAX_EXPORT_BYTES);
+  async function read(file: PickedFile): Promise<void> {
     if (file.kind === 'tooLarge') {
       throw new UnusableExport('tooLarge');
     }
@@ -73,5 +74,7 @@ export function useRestore(): Restoring {
     }
   }
 
-  return { step, choose: () => choose().catch(refuse), restore, undo };
+  useHandedFile((file) => void read(file).catch(refuse));
+  const choose = (): Promise<void> => pickFile(MAX_EXPORT_BYTES).then(read).catch(refuse);
+  return { step, choose, restore, undo };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
 import { listen, speechLocales } from '@/platform/speech/speech-listening';
@@ -17,7 +18,9 @@ export interface Listening {
 }
 
 export function useListening(hints: string[], onText: (text: string) => void): Listening {
-  const { language } = useText();
+  const text = useText();
+  const { speechLanguage } = useAppContext().settings;
+  const language = speechLanguage === 'app' ? text.language : speechLanguage;
   const [phase, setPhase] = useState<Listening['phase']>('idle');
   const [problem, setProblem] = useState<SpeechProblem | null>(null);
   const session = useRef<SpeechSession | null>(null);

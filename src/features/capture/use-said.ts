@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { useAppContext } from '@/data/engine/live/live';
 import type { Day, TimeOfDay } from '@/domain/calendar/days';
 import { fold } from '@/domain/text';
 import { currentTime } from '@/platform/clock';
+import { useLatest } from '@/ui/use-latest';
 
 interface Said {
   text: string;
@@ -57,6 +59,17 @@ export function useSaid(onChange: () => void): SaidLine {
     }
     onChange();
   }
+
+  // A link or a share brings its text, which joins what is there and still waits for Confirm.
+  const { text: brought } = useLocalSearchParams<{ text?: string | string[] }>();
+  const bring = useLatest((words: string) => {
+    const text = joinLine(said.text, words);
+    setTyped(text);
+    setHeard('');
+    change({ text, spoken: said.spoken, finished: true });
+  });
+  const words = joinLine(...[brought ?? []].flat());
+  useEffect(() => (words === '' ? undefined : bring(words)), [words, bring]);
 
   return {
     ...said,

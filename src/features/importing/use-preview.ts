@@ -15,9 +15,11 @@ import type { NamedFile } from '@/domain/importing/read-file';
 import { MAX_FILE_BYTES, Unreadable } from '@/domain/importing/unreadable';
 import { useText } from '@/i18n';
 import { pickFile } from '@/platform/files/pick-file';
+import type { PickedFile } from '@/platform/files/pick-file-type';
 import { screenPace } from '@/platform/lifecycle/pace';
 import { deviceLocale } from '@/platform/locale';
 
+import { useHandedFile } from '../shared/handed-file';
 import { describeUnreadable } from './causes';
 
 export interface Preview {
@@ -79,8 +81,7 @@ export function usePreview(): Previewing {
     }
   }
 
-  async function pickAndRead(): Promise<void> {
-    const picked = await pickFile(MAX_FILE_BYTES);
+  async function read(picked: PickedFile): Promise<void> {
     if (picked.kind === 'tooLarge') {
       throw new Unreadable('tooLarge');
     }
@@ -109,6 +110,7 @@ export function usePreview(): Previewing {
     }
   }
 
-  const pick = (): Promise<void> => pickAndRead().catch(refuse);
+  useHandedFile((file) => void read(file).catch(refuse));
+  const pick = (): Promise<void> => pickFile(MAX_FILE_BYTES).then(read).catch(refuse);
   return { preview, choices, isBusy, refusal, pick, choose, changeTarget, close };
 }

@@ -1,2 +1,3 @@
+export { HideAmountsRow } from './hide-amounts-row';
 export { LockGate } from './lock-gate';
 export { LockRow } from './lock-row';

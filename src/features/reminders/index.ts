@@ -1,2 +1,2 @@
-export { Reminders } from './reminders';
+export { refillReminders, Reminders } from './reminders';
 export { RemindersSection } from './reminders-section';

@@ -5,8 +5,10 @@ import { AppState } from 'react-native';
 import { markReminderDone } from '@/data/areas/reminders/respond';
 import { ReminderService } from '@/data/areas/reminders/service';
 import { snoozeReminder } from '@/data/areas/reminders/snooze';
+import { noteUse } from '@/data/areas/reminders/sources/missions';
 import { subjectOf } from '@/data/areas/reminders/subject';
 import { useStore } from '@/data/engine/live/live';
+import type { Store } from '@/data/engine/store/store';
 import type { ReminderKind, Subject } from '@/domain/reminders/plan';
 import { useText } from '@/i18n';
 import { notifications } from '@/platform/notifications/notifications';
@@ -35,6 +37,13 @@ export function refreshReminders(): void {
   void running?.refresh();
 }
 
+/** For work in the background, where the screens may never have started. */
+export function refillReminders(store: Store): Promise<void> {
+  return (
+    running?.refresh() ?? new ReminderService(store, notifications, reminderWording).refreshOnce()
+  );
+}
+
 /** Keeps reminders in step with the open database, and answers taps on them. */
 export function Reminders(): ReactNode {
   const { t, format, locale } = useText();
@@ -50,12 +59,14 @@ export function Reminders(): ReactNode {
     const service = new ReminderService(store, notifications, reminderWording);
     running = service;
     // Coming back finds a new time zone or permission. Leaving must not wait for a timer.
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => void (state === 'active' ? service.resume() : service.refresh()),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      void store.run(noteUse);
+      void (state === 'active' ? service.resume() : service.refresh());
+    });
+    void store.run(noteUse);
     return () => {
       subscription.remove();
+      running = running === service ? null : running;
       void service.stop();
     };
   }, [store]);

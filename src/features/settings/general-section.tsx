@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Mic from 'lucide-react-native/icons/mic';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { type ReactNode, useState } from 'react';
 
 import { updateSettings } from '@/data/areas/settings/actions';
 import { useAppContext } from '@/data/engine/live/live';
 import { THEME_CHOICES } from '@/domain/appearance';
-import { LANGUAGES, type Settings } from '@/domain/settings';
+import { LANGUAGES, type Settings, SPEECH_LANGUAGES } from '@/domain/settings';
 import { useText } from '@/i18n';
 import { Card, SectionHeader } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
@@ -15,7 +16,7 @@ import { OptionPicker, type PickerProps } from '@/ui/pickers/option-picker';
 
 import { useAction } from '../shared/use-action';
 
-type Name = 'language' | 'baseCurrency' | 'weekStart' | 'weightUnit' | 'theme';
+type Name = 'language' | 'speechLanguage' | 'baseCurrency' | 'weekStart' | 'weightUnit' | 'theme';
 
 export function GeneralSection(): ReactNode {
   const { t } = useText();
@@ -39,6 +40,8 @@ export function GeneralSection(): ReactNode {
       value,
       label: t(`settings.${value as 'monday' | 'sunday' | 'kg' | 'lb'}`),
     }));
+  const speechName = (value: Settings['speechLanguage']): string =>
+    t(value === 'app' ? 'settings.appLanguage' : `settings.languages.${value}`);
 
   return (
     <>
@@ -49,6 +52,12 @@ export function GeneralSection(): ReactNode {
           icon="languages"
           tone="xp"
           detail={t(`settings.languages.${settings.language}`)}
+        />
+        <ListRow
+          {...row('speechLanguage')}
+          icon={Mic}
+          tone="xp"
+          detail={speechName(settings.speechLanguage)}
         />
         <ListRow
           {...row('baseCurrency')}
@@ -87,6 +96,12 @@ export function GeneralSection(): ReactNode {
         <OptionPicker
           {...picker('language')}
           options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+        />
+      )}
+      {open === 'speechLanguage' && (
+        <OptionPicker
+          {...picker('speechLanguage')}
+          options={SPEECH_LANGUAGES.map((value) => ({ value, label: speechName(value) }))}
         />
       )}
       {open === 'theme' && (

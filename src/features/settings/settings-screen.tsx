@@ -10,7 +10,7 @@ import { Screen } from '@/ui/layout/screen';
 import { AccountRow, ServerRow } from '../account';
 import { DataRows, DeleteAllRow } from '../backup';
 import { CatchUpRow } from '../catch-up';
-import { LockRow } from '../lock';
+import { HideAmountsRow, LockRow } from '../lock';
 import { ActiveChoiceRow, PlanRow } from '../plans';
 import { RemindersSection } from '../reminders';
 import { SampleRow } from '../sample';
@@ -39,6 +39,7 @@ export function SettingsScreen(): ReactNode {
             <DataRows />
             <ImportRow />
             <LockRow />
+            <HideAmountsRow />
             <DeleteAllRow />
           </Card>
         </>

@@ -9,6 +9,7 @@ import { notifications } from '@/platform/notifications/notifications';
 import { writeLockSetting } from '@/platform/security/lock-setting';
 import { SECRET_NAMES } from '@/platform/security/secret-names';
 import { secrets } from '@/platform/security/secrets';
+import { homeWidget } from '@/platform/widgets/home-widget';
 
 import { openSession, useSession } from './session';
 
@@ -20,10 +21,11 @@ async function removeEverything(): Promise<void> {
   forgetSharedFiles();
   // With the store closed, nothing can set a reminder again.
   await notifications.clear();
+  await homeWidget.show([], await homeWidget.ticks());
 }
 
 /**
- * Removes the user's records, copies, secrets, reminders and shared files from this device, and reopens the
+ * Removes the user's records, copies, secrets, reminders, widget and shared files from this device, and reopens the
  * app empty. `prepare` runs on the new store before any screen sees it. False if a step failed.
  */
 export async function eraseDevice(prepare?: (store: Store) => Promise<void>): Promise<boolean> {

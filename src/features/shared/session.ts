@@ -53,3 +53,17 @@ export async function openSession(
     report({ name, status: 'failed', error });
   }
 }
+
+/** Waits for a session that is opening. */
+export function settledSession(): Promise<Session> {
+  return new Promise((resolve) => {
+    function check(session: Session): void {
+      if (session.status !== 'opening') {
+        stop();
+        resolve(session);
+      }
+    }
+    const stop = useSession.subscribe(check);
+    check(useSession.getState());
+  });
+}

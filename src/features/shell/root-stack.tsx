@@ -18,7 +18,7 @@ import { useFocusReturn } from './use-focus-return';
 const FORM_ROUTE = /(^|-)(form|paywall)$/;
 const SHEET_ROUTE = /(^|-)(sheet|capture)$/;
 /** What a new device may open before onboarding: the ways to bring existing data. */
-const OPEN_ROUTE = /restore|sign-in|server-form/;
+const OPEN_ROUTE = /restore|shared$|sign-in|server-form/;
 
 const FOOTER_CLEARANCE = 76;
 

@@ -16,6 +16,7 @@ import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { online } from './online';
 import { people } from './people';
+import { phone } from './phone';
 import { plans } from './plans';
 import { problems } from './problems';
 import { reminders } from './reminders';
@@ -50,6 +51,7 @@ export const en = {
   onboarding,
   online,
   people,
+  phone,
   plans,
   problems,
   reminders,

@@ -13,6 +13,8 @@ export const settings = {
   sunday: 'Sunday',
   theme: 'Theme',
   themes: { dark: 'Dark', light: 'Light', system: 'Follow the system' },
+  speechLanguage: 'Dictation language',
+  appLanguage: 'Same as the app',
   weightUnit: 'Weight unit',
   kg: 'Kilograms (kg)',
   lb: 'Pounds (lb)',

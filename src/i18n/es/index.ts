@@ -17,6 +17,7 @@ import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { online } from './online';
 import { people } from './people';
+import { phone } from './phone';
 import { plans } from './plans';
 import { problems } from './problems';
 import { reminders } from './reminders';
@@ -51,6 +52,7 @@ export const es: typeof en = {
   onboarding,
   online,
   people,
+  phone,
   plans,
   problems,
   reminders,

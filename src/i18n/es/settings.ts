@@ -15,6 +15,8 @@ export const settings: typeof english = {
   sunday: 'Domingo',
   theme: 'Tema',
   themes: { dark: 'Oscuro', light: 'Claro', system: 'Como el sistema' },
+  speechLanguage: 'Idioma del dictado',
+  appLanguage: 'El de la app',
   weightUnit: 'Unidad de peso',
   kg: 'Kilogramos (kg)',
   lb: 'Libras (lb)',

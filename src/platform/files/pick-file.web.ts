@@ -1,4 +1,4 @@
-import type { PickFile } from './pick-file-type';
+import type { PickedFile, PickFile } from './pick-file-type';
 
 function chooseFile(): Promise<File | undefined> {
   const input = document.createElement('input');
@@ -13,12 +13,13 @@ function chooseFile(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
-export const pickFile: PickFile = async (maxBytes) => {
-  const file = await chooseFile();
-  if (!file) {
-    return { kind: 'cancelled' };
-  }
+export async function readPicked(file: File, maxBytes: number): Promise<PickedFile> {
   return file.size > maxBytes
     ? { kind: 'tooLarge' }
     : { kind: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+}
+
+export const pickFile: PickFile = async (maxBytes) => {
+  const file = await chooseFile();
+  return file ? readPicked(file, maxBytes) : { kind: 'cancelled' };
 };

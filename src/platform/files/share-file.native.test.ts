@@ -2,8 +2,6 @@ import { Platform, Share } from 'react-native';
 
 import { shareFile } from './share-file';
 
-jest.mock('expo-sharing', () => ({ shareAsync: async () => undefined }));
-
 test('a share sheet that was closed never counts as a saved file', async () => {
   const share = () => shareFile('life.zip', new Uint8Array(1), 'application/zip');
   jest

@@ -1,23 +1,14 @@
 import { currentRest } from '@/data/areas/workouts/rest';
 import type { Query, Reader } from '@/data/engine/store/reader';
-import { addDays, daysOf } from '@/domain/calendar/days';
-import { MORNING, type Pending, REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
+import { type Pending, REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
 
 import { mutedKinds } from './preferences';
 import { snoozedAmong } from './snooze';
 import { pendingHabits } from './sources/habits';
+import { pendingMissions } from './sources/missions';
 import { pendingBills, pendingOverdrafts } from './sources/money';
 import { pendingRoutines } from './sources/routines';
 import { pendingTasks } from './sources/tasks';
-
-/** Someone who stays away longer than this is not nagged about missions. */
-const MISSION_DAYS_AHEAD = 3;
-
-/** Today's missions have been seen, since the app is open. */
-async function pendingMissions({ today }: Reader): Promise<Pending[]> {
-  const days = daysOf({ from: addDays(today, 1), to: addDays(today, MISSION_DAYS_AHEAD) });
-  return days.map((day) => ({ kind: 'missions', subjectId: 'new', day, name: '', when: MORNING }));
-}
 
 async function pendingRest(db: Reader): Promise<Pending[]> {
   const rest = await currentRest(db);

@@ -7,7 +7,8 @@ import type { Change } from '@/data/engine/store/change';
 import type { Local } from '@/data/engine/store/reader';
 import type { Subject } from '@/domain/reminders/plan';
 
-const ANSWERS_KEPT = 20;
+/** A week of a widget's ticks may arrive at once. */
+const ANSWERS_KEPT = 200;
 /** The system can deliver one press twice: as an event, and as what launched the app. */
 const ANSWERED: Local<string[]> = {
   key: 'reminders.answered',
@@ -39,7 +40,7 @@ async function finishTask(change: Change, { subjectId, day }: Subject): Promise<
   return 'task';
 }
 
-/** Done on a reminder: finishes the task, or ticks the habit once on the reminder's own day. */
+/** Done on a reminder or a widget: finishes the task, or ticks the habit once on the subject's own day. */
 export async function markReminderDone(
   change: Change,
   reminderId: string,

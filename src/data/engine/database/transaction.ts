@@ -15,3 +15,16 @@ export async function inTransaction<Value>(
     throw error;
   }
 }
+
+/** Takes back whatever `work` wrote. */
+export async function inTrial<Value>(
+  connection: SqlConnection,
+  work: () => Promise<Value>,
+): Promise<Value> {
+  await connection.exec('begin immediate');
+  try {
+    return await work();
+  } finally {
+    await connection.exec('rollback');
+  }
+}

@@ -1,3 +1,4 @@
+import type { Day } from '@/domain/calendar/days';
 import { type Refusal, Refused } from '@/domain/refusal';
 import { Turns } from '@/domain/turns';
 import type { Moment } from '@/platform/clock';
@@ -5,7 +6,7 @@ import type { SqlConnection } from '@/platform/database/sql-connection';
 
 import { buildDerived } from '../database/derived';
 import { migrate } from '../database/migrate';
-import { inTransaction } from '../database/transaction';
+import { inTransaction, inTrial } from '../database/transaction';
 import { type Edition, Watermelon } from '../database/watermelon';
 import type { Schema } from '../schema/schema';
 import type { Area } from './area';
@@ -116,9 +117,18 @@ export class Store {
     action: Action<Args, Value>,
     ...args: Args
   ): Promise<Outcome<Value>> {
+    return this.runOn(null, action, ...args);
+  }
+
+  /** Like `run`, for what the user did on an earlier day, while the app was closed. */
+  runOn<Args extends unknown[], Value>(
+    day: Day | null,
+    action: Action<Args, Value>,
+    ...args: Args
+  ): Promise<Outcome<Value>> {
     return this.turns.write(async () => {
       try {
-        return await this.commit((change) => action(change, ...args));
+        return await this.commit((change) => action(change, ...args), day);
       } catch (cause) {
         return {
           ok: false,
@@ -126,6 +136,21 @@ export class Store {
         };
       }
     });
+  }
+
+  /** What the action would return on each of these days in turn. Nothing that it writes is kept. */
+  foresee<Value>(days: readonly Day[], action: Action<[], Value>): Promise<Value[]> {
+    return this.turns.write(() =>
+      inTrial(this.options.connection, async () => {
+        const values: Value[] = [];
+        for (const day of days) {
+          const change = this.changeOn(day);
+          values.push(await action(change));
+          await change.flush();
+        }
+        return values;
+      }),
+    );
   }
 
   /** Looks up today and the plan again: on resume, at midnight, and before each write. */
@@ -164,10 +189,18 @@ export class Store {
     return { at: await this.options.readContext(db), sources: db.sources };
   }
 
-  private async commit<Value>(action: Action<[], Value>): Promise<Outcome<Value>> {
+  private changeOn(day: Day | null): Change {
+    const context = day ? { ...this.context, today: day } : this.context;
+    return new Change(this.services, context, this.nextInstant());
+  }
+
+  private async commit<Value>(
+    action: Action<[], Value>,
+    day: Day | null = null,
+  ): Promise<Outcome<Value>> {
     const { connection, xpGained } = this.options;
     this.checkClock();
-    const change = new Change(this.services, this.context, this.nextInstant());
+    const change = this.changeOn(day);
     const { value, journal, stored } = await inTransaction(connection, async () => {
       const result = await action(change);
       await runStep(change, 'followUp');

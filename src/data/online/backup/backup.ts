@@ -4,6 +4,7 @@ import type { SyncProgress } from '@/data/transfer/sync/run';
 import { SyncStopped } from '@/data/transfer/sync/stop';
 import { syncWithVault } from '@/data/transfer/sync/sync';
 import { readRecoveryKey, writeRecoveryKey } from '@/domain/sync/recovery-key';
+import { Turns } from '@/domain/turns';
 import type { Cipher } from '@/platform/security/cipher-type';
 import type { Secrets } from '@/platform/security/secret-names';
 
@@ -88,8 +89,7 @@ export async function deleteBackup(services: BackupServices, vaultId: string): P
   await leaveBackup(services);
 }
 
-/** One run, if the backup is on. A stop is recorded for the user; other failures are thrown. */
-export async function syncBackup(
+async function syncOnce(
   { server, secrets, cipher }: BackupServices,
   onProgress?: (progress: SyncProgress) => void,
 ): Promise<void> {
@@ -129,4 +129,17 @@ export async function syncBackup(
     }
     await server.save(noteSyncResult, vaultId, error.reason);
   }
+}
+
+/** The background task may start one while the app's own is under way. */
+const runs = new WeakMap<Server, Turns>();
+
+/** One run, if the backup is on. A stop is recorded for the user; other failures are thrown. */
+export function syncBackup(
+  services: BackupServices,
+  onProgress?: (progress: SyncProgress) => void,
+): Promise<void> {
+  const turns = runs.get(services.server) ?? new Turns();
+  runs.set(services.server, turns);
+  return turns.write(() => syncOnce(services, onProgress));
 }

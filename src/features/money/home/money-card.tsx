@@ -16,7 +16,7 @@ import { joinParts } from '@/domain/text';
 import { useText } from '@/i18n';
 import { Sparkline } from '@/ui/charts/sparkline';
 import { ProgressBar } from '@/ui/content/progress-bar';
-import { Divider, Row } from '@/ui/content/stack';
+import { Column, Divider, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
 import { Card } from '@/ui/layout/card';
@@ -33,6 +33,7 @@ import { MainFigure } from '../main-figure';
 import type { SectionKey } from '../open-section';
 import { TotalNotes } from '../total-notes';
 import { useWorthPrefetch } from '../worth/use-worth-prefetch';
+import { HideAmountsButton } from './hide-amounts-button';
 
 const open = (tab: SectionKey): void => router.navigate(`/money?tab=${tab}`);
 
@@ -154,14 +155,19 @@ export function MoneyCard({ mayAsk }: { mayAsk: boolean }): ReactNode {
   const [spent, { worth, budgets }, ahead] = figures;
   return (
     <Card leads="money" gap={10}>
-      {ahead.isKnown ? (
-        <Row gap={space.md}>
-          <SafeFigure outlook={ahead} onPress={() => setShowsSum(true)} />
-          {ahead.levels.length > 1 && !isLarge && <Trend levels={ahead.levels} />}
-        </Row>
-      ) : (
-        <SpentPart figures={spent} leads />
-      )}
+      <Row gap={0} align="flex-start">
+        {ahead.isKnown ? (
+          <Row grow gap={space.md}>
+            <SafeFigure outlook={ahead} onPress={() => setShowsSum(true)} />
+            {ahead.levels.length > 1 && !isLarge && <Trend levels={ahead.levels} />}
+          </Row>
+        ) : (
+          <Column grow>
+            <SpentPart figures={spent} leads />
+          </Column>
+        )}
+        <HideAmountsButton />
+      </Row>
       <OverdraftLine overdrafts={ahead.overdrafts} />
       <GapLine />
       <Divider />

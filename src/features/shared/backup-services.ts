@@ -3,7 +3,7 @@ import type { BackupServices } from '@/data/online/backup/backup';
 import { deviceCipher } from '@/platform/security/cipher';
 import { secrets } from '@/platform/security/secrets';
 
-import { serverOf } from '../shared/server';
+import { serverOf } from './server';
 
 export function backupServices(store: Store): BackupServices {
   return { server: serverOf(store), secrets, cipher: deviceCipher };

@@ -1,0 +1,2 @@
+export { refreshWidget } from './refresh';
+export { WidgetService } from './widget-service';
