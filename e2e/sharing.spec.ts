@@ -54,4 +54,6 @@ test('shared text waits for Confirm, and a shared or dropped statement opens its
   await page.goto('/');
   await expect(button(page, 'Show amounts')).toBeVisible();
   await expect(page.locator('body')).not.toContainText('$');
+  await page.goto('/capture?text=taxi%207');
+  await expect(page.getByText('−$7.00')).toBeVisible();
 });

@@ -1,41 +1,44 @@
+import { createContext, useContext } from 'react';
 import { create } from 'zustand';
 
 import type { Language } from '@/domain/settings';
 
-import { type Wording, withHiddenAmounts, wordingFor } from './wording';
+import { withHiddenAmounts, type Wording, wordingFor } from './wording';
 
 export type { Translate } from './translate';
 export type { Wording } from './wording';
 
-interface Choice {
+interface Wordings {
   inFull: Wording;
-  areAmountsHidden: boolean;
+  /** The same object, unless the user hides amounts. */
+  shown: Wording;
 }
 
-let choice: Choice = { inFull: wordingFor('en', null), areAmountsHidden: false };
-
-const useWording = create<Wording>(() => choice.inFull);
-
-function choose(changes: Partial<Choice>): void {
-  choice = { ...choice, ...changes };
-  const { inFull, areAmountsHidden } = choice;
-  useWording.setState(areAmountsHidden ? withHiddenAmounts(inFull) : inFull, true);
+function wordingsOf(inFull: Wording, areAmountsHidden: boolean): Wordings {
+  return { inFull, shown: areAmountsHidden ? withHiddenAmounts(inFull) : inFull };
 }
+
+const useWordings = create<Wordings>(() => wordingsOf(wordingFor('en', null), false));
+
+/** True where amounts are entered or confirmed, which cannot be done unseen. */
+export const AmountsInFull = createContext(false);
 
 /** Text and formats in the current language. The component draws again when that changes. */
 export function useText(): Wording {
-  return useWording();
+  const isInFull = useContext(AmountsInFull);
+  return useWordings(({ inFull, shown }) => (isInFull ? inFull : shown));
 }
 
 /** `useText` for code outside React. */
 export function currentText(): Wording {
-  return useWording.getState();
+  return useWordings.getState().shown;
 }
 
 export function setLocale(language: Language, region: string | null, hour12?: boolean): void {
-  choose({ inFull: wordingFor(language, region, hour12) });
+  const next = wordingFor(language, region, hour12);
+  useWordings.setState(({ inFull, shown }) => wordingsOf(next, shown !== inFull));
 }
 
-export function setAmountsHidden(areAmountsHidden: boolean): void {
-  choose({ areAmountsHidden });
+export function setAmountsHidden(areHidden: boolean): void {
+  useWordings.setState(({ inFull }) => wordingsOf(inFull, areHidden));
 }

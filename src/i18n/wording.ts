@@ -37,7 +37,7 @@ export function wordingFor(language: Language, region: string | null, hour12?: b
   return { language, locale, t, format };
 }
 
-/** Every amount looks the same, whatever its size or sign. A field still shows what it edits. */
+/** Every amount looks the same, whatever its size or sign. */
 export function withHiddenAmounts(wording: Wording): Wording {
   return { ...wording, format: { ...wording.format, money: () => '••••' } };
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppContext } from '@/data/engine/live/live';
+import { AmountsInFull } from '@/i18n';
 import { OverlayHost } from '@/ui/overlays/overlay-host';
 import { hideSnackbar } from '@/ui/overlays/overlays';
 import { InSheetRoute } from '@/ui/overlays/sheet-window';
@@ -17,6 +18,8 @@ import { useFocusReturn } from './use-focus-return';
 
 const FORM_ROUTE = /(^|-)(form|paywall)$/;
 const SHEET_ROUTE = /(^|-)(sheet|capture)$/;
+/** Where amounts are entered or confirmed. */
+const ENTRY_ROUTE = /(^|-)(form|paywall|capture|import)$/;
 /** What a new device may open before onboarding: the ways to bring existing data. */
 const OPEN_ROUTE = /restore|shared$|sign-in|server-form/;
 
@@ -83,7 +86,9 @@ function Scene({
     <SceneFocused value={focused}>
       <View style={[styles.fill, covered && OUT_OF_SIGHT]}>
         <InSheetRoute value={SHEET_ROUTE.test(name)}>
-          {onboarded || OPEN_ROUTE.test(name) ? children : focused && <OnboardingScreen />}
+          <AmountsInFull value={ENTRY_ROUTE.test(name)}>
+            {onboarded || OPEN_ROUTE.test(name) ? children : focused && <OnboardingScreen />}
+          </AmountsInFull>
         </InSheetRoute>
       </View>
       {focused && <OverlayHost layer="screen" snackbarAt={snackbarAt} />}
