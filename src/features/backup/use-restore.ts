@@ -16,7 +16,7 @@ import { pickFile } from '@/platform/files/pick-file';
 import type { PickedFile } from '@/platform/files/pick-file-type';
 
 import { withRetry } from '../shared/feedback';
-import { useHandedFile } from '../shared/handed-file';
+import { handedFile, useHanded } from '../shared/handed';
 
 type Step =
   | { name: 'choose'; fault?: ExportFault | 'failed'; undone?: boolean }
@@ -74,7 +74,7 @@ export function useRestore(): Restoring {
     }
   }
 
-  useHandedFile((file) => void read(file).catch(refuse));
+  useHanded(handedFile, (file) => void read(file).catch(refuse));
   const choose = (): Promise<void> => pickFile(MAX_EXPORT_BYTES).then(read).catch(refuse);
   return { step, choose, restore, undo };
 }

@@ -7,6 +7,8 @@ import { fold } from '@/domain/text';
 import { currentTime } from '@/platform/clock';
 import { useLatest } from '@/ui/use-latest';
 
+import { handedText, useHanded } from '../shared/handed';
+
 interface Said {
   text: string;
   /** Stays true through corrections, until the field is emptied. */
@@ -70,6 +72,7 @@ export function useSaid(onChange: () => void): SaidLine {
   });
   const words = joinLine(...[brought ?? []].flat());
   useEffect(() => (words === '' ? undefined : bring(words)), [words, bring]);
+  useHanded(handedText, bring);
 
   return {
     ...said,

@@ -19,7 +19,7 @@ import type { PickedFile } from '@/platform/files/pick-file-type';
 import { screenPace } from '@/platform/lifecycle/pace';
 import { deviceLocale } from '@/platform/locale';
 
-import { useHandedFile } from '../shared/handed-file';
+import { handedFile, useHanded } from '../shared/handed';
 import { describeUnreadable } from './causes';
 
 export interface Preview {
@@ -110,7 +110,7 @@ export function usePreview(): Previewing {
     }
   }
 
-  useHandedFile((file) => void read(file).catch(refuse));
+  useHanded(handedFile, (file) => void read(file).catch(refuse));
   const pick = (): Promise<void> => pickFile(MAX_FILE_BYTES).then(read).catch(refuse);
   return { preview, choices, isBusy, refusal, pick, choose, changeTarget, close };
 }

@@ -5,7 +5,7 @@ import { MAX_EXPORT_BYTES } from '@/data/transfer/export/manifest';
 import { MAX_FILE_BYTES } from '@/domain/importing/unreadable';
 import { takeIncoming } from '@/platform/files/incoming';
 
-import { handFile } from '../shared/handed-file';
+import { handedFile, handedText } from '../shared/handed';
 
 /** Far more than Quick add reads, so that it still says that the text is too long. */
 const MAX_TEXT_LENGTH = 50_000;
@@ -29,9 +29,10 @@ export async function destinationOfShare(): Promise<Href | null> {
     return null;
   }
   if (incoming.kind === 'text') {
-    return { pathname: '/capture', params: { text: incoming.text.slice(0, MAX_TEXT_LENGTH) } };
+    handedText.give(incoming.text.slice(0, MAX_TEXT_LENGTH));
+    return '/capture';
   }
-  handFile(incoming);
+  handedFile.give(incoming);
   return incoming.kind === 'picked' && isOwnExport(incoming.name, incoming.bytes)
     ? '/restore'
     : '/import';
