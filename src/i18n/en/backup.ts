@@ -112,6 +112,7 @@ export const backup = {
       habits: 'Habit',
       manual_rates: 'Exchange rate',
       payees: 'Payee',
+      filing_rules: 'Rule',
       programmes: 'Program',
       projects: 'Project',
       repeats: 'Repeat',

@@ -115,6 +115,7 @@ export const backup: typeof english = {
       habits: 'Hábito',
       manual_rates: 'Tipo de cambio',
       payees: 'Beneficiario',
+      filing_rules: 'Regla',
       programmes: 'Programa',
       projects: 'Proyecto',
       repeats: 'Repetición',
