@@ -18,6 +18,7 @@ const PAYMENTS: [locale: string, text: string, told: string][] = [
   ['en-GB', "£3.15 at Mill Bakery\nYou've spent £14.70 today", 'expense 3.15 GBP 01-06 Mill Bakery'],
   ['en-US', 'INR 1,20,500.00 credited to A/c XX4410 on 02-01-27 by LOTUS LABS. Avl Bal Rs.1,31,020.75CR', 'income 120500.00 INR 01-02 LOTUS LABS'],
   ['en-GB', 'Acct XX441 debited for Rs 95 on 05-Jan-27; CHAI POINT credited. UPI:700512345678. Never share your OTP.', 'expense 95.00 INR 01-05 CHAI POINT'],
+  ['en-GB', 'A/c XX4410 debited with Rs.800.00,03-01-2027 13:23:22 at LOTUS MART.', 'expense 800.00 INR 01-03 LOTUS MART'],
   ['en-GB', 'Acct:203****118\nAmt:N7,250.00 DR\nDesc:WEB/OKRA FOODS\nBal:N41,002.10\nDate:04-JAN-2027 13:05', 'expense 7250.00 NGN 01-04 WEB/OKRA FOODS'],
   ['en-GB', 'Card XX3090 was used for KWD 12.750 at PEARL MARKET on 03/01/2027. Avl.Bal KWD 804.125', 'expense 12.750 KWD 01-03 PEARL MARKET'],
   ['en-GB', 'UAB3K7M2QX Confirmed. Ksh1,350.00 sent to AMANI STORES on 2/1/27 at 9:14 AM.New balance is Ksh880.20. Transaction cost, Ksh23.00.', 'expense 1350.00 KES 01-02 AMANI STORES'],
@@ -33,6 +34,7 @@ const NOTICES = [
   'Rs 499.00 will be debited from A/c XX4410 on 09-Jan-27 for your subscription.',
   'Did you make a $412.00 purchase at GADGET BARN with card 5150? Reply YES or NO.',
   'Your account ending 8812 has a balance of $48.20.',
+  'Llevas gastados 480,00 € este mes con tu tarjeta.',
   'Banco Sur: tienes un cupo preaprobado de $9.000.000. Pídelo hoy.',
   'Tu pago mínimo de $1,150.00 vence el 20/01/27.',
 ];

@@ -18,6 +18,7 @@ const phraseSchema = v.object({
   projects: names,
   accounts: names,
   goals: names,
+  people: names,
 });
 
 let lineNumber = 0;

@@ -10,6 +10,8 @@ import type {
   WorkoutEntry,
 } from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
+import type { Question } from '@/domain/capture/questions/question';
+import { ownShareOf } from '@/domain/capture/shares';
 import { parseAmount, toDecimalText } from '@/domain/money/amount';
 import { CATEGORY_KEYS, SEED_CATEGORIES, seedCategoryId } from '@/domain/money/categories';
 import { SEED_NAMES } from '@/domain/money/names';
@@ -26,6 +28,7 @@ export interface PhraseSetting {
   projects?: string[];
   accounts?: string[];
   goals?: string[];
+  people?: string[];
 }
 
 export function contextOf(setting: PhraseSetting): CaptureContext {
@@ -43,6 +46,7 @@ export function contextOf(setting: PhraseSetting): CaptureContext {
     projects: named(setting.projects),
     accounts: named(setting.accounts),
     goals: named(setting.goals),
+    people: named(setting.people),
     categories: CATEGORY_KEYS.map((key) => ({
       id: seedCategoryId(key),
       name: SEED_NAMES[language][key],
@@ -66,6 +70,28 @@ function decimalOf(text: string, currency: string, { marks }: CaptureContext): o
     : { amount: null, problem: parsed.problem.code };
 }
 
+function seedKeyOf(categoryId: string | null): string | undefined {
+  return CATEGORY_KEYS.find((key) => seedCategoryId(key) === categoryId);
+}
+
+function describePeople(entry: MoneyEntry, currency: string, context: CaptureContext): object {
+  const { kind, amount, person, sharing } = entry;
+  if (person) {
+    const signed = kind === 'expense' ? `-${amount}` : amount;
+    return { kind: 'person', person, ...decimalOf(signed, currency, context) };
+  }
+  const total = parseAmount(amount, currency, context.marks);
+  const own =
+    sharing && total.ok && ownShareOf(sharing, { amount: total.value, currency }, context.marks);
+  return own
+    ? {
+        people: sharing.people,
+        paidBy: sharing.paidBy,
+        myShare: toDecimalText({ amount: own, currency }),
+      }
+    : {};
+}
+
 function describeMoney(entry: MoneyEntry, context: CaptureContext): object {
   const currency = entry.currency ?? entry.currencyChoices[0] ?? context.baseCurrency;
   const kind = entry.kind === 'refund' ? { kind: 'income', refund: true } : { kind: entry.kind };
@@ -73,13 +99,17 @@ function describeMoney(entry: MoneyEntry, context: CaptureContext): object {
     ...(entry.isAwaited ? { kind: 'expected', type: entry.kind } : kind),
     ...decimalOf(entry.amount, currency, context),
     currency: entry.currency,
-    category: CATEGORY_KEYS.find((key) => seedCategoryId(key) === entry.categoryId),
+    category: seedKeyOf(entry.categoryId),
     date: entry.day,
     repeats: repeatsOf(entry.day, entry.repeat, context.today),
     times: entry.repeat?.times,
     account: entry.accountId ?? undefined,
     toAccount: entry.toAccountId ?? undefined,
     note: entry.note,
+    tags: entry.tags,
+    instalments: entry.instalments?.count,
+    interest: entry.instalments?.interest ?? undefined,
+    ...describePeople(entry, currency, context),
   };
 }
 
@@ -107,6 +137,7 @@ function describe(entry: CapturedEntry, context: CaptureContext): object {
       quantity,
     }))
     .with({ kind: 'new-habit' }, (habit) => habit)
+    .with({ kind: 'body-weight' }, ({ day, ...reading }) => ({ ...reading, date: day }))
     .with({ kind: 'task' }, ({ dueDay, dueTime, projectId, newProject, ...task }) => ({
       ...task,
       due: dueDay,
@@ -132,10 +163,27 @@ function describe(entry: CapturedEntry, context: CaptureContext): object {
     .otherwise((money) => describeMoney(money, context));
 }
 
+function describeQuestion(question: Question, context: CaptureContext): object {
+  return match(question)
+    .with({ topic: 'afford' }, ({ amount, currency }) => decimalOf(amount, currency, context))
+    .with({ topic: 'budget-left' }, ({ categoryId }) => ({ category: seedKeyOf(categoryId) }))
+    .with({ topic: 'balance' }, ({ accountIds }) => ({ account: accountIds?.join() }))
+    .with({ topic: 'owed' }, ({ person }) => ({ person: person ?? undefined }))
+    .with({ topic: 'agenda' }, ({ range }) => ({ ...range }))
+    .with({ topic: 'streak' }, ({ habitId }) => ({ habit: habitId ?? undefined }))
+    .with({ topic: 'best' }, ({ exercise }) => ({ exercise: exercise ?? undefined }))
+    .otherwise(({ range, categoryId, about, accountIds }) => ({
+      ...range,
+      category: seedKeyOf(categoryId),
+      payee: about ?? undefined,
+      account: accountIds.join() || undefined,
+    }));
+}
+
 /** What the capture sheet would preview, with names in place of ids. */
 export function parsePhrase(text: string, context: CaptureContext): object[] {
-  const { entries, afford } = parseLine(text, context);
-  return afford
-    ? [{ kind: 'question', topic: 'afford', ...decimalOf(afford.amount, afford.currency, context) }]
+  const { entries, question } = parseLine(text, context);
+  return question
+    ? [{ kind: 'question', topic: question.topic, ...describeQuestion(question, context) }]
     : entries.map((entry) => describe(entry, context));
 }

@@ -17,6 +17,8 @@ export interface Amount {
   currency: CurrencyName | null;
   /** What it counts, if it is no sum of money. */
   measure: string | null;
+  /** It was said as so many payments of so much, and `value` is their sum. */
+  instalments?: number;
 }
 
 const NAMES = new Phrases<CurrencyName>();

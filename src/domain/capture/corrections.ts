@@ -20,7 +20,8 @@ export interface Correction {
 function subjectOf(entry: CapturedEntry): string {
   const subject = match(entry)
     .with({ message: { identity: P.string } }, ({ message }) => `message ${message.identity}.`)
-    .with({ note: P.string }, ({ note, amount }) => `money ${note || amount}`)
+    .with({ note: P.string }, ({ note, amount, person }) => `money ${person ?? (note || amount)}`)
+    .with({ kind: 'body-weight' }, ({ kind }) => kind)
     .with({ kind: 'task' }, ({ title }) => `task ${title}`)
     .with({ kind: 'task-done' }, ({ taskId }) => `done ${taskId}`)
     .with({ kind: 'habit' }, ({ habitId }) => `habit ${habitId}`)

@@ -1,11 +1,13 @@
-import type { Day, TimeOfDay } from '../calendar/days';
+import type { Day, TimeOfDay, WeekStart } from '../calendar/days';
 import type { Repeat } from '../calendar/repeat';
 import type { NumberMarks } from '../decimal';
 import type { AccountGuess } from '../money/account-guess';
+import type { Money } from '../money/amount';
 import type { CategoryKind } from '../money/categories';
 import type { Currency } from '../money/currency';
 import type { CategoryRecall } from '../money/notes';
 import type { Language } from '../settings';
+import type { Question } from './questions/question';
 
 export const MAX_LINE_LENGTH = 500;
 /** For banks' messages: about 500 texts, or dozens of emails. */
@@ -26,6 +28,12 @@ export interface Setting {
   /** An ISO 3166 code such as `MX`. */
   region: string | null;
   marks: NumberMarks;
+  people?: KnownPerson[];
+}
+
+export interface KnownPerson extends Named {
+  /** What they owe the user. Negative is what the user owes. */
+  balances?: Money[];
 }
 
 export interface KnownHabit extends Named {
@@ -41,6 +49,8 @@ export interface KnownDigits {
 
 export interface CaptureContext extends Setting {
   baseCurrency: Currency;
+  weekStart?: WeekStart;
+  monthStartDay?: number;
   habits: KnownHabit[];
   /** Open tasks, named by their titles. */
   tasks: Named[];
@@ -56,6 +66,15 @@ export interface CaptureContext extends Setting {
 }
 
 export type AccountSort = 'cash' | 'bank' | 'card' | 'savings';
+
+export interface SaidSharing {
+  /** The names of those who share it with the user. */
+  people: string[];
+  /** As it would stand in an amount field. Null for an equal part. */
+  ownShare: string | null;
+  /** Null for the user. */
+  paidBy: string | null;
+}
 
 export interface MoneyEntry {
   kind: 'expense' | 'income' | 'refund' | 'transfer';
@@ -84,6 +103,11 @@ export interface MoneyEntry {
   /** An invoice or a bill that is due on `day`, and has not been paid. */
   isAwaited: boolean;
   note: string;
+  /** `amount` is what they all come to, with the interest. */
+  instalments?: { count: number; interest: string | null };
+  sharing?: SaidSharing;
+  /** Whom it was lent or paid back to, or came from. It is then neither spending nor income. */
+  person?: string;
   /** Set when a bank's message told of it. */
   message?: {
     /** Equal for two copies of one message. Only its hash is saved. */
@@ -175,7 +199,16 @@ export interface WorkoutEntry {
   day: Day;
 }
 
+export interface BodyWeightEntry {
+  kind: 'body-weight';
+  value: number | null;
+  /** Null for the unit in the user's settings. */
+  unit: 'kg' | 'lb' | null;
+  day: Day;
+}
+
 export type CapturedEntry =
+  | BodyWeightEntry
   | MoneyEntry
   | GoalEntry
   | BalanceEntry
@@ -192,12 +225,6 @@ export interface Mark {
   kind: CapturedEntry['kind'];
 }
 
-export interface AffordQuestion {
-  /** As it would stand in an amount field. */
-  amount: string;
-  currency: Currency;
-}
-
 export interface Reading {
   entries: CapturedEntry[];
   /** For each entry, the words that it was read from. */
@@ -209,6 +236,6 @@ export interface Reading {
   tooLong: number | null;
   /** Set for banks' messages: how many told of no payment, and the charges named beside the sums. */
   pasted: { notices: number; fees: string[] } | null;
-  /** The line asks whether an amount can be spent, and has no entries. */
-  afford: AffordQuestion | null;
+  /** A line that asks something has no entries. */
+  question: Question | null;
 }

@@ -61,7 +61,8 @@ function readWhole(line: Line, index: number): Numeral | null {
   const closed: number[] = [];
   let group = opening?.value ?? 0;
   let end = opening?.end ?? index;
-  let room = literal ? 0 : roomAfter(group);
+  // A recogniser may leave half of a Spanish number in words: "30 y cinco", "200 cincuenta".
+  let room = literal && (line.language !== 'es' || group >= 1000) ? 0 : roomAfter(group);
   let lastScale = 1;
   for (;;) {
     const scale = line.findNumber('scale', end);
@@ -94,8 +95,9 @@ function readWhole(line: Line, index: number): Numeral | null {
     const digits = lastScale > 1 || isHalfSpelled ? readDigits(line, joined) : null;
     const next = digits ?? readWord(line, joined, true);
     // In "mil y un café" the "un" starts the next thing bought.
-    const isArticle = line.find('one', joined) && room > 9 && joined > end;
-    if (!next || next.value > room || next.value === 0 || isArticle) {
+    const isArticle = line.find('one', joined) && (literal ?? (room > 9 && joined > end));
+    const isApart = literal?.end === end && group < 100 !== joined > end;
+    if (!next || next.value > room || next.value === 0 || isArticle || isApart) {
       break;
     }
     group += next.value;

@@ -1,5 +1,4 @@
 import { leftOut } from './accounting';
-import { readAffordQuestion } from './afford';
 import {
   type CaptureContext,
   type CapturedEntry,
@@ -13,6 +12,7 @@ import { type Group, groupPieces } from './groups';
 import { Line } from './line';
 import { readMessages } from './messages/read-messages';
 import { cutIntoPieces } from './pieces';
+import { opensQuestion, readQuestion } from './questions/read-question';
 import { shareDetails } from './sharing';
 import { readUnits } from './units';
 
@@ -64,7 +64,7 @@ const NOTHING: Reading = {
   skipped: [],
   tooLong: null,
   pasted: null,
-  afford: null,
+  question: null,
 };
 
 export function parseLine(text: string, context: CaptureContext): Reading {
@@ -81,13 +81,13 @@ export function parseLine(text: string, context: CaptureContext): Reading {
   }
   const line = new Line(text, context);
   const units = readUnits(line);
-  const afford = readAffordQuestion(line, context, units);
-  if (afford) {
-    return { ...NOTHING, afford };
+  const question = readQuestion(line, context, units);
+  if (question && opensQuestion(line)) {
+    return { ...NOTHING, question };
   }
   const groups = groupPieces(line, context, cutIntoPieces(line, context, units));
   if (groups.every(({ found }) => !found[0]) || isListOfFigures(groups)) {
-    return NOTHING;
+    return { ...NOTHING, question };
   }
   shareDetails(groups);
   const entries: CapturedEntry[] = [];

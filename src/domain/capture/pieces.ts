@@ -50,7 +50,9 @@ function leadsInto(before: Unit | undefined, unit: Unit): boolean {
 function cutAtPrices(clause: Clause): Unit[][] {
   const lifts = clause.all('sets');
   const prices: Unit[] =
-    lifts.length > 0 || clause.has('exercise')
+    lifts.length > 0 ||
+    clause.has('exercise') ||
+    pricesIn(clause).some(({ amount }) => amount.instalments)
       ? []
       : pricesIn(clause).filter((unit) => !isScore(clause, unit));
   const [first] = prices;

@@ -43,8 +43,9 @@ export function cluesOf(entry: MoneyEntry, accounts: GuessedAccount[]): Clues {
   const isCashless = accountSort === 'card' || accountSort === 'bank';
   const among =
     accountChoices.length === 0 && isCashless ? others.map(({ id }) => id) : accountChoices;
+  const instalments = entry.instalments && { count: entry.instalments.count };
   const isBill = Boolean(entry.repeat || entry.isAwaited);
-  return { type: kind, note, categoryId, currency, toAccountId, among, isBill };
+  return { type: kind, note, categoryId, currency, toAccountId, among, isBill, instalments };
 }
 
 function withGuess(entry: MoneyEntry, size: Minor | null, habits: Habits): MoneyEntry {

@@ -12,7 +12,9 @@ const MAX_USUAL_COUNT = 6;
 /** Written in a way that only money is: with a currency or with cents. */
 export function isPlainlyMoney({ amount }: AmountUnit): boolean {
   const hasCents = !Number.isInteger(amount.value) || /[.,]\d\d$/.test(amount.digits ?? '');
-  return amount.measure === null && (amount.currency !== null || hasCents);
+  return (
+    amount.measure === null && (amount.currency !== null || hasCents || 'instalments' in amount)
+  );
 }
 
 /** Where a coffee costs thousands, a round figure of that size needs no currency to be money. */
@@ -106,7 +108,7 @@ export function isScore(clause: Clause, unit: AmountUnit): boolean {
   const other = next && is(next, 'to', 'from') ? clause.next(next) : next;
   return (
     !isPlainlyMoney(unit) &&
-    unit.amount.value < 10 &&
+    (unit.amount.value < 10 || is(next, 'to')) &&
     other?.kind === 'amount' &&
     !clause.next(other)
   );
@@ -163,6 +165,7 @@ function likelihood(clause: Clause, unit: AmountUnit): number {
   const before = clause.previous(unit);
   const next = clause.next(unit);
   return (
+    (unit.amount.instalments ? 20 : 0) +
     (unit.amount.currency ? 8 : 0) +
     (isPlainlyMoney(unit) ? 3 : 0) +
     (is(before, 'spent', 'earned', 'cost', 'was', 'paidMe', 'moved', 'sent') ? 4 : 0) +

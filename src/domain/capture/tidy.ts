@@ -76,7 +76,7 @@ export function tidied(
   { payees, rules, categories }: FilingHabits,
 ): MoneyEntry {
   const { kind, note, currency, message } = entry;
-  if (kind === 'transfer') {
+  if (kind === 'transfer' || entry.person) {
     return entry;
   }
   const isOpen = (field: keyof MoneyEntry): boolean => !corrected.includes(field);

@@ -4,7 +4,9 @@ import { findCategories } from './categories';
 import { readDate, readLedDate } from './dates/read-date';
 import type { When } from './dates/when';
 import { merchantEnd } from './digit-names';
+import { readInstalmentCount, readInstalmentPrice } from './instalments';
 import type { Line } from './line';
+import { readSharingWords, type SharingWords } from './people';
 import type { Found } from './phrases';
 import { readRepeat } from './repeats';
 import { readSetFigures, type SetFigures } from './set-figures';
@@ -19,6 +21,8 @@ type Meaning =
   | { kind: 'repeat'; repeat: Repeat }
   | { kind: 'duration'; minutes: number }
   | { kind: 'surcharge'; percent: number }
+  | { kind: 'instalments'; count: number }
+  | ({ kind: 'sharing' } & SharingWords)
   | ({ kind: 'sets' } & SetFigures)
   | { kind: 'amount'; amount: Amount }
   | { kind: 'words' };
@@ -43,6 +47,9 @@ function readQuantity(line: Line, index: number, before: Unit[]): Found<Meaning>
     .slice(-4)
     .some(({ kind, roles }) => kind === 'sets' || roles.includes('reps'));
   return (
+    as(readInstalmentPrice(line, index), (amount) => ({ kind: 'amount', amount })) ??
+    as(readInstalmentCount(line, index), (count) => ({ kind: 'instalments', count })) ??
+    as(readSharingWords(line, index), (words) => ({ kind: 'sharing', ...words })) ??
     as(readRepeat(line, index), (repeat) => ({ kind: 'repeat', repeat })) ??
     as(readSurcharge(line, index), (percent) => ({ kind: 'surcharge', percent })) ??
     as(readSetFigures(line, index), (sets) => ({ kind: 'sets', ...sets })) ??

@@ -16,11 +16,11 @@ import { Accent } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 import { useLatest } from '@/ui/use-latest';
 
-import { AffordAnswer } from '../money';
 import { goBack, openPaywall } from '../shared/navigation';
 import { type FieldErrors, useAction } from '../shared/use-action';
 import { useDiscardGuard } from '../shared/use-draft';
 import { useExamplePrices } from '../shared/use-example-prices';
+import { Answer } from './answers/answer';
 import { EntryCard } from './entry-card';
 import { Examples } from './examples';
 import { LineField } from './line-field';
@@ -67,7 +67,7 @@ function Capture({
   const { context, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } =
     usePreview(text, said.saidAt, records);
   const leave = useDiscardGuard(
-    text.trim() !== '' && (items.length > 0 || !(reading.afford ?? reading.pasted)),
+    text.trim() !== '' && (items.length > 0 || !(reading.question ?? reading.pasted)),
   );
 
   const hints = [
@@ -76,6 +76,7 @@ function Capture({
     ...records.categories,
     ...records.projects,
     ...records.goals,
+    ...records.people,
   ];
   const listening = useListening(
     hints.map(({ name }) => name),
@@ -122,7 +123,7 @@ function Capture({
   const isListening = waitsToListen || listening.phase !== 'idle';
   const { pasted, tooLong: max } = reading;
   const understood = reading.entries.length > 0;
-  const isAnswered = Boolean(reading.afford ?? pasted);
+  const isAnswered = Boolean(reading.question ?? pasted);
   const removed = reading.entries.length - items.length - addedBefore;
   const stage: Stage = isListening ? 'listening' : finished && understood ? 'review' : 'typing';
   const unclear =
@@ -222,7 +223,7 @@ function Capture({
           onRetry={speak}
         />
       )}
-      {reading.afford && !isListening && <AffordAnswer {...reading.afford} />}
+      {reading.question && !isListening && <Answer question={reading.question} records={records} />}
       {pasted && items.length > 1 ? (
         <MessageList
           items={items}

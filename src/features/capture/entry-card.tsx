@@ -22,7 +22,7 @@ import { radius, space } from '@/ui/theme/tokens';
 import { AmountQuestion } from './amount-question';
 import type { EditorProps } from './editor-props';
 import { summaryOf } from './entry-summary';
-import { BalanceEditor, GoalEditor } from './figure-editors';
+import { BalanceEditor, BodyWeightEditor, GoalEditor } from './figure-editors';
 import { MissingAccounts } from './missing-accounts';
 import { MoneyDetails } from './money-details';
 import { MoneyEditor } from './money-editor';
@@ -79,6 +79,7 @@ export function EntryCard({
     .with({ kind: 'task-done' }, (chosen) => <TaskDoneEditor {...props} entry={chosen} />)
     .with({ kind: 'workout' }, (chosen) => <WorkoutEditor {...props} entry={chosen} />)
     .with({ kind: 'new-habit' }, (chosen) => <NewHabitEditor {...props} entry={chosen} />)
+    .with({ kind: 'body-weight' }, (chosen) => <BodyWeightEditor {...props} entry={chosen} />)
     .with({ kind: 'goal' }, (chosen) => <GoalEditor {...props} entry={chosen} />)
     .with({ kind: 'balance' }, (chosen) => <BalanceEditor {...props} entry={chosen} />)
     .otherwise((chosen) => <MoneyEditor {...props} entry={chosen} />);
@@ -149,7 +150,8 @@ export function EntryCard({
 }
 
 /** An open editor shows these problems at their fields. */
-const FIELDS_SHOWN = /^(amount|note|accountId|toAccountId|day|title|name|durationMin|quantity)$/;
+const FIELDS_SHOWN =
+  /^(amount|note|accountId|toAccountId|day|title|name|durationMin|quantity|value|instalments|shares)$/;
 
 const useStyles = themedStyles((colors) => ({
   card: {

@@ -19,6 +19,7 @@ import type {
 import { isOwedKind } from '@/domain/money/accounts';
 import { parseAmount } from '@/domain/money/amount';
 import { DEFAULT_PRIORITY } from '@/domain/tasks/schedule';
+import { BODY_DECIMALS } from '@/domain/workouts/body';
 import { XP } from '@/domain/xp/awards';
 import type { Wording } from '@/i18n';
 
@@ -169,6 +170,14 @@ export function summaryOf(entry: CapturedEntry, around: Surroundings): Summary {
       icon: 'flame' as const,
       title: name,
       details: [around.t('capture.kinds.new-habit'), isDone && around.t('capture.doneToday')],
+    }))
+    .with({ kind: 'body-weight' }, ({ value, unit, day }) => ({
+      icon: Scale,
+      title: around.t('capture.kinds.body-weight'),
+      details: [around.format.relativeDay(day, around.today)],
+      value: value
+        ? `${around.format.number(value, BODY_DECIMALS)} ${unit ?? around.weightUnit}`
+        : undefined,
     }))
     .with({ kind: 'goal' }, (move) => ofGoal(move, around))
     .with({ kind: 'balance' }, (balance) => ofBalance(balance, around))

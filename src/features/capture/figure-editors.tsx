@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useAppContext } from '@/data/engine/live/live';
-import type { BalanceEntry, GoalEntry } from '@/domain/capture/entries';
+import type { BalanceEntry, BodyWeightEntry, GoalEntry } from '@/domain/capture/entries';
 import type { Currency } from '@/domain/money/currency';
+import { BODY_DECIMALS } from '@/domain/workouts/body';
 import { useText } from '@/i18n';
 import { Segmented } from '@/ui/controls/segmented';
 import { DateField } from '@/ui/pickers/date-picker';
@@ -11,6 +12,7 @@ import { OptionField } from '@/ui/pickers/option-picker';
 import { AmountField } from '../shared/amount-field';
 import { type EditorProps, optionsOf } from './editor-props';
 import { FieldPair } from './field-pair';
+import { NumberField } from './number-field';
 
 function FigureAndDay({
   entry,
@@ -89,5 +91,33 @@ export function BalanceEditor(props: EditorProps<BalanceEntry>): ReactNode {
         currency={records.accounts.find(({ id }) => id === entry.accountId)?.currency}
       />
     </>
+  );
+}
+
+export function BodyWeightEditor({
+  entry,
+  errors,
+  onChange,
+}: EditorProps<BodyWeightEntry>): ReactNode {
+  const { t } = useText();
+  const { today, settings } = useAppContext();
+  return (
+    <FieldPair>
+      <NumberField
+        label={t('capture.fields.weight')}
+        suffix={entry.unit ?? settings.weightUnit}
+        decimals={BODY_DECIMALS}
+        value={entry.value}
+        error={errors.value}
+        onChange={(value) => onChange({ ...entry, value })}
+      />
+      <DateField
+        label={t('capture.fields.date')}
+        max={today}
+        value={entry.day}
+        error={errors.day}
+        onChange={(day) => onChange({ ...entry, day })}
+      />
+    </FieldPair>
   );
 }

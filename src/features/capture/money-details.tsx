@@ -58,7 +58,9 @@ export function MoneyDetails({
     ({ id }) => id === (entry.categoryId ?? match?.other.categoryId),
   );
   const isFiledAsMatch = category !== undefined && category.id === match?.other.categoryId;
-  const offersAccounts = !match && kind !== 'transfer' && likely.length > 1;
+  // What someone else paid left none of the user's accounts.
+  const hasAccount = !entry.sharing?.paidBy;
+  const offersAccounts = hasAccount && !match && kind !== 'transfer' && likely.length > 1;
   const route = (kind === 'transfer' ? [accountId, entry.toAccountId] : [accountId])
     .map((id) => nameOf(id) ?? t('capture.whichAccount'))
     .join(' → ');
@@ -89,14 +91,14 @@ export function MoneyDetails({
       />
       <CashQuestion input={match ? null : input} earlier={earlier} accounts={records.accounts} />
       <Row wrap gap={6}>
-        {kind !== 'transfer' && !isFiledAsMatch && (
+        {kind !== 'transfer' && !entry.person && !isFiledAsMatch && (
           <Chip
             icon={category?.icon ?? 'tag'}
             label={category?.name ?? t('capture.fields.category')}
             onPress={() => setPicking('category')}
           />
         )}
-        {!offersAccounts && (
+        {hasAccount && !offersAccounts && (
           <Chip
             icon="landmark"
             label={route}

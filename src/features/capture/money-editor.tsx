@@ -13,15 +13,12 @@ import { RepeatField } from '@/ui/pickers/repeat-picker';
 import { AmountField } from '../shared/amount-field';
 import { type EditorProps, optionsOf } from './editor-props';
 import { FieldPair } from './field-pair';
+import { TermsFields } from './terms-fields';
 
 const KINDS = ['expense', 'income', 'refund', 'transfer'] as const;
 
-export function MoneyEditor({
-  entry,
-  records,
-  errors,
-  onChange,
-}: EditorProps<MoneyEntry>): ReactNode {
+export function MoneyEditor(props: EditorProps<MoneyEntry>): ReactNode {
+  const { entry, records, errors, onChange } = props;
   const { t } = useText();
   const { settings } = useAppContext();
   const set = (patch: Partial<MoneyEntry>): void => onChange({ ...entry, ...patch });
@@ -73,12 +70,14 @@ export function MoneyEditor({
             onChange={(toAccountId) => set({ toAccountId })}
           />
         ) : (
-          <OptionField
-            label={t('capture.fields.category')}
-            options={optionsOf(categories)}
-            value={entry.categoryId}
-            onChange={(categoryId) => set({ categoryId })}
-          />
+          !entry.person && (
+            <OptionField
+              label={t('capture.fields.category')}
+              options={optionsOf(categories)}
+              value={entry.categoryId}
+              onChange={(categoryId) => set({ categoryId })}
+            />
+          )
         )}
       </FieldPair>
       <FieldPair>
@@ -106,6 +105,7 @@ export function MoneyEditor({
           onClear={() => set({ repeat: null })}
         />
       )}
+      <TermsFields {...props} currency={currency} />
       <TextField
         label={t('capture.fields.note')}
         value={entry.note}

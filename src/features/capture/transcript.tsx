@@ -17,6 +17,7 @@ export const KIND_TONES: Record<CapturedEntry['kind'], AccentTone> = {
   task: 'tasks',
   'task-done': 'tasks',
   workout: 'workouts',
+  'body-weight': 'workouts',
 };
 
 /** The line, with the words that were understood in bold and in their area's colour. */

@@ -45,7 +45,7 @@ export function usePreview(
 ): Preview {
   const { t, format, language } = useText();
   const { settings } = useAppContext();
-  const { baseCurrency } = settings;
+  const { baseCurrency, weekStart, monthStartDay } = settings;
   const [corrections, setCorrections] = useState<Correction[]>([]);
   const [picked, takeAs] = useState<OfferKind | null>(null);
   const list = useTaskList(records.projects);
@@ -57,12 +57,14 @@ export function usePreview(
       today,
       language,
       baseCurrency,
+      weekStart,
+      monthStartDay,
       region: deviceLocale().region,
       marks: format.marks,
       recall: recallCategories(records.notes),
       knownDigits: [...assigned, ...records.knownDigits],
     }),
-    [records, today, language, baseCurrency, format, assigned],
+    [records, today, language, baseCurrency, weekStart, monthStartDay, format, assigned],
   );
   // The first line ever read builds the vocabulary, which is better done before the first key.
   const warmUp = useLatest(() =>
@@ -76,7 +78,7 @@ export function usePreview(
   const reading = useMemo(() => {
     const parsed = parseLine(text, timed);
     const offer =
-      taken && !parsed.entries[0] && !parsed.afford && !parsed.pasted
+      taken && !parsed.entries[0] && !parsed.question && !parsed.pasted
         ? offersFor(text, timed).get(taken)
         : undefined;
     return onList(offer ? { ...parsed, entries: [offer], sources: [text] } : parsed, list);

@@ -1,4 +1,5 @@
 import { ahead } from './ahead';
+import { answers } from './answers';
 import { backup } from './backup';
 import { budgets } from './budgets';
 import { capture } from './capture';
@@ -34,6 +35,7 @@ import { worth } from './worth';
 
 export const en = {
   ahead,
+  answers,
   backup,
   budgets,
   capture,

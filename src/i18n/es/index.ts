@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import { ahead } from './ahead';
+import { answers } from './answers';
 import { backup } from './backup';
 import { budgets } from './budgets';
 import { capture } from './capture';
@@ -35,6 +36,7 @@ import { worth } from './worth';
 
 export const es: typeof en = {
   ahead,
+  answers,
   backup,
   budgets,
   capture,

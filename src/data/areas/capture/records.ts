@@ -4,12 +4,13 @@ import { entryChoices, knownNotes } from '@/data/areas/money/ledger/recent';
 import type { Account, Category } from '@/data/areas/money/lists';
 import { accountLessons } from '@/data/areas/money/matching/lessons';
 import { knownPayees } from '@/data/areas/money/payees/habits';
+import { peopleBalances } from '@/data/areas/money/people/balances';
 import { filingRules } from '@/data/areas/money/rules/rules';
 import { listProjects } from '@/data/areas/tasks/projects';
 import { openTasks } from '@/data/areas/tasks/queries';
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
-import type { KnownDigits, Named } from '@/domain/capture/entries';
+import type { KnownDigits, KnownPerson, Named } from '@/domain/capture/entries';
 import { notesOfPayees } from '@/domain/capture/tidy';
 import type { Lesson } from '@/domain/money/account-guess';
 import type { KnownPayee } from '@/domain/money/filing/payees';
@@ -32,23 +33,37 @@ export interface CaptureRecords {
   rules: FilingRule[];
   knownDigits: KnownDigits[];
   keepsCash: boolean;
+  people: KnownPerson[];
 }
 
 export async function captureRecords(db: Reader): Promise<CaptureRecords> {
-  const [habits, tasks, projects, choices, notes, goals, lessons, payees, rules, digits, hasCash] =
-    await Promise.all([
-      activeHabits(db),
-      openTasks(db),
-      listProjects(db),
-      entryChoices(db),
-      knownNotes(db),
-      listGoals(db),
-      accountLessons(db),
-      knownPayees(db),
-      filingRules(db),
-      knownDigits(db),
-      keepsCash(db),
-    ]);
+  const [
+    habits,
+    tasks,
+    projects,
+    choices,
+    notes,
+    goals,
+    lessons,
+    payees,
+    rules,
+    digits,
+    hasCash,
+    people,
+  ] = await Promise.all([
+    activeHabits(db),
+    openTasks(db),
+    listProjects(db),
+    entryChoices(db),
+    knownNotes(db),
+    listGoals(db),
+    accountLessons(db),
+    knownPayees(db),
+    filingRules(db),
+    knownDigits(db),
+    keepsCash(db),
+    peopleBalances(db),
+  ]);
   return {
     habits,
     tasks: tasks.map(({ id, title }) => ({ id, name: title })),
@@ -62,5 +77,6 @@ export async function captureRecords(db: Reader): Promise<CaptureRecords> {
     rules,
     knownDigits: digits,
     keepsCash: hasCash,
+    people,
   };
 }

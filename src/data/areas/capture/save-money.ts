@@ -1,5 +1,7 @@
 import { contribute, withdraw } from '@/data/areas/money/goals/entries';
+import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { addPayment } from '@/data/areas/money/matching/new-payment';
+import { handedOverByName, sharedByName } from '@/data/areas/money/people/by-name';
 import { createRepeat, type RuleInput } from '@/data/areas/money/repeats/rules';
 import { listRules, type Rule } from '@/data/areas/money/repeats/terms';
 import { setBalance } from '@/data/areas/money/stated/actions';
@@ -7,6 +9,7 @@ import type { Change } from '@/data/engine/store/change';
 import { LAST_DAY } from '@/domain/calendar/days';
 import { lastOccurrence, MONTHLY, type Repeat } from '@/domain/calendar/repeat';
 import type { BalanceEntry, GoalEntry, MoneyEntry } from '@/domain/capture/entries';
+import { sharersOf } from '@/domain/capture/shares';
 import type { NumberMarks, Parsed } from '@/domain/decimal';
 import { isOwedKind } from '@/domain/money/accounts';
 import { type Minor, minor, parseAmount } from '@/domain/money/amount';
@@ -38,14 +41,32 @@ async function createOnce(change: Change, input: RuleInput): Promise<unknown> {
   return createRepeat(change, input);
 }
 
-export function saveMoney(
+/** What makes it a loan or a shared cost. People who are new are added. */
+async function withPeople(
+  change: Change,
+  { kind, person, sharing }: MoneyEntry,
+  { amount, currency = change.settings.baseCurrency }: NewTransaction,
+  marks: NumberMarks,
+): Promise<Partial<NewTransaction>> {
+  if (person?.trim() && kind !== 'transfer') {
+    return handedOverByName(change, person, kind === 'expense');
+  }
+  if (!sharing || kind === 'transfer') {
+    return {};
+  }
+  const between = sharersOf(sharing, currency, marks);
+  return sharedByName(change, amount, { between, paidBy: sharing.paidBy?.trim() });
+}
+
+export async function saveMoney(
   change: Change,
   entry: MoneyEntry,
   marks: NumberMarks,
   source: 'manual' | 'voice',
 ): Promise<unknown> {
   const { day, repeat, isAwaited, answers, message } = entry;
-  const content = requireMoneyInput(entry, marks);
+  const input = requireMoneyInput(entry, marks);
+  const content = { ...input, ...(await withPeople(change, entry, input, marks)) };
   return repeat || isAwaited
     ? createOnce(change, {
         ...content,

@@ -4,6 +4,7 @@ import { createHabit } from '@/data/areas/habits/actions';
 import { setHabitTotal, tickHabit } from '@/data/areas/habits/ticks';
 import { completeTaskFor } from '@/data/areas/tasks/completion';
 import { addTypedTask } from '@/data/areas/tasks/typed';
+import { logMeasurement } from '@/data/areas/workouts/body';
 import { logWorkout } from '@/data/areas/workouts/named';
 import type { Change } from '@/data/engine/store/change';
 import type { CapturedEntry, NewHabitEntry } from '@/domain/capture/entries';
@@ -46,6 +47,9 @@ function saveEntry(
     .with({ kind: 'task-done' }, ({ taskId }) => completeTaskFor(change, taskId, change.today))
     .with({ kind: 'workout' }, (workout) =>
       logWorkout(change, { ...namedWorkout(workout), source }),
+    )
+    .with({ kind: 'body-weight' }, ({ value, unit, day }) =>
+      logMeasurement(change, { value: value ?? Number.NaN, unit: unit ?? undefined, day }),
     )
     .with({ kind: 'goal' }, (move) => saveGoalMove(change, move, marks))
     .with({ kind: 'balance' }, (balance) => saveBalance(change, balance, marks))

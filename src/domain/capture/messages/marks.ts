@@ -29,6 +29,7 @@ export interface Mark {
 const MONTH = `(?:${MONTH_NAMES.join('|')})(?![a-z])`;
 /** A year, unless it is the hour of a time or the start of an amount. */
 const YEAR = String.raw`(?:20\d\d|\d\d)(?!\d|[:.,]\d)`;
+const ENDS_NUMBER = String.raw`(?![-/]?\d)`;
 const HIDDEN = '[x*•·#]';
 
 const PATTERNS: Record<Mark['kind'], string> = {
@@ -44,7 +45,13 @@ const PATTERNS: Record<Mark['kind'], string> = {
   time: String.raw`\d\d?:\d\d(?::\d\d)?(?: ?[ap]\.? ?m\b)?`,
   masked: String.raw`\d{0,6}(?:${HIDDEN}{2,20}[- ]?){1,4}\d{2,8}|(?:[x*•]|\.{2,4})-?\d{3,6}(?![\d,]|\.\d)`,
   code: String.raw`[a-z]{1,12}\d{1,20}[a-z]{1,12}\d[a-z\d]*|\d{1,20}[a-z]{1,12}\d[a-z\d]*`,
-  number: String.raw`\d{1,3}(?: \d{3}){1,4}[.,]\d\d(?!\d)|\d+(?:[.,'’]\d+)*|\B\.\d\d?(?!\d)`,
+  // Only well-formed groups, since a date may follow a sum with just a comma between.
+  number: [
+    String.raw`\d{1,3}(?: \d{3}){1,4}[.,]\d\d(?!\d)`,
+    String.raw`\d{1,3}(?:[,'’]\d{2,3}){0,5}[,'’]\d{3}(?:\.\d{1,4})?(?!\d)`,
+    String.raw`\d{1,3}(?:[.'’]\d{3}){1,5}(?:,\d\d?)?${ENDS_NUMBER}`,
+    String.raw`\d+(?:\.\d{1,4}(?!\d)|,\d\d?${ENDS_NUMBER})?|\B\.\d\d?(?!\d)`,
+  ].join('|'),
   word: String.raw`[a-z]+(?:['’][a-z]+)*`,
   sign: String.raw`[$€£¥₹₦₱₩₡₲₵৳₺¢%@+.,;:!?()|\n]`,
 };

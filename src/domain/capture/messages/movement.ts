@@ -52,12 +52,13 @@ function isNotice(message: Statement[], core: Statement): boolean {
     (part, index) =>
       says(part, 'pending', 'offer') &&
       !isInName(core.parts, index) &&
-      /^(will|sera|when you|up ?to|so far|this|last|este|esta)/.test(part.word) &&
+      /^(will|sera|when you|up ?to)/.test(part.word) &&
       part.start < (core.verb?.start ?? 0),
   );
   return (
     message.some(givesCode) ||
     (has([...lead, ...cuesOf(status)], 'failed') && !isGivenBack) ||
+    (has(core.parts, 'period') && !isDone([core])) ||
     isUnmoved ||
     isAnnounced
   );

@@ -61,7 +61,7 @@ function runsOf({ figures, form }: UnitOf<'sets'>, style: Style): Run[] {
   return [third ? runOfThree(first, second, third) : runOfPair(first, second, style)];
 }
 
-function unitOf({ amount }: UnitOf<'amount'>): Figure['unit'] {
+export function unitOf({ amount }: UnitOf<'amount'>): Figure['unit'] {
   if (amount.measure === 'kg' || amount.measure === 'lb') {
     return amount.measure;
   }

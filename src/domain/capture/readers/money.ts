@@ -11,6 +11,7 @@ import { speaksOfSaving } from './goal';
 import { accountsOf } from './money-accounts';
 import { categoryOf } from './money-category';
 import { kindOf, MONEY_VERBS, verbOf } from './money-kind';
+import { termsOf } from './money-terms';
 import { repeatIn, timingOf } from './money-timing';
 import type { Inherited, Understood } from './reader';
 
@@ -58,19 +59,32 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
   const accounts = findAccounts(clause);
   const verb = verbOf(clause);
   const { spans, ...timing } = timingOf(clause);
-  const used = [price, ...accounts, ...spans, ...clause.all('surcharge')];
+  const total = totalOf(clause, price, currencyOf(price.amount, context) ?? context.baseCurrency);
+  const { spans: termSpans, ...terms } = termsOf(clause, price, total.value);
+  const used = [price, ...accounts, ...spans, ...termSpans, ...clause.all('surcharge')];
   const note = noteOf(clause, price, used);
   const expense = categoryOf(clause, note, 'expense');
   const income = categoryOf(clause, note, 'income');
+  const isPurchase =
+    terms.instalments ??
+    terms.sharing?.paidBy ??
+    clause.all('sharing').find(({ people }) => people?.[0]);
   const known = Boolean(
-    expense ?? clause.categories.find(({ vague }) => !vague) ?? (income && !clause.categories[0]),
+    isPurchase ??
+    expense ??
+    clause.categories.find(({ vague }) => !vague) ??
+    (income && !clause.categories[0]),
   );
   const isPlanned = timing.repeat !== null || timing.isAwaited;
   // What kind it is shows in the other words, as if it had happened once.
-  const rest = isPlanned
-    ? clause.only(clause.units.filter((unit) => !spans.some((span) => overlaps(span, unit))))
+  const aside = [...(isPlanned ? spans : []), ...termSpans];
+  const rest = aside[0]
+    ? clause.only(clause.units.filter((unit) => !aside.some((span) => overlaps(span, unit))))
     : clause;
-  const said = kindOf({ clause: rest, price, accounts, known, inherited });
+  // "Went halves with Jo on a 50 gift": to divide it is to have bought it.
+  const isDivided =
+    isPurchase && !verb && (note.length === 0 || clause.body[0]?.kind === 'sharing');
+  const said = isDivided ? 'expense' : kindOf({ clause: rest, price, accounts, known, inherited });
   // A bank's "minimum 35 due on the 25th" names nothing that was bought.
   const isReminder = timing.isAwaited && !verb && !known;
   if (!said || isReminder || (said === 'expense' && speaksOfSaving(clause))) {
@@ -99,10 +113,13 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
     categoryId: kind === 'transfer' ? null : (category?.id ?? seedCategoryId(fallback)),
     ...ends,
     ...timing,
+    ...(kind === 'expense' ? terms : { tags: terms.tags }),
     note: clause.textOf(note),
   };
+  // Only an expense is divided, so beside any other kind those words are left out.
+  const unused = kind === 'expense' ? [] : [...clause.all('sharing'), ...clause.all('instalments')];
   const marked = [
-    ...used,
+    ...used.filter((span) => !unused.some((unit) => unit === span)),
     ...clause.units.filter((unit) => is(unit, 'means')),
     ...(category?.span ? [category.span] : []),
   ];

@@ -17,6 +17,10 @@ function tagAt({ line }: Clause, { start }: Unit): (Span & { name: string }) | n
   return { name, start, end: after < 0 ? line.tokens.length : after };
 }
 
+export function tagsIn(clause: Clause): (Span & { name: string })[] {
+  return clause.units.flatMap((unit) => tagAt(clause, unit) ?? []);
+}
+
 /** The longest name wins, and a whole name wins over its first word: "#Home" is not "Home office". */
 function taggedProject(clause: Clause, tag: Span & { name: string }): ProjectMention {
   const { line, context } = clause;
@@ -86,9 +90,7 @@ function spokenProject(clause: Clause, units: Unit[]): ProjectMention | null {
 }
 
 export function findProject(clause: Clause, title: Unit[]): ProjectMention | null {
-  const tagged = clause.units
-    .flatMap((unit) => tagAt(clause, unit) ?? [])
-    .map((tag) => taggedProject(clause, tag));
+  const tagged = tagsIn(clause).map((tag) => taggedProject(clause, tag));
   return (
     tagged.find(({ id }) => id) ??
     tagged[0] ??

@@ -86,6 +86,7 @@ function isOrderOrRemark({ clause, price, known }: MoneyClause, strange: Unit[])
     strange.some(
       (unit) =>
         is(unit, 'states', 'device', 'other') ||
+        (is(unit, 'balance') && unit.end > unit.start + 1) ||
         (is(unit, 'did') && !isErrand) ||
         isOtherTense(unit) ||
         isPresentTense(unit) ||

@@ -38,7 +38,15 @@ function findPriority(clause: Clause): Unit | undefined {
     const next = clause.next(unit);
     const isInside =
       is(next, 'small') && isNoun(clause, clause.previous(unit)) && clause.line.language === 'es';
-    return unit.end === unit.start + 1 && (isNoun(clause, next) || isInside);
+    if (unit.end === unit.start + 1) {
+      return isNoun(clause, next) || isInside;
+    }
+    // "Send high priority mail", as against "high priority call the bank".
+    const isGraded = /^(high|top|low|medium)/.test(clause.line.word(unit.start));
+    const isObject = is(clause.previous(unit), 'chore', 'commands', 'small');
+    const isLastVerb = is(next, 'chore') && next === clause.content.at(-1);
+    const isBeforeWord = next && clause.content.includes(next) && !is(next, 'newTask');
+    return isGraded && Boolean(isBeforeWord) && (isObject || isLastVerb);
   };
   return clause.units.filter((unit) => is(unit, 'priority') && !isAdjective(unit)).at(-1);
 }

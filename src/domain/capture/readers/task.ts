@@ -5,6 +5,7 @@ import { priceOf } from '../prices';
 import { wordsOf } from '../tokens';
 import type { Unit } from '../units';
 import { isAppointment } from './appointment';
+import { verbOf } from './money-kind';
 import type { Understood } from './reader';
 import { describeTask } from './task-details';
 import { readTaskDone } from './task-done';
@@ -62,16 +63,17 @@ function isDuty(clause: Clause, { dueDay }: TaskEntry): boolean {
   return is(head, 'mustDo') && Boolean(isVerb) && !isUrge;
 }
 
-/** It has a project or a priority. A new tag beside a price belongs to a purchase. */
+/** It has a project or a priority. A tag beside a price belongs to a purchase. */
 function isFiled(clause: Clause, { projectId, newProject, priority }: TaskEntry): boolean {
   const isChore = is(
     clause.content.find((unit) => !is(unit, 'priority')),
     'chore',
   );
+  const isPurchase = !isChore && priceOf(clause) !== null && clause.line.words.includes('#');
   const isNewlyTagged =
-    newProject !== null && (isChore || (!priceOf(clause) && !isPast(clause, clause.content[0])));
+    newProject !== null && !isPurchase && (isChore || !isPast(clause, clause.content[0]));
   return (
-    projectId !== null ||
+    (projectId !== null && !(isPurchase && (clause.categories[0] ?? verbOf(clause)))) ||
     isNewlyTagged ||
     (priority !== null && (isChore || /\bp[1-4]\b/i.test(clause.line.text)))
   );
@@ -83,8 +85,13 @@ function isPlanned(clause: Clause, task: TaskEntry): boolean {
   if (task.dueDay === null || task.dueDay < clause.context.today || clause.has('states', 'was')) {
     return false;
   }
+  // In "cancel my 6 pm table" the time only says which one.
+  const isNaming = clause
+    .all('time')
+    .some(({ start }) => /^(my|our|the)$/.test(clause.line.word(start - 1)));
   return is(head, 'chore')
-    ? !(clause.isThing(head) && clause.all('amount')[0])
+    ? !(isNaming && task.dueDay === clause.context.today) &&
+        !(clause.isThing(head) && clause.all('amount')[0])
     : isAppointment(clause, task);
 }
 
@@ -92,7 +99,7 @@ function isPlanned(clause: Clause, task: TaskEntry): boolean {
 function isUnpromptedTask(clause: Clause, head: Unit, task: TaskEntry): boolean {
   const isRequest =
     clause.has('device', 'wonders') ||
-    (clause.has('unreal') && clause.has('other')) ||
+    (clause.has('unreal') && (clause.has('other') || clause.line.words.includes('if'))) ||
     clause.units.some((unit) => is(unit, 'negation') && !is(unit, 'chore')) ||
     (is(head, 'asks') && task.dueDay === null) ||
     is(clause.body[1], 'self') ||

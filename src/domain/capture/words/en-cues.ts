@@ -41,7 +41,7 @@ export const EN_CUES: CueWords = {
     fraud(ulent|), unauthori(z|s)ed, suspicious`,
   other:
     'it, he, she, they, you, hes, shes, theyre, who, that, someone, somebody, everyone, people, your, because',
-  states: `im, i am, live, rated, version, weight, score, chapter, episode, season, track, channel, floor, table, age, is, are, its, thats, theres, has, have, costs, starts, ends, opens, closes, leaves, arrives,
+  states: `im, i am, live, rated, version, weight, score, chapter, episode, season, track, channel, floor, table, age, is, are, its, thats, theres, has, have, costs, start(s|ed|), begin(s|), end(s|ed|), opens, closes, leaves, arrives,
     lives, says, said, looks, seems, feels, love(s|), hate(s|), likes, i like, prefer, equals, makes,
     goes, takes, turn(s|ed), scored, weigh(s|ed|), rose, fell, went (up|down), out of, number, late,
     divided, minus, (go|goes|sell|sells) for, than, under, gate, platform, room, line, route, seat, page, level, broke, (i|) (have to|must|gotta) (say|admit|go),
@@ -67,6 +67,8 @@ export const EN_CUES: CueWords = {
     year: '(a|per) year',
     '': '(an|per) hour, (a|per) (litre|liter|gallon|kilo)',
   },
+  weighed:
+    '(body|) weight, bodyweight, weigh(ed|ing|) (in|myself|), (the|) scale(s|) (said|says|shows|showed), bw',
   bodyWeight: 'lost, lose, gained, dropped, shed, down, put on, heavier, lighter, baby, lifted',
   numbered: 'flight, bus, train, tram, apartment, flat, house',
   auxiliary: 'is, are, was, were, been, (has|have) been, (is|are) (now|all|finally)',

@@ -66,6 +66,8 @@ export const ES_CUES: CueWords = {
     year: '(al|por) ano, anual',
     '': '(la|por) hora, (el|por) (litro|kilo|galon)',
   },
+  weighed:
+    'peso (corporal|), pese, pesaje, (he|) pesado, estoy pesando, (la|) (bascula|balanza) (marca|marco|dice)',
   bodyWeight: 'perdi, perdido, baje, bajado, subi, subido, engorde, adelgace, aumente, bebe',
   numbered:
     'vuelo, bus, autobus, micro, camion, colectivo, bondi, tren, piso, departamento, depto, apartamento, casa',

@@ -24,6 +24,8 @@ export type MessageWords = Record<
   | 'failed'
   | 'pending'
   | 'offer'
+  /** Makes a sum the total of many payments. */
+  | 'period'
   /** Advice that closes a message, and whose words say nothing of the payment. */
   | 'advice'
   /** What a figure is, by the label before it. */

@@ -111,6 +111,17 @@ export interface QuantityWords {
   /** Says that a tip or tax is in the price already. */
   included: PhraseList;
   priority: ByValue;
+  /** What a price is paid in so many of. Months are that only where other words say so. */
+  instalments: ByValue<'certain' | 'months'>;
+  instalmentLead: PhraseList;
+  /** May stand on either side of that noun: "monthly", "sin intereses". */
+  instalmentGlue: PhraseList;
+  /** Says that a cost is shared. */
+  shared: PhraseList;
+  /** Leads the others, or all who share it. */
+  among: ByValue<'others' | 'all'>;
+  ownShare: PhraseList;
+  paidBy: PhraseList;
 }
 
 /** The words that say what a clause is for. */
@@ -156,6 +167,8 @@ export interface CueWords {
   particle: PhraseList;
   /** Makes an amount a rate, by how often it repeats; under '' it does not. */
   rate: ByValue<RepeatName | ''>;
+  /** Tells the speaker's own weight. */
+  weighed: PhraseList;
   /** Makes "pounds" a weight. */
   bodyWeight: PhraseList;
   /** Things that are paid for, and also known by a number: "flight 815". */

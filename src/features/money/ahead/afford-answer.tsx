@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { affordability } from '@/data/areas/money/ahead/afford';
 import { useAppContext, useLive } from '@/data/engine/live/live';
-import type { AffordQuestion } from '@/domain/capture/entries';
+import type { AffordQuestion } from '@/domain/capture/questions/question';
 import { type Minor, minor, type Money, parseAmount } from '@/domain/money/amount';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { parseLine } from './parse-line';
+import { parseLine } from '../parse-line';
 
 const context = {
   today: '2027-01-06',
@@ -25,10 +25,13 @@ test.each([
   ['me alcanza para unos tenis de mil quinientos', '1500', 'USD'],
   ['¿Puedo permitirme un viaje de 800 euros?', '800', 'EUR'],
 ])('“%s” is a question, and saves nothing', (text, amount, currency) => {
-  expect(parseLine(text, context)).toMatchObject({ entries: [], afford: { amount, currency } });
+  expect(parseLine(text, context)).toMatchObject({
+    entries: [],
+    question: { topic: 'afford', amount, currency },
+  });
 });
 
 test.each(['spent 20 on lunch', 'can I afford it', 'me llega un paquete de 20'])(
   '“%s” asks about no amount',
-  (text) => expect(parseLine(text, context).afford).toBeNull(),
+  (text) => expect(parseLine(text, context).question).toBeNull(),
 );
