@@ -40,10 +40,10 @@ test('acceptance 3: a missed day shows a streak of 0, until it is backfilled', a
   await expect(streak(page, 1)).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, /^Meditate Daily/).click();
+  await button(page, /^Meditate Streak/).click();
   await button(page, 'Tuesday, January 5, not done').click();
   await button(page, 'Skip this day').click();
-  await expect(page.getByRole('group', { name: 'Current streak: 4' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Current streak: 4 days' })).toBeVisible();
   await button(page, 'Pause').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Pause' }).click();
   await expect(button(page, 'Resume')).toBeVisible();
@@ -212,6 +212,41 @@ test('quick taps all count toward a target, and a double tap ticks a weekly habi
       ring.click();
     });
   }
-  await expect(button(page, /^Water 3 of 8/)).toBeVisible();
-  await expect(button(page, /^Swim 1 of 3/)).toBeVisible();
+  await expect(button(page, /^Water · 3 of 8/)).toBeVisible();
+  await expect(button(page, /^Swim · 1 of 3/)).toBeVisible();
+});
+
+test('a timer runs on through a restart, and a note ticks nothing', async ({ app, page }) => {
+  await app.open({
+    path: '/habits',
+    fill: ({ act }) => act(createHabit, { name: 'Piano', unit: 'min', target: 30 }),
+  });
+  await checkbox(page, 'Piano, Today').click();
+  await button(page, 'Start timer').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await app.reopenOn('2027-01-06', '12:50');
+  await button(page, /^Piano/).click();
+  await button(page, 'Stop').click();
+  await expect(page.getByText('20 of 30 min').last()).toBeVisible();
+
+  await button(page, 'Tuesday, January 5, not done').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Add a note' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Away');
+  await button(page, 'Save note').click();
+  await page.getByRole('dialog', { name: 'Piano' }).getByRole('button', { name: 'Close' }).click();
+  await expect(button(page, 'Tuesday, January 5, not done, with a note')).toBeVisible();
+});
+
+test('a habit becomes a limit, and a cost shows the money saved', async ({ app, page }) => {
+  await app.open({ path: '/habits', fill: ({ act }) => act(createHabit, { name: 'No smoking' }) });
+  await button(page, /^No smoking/).click();
+  await button(page, 'Edit habit').click();
+  await checkbox(page, 'Cut down or quit').click();
+  await field(page, 'Cost of one').fill('0.50');
+  await field(page, 'How many you used to have').fill('20');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('group', { name: 'Money saved: $0.00' })).toBeVisible();
+  await app.reopenOn('2027-01-09');
+  await expect(page.getByRole('group', { name: 'Money saved: $30.00' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Without a slip: 3 days' })).toBeVisible();
 });

@@ -8,12 +8,12 @@ export interface Look {
 
 /** English words, then Spanish. A word that ends in `-` is the beginning of one. */
 const TOPICS: [IconName, ColorName, string][] = [
-  ['cigarette-off', 'red', 'smok- cigar- vape vaping nicotin- tobacco weed fum- tabaco vapear'],
+  ['cigarette-off', 'green', 'smok- cigar- vape vaping nicotin- tobacco weed fum- tabaco vapear'],
   ['beer', 'yellow', 'alcohol beer- wine booze sober drinking drinks cerveza- vino copas sobri-'],
   ['coffee', 'orange', 'coffee- caffeine tea latte- cafe- mate'],
   [
     'candy',
-    'pink',
+    'purple',
     'sugar- sweet- cand- snack- chocolate- dessert- soda- junk azucar dulce- chuches golosinas refresco- postre- picoteo',
   ],
   ['brain', 'purple', 'medita- mindful- breath- therapy respira- terapia'],
@@ -112,7 +112,11 @@ export function lookOf(name: string): Look {
   const isNamed = (word: string): boolean =>
     words.includes(word.endsWith('-') ? `-${word.slice(0, -1)}` : `-${word}-`);
   const [icon, color] = TOPICS.find(([, , all]) => all.split(' ').some(isNamed)) ?? [];
-  const sum = [...fold(name.trim())].reduce((all, letter) => all + letter.charCodeAt(0), 0);
+  // Only the first letters count, so that the colour settles while the name is typed.
+  const sum = [...fold(name.trim()).slice(0, 3)].reduce(
+    (all, letter) => all + letter.charCodeAt(0),
+    0,
+  );
   return {
     icon: icon ?? 'target',
     color: color ?? BRIGHT_COLORS[sum % BRIGHT_COLORS.length] ?? 'orange',

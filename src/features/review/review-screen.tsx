@@ -22,6 +22,7 @@ import { HabitsCard } from './habits-card';
 import { Headline } from './headline';
 import { Highlights } from './highlights';
 import { BudgetsCard, SpendingCard } from './money-cards';
+import { Patterns } from './patterns';
 
 function Cards(shown: Review): ReactNode {
   const { t } = useText();
@@ -35,6 +36,7 @@ function Cards(shown: Review): ReactNode {
       {hasMoney && <SpendingCard {...shown} money={money} />}
       {habits.length > 0 && <HabitsCard {...shown} />}
       <Highlights {...shown} />
+      <Patterns to={to} />
       {money && money.budgets.length > 0 && <BudgetsCard {...shown} money={money} />}
     </>
   );

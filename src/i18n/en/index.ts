@@ -16,6 +16,7 @@ import { money } from './money';
 import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { online } from './online';
+import { patterns } from './patterns';
 import { people } from './people';
 import { phone } from './phone';
 import { plans } from './plans';
@@ -54,6 +55,7 @@ export const en = {
   online,
   people,
   phone,
+  patterns,
   plans,
   problems,
   reminders,

@@ -17,6 +17,7 @@ import { money } from './money';
 import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { online } from './online';
+import { patterns } from './patterns';
 import { people } from './people';
 import { phone } from './phone';
 import { plans } from './plans';
@@ -55,6 +56,7 @@ export const es: typeof en = {
   online,
   people,
   phone,
+  patterns,
   plans,
   problems,
   reminders,

@@ -2,6 +2,7 @@ import { test } from 'vitest';
 
 import { AHEAD_LIFE } from './ahead';
 import { BODY_PART } from './body';
+import { HABIT_EXTRAS_PART } from './habit-extras';
 import { HABITS_PART } from './habits';
 import { expectLivesToMatch } from './life';
 import { MONEY_LIFE } from './money';
@@ -17,6 +18,7 @@ const PARTS = [
   PAYMENTS,
   TASKS_LIFE,
   HABITS_PART,
+  HABIT_EXTRAS_PART,
   WORKOUTS_PART,
   BODY_PART,
   OFFERS_LIFE,

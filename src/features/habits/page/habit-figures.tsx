@@ -42,13 +42,16 @@ export function HabitFigures({ details }: { details: HabitDetails }): ReactNode 
     daysSinceSlip === null
       ? current
       : { label: t('habits.limit.sinceSlip'), value: t('common.days', { count: daysSinceSlip }) };
+  // A daily limit's streak leaves today out, and is otherwise the same number unless it was paused.
+  const repeatsMain =
+    daysSinceSlip === null || (frequency === 'daily' && Math.abs(daysSinceSlip - streak) <= 1);
   return (
     <Card leads={habit.color} gap={space.md}>
       <Row align="flex-start">
         <Figure {...main} isMain tone={habit.color} />
         <IconTile icon={habit.icon} tone={habit.color} size={48} />
       </Row>
-      <Row wrap align="flex-start" gap={space.md}>
+      <Row wrap align="flex-start" gap={space.md} style={styles.figures}>
         {saved && (
           <Figure
             label={t('habits.cost.saved')}
@@ -56,7 +59,7 @@ export function HabitFigures({ details }: { details: HabitDetails }): ReactNode 
             tone="money"
           />
         )}
-        {main !== current && streak !== daysSinceSlip && <Figure {...current} />}
+        {!repeatsMain && <Figure {...current} />}
         <Figure label={t('habits.page.strength')} value={format.percent(strength)} />
         <Figure label={t('habits.page.best')} value={length(bestStreak)} />
       </Row>
@@ -73,4 +76,7 @@ export function HabitFigures({ details }: { details: HabitDetails }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  figures: { rowGap: space.sm },
+  figure: { flexGrow: 1, flexShrink: 1 },
+});
