@@ -21,6 +21,7 @@ export type ProblemCode =
   | 'tooMany'
   | 'missingRecord'
   | 'spentThatDay'
+  | 'otherKindThatDay'
   | 'emptyWorkout'
   | 'noSetsFilled'
   | 'noProgrammeDays'

@@ -113,10 +113,9 @@ export function lookOf(name: string): Look {
     words.includes(word.endsWith('-') ? `-${word.slice(0, -1)}` : `-${word}-`);
   const [icon, color] = TOPICS.find(([, , all]) => all.split(' ').some(isNamed)) ?? [];
   // Only the first letters count, so that the colour settles while the name is typed.
-  const sum = [...fold(name.trim()).slice(0, 3)].reduce(
-    (all, letter) => all + letter.charCodeAt(0),
-    0,
-  );
+  const sum = [...fold(name.trim())]
+    .slice(0, 3)
+    .reduce((all, letter) => all + letter.charCodeAt(0), 0);
   return {
     icon: icon ?? 'target',
     color: color ?? BRIGHT_COLORS[sum % BRIGHT_COLORS.length] ?? 'orange',

@@ -17,6 +17,7 @@ export const problems = {
   endBeforeStart: 'The end can’t be before the start.',
   nameTaken: 'That name is already in use.',
   tooMany: 'That’s too many. The most is {{max}}.',
+  otherKindThatDay: 'This habit counted the other way on that day. Change the day in its calendar.',
   spentThatDay: 'That day has spending that this habit watches.',
   emptyWorkout: 'There’s nothing to save yet. Add a set or a duration.',
   noProgrammeDays: 'Add at least one workout.',

@@ -19,6 +19,7 @@ export const problems: typeof english = {
   endBeforeStart: 'El final no puede ser anterior al inicio.',
   nameTaken: 'Ese nombre ya está en uso.',
   tooMany: 'Son demasiados. El máximo es {{max}}.',
+  otherKindThatDay: 'Ese día este hábito se contaba al revés. Cambia el día en su calendario.',
   spentThatDay: 'Ese día tiene gastos de los que vigila este hábito.',
   emptyWorkout: 'Aún no hay nada que guardar. Añade una serie o una duración.',
   noProgrammeDays: 'Añade al menos un entrenamiento.',

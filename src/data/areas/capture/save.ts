@@ -1,7 +1,8 @@
 import { match } from 'ts-pattern';
 
 import { createHabit } from '@/data/areas/habits/actions';
-import { setHabitTotal, tickHabit } from '@/data/areas/habits/ticks';
+import { logSaidHabit } from '@/data/areas/habits/said';
+import { tickHabit } from '@/data/areas/habits/ticks';
 import { completeTaskFor } from '@/data/areas/tasks/completion';
 import { addTypedTask } from '@/data/areas/tasks/typed';
 import { logMeasurement } from '@/data/areas/workouts/body';
@@ -36,9 +37,7 @@ function saveEntry(
 ): Promise<unknown> {
   return match(entry)
     .with({ kind: 'habit' }, ({ habitId, day, quantity }) =>
-      quantity === 0
-        ? setHabitTotal(change, habitId, day, 0)
-        : tickHabit(change, habitId, day, quantity),
+      logSaidHabit(change, habitId, day, quantity),
     )
     .with({ kind: 'new-habit' }, (habit) => saveNewHabit(change, habit))
     .with({ kind: 'task' }, ({ kind: _, priority, ...task }) =>

@@ -11,6 +11,7 @@ import { setHabitCost } from './costs';
 import { habitCalendar, habitDetails } from './details';
 import { habitScores } from './figures';
 import { habitSummaries } from './queries';
+import { logSaidHabit } from './said';
 import { setHabitTotal, tickHabit } from './ticks';
 
 async function withHabit(terms) {
@@ -122,6 +123,8 @@ test('a habit that becomes a limit keeps its streak, and no tick turns into a sl
     { streak: 4, daysSinceSlip: 1, lifetime: [{ total: 0 }] },
     20,
   ]);
+  // “Smoked on Saturday” must not tick that day as kept.
+  await app.refused(logSaidHabit, id, '2027-01-02');
   const days = { from: '2027-01-02', to: '2027-01-07' };
   expect((await app.read(habitCalendar, id, days)).map(({ state }) => state).join()).toBe(
     'empty,done,done,done,done,empty',
