@@ -1,8 +1,9 @@
 import Link from 'lucide-react-native/icons/link-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { patternUpTo } from '@/data/areas/review/patterns';
 import { useAppContext, useLive } from '@/data/engine/live/live';
+import { whenQuiet } from '@/data/engine/live/result-batches';
 import type { Day } from '@/domain/calendar/days';
 import { minor } from '@/domain/money/amount';
 import { useText } from '@/i18n';
@@ -12,8 +13,7 @@ import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { space } from '@/ui/theme/tokens';
 
-/** What goes together across areas, with its figures. Most of the time there is nothing to draw. */
-export function Patterns({ to }: { to: Day }): ReactNode {
+function PatternLine({ to }: { to: Day }): ReactNode {
   const { t, format } = useText();
   const { baseCurrency } = useAppContext().settings;
   const pattern = useLive(patternUpTo, to);
@@ -53,4 +53,11 @@ export function Patterns({ to }: { to: Day }): ReactNode {
       </Row>
     </Card>
   );
+}
+
+/** What goes together across areas, if anything. It is looked for once the review is on screen. */
+export function Patterns({ to }: { to: Day }): ReactNode {
+  const [readyFor, setReadyFor] = useState<Day | null>(null);
+  useEffect(() => void whenQuiet().then(() => setReadyFor(to)), [to]);
+  return readyFor === to && <PatternLine to={to} />;
 }
