@@ -1,3 +1,4 @@
+import { asSplitwise, readSplitwise } from './apps/splitwise';
 import { readStatement } from './bank/statement';
 import { readCamt } from './camt';
 import { readDelimited, type Table, withHeadings } from './files/table';
@@ -50,7 +51,8 @@ async function readTable(job: Job, table: Table, name: string): Promise<Content>
   if (withHeadings(table, LOOP_HEADINGS) || /^(Checkmarks|Scores)\b/.test(name)) {
     throw new Unreadable('loopNeedsZip');
   }
-  return readStatement(job, table);
+  const group = asSplitwise(table);
+  return group ? readSplitwise(job, group) : readStatement(job, table);
 }
 
 async function readText(job: Job, { name, bytes }: NamedFile): Promise<Content> {

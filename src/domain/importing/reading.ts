@@ -5,12 +5,23 @@ import type { Repeat } from '../calendar/repeat';
 import type { Setting } from '../capture/entries';
 import type { Schedule } from '../habits/schedule';
 import type { AccountKind } from '../money/accounts';
+import type { Minor } from '../money/amount';
 import type { Currency } from '../money/currency';
 import type { SetValues } from '../workouts/sets';
 import type { WeightUnit } from '../workouts/units';
 import type { Pace } from './pace';
 
-export const FORMATS = ['bank', 'ofx', 'qif', 'ynab', 'loop', 'todoist', 'strong', 'hevy'] as const;
+export const FORMATS = [
+  'bank',
+  'ofx',
+  'qif',
+  'ynab',
+  'splitwise',
+  'loop',
+  'todoist',
+  'strong',
+  'hevy',
+] as const;
 export type Format = (typeof FORMATS)[number];
 
 const columnRule = v.nullable(v.number());
@@ -22,6 +33,8 @@ export const answersSchema = v.partial(
     /** The last three are for a column that sorts the rows into two kinds. */
     sign: v.picklist(['asWritten', 'inverted', 'kindIn', 'kindOut', 'allOut']),
     unit: v.picklist(['kg', 'lb']),
+    /** Which of a group's members the user is. */
+    member: v.string(),
     columns: v.object({
       date: v.number(),
       amount: columnRule,
@@ -56,6 +69,7 @@ export const CHANGES = [
   'paidInto',
   'lessIncome',
   'loneTransfer',
+  'severalPayers',
   'strayDay',
   'tooManyCategories',
   'readOnly',
@@ -71,6 +85,7 @@ export type SkipReason =
   | 'zero'
   | 'noDirection'
   | 'summary'
+  | 'notYours'
   | 'otherColumns'
   | 'investment'
   | 'decimals'
@@ -94,6 +109,12 @@ export interface Skipped {
 /** Exact decimal text with a point, no grouping and no trailing zeros. Money out is negative. */
 export type DecimalText = string;
 
+/** Whose a row is, by the file's names. Null is the user, and a share with no amount is the rest. */
+export interface ReadSharing {
+  between: { name: string | null; amount?: Minor }[];
+  paidBy?: string;
+}
+
 export interface MoneyRow {
   line: number;
   day: Day;
@@ -115,6 +136,7 @@ export interface MoneyRow {
   isImplied?: boolean;
   /** A starting balance or a correction: neither spending nor income. */
   isAdjustment?: boolean;
+  sharing?: ReadSharing;
   parts?: { category?: string; amount: DecimalText }[];
 }
 

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import type { PlannedRow } from '@/data/transfer/importing/money-rows';
 import type { Plan } from '@/data/transfer/importing/preview';
 import type { Skipped } from '@/domain/importing/reading';
+import { minor } from '@/domain/money/amount';
+import { isForOthers, ownAmountOf } from '@/domain/money/people/shares';
 import { joinParts } from '@/domain/text';
 import { useText, type Wording } from '@/i18n';
 import { Text } from '@/ui/content/text';
@@ -23,6 +25,22 @@ function filingOf(
   return row.parts ? t('importing.preview.split') : category?.name;
 }
 
+function sharingOf({ t, format }: Wording, planned: PlannedRow): string | undefined {
+  const { row, sharing, amount, currency } = planned;
+  if (!sharing) {
+    return undefined;
+  }
+  if (isForOthers(sharing)) {
+    const names = (row.sharing?.between ?? []).map(({ name }) => name).join(', ');
+    return t(amount < 0 ? 'people.share.to' : 'people.share.from', { names });
+  }
+  const own = ownAmountOf({ ...sharing, amount: minor(Math.abs(amount)) });
+  return joinParts(
+    row.sharing?.paidBy && t('people.share.paid', { name: row.sharing.paidBy }),
+    t('people.share.yours', { amount: format.money(own, currency) }),
+  );
+}
+
 function MoneyRow({ planned }: { planned: PlannedRow }): ReactNode {
   const wording = useText();
   const { t, format } = wording;
@@ -31,7 +49,7 @@ function MoneyRow({ planned }: { planned: PlannedRow }): ReactNode {
     <ListRow
       testID="import-row"
       title={row.note || t('importing.preview.noNote')}
-      subtitle={joinParts(format.day(day), filingOf(wording, planned))}
+      subtitle={joinParts(format.day(day), filingOf(wording, planned), sharingOf(wording, planned))}
       value={format.money(amount, currency, { signed: true })}
       valueTone={amount > 0 ? 'money' : 'text'}
     />

@@ -28,6 +28,9 @@ function labelOf(
   { topic }: Question,
   { value, result }: Question['options'][0],
 ): string {
+  if (topic === 'member') {
+    return value;
+  }
   if (topic === 'date-order') {
     return result && isDay(result) ? format.day(result) : value.toUpperCase();
   }

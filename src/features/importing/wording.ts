@@ -10,6 +10,7 @@ export const AREAS: Record<Format, Area> = {
   ofx: 'money',
   qif: 'money',
   ynab: 'money',
+  splitwise: 'money',
   loop: 'habits',
   todoist: 'tasks',
   strong: 'workouts',

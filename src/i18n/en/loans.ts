@@ -15,6 +15,7 @@ export const loans = {
   payoff: 'Paid off in {{month}}',
   left_one: '{{count}} payment left',
   left_other: '{{count}} payments left',
+  pay: 'Make a payment',
   paidOff: 'Paid off',
   never: 'These payments never pay it off',
   interestPaid: 'Interest paid',

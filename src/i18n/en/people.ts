@@ -30,6 +30,7 @@ export const people = {
     outHint: 'Untick yourself if you lent this, or paid someone back.',
     inHint: 'Untick yourself if you borrowed this, or were paid back.',
     yours: 'Your share {{amount}}',
+    ofWhole: 'of {{amount}}',
     notSpent: 'Not spending',
     notEarned: 'Not income',
     owed: '{{name}} owes you {{amount}}',

@@ -17,6 +17,7 @@ export const loans: typeof english = {
   payoff: 'Terminas en {{month}}',
   left_one: 'Queda {{count}} cuota',
   left_other: 'Quedan {{count}} cuotas',
+  pay: 'Pagar una cuota',
   paidOff: 'Liquidado',
   never: 'Con estas cuotas no se termina de pagar',
   interestPaid: 'Intereses pagados',

@@ -33,6 +33,7 @@ export const people: typeof english = {
     outHint: 'Desmárcate si lo prestaste o si es dinero que devuelves.',
     inHint: 'Desmárcate si te lo prestaron o te lo devuelven.',
     yours: 'Tu parte: {{amount}}',
+    ofWhole: 'de {{amount}}',
     notSpent: 'No es un gasto',
     notEarned: 'No es un ingreso',
     owed: '{{name}} te debe {{amount}}',

@@ -6,6 +6,7 @@ import { sampleRules } from './filing';
 import { sampleGoals } from './goals';
 import { sampleHabits } from './habits';
 import { sampleLedger } from './ledger';
+import { samplePeople } from './people';
 import { createRandom, type Random } from './random';
 import { sampleTasks } from './tasks';
 import { sampleWorkouts } from './workouts';
@@ -41,6 +42,7 @@ export type LifePart = (change: Change, size: LifeSize, random: Random) => Promi
 const PARTS: LifePart[] = [
   sampleLedger,
   sampleRules,
+  samplePeople,
   sampleBudgets,
   sampleGoals,
   sampleAhead,

@@ -5,9 +5,11 @@ import { BODY_PART } from './body';
 import { HABIT_EXTRAS_PART } from './habit-extras';
 import { HABITS_PART } from './habits';
 import { expectLivesToMatch } from './life';
+import { LOANS_LIFE } from './loans';
 import { MONEY_LIFE } from './money';
 import { OFFERS_LIFE } from './offers';
 import { PAYMENTS } from './payments';
+import { PEOPLE_LIFE } from './people';
 import { REPEATS_LIFE } from './repeats';
 import { TASKS_LIFE } from './tasks';
 import { WORKOUTS_PART } from './workouts';
@@ -16,6 +18,8 @@ const PARTS = [
   MONEY_LIFE,
   REPEATS_LIFE,
   PAYMENTS,
+  PEOPLE_LIFE,
+  LOANS_LIFE,
   TASKS_LIFE,
   HABITS_PART,
   HABIT_EXTRAS_PART,

@@ -30,6 +30,7 @@ import {
   transactionOf,
 } from './money-rows';
 import { readOnlyArrivals } from './read-only';
+import { openSharedCosts, type SharedCosts } from './shared-costs';
 import type { MoneyReading, Target } from './targets';
 import { openTidying, type Tidying } from './tidying';
 import { findUnclaimed, type Unclaimed } from './unclaimed';
@@ -76,6 +77,7 @@ export interface MoneyPlan extends PricedRows {
   inputs: Map<PlannedRow, NewTransaction>;
   filing: Filing;
   tidying: Tidying;
+  sharedCosts: SharedCosts;
   accountNames: Map<string, string>;
 }
 
@@ -152,10 +154,11 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
   );
 
   const tidying = await openTidying(db, reading, filing);
+  const sharedCosts = await openSharedCosts(db, reading, filing);
   const inputs = new Map<PlannedRow, NewTransaction>();
   const newcomers: Paid[] = [];
   await eachPaced(incoming, pace, (planned) => {
-    tidying.tidy(planned);
+    (planned.row.sharing ? sharedCosts.share : tidying.tidy)(planned);
     const input = transactionOf(planned, filing, importId);
     inputs.set(planned, input);
     newcomers.push(paymentOfRow(planned, input, db.now));
@@ -218,6 +221,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
     inputs,
     filing,
     tidying,
+    sharedCosts,
     accountNames: new Map([...everyPlace].map(([id, { name }]) => [id, name])),
   };
 }

@@ -1,6 +1,7 @@
 import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { type Paid, paymentOf } from '@/data/areas/money/matching/payments';
 import type { Payee } from '@/data/areas/money/payees/directory';
+import { SHARED_ROW } from '@/data/areas/money/people-tables';
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
@@ -10,6 +11,7 @@ import type { MoneyRow, Skipped } from '@/domain/importing/reading';
 import { lastStrayDay } from '@/domain/importing/strays';
 import { MAX_AMOUNT, type Minor, minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
+import type { Sharing } from '@/domain/money/people/shares';
 import type { Split } from '@/domain/money/transactions';
 
 import type { Filed, Filing } from './filing';
@@ -35,6 +37,7 @@ export interface PlannedRow {
   /** Signed, in the account's currency. */
   change: Minor;
   category?: Filed;
+  sharing?: Required<Sharing>;
   payee?: Payee;
   tagIds?: string[];
   /** The other account of the transfer that a rule makes it. */
@@ -98,8 +101,10 @@ export async function priceRows(
       return;
     }
     const accountId = place.id;
-    const id = idOf(keyOf(row), accountId);
-    priced.rows.push({ index, id, row, accountId, day, amount, currency, change: minor(change) });
+    // Such a file names no account, so its row is the same whichever one is guessed.
+    const id = row.sharing ? SHARED_ROW + idOf(keyOf(row), '') : idOf(keyOf(row), accountId);
+    const moved = minor(row.sharing?.paidBy ? 0 : change);
+    priced.rows.push({ index, id, row, accountId, day, amount, currency, change: moved });
   });
   const strayUntil = lastStrayDay(priced.rows);
   for (const planned of strayUntil ? priced.rows : []) {
@@ -198,6 +203,7 @@ export function transactionOf(
     payeeId: planned.payee?.id,
     tagIds: planned.tagIds,
     isStray: planned.isStray,
+    ...(planned.sharing && { ...planned.sharing, accountGuessed: true }),
     // Half of a transfer moves its own account, and is neither spending nor income.
     isAdjustment: row.isAdjustment || (row.transferWith !== undefined && !arrival),
     ...ruledTransfer(planned),
@@ -216,6 +222,7 @@ export function paymentOfRow(planned: PlannedRow, input: NewTransaction, now: nu
     categoryId,
     splits,
     importId,
+    ...(planned.sharing && { ...planned.sharing, accountGuessed: true }),
     payeeId: input.payeeId,
     tagIds: input.tagIds?.length ? input.tagIds : null,
     bankEnd: input.bankEnd,

@@ -99,6 +99,7 @@ export async function saveMoney(
   const importing = { ...choices, reading, targets, filing, basis, importId };
   const plan = await planMoney(change, importing, () => pace(0));
   await plan.tidying.savePayees(change, [...plan.inputs.keys()]);
+  const peopleIds = await plan.sharedCosts.savePeople(change);
   await writeRows(change, plan, pace);
   await writeMatches(change, plan);
   holdRows(change, importId, plan.rows, plan.stretches.length > 0);
@@ -127,6 +128,7 @@ export async function saveMoney(
       ),
       ...(await saveBudgets(change, plan.budgets)),
       ...filing.missing.map(({ id }) => id),
+      ...peopleIds,
     ],
     closingIds: closings.map(({ id }) => id),
     moved: unclaimed.map(({ entry, account }) => [entry.id, entry.accountId, account.id]),

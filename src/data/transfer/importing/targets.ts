@@ -2,7 +2,7 @@ import { listAccounts } from '@/data/areas/money/lists';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Answers, Reading } from '@/domain/importing/reading';
 import { fingerprint } from '@/domain/importing/words';
-import type { AccountKind } from '@/domain/money/accounts';
+import { type AccountKind, mainAccount } from '@/domain/money/accounts';
 import type { Currency } from '@/domain/money/currency';
 import { fold } from '@/domain/text';
 import { MAX_NAME_LENGTH } from '@/domain/validation';
@@ -72,7 +72,13 @@ export async function suggestTargets(
     const alike = earlier.filter((record) => label !== '' || stemOf(record.fileName) === stem);
     const usedIds = new Set(alike.map(({ accountIds }) => accountIds[labelKey(label)]));
     const used = [...usedIds].flatMap((id) => accounts.find((account) => account.id === id) ?? []);
-    const known = used[0] ?? accounts.find((account) => fold(account.name) === fold(name));
+    // Shared costs name no account, and were paid from one that the user has.
+    const found =
+      reading.format === 'splitwise'
+        ? (mainAccount(accounts.filter((one) => one.currency === currency)) ??
+          mainAccount(accounts))
+        : accounts.find((account) => fold(account.name) === fold(name));
+    const known = used[0] ?? found;
     const isUnknown = !known && hasChoice && currencies.size === 1 && (isNumber || label === '');
     return {
       label,
@@ -94,6 +100,7 @@ export async function recallAnswers(
   const earlier = (await importsLike(db, reading)).filter(
     ({ accountIds }) =>
       reading.area !== 'money' ||
+      reading.format === 'splitwise' ||
       targets.some(({ accountId }) => Object.values(accountIds).includes(accountId ?? '')),
   );
   return Object.assign({}, ...earlier.reverse().map(({ answers }) => answers)) as Answers;

@@ -30,7 +30,7 @@ export async function findUnclaimed(
     const entries = await paymentsWhere(
       db,
       `account_id = ? and day between ? and ? and account_guessed and repeat_id is null
-        and instalments is null
+        and instalments is null and paid_by_id is null
         and id not in (select first_id from payment_pairs where deleted_at is null and state = 'doubt'
           union select second_id from payment_pairs where deleted_at is null and state = 'doubt')`,
       [accountId, addDays(from, -OVERDUE_DAYS), to],

@@ -10,6 +10,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import { UNDONE } from '@/data/engine/schema/table';
 import { settle } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
+import { hasRecords } from '@/data/engine/store/references';
 import type { Pace } from '@/domain/importing/pace';
 import { budgetIdOf } from '@/domain/money/budgets/terms';
 
@@ -86,6 +87,10 @@ async function removeUnused(
     ];
     if (account && !withBalance.includes(id) && !(await accountHasRecords(change, id))) {
       change.patch('accounts', account, { deletedAt: UNDONE });
+    }
+    const person = await change.find('people', id);
+    if (person && !(await hasRecords(change, 'people', id))) {
+      change.patch('people', person, { deletedAt: UNDONE });
     }
     if (format === 'ynab' && heir?.format !== format && (await change.find('budgets', id))) {
       await deleteBudget(change, id, UNDONE);

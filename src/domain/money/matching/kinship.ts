@@ -3,7 +3,14 @@ import { isForOthers, peopleIn } from '../people/shares';
 import { hasOneName } from './payees';
 import type { Side } from './sides';
 import type { Knowledge } from './weight';
-import { allWithin, payeeOf, saysMoneyMoved, saysSentToPerson, shareWord } from './wording';
+import {
+  allWithin,
+  payeeOf,
+  saysLoan,
+  saysMoneyMoved,
+  saysSentToPerson,
+  shareWord,
+} from './wording';
 
 /** What two records' words and categories say of their being one payment, in points. */
 export const KINSHIP = { named: 4, learned: 3, filed: 2, akin: 1, unknown: 0, unlike: -2 };
@@ -66,7 +73,8 @@ export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict
   }
   const filed = banked.payment.categoryId;
   if (type === 'transfer') {
-    return VAGUE.has(filed) ? 'unknown' : 'unlike';
+    // A lender's row is filed by what the loan bought, which says nothing against its being a transfer.
+    return VAGUE.has(filed) || saysLoan(bankNote) ? 'unknown' : 'unlike';
   }
   // Where the user has filed this payee counts for more than where its name suggests.
   const kinships = [...(payee?.categoryIds ?? []), filed].map((id) =>

@@ -16,6 +16,8 @@ const TRANSFER_WORDS =
 const MOVING_WORDS =
   /\b(atm|withdrawal|cash|cajero|retiro|reintegro|efectivo|deposit|dep[oó]sito|card (payment|pmt)|tdc)\b/i;
 
+const LOAN_WORDS = /loan|lending|mortgage|\bmtge?\b|financ|pr[eé]stamo|hipotec|amortiza/i;
+
 /** These say how the money went, and stand before the name of whom it went to. */
 const RAILS =
   /^(transf.*|spei|enviad.|recibid.|sent|received|zelle|venmo|bizum|pix|sepa|faster|standing|order)$/;
@@ -56,6 +58,10 @@ export function payeeOf(bankWords: string[]): string {
 
 export function saysTransfer(note: string | null): boolean {
   return TRANSFER_WORDS.test(note ?? '');
+}
+
+export function saysLoan(note: string | null): boolean {
+  return LOAN_WORDS.test(note ?? '');
 }
 
 export function saysSentToPerson(note: string | null): boolean {

@@ -59,7 +59,10 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
     accountId: loan?.payerId,
   };
   const transfer = isOwedKind(kind)
-    ? { label: t('money.accounts.transferTo'), params: { toAccountId: id, ...due } }
+    ? {
+        label: t(loan ? 'loans.pay' : 'money.accounts.transferTo'),
+        params: { toAccountId: id, ...due },
+      }
     : { label: t('money.types.transfer'), params: { accountId: id } };
   return (
     <Column style={styles.summary}>

@@ -92,6 +92,7 @@ export function EntryForm(props: EntryFormProps): ReactNode {
     guessesAccount: !edited && !purchase,
     hasCategory,
     sharedAs: refundOf?.splits,
+    refundOf,
   });
   const { draft, input, changes } = entry;
   const onSaved = (): void => entry.leave(HOME);

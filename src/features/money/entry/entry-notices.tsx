@@ -41,10 +41,12 @@ function StatedLine({ entry, edited, accountId }: NoticeProps): ReactNode {
 export function DayNotices({ entry, edited, accountId }: NoticeProps): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
-  const { day, type, toAccountId } = entry.draft;
+  const { day, type, toAccountId, paidById } = entry.draft;
   const isLongAgo = day !== edited?.day && day < firstVisibleDay('free', today);
   const movesMoney = !edited || Object.keys(entry.changes).some((key) => MOVES_MONEY.includes(key));
-  const accountIds = new Set([accountId, type === 'transfer' ? toAccountId : null]);
+  const accountIds = new Set(
+    type === 'transfer' ? [accountId, toAccountId] : paidById ? [] : [accountId],
+  );
   return (
     <>
       {day > today && <Text variant="caption">{t('money.entry.upcoming')}</Text>}

@@ -58,8 +58,7 @@ function SavedEntryForm({ start, saved }: { start: EntryStart; saved: SavedEntry
       accountAmount: '',
       categoryId: row.splits ? null : draft.categoryId,
       parts: [],
-      // It is shared in the purchase's proportions when it is saved, whatever its amount.
-      shares: draft.shares?.some(({ amount }) => amount) ? null : draft.shares,
+      shares: undefined,
       day: draft.day === row.day ? laterOf(row.day, start.today) : draft.day,
     };
   }

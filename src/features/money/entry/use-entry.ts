@@ -25,7 +25,7 @@ import {
   withConsequences,
 } from '@/domain/money/draft';
 import type { KnownPayee } from '@/domain/money/filing/payees';
-import { isForOthers } from '@/domain/money/people/shares';
+import { isForOthers, sharedLike, type Sharing } from '@/domain/money/people/shares';
 import {
   categoryKindOf,
   directionOf,
@@ -81,13 +81,15 @@ interface EntryOptions {
   hasCategory?: boolean;
   /** With no category of its own, the amount is shared as these parts are. */
   sharedAs?: Split[] | null;
+  /** Until the user says whose the refund is, it goes back to those who shared this purchase. */
+  refundOf?: Sharing & { amount: Minor };
 }
 
 /** The draft of a transaction, a repeat or one of its occurrences. */
 export function useEntry<Values extends EntryDraft>(
   start: EntryStart,
   initial: Values,
-  { guessesAccount = false, hasCategory = false, sharedAs }: EntryOptions,
+  { guessesAccount = false, hasCategory = false, sharedAs, refundOf }: EntryOptions,
 ): TransactionForm<Values> {
   const { format } = useText();
   const { values: draft, set: write, leave } = useDraft(initial);
@@ -116,7 +118,8 @@ export function useEntry<Values extends EntryDraft>(
       ? { splits: null, categoryId: null }
       : { splits, categoryId: splits ? null : values.categoryId };
     const named = values.type === 'transfer' ? { payeeId: null } : { payee: values.payee };
-    const content = contentIn({ ...values, ...amounts, ...filing });
+    const { shares = refundOf && sharedLike(refundOf, amounts.amount) } = values;
+    const content = contentIn({ ...values, shares, ...amounts, ...filing });
     return { input: { ...content, ...named, day: values.day } as EntryInput, problems };
   }
 

@@ -173,14 +173,25 @@ export function listItems(
   }
 
   /** What a row's figure hides of what was spent. */
-  function spentWithin(row: ListedTransaction): Pick<RowItem, 'detail'> | false {
+  function spentWithin(row: ListedTransaction): Partial<Pick<RowItem, 'value' | 'detail'>> | false {
     const { interest, shares, currency } = row;
     if (interest) {
       const amount = format.money(minor(-interest.amount), interest.currency);
       return { detail: t('loans.interestOf', { amount }) };
     }
-    const amount = shares && !isForOthers(row) && format.money(ownAmountOf(row), currency);
-    return amount ? { detail: t('people.share.yours', { amount }) } : false;
+    if (!shares || isForOthers(row)) {
+      return false;
+    }
+    const own = ownAmountOf(row);
+    // The whole of what another person paid never left the user's money.
+    return row.paidById
+      ? {
+          value: format.money(row.type === 'expense' ? minor(0 - own) : own, currency, {
+            signed: true,
+          }),
+          detail: t('people.share.ofWhole', { amount: format.money(row.amount, currency) }),
+        }
+      : { detail: t('people.share.yours', { amount: format.money(own, currency) }) };
   }
 
   function headingOf({ day, net }: MarkedDay<MarkRow>): DayItem {

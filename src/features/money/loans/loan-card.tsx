@@ -37,7 +37,7 @@ export function LoanCard({
   return (
     <Card rows testID="loan-card">
       <ListRow
-        title={isRunning ? t('loans.payoff', { month: format.month(payoff.day) }) : ended}
+        title={isRunning ? t('loans.payoff', { month: format.month(payoff.day, 'year') }) : ended}
         titleTone={payoff ? undefined : 'danger'}
         subtitle={joinParts(terms, isRunning && t('loans.left', { count: payoff.payments }))}
         chevron

@@ -12,19 +12,20 @@ import { parseAmount } from '@/domain/money/amount';
 import { seedCategoryId } from '@/domain/money/categories';
 import type { Currency } from '@/domain/money/currency';
 import { ONE_PERCENT, RATE_DECIMALS } from '@/domain/money/loans/terms';
-import { shareWord, tellingWords } from '@/domain/money/matching/wording';
+import { saysLoan, shareWord, tellingWords } from '@/domain/money/matching/wording';
 import type { Problems } from '@/domain/problems';
 import { fold } from '@/domain/text';
 import type { NumberFormats } from '@/i18n/number-formats';
 
 const SAYS_MORTGAGE = /mortgage|hipotec|home|house|casa|vivienda|piso/;
-const SAYS_LOAN = /loan|mortgage|prestamo|hipotec|credito|cuota/;
 
 /** What the fields of a loan start from. */
 export interface LoanStart {
   terms: Row<'loan_terms'> | undefined;
   repeat: ListedRule | undefined;
   hasPayments: boolean;
+  /** A month after the last payment or, if that has passed, after today. */
+  usualNext: Day;
   /** Monthly expenses, one of which may have stood for the payment. */
   expenses: ListedRule[];
   accounts: Account[];
@@ -36,12 +37,19 @@ export async function loanStart(db: Reader, accountId: string): Promise<LoanStar
   const [loan, { rules, accounts, categories }, paid] = await Promise.all([
     findLoan(db, accountId),
     upcomingRepeats(db),
-    db.rows('transactions', { where: 'to_account_id = ?', args: [accountId], limit: 1 }),
+    db.rows('transactions', {
+      where: 'to_account_id = ?',
+      args: [accountId],
+      orderBy: 'day desc',
+      limit: 1,
+    }),
   ]);
+  const following = addMonths(paid[0]?.day ?? db.today, 1);
   return {
     terms: loan?.terms.at(-1),
     repeat: repeatInto(rules, accountId),
     hasPayments: paid.length > 0,
+    usualNext: following >= db.today ? following : addMonths(db.today, 1),
     expenses: rules.filter((rule) => rule.type === 'expense' && rule.nextOn && isMonthly(rule)),
     accounts,
     categories,
@@ -106,14 +114,14 @@ export function readLoan(
     (rule) => payment.ok && rule.amount === payment.value && rule.currency === currency,
   );
   const isNamedAlike =
-    SAYS_LOAN.test(fold(alike?.note ?? '')) ||
+    saysLoan(alike?.note ?? null) ||
     shareWord(tellingWords(alike?.note ?? null), tellingWords(name));
   const replaced = (draft.replaces ?? isNamedAlike) ? alike : undefined;
   const repeat = start.repeat ?? replaced;
   const usual = seedCategoryId(SAYS_MORTGAGE.test(fold(name)) ? 'housing' : 'bills');
   const choices = {
     payerId: draft.payerId ?? repeat?.accountId ?? mainAccount(start.accounts)?.id,
-    nextOn: draft.nextOn ?? repeat?.nextOn ?? addMonths(start.today, 1),
+    nextOn: draft.nextOn ?? repeat?.nextOn ?? start.usualNext,
     categoryId: draft.categoryId ?? start.terms?.categoryId ?? replaced?.categoryId ?? usual,
     replacesId: replaced?.id,
     changedOn: draft.isChange ? start.today : null,

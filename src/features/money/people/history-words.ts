@@ -1,5 +1,5 @@
 import type { HistoryLine, PersonHistory } from '@/data/areas/money/people/history';
-import type { Day } from '@/domain/calendar/days';
+import { type Day, dayParts } from '@/domain/calendar/days';
 import { minor } from '@/domain/money/amount';
 import { isForOthers } from '@/domain/money/people/shares';
 import { joinParts } from '@/domain/text';
@@ -8,6 +8,10 @@ import type { Wording } from '@/i18n';
 import { debtsOf } from './wording';
 
 const MAX_SUMMARY_LINES = 30;
+
+function dayName({ format }: Wording, day: Day, today: Day): string {
+  return format.day(day, dayParts(day).year === dayParts(today).year ? 'short' : 'medium');
+}
 
 /** Its note, or else its categories. */
 function subjectOf({ transaction }: HistoryLine, { categories }: PersonHistory): string {
@@ -30,13 +34,15 @@ function handoverOf({
 }
 
 export function lineWords(
-  { t, format }: Wording,
+  wording: Wording,
   line: HistoryLine,
   history: PersonHistory,
+  today: Day,
 ): { title: string; subtitle: string } {
+  const { t, format } = wording;
   const { transaction } = line;
   const { name } = history.person;
-  const day = format.day(line.day, 'short');
+  const day = dayName(wording, line.day, today);
   if (isForOthers(transaction)) {
     const title = t(`people.line.${handoverOf(line)}`, { name });
     return { title, subtitle: joinParts(day, transaction.note) };
@@ -67,22 +73,21 @@ export function summaryOf(wording: Wording, history: PersonHistory, today: Day):
     format.money(minor(sign * amount), currency);
 
   function describe(line: HistoryLine): string {
-    const { transaction } = line;
-    if (isForOthers(transaction)) {
-      return joinParts(
-        t(`people.summary.${line.amount > 0 ? 'iGave' : 'youGave'}`),
-        transaction.note,
-      );
+    const { type, note, amount, currency, paidById } = line.transaction;
+    const day = dayName(wording, line.day, today);
+    if (isForOthers(line.transaction)) {
+      const gave = t(`people.summary.${line.amount > 0 ? 'iGave' : 'youGave'}`);
+      return `${joinParts(day, gave, note)}: ${figure(line)}`;
     }
-    const paid = t(`people.summary.${transaction.paidById ? 'youPaid' : 'iPaid'}`, {
-      amount: format.money(transaction.amount, transaction.currency),
-    });
-    return joinParts(
+    const subject = joinParts(
+      day,
       subjectOf(line, history),
-      transaction.type === 'expense'
-        ? paid
-        : transaction.type === 'refund' && t('money.types.refund'),
+      type === 'refund' && t('money.types.refund'),
     );
+    const paid = t(`people.summary.${paidById ? 'youPaid' : 'iPaid'}`, {
+      amount: format.money(amount, currency),
+    });
+    return `${subject}: ${figure(line)}${type === 'expense' ? ` (${paid})` : ''}`;
   }
 
   return [
@@ -91,9 +96,7 @@ export function summaryOf(wording: Wording, history: PersonHistory, today: Day):
     ),
     '',
     ...(open[0]?.before ?? []).map((held) => `${t('people.summary.earlier')}: ${figure(held)}`),
-    ...open.map(
-      (line) => `${joinParts(format.day(line.day, 'short'), describe(line))}: ${figure(line)}`,
-    ),
+    ...open.map(describe),
   ]
     .join('\n')
     .trim();

@@ -73,7 +73,7 @@ function Balance({ person }: { person: PersonBalance }): ReactNode {
             }
           />
         ))}
-        <Row wrap gap={space.sm}>
+        <Row wrap style={styles.choices}>
           {others.map(({ label, params }) => (
             <Button
               key={label}
@@ -132,7 +132,7 @@ export function PersonScreen(): ReactNode {
           <CardSlice first={index === 0} last={index === lines.length - 1}>
             <ListRow
               testID="person-line"
-              {...lineWords(wording, item, history)}
+              {...lineWords(wording, item, history, today)}
               value={format.money(item.amount, item.currency, { signed: true })}
               valueTone={item.day > today ? 'muted' : item.amount > 0 ? 'money' : undefined}
               onPress={() => openForm({ id: item.transactionId })}
@@ -149,5 +149,6 @@ export function PersonScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   balance: { marginBottom: space.lg },
+  choices: { rowGap: space.sm },
   buttons: { paddingTop: space.sm },
 });

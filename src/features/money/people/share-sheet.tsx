@@ -1,3 +1,4 @@
+import Tick from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
@@ -143,6 +144,7 @@ export function ShareSheet(
             key={id}
             role="checkbox"
             label={nameOf(id)}
+            icon={isIn(id) ? Tick : undefined}
             selected={isIn(id)}
             onPress={() => toggle(id)}
           />

@@ -8,10 +8,10 @@ import { type SearchWord, searchWords } from '@/domain/money/search-words';
 import type { TransactionType } from '@/domain/money/transactions';
 import { fold } from '@/domain/text';
 
-import { listAccounts, listCategories } from '../lists';
+import { listAccounts, listCategories, listPeople } from '../lists';
 import { allInterest } from '../loan-books';
 import { listPayees } from '../payees/directory';
-import { HAS_OWN_PART } from '../people-tables';
+import { HAS_OWN_PART, IS_SHARED } from '../people-tables';
 import { amountIs, partIs, worthBetween } from './amount-match';
 import { type Condition, noteContains } from './note-match';
 import { hiddenScope, type Scope, shownScope } from './visibility';
@@ -93,11 +93,21 @@ function withTags(ids: string[], range: DayRange): Condition {
   return foundBy([['tagged', test]], ids, range);
 }
 
+function withPeople(ids: string[], range: DayRange): Condition {
+  const hasShare = `exists (select 1 from json_each(shares) where value ->> 'personId' ${IN_LIST})`;
+  const lookups: [string, string][] = [
+    ['shared', `${IS_SHARED} and paid_by_id ${IN_LIST}`],
+    ['shared', `${IS_SHARED} and ${hasShare}`],
+  ];
+  return foundBy(lookups, ids, range);
+}
+
 const LOOKUPS = {
   accountIds: inAccounts,
   categoryIds: inCategories,
   payeeIds: withPayees,
   tagIds: withTags,
+  personIds: withPeople,
 };
 type Named = Record<keyof typeof LOOKUPS, string[]>;
 
@@ -120,21 +130,23 @@ export async function namedWords(
   if (words.length === 0) {
     return [];
   }
-  const [accounts, categories, payees, tags] = await Promise.all([
+  const [accounts, categories, payees, tags, people] = await Promise.all([
     listAccounts(db),
     listCategories(db),
     listPayees(db),
     listTags(db),
+    listPeople(db),
   ]);
   const hashed = tags.map(({ id, name }) => ({ id, name: `#${name}` }));
-  const folded = [accounts, categories, payees, hashed].map((items) =>
+  const folded = [accounts, categories, payees, hashed, people].map((items) =>
     items.map(({ id, name }) => ({ id, name: fold(name) })),
   );
   return words.map((word) => {
-    const [accountIds = [], categoryIds = [], payeeIds = [], tagIds = []] = folded.map((items) =>
-      items.filter(({ name }) => name.includes(word.text)).map(({ id }) => id),
-    );
-    return { ...word, accountIds, categoryIds, payeeIds, tagIds };
+    const [accountIds = [], categoryIds = [], payeeIds = [], tagIds = [], personIds = []] =
+      folded.map((items) =>
+        items.filter(({ name }) => name.includes(word.text)).map(({ id }) => id),
+      );
+    return { ...word, accountIds, categoryIds, payeeIds, tagIds, personIds };
   });
 }
 

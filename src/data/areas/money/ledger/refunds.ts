@@ -3,6 +3,7 @@ import type { Row } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Minor, sumOf } from '@/domain/money/amount';
+import { isShared, sharedLike, type Sharing } from '@/domain/money/people/shares';
 import { refiled, rescaled } from '@/domain/money/transactions';
 
 type Transaction = Row<'transactions'>;
@@ -53,9 +54,25 @@ export async function refileRefunds(change: Change): Promise<void> {
   });
 }
 
-function purchasesOf(db: Reader, refunds: Transaction[]): Promise<Map<string, Transaction>> {
+type Refund = Sharing & { amount: Minor; refundOfId?: string | null };
+
+function purchasesOf(db: Reader, refunds: Refund[]): Promise<Map<string, Transaction>> {
   const ids = refunds.flatMap(({ refundOfId }) => refundOfId ?? []);
   return ids.length > 0 ? db.findAllEvenDeleted('transactions', ids) : Promise.resolve(new Map());
+}
+
+/** A new refund that does not say whose it is goes back to everyone who shared its purchase. */
+export async function sharedAsBought<Input extends Refund>(
+  db: Reader,
+  inputs: Input[],
+): Promise<Input[]> {
+  const purchases = await purchasesOf(db, inputs);
+  return inputs.map((input) => {
+    const purchase = input.shares === undefined && purchases.get(input.refundOfId ?? '');
+    return purchase && isShared(purchase)
+      ? { paidById: purchase.paidById, ...input, shares: sharedLike(purchase, input.amount) }
+      : input;
+  });
 }
 
 /** Notes whether each refund that was just made or refiled is filed as its purchase is. */

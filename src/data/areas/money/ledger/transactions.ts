@@ -17,7 +17,7 @@ import { contentOf, withChanges } from './content';
 import type { TransactionFilter } from './filter';
 import { partTestOf } from './matching-parts';
 import { withNames } from './names';
-import { refileRefunds } from './refunds';
+import { refileRefunds, sharedAsBought } from './refunds';
 import {
   type EnteredValues,
   type Provenance,
@@ -104,7 +104,7 @@ export async function addTransactions(
       : new Map<string, Transaction>(),
   ]);
   const added: Transaction[] = [];
-  for (const input of await withNames(change, inputs)) {
+  for (const input of await sharedAsBought(change, await withNames(change, inputs))) {
     const { id = change.newId() } = input;
     const old = stored.get(id);
     if (old && !wasUndone(old) && !(old.deletedAt && input.revives)) {

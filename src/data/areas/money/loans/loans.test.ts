@@ -121,7 +121,7 @@ test('a new rate leaves earlier payments as they were, and a correction does not
 test.each([
   ['ticked', async (app) => app.act(setBillPaid, (await app.read(outlook)).events[0].id, true)],
   ['typed', (app) => pay(app, '2027-01-14')],
-  ['imported', (app) => importRows(app, ['2027-01-14,ALLY FINANCIAL PMT,200,'])],
+  ['imported', (app) => importRows(app, ['2027-01-14,WELLS FARGO HOME MORTGAGE,200,'])],
 ])('the payment is in safe to spend once, before and after it is %s', async (_, settle) => {
   const app = await openLoan({ ...BILLED });
   const payoff = { payments: 58, day: '2031-10-15' };

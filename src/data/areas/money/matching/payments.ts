@@ -9,6 +9,7 @@ import { repeatIdOf } from '@/domain/money/repeats/occurrences';
 import type { SqlValue } from '@/platform/database/sql-connection';
 
 import { detailsAmong } from '../ledger/content';
+import { SHARED_ROW } from '../people-tables';
 import { type Told, TOLD_KEYS } from '../sighting-columns';
 
 /** A transaction, a row of a file or a waiting bill, as the matcher takes it. */
@@ -19,7 +20,7 @@ type Telling = NewValues<'transactions'> & Pick<Row<'transactions'>, 'id' | 'cre
 const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
 
 function witnessOf({ id, source, repeatId }: Telling): Witness {
-  if (source === 'import' || source === 'message') {
+  if ((source === 'import' && !id.startsWith(SHARED_ROW)) || source === 'message') {
     return source === 'import' ? 'bank' : 'message';
   }
   // The entry that a repeat was made from belongs to it, but is none of its occurrences.

@@ -153,6 +153,17 @@ test.each(['before', 'after'])('a refund is shared like a purchase shared %s it'
   expect(await figuresOf(app)).toMatchObject({ spent: 35, owed: { Ana: '15 USD' } });
 });
 
+test('a refund that the user keeps is theirs alone, and a search finds a person’s rows', async () => {
+  const app = await openWallet();
+  const { id } = await app.act(share, 10_000, WITH_ANA);
+  const refund = { ...DINNER, type: 'refund', amount: 2000, refundOfId: id, shares: null };
+  await app.act(addTransaction, refund);
+  await app.act(editTransaction, id, { amount: 12_000 });
+  expect(await figuresOf(app)).toMatchObject({ spent: 40, owed: { Ana: '60 USD' } });
+  await app.act(hand, 'Ana', -1000);
+  expect((await app.read(filteredTotal, { text: 'ana' })).count).toBe(2);
+});
+
 test.each(['before', 'after'])('the bank’s rows count once, imported %s', async (when) => {
   const app = await openWallet();
   const rows = ['2027-01-06,OLIVE GARDEN RESTAURANT,90,', '2027-01-06,ZELLE FROM ANA RUIZ,,30'];

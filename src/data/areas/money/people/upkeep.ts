@@ -1,4 +1,3 @@
-import { IN_LIST } from '@/data/engine/database/lists';
 import type { Change } from '@/data/engine/store/change';
 import { heirOf, repoint } from '@/data/engine/store/heirs';
 import { deletedButUsed } from '@/data/engine/store/references';
@@ -30,37 +29,29 @@ export async function mendPeople(change: Change): Promise<void> {
 const areSame = (first: PersonShare[] | null, second: PersonShare[] | null): boolean =>
   JSON.stringify(first) === JSON.stringify(second);
 
-/** A refund is shared as its purchase is, whichever came first, until the user shares it otherwise. */
-async function shareRefunds(change: Change): Promise<void> {
-  const written = new Map(change.written('transactions').map((one) => [one.after.id, one]));
-  const purchaseIds = [...written.values()].flatMap(({ before, after }) =>
-    before && !areSame(before.shares, after.shares) ? after.id : (after.refundOfId ?? []),
-  );
-  if (purchaseIds.length === 0) {
-    return;
-  }
-  const purchases = byId(
-    await change.rows('transactions', {
-      where: `id ${IN_LIST} and type = 'expense'`,
-      args: [JSON.stringify(purchaseIds)],
-    }),
-  );
-  for (const refund of await refundsOf(change, [...purchases.keys()])) {
-    const purchase = purchases.get(refund.refundOfId ?? '');
-    const was = written.get(purchase?.id ?? '')?.before ?? purchase;
-    const { before = refund } = written.get(refund.id) ?? {};
-    const follows = before
-      ? was && areSame(refund.shares, sharedLike(was, before.amount))
-      : refund.updatedAt >= change.now &&
-        areSame(refund.shares ?? was?.shares ?? null, was?.shares ?? null);
-    if (purchase && follows) {
+/** A refund that was shared as its purchase is stays so, when either of them changes. */
+async function reshareRefunds(change: Change): Promise<void> {
+  const earlier = byId(change.written('transactions').flatMap(({ before }) => before ?? []));
+  const purchaseIds = change.written('transactions').flatMap(({ before, after }) => {
+    const isChanged =
+      before && (before.amount !== after.amount || !areSame(before.shares, after.shares));
+    return isChanged && (before.shares ?? after.shares) ? (after.refundOfId ?? after.id) : [];
+  });
+  const refunds = purchaseIds.length > 0 ? await refundsOf(change, purchaseIds) : [];
+  for (const refund of refunds) {
+    const purchase = await change.find('transactions', refund.refundOfId ?? '');
+    const { amount } = earlier.get(refund.id) ?? refund;
+    if (
+      purchase &&
+      areSame(refund.shares, sharedLike(earlier.get(purchase.id) ?? purchase, amount))
+    ) {
       change.patch('transactions', refund, { shares: sharedLike(purchase, refund.amount) });
     }
   }
 }
 
 export async function keepPeopleInStep(change: Change): Promise<void> {
-  await shareRefunds(change);
+  await reshareRefunds(change);
   const mayNameDeleted =
     change.written('people').some(({ after }) => after.deletedAt !== null) ||
     change.written('transactions').some(({ after }) => isShared(after));

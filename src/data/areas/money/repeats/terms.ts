@@ -69,7 +69,7 @@ function ruleOf(books: Pick<Books, 'accounts'>, row: Row<'repeats'>, edits: Edit
     terms = edited(books, terms, edit);
     versions.push({ from: edit.fromDay, terms });
   }
-  const paused = [terms.accountId, terms.toAccountId].some(
+  const paused = [!terms.paidById && terms.accountId, terms.toAccountId].some(
     (id) => id && books.accounts.get(id)?.archived !== false,
   );
   return { ...terms, versions, edits, paused, settledBefore: row.settledBefore };
