@@ -43,4 +43,7 @@ export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: space.sm }, figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  row: { rowGap: space.sm },
+  figure: { flexGrow: 1, maxWidth: '100%' },
+});

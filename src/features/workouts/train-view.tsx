@@ -44,8 +44,8 @@ function WeekCard({ leads }: { leads: boolean }): ReactNode {
   return (
     <Card leads={leads ? 'workouts' : undefined} gap={space.md}>
       <LeadFigure
-        label={t('workouts.thisWeek')}
-        value={t('workouts.count', { count: totals.workouts })}
+        label={t('workouts.countThisWeek')}
+        value={format.number(totals.workouts)}
         detail={joinParts(
           totals.minutes > 0 && format.duration(totals.minutes),
           totals.volume > 0 && volumeText(wording, totals.volume, totals.unit),

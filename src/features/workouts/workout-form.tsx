@@ -7,9 +7,10 @@ import { useAppContext } from '@/data/engine/live/live';
 import { changedFields } from '@/domain/changed-fields';
 import { parseDecimal } from '@/domain/decimal';
 import { useText } from '@/i18n';
-import { Row } from '@/ui/content/stack';
+import { Column, Row } from '@/ui/content/stack';
 import { TextField } from '@/ui/controls/text-field';
 import { DateField } from '@/ui/pickers/date-picker';
+import { useLargeText } from '@/ui/theme/theme';
 import { space } from '@/ui/theme/tokens';
 
 import { FormScreen } from '../shared/form-screen';
@@ -29,6 +30,8 @@ function opened({ name, day, note, durationMin }: WorkoutDetails): WorkoutDetail
 function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
   const { t, format } = useText();
   const { today } = useAppContext();
+  const isLarge = useLargeText();
+  const Pair = isLarge ? Column : Row;
   const workout = stored?.workout;
   const draft = useDraft({
     name: workout?.name ?? '',
@@ -70,9 +73,9 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
         error={errors.name}
         onChangeText={(text) => draft.set({ name: text })}
       />
-      <Row align="flex-start" gap={space.md}>
+      <Pair align={isLarge ? 'stretch' : 'flex-start'} gap={space.md}>
         <DateField
-          grow
+          grow={!isLarge}
           label={t('common.date')}
           value={day}
           max={today}
@@ -80,7 +83,7 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
           onChange={(chosen) => draft.set({ day: chosen })}
         />
         <TextField
-          grow
+          grow={!isLarge}
           label={t('workouts.duration')}
           suffix={t('workouts.form.minutes')}
           inputMode="numeric"
@@ -88,7 +91,7 @@ function WorkoutForm({ stored }: { stored: WorkoutInFull | null }): ReactNode {
           error={errors.durationMin}
           onChangeText={(text) => draft.set({ duration: text })}
         />
-      </Row>
+      </Pair>
       <EntryList editor={editor} />
       <TextField
         label={t('common.note')}

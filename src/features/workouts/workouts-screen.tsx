@@ -37,7 +37,7 @@ export function WorkoutsScreen(): ReactNode {
   return (
     <Screen
       accent="workouts"
-      title={t('workouts.title')}
+      title={t('shell.tabs.workouts')}
       scroll={section === 'train'}
       actions={
         <IconButton icon={Plus} variant="tinted" label={t('workouts.form.log')} onPress={log} />

@@ -9,6 +9,7 @@ export const workouts = {
   sets: 'Sets',
   recent: 'Recent',
   thisWeek: 'This week',
+  countThisWeek: 'Workouts this week',
   trainingThisWeek: 'Training this week',
   noneThisWeek: 'Nothing logged yet',
   perWeek: 'Workouts per week',

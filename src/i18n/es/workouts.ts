@@ -11,6 +11,7 @@ export const workouts: typeof english = {
   sets: 'Series',
   recent: 'Recientes',
   thisWeek: 'Esta semana',
+  countThisWeek: 'Sesiones esta semana',
   trainingThisWeek: 'Entrenado esta semana',
   noneThisWeek: 'Aún sin registros',
   perWeek: 'Entrenamientos por semana',
@@ -32,8 +33,8 @@ export const workouts: typeof english = {
     emptyBody: 'Aquí se guarda cada entrenamiento que terminas, con sus series y tus récords.',
   },
   form: {
-    log: 'Registrar un entrenamiento',
-    edit: 'Editar entrenamiento',
+    log: 'Registrar una sesión',
+    edit: 'Editar sesión',
     logged: 'Entrenamiento registrado',
     minutes: 'min',
   },

@@ -7,6 +7,7 @@ import { useText } from '@/i18n';
 
 import { Row } from '../content/stack';
 import { Text } from '../content/text';
+import { useLargeText } from '../theme/theme';
 import { IconButton } from './button';
 import { Field } from './field';
 
@@ -33,10 +34,12 @@ export function Stepper({
   error,
 }: StepperProps): ReactNode {
   const { t, format } = useText();
+  const isLarge = useLargeText();
   return (
     <Field error={error}>
+      {isLarge && <Text>{label}</Text>}
       <Row>
-        <Text grow>{label}</Text>
+        {!isLarge && <Text grow>{label}</Text>}
         <IconButton
           icon={Minus}
           tone="text"

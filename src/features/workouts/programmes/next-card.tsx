@@ -31,7 +31,9 @@ export function NextCard({ next }: { next: NextWorkout }): ReactNode {
         <Text variant="caption">
           {t('training.programme.nextOn', { day: format.relativeDay(day, today) })}
         </Text>
-        <Text variant="title">{name}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.25}>
+          {name}
+        </Text>
       </Column>
       {lifts.map((lift) => (
         <LiftRow key={lift.entry.id} lift={lift} />

@@ -61,7 +61,10 @@ function StarterSheet({
       onClose={onClose}
       footer={<Button label={t('training.programme.follow')} onPress={follow} />}
     >
-      <Text tone="muted">{t(`training.starters.${starter}.about`)}</Text>
+      {/* Something in it must take the focus, or no key could scroll it. */}
+      <Column tabIndex={0}>
+        <Text tone="muted">{t(`training.starters.${starter}.about`)}</Text>
+      </Column>
       {days.map((day) => (
         <Column key={day.name} gap={0}>
           <Text variant="strong">{day.name}</Text>
