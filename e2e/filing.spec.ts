@@ -1,6 +1,7 @@
 import { importRows } from '@/data/testing/wallet';
 
-import { button, expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const ROWS = [
   '2027-01-02,POS 4411 NOOKI DESIGN LONDON GBR,20.00,',

@@ -14,9 +14,9 @@ import { countOf } from './wording';
 
 function filingOf(
   { t }: Wording,
-  { row, arrival, isJoined, category }: PlannedRow,
+  { row, arrival, isJoined, ruledAccountId, category }: PlannedRow,
 ): string | undefined {
-  if (arrival || isJoined) {
+  if (arrival || isJoined || ruledAccountId) {
     return t('importing.preview.transfer');
   }
   if (row.isAdjustment || row.transferWith) {
@@ -44,12 +44,17 @@ function sharingOf({ t, format }: Wording, planned: PlannedRow): string | undefi
 function MoneyRow({ planned }: { planned: PlannedRow }): ReactNode {
   const wording = useText();
   const { t, format } = wording;
-  const { row, day, amount, currency } = planned;
+  const { row, day, amount, currency, payee } = planned;
   return (
     <ListRow
       testID="import-row"
       title={row.note || t('importing.preview.noNote')}
-      subtitle={joinParts(format.day(day), filingOf(wording, planned), sharingOf(wording, planned))}
+      subtitle={joinParts(
+        format.day(day),
+        payee?.name !== row.note && payee?.name,
+        filingOf(wording, planned),
+        sharingOf(wording, planned),
+      )}
       value={format.money(amount, currency, { signed: true })}
       valueTone={amount > 0 ? 'money' : 'text'}
     />

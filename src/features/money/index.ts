@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+
 export { parseBalance } from './accounts/balance-fields';
 export { asShown } from './accounts/wording';
 export { MoneyCard } from './home/money-card';
@@ -11,4 +13,8 @@ export { briefAmount } from './brief-amount';
 export { standingWords } from './budgets/wording';
 export { KeptLine } from './kept-line';
 export { ShareOfferCard } from './goals/share-offer';
-export { LabelScreen } from './payees/label-screen';
+
+/** It brings the whole transaction list, which Home must not wait for. */
+export const LabelScreen = lazy(async () => ({
+  default: (await import('./payees/label-screen')).LabelScreen,
+}));

@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, Suspense } from 'react';
+
+import { Screen } from '@/ui/layout/screen';
 
 import { LabelScreen } from '../money';
 import { TaggedTasks } from '../tasks';
 
 /** All that has a tag: its costs and its tasks. */
 export function TagScreen(): ReactNode {
-  return <LabelScreen kind="tag" extra={(id) => <TaggedTasks tagId={id} />} />;
+  return (
+    <Suspense fallback={<Screen />}>
+      <LabelScreen kind="tag" extra={(id) => <TaggedTasks tagId={id} />} />
+    </Suspense>
+  );
 }

@@ -19,7 +19,8 @@ const SHOPS: Record<string, Wording> = {
   Cinema: { en: 'The Regent', es: 'Cines Ideal' },
   Clothes: { en: 'Thread & Co', es: 'Moda Hilo' },
 };
-const TRIP: Wording = { en: 'Trips', es: 'Escapadas' };
+/** The sample's tasks have it too. */
+const TRIP: Wording = { en: 'lisbon', es: 'lisboa' };
 const TRANSACTIONS_PER_RULE = 500;
 
 /** Gives the purchases their payees, and tags those that were made abroad. */

@@ -2,6 +2,7 @@ import { test } from 'vitest';
 
 import { AHEAD_LIFE } from './ahead';
 import { BODY_PART } from './body';
+import { FILING_LIFE } from './filing';
 import { HABIT_EXTRAS_PART } from './habit-extras';
 import { HABITS_PART } from './habits';
 import { expectLivesToMatch } from './life';
@@ -26,6 +27,7 @@ const PARTS = [
   WORKOUTS_PART,
   BODY_PART,
   OFFERS_LIFE,
+  FILING_LIFE,
   AHEAD_LIFE,
 ];
 

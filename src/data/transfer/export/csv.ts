@@ -34,7 +34,9 @@ function textCell(text: unknown): string {
 async function readLabels(db: Reader, names: ExportFields['names']): Promise<Labels> {
   const { schema } = db;
   const referred = schema.tableNames.flatMap((table) =>
-    schema.columnsOf(table).flatMap(({ refersTo }) => (refersTo ?? []) as TableName),
+    schema
+      .columnsOf(table)
+      .flatMap(({ refersTo, item }) => (refersTo ?? item?.refersTo ?? []) as TableName),
   );
   const labels: Labels = new Map();
   for (const table of new Set(referred)) {
@@ -99,6 +101,11 @@ export async function createCsvWriter(
     const itemFields = column?.itemFields;
     if (itemFields && Array.isArray(value)) {
       return textCell(value.map((part) => partText(columns, row, itemFields, part)).join(' | '));
+    }
+    if (isNamed(column?.item) && Array.isArray(value)) {
+      return textCell(
+        value.map((id) => labelOf(column?.item?.refersTo, id)?.name ?? id).join(' | '),
+      );
     }
     if (field === 'name') {
       return textCell(value ?? labelOf(table, row.id)?.name);

@@ -140,12 +140,12 @@ export function ContentForm(props: ContentFormProps): ReactNode {
       {props.mainOptions}
       {isUnfolded ? (
         <>
+          <LabelChips entry={entry} />
           <OptionChips entry={entry} onSplit={onSplit} />
           {draft.type !== 'transfer' && (
             <ShareChip payment={input} isBanked={props.isBanked} onChange={entry.set} />
           )}
           {props.options}
-          <LabelChips entry={entry} />
         </>
       ) : (
         <Chip icon={Ellipsis} label={t('common.more')} onPress={() => setUnfolded(true)} />

@@ -123,7 +123,7 @@ export function listItems(
     const payee = page.labels[row.payeeId ?? ''];
     const { title, aside } = rowHeading({ note: row.note, payee, isFromBank: isFromBank(row) });
     const details = [
-      aside,
+      (aside !== payee || page.filter.payeeIds?.length !== 1) && aside,
       row.type === 'refund' && t('money.types.refund'),
       rhythm ?? (title && names),
       instalmentWords(text, row),

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
 import { entryChoices } from '@/data/areas/money/ledger/recent';
@@ -36,7 +36,7 @@ import { useSteadyRows } from '../../shared/use-steady-rows';
 import { categoryOptions } from '../options';
 
 const FIRST_PAGE = 12;
-const CHIPS = 4;
+const CHIPS = 6;
 
 type Answered = Unfiled & { categoryId?: string };
 
@@ -65,7 +65,7 @@ function GroupCard({ group, categories, onFile }: GroupCardProps): ReactNode {
   const shown = categoryOptions(categories, isOut ? 'expense' : 'income').slice(0, CHIPS);
   const chosen = options.find(({ value }) => value === categoryId);
   if (chosen && !shown.some(({ value }) => value === categoryId)) {
-    shown.splice(-1, 1, chosen);
+    shown.unshift(chosen);
   }
   const count = ids.length;
   return (
@@ -82,16 +82,20 @@ function GroupCard({ group, categories, onFile }: GroupCardProps): ReactNode {
         valueTone={isOut ? undefined : 'money'}
         onPress={() => openRows(group)}
       />
-      <Row wrap gap={6} role="group" aria-label={t('money.category')} style={styles.chips}>
-        {shown.map(({ value, label, tone }) => (
-          <Chip
-            key={value}
-            label={label}
-            tone={tone}
-            selected={value === categoryId}
-            onPress={() => onFile(value)}
-          />
-        ))}
+      <Row gap={0} style={styles.chips}>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <Row gap={6} role="group" aria-label={t('money.category')}>
+            {shown.map(({ value, label, tone }) => (
+              <Chip
+                key={value}
+                label={label}
+                tone={tone}
+                selected={value === categoryId}
+                onPress={() => onFile(value)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
         <IconButton
           icon={Ellipsis}
           variant="ghost"

@@ -5,11 +5,15 @@ import { pairedDevices } from '@/data/testing/memory-vault';
 import { importRows, openWallet, restoredCopy, typeLine } from '@/data/testing/wallet';
 import { undoImport } from '@/data/transfer/importing/history';
 
+import { ALL_TIME } from '../ledger/filter';
 import { filteredTotal } from '../ledger/filtered-total';
 import { addTransaction, editTransaction } from '../ledger/transactions';
 import { takeApart } from '../matching/take-apart';
+import { labelReport, tagByCategory } from '../reports/labels';
+import { categoryReport } from '../reports/spending';
 import { addPayee, removePayee, renamePayee } from './actions';
 import { listPayees } from './directory';
+import { fillPayees } from './fill';
 
 const spend = (app, amount, named) =>
   app.act(addTransaction, { type: 'expense', accountId: 'bank', amount, ...named });
@@ -161,4 +165,40 @@ describe.each([false, true])('on two devices, the tablet syncing first: %s', (is
       ]);
     }
   });
+});
+
+test('earlier notes give their payees, and no other note gets one', async () => {
+  const app = await openWallet();
+  await spend(app, 1, { note: 'POS 4411 NOOKI LONDON', source: 'import' });
+  await spend(app, 2, { note: 'Lunch at Casa Pepe' });
+  await spend(app, 3, { note: 'Lunch' });
+  await spend(app, 4, { note: 'Tesco', payee: 'Shop' });
+  expect(await app.act(fillPayees)).toBe(2);
+  expect(await namesOf(app)).toEqual(['Nooki', 'Casa Pepe', '', 'Shop']);
+});
+
+test('spending by payee and by tag counts refunds, shares, instalments and rates as by category', async () => {
+  const app = await openWallet();
+  const named = { payee: 'Nooki', tags: ['a', 'b'], categoryId: 'category.fun' };
+  const personId = await app.act((change) =>
+    Promise.resolve(change.insert('people', { name: 'Ana' }).id),
+  );
+  await spend(app, 1000, named);
+  await spend(app, 300, { ...named, type: 'refund' });
+  await spend(app, 900, { ...named, currency: 'EUR', accountAmount: 1100 });
+  await spend(app, 400, {
+    ...named,
+    shares: [null, personId].map((id) => ({ personId: id, amount: null })),
+  });
+  await spend(app, 6000, {
+    ...named,
+    accountId: 'card',
+    instalments: { count: 3 },
+  });
+  const total = { amount: 700 + 1100 + 200 + 2000 };
+  expect((await app.read(categoryReport, ALL_TIME)).spending).toMatchObject(total);
+  expect((await app.read(labelReport, 'payee', ALL_TIME)).lines).toMatchObject([total]);
+  const { lines } = await app.read(labelReport, 'tag', ALL_TIME);
+  expect(lines).toMatchObject([total, total]);
+  expect(await app.read(tagByCategory, lines[0].id)).toMatchObject([{ amount: 8000 }]);
 });

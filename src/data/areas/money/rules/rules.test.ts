@@ -263,3 +263,23 @@ test('rows with no sure category wait by payee, and one answer files them and th
   ]);
   expect(await app.read(countUnfiled)).toBe(1);
 });
+
+test('a bank’s message gets its payee, and a rule makes it a transfer that counts once', async () => {
+  const app = await openWallet();
+  await app.act(addRule, { text: 'zorp', transferAccountId: 'account.cash.USD' });
+  await app.act(addTransaction, {
+    type: 'income',
+    amount: 1,
+    accountId: 'bank',
+    accountDigits: '4411',
+    day: '2026-12-01',
+  });
+  await typeLine(app, 'Bank: You spent $12.34 at NOOKI DESIGN LONDON with your card ending 4411');
+  await typeLine(app, 'Bank: You spent $60.00 at ZORP with your card ending 4411');
+  await importRows(app, ['2027-01-07,DEPOSIT,,60.00'], { name: 'Cash' });
+  expect(await filingOf(app)).toEqual([
+    'income',
+    expect.stringMatching(/^expense .*Nooki Design$/),
+    'transfer',
+  ]);
+});
