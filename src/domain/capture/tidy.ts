@@ -101,8 +101,9 @@ export function tidied(
   if (!isOpen('categoryId') || (own.length > 0 && own.every((word) => words.includes(word)))) {
     return named;
   }
-  if (verdict?.transfer && kind === 'expense' && isOpen('kind')) {
-    const toAccountId = verdict.transfer.id;
+  const isPlain = kind === 'expense' && !entry.sharing && !entry.instalments;
+  if (verdict?.transfer && isPlain && isOpen('kind')) {
+    const toAccountId = entry.toAccountId ?? verdict.transfer.id;
     return {
       ...named,
       kind: 'transfer',

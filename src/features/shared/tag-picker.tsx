@@ -27,7 +27,7 @@ interface TagsProps {
 }
 
 /** "#lisbon #work". Empty for none. */
-export function tagLine(tags: readonly Tag[] | undefined, ids: string[] | null): string {
+function tagLine(tags: readonly Tag[] | undefined, ids: string[] | null): string {
   return (ids ?? [])
     .flatMap((id) => tags?.find((tag) => tag.id === id) ?? [])
     .map(({ name }) => `#${name}`)

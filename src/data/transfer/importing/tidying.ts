@@ -58,7 +58,7 @@ export async function openTidying(
       return;
     }
     const isOpen = !(filing.isOwn && row.category);
-    if (isOpen && verdict?.transfer && planned.change === amount) {
+    if (isOpen && verdict?.transfer && !row.sharing && planned.change === amount) {
       planned.ruledAccountId = verdict.transfer.id;
       planned.payee = undefined;
     } else {

@@ -71,26 +71,27 @@ function fitsFigures(rule: Conditions, { amount, currency, accountId, isOut }: T
 }
 
 /** The narrower rule first: "uber eats" before "uber", and any words before none. Then the newer. */
-function inPrecedence(rules: FilingRule[]): FilingRule[] {
-  const narrowness = (rule: FilingRule): number =>
-    (rule.text ? 2 + ruleWords(rule.text).length : 0) +
-    Number(rule.accountId !== null) +
-    Number(rule.currency !== null);
-  return [...rules].sort(
-    (one, other) =>
-      narrowness(other) - narrowness(one) ||
-      other.createdAt - one.createdAt ||
-      compareText(one.id, other.id),
-  );
+function inPrecedence(rules: FilingRule[]): { rule: FilingRule; words: string[] }[] {
+  return rules
+    .map((rule) => {
+      const words = ruleWords(rule.text);
+      const figures = Number(rule.accountId !== null) + Number(rule.currency !== null);
+      return { rule, words, narrowness: (rule.text ? 2 + words.length : 0) + figures };
+    })
+    .sort(
+      (one, other) =>
+        other.narrowness - one.narrowness ||
+        other.rule.createdAt - one.rule.createdAt ||
+        compareText(one.rule.id, other.rule.id),
+    );
 }
 
 /** Finds the rules that apply to a payment, the one that decides first, without trying each. */
 export function ruleFinder(rules: FilingRule[]): (telling: Telling) => FilingRule[] {
   const byWord = new Map<string, { rule: FilingRule; words: string[]; rank: number }[]>();
-  inPrecedence(rules).forEach((rule, rank) => {
-    const words = ruleWords(rule.text);
-    addToGroup(byWord, words[0] ?? '', { rule, words, rank });
-  });
+  inPrecedence(rules).forEach(({ rule, words }, rank) =>
+    addToGroup(byWord, words[0] ?? '', { rule, words, rank }),
+  );
   return (telling) => {
     if (rules.length === 0) {
       return [];

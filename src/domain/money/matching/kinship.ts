@@ -41,6 +41,10 @@ export function filingKinship(first: string | null, second: string | null): Kins
   return AKIN.some((pair) => pair.has(first) && pair.has(second)) ? 'akin' : 'unlike';
 }
 
+export function sharePayee({ payment: one }: Side, { payment: other }: Side): boolean {
+  return Boolean(one.payeeId) && one.payeeId === other.payeeId;
+}
+
 /** `isStrict` wants every word: "Amazon Prime" is not any charge from Amazon. */
 export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict = false): Kinship {
   const bankNote = banked.bank?.note ?? null;
@@ -51,7 +55,8 @@ export function bankKinship(told: Side, banked: Side, known: Knowledge, isStrict
   const bankWords = known.wordsOf(bankNote);
   const words = known.wordsOf(told.bank?.note ?? note);
   const heard = [...bankWords, ...known.wordsOf(banked.payment.note)];
-  if ((isStrict ? allWithin : shareWord)(words, heard)) {
+  const isPayee = sharePayee(told, banked) && (!isStrict || words.length === 0);
+  if (isPayee || (isStrict ? allWithin : shareWord)(words, heard)) {
     return 'named';
   }
   if (isForOthers(told.payment)) {

@@ -18,6 +18,7 @@ export interface Figures extends Money, Sharing {
   splits: Split[] | null;
   day: Day;
   note: string | null;
+  payeeId?: string | null;
   instalments?: Instalments | null;
 }
 

@@ -1,4 +1,11 @@
-import { bankKinship, categoryIds, filingKinship, KINSHIP, type Kinship } from './kinship';
+import {
+  bankKinship,
+  categoryIds,
+  filingKinship,
+  KINSHIP,
+  type Kinship,
+  sharePayee,
+} from './kinship';
 import { rarityOf } from './payment';
 import { commonAmounts, type Side } from './sides';
 import { type Certainty, type Knowledge, weighed, type Weight } from './weight';
@@ -15,7 +22,8 @@ function typedKinship(bill: Side, typed: Side, known: Knowledge, isExact: boolea
   const billWords = known.wordsOf(bill.bill?.note ?? null);
   const words = known.wordsOf(typed.payment.note);
   const areTransfers = bill.payment.type === 'transfer' && typed.payment.type === 'transfer';
-  if (areTransfers || allWithin(words, billWords) || (isExact && shareWord(words, billWords))) {
+  const isAlike = shareWord(words, billWords) || sharePayee(bill, typed);
+  if (areTransfers || allWithin(words, billWords) || (isExact && isAlike)) {
     return 'named';
   }
   const kinship = filingKinship(bill.payment.categoryId, typed.payment.categoryId);

@@ -202,3 +202,11 @@ test('spending by payee and by tag counts refunds, shares, instalments and rates
   expect(lines).toMatchObject([total, total]);
   expect(await app.read(tagByCategory, lines[0].id)).toMatchObject([{ amount: 8000 }]);
 });
+
+test('an entry with only a payee is known in the bank’s row, under the name that it was given', async () => {
+  const app = await openWallet();
+  const { payeeId } = await spend(app, 2000, { payee: 'Nooki', categoryId: 'category.fun' });
+  await app.act(renamePayee, payeeId, 'The shop');
+  await importRows(app, ['2027-01-06,POS NOOKI 4411,20.00,']);
+  expect(await namesOf(app)).toEqual(['The shop']);
+});
