@@ -7,6 +7,7 @@ export type Refusal =
   | { kind: 'invalid'; problems: Problems }
   | { kind: 'limit'; limit: LimitName }
   | { kind: 'readOnly'; limit: LimitName }
+  | { kind: 'cancelled' }
   | { kind: 'failed'; cause: unknown };
 
 /** Thrown inside an action to roll it back. Callers receive the refusal as a value. */
@@ -39,4 +40,15 @@ export function unlessRefused<Value>(work: () => Value): Value | null {
     }
     throw error;
   }
+}
+
+/** Long work calls this as it goes. An action that is stopped this way has written nothing. */
+export function stopIfCancelled(signal: { aborted: boolean }): void {
+  if (signal.aborted) {
+    throw new Refused({ kind: 'cancelled' });
+  }
+}
+
+export function wasCancelled(error: unknown): boolean {
+  return error instanceof Refused && error.refusal.kind === 'cancelled';
 }

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 
 import type { Manifest } from '@/data/transfer/export/manifest';
 import { useText } from '@/i18n';
-import { ProgressBar } from '@/ui/content/progress-bar';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Card } from '@/ui/layout/card';
@@ -15,6 +14,7 @@ import { EmptyState, Notice } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
 
 import { goBack } from '../shared/navigation';
+import { WorkProgress } from '../shared/work-progress';
 import { ownDataOnly } from './own-data-only';
 import { useRestore } from './use-restore';
 import { dayAndTime } from './when';
@@ -56,7 +56,7 @@ function Contents({ fileName, manifest }: { fileName: string; manifest: Manifest
 
 function Restore(): ReactNode {
   const { t } = useText();
-  const { step, choose, restore, undo } = useRestore();
+  const { step, choose, restore, cancel, undo } = useRestore();
   const screen = { title: t('backup.restore.title'), onBack: () => goBack() };
 
   if (step.name === 'done') {
@@ -88,10 +88,7 @@ function Restore(): ReactNode {
           />
         </>
       ) : (
-        <>
-          <Text align="center">{t('backup.restore.working')}</Text>
-          <ProgressBar value={step.progress} label={t('backup.restore.working')} />
-        </>
+        <WorkProgress label={t('backup.restore.working')} share={step.progress} onCancel={cancel} />
       );
     return (
       <Screen {...screen} footer={footer}>

@@ -3,12 +3,16 @@ import { create } from 'zustand';
 import { useStore } from '@/data/engine/live/live';
 import type { Store } from '@/data/engine/store/store';
 import { quietBackupReminder } from '@/data/online/backup/reminder';
+import { stopIfCancelled, wasCancelled } from '@/domain/refusal';
 import { currentText } from '@/i18n';
 import { shareFile } from '@/platform/files/share-file';
 import { confirm, showSnackbar } from '@/ui/overlays/overlays';
 
 /** Outside any screen, so that leaving Settings and coming back starts no second export. */
-const useProgress = create<{ progress: number | null }>(() => ({ progress: null }));
+const useProgress = create<{ progress: number | null; cancel: () => void }>(() => ({
+  progress: null,
+  cancel: () => undefined,
+}));
 
 function confirmSaved(): Promise<boolean> {
   const { t } = currentText();
@@ -25,25 +29,29 @@ async function exportData(store: Store): Promise<void> {
     return;
   }
   const { t, format } = currentText();
-  useProgress.setState({ progress: 0 });
+  const work = new AbortController();
+  useProgress.setState({ progress: 0, cancel: () => work.abort() });
   try {
     const { exportName, exportZip } = await import('@/data/transfer/export/write');
-    const zip = await store.read(exportZip, format.marks, (fraction) =>
-      useProgress.setState({ progress: Math.round(fraction * 100) / 100 }),
-    );
+    const zip = await store.read(exportZip, format.marks, (fraction) => {
+      stopIfCancelled(work.signal);
+      useProgress.setState({ progress: Math.round(fraction * 100) / 100 });
+    });
     const result = await shareFile(exportName(store.context.today), zip, 'application/zip');
     if (result === 'shared' || (result === 'unknown' && (await confirmSaved()))) {
       await store.run(quietBackupReminder);
     }
   } catch (error) {
-    console.error(error);
-    showSnackbar({ message: t('backup.export.failed') });
+    if (!wasCancelled(error)) {
+      console.error(error);
+      showSnackbar({ message: t('backup.export.failed') });
+    }
   }
   useProgress.setState({ progress: null });
 }
 
 /** `progress` runs from 0 to 1, and is null while no export is being made. */
-export function useExport(): { start: () => void; progress: number | null } {
+export function useExport(): { start: () => void; cancel: () => void; progress: number | null } {
   const store = useStore();
-  return { start: () => void exportData(store), progress: useProgress((state) => state.progress) };
+  return { start: () => void exportData(store), ...useProgress() };
 }

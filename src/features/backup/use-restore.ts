@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { copyDatabase } from '@/data/device-store';
 import { useStore } from '@/data/engine/live/live';
@@ -11,6 +11,7 @@ import {
 import { MAX_EXPORT_BYTES } from '@/data/transfer/export/manifest';
 import { type Restored, restoreExport } from '@/data/transfer/export/restore';
 import { undoRestore } from '@/data/transfer/export/undo-restore';
+import { stopIfCancelled } from '@/domain/refusal';
 import { removeOldCopies } from '@/platform/database/copies';
 import { pickFile } from '@/platform/files/pick-file';
 import type { PickedFile } from '@/platform/files/pick-file-type';
@@ -27,12 +28,14 @@ interface Restoring {
   step: Step;
   choose: () => Promise<void>;
   restore: () => Promise<void>;
+  cancel: () => void;
   undo: () => Promise<void>;
 }
 
 export function useRestore(): Restoring {
   const store = useStore();
   const [step, setStep] = useState<Step>({ name: 'choose' });
+  const work = useRef<AbortController>(null);
 
   function refuse(error: unknown): void {
     setStep({ name: 'choose', fault: error instanceof UnusableExport ? error.fault : 'failed' });
@@ -52,7 +55,12 @@ export function useRestore(): Restoring {
     if (step.name !== 'preview' || step.progress !== null) {
       return;
     }
-    const report = (progress: number): void => setStep({ ...step, progress });
+    work.current = new AbortController();
+    const { signal } = work.current;
+    const report = (progress: number): void => {
+      stopIfCancelled(signal);
+      setStep({ ...step, progress });
+    };
     report(0);
     if (store.context.settings.onboarded) {
       // A restore can be undone, so a disk too full for the copy need not hold it up.
@@ -61,6 +69,8 @@ export function useRestore(): Restoring {
     const outcome = await store.run(restoreExport, step.archive, report);
     if (outcome.ok) {
       setStep({ name: 'done', restored: outcome.value, undoing: false });
+    } else if (outcome.refusal.kind === 'cancelled') {
+      setStep(step);
     } else {
       refuse(outcome.refusal.kind === 'failed' && outcome.refusal.cause);
     }
@@ -76,5 +86,5 @@ export function useRestore(): Restoring {
 
   useHanded(handedFile, (file) => void read(file).catch(refuse));
   const choose = (): Promise<void> => pickFile(MAX_EXPORT_BYTES).then(read).catch(refuse);
-  return { step, choose, restore, undo };
+  return { step, choose, restore, cancel: () => work.current?.abort(), undo };
 }

@@ -4,16 +4,16 @@ import { useStore } from '@/data/engine/live/live';
 import { type PastImport, undoImport } from '@/data/transfer/importing/history';
 import type { Prepared } from '@/data/transfer/importing/preview';
 import { saveImport } from '@/data/transfer/importing/save';
+import { stopIfCancelled } from '@/domain/refusal';
 import { useText } from '@/i18n';
 import { haptic } from '@/platform/feedback/haptics';
 import { screenPace } from '@/platform/lifecycle/pace';
-import { ProgressBar } from '@/ui/content/progress-bar';
-import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 import { Screen } from '@/ui/layout/screen';
 import { confirm, showSnackbar, showToast } from '@/ui/overlays/overlays';
 
 import { reportRefusal, withRetry } from '../shared/feedback';
+import { WorkProgress } from '../shared/work-progress';
 import { PreviewScreen } from './preview-screen';
 import { StartScreen } from './start-screen';
 import { usePreview } from './use-preview';
@@ -22,6 +22,7 @@ import { countOf } from './wording';
 interface Work {
   kind: 'saving' | 'undoing';
   share: number;
+  cancel: () => void;
 }
 
 export function ImportScreen(): ReactNode {
@@ -32,8 +33,13 @@ export function ImportScreen(): ReactNode {
   const [work, setWork] = useState<Work | null>(null);
 
   function begin(kind: Work['kind']): ReturnType<typeof screenPace> {
-    setWork({ kind, share: 0 });
-    return screenPace((share) => setWork({ kind, share }));
+    const controller = new AbortController();
+    const cancel = (): void => controller.abort();
+    setWork({ kind, share: 0, cancel });
+    return screenPace((share) => {
+      stopIfCancelled(controller.signal);
+      setWork({ kind, share, cancel });
+    });
   }
 
   async function undo(id: string): Promise<void> {
@@ -81,8 +87,7 @@ export function ImportScreen(): ReactNode {
     return (
       <Screen title={t('importing.title')}>
         <Card>
-          <Text variant="strong">{label}</Text>
-          <ProgressBar value={work.share} label={label} />
+          <WorkProgress label={label} share={work.share} onCancel={work.cancel} />
         </Card>
       </Screen>
     );

@@ -10,9 +10,11 @@ export function TotalNotes({
   withDate = true,
 }: {
   total: Total;
+  /** Without it, the rates' date shows only when they were over a week old. */
   withDate?: boolean;
 }): ReactNode {
   const { t, format } = useText();
+  const asOf = total.oldRatesOf ?? (withDate ? total.ratesAsOf : null);
   const amounts = total.notConverted
     .map(({ amount, currency }) => format.money(amount, currency))
     .join(' · ');
@@ -24,9 +26,7 @@ export function TotalNotes({
         </Text>
       )}
       {total.approximate && <Text variant="caption">{t('money.total.approximate')}</Text>}
-      {withDate && total.ratesAsOf !== null && (
-        <Text variant="caption">{t('money.total.asOf', { day: format.day(total.ratesAsOf) })}</Text>
-      )}
+      {asOf && <Text variant="caption">{t('money.total.asOf', { day: format.day(asOf) })}</Text>}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { xpLevel } from '@/data/areas/xp/totals';
 import { allRecords, exportBytes } from '@/data/testing/records';
 import { openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { stopIfCancelled } from '@/domain/refusal';
 
 import { restoreExport } from './restore';
 import { undoRestore } from './undo-restore';
@@ -186,5 +187,18 @@ test.each([
   const before = await app.read(allRecords);
   const refusal = await app.refused((change) => restoreExport(change, openZip(zip)));
   expect(refusal.cause.fault).toBe(fault);
+  expect(await app.read(allRecords)).toEqual(before);
+});
+
+test('a restore that is cancelled half-way leaves nothing behind', async () => {
+  const source = await openTestApp({ plan: 'pro' });
+  await source.act(generateLife, THREE_MONTHS, 1);
+  const app = await openTestApp();
+  const before = await app.read(allRecords);
+  const zip = openZip(await source.read(exportBytes));
+  const refusal = await app.refused(restoreExport, zip, (share) =>
+    stopIfCancelled({ aborted: share > 0.5 }),
+  );
+  expect(refusal).toEqual({ kind: 'cancelled' });
   expect(await app.read(allRecords)).toEqual(before);
 });

@@ -13,7 +13,7 @@ import { finishUpgrades, noteVersion, runStep } from '@/data/engine/store/area-s
 import type { Change } from '@/data/engine/store/change';
 import { hasRecords } from '@/data/engine/store/references';
 import { type Journal, journalOf } from '@/data/engine/store/undo';
-import { Refused } from '@/domain/refusal';
+import { Refused, wasCancelled } from '@/domain/refusal';
 import { instantRule, validate } from '@/domain/validation';
 
 import { type ExportArchive, UnusableExport } from './archive';
@@ -131,7 +131,8 @@ export async function restoreExport(
   onProgress: (fraction: number) => void = () => undefined,
 ): Promise<Restored> {
   await restoreRows(change, archive, onProgress).catch((error: unknown) => {
-    throw error instanceof Refused || v.isValiError(error) ? new UnusableExport('damaged') : error;
+    const isDamage = v.isValiError(error) || (error instanceof Refused && !wasCancelled(error));
+    throw isDamage ? new UnusableExport('damaged') : error;
   });
   await noteVersion(change, archive.manifest.schema);
   await finishUpgrades(change);

@@ -56,3 +56,15 @@ it('does not convert a currency that has no rate', () => {
     new Rates(new Map()).convert({ amount: 5, currency: 'EUR' }, 'USD', '2027-01-06'),
   ).toBeNull();
 });
+
+it('names a rate that is over a week old on the day that it serves, unless it is pinned', () => {
+  const set = { per: 'USD', currency: 'EUR', rate: 0.9, day: '2027-01-01' };
+  const oldOn = (day, pinned = false) =>
+    new Rates(new Map(), [{ ...set, pinned }]).convert({ amount: 90, currency: 'EUR' }, 'USD', day)
+      .oldRatesOf;
+  expect([oldOn('2027-01-08'), oldOn('2027-01-09'), oldOn('2027-01-09', true)]).toEqual([
+    undefined,
+    '2027-01-01',
+    undefined,
+  ]);
+});

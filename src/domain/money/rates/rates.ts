@@ -1,4 +1,4 @@
-import { type Day, earlierOf } from '../../calendar/days';
+import { type Day, daysBetween, earlierOf } from '../../calendar/days';
 import type { Minor, Money } from '../amount';
 import type { Currency } from '../currency';
 import { convertAt } from './convert';
@@ -12,6 +12,8 @@ export interface Converted {
   approximate: boolean;
   /** The date of the older of the two rates. Null when no rate was needed. */
   ratesAsOf: Day | null;
+  /** The date of a rate that was over a week old on the day that it served. */
+  oldRatesOf?: Day;
 }
 
 /** A rate set by hand: one unit of `per` buys `rate` units of `currency`, and the other way round. */
@@ -28,6 +30,13 @@ export interface Parity {
   to: Rate;
   day: Day;
   approximate: boolean;
+  isPinned?: boolean;
+}
+
+const FRESH_DAYS = 7;
+
+function isOld(parity: Parity, day: Day): boolean {
+  return parity.day !== day && !parity.isPinned && daysBetween(parity.day, day) > FRESH_DAYS;
 }
 
 export function exactly(amount: Minor): Converted {
@@ -69,6 +78,7 @@ export class Rates {
         amount: convertAt(money, parity.from, target, parity.to),
         approximate: parity.approximate,
         ratesAsOf: parity.day,
+        oldRatesOf: isOld(parity, day) ? parity.day : undefined,
       }
     );
   }
@@ -84,7 +94,12 @@ export class Rates {
       return published;
     }
     const sides = set.per === from ? { from: 1, to: set.rate } : { from: set.rate, to: 1 };
-    return { ...sides, day: set.day, approximate: set.day > day };
+    return {
+      ...sides,
+      day: set.day,
+      approximate: set.day > day,
+      isPinned: set.pinned || undefined,
+    };
   }
 
   private published(from: Currency, to: Currency, day: Day): Parity | null {

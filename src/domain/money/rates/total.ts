@@ -17,6 +17,9 @@ export function addTo(total: Total, converted: Converted | null, original: Money
   if (converted) {
     total.amount = minor(total.amount + converted.amount);
     total.approximate ||= converted.approximate;
+    if ((converted.oldRatesOf ?? '') > (total.oldRatesOf ?? '')) {
+      total.oldRatesOf = converted.oldRatesOf;
+    }
     if ((converted.ratesAsOf ?? '') > (total.ratesAsOf ?? '')) {
       total.ratesAsOf = converted.ratesAsOf;
     }
