@@ -1,4 +1,5 @@
-import type { Clause } from './clause';
+import { saysLoan } from '../money/matching/wording';
+import { type Clause, is } from './clause';
 import type { AccountSort, CaptureContext } from './entries';
 import { SENSES } from './lexicon';
 import { once } from './once';
@@ -71,16 +72,27 @@ function canStandForName(clause: Clause, start: number): boolean {
   return isOrdinary ? /^(with|using|via|con)$/.test(lead) : !/^(for|para)$/.test(lead);
 }
 
+/** "Loan payment" means the car loan, and "student loan" does not. */
+export function isOnlyLoan(clause: Clause, start: number): boolean {
+  return (
+    saysLoan(clause.line.word(start)) &&
+    clause.content.every((unit) => unit.start === start || is(unit, 'spent', 'light', 'outlay'))
+  );
+}
+
 /** The accounts whose name, whole or in part, is said from `start`. A whole name comes first. */
 export function accountsNamedAt(clause: Clause, start: number): Found<string[]> | null {
   const { line, context } = clause;
-  const scored = knownAccounts(context.accounts).map(({ id, words }) => {
+  const scored = knownAccounts(context.accounts).map(({ id, words, sort }) => {
     const from = words.findIndex((word) => isHeardAs(word, line.word(start)));
     const rest = from < 0 ? [] : words.slice(from);
     const stop = rest.findIndex((word, offset) => !isHeardAs(word, line.word(start + offset)));
     const length = stop < 0 ? rest.length : stop;
     const isWhole = length > 0 && length === words.length;
-    const counts = isWhole || (length > 0 && canStandForName(clause, start));
+    const counts =
+      isWhole ||
+      (length > 0 &&
+        (canStandForName(clause, start) || (sort === 'debt' && isOnlyLoan(clause, start))));
     return { id, score: counts ? length + (isWhole ? 0.5 : 0) : 0 };
   });
   const best = Math.max(0, ...scored.map(({ score }) => score));

@@ -49,3 +49,20 @@ test('a sort of account that the user lacks is still reported', () => {
     { accountId: null, accountSort: 'card', note: 'tacos' },
   ]);
 });
+
+test.each([
+  ['car loan 200', { kind: 'transfer', toAccountId: 'car' }],
+  ['paid 200 on the car loan', { kind: 'transfer', toAccountId: 'car' }],
+  ['loan payment 200', { kind: 'transfer', toAccountId: 'car' }],
+  ['pagué la hipoteca 900', { kind: 'transfer', toAccountId: 'home' }],
+  ['hipoteca 900', { kind: 'transfer', toAccountId: 'home' }],
+  ['student loan 300', { kind: 'expense', accountId: null }],
+  ['car loan balance 9000', { kind: 'balance', accountId: 'car' }],
+])('a loan that is named is paid, and never paid with: %s', (line, entry) => {
+  const loans = [
+    { id: 'car', name: 'Car loan', kind: 'debt' },
+    { id: 'home', name: 'Hipoteca', kind: 'debt' },
+  ];
+  const context = { ...CONTEXT, accounts: [...CONTEXT.accounts, ...loans] };
+  expect(parseLine(line, context).entries).toMatchObject([entry]);
+});

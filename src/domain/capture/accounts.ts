@@ -1,4 +1,4 @@
-import { accountsNamedAt, accountsOfSort, isOfSort } from './account-names';
+import { accountsNamedAt, accountsOfSort, isOfSort, isOnlyLoan } from './account-names';
 import { type Clause, is, overlaps, type Span } from './clause';
 import type { AccountSort } from './entries';
 import { once } from './once';
@@ -80,6 +80,13 @@ export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMen
   );
   const isMeans = ({ start }: Span): boolean =>
     /^(with|on|by|using|via|from|con|en|desde|por)$/.test(line.word(start));
+  // Nothing is paid with a loan, so "car loan 200" and "200 on the mortgage" pay it.
+  const loan = mentions.find(
+    (named) => named.side !== 'from' && !clause.has('states') && isAll(clause, named, 'debt'),
+  );
+  if (saysNoMore && loan) {
+    return loan;
+  }
   return saysNoMore && isPaying
     ? mentions.find(
         (named) =>
@@ -98,7 +105,8 @@ export const findAccounts = once((clause: Clause): AccountMention[] => {
     const isInThing = clause.categories.some(
       ({ start, end }) => end - start > 1 && start <= unit.start && unit.start < end,
     );
-    if (!found || isInThing) {
+    const isLoanPaid = found && isAll(clause, found, 'debt') && isOnlyLoan(clause, unit.start);
+    if (!found || (isInThing && !isLoanPaid)) {
       return;
     }
     const end = clause.line.skip('accountNoun', found.end);
