@@ -78,7 +78,7 @@ export function ReviewScreen(): ReactNode {
       label={t(offset === 0 ? 'review.planNext' : 'review.planThis')}
       onPress={() =>
         router.push({
-          pathname: '/planner',
+          pathname: '/plan-week',
           params: { week: offset === 0 ? addDays(range.from, 7) : today },
         })
       }
