@@ -47,7 +47,7 @@ test('the weekly review sets last week against the usual one and leads to the pl
   await page.getByRole('button', { name: 'Later week' }).click();
   await expect(page.getByTestId('review-money')).toContainText('$7.77 spent');
   await page.getByRole('button', { name: 'Plan next week' }).click();
-  await expect(page.getByRole('group', { name: 'Monday, January 11' })).toBeVisible();
+  await expect(page.getByText('Jan 11 – Jan 17')).toBeVisible();
 
   await page.goto('/');
   await expect(page.getByRole('button', { name: /Weekly review/ })).toBeVisible();

@@ -7,7 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { type TextInput, useWindowDimensions } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
 import { addDays } from '@/domain/calendar/days';
@@ -27,6 +27,7 @@ import { SelectionContext, useSelection } from './select/selection';
 
 const TABS = ['today', 'upcoming', 'inbox', 'projects'] as const;
 const VIEWS = [...TABS, 'completed'] as const;
+const ROOM_FOR_SEARCH = 340;
 
 export function TasksScreen(): ReactNode {
   const { t } = useText();
@@ -41,7 +42,14 @@ export function TasksScreen(): ReactNode {
   const canSelect = isDated || view === 'inbox';
   usePlannerReadAhead();
   const show = (tab: (typeof VIEWS)[number]): void => router.setParams({ tab });
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_SEARCH;
+  const search = {
+    icon: Search,
+    label: t('tasks.search.label'),
+    onPress: () => router.push('/task-search'),
+  };
   const items = [
+    isNarrow && search,
     canSelect && {
       label: t('tasks.select.start'),
       icon: ListChecks,
@@ -52,11 +60,7 @@ export function TasksScreen(): ReactNode {
   ];
   const actions = (
     <>
-      <IconButton
-        icon={Search}
-        label={t('tasks.search.label')}
-        onPress={() => router.push('/task-search')}
-      />
+      {!isNarrow && <IconButton {...search} />}
       <IconButton
         icon={CalendarDays}
         label={t('tasks.planner.open')}

@@ -76,7 +76,7 @@ export function TextField({
           }}
           style={scaled(
             [styles.input, input.multiline && styles.multiline, compact && styles.compact, style],
-            2,
+            input.maxFontSizeMultiplier ?? 2,
           )}
         />
         {typeof suffix === 'string' ? <Text tone="muted">{suffix}</Text> : suffix}

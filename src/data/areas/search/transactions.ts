@@ -2,7 +2,10 @@ import { newestMatches } from '@/data/areas/money/ledger/page';
 import type { Transaction } from '@/data/areas/money/ledger/transactions';
 import { listAccounts, listCategories } from '@/data/areas/money/lists';
 import type { Reader } from '@/data/engine/store/reader';
+import { addDays } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
+
+const RECENT_DAYS = 60;
 
 export interface TransactionMatch extends Pick<
   Transaction,
@@ -18,7 +21,12 @@ export async function transactionsMatching(
   text: string,
   limit: number,
 ): Promise<TransactionMatch[]> {
-  const rows = await newestMatches(db, { text }, limit);
+  // A word in a category's or an account's name gathers all their rows, so it tries few days first.
+  const from = addDays(db.today, -RECENT_DAYS);
+  const rows = await newestMatches(db, { text, from }, limit);
+  if (rows.length < limit) {
+    rows.push(...(await newestMatches(db, { text, to: addDays(from, -1) }, limit - rows.length)));
+  }
   const [payees, accounts, categories] = await Promise.all([
     db.findAllEvenDeleted(
       'payees',

@@ -1,23 +1,26 @@
 import { listExercises } from '@/data/areas/workouts/exercises';
 import { type WorkoutSummary, workoutSummaries } from '@/data/areas/workouts/history';
 import { IN_LIST } from '@/data/engine/database/lists';
+import { contains } from '@/data/engine/database/text-match';
 import type { Reader } from '@/data/engine/store/reader';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { containsGlob, namedLike } from '@/domain/search';
+import { namedLike } from '@/domain/search';
 
-const HOLDS_WORD = `(name glob ? or note glob ? or id in (
-  select workout_id from workout_entries where deleted_at is null and exercise_id ${IN_LIST}))`;
+const HAS_EXERCISE = `id in (
+  select workout_id from workout_entries where deleted_at is null and exercise_id ${IN_LIST})`;
 
 /** Finished workouts with every word in their name, their note or an exercise's name. */
 async function matching(db: Reader, words: string[]): Promise<{ from: string; args: string[] }> {
   const exercises = await listExercises(db);
+  const byWord = words.map((word) => {
+    const ids = namedLike(exercises, [word]).map(({ id }) => id);
+    const byExercise = ids.length > 0 ? [{ sql: HAS_EXERCISE, args: [JSON.stringify(ids)] }] : [];
+    return [contains('name', word), contains('note', word), ...byExercise];
+  });
+  const conditions = byWord.map((ways) => `(${ways.map(({ sql }) => sql).join(' or ')})`);
   return {
-    from: `workouts where deleted_at is null and status = 'finished'
-      and ${words.map(() => HOLDS_WORD).join(' and ')}`,
-    args: words.flatMap((word) => {
-      const ids = namedLike(exercises, [word]).map(({ id }) => id);
-      return [containsGlob(word), containsGlob(word), JSON.stringify(ids)];
-    }),
+    from: `workouts where deleted_at is null and status = 'finished' and ${conditions.join(' and ')}`,
+    args: byWord.flat().flatMap(({ args }) => args),
   };
 }
 

@@ -1,6 +1,7 @@
+import { contains } from '@/data/engine/database/text-match';
 import type { Reader } from '@/data/engine/store/reader';
 import { firstVisibleDay } from '@/domain/plans/limits';
-import { containsGlob, wordsOf } from '@/domain/search';
+import { wordsOf } from '@/domain/search';
 
 import { type Page, type TaskEntry, taskPage } from './entries';
 
@@ -8,15 +9,23 @@ export interface SearchResult extends Page<TaskEntry> {
   text: string;
 }
 
-const HOLDS_WORD = `(title glob ? or note glob ? or (tag_ids is not null and exists (
-  select 1 from json_each(tag_ids) held join tags on tags.id = held.value
-  where tags.deleted_at is null and '#' || tags.name glob ?)))`;
-
 function matching(text: string): { where: string; args: string[] } {
-  const patterns = wordsOf(text).map(containsGlob);
+  const conditions = wordsOf(text).map((word) => {
+    const [title, note, tag] = [
+      contains('title', word),
+      contains('note', word),
+      contains("('#' || name)", word),
+    ];
+    return {
+      sql: `(${title.sql} or ${note.sql} or (tag_ids is not null and exists (
+        select 1 from json_each(tag_ids) where value in (
+          select id from tags where deleted_at is null and ${tag.sql}))))`,
+      args: [...title.args, ...note.args, ...tag.args],
+    };
+  });
   return {
-    where: patterns.map(() => HOLDS_WORD).join(' and ') || 'false',
-    args: patterns.flatMap((glob) => [glob, glob, glob]),
+    where: conditions.map(({ sql }) => sql).join(' and ') || 'false',
+    args: conditions.flatMap(({ args }) => args),
   };
 }
 

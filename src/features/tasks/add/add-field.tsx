@@ -57,7 +57,7 @@ export function AddField({
   const { t } = useText();
   const { text, count } = line;
   // The field must stay in sight above the keyboard, however many chips there are.
-  const maxHeight = useWindowDimensions().height * (useKeyboardUp() ? 0.2 : 0.4);
+  const maxHeight = useWindowDimensions().height * (useKeyboardUp() ? 0.2 : 0.3);
 
   function add(): void {
     ignoreSecondTap();
@@ -67,7 +67,11 @@ export function AddField({
 
   // In a browser, a field of several lines submits only by losing the focus.
   function submitOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+    const { key, shiftKey, isComposing } = event.nativeEvent as {
+      key: string;
+      shiftKey?: boolean;
+      isComposing?: boolean;
+    };
     if (key === 'Enter' && !shiftKey && !isComposing) {
       event.preventDefault();
       void line.submit();
@@ -105,6 +109,7 @@ export function AddField({
           returnKeyType="done"
           submitBehavior="submit"
           aria-invalid={line.error !== undefined}
+          maxFontSizeMultiplier={1.25}
           value={text}
           style={FIELD}
           onFocus={line.prepare}

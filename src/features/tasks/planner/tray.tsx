@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -14,6 +15,7 @@ import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button, IconButton } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
+import { useLargeText } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { usePaging } from '../../shared/use-paging';
@@ -26,6 +28,7 @@ import type { LastStep } from './use-last-step';
 
 /** These fill the tray on a phone. The rest are drawn just after it has opened. */
 const FIRST_CARDS = 3;
+const ROOM_FOR_WORDS = 360;
 const SHARE_OF_HEIGHT = 0.15;
 
 interface TrayProps extends Pick<EntryOptions, 'onToggled'> {
@@ -36,13 +39,18 @@ interface TrayProps extends Pick<EntryOptions, 'onToggled'> {
 
 export function Tray({ weekStart, board, lastStep, onToggled }: TrayProps): ReactNode {
   const { t } = useText();
-  const { height } = useWindowDimensions();
+  const { height, width } = useWindowDimensions();
   const [open, setOpen] = useState(true);
   const { limit, showMore } = usePaging(FIRST_PAGE);
   const page = useLive(unplannedTasks, weekStart, limit);
   const opening = useDeferredValue(false, !board.wide);
   const { rows: cards, actions } = useEntryRows(page?.entries, { onToggled });
   const trayBoard = useMemo(() => ({ ...board, actions }), [board, actions]);
+  const isCramped = useLargeText() || width < ROOM_FOR_WORDS;
+  const walk = {
+    label: t('tasks.walk.title'),
+    onPress: () => router.push({ pathname: '/plan-week', params: { week: weekStart } }),
+  };
   const waiting = page !== undefined && cards.length > 0;
   return (
     <DropTarget
@@ -67,15 +75,13 @@ export function Tray({ weekStart, board, lastStep, onToggled }: TrayProps): Reac
         >
           {lastStep?.message ?? (page && !waiting && t('tasks.planner.trayEmpty'))}
         </Text>
-        {waiting && !lastStep && (
-          <Button
-            small
-            variant="ghost"
-            label={t('tasks.walk.title')}
-            style={styles.walk}
-            onPress={() => router.push({ pathname: '/plan-week', params: { week: weekStart } })}
-          />
-        )}
+        {waiting &&
+          !lastStep &&
+          (isCramped ? (
+            <IconButton {...walk} icon={CalendarCheck} variant="ghost" tone="accent" />
+          ) : (
+            <Button {...walk} small variant="ghost" style={styles.walk} />
+          ))}
         {lastStep?.undo && (
           <IconButton
             icon={Undo}
@@ -115,7 +121,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   hint: { paddingRight: space.md },
-  walk: { flexShrink: 1, paddingLeft: 0, paddingRight: space.md },
+  walk: { paddingLeft: 0, paddingRight: space.md },
   cards: { gap: space.xs, paddingHorizontal: 6, paddingBottom: 6 },
   wideCards: { flexDirection: 'row', flexWrap: 'wrap' },
   wideCard: { width: 210 },

@@ -51,7 +51,8 @@ export function DayRow({ plan, onPick }: { plan: PlannerDay; onPick?: () => void
     <ListRow
       title={title}
       subtitle={subtitle}
-      detail={detail}
+      // The load goes under the count, which leaves the bills their room.
+      detail={detail.replace(' · ', '\n')}
       detailTone={load?.tone}
       chevron={onPick !== undefined}
       label={joinParts(

@@ -1,5 +1,4 @@
-import { containsGlob } from '@/domain/search';
-import { fold } from '@/domain/text';
+import { contains } from '@/data/engine/database/text-match';
 import type { SqlValue } from '@/platform/database/sql-connection';
 
 export interface Condition {
@@ -7,11 +6,6 @@ export interface Condition {
   args: SqlValue[];
 }
 
-/** The browser's SQLite has no full-text search. LIKE is much faster than GLOB, and settles every ASCII note. */
 export function noteContains(text: string): Condition {
-  const folded = fold(text).normalize('NFC');
-  return {
-    sql: `(note like ? escape '\\' or (length(note) < octet_length(note) and note glob ?))`,
-    args: [`%${folded.replace(/[\\%_]/g, '\\$&')}%`, containsGlob(text)],
-  };
+  return contains('note', text);
 }
