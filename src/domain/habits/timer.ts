@@ -15,6 +15,10 @@ export function minutesSince(startedAt: number, now: number): number {
   return Math.max(0, Math.round((now - startedAt) / MINUTE_MS));
 }
 
+export function minutesAfter(startedAt: number, minutes: number): number {
+  return startedAt + Math.ceil(minutes) * MINUTE_MS;
+}
+
 /** Whether the user should be asked before so many minutes are logged. */
 export function seemsForgotten(minutes: number, dailyTarget: number): boolean {
   const believable = Math.max(BELIEVABLE_MINUTES, BELIEVABLE_TARGETS * dailyTarget);

@@ -4,7 +4,7 @@ export const PATTERN_DAYS = 39 * 7;
 /** Needed on each side, and with anything to count. */
 const FEWEST_DAYS = 15;
 /** The chance, over all the pairs tried, that one review shows luck. People read one every week. */
-const FALSE_ALARMS = 0.02;
+const FALSE_ALARMS = 0.03;
 /** With fewer days than this, a review says little that is true, so it is allowed less luck. */
 const AMPLE_DAYS = 26 * 7;
 /** A smaller difference is not worth a sentence. */

@@ -3,6 +3,7 @@ import { addDays, type Day, type DayRange, type TimeOfDay } from '../calendar/da
 export const REMINDER_KINDS = [
   'habit',
   'routine',
+  'timer',
   'task',
   'bill',
   'overdraft',

@@ -26,6 +26,7 @@ import { openExactTiming } from './wording';
 const LOOKS: Record<ReminderKind, { icon: IconSource; tone: Tone }> = {
   habit: { icon: 'flame', tone: 'habits' },
   routine: { icon: 'sun', tone: 'habits' },
+  timer: { icon: 'target', tone: 'habits' },
   task: { icon: ListChecks, tone: 'tasks' },
   bill: { icon: 'receipt', tone: 'money' },
   overdraft: { icon: 'landmark', tone: 'warning' },

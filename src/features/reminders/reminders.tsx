@@ -19,6 +19,7 @@ import { reminderWording } from './wording';
 
 function screenFor({ kind, subjectId }: Subject): Href {
   const screens: Record<ReminderKind, Href> = {
+    timer: { pathname: '/habit', params: { id: subjectId } },
     routine: { pathname: '/routine', params: { id: subjectId } },
     habit: { pathname: '/habit', params: { id: subjectId } },
     task: `/task-form?id=${subjectId}`,

@@ -225,7 +225,7 @@ export const habits = {
     reminder: 'Reminder',
     noReminder: 'No reminder',
     anotherReminder: 'Another reminder',
-    look: 'Icon and colour',
+    look: 'Icon and color',
     more: 'More options',
     dayPart: 'Part of the day',
     link: 'Tick automatically',

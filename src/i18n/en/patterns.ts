@@ -12,5 +12,5 @@ export const patterns = {
       '{{days}}, you logged “{{name}}” {{figure}} of the time, against {{other}} on other days.',
   },
   basis:
-    '{{days}} days against {{others}}, {{range}}. They go together, which doesn’t mean that one causes the other.',
+    'From {{days}} such days and {{others}} others ({{range}}). They go together, which doesn’t mean that one causes the other.',
 };

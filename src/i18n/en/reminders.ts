@@ -32,6 +32,12 @@ export const reminders = {
     title: 'Routine reminder',
     body: 'It’s time for your routine.',
   },
+  timer: {
+    name: 'Habit timers',
+    when: 'When a running timer reaches its habit’s target',
+    title: 'Habit timer',
+    body: 'Time’s up. Stop the timer to log it.',
+  },
   task: {
     name: 'Task times',
     when: 'When a task with a time is due',

@@ -16,5 +16,5 @@ export const patterns: typeof english = {
       '{{days}}, anotaste «{{name}}» el {{figure}} de las veces, frente al {{other}} los demás días.',
   },
   basis:
-    '{{days}} días frente a {{others}}, {{range}}. Van de la mano, pero eso no significa que una cosa cause la otra.',
+    'Según {{days}} de esos días y otros {{others}} ({{range}}). Van de la mano, pero eso no significa que una cosa cause la otra.',
 };

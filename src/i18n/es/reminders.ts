@@ -36,6 +36,12 @@ export const reminders: typeof english = {
     title: 'Recordatorio de rutina',
     body: 'Es la hora de tu rutina.',
   },
+  timer: {
+    name: 'Cronómetros de hábitos',
+    when: 'Cuando un cronómetro llega al objetivo de su hábito',
+    title: 'Cronómetro de hábito',
+    body: 'Se cumplió el tiempo. Para el cronómetro para anotarlo.',
+  },
   task: {
     name: 'Tareas con hora',
     when: 'Cuando vence una tarea con hora',

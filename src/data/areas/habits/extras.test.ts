@@ -144,3 +144,14 @@ test('a routine is due and reminds on its own days, until its run is finished', 
   await app.openOn('2027-01-07');
   expect(await app.read(routineRuns)).toMatchObject([{ isDue: false }]);
 });
+
+test('a timer rings when it has made up the rest of the target, unless it was stopped', async () => {
+  const app = await openTestApp();
+  const { id } = await app.act(createHabit, { name: 'Read', unit: 'min', target: 20 });
+  await app.act(tickHabit, id, TODAY, 5);
+  await app.act(startTimer, id);
+  const [{ startedAt }] = await app.read(runningTimers);
+  expect(await ringing(app, 'timer', TODAY)).toEqual([`06 ${startedAt + 15 * 60_000}`]);
+  await app.act(stopTimer, id);
+  expect(await ringing(app, 'timer', TODAY)).toEqual([]);
+});

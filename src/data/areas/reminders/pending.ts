@@ -4,7 +4,7 @@ import { type Pending, REMINDER_KINDS, type ReminderKind } from '@/domain/remind
 
 import { mutedKinds } from './preferences';
 import { snoozedAmong } from './snooze';
-import { pendingHabits } from './sources/habits';
+import { pendingHabits, pendingTimers } from './sources/habits';
 import { pendingMissions } from './sources/missions';
 import { pendingBills, pendingOverdrafts } from './sources/money';
 import { pendingRoutines } from './sources/routines';
@@ -20,6 +20,7 @@ async function pendingRest(db: Reader): Promise<Pending[]> {
 const SOURCES: Record<ReminderKind, Query<[], Pending[]>> = {
   habit: pendingHabits,
   routine: pendingRoutines,
+  timer: pendingTimers,
   task: pendingTasks,
   bill: pendingBills,
   overdraft: pendingOverdrafts,
