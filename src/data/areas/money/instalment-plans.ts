@@ -20,6 +20,11 @@ export interface Plan extends Purchase {
 const ENDS_BY = `date(max(day, coalesce(instalments ->> 'firstOn', day)),
   '+' || (instalments ->> 'count') || ' months')`;
 
+/** Of the refund that holds the interest which paying off saved. Two devices make it once. */
+export function savingId(planId: string): string {
+  return `${planId}.saved`;
+}
+
 /** The purchase as its card sees it. */
 export function boughtOf({ day, accountAmount, instalments }: Purchase): Bought {
   return { day, amount: minor(Math.abs(accountAmount)), instalments };

@@ -110,9 +110,11 @@ export function beatOf<Paid extends Dated>(all: Paid[]): Beat<Paid> | undefined 
   const usual = [median(gaps), -median(gaps.map((gap) => -gap))];
   const score = ({ payments, faults, drift }: Beat<Paid>): number =>
     payments.length - faults - drift / 2;
-  return CADENCES.filter(({ days, slack }) =>
-    usual.some((gap) => Math.abs(gap - days) <= slack + 2),
-  )
+  const mayFit = ({ days, slack, least }: Cadence): boolean =>
+    all.length >= least &&
+    usual.some((gap) => Math.abs(gap - days) <= slack + 2) &&
+    gaps.filter((gap) => Math.abs(gap - days) <= slack * 2).length >= gaps.length * 0.4;
+  return CADENCES.filter(mayFit)
     .flatMap((cadence) => beatsOf(all, cadence))
     .filter(
       ({ payments, faults, least }) => payments.length >= least && faults <= payments.length / 3,

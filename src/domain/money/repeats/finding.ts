@@ -10,6 +10,9 @@ import { type Beat, beatOf, type Dated, median, scheduleOf } from './beat';
 /** Long enough to show a yearly payment twice, whenever in the year it falls. */
 export const HISTORY_DAYS = 760;
 
+/** A name that is paid more often than this in that time is a shop, and is not looked into. */
+export const MOST_PAYMENTS = 300;
+
 export interface PastPayment extends Money {
   id: string;
   day: Day;
@@ -134,11 +137,12 @@ interface Series {
 /** A shop can have subscriptions among its sales, each known by its price. */
 function seriesByPrice(key: string, all: Paid[]): Series[] {
   const taken = new Set<Paid>();
-  const byPrice = groupsOf(all, ({ amount }) => amount).filter(([, group]) => group.length > 2);
+  // The more that is bought there, the likelier a few of one price are to keep time by chance.
+  const least = 3 + [30, 100, 200].filter((count) => all.length > count).length;
+  const byPrice = groupsOf(all, ({ amount }) => amount).filter(([, { length }]) => length >= least);
   return byPrice.flatMap(([price, group]) => {
     const beat = group.some((paid) => taken.has(paid)) ? undefined : beatOf(group);
-    // The more that is bought there, the likelier three of one price are to keep time by chance.
-    const isChance = beat && beat.payments.length - beat.faults < 4 && all.length > 30;
+    const isChance = beat && least > 3 && beat.payments.length - beat.faults < least;
     if (!beat || isChance || !isRepeat(beat)) {
       return [];
     }
@@ -200,7 +204,8 @@ export function findRepeats(history: PastPayment[], today: Day): FoundRepeat[] {
     `${type} ${currency} ${name ? payeeKey(name) : categoryId}`;
   const fullNameOf = ({ name }: Paid): string => wordsOf(name).slice(0, 2).join(' ');
 
-  const series = groupsOf(all, keyOf).flatMap(([key, group]) => {
+  const payees = groupsOf(all, keyOf).filter(([, { length }]) => length <= MOST_PAYMENTS);
+  const series = payees.flatMap(([key, group]) => {
     const alone = aloneIn(key, group);
     if (alone) {
       return alone;

@@ -58,7 +58,9 @@ export function CommitmentsCard(): ReactNode {
           icon={CalendarClock}
           tone="blue"
           title={t('instalments.title')}
-          subtitle={t('instalments.lastIn', { month: format.month(namingDayOf(lastMonth)) })}
+          subtitle={t('instalments.lastIn', {
+            month: format.month(namingDayOf(lastMonth), 'year'),
+          })}
           value={format.money(committed.total.amount, committed.total.currency)}
           chevron
           onPress={() => router.push('/instalments')}

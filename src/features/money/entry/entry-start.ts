@@ -9,6 +9,7 @@ import { mainAccount } from '@/domain/money/accounts';
 import type { Minor } from '@/domain/money/amount';
 import { type Currency, isCurrency } from '@/domain/money/currency';
 import { type Draft, otherCurrencies } from '@/domain/money/draft';
+import { MIN_INSTALMENTS } from '@/domain/money/instalments/terms';
 import { whollyFor } from '@/domain/money/people/shares';
 import { categoryKindOf, ENTRY_TYPES, type EntryType } from '@/domain/money/transactions';
 import type { NumberFormats } from '@/i18n/number-formats';
@@ -87,7 +88,15 @@ export function newDraft(start: EntryStart, params: EntryParams): EntryDraft {
   const currency = params.currency && isCurrency(params.currency) ? params.currency : undefined;
   const toAccountId = accountOf(params.toAccountId)?.id;
   const note = params.note ?? '';
-  const clues = { type, note, categoryId, currency: currency ?? baseCurrency, toAccountId };
+  const instalments = params.opens === 'instalments' ? { count: MIN_INSTALMENTS } : null;
+  const clues = {
+    instalments,
+    type,
+    note,
+    categoryId,
+    currency: currency ?? baseCurrency,
+    toAccountId,
+  };
   const said = accountOf(params.accountId);
   const account = said ?? accountOf(guessedAccountId(start, clues));
   const accountId = account?.id ?? '';

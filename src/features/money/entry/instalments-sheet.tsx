@@ -100,7 +100,7 @@ export function InstalmentsSheet({ entry, isNew, onClose }: InstalmentsSheetProp
                 ? t('instalments.interest', { amount: format.money(interest, currency) })
                 : t('instalments.noInterest'),
               t('instalments.lastIn', {
-                month: format.month(addMonths(firstOn, countLeft(quoted.instalments) - 1)),
+                month: format.month(addMonths(firstOn, countLeft(quoted.instalments) - 1), 'year'),
               }),
             )}
           </Text>

@@ -36,7 +36,7 @@ function Months({ months }: Pick<Commitments, 'months'>): ReactNode {
     <Card title={t('instalments.byMonth')} gap={space.md} testID="committed-months">
       <PagedRows items={months} atFirst={FIRST_ROWS}>
         {(month) => {
-          const name = format.capitalize(format.month(namingDayOf(month)));
+          const name = format.capitalize(format.month(namingDayOf(month), 'year'));
           const { amount, currency } = month.total;
           return (
             <Column key={month.from} gap={space.xs}>

@@ -6,13 +6,8 @@ import { rescaled } from '@/domain/money/transactions';
 import { refuseField } from '@/domain/refusal';
 import { amountRule, validate } from '@/domain/validation';
 
-import { findPlan, type Plan } from '../instalment-plans';
+import { findPlan, type Plan, savingId } from '../instalment-plans';
 import { addTransaction, deleteTransactions } from '../ledger/transactions';
-
-/** Of the refund that holds the interest which paying off saved. Two devices make it once. */
-export function savingId(planId: string): string {
-  return `${planId}.saved`;
-}
 
 async function planAt(change: Change, id: string): Promise<Plan> {
   return (await findPlan(change, id)) ?? refuseField('form', { code: 'missingRecord' });

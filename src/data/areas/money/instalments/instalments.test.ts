@@ -102,6 +102,9 @@ test('paying off makes the rest due at once, less the interest saved, and can be
   await app.act(resumePlan, 'tv');
   expect(await spending(app)).toEqual([115, 115, 115, 115]);
   expect(await balanceOf(app, 'Nu crédito')).toBe(-1380);
+  await app.act(payOffPlan, 'tv', 90_000);
+  await app.act(deleteTransactions, ['tv']);
+  expect(await balanceOf(app, 'Nu crédito')).toBe(0);
 });
 
 test('a refund cancels instalments from the last, and only the rest of it comes off spending', async () => {

@@ -7,7 +7,14 @@ import { moneyMonthOf } from '@/domain/money/months';
 import { addTo, emptyTotal, sumTotals, type Total } from '@/domain/money/rates/total';
 import { compareText } from '@/domain/text';
 
-import { currentPlans, findPlan, notYetDue, type Plan, plansWithin } from '../instalment-plans';
+import {
+  currentPlans,
+  findPlan,
+  notYetDue,
+  type Plan,
+  plansWithin,
+  savingId,
+} from '../instalment-plans';
 import { NO_CATEGORY } from '../ledger/filter';
 import type { Transaction } from '../ledger/transactions';
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
@@ -15,7 +22,6 @@ import { chargesOf } from '../matching/instalments';
 import { lastStatedDays } from '../stated/queries';
 import { accountBalances } from '../sums/balances';
 import { spreadShares } from '../sums/instalments';
-import { savingId } from './actions';
 
 const FINISHED_SHOWN = 20;
 

@@ -11,6 +11,7 @@ import { categoryKindOf, refiled, type TransactionType } from '@/domain/money/tr
 import { refuseField } from '@/domain/refusal';
 import { XP } from '@/domain/xp/awards';
 
+import { savingId } from '../instalment-plans';
 import { isFromBank, PROVENANCE_COLUMNS } from '../ledger-tables';
 import { type Books, openBooks } from './books';
 import { contentOf, withChanges } from './content';
@@ -204,8 +205,11 @@ function rowsWithIds(change: Change, ids: string[]): Promise<Transaction[]> {
 
 export async function deleteTransactions(change: Change, ids: string[]): Promise<void> {
   await revokeTodaysXp(change, 'transaction', ids);
-  for (const row of await rowsWithIds(change, ids)) {
-    change.discard('transactions', row);
+  const rows = await rowsWithIds(change, ids);
+  rows.forEach((row) => change.discard('transactions', row));
+  const savings = rows.filter(({ paidOffOn }) => paidOffOn).map(({ id }) => savingId(id));
+  if (savings.length > 0) {
+    await deleteTransactions(change, savings);
   }
 }
 

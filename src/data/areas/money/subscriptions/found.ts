@@ -9,6 +9,7 @@ import {
   findRepeats,
   type FoundRepeat,
   HISTORY_DAYS,
+  MOST_PAYMENTS,
   type PastPayment,
 } from '@/domain/money/repeats/finding';
 import { rescaled } from '@/domain/money/transactions';
@@ -29,12 +30,16 @@ export interface RepeatOffer extends Omit<FoundRepeat, 'key' | 'last'> {
   content: Content;
 }
 
-const HISTORY = `select t.id, day, type, amount, currency, account_id, category_id,
+const RECENT = 'deleted_at is null and day between ? and ?';
+/** Leaving the shops out here, by the index alone, spares reading most of a busy ledger. */
+const HISTORY = `with shops as materialized (select note from transactions indexed by transactions_by_day
+    where ${RECENT} and note is not null group by note having count(*) > ${MOST_PAYMENTS})
+  select t.id, day, type, amount, currency, account_id, category_id,
     coalesce(payee.name, note) as name
-  from transactions t left join payees payee on payee.id = payee_id
-  where t.deleted_at is null and day between ? and ? and type in ('expense', 'income')
+  from transactions t indexed by transactions_by_day left join payees payee on payee.id = payee_id
+  where t.${RECENT} and type in ('expense', 'income') and (note is null or note not in shops)
     and repeat_id is null and instalments is null and account_amount != 0
-  order by day, t.id`;
+  order by day, t.created_at`;
 const KEYS = [
   'id',
   'day',
@@ -50,7 +55,7 @@ const NEAR_DAYS = 5;
 
 async function shownByHistory(db: Reader): Promise<FoundRepeat[]> {
   const days = [addDays(db.today, -HISTORY_DAYS), db.today];
-  return findRepeats(await db.many<PastPayment>(KEYS, HISTORY, days), db.today);
+  return findRepeats(await db.many<PastPayment>(KEYS, HISTORY, [...days, ...days]), db.today);
 }
 
 /** Whether the user has a repeat for it already, perhaps under other words or at an older price. */
