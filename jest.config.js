@@ -20,6 +20,12 @@ const UNCOMPILED_PACKAGES = [
 
 const babelFor = (platform) => ['<rootDir>/scripts/native/jest-transformer.js', { platform }];
 
+/**
+ * Each file costs seconds to start, and these tests touch nothing that differs by phone. Android still
+ * draws all their routes, and runs the acceptance checks.
+ */
+const SAME_ON_BOTH = '/src/(data|features/(habits|leagues|tasks|workouts|money(?!/entry)))/';
+
 module.exports = {
   // With an empty cache, a test's time includes compiling React Native.
   testTimeout: 480_000,
@@ -30,6 +36,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.native.test.ts?(x)'],
+    testPathIgnorePatterns: platform === 'android' ? [SAME_ON_BOTH] : [],
     transform: {
       '\\.[jt]sx?$': babelFor(platform),
       '\\.mjs$': babelFor(platform),
