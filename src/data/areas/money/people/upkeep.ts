@@ -3,7 +3,7 @@ import { heirOf, repoint } from '@/data/engine/store/heirs';
 import { deletedButUsed } from '@/data/engine/store/references';
 import { byId } from '@/domain/collections';
 import { RECOVERED_NAME } from '@/domain/money/names';
-import { isShared, type PersonShare, sharedLike } from '@/domain/money/people/shares';
+import { peopleIn, type PersonShare, sharedLike } from '@/domain/money/people/shares';
 
 import { refundsOf } from '../ledger/refunds';
 
@@ -52,10 +52,12 @@ async function reshareRefunds(change: Change): Promise<void> {
 
 export async function keepPeopleInStep(change: Change): Promise<void> {
   await reshareRefunds(change);
-  const mayNameDeleted =
-    change.written('people').some(({ after }) => after.deletedAt !== null) ||
-    change.written('transactions').some(({ after }) => isShared(after));
-  if (mayNameDeleted) {
+  const named = new Set([
+    ...change.written('people').map(({ after }) => after.id),
+    ...change.written('transactions').flatMap(({ after }) => peopleIn(after)),
+  ]);
+  const people = named.size > 0 ? await change.findAllEvenDeleted('people', [...named]) : null;
+  if ([...(people?.values() ?? [])].some(({ deletedAt }) => deletedAt !== null)) {
     await mendPeople(change);
   }
 }
