@@ -121,6 +121,7 @@ const KINDS: Record<string, Case[]> = {
     ['en-US', 'move my appointment to monday'],
     ['en-US', 'dinner options for tomorrow at 7'],
     ['en-US', 'press 1 for english'],
+    ['en-US', 'reserve a spot for 6 at olive garden'],
     ['en-US', 'i have one savings account'],
     ['en-US', 'minimum 35 due on the 25th'],
     ['es-ES', 'La fiesta empezará el viernes a las 8'],
@@ -139,6 +140,7 @@ const KINDS: Record<string, Case[]> = {
     ['es-ES', 'gasté treintaicinco en pan y dosmil quinientos en muebles', spent('35.00'), spent('2500.00')],
     ['es-MX', 'gasté 90 en el Oxxo de la 5 de mayo', spent('90.00', { date: '2027-01-06' })],
     ['en-US', '5 pounds of potatoes in kilos'],
+    ['en-US', 'shoes size 10'],
   ],
   'only a day without it keeps a habit of not doing something': [
     ['en-US', 'smoked today'],

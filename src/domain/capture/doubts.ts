@@ -36,6 +36,8 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
     is(head, 'commands') &&
     !clause.isThing(head) &&
     is(verb ? clause.previous(verb.unit) : undefined, 'self');
+  // "Reserve a spot for 6" is not "reservé".
+  const isOrder = is(head, 'commands') && is(head, 'bought') && clause.line.language === 'en';
   const isOthers = is(head, 'other') && !clause.has('paidMe', 'arrived', 'refund', 'cost', 'was');
   const isAhead =
     !clause.all('repeat')[0] &&
@@ -57,6 +59,7 @@ export function isNoReport(clause: Clause, name: Span[] = []): boolean {
     isProspect ||
     isCustom ||
     isMessage ||
+    isOrder ||
     clause.has('disowns') ||
     isAhead ||
     doubts ||

@@ -49,8 +49,9 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   ) {
     return true;
   }
-  // "Size 9 trainers" and "iPhone 15 case".
-  if (is(before, 'sized') && !isPlainlyMoney(unit) && next) {
+  // "Shoes size 9" and "iPhone 15 case", but not "iPhone 900".
+  const isSize = /^(size|tall[ae])$/.test(clause.line.word(unit.start - 1));
+  if (is(before, 'sized') && !isPlainlyMoney(unit) && (next || isSize)) {
     return true;
   }
   const isDozens = clause.line.findNumber('scale', unit.end - 1)?.value === 12;

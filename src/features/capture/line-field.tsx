@@ -11,6 +11,12 @@ import { space } from '@/ui/theme/tokens';
 const ROW_LENGTH = 30;
 const MAX_HEIGHT = 112;
 
+interface BrowserKey {
+  key: string;
+  shiftKey?: boolean;
+  isComposing?: boolean;
+}
+
 interface LineFieldProps extends Pick<TextFieldProps, 'error' | 'placeholder' | 'onChangeText'> {
   value: string;
   onSubmit: () => void;
@@ -23,7 +29,7 @@ export function LineField({ onSubmit, onSpeak, ...field }: LineFieldProps): Reac
 
   // In a browser, a field of several lines submits only by giving up its focus.
   function submitOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
+    const { key, shiftKey, isComposing } = event.nativeEvent as BrowserKey;
     if (key === 'Enter' && !shiftKey && !isComposing) {
       event.preventDefault();
       onSubmit();

@@ -144,6 +144,18 @@ export const capture = {
       about: 'A transfer between your accounts',
     },
     done: { line: 'Finished {{task}}', about: 'Completes your task of that name' },
+    more: 'You can also ask a question, or paste your bank’s messages.',
+    question: {
+      line: 'How much did I spend this month?',
+      about: 'Answered here, and saves nothing',
+    },
+    split: { line: 'Dinner {{dinner}} split with Sam', about: 'Only your share is spending' },
+    lent: { line: 'Lent Sam {{saving}}', about: 'Lending, borrowing or paying back' },
+    instalments: {
+      line: 'Laptop {{rent}} in 12 instalments',
+      about: 'One part a month, on your card',
+    },
+    weight: { line: 'Weight 72.5 kg', about: 'Your body weight' },
     several: {
       line: 'Taxi {{taxi}}, dinner {{dinner}} and ran 5k',
       about: 'Several at once, in English or Spanish',

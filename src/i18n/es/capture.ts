@@ -149,6 +149,15 @@ export const capture: typeof english = {
       about: 'Un traspaso entre tus cuentas',
     },
     done: { line: 'Terminé {{task}}', about: 'Completa tu tarea con ese nombre' },
+    more: 'También puedes hacer una pregunta o pegar los mensajes de tu banco.',
+    question: { line: '¿Cuánto he gastado este mes?', about: 'Se responde aquí y no guarda nada' },
+    split: { line: 'Cena {{dinner}} a medias con Ana', about: 'Solo tu parte es gasto' },
+    lent: { line: 'Le presté {{saving}} a Ana', about: 'Prestar, pedir prestado o devolver' },
+    instalments: {
+      line: 'Televisor {{rent}} en 12 cuotas',
+      about: 'Una parte al mes, con tu tarjeta',
+    },
+    weight: { line: 'Peso 72,5 kg', about: 'Tu peso corporal' },
     several: {
       line: 'Taxi {{taxi}}, cena {{dinner}} y corrí 5 km',
       about: 'Varios a la vez, en español o inglés',

@@ -63,7 +63,7 @@ export const ES_MESSAGES: MessageWords = {
   me: 'yo, mi, mis, gaste, compre',
   jargon: `${YOU_PAID}, ${YOU_GOT}, ${TO_YOU}, (te|le|) (informa|informamos), aprobad(o|a), autorizad(o|a), autorizacion, aut(o|), folio, referencia,
     exitos(o|a)(mente|), con exito, monto, importe, transaccion, cta, se (ha|) (realizo|realizado|registro), realizaste, has realizado, aviso, alerta,
-    pre(aprobad|autorizad|concedid)(o|a), pago minimo, estado de cuenta, consumo`,
+    pre(aprobad|autorizad|concedid)(o|a), pago minimo, estado de cuenta, consumo, cargo devuelto`,
   greeting: 'estimad(o|a), hola, apreciad(o|a), asunto',
   shortened: 'cta, tarj, disp, aut(o|), nro, term, sr, sra',
 };

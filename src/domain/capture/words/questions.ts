@@ -21,7 +21,7 @@ function anyOf(...patterns: string[]): RegExp {
 export const OPENS_QUESTION = new RegExp(
   `^(?:(?:hey|so|ok|okay|and|um|please|oye|y|che|a ver|bueno) )*(?:${[
     'how|hows|what|whats|whatre|when|where|who|which|anything|any|am i|is|are|does|do (?:i|we)',
-    '(?:did|have|will|would) (?:i|we)|can|could|(?:would|will) you|show|tell me|let me (?:know|see)',
+    '(?:did|have|will|would) (?:i|we)|can|could|(?:would|will) you|show|(?:tell|read) me|let me (?:know|see)',
     'i (?:want|need|would like) to (?:know|see)|id like to (?:know|see)',
     'cuant[oa]s?|cual(?:es)?|quien(?:es)?|en que|a quien|como (?:voy|va|van|vamos|esta|ando)|dime|decime',
     'que (?:tengo|tenemos|hay|me|tareas|pendientes|cosas|facturas|recibos|debo|vencen?|toca|pagos|gaste|saldo)|muestrame|mostrame|ensename',
@@ -55,7 +55,7 @@ export const TOPICS: [Topic, RegExp][] = [
     'afford',
     anyOf(
       '(?:can|could) (?:i|we) (?:still |really )?(?:afford|spend|buy|swing)|(?:i|we) can afford',
-      '(?:do|will|would) (?:i|we) have (?:enough|the money)|is there enough|able to afford|is it (?:ok|okay|safe) to spend',
+      '(?:do|will|would) (?:i|we) have (?:enough|the money)|is there enough|able to afford|is it (?:ok|okay|safe) to (?:spend|buy)',
       '(?:me|nos) (?:alcanza|alcanzaria|alcanzara|llega para|da para|da el dinero|da la plata)',
       '(?:puedo|podemos|podria) (?:permitir|gastar|comprar|pagar|dar el lujo|darme el lujo|darnos el lujo)(?:me|nos)?',
       '(?:tengo|tenemos) (?:suficiente|bastante|plata|dinero)(?: dinero| plata)? para',
@@ -94,7 +94,7 @@ export const TOPICS: [Topic, RegExp][] = [
   [
     'balance',
     anyOf(
-      'balances?|net worth|how much(?: money| cash)? (?:do|have) (?:i|we) (?:currently |still )?(?:have|got)|(?:i|we) have (?:in|on|saved)(?! (?:today|tomorrow|my (?:list|calendar)))',
+      'balances?|net worth|account total|how much(?: money| cash)? (?:do|have) (?:i|we) (?:currently |still )?(?:have|got)|(?:i|we) have (?:in|on|saved)(?! (?:today|tomorrow|my (?:list|calendar)))',
       'how much(?: money| cash)? (?:is|s)(?: there| currently| available)? (?:in|on)|(?:money|cash|funds) (?:is |are )?(?:in|available)|how much (?:money )?in',
       'saldos?|cuant[oa](?: dinero| plata| efectivo| lana)? (?:tengo|tenemos|hay|traigo)',
     ),

@@ -50,7 +50,7 @@ export function AnswerCard({
           </Text>
           {detail ? <Text tone="muted">{detail}</Text> : null}
         </Column>
-        <Column gap={0}>{children}</Column>
+        {children ? <Column gap={0}>{children}</Column> : null}
         <Button variant="tinted" label={link.label} onPress={() => follow(link.href)} />
       </View>
     </Accent>
@@ -59,7 +59,7 @@ export function AnswerCard({
 
 const useStyles = themedStyles((colors) => ({
   card: {
-    gap: space.xs,
+    gap: space.md,
     padding: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.raised,
