@@ -20,7 +20,7 @@ test('a card purchase goes into instalments, shows month by month, and is paid o
   await expect(visible(page, 'instalment-quote')).toContainText('12 × $115.00 = $1,380.00');
   await button(page, 'Done').click();
   await button(page, 'Save').click();
-  await expect(visible(page, 'transaction-row')).toContainText('12 × $115.00');
+  await expect(button(page, /^Spent in January \$115.00/)).toBeVisible();
 
   await page.goto('/instalments');
   await expect(visible(page, 'committed')).toHaveText('$1,265.00');
