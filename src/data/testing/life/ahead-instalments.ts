@@ -87,7 +87,11 @@ export const instalmentSteps = fc.oneof(
       plan.count = count;
     }
   }),
-  onPlan('the bank lists a part', async ({ act, today }, plan) => {
+  onPlan('the bank lists a part', async ({ act, today }, plan, _count, { flows }) => {
+    // A file's rows of the day on which the card was opened are in its opening balance.
+    if (plan.day === flows[0]?.day) {
+      return;
+    }
     const number = plan.listed.length + 1;
     const part = partsOfPlan(plan)[number - 1];
     if (part && part.day <= today && number <= plan.count && plan.cuts.length === 0) {
