@@ -41,37 +41,49 @@ export interface Loading {
 
 const SCALE = 10 ** WEIGHT_DECIMALS;
 
-function isHandier(side: number[], other: number[] | undefined): boolean {
-  if (side.length !== other?.length) {
-    return side.length < (other?.length ?? Infinity);
-  }
-  const place = side.findIndex((plate, at) => plate !== other[at]);
-  return (side[place] ?? 0) > (other[place] ?? 0);
+const OUT_OF_REACH = 10_000;
+
+/** For each sum, the fewest plates that make it once `pairs` of this size join the `lighter` ones. */
+function fewestWith(lighter: Uint16Array, size: number, pairs: number): Uint16Array {
+  const fewest = lighter.slice();
+  lighter.forEach((plates, sum) => {
+    const most = plates < OUT_OF_REACH ? Math.min(pairs, (fewest.length - 1 - sum) / size) : 0;
+    for (let count = 1; count <= most; count += 1) {
+      const total = sum + count * size;
+      if (plates + count < (fewest[total] ?? 0)) {
+        fewest[total] = plates + count;
+      }
+    }
+  });
+  return fewest;
 }
 
 /**
- * The most that the rack can make without going over, with the fewest plates. Taking the heaviest
- * first would miss 30 a side from one pair of 20s and two of 15s.
+ * The most that the rack can make without going over, with the fewest plates and of those the
+ * heaviest. Taking the heaviest first would miss 30 a side from one pair of 20s and two of 15s.
  */
 export function loadBar(weight: number, { bar, plates }: Rack): Loading {
-  const room = Math.round((Math.min(weight, MAX_BAR_LOAD) - bar) * SCALE) / 2;
-  const sides = new Map<number, number[]>([[0, []]]);
-  let heaviest = 0;
-  for (const plate of [...plates].sort((one, other) => other.weight - one.weight)) {
-    const size = Math.round(plate.weight * SCALE);
-    for (const [sum, side] of Array.from(sides)) {
-      for (let count = 1; count <= plate.pairs && sum + count * size <= room; count += 1) {
-        const loaded = [...side, ...Array<number>(count).fill(plate.weight)];
-        const total = sum + count * size;
-        if (isHandier(loaded, sides.get(total))) {
-          sides.set(total, loaded);
-          heaviest = Math.max(heaviest, total);
-        }
-      }
-    }
+  const room = Math.floor(Math.round((Math.min(weight, MAX_BAR_LOAD) - bar) * SCALE) / 2);
+  let fewest: Uint16Array = new Uint16Array(Math.max(0, room) + 1).fill(OUT_OF_REACH, 1);
+  const sizes = [...plates]
+    .sort((one, other) => one.weight - other.weight)
+    .map((plate) => {
+      const [lighter, size] = [fewest, Math.round(plate.weight * SCALE)];
+      fewest = fewestWith(lighter, size, plate.pairs);
+      return { ...plate, size, lighter, fewest };
+    });
+  let left = fewest.length - 1;
+  while (fewest[left] === OUT_OF_REACH) {
+    left -= 1;
   }
-  return {
-    side: sides.get(heaviest) ?? [],
-    total: (Math.round(bar * SCALE) + 2 * heaviest) / SCALE,
-  };
+  const total = (Math.round(bar * SCALE) + 2 * left) / SCALE;
+  const side = sizes.reverse().flatMap((plate) => {
+    let count = Math.min(plate.pairs, Math.floor(left / plate.size));
+    while ((plate.lighter[left - count * plate.size] ?? 0) + count !== plate.fewest[left]) {
+      count -= 1;
+    }
+    left -= count * plate.size;
+    return Array<number>(count).fill(plate.weight);
+  });
+  return { side, total };
 }
