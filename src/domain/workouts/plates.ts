@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { because, integerRule } from '../validation';
 import { WEIGHT_DECIMALS, type WeightUnit } from './units';
 
-export const MAX_PLATE_SIZES = 16;
+const MAX_PLATE_SIZES = 16;
 export const MAX_PAIRS = 20;
-export const MAX_BAR_LOAD = 1500;
+const MAX_BAR_LOAD = 1500;
 
 function weightRule(min: number): v.GenericSchema<number> {
   const message = because('outOfRange', { min, max: 100 });

@@ -147,6 +147,14 @@ test('a template’s own weight is the start, whatever was lifted long before, a
   expect(await next(app)).toBe('52.5 × 5,5,5 deload');
 });
 
+test('a lift that is only ever said goes on rising, far from the template’s weight', async () => {
+  const app = await threeByFive();
+  for (let weight = 60; weight < 160; weight += 2.5) {
+    await say(app, 'bench', weight, [5, 5, 5]);
+  }
+  expect(await next(app)).toBe('160 × 5,5,5 up');
+});
+
 test('updating a programme’s template from a missed workout keeps its goal', async () => {
   const app = await threeByFive();
   await app.act(updateTemplate, app.templateIds[0], await train(app, [5, 4, 3]));

@@ -53,6 +53,7 @@ const SESSIONS_READ = 30;
 
 interface LoggedSet extends Pick<SetValues, 'kind' | 'weight' | 'weightUnit' | 'reps'> {
   workoutId: string;
+  beganAt: number;
   templateId: string | null;
   name: string | null;
   entryId: string;
@@ -64,6 +65,7 @@ async function loggedWorkouts(db: Reader, exerciseId: string): Promise<LoggedSet
   const sets = await db.many<LoggedSet>(
     [
       'workoutId',
+      'beganAt',
       'templateId',
       'name',
       'entryId',
@@ -73,7 +75,7 @@ async function loggedWorkouts(db: Reader, exerciseId: string): Promise<LoggedSet
       'weightUnit',
       'reps',
     ],
-    `select l.workout_id, w.template_id, w.name, l.entry_id, e.sets_asked, l.kind, l.weight, l.weight_unit, l.reps
+    `select l.workout_id, l.began_at, w.template_id, w.name, l.entry_id, e.sets_asked, l.kind, l.weight, l.weight_unit, l.reps
       from (select distinct day, began_at from set_log where exercise_id = ?
         order by day desc, began_at desc limit ?) latest
       cross join set_log l on l.exercise_id = ? and l.day = latest.day and l.began_at = latest.began_at
@@ -104,13 +106,13 @@ function isSameLift(one: WorkoutExercise, other: WorkoutExercise): boolean {
   );
 }
 
-async function sessionsOf(
-  db: Reader,
+function sessionsOf(
+  logged: LoggedSet[][][],
   entry: WorkoutExercise,
   templates: PlannedTemplate[],
-): Promise<LiftSession[]> {
-  const blank = emptySet(db.settings.weightUnit);
-  return (await loggedWorkouts(db, entry.exerciseId)).flatMap((times) => {
+): LiftSession[] {
+  const blank = emptySet('kg');
+  return logged.flatMap((times) => {
     const { templateId, name } = times[0]?.[0] ?? {};
     const template = templates.find(
       (one) => one.id === templateId || (!templateId && one.name === name),
@@ -153,9 +155,14 @@ export async function liftsOf(
     }
     const own = steps.find(({ exerciseId }) => exerciseId === exercise.id) ?? programme;
     const step = stepIn(own.step, own.stepUnit, unit);
+    const logged = await loggedWorkouts(db, exercise.id);
+    // Once the programme is older than all that is read, its first weight is long left behind.
+    const isLongUnderWay =
+      logged.length >= SESSIONS_READ && (logged[0]?.[0]?.[0]?.beganAt ?? 0) > programme.createdAt;
+    const planned = top.map((set) => shownValue(set, 'weight', unit)).find(Boolean) ?? null;
     const rule: LiftRule = {
       goal,
-      start: top.map((set) => shownValue(set, 'weight', unit)).find(Boolean) ?? null,
+      start: isLongUnderWay ? null : planned,
       extraReps: progression === 'double' ? programme.extraReps : 0,
       step,
       deloadAfter,
@@ -163,7 +170,7 @@ export async function liftsOf(
       lightest: Math.max(step, hasBarbell(exercise.id) ? rackOf(db.settings).bar : 0),
       unit,
     };
-    return { ...lift, rule, target: nextTarget(rule, await sessionsOf(db, entry, templates)) };
+    return { ...lift, rule, target: nextTarget(rule, sessionsOf(logged, entry, templates)) };
   });
   return Promise.all(lifts);
 }
