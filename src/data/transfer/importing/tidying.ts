@@ -34,9 +34,16 @@ export async function openTidying(
   ]);
   const rulesFor = ruleFinder(rules);
   const named = cached((name) => directory.orNew(name));
-  const described = cached((text) => named(payeeIn(text) ?? ''));
-  // References make every description different, and are no part of a name.
-  const payeeOf = (note: string): Payee | undefined => described(note.replace(/\d{3,}/g, '000'));
+  const described = new Map<string, Payee | undefined>();
+
+  /** Dates and references make every description different, and are no part of a name. */
+  function payeeOf(note: string): Payee | undefined {
+    const key = note.replace(/\d+/g, '0');
+    if (!described.has(key)) {
+      described.set(key, named(payeeIn(note) ?? ''));
+    }
+    return described.get(key);
+  }
 
   function tidy(planned: PlannedRow): void {
     const { row, amount, currency, accountId } = planned;
