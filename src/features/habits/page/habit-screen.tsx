@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { archiveHabit, deleteHabit, unarchiveHabit } from '@/data/areas/habits/actions';
-import { habitDetails } from '@/data/areas/habits/details';
+import { type HabitDetails, habitDetails } from '@/data/areas/habits/details';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { IconButton } from '@/ui/controls/button';
@@ -27,6 +27,18 @@ import { HabitPauses } from './habit-pauses';
 import { HabitTrends } from './habit-trends';
 import { TodayCard } from './today-card';
 import { YearGrid } from './year-grid';
+
+/** Below the fold, so they wait until the rest has been drawn. */
+function Charts({ details }: { details: HabitDetails }): ReactNode {
+  return (
+    useDeferredValue(true, false) && (
+      <>
+        <YearGrid details={details} />
+        <HabitTrends details={details} />
+      </>
+    )
+  );
+}
 
 export function HabitScreen(): ReactNode {
   const { t } = useText();
@@ -89,8 +101,7 @@ export function HabitScreen(): ReactNode {
       {editable && <TodayCard {...{ details, pressRing, openDay }} />}
       <HabitMonth status={details} openDay={openDay} />
       <HabitNotes habitId={id} editable={editable} />
-      <YearGrid details={details} />
-      <HabitTrends details={details} />
+      <Charts details={details} />
       <HabitPauses details={details} />
       {sheet}
     </Screen>
