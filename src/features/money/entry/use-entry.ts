@@ -173,10 +173,7 @@ export function useEntry<Values extends EntryDraft>(
     } else if (categoryKindOf(type) === categoryKindOf(initial.type)) {
       isCategoryChosen.current = hasCategory;
       const { categoryId, parts, currency, accountAmount, toAmount, toAccountId } = initial;
-      const isBack =
-        draft.type === 'transfer' &&
-        draft.toAccountId === initial.accountId &&
-        directionOf(type) > 0;
+      const isBack = draft.type === 'transfer' && draft.toAccountId === initial.accountId;
       const accountId = isBack ? initial.accountId : draft.accountId;
       const second = accountId === initial.accountId && {
         accountId,
