@@ -50,7 +50,9 @@ test('shared text waits for Confirm, and a shared or dropped statement opens its
   await button(page, 'Confirm').click();
   await expect(spent).toContainText('−$12.00 · Café & cake');
 
+  await page.reload();
   await button(page, 'Hide amounts').click();
+  await expect(spent).toContainText('••••');
   await page.goto('/');
   await expect(button(page, 'Show amounts')).toBeVisible();
   await expect(page.locator('body')).not.toContainText('$');
