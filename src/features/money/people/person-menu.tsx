@@ -66,7 +66,7 @@ export function PersonMenu({
     action: typeof remove,
   ): Promise<void> {
     if (!loss || (await confirm({ title, message: loss, confirmLabel, destructive: true }))) {
-      await action.run(id);
+      await action.run(id, t('people.person.writtenOff'));
     }
   }
 

@@ -47,7 +47,7 @@ export async function mergePeople(change: Change, id: string, heirId: string): P
 }
 
 /** Ends all that is owed, with no money moved: a debt forgiven is spent, and one let off is earned. */
-export async function writeOff(change: Change, id: string): Promise<void> {
+export async function writeOff(change: Change, id: string, note?: string): Promise<void> {
   const person = (await peopleBalances(change)).find((one) => one.id === id);
   const accounts = await listAccounts(change);
   const accountId = (mainAccount(accounts) ?? accounts[0])?.id ?? '';
@@ -63,6 +63,7 @@ export async function writeOff(change: Change, id: string): Promise<void> {
       accountId,
       accountGuessed: true,
       paidById: id,
+      note,
       categoryId: filed?.id,
     };
   });
@@ -70,8 +71,8 @@ export async function writeOff(change: Change, id: string): Promise<void> {
 }
 
 /** What is still owed is written off. Their payments keep the name, so no past figure changes. */
-export async function deletePerson(change: Change, id: string): Promise<void> {
-  await writeOff(change, id);
+export async function deletePerson(change: Change, id: string, note?: string): Promise<void> {
+  await writeOff(change, id, note);
   const isNamed = await hasRecords(change, 'people', id);
   await change.update('people', id, isNamed ? { archived: true } : { deletedAt: change.now });
 }
