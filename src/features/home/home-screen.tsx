@@ -52,7 +52,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       wide={wide}
-      eyebrow={format.capitalize(format.day(today, 'long'))}
+      eyebrow={format.capitalize(format.day(today, wide ? 'long' : 'weekday'))}
       title={t('home.title')}
       actions={actions}
     >

@@ -17,7 +17,7 @@ const MOST_PAID_A_DAY = 20;
  * The picked occurrences that are still open, so that a repeated or late tap never reaches a
  * repeat's next one. Subtasks come first, since what is done to their task may reset them.
  */
-export async function openOccurrences(db: Reader, keys: string[]): Promise<Task[]> {
+async function openOccurrences(db: Reader, keys: string[]): Promise<Task[]> {
   const tasks = await Promise.all([...new Set(keys)].map((key) => findOccurrence(db, key)));
   return tasks
     .flatMap((task) => (task && !task.completedOn ? [task] : []))
