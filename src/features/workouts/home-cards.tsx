@@ -11,7 +11,7 @@ import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
-import { themedStyles } from '@/ui/theme/theme';
+import { themedStyles, useLargeText } from '@/ui/theme/theme';
 import { space, tint } from '@/ui/theme/tokens';
 
 import { NextWorkoutRow } from './programmes/next-row';
@@ -50,6 +50,7 @@ export function TrainingCard(): ReactNode {
   const styles = useStyles();
   const { t, format } = useText();
   const { today, settings } = useAppContext();
+  const isLarge = useLargeText();
   const week = weekOf(today, settings.weekStart);
   const sessions = useLive(finishedSessions, week);
   const next = useLive(nextWorkout);
@@ -83,7 +84,7 @@ export function TrainingCard(): ReactNode {
         tone="workouts"
         title={t('workouts.trainingThisWeek')}
         subtitle={sessions.length > 0 ? joinParts(...summary) : t('workouts.noneThisWeek')}
-        accessory={days}
+        accessory={!isLarge && days}
         onPress={() => router.navigate('/workouts')}
       />
     </Card>
