@@ -6,7 +6,7 @@ export const filing: typeof english = {
   tabs: { payees: 'Beneficiarios', tags: 'Etiquetas', rules: 'Reglas' },
   payee: {
     title: 'Beneficiario',
-    find: 'Buscar o añadir un beneficiario',
+    find: 'Buscar o añadir',
     none: 'Sin beneficiario',
     emptyTitle: 'Aún no hay beneficiarios',
     emptyText:
