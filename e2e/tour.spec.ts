@@ -149,7 +149,8 @@ test.describe('on a small Spanish phone', () => {
   });
 });
 
-test.describe('text at 200%', () => {
+test.describe('320 points wide with text at 200%', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
   test.beforeEach(({ page }) => doubleTextSize(page));
 
   test('every screen fits', async ({ app, page, backend }) => {

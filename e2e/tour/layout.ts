@@ -10,7 +10,7 @@ export interface Look {
 // This runs in the page, so it can use nothing from outside itself.
 function measure(): Look {
   const SLACK = 1.5;
-  const SMALLEST_TARGET = 24;
+  const SMALLEST_TARGET = 44 - SLACK;
   const SMALLEST_BODY = 80;
   const CONTROLS =
     'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]';

@@ -1,8 +1,10 @@
-import { type ComponentType, Fragment, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { offeredAbsence } from '@/data/areas/catch-up/backlog';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { HomeCard } from '@/domain/home-layout';
+import { Column } from '@/ui/content/stack';
 
 import { HabitsCard, RoutinesCard } from '../habits';
 import { LeagueResult } from '../leagues';
@@ -12,7 +14,7 @@ import { TasksCard } from '../tasks';
 import { LiveWorkoutCard, TrainingCard } from '../workouts';
 import { FirstStepsCard } from './first-steps-card';
 import { MissionsCard } from './missions-card';
-import { FirstPrompt, useShowsFirstSteps } from './prompts';
+import { FirstPrompt, useFirstSteps } from './prompts';
 
 /** While Home offers to catch up, it asks nothing else. */
 function useMayAsk(): boolean {
@@ -33,7 +35,7 @@ export function Notices(): ReactNode {
 }
 
 function Money(): ReactNode {
-  return <MoneyCard mayAsk={useShowsFirstSteps() === false} />;
+  return <MoneyCard mayAsk={useFirstSteps()?.length === 0} />;
 }
 
 function Habits(): ReactNode {
@@ -50,16 +52,27 @@ const CARDS: Record<HomeCard, ComponentType> = {
   review: ReviewRow,
 };
 
+function Card({ card }: { card: HomeCard }): ReactNode {
+  const Shown = CARDS[card];
+  return <Shown />;
+}
+
 /** With `isFirst`, a new user's first steps follow the leading card. */
 export function Cards({ cards, isFirst }: { cards: HomeCard[]; isFirst: boolean }): ReactNode {
-  const showsSteps = useShowsFirstSteps() && isFirst;
-  return cards.map((card, index) => {
-    const Shown = CARDS[card];
-    return (
-      <Fragment key={card}>
-        <Shown />
-        {showsSteps && index === 0 && <FirstStepsCard />}
-      </Fragment>
-    );
-  });
+  const steps = useFirstSteps();
+  const [leading, ...others] = cards;
+  // The others read their figures meanwhile, unseen, so that nothing moves under a finger.
+  return (
+    <>
+      {leading && <Card card={leading} />}
+      {isFirst && steps && steps.length > 0 && <FirstStepsCard steps={steps} />}
+      <Column style={!steps && styles.unseen}>
+        {others.map((card) => (
+          <Card key={card} card={card} />
+        ))}
+      </Column>
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ unseen: { display: 'none' } });

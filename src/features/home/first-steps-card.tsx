@@ -4,9 +4,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 
-import { type FirstStep, firstSteps } from '@/data/areas/home/first-steps';
+import type { FirstStep } from '@/data/areas/home/first-steps';
 import { updateSettings } from '@/data/areas/settings/actions';
-import { useAppContext, useLive } from '@/data/engine/live/live';
+import { useAppContext } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { Icon } from '@/ui/content/icon';
 import { Row } from '@/ui/content/stack';
@@ -50,10 +50,9 @@ function StepRow({ name, isDone, onPress }: FirstStep & { onPress: () => void })
   );
 }
 
-export function FirstStepsCard(): ReactNode {
+export function FirstStepsCard({ steps }: { steps: FirstStep[] }): ReactNode {
   const { t } = useText();
   const { settings } = useAppContext();
-  const steps = useLive(firstSteps) ?? [];
   const hide = useAction(updateSettings, { message: t('home.firstSteps.hidden'), undo: true });
   const done = steps.filter(({ isDone }) => isDone).length;
   return (

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import { offeredAbsence } from '@/data/areas/catch-up/backlog';
-import { firstSteps } from '@/data/areas/home/first-steps';
+import { type FirstStep, firstSteps } from '@/data/areas/home/first-steps';
 import { hasShareOffer } from '@/data/areas/money/goals/income-share';
 import { countDoubts } from '@/data/areas/money/matching/doubts';
 import { isReviewWaiting } from '@/data/areas/review/prompt';
@@ -41,26 +41,33 @@ const PROMPTS: Prompt[] = [
   { isWaiting: isReviewWaiting, Notice: ReviewNotice },
 ];
 
-/** The first steps come last, and have their own place on Home. */
-const FIRST_STEPS = PROMPTS.length;
+interface Waiting {
+  /** In `PROMPTS`, since a live result must be plain data. */
+  position: number;
+  /** They come last, and have their own place on Home. */
+  steps: FirstStep[];
+}
 
-/** A position, since a live result must be plain data. */
-async function firstWaiting(db: Reader, isSample: boolean): Promise<number> {
-  const [account, steps] = await Promise.all([signedInAccount(db), isSample ? [] : firstSteps(db)]);
-  const has = { ownData: !isSample, account, money: isUsed(db.settings, 'money') };
-  const waiting = await Promise.all(
-    PROMPTS.map(async ({ isWaiting, needs }) => (!needs || has[needs]) && isWaiting(db)),
-  );
-  return [...waiting, steps.length > 0].findIndex(Boolean);
+async function firstWaiting(db: Reader, isSample: boolean): Promise<Waiting> {
+  const has = {
+    ownData: !isSample,
+    account: signedInAccount(db),
+    money: isUsed(db.settings, 'money'),
+  };
+  const [steps, ...waiting] = await Promise.all([
+    isSample ? [] : firstSteps(db),
+    ...PROMPTS.map(async ({ isWaiting, needs }) => (!needs || (await has[needs])) && isWaiting(db)),
+  ]);
+  const position = waiting.findIndex(Boolean);
+  return { position, steps: position === -1 ? steps : [] };
 }
 
 export function FirstPrompt(): ReactNode {
-  const prompt = PROMPTS[useLive(firstWaiting, useIsSample()) ?? -1];
+  const prompt = PROMPTS[useLive(firstWaiting, useIsSample())?.position ?? -1];
   return prompt && <prompt.Notice />;
 }
 
 /** Undefined until it is known. */
-export function useShowsFirstSteps(): boolean | undefined {
-  const position = useLive(firstWaiting, useIsSample());
-  return position === undefined ? undefined : position === FIRST_STEPS;
+export function useFirstSteps(): FirstStep[] | undefined {
+  return useLive(firstWaiting, useIsSample())?.steps;
 }
