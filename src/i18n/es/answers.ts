@@ -4,7 +4,7 @@ export const answers: typeof english = {
   spent: 'Gastado',
   earned: 'Ingresado',
   allTime: 'Desde siempre',
-  allOf: 'Todo {{name}}',
+  allOf: 'Total de {{name}}',
   notYet: 'Esos días aún no han llegado.',
   budgets: 'Todos los presupuestos',
   noBudget: 'No hay presupuesto',
