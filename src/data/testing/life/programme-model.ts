@@ -7,6 +7,9 @@ export interface Attempt {
   template: number;
   weight: number;
   reps: number;
+  minutes: number;
+  /** The day on which it earned its XP. */
+  earnedOn: Day;
 }
 
 export interface ProgrammeModel {
@@ -15,6 +18,9 @@ export interface ProgrammeModel {
   /** In the order in which they were logged. */
   attempts: Attempt[];
   isFollowed: boolean;
+  /** Whether some other workout is under way. */
+  isBusy: boolean;
+  xp: number;
   isDouble: boolean;
   step: number;
   deloadAfter: number;

@@ -26,6 +26,7 @@ import {
   GOAL,
   type ProgrammeModel,
 } from './programme-model';
+import { WORKOUT_XP } from './workouts';
 
 const LIFT = 'bench-press';
 const NAMES = ['A', 'B'];
@@ -48,13 +49,14 @@ function withReps(entries: WorkoutExercise[], reps: number): WorkoutExercise[] {
 const reps = fc.constantFrom(4, 4, 4, 5, 6, 7);
 
 const train = step('do the next workout', reps, async ({ act, read, today }, model, done) => {
-  if (model.isFollowed) {
+  if (model.isFollowed && !model.isBusy) {
     const { template, weight } = expectedNext(model);
     const id = await act(startWorkout, { templateId: model.templateIds[template] ?? '' });
     const before = await read(entriesOf, id);
     await act(saveLiveEntries, id, withReps(before, done), before);
     await act(finishWorkout, id, 'count');
-    model.attempts.push({ id, day: today, template, weight, reps: done });
+    model.attempts.push({ id, day: today, template, weight, reps: done, minutes: 0, earnedOn: today });
+    model.xp += WORKOUT_XP;
   }
 });
 
@@ -68,9 +70,11 @@ const logLate = step(
     const id = await act(logWorkout, {
       name: NAMES[template],
       day,
+      durationMin: 30,
       exercises: [{ name: 'bench', sets }],
     });
-    model.attempts.push({ id, day, template, weight, reps: done });
+    model.attempts.push({ id, day, template, weight, reps: done, minutes: 30, earnedOn: today });
+    model.xp += WORKOUT_XP;
   },
 );
 
@@ -89,6 +93,7 @@ const correct = step(
     } else if (attempt) {
       await act(deleteWorkout, attempt.id);
       model.attempts = model.attempts.filter((other) => other !== attempt);
+      model.xp -= attempt.earnedOn === today ? WORKOUT_XP : 0;
     }
   },
 );
@@ -117,7 +122,7 @@ const follow = step(
   },
 );
 
-/** Two templates in turn that share one lift. It logs workouts, so it cannot join `WORKOUTS_PART`. */
+/** Two templates in turn that share one lift. */
 export const PROGRAMME_PART: LifePart<ProgrammeModel> = {
   async start({ act }) {
     const set = { ...emptySet('kg'), weight: FIRST_WEIGHT, reps: GOAL };
@@ -141,6 +146,8 @@ export const PROGRAMME_PART: LifePart<ProgrammeModel> = {
       templateIds,
       attempts: [],
       isFollowed: true,
+      isBusy: false,
+      xp: 0,
       isDouble: false,
       step: 2.5,
       deloadAfter: 3,
@@ -156,7 +163,7 @@ export const PROGRAMME_PART: LifePart<ProgrammeModel> = {
         weight: set?.weight,
         reps: set?.reps,
       },
-      model.isFollowed ? expectedNext(model) : null,
+      model.isFollowed && !model.isBusy ? expectedNext(model) : null,
     );
   },
 };

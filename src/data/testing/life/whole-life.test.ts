@@ -13,7 +13,7 @@ import { PAYMENTS } from './payments';
 import { PEOPLE_LIFE } from './people';
 import { REPEATS_LIFE } from './repeats';
 import { TASKS_LIFE } from './tasks';
-import { WORKOUTS_PART } from './workouts';
+import { TRAINING_PART } from './training';
 
 const PARTS = [
   MONEY_LIFE,
@@ -24,7 +24,7 @@ const PARTS = [
   TASKS_LIFE,
   HABITS_PART,
   HABIT_EXTRAS_PART,
-  WORKOUTS_PART,
+  TRAINING_PART,
   BODY_PART,
   OFFERS_LIFE,
   FILING_LIFE,

@@ -32,16 +32,18 @@ interface Session {
   earnedOn: Day;
 }
 
-interface Model {
+export interface WorkoutsModel {
   /** In the order in which they were begun. */
   sessions: Session[];
   liveId: string | null;
   template: { id: string; lifts: Lift[] } | null;
   xp: number;
+  /** What workouts from outside this part add to the totals. */
+  others: Record<'workouts' | 'minutes' | 'sets' | 'volume' | 'xp', number>;
 }
 
 const EXERCISES = ['deadlift', 'lunge'];
-const WORKOUT_XP = 15;
+export const WORKOUT_XP = 15;
 
 const weights = fc.option(fc.constantFrom(40, 60, 100), { freq: 5 });
 const lift = fc.record({
@@ -51,7 +53,7 @@ const lift = fc.record({
 });
 
 const sum = (numbers: number[]): number => numbers.reduce((all, one) => all + one, 0);
-const finished = ({ sessions, liveId }: Model): Session[] =>
+const finished = ({ sessions, liveId }: WorkoutsModel): Session[] =>
   sessions.filter(({ id }) => id !== liveId);
 const performed = (lifts: Lift[]): Lift[] => lifts.filter(({ reps }) => reps !== null);
 const filled = (lifts: Lift[]): Lift[] =>
@@ -63,7 +65,7 @@ function liftsIn(entries: WorkoutExercise[]): Lift[] {
   );
 }
 
-function lastLifts(model: Model, name: string): Lift[] {
+function lastLifts(model: WorkoutsModel, name: string): Lift[] {
   const latestFirst = finished(model)
     .toSorted((one, other) => one.day.localeCompare(other.day))
     .toReversed()
@@ -74,7 +76,7 @@ function lastLifts(model: Model, name: string): Lift[] {
   );
 }
 
-function withLastNumbers(model: Model, lifts: Lift[]): Lift[] {
+function withLastNumbers(model: WorkoutsModel, lifts: Lift[]): Lift[] {
   const left = new Map(EXERCISES.map((name) => [name, lastLifts(model, name)]));
   return lifts.map((one) => ({ ...(left.get(one.name)?.shift() ?? one) }));
 }
@@ -87,7 +89,7 @@ function withFirstWeight(entries: WorkoutExercise[], weight: number): WorkoutExe
 
 type Run<Drawn> = (
   hands: Hands,
-  model: Model,
+  model: WorkoutsModel,
   drawn: Drawn,
   picked: Session | undefined,
 ) => Promise<void>;
@@ -96,7 +98,7 @@ function step<Drawn>(
   name: string,
   values: fc.Arbitrary<Drawn>,
   run: Run<Drawn>,
-): fc.Arbitrary<LifeStep<Model>> {
+): fc.Arbitrary<LifeStep<WorkoutsModel>> {
   return fc.tuple(fc.nat(5), values).map(([pick, drawn]) => ({
     title: `${name} ${pick} ${JSON.stringify(drawn)}`,
     run: (hands, model) => run(hands, model, drawn, finished(model)[pick % finished(model).length]),
@@ -231,8 +233,8 @@ const switchUnit = step('switch the unit and back', fc.constant(null), async ({ 
 });
 
 /** Logged, edited, repeated and live workouts, with a template. */
-export const WORKOUTS_PART: LifePart<Model> = {
-  start: async () => ({ sessions: [], liveId: null, template: null, xp: 0 }),
+export const WORKOUTS_PART: LifePart<WorkoutsModel> = {
+  start: async () => ({ sessions: [], liveId: null, template: null, xp: 0, others: { workouts: 0, minutes: 0, sets: 0, volume: 0, xp: 0 } }),
   steps: fc.oneof(
     { weight: 3, arbitrary: log },
     edit,
@@ -248,6 +250,7 @@ export const WORKOUTS_PART: LifePart<Model> = {
   ),
   async expectFigures(read, model, today) {
     const sessions = finished(model);
+    const { others } = model;
     const lifts = performed(sessions.flatMap((session) => session.lifts));
     const { workouts, minutes, sets, volume } = await read(trainingTotals, {
       from: FIRST_DAY,
@@ -261,11 +264,11 @@ export const WORKOUTS_PART: LifePart<Model> = {
     deepStrictEqual(
       { workouts, minutes, sets, volume, xp },
       {
-        workouts: sessions.length,
-        minutes: sum(sessions.map((session) => session.minutes)),
-        sets: lifts.length,
-        volume: sum(lifts.map(({ weight, reps }) => (weight ?? 0) * (reps ?? 0))),
-        xp: model.xp,
+        workouts: others.workouts + sessions.length,
+        minutes: others.minutes + sum(sessions.map((session) => session.minutes)),
+        sets: others.sets + lifts.length,
+        volume: others.volume + sum(lifts.map(({ weight, reps }) => (weight ?? 0) * (reps ?? 0))),
+        xp: others.xp + model.xp,
       },
     );
     for (const [name, { last, records }] of Object.entries(await read(backgroundsOf, EXERCISES))) {
