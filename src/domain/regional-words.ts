@@ -43,6 +43,9 @@ const AMERICAS = {
   pulsa: 'toca',
   icono: 'ícono',
   iconos: 'íconos',
+  túmbate: 'acuéstate',
+  sillín: 'asiento',
+  suelo: 'piso',
 };
 const STATEMENTS = { extracto: 'estado de cuenta', extractos: 'estados de cuenta' };
 

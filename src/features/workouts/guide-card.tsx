@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { useAppContext } from '@/data/engine/live/live';
+import { inRegionalWords } from '@/domain/regional-words';
 import { useText } from '@/i18n';
 import { loadExerciseGuides } from '@/i18n/exercise-guides';
 import { Text } from '@/ui/content/text';
@@ -9,6 +11,7 @@ import { Card } from '@/ui/layout/card';
 /** How a built-in exercise is done, and what it works. */
 export function GuideCard({ exerciseId }: { exerciseId: string }): ReactNode {
   const { t, language } = useText();
+  const { region } = useAppContext();
   const { data: guides } = useQuery({
     queryKey: ['exercise guides', language],
     queryFn: () => loadExerciseGuides(language),
@@ -20,7 +23,7 @@ export function GuideCard({ exerciseId }: { exerciseId: string }): ReactNode {
   return (
     guide && (
       <Card title={t('training.howTo')}>
-        <Text>{guide.how}</Text>
+        <Text>{inRegionalWords(guide.how, language, region)}</Text>
         <Text variant="label" tone="workouts">
           {guide.muscles}
         </Text>
