@@ -38,5 +38,11 @@ test.each([
   ],
   ['an untimed 5 km', 'distance', [run(5, 1680)], [run(5, null)], null],
 ])('%s is told as it is against last time', (_title, measure, last, sets, expected) => {
-  expect(differenceFrom(last, sets, measure, 'kg')).toEqual(expected);
+  expect(differenceFrom(last, sets, { id: 'any', measure }, 'kg')).toEqual(expected);
+});
+
+test('a faster ride is told in km/h and a faster swim by the 100 m, both as better', () => {
+  const told = (id, last, now) => differenceFrom([last], [now], { id, measure: 'distance' }, 'kg');
+  expect(told('cycling', run(40, 5400), run(40, 4800))).toMatchObject({ by: 3.3, isBetter: true });
+  expect(told('swimming', run(1, 1320), run(1, 1200))).toMatchObject({ by: -12, isBetter: true });
 });

@@ -1,20 +1,23 @@
-import { bestSet, type Metric, scoreOf, SECONDS_AN_HOUR } from './bests';
-import type { Measure } from './exercise';
+import { bestSet, type Metric, scoreOf } from './bests';
+import type { Exercise } from './exercise';
+import { paceStyleOf, shownPace } from './pace';
 import type { SetValues } from './sets';
 import { DISTANCE_DECIMALS, roundTo, type WeightUnit } from './units';
 
 /** The first thing in which an exercise differs from last time. */
 export interface Difference {
   metric: Exclude<Metric, 'oneRepMax'>;
-  /** Now less then, in the user's units. For `speed`, the seconds a kilometre or mile. */
+  /** Now less then, in the user's units. For `speed`, as its sport shows a pace. */
   by: number;
   isBetter: boolean;
 }
 
+type Compared = Pick<Exercise, 'id' | 'measure'>;
+
 /** Weight is the heaviest set's. Reps, time and distance are those of all working sets together. */
 function figuresOf(
   sets: readonly SetValues[],
-  measure: Measure,
+  { id, measure }: Compared,
   unit: WeightUnit,
 ): [Difference['metric'], number][] {
   const total = (metric: Metric): number =>
@@ -24,7 +27,7 @@ function figuresOf(
     .map((set) => scoreOf(set, 'weight', unit));
   if (measure === 'distance') {
     const fastest = bestSet(sets, 'speed');
-    const pace = fastest ? Math.round(SECONDS_AN_HOUR / scoreOf(fastest, 'speed', unit)) : NaN;
+    const pace = fastest ? shownPace(scoreOf(fastest, 'speed', unit), paceStyleOf(id, unit)) : NaN;
     return [
       ['distance', total('distance')],
       ['speed', pace],
@@ -43,14 +46,17 @@ function figuresOf(
 export function differenceFrom(
   last: readonly SetValues[],
   sets: readonly SetValues[],
-  measure: Measure,
+  exercise: Compared,
   unit: WeightUnit,
 ): Difference | null {
-  const before = new Map(figuresOf(last, measure, unit));
-  for (const [metric, value] of figuresOf(sets, measure, unit)) {
+  const before = new Map(figuresOf(last, exercise, unit));
+  for (const [metric, value] of figuresOf(sets, exercise, unit)) {
     const by = roundTo(value - (before.get(metric) ?? 0), DISTANCE_DECIMALS);
     if (by) {
-      const isLessBetter = metric === 'speed' || (metric === 'weight' && measure === 'assisted');
+      const isLessBetter =
+        metric === 'speed'
+          ? paceStyleOf(exercise.id, unit).stretch !== null
+          : metric === 'weight' && exercise.measure === 'assisted';
       return { metric, by, isBetter: by < 0 === isLessBetter };
     }
   }

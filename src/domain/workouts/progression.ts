@@ -1,3 +1,4 @@
+import type { Day } from '../calendar/days';
 import { type SetValues, shownValue } from './sets';
 import { roundTo, WEIGHT_DECIMALS, type WeightUnit } from './units';
 
@@ -47,6 +48,7 @@ export interface LiftRule {
 
 /** A lift as it was done in one workout. */
 export interface LiftSession {
+  day: Day;
   sets: SetValues[];
   /** Whether the workout was one of the programme's. */
   isPlanned: boolean;
@@ -129,11 +131,38 @@ function resembles(rule: LiftRule, { weight, reps }: Target['last'], near: numbe
   );
 }
 
+/** A lift that was said set by set is one go at it, though each line made a workout. */
+function joinSaidSets(sessions: readonly LiftSession[], setsInGoal: number): LiftSession[] {
+  const joined: LiftSession[] = [];
+  for (const session of sessions) {
+    const open = joined.at(-1);
+    const isUnfinished = open && !open.isPlanned && open.sets.filter(isJudged).length < setsInGoal;
+    if (isUnfinished && !session.isPlanned && open.day === session.day) {
+      open.sets = [...open.sets, ...session.sets];
+    } else {
+      joined.push({ ...session });
+    }
+  }
+  return joined;
+}
+
+/** The heaviest weight of the latest session that was lifted for the goal's reps or more. */
+export function provenWeight(
+  { goal, unit }: LiftRule,
+  sessions: readonly LiftSession[],
+): number | null {
+  const heaviest = sessions.map(({ sets }) => {
+    const proven = sets.filter((set) => isJudged(set) && (set.reps ?? 0) >= Math.min(...goal));
+    return Math.max(0, ...proven.map((set) => shownValue(set, 'weight', unit) ?? 0));
+  });
+  return heaviest.filter(Boolean).at(-1) ?? null;
+}
+
 /** What to lift next, from the sessions so far, oldest first. Null until one of them counts. */
 export function nextTarget(rule: LiftRule, sessions: readonly LiftSession[]): Target | null {
   let target: Target | null = null;
   let hasOwnWeight = rule.start !== null;
-  for (const { sets, isPlanned, setsAsked } of sessions) {
+  for (const { sets, isPlanned, setsAsked } of joinSaidSets(sessions, rule.goal.length)) {
     const loaded = sets.filter((set) => isJudged(set) && set.weight && set.reps !== null);
     if (loaded.length === 0) {
       continue;

@@ -83,11 +83,18 @@ interface Outline {
   exerciseIds: string[];
 }
 
+interface Template extends Outline {
+  id: string;
+}
+
+interface Logged extends Outline {
+  day: Day;
+  /** The one that it was started from. */
+  templateId: string | null;
+}
+
 /** The template that a workout logged by itself was: its namesake, or the one it mostly shares. */
-export function likelyTemplate<Template extends Outline>(
-  workout: Outline,
-  templates: readonly Template[],
-): Template | undefined {
+function likelyTemplate(workout: Outline, templates: readonly Template[]): Template | undefined {
   const own = new Set(workout.exerciseIds);
   const likeness = ({ exerciseIds }: Template): number => {
     const planned = new Set(exerciseIds);
@@ -96,4 +103,20 @@ export function likelyTemplate<Template extends Outline>(
   const [closest] = [...templates].sort((one, other) => likeness(other) - likeness(one));
   const namesake = templates.find(({ name }) => name === workout.name);
   return namesake ?? (closest && likeness(closest) > 0.5 ? closest : undefined);
+}
+
+/** Which templates these workouts were, oldest first. One said lift by lift is several of a day. */
+export function slotsDone(workouts: readonly Logged[], templates: readonly Template[]): Slot[] {
+  const unplaced = new Map<Day, string[]>();
+  return workouts.flatMap((workout) => {
+    const { day, templateId } = workout;
+    if (templateId) {
+      return templates.some(({ id }) => id === templateId) ? { day, templateId } : [];
+    }
+    const exerciseIds = [...(unplaced.get(day) ?? []), ...workout.exerciseIds];
+    const template =
+      likelyTemplate(workout, templates) ?? likelyTemplate({ name: null, exerciseIds }, templates);
+    unplaced.set(day, template ? [] : exerciseIds);
+    return template ? { day, templateId: template.id } : [];
+  });
 }

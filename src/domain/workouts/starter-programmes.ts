@@ -41,7 +41,7 @@ export const STARTER_PROGRAMMES: Record<StarterProgrammeKey, StarterProgramme> =
     days: [
       { key: 'upperA', weekdays: [1], lifts: [['bench-press', 3, 6], ['barbell-row', 3, 8], ['dumbbell-shoulder-press', 3, 8], ['lat-pulldown', 3, 8], ['triceps-pushdown', 2, 10]] },
       { key: 'lowerA', weekdays: [2], lifts: [['squat', 3, 6, 5], ['romanian-deadlift', 3, 8, 5], ['leg-extension', 2, 10], ['standing-calf-raise', 3, 10, 5], ['cable-crunch', 2, 10]] },
-      { key: 'upperB', weekdays: [4], lifts: [['overhead-press', 3, 6], ['seated-cable-row', 3, 8], ['incline-dumbbell-press', 3, 8], ['face-pull', 2, 12], ['dumbbell-curl', 2, 10, 1.25]] },
+      { key: 'upperB', weekdays: [4], lifts: [['overhead-press', 3, 6], ['seated-cable-row', 3, 8], ['incline-dumbbell-press', 3, 8], ['face-pull', 2, 12], ['cable-curl', 2, 10]] },
       { key: 'lowerB', weekdays: [5], lifts: [['deadlift', 2, 4, 5], ['leg-press', 3, 8, 5], ['lying-leg-curl', 3, 10], ['seated-calf-raise', 3, 10], ['plank', 2, 45]] },
     ],
   },

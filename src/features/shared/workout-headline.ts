@@ -12,5 +12,8 @@ export function workoutHeadline({ t, format }: Wording, lifts: readonly Lift[]):
       return t(`training.change.${reason}`, { name: exercise.name, weight });
     }
   }
-  return lifts.map(({ exercise }) => exercise.name).join(', ');
+  const climbing = lifts.find(({ climb }) => climb && !climb.isAtTop);
+  return climbing
+    ? t('training.change.climb', { name: climbing.exercise.name })
+    : lifts.map(({ exercise }) => exercise.name).join(', ');
 }

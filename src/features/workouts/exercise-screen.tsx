@@ -26,7 +26,7 @@ import { Figures, LeadFigure } from './figures';
 import { GuideCard } from './guide-card';
 import { SetLines } from './set-lines';
 import { useExerciseSheet } from './use-exercise-sheet';
-import { metricText, paceText, setText } from './wording';
+import { metricText, paceText, setText, speedText } from './wording';
 
 const leave = (): void => goBack('/workouts');
 
@@ -61,13 +61,17 @@ function Progress({
       </>
     );
   }
+  const scoreText = (metric: Metric, value: number): string =>
+    metric === 'speed'
+      ? speedText(wording, value, exercise.id, unit)
+      : metricText(wording, metric, value, unit);
   const options = metrics.map(({ metric }) => ({
     value: metric,
     label: t(`workouts.metrics.${metric}`),
   }));
   const [lead, ...bests] = metrics.map(({ metric, best }) => ({
     label: t(`workouts.metrics.${metric}`),
-    value: metricText(wording, metric, best.value, unit),
+    value: scoreText(metric, best.value),
     detail: `${setText(wording, best.set, exercise.measure, unit, true)} · ${format.relativeDay(best.set.day, today)}`,
   }));
   return (
@@ -85,7 +89,10 @@ function Progress({
             <ListRow
               key={index}
               title={setText(wording, set, exercise.measure, unit)}
-              subtitle={joinParts(paceText(wording, set, unit), format.relativeDay(set.day, today))}
+              subtitle={joinParts(
+                paceText(wording, set, exercise.id, unit),
+                format.relativeDay(set.day, today),
+              )}
             />
           ))}
         </Card>
@@ -103,7 +110,7 @@ function Progress({
           <LineChart
             label={t(`workouts.metrics.${charted.metric}`)}
             points={charted.points}
-            formatValue={(value) => metricText(wording, charted.metric, value, unit)}
+            formatValue={(value) => scoreText(charted.metric, value)}
           />
         </Card>
       )}
@@ -125,7 +132,7 @@ function Progress({
           title={format.capitalize(format.relativeDay(day, today))}
           onPress={() => router.push({ pathname: '/workout', params: { id: workoutId } })}
         >
-          <SetLines sets={sets} measure={exercise.measure} />
+          <SetLines sets={sets} exercise={exercise} />
         </Card>
       ))}
     </>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppContext } from '@/data/engine/live/live';
-import type { Measure } from '@/domain/workouts/exercise';
+import type { Exercise } from '@/domain/workouts/exercise';
 import type { SetValues } from '@/domain/workouts/sets';
 import { useText } from '@/i18n';
 import { Row } from '@/ui/content/stack';
@@ -14,11 +14,11 @@ import { paceText, setMarks, setText } from './wording';
 /** Finished sets, to read. */
 export function SetLines({
   sets,
-  measure,
+  exercise: { id, measure },
   best,
 }: {
   sets: SetValues[];
-  measure: Measure;
+  exercise: Exercise;
   best?: SetValues;
 }): ReactNode {
   const wording = useText();
@@ -46,7 +46,7 @@ export function SetLines({
           {t('training.summary.best')}
         </Text>
       )}
-      {measure === 'distance' && <Text variant="caption">{paceText(wording, set, unit)}</Text>}
+      {measure === 'distance' && <Text variant="caption">{paceText(wording, set, id, unit)}</Text>}
       {set.kind !== 'normal' && <Text variant="caption">{t(`workouts.kinds.${set.kind}`)}</Text>}
       {set.rpe ? (
         <Text variant="caption">

@@ -1,7 +1,8 @@
 import { joinParts } from '@/domain/text';
-import { type Metric, scoreOf, SECONDS_AN_HOUR } from '@/domain/workouts/bests';
+import { type Metric, scoreOf } from '@/domain/workouts/bests';
 import type { BodyUnit } from '@/domain/workouts/body';
 import type { Measure, SetField } from '@/domain/workouts/exercise';
+import { type PaceStyle, paceStyleOf, shownPace } from '@/domain/workouts/pace';
 import { type SetValues, shownValue } from '@/domain/workouts/sets';
 import { distanceUnitFor, type WeightUnit } from '@/domain/workouts/units';
 import { setNumbers } from '@/domain/workouts/workout';
@@ -25,18 +26,19 @@ export function volumeText(wording: Wording, volume: number, unit: WeightUnit): 
   return weightText(wording, Math.round(volume), unit);
 }
 
+/** A shown pace, or a change in one. */
+export function shownPaceText({ format }: Wording, pace: number, style: PaceStyle): string {
+  return `${style.stretch === null ? format.number(pace) : format.clock(pace)} ${style.label}`;
+}
+
 export function metricText(
   { format }: Wording,
-  metric: Metric,
+  metric: Exclude<Metric, 'speed'>,
   value: number,
   unit: WeightUnit,
 ): string {
   if (metric === 'seconds') {
     return format.clock(value);
-  }
-  if (metric === 'speed') {
-    const pace = value > 0 ? format.clock(Math.round(SECONDS_AN_HOUR / value)) : '–';
-    return `${pace} /${distanceUnitFor(unit)}`;
   }
   const suffix = {
     weight: ` ${unit}`,
@@ -92,10 +94,26 @@ export function setText(
   return joinParts(...parts) || '–';
 }
 
-/** "5:36 /km", for a set with a distance and a time. */
-export function paceText(wording: Wording, set: SetValues, unit: WeightUnit): string | null {
+/** "5:36 /km", "26.7 km/h" or "2:12 /100 m", by the exercise's sport. */
+export function speedText(
+  wording: Wording,
+  speed: number,
+  exerciseId: string,
+  unit: WeightUnit,
+): string {
+  const style = paceStyleOf(exerciseId, unit);
+  return speed > 0 ? shownPaceText(wording, shownPace(speed, style), style) : '–';
+}
+
+/** The pace of a set with a distance and a time. */
+export function paceText(
+  wording: Wording,
+  set: SetValues,
+  exerciseId: string,
+  unit: WeightUnit,
+): string | null {
   const speed = scoreOf({ ...set, kind: 'normal' }, 'speed', unit);
-  return speed > 0 ? metricText(wording, 'speed', speed, unit) : null;
+  return speed > 0 ? speedText(wording, speed, exerciseId, unit) : null;
 }
 
 /** Each set's number, or the letter of its kind. */

@@ -63,9 +63,11 @@ export async function startWorkout(change: Change, origin?: WorkoutOrigin): Prom
   const lifts = await followedLifts(change, templateId);
   const entries = planEntries(await prefilled(change, plan.entries, lifts), change.newId);
   writeEntries(change, id, entries);
-  for (const [place, entry] of entries.entries()) {
-    const setsAsked = liftAt(lifts, entries, place)?.rule?.goal.length;
-    await change.update('workout_entries', entry.id, { setsAsked });
+  for (const { after: row } of change.written('workout_entries')) {
+    const place = entries.findIndex((entry) => entry.id === row.id);
+    change.patch('workout_entries', row, {
+      setsAsked: liftAt(lifts, entries, place)?.rule?.goal.length,
+    });
   }
   return id;
 }

@@ -1,6 +1,6 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange } from '@/domain/calendar/days';
-import { comingSlots, likelyTemplate, type Slot } from '@/domain/workouts/schedule';
+import { comingSlots, type Slot, slotsDone } from '@/domain/workouts/schedule';
 
 import { filledIn } from './prefill';
 import { followedProgramme, type Programme } from './programmes';
@@ -33,12 +33,11 @@ async function doneSlots(db: Reader, templates: PlannedTemplate[]): Promise<Slot
     name,
     exerciseIds: entries.map(({ exerciseId }) => exerciseId),
   }));
-  return workouts.flatMap(({ day, templateId, name, exerciseIds }) => {
-    const template = templateId
-      ? outlines.find(({ id }) => id === templateId)
-      : likelyTemplate({ name, exerciseIds: exerciseIds?.split(',') ?? [] }, outlines);
-    return template ? { day, templateId: template.id } : [];
-  });
+  const logged = workouts.map(({ exerciseIds, ...workout }) => ({
+    ...workout,
+    exerciseIds: exerciseIds?.split(',') ?? [],
+  }));
+  return slotsDone(logged, outlines);
 }
 
 export interface PlannedWorkout extends Slot {

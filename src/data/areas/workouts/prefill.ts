@@ -1,6 +1,6 @@
 import type { Reader } from '@/data/engine/store/reader';
-import { isJudged, topSets, withTarget } from '@/domain/workouts/progression';
-import { shownValue } from '@/domain/workouts/sets';
+import { withClimb } from '@/domain/workouts/climb';
+import { isJudged, withTarget } from '@/domain/workouts/progression';
 import type { WeightUnit } from '@/domain/workouts/units';
 import {
   occurrenceOf,
@@ -10,18 +10,15 @@ import {
   type WorkoutSet,
 } from '@/domain/workouts/workout';
 
-import { exerciseLookup } from './exercises';
 import { lastEntries } from './progress';
 import { type Lift, liftAt } from './targets';
 
 /** The programme's working sets, between last time's warm-ups and drop sets. */
 function programmeSets(
-  { entry, target }: Lift,
+  { entry, target, weight }: Lift,
   last: WorkoutSet[],
   unit: WeightUnit,
 ): WorkoutSet[] {
-  const [first] = [...topSets(entry.sets), ...topSets(last)].filter(({ weight }) => weight);
-  const weight = target?.weight ?? (first && shownValue(first, 'weight', unit));
   const asked = weight
     ? withTarget(entry.sets, { weight, reps: target?.reps ?? [] }, unit)
     : entry.sets;
@@ -39,21 +36,23 @@ export async function prefilled(
   entries: WorkoutExercise[],
   lifts: Lift[],
 ): Promise<WorkoutExercise[]> {
-  const exerciseOf = await exerciseLookup(db);
-  const filled = entries.map(async (entry, place) => {
-    const last = await lastEntries(db, exerciseOf(entry.exerciseId));
-    const previous = pairWithPrevious(entry.sets, last[occurrenceOf(entries, place)]?.sets ?? []);
+  const lastOf = await lastEntries(
+    db,
+    entries.map(({ exerciseId }) => exerciseId),
+  );
+  return entries.map((entry, place) => {
+    const last = lastOf.get(entry.exerciseId)?.[occurrenceOf(entries, place)];
+    const previous = pairWithPrevious(entry.sets, last?.sets ?? []);
     const sets = entry.sets.map((set, index) => ({
       ...planSet(previous[index] ?? set, set.id),
       kind: set.kind,
     }));
     const lift = liftAt(lifts, entries, place);
-    return {
-      ...entry,
-      sets: lift?.rule ? programmeSets(lift, sets, db.settings.weightUnit) : sets,
-    };
+    if (lift?.rule) {
+      return { ...entry, sets: programmeSets(lift, sets, db.settings.weightUnit) };
+    }
+    return { ...entry, sets: lift?.climb ? withClimb(sets, lift.climb) : sets };
   });
-  return Promise.all(filled);
 }
 
 /** The lifts with the sets that their workout would start with. */

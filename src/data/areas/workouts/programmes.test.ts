@@ -206,6 +206,44 @@ test('in pounds the next weight is one that pound plates make, and kilograms com
   expect(await next(app)).toBe('62.5 × 5,5,5 up');
 });
 
+test('push-ups climb a rep at a time up to 30, and ten each morning change nothing', async () => {
+  const app = await following({ A: [entry('push-up', null, [8, 8])] });
+  const asked = async () => (await app.read(nextWorkoutFilledIn)).lifts[0];
+  const reps = async () => (await asked()).entry.sets.map((set) => set.reps);
+  expect(await reps()).toEqual([8, 8]);
+  await train(app, [20, 6]);
+  await say(app, 'push-ups', null, [10]);
+  expect(await reps()).toEqual([21, 7]);
+  await train(app, [35, 30]);
+  expect(await asked()).toMatchObject({ climb: { amounts: [35, 30], isAtTop: true } });
+  await app.act(editProgramme, app.id, { progression: 'none' });
+  expect((await asked()).climb).toBeNull();
+});
+
+test('a plank gains five seconds and a weighted pull-up a step, while yoga stays as long', async () => {
+  const timed = (id, seconds) => {
+    const held = entry(id, null, [null]);
+    return { ...held, sets: [{ ...held.sets[0], seconds }] };
+  };
+  const app = await following({
+    A: [
+      entry('pull-up', 10, [5]),
+      entry('assisted-dip', 20, [8]),
+      timed('plank', 30),
+      timed('yoga', 3600),
+    ],
+  });
+  await train(app);
+  expect(
+    (await app.read(nextWorkoutFilledIn)).lifts.map((lift) => lift.entry.sets[0]),
+  ).toMatchObject([
+    { weight: 12.5, reps: 5 },
+    { weight: 20, reps: 9 },
+    { seconds: 35 },
+    { seconds: 3600 },
+  ]);
+});
+
 const AB = () => ({ A: [entry('squat', 60, [5])], B: [entry('deadlift', 80, [5])] });
 const planned = async (app) =>
   (await app.read(plannedWorkouts, { from: '2027-01-04', to: '2027-01-13' })).map(
@@ -261,6 +299,26 @@ test('a starter begins at last time’s weight with its own reps', async () => {
   await say(app, 'squat', 50, [12, 12]);
   await app.act(beginStarterProgramme, 'strength', ['Strength', 'A', 'B']);
   expect(await next(app)).toBe('50 × 5,5,5 first');
+});
+
+test('a starter takes no weight from years ago or from a heavy single', async () => {
+  const app = await openTestApp();
+  await say(app, 'squat', 140, [5, 5, 5], { day: '2024-01-01' });
+  await say(app, 'squat', 120, [1], { day: '2027-01-04' });
+  await app.act(beginStarterProgramme, 'strength', ['Strength', 'A', 'B']);
+  expect(await next(app)).toBe('null × 5,5,5 first');
+  await say(app, 'squat', 50, [10, 10, 10], { day: '2027-01-02' });
+  expect(await next(app)).toBe('50 × 5,5,5 first');
+});
+
+test('a workout said lift by lift and set by set turns the rotation and raises the weight', async () => {
+  const app = await openTestApp();
+  await app.act(beginStarterProgramme, 'strength', ['Strength', 'A', 'B']);
+  for (const name of ['squat', 'squat', 'squat', 'bench', 'barbell row']) {
+    await say(app, name, 60, [5]);
+  }
+  expect(await app.read(nextWorkout)).toMatchObject({ name: 'B', day: '2027-01-08' });
+  expect(await next(app)).toBe('62.5 × 5,5,5 up');
 });
 
 test.each(STARTER_PROGRAMME_KEYS)('the starter “%s” has only exercises of the library', (key) => {

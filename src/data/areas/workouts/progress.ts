@@ -1,5 +1,6 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addMonths, type Day, LAST_DAY, laterOf } from '@/domain/calendar/days';
+import { addToGroup } from '@/domain/collections';
 import { firstVisibleDay } from '@/domain/plans/limits';
 import {
   bestSet,
@@ -10,12 +11,11 @@ import {
   recordsOf,
   scoreOf,
 } from '@/domain/workouts/bests';
-import { keepSets } from '@/domain/workouts/edits';
 import type { Exercise } from '@/domain/workouts/exercise';
-import { isPerformed, type SetValues } from '@/domain/workouts/sets';
+import { isPerformed, type SetValues, valuesOf } from '@/domain/workouts/sets';
 import type { WorkoutExercise } from '@/domain/workouts/workout';
 
-import { entriesByWorkout, entriesOf } from './entries';
+import { entriesByWorkout } from './entries';
 import { exerciseLookup, listExercises } from './exercises';
 import { SET_NUMBERS, UNPACKED_NUMBERS } from './set-log';
 
@@ -23,35 +23,8 @@ import { SET_NUMBERS, UNPACKED_NUMBERS } from './set-log';
 export type Cutoff = [day: Day, beganAt: number];
 
 const END: Cutoff = [LAST_DAY, 0];
-const BEFORE = 'exercise_id = ? and (day, began_at) < (?, ?)';
 const NEWEST_FIRST = 'order by day desc, began_at desc';
-
-type DatedSet = SetValues & { day: Day };
-
-/**
- * The exercise as it was last done: an entry for each time that it came in that workout. A lift
- * that was logged with no weight is passed over while there is one with.
- */
-export async function lastEntries(
-  db: Reader,
-  { id, measure }: Exercise,
-  before = END,
-): Promise<WorkoutExercise[]> {
-  const latest = (where: string): string =>
-    `(select workout_id from set_log where ${BEFORE} and ${where} ${NEWEST_FIRST} limit 1)`;
-  const isLoaded = measure === 'weight' ? 'weight is not null' : 'true';
-  const [last] = await db.all<{ workoutId: string | null }>(
-    `select coalesce(${latest(isLoaded)}, ${latest('true')}) as workout_id`,
-    [id, ...before, id, ...before],
-  );
-  const entries = last?.workoutId ? await entriesOf(db, last.workoutId) : [];
-  return keepSets(entries, isPerformed).filter(
-    ({ exerciseId, sets }) => exerciseId === id && sets.length > 0,
-  );
-}
-
-const LOGGED = [
-  'day',
+const NUMBER_KEYS = [
   'weight',
   'weightUnit',
   'reps',
@@ -59,6 +32,68 @@ const LOGGED = [
   'distance',
   'distanceUnit',
 ] as const;
+
+type DatedSet = SetValues & { day: Day };
+
+interface LastSet extends SetValues, Pick<WorkoutExercise, 'exerciseId' | 'note' | 'restSeconds'> {
+  id: string;
+  entryId: string;
+  supersetWithNext: number;
+}
+
+/**
+ * Each exercise as it was last done: an entry for each time that it came in that workout. A lift
+ * that was logged with no weight is passed over while there is one with.
+ */
+export async function lastEntries(
+  db: Reader,
+  exerciseIds: string[],
+  before = END,
+): Promise<Map<string, WorkoutExercise[]>> {
+  const exerciseOf = await exerciseLookup(db);
+  const wanted = [...new Set(exerciseIds)].map((id) => [id, exerciseOf(id).measure === 'weight']);
+  const latest = (where: string): string => `(select workout_id from set_log
+    where exercise_id = value ->> 0 and (day, began_at) < (?, ?) and ${where} ${NEWEST_FIRST} limit 1)`;
+  const sets = await db.many<LastSet>(
+    [
+      'exerciseId',
+      'entryId',
+      'note',
+      'restSeconds',
+      'supersetWithNext',
+      'id',
+      'kind',
+      'rpe',
+      ...NUMBER_KEYS,
+    ],
+    `select e.exercise_id, e.note, e.rest_seconds, e.superset_with_next, s.* from json_each(?)
+      cross join workout_entries e on e.exercise_id = value ->> 0 and e.workout_id =
+        coalesce(${latest('(weight is not null or not value ->> 1)')}, ${latest('true')})
+      cross join workout_sets s on s.entry_id = e.id
+      where coalesce(e.deleted_at, s.deleted_at) is null order by e.position, e.id, s.position, s.id`,
+    [JSON.stringify(wanted), ...before, ...before],
+  );
+  const entries = new Map<string, WorkoutExercise>();
+  for (const set of sets.filter(isPerformed)) {
+    const { entryId: id, exerciseId, note, restSeconds } = set;
+    const supersetWithNext = Boolean(set.supersetWithNext);
+    const entry = entries.get(id) ?? {
+      id,
+      exerciseId,
+      note,
+      restSeconds,
+      supersetWithNext,
+      sets: [],
+    };
+    entry.sets.push({ ...valuesOf(set), id: set.id, done: true });
+    entries.set(id, entry);
+  }
+  const byExercise = new Map<string, WorkoutExercise[]>();
+  entries.forEach((entry) => addToGroup(byExercise, entry.exerciseId, entry));
+  return byExercise;
+}
+
+const LOGGED = ['day', ...NUMBER_KEYS] as const;
 
 async function readSets(
   db: Reader,
@@ -73,7 +108,7 @@ async function readSets(
 export function distinctSets(db: Reader, exerciseId: string, before: Cutoff): Promise<DatedSet[]> {
   return readSets(
     db,
-    `select day, ${UNPACKED_NUMBERS} from set_log__firsts where ${BEFORE} order by day`,
+    `select day, ${UNPACKED_NUMBERS} from set_log__firsts where exercise_id = ? and (day, began_at) < (?, ?) order by day`,
     [exerciseId, ...before],
   );
 }
@@ -90,14 +125,14 @@ export async function backgroundsOf(
   exerciseIds: string[],
   before = END,
 ): Promise<Record<string, Background>> {
-  const exerciseOf = await exerciseLookup(db);
+  const [exerciseOf, lastOf] = await Promise.all([
+    exerciseLookup(db),
+    lastEntries(db, exerciseIds, before),
+  ]);
   const pairs = [...new Set(exerciseIds)].map(async (id) => {
     const exercise = exerciseOf(id);
-    const [last, sets] = await Promise.all([
-      lastEntries(db, exercise, before),
-      distinctSets(db, id, before),
-    ]);
-    return [id, { exercise, last, records: recordsOf(sets, exercise.measure) }] as const;
+    const records = recordsOf(await distinctSets(db, id, before), exercise.measure);
+    return [id, { exercise, last: lastOf.get(id) ?? [], records }] as const;
   });
   return Object.fromEntries(await Promise.all(pairs));
 }

@@ -88,9 +88,7 @@ export async function workoutReport(db: Reader, id: string): Promise<WorkoutRepo
     const lastSets = background.last[occurrenceOf(entries, place)]?.sets ?? [];
     const last = lastSets.filter(({ kind }) => kind !== 'warmup');
     const difference =
-      last.length > 0
-        ? differenceFrom(last, entry.sets, exercise.measure, db.settings.weightUnit)
-        : null;
+      last.length > 0 ? differenceFrom(last, entry.sets, exercise, db.settings.weightUnit) : null;
     const bestSetId = newBest(entry.sets, exercise.measure, records)?.id ?? null;
     return { entry, exercise, bestSetId, last, difference };
   });
@@ -100,6 +98,6 @@ export async function workoutReport(db: Reader, id: string): Promise<WorkoutRepo
     totals: await totalsOf(db, workout, entries),
     lastTotals: earlier ? await totalsOf(db, earlier, await entriesOf(db, earlier.id)) : null,
     entries: reports,
-    nextLifts: (await filledIn(db, lifts)).filter(({ target }) => target),
+    nextLifts: (await filledIn(db, lifts)).filter(({ target, climb }) => target ?? climb),
   };
 }

@@ -1,11 +1,14 @@
 import type { Reader } from '@/data/engine/store/reader';
+import type { Day } from '@/domain/calendar/days';
 import { addToGroup } from '@/domain/collections';
+import { type Climb, climbs, nextClimb } from '@/domain/workouts/climb';
 import type { Exercise } from '@/domain/workouts/exercise';
 import { hasBarbell } from '@/domain/workouts/library';
 import {
   type LiftRule,
   type LiftSession,
   nextTarget,
+  provenWeight,
   stepIn,
   type Target,
   topSets,
@@ -31,10 +34,14 @@ export interface Lift {
   exercise: Exercise;
   /** How many earlier entries of the template are of the same exercise. */
   occurrence: number;
-  /** Null for what does not progress, and so keeps last time's numbers. */
+  /** Null for what does not progress by weight. */
   rule: LiftRule | null;
   /** Null too until it has been done. */
   target: Target | null;
+  /** What its rule's top sets begin with. Null while the user has to choose. */
+  weight: number | null;
+  /** For what progresses by reps or time instead. With neither, it keeps last time's numbers. */
+  climb: Climb | null;
 }
 
 export async function templatesOf(db: Reader, { days }: Programme): Promise<PlannedTemplate[]> {
@@ -50,9 +57,12 @@ export async function templatesOf(db: Reader, { days }: Programme): Promise<Plan
 
 /** Far more than a run of misses, and few enough to read for Home. */
 const SESSIONS_READ = 30;
+/** What was lifted longer than this before a programme was made says little of one's strength. */
+const STALE_AFTER_MS = 60 * 24 * 60 * 60 * 1000;
 
-interface LoggedSet extends Pick<SetValues, 'kind' | 'weight' | 'weightUnit' | 'reps'> {
+interface LoggedSet extends Pick<SetValues, 'kind' | 'weight' | 'weightUnit' | 'reps' | 'seconds'> {
   workoutId: string;
+  day: Day;
   beganAt: number;
   templateId: string | null;
   name: string | null;
@@ -65,6 +75,7 @@ async function loggedWorkouts(db: Reader, exerciseId: string): Promise<LoggedSet
   const sets = await db.many<LoggedSet>(
     [
       'workoutId',
+      'day',
       'beganAt',
       'templateId',
       'name',
@@ -74,8 +85,9 @@ async function loggedWorkouts(db: Reader, exerciseId: string): Promise<LoggedSet
       'weight',
       'weightUnit',
       'reps',
+      'seconds',
     ],
-    `select l.workout_id, l.began_at, w.template_id, w.name, l.entry_id, e.sets_asked, l.kind, l.weight, l.weight_unit, l.reps
+    `select l.workout_id, l.day, l.began_at, w.template_id, w.name, l.entry_id, e.sets_asked, l.kind, l.weight, l.weight_unit, l.reps, l.seconds
       from (select distinct day, began_at from set_log where exercise_id = ?
         order by day desc, began_at desc limit ?) latest
       cross join set_log l on l.exercise_id = ? and l.day = latest.day and l.began_at = latest.began_at
@@ -121,11 +133,13 @@ function sessionsOf(
     const own = planned.indexOf(entry);
     const place = own >= 0 ? own : planned.findIndex((other) => isSameLift(entry, other));
     const sets = planned.length > 0 ? times[place] : times.flat();
-    return sets
+    const [first] = sets ?? [];
+    return sets && first
       ? {
+          day: first.day,
           sets: sets.map((set) => ({ ...blank, ...set })),
           isPlanned: planned.length > 0,
-          setsAsked: sets[0]?.setsAsked ?? null,
+          setsAsked: first.setsAsked,
         }
       : [];
   });
@@ -146,20 +160,37 @@ export async function liftsOf(
   const unit = db.settings.weightUnit;
   const lifts = entries.map(async (entry, place): Promise<Lift> => {
     const exercise = exerciseOf(entry.exerciseId);
-    const lift = { entry, exercise, occurrence: occurrenceOf(entries, place) };
+    const occurrence = occurrenceOf(entries, place);
+    const lift = {
+      entry,
+      exercise,
+      occurrence,
+      rule: null,
+      target: null,
+      weight: null,
+      climb: null,
+    };
+    const { measure } = exercise;
     const top = topSets(entry.sets);
     const goal = top.map(({ reps }) => reps ?? 0);
-    const hasGoal = goal.length > 0 && !goal.includes(0);
-    if (progression === 'none' || exercise.measure !== 'weight' || !hasGoal) {
-      return { ...lift, rule: null, target: null };
+    const planned = top.map((set) => shownValue(set, 'weight', unit)).find(Boolean) ?? null;
+    const isLoaded = measure === 'weight' || (measure === 'bodyweight' && planned !== null);
+    const advances = isLoaded ? goal.length > 0 && !goal.includes(0) : climbs(measure, entry.sets);
+    if (progression === 'none' || !advances) {
+      return lift;
+    }
+    const logged = await loggedWorkouts(db, exercise.id);
+    const sessions = sessionsOf(logged, entry, templates).filter(
+      ({ day }) => Date.parse(day) > programme.createdAt - STALE_AFTER_MS,
+    );
+    if (!isLoaded) {
+      return { ...lift, climb: nextClimb(measure, entry.sets, sessions) };
     }
     const own = steps.find(({ exerciseId }) => exerciseId === exercise.id) ?? programme;
     const step = stepIn(own.step, own.stepUnit, unit);
-    const logged = await loggedWorkouts(db, exercise.id);
     // Once the programme is older than all that is read, its first weight is long left behind.
     const isLongUnderWay =
       logged.length >= SESSIONS_READ && (logged[0]?.[0]?.[0]?.beganAt ?? 0) > programme.createdAt;
-    const planned = top.map((set) => shownValue(set, 'weight', unit)).find(Boolean) ?? null;
     const rule: LiftRule = {
       goal,
       start: isLongUnderWay ? null : planned,
@@ -170,7 +201,13 @@ export async function liftsOf(
       lightest: Math.max(step, hasBarbell(exercise.id) ? rackOf(db.settings).bar : 0),
       unit,
     };
-    return { ...lift, rule, target: nextTarget(rule, sessionsOf(logged, entry, templates)) };
+    const target = nextTarget(rule, sessions);
+    return {
+      ...lift,
+      rule,
+      target,
+      weight: target?.weight ?? planned ?? provenWeight(rule, sessions),
+    };
   });
   return Promise.all(lifts);
 }

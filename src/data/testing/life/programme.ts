@@ -55,7 +55,15 @@ const train = step('do the next workout', reps, async ({ act, read, today }, mod
     const before = await read(entriesOf, id);
     await act(saveLiveEntries, id, withReps(before, done), before);
     await act(finishWorkout, id, 'count');
-    model.attempts.push({ id, day: today, template, weight, reps: done, minutes: 0, earnedOn: today });
+    model.attempts.push({
+      id,
+      day: today,
+      template,
+      weight,
+      reps: done,
+      minutes: 0,
+      earnedOn: today,
+    });
     model.xp += WORKOUT_XP;
   }
 });

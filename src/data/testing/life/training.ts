@@ -25,7 +25,10 @@ function share({ free, programme }: Model): void {
   };
 }
 
-function on<Key extends keyof Model>(key: Key, { title, run }: LifeStep<Model[Key]>): LifeStep<Model> {
+function on<Key extends keyof Model>(
+  key: Key,
+  { title, run }: LifeStep<Model[Key]>,
+): LifeStep<Model> {
   return {
     title,
     async run(hands, model) {

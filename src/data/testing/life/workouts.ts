@@ -234,7 +234,13 @@ const switchUnit = step('switch the unit and back', fc.constant(null), async ({ 
 
 /** Logged, edited, repeated and live workouts, with a template. */
 export const WORKOUTS_PART: LifePart<WorkoutsModel> = {
-  start: async () => ({ sessions: [], liveId: null, template: null, xp: 0, others: { workouts: 0, minutes: 0, sets: 0, volume: 0, xp: 0 } }),
+  start: async () => ({
+    sessions: [],
+    liveId: null,
+    template: null,
+    xp: 0,
+    others: { workouts: 0, minutes: 0, sets: 0, volume: 0, xp: 0 },
+  }),
   steps: fc.oneof(
     { weight: 3, arbitrary: log },
     edit,

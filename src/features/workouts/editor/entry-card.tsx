@@ -86,10 +86,7 @@ export const EntryCard = memo(function EntryCard({
       records,
     );
   const previous = pairWithPrevious(entry.sets, background.last[occurrence]?.sets ?? []);
-  const needsWeight =
-    Boolean(lift?.rule) &&
-    background.last.length === 0 &&
-    !lift?.entry.sets.some(({ weight }) => weight);
+  const needsWeight = Boolean(lift?.rule) && lift?.weight === null;
   const marks = setMarks(wording, entry.sets);
   return (
     <Card gap={space.xs} style={styles.card}>

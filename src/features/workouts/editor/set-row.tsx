@@ -139,7 +139,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps): ReactNode {
   const previousText = previous ? setText(wording, previous, exercise.measure, unit, true) : '–';
   const notes = [
     !roomy && previous && `${t('workouts.set.previous')}: ${previousText}`,
-    paceText(wording, set, unit),
+    paceText(wording, set, exercise.id, unit),
     onTick &&
       set.done &&
       !isPerformed(set) &&

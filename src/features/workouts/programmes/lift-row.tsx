@@ -6,14 +6,14 @@ import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 
-import { planText, REASON_TONES, whyText } from './wording';
+import { planText, whyText, whyTone } from './wording';
 
-/** Why a programme chose a lift's weight. Draws nothing where it did not. */
+/** Why a programme chose a lift's numbers. Draws nothing where it did not. */
 export function LiftReason({ lift }: { lift: Lift }): ReactNode {
   const why = whyText(useText(), lift);
   return (
-    lift.target && (
-      <Text variant="caption" tone={REASON_TONES[lift.target.reason]}>
+    why && (
+      <Text variant="caption" tone={whyTone(lift)}>
         {why}
       </Text>
     )

@@ -21,7 +21,7 @@ export function planText(wording: Wording, { entry, exercise }: Lift, unit: Weig
   );
 }
 
-export const REASON_TONES: Record<Target['reason'], Tone> = {
+const REASON_TONES: Record<Target['reason'], Tone> = {
   up: 'workouts',
   more: 'muted',
   deload: 'warning',
@@ -29,9 +29,22 @@ export const REASON_TONES: Record<Target['reason'], Tone> = {
   hold: 'muted',
 };
 
-/** Why a lift has the weight that it has, if its programme chose it. */
-export function whyText(wording: Wording, { rule, target }: Lift): string | null {
-  const { t } = wording;
+export function whyTone({ target }: Lift): Tone {
+  return target ? REASON_TONES[target.reason] : 'muted';
+}
+
+/** Why a lift has the numbers that it has, if its programme chose them. */
+export function whyText(wording: Wording, { exercise, rule, target, climb }: Lift): string | null {
+  const { t, format } = wording;
+  if (climb?.isAtTop) {
+    return t(exercise.measure === 'assisted' ? 'training.why.lessHelp' : 'training.why.harder');
+  }
+  if (climb) {
+    const last = climb.last.map((amount) =>
+      climb.field === 'reps' ? amount : format.clock(amount),
+    );
+    return t(`training.why.${climb.field}`, { last: last.join(', ') });
+  }
   if (!rule || !target) {
     return null;
   }

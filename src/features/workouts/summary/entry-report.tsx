@@ -4,18 +4,24 @@ import type { ReactNode } from 'react';
 import type { EntryReport } from '@/data/areas/workouts/report';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Difference } from '@/domain/workouts/comparison';
-import { distanceUnitFor, type WeightUnit } from '@/domain/workouts/units';
+import { paceStyleOf } from '@/domain/workouts/pace';
+import type { WeightUnit } from '@/domain/workouts/units';
 import { useText, type Wording } from '@/i18n';
 import { Text } from '@/ui/content/text';
 import { Card } from '@/ui/layout/card';
 
 import { SetLines } from '../set-lines';
-import { metricText, setText, signed } from '../wording';
+import { metricText, setText, shownPaceText, signed } from '../wording';
 
-function differenceText(wording: Wording, { metric, by }: Difference, unit: WeightUnit): string {
+function differenceText(
+  wording: Wording,
+  { metric, by }: Difference,
+  exerciseId: string,
+  unit: WeightUnit,
+): string {
   return signed(by, (size) => {
     if (metric === 'speed') {
-      return `${wording.format.clock(size)} /${distanceUnitFor(unit)}`;
+      return shownPaceText(wording, size, paceStyleOf(exerciseId, unit));
     }
     return metric === 'reps'
       ? wording.t('workouts.repCount', { count: size })
@@ -35,7 +41,7 @@ export function EntryReportCard({
   const { t } = wording;
   const unit = useAppContext().settings.weightUnit;
   const verdict = difference
-    ? differenceText(wording, difference, unit)
+    ? differenceText(wording, difference, exercise.id, unit)
     : t(last.length > 0 ? 'training.summary.same' : 'training.summary.first');
   const lastSets = last.map((set) => setText(wording, set, exercise.measure, unit, true));
   return (
@@ -59,7 +65,7 @@ export function EntryReportCard({
       {entry.note ? <Text tone="muted">{entry.note}</Text> : null}
       <SetLines
         sets={entry.sets}
-        measure={exercise.measure}
+        exercise={exercise}
         best={entry.sets.find(({ id }) => id === bestSetId)}
       />
       {difference && (
