@@ -163,6 +163,8 @@ export interface TaskEntry {
   projectId: string | null;
   /** The name of a project to make for it, from a tag that names none. */
   newProject: string | null;
+  /** Added by the preview, on a list that points at one. */
+  section?: Named;
   repeat: Repeat | null;
 }
 

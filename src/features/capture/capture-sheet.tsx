@@ -64,7 +64,7 @@ function Capture({
     save.setProblems({});
   });
   const { text, spoken, finished } = said;
-  const { context, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } =
+  const { context, place, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } =
     usePreview(text, said.saidAt, records);
   const leave = useDiscardGuard(
     text.trim() !== '' && (items.length > 0 || !(reading.question ?? reading.pasted)),
@@ -186,7 +186,7 @@ function Capture({
           />
           {stage === 'typing' && (
             <LineField
-              placeholder={t('capture.placeholder', prices)}
+              placeholder={t(place ? `shell.example.${place.area}` : 'capture.placeholder', prices)}
               value={text}
               error={
                 max
@@ -267,6 +267,7 @@ function Capture({
         <Examples
           context={context}
           all={helping}
+          area={place?.area}
           onPick={(line) => {
             listening.cancel();
             said.pickExample(line);

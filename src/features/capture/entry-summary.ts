@@ -121,6 +121,7 @@ function ofTask(entry: TaskEntry, { t, format, records, today }: Surroundings): 
       entry.newProject
         ? t('capture.newProject', { name: entry.newProject })
         : nameOf(records.projects, entry.projectId),
+      entry.section?.name,
     ],
     value: t('capture.priorityShort', { priority: entry.priority ?? DEFAULT_PRIORITY }),
   };

@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 
 import type { CaptureContext } from '@/domain/capture/entries';
 import { parseLine } from '@/domain/capture/parse-line';
+import type { LifeArea } from '@/domain/home-layout';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -38,9 +39,17 @@ const EXAMPLES = [
   { name: 'done', icon: CircleCheck, tone: 'tasks' },
   { name: 'several', icon: Sparkles, tone: 'xp' },
 ] as const;
-const STARTERS = 3;
 
 type Example = (typeof EXAMPLES)[number];
+
+/** They name no record, so showing them need not wait for the parser. */
+const STARTERS: Record<LifeArea | 'home', Example['name'][]> = {
+  home: ['expense', 'task', 'workout'],
+  money: ['expense', 'income', 'repeat'],
+  tasks: ['task'],
+  habits: ['newHabit'],
+  workouts: ['workout', 'weight'],
+};
 
 /** Whether Confirm would save it as it stands, with the records that this user has. */
 function works(line: string, context: CaptureContext): boolean {
@@ -53,12 +62,13 @@ function works(line: string, context: CaptureContext): boolean {
 
 interface ExamplesProps {
   all: boolean;
+  area?: LifeArea;
   context: CaptureContext;
   onPick: (text: string) => void;
 }
 
 /** What can be said. Tapping an example adds it to the field, and saves nothing. */
-export function Examples({ all, context, onPick }: ExamplesProps): ReactNode {
+export function Examples({ all, area, context, onPick }: ExamplesProps): ReactNode {
   const { t } = useText();
   const names = {
     ...useExamplePrices(),
@@ -68,10 +78,9 @@ export function Examples({ all, context, onPick }: ExamplesProps): ReactNode {
     account: context.accounts[0]?.name ?? '',
   };
   const lineOf = ({ name }: Example): string => t(`capture.examples.${name}.line`, names);
-  // The starters name no record, and showing them must not wait for the parser.
   const shown = all
     ? EXAMPLES.filter((example) => works(lineOf(example), context))
-    : EXAMPLES.slice(0, STARTERS);
+    : EXAMPLES.filter(({ name }) => STARTERS[area ?? 'home'].includes(name));
   return (
     <Column gap={0}>
       {shown.map((example) => (

@@ -6,21 +6,22 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Correction } from '@/domain/capture/corrections';
 import type { CaptureContext, CapturedEntry, KnownDigits, Reading } from '@/domain/capture/entries';
 import { type OfferKind, offersFor } from '@/domain/capture/offers';
-import { onList } from '@/domain/capture/on-list';
 import { parseLine } from '@/domain/capture/parse-line';
+import { inSectionOf, type Place, readAt } from '@/domain/capture/place';
 import { type Edit, type PreviewItem, previewOf, withEdit } from '@/domain/capture/preview';
 import { recallCategories } from '@/domain/money/notes';
 import { useText } from '@/i18n';
 import { deviceLocale } from '@/platform/locale';
 import { useLatest } from '@/ui/use-latest';
 
+import { usePlace } from './use-place';
 import type { SaidAt } from './use-said';
-import { useTaskList } from './use-task-list';
 
 const WARM_UP_MS = 80;
 
 interface Preview {
   context: CaptureContext;
+  place: Place | null;
   reading: Reading;
   items: PreviewItem[];
   correct: (item: PreviewItem, edit: Edit) => void;
@@ -48,8 +49,7 @@ export function usePreview(
   const { baseCurrency, weekStart, monthStartDay } = settings;
   const [corrections, setCorrections] = useState<Correction[]>([]);
   const [picked, takeAs] = useState<OfferKind | null>(null);
-  const list = useTaskList(records.projects);
-  const taken = picked ?? (list && 'task');
+  const place = usePlace(records.projects);
   const [assigned, setAssigned] = useState<KnownDigits[]>([]);
   const context = useMemo<CaptureContext>(
     () => ({
@@ -78,13 +78,13 @@ export function usePreview(
   const reading = useMemo(() => {
     const parsed = parseLine(text, timed);
     const offer =
-      taken && !parsed.entries[0] && !parsed.question && !parsed.pasted
-        ? offersFor(text, timed).get(taken)
+      picked && !parsed.entries[0] && !parsed.question && !parsed.pasted
+        ? offersFor(text, timed).get(picked)
         : undefined;
-    return onList(offer ? { ...parsed, entries: [offer], sources: [text] } : parsed, list);
-  }, [text, timed, taken, list]);
+    return offer ? { ...parsed, entries: [offer], sources: [text] } : readAt(place, text, parsed, timed);
+  }, [text, timed, picked, place]);
   const added = new Set(useLive(messagesAdded, reading.entries.map(identityOf).filter(Boolean)));
-  const items = previewOf(reading.entries, corrections, context, records);
+  const items = previewOf(reading.entries, corrections, context, records).map((item) => ({...item, entry: inSectionOf(place, item.entry)}));
   const fresh = items.filter(({ entry }) => !added.has(identityOf(entry)));
   if (text === '' && (picked || corrections[0])) {
     takeAs(null);
@@ -92,6 +92,7 @@ export function usePreview(
   }
   return {
     context: timed,
+    place,
     reading,
     items: fresh,
     addedBefore: items.length - fresh.length,

@@ -10,7 +10,7 @@ import { useColor } from '@/ui/theme/theme';
 import { radius, TARGET, type Tone } from '@/ui/theme/tokens';
 
 /** Where Quick add was opened: the tab, and what its list of tasks implies. */
-export type CapturePlace = Partial<Record<'on' | 'dueDay' | 'projectId', string>>;
+export type CapturePlace = Partial<Record<'on' | 'dueDay' | 'projectId' | 'sectionId', string>>;
 
 export function openCapture(params: CapturePlace & { listen?: '1'; text?: string }): void {
   router.push({ pathname: '/capture', params });

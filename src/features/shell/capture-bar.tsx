@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { LIFE_AREAS } from '@/domain/home-layout';
 import { useText } from '@/i18n';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
@@ -14,15 +15,13 @@ import { KeyCap } from './key-cap';
 
 export const CAPTURE_BAR_HEIGHT = TARGET + space.sm;
 
-const WITH_EXAMPLE = ['money', 'habits', 'workouts'] as const;
-
-/** Typing or speaking, with an example for the tab. Tasks draws its own, which adds to its list. */
+/** Typing or speaking, for the tab that is open. Tasks draws its own, which adds to its list. */
 export function CaptureBar({ tab }: { tab: string | undefined }): ReactNode {
   const styles = useStyles();
   const { t } = useText();
   const prices = useExamplePrices();
   const wide = useWide();
-  const on = WITH_EXAMPLE.find((name) => name === tab);
+  const on = LIFE_AREAS.find((name) => name === tab);
   const place = on ? { on } : {};
   useKeys({ q: () => openCapture(place) });
   return (

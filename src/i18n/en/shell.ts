@@ -10,6 +10,7 @@ export const shell = {
   typeOrSay: 'Type or say anything',
   example: {
     money: '“lunch {{lunch}} by card”',
+    tasks: '“call Sam on Friday”',
     habits: '“read 10 pages”',
     workouts: '“ran 5 km in 28 min”',
   },

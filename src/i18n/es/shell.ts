@@ -12,6 +12,7 @@ export const shell: typeof english = {
   typeOrSay: 'Escribe o dicta algo',
   example: {
     money: '«comida {{lunch}} con tarjeta»',
+    tasks: '«llamar a Sam el viernes»',
     habits: '«leí 10 páginas»',
     workouts: '«corrí 5 km en 28 min»',
   },

@@ -40,8 +40,8 @@ function saveEntry(
       logSaidHabit(change, habitId, day, quantity),
     )
     .with({ kind: 'new-habit' }, (habit) => saveNewHabit(change, habit))
-    .with({ kind: 'task' }, ({ kind: _, priority, ...task }) =>
-      addTypedTask(change, { ...task, priority: priority ?? DEFAULT_PRIORITY }),
+    .with({ kind: 'task' }, ({ kind: _, priority, section, ...task }) =>
+      addTypedTask(change, { ...task, sectionId: section?.id, priority: priority ?? DEFAULT_PRIORITY }),
     )
     .with({ kind: 'task-done' }, ({ taskId }) => completeTaskFor(change, taskId, change.today))
     .with({ kind: 'workout' }, (workout) =>

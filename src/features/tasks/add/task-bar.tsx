@@ -25,8 +25,8 @@ export function TaskBar({ line, input, placeholder }: TaskBarProps): ReactNode {
   const { t } = useText();
   const wide = useWide();
   const isOnTabs = useContext(InTabs) && !wide;
-  const { dueDay, projectId } = line.fields;
-  const place = { on: 'tasks', ...(dueDay && { dueDay }), ...(projectId && { projectId }) };
+  const { dueDay, projectId, sectionId } = line.fields;
+  const place = { on: 'tasks', ...(dueDay && { dueDay }), ...(projectId && { projectId }), ...(sectionId && { sectionId }) };
   useKeys({ q: () => input.current?.focus() });
 
   function handOver(): void {
