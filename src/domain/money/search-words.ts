@@ -21,7 +21,9 @@ export interface SearchWord {
 /** "45.99" finds that amount, and "45" any from 45.00 to 45.99. A sign or a symbol is ignored. */
 function sizesOf(word: string): SearchWord['sizes'] {
   const digits = /^[-−+]?[$€£¥]?(\d[\d.,]*)[$€£¥]?$/.exec(word)?.[1] ?? '';
-  return EITHER_WAY.flatMap((marks) => {
+  // Without a mark, both ways read the same.
+  const ways = /[.,]/.test(digits) ? EITHER_WAY : EITHER_WAY.slice(0, 1);
+  return ways.flatMap((marks) => {
     const parsed = parseDecimal(digits, SIZE_DECIMALS, marks);
     const decimals = digits.split(marks.decimal)[1]?.length ?? 0;
     const isGrouped = decimals === 0 && /[.,]\d{1,2}$/.test(digits);

@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Rows from 'lucide-react-native/icons/rows-3';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
@@ -34,6 +35,7 @@ export interface ResultRow {
 const KINDS: Record<NamedKind, { icon: IconSource; tone: Tone; page: string }> = {
   account: { icon: Landmark, tone: 'money', page: '/account?id=' },
   payee: { icon: Store, tone: 'money', page: '/payee?id=' },
+  repeat: { icon: Repeat, tone: 'money', page: '/repeat-form?id=' },
   person: { icon: User, tone: 'money', page: '/person?id=' },
   tag: { icon: Hash, tone: 'xp', page: '/tag?id=' },
   goal: { ...AREA_LOOKS.money, page: '/goal?id=' },
@@ -42,6 +44,7 @@ const KINDS: Record<NamedKind, { icon: IconSource; tone: Tone; page: string }> =
   section: { icon: Rows, tone: 'tasks', page: '/project?id=' },
   habit: { ...AREA_LOOKS.habits, page: '/habit?id=' },
   routine: { ...AREA_LOOKS.habits, page: '/routine?id=' },
+  programme: { ...AREA_LOOKS.workouts, page: '/programme?id=' },
   template: { ...AREA_LOOKS.workouts, page: '/workout-template-form?id=' },
   exercise: { ...AREA_LOOKS.workouts, page: '/exercise?id=' },
 };
@@ -91,6 +94,12 @@ export function resultRows(
       icon: task.completedOn ? CircleCheck : Circle,
       tone: 'tasks',
       href: { pathname: '/task-form', params: { id: task.id } },
+    })),
+    notes: matches.notes.map(({ habitId, habitName, day, text }) => ({
+      ...AREA_LOOKS.habits,
+      title: habitName,
+      subtitle: joinParts(dayWords(day), text),
+      href: { pathname: '/habit', params: { id: habitId } },
     })),
     workouts: matches.workouts.map(({ id, name, day, exerciseNames }) => ({
       ...AREA_LOOKS.workouts,

@@ -23,9 +23,9 @@ import { HiddenMatches } from '../shared/hidden-matches';
 import { goBack } from '../shared/navigation';
 import { type ResultRow, resultRows } from './result-rows';
 
-const GROUPS = ['names', 'transactions', 'tasks', 'workouts'] as const;
+const GROUPS = ['names', 'transactions', 'tasks', 'notes', 'workouts'] as const;
 /** Each reads one more than it shows, to know whether there are more. */
-const FIRST_LIMITS = { names: 5, transactions: 5, tasks: 5, workouts: 4 };
+const FIRST_LIMITS = { names: 5, transactions: 5, tasks: 5, notes: 4, workouts: 4 };
 const MORE_AT_ONCE = 20;
 /** These have a search of their own, with totals or ticks. */
 const FULL_LISTS: Partial<Record<MatchGroup, string>> = {

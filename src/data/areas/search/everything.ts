@@ -6,6 +6,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { isUsed, type LifeArea } from '@/domain/home-layout';
 import { wordsOf } from '@/domain/search';
 
+import { countHiddenNotes, type NoteMatch, notesMatching } from './habit-notes';
 import { type NamedMatch, namesMatching } from './names';
 import { type TransactionMatch, transactionsMatching } from './transactions';
 import { countHiddenWorkouts, workoutsMatching } from './workouts';
@@ -16,6 +17,7 @@ export interface Matches {
   names: NamedMatch[];
   transactions: TransactionMatch[];
   tasks: TaskEntry[];
+  notes: NoteMatch[];
   workouts: WorkoutSummary[];
 }
 
@@ -33,13 +35,14 @@ export async function searchEverything(
 ): Promise<Matches> {
   const words = wordsOf(text);
   const looksIn = searches(db, text);
-  const [names, transactions, tasks, workouts] = await Promise.all([
+  const [names, transactions, tasks, notes, workouts] = await Promise.all([
     words.length > 0 ? namesMatching(db, words) : [],
     looksIn('money') ? transactionsMatching(db, text, limits.transactions) : [],
     looksIn('tasks') ? searchTasks(db, text, limits.tasks).then(({ entries }) => entries) : [],
+    looksIn('habits') ? notesMatching(db, words, limits.notes) : [],
     looksIn('workouts') ? workoutsMatching(db, words, limits.workouts) : [],
   ]);
-  return { text, names: names.slice(0, limits.names), transactions, tasks, workouts };
+  return { text, names: names.slice(0, limits.names), transactions, tasks, notes, workouts };
 }
 
 /** How many older matches the free plan hides. It reads every old record, so it is asked for last. */
@@ -51,6 +54,7 @@ export async function countHiddenMatches(
   const counts = await Promise.all([
     looksIn('money') ? countHidden(db, { text }) : 0,
     looksIn('tasks') ? countHiddenTasks(db, text) : 0,
+    looksIn('habits') ? countHiddenNotes(db, wordsOf(text)) : 0,
     looksIn('workouts') ? countHiddenWorkouts(db, wordsOf(text)) : 0,
   ]);
   return { text, count: counts.reduce((sum, count) => sum + count, 0) };

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { createHabit } from '@/data/areas/habits/actions';
+import { setHabitNote } from '@/data/areas/habits/notes';
 import { addTransaction } from '@/data/areas/money/ledger/transactions';
 import { listAccounts } from '@/data/areas/money/lists';
+import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { updateSettings } from '@/data/areas/settings/actions';
 import { addTasksInBulk } from '@/data/areas/tasks/bulk';
 import { logWorkout } from '@/data/areas/workouts/named';
@@ -9,7 +12,7 @@ import { openTestApp } from '@/data/testing/test-app';
 
 import { countHiddenMatches, searchEverything } from './everything';
 
-const LIMITS = { names: 9, transactions: 9, tasks: 9, workouts: 9 };
+const LIMITS = { names: 9, transactions: 9, tasks: 9, notes: 9, workouts: 9 };
 
 /** A trip in January 2026, and another a year later. */
 async function withTwoTrips() {
@@ -65,4 +68,21 @@ test('tags, amounts and exercises find their records, and signs stay text', asyn
   }
   await app.act(updateSettings, { hiddenAreas: ['money'] });
   expect(await found('belem')).toEqual(['tag,project', 0, 1, 1]);
+});
+
+test('a bill that was never paid, and a note on a habit’s day, are found too', async () => {
+  const app = await openTestApp();
+  const [{ id: accountId }] = await app.read(listAccounts);
+  const bill = { type: 'expense', amount: 4000, currency: 'USD', accountId, note: 'Knee physio' };
+  const schedule = { unit: 'month', interval: 1 };
+  await app.act(createRepeat, { ...bill, payee: 'Clínica Sol', schedule, nextOn: '2027-02-01' });
+  const habit = await app.act(createHabit, { name: 'Run' });
+  await app.act(setHabitNote, habit.id, '2027-01-06', 'Sore knee');
+  expect(await app.read(searchEverything, 'knee', LIMITS)).toMatchObject({
+    names: [{ kind: 'repeat', name: 'Knee physio · Clínica Sol' }],
+    notes: [{ habitId: habit.id, habitName: 'Run', text: 'Sore knee' }],
+  });
+  await app.openOn('2027-06-01');
+  expect((await app.read(searchEverything, 'sore', LIMITS)).notes).toEqual([]);
+  expect((await app.read(countHiddenMatches, 'sore')).count).toBe(1);
 });

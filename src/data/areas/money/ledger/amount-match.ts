@@ -13,27 +13,32 @@ const factorOf = (code: Currency): number => 10 ** (SIZE_DECIMALS - exponentOf(c
 
 function factorSql(): string {
   const unusual = CURRENCIES.filter((code) => exponentOf(code) !== 2);
-  const cases = unusual.map((code) => `when '${code}' then ${factorOf(code)}`).join(' ');
-  return `(case currency ${cases} else 100 end)`;
+  const cases = [...new Set(unusual.map(factorOf))].map((factor) => {
+    const codes = unusual.filter((code) => factorOf(code) === factor);
+    return `when currency in ('${codes.join("', '")}') then ${factor}`;
+  });
+  return `(case ${cases.join(' ')} else 100 end)`;
 }
 
 /** The amount as it was entered or, for a foreign one, as the account was charged in `base`. */
 export function amountIs({ from, below }: SearchWord['sizes'][number], base: Currency): Condition {
   const fits = `between ${from} and ${below - 1}`;
+  const factor = factorOf(base);
+  const fitsBase = `between ${Math.ceil(from / factor)} and ${Math.ceil(below / factor) - 1}`;
   return {
-    sql: `iif(currency = ?, amount * ${factorOf(base)} ${fits},
-      amount * ${factorSql()} ${fits} or abs(account_amount) * ${factorOf(base)} ${fits}
+    sql: `iif(currency = ?, amount ${fitsBase},
+      amount * ${factorSql()} ${fits} or abs(account_amount) ${fitsBase}
         and account_id in (select id from accounts where accounts.currency = ?))`,
     args: [base, base],
   };
 }
 
-export function partIs({ from, below }: SearchWord['sizes'][number]): Condition {
+export function partIs({ from, below }: SearchWord['sizes'][number], days: DayRange): Condition {
   return {
     sql: `rowid in (select rowid from transactions indexed by transactions_by_split
-      where deleted_at is null and splits is not null and exists (select 1 from json_each(splits)
+      where deleted_at is null and splits is not null and day between ? and ? and exists (select 1 from json_each(splits)
         where (value ->> 'amount') * ${factorSql()} between ? and ?))`,
-    args: [from, below - 1],
+    args: [days.from, days.to, from, below - 1],
   };
 }
 

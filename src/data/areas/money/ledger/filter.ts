@@ -151,7 +151,7 @@ export async function namedWords(
 }
 
 function matchingWord(word: NamedWord, range: DayRange, base: Currency): Condition {
-  const amounts = word.sizes.flatMap((size) => [amountIs(size, base), partIs(size)]);
+  const amounts = word.sizes.flatMap((size) => [amountIs(size, base), partIs(size, range)]);
   return joined([noteContains(word.text), ...amounts, ...lookupsOf(word, range)], 'or');
 }
 
