@@ -1,9 +1,9 @@
 import type * as native from './keys';
 
-export const listenForKeys: typeof native.listenForKeys = (onKey) => {
+export const listenForKeys: typeof native.listenForKeys = (onKey, isFallback = false) => {
   function hear(event: KeyboardEvent): void {
     const isTyping = document.activeElement?.matches('input, textarea, select');
-    const isTaken = event.ctrlKey || event.metaKey || event.altKey || event.repeat;
+    const isTaken = event.ctrlKey || event.metaKey || event.altKey || event.repeat || event.defaultPrevented;
     if (event.key === 'Escape' && isTyping && !document.querySelector('[role=dialog]')) {
       (document.activeElement as HTMLElement).blur();
     }
@@ -16,7 +16,7 @@ export const listenForKeys: typeof native.listenForKeys = (onKey) => {
       event.preventDefault();
     }
   }
-  // A text field keeps its keys from bubbling.
-  document.addEventListener('keydown', hear, true);
-  return () => document.removeEventListener('keydown', hear, true);
+  // A text field keeps its keys from bubbling, and a key bubbles only after all have captured it.
+  document.addEventListener('keydown', hear, !isFallback);
+  return () => document.removeEventListener('keydown', hear, !isFallback);
 };

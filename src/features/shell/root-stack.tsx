@@ -13,6 +13,7 @@ import { space } from '@/ui/theme/tokens';
 
 import { OnboardingScreen } from '../onboarding';
 import { OUT_OF_SIGHT } from './out-of-sight';
+import { PageKeys } from './page-keys';
 import { TAB_BAR_HEIGHT } from './tab-bar';
 import { useFocusReturn } from './use-focus-return';
 
@@ -91,6 +92,7 @@ function Scene({
           </AmountsInFull>
         </InSheetRoute>
       </View>
+      {focused && onboarded && !ENTRY_ROUTE.test(name) && <PageKeys />}
       {focused && <OverlayHost layer="screen" snackbarAt={snackbarAt} />}
     </SceneFocused>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -39,10 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
   const hasOwnBar = current === 'tasks';
   const captureBar = !hasOwnBar && <CaptureBar tab={current} />;
-  useKeys({
-    '/': () => router.push('/search'),
-    ...Object.fromEntries(tabs.map(({ name }, at) => [at + 1, () => navigation.navigate(name)])),
-  });
+  useKeys(Object.fromEntries(tabs.map(({ name }, at) => [at + 1, () => navigation.navigate(name)])));
   const edges = wide
     ? { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.xl }
     : { paddingBottom: insets.bottom };
