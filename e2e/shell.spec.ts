@@ -20,7 +20,7 @@ test.describe('on a device set to Mexico', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'es');
     await expectAccessible(page);
     await button('Empezar').click();
-    await expect(page.getByText(/^Mié, 6 (de )?ene/)).toBeVisible();
+    await expect(page.getByText(/^Mié,? 6 (de )?ene/)).toBeVisible();
     await expect(page.getByText('0 / 200 XP')).toBeVisible();
 
     await button('Ajustes').click();

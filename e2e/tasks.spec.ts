@@ -235,12 +235,17 @@ test('a pasted list is swiped, selected and found by the keys', async ({ app, pa
   await button(page, /^Date$/).click();
   await button(page, /^Tomorrow$/).click();
   await expect(page.getByText('2 tasks moved: Tomorrow')).toBeVisible();
+  await tab(page, 'Completed').click();
+  await expect(checkbox(page, 'Milk')).toBeChecked();
 
   await page.keyboard.press('1');
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
   await page.keyboard.press('/');
   await page.getByRole('textbox', { name: 'Search everything' }).fill('#shop');
   await expect(page.getByTestId('search-tasks')).toContainText('Eggs');
+  await page.keyboard.press('Escape');
+  await page.keyboard.press('q');
+  await expect(page.getByRole('textbox', { name: 'Quick add' })).toHaveCount(1);
 });
 
 test('a ticked occurrence asks how much an edit or a deletion means', async ({ app, page }) => {

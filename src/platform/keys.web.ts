@@ -3,7 +3,8 @@ import type * as native from './keys';
 export const listenForKeys: typeof native.listenForKeys = (onKey, isFallback = false) => {
   function hear(event: KeyboardEvent): void {
     const isTyping = document.activeElement?.matches('input, textarea, select');
-    const isTaken = event.ctrlKey || event.metaKey || event.altKey || event.repeat || event.defaultPrevented;
+    const isTaken =
+      event.ctrlKey || event.metaKey || event.altKey || event.repeat || event.defaultPrevented;
     if (event.key === 'Escape' && isTyping && !document.querySelector('[role=dialog]')) {
       (document.activeElement as HTMLElement).blur();
     }

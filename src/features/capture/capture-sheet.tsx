@@ -64,8 +64,18 @@ function Capture({
     save.setProblems({});
   });
   const { text, spoken, finished } = said;
-  const { context, place, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } =
-    usePreview(text, said.saidAt, records);
+  const {
+    context,
+    place,
+    reading,
+    items,
+    correct,
+    restore,
+    takeAs,
+    addedBefore,
+    assigned,
+    assign,
+  } = usePreview(text, said.saidAt, records);
   const leave = useDiscardGuard(
     text.trim() !== '' && (items.length > 0 || !(reading.question ?? reading.pasted)),
   );

@@ -81,10 +81,15 @@ export function usePreview(
       picked && !parsed.entries[0] && !parsed.question && !parsed.pasted
         ? offersFor(text, timed).get(picked)
         : undefined;
-    return offer ? { ...parsed, entries: [offer], sources: [text] } : readAt(place, text, parsed, timed);
+    return offer
+      ? { ...parsed, entries: [offer], sources: [text] }
+      : readAt(place, text, parsed, timed);
   }, [text, timed, picked, place]);
   const added = new Set(useLive(messagesAdded, reading.entries.map(identityOf).filter(Boolean)));
-  const items = previewOf(reading.entries, corrections, context, records).map((item) => ({...item, entry: inSectionOf(place, item.entry)}));
+  const items = previewOf(reading.entries, corrections, context, records).map((item) => ({
+    ...item,
+    entry: inSectionOf(place, item.entry),
+  }));
   const fresh = items.filter(({ entry }) => !added.has(identityOf(entry)));
   if (text === '' && (picked || corrections[0])) {
     takeAs(null);

@@ -38,7 +38,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
   const hasOwnBar = current === 'tasks';
   const captureBar = !hasOwnBar && <CaptureBar tab={current} />;
-  useKeys(Object.fromEntries(tabs.map(({ name }, at) => [at + 1, () => navigation.navigate(name)])));
+  useKeys(
+    Object.fromEntries(tabs.map(({ name }, at) => [at + 1, () => navigation.navigate(name)])),
+  );
   const edges = wide
     ? { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.xl }
     : { paddingBottom: insets.bottom };

@@ -25,9 +25,9 @@ import { usePlannerReadAhead } from './planner/first-page';
 import { ProjectsView } from './projects/projects-view';
 import { SelectionContext, useSelection } from './select/selection';
 
-const TABS = ['today', 'upcoming', 'inbox', 'projects'] as const;
-const VIEWS = [...TABS, 'completed'] as const;
+const VIEWS = ['today', 'upcoming', 'inbox', 'projects', 'completed'] as const;
 const ROOM_FOR_SEARCH = 340;
+const ROOM_FOR_FIVE_NAMES = 420;
 
 export function TasksScreen(): ReactNode {
   const { t } = useText();
@@ -41,8 +41,8 @@ export function TasksScreen(): ReactNode {
   const selection = useSelection(view);
   const canSelect = isDated || view === 'inbox';
   usePlannerReadAhead();
-  const show = (tab: (typeof VIEWS)[number]): void => router.setParams({ tab });
-  const isNarrow = useWindowDimensions().width < ROOM_FOR_SEARCH;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < ROOM_FOR_SEARCH;
   const search = {
     icon: Search,
     label: t('tasks.search.label'),
@@ -56,7 +56,6 @@ export function TasksScreen(): ReactNode {
       onPress: () => selection.start(),
     },
     { label: t('tasks.walk.title'), icon: CalendarCheck, onPress: () => router.push('/plan-week') },
-    { label: t('tasks.views.completed'), icon: CircleCheck, onPress: () => show('completed') },
   ];
   const actions = (
     <>
@@ -83,16 +82,19 @@ export function TasksScreen(): ReactNode {
     <Segmented
       tabs
       label={t('tasks.views.label')}
-      options={TABS.map((value) => ({ value, label: t(`tasks.views.${value}`) }))}
+      options={VIEWS.map((value) => ({
+        value,
+        label: t(`tasks.views.${value}`),
+        symbol: value === 'completed' && width < ROOM_FOR_FIVE_NAMES ? CircleCheck : undefined,
+      }))}
       value={view}
-      onChange={show}
+      onChange={(tab) => router.setParams({ tab })}
     />
   );
   const placeholder = t(`tasks.add.in.${isDated ? view : 'inbox'}`);
   return (
     <Screen
       title={t('tasks.title')}
-      eyebrow={view === 'completed' ? t('tasks.views.completed') : undefined}
       accent="tasks"
       scroll={false}
       actions={actions}

@@ -7,19 +7,19 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import { useContext, useMemo } from 'react';
 
-import { postponeTask } from '@/data/areas/tasks/actions';
 import type { AgendaItem } from '@/data/areas/tasks/entries';
 import { setOccurrenceDone, type Ticked } from '@/data/areas/tasks/save';
 import { useAppContext } from '@/data/engine/live/live';
 import type { Undoable } from '@/data/engine/store/store';
 import { addDays, type Day, weekOf } from '@/domain/calendar/days';
+import { firstDayOf } from '@/domain/tasks/order';
 import { currentText, useText } from '@/i18n';
 import { showMenu } from '@/ui/overlays/overlays';
 import { useLatest } from '@/ui/use-latest';
 
 import { useAction } from '../shared/use-action';
 import { useSteadyRows } from '../shared/use-steady-rows';
-import { useSkip } from './postpone/use-postpone';
+import { useReschedule, useSkip } from './postpone/use-postpone';
 import { SelectionContext } from './select/selection';
 import { useBillActions } from './use-bill-actions';
 import { useDeleteTask } from './use-delete-task';
@@ -61,7 +61,7 @@ export function useEntryRows(
   entries: readonly AgendaItem[] = [],
   { isListed, onToggled }: EntryOptions = {},
 ): EntryRows {
-  const { t, format } = useText();
+  const { t } = useText();
   const { today, settings } = useAppContext();
   const { rows, hold, release, heldAs } = useSteadyRows<HeldEntry>(
     entries,
@@ -75,10 +75,7 @@ export function useEntryRows(
   const remove = useDeleteTask();
   const skip = useSkip();
   const selection = useContext(SelectionContext);
-  const postpone = useAction(postponeTask, {
-    message: (_task, _id, day) => t('tasks.dueOn', { day: format.relativeDay(day, today) }),
-    undo: true,
-  });
+  const reschedule = useReschedule();
 
   // Its new state shows once saved. A repeating task's finished occurrence is another record.
   const follow = useLatest((entry: HeldEntry) => heldAs(entry) && hold(entry));
@@ -122,10 +119,10 @@ export function useEntryRows(
       title: entry.title,
       items: [
         ...days
-          .filter(({ day }) => !entry.completedOn && day !== entry.dueDay)
+          .filter(({ day }) => !entry.completedOn && day !== firstDayOf(entry))
           .map(({ day, ...item }) => ({
             ...item,
-            onPress: () => void postpone.run(entry.id, day),
+            onPress: () => reschedule([entry.key], day),
           })),
         isOpen(entry) && {
           label: t('tasks.planner.otherDay'),

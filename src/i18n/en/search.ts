@@ -5,7 +5,13 @@ export const search = {
   noneText: 'Try fewer words, or only the start of one.',
   archived: 'Archived',
   workout: 'Workout',
-  groups: { names: 'Go to', transactions: 'Transactions', tasks: 'Tasks', notes: 'Notes on habits', workouts: 'Workouts' },
+  groups: {
+    names: 'Go to',
+    transactions: 'Transactions',
+    tasks: 'Tasks',
+    notes: 'Notes on habits',
+    workouts: 'Workouts',
+  },
   more: {
     names: 'Show more',
     transactions: 'All matching transactions',

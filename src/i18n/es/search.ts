@@ -7,7 +7,13 @@ export const search: typeof english = {
   noneText: 'Prueba con menos palabras, o solo con el principio de una.',
   archived: 'En el archivo',
   workout: 'Entreno',
-  groups: { names: 'Ir a', transactions: 'Movimientos', tasks: 'Tareas', notes: 'Notas de hábitos', workouts: 'Entrenos' },
+  groups: {
+    names: 'Ir a',
+    transactions: 'Movimientos',
+    tasks: 'Tareas',
+    notes: 'Notas de hábitos',
+    workouts: 'Entrenos',
+  },
   more: {
     names: 'Mostrar más',
     transactions: 'Todos los movimientos que coinciden',

@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconSource } from '../content/icon';
+import { Icon, type IconSource } from '../content/icon';
 import { Text } from '../content/text';
 import { useControlFill, themedStyles } from '../theme/theme';
 import { radius, space, TARGET, type Tone } from '../theme/tokens';
@@ -24,7 +24,14 @@ export interface Choice<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Two to four choices side by side. With `tabs` they switch views; without, they set a value. */
+interface SegmentedProps<Value> extends Choice<Value> {
+  /** One with a `symbol` shows it in place of its label. */
+  options: readonly (Option<Value> & { symbol?: IconSource })[];
+  tabs?: boolean;
+  grow?: boolean;
+}
+
+/** Two to five choices side by side. With `tabs` they switch views; without, they set a value. */
 export function Segmented<Value extends string | number>({
   label,
   options,
@@ -32,7 +39,7 @@ export function Segmented<Value extends string | number>({
   onChange,
   tabs,
   grow,
-}: Choice<Value> & { tabs?: boolean; grow?: boolean }): ReactNode {
+}: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
   const backgroundColor = useControlFill();
   return (
@@ -43,24 +50,25 @@ export function Segmented<Value extends string | number>({
     >
       {options.map((option) => {
         const chosen = option.value === value;
+        const tone = chosen ? (option.tone ?? 'text') : 'muted';
         return (
           <Touchable
             key={option.value}
             {...(tabs
               ? { role: 'tab', 'aria-selected': chosen }
               : { role: 'radio', 'aria-checked': chosen })}
+            label={option.symbol && option.label}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text
-                weight="medium"
-                align="center"
-                tone={chosen ? (option.tone ?? 'text') : 'muted'}
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
+              {option.symbol ? (
+                <Icon icon={option.symbol} tone={tone} size={20} />
+              ) : (
+                <Text weight="medium" align="center" tone={tone} style={styles.label}>
+                  {option.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -79,6 +87,7 @@ const useStyles = themedStyles((colors) => ({
   grow: { flex: 1 },
   target: {
     flexGrow: 1,
+    minWidth: TARGET,
     minHeight: TARGET,
     paddingVertical: space.xs,
     paddingHorizontal: 2,
@@ -86,6 +95,7 @@ const useStyles = themedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.small,

@@ -41,7 +41,11 @@ function saveEntry(
     )
     .with({ kind: 'new-habit' }, (habit) => saveNewHabit(change, habit))
     .with({ kind: 'task' }, ({ kind: _, priority, section, ...task }) =>
-      addTypedTask(change, { ...task, sectionId: section?.id, priority: priority ?? DEFAULT_PRIORITY }),
+      addTypedTask(change, {
+        ...task,
+        sectionId: section?.id,
+        priority: priority ?? DEFAULT_PRIORITY,
+      }),
     )
     .with({ kind: 'task-done' }, ({ taskId }) => completeTaskFor(change, taskId, change.today))
     .with({ kind: 'workout' }, (workout) =>

@@ -130,10 +130,6 @@ export function planTask(change: Change, id: string, plannedDay: Day | null): Pr
 }
 
 /** Moves one occurrence, so a repeat keeps its rhythm. A plan for an earlier day gives way. */
-export async function postponeTask(change: Change, id: string, dueDay: Day): Promise<Task> {
-  return postpone(change, await change.get('tasks', id), dueDay);
-}
-
 export function postpone(change: Change, task: Task, dueDay: Day): Task {
   const plannedDay = task.plannedDay && task.plannedDay < dueDay ? null : task.plannedDay;
   return change.patch('tasks', task, {

@@ -5,9 +5,10 @@ import { missionsOn } from '@/data/areas/missions/missions';
 import { openTestApp } from '@/data/testing/test-app';
 import { addDays } from '@/domain/calendar/days';
 
-import { createTask, deleteTask, moveOverdueToToday, postponeTask, updateTask } from './actions';
+import { createTask, deleteTask, moveOverdueToToday, updateTask } from './actions';
 import { addTasksInBulk } from './bulk';
 import { completeTask, reopenTask } from './completion';
+import { rescheduleTasks } from './picked';
 import { saveTask } from './save';
 import { subtasksOf } from './series';
 
@@ -192,7 +193,7 @@ test('an edit saved while reopening an occurrence reaches the repeating task', a
 test('postponing moves one occurrence, and a new due date for all moves them all', async () => {
   const app = await openTestApp();
   const { id } = await app.act(createTask, { title: 'Rent', repeat: MONTHLY });
-  await app.act(postponeTask, id, '2027-01-09');
+  await app.act(rescheduleTasks, [`${id}.0`], '2027-01-09');
   await app.act(completeTask, id);
   expect((await app.read(taskById, id)).dueDay).toBe('2027-02-06');
   await app.act(updateTask, id, { dueDay: '2027-02-10' }, 'all');

@@ -7,17 +7,10 @@ import { MemoryVault } from '@/data/testing/memory-vault';
 import { openTestApp } from '@/data/testing/test-app';
 import { nextDueDay } from '@/domain/tasks/schedule';
 
-import {
-  createTask,
-  deleteTask,
-  moveOverdueToToday,
-  planTask,
-  postponeTask,
-  updateTask,
-} from './actions';
+import { createTask, deleteTask, moveOverdueToToday, planTask, updateTask } from './actions';
 import { todayAgenda, unplannedTasks, weekAgenda } from './agenda';
 import { completeTask, completeTaskFor, reopenTask } from './completion';
-import { skipOccurrence } from './picked';
+import { rescheduleTasks, skipOccurrence } from './picked';
 import { listProjects } from './projects';
 import { completedTasks, projectTasks } from './queries';
 import { addSubtask, saveTask, setOccurrenceDone } from './save';
@@ -94,7 +87,7 @@ test('a missed daily task is still due today, unless its reminder or routine was
 });
 
 test.each([
-  ['postponed', (app, id) => app.act(postponeTask, id, '2027-01-06')],
+  ['postponed', (app, id) => app.act(rescheduleTasks, [`${id}.0`], '2027-01-06')],
   ['edited', (app, id) => app.act(updateTask, id, { dueDay: '2027-01-06' })],
 ])(
   'a weekly task due on the 8th, %s to the 6th and finished, is next on the 15th',
@@ -209,7 +202,7 @@ test('an occurrence finished on one device and moved on another is done once', a
   await vault.sync(app);
   await vault.sync(other);
   await app.act(completeTask, id);
-  await other.act(postponeTask, id, '2027-01-07');
+  await other.act(rescheduleTasks, [`${id}.0`], '2027-01-07');
   for (const device of [app, other, app]) {
     await vault.sync(device);
   }

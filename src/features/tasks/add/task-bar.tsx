@@ -26,7 +26,12 @@ export function TaskBar({ line, input, placeholder }: TaskBarProps): ReactNode {
   const wide = useWide();
   const isOnTabs = useContext(InTabs) && !wide;
   const { dueDay, projectId, sectionId } = line.fields;
-  const place = { on: 'tasks', ...(dueDay && { dueDay }), ...(projectId && { projectId }), ...(sectionId && { sectionId }) };
+  const place = {
+    on: 'tasks',
+    ...(dueDay && { dueDay }),
+    ...(projectId && { projectId }),
+    ...(sectionId && { sectionId }),
+  };
   useKeys({ q: () => input.current?.focus() });
 
   function handOver(): void {

@@ -12,8 +12,10 @@ import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Day } from '@/domain/calendar/days';
 import { firstDayOf } from '@/domain/tasks/order';
 import { useText } from '@/i18n';
+import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { EmptyState, type Offer } from '@/ui/layout/notice';
+import { space } from '@/ui/theme/tokens';
 
 import { ImportLink } from '../../shared/import-link';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
@@ -137,6 +139,11 @@ export function CompletedList(): ReactNode {
   return (
     <EntryList
       sections={sectionsByDay(rows, (entry) => asListed(entry).completedOn, dayTitle)}
+      header={
+        <Text variant="heading" level={2} style={styles.title}>
+          {t('tasks.views.completed')}
+        </Text>
+      }
       actions={actions}
       onEndReached={() => page.hasMore && showMore(page.entries.length)}
       empty={
@@ -151,7 +158,8 @@ export function CompletedList(): ReactNode {
   );
 }
 
-// The button keeps its full target without making the heading taller than the others.
 const styles = StyleSheet.create({
+  title: { paddingTop: space.xs, paddingBottom: space.md },
+  // The button keeps its full target without making the heading taller than the others.
   move: { marginTop: -4, marginBottom: -8, paddingHorizontal: 0 },
 });

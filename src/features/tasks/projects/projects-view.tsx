@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Folder from 'lucide-react-native/icons/folder';
 import Hash from 'lucide-react-native/icons/hash';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +12,7 @@ import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Button } from '@/ui/controls/button';
-import { Card, SectionHeader } from '@/ui/layout/card';
+import { Card } from '@/ui/layout/card';
 import { CardSlice, List } from '@/ui/layout/list';
 import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
@@ -22,38 +21,24 @@ import { space } from '@/ui/theme/tokens';
 import { ReorderChip } from '../../shared/reorder-chip';
 import { ProjectSheet } from './project-sheet';
 
-/** The other ways to reach tasks: by tag, and once finished. */
-function OtherLists(): ReactNode {
+function TagList(): ReactNode {
   const { t } = useText();
   const tags = useLive(tagsWithCounts) ?? [];
   return (
-    <>
-      <Card rows>
-        <ListRow
-          chevron
-          icon={CircleCheck}
-          title={t('tasks.views.completed')}
-          onPress={() => router.setParams({ tab: 'completed' })}
-        />
+    tags.length > 0 && (
+      <Card rows title={t('tags.title')}>
+        {tags.map(({ id, name, open }) => (
+          <ListRow
+            key={id}
+            chevron
+            icon={Hash}
+            title={name}
+            detail={t('tasks.count', { count: open })}
+            onPress={() => router.push({ pathname: '/tag', params: { id } })}
+          />
+        ))}
       </Card>
-      {tags.length > 0 && (
-        <>
-          <SectionHeader title={t('tags.title')} />
-          <Card rows>
-            {tags.map(({ id, name, open }) => (
-              <ListRow
-                key={id}
-                chevron
-                icon={Hash}
-                title={name}
-                detail={t('tasks.count', { count: open })}
-                onPress={() => router.push({ pathname: '/tag', params: { id } })}
-              />
-            ))}
-          </Card>
-        </>
-      )}
-    </>
+    )
   );
 }
 
@@ -98,7 +83,7 @@ export function ProjectsView(): ReactNode {
                 {projects.length > 1 && <ReorderChip href="/task-order?of=projects" />}
               </Row>
             )}
-            <OtherLists />
+            <TagList />
           </Column>
         }
       />
