@@ -16,6 +16,7 @@ export const loans = {
   left_one: '{{count}} payment left',
   left_other: '{{count}} payments left',
   pay: 'Make a payment',
+  deleted: 'Loan and its repeat deleted',
   paidOff: 'Paid off',
   never: 'These payments never pay it off',
   interestPaid: 'Interest paid',

@@ -18,6 +18,7 @@ export const loans: typeof english = {
   left_one: 'Queda {{count}} cuota',
   left_other: 'Quedan {{count}} cuotas',
   pay: 'Pagar una cuota',
+  deleted: 'Se eliminaron el préstamo y su cuota',
   paidOff: 'Liquidado',
   never: 'Con estas cuotas no se termina de pagar',
   interestPaid: 'Intereses pagados',

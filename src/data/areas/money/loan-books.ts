@@ -3,8 +3,9 @@ import { heirOf } from '@/data/engine/store/heirs';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, LAST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
-import { type Minor, type Money, ZERO } from '@/domain/money/amount';
+import { type Minor, minor, type Money, ZERO } from '@/domain/money/amount';
 import { dividePayments, type LoanEntry, type LoanHistory } from '@/domain/money/loans/interest';
+import { compareText } from '@/domain/text';
 
 import { COMES_AFTER, originOf, STATED_ORDER } from './stated/points';
 
@@ -25,6 +26,8 @@ export interface Loan extends LoanHistory {
   id: string;
   currency: Money['currency'];
   terms: [Terms, ...Terms[]];
+  /** Where its interest is spent. */
+  categoryId: string | null;
   /** Its stated balances, in the order of `stated`. */
   statedIds: string[];
   /** Of the payments that have any. */
@@ -70,6 +73,7 @@ async function readLoan(db: Reader, account: Row<'accounts'>, terms: Loan['terms
     ...history,
     id,
     currency,
+    categoryId,
     interest,
     owed: divided.owed,
     statedIds: points.map((row) => row.id),
@@ -105,4 +109,25 @@ export async function allInterest(db: Reader): Promise<Interest[]> {
 export function interestBefore({ interest, statedIds }: Loan, statedId: string): number {
   const last = statedIds.indexOf(statedId);
   return interest.reduce((sum, { stretch, amount }) => sum + (stretch <= last ? amount : 0), 0);
+}
+
+/** By id, how much of each payment still to be made the loan will need, and the interest within that. */
+export function divideComing(
+  loan: Loan,
+  payments: Pick<LoanEntry, 'id' | 'day' | 'amount'>[],
+): Map<string, { needed: Minor; interest: Minor }> {
+  const stretch = loan.stated.length;
+  const coming = payments
+    .map((payment): LoanEntry => ({ ...payment, kind: 'payment', given: null, stretch }))
+    .sort((first, second) => compareText(first.day, second.day));
+  const divided = dividePayments({ ...loan, entries: loan.entries.concat(coming) });
+  let owed: number = loan.owed;
+  return new Map(
+    coming.map(({ id, amount }) => {
+      const interest = divided.interest.get(id) ?? ZERO;
+      const whole = owed > 0 ? owed + interest : 0;
+      owed = whole - amount;
+      return [id, { needed: minor(Math.min(amount, whole)), interest }];
+    }),
+  );
 }

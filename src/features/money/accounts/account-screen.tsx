@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { laterOnCard } from '@/data/areas/money/instalment-plans';
 import { type AccountDetail, accountDetail } from '@/data/areas/money/ledger/account-views';
 import { deleteAccount, setAccountArchived } from '@/data/areas/money/ledger/accounts';
+import { deleteLoan } from '@/data/areas/money/loans/actions';
 import { loanOutlook } from '@/data/areas/money/loans/queries';
 import type { ExplainedBalance } from '@/data/areas/money/stated/differences';
 import { useAppContext, useLive } from '@/data/engine/live/live';
@@ -125,8 +126,9 @@ export function AccountScreen(): ReactNode {
     message: (_value, _id, archived) =>
       t(archived ? 'money.accounts.archivedNow' : 'money.accounts.restored'),
   });
-  const remove = useAction(deleteAccount, {
-    message: t('money.accounts.deleted'),
+  const loan = useLive(loanOutlook, id);
+  const remove = useAction(loan ? deleteLoan : deleteAccount, {
+    message: t(loan?.payerId ? 'loans.deleted' : 'money.accounts.deleted'),
     undo: true,
     onSaved: back,
   });
@@ -158,7 +160,7 @@ export function AccountScreen(): ReactNode {
           icon: Archive,
           onPress: () => void archive.run(id, !account.archived),
         },
-        !account.hasRecords && {
+        (!account.hasRecords || loan?.isUntouched === true) && {
           label: t('common.delete'),
           icon: Trash,
           destructive: true,

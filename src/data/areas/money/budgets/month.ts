@@ -27,9 +27,10 @@ import { type Priced, shareIn, valueIn } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { type Category, listAccounts, listCategories } from '../lists';
-import { type Occurrence, openOccurrences } from '../repeats/occurrences';
+import { openOccurrences } from '../repeats/occurrences';
 import { type PeriodTotals, totalsOver } from '../sums/category-totals';
 import { carriedInto } from './carry';
+import { comingInterest } from './coming-interest';
 import { limitsByBudget } from './limits';
 
 export interface BudgetFigures {
@@ -107,16 +108,19 @@ function totalOf(
 }
 
 /** Priced as if it were paid today. */
-type Bill = Priced & Pick<Occurrence, 'dueDay' | 'rule'>;
+type Bill = Priced & { dueDay: Day; parts: { categoryId: string | null; amount: Minor }[] };
 
 async function billsAndRates(
   db: Reader,
   through: Day | null,
   currencies: Currency[],
 ): Promise<{ bills: Bill[]; rates: Rates }> {
-  const open = through ? await openOccurrences(db, through, ({ type }) => type === 'expense') : [];
+  const [open, interest] = await Promise.all([
+    through ? openOccurrences(db, through, ({ type }) => type === 'expense') : [],
+    through ? comingInterest(db, through) : [],
+  ]);
   const [rates, accounts] = await Promise.all([
-    loadRates(db, [...currencies, ...open.map(({ currency }) => currency)]),
+    loadRates(db, [...currencies, ...[...open, ...interest].map(({ currency }) => currency)]),
     open.some(({ rule }) => rule.accountAmount) ? listAccounts(db) : [],
   ]);
   const bills = open.map(({ dueDay, rule }) => {
@@ -126,9 +130,12 @@ async function billsAndRates(
       accountAmount: accountAmount ?? ZERO,
       accountCurrency: charged?.currency ?? null,
     };
-    return ownPart({ dueDay, rule, amount, currency, shares, day: db.today, ...moved });
+    const parts = rule.splits ?? [rule];
+    return ownPart({ dueDay, parts, amount, currency, shares, day: db.today, ...moved });
   });
-  return { bills, rates };
+  const unmoved = { day: db.today, accountAmount: ZERO, accountCurrency: null };
+  const charges = interest.map((due) => ({ ...due, ...unmoved, parts: [due] }));
+  return { bills: [...bills, ...charges], rates };
 }
 
 /** The budgets of the month that holds `day`: by default, today. */
@@ -197,7 +204,7 @@ export async function budgetMonth(db: Reader, day: Day = db.today): Promise<Budg
           .filter(({ dueDay }) => dueDay >= first)
           .reduce((sum, bill) => {
             const whole = valueIn(bill, currency, rates)?.amount ?? ZERO;
-            return sum + shareIn([category.id], bill.rule.splits ?? [bill.rule], whole);
+            return sum + shareIn([category.id], bill.parts, whole);
           }, 0);
       const brought = carried.get(category.id) ?? ZERO;
       const moved = merged

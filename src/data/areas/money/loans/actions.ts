@@ -15,10 +15,11 @@ import {
 import { refuseField } from '@/domain/refusal';
 import { amountRule, validate } from '@/domain/validation';
 
+import { deleteAccount } from '../ledger/accounts';
 import { type Account, listAccounts } from '../lists';
 import { findLoan } from '../loan-books';
 import { editRepeat } from '../repeats/editing';
-import { createRepeat } from '../repeats/rules';
+import { createRepeat, deleteRepeat } from '../repeats/rules';
 import { upcomingRepeats } from '../repeats/views';
 import { isMonthly, repeatInto } from './queries';
 
@@ -112,4 +113,12 @@ export async function removeLoanTerms(change: Change, id: string): Promise<void>
   for (const terms of (await findLoan(change, id))?.terms ?? []) {
     change.discard('loan_terms', terms);
   }
+}
+
+/** Deletes a loan that has had no entry, with the repeat that was to pay it. */
+export async function deleteLoan(change: Change, id: string): Promise<void> {
+  for (const repeat of await change.rows('repeats', { where: 'to_account_id = ?', args: [id] })) {
+    await deleteRepeat(change, repeat.id);
+  }
+  await deleteAccount(change, id);
 }

@@ -7,6 +7,8 @@ import { balanceOf, importRows, openWallet, restoredCopy } from '@/data/testing/
 import { forecast } from '../ahead/forecast';
 import { outlook } from '../ahead/outlook';
 import { setBillPaid } from '../bills';
+import { putLimit } from '../budgets/limits';
+import { budgetMonth } from '../budgets/month';
 import { createAccount } from '../ledger/accounts';
 import { filteredTotal } from '../ledger/filtered-total';
 import { addTransaction, deleteTransactions, editTransaction } from '../ledger/transactions';
@@ -15,7 +17,7 @@ import { createRepeat } from '../repeats/rules';
 import { upcomingRepeats } from '../repeats/views';
 import { setBalance } from '../stated/actions';
 import { explainedBalances } from '../stated/differences';
-import { setLoanTerms } from './actions';
+import { deleteLoan, setLoanTerms } from './actions';
 import { interestFor, loanOutlook } from './queries';
 
 const TERMS = { yearlyRate: 60_000, payment: 20_000, categoryId: 'category.bills' };
@@ -187,4 +189,29 @@ story('a loan set up and paid on two devices has one bill', async ({ phone, tabl
   await sync();
   expect(await interestOf(tablet)).toEqual([50, 49.25]);
   expect((await phone.read(upcomingRepeats)).rules).toHaveLength(1);
+});
+
+test('a budget counts this month’s interest as upcoming until it is paid, and then as spent', async () => {
+  const app = await openLoan(BILLED);
+  await app.act(async (change) => {
+    await change.put('budgets', 'budget.category.bills', { categoryId: 'category.bills' });
+    const limit = { fromDay: '2027-01-01', amount: 30_000, currency: 'USD', rollover: false };
+    await putLimit(change, 'budget.category.bills', limit);
+  });
+  const bills = async () => (await app.read(budgetMonth)).total;
+  expect(await bills()).toMatchObject({ spent: { amount: 0 }, upcoming: 5000 });
+  await app.openOn('2027-01-15');
+  await pay(app, '2027-01-15', { note: 'Car loan' });
+  expect(await bills()).toMatchObject({ spent: { amount: 5000 }, upcoming: 0 });
+});
+
+test('a loan goes with its repeat, unless it has a payment', async () => {
+  const app = await openLoan(BILLED);
+  const paid = await pay(app, '2026-12-15');
+  expect((await app.store.run(deleteLoan, 'loan')).ok).toBe(false);
+  expect((await app.read(upcomingRepeats)).rules).toHaveLength(1);
+  await app.act(deleteTransactions, [paid.id]);
+  await app.act(deleteLoan, 'loan');
+  expect((await app.read(upcomingRepeats)).rules).toEqual([]);
+  expect(await figuresOf(app)).toMatchObject({ worth: 1000 });
 });

@@ -29,6 +29,8 @@ export interface LoanOutlook {
   nextPayment: Minor;
   payerId: string | undefined;
   interestPaid: Minor;
+  /** Nothing has happened to it since it was opened. */
+  isUntouched: boolean;
   /** Null where these payments never end it. */
   payoff: (Payoff & { day: Day }) | null;
 }
@@ -55,6 +57,7 @@ export async function loanOutlook(db: Reader, accountId: string): Promise<LoanOu
     interestPaid: sumOf(
       loan.interest.filter(({ day }) => day <= db.today).map(({ amount }) => amount),
     ),
+    isUntouched: loan.entries.length === 0 && loan.stated.length <= 1,
     payoff: payoff && { ...payoff, day: addMonths(next, payoff.payments - 1) },
   };
 }
