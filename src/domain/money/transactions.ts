@@ -7,7 +7,7 @@ import { type Converted, exactly, type Rates } from './rates/rates';
 
 export const ENTRY_TYPES = ['expense', 'income', 'transfer', 'refund'] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
-/** An adjustment comes only from a file, and is neither spending nor income. */
+/** An adjustment comes from a file or states a person's debt, and is neither spending nor income. */
 export const TRANSACTION_TYPES = [...ENTRY_TYPES, 'adjustment'] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
 

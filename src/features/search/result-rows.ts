@@ -65,7 +65,7 @@ export function resultRows(
       href: KINDS[kind].page + encodeURIComponent(id),
     })),
     transactions: matches.transactions.map(
-      ({ id, type, day, amount, currency, accountId, names }) => {
+      ({ id, type, day, amount, currency, accountId, paidById, names }) => {
         const [title = '', ...others] = names;
         const direction = type === 'transfer' || type === 'adjustment' ? 0 : directionOf(type);
         return {
@@ -77,7 +77,10 @@ export function resultRows(
           }),
           href:
             type === 'adjustment'
-              ? { pathname: '/account', params: { id: accountId } }
+              ? {
+                  pathname: paidById ? '/person' : '/account',
+                  params: { id: paidById ?? accountId },
+                }
               : { pathname: '/transaction-form', params: { id } },
         };
       },

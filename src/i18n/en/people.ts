@@ -57,6 +57,12 @@ export const people = {
     deleted: '{{name}} deleted',
     emptyText: 'What you share, lend, borrow and settle with {{name}} shows here.',
   },
+  earlier: {
+    title: 'Debt from before',
+    add: 'Add a debt from before',
+    who: 'Who owes it',
+    hint: 'It moves none of your accounts, and is neither spending nor income.',
+  },
   line: {
     lent: 'You lent',
     borrowed: 'You borrowed',

@@ -60,6 +60,12 @@ export const people: typeof english = {
     deleted: 'Se eliminó a {{name}}',
     emptyText: 'Aquí verás lo que compartas, prestes y saldes con {{name}}.',
   },
+  earlier: {
+    title: 'Deuda anterior',
+    add: 'Añadir una deuda anterior',
+    who: 'Quién debe',
+    hint: 'No cambia el saldo de tus cuentas, y no es un gasto ni un ingreso.',
+  },
   line: {
     lent: 'Le prestaste',
     borrowed: 'Te prestó',

@@ -9,7 +9,7 @@ const RECENT_DAYS = 60;
 
 export interface TransactionMatch extends Pick<
   Transaction,
-  'id' | 'type' | 'day' | 'amount' | 'currency' | 'accountId'
+  'id' | 'type' | 'day' | 'amount' | 'currency' | 'accountId' | 'paidById'
 > {
   /** Those that it has of its note, payee, category and account, in that order. */
   names: string[];
@@ -35,13 +35,15 @@ export async function transactionsMatching(
     listAccounts(db).then(byId),
     listCategories(db).then(byId),
   ]);
-  return rows.map(({ id, type, day, amount, currency, note, payeeId, categoryId, accountId }) => {
-    const records = [
-      payees.get(payeeId ?? ''),
-      categories.get(categoryId ?? ''),
-      accounts.get(accountId),
-    ];
-    const names = [note, ...records.map((record) => record?.name)].flatMap((name) => name || []);
-    return { id, type, day, amount, currency, accountId, names: [...new Set(names)] };
-  });
+  return rows.map(
+    ({ id, type, day, amount, currency, note, payeeId, categoryId, accountId, paidById }) => {
+      const records = [
+        payees.get(payeeId ?? ''),
+        categories.get(categoryId ?? ''),
+        paidById ? null : accounts.get(accountId),
+      ];
+      const names = [note, ...records.map((record) => record?.name)].flatMap((name) => name || []);
+      return { id, type, day, amount, currency, accountId, paidById, names: [...new Set(names)] };
+    },
+  );
 }

@@ -38,6 +38,11 @@ export function whollyFor(personId: string): PersonShare[] {
   return [{ personId, amount: null }];
 }
 
+/** Makes an adjustment change what a person owes, with no money moved: up, or else down. */
+export function debtOf(personId: string, isOwed: boolean): Required<Sharing> {
+  return { paidById: personId, shares: isOwed ? whollyFor(personId) : null };
+}
+
 /** Everyone but the user that a payment names, once each. */
 export function peopleIn({ shares, paidById }: Sharing): string[] {
   const named = [paidById, ...(shares ?? []).map(({ personId }) => personId)];
@@ -84,7 +89,7 @@ export function ownPart<Payment extends Shared & { accountAmount: Minor }>(
 export function claimsOf(payment: Shared & { type: TransactionType }): Claim[] {
   const { type, amount, shares, paidById } = payment;
   if (type === 'transfer' || type === 'adjustment') {
-    return [];
+    return paidById ? [{ personId: paidById, amount: minor(shares ? amount : -amount) }] : [];
   }
   const direction = directionOf(type);
   const owed = new Map<string, number>();

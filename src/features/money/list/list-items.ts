@@ -12,7 +12,7 @@ import { byId } from '@/domain/collections';
 import { minor, ZERO } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { rowHeading } from '@/domain/money/filing/wording';
-import { isForOthers, ownAmountOf } from '@/domain/money/people/shares';
+import { claimsOf, isForOthers, ownAmountOf } from '@/domain/money/people/shares';
 import { joinParts } from '@/domain/text';
 import type { useText } from '@/i18n';
 import type { IconSource } from '@/ui/content/icon';
@@ -20,7 +20,7 @@ import type { Tone } from '@/ui/theme/tokens';
 
 import { instalmentWords } from '../../shared/instalment-words';
 import { accountName, categoryName } from '../../shared/names';
-import { sharingWords } from '../people/wording';
+import { personName, sharingWords } from '../people/wording';
 import { repeatsWords } from '../repeat-wording';
 import { type Mark, type MarkedDay, withMarks } from './marks';
 
@@ -89,6 +89,10 @@ export function listItems(
         tone: 'gray',
       };
     }
+    if (row.type === 'adjustment' && row.paidById) {
+      const subtitle = personName(page.people, row.paidById);
+      return { title: row.note ?? t('people.earlier.title'), subtitle, icon: User, tone: 'purple' };
+    }
     if (row.type === 'adjustment') {
       return {
         title: t('money.types.adjustment'),
@@ -143,6 +147,10 @@ export function listItems(
   function figuresOf(row: ListedTransaction): Pick<RowItem, 'value' | 'valueTone' | 'detail'> {
     if (row.instalmentOfId) {
       return { value: format.money(row.amount, row.currency), valueTone: 'muted' };
+    }
+    if (row.type === 'adjustment' && row.paidById) {
+      const owed = claimsOf(row)[0]?.amount ?? ZERO;
+      return { value: format.money(owed, row.currency, { signed: true }), valueTone: 'muted' };
     }
     const isNeutral = row.type === 'transfer' || row.type === 'adjustment' || isForOthers(row);
     const sign = row.accountAmount < 0 || row.type === 'expense' ? -1 : 1;

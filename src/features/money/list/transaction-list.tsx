@@ -62,6 +62,8 @@ export function TransactionList({
     const row = page?.days.flatMap(({ transactions }) => transactions).find((one) => one.id === id);
     if (row?.instalmentOfId) {
       router.push(planHref(row.instalmentOfId));
+    } else if (isAdjustment && row?.paidById) {
+      router.push({ pathname: '/person', params: { id: row.paidById } });
     } else if (isAdjustment) {
       const item = {
         label: t('common.delete'),

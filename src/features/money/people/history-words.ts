@@ -43,6 +43,9 @@ export function lineWords(
   const { transaction } = line;
   const { name } = history.person;
   const day = dayName(wording, line.day, today);
+  if (transaction.type === 'adjustment') {
+    return { title: transaction.note ?? t('people.earlier.title'), subtitle: day };
+  }
   if (isForOthers(transaction)) {
     const title = t(`people.line.${handoverOf(line)}`, { name });
     return { title, subtitle: joinParts(day, transaction.note) };
@@ -75,6 +78,9 @@ export function summaryOf(wording: Wording, history: PersonHistory, today: Day):
   function describe(line: HistoryLine): string {
     const { type, note, amount, currency, paidById } = line.transaction;
     const day = dayName(wording, line.day, today);
+    if (type === 'adjustment') {
+      return `${joinParts(day, note ?? t('people.earlier.title'))}: ${figure(line)}`;
+    }
     if (isForOthers(line.transaction)) {
       const gave = t(`people.summary.${line.amount > 0 ? 'iGave' : 'youGave'}`);
       return `${joinParts(day, gave, note)}: ${figure(line)}`;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
+import History from 'lucide-react-native/icons/history';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { type ReactNode, useState } from 'react';
@@ -23,12 +24,13 @@ import { useAction } from '../../shared/use-action';
 import { NameSheet } from './name-sheet';
 import { debtsOf, personName } from './wording';
 
-/** Rename, merge, write off and delete. */
 export function PersonMenu({
   person,
+  onEarlier,
   onGone,
 }: {
   person: PersonBalance;
+  onEarlier: () => void;
   onGone: () => void;
 }): ReactNode {
   const wording = useText();
@@ -81,6 +83,7 @@ export function PersonMenu({
     showMenu({
       title: name,
       items: [
+        { label: t('people.earlier.title'), icon: History, onPress: onEarlier },
         { label: t('people.person.rename'), icon: 'pencil', onPress: () => setOpen('name') },
         others.length > 0 && {
           label: t('people.person.merge'),

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Transaction } from '@/data/areas/money/ledger/transactions';
 import type { PersonBalance } from '@/data/areas/money/people/balances';
 import { personHistory } from '@/data/areas/money/people/history';
 import { useAppContext, useLive } from '@/data/engine/live/live';
@@ -23,6 +24,7 @@ import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
 import { MainFigure } from '../main-figure';
+import { EarlierSheet } from './earlier-sheet';
 import { lineWords, summaryOf } from './history-words';
 import { PersonMenu } from './person-menu';
 import { SummarySheet } from './summary-sheet';
@@ -98,13 +100,17 @@ export function PersonScreen(): ReactNode {
   const [limit, setLimit] = useState(PAGE);
   const history = useLive(personHistory, id, limit);
   const [isSharing, setSharing] = useState(false);
+  const [debt, setDebt] = useState<{ edited: Transaction | null }>();
   if (!history) {
     return <GoneScreen kind="money" loading={history === undefined} />;
   }
   const { person, lines, hasMore, hidesOlder } = history;
+  const openEarlier = (): void => setDebt({ edited: history.earlier });
+  const openLine = (row: Transaction): void =>
+    row.type === 'adjustment' ? setDebt({ edited: row }) : openForm({ id: row.id });
   const actions = (
     <>
-      <PersonMenu person={person} onGone={back} />
+      <PersonMenu person={person} onEarlier={openEarlier} onGone={back} />
       <IconButton
         icon={Share}
         label={t('people.person.summary')}
@@ -117,6 +123,7 @@ export function PersonScreen(): ReactNode {
       icon={Users}
       title={t('money.list.emptyTitle')}
       text={t('people.person.emptyText', { name: person.name })}
+      action={{ label: t('people.earlier.add'), onPress: openEarlier }}
     />
   );
   return (
@@ -135,11 +142,12 @@ export function PersonScreen(): ReactNode {
               {...lineWords(wording, item, history, today)}
               value={format.money(item.amount, item.currency, { signed: true })}
               valueTone={item.day > today ? 'muted' : item.amount > 0 ? 'money' : undefined}
-              onPress={() => openForm({ id: item.transactionId })}
+              onPress={() => openLine(item.transaction)}
             />
           </CardSlice>
         )}
       />
+      {debt && <EarlierSheet history={history} {...debt} onClose={() => setDebt(undefined)} />}
       {isSharing && (
         <SummarySheet text={summaryOf(wording, history, today)} onClose={() => setSharing(false)} />
       )}

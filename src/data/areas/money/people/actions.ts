@@ -1,9 +1,11 @@
 import type { Change } from '@/data/engine/store/change';
 import { repoint } from '@/data/engine/store/heirs';
 import { hasRecords } from '@/data/engine/store/references';
+import type { Day } from '@/domain/calendar/days';
 import { mainAccount } from '@/domain/money/accounts';
-import { minor } from '@/domain/money/amount';
+import { minor, type Money } from '@/domain/money/amount';
 import { seedCategoryId } from '@/domain/money/categories';
+import { debtOf } from '@/domain/money/people/shares';
 import { refuseField } from '@/domain/refusal';
 import { fold } from '@/domain/text';
 import { requireUniqueName } from '@/domain/unique-name';
@@ -11,6 +13,7 @@ import { requireUniqueName } from '@/domain/unique-name';
 import { addTransactions } from '../ledger/transactions';
 import { listAccounts, listPeople, type Person } from '../lists';
 import { peopleBalances } from './balances';
+import { earlierDebtId } from './history';
 
 /** The person of this name, who is added if there is none. */
 export async function personNamed(change: Change, name: string): Promise<Person> {
@@ -46,11 +49,37 @@ export async function mergePeople(change: Change, id: string, heirId: string): P
   await change.automatically(() => repoint(change, 'people', id, heirId));
 }
 
+/** Every transaction has an account, even one that moves none. */
+async function anyAccountId(change: Change): Promise<string> {
+  const accounts = await listAccounts(change);
+  return (mainAccount(accounts) ?? accounts[0])?.id ?? '';
+}
+
+/**
+ * States a debt from before the records began, in place of the one with this id. It moves no account,
+ * and is neither spending nor income. Negative is what the user owed.
+ */
+export async function setEarlierDebt(
+  change: Change,
+  personId: string,
+  { amount, currency, day }: Money & { day: Day },
+  id = earlierDebtId(personId),
+): Promise<void> {
+  const debt = { amount: minor(Math.abs(amount)), currency, day, ...debtOf(personId, amount > 0) };
+  if (await change.find('transactions', id)) {
+    await change.update('transactions', id, debt);
+  } else {
+    const place = { accountId: await anyAccountId(change), accountGuessed: true };
+    await addTransactions(change, [
+      { ...debt, ...place, id, type: 'expense', isAdjustment: true, revives: true },
+    ]);
+  }
+}
+
 /** Ends all that is owed, with no money moved: a debt forgiven is spent, and one let off is earned. */
 export async function writeOff(change: Change, id: string, note?: string): Promise<void> {
   const person = (await peopleBalances(change)).find((one) => one.id === id);
-  const accounts = await listAccounts(change);
-  const accountId = (mainAccount(accounts) ?? accounts[0])?.id ?? '';
+  const accountId = await anyAccountId(change);
   const inputs = (person?.balances ?? []).map(async ({ amount, currency }) => {
     const filed = await change.find(
       'categories',

@@ -37,7 +37,8 @@ async function movesWithin(db: Reader, from: Day, to: Day): Promise<PersonMove[]
   const [found] = await db.all<{ list: string }>(SHARED, [from, to]);
   return (JSON.parse(found?.list ?? '[]') as SharedRow[]).flatMap((row) => {
     const { id: transactionId, day, currency, shares } = row;
-    const isHandedOver = isForOthers(row) && shares?.length === 1 && shares[0]?.amount === null;
+    const isHandedOver =
+      !row.paidById && isForOthers(row) && shares?.length === 1 && shares[0]?.amount === null;
     return claimsOf(row).map(({ personId, amount }) => ({
       personId,
       amount,

@@ -1,5 +1,7 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
+import { addDays, type Day, earlierOf } from '@/domain/calendar/days';
+import { fingerprint } from '@/domain/importing/words';
 import type { Money } from '@/domain/money/amount';
 import { balancesOn, post, type Tab } from '@/domain/money/people/tab';
 import { isListed } from '@/domain/plans/limits';
@@ -21,6 +23,15 @@ export interface PersonHistory {
   hasMore: boolean;
   hidesOlder: boolean;
   categories: Category[];
+  /** The debt from before, if one was given. */
+  earlier: Row<'transactions'> | null;
+  /** The day before their first line, and no later than today. */
+  eve: Day;
+}
+
+/** Two devices that are told of the same debt make one record of it. */
+export function earlierDebtId(personId: string): string {
+  return `earlier.${fingerprint(personId)}`;
 }
 
 /** Null for someone who is deleted and settled, or was never there. */
@@ -29,10 +40,11 @@ export async function personHistory(
   id: string,
   limit: number,
 ): Promise<PersonHistory | null> {
-  const [people, ledger, categories] = await Promise.all([
+  const [people, ledger, categories, earlier] = await Promise.all([
     peopleBalances(db),
     peopleLedger(db),
     listCategories(db),
+    db.find('transactions', earlierDebtId(id)),
   ]);
   const person = people.find((one) => one.id === id);
   if (!person) {
@@ -54,5 +66,7 @@ export async function personHistory(
   });
   const lines = all.filter(({ transaction }) => isListed(db, transaction)).reverse();
   const hidesOlder = lines.length < all.length;
-  return { person, lines, hasMore: !hidesOlder && moves.length > limit, hidesOlder, categories };
+  const hasMore = !hidesOlder && moves.length > limit;
+  const eve = earlierOf(moves[0] ? addDays(moves[0].day, -1) : db.today, db.today);
+  return { person, lines, hasMore, hidesOlder, categories, earlier, eve };
 }

@@ -21,7 +21,7 @@ import { createRepeat } from '../repeats/rules';
 import { setBalance } from '../stated/actions';
 import { totalsWithin } from '../sums/category-totals';
 import { worthBreakdown } from '../worth/breakdown';
-import { deletePerson, mergePeople, personNamed, renamePerson } from './actions';
+import { deletePerson, mergePeople, personNamed, renamePerson, setEarlierDebt } from './actions';
 import { peopleBalances } from './balances';
 import { handedOverByName, sharedByName } from './by-name';
 
@@ -271,4 +271,31 @@ story('an amount and shares edited apart both hold', async ({ phone, tablet, syn
   await tablet.act(editTransaction, id, { shares });
   await sync();
   expect(await figuresOf(phone)).toMatchObject({ spent: 40, worth: -40 });
+});
+
+test('a debt from before moves no account, is replaced when given again, and can be paid back', async () => {
+  const app = await openWallet();
+  const ana = await idOf(app, 'Ana');
+  const debt = { currency: 'USD', day: '2027-01-02' };
+  await app.act(setEarlierDebt, ana, { ...debt, amount: -2000 });
+  expect(await figuresOf(app)).toMatchObject({ spent: 0, worth: -20, owed: { Ana: '-20 USD' } });
+  await app.act(setEarlierDebt, ana, { ...debt, amount: 12_000 });
+  await app.act(hand, 'Ana', -5000);
+  await app.act(mergePeople, ana, await idOf(app, 'Luis'));
+  const figures = { spent: 0, earned: 0, worth: 120, owed: { Luis: '70 USD' } };
+  expect(await figuresOf(app)).toEqual(figures);
+  expect(await figuresOf(await restoredCopy(app))).toEqual(figures);
+  expect(await balanceOf(app, 'Bank')).toBe(50);
+  expect((await app.read(filteredTotal, {})).net.amount).toBe(0);
+});
+
+story('a debt from before, given on two devices, counts once', async ({ phone, tablet, sync }) => {
+  await idOf(phone, 'Ana');
+  await sync();
+  for (const device of [phone, tablet]) {
+    const debt = { amount: 12_000, currency: 'USD', day: '2027-01-02' };
+    await device.act(setEarlierDebt, await idOf(device, 'Ana'), debt);
+  }
+  await sync();
+  expect((await figuresOf(phone)).owed).toEqual({ Ana: '120 USD' });
 });

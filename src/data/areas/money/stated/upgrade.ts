@@ -45,7 +45,9 @@ export async function stateAdjustedBalances(change: Change): Promise<void> {
   const [accounts, stated, adjustments] = await Promise.all([
     change.rows('accounts'),
     statedByAccount(change),
-    change.rows('transactions', { where: "type = 'adjustment' and source = 'manual'" }),
+    change.rows('transactions', {
+      where: "type = 'adjustment' and source = 'manual' and paid_by_id is null",
+    }),
   ]);
   for (const account of accounts) {
     const own = adjustments.filter(({ accountId }) => accountId === account.id);
