@@ -5,7 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon, type IconSource, IconTile } from '../content/icon';
 import { Text } from '../content/text';
 import { Touchable, type TouchableProps } from '../controls/touchable';
-import { themedStyles, useColor, useLargeText } from '../theme/theme';
+import { themedStyles, useColor, useCramped, useLargeText } from '../theme/theme';
 import { radius, space, TARGET, type Tone } from '../theme/tokens';
 
 interface ListRowProps extends Pick<
@@ -59,6 +59,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     ...press
   } = props;
   const large = useLargeText();
+  const cramped = useCramped();
   const align = large ? undefined : 'right';
   const figures =
     value || detail ? (
@@ -77,7 +78,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     ) : null;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !cramped && <IconTile icon={icon} tone={tone} />}
       <View style={styles.words}>
         <Text tone={titleTone} numberOfLines={large ? 6 : 3}>
           {title}
@@ -90,7 +91,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       </View>
       {!large && figures}
       {accessory}
-      {chevron && <Icon icon={ChevronRight} size={18} />}
+      {chevron && !cramped && <Icon icon={ChevronRight} size={18} />}
     </>
   );
   return (

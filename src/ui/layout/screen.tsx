@@ -14,6 +14,7 @@ import {
   type AccentTone,
   InTabs,
   themedStyles,
+  useCramped,
   useLargeText,
   useWide,
 } from '../theme/theme';
@@ -61,6 +62,7 @@ function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): Re
   const styles = useStyles();
   const { t } = useText();
   const large = useLargeText();
+  const cramped = useCramped();
   const nested = onBack ?? onClose;
   if (!title && !nested && !actions) {
     return null;
@@ -78,7 +80,7 @@ function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): Re
         ]}
       >
         {eyebrow ? (
-          <Text tone="muted" maxFontSizeMultiplier={1.5}>
+          <Text tone="muted" maxFontSizeMultiplier={cramped ? 1.1 : 1.5}>
             {eyebrow}
           </Text>
         ) : null}
@@ -87,7 +89,7 @@ function TitleBar({ title, eyebrow, onBack, onClose, actions }: ScreenProps): Re
             variant={nested ? 'heading' : 'title'}
             level={1}
             numberOfLines={3}
-            maxFontSizeMultiplier={nested ? 1.5 : 1.25}
+            maxFontSizeMultiplier={cramped ? 1.1 : nested ? 1.5 : 1.25}
           >
             {title}
           </Text>

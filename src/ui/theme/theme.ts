@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Dimensions, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { cached } from '@/domain/cached';
 
@@ -8,6 +8,8 @@ import { useFontScale } from './text-size';
 import { type Tone, WIDE_FROM } from './tokens';
 
 const LARGE_TEXT_FROM = 1.3;
+/** The window's width over the text's scale. */
+const CRAMPED_UNDER = 190;
 
 export type AccentTone = Exclude<Tone, 'accent'>;
 
@@ -54,4 +56,10 @@ export function useWide(): boolean {
 /** True when text is so large that what is usually side by side must stack. */
 export function useLargeText(): boolean {
   return useFontScale() > LARGE_TEXT_FROM;
+}
+
+/** True when a long word needs the whole width, so that pictures beside text must give way. */
+export function useCramped(): boolean {
+  // Every row asks, so it does not follow the window, which on so small a screen keeps its width.
+  return Dimensions.get('window').width / useFontScale() < CRAMPED_UNDER;
 }

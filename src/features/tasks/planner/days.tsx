@@ -11,6 +11,7 @@ import { Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
 import { Button } from '@/ui/controls/button';
 import { Touchable } from '@/ui/controls/touchable';
+import { SevenAcross } from '@/ui/pickers/seven-across';
 import { themedStyles } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
@@ -76,25 +77,27 @@ export function DayStrip({
   const labelOf = ({ day, left, minutes }: PlannerDay): string =>
     `${format.day(day, 'long')}: ${joinParts(t('tasks.count', { count: left }), loadWords(wording, minutes)?.text)}`;
   return (
-    <Row gap={board.wide ? space.sm : space.xs} align="stretch">
-      {days.map((plan) => (
-        <DropTarget
-          key={plan.day}
-          drag={board.drag}
-          place={plan.day}
-          style={[styles.fill, plan.day === board.today && styles.today]}
-        >
-          <Touchable
-            label={labelOf(plan)}
-            onPress={() => onPress(plan.day)}
-            style={styles.stripDay}
+    <SevenAcross>
+      <Row gap={board.wide ? space.sm : 0} align="stretch">
+        {days.map((plan) => (
+          <DropTarget
+            key={plan.day}
+            drag={board.drag}
+            place={plan.day}
+            style={[styles.fill, plan.day === board.today && styles.today]}
           >
-            <DateLabel day={plan.day} today={board.today} />
-            <Load plan={plan} />
-          </Touchable>
-        </DropTarget>
-      ))}
-    </Row>
+            <Touchable
+              label={labelOf(plan)}
+              onPress={() => onPress(plan.day)}
+              style={styles.stripDay}
+            >
+              <DateLabel day={plan.day} today={board.today} />
+              <Load plan={plan} />
+            </Touchable>
+          </DropTarget>
+        ))}
+      </Row>
+    </SevenAcross>
   );
 }
 

@@ -71,6 +71,7 @@ export function Tray({ weekStart, board, lastStep, onToggled }: TrayProps): Reac
           align="right"
           aria-live="polite"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
           style={(lastStep ? !lastStep.undo : !waiting) && styles.hint}
         >
           {lastStep?.message ?? (page && !waiting && t('tasks.planner.trayEmpty'))}
