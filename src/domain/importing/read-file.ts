@@ -56,7 +56,7 @@ async function readTable(job: Job, table: Table, name: string): Promise<Content>
 }
 
 async function readText(job: Job, { name, bytes }: NamedFile): Promise<Content> {
-  const text = decodeText(bytes);
+  const text = await decodeText(bytes);
   const head = text.trimStart().slice(0, HEAD_CHARACTERS);
   if (/^[{[]\s*[{["]/.test(head)) {
     // JSON, whose quotes would take the CSV reader minutes to give up on.
@@ -115,8 +115,8 @@ async function readArchive(job: Job, { name, bytes }: NamedFile): Promise<Conten
     throw new Unreadable('backup');
   }
   const fileAt = (path: string): NamedFile => ({ name: path, bytes: files.get(path) ?? bytes });
-  const tableAt = (path: string): Promise<Table> =>
-    readDelimited(decodeText(fileAt(path).bytes), job.pace);
+  const tableAt = async (path: string): Promise<Table> =>
+    readDelimited(await decodeText(fileAt(path).bytes), job.pace);
   const list = paths.find((path) => /(^|\/)Habits\.csv$/.test(path));
   const habits = list && withHeadings(await tableAt(list), LOOP_HEADINGS);
   if (habits) {

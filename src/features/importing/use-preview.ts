@@ -11,16 +11,20 @@ import {
   prepareImport,
 } from '@/data/transfer/importing/preview';
 import type { Target } from '@/data/transfer/importing/targets';
+import { warmDecoder } from '@/domain/importing/files/text';
 import type { NamedFile } from '@/domain/importing/read-file';
 import { MAX_FILE_BYTES, Unreadable } from '@/domain/importing/unreadable';
 import { useText } from '@/i18n';
 import { pickFile } from '@/platform/files/pick-file';
 import type { PickedFile } from '@/platform/files/pick-file-type';
+import { completeTextDecoder } from '@/platform/files/text-decoder';
 import { screenPace } from '@/platform/lifecycle/pace';
 import { deviceLocale } from '@/platform/locale';
 
 import { handedFile, useHanded } from '../shared/handed';
 import { describeUnreadable } from './causes';
+
+completeTextDecoder();
 
 export interface Preview {
   file: NamedFile;
@@ -111,6 +115,13 @@ export function usePreview(): Previewing {
   }
 
   useHanded(handedFile, (file) => void read(file).catch(refuse));
-  const pick = (): Promise<void> => pickFile(MAX_FILE_BYTES).then(read).catch(refuse);
+
+  function pick(): Promise<void> {
+    const picking = pickFile(MAX_FILE_BYTES);
+    // Should this fail, reading the file will too, and say so.
+    warmDecoder().catch(() => undefined);
+    return picking.then(read).catch(refuse);
+  }
+
   return { preview, choices, isBusy, refusal, pick, choose, changeTarget, close };
 }

@@ -1,22 +1,20 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { analyse } from 'chardet';
 
-const SAMPLE_BYTES = 8192;
-const WELL_FORMED = 80;
-const SUPPORTED = /^(UTF-8|UTF-16|windows|ISO-8859)/;
+/** With any other code page on the list, a short Spanish file can pass for Polish or Russian. */
+const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16le', 'utf-16be'];
 
-/** Hermes's own TextDecoder knows only UTF-8. */
-export function decodeText(bytes: Uint8Array): string {
-  // Detection is slow, so it sees only the stretch where the first accent is.
-  let accent = 0;
-  while (accent < bytes.length && (bytes[accent] ?? 0) < 0x80) {
-    accent++;
-  }
-  const start = Math.max(0, accent - (accent % 4) - SAMPLE_BYTES / 4);
-  const likely = analyse(bytes.subarray(start, start + SAMPLE_BYTES));
-  // `detect` alone calls a short UTF-8 statement Latin-1 for its Spanish words, garbling its accents.
-  const best =
-    likely.find(({ name, confidence }) => name === 'UTF-8' && confidence >= WELL_FORMED) ??
-    likely.find(({ name }) => SUPPORTED.test(name));
-  return legacyHookDecode(bytes, best?.name);
+/** The detector is large, and slow to start, so it loads with the first file. */
+export async function decodeText(bytes: Uint8Array): Promise<string> {
+  const { chardet } = await import('jschardet');
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: Number.MAX_SAFE_INTEGER,
+  });
+  // It spells "utf-16le" as Python does.
+  return legacyHookDecode(bytes, encoding?.replace('-16-', '-16'));
+}
+
+/** Gets the detector's start out of the way, while the user is still looking for the file. */
+export async function warmDecoder(): Promise<void> {
+  await decodeText(Uint8Array.of(0x61));
 }

@@ -1,0 +1,2 @@
+/** A browser's is complete. */
+export function completeTextDecoder(): void {}
