@@ -35,7 +35,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
   }
   // Its other builds need Node's zlib.
   if (name === 'jschardet') {
-    return context.resolveRequest({ ...context, unstable_conditionNames: ['browser'] }, name, platform);
+    return context.resolveRequest(
+      { ...context, unstable_conditionNames: ['browser'] },
+      name,
+      platform,
+    );
   }
   // Metro renames this file by the package's older platform fields, then misses it in `exports`.
   if (name === '@exodus/bytes/utf16.js') {

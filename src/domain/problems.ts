@@ -29,7 +29,6 @@ export type ProblemCode =
   | 'undoOutdated'
   | 'lastArea'
   | 'sameAccount'
-  | 'otherCurrency'
   | 'belowLeast'
   | 'ruleSetsNothing'
   | 'accountHasRecords'

@@ -14,9 +14,9 @@ import { countOf } from './wording';
 
 function filingOf(
   { t }: Wording,
-  { row, arrival, isJoined, ruledAccountId, category }: PlannedRow,
+  { row, arrival, isJoined, farEnd, category }: PlannedRow,
 ): string | undefined {
-  if (arrival || isJoined || ruledAccountId) {
+  if (arrival || isJoined || farEnd) {
     return t('importing.preview.transfer');
   }
   if (row.isAdjustment || row.transferWith) {

@@ -25,7 +25,6 @@ export const problems = {
   noSetsFilled: 'No set has its reps, time or distance yet.',
   missingRecord: 'That no longer exists. It may have been deleted.',
   undoOutdated: 'That can’t be undone now, because of a later change.',
-  otherCurrency: 'Choose an account in the same currency.',
   belowLeast: 'It can’t be less than the lowest amount.',
   ruleSetsNothing: 'Choose what the rule sets: a category, a payee or tags.',
   sameAccount: 'Choose two different accounts.',

@@ -27,7 +27,6 @@ export const problems: typeof english = {
   noSetsFilled: 'Ninguna serie tiene aún repeticiones, tiempo o distancia.',
   missingRecord: 'Eso ya no existe. Puede que se haya eliminado.',
   undoOutdated: 'Ya no se puede deshacer, porque hubo un cambio después.',
-  otherCurrency: 'Elige una cuenta en la misma moneda.',
   belowLeast: 'No puede ser menor que el importe mínimo.',
   ruleSetsNothing: 'Elige qué pone la regla: una categoría, un beneficiario o etiquetas.',
   sameAccount: 'Elige dos cuentas distintas.',

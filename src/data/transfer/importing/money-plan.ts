@@ -153,7 +153,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
     ({ id, index }) => !known.has(id) || (known.get(id) === 'deleted' && revived.has(index)),
   );
 
-  const tidying = await openTidying(db, reading, filing);
+  const tidying = await openTidying(db, reading, filing, usedPlaces);
   const sharedCosts = await openSharedCosts(db, reading, filing);
   const inputs = new Map<PlannedRow, NewTransaction>();
   const newcomers: Paid[] = [];

@@ -40,8 +40,8 @@ export interface PlannedRow {
   sharing?: Required<Sharing>;
   payee?: Payee;
   tagIds?: string[];
-  /** The other account of the transfer that a rule makes it. */
-  ruledAccountId?: string;
+  /** The other end of the transfer that a rule makes it. In another currency, at the day's rate. */
+  farEnd?: { accountId: string; size: Minor };
   /** Its day is far before those of the rest of the file. */
   isStray?: boolean;
   /** For the leaving side of a transfer that the file marks as one. */
@@ -161,18 +161,15 @@ function splitsOf(
   return splits.length === parts.length ? { splits, isRefund: kind === 'expense' } : null;
 }
 
-function ruledTransfer({
-  amount,
-  accountId,
-  ruledAccountId,
-}: PlannedRow): Partial<NewTransaction> | null {
-  if (!ruledAccountId) {
+/** It gives only the bank's own amount, so that the other end's stays a conversion. */
+function ruledTransfer({ amount, accountId, farEnd }: PlannedRow): Partial<NewTransaction> | null {
+  if (!farEnd) {
     return null;
   }
-  const moved = { type: 'transfer', toAmount: minor(Math.abs(amount)) } as const;
+  const moved = { type: 'transfer', accountAmount: undefined } as const;
   return amount < 0
-    ? { ...moved, toAccountId: ruledAccountId, bankEnd: 'out' }
-    : { ...moved, accountId: ruledAccountId, toAccountId: accountId, bankEnd: 'in' };
+    ? { ...moved, toAccountId: farEnd.accountId, bankEnd: 'out' }
+    : { ...moved, accountId: farEnd.accountId, toAccountId: accountId, bankEnd: 'in' };
 }
 
 export function transactionOf(
@@ -212,8 +209,10 @@ export function transactionOf(
 
 /** The row as the matcher takes it. */
 export function paymentOfRow(planned: PlannedRow, input: NewTransaction, now: number): Paid {
-  const { id, currency, day, change } = planned;
-  const { amount, accountId, toAccountId, toAmount, categoryId, splits, importId } = input;
+  const { id, currency, day, change, farEnd } = planned;
+  const { amount, accountId, toAccountId, categoryId, splits, importId } = input;
+  const [accountAmount, toAmount] =
+    farEnd && change > 0 ? [minor(-farEnd.size), change] : [change, farEnd?.size ?? input.toAmount];
   return paymentOf({
     amount,
     accountId,
@@ -231,7 +230,7 @@ export function paymentOfRow(planned: PlannedRow, input: NewTransaction, now: nu
     day,
     source: 'import',
     type: input.isAdjustment ? 'adjustment' : input.type,
-    accountAmount: input.bankEnd === 'in' ? minor(-change) : change,
+    accountAmount,
     note: input.note?.normalize('NFC') || null,
     createdAt: now,
   });

@@ -1,6 +1,7 @@
 import { openDirectory, type Payee } from '@/data/areas/money/payees/directory';
 import { knownPayees } from '@/data/areas/money/payees/habits';
 import { filingRules } from '@/data/areas/money/rules/rules';
+import { loadRates } from '@/data/areas/rates/load';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { cached } from '@/domain/cached';
@@ -11,7 +12,7 @@ import { ruleFinder, verdictOf } from '@/domain/money/filing/rules';
 import { MAX_TAGS } from '@/domain/tags';
 
 import type { Filing } from './filing';
-import type { PlannedRow } from './money-rows';
+import type { Place, PlannedRow } from './money-rows';
 import type { MoneyReading } from './targets';
 
 export interface Tidying {
@@ -26,12 +27,18 @@ export async function openTidying(
   db: Reader,
   reading: MoneyReading,
   filing: Filing,
+  places: Place[],
 ): Promise<Tidying> {
   const [directory, known, rules] = await Promise.all([
     openDirectory(db),
     knownPayees(db).then(byId),
     filingRules(db),
   ]);
+  const farEnds = rules.flatMap(({ transfer }) => transfer ?? []);
+  const rates = await loadRates(
+    db,
+    [...places, ...farEnds].map(({ currency }) => currency),
+  );
   const rulesFor = ruleFinder(rules);
   const named = cached((name) => directory.orNew(name));
   const described = new Map<string, Payee | undefined>();
@@ -65,8 +72,10 @@ export async function openTidying(
       return;
     }
     const isOpen = !(filing.isOwn && row.category);
-    if (isOpen && verdict?.transfer && !row.sharing && planned.change === amount) {
-      planned.ruledAccountId = verdict.transfer.id;
+    const far = isOpen && !row.sharing && planned.change === amount ? verdict?.transfer : null;
+    const moved = far && rates.convert(telling, far.currency, planned.day);
+    if (far && moved) {
+      planned.farEnd = { accountId: far.id, size: minor(Math.max(1, moved.amount)) };
       planned.payee = undefined;
     } else {
       planned.category =

@@ -15,7 +15,10 @@ const fileWith = (note, earlier = 0) =>
   `Fecha;Concepto;Importe\n${'04/01/2027;Compra en la tienda;-9\n'.repeat(earlier)}05/01/2027;${note};-4`;
 
 test.each(Object.keys(ENCODERS))('a Spanish file in %s keeps its one accent', async (name) => {
-  const texts = [...NOTES.flatMap((note) => [fileWith(note), fileWith(note, 2)]), fileWith('Peña', 9000)];
+  const texts = [
+    ...NOTES.flatMap((note) => [fileWith(note), fileWith(note, 2)]),
+    fileWith('Peña', 9000),
+  ];
   for (const text of texts) {
     expect(await decodeText(ENCODERS[name](text))).toBe(text);
   }

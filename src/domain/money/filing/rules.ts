@@ -115,9 +115,7 @@ export function ruleFinder(rules: FilingRule[]): (telling: Telling) => FilingRul
  */
 export function verdictOf(rules: FilingRule[], telling: Telling): Verdict {
   const canMove = ({ transfer }: FilingRule): boolean =>
-    transfer !== null &&
-    transfer.id !== telling.accountId &&
-    transfer.currency === telling.currency;
+    transfer !== null && transfer.id !== telling.accountId;
   const filing = rules.find(
     (rule) =>
       canMove(rule) || (rule.category && (rule.category.kind === 'expense' || !telling.isOut)),

@@ -11,6 +11,8 @@ import { saysMoneyMoved, saysTransfer, shareWord } from './wording';
 /** Above all the rest, so that an entry is matched with one copy of a row and not with each. */
 const COPY_POINTS = 20;
 const CARD_PAYMENT_POINTS = 12;
+/** How far a bank's rate and fee can take an amount from what the day's rate gives. */
+const RATE_SPREAD = 0.06;
 
 /** One row in two of the bank's files, which may word it differently. */
 function weighCopies(first: Side, second: Side, known: Knowledge): Weight | null {
@@ -86,20 +88,25 @@ function weighCardPayment(told: Side, banked: Side, known: Knowledge): Weight | 
 /** The end of a transfer that nobody has told of, and the other bank's row for it. */
 function weighFarEnd(untold: Side, other: Side): Weight | null {
   const days = Math.abs(untold.epochDay - other.epochDay);
+  const gap = Math.abs(other.size - untold.size) / untold.size;
+  const isConverted = untold.prices.length > 1;
   if (
     !other.bank ||
     other.accountId !== untold.accountId ||
-    other.size !== untold.size ||
+    gap > (isConverted ? RATE_SPREAD : 0) ||
     days > TRANSFER_DAYS
   ) {
     return null;
   }
   // The user named the account, so a row there needs only to be nothing else, such as a salary.
   const isMoved = other.payment.categoryId === null || saysMoneyMoved(other.bank.note);
-  return weighed(
-    POINTS.sure + Number(isMoved) - days / 10,
-    (other.typed ?? other.bill) ? 'possible' : isMoved ? 'sure' : 'likely',
-  );
+  const points = POINTS.sure + Number(isMoved) - days / 10 - gap;
+  if ((other.typed ?? other.bill) || (gap > 0 && !isMoved)) {
+    return weighed(points, 'possible');
+  }
+  // An amount that is only near needs the row to say so too.
+  const isSaid = other.payment.type === 'transfer' || saysMoneyMoved(other.bank.note);
+  return weighed(points, (gap > 0 ? isSaid : isMoved) ? 'sure' : 'likely');
 }
 
 /** A transfer's far end must not be the other payment's own account, nor differ from its far end. */

@@ -129,8 +129,11 @@ function mayDiffer(witnesses: Set<Witness>, newcomers: Paid[]): [string, SqlValu
   }
   const accountIds = JSON.stringify([...new Set(newcomers.map(({ accountId }) => accountId))]);
   const isOwn = `account_id ${IN_LIST} or to_account_id is not null`;
-  return only === 'bank'
-    ? [`${IS_BILLED} or account_guessed or source != 'import' and (${isOwn})`, [accountIds]]
+  const isInexact = `source != 'import' or bank_end is not null`;
+  const isConverted = ({ bankEnd, accountAmount, toAmount }: Paid): boolean =>
+    bankEnd !== null && toAmount !== -accountAmount;
+  return only === 'bank' && !newcomers.some(isConverted)
+    ? [`${IS_BILLED} or account_guessed or (${isInexact}) and (${isOwn})`, [accountIds]]
     : ['true', []];
 }
 

@@ -50,16 +50,18 @@ interface Grouping {
 /** Expenses less refunds. SQL adds up those that need no rate and no division. */
 async function spendingIn(db: Reader, { key, rows, args }: Grouping): Promise<Totals> {
   const currency = db.settings.baseCurrency;
-  const isPlain = `(t.currency = ? and ${key} is not null and t.rowid not in (
+  const size = 'iif(t.currency = ?, t.amount, abs(t.account_amount))';
+  const isPlain = `(${key} is not null and t.rowid not in (
     select rowid from transactions indexed by transactions_by_shared
-    where deleted_at is null and ${IS_SHARED}))`;
+    where deleted_at is null and ${IS_SHARED}) and (t.currency = ?
+    or t.account_amount != 0 and t.account_id in (select id from accounts where currency = ?)))`;
   const groups = await db.many<{ id: string | null; plain: Minor | null; others: string }>(
     ['id', 'plain', 'others'],
     `select ${key} as id,
-      sum(iif(t.type = 'refund', -t.amount, t.amount)) filter (where ${isPlain}) as plain,
+      sum(iif(t.type = 'refund', -1, 1) * ${size}) filter (where ${isPlain}) as plain,
       '' || json_group_array(${SHAREABLE}) filter (where not ${isPlain}) as others
     from ${rows} and t.deleted_at is null and t.type in ('expense', 'refund') group by 1`,
-    [currency, currency, ...args],
+    [...Array<string>(5).fill(currency), ...args],
   );
   const totals = new Totals(currency);
   for (const { id, plain } of groups) {

@@ -1,4 +1,5 @@
 import { IN_LIST } from '@/data/engine/database/lists';
+import { contains } from '@/data/engine/database/text-match';
 import { editedByUser } from '@/data/engine/schema/clocks';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
@@ -15,7 +16,7 @@ import { firstVisibleDay } from '@/domain/plans/limits';
 import { MAX_TAGS } from '@/domain/tags';
 
 import { IS_BANKS } from '../ledger-tables';
-import { type Condition, noteContains } from '../ledger/note-match';
+import type { Condition } from '../ledger/note-match';
 import { refileRefunds } from '../ledger/refunds';
 import type { TransactionInput } from '../ledger/transaction-values';
 import { editTransaction, type Transaction } from '../ledger/transactions';
@@ -54,19 +55,25 @@ const PAST_ROWS = `select *, ${IS_BANKS} and sightings is null and shares is nul
     category_id is not null and (${IS_OWN} or ${editedByUser('category_id')}) as said_category,
     payee_id is not null and ${IS_OWN} or ${editedByUser('payee_id')} as said_payee,
     ${IS_BANKS} and ${editedByUser('tag_ids')} as said_tags
-  from transactions indexed by transactions_by_day
+  from transactions
   where deleted_at is null and type in ('expense', 'income', 'refund') and ${HAS_OWN_PART}`;
 
 /** Lets through whatever the rule's words can match, and little else. */
 function mayHaveWords({ text }: FilingRule, payees: Payee[]): Condition {
   const [word = ''] = ruleWords(text).sort((one, other) => other.length - one.length);
+  if (word === '') {
+    return { sql: 'true', args: [] };
+  }
   const named = payees.filter(({ name }) => ruleWords(name).includes(word)).map(({ id }) => id);
-  const { sql, args } = noteContains(word);
+  const { sql, args } = contains(`replace(replace(note, '''', ''), '’', '')`, word);
+  // Each half reads only its index, and the other tests run only on what they find.
   return {
-    sql: `? = '' or ${sql} or note like '%''%' or note like '%’%' or rowid in (
-      select rowid from transactions indexed by transactions_by_payee
+    sql: `rowid in (
+      select rowid from transactions indexed by transactions_by_day where deleted_at is null
+        and iif(instr(note, '''') or length(note) < octet_length(note), ${sql}, note like ?)
+      union all select rowid from transactions indexed by transactions_by_payee
       where deleted_at is null and payee_id is not null and payee_id ${IN_LIST})`,
-    args: [word, ...args, JSON.stringify(named)],
+    args: [...args, `%${word}%`, JSON.stringify(named)],
   };
 }
 
@@ -76,7 +83,8 @@ function filingChanges(row: PastRow, { category, transfer }: Verdict): Changes {
   if (transfer && row.isLoneRow && !row.isConverted) {
     const ends =
       row.type === 'expense' ? [row.accountId, transfer.id] : [transfer.id, row.accountId];
-    return { type: 'transfer', accountId: ends[0], toAccountId: ends[1], payeeId: null };
+    const [accountId, toAccountId] = ends;
+    return { type: 'transfer', accountId, toAccountId, currency: row.currency, payeeId: null };
   }
   if (!category || category.id === row.categoryId) {
     return {};
@@ -114,7 +122,7 @@ async function ruledRows(
   const rows = await db.many<PastRow>(
     [...KEYS, ...FACTS, 'tagIds'],
     `${PAST_ROWS} and amount between ? and ? and (${sql}) and source != 'repeat'
-      and account_id = coalesce(?, account_id) order by day desc`,
+      and account_id = coalesce(?, account_id) order by +day desc`,
     [rule.minAmount ?? 0, rule.maxAmount ?? Number.MAX_SAFE_INTEGER, ...args, rule.accountId],
   );
   const [rulesFor, names] = [ruleFinder(rules), byId(payees)];

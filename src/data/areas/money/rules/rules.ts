@@ -121,8 +121,8 @@ async function checkRule(change: Change, rule: RuleValues): Promise<void> {
   const own = accountId ? await change.get('accounts', accountId, 'accountId') : null;
   const other =
     transferAccountId && (await change.get('accounts', transferAccountId, 'categoryId'));
-  if (own && other && (own.id === other.id || own.currency !== other.currency)) {
-    refuseField('categoryId', { code: own.id === other.id ? 'sameAccount' : 'otherCurrency' });
+  if (own && other && own.id === other.id) {
+    refuseField('categoryId', { code: 'sameAccount' });
   }
 }
 
