@@ -70,6 +70,8 @@ export const CHANGES = [
   'lessIncome',
   'loneTransfer',
   'severalPayers',
+  'editedThere',
+  'deletedThere',
   'strayDay',
   'tooManyCategories',
   'readOnly',
@@ -86,6 +88,7 @@ export type SkipReason =
   | 'noDirection'
   | 'summary'
   | 'notYours'
+  | 'outdated'
   | 'otherColumns'
   | 'investment'
   | 'decimals'
@@ -201,7 +204,15 @@ export interface ReadTask {
 }
 
 export type Content = { format: Format; layout?: string } & (
-  | { area: 'money'; rows: MoneyRow[]; isCard?: boolean; closings?: Closing[]; book?: Book }
+  | {
+      area: 'money';
+      rows: MoneyRow[];
+      isCard?: boolean;
+      closings?: Closing[];
+      book?: Book;
+      /** For a file that holds a group's whole history up to that day. */
+      exportedOn?: Day;
+    }
   | { area: 'workouts'; workouts: ReadWorkout[] }
   | { area: 'habits'; habits: ReadHabit[] }
   | { area: 'tasks'; tasks: ReadTask[] }

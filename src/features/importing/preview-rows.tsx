@@ -30,6 +30,9 @@ function sharingOf({ t, format }: Wording, planned: PlannedRow): string | undefi
   if (!sharing) {
     return undefined;
   }
+  if (row.isAdjustment) {
+    return row.sharing?.paidBy;
+  }
   if (isForOthers(sharing)) {
     const names = (row.sharing?.between ?? []).map(({ name }) => name).join(', ');
     return t(amount < 0 ? 'people.share.to' : 'people.share.from', { names });

@@ -60,8 +60,13 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     targets.some((target) => target.isOpen || nameProblem(target, targets, accounts));
   const hasMatches = money !== null && money.offers.length > 0;
   const hasBalance = !choices.withoutClosing && money?.closings.some(({ isKnown }) => !isKnown);
+  const isRevised = Boolean(money?.revision.outdated.length);
   const hasWork =
-    plan.fresh.length > 0 || hasMatches || hasBalance || Boolean(money?.budgets.length);
+    plan.fresh.length > 0 ||
+    isRevised ||
+    hasMatches ||
+    hasBalance ||
+    Boolean(money?.budgets.length);
   const canSave = !isOpen && hasWork;
 
   // A tap on Import waits for the plan of the choices that it was made on. A later choice withdraws it.
@@ -77,6 +82,9 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
   function saveLabel(): string {
     if (!canSave) {
       return t(isOpen ? 'importing.preview.answerFirst' : 'importing.preview.nothing');
+    }
+    if (isRevised && plan.fresh.length === 0) {
+      return t('importing.preview.saveChanges');
     }
     return plan.fresh.length > 0
       ? t('importing.preview.save', { what: countOf(wording, plan.area, plan.fresh.length) })

@@ -17,9 +17,6 @@ export const IS_SHARED = '(shares is not null or paid_by_id is not null)';
 export const HAS_OWN_PART = `(shares is null
   or exists (select 1 from json_each(shares) where value ->> 'personId' is null))`;
 
-/** Starts the id of a row from a file of shared costs, which is what people typed and no bank's word. */
-export const SHARED_ROW = 'shared.';
-
 export const peopleTables = {
   people: table(
     {

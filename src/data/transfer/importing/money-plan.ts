@@ -18,6 +18,7 @@ import {
   statedOverlaps,
 } from './file-balances';
 import type { Filing } from './filing';
+import { planRevision, type Revision } from './group-revision';
 import { fileMatches } from './kept-matches';
 import { knownRows } from './known-rows';
 import {
@@ -78,6 +79,7 @@ export interface MoneyPlan extends PricedRows {
   filing: Filing;
   tidying: Tidying;
   sharedCosts: SharedCosts;
+  revision: Revision;
   accountNames: Map<string, string>;
 }
 
@@ -143,9 +145,13 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
   );
   const everyPlace = byId([...accounts, ...places.values()]);
   const usedPlaces = [...byId([...places.values()]).values()];
-  const priced = await priceRows(db, reading.rows, places, pace);
+  const read = await priceRows(db, reading.rows, places, pace);
+  const days = daysOf(read.rows, db.today);
+  const revision = await planRevision(db, reading, read.rows, days);
+  const priced = { ...read, rows: revision.rows, skipped: read.skipped.concat(revision.skipped) };
   const ids = priced.rows.map(({ id }) => id);
-  const known = await knownRows(db, ids, daysOf(priced.rows, db.today));
+  const known = await knownRows(db, ids, days);
+  revision.backIds.forEach((id) => known.delete(id));
   const whole = joinMarkedSides(priced.rows.filter(({ id }) => known.get(id) !== 'here'));
   const deleted = whole.filter(({ id }) => known.get(id) === 'deleted');
   const revived = new Set(importing.revived);
@@ -174,9 +180,21 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
   });
   // Another app has marked its own transfers, and its other rows are what it says they are.
   const own = new Set(reading.book ? ids : []);
+  // An edited row takes over what its earlier self was matched with.
+  const revised = new Set(
+    revision.outdated.flatMap(({ payment, heir }) => [
+      payment.id,
+      payment.sightings.length > 1 && heir?.id,
+    ]),
+  );
   const cardBills = reading.book ? [] : await cardBillMatches(db, newcomers, matches, currencyOf);
   const offers = offersOf(
-    matches.filter(({ other }) => !own.has(other.id)).concat(cardBills),
+    matches
+      .filter(
+        ({ newcomer, other }) =>
+          !own.has(other.id) && !revised.has(other.id) && !revised.has(newcomer.id),
+      )
+      .concat(cardBills),
     incoming,
     importing,
   );
@@ -222,6 +240,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
     filing,
     tidying,
     sharedCosts,
+    revision,
     accountNames: new Map([...everyPlace].map(([id, { name }]) => [id, name])),
   };
 }

@@ -1,7 +1,6 @@
 import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { type Paid, paymentOf } from '@/data/areas/money/matching/payments';
 import type { Payee } from '@/data/areas/money/payees/directory';
-import { SHARED_ROW } from '@/data/areas/money/people-tables';
 import { loadRates } from '@/data/areas/rates/load';
 import type { Reader } from '@/data/engine/store/reader';
 import type { Day } from '@/domain/calendar/days';
@@ -11,7 +10,7 @@ import type { MoneyRow, Skipped } from '@/domain/importing/reading';
 import { lastStrayDay } from '@/domain/importing/strays';
 import { MAX_AMOUNT, type Minor, minor, parseAmount } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
-import type { Sharing } from '@/domain/money/people/shares';
+import { SHARED_ROW, type Sharing } from '@/domain/money/people/shares';
 import type { Split } from '@/domain/money/transactions';
 
 import type { Filed, Filing } from './filing';
@@ -101,8 +100,10 @@ export async function priceRows(
       return;
     }
     const accountId = place.id;
-    // Such a file names no account, so its row is the same whichever one is guessed.
-    const id = row.sharing ? SHARED_ROW + idOf(keyOf(row), '') : idOf(keyOf(row), accountId);
+    // Such a file names no account, so its row is known by how it is shared instead.
+    const id = row.sharing
+      ? SHARED_ROW + idOf(keyOf(row), JSON.stringify(row.sharing))
+      : idOf(keyOf(row), accountId);
     const moved = minor(row.sharing?.paidBy ? 0 : change);
     priced.rows.push({ index, id, row, accountId, day, amount, currency, change: moved });
   });

@@ -15,12 +15,21 @@ import { type Filing, openFiling } from './filing';
 import { matchBasis } from './kept-matches';
 import { type MoneyPlan, planMoney, type RowChoices } from './money-plan';
 import { idForName } from './row-ids';
+import { saveRevision } from './save-revision';
 import { holdRows } from './statement-parts';
 import { labelKey, type MoneyReading, type Target } from './targets';
 
 export type MoneyReceipt = Pick<
   Values<'imports'>,
-  'count' | 'accountIds' | 'madeIds' | 'closingIds' | 'moved' | 'hasOwnFiling'
+  | 'count'
+  | 'accountIds'
+  | 'madeIds'
+  | 'closingIds'
+  | 'moved'
+  | 'hasOwnFiling'
+  | 'exportedOn'
+  | 'replacedIds'
+  | 'parted'
 >;
 
 const ROWS_PER_STEP = 1000;
@@ -102,6 +111,7 @@ export async function saveMoney(
   const peopleIds = await plan.sharedCosts.savePeople(change);
   await writeRows(change, plan, pace);
   await writeMatches(change, plan);
+  const revised = await saveRevision(change, plan.revision);
   holdRows(change, importId, plan.rows, plan.stretches.length > 0);
 
   const unclaimed = plan.unclaimed.filter(({ entry }) => !choices.staying?.includes(entry.id));
@@ -119,6 +129,8 @@ export async function saveMoney(
   return {
     count: plan.fresh.length,
     hasOwnFiling: filing.isOwn,
+    exportedOn: reading.exportedOn ?? null,
+    ...revised,
     accountIds: Object.fromEntries(
       targets.map(({ label, accountId }) => [labelKey(label), accountId ?? '']),
     ),

@@ -47,7 +47,7 @@ export async function openSharedCosts(
       shares: shares?.length ? shares : null,
       paidById: sharing?.paidBy ? idOf(sharing.paidBy) : null,
     };
-    if (!isForOthers(planned.sharing)) {
+    if (!planned.row.isAdjustment && !isForOthers(planned.sharing)) {
       // Money that comes in is then a refund, which only a category of spending makes it.
       planned.category =
         filing.categoryOf(note, category, true) ??

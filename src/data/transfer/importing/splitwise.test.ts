@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
 
-import { addTransaction } from '@/data/areas/money/ledger/transactions';
+import { addTransaction, editTransaction } from '@/data/areas/money/ledger/transactions';
 import { listPeople } from '@/data/areas/money/lists';
 import { mergePeople, personNamed } from '@/data/areas/money/people/actions';
 import { sharedByName } from '@/data/areas/money/people/by-name';
@@ -121,4 +121,84 @@ story('the same export on two devices is one', async ({ phone, tablet, sync }) =
   await bring(tablet, FLAT);
   await sync();
   expect(await figuresOf(phone)).toMatchObject({ spent: 75, owed: { Flatmate: '-15 USD' } });
+});
+
+const [HEADING, , GROCERIES, POWER] = FLAT;
+const exportOf = (day, ...rows) => [HEADING, ...rows, `${day},Total balance, , ,USD,0.00,0.00`];
+const FIRST = exportOf('2026-11-30', GROCERIES, POWER);
+const DEARER = '2026-11-14,Groceries,Groceries,80.00,USD,40.00,-40.00';
+const AS_FIRST = { spent: 75, owed: { Flatmate: '-15 USD' } };
+const AS_DEARER = { spent: 85, owed: { Flatmate: '-5 USD' } };
+
+test.each([
+  ['date', [GROCERIES.replace('11-14', '10-02')], AS_FIRST],
+  ['description', [GROCERIES.replace('Groceries', 'Aldi')], AS_FIRST],
+  ['cost', [DEARER], AS_DEARER],
+  ['shares', [GROCERIES.replaceAll('30.', '20.')], { spent: 85, owed: { Flatmate: '-25 USD' } }],
+  ['presence', [], { spent: 45, owed: { Flatmate: '-45 USD' } }],
+])('a row whose %s changed in Splitwise is as it is now, until undone', async (_, rows, now) => {
+  const app = await openWallet();
+  await bring(app, FIRST);
+  const later = await bring(app, exportOf('2026-12-05', ...rows, POWER));
+  expect(await figuresOf(app)).toMatchObject(now);
+  expect(await doubtsOf(app)).toEqual([]);
+  await app.act(undoImport, later.id);
+  expect(await figuresOf(app)).toMatchObject(AS_FIRST);
+});
+
+test('the newest export holds in either order, and an edit can be edited back', async () => {
+  const app = await openWallet();
+  await bring(app, exportOf('2026-12-05', DEARER, POWER));
+  await bring(app, FIRST);
+  expect(await figuresOf(app)).toMatchObject(AS_DEARER);
+  await bring(app, exportOf('2026-12-06', GROCERIES, POWER));
+  expect(await figuresOf(app)).toMatchObject(AS_FIRST);
+  const last = await bring(app, exportOf('2026-12-07', DEARER, POWER));
+  expect(await figuresOf(app)).toMatchObject(AS_DEARER);
+  await app.act(undoImport, last.id);
+  expect(await figuresOf(app)).toMatchObject(AS_FIRST);
+});
+
+test('an edited row keeps the user’s category and its bank’s row', async () => {
+  const app = await openWallet();
+  await bring(app, FIRST);
+  await importRows(app, ['2026-11-15,KROGER 0442,60,']);
+  const firstRow = async () =>
+    (await app.read((db) => db.rows('transactions', { orderBy: 'day' })))[0];
+  await app.act(editTransaction, (await firstRow()).id, { categoryId: 'category.fun' });
+  const later = await bring(
+    app,
+    exportOf('2026-12-05', GROCERIES.replace('Groceries', 'Party'), POWER),
+  );
+  expect(await firstRow()).toMatchObject({ note: 'Party', categoryId: 'category.fun' });
+  expect(await figuresOf(app)).toMatchObject({ ...AS_FIRST, worth: -75 });
+  await app.act(undoImport, later.id);
+  expect(await figuresOf(app)).toMatchObject({ ...AS_FIRST, worth: -75 });
+});
+
+test('another group of the same people replaces nothing', async () => {
+  const app = await openWallet();
+  await bring(app, FIRST);
+  const trip = [
+    GROCERIES.replace('11-14', '11-21'),
+    '2026-11-12,Hotel,Hotel,100.00,USD,50.00,-50.00',
+  ];
+  await bring(app, exportOf('2026-12-05', ...trip));
+  expect(await figuresOf(app)).toMatchObject({ spent: 155, owed: { Flatmate: '65 USD' } });
+});
+
+test('“Settle all balances” ends the debt and moves no account', async () => {
+  const app = await openWallet();
+  await bring(app, [...FLAT, '2026-11-25,Settle all balances,General,15.00,USD,15.00,-15.00']);
+  expect(await figuresOf(app)).toEqual({ spent: 75, earned: 0, worth: -60, owed: {} });
+  expect(await balanceOf(app, 'Bank')).toBe(-60);
+});
+
+test('in a crowded week, a bank’s row is not taken for a cost by its amount alone', async () => {
+  const app = await openWallet();
+  const crowd = Array.from({ length: 70 }, (_, at) => `2026-11-15,STALL ${at},${200 + at},`);
+  await importRows(app, [...crowd, '2026-11-15,QWERTY LTD,43.17,', '2026-11-15,KROGER,60.40,']);
+  await bring(app, [...FLAT, '2026-11-14,Stuff,General,43.17,USD,20.00,-20.00']);
+  expect(await doubtsOf(app)).toEqual(['QWERTY LTD / Stuff']);
+  expect(await app.read((db) => db.rows('transactions'))).toHaveLength(75);
 });

@@ -32,6 +32,12 @@ export const importTables = {
       hasOwnFiling: flag(),
       /** The stated balances that its file closes with. */
       closingIds: optional(listOf(anyId)),
+      /** The day up to which its file holds a group's whole history. */
+      exportedOn: optional(day),
+      /** The rows of the group's earlier files that its own no longer has. */
+      replacedIds: optional(listOf(anyId)),
+      /** Each of those that it took out of a match, with another source of that match. */
+      parted: optional(json(v.array(v.tuple([idRule, idRule])))),
       /** Each guessed entry that its statement lacked, with the accounts that it went from and to. */
       moved: optional(json(v.array(v.tuple([idRule, idRule, idRule])))),
       /** From version 1: the entries that it recognised, each with the side of it that was. */

@@ -14,6 +14,8 @@ import { hasRecords } from '@/data/engine/store/references';
 import type { Pace } from '@/domain/importing/pace';
 import { budgetIdOf } from '@/domain/money/budgets/terms';
 
+import { undoRevision } from './save-revision';
+
 const PARTS_PER_STEP = 10;
 
 /** A row that another import holds too stays, as that import's. */
@@ -115,6 +117,9 @@ export async function removeMoney(
       await settle(change);
     }
     await pace(at / parts.length);
+  }
+  if (record.format === 'splitwise') {
+    await undoRevision(change, record);
   }
   await removeClosings(change, record);
   await moveBack(change, record);

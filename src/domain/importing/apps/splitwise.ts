@@ -1,3 +1,4 @@
+import type { Day } from '../../calendar/days';
 import { type Minor, minor, sumOf, toDecimalText, ZERO } from '../../money/amount';
 import { type Currency, exponentOf, isCurrency } from '../../money/currency';
 import { MAX_SHARES } from '../../money/people/shares';
@@ -93,6 +94,15 @@ function partsOfCost(cost: Minor, own: Minor, debtors: Net[], payers: Net[]): Pa
   });
 }
 
+/** "Settle all balances" moves debts between groups. The money is a payment of its own, elsewhere. */
+function partsOfOffset(own: Minor, opposite: Net[], isOwed: boolean): Part[] {
+  return among(own, opposite).map(({ name, amount }) => ({
+    amount,
+    paidBy: name,
+    between: isOwed ? [{ name }] : [],
+  }));
+}
+
 /** Reads a group's or a friend's export as the member that the user is. */
 export async function readSplitwise(job: Job, [header, ...lines]: Table): Promise<Content> {
   const members = header ? membersOf(header) : [];
@@ -114,11 +124,13 @@ export async function readSplitwise(job: Job, [header, ...lines]: Table): Promis
   }
 
   const rows: MoneyRow[] = [];
+  let exportedOn: Day | undefined;
   await eachPaced(lines, job.pace, (row) => {
     const { line, cells } = row;
     const [note, category] = [joinNote([cellOf(row, DESCRIPTION)]), cellOf(row, CATEGORY)];
     const [day, currency] = [dayOf(cellOf(row, DATE)), cellOf(row, CURRENCY).toUpperCase()];
     if (cellOf(row, COST) === '' && (category === '' || TOTAL.test(plainWords(note)))) {
+      exportedOn = day ?? exportedOn;
       return skip(job, line, 'summary', cells);
     }
     if (!day || !isCurrency(currency)) {
@@ -145,14 +157,17 @@ export async function readSplitwise(job: Job, [header, ...lines]: Table): Promis
     if (own === 0 || opposite.length === 0 || opposite.length >= MAX_SHARES) {
       return skip(job, line, own === 0 ? 'notYours' : 'badValue', cells);
     }
-    const isPayment = PAYMENT.test(plainWords(category)) || SETTLES_ALL.test(plainWords(note));
-    const parts = isPayment
-      ? [{ amount: minor(Math.abs(own)), between: among(own, opposite) }]
-      : partsOfCost(minor(Math.abs(cost)), own, debtors, payers);
+    const isAdjustment = SETTLES_ALL.test(plainWords(note));
+    const isPayment = isAdjustment || PAYMENT.test(plainWords(category));
+    const parts = isAdjustment
+      ? partsOfOffset(own, opposite, sign * own > 0)
+      : isPayment
+        ? [{ amount: minor(Math.abs(own)), between: among(own, opposite) }]
+        : partsOfCost(minor(Math.abs(cost)), own, debtors, payers);
     const direction = isPayment && own < 0 ? sign : -sign;
     for (const { amount, ...sharing } of parts) {
       const text = toDecimalText({ amount: minor(direction * amount), currency });
-      const read = { line, day, note, category, currency, sharing, id: currency };
+      const read = { line, day, note, category, currency, sharing, isAdjustment, id: currency };
       rows.push({
         ...read,
         amount: text.replace(/\.0+$|(\.\d*[1-9])0+$/, '$1'),
@@ -164,5 +179,5 @@ export async function readSplitwise(job: Job, [header, ...lines]: Table): Promis
     }
   });
   const layout = fingerprint([...members].sort().join());
-  return { area: 'money', format: 'splitwise', layout, rows };
+  return { area: 'money', format: 'splitwise', layout, rows, exportedOn };
 }

@@ -10,7 +10,7 @@ import { tellingWords } from './wording';
 /** What the user and earlier matches have settled. Pairs are sightings' ids, by `pairKey`. */
 export interface Precedents extends Pick<
   Knowledge,
-  'people' | 'shareFile' | 'periodOf' | 'statedOn' | 'cardOf'
+  'people' | 'crowded' | 'shareFile' | 'periodOf' | 'statedOn' | 'cardOf'
 > {
   namings: Naming[];
   /** Those of the pairs that wait in the list to check. */

@@ -1,5 +1,6 @@
 import { daysBetween } from '../../calendar/days';
 import { exponentOf } from '../currency';
+import { isSharedRow } from '../people/shares';
 import { bankKinship, categoryIds, KINSHIP } from './kinship';
 import { rarityOf } from './payment';
 import { commonAmounts, type Side } from './sides';
@@ -58,7 +59,10 @@ export function weighEntry(typed: Side, banked: Side, known: Knowledge): Weight 
   const amountPoints =
     said === charged ? rarityOf(said) : inexactPoints(typed, banked, said, charged);
   const lag = banked.epochDay - typed.epochDay;
-  if (amountPoints === null || lag < -POSTING_DAYS) {
+  // A group's cost may never have passed through these accounts, and a crowd has a row like any.
+  const isInCrowd =
+    isSharedRow(typed.typed ?? typed.payment) && known.crowded.has(banked.payment.day);
+  if (amountPoints === null || lag < -POSTING_DAYS || (isInCrowd && said !== charged)) {
     return null;
   }
   const kinship = bankKinship(typed, banked, known);
@@ -83,7 +87,11 @@ export function weighEntry(typed: Side, banked: Side, known: Knowledge): Weight 
     kinPoints < KINSHIP.learned &&
     typed.accountId !== banked.accountId;
   const isStretch = said !== charged && kinship !== 'named' && (isThin || lag < -1);
-  if (kinship === 'unlike' || !(isOwn || isGuess) || isStretch) {
+  const { categoryId } = typed.payment;
+  const isFiledAlike = categoryId !== null && categoryId === banked.payment.categoryId;
+  const mayBeChance =
+    isInCrowd && kinship !== 'named' && !(isFiledAlike && amountPoints >= POINTS.likely);
+  if (kinship === 'unlike' || !(isOwn || isGuess) || isStretch || mayBeChance) {
     return weighed(points, 'possible');
   }
   // A guessed account bears out only an amount that is rare in itself.

@@ -17,6 +17,8 @@ export interface Knowledge {
   payees: Payees;
   /** People's names, by their ids. */
   people: Map<string | null, string>;
+  /** The days among very many payments. Given only around a file's shared costs. */
+  crowded: Set<Day>;
   wordsOf: (note: string | null) => string[];
   /** Whether one file holds both rows. */
   shareFile: (firstId: string, secondId: string) => boolean;

@@ -4,6 +4,11 @@ import { directionOf, type TransactionType } from '../transactions';
 
 export const MAX_SHARES = 50;
 
+/** Starts the id of a row from a file of shared costs, which is what people typed and no bank's word. */
+export const SHARED_ROW = 'shared.';
+
+export const isSharedRow = ({ id }: { id: string }): boolean => id.startsWith(SHARED_ROW);
+
 export interface PersonShare {
   /** Null is the user. */
   personId: string | null;

@@ -6,11 +6,12 @@ import type { Precedents } from '@/domain/money/matching/knowledge';
 import { decideMatches, type Match } from '@/domain/money/matching/matcher';
 import type { Meeting, Naming } from '@/domain/money/matching/payees';
 import { type CurrencyOf, pairKey } from '@/domain/money/matching/payment';
-import { isForOthers } from '@/domain/money/people/shares';
+import { isForOthers, isSharedRow } from '@/domain/money/people/shares';
 
 import { lastStatedDays } from '../stated/queries';
 import { billsAround, repeatPeriods } from './bills';
 import { cardFinder } from './card-payments';
+import { crowdedDays } from './crowds';
 import { accountCurrencies, daysOf, type Paid, paymentsAround } from './payments';
 import { importsByRow } from './statements';
 
@@ -53,6 +54,7 @@ function openMeetings(db: Reader): Promise<Meeting[]> {
 async function precedentsFor(
   db: Reader,
   candidates: Candidate<Paid>[],
+  newcomers: Paid[],
   unsaved: Unsaved | undefined,
 ): Promise<Precedents> {
   const payments = [...new Set(candidates.flat().map(({ payment }) => payment))];
@@ -74,6 +76,15 @@ async function precedentsFor(
       cardFinder(db),
       hasNames && payments.some(isForOthers) ? db.rows('people') : [],
     ]);
+  const shared = sightings.filter(isSharedRow);
+  const crowded =
+    shared.length > 0
+      ? await crowdedDays(
+          db,
+          daysOf(shared, db.today),
+          unsaved && newcomers.filter((paid) => !isSharedRow(paid)),
+        )
+      : [];
   const keysOf = (state: string): Set<string> =>
     new Set(
       pairs
@@ -84,6 +95,7 @@ async function precedentsFor(
     namings,
     meetings,
     people: new Map(people.map(({ id, name }) => [id, name])),
+    crowded: new Set(crowded),
     apart: keysOf('apart'),
     asked: keysOf('doubt'),
     periodOf,
@@ -116,5 +128,5 @@ export async function findMatches(
   const candidates = findCandidates(newcomers, stored.concat(bills), currencyOf);
   return candidates.length === 0
     ? []
-    : decideMatches(candidates, await precedentsFor(db, candidates, unsaved));
+    : decideMatches(candidates, await precedentsFor(db, candidates, newcomers, unsaved));
 }

@@ -5,12 +5,13 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type DayRange, earlierOf, laterOf } from '@/domain/calendar/days';
 import { AMOUNT_SPREAD, MATCH_DAYS, OVERDUE_DAYS } from '@/domain/money/matching/candidates';
 import type { CurrencyOf, Payment, Witness } from '@/domain/money/matching/payment';
+import { isSharedRow } from '@/domain/money/people/shares';
 import { repeatIdOf } from '@/domain/money/repeats/occurrences';
 import type { SqlValue } from '@/platform/database/sql-connection';
 
 import { detailsAmong } from '../ledger/content';
-import { SHARED_ROW } from '../people-tables';
 import { type Told, TOLD_KEYS } from '../sighting-columns';
+import { crowdedDays } from './crowds';
 
 /** A transaction, a row of a file or a waiting bill, as the matcher takes it. */
 export type Paid = Payment<Told> & Omit<Told, 'witness'>;
@@ -20,7 +21,7 @@ type Telling = NewValues<'transactions'> & Pick<Row<'transactions'>, 'id' | 'cre
 const STORED_KEYS = [...TOLD_KEYS.filter((key) => key !== 'witness'), 'sightings'];
 
 function witnessOf({ id, source, repeatId }: Telling): Witness {
-  if ((source === 'import' && !id.startsWith(SHARED_ROW)) || source === 'message') {
+  if ((source === 'import' && !isSharedRow({ id })) || source === 'message') {
     return source === 'import' ? 'bank' : 'message';
   }
   // The entry that a repeat was made from belongs to it, but is none of its occurrences.
@@ -122,10 +123,18 @@ export function sizeRangeOf(payments: Paid[]): { least: number; most: number } {
 const IS_BILLED = 'repeat_id is not null';
 
 /** SQL for the rows that can be the same payment as these at another amount. */
-function mayDiffer(witnesses: Set<Witness>, newcomers: Paid[]): [string, SqlValue[]] {
+async function mayDiffer(
+  db: Reader,
+  witnesses: Set<Witness>,
+  newcomers: Paid[],
+): Promise<[string, SqlValue[]]> {
   const [only] = witnesses.size === 1 ? witnesses : [];
   if (only === 'user') {
-    return [`${IS_BILLED} or source in ('import', 'message')`, []];
+    const crowded = newcomers.every(isSharedRow)
+      ? await crowdedDays(db, daysOf(newcomers, db.today))
+      : [];
+    const isBanks = `source in ('import', 'message') and not day ${IN_LIST}`;
+    return [`${IS_BILLED} or ${isBanks}`, [JSON.stringify(crowded)]];
   }
   const accountIds = JSON.stringify([...new Set(newcomers.map(({ accountId }) => accountId))]);
   const isOwn = `account_id ${IN_LIST} or to_account_id is not null`;
@@ -148,7 +157,7 @@ export async function paymentsAround(db: Reader, newcomers: Paid[]): Promise<Pai
   }
   const { least, most } = sizeRangeOf(newcomers);
   const anySize = (test: string): string => SIZES.map((size) => `${size} ${test}`).join(' or ');
-  const [condition, conditionArgs] = mayDiffer(witnesses, newcomers);
+  const [condition, conditionArgs] = await mayDiffer(db, witnesses, newcomers);
   const equal = JSON.stringify([...sizes]);
   const stored = await paymentsWhere(
     db,

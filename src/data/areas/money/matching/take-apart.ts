@@ -61,6 +61,14 @@ export async function setBillTicked(change: Change, id: string, isTicked: boolea
   await setBillDone(change, id, isTicked);
 }
 
+/** Makes each of those sightings a payment of its own, which may be matched again. */
+export function detachSightings(change: Change, payments: Paid[], ids: Set<string>): Promise<void> {
+  return part(change, payments, (sightings) => [
+    ...sightings.filter(({ id }) => ids.has(id)).map((told) => [told]),
+    sightings.filter(({ id }) => !ids.has(id)),
+  ]);
+}
+
 /** Leaves these payments as they would be had those sightings never come. */
 export function withdrawSightings(
   change: Change,
