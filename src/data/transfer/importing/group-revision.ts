@@ -77,11 +77,20 @@ export async function livingRows(db: Reader, ids: string[]): Promise<Outdated[]>
   );
 }
 
+type Keyed = Pick<Told, 'day' | 'currency' | 'note'> & { amount: number };
+
+function keyedOf({ day, currency, row, amount }: PlannedRow): Keyed {
+  return { day, currency, note: row.note, amount: Math.abs(amount) };
+}
+
+function wholeKey({ day, note, amount, currency }: Keyed): string {
+  return `${day} ${amount}${currency} ${note ?? ''}`;
+}
+
 /** Gives each the nearest added row that agrees with it in two of day, description and cost. */
 function findHeirs(gone: Outdated[], added: PlannedRow[]): void {
-  type Keyed = Pick<PlannedRow, 'day' | 'currency'> & { note: string | null; amount: number };
   const keys = [
-    ({ day, note, amount, currency }: Keyed) => `${day} ${amount}${currency} ${note ?? ''}`,
+    wholeKey,
     ({ day, note }: Keyed) => `${day} ${note ?? ''}`,
     ({ day, amount, currency }: Keyed) => `${day} ${amount}${currency}`,
     ({ note, amount, currency }: Keyed) => `${amount}${currency} ${note ?? ''}`,
@@ -90,8 +99,7 @@ function findHeirs(gone: Outdated[], added: PlannedRow[]): void {
   for (const keyOf of keys) {
     const alike = new Map<string, PlannedRow[]>();
     for (const planned of free) {
-      const { row, amount } = planned;
-      addToGroup(alike, keyOf({ ...planned, note: row.note, amount: Math.abs(amount) }), planned);
+      addToGroup(alike, keyOf(keyedOf(planned)), planned);
     }
     for (const one of gone.filter(({ heir }) => !heir)) {
       const gap = ({ day }: PlannedRow): number => Math.abs(daysBetween(one.told.day, day));
@@ -124,8 +132,10 @@ async function isSameGroup(
     rowIds.filter((id) => !ids.has(id)),
   );
   findHeirs(gone, added);
+  // A member's new name changes every row's id, and nothing else about it.
   const edited = gone.filter(
-    ({ told, heir }) => heir && (hasSameMembers || kept > 0 || heir.day === told.day),
+    ({ told, heir }) =>
+      heir && (hasSameMembers || kept > 0 || wholeKey(told) === wholeKey(keyedOf(heir))),
   );
   return (kept + edited.length) * 2 > held.size;
 }

@@ -202,3 +202,15 @@ test('in a crowded week, a bank’s row is not taken for a cost by its amount al
   expect(await doubtsOf(app)).toEqual(['QWERTY LTD / Stuff']);
   expect(await app.read((db) => db.rows('transactions'))).toHaveLength(75);
 });
+
+test('a member’s new name in Splitwise doubles nothing', async () => {
+  const app = await openWallet();
+  await bring(app, FIRST);
+  await bring(app, [HEADING.replace('Flatmate', 'Ana'), GROCERIES, POWER]);
+  expect(await figuresOf(app)).toEqual({
+    spent: 75,
+    earned: 0,
+    worth: -75,
+    owed: { Ana: '-15 USD' },
+  });
+});

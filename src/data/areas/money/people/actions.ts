@@ -2,6 +2,7 @@ import type { Change } from '@/data/engine/store/change';
 import { repoint } from '@/data/engine/store/heirs';
 import { hasRecords } from '@/data/engine/store/references';
 import type { Day } from '@/domain/calendar/days';
+import { fingerprint } from '@/domain/importing/words';
 import { mainAccount } from '@/domain/money/accounts';
 import { minor, type Money } from '@/domain/money/amount';
 import { seedCategoryId } from '@/domain/money/categories';
@@ -12,7 +13,7 @@ import { requireUniqueName } from '@/domain/unique-name';
 
 import { addTransactions } from '../ledger/transactions';
 import { listAccounts, listPeople, type Person } from '../lists';
-import { peopleBalances } from './balances';
+import { peopleBalances, peopleLedger } from './balances';
 import { earlierDebtId } from './history';
 
 /** The person of this name, who is added if there is none. */
@@ -80,12 +81,16 @@ export async function setEarlierDebt(
 export async function writeOff(change: Change, id: string, note?: string): Promise<void> {
   const person = (await peopleBalances(change)).find((one) => one.id === id);
   const accountId = await anyAccountId(change);
+  const lines = (await peopleLedger(change)).moves.filter(({ personId }) => personId === id).length;
   const inputs = (person?.balances ?? []).map(async ({ amount, currency }) => {
     const filed = await change.find(
       'categories',
       seedCategoryId(amount > 0 ? 'other' : 'other-income'),
     );
     return {
+      // Two devices that write off the same debt make one record of it.
+      id: `writeoff.${fingerprint(`${id} ${lines} ${amount} ${currency}`)}`,
+      revives: true,
       type: amount > 0 ? ('expense' as const) : ('income' as const),
       amount: minor(Math.abs(amount)),
       currency,

@@ -299,3 +299,16 @@ story('a debt from before, given on two devices, counts once', async ({ phone, t
   await sync();
   expect((await figuresOf(phone)).owed).toEqual({ Ana: '120 USD' });
 });
+
+story(
+  'a debt that is written off on two devices is spent once',
+  async ({ phone, tablet, sync }) => {
+    await phone.act(hand, 'Ana', 5000, { accountId: CASH });
+    await sync();
+    for (const device of [phone, tablet]) {
+      await device.act(deletePerson, await idOf(device, 'Ana'));
+    }
+    await sync();
+    expect(await figuresOf(phone)).toEqual({ spent: 50, earned: 0, worth: -50, owed: {} });
+  },
+);
