@@ -1,5 +1,5 @@
 import { createRandom, type Random } from '@/data/areas/sample/random';
-import type { Series } from '@/domain/patterns/patterns';
+import { PATTERN_DAYS, type Series } from '@/domain/patterns/patterns';
 
 /** A strong link: on training days, or on days of the first habit, something is a quarter as likely. */
 export const PLANTED = [
@@ -80,4 +80,10 @@ export function patternLife(seed: number, days: number, planted?: Planted): Seri
     );
     return { kind, name, values };
   });
+}
+
+/** Nine months in which only training and one category are logged. */
+export function sparseLife(seed: number, planted?: Planted): Series[] {
+  const logged: string[] = Object.values(PLANTED[0]);
+  return patternLife(seed, PATTERN_DAYS, planted).filter(({ name }) => logged.includes(name));
 }

@@ -65,7 +65,25 @@ function isPlain({ outcome, withIt, withoutIt }: Pattern, errors: number): boole
   );
 }
 
+function has({ values }: Series, day: number): number {
+  return Number(Boolean(values[day]));
+}
+
 /** Null without enough days behind it. */
+function errorsOver(factor: Series, outcome: Series, days: number[]): number | null {
+  const count = (series: Series): number => days.filter((day) => has(series, day)).length;
+  if (Math.min(count(factor), days.length - count(factor), count(outcome)) < FEWEST_DAYS) {
+    return null;
+  }
+  const valuesOf = ({ values }: Series): number[] => days.map((day) => values[day] ?? 0);
+  return association(days, valuesOf(factor), valuesOf(outcome));
+}
+
+/**
+ * Days on which nothing was logged make all things seem to come together. So "more" is judged only
+ * on days when something besides the factor was logged. Blank days cannot fake "less", so that is
+ * judged on all days where little else is logged.
+ */
 function weigh(
   factor: Series<FactorKind>,
   outcome: Series<OutcomeKind>,
@@ -74,23 +92,18 @@ function weigh(
   const known = recorded
     .map((_, day) => day)
     .filter((day) => factor.values[day] !== null && outcome.values[day] !== null);
-  const has = ({ values }: Series, day: number): number => Number(Boolean(values[day]));
-  // On a day when nothing was logged, everything seems to go together. Something else must vouch for it.
-  const days = known.filter((day) => (recorded[day] ?? 0) > has(factor, day) + has(outcome, day));
-  const count = (series: Series): number => days.filter((day) => has(series, day)).length;
-  if (Math.min(count(factor), days.length - count(factor), count(outcome)) < FEWEST_DAYS) {
-    return null;
-  }
-  const valuesOf = ({ values }: Series): number[] => days.map((day) => values[day] ?? 0);
   const side = (wanted: number): Side =>
     sideOf(
       outcome,
       known.filter((day) => has(factor, day) === wanted),
     );
-  return {
-    pattern: { factor, outcome, withIt: side(1), withoutIt: side(0) },
-    errors: association(days, valuesOf(factor), valuesOf(outcome)),
-  };
+  const pattern = { factor, outcome, withIt: side(1), withoutIt: side(0) };
+  const vouched = known.filter((day) => (recorded[day] ?? 0) > has(factor, day));
+  const without = (days: number[]): number => days.filter((day) => !has(outcome, day)).length;
+  const isLess = pattern.withIt.average < pattern.withoutIt.average;
+  const isSparse = without(vouched) < without(known) / 2;
+  const errors = errorsOver(factor, outcome, isLess && isSparse ? known : vouched);
+  return errors === null ? null : { pattern, errors };
 }
 
 /**

@@ -4,7 +4,7 @@ import { addHabitHistory } from '@/data/areas/habits/bulk';
 import { addTransactions } from '@/data/areas/money/ledger/transactions';
 import { listAccounts } from '@/data/areas/money/lists';
 import { createRandom } from '@/data/areas/sample/random';
-import { patternLife, PLANTED } from '@/data/testing/pattern-life';
+import { patternLife, PLANTED, sparseLife } from '@/data/testing/pattern-life';
 import { openTestApp } from '@/data/testing/test-app';
 import { addDays, weekdayOf } from '@/domain/calendar/days';
 import { seedCategoryId } from '@/domain/money/categories';
@@ -29,6 +29,17 @@ test('a strong link is found in 90% of lives, and never in a month', () => {
     });
   expect(found(PATTERN_DAYS).length).toBeGreaterThanOrEqual(54);
   expect(found(29)).toEqual([]);
+});
+
+test('someone who logs only workouts and eating out is shown a strong link, and no lucky one', () => {
+  const shown = (planted) =>
+    seeds(9000, 100).filter((seed) =>
+      findPattern(
+        sparseLife(seed, planted)
+      ),
+    );
+  expect(shown(PLANTED[0]).length).toBeGreaterThanOrEqual(90);
+  expect(shown().length).toBeLessThanOrEqual(5);
 });
 
 /** Twenty weeks of daily fares, with lunch out on the days without cooking. */
