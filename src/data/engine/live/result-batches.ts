@@ -2,6 +2,7 @@ const LONGEST_WAIT_MS = 24;
 const QUIET_MS = 300;
 
 let running = 0;
+let started = 0;
 let waiting: (() => void)[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -30,6 +31,7 @@ export function deliverInBatch(notify: () => void): void {
 
 export async function countedAsRunning<Value>(query: Promise<Value>): Promise<Value> {
   running++;
+  started++;
   try {
     return await query;
   } finally {
@@ -51,4 +53,20 @@ export function nextBatch(): Promise<void> {
 export async function whenQuiet(): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
   return running > 0 ? whenQuiet() : undefined;
+}
+
+/**
+ * Calls back once a whole stretch of `ms` has passed in which no screen asked for figures: the time
+ * for work that holds the database. Returns a function that gives up.
+ */
+export function onIdle(ms: number, work: () => void): () => void {
+  let seen = started;
+  const watch = setInterval(() => {
+    if (seen === started && running === 0) {
+      clearInterval(watch);
+      work();
+    }
+    seen = started;
+  }, ms);
+  return () => clearInterval(watch);
 }
