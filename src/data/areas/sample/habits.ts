@@ -4,7 +4,7 @@ import { activeHabits } from '@/data/areas/habits/histories';
 import { relinkHabits } from '@/data/areas/habits/links';
 import { createRoutine, type StepInput } from '@/data/areas/routines/actions';
 import type { Change } from '@/data/engine/store/change';
-import { addDays, type Day, daysOf, type Weekday, weekdayOf } from '@/domain/calendar/days';
+import { addDays, type DayRange, daysOf, type Weekday, weekdayOf } from '@/domain/calendar/days';
 import { lookOf } from '@/domain/habits/look';
 import { minor } from '@/domain/money/amount';
 import { seedCategoryId } from '@/domain/money/categories';
@@ -20,9 +20,10 @@ type Extras = Partial<Omit<HabitInput, 'unit'>> & { unit?: Names };
 type Sample = [names: Names, percent: number, extras?: Extras];
 
 const SAMPLES: Sample[] = [
-  [['Meditate', 'Meditar'], 78],
-  [['Gym', 'Gimnasio'], 0, { frequency: 'weekly', target: 2, link: 'workout' }],
-  [['Read', 'Leer'], 85, { target: 20, unit: ['pages', 'páginas'], reminderTime: '21:30' }],
+  [['Meditate', 'Meditar'], 78, { dayPart: 'morning' }],
+  [['Gym', 'Gimnasio'], 0, { frequency: 'weekly', target: 2, link: 'workout', dayPart: 'morning' }],
+  [['Read', 'Leer'], 85, { target: 20, unit: ['min', 'min'], reminderTime: '21:30', dayPart: 'evening' }],
+  [['No sweets', 'Sin dulces'], 6, { isLimit: true, target: 0, dayPart: 'evening' }],
   [['Drink water', 'Beber agua'], 90, { target: 6, step: 1, unit: ['glasses', 'vasos'] }],
   [['No eating out', 'No comer fuera'], 60, { link: 'noSpend' }],
   [['Practise French', 'Practicar francés'], 80, { weekdays: [1, 2, 3, 4, 5] }],
@@ -35,14 +36,13 @@ const SAMPLES: Sample[] = [
   [['In bed by 11', 'Acostarme a las 11'], 65, { dayPart: 'evening' }],
   [['Eat fruit', 'Comer fruta'], 88],
   [['Play guitar', 'Tocar la guitarra'], 50, { frequency: 'weekly', target: 3 }],
-  [['No sweets', 'Sin dulces'], 6, { isLimit: true, target: 0 }],
   [['Water the plants', 'Regar las plantas'], 45, { frequency: 'interval', everyDays: 3 }],
 ];
 
 const ROUTINES: { names: Names; weekdays?: Weekday[]; steps: (number | Names)[] }[] = [
   {
     names: ['Morning', 'Mañana'],
-    steps: [['Make the bed', 'Hacer la cama'], 3, 0, ['Plan the day', 'Planear el día']],
+    steps: [['Make the bed', 'Hacer la cama'], ['Drink a glass of water', 'Beber un vaso de agua'], 0, ['Plan the day', 'Planear el día']],
   },
   {
     names: ['Wind down', 'Antes de dormir'],
@@ -63,15 +63,15 @@ const NOTES: [daysAgo: number, words: Names][] = [
 /** The last days are all kept, so that the sample opens on streaks worth looking at. */
 const GOOD_RUN_DAYS = [23, 0, 6, 11];
 
-function recordOf(change: Change, index: number, days: Day[], random: Random): HabitRecord {
+function recordOf(change: Change, index: number, range: DayRange, random: Random): HabitRecord {
   const language = change.settings.language === 'es' ? 1 : 0;
   const [names, percent, extras = {}] = SAMPLES[index % SAMPLES.length] as Sample;
   const { unit, link: _link, ...schedule } = extras;
   const round = Math.floor(index / SAMPLES.length);
   const runFrom = addDays(change.today, -(GOOD_RUN_DAYS[index] ?? 0));
-  const ticks = days
+  const ticks = daysOf(range)
     .filter((day) => schedule.weekdays?.includes(weekdayOf(day)) ?? true)
-    .filter((day) => day >= runFrom || random.chance(percent))
+    .filter((day) => (day >= runFrom ? !schedule.isLimit : random.chance(percent)))
     .map((day) => {
       const amount = schedule.frequency ? random.integer(3, 8) : (schedule.target ?? 1);
       return { day, quantity: unit ? amount : 1 };
@@ -81,7 +81,8 @@ function recordOf(change: Change, index: number, days: Day[], random: Random): H
     text: words[language],
   }));
   const name = round > 0 ? `${names[language]} ${round + 1}` : names[language];
-  return { ...schedule, name, unit: unit?.[language] ?? null, ticks, notes };
+  const recorded = schedule.isLimit ? range : undefined;
+  return { ...schedule, name, unit: unit?.[language] ?? null, ticks, notes, recorded };
 }
 
 /** Runs after the workouts, from which the gym habit ticks itself. */
@@ -89,9 +90,9 @@ export const sampleHabits: LifePart = async (change, size, random) => {
   const { today } = change;
   const language = change.settings.language === 'es' ? 1 : 0;
   const from = addDays(today, -size.days);
-  const days = daysOf({ from, to: addDays(today, -1) });
+  const range = { from, to: addDays(today, -1) };
   const records = Array.from({ length: size.habits }, (_, at) =>
-    recordOf(change, at, days, random),
+    recordOf(change, at, range, random),
   );
   records[0]?.ticks.push({ day: today });
   await addHabitHistory(change, records, null);

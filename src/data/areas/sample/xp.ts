@@ -12,6 +12,7 @@ const EARNERS: Partial<Record<XpReason, string>> = {
   workout: `select id, day from workouts where status = 'finished' and day between ? and ?`,
   habit: `select t.habit_id || '.' || day as id, day from habit_ticks t
     join habit_schedules s on s.habit_id = t.habit_id and frequency = 'daily'
+    join habits h on h.id = t.habit_id and not is_limit
     where day between ? and ? group by t.habit_id, day having sum(quantity) >= max(target)`,
 };
 
