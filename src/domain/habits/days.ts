@@ -1,5 +1,5 @@
-import { type Day, type DayRange, daysOf, toEpochDay } from '../calendar/days';
-import { breakWithin, type History, type Meaning, meaningOn, totalOn } from './history';
+import { type Day, type DayRange, fromEpochDay, toEpochDay } from '../calendar/days';
+import { breakWithin, type History, type Meaning, meaningOn, scheduleOn, totalOn } from './history';
 import { isSlipOn } from './limits';
 import { isRestDay, type Period, periodAt } from './periods';
 import { roundQuantity } from './schedule';
@@ -15,8 +15,10 @@ export interface HabitDay extends Meaning {
   fill: number;
 }
 
+type Mark = Pick<HabitDay, 'state' | 'fill'>;
+
 /** A day within the limit is done once it is over. Until then it fills as the limit is used. */
-function limitDay(history: History, day: number, today: number): Pick<HabitDay, 'state' | 'fill'> {
+function limitDay(history: History, day: number, today: number): Mark {
   if (isSlipOn(history, day)) {
     return { state: 'slip', fill: 0 };
   }
@@ -29,27 +31,37 @@ function limitDay(history: History, day: number, today: number): Pick<HabitDay, 
     : { state: 'empty', fill: 0 };
 }
 
+function markOn(history: History, day: number, isLimit: boolean): Mark {
+  const pause = breakWithin(history, day, day);
+  if (history.limit && isLimit && !pause) {
+    return limitDay(history, day, history.limit.today);
+  }
+  const total = totalOn(history, day);
+  if (total > 0 && !isLimit) {
+    const { frequency, target } = scheduleOn(history, day);
+    const fill = frequency === 'daily' ? Math.min(1, total / target) : 1;
+    return { state: fill < 1 ? 'partial' : 'done', fill };
+  }
+  if (pause) {
+    return { state: pause.kind === 'skip' ? 'skipped' : 'paused', fill: 0 };
+  }
+  return { state: isRestDay(history, day) ? 'rest' : 'empty', fill: 0 };
+}
+
+/** The cells without their dates, which cost more than the rest of them. */
+export function habitMarks(history: History, range: DayRange): Omit<HabitDay, 'day'>[] {
+  const cells = [];
+  for (let at = toEpochDay(range.from), last = toEpochDay(range.to); at <= last; at += 1) {
+    const { unit, isLimit } = meaningOn(history, at);
+    const { state, fill } = markOn(history, at, isLimit);
+    cells.push({ total: totalOn(history, at), unit, isLimit, state, fill });
+  }
+  return cells;
+}
+
 export function habitDays(history: History, range: DayRange): HabitDay[] {
   const first = toEpochDay(range.from);
-  return daysOf(range).map((day, index) => {
-    const at = first + index;
-    const total = totalOn(history, at);
-    const { unit, isLimit } = meaningOn(history, at);
-    const cell = { day, total, unit, isLimit, fill: 0 };
-    if (history.limit && isLimit && !breakWithin(history, at, at)) {
-      return { ...cell, ...limitDay(history, at, history.limit.today) };
-    }
-    if (total > 0 && !isLimit) {
-      const { frequency, target } = periodAt(history, at);
-      const fill = frequency === 'daily' ? Math.min(1, total / target) : 1;
-      return { ...cell, state: fill < 1 ? 'partial' : 'done', fill };
-    }
-    const pause = breakWithin(history, at, at);
-    if (pause) {
-      return { ...cell, state: pause.kind === 'skip' ? 'skipped' : 'paused' };
-    }
-    return { ...cell, state: isRestDay(history, at) ? 'rest' : 'empty' };
-  });
+  return habitMarks(history, range).map((cell, at) => ({ day: fromEpochDay(first + at), ...cell }));
 }
 
 export interface Measure extends Meaning {

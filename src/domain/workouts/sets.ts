@@ -110,8 +110,10 @@ export function typedValue(
     : { [field]: value };
 }
 
+export type Lifted = Pick<SetValues, 'kind' | 'weight' | 'weightUnit' | 'reps'>;
+
 /** Weight times reps of the working sets. The help given by a machine is not weight lifted. */
-export function volumeOf(sets: readonly SetValues[], measure: Measure, unit: WeightUnit): number {
+export function volumeOf(sets: readonly Lifted[], measure: Measure, unit: WeightUnit): number {
   const lifted = measure === 'assisted' ? [] : sets.filter(({ kind }) => kind !== 'warmup');
   return lifted.reduce(
     (sum, set) => sum + convertWeight((set.weight ?? 0) * (set.reps ?? 0), set.weightUnit, unit),

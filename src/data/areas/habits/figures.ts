@@ -1,7 +1,7 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
-import { type HabitDay, habitDays } from '@/domain/habits/days';
+import { habitMarks } from '@/domain/habits/days';
 import { scheduleOn } from '@/domain/habits/history';
 import { periodKey } from '@/domain/habits/periods';
 import type { Frequency } from '@/domain/habits/schedule';
@@ -10,7 +10,10 @@ import { bestStreak, currentStreak, streakHoldsUntil } from '@/domain/habits/str
 
 import { activeHabits, track, trackStreaks } from './histories';
 
-type ScoredHabit = Score & Pick<Row<'habits'>, 'id' | 'name' | 'color'> & { days: HabitDay[] };
+interface ScoredHabit extends Score, Pick<Row<'habits'>, 'id' | 'name' | 'color'> {
+  /** How much of each day was done, from 0 to 1. */
+  fills: number[];
+}
 
 /** What the habits did on those days, together and one by one. */
 export async function habitScores(
@@ -22,7 +25,7 @@ export async function habitScores(
   const habits = (await track(db, all, range.from)).flatMap(({ habit, history }) => {
     const score = scoreWithin(history, days, toEpochDay(db.today));
     const { id, name, color } = habit;
-    return score ? { id, name, color, days: habitDays(history, range), ...score } : [];
+    return score ? { id, name, color, fills: habitMarks(history, range).map(({ fill }) => fill), ...score } : [];
   });
   return {
     met: habits.reduce((sum, { met }) => sum + met, 0),

@@ -18,10 +18,10 @@ export async function habitsReview(
   slices: DayRange[],
 ): Promise<Tally & { habits: HabitReview[] }> {
   const scores = await habitScores(db, passed);
-  const habits = scores.habits.map(({ days, ...habit }) => {
+  const habits = scores.habits.map(({ fills: days, ...habit }) => {
     const fills = slices.map(({ from, to }) => {
       const own = days.slice(daysBetween(passed.from, from), daysBetween(passed.from, to) + 1);
-      return own.reduce((sum, { fill }) => sum + fill / own.length, 0);
+      return own.reduce((sum, fill) => sum + fill / own.length, 0);
     });
     return { ...habit, fills };
   });

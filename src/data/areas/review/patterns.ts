@@ -11,7 +11,7 @@ import {
   earlierOf,
   toEpochDay,
 } from '@/domain/calendar/days';
-import { type DayState, habitDays } from '@/domain/habits/days';
+import { type DayState, habitMarks } from '@/domain/habits/days';
 import { isUsed } from '@/domain/home-layout';
 import { findPattern, type Pattern, PATTERN_DAYS, type Series } from '@/domain/patterns/patterns';
 
@@ -58,7 +58,7 @@ async function habitSeries(db: Reader, range: DayRange): Promise<Series[]> {
   });
   return (await track(db, habits, range.from)).map(({ habit, history }) => {
     // A limit is kept by a day on which nothing is logged, so it is compared by what was had.
-    const values = habitDays(history, range).map(({ state, total, isLimit }) =>
+    const values = habitMarks(history, range).map(({ state, total, isLimit }) =>
       isLimit === habit.isLimit && KEPT[state] !== undefined
         ? isLimit
           ? Number(total > 0)

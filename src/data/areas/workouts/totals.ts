@@ -1,9 +1,9 @@
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, type Day, type DayRange, weekOf } from '@/domain/calendar/days';
 import type { Muscle } from '@/domain/workouts/exercise';
-import { countWorkingSets } from '@/domain/workouts/sets';
+import { type Lifted, volumeOf } from '@/domain/workouts/sets';
 import type { WeightUnit } from '@/domain/workouts/units';
-import { totalVolume, workoutMinutes } from '@/domain/workouts/workout';
+import { workoutMinutes } from '@/domain/workouts/workout';
 
 import { entriesByWorkout } from './entries';
 import { exerciseLookup } from './exercises';
@@ -29,18 +29,34 @@ export interface TrainingTotals {
   unit: WeightUnit;
 }
 
-/** Reads each set in the range, so it suits weeks and months. */
+/** The working sets of those days. Those that lifted the same come as one, so a year's are few. */
+function workingSets(
+  db: Reader,
+  { from, to }: DayRange,
+): Promise<(Lifted & { exerciseId: string; times: number })[]> {
+  return db.many(
+    ['exerciseId', 'kind', 'weight', 'weightUnit', 'reps', 'times'],
+    `select exercise_id, kind, weight, weight_unit, reps, count(*) as times from set_log
+      where exercise_id in (select exercise_id from workout_entries where workout_id in
+        (select id from workouts where deleted_at is null and ${FINISHED_WITHIN}))
+      and day between ? and ? and kind != 'warmup' group by 1, 2, 3, 4, 5`,
+    [from, to, from, to],
+  );
+}
+
 export async function trainingTotals(db: Reader, { from, to }: DayRange): Promise<TrainingTotals> {
   const workouts = await finishedSessions(db, { from, to });
-  const [byWorkout, exerciseOf] = await Promise.all([
-    entriesByWorkout(
-      db,
-      workouts.map(({ id }) => id),
-    ),
+  const untimed = workouts.filter(({ durationMin }) => durationMin === null).map(({ id }) => id);
+  const [byWorkout, sets, exerciseOf] = await Promise.all([
+    entriesByWorkout(db, untimed),
+    workingSets(db, { from, to }),
     exerciseLookup(db),
   ]);
-  const entries = [...byWorkout.values()].flat();
   const unit = db.settings.weightUnit;
+  const volume = sets.reduce(
+    (sum, set) => sum + set.times * volumeOf([set], exerciseOf(set.exerciseId).measure, unit),
+    0,
+  );
   return {
     workouts: workouts.length,
     days: [...new Set(workouts.map(({ day }) => day))],
@@ -48,8 +64,8 @@ export async function trainingTotals(db: Reader, { from, to }: DayRange): Promis
       (sum, workout) => sum + (workoutMinutes(workout, byWorkout.get(workout.id) ?? []) ?? 0),
       0,
     ),
-    sets: countWorkingSets(entries.flatMap(({ sets }) => sets)),
-    volume: Math.round(totalVolume(entries, exerciseOf, unit)),
+    sets: sets.reduce((sum, { times }) => sum + times, 0),
+    volume: Math.round(volume),
     unit,
   };
 }
@@ -57,22 +73,13 @@ export async function trainingTotals(db: Reader, { from, to }: DayRange): Promis
 export type MuscleSets = Partial<Record<Muscle, number>>;
 
 /** The working sets of each muscle group that had any. Cardio is no muscle group. */
-export async function setsByMuscle(db: Reader, { from, to }: DayRange): Promise<MuscleSets> {
-  const [counts, exerciseOf] = await Promise.all([
-    db.all<{ exerciseId: string; sets: number }>(
-      `select exercise_id, count(*) as sets from set_log
-        where exercise_id in (select exercise_id from workout_entries where workout_id in
-          (select id from workouts where deleted_at is null and ${FINISHED_WITHIN}))
-        and day between ? and ? and kind != 'warmup' group by exercise_id`,
-      [from, to, from, to],
-    ),
-    exerciseLookup(db),
-  ]);
+export async function setsByMuscle(db: Reader, range: DayRange): Promise<MuscleSets> {
+  const [sets, exerciseOf] = await Promise.all([workingSets(db, range), exerciseLookup(db)]);
   const byMuscle: MuscleSets = {};
-  for (const { exerciseId, sets } of counts) {
+  for (const { exerciseId, times } of sets) {
     const { muscle } = exerciseOf(exerciseId);
     if (muscle !== 'cardio') {
-      byMuscle[muscle] = (byMuscle[muscle] ?? 0) + sets;
+      byMuscle[muscle] = (byMuscle[muscle] ?? 0) + times;
     }
   }
   return byMuscle;
