@@ -1,12 +1,16 @@
 /** What a review may say in its first sentence. */
 export type Remark =
-  | { about: 'trained' | 'finished' | 'kept' | 'spent' | 'spentLess' | 'spentMore'; value: number }
-  | { about: 'keptAll' | 'spentAsUsual' };
+  | {
+      about: 'trained' | 'finished' | 'kept' | 'workedOn' | 'spent' | 'spentLess' | 'spentMore';
+      value: number;
+    }
+  | { about: 'keptAll' | 'keptSoFar' | 'spentAsUsual' };
 
 export interface Facts {
   workouts: number;
   tasksDone: number;
-  habits: { met: number; due: number };
+  /** `unmet` counts the habits still short of a target, and `ticked` those with anything done. */
+  habits: { met: number; due: number; unmet: number; ticked: number };
   /** Null where nothing was logged, since low spending then says nothing. */
   spent: number | null;
   usuallySpent: number | null;
@@ -30,10 +34,11 @@ export function headlineOf(facts: Facts): Remark[] {
   const { workouts, tasksDone, habits } = facts;
   const keptAll = habits.due > 0 && habits.met === habits.due;
   const done: (Remark | false)[] = [
-    keptAll && { about: 'keptAll' },
+    keptAll && { about: habits.unmet > 0 ? 'keptSoFar' : 'keptAll' },
     workouts > 0 && { about: 'trained', value: workouts },
     !keptAll && habits.met > 0 && { about: 'kept', value: habits.met / habits.due },
     tasksDone > 0 && { about: 'finished', value: tasksDone },
+    habits.met === 0 && habits.ticked > 0 && { about: 'workedOn', value: habits.ticked },
   ];
   const spending = onSpending(facts);
   const deeds = done.filter((remark) => remark !== false);

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { HabitReview } from '@/data/areas/review/habits';
 import type { Review } from '@/data/areas/review/review';
+import type { Progress } from '@/domain/habits/scores';
 import { useText, type Wording } from '@/i18n';
 import { Column, Row } from '@/ui/content/stack';
 import { Text } from '@/ui/content/text';
@@ -13,14 +14,25 @@ import { radius, space } from '@/ui/theme/tokens';
 /** The faintest that a slice with any tick is drawn. */
 const FAINTEST = 0.25;
 
+function progressText({ t, format }: Wording, { count, target, unit, isLimit }: Progress): string {
+  const withUnit = (amount: number): string => `${format.number(amount)} ${unit ?? ''}`.trim();
+  if (isLimit && target === 0) {
+    const slips = unit === null ? t('habits.limit.slips', { count }) : withUnit(count);
+    return count === 0 ? t('habits.limit.noSlips') : slips;
+  }
+  const amount = withUnit(target);
+  const total = isLimit ? t('habits.limit.most', { amount }) : amount;
+  return t('common.countOf', { done: format.number(count), total });
+}
+
 /** A week or month that is the span's only one shows its ticks; otherwise the periods met. */
-function scoreOf({ t, format }: Wording, habit: HabitReview, isWeek: boolean): string {
+function scoreOf(wording: Wording, habit: HabitReview, isWeek: boolean): string {
+  const { t, format } = wording;
   const { met, due, progress } = habit;
   if (!progress || (!isWeek && due > 1)) {
     return t('common.countOf', { done: met, total: due });
   }
-  const amounts = { done: format.number(progress.count), total: format.number(progress.target) };
-  const amount = `${t('common.countOf', amounts)} ${progress.unit ?? ''}`.trim();
+  const amount = progressText(wording, progress);
   return progress.frequency === 'monthly'
     ? t('review.inMonth', { amount, month: format.month(progress.from) })
     : amount;

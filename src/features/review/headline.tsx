@@ -15,6 +15,8 @@ const TONES: Record<Remark['about'], Tone> = {
   finished: 'tasks',
   kept: 'habits',
   keptAll: 'habits',
+  keptSoFar: 'habits',
+  workedOn: 'habits',
   spent: 'money',
   spentLess: 'money',
   spentAsUsual: 'money',

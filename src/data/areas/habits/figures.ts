@@ -1,18 +1,22 @@
 import type { Row } from '@/data/engine/schema/rows';
 import type { Reader } from '@/data/engine/store/reader';
 import { type Day, type DayRange, fromEpochDay, toEpochDay } from '@/domain/calendar/days';
-import { habitMarks } from '@/domain/habits/days';
 import { scheduleOn } from '@/domain/habits/history';
 import { periodKey } from '@/domain/habits/periods';
 import type { Frequency } from '@/domain/habits/schedule';
-import { type Score, scoreWithin, type Tally } from '@/domain/habits/scores';
+import {
+  type Effort,
+  effortsWithin,
+  type Score,
+  scoreWithin,
+  type Tally,
+} from '@/domain/habits/scores';
 import { bestStreak, currentStreak, streakHoldsUntil } from '@/domain/habits/streaks';
 
 import { activeHabits, track, trackStreaks } from './histories';
 
 interface ScoredHabit extends Score, Pick<Row<'habits'>, 'id' | 'name' | 'color'> {
-  /** How much of each day was done, from 0 to 1. */
-  fills: number[];
+  days: Effort[];
 }
 
 /** What the habits did on those days, together and one by one. */
@@ -25,7 +29,7 @@ export async function habitScores(
   const habits = (await track(db, all, range.from)).flatMap(({ habit, history }) => {
     const score = scoreWithin(history, days, toEpochDay(db.today));
     const { id, name, color } = habit;
-    return score ? { id, name, color, fills: habitMarks(history, range).map(({ fill }) => fill), ...score } : [];
+    return score ? { id, name, color, days: effortsWithin(history, range), ...score } : [];
   });
   return {
     met: habits.reduce((sum, { met }) => sum + met, 0),

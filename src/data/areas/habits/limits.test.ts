@@ -6,7 +6,7 @@ import { xpLevel } from '@/data/areas/xp/totals';
 import { openTestApp } from '@/data/testing/test-app';
 
 import { archiveHabit, createHabit, updateHabit } from './actions';
-import { pauseHabits } from './breaks';
+import { pauseHabits, skipHabit, unskipHabit } from './breaks';
 import { setHabitCost } from './costs';
 import { habitCalendar, habitDetails } from './details';
 import { habitScores } from './figures';
@@ -59,6 +59,16 @@ test('a late slip takes its day’s XP back, and removing it gives that back onc
   for (const day of ['2027-01-06', '2027-01-19', '2027-01-12']) {
     await app.act(setHabitTotal, id, day, 0);
   }
+  expect(await xp()).toBe(20);
+});
+
+test('skipping a limit’s closed day takes its XP back, whichever came first, and unskipping returns it', async () => {
+  const { app, id, xp } = await withHabit({ isLimit: true, target: 0 });
+  await app.openOn('2027-01-07');
+  await app.act(skipHabit, id, '2027-01-06');
+  expect(await xp()).toBe(0);
+  await app.openOn('2027-01-20');
+  await app.act(unskipHabit, id, '2027-01-06');
   expect(await xp()).toBe(20);
 });
 

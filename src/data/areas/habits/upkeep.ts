@@ -40,13 +40,21 @@ function worth(tick: Row<'habit_ticks'> | null): number {
   return tick?.deletedAt === null ? tick.quantity : 0;
 }
 
-/** Covers every way a tick can go, or a slip come: a lower total, a link that corrects itself. */
-async function settleChangedTicks(change: Change): Promise<void> {
+/** Covers every way a tick can go, a slip come, or a limit's past day be excused. */
+async function settleChangedDays(change: Change): Promise<void> {
   const [lost, changed] = [new Map<string, DayRange>(), new Map<string, DayRange>()];
   for (const { before, after } of change.written('habit_ticks')) {
     changed.set(after.habitId, widen(changed.get(after.habitId), after.day));
     if (worth(after) < worth(before)) {
       lost.set(after.habitId, widen(lost.get(after.habitId), after.day));
+    }
+  }
+  for (const { before, after } of change.written('habit_breaks')) {
+    for (const { habitId, kind, fromDay, toDay } of before ? [before, after] : [after]) {
+      if ((kind === 'skip' || kind === 'pause') && fromDay < change.today) {
+        const last = earlierOf(toDay ?? change.today, change.today);
+        changed.set(habitId, widen(widen(changed.get(habitId), fromDay), last));
+      }
     }
   }
   const limits = changed.size > 0 ? await everLimits(change) : [];
@@ -84,7 +92,7 @@ export async function keepHabitsInStep(change: Change): Promise<void> {
       await relinkHabits(change, days, { link });
     }
   }
-  await settleChangedTicks(change);
+  await settleChangedDays(change);
 }
 
 /** Runs before the day's missions are made, which both mark the day as opened and count habits. */

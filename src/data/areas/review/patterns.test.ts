@@ -33,11 +33,7 @@ test('a strong link is found in 90% of lives, and never in a month', () => {
 
 test('someone who logs only workouts and eating out is shown a strong link, and no lucky one', () => {
   const shown = (planted) =>
-    seeds(9000, 100).filter((seed) =>
-      findPattern(
-        sparseLife(seed, planted)
-      ),
-    );
+    seeds(9000, 100).filter((seed) => findPattern(sparseLife(seed, planted)));
   expect(shown(PLANTED[0]).length).toBeGreaterThanOrEqual(90);
   expect(shown().length).toBeLessThanOrEqual(5);
 });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createHabit } from '@/data/areas/habits/actions';
-import { tickHabit } from '@/data/areas/habits/ticks';
+import { setHabitTotal, tickHabit } from '@/data/areas/habits/ticks';
 import { addTransaction } from '@/data/areas/money/ledger/transactions';
 import { generateLife, THREE_MONTHS } from '@/data/areas/sample/life';
 import { seedAccountId, updateSettings } from '@/data/areas/settings/actions';
@@ -64,6 +64,41 @@ test('a hidden area leaves the review', async () => {
     money: null,
     xp: 0,
   });
+});
+
+async function withHabit(terms) {
+  const app = await openTestApp({ today: '2027-01-04' });
+  const { id } = await app.act(createHabit, { name: 'Habit', ...terms });
+  await app.act(tickHabit, id);
+  return { app, id, week: (offset = 0) => app.read(review, 'week', offset) };
+}
+
+test('a weekly habit under way is neither nothing logged nor every habit kept', async () => {
+  const { app, week } = await withHabit({ frequency: 'weekly', target: 3 });
+  expect((await week()).headline).toEqual([{ about: 'workedOn', value: 1 }]);
+  await app.act(tickHabit, (await app.act(createHabit, { name: 'Read' })).id);
+  expect((await week()).headline).toEqual([{ about: 'keptSoFar' }]);
+});
+
+test('a weekly limit shows its week under way, and is missed once, as soon as it goes over', async () => {
+  const { app, id, week } = await withHabit({ frequency: 'weekly', target: 3, isLimit: true });
+  expect((await week()).habits).toMatchObject([{ due: 0, progress: { count: 1, isLimit: true } }]);
+  await app.act(setHabitTotal, id, '2027-01-04', 4);
+  const missed = [{ met: 0, due: 1, progress: { count: 4, target: 3 } }];
+  expect((await week()).habits).toMatchObject(missed);
+  await app.openOn('2027-01-18');
+  expect((await week(-2)).habits).toMatchObject(missed);
+  expect((await week(-1)).habits).toMatchObject([{ met: 1, due: 1 }]);
+});
+
+test('every two days reads 4 of 4 in a week, and fills its stretch of the month', async () => {
+  const { app, id, week } = await withHabit({ frequency: 'interval', everyDays: 2 });
+  await app.openOn('2027-01-10');
+  for (const day of ['2027-01-06', '2027-01-08', '2027-01-10']) {
+    await app.act(tickHabit, id, day);
+  }
+  expect((await week()).habits).toMatchObject([{ met: 4, due: 4, progress: null }]);
+  expect((await app.read(review, 'month', 0)).habits[0].fills).toEqual([1, 1, 0, 0, 0]);
 });
 
 test('a best is the set that beat all before the span, and a first attempt is none', async () => {

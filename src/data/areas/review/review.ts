@@ -49,7 +49,12 @@ export async function review(db: Reader, span: Span, offset: number): Promise<Re
   const headline = headlineOf({
     workouts: training?.workouts ?? 0,
     tasksDone: tasks?.done ?? 0,
-    habits: { met, due },
+    habits: {
+      met,
+      due,
+      unmet: habits.filter((habit) => habit.due === 0 && !habit.progress?.isLimit).length,
+      ticked: habits.filter(({ fills }) => fills.some(Boolean)).length,
+    },
     spent: money?.isLogged ? money.spending.amount : null,
     usuallySpent: money?.usual ?? null,
   });

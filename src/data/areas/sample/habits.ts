@@ -22,7 +22,11 @@ type Sample = [names: Names, percent: number, extras?: Extras];
 const SAMPLES: Sample[] = [
   [['Meditate', 'Meditar'], 78, { dayPart: 'morning' }],
   [['Gym', 'Gimnasio'], 0, { frequency: 'weekly', target: 2, link: 'workout', dayPart: 'morning' }],
-  [['Read', 'Leer'], 85, { target: 20, unit: ['min', 'min'], reminderTime: '21:30', dayPart: 'evening' }],
+  [
+    ['Read', 'Leer'],
+    85,
+    { target: 20, unit: ['min', 'min'], reminderTime: '21:30', dayPart: 'evening' },
+  ],
   [['No sweets', 'Sin dulces'], 6, { isLimit: true, target: 0, dayPart: 'evening' }],
   [['Drink water', 'Beber agua'], 90, { target: 6, step: 1, unit: ['glasses', 'vasos'] }],
   [['No eating out', 'No comer fuera'], 60, { link: 'noSpend' }],
@@ -42,7 +46,12 @@ const SAMPLES: Sample[] = [
 const ROUTINES: { names: Names; weekdays?: Weekday[]; steps: (number | Names)[] }[] = [
   {
     names: ['Morning', 'Mañana'],
-    steps: [['Make the bed', 'Hacer la cama'], ['Drink a glass of water', 'Beber un vaso de agua'], 0, ['Plan the day', 'Planear el día']],
+    steps: [
+      ['Make the bed', 'Hacer la cama'],
+      ['Drink a glass of water', 'Beber un vaso de agua'],
+      0,
+      ['Plan the day', 'Planear el día'],
+    ],
   },
   {
     names: ['Wind down', 'Antes de dormir'],
