@@ -45,7 +45,7 @@ const SAMPLES: Sample[] = [
 
 const ROUTINES: { names: Names; weekdays?: Weekday[]; steps: (number | Names)[] }[] = [
   {
-    names: ['Morning', 'Mañana'],
+    names: ['Morning routine', 'Rutina de mañana'],
     steps: [
       ['Make the bed', 'Hacer la cama'],
       ['Drink a glass of water', 'Beber un vaso de agua'],

@@ -21,7 +21,7 @@ export function TimerChip({
   const { t } = useText();
   const timers = useLive(runningTimers);
   const start = useAction(startTimer, { onSaved: onStarted });
-  if (!timers || timers.some((timer) => timer.habit.id === habit.id)) {
+  if (timers?.some((timer) => timer.habit.id === habit.id)) {
     return null;
   }
   return (
