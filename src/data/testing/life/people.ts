@@ -8,7 +8,12 @@ import {
   deleteTransactions,
   editTransaction,
 } from '@/data/areas/money/ledger/transactions';
-import { mergePeople, personNamed, renamePerson } from '@/data/areas/money/people/actions';
+import {
+  mergePeople,
+  personNamed,
+  renamePerson,
+  setEarlierDebt,
+} from '@/data/areas/money/people/actions';
 import { peopleBalances } from '@/data/areas/money/people/balances';
 import { accountBalances } from '@/data/areas/money/sums/balances';
 import { totalsWithin } from '@/data/areas/money/sums/category-totals';
@@ -35,6 +40,8 @@ interface PeopleModel {
   turns: number;
   people: string[];
   costs: Cost[];
+  /** By whom it was stated for. A merge gives it to another person. */
+  earlier: Record<string, { person: string; amount: number }>;
 }
 
 type Step = fc.Arbitrary<LifeStep<PeopleModel>>;
@@ -102,6 +109,17 @@ const pay: Step = fc
     },
   }));
 
+const owe: Step = fc.tuple(fc.nat(), fc.boolean()).map(([draw, isOwed]) => ({
+  title: `a debt from before, ${isOwed ? 'of' : 'to'} person ${draw}`,
+  async run({ act, today }, model) {
+    model.turns += 1;
+    const person = pick(model.people, draw) ?? '';
+    const amount = minor((isOwed ? 311 : -311) * model.turns);
+    await act(setEarlierDebt, person, { amount, currency: 'USD', day: addDays(today, -50) });
+    model.earlier[person] = { person, amount };
+  },
+}));
+
 const change: Step = fc
   .tuple(fc.nat(), fc.constantFrom('amount', 'payer', 'delete'))
   .map(([draw, what]) => ({
@@ -132,6 +150,9 @@ const tidy: Step = fc.tuple(fc.nat(), fc.nat()).map(([draw, heirDraw]) => ({
     }
     await act(mergePeople, id, heir);
     model.people.splice(model.people.indexOf(id), 1);
+    for (const debt of Object.values(model.earlier).filter(({ person }) => person === id)) {
+      debt.person = heir;
+    }
     for (const cost of model.costs) {
       cost.others = cost.others.map((other) => (other === id ? heir : other));
       cost.payer = cost.payer === id ? heir : cost.payer;
@@ -146,16 +167,19 @@ export const PEOPLE_LIFE: LifePart<PeopleModel> = {
     const look = { icon: 'tag', color: 'gray' } as const;
     await act(createCategory, { name: CATEGORY, kind: 'expense', ...look }, CATEGORY);
     const friends = [await act(personNamed, 'Ana'), await act(personNamed, 'Luis')];
-    return { turns: 0, people: friends.map(({ id }) => id), costs: [] };
+    return { turns: 0, people: friends.map(({ id }) => id), costs: [], earlier: {} };
   },
-  steps: fc.oneof(meet, pay, pay, pay, change, change, tidy),
-  async expectFigures(read, { people, costs }, today) {
+  steps: fc.oneof(meet, pay, pay, pay, owe, change, change, tidy),
+  async expectFigures(read, { people, costs, earlier }, today) {
+    const owedInAll = (id: string): number =>
+      total(costs.map((cost) => owedBy(id, cost))) +
+      total(Object.values(earlier).map(({ person, amount }) => (person === id ? amount : 0)));
     const owed = (await read(peopleBalances)).map(({ id, balances }) => [
       id,
       balances[0]?.amount ?? 0,
     ]);
     expect(Object.fromEntries(owed)).toEqual(
-      Object.fromEntries(people.map((id) => [id, total(costs.map((cost) => owedBy(id, cost)))])),
+      Object.fromEntries(people.map((id) => [id, owedInAll(id)])),
     );
     const only = { currency: 'USD', categoryIds: [CATEGORY] };
     const { spending } = await read(totalsWithin, { from: FIRST_DAY, to: today }, only);
