@@ -32,7 +32,7 @@ test.describe('on a device set to Mexico', () => {
     await expect(page.getByRole('dialog', { name: 'Unidad de peso' })).toBeVisible();
     await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toBeHidden();
-    await button(/Idioma/).click();
+    await button(/^Idioma Español/).click();
     await page.getByRole('radio', { name: 'English' }).press('Space');
     await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 

@@ -26,7 +26,8 @@ import { ProjectsView } from './projects/projects-view';
 import { SelectionContext, useSelection } from './select/selection';
 
 const VIEWS = ['today', 'upcoming', 'inbox', 'projects', 'completed'] as const;
-const ROOM_FOR_SEARCH = 340;
+/** Below this width, search and Completed move to the menu. */
+const ROOM_FOR_ALL = 350;
 const ROOM_FOR_FIVE_NAMES = 420;
 
 export function TasksScreen(): ReactNode {
@@ -42,7 +43,9 @@ export function TasksScreen(): ReactNode {
   const canSelect = isDated || view === 'inbox';
   usePlannerReadAhead();
   const { width } = useWindowDimensions();
-  const isNarrow = width < ROOM_FOR_SEARCH;
+  const isNarrow = width < ROOM_FOR_ALL;
+  const show = (tab: (typeof VIEWS)[number]): void => router.setParams({ tab });
+  const tabs = VIEWS.filter((name) => name !== 'completed' || !isNarrow);
   const search = {
     icon: Search,
     label: t('tasks.search.label'),
@@ -56,6 +59,7 @@ export function TasksScreen(): ReactNode {
       onPress: () => selection.start(),
     },
     { label: t('tasks.walk.title'), icon: CalendarCheck, onPress: () => router.push('/plan-week') },
+    isNarrow && { label: t('tasks.views.completed'), icon: CircleCheck, onPress: () => show('completed') },
   ];
   const actions = (
     <>
@@ -82,13 +86,13 @@ export function TasksScreen(): ReactNode {
     <Segmented
       tabs
       label={t('tasks.views.label')}
-      options={VIEWS.map((value) => ({
+      options={tabs.map((value) => ({
         value,
         label: t(`tasks.views.${value}`),
         symbol: value === 'completed' && width < ROOM_FOR_FIVE_NAMES ? CircleCheck : undefined,
       }))}
       value={view}
-      onChange={(tab) => router.setParams({ tab })}
+      onChange={show}
     />
   );
   const placeholder = t(`tasks.add.in.${isDated ? view : 'inbox'}`);
