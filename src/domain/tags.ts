@@ -15,3 +15,9 @@ export function tagName(typed: string): string {
 export function tagKey(typed: string): string {
   return fold(tagName(typed)).replace(/[\s_-]/g, '');
 }
+
+/** The tags that hold every folded word of a search, written any way that a line may write them. */
+export function tagsLike<Tag extends { name: string }>(tags: Tag[], words: string[]): Tag[] {
+  const keys = words.map((word) => word.replace(/[_-]/g, '') || word);
+  return tags.filter(({ name }) => keys.every((key) => `#${tagKey(name)}`.includes(key)));
+}

@@ -59,7 +59,11 @@ export function TasksScreen(): ReactNode {
       onPress: () => selection.start(),
     },
     { label: t('tasks.walk.title'), icon: CalendarCheck, onPress: () => router.push('/plan-week') },
-    isNarrow && { label: t('tasks.views.completed'), icon: CircleCheck, onPress: () => show('completed') },
+    isNarrow && {
+      label: t('tasks.views.completed'),
+      icon: CircleCheck,
+      onPress: () => show('completed'),
+    },
   ];
   const actions = (
     <>

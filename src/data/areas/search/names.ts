@@ -8,6 +8,7 @@ import type { ColorName, IconName } from '@/domain/appearance';
 import { byId } from '@/domain/collections';
 import { isUsed, type LifeArea } from '@/domain/home-layout';
 import { namedLike } from '@/domain/search';
+import { tagsLike } from '@/domain/tags';
 import { joinParts } from '@/domain/text';
 
 interface Named {
@@ -86,5 +87,7 @@ async function everyName(db: Reader): Promise<NamedMatch[]> {
 }
 
 export async function namesMatching(db: Reader, words: string[]): Promise<NamedMatch[]> {
-  return namedLike(await everyName(db), words);
+  const names = await everyName(db);
+  const tags = names.filter(({ kind }) => kind === 'tag');
+  return [...new Set([...namedLike(names, words), ...tagsLike(tags, words)])];
 }

@@ -25,10 +25,15 @@ async function withTwoTrips() {
       ...payment,
       note: 'Pastries',
       payee: 'Café Belém',
-      tags: ['Belem'],
+      tags: ['Belem trip'],
     });
     await app.act(addTasksInBulk, [
-      { title: 'Book 100% of it', project: 'Trip to Belém', tags: ['belem'], completedOn: day },
+      {
+        title: 'Book 100% of it',
+        project: 'Trip to Belém',
+        tags: ['belem-trip'],
+        completedOn: day,
+      },
     ]);
     await app.act(logWorkout, {
       day,
@@ -60,6 +65,7 @@ test('one word finds every kind, whatever its accents, and counts what the free 
 test('tags, amounts and exercises find their records, and signs stay text', async () => {
   const { app, found } = await withTwoTrips();
   expect(await found('#belem')).toEqual(['tag', 1, 1, 0]);
+  expect(await found('#belem-trip')).toEqual(['tag', 1, 1, 0]);
   expect(await found('12.50')).toEqual(['', 1, 0, 0]);
   expect(await found('squat gym')).toEqual(['', 0, 0, 1]);
   expect(await found('%')).toEqual(['', 0, 1, 0]);

@@ -6,6 +6,7 @@ import type { Minor } from '@/domain/money/amount';
 import type { Currency } from '@/domain/money/currency';
 import { type SearchWord, searchWords } from '@/domain/money/search-words';
 import type { TransactionType } from '@/domain/money/transactions';
+import { tagsLike } from '@/domain/tags';
 import { fold } from '@/domain/text';
 
 import { listAccounts, listCategories, listPeople } from '../lists';
@@ -137,15 +138,14 @@ export async function namedWords(
     listTags(db),
     listPeople(db),
   ]);
-  const hashed = tags.map(({ id, name }) => ({ id, name: `#${name}` }));
-  const folded = [accounts, categories, payees, hashed, people].map((items) =>
+  const folded = [accounts, categories, payees, people].map((items) =>
     items.map(({ id, name }) => ({ id, name: fold(name) })),
   );
   return words.map((word) => {
-    const [accountIds = [], categoryIds = [], payeeIds = [], tagIds = [], personIds = []] =
-      folded.map((items) =>
-        items.filter(({ name }) => name.includes(word.text)).map(({ id }) => id),
-      );
+    const [accountIds = [], categoryIds = [], payeeIds = [], personIds = []] = folded.map((items) =>
+      items.filter(({ name }) => name.includes(word.text)).map(({ id }) => id),
+    );
+    const tagIds = tagsLike(tags, [word.text]).map(({ id }) => id);
     return { ...word, accountIds, categoryIds, payeeIds, tagIds, personIds };
   });
 }
