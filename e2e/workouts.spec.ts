@@ -166,6 +166,8 @@ test('a starter programme leads from Home, keeps the screen awake, and says why 
   await expect(shown(page, 'Up from 60 kg: you made every rep')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('data-awake', 'no');
 
+  await page.goto('/planner');
+  await expect(button(page, /^Strength B.*Squat goes up to 62.5 kg/)).toBeVisible();
   await page.goto('/');
   await button(page, /^Strength B.*Squat goes up to 62.5 kg/).click();
   await expect(field(page, 'Squat, set 3, kg')).toHaveValue('62.5');

@@ -1,7 +1,7 @@
 import { addToGroup } from '../collections';
 import type { Measure } from './exercise';
 import { isPerformed, type SetValues, shownValue } from './sets';
-import { roundTo, type WeightUnit } from './units';
+import { convertDistance, distanceUnitFor, roundTo, type WeightUnit } from './units';
 
 export type Metric = 'weight' | 'oneRepMax' | 'reps' | 'seconds' | 'distance' | 'speed';
 
@@ -120,15 +120,23 @@ export function newBest<Set extends SetValues>(
 }
 
 const DISTANCES_SHOWN = 6;
+const RACES_IN_KM = [5, 10, 21.098, 42.195];
 
-/** The fastest set at each of the distances done most, to a tenth of the unit, shortest first. */
+/** The fastest set at race distances and at those done most, to a tenth of the unit, shortest first. */
 export function bestTimes<Set extends SetValues>(sets: readonly Set[], unit: WeightUnit): Set[] {
   const byDistance = new Map<number, Set[]>();
   for (const set of sets.filter((one) => scoreOf(one, 'speed', unit) > 0)) {
     addToGroup(byDistance, roundTo(scoreOf(set, 'distance', unit), 1), set);
   }
+  const races = RACES_IN_KM.map((km) =>
+    roundTo(convertDistance(km, 'km', distanceUnitFor(unit)), 1),
+  );
+  const race = (distance: number): number => Number(races.includes(distance));
   return [...byDistance]
-    .sort(([one, ones], [other, others]) => others.length - ones.length || other - one)
+    .sort(
+      ([one, ones], [other, others]) =>
+        race(other) - race(one) || others.length - ones.length || other - one,
+    )
     .slice(0, DISTANCES_SHOWN)
     .sort(([one], [other]) => one - other)
     .flatMap(([, group]) => bestSet(group, 'speed') ?? []);

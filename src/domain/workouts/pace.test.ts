@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { scoreOf } from './bests';
+import { bestTimes, scoreOf } from './bests';
 import { paceStyleOf, shownPace } from './pace';
 import { emptySet } from './sets';
 
@@ -20,3 +20,13 @@ test.each([
     expect(`${shownPace(speed, style)} ${style.label}`).toBe(pace);
   },
 );
+
+test.each(['kg', 'lb'])('one half marathon has its best time among daily loops, in %s', (unit) => {
+  const loops = [3, 4, 6, 7, 8, 9, 12];
+  const runs = [21.1, ...loops, ...loops].map((distance) => ({
+    ...emptySet('kg'),
+    distance,
+    seconds: distance * 330,
+  }));
+  expect(bestTimes(runs, unit).map(({ distance }) => distance)).toEqual([6, 7, 8, 9, 12, 21.1]);
+});

@@ -97,7 +97,7 @@ function Progress({
           ))}
         </Card>
       )}
-      {charted && charted.points.length > 0 && (
+      {charted && metrics.some(({ points }) => points.length > 1) && (
         <Card gap={space.md}>
           {options.length > 1 && (
             <Segmented

@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { recentWorkouts } from '@/data/areas/workouts/history';
 import { nextWorkoutFilledIn } from '@/data/areas/workouts/next-workout';
@@ -66,13 +66,35 @@ function WeekCard({ leads }: { leads: boolean }): ReactNode {
   );
 }
 
+function BelowTheFold(): ReactNode {
+  const { t } = useText();
+  const recent = useLive(recentWorkouts, RECENT) ?? [];
+  return (
+    <>
+      <ToolRows />
+      <MuscleCard />
+      {recent.length > 0 && (
+        <>
+          <SectionHeader title={t('workouts.recent')} />
+          <Card rows>
+            {recent.map((summary) => (
+              <WorkoutRow key={summary.id} summary={summary} />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
 export function TrainView(): ReactNode {
   const { t } = useText();
   const live = useLive(liveWorkout);
   const left = useLive(workoutsLeft);
-  const recent = useLive(recentWorkouts, RECENT) ?? [];
   const next = useLive(nextWorkoutFilledIn);
   const start = useStart();
+  // What cannot be in sight yet is read and drawn once the top has been shown.
+  const isOpen = useDeferredValue(next !== undefined, false);
   if (next === undefined) {
     return null;
   }
@@ -98,18 +120,7 @@ export function TrainView(): ReactNode {
       )}
       <WeekCard leads={!next} />
       <TemplateList />
-      <ToolRows />
-      <MuscleCard />
-      {recent.length > 0 && (
-        <>
-          <SectionHeader title={t('workouts.recent')} />
-          <Card rows>
-            {recent.map((summary) => (
-              <WorkoutRow key={summary.id} summary={summary} />
-            ))}
-          </Card>
-        </>
-      )}
+      {isOpen && <BelowTheFold />}
     </>
   );
 }

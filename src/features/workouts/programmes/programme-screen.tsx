@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ProgrammeInFull, programmeInFull } from '@/data/areas/workouts/next-workout';
@@ -27,6 +27,9 @@ import { useAction } from '../../shared/use-action';
 import { useStart } from '../use-start';
 import { LiftRow } from './lift-row';
 import { rulesText, scheduleText, stepOptions, weekdaysText } from './wording';
+
+/** These fill a phone's screen. The rest are drawn just after it has opened. */
+const FIRST_CARDS = 2;
 
 const leave = (): void => goBack('/workouts');
 
@@ -94,6 +97,7 @@ function ProgrammeView({ programme, isFollowed, next, workouts }: ProgrammeInFul
   const unit = settings.weightUnit;
   const { id, name } = programme;
   const [stepping, setStepping] = useState<Lift | null>(null);
+  const drawn = useDeferredValue(workouts.length, FIRST_CARDS);
   const setStep = useAction(setLiftStep);
   const follow = useAction(followProgramme, {
     message: (_, chosen) => t(`training.programme.${chosen ? 'followed' : 'stopped'}`, { name }),
@@ -159,7 +163,7 @@ function ProgrammeView({ programme, isFollowed, next, workouts }: ProgrammeInFul
           action={{ label: t('common.edit'), onPress: edit }}
         />
       )}
-      {workouts.map((workout) => (
+      {workouts.slice(0, drawn).map((workout) => (
         <WorkoutCard
           key={workout.id}
           workout={workout}
