@@ -14,10 +14,10 @@ export const training: typeof english = {
     climb: '{{name}}: un poco más que la última vez',
   },
   why: {
-    up: 'Sube desde {{last}}: hiciste todas las repeticiones',
+    up: 'Sube desde {{last}}: lo completaste',
     more: 'Una más, hasta llegar a {{top}} por serie',
     reps: 'Una más: la última vez hiciste {{last}}',
-    seconds: 'Un poco más: la última vez aguantaste {{last}}',
+    seconds: 'Un poco más: antes fue {{last}}',
     harder: 'Es hora de una variante más difícil',
     lessHelp: 'Es hora de usar menos ayuda',
     hold: 'Se repite: la última vez hubo menos series',

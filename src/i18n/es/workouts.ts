@@ -40,7 +40,7 @@ export const workouts: typeof english = {
   },
   live: {
     finish: 'Terminar',
-    finished: 'Entrenamiento terminado',
+    finished: 'Terminado',
     minimize: 'Minimizar',
     resume: 'Continuar',
     since: 'En curso · {{time}}',
