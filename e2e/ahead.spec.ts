@@ -29,7 +29,7 @@ test('Home asks for a balance, then leads with safe to spend, its sum and its fo
   page,
 }) => {
   await app.open({ fill: rentAndSalary });
-  await button(page, /^Add a balance/).click();
+  await button(page, /^Say how much you have/).click();
   await topSheet(page).getByText('Bank', { exact: true }).click();
   await field(page, 'Balance').fill('1000');
   await button(page, 'Save').click();

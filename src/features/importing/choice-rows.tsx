@@ -45,7 +45,7 @@ export function OfferRow({
   accountNames,
 }: Choosing & { offer: Offer }): ReactNode {
   const { t, format } = useText();
-  const { planned, match, isTransfer } = offer;
+  const { planned, match, isTransfer, isInstalment } = offer;
   const { other } = match;
   const { index } = planned;
   const noNote = t('importing.preview.noNote');
@@ -55,7 +55,7 @@ export function OfferRow({
   const subtitle = isTransfer
     ? t('importing.preview.otherSide', told)
     : joinParts(
-        t('importing.preview.yours', told),
+        t(`importing.preview.${isInstalment ? 'instalmentOf' : 'yours'}`, told),
         other.amount !== Math.abs(planned.amount) && format.money(other.amount, other.currency),
         other.accountId !== planned.accountId && account,
       );

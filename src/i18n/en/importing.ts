@@ -114,6 +114,7 @@ export const importing = {
     review: 'Review',
     matchesHint: 'A ticked row is not added again. Untick it if it is a different payment.',
     same: 'Same payment: {{note}}',
+    instalmentOf: 'Instalments of {{note}}, {{day}}',
     yours: 'Yours: {{note}}, {{day}}',
     statedBalance:
       'You stated the balance of {{name}} on {{day}}. Rows up to that day join its history and leave today’s balance as it is.',

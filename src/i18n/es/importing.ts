@@ -121,6 +121,7 @@ export const importing: typeof english = {
     review: 'Revisar',
     matchesHint: 'Una fila marcada no se añade otra vez. Desmárcala si es otro pago.',
     same: 'Mismo pago: {{note}}',
+    instalmentOf: 'Cuotas de {{note}}, {{day}}',
     yours: 'El tuyo: {{note}}, {{day}}',
     statedBalance:
       'Indicaste el saldo de {{name}} el {{day}}. Las filas hasta ese día pasan a su historial y no cambian el saldo de hoy.',

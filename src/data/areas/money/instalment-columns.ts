@@ -1,5 +1,5 @@
 import { anyId, day } from '@/data/engine/schema/columns';
-import { optional } from '@/data/engine/schema/table';
+import { oneOf, optional } from '@/data/engine/schema/table';
 
 /** Of a transaction. The terms themselves are part of its content. */
 export const INSTALMENT_COLUMNS = {
@@ -7,6 +7,8 @@ export const INSTALMENT_COLUMNS = {
   paidOffOn: optional(day),
   /** The purchase whose instalment this record tells of. That counts already, so this one moves nothing. */
   instalmentOfId: optional(anyId),
+  /** The type that such a record had, if it is the credit that moved the purchase into instalments. */
+  creditType: optional(oneOf(['income', 'refund'])),
 };
 
 export const INSTALMENT_INDEXES = {

@@ -1,12 +1,14 @@
 import type { NewTransaction } from '@/data/areas/money/ledger/transactions';
 import { listAccounts } from '@/data/areas/money/lists';
-import { cardBillMatches } from '@/data/areas/money/matching/card-payments';
+import { instalmentMatches } from '@/data/areas/money/matching/charges';
+import { cardBillMatches } from '@/data/areas/money/matching/find';
 import { daysOf, type Paid } from '@/data/areas/money/matching/payments';
 import type { Stretch } from '@/data/areas/money/matching/statements';
 import type { Reader } from '@/data/engine/store/reader';
 import { byId } from '@/domain/collections';
 import { eachPaced, type Pace } from '@/domain/importing/pace';
 import type { Skipped } from '@/domain/importing/reading';
+import { namesAnother } from '@/domain/money/matching/instalments';
 import type { Match } from '@/domain/money/matching/matcher';
 import type { CurrencyOf } from '@/domain/money/matching/payment';
 
@@ -59,6 +61,8 @@ export interface Offer {
   verdict: 'same' | 'separate' | 'open';
   /** The other record is the far end of a transfer. */
   isTransfer: boolean;
+  /** The other record is a purchase, and the row tells of its instalments. */
+  isInstalment: boolean;
 }
 
 export interface MoneyPlan extends PricedRows {
@@ -93,7 +97,29 @@ interface Importing extends RowChoices {
   importId: string | null;
 }
 
-function offersOf(matches: Match<Paid>[], rows: PlannedRow[], choices: RowChoices): Offer[] {
+/** A row that is surely an instalment is not taken for a record that names something else. */
+function withInstalments(matches: Match<Paid>[], instalments: Match<Paid>[]): Match<Paid>[] {
+  const purchases = new Map(
+    instalments.flatMap((one) => (one.certainty === 'sure' ? [[one.newcomer.id, one.other]] : [])),
+  );
+  const kept = matches.filter(({ newcomer, other }) => {
+    const purchase = purchases.get(newcomer.id);
+    return (
+      !purchase ||
+      (!namesAnother(other.note, [purchase.note, newcomer.note]) && other.id !== purchase.id)
+    );
+  });
+  const matched = new Set(kept.map(({ newcomer }) => newcomer.id));
+  return kept.concat(instalments.filter(({ newcomer }) => !matched.has(newcomer.id)));
+}
+
+function offersOf(
+  found: Match<Paid>[],
+  instalments: Match<Paid>[],
+  rows: PlannedRow[],
+  choices: RowChoices,
+): Offer[] {
+  const matches = withInstalments(found, instalments);
   const rowsById = byId(matches.length > 0 ? rows : []);
   const [separate, same] = [new Set(choices.separate), new Set(choices.same)];
   const offers = matches.flatMap((match): Offer[] => {
@@ -104,14 +130,16 @@ function offersOf(matches: Match<Paid>[], rows: PlannedRow[], choices: RowChoice
     }
     const isSame = certainty !== 'possible' || same.has(planned.index);
     const verdict = separate.has(planned.index) ? 'separate' : isSame ? 'same' : 'open';
+    const isInstalment = instalments.includes(match);
     const isTransfer =
+      !isInstalment &&
       other.type !== 'transfer' &&
       !newcomer.bankEnd &&
       newcomer.accountAmount < 0 !== other.accountAmount < 0;
     for (const end of isTransfer ? [planned, rowsById.get(other.id) ?? planned] : []) {
       end.isJoined = verdict === 'same';
     }
-    return [{ planned, match, verdict, isTransfer }];
+    return [{ planned, match, verdict, isTransfer, isInstalment }];
   });
   return offers.sort((first, second) => first.planned.index - second.planned.index);
 }
@@ -173,11 +201,12 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
   const closings = await planClosings(db, reading, places, priced.rows);
   const taken = importing.withoutClosing ? [] : closings;
   const currencyOf: CurrencyOf = (id) => everyPlace.get(id)?.currency;
-  const matches = await fileMatches(db, importing, newcomers, {
+  const unsaved = {
     rowIds: new Set(ids),
     currencyOf,
     statedDays: new Map(taken.map(({ place, day }) => [place.id, day])),
-  });
+  };
+  const matches = await fileMatches(db, importing, newcomers, unsaved);
   // Another app has marked its own transfers, and its other rows are what it says they are.
   const own = new Set(reading.book ? ids : []);
   // An edited row takes over what its earlier self was matched with.
@@ -187,7 +216,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
       payment.sightings.length > 1 && heir?.id,
     ]),
   );
-  const cardBills = reading.book ? [] : await cardBillMatches(db, newcomers, matches, currencyOf);
+  const cardBills = reading.book ? [] : await cardBillMatches(db, newcomers, matches, unsaved);
   const offers = offersOf(
     matches
       .filter(
@@ -195,6 +224,7 @@ export async function planMoney(db: Reader, importing: Importing, pace: Pace): P
           !own.has(other.id) && !revised.has(other.id) && !revised.has(newcomer.id),
       )
       .concat(cardBills),
+    await instalmentMatches(db, newcomers),
     incoming,
     importing,
   );

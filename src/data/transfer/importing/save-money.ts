@@ -1,6 +1,7 @@
 import { createCategory } from '@/data/areas/money/categories';
 import { createAccount } from '@/data/areas/money/ledger/accounts';
 import { addTransactions } from '@/data/areas/money/ledger/transactions';
+import { joinAsInstalment } from '@/data/areas/money/matching/instalments';
 import { applyMatches } from '@/data/areas/money/matching/join';
 import { notePair } from '@/data/areas/money/matching/pairs';
 import { editStatedBalance, setBalance } from '@/data/areas/money/stated/actions';
@@ -63,7 +64,7 @@ async function makeCategories(change: Change, { missing }: Filing): Promise<void
 async function writeRows(change: Change, { inputs, offers }: MoneyPlan, pace: Pace): Promise<void> {
   const matched = new Set(
     offers
-      .filter(({ verdict }) => verdict === 'same')
+      .filter(({ verdict, isInstalment }) => verdict === 'same' && !isInstalment)
       .flatMap(({ match }) => [match.newcomer.id, match.other.id]),
   );
   // Every index leads with or ends in the day, so in this order each step writes few pages.
@@ -82,10 +83,13 @@ async function writeMatches(change: Change, { offers }: MoneyPlan): Promise<void
   for (const { match } of offers.filter(({ verdict }) => verdict === 'separate')) {
     await notePair(change, 'apart', match.newcomer, match.other);
   }
+  for (const { match } of offers.filter((one) => one.isInstalment && one.verdict === 'same')) {
+    await joinAsInstalment(change, match.newcomer, match.other);
+  }
   await applyMatches(
     change,
     offers
-      .filter(({ verdict }) => verdict !== 'separate')
+      .filter(({ verdict, isInstalment }) => verdict !== 'separate' && !isInstalment)
       .map(({ match, verdict }) => ({
         ...match,
         certainty: verdict === 'same' ? 'sure' : 'possible',

@@ -83,7 +83,11 @@ export async function saveImport(
   );
 }
 
-const PLAIN_DEVICE: Device = { region: null, marks: { decimal: '.', group: ',' }, pace: UNPACED };
+export const PLAIN_DEVICE: Device = {
+  region: null,
+  marks: { decimal: '.', group: ',' },
+  pace: UNPACED,
+};
 
 /** From a file's bytes to saved records with no preview between, for benchmarks and tests. */
 export async function importFile(

@@ -73,11 +73,12 @@ function weighTransferEnds(first: Side, second: Side, known: Knowledge): Weight 
 /** A transfer against a bank's row that names the card it went to, or says that a payment came. */
 function weighCardPayment(told: Side, banked: Side, known: Knowledge): Weight | null {
   const { bank, isOut, size } = banked;
-  const { toAccountId } = told.payment;
+  const { toAccountId, accountAmount, toAmount } = told.payment;
+  const leeway = toAmount === -accountAmount ? 0 : size * RATE_SPREAD;
   const isMeant =
     bank &&
     toAccountId !== null &&
-    size === told.size &&
+    Math.abs(size - told.size) <= leeway &&
     (isOut
       ? known.cardOf(bank) === toAccountId
       : banked.accountId === toAccountId && saysPayment(bank.note));

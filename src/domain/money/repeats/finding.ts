@@ -122,9 +122,10 @@ function continued(beat: Beat<Paid>, others: Paid[]): Beat<Paid> {
   return { ...beat, payments, turn: (count) => beat.turn(count + turns) };
 }
 
-function groupsOf(payments: Paid[], keyOf: (paid: Paid) => string | number): [string, Paid[]][] {
-  const groups = new Map<string, Paid[]>();
-  payments.forEach((paid) => addToGroup(groups, String(keyOf(paid)), paid));
+/** The groups of more than one. */
+function groupsOf<Key>(payments: Paid[], keyOf: (paid: Paid) => Key): [Key, Paid[]][] {
+  const groups = new Map<Key, Paid[]>();
+  payments.forEach((paid) => addToGroup(groups, keyOf(paid), paid));
   return [...groups].filter(([, group]) => group.length > 1);
 }
 
@@ -195,14 +196,23 @@ function foundOf({ key, beat, isAlone }: Series, today: Day): FoundRepeat {
 export function findRepeats(history: PastPayment[], today: Day): FoundRepeat[] {
   const epochDayOf = cached(toEpochDay);
   const wordsOf = cached(tellingWords);
-  const all = history.map((paid) => ({ ...paid, epochDay: epochDayOf(paid.day) }));
-  const recordedTo = new Map(all.map(({ accountId, epochDay }) => [accountId, epochDay]));
   const payeeKey = cached(
     (name) => payeeOf(wordsOf(name)) || name.replace(/\d/g, '').toLowerCase(),
   );
+  // Kept by kind and then by name, since joining the two for every payment takes longer than all the rest.
+  const keysOf = cached((type) =>
+    cached((currency) => cached((name) => `${type} ${currency} ${payeeKey(name)}`)),
+  );
   const keyOf = ({ type, currency, name, categoryId }: Paid): string =>
-    `${type} ${currency} ${name ? payeeKey(name) : categoryId}`;
-  const fullNameOf = ({ name }: Paid): string => wordsOf(name).slice(0, 2).join(' ');
+    name ? keysOf(type)(currency)(name) : `${type} ${currency} ${categoryId}`;
+  const recordedTo = new Map<string, number>();
+  const all = history.map(({ id, day, type, amount, currency, accountId, categoryId, name }) => {
+    const epochDay = epochDayOf(day);
+    recordedTo.set(accountId, epochDay);
+    return { id, day, epochDay, type, amount, currency, accountId, categoryId, name };
+  });
+  const firstWords = cached((name: string | null) => wordsOf(name).slice(0, 2).join(' '));
+  const fullNameOf = ({ name }: Paid): string => firstWords(name);
 
   const payees = groupsOf(all, keyOf).filter(([, { length }]) => length <= MOST_PAYMENTS);
   const series = payees.flatMap(([key, group]) => {

@@ -64,7 +64,7 @@ export function ForecastCard({ outlook }: { outlook: Outlook }): ReactNode {
   const sum = open === 'sum' && <SumSheet outlook={outlook} onClose={close} />;
   if (!outlook.isKnown && of === SPENDING) {
     return (
-      <Card>
+      <Card leads="money">
         <Text variant="strong">{t('ahead.safe')}</Text>
         <Text tone="muted">{t('ahead.prompt.why')}</Text>
         <BalancePrompt accounts={outlook.accounts} onChoose={() => setOpen('sum')} />
@@ -87,7 +87,7 @@ export function ForecastCard({ outlook }: { outlook: Outlook }): ReactNode {
   const scope = scopes.find(({ value }) => value === (shown?.scope ?? of));
   const span = spans.find(({ value }) => value === months);
   return (
-    <Card gap={space.md} testID="forecast">
+    <Card leads="money" gap={space.md} testID="forecast">
       <Row align="flex-start">
         {!shown || shown.scope === SPENDING ? (
           <SafeFigure outlook={outlook} onPress={() => setOpen('sum')} />

@@ -10,6 +10,7 @@ import type { Plan } from '../instalment-plans';
 import type { Books } from '../ledger/books';
 import { contentOf } from '../ledger/content';
 import { type EnteredValues, transactionValues } from '../ledger/transaction-values';
+import { besidesInstalments } from '../matching/charges';
 import { type Occurrence, occurrencesOf } from '../repeats/occurrences';
 import type { Rule, Terms } from '../repeats/terms';
 
@@ -81,29 +82,28 @@ export function isPay({ rule, dueDay }: Occurrence, today: Day): boolean {
   return rule.type === 'income' && (rule.postsItself || isSalary) && comesAgain(rule);
 }
 
-export const openRepeats: EventSource = async (db, { books, rules }, through) => {
+export const openRepeats: EventSource = async (db, { books, rules, plans }, through) => {
   const occurrences = await occurrencesOf(db, rules, through);
   const priced = new Map<string, Move[]>();
-  return occurrences
-    .filter(({ state, dueDay }) => state === 'open' && dueDay <= through)
-    .map((occurrence) => {
-      const { id, dueDay, rule } = occurrence;
-      const { type, amount, currency, accountId, accountAmount, toAccountId, toAmount } = rule;
-      const price = [
-        type,
-        amount,
-        currency,
-        accountId,
-        accountAmount,
-        toAccountId,
-        toAmount,
-        rule.paidById,
-      ].join();
-      const moves = priced.get(price) ?? movesOf(books, rule);
-      priced.set(price, moves);
-      const waits = !rule.postsItself;
-      const comesIn = type === 'income' || type === 'refund';
-      const isExpected = comesIn && waits && !isPay(occurrence, db.today);
-      return { id, source: 'repeat', dueDay, content: rule, moves, waits, isExpected };
-    });
+  const open = occurrences.filter(({ state, dueDay }) => state === 'open' && dueDay <= through);
+  return (plans.length > 0 ? await besidesInstalments(db, open) : open).map((occurrence) => {
+    const { id, dueDay, rule } = occurrence;
+    const { type, amount, currency, accountId, accountAmount, toAccountId, toAmount } = rule;
+    const price = [
+      type,
+      amount,
+      currency,
+      accountId,
+      accountAmount,
+      toAccountId,
+      toAmount,
+      rule.paidById,
+    ].join();
+    const moves = priced.get(price) ?? movesOf(books, rule);
+    priced.set(price, moves);
+    const waits = !rule.postsItself;
+    const comesIn = type === 'income' || type === 'refund';
+    const isExpected = comesIn && waits && !isPay(occurrence, db.today);
+    return { id, source: 'repeat', dueDay, content: rule, moves, waits, isExpected };
+  });
 };

@@ -27,6 +27,7 @@ import { type Priced, shareIn, valueIn } from '@/domain/money/transactions';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { type Category, listAccounts, listCategories } from '../lists';
+import { besidesInstalments } from '../matching/charges';
 import { openOccurrences } from '../repeats/occurrences';
 import { type PeriodTotals, totalsOver } from '../sums/category-totals';
 import { carriedInto } from './carry';
@@ -119,11 +120,12 @@ async function billsAndRates(
     through ? openOccurrences(db, through, ({ type }) => type === 'expense') : [],
     through ? comingInterest(db, through) : [],
   ]);
-  const [rates, accounts] = await Promise.all([
+  const [counted, rates, accounts] = await Promise.all([
+    besidesInstalments(db, open),
     loadRates(db, [...currencies, ...[...open, ...interest].map(({ currency }) => currency)]),
     open.some(({ rule }) => rule.accountAmount) ? listAccounts(db) : [],
   ]);
-  const bills = open.map(({ dueDay, rule }) => {
+  const bills = counted.map(({ dueDay, rule }) => {
     const { amount, currency, accountAmount, accountId, shares } = rule;
     const charged = accountAmount ? accounts.find(({ id }) => id === accountId) : null;
     const moved = {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { setManualRate } from '@/data/areas/rates/manual';
 import { todayAgenda, weekAgenda } from '@/data/areas/tasks/agenda';
 import { billEntries, planEntry } from '@/data/areas/tasks/bills';
 import { completedTasks } from '@/data/areas/tasks/queries';
@@ -11,6 +12,7 @@ import { undoImport } from '@/data/transfer/importing/history';
 import { forecast } from '../ahead/forecast';
 import { outlook } from '../ahead/outlook';
 import { setBillPaid, setBillSkipped } from '../bills';
+import { createAccount } from '../ledger/accounts';
 import { addTransaction } from '../ledger/transactions';
 import { createRepeat } from '../repeats/rules';
 import { setBalance } from '../stated/actions';
@@ -149,6 +151,36 @@ test.each(['bank', 'tick bank', 'bank tick', 'bank card', 'card bank', 'tick car
     expect(await doubtsOf(app)).toEqual([]);
   },
 );
+
+test.each([
+  ['bank', 7000],
+  ['tick bank', 7000],
+  ['bank card', 6950],
+  ['card bank', 6950],
+  ['tick card bank', 6950],
+])('a payment from an account in another currency is one transfer too: %s', async (order, paid) => {
+  const app = await openWallet();
+  await app.act(setManualRate, { per: 'USD', currency: 'MXN', rate: 20 });
+  await app.act(createAccount, { name: 'Pesos', kind: 'bank', currency: 'MXN' }, 'pesos');
+  await app.act(setCardCycle, 'card', { closesOn: 20, dueOn: 10 });
+  await app.act(addTransaction, { ...PAYMENT, accountId: 'pesos', amount: 60_000 });
+  await app.openOn('2027-02-05');
+  await buy(app, 100, '2027-01-20');
+  const steps = {
+    tick: PAYS_CARD.tick,
+    bank: () =>
+      importRows(app, [`2027-02-03,PAYMENT TO NU CREDITO,${order === 'bank' ? 1400 : 1430}.00,`], {
+        name: 'Pesos',
+      }),
+    card: () => importRows(app, ['2027-02-05,PAYMENT,,69.50'], { name: 'Nu crédito' }),
+  };
+  for (const step of order.split(' ')) {
+    await steps[step](app);
+  }
+  expect(await balanceOf(app, 'Nu crédito')).toBe((paid - 7000) / 100);
+  expect(await balanceOf(app, 'Pesos')).toBe(order === 'bank' ? -2000 : -2030);
+  expect((await app.read(monthSpending)).spending.amount).toBe(0);
+});
 
 test('undoing the file that paid a card leaves no transfer', async () => {
   const app = await inFebruary();

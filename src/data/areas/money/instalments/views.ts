@@ -18,7 +18,7 @@ import {
 import { NO_CATEGORY } from '../ledger/filter';
 import type { Transaction } from '../ledger/transactions';
 import { type Account, type Category, listAccounts, listCategories } from '../lists';
-import { chargesOf } from '../matching/instalments';
+import { chargesOf } from '../matching/charges';
 import { lastStatedDays } from '../stated/queries';
 import { accountBalances } from '../sums/balances';
 import { spreadShares } from '../sums/instalments';

@@ -10,7 +10,7 @@ import { isForOthers, isSharedRow } from '@/domain/money/people/shares';
 
 import { lastStatedDays } from '../stated/queries';
 import { billsAround, repeatPeriods } from './bills';
-import { cardFinder } from './card-payments';
+import { cardBillsOf, cardFinder } from './card-payments';
 import { crowdedDays } from './crowds';
 import { accountCurrencies, daysOf, type Paid, paymentsAround } from './payments';
 import { importsByRow } from './statements';
@@ -129,4 +129,29 @@ export async function findMatches(
   return candidates.length === 0
     ? []
     : decideMatches(candidates, await precedentsFor(db, candidates, newcomers, unsaved));
+}
+
+/** For the rows that pay a card and are in none of `matches`: the card's own row for it, or else its bill. */
+export async function cardBillMatches(
+  db: Reader,
+  rows: Paid[],
+  matches: Match<Paid>[],
+  unsaved: Unsaved,
+): Promise<Match<Paid>[]> {
+  const matched = new Set(matches.flatMap(({ newcomer, other }) => [newcomer.id, other.id]));
+  const alone = rows.filter(({ id }) => !matched.has(id));
+  const bills = await cardBillsOf(db, alone, unsaved.currencyOf);
+  const found = await findMatches(
+    db,
+    bills.map(({ other }) => other),
+    unsaved,
+  );
+  const credits = found.filter(
+    ({ other, certainty }) =>
+      certainty === 'sure' && other.accountAmount > 0 && !matched.has(other.id),
+  );
+  return bills.map((bill) => ({
+    ...bill,
+    other: credits.find(({ newcomer }) => newcomer === bill.other)?.other ?? bill.other,
+  }));
 }

@@ -60,10 +60,10 @@ export function paymentOf(row: Telling, witness = witnessOf(row)): Paid {
   return { sightings: row.sightings ?? [told], ...told };
 }
 
-export async function paymentsWhere(db: Reader, where: string, args: SqlValue[]): Promise<Paid[]> {
+async function recordsWhere(db: Reader, where: string, args: SqlValue[]): Promise<Paid[]> {
   const rows = await db.many<Fields>(
     STORED_KEYS,
-    `select * from transactions where deleted_at is null and type != 'adjustment' and ${where}`,
+    `select * from transactions where deleted_at is null and ${where}`,
     args,
   );
   const lists = db.schema
@@ -75,6 +75,10 @@ export async function paymentsWhere(db: Reader, where: string, args: SqlValue[])
     }
     return paymentOf(row as Telling);
   });
+}
+
+export function paymentsWhere(db: Reader, where: string, args: SqlValue[]): Promise<Paid[]> {
+  return recordsWhere(db, `type != 'adjustment' and ${where}`, args);
 }
 
 export function paymentsWithIds(db: Reader, ids: string[]): Promise<Paid[]> {
@@ -89,7 +93,7 @@ export async function paymentsHolding(db: Reader, ids: string[], near: DayRange)
   const search = (where: string, wanted: string[]): Promise<Paid[]> =>
     wanted.length === 0
       ? Promise.resolve([])
-      : paymentsWhere(db, `${where} and ${holds}`, [...days, JSON.stringify(wanted)]);
+      : recordsWhere(db, `${where} and ${holds}`, [...days, JSON.stringify(wanted)]);
   const close = await search('day between ? and ?', ids);
   const found = new Set(close.flatMap(({ sightings }) => sightings.map(({ id }) => id)));
   const missing = ids.filter((id) => !found.has(id));
@@ -138,7 +142,7 @@ async function mayDiffer(
   }
   const accountIds = JSON.stringify([...new Set(newcomers.map(({ accountId }) => accountId))]);
   const isOwn = `account_id ${IN_LIST} or to_account_id is not null`;
-  const isInexact = `source != 'import' or bank_end is not null`;
+  const isInexact = `source != 'import' or bank_end is not null or to_amount != -account_amount`;
   const isConverted = ({ bankEnd, accountAmount, toAmount }: Paid): boolean =>
     bankEnd !== null && toAmount !== -accountAmount;
   return only === 'bank' && !newcomers.some(isConverted)

@@ -29,8 +29,11 @@ export function editsTo(payment: Paid, currencyOf: CurrencyOf): Partial<Figures 
   if (sightings.length === 1) {
     return {};
   }
+  const blended = blend(sightings, currencyOf);
+  // Being taken for an instalment is no edit of the user's.
+  const { type, accountAmount } = payment.type === 'adjustment' ? blended : payment;
   return {
-    ...editsOf(payment, blend(sightings, currencyOf)),
+    ...editsOf({ ...payment, type, accountAmount }, blended),
     ...changedFields(detailsAmong(...inOrder(sightings)), detailsAmong(payment)),
   };
 }

@@ -7,13 +7,18 @@ import { notYetDue, plansWhere } from '../instalment-plans';
 
 type Stated = Pick<Row<'stated_balances'>, 'source' | 'accountId' | 'day'>;
 
-/** By purchase, the first day on which a bank listed one part of it, and not its price. */
-const LISTED_BY_PART = `select part.instalment_of_id as id, min(part.day) as day
+const isListed = (row: string): string =>
+  `exists (select 1 from json_each(${row}.sightings) where value ->> 'witness' = 'bank')`;
+
+/** By purchase, the day on which a bank moved it into instalments, or first listed a part and not its price. */
+const LISTED_BY_PART = `select part.instalment_of_id as id,
+    coalesce(min(part.day) filter (where part.credit_type is not null), min(part.day)) as day
   from transactions part indexed by transactions_by_instalment_of
   cross join transactions whole on whole.id = part.instalment_of_id
-  where part.deleted_at is null and part.instalment_of_id is not null and part.source = 'import'
-    and whole.sightings is null
-  group by 1 having max(part.amount) * 1.5 < abs(whole.account_amount)`;
+  where part.deleted_at is null and part.instalment_of_id is not null
+    and (part.source = 'import' or ${isListed('part')})
+  group by 1 having count(part.credit_type) > 0
+    or (not ${isListed('whole')} and max(part.amount) * 1.5 < abs(whole.account_amount))`;
 
 /** A bank that lists a purchase month by month leaves the later months out of its file's balance. */
 export async function leftOutOfFiles(db: Reader, rows: Stated[]): Promise<(row: Stated) => Minor> {
