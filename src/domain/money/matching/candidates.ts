@@ -5,7 +5,7 @@ import { POSTING_DAYS } from './weight';
 
 /** No two sources of a payment are further apart, unless one is a bill that is still waiting. */
 export const MATCH_DAYS = 10;
-/** A bill can be paid this late and still be recognised. */
+/** A bill can be paid this late, and one that comes less often than monthly this early, and still be recognised. */
 export const OVERDUE_DAYS = 25;
 /** A transfer sent on a Friday can arrive on the Tuesday. */
 export const TRANSFER_DAYS = 4;

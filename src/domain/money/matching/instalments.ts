@@ -2,6 +2,7 @@ import { type Day, daysBetween } from '../../calendar/days';
 import { compareText, fold } from '../../text';
 import type { Minor } from '../amount';
 import type { Part } from '../instalments/parts';
+import { saysPayment } from './card-payments';
 import { filingKinship } from './kinship';
 import { isBanks, isBill, rarityOf, type Sighting } from './payment';
 import { POSTING_DAYS } from './weight';
@@ -17,6 +18,8 @@ interface Worded {
 
 /** A purchase in instalments. Amounts are in its card's currency. */
 export interface Planned extends Worded {
+  /** What the user and the bank called it. */
+  notes: (string | null)[];
   count: number;
   parts: Part[];
   total: Minor;
@@ -53,6 +56,7 @@ export const CHARGE_DAYS = { early: 10, late: 40 };
 
 const SAYS_INSTALMENT =
   /\b(instal+ments?|cuotas?|cta|msi|mensualidad|meses|plazos?|parcelas?|plan it|pay in \d)\b/;
+const NUMBERED = /(?:^|[^\d/])(\d{1,3}) ?(\/|de|of) ?(\d{1,3})(?![\d/])/;
 const SAYS_DEFERRED = /\b(difer|aplaz|fraccion|financia|conver|plan\b)/;
 const SAYS_REAL = /\b(refund|return|cancel|devol|reembols|anula|pago\b|payment\b(?! plan)|cta\b)/;
 
@@ -61,6 +65,15 @@ function numberIn(note: string | null, count: number): number | null {
   const pattern = new RegExp(`(?:^|[^\\d/])(\\d{1,3}) ?(?:/|de|of) ?0{0,2}${count}(?![\\d/])`);
   const number = Number(pattern.exec(fold(note ?? ''))?.[1] ?? 0);
   return number >= 1 && number <= count ? number : null;
+}
+
+/** How many are left after a row worded "04 de 06" or "cuota 4/6". Null for any other row. */
+export function instalmentsAfter(note: string | null): number | null {
+  const wording = fold(note ?? '');
+  const [, number = 0, mark, count = 0] = NUMBERED.exec(wording) ?? [];
+  const isMeant = mark !== '/' || SAYS_INSTALMENT.test(wording);
+  // More than two years of them is likelier a month and its year.
+  return isMeant && +number >= 1 && +number <= +count && +count <= 24 ? +count - +number : null;
 }
 
 const namesIn = (note: string | null): string[] =>
@@ -103,6 +116,21 @@ function saysMoved(wording: string): boolean {
   return isDeferred && !SAYS_REAL.test(wording);
 }
 
+/** Whether a bank's credit that names the purchase gives all of it back. */
+export function returnsPlan(plan: Planned, charge: Charge): boolean {
+  const wording = wordingOf(charge);
+  return (
+    charge.isCredit &&
+    charge.sightings.some(isBanks) &&
+    charge.accountId === plan.accountId &&
+    charge.day >= plan.day &&
+    [plan.total, plan.price].includes(charge.amount) &&
+    shareWord(namesIn(wording), plan.notes.flatMap(namesIn)) &&
+    !saysMoved(wording) &&
+    !saysPayment(wording)
+  );
+}
+
 /** What a charge could be of the plan, the likeliest first. */
 function slotsFor(plan: Planned, charge: Charge): string[] {
   const { parts, price, count } = plan;
@@ -136,7 +164,7 @@ type Clues = Record<
 
 function cluesOf(plan: Planned, charge: Charge, held: Charge[]): Clues {
   const wording = wordingOf(charge);
-  const known = [plan.note, ...held.map(wordingOf)].flatMap(namesIn);
+  const known = [...plan.notes, ...held.map(wordingOf)].flatMap(namesIn);
   return {
     isNumbered: numberIn(wording, plan.count) !== null,
     isWorded: SAYS_INSTALMENT.test(wording),

@@ -73,7 +73,10 @@ export function weighBill(bill: Side, other: Side, known: Knowledge): Weight | n
   const amountPoints =
     off === 0 ? rarityOf(paid) : off <= 0.05 ? nearPoints : off <= 0.25 ? -0.5 : -1.5;
   const isFree = isOwn || isKnown || (!other.bank && other.payment.accountGuessed);
-  const grace = isKnown && isWaiting && late > 0 ? late : GRACE[isKnown ? 'known' : 'unknown'];
+  // Tax and insurance are often paid when the notice comes, weeks before their day.
+  const isPrepaid = reach > 31 / 2 && kinship === 'named' && off <= 0.05;
+  const isInTime = isWaiting && (late > 0 ? isKnown : isPrepaid);
+  const grace = isInTime ? Math.abs(late) : GRACE[isKnown ? 'known' : 'unknown'];
   const points =
     amountPoints +
     (kinship === 'named' && off <= 0.25 ? KINSHIP.named + 0.5 : KINSHIP[kinship]) +

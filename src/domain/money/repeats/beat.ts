@@ -58,10 +58,14 @@ function turnsFrom(
   if (isTwiceAMonth) {
     return (count) => addMonths(count % 2 === 0 ? last : before, Math.ceil(count / 2));
   }
-  return (count) =>
-    unit === 'week'
-      ? addDays(last, count * interval * 7)
-      : addMonths(last, count * interval * (unit === 'year' ? 12 : 1));
+  if (unit === 'week') {
+    return (count) => addDays(last, count * interval * 7);
+  }
+  // A short month may have cut the day off, which the payment before it then shows.
+  const own = dayParts(last).dayOfMonth;
+  const earlier = dayParts(before).dayOfMonth;
+  const dayOfMonth = addMonths(last, 0, earlier) === last ? earlier : own;
+  return (count) => addMonths(last, count * interval * (unit === 'year' ? 12 : 1), dayOfMonth);
 }
 
 function follow<Paid extends Dated>(
@@ -122,11 +126,17 @@ export function beatOf<Paid extends Dated>(all: Paid[]): Beat<Paid> | undefined 
     .sort((first, second) => score(second) - score(first))[0];
 }
 
-export function scheduleOf({ schedule, isTwiceAMonth, turn }: Beat<unknown>): Repeat {
-  const dayOf = (count: number): number => {
-    const { dayOfMonth } = dayParts(turn(count));
-    return dayOfMonth >= 28 ? LAST_OF_MONTH : dayOfMonth;
-  };
-  const monthDays = [dayOf(0), dayOf(-1)].sort((first, second) => first - second);
-  return isTwiceAMonth ? { ...schedule, monthDays } : schedule;
+/** For a repeat that starts on `firstDay`, which alone tells its day of the month unless that was cut short. */
+export function scheduleOf(
+  { schedule, isTwiceAMonth, turn }: Beat<unknown>,
+  firstDay: Day,
+): Repeat {
+  const days = [0, -1].map((count) => dayParts(turn(count)).dayOfMonth);
+  if (isTwiceAMonth) {
+    const monthDays = days.map((day) => (day >= 28 ? LAST_OF_MONTH : day));
+    return { ...schedule, monthDays: monthDays.sort((first, second) => first - second) };
+  }
+  const day = Math.max(...days);
+  const isCut = schedule.unit === 'month' && day > dayParts(firstDay).dayOfMonth;
+  return isCut ? { ...schedule, monthDays: [day] } : schedule;
 }

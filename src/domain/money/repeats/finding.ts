@@ -183,7 +183,7 @@ function foundOf({ key, beat, isAlone }: Series, today: Day): FoundRepeat {
     key,
     payments,
     last,
-    schedule: scheduleOf(beat),
+    schedule: scheduleOf(beat, turn(ahead)),
     nextOn: turn(ahead),
     amount: isPriced ? last.amount : minor(median(amounts)),
     varies: !isPriced,

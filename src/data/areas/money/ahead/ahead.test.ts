@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { setManualRate } from '@/data/areas/rates/manual';
 import { pendingReminders } from '@/data/areas/reminders/pending';
 import { openTestApp } from '@/data/testing/test-app';
+import { openWallet } from '@/data/testing/wallet';
 
 import { createGoal } from '../goals/actions';
 import { contribute } from '../goals/entries';
@@ -283,4 +284,18 @@ test('“can I afford it?” says what would be left, or from when it would fit'
   expect(await ask(21_000)).toMatchObject({ left: 19_000, daily: 1000, until: '2027-01-25' });
   expect(await ask(150_000)).toMatchObject({ left: -110_000, fitsFrom: '2027-01-25' });
   expect(await ask(300_000)).toMatchObject({ fitsFrom: null });
+});
+
+test('a large bill that is paid 18 days early is not asked for again', async () => {
+  const app = await openWallet({ today: '2027-03-28' });
+  await app.act(setBalance, 'bank', 100_000);
+  const tax = { type: 'expense', amount: 90_000, accountId: 'bank', note: 'Tax' };
+  const schedule = { unit: 'month', interval: 3 };
+  await app.act(createRepeat, { ...tax, schedule, nextOn: '2027-04-15', postsItself: false });
+  await app.act(addTransaction, tax);
+  await app.openOn('2027-04-02');
+  expect(await app.read(outlook)).toMatchObject({
+    events: [],
+    largeBills: [{ dueDay: '2027-07-15' }],
+  });
 });

@@ -1,7 +1,14 @@
 import { IN_LIST } from '@/data/engine/database/lists';
 import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
-import { type Day, DAY_MS, earlierOf, fromEpochDay, laterOf } from '@/domain/calendar/days';
+import {
+  addMonths,
+  type Day,
+  DAY_MS,
+  earlierOf,
+  fromEpochDay,
+  laterOf,
+} from '@/domain/calendar/days';
 import { isRarerThanMonthly, type Saving, savingFor } from '@/domain/money/ahead/large-bills';
 import { type Minor, minor, ZERO } from '@/domain/money/amount';
 import { compareText } from '@/domain/text';
@@ -51,7 +58,8 @@ export async function largeBills(
     return [];
   }
   const [recent, histories] = await Promise.all([
-    occurrencesOf(db, rare, db.today),
+    // One that was paid or skipped ahead of its day gives way to the next.
+    occurrencesOf(db, rare, addMonths(db.today, 12)),
     db.all<History>(HISTORIES, [db.today, JSON.stringify(rare.map(({ id }) => id))]),
   ]);
   const closed = closedIds(recent);

@@ -2,6 +2,7 @@ import type { Change } from '@/data/engine/store/change';
 import type { Reader } from '@/data/engine/store/reader';
 import { addDays, daysBetween } from '@/domain/calendar/days';
 import { nextOccurrence } from '@/domain/calendar/repeat';
+import { isRarerThanMonthly } from '@/domain/money/ahead/large-bills';
 import { AMOUNT_SPREAD, MATCH_DAYS, OVERDUE_DAYS } from '@/domain/money/matching/candidates';
 import type { Sighting } from '@/domain/money/matching/payment';
 
@@ -43,8 +44,11 @@ export async function billsAround(db: Reader, newcomers: Paid[]): Promise<Paid[]
     !currencies.has(currency) ||
     (amount * AMOUNT_SPREAD.bill >= least && amount <= most * AMOUNT_SPREAD.bill);
   // An entry dated years ahead by mistake must not make every repeat count that far.
-  const through = addDays(daysBetween(db.today, to) > OVERDUE_DAYS ? db.today : to, MATCH_DAYS);
-  const open = await openOccurrences(db, through);
+  const last = daysBetween(db.today, to) > OVERDUE_DAYS ? db.today : to;
+  const open = (await openOccurrences(db, addDays(last, OVERDUE_DAYS))).filter(
+    ({ dueDay, rule }) =>
+      daysBetween(last, dueDay) <= MATCH_DAYS || isRarerThanMonthly(rule.schedule),
+  );
   const earliest = addDays(from, -OVERDUE_DAYS);
   const own = new Set(newcomers.flatMap(({ id, repeatId }) => (repeatId ? id : [])));
   return asPayments(

@@ -39,6 +39,7 @@ export function plannedOf(plan: Plan): Plan & Planned {
   const parts = [...plan.parts, ...agreed];
   return {
     ...plan,
+    notes: [plan, ...(plan.sightings ?? [])].map(({ note }) => note),
     count,
     parts,
     total,
@@ -78,7 +79,7 @@ export function chargesNear(db: Reader, plan: Planned): Promise<Transaction[]> {
   });
 }
 
-function chargeOf(paid: Paid, stored?: Transaction): Charge {
+export function chargeOf(paid: Paid, stored?: Transaction): Charge {
   const isCredit = Boolean(stored?.creditType) || paid.accountAmount > 0;
   return { ...paid, isCredit, instalmentOfId: stored?.instalmentOfId ?? null };
 }

@@ -17,6 +17,7 @@ import { PLAIN_DEVICE } from '@/data/transfer/importing/save';
 import { outlook } from '../ahead/outlook';
 import { createBudget } from '../budgets/actions';
 import { budgetMonth } from '../budgets/month';
+import { commitments } from '../instalments/views';
 import { createAccount } from '../ledger/accounts';
 import { addTransaction, deleteTransactions } from '../ledger/transactions';
 import { createRepeat } from '../repeats/rules';
@@ -110,6 +111,11 @@ describe.each(['the purchase', 'the file'])('with %s first', (first) => {
   )('a credit worded "%s" is real money', async (words) => {
     const app = await withBoth([`2026-11-08,${words},,1200.00`]);
     expect(await balanceOf(app, 'Nu crédito')).toBe(0);
+  });
+
+  test('a bank’s refund of the purchase cancels the instalments to come', async () => {
+    const app = await withBoth(['2026-12-20,DEVOLUCION ELEKTRA,,1200.00'], { note: 'Elektra TV' });
+    expect([await figures(app), (await app.read(commitments, null)).running]).toEqual([[0, 0], []]);
   });
 
   test('an equal amount alone is asked about, and one answer settles that shop’s other rows', async () => {

@@ -3,10 +3,16 @@ import type { Change } from '@/data/engine/store/change';
 import { FIRST_DAY, LAST_DAY } from '@/domain/calendar/days';
 import { byId } from '@/domain/collections';
 import { minor, ZERO } from '@/domain/money/amount';
-import { fitsPlan, mayTellOf, type Planned } from '@/domain/money/matching/instalments';
+import {
+  fitsPlan,
+  mayTellOf,
+  type Planned,
+  returnsPlan,
+} from '@/domain/money/matching/instalments';
+import { rescaled } from '@/domain/money/transactions';
 
-import { findPlan, plansWithin } from '../instalment-plans';
-import { chargesNear, chargesOf, claimsOf, plannedOf, plansAround } from './charges';
+import { findPlan, type Plan, plansWithin } from '../instalment-plans';
+import { chargeOf, chargesNear, chargesOf, claimsOf, plannedOf, plansAround } from './charges';
 import { matchPayments } from './join';
 import { notePair } from './pairs';
 import { daysOf, type Paid, paymentOf } from './payments';
@@ -35,12 +41,29 @@ function release(change: Change, row: Transaction): Transaction {
   });
 }
 
-async function everyPlan(change: Change): Promise<Planned[]> {
+/** A refund that only the bank told of cancels the purchase's instalments, as one that is entered does. */
+function linkRefund(change: Change, plan: Plan & Planned, rows: Transaction[]): void {
+  const refund = rows.find((row) => returnsPlan(plan, chargeOf(paymentOf(row))));
+  if (refund && plan.refunded === 0) {
+    change.patch('transactions', refund, {
+      type: 'refund',
+      refundOfId: plan.id,
+      categoryId: plan.categoryId,
+      splits: plan.splits && rescaled(plan.splits, refund.amount),
+    });
+  }
+}
+
+async function everyPlan(change: Change): Promise<(Plan & Planned)[]> {
   return (await plansWithin(change, { from: FIRST_DAY, to: LAST_DAY })).map(plannedOf);
 }
 
 /** Settles the charges of these plans, and of those with these ids that are plans no longer. */
-async function settleCharges(change: Change, plans: Planned[], ids: string[]): Promise<void> {
+async function settleCharges(
+  change: Change,
+  plans: (Plan & Planned)[],
+  ids: string[],
+): Promise<void> {
   const planIds = [...new Set([...ids, ...plans.map(({ id }) => id)])];
   if (planIds.length === 0) {
     return;
@@ -65,6 +88,8 @@ async function settleCharges(change: Change, plans: Planned[], ids: string[]): P
       await notePair(change, 'doubt', row, { id: claim.planId, day: row.day });
     }
   }
+  const unclaimed = rows.filter(({ id, accountAmount }) => accountAmount > 0 && !claims.has(id));
+  plans.forEach((plan) => linkRefund(change, plan, unclaimed));
   // Two sources may each have told of the same instalment.
   await matchPayments(
     change,

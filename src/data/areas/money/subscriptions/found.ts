@@ -4,6 +4,7 @@ import type { Reader } from '@/data/engine/store/reader';
 import { addDays } from '@/domain/calendar/days';
 import { occurrencesWithin } from '@/domain/calendar/repeat';
 import { fingerprint } from '@/domain/importing/words';
+import { instalmentsAfter } from '@/domain/money/matching/instalments';
 import { shareWord, tellingWords } from '@/domain/money/matching/wording';
 import {
   findRepeats,
@@ -110,9 +111,11 @@ export async function repeatOffers(db: Reader): Promise<RepeatOffer[]> {
         // A bank's description holds that month's references.
         note: (row.source === 'import' && names.get(row.payeeId)) || row.note,
       };
-      return books.accounts.get(row.accountId)?.archived
+      const times = instalmentsAfter(row.note) ?? undefined;
+      const schedule = times ? { ...found.schedule, times } : found.schedule;
+      return times === 0 || books.accounts.get(row.accountId)?.archived
         ? []
-        : { ...found, id: idOf(found), content };
+        : { ...found, id: idOf(found), content, schedule };
     })
     .sort((first, second) => first.nextOn.localeCompare(second.nextOn));
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { noisyHistory, scoreOffers } from '@/data/testing/noisy-history';
 import { story } from '@/data/testing/story';
 import { importRows, ledgerOf, openWallet } from '@/data/testing/wallet';
+import { nextOccurrence } from '@/domain/calendar/repeat';
 import { findRepeats } from '@/domain/money/repeats/finding';
 
 import { addTransactions } from '../ledger/transactions';
@@ -83,4 +84,27 @@ story('a found repeat that two devices add is one', async ({ phone, tablet, sync
   }
   await sync();
   expect(await phone.read(listRules)).toHaveLength(1);
+});
+
+test.each([
+  ['2027-02-05', ['2026-11-30', '2026-12-31', '2027-01-31'], ['2027-02-28', '2027-03-31']],
+  ['2027-03-05', ['2026-12-31', '2027-01-31', '2027-02-28'], ['2027-03-31', '2027-04-30']],
+])('rent on the month’s last day stays there, when found on %s', async (today, days, next) => {
+  const app = await openWallet({ today });
+  await importRows(
+    app,
+    days.map((day) => `${day},OAK LETTINGS,600.00,`),
+  );
+  const [{ nextOn, schedule }] = await app.read(repeatOffers);
+  expect([nextOn, nextOccurrence(nextOn, schedule, nextOn)]).toEqual(next);
+});
+
+test('numbered instalments are offered only for as long as they last', async () => {
+  const app = await openWallet();
+  const rows = ['10', '11', '12'].flatMap((month, at) => [
+    `2026-${month}-20,ELEKTRA 0${at + 4} DE 06,100.00,`,
+    `2026-${month}-21,COPPEL CUOTA ${at + 1}/12,70.00,`,
+  ]);
+  await importRows(app, rows);
+  expect(await app.read(repeatOffers)).toMatchObject([{ amount: 7000, schedule: { times: 9 } }]);
 });
