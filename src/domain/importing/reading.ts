@@ -129,6 +129,8 @@ export interface MoneyRow {
   account: string;
   currency?: Currency;
   category?: string;
+  /** Another app's labels. */
+  tags?: string[];
   /** The bank's own id. */
   id?: string;
   /** The other account of a transfer. Each side is a row of its own. */

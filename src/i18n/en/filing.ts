@@ -71,7 +71,7 @@ export const filing = {
     notice_other: '{{shown}} transactions need a category',
     open: 'Choose',
     hint: 'One tap files all of a payee’s transactions, and its next ones too.',
-    other: 'Another category',
+    other: 'Another category, or a transfer',
     filed: 'Filed under {{category}}',
     leave: 'Leave the rest without one',
     left: 'Left without a category',

@@ -74,7 +74,7 @@ export const filing: typeof english = {
     notice_other: '{{shown}} movimientos necesitan categoría',
     open: 'Elegir',
     hint: 'Un toque clasifica todos los movimientos de un beneficiario, y también los próximos.',
-    other: 'Otra categoría',
+    other: 'Otra categoría o una transferencia',
     filed: 'Clasificado en {{category}}',
     leave: 'Dejar el resto sin categoría',
     left: 'Se quedan sin categoría',

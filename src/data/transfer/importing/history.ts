@@ -59,13 +59,12 @@ async function removeTasks(change: Change, record: Row<'imports'>, pace: Pace): 
     args,
   });
   projects.forEach((project) => change.patch('projects', project, { deletedAt: UNDONE }));
-  const tagIds = new Set(tasks.flatMap((task) => task.tagIds ?? []));
-  // The tags that it made were written in the same action, and so at the same instant.
-  for (const tag of await change.rows('tags', {
-    where: 'created_at = ?',
-    args: [record.createdAt],
-  })) {
-    if (tagIds.has(tag.id) && !(await hasRecords(change, 'tags', tag.id))) {
+}
+
+/** The tags that it made were written in the same action, and so at the same instant. */
+async function removeTags(change: Change, { createdAt }: Row<'imports'>): Promise<void> {
+  for (const tag of await change.rows('tags', { where: 'created_at = ?', args: [createdAt] })) {
+    if (!(await hasRecords(change, 'tags', tag.id))) {
       change.patch('tags', tag, { deletedAt: UNDONE });
     }
   }
@@ -83,4 +82,5 @@ export async function undoImport(change: Change, id: string, pace = UNPACED): Pr
   } else {
     await removeMoney(change, record, pace);
   }
+  await removeTags(change, record);
 }

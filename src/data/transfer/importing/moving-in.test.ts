@@ -7,7 +7,9 @@ import { habitSummaries } from '@/data/areas/habits/queries';
 import { createBudget } from '@/data/areas/money/budgets/actions';
 import { budgetMonth } from '@/data/areas/money/budgets/month';
 import { listCategories } from '@/data/areas/money/lists';
+import { listPayees } from '@/data/areas/money/payees/directory';
 import { accountBalances } from '@/data/areas/money/sums/balances';
+import { listTags } from '@/data/areas/tags/tags';
 import { openTestApp } from '@/data/testing/test-app';
 import { daysOf } from '@/domain/calendar/days';
 import { UNPACED } from '@/domain/importing/pace';
@@ -247,4 +249,26 @@ test('ten years of two Loop habits are undone whole', async () => {
     [],
     [],
   ]);
+});
+
+test('another app’s labels become tags, which Undo takes back', async () => {
+  const { app, id } = await moveIn(
+    csv(`Date,Account,Category,Amount,Labels
+2026-12-13,Wallet,Food,-5.00,"Lisbon trip, work"
+2026-12-14,Wallet,Food,-6.00,#lisbon-trip`),
+  );
+  const [trip, work] = await app.read(listTags);
+  const rows = await app.read((db) => db.rows('transactions', { orderBy: 'day' }));
+  expect([trip.name, work.name]).toEqual(['Lisbon trip', 'work']);
+  expect(rows.map(({ tagIds }) => tagIds)).toEqual([[trip.id, work.id], [trip.id]]);
+  await app.act(undoImport, id);
+  expect(await app.read(listTags)).toEqual([]);
+});
+
+test('the payee of a mortgage payment from YNAB is the mortgage', async () => {
+  const { app } = await moveIn(
+    csv(`Account,Date,Payee,Category Group,Category,Memo,Outflow,Inflow
+Checking,2026-12-15,Transfer : Mortgage,Home,Housing,,900.00,0.00`),
+  );
+  expect(await app.read(listPayees)).toMatchObject([{ name: 'Mortgage' }]);
 });

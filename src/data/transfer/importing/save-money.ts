@@ -5,6 +5,7 @@ import { joinAsInstalment } from '@/data/areas/money/matching/instalments';
 import { applyMatches } from '@/data/areas/money/matching/join';
 import { notePair } from '@/data/areas/money/matching/pairs';
 import { editStatedBalance, setBalance } from '@/data/areas/money/stated/actions';
+import { tagsNamed } from '@/data/areas/tags/tags';
 import type { Values } from '@/data/engine/schema/rows';
 import type { Change } from '@/data/engine/store/change';
 import { COLOR_NAMES } from '@/domain/appearance';
@@ -109,6 +110,7 @@ export async function saveMoney(
   const targets = await makeAccounts(change, choices.targets);
   const filing = await openFiling(change, reading);
   await makeCategories(change, filing);
+  await tagsNamed(change, [...new Set(reading.rows.flatMap(({ tags }) => tags ?? []))]);
   const importing = { ...choices, reading, targets, filing, basis, importId };
   const plan = await planMoney(change, importing, () => pace(0));
   await plan.tidying.savePayees(change, [...plan.inputs.keys()]);

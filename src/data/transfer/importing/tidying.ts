@@ -9,7 +9,7 @@ import { payeeIn } from '@/domain/capture/payees';
 import { byId } from '@/domain/collections';
 import { minor } from '@/domain/money/amount';
 import { ruleFinder, verdictOf } from '@/domain/money/filing/rules';
-import { MAX_TAGS } from '@/domain/tags';
+import { MAX_TAGS, tagKey } from '@/domain/tags';
 
 import type { Filing } from './filing';
 import type { Place, PlannedRow } from './money-rows';
@@ -29,11 +29,13 @@ export async function openTidying(
   filing: Filing,
   places: Place[],
 ): Promise<Tidying> {
-  const [directory, known, rules] = await Promise.all([
+  const [directory, known, rules, tags] = await Promise.all([
     openDirectory(db),
     knownPayees(db).then(byId),
     filingRules(db),
+    db.rows('tags'),
   ]);
+  const tagIds = new Map(tags.map(({ id, name }) => [tagKey(name), id]));
   const farEnds = rules.flatMap(({ transfer }) => transfer ?? []);
   const rates = await loadRates(
     db,
@@ -54,6 +56,7 @@ export async function openTidying(
 
   function tidy(planned: PlannedRow): void {
     const { row, amount, currency, accountId } = planned;
+    planned.tagIds = row.tags?.flatMap((name) => tagIds.get(tagKey(name)) ?? []);
     if (row.transferWith || row.isAdjustment) {
       return;
     }
@@ -67,7 +70,12 @@ export async function openTidying(
     const applying = rulesFor(telling);
     const verdict = applying.length > 0 ? verdictOf(applying, telling) : null;
     planned.payee = own ?? verdict?.payee ?? found;
-    planned.tagIds = verdict?.tags.slice(0, MAX_TAGS).map(({ id }) => id);
+    if (verdict?.tags.length) {
+      planned.tagIds = [...(planned.tagIds ?? []), ...verdict.tags.map(({ id }) => id)].slice(
+        0,
+        MAX_TAGS,
+      );
+    }
     if (row.parts) {
       return;
     }

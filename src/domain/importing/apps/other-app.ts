@@ -1,6 +1,7 @@
 import { toEpochDay } from '../../calendar/days';
 import { addToGroup } from '../../collections';
 import { TRANSFER_DAYS } from '../../money/matching/candidates';
+import { MAX_TAGS, tagName } from '../../tags';
 import { compareText, fold } from '../../text';
 import { negate } from '../numbers';
 import type { Book, MoneyRow } from '../reading';
@@ -115,6 +116,14 @@ function markTransfers(sides: Side[]): MoneyRow[] {
 
 /** Reads the CSV of a money app that names each row's account and category. */
 export function readOtherApp(register: Register): { rows: MoneyRow[]; book: Book } {
+  const tagsOf = cellReader(register.header, /^(tags?|labels?|etiquetas?)$/);
+  for (const { row, cells } of register.entries) {
+    row.tags = tagsOf(cells)
+      .split(/[,;|#]/)
+      .map(tagName)
+      .filter(Boolean)
+      .slice(0, MAX_TAGS);
+  }
   const listed = register.entries.map(({ row }) => row);
   const rows = listed.concat(markTransfers(sidesOf(register)));
   for (const row of rows) {

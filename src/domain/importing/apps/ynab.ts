@@ -80,7 +80,7 @@ function unlinkFiledTransfers(rows: MoneyRow[]): MoneyRow[] {
   for (const row of filed) {
     const key = keyOf(row, row.account, row.transferWith);
     unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
-    row.transferWith = undefined;
+    Object.assign(row, { payee: row.transferWith, transferWith: undefined });
   }
   for (const row of rows.filter(({ transferWith }) => transferWith)) {
     const key = keyOf(row, row.transferWith, row.account);

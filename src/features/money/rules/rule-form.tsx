@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type ReactNode, useState } from 'react';
 
 import {
@@ -36,7 +35,7 @@ import { TagsChip } from '../../shared/tag-picker';
 import { useAction } from '../../shared/use-action';
 import { useDraft } from '../../shared/use-draft';
 import { useSnapshot } from '../../shared/use-snapshot';
-import { accountOptions, categoryOptions } from '../options';
+import { accountOptions, categoryOptions, transferOptions } from '../options';
 import { PayeeChip } from '../payees/payee-picker';
 import { PastSheet } from './past-sheet';
 
@@ -117,11 +116,7 @@ function RuleForm({ id, rule, accounts, categories }: RuleFormProps): ReactNode 
       values.direction === 'out' ? 'expense' : null,
       values.categoryId,
     ),
-    ...transfers.map(({ value, label }) => ({
-      value,
-      label: t('filing.rule.transfer', { account: label }),
-      icon: ArrowLeftRight,
-    })),
+    ...transferOptions(t, transfers),
   ];
 
   function file(chosen: string | null): void {

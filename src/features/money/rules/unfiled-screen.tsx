@@ -7,12 +7,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { NO_CATEGORY } from '@/data/areas/money/ledger/filter';
 import { entryChoices } from '@/data/areas/money/ledger/recent';
 import {
+  fileAsTransfers,
   fileRows,
   leaveUnfiled,
   type Unfiled,
   unfiledGroups,
 } from '@/data/areas/money/ledger/unfiled';
-import type { Category } from '@/data/areas/money/lists';
+import { type Account, type Category, listAccounts } from '@/data/areas/money/lists';
 import { useLive } from '@/data/engine/live/live';
 import { minor } from '@/domain/money/amount';
 import { joinParts } from '@/domain/text';
@@ -33,12 +34,13 @@ import { useAction } from '../../shared/use-action';
 import { usePaging } from '../../shared/use-paging';
 import { useSnapshot } from '../../shared/use-snapshot';
 import { useSteadyRows } from '../../shared/use-steady-rows';
-import { categoryOptions } from '../options';
+import { accountOptions, categoryOptions, transferOptions } from '../options';
 
 const FIRST_PAGE = 12;
 const CHIPS = 6;
 
-type Answered = Unfiled & { categoryId?: string };
+/** `answer` is the id of a category, or of a transfer's other account. */
+type Answered = Unfiled & { answer?: string };
 
 function openRows({ ids: [id, another], payeeId, note }: Unfiled): void {
   const found = payeeId ? { payeeId } : { text: note ?? '' };
@@ -53,18 +55,26 @@ interface GroupCardProps {
   group: Answered;
   /** The most used first. */
   categories: Category[];
-  onFile: (categoryId: string) => void;
+  accounts: Account[];
+  onFile: (answer: string) => void;
 }
 
 /** Its chips stay once it is filed, so that nothing moves and a slip takes one more tap. */
-function GroupCard({ group, categories, onFile }: GroupCardProps): ReactNode {
+function GroupCard({ group, categories, accounts, onFile }: GroupCardProps): ReactNode {
   const { t, format } = useText();
   const [isPicking, setPicking] = useState(false);
-  const { ids, payee, note, isOut, total, currency, day, categoryId } = group;
-  const options = categoryOptions(categories, isOut ? 'expense' : null);
-  const shown = categoryOptions(categories, isOut ? 'expense' : 'income').slice(0, CHIPS);
-  const chosen = options.find(({ value }) => value === categoryId);
-  if (chosen && !shown.some(({ value }) => value === categoryId)) {
+  const { ids, payee, note, isOut, total, currency, day, accountId, answer } = group;
+  const others = accountOptions(accounts).filter(({ value }) => accountId && value !== accountId);
+  const transfers = transferOptions(t, others);
+  const options = [...categoryOptions(categories, isOut ? 'expense' : null), ...transfers];
+  const chosen = options.find(({ value }) => value === answer);
+  // A transfer may have become one with the other bank's row, so only Undo takes it back.
+  const isMoved = transfers.some(({ value }) => value === answer);
+  const shown = categoryOptions(categories, isOut ? 'expense' : 'income').slice(
+    0,
+    isMoved ? 0 : CHIPS,
+  );
+  if (chosen && !shown.some(({ value }) => value === answer)) {
     shown.unshift(chosen);
   }
   const count = ids.length;
@@ -90,7 +100,7 @@ function GroupCard({ group, categories, onFile }: GroupCardProps): ReactNode {
                 key={value}
                 label={label}
                 tone={tone}
-                selected={value === categoryId}
+                selected={value === answer}
                 onPress={() => onFile(value)}
               />
             ))}
@@ -99,15 +109,16 @@ function GroupCard({ group, categories, onFile }: GroupCardProps): ReactNode {
         <IconButton
           icon={Ellipsis}
           variant="ghost"
+          disabled={isMoved}
           label={t('filing.unfiled.other')}
           onPress={() => setPicking(true)}
         />
       </Row>
       {isPicking && (
         <OptionPicker
-          title={t('money.category')}
+          title={t('filing.rule.filing')}
           options={options}
-          value={categoryId}
+          value={answer}
           onChange={onFile}
           onClose={() => setPicking(false)}
         />
@@ -123,6 +134,7 @@ export function UnfiledScreen(): ReactNode {
   const groups = useLive(unfiledGroups, limit);
   // Read once, or filing would reorder the chips under the finger.
   const categories = useSnapshot(entryChoices)?.categories;
+  const accounts = useLive(listAccounts) ?? [];
   const { rows, hold, hasLeft } = useSteadyRows<Answered>(groups ?? [], ({ key }) => key);
   const back = (): void => goBack('/money');
   const file = useAction(fileRows, {
@@ -130,16 +142,17 @@ export function UnfiledScreen(): ReactNode {
       t('filing.unfiled.filed', { category: categories?.find((one) => one.id === id)?.name ?? '' }),
     undo: true,
   });
+  const move = useAction(fileAsTransfers, { message: t('common.saved'), undo: true });
   const leave = useAction(leaveUnfiled, {
     message: t('filing.unfiled.left'),
     undo: true,
     onSaved: back,
   });
 
-  function answer(group: Answered, categoryId: string): void {
-    if (!hasLeft(group) || group.categoryId !== categoryId) {
-      hold({ ...group, categoryId });
-      void file.run(group.ids, categoryId);
+  function choose(group: Answered, answer: string): void {
+    if (!hasLeft(group) || group.answer !== answer) {
+      hold({ ...group, answer });
+      void (accounts.some(({ id }) => id === answer) ? move : file).run(group.ids, answer);
     }
   }
 
@@ -161,7 +174,8 @@ export function UnfiledScreen(): ReactNode {
               key={group.key}
               group={group}
               categories={categories}
-              onFile={(id) => answer(group, id)}
+              accounts={accounts}
+              onFile={(id) => choose(group, id)}
             />
           ))}
           {groups.length === limit && (

@@ -7,7 +7,8 @@ import type { Currency } from '@/domain/money/currency';
 import { firstVisibleDay } from '@/domain/plans/limits';
 
 import { IS_UNFILED } from '../ledger-tables';
-import { editTransaction, recategorise } from './transactions';
+import type { TransactionInput } from './transaction-values';
+import { editTransaction, recategorise, type Transaction } from './transactions';
 
 const WAITING = `transactions indexed by transactions_by_unfiled
   where deleted_at is null and ${IS_UNFILED} and created_at > ? and day >= ?`;
@@ -26,6 +27,8 @@ export function countUnfiled(db: Reader): Promise<number> {
 export interface Unfiled {
   key: string;
   ids: string[];
+  /** The account that they are all in, or null. */
+  accountId: string | null;
   payeeId: string | null;
   payee: string | null;
   isOut: boolean;
@@ -42,6 +45,7 @@ export async function unfiledGroups(db: Reader, limit: number): Promise<Unfiled[
     `select *, (select name from payees where id = payee_id) as payee from (
       select json_array(coalesce(payee_id, note, id), type = 'expense', currency) as key,
         json_group_array(id) as ids, payee_id, type = 'expense' as is_out, currency,
+        iif(count(distinct account_id) = 1, account_id, null) as account_id,
         sum(amount) as total, max(day) as day, note
       from ${WAITING} group by key order by day desc, key limit ?)`,
     [...bounds(db), limit],
@@ -63,6 +67,28 @@ export async function fileRows(change: Change, ids: string[], categoryId: string
     }
   }
   await recategorise(change, ids, categoryId);
+}
+
+/** The edit that makes a bank's row a transfer to another account, or from it. */
+export function asTransferWith(
+  { type, accountId, currency }: Pick<Transaction, 'type' | 'accountId' | 'currency'>,
+  otherId: string,
+): Partial<TransactionInput> {
+  const [from, to] = type === 'expense' ? [accountId, otherId] : [otherId, accountId];
+  return { type: 'transfer', accountId: from, toAccountId: to, currency, payeeId: null };
+}
+
+/** For rows that only moved money, such as a withdrawal. */
+export async function fileAsTransfers(
+  change: Change,
+  ids: string[],
+  otherId: string,
+): Promise<void> {
+  for (const row of (await change.findAllEvenDeleted('transactions', ids)).values()) {
+    if (row.deletedAt === null && row.type !== 'transfer') {
+      await editTransaction(change, row.id, asTransferWith(row, otherId));
+    }
+  }
 }
 
 /** The rows that wait now stay without a category, and are not asked about again. */

@@ -20,6 +20,7 @@ import type { Condition } from '../ledger/note-match';
 import { refileRefunds } from '../ledger/refunds';
 import type { TransactionInput } from '../ledger/transaction-values';
 import { editTransaction, type Transaction } from '../ledger/transactions';
+import { asTransferWith } from '../ledger/unfiled';
 import { listPayees, type Payee } from '../payees/directory';
 import { HAS_OWN_PART } from '../people-tables';
 import { filingRules } from './rules';
@@ -81,10 +82,7 @@ type Changes = Partial<TransactionInput>;
 
 function filingChanges(row: PastRow, { category, transfer }: Verdict): Changes {
   if (transfer && row.isLoneRow && !row.isConverted) {
-    const ends =
-      row.type === 'expense' ? [row.accountId, transfer.id] : [transfer.id, row.accountId];
-    const [accountId, toAccountId] = ends;
-    return { type: 'transfer', accountId, toAccountId, currency: row.currency, payeeId: null };
+    return asTransferWith(row, transfer.id);
   }
   if (!category || category.id === row.categoryId) {
     return {};

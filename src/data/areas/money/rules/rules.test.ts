@@ -10,7 +10,13 @@ import { importFile } from '@/data/transfer/importing/save';
 import { deleteCategory } from '../categories';
 import { createAccount } from '../ledger/accounts';
 import { addTransaction, editTransaction } from '../ledger/transactions';
-import { countUnfiled, fileRows, leaveUnfiled, unfiledGroups } from '../ledger/unfiled';
+import {
+  countUnfiled,
+  fileAsTransfers,
+  fileRows,
+  leaveUnfiled,
+  unfiledGroups,
+} from '../ledger/unfiled';
 import { addPayee } from '../payees/actions';
 import { listPayees } from '../payees/directory';
 import { ruleForCorrection } from './offer';
@@ -332,4 +338,25 @@ describe('a transfer across currencies', () => {
     await importRows(app, ['2027-01-05,PAYROLL SALARY,,90.21'], { name: 'Euros' });
     expect(await filingOf(app)).toEqual(['transfer', expect.stringMatching(/^income salary/)]);
   });
+});
+
+test('a waiting withdrawal becomes a transfer, once', async () => {
+  const app = await openWallet();
+  await importRows(app, ['2027-01-03,ATM WITHDRAWAL,40.00,']);
+  const [{ ids, accountId }] = await app.read(unfiledGroups, 5);
+  await app.act(fileAsTransfers, ids, 'account.cash.USD');
+  await app.act(fileAsTransfers, ids, 'account.cash.USD');
+  expect([accountId, await app.read(countUnfiled)]).toEqual(['bank', 0]);
+  expect([await balanceOf(app, 'Bank'), await balanceOf(app, 'Cash')]).toEqual([-40, 40]);
+});
+
+test('a rule’s past finds its word with or without an apostrophe or an accent', async () => {
+  const app = await openWallet();
+  const notes = ["POS JOE'S PLACE", 'joe’s', 'JOES', 'JÓES', 'JOESTAR'];
+  await importRows(
+    app,
+    notes.map((note, at) => `2027-01-03,${note},${at + 1}.00,`),
+  );
+  const id = await app.act(addRule, { text: "joe's", categoryId: GIFTS });
+  expect((await app.read(previewPast, id)).open.count).toBe(4);
 });
