@@ -49,6 +49,15 @@ test('paying someone who is owed nothing is spending', async () => {
   expect((await spent()).total.amount).toBe(2000);
 });
 
+test('a loan with a tag is still a loan', async () => {
+  const { app, spent, owed } = await afterLines(
+    'lent Sam 50 #lisbon-trip',
+    'lent Sam 5 for the bus #work',
+  );
+  expect([await owed(), (await spent()).total.amount]).toEqual([['Sam 55'], 0]);
+  expect(await app.read(listTags)).toMatchObject([{ name: 'lisbon-trip' }, { name: 'work' }]);
+});
+
 test('instalments go on the card in full, and this month takes one part', async () => {
   const { app, spent } = await afterLines('TV 900 in 12 payments of 85');
   expect(await balanceOf(app, 'Nu crédito')).toBe(-1020);

@@ -10,6 +10,7 @@ import { priceOf } from '../prices';
 import { LENDING_WORDS, type LendingWords } from '../words/lending';
 import { accountsOf } from './money-accounts';
 import { categoryOf } from './money-category';
+import { tagsIn } from './project';
 import type { Understood } from './reader';
 
 type Deed = keyof LendingWords;
@@ -78,7 +79,9 @@ export function readLending(clause: Clause): Understood[] {
     return [];
   }
   const dates = clause.all('date').slice(0, 1);
-  const shaping = [...dates, ...findAccounts(clause), ...units.filter((unit) => is(unit, 'means'))];
+  const tags = tagsIn(clause);
+  const means = units.filter((unit) => is(unit, 'means'));
+  const shaping = [...dates, ...findAccounts(clause), ...means, ...tags];
   const idle = units.filter(
     (unit) =>
       clause.isPunctuation(unit) || (is(unit, 'filler') && !OWN_WORDS.has(line.word(unit.start))),
@@ -121,6 +124,7 @@ export function readLending(clause: Clause): Understood[] {
     repeat: null,
     isAwaited: false,
     note: clause.textOf(kept),
+    ...(tags[0] && { tags: tags.map((tag) => tag.name) }),
     ...(isOwing ? { sharing: { people: [], ownShare: null, paidBy: name } } : { person: name }),
   };
   return [{ entry, marked: [...said, ...shaping], kept, cues: [], complete: true }];
