@@ -147,6 +147,8 @@ export const FULL: Step[][] = [
     '!Escape',
     '>Más opciones',
     '>Reducir o dejar',
+    '<Cerrar',
+    '<Descartar',
   ],
   ['/habit?id={habits:Leer}', ...peek('Leer', 'Más acciones')],
   ['/habits?tab=routines', '/routine?id={routines}', '/routine-form?id={routines}'],

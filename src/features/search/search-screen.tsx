@@ -17,6 +17,7 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
+import { useLargeText } from '@/ui/theme/theme';
 import { useKeys } from '@/ui/use-keys';
 
 import { HiddenMatches } from '../shared/hidden-matches';
@@ -42,6 +43,7 @@ interface GroupProps {
 }
 
 function Group({ group, rows, limit, onMore }: GroupProps): ReactNode {
+  const isLarge = useLargeText();
   const { t } = useText();
   return (
     <Card rows title={t(`search.groups.${group}`)} testID={`search-${group}`}>
@@ -51,7 +53,7 @@ function Group({ group, rows, limit, onMore }: GroupProps): ReactNode {
           {...row}
           subtitle={
             subtitle && (
-              <Text variant="caption" numberOfLines={2}>
+              <Text variant="caption" numberOfLines={isLarge ? undefined : 2}>
                 {subtitle}
               </Text>
             )

@@ -33,7 +33,7 @@ export const online: typeof english = {
     email_not_confirmed: 'Primero confirma tu correo.',
     nothing_to_resume: 'Ese plan ya no se puede reanudar.',
     payment_pending: 'Tu pago sigue en camino. Pro se activará en cuanto llegue.',
-    invalid_address: 'Escribe una dirección como https://vida.example.com.',
+    invalid_address: 'Escribe una dirección como https://example.com.',
     insecure_address:
       'Usa una dirección https://. Con http solo vale un servidor en este dispositivo.',
     not_a_server:
@@ -134,7 +134,7 @@ export const online: typeof english = {
     title: 'Tu propio servidor',
     body: 'Si tienes un servidor para esta app, las cuentas, las ligas, los amigos y la copia pueden usarlo. Tus registros se quedan en este dispositivo.',
     address: 'Dirección del servidor',
-    hint: 'Por ejemplo, https://vida.example.com',
+    hint: 'Por ejemplo, https://example.com',
     use: 'Usar este servidor',
     useDefault: 'Dejar de usarlo',
     switchTitle: '¿Cambiar de servidor?',

@@ -88,21 +88,24 @@ export function ListRow(props: ListRowProps): ReactNode {
           ? subtitle !== '' && <Text variant="caption">{subtitle}</Text>
           : subtitle}
         {large && figures}
+        {cramped && <View style={styles.figuresBelow}>{accessory}</View>}
       </View>
       {!large && figures}
-      {accessory}
+      {!cramped && accessory}
       {chevron && !cramped && <Icon icon={ChevronRight} size={18} />}
     </>
   );
+  const stacks = cramped && !leading;
+  const main = [styles.main, stacks && styles.wholeLine];
   return (
-    <View testID={testID} style={[styles.row, style]}>
+    <View testID={testID} style={[styles.row, stacks && styles.stacked, style]}>
       {leading}
       {press.onPress ? (
-        <Touchable {...press} highlight style={styles.main}>
+        <Touchable {...press} highlight style={main}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {trailing}
     </View>
@@ -154,6 +157,8 @@ const useStyles = themedStyles((colors) => ({
     marginHorizontal: -6,
     borderRadius: radius.small,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  wholeLine: { flexBasis: '100%' },
   words: { flex: 1 },
   figures: { alignItems: 'flex-end', maxWidth: '55%' },
   figuresBelow: { alignItems: 'flex-start' },

@@ -34,6 +34,7 @@ import { TransactionList } from '../list/transaction-list';
 import { usePage } from '../list/use-page';
 import { useSelection } from '../list/use-selection';
 import { LoanCard } from '../loans/loan-card';
+import { MainFigure } from '../main-figure';
 import { BalanceSheet } from './balance-sheet';
 import { StatedSheet } from './stated-sheet';
 import { StatementCard } from './statement-card';
@@ -68,11 +69,12 @@ function Summary({ account }: { account: AccountDetail }): ReactNode {
   return (
     <Column style={styles.summary}>
       {account.archived && <Notice icon={Archive} text={t('money.accounts.archivedNotice')} />}
-      <Card gap={space.xs}>
+      <Card leads="money" gap={space.xs}>
         <Text tone="muted">{balanceLabel(t, kind)}</Text>
-        <Text variant="title" tabular testID="account-balance">
-          {format.money(asShown(kind, balance), currency)}
-        </Text>
+        <MainFigure
+          testID="account-balance"
+          text={format.money(asShown(kind, balance), currency)}
+        />
         {currency !== base && baseBalance !== null && (
           <Text variant="caption">{`≈ ${format.money(asShown(kind, baseBalance), base)}`}</Text>
         )}

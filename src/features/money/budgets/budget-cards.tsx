@@ -15,6 +15,7 @@ import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { space } from '@/ui/theme/tokens';
 
+import { MainFigure } from '../main-figure';
 import { TotalNotes } from '../total-notes';
 import { giversFor, MoveSheet } from './move-sheet';
 import { paceWords, standingWords } from './wording';
@@ -59,16 +60,17 @@ export function TotalCard({ month: { total, daysLeft } }: { month: BudgetMonth }
   const { standing, left, barTone, used } = standingWords(wording, total);
   const leftLabel = t(daysLeft > 0 ? 'budgets.leftToSpend' : 'budgets.leftOver');
   return (
-    <Card testID="budget-total">
+    <Card leads="money" testID="budget-total">
       <Row wrap justify="space-between">
         <Text tone="muted">{standing === 'over' ? t('budgets.overBudget') : leftLabel}</Text>
         {daysLeft > 0 && (
           <Text variant="caption">{t('budgets.daysLeft', { count: daysLeft })}</Text>
         )}
       </Row>
-      <Text variant="title" tone={standing === 'over' ? 'danger' : 'text'} tabular>
-        {format.money(minor(Math.abs(left)), total.currency)}
-      </Text>
+      <MainFigure
+        tone={standing === 'over' ? 'danger' : 'text'}
+        text={format.money(minor(Math.abs(left)), total.currency)}
+      />
       <ProgressBar value={used} tone={barTone} />
       <Row wrap justify="space-between" gap={space.xs}>
         <Text variant="caption" tabular>

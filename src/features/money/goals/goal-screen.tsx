@@ -25,6 +25,7 @@ import { GoneScreen } from '../../shared/gone-screen';
 import { goBack } from '../../shared/navigation';
 import { ReadOnlyNotice } from '../../shared/plan-notices';
 import { useAction } from '../../shared/use-action';
+import { MainFigure } from '../main-figure';
 import { GoalHistory } from './goal-history';
 import { GoalProgress } from './goal-progress';
 import { type Direction, GoalMoveSheet } from './move-sheet';
@@ -42,12 +43,10 @@ function Summary({ goal, detail }: { goal: Goal; detail: GoalDetail }): ReactNod
     <>
       {goal.readOnly && <ReadOnlyNotice limit="goals" />}
       {goal.archived && <Notice icon={Archive} text={t('worth.goals.archivedNotice')} />}
-      <Card testID="goal-summary">
+      <Card leads="money" testID="goal-summary">
         <Row gap={space.md}>
           <Column grow gap={0}>
-            <Text variant="title" tabular testID="goal-saved">
-              {format.money(goal.saved, goal.currency)}
-            </Text>
+            <MainFigure testID="goal-saved" text={format.money(goal.saved, goal.currency)} />
             <Text tone="muted">
               {`${t('worth.goals.of', { target: format.money(goal.target, goal.currency) })} · ${format.percent(shareSaved(goal))}`}
             </Text>

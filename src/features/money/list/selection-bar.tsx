@@ -136,7 +136,7 @@ export function SelectionBar({
 }
 
 const useStyles = themedStyles((colors) => ({
-  count: { minWidth: 0 },
+  count: { minWidth: 140 },
   bar: {
     marginHorizontal: GUTTER,
     marginBottom: space.md,

@@ -11,6 +11,7 @@ import { Card } from '@/ui/layout/card';
 import { EmptyState } from '@/ui/layout/notice';
 import { space, type Tone } from '@/ui/theme/tokens';
 
+import { MainFigure } from '../main-figure';
 import { TotalNotes } from '../total-notes';
 import { drillDown, Figure, NothingToReport, type ViewProps } from './parts';
 import { type Share, ShareBars } from './share-bars';
@@ -63,9 +64,7 @@ export function ExchangeView({ range }: ViewProps): ReactNode {
     <>
       <Card leads="money" gap={space.xs} testID="report-exchange">
         <Text tone="muted">{t('worth.reports.exchange')}</Text>
-        <Text variant="title" tone={toneOf(amount)} tabular>
-          {signed(amount)}
-        </Text>
+        <MainFigure tone={toneOf(amount)} text={signed(amount)} />
         <TotalNotes total={report.gain} />
       </Card>
       {report.lines.map(({ account, opening, flows, closing, gain }) => (

@@ -15,6 +15,7 @@ import { space } from '@/ui/theme/tokens';
 
 import { openPaywall } from '../../shared/navigation';
 import { OlderRecordsNotice } from '../../shared/plan-notices';
+import { MainFigure } from '../main-figure';
 import { TotalNotes } from '../total-notes';
 
 /** Net worth, its change over the chosen range, and the chart. `children` wait for it, so they never jump. */
@@ -33,12 +34,10 @@ export function HistoryCard({ children }: { children: ReactNode }): ReactNode {
   const hasChart = points.length > 1;
   return (
     <>
-      <Card gap={space.md}>
+      <Card leads="money" gap={space.md}>
         <Column gap={2}>
           <Text tone="muted">{t('worth.title')}</Text>
-          <Text variant="title" tabular testID="net-worth">
-            {format.money(total.amount, total.currency)}
-          </Text>
+          <MainFigure testID="net-worth" text={format.money(total.amount, total.currency)} />
           {hasChart && (
             <Row wrap gap={6} testID="worth-change">
               <Text variant="label" tone={change < 0 ? 'danger' : 'money'} tabular>

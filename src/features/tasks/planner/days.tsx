@@ -177,7 +177,13 @@ export function DayColumn({
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   today: { borderColor: colors.outline },
-  stripDay: { alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.control },
+  // It covers its target's border too.
+  stripDay: {
+    margin: -1,
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
   load: { flexDirection: 'row', alignItems: 'center', gap: 3, height: 14 },
   dot: { width: 4, height: 4, borderRadius: radius.round, backgroundColor: colors.tasks },
   day: { gap: space.xs, padding: 3 },

@@ -31,7 +31,12 @@ function Outline({ icon, tone, words, board, ...press }: OutlineProps): ReactNod
   return (
     <Touchable {...press} highlight style={[styles.card, board.wide && styles.wideCard]}>
       <Icon icon={icon} tone={tone} size={16} />
-      <Text grow variant={board.wide ? 'caption' : 'body'} tone="muted" numberOfLines={3}>
+      <Text
+        grow
+        variant={board.wide ? 'caption' : 'body'}
+        tone="muted"
+        numberOfLines={board.wide ? 3 : undefined}
+      >
         {words}
       </Text>
     </Touchable>

@@ -12,7 +12,7 @@ import { hasMouse } from '@/platform/feedback/dragging';
 import { Icon } from '@/ui/content/icon';
 import { Text } from '@/ui/content/text';
 import { Touchable } from '@/ui/controls/touchable';
-import { themedStyles } from '@/ui/theme/theme';
+import { themedStyles, useLargeText } from '@/ui/theme/theme';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { EntryCheck } from '../entry-row';
@@ -52,6 +52,7 @@ export const PlannerCard = memo(function PlannerCard({
   board: Board;
 }): ReactNode {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const wording = useText();
   const { t, format } = wording;
   const { drag, actions, offerMove, today, wide } = board;
@@ -101,7 +102,7 @@ export const PlannerCard = memo(function PlannerCard({
             <Text
               variant={wide ? 'caption' : 'body'}
               tone={done ? 'muted' : 'text'}
-              numberOfLines={wide ? 4 : 3}
+              numberOfLines={isLarge ? undefined : wide ? 4 : 3}
             >
               {entry.title}
             </Text>
