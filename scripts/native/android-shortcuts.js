@@ -42,7 +42,10 @@ const withShortcutList = (config) =>
     },
   ]);
 
-/** @type {import('expo/config-plugins').ConfigPlugin} */
+/**
+ * Expo adds the translations, and leaves out the default strings that Android needs beside them.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
 const withLabels = (config) =>
   withStringsXml(config, (mod) => {
     const items = Object.entries(LABELS).map(([name, value]) =>

@@ -30,6 +30,10 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+jest.mock('@/platform/security/cipher', () => ({
+  deviceCipher: require('@/data/testing/node-cipher').nodeCipher,
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map<string, string>();
   return {

@@ -12,8 +12,18 @@ export const REMINDER_KINDS = [
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
-/** These have Done and Snooze. */
-export const FINISHABLE_KINDS: readonly ReminderKind[] = ['habit', 'task'];
+/** The buttons on a notification. A routine is done step by step, so one press cannot finish it. */
+export const BUTTON_SETS = {
+  finishable: ['done', 'snooze'],
+  snoozable: ['snooze'],
+} as const;
+export type ButtonSet = keyof typeof BUTTON_SETS;
+
+export const BUTTONS_BY_KIND: Partial<Record<ReminderKind, ButtonSet>> = {
+  habit: 'finishable',
+  task: 'finishable',
+  routine: 'snoozable',
+};
 
 /** Reminders keep coming for this long with the app closed. */
 const REMINDER_DAYS = 30;

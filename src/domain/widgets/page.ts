@@ -9,6 +9,8 @@ export interface WidgetRow {
   title: string;
   /** How many ticks finish it. With none, only the user can say how much, so it opens the app. */
   taps: number;
+  /** When a repeating task that is ticked on this page is next due. */
+  againOn?: Day;
 }
 
 /** A press on a row. It waits with the widget until the app takes it. */

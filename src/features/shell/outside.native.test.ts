@@ -13,6 +13,8 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { createHabit } from '@/data/areas/habits/actions';
 import { createAccount } from '@/data/areas/money/ledger/accounts';
 import { createTask } from '@/data/areas/tasks/actions';
+import { MemoryVault } from '@/data/testing/memory-vault';
+import { openTestApp } from '@/data/testing/test-app';
 import { exportZip } from '@/data/transfer/export/write';
 import { writeLockSetting } from '@/platform/security/lock-setting';
 import { signInToStandIn } from '@/testing/fake-server';
@@ -34,14 +36,18 @@ function iosWidget(widgetFamily = 'systemLarge') {
   const globals = {
     ...names,
     ...modifiers,
+    globalThis: {},
     _jsx: element,
     _jsxs: element,
     _jsxDEV: element,
     _jsxFileName: '',
   };
   const layout = new Function(...Object.keys(globals), `return ${launcher.ios.layout}`);
-  const entry = launcher.ios.timeline.findLast(({ date }) => date <= new Date());
-  return { entry, tree: layout(...Object.values(globals))(entry.props, { widgetFamily }) };
+  // The system draws every entry ahead of its time.
+  const draw = layout(...Object.values(globals));
+  return launcher.ios.timeline
+    .map((entry) => ({ entry, tree: draw(entry.props, { widgetFamily }) }))
+    .findLast(({ entry }) => entry.date <= new Date());
 }
 
 const androidEvent = (event) =>
@@ -103,6 +109,47 @@ test('with no screen, the task fills the widget and the reminders, and takes a t
   expect(await app.read((db) => db.rows('habit_ticks'))).toMatchObject([{ day: '2027-01-07' }]);
   expect(calls.filter((route) => route === 'POST /xp')).toHaveLength(1);
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('the task syncs both ways, and another device’s task reaches the widget and the reminders', async () => {
+  const vault = new MemoryVault();
+  await fillPhone({
+    plan: 'pro',
+    fill: async (seed) => (await signInToStandIn(seed, vault), withDay(seed)),
+  });
+  await runBackgroundTask();
+  const tablet = await openTestApp({ plan: 'pro', onboarded: false, today: '2027-01-06' });
+  await vault.sync(tablet);
+  expect(await tablet.read((db) => db.rows('habits'))).toMatchObject([{ name: 'Read' }]);
+
+  const post = await tablet.act(createTask, { title: 'Post', dueDay: '2027-01-06', dueTime: '18:00' });
+  await vault.sync(tablet);
+  await runBackgroundTask();
+  expect(await widgetText()).toContain('Post');
+  expect(remindersOf(post.id)).toHaveLength(1);
+});
+
+test('with the app closed, a ticked task stays off the widget until it is due again', async () => {
+  const ids = [];
+  await fillPhone({
+    async fill({ act: run }) {
+      const dueDay = '2027-01-06';
+      const repeat = { unit: 'day', interval: 3 };
+      ids.push((await run(createTask, { title: 'Call', dueDay })).id);
+      ids.push((await run(createTask, { title: 'Water', dueDay, repeat })).id);
+      await run(createTask, { title: 'Left', dueDay });
+    },
+  });
+  await runBackgroundTask();
+  for (const id of ids) {
+    await pressOnWidget(id);
+  }
+  async function tasksOn(day) {
+    jest.setSystemTime(new Date(`${day}T00:10`));
+    return (await widgetText()).filter((text) => /^(Call|Water|Left)$/.test(text)).sort();
+  }
+  expect(await tasksOn('2027-01-07')).toEqual(['Left']);
+  expect(await tasksOn('2027-01-09')).toEqual(['Left', 'Water']);
 });
 
 test('an open screen shows a widget’s tick, and the lock takes names and amounts off both', async () => {

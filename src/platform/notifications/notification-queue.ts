@@ -1,5 +1,5 @@
 import type { TimeOfDay } from '@/domain/calendar/days';
-import type { ReminderKind } from '@/domain/reminders/plan';
+import type { ButtonSet, ReminderKind } from '@/domain/reminders/plan';
 
 export type NotificationPermission = 'granted' | 'askable' | 'blocked' | 'unsupported';
 
@@ -13,8 +13,7 @@ export interface LocalNotification {
   title: string;
   body: string;
   data: Record<string, string>;
-  /** Done and Snooze. */
-  hasButtons: boolean;
+  buttons?: ButtonSet;
 }
 
 export interface NotificationResponse {

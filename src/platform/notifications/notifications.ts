@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { BUTTON_SETS } from '@/domain/reminders/plan';
 import { SMALLEST_QUEUE } from '@/domain/reminders/queue';
 
 import type {
@@ -9,8 +10,6 @@ import type {
   NotificationQueue,
 } from './notification-queue';
 
-const WITH_BUTTONS = 'finishable';
-const BUTTONS = ['done', 'snooze'] as const;
 /** Android refuses an app's 501st alarm. */
 const ANDROID_QUEUE = 400;
 const ANDROID_12 = 31;
@@ -57,14 +56,16 @@ export const notifications: NotificationQueue = {
         }),
     });
     // An action that leaves the app closed is not delivered once the app has been killed.
-    await Notifications.setNotificationCategoryAsync(
-      WITH_BUTTONS,
-      BUTTONS.map((identifier) => ({
-        identifier,
-        buttonTitle: titles[identifier],
-        options: { opensAppToForeground: true },
-      })),
-    );
+    for (const [name, buttons] of Object.entries(BUTTON_SETS)) {
+      await Notifications.setNotificationCategoryAsync(
+        name,
+        buttons.map((identifier) => ({
+          identifier,
+          buttonTitle: titles[identifier],
+          options: { opensAppToForeground: true },
+        })),
+      );
+    }
     if (Platform.OS === 'android') {
       const { HIGH, LOW } = Notifications.AndroidImportance;
       for (const [kind, name] of Object.entries(channels)) {
@@ -87,7 +88,7 @@ export const notifications: NotificationQueue = {
     (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request.identifier),
 
   async schedule(notification) {
-    const { id, kind, title, body, data, hasButtons } = notification;
+    const { id, kind, title, body, data, buttons } = notification;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
@@ -95,7 +96,7 @@ export const notifications: NotificationQueue = {
         body,
         data,
         sound: kind !== 'missions',
-        ...(hasButtons && { categoryIdentifier: WITH_BUTTONS }),
+        ...(buttons && { categoryIdentifier: buttons }),
       },
       trigger: triggerFor(notification),
     });
@@ -118,7 +119,7 @@ export const notifications: NotificationQueue = {
       Notifications.clearLastNotificationResponse();
       listener({
         id: request.identifier,
-        action: BUTTONS.find((button) => button === actionIdentifier) ?? 'open',
+        action: BUTTON_SETS.finishable.find((button) => button === actionIdentifier) ?? 'open',
         data: request.content.data,
         // iOS counts in seconds, and Android in milliseconds.
         shownAt: Platform.OS === 'ios' ? date * 1000 : date,

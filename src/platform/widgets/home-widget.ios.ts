@@ -26,9 +26,10 @@ export const homeWidget: HomeWidget = {
   ticks,
   async show(pages, taken) {
     const waiting = ticksBesides(await ticks(), taken);
+    const filledAt = Date.now();
     const entries = pages.map((page) => ({
       date: new Date(localInstantOf(page.day, '00:00')),
-      props: { page, ticks: waiting },
+      props: { page, ticks: waiting, filledAt },
     }));
     widget().updateTimeline(entries.length > 0 ? entries : [{ date: new Date(), props: {} }]);
   },

@@ -16,11 +16,16 @@ import type { ReactElement } from 'react';
 
 import type { WidgetPage, WidgetTick } from '@/domain/widgets/page';
 
-/** Both are missing in the widget gallery, and before the app's first run. */
+/** All are missing in the widget gallery, and before the app's first run. */
 export interface IosProps {
   page?: WidgetPage;
   ticks?: WidgetTick[];
+  /** Tells one timeline's entries from those of the one before. */
+  filledAt?: number;
 }
+
+/** The tasks that are ticked on a timeline's pages. */
+type Finished = Record<string, { on: string; againOn?: string }[]>;
 
 /**
  * The compiler turns this function into text for the widget's own process, where the views and
@@ -29,7 +34,7 @@ export interface IosProps {
  */
 export function iosLayout(props: IosProps, environment: WidgetEnvironment): ReactElement {
   'widget';
-  const { page, ticks = [] } = props;
+  const { page, ticks = [], filledAt } = props;
   if (!page) {
     return <Image systemName="checklist" modifiers={[containerBackground('clear', 'widget')]} />;
   }
@@ -76,12 +81,24 @@ export function iosLayout(props: IosProps, environment: WidgetEnvironment): Reac
     );
   }
 
+  // A press changes only its own day's entry, and then every entry is drawn again in one runtime.
+  // A global is the only way for the later days to learn that the task no longer waits.
+  const runtime = globalThis as { finished?: Finished };
+  const finished = runtime.finished ?? {};
+  runtime.finished = finished;
+  const counted = page.rows.flatMap((row) => {
+    const made = ticks.filter((one) => one.subjectId === row.subjectId && one.day === row.day);
+    const key = filledAt + row.subjectId;
+    const others = (finished[key] ?? []).filter(({ on }) => on !== page.day);
+    if (row.kind === 'task' && made.length > 0) {
+      finished[key] = others.concat({ on: page.day, againOn: row.againOn });
+    }
+    const isOver = others.some(({ on, againOn }) => on < page.day && !(againOn && againOn <= page.day));
+    return isOver ? [] : [{ row, left: row.taps - made.length }];
+  });
+
   const isLarge = environment.widgetFamily === 'systemLarge';
-  const rows = page.rows
-    .map((row) => {
-      const made = ticks.filter((one) => one.subjectId === row.subjectId && one.day === row.day);
-      return { row, left: row.taps - made.length };
-    })
+  const rows = counted
     .slice(0, isLarge ? 6 : 3)
     .map(({ row, left }) => {
       const { kind, subjectId, day } = row;
@@ -120,7 +137,7 @@ export function iosLayout(props: IosProps, environment: WidgetEnvironment): Reac
     });
   const list = (
     <VStack alignment="leading" spacing={0}>
-      {rows.length > 0 ? rows : note}
+      {page.rows.length > 0 ? rows : note}
       <Spacer minLength={0} />
     </VStack>
   );

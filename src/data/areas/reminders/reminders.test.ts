@@ -5,6 +5,7 @@ import { habitOn } from '@/data/areas/habits/details';
 import { tickHabit } from '@/data/areas/habits/ticks';
 import { confirmOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
 import { createRepeat } from '@/data/areas/money/repeats/rules';
+import { createRoutine } from '@/data/areas/routines/actions';
 import { seedAccountId } from '@/data/areas/settings/actions';
 import { createTask } from '@/data/areas/tasks/actions';
 import { completeTask } from '@/data/areas/tasks/completion';
@@ -141,6 +142,17 @@ test('Snooze rings once more in 15 minutes, unless the task is done by then', as
   expect(snoozed[0]!.data).toEqual(subject);
   await app.act(completeTask, id);
   expect(await queued('task')).toEqual([]);
+});
+
+test('a routine’s reminder has Snooze and no Done', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  const routine = { name: 'Morning', icon: NEW_HABIT.icon, color: NEW_HABIT.color };
+  const steps = [{ kind: 'plain', title: 'Stretch' }];
+  const { id } = await app.act(createRoutine, { ...routine, reminderTime: '11:55', steps });
+  await app.act(snoozeReminder, { kind: 'routine', subjectId: id, day: '2026-03-02' });
+  const [snoozed, next] = await queued('routine');
+  expect([utc(snoozed), utc(next)]).toEqual(['2026-03-02T12:15', '2026-03-03T11:55']);
+  expect([snoozed.buttons, next.buttons]).toEqual(['snoozable', 'snoozable']);
 });
 
 test('02:30 in Madrid on the day the clocks skip it gives one reminder, never in the past', async () => {

@@ -1,7 +1,7 @@
 import type { Local } from '@/data/engine/store/reader';
 import { isStale } from '@/data/engine/store/staleness';
 import type { Store } from '@/data/engine/store/store';
-import { FINISHABLE_KINDS, subjectDayOf } from '@/domain/reminders/plan';
+import { BUTTONS_BY_KIND, subjectDayOf } from '@/domain/reminders/plan';
 import { queueReminders, type Reminder, type ReminderQueue } from '@/domain/reminders/queue';
 import { localInstantOf } from '@/platform/clock';
 import type {
@@ -165,7 +165,7 @@ export class ReminderService {
       ...this.wording.message(reminder, isDiscreet),
       // One that stands for several has no one record to open or to finish.
       data: together ? {} : subject,
-      hasButtons: !together && FINISHABLE_KINDS.includes(kind),
+      buttons: together ? undefined : BUTTONS_BY_KIND[kind],
     };
   }
 }

@@ -3,9 +3,11 @@ import { type Outlook, outlook } from '@/data/areas/money/ahead/outlook';
 import { todayAgenda } from '@/data/areas/tasks/agenda';
 import { startDay } from '@/data/engine/store/area-steps';
 import type { Change } from '@/data/engine/store/change';
+import type { Reader } from '@/data/engine/store/reader';
 import type { Store } from '@/data/engine/store/store';
 import { addDays, type Day, daysOf, laterOf } from '@/domain/calendar/days';
 import { isUsed } from '@/domain/home-layout';
+import { nextDueDay } from '@/domain/tasks/schedule';
 import type { WidgetRow } from '@/domain/widgets/page';
 
 /** A widget turns to each of these by itself, with the app closed. */
@@ -37,6 +39,13 @@ function inTurns(habits: WidgetRow[], tasks: WidgetRow[]): WidgetRow[] {
     .slice(0, ROWS);
 }
 
+async function taskRow(db: Reader, subjectId: string): Promise<WidgetRow> {
+  const task = await db.get('tasks', subjectId);
+  const day = laterOf(task.dueDay ?? db.today, db.today);
+  const againOn = nextDueDay({ ...task, dueDay: day }, db.today);
+  return { kind: 'task', subjectId, day, title: task.title, taps: 1, ...(againOn && { againOn }) };
+}
+
 async function widgetDay(change: Change): Promise<WidgetDay> {
   await startDay(change);
   const { today: day, settings } = change;
@@ -51,11 +60,11 @@ async function widgetDay(change: Change): Promise<WidgetDay> {
       const { id, name } = status.habit;
       return { kind: 'habit', subjectId: id, day, title: name, taps: tapsFor(status) };
     });
-  const tasks = agenda.entries
-    .filter(({ kind, completedOn }) => kind === 'task' && !completedOn)
-    .map(({ id, title, dueDay }): WidgetRow => {
-      return { kind: 'task', subjectId: id, day: laterOf(dueDay ?? day, day), title, taps: 1 };
-    });
+  const tasks = await Promise.all(
+    agenda.entries
+      .filter(({ kind, completedOn }) => kind === 'task' && !completedOn)
+      .map(({ id }) => taskRow(change, id)),
+  );
   return {
     day,
     safe: ahead?.isKnown ? { total: ahead.total, daily: ahead.daily } : null,
