@@ -21,8 +21,8 @@ const UNCOMPILED_PACKAGES = [
 const babelFor = (platform) => ['<rootDir>/scripts/native/jest-transformer.js', { platform }];
 
 /**
- * Each file costs seconds to start, and these tests touch nothing that differs by phone. Android still
- * draws all their routes, and runs the acceptance checks.
+ * These tests touch nothing that differs by phone. Android still draws all their routes, and runs
+ * the acceptance checks.
  */
 const SAME_ON_BOTH = '/src/(data|features/(habits|leagues|tasks|workouts|money(?!/entry)))/';
 

@@ -1,6 +1,7 @@
 const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
+const { existsSync, readFileSync } = require('node:fs');
 
+const babelCore = require('@babel/core');
 const { createTransformer } = require('babel-jest');
 const { transformSync } = require('esbuild');
 
@@ -15,9 +16,9 @@ const toolchain = createHash('sha1')
 /** A library's file without any of these is plain CommonJS. */
 const NEEDS_COMPILING = /^(import|export)\b|\bimport[.(]|@flow|<\/|\/>|EXPO_|jest\.mock/m;
 /** Flow, and what Expo's and Jest's own plugins rewrite. */
-const NEEDS_BABEL = /@flow|import\.meta|EXPO_(?!OS)|jest\.mock|codegenNative/;
-/** The rules, the data and the words: most of the app, and nothing for React Compiler to do. */
-const IS_PLAIN = /\/src\/(domain|data(?!\/engine\/live)|i18n\/e[ns])\/.*(?<!\.test)\.ts$/;
+const NEEDS_BABEL = /@flow|import\.meta|EXPO_(?!OS)|jest\.mock\(|codegenNative|'widget';/;
+/** React Compiler rewrites only a function that has an element or calls a hook. */
+const USES_REACT = /\buse[A-Z(]|<\/|\/>/;
 const IS_REACT_NATIVE = /node_modules\/@?react-native\//;
 
 /**
@@ -36,6 +37,36 @@ function compileQuickly(source, file, platform) {
     tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
   });
   return { code };
+}
+
+/**
+ * React Compiler takes most of a cold run, and the browser's tests already run every screen as it
+ * compiles it. That leaves the phone's own code, and hooks, whose callers rely on steady results.
+ * @param {string} source
+ * @param {string} file
+ */
+function needsMemoizing(source, file) {
+  const differsOnPhone =
+    source.includes('Platform.') ||
+    file.includes('.ios.') ||
+    existsSync(file.replace(/\.tsx?$/, '.web$&'));
+  return USES_REACT.test(source) && (differsOnPhone || /^export function use[A-Z]/m.test(source));
+}
+
+/**
+ * React Compiler alone, without the rest of Expo's preset.
+ * @param {string} source
+ * @param {string} filename
+ */
+function memoize(source, filename) {
+  const compiled = babelCore.transformSync(source, {
+    filename,
+    configFile: false,
+    babelrc: false,
+    parserOpts: { plugins: filename.endsWith('x') ? ['typescript', 'jsx'] : ['typescript'] },
+    plugins: ['react-compiler'],
+  });
+  return compiled?.code ?? source;
 }
 
 /** @param {string} file */
@@ -61,15 +92,14 @@ function babelFor(platform, kind) {
   };
   const transformer = createTransformer({
     caller,
-    // As on a phone, a module of the app runs when it is first used.
-    presets: [['expo/internal/babel-preset', kind === 'app' ? { lazyImports: () => true } : {}]],
+    presets: ['expo/internal/babel-preset'],
     plugins: ['dynamic-import-node'],
   });
   return /** @type {Awaited<typeof transformer>} */ (transformer);
 }
 
 /**
- * Compiles as Metro does for a phone, and only once for both platforms where they cannot differ.
+ * Compiles for a phone, and only once for both platforms where they cannot differ.
  * @param {{ platform: string }} options
  * @returns {ReturnType<typeof babelFor>}
  */
@@ -89,11 +119,11 @@ exports.createTransformer = ({ platform }) => {
       if (kind === 'library' && file.endsWith('.js') && !NEEDS_COMPILING.test(source)) {
         return { code: source };
       }
-      const isSimple = kind === 'library' ? !IS_REACT_NATIVE.test(file) : IS_PLAIN.test(file);
-      if (isSimple && !NEEDS_BABEL.test(source)) {
-        return compileQuickly(source, file, platform);
+      if (kind === 'test' || IS_REACT_NATIVE.test(file) || NEEDS_BABEL.test(source)) {
+        return babel[kind].process(source, file, options);
       }
-      return babel[kind].process(source, file, options);
+      const isMemoized = reactCompiler && kind === 'app' && needsMemoizing(source, file);
+      return compileQuickly(isMemoized ? memoize(source, file) : source, file, platform);
     },
   };
 };

@@ -82,7 +82,9 @@ test('Android’s widget is redrawn every half hour, and no other app can read i
 test('both galleries describe the widget in Spanish too', () => {
   const res = 'android/app/src/main/res';
   expect(generated(`${res}/values/strings.xml`)).toMatch(/"widget_today_description">Today/);
-  expect(generated(`${res}/values-b+es/strings.xml`)).toMatch(/"widget_today_description">"?Hábitos/);
+  expect(generated(`${res}/values-b+es/strings.xml`)).toMatch(
+    /"widget_today_description">"?Hábitos/,
+  );
 
   const swift = generated(`ios/ExpoWidgetsTarget/${WIDGET_NAME}.swift`);
   const [, key] = /\.description\("(.*)"\)/.exec(swift);
@@ -91,5 +93,7 @@ test('both galleries describe the widget in Spanish too', () => {
   const xcode = generated('ios/MoneyHabits.xcodeproj/project.pbxproj');
   expect(xcode).toMatch(/Localizable\.xcstrings[^}]*lastKnownFileType = text\.json\.xcstrings/);
   const [, phase] = /(\w+) \/\* Resources \*\/ = \{[^}]*Localizable\.xcstrings in/.exec(xcode);
-  expect(xcode).toMatch(new RegExp(`isa = PBXNativeTarget;[^}]*name = "?ExpoWidgetsTarget[^}]*${phase}`));
+  expect(xcode).toMatch(
+    new RegExp(`isa = PBXNativeTarget;[^}]*name = "?ExpoWidgetsTarget[^}]*${phase}`),
+  );
 });

@@ -1,5 +1,8 @@
 // Stands in for the phone's hardware and system services. Everything above them is the real app.
 
+// React records a stack for every element that it makes, and Jest asks for a hundred frames.
+Error.stackTraceLimit = 10;
+
 jest.mock('expo-sqlite', () => require('./fake-sqlite').expoSqlite);
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));

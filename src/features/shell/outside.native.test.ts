@@ -122,7 +122,11 @@ test('the task syncs both ways, and another device’s task reaches the widget a
   await vault.sync(tablet);
   expect(await tablet.read((db) => db.rows('habits'))).toMatchObject([{ name: 'Read' }]);
 
-  const post = await tablet.act(createTask, { title: 'Post', dueDay: '2027-01-06', dueTime: '18:00' });
+  const post = await tablet.act(createTask, {
+    title: 'Post',
+    dueDay: '2027-01-06',
+    dueTime: '18:00',
+  });
   await vault.sync(tablet);
   await runBackgroundTask();
   expect(await widgetText()).toContain('Post');

@@ -93,48 +93,48 @@ export function iosLayout(props: IosProps, environment: WidgetEnvironment): Reac
     if (row.kind === 'task' && made.length > 0) {
       finished[key] = others.concat({ on: page.day, againOn: row.againOn });
     }
-    const isOver = others.some(({ on, againOn }) => on < page.day && !(againOn && againOn <= page.day));
+    const isOver = others.some(
+      ({ on, againOn }) => on < page.day && !(againOn && againOn <= page.day),
+    );
     return isOver ? [] : [{ row, left: row.taps - made.length }];
   });
 
   const isLarge = environment.widgetFamily === 'systemLarge';
-  const rows = counted
-    .slice(0, isLarge ? 6 : 3)
-    .map(({ row, left }) => {
-      const { kind, subjectId, day } = row;
-      const isDone = row.taps > 0 && left <= 0;
-      const label = (
-        <HStack spacing={8} modifiers={[frame({ minHeight: isLarge ? 44 : 40 })]}>
-          <Image
-            systemName={isDone ? 'checkmark.circle.fill' : 'circle'}
-            size={22}
-            color={colors[kind]}
-          />
-          {line(row.title, 14, isDone ? colors.muted : colors.text)}
-          <Spacer />
-          {left > 1 && line('×' + left, 12, colors.muted)}
-        </HStack>
-      );
-      if (left <= 0) {
-        return isDone ? (
-          label
-        ) : (
-          <Link key={subjectId} destination={row.link}>
-            {label}
-          </Link>
-        );
-      }
-      return (
-        <Button
-          key={subjectId}
-          target={subjectId}
-          modifiers={[buttonStyle('plain')]}
-          onPress={() => ({ ticks: ticks.concat({ kind, subjectId, day, at: Date.now() }) })}
-        >
+  const rows = counted.slice(0, isLarge ? 6 : 3).map(({ row, left }) => {
+    const { kind, subjectId, day } = row;
+    const isDone = row.taps > 0 && left <= 0;
+    const label = (
+      <HStack spacing={8} modifiers={[frame({ minHeight: isLarge ? 44 : 40 })]}>
+        <Image
+          systemName={isDone ? 'checkmark.circle.fill' : 'circle'}
+          size={22}
+          color={colors[kind]}
+        />
+        {line(row.title, 14, isDone ? colors.muted : colors.text)}
+        <Spacer />
+        {left > 1 && line('×' + left, 12, colors.muted)}
+      </HStack>
+    );
+    if (left <= 0) {
+      return isDone ? (
+        label
+      ) : (
+        <Link key={subjectId} destination={row.link}>
           {label}
-        </Button>
+        </Link>
       );
-    });
+    }
+    return (
+      <Button
+        key={subjectId}
+        target={subjectId}
+        modifiers={[buttonStyle('plain')]}
+        onPress={() => ({ ticks: ticks.concat({ kind, subjectId, day, at: Date.now() }) })}
+      >
+        {label}
+      </Button>
+    );
+  });
   const list = (
     <VStack alignment="leading" spacing={0}>
       {page.rows.length > 0 ? rows : note}
