@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 
 import { updateSettings } from '@/data/areas/settings/actions';
 import { MemoryVault } from '@/data/testing/memory-vault';
+import { exportBytes, openZip } from '@/data/testing/records';
 import { openTestApp } from '@/data/testing/test-app';
+import { restoreExport } from '@/data/transfer/export/restore';
 import { addDays } from '@/domain/calendar/days';
 import { LIBRARY } from '@/domain/workouts/library';
 import { emptySet } from '@/domain/workouts/sets';
@@ -319,6 +321,14 @@ test('a workout said lift by lift and set by set turns the rotation and raises t
   }
   expect(await app.read(nextWorkout)).toMatchObject({ name: 'B', day: '2027-01-08' });
   expect(await next(app)).toBe('62.5 × 5,5,5 up');
+});
+
+test('a programme keeps its weights when it is restored a year later', async () => {
+  const app = await threeByFive();
+  await train(app);
+  const restored = await openTestApp({ onboarded: false, today: '2028-01-06' });
+  await restored.act(restoreExport, openZip(await app.read(exportBytes)));
+  expect(await next(restored)).toBe('62.5 × 5,5,5 up');
 });
 
 test.each(STARTER_PROGRAMME_KEYS)('the starter “%s” has only exercises of the library', (key) => {

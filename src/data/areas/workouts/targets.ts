@@ -158,6 +158,8 @@ export async function liftsOf(
   ]);
   const { progression, deloadAfter, deloadPercent } = programme;
   const unit = db.settings.weightUnit;
+  // A wrong clock may have dated the programme in the future.
+  const staleBefore = Math.min(programme.createdAt, db.now) - STALE_AFTER_MS;
   const lifts = entries.map(async (entry, place): Promise<Lift> => {
     const exercise = exerciseOf(entry.exerciseId);
     const occurrence = occurrenceOf(entries, place);
@@ -181,7 +183,7 @@ export async function liftsOf(
     }
     const logged = await loggedWorkouts(db, exercise.id);
     const sessions = sessionsOf(logged, entry, templates).filter(
-      ({ day }) => Date.parse(day) > programme.createdAt - STALE_AFTER_MS,
+      ({ day }) => Date.parse(day) > staleBefore,
     );
     if (!isLoaded) {
       return { ...lift, climb: nextClimb(measure, entry.sets, sessions) };
