@@ -1,5 +1,6 @@
 import {
   addDays,
+  addMonths,
   type Day,
   dayParts,
   type DayRange,
@@ -13,7 +14,7 @@ import { readDate } from '../dates/read-date';
 import { move } from '../dates/when';
 import type { CaptureContext } from '../entries';
 import type { Line } from '../line';
-import { readNumber } from '../numbers';
+import { readCount, readNumber } from '../numbers';
 import type { Found } from '../phrases';
 
 /** A question, and whether it looks ahead. */
@@ -82,6 +83,46 @@ const calendar: PeriodRule = (asking, index) => {
   return value ? { value, end: (after ?? period).end } : null;
 };
 
+/** "Two months ago" and "hace dos semanas" are the whole month and week. */
+const ago: PeriodRule = (asking, index) => {
+  const { line } = asking;
+  const start = line.skip('agoBefore', index);
+  const count = readCount(line, start);
+  const period = count && line.find('period', count.end);
+  const end = period && line.skip('ago', period.end);
+  const isSaid = end && (start > index || end > period.end) && Number.isInteger(count.value);
+  const value = isSaid && shifted(asking, period.value, -count.value);
+  return value ? { value, end } : null;
+};
+
+/** "Last quarter", "este trimestre", "Q3". */
+const quarter: PeriodRule = ({ line, context }, index) => {
+  const before = line.findNumber('shift', index);
+  const at = before?.end ?? index;
+  const isNumbered = line.word(at) === 'q' && /^[1-4]$/.test(line.word(at + 1));
+  if (!isNumbered && !/^(quarter|trimestre)$/.test(line.word(at))) {
+    return null;
+  }
+  const after = line.findNumber('shift', at + 1);
+  const { year, month } = dayParts(context.today);
+  const current = Math.floor((month - 1) / 3);
+  const shift = isNumbered
+    ? -((current + 5 - Number(line.word(at + 1))) % 4)
+    : ((before ?? after)?.value ?? 0);
+  const from = addMonths(makeDay(year, 1, 1), 3 * (current + shift));
+  const value = { from, to: addDays(addMonths(from, 3), -1) };
+  return { value, end: isNumbered ? at + 2 : (after?.end ?? at + 1) };
+};
+
+/** "Year to date", "YTD". */
+const toDate: PeriodRule = (asking, index) => {
+  const { line, context } = asking;
+  const isSpelled = line.word(index + 1) === 'to' && line.word(index + 2) === 'date';
+  const period = isSpelled ? line.word(index) : { ytd: 'year', mtd: 'month' }[line.word(index)];
+  const whole = period && shifted(asking, period, 0);
+  return whole ? { value: { ...whole, to: context.today }, end: index + (isSpelled ? 3 : 1) } : null;
+};
+
 /** "In March", "diciembre de 2026", "2026". */
 const named: PeriodRule = (asking, index) => {
   const { line, context, isAhead } = asking;
@@ -115,7 +156,7 @@ const dated: PeriodRule = ({ line, isAhead }, index) => {
 
 /** By the rule that takes in most words, and of equals the earlier: "last month" is no single day. */
 const onePeriod: PeriodRule = (asking, index) =>
-  [rolling, calendar, named, dated]
+  [rolling, calendar, ago, quarter, toDate, named, dated]
     .map((rule) => rule(asking, index))
     .reduce((best, next) => ((next?.end ?? 0) > (best?.end ?? 0) ? next : best));
 
@@ -127,7 +168,7 @@ export function periodIn(asking: Asking): (Span & { range: DayRange }) | null {
     if (!first) {
       continue;
     }
-    const lead = line.words.slice(Math.max(0, start - 2), start).join(' ');
+    const lead = line.words.slice(Math.max(0, start - 2), start + 1).join(' ');
     const isJoined = /^(to|and|through|until|a|al|y|hasta)$/.test(line.word(first.end));
     const last = isJoined && onePeriod(asking, line.skip('dateGlue', first.end + 1));
     const { from, to } = first.value;

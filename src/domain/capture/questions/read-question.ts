@@ -14,16 +14,14 @@ import { categoryOf } from '../readers/money-category';
 import { isWord } from '../tokens';
 import type { Unit } from '../units';
 import {
-  ASKS_ELSEWHERE,
   FRAME_WORDS,
   NAMES_TOPIC,
   OF_ALL_TIME,
   OPENS_QUESTION,
-  type Topic,
-  TOPICS,
 } from '../words/questions';
 import { periodIn } from './periods';
 import type { FlowQuestion, Question } from './question';
+import { topicOf } from './topic';
 
 const FRAME = new Set(phrasesOf(FRAME_WORDS).flat());
 /** With no question word, a longer line is a remark. */
@@ -84,21 +82,6 @@ function filingOf(subject: Clause, kind: CategoryKind): Pick<FlowQuestion, 'cate
       };
 }
 
-/** "How much is left in Savings" and "what do I owe on the Visa" ask for a balance. */
-function topicOf(clause: Clause, wording: string): Topic | undefined {
-  const hasPrice = priceOf(clause) !== null;
-  const [topic] =
-    TOPICS.find(([name, fits]) => (name !== 'afford' || hasPrice) && fits.test(wording)) ?? [];
-  const hasAccount = findAccounts(clause).length > 0;
-  if (hasAccount && (topic === 'owed' || topic === 'budget-left')) {
-    return /budget|presupuesto/.test(wording) ? topic : 'balance';
-  }
-  const isOfAccount =
-    hasAccount && /^(how much|whats in|what is in|cuant|do i have enough)/.test(wording);
-  const isOfDays = topic === 'balance' && !hasAccount && wording.startsWith('what do');
-  return isOfDays ? 'agenda' : (topic ?? (isOfAccount ? 'balance' : undefined));
-}
-
 function affordQuestion(clause: Clause): Question | null {
   const { context } = clause;
   const price = priceOf(clause);
@@ -116,11 +99,8 @@ export function readQuestion(line: Line, context: CaptureContext, units: Unit[])
     return null;
   }
   const clause = new Clause(line, context, units);
-  const topic = topicOf(clause, wording);
-  if (
-    !topic ||
-    (topic !== 'afford' && topic !== 'best' && ASKS_ELSEWHERE.test(wording.replace('all time', '')))
-  ) {
+  const topic = topicOf(clause, wording, isAsked);
+  if (!topic) {
     return null;
   }
   const period = periodIn({ line, context, isAhead: topic === 'agenda' });
@@ -150,7 +130,7 @@ export function readQuestion(line: Line, context: CaptureContext, units: Unit[])
       categoryId: filingOf(subject, 'expense').categoryId,
     }))
     .with('balance', (held) => ({ topic: held, accountIds: accountIds[0] ? accountIds : null }))
-    .with('owed', (owed) => ({ topic: owed, person: textOf(subject) }))
+    .with('owed', (owed) => ({ topic: owed, person: textOf(subject)?.replace(/['’]s$/, '') ?? null }))
     .with('agenda', (agenda) => ({ topic: agenda, range: period?.range ?? null }))
     .with('streak', (streak) => {
       const words = subject.units.map(({ start }) => line.word(start));

@@ -20,11 +20,11 @@ function anyOf(...patterns: string[]): RegExp {
 /** How a question, or a request to be told, opens. */
 export const OPENS_QUESTION = new RegExp(
   `^(?:(?:hey|so|ok|okay|and|um|please|oye|y|che|a ver|bueno) )*(?:${[
-    'how|hows|what|whats|whatre|when|where|who|which|anything|any|am i|is|are|does|do (?:i|we)',
-    '(?:did|have|will|would) (?:i|we)|can|could|(?:would|will) you|show|(?:tell|read) me|let me (?:know|see)',
+    'how|hows|what|whats|whatre|when|whens|where|wheres|who|whos|which|anything|any|am i|is|are|does|do (?:i|we)|should i',
+    '(?:did|have|will|would) (?:i|we)|has|would|will|can|could|(?:would|will) you|show|(?:tell|read) me|let me (?:know|see)',
     'i (?:want|need|would like) to (?:know|see)|id like to (?:know|see)',
-    'cuant[oa]s?|cual(?:es)?|quien(?:es)?|en que|a quien|como (?:voy|va|van|vamos|esta|ando)|dime|decime',
-    'que (?:tengo|tenemos|hay|me|tareas|pendientes|cosas|facturas|recibos|debo|vencen?|toca|pagos|gaste|saldo)|muestrame|mostrame|ensename',
+    '(?:a |con |de |en )?cuant[oa]s?|cual(?:es)?|quien(?:es)?|en que|a quien|como (?:voy|va|van|vamos|estan?|estoy|andan?|ando)|dime|decime|cuando (?:me |se )?(?:vence|toca|tengo|es)|hay algo',
+    'que (?:tant[oa]|se|he|hemos|planes|citas|gastos|compre|tengo|tenemos|hay|me|tareas|pendientes|cosas|facturas|recibos|debo|vencen?|toca|pagos|gaste|saldo)|muestrame|mostrame|ensename',
     '(?:quiero|necesito|quisiera) (?:saber|ver)|(?:si )?(?:me|nos) (?:alcanza|llega para|da para)|(?:me |nos )?(?:lo )?(?:puedo|podemos|podria)',
     'tengo (?:algo|suficiente|bastante)',
   ].join('|')})(?: |$)`,
@@ -46,7 +46,7 @@ export const TOPICS: [Topic, RegExp][] = [
   [
     'best',
     anyOf(
-      '(?:my|personal) (?:all time |current )?(?:bests?|records?|max|heaviest|fastest|longest|top)|prs?|pbs?|1 ?rm|one rep max',
+      '^(?:best|fastest|heaviest|longest)|(?:my|personal) (?:all time |current )?(?:bests?|records?|max|heaviest|fastest|longest|top)|prs?|pbs?|1 ?rm|one rep max',
       '(?:most|heaviest|fastest|furthest|longest)(?: weight)? (?:i|ive)(?: have)?(?: ever)? (?!spent|paid|earned)[a-z]+|how much can i (?:bench|squat|deadlift|lift|press)',
       '(?:mi|mis) (?:mejor(?:es)?|records?|marcas?|maxim[oa]|rm)|records? (?:personal|de|en)|mejor marca|lo (?:mas|maximo) que he (?:levantado|corrido|hecho)',
     ),
@@ -56,23 +56,26 @@ export const TOPICS: [Topic, RegExp][] = [
     anyOf(
       '(?:can|could) (?:i|we) (?:still |really )?(?:afford|spend|buy|swing)|(?:i|we) can afford',
       '(?:do|will|would) (?:i|we) have (?:enough|the money)|is there enough|able to afford|is it (?:ok|okay|safe) to (?:spend|buy)',
-      '(?:me|nos) (?:alcanza|alcanzaria|alcanzara|llega para|da para|da el dinero|da la plata)',
+      '^(?:is|would) .* (?:ok|okay|affordable|too much|doable|within (?:my )?budget|fit (?:in )?(?:my|the) budget)|room (?:in (?:my|the) budget )?for',
+      'alcanza|alcanzaria|alcanzara|(?:me|nos) (?:llega|da para|da el dinero|da la plata)',
       '(?:puedo|podemos|podria) (?:permitir|gastar|comprar|pagar|dar el lujo|darme el lujo|darnos el lujo)(?:me|nos)?',
-      '(?:tengo|tenemos) (?:suficiente|bastante|plata|dinero)(?: dinero| plata)? para',
+      '(?:tengo|tenemos)(?: suficiente| bastante)?(?: dinero| plata| lana)? para',
     ),
   ],
   [
     'owed',
     anyOf(
       'owes?|owed|owing|(?:are|am) (?:we|i) (?:even|square)|deb(?:o|e|en|emos)(?! (?:hacer|pagar))|deudas?|a mano',
+      '(?:pa(?:y|id) (?:me|[a-z]+) back|repaid?|settled? up|debts?)|ya (?:me pago|le pague)|(?:me|le) (?:devolvio|devolvi|ha devuelto)',
     ),
   ],
   [
     'budget-left',
     anyOf(
       'budgets?|presupuestos?|safe to spend|(?:left|remaining|remains|leftover)(?: over)? (?:for|to|on|in|this|until|till)|(?:left|remaining)$',
-      'how much(?: more| money)? (?:can|could) (?:i|we) (?:still )?spend|overspent',
-      'quedan?(?! por hacer| pendiente)|sobra|cuanto(?: mas)? (?:puedo|podemos) gastar|disponible para',
+      'how much(?: more| money)? (?:can|could) (?:i|we) (?:still )?spend|overspen[dt](?:ing)?',
+      'how (?:am i|are we) doing (?:on|with)|on track (?:for|with|on)|como (?:voy|vamos|ando) (?:con|en|de)',
+      'quedan?(?! por hacer| pendiente)|sobra|margen|restan?|(?:falta|faltan) (?:por|para) gastar|cuanto(?: mas)? (?:puedo|podemos) gastar|disponible para',
     ),
   ],
   [
@@ -88,7 +91,8 @@ export const TOPICS: [Topic, RegExp][] = [
     anyOf(
       'spen(?:d|t|ding)|expenses?|expenditures?|(?:did|have|do) (?:i|we) (?:pay|paid|blow|blown|drop|charge|put on)|(?:ive|i|we) paid|cost (?:me|us)',
       'where (?:did|does|has|is)(?: all)? (?:my|our|the) money|(?:go|went|gone) (?:on|to|toward|towards)|how much(?: money)? (?:on|for|at)',
-      'gast(?:e|ado|amos|os?|ando|ada)|pag(?:ue|ado|amos)|se (?:me|nos) (?:fue|va|fueron|ha ido)|me (?:costo|ha costado)|cuanto (?:en|llevo|va en)',
+      '^(?:whats |what is |what was )?(?:the |my )?total (?:for|on|at|de|en)|(?:how much|what) (?:was|were|did) .* (?:bill|cost|come to)',
+      'gast(?:e|ado|amos|os?|ando|ada)|pag(?:ue|ado|amos)|(?:se (?:me|nos)|cuanto se) (?:fue|va|fueron|ha ido)|(?:me|nos) (?:costo|ha costado|salio|cobraron)|cuanto (?:en|llevo(?! ahorrado| sin| [a-z]+ndo)|va en)',
     ),
   ],
   [
@@ -105,11 +109,42 @@ export const TOPICS: [Topic, RegExp][] = [
       '(?:whats|what is|what are|anything|tasks?|bills?|things?)(?: is| are)? (?:due|overdue|planned|scheduled|coming up|next|left to do|on (?:for|today|tomorrow|this|next|[a-z]+day|my plate))',
       '(?:what|anything|tasks|bills) (?:do|have) (?:i|we) (?:have|need|got)|what am i (?:doing|supposed to do)|do (?:i|we) have (?:any|anything|something|plans)',
       '(?:my|todays|tomorrows) (?:day|week|schedule|agenda|calendar|plans?|tasks|to ?dos?|list|reminders)|to ?do list|am i (?:free|busy)|agenda',
-      'que (?:tareas |pendientes |pagos |cosas |facturas |recibos )?(?:tengo|tenemos|hay (?:para|que|hoy|manana)|me toca|toca|vencen?|debo (?:hacer|pagar)|me (?:falta|queda) (?:por hacer|pendiente))',
+      'que (?:tareas |pendientes |pagos |cosas |facturas |recibos )?(?:tengo|tenemos|hay (?:para|que|hoy|manana)|me toca|toca|(?:se |me )?vencen?|se viene|debo (?:hacer|pagar)|me (?:falta|queda) (?:por hacer|pendiente))',
       'tengo algo|mis (?:tareas|pendientes|planes)|(?:tareas|pendientes) (?:de|para)',
     ),
   ],
 ];
+
+/** Weaker signs, which count only in a plain question that also names something of the topic's. */
+export const HINTS = {
+  afford: anyOf(
+    '(?:should|can|could|may) (?:i|we) (?:get|buy|book|spend|pay|order|take|go)|money for|enough|my budget|broke|puedo|podemos|deberia|conviene|presupuesto',
+  ),
+  best: anyOf(
+    'how (?:heavy|far|fast|much)|[a-z]{2,}est|most|max(?:imum)?|records?|cuanto|mas (?:larg|rapid|pesad|lejos|peso|alt)[a-z]*|mejor|maxim[oa]',
+  ),
+  streak: anyOf(
+    'how (?:long|many days|consistent|often)|straight|hows|how (?:is|am)|kept|cuant(?:os dias|o tiempo|o llevo)|llevo|como (?:voy|va)',
+  ),
+  owed: anyOf(
+    '(?:i|we) (?:lend|lent|loan|loaned|borrow|borrowed)|(?:lend|lent|loan|loaned) me|from me|(?:i|we) stand with|(?:even|square|balance) with',
+    'preste|prestado|me presto|(?:cuentas|saldo|estoy) con',
+  ),
+  balance: anyOf(
+    '(?:i|we|ive) (?:got )?saved|am i worth|my (?:money|accounts)|ahorrado|dinero cuento|mis cuentas|mi dinero|patrimonio',
+  ),
+  spent: anyOf(
+    '(?:what|much)(?: money)? (?:did|have) (?:i|we) (?:buy|bought|give|given|send|sent|waste|wasted|shell out|use|used|donate|donated|tip)',
+    '(?:was|were) i (?:charged|billed)|my (?:purchases|transactions|payments)|(?:que|cuanto)(?: le| les)? (?:he comprado|compre|di|he dado|mande|envie)|mis (?:compras|movimientos)',
+  ),
+  agenda: anyOf(
+    'due|happening|going on|planned|coming|lined up|ahead|in store|should i do|(?:have|need|got) to (?:do|pay)|appointments?|meetings?|bills|tasks|reminders',
+    'vencen?|vienen?|planes|citas|pagos|tareas|pendientes?|hay algo|por hacer|que hago|toca',
+  ),
+} satisfies Partial<Record<Topic, RegExp>>;
+
+/** With an account's name, these ask what it holds. */
+export const ASKS_STATE = /^(how much|hows|how is|whats (in|on)|what is (in|on)|cuant|como (esta|va|anda)|do i have enough)/;
 
 /** With no question word, only these say that something is asked for: "food spending last month". */
 export const NAMES_TOPIC = anyOf(
@@ -124,7 +159,7 @@ export const FRAME_WORDS: PhraseList = `how, hows, much, many, long, what, whats
   going, go, gone, went, doing, looking, look, that, spen(d|t|ding), expense(s|), expenditure(s|), pay, paid, cost, blow, blown, buying, purchases, history,
   earn(ed|t|ings|), income, make, made, receive(d|), bring, came, come, left, remaining, remains, budget(s|), safe, available, balance(s|), funds, category,
   owe(s|d|), owing, even, square, streak(s|), row, days, consecutive, best(s|), record(s|), personal, max, heaviest, fastest, longest, top, most, weight, time, pr(s|), pb(s|), rm, rep, one,
-  lift(ed|), habit(s|), cuant(o|a)(s|), cual(es|), que, quien(es|), como, es, son, fue, esta, va(n|), voy, vamos, llevo, llevamos, tengo, tenemos, hay, ha, han, ido,
+  lift(ed|), habit(s|), since, desde, stand, lend, lent, loan(ed|), borrow(ed|), prest(e|o|ado), cuentas, estan, bought, buy, given, compr(e|ado), straight, heavy, room, margen, falta, biggest, under, back, yet, repa(y|id), settle(d|), debt(s|), kept, keep(ing|), track, drop(ped|), date, bill, tant(o|a), devolvi(o|), devuelto, salio, ando, cuant(o|a)(s|), cual(es|), que, quien(es|), como, es, son, fue, esta, va(n|), voy, vamos, llevo, llevamos, tengo, tenemos, hay, ha, han, ido,
   dime, decime, muestrame, mostrame, quiero, saber, ver, puedo, podemos, gast(e|ado|amos|o|os|ando|ar), pag(ue|ado|amos|aron|o), costo, costado,
   gan(e|ado|amos|o), cobr(e|ado|amos), ingres(e|ado|os), recibi(do|), entro, entrado, queda(n|), sobra, presupuesto(s|), disponible, saldo(s|), actual,
   deb(o|e|en|emos), deuda(s|), racha(s|), dias, seguidos, mejor(es|), marca(s|), maxim(o|a), tiempo, levantado, hecho, hasta, habito(s|), categoria`;
