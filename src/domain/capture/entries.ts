@@ -116,6 +116,8 @@ export interface MoneyEntry {
     digits: string | null;
     /** Once a rule has made it a transfer: the only end that the bank told of. */
     end?: 'out';
+    /** What `amount`, as the message gave it, came to in the second currency that it names. */
+    converted?: { from: string; amount: string; currency: Currency };
   };
   /** By name. The preview finds one in the note, and adds the tags of any rule. */
   payee?: string;
@@ -237,7 +239,7 @@ export interface Reading {
   /** The limit that the text is over, in characters. */
   tooLong: number | null;
   /** Set for banks' messages: how many told of no payment, and the charges named beside the sums. */
-  pasted: { notices: number; fees: string[] } | null;
+  pasted: { notices: number; fees: MoneyEntry[] } | null;
   /** A line that asks something has no entries. */
   question: Question | null;
 }

@@ -64,18 +64,8 @@ function Capture({
     save.setProblems({});
   });
   const { text, spoken, finished } = said;
-  const {
-    context,
-    place,
-    reading,
-    items,
-    correct,
-    restore,
-    takeAs,
-    addedBefore,
-    assigned,
-    assign,
-  } = usePreview(text, said.saidAt, records);
+  const preview = usePreview(text, said.saidAt, records);
+  const { context, place, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } = preview;
   const leave = useDiscardGuard(
     text.trim() !== '' && (items.length > 0 || !(reading.question ?? reading.pasted)),
   );
@@ -250,7 +240,7 @@ function Capture({
           </Column>
         )
       )}
-      {pasted && <MessageNotices {...pasted} added={addedBefore} />}
+      {pasted && <MessageNotices notices={pasted.notices} added={addedBefore} fees={preview.fees} onAddFees={preview.addFees} />}
       {removed > 0 && (
         <Notice
           text={t('capture.removed', { count: removed })}

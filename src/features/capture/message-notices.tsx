@@ -2,20 +2,28 @@ import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import type { Reading } from '@/domain/capture/entries';
+import type { MoneyEntry } from '@/domain/capture/entries';
 import { useText } from '@/i18n';
 import { Notice } from '@/ui/layout/notice';
 
 const FEES_SHOWN = 5;
+
+interface MessageNoticesProps {
+  notices: number;
+  added: number;
+  fees: MoneyEntry[];
+  onAddFees: () => void;
+}
 
 /** What became of the pasted messages that add nothing. */
 export function MessageNotices({
   notices,
   fees,
   added,
-}: NonNullable<Reading['pasted']> & { added: number }): ReactNode {
+  onAddFees,
+}: MessageNoticesProps): ReactNode {
   const { t } = useText();
-  const listed = fees.slice(0, FEES_SHOWN).join(', ') + (fees.length > FEES_SHOWN ? '…' : '');
+  const listed = fees.slice(0, FEES_SHOWN).map(({ amount, currency }) => `${amount} ${currency}`).join(' · ') + (fees.length > FEES_SHOWN ? '…' : '');
   return (
     <>
       {added > 0 && <Notice icon={Check} text={t('capture.messages.added', { count: added })} />}
@@ -23,7 +31,7 @@ export function MessageNotices({
         <Notice icon={ShieldCheck} text={t('capture.messages.notices', { count: notices })} />
       )}
       {fees.length > 0 && (
-        <Notice tone="warning" text={t('capture.messages.fees', { fees: listed })} />
+        <Notice tone="warning" text={t('capture.messages.fees', { fees: listed })} action={{ label: t('capture.messages.addFees'), onPress: onAddFees }} />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { messagesAdded } from '@/data/areas/capture/messages';
 import type { CaptureRecords } from '@/data/areas/capture/records';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Correction } from '@/domain/capture/corrections';
-import type { CaptureContext, CapturedEntry, KnownDigits, Reading } from '@/domain/capture/entries';
+import type { CaptureContext, CapturedEntry, KnownDigits, MoneyEntry, Reading } from '@/domain/capture/entries';
 import { type OfferKind, offersFor } from '@/domain/capture/offers';
 import { parseLine } from '@/domain/capture/parse-line';
 import { inSectionOf, type Place, readAt } from '@/domain/capture/place';
@@ -30,6 +30,9 @@ interface Preview {
   takeAs: (kind: OfferKind) => void;
   /** How many of the pasted messages were added before. They have no item. */
   addedBefore: number;
+  /** The charges beside the messages' sums that are not among the items, and how to put them there. */
+  fees: MoneyEntry[];
+  addFees: () => void;
   /** The accounts that the user has picked here for cards that messages name. */
   assigned: KnownDigits[];
   assign: (card: KnownDigits) => void;
@@ -51,6 +54,7 @@ export function usePreview(
   const [picked, takeAs] = useState<OfferKind | null>(null);
   const place = usePlace(records.projects);
   const [assigned, setAssigned] = useState<KnownDigits[]>([]);
+  const [hasFees, setHasFees] = useState(false);
   const context = useMemo<CaptureContext>(
     () => ({
       ...records,
@@ -77,6 +81,9 @@ export function usePreview(
   const timed = useMemo(() => ({ ...context, time }), [context, time]);
   const reading = useMemo(() => {
     const parsed = parseLine(text, timed);
+    if (hasFees && parsed.pasted) {
+      return { ...parsed, entries: [...parsed.entries, ...parsed.pasted.fees] };
+    }
     const offer =
       picked && !parsed.entries[0] && !parsed.question && !parsed.pasted
         ? offersFor(text, timed).get(picked)
@@ -84,14 +91,15 @@ export function usePreview(
     return offer
       ? { ...parsed, entries: [offer], sources: [text] }
       : readAt(place, text, parsed, timed);
-  }, [text, timed, picked, place]);
+  }, [text, timed, picked, place, hasFees]);
   const added = new Set(useLive(messagesAdded, reading.entries.map(identityOf).filter(Boolean)));
   const items = previewOf(reading.entries, corrections, context, records).map((item) => ({
     ...item,
     entry: inSectionOf(place, item.entry),
   }));
   const fresh = items.filter(({ entry }) => !added.has(identityOf(entry)));
-  if (text === '' && (picked || corrections[0])) {
+  if (text === '' && (picked || corrections[0] || hasFees)) {
+    setHasFees(false);
     takeAs(null);
     setCorrections([]);
   }
@@ -101,6 +109,8 @@ export function usePreview(
     reading,
     items: fresh,
     addedBefore: items.length - fresh.length,
+    fees: hasFees ? [] : (reading.pasted?.fees ?? []),
+    addFees: () => setHasFees(true),
     assigned,
     assign: (card) => setAssigned((current) => [card, ...current]),
     correct: (item, edit) =>

@@ -59,6 +59,7 @@ export const capture = {
     notices_other:
       '{{count}} messages are codes, declines, offers or notices. They add nothing, and their text is not kept.',
     fees: 'Charges named beside the amounts are left out: {{fees}}',
+    addFees: 'Add as expenses',
     tooLong: 'That is more than {{max}} characters. Paste the messages in smaller batches.',
   },
   terms: {

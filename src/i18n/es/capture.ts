@@ -61,6 +61,7 @@ export const capture: typeof english = {
     notices_other:
       '{{count}} mensajes son códigos, rechazos, ofertas o avisos. No añaden nada y su texto no se guarda.',
     fees: 'Las comisiones citadas junto a los importes quedan fuera: {{fees}}',
+    addFees: 'Añadir como gastos',
     tooLong: 'Son más de {{max}} caracteres. Pega los mensajes en tandas más pequeñas.',
   },
   terms: {

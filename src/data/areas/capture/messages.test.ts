@@ -40,6 +40,12 @@ test("a tip that only the statement shows is added to the message's payment", as
   expect(await ledgerOf(app)).toEqual(['01-04 LUIGI TRATTORIA -52.2 Bank']);
 });
 
+test("a payment abroad moves its account by the bank's own conversion", async () => {
+  const app = await openWallet();
+  await typeLine(app, paid('EUR 20.00 (USD 23.45)', 'CAFE LISBOA'));
+  expect(await rowsOf(app)).toMatchObject([{ amount: 2000, currency: 'EUR', accountAmount: -2345 }]);
+});
+
 test('two equal coffees stay two, with a row of the statement each', async () => {
   const app = await openWallet();
   await typeLine(app, `${COFFEE}\n${paid('$4.65', 'STARBUCKS', '3:20 PM')}`);

@@ -58,6 +58,22 @@ async function withPeople(
   return sharedByName(change, amount, { between, paidBy: sharing.paidBy?.trim() });
 }
 
+/** The bank's own conversion, where it is in the account's currency and the amount was not corrected. */
+async function withConverted(
+  change: Change,
+  { amount, message }: MoneyEntry,
+  { accountId, currency }: NewTransaction,
+  marks: NumberMarks,
+): Promise<Partial<NewTransaction>> {
+  const converted = message?.converted;
+  if (converted?.from !== amount || converted.currency === currency || !accountId) {
+    return {};
+  }
+  const account = await change.get('accounts', accountId, 'accountId');
+  const charged = parseAmount(converted.amount, converted.currency, marks);
+  return charged.ok && account.currency === converted.currency ? { accountAmount: charged.value } : {};
+}
+
 export async function saveMoney(
   change: Change,
   entry: MoneyEntry,
@@ -66,7 +82,11 @@ export async function saveMoney(
 ): Promise<unknown> {
   const { day, repeat, isAwaited, answers, message } = entry;
   const input = requireMoneyInput(entry, marks);
-  const content = { ...input, ...(await withPeople(change, entry, input, marks)) };
+  const content = {
+    ...input,
+    ...(await withConverted(change, entry, input, marks)),
+    ...(await withPeople(change, entry, input, marks)),
+  };
   return repeat || isAwaited
     ? createOnce(change, {
         ...content,

@@ -37,19 +37,34 @@ function readingsOf(written: string, isMonthFirst: boolean): [number, number, nu
   return [...(isMonthFirst ? orders.reverse() : orders), ...yearFirst];
 }
 
-/** The day of a payment that has been made. A bank in another time zone may be a day ahead. */
+/** How far ahead a bank announces a payment. */
+const MAX_DAYS_AHEAD = 45;
+
+export interface WrittenDay {
+  /** As the day of a payment that has been made. */
+  past: Day | null;
+  /** Its likeliest reading is one of the coming weeks. */
+  isAhead: boolean;
+}
+
+/** A bank in another time zone may be a day ahead. */
 export function dayWritten(
   written: string,
   currency: Currency | null,
   { today, region, baseCurrency }: CaptureContext,
-): Day | null {
+): WrittenDay {
   const isMonthFirst =
     writesMonthFirst(region) && MONTH_FIRST_CURRENCIES.includes(currency ?? baseCurrency);
   const latest = addDays(today, 1);
-  const days = readingsOf(written, isMonthFirst).map(
+  const readings = readingsOf(written, isMonthFirst).flatMap(
     ([month, dayOfMonth, year]) =>
-      onDate(latest, month, dayOfMonth, year !== undefined && year < 100 ? year + 2000 : year)
-        ?.past,
+      onDate(latest, month, dayOfMonth, year !== undefined && year < 100 ? year + 2000 : year) ??
+      [],
   );
-  return days.find((day) => day && day <= latest) ?? null;
+  // Another order of the figures is believed only if it gives a recent day.
+  const past = readings.find(
+    (when, index) => when.past <= latest && (index === 0 || when.past > addDays(today, -365)),
+  )?.past;
+  const next = readings[0]?.future ?? today;
+  return { past: past ?? null, isAhead: next > latest && next <= addDays(today, MAX_DAYS_AHEAD) };
 }

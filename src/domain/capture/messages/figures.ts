@@ -31,7 +31,7 @@ function currencyAt(
 ): { name: CurrencyName; end: number } | null {
   const mark = marks[index];
   const code = mark?.word.toUpperCase() ?? '';
-  if (mark && isCurrency(code) && (CODES.has(mark.word) || text.startsWith(code, mark.start))) {
+  if (mark && isCurrency(code) && (CODES.has(mark.word) || text.startsWith(code.slice(0, 2), mark.start))) {
     return { name: { codes: [code] }, end: index + (words[index + 1] === '$' ? 2 : 1) };
   }
   const [found] = SIGNS.at(words, index);

@@ -50,7 +50,7 @@ const PATTERNS: Record<Mark['kind'], string> = {
     String.raw`\d{1,3}(?: \d{3}){1,4}[.,]\d\d(?!\d)`,
     String.raw`\d{1,3}(?:[,'’]\d{2,3}){0,5}[,'’]\d{3}(?:\.\d{1,4})?(?!\d)`,
     String.raw`\d{1,3}(?:[.'’]\d{3}){1,5}(?:,\d\d?)?${ENDS_NUMBER}`,
-    String.raw`\d+(?:\.\d{1,4}(?!\d)|,\d\d?${ENDS_NUMBER})?|\B\.\d\d?(?!\d)`,
+    String.raw`\d+(?:\.\d{1,4}(?!\d)|,\d\d?${ENDS_NUMBER})?|\B\.\d\d?(?![.,]?\d)`,
   ].join('|'),
   word: String.raw`[a-z]+(?:['’][a-z]+)*`,
   sign: String.raw`[$€£¥₹₦₱₩₡₲₵৳₺¢%@+.,;:!?()|\n]`,

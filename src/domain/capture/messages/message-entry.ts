@@ -9,7 +9,9 @@ import { typedAmount } from './figures';
 import type { Movement } from './movement';
 import { payeeOf } from './payee';
 import { type Part, says } from './sentences';
-import { partsOf, type Statement } from './statement';
+import { convertedSum, partsOf, type Statement } from './statement';
+
+const FEE_NOTE = { en: 'Bank fee', es: 'Comisión bancaria' };
 
 /** One bank may show three digits of an account in one message, and four in the next. */
 function areSameDigits(first: string, second: string): boolean {
@@ -105,7 +107,7 @@ export function entryOf(
   const currency = currencyOf({ currency: named }, { ...context, baseCurrency: held });
   const day = [...core.parts, ...parts]
     .filter(({ kind }) => kind === 'date')
-    .map(({ word }) => dayWritten(word, currency, context))
+    .map(({ word }) => dayWritten(word, currency, context).past)
     .find(Boolean);
 
   const note = payeeOf(message, movement);
@@ -113,9 +115,12 @@ export function entryOf(
   const isRefund = !isOut && parts.some((part) => says(part, 'refund'));
   const told = note || (core.parts.find((part) => says(part, 'incoming'))?.text ?? '');
   const kind = isOut ? 'expense' : isRefund ? 'refund' : 'income';
+  const amount = typedAmount(sum.word, currency ?? held, context.marks);
+  const second = convertedSum(message, sum);
+  const charged = second && currencyOf({ currency: second.currency ?? null }, { ...context, baseCurrency: held });
   return {
     kind: isTransfer ? 'transfer' : kind,
-    amount: typedAmount(sum.word, currency ?? held, context.marks),
+    amount,
     currency,
     currencyChoices: currency ? [] : (named?.codes ?? []),
     categoryId: isTransfer ? null : kind === 'income' ? categoryOf(told, kind, context) : spentOn,
@@ -130,6 +135,38 @@ export function entryOf(
     message: {
       identity: identityOf(message, movement, context.today),
       digits: isTransfer && !isOut ? null : (own?.digits ?? null),
+      ...(charged && {
+        converted: { from: amount, amount: typedAmount(second.word, charged, context.marks), currency: charged },
+      }),
     },
   };
+}
+
+/** The charges that a message names beside its sum, each as an expense of the same account and day. */
+export function feesOf(
+  message: Statement[],
+  { sum, isOut }: Movement,
+  payment: MoneyEntry,
+  context: CaptureContext,
+): MoneyEntry[] {
+  const fees = message.flatMap(({ fee }) => (fee && fee !== sum ? fee : []));
+  return fees.map((fee, position) => {
+    const baseCurrency = payment.currency ?? context.baseCurrency;
+    const currency = currencyOf({ currency: fee.currency ?? null }, { ...context, baseCurrency });
+    const note = FEE_NOTE[context.language];
+    return {
+      ...payment,
+      kind: 'expense',
+      amount: typedAmount(fee.word, currency ?? baseCurrency, context.marks),
+      currency: currency ?? baseCurrency,
+      categoryId: categoryOf(note, 'expense', context),
+      accountId: (isOut ? null : payment.toAccountId) ?? payment.accountId,
+      toAccountId: null,
+      note,
+      message: {
+        identity: `${payment.message?.identity} fee ${position}`,
+        digits: payment.message?.digits ?? null,
+      },
+    };
+  });
 }

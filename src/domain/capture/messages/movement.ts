@@ -1,6 +1,7 @@
-import type { Cue } from './cues';
-import { type Part, says } from './sentences';
-import { givesCode, partsOf, type Statement } from './statement';
+import type { CaptureContext } from '../entries';
+import { isNotice } from './notice';
+import { has, isInName, type Part, says } from './sentences';
+import { partsOf, type Statement } from './statement';
 
 /** Money that a message says has moved. */
 export interface Movement {
@@ -12,65 +13,8 @@ export interface Movement {
   isSettlement: boolean;
 }
 
-/** "Status: declined" is no longer than this, and a footer's small print is. */
-const MAX_STATUS_PARTS = 5;
 /** "Into your Northbank savings account". */
 const MAX_ACCOUNT_WORDS = 5;
-const MAX_NAME_WORDS = 3;
-
-function has(parts: Part[], ...cues: Cue[]): boolean {
-  return parts.some((part) => says(part, ...cues));
-}
-
-/** A word in a shop's name is no cue: "at GET FIT", "to Will". */
-function isInName(parts: Part[], index: number): boolean {
-  const near = parts.slice(Math.max(0, index - MAX_NAME_WORDS), index + 1);
-  const lead = near.findLast(({ text }) => !/^[A-Z]/.test(text));
-  const isFirstName = parts[index]?.text === 'Will';
-  return isFirstName || (lead !== parts[index] && says(lead, 'at', 'to', 'from', 'about'));
-}
-
-function isNotice(message: Statement[], core: Statement): boolean {
-  const position = message.indexOf(core);
-  const cuesOf = (statements: Statement[]): Part[] =>
-    statements.flatMap(({ parts }) => parts.filter((_, index) => !isInName(parts, index)));
-  const lead = cuesOf(message.slice(0, position + 1));
-  const after = message.slice(position + 1);
-  const status = after.filter(
-    ({ parts }, index) => parts.length <= MAX_STATUS_PARTS || (index === 0 && !core.verb),
-  );
-  const isGivenBack =
-    /^(credited|re[fv]|abonad|acreditad)/.test(core.verb?.word ?? '') ||
-    says(
-      lead.find((part) => says(part, 'refund', 'outgoing', 'movement')),
-      'refund',
-    );
-  const isUnmoved =
-    !message.slice(0, position + 1).some(({ verb }) => verb) &&
-    (has(lead, 'pending', 'offer') || (!isDone(message) && has(cuesOf(after), 'offer')));
-  const isAnnounced = core.parts.some(
-    (part, index) =>
-      says(part, 'pending', 'offer') &&
-      !isInName(core.parts, index) &&
-      /^(will|sera|when you|up ?to)/.test(part.word) &&
-      part.start < (core.verb?.start ?? 0),
-  );
-  return (
-    message.some(givesCode) ||
-    (has([...lead, ...cuesOf(status)], 'failed') && !isGivenBack) ||
-    (has(core.parts, 'period') && !isDone([core])) ||
-    isUnmoved ||
-    isAnnounced
-  );
-}
-
-/** It has what only a payment that was made has: a card's digits, a time or a new balance. */
-function isDone(message: Statement[]): boolean {
-  return message.some(
-    ({ balance, parts }) =>
-      balance ?? parts.some(({ kind }) => kind === 'masked' || kind === 'time'),
-  );
-}
 
 /** "DR" or "CR" beside the sum or its label, or a plus or minus before it. */
 function markedWay({ parts, source }: Statement, sum: Part): boolean | undefined {
@@ -104,7 +48,16 @@ function wayOf(parts: Part[], verb: Part | undefined): boolean | undefined {
     !namesYours(parts, (part) => says(part, 'from'));
   if (verb) {
     const isMoved = /^(sent|paid|tr[af]|envi)/.test(verb.word);
-    return says(verb, 'left') && !(isMoved && isIntoYours);
+    // "Tu pago a Edenor fue acreditado": it arrived at the other end.
+    const isYourPayment =
+      !isIntoYours &&
+      own.some(
+        (part, index) =>
+          part.start < verb.start &&
+          /^(your payment|pago)$/.test(part.word) &&
+          (says(part, 'yours') || says(own[index - 1], 'yours')),
+      );
+    return (says(verb, 'left') || isYourPayment) && !(isMoved && isIntoYours);
   }
   const noun = own.find((part) => says(part, 'outgoing', 'incoming'));
   const isPaidIn =
@@ -145,14 +98,14 @@ function isSettlement(parts: Part[], verb: Part | undefined): boolean {
 }
 
 /** Null for a notice: a code, a refusal, an offer, a reminder, or a balance alone. */
-export function movementOf(message: Statement[]): Movement | null {
+export function movementOf(message: Statement[], context: CaptureContext): Movement | null {
   const core =
     message.find(({ sum, verb }) => sum?.currency && verb) ??
     message.find(({ sum }) => sum?.currency) ??
     message.find(({ sum }) => sum) ??
     message.find(({ fee, verb }) => fee && verb);
   const sum = core?.sum ?? core?.fee;
-  if (!core || !sum || isNotice(message, core)) {
+  if (!core || !sum || isNotice(message, core, context)) {
     return null;
   }
   if (isSettlement(core.parts, core.verb)) {

@@ -1,5 +1,5 @@
 import type { CaptureContext, MoneyEntry } from '../entries';
-import { entryOf } from './message-entry';
+import { entryOf, feesOf } from './message-entry';
 import { movementOf } from './movement';
 import { sentencesOf } from './sentences';
 import { splitMessages } from './split';
@@ -13,8 +13,8 @@ export interface Messages {
   entries: MoneyEntry[];
   /** How many told of no payment. */
   notices: number;
-  /** Charges that messages name beside their sum, as they were written. */
-  fees: string[];
+  /** Charges that messages name beside their sum. They are saved only if the user asks. */
+  fees: MoneyEntry[];
 }
 
 /** Both accounts of a transfer may tell of it. The one that it left names its digits. */
@@ -37,16 +37,16 @@ export function readMessages(text: string, context: CaptureContext): Messages | 
     return null;
   }
   const entries = new Map<string | undefined, MoneyEntry>();
-  const fees: string[] = [];
+  const fees: MoneyEntry[] = [];
   let notices = 0;
   for (const message of messages) {
-    const movement = movementOf(message);
+    const movement = movementOf(message, context);
     const entry = movement && entryOf(message, movement, context);
-    if (!entry) {
+    if (!movement || !entry) {
       notices++;
     } else if (!entries.has(entry.message?.identity)) {
       entries.set(entry.message?.identity, entry);
-      fees.push(...message.flatMap(({ fee }) => (fee && fee !== movement.sum ? fee.text : [])));
+      fees.push(...feesOf(message, movement, entry, context));
     }
   }
   return { entries: withoutEchoes([...entries.values()]), notices, fees };

@@ -24,6 +24,20 @@ export function says(part: Part | undefined, ...cues: Cue[]): boolean {
   return part !== undefined && part.cues.some((cue) => cues.includes(cue));
 }
 
+const MAX_NAME_WORDS = 3;
+
+export function has(parts: Part[], ...cues: Cue[]): boolean {
+  return parts.some((part) => says(part, ...cues));
+}
+
+/** A word in a shop's name is no cue: "at GET FIT", "to Will". */
+export function isInName(parts: Part[], index: number): boolean {
+  const near = parts.slice(Math.max(0, index - MAX_NAME_WORDS), index + 1);
+  const lead = near.findLast(({ text }) => !/^[A-Z]/.test(text));
+  const isFirstName = parts[index]?.text === 'Will';
+  return isFirstName || (lead !== parts[index] && says(lead, 'at', 'to', 'from', 'about'));
+}
+
 function partAt(marked: Marked, index: number): { part: Part; next: number } {
   const { text, marks, words } = marked;
   const mark = marks[index] as Mark;

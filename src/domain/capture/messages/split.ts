@@ -1,5 +1,5 @@
 import { type Part, says } from './sentences';
-import { givesCode, opensWithSender, partsOf, type Statement } from './statement';
+import { givesCode, isOtherCurrency, opensWithSender, partsOf, type Statement } from './statement';
 
 /** How many words a line needs to be a message that names no sum, and not a heading. */
 const MIN_NOTICE_PARTS = 7;
@@ -22,7 +22,7 @@ function isCore(statement: Statement, isFirst: boolean): boolean {
     sum !== undefined ||
     Boolean(fee && verb) ||
     givesCode(statement) ||
-    (isLine && parts.some(isOwnMatter))
+    (isLine && ((isFirst && balance !== undefined) || parts.some(isOwnMatter)))
   );
 }
 
@@ -54,6 +54,13 @@ function isSameMessage(core: Statement, next: Statement, between: Statement[]): 
   }
   const isAside = next.parts.some((part) => says(part, 'offer', 'fee'));
   if (isOnSameLine && (isAside || !saysMoved(next))) {
+    return true;
+  }
+  // A field below may give the total, or the sum in the account's currency.
+  const label = next.parts.findLast((part) => part.cues[0]);
+  const isField =
+    says(label, 'amount') && [...between, next].every((each) => each.breaks < 2 && !saysMoved(each));
+  if (isField && (label?.word === 'total' || isOtherCurrency(next.sum, core.sum))) {
     return true;
   }
   if (core.sum.word === next.sum.word) {

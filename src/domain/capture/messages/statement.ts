@@ -73,18 +73,43 @@ export function statementsOf(sentences: Sentence[]): Statement[] {
   });
 }
 
+/** The sum again, in the currency that the account was charged in: "USD 12.00 (INR 1,020.00)". */
+export function convertedSum(message: Statement[], sum: Part): Part | undefined {
+  return message.flatMap(({ parts }, position) =>
+    parts.filter(
+      (part, index) =>
+        isOtherCurrency(part, sum) && roleOf(parts, index, message[position - 1]?.parts ?? []) === 'sum',
+    ),
+  )[0];
+}
+
+export function isOtherCurrency({ currency }: Part, sum: Part): boolean {
+  const codes = sum.currency?.codes;
+  return Boolean(currency && codes && !currency.codes.some((code) => codes.includes(code)));
+}
+
 export function partsOf(message: Sentence[]): Part[] {
   return message.flatMap(({ parts }) => parts);
 }
 
-/** "482913 is your code", as against "never share your code". */
-export function givesCode({ parts, sum }: Statement): boolean {
+/** "Auth code 4821" is a receipt's, and no secret. */
+function isLedAsCode(parts: Part[], index: number): boolean {
+  const owner = parts[index - 2];
+  return says(parts[index - 1], 'enter') && !says(owner, 'jargon', 'movement') && !/^(auth|approval)$/.test(owner?.word ?? '');
+}
+
+/** "482913 is your code" and "use 482913 to pay $5", as against "never share your code". */
+export function givesCode({ parts, sum, verb }: Statement): boolean {
   const cue = parts.find((part) => says(part, 'code'));
   const isCode = (part: Part, index: number): boolean =>
     /^\d{4,8}$/.test(part.word) &&
     part.kind === 'number' &&
     !says(parts[index - 1], 'ending', 'card', 'creditCard', 'account');
-  return cue !== undefined && (parts.some(isCode) || cue.start < (sum?.start ?? 0));
+  return cue
+    ? parts.some(isCode) || cue.start < (sum?.start ?? 0)
+    : sum !== undefined &&
+        !verb &&
+        parts.some((part, index) => isLedAsCode(parts, index) && isCode(part, index));
 }
 
 export function opensWithSender(parts: Part[]): boolean {

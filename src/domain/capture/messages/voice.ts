@@ -23,6 +23,7 @@ function pointsOf(message: Statement[], parts: Part[]): number {
     [2, sum !== undefined && message.some(({ balance }) => balance?.currency)],
     [2, has('date') && has('time') && hasFigure],
     [2, hasFigure && parts.some((part) => says(part, 'failed'))],
+    [1, sum !== undefined && parts.some((part) => says(part, 'came') && says(part, 'yours'))],
     [1, opensWithSender(parts) || says(parts[0], 'greeting')],
     [1, has('link') || has('code') || has('handle')],
     [1, parts.some(({ kind, text }) => kind === 'money' && /[.,]\d\d|[A-Z]/.test(text))],

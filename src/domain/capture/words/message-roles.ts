@@ -24,6 +24,10 @@ export type MessageWords = Record<
   | 'failed'
   | 'pending'
   | 'offer'
+  /** Tells the reader to type in the number after it. */
+  | 'enter'
+  /** Says how things stand, where a payment's message says what happened. */
+  | 'standing'
   /** Makes a sum the total of many payments. */
   | 'period'
   /** Advice that closes a message, and whose words say nothing of the payment. */
