@@ -1,4 +1,5 @@
 import { type Currency, isCurrency } from '../money/currency';
+import { findCategories } from './categories';
 import type { CaptureContext } from './entries';
 import type { Line } from './line';
 import { readCount, readNumber } from './numbers';
@@ -109,7 +110,53 @@ function isParty(line: Line, index: number): boolean {
   );
 }
 
+/** "100 y 20 euros": a recogniser's way to write "ciento veinte", as one currency closes both figures. */
+function readSplitHundreds(line: Line, index: number): Found<Amount> | null {
+  const isSplit =
+    /^[1-9]00$/.test(line.word(index)) &&
+    line.find('numberAnd', index + 1) &&
+    /^\d\d?$/.test(line.word(index + 2));
+  const name = isSplit ? readCurrency(line, index + 3) : null;
+  // In "taxi 100 y 20 euros de pan" each figure has its own thing.
+  const isOwnPurchase = name && /^(de|en|on|for|of)$/.test(line.word(name.end)) && findCategories(line.words.slice(0, index), line.language).length > 0;
+  if (!name || name.value.worth || isOwnPurchase) {
+    return null;
+  }
+  const value = Number(line.word(index)) + Number(line.word(index + 2));
+  return { value: { value, digits: null, currency: name.value, measure: null }, end: name.end };
+}
+
+/** "3 billetes de 20". */
+function readBanknotes(line: Line, index: number): Found<Amount> | null {
+  const count = readNumber(line, index);
+  const isNotes =
+    count &&
+    /^(billetes|monedas|bills|notes) (de|of)$/.test(`${line.word(count.end)} ${line.word(count.end + 1)}`);
+  const each = isNotes && readFigure(line, count.end + 2);
+  // A "billete de 35" is a ticket.
+  return each && /^[125]0*$/.test(String(each.value.value)) && !each.value.measure
+    ? { value: { ...each.value, value: count.value * each.value.value, digits: null }, end: each.end }
+    : null;
+}
+
+/** The last figure of "4, no wait, 5". */
+function withSecondThoughts(line: Line, first: Found<Amount>): Found<Amount> {
+  const skipComma = (index: number): number => index + Number(line.word(index) === ',');
+  const cue = line.find('rather', skipComma(first.end));
+  // "30, no 40" may deny the 40, which "30, no, 40" does not.
+  const isDenial = cue && line.word(cue.end - 1) === 'no' && line.word(cue.end) !== ',';
+  const second = cue && !isDenial && readFigure(line, skipComma(cue.end));
+  return second && second.value.measure === first.value.measure
+    ? { ...second, value: { ...second.value, currency: second.value.currency ?? first.value.currency } }
+    : first;
+}
+
 export function readAmount(line: Line, index: number): Found<Amount> | null {
+  const first = readSplitHundreds(line, index) ?? readBanknotes(line, index) ?? readFigure(line, index);
+  return first && withSecondThoughts(line, first);
+}
+
+function readFigure(line: Line, index: number): Found<Amount> | null {
   if (isParty(line, index)) {
     const value = Number(line.word(index));
     return { value: { value, digits: null, currency: null, measure: 'other' }, end: index + 1 };

@@ -11,6 +11,10 @@ function skipAll(line: Line, role: 'instalmentLead' | 'instalmentGlue', index: n
 
 /** The 12 of "in 12 monthly payments", "a 12 meses sin intereses" and "over 12 months". */
 export function readInstalmentCount(line: Line, index: number): Found<number> | null {
+  const payIn = line.word(index) === 'pay' && /^in ([346])$/.exec(line.slice(index + 1, index + 3));
+  if (payIn && index > 0 && index + 3 === line.words.length) {
+    return { value: Number(payIn[1]), end: index + 3 };
+  }
   if (!line.mentions('instalments')) {
     return null;
   }

@@ -64,7 +64,7 @@ function couldBeName(line: Line, index: number, isRelation: boolean): boolean {
   const isCommon =
     roles.some((role) => role === 'detail' || role === 'payer') || thing !== undefined;
   if (isRelation) {
-    return thing === undefined || thing.vague;
+    return thing === undefined || thing.vague || line.word(index) === 'papa';
   }
   return isCapital
     ? index > 0 || !isCommon || line.word(index) === 'bill'
@@ -115,14 +115,27 @@ function readCompany(line: Line, index: number): Found<SharingWords> | null {
   return lead && isShared && end > lead.end ? { value: { people: value.names }, end } : null;
 }
 
-/** "3 ways", "entre 4". */
+/** "Sam and I split", "Ana y yo dividimos". */
+function readSharers(line: Line, index: number): Found<SharingWords> | null {
+  const { value, end } = readNames(line, index);
+  const verb = value.hasUser && value.names[0] ? line.find('shared', end) : null;
+  return verb && { value: { people: value.names }, end: verb.end };
+}
+
+/** "3 ways", "entre 4", "between 4 of us". */
 function readWays(line: Line, index: number): Found<SharingWords> | null {
   const lead = line.find('among', index);
   const count = readNumber(line, lead?.value === 'all' ? lead.end : index);
-  const noun = count && /^(ways?|people|personas)$/.test(line.word(count.end));
-  const isSaid = count && (noun || lead?.value === 'all') && Number.isInteger(count.value);
-  return isSaid && count.value > 1 && count.value < 50 && line.mentions('shared')
-    ? { value: { ways: count.value }, end: count.end + Number(noun) }
+  if (!count || !Number.isInteger(count.value) || count.value < 2 || count.value >= 50) {
+    return null;
+  }
+  const end = line.skip('ways', count.end);
+  const isAmong = lead?.value === 'all';
+  // "150 entre 3" is a sum to work out, unless something was bought.
+  const isOfPurchase =
+    isAmong && end === line.words.length && findCategories(line.words, line.language).length > 0 && /^\d/.test(line.word(index - 1));
+  return (line.mentions('shared') && (isAmong || end > count.end)) || isOfPurchase
+    ? { value: { ways: count.value }, end }
     : null;
 }
 
@@ -130,6 +143,16 @@ function readOwnShare(line: Line, index: number): Found<SharingWords> | null {
   const lead = line.find('ownShare', index);
   const own = lead && readAmount(line, lead.end);
   return own && index > 0 ? { value: { own: own.value }, end: own.end } : null;
+}
+
+/** "Sam owes me half", "half is Ana's", "Luis me debe la mitad". */
+function readHalfOwed(line: Line, index: number): Found<SharingWords> | null {
+  const lead = line.find('halfOf', index);
+  const name = readName(line, lead?.end ?? index);
+  const end = name && (lead ?? line.find('owesHalf', name.end))?.end;
+  return end
+    ? { value: { people: [name.value.replace(/['’]s$/, '')] }, end: Math.max(end, name.end) }
+    : null;
 }
 
 /** "Sam paid", "paid by Sam", "pagó Ana". */
@@ -147,6 +170,9 @@ function readPayer(line: Line, index: number): Found<SharingWords> | null {
 }
 
 export function readSharingWords(line: Line, index: number): Found<SharingWords> | null {
+  if (line.mentions('owesHalf') || line.mentions('halfOf')) {
+    return readHalfOwed(line, index);
+  }
   if (!line.mentions('shared') && !line.mentions('among', 'all')) {
     return null;
   }
@@ -154,6 +180,7 @@ export function readSharingWords(line: Line, index: number): Found<SharingWords>
   // The word that says so belongs with what follows it: "split with Sam", "dividido entre 3".
   const start = verb?.end ?? index;
   return (
+    readSharers(line, index) ??
     readWays(line, start) ??
     readCompany(line, start) ??
     readOwnShare(line, index) ??

@@ -54,6 +54,18 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   if (is(before, 'sized') && !isPlainlyMoney(unit) && (next || isSize)) {
     return true;
   }
+  // "76 gas 40": with one thing between two figures, the first is part of its name.
+  const last = next && clause.next(next);
+  if (
+    clause.body[0] === unit &&
+    !isPlainlyMoney(unit) &&
+    clause.isThing(next) &&
+    last?.kind === 'amount' &&
+    !last.amount.measure &&
+    !clause.content.some(({ start }) => start > last.start)
+  ) {
+    return true;
+  }
   const isDozens = clause.line.findNumber('scale', unit.end - 1)?.value === 12;
   const isParty =
     unit.amount.value <= MAX_USUAL_COUNT &&
@@ -147,7 +159,7 @@ export function isNoPayment(clause: Clause, price: AmountUnit): boolean {
     clause.has('spent') ||
     line.word(clause.body[0]?.start ?? 0) === 'cleared' ||
     (clause.has('got') && line.word(price.end + 1) === 'my' && clause.categories.length === 0);
-  const isRemainder = /^(left|off)$/.test(line.word(price.end)) && !isSettled;
+  const isRemainder = /^(left|off)$/.test(line.word(line.skip('filler', price.end))) && !isSettled;
   return isWeight || isYear || isGrade || isRemainder || isScore(clause, price);
 }
 
@@ -191,5 +203,11 @@ export const priceOf = once((clause: Clause): AmountUnit | null => {
 /** How many were bought, in "3 tickets at 12 each". */
 export function timesPaid(clause: Clause, price: Unit): number {
   const count = clause.all('amount').find((unit) => unit !== price && !isPlainlyMoney(unit));
-  return is(clause.next(price), 'each') && count ? count.amount.value : 1;
+  // "2 boletos de 150" names each one's price, and "2 boletos por 150" the total.
+  const isUnitPrice =
+    count !== undefined &&
+    count.amount.measure === null &&
+    count.end === price.start - 2 &&
+    /s de$/.test(clause.line.slice(count.end, price.start));
+  return count && (isUnitPrice || is(clause.next(price), 'each')) ? count.amount.value : 1;
 }

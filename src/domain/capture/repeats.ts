@@ -222,15 +222,22 @@ const everyWeekday: RepeatRule = (line, index) => {
   );
 };
 
-/** "On Mondays", "los martes y jueves". */
+/** "Mondays and Thursdays", "los martes y jueves". */
 const pluralWeekday: RepeatRule = (line, index) => {
-  const isPlural = /^(los [a-z]+s|on [a-z]+days)$/.test(
-    `${line.word(index)} ${line.word(index + 1)}`,
-  );
-  const weekdays = isPlural ? readWeekdays(line, index + 1) : null;
+  const start = index + Number(/^(los|on)$/.test(line.word(index)));
+  const isPlural =
+    line.word(index) === 'los' ? line.word(start).endsWith('s') : /days$/i.test(line.slice(start, start + 1));
+  const weekdays = isPlural ? readWeekdays(line, start) : null;
   return (
     weekdays && { value: { ...repeatNamed('week'), weekdays: weekdays.value }, end: weekdays.end }
   );
+};
+
+/** "Día por medio", "semana de por medio", "un día sí y otro no". */
+const alternating: RepeatRule = (line, index) => {
+  const period = line.find('period', line.skip('one', index));
+  const tail = period && line.find('everyOther', period.end);
+  return tail && { value: repeatNamed(period.value, 2), end: tail.end };
 };
 
 const REPEAT_RULES = [
@@ -245,7 +252,7 @@ const REPEAT_RULES = [
 /** By the rule that takes in most words. A yearly date is not weighed, as it leaves its own to the date. */
 export function readRepeat(line: Line, index: number): Found<Repeat> | null {
   if (!line.mentions('every') && !line.mentions('repeats') && !line.mentions('ofTheMonth')) {
-    return pluralWeekday(line, index);
+    return pluralWeekday(line, index) ?? alternating(line, index);
   }
   return (
     everyDate(line, index) ??

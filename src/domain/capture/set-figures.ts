@@ -12,11 +12,12 @@ export interface Figure {
 /** Figures multiplied with each other, or a list of each set's reps. */
 export interface SetFigures {
   figures: Figure[];
-  /** `sets` when the words say that the first figure counts sets: "4 series de 10". */
-  form: 'product' | 'sets' | 'list';
+  /** `sets` when the words say that the first figure counts sets: "4 series de 10". `weighted` is a list after its weight. */
+  form: 'product' | 'sets' | 'list' | 'weighted';
 }
 
-const MAX_FIGURES = 3;
+const MAX_PRODUCT = 3;
+const MAX_FIGURES = 12;
 
 function weightUnitAt(line: Line, index: number): Found<'kg' | 'lb'> | null {
   const measure = line.find('measure', index);
@@ -72,12 +73,14 @@ export function readSetFigures(line: Line, index: number): Found<SetFigures> | n
     end = next.end;
     sign = line.find('by', end);
   }
+  // "135 x 8 x 8 x 6" is a weight and then each set's reps.
+  const isList = figures.length > MAX_PRODUCT;
   // "Compré 2 por 30" is a price, so "por" and "by" need an exercise or a weight nearby.
   const isLifting =
     setsWord ??
     line.find('reps', end) ??
     (line.mentions('exercise') || line.mentions('measure', 'kg') || line.mentions('measure', 'lb'));
   return figures.length > 1 && isLifting
-    ? { value: { figures, form: setsWord ? 'sets' : 'product' }, end: line.skip('reps', end) }
+    ? { value: { figures, form: isList ? 'weighted' : setsWord ? 'sets' : 'product' }, end: line.skip('reps', end) }
     : readRepList(line, index);
 }

@@ -55,6 +55,9 @@ function runsOf({ figures, form }: UnitOf<'sets'>, style: Style): Run[] {
   if (form === 'list') {
     return figures.map(({ value }) => ({ sets: 1, reps: value }));
   }
+  if (form === 'weighted') {
+    return figures.slice(1).map(({ value }) => ({ sets: 1, reps: value, weight: first }));
+  }
   if (form === 'sets' && !third) {
     return [{ sets: first.value, reps: second.value }];
   }

@@ -50,6 +50,11 @@ function totalOf(clause: Clause, price: AmountUnit, currency: Currency): Amount 
   };
 }
 
+/** The "is" and "due" of "rent is 1400 due every month". */
+function isLink({ line }: Clause, unit: Unit, price: Unit): boolean {
+  return is(unit, 'due') || (unit.end === price.start && /^(is|es|son)$/.test(line.word(unit.start)));
+}
+
 export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
   const { context } = clause;
   const price = priceOf(clause);
@@ -61,7 +66,8 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
   const { spans, ...timing } = timingOf(clause);
   const total = totalOf(clause, price, currencyOf(price.amount, context) ?? context.baseCurrency);
   const { spans: termSpans, ...terms } = termsOf(clause, price, total.value);
-  const used = [price, ...accounts, ...spans, ...termSpans, ...clause.all('surcharge')];
+  const links = clause.all('repeat')[0] ? clause.units.filter((unit) => isLink(clause, unit, price)) : [];
+  const used = [price, ...links, ...accounts, ...spans, ...termSpans, ...clause.all('surcharge')];
   const note = noteOf(clause, price, used);
   const expense = categoryOf(clause, note, 'expense');
   const income = categoryOf(clause, note, 'income');
@@ -77,7 +83,7 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
   );
   const isPlanned = timing.repeat !== null || timing.isAwaited;
   // What kind it is shows in the other words, as if it had happened once.
-  const aside = [...(isPlanned ? spans : []), ...termSpans];
+  const aside = [...(isPlanned ? spans : []), ...links, ...termSpans];
   const rest = aside[0]
     ? clause.only(clause.units.filter((unit) => !aside.some((span) => overlaps(span, unit))))
     : clause;

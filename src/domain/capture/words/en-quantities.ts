@@ -122,6 +122,11 @@ export const EN_QUANTITIES: QuantityWords = {
   among: { others: 'with, w', all: 'between, among(st|)' },
   ownShare: 'my (share|part|half) (is|was|of|), mine (is|was)',
   paidBy: 'paid (for|) by',
+  owesHalf: '(owes|is paying|pays|will pay) (me|) half (of it|)',
+  everyOther: '',
+  ways: 'way(s|), people, of us, friends',
+  halfOf: 'half (of it|of that|) (is|was) (for|on|)',
+  rather: 'no (wait|sorry|) (it was|make that|), (sorry|oops|wait|actually|) (i mean|i meant|make that), sorry, oops, actually',
   priority: {
     1: `p (1|one), (with|) priority (1|one|high|urgent), (with|as|its|) (high|highest|top) priority,
       (its|it is|as|) (very|) (urgent|urgently|important), asap`,

@@ -105,6 +105,11 @@ export const ES_QUANTITIES: QuantityWords = {
   among: { others: 'con', all: 'entre' },
   ownShare: 'mi parte (es|fue|son|de|), (a mi|) me (toca|tocan|tocaron|toco)',
   paidBy: '(lo|la|) pago, pagad(o|a) por',
+  owesHalf: '(me debe|paga|pone|me paga) la mitad',
+  everyOther: '(de|) por medio, si (y|) (otro|otra|uno|una) no',
+  ways: 'personas, amigos, partes',
+  halfOf: 'la mitad (es|era) (de|para), la mitad (me la debe|la paga|la pone)',
+  rather: 'no (espera|perdon|) (fueron|eran|), perdon, digo, mejor dicho, quise decir',
   priority: {
     1: `(con|de|) prioridad (1|uno|alta|maxima), (con|de|) (alta|maxima) prioridad,
       (es|como|) (muy|) (urgente|importante), urgentemente`,

@@ -15,16 +15,20 @@ export interface LendingWords {
   settled: PhraseList;
 }
 
-const GAVE = '(paid|gave|sent|venmoed|zelled|transferred|wired)';
+const GAVE_WORDS = 'paid|gave|sent|venmoed|zelled|transferred|wired';
+const GAVE = `(${GAVE_WORDS})`;
 const LENT = '(lent|lend|loaned|leant|spotted|fronted|advanced)';
 
 const EN: LendingWords = {
-  out: `${LENT} who sum, ${LENT} sum to who, (gave|made) who a loan of sum, loan (of|) sum to who, who borrowed sum (from me|off me|),
+  out: `${LENT} who sum, ${LENT} sum to who, (gave|made) who (a loan of sum|a sum loan), (covered|spotted|fronted) sum for who,
+    (${GAVE_WORDS}|repaid) (back|) the sum (that|) i (owed|owe) (to|) who, (${GAVE_WORDS}|repaid) (back|) the sum (that|) i borrowed from who, loan (of|) sum to who, who borrowed sum (from me|off me|),
     ${GAVE} who (back sum|sum back), ${GAVE} (back sum|sum back) to who, (paid|pay) back who sum, (repaid|reimbursed) who sum,
-    (repaid|returned) sum to who, ${GAVE} who (back|) (the|) sum (that|) i (owed|owe|borrowed) (him|her|them|), who (now|) owes me sum`,
+    (repaid|returned) sum to who, ${GAVE} who (back|) (the|) sum (that|) i (owed|owe|borrowed) (him|her|them|), who (now|) owes me sum,
+    (settled|squared) (up|) with who (and|) (i|) ${GAVE} (him|her|them) sum`,
   in: `(borrowed|borrow) sum (from|off) who, who ${LENT} me sum, got a loan of sum from who, who ${GAVE} (me|) back (the|my|) sum,
     who ${GAVE} me (the|my|) sum back, who (repaid|reimbursed|returned) (me|) (the|my|) sum, (got|received) (my|the|) sum back from who,
-    (got|received|was) (paid|) back sum (from|by) who, who ${GAVE} me (back|) (the|) sum (that|) (he|she|they) (owed|owes|borrowed) (me|)`,
+    (got|received|was) (paid|) back sum (from|by) who, who ${GAVE} me (back|) (the|) sum (that|) (he|she|they) (owed|owes|borrowed) (me|),
+    who (${GAVE_WORDS}|repaid|returned) (me|) (back|) (the|) sum (that|) i (lent|loaned) (him|her|them|)`,
   owing: `(i|) owe who sum, (i|) owe sum to who, who (paid|covered) sum for me`,
   outIfOwing: `${GAVE} who sum, ${GAVE} sum to who`,
   inIfOwed: `who ${GAVE} me sum, (got|received) sum from who`,
@@ -47,7 +51,7 @@ const ES: LendingWords = {
     (le|) ${GAVE_ES} sum a who (de lo|) que le debia, who me debe sum, me debe sum who, who me pidio (prestado|prestados) sum, who me pidio sum prestados`,
   in: `who me (presto|ha prestado|fio|adelanto) sum, me (presto|ha prestado) (who sum|sum who), (le|) (pedi|he pedido) (prestado|prestados) sum a who,
     (le|) (pedi|he pedido) sum (prestado|prestados) a who, who (ya|) me ${GOT_BACK} (los|mis|) sum (que me debia|que le preste|), me ${GOT_BACK} (who sum|sum who),
-    who (ya|) me ${GOT_ES} (los|) sum (de lo|de los|) que (me debia|me debe|le preste)`,
+    who (ya|) me (pago|devolvio) lo que me debia sum, who (ya|) me ${GOT_ES} (los|) sum (de lo|de los|) que (me debia|me debe|le preste)`,
   owing:
     '(le|) debo sum a who, (le|) debo a who sum, a who le debo sum, who (pago|puso) sum por mi',
   outIfOwing: `(le|) ${GAVE_ES} sum a who, (le|) ${GAVE_ES} a who sum`,

@@ -122,6 +122,15 @@ export interface QuantityWords {
   among: ByValue<'others' | 'all'>;
   ownShare: PhraseList;
   paidBy: PhraseList;
+  /** After and before the name of someone who owes half. */
+  owesHalf: PhraseList;
+  halfOf: PhraseList;
+  /** After the number of those who share a cost. */
+  ways: PhraseList;
+  /** After a period, skips every second one: "día por medio". */
+  everyOther: PhraseList;
+  /** Takes back the figure before it for the one after: "4, no wait, 5". */
+  rather: PhraseList;
 }
 
 /** The words that say what a clause is for. */
