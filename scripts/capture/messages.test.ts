@@ -44,6 +44,8 @@ const NOTICES = [
   "You'll be charged £9.99 on card 5150.",
   'Funds of INR 90,000.00 on card XX3090 are ready.',
   'Your payment of £45.00 to OAK GAS from account ending 8812 was returned.',
+  'Statement for card XX3090 sent to your email. Total due Rs 6,000.00.',
+  'Shop for Rs 2,999 with your card XX3090 and save.',
   'Clave 8841 para firmar la transferencia de 300,00 EUR desde tu cuenta *3344.',
   'Tu pago para no generar intereses es de $4,320.00, tarjeta *6120.',
   'Llevas gastados 480,00 € este mes con tu tarjeta.',

@@ -32,6 +32,7 @@ const KINDS: Record<string, Case[]> = {
     ['es-ES', 'gasté 100 y 20 euros', spent('120.00')],
     ['es-ES', 'pagué 3 billetes de 20', spent('60.00')],
     ['es-MX', 'compré 2 boletos de 150', spent('300.00')],
+    ['en-US', 'bought a $12 sandwich', spent('12.00', { currency: 'USD' })],
     ['en-US', '76 gas 40', spent('40.00')],
     ['en-US', 'coffee 4, no wait 5', spent('5.00')],
     ['es-MX', 'uber 80, no, 90', spent('90.00')],
@@ -43,6 +44,10 @@ const KINDS: Record<string, Case[]> = {
     ['en-US', 'paid 80 for dinner, Sam owes me half', spent('80.00', { people: ['Sam'], myShare: '40.00' })],
     ['es-MX', 'taxi 150 entre 3', spent('150.00', { myShare: '50.00' })],
     ['es-MX', '150 entre 3'],
+  ],
+  'a card that is named after "paid" is paid off': [
+    ['en-US', 'paid mastercard 70', { kind: 'transfer', toAccount: 'Mastercard' }],
+    ['en-US', 'paid 70 mastercard', spent('70.00')],
   ],
   'a repeat needs no "every"': [
     ['en-US', 'remind me to water plants Mondays and Thursdays', task('water plants', on('01-07', '01-11', '01-14'))],

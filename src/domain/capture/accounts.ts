@@ -80,6 +80,10 @@ export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMen
   );
   const isMeans = ({ start }: Span): boolean =>
     /^(with|on|by|using|via|from|con|en|desde|por)$/.test(line.word(start));
+  // "Paid Nu crédito 70": it stands between the verb and the amount.
+  const isObject = ({ start, end }: AccountMention): boolean =>
+    clause.units.some((unit) => unit.end === start && is(unit, 'spent')) &&
+    clause.all('amount').some((unit) => unit.start === end);
   // Nothing is paid with a loan, so "car loan 200" and "200 on the mortgage" pay it.
   const loan = mentions.find(
     (named) => named.side !== 'from' && !clause.has('states') && isAll(clause, named, 'debt'),
@@ -93,7 +97,7 @@ export function paidCard(clause: Clause, mentions: AccountMention[]): AccountMen
           (named.sort === 'card' || isAll(clause, named, 'card', 'debt')) &&
           (clause.has('outlay')
             ? !/^(with|con)$/.test(line.word(named.start))
-            : named.isLed && !isMeans(named)),
+            : (named.isLed || isObject(named)) && !isMeans(named)),
       )
     : undefined;
 }

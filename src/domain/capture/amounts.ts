@@ -37,6 +37,10 @@ export function readCurrency(line: Line, index: number): Found<CurrencyName> | n
     return { value: { codes: [code] }, end: index + (line.word(index + 1) === '$' ? 2 : 1) };
   }
   const found = NAMES.at(line.words, index)[0] ?? null;
+  // "A$5" is Australian, where "a $5 coffee" is not.
+  if (word === 'a' && line.word(index + 1) === '$' && !line.tokens[index + 1]?.glued) {
+    return null;
+  }
   // The "p" of "p2" is a priority, not pence.
   if (word === 'p' && line.tokens[index + 1]?.glued && /^\d/.test(line.word(index + 1))) {
     return null;

@@ -55,15 +55,18 @@ const PLAIN_FORMS: [RegExp, string][] = [
   [/e?cit[oa]s?$/, ''],
 ];
 
+const MAY_BE_INFLECTED = /...s$|.(it|ill)[oa]$/;
+
 function lookUp(words: string[], start: number, language: Language): CategoryMatch | null {
   const word = words[start] ?? '';
   let found = MEANINGS.at(words, start);
   // The last word of "gift cards" or "bus passes" is the one that takes the plural.
-  const singular = MEANINGS.at([word, words[start + 1]?.replace(/s$/, '') ?? ''], 0);
+  const next = words[start + 1] ?? '';
+  const singular = next.endsWith('s') ? MEANINGS.at([word, next.slice(0, -1)], 0) : [];
   if (singular[0]?.end === 2 && (found[0]?.end ?? 0) < start + 2) {
     found = singular.map(({ value, end }) => ({ value, end: start + end }));
   }
-  for (const [ending, plain] of found.length === 0 && word.length > 3 ? PLAIN_FORMS : []) {
+  for (const [ending, plain] of found.length === 0 && MAY_BE_INFLECTED.test(word) ? PLAIN_FORMS : []) {
     const forms = ending.test(word) ? MEANINGS.at([word.replace(ending, plain)], 0) : [];
     found.push(...forms.map(({ value }) => ({ value, end: start + 1 })));
   }

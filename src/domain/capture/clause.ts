@@ -12,12 +12,7 @@ export interface Span {
 }
 
 export function is(unit: Unit | undefined, ...roles: Role[]): boolean {
-  for (const role of unit?.roles ?? []) {
-    if (roles.includes(role)) {
-      return true;
-    }
-  }
-  return false;
+  return unit !== undefined && unit.roles.length > 0 && unit.roles.some((role) => roles.includes(role));
 }
 
 /** A stretch of a line that may hold one entry. */

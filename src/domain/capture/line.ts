@@ -26,7 +26,7 @@ export class Line {
   readonly words: string[];
   readonly language: Language;
   readonly senses: Found<Sense>[][];
-  private mentioned: Set<string> | undefined;
+  private readonly roles: Set<Role>;
 
   constructor(text: string, setting: Setting) {
     this.text = text;
@@ -41,6 +41,7 @@ export class Line {
         ? found.filter(({ value, end }) => value.language === this.language || end > index + 1)
         : found,
     );
+    this.roles = new Set(this.senses.flat().map(({ value }) => value.role));
   }
 
   word(index: number): string {
@@ -49,22 +50,19 @@ export class Line {
 
   /** The longest phrase with this role that starts at `index`. */
   find(role: Role, index: number): Found<string> | null {
-    for (const { value, end } of this.senses[index] ?? []) {
-      if (value.role === role) {
-        return { value: value.value, end };
-      }
+    // Most calls end here, and this is the parser's hottest function.
+    if (!this.roles.has(role)) {
+      return null;
     }
-    return null;
+    const found = this.senses[index]?.find(({ value }) => value.role === role);
+    return found ? { value: found.value.value, end: found.end } : null;
   }
 
   /** Whether any phrase of the line has this role, and this value if one is given. */
   mentions(role: Role, value?: string): boolean {
-    this.mentioned ??= new Set(
-      this.senses
-        .flat()
-        .flatMap(({ value: sense }) => [sense.role, `${sense.role} ${sense.value}`]),
-    );
-    return this.mentioned.has(value ? `${role} ${value}` : role);
+    const isIt = ({ value: sense }: Found<Sense>): boolean =>
+      sense.role === role && sense.value === value;
+    return this.roles.has(role) && (!value || this.senses.some((found) => found.some(isIt)));
   }
 
   findNumber(role: Role, index: number): Found<number> | null {

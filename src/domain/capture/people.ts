@@ -50,7 +50,11 @@ function readKnown(line: Line, index: number): Found<string> | null {
 /** A recogniser may give no capitals, and the first word of a line has one whatever it is. */
 function couldBeName(line: Line, index: number, isRelation: boolean): boolean {
   const token = line.tokens[index];
-  const roles = (line.senses[index] ?? []).map(({ value }) => value.role);
+  // With a capital in mid-line, "Al" is no Spanish "al".
+  const isProper = index > 0 && /^[A-Z][a-z]/.test(token?.text ?? '');
+  const roles = (line.senses[index] ?? [])
+    .filter(({ value }) => !isProper || value.language === line.language)
+    .map(({ value }) => value.role);
   const [thing] = findCategories([line.word(index)], line.language);
   if (
     !token ||

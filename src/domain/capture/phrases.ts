@@ -56,7 +56,9 @@ export class Phrases<Value> {
     let found: Found<Value>[] = [];
     let branch = this.root.next?.get(words[index] ?? '');
     for (let end = index + 1; branch; end++) {
-      found = [...branch.values.map((value) => ({ value, end })), ...found];
+      if (branch.values.length > 0) {
+        found = branch.values.map((value) => ({ value, end })).concat(found);
+      }
       branch = branch.next?.get(words[end] ?? '');
     }
     return found;

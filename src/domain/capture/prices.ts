@@ -49,6 +49,10 @@ function isCount(clause: Clause, unit: AmountUnit): boolean {
   ) {
     return true;
   }
+  // "A 1200 fridge": nobody counts after "a".
+  if (/^an?$/.test(clause.line.word(unit.start - 1)) && clause.all('instalments')[0]) {
+    return false;
+  }
   // "Shoes size 9" and "iPhone 15 case", but not "iPhone 900".
   const isSize = /^(size|tall[ae])$/.test(clause.line.word(unit.start - 1));
   if (is(before, 'sized') && !isPlainlyMoney(unit) && (next || isSize)) {

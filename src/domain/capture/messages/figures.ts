@@ -43,7 +43,7 @@ function currencyAt(
 /** One letter is a currency only as a capital before an amount: "N5,000", "R 120.00", "S/ 25". */
 function isLetterSign({ text, marks }: Marked, index: number, number: Mark): boolean {
   const { start = 0, end = 0 } = marks[index] ?? {};
-  const isAmount = /[.,]/.test(number.word) || (end === number.start && number.word.length < 6);
+  const isAmount = /[.,]/.test(number.word) || (end === number.start && /^[1-9]\d{0,4}$/.test(number.word));
   return /^[A-Z]/.test(text.charAt(start)) && (isAmount || text.charAt(end) === '/');
 }
 

@@ -6,12 +6,13 @@ import { givesCode, partsOf, type Statement } from './statement';
 /** "Status: declined" is no longer than this, and a footer's small print is. */
 const MAX_STATUS_PARTS = 5;
 
-/** It has what only a payment that was made has: a card's digits, a time or a new balance. */
+function hasTimeOrBalance(message: Statement[]): boolean {
+  return message.some(({ balance, parts }) => balance ?? parts.some(({ kind }) => kind === 'time'));
+}
+
+/** It has what a payment that was made has: a card's digits, a time or a new balance. */
 function isDone(message: Statement[]): boolean {
-  return message.some(
-    ({ balance, parts }) =>
-      balance ?? parts.some(({ kind }) => kind === 'masked' || kind === 'time'),
-  );
+  return hasTimeOrBalance(message) || partsOf(message).some(({ kind }) => kind === 'masked');
 }
 
 function cuesOf(statements: Statement[]): Part[] {
@@ -49,7 +50,7 @@ function isDatedAhead(message: Statement[], core: Statement, context: CaptureCon
   const [currency = null, other] = core.sum?.currency?.codes ?? [];
   return (
     date !== undefined &&
-    !message.some(({ balance, parts }) => balance ?? parts.some(({ kind }) => kind === 'time')) &&
+    !hasTimeOrBalance(message) &&
     dayWritten(date.word, other ? null : currency, context).isAhead
   );
 }
@@ -74,6 +75,12 @@ function hasPurpose({ parts }: Statement): boolean {
   );
 }
 
+/** "Pay in 40 by tonight" and "total due 600" are so whatever the sentences before have told. */
+function asksForSum(message: Statement[], core: Statement): boolean {
+  const isUrged = says(core.parts[0], 'urges') && !hasTimeOrBalance(message);
+  return !core.verb && (isUrged || has(cuesOf([core]), 'pending'));
+}
+
 /** A code, a refusal, an offer, a reminder or a report, whose sum is in `core`. */
 export function isNotice(message: Statement[], core: Statement, context: CaptureContext): boolean {
   const upToCore = message.slice(0, message.indexOf(core) + 1);
@@ -91,6 +98,7 @@ export function isNotice(message: Statement[], core: Statement, context: Capture
     hasFailed(lead, core, after) ||
     (has(core.parts, 'period') && !isDone([core])) ||
     isUnmoved ||
+    asksForSum(message, core) ||
     isAnnounced(core)
   );
 }

@@ -24,6 +24,7 @@ function pointsOf(message: Statement[], parts: Part[]): number {
     [2, has('date') && has('time') && hasFigure],
     [2, hasFigure && parts.some((part) => says(part, 'failed'))],
     [1, sum !== undefined && parts.some((part) => says(part, 'came') && says(part, 'yours'))],
+    [1, isAddressed && parts.some((part) => says(part, 'offer'))],
     [1, opensWithSender(parts) || says(parts[0], 'greeting')],
     [1, has('link') || has('code') || has('handle')],
     [1, parts.some(({ kind, text }) => kind === 'money' && /[.,]\d\d|[A-Z]/.test(text))],
@@ -40,7 +41,7 @@ function pointsOf(message: Statement[], parts: Part[]): number {
 function asksForTask(parts: Part[]): boolean {
   const words = parts.slice(0, 5).flatMap(({ word }) => word.split(' '));
   const [opening] = SENSES.at(words, 0).filter(({ value }) => value.role === 'newTask');
-  return opening !== undefined && !parts.some((part) => says(part, 'yours'));
+  return opening !== undefined && !parts.some((part) => says(part, 'yours') || (says(part, 'jargon') && says(part, 'pending')));
 }
 
 /** Whether a bank wrote this, and not the user. */

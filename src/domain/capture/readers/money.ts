@@ -89,7 +89,8 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
     : clause;
   // "Went halves with Jo on a 50 gift": to divide it is to have bought it.
   const isDivided =
-    isPurchase && !verb && (note.length === 0 || clause.body[0]?.kind === 'sharing');
+    (isPurchase && !verb && (note.length === 0 || clause.body[0]?.kind === 'sharing')) ||
+    (terms.instalments && (verb ? verb.role === 'purchased' : expense && is(clause.previous(price), 'from')));
   const said = isDivided ? 'expense' : kindOf({ clause: rest, price, accounts, known, inherited });
   // A bank's "minimum 35 due on the 25th" names nothing that was bought.
   const isReminder = timing.isAwaited && !verb && !known;

@@ -11,6 +11,7 @@ import {
   isSum,
   namesIncome,
   pricesIn,
+  timesPaid,
 } from '../prices';
 import type { Unit } from '../units';
 
@@ -132,6 +133,7 @@ function isShorthand(money: MoneyClause): boolean {
   // "A table for 2" and "la luz a 50" are not prices.
   const isPriceWord =
     namesIncome(clause) ||
+    timesPaid(clause, price) > 1 ||
     is(clause.next(price), 'each') ||
     (is(before, 'price') && !is(before, 'to') && price.amount.value > MAX_PARTY);
   const isSetting =

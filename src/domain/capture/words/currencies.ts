@@ -106,6 +106,6 @@ export const BANK_SIGNS: [PhraseList, CurrencyName][] = [
     NGN: '₦, n', KES: 'ksh(s|), kes', TZS: 'tsh(s|)', UGX: 'ush(s|)', GHS: '₵, gh (₵|¢), ghc', ETB: 'birr, br',
     ZAR: 'r', EGP: 'le', AED: 'dh(s|)', SAR: 'sr', QAR: 'qr', KWD: 'kd', BHD: 'bd', OMR: 'ro', JOD: 'jd',
     BDT: '৳, tk', NPR: 'nrs', MYR: 'rm', IDR: 'rp', PHP: '₱, php', SGD: 's $', PEN: 's', GTQ: 'q', HNL: 'l, lps',
-    PYG: 'gs', MXN: 'mn, m . n',
+    MZN: 'mt', PYG: 'gs', MXN: 'mn, m . n',
   }).map(([code, list]): [PhraseList, CurrencyName] => [list, { codes: [code] }]),
 ];

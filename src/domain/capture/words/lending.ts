@@ -22,7 +22,7 @@ const LENT = '(lent|lend|loaned|leant|spotted|fronted|advanced)';
 const EN: LendingWords = {
   out: `${LENT} who sum, ${LENT} sum to who, (gave|made) who (a loan of sum|a sum loan), (covered|spotted|fronted) sum for who,
     (${GAVE_WORDS}|repaid) (back|) the sum (that|) i (owed|owe) (to|) who, (${GAVE_WORDS}|repaid) (back|) the sum (that|) i borrowed from who, loan (of|) sum to who, who borrowed sum (from me|off me|),
-    ${GAVE} who (back sum|sum back), ${GAVE} (back sum|sum back) to who, (paid|pay) back who sum, (repaid|reimbursed) who sum,
+    ${GAVE} who (back sum|sum back), (${GAVE_WORDS}|repaid) who (back|) (his|her|their|the) sum back, ${GAVE} who back (his|her|their|the) sum, ${GAVE} (back sum|sum back) to who, (paid|pay) back who sum, (repaid|reimbursed) who sum,
     (repaid|returned) sum to who, ${GAVE} who (back|) (the|) sum (that|) i (owed|owe|borrowed) (him|her|them|), who (now|) owes me sum,
     (settled|squared) (up|) with who (and|) (i|) ${GAVE} (him|her|them) sum`,
   in: `(borrowed|borrow) sum (from|off) who, who ${LENT} me sum, got a loan of sum from who, who ${GAVE} (me|) back (the|my|) sum,
@@ -46,7 +46,7 @@ const GOT_BACK = '(devolvio|ha devuelto|regreso|reembolso|repuso)';
 
 const ES: LendingWords = {
   out: `(le|) ${LENT_ES} sum a who, (le|) ${LENT_ES} a who sum, a who le ${LENT_ES} sum, prestamo (de|) sum a who, prestamo a who (de|) sum,
-    (le|) ${RETURNED} (los|) sum (que le debia|) a who, (le|) ${RETURNED} a who (los|) sum (que le debia|que me presto|),
+    (le|) ${RETURNED} (los|) sum (que le debia|) a who, (le|) ${RETURNED} a who (los|sus|) sum (que le debia|que me presto|),
     (le|) ${GAVE_ES} a who (los|) sum que (le debia|le debo|me presto), (le|) ${GAVE_ES} (los|) sum que (le debia|le debo) a who,
     (le|) ${GAVE_ES} sum a who (de lo|) que le debia, who me debe sum, me debe sum who, who me pidio (prestado|prestados) sum, who me pidio sum prestados`,
   in: `who me (presto|ha prestado|fio|adelanto) sum, me (presto|ha prestado) (who sum|sum who), (le|) (pedi|he pedido) (prestado|prestados) sum a who,

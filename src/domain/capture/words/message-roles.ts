@@ -26,6 +26,8 @@ export type MessageWords = Record<
   | 'offer'
   /** Tells the reader to type in the number after it. */
   | 'enter'
+  /** Opening a sentence, tells the reader to do something with a sum. */
+  | 'urges'
   /** Says how things stand, where a payment's message says what happened. */
   | 'standing'
   /** Makes a sum the total of many payments. */

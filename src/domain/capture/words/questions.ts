@@ -23,9 +23,9 @@ export const OPENS_QUESTION = new RegExp(
     'how|hows|what|whats|whatre|when|whens|where|wheres|who|whos|which|anything|any|am i|is|are|does|do (?:i|we)|should i',
     '(?:did|have|will|would) (?:i|we)|has|would|will|can|could|(?:would|will) you|show|(?:tell|read) me|let me (?:know|see)',
     'i (?:want|need|would like) to (?:know|see)|id like to (?:know|see)',
-    '(?:a |con |de |en )?cuant[oa]s?|cual(?:es)?|quien(?:es)?|en que|a quien|como (?:voy|va|van|vamos|estan?|estoy|andan?|ando)|dime|decime|cuando (?:me |se )?(?:vence|toca|tengo|es)|hay algo',
+    '(?:a |con |de |en |(?:desde )?hace )?cuant[oa]s?|desde cuando|cual(?:es)?|quien(?:es)?|en que|a quien|como (?:voy|va|van|vamos|estan?|estoy|andan?|ando|viene|pinta)|dime|decime|cuando (?:me |se )?(?:vence|toca|tengo|es)|hay algo',
     'que (?:tant[oa]|se|he|hemos|planes|citas|gastos|compre|tengo|tenemos|hay|me|tareas|pendientes|cosas|facturas|recibos|debo|vencen?|toca|pagos|gaste|saldo)|muestrame|mostrame|ensename',
-    '(?:quiero|necesito|quisiera) (?:saber|ver)|(?:si )?(?:me|nos) (?:alcanza|llega para|da para)|(?:me |nos )?(?:lo )?(?:puedo|podemos|podria)',
+    '(?:quiero|necesito|quisiera) (?:saber|ver)|(?:si )?(?:me|nos) (?:alcanza[a-z]*|llega para|da para)|(?:me |nos )?(?:lo )?(?:puedo|podemos|podria)',
     'tengo (?:algo|suficiente|bastante)',
   ].join('|')})(?: |$)`,
 );
@@ -46,7 +46,7 @@ export const TOPICS: [Topic, RegExp][] = [
   [
     'best',
     anyOf(
-      '^(?:best|fastest|heaviest|longest)|(?:my|personal) (?:all time |current )?(?:bests?|records?|max|heaviest|fastest|longest|top)|prs?|pbs?|1 ?rm|one rep max',
+      '^(?:best|fastest|heaviest|longest)|(?:my|personal) (?:all time |current )?(?:bests?|records?|max|heaviest|fastest|quickest|farthest|furthest|longest|top)|prs?|pbs?|1 ?rm|one rep max',
       '(?:most|heaviest|fastest|furthest|longest)(?: weight)? (?:i|ive)(?: have)?(?: ever)? (?!spent|paid|earned)[a-z]+|how much can i (?:bench|squat|deadlift|lift|press)',
       '(?:mi|mis) (?:mejor(?:es)?|records?|marcas?|maxim[oa]|rm)|records? (?:personal|de|en)|mejor marca|lo (?:mas|maximo) que he (?:levantado|corrido|hecho)',
     ),
@@ -57,7 +57,7 @@ export const TOPICS: [Topic, RegExp][] = [
       '(?:can|could) (?:i|we) (?:still |really )?(?:afford|spend|buy|swing)|(?:i|we) can afford',
       '(?:do|will|would) (?:i|we) have (?:enough|the money)|is there enough|able to afford|is it (?:ok|okay|safe) to (?:spend|buy)',
       '^(?:is|would) .* (?:ok|okay|affordable|too much|doable|within (?:my )?budget|fit (?:in )?(?:my|the) budget)|room (?:in (?:my|the) budget )?for',
-      'alcanza|alcanzaria|alcanzara|(?:me|nos) (?:llega|da para|da el dinero|da la plata)',
+      'to spare|sobran?|alcanza[a-z]*|(?:me|nos) (?:llega|da para|da el dinero|da la plata)',
       '(?:puedo|podemos|podria) (?:permitir|gastar|comprar|pagar|dar el lujo|darme el lujo|darnos el lujo)(?:me|nos)?',
       '(?:tengo|tenemos)(?: suficiente| bastante)?(?: dinero| plata| lana)? para',
     ),
@@ -65,7 +65,7 @@ export const TOPICS: [Topic, RegExp][] = [
   [
     'owed',
     anyOf(
-      'owes?|owed|owing|(?:are|am) (?:we|i) (?:even|square)|deb(?:o|e|en|emos)(?! (?:hacer|pagar))|deudas?|a mano',
+      'owes?|owed|owing|(?:are|am) (?:we|i) (?:even|square)|deb(?:o|e|en|emos|iendo|ia)(?! (?:hacer|pagar))|deudas?|a mano',
       '(?:pa(?:y|id) (?:me|[a-z]+) back|repaid?|settled? up|debts?)|ya (?:me pago|le pague)|(?:me|le) (?:devolvio|devolvi|ha devuelto)',
     ),
   ],
@@ -73,7 +73,7 @@ export const TOPICS: [Topic, RegExp][] = [
     'budget-left',
     anyOf(
       'budgets?|presupuestos?|safe to spend|(?:left|remaining|remains|leftover)(?: over)? (?:for|to|on|in|this|until|till)|(?:left|remaining)$',
-      'how much(?: more| money)? (?:can|could) (?:i|we) (?:still )?spend|overspen[dt](?:ing)?',
+      '(?:can|could) (?:i|we) (?:still )?spend|overspen[dt](?:ing)?',
       'how (?:am i|are we) doing (?:on|with)|on track (?:for|with|on)|como (?:voy|vamos|ando) (?:con|en|de)',
       'quedan?(?! por hacer| pendiente)|sobra|margen|restan?|(?:falta|faltan) (?:por|para) gastar|cuanto(?: mas)? (?:puedo|podemos) gastar|disponible para',
     ),
@@ -118,13 +118,13 @@ export const TOPICS: [Topic, RegExp][] = [
 /** Weaker signs, which count only in a plain question that also names something of the topic's. */
 export const HINTS = {
   afford: anyOf(
-    '(?:should|can|could|may) (?:i|we) (?:get|buy|book|spend|pay|order|take|go)|money for|enough|my budget|broke|puedo|podemos|deberia|conviene|presupuesto',
+    '(?:should|can|could|may) (?:i|we) (?:get|buy|book|spend|pay|order|take|go)|if (?:i|we) (?:buy|get|book|spend|pay)|si (?:compro|gasto|pago)|money for|enough|my budget|broke|puedo|podemos|deberia|conviene|presupuesto',
   ),
   best: anyOf(
     'how (?:heavy|far|fast|much)|[a-z]{2,}est|most|max(?:imum)?|records?|cuanto|mas (?:larg|rapid|pesad|lejos|peso|alt)[a-z]*|mejor|maxim[oa]',
   ),
   streak: anyOf(
-    'how (?:long|many days|consistent|often)|straight|hows|how (?:is|am)|kept|cuant(?:os dias|o tiempo|o llevo)|llevo|como (?:voy|va)',
+    'how (?:long|many days|consistent|often)|straight|hows|how (?:is|am)|kept|cuant(?:os dias|o tiempo|o llevo)|hace cuanto|desde cuando|llevo|como (?:voy|va)',
   ),
   owed: anyOf(
     '(?:i|we) (?:lend|lent|loan|loaned|borrow|borrowed)|(?:lend|lent|loan|loaned) me|from me|(?:i|we) stand with|(?:even|square|balance) with',
@@ -144,7 +144,7 @@ export const HINTS = {
 } satisfies Partial<Record<Topic, RegExp>>;
 
 /** With an account's name, these ask what it holds. */
-export const ASKS_STATE = /^(how much|hows|how is|whats (in|on)|what is (in|on)|cuant|como (esta|va|anda)|do i have enough)/;
+export const ASKS_STATE = /^(how much|hows|how is|whats (in|on)|what is (in|on)|what does .* (have|hold)|cuant|como (esta|va|anda)|do i have enough)/;
 
 /** With no question word, only these say that something is asked for: "food spending last month". */
 export const NAMES_TOPIC = anyOf(
@@ -159,7 +159,7 @@ export const FRAME_WORDS: PhraseList = `how, hows, much, many, long, what, whats
   going, go, gone, went, doing, looking, look, that, spen(d|t|ding), expense(s|), expenditure(s|), pay, paid, cost, blow, blown, buying, purchases, history,
   earn(ed|t|ings|), income, make, made, receive(d|), bring, came, come, left, remaining, remains, budget(s|), safe, available, balance(s|), funds, category,
   owe(s|d|), owing, even, square, streak(s|), row, days, consecutive, best(s|), record(s|), personal, max, heaviest, fastest, longest, top, most, weight, time, pr(s|), pb(s|), rm, rep, one,
-  lift(ed|), habit(s|), since, desde, stand, lend, lent, loan(ed|), borrow(ed|), prest(e|o|ado), cuentas, estan, bought, buy, given, compr(e|ado), straight, heavy, room, margen, falta, biggest, under, back, yet, repa(y|id), settle(d|), debt(s|), kept, keep(ing|), track, drop(ped|), date, bill, tant(o|a), devolvi(o|), devuelto, salio, ando, cuant(o|a)(s|), cual(es|), que, quien(es|), como, es, son, fue, esta, va(n|), voy, vamos, llevo, llevamos, tengo, tenemos, hay, ha, han, ido,
+  lift(ed|), habit(s|), sig(o|ue), debi(endo|a), since, desde, stand, lend, lent, loan(ed|), borrow(ed|), prest(e|o|ado), cuentas, estan, bought, buy, given, compr(e|ado), straight, heavy, room, margen, falta, biggest, under, back, yet, repa(y|id), settle(d|), debt(s|), kept, keep(ing|), track, drop(ped|), date, bill, tant(o|a), devolvi(o|), devuelto, salio, ando, cuant(o|a)(s|), cual(es|), que, quien(es|), como, es, son, fue, esta, va(n|), voy, vamos, llevo, llevamos, tengo, tenemos, hay, ha, han, ido,
   dime, decime, muestrame, mostrame, quiero, saber, ver, puedo, podemos, gast(e|ado|amos|o|os|ando|ar), pag(ue|ado|amos|aron|o), costo, costado,
   gan(e|ado|amos|o), cobr(e|ado|amos), ingres(e|ado|os), recibi(do|), entro, entrado, queda(n|), sobra, presupuesto(s|), disponible, saldo(s|), actual,
   deb(o|e|en|emos), deuda(s|), racha(s|), dias, seguidos, mejor(es|), marca(s|), maxim(o|a), tiempo, levantado, hecho, hasta, habito(s|), categoria`;
