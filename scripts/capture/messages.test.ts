@@ -82,14 +82,18 @@ test.each(['\n\n', '\n'])(
 
 test('an offer that opens a paste does not swallow the payment after it', () => {
   const offer = 'Your card XX3090 limit has been increased to Rs 90,000. Enjoy!';
-  expect(toldBy(`${offer}\n\nYour A/c XX4410 has a credit of Rs 1,000.00 on 05/01/27.`)).toHaveLength(1);
+  expect(
+    toldBy(`${offer}\n\nYour A/c XX4410 has a credit of Rs 1,000.00 on 05/01/27.`),
+  ).toHaveLength(1);
 });
 
 test('a fee is offered as an expense of its own, and is not one unasked', () => {
   const text = 'Ksh1,350.00 sent to AMANI STORES on 2/1/27 at 9:14 AM. Transaction cost, Ksh23.00.';
   const { entries, pasted } = parseLine(text, sampleContext('en-GB'));
   expect(entries).toMatchObject([{ amount: '1350' }]);
-  expect(pasted?.fees).toMatchObject([{ kind: 'expense', amount: '23', currency: 'KES', day: '2027-01-02' }]);
+  expect(pasted?.fees).toMatchObject([
+    { kind: 'expense', amount: '23', currency: 'KES', day: '2027-01-02' },
+  ]);
 });
 
 test('two coffees are two entries, and one message twice is one', () => {

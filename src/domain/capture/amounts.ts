@@ -122,7 +122,10 @@ function readSplitHundreds(line: Line, index: number): Found<Amount> | null {
     /^\d\d?$/.test(line.word(index + 2));
   const name = isSplit ? readCurrency(line, index + 3) : null;
   // In "taxi 100 y 20 euros de pan" each figure has its own thing.
-  const isOwnPurchase = name && /^(de|en|on|for|of)$/.test(line.word(name.end)) && findCategories(line.words.slice(0, index), line.language).length > 0;
+  const isOwnPurchase =
+    name &&
+    /^(de|en|on|for|of)$/.test(line.word(name.end)) &&
+    findCategories(line.words.slice(0, index), line.language).length > 0;
   if (!name || name.value.worth || isOwnPurchase) {
     return null;
   }
@@ -135,11 +138,16 @@ function readBanknotes(line: Line, index: number): Found<Amount> | null {
   const count = readNumber(line, index);
   const isNotes =
     count &&
-    /^(billetes|monedas|bills|notes) (de|of)$/.test(`${line.word(count.end)} ${line.word(count.end + 1)}`);
+    /^(billetes|monedas|bills|notes) (de|of)$/.test(
+      `${line.word(count.end)} ${line.word(count.end + 1)}`,
+    );
   const each = isNotes && readFigure(line, count.end + 2);
   // A "billete de 35" is a ticket.
   return each && /^[125]0*$/.test(String(each.value.value)) && !each.value.measure
-    ? { value: { ...each.value, value: count.value * each.value.value, digits: null }, end: each.end }
+    ? {
+        value: { ...each.value, value: count.value * each.value.value, digits: null },
+        end: each.end,
+      }
     : null;
 }
 
@@ -151,12 +159,16 @@ function withSecondThoughts(line: Line, first: Found<Amount>): Found<Amount> {
   const isDenial = cue && line.word(cue.end - 1) === 'no' && line.word(cue.end) !== ',';
   const second = cue && !isDenial && readFigure(line, skipComma(cue.end));
   return second && second.value.measure === first.value.measure
-    ? { ...second, value: { ...second.value, currency: second.value.currency ?? first.value.currency } }
+    ? {
+        ...second,
+        value: { ...second.value, currency: second.value.currency ?? first.value.currency },
+      }
     : first;
 }
 
 export function readAmount(line: Line, index: number): Found<Amount> | null {
-  const first = readSplitHundreds(line, index) ?? readBanknotes(line, index) ?? readFigure(line, index);
+  const first =
+    readSplitHundreds(line, index) ?? readBanknotes(line, index) ?? readFigure(line, index);
   return first && withSecondThoughts(line, first);
 }
 

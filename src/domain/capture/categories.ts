@@ -66,7 +66,9 @@ function lookUp(words: string[], start: number, language: Language): CategoryMat
   if (singular[0]?.end === 2 && (found[0]?.end ?? 0) < start + 2) {
     found = singular.map(({ value, end }) => ({ value, end: start + end }));
   }
-  for (const [ending, plain] of found.length === 0 && MAY_BE_INFLECTED.test(word) ? PLAIN_FORMS : []) {
+  for (const [ending, plain] of found.length === 0 && MAY_BE_INFLECTED.test(word)
+    ? PLAIN_FORMS
+    : []) {
     const forms = ending.test(word) ? MEANINGS.at([word.replace(ending, plain)], 0) : [];
     found.push(...forms.map(({ value }) => ({ value, end: start + 1 })));
   }

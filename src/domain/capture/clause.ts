@@ -12,7 +12,9 @@ export interface Span {
 }
 
 export function is(unit: Unit | undefined, ...roles: Role[]): boolean {
-  return unit !== undefined && unit.roles.length > 0 && unit.roles.some((role) => roles.includes(role));
+  return (
+    unit !== undefined && unit.roles.length > 0 && unit.roles.some((role) => roles.includes(role))
+  );
 }
 
 /** A stretch of a line that may hold one entry. */

@@ -137,7 +137,10 @@ function readWays(line: Line, index: number): Found<SharingWords> | null {
   const isAmong = lead?.value === 'all';
   // "150 entre 3" is a sum to work out, unless something was bought.
   const isOfPurchase =
-    isAmong && end === line.words.length && findCategories(line.words, line.language).length > 0 && /^\d/.test(line.word(index - 1));
+    isAmong &&
+    end === line.words.length &&
+    findCategories(line.words, line.language).length > 0 &&
+    /^\d/.test(line.word(index - 1));
   return (line.mentions('shared') && (isAmong || end > count.end)) || isOfPurchase
     ? { value: { ways: count.value }, end }
     : null;

@@ -226,7 +226,9 @@ const everyWeekday: RepeatRule = (line, index) => {
 const pluralWeekday: RepeatRule = (line, index) => {
   const start = index + Number(/^(los|on)$/.test(line.word(index)));
   const isPlural =
-    line.word(index) === 'los' ? line.word(start).endsWith('s') : /days$/i.test(line.slice(start, start + 1));
+    line.word(index) === 'los'
+      ? line.word(start).endsWith('s')
+      : /days$/i.test(line.slice(start, start + 1));
   const weekdays = isPlural ? readWeekdays(line, start) : null;
   return (
     weekdays && { value: { ...repeatNamed('week'), weekdays: weekdays.value }, end: weekdays.end }

@@ -81,6 +81,9 @@ export function readSetFigures(line: Line, index: number): Found<SetFigures> | n
     line.find('reps', end) ??
     (line.mentions('exercise') || line.mentions('measure', 'kg') || line.mentions('measure', 'lb'));
   return figures.length > 1 && isLifting
-    ? { value: { figures, form: isList ? 'weighted' : setsWord ? 'sets' : 'product' }, end: line.skip('reps', end) }
+    ? {
+        value: { figures, form: isList ? 'weighted' : setsWord ? 'sets' : 'product' },
+        end: line.skip('reps', end),
+      }
     : readRepList(line, index);
 }

@@ -65,7 +65,18 @@ function Capture({
   });
   const { text, spoken, finished } = said;
   const preview = usePreview(text, said.saidAt, records);
-  const { context, place, reading, items, correct, restore, takeAs, addedBefore, assigned, assign } = preview;
+  const {
+    context,
+    place,
+    reading,
+    items,
+    correct,
+    restore,
+    takeAs,
+    addedBefore,
+    assigned,
+    assign,
+  } = preview;
   const leave = useDiscardGuard(
     text.trim() !== '' && (items.length > 0 || !(reading.question ?? reading.pasted)),
   );
@@ -240,7 +251,14 @@ function Capture({
           </Column>
         )
       )}
-      {pasted && <MessageNotices notices={pasted.notices} added={addedBefore} fees={preview.fees} onAddFees={preview.addFees} />}
+      {pasted && (
+        <MessageNotices
+          notices={pasted.notices}
+          added={addedBefore}
+          fees={preview.fees}
+          onAddFees={preview.addFees}
+        />
+      )}
       {removed > 0 && (
         <Notice
           text={t('capture.removed', { count: removed })}

@@ -23,7 +23,11 @@ export function MessageNotices({
   onAddFees,
 }: MessageNoticesProps): ReactNode {
   const { t } = useText();
-  const listed = fees.slice(0, FEES_SHOWN).map(({ amount, currency }) => `${amount} ${currency}`).join(' · ') + (fees.length > FEES_SHOWN ? '…' : '');
+  const listed =
+    fees
+      .slice(0, FEES_SHOWN)
+      .map(({ amount, currency }) => `${amount} ${currency}`)
+      .join(' · ') + (fees.length > FEES_SHOWN ? '…' : '');
   return (
     <>
       {added > 0 && <Notice icon={Check} text={t('capture.messages.added', { count: added })} />}
@@ -31,7 +35,11 @@ export function MessageNotices({
         <Notice icon={ShieldCheck} text={t('capture.messages.notices', { count: notices })} />
       )}
       {fees.length > 0 && (
-        <Notice tone="warning" text={t('capture.messages.fees', { fees: listed })} action={{ label: t('capture.messages.addFees'), onPress: onAddFees }} />
+        <Notice
+          tone="warning"
+          text={t('capture.messages.fees', { fees: listed })}
+          action={{ label: t('capture.messages.addFees'), onPress: onAddFees }}
+        />
       )}
     </>
   );

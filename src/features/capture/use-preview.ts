@@ -4,7 +4,13 @@ import { messagesAdded } from '@/data/areas/capture/messages';
 import type { CaptureRecords } from '@/data/areas/capture/records';
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import type { Correction } from '@/domain/capture/corrections';
-import type { CaptureContext, CapturedEntry, KnownDigits, MoneyEntry, Reading } from '@/domain/capture/entries';
+import type {
+  CaptureContext,
+  CapturedEntry,
+  KnownDigits,
+  MoneyEntry,
+  Reading,
+} from '@/domain/capture/entries';
 import { type OfferKind, offersFor } from '@/domain/capture/offers';
 import { parseLine } from '@/domain/capture/parse-line';
 import { inSectionOf, type Place, readAt } from '@/domain/capture/place';

@@ -43,7 +43,9 @@ test("a tip that only the statement shows is added to the message's payment", as
 test("a payment abroad moves its account by the bank's own conversion", async () => {
   const app = await openWallet();
   await typeLine(app, paid('EUR 20.00 (USD 23.45)', 'CAFE LISBOA'));
-  expect(await rowsOf(app)).toMatchObject([{ amount: 2000, currency: 'EUR', accountAmount: -2345 }]);
+  expect(await rowsOf(app)).toMatchObject([
+    { amount: 2000, currency: 'EUR', accountAmount: -2345 },
+  ]);
 });
 
 test('two equal coffees stay two, with a row of the statement each', async () => {

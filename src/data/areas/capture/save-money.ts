@@ -71,7 +71,9 @@ async function withConverted(
   }
   const account = await change.get('accounts', accountId, 'accountId');
   const charged = parseAmount(converted.amount, converted.currency, marks);
-  return charged.ok && account.currency === converted.currency ? { accountAmount: charged.value } : {};
+  return charged.ok && account.currency === converted.currency
+    ? { accountAmount: charged.value }
+    : {};
 }
 
 export async function saveMoney(

@@ -31,7 +31,11 @@ function currencyAt(
 ): { name: CurrencyName; end: number } | null {
   const mark = marks[index];
   const code = mark?.word.toUpperCase() ?? '';
-  if (mark && isCurrency(code) && (CODES.has(mark.word) || text.startsWith(code.slice(0, 2), mark.start))) {
+  if (
+    mark &&
+    isCurrency(code) &&
+    (CODES.has(mark.word) || text.startsWith(code.slice(0, 2), mark.start))
+  ) {
     return { name: { codes: [code] }, end: index + (words[index + 1] === '$' ? 2 : 1) };
   }
   const [found] = SIGNS.at(words, index);
@@ -43,7 +47,8 @@ function currencyAt(
 /** One letter is a currency only as a capital before an amount: "N5,000", "R 120.00", "S/ 25". */
 function isLetterSign({ text, marks }: Marked, index: number, number: Mark): boolean {
   const { start = 0, end = 0 } = marks[index] ?? {};
-  const isAmount = /[.,]/.test(number.word) || (end === number.start && /^[1-9]\d{0,4}$/.test(number.word));
+  const isAmount =
+    /[.,]/.test(number.word) || (end === number.start && /^[1-9]\d{0,4}$/.test(number.word));
   return /^[A-Z]/.test(text.charAt(start)) && (isAmount || text.charAt(end) === '/');
 }
 

@@ -117,7 +117,8 @@ export function entryOf(
   const kind = isOut ? 'expense' : isRefund ? 'refund' : 'income';
   const amount = typedAmount(sum.word, currency ?? held, context.marks);
   const second = convertedSum(message, sum);
-  const charged = second && currencyOf({ currency: second.currency ?? null }, { ...context, baseCurrency: held });
+  const charged =
+    second && currencyOf({ currency: second.currency ?? null }, { ...context, baseCurrency: held });
   return {
     kind: isTransfer ? 'transfer' : kind,
     amount,
@@ -136,7 +137,11 @@ export function entryOf(
       identity: identityOf(message, movement, context.today),
       digits: isTransfer && !isOut ? null : (own?.digits ?? null),
       ...(charged && {
-        converted: { from: amount, amount: typedAmount(second.word, charged, context.marks), currency: charged },
+        converted: {
+          from: amount,
+          amount: typedAmount(second.word, charged, context.marks),
+          currency: charged,
+        },
       }),
     },
   };

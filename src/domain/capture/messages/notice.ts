@@ -70,8 +70,7 @@ function isStanding(message: Statement[], core: Statement): boolean {
 function hasPurpose({ parts }: Statement): boolean {
   return parts.some(
     ({ word }, index) =>
-      word === 'para' &&
-      /^(no|[a-z]{2,}[aei]r)$/.test(parts[index + 1]?.text ?? ''),
+      word === 'para' && /^(no|[a-z]{2,}[aei]r)$/.test(parts[index + 1]?.text ?? ''),
   );
 }
 

@@ -59,7 +59,8 @@ function isSameMessage(core: Statement, next: Statement, between: Statement[]): 
   // A field below may give the total, or the sum in the account's currency.
   const label = next.parts.findLast((part) => part.cues[0]);
   const isField =
-    says(label, 'amount') && [...between, next].every((each) => each.breaks < 2 && !saysMoved(each));
+    says(label, 'amount') &&
+    [...between, next].every((each) => each.breaks < 2 && !saysMoved(each));
   if (isField && (label?.word === 'total' || isOtherCurrency(next.sum, core.sum))) {
     return true;
   }

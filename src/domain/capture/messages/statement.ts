@@ -78,7 +78,8 @@ export function convertedSum(message: Statement[], sum: Part): Part | undefined 
   return message.flatMap(({ parts }, position) =>
     parts.filter(
       (part, index) =>
-        isOtherCurrency(part, sum) && roleOf(parts, index, message[position - 1]?.parts ?? []) === 'sum',
+        isOtherCurrency(part, sum) &&
+        roleOf(parts, index, message[position - 1]?.parts ?? []) === 'sum',
     ),
   )[0];
 }
@@ -95,7 +96,11 @@ export function partsOf(message: Sentence[]): Part[] {
 /** "Auth code 4821" is a receipt's, and no secret. */
 function isLedAsCode(parts: Part[], index: number): boolean {
   const owner = parts[index - 2];
-  return says(parts[index - 1], 'enter') && !says(owner, 'jargon', 'movement') && !/^(auth|approval)$/.test(owner?.word ?? '');
+  return (
+    says(parts[index - 1], 'enter') &&
+    !says(owner, 'jargon', 'movement') &&
+    !/^(auth|approval)$/.test(owner?.word ?? '')
+  );
 }
 
 /** "482913 is your code" and "use 482913 to pay $5", as against "never share your code". */

@@ -41,7 +41,10 @@ function pointsOf(message: Statement[], parts: Part[]): number {
 function asksForTask(parts: Part[]): boolean {
   const words = parts.slice(0, 5).flatMap(({ word }) => word.split(' '));
   const [opening] = SENSES.at(words, 0).filter(({ value }) => value.role === 'newTask');
-  return opening !== undefined && !parts.some((part) => says(part, 'yours') || (says(part, 'jargon') && says(part, 'pending')));
+  return (
+    opening !== undefined &&
+    !parts.some((part) => says(part, 'yours') || (says(part, 'jargon') && says(part, 'pending')))
+  );
 }
 
 /** Whether a bank wrote this, and not the user. */

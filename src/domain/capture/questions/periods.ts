@@ -120,7 +120,9 @@ const toDate: PeriodRule = (asking, index) => {
   const isSpelled = line.word(index + 1) === 'to' && line.word(index + 2) === 'date';
   const period = isSpelled ? line.word(index) : { ytd: 'year', mtd: 'month' }[line.word(index)];
   const whole = period && shifted(asking, period, 0);
-  return whole ? { value: { ...whole, to: context.today }, end: index + (isSpelled ? 3 : 1) } : null;
+  return whole
+    ? { value: { ...whole, to: context.today }, end: index + (isSpelled ? 3 : 1) }
+    : null;
 };
 
 /** "In March", "diciembre de 2026", "2026". */

@@ -13,12 +13,7 @@ import { priceOf } from '../prices';
 import { categoryOf } from '../readers/money-category';
 import { isWord } from '../tokens';
 import type { Unit } from '../units';
-import {
-  FRAME_WORDS,
-  NAMES_TOPIC,
-  OF_ALL_TIME,
-  OPENS_QUESTION,
-} from '../words/questions';
+import { FRAME_WORDS, NAMES_TOPIC, OF_ALL_TIME, OPENS_QUESTION } from '../words/questions';
 import { periodIn } from './periods';
 import type { FlowQuestion, Question } from './question';
 import { topicOf } from './topic';
@@ -130,7 +125,10 @@ export function readQuestion(line: Line, context: CaptureContext, units: Unit[])
       categoryId: filingOf(subject, 'expense').categoryId,
     }))
     .with('balance', (held) => ({ topic: held, accountIds: accountIds[0] ? accountIds : null }))
-    .with('owed', (owed) => ({ topic: owed, person: textOf(subject)?.replace(/['’]s$/, '') ?? null }))
+    .with('owed', (owed) => ({
+      topic: owed,
+      person: textOf(subject)?.replace(/['’]s$/, '') ?? null,
+    }))
     .with('agenda', (agenda) => ({ topic: agenda, range: period?.range ?? null }))
     .with('streak', (streak) => {
       const words = subject.units.map(({ start }) => line.word(start));

@@ -32,7 +32,11 @@ function statedTopic(clause: Clause, wording: string): Topic | undefined {
   if (topic === 'budget-left' && !saysBudget && !/how much|cuanto|money|spend/.test(wording)) {
     // "What's left for today", "how am I doing with reading".
     const isOfDay = /(today|tomorrow|hoy|manana)$/.test(wording);
-    return isOfDay ? 'agenda' : !/left|queda/.test(wording) && namesHabit(clause) ? 'streak' : topic;
+    return isOfDay
+      ? 'agenda'
+      : !/left|queda/.test(wording) && namesHabit(clause)
+        ? 'streak'
+        : topic;
   }
   if (topic === 'balance' && !hasAccount) {
     return wording.startsWith('what do') ? 'agenda' : namesPerson(clause) ? 'owed' : topic;
@@ -54,14 +58,16 @@ const SUBJECTS: [keyof typeof HINTS, (clause: Clause) => boolean][] = [
 /** By what it names: an exercise and "how heavy", a habit and "how many days". */
 function impliedTopic(clause: Clause, wording: string): Topic | undefined {
   const isOfAccount = findAccounts(clause).length > 0 && ASKS_STATE.test(wording);
-  const [topic] = SUBJECTS.find(([name, names]) => HINTS[name].test(wording) && names(clause)) ?? [];
+  const [topic] =
+    SUBJECTS.find(([name, names]) => HINTS[name].test(wording) && names(clause)) ?? [];
   return topic ?? (isOfAccount ? 'balance' : undefined);
 }
 
 /** Undefined where the user's records hold no answer. Only what is plainly asked is taken by its hints. */
 export function topicOf(clause: Clause, wording: string, isAsked: boolean): Topic | undefined {
   const stated = statedTopic(clause, wording);
-  const implied = isAsked || /^(how much|cuanto)/.test(wording) ? impliedTopic(clause, wording) : undefined;
+  const implied =
+    isAsked || /^(how much|cuanto)/.test(wording) ? impliedTopic(clause, wording) : undefined;
   // A price makes "would 60 break my budget" a question of affording.
   const topic = implied === 'afford' && stated === 'budget-left' ? implied : (stated ?? implied);
   const isElsewhere =

@@ -52,7 +52,9 @@ function totalOf(clause: Clause, price: AmountUnit, currency: Currency): Amount 
 
 /** The "is" and "due" of "rent is 1400 due every month". */
 function isLink({ line }: Clause, unit: Unit, price: Unit): boolean {
-  return is(unit, 'due') || (unit.end === price.start && /^(is|es|son)$/.test(line.word(unit.start)));
+  return (
+    is(unit, 'due') || (unit.end === price.start && /^(is|es|son)$/.test(line.word(unit.start)))
+  );
 }
 
 export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
@@ -66,7 +68,9 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
   const { spans, ...timing } = timingOf(clause);
   const total = totalOf(clause, price, currencyOf(price.amount, context) ?? context.baseCurrency);
   const { spans: termSpans, ...terms } = termsOf(clause, price, total.value);
-  const links = clause.all('repeat')[0] ? clause.units.filter((unit) => isLink(clause, unit, price)) : [];
+  const links = clause.all('repeat')[0]
+    ? clause.units.filter((unit) => isLink(clause, unit, price))
+    : [];
   const used = [price, ...links, ...accounts, ...spans, ...termSpans, ...clause.all('surcharge')];
   const note = noteOf(clause, price, used);
   const expense = categoryOf(clause, note, 'expense');
@@ -90,7 +94,8 @@ export function readMoney(clause: Clause, inherited: Inherited): Understood[] {
   // "Went halves with Jo on a 50 gift": to divide it is to have bought it.
   const isDivided =
     (isPurchase && !verb && (note.length === 0 || clause.body[0]?.kind === 'sharing')) ||
-    (terms.instalments && (verb ? verb.role === 'purchased' : expense && is(clause.previous(price), 'from')));
+    (terms.instalments &&
+      (verb ? verb.role === 'purchased' : expense && is(clause.previous(price), 'from')));
   const said = isDivided ? 'expense' : kindOf({ clause: rest, price, accounts, known, inherited });
   // A bank's "minimum 35 due on the 25th" names nothing that was bought.
   const isReminder = timing.isAwaited && !verb && !known;

@@ -38,7 +38,8 @@ export const EN_MESSAGES: MessageWords = {
     (created|registered|set up|revoked) (a|an|your|) (e|) mandate, mandate (is|has been|) (successfully|) (created|registered|set|revoked),
     activated, enabled, (please|pls|kindly) (pay|maintain|ensure), pay (now|by|before), (ignore|disregard) if (already|) paid, if (already|) paid,
     (is|are) (going|about|set) to, tomorrow, expires, (has|have) been set`,
-  urges: 'pay, pay in, shop, spend, save, add, buy, book, invest, fund, make, keep, maintain, clear, grab, start',
+  urges:
+    'pay, pay in, shop, spend, save, add, buy, book, invest, fund, make, keep, maintain, clear, grab, start',
   standing: 'is, are, has, have, stands, remains',
   period: 'so far, (this|last) (week|month|year)',
   offer: `congratulations, congrats, hurry, to avoid, well (give|pay), open (a|an), flat, (your|the) (first|next), bonus points, pre approved, preapproved, pre qualified, prequalified, eligible, offer(s|), apply, up to, upto, win, get, earn, enjoy, avail (a|an|now|the|it),
@@ -64,7 +65,8 @@ export const EN_MESSAGES: MessageWords = {
   grammar: `a, an, the, of, in, is, was, has, have, had, and, as, via, using, through, thru, dated, date, dt, time, today, yesterday, made, posted,
     new, current, call, thank(s|), linked, credit union, vpa, successful(ly|), completed, processed, been, this, that, it`,
   you: `requests, when you, you, youve, youll (be|), u, ${YOU_HAVE} ${PAID}, ${YOU_HAVE} (received|got|been paid), (sent|paid) you, (thank you|thanks) for (using|your payment)`,
-  yours: 'your, ur, your payment, your (new|available|current|) balance, is (now|) in your (account|wallet)',
+  yours:
+    'your, ur, your payment, your (new|available|current|) balance, is (now|) in your (account|wallet)',
   me: 'i, ive, im, my, me, myself',
   jargon: `debited, credited, txn, trx, trxn, trxid, ref, refno, reference, rrn, utr, upi, vpa, imps, neft, rtgs, ach, pos, a c, acct, amt, avl, bal,
     alert, confirmed, successful(ly|), approved, posted, processed, transaction, statement, mandate, autopay, min(imum|) (payment|amount|amt),

@@ -26,7 +26,8 @@ export const ES_MESSAGES: MessageWords = {
   modal: 'sera(n|), ser, no (fue|ha sido|se ha|)',
   code: `(codigo|clave) (de|) (verificacion|seguridad|acceso|confirmacion|validacion|activacion|firma|compra|dinamic(o|a)|temporal|un solo uso),
     (tu|su) (codigo|clave|token), (codigo|clave) (es|para), (usa|introduce|introduzca|ingresa|ingrese|utiliza|digita) (el|la|este|esta) (codigo|clave)`,
-  enter: 'usa, use, introduce, introduzca, ingresa, ingrese, utiliza, digita, teclea, clave, codigo, pin',
+  enter:
+    'usa, use, introduce, introduzca, ingresa, ingrese, utiliza, digita, teclea, clave, codigo, pin',
   failed: `inusual, sospechos(o|a), en (proceso|revision), (pin|nip|clave|cvv) (incorrect|errone|invalid)(o|a), (intentalo|intenta|intente) (de nuevo|nuevamente), para completar,
     (rechazad|denegad|declinad|fallid|cancelad|anulad|bloquead)(o|a), rechazo, rechazamos, insuficiente(s|), intento (de|), intenta(s|ste), debe ser (autorizad|confirmad|aprobad)(o|a),
     no (fue|ha sido|hemos|se ha|) (aprobad|autorizad|exitos|procesad|realizad|completad|aceptad|permitid)(o|a), no (se|) (pudo|pudimos|ha podido|hemos podido|realizo|completo),
@@ -35,7 +36,8 @@ export const ES_MESSAGES: MessageWords = {
     (te|le) recordamos, recordatorio, programad(o|a), (se|) (cargar|cobrar|debitar|realizar|abonar|pasar|descontar|renovar)(a|an|emos), sera(n|),
     proxim(o|a), estado de cuenta, extracto, resumen, (te|le) (solicita|solicito|pide|pidio|ha solicitado|ha pedido), solicitud de, paga (antes|tu|hoy|ya),
     pague, manana, pendiente de pago, a pagar`,
-  urges: 'paga, pague, ahorra, gasta, deposita, invierte, usa, abre, activa, contrata, haz, realiza',
+  urges:
+    'paga, pague, ahorra, gasta, deposita, invierte, usa, abre, activa, contrata, haz, realiza',
   standing: 'es, esta, estan, tiene, tienes, queda, presenta',
   period: 'este mes, esta semana, (el|) mes pasado, (la|) semana pasada',
   offer: `felici(dades|taciones), enhorabuena, un (credito|prestamo), (tu|su) primer(a|), pre(aprobad|autorizad|concedid)(o|a), pre aprobad(o|a), oferta, promo(cion|), aprovecha, solicita(lo|la|), pide(lo|la|), gana(r|te|), participa,

@@ -17,7 +17,8 @@ export const NAMED_DAYS: Record<string, PhraseList> = {
   '11-22-4': 'thanksgiving day, (on|at) thanksgiving',
   '11-23-5': '(en|) (el|) black friday',
   '12-24': 'christmas eve, xmas eve, (en|) nochebuena, (en|) noche buena',
-  '12-25': '(christmas|xmas) (day|morning), (on|at|since) (christmas|xmas), (en|dia de|desde) navidad',
+  '12-25':
+    '(christmas|xmas) (day|morning), (on|at|since) (christmas|xmas), (en|dia de|desde) navidad',
   '12-26': 'boxing day, day after christmas',
   '12-31': `new years eve, nye, hogmanay, last day of the year, (en|) nochevieja, (en|) noche vieja,
     (en|a|) fin de ano, ultimo dia del ano`,

@@ -144,7 +144,8 @@ export const HINTS = {
 } satisfies Partial<Record<Topic, RegExp>>;
 
 /** With an account's name, these ask what it holds. */
-export const ASKS_STATE = /^(how much|hows|how is|whats (in|on)|what is (in|on)|what does .* (have|hold)|cuant|como (esta|va|anda)|do i have enough)/;
+export const ASKS_STATE =
+  /^(how much|hows|how is|whats (in|on)|what is (in|on)|what does .* (have|hold)|cuant|como (esta|va|anda)|do i have enough)/;
 
 /** With no question word, only these say that something is asked for: "food spending last month". */
 export const NAMES_TOPIC = anyOf(
