@@ -212,6 +212,6 @@ export function timesPaid(clause: Clause, price: Unit): number {
     count !== undefined &&
     count.amount.measure === null &&
     count.end === price.start - 2 &&
-    /s de$/.test(clause.line.slice(count.end, price.start));
+    clause.line.slice(count.end, price.start).endsWith('s de');
   return count && (isUnitPrice || is(clause.next(price), 'each')) ? count.amount.value : 1;
 }
