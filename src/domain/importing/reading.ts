@@ -70,8 +70,6 @@ export const CHANGES = [
   'lessIncome',
   'loneTransfer',
   'severalPayers',
-  'editedThere',
-  'deletedThere',
   'strayDay',
   'tooManyCategories',
   'readOnly',
@@ -89,6 +87,8 @@ export type SkipReason =
   | 'summary'
   | 'notYours'
   | 'outdated'
+  | 'editedThere'
+  | 'deletedThere'
   | 'otherColumns'
   | 'investment'
   | 'decimals'

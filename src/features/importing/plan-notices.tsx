@@ -7,7 +7,15 @@ import { Notice } from '@/ui/layout/notice';
 import type { Lists } from './preview-lists';
 import { counted } from './wording';
 
-const OFFERS = ['doubts', 'matches', 'transfers', 'moved', 'deleted', 'changed'] as const;
+const OFFERS = [
+  'doubts',
+  'matches',
+  'transfers',
+  'moved',
+  'deleted',
+  'replaced',
+  'changed',
+] as const;
 
 interface PlanNoticesProps {
   plan: Plan;

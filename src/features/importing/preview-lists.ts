@@ -13,6 +13,7 @@ export const TABS = [
   'moved',
   'deleted',
   'skipped',
+  'replaced',
   'changed',
 ] as const;
 export type Tab = (typeof TABS)[number];
@@ -20,7 +21,7 @@ export type Tab = (typeof TABS)[number];
 export interface Lists
   extends
     Record<'doubts' | 'matches' | 'transfers', Offer[]>,
-    Record<'skipped' | 'changed', Skipped[]> {
+    Record<'skipped' | 'replaced' | 'changed', Skipped[]> {
   fresh: unknown[];
   moved: Unclaimed[];
   deleted: PlannedRow[];
@@ -40,6 +41,7 @@ export function listsOf(reading: Reading, plan: Plan): Lists {
     moved: money?.unclaimed ?? [],
     deleted: money?.deleted ?? [],
     skipped: noted.filter((note) => !isChange(note)),
+    replaced: plan.area === 'money' ? plan.revision.notes : [],
     changed: noted.filter(isChange),
   };
 }

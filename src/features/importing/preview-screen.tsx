@@ -97,7 +97,7 @@ export function PreviewScreen(props: PreviewProps): ReactNode {
     if (tab === 'fresh') {
       return <FreshRow plan={plan} index={at} />;
     }
-    if (tab === 'skipped' || tab === 'changed') {
+    if (tab === 'skipped' || tab === 'replaced' || tab === 'changed') {
       const skipped = lists[tab][at];
       return skipped && <SkippedRow skipped={skipped} />;
     }

@@ -128,6 +128,12 @@ export const importing = {
     newBudgets_other: '{{number}} budgets will be added, with what they have left.',
     saveChanges: 'Save the changes',
     saveBudgets: 'Save the budgets',
+    replaced: 'Replaced {{number}}',
+    replacedFound_one:
+      '{{number}} earlier row will go, since it was edited or deleted in Splitwise.',
+    replacedFound_other:
+      '{{number}} earlier rows will go, since they were edited or deleted in Splitwise.',
+    replacedHint: 'These go to Recently deleted. Undoing the import brings them back.',
     changedFound_one: '{{number}} thing will not be quite as in the file.',
     changedFound_other: '{{number}} things will not be quite as in the file.',
     changedHint: 'These are imported, with the change shown under each.',

@@ -135,6 +135,11 @@ export const importing: typeof english = {
     newBudgets_other: 'Se añadirán {{number}} presupuestos, con lo que les queda.',
     saveChanges: 'Guardar los cambios',
     saveBudgets: 'Guardar los presupuestos',
+    replaced: 'Sustituidas {{number}}',
+    replacedFound_one: 'Se quitará {{number}} fila anterior, que se editó o eliminó en Splitwise.',
+    replacedFound_other:
+      'Se quitarán {{number}} filas anteriores, que se editaron o eliminaron en Splitwise.',
+    replacedHint: 'Se eliminan, y vuelven si deshaces la importación.',
     changedFound_one: '{{number}} elemento no quedará igual que en el archivo.',
     changedFound_other: '{{number}} elementos no quedarán igual que en el archivo.',
     changedHint: 'Se importan, con el cambio que se indica bajo cada uno.',

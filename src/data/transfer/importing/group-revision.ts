@@ -30,6 +30,8 @@ export interface Revision {
   /** Rows that were replaced, and are in the file again. */
   backIds: string[];
   skipped: Skipped[];
+  /** What the preview says of each outdated row. */
+  notes: Skipped[];
 }
 
 export interface GroupFile {
@@ -151,7 +153,7 @@ export async function planRevision(
   rows: PlannedRow[],
   days: DayRange,
 ): Promise<Revision> {
-  const unchanged = { rows, outdated: [], replacedIds: [], backIds: [], skipped: [] };
+  const unchanged = { rows, outdated: [], replacedIds: [], backIds: [], skipped: [], notes: [] };
   const files: GroupFile[] = [];
   for (const file of reading.format === 'splitwise' ? await groupFiles(db) : []) {
     if (await isSameGroup(db, file, reading, rows)) {
@@ -188,6 +190,7 @@ export async function planRevision(
       .filter((id) => !ids.has(id))
       .concat(outdated.map(({ told }) => told.id)),
     backIds: [...replaced].filter((id) => ids.has(id)),
-    skipped: outdated.map(noteOf),
+    skipped: [],
+    notes: outdated.map(noteOf),
   };
 }
