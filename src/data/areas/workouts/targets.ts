@@ -13,7 +13,7 @@ import {
   type Target,
   topSets,
 } from '@/domain/workouts/progression';
-import { emptySet, type SetValues, shownValue } from '@/domain/workouts/sets';
+import { type SetValues, shownValue } from '@/domain/workouts/sets';
 import { occurrenceOf, type WorkoutExercise } from '@/domain/workouts/workout';
 
 import { exerciseLookup } from './exercises';
@@ -118,12 +118,16 @@ function isSameLift(one: WorkoutExercise, other: WorkoutExercise): boolean {
   );
 }
 
+/** Written out, since spreading hundreds of rows is slow. */
+function asSet({ kind, weight, weightUnit, reps, seconds }: LoggedSet): SetValues {
+  return { kind, weight, weightUnit, reps, seconds, distance: null, distanceUnit: 'km', rpe: null };
+}
+
 function sessionsOf(
   logged: LoggedSet[][][],
   entry: WorkoutExercise,
   templates: PlannedTemplate[],
 ): LiftSession[] {
-  const blank = emptySet('kg');
   return logged.flatMap((times) => {
     const { templateId, name } = times[0]?.[0] ?? {};
     const template = templates.find(
@@ -137,7 +141,7 @@ function sessionsOf(
     return sets && first
       ? {
           day: first.day,
-          sets: sets.map((set) => ({ ...blank, ...set })),
+          sets: sets.map(asSet),
           isPlanned: planned.length > 0,
           setsAsked: first.setsAsked,
         }
