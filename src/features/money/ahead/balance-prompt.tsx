@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
-import { type Outlook, outlook } from '@/data/areas/money/ahead/outlook';
+import { aheadAccounts } from '@/data/areas/money/ahead/accounts';
 import { accountDetail } from '@/data/areas/money/ledger/account-views';
-import { useLive } from '@/data/engine/live/live';
+import { useLive, useStore } from '@/data/engine/live/live';
 import { canBeSpentFrom } from '@/domain/money/ahead/spending-accounts';
 import { useText } from '@/i18n';
 import { Button } from '@/ui/controls/button';
@@ -18,19 +18,22 @@ function BalanceOf({ id, onClose }: { id: string; onClose: () => void }): ReactN
   return account && <BalanceSheet account={account} title={account.name} onClose={onClose} />;
 }
 
-interface AskingProps extends Pick<Outlook, 'accounts'> {
+interface AskingProps {
   /** Offers which accounts count. */
   onChoose?: () => void;
   /** The control that asks. */
   children: (ask: () => void) => ReactNode;
 }
 
-function Asking({ accounts, onChoose, children }: AskingProps): ReactNode {
+/** Asks for the first balance, behind a control of the caller's. */
+export function FirstBalance({ onChoose, children }: AskingProps): ReactNode {
   const { t } = useText();
+  const store = useStore();
   const [stating, setStating] = useState<string | null>(null);
-  const holders = accounts.filter((account) => canBeSpentFrom(account) && account.kind !== 'card');
 
-  const ask = (): void =>
+  async function ask(): Promise<void> {
+    const accounts = await store.read(aheadAccounts);
+    const holders = accounts.filter((one) => canBeSpentFrom(one) && one.kind !== 'card');
     showMenu({
       title: t('ahead.prompt.where'),
       items: [
@@ -54,10 +57,11 @@ function Asking({ accounts, onChoose, children }: AskingProps): ReactNode {
           },
       ],
     });
+  }
 
   return (
     <>
-      {children(ask)}
+      {children(() => void ask())}
       {stating && <BalanceOf id={stating} onClose={() => setStating(null)} />}
     </>
   );
@@ -67,15 +71,10 @@ function Asking({ accounts, onChoose, children }: AskingProps): ReactNode {
 export function BalancePrompt(props: Omit<AskingProps, 'children'>): ReactNode {
   const { t } = useText();
   return (
-    <Asking {...props}>
+    <FirstBalance {...props}>
       {(ask) => (
         <Button small variant="tinted" tone="money" label={t('ahead.prompt.ask')} onPress={ask} />
       )}
-    </Asking>
+    </FirstBalance>
   );
-}
-
-/** The same question, behind a control of the caller's. */
-export function FirstBalance({ children }: Pick<AskingProps, 'children'>): ReactNode {
-  return <Asking accounts={useLive(outlook)?.accounts ?? []}>{children}</Asking>;
 }

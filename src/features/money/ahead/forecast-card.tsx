@@ -67,7 +67,7 @@ export function ForecastCard({ outlook }: { outlook: Outlook }): ReactNode {
       <Card leads="money">
         <Text variant="strong">{t('ahead.safe')}</Text>
         <Text tone="muted">{t('ahead.prompt.why')}</Text>
-        <BalancePrompt accounts={outlook.accounts} onChoose={() => setOpen('sum')} />
+        <BalancePrompt onChoose={() => setOpen('sum')} />
         {sum}
       </Card>
     );

@@ -181,9 +181,7 @@ export function MoneyCard({ mayAsk }: { mayAsk: boolean }): ReactNode {
           <TotalNotes total={worth} withDate={false} />
         </Part>
       </Row>
-      {!ahead.isKnown && mayAsk && (
-        <BalancePrompt accounts={ahead.accounts} onChoose={() => setShowsSum(true)} />
-      )}
+      {!ahead.isKnown && mayAsk && <BalancePrompt onChoose={() => setShowsSum(true)} />}
       <Accent value="money">
         {showsSum && <SumSheet outlook={ahead} onClose={() => setShowsSum(false)} />}
       </Accent>
