@@ -24,7 +24,7 @@ export function isUsed(uses: Uses, subject: LifeArea | 'xp' | null): boolean {
 }
 
 /** Every card, in the order chosen. One that the choice does not name comes after those that it does. */
-export function orderedCards(chosen: readonly string[]): HomeCard[] {
+function orderedCards(chosen: readonly string[]): HomeCard[] {
   const cards = new Set([...chosen, ...Object.keys(SUBJECT_OF_CARD)]);
   return [...cards].filter((card): card is HomeCard => Object.hasOwn(SUBJECT_OF_CARD, card));
 }

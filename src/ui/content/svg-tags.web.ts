@@ -12,5 +12,3 @@ export const Polygon = 'polygon';
 export const Polyline = 'polyline';
 export const Rect = 'rect';
 export const Stop = 'stop';
-
-export default Svg;

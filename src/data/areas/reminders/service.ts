@@ -90,7 +90,7 @@ export class ReminderService {
   }
 
   private async bringInStep(): Promise<void> {
-    const plan = await this.store.read(async (db) => {
+    const plan = await this.store.readCached(async (db) => {
       const pending = await pendingReminders(db);
       this.sources = db.sources;
       const { now, today } = db;

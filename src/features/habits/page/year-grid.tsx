@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 
 import { habitCalendar, type HabitDetails } from '@/data/areas/habits/details';
 import { useAppContext, useLive } from '@/data/engine/live/live';
