@@ -1,4 +1,5 @@
 import { addDays, type Day, type DayRange, type TimeOfDay } from '../calendar/days';
+import { isUsed, type Uses } from '../home-layout';
 
 export const REMINDER_KINDS = [
   'habit',
@@ -11,6 +12,11 @@ export const REMINDER_KINDS = [
   'rest',
 ] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
+
+/** Whoever hides XP has no missions to be reminded of. */
+export function reminderKindsFor(uses: Uses): ReminderKind[] {
+  return REMINDER_KINDS.filter((kind) => kind !== 'missions' || isUsed(uses, 'xp'));
+}
 
 /** The buttons on a notification. A routine is done step by step, so one press cannot finish it. */
 export const BUTTON_SETS = {

@@ -7,8 +7,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
 
 import { mutedKinds, switchReminders } from '@/data/areas/reminders/preferences';
-import { useLive } from '@/data/engine/live/live';
-import { MORNING, REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
+import { useAppContext, useLive } from '@/data/engine/live/live';
+import { MORNING, type ReminderKind, reminderKindsFor } from '@/domain/reminders/plan';
 import { useText } from '@/i18n';
 import type { NotificationPermission } from '@/platform/notifications/notification-queue';
 import { notifications } from '@/platform/notifications/notifications';
@@ -52,6 +52,7 @@ function usePermission(): [NotificationPermission | undefined, () => Promise<voi
 
 export function RemindersSection(): ReactNode {
   const { t, format } = useText();
+  const { settings } = useAppContext();
   const muted = useLive(mutedKinds);
   const toggle = useAction(switchReminders);
   const [permission, ask] = usePermission();
@@ -88,7 +89,7 @@ export function RemindersSection(): ReactNode {
         />
       )}
       <Card rows>
-        {REMINDER_KINDS.map((kind) => (
+        {reminderKindsFor(settings).map((kind) => (
           <SwitchRow
             key={kind}
             {...LOOKS[kind]}

@@ -6,7 +6,7 @@ export const offers = {
   perYear: 'al año',
   aMonth: 'Unos {{amount}} al mes',
   automatic: 'Se cobran solas',
-  bills: 'Vivienda y facturas',
+  bills: 'Vivienda y servicios',
   emptyTitle: 'Aún no hay suscripciones',
   emptyText: 'Los pagos que se repiten se detectan en tu historial y aparecen aquí.',
   found: {

@@ -180,7 +180,7 @@ export const tasks: typeof english = {
     finished: 'No queda nada de antes',
     passed_one: '{{count}} tarea se queda como estaba',
     passed_other: '{{count}} tareas se quedan como estaban',
-    lateBills: 'Facturas vencidas',
+    lateBills: 'Pagos vencidos',
     toPlanner: 'Abrir el planificador',
   },
   load: {

@@ -1,6 +1,6 @@
 import { currentRest } from '@/data/areas/workouts/rest';
 import type { Query, Reader } from '@/data/engine/store/reader';
-import { type Pending, REMINDER_KINDS, type ReminderKind } from '@/domain/reminders/plan';
+import { type Pending, type ReminderKind, reminderKindsFor } from '@/domain/reminders/plan';
 
 import { mutedKinds } from './preferences';
 import { snoozedAmong } from './snooze';
@@ -31,7 +31,7 @@ const SOURCES: Record<ReminderKind, Query<[], Pending[]>> = {
 /** Everything not yet done that the user wants to be reminded of. */
 export async function pendingReminders(db: Reader): Promise<Pending[]> {
   const muted = await mutedKinds(db);
-  const kinds = REMINDER_KINDS.filter((kind) => db.settings.onboarded && !muted.includes(kind));
+  const kinds = reminderKindsFor(db.settings).filter((kind) => db.settings.onboarded && !muted.includes(kind));
   const pending = (await Promise.all(kinds.map((kind) => SOURCES[kind](db)))).flat();
   return [...pending, ...(await snoozedAmong(db, pending))];
 }

@@ -6,7 +6,7 @@ import { tickHabit } from '@/data/areas/habits/ticks';
 import { confirmOccurrence } from '@/data/areas/money/repeats/occurrence-actions';
 import { createRepeat } from '@/data/areas/money/repeats/rules';
 import { createRoutine } from '@/data/areas/routines/actions';
-import { seedAccountId } from '@/data/areas/settings/actions';
+import { seedAccountId, updateSettings } from '@/data/areas/settings/actions';
 import { createTask } from '@/data/areas/tasks/actions';
 import { completeTask } from '@/data/areas/tasks/completion';
 import { setRest } from '@/data/areas/workouts/rest';
@@ -205,6 +205,13 @@ test('what is done or switched off is not reminded of, and a save updates the qu
 
   await app.act(switchReminders, 'habit', false);
   expect((await queued()).map(({ kind }) => kind)).toEqual(['missions', 'missions', 'missions']);
+});
+
+test('someone who hides XP is not reminded of missions', async () => {
+  const { app, queued } = await openPhone('2026-03-02', 'UTC');
+  expect(await queued('missions')).toHaveLength(3);
+  await app.act(updateSettings, { hidesXp: true });
+  expect(await queued('missions')).toEqual([]);
 });
 
 test('permission is asked for once, when the first reminder is set', async () => {
