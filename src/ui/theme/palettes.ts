@@ -1,4 +1,4 @@
-import type { ColorName } from '@/domain/appearance';
+import { COLOR_NAMES, type ColorName } from '@/domain/appearance';
 
 interface Surfaces {
   background: string;
@@ -93,3 +93,6 @@ export const LIGHT: Theme = {
     },
   ),
 };
+
+/** The light theme's colours are dark enough to read, so their own washes would be muddy. */
+export const BRIGHTER = new Map(COLOR_NAMES.map((name) => [LIGHT.colors[name], DARK.colors[name]]));

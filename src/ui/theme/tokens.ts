@@ -1,4 +1,4 @@
-import type { Colors } from './palettes';
+import { BRIGHTER, type Colors } from './palettes';
 
 /** A colour by name. `accent` is the colour of the area that the screen belongs to. */
 export type Tone = keyof Colors | 'accent';
@@ -14,5 +14,6 @@ export const COLUMN_WIDTH = 680;
 
 /** A faint wash of a `#RRGGBB` colour, to go behind that colour. */
 export function tint(color: string): string {
-  return `${color}24`;
+  const brighter = BRIGHTER.get(color);
+  return brighter ? `${brighter}3D` : `${color}24`;
 }
