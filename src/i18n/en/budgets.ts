@@ -10,6 +10,7 @@ export const budgets = {
   noneThatMonth: 'No budgets in this month',
   previous: 'Previous month',
   next: 'Next month',
+  noneYet: 'None yet',
   daysLeft_one: 'Last day',
   daysLeft_other: '{{count}} days left',
   more_one: '{{count}} more budget',

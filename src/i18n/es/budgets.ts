@@ -10,6 +10,7 @@ export const budgets = {
   noneThatMonth: 'No había presupuestos en este mes',
   previous: 'Mes anterior',
   next: 'Mes siguiente',
+  noneYet: 'Aún ninguno',
   daysLeft_one: 'Último día',
   daysLeft_other: 'Quedan {{count}} días',
   more_one: '{{count}} presupuesto más',

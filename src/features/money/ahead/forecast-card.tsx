@@ -25,6 +25,7 @@ import { space } from '@/ui/theme/tokens';
 import { briefAmount } from '../brief-amount';
 import { MainFigure } from '../main-figure';
 import { accountOption } from '../options';
+import { RatesDate } from '../total-notes';
 import { BalancePrompt } from './balance-prompt';
 import { pointsOf } from './chart-points';
 import { OverdraftLine, SafeFigure } from './safe-figure';
@@ -119,6 +120,7 @@ export function ForecastCard({ outlook }: { outlook: Outlook }): ReactNode {
           onPress={() => setOpen('months')}
         />
       </Row>
+      <RatesDate day={outlook.total.oldRatesOf} />
       {sum}
       {open === 'scope' && (
         <OptionPicker

@@ -13,7 +13,7 @@ import { Touchable } from '@/ui/controls/touchable';
 import { radius, space, TARGET } from '@/ui/theme/tokens';
 
 import { MainFigure } from '../main-figure';
-import { TotalNotes } from '../total-notes';
+import { TotalGaps } from '../total-notes';
 
 /** Safe to spend and its daily figure, as one button. */
 export function SafeFigure({
@@ -49,7 +49,7 @@ export function SafeFigure({
           {` ${t('ahead.until', { day: format.day(until, 'short').replace(/ /g, '\u00a0') })}`}
         </Text>
       )}
-      <TotalNotes total={total} withDate={false} />
+      <TotalGaps total={total} />
     </Touchable>
   );
 }

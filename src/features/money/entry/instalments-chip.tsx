@@ -33,8 +33,8 @@ export function InstalmentsChip({ entry, edited }: InstalmentsChipProps): ReactN
     <>
       <Chip
         icon={CalendarClock}
-        label={words ?? t('instalments.payIn')}
-        accessibilityLabel={words ? `${t('instalments.title')}: ${words}` : undefined}
+        label={words ?? t('instalments.title')}
+        accessibilityLabel={words ? `${t('instalments.title')}: ${words}` : t('instalments.payIn')}
         selected={words !== null}
         onPress={() => setOpen(true)}
       />

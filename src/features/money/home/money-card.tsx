@@ -31,7 +31,7 @@ import { standingWords } from '../budgets/wording';
 import { useListPrefetch } from '../list/use-page';
 import { MainFigure } from '../main-figure';
 import type { SectionKey } from '../open-section';
-import { TotalNotes } from '../total-notes';
+import { RatesDate, TotalGaps } from '../total-notes';
 import { useWorthPrefetch } from '../worth/use-worth-prefetch';
 import { HideAmountsButton } from './hide-amounts-button';
 
@@ -104,7 +104,7 @@ function SpentPart({ figures, leads }: { figures: MonthSpending; leads: boolean 
           {amount}
         </Text>
       )}
-      <TotalNotes total={spending} withDate={false} />
+      <TotalGaps total={spending} />
     </Part>
   );
 }
@@ -178,9 +178,10 @@ export function MoneyCard({ mayAsk }: { mayAsk: boolean }): ReactNode {
           <Text variant="strong" tabular>
             {format.money(worth.amount, worth.currency, { whole: true })}
           </Text>
-          <TotalNotes total={worth} withDate={false} />
+          <TotalGaps total={worth} />
         </Part>
       </Row>
+      <RatesDate day={worth.oldRatesOf ?? ahead.total.oldRatesOf ?? spent.spending.oldRatesOf} />
       {!ahead.isKnown && mayAsk && <BalancePrompt onChoose={() => setShowsSum(true)} />}
       <Accent value="money">
         {showsSum && <SumSheet outlook={ahead} onClose={() => setShowsSum(false)} />}

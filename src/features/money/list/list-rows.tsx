@@ -13,7 +13,7 @@ import type { DayItem, RowItem } from './list-items';
 export function DayHeading({ title, total, isTop }: DayItem & { isTop: boolean }): ReactNode {
   return (
     <Row wrap justify="space-between" style={[styles.heading, !isTop && styles.lowerHeading]}>
-      <Text variant="label" tone="muted" level={2}>
+      <Text variant="strong" level={2}>
         {title}
       </Text>
       <Text variant="caption" align="right" tabular>

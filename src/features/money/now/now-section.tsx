@@ -8,6 +8,7 @@ import { type Standing, standing } from '@/data/areas/money/standing';
 import { useLive } from '@/data/engine/live/live';
 import { useText } from '@/i18n';
 import { Column } from '@/ui/content/stack';
+import { Text } from '@/ui/content/text';
 import { EmptyState } from '@/ui/layout/notice';
 import { space } from '@/ui/theme/tokens';
 
@@ -53,11 +54,13 @@ function Overview({ accounts, people, worth, budgets }: Standing): ReactNode {
       <Column gap={space.sm} style={styles.later}>
         <Heading>
           <HeadingLink isTitle text={t('budgets.title')} onPress={openBudgets} />
-          {hasBudgets && (
+          {hasBudgets ? (
             <HeadingLink
               text={t('budgets.daysLeft', { count: budgets.daysLeft })}
               onPress={openBudgets}
             />
+          ) : (
+            <Text variant="caption">{t('budgets.noneYet')}</Text>
           )}
         </Heading>
         {hasBudgets && <BudgetSummary month={budgets} />}
