@@ -31,7 +31,9 @@ const SOURCES: Record<ReminderKind, Query<[], Pending[]>> = {
 /** Everything not yet done that the user wants to be reminded of. */
 export async function pendingReminders(db: Reader): Promise<Pending[]> {
   const muted = await mutedKinds(db);
-  const kinds = reminderKindsFor(db.settings).filter((kind) => db.settings.onboarded && !muted.includes(kind));
+  const kinds = reminderKindsFor(db.settings).filter(
+    (kind) => db.settings.onboarded && !muted.includes(kind),
+  );
   const pending = (await Promise.all(kinds.map((kind) => SOURCES[kind](db)))).flat();
   return [...pending, ...(await snoozedAmong(db, pending))];
 }
