@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support/fixtures';
-import { button, tab, topSheet } from './support/locators';
+import { button, field, tab, topSheet } from './support/locators';
 
 test('tabs, cards and first steps follow what is used, and outlast a look at sample data', async ({
   app,
@@ -28,4 +28,10 @@ test('tabs, cards and first steps follow what is used, and outlast a look at sam
   await expect(tab(page, 'Habits')).toBeHidden();
   await expect(page.getByText('Missions')).toBeHidden();
   await expectAccessible(page);
+
+  await button(page, 'Quick add').click();
+  await field(page, 'Quick add').fill('ran 5 km in 28 min');
+  await page.keyboard.press('Enter');
+  await expect(topSheet(page)).toContainText('Confirm');
+  await expect(topSheet(page)).not.toContainText('XP');
 });

@@ -72,6 +72,7 @@ export function EntryCard({
     tick,
     matched,
     weightUnit: settings.weightUnit,
+    hidesXp: settings.hidesXp,
   });
   const editor = match(entry)
     .with({ kind: 'habit' }, (chosen) => <HabitEditor {...props} entry={chosen} />)

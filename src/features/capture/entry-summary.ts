@@ -29,6 +29,7 @@ interface Surroundings extends Wording {
   records: CaptureRecords;
   today: Day;
   weightUnit: string;
+  hidesXp: boolean;
   tick: Awaited<ReturnType<typeof previewTick>> | undefined;
   matched: Awaited<ReturnType<typeof previewLifts>> | undefined;
 }
@@ -73,7 +74,12 @@ function ofBalance(entry: BalanceEntry, around: Surroundings): Summary {
   };
 }
 
-function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroundings): Summary {
+function rewardOf(xp: number | undefined, { t, hidesXp }: Surroundings): string | undefined {
+  return xp && !hidesXp ? t('common.xp', { amount: xp }) : undefined;
+}
+
+function ofHabit(entry: HabitEntry, around: Surroundings): Summary {
+  const { t, format, records, today, tick } = around;
   const habit = records.habits.find(({ id }) => id === entry.habitId);
   if (entry.quantity === 0) {
     const details = [
@@ -105,7 +111,7 @@ function ofHabit(entry: HabitEntry, { t, format, records, today, tick }: Surroun
           ? t('habits.limit.slips', { count: tick.count })
           : outcome,
     ],
-    value: tick?.xp ? t('capture.xp', { xp: tick.xp }) : undefined,
+    value: rewardOf(tick?.xp, around),
   };
 }
 
@@ -127,10 +133,8 @@ function ofTask(entry: TaskEntry, { t, format, records, today }: Surroundings): 
   };
 }
 
-function ofWorkout(
-  entry: WorkoutEntry,
-  { t, format, today, weightUnit, matched }: Surroundings,
-): Summary {
+function ofWorkout(entry: WorkoutEntry, around: Surroundings): Summary {
+  const { t, format, today, weightUnit, matched } = around;
   const { distance, durationMin } = entry;
   const lifts = entry.exercises.map(({ name, sets, unit }, place) => {
     const runs = sets.map(({ count, reps, weight }) =>
@@ -153,7 +157,7 @@ function ofWorkout(
       durationMin !== null && format.duration(Math.round(durationMin)),
       matched?.joinsLive ? t('workouts.live.joins') : format.relativeDay(entry.day, today),
     ],
-    value: matched?.joinsLive ? undefined : t('capture.xp', { xp: XP.workout }),
+    value: matched?.joinsLive ? undefined : rewardOf(XP.workout, around),
   };
 }
 

@@ -30,7 +30,6 @@ export const capture = {
   voiceLeft: '{{left}} of {{limit}} voice captures left today',
   streak: 'streak becomes {{streak}}',
   progress: '{{done}} of {{target}}',
-  xp: '+{{xp}} XP',
   priorityShort: 'P{{priority}}',
   firstOn: 'First: {{day}}',
   expectedOn: 'Expected: {{day}}',

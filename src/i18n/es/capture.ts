@@ -32,7 +32,6 @@ export const capture: typeof english = {
   voiceLeft: 'Dictados restantes hoy: {{left}} de {{limit}}',
   streak: 'racha de {{streak}}',
   progress: '{{done}} de {{target}}',
-  xp: '+{{xp}} XP',
   priorityShort: 'P{{priority}}',
   firstOn: 'Empieza: {{day}}',
   expectedOn: 'Por cobrar: {{day}}',
