@@ -6,7 +6,7 @@ import {
 } from '@playwright/test';
 
 import { serve } from '../../scripts/web/serve.mjs';
-import { launchOptions, PHONE } from './browser';
+import { launchOptions, PHONE, WITHOUT_ADDRESS_BAR } from './browser';
 import { createDevice, type Device } from './device';
 
 interface Fixtures {
@@ -31,7 +31,7 @@ function collectErrors(context: BrowserContext, errors: Error[]): void {
 
 export const test = base.extend<Fixtures>({
   ...PHONE,
-  launchOptions: launchOptions(),
+  launchOptions: launchOptions(WITHOUT_ADDRESS_BAR),
   backendPort: [undefined, { option: true }],
   async baseURL({ backendPort }, provide) {
     const server = await serve({ port: 0, backendPort: () => backendPort });
