@@ -28,7 +28,7 @@ test('a trial goes from the limit through sign-up, back to the form, and on to i
   await confirmEmail(page, backend, 'ana');
   await expect(field(page, 'Name')).toHaveValue('Six');
   await button(page, 'Save').click();
-  await expect(button(page, /^Six Daily/)).toBeVisible();
+  await expect(button(page, /^Six Streak/)).toBeVisible();
 
   await page.goto('/settings');
   await button(page, /^Pro trial Ends on/).click();
