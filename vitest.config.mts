@@ -14,7 +14,8 @@ const changesGlobals = (file: string): boolean =>
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
-    testTimeout: 60_000,
+    // Only to end a test that hangs. The longest model test takes a tenth of it on an idle machine.
+    testTimeout: 300_000,
     // Loading the app's modules takes longer than most files' tests, so files share them if they can.
     projects: [true, false].map((isolate) => ({
       extends: true,

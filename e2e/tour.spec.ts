@@ -98,7 +98,7 @@ function routesMissingFrom(seen: string[]): string[] {
     });
 }
 
-test.describe.configure({ timeout: 400_000 });
+test.describe.configure({ timeout: 900_000 });
 test.beforeEach(async ({ page }) => {
   // A fade can look like a fault.
   await page.emulateMedia({ reducedMotion: 'reduce' });

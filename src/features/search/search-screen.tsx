@@ -11,13 +11,11 @@ import {
 import { useAppContext, useLive } from '@/data/engine/live/live';
 import { MAX_SEARCH_LENGTH } from '@/domain/search';
 import { useText } from '@/i18n';
-import { Text } from '@/ui/content/text';
 import { SearchField } from '@/ui/controls/text-field';
 import { Card } from '@/ui/layout/card';
 import { ListRow } from '@/ui/layout/list-row';
 import { EmptyState } from '@/ui/layout/notice';
 import { Screen } from '@/ui/layout/screen';
-import { useLargeText } from '@/ui/theme/theme';
 import { useKeys } from '@/ui/use-keys';
 
 import { HiddenMatches } from '../shared/hidden-matches';
@@ -43,23 +41,11 @@ interface GroupProps {
 }
 
 function Group({ group, rows, limit, onMore }: GroupProps): ReactNode {
-  const isLarge = useLargeText();
   const { t } = useText();
   return (
     <Card rows title={t(`search.groups.${group}`)} testID={`search-${group}`}>
-      {rows.slice(0, limit - 1).map(({ href, subtitle, ...row }, at) => (
-        <ListRow
-          key={at}
-          {...row}
-          subtitle={
-            subtitle && (
-              <Text variant="caption" numberOfLines={isLarge ? undefined : 2}>
-                {subtitle}
-              </Text>
-            )
-          }
-          onPress={() => router.push(href)}
-        />
+      {rows.slice(0, limit - 1).map(({ href, ...row }, at) => (
+        <ListRow key={at} {...row} onPress={() => router.push(href)} />
       ))}
       {rows.length >= limit && (
         <ListRow chevron title={t(`search.more.${group}`)} titleTone="accent" onPress={onMore} />

@@ -62,7 +62,9 @@ export function Tray({ weekStart, board, lastStep, onToggled }: TrayProps): Reac
     >
       <Row gap={0}>
         <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.header}>
-          <Text variant="strong">{t('tasks.planner.unplanned')}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.3}>
+            {t('tasks.planner.unplanned')}
+          </Text>
           {waiting && <Icon icon={open ? ChevronDown : ChevronUp} size={18} />}
         </Touchable>
         <Text
