@@ -20,10 +20,13 @@ export function finishPage() {
   const urls = filesUnder(['dist']).map((file) => file.slice('dist'.length));
   const file = join(DIST, 'index.html');
   const page = readFileSync(file, 'utf8').replace(/<script[^>]*\/__common-[^>]*><\/script>/, '');
-  const routes = filesUnder(['src/app']).map((route) => parse(route).name);
+  // Home is in the first download, so a chunk of that name is a library, which loads when it is needed.
+  const routes = filesUnder(['src/app'])
+    .map((route) => parse(route).name)
+    .filter((name) => name !== 'index');
   const chunks = {
     shared: urls.filter((url) => chunkName(url) === '__common'),
-    screens: urls.filter((url) => routes.includes(chunkName(url)) && !page.includes(url)),
+    screens: urls.filter((url) => routes.includes(chunkName(url))),
   };
   const tags = [
     ...urls
