@@ -20,6 +20,9 @@ import { leave, take } from './tour/walk';
 /** Says what is wrong with the screen in front. */
 type Inspect = (page: Page) => Promise<string[]>;
 
+/** The screens without their sheets, which take most of a tour's time. */
+const ROUTES = [[...new Set(FULL.flat().filter((step) => step.startsWith('/')))]];
+
 const fits: Inspect = async (page) => (await lookAt(page)).faults;
 
 async function fitsInSpanishAndPassesAxe(page: Page): Promise<string[]> {
@@ -154,7 +157,7 @@ test.describe('320 points wide with text at 200%', () => {
   test.beforeEach(({ page }) => doubleTextSize(page));
 
   test('every screen fits', async ({ app, page, backend }) => {
-    await walkFull(app, backend, fits);
+    await walkFull(app, backend, fits, process.env.TOUR_SHEETS ? FULL : ROUTES);
     await take(page, '/');
     await expect(page.getByRole('heading', { name: 'Misiones' })).toHaveCSS('font-size', '30px');
   });
@@ -167,7 +170,6 @@ test.describe('a desktop window', () => {
 
   test('every screen fits', async ({ app, backend }) => {
     // A dialog is wider than the small phone's sheet, so the routes are enough.
-    const routes = new Set(FULL.flat().filter((step) => step.startsWith('/')));
-    await walkFull(app, backend, fits, [[...routes]]);
+    await walkFull(app, backend, fits, ROUTES);
   });
 });

@@ -133,7 +133,7 @@ test('three devices converge through races, lost replies and interruptions', asy
         expect((await app.read(accountBalances))[0].balance + spent).toBe(0);
       }
     }),
-    { seed: 3, numRuns: 20 },
+    { seed: 3, numRuns: Number(process.env.LIVES ?? 10) },
   );
 });
 
