@@ -34,7 +34,7 @@ export const test = base.extend<Fixtures>({
   launchOptions: launchOptions(WITHOUT_ADDRESS_BAR),
   backendPort: [undefined, { option: true }],
   async baseURL({ backendPort }, provide) {
-    const server = await serve({ port: 0, backendPort: () => backendPort });
+    const server = await serve({ port: 0, backendPort: () => backendPort, compresses: false });
     await provide(server.url);
     await server.close();
   },

@@ -22,6 +22,7 @@ const HEADERS = {
  * @property {number} port 0 takes a free one.
  * @property {() => BackendPort} [backendPort] Asked on each request, as the backend may start later.
  * @property {string} [directory]
+ * @property {boolean} [compresses] Off, it spares the work for a browser that starts afresh each time.
  *
  * @typedef {{ url: string, close: () => Promise<void> }} WebServer
  */
@@ -31,7 +32,12 @@ const HEADERS = {
  * @param {ServeOptions} options
  * @returns {Promise<WebServer>}
  */
-export async function serve({ port, backendPort = () => undefined, directory = DIST }) {
+export async function serve({
+  port,
+  backendPort = () => undefined,
+  directory = DIST,
+  compresses = true,
+}) {
   const app = express().disable('x-powered-by').set('env', 'production');
   const proxy = createProxyMiddleware({
     router: () => `http://127.0.0.1:${backendPort()}`,
@@ -50,7 +56,9 @@ export async function serve({ port, backendPort = () => undefined, directory = D
     response.set(HEADERS);
     next();
   });
-  app.use(compression());
+  if (compresses) {
+    app.use(compression());
+  }
   app.use(
     express.static(directory, {
       redirect: false,
